@@ -1,0 +1,52 @@
+const PHONE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-community/netinfo',
+  'react-native-blob-util',
+  'react-native-get-random-values',
+  'react-native-google-cast',
+  'react-native-haptic-feedback',
+  'react-native-keychain',
+  'react-native-mmkv',
+  'react-native-track-player',
+  'react-native-video',
+  'react-native-zeroconf',
+].map(name => ({ name, message: 'Reach it through `platform`.' }));
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['.dev/', 'android/', 'ios/', 'coverage/'],
+  env: { es2022: true },
+  globals: { AbortController: 'readonly', AbortSignal: 'readonly' },
+  rules: { curly: ['error', 'all'] },
+  overrides: [
+    {
+      files: ['App.jsx', 'src/**'],
+      excludedFiles: ['src/platform/**'],
+      rules: { 'no-restricted-imports': ['error', { paths: PHONE_LIBRARIES }] },
+    },
+    {
+      files: ['__tests__/**', 'test/app/**'],
+      env: { jest: true, node: true },
+    },
+    {
+      files: ['server/**', 'relay/**', 'dev/**', 'test/**', 'bench/**'],
+      env: { node: true },
+      parser: '@babel/eslint-parser',
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: {
+          configFile: false,
+          parserOpts: { plugins: ['decorators-legacy', 'jsx'] },
+        },
+      },
+      // File formats and audio fingerprints are read bit by bit.
+      rules: { 'no-bitwise': 'off' },
+    },
+    {
+      files: ['dev/preview/**', 'server/src/console/page/**', 'test/e2e/**'],
+      env: { browser: true },
+    },
+  ],
+};

@@ -1,0 +1,6 @@
+module.exports = {
+  plugins: [
+    ['@babel/plugin-proposal-decorators', { version: 'legacy' }],
+    '@babel/plugin-transform-modules-commonjs',
+  ],
+};
