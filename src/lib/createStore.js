@@ -1,0 +1,25 @@
+/**
+ * A value that any code can change and components can follow with `useStore`.
+ * `set` takes the next value, or a function from the current value to the next.
+ */
+export function createStore(initial) {
+  let value = initial;
+  const listeners = new Set();
+
+  return {
+    get: () => value,
+    set(change) {
+      const next = typeof change === 'function' ? change(value) : change;
+      if (!Object.is(next, value)) {
+        value = next;
+        [...listeners].forEach(listener => listener(value));
+      }
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

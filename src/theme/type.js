@@ -1,0 +1,29 @@
+/** A weight is chosen by family. Setting `fontWeight` loses the font on Android. */
+export const fonts = {
+  regular: 'HankenGrotesk-Regular',
+  medium: 'HankenGrotesk-Medium',
+  semiBold: 'HankenGrotesk-SemiBold',
+  bold: 'HankenGrotesk-Bold',
+};
+
+/** Text scales to 200%, except in the floating bars, badges and guide cells. */
+export const maxFontScale = { content: 2, compact: 1.3 };
+
+function face(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
+  return { fontFamily, fontSize, lineHeight, letterSpacing };
+}
+
+export const textStyles = {
+  displayLarge: face(fonts.regular, 44, 48, -1.3),
+  displaySmall: face(fonts.regular, 34, 38, -1),
+  headingLarge: face(fonts.semiBold, 26, 30, -0.4),
+  headingMedium: face(fonts.semiBold, 22, 28, -0.1),
+  headingSmall: face(fonts.semiBold, 17, 22),
+  itemName: face(fonts.medium, 15, 20),
+  tileName: face(fonts.medium, 13, 17),
+  reading: face(fonts.regular, 15, 22),
+  supporting: face(fonts.regular, 13.5, 19),
+  caption: face(fonts.regular, 12, 16),
+  overline: { ...face(fonts.medium, 11, 14, 0.9), textTransform: 'uppercase' },
+  badge: { ...face(fonts.bold, 11, 14, 0.6), textTransform: 'uppercase' },
+};

@@ -1,0 +1,21 @@
+import dayjs from 'dayjs';
+
+/** "7 Jan 2027". */
+export function formatDate(time) {
+  return dayjs(time).format('D MMM YYYY');
+}
+
+/** The time of day as the phone's language writes it: "8:30 PM" or "20:30". */
+export function formatTimeOfDay(time) {
+  return dayjs(time)
+    .toDate()
+    .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** "Today", "Yesterday" or "Tomorrow", and the date for any other day. */
+export function formatDay(time, now = Date.now()) {
+  const days = dayjs(time)
+    .startOf('day')
+    .diff(dayjs(now).startOf('day'), 'day');
+  return ['Yesterday', 'Today', 'Tomorrow'][days + 1] ?? formatDate(time);
+}
