@@ -1,0 +1,133 @@
+/**
+ * Resumable downloads. Each request writes to a piece file of its own, which
+ * joins the download only if the server answered with the bytes asked for, so
+ * an error page or a changed file is never spliced in.
+ *
+ * `fetchToFile({ url, path, headers, allowCellular, onResponse, onProgress })`
+ * returns `{ finished, cancel }`. It calls `onResponse({ status, etag })` once,
+ * and `finished` rejects if the body is cut short, with `code: 'ENOSPC'` when a
+ * full disk is the cause.
+ */
+export function createTransfers({ files, fetchToFile }) {
+  const sizeOf = async path => (await files.size(path)) ?? 0;
+
+  async function dropPiece(path) {
+    await files.remove(markOf(path));
+    await files.remove(pieceOf(path));
+  }
+
+  // The mark holds the offset of a piece that is known to be good. It is on
+  // disk so that the piece can still be used after the app was killed.
+  async function joinPiece(path) {
+    const offset = await sizeOf(path);
+    const fits =
+      (await sizeOf(pieceOf(path))) > 0 &&
+      (await sizeOf(markOf(path))) > 0 &&
+      (await files.readText(markOf(path))) === String(offset);
+    if (fits && offset === 0) {
+      await files.move(pieceOf(path), path);
+    } else if (fits) {
+      await files.append(pieceOf(path), path);
+    }
+    await dropPiece(path);
+  }
+
+  async function discard(path) {
+    await dropPiece(path);
+    await files.remove(path);
+  }
+
+  /** Resolves to what is wrong with the server's answer, or to null. */
+  async function fetchPiece(job, offset, control) {
+    let objection = null;
+    let marking;
+    control.request = fetchToFile({
+      url: job.url,
+      path: pieceOf(job.path),
+      headers:
+        offset > 0 ? { Range: `bytes=${offset}-`, 'If-Range': job.etag } : {},
+      allowCellular: job.allowCellular ?? true,
+      onProgress: bytes => !objection && job.onProgress?.(offset + bytes),
+      onResponse(response) {
+        objection = objectionTo(response, { offset, etag: job.etag });
+        if (objection) {
+          control.request.cancel();
+        } else {
+          marking = failureOf(files.writeText(markOf(job.path), `${offset}`));
+        }
+      },
+    });
+    const requestFailure = await failureOf(control.request.finished);
+    const failure = (await marking) ?? requestFailure;
+    await joinPiece(job.path);
+    if (failure && !objection) {
+      throw failure;
+    }
+    return objection;
+  }
+
+  async function download(job, control) {
+    await (job.etag ? joinPiece(job.path) : discard(job.path));
+    const offset = await sizeOf(job.path);
+    if (control.isCancelled) {
+      return { outcome: 'cancelled' };
+    }
+    const isAllHere = offset > 0 && offset >= (job.bytesTotal ?? Infinity);
+    const objection = isAllHere ? null : await fetchPiece(job, offset, control);
+    const result = objection ?? judgeSize(await sizeOf(job.path), job);
+    if (result.outcome === 'changed') {
+      await discard(job.path);
+    }
+    return result;
+  }
+
+  return {
+    start(job) {
+      const control = { isCancelled: false, request: null };
+      const finished = download(job, control)
+        .catch(error => ({ outcome: outcomeOfFailure(error, control) }))
+        .then(async result => ({
+          ...result,
+          bytesDone: await sizeOf(job.path).catch(() => 0),
+        }));
+      function cancel() {
+        control.isCancelled = true;
+        control.request?.cancel();
+      }
+      return { finished, cancel };
+    },
+  };
+}
+
+const pieceOf = path => `${path}.piece`;
+const markOf = path => `${path}.mark`;
+
+const failureOf = promise =>
+  promise.then(
+    () => null,
+    error => error,
+  );
+
+function objectionTo(response, { offset, etag }) {
+  const { status } = response;
+  if (status !== 200 && status !== 206) {
+    return { outcome: 'refused', status };
+  }
+  const isSameFile = !etag || response.etag === etag;
+  const isRightPart = status === (offset > 0 ? 206 : 200);
+  return isSameFile && isRightPart ? null : { outcome: 'changed', status };
+}
+
+function judgeSize(bytesDone, { bytesTotal }) {
+  if (bytesDone === (bytesTotal ?? bytesDone)) {
+    return { outcome: 'complete' };
+  }
+  return { outcome: bytesDone < bytesTotal ? 'interrupted' : 'changed' };
+}
+
+function outcomeOfFailure(error, { isCancelled }) {
+  if (error.code === 'ENOSPC') {
+    return 'noSpace';
+  }
+  return isCancelled ? 'cancelled' : 'interrupted';
+}

@@ -1,0 +1,50 @@
+import {
+  DISPLAY_CAPABILITIES,
+  NOT_CASTING,
+} from '../../../src/platform/castState';
+import { createEmitter } from '../../../src/platform/createEmitter';
+
+const DISPLAY = { id: 'display-1', name: 'Living room TV' };
+
+/**
+ * One display. `isStarted` tells whether Cast was ever woken, `media` holds
+ * what was loaded, and `update({ positionSec })` is news from the display.
+ */
+export function createFakeCast() {
+  const { subscribe, emit } = createEmitter();
+  let state = NOT_CASTING;
+
+  function update(changes) {
+    state = { ...state, ...changes };
+    emit(state);
+  }
+
+  const cast = {
+    isStarted: false,
+    media: null,
+    update,
+    subscribe,
+    current: () => state,
+    capabilities: async () => DISPLAY_CAPABILITIES,
+    async findDisplays() {
+      cast.isStarted = true;
+      update({ displays: [DISPLAY] });
+    },
+    async stopFinding() {},
+    connect: async () =>
+      update({ connection: 'connected', displayName: DISPLAY.name }),
+    disconnect: async () =>
+      update({ connection: 'none', displayName: null, playback: 'idle' }),
+    async load(media) {
+      cast.media = media;
+      update({ playback: 'playing', positionSec: media.startSec ?? 0 });
+    },
+    play: async () => update({ playback: 'playing' }),
+    pause: async () => update({ playback: 'paused' }),
+    seek: async positionSec => update({ positionSec }),
+    async setSubtitle(subtitleId) {
+      cast.media = { ...cast.media, subtitleId };
+    },
+  };
+  return cast;
+}

@@ -1,0 +1,13 @@
+import { createEmitter } from '../../../src/platform/createEmitter';
+
+/** Set `initialUrl` before the app starts, or `open(url)` while it runs. */
+export function createFakeLinks() {
+  const { subscribe, emit } = createEmitter();
+  const links = {
+    initialUrl: null,
+    initial: async () => links.initialUrl,
+    subscribe,
+    open: emit,
+  };
+  return links;
+}
