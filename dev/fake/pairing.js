@@ -1,0 +1,46 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { refuse } from './refuse';
+import { describeServer } from './server';
+
+const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_LIFE_MS = 10 * 60_000;
+
+function publicKeyOf({ keys }) {
+  const { x } = keys.publicKey.export({ format: 'jwk' });
+  return Buffer.from(x, 'base64url').toString('hex');
+}
+
+export function pairingRoutes({ route, state }) {
+  function spendCode(code) {
+    if (!state.pairingCodes.includes(code)) {
+      refuse(403, "That code isn't right, or it has run out.");
+    }
+    state.pairingCodes = state.pairingCodes.filter(other => other !== code);
+  }
+
+  route('POST /pair', 'public', ({ body, isRelayed, now }) => {
+    if (body.code) {
+      spendCode(body.code.toUpperCase());
+    } else if (isRelayed || !state.isPairingOpen) {
+      refuse(403, 'This server needs a pairing code.');
+    }
+    const device = { token: randomUUID(), name: body.deviceName };
+    state.devices.push(device);
+    state.isPairingOpen = false;
+    return {
+      token: device.token,
+      server: { ...describeServer(state, now), publicKey: publicKeyOf(state) },
+    };
+  });
+
+  route('DELETE /pair', 'device', ({ device }) => {
+    state.devices = state.devices.filter(other => other !== device);
+  });
+
+  route('POST /pairing-codes', 'owner', ({ now }) => {
+    const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
+    const code = Array.from({ length: 6 }, letter).join('');
+    state.pairingCodes.push(code);
+    return { code, expiresAt: new Date(now + CODE_LIFE_MS).toISOString() };
+  });
+}

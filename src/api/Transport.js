@@ -1,0 +1,183 @@
+import { createStore } from '../lib/createStore';
+import { baseOfFound } from '../lib/serverAddress';
+
+const LAN_TIMEOUT_MS = 3000;
+const RELAY_TIMEOUT_MS = 8000;
+const BROWSE_MS = 10_000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 20_000;
+// An address that has been quiet for this long may have changed hands.
+const TRUST_MS = 60_000;
+
+/**
+ * Finds the way to the paired server: its address at home, then the relay,
+ * then none. An address counts only once it has proved that it holds the key
+ * pinned at pairing. `get` and `subscribe` give `{ link, base }`; offline,
+ * `base` stays as it was, so that cached artwork keeps its address.
+ */
+export class Transport {
+  #parts;
+  #store;
+  #search = null;
+  #trustedUntilMs = 0;
+  #retryMs = FIRST_RETRY_MS;
+  #retryTimer;
+  #stopBrowsing = null;
+
+  constructor({ session, network, discovery, holdsKey }) {
+    this.#parts = { session, network, discovery, holdsKey };
+    this.#store = createStore(this.#firstGuess());
+    this.get = this.#store.get;
+    this.subscribe = this.#store.subscribe;
+  }
+
+  /** The proven base address, or null when offline. Mostly answers at once. */
+  async resolve() {
+    if (Date.now() > this.#trustedUntilMs) {
+      return this.confirm();
+    }
+    return this.#provenBase();
+  }
+
+  /** Like `resolve`, but asks afresh, starting with the route in use. */
+  async confirm() {
+    this.#search ??= this.#startSearch(this.get().link);
+    while (this.#search) {
+      await this.#search;
+    }
+    return this.#provenBase();
+  }
+
+  /** Tells it that the route in use has just answered a call. */
+  noteAnswer(base) {
+    if (base === this.#provenBase() && Date.now() <= this.#trustedUntilMs) {
+      this.#trustedUntilMs = Date.now() + TRUST_MS;
+    }
+  }
+
+  /** For when the phone may have moved: calls wait until a route is proven. */
+  recheck() {
+    this.stop();
+    this.confirm();
+  }
+
+  /** For when the paired server is another one, or none. */
+  reset() {
+    this.stop();
+    this.#store.set(this.#firstGuess());
+  }
+
+  stop() {
+    clearTimeout(this.#retryTimer);
+    this.#stopBrowsing?.();
+    this.#search = null;
+    this.#trustedUntilMs = 0;
+    this.#retryMs = FIRST_RETRY_MS;
+  }
+
+  #server() {
+    return this.#parts.session.get().server;
+  }
+
+  #provenBase() {
+    const { link, base } = this.get();
+    return link !== 'offline' && this.#trustedUntilMs > 0 ? base : null;
+  }
+
+  #routes() {
+    const { homeUrl, remoteUrl } = this.#server() ?? {};
+    return [
+      { link: 'home', base: homeUrl },
+      { link: 'remote', base: remoteUrl },
+    ].filter(route => route.base);
+  }
+
+  #firstGuess() {
+    return this.#routes()[0] ?? { link: 'offline', base: null };
+  }
+
+  #proves({ link, base }) {
+    return this.#parts.holdsKey({
+      base,
+      publicKey: this.#server()?.publicKey,
+      timeoutMs: link === 'home' ? LAN_TIMEOUT_MS : RELAY_TIMEOUT_MS,
+    });
+  }
+
+  async #findRoute(firstLink) {
+    if (!this.#parts.network.current().isConnected) {
+      return null;
+    }
+    const routes = this.#routes();
+    for (const route of firstLink === 'remote' ? routes.reverse() : routes) {
+      if (await this.#proves(route)) {
+        return route;
+      }
+    }
+    return null;
+  }
+
+  #startSearch(firstLink) {
+    const search = this.#findRoute(firstLink).then(route => {
+      if (this.#search === search) {
+        this.#settle(route ?? { link: 'offline', base: this.get().base });
+      }
+    });
+    return search;
+  }
+
+  #settle({ link, base }) {
+    const hasChanged = link !== this.get().link || base !== this.get().base;
+    this.#search = null;
+    this.#trustedUntilMs = Date.now() + TRUST_MS;
+    clearTimeout(this.#retryTimer);
+    if (hasChanged) {
+      this.#retryMs = FIRST_RETRY_MS;
+    }
+    if (link === 'home') {
+      this.#stopBrowsing?.();
+    } else if (this.#server()) {
+      this.#retryLater();
+      this.#browse();
+    }
+    if (hasChanged) {
+      this.#store.set({ link, base });
+    }
+  }
+
+  #retryLater() {
+    this.#retryTimer = setTimeout(() => {
+      this.#search ??= this.#startSearch('home');
+    }, this.#retryMs);
+    this.#retryMs = Math.min(this.#retryMs * 2, LONGEST_RETRY_MS);
+  }
+
+  // The router may have given the server a new address.
+  #browse() {
+    const { discovery, network } = this.#parts;
+    const { isConnected, isCellular } = network.current();
+    if (this.#stopBrowsing || !isConnected || isCellular) {
+      return;
+    }
+    const stop = discovery.browse({
+      onFound: found => this.#tryFound(found),
+      onLost() {},
+      onDenied() {},
+    });
+    const timer = setTimeout(() => this.#stopBrowsing(), BROWSE_MS);
+    this.#stopBrowsing = () => {
+      this.#stopBrowsing = null;
+      clearTimeout(timer);
+      stop();
+    };
+  }
+
+  async #tryFound(found) {
+    const route = { link: 'home', base: baseOfFound(found) };
+    const isOurs = () => found.id === this.#server()?.id;
+    if (isOurs() && (await this.#proves(route)) && isOurs()) {
+      this.#parts.session.updateServer({ homeUrl: route.base });
+      this.#settle(route);
+    }
+  }
+}

@@ -1,0 +1,155 @@
+import { noAnswer, toApiError } from './ApiError';
+
+// Long enough for a sleeping NAS to spin its disks up.
+const DEFAULT_TIMEOUT_MS = 30_000;
+const SUSPICIOUS_WAIT_MS = 1000;
+// A relay or proxy gives these when the server behind it is gone.
+const GATEWAY_FAILURES = [502, 503, 504];
+const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
+const REPEATABLE_METHODS = ['get', 'put', 'delete'];
+
+function withMethods(request) {
+  const entries = METHODS.map(method => [
+    method,
+    (path, options) => request({ ...options, method, path }),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+async function send(http, base, call) {
+  const response = await http.request({
+    method: call.method,
+    url: base + call.path,
+    params: call.params,
+    data: call.body,
+    headers: call.headers,
+    signal: call.signal,
+    responseType: call.responseType,
+    timeout: call.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+  });
+  return response.data;
+}
+
+// A 401 is among them, since only the real server may sign this phone out.
+function castsDoubtOnRoute({ status }) {
+  return status === 0 || status === 401 || GATEWAY_FAILURES.includes(status);
+}
+
+/** A client with no token, for an address that is not paired yet. */
+export function createPublicClient({ http, base, name }) {
+  return withMethods(call =>
+    send(http, base, call).catch(error => {
+      throw error.response?.status
+        ? toApiError(error, name)
+        : noAnswer('offline', name);
+    }),
+  );
+}
+
+/**
+ * The paired server's client. `get`, `post`, `put`, `patch` and `delete` take
+ * `(path, { params, body, headers, signal, timeoutMs, responseType,
+ * isRepeatable })`, resolve to the body and throw an `ApiError`. When a route
+ * dies under a call, the call is sent again by the next route, unless it is a
+ * POST or PATCH that is not marked `isRepeatable`.
+ *
+ * `identify` resolves to the id of the profile that a call is made for, and
+ * `onRefusal(error, profileId)` hears of every call that the server refuses.
+ */
+export function createClient({
+  http,
+  session,
+  transport,
+  identify,
+  onRefusal,
+}) {
+  const serverName = () => session.get().server?.name ?? 'Your server';
+
+  // A slow answer is waited for, as long as its address still proves itself.
+  async function sendWatched(base, call) {
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(async () => {
+      if ((await transport.confirm()) !== base) {
+        abort();
+      }
+    }, SUSPICIOUS_WAIT_MS);
+    call.signal?.addEventListener('abort', abort);
+    try {
+      return await send(http, base, { ...call, signal: controller.signal });
+    } finally {
+      clearTimeout(timer);
+      call.signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  function stopIfUnwanted({ signal, serverId }) {
+    if (signal?.aborted || serverId !== session.get().server?.id) {
+      throw noAnswer('cancelled');
+    }
+  }
+
+  async function deliver(base, call) {
+    stopIfUnwanted(call);
+    if (!base) {
+      throw noAnswer('offline', serverName());
+    }
+    try {
+      const body = await sendWatched(base, call);
+      transport.noteAnswer(base);
+      return body;
+    } catch (thrown) {
+      stopIfUnwanted(call);
+      return recover(toApiError(thrown, serverName()), base, call);
+    }
+  }
+
+  async function recover(error, base, call) {
+    const nextBase = castsDoubtOnRoute(error)
+      ? await transport.confirm()
+      : base;
+    if (nextBase === base) {
+      throw error;
+    }
+    if (nextBase && !call.isRepeatable) {
+      throw noAnswer('dropped', serverName());
+    }
+    return deliver(nextBase, { ...call, isRepeatable: false });
+  }
+
+  async function request(options) {
+    const serverId = session.get().server?.id;
+    const [profileId, token] = await Promise.all([
+      identify?.(),
+      session.readToken(),
+    ]);
+    const call = {
+      isRepeatable: REPEATABLE_METHODS.includes(options.method),
+      ...options,
+      serverId,
+      headers: {
+        ...options.headers,
+        Authorization: `Bearer ${token}`,
+        ...(profileId && { 'X-Profile-Id': profileId }),
+      },
+    };
+    try {
+      return await deliver(await transport.resolve(), call);
+    } catch (error) {
+      if (error.status === 401) {
+        await session.revoke(token);
+      } else if (error.status) {
+        onRefusal?.(error, profileId);
+      }
+      throw error;
+    }
+  }
+
+  /** Makes an address from the server absolute, for the route in use. */
+  function addressOf(url) {
+    const isRelative = url && !/^[a-z][a-z\d+.-]*:/i.test(url);
+    return isRelative ? transport.get().base + url : url;
+  }
+
+  return { ...withMethods(request), addressOf };
+}

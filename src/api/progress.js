@@ -1,0 +1,2 @@
+export const saveProgress = (client, entry) =>
+  client.put('progress', { body: entry });

@@ -1,0 +1,29 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+
+const NONCE_BYTES = 16;
+
+/**
+ * Gives `holdsKey({ base, publicKey, timeoutMs })`, which asks an address to
+ * sign a fresh nonce. It sends nothing secret, and resolves to false for
+ * silence, a stranger or a wrong signature alike.
+ */
+export function createKeyCheck({ http, randomBytes }) {
+  return async function holdsKey({ base, publicKey, timeoutMs }) {
+    const nonce = bytesToHex(randomBytes(NONCE_BYTES));
+    try {
+      const { data } = await http.post(
+        `${base}server/proof`,
+        { nonce },
+        { timeout: timeoutMs },
+      );
+      return ed25519.verify(
+        hexToBytes(data.signature),
+        utf8ToBytes(`porchlight-proof:${nonce}`),
+        hexToBytes(publicKey),
+      );
+    } catch {
+      return false;
+    }
+  };
+}

@@ -1,0 +1,55 @@
+export const DEFAULT_PORT = 8484;
+const HIGHEST_PORT = 65535;
+
+// React Native's URL checks nothing and misreads IPv6 hosts, hence a pattern.
+const ADDRESS =
+  /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^\s?#]*)?(?:[?#]\S*)?$/i;
+const RELAY_PATH = /\/h\/[^/]+\/$/;
+const PAIRING_LINK = /^porchlight:\/\/pair\/?\?(.*)$/i;
+
+/**
+ * The base addresses that typed text may mean, likeliest first, or none. It
+ * takes a host, a host and port, or a pasted URL.
+ */
+export function basesFor(text) {
+  const match = ADDRESS.exec(text.trim());
+  if (!match || Number(match[3]) > HIGHEST_PORT) {
+    return [];
+  }
+  const [, typedScheme, typedHost, port, typedPath = ''] = match;
+  const host = typedHost.toLowerCase();
+  const path = typedPath.endsWith('/') ? typedPath : `${typedPath}/`;
+  const isRelay = RELAY_PATH.test(path);
+  const scheme = typedScheme?.toLowerCase() ?? (isRelay ? 'https' : 'http');
+  const at = suffix => `${scheme}://${host}${suffix}${path}`;
+
+  if (port) {
+    return [at(`:${port}`)];
+  }
+  return scheme === 'http' && !isRelay
+    ? [at(`:${DEFAULT_PORT}`), at('')]
+    : [at('')];
+}
+
+/** The base address of a server that discovery found. */
+export function baseOfFound({ host, port }) {
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}/`;
+}
+
+/** The part of a base address that people recognise: its host and port. */
+export const hostOf = base => base.split('/')[2];
+
+export const isRelayBase = base => RELAY_PATH.test(base);
+
+/** `{ base, code }` from a pairing link, or null for anything else. */
+export function readPairingLink(link) {
+  const query = PAIRING_LINK.exec(link.trim())?.[1];
+  try {
+    const params = new URLSearchParams(query ?? '');
+    const [base] = basesFor(params.get('address') ?? '');
+    return base ? { base, code: params.get('code') || undefined } : null;
+  } catch {
+    // React Native's URLSearchParams throws on a broken percent escape.
+    return null;
+  }
+}

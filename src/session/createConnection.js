@@ -1,0 +1,35 @@
+import { createClient } from '../api/createClient';
+import { createKeyCheck } from '../api/proof';
+import { Transport } from '../api/Transport';
+import { createOfflinePins } from './createOfflinePins';
+import { createPairing } from './createPairing';
+import { createProfileAccess } from './createProfileAccess';
+import { createProfiles } from './createProfiles';
+
+/** Wires the parts that reach the server and say who is calling. */
+export function createConnection({ platform, session, http }) {
+  const { network, discovery, randomBytes, deviceName } = platform;
+  const holdsKey = createKeyCheck({ http, randomBytes });
+  const transport = new Transport({ session, network, discovery, holdsKey });
+  const clientWith = hooks =>
+    createClient({ http, session, transport, ...hooks });
+
+  const deviceClient = clientWith();
+  // The Profile picker acts for the owner without entering that profile.
+  const ownerClient = clientWith({
+    identify: () =>
+      access.identify().then(id => id ?? session.get().grantedProfileId),
+  });
+  const offlinePins = createOfflinePins(platform);
+  const access = createProfileAccess({ session, deviceClient, offlinePins });
+
+  return {
+    transport,
+    client: clientWith({
+      identify: access.identify,
+      onRefusal: access.onRefusal,
+    }),
+    pairing: createPairing({ http, session, deviceClient, deviceName }),
+    profiles: createProfiles({ session, access, deviceClient, ownerClient }),
+  };
+}

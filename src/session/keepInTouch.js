@@ -1,0 +1,57 @@
+import { AppState } from 'react-native';
+
+/**
+ * Looks for the server whenever the phone may have moved, and catches up with
+ * it whenever it is back. Returns a function that stops all of that.
+ */
+export function keepInTouch(services) {
+  const { platform, session, transport, views, progress } = services;
+  const { pairing, profiles, idleLock } = services;
+  let serverId = session.get().server?.id;
+  let { link } = transport.get();
+
+  // Nobody waits for these, and the next reconnect tries them again.
+  function catchUp() {
+    if (serverId) {
+      Promise.allSettled([
+        pairing.refreshServer(),
+        profiles.refresh(),
+        progress.sync(),
+      ]);
+    }
+  }
+
+  function onSessionChange() {
+    if (session.get().server?.id !== serverId) {
+      serverId = session.get().server?.id;
+      transport.reset();
+    }
+  }
+
+  function onRouteChange() {
+    const wasOffline = link === 'offline';
+    link = transport.get().link;
+    if (wasOffline && link !== 'offline') {
+      catchUp();
+      views.invalidate();
+    }
+  }
+
+  const appState = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      idleLock.check();
+      transport.recheck();
+      catchUp();
+    }
+  });
+  const stops = [
+    () => appState.remove(),
+    session.subscribe(onSessionChange),
+    session.onReset(progress.sync),
+    transport.subscribe(onRouteChange),
+    platform.network.subscribe(() => transport.recheck()),
+  ];
+  catchUp();
+
+  return () => stops.forEach(stop => stop());
+}

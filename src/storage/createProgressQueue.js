@@ -1,0 +1,88 @@
+import { saveProgress } from '../api/progress';
+import { KEYS } from './keys';
+
+const RETRY_MS = 30_000;
+// A refusal can pass: the item may be on a drive that is unplugged today.
+const KEEP_REFUSED_MS = 30 * 24 * 60 * 60_000;
+const REFUSALS = [400, 404, 422];
+
+/**
+ * Progress is stored first and sent second, so that neither a dead network nor
+ * a killed app loses it. Each profile has a queue with one entry for an item.
+ */
+export function createProgressQueue({ storage, session, client }) {
+  const refusedItemIds = new Set();
+  let syncing = Promise.resolve();
+  let retryTimer;
+  let lastStampMs = 0;
+
+  session.onReset(() => refusedItemIds.clear());
+
+  const read = owner => storage.read(KEYS.progressQueue(owner)) ?? {};
+
+  function remove(owner, { itemId, updatedAt }) {
+    const { [itemId]: queued, ...others } = read(owner);
+    if (queued?.updatedAt === updatedAt) {
+      storage.write(KEYS.progressQueue(owner), others);
+    }
+  }
+
+  function setAside(owner, entry) {
+    refusedItemIds.add(entry.itemId);
+    if (session.serverNow() - Date.parse(entry.updatedAt) > KEEP_REFUSED_MS) {
+      remove(owner, entry);
+    }
+  }
+
+  async function send(owner, entry) {
+    try {
+      await saveProgress(client, entry);
+      remove(owner, entry);
+    } catch (error) {
+      if (REFUSALS.includes(error.status)) {
+        setAside(owner, entry);
+      } else if (!error.isOffline) {
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(sync, RETRY_MS);
+      }
+    }
+  }
+
+  async function sendAll() {
+    const owner = session.owner();
+    for (const entry of owner ? Object.values(read(owner)) : []) {
+      if (session.isOpenFor(owner) && !refusedItemIds.has(entry.itemId)) {
+        await send(owner, entry);
+      }
+    }
+  }
+
+  /** Resolves once the queue has been tried. What failed stays queued. */
+  function sync() {
+    syncing = syncing.then(sendAll, sendAll);
+    return syncing;
+  }
+
+  /** Pass `owner` for a report that may come after its profile has closed. */
+  function report({ itemId, positionSec, ...rest }, owner = session.owner()) {
+    if (owner) {
+      // The latest stamp wins on the server, so two reports never share one.
+      lastStampMs = Math.max(session.serverNow(), lastStampMs + 1);
+      const updatedAt = new Date(lastStampMs).toISOString();
+      refusedItemIds.delete(itemId);
+      storage.write(KEYS.progressQueue(owner), {
+        ...read(owner),
+        [itemId]: { ...rest, itemId, positionSec, updatedAt },
+      });
+    }
+    return sync();
+  }
+
+  /** `{ positionSec, updatedAt }` that the server has yet to hear, if any. */
+  function queuedFor(itemId) {
+    const owner = session.owner();
+    return owner ? read(owner)[itemId] : undefined;
+  }
+
+  return { report, sync, queuedFor, stop: () => clearTimeout(retryTimer) };
+}

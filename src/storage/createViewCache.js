@@ -1,0 +1,33 @@
+import { KEYS } from './keys';
+
+const LIMITS = { maxViews: 400, maxCharacters: 6_000_000 };
+
+/** Stored answers of the server. Past a limit, the stalest ones go first. */
+export function createViewCache(storage, { maxViews, maxCharacters } = LIMITS) {
+  // A Map keeps its insertion order, so the first entry is the stalest.
+  const sizes = new Map(storage.read(KEYS.viewSizes));
+
+  function trim() {
+    let characters = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+    for (const [name, size] of sizes) {
+      if (sizes.size <= maxViews && characters <= maxCharacters) {
+        return;
+      }
+      storage.remove({ name });
+      sizes.delete(name);
+      characters -= size;
+    }
+  }
+
+  return {
+    read: (owner, viewKey) => storage.read(KEYS.view(owner, viewKey)),
+
+    write(owner, viewKey, data) {
+      const key = KEYS.view(owner, viewKey);
+      sizes.delete(key.name);
+      sizes.set(key.name, storage.write(key, data));
+      trim();
+      storage.write(KEYS.viewSizes, [...sizes]);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+export const serverFolder = serverId => `servers/${serverId}/`;
+
+export const profileFolder = ({ serverId, profileId }) =>
+  `${serverFolder(serverId)}profiles/${profileId}/`;
+
+const onPhone = (name, version) => ({ name, version });
+
+const inProfile = (owner, name, version) => ({
+  name: profileFolder(owner) + name,
+  version,
+});
+
+/**
+ * Everything that the app keeps in key-value storage. Raise a key's version
+ * when its shape changes: what an older version wrote then reads as absent.
+ * An `owner` is `{ serverId, profileId }`.
+ */
+export const KEYS = {
+  settings: onPhone('settings', 1),
+  session: onPhone('session', 1),
+  lastActiveAt: onPhone('lastActiveAt', 1),
+  viewSizes: onPhone('viewSizes', 1),
+  view: (owner, viewKey) => inProfile(owner, `views/${viewKey}`, 1),
+  profileValues: owner => inProfile(owner, 'values', 1),
+  progressQueue: owner => inProfile(owner, 'progressQueue', 1),
+};
+
+/** Everything that the app keeps in the keychain. */
+export const SECRETS = {
+  token: 'deviceToken',
+  pinVerifiers: 'pinVerifiers',
+};
