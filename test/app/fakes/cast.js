@@ -1,8 +1,8 @@
+import { createStore } from '../../../src/lib/createStore';
 import {
   DISPLAY_CAPABILITIES,
   NOT_CASTING,
 } from '../../../src/platform/castState';
-import { createEmitter } from '../../../src/platform/createEmitter';
 
 const DISPLAY = { id: 'display-1', name: 'Living room TV' };
 
@@ -11,20 +11,15 @@ const DISPLAY = { id: 'display-1', name: 'Living room TV' };
  * what was loaded, and `update({ positionSec })` is news from the display.
  */
 export function createFakeCast() {
-  const { subscribe, emit } = createEmitter();
-  let state = NOT_CASTING;
-
-  function update(changes) {
-    state = { ...state, ...changes };
-    emit(state);
-  }
+  const { get, set, subscribe } = createStore(NOT_CASTING);
+  const update = changes => set({ ...get(), ...changes });
 
   const cast = {
     isStarted: false,
     media: null,
     update,
     subscribe,
-    current: () => state,
+    current: get,
     capabilities: async () => DISPLAY_CAPABILITIES,
     async findDisplays() {
       cast.isStarted = true;

@@ -1,15 +1,8 @@
-import { createEmitter } from '../../../src/platform/createEmitter';
+import { NETWORKS } from '../../../dev/preview/standIns/network';
+import { createStore } from '../../../src/lib/createStore';
 
 /** Starts on Wi-Fi. `change('wifi' | 'cellular' | 'none')` moves it. */
 export function createFakeNetwork() {
-  const { subscribe, emit } = createEmitter();
-  let state = { isConnected: true, isCellular: false };
-  return {
-    current: () => state,
-    subscribe,
-    change(kind) {
-      state = { isConnected: kind !== 'none', isCellular: kind === 'cellular' };
-      emit(state);
-    },
-  };
+  const { get, set, subscribe } = createStore(NETWORKS.wifi);
+  return { current: get, subscribe, change: kind => set(NETWORKS[kind]) };
 }

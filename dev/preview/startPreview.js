@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { build, createServer, preview } from 'vite';
+import { createViteConfig } from './viteConfig';
+
+const LOOPBACK = '127.0.0.1';
+
+/** Serves the app from its sources, reloading as they change. */
+export async function startPreview({ host = LOOPBACK, port, serverUrl }) {
+  // With a server of its own, Vite would end this whole process on a signal.
+  const server = http.createServer();
+  await once(server.listen(port, host), 'listening');
+  const vite = await createServer({
+    ...createViteConfig({ serverUrl }),
+    server: { middlewareMode: true, hmr: { server }, allowedHosts: [host] },
+  });
+  server.on('request', vite.middlewares);
+  return {
+    url: `http://${host}:${server.address().port}`,
+    async close() {
+      await vite.close();
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
+
+/** Bundles the app into `outDir`. One build serves any server. */
+export async function buildPreview({ outDir }) {
+  await build({
+    ...createViteConfig(),
+    build: {
+      outDir,
+      emptyOutDir: true,
+      target: 'esnext',
+      minify: false,
+      reportCompressedSize: false,
+    },
+  });
+}
+
+/** Serves a build on loopback, for the server at `serverUrl`. */
+export async function servePreview({ outDir, port = 0, serverUrl }) {
+  const server = await preview({
+    ...createViteConfig({ serverUrl }),
+    build: { outDir },
+    preview: { host: LOOPBACK, port, strictPort: true },
+  });
+  return {
+    url: `http://${LOOPBACK}:${server.httpServer.address().port}`,
+    close: () => server.close(),
+  };
+}
