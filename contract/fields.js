@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const id = z.guid('That is not a known id.');
+
+/** A name that a person types, such as a profile's or a playlist's. */
+export const typedName = maxLength =>
+  z
+    .string('Enter a name.')
+    .trim()
+    .min(1, 'Enter a name.')
+    .max(maxLength, `Keep the name to ${maxLength} characters.`);
+
+export const MAX_PAGE_SIZE = 200;
+
+/** The query of every list that can grow. */
+export const pageQuery = z.object({
+  cursor: z.string().max(4000).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(60),
+});

@@ -1,0 +1,28 @@
+-- Up Migration
+
+create table progress (
+  profile_id uuid not null references profiles on delete cascade,
+  item_id uuid not null references items on delete cascade,
+  position_sec double precision not null default 0,
+  -- Whether this position is at the item's end.
+  finished boolean not null default false,
+  -- When it was last seen to the end. Starting it again leaves this as it is.
+  watched_at timestamptz,
+  updated_at timestamptz not null,
+  primary key (profile_id, item_id)
+);
+
+create index progress_by_item on progress (item_id);
+
+create table favorites (
+  profile_id uuid not null references profiles on delete cascade,
+  item_id uuid not null references items on delete cascade,
+  created_at timestamptz not null default now(),
+  primary key (profile_id, item_id)
+);
+
+create index favorites_by_item on favorites (item_id);
+
+-- Down Migration
+
+drop table favorites, progress;

@@ -1,0 +1,18 @@
+import { Global, Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { AccessGuard } from './access.guard';
+import { AccessRepository } from './access.repository';
+import { AccessService } from './access.service';
+import { Tickets } from './tickets';
+
+@Global()
+@Module({
+  providers: [
+    AccessRepository,
+    AccessService,
+    Tickets,
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
+  exports: [AccessService, Tickets],
+})
+export class AccessModule {}

@@ -1,0 +1,56 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+import { allowedFor } from './visibility';
+
+const selectViewer = (isDevice, isProfile) => sql`
+  select d.id as device_id, s.edition,
+    d.last_seen_at < now() - interval '1 minute' as was_away,
+    array(
+      select id from sources where needs_studio and s.edition <> 'studio'
+    ) as hidden_source_ids,
+    (
+      select json_build_object(
+        'id', p.id, 'isOwner', p.is_owner, 'ageLimit', p.age_limit,
+        'allowUnrated', p.allow_unrated, 'sourceIds', p.source_ids
+      )
+      from profiles p where ${isProfile}
+    ) as profile
+  from devices d, server_settings s
+  where ${isDevice}`;
+
+@Injectable()
+@Dependencies(Database)
+export class AccessRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** The profile counts only where it is the one that is open on the device. */
+  viewerByToken(tokenHash, profileId) {
+    return this.db.one(
+      selectViewer(
+        sql`d.token_hash = ${tokenHash}`,
+        sql`p.id = d.profile_id and p.id::text = ${profileId}`,
+      ),
+    );
+  }
+
+  viewerByIds(deviceId, profileId) {
+    return this.db.one(
+      selectViewer(sql`d.id = ${deviceId}`, sql`p.id = ${profileId}`),
+    );
+  }
+
+  markSeen(deviceId) {
+    return this.db.run(
+      sql`update devices set last_seen_at = now() where id = ${deviceId}`,
+    );
+  }
+
+  allowedItem(viewer, itemId) {
+    return this.db.one(sql`
+      select i.id, i.kind, i.title, i.parent_id, i.duration_sec, i.missing
+      from items i where i.id = ${itemId} and ${allowedFor(viewer)}`);
+  }
+}

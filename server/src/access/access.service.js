@@ -1,0 +1,68 @@
+import {
+  Dependencies,
+  ForbiddenException,
+  Injectable,
+  NotFoundException,
+} from '@nestjs/common';
+import { AccessRepository } from './access.repository';
+import { digestOf } from './secrets';
+import { Tickets } from './tickets';
+
+export function requireOwner(viewer) {
+  if (!viewer.profile?.isOwner) {
+    throw new ForbiddenException("Only the household's owner can do that.");
+  }
+}
+
+@Injectable()
+@Dependencies(AccessRepository, Tickets)
+export class AccessService {
+  constructor(repository, tickets) {
+    this.repository = repository;
+    this.tickets = tickets;
+  }
+
+  /** The viewer behind a device token, or null. */
+  async identify(token, profileId) {
+    const found = await this.repository.viewerByToken(
+      digestOf(token),
+      profileId,
+    );
+    if (found?.wasAway) {
+      await this.repository.markSeen(found.deviceId);
+    }
+    return found;
+  }
+
+  async redeem(purpose, ticket) {
+    const { deviceId, profileId, itemId, details } = this.tickets.read(
+      purpose,
+      ticket,
+    );
+    const viewer = await this.repository.viewerByIds(deviceId, profileId);
+    if (!viewer?.profile) {
+      throw new ForbiddenException(
+        'This address belongs to a device or profile that is gone.',
+      );
+    }
+    await this.requireItem(viewer, itemId);
+    return { viewer, ticket: { ...details, itemId } };
+  }
+
+  /**
+   * `{ id, kind, title, parentId, durationSec, missing }` of an item that the
+   * viewer may see. A hidden item gets the same answer as one that never was.
+   */
+  async requireItem(viewer, itemId, { mayBeMissing = false } = {}) {
+    const item = await this.repository.allowedItem(viewer, itemId);
+    if (!item) {
+      throw new NotFoundException('That item is not in the library.');
+    }
+    if (item.missing && !mayBeMissing) {
+      throw new NotFoundException(
+        'The file is missing. It may have been moved or deleted on the server.',
+      );
+    }
+    return item;
+  }
+}

@@ -1,0 +1,50 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from './access/access.module';
+import { ArtworkModule } from './artwork/artwork.module';
+import { CoreModule } from './core/core.module';
+import { DiscoveryModule } from './discovery/discovery.module';
+import { EditsModule } from './edits/edits.module';
+import { FavoritesModule } from './favorites/favorites.module';
+import { HomeModule } from './home/home.module';
+import { IdentityModule } from './identity/identity.module';
+import { IntrosModule } from './intros/intros.module';
+import { ItemsModule } from './items/items.module';
+import { LibraryModule } from './library/library.module';
+import { PairingModule } from './pairing/pairing.module';
+import { PlaybackModule } from './playback/playback.module';
+import { PreviewsModule } from './previews/previews.module';
+import { ProfilesModule } from './profiles/profiles.module';
+import { ProgressModule } from './progress/progress.module';
+import { ScannerModule } from './scanner/scanner.module';
+import { SearchModule } from './search/search.module';
+import { SourcesModule } from './sources/sources.module';
+import { SubtitlesModule } from './subtitles/subtitles.module';
+
+@Module({
+  imports: [
+    AccessModule,
+    IdentityModule,
+    DiscoveryModule,
+    PairingModule,
+    ProfilesModule,
+    SourcesModule,
+    ScannerModule,
+    ArtworkModule,
+    ItemsModule,
+    LibraryModule,
+    SearchModule,
+    HomeModule,
+    ProgressModule,
+    FavoritesModule,
+    EditsModule,
+    PlaybackModule,
+    SubtitlesModule,
+    IntrosModule,
+    PreviewsModule,
+  ],
+})
+export class AppModule {
+  static with(core) {
+    return { module: AppModule, imports: [CoreModule.with(core)] };
+  }
+}

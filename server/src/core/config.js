@@ -1,0 +1,55 @@
+import path from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { DEFAULT_PORT } from '../../../contract/pairing';
+import { SetupError } from './setupError';
+
+const port = name => {
+  const rule = `${name} must be a port number from 0 to 65535.`;
+  return z.coerce.number(rule).int(rule).min(0, rule).max(65535, rule);
+};
+
+const environment = z.object({
+  DATABASE_URL: z.string(
+    'DATABASE_URL is not set. Set it to a PostgreSQL database, such as postgres://localhost/porchlight.',
+  ),
+  PORCHLIGHT_HOST: z.string().default('0.0.0.0'),
+  PORCHLIGHT_PORT: port('PORCHLIGHT_PORT').default(DEFAULT_PORT),
+  PORCHLIGHT_CONSOLE_PORT: port('PORCHLIGHT_CONSOLE_PORT').default(
+    DEFAULT_PORT + 1,
+  ),
+  PORCHLIGHT_DATA_DIR: z
+    .string()
+    .default(envPaths('porchlight', { suffix: '' }).data),
+});
+
+export class Config {
+  /** Web origins whose pages may use the API. A phone sends no origin. */
+  trustedOrigins = [];
+  logLevel = 'info';
+
+  constructor(values) {
+    Object.assign(this, values);
+  }
+
+  /** A path inside the data folder. */
+  dataPath(...parts) {
+    return path.resolve(this.dataDir, ...parts);
+  }
+}
+
+/** The values for a Config, from environment variables. */
+export function readSettings(env) {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new SetupError(error.issues[0].message);
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    host: data.PORCHLIGHT_HOST,
+    port: data.PORCHLIGHT_PORT,
+    consolePort: data.PORCHLIGHT_CONSOLE_PORT,
+    dataDir: data.PORCHLIGHT_DATA_DIR,
+  };
+}

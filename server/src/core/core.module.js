@@ -1,0 +1,31 @@
+import { Module } from '@nestjs/common';
+import { Ffmpeg } from '../ffmpeg/ffmpeg';
+import { Jobs } from '../jobs/jobs';
+import { JobsRepository } from '../jobs/jobs.repository';
+import { Clock } from './clock';
+import { Config } from './config';
+import { Database } from './database';
+import { Keys } from './keys';
+import { Log } from './log';
+
+/** What every feature may inject without importing a module. */
+@Module({})
+export class CoreModule {
+  static with({ config, clock, database, log }) {
+    const shared = [
+      { provide: Config, useValue: config },
+      { provide: Clock, useValue: clock },
+      { provide: Database, useValue: database },
+      { provide: Keys, useValue: new Keys(config) },
+      { provide: Log, useValue: log },
+      Ffmpeg,
+      Jobs,
+    ];
+    return {
+      module: CoreModule,
+      global: true,
+      providers: [...shared, JobsRepository],
+      exports: shared,
+    };
+  }
+}

@@ -1,0 +1,84 @@
+import os from 'node:os';
+import pg from 'pg';
+
+const { INT8, NUMERIC, TIMESTAMP } = pg.types.builtins;
+
+// pg falls back on $USER alone, which services and containers often lack.
+pg.defaults.user ??= os.userInfo().username;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+// A time with no zone stays text, so that the server's zone never shifts it.
+types.setTypeParser(TIMESTAMP, text => text.replace(' ', 'T'));
+
+const camelCase = name =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** Runs `sql` templates. Rows come back with camelCase keys. */
+class Queries {
+  constructor(connection) {
+    this.connection = connection;
+  }
+
+  async many({ text, values }) {
+    const query = { text, values, rowMode: 'array' };
+    const { fields, rows } = await this.connection.query(query);
+    const keys = fields.map(field => camelCase(field.name));
+    return rows.map(cells => {
+      const row = {};
+      keys.forEach((key, column) => (row[key] = cells[column]));
+      return row;
+    });
+  }
+
+  /** The first row, or null. */
+  async one(query) {
+    const [row = null] = await this.many(query);
+    return row;
+  }
+
+  /** Resolves to the number of rows changed. */
+  async run({ text, values }) {
+    const { rowCount } = await this.connection.query(text, values);
+    return rowCount;
+  }
+}
+
+export class Database extends Queries {
+  constructor(databaseUrl, log) {
+    const pool = new pg.Pool({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 15_000,
+      types,
+    });
+    super(pool);
+    this.pool = pool;
+
+    // Without listeners, a restart of PostgreSQL would end the process.
+    pool.on('error', err => log.warn({ err }, 'Lost a database connection'));
+    pool.on('connect', client => client.on('error', () => {}));
+  }
+
+  /** Runs `work(queries)` in one transaction. */
+  async transaction(work) {
+    const client = await this.pool.connect();
+    try {
+      await client.query('begin');
+      const result = await work(new Queries(client));
+      await client.query('commit');
+      client.release();
+      return result;
+    } catch (error) {
+      await client.query('rollback').then(
+        () => client.release(),
+        broken => client.release(broken),
+      );
+      throw error;
+    }
+  }
+
+  close() {
+    return this.pool.end();
+  }
+}

@@ -1,0 +1,36 @@
+import crypto from 'node:crypto';
+import fs from 'node:fs';
+
+/** The server's one secret, an Ed25519 key in its data folder. */
+export class Keys {
+  #privateKey;
+
+  constructor(config) {
+    const file = config.dataPath('server-key.pem');
+    if (!fs.existsSync(file)) {
+      const { privateKey } = crypto.generateKeyPairSync('ed25519');
+      const pem = privateKey.export({ type: 'pkcs8', format: 'pem' });
+      fs.writeFileSync(`${file}.new`, pem, { mode: 0o600, flush: true });
+      fs.renameSync(`${file}.new`, file);
+    }
+    this.#privateKey = crypto.createPrivateKey(fs.readFileSync(file));
+  }
+
+  /** What a phone pins at pairing, in hex. */
+  get publicKey() {
+    const { x } = this.#privateKey.export({ format: 'jwk' });
+    return Buffer.from(x, 'base64url').toString('hex');
+  }
+
+  sign(text) {
+    return crypto
+      .sign(null, Buffer.from(text), this.#privateKey)
+      .toString('hex');
+  }
+
+  /** A 32-byte key for one purpose, such as signing addresses. */
+  derive(purpose) {
+    const { d } = this.#privateKey.export({ format: 'jwk' });
+    return Buffer.from(crypto.hkdfSync('sha256', d, '', purpose, 32));
+  }
+}

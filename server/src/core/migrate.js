@@ -1,0 +1,33 @@
+import path from 'node:path';
+import { runner } from 'node-pg-migrate';
+import { SetupError } from './setupError';
+
+const MIGRATIONS_DIR = path.join(__dirname, '..', '..', 'migrations');
+
+/** Says why PostgreSQL could not be reached, without repeating its password. */
+export function databaseSetupError(error) {
+  const cause = error.message || error.code;
+  const fix =
+    error.code === '3D000'
+      ? 'Create it with createdb, or change DATABASE_URL.'
+      : 'Check that it is running and that DATABASE_URL is right.';
+  return new SetupError(`Can't connect to PostgreSQL (${cause}). ${fix}`);
+}
+
+export async function migrate(database, log) {
+  const dbClient = await database.pool.connect().catch(error => {
+    throw databaseSetupError(error);
+  });
+  try {
+    await runner({
+      dbClient,
+      dir: MIGRATIONS_DIR,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      log: message => log.debug(message),
+    });
+  } finally {
+    dbClient.release(true);
+  }
+}

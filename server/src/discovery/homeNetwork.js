@@ -1,0 +1,28 @@
+import os from 'node:os';
+import ipaddr from 'ipaddr.js';
+
+const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
+
+const rangeOf = address =>
+  ipaddr.isValid(address) ? ipaddr.process(address).range() : null;
+
+export const isLoopback = host =>
+  host === 'localhost' || rangeOf(host) === 'loopback';
+
+/** Whether an IP address is this computer's own or one on a home network. */
+export const isHomeAddress = address => HOME_RANGES.includes(rangeOf(address));
+
+/** The addresses at which a server listening on `host` can be reached. */
+export function reachableHosts(host) {
+  if (rangeOf(host) !== 'unspecified') {
+    return [host];
+  }
+  const addresses = Object.values(os.networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  return addresses.length > 0 ? addresses : ['127.0.0.1'];
+}
+
+export const httpUrl = (host, port) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;

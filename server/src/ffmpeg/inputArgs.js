@@ -1,0 +1,27 @@
+// Only formats that hold their media themselves. A playlist saved as "film.mkv"
+// would otherwise make ffmpeg open whatever files and addresses it names.
+const SELF_CONTAINED_FORMATS = [
+  'aac,ac3,aiff,ape,asf,avi,caf,dsf,dts,dv,eac3,flac,flv,matroska,mov,mp3',
+  'mpc,mpc8,mpeg,mpegts,mpegvideo,mxf,ogg,rm,tta,w64,wav,wtv,wv',
+].join(',');
+
+const PROTOCOLS = { file: 'file', http: 'http,tcp', pipe: 'pipe' };
+
+/**
+ * The arguments that open an input: `file:<path>`, `pipe:0`, or an address on
+ * the server's own gateway. Options such as `-ss` go before them.
+ */
+export function inputArgs(input, { formats = SELF_CONTAINED_FORMATS } = {}) {
+  const protocols = PROTOCOLS[input.split(':', 1)[0]];
+  if (!protocols) {
+    throw new Error('An ffmpeg input starts with file:, pipe: or http:');
+  }
+  return [
+    '-protocol_whitelist',
+    protocols,
+    '-format_whitelist',
+    formats,
+    '-i',
+    input,
+  ];
+}

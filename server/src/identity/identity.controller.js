@@ -1,0 +1,46 @@
+import {
+  Body,
+  Controller,
+  Dependencies,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
+import { proofRequest } from '../../../contract/pairing';
+import { serverChanges } from '../../../contract/server';
+import { ForAnyone, ForOwner, Viewer } from '../access/marks';
+import { Args } from '../http/args';
+import { IdentityService } from './identity.service';
+
+@Controller('server')
+@Dependencies(IdentityService)
+export class IdentityController {
+  constructor(identity) {
+    this.identity = identity;
+  }
+
+  @Get()
+  @ForAnyone()
+  @Args(Viewer())
+  describe(viewer) {
+    return viewer
+      ? this.identity.describeToPaired()
+      : this.identity.describeToAnyone();
+  }
+
+  @Post('proof')
+  @HttpCode(200)
+  @ForAnyone()
+  @Args(Body({ schema: proofRequest }))
+  prove({ nonce }) {
+    return this.identity.prove(nonce);
+  }
+
+  @Patch()
+  @ForOwner()
+  @Args(Body({ schema: serverChanges }))
+  change(changes) {
+    return this.identity.change(changes);
+  }
+}

@@ -1,0 +1,26 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+@Injectable()
+@Dependencies(Database)
+export class IdentityRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  createOnce(name) {
+    return this.db.run(sql`
+      insert into server_settings (name) values (${name}) on conflict do nothing`);
+  }
+
+  read() {
+    return this.db.one(sql`select id, name, edition from server_settings`);
+  }
+
+  update({ name, edition }) {
+    return this.db.run(sql`
+      update server_settings
+      set name = coalesce(${name}, name), edition = coalesce(${edition}, edition)`);
+  }
+}

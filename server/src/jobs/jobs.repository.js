@@ -1,0 +1,33 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+@Injectable()
+@Dependencies(Database)
+export class JobsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  add(name, payload, { jobKey, queueName, priority, runAt, maxAttempts }) {
+    return this.db.run(sql`
+      select graphile_worker.add_job(
+        identifier => ${name}::text,
+        payload => ${JSON.stringify(payload)}::json,
+        job_key => ${jobKey}::text,
+        queue_name => ${queueName}::text,
+        priority => ${priority}::integer,
+        run_at => ${runAt}::timestamptz,
+        max_attempts => ${maxAttempts}::integer
+      )`);
+  }
+
+  /** A killed worker would otherwise keep its jobs for four hours. */
+  freeLocks() {
+    return this.db.run(sql`
+      select graphile_worker.force_unlock_workers(array(
+        select distinct locked_by from graphile_worker.jobs
+        where locked_by is not null
+      ))`);
+  }
+}

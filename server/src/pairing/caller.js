@@ -1,0 +1,35 @@
+import { createParamDecorator } from '@nestjs/common';
+import { isHomeAddress } from '../discovery/homeNetwork';
+
+// The relay's tunnel sets Via, as proxies set one of these.
+const PROXY_HEADERS = [
+  'via',
+  'forwarded',
+  'x-forwarded-for',
+  'x-forwarded-host',
+  'x-forwarded-proto',
+  'x-real-ip',
+];
+
+// A bare computer name, or one that the public DNS cannot hand out.
+const HOME_NAME =
+  /^[^.:]+$|\.(local|lan|home|home\.arpa|internal|localdomain)\.?$/i;
+
+const isHomeHost = (hostname = '') =>
+  HOME_NAME.test(hostname) || isHomeAddress(hostname.replace(/^\[|\]$/g, ''));
+
+/**
+ * Where a request to pair comes from. Relayed and proxied requests arrive from
+ * loopback too, so the address alone never makes a caller count as at home.
+ */
+export function describeCaller({ headers, hostname, socket }) {
+  const isAtHome =
+    isHomeAddress(socket.remoteAddress) &&
+    isHomeHost(hostname) &&
+    !PROXY_HEADERS.some(name => name in headers);
+  return { isAtHome, address: socket.remoteAddress, origin: headers.origin };
+}
+
+export const Caller = createParamDecorator((_, context) =>
+  describeCaller(context.switchToHttp().getRequest()),
+);

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { IdentityModule } from '../identity/identity.module';
+import { PairingController } from './pairing.controller';
+import { PairingRepository } from './pairing.repository';
+import { PairingService } from './pairing.service';
+
+@Module({
+  imports: [IdentityModule],
+  controllers: [PairingController],
+  providers: [PairingRepository, PairingService],
+  exports: [PairingService],
+})
+export class PairingModule {}

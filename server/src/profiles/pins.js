@@ -1,0 +1,31 @@
+import crypto from 'node:crypto';
+import { promisify } from 'node:util';
+
+const scrypt = promisify(crypto.scrypt);
+
+const KEY_BYTES = 32;
+const FAILURES_BEFORE_LOCKOUT = 5;
+const FIRST_LOCKOUT_MS = 60_000;
+const LONGEST_LOCKOUT_MS = 8 * 60 * 60_000;
+
+export async function hashPin(pin) {
+  const salt = crypto.randomBytes(16).toString('hex');
+  const key = await scrypt(pin, salt, KEY_BYTES);
+  return `scrypt:${salt}:${key.toString('hex')}`;
+}
+
+export async function pinMatches(pin, pinHash) {
+  const [, salt, expected] = pinHash.split(':');
+  const key = await scrypt(pin, salt, KEY_BYTES);
+  return crypto.timingSafeEqual(key, Buffer.from(expected, 'hex'));
+}
+
+/** When a profile opens again after so many wrong PINs in a row, or null. */
+export function lockoutEnd(failures, now) {
+  if (failures < FAILURES_BEFORE_LOCKOUT) {
+    return null;
+  }
+  const doubledMs =
+    FIRST_LOCKOUT_MS * 2 ** (failures - FAILURES_BEFORE_LOCKOUT);
+  return new Date(now.getTime() + Math.min(doubledMs, LONGEST_LOCKOUT_MS));
+}

@@ -1,0 +1,72 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
+import {
+  newProfile,
+  profileChanges,
+  sessionRequest,
+} from '../../../contract/profiles';
+import { ForDevice, ForOwner, Viewer } from '../access/marks';
+import { Args, IdParam } from '../http/args';
+import { ProfilesService } from './profiles.service';
+import { SessionsService } from './sessions.service';
+
+@Controller()
+@Dependencies(ProfilesService, SessionsService)
+export class ProfilesController {
+  constructor(profiles, sessions) {
+    this.profiles = profiles;
+    this.sessions = sessions;
+  }
+
+  @Get('profiles')
+  @ForDevice()
+  list() {
+    return this.profiles.list();
+  }
+
+  @Post('profiles')
+  @ForDevice()
+  @Args(Viewer(), Body({ schema: newProfile }))
+  create(viewer, fields) {
+    return this.profiles.create(viewer, fields);
+  }
+
+  @Patch('profiles/:id')
+  @ForOwner()
+  @Args(Viewer(), IdParam(), Body({ schema: profileChanges }))
+  change(viewer, id, changes) {
+    return this.profiles.change(id, changes, viewer.deviceId);
+  }
+
+  @Delete('profiles/:id')
+  @HttpCode(204)
+  @ForOwner()
+  @Args(IdParam())
+  remove(id) {
+    return this.profiles.remove(id);
+  }
+
+  @Post('profiles/:id/session')
+  @HttpCode(200)
+  @ForDevice()
+  @Args(Viewer(), IdParam(), Body({ schema: sessionRequest }))
+  open(viewer, id, { pin }) {
+    return this.sessions.open(viewer.deviceId, id, pin);
+  }
+
+  @Delete('session')
+  @HttpCode(204)
+  @ForDevice()
+  @Args(Viewer())
+  close(viewer) {
+    return this.sessions.close(viewer.deviceId);
+  }
+}

@@ -1,0 +1,67 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+@Injectable()
+@Dependencies(Database)
+export class ProfilesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  list() {
+    return this.db.many(sql`select * from profiles order by created_at`);
+  }
+
+  find(id) {
+    return this.db.one(sql`select * from profiles where id = ${id}`);
+  }
+
+  add({ name, avatar, isOwner, pinHash, ageLimit, allowUnrated, sourceIds }) {
+    return this.db.one(sql`
+      insert into profiles
+        (name, avatar, is_owner, pin_hash, age_limit, allow_unrated, source_ids)
+      values (
+        ${name}, ${avatar}, ${isOwner}, ${pinHash},
+        ${ageLimit}, ${allowUnrated}, ${sourceIds}
+      )
+      returning *`);
+  }
+
+  save(profile) {
+    return this.db.one(sql`
+      update profiles set
+        name = ${profile.name},
+        avatar = ${profile.avatar},
+        is_owner = ${profile.isOwner},
+        pin_hash = ${profile.pinHash},
+        age_limit = ${profile.ageLimit},
+        allow_unrated = ${profile.allowUnrated},
+        source_ids = ${profile.sourceIds}
+      where id = ${profile.id}
+      returning *`);
+  }
+
+  remove(id) {
+    return this.db.run(sql`delete from profiles where id = ${id}`);
+  }
+
+  setPinFailures(id, failures, lockedUntil) {
+    return this.db.run(sql`
+      update profiles
+      set pin_failures = ${failures}, pin_locked_until = ${lockedUntil}
+      where id = ${id}`);
+  }
+
+  /** Opens a profile on a device, or with null closes the one that is open. */
+  setOpenProfile(deviceId, profileId) {
+    return this.db.run(sql`
+      update devices set profile_id = ${profileId} where id = ${deviceId}`);
+  }
+
+  closeOnOtherDevices(profileId, deviceId) {
+    return this.db.run(sql`
+      update devices set profile_id = null
+      where profile_id = ${profileId} and id is distinct from ${deviceId}`);
+  }
+}

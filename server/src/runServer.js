@@ -1,0 +1,18 @@
+import { readSettings } from './core/config';
+import { exitWith } from './core/setupError';
+import { stopOnSignals } from './core/stopOnSignals';
+import { requireFfmpeg } from './ffmpeg/ffmpeg';
+import { startServer } from './startServer';
+
+/** `npm run server`: the server in the foreground, set up by the environment. */
+export async function runServer() {
+  try {
+    const settings = readSettings(process.env);
+    await requireFfmpeg();
+    const server = await startServer(settings);
+    stopOnSignals(server.stop);
+    console.log(`Porchlight is at ${server.url}`);
+  } catch (error) {
+    exitWith(error);
+  }
+}

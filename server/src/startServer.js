@@ -1,0 +1,61 @@
+import 'reflect-metadata';
+import fs from 'node:fs/promises';
+import { corsOptions } from './access/crossOrigin';
+import { AppModule } from './app.module';
+import { Clock } from './core/clock';
+import { Config } from './core/config';
+import { Database } from './core/database';
+import { createLog } from './core/log';
+import { migrate } from './core/migrate';
+import { listen, SetupError } from './core/setupError';
+import { DiscoveryService } from './discovery/discovery.service';
+import { httpUrl, reachableHosts } from './discovery/homeNetwork';
+import { createHttpApp } from './http/createHttpApp';
+import { publishOpenApi } from './http/openApi';
+import { Jobs } from './jobs/jobs';
+
+async function makeDataFolder({ dataDir }) {
+  await fs
+    .mkdir(dataDir, { recursive: true, mode: 0o700 })
+    .catch(({ code }) => {
+      throw new SetupError(
+        `Can't make the data folder ${dataDir} (${code}). Set PORCHLIGHT_DATA_DIR to a folder that you can write to.`,
+      );
+    });
+}
+
+async function createApi(core) {
+  const app = await createHttpApp(AppModule.with(core));
+  app.enableCors((request, answer) =>
+    answer(null, corsOptions(request, core.config.trustedOrigins)),
+  );
+  publishOpenApi(app);
+  await app.get(Jobs).migrate();
+  return app.init();
+}
+
+/** Starts the whole server from a Config's values: `{ app, url, stop }`. */
+export async function startServer(settings, { clock = new Clock() } = {}) {
+  const config = new Config(settings);
+  const log = createLog(config);
+  const database = new Database(config.databaseUrl, log);
+  await migrate(database, log);
+  await makeDataFolder(config);
+
+  const app = await createApi({ config, clock, database, log });
+  const port = await listen(app.getHttpServer(), {
+    host: config.host,
+    port: config.port,
+    setting: 'PORCHLIGHT_PORT',
+  });
+  await app.get(Jobs).start();
+  await app.get(DiscoveryService).advertise(port);
+
+  async function stop() {
+    await app.get(Jobs).stop();
+    await app.close();
+    await database.close();
+  }
+
+  return { app, url: httpUrl(reachableHosts(config.host)[0], port), stop };
+}

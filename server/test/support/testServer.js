@@ -1,0 +1,111 @@
+import { Clock } from '../../src/core/clock';
+import { Database } from '../../src/core/database';
+import { PairingService } from '../../src/pairing/pairing.service';
+import { startServer } from '../../src/startServer';
+import { createPhone } from './phone';
+import { scratchDatabase, scratchFolder } from './scratch';
+
+export const OWNER_PIN = '4821';
+
+/** A clock that runs, and that a test can move. */
+export class MovableClock extends Clock {
+  #aheadMs = 0;
+
+  now() {
+    return new Date(Date.now() + this.#aheadMs);
+  }
+
+  advance(ms) {
+    this.#aheadMs += ms;
+  }
+}
+
+/** The real server on loopback, with a database and a data folder of its own. */
+class TestServer {
+  clock = new MovableClock();
+  #running;
+
+  constructor(database, settings) {
+    this.database = database;
+    this.settings = {
+      databaseUrl: database.url,
+      host: '127.0.0.1',
+      port: 0,
+      consolePort: 0,
+      dataDir: scratchFolder(),
+      logLevel: 'error',
+      ...settings,
+    };
+  }
+
+  async switchOn() {
+    this.#running = await startServer(this.settings, { clock: this.clock });
+    this.app = this.#running.app;
+    this.url = this.#running.url;
+    this.consoleUrl = this.#running.consoleUrl;
+    this.db = this.app.get(Database);
+    this.stranger = createPhone(this.url);
+    this.settings.port = Number(new URL(this.url).port);
+  }
+
+  /** Stops it and keeps its data, so that it can be switched on again. */
+  async switchOff() {
+    await this.#running?.stop();
+    this.#running = null;
+  }
+
+  async restart() {
+    await this.switchOff();
+    await this.switchOn();
+  }
+
+  async stop() {
+    await this.switchOff();
+    await this.database.drop();
+  }
+
+  /** A newly paired phone, with no profile open. */
+  async pairPhone(deviceName = 'Test phone') {
+    const { code } = await this.app.get(PairingService).createCode();
+    const { body } = await this.stranger
+      .post('/pair', { deviceName, code })
+      .expect(201);
+    return createPhone(this.url, { token: body.token });
+  }
+
+  /** The same phone, with the profile open. */
+  async openProfile(phone, profile, pin) {
+    await phone.post(`/profiles/${profile.id}/session`, { pin }).expect(200);
+    return createPhone(this.url, { token: phone.token, profile });
+  }
+
+  async addOwner() {
+    const phone = await this.pairPhone("Owner's phone");
+    const { body } = await phone
+      .post('/profiles', { name: 'Owner', pin: OWNER_PIN })
+      .expect(201);
+    this.owner = await this.openProfile(phone, body, OWNER_PIN);
+  }
+
+  /** A phone with a new profile open, such as `{ name: 'Kid', ageLimit: 7 }`. */
+  async addViewer(fields = {}) {
+    const { body } = await this.owner
+      .post('/profiles', { name: 'Viewer', ...fields })
+      .expect(201);
+    return this.openProfile(await this.pairPhone(), body, fields.pin);
+  }
+}
+
+/** A server that nothing has paired with yet. */
+export async function startNewServer(settings) {
+  const server = new TestServer(await scratchDatabase(), settings);
+  await server.switchOn();
+  return server;
+}
+
+/** A server whose `owner` is a paired phone with the owner's profile open. */
+export async function startTestServer(settings) {
+  const server = await startNewServer(settings);
+  await server.addOwner();
+  return server;
+}

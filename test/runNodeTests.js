@@ -1,0 +1,33 @@
+// Runs node:test on the given files, and on every *.test.js in the given
+// folders. Node 20 takes no patterns, and would run support files as tests.
+const { spawnSync } = require('node:child_process');
+const os = require('node:os');
+const { globSync } = require('tinyglobby');
+
+const FILE_DEADLINE_MS = 10 * 60_000;
+
+const patterns = process.argv
+  .slice(2)
+  .map(target => (target.endsWith('.js') ? target : `${target}/**/*.test.js`));
+
+const files = globSync(patterns).sort();
+if (files.length === 0) {
+  throw new Error(`No tests match ${patterns.join(' ')}`);
+}
+
+// Each file starts a server, and many start ffmpeg or a browser as well.
+const filesAtOnce = Math.min(4, Math.ceil(os.availableParallelism() / 2));
+
+const { status } = spawnSync(
+  process.execPath,
+  [
+    `--require=${require.resolve('../server/register')}`,
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${filesAtOnce}`,
+    `--test-timeout=${FILE_DEADLINE_MS}`,
+    ...files,
+  ],
+  { stdio: 'inherit' },
+);
+process.exit(status ?? 1);
