@@ -6,8 +6,8 @@ import {
 } from '../../test/app/createTestServices';
 import { BLACK_HOLE } from '../../test/app/fakeNetwork';
 
-const NEW_HOME = { host: 'moved.test', port: 8484 };
-const NEW_HOME_URL = 'http://moved.test:8484/';
+const NEW_HOME = { host: 'moved.test', port: 7340 };
+const NEW_HOME_URL = 'http://moved.test:7340/';
 
 const pass = ms => jest.advanceTimersByTimeAsync(ms);
 const tokensSentTo = server =>

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { refuse } from './refuse';
+import { CODE_LENGTH, pairRequest } from '../../contract/pairing';
+import { parseOrRefuse, refuse } from './refuse';
 import { describeServer } from './server';
 
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -19,12 +20,13 @@ export function pairingRoutes({ route, state }) {
   }
 
   route('POST /pair', 'public', ({ body, isRelayed, now }) => {
-    if (body.code) {
-      spendCode(body.code.toUpperCase());
+    const { code, deviceName } = parseOrRefuse(pairRequest, body);
+    if (code) {
+      spendCode(code);
     } else if (isRelayed || !state.isPairingOpen) {
       refuse(403, 'This server needs a pairing code.');
     }
-    const device = { token: randomUUID(), name: body.deviceName };
+    const device = { token: randomUUID(), name: deviceName };
     state.devices.push(device);
     state.isPairingOpen = false;
     return {
@@ -39,7 +41,7 @@ export function pairingRoutes({ route, state }) {
 
   route('POST /pairing-codes', 'owner', ({ now }) => {
     const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
-    const code = Array.from({ length: 6 }, letter).join('');
+    const code = Array.from({ length: CODE_LENGTH }, letter).join('');
     state.pairingCodes.push(code);
     return { code, expiresAt: new Date(now + CODE_LIFE_MS).toISOString() };
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { refuse } from './refuse';
+import { newProfile, profileChanges } from '../../contract/profiles';
+import { parseOrRefuse, refuse } from './refuse';
 
 const WRONG_PINS_BEFORE_LOCKOUT = 5;
 
@@ -30,13 +31,19 @@ export function profileRoutes({ route, state }) {
     if (!isOwner && !profile?.isOwner) {
       refuse(403, 'Only the owner can do that.');
     }
-    const added = { id: randomUUID(), avatar: 'initial', ...body, isOwner };
+    const fields = parseOrRefuse(newProfile, body);
+    if (isOwner && !fields.pin) {
+      refuse(400, 'An owner needs a PIN.');
+    }
+    const added = { id: randomUUID(), avatar: 'lamp', ...fields, isOwner };
     state.profiles.push(added);
     return present(added);
   });
 
   route('PATCH /profiles/:id', 'owner', ({ params, body }) =>
-    present(Object.assign(find(params.id), body)),
+    present(
+      Object.assign(find(params.id), parseOrRefuse(profileChanges, body)),
+    ),
   );
 
   route('DELETE /profiles/:id', 'owner', ({ params }) => {

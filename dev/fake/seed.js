@@ -79,7 +79,7 @@ function makeAlbum() {
 export function seedState() {
   const profile = fields => ({
     id: randomUUID(),
-    avatar: 'initial',
+    avatar: 'lamp',
     ...fields,
   });
   return {

@@ -1,4 +1,5 @@
 import { sign } from 'node:crypto';
+import { proofText } from '../../contract/pairing';
 
 export function describeServer(state, now) {
   return { ...state.server, now: new Date(now).toISOString() };
@@ -12,7 +13,7 @@ export function serverRoutes({ route, state }) {
   });
 
   route('POST /server/proof', 'public', ({ body }) => {
-    const message = Buffer.from(`porchlight-proof:${body.nonce}`);
+    const message = Buffer.from(proofText(body.nonce));
     return {
       serverId: state.server.id,
       signature: sign(null, message, state.keys.privateKey).toString('hex'),

@@ -1,5 +1,6 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { proofText } from '../../contract/pairing';
 
 const NONCE_BYTES = 16;
 
@@ -19,7 +20,7 @@ export function createKeyCheck({ http, randomBytes }) {
       );
       return ed25519.verify(
         hexToBytes(data.signature),
-        utf8ToBytes(`porchlight-proof:${nonce}`),
+        utf8ToBytes(proofText(nonce)),
         hexToBytes(publicKey),
       );
     } catch {

@@ -1,4 +1,5 @@
-export const DEFAULT_PORT = 8484;
+import { DEFAULT_PORT } from '../../contract/pairing';
+
 const HIGHEST_PORT = 65535;
 
 // React Native's URL checks nothing and misreads IPv6 hosts, hence a pattern.

@@ -3,7 +3,7 @@ import { createServices } from '../../src/createServices';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakePlatform } from './fakePlatform';
 
-export const HOME_URL = 'http://den.test:8484/';
+export const HOME_URL = 'http://den.test:7340/';
 export const RELAY_URL = 'https://relay.test/h/den/';
 
 const running = new Set();
