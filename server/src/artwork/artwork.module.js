@@ -1,4 +1,8 @@
 import { Module } from '@nestjs/common';
+import { ArtworkAddresses } from './artworkAddresses';
 
-@Module({})
+@Module({
+  providers: [ArtworkAddresses],
+  exports: [ArtworkAddresses],
+})
 export class ArtworkModule {}

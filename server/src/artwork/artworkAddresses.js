@@ -1,0 +1,37 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Tickets } from '../access/tickets';
+
+export const ARTWORK_TICKET = 'artwork';
+
+/**
+ * Signed addresses of pictures, relative to the API's base. Each stays the same
+ * until its picture changes, and takes `?width=` in pixels.
+ */
+@Injectable()
+@Dependencies(Tickets)
+export class ArtworkAddresses {
+  constructor(tickets) {
+    this.tickets = tickets;
+  }
+
+  /** `role` is 'primary', 'backdrop' or 'logo'. Null where there is none. */
+  of(viewer, { id, artwork }, role = 'primary') {
+    return this.#address(viewer, id, artwork?.[role]);
+  }
+
+  /** The portrait of one of the item's `people`, or null. */
+  ofPerson(viewer, item, person) {
+    return this.#address(viewer, item.id, person.picture);
+  }
+
+  #address(viewer, itemId, picture) {
+    if (!picture) {
+      return null;
+    }
+    const ticket = this.tickets.issue(ARTWORK_TICKET, viewer, itemId, {
+      details: { revision: picture.revision },
+      isLasting: true,
+    });
+    return `artwork/${ticket}`;
+  }
+}
