@@ -3,6 +3,11 @@ export function joinFacts(...facts) {
   return facts.filter(Boolean).join(' · ');
 }
 
+/** Parts as one phrase for a screen reader, leaving out whatever is unknown. */
+export function joinSpoken(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** "1 movie", "12,400 movies". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;

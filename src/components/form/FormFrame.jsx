@@ -1,0 +1,70 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { layout, space } from '../../theme/tokens';
+
+/**
+ * A full-screen form that scrolls inside the safe area and above the keyboard,
+ * between a fixed `header` and a pinned `footer`. Short content can be `centered`.
+ */
+export function FormFrame({
+  header,
+  footer,
+  centered = false,
+  style,
+  contentStyle,
+  children,
+  ...scrollProps
+}) {
+  const insets = useSafeAreaInsets();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const start = { paddingTop: header ? 0 : insets.top + space.lg };
+  const end = {
+    paddingBottom: (useIsKeyboardOpen() ? 0 : insets.bottom) + space.lg,
+  };
+
+  // Android needs the padding too: an edge-to-edge window keeps its height.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, sides, style]}
+    >
+      {header}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          start,
+          !footer && end,
+          centered && styles.centered,
+          contentStyle,
+        ]}
+        {...scrollProps}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, end]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: layout.pageEdge,
+    paddingBottom: space.lg,
+  },
+  centered: { justifyContent: 'center' },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: layout.pageEdge,
+    paddingTop: space.md,
+  },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { pickFeature } from '../../lib/homeRules';
+import { layout } from '../../theme/tokens';
+import { Rail } from '../media/Rail';
+import { Arrive } from '../ui/Arrive';
+import { SectionHeading } from '../ui/SectionHeading';
+import { Txt } from '../ui/Txt';
+import { FeatureCard } from './FeatureCard';
+
+const RAIL_PROPS = {
+  continue: { shape: 'still' },
+  nextUp: { shape: 'still' },
+  recommended: { captionOf: item => item.reason },
+};
+
+function HomeRow({ id, title, items }) {
+  if (items.length > 0) {
+    return <Rail title={title} items={items} place={id} {...RAIL_PROPS[id]} />;
+  }
+  return (
+    <>
+      <SectionHeading title={title} />
+      <Txt variant="supporting" color="textMuted" style={styles.hint}>
+        Tap the heart on anything to keep it here.
+      </Txt>
+    </>
+  );
+}
+
+/** The feature card and the server's rows. Of the empty rows, only Favorites stays. */
+export function HomeRows({ rows }) {
+  const feature = pickFeature(rows);
+  const shownRows = rows.filter(
+    row => row.items.length > 0 || row.id === 'favorites',
+  );
+
+  return (
+    <View style={styles.sections}>
+      {feature && (
+        <Arrive>
+          <FeatureCard {...feature} />
+        </Arrive>
+      )}
+      {shownRows.map((row, index) => (
+        <Arrive key={row.id} step={index + 1}>
+          <HomeRow {...row} />
+        </Arrive>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: layout.sectionGap },
+  hint: { paddingHorizontal: layout.pageEdge },
+});

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useArtworkAddress } from '../../hooks/useArtworkAddress';
+import { aboutKind } from '../../lib/itemKinds';
+import { pictureUrlOf } from '../../lib/itemPicture';
+import { useTheme } from '../../theme/ThemeProvider';
+import { initialOf } from '../../utils/formatText';
+import { Txt } from '../ui/Txt';
+import { ArtworkStandIn } from './ArtworkStandIn';
+import { heightOf, shapes } from './shapes';
+
+/**
+ * An item's picture, `width` points wide in a 'poster', 'still', 'square' or
+ * 'circle' (its kind's by default), or its initial when there is none. `url`
+ * picks another of its pictures, `blur` softens it, and children lie on top.
+ */
+export function Artwork({
+  item,
+  shape = aboutKind(item.kind).shape,
+  width,
+  height = heightOf(shape, width),
+  radius = shapes[shape].radius,
+  url = pictureUrlOf(item, shape),
+  fit = aboutKind(item.kind).hasLogo ? 'contain' : 'cover',
+  blur,
+  style,
+  children,
+}) {
+  const { colors } = useTheme();
+  const address = useArtworkAddress(url, blur ? 1 : width);
+  const [failedAddress, setFailedAddress] = useState(null);
+  const hasPicture = Boolean(address) && address !== failedAddress;
+  const hasStandIn =
+    hasPicture &&
+    fit === 'cover' &&
+    url === item.artworkUrl &&
+    Boolean(item.thumbhash);
+  const initialSize = Math.min(width, height) * 0.42;
+  const well = {
+    width,
+    height,
+    borderRadius: radius,
+    backgroundColor: hasPicture ? colors.sunken : colors.brandWash,
+  };
+
+  return (
+    <View style={[styles.well, well, style]}>
+      {hasStandIn && <ArtworkStandIn thumbhash={item.thumbhash} />}
+      {hasPicture ? (
+        // The key keeps a recycled tile from showing its last item's picture.
+        <Image
+          key={address}
+          source={{ uri: address }}
+          resizeMode={fit}
+          blurRadius={blur}
+          accessibilityIgnoresInvertColors
+          onError={() => setFailedAddress(address)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Txt
+          aria-hidden
+          variant="displaySmall"
+          color="brand"
+          allowFontScaling={false}
+          style={{ fontSize: initialSize, lineHeight: initialSize * 1.3 }}
+        >
+          {blur ? '' : initialOf(item.title)}
+        </Txt>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,85 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { factsOf } from '../../lib/describeItem';
+import { aboutKind } from '../../lib/itemKinds';
+import { layout, radius, space } from '../../theme/tokens';
+import { IconButton } from '../ui/IconButton';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { MarkedArtwork } from './MarkedArtwork';
+import { shapes } from './shapes';
+import { useItemPress } from './useItemPress';
+
+/**
+ * An item in a list that spans the page: artwork, `name` and `caption` (text or
+ * nested Txt), any children under them, and a "more" button or `trailing`.
+ */
+export const ItemRow = memo(function ListedItem({
+  item,
+  shape = aboutKind(item.kind).shape,
+  artworkWidth = shapes[shape].rowWidth,
+  name = item.title,
+  caption = factsOf(item),
+  place,
+  onPress,
+  trailing,
+  style,
+  children,
+}) {
+  const { isWatched, showActions, pressProps } = useItemPress(item, {
+    onPress,
+    place,
+  });
+  const moreButton = showActions && (
+    <IconButton
+      icon={EllipsisVertical}
+      color="textHint"
+      label={`More for ${item.title}`}
+      onPress={showActions}
+    />
+  );
+
+  return (
+    <View style={[styles.row, style]}>
+      <Press feedback="row" style={styles.main} {...pressProps}>
+        <MarkedArtwork
+          item={item}
+          shape={shape}
+          width={artworkWidth}
+          radius={shape === 'circle' ? radius.pill : radius.thumbnail}
+          isWatched={isWatched}
+        />
+        <View style={styles.words}>
+          <Txt variant="itemName" numberOfLines={2}>
+            {name}
+          </Txt>
+          {Boolean(caption) && (
+            <Txt variant="supporting" color="textMuted" numberOfLines={2}>
+              {caption}
+            </Txt>
+          )}
+          {children}
+        </View>
+      </Press>
+      {trailing ?? moreButton}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: layout.pageEdge,
+    paddingRight: space.sm,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1, gap: space.hair },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../theme/tokens';
+import { Skeleton } from '../ui/Skeleton';
+import { heightOf, shapes } from './shapes';
+
+/** Holds the place of `count` item rows while they load. */
+export function ItemRowSkeleton({ shape = 'poster', count = 1 }) {
+  const { rowWidth, radius } = shapes[shape];
+  return Array.from({ length: count }, (_, index) => (
+    <View key={index} style={styles.row}>
+      <Skeleton
+        width={rowWidth}
+        height={heightOf(shape, rowWidth)}
+        radius={radius}
+      />
+      <View style={styles.words}>
+        <Skeleton width="65%" height={16} />
+        <Skeleton width="35%" height={12} />
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: layout.pageEdge,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1, gap: space.sm },
+});

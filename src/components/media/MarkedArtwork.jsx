@@ -1,0 +1,82 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { remainingSecOf } from '../../lib/describeItem';
+import { OverMedia } from '../../theme/ThemeProvider';
+import { MEDIA_SCRIM } from '../../theme/themes';
+import { opacity, space } from '../../theme/tokens';
+import { formatClock } from '../../utils/formatDuration';
+import { Badge } from '../ui/Badge';
+import { Disc } from '../ui/Disc';
+import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Artwork } from './Artwork';
+
+function Mark({ icon }) {
+  return (
+    <Disc size={22} fill={MEDIA_SCRIM}>
+      <Icon icon={icon} size={13} strokeWidth={2.6} />
+    </Disc>
+  );
+}
+
+/**
+ * Artwork with its watched tick, downloaded arrow, progress and running time.
+ * It dims while the item cannot play. The tile or row round it does the speaking.
+ */
+export function MarkedArtwork({
+  item,
+  isWatched,
+  showsDuration = false,
+  ...artworkProps
+}) {
+  const isOutOfReach = useSession().link === 'offline' && !item.isDownloaded;
+  return (
+    <Artwork
+      item={item}
+      style={isOutOfReach && styles.dimmed}
+      {...artworkProps}
+    >
+      <OverMedia>
+        <View style={styles.marks}>
+          {item.isDownloaded && <Mark icon={ArrowDown} />}
+          {isWatched && <Mark icon={Check} />}
+        </View>
+        {showsDuration && item.durationSec > 0 && (
+          <Badge
+            tone="scrim"
+            label={formatClock(item.durationSec)}
+            style={styles.duration}
+          />
+        )}
+        {remainingSecOf(item) > 0 && (
+          <ProgressBar
+            fraction={item.progress.positionSec / item.durationSec}
+            style={styles.progress}
+          />
+        )}
+      </OverMedia>
+    </Artwork>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: opacity.disabled },
+  marks: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    flexDirection: 'row',
+    gap: space.xxs,
+  },
+  duration: { position: 'absolute', right: space.sm, bottom: 10 },
+  progress: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderRadius: 0,
+    backgroundColor: MEDIA_SCRIM,
+  },
+});

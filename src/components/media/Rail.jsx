@@ -1,0 +1,60 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { aboutKind } from '../../lib/itemKinds';
+import { layout } from '../../theme/tokens';
+import { SectionHeading } from '../ui/SectionHeading';
+import { heightOf, shapes } from './shapes';
+import { Tile } from './Tile';
+
+const railHeightOf = shape => heightOf(shape, shapes[shape].railWidth);
+
+/**
+ * A titled row of tiles that scrolls sideways. Without a `shape`, each item
+ * takes its kind's and all share one height. `nameOf(item)`, `captionOf(item)`
+ * and `onPressItem(item)` replace what a tile does by itself.
+ */
+export function Rail({
+  title,
+  action,
+  items,
+  shape,
+  place,
+  nameOf,
+  captionOf,
+  onPressItem,
+  style,
+}) {
+  const shapeOf = item => shape ?? aboutKind(item.kind).shape;
+  const height = Math.max(...items.map(item => railHeightOf(shapeOf(item))));
+
+  const renderTile = ({ item }) => (
+    <Tile
+      item={item}
+      shape={shapeOf(item)}
+      width={Math.round(height * shapes[shapeOf(item)].ratio)}
+      name={nameOf?.(item)}
+      caption={captionOf?.(item)}
+      place={place}
+      onPress={onPressItem}
+    />
+  );
+
+  return (
+    <View style={style}>
+      {Boolean(title) && <SectionHeading title={title} action={action} />}
+      <FlatList
+        horizontal
+        aria-label={title}
+        data={items}
+        renderItem={renderTile}
+        initialNumToRender={5}
+        windowSize={5}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tiles}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: layout.tileGap, paddingHorizontal: layout.pageEdge },
+});

@@ -1,0 +1,85 @@
+import Play from 'lucide-react-native/icons/play';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  remainingSecOf,
+  tileCaptionOf,
+  tileNameOf,
+} from '../../lib/describeItem';
+import { aboutKind } from '../../lib/itemKinds';
+import { layout, space } from '../../theme/tokens';
+import { IconButton } from '../ui/IconButton';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { MarkedArtwork } from './MarkedArtwork';
+import { heightOf, shapes } from './shapes';
+import { useItemPress } from './useItemPress';
+
+const PLAY_DISC_INSET = 10;
+
+/**
+ * An item as artwork over its name and a caption, spoken as one phrase. A tap
+ * opens it unless `onPress(item)` is given, and a video's still has a play disc.
+ */
+export const Tile = memo(function ItemTile({
+  item,
+  shape = aboutKind(item.kind).shape,
+  width = shapes[shape].railWidth,
+  name = tileNameOf(item),
+  caption = tileCaptionOf(item, { isWide: shape === 'still' }),
+  place,
+  onPress,
+}) {
+  const { isWatched, play, pressProps } = useItemPress(item, {
+    onPress,
+    place,
+  });
+  const isStill = shape === 'still';
+  const align = shape === 'circle' ? 'center' : undefined;
+  const playDiscTop =
+    heightOf(shape, width) - layout.minTarget - PLAY_DISC_INSET;
+
+  return (
+    <View style={{ width }}>
+      <Press feedback={isStill ? 'card' : 'control'} {...pressProps}>
+        <MarkedArtwork
+          item={item}
+          shape={shape}
+          width={width}
+          isWatched={isWatched}
+          showsDuration={isStill}
+        />
+        <View style={styles.words}>
+          <Txt variant="tileName" align={align} numberOfLines={isStill ? 1 : 2}>
+            {name}
+          </Txt>
+          {Boolean(caption) && (
+            <Txt
+              variant="caption"
+              color="textMuted"
+              align={align}
+              numberOfLines={2}
+            >
+              {caption}
+            </Txt>
+          )}
+        </View>
+      </Press>
+      {isStill && aboutKind(item.kind).isVideo && (
+        <IconButton
+          variant="scrim"
+          icon={Play}
+          filled
+          label={`${remainingSecOf(item) ? 'Resume' : 'Play'} ${item.title}`}
+          onPress={play}
+          style={[styles.playDisc, { top: playDiscTop }]}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { gap: space.hair, paddingTop: space.sm },
+  playDisc: { position: 'absolute', left: space.sm },
+});

@@ -1,0 +1,33 @@
+import { useItemMarks } from '../../hooks/useItemMarks';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { spokenPhraseOf } from '../../lib/describeItem';
+import { ItemActionsSheet } from '../../overlays/ItemActionsSheet';
+import { openSheet } from '../../overlays/sheets';
+
+const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
+
+/**
+ * What a tile and a row share: a tap opens the item, and a long press shows its
+ * actions. `place` names where it is listed, for actions that belong there.
+ */
+export function useItemPress(item, { onPress, place }) {
+  const { openItem, playItem } = useOpenItem();
+  const { isWatched } = useItemMarks(item);
+  const hasActions = item.kind !== 'person';
+  const showActions = hasActions
+    ? () => openSheet(ItemActionsSheet, { item, place })
+    : undefined;
+
+  return {
+    isWatched,
+    showActions,
+    play: () => playItem(item),
+    pressProps: {
+      label: spokenPhraseOf(item, { isWatched }),
+      onPress: () => (onPress ?? openItem)(item),
+      onLongPress: showActions,
+      accessibilityActions: hasActions ? SCREEN_READER_ACTIONS : undefined,
+      onAccessibilityAction: showActions,
+    },
+  };
+}

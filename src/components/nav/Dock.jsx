@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme/ThemeProvider';
+import { iconSize, layout, space } from '../../theme/tokens';
+import { Disc } from '../ui/Disc';
+import { Frosted } from '../ui/Frosted';
+import { Gradient } from '../ui/Gradient';
+import { Icon } from '../ui/Icon';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+
+function DockTab({ name, icon, isActive, onPress }) {
+  const { colors } = useTheme();
+  const ink = isActive ? 'brand' : 'textHint';
+  return (
+    <Press
+      role="tab"
+      label={name}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon icon={icon} size={iconSize.dock} color={ink} />
+      <Txt
+        variant="overline"
+        color={ink}
+        compact
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {name}
+      </Txt>
+      <Disc size={4} fill={isActive ? colors.brand : undefined} />
+    </Press>
+  );
+}
+
+/** The capsule of tabs. A `leading` element, such as the mini player, sits at its left. */
+export function Dock({ tabs, activeName, onPressTab, leading }) {
+  const { colors } = useTheme();
+  const bottom = useSafeAreaInsets().bottom + layout.dockBottom;
+
+  return (
+    <View style={[styles.shelf, { paddingBottom: bottom }]}>
+      <Gradient
+        stops={[
+          { color: colors.ground, opacity: 0 },
+          { color: colors.ground, opacity: 0.85 },
+          { color: colors.ground },
+        ]}
+      />
+      {leading}
+      <Frosted role="tablist" aria-label="Sections" style={styles.capsule}>
+        {tabs.map(({ name, icon }) => (
+          <DockTab
+            key={name}
+            name={name}
+            icon={icon}
+            isActive={name === activeName}
+            onPress={() => onPressTab(name)}
+          />
+        ))}
+      </Frosted>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: layout.barEdge,
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    flex: 1,
+    maxWidth: 480,
+    height: layout.barHeight,
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: space.hair,
+  },
+});

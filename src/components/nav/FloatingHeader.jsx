@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { MenuSheet } from '../../overlays/MenuSheet';
+import { openSheet } from '../../overlays/sheets';
+import { space } from '../../theme/tokens';
+import { Avatar } from '../ui/Avatar';
+import { Logotype } from '../ui/Logotype';
+import { Press } from '../ui/Press';
+import { FloatingBar } from './FloatingBar';
+
+/** The header that the tabs share: the logotype, and the avatar that opens the menu. */
+export function FloatingHeader() {
+  const { profile } = useSession();
+  return (
+    <FloatingBar>
+      <Logotype style={styles.logotype} />
+      <Press
+        label="Menu"
+        onPress={() => openSheet(MenuSheet)}
+        style={styles.avatar}
+      >
+        <Avatar profile={profile} />
+      </Press>
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  logotype: { flex: 1 },
+  avatar: { padding: space.xxs },
+});

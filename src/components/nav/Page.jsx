@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { layout, space } from '../../theme/tokens';
+import { FormFrame } from '../form/FormFrame';
+import { PageBar, useTitleScroll } from './PageBar';
+import { PageTitle } from './PageTitle';
+import { useContentInsets } from './useContentInsets';
+import { usePullToRefresh } from './usePullToRefresh';
+
+/**
+ * A pushed screen that scrolls and stays clear of the keyboard. `action` is an
+ * element beside Back, and `footer` is pinned to the bottom. Children are spaced
+ * and padded; set `bleed` for rails, grids and item rows, which pad themselves.
+ */
+export function Page({
+  overline,
+  title,
+  action,
+  footer,
+  bleed = false,
+  onBack,
+  onRefresh,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { bottom } = useContentInsets();
+  const { isTitleGone, scrollProps } = useTitleScroll();
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  return (
+    <FormFrame
+      header={
+        <PageBar
+          title={title}
+          showsTitle={isTitleGone}
+          action={action}
+          onBack={onBack}
+        />
+      }
+      footer={footer}
+      refreshControl={refreshControl}
+      style={{ backgroundColor: colors.ground }}
+      contentStyle={[styles.content, !footer && { paddingBottom: bottom }]}
+      {...scrollProps}
+    >
+      <PageTitle overline={overline} title={title} />
+      <View style={[styles.sections, !bleed && styles.padded]}>{children}</View>
+    </FormFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0 },
+  sections: { gap: space.xl },
+  padded: { paddingHorizontal: layout.pageEdge },
+});

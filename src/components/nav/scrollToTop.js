@@ -1,0 +1,19 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { createStore } from '../../lib/createStore';
+
+// The dock floats over the whole stack, out of reach of the tab navigator's events.
+const requests = createStore(null);
+
+export function requestScrollToTop(tabName) {
+  requests.set({ tabName });
+}
+
+/** Calls `scrollToTop` when this screen's tab is tapped a second time. */
+export function useScrollToTopRequest(scrollToTop) {
+  const { name } = useRoute();
+  const onRequest = useEffectEvent(
+    ({ tabName }) => tabName === name && scrollToTop(),
+  );
+  useEffect(() => requests.subscribe(request => onRequest(request)), []);
+}

@@ -1,0 +1,79 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SheetSlot } from '../../overlays/SheetSlot';
+import { layout, space } from '../../theme/tokens';
+import { borrowFocus } from './screenReaderFocus';
+import { Txt } from './Txt';
+
+/**
+ * The inside of a sheet shown with `openSheet`: a title (after `leading`, such
+ * as artwork), scrolling children, and a `footer` that stays above the
+ * keyboard. While `isDirty`, dismissing the sheet asks first.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  footer,
+  isDirty = false,
+  children,
+}) {
+  const slot = useContext(SheetSlot);
+  const heading = useRef(null);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.round(contentHeight) > Math.round(frameHeight);
+
+  useEffect(() => slot.setIsDirty(isDirty), [isDirty, slot]);
+  useEffect(() => slot.setIsScrollable(isScrollable), [isScrollable, slot]);
+  useEffect(() => borrowFocus(heading.current), []);
+
+  return (
+    <>
+      {Boolean(title) && (
+        <View style={styles.head}>
+          {leading}
+          <View style={styles.titles}>
+            <Txt
+              ref={heading}
+              role="heading"
+              variant="headingSmall"
+              numberOfLines={3}
+            >
+              {title}
+            </Txt>
+            {Boolean(subtitle) && (
+              <Txt variant="supporting" color="textMuted">
+                {subtitle}
+              </Txt>
+            )}
+          </View>
+        </View>
+      )}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={event => setFrameHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        contentContainerStyle={styles.section}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: layout.sheetEdge,
+    paddingTop: space.xxs,
+    paddingBottom: space.md,
+  },
+  titles: { flex: 1, gap: space.hair },
+  section: { paddingHorizontal: layout.sheetEdge, paddingBottom: space.lg },
+  footer: { gap: space.sm },
+});

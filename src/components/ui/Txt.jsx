@@ -1,0 +1,31 @@
+import { Text } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { maxFontScale, textStyles } from '../../theme/type';
+
+/**
+ * All of the app's text. `variant` names a style in theme/type.js and `color`
+ * a colour token. `compact` text grows less, for parts of a fixed height.
+ */
+export function Txt({
+  variant = 'reading',
+  color = 'textMain',
+  align,
+  compact = false,
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={
+        compact ? maxFontScale.compact : maxFontScale.content
+      }
+      style={[
+        textStyles[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

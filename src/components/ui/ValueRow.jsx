@@ -1,0 +1,62 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { iconSize } from '../../theme/tokens';
+import { joinSpoken } from '../../utils/formatText';
+import { Icon } from './Icon';
+import { Press } from './Press';
+import { RowLayout } from './RowLayout';
+import { Txt } from './Txt';
+
+/** A panel's name and value. With `onPress` it leads on; without, its value is selectable. */
+export function ValueRow({
+  label,
+  value,
+  hint,
+  icon,
+  onPress,
+  destructive = false,
+  disabled,
+}) {
+  const shownValue = String(value ?? '');
+  const row = (
+    <RowLayout
+      icon={icon}
+      label={label}
+      hint={hint}
+      color={destructive ? 'negative' : undefined}
+    >
+      {shownValue !== '' && (
+        <Txt
+          color="textMuted"
+          align="right"
+          selectable={!onPress}
+          style={styles.value}
+        >
+          {shownValue}
+        </Txt>
+      )}
+      {onPress && !destructive && (
+        <Icon icon={ChevronRight} size={iconSize.small} color="textHint" />
+      )}
+    </RowLayout>
+  );
+
+  if (!onPress) {
+    return row;
+  }
+  return (
+    <Press
+      feedback="row"
+      label={joinSpoken(label, shownValue)}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={onPress}
+    >
+      {row}
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '58%' },
+});

@@ -1,0 +1,54 @@
+import { formatDuration, speakDuration } from '../utils/formatDuration';
+import { formatEpisode, joinFacts, joinSpoken } from '../utils/formatText';
+import { aboutKind } from './itemKinds';
+
+/** The seconds left of an item that was started and not finished, else 0. */
+export function remainingSecOf({ progress, durationSec }) {
+  const isUnderWay =
+    progress?.positionSec > 0 && !progress.finished && durationSec > 0;
+  return isUnderWay ? Math.max(0, durationSec - progress.positionSec) : 0;
+}
+
+/** The name on a tile. Away from its series, an episode goes by the series' name. */
+export function tileNameOf(item) {
+  return item.seriesTitle ?? item.title;
+}
+
+function lengthOf(item) {
+  const remainingSec = remainingSecOf(item);
+  return remainingSec
+    ? `${formatDuration(remainingSec)} left`
+    : formatDuration(item.durationSec);
+}
+
+/** The line under a tile. Only a wide one has room for "S2 E4 · 18 min left". */
+export function tileCaptionOf(item, { isWide }) {
+  const origin = item.note || formatEpisode(item) || item.artist || item.year;
+  return joinFacts(origin, (isWide || !origin) && lengthOf(item));
+}
+
+/** The line under an item's own title: "Night Ferry · S2 E4 · 42 min". */
+export function factsOf(item) {
+  const episode = formatEpisode(item);
+  return joinFacts(
+    item.seriesTitle ?? item.artist,
+    episode || item.year,
+    lengthOf(item),
+  );
+}
+
+/** An item as one phrase: "Harbour Lights, movie, 42 minutes left". */
+export function spokenPhraseOf(item, { isWatched }) {
+  const { name } = aboutKind(item.kind);
+  const remainingSec = remainingSecOf(item);
+  return joinSpoken(
+    item.title,
+    item.seriesTitle,
+    item.season && `season ${item.season}`,
+    Number.isInteger(item.episode) ? `${name} ${item.episode}` : name,
+    item.note,
+    remainingSec && `${speakDuration(remainingSec)} left`,
+    isWatched && 'watched',
+    item.isDownloaded && 'downloaded',
+  );
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { layout } from '../theme/tokens';
+import { routes } from './routes';
+import { screenKinds } from './screenKinds';
+import { StackChrome } from './StackChrome';
+import { tabs } from './tabs';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const noTabBar = () => null;
+const withChrome = props => <StackChrome {...props} />;
+const onceLoaded = ({ children }) => <Suspense>{children}</Suspense>;
+
+function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={noTabBar}
+      screenLayout={onceLoaded}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** The app as an open profile sees it: the tabs, and the screens pushed over them. */
+export function MainNavigator() {
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= layout.tabletFromWidth;
+
+  return (
+    <Stack.Navigator
+      layout={withChrome}
+      screenLayout={onceLoaded}
+      screenOptions={{
+        headerShown: false,
+        orientation: isTablet ? 'default' : 'portrait_up',
+      }}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {routes.map(({ name, kind, component }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={screenKinds[kind].options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

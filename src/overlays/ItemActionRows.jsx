@@ -1,0 +1,86 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import ListX from 'lucide-react-native/icons/list-x';
+import Play from 'lucide-react-native/icons/play';
+import Tv from 'lucide-react-native/icons/tv';
+import { useItemMarks } from '../hooks/useItemMarks';
+import { useOpenItem } from '../hooks/useOpenItem';
+import { remainingSecOf } from '../lib/describeItem';
+import { MenuRow } from './MenuRow';
+import { showToast } from './toasts';
+
+async function toastOnceSaved(saving, toast) {
+  if (await saving) {
+    showToast(toast);
+  }
+}
+
+export function PlayRow({ item }) {
+  const { playItem } = useOpenItem();
+  const label = remainingSecOf(item) ? 'Resume' : 'Play';
+  return (
+    <MenuRow
+      icon={Play}
+      iconFilled
+      label={label}
+      onPress={() => playItem(item)}
+    />
+  );
+}
+
+export function FavoriteRow({ item }) {
+  const { isFavorite, toggleFavorite } = useItemMarks(item);
+  const message = isFavorite ? 'Removed from Favorites' : 'Added to Favorites';
+  return (
+    <MenuRow
+      icon={Heart}
+      iconFilled={isFavorite}
+      label={isFavorite ? 'Remove from Favorites' : 'Add to Favorites'}
+      onPress={() => toastOnceSaved(toggleFavorite(), { message })}
+    />
+  );
+}
+
+export function WatchedRow({ item }) {
+  const { isWatched, toggleWatched } = useItemMarks(item);
+  const state = isWatched ? 'unwatched' : 'watched';
+  return (
+    <MenuRow
+      icon={isWatched ? EyeOff : Eye}
+      label={`Mark as ${state}`}
+      onPress={() =>
+        toastOnceSaved(toggleWatched(), { message: `Marked as ${state}` })
+      }
+    />
+  );
+}
+
+export function StopContinuingRow({ item }) {
+  const { setInContinueWatching } = useItemMarks(item);
+  const toast = {
+    message: 'Removed from Continue watching',
+    undo: () => setInContinueWatching(true),
+  };
+  return (
+    <MenuRow
+      icon={ListX}
+      label="Remove from Continue watching"
+      onPress={() => toastOnceSaved(setInContinueWatching(false), toast)}
+    />
+  );
+}
+
+export function SeriesRow({ item }) {
+  const { openItem } = useOpenItem();
+  const series = { id: item.seriesId, kind: 'series' };
+  return (
+    <MenuRow icon={Tv} label="Go to series" onPress={() => openItem(series)} />
+  );
+}
+
+export function DetailsRow({ item }) {
+  const { openItem } = useOpenItem();
+  return <MenuRow icon={Info} label="Details" onPress={() => openItem(item)} />;
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from '../hooks/useStore';
+import { SheetHost } from './SheetHost';
+import { sheetStore, topSheetOf } from './sheets';
+import { ToastHost } from './ToastHost';
+
+/**
+ * Draws sheets and toasts over the app, its children, and keeps screen readers
+ * out of the app while a sheet is open.
+ */
+export function OverlayHosts({ children }) {
+  const isSheetOpen = useStore(sheetStore, sheets =>
+    Boolean(topSheetOf(sheets)),
+  );
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={isSheetOpen} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      <SheetHost />
+      <ToastHost />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useStore } from '../hooks/useStore';
+import { timings } from '../theme/motion';
+import { OverMedia } from '../theme/ThemeProvider';
+import { SheetFrame } from './SheetFrame';
+import { clearSheets, removeSheet, sheetStore, topSheetOf } from './sheets';
+
+function HostedSheet({ sheet, isOnTop }) {
+  const { id, Component, props, overMedia, isClosing } = sheet;
+
+  useEffect(() => {
+    if (!isClosing) {
+      return undefined;
+    }
+    const timer = setTimeout(() => removeSheet(id), timings.sheetOut.duration);
+    return () => clearTimeout(timer);
+  }, [id, isClosing]);
+
+  const framed = (
+    <SheetFrame isClosing={isClosing} isOnTop={isOnTop}>
+      <Component {...props} />
+    </SheetFrame>
+  );
+  return overMedia ? <OverMedia>{framed}</OverMedia> : framed;
+}
+
+export function SheetHost() {
+  const sheets = useStore(sheetStore);
+  const top = topSheetOf(sheets);
+  useEffect(() => clearSheets, []);
+  return sheets.map(sheet => (
+    <HostedSheet key={sheet.id} sheet={sheet} isOnTop={sheet === top} />
+  ));
+}

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Arrive } from '../components/ui/Arrive';
+import { Button } from '../components/ui/Button';
+import { Frosted } from '../components/ui/Frosted';
+import { Txt } from '../components/ui/Txt';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useStore } from '../hooks/useStore';
+import { timings } from '../theme/motion';
+import { layout, radius, space } from '../theme/tokens';
+import { clearToasts, dismissToast, toastStore } from './toasts';
+
+const PLAIN_STAY_MS = 2500;
+const UNDO_STAY_MS = 5000;
+
+function Toast({ id, message, undo }) {
+  const bottom = useSafeAreaInsets().bottom + layout.toastBottom;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => dismissToast(id),
+      undo ? UNDO_STAY_MS : PLAIN_STAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [id, undo]);
+
+  function takeBack() {
+    dismissToast(id);
+    undo();
+  }
+
+  return (
+    <Arrive
+      timing={timings.toast}
+      rise={16}
+      style={[styles.place, { bottom }, !undo && styles.untouchable]}
+    >
+      <Frosted radius={radius.sheet} style={styles.pill}>
+        <Txt role="alert" variant="itemName" style={styles.message}>
+          {message}
+        </Txt>
+        {undo && (
+          <Button
+            variant="plain"
+            label="Undo"
+            onPress={takeBack}
+            style={styles.undo}
+          />
+        )}
+      </Frosted>
+    </Arrive>
+  );
+}
+
+export function ToastHost() {
+  const toast = useStore(toastStore, toasts => toasts[0]);
+  useEffect(() => clearToasts, []);
+  return toast ? <Toast key={toast.id} {...toast} /> : null;
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', alignSelf: 'center', maxWidth: '82%' },
+  untouchable: { pointerEvents: 'none' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xl,
+  },
+  message: { flexShrink: 1, paddingVertical: space.md },
+  undo: { marginRight: -space.md },
+});

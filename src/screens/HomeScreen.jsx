@@ -1,0 +1,34 @@
+import { fetchHome } from '../api/home';
+import { Greeting } from '../components/home/Greeting';
+import { HomeRows } from '../components/home/HomeRows';
+import { HomeSkeleton } from '../components/home/HomeSkeleton';
+import { NoMedia } from '../components/library/NoMedia';
+import { TabPage } from '../components/nav/TabPage';
+import { ViewStates } from '../components/ui/ViewStates';
+import { useServerView } from '../hooks/useServerView';
+import { isHomeEmpty } from '../lib/homeRules';
+
+export default function HomeScreen() {
+  const home = useServerView('home', (client, signal) =>
+    fetchHome(client, { signal }),
+  );
+
+  return (
+    <TabPage onRefresh={home.refresh}>
+      <Greeting />
+      <ViewStates
+        view={home}
+        skeleton={<HomeSkeleton />}
+        isEmpty={isHomeEmpty}
+        empty={
+          <NoMedia
+            hasSources={home.data?.hasSources}
+            title="Nothing to play yet"
+          />
+        }
+      >
+        {({ rows }) => <HomeRows rows={rows} />}
+      </ViewStates>
+    </TabPage>
+  );
+}
