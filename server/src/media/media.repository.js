@@ -1,0 +1,58 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+@Injectable()
+@Dependencies(Database)
+export class MediaRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** An item's versions with the files that are there, the best one first. */
+  versionsOf(itemId) {
+    return this.db.many(sql`
+      select v.id, v.label, v.intro_start_sec, v.intro_end_sec,
+        v.credits_start_sec,
+        json_agg(json_build_object(
+          'id', f.id, 'sourceId', f.source_id, 'path', f.path, 'size', f.size,
+          'revision', f.revision, 'companions', f.companions,
+          'durationSec', f.duration_sec, 'probe', f.probe
+        ) order by f.part_no, f.path) filter (where not f.missing) as files
+      from versions v
+      join files f on f.version_id = v.id
+      join sources s on s.id = f.source_id
+      where v.item_id = ${itemId}
+      group by v.id
+      order by bool_and(f.missing), bool_or(s.state = 'offline'),
+        bool_or(f.problem is not null), sum(f.size) desc, v.id`);
+  }
+
+  async storedProbe({ id, revision }) {
+    const row = await this.db.one(sql`
+      select probe from files where id = ${id} and revision = ${revision}`);
+    return row?.probe ?? null;
+  }
+
+  /** Does nothing where the file has changed since it was probed. */
+  async saveProbe({ id, revision }, probe) {
+    await this.db.run(sql`
+      update files set probe = ${JSON.stringify(probe)}
+      where id = ${id} and revision = ${revision}`);
+    await this.db.run(sql`
+      update items i set hdr = found.hdr
+      from (
+        select v.item_id, bool_or(
+          coalesce(f.probe #>> '{video,hdr}', f.probe #>> '{video,dolbyVision}')
+            is not null
+        ) as hdr
+        from files probed
+        join versions own on own.id = probed.version_id
+        join versions v on v.item_id = own.item_id
+        join files f on f.version_id = v.id and not f.missing
+        where probed.id = ${id}
+        group by v.item_id
+      ) found
+      where i.id = found.item_id and i.hdr <> found.hdr`);
+  }
+}

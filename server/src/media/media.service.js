@@ -1,0 +1,138 @@
+import {
+  Dependencies,
+  Injectable,
+  NotFoundException,
+  ServiceUnavailableException,
+  UnprocessableEntityException,
+} from '@nestjs/common';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Enrichment } from '../enrich/enrichment';
+import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
+import { inputArgs } from '../ffmpeg/inputArgs';
+import { Locations } from '../locations/locations';
+import { MediaRepository } from './media.repository';
+import { readProbe } from './readProbe';
+import { DamagedFileException } from './unplayable';
+
+const PROBE_TIMEOUT_MS = 45_000;
+const REPORT = '-of json -show_format -show_streams -show_chapters'.split(' ');
+
+function chooseVersion(versions, versionId) {
+  if (versions.length === 0) {
+    throw new UnprocessableEntityException('This item has nothing to play.');
+  }
+  const version = versionId
+    ? versions.find(candidate => candidate.id === versionId)
+    : versions[0];
+  if (!version?.files) {
+    throw new NotFoundException("That version's file is missing.");
+  }
+  return version;
+}
+
+/** Lays a version's files end to end. */
+function onOneTimeline(version, probes) {
+  let endSec = 0;
+  const files = version.files.map((file, part) => {
+    const probe = probes[part];
+    const offsetSec = endSec;
+    const durationSec = probe?.durationSec ?? file.durationSec ?? 0;
+    endSec += durationSec;
+    return { ...file, probe, offsetSec, durationSec };
+  });
+  return { ...version, files, durationSec: endSec };
+}
+
+/** What is inside an item's files: their tracks, chapters and timeline. */
+@Injectable()
+@Dependencies(MediaRepository, Locations, Ffmpeg, Enrichment)
+export class MediaService {
+  #probing = new Map();
+
+  constructor(repository, locations, ffmpeg, enrichment) {
+    this.repository = repository;
+    this.locations = locations;
+    this.ffmpeg = ffmpeg;
+    this.enrichment = enrichment;
+  }
+
+  onModuleInit() {
+    // Tracks are many and need a probe only to be played, so theirs waits.
+    this.enrichment.addStep({
+      name: 'probe',
+      order: 10,
+      kinds: ['movie', 'episode', 'extra', 'homevideo'],
+      run: file => this.probeFile(file),
+    });
+  }
+
+  /**
+   * A version (the best one, unless it is named) with its files, each probed.
+   * With `waitMs`, a file that is slow or unreadable has a null `probe`.
+   */
+  async open(itemId, versionId, { waitMs } = {}) {
+    const versions = await this.repository.versionsOf(itemId);
+    const version = chooseVersion(versions, versionId);
+    const probes = version.files.map(
+      file =>
+        file.probe ??
+        (waitMs === undefined
+          ? this.probeFile(file)
+          : this.#probeWithin(file, waitMs)),
+    );
+    return onOneTimeline(version, await Promise.all(probes));
+  }
+
+  /** The probe of `{ id, sourceId, path, revision }`, made once and stored. */
+  probeFile(file) {
+    const key = `${file.id}:${file.revision}`;
+    if (!this.#probing.has(key)) {
+      const forget = () => this.#probing.delete(key);
+      this.#probing.set(key, this.#findProbe(file).finally(forget));
+    }
+    return this.#probing.get(key);
+  }
+
+  #probeWithin(file, waitMs) {
+    return Promise.race([
+      this.probeFile(file).catch(() => null),
+      sleep(waitMs, null, { ref: false }),
+    ]);
+  }
+
+  async #findProbe(file) {
+    const stored = await this.repository.storedProbe(file);
+    if (stored) {
+      return stored;
+    }
+    const probe = readProbe(await this.#runFfprobe(file));
+    if (!probe.video && probe.audio.length === 0) {
+      throw new DamagedFileException();
+    }
+    await this.repository.saveProbe(file, probe);
+    return probe;
+  }
+
+  async #runFfprobe({ sourceId, path }) {
+    const location = await this.locations.of(sourceId);
+    const input = await location.ffmpegInput(path);
+    try {
+      const report = await this.ffmpeg.run([...REPORT, ...inputArgs(input)], {
+        program: 'ffprobe',
+        timeoutMs: PROBE_TIMEOUT_MS,
+      });
+      return JSON.parse(report);
+    } catch (error) {
+      if (error.timedOut) {
+        throw new ServiceUnavailableException(
+          "The drive that holds this file isn't answering. Try again shortly.",
+        );
+      }
+      // A file that is gone is reported as that, and not as damaged.
+      await location.stat(path);
+      throw error instanceof FfmpegError
+        ? new DamagedFileException(error)
+        : error;
+    }
+  }
+}

@@ -1,0 +1,58 @@
+const HDR_BY_TRANSFER = { smpte2084: 'hdr10', 'arib-std-b67': 'hlg' };
+const HDR_BY_DOLBY_FALLBACK = { 1: 'hdr10', 4: 'hlg', 6: 'hdr10' };
+const INTERLACED_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+
+/** "30000/1001" or "64:45" as a number, or null where it is unknown. */
+function ratio(text = '') {
+  const [above, below] = text.split(/[/:]/).map(Number);
+  return above > 0 && below > 0 ? above / below : null;
+}
+
+const sideData = (stream, field) =>
+  stream.side_data_list?.find(entry => field in entry);
+
+function shownSize(stream, rotation) {
+  const pixelShape = ratio(stream.sample_aspect_ratio) ?? 1;
+  const across = Math.round(stream.width * pixelShape);
+  return rotation % 180 === 90
+    ? { width: stream.height, height: across }
+    : { width: across, height: stream.height };
+}
+
+function readRange(stream) {
+  const dolby = sideData(stream, 'dv_profile');
+  const fallback = dolby?.dv_bl_signal_compatibility_id;
+  return {
+    hdr:
+      HDR_BY_TRANSFER[stream.color_transfer] ??
+      HDR_BY_DOLBY_FALLBACK[fallback] ??
+      null,
+    dolbyVision: dolby
+      ? { profile: dolby.dv_profile, hasFallback: fallback !== 0 }
+      : null,
+  };
+}
+
+/**
+ * ffprobe's video stream as `probe.video`. `width` and `height` are the size at
+ * which it is shown, after rotation and pixel shape.
+ */
+export function readVideo(stream) {
+  const degrees = sideData(stream, 'rotation')?.rotation ?? 0;
+  const rotation = (Math.round(degrees) + 360) % 360;
+  const pixelFormat = stream.pix_fmt ?? 'yuv420p';
+  return {
+    index: stream.index,
+    codec: stream.codec_name ?? 'unknown',
+    codecTag: stream.codec_tag_string,
+    profile: stream.profile ?? null,
+    level: stream.level,
+    ...shownSize(stream, rotation),
+    rotation,
+    pixelFormat,
+    bitDepth: Number(pixelFormat.match(/p(\d+)[lb]e$/)?.[1] ?? 8),
+    isInterlaced: INTERLACED_ORDERS.includes(stream.field_order),
+    frameRate: ratio(stream.avg_frame_rate) ?? ratio(stream.r_frame_rate),
+    ...readRange(stream),
+  };
+}

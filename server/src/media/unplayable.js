@@ -1,0 +1,7 @@
+import { UnprocessableEntityException } from '@nestjs/common';
+
+export class DamagedFileException extends UnprocessableEntityException {
+  constructor(cause) {
+    super("This file can't be played. It is damaged or incomplete.", { cause });
+  }
+}
