@@ -1,7 +1,10 @@
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../server/src/core/database';
-import { databaseSetupError } from '../server/src/core/migrate';
+import {
+  databaseSetupError,
+  NO_SUCH_DATABASE,
+} from '../server/src/core/migrate';
 
 const LOCAL_POSTGRES = 'postgres://127.0.0.1:5432/';
 
@@ -12,32 +15,36 @@ export function databaseUrlFor(name) {
   return url.href;
 }
 
-async function administer(work) {
-  const db = new Database(databaseUrlFor('postgres'), console);
-  try {
-    await work(db);
-  } catch (error) {
-    throw databaseSetupError(error);
-  } finally {
-    await db.close();
-  }
+async function runOnce(databaseUrl, query) {
+  const db = new Database(databaseUrl, console);
+  await db.run(query).finally(() => db.close());
 }
+
+const administer = query =>
+  runOnce(databaseUrlFor('postgres'), query).catch(error => {
+    throw databaseSetupError(error);
+  });
 
 const quoted = name => raw(pg.escapeIdentifier(name));
 
-/** Creates the database, unless it is there already. */
 export const createDatabase = name =>
-  administer(async db => {
-    if (
-      !(await db.one(sql`select 1 from pg_database where datname = ${name}`))
-    ) {
-      await db.run(
-        sql`create database ${quoted(name)} template template0 encoding 'UTF8'`,
-      );
-    }
-  });
+  administer(
+    sql`create database ${quoted(name)} template template0 encoding 'UTF8'`,
+  );
 
 export const dropDatabase = name =>
-  administer(db =>
-    db.run(sql`drop database if exists ${quoted(name)} with (force)`),
-  );
+  administer(sql`drop database if exists ${quoted(name)} with (force)`);
+
+/** Creates the database at this address, unless it is there already. */
+export async function ensureDatabase(databaseUrl) {
+  try {
+    await runOnce(databaseUrl, sql`select 1`);
+  } catch (error) {
+    if (error.code !== NO_SUCH_DATABASE) {
+      throw databaseSetupError(error);
+    }
+    await createDatabase(
+      decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+    );
+  }
+}

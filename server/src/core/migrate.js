@@ -4,14 +4,16 @@ import { SetupError } from './setupError';
 
 const MIGRATIONS_DIR = path.join(__dirname, '..', '..', 'migrations');
 
+export const NO_SUCH_DATABASE = '3D000';
+
 /** Says why PostgreSQL could not be reached, without repeating its password. */
 export function databaseSetupError(error) {
   const cause = error.message || error.code;
   const fix =
-    error.code === '3D000'
+    error.code === NO_SUCH_DATABASE
       ? 'Create it with createdb, or change DATABASE_URL.'
       : 'Check that it is running and that DATABASE_URL is right.';
-  return new SetupError(`Can't connect to PostgreSQL (${cause}). ${fix}`);
+  return new SetupError(`Can't use PostgreSQL (${cause}). ${fix}`);
 }
 
 export async function migrate(database, log) {
