@@ -6,8 +6,9 @@
     <title>Porchlight</title>
     <link rel="icon" href="data:," />
     <script>
-      // React Native's libraries expect these two globals.
+      // React Native's libraries expect these globals.
       window.global = window;
+      window.process = { env: {} };
       window.__DEV__ = false;
     </script>
     <script type="module" src="./main.js"></script>

@@ -4,7 +4,7 @@
  * an error page or a changed file is never spliced in.
  *
  * `fetchToFile({ url, path, headers, allowCellular, onResponse, onProgress })`
- * returns `{ finished, cancel }`. It calls `onResponse({ status, etag })` once,
+ * returns `{ finished, cancel }`. It calls `onResponse({ status, etag? })` once,
  * and `finished` rejects if the body is cut short, with `code: 'ENOSPC'` when a
  * full disk is the cause.
  */
@@ -44,8 +44,9 @@ export function createTransfers({ files, fetchToFile }) {
     control.request = fetchToFile({
       url: job.url,
       path: pieceOf(job.path),
-      headers:
-        offset > 0 ? { Range: `bytes=${offset}-`, 'If-Range': job.etag } : {},
+      headers: job.etag
+        ? { Range: `bytes=${offset}-`, 'If-Range': job.etag }
+        : {},
       allowCellular: job.allowCellular ?? true,
       onProgress: bytes => !objection && job.onProgress?.(offset + bytes),
       onResponse(response) {
@@ -99,6 +100,9 @@ export function createTransfers({ files, fetchToFile }) {
   };
 }
 
+export const noSpaceError = () =>
+  Object.assign(new Error('No space left on the phone'), { code: 'ENOSPC' });
+
 const pieceOf = path => `${path}.piece`;
 const markOf = path => `${path}.mark`;
 
@@ -113,9 +117,11 @@ function objectionTo(response, { offset, etag }) {
   if (status !== 200 && status !== 206) {
     return { outcome: 'refused', status };
   }
-  const isSameFile = !etag || response.etag === etag;
-  const isRightPart = status === (offset > 0 ? 206 : 200);
-  return isSameFile && isRightPart ? null : { outcome: 'changed', status };
+  // With no ETag to compare, a 206 is the server's word that If-Range matched.
+  const isSameFile = response.etag ? response.etag === etag : status === 206;
+  const isRightPart = status === 206 || offset === 0;
+  const isWanted = !etag || (isSameFile && isRightPart);
+  return isWanted ? null : { outcome: 'changed', status };
 }
 
 function judgeSize(bytesDone, { bytesTotal }) {

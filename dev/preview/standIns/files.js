@@ -1,3 +1,4 @@
+import { noSpaceError } from '../../../src/platform/createTransfers';
 import { openBlobStore } from './blobStore';
 
 /** Files that outlast a reload, and use up the pretend phone's free space. */
@@ -8,7 +9,7 @@ export async function openFiles(conditions) {
 
   function takeSpace(bytes) {
     if (bytes > freeBytes()) {
-      throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+      throw noSpaceError();
     }
     conditions.change({ freeBytes: freeBytes() - bytes });
   }

@@ -1,3 +1,5 @@
+import { noSpaceError } from '../../../src/platform/createTransfers';
+
 /**
  * A disk in memory. `contents` maps each path to a Buffer, and a write past
  * `capacityBytes` fails as on a full phone.
@@ -19,7 +21,7 @@ export function createFakeFiles() {
     const fitting = bytes.subarray(0, freeBytes());
     contents.set(path, Buffer.concat([read(path), fitting]));
     if (fitting.length < bytes.length) {
-      throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+      throw noSpaceError();
     }
   }
 

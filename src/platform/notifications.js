@@ -1,0 +1,73 @@
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AuthorizationStatus,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { createTurns } from './createTurns';
+
+const FINISHED = {
+  id: 'finished',
+  name: 'Finished downloads',
+  importance: AndroidImportance.DEFAULT,
+};
+const ONGOING = {
+  id: 'ongoing',
+  name: 'Downloads in progress',
+  importance: AndroidImportance.LOW,
+};
+
+const isAllowed = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+export function createNotifications() {
+  // The service lasts as long as its promise, or until it is told to stop.
+  notifee.registerForegroundService(() => new Promise(() => {}));
+  // A tap only opens the app, but the library warns unless someone listens.
+  notifee.onBackgroundEvent(async () => {});
+
+  // A late update must not bring back a notice that has been hidden.
+  const inTurn = createTurns();
+  const onAndroid = action => async notice => {
+    if (Platform.OS === 'android') {
+      await inTurn(() => action(notice));
+    }
+  };
+
+  return {
+    requestPermission: async () => isAllowed(await notifee.requestPermission()),
+    show,
+    showOngoing: onAndroid(showOngoing),
+    hideOngoing: onAndroid(() => notifee.stopForegroundService()),
+  };
+}
+
+async function show({ id, title, body }) {
+  if (isAllowed(await notifee.getNotificationSettings())) {
+    const android = await androidOptions(FINISHED);
+    await notifee.displayNotification({ id, title, body, android });
+  }
+}
+
+async function showOngoing({ title, body, fraction }) {
+  const android = {
+    ...(await androidOptions(ONGOING)),
+    asForegroundService: true,
+    foregroundServiceTypes: [
+      AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC,
+    ],
+    ongoing: true,
+    onlyAlertOnce: true,
+    progress: { max: 100, current: Math.round(fraction * 100) },
+  };
+  await notifee.displayNotification({ id: ONGOING.id, title, body, android });
+}
+
+async function androidOptions(channel) {
+  await notifee.createChannel(channel);
+  return {
+    channelId: channel.id,
+    smallIcon: 'ic_notification',
+    pressAction: { id: 'default' },
+  };
+}
