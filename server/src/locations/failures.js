@@ -1,0 +1,42 @@
+const GONE = 'It is no longer there.';
+const DENIED = 'The server has no permission to read it.';
+const AWAY = 'The drive or share does not answer.';
+
+const REASON_BY_CODE = {
+  ENOENT: GONE,
+  ENOTDIR: GONE,
+  EISDIR: GONE,
+  EACCES: DENIED,
+  EPERM: DENIED,
+  EBUSY: 'Another program has it open.',
+  ELOOP: 'It is a link that leads back to itself.',
+  ENAMETOOLONG: 'Its path is too long.',
+  EOUTSIDE:
+    'It is a link to a place outside this source. Add that place as a source of its own.',
+  EIO: 'The drive reported a read error.',
+  ECONNRESET: AWAY,
+  EHOSTDOWN: AWAY,
+  EHOSTUNREACH: AWAY,
+  ENETUNREACH: AWAY,
+  ENODEV: AWAY,
+  ENOTCONN: AWAY,
+  ENXIO: AWAY,
+  ESTALE: AWAY,
+  ETIMEDOUT: AWAY,
+  // Windows gives no closer code for a share that has gone.
+  UNKNOWN: AWAY,
+};
+
+/** Every kind of location fails with one of the codes above. */
+export const locationError = code =>
+  Object.assign(new Error(REASON_BY_CODE[code]), { code });
+
+/** Whether the location failed, rather than the content of a file. */
+export const isLocationError = error => error.code in REASON_BY_CODE;
+
+/** A sentence for the owner, with no absolute path in it. */
+export const reasonFor = error => REASON_BY_CODE[error.code] ?? error.message;
+
+export const isGone = error => REASON_BY_CODE[error.code] === GONE;
+
+export const isAway = error => REASON_BY_CODE[error.code] === AWAY;

@@ -1,0 +1,110 @@
+import { buffer } from 'node:stream/consumers';
+import {
+  NotFoundException,
+  ServiceUnavailableException,
+  UnprocessableEntityException,
+} from '@nestjs/common';
+import {
+  isAway,
+  isGone,
+  isLocationError,
+  locationError,
+  reasonFor,
+} from './failures';
+
+const DEFAULT_MAX_BYTES = 64 * 1024 * 1024;
+
+export class FileMissingError extends NotFoundException {
+  constructor(path) {
+    super('The file is missing. It may have been moved or deleted.');
+    this.path = path;
+  }
+}
+
+export class SourceOfflineError extends ServiceUnavailableException {
+  constructor(sourceName) {
+    super(
+      `"${sourceName}" is offline. Check that its drive or share is connected.`,
+    );
+  }
+}
+
+/** A source's location as requests use it: with a deadline and HTTP errors. */
+export class SourceLocation {
+  #location;
+  #overdueCalls = 0;
+
+  constructor(location, { name, patienceMs, onTrouble }) {
+    this.#location = location;
+    this.name = name;
+    this.patienceMs = patienceMs;
+    this.onTrouble = onTrouble;
+  }
+
+  /** `{ size, modifiedMs }` */
+  stat(path) {
+    return this.#call(path, () => this.#location.stat(path));
+  }
+
+  /** A Readable of the file, or of `start` to `end`, both included. */
+  read(path, range = {}) {
+    return this.#call(path, () => this.#location.read(path, range));
+  }
+
+  /** The whole file as a Buffer. One over `maxBytes` is refused with 422. */
+  async readAll(path, { maxBytes = DEFAULT_MAX_BYTES } = {}) {
+    const { size } = await this.stat(path);
+    if (size > maxBytes) {
+      throw new UnprocessableEntityException('The file is too large to read.');
+    }
+    const stream = await this.read(path, { end: size - 1 });
+    return this.#call(path, () => buffer(stream)).finally(() =>
+      stream.destroy(),
+    );
+  }
+
+  /** What `inputArgs` takes. */
+  ffmpegInput(path) {
+    return this.#call(path, () => this.#location.ffmpegInput(path));
+  }
+
+  async #call(path, work) {
+    try {
+      return await this.#inTime(work);
+    } catch (error) {
+      throw isLocationError(error) ? await this.#explain(error, path) : error;
+    }
+  }
+
+  #inTime(work) {
+    if (this.#overdueCalls > 0) {
+      return Promise.reject(locationError('ETIMEDOUT'));
+    }
+    return new Promise((resolve, reject) => {
+      const answer = Promise.resolve().then(work);
+      const deadline = setTimeout(async () => {
+        reject(locationError('ETIMEDOUT'));
+        this.#overdueCalls += 1;
+        const late = await answer.catch(() => null);
+        this.#overdueCalls -= 1;
+        late?.destroy?.();
+      }, this.patienceMs).unref();
+      answer.then(resolve, reject).finally(() => clearTimeout(deadline));
+    });
+  }
+
+  async #explain(error, path) {
+    if (!isGone(error) && !isAway(error)) {
+      return new NotFoundException(
+        `The file can't be read. ${reasonFor(error)}`,
+      );
+    }
+    this.onTrouble();
+    const isPresent =
+      isGone(error) &&
+      (await this.#inTime(() => this.#location.isPresent()).catch(() => false));
+    return isPresent
+      ? new FileMissingError(path)
+      : new SourceOfflineError(this.name);
+  }
+}
