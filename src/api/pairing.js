@@ -2,3 +2,15 @@ export const pairDevice = (client, { deviceName, code }) =>
   client.post('pair', { body: { deviceName, code } });
 
 export const unpairDevice = (client, options) => client.delete('pair', options);
+
+export const fetchDevices = (client, { signal }) =>
+  client.get('devices', { signal });
+
+export const removeDevice = (client, deviceId) =>
+  client.delete(`devices/${deviceId}`);
+
+/** Lets one phone in, by a tap at home or by the `code` that this gives. */
+export async function inviteDevice(client) {
+  await client.post('pairing-window');
+  return client.post('pairing-codes');
+}

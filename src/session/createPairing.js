@@ -8,8 +8,7 @@ const BRIEF = { timeoutMs: 8000 };
 
 /** Pairing with a server, keeping its record fresh, and signing out. */
 export function createPairing({ http, session, deviceClient, deviceName }) {
-  /** Resolves to `{ base, id, name }` of the server at an address. */
-  async function lookUp(base) {
+  async function identify(base) {
     const host = hostOf(base);
     const client = createPublicClient({ http, base, name: host });
     const found = await fetchServer(client, BRIEF).catch(error => {
@@ -23,6 +22,19 @@ export function createPairing({ http, session, deviceClient, deviceName }) {
       );
     }
     return { base, id: found.id, name: found.name };
+  }
+
+  /** `{ base, id, name }` of the server at the first of `bases` that has one. */
+  async function lookUp(bases) {
+    const errors = [];
+    for (const base of bases) {
+      try {
+        return await identify(base);
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    throw errors[0];
   }
 
   /** Throws a 403 where the server wants a code, or another code. */

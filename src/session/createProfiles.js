@@ -12,17 +12,32 @@ import {
 export function createProfiles({ session, access, deviceClient, ownerClient }) {
   const listed = () => session.get().profiles ?? [];
 
+  async function refresh() {
+    const serverId = session.get().server?.id;
+    const profiles = await fetchProfiles(deviceClient);
+    if (serverId === session.get().server?.id) {
+      session.setProfiles(profiles);
+    }
+  }
+
   return {
     open: access.open,
     /** Returns to the Profile picker. */
     close: access.close,
     authorize: access.authorize,
+    refresh,
 
-    async refresh() {
-      const serverId = session.get().server?.id;
-      const profiles = await fetchProfiles(deviceClient);
-      if (serverId === session.get().server?.id) {
-        session.setProfiles(profiles);
+    /** Makes a new server's first profile, and enters it. */
+    async addOwner(fields) {
+      try {
+        const owner = await createProfile(deviceClient, fields);
+        await access.authorize(owner, fields.pin);
+        session.setProfiles([owner]);
+        session.setProfile(owner);
+      } catch (error) {
+        // Another phone may have been first; its owner then shows in the picker.
+        await Promise.allSettled([refresh()]);
+        throw error;
       }
     },
 

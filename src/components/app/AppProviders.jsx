@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ServicesContext } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { AppNavigationContainer } from '../../navigation/AppNavigationContainer';
+import { OverlayHosts } from '../../overlays/OverlayHosts';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { ErrorBoundary } from './ErrorBoundary';
+import { TouchWatcher } from './TouchWatcher';
+
+export function AppProviders({ services, children }) {
+  const theme = useStore(services.settings, settings => settings.theme);
+  const profileId = useStore(services.session, ({ profile }) => profile?.id);
+
+  // The key gives each profile a navigation history of its own.
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider choice={theme}>
+            <ErrorBoundary>
+              <TouchWatcher onTouch={services.idleLock.noteTouch}>
+                <AppNavigationContainer key={profileId}>
+                  <OverlayHosts>{children}</OverlayHosts>
+                </AppNavigationContainer>
+              </TouchWatcher>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

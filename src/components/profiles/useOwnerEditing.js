@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useServices } from '../../hooks/useServices';
+import { ChoiceSheet } from '../../overlays/ChoiceSheet';
+import { closeAllSheets, openSheet } from '../../overlays/sheets';
+import { PinSheet } from './PinSheet';
+
+// A tablet left on the sofa must not stay in the owner's hands.
+const EDITING_MS = 5 * 60_000;
+
+/** The picker's editing mode, which an owner's PIN opens. */
+export function useOwnerEditing() {
+  const { profiles, session } = useServices();
+  const [isEditing, setIsEditing] = useState(false);
+  const stopEditing = () => setIsEditing(false);
+  useBackButton(isEditing, stopEditing);
+
+  useEffect(() => {
+    const timer =
+      isEditing && setTimeout(() => setIsEditing(false), EDITING_MS);
+    return () => clearTimeout(timer);
+  }, [isEditing]);
+
+  function askForPin(owner) {
+    openSheet(PinSheet, {
+      profile: owner,
+      purpose: "Enter the owner's PIN to edit profiles",
+      async onEnter(pin) {
+        await profiles.authorize(owner, pin);
+        closeAllSheets();
+        setIsEditing(true);
+      },
+    });
+  }
+
+  function startEditing() {
+    const owners = session.get().profiles.filter(profile => profile.isOwner);
+    if (owners.length === 1) {
+      askForPin(owners[0]);
+    } else {
+      openSheet(ChoiceSheet, {
+        title: 'Which owner are you?',
+        options: owners.map(({ id, name }) => ({ value: id, label: name })),
+        onChoose: id => askForPin(owners.find(owner => owner.id === id)),
+      });
+    }
+  }
+
+  return { isEditing, startEditing, stopEditing };
+}

@@ -1,0 +1,19 @@
+import { version } from '../../../package.json';
+import { useSession } from '../../hooks/useSession';
+import { openSheet } from '../../overlays/sheets';
+import { Panel } from '../ui/Panel';
+import { ValueRow } from '../ui/ValueRow';
+import { LicencesSheet } from './LicencesSheet';
+
+export function AboutPanel() {
+  const { server } = useSession();
+  return (
+    <Panel title="About">
+      <ValueRow label="App version" value={version} />
+      {server.version && (
+        <ValueRow label="Server version" value={server.version} />
+      )}
+      <ValueRow label="Licences" onPress={() => openSheet(LicencesSheet)} />
+    </Panel>
+  );
+}

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { FormFrame } from '../components/form/FormFrame';
+import { CreateOwner } from '../components/profiles/CreateOwner';
+import { LeaveServerButton } from '../components/profiles/LeaveServerButton';
+import {
+  ProfileGrid,
+  ProfileGridSkeleton,
+} from '../components/profiles/ProfileGrid';
+import { ProfileSheet } from '../components/profiles/ProfileSheet';
+import { useOpenProfile } from '../components/profiles/useOpenProfile';
+import { useOwnerEditing } from '../components/profiles/useOwnerEditing';
+import { useProfileList } from '../components/profiles/useProfileList';
+import { Button } from '../components/ui/Button';
+import { RetryRow } from '../components/ui/RetryRow';
+import { Txt } from '../components/ui/Txt';
+import { useSession } from '../hooks/useSession';
+import { openSheet } from '../overlays/sheets';
+import { useTheme } from '../theme/ThemeProvider';
+import { layout, space } from '../theme/tokens';
+import { joinFacts } from '../utils/formatText';
+
+const editProfile = profile => openSheet(ProfileSheet, { profile });
+
+export default function ProfilePickerScreen() {
+  const { colors } = useTheme();
+  const { server, link } = useSession();
+  const { profiles, error, refresh } = useProfileList();
+  const { isEditing, startEditing, stopEditing } = useOwnerEditing();
+  const { openProfile, busyId } = useOpenProfile();
+  const isOffline = link === 'offline';
+
+  if (profiles?.length === 0) {
+    return <CreateOwner serverName={server.name} />;
+  }
+  return (
+    <FormFrame
+      centered
+      style={{ backgroundColor: colors.ground }}
+      contentStyle={styles.content}
+    >
+      <View style={styles.heading}>
+        <Txt variant="overline" color="textHint" align="center">
+          {joinFacts(server.name, isOffline && 'Offline')}
+        </Txt>
+        <Txt role="heading" variant="displaySmall" align="center">
+          {isEditing ? 'Your household' : "Who's home?"}
+        </Txt>
+      </View>
+      {error && !(profiles && isOffline) && (
+        <RetryRow message={error.message} onRetry={refresh} />
+      )}
+      {!profiles && !error && <ProfileGridSkeleton />}
+      {profiles && (
+        <ProfileGrid
+          profiles={profiles}
+          isEditing={isEditing}
+          busyId={busyId}
+          onChoose={isEditing ? editProfile : openProfile}
+          onAdd={editProfile}
+        />
+      )}
+      {isEditing && (
+        <Button label="Done" onPress={stopEditing} style={styles.action} />
+      )}
+      {profiles && !isEditing && !isOffline && (
+        <Button
+          variant="outlined"
+          label="Edit profiles"
+          onPress={startEditing}
+          style={styles.action}
+        />
+      )}
+      {!isEditing && <LeaveServerButton />}
+    </FormFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: layout.formMaxWidth,
+    gap: space.xl,
+  },
+  heading: { gap: space.xs },
+  action: { alignSelf: 'center', minWidth: 160 },
+});
