@@ -10,7 +10,7 @@ export function saveWatched(client, itemId, isWatched) {
   return setMark(client, `watched/${itemId}`, isWatched);
 }
 
-/** Takes an item out of Continue watching, or puts it back. Its position stays. */
-export function saveInContinueWatching(client, itemId, isListed) {
-  return setMark(client, `home/continue/${itemId}`, isListed);
+/** Takes an item out of Continue watching. */
+export function deleteProgress(client, itemId) {
+  return client.delete(`progress/${itemId}`);
 }

@@ -1,8 +1,4 @@
-import {
-  saveFavorite,
-  saveInContinueWatching,
-  saveWatched,
-} from '../api/marks';
+import { saveFavorite, deleteProgress, saveWatched } from '../api/marks';
 import { createStore } from '../lib/createStore';
 import { showToast } from '../overlays/toasts';
 import { useServices } from './useServices';
@@ -55,7 +51,6 @@ export function useItemMarks(item) {
     ...marks,
     toggleFavorite: () => toggle('isFavorite', saveFavorite),
     toggleWatched: () => toggle('isWatched', saveWatched),
-    setInContinueWatching: isListed =>
-      trySaving(saveInContinueWatching, isListed),
+    stopContinuing: () => trySaving(deleteProgress),
   };
 }

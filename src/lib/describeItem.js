@@ -23,7 +23,8 @@ function lengthOf(item) {
 
 /** The line under a tile. Only a wide one has room for "S2 E4 · 18 min left". */
 export function tileCaptionOf(item, { isWide }) {
-  const origin = item.note || formatEpisode(item) || item.artist || item.year;
+  const origin =
+    item.caption || formatEpisode(item) || item.artist || item.year;
   return joinFacts(origin, (isWide || !origin) && lengthOf(item));
 }
 
@@ -46,7 +47,7 @@ export function spokenPhraseOf(item, { isWatched }) {
     item.seriesTitle,
     item.season && `season ${item.season}`,
     Number.isInteger(item.episode) ? `${name} ${item.episode}` : name,
-    item.note,
+    item.caption,
     remainingSec && `${speakDuration(remainingSec)} left`,
     isWatched && 'watched',
     item.isDownloaded && 'downloaded',

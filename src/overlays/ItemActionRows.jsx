@@ -7,6 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import Tv from 'lucide-react-native/icons/tv';
 import { useItemMarks } from '../hooks/useItemMarks';
 import { useOpenItem } from '../hooks/useOpenItem';
+import { useServices } from '../hooks/useServices';
 import { remainingSecOf } from '../lib/describeItem';
 import { MenuRow } from './MenuRow';
 import { showToast } from './toasts';
@@ -58,16 +59,23 @@ export function WatchedRow({ item }) {
 }
 
 export function StopContinuingRow({ item }) {
-  const { setInContinueWatching } = useItemMarks(item);
-  const toast = {
-    message: 'Removed from Continue watching',
-    undo: () => setInContinueWatching(true),
-  };
+  const { progress, views } = useServices();
+  const { stopContinuing } = useItemMarks(item);
+
+  async function undo() {
+    await progress.report({
+      itemId: item.id,
+      positionSec: item.progress.positionSec,
+    });
+    views.invalidate();
+  }
+
+  const toast = { message: 'Removed from Continue watching', undo };
   return (
     <MenuRow
       icon={ListX}
       label="Remove from Continue watching"
-      onPress={() => toastOnceSaved(setInContinueWatching(false), toast)}
+      onPress={() => toastOnceSaved(stopContinuing(), toast)}
     />
   );
 }

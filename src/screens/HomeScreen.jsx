@@ -27,7 +27,7 @@ export default function HomeScreen() {
           />
         }
       >
-        {({ rows }) => <HomeRows rows={rows} />}
+        {({ featured, rows }) => <HomeRows featured={featured} rows={rows} />}
       </ViewStates>
     </TabPage>
   );

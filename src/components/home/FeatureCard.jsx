@@ -20,7 +20,7 @@ const SCRIM = [
 ];
 
 /** Home's one suggestion: a sharp poster on its own softened backdrop, and why it is here. */
-export function FeatureCard({ item, reason }) {
+export function FeatureCard({ item }) {
   const { width } = useWindowDimensions();
   const { play, pressProps } = useItemPress(item, {});
   const { shape, isVideo } = aboutKind(item.kind);
@@ -32,7 +32,7 @@ export function FeatureCard({ item, reason }) {
         feedback="card"
         style={styles.card}
         {...pressProps}
-        label={joinSpoken(reason, pressProps.label)}
+        label={joinSpoken(item.reason, pressProps.label)}
       >
         <Artwork
           item={item}
@@ -51,7 +51,7 @@ export function FeatureCard({ item, reason }) {
         />
         <View style={styles.words}>
           <Txt variant="overline" numberOfLines={2}>
-            {reason}
+            {item.reason}
           </Txt>
           <Txt variant="headingLarge" numberOfLines={3}>
             {item.title}

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { pickFeature } from '../../lib/homeRules';
 import { layout } from '../../theme/tokens';
 import { Rail } from '../media/Rail';
 import { Arrive } from '../ui/Arrive';
@@ -28,17 +27,16 @@ function HomeRow({ id, title, items }) {
 }
 
 /** The feature card and the server's rows. Of the empty rows, only Favorites stays. */
-export function HomeRows({ rows }) {
-  const feature = pickFeature(rows);
+export function HomeRows({ featured, rows }) {
   const shownRows = rows.filter(
     row => row.items.length > 0 || row.id === 'favorites',
   );
 
   return (
     <View style={styles.sections}>
-      {feature && (
+      {featured && (
         <Arrive>
-          <FeatureCard {...feature} />
+          <FeatureCard item={featured} />
         </Arrive>
       )}
       {shownRows.map((row, index) => (

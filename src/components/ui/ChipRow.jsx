@@ -1,14 +1,24 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { layout, space } from '../../theme/tokens';
 import { Chip } from './Chip';
 
 /**
  * Picks one of `options` (`{ value, label }`) from a row that scrolls from
- * edge to edge of the screen.
+ * edge to edge of the screen. It opens with the chosen chip in view.
  */
 export function ChipRow({ options, value, onChange, label, style }) {
+  const screenWidth = useWindowDimensions().width;
+  const row = useRef(null);
+
+  function centreOn({ x, width }) {
+    const offset = Math.max(0, x + (width - screenWidth) / 2);
+    row.current?.scrollTo({ x: offset, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       role="tablist"
       aria-label={label}
@@ -24,6 +34,9 @@ export function ChipRow({ options, value, onChange, label, style }) {
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) =>
+            option.value === value && centreOn(nativeEvent.layout)
+          }
         />
       ))}
     </ScrollView>

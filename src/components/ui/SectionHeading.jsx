@@ -23,5 +23,5 @@ const styles = StyleSheet.create({
     marginBottom: space.md,
   },
   title: { flex: 1 },
-  action: { marginRight: -space.md },
+  action: { marginRight: -space.md, marginVertical: -space.sm },
 });

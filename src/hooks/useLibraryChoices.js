@@ -1,0 +1,16 @@
+import { useProfileValue } from './useProfileValue';
+
+/**
+ * How the open profile last left a Library segment. `selection` is what the
+ * server is asked for: `{ kind, genre, year, unwatched }`.
+ */
+export function useLibraryChoices({ kind, defaultSort }) {
+  const [stored, store] = useProfileValue(`library:${kind}`, {});
+  const { sort = defaultSort, isList = false, genre, year, unwatched } = stored;
+  return {
+    sort,
+    isList,
+    selection: { kind, genre, year, unwatched },
+    change: changes => store({ ...stored, ...changes }),
+  };
+}

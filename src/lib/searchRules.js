@@ -1,0 +1,48 @@
+const RECENT_SEARCH_COUNT = 10;
+const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu;
+
+export const SEARCH_FIELDS = [
+  { value: 'all', label: 'All', prompt: 'Search your library' },
+  { value: 'title', label: 'Title', prompt: 'Search by title' },
+  { value: 'actor', label: 'Actor', prompt: 'Search by actor' },
+  { value: 'artist', label: 'Artist', prompt: 'Search by artist' },
+  { value: 'album', label: 'Album', prompt: 'Search by album' },
+  { value: 'genre', label: 'Genre', prompt: 'A genre, such as comedy' },
+  { value: 'year', label: 'Year', prompt: 'A year, such as 1994' },
+  { value: 'mood', label: 'Mood', prompt: 'Search by mood' },
+];
+
+function fold(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\p{M}'’]/gu, '')
+    .toLowerCase();
+}
+
+/** The latest searches with `query` put first, and no search listed twice. */
+export function withRecentSearch(searches, query) {
+  const others = searches.filter(other => fold(other) !== fold(query));
+  return [query, ...others].slice(0, RECENT_SEARCH_COUNT);
+}
+
+/**
+ * Cuts `text` into `{ text, isMatch }` parts. A word matches when it starts
+ * with one of the query's, whatever its case, accents and apostrophes.
+ */
+export function splitByMatch(text, query) {
+  const queryWords = fold(query).match(WORD) ?? [];
+  const parts = [];
+  let position = 0;
+
+  for (const { 0: word, index } of text.matchAll(WORD)) {
+    if (queryWords.some(queryWord => fold(word).startsWith(queryWord))) {
+      parts.push(
+        { text: text.slice(position, index), isMatch: false },
+        { text: word, isMatch: true },
+      );
+      position = index + word.length;
+    }
+  }
+  parts.push({ text: text.slice(position), isMatch: false });
+  return parts.filter(part => part.text !== '');
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { LibrarySegment } from '../components/library/LibrarySegment';
+import { segments } from '../components/library/segments';
+import { ChipRow } from '../components/ui/ChipRow';
+import { useProfileValue } from '../hooks/useProfileValue';
+import { space } from '../theme/tokens';
+
+export default function LibraryScreen() {
+  const [chosenKind, chooseKind] = useProfileValue('librarySegment');
+  const segment =
+    segments.find(({ kind }) => kind === chosenKind) ?? segments[0];
+  const picker = (
+    <ChipRow
+      label="Kind of media"
+      options={segments.map(({ kind, label }) => ({ value: kind, label }))}
+      value={segment.kind}
+      onChange={chooseKind}
+      style={styles.picker}
+    />
+  );
+
+  return (
+    <LibrarySegment key={segment.kind} segment={segment} header={picker} />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { marginTop: space.sm },
+});
