@@ -1,0 +1,218 @@
+export const ARTISTS = [
+  {
+    name: 'Marlow and the Tides',
+    genre: 'Folk',
+    scene: 'sails',
+    palette: 'apricot',
+    biography:
+      'Four friends who met on a ferry crew and still rehearse in its waiting room.',
+  },
+  {
+    name: 'Nadia Quill Trio',
+    genre: 'Jazz',
+    scene: 'portrait',
+    palette: 'citrus',
+    biography:
+      'A pianist who plays as if the neighbours were asleep, with bass and brushes to match.',
+  },
+  {
+    name: 'Velvet Transit',
+    genre: 'Electronic',
+    scene: 'city',
+    palette: 'lagoon',
+    biography:
+      'A duo who write for night buses, on synthesisers older than they are.',
+  },
+  {
+    name: 'Ilse Marchand',
+    genre: 'Classical',
+    scene: 'portrait',
+    palette: 'blossom',
+    biography:
+      'A composer of small pieces for small rooms, most of them recorded in her kitchen.',
+  },
+  {
+    name: 'The Marigold Hours',
+    genre: 'Pop',
+    scene: 'balloons',
+    palette: 'citrus',
+    biography:
+      'Three siblings with bright guitars and a rule that no song outlasts a cup of tea.',
+  },
+];
+
+// `discs` lists each disc's titles. `voice` is one of media/tune.js.
+export const ALBUMS = [
+  {
+    title: 'Low Water Letters',
+    artist: 'Marlow and the Tides',
+    year: 2019,
+    genre: 'Folk',
+    moods: ['Calm', 'Warm'],
+    review:
+      'Songs written as postcards, and recorded in a boat shed between tides.',
+    extension: 'mp3',
+    cover: 'embedded',
+    voice: 'strings',
+    beatsPerMin: 92,
+    scene: 'swell',
+    palette: 'paper',
+    addedDaysAgo: 4,
+    discs: [
+      [
+        'Leave the Lamp',
+        'Mooring Song',
+        'Half a Mile of Sand',
+        'Ferryman’s Day Off',
+        'Neap',
+      ],
+    ],
+  },
+  {
+    title: 'Inland for a While',
+    artist: 'Marlow and the Tides',
+    year: 2023,
+    genre: 'Folk',
+    moods: ['Warm', 'Nostalgic'],
+    review:
+      'The band spends a harvest away from the sea and misses it on every track.',
+    extension: 'm4a',
+    cover: 'embedded',
+    voice: 'strings',
+    beatsPerMin: 104,
+    scene: 'fields',
+    palette: 'apricot',
+    lettering: 'airy',
+    addedDaysAgo: 300,
+    discs: [['Dry Boots', 'Poplar Row', 'A Gull, Lost', 'The Road Back Down']],
+  },
+  {
+    title: 'Blue After Closing',
+    artist: 'Nadia Quill Trio',
+    year: 1961,
+    genre: 'Jazz',
+    moods: ['Mellow', 'Romantic'],
+    review: 'One take each, played to stacked chairs after the club had shut.',
+    extension: 'flac',
+    cover: 'folder',
+    voice: 'keys',
+    beatsPerMin: 80,
+    scene: 'grooves',
+    palette: 'cobalt',
+    addedDaysAgo: 11,
+    discs: [
+      [
+        'Chairs on Tables',
+        'Coat Check Waltz',
+        'Small Change',
+        'Walking Nadia Home',
+      ],
+    ],
+  },
+  {
+    title: 'Night Bus Atlas',
+    artist: 'Velvet Transit',
+    year: 2015,
+    genre: 'Electronic',
+    moods: ['Dreamy', 'Energetic'],
+    review: 'A double album: one disc out to the terminus, and one disc back.',
+    extension: 'opus',
+    cover: 'folder',
+    voice: 'synth',
+    beatsPerMin: 116,
+    scene: 'highway',
+    palette: 'neon',
+    lettering: 'airy',
+    addedDaysAgo: 45,
+    discs: [
+      ['Request Stop', 'Sodium Orange', 'Terminus'],
+      ['Top Deck, Front Seat', 'Ring Road', 'First Light Depot'],
+    ],
+  },
+  {
+    title: 'Pieces for a Windowsill',
+    artist: 'Ilse Marchand',
+    year: 2008,
+    genre: 'Classical',
+    moods: ['Calm', 'Reflective'],
+    review: 'Four miniatures that follow the sun across one kitchen.',
+    extension: 'flac',
+    cover: 'embedded',
+    voice: 'bells',
+    beatsPerMin: 68,
+    scene: 'windowsill',
+    palette: 'blossom',
+    addedDaysAgo: 1250,
+    discs: [
+      [
+        'Prélude with Oranges',
+        'Étude for an Open Window',
+        'Olive Branch',
+        'Berceuse',
+      ],
+    ],
+  },
+  {
+    title: 'Lemonade Weather',
+    artist: 'The Marigold Hours',
+    year: 2025,
+    genre: 'Pop',
+    moods: ['Happy', 'Upbeat'],
+    review:
+      'A whole summer, in less time than it takes to find the picnic rug.',
+    extension: 'mp3',
+    cover: 'folder',
+    voice: 'keys',
+    beatsPerMin: 124,
+    scene: 'tiles',
+    palette: 'citrus',
+    addedDaysAgo: 8,
+    discs: [
+      [
+        'Bicycle Bell',
+        'Ice in the Glass',
+        'Everybody’s Garden',
+        'Home by Dark',
+      ],
+    ],
+  },
+  {
+    title: 'Songs for the Long Way',
+    artist: 'Various Artists',
+    year: 2021,
+    genre: 'Pop',
+    moods: ['Upbeat', 'Nostalgic'],
+    review: 'Four acts, each asked for one song to drive home to.',
+    extension: 'mp3',
+    cover: 'embedded',
+    voice: 'synth',
+    beatsPerMin: 100,
+    scene: 'peaks',
+    palette: 'teal',
+    lettering: 'block',
+    addedDaysAgo: 620,
+    discs: [
+      ['Scenic Route', 'Lay-by Tea', 'Cat’s Eyes', 'Are We Nearly There'],
+    ],
+    trackArtists: [
+      'Marlow and the Tides',
+      'Nadia Quill Trio',
+      'Velvet Transit',
+      'The Marigold Hours',
+    ],
+  },
+];
+
+/** The lines of each track that has timed lyrics. */
+export const LYRICS = {
+  'Leave the Lamp': [
+    'The last boat’s in, the ropes are wet',
+    'The gulls have gone to bed',
+    'I haven’t reached the corner yet',
+    'But I can smell the bread',
+    'So leave the lamp, leave the lamp',
+    'Burning by the door',
+    'I’m a little late and a little damp',
+    'And I won’t go out any more',
+  ],
+};

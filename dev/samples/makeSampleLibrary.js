@@ -1,0 +1,30 @@
+import path from 'node:path';
+import { inFolder } from './plans/files';
+import { planHomeVideos } from './plans/planHomeVideos';
+import { planMovies } from './plans/planMovies';
+import { planMusic } from './plans/planMusic';
+import { planPhotos } from './plans/planPhotos';
+import { planSeries } from './plans/planSeries';
+import { writeMissingFiles } from './writeMissingFiles';
+
+const SOURCES = [
+  { type: 'movies', folder: 'Movies', plan: planMovies },
+  { type: 'tv', folder: 'TV', plan: planSeries },
+  { type: 'music', folder: 'Music', plan: planMusic },
+  { type: 'photos', folder: 'Photos', plan: planPhotos },
+  { type: 'homevideos', folder: 'Home videos', plan: planHomeVideos },
+];
+
+/**
+ * Makes whatever `dir` lacks of the sample library, and resolves to its source
+ * folders, `[{ type, path }]`. `onProgress` gets `{ done, total, name }` after
+ * each new file, so it is never called for a library that is complete.
+ */
+export async function makeSampleLibrary(dir, { onProgress } = {}) {
+  const files = SOURCES.flatMap(({ folder, plan }) => inFolder(folder, plan()));
+  await writeMissingFiles(dir, files, onProgress);
+  return SOURCES.map(({ type, folder }) => ({
+    type,
+    path: path.resolve(dir, folder),
+  }));
+}

@@ -1,0 +1,14 @@
+import { HOME_VIDEOS } from '../catalogue/homeVideos';
+import { dateShot } from './dates';
+import { inFolder, videoFiles } from './files';
+
+function planHomeVideo(video) {
+  const createdAt = dateShot(video);
+  return inFolder(
+    video.folder,
+    videoFiles(video.title, { ...video, createdAt }),
+    createdAt,
+  );
+}
+
+export const planHomeVideos = () => HOME_VIDEOS.flatMap(planHomeVideo);

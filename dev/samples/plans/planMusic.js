@@ -1,0 +1,80 @@
+import { paint, SIZES } from '../art/pictures';
+import { ALBUMS, ARTISTS, LYRICS } from '../catalogue/music';
+import { encodeTrack } from '../media/encodeTrack';
+import { albumNfo, artistNfo } from '../nfo';
+import { seededRandom } from '../random';
+import { lyricsText } from '../timedText';
+import { dateAdded } from './dates';
+import { inFolder, pictureFile, textFile, twoDigits } from './files';
+
+const coverOf = album => ({ ...album, credit: album.artist });
+
+const tagsOf = (album, { title, disc, number }) => ({
+  title,
+  artist: album.trackArtists?.[number - 1] ?? album.artist,
+  album: album.title,
+  album_artist: album.artist,
+  date: album.year,
+  genre: album.genre,
+  track: `${number}/${album.discs[disc - 1].length}`,
+  disc: `${disc}/${album.discs.length}`,
+  ...(album.trackArtists && { compilation: 1 }),
+});
+
+async function writeTrack(file, album, track) {
+  const { voice, beatsPerMin } = album;
+  const durationSec = Math.round(seededRandom(track.title).between(32, 58));
+  await encodeTrack(file, {
+    tune: { seed: track.title, durationSec, voice, beatsPerMin },
+    tags: tagsOf(album, track),
+    cover:
+      album.cover === 'embedded'
+        ? await paint(coverOf(album), SIZES.cover)
+        : null,
+  });
+}
+
+function planTrack(album, track) {
+  const stem = `${twoDigits(track.number)} ${track.title}`;
+  const audio = {
+    name: `${stem}.${album.extension}`,
+    write: file => writeTrack(file, album, track),
+  };
+  const lyrics = LYRICS[track.title];
+  return lyrics
+    ? [audio, textFile(`${stem}.lrc`, lyricsText(lyrics))]
+    : [audio];
+}
+
+function planDisc(album, disc) {
+  const files = album.discs[disc - 1].flatMap((title, i) =>
+    planTrack(album, { title, disc, number: i + 1 }),
+  );
+  return album.discs.length > 1 ? inFolder(`Disc ${disc}`, files) : files;
+}
+
+function planAlbum(album) {
+  const files = [
+    ...album.discs.flatMap((_, i) => planDisc(album, i + 1)),
+    textFile('album.nfo', albumNfo(album)),
+  ];
+  if (album.cover === 'folder') {
+    files.push(pictureFile('cover.jpg', coverOf(album), SIZES.cover));
+  }
+  return inFolder(
+    `${album.artist}/${album.title} (${album.year})`,
+    files,
+    dateAdded(album),
+  );
+}
+
+const planArtist = artist =>
+  inFolder(artist.name, [
+    pictureFile('folder.jpg', { ...artist, title: artist.name }, SIZES.cover),
+    textFile('artist.nfo', artistNfo(artist)),
+  ]);
+
+export const planMusic = () => [
+  ...ALBUMS.flatMap(planAlbum),
+  ...ARTISTS.flatMap(planArtist),
+];

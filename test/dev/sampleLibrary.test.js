@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterEach, beforeEach, test } from 'node:test';
+import ExifReader from 'exifreader';
+import { textFile } from '../../dev/samples/plans/files';
+import { planMusic } from '../../dev/samples/plans/planMusic';
+import { planPhotos } from '../../dev/samples/plans/planPhotos';
+import { writeMissingFiles } from '../../dev/samples/writeMissingFiles';
+
+let dir;
+beforeEach(async () => {
+  dir = await mkdtemp(path.join(tmpdir(), 'porchlight-samples-'));
+});
+afterEach(() => rm(dir, { recursive: true }));
+
+async function writeOne(planned) {
+  await writeMissingFiles(dir, [planned]);
+  return path.join(dir, planned.name);
+}
+
+test('a later run makes only what is new', async () => {
+  await writeOne(textFile('old.nfo', 'first run'));
+
+  await writeMissingFiles(dir, [
+    textFile('old.nfo', 'second run'),
+    textFile('new.nfo', 'second run'),
+  ]);
+
+  assert.equal(await readFile(path.join(dir, 'old.nfo'), 'utf8'), 'first run');
+  assert.equal(await readFile(path.join(dir, 'new.nfo'), 'utf8'), 'second run');
+});
+
+test('a file that fails part way leaves nothing in the library', async () => {
+  async function write(file) {
+    await writeFile(file, 'half');
+    throw new Error('The disk is full');
+  }
+
+  await assert.rejects(writeOne({ name: 'movie.mp4', write }), /disk is full/);
+
+  assert.deepEqual(await readdir(dir), []);
+});
+
+test('a sample track carries its tags and its cover', async () => {
+  // Node 20 cannot require this package once Babel has loaded.
+  const { parseFile } = await import('music-metadata');
+  const { common } = await parseFile(await writeOne(planMusic()[0]));
+
+  assert.equal(common.title, 'Leave the Lamp');
+  assert.deepEqual(common.track, { no: 1, of: 5 });
+  assert.equal(common.picture[0].type, 'Cover (front)');
+});
+
+test('a sample photo says when it was taken', async () => {
+  const tags = await ExifReader.load(
+    await readFile(await writeOne(planPhotos()[0])),
+  );
+
+  assert.match(tags.DateTimeOriginal.description, /^\d{4}:07:18 10:24:00$/);
+});
