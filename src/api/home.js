@@ -1,4 +1,7 @@
-/** `{ rows: [{ id, title, items }], hasSources }` for the open profile. */
+import dayjs from 'dayjs';
+
+/** `{ featured, rows: [{ id, title, items }], hasSources }` for the phone's date. */
 export function fetchHome(client, { signal }) {
-  return client.get('home', { signal });
+  const params = { today: dayjs().format('YYYY-MM-DD') };
+  return client.get('home', { params, signal });
 }

@@ -1,5 +1,4 @@
-import { useCallback, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { useBackButton } from '../hooks/useBackButton';
 import { confirmDiscard } from './confirm';
 import { closeSheet } from './sheets';
 
@@ -8,25 +7,15 @@ import { closeSheet } from './sheets';
  * first when the sheet holds edits, and tells whether it closed at once.
  */
 export function useSheetDismissal({ isOnTop, isDirty }) {
-  const dismiss = useCallback(() => {
+  function dismiss() {
     if (isDirty) {
       confirmDiscard().then(isAgreed => isAgreed && closeSheet());
     } else {
       closeSheet();
     }
     return !isDirty;
-  }, [isDirty]);
+  }
 
-  useEffect(() => {
-    if (!isOnTop) {
-      return undefined;
-    }
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, [dismiss, isOnTop]);
-
+  useBackButton(isOnTop, dismiss);
   return dismiss;
 }

@@ -1,0 +1,67 @@
+import { formatBytes } from '../../src/utils/formatBytes';
+import { formatDay } from '../../src/utils/formatDate';
+import { formatClock, formatDuration } from '../../src/utils/formatDuration';
+import {
+  formatCount,
+  formatEpisode,
+  initialOf,
+} from '../../src/utils/formatText';
+
+test.each([
+  [7.9, '0:07'],
+  [1200, '20:00'],
+  [6729, '1:52:09'],
+  [-3, '0:00'],
+  [NaN, '0:00'],
+])('a clock shows %p seconds as %s', (seconds, text) => {
+  expect(formatClock(seconds)).toBe(text);
+});
+
+test.each([
+  [45, '45 s'],
+  [59.7, '1 min'],
+  [3590, '1 h'],
+  [6720, '1 h 52 min'],
+  [null, ''],
+])('a running time of %p seconds reads %p', (seconds, text) => {
+  expect(formatDuration(seconds)).toBe(text);
+});
+
+test.each([
+  [0, '0 B'],
+  [412e6, '412 MB'],
+  [999.8e6, '1 GB'],
+  [1.24e9, '1.2 GB'],
+])('%p bytes read %s', (bytes, text) => {
+  expect(formatBytes(bytes)).toBe(text);
+});
+
+test.each([
+  [2, 4, 'S2 E4'],
+  [0, 3, 'Special 3'],
+  [null, 112, 'E112'],
+  [2020, null, ''],
+])('season %p, episode %p reads %p', (season, episode, text) => {
+  expect(formatEpisode({ season, episode })).toBe(text);
+});
+
+test.each([
+  ['(500) Nights', '5'],
+  ['élan', 'É'],
+  ['東京物語', '東'],
+  ['…', ''],
+])('the initial of %s is %p', (name, initial) => {
+  expect(initialOf(name)).toBe(initial);
+});
+
+test.each([
+  ['2027-01-06T23:59', 'Yesterday'],
+  ['2027-01-07T23:59', 'Today'],
+  ['2027-01-05T12:00', '5 Jan 2027'],
+])('just after midnight on 7 January, %s reads %s', (time, text) => {
+  expect(formatDay(time, '2027-01-07T00:05')).toBe(text);
+});
+
+test('a large count is grouped in thousands', () => {
+  expect(formatCount(100000, 'movie')).toBe('100,000 movies');
+});
