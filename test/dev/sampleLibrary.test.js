@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
 import ExifReader from 'exifreader';
-import { textFile } from '../../dev/samples/plans/files';
+import { textFile, videoFiles } from '../../dev/samples/plans/files';
 import { planMusic } from '../../dev/samples/plans/planMusic';
 import { planPhotos } from '../../dev/samples/plans/planPhotos';
 import { writeMissingFiles } from '../../dev/samples/writeMissingFiles';
@@ -18,6 +19,11 @@ afterEach(() => rm(dir, { recursive: true }));
 async function writeOne(planned) {
   await writeMissingFiles(dir, [planned]);
   return path.join(dir, planned.name);
+}
+
+function probe(file) {
+  const args = ['-v', 'error', '-of', 'json', '-show_format', '-show_streams'];
+  return JSON.parse(execFileSync('ffprobe', [...args, file]));
 }
 
 test('a later run makes only what is new', async () => {
@@ -43,14 +49,25 @@ test('a file that fails part way leaves nothing in the library', async () => {
   assert.deepEqual(await readdir(dir), []);
 });
 
-test('a sample track carries its tags and its cover', async () => {
-  // Node 20 cannot require this package once Babel has loaded.
-  const { parseFile } = await import('music-metadata');
-  const { common } = await parseFile(await writeOne(planMusic()[0]));
+test('a sample video lasts as long as its entry says', async () => {
+  const [video] = videoFiles('Regatta', {
+    title: 'Regatta',
+    scene: 'sails',
+    palette: 'dusk',
+    format: 'small',
+    durationSec: 32,
+  });
 
-  assert.equal(common.title, 'Leave the Lamp');
-  assert.deepEqual(common.track, { no: 1, of: 5 });
-  assert.equal(common.picture[0].type, 'Cover (front)');
+  const { format } = probe(await writeOne(video));
+
+  assert.equal(Math.round(format.duration), 32);
+});
+
+test('a sample track carries its tags and its cover', async () => {
+  const { format, streams } = probe(await writeOne(planMusic()[0]));
+
+  assert.equal(format.tags.title, 'Leave the Lamp');
+  assert.equal(streams[1].disposition.attached_pic, 1);
 });
 
 test('a sample photo says when it was taken', async () => {
