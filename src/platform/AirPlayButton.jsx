@@ -1,4 +1,3 @@
-import React from 'react';
 import { Platform, requireNativeComponent } from 'react-native';
 
 // Apple's route picker, from ios/Porchlight/PorchlightAirPlayManager.m.

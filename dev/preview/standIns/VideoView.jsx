@@ -1,9 +1,4 @@
-import React, {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { attachSource, durationOf, playElement } from './attachSource';
 
