@@ -5,3 +5,7 @@ require('@babel/register')({
   extensions: ['.js'],
   ignore: [/[\\/]node_modules[\\/]/],
 });
+
+// Babel loads `debug` into a module cache of its own. Until Node's has it too,
+// an ES module that imports it, such as music-metadata, gets an empty object.
+require('debug');
