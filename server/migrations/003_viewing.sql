@@ -8,11 +8,16 @@ create table progress (
   finished boolean not null default false,
   -- When it was last seen to the end. Starting it again leaves this as it is.
   watched_at timestamptz,
+  -- When the viewer last took the watched mark away.
+  unwatched_at timestamptz,
+  -- Taken off Home by the viewer, until it is played again.
+  dismissed boolean not null default false,
   updated_at timestamptz not null,
   primary key (profile_id, item_id)
 );
 
 create index progress_by_item on progress (item_id);
+create index progress_by_time on progress (profile_id, updated_at);
 
 create table favorites (
   profile_id uuid not null references profiles on delete cascade,
@@ -22,6 +27,7 @@ create table favorites (
 );
 
 create index favorites_by_item on favorites (item_id);
+create index favorites_by_time on favorites (profile_id, created_at, item_id);
 
 -- Down Migration
 

@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { ItemsModule } from '../items/items.module';
+import { ProgressController } from './progress.controller';
+import { ProgressRepository } from './progress.repository';
+import { ProgressService } from './progress.service';
 
-@Module({})
+@Module({
+  imports: [ItemsModule],
+  controllers: [ProgressController],
+  providers: [ProgressRepository, ProgressService],
+})
 export class ProgressModule {}

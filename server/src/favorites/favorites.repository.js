@@ -1,0 +1,45 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { empty, join } from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+
+const favoritesOf = (viewer, kind) => sql`
+  favorites f join items i on i.id = f.item_id
+  where f.profile_id = ${viewer.profile.id} and ${visibleTo(viewer)}
+    ${kind ? sql`and i.kind = ${kind}` : empty}`;
+
+@Injectable()
+@Dependencies(Database)
+export class FavoritesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** `[{ id, place }]`, newest first. */
+  page(viewer, { kind, after, limit }) {
+    return this.db.many(sql`
+      select i.id, json_build_array(f.created_at, f.item_id) as place
+      from ${favoritesOf(viewer, kind)}
+        ${after ? sql`and (f.created_at, f.item_id) < (${join(after)})` : empty}
+      order by f.created_at desc, f.item_id desc limit ${limit}`);
+  }
+
+  async count(viewer, kind) {
+    const { count } = await this.db.one(
+      sql`select count(*) from ${favoritesOf(viewer, kind)}`,
+    );
+    return count;
+  }
+
+  add(profileId, itemId, createdAt) {
+    return this.db.run(sql`
+      insert into favorites (profile_id, item_id, created_at)
+      values (${profileId}, ${itemId}, ${createdAt})
+      on conflict do nothing`);
+  }
+
+  remove(profileId, itemId) {
+    return this.db.run(sql`
+      delete from favorites where profile_id = ${profileId} and item_id = ${itemId}`);
+  }
+}

@@ -1,0 +1,66 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+
+const SINGLE_KINDS = ['movie', 'album', 'homevideo', 'youtube'];
+const KINDS_BY_PARENT = ['episode', 'podcastEpisode'];
+const KINDS_BY_FOLDER = ['photo', 'rawClip'];
+// The newest so many of a grouped kind are looked through for their groups.
+const GROUPED_WINDOW = 1500;
+const ARRIVED_TOGETHER = '7 days';
+
+const newestOfEach = (viewer, kinds, limit) => sql`
+  unnest(${kinds}::text[]) wanted,
+  lateral (
+    select i.id, i.kind, i.added_at, i.parent_id, i.source_id, i.folder
+    from items i where i.kind = wanted and ${visibleTo(viewer)}
+    order by i.added_at desc, i.id desc limit ${limit}
+  ) i`;
+
+/** What came into the library last. Each row has `{ id, kind, addedAt, count }`. */
+@Injectable()
+@Dependencies(Database)
+export class ArrivalsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  singles(viewer, limit) {
+    return this.db.many(sql`
+      select i.id, i.kind, i.added_at, 1 as count
+      from ${newestOfEach(viewer, SINGLE_KINDS, limit)}`);
+  }
+
+  /** One row a series or podcast, with its `parentId` and the new `seasons`. */
+  byParent(viewer, limit) {
+    return this.db.many(sql`
+      select newest.*, arrived.* from (
+        select i.kind, i.parent_id, max(i.added_at) as added_at
+        from ${newestOfEach(viewer, KINDS_BY_PARENT, GROUPED_WINDOW)}
+        group by 1, 2 order by 3 desc, 2 limit ${limit}
+      ) newest,
+      lateral (
+        select (array_agg(i.id))[1] as id, count(*),
+          array_remove(array_agg(distinct i.season), null) as seasons
+        from (select * from items where parent_id = newest.parent_id offset 0) i
+        where i.kind = newest.kind and ${visibleTo(viewer)}
+          and i.added_at > newest.added_at - ${ARRIVED_TOGETHER}::interval
+      ) arrived`);
+  }
+
+  /** One row a folder of photos or clips. `hasMore` where the count fell short. */
+  byFolder(viewer, limit) {
+    return this.db.many(sql`
+      select (array_agg(id order by place))[1] as id, kind,
+        max(added_at) as added_at, count(*), max(place) = ${GROUPED_WINDOW} as has_more
+      from (
+        select i.*,
+          row_number() over (partition by i.kind order by i.added_at desc, i.id desc) as place,
+          max(i.added_at) over (partition by i.source_id, i.folder) as newest_at
+        from ${newestOfEach(viewer, KINDS_BY_FOLDER, GROUPED_WINDOW)}
+      ) arrivals
+      where added_at > newest_at - ${ARRIVED_TOGETHER}::interval
+      group by kind, source_id, folder order by 3 desc, 1 limit ${limit}`);
+  }
+}

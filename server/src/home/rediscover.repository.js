@@ -1,0 +1,54 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { join } from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+import { playedSince } from '../items/items.sql';
+import { SUGGESTED_KINDS } from '../items/kinds';
+import { sampleOf } from '../recommendations/sample.sql';
+
+const MEMORIES_PER_YEAR = 2;
+
+@Injectable()
+@Dependencies(Database)
+export class RediscoverRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** Photos and home videos from this day in earlier years: `[{ id, year }]`. */
+  onThisDay(viewer, { year, month, day }, limit) {
+    return this.db.many(sql`
+      select id, year from (
+        select i.id, date_part('year', i.taken_at) as year,
+          row_number() over (
+            partition by date_part('year', i.taken_at) order by i.kind, i.id
+          ) as place
+        from (
+          select * from items
+          where date_part('month', taken_at) = ${month}
+            and date_part('day', taken_at) = ${day} and taken_at is not null
+          offset 0
+        ) i
+        where i.kind in ('photo', 'homevideo') and ${visibleTo(viewer)}
+      ) memories
+      where year < ${year} and place <= ${MEMORIES_PER_YEAR}
+      order by place, year desc limit ${limit}`);
+  }
+
+  /** A sample of the older works that the viewer has not played lately. */
+  forgotten(viewer, { addedBefore, madeBefore, idleSince, pivot, limit }) {
+    const samples = SUGGESTED_KINDS.map(kind => {
+      const condition = sql`
+        i.kind = ${kind} and ${visibleTo(viewer)}
+        and (i.added_at < ${addedBefore} or i.year < ${madeBefore})
+        and not ${playedSince(viewer, idleSince)}`;
+      return sql`
+        select i.id, i.kind, i.year, i.added_at, (
+          select p.watched_at from progress p
+          where p.profile_id = ${viewer.profile.id} and p.item_id = i.id
+        )
+        from ${sampleOf(condition, { pivot, limit })} i`;
+    });
+    return this.db.many(join(samples, ' union all '));
+  }
+}

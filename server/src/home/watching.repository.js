@@ -1,0 +1,69 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+import {
+  followsEpisode,
+  IS_BEGUN,
+  itemWithId,
+  playingOrder,
+  watchedBy,
+} from '../items/items.sql';
+import { RESUMABLE_KINDS } from '../items/kinds';
+import { BEGUN_AFTER_SEC } from '../progress/progressRules';
+
+const RECENT_PLAYS = 3000;
+
+const IS_UNDER_WAY = sql`(not p.finished and p.position_sec > ${BEGUN_AFTER_SEC})`;
+
+/** The rows of Home that follow what a profile is in the middle of. */
+@Injectable()
+@Dependencies(Database)
+export class WatchingRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  underWay(viewer, limit) {
+    return this.db.many(sql`
+      select i.id from (
+        select p.item_id, p.updated_at from progress p
+        where p.profile_id = ${viewer.profile.id} and ${IS_UNDER_WAY}
+        order by p.updated_at desc
+      ) p, ${itemWithId(sql`p.item_id`)}
+      where i.kind = any(${RESUMABLE_KINDS}) and ${visibleTo(viewer)}
+      order by p.updated_at desc limit ${limit}`);
+  }
+
+  /**
+   * For each series, the first unwatched episode after the one last played,
+   * unless that one is still under way or was taken off Home.
+   */
+  nextUp(viewer, limit) {
+    return this.db.many(sql`
+      with plays as (
+        select p.item_id, p.dismissed or ${IS_UNDER_WAY} as holds_back,
+          case when p.dismissed or ${IS_UNDER_WAY}
+            then p.updated_at else p.watched_at end as at
+        from progress p where p.profile_id = ${
+          viewer.profile.id
+        } and ${IS_BEGUN}
+        order by p.updated_at desc limit ${RECENT_PLAYS}
+      ), latest as (
+        select distinct on (i.parent_id) plays.*
+        from plays, ${itemWithId(sql`plays.item_id`)}
+        where i.kind = 'episode' and (i.season is distinct from 0 or plays.holds_back)
+        order by i.parent_id, plays.at desc, i.season desc, i.episode desc
+      )
+      select following.id
+      from (select * from latest where not holds_back order by at desc) latest,
+        ${itemWithId(sql`latest.item_id`, 'played')},
+        lateral (
+          select i.id from items i
+          where ${followsEpisode('played')} and ${visibleTo(viewer)}
+            and not ${watchedBy(viewer)}
+          order by ${playingOrder()} limit 1
+        ) following
+      order by latest.at desc limit ${limit}`);
+  }
+}

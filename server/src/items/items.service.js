@@ -1,0 +1,95 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { AccessService } from '../access/access.service';
+import { ArtworkAddresses } from '../artwork/artworkAddresses';
+import { episodeToPlay } from './episodeToPlay';
+import { ItemMedia } from './itemMedia';
+import { ItemsRepository } from './items.repository';
+import { ItemSummaries } from './itemSummaries';
+import { CHILD_KIND } from './kinds';
+
+// An item in full has every field of a MediaItem, whatever its kind.
+const UNSET_FIELDS = {
+  seriesId: null,
+  season: null,
+  episode: null,
+  albumId: null,
+  trackNo: null,
+};
+
+@Injectable()
+@Dependencies(
+  ItemsRepository,
+  ItemSummaries,
+  ItemMedia,
+  AccessService,
+  ArtworkAddresses,
+)
+export class ItemsService {
+  constructor(repository, summaries, media, access, addresses) {
+    this.repository = repository;
+    this.summaries = summaries;
+    this.media = media;
+    this.access = access;
+    this.addresses = addresses;
+  }
+
+  async inFull(viewer, id) {
+    const item = await this.access.requireItem(viewer, id);
+    // This comes before the details, because a first opening settles `hdr`.
+    const media = await this.media.describe(viewer, item);
+    const [[summary], details] = await Promise.all([
+      this.summaries.byIds(viewer, [id]),
+      this.#details(viewer, id),
+    ]);
+    const family = await this.#family(viewer, { ...item, ...details });
+    return { ...UNSET_FIELDS, ...summary, ...details, ...media, ...family };
+  }
+
+  async #details(viewer, id) {
+    const { artwork, people, ...details } = await this.repository.details(
+      viewer,
+      id,
+    );
+    const item = { id, artwork, people };
+    return {
+      ...details,
+      logoUrl: this.addresses.of(viewer, item, 'logo'),
+      people: people.map(person => ({
+        name: person.name,
+        role: person.role,
+        character: person.character ?? null,
+        pictureUrl: this.addresses.ofPerson(viewer, item, person),
+      })),
+    };
+  }
+
+  async #family(viewer, item) {
+    const lists = await Promise.all([
+      this.#childrenOf(viewer, item),
+      this.repository.children(viewer, item.id, 'extra'),
+      this.#followersOf(viewer, item),
+    ]);
+    const [children, extras, [follower = null]] =
+      await this.summaries.describeLists(viewer, lists);
+    const isContainer = item.kind in CHILD_KIND || item.kind === 'artist';
+    return {
+      ...(isContainer && { children }),
+      extras,
+      next: item.kind === 'series' ? episodeToPlay(children) : follower,
+    };
+  }
+
+  #childrenOf(viewer, item) {
+    if (item.kind === 'artist') {
+      return this.repository.albumsOf(viewer, item);
+    }
+    const kind = CHILD_KIND[item.kind];
+    return kind ? this.repository.children(viewer, item.id, kind) : [];
+  }
+
+  async #followersOf(viewer, { id, kind }) {
+    const follower =
+      kind === 'episode' && (await this.repository.episodeAfter(viewer, id));
+    return follower ? [follower] : [];
+  }
+}

@@ -1,0 +1,20 @@
+/** The kind of child that each container holds. */
+export const CHILD_KIND = {
+  series: 'episode',
+  album: 'track',
+  podcast: 'podcastEpisode',
+};
+
+/** What is worth coming back to in the middle. A song or a live stream is not. */
+export const RESUMABLE_KINDS = [
+  'movie',
+  'episode',
+  'extra',
+  'homevideo',
+  'rawClip',
+  'podcastEpisode',
+  'youtube',
+];
+
+/** The whole works that Home suggests. */
+export const SUGGESTED_KINDS = ['movie', 'series', 'album'];

@@ -1,0 +1,50 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+import { watchedBy } from './items.sql';
+import { CHILD_KIND } from './kinds';
+
+function allChildrenWatched(viewer) {
+  const children = sql`
+    select from items child
+    where child.parent_id = i.id and child.kind <> 'extra'
+      and ${visibleTo(viewer, 'child')}`;
+  // "offset 0" keeps these as lookups by parent, never a pass over all items.
+  return sql`(
+    not exists (${children} and not ${watchedBy(viewer, 'child')} offset 0)
+    and exists (${children} offset 0)
+  )`;
+}
+
+@Injectable()
+@Dependencies(Database)
+export class SummariesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  byIds(viewer, ids) {
+    const profileId = viewer.profile.id;
+    return this.db.many(sql`
+      select i.id, i.kind, i.title, i.year, i.genres, i.duration_sec, i.added_at,
+        i.parent_id, i.subscription_id, i.series_title, i.season, i.episode,
+        i.episode_end, i.artist, i.album, i.disc_no, i.track_no, i.taken_at,
+        i.width, i.height, i.thumbhash,
+        i.artwork || i.chosen_artwork as artwork,
+        (
+          select parent.artwork || parent.chosen_artwork from items parent
+          where parent.id = i.parent_id and ${visibleTo(viewer, 'parent')}
+        ) as parent_artwork,
+        p.position_sec, p.finished, p.updated_at,
+        f.item_id is not null as is_favorite,
+        case when i.kind = any(${Object.keys(CHILD_KIND)})
+          then ${allChildrenWatched(viewer)}
+          else p.watched_at is not null
+        end as is_watched
+      from items i
+      left join progress p on p.profile_id = ${profileId} and p.item_id = i.id
+      left join favorites f on f.profile_id = ${profileId} and f.item_id = i.id
+      where i.id = any(${ids}) and ${visibleTo(viewer)}`);
+  }
+}

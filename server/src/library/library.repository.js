@@ -1,0 +1,107 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { join } from 'sql-template-tag';
+import { LISTED_KINDS } from '../../../contract/library';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+import { watchedBy } from '../items/items.sql';
+import { CHILD_KIND } from '../items/kinds';
+import { SORTS, YEAR_KEY } from './sorts.sql';
+
+function isUnwatched(viewer, kind) {
+  const itself = sql`not ${watchedBy(viewer)}`;
+  const anyChild = sql`exists (
+    select from items child
+    where child.parent_id = i.id and child.kind <> 'extra'
+      and ${visibleTo(viewer, 'child')} and not ${watchedBy(viewer, 'child')}
+    offset 0
+  )`;
+  if (kind) {
+    return kind in CHILD_KIND ? anyChild : itself;
+  }
+  return sql`case when i.kind = any(${Object.keys(CHILD_KIND)})
+    then ${anyChild} else ${itself} end`;
+}
+
+function matching(viewer, { kind, genre, year, unwatched }) {
+  const conditions = [
+    visibleTo(viewer),
+    kind ? sql`i.kind = ${kind}` : sql`i.kind = any(${LISTED_KINDS})`,
+    genre && sql`i.genre_keys @> lower_each(${[genre]})`,
+    year !== undefined && sql`${YEAR_KEY} = ${-year}`,
+    unwatched && isUnwatched(viewer, kind),
+  ];
+  return join(conditions.filter(Boolean), ' and ');
+}
+
+@Injectable()
+@Dependencies(Database)
+export class LibraryRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** `[{ id, place }]`. The indexes begin with the kind, so each is read apart. */
+  page(viewer, filters, { sort, after, offset, limit }) {
+    const { place, order, isAfter } = SORTS[sort];
+    const kinds = filters.kind ? [filters.kind] : LISTED_KINDS;
+    const runs = kinds.map(
+      kind => sql`(
+        select i.id, i.sort_title, i.year, i.added_at, i.taken_at from items i
+        where ${matching(viewer, { ...filters, kind })}
+          and ${after ? isAfter(after) : sql`true`}
+        order by ${order} limit ${offset + limit}
+      )`,
+    );
+    return this.db.many(sql`
+      select i.id, ${place} as place from (
+        select * from (${join(runs, ' union all ')}) i
+        order by ${order} offset ${offset} limit ${limit}
+      ) i
+      order by ${order}`);
+  }
+
+  async count(viewer, filters) {
+    const { count } = await this.db.one(
+      sql`select count(*) from items i where ${matching(viewer, filters)}`,
+    );
+    return count;
+  }
+
+  /** Each genre once, in its most common spelling. */
+  async genres(viewer, kind) {
+    const rows = await this.db.many(sql`
+      with spellings as (
+        select name, sum(uses) as uses from (
+          select i.genres, count(*) as uses from items i
+          where ${matching(viewer, { kind })} group by i.genres
+        ) sets, unnest(sets.genres) name
+        group by name
+      )
+      select (array_agg(name order by uses desc, name collate "C"))[1] as name
+      from spellings group by lower_each(array[name])
+      order by min(sort_key(name) collate "C")`);
+    return rows.map(row => row.name);
+  }
+
+  async years(viewer, kind) {
+    const rows = await this.db.many(sql`
+      select distinct i.year from items i
+      where ${matching(viewer, { kind })} and i.year is not null
+      order by i.year desc`);
+    return rows.map(row => row.year);
+  }
+
+  /** `[{ initial, count }]` in title order. */
+  initials(viewer, filters) {
+    return this.db.many(sql`
+      select left(i.sort_title, 1) as initial, count(*) from items i
+      where ${matching(viewer, filters)} group by 1 order by 1`);
+  }
+
+  async hasSources({ hiddenSourceIds }) {
+    const { exists } = await this.db.one(
+      sql`select exists (select from sources where id <> all(${hiddenSourceIds}))`,
+    );
+    return exists;
+  }
+}

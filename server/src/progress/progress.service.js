@@ -1,0 +1,56 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { AccessService } from '../access/access.service';
+import { Clock } from '../core/clock';
+import { ItemMedia } from '../items/itemMedia';
+import { notAfter } from './notAfter';
+import { ProgressRepository } from './progress.repository';
+import { isFinished } from './progressRules';
+
+@Injectable()
+@Dependencies(ProgressRepository, AccessService, ItemMedia, Clock)
+export class ProgressService {
+  constructor(repository, access, media, clock) {
+    this.repository = repository;
+    this.access = access;
+    this.media = media;
+    this.clock = clock;
+  }
+
+  /** Resolves to the progress that now stands, which may be a later one. */
+  async report(viewer, { itemId, versionId, positionSec, updatedAt }) {
+    const item = await this.#requireItem(viewer, itemId);
+    const ending = await this.media.endingOf(item, versionId);
+    const progress = {
+      profileId: viewer.profile.id,
+      itemId,
+      positionSec,
+      finished: isFinished(positionSec, ending),
+      updatedAt: notAfter(this.clock.now(), updatedAt),
+    };
+    const wasLatest = await this.repository.saveIfLatest(progress);
+    if (!wasLatest && progress.finished) {
+      await this.repository.addLateViewing(progress);
+    }
+    return this.repository.find(viewer.profile.id, itemId);
+  }
+
+  async dismiss(viewer, itemId) {
+    await this.#requireItem(viewer, itemId);
+    await this.repository.dismiss(viewer.profile.id, itemId, this.clock.now());
+  }
+
+  async markWatched(viewer, itemId) {
+    const item = await this.access.requireItem(viewer, itemId);
+    await this.repository.markWatched(viewer, item, this.clock.now());
+  }
+
+  async markUnwatched(viewer, itemId) {
+    const item = await this.access.requireItem(viewer, itemId);
+    await this.repository.markUnwatched(viewer, item, this.clock.now());
+  }
+
+  // A download is watched whether or not its drive is plugged in at home.
+  #requireItem(viewer, itemId) {
+    return this.access.requireItem(viewer, itemId, { mayBeMissing: true });
+  }
+}

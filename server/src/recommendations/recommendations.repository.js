@@ -1,0 +1,100 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { join } from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+import { itemWithId, playedSince } from '../items/items.sql';
+import { SUGGESTED_KINDS } from '../items/kinds';
+import { itemsMatching } from '../search/search.sql';
+import { sampleOf } from './sample.sql';
+
+const RECENT_PLAYS = 500;
+const RECENT_FAVORITES = 50;
+const SEEDS_PER_KIND = 3;
+// Less of an item than this says nothing about taste.
+const TELLING_SHARE = 0.25;
+
+const WORK_COLUMNS = sql`
+  i.id, i.kind, i.title, i.year, i.genres, i.genre_keys, i.moods, i.collection,
+  i.artists`;
+
+/** Neither begun nor a favorite. */
+const isNewTo = viewer => sql`
+  not ${playedSince(viewer, '-infinity')} and not exists (
+    select from favorites f
+    where f.profile_id = ${viewer.profile.id} and f.item_id = i.id offset 0
+  )`;
+
+@Injectable()
+@Dependencies(Database)
+export class RecommendationsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** The movie, series or album that an item is, or is part of. */
+  workOf(viewer, { id, parentId }) {
+    return this.db.one(sql`
+      select ${WORK_COLUMNS}, i.people from items i
+      where i.id = ${parentId ?? id} and i.kind = any(${SUGGESTED_KINDS})
+        and ${visibleTo(viewer)}`);
+  }
+
+  /** The works of each kind that were last played or made favorites. */
+  seeds(viewer) {
+    const profileId = viewer.profile.id;
+    return this.db.many(sql`
+      with marks as (
+        (
+          select item_id, updated_at as at, true as was_played,
+            case when watched_at is null then position_sec end as stopped_at_sec
+          from progress where profile_id = ${profileId}
+          order by updated_at desc limit ${RECENT_PLAYS}
+        ) union all (
+          select item_id, created_at, false, null
+          from favorites where profile_id = ${profileId}
+          order by created_at desc limit ${RECENT_FAVORITES}
+        )
+      ), works as (
+        select coalesce(i.parent_id, i.id) as id, max(marks.at) as at,
+          bool_or(marks.was_played) as was_played
+        from marks, ${itemWithId(sql`marks.item_id`)}
+        where i.kind <> 'extra'
+          and coalesce(marks.stopped_at_sec > i.duration_sec * ${TELLING_SHARE}, true)
+        group by 1
+      )
+      select * from (
+        select ${WORK_COLUMNS}, i.people, works.at, works.was_played,
+          row_number() over (partition by i.kind order by works.at desc, i.id) as place
+        from works, ${itemWithId(sql`works.id`)}
+        where i.kind = any(${SUGGESTED_KINDS}) and ${visibleTo(viewer)}
+      ) seeds
+      where place <= ${SEEDS_PER_KIND} order by kind = 'album', at desc, id`);
+  }
+
+  /** Works that match the tsqueries in `links`, the earlier ones first. */
+  linked(viewer, links, { onlyNew, limit }) {
+    return this.db.many(sql`
+      select ${WORK_COLUMNS}, i.people
+      from (${itemsMatching(viewer, JSON.stringify(links), { limit })}) i
+      where ${onlyNew ? isNewTo(viewer) : sql`true`}`);
+  }
+
+  /**
+   * A sample for each `{ kind, genreKeys }`, in any genre where none is given.
+   * It leaves out the people, since `linked` finds all who share one.
+   */
+  sampled(viewer, shelves, { onlyNew, pivot, limit }) {
+    const samples = shelves.map(({ kind, genreKeys }) => {
+      const condition = sql`
+        i.kind = ${kind} and ${visibleTo(viewer)}
+        and ${
+          genreKeys.length > 0 ? sql`i.genre_keys && ${genreKeys}` : sql`true`
+        }
+        and ${onlyNew ? isNewTo(viewer) : sql`true`}`;
+      return sql`
+        select ${WORK_COLUMNS}, '[]'::jsonb as people
+        from ${sampleOf(condition, { pivot, limit })} i`;
+    });
+    return this.db.many(join(samples, ' union all '));
+  }
+}

@@ -1,0 +1,86 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import uniq from 'lodash/uniq';
+import { AccessService } from '../access/access.service';
+import { ItemSummaries } from '../items/itemSummaries';
+import { SUGGESTED_KINDS } from '../items/kinds';
+import { SearchIndexer } from '../search/searchIndexer';
+import { chooseRecommendations, mostLike } from './chooseRecommendations';
+import { kindsLike, linksOf, withTraits } from './likeness';
+import { RecommendationsRepository } from './recommendations.repository';
+
+const LINKED_CANDIDATES = 60;
+const SAMPLED_PER_KIND = 30;
+const SIMILAR_COUNT = 12;
+
+/** For each kind, the genres of the seeds that it can be like. */
+const shelvesFor = (kinds, seeds) =>
+  kinds.map(kind => ({
+    kind,
+    genreKeys: uniq(
+      seeds
+        .filter(seed => kindsLike(seed).includes(kind))
+        .flatMap(seed => seed.genreKeys),
+    ),
+  }));
+
+@Injectable()
+@Dependencies(
+  RecommendationsRepository,
+  SearchIndexer,
+  ItemSummaries,
+  AccessService,
+)
+export class RecommendationsService {
+  constructor(repository, indexer, summaries, access) {
+    this.repository = repository;
+    this.indexer = indexer;
+    this.summaries = summaries;
+    this.access = access;
+  }
+
+  /** `[{ id, reason }]` from the profile's own history and favorites. */
+  async forViewer(viewer, { pivot, limit }) {
+    const seeds = (await this.repository.seeds(viewer)).map(withTraits);
+    const scope = { kinds: SUGGESTED_KINDS, onlyNew: true, pivot };
+    const candidates = await this.#candidates(viewer, seeds, scope);
+    const isNarrow = seeds.length > 0 && candidates.length < limit * 2;
+    if (isNarrow) {
+      candidates.push(...(await this.#candidates(viewer, [], scope)));
+    }
+    return chooseRecommendations({ seeds, candidates, pivot, limit });
+  }
+
+  /** More like this. For an episode or a track, like its series or album. */
+  async similarTo(viewer, itemId) {
+    const item = await this.access.requireItem(viewer, itemId);
+    const work = await this.repository.workOf(viewer, item);
+    if (!work) {
+      return { items: [] };
+    }
+    await this.indexer.catchUp();
+    const seed = withTraits(work);
+    const scope = { kinds: kindsLike(seed), onlyNew: false, pivot: seed.id };
+    const candidates = await this.#candidates(viewer, [seed], scope);
+    const ids = mostLike(seed, candidates, other =>
+      other.kind === seed.kind ? 1 : 0,
+    )
+      .slice(0, SIMILAR_COUNT)
+      .map(({ id }) => id);
+    return { items: await this.summaries.byIds(viewer, ids) };
+  }
+
+  async #candidates(viewer, seeds, { kinds, onlyNew, pivot }) {
+    const found = await Promise.all([
+      this.repository.linked(viewer, linksOf(seeds), {
+        onlyNew,
+        limit: LINKED_CANDIDATES,
+      }),
+      this.repository.sampled(viewer, shelvesFor(kinds, seeds), {
+        onlyNew,
+        pivot,
+        limit: SAMPLED_PER_KIND,
+      }),
+    ]);
+    return found.flat().map(withTraits);
+  }
+}

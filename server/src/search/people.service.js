@@ -1,0 +1,51 @@
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import uniq from 'lodash/uniq';
+import { ArtworkAddresses } from '../artwork/artworkAddresses';
+import { ItemSummaries } from '../items/itemSummaries';
+import { SearchRepository } from './search.repository';
+import { SearchIndexer } from './searchIndexer';
+import { exactly } from './tsquery';
+import { squash } from './words';
+
+const CREDITED_KINDS = ['movie', 'series', 'album', 'homevideo', 'episode'];
+const MAX_CREDITS = 2000;
+
+@Injectable()
+@Dependencies(SearchRepository, SearchIndexer, ItemSummaries, ArtworkAddresses)
+export class PeopleService {
+  constructor(repository, indexer, summaries, addresses) {
+    this.repository = repository;
+    this.indexer = indexer;
+    this.summaries = summaries;
+    this.addresses = addresses;
+  }
+
+  /** `{ name, roles, pictureUrl, items }`, from what the viewer may see alone. */
+  async find(viewer, name) {
+    await this.indexer.catchUp();
+    const key = squash(name);
+    const tiers = CREDITED_KINDS.map(kind => exactly(kind, 'person', key));
+    const works = await this.repository.credits(viewer, tiers, MAX_CREDITS);
+    if (works.length === 0) {
+      throw new NotFoundException('Nobody in the library has that name.');
+    }
+
+    const credits = works.flatMap(work =>
+      work.people
+        .filter(person => squash(person.name) === key)
+        .map(person => ({ work, person })),
+    );
+    const pictured = credits.find(({ person }) => person.picture);
+    return {
+      name: credits[0]?.person.name ?? name,
+      roles: uniq(credits.map(({ person }) => person.role)),
+      pictureUrl: pictured
+        ? this.addresses.ofPerson(viewer, pictured.work, pictured.person)
+        : null,
+      items: await this.summaries.byIds(
+        viewer,
+        works.map(work => work.id),
+      ),
+    };
+  }
+}

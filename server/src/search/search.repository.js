@@ -1,0 +1,64 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+import { playingOrder } from '../items/items.sql';
+import { itemsMatching, SEARCHED_COLUMNS } from './search.sql';
+
+// Only so many more than are shown get ranked, however common the word is.
+const RANKED_PER_SHOWN = 4;
+const MAX_CORRECTIONS = 12;
+
+@Injectable()
+@Dependencies(Database)
+export class SearchRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** Those of `kinds` that the library has at all. */
+  async kindsInUse(kinds) {
+    const rows = await this.db.many(sql`
+      select wanted as kind from unnest(${kinds}::text[]) wanted
+      where (select min(i.added_at) from items i where i.kind = wanted) is not null`);
+    return rows.map(row => row.kind);
+  }
+
+  /** The best `limit` items for each list of tiers in `searches`. */
+  best(viewer, searches, limit) {
+    const matches = itemsMatching(viewer, sql`search.tiers`, {
+      limit: limit * RANKED_PER_SHOWN,
+    });
+    return this.db.many(sql`
+      select found.*
+      from jsonb_array_elements(${JSON.stringify(searches)}) search (tiers),
+      lateral (
+        select i.tier, ${SEARCHED_COLUMNS} from (${matches}) i
+        order by i.tier, i.series_title, i.parent_id, ${playingOrder()}
+        limit ${limit}
+      ) found`);
+  }
+
+  /** What a person is credited in, newest first. A series stands for its episodes. */
+  credits(viewer, tiers, limit) {
+    const matches = itemsMatching(viewer, JSON.stringify(tiers), { limit });
+    return this.db.many(sql`
+      with credited as (
+        select i.id, i.parent_id, i.year, i.sort_title, i.people from (${matches}) i
+      )
+      select i.id, i.people from credited i
+      where not exists (select from credited parent where parent.id = i.parent_id)
+      order by i.year desc nulls last, i.sort_title`);
+  }
+
+  async wordsLike({ patterns, start, end }) {
+    const rows = await this.db.many(sql`
+      select word from (
+        select word from search_words where word like ${start} || '%'
+        union
+        select word from search_words where reverse(word) like reverse(${end}) || '%'
+      ) near
+      where word like any(${patterns})
+      order by length(word), word limit ${MAX_CORRECTIONS}`);
+    return rows.map(row => row.word);
+  }
+}

@@ -1,0 +1,33 @@
+import sql from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+
+/** What the index is made from. The `queue_changed_item` trigger watches these. */
+export const SEARCHED_COLUMNS = sql`
+  i.id, i.kind, i.title, i.year, i.description, i.genres, i.moods, i.people,
+  i.collection, i.series_title, i.artist, i.artists, i.album, i.folder`;
+
+/**
+ * Visible items with their `tier`: the position of the first tsquery that they
+ * match in `tiers`, a JSON array. Once `limit` is reached, the later tiers are
+ * never looked up. Each "offset 0" holds the planner to this order of work, so
+ * that it stays fast while a scan outdates the statistics.
+ */
+export const itemsMatching = (viewer, tiers, { limit }) => sql`
+  select tier.position as tier, i.*
+  from (
+    select position, query::tsquery,
+      array_agg(query::tsquery) over (
+        order by position rows between unbounded preceding and 1 preceding
+      ) as earlier
+    from jsonb_array_elements_text(${tiers}) with ordinality tiers (query, position)
+  ) tier,
+  lateral (
+    select e.item_id from search_entries e
+    where e.terms @@ tier.query and (e.terms @@ any(tier.earlier)) is not true
+    offset 0
+  ) entry,
+  lateral (
+    select * from items i where i.id = entry.item_id and ${visibleTo(viewer)}
+    offset 0
+  ) i
+  order by tier.position limit ${limit}`;

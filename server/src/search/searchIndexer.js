@@ -1,0 +1,77 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
+import { Log } from '../core/log';
+import { IndexRepository } from './index.repository';
+import { entryOf } from './terms';
+
+const POLL_EVERY_MS = 2000;
+const BATCH_SIZE = 250;
+const MAX_AWAITED_BACKLOG = 5000;
+const CHANGES_PER_STATISTICS = 2000;
+
+/** Keeps the search index level with the items, a moment behind each change. */
+@Injectable()
+@Dependencies(IndexRepository, Log)
+export class SearchIndexer {
+  #inTurn = pLimit(1);
+  #changesSinceStatistics = 0;
+  #isStopped = false;
+  #timer;
+  #round;
+
+  constructor(repository, log) {
+    this.repository = repository;
+    this.log = log;
+  }
+
+  onModuleInit() {
+    this.#timer = setInterval(() => {
+      this.#round ??= this.#indexEverything()
+        .catch(err =>
+          this.log.warn({ err }, 'Could not update the search index'),
+        )
+        .finally(() => (this.#round = null));
+    }, POLL_EVERY_MS);
+  }
+
+  async onModuleDestroy() {
+    this.#isStopped = true;
+    clearInterval(this.#timer);
+    await this.#round;
+  }
+
+  /**
+   * Call before reading the index. Resolves to true once it holds every change
+   * so far, or at once to false where a big scan has run far ahead of it.
+   */
+  async catchUp() {
+    const backlog = await this.repository.backlog(MAX_AWAITED_BACKLOG);
+    if (backlog === MAX_AWAITED_BACKLOG) {
+      return false;
+    }
+    for (let done = 0; done < backlog; done += BATCH_SIZE) {
+      await this.#indexBatch();
+    }
+    return true;
+  }
+
+  async #indexEverything() {
+    while (!this.#isStopped && (await this.repository.backlog(1)) > 0) {
+      await this.#indexBatch();
+    }
+    if (
+      !this.#isStopped &&
+      this.#changesSinceStatistics >= CHANGES_PER_STATISTICS
+    ) {
+      this.#changesSinceStatistics = 0;
+      await this.repository.refreshStatistics();
+    }
+  }
+
+  async #indexBatch() {
+    const count = await this.#inTurn(() =>
+      this.repository.indexQueued(BATCH_SIZE, entryOf),
+    );
+    this.#changesSinceStatistics += count;
+  }
+}

@@ -1,0 +1,80 @@
+import { isUnspaced, squash, withoutArticle, wordsOf } from './words';
+
+const MAX_TEXT_LENGTH = 4000;
+// A tsvector holds 1 MB at most.
+const MAX_TERMS = 3000;
+const KINDS_NAMED_BY_FOLDER = ['photo', 'homevideo', 'rawClip'];
+
+/** Each field's letter in the index. The capitals hold whole names, not words. */
+const CODES = {
+  title: 't',
+  actor: 'a',
+  artist: 'r',
+  album: 'l',
+  genre: 'g',
+  mood: 'm',
+  year: 'y',
+  other: 'o',
+  description: 'd',
+  wholeTitle: 'T',
+  person: 'P',
+  collection: 'C',
+};
+
+/**
+ * A term of the index, such as "movie:t:harbour". With the kind and the field in
+ * front, looking for a movie's title never reads through the tracks.
+ */
+export const termOf = (kind, field, word) => `${kind}:${CODES[field]}:${word}`;
+
+const isActor = person => person.role === 'actor';
+const nameOf = person => person.name;
+
+/** The texts that an item has in each field. Some may be null. */
+export function textsOf(item) {
+  const titleIf = kind => (item.kind === kind ? item.title : null);
+  return {
+    title: [item.title],
+    actor: item.people.filter(isActor).map(nameOf),
+    artist: [...item.artists, item.artist, titleIf('artist')],
+    album: [item.album, titleIf('album')],
+    genre: item.genres,
+    mood: item.moods,
+    year: [item.year && String(item.year)],
+    other: [
+      ...item.people.filter(person => !isActor(person)).map(nameOf),
+      item.seriesTitle,
+      item.collection,
+      KINDS_NAMED_BY_FOLDER.includes(item.kind) ? item.folder : null,
+    ],
+    description: [item.description?.slice(0, MAX_TEXT_LENGTH)],
+  };
+}
+
+const wholeNamesOf = item => ({
+  wholeTitle: [item.title, withoutArticle(item.title)],
+  person: [...item.people.map(nameOf), ...item.artists],
+  collection: [item.collection],
+});
+
+/** Whether a slip of the finger in this word is worth correcting. */
+export const isSpelled = word => /^\D{4,}$/.test(word) && !isUnspaced(word);
+
+/** An item's `terms` for the index, and the `spellings` that correct typos. */
+export function entryOf(item) {
+  const terms = new Set();
+  const spellings = [];
+  for (const [field, names] of Object.entries(wholeNamesOf(item))) {
+    names
+      .filter(Boolean)
+      .forEach(name => terms.add(termOf(item.kind, field, squash(name))));
+  }
+  for (const [field, texts] of Object.entries(textsOf(item))) {
+    const words = texts.filter(Boolean).flatMap(wordsOf).slice(0, MAX_TERMS);
+    words.forEach(word => terms.add(termOf(item.kind, field, word)));
+    if (field !== 'description') {
+      spellings.push(...words.filter(isSpelled));
+    }
+  }
+  return { id: item.id, terms: [...terms].slice(0, MAX_TERMS), spellings };
+}

@@ -1,0 +1,74 @@
+import deburr from 'lodash/deburr';
+
+// Accents, and the optional vowel marks of Hebrew and Arabic. The marks of other
+// scripts are part of the spelling.
+const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
+const UNSPACED_RUN =
+  /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
+const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
+const SYMBOLS = /[\p{P}\p{S}]/gu;
+const MAX_WORD_LENGTH = 60;
+
+const shorten = word =>
+  word.length > MAX_WORD_LENGTH
+    ? [...word].slice(0, MAX_WORD_LENGTH).join('')
+    : word;
+
+/** Text without case or accents: "Søndre Måkekor" gives "sondre makekor". */
+function fold(text) {
+  const bare = text.normalize('NFKD').toLowerCase().replace(OPTIONAL_MARKS, '');
+  return deburr(bare).replaceAll('ς', 'σ').normalize('NFC');
+}
+
+export const isUnspaced = word => UNSPACED_RUN.test(word);
+
+/** Each character with the next one, so that a search can begin anywhere. */
+function pairsOf(run) {
+  const characters = [...run];
+  return characters.map(
+    (character, at) => character + (characters[at + 1] ?? ''),
+  );
+}
+
+function splitByScript(run) {
+  if (!isUnspaced(run)) {
+    return shorten(run);
+  }
+  return run
+    .split(UNSPACED_RUN)
+    .filter(Boolean)
+    .flatMap(piece => (isUnspaced(piece) ? pairsOf(piece) : shorten(piece)));
+}
+
+/**
+ * What stands between a text's spaces, each as its `parts` and `joined` without
+ * punctuation: "Spider-Man" gives "spider" and "man", and "spiderman".
+ */
+export function chunksOf(text) {
+  return fold(text)
+    .split(/\s+/)
+    .map(chunk => chunk.match(LETTER_RUNS))
+    .filter(Boolean)
+    .map(runs => ({
+      parts: runs.flatMap(splitByScript),
+      joined: shorten(runs.join('')),
+    }));
+}
+
+/** Every word that a text can be found by. */
+export function wordsOf(text) {
+  return chunksOf(text).flatMap(({ parts, joined }) =>
+    parts.length > 1 && !isUnspaced(joined) ? [...parts, joined] : parts,
+  );
+}
+
+/** A whole name as one word. A name such as "÷" keeps its symbols. */
+export function squash(name) {
+  const folded = fold(name);
+  return shorten(
+    (folded.match(LETTER_RUNS) ?? folded.match(SYMBOLS) ?? []).join(''),
+  );
+}
+
+export const withoutArticle = title =>
+  title.replace(/^\s*(the|an?)\s+(?=\S)/i, '');
