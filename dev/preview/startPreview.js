@@ -1,9 +1,16 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import path from 'node:path';
 import { build, createServer, preview } from 'vite';
 import { createViteConfig } from './viteConfig';
 
 const LOOPBACK = '127.0.0.1';
+
+// These and whatever the app imports. By default Vite would serve the whole
+// project, the development server's keys included.
+const SERVED_FOLDERS = ['dev/preview', 'assets', 'node_modules'].map(folder =>
+  path.join(__dirname, '../..', folder),
+);
 
 /** Serves the app from its sources, reloading as they change. */
 export async function startPreview({ host = LOOPBACK, port, serverUrl }) {
@@ -12,7 +19,12 @@ export async function startPreview({ host = LOOPBACK, port, serverUrl }) {
   await once(server.listen(port, host), 'listening');
   const vite = await createServer({
     ...createViteConfig({ serverUrl }),
-    server: { middlewareMode: true, hmr: { server }, allowedHosts: [host] },
+    server: {
+      middlewareMode: true,
+      hmr: { server },
+      allowedHosts: [host],
+      fs: { allow: SERVED_FOLDERS },
+    },
   });
   server.on('request', vite.middlewares);
   return {

@@ -33,7 +33,9 @@ const hasNativeCode = name =>
 
 async function checkAutolinking() {
   const config = JSON.parse((await reactNative('config')).stdout);
-  const libraries = Object.keys(dependencies).filter(hasNativeCode);
+  const libraries = Object.keys(dependencies).filter(
+    name => name !== 'react-native' && hasNativeCode(name),
+  );
   for (const system of SYSTEMS) {
     if (!config.project[system]) {
       throw new Error(`React Native finds no project in ${system}/.`);
