@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { HasDock } from '../components/nav/HasDock';
 import { layout } from '../theme/tokens';
 import { routes } from './routes';
-import { screenKinds } from './screenKinds';
+import { screenKindOf } from './screenKinds';
 import { StackChrome } from './StackChrome';
 import { tabs } from './tabs';
 
@@ -14,6 +15,11 @@ const Tab = createBottomTabNavigator();
 const noTabBar = () => null;
 const withChrome = props => <StackChrome {...props} />;
 const onceLoaded = ({ children }) => <Suspense>{children}</Suspense>;
+const asStackScreen = ({ route, children }) => (
+  <HasDock value={screenKindOf(route).hasDock}>
+    <Suspense>{children}</Suspense>
+  </HasDock>
+);
 
 function Tabs() {
   return (
@@ -37,19 +43,19 @@ export function MainNavigator() {
   return (
     <Stack.Navigator
       layout={withChrome}
-      screenLayout={onceLoaded}
+      screenLayout={asStackScreen}
       screenOptions={{
         headerShown: false,
         orientation: isTablet ? 'default' : 'portrait_up',
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      {routes.map(({ name, kind, component }) => (
+      {routes.map(({ name, component }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
-          options={screenKinds[kind].options}
+          options={screenKindOf({ name }).options}
         />
       ))}
     </Stack.Navigator>

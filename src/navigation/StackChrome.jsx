@@ -8,23 +8,19 @@ import { requestScrollToTop } from '../components/nav/scrollToTop';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useSession } from '../hooks/useSession';
 import { OfflineBanner } from '../overlays/OfflineBanner';
-import { routes } from './routes';
-import { screenKinds } from './screenKinds';
+import { screenKindOf } from './screenKinds';
 import { tabs } from './tabs';
 
 /** Floats the dock and the offline banner over the stack, so that they stay as screens come and go. */
 export function StackChrome({ state, navigation, children }) {
   const isOffline = useSession().link === 'offline';
   const isKeyboardOpen = useIsKeyboardOpen();
-  const pushedRoute = routes.find(
-    ({ name }) => name === state.routes[state.index].name,
-  );
-  const { hasDock, hasBanner } = screenKinds[pushedRoute?.kind ?? 'browser'];
+  const { hasDock, hasBanner } = screenKindOf(state.routes[state.index]);
   const activeTab =
     getFocusedRouteNameFromRoute(state.routes[0]) ?? tabs[0].name;
 
   function showTab(name) {
-    if (name === activeTab && !pushedRoute) {
+    if (name === activeTab && state.index === 0) {
       requestScrollToTop(name);
     } else {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: name }));

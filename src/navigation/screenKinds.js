@@ -1,7 +1,7 @@
 import { BLACK } from '../theme/themes';
+import { routes } from './routes';
 
-/** What floats over each kind of screen, and the stack options that it takes. */
-export const screenKinds = {
+const KINDS = {
   browser: { hasDock: true, hasBanner: true },
   editor: { hasDock: false, hasBanner: true },
   viewer: {
@@ -17,3 +17,8 @@ export const screenKinds = {
     },
   },
 };
+
+/** What floats over a route's screen, and the stack options that it takes. */
+export function screenKindOf({ name }) {
+  return KINDS[routes.find(route => route.name === name)?.kind ?? 'browser'];
+}

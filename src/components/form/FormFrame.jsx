@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { layout, space } from '../../theme/tokens';
+import { HasDock } from '../nav/HasDock';
 
 /**
  * A full-screen form that scrolls inside the safe area and above the keyboard,
@@ -24,8 +26,9 @@ export function FormFrame({
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const start = { paddingTop: header ? 0 : insets.top + space.lg };
+  const clearance = useContext(HasDock) ? layout.dockClearance : space.lg;
   const end = {
-    paddingBottom: (useIsKeyboardOpen() ? 0 : insets.bottom) + space.lg,
+    paddingBottom: useIsKeyboardOpen() ? space.lg : insets.bottom + clearance,
   };
 
   // Android needs the padding too: an edge-to-edge window keeps its height.

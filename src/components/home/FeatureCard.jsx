@@ -19,7 +19,10 @@ const SCRIM = [
   { color: BLACK, opacity: scrimOpacity.media, at: 0.4 },
 ];
 
-/** Home's one suggestion: a sharp poster on its own softened backdrop, and why it is here. */
+/**
+ * Home's one suggestion: a sharp poster on its own softened backdrop, and why
+ * it is here. To a screen reader it is one button, with Play among its actions.
+ */
 export function FeatureCard({ item }) {
   const { width } = useWindowDimensions();
   const { play, pressProps } = useItemPress(item, {});
@@ -50,7 +53,7 @@ export function FeatureCard({ item }) {
           radius={radius.cover}
         />
         <View style={styles.words}>
-          <Txt variant="overline" numberOfLines={2}>
+          <Txt variant="overline" numberOfLines={3}>
             {item.reason}
           </Txt>
           <Txt variant="headingLarge" numberOfLines={3}>

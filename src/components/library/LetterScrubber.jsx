@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -11,6 +11,8 @@ const TOOLS_HEIGHT = 104;
 const ROOMY_STEP = 20;
 const LETTER_HEIGHT = 14;
 const BUBBLE_SIZE = 64;
+// A jump redraws the whole list, so letters that a finger only passes get none.
+const FINGER_REST_MS = 90;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The strip of `letters` (`{ letter, offset }`) that a tap or a slide jumps by. */
@@ -20,6 +22,8 @@ export function LetterScrubber({ letters, onJump }) {
   const insets = useContentInsets();
   const [place, setPlace] = useState(0);
   const [isHeld, setIsHeld] = useState(false);
+  const jumpTimer = useRef(null);
+  useEffect(() => () => clearTimeout(jumpTimer.current), []);
 
   const ceiling = insets.top + TOOLS_HEIGHT;
   const room = useWindowDimensions().height - ceiling - insets.bottom;
@@ -33,7 +37,11 @@ export function LetterScrubber({ letters, onJump }) {
     if (next !== place || !isHeld) {
       setPlace(next);
       platform.haptics.select();
-      onJump(letters[next].offset);
+      clearTimeout(jumpTimer.current);
+      jumpTimer.current = setTimeout(
+        () => onJump(letters[next].offset),
+        FINGER_REST_MS,
+      );
     }
   }
 

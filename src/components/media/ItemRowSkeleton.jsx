@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
-import { Skeleton } from '../ui/Skeleton';
+import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { heightOf, shapes } from './shapes';
 
 /** Holds the place of `count` item rows while they load. */
 export function ItemRowSkeleton({ shape = 'poster', count = 1 }) {
   const { rowWidth, radius } = shapes[shape];
   return Array.from({ length: count }, (_, index) => (
-    <View key={index} style={styles.row}>
-      <Skeleton
+    <SkeletonGroup key={index} style={styles.row}>
+      <SkeletonBlock
         width={rowWidth}
         height={heightOf(shape, rowWidth)}
         radius={radius}
       />
       <View style={styles.words}>
-        <Skeleton width="65%" height={16} />
-        <Skeleton width="35%" height={12} />
+        <SkeletonBlock width="65%" height={16} />
+        <SkeletonBlock width="35%" height={12} />
       </View>
-    </View>
+    </SkeletonGroup>
   ));
 }
 

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { remainingSecOf } from '../../lib/describeItem';
-import { OverMedia } from '../../theme/ThemeProvider';
+import { OverMedia, useTheme } from '../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { opacity, space } from '../../theme/tokens';
 import { formatClock } from '../../utils/formatDuration';
@@ -14,9 +14,10 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Artwork } from './Artwork';
 
 function Mark({ icon }) {
+  const { colors } = useTheme();
   return (
-    <Disc size={22} fill={MEDIA_SCRIM}>
-      <Icon icon={icon} size={13} strokeWidth={2.6} />
+    <Disc size={22} fill={colors.ground}>
+      <Icon icon={icon} color="brand" size={13} strokeWidth={2.6} />
     </Disc>
   );
 }

@@ -1,11 +1,9 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout } from '../../theme/tokens';
 import { SectionHeading } from '../ui/SectionHeading';
-import { heightOf, shapes } from './shapes';
+import { heightOf, railWidthOf, shapes } from './shapes';
 import { Tile } from './Tile';
-
-const railHeightOf = shape => heightOf(shape, shapes[shape].railWidth);
 
 /**
  * A titled row of tiles that scrolls sideways. Without a `shape`, each item
@@ -23,6 +21,8 @@ export function Rail({
   onPressItem,
   style,
 }) {
+  const screen = useWindowDimensions();
+  const railHeightOf = own => heightOf(own, railWidthOf(own, screen.width));
   const shapeOf = item => shape ?? aboutKind(item.kind).shape;
   const height = Math.max(...items.map(item => railHeightOf(shapeOf(item))));
 

@@ -35,6 +35,7 @@ export const Tile = memo(function ItemTile({
     place,
   });
   const isStill = shape === 'still';
+  const isStarted = remainingSecOf(item) > 0;
   const align = shape === 'circle' ? 'center' : undefined;
   const playDiscTop =
     heightOf(shape, width) - layout.minTarget - PLAY_DISC_INSET;
@@ -47,7 +48,7 @@ export const Tile = memo(function ItemTile({
           shape={shape}
           width={width}
           isWatched={isWatched}
-          showsDuration={isStill}
+          showsDuration={isStill && !isStarted}
         />
         <View style={styles.words}>
           <Txt variant="tileName" align={align} numberOfLines={isStill ? 1 : 2}>
@@ -58,7 +59,7 @@ export const Tile = memo(function ItemTile({
               variant="caption"
               color="textMuted"
               align={align}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {caption}
             </Txt>
@@ -70,7 +71,7 @@ export const Tile = memo(function ItemTile({
           variant="scrim"
           icon={Play}
           filled
-          label={`${remainingSecOf(item) ? 'Resume' : 'Play'} ${item.title}`}
+          label={`${isStarted ? 'Resume' : 'Play'} ${item.title}`}
           onPress={play}
           style={[styles.playDisc, { top: playDiscTop }]}
         />

@@ -32,11 +32,25 @@ export const shapes = {
   },
 };
 
+const PEEK_SHARE = 0.2;
 const TABLET_TILE_SCALE = 1.4;
 const LARGE_TEXT_FROM_SCALE = 1.4;
 
 export function heightOf(shape, width) {
   return Math.round(width / shapes[shape].ratio);
+}
+
+/** A tile's width in a rail, narrowed where need be so that the next tile peeks in. */
+export function railWidthOf(shape, screenWidth) {
+  const { pageEdge, tileGap } = layout;
+  const { railWidth } = shapes[shape];
+  const span = screenWidth - pageEdge;
+  const fitting = span / (railWidth + tileGap);
+  const whole = Math.round(fitting);
+  const endsNearGap = whole > 1 && Math.abs(fitting - whole) < PEEK_SHARE;
+  return endsNearGap
+    ? Math.round(span / (whole + PEEK_SHARE) - tileGap)
+    : railWidth;
 }
 
 /** The `{ columns, tileWidth }` of a grid. Large text takes a column away. */

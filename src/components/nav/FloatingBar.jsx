@@ -25,7 +25,7 @@ export function FloatingBar({ children }) {
         <Gradient
           stops={[
             { color: colors.ground },
-            { color: colors.ground, opacity: 0.92 },
+            { color: colors.ground },
             { color: colors.ground, opacity: 0 },
           ]}
         />

@@ -4,7 +4,6 @@ import { layout, space } from '../../theme/tokens';
 import { FormFrame } from '../form/FormFrame';
 import { PageBar, useTitleScroll } from './PageBar';
 import { PageTitle } from './PageTitle';
-import { useContentInsets } from './useContentInsets';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**
@@ -23,7 +22,6 @@ export function Page({
   children,
 }) {
   const { colors } = useTheme();
-  const { bottom } = useContentInsets();
   const { isTitleGone, scrollProps } = useTitleScroll();
   const refreshControl = usePullToRefresh(onRefresh);
 
@@ -40,7 +38,7 @@ export function Page({
       footer={footer}
       refreshControl={refreshControl}
       style={{ backgroundColor: colors.ground }}
-      contentStyle={[styles.content, !footer && { paddingBottom: bottom }]}
+      contentStyle={styles.content}
       {...scrollProps}
     >
       <PageTitle overline={overline} title={title} />

@@ -59,7 +59,13 @@ export function Sheet({
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+      {footer && (
+        <View
+          style={[styles.section, styles.footer, isScrollable && styles.apart]}
+        >
+          {footer}
+        </View>
+      )}
     </>
   );
 }
@@ -76,4 +82,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: space.hair },
   section: { paddingHorizontal: layout.sheetEdge, paddingBottom: space.lg },
   footer: { gap: space.sm },
+  apart: { paddingTop: space.md },
 });
