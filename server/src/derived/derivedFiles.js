@@ -1,0 +1,96 @@
+import crypto from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Config } from '../core/config';
+import { Jobs } from '../jobs/jobs';
+import { DerivedRepository } from './derived.repository';
+import { SharedWork } from './sharedWork';
+
+const remove = target =>
+  fs.rm(target, { recursive: true, force: true, maxRetries: 3 });
+
+const exists = target =>
+  fs.access(target).then(
+    () => true,
+    () => false,
+  );
+
+/** A short name for a text, safe in a path or an address. */
+export const shortDigest = text =>
+  crypto.createHash('sha256').update(text).digest('hex').slice(0, 12);
+
+/** Changes whenever the content of any of the version's files does. */
+export const revisionOf = version =>
+  shortDigest(version.files.map(file => file.revision).join());
+
+/** Keeps what is made from a version's files, for as long as they stay the same. */
+@Injectable()
+@Dependencies(Config, DerivedRepository, Jobs)
+export class DerivedFiles {
+  #making = new SharedWork();
+
+  constructor(config, repository, jobs) {
+    this.root = config.dataPath('derived');
+    this.repository = repository;
+    this.jobs = jobs;
+  }
+
+  onModuleInit() {
+    this.jobs.define('sweep-derived', () => this.sweep(), {
+      cron: '17 * * * *',
+    });
+  }
+
+  onModuleDestroy() {
+    this.#making.stop();
+  }
+
+  /**
+   * Resolves to the path of the file or folder `name`. Where it is not there
+   * yet, `make(path, signal)` writes it, once for all who are waiting.
+   */
+  async get(version, name, { make, signal }) {
+    const target = path.join(this.root, version.id, revisionOf(version), name);
+    if (!(await exists(target))) {
+      await this.#making.join(
+        target,
+        stop => this.#make(target, make, stop),
+        signal,
+      );
+    }
+    return target;
+  }
+
+  /** Removes what was made for versions that have left the library. */
+  async sweep() {
+    await fs.mkdir(this.root, { recursive: true });
+    const names = await fs.readdir(this.root);
+    for (const name of await this.repository.withoutVersion(names)) {
+      await remove(path.join(this.root, name));
+    }
+  }
+
+  async #make(target, make, signal) {
+    // Another caller may have finished it since this one looked.
+    if (await exists(target)) {
+      return;
+    }
+    await this.#replaceOtherRevisions(path.dirname(target));
+    const draft = `${target}.draft`;
+    await remove(draft);
+    try {
+      await make(draft, signal);
+      await fs.rename(draft, target);
+    } finally {
+      await remove(draft);
+    }
+  }
+
+  async #replaceOtherRevisions(folder) {
+    await fs.mkdir(folder, { recursive: true });
+    const { dir, base } = path.parse(folder);
+    const stale = (await fs.readdir(dir)).filter(name => name !== base);
+    await Promise.all(stale.map(name => remove(path.join(dir, name))));
+  }
+}

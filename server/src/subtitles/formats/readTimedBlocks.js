@@ -1,0 +1,75 @@
+import { decodeHTMLStrict } from 'entities';
+
+const TIME = String.raw`(?:\d{1,3}:)?\d{1,2}:\d{1,2}(?:[,.:]\d{1,6})?`;
+const TIMING_LINE = new RegExp(
+  String.raw`^(?:\d+\s+)?(${TIME})\s*[-–—]{1,3} ?>\s*(${TIME})(.*)$`,
+);
+const SRT_TAG =
+  /<\/?(?:[ibus]|em|strong|ruby|rt|c(?:\.[^<>]*)?|(?:font|span|v)(?:\s[^<>]*)?)\s*>/gi;
+const VTT_TAG =
+  /<\/?(?:[ibucv]|ruby|rt|lang|font)(?:[.\s][^<>]*)?>|<[\d:.]{9,}>/gi;
+const OVERRIDE = /\{(?:\\|[yY]:)[^{}]*\}|\{\/?[ibu]\}/g;
+
+function secondsOf(time) {
+  const [clock, fraction = '0'] = time.split(/[,.]|(?<=:\d+:\d+):/);
+  const whole = clock
+    .split(':')
+    .reduce((sum, field) => sum * 60 + Number(field), 0);
+  return Number(`${whole}.${fraction}`);
+}
+
+/** Each timing line, with all the lines up to the next one. */
+function splitAtTimings(text) {
+  const blocks = [];
+  for (const line of text.split('\n').map(each => each.trim())) {
+    const timing = line.match(TIMING_LINE);
+    if (timing) {
+      blocks.push({ timing, lines: [] });
+    } else {
+      blocks.at(-1)?.lines.push(line);
+    }
+  }
+  return blocks;
+}
+
+/** In WebVTT, what follows a blank line is a note or the next cue's name. */
+function spokenLines(lines, { isVtt, isLast }) {
+  const first = lines.findIndex(Boolean);
+  const blank = lines.indexOf('', first);
+  if (isVtt && blank >= 0) {
+    return /^NOTE\b/.test(lines[first]) && first > 0
+      ? []
+      : lines.slice(0, blank);
+  }
+  const last = lines.findLastIndex(Boolean);
+  const touchesNextTiming = last === lines.length - 1;
+  const standsApart = last > first && lines[last - 1] === '';
+  const isNextNumber =
+    !isLast && /^\d+$/.test(lines[last]) && (touchesNextTiming || standsApart);
+  return isNextNumber ? lines.slice(0, last) : lines;
+}
+
+/**
+ * The cues of SubRip or WebVTT. Only timing lines are relied on, because real
+ * files lack numbers and blank lines. Only known tags go, so "<sighs>" stays.
+ */
+export function readTimedBlocks(text) {
+  const isVtt = text.trimStart().startsWith('WEBVTT');
+  return splitAtTimings(text).map(({ timing, lines }, at, blocks) => {
+    const [, start, end, settings] = timing;
+    const isLast = at === blocks.length - 1;
+    const markup = spokenLines(lines, { isVtt, isLast }).join('\n');
+    const bare = markup
+      .replace(/<br ?\/?>|\\N/g, '\n')
+      .replaceAll('\\h', ' ')
+      .replace(isVtt ? VTT_TAG : SRT_TAG, '')
+      .replace(OVERRIDE, '');
+    return {
+      startSec: secondsOf(start),
+      endSec: secondsOf(end),
+      text: decodeHTMLStrict(bare),
+      isTop:
+        /\{\\an[789]/.test(markup) || /\bline:[12]?\d(?!\d)/.test(settings),
+    };
+  });
+}
