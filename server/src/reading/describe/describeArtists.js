@@ -1,0 +1,53 @@
+import { isVariousArtists } from '../names/trackName';
+import { filePicture } from '../pictures';
+import { distinctNames, foldName } from '../text';
+import { nfoIn } from './readers';
+import { toItem } from './toItem';
+
+// An artist with no portrait borrows a cover, and a guest's is the last resort.
+const OWN_COVER_RANK = 1e9;
+const GUEST_COVER_RANK = 2e9;
+
+/** The folder above an album is an artist's if it or its NFO bears the name. */
+async function findHome(name, isAlbumArtist, reading) {
+  const { inArtistFolder, inAlbumFolder } = reading.sidecars;
+  const isNamed = other => other && foldName(other) === foldName(name);
+  const homes = [];
+  for (const place of [inArtistFolder, inAlbumFolder].filter(Boolean)) {
+    const nfo = await nfoIn(place.nfos, 'artist', reading);
+    const isImplied = isAlbumArtist && place === inAlbumFolder && !nfo.title;
+    if (isImplied || isNamed(place.name) || isNamed(nfo.title)) {
+      homes.push({ nfo, pictures: place.pictures });
+    }
+  }
+  return {
+    nfo: homes.find(home => 'title' in home.nfo)?.nfo ?? {},
+    pictureFor: role =>
+      filePicture(homes.map(home => home.pictures[role]).find(Boolean)),
+  };
+}
+
+/** An item for each artist of a track and of its album. */
+export async function describeArtists(reading, track, album) {
+  const albumArtists = album?.artist
+    ? album.artists
+    : track.artists.slice(0, 1);
+  const names = distinctNames([...albumArtists, ...track.artists]);
+  const cover = track.artwork.primary;
+  const artists = [];
+  for (const title of names.filter(name => !isVariousArtists(name))) {
+    const isAlbumArtist = albumArtists.includes(title);
+    const { nfo, pictureFor } = await findHome(title, isAlbumArtist, reading);
+    const rank = isAlbumArtist ? OWN_COVER_RANK : GUEST_COVER_RANK;
+    const artwork = {
+      primary:
+        pictureFor('primary') ??
+        (cover && { ...cover, rank: rank + cover.rank }),
+      backdrop: pictureFor('backdrop'),
+      logo: pictureFor('logo'),
+    };
+    const own = { kind: 'artist', matchKey: foldName(title), title, artwork };
+    artists.push(toItem(own, nfo, { genres: track.genres }));
+  }
+  return artists;
+}

@@ -1,0 +1,66 @@
+import { folderOf } from '../../locations/paths';
+import { localClockTime } from '../clockTimes';
+import { filePicture, framePicture } from '../pictures';
+import { yearIn } from '../text';
+import { nfoIn, photoHeaderOf, videoHeaderOf } from './readers';
+import { toItem } from './toItem';
+
+const HOUR_MS = 3_600_000;
+const WIDEST_ZONE_MS = 15 * HOUR_MS;
+// A camera whose clock was never set writes the start of 1904 or 1970.
+const EARLIEST_SET_CLOCK_MS = Date.UTC(1971, 0);
+
+const hasTimeOfDay = clockTime => clockTime && !clockTime.endsWith('T00:00:00');
+
+const shotAt = (takenAt, { path }) => ({
+  matchKey: path.normalize('NFC'),
+  folder: folderOf(path),
+  takenAt,
+  year: yearIn(takenAt),
+});
+
+export async function describePhoto(reading) {
+  const { name, file } = reading;
+  const header = await photoHeaderOf(reading);
+  const takenAt =
+    header.takenAt ??
+    name.takenAt ??
+    header.savedAt ??
+    localClockTime(file.modifiedMs);
+  const artwork = { primary: filePicture(file) };
+  return { item: toItem(shotAt(takenAt, file), { artwork }, name, header) };
+}
+
+/**
+ * A container's creation time is in UTC and says nothing of where the camera
+ * was. A name that agrees with it, give or take a zone, is the camera's clock.
+ */
+function timeInTags({ tags, createdMs }, timeInName) {
+  if (hasTimeOfDay(tags.shotAt) || !(createdMs > EARLIEST_SET_CLOCK_MS)) {
+    return tags.shotAt;
+  }
+  const agrees =
+    hasTimeOfDay(timeInName) &&
+    Math.abs(Date.parse(`${timeInName}Z`) - createdMs) < WIDEST_ZONE_MS;
+  const created = agrees ? timeInName : localClockTime(createdMs);
+  const isOtherDay =
+    tags.shotAt && tags.shotAt.slice(0, 10) !== created.slice(0, 10);
+  return isOtherDay ? tags.shotAt : created;
+}
+
+export async function describeHomeVideo(reading) {
+  const { name, file, sidecars } = reading;
+  const header = await videoHeaderOf(reading);
+  const nfo = await nfoIn(sidecars.nfos, 'movie', reading);
+  const { make, model } = header.tags;
+  const takenAt =
+    timeInTags(header, name.takenAt) ??
+    name.takenAt ??
+    localClockTime(file.modifiedMs);
+  const own = {
+    ...shotAt(takenAt, file),
+    cameraMeta: make || model ? { make, model } : null,
+    artwork: { primary: filePicture(sidecars.thumb) ?? framePicture(file) },
+  };
+  return { item: toItem(own, nfo, header.tags, name, header) };
+}

@@ -1,0 +1,87 @@
+import { UnreadableFile } from '../unreadableFile';
+
+// A file that lacks only its last moments or its index still plays.
+const TOLERATED_LOSS = 0.02;
+const MAX_BOXES = 16;
+const UNKNOWN_SIZE = 0x7fff0000;
+const XING_HAS_FRAMES_AND_BYTES = 3;
+
+async function sizeOfMp4({ read, size }) {
+  let end = 0;
+  for (let count = 0; count < MAX_BOXES && end + 16 <= size; count += 1) {
+    const box = await read(end, 16);
+    const length = box.readUInt32BE(0);
+    const type = box.toString('latin1', 4, 8);
+    if (length === 0 || !/^[a-z]{4}$/.test(type)) {
+      return null;
+    }
+    end += length === 1 ? Number(box.readBigUInt64BE(8)) : length;
+  }
+  return end;
+}
+
+/** Matroska's numbers give their own length by their leading zeros. */
+function readVint(bytes, at) {
+  const length = Math.clz32(bytes[at]) - 23;
+  const digits = [
+    bytes[at] & (0xff >> length),
+    ...bytes.subarray(at + 1, at + length),
+  ];
+  const isUnknown =
+    digits.slice(1).every(digit => digit === 0xff) &&
+    digits[0] === 0xff >> length;
+  const value = digits.reduce((sum, digit) => sum * 256 + digit);
+  return { end: at + length, value: isUnknown ? null : value };
+}
+
+function sizeOfMatroska(head) {
+  const header = readVint(head, 4);
+  const segment = readVint(head, header.end + header.value + 4);
+  return segment.value && segment.end + segment.value;
+}
+
+const sizeOfChunk = length => (length < UNKNOWN_SIZE ? length + 8 : null);
+
+/** The size that an MP3's Xing frame states, or null where it has none. */
+export async function sizeOfMp3({ read }) {
+  const head = await read(0, 10);
+  const tagBytes =
+    head.toString('latin1', 0, 3) === 'ID3'
+      ? 10 + head.subarray(6).reduce((sum, digit) => sum * 128 + digit, 0)
+      : 0;
+  const frame = await read(tagBytes, 64);
+  const at = frame.toString('latin1').search(/(?:Xing|Info)[^]{12}/);
+  const flags = at < 0 ? 0 : frame.readUInt32BE(at + 4);
+  return (flags & XING_HAS_FRAMES_AND_BYTES) === XING_HAS_FRAMES_AND_BYTES
+    ? tagBytes + frame.readUInt32BE(at + 12)
+    : null;
+}
+
+async function statedSize(file) {
+  const head = await file.read(0, 128);
+  const magic = head.toString('latin1', 0, 12);
+  if (/^[^]{4}(?:ftyp|moov|mdat|wide)/.test(magic)) {
+    return sizeOfMp4(file);
+  }
+  if (magic.startsWith('\x1aE\xdf\xa3')) {
+    return sizeOfMatroska(head);
+  }
+  if (/^RIFF[^]{8}/.test(magic)) {
+    return sizeOfChunk(head.readUInt32LE(4));
+  }
+  return /^FORM[^]{8}/.test(magic) ? sizeOfChunk(head.readUInt32BE(4)) : null;
+}
+
+export const isAboutAsLong = (size, stated) =>
+  Math.abs(size - stated) <= stated * TOLERATED_LOSS;
+
+/** Refuses a file that is much shorter than its own header says. */
+export async function requireWhole(file) {
+  const stated = await statedSize(file);
+  if (stated > file.size && !isAboutAsLong(file.size, stated)) {
+    const percent = Math.floor((100 * file.size) / stated);
+    throw new UnreadableFile(
+      `It is cut short: only ${percent}% of it is there. Copy it again.`,
+    );
+  }
+}

@@ -1,0 +1,34 @@
+const SYSTEM_FOLDERS = new Set([
+  '#recycle',
+  '#snapshot',
+  '$recycle.bin',
+  '@__thumb',
+  '@eadir',
+  '@recently-snapshot',
+  '@recycle',
+  '@transcode',
+  '__macosx',
+  'lost+found',
+  'network trash folder',
+  'plex versions',
+  'recycler',
+  'system volume information',
+  'temporary items',
+]);
+
+// Previews that other programs made, and downloads that are being unpacked.
+const WORK_FOLDER = /\.(trickplay|lrdata)$|^_(unpack|failed)_/i;
+
+// "...And Then Some" and ".44 Winters" begin with a dot, and are not hidden.
+const HIDDEN = /^\.(?!\.\.|\d{1,3} )/;
+
+/** Kodi keeps actors' portraits here. It is listed, but holds no items. */
+export const ACTORS_FOLDER = '.actors';
+
+export const isHidden = name => HIDDEN.test(name);
+
+/** Whether a scan stays out of a folder of this name. */
+export const isIgnoredFolder = name =>
+  (isHidden(name) && name !== ACTORS_FOLDER) ||
+  SYSTEM_FOLDERS.has(name.toLowerCase()) ||
+  WORK_FOLDER.test(name);

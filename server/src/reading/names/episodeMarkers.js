@@ -1,0 +1,107 @@
+import { SEASON_WORDS } from './seasonFolders';
+import { isPlausibleYear } from './titles';
+
+export const EPISODE_WORDS =
+  '[ée]pisode|episodio|episódio|folge|cap[ií]tulo|cap|aflevering|afl|odcinek|avsnitt|jakso|puntata|bölüm|серия|эпизод|ep|e';
+
+const FIRST_BROADCAST_YEAR = 1930;
+const MAX_EPISODES_IN_FILE = 30;
+
+const MARKERS = [
+  /s(\d{1,4})e(\d{1,4})(?!\d)/i,
+  /(?<![a-z\d])s(\d{1,4})[ ._-]{0,3}(?:x?ep?|x|episode)[ ._]?(\d{1,4})(?!\d)(?<![ ._-]x26[45])/i,
+  /(?<![a-z\d])t(\d{1,2})[ ._-]?ep?(\d{1,3})(?!\d)/i,
+  new RegExp(
+    `(?<![a-z])(?:${SEASON_WORDS})[ ._-]*(\\d{1,4})[ ._,-]*(?:${EPISODE_WORDS})s?[ ._-]*(\\d{1,4})(?!\\d)`,
+    'i',
+  ),
+  /(?<![a-z\d])(?<![257]\.)(\d{1,2}|\d{4})[x×](\d{2,3})(?!\d)/i,
+  /(?<![a-z\d])(\d{1,2})[x×](\d\d)(?!\d)/i,
+];
+// "4x4" is more often a word, so this counts only where nothing else does.
+const SHORT_MARKER = /(?<![a-z\d])(\d{1,2})x(\d)(?![a-z\d])/i;
+
+const FURTHER_EPISODE =
+  /^(?:[ ._+&-]*(?:s\d{1,4}[ ._]?e|\d{1,4}x|ep?)|x|[-+&]x?(?!26[45])|(?: & | and ))(\d{1,4})(?![\dpi]|-?bit|st|nd|rd|th)/i;
+const REVISION = /^v\d(?![a-z\d])/i;
+// "S01E05a" and "S01E05.5" are episodes of their own beside "S01E05".
+const SUBDIVISION = /^(?:[a-d]|\.5(?=$|[ [(]))(?![a-z\d])/i;
+
+const YEAR_FIRST = /(?<![a-z\d])(\d{4})([ ._-]?)(\d\d)\2(\d\d)(?![a-z\d\]])/i;
+const YEAR_LAST = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d{4})(?!\d)/;
+
+/** Reads on from an episode's number, through a range or a chain of others. */
+export function readRange(episode, following) {
+  let last = episode;
+  let after = following.replace(REVISION, '');
+  for (;;) {
+    const match = FURTHER_EPISODE.exec(after);
+    const next = Number(match?.[1]);
+    if (!(next > last && next - episode < MAX_EPISODES_IN_FILE)) {
+      break;
+    }
+    last = next;
+    after = after.slice(match[0].length);
+  }
+  const [subdivision = ''] = SUBDIVISION.exec(after) ?? [];
+  return {
+    episode,
+    episodeEnd: last > episode ? last : null,
+    subdivision,
+    after: after.slice(subdivision.length),
+  };
+}
+
+const isSeason = number =>
+  number < 100 || (number >= FIRST_BROADCAST_YEAR && isPlausibleYear(number));
+
+function readFirst(patterns, name) {
+  for (const pattern of patterns) {
+    const match = pattern.exec(name);
+    if (match && isSeason(Number(match[1]))) {
+      const following = name.slice(match.index + match[0].length);
+      return {
+        before: name.slice(0, match.index),
+        season: Number(match[1]),
+        ...readRange(Number(match[2]), following),
+      };
+    }
+  }
+  return null;
+}
+
+/**
+ * `{ before, season, episode, episodeEnd, subdivision, after }` of a name that
+ * states both its season and its episode, or null.
+ */
+export const readMarker = name => readFirst(MARKERS, name);
+
+export const readShortMarker = name => readFirst([SHORT_MARKER], name);
+
+function findDate(name) {
+  const yearFirst = YEAR_FIRST.exec(name);
+  if (yearFirst) {
+    const [, year, , month, day] = yearFirst.map(Number);
+    return { match: yearFirst, year, month, day };
+  }
+  const yearLast = YEAR_LAST.exec(name);
+  const [, first, , second, year] = yearLast?.map(Number) ?? [];
+  const [day, month] = second > 12 ? [second, first] : [first, second];
+  return { match: yearLast, year, month, day };
+}
+
+/** A dated episode: its season is the year, and its number month x 100 + day. */
+export function readAirDate(name) {
+  const { match, year, month, day } = findDate(name);
+  const airedOn = new Date(year, month - 1, day);
+  if (!isPlausibleYear(year) || airedOn.getMonth() !== month - 1) {
+    return null;
+  }
+  return {
+    before: name.slice(0, match.index),
+    season: year,
+    episode: month * 100 + day,
+    after: name.slice(match.index + match[0].length),
+    airedOn,
+  };
+}

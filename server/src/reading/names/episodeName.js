@@ -1,0 +1,146 @@
+import dayjs from 'dayjs';
+import { foldName } from '../text';
+import { readMarker } from './episodeMarkers';
+import { readEpisodeNumbers } from './episodeNumbers';
+import { findExtrasFolder, readExtraSuffix } from './extras';
+import { discNumberOf, isDiscFolder } from './folderNames';
+import { beforeTags, describeTags } from './releaseTags';
+import { readSeasonFolder } from './seasonFolders';
+import { chooseSeries, readSeriesFolders } from './seriesName';
+import { toWords } from './titles';
+import { takePart } from './versions';
+
+const TRAILING_BRACKETS = /(?:\s*\[[^\]]*\])+$/;
+const RELEASE_GROUP_ONLY = /^(?:\.(?:WEB|PROPER|REPACK))*-[A-Zi\d]{2,}$/;
+
+function extraOfSeries(folders, title) {
+  const series = chooseSeries(readSeriesFolders(folders), '', {});
+  return {
+    kind: 'extra',
+    title,
+    year: null,
+    extraOf: series.title,
+    owner: { kind: 'series', matchKey: series.matchKey, folder: series.folder },
+  };
+}
+
+function readExtra(folders, stem) {
+  const marker = readMarker(stem);
+  const extrasAt = findExtrasFolder(folders, () => !marker);
+  if (extrasAt >= 0 && marker?.season !== 0) {
+    return extraOfSeries(folders.slice(0, extrasAt), toWords(stem));
+  }
+  // An episode may well be called "The Interview", so only Kodi's form counts.
+  const suffix = readExtraSuffix(stem);
+  const isExtra = suffix && (!suffix.subject || /\S-[a-z]+\d*$/.test(stem));
+  return isExtra && folders.length > 0
+    ? extraOfSeries(folders, toWords(suffix.subject) || suffix.title)
+    : null;
+}
+
+/** A scrambled file takes its numbers from the release folder around it. */
+function findNumbers(stem, layout, { isCountedThrough }) {
+  const known = {
+    seriesTitle: (layout.byPack ?? layout.byFolder)?.title ?? '',
+    season: layout.season,
+    isCountedThrough,
+  };
+  const folder = layout.inner.at(-1)?.normalize('NFC') ?? '';
+  const release = readMarker(folder);
+  if (release && !release.episodeEnd && !readMarker(stem)) {
+    return release;
+  }
+  const namesEpisode = !readSeasonFolder(folder) && !isDiscFolder(folder);
+  return (
+    readEpisodeNumbers(stem, known) ??
+    (namesEpisode ? readEpisodeNumbers(folder, known) : null)
+  );
+}
+
+/** What an episode is called when nothing gives it a title. */
+export function numberedTitle({ episode, episodeEnd, airedOn }) {
+  if (airedOn) {
+    return dayjs(airedOn).format('MMMM D, YYYY');
+  }
+  return episodeEnd
+    ? `Episodes ${episode}–${episodeEnd}`
+    : `Episode ${episode}`;
+}
+
+function readAfterNumbers(after) {
+  const { partNo, remainder } = takePart(after, { isPastTitle: false });
+  const head = beforeTags(` ${remainder}`).slice(1);
+  const tags = remainder.slice(head.length);
+  return {
+    partNo: partNo ?? 1,
+    remainder,
+    ownTitle: RELEASE_GROUP_ONLY.test(head)
+      ? ''
+      : toWords(head.replace(TRAILING_BRACKETS, '')),
+    label: (tags && describeTags(tags)) || null,
+  };
+}
+
+/** What sets an episode apart within its season. */
+function identityOf(numbers, ownTitle, layout) {
+  const { episode, episodeEnd, subdivision, airedOn, isPlainCount } = numbers;
+  if (episode === null) {
+    return [...layout.inner, ownTitle || numbers.after].map(foldName).join('/');
+  }
+  // Each disc of a box may count from 1, and a day may have two programmes.
+  const discNo = isPlainCount && layout.inner.map(discNumberOf).find(Boolean);
+  return [
+    `${episode}${subdivision ?? ''}`,
+    episodeEnd,
+    discNo && `disc${discNo}`,
+    airedOn && foldName(ownTitle),
+  ]
+    .filter(Boolean)
+    .join('-');
+}
+
+function readEpisode({ folders, extension }, stem, context) {
+  const layout = readSeriesFolders(folders);
+  const unnumbered = {
+    before: folders.length > 0 ? '' : stem,
+    episode: null,
+    after: stem,
+  };
+  const numbers = findNumbers(stem, layout, context) ?? unnumbered;
+  const series = chooseSeries(layout, numbers.before, context);
+  const season = numbers.season ?? layout.season ?? 1;
+  const { partNo, remainder, ownTitle, label } = readAfterNumbers(
+    numbers.after,
+  );
+  return {
+    kind: 'episode',
+    title: ownTitle || (numbers === unnumbered ? stem : numberedTitle(numbers)),
+    hasOwnTitle: ownTitle !== '',
+    year: numbers.airedOn?.getFullYear() ?? null,
+    matchKey: `${series.matchKey}|${season}x${identityOf(
+      numbers,
+      ownTitle,
+      layout,
+    )}`,
+    series: series.title,
+    seriesYear: series.year,
+    seriesKey: series.matchKey,
+    seriesFolder: series.folder,
+    season,
+    episode: numbers.episode,
+    episodeEnd: numbers.episodeEnd ?? null,
+    isPlainCount: numbers.isPlainCount ?? false,
+    partNo,
+    label,
+    versionKey: `${folders.join('/')}/${stem.replace(
+      numbers.after,
+      () => remainder,
+    )}.${extension}`,
+  };
+}
+
+/** The episode, or the extra of a series, that a split path names. */
+export function readEpisodeName(parts, context) {
+  const stem = parts.stem.normalize('NFC');
+  return readExtra(parts.folders, stem) ?? readEpisode(parts, stem, context);
+}

@@ -1,0 +1,126 @@
+import { foldName } from '../text';
+import {
+  EPISODE_WORDS,
+  readAirDate,
+  readMarker,
+  readRange,
+  readShortMarker,
+} from './episodeMarkers';
+import { beforeTags } from './releaseTags';
+import { readSeasonFolder } from './seasonFolders';
+import { isPlausibleYear } from './titles';
+
+const END = '(?=v\\d|[a-d]?(?![\\p{L}\\d]))';
+const pattern = source => new RegExp(source, 'iu');
+
+// Ways to write a number with no season, from the surest to the loosest.
+const LONE_NUMBERS = [
+  { find: pattern(`^(\\d{1,4})${END}(?!.* - \\d+(?: ?[[(]|$))`) },
+  {
+    find: pattern(
+      `(?<![\\p{L}\\d])(?:${EPISODE_WORDS})[ ._#-]*(\\d{1,4})(?:${END}|(?=e\\d))`,
+    ),
+    isAbsolute: true,
+  },
+  {
+    find: pattern('[第제]? ?(\\d{1,4})[ ._]*(?:[話话集화회]|серия|bölüm|rész)'),
+    isAbsolute: true,
+  },
+  { find: pattern(`(?:[ _][-–][ _]|#)(\\d{1,4})${END}`), isAbsolute: true },
+  { find: pattern('(?:part[ ._]?)?(?<!\\d)(\\d{1,2})[ ._]?of[ ._]?\\d+') },
+  {
+    find: pattern(`(?<!\\p{L})(?:part|pt|chapter|teil)[ ._]*(\\d{1,2})${END}`),
+  },
+  { find: pattern(`(?<=[ ._[-])(\\d{2,4}|\\d(?=$| - ))${END}`) },
+];
+const SEASON_DASH_EPISODE = /^(\d{1,2})[-._](\d\d)(?!\d)/;
+const LEADING_GROUP = /^\[[^\]]*\][ ._]*/;
+
+/** How much of the name's start is the series' title, digits and all. */
+function lengthOfTitleIn(name, seriesTitle) {
+  const wanted = foldName(seriesTitle);
+  for (const word of name.matchAll(/[\p{L}\p{M}\p{N}]+/gu)) {
+    const length = word.index + word[0].length;
+    if (foldName(name.slice(0, length)) === wanted) {
+      return length < name.length ? length : 0;
+    }
+  }
+  return 0;
+}
+
+/** "407" is the seventh of season 4, unless the series is counted through. */
+function splitNumber(digits, { season, isAbsolute }) {
+  const number = Number(digits);
+  const hundreds = Math.floor(number / 100);
+  const isRunTogether =
+    hundreds > 0 &&
+    number % 100 > 0 &&
+    (season === null ? !isAbsolute : season === hundreds);
+  return isRunTogether
+    ? { season: hundreds, episode: number % 100 }
+    : { season, episode: number };
+}
+
+function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
+  const group = LEADING_GROUP.exec(name)?.[0] ?? '';
+  const start =
+    group.length + lengthOfTitleIn(name.slice(group.length), seriesTitle);
+  // A year is no episode. Blanking it keeps the positions of all the rest.
+  const text = beforeTags(name.slice(start)).replace(
+    /(?<!\d)\d{4}(?!\d)/g,
+    digits => (isPlausibleYear(Number(digits)) ? '____' : digits),
+  );
+  for (const { find, isAbsolute } of LONE_NUMBERS) {
+    const match = find.exec(text);
+    if (match) {
+      const before = name.slice(0, start + match.index);
+      const stated = readSeasonFolder(before);
+      const known = stated?.season ?? season;
+      const number = isCountedThrough
+        ? { season: known, episode: Number(match[1]) }
+        : splitNumber(match[1], {
+            season: known,
+            isAbsolute: isAbsolute || group,
+          });
+      return {
+        before: stated?.before ?? before,
+        season: number.season,
+        ...readRange(
+          number.episode,
+          name.slice(before.length + match[0].length),
+        ),
+        isPlainCount: number.episode === Number(match[1]),
+      };
+    }
+  }
+  return null;
+}
+
+function readSeasonDashEpisode(name, { season }) {
+  const match = SEASON_DASH_EPISODE.exec(name);
+  const agrees =
+    match &&
+    (season === null ? match[1].length === 1 : season === Number(match[1]));
+  return agrees
+    ? {
+        before: '',
+        season: Number(match[1]),
+        ...readRange(Number(match[2]), name.slice(match[0].length)),
+      }
+    : null;
+}
+
+/**
+ * An episode's numbers, and the text `before` and `after` them, or null. `known`
+ * is what the folders say: `{ seriesTitle, season, isCountedThrough }`.
+ */
+export function readEpisodeNumbers(name, known) {
+  const isTitleLikeMarker = readShortMarker(known.seriesTitle) !== null;
+  return (
+    readMarker(name) ??
+    readAirDate(name) ??
+    (isTitleLikeMarker ? null : readShortMarker(name)) ??
+    readSeasonDashEpisode(name, known) ??
+    readLoneNumber(name, known)
+  );
+}

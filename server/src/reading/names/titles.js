@@ -1,0 +1,118 @@
+import { beforeTags, hasReleaseTag, startsWithTag } from './releaseTags';
+
+const FIRST_FILM_YEAR = 1888;
+
+const DATABASE_ID = /\s*[[{(](imdb|tmdb|tvdb|anidb)(?:id)?[-= ](\w+)[\]})]/gi;
+const EDITION = /\s*[[{]edition-([^\]}]+)[\]}]/i;
+const SITE = /^www\.[\w-]+\.\w+[ ._]*-[ ._]*/i;
+// Brackets with only a sequel number or a year behind them are the title.
+const GROUP =
+  /^(?:[[【](?!\d{4}[\]】])[^\]】]*[\]】][ ._-]*)+(?=[^[( ._-])(?!\d?[ .]*\(|(?:\d[ .])?\d{4}(?:$|\.))/;
+const BRACKETED_YEAR =
+  /[[(（](?:[^[\]()]*, ?)?(\d{4})(?:(?: ?[-–] ?(?:\d{4})?)?[\])）]|(?=[, ][^[(]*[\])]))/g;
+const BARE_YEAR = /(?<=[ ._,-])(\d{4})(?=$|[ ._,[({-])/g;
+const LEADING_YEAR = /^(?:[[(](\d{4})[\])][ ._-]*|(\d{4}) [-–] )(?=\S)/;
+const LEADS_INTO_YEAR = /(?:^|[ ._])(?:of|in|since|until|the|year)[ _]?$/i;
+const REISSUE =
+  /^[ ._](?:19|20)\d\d[ ._](?:remaster|restoration|re-?release)\b/i;
+const KEPT_DOTS = /((?<!\p{L})(?:\p{Lu}\.)+\p{Lu}(?:\.|$)|(?<![^.])\d\.\d$)/u;
+
+export const isPlausibleYear = year =>
+  year >= FIRST_FILM_YEAR && year <= new Date().getFullYear() + 2;
+
+function dotsToSpaces(text) {
+  const isKept = index => index % 2 === 1;
+  return text
+    .split(KEPT_DOTS)
+    .map((piece, index) =>
+      isKept(index)
+        ? `${piece.replace(/\p{Lu}$/u, '$&.')} `
+        : piece.replaceAll('.', ' '),
+    )
+    .join('');
+}
+
+/** A piece of a file name as words, whatever stood between them. */
+export function toWords(text) {
+  const trimmed = text
+    .replaceAll('_', ' ')
+    .replace(/^(?:[\s,:\])–—-]|\.(?!\.\.))+|[\s,:[(–—-]+$/g, '');
+  const spaced = /\s/.test(trimmed) ? trimmed : dotsToSpaces(trimmed);
+  return spaced.replace(/\s+/g, ' ').replace(/^[ -]+|[ -]+$/g, '');
+}
+
+function toTitle(head, wholeName) {
+  const words = toWords(head);
+  const isSlug =
+    !/[\s_]/.test(wholeName) &&
+    /^[^ ]+-[^ ]+-[^ ]+$|^[a-z]{3,}-[a-z]{4,}$/.test(words);
+  return (isSlug ? words.replaceAll('-', ' ') : words).replace(
+    /^(.+), (The|An?)$/,
+    '$2 $1',
+  );
+}
+
+const yearsIn = (name, pattern) =>
+  [...name.matchAll(pattern)]
+    .filter(match => match.index > 0 && isPlausibleYear(Number(match[1])))
+    .map(match => ({
+      head: name.slice(0, match.index).replace(/\.$/, ''),
+      year: Number(match[1]),
+      rest: name.slice(match.index + match[0].length),
+    }));
+
+function splitAtBareYear(name) {
+  const isRelease = hasReleaseTag(name);
+  const candidates = yearsIn(name, BARE_YEAR).filter(
+    ({ head }) => isRelease || !LEADS_INTO_YEAR.test(head),
+  );
+  const endsTitle = ({ rest }) =>
+    /^\s*(?:$|[[({]|[-–] (?!\d{4}\b))/.test(rest) ||
+    startsWithTag(rest) ||
+    REISSUE.test(rest);
+  const isSceneStyle = isRelease || !name.includes(' ');
+  return (
+    candidates.find(endsTitle) ?? (isSceneStyle ? candidates.at(-1) : undefined)
+  );
+}
+
+function splitAtTags(name) {
+  const [prefix, ...years] = LEADING_YEAR.exec(name) ?? [];
+  const year = Number(years.find(Boolean));
+  const text = isPlausibleYear(year) ? name.slice(prefix.length) : name;
+  const head = beforeTags(text);
+  return {
+    head,
+    year: isPlausibleYear(year) ? year : null,
+    rest: text.slice(head.length),
+  };
+}
+
+/**
+ * What the name of a file or folder says:
+ * `{ title, year, rest, edition, databaseId, isFormal }`. `rest` is what follows
+ * the title and year. A formal name has its year in brackets or before release
+ * tags, as "Films 2020" has not.
+ */
+export function readTitle(rawName) {
+  const given = rawName.normalize('NFC');
+  const [id] = given.matchAll(DATABASE_ID);
+  const name = given
+    .replace(DATABASE_ID, '')
+    .replace(EDITION, '')
+    .replace(SITE, '')
+    .replace(GROUP, '');
+
+  const [bracketed] = yearsIn(name, BRACKETED_YEAR);
+  const { head, year, rest } =
+    bracketed ?? splitAtBareYear(name) ?? splitAtTags(name);
+  const untagged = hasReleaseTag(head) ? beforeTags(head) : head;
+  return {
+    title: toTitle(untagged, name) || toWords(given) || given,
+    year,
+    rest: head.slice(untagged.length) + rest,
+    edition: EDITION.exec(given)?.[1] ?? null,
+    databaseId: id ? `${id[1]}-${id[2]}`.toLowerCase() : null,
+    isFormal: Boolean(bracketed || id || (year && hasReleaseTag(rest))),
+  };
+}

@@ -1,0 +1,41 @@
+import { createHash } from 'node:crypto';
+
+// A picture is `{ from, path, revision, rank }`: where it can be had, and not its
+// bytes. Where several files offer one for a series or album, the lowest rank wins.
+
+export const MAX_PICTURE_PIXELS = 250_000_000;
+export const MAX_PICTURE_BYTES = 200 * 1024 * 1024;
+export const TOO_MANY_PIXELS = `It has more pixels than the limit of ${
+  MAX_PICTURE_PIXELS / 1e6
+} megapixels.`;
+
+const EMBEDDED_RANK = 1e8;
+const FRAME_RANK = 2e8;
+
+/** Names a picture's content, and is safe as a file name. */
+export const revisionOf = content =>
+  createHash('sha1').update(content).digest('hex').slice(0, 20);
+
+const inFile = (from, { path, size, modifiedMs }, rank) => ({
+  from,
+  path,
+  revision: revisionOf([from, path, size, modifiedMs].join('\n')),
+  rank,
+});
+
+/** A picture file, or undefined where there is no file. */
+export const filePicture = (file, order = 0) =>
+  file && inFile('file', file, order);
+
+/** A good frame of a video. */
+export const framePicture = (file, order = 0) =>
+  inFile('frame', file, FRAME_RANK + order);
+
+/** The cover inside a file, if any. An album's tracks share one revision of it. */
+export const embeddedPicture = (file, cover, order = 0) =>
+  cover && {
+    from: 'embedded',
+    path: file.path,
+    revision: revisionOf(cover),
+    rank: EMBEDDED_RANK + order,
+  };

@@ -1,0 +1,64 @@
+import { readName } from '../readName';
+import { foldName } from '../text';
+import {
+  findClipSidecars,
+  findPictures,
+  findPortraits,
+  PICTURE_NAMES,
+} from './videoSidecars';
+
+function surveyFolder(folder) {
+  const episodes = folder
+    .all('video')
+    .map(({ path }) => readName('tv', path, { isShared: true }))
+    .filter(name => name?.kind === 'episode');
+  const titles = new Set(episodes.map(({ series }) => foldName(series)));
+  const isOneSeries =
+    folder.named('nfo', ['tvshow']).length > 0 ||
+    episodes.some(
+      name => name.episode !== null && name.seriesFolder === folder.path,
+    );
+  return {
+    isShared: titles.size > 1 && !isOneSeries,
+    isCountedThrough:
+      titles.size === 1 && episodes.some(name => name.isPlainCount),
+  };
+}
+
+function findSeasonPoster(season, { folder, home }) {
+  const number = String(season).padStart(2, '0');
+  const stem = season === 0 ? 'season-specials' : `season${number}`;
+  const stems = [`${stem}-poster`, stem];
+  return (
+    home.picture(stems) ??
+    (folder.path === home.path
+      ? undefined
+      : folder.picture([...stems, ...PICTURE_NAMES.primary]))
+  );
+}
+
+const findSeriesSidecars = (home, folderAt) => ({
+  nfos: home.named('nfo', ['tvshow']),
+  pictures: findPictures(home),
+  portraits: findPortraits(home, folderAt),
+});
+
+export function findEpisodeSidecars(place) {
+  const { path, stem, folder, folderAt } = place;
+  const context = folder.remember('episodes', () => surveyFolder(folder));
+  const { seriesFolder = null, season } = readName('tv', path, context);
+  const own = {
+    context,
+    ...findClipSidecars(place),
+    nfos: folder.named('nfo', [stem]),
+  };
+  if (seriesFolder === null) {
+    return { ...own, series: { nfos: [], pictures: {}, portraits: [] } };
+  }
+  const home = folderAt(seriesFolder);
+  return {
+    ...own,
+    series: home.remember('series', () => findSeriesSidecars(home, folderAt)),
+    seasonPoster: findSeasonPoster(season, { folder, home }),
+  };
+}

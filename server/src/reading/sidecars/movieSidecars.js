@@ -1,0 +1,75 @@
+import { nameOf } from '../../locations/paths';
+import { takePart } from '../names/versions';
+import { isMediaPath, readName } from '../readName';
+import {
+  findClipSidecars,
+  findPictures,
+  findPortraits,
+  findSubtitles,
+} from './videoSidecars';
+
+const DISC_FILES = /(?:^|\/)(?:video_ts|bdmv\/stream)$/i;
+
+/** Of a disc's titles, the largest is the film. */
+function mainTitleOf(movies) {
+  const sizes = new Map();
+  for (const { versionKey, size } of movies) {
+    sizes.set(versionKey, (sizes.get(versionKey) ?? 0) + size);
+  }
+  return [...sizes].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+function surveyFolder(folder) {
+  const videos = folder
+    .all('video')
+    .filter(({ path }) => isMediaPath('movies', path));
+  if (videos.length <= 1) {
+    return { isShared: false, hasParts: false };
+  }
+  const movies = videos
+    .map(({ path, size }) => ({
+      ...readName('movies', path, { isShared: true }),
+      size,
+    }))
+    .filter(({ kind }) => kind === 'movie');
+  return {
+    isShared: new Set(movies.map(({ matchKey }) => matchKey)).size > 1,
+    hasParts: movies.some(({ partNo }) => partNo > 1),
+    mainTitle: DISC_FILES.test(folder.path) ? mainTitleOf(movies) : undefined,
+  };
+}
+
+/** What a movie's NFO and pictures may be named after. */
+function stemsOf(stem, movie, { hasParts }) {
+  return [
+    stem,
+    hasParts && takePart(stem, { isPastTitle: true }).remainder,
+    movie.year ? `${movie.title} (${movie.year})` : movie.title,
+    movie.hasOwnFolder && nameOf(movie.folder),
+  ].filter(Boolean);
+}
+
+export function findMovieSidecars(place) {
+  const { path, stem, folder, folderAt } = place;
+  const context = folder.remember('movies', () => surveyFolder(folder));
+  const movie = readName('movies', path, context);
+  if (movie.kind === 'extra') {
+    return { context, ...findClipSidecars(place) };
+  }
+  const home = folderAt(movie.folder);
+  const stems = stemsOf(stem, movie, context);
+  // "poster.jpg" and "movie.nfo" among several films are about none of them.
+  const ownsHome = movie.hasOwnFolder || !context.isShared;
+  const isAlone = movie.hasOwnFolder && !context.isShared && !context.hasParts;
+  return {
+    context,
+    companions: findSubtitles(place, { isAlone }),
+    nfos: home.named('nfo', ownsHome ? [...stems, 'movie'] : stems),
+    pictures: findPictures(home, (names, role) => [
+      ...stems.flatMap(own => names.map(name => `${own}-${name}`)),
+      ...(ownsHome ? names : []),
+      ...(role === 'primary' ? stems : []),
+    ]),
+    portraits: findPortraits(home, folderAt),
+  };
+}

@@ -1,0 +1,59 @@
+const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]|\ufeff/gu;
+const MAX_LINE_CHARS = 300;
+const MAX_PROSE_CHARS = 10_000;
+
+// PostgreSQL stores neither a NUL nor half a symbol.
+const storable = (value, maxChars) =>
+  String(value ?? '')
+    .trim()
+    .slice(0, maxChars)
+    .toWellFormed()
+    .replace(/\r\n?/g, '\n')
+    .replace(CONTROL_CHARACTERS, '')
+    .normalize('NFC');
+
+/** A title or a name as it is stored, or null for an empty one. */
+export function cleanLine(value) {
+  return value
+    ? storable(value, MAX_LINE_CHARS).replace(/\s+/g, ' ').trim() || null
+    : null;
+}
+
+/** A description as it is stored, with its paragraphs, or null. */
+export function cleanProse(value) {
+  const prose = storable(value, MAX_PROSE_CHARS)
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n');
+  return prose.trim() || null;
+}
+
+/**
+ * What is left of a name without case, spacing, punctuation and the accents on
+ * Latin letters. In other scripts a mark makes another word, so it stays.
+ */
+export function foldName(name) {
+  const folded = name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/(?<=[a-z])\p{M}+/gu, '')
+    .replaceAll('&', 'and')
+    .replace(/[^\p{L}\p{M}\p{N}+]/gu, '');
+  return folded || name.normalize('NFC').trim();
+}
+
+/** The cleaned names, without empty ones and other spellings of earlier ones. */
+export function distinctNames(names) {
+  const byFolded = new Map();
+  for (const name of names.map(cleanLine).filter(Boolean)) {
+    const folded = foldName(name);
+    byFolded.set(folded, byFolded.get(folded) ?? name);
+  }
+  return [...byFolded.values()];
+}
+
+/** The first four-digit year in a date or a tag, or null. */
+export function yearIn(value) {
+  const match = /(?<!\d)(1[89]|20)\d\d/.exec(value ?? '');
+  return match ? Number(match[0]) : null;
+}
