@@ -10,7 +10,11 @@ create table sources (
   needs_studio boolean not null default false,
   state text not null default 'online' check (state in ('online', 'offline')),
   problem text,
+  -- Null until a first scan has run to its end.
   scanned_at timestamptz,
+  -- Set before a scan changes a row and cleared by its last phase, so that a
+  -- scan which was killed in between is finished by the next.
+  needs_tidying boolean not null default false,
   created_at timestamptz not null default now()
 );
 
@@ -24,7 +28,7 @@ create table items (
   -- An episode's series, a track's album, an extra's movie or series.
   parent_id uuid references items on delete cascade,
   -- What the name or the tags say the item is; equal keys are one item.
-  match_key text,
+  match_key text collate "C",
   title text not null,
   year integer,
   description text,
@@ -42,6 +46,10 @@ create table items (
   -- The credit as shown, and each artist in it.
   artist text,
   artists text[] not null default '{}',
+  -- A track's artist items, those of its album among them.
+  artist_ids uuid[] not null default '{}',
+  -- An album that no tag gives an artist takes one from its tracks.
+  is_artist_guessed boolean not null default false,
   album text,
   disc_no integer,
   track_no integer,
@@ -58,16 +66,26 @@ create table items (
   artwork jsonb not null default '{}',
   thumbhash text,
   added_at timestamptz not null default now(),
+  -- When the scan that first listed it began.
+  found_at timestamptz not null default now(),
+  -- The series or album to which one of its children last moved.
+  successor_id uuid,
+  -- What an extra's place says it belongs to: { kind, matchKey, folder }.
+  extra_of jsonb,
   -- True while none of its files, or of its children's, can be found.
   missing boolean not null default false
 );
 
 create index items_by_match_key on items (source_id, kind, match_key);
+create index items_missing on items (source_id) where missing;
+create index albums_by_title on items (title) where kind = 'album';
 create index items_by_parent on items (parent_id) where parent_id is not null;
 
 create table versions (
   id uuid primary key default gen_random_uuid(),
   item_id uuid not null references items on delete cascade,
+  -- Files of one item with an equal key are the parts of one version.
+  key text,
   label text,
   duration_sec double precision,
   intro_start_sec double precision,
@@ -84,10 +102,12 @@ create table files (
   version_id uuid references versions on delete cascade,
   part_no integer not null default 1,
   -- Inside the source, with forward slashes, spelled as on the disk.
-  path text not null,
+  path text collate "C" not null,
   size bigint not null,
   modified_ms bigint not null,
-  partial_hash text,
+  partial_hash text collate "C",
+  -- Of its size, its date and its sidecars. Null makes the next scan read it.
+  fingerprint text,
   -- Changes with the content, and keys every cache. Safe as a file name.
   revision text not null,
   duration_sec double precision,
@@ -98,12 +118,74 @@ create table files (
   -- The enriching steps still to run.
   pending text[] not null default '{}',
   problem text,
+  -- Its sidecars that could not be read: [{ path, message }].
+  warnings jsonb,
   missing boolean not null default false,
   unique (source_id, path)
 );
 
 create index files_by_version on files (version_id);
+create index files_by_content on files (partial_hash, missing);
+create index files_missing on files (source_id) where missing;
+create index files_to_enrich on files (source_id, path)
+  where pending <> '{}' and not missing;
+create index files_with_problems on files (source_id)
+  where problem is not null or warnings is not null;
+
+-- Folders and links that the last walk could not enter.
+create table unreadable_paths (
+  source_id uuid not null references sources on delete cascade,
+  path text collate "C" not null,
+  reason text not null,
+  primary key (source_id, path)
+);
+
+create view source_problems as
+  select source_id, path, reason from unreadable_paths
+  union
+  select source_id, path, problem from files
+  where problem is not null and not missing
+  union
+  select source_id, warning ->> 'path', warning ->> 'message'
+  from files, jsonb_array_elements(warnings) warning
+  where warnings is not null and not missing;
+
+-- What the running scan has still to do. Every scan fills it afresh.
+create unlogged table scan_changes (
+  source_id uuid not null,
+  path text collate "C" not null,
+  -- What the walk found there; null for a known file that is gone.
+  found json,
+  primary key (source_id, path)
+);
+
+-- Watched marks from NFO files, which wait here until there is an owner.
+create table imported_marks (
+  item_id uuid primary key references items on delete cascade,
+  watched_at timestamptz not null
+);
+
+create function hand_over_imported_marks() returns trigger
+language plpgsql set search_path from current as $$
+declare
+  owner_id uuid := (select id from profiles where is_owner order by created_at limit 1);
+begin
+  with marks as (delete from imported_marks where owner_id is not null returning *)
+  insert into progress (profile_id, item_id, finished, watched_at, updated_at)
+  select owner_id, item_id, true, watched_at, watched_at from marks
+  on conflict do nothing;
+  return null;
+end $$;
+
+create trigger hand_over_to_new_owner after insert on profiles
+  execute function hand_over_imported_marks();
+
+create trigger hand_over_new_marks after insert on imported_marks
+  execute function hand_over_imported_marks();
 
 -- Down Migration
 
+drop function hand_over_imported_marks cascade;
+drop view source_problems;
+drop table imported_marks, scan_changes, unreadable_paths;
 drop table files, versions, items, sources;

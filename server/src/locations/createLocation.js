@@ -7,9 +7,11 @@ const LOCATION_BY_KIND = { folder: FolderLocation };
  * it, whose methods may be async and fail with the codes of failures.js.
  *
  * For the scanner's child processes:
- * - `list(folder)`: `{ folders: [name], files: [{ name, size, modifiedMs }],
- *   unreadable: [{ name, reason }] }`
- * - `open(path)`: `{ read(offset, length), ffmpegInput, close() }`
+ * - `list(folder, onProgress)`: `{ folders: [name], files: [{ name, size,
+ *   modifiedMs }], unreadable: [{ name, reason }] }`. A long listing calls
+ *   `onProgress` now and then, so that it is not taken for a hang.
+ * - `open(path)`: `{ read(offset, length), ffmpegInput, close() }`, and, where a
+ *   file can be seen half written, `stat()`: `{ size, modifiedMs, touchedMs }`
  *
  * For the server:
  * - `stat(path)`: `{ size, modifiedMs }`

@@ -13,6 +13,7 @@ const REASON_BY_CODE = {
   ENAMETOOLONG: 'Its path is too long.',
   EOUTSIDE:
     'It is a link to a place outside this source. Add that place as a source of its own.',
+  EEMPTY: 'It is empty.',
   EIO: 'The drive reported a read error.',
   ECONNRESET: AWAY,
   EHOSTDOWN: AWAY,

@@ -24,11 +24,12 @@ export class FolderLocation {
   // `list` and `open` block, which is fastest, so only the scanner's child
   // processes call them.
 
-  list(folder) {
+  list(folder, onProgress) {
     const listing = { folders: [], files: [], unreadable: [] };
     const absolute = this.#absolute(folder);
     for (const entry of fs.readdirSync(absolute, { withFileTypes: true })) {
       const { name } = entry;
+      onProgress?.();
       if (entry.isDirectory()) {
         listing.folders.push(name);
         continue;
@@ -54,7 +55,11 @@ export class FolderLocation {
     const descriptor = fs.openSync(absolute, 'r');
     return {
       ffmpegInput: `file:${absolute}`,
-      read(offset, length) {
+      stat() {
+        const stats = fs.fstatSync(descriptor);
+        return { ...describeStats(stats), touchedMs: stats.ctimeMs };
+      },
+      async read(offset, length) {
         const buffer = Buffer.allocUnsafe(length);
         const count = fs.readSync(descriptor, buffer, 0, length, offset);
         return buffer.subarray(0, count);

@@ -1,4 +1,16 @@
 import { Module } from '@nestjs/common';
+import { IdentityModule } from '../identity/identity.module';
+import { LocationsModule } from '../locations/locations.module';
+import { ScannerModule } from '../scanner/scanner.module';
+import { FoldersService } from './folders.service';
+import { SourcesController } from './sources.controller';
+import { SourcesRepository } from './sources.repository';
+import { SourcesService } from './sources.service';
 
-@Module({})
+@Module({
+  imports: [IdentityModule, LocationsModule, ScannerModule],
+  controllers: [SourcesController],
+  providers: [FoldersService, SourcesRepository, SourcesService],
+  exports: [FoldersService, SourcesService],
+})
 export class SourcesModule {}

@@ -1,0 +1,39 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+const DRIVE_LETTERS = [...'CDEFGHIJKLMNOPQRSTUVWXYZ'];
+const HIDDEN = /^[.$]|^(System Volume Information|lost\+found)$/;
+
+function isFolder(parent, entry) {
+  if (!entry.isSymbolicLink()) {
+    return entry.isDirectory();
+  }
+  try {
+    return fs.statSync(path.join(parent, entry.name)).isDirectory();
+  } catch {
+    return false;
+  }
+}
+
+/** The names of the folders in an absolute path. */
+export const browseFolder = ({ folder }) =>
+  fs
+    .readdirSync(folder, { withFileTypes: true })
+    .filter(entry => !HIDDEN.test(entry.name) && isFolder(folder, entry))
+    .map(entry => entry.name)
+    .sort(new Intl.Collator('en', { numeric: true }).compare);
+
+/** The drives of Windows, or the places where other systems mount theirs. */
+export function listDrives() {
+  const candidates =
+    process.platform === 'win32'
+      ? DRIVE_LETTERS.map(letter => `${letter}:\\`)
+      : ['/Volumes', '/media', '/run/media', '/mnt', '/srv', '/'];
+  return candidates.filter(candidate => fs.existsSync(candidate));
+}
+
+/** Where a folder really is. Fails unless it can be listed. */
+export function resolveFolder({ folder }) {
+  fs.opendirSync(folder).closeSync();
+  return fs.realpathSync.native(folder);
+}

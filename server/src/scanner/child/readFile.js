@@ -1,0 +1,84 @@
+import crypto from 'node:crypto';
+import {
+  isAway,
+  isGone,
+  isLocationError,
+  reasonFor,
+} from '../../locations/failures';
+import { describeFile } from '../../reading/describeFile';
+import { isCutShort } from './isCutShort';
+
+const HASHED_BYTES = 16 * 1024;
+const STALLED_COPY_MS = 10 * 60_000;
+
+const STILL_ARRIVING = {
+  problem:
+    'It is incomplete. If it is being copied, it appears once it is whole.',
+  retry: 'soon',
+};
+
+const hash = content => crypto.hash('sha1', content).slice(0, 20);
+
+async function isStillArriving(handle, file, head) {
+  const now = await handle.stat?.();
+  if (!now) {
+    return false;
+  }
+  if (now.size !== file.size || now.modifiedMs !== file.modifiedMs) {
+    return true;
+  }
+  const isRecent = Date.now() - now.touchedMs < STALLED_COPY_MS;
+  return isRecent && isCutShort(handle, file.size, head);
+}
+
+async function readOpenFile(location, sourceType, found, handle) {
+  const { path, size, modifiedMs, sidecars } = found;
+  const head = await handle.read(0, HASHED_BYTES);
+  if (await isStillArriving(handle, found, head)) {
+    return STILL_ARRIVING;
+  }
+  const description = await describeFile({
+    sourceType,
+    file: { path, size, modifiedMs },
+    sidecars,
+    open: async other =>
+      other === path ? { ...handle, close() {} } : location.open(other),
+  });
+  const tailStart = Math.max(0, size - HASHED_BYTES);
+  const tail = await handle.read(tailStart, HASHED_BYTES);
+  const partialHash = hash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
+  const revision = hash(`${partialHash} ${modifiedMs}`);
+  return { ...description, partialHash, revision };
+}
+
+function explain(error) {
+  if (isAway(error)) {
+    throw error;
+  }
+  // Windows locks a file for as long as it is being copied.
+  if (error.code === 'EBUSY') {
+    return STILL_ARRIVING;
+  }
+  if (isGone(error)) {
+    return { problem: reasonFor(error), retry: 'soon' };
+  }
+  // Giving a permission changes neither a file's size nor its date.
+  const retry = isLocationError(error) ? 'nextScan' : 'whenChanged';
+  return { problem: reasonFor(error) || 'It could not be read.', retry };
+}
+
+/**
+ * A reading of a file that the walk found: what `describeFile` says, with its
+ * `partialHash` and `revision`, or else `{ problem, retry }`.
+ */
+export async function readFile(location, sourceType, found) {
+  let handle;
+  try {
+    handle = await location.open(found.path);
+    return await readOpenFile(location, sourceType, found, handle);
+  } catch (error) {
+    return explain(error);
+  } finally {
+    await handle?.close();
+  }
+}

@@ -1,0 +1,135 @@
+import crypto from 'node:crypto';
+import { isGone, locationError, reasonFor } from '../../locations/failures';
+import { joinPath } from '../../locations/paths';
+import { findSidecars } from '../../reading/findSidecars';
+import { isIgnoredFolder, isMediaPath } from '../../reading/readName';
+
+const PAGE_ENTRIES = 1000;
+const SIDECAR_FOLDER = /^(\.actors|subs|subtitles)$/i;
+const LITTER = /^\.|^(desktop\.ini|thumbs\.db)$/i;
+const NO_FILES = [];
+
+/** A folder's entries in the order that PostgreSQL gives their whole paths. */
+function inPathOrder({ files, folders }) {
+  return [
+    ...files.map(file => ({ file, key: Buffer.from(file.name) })),
+    ...folders.map(name => ({ name, key: Buffer.from(`${name}/`) })),
+  ].sort((a, b) => Buffer.compare(a.key, b.key));
+}
+
+const isBare = ({ files, folders, unreadable }) =>
+  folders.every(isIgnoredFolder) &&
+  [...files, ...unreadable].every(({ name }) => LITTER.test(name));
+
+/**
+ * Lists a source's media files in path order, a page at a time, and opens none.
+ * It keeps only the listings on the way to the current folder. `within` limits
+ * it to the files at the top and to those top folders.
+ */
+export class Walk {
+  #listings = new Map();
+  #entries = this.#visitSource();
+
+  constructor(location, { type, within, onProgress }) {
+    this.location = location;
+    this.type = type;
+    this.within = within;
+    this.onProgress = onProgress;
+  }
+
+  /**
+   * `{ files, unreadable, isLast }`. Fails with EEMPTY for a source with nothing
+   * in it, as a mount point is when its drive is away.
+   */
+  async nextPage() {
+    const page = { files: [], unreadable: [], isLast: false };
+    while (page.files.length + page.unreadable.length < PAGE_ENTRIES) {
+      const { value: entry, done } = await this.#entries.next();
+      if (done) {
+        return { ...page, isLast: true };
+      }
+      (entry.fingerprint ? page.files : page.unreadable).push(entry);
+    }
+    return page;
+  }
+
+  async *#visitSource() {
+    if (isBare(await this.#list(''))) {
+      throw locationError('EEMPTY');
+    }
+    yield* this.#visit('');
+    // A drive pulled during the walk makes the rest of its files look deleted.
+    if (!(await this.location.isPresent())) {
+      throw locationError('EEMPTY');
+    }
+  }
+
+  async *#visit(folder) {
+    const listing = await this.#list(folder).catch(error => ({ error }));
+    if (listing.error) {
+      const reason = isGone(listing.error) ? null : reasonFor(listing.error);
+      yield { path: folder, reason };
+      return;
+    }
+    for (const { name, reason } of listing.unreadable) {
+      if (!LITTER.test(name)) {
+        yield { path: joinPath(folder, name), reason };
+      }
+    }
+    await this.#listSidecarFolders(folder, listing);
+    for (const { file, name = file.name } of inPathOrder(listing)) {
+      const path = joinPath(folder, name);
+      if (file && isMediaPath(this.type, path)) {
+        yield this.#describe(path, file);
+      } else if (!file && this.#enters(folder, name)) {
+        yield* this.#visit(path);
+      }
+    }
+    this.#forget(folder);
+  }
+
+  #enters(folder, name) {
+    const isAskedFor = folder || !this.within || this.within.includes(name);
+    return isAskedFor && !isIgnoredFolder(name);
+  }
+
+  #describe(path, { size, modifiedMs }) {
+    this.onProgress();
+    const sidecars = findSidecars(this.type, path, this.#filesIn);
+    const facts = JSON.stringify([size, modifiedMs, sidecars]);
+    const fingerprint = crypto.hash('sha1', facts).slice(0, 20);
+    return { path, size, modifiedMs, sidecars, fingerprint };
+  }
+
+  #filesIn = folder => this.#listings.get(folder)?.files ?? NO_FILES;
+
+  /** A listing is kept until the walk leaves the folder `keptFor`. */
+  async #list(folder, keptFor = folder) {
+    if (!this.#listings.has(folder)) {
+      const listing = await this.location.list(folder, this.onProgress);
+      this.#listings.set(folder, { ...listing, keptFor });
+      this.onProgress();
+    }
+    return this.#listings.get(folder);
+  }
+
+  #forget(folder) {
+    for (const [path, { keptFor }] of this.#listings) {
+      if (keptFor === folder) {
+        this.#listings.delete(path);
+      }
+    }
+  }
+
+  // `findSidecars` cannot wait for a listing, so these are made ahead. One that
+  // fails is reported when the walk gets there.
+  async #listSidecarFolders(folder, { folders }) {
+    const tryToList = path => this.#list(path, folder).catch(() => null);
+    for (const name of folders.filter(each => SIDECAR_FOLDER.test(each))) {
+      const path = joinPath(folder, name);
+      for (const inner of (await tryToList(path))?.folders ?? []) {
+        await tryToList(joinPath(path, inner));
+      }
+    }
+  }
+}

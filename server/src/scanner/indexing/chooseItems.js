@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+export const keyOf = ({ kind, matchKey }) => `${kind} ${matchKey}`;
+
+/** When episodes are renumbered, each item follows its file, not its number. */
+function freeKeysOfRenamed(wishes, byKey, byId) {
+  const staying = new Set(
+    wishes
+      .filter(wish => byKey.get(keyOf(wish.details))?.id === wish.earlierId)
+      .map(wish => wish.earlierId),
+  );
+  for (const { earlierId, isRenamed } of wishes) {
+    const earlier = byId.get(earlierId);
+    if (isRenamed && !earlier.isHeld && !staying.has(earlierId)) {
+      byKey.delete(keyOf(earlier));
+    }
+  }
+}
+
+/**
+ * Gives each wish, `{ details, earlierId, isRenamed }`, its item: the one with
+ * its key, else the one that its file had, else a new one. An item that other
+ * files still hold, or that another key has taken, is not given a new key.
+ */
+export function chooseItems(wishes, knownItems) {
+  const byId = new Map(knownItems.map(item => [item.id, item]));
+  const byKey = new Map(knownItems.map(item => [keyOf(item), item]));
+  freeKeysOfRenamed(wishes, byKey, byId);
+  const taken = new Set(wishes.map(wish => byKey.get(keyOf(wish.details))));
+
+  return wishes.map(({ details, earlierId }) => {
+    const key = keyOf(details);
+    if (!byKey.has(key)) {
+      const earlier = byId.get(earlierId);
+      const isFree = earlier && !earlier.isHeld && !taken.has(earlier);
+      byKey.set(key, isFree ? earlier : { id: randomUUID(), isNew: true });
+      taken.add(byKey.get(key));
+    }
+    return byKey.get(key);
+  });
+}

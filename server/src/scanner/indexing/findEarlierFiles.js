@@ -1,0 +1,52 @@
+import { nameOf } from '../../locations/paths';
+
+// Where several vanished files had the same content, the surest sign decides.
+const SIGNS_OF_A_MOVE = [
+  file => file.matchKey,
+  file => [nameOf(file.path), file.modifiedMs],
+  file => nameOf(file.path),
+  file => [file.season, file.episode, file.trackNo, file.modifiedMs],
+  file => [file.season, file.episode, file.trackNo],
+  () => '',
+];
+
+const factsOf = ({ item, file, partialHash }) => ({
+  ...item,
+  ...file,
+  partialHash,
+});
+
+/**
+ * Maps each reading to the known file that it continues, if any: the same
+ * content at the same path, else that content from a path which has lost it,
+ * else whatever was at its path.
+ */
+export function findEarlierFiles(readings, knownFiles) {
+  const earlierOf = new Map();
+  const unmatched = new Set(knownFiles.filter(file => file.itemId));
+
+  function matchBy(signOf) {
+    const waiting = new Map();
+    for (const file of unmatched) {
+      const sign = signOf(file);
+      waiting.set(sign, waiting.get(sign) ?? []);
+      waiting.get(sign).push(file);
+    }
+    for (const reading of unmatched.size > 0 ? readings : []) {
+      const earlier =
+        !earlierOf.has(reading) &&
+        waiting.get(signOf(factsOf(reading)))?.shift();
+      if (earlier) {
+        earlierOf.set(reading, earlier);
+        unmatched.delete(earlier);
+      }
+    }
+  }
+
+  matchBy(file => `${file.partialHash} ${file.path}`);
+  for (const signOf of SIGNS_OF_A_MOVE) {
+    matchBy(file => `${file.partialHash} ${signOf(file)}`);
+  }
+  matchBy(file => file.path);
+  return earlierOf;
+}

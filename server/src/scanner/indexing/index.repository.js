@@ -1,0 +1,138 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+import {
+  itemColumns,
+  itemColumnsOf,
+  itemRecord,
+  itemRecordValues,
+} from './itemColumns.sql';
+import { storableJson } from './storableJson';
+
+const recordsOf = rows => sql`json_to_recordset(${storableJson(rows)})`;
+
+/** Writes one batch of a source's files, a statement for each table. */
+class BatchWriter {
+  constructor(db, sourceId) {
+    this.db = db;
+    this.sourceId = sourceId;
+  }
+
+  /** An item that is known keeps its dates. */
+  saveItems(rows, foundAt) {
+    return this.db.run(sql`
+      insert into items as i
+        (id, source_id, added_at, found_at, missing, ${itemColumns})
+      select id, ${this.sourceId}, least("addedAt", ${foundAt}), ${foundAt},
+        -- An extra is not shown until it has its owner's age rating.
+        kind = 'extra', ${itemRecordValues}
+      from ${recordsOf(rows)} as (id uuid, "addedAt" timestamptz, ${itemRecord})
+      on conflict (id) do update
+      set (missing, ${itemColumns})
+        = (excluded.missing, ${itemColumnsOf('excluded')})
+      where (i.missing, ${itemColumnsOf('i')})
+        is distinct from (excluded.missing, ${itemColumnsOf('excluded')})`);
+  }
+
+  /** What episodes repeat of these series, with the owner's edits. */
+  seriesDetails(ids) {
+    return this.db.many(sql`
+      select id, title as series_title, genres, moods, age_rating, min_age
+      from items where id = any(${ids}::uuid[])`);
+  }
+
+  noteSuccessors(successorOf) {
+    return this.db.run(sql`
+      update items set successor_id = moved.successor_id
+      from unnest(
+        ${[...successorOf.keys()]}::uuid[], ${[...successorOf.values()]}::uuid[]
+      ) moved (id, successor_id)
+      where items.id = moved.id`);
+  }
+
+  saveVersions(rows) {
+    return this.db.run(sql`
+      insert into versions (id, item_id, key, label, duration_sec)
+      select * from ${recordsOf(rows)} as (
+        id uuid, "itemId" uuid, key text, label text, "durationSec" float8)
+      on conflict (id) do update set (key, label, duration_sec)
+        = (excluded.key, excluded.label, excluded.duration_sec)`);
+  }
+
+  forgetMarkers(versionIds) {
+    return this.db.run(sql`
+      update versions
+      set intro_start_sec = null, intro_end_sec = null, credits_start_sec = null
+      where id = any(${versionIds}::uuid[])`);
+  }
+
+  removeFiles(ids) {
+    return this.db.run(sql`delete from files where id = any(${ids}::uuid[])`);
+  }
+
+  saveFiles(rows) {
+    return this.db.run(sql`
+      insert into files (source_id, path, version_id, part_no, size, modified_ms,
+        partial_hash, fingerprint, revision, duration_sec, companions, pending,
+        warnings)
+      select ${this.sourceId}, * from ${recordsOf(rows)} as (
+        path text, "versionId" uuid, "partNo" integer, size bigint,
+        "modifiedMs" bigint, "partialHash" text, fingerprint text, revision text,
+        "durationSec" float8, companions jsonb, pending text[], warnings jsonb)
+      on conflict (source_id, path) do update set
+        version_id = excluded.version_id, part_no = excluded.part_no,
+        size = excluded.size, modified_ms = excluded.modified_ms,
+        partial_hash = excluded.partial_hash, fingerprint = excluded.fingerprint,
+        revision = excluded.revision, duration_sec = excluded.duration_sec,
+        companions = excluded.companions, pending = excluded.pending,
+        warnings = excluded.warnings, problem = null, missing = false,
+        probe = case when files.revision = excluded.revision then files.probe end`);
+  }
+
+  /** A listed item outlasts its file's trouble; a missing one is not revived. */
+  saveProblems(rows) {
+    return this.db.run(sql`
+      insert into files
+        (source_id, path, size, modified_ms, fingerprint, revision, problem)
+      select ${this.sourceId}, * from ${recordsOf(rows)} as (
+        path text, size bigint, "modifiedMs" bigint, fingerprint text,
+        revision text, problem text)
+      on conflict (source_id, path) do update set
+        size = excluded.size, modified_ms = excluded.modified_ms,
+        fingerprint = excluded.fingerprint, revision = excluded.revision,
+        problem = excluded.problem, probe = null, pending = '{}',
+        version_id = case when not files.missing then files.version_id end,
+        missing = false`);
+  }
+
+  importMarks(rows) {
+    return this.db.run(sql`
+      insert into imported_marks (item_id, watched_at)
+      select "itemId", least("watchedAt", now())
+      from ${recordsOf(rows)} as ("itemId" uuid, "watchedAt" timestamptz)
+      on conflict do nothing`);
+  }
+
+  tickOff(paths) {
+    return this.db.run(sql`
+      delete from scan_changes
+      where source_id = ${this.sourceId} and path = any(${paths})`);
+  }
+}
+
+@Injectable()
+@Dependencies(Database)
+export class IndexRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** Runs `work(writer)` in one transaction. */
+  writeBatch(sourceId, work) {
+    return this.db.transaction(async db => {
+      // A batch that a power cut loses is read again, so none waits for the disk.
+      await db.run(sql`set local synchronous_commit = off`);
+      await work(new BatchWriter(db, sourceId));
+    });
+  }
+}

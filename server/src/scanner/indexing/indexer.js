@@ -1,0 +1,141 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Enrichment } from '../../enrich/enrichment';
+import { keyOf } from './chooseItems';
+import { findEarlierFiles } from './findEarlierFiles';
+import { IndexRepository } from './index.repository';
+import { KnownRepository } from './known.repository';
+import { isFilled } from './mergeDetails';
+import { planItems } from './planItems';
+import { planVersions } from './planVersions';
+
+const pathsOf = readings => readings.map(({ file }) => file.path);
+
+const ifAny = (rows, write) => rows.length > 0 && write(rows);
+
+function keysIn(readings) {
+  const keys = readings
+    .flatMap(({ item, parent, artists = [] }) => [item, parent, ...artists])
+    .filter(Boolean)
+    .map(({ kind, matchKey }) => ({ kind, matchKey }));
+  return [...new Map(keys.map(key => [keyOf(key), key])).values()];
+}
+
+const problemRow = ({ file, problem, retry }) => ({
+  ...file,
+  problem,
+  revision: file.fingerprint,
+  fingerprint: retry === 'whenChanged' ? file.fingerprint : null,
+});
+
+async function repeatSeriesDetails(writer, rows) {
+  const episodes = rows.filter(row => row.kind === 'episode');
+  const ids = [...new Set(episodes.map(row => row.parentId))];
+  const series = ids.length > 0 ? await writer.seriesDetails(ids) : [];
+  for (const { id, ...details } of series) {
+    const filled = Object.entries(details).filter(([, it]) => isFilled(it));
+    episodes
+      .filter(row => row.parentId === id)
+      .forEach(row => Object.assign(row, Object.fromEntries(filled)));
+  }
+}
+
+/** Turns a batch of readings into rows. */
+@Injectable()
+@Dependencies(KnownRepository, IndexRepository, Enrichment)
+export class Indexer {
+  constructor(known, repository, enrichment) {
+    this.known = known;
+    this.repository = repository;
+    this.enrichment = enrichment;
+  }
+
+  async index(sourceId, readings, foundAt) {
+    const readable = readings.filter(reading => !reading.problem);
+    const problems = readings.filter(reading => reading.problem);
+    const plan = await this.#plan(sourceId, readable);
+    await this.repository.writeBatch(sourceId, async writer => {
+      await this.#writeItems(writer, plan, foundAt);
+      await this.#writeFiles(writer, plan);
+      await ifAny(problems.map(problemRow), rows => writer.saveProblems(rows));
+      await writer.tickOff(pathsOf(readings));
+    });
+  }
+
+  async #plan(sourceId, readable) {
+    const paths = pathsOf(readable);
+    const hashes = [...new Set(readable.map(each => each.partialHash))];
+    const knownFiles = await this.known.files(sourceId, paths, hashes);
+    const earlierOf = findEarlierFiles(readable, knownFiles);
+    const readings = readable.map(reading => ({
+      ...reading,
+      earlier: earlierOf.get(reading),
+    }));
+
+    const knownItems = await this.known.items(
+      sourceId,
+      keysIn(readings),
+      [...earlierOf.values()].map(file => file.itemId),
+    );
+    const items = planItems(readings, knownItems);
+
+    const knownIds = items.placed
+      .filter(({ item }) => !item.isNew)
+      .map(({ item }) => item.id);
+    const otherFiles =
+      knownIds.length > 0 ? await this.known.otherFiles(knownIds, paths) : [];
+    return { ...items, versions: planVersions(items.placed, otherFiles) };
+  }
+
+  async #writeItems(writer, plan, foundAt) {
+    const { groups, playables, successorOf, placed } = plan;
+    await ifAny(groups, rows => writer.saveItems(rows, foundAt));
+    await repeatSeriesDetails(writer, playables);
+    await writer.saveItems(playables, foundAt);
+    if (successorOf.size > 0) {
+      await writer.noteSuccessors(successorOf);
+    }
+    const marks = placed
+      .filter(({ reading }) => reading.watchedAt)
+      .map(({ reading: { watchedAt }, row }) => ({
+        itemId: row.id,
+        watchedAt,
+      }));
+    await ifAny(marks, rows => writer.importMarks(rows));
+  }
+
+  async #writeFiles(writer, { placed, versions }) {
+    const recut = versions
+      .filter((version, n) => version.hasNewContent && !placed[n].item.isNew)
+      .map(version => version.id);
+    const movedFrom = placed
+      .filter(({ reading: { earlier, file }, row }) => {
+        const hasMoved = earlier?.missing && earlier.path !== file.path;
+        return hasMoved && earlier.itemId === row.id;
+      })
+      .map(({ reading }) => reading.earlier.id);
+
+    await writer.saveVersions([...new Set(versions)]);
+    await ifAny(recut, ids => writer.forgetMarkers(ids));
+    await ifAny(movedFrom, ids => writer.removeFiles(ids));
+    await writer.saveFiles(
+      placed.map(({ reading }, n) => this.#fileRow(reading, versions[n])),
+    );
+  }
+
+  #fileRow({ file, item, version, warnings, ...reading }, { id: versionId }) {
+    return {
+      path: file.path,
+      size: file.size,
+      modifiedMs: file.modifiedMs,
+      fingerprint: file.fingerprint,
+      partialHash: reading.partialHash,
+      revision: reading.revision,
+      companions: reading.companions,
+      versionId,
+      partNo: version.partNo,
+      durationSec: version.durationSec,
+      pending: this.enrichment.stepsFor(item.kind),
+      warnings: warnings.length > 0 ? warnings : null,
+    };
+  }
+}

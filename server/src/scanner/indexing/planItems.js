@@ -1,0 +1,122 @@
+import { chooseItems } from './chooseItems';
+import { mergeDetails } from './mergeDetails';
+
+const hasParent = ({ item, parent }) => parent && item.kind !== 'extra';
+
+/** The rows to write, as the files of one batch describe them in turn. */
+class Drafts {
+  #byId = new Map();
+
+  describe(item, told, { file, earlier }) {
+    const draft = this.#byId.get(item.id);
+    const known = draft ?? (item.isHeld && item);
+    const details = known
+      ? mergeDetails(known, told, [file.path, earlier?.path])
+      : told;
+    const row = Object.assign(draft ?? { id: item.id }, details);
+    this.#byId.set(item.id, row);
+    return row;
+  }
+
+  titleOf(item) {
+    return this.#byId.get(item.id)?.title ?? (item.isHeld ? item.title : null);
+  }
+
+  get rows() {
+    return [...this.#byId.values()];
+  }
+}
+
+/** Tags spell an artist in many ways, and lists find tracks by one of them. */
+function planArtists(readings, knownItems) {
+  const drafts = new Drafts();
+  const titleOfName = new Map();
+  const idsOf = new Map(readings.map(reading => [reading, new Set()]));
+  const credits = readings.flatMap(reading =>
+    (reading.artists ?? []).map(details => ({ details, reading })),
+  );
+  chooseItems(credits, knownItems).forEach((item, n) => {
+    const { details, reading } = credits[n];
+    const title = drafts.titleOf(item) ?? details.title;
+    drafts.describe(item, { ...details, title }, reading);
+    titleOfName.set(details.title, title);
+    idsOf.get(reading).add(item.id);
+  });
+  return {
+    rows: drafts.rows,
+    idsOf: reading => [...idsOf.get(reading)],
+    respell: names => names.map(name => titleOfName.get(name) ?? name),
+  };
+}
+
+/** The last phase guesses again, once all of the album's tracks are in. */
+function guessArtist(album, track) {
+  if (album.kind === 'album' && !album.artist) {
+    const artists = track.artists.slice(0, 1);
+    const artist = artists[0] ?? null;
+    Object.assign(album, { artist, artists, isArtistGuessed: true });
+  }
+}
+
+const withoutGuess = item =>
+  item.isArtistGuessed ? { ...item, artist: null, artists: [] } : item;
+
+function planParents(placed, knownItems, artists) {
+  const drafts = new Drafts();
+  const successorOf = new Map();
+  const children = placed.filter(({ reading }) => hasParent(reading));
+  const wishes = children.map(({ reading, item }) => ({
+    details: reading.parent,
+    earlierId: item.parentId,
+  }));
+  chooseItems(wishes, knownItems).forEach((parent, n) => {
+    const { reading, item, row } = children[n];
+    const names = artists.respell(reading.parent.artists);
+    const details = { ...reading.parent, artists: names };
+    drafts.describe(withoutGuess(parent), details, reading);
+    row.parentId = parent.id;
+    if (item.parentId && item.parentId !== parent.id) {
+      successorOf.set(item.parentId, parent.id);
+    }
+  });
+  const rowOfId = new Map(drafts.rows.map(row => [row.id, row]));
+  for (const { row } of children) {
+    const parent = rowOfId.get(row.parentId);
+    guessArtist(parent, row);
+    parent.addedAt ??= row.addedAt;
+  }
+  return { rows: drafts.rows, successorOf };
+}
+
+/**
+ * Decides which item each reading is, and what the rows of those items, of
+ * their series or albums, and of their artists now say. `placed` has each
+ * reading with its known `item` and its new `row`.
+ */
+export function planItems(readings, knownItems) {
+  const drafts = new Drafts();
+  const artists = planArtists(readings, knownItems);
+  const wishes = readings.map(({ item, file, earlier }) => ({
+    details: item,
+    earlierId: earlier?.itemId,
+    isRenamed:
+      earlier?.modifiedMs === file.modifiedMs && earlier.path !== file.path,
+  }));
+  const placed = chooseItems(wishes, knownItems).map((item, n) => {
+    const reading = readings[n];
+    const row = drafts.describe(item, reading.item, reading);
+    row.artists = artists.respell(row.artists);
+    row.artistIds = artists.idsOf(reading);
+    row.extraOf = row.kind === 'extra' ? reading.parent : null;
+    // A probe sees HDR that a header does not state.
+    row.hdr ||= reading.earlier?.revision === reading.revision && item.hdr;
+    return { reading, item, row };
+  });
+  const parents = planParents(placed, knownItems, artists);
+  return {
+    placed,
+    groups: [...artists.rows, ...parents.rows],
+    playables: drafts.rows,
+    successorOf: parents.successorOf,
+  };
+}

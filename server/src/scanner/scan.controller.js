@@ -1,0 +1,24 @@
+import { Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { ForOwner } from '../access/marks';
+import { Scanner } from './scanner';
+
+@Controller('scan')
+@Dependencies(Scanner)
+export class ScanController {
+  constructor(scanner) {
+    this.scanner = scanner;
+  }
+
+  @Get()
+  @ForOwner()
+  status() {
+    return this.scanner.status();
+  }
+
+  @Post()
+  @HttpCode(200)
+  @ForOwner()
+  scanAll() {
+    return this.scanner.scanAll();
+  }
+}

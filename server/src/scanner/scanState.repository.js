@@ -1,0 +1,51 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+/** What scans read and note on a source's own row. */
+@Injectable()
+@Dependencies(Database)
+export class ScanStateRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  async sourceIds() {
+    const rows = await this.db.many(
+      sql`select id from sources order by created_at`,
+    );
+    return rows.map(row => row.id);
+  }
+
+  find(id) {
+    return this.db.one(sql`
+      select id, type, location, scanned_at, needs_tidying,
+        exists (select from files where source_id = s.id) as has_files
+      from sources s where id = ${id}`);
+  }
+
+  setState(id, state, problem) {
+    return this.db.run(sql`
+      update sources set state = coalesce(${state}, state), problem = ${problem}
+      where id = ${id}`);
+  }
+
+  setNeedsTidying(id, needsTidying) {
+    return this.db.run(
+      sql`update sources set needs_tidying = ${needsTidying} where id = ${id}`,
+    );
+  }
+
+  setScannedAt(id, time) {
+    return this.db.run(
+      sql`update sources set scanned_at = ${time} where id = ${id}`,
+    );
+  }
+
+  /** `{ problemCount, offlineCount }` over all sources. */
+  countTrouble() {
+    return this.db.one(sql`
+      select (select count(*) from source_problems) as problem_count,
+        (select count(*) from sources where state = 'offline') as offline_count`);
+  }
+}

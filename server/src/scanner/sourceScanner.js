@@ -1,0 +1,122 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../core/clock';
+import { Log } from '../core/log';
+import { Enrichment } from '../enrich/enrichment';
+import { isGone, isLocationError, reasonFor } from '../locations/failures';
+import { ChangesRepository } from './changes.repository';
+import { DiskPool } from './diskPool';
+import { Indexer } from './indexing/indexer';
+import { findChanges } from './phases/findChanges';
+import { indexReadings } from './phases/indexReadings';
+import { readChanges } from './phases/readChanges';
+import { tidyUp } from './phases/tidyUp';
+import { ScanStateRepository } from './scanState.repository';
+import { SuccessionRepository } from './tidying/succession.repository';
+import { TidyRepository } from './tidying/tidy.repository';
+
+const LARGE_SCAN_FILES = 5000;
+
+function whyOffline(error) {
+  if (error.code === 'EEMPTY') {
+    return 'The folder is empty. Check that its drive or share is mounted.';
+  }
+  return isGone(error)
+    ? "The folder can't be found. Check that its drive or share is connected."
+    : reasonFor(error);
+}
+
+/** One scan of one source, phase by phase. */
+@Injectable()
+@Dependencies(
+  ScanStateRepository,
+  Enrichment,
+  Clock,
+  DiskPool,
+  ChangesRepository,
+  Indexer,
+  TidyRepository,
+  SuccessionRepository,
+  Log,
+)
+export class SourceScanner {
+  constructor(state, enrichment, clock, ...tools) {
+    const [pool, changes, indexer, tidy, succession, log] = tools;
+    this.state = state;
+    this.enrichment = enrichment;
+    this.clock = clock;
+    this.tools = { pool, changes, indexer, tidy, succession, log };
+  }
+
+  /**
+   * Scans the source, or just the top folders `within`, and counts in `progress`
+   * as it goes. Resolves to `{ source, isOnline }`.
+   */
+  async scan(sourceId, { within, progress, signal }) {
+    const source = await this.state.find(sourceId);
+    const scan = {
+      ...this.tools,
+      source,
+      within,
+      progress,
+      borrower: { user: sourceId, signal },
+      startedAt: this.clock.now(),
+    };
+    try {
+      const foldersToReread = await this.#runPhases(scan);
+      if (foldersToReread.length > 0) {
+        await this.#runPhases({ ...scan, within: foldersToReread });
+      }
+      await this.state.setScannedAt(sourceId, this.clock.now());
+      return { source, isOnline: true };
+    } catch (error) {
+      if (!isLocationError(error)) {
+        throw error;
+      }
+      return { source, isOnline: await this.#noteAbsence(source, error) };
+    }
+  }
+
+  async #runPhases(scan) {
+    const { source, progress, changes, tidy } = scan;
+    const { toRead, gone } = await findChanges(scan);
+    await this.state.setState(source.id, 'online', null);
+    if (toRead + gone === 0 && !source.needsTidying) {
+      return [];
+    }
+
+    progress.filesToRead += toRead;
+    progress.filesGone += gone;
+    await this.state.setNeedsTidying(source.id, true);
+    await changes.markGoneFilesMissing(source.id);
+    await this.enrichment.holdDuring(() => this.#readAndIndex(scan));
+    if (toRead >= LARGE_SCAN_FILES) {
+      await tidy.refreshStatistics();
+    }
+
+    const foldersToReread = await tidyUp(scan);
+    await this.state.setNeedsTidying(source.id, false);
+    return foldersToReread;
+  }
+
+  async #readAndIndex(scan) {
+    for await (const readings of readChanges(scan)) {
+      scan.borrower.signal.throwIfAborted();
+      await indexReadings(scan, readings);
+      const arriving = readings.filter(reading => reading.retry === 'soon');
+      scan.progress.filesRead += readings.length;
+      scan.progress.filesArriving += arriving.length;
+    }
+  }
+
+  /** A folder that has never held a file is not offline, only new. */
+  async #noteAbsence(source, error) {
+    const isOnline = error.code === 'EEMPTY' && !source.hasFiles;
+    if (isOnline) {
+      await this.state.setState(source.id, 'online', null);
+      await this.state.setScannedAt(source.id, this.clock.now());
+    } else {
+      await this.state.setState(source.id, 'offline', whyOffline(error));
+    }
+    return isOnline;
+  }
+}

@@ -1,0 +1,140 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+import { itemColumns, itemColumnsOf } from '../indexing/itemColumns.sql';
+
+// Three ways to find the items that may be the missing item `old` over again.
+
+// A third copy would leave it open which one took over. In another source, only
+// a file that kept its name counts.
+const withItsOnlyCopy = sql`
+  select (select item_id from versions where id = other.version_id) as id
+  from versions v
+  join files own on own.version_id = v.id,
+  lateral (
+    select *, count(*) over () as copies from (
+      select version_id, source_id, path from files
+      where partial_hash = own.partial_hash and id <> own.id limit 2
+    ) others
+  ) other
+  where v.item_id = old.id and other.copies = 1
+    and (other.source_id = own.source_id
+      or substring(other.path from '[^/]*$') = substring(own.path from '[^/]*$'))`;
+
+const withItsNameElsewhere = sql`
+  select i.id from sources s, lateral (
+    select id from items
+    where source_id = s.id and kind = old.kind and match_key = old.match_key
+    offset 0
+  ) i
+  where old.kind in ('movie', 'episode')`;
+
+const withItsPlaceOnTheAlbum = sql`
+  select track.id from items album, lateral (
+    select id from items
+    where parent_id = album.id and (title, artist, disc_no, track_no)
+      is not distinct from (old.title, old.artist, old.disc_no, old.track_no)
+    offset 0
+  ) track
+  where old.kind = 'track' and old.artist is not null
+    and album.kind = 'album' and album.title = old.album`;
+
+/**
+ * A copy that arrives while the original is still there, or in another source,
+ * becomes an item of its own. Once the original is gone, its item takes over the
+ * newcomer's files and details, so that its id and history live on.
+ */
+@Injectable()
+@Dependencies(Database)
+export class SuccessionRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  reuniteCopies(sourceType, since) {
+    return this.#reunite(
+      since,
+      sql`
+        old.kind not in ('series', 'album', 'artist')
+        and old.source_id in (select id from sources where type = ${sourceType})`,
+      sql`(${withItsOnlyCopy}) union (${withItsNameElsewhere})
+        union (${withItsPlaceOnTheAlbum})`,
+    );
+  }
+
+  /** For a series or an album whose children have all moved on. */
+  reuniteParents(since) {
+    return this.#reunite(
+      since,
+      sql`old.successor_id is not null and not exists (
+        select from items where parent_id = old.id and kind <> 'extra' offset 0)`,
+      sql`select old.successor_id as id`,
+    );
+  }
+
+  #reunite(since, isEligible, candidates) {
+    return this.db.transaction(async db => {
+      // The scans of two sources could otherwise both act on one pair.
+      await db.run(sql`select pg_advisory_xact_lock(hashtext('succession'))`);
+      const found = await db.many(sql`
+        select old_id, new_id from (
+          select old.id as old_id, new.id as new_id,
+            count(*) over (partition by old.id) as newcomers,
+            count(*) over (partition by new.id) as originals
+          from items old, lateral (${candidates}) candidate, lateral (
+            select id from items
+            where id = candidate.id and kind = old.kind and not missing
+              and found_at > greatest(old.found_at, ${since}) offset 0
+          ) new
+          where old.missing and old.match_key is not null and ${isEligible}
+        ) pairs
+        where newcomers = 1 and originals = 1`);
+      if (found.length > 0) {
+        const pairs = sql`unnest(
+          ${found.map(pair => pair.oldId)}::uuid[],
+          ${found.map(pair => pair.newId)}::uuid[]) pair (old_id, new_id)`;
+        await takeOverItems(db, pairs);
+        await takeOverHistory(db, pairs);
+      }
+    });
+  }
+}
+
+async function takeOverItems(db, pairs) {
+  await db.run(sql`
+    update items parent set successor_id = new.parent_id
+    from ${pairs}, items old, items new
+    where old.id = old_id and new.id = new_id and old.kind <> 'extra'
+      and parent.id = old.parent_id and parent.id <> new.parent_id`);
+  await db.run(sql`
+    update items i set (source_id, missing, successor_id, thumbhash, ${itemColumns})
+      = (new.source_id, false, null, new.thumbhash, ${itemColumnsOf('new')})
+    from ${pairs}, items new where i.id = old_id and new.id = new_id`);
+  await db.run(sql`
+    update items set missing = true, match_key = null, parent_id = null
+    from ${pairs} where id = new_id`);
+  await db.run(sql`
+    update items set parent_id = old_id from ${pairs} where parent_id = new_id`);
+  await db.run(sql`delete from versions using ${pairs} where item_id = old_id`);
+  await db.run(sql`
+    update versions set item_id = old_id from ${pairs} where item_id = new_id`);
+}
+
+/** What viewers did with the newcomer while both were listed. */
+async function takeOverHistory(db, pairs) {
+  await db.run(sql`
+    insert into favorites (profile_id, item_id, created_at)
+    select profile_id, old_id, created_at
+    from favorites, ${pairs} where item_id = new_id
+    on conflict do nothing`);
+  await db.run(sql`
+    insert into progress as kept
+      (profile_id, item_id, position_sec, finished, watched_at, updated_at)
+    select profile_id, old_id, position_sec, finished, watched_at, updated_at
+    from progress, ${pairs} where item_id = new_id
+    on conflict (profile_id, item_id) do update set
+      position_sec = excluded.position_sec, finished = excluded.finished,
+      watched_at = greatest(kept.watched_at, excluded.watched_at),
+      updated_at = excluded.updated_at
+    where kept.updated_at < excluded.updated_at`);
+}

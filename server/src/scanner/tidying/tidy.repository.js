@@ -1,0 +1,190 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+
+const VARIOUS_ARTISTS = 'Various Artists';
+
+// `offset 0` keeps a subquery an index lookup for each row. Right after a scan,
+// stale statistics would otherwise pick joins that take minutes.
+const presentFilesOf = itemId => sql`
+  select f.id from versions v, lateral (
+    select id from files where version_id = v.id and not missing offset 0
+  ) f
+  where v.item_id = ${itemId} offset 0`;
+
+@Injectable()
+@Dependencies(Database)
+export class TidyRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  linkExtras(sourceId) {
+    return this.db.run(sql`
+      with by_folder as materialized (
+        select jsonb_object_agg(folder, id) as ids from (
+          select folder, (array_agg(id))[1] as id from items
+          where source_id = ${sourceId} and kind in ('movie', 'series')
+            and not missing and folder is not null
+          group by folder having count(*) = 1
+        ) alone
+      ), links as materialized (
+        select extra.id, coalesce(
+          (select id from items
+            where source_id = ${sourceId} and kind = extra.extra_of ->> 'kind'
+              and match_key = extra.extra_of ->> 'matchKey' limit 1),
+          (select (ids ->> (extra.extra_of ->> 'folder'))::uuid from by_folder)
+        ) as owner_id
+        from items extra where source_id = ${sourceId} and kind = 'extra'
+      )
+      update items i
+      set (parent_id, age_rating, min_age) = (o.id, o.age_rating, o.min_age)
+      from links left join items o on o.id = links.owner_id
+      where i.id = links.id and (i.parent_id, i.age_rating, i.min_age)
+        is distinct from (o.id, o.age_rating, o.min_age)`);
+  }
+
+  refreshMissingPlayables(sourceId) {
+    return this.db.run(sql`
+      update items i set missing = not missing
+      where source_id = ${sourceId}
+        and kind not in ('series', 'album', 'artist')
+        and missing = exists (${presentFilesOf(sql`i.id`)})`);
+  }
+
+  refreshMissingParents(sourceId) {
+    return this.db.run(sql`
+      update items i set missing = not missing
+      where source_id = ${sourceId} and kind in ('series', 'album')
+        and missing = exists (
+          select from items child
+          where child.parent_id = i.id and not child.missing
+            and child.kind <> 'extra' offset 0)`);
+  }
+
+  refreshMissingArtists(sourceId) {
+    return this.db.run(sql`
+      update items set missing = not missing
+      where source_id = ${sourceId} and kind = 'artist'
+        and missing = (id in (
+          select distinct unnest(artist_ids) from items
+          where source_id = ${sourceId} and kind = 'track' and not missing))`);
+  }
+
+  /** An artist is as old in the collection as their first track. */
+  dateArtists(sourceId) {
+    return this.db.run(sql`
+      update items i set added_at = earliest.added_at
+      from (
+        select artist_id, min(added_at) as added_at
+        from items, unnest(artist_ids) artist_id
+        where source_id = ${sourceId} and kind = 'track' group by artist_id
+      ) earliest
+      where i.id = earliest.artist_id and i.added_at > earliest.added_at`);
+  }
+
+  repeatSeriesDetails(sourceId) {
+    const repeated = sql`(
+      s.title, coalesce(nullif(s.genres, '{}'), i.genres),
+      coalesce(nullif(s.moods, '{}'), i.moods),
+      coalesce(s.age_rating, i.age_rating), coalesce(s.min_age, i.min_age))`;
+    return this.db.run(sql`
+      update items i
+      set (series_title, genres, moods, age_rating, min_age) = ${repeated}
+      from items s
+      where i.source_id = ${sourceId} and i.kind = 'episode'
+        and s.id = i.parent_id
+        and (i.series_title, i.genres, i.moods, i.age_rating, i.min_age)
+          is distinct from ${repeated}`);
+  }
+
+  /** The one artist who leads every track, or else Various Artists. */
+  guessAlbumArtists(sourceId) {
+    return this.db.run(sql`
+      with guesses as materialized (
+        select album.id, (
+          select case when count(distinct artists[1]) > 1
+            then ${VARIOUS_ARTISTS} else min(artists[1]) end
+          from items where parent_id = album.id and not missing
+        ) as artist
+        from items album
+        where source_id = ${sourceId} and kind = 'album' and is_artist_guessed
+          and not missing
+      )
+      update items i set artist = guesses.artist,
+        artists = array_remove(array[guesses.artist], null)
+      from guesses
+      where i.id = guesses.id and i.artist is distinct from guesses.artist`);
+  }
+
+  /**
+   * A series, album or artist whose picture came out of a file that is gone has
+   * another of its files read again. Resolves to their paths.
+   */
+  replaceLostPictures(sourceId) {
+    return this.#readAgain(sql`
+      lost as (
+        select distinct unnest(i.artist_ids || i.parent_id) as group_id, f.path
+        from files f
+        join versions v on v.id = f.version_id
+        join items i on i.id = v.item_id
+        where f.source_id = ${sourceId} and f.missing
+      ), bare as (
+        update items i set artwork = i.artwork - array(
+          select key from jsonb_each(i.artwork) where value ->> 'path' = lost.path)
+        from lost
+        where i.id = lost.group_id and not i.missing and lost.path in (
+          select value ->> 'path' from jsonb_each(i.artwork))
+        returning i.id, i.kind
+      ), stale as (
+        select case when kind = 'artist'
+          then (select id from items
+            where source_id = ${sourceId} and kind = 'track' and not missing
+              and bare.id = any(artist_ids) limit 1)
+          else (select id from items
+            where parent_id = bare.id and kind <> 'extra' and not missing
+            order by season = 0, season, episode, disc_no, track_no limit 1)
+        end as item_id
+        from bare
+      )`);
+  }
+
+  /**
+   * An item that has lost one version of several forgets it, and is described
+   * afresh by the files that are left. Resolves to their paths.
+   */
+  async dropReplacedVersions(sourceId) {
+    await this.db.run(sql`
+      delete from files part
+      where source_id = ${sourceId} and missing and (version_id is null or exists (
+        select from files where version_id = part.version_id
+          and part_no = part.part_no and not missing offset 0))`);
+    return this.#readAgain(sql`
+      stale as (
+        delete from versions dead
+        where id = any(array(
+            select version_id from files where source_id = ${sourceId} and missing))
+          and not exists (
+            select from files where version_id = dead.id and not missing offset 0)
+          and exists (${presentFilesOf(sql`dead.item_id`)})
+        returning item_id
+      )`);
+  }
+
+  /** Lists plan badly until the statistics know of a large scan's rows. */
+  refreshStatistics() {
+    return this.db.run(sql`analyze (skip_locked) items, versions, files`);
+  }
+
+  /** `steps` ends in one named `stale`, with the items whose files to read. */
+  async #readAgain(steps) {
+    const files = await this.db.many(sql`
+      with ${steps}
+      update files set fingerprint = null
+      where id = any(array(
+        select present.id
+        from stale, lateral (${presentFilesOf(sql`stale.item_id`)}) present))
+      returning path`);
+    return files.map(file => file.path);
+  }
+}

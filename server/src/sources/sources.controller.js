@@ -1,0 +1,87 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { pageQuery } from '../../../contract/fields';
+import {
+  folderQuery,
+  newSource,
+  sourceChanges,
+} from '../../../contract/sources';
+import { ForOwner } from '../access/marks';
+import { Args, IdParam } from '../http/args';
+import { FoldersService } from './folders.service';
+import { SourcesService } from './sources.service';
+
+@Controller()
+@Dependencies(SourcesService, FoldersService)
+export class SourcesController {
+  constructor(sources, folders) {
+    this.sources = sources;
+    this.folders = folders;
+  }
+
+  @Get('sources')
+  @ForOwner()
+  list() {
+    return this.sources.list();
+  }
+
+  @Post('sources')
+  @ForOwner()
+  @Args(Body({ schema: newSource }))
+  add(fields) {
+    return this.sources.add(fields);
+  }
+
+  @Get('sources/:id')
+  @ForOwner()
+  @Args(IdParam())
+  get(id) {
+    return this.sources.get(id);
+  }
+
+  @Patch('sources/:id')
+  @ForOwner()
+  @Args(IdParam(), Body({ schema: sourceChanges }))
+  change(id, changes) {
+    return this.sources.change(id, changes);
+  }
+
+  @Delete('sources/:id')
+  @HttpCode(204)
+  @ForOwner()
+  @Args(IdParam())
+  remove(id) {
+    return this.sources.remove(id);
+  }
+
+  @Post('sources/:id/scan')
+  @HttpCode(200)
+  @ForOwner()
+  @Args(IdParam())
+  scan(id) {
+    return this.sources.scan(id);
+  }
+
+  @Get('sources/:id/problems')
+  @ForOwner()
+  @Args(IdParam(), Query({ schema: pageQuery }))
+  problems(id, page) {
+    return this.sources.problems(id, page);
+  }
+
+  @Get('folders')
+  @ForOwner()
+  @Args(Query({ schema: folderQuery }))
+  browse({ path }) {
+    return this.folders.browse(path);
+  }
+}

@@ -1,0 +1,60 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+const withCounts = sql`
+  select s.id, s.type, s.name, s.location, s.state, s.problem, s.scanned_at,
+    (select coalesce(jsonb_object_agg(kind, count), '{}') from (
+      select kind, count(*) from items
+      where source_id = s.id and not missing group by kind
+    ) kinds) as counts,
+    (select count(*) from source_problems where source_id = s.id) as problem_count
+  from sources s`;
+
+@Injectable()
+@Dependencies(Database)
+export class SourcesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  list() {
+    return this.db.many(sql`${withCounts} order by s.created_at, s.id`);
+  }
+
+  find(id) {
+    return this.db.one(sql`${withCounts} where s.id = ${id}`);
+  }
+
+  folders() {
+    return this.db.many(sql`
+      select id, name, location from sources where location ->> 'kind' = 'folder'`);
+  }
+
+  add({ type, name, location, needsStudio }) {
+    return this.db.one(sql`
+      insert into sources (type, name, location, needs_studio)
+      values (${type}, ${name}, ${JSON.stringify(location)}, ${needsStudio})
+      returning id`);
+  }
+
+  save({ id, name, location }) {
+    return this.db.run(sql`
+      update sources set name = ${name}, location = ${JSON.stringify(location)}
+      where id = ${id}`);
+  }
+
+  remove(id) {
+    return this.db.run(sql`
+      with unfinished as (delete from scan_changes where source_id = ${id})
+      delete from sources where id = ${id}`);
+  }
+
+  /** The problems after the place `[path, reason]`, by path. */
+  problems(id, [path, reason], limit) {
+    return this.db.many(sql`
+      select path, reason from source_problems
+      where source_id = ${id} and (path, reason) > (${path}, ${reason})
+      order by path, reason limit ${limit}`);
+  }
+}
