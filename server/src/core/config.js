@@ -9,6 +9,9 @@ const port = name => {
   return z.coerce.number(rule).int(rule).min(0, rule).max(65535, rule);
 };
 
+const RESCAN_RULE =
+  'PORCHLIGHT_RESCAN_MINUTES must be a number of minutes, up to 10080.';
+
 const environment = z.object({
   DATABASE_URL: z.string(
     'DATABASE_URL is not set. Set it to a PostgreSQL database, such as postgres://localhost/porchlight.',
@@ -18,6 +21,11 @@ const environment = z.object({
   PORCHLIGHT_CONSOLE_PORT: port('PORCHLIGHT_CONSOLE_PORT').default(
     DEFAULT_PORT + 1,
   ),
+  PORCHLIGHT_RESCAN_MINUTES: z.coerce
+    .number(RESCAN_RULE)
+    .positive(RESCAN_RULE)
+    .max(10_080, RESCAN_RULE)
+    .optional(),
   PORCHLIGHT_DATA_DIR: z
     .string()
     .default(envPaths('porchlight', { suffix: '' }).data),
@@ -50,6 +58,7 @@ export function readSettings(env) {
     host: data.PORCHLIGHT_HOST,
     port: data.PORCHLIGHT_PORT,
     consolePort: data.PORCHLIGHT_CONSOLE_PORT,
+    rescanMinutes: data.PORCHLIGHT_RESCAN_MINUTES,
     dataDir: data.PORCHLIGHT_DATA_DIR,
   };
 }
