@@ -1,0 +1,2 @@
+export const fetchItem = (client, itemId, { signal } = {}) =>
+  client.get(`items/${itemId}`, { signal });
