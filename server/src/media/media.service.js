@@ -8,14 +8,10 @@ import {
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Enrichment } from '../enrich/enrichment';
 import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
-import { inputArgs } from '../ffmpeg/inputArgs';
 import { Locations } from '../locations/locations';
 import { MediaRepository } from './media.repository';
-import { readProbe } from './readProbe';
+import { probeInput } from './probeInput';
 import { DamagedFileException } from './unplayable';
-
-const PROBE_TIMEOUT_MS = 45_000;
-const REPORT = '-of json -show_format -show_streams -show_chapters'.split(' ');
 
 function chooseVersion(versions, versionId) {
   if (versions.length === 0) {
@@ -66,13 +62,17 @@ export class MediaService {
     });
   }
 
+  /** A version and its files as stored: the best one, unless it is named. */
+  async find(itemId, versionId) {
+    return chooseVersion(await this.repository.versionsOf(itemId), versionId);
+  }
+
   /**
-   * A version (the best one, unless it is named) with its files, each probed.
+   * The same, with each file probed and given its place on one timeline.
    * With `waitMs`, a file that is slow or unreadable has a null `probe`.
    */
   async open(itemId, versionId, { waitMs } = {}) {
-    const versions = await this.repository.versionsOf(itemId);
-    const version = chooseVersion(versions, versionId);
+    const version = await this.find(itemId, versionId);
     const probes = version.files.map(
       file =>
         file.probe ??
@@ -105,7 +105,7 @@ export class MediaService {
     if (stored) {
       return stored;
     }
-    const probe = readProbe(await this.#runFfprobe(file));
+    const probe = await this.#inspect(file);
     if (!probe.video && probe.audio.length === 0) {
       throw new DamagedFileException();
     }
@@ -113,15 +113,11 @@ export class MediaService {
     return probe;
   }
 
-  async #runFfprobe({ sourceId, path }) {
+  async #inspect({ sourceId, path }) {
     const location = await this.locations.of(sourceId);
     const input = await location.ffmpegInput(path);
     try {
-      const report = await this.ffmpeg.run([...REPORT, ...inputArgs(input)], {
-        program: 'ffprobe',
-        timeoutMs: PROBE_TIMEOUT_MS,
-      });
-      return JSON.parse(report);
+      return await probeInput(this.ffmpeg, input);
     } catch (error) {
       if (error.timedOut) {
         throw new ServiceUnavailableException(

@@ -18,6 +18,25 @@ function readContainer(format, streams) {
   return isWebm ? 'webm' : CONTAINERS[name] ?? name;
 }
 
+/** ffmpeg writes a Matroska duration as the time of the end, not as a length. */
+const countsFromZero = format =>
+  format.format_name.startsWith('matroska') &&
+  /^Lavf/.test(tagOf(format, 'encoder'));
+
+/** A Matroska track's duration is a tag, such as "01:42:07.120000000". */
+const taggedSec = stream =>
+  (tagOf(stream, 'duration') ?? '')
+    .split(':')
+    .reduce((total, field) => total * 60 + Number(field), 0);
+
+/** The timestamps between which a stream or the file runs, where it says. */
+function readSpan(part, format) {
+  const startSec = Number(part.start_time ?? format.start_time ?? 0);
+  const statedSec = Number(part.duration) || taggedSec(part);
+  const fromSec = countsFromZero(format) ? 0 : startSec;
+  return { startSec, endSec: statedSec ? fromSec + statedSec : null };
+}
+
 function readTrack(stream) {
   const lang = tagOf(stream, 'language');
   return {
@@ -62,16 +81,17 @@ export function readProbe({ format, streams, chapters = [] }) {
   const video = ofType('video').find(
     stream => !stream.disposition.attached_pic && stream.width > 0,
   );
+  const { startSec, endSec } = readSpan(format, format);
   return {
     container: readContainer(format, streams),
-    startSec: Number(format.start_time) || 0,
-    durationSec: Number(format.duration) || null,
+    startSec,
+    durationSec: endSec && endSec > startSec ? endSec - startSec : null,
     bitrate: Number(format.bit_rate) || null,
-    video: video ? readVideo(video) : null,
+    video: video ? { ...readVideo(video), ...readSpan(video, format) } : null,
     // Broadcasts announce tracks that they never send.
     audio: ofType('audio')
       .filter(stream => stream.channels > 0)
-      .map(readAudio),
+      .map(stream => ({ ...readAudio(stream), ...readSpan(stream, format) })),
     subtitles: ofType('subtitle').map(readSubtitle),
     chapters: chapters.map(readChapter),
   };

@@ -1,6 +1,7 @@
 const HDR_BY_TRANSFER = { smpte2084: 'hdr10', 'arib-std-b67': 'hlg' };
 const HDR_BY_DOLBY_FALLBACK = { 1: 'hdr10', 4: 'hlg', 6: 'hdr10' };
 const INTERLACED_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+const MAX_BASE_RATE = 61;
 
 /** "30000/1001" or "64:45" as a number, or null where it is unknown. */
 function ratio(text = '') {
@@ -11,12 +12,25 @@ function ratio(text = '') {
 const sideData = (stream, field) =>
   stream.side_data_list?.find(entry => field in entry);
 
+const pixelShapeOf = stream => ratio(stream.sample_aspect_ratio) ?? 1;
+
 function shownSize(stream, rotation) {
-  const pixelShape = ratio(stream.sample_aspect_ratio) ?? 1;
-  const across = Math.round(stream.width * pixelShape);
+  const across = Math.round(stream.width * pixelShapeOf(stream));
   return rotation % 180 === 90
     ? { width: stream.height, height: across }
     : { width: across, height: stream.height };
+}
+
+/**
+ * ffprobe's base rate is the steady one that a variable rate falls on. It is no
+ * use where it counts fields, or is only the tick of the file's clock.
+ */
+function readFrameRate(stream) {
+  const base = ratio(stream.r_frame_rate);
+  const average = ratio(stream.avg_frame_rate);
+  const countsFields = Math.abs(base / average - 2) < 0.02;
+  const isBaseUsable = base && base <= MAX_BASE_RATE && !countsFields;
+  return isBaseUsable ? base : average ?? base;
 }
 
 function readRange(stream) {
@@ -28,7 +42,11 @@ function readRange(stream) {
       HDR_BY_DOLBY_FALLBACK[fallback] ??
       null,
     dolbyVision: dolby
-      ? { profile: dolby.dv_profile, hasFallback: fallback !== 0 }
+      ? {
+          profile: dolby.dv_profile,
+          level: dolby.dv_level,
+          hasFallback: fallback !== 0,
+        }
       : null,
   };
 }
@@ -49,10 +67,11 @@ export function readVideo(stream) {
     level: stream.level,
     ...shownSize(stream, rotation),
     rotation,
+    hasSquarePixels: Math.abs(pixelShapeOf(stream) - 1) < 0.01,
     pixelFormat,
     bitDepth: Number(pixelFormat.match(/p(\d+)[lb]e$/)?.[1] ?? 8),
     isInterlaced: INTERLACED_ORDERS.includes(stream.field_order),
-    frameRate: ratio(stream.avg_frame_rate) ?? ratio(stream.r_frame_rate),
+    frameRate: readFrameRate(stream),
     ...readRange(stream),
   };
 }

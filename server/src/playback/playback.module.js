@@ -1,4 +1,37 @@
 import { Module } from '@nestjs/common';
+import { EnrichModule } from '../enrich/enrich.module';
+import { IntrosModule } from '../intros/intros.module';
+import { LocationsModule } from '../locations/locations.module';
+import { MediaModule } from '../media/media.module';
+import { PreviewsModule } from '../previews/previews.module';
+import { StreamingModule } from '../streaming/streaming.module';
+import { SubtitlesModule } from '../subtitles/subtitles.module';
+import { DeliveryController } from './delivery.controller';
+import { DeliveryService } from './delivery.service';
+import { NowPlaying } from './nowPlaying';
+import { NowPlayingRepository } from './nowPlaying.repository';
+import { PlaybackController } from './playback.controller';
+import { PlaybackService } from './playback.service';
+import { ViewingAids } from './viewingAids';
 
-@Module({})
+@Module({
+  imports: [
+    EnrichModule,
+    IntrosModule,
+    LocationsModule,
+    MediaModule,
+    PreviewsModule,
+    StreamingModule,
+    SubtitlesModule,
+  ],
+  controllers: [PlaybackController, DeliveryController],
+  providers: [
+    DeliveryService,
+    NowPlaying,
+    NowPlayingRepository,
+    PlaybackService,
+    ViewingAids,
+  ],
+  exports: [NowPlaying, PlaybackService],
+})
 export class PlaybackModule {}

@@ -1,0 +1,85 @@
+import { UnprocessableEntityException } from '@nestjs/common';
+import { hasTrueColours } from '../media/pictureFilters';
+import { DamagedFileException } from '../media/unplayable';
+import { rungOf } from '../streaming/rungs';
+import { keepSource } from './keepSource';
+import { isWithinRung, rungsFor, whatIsSent } from './ladder';
+
+const TRANSCODE = { method: 'transcode', segmentFormat: 'ts' };
+const BURNING_IN = {
+  plan: null,
+  reason:
+    'These subtitles are pictures, which have to be drawn into the video.',
+};
+
+/** Another episode's choice of track may not exist here, so it is a wish. */
+function chooseAudioNo({ audio }, audioTrackId) {
+  const asked = audio.findIndex(track => `${track.index}` === audioTrackId);
+  const marked = audio.findIndex(track => track.isDefault);
+  return asked >= 0 ? asked : Math.max(0, marked);
+}
+
+function requireWhole({ files }) {
+  const hasVideo = file => file.probe.video !== null;
+  const isSound = file =>
+    file.durationSec > 0 && hasVideo(file) === hasVideo(files[0]);
+  if (!files.every(isSound)) {
+    throw new DamagedFileException();
+  }
+}
+
+/** A rung keeps video that is within it already, but never surround sound. */
+function planRung(version, rung, wishes) {
+  const track = version.files[0].probe.audio[wishes.audioNo];
+  const audio = track?.channels > 2 ? [] : wishes.device.audio;
+  const mayKeep = !wishes.burnSubtitleId && isWithinRung(version, rung);
+  const device = { ...wishes.device, audio };
+  const kept = mayKeep && keepSource(version, { ...wishes, device }).plan;
+  return { ...(kept || TRANSCODE), quality: rung.quality };
+}
+
+/** A plan for each quality that can be offered, best first. */
+function planLadder(version, original, wishes) {
+  const { video } = version.files[0].probe;
+  const top = original.plan ?? (video ? null : TRANSCODE);
+  const rungs = video && hasTrueColours(video) ? rungsFor(version) : [];
+  return [
+    ...(top ? [{ ...top, quality: 'original' }] : []),
+    ...rungs.map(rung => planRung(version, rung, wishes)),
+  ];
+}
+
+/**
+ * The cheapest way to play a probed version as a playback request asks.
+ * `hasIndex` says whether its files list their keyframes, which copying needs.
+ *
+ * The `plan` is all that is needed to make the stream again: `{ method,
+ * quality, audioNo, burnSubtitleId, segmentFormat, copiesAudio,
+ * keepsDolbyVision }`.
+ */
+export function decide(version, request, { hasIndex = true } = {}) {
+  requireWhole(version);
+  const { device, quality, audioTrackId, burnSubtitleId } = request;
+  const audioNo = chooseAudioNo(version.files[0].probe, audioTrackId);
+  const wishes = { device, audioNo, burnSubtitleId, hasIndex };
+  const original = burnSubtitleId ? BURNING_IN : keepSource(version, wishes);
+  const ladder = planLadder(version, original, wishes);
+  if (ladder.length === 0) {
+    throw new UnprocessableEntityException(
+      `${original.reason} This file is Dolby Vision only, so converting it would give the wrong colours.`,
+    );
+  }
+  const chosen =
+    ladder.find(plan => plan.quality === quality) ??
+    ladder.find(plan => rungOf(quality) && rungOf(plan.quality)) ??
+    ladder[0];
+  return {
+    plan: { ...chosen, audioNo, ...(burnSubtitleId && { burnSubtitleId }) },
+    originalBlockedBy: original.reason,
+    needsIndex: ladder.some(plan => plan.method === 'copy'),
+    rungs: ladder.map(plan => {
+      const { bitrate, height } = whatIsSent(version, plan);
+      return { quality: plan.quality, bitrate, height };
+    }),
+  };
+}

@@ -1,0 +1,101 @@
+import { gzipSync } from 'node:zlib';
+import { Controller, Dependencies, Get, Param, Res } from '@nestjs/common';
+import { ApiParam } from '@nestjs/swagger';
+import { z } from 'zod';
+import { ForTicket, Ticket, Viewer } from '../access/marks';
+import { Args } from '../http/args';
+import { MEDIA_PLAYLIST } from '../streaming/playlists';
+import { DeliveryService, MEDIA_TICKET } from './delivery.service';
+import { PLAYLIST_TYPE, SEGMENT_TYPES } from './mediaTypes';
+import { sendFile } from './sendFile';
+
+const WORTH_COMPRESSING_CHARS = 16_000;
+
+const NumberParam = () =>
+  Param('no', { schema: z.coerce.number().int().min(0) });
+
+// Players tell formats apart by the ending, which the server has no use for.
+const AnyExtension = () => ApiParam({ name: 'extension', type: String });
+
+function send(response, type, body) {
+  response.set({
+    'Cache-Control': 'no-store',
+    'Content-Length': Buffer.byteLength(body),
+  });
+  response.type(type).end(body);
+}
+
+/** A film's playlist has thousands of lines, and the first picture waits on it. */
+function sendPlaylist(response, text) {
+  const shouldCompress =
+    text.length > WORTH_COMPRESSING_CHARS &&
+    response.req.acceptsEncodings('gzip');
+  if (shouldCompress) {
+    response.set('Content-Encoding', 'gzip');
+  }
+  send(response, PLAYLIST_TYPE, shouldCompress ? gzipSync(text) : text);
+}
+
+/** A player that seeks drops the requests that it no longer needs. */
+function whenDropped(response) {
+  const dropped = new AbortController();
+  response.once('close', () => dropped.abort());
+  return response.destroyed ? AbortSignal.abort() : dropped.signal;
+}
+
+@Controller('media/:ticket')
+@Dependencies(DeliveryService)
+export class DeliveryController {
+  constructor(delivery) {
+    this.delivery = delivery;
+  }
+
+  @Get('original.:extension')
+  @AnyExtension()
+  @ForTicket(MEDIA_TICKET)
+  @Args(Viewer(), Ticket(), Res())
+  async original(viewer, ticket, response) {
+    await sendFile(response, await this.delivery.original(viewer, ticket));
+  }
+
+  @Get('master.m3u8')
+  @ForTicket(MEDIA_TICKET)
+  @Args(Viewer(), Ticket(), Res())
+  async master(viewer, ticket, response) {
+    sendPlaylist(response, await this.delivery.masterPlaylist(viewer, ticket));
+  }
+
+  @Get(MEDIA_PLAYLIST)
+  @ForTicket(MEDIA_TICKET)
+  @Args(Viewer(), Ticket(), Res())
+  async media(viewer, ticket, response) {
+    sendPlaylist(response, await this.delivery.mediaPlaylist(viewer, ticket));
+  }
+
+  @Get('subtitles/:no.m3u8')
+  @ForTicket(MEDIA_TICKET)
+  @Args(Viewer(), Ticket(), NumberParam(), Res())
+  async subtitles(viewer, ticket, no, response) {
+    const text = await this.delivery.subtitlePlaylist(viewer, ticket, no);
+    sendPlaylist(response, text);
+  }
+
+  @Get('headers/:no.mp4')
+  @ForTicket(MEDIA_TICKET)
+  @Args(Viewer(), Ticket(), NumberParam(), Res())
+  async header(viewer, ticket, no, response) {
+    const signal = whenDropped(response);
+    const data = await this.delivery.header(viewer, ticket, no, signal);
+    send(response, SEGMENT_TYPES.fmp4, data);
+  }
+
+  @Get('segments/:no.:extension')
+  @AnyExtension()
+  @ForTicket(MEDIA_TICKET)
+  @Args(Viewer(), Ticket(), NumberParam(), Res())
+  async segment(viewer, ticket, no, response) {
+    const signal = whenDropped(response);
+    const data = await this.delivery.segment(viewer, ticket, no, signal);
+    send(response, SEGMENT_TYPES[ticket.plan.segmentFormat], data);
+  }
+}

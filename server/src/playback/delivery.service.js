@@ -1,0 +1,178 @@
+import crypto from 'node:crypto';
+import {
+  ConflictException,
+  Dependencies,
+  HttpException,
+  Injectable,
+  NotFoundException,
+} from '@nestjs/common';
+import { Tickets } from '../access/tickets';
+import { Locations } from '../locations/locations';
+import { MediaService } from '../media/media.service';
+import {
+  masterPlaylist,
+  mediaPlaylist,
+  subtitlePlaylist,
+} from '../streaming/playlists';
+import { Sessions } from '../streaming/sessions';
+import { Streams } from '../streaming/streams';
+import { whatIsSent } from './ladder';
+import { extensionOf, mediaTypeOf } from './mediaTypes';
+import { NowPlaying } from './nowPlaying';
+import { ViewingAids } from './viewingAids';
+
+export const MEDIA_TICKET = 'media';
+
+const WHOLE_FILE = { method: 'direct', quality: 'original' };
+
+const revisionOf = ({ files }) =>
+  crypto.hash('sha1', files.map(file => file.revision).join()).slice(0, 12);
+
+function required(value) {
+  if (!value) {
+    throw new NotFoundException('This stream has no such part.');
+  }
+  return value;
+}
+
+/**
+ * Serves what a signed address stands for. Its ticket holds every choice, so
+ * it still plays after a pause of hours or a restart of the server.
+ */
+@Injectable()
+@Dependencies(
+  Tickets,
+  MediaService,
+  Locations,
+  Streams,
+  Sessions,
+  NowPlaying,
+  ViewingAids,
+)
+export class DeliveryService {
+  constructor(tickets, media, locations, streams, sessions, nowPlaying, aids) {
+    this.tickets = tickets;
+    this.media = media;
+    this.locations = locations;
+    this.streams = streams;
+    this.sessions = sessions;
+    this.nowPlaying = nowPlaying;
+    this.aids = aids;
+  }
+
+  /** The signed folder, relative to the API's base, that a play is served from. */
+  admit(viewer, { itemId, version, ...choices }) {
+    const details = {
+      ...choices,
+      versionId: version.id,
+      revision: revisionOf(version),
+    };
+    this.nowPlaying.note(viewer, { ...details, itemId });
+    return `media/${this.tickets.issue(MEDIA_TICKET, viewer, itemId, {
+      details,
+    })}`;
+  }
+
+  /** Wakes the drive, and fails where a file is missing or its source is away. */
+  async requireReachable({ files }) {
+    for (const { sourceId, path } of files) {
+      const location = await this.locations.of(sourceId);
+      await location.stat(path);
+    }
+  }
+
+  openStream(version, plan) {
+    const subtitleParts = this.aids.pictureSubtitleParts(
+      version,
+      plan.burnSubtitleId,
+    );
+    return this.streams.open({ version, plan, subtitleParts });
+  }
+
+  /** What `sendFile` needs in order to send a file of the library as it is. */
+  async fileToSend(viewer, { itemId, sessionId }, file) {
+    this.nowPlaying.note(viewer, { itemId, sessionId, plan: WHOLE_FILE });
+    return {
+      location: await this.locations.of(file.sourceId),
+      path: file.path,
+      type: file.probe ? mediaTypeOf(file.probe) : extensionOf(file),
+    };
+  }
+
+  async original(viewer, ticket) {
+    required(ticket.plan.method === 'direct');
+    const version = await this.#versionOf(ticket);
+    return this.fileToSend(viewer, ticket, version.files[0]);
+  }
+
+  async masterPlaylist(viewer, ticket) {
+    const { stream } = await this.#sessionOf(viewer, ticket);
+    const { version, plan } = stream;
+    const tracks = this.aids.textSubtitles(viewer, ticket.itemId, version);
+    return masterPlaylist(stream, whatIsSent(version, plan), tracks);
+  }
+
+  async mediaPlaylist(viewer, ticket) {
+    const { stream } = await this.#sessionOf(viewer, ticket);
+    return mediaPlaylist(stream, ticket.startSec);
+  }
+
+  async subtitlePlaylist(viewer, ticket, trackNo) {
+    const version = await this.#versionOf(ticket);
+    const tracks = this.aids.textSubtitles(viewer, ticket.itemId, version);
+    const { url } = required(tracks[trackNo]);
+    return subtitlePlaylist(`../../../${url}`, version.durationSec);
+  }
+
+  segment(viewer, ticket, index, signal) {
+    return this.#fromSession(viewer, ticket, session => {
+      required(index < session.stream.timeline.count);
+      return session.segment(index, signal);
+    });
+  }
+
+  header(viewer, ticket, partNo, signal) {
+    required(ticket.plan.segmentFormat === 'fmp4');
+    return this.#fromSession(viewer, ticket, session =>
+      session.header(required(session.stream.timeline.parts[partNo]), signal),
+    );
+  }
+
+  /** Players hide the body of a refusal, so it is kept for the app to ask for. */
+  async #fromSession(viewer, ticket, take) {
+    const session = await this.#sessionOf(viewer, ticket);
+    try {
+      return await take(session);
+    } catch (error) {
+      if (error instanceof HttpException) {
+        session.problem = error.message;
+      }
+      throw error;
+    }
+  }
+
+  async #sessionOf(viewer, ticket) {
+    const { sessionId: id, plan, startSec } = ticket;
+    required(plan.method !== 'direct');
+    this.nowPlaying.note(viewer, ticket);
+    const session = this.sessions.find(id);
+    if (session) {
+      return this.sessions.touch(session);
+    }
+    const stream = await this.openStream(await this.#versionOf(ticket), plan);
+    return this.sessions.resume({
+      id,
+      deviceId: viewer.deviceId,
+      stream,
+      startSec,
+    });
+  }
+
+  async #versionOf({ itemId, versionId, revision }) {
+    const version = await this.media.open(itemId, versionId);
+    if (revisionOf(version) !== revision) {
+      throw new ConflictException('The file has changed. Play it again.');
+    }
+    return version;
+  }
+}

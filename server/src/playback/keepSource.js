@@ -1,0 +1,90 @@
+import { fitsInHls } from '../streaming/codecNames';
+import {
+  audioLimit,
+  nameOfCodec,
+  showsDolbyVision,
+  videoLimit,
+} from './deviceLimits';
+
+const AUDIO_SHORTFALL_SEC = 1;
+
+const blocked = reason => ({ plan: null, reason });
+
+/** A player given a whole file picks the first track, or one marked default. */
+const isPickedUnasked = (audio, audioNo) =>
+  audioNo === 0 && audio.findIndex(track => track.isDefault) <= 0;
+
+function playsAsFile(version, { device, audioNo }) {
+  const [{ probe }, ...laterParts] = version.files;
+  const { container, video, audio } = probe;
+  return (
+    laterParts.length === 0 &&
+    device.containers.includes(container) &&
+    // Apple's players show nothing for HEVC under this tag.
+    video?.codecTag !== 'hev1' &&
+    (audio.length === 0 ||
+      (isPickedUnasked(audio, audioNo) && !audioLimit(audio[0], device)))
+  );
+}
+
+/** Segments carry no rotation, and players disagree on their pixel shape. */
+const survivesCopying = video =>
+  fitsInHls(video) && video.rotation === 0 && video.hasSquarePixels;
+
+/** Players stall on segments that lack sound, and only converting fills them. */
+const runsWithVideo = (track, video) =>
+  track.startSec - video.startSec < AUDIO_SHORTFALL_SEC &&
+  (video.endSec ?? 0) - (track.endSec ?? Infinity) < AUDIO_SHORTFALL_SEC;
+
+function whyAudioIsConverted({ video, audio }, { device, audioNo }) {
+  const track = audio[audioNo] ?? audio[0];
+  if (!track) {
+    return null;
+  }
+  const canBeCopied = fitsInHls(track) && runsWithVideo(track, video);
+  const otherwise = `This file's ${nameOfCodec(
+    track.codec,
+  )} sound has to be converted.`;
+  return audioLimit(track, device) ?? (canBeCopied ? null : otherwise);
+}
+
+function copyVideo(probes, wishes) {
+  const { video } = probes[0];
+  const reasons = probes.map(probe => whyAudioIsConverted(probe, wishes));
+  const reason = reasons.find(Boolean) ?? null;
+  const plan = {
+    method: 'copy',
+    segmentFormat: video.codec === 'h264' ? 'ts' : 'fmp4',
+    copiesAudio: reason === null,
+    keepsDolbyVision: probes.every(probe =>
+      showsDolbyVision(probe.video, wishes.device),
+    ),
+  };
+  return { plan, reason };
+}
+
+/**
+ * How the source's own video, or a track's own sound, can reach the device.
+ * `plan` is null where it can't, and `reason` is null where nothing is changed.
+ */
+export function keepSource(version, wishes) {
+  const { device, audioNo, hasIndex } = wishes;
+  const probes = version.files.map(file => file.probe);
+  const [{ container, video, audio }] = probes;
+  const limit = video
+    ? probes.map(probe => videoLimit(probe.video, device)).find(Boolean)
+    : audioLimit(audio[audioNo], device);
+  if (limit) {
+    return blocked(limit);
+  }
+  if (playsAsFile(version, wishes)) {
+    return { plan: { method: 'direct' }, reason: null };
+  }
+  const canBeCopied = probe =>
+    probe.video.codec === video.codec && survivesCopying(probe.video);
+  return video && hasIndex && probes.every(canBeCopied)
+    ? copyVideo(probes, wishes)
+    : blocked(
+        `This device can't play this ${container.toUpperCase()} file as it is.`,
+      );
+}

@@ -1,0 +1,91 @@
+import crypto from 'node:crypto';
+import {
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  Header,
+  HttpCode,
+  Post,
+  Query,
+  Res,
+} from '@nestjs/common';
+import {
+  playbackRequest,
+  sampleQuery,
+  streamQuery,
+} from '../../../contract/playback';
+import { ForProfile, Viewer } from '../access/marks';
+import { Args, IdParam } from '../http/args';
+import { DeliveryService } from './delivery.service';
+import { NowPlaying } from './nowPlaying';
+import { PlaybackService } from './playback.service';
+import { sendFile } from './sendFile';
+
+@Controller()
+@Dependencies(PlaybackService, DeliveryService, NowPlaying)
+export class PlaybackController {
+  constructor(playback, delivery, nowPlaying) {
+    this.playback = playback;
+    this.delivery = delivery;
+    this.nowPlaying = nowPlaying;
+  }
+
+  @Post('playback/:id')
+  @HttpCode(200)
+  @ForProfile()
+  @Args(Viewer(), IdParam(), Body({ schema: playbackRequest }))
+  start(viewer, id, request) {
+    return this.playback.start(viewer, id, request);
+  }
+
+  @Post('playback/:id/prepare')
+  @HttpCode(204)
+  @ForProfile()
+  @Args(Viewer(), IdParam(), Body({ schema: playbackRequest }))
+  prepare(viewer, id, request) {
+    return this.playback.prepare(viewer, id, request);
+  }
+
+  @Get('playback/sessions/:id')
+  @Header('Cache-Control', 'no-store')
+  @ForProfile()
+  @Args(Viewer(), IdParam())
+  status(viewer, id) {
+    return this.nowPlaying.checkIn(viewer, id);
+  }
+
+  @Delete('playback/sessions/:id')
+  @HttpCode(204)
+  @ForProfile()
+  @Args(Viewer(), IdParam())
+  stop(viewer, id) {
+    this.nowPlaying.stop(viewer, id);
+  }
+
+  @Get('stream/:id')
+  @ForProfile()
+  @Args(Viewer(), IdParam(), Query({ schema: streamQuery }), Res())
+  async stream(viewer, itemId, query, response) {
+    const file =
+      query.quality === 'original' &&
+      (await this.playback.wholeFile(viewer, itemId, query.versionId));
+    if (file) {
+      const source = await this.delivery.fileToSend(viewer, { itemId }, file);
+      await sendFile(response, source);
+    } else {
+      const address = await this.playback.startPlainHls(viewer, itemId, query);
+      response.redirect(`../${address}`);
+    }
+  }
+
+  /** Random bytes, which nothing on the way can compress, to time the link by. */
+  @Get('throughput')
+  @Header('Cache-Control', 'no-store')
+  @ForProfile()
+  @Args(Query({ schema: sampleQuery }), Res())
+  throughput({ bytes }, response) {
+    response.type('application/octet-stream').end(crypto.randomBytes(bytes));
+  }
+}

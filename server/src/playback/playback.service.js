@@ -1,0 +1,132 @@
+import crypto from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { device } from '../../../contract/playback';
+import { AccessService } from '../access/access.service';
+import { MediaService } from '../media/media.service';
+import { MEDIA_PLAYLIST } from '../streaming/playlists';
+import { Sessions } from '../streaming/sessions';
+import { Streams } from '../streaming/streams';
+import { decide } from './decide';
+import { DeliveryService } from './delivery.service';
+import { whatIsSent } from './ladder';
+import { extensionOf, mediaTypeOf, PLAYLIST_TYPE } from './mediaTypes';
+import { ViewingAids } from './viewingAids';
+
+/** What /stream promises: segments of H.264 and AAC, and never a whole file. */
+const PLAIN_HLS_PLAYER = device.parse({ containers: [], audio: ['aac'] });
+
+function describeAudio({ audio }, plan) {
+  const audioTracks = audio.map(track => {
+    const { index, lang, title, codec, channels, isDefault } = track;
+    return { id: `${index}`, lang, title, codec, channels, isDefault };
+  });
+  return { audioTracks, audioTrackId: audioTracks[plan.audioNo]?.id ?? null };
+}
+
+function describeChoice({ version, plan, rungs, originalBlockedBy }, folder) {
+  const [file] = version.files;
+  const isDirect = plan.method === 'direct';
+  const name = isDirect ? `original.${extensionOf(file)}` : 'master.m3u8';
+  const { width, height } = whatIsSent(version, plan);
+  return {
+    url: `${folder}/${name}`,
+    contentType: isDirect ? mediaTypeOf(file.probe) : PLAYLIST_TYPE,
+    segmentFormat: plan.segmentFormat ?? null,
+    method: plan.method,
+    quality: plan.quality,
+    rungs,
+    originalBlockedBy,
+    versionId: version.id,
+    durationSec: version.durationSec,
+    width,
+    height,
+    ...describeAudio(file.probe, plan),
+  };
+}
+
+/** Decides how an item will be played, and sets that going. */
+@Injectable()
+@Dependencies(
+  AccessService,
+  MediaService,
+  Streams,
+  Sessions,
+  DeliveryService,
+  ViewingAids,
+)
+export class PlaybackService {
+  constructor(access, media, streams, sessions, delivery, aids) {
+    this.access = access;
+    this.media = media;
+    this.streams = streams;
+    this.sessions = sessions;
+    this.delivery = delivery;
+    this.aids = aids;
+  }
+
+  async start(viewer, itemId, request) {
+    const choice = await this.choose(viewer, itemId, request);
+    const { sessionId, folder } = await this.#begin(viewer, itemId, choice);
+    return {
+      sessionId,
+      ...describeChoice(choice, folder),
+      ...(await this.aids.describe(viewer, itemId, choice.version)),
+    };
+  }
+
+  /** The address of HLS for a client that has not said what it can play. */
+  async startPlainHls(viewer, itemId, query) {
+    const request = { ...query, device: PLAIN_HLS_PLAYER };
+    const choice = await this.choose(viewer, itemId, request);
+    const { folder } = await this.#begin(viewer, itemId, choice);
+    return `${folder}/${MEDIA_PLAYLIST}`;
+  }
+
+  async prepare(viewer, itemId, request) {
+    const { version, plan, startSec } = await this.choose(
+      viewer,
+      itemId,
+      request,
+    );
+    if (plan.method !== 'direct') {
+      const stream = await this.delivery.openStream(version, plan);
+      this.sessions.prepare({ deviceId: viewer.deviceId, stream, startSec });
+    }
+  }
+
+  /** The one file that holds a version, or null where it has several. */
+  async wholeFile(viewer, itemId, versionId) {
+    await this.access.requireItem(viewer, itemId);
+    const { files } = await this.media.find(itemId, versionId);
+    return files.length === 1 ? files[0] : null;
+  }
+
+  /** The `version` and `startSec`, with all that `decide` gives for a request. */
+  async choose(viewer, itemId, request) {
+    await this.access.requireItem(viewer, itemId);
+    const version = await this.media.open(itemId, request.versionId);
+    await this.delivery.requireReachable(version);
+
+    const isPicture = this.aids.pictureSubtitleParts(
+      version,
+      request.burnSubtitleId,
+    );
+    const wishes = isPicture ? request : { ...request, burnSubtitleId: null };
+    let decision = decide(version, wishes);
+    if (decision.needsIndex && !(await this.streams.keyframesOf(version))) {
+      decision = decide(version, wishes, { hasIndex: false });
+    }
+    return { ...decision, version, startSec: request.startSec };
+  }
+
+  async #begin(viewer, itemId, { version, plan, startSec }) {
+    const sessionId = crypto.randomUUID();
+    if (plan.method !== 'direct') {
+      const stream = await this.delivery.openStream(version, plan);
+      const { deviceId } = viewer;
+      this.sessions.begin({ id: sessionId, deviceId, stream, startSec });
+    }
+    const play = { sessionId, itemId, version, plan, startSec };
+    return { sessionId, folder: this.delivery.admit(viewer, play) };
+  }
+}

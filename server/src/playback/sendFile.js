@@ -1,0 +1,43 @@
+import { pipeline } from 'node:stream/promises';
+import { HttpException, HttpStatus } from '@nestjs/common';
+
+const UNSATISFIABLE = -1;
+
+/** The one range to send, or null for the whole file. */
+function rangeOf(request, response, size) {
+  const condition = request.get('If-Range');
+  const validators = [response.get('ETag'), response.get('Last-Modified')];
+  if (condition && !validators.includes(condition)) {
+    return null;
+  }
+  const ranges = request.range(size, { combine: true });
+  if (ranges === UNSATISFIABLE) {
+    response.set('Content-Range', `bytes */${size}`);
+    throw new HttpException(
+      'That range is past the end of the file.',
+      HttpStatus.REQUESTED_RANGE_NOT_SATISFIABLE,
+    );
+  }
+  return ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : null;
+}
+
+/** Answers with a file from a location, or the range of it that was asked for. */
+export async function sendFile(response, { location, path, type }) {
+  const request = response.req;
+  const { size, modifiedMs } = await location.stat(path);
+  response.set({
+    'Accept-Ranges': 'bytes',
+    'Cache-Control': 'private, no-cache',
+    ETag: `"${size}-${modifiedMs}"`,
+    'Last-Modified': new Date(modifiedMs).toUTCString(),
+  });
+  const range = rangeOf(request, response, size);
+  const { start, end } = range ?? { start: 0, end: size - 1 };
+  const body =
+    request.method === 'HEAD' ? [] : await location.read(path, { start, end });
+  if (range) {
+    response.status(206).set('Content-Range', `bytes ${start}-${end}/${size}`);
+  }
+  response.type(type).set('Content-Length', end - start + 1);
+  await pipeline(body, response);
+}

@@ -1,0 +1,26 @@
+export const SAMPLE_RATE = 48_000;
+
+const BEST_BITRATE = 256e3;
+const TO_STEREO = `aresample=${SAMPLE_RATE}:ochl=stereo`;
+
+// Speech is in the centre channel, which a plain downmix leaves at under a
+// third of its level. This keeps most of it, and limits the peaks that follow.
+const DOWNMIX = [
+  `${TO_STEREO}:clev=1.4:slev=0.6:rematrix_maxval=1.8`,
+  'alimiter=limit=0.95:level=0:latency=1',
+];
+
+/** The start of a filter chain: a track of the first input, in stereo. */
+export const stereoOf = track =>
+  `[0:${track.index}]${track.channels > 2 ? DOWNMIX.join(',') : TO_STEREO}`;
+
+/** The output arguments that encode a filter chain's sound as AAC. */
+export const encodeAudioArgs = (chain, bitrate = BEST_BITRATE) => [
+  ...['-filter_complex', `${chain}[audio]`, '-map', '[audio]'],
+  ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${bitrate}`],
+];
+
+export const copyAudioArgs = track => [
+  ...['-map', `0:${track.index}`],
+  ...['-c:a', 'copy'],
+];

@@ -1,0 +1,151 @@
+import { inputArgs } from '../../ffmpeg/inputArgs';
+import { rungOf } from '../rungs';
+import {
+  beginsWithFile,
+  delayOf,
+  frameGrid,
+  TIMESTAMP_OFFSET_SEC,
+} from '../timeline';
+import { copyAudioArgs, encodeAudioArgs } from './audioArgs';
+import { timedAudio, videoTiming } from './timing';
+import { copyVideoArgs, encodeVideoArgs } from './videoArgs';
+
+const AUDIO_LEAD_IN_SEC = 0.15;
+const REORDERED_FRAMES = 4;
+const LONGEST_SUBTITLE_SEC = 7;
+const PICTURE_SUBTITLE_FORMATS = 'vobsub,mpeg,sup';
+
+const MUXER_ARGS = {
+  // One audio frame to a packet, so that a segment can end after any of them.
+  ts: '-f mpegts -mpegts_copyts 1 -muxdelay 0 -pes_payload_size 0',
+  fmp4: '-f mp4 -use_editlist 0 -video_track_timescale 90000 -movflags frag_keyframe+delay_moov+default_base_moof+frag_discont+skip_trailer',
+};
+
+// The keyframes of an open GOP come without the parameters that a player needs
+// in order to start there.
+const REPEAT_H264_PARAMETERS = [
+  '-bsf:v',
+  'h264_mp4toannexb,filter_units=remove_types=9,dump_extra=freq=keyframe',
+];
+
+const seconds = value => value.toFixed(6);
+
+/** Where in its file a run must start reading, to be settled by `fromSec`. */
+export function readFromSec({ plan, file, fromSec }) {
+  const reorderingSec =
+    plan.method === 'copy' ? REORDERED_FRAMES / frameGrid(file.probe).rate : 0;
+  const subtitleSec = plan.burnSubtitleId ? LONGEST_SUBTITLE_SEC : 0;
+  return Math.max(0, fromSec - AUDIO_LEAD_IN_SEC - reorderingSec - subtitleSec);
+}
+
+/**
+ * Inside ffmpeg, time is counted from the first converted frame. `zeroSec` is
+ * that moment in the file, and `zeroInItemSec` the same by the item's clock, in
+ * whole milliseconds so that it is a whole number of samples too.
+ */
+function clockOf({ plan, file }) {
+  const hasGrid = plan.method === 'transcode' && file.probe.video;
+  const zeroSec = hasGrid ? frameGrid(file.probe).firstFrameSec : 0;
+  const zeroInItemSec = Math.round((file.offsetSec + zeroSec) * 1000) / 1000;
+  return { zeroSec, zeroInItemSec };
+}
+
+function spanOf(run, track, fromSec) {
+  const { probe, durationSec } = run.file;
+  const { zeroSec } = clockOf(run);
+  const endSec = track.endSec ? track.endSec - probe.startSec : durationSec;
+  return {
+    fromSec: fromSec - zeroSec,
+    toSec: durationSec - zeroSec,
+    trackStartSec: delayOf(track, probe) - zeroSec,
+    trackEndSec: endSec - zeroSec,
+  };
+}
+
+function inputsOf(run) {
+  const { file, input, seekSec, subtitle } = run;
+  const { zeroSec } = clockOf(run);
+  const media = [
+    // The filters do the trimming, since they may need a frame from long before.
+    ...(seekSec > 0 ? ['-noaccurate_seek', '-ss', seconds(seekSec)] : []),
+    ...['-itsoffset', seconds(-file.probe.startSec - zeroSec)],
+    ...inputArgs(input),
+  ];
+  if (!subtitle?.input) {
+    return media;
+  }
+  return [
+    ...media,
+    ...['-itsoffset', seconds(-zeroSec)],
+    ...inputArgs(subtitle.input, { formats: PICTURE_SUBTITLE_FORMATS }),
+  ];
+}
+
+function convertedVideo(run) {
+  const { plan, file, fromSec, encoder, subtitle } = run;
+  const { video } = file.probe;
+  const { rate, firstFrameSec, framesPerSegment } = frameGrid(file.probe);
+  const span = spanOf(run, video, Math.max(fromSec, firstFrameSec));
+  return [
+    ...encodeVideoArgs({
+      video,
+      encoder,
+      rung: rungOf(plan.quality),
+      timing: videoTiming(span, rate),
+      subtitle: subtitle && `${subtitle.input ? 1 : 0}:${subtitle.streamIndex}`,
+    }),
+    ...['-fps_mode', 'passthrough', '-g', `${2 * framesPerSegment}`],
+    '-force_key_frames',
+    `expr:gte(t*${rate}+0.5,n_forced*${framesPerSegment})`,
+  ];
+}
+
+function videoOf(run) {
+  const { method, segmentFormat, keepsDolbyVision } = run.plan;
+  const { video } = run.file.probe;
+  if (method === 'copy') {
+    return [
+      ...copyVideoArgs({ video, keepsDolbyVision }),
+      ...(segmentFormat === 'ts' ? REPEAT_H264_PARAMETERS : []),
+    ];
+  }
+  return video ? convertedVideo(run) : [];
+}
+
+function audioOf(run) {
+  const { plan, file } = run;
+  const { probe } = file;
+  const track = probe.audio[plan.audioNo] ?? probe.audio[0];
+  if (!track) {
+    return [];
+  }
+  if (plan.copiesAudio) {
+    return copyAudioArgs(track);
+  }
+  const earliestSec = beginsWithFile(track, probe) ? delayOf(track, probe) : 0;
+  const span = spanOf(run, track, Math.max(readFromSec(run), earliestSec));
+  return encodeAudioArgs(
+    timedAudio(track, span, -clockOf(run).zeroInItemSec),
+    rungOf(plan.quality)?.audioBitrate,
+  );
+}
+
+/**
+ * The arguments of one run of ffmpeg, which writes `file` from `fromSec` to its
+ * end to standard output, as `plan` says. A run also has the file's `input`,
+ * the `seekSec` to open it at, an `encoder`, and perhaps a `subtitle` to burn
+ * in: `{ streamIndex, input? }`.
+ */
+export function runArgs(run) {
+  const offsetSec = TIMESTAMP_OFFSET_SEC + clockOf(run).zeroInItemSec;
+  return [
+    ...['-nostdin', '-copyts', ...inputsOf(run)],
+    ...videoOf(run),
+    ...audioOf(run),
+    ...['-map_metadata', '-1', '-map_chapters', '-1'],
+    ...['-avoid_negative_ts', 'disabled'],
+    ...['-output_ts_offset', seconds(offsetSec)],
+    ...MUXER_ARGS[run.plan.segmentFormat].split(' '),
+    'pipe:1',
+  ];
+}

@@ -1,0 +1,44 @@
+const words = text => text.split(' ');
+
+/**
+ * Each H.264 encoder has `args(maxBitrate)`. One that needs its frames on a
+ * device also has `deviceArgs`, and an `upload` filter that ends the chain.
+ */
+export const SOFTWARE_ENCODER = {
+  name: 'libx264',
+  args: () =>
+    words(
+      '-preset veryfast -crf 23 -x264-params subme=1:rc-lookahead=4:sync-lookahead=0:scenecut=0',
+    ),
+};
+
+// Hardware has no quality setting that works on every chip, so it aims at a
+// bitrate a little under the ceiling.
+const aimUnder = options => maxBitrate =>
+  words(`${options} -profile:v high -b:v ${Math.round(maxBitrate * 0.85)}`);
+
+const videoToolbox = { name: 'h264_videotoolbox', args: aimUnder('-bf 0') };
+
+const nvenc = {
+  name: 'h264_nvenc',
+  args: aimUnder('-preset p4 -rc vbr -forced-idr 1'),
+};
+
+const quickSync = {
+  name: 'h264_qsv',
+  upload: 'format=nv12',
+  args: aimUnder('-preset veryfast -forced_idr 1'),
+};
+
+const vaapi = {
+  name: 'h264_vaapi',
+  deviceArgs: words('-init_hw_device vaapi=gpu -filter_hw_device gpu'),
+  upload: 'format=nv12,hwupload',
+  args: aimUnder('-rc_mode VBR'),
+};
+
+/** The hardware encoders worth a trial on a `process.platform`, best first. */
+export function hardwareEncodersFor(platform) {
+  const byPlatform = { darwin: [videoToolbox], win32: [nvenc, quickSync] };
+  return byPlatform[platform] ?? [nvenc, vaapi, quickSync];
+}

@@ -1,0 +1,76 @@
+import { buffer } from 'node:stream/consumers';
+import { Dependencies, HttpException, Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { Locations } from '../../locations/locations';
+import { matroskaKeyframes } from './matroskaKeyframes';
+import { mp4Keyframes } from './mp4Keyframes';
+
+const READERS = {
+  mkv: matroskaKeyframes,
+  webm: matroskaKeyframes,
+  mp4: mp4Keyframes,
+};
+const REMEMBERED_FILES = 200;
+const MAX_INDEX_BYTES = 64 * 1024 * 1024;
+const LONGEST_GAP_SEC = 30;
+// A file trimmed without encoding starts on a keyframe from before its start.
+const FIRST_KEYFRAME_SEC = { from: -0.1, to: 0.5 };
+
+function coversFile(times, durationSec) {
+  const gapAfter = (time, at) => (times[at + 1] ?? durationSec) - time;
+  return (
+    times[0] >= FIRST_KEYFRAME_SEC.from &&
+    times[0] <= FIRST_KEYFRAME_SEC.to &&
+    times.map(gapAfter).every(gapSec => gapSec <= LONGEST_GAP_SEC)
+  );
+}
+
+/** `read(start, end)`, which gives up before it has read a whole film. */
+function indexReader(location, path) {
+  let bytesLeft = MAX_INDEX_BYTES;
+  return async (start, end) => {
+    bytesLeft -= end - start;
+    if (!(bytesLeft >= 0)) {
+      throw new RangeError('The index is too large');
+    }
+    return buffer(await location.read(path, { start, end: end - 1 }));
+  };
+}
+
+/** Where a file's video can be cut without encoding it. */
+@Injectable()
+@Dependencies(Locations)
+export class Keyframes {
+  #known = new LRUCache({
+    max: REMEMBERED_FILES,
+    ignoreFetchAbort: true,
+    fetchMethod: (key, stale, { context: file }) => this.#readIndex(file),
+  });
+
+  constructor(locations) {
+    this.locations = locations;
+  }
+
+  /** Seconds from the file's start, or null where it has no usable index. */
+  async of(file) {
+    const key = `${file.id}:${file.revision}`;
+    const times = await this.#known.fetch(key, { context: file });
+    return coversFile(times, file.durationSec) ? times : null;
+  }
+
+  async #readIndex({ sourceId, path, size, probe }) {
+    const read = indexReader(await this.locations.of(sourceId), path);
+    try {
+      const timestamps = (await READERS[probe.container]?.(read, size)) ?? [];
+      return timestamps
+        .map(time => time - probe.startSec)
+        .sort((a, b) => a - b);
+    } catch (error) {
+      if (error instanceof HttpException) {
+        throw error;
+      }
+      // The index is broken, but the video may still be fit to convert.
+      return [];
+    }
+  }
+}

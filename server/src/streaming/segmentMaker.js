@@ -1,0 +1,120 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Log } from '../core/log';
+import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
+import { Locations } from '../locations/locations';
+import { DamagedFileException } from '../media/unplayable';
+import { cutFragmentedMp4 } from './cut/cutFragmentedMp4';
+import { cutTransportStream } from './cut/cutTransportStream';
+import { EncoderChoice } from './encode/encoderChoice';
+import { readFromSec, runArgs } from './encode/runArgs';
+import { SOFTWARE_ENCODER } from './encode/videoEncoders';
+import { keyframeBefore, seeksBlindly } from './keyframes/keyframeBefore';
+import { TIMESTAMP_OFFSET_SEC } from './timeline';
+
+const CUTTERS = { ts: cutTransportStream, fmp4: cutFragmentedMp4 };
+
+// A frame this little before a segment's start is rounding, and belongs to it.
+const TOLERANCE_SEC = { video: 0.1, audio: 0.0001 };
+
+function cutOptions(timeline, firstIndex) {
+  const { video, audio } = timeline.partOf(firstIndex).file.probe;
+  return {
+    kinds: [video && 'video', audio[0] && 'audio'].filter(Boolean),
+    startSec: TIMESTAMP_OFFSET_SEC + timeline.startOf(firstIndex),
+    segmentAt: (kind, timestamp) =>
+      timeline.indexAt(timestamp - TIMESTAMP_OFFSET_SEC + TOLERANCE_SEC[kind]),
+  };
+}
+
+/**
+ * Runs ffmpeg and cuts what it writes into segments. ffmpeg writes to a pipe,
+ * so on every system it rests whenever the next segment is not being asked for.
+ */
+@Injectable()
+@Dependencies(Ffmpeg, Locations, EncoderChoice, Log)
+export class SegmentMaker {
+  constructor(ffmpeg, locations, encoderChoice, log) {
+    this.ffmpeg = ffmpeg;
+    this.locations = locations;
+    this.encoderChoice = encoderChoice;
+    this.log = log;
+  }
+
+  /**
+   * Yields a stream's segments from `firstIndex` to the end of that file, or
+   * throws an HTTP error that says why it could not get that far.
+   */
+  async *segments(stream, firstIndex, signal) {
+    const { file, lastIndex } = stream.timeline.partOf(firstIndex);
+    const location = await this.locations.of(file.sourceId);
+    // Hardware can refuse a size, or one session too many. Software carries on.
+    const encoders = new Set([this.encoderChoice.current, SOFTWARE_ENCODER]);
+    let next = firstIndex;
+    for (const encoder of encoders) {
+      const attempt = { stream, location, encoder, firstIndex: next, signal };
+      for await (const segment of this.#attempt(attempt)) {
+        next = segment.index + 1;
+        yield segment;
+      }
+      if (next > lastIndex) {
+        return;
+      }
+    }
+    // A file that is gone is reported as that, and not as damaged.
+    await location.stat(file.path);
+    throw new DamagedFileException();
+  }
+
+  async *#attempt(attempt) {
+    const { stream, firstIndex, signal } = attempt;
+    const { file, lastIndex } = stream.timeline.partOf(firstIndex);
+    const isWanted = ({ index, isClosed }) =>
+      index === lastIndex ||
+      (isClosed && index >= firstIndex && index < lastIndex);
+    try {
+      const output = this.#output(runArgs(await this.#runOf(attempt)), signal);
+      const options = cutOptions(stream.timeline, firstIndex);
+      const cut = CUTTERS[stream.plan.segmentFormat];
+      for await (const segment of cut(output, options)) {
+        if (isWanted(segment)) {
+          yield segment;
+        }
+      }
+    } catch (err) {
+      if (!(err instanceof FfmpegError)) {
+        throw err;
+      }
+      this.log.warn({ path: file.path, stderr: err.stderr }, err.message);
+    }
+  }
+
+  async #runOf({ stream, location, encoder, firstIndex, signal }) {
+    const { plan, timeline, subtitleParts } = stream;
+    const { no, file } = timeline.partOf(firstIndex);
+    const { probe } = file;
+    const fromSec = timeline.startOf(firstIndex) - file.offsetSec;
+    const input = await location.ffmpegInput(file.path);
+    const timeSec = readFromSec({ plan, file, fromSec });
+    const seekSec = seeksBlindly(probe)
+      ? await keyframeBefore(this.ffmpeg, { input, probe, timeSec, signal })
+      : timeSec;
+    const burned = subtitleParts?.[no];
+    const subtitle = burned && {
+      streamIndex: burned.streamIndex,
+      input: burned.path && (await location.ffmpegInput(burned.path)),
+    };
+    return { plan, file, fromSec, input, seekSec, encoder, subtitle };
+  }
+
+  async *#output(args, signal) {
+    const { child, finished } = this.ffmpeg.start(args, { signal });
+    // It may fail while nothing is reading, or after the reader has left.
+    finished.catch(() => {});
+    try {
+      yield* child.stdout;
+      await finished;
+    } finally {
+      child.kill('SIGKILL');
+    }
+  }
+}

@@ -1,0 +1,156 @@
+import crypto from 'node:crypto';
+import os from 'node:os';
+import {
+  Dependencies,
+  Injectable,
+  ServiceUnavailableException,
+} from '@nestjs/common';
+import { Clock } from '../core/clock';
+import { Config } from '../core/config';
+import { Session } from './session';
+import { Streams } from './streams';
+
+const SWEEP_EVERY_MS = 1000;
+const IDLE_MS = 30_000;
+const KEEP_PLAYED_MS = 90_000;
+const KEEP_PREPARED_MS = 10 * 60_000;
+// Copying video or converting sound alone costs a small part of one core.
+const LIGHT_RUNS_PER_ENCODER = 4;
+
+const isHeavy = ({ stream }) =>
+  stream.plan.method === 'transcode' &&
+  stream.version.files[0].probe.video !== null;
+
+/** Everyone who is being sent segments, and the bound on their encoders. */
+@Injectable()
+@Dependencies(Config, Clock, Streams)
+export class Sessions {
+  #byId = new Map();
+  #sweeper;
+
+  constructor(config, clock, streams) {
+    this.clock = clock;
+    this.streams = streams;
+    this.maxEncoders =
+      config.maxEncoders ?? Math.min(8, Math.max(3, os.availableParallelism()));
+  }
+
+  onModuleInit() {
+    this.#sweeper = setInterval(() => this.#sweep(), SWEEP_EVERY_MS).unref();
+  }
+
+  onModuleDestroy() {
+    clearInterval(this.#sweeper);
+    this.#byId.forEach(session => this.close(session));
+  }
+
+  find(id) {
+    return this.#byId.get(id) ?? null;
+  }
+
+  /** The session `{ id, deviceId, stream, startSec }`, made if it has lapsed. */
+  resume(details) {
+    if (!this.#byId.has(details.id)) {
+      const claimEncoder = session => this.#claimEncoder(session);
+      this.#byId.set(details.id, new Session(details, claimEncoder));
+    }
+    return this.touch(this.#byId.get(details.id));
+  }
+
+  /** Opens a viewer's session and starts its encoder, or refuses with 503. */
+  begin(details) {
+    const earlier = this.#ofDevice(details.deviceId);
+    const session = this.resume(details);
+    // Not every client says stop. One that is still playing gets a new encoder.
+    for (const other of earlier.filter(
+      one => one.isEncoding && !one.isWaiting,
+    )) {
+      if (other.stream === session.stream) {
+        session.takeOver(other);
+      } else {
+        other.run.stop();
+      }
+    }
+    try {
+      session.workAhead();
+    } catch (error) {
+      this.close(session);
+      throw error;
+    }
+  }
+
+  /** Makes a stream's first seconds, if that takes nothing from any viewer. */
+  prepare({ deviceId, stream, startSec }) {
+    const earlier = this.#ofDevice(deviceId).find(one => one.isPreparing);
+    const id = crypto.randomUUID();
+    const session = this.resume({
+      id,
+      deviceId,
+      stream,
+      startSec,
+      isPreparing: true,
+    });
+    if (earlier) {
+      this.close(earlier);
+    }
+    const rivals = this.#rivalsOf(session);
+    if (this.#hasRoomFor(session) && rivals.every(one => one.isKeepingUp)) {
+      session.workAhead();
+    }
+    session.untilAhead().then(() => this.close(session));
+  }
+
+  /** Notes that the session's viewer is still there. */
+  touch(session) {
+    const { stream, isPreparing } = session;
+    session.lastSeenMs = this.clock.now().getTime();
+    stream.keepUntilMs =
+      session.lastSeenMs + (isPreparing ? KEEP_PREPARED_MS : KEEP_PLAYED_MS);
+    return session;
+  }
+
+  close(session) {
+    this.#byId.delete(session.id);
+    session.close();
+  }
+
+  #ofDevice(deviceId) {
+    return [...this.#byId.values()].filter(one => one.deviceId === deviceId);
+  }
+
+  #rivalsOf(session) {
+    return [...this.#byId.values()].filter(
+      other => other.isEncoding && isHeavy(other) === isHeavy(session),
+    );
+  }
+
+  #hasRoomFor(session) {
+    const share = isHeavy(session) ? 1 : LIGHT_RUNS_PER_ENCODER;
+    return this.#rivalsOf(session).length < this.maxEncoders * share;
+  }
+
+  #claimEncoder(session) {
+    if (this.#hasRoomFor(session)) {
+      return;
+    }
+    const preparing = this.#rivalsOf(session).find(one => one.isPreparing);
+    if (!preparing) {
+      throw new ServiceUnavailableException(
+        'The server is converting as much as it can for other viewers. Try again when one of them stops.',
+      );
+    }
+    this.close(preparing);
+  }
+
+  #sweep() {
+    const nowMs = this.clock.now().getTime();
+    for (const session of this.#byId.values()) {
+      if (session.isWaiting) {
+        this.touch(session);
+      } else if (nowMs - session.lastSeenMs > IDLE_MS) {
+        this.close(session);
+      }
+    }
+    this.streams.discardExpired(nowMs);
+  }
+}
