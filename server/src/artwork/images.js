@@ -1,0 +1,91 @@
+import {
+  Dependencies,
+  Injectable,
+  UnprocessableEntityException,
+} from '@nestjs/common';
+import sharp from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { MAX_PICTURE_PIXELS, TOO_MANY_PIXELS } from '../reading/pictures';
+import { HeicDecoder } from './heicDecoder';
+
+const THUMBHASH_PX = 48;
+// A long screenshot would otherwise be too tall for a phone to draw.
+const MAX_HEIGHT_IN_WIDTHS = 4;
+const MAX_HEIGHT_PX = 8192;
+
+// Each picture is decoded once, so libvips' own cache would only hold memory.
+sharp.cache(false);
+// A file's content decides its decoder, and SVG can name other files.
+sharp.block({ operation: ['VipsForeignLoadSvg'] });
+
+/** A picture whose content is the problem, so that asking again won't help. */
+export class BadPictureException extends UnprocessableEntityException {
+  constructor(
+    reason = 'It is damaged, or is not a JPEG, PNG, WebP or HEIC file.',
+  ) {
+    super(`The picture can't be used. ${reason}`);
+  }
+}
+
+function refuse() {
+  throw new BadPictureException();
+}
+
+export const contentTypeOf = bytes =>
+  bytes.toString('latin1', 0, 4) === 'RIFF' ? 'image/webp' : 'image/jpeg';
+
+/** Decodes and encodes pictures. */
+@Injectable()
+@Dependencies(HeicDecoder)
+export class Images {
+  constructor(heic) {
+    this.heic = heic;
+  }
+
+  /** A picture file's bytes as an upright sharp image. */
+  async open(bytes) {
+    const { width, height, compression, icc } = await sharp(bytes, {
+      limitInputPixels: false,
+    })
+      .metadata()
+      .catch(refuse);
+    if (width * height > MAX_PICTURE_PIXELS) {
+      throw new BadPictureException(TOO_MANY_PIXELS);
+    }
+    // Old cameras wrote flawed files, and half a photo is better than none.
+    return compression === 'hevc'
+      ? this.heic.open(bytes, icc).catch(refuse)
+      : sharp(bytes, { autoOrient: true, failOn: 'none' });
+  }
+
+  /**
+   * JPEG, or WebP where there is transparency, at most `width` wide. sharp
+   * converts it to sRGB and leaves out all metadata, the place taken included.
+   */
+  async encode(image, width) {
+    const { hasAlpha } = await image.metadata();
+    const height = Math.min(width * MAX_HEIGHT_IN_WIDTHS, MAX_HEIGHT_PX);
+    const fitted = image.resize({
+      width,
+      height,
+      fit: 'inside',
+      withoutEnlargement: true,
+    });
+    const encoded = hasAlpha
+      ? fitted.webp({ quality: 88, effort: 2 })
+      : fitted.jpeg({ quality: 84 });
+    return encoded.toBuffer().catch(refuse);
+  }
+
+  /** The picture's blurred placeholder, in base64. */
+  async thumbhashOf(bytes) {
+    const { data, info } = await sharp(bytes)
+      .resize(THUMBHASH_PX, THUMBHASH_PX, { fit: 'inside' })
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString(
+      'base64',
+    );
+  }
+}

@@ -1,0 +1,93 @@
+import { buffer } from 'node:stream/consumers';
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import { Locations } from '../locations/locations';
+import { FileMissingError } from '../locations/sourceLocation';
+import { audioHeaderOf, videoHeaderOf } from '../reading/describe/readers';
+import { fileTypeOf } from '../reading/fileTypes';
+import { MAX_PICTURE_BYTES, revisionOf } from '../reading/pictures';
+import { UnreadableFile } from '../reading/unreadableFile';
+import { ArtworkRepository } from './artwork.repository';
+import { Frames } from './frames';
+import { BadPictureException, Images } from './images';
+import { Uploads } from './uploads';
+
+const KINDS_WITH_FRAMES = ['movie', 'series', 'episode', 'extra', 'homevideo'];
+
+async function readCover(location, { path, revision }) {
+  const { size } = await location.stat(path);
+  const open = async () => ({
+    ffmpegInput: await location.ffmpegInput(path),
+    read: async (start, length) =>
+      buffer(await location.read(path, { start, end: start + length - 1 })),
+    close() {},
+  });
+  const headerOf = fileTypeOf(path) === 'audio' ? audioHeaderOf : videoHeaderOf;
+  const { cover } = await headerOf({ open, file: { path, size } }).catch(
+    error => {
+      throw error instanceof UnreadableFile ? new BadPictureException() : error;
+    },
+  );
+  // Other files share this revision, so another cover must not be kept under it.
+  if (!cover || revisionOf(cover) !== revision) {
+    throw new NotFoundException('That picture is no longer in the file.');
+  }
+  return cover;
+}
+
+/** Opens a picture at its full size, from wherever it is. */
+@Injectable()
+@Dependencies(ArtworkRepository, Locations, Frames, Images, Uploads)
+export class Originals {
+  constructor(repository, locations, frames, images, uploads) {
+    this.repository = repository;
+    this.locations = locations;
+    this.frames = frames;
+    this.images = images;
+    this.uploads = uploads;
+  }
+
+  /**
+   * `{ image, isStandIn }`, with a sharp image. A video whose poster is damaged
+   * shows a frame. So does one whose poster is gone, but only as a stand-in.
+   */
+  async open(item, picture, options) {
+    if (picture.from === 'frame') {
+      return { image: await this.#frameOf(item, picture, options) };
+    }
+    try {
+      return {
+        image: await this.images.open(await this.#bytesOf(item, picture)),
+      };
+    } catch (error) {
+      const isGone = error instanceof FileMissingError;
+      const isUseless = isGone || error instanceof BadPictureException;
+      if (!isUseless || !KINDS_WITH_FRAMES.includes(item.kind)) {
+        throw error;
+      }
+      return {
+        image: await this.#frameOf(item, picture, options),
+        isStandIn: isGone,
+      };
+    }
+  }
+
+  async #bytesOf({ sourceId }, picture) {
+    if (picture.from === 'upload') {
+      return this.uploads.read(picture);
+    }
+    const location = await this.locations.of(sourceId);
+    return picture.from === 'embedded'
+      ? readCover(location, picture)
+      : location.readAll(picture.path, { maxBytes: MAX_PICTURE_BYTES });
+  }
+
+  async #frameOf(item, { path }, options) {
+    const file =
+      (await this.repository.fileAt(item.sourceId, path)) ??
+      (await this.repository.firstFileOf(item.id));
+    if (!file) {
+      throw new FileMissingError(path);
+    }
+    return this.frames.best(file, options);
+  }
+}

@@ -1,0 +1,124 @@
+import os from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
+import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
+import { ArtworkCache } from './artworkCache';
+import { Images } from './images';
+import { Originals } from './originals';
+
+const ORIGINALS_AT_ONCE = Math.min(4, Math.max(3, os.availableParallelism()));
+// After this, a sleeping drive keeps nobody waiting who can have a smaller copy.
+const PATIENCE_MS = 8000;
+
+/** The narrowest width on the ladder that is wide enough. */
+const rungFor = width =>
+  ARTWORK_WIDTHS_PX.find(rung => rung >= width) ?? ARTWORK_WIDTHS_PX.at(-1);
+
+/** Pictures at the ladder's widths, each made once however many ask for it. */
+@Injectable()
+@Dependencies(ArtworkCache, Originals, Images)
+export class Renditions {
+  #underWay = new Map();
+  // A queue for each source, so that a hung share holds up no other.
+  #queueBySource = new Map();
+  #stopping = new AbortController();
+
+  constructor(cache, originals, images) {
+    this.cache = cache;
+    this.originals = originals;
+    this.images = images;
+  }
+
+  onModuleDestroy() {
+    this.#stopping.abort();
+  }
+
+  /** `{ bytes, isStandIn }` of one of an item's pictures. */
+  make(item, picture, width, { isBackground = false } = {}) {
+    const rung = rungFor(width);
+    const key = `${picture.revision}-${rung}`;
+    if (!this.#underWay.has(key)) {
+      const work = this.#find(item, picture, rung, isBackground);
+      this.#underWay.set(
+        key,
+        work.finally(() => this.#underWay.delete(key)),
+      );
+    }
+    return this.#underWay.get(key);
+  }
+
+  /** Like `make`, but where the original is away a smaller copy stands in. */
+  async makeOrStandIn(item, picture, width) {
+    const made = this.make(item, picture, width);
+    const inTime = await Promise.race([
+      made.catch(() => null),
+      sleep(PATIENCE_MS, null, { ref: false }),
+    ]);
+    return inTime ?? (await this.standIn(picture.revision)) ?? made;
+  }
+
+  /** The picture at this width if it has been made before, or null. */
+  async cached(revision, width) {
+    const bytes = await this.cache.get(revision, rungFor(width));
+    return bytes && { bytes, isStandIn: false };
+  }
+
+  /** The widest copy that has been made before, or null. */
+  async standIn(revision) {
+    const bytes = await this.#firstCached(
+      revision,
+      ARTWORK_WIDTHS_PX.toReversed(),
+    );
+    return bytes && { bytes, isStandIn: true };
+  }
+
+  async #find(item, picture, rung, isBackground) {
+    const cached = await this.cached(picture.revision, rung);
+    if (cached) {
+      return cached;
+    }
+    const made =
+      (await this.#fromWiderCopy(picture, rung)) ??
+      (await this.#fromOriginal(item, picture, rung, isBackground));
+    if (!made.isStandIn) {
+      await this.cache.put(picture.revision, rung, made.bytes);
+    }
+    return made;
+  }
+
+  async #fromWiderCopy({ revision }, rung) {
+    const widerRungs = ARTWORK_WIDTHS_PX.filter(other => other > rung);
+    const wider = await this.#firstCached(revision, widerRungs);
+    return (
+      wider && {
+        bytes: await this.images.encode(await this.images.open(wider), rung),
+      }
+    );
+  }
+
+  #fromOriginal(item, picture, rung, isBackground) {
+    if (!this.#queueBySource.has(item.sourceId)) {
+      this.#queueBySource.set(item.sourceId, pLimit(ORIGINALS_AT_ONCE));
+    }
+    return this.#queueBySource.get(item.sourceId)(async () => {
+      const { signal } = this.#stopping;
+      signal.throwIfAborted();
+      const { image, isStandIn } = await this.originals.open(item, picture, {
+        signal,
+        isBackground,
+      });
+      return { bytes: await this.images.encode(image, rung), isStandIn };
+    });
+  }
+
+  async #firstCached(revision, rungs) {
+    for (const rung of rungs) {
+      const bytes = await this.cache.get(revision, rung);
+      if (bytes) {
+        return bytes;
+      }
+    }
+    return null;
+  }
+}

@@ -1,0 +1,16 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+/** Writes a file so that no reader ever finds half of it. */
+export async function writeWhole(file, bytes, { flush = false } = {}) {
+  const draft = path.join(path.dirname(file), `${randomUUID()}.new`);
+  await fs.mkdir(path.dirname(file), { recursive: true });
+  try {
+    await fs.writeFile(draft, bytes, { flush });
+    await fs.rename(draft, file);
+  } catch (error) {
+    await fs.rm(draft, { force: true });
+    throw error;
+  }
+}
