@@ -17,18 +17,21 @@ function textsOf(item, field = 'all') {
 }
 
 export function searchRoutes({ route, state }) {
-  route('GET /search', ({ profile, query: { q, field } }) => {
+  route('GET /search', ({ profile, query }) => {
+    const { q, field, limit = 20 } = query;
     const isMatch = text => text.toLowerCase().includes(q.toLowerCase());
     const found = state.items.flatMap(item => {
       const text = textsOf(item, field).find(isMatch);
       const matched = text === item.title ? undefined : text;
       return text ? [{ ...presentItem(state, profile, item), matched }] : [];
     });
-    const kinds = [...new Set(found.map(item => item.kind))];
+    const kinds = [...new Set(found.map(item => item.kind))].filter(
+      kind => !query.kind || kind === query.kind,
+    );
     return {
       groups: kinds.map(kind => ({
         kind,
-        items: found.filter(item => item.kind === kind),
+        items: found.filter(item => item.kind === kind).slice(0, limit),
       })),
     };
   });

@@ -1,4 +1,4 @@
-/** `{ groups: [{ kind, items }] }` for the words in `query`, looked for in `field`. */
-export function fetchSearch(client, { query, field }, { signal }) {
-  return client.get('search', { params: { q: query, field }, signal });
+/** `{ groups: [{ kind, items }], isComplete }` for `{ query, field, kind?, limit? }`. */
+export function fetchSearch(client, { query, ...scope }, { signal }) {
+  return client.get('search', { params: { q: query, ...scope }, signal });
 }

@@ -5,6 +5,7 @@ import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { NoMedia } from '../components/library/NoMedia';
 import { TabPage } from '../components/nav/TabPage';
 import { ViewStates } from '../components/ui/ViewStates';
+import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useServerView } from '../hooks/useServerView';
 import { isHomeEmpty } from '../lib/homeRules';
 
@@ -12,6 +13,7 @@ export default function HomeScreen() {
   const home = useServerView('home', (client, signal) =>
     fetchHome(client, { signal }),
   );
+  useRefreshOnReturn('home');
 
   return (
     <TabPage onRefresh={home.refresh}>

@@ -3,9 +3,11 @@ import { LibrarySegment } from '../components/library/LibrarySegment';
 import { segments } from '../components/library/segments';
 import { ChipRow } from '../components/ui/ChipRow';
 import { useProfileValue } from '../hooks/useProfileValue';
+import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { space } from '../theme/tokens';
 
 export default function LibraryScreen() {
+  useRefreshOnReturn('library:');
   const [chosenKind, chooseKind] = useProfileValue('librarySegment');
   const segment =
     segments.find(({ kind }) => kind === chosenKind) ?? segments[0];

@@ -1,4 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { layout, space } from '../../theme/tokens';
 import { maxFontScale } from '../../theme/type';
 import { ItemRow } from '../media/ItemRow';
@@ -8,21 +13,22 @@ import { Tile } from '../media/Tile';
 import { TileSkeleton } from '../media/TileSkeleton';
 
 const TILE_WORDS_HEIGHT = 60;
+const ROW_WORDS_HEIGHT = 80;
 
-/**
- * One line of the Library's grid. An item that has not arrived is undefined,
- * and the line is as tall without it as with it, so that nothing shifts.
- */
+function useLineHeight({ fixed, words }) {
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), maxFontScale.content);
+  return PixelRatio.roundToNearestPixel(fixed + words * scale);
+}
+
+/** One line of the Library's grid. An item that has not arrived is undefined. */
 export function GridLine({ items, shape, tileWidth }) {
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    maxFontScale.content,
-  );
-  const minHeight =
-    heightOf(shape, tileWidth) + TILE_WORDS_HEIGHT * fontScale + space.md;
-
+  const height = useLineHeight({
+    fixed: heightOf(shape, tileWidth) + space.md,
+    words: TILE_WORDS_HEIGHT,
+  });
   return (
-    <View style={[styles.tiles, { minHeight }]}>
+    <View style={[styles.tiles, { height }]}>
       {items.map((item, column) =>
         item ? (
           <Tile key={column} item={item} shape={shape} width={tileWidth} />
@@ -36,10 +42,15 @@ export function GridLine({ items, shape, tileWidth }) {
 
 /** One line of the Library's list, which keeps its button clear of the scrubber. */
 export function ListLine({ items: [item], shape, hasScrubber }) {
-  return item ? (
-    <ItemRow item={item} style={hasScrubber && styles.besideScrubber} />
-  ) : (
-    <ItemRowSkeleton shape={shape} />
+  const height = useLineHeight({ fixed: space.xxs, words: ROW_WORDS_HEIGHT });
+  return (
+    <View style={[styles.row, { height }]}>
+      {item ? (
+        <ItemRow item={item} style={hasScrubber && styles.besideScrubber} />
+      ) : (
+        <ItemRowSkeleton shape={shape} />
+      )}
+    </View>
   );
 }
 
@@ -48,6 +59,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: layout.tileGap,
     paddingHorizontal: layout.pageEdge,
+    overflow: 'hidden',
   },
+  row: { justifyContent: 'center' },
   besideScrubber: { paddingRight: space.huge },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLibraryChoices } from '../../hooks/useLibraryChoices';
 import { useLibraryFacets } from '../../hooks/useLibraryFacets';
@@ -6,9 +6,9 @@ import { useLibraryItems } from '../../hooks/useLibraryItems';
 import { useServices } from '../../hooks/useServices';
 import { aboutKind } from '../../lib/itemKinds';
 import { useGrid } from '../media/useGrid';
-import { TabListPage } from '../nav/TabListPage';
 import { useContentInsets } from '../nav/useContentInsets';
 import { ViewError } from '../ui/ViewError';
+import { EvenLineList } from './EvenLineList';
 import { LetterScrubber } from './LetterScrubber';
 import { LibraryEmpty } from './LibraryEmpty';
 import { GridLine, ListLine } from './LibraryLine';
@@ -16,9 +16,6 @@ import { LibraryTools } from './LibraryTools';
 
 const SKELETON_COUNT = 12;
 const SCRUBBER_FROM_COUNT = 16;
-const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
-
-const countTo = length => Array.from({ length }, (_, index) => index);
 
 /**
  * Every item of a segment, under `header`. The list is as long as the whole
@@ -40,20 +37,15 @@ export function LibrarySegment({ segment, header }) {
   const { columns, tileWidth } = useGrid(shape);
   const perLine = isList ? 1 : columns;
   const count = firstPage.isLoading ? SKELETON_COUNT : total;
-  const lines = useMemo(
-    () => countTo(Math.ceil(count / perLine)),
-    [count, perLine],
-  );
   const letters = facets.data?.letters ?? [];
   const hasScrubber =
     sort === 'title' && total >= SCRUBBER_FROM_COUNT && letters.length > 1;
 
-  function renderLine({ item: line }) {
+  function renderLine(line) {
     const Line = isList ? ListLine : GridLine;
     const start = line * perLine;
-    const items = countTo(Math.min(perLine, count - start)).map(column =>
-      itemAt(start + column),
-    );
+    const length = Math.min(perLine, count - start);
+    const items = Array.from({ length }, (_, column) => itemAt(start + column));
     return (
       <Line
         items={items}
@@ -65,27 +57,22 @@ export function LibrarySegment({ segment, header }) {
   }
 
   const followScroll = useCallback(
-    ({ viewableItems: [first] }) => first && lookAt(first.index * perLine),
+    line => lookAt(line * perLine),
     [lookAt, perLine],
   );
 
   function jumpTo(offset) {
     lookAt(offset);
-    list.current.scrollToIndex({
-      index: Math.floor(offset / perLine),
-      viewOffset: -top,
-    });
+    list.current.jumpTo(Math.floor(offset / perLine));
   }
 
   return (
-    <TabListPage
-      key={isList ? 'list' : `grid of ${columns}`}
-      listRef={list}
-      data={lines}
-      keyExtractor={String}
-      renderItem={renderLine}
-      viewabilityConfig={AS_SOON_AS_SEEN}
-      onViewableItemsChanged={followScroll}
+    <EvenLineList
+      key={isList ? 'list' : `grid of ${columns} × ${tileWidth}`}
+      ref={list}
+      lineCount={Math.ceil(count / perLine)}
+      renderLine={renderLine}
+      onLineInView={followScroll}
       onRefresh={() => views.invalidate('library:')}
       ListHeaderComponent={
         <>
@@ -106,7 +93,7 @@ export function LibrarySegment({ segment, header }) {
       {pageInView !== firstPage && (
         <ViewError view={pageInView} style={[styles.floating, { top }]} />
       )}
-    </TabListPage>
+    </EvenLineList>
   );
 }
 

@@ -1,66 +1,39 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { factsOf } from '../../lib/describeItem';
+import { FIRST_RESULT_COUNT, useMoreResults } from '../../hooks/useSearch';
 import { aboutKind } from '../../lib/itemKinds';
-import { splitByMatch } from '../../lib/searchRules';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
-import { ItemRow } from '../media/ItemRow';
 import { SectionHeading } from '../ui/SectionHeading';
-import { Txt } from '../ui/Txt';
+import { ViewError } from '../ui/ViewError';
+import { ResultRow } from './ResultRow';
 
-const FOLDED_COUNT = 4;
+const COUNT_BESIDE_OTHERS = 4;
 
-function Highlighted({ text, query, variant }) {
-  return splitByMatch(text, query).map((part, index) =>
-    part.isMatch ? (
-      <Txt key={index} variant={variant} color="brand">
-        {part.text}
-      </Txt>
-    ) : (
-      part.text
-    ),
-  );
-}
-
-/** The results of one kind. Beside other groups, it starts with only its best few. */
-export function ResultGroup({ kind, items, query, isAlone, onOpen }) {
+/** The best results of one kind, and more of them on request. */
+export function ResultGroup({ kind, items, query, field, isAlone, onOpen }) {
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const isFolded = !isAlone && !isUnfolded && items.length > FOLDED_COUNT;
+  const serverHasMore = items.length >= FIRST_RESULT_COUNT;
+  const more = useMoreResults(
+    { query, field, kind },
+    isUnfolded && serverHasMore,
+  );
+  const best = isAlone ? items : items.slice(0, COUNT_BESIDE_OTHERS);
+  const shown = isUnfolded ? more.data ?? items : best;
+  const canUnfold =
+    !isUnfolded && (serverHasMore || best.length < items.length);
   const unfold = { label: 'Show more', onPress: () => setIsUnfolded(true) };
 
   return (
     <View style={styles.group}>
       <SectionHeading
         title={aboutKind(kind).heading}
-        action={isFolded ? unfold : undefined}
+        action={canUnfold && unfold}
         style={styles.heading}
       />
-      {(isFolded ? items.slice(0, FOLDED_COUNT) : items).map(item => {
-        const facts = factsOf(item);
-        const caption = facts.includes(item.matched ?? '')
-          ? facts
-          : joinFacts(item.matched, facts);
-        return (
-          <ItemRow
-            key={item.id}
-            item={item}
-            name={
-              <Highlighted variant="itemName" text={item.title} query={query} />
-            }
-            caption={
-              caption && (
-                <Highlighted
-                  variant="supporting"
-                  text={caption}
-                  query={query}
-                />
-              )
-            }
-            onPress={onOpen}
-          />
-        );
-      })}
+      <ViewError view={more} />
+      {shown.map(item => (
+        <ResultRow key={item.id} item={item} query={query} onOpen={onOpen} />
+      ))}
     </View>
   );
 }

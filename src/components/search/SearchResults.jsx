@@ -4,17 +4,22 @@ import { EmptyState } from '../ui/EmptyState';
 import { ViewStates } from '../ui/ViewStates';
 import { ResultGroup } from './ResultGroup';
 
-function NoResults({ query, field, onWiden }) {
+function hintFor({ field, isComplete = true }) {
+  if (!isComplete) {
+    return 'Your server is still reading new files. Try again in a moment.';
+  }
+  return field === 'all'
+    ? 'Check the spelling, or try fewer words.'
+    : `This search looked only at the ${field}.`;
+}
+
+function NoResults({ query, field, isComplete, onWiden }) {
   const isNarrowed = field !== 'all';
   return (
     <EmptyState
       icon={SearchX}
       title={`Nothing found for “${query}”`}
-      hint={
-        isNarrowed
-          ? `This search looked only at the ${field}.`
-          : 'Check the spelling, or try fewer words.'
-      }
+      hint={hintFor({ field, isComplete })}
       action={
         isNarrowed ? { label: 'Search all', onPress: onWiden } : undefined
       }
@@ -31,10 +36,11 @@ export function SearchResults({ view, onOpen, onWiden }) {
       isEmpty={({ groups }) => groups.length === 0}
       empty={<NoResults {...view.data} onWiden={onWiden} />}
     >
-      {({ groups, query }) =>
+      {({ groups, query, field }) =>
         groups.map(({ kind, items }) => (
           <ResultGroup
-            key={kind}
+            key={`${kind}:${field}:${query}`}
+            field={field}
             kind={kind}
             items={items}
             query={query}

@@ -1,0 +1,38 @@
+import { factsOf } from '../../lib/describeItem';
+import { splitByMatch } from '../../lib/searchRules';
+import { joinFacts } from '../../utils/formatText';
+import { ItemRow } from '../media/ItemRow';
+import { Txt } from '../ui/Txt';
+
+function Highlighted({ text, query, variant }) {
+  return splitByMatch(text, query).map((part, index) =>
+    part.isMatch ? (
+      <Txt key={index} variant={variant} color="brand">
+        {part.text}
+      </Txt>
+    ) : (
+      part.text
+    ),
+  );
+}
+
+/** A result with the matching words picked out, and what matched if its title did not. */
+export function ResultRow({ item, query, onOpen }) {
+  const facts = factsOf(item);
+  const caption = joinFacts(
+    !facts.includes(item.matched) && item.matched,
+    facts,
+  );
+  return (
+    <ItemRow
+      item={item}
+      name={<Highlighted variant="itemName" text={item.title} query={query} />}
+      caption={
+        caption && (
+          <Highlighted variant="supporting" text={caption} query={query} />
+        )
+      }
+      onPress={onOpen}
+    />
+  );
+}

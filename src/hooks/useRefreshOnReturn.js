@@ -1,0 +1,18 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useServices } from './useServices';
+
+/** Reloads the views under `prefix` when the user comes back to a screen that stayed mounted. */
+export function useRefreshOnReturn(prefix) {
+  const { views } = useServices();
+  const hasBeenSeen = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (hasBeenSeen.current) {
+        views.invalidate(prefix);
+      }
+      hasBeenSeen.current = true;
+    }, [prefix, views]),
+  );
+}
