@@ -1,9 +1,7 @@
 import { PixelRatio } from 'react-native';
+import { ARTWORK_WIDTHS_PX } from '../../contract/artwork';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-
-// A few fixed widths let tiles of nearly one size share a cached picture.
-const WIDTHS_PX = [160, 240, 360, 480, 780, 1280, 1920];
 
 /** Where to fetch a picture that is drawn `width` points wide; null without a `url`. */
 export function useArtworkAddress(url, width) {
@@ -20,6 +18,7 @@ export function useArtworkAddress(url, width) {
   }
   const drawnPx = PixelRatio.getPixelSizeForLayoutSize(width);
   const widthPx =
-    WIDTHS_PX.find(step => step >= drawnPx) ?? Math.max(...WIDTHS_PX);
+    ARTWORK_WIDTHS_PX.find(step => step >= drawnPx) ??
+    Math.max(...ARTWORK_WIDTHS_PX);
   return `${address}${address.includes('?') ? '&' : '?'}width=${widthPx}`;
 }

@@ -25,15 +25,15 @@ function lengthOf(item) {
 export function tileCaptionOf(item, { isWide }) {
   const origin =
     item.caption || formatEpisode(item) || item.artist || item.year;
-  return joinFacts(origin, (isWide || !origin) && lengthOf(item));
+  return joinFacts(origin, isWide && remainingSecOf(item) && lengthOf(item));
 }
 
 /** The line under an item's own title: "Night Ferry · S2 E4 · 42 min". */
 export function factsOf(item) {
-  const episode = formatEpisode(item);
+  const year = item.kind !== 'track' && item.year;
   return joinFacts(
     item.seriesTitle ?? item.artist,
-    episode || item.year,
+    formatEpisode(item) || year,
     lengthOf(item),
   );
 }
