@@ -1,4 +1,3 @@
-import crypto from 'node:crypto';
 import {
   ConflictException,
   Dependencies,
@@ -9,6 +8,7 @@ import {
 import { Tickets } from '../access/tickets';
 import { Locations } from '../locations/locations';
 import { MediaService } from '../media/media.service';
+import { revisionOf } from '../media/versions';
 import {
   masterPlaylist,
   mediaPlaylist,
@@ -24,9 +24,6 @@ import { ViewingAids } from './viewingAids';
 export const MEDIA_TICKET = 'media';
 
 const WHOLE_FILE = { method: 'direct', quality: 'original' };
-
-const revisionOf = ({ files }) =>
-  crypto.hash('sha1', files.map(file => file.revision).join()).slice(0, 12);
 
 function required(value) {
   if (!value) {

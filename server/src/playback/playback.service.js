@@ -8,41 +8,11 @@ import { Sessions } from '../streaming/sessions';
 import { Streams } from '../streaming/streams';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
-import { whatIsSent } from './ladder';
-import { extensionOf, mediaTypeOf, PLAYLIST_TYPE } from './mediaTypes';
+import { describeChoice } from './describeChoice';
 import { ViewingAids } from './viewingAids';
 
 /** What /stream promises: segments of H.264 and AAC, and never a whole file. */
 const PLAIN_HLS_PLAYER = device.parse({ containers: [], audio: ['aac'] });
-
-function describeAudio({ audio }, plan) {
-  const audioTracks = audio.map(track => {
-    const { index, lang, title, codec, channels, isDefault } = track;
-    return { id: `${index}`, lang, title, codec, channels, isDefault };
-  });
-  return { audioTracks, audioTrackId: audioTracks[plan.audioNo]?.id ?? null };
-}
-
-function describeChoice({ version, plan, rungs, originalBlockedBy }, folder) {
-  const [file] = version.files;
-  const isDirect = plan.method === 'direct';
-  const name = isDirect ? `original.${extensionOf(file)}` : 'master.m3u8';
-  const { width, height } = whatIsSent(version, plan);
-  return {
-    url: `${folder}/${name}`,
-    contentType: isDirect ? mediaTypeOf(file.probe) : PLAYLIST_TYPE,
-    segmentFormat: plan.segmentFormat ?? null,
-    method: plan.method,
-    quality: plan.quality,
-    rungs,
-    originalBlockedBy,
-    versionId: version.id,
-    durationSec: version.durationSec,
-    width,
-    height,
-    ...describeAudio(file.probe, plan),
-  };
-}
 
 /** Decides how an item will be played, and sets that going. */
 @Injectable()
@@ -70,7 +40,7 @@ export class PlaybackService {
     return {
       sessionId,
       ...describeChoice(choice, folder),
-      ...(await this.aids.describe(viewer, itemId, choice.version)),
+      ...this.aids.describe(viewer, itemId, choice.version),
     };
   }
 

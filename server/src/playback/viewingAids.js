@@ -1,14 +1,37 @@
-import { Injectable } from '@nestjs/common';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { markersOf } from '../intros/markersOf';
+import { chaptersOf } from '../media/versions';
+import { Previews } from '../previews/previews';
+import { SubtitleTracks } from '../subtitles/subtitleTracks';
 
+/** What a player shows besides the video: subtitles, chapters and previews. */
 @Injectable()
+@Dependencies(SubtitleTracks, Previews)
 export class ViewingAids {
-  async describe() {
-    return {};
+  constructor(subtitles, previews) {
+    this.subtitles = subtitles;
+    this.previews = previews;
   }
-  textSubtitles() {
-    return [];
+
+  /** Lists them for a playback that is starting, and has them made ready. */
+  describe(viewer, itemId, version) {
+    this.subtitles.prepare(version);
+    return {
+      subtitleTracks: this.subtitles.list(viewer, itemId, version),
+      chapters: chaptersOf(version),
+      ...markersOf(version),
+      previews: this.previews.describe(viewer, itemId, version),
+    };
   }
-  pictureSubtitleParts() {
-    return null;
+
+  textSubtitles(viewer, itemId, version) {
+    const tracks = this.subtitles.list(viewer, itemId, version);
+    return tracks.filter(track => !track.isPicture);
+  }
+
+  /** Where each file has a track to burn in, or null for any other track. */
+  pictureSubtitleParts(version, trackId) {
+    const track = trackId && this.subtitles.find(version, trackId);
+    return track?.isPicture ? track.parts : null;
   }
 }

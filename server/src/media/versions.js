@@ -1,0 +1,15 @@
+import crypto from 'node:crypto';
+
+/** Changes whenever any of a version's files does. Safe as a file name. */
+export const revisionOf = ({ files }) =>
+  crypto.hash('sha1', files.map(file => file.revision).join()).slice(0, 20);
+
+/** An opened version's `{ startSec, endSec, title }`, by the item's clock. */
+export const chaptersOf = ({ files }) =>
+  files.flatMap(({ probe, offsetSec }) =>
+    (probe?.chapters ?? []).map(({ startSec, endSec, title }) => ({
+      startSec: offsetSec + startSec,
+      endSec: offsetSec + endSec,
+      title,
+    })),
+  );

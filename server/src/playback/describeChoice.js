@@ -1,0 +1,39 @@
+import {
+  languageName,
+  languageTag,
+  UNKNOWN_LANGUAGE,
+} from '../subtitles/languages';
+import { whatIsSent } from './ladder';
+import { extensionOf, mediaTypeOf, PLAYLIST_TYPE } from './mediaTypes';
+
+function describeAudio(track) {
+  const { index, title, codec, channels, isDefault } = track;
+  const lang = languageTag(track.lang) ?? UNKNOWN_LANGUAGE;
+  const name = languageName(lang);
+  return { id: `${index}`, lang, name, title, codec, channels, isDefault };
+}
+
+/** A decision as the app is told it. `folder` is its signed address. */
+export function describeChoice(choice, folder) {
+  const { version, plan, rungs, originalBlockedBy } = choice;
+  const [file] = version.files;
+  const isDirect = plan.method === 'direct';
+  const name = isDirect ? `original.${extensionOf(file)}` : 'master.m3u8';
+  const { width, height } = whatIsSent(version, plan);
+  const audioTracks = file.probe.audio.map(describeAudio);
+  return {
+    url: `${folder}/${name}`,
+    contentType: isDirect ? mediaTypeOf(file.probe) : PLAYLIST_TYPE,
+    segmentFormat: plan.segmentFormat ?? null,
+    method: plan.method,
+    quality: plan.quality,
+    rungs,
+    originalBlockedBy,
+    versionId: version.id,
+    durationSec: version.durationSec,
+    width,
+    height,
+    audioTracks,
+    audioTrackId: audioTracks[plan.audioNo]?.id ?? null,
+  };
+}
