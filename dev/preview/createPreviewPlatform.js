@@ -1,3 +1,4 @@
+import { createStore } from '../../src/lib/createStore';
 import { createEmitter } from '../../src/platform/createEmitter';
 import { createTransfers } from '../../src/platform/createTransfers';
 import { createAudio } from './standIns/audio';
@@ -58,6 +59,8 @@ export async function createPreviewPlatform({ serverUrl }) {
     transfers: createTransfers({ files, fetchToFile }),
     notifications,
     haptics: STILL_HAPTICS,
+    // A page can't tell whether a screen reader is on.
+    screenReader: createStore(false),
     links: {
       initial: async () => new URLSearchParams(location.search).get('link'),
       subscribe: links.subscribe,

@@ -12,6 +12,7 @@ import { links } from './links';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { randomBytes } from './randomBytes';
+import { createScreenReader } from './screenReader';
 import { secrets } from './secrets';
 import { videoCapabilities } from './videoCapabilities';
 import { VideoView } from './VideoView';
@@ -38,6 +39,7 @@ export function createPhonePlatform() {
     transfers: createTransfers({ files, fetchToFile }),
     notifications: createNotifications(),
     haptics,
+    screenReader: createScreenReader(),
     links,
   };
 }

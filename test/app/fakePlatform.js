@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createStore } from '../../src/lib/createStore';
 import { createFakeAudio } from './fakes/audio';
 import { createFakeCast } from './fakes/cast';
 import { createFakeDiscovery } from './fakes/discovery';
@@ -37,6 +38,7 @@ export function createFakePlatform(overrides = {}) {
       success: jest.fn(),
       error: jest.fn(),
     },
+    screenReader: createStore(false),
     links: createFakeLinks(),
     ...overrides,
   };

@@ -23,7 +23,6 @@ const ignoreFailure = () => {};
  * - `prepare(request)` readies an `open`, and `close(stream)` ends one.
  * - `statusOf(stream)` ⇒ `{ isKeepingUp, problem }`.
  * - `measure(bytes)` ⇒ the link's bits a second, or null.
- * - `onRouteChange(listener)` → stop; it tells when the addresses are new.
  */
 export function serverSource(
   { client, transport, session },
@@ -53,7 +52,5 @@ export function serverSource(
       stopPlayback(client, stream.sessionId).catch(ignoreFailure),
     statusOf: stream => fetchPlaybackStatus(client, stream.sessionId),
     measure: bytes => measureThroughput(client, bytes),
-    onRouteChange: listener =>
-      transport.subscribe(({ link }) => link !== 'offline' && listener()),
   };
 }

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { findItem } from './library';
+
+const RUNGS = [
+  { quality: 'original', bitrate: 20_000_000, height: 1080 },
+  { quality: '1080p', bitrate: 8_000_000, height: 1080 },
+  { quality: '720p', bitrate: 4_000_000, height: 720 },
+  { quality: '480p', bitrate: 1_500_000, height: 480 },
+];
+
+const AUDIO_TRACKS = [
+  { id: '1', lang: 'en', name: 'English', channels: 2, isDefault: true },
+];
+
+function chooseRung(item, { device, quality, burnSubtitleId }) {
+  const isBlocked =
+    item.originalBlockedBy || burnSubtitleId || device?.video.length === 0;
+  const rungs = RUNGS.slice(isBlocked ? 1 : 0);
+  const rung = rungs.find(one => one.quality === quality) ?? rungs[0];
+  const method = rung.quality === 'original' ? 'direct' : 'transcode';
+  return { rungs, quality: rung.quality, method };
+}
+
+function tracksOf(item, request) {
+  const { audioTracks = AUDIO_TRACKS } = item;
+  const asked = audioTracks.find(track => track.id === request.audioTrackId);
+  return {
+    audioTracks,
+    audioTrackId: (asked ?? audioTracks[0]).id,
+    subtitleTracks: item.subtitleTracks.map(({ cues, ...track }) => ({
+      ...track,
+      url: cues ? `subtitles/${item.id}/${track.id}.vtt` : null,
+      cuesUrl: cues ? `subtitles/${item.id}/${track.id}.json` : null,
+    })),
+  };
+}
+
+/**
+ * Every video is 1080p and plays as it is. A test may give an item
+ * `originalBlockedBy`, `audioTracks`, `chapters`, and `cues` on its subtitles.
+ */
+export function playbackRoutes({ route, state }) {
+  route('POST /playback/:id', ({ params, body = {} }) => {
+    const item = findItem(state, params.id);
+    const { durationSec, introStartSec, introEndSec, creditsStartSec } = item;
+    const rung = chooseRung(item, body);
+    const sessionId = randomUUID();
+    const name = rung.method === 'direct' ? 'original.mp4' : 'master.m3u8';
+    return {
+      sessionId,
+      url: `media/${sessionId}/${name}`,
+      originalBlockedBy: item.originalBlockedBy ?? null,
+      width: 1920,
+      height: 1080,
+      durationSec,
+      introStartSec,
+      introEndSec,
+      creditsStartSec,
+      chapters: item.chapters ?? [],
+      previews: null,
+      ...rung,
+      ...tracksOf(item, body),
+    };
+  });
+
+  route('POST /playback/:id/prepare', () => {});
+  route('DELETE /playback/sessions/:id', () => {});
+  route('GET /playback/sessions/:id', () => ({
+    isKeepingUp: true,
+    speed: null,
+    problem: null,
+  }));
+  route('GET /throughput', () => '');
+
+  route('GET /subtitles/:itemId/:trackId.json', 'public', ({ params }) => {
+    const { subtitleTracks } = findItem(state, params.itemId);
+    return subtitleTracks.find(track => track.id === params.trackId).cues;
+  });
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { MenuRow } from '../../overlays/MenuRow';
+import { Sheet } from '../ui/Sheet';
+import { DisplayList } from './DisplayList';
+
+function BackToControls({ viewing }) {
+  const navigation = useNavigation();
+  const title = useStore(viewing.player.state, ({ item }) => item?.title);
+  function openControls() {
+    const { name, params } = viewing.route();
+    navigation.navigate(name, params);
+  }
+  return (
+    <MenuRow
+      icon={Play}
+      label="Open the controls"
+      reason={title}
+      onPress={openControls}
+    />
+  );
+}
+
+function Connected({ displayName, isOverPlayer }) {
+  const { platform, video } = useServices();
+  const viewing = useStore(video);
+  return (
+    <Sheet
+      title={`Casting to ${displayName ?? 'a display'}`}
+      subtitle={viewing ? undefined : 'Videos that you play show there.'}
+    >
+      {viewing && !isOverPlayer && <BackToControls viewing={viewing} />}
+      {viewing && isOverPlayer && (
+        <MenuRow
+          icon={Smartphone}
+          label="Play on this phone"
+          onPress={viewing.player.handBack}
+        />
+      )}
+      <MenuRow
+        icon={X}
+        label="Stop casting"
+        onPress={platform.cast.disconnect}
+      />
+    </Sheet>
+  );
+}
+
+/** Picks a display or, with one connected, offers the ways to leave it. */
+export function CastSheet({ isOverPlayer }) {
+  // Read once, so that the sheet does not change face as it slides away.
+  const [{ connection, displayName }] = useState(
+    useServices().platform.cast.current,
+  );
+  return connection === 'connected' ? (
+    <Connected displayName={displayName} isOverPlayer={isOverPlayer} />
+  ) : (
+    <Sheet
+      title="Cast to a display"
+      subtitle="It needs to be on the same Wi-Fi as this phone."
+    >
+      <DisplayList />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { useSetting } from '../../hooks/useSetting';
+import { radius, space } from '../../theme/tokens';
+import { Txt } from '../ui/Txt';
+import { subtitleOptionOf } from './subtitleStyles';
+
+const LINE_HEIGHT_RATIO = 1.3;
+
+/** A subtitle in the style from Settings. `scale` is 1 on a phone held sideways. */
+export function CueText({ scale = 1, children }) {
+  const [subtitleStyle] = useSetting('subtitleStyle');
+  const fontSize = subtitleOptionOf(subtitleStyle, 'size').fontSize * scale;
+  return (
+    <Txt
+      variant="itemName"
+      align="center"
+      compact
+      style={[
+        styles.cue,
+        { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO },
+        subtitleOptionOf(subtitleStyle, 'color').style,
+        subtitleOptionOf(subtitleStyle, 'backing').style,
+      ]}
+    >
+      {children}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: {
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair,
+    borderRadius: radius.thumbnail,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,39 @@
+import Sliders from 'lucide-react-native/icons/sliders-horizontal';
+import { useStore } from '../../hooks/useStore';
+import { ChoiceSheet } from '../../overlays/ChoiceSheet';
+import { openSheet } from '../../overlays/sheets';
+import { MenuButton } from './MenuButton';
+import { qualityNameOf, qualityOptionsOf } from './qualityOptions';
+
+/** A quality that this video lacks gives way to the nearest, so name what plays. */
+const shownQualityOf = ({ quality, stream }) =>
+  quality === 'auto' ? quality : stream?.quality ?? quality;
+
+function QualitySheet({ player }) {
+  const now = useStore(player.state);
+  return (
+    <ChoiceSheet
+      title="Quality"
+      options={now.stream ? qualityOptionsOf(now) : []}
+      value={shownQualityOf(now)}
+      onChoose={player.chooseQuality}
+    />
+  );
+}
+
+export function QualityButton({ player }) {
+  const quality = useStore(player.state, shownQualityOf);
+  const hasRungs = useStore(
+    player.state,
+    ({ stream }) => stream?.rungs.length > 0,
+  );
+  return (
+    <MenuButton
+      icon={Sliders}
+      label="Quality"
+      value={qualityNameOf(quality)}
+      disabled={!hasRungs}
+      onPress={() => openSheet(QualitySheet, { player }, { overMedia: true })}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
+import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { useTheme } from '../../theme/ThemeProvider';
+import { layout, space } from '../../theme/tokens';
+import { joinFacts } from '../../utils/formatText';
+import { IconButton } from '../ui/IconButton';
+import { Txt } from '../ui/Txt';
+import { CastButton } from './CastButton';
+import { useCast } from './useCast';
+import { useIsNarrow } from './useIsNarrow';
+
+function PhoneButtons({ player }) {
+  const { AirPlayButton } = useServices().platform.video;
+  const { colors } = useTheme();
+  const isFilling = useStore(player.state, ({ fit }) => fit === 'cover');
+  const hasStarted = useStore(player.state, now => now.hasStarted);
+  return (
+    <>
+      {AirPlayButton && (
+        <AirPlayButton color={colors.textMain} style={styles.airPlay} />
+      )}
+      <IconButton
+        icon={PictureInPicture}
+        label="Picture in picture"
+        disabled={!hasStarted}
+        onPress={() => player.viewRef.current?.enterPictureInPicture()}
+      />
+      <IconButton
+        icon={isFilling ? Minimize : Maximize}
+        label={isFilling ? 'Fit to screen' : 'Fill screen'}
+        onPress={() => player.setFit(isFilling ? 'contain' : 'cover')}
+      />
+    </>
+  );
+}
+
+/** Close, the `title` over its `caption`, and the places where the picture can go. */
+export function TopBar({ player, title, caption, onClose }) {
+  const isNarrow = useIsNarrow();
+  const isCasting = useStore(player.state, now => now.isCasting);
+  const displayName = useCast(now => now.displayName);
+  const facts = joinFacts(
+    caption,
+    isCasting && `Playing on ${displayName ?? 'the display'}`,
+  );
+  const titles = (
+    <View style={styles.titles}>
+      {Boolean(title) && (
+        <Txt role="heading" variant="headingSmall" numberOfLines={1} compact>
+          {title}
+        </Txt>
+      )}
+      {facts !== '' && (
+        <Txt variant="supporting" numberOfLines={isNarrow ? 2 : 1} compact>
+          {facts}
+        </Txt>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <View style={styles.row}>
+        <IconButton icon={X} label="Close" glyphSize={24} onPress={onClose} />
+        <View style={styles.middle}>{!isNarrow && titles}</View>
+        <CastButton overMedia />
+        {!isCasting && <PhoneButtons player={player} />}
+      </View>
+      {isNarrow && titles}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: layout.controlHeight,
+  },
+  middle: { flex: 1 },
+  titles: { paddingHorizontal: space.md },
+  airPlay: { width: layout.minTarget, height: layout.minTarget },
+});

@@ -1,0 +1,96 @@
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStore } from '../../hooks/useStore';
+import { COUNTDOWN_SEC } from '../../lib/upNext';
+import { MEDIA_SCRIM } from '../../theme/themes';
+import { iconSize, radius, space } from '../../theme/tokens';
+import { formatEpisode, joinSpoken } from '../../utils/formatText';
+import { Artwork } from '../media/Artwork';
+import { Disc } from '../ui/Disc';
+import { Frosted } from '../ui/Frosted';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Press } from '../ui/Press';
+import { ProgressRing } from '../ui/ProgressRing';
+import { Txt } from '../ui/Txt';
+
+const CARD_WIDTH = 320;
+const HEADINGS = {
+  countdown: 'Up next',
+  offer: 'Up next',
+  stillWatching: 'Still watching?',
+};
+
+function Card({ upNext, prompt, next }) {
+  const secondsLeft = useStore(upNext, now => now.secondsLeft);
+  const width = Math.min(
+    CARD_WIDTH,
+    useWindowDimensions().width - 2 * space.xl,
+  );
+  const isCounting = prompt === 'countdown';
+  const glyph = <Icon icon={Play} size={iconSize.small} filled />;
+  useAnnouncement(joinSpoken(HEADINGS[prompt], next.title));
+
+  return (
+    <Frosted radius={radius.panel} style={[styles.card, { width }]}>
+      <Press
+        feedback="card"
+        label={`Play next, ${next.title}`}
+        onPress={upNext.playNext}
+        style={styles.episode}
+      >
+        <Artwork item={next} shape="still" width={96}>
+          <Disc aria-hidden size={36} fill={MEDIA_SCRIM}>
+            {isCounting ? (
+              <ProgressRing
+                size={36}
+                fraction={1 - secondsLeft / COUNTDOWN_SEC}
+              >
+                {glyph}
+              </ProgressRing>
+            ) : (
+              glyph
+            )}
+          </Disc>
+        </Artwork>
+        <View style={styles.words}>
+          <Txt variant="tileName" color="brand" compact>
+            {isCounting ? `Up next in ${secondsLeft} s` : HEADINGS[prompt]}
+          </Txt>
+          <Txt variant="itemName" numberOfLines={1} compact>
+            {next.title}
+          </Txt>
+          <Txt variant="caption" color="textMuted" compact>
+            {formatEpisode(next)}
+          </Txt>
+        </View>
+      </Press>
+      {isCounting && (
+        <IconButton
+          icon={X}
+          label="Cancel the countdown"
+          onPress={upNext.cancel}
+        />
+      )}
+    </Frosted>
+  );
+}
+
+/** The `next` episode, counting down or waiting for a tap. */
+export function UpNextCard({ upNext, next }) {
+  const prompt = useStore(upNext, now => now.prompt);
+  return prompt && next && <Card upNext={upNext} prompt={prompt} next={next} />;
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  episode: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  words: { flex: 1 },
+});

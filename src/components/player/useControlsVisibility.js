@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { sheetStore } from '../../overlays/sheets';
+
+const FADE_AFTER_MS = 3000;
+
+const isAtRest = ({ isPaused, phase }) => isPaused || phase === 'ended';
+const isRemote = ({ isCasting, isAirPlay }) => isCasting || isAirPlay;
+
+/**
+ * Whether the controls show. They fade three seconds after the last touch while
+ * a picture plays, and never for a screen reader or while they work a television.
+ */
+export function useControlsVisibility({ state, playhead }) {
+  const hasScreenReader = useStore(useServices().platform.screenReader);
+  const isPinned = useStore(state, isRemote) || hasScreenReader;
+  const isResting = useStore(state, isAtRest);
+  const hasStarted = useStore(state, now => now.hasStarted);
+  const isScrubbing = useStore(playhead, ({ scrubSec }) => scrubSec !== null);
+  const hasSheet = useStore(sheetStore, sheets => sheets.length > 0);
+  const [isWanted, setIsWanted] = useState(true);
+  const [touchCount, setTouchCount] = useState(0);
+  const mayFade = hasStarted && !isResting && !isScrubbing && !hasSheet;
+
+  useEffect(() => {
+    if (!mayFade) {
+      setIsWanted(true);
+    }
+  }, [mayFade]);
+
+  useEffect(() => {
+    const timer =
+      isWanted && mayFade && setTimeout(setIsWanted, FADE_AFTER_MS, false);
+    return () => clearTimeout(timer);
+  }, [isWanted, mayFade, touchCount]);
+
+  return {
+    isShown: isWanted || isPinned,
+    isScrubbing,
+    toggle: useCallback(() => setIsWanted(was => !was), []),
+    noteTouch: () => setTouchCount(count => count + 1),
+  };
+}

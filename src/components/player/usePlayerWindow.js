@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
+import { useStore } from '../../hooks/useStore';
+import { closeAllSheets } from '../../overlays/sheets';
+import { showToast } from '../../overlays/toasts';
+
+/** Null while the video's shape is unknown, so that the phone turns only once. */
+function orientationOf({ stream, isCasting }) {
+  if (isCasting) {
+    return 'default';
+  }
+  return stream && (stream.height > stream.width ? 'portrait_up' : 'landscape');
+}
+
+/** Turns the screen to suit the video, shows the player's notices and tidies its sheets. */
+export function usePlayerWindow({ state }) {
+  const navigation = useNavigation();
+  const orientation = useStore(state, orientationOf);
+
+  useLayoutEffect(() => {
+    if (orientation) {
+      navigation.setOptions({ orientation });
+    }
+  }, [navigation, orientation]);
+
+  useEffect(() => state.watch(({ notice }) => notice, showToast), [state]);
+  // A menu lists one programme's tracks and rungs, so it closes with it.
+  useEffect(
+    () =>
+      state.watch(
+        ({ item }) => item,
+        item => item || closeAllSheets(),
+      ),
+    [state],
+  );
+  useEffect(() => closeAllSheets, []);
+}

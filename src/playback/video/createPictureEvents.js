@@ -1,0 +1,56 @@
+import { isLoaded } from './playerState';
+
+const MOVING_FROM_SEC = 0.3;
+const MOVING_WITHIN_SEC = 5;
+
+/** Takes what the video view, or a Cast display, says of the picture. */
+export function createPictureEvents({ state, playhead, controls, recovery }) {
+  const isIn = phase => state.get().phase === phase;
+
+  function onFirstFrame() {
+    if (!isIn('loading')) {
+      return;
+    }
+    const { positionSec } = playhead.get();
+    const hasSought = positionSec !== state.get().media.startSec;
+    state.update({ phase: 'playing', hasStarted: true, isBuffering: false });
+    if (hasSought) {
+      controls.seek(positionSec);
+    }
+  }
+
+  function onProgress(progress) {
+    // Over AirPlay, or with sound alone, the clock runs and no frame is drawn.
+    const playedSec = progress.positionSec - state.get().media?.startSec;
+    if (playedSec > MOVING_FROM_SEC && playedSec < MOVING_WITHIN_SEC) {
+      onFirstFrame();
+    }
+    // Until then a player reports 0, which would lose the viewer's place.
+    if (isIn('playing')) {
+      playhead.follow(progress);
+    }
+  }
+
+  function onEnd() {
+    const { stream } = state.get();
+    if (isLoaded(state.get())) {
+      playhead.moveTo(stream.durationSec);
+    }
+    // Reaching the end may have begun the next programme already.
+    if (isLoaded(state.get())) {
+      state.update({ phase: 'ended' });
+    }
+  }
+
+  return {
+    onFirstFrame,
+    onProgress,
+    onEnd,
+    onError: recovery.onError,
+    onBuffering: isBuffering => state.update({ isBuffering }),
+    onPausedChange: isPaused => isIn('playing') && state.update({ isPaused }),
+    onPictureInPicture: isPictureInPicture =>
+      state.update({ isPictureInPicture }),
+    onAirPlay: isAirPlay => state.update({ isAirPlay }),
+  };
+}

@@ -1,0 +1,85 @@
+import { nextQuality, rungBelow, sampleBytesFor } from '../../lib/autoQuality';
+import { isWaiting } from './playerState';
+
+/** The viewer's choice of quality, and Auto's choice of rung. */
+export function createQuality({ services, state, recovery }) {
+  const tooSlowToConvert = new Set();
+  let samples = [];
+
+  state.watch(
+    ({ stream }) => stream,
+    () => {
+      samples = [];
+    },
+  );
+
+  function choose(quality) {
+    const playing = state.get().stream.quality;
+    if (quality === 'auto') {
+      state.update({ quality, autoQuality: playing });
+      return followLink({ sampleCount: 2 });
+    }
+    return quality === playing
+      ? state.update({ quality })
+      : recovery.change({ quality });
+  }
+
+  async function easeServer() {
+    const { quality, stream } = state.get();
+    const lower = rungBelow(stream.rungs, stream.quality);
+    const { name } = services.session.get().server;
+    const cause = `${name} can't convert this video fast enough`;
+    const isNews = !tooSlowToConvert.has(stream.quality);
+    tooSlowToConvert.add(stream.quality);
+    if (quality === 'auto' && lower) {
+      state.notify(`${cause}, so it now plays at ${lower.quality}.`);
+      await recovery.change({ autoQuality: lower.quality });
+    } else if (isNews) {
+      state.notify(
+        lower ? `${cause}. Try a lower quality.` : `${cause}, so it may pause.`,
+      );
+    }
+  }
+
+  // A Cast display has a link of its own, which the phone can't measure.
+  const isAutoOn = stream => {
+    const now = state.get();
+    return now.stream === stream && now.quality === 'auto' && !now.isCasting;
+  };
+
+  async function followLink({ sampleCount = 1 } = {}) {
+    const { source, stream } = state.get();
+    const { quality } = stream;
+    const rungs = stream.rungs.filter(
+      rung =>
+        !tooSlowToConvert.has(rung.quality) ||
+        !rungBelow(stream.rungs, rung.quality),
+    );
+    if (!isAutoOn(stream) || !source.measure || rungs.length < 2) {
+      return;
+    }
+    const { bitrate } = stream.rungs.find(rung => rung.quality === quality);
+    for (let taken = 0; taken < sampleCount; taken++) {
+      const sample = await source.measure(sampleBytesFor(bitrate));
+      if (sample === null || !isAutoOn(stream)) {
+        return;
+      }
+      samples = [...samples.slice(-1), sample];
+    }
+    const isStalled = isWaiting(state.get());
+    const autoQuality = nextQuality({ rungs, quality, samples, isStalled });
+    if (autoQuality !== quality) {
+      await recovery.change({ autoQuality });
+    }
+  }
+
+  /** Looks again at the rung, given the source's `status` if it has one. */
+  function review(status) {
+    const isConverting = state.get().stream.method === 'transcode';
+    return isConverting && status?.isKeepingUp === false
+      ? easeServer()
+      : followLink();
+  }
+
+  return { choose, review };
+}

@@ -1,0 +1,86 @@
+import { mediaOf } from './mediaOf';
+import { openStream } from './openStream';
+import { NO_PROGRAMME } from './playerState';
+import { streamRequest } from './streamRequest';
+import { recallTracks } from './trackMemory';
+
+/** Opens and closes a player's streams. Only the latest `open` counts. */
+export function createStreams({ services, state, playhead }) {
+  let attempt = new AbortController();
+  let findProgramme = null;
+
+  function close() {
+    const { source, stream } = state.get();
+    attempt.abort();
+    if (stream) {
+      source.close?.(stream);
+    }
+  }
+
+  function setProgramme(find, stillUrl) {
+    close();
+    findProgramme = find;
+    state.update({ ...NO_PROGRAMME, stillUrl });
+  }
+
+  function begin({ item, source, startSec }) {
+    const trackChoices = recallTracks(services.profileValues, item);
+    playhead.moveTo(startSec);
+    state.update({ item, source, trackChoices });
+  }
+
+  function show({ stream, subtitle }) {
+    const { item, source, quality, media: earlier } = state.get();
+    const { positionSec } = playhead.get();
+    // Progress may come from a longer version, and live streams have no length.
+    const startSec = positionSec < stream.durationSec ? positionSec : 0;
+    const media = mediaOf({ item, stream }, source.addressOf, startSec);
+    // The view loads an address only once, so trying it again takes a new view.
+    const viewNo = (earlier?.viewNo ?? 0) + Number(earlier?.url === media.url);
+    const isBlocked = quality === 'original' && stream.originalBlockedBy;
+    close();
+    playhead.moveTo(startSec);
+    state.update({
+      phase: 'loading',
+      stream,
+      subtitle,
+      media: { ...media, viewNo },
+      quality: isBlocked ? 'auto' : quality,
+    });
+  }
+
+  async function openUnless(signal) {
+    const programme = !state.get().source && (await findProgramme({ signal }));
+    if (signal.aborted) {
+      return;
+    }
+    if (programme) {
+      begin(programme);
+    }
+    const { source, trackChoices } = state.get();
+    const { positionSec } = playhead.get();
+    const request = await streamRequest(services, state.get(), positionSec);
+    const opened = await openStream(source, request, trackChoices);
+    if (signal.aborted) {
+      source.close?.(opened.stream);
+    } else {
+      show(opened);
+    }
+  }
+
+  /** Opens what the state calls for at the playhead. The old stream plays until then. */
+  async function open() {
+    attempt.abort();
+    attempt = new AbortController();
+    const { signal } = attempt;
+    try {
+      await openUnless(signal);
+    } catch (error) {
+      if (!signal.aborted) {
+        throw error;
+      }
+    }
+  }
+
+  return { setProgramme, open, close };
+}

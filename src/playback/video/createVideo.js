@@ -1,0 +1,49 @@
+import { createStore } from '../../lib/createStore';
+
+/**
+ * `services.video`: a store of the one viewing that is under way, or null. A
+ * viewing is `{ player, route() }`, and its route leads back to its screen. It
+ * ends with that screen, unless it is playing on a Cast display.
+ */
+export function createVideo({ platform, session }) {
+  const store = createStore(null);
+  let stopWatching = null;
+
+  function stop() {
+    const viewing = store.get();
+    stopWatching?.();
+    store.set(null);
+    viewing?.player.stop();
+  }
+
+  function hide({ player }) {
+    const goesOn = ({ isCasting, phase }) =>
+      isCasting && !['ended', 'failed'].includes(phase);
+    if (goesOn(player.state.get())) {
+      stopWatching = player.state.watch(goesOn, stop);
+    } else {
+      stop();
+    }
+  }
+
+  /** Call as a viewing's screen opens. Returns what to call as it closes. */
+  function show(viewing) {
+    stopWatching?.();
+    if (viewing !== store.get()) {
+      stop();
+      store.set(viewing);
+    }
+    return () => {
+      if (viewing === store.get()) {
+        hide(viewing);
+      }
+    };
+  }
+
+  session.onReset(() => {
+    stop();
+    platform.cast.disconnect();
+  });
+
+  return { get: store.get, subscribe: store.subscribe, show, stop };
+}

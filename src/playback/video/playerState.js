@@ -1,0 +1,76 @@
+import { createStore } from '../../lib/createStore';
+import { firstQualities } from './streamRequest';
+
+/**
+ * What starts afresh with each programme. `phase` is one of:
+ *
+ * - 'opening': a stream has been asked for.
+ * - 'loading': the phone or the display has it, and shows no picture yet.
+ * - 'playing': there is a picture, which may be paused or buffering.
+ * - 'reconnecting', 'ended', 'failed' (see `problem`) or 'stopped'.
+ *
+ * `stream` is what the source gave, and `media` what the video view takes.
+ */
+export const NO_PROGRAMME = {
+  phase: 'opening',
+  item: null,
+  source: null,
+  stream: null,
+  stillUrl: null,
+  problem: null,
+  hasStarted: false,
+  isPaused: false,
+  isBuffering: false,
+  needsConverting: false,
+  trackChoices: {},
+  subtitle: null,
+  cues: null,
+  subtitleDelaySec: 0,
+};
+
+/** The phone or the display has a stream that it can be told to play. */
+export const isLoaded = ({ phase }) => ['loading', 'playing'].includes(phase);
+
+export const isRunning = state => isLoaded(state) && !state.isPaused;
+
+/** The viewer is waiting for a picture. */
+export const isWaiting = ({ phase, isBuffering, isPaused }) =>
+  ['opening', 'loading', 'reconnecting'].includes(phase) ||
+  (phase === 'playing' && isBuffering && !isPaused);
+
+/** A player's store. The position is kept apart, in its playhead. */
+export function createPlayerState(services) {
+  const store = createStore({
+    ...NO_PROGRAMME,
+    ...firstQualities(services),
+    media: null,
+    notice: null,
+    rate: 1,
+    fit: 'contain',
+    needsHls: false,
+    isCasting: services.platform.cast.current().connection === 'connected',
+    isAirPlay: false,
+    isPictureInPicture: false,
+  });
+  const update = changes => store.set(state => ({ ...state, ...changes }));
+
+  /** Calls `listener` with what `select` picks, whenever that changes. */
+  function watch(select, listener) {
+    let seen = select(store.get());
+    return store.subscribe(state => {
+      if (select(state) !== seen) {
+        seen = select(state);
+        listener(seen);
+      }
+    });
+  }
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    update,
+    watch,
+    /** Tells the viewer something that does not stop the picture. */
+    notify: message => update({ notice: { message } }),
+  };
+}

@@ -1,0 +1,77 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useEffect } from 'react';
+import { TouchWatcher } from '../components/app/TouchWatcher';
+import { MenuButton, MenuButtonRow } from '../components/player/MenuButton';
+import { PlayerFrame } from '../components/player/PlayerFrame';
+import { QualityButton } from '../components/player/QualityButton';
+import { SeekBar } from '../components/player/SeekBar';
+import { SkipIntroButton } from '../components/player/SkipIntroButton';
+import { SpeedButton } from '../components/player/SpeedButton';
+import { TopBar } from '../components/player/TopBar';
+import { TracksButton } from '../components/player/TracksButton';
+import { TransportButtons } from '../components/player/TransportButtons';
+import { UpNextCard } from '../components/player/UpNextCard';
+import { useItemViewing } from '../components/player/useItemViewing';
+import { useStore } from '../hooks/useStore';
+import { originOf } from '../playback/video/mediaOf';
+
+const isAllWatched = ({ phase, item }) => phase === 'ended' && !item.next;
+
+function Viewing({ viewing: { player, upNext }, onClose }) {
+  const item = useStore(player.state, now => now.item);
+  const isOver = useStore(player.state, isAllWatched);
+
+  useEffect(() => {
+    if (isOver) {
+      onClose();
+    }
+  }, [isOver, onClose]);
+
+  return (
+    <TouchWatcher onTouch={upNext.noteTouch}>
+      <PlayerFrame
+        player={player}
+        onClose={onClose}
+        canSeek
+        top={
+          <TopBar
+            player={player}
+            title={item?.title}
+            caption={item && originOf(item)}
+            onClose={onClose}
+          />
+        }
+        center={<TransportButtons player={player} />}
+        bottom={
+          <>
+            <SeekBar player={player} />
+            <MenuButtonRow>
+              <TracksButton player={player} />
+              <QualityButton player={player} />
+              <SpeedButton player={player} />
+              {item?.next && (
+                <MenuButton
+                  icon={SkipForward}
+                  label="Next episode"
+                  shortLabel="Next"
+                  onPress={upNext.playNext}
+                />
+              )}
+            </MenuButtonRow>
+          </>
+        }
+        corner={
+          <>
+            <SkipIntroButton player={player} />
+            <UpNextCard upNext={upNext} next={item?.next} />
+          </>
+        }
+      />
+    </TouchWatcher>
+  );
+}
+
+export default function PlayerScreen({ route, navigation }) {
+  const viewing = useItemViewing(route.params);
+  return viewing && <Viewing viewing={viewing} onClose={navigation.goBack} />;
+}
