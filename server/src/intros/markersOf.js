@@ -17,7 +17,7 @@ const CLOSING_THEME_NAME = /^(ed|outro|ending( (theme|song))?|エンディング
 const phrasesOf = title =>
   deburr(title ?? '')
     .toLowerCase()
-    .split(/[:/("“]|\s[-–]\s/)
+    .split(/[:("“]|\s[-–]\s/)
     .map(phrase => phrase.replace(/\P{L}+/gu, ' ').trim());
 
 const isNamed = (chapter, name) =>

@@ -1,0 +1,84 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Enrichment } from '../enrich/enrichment';
+import { MediaService } from '../media/media.service';
+import { agreedMarkers } from './agreedMarkers';
+import { compareEpisodes } from './compareEpisodes';
+import { IntrosRepository } from './intros.repository';
+import { markersOf } from './markersOf';
+import { Soundprinter } from './soundprinter';
+
+// A fixed number keeps the work linear in the length of a season.
+const NEIGHBOURS = 6;
+
+const hasSound = version =>
+  version.files.every(
+    file => file.probe.audio.length > 0 && file.durationSec > 0,
+  );
+
+/** Finds intros and credits in the background, and stores them on versions. */
+@Injectable()
+@Dependencies(IntrosRepository, Soundprinter, MediaService, Enrichment)
+export class IntrosService {
+  constructor(repository, soundprinter, media, enrichment) {
+    this.repository = repository;
+    this.soundprinter = soundprinter;
+    this.media = media;
+    this.enrichment = enrichment;
+  }
+
+  onModuleInit() {
+    this.enrichment.addStep({
+      name: 'chapters',
+      order: 25,
+      kinds: ['movie', 'episode'],
+      run: file => this.#settleMarkers([file.versionId]),
+    });
+    this.enrichment.addStep({
+      name: 'intros',
+      order: 40,
+      kinds: ['episode'],
+      run: (file, signal) => this.#matchWithSeason(file, signal),
+    });
+  }
+
+  async #matchWithSeason({ itemId, versionId }, signal) {
+    const version = await this.media.open(itemId, versionId);
+    if (!hasSound(version)) {
+      return;
+    }
+    const own = await this.soundprinter.soundprintOf(version, signal);
+    const sharedThemes = [];
+    for (const other of await this.repository.neighboursOf(
+      versionId,
+      NEIGHBOURS,
+    )) {
+      signal.throwIfAborted();
+      const sides = await compareEpisodes(own, other);
+      if (sides) {
+        sharedThemes.push(
+          { ...sides[0], versionId, otherId: other.versionId },
+          { ...sides[1], versionId: other.versionId, otherId: versionId },
+        );
+      }
+    }
+    await this.repository.saveSoundprint(own, sharedThemes);
+    await this.#settleMarkers([
+      versionId,
+      ...sharedThemes.map(shared => shared.otherId),
+    ]);
+  }
+
+  async #settleMarkers(versionIds) {
+    for (const {
+      itemId,
+      versionId,
+      comparisons,
+    } of await this.repository.comparisonsOf(versionIds)) {
+      const version = await this.media.open(itemId, versionId);
+      await this.repository.saveMarkers(
+        versionId,
+        markersOf({ ...version, ...agreedMarkers(comparisons) }),
+      );
+    }
+  }
+}
