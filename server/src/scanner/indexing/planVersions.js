@@ -29,8 +29,8 @@ function chooseVersion(versions, itemId, { version: told, earlier }) {
 
 /**
  * Gives each placed reading its version, in the same order: one that lacks its
- * part, else the one that its file had, else a new one. `otherFiles` are the
- * files that those items have outside the batch.
+ * part, else the one that its file had, else a new one. Its row takes that
+ * version's length. `otherFiles` are those items' files outside the batch.
  */
 export function planVersions(placed, otherFiles) {
   const byItem = versionsInUse(otherFiles);
@@ -43,6 +43,7 @@ export function planVersions(placed, otherFiles) {
     version.parts.set(partNo, durationSec);
     version.label = label;
     version.durationSec = totalSec(version.parts);
+    row.durationSec = version.durationSec;
     version.hasNewContent ||=
       reading.earlier?.partialHash !== reading.partialHash;
     return version;

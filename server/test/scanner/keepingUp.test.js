@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import { describe, it } from 'node:test';
+import { Watcher } from '../../src/scanner/watching/watcher';
+import { writeFile } from '../support/media';
+import { waitFor } from '../support/waitFor';
+import { clipBytes, shareHousehold, shelfWith } from './support/shelf';
+
+const ORCHARD = 'Orchard (2002)/Orchard (2002).mp4';
+
+const untilListed = (home, title) =>
+  waitFor(async () => (await home.titles('movie')).includes(title));
+
+describe('a watched folder', () => {
+  const home = shareHousehold();
+
+  it('shows each new file with no scan asked for', async () => {
+    const shelf = await shelfWith(ORCHARD);
+    await home.add('movies', shelf);
+
+    for (const title of ['Alder', 'Birch']) {
+      await shelf.addClip(`${title} (2001)/${title} (2001).mp4`);
+      await untilListed(home, title);
+    }
+
+    assert.deepEqual(await home.titles('movie'), ['Alder', 'Birch', 'Orchard']);
+  });
+
+  it('lists files written a moment ago by the time indexing ends', async () => {
+    const shelf = await shelfWith();
+    await writeFile(shelf.pathOf(ORCHARD), await clipBytes());
+
+    await home.add('movies', shelf);
+
+    assert.deepEqual(await home.titles('movie'), ['Orchard']);
+  });
+
+  it('lists a file that is dated in the future', async () => {
+    const shelf = await shelfWith();
+    await shelf.addClip(ORCHARD, { date: new Date(Date.now() + 86_400_000) });
+
+    await home.add('movies', shelf);
+
+    const { addedAt } = await home.find('movie', 'Orchard');
+    assert.ok(new Date(addedAt) <= new Date());
+  });
+
+  for (const extension of ['.mkv', '.mp4', '.avi']) {
+    it(`shows a half-copied ${extension} only once it is whole`, async () => {
+      const bytes = await clipBytes({ extension });
+      const half = bytes.length >> 1;
+      const file = `Harbour (2001)${extension}`;
+      const shelf = await shelfWith();
+      await shelf.write(file, bytes.subarray(0, half));
+      const source = await home.add('movies', shelf);
+      assert.deepEqual(await home.titles('movie'), []);
+      assert.match((await home.problems(source))[0].reason, /incomplete/);
+
+      await fs.appendFile(shelf.pathOf(file), bytes.subarray(half));
+
+      await untilListed(home, 'Harbour');
+      assert.deepEqual(await home.problems(source), []);
+    });
+  }
+
+  it('holds back a track for as long as it grows', async t => {
+    const shelf = await shelfWith();
+    await shelf.addTrack('Drip.mp3', { title: 'Drip' });
+    const grow = () => fs.appendFile(shelf.pathOf('Drip.mp3'), '\0');
+    await grow();
+    const copying = setInterval(grow, 50);
+    t.after(() => clearInterval(copying));
+
+    await home.add('music', shelf);
+
+    assert.deepEqual(await home.titles('track'), []);
+  });
+});
+
+describe('a share that sends no events', () => {
+  const home = shareHousehold({ rescanMinutes: 0.01 });
+
+  it('shows a new file after the timed scan', async t => {
+    t.mock.method(home.server.app.get(Watcher), 'watch', () => {});
+    const shelf = await shelfWith(ORCHARD);
+    await home.add('movies', shelf);
+
+    await shelf.addClip('Harbour (2001).mp4');
+
+    await untilListed(home, 'Harbour');
+    assert.deepEqual(await home.titles('movie'), ['Harbour', 'Orchard']);
+  });
+});

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { Scanner } from '../../src/scanner/scanner';
+import { SourcesService } from '../../src/sources/sources.service';
+import { findItem } from '../support/library';
+import { startNewServer } from '../support/testServer';
+import { waitFor } from '../support/waitFor';
+import { shareHousehold, shelfWith } from './support/shelf';
+
+const NFO = `<movie><title>Harbour</title><playcount>1</playcount>
+  <dateadded>2015-06-15 12:00:00</dateadded></movie>`;
+
+async function addWatchedMovie(shelf) {
+  await shelf.write('Harbour (2001).nfo', NFO);
+  await shelf.addClip('Harbour (2001).mp4');
+  return shelf;
+}
+
+describe("a collection's past", () => {
+  const home = shareHousehold();
+
+  it('takes the date added from the NFO file', async () => {
+    await home.add('movies', await addWatchedMovie(await shelfWith()));
+
+    assert.match((await home.find('movie', 'Harbour')).addedAt, /^2015-06/);
+  });
+
+  it("takes the file's date where there is no NFO file", async () => {
+    const date = new Date('2012-03-04T05:06:07Z');
+    const shelf = await shelfWith();
+    await shelf.addClip('Harbour (2001).mp4', { date });
+    await home.add('movies', shelf);
+
+    const { addedAt } = await home.find('movie', 'Harbour');
+    assert.equal(addedAt, date.toISOString());
+  });
+
+  it('counts a later arrival as added now, however old its file', async () => {
+    const shelf = await shelfWith('Orchard (2002).mp4');
+    const start = new Date();
+    await home.add('movies', shelf);
+
+    await addWatchedMovie(shelf);
+    await home.rescan();
+
+    const { addedAt } = await home.find('movie', 'Harbour');
+    assert.ok(new Date(addedAt) >= start);
+  });
+
+  it('gives watched marks to the owner alone', async () => {
+    const viewer = await home.server.addViewer();
+    await home.add('movies', await addWatchedMovie(await shelfWith()));
+
+    assert.equal((await home.find('movie', 'Harbour')).isWatched, true);
+    assert.equal((await findItem(viewer, 'movie', 'Harbour')).isWatched, false);
+  });
+
+  it('keeps watched marks for an owner who comes after the scan', async t => {
+    const shelf = await addWatchedMovie(await shelfWith());
+    const server = await startNewServer();
+    t.after(() => server.stop());
+    const sources = server.app.get(SourcesService);
+    const { id } = await sources.add({ type: 'movies', path: shelf.root });
+    await waitFor(() => !server.app.get(Scanner).progressOf(id).isIndexing);
+
+    await server.addOwner();
+
+    const movie = await findItem(server.owner, 'movie', 'Harbour');
+    assert.equal(movie.isWatched, true);
+  });
+});

@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import { describe, it } from 'node:test';
+import { startDiskTrouble } from './support/diskTrouble';
+import { shareHousehold, shelfWith } from './support/shelf';
+
+const MOVIES = [
+  'a/Alder (2001).mp4',
+  'b/Birch (2002).mp4',
+  'c/Cedar (2003).mp4',
+];
+const TITLES = ['Alder', 'Birch', 'Cedar'];
+
+describe('a disk in trouble', () => {
+  const disk = startDiskTrouble();
+  const home = shareHousehold();
+
+  const identities = async () =>
+    (await home.list('movie')).map(({ id, addedAt }) => ({ id, addedAt }));
+
+  const pathsWithProblems = async source =>
+    (await home.problems(source)).map(problem => problem.path);
+
+  const absences = {
+    'is absent': () => {},
+    'is an empty mount point': shelf => fs.mkdir(shelf.root),
+    'holds only litter': shelf => shelf.write('.DS_Store', ''),
+  };
+  for (const [how, leaveBehind] of Object.entries(absences)) {
+    it(`is offline and loses nothing while its folder ${how}`, async () => {
+      const shelf = await shelfWith(...MOVIES);
+      const source = await home.add('movies', shelf);
+      const before = await identities();
+
+      await shelf.move('', '../Unplugged');
+      await leaveBehind(shelf);
+      await home.rescan();
+      assert.equal((await home.source(source)).state, 'offline');
+      assert.deepEqual(await identities(), before);
+
+      await fs.rm(shelf.root, { recursive: true, force: true });
+      await shelf.move('../Unplugged', '');
+      await home.rescan();
+      const { state, problem } = await home.source(source);
+      assert.deepEqual([state, problem], ['online', null]);
+      assert.deepEqual(await identities(), before);
+    });
+  }
+
+  it('does not take a new, empty folder for offline', async () => {
+    const source = await home.add('movies', await shelfWith());
+
+    assert.equal((await home.source(source)).state, 'online');
+  });
+
+  it('names a folder that it may not read, and keeps its items', async () => {
+    const shelf = await shelfWith(...MOVIES);
+    const source = await home.add('movies', shelf);
+
+    disk.set({ [shelf.pathOf('b')]: 'deny' });
+    await home.rescan();
+
+    assert.deepEqual(await home.titles('movie'), TITLES);
+    assert.deepEqual(await home.problems(source), [
+      { path: 'b', reason: 'The server has no permission to read it.' },
+    ]);
+  });
+
+  it('lists a file once it is allowed to read it', async () => {
+    const shelf = await shelfWith(...MOVIES);
+    disk.set({ [shelf.pathOf(MOVIES[1])]: 'deny' });
+    const source = await home.add('movies', shelf);
+    assert.deepEqual(await pathsWithProblems(source), [MOVIES[1]]);
+
+    disk.set({});
+    await home.rescan();
+
+    assert.deepEqual(await home.titles('movie'), TITLES);
+    assert.deepEqual(await home.problems(source), []);
+  });
+
+  it('reports a corrupt file and carries on', async () => {
+    const shelf = await shelfWith(...MOVIES);
+    await shelf.write(MOVIES[1], 'This is not a video.');
+    const source = await home.add('movies', shelf);
+
+    assert.deepEqual(await home.titles('movie'), ['Alder', 'Cedar']);
+    assert.deepEqual(await pathsWithProblems(source), [MOVIES[1]]);
+  });
+
+  it('reports a file that crashes its reader and carries on', async () => {
+    const shelf = await shelfWith(...MOVIES);
+    disk.set({ [shelf.pathOf(MOVIES[1])]: 'crash' });
+    const source = await home.add('movies', shelf);
+
+    assert.deepEqual(await home.titles('movie'), ['Alder', 'Cedar']);
+    assert.deepEqual(await pathsWithProblems(source), [MOVIES[1]]);
+  });
+
+  it('lists each file once where a link leads round in a circle', async () => {
+    const shelf = await shelfWith(...MOVIES);
+    await fs.symlink(shelf.root, shelf.pathOf('a/again'), 'junction');
+    const source = await home.add('movies', shelf);
+
+    assert.equal((await home.source(source)).scan.filesFound, 3);
+  });
+
+  it('reports a link out of the source, and does not follow it', async () => {
+    const shelf = await shelfWith(...MOVIES);
+    const outside = await shelfWith('Private (2004).mp4');
+    await fs.symlink(outside.root, shelf.pathOf('more'), 'junction');
+    const source = await home.add('movies', shelf);
+
+    assert.deepEqual(await home.titles('movie'), TITLES);
+    assert.deepEqual(await pathsWithProblems(source), ['more']);
+  });
+
+  it('opens no file when nothing has changed', async () => {
+    const shelf = await shelfWith(...MOVIES, 'a b.mp4', 'a-😀.mp4', 'a-ｚ.mp4');
+    await shelf.write('Corrupt (2004).mp4', 'This is not a video.');
+    await home.add('movies', shelf);
+    assert.notDeepEqual(disk.takeOpened(), []);
+
+    await home.rescan();
+
+    assert.deepEqual(disk.takeOpened(), []);
+  });
+});

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { shareHousehold, shelfWith } from './support/shelf';
+
+const PARTS = ['Harbour (2001) cd1.mp4', 'Harbour (2001) cd2.mp4'];
+
+describe('movies and series', () => {
+  const home = shareHousehold();
+
+  it('joins the parts of a movie on one timeline', async () => {
+    await home.add('movies', await shelfWith(...PARTS));
+
+    const lengths = (await home.list('movie')).map(movie => movie.durationSec);
+    assert.deepEqual(lengths.map(Math.round), [4]);
+  });
+
+  it('adds a part that arrives later', async () => {
+    const shelf = await shelfWith(PARTS[0]);
+    await home.add('movies', shelf);
+
+    await shelf.addClip(PARTS[1]);
+    await home.rescan();
+
+    const movie = await home.find('movie', 'Harbour');
+    assert.equal(Math.round(movie.durationSec), 4);
+  });
+
+  it('keeps two formats of a movie as two versions', async () => {
+    const files = ['Harbour (2001).mkv', 'Harbour (2001).mp4'];
+    await home.add('movies', await shelfWith(...files));
+
+    const { versions } = await home.find('movie', 'Harbour');
+    assert.deepEqual(versions.map(version => version.file).sort(), files);
+  });
+
+  it('puts an extra under its movie', async () => {
+    const shelf = await shelfWith(
+      'Harbour (2001)/Extras/Making of.mp4',
+      'Harbour (2001)/Harbour (2001).mp4',
+    );
+    await home.add('movies', shelf);
+
+    const { extras } = await home.find('movie', 'Harbour');
+    assert.deepEqual(await home.titles('movie'), ['Harbour']);
+    assert.deepEqual(
+      extras.map(extra => extra.title),
+      ['Making of'],
+    );
+  });
+
+  it('takes in an NFO file that is added later', async () => {
+    const shelf = await shelfWith('Harbour (2001).mp4');
+    await home.add('movies', shelf);
+    const movie = await home.find('movie', 'Harbour');
+
+    const nfo = '<movie><title>The Old Harbour</title></movie>';
+    await shelf.write('Harbour (2001).nfo', nfo);
+    await home.rescan();
+
+    assert.equal((await home.open(movie)).title, 'The Old Harbour');
+  });
+
+  it("forgets what a series' deleted NFO file said", async () => {
+    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    await shelf.write(
+      'Tides/tvshow.nfo',
+      '<tvshow><plot>Wrong</plot></tvshow>',
+    );
+    await home.add('tv', shelf);
+
+    await shelf.remove('Tides/tvshow.nfo');
+    await home.rescan();
+
+    assert.equal((await home.find('series', 'Tides')).description, null);
+  });
+
+  it('gives a new episode the genres that the owner gave its series', async () => {
+    const shelf = await shelfWith('Tides/S01E01.mp4');
+    await home.add('tv', shelf);
+    const series = await home.find('series', 'Tides');
+    const edits = { genres: ['Sailing'] };
+    await home.owner.patch(`/items/${series.id}`, edits).expect(204);
+
+    await shelf.addClip('Tides/S01E02.mp4');
+    await home.rescan();
+
+    const { children } = await home.open(series);
+    assert.deepEqual((await home.open(children[1])).genres, ['Sailing']);
+  });
+});

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { describe, it } from 'node:test';
+import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { untilIndexed } from '../support/library';
+
+const HARBOUR = 'Drama/Harbour (2001).mp4';
+
+describe('sources', () => {
+  const home = shareHousehold();
+
+  const post = (folder, type = 'movies') =>
+    home.owner.post('/sources', { type, path: folder });
+
+  it('lists a source with its state and what it holds', async () => {
+    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    await home.add('tv', shelf);
+
+    const [source] = await home.ask('/sources');
+    assert.deepEqual(
+      [source.name, source.path, source.state, source.counts],
+      ['Shelf', shelf.root, 'online', { series: 1, episode: 2 }],
+    );
+  });
+
+  it('is indexing from the moment that a scan is asked for', async () => {
+    await home.add('movies', await shelfWith(HARBOUR));
+
+    const { body } = await home.owner.post('/scan').expect(200);
+    assert.equal(body.state, 'indexing');
+  });
+
+  const refusals = [
+    ['a missing folder', shelf => shelf.pathOf('Nope'), 422, /has no folder/],
+    ['a file', shelf => shelf.pathOf(HARBOUR), 422, /is not a folder/],
+    ['a relative path', () => 'Movies', 400, /full path/],
+    ["a share's address", () => 'smb://localhost/movies', 400, /Mount that/],
+    ['the same folder', shelf => shelf.root + path.sep, 409, /already/],
+    ['a folder in a source', shelf => shelf.pathOf('Drama'), 409, /inside/],
+    ['a folder around a source', shelf => shelf.pathOf('..'), 409, /holds/],
+    ['the data folder', () => home.server.settings.dataDir, 409, /data folder/],
+  ];
+  for (const [what, folderOf, status, message] of refusals) {
+    it(`refuses ${what}, and says why`, async () => {
+      const shelf = await shelfWith(HARBOUR);
+      await home.add('movies', shelf);
+
+      const { body } = await post(folderOf(shelf)).expect(status);
+      assert.match(body.message, message);
+    });
+  }
+
+  it('knows a folder that is added again through a link', async () => {
+    const shelf = await shelfWith();
+    await home.add('movies', shelf);
+    fs.symlinkSync(shelf.root, shelf.pathOf('../Link'), 'junction');
+
+    await post(shelf.pathOf('../Link')).expect(409);
+  });
+
+  it('takes a path that was pasted with its quotes', async () => {
+    const shelf = await shelfWith();
+
+    const { body } = await post(`"${shelf.root}"`).expect(201);
+    assert.equal(body.path, shelf.root);
+  });
+
+  it('refuses a Studio folder on the standard edition', async () => {
+    await post((await shelfWith()).root, 'studio').expect(403);
+  });
+
+  it('keeps its items when it is pointed at a new path', async () => {
+    const shelf = await shelfWith(HARBOUR);
+    const { id } = await home.add('movies', shelf);
+    const movie = await home.find('movie', 'Harbour');
+    await shelf.move('Drama', '../New drive');
+
+    const changes = { path: shelf.pathOf('../New drive') };
+    await home.owner.patch(`/sources/${id}`, changes).expect(200);
+    await untilIndexed(home.owner);
+
+    assert.equal((await home.open(movie)).file, 'Harbour (2001).mp4');
+  });
+
+  it('takes its items away when it is removed, and leaves its files', async () => {
+    const shelf = await shelfWith(HARBOUR);
+    const { id } = await home.add('movies', shelf);
+
+    await home.owner.delete(`/sources/${id}`).expect(204);
+
+    assert.deepEqual(await home.list('movie'), []);
+    assert.ok(fs.existsSync(shelf.pathOf(HARBOUR)));
+  });
+
+  it('pages through the files that could not be read', async () => {
+    const shelf = await shelfWith();
+    for (const name of ['a.mp4', 'b.mp4', 'c.mp4']) {
+      await shelf.write(name, 'This is not a video.');
+    }
+    const { id } = await home.add('movies', shelf);
+
+    const address = `/sources/${id}/problems?limit=2`;
+    const first = await home.ask(address);
+    const second = await home.ask(`${address}&cursor=${first.nextCursor}`);
+
+    const paths = [...first.items, ...second.items].map(item => item.path);
+    assert.deepEqual(paths, ['a.mp4', 'b.mp4', 'c.mp4']);
+    assert.deepEqual([first.total, second.nextCursor], [3, null]);
+  });
+
+  it('browses folders in order, without files or hidden ones', async () => {
+    const shelf = await shelfWith('10/a.mp4', '9/a.mp4', '.x/a.mp4', 'a.mp4');
+
+    const query = new URLSearchParams({ path: shelf.root });
+    assert.deepEqual(await home.ask(`/folders?${query}`), {
+      path: shelf.root,
+      parent: path.dirname(shelf.root),
+      folders: ['9', '10'].map(name => ({ name, path: shelf.pathOf(name) })),
+    });
+  });
+
+  it('starts browsing at the home folder and the drives', async () => {
+    const { folders } = await home.ask('/folders');
+
+    const paths = folders.map(folder => folder.path);
+    assert.equal(paths[0], os.homedir());
+    assert.ok(paths.includes(path.parse(os.homedir()).root));
+  });
+
+  it('shows neither sources nor folders to other profiles', async () => {
+    const viewer = await home.server.addViewer();
+
+    for (const address of ['/sources', '/folders', '/scan']) {
+      await viewer.get(address).expect(403);
+    }
+  });
+});
