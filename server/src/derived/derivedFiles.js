@@ -1,9 +1,9 @@
-import crypto from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
 import { Jobs } from '../jobs/jobs';
+import { revisionOf } from '../media/versions';
 import { DerivedRepository } from './derived.repository';
 import { SharedWork } from './sharedWork';
 
@@ -15,14 +15,6 @@ const exists = target =>
     () => true,
     () => false,
   );
-
-/** A short name for a text, safe in a path or an address. */
-export const shortDigest = text =>
-  crypto.createHash('sha256').update(text).digest('hex').slice(0, 12);
-
-/** Changes whenever the content of any of the version's files does. */
-export const revisionOf = version =>
-  shortDigest(version.files.map(file => file.revision).join());
 
 /** Keeps what is made from a version's files, for as long as they stay the same. */
 @Injectable()

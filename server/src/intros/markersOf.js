@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import { chaptersOf } from '../media/versions';
 
 /** No theme runs longer. A longer "Opening" or "Ending" is part of the story. */
 export const MAX_THEME_SEC = 180;
@@ -25,15 +26,6 @@ const isNamed = (chapter, name) =>
 
 const isThemeLong = ({ startSec, endSec }) =>
   endSec > startSec && endSec - startSec <= MAX_THEME_SEC;
-
-const chaptersOf = version =>
-  version.files.flatMap(({ probe, offsetSec }) =>
-    (probe?.chapters ?? []).map(chapter => ({
-      startSec: offsetSec + chapter.startSec,
-      endSec: offsetSec + chapter.endSec,
-      phrases: phrasesOf(chapter.title),
-    })),
-  );
 
 function introChapter(chapters, durationSec) {
   const early = chapters.filter(
@@ -62,7 +54,10 @@ function creditsChapter(chapters, durationSec) {
  * null where unknown. Its chapters' names win over what was found by ear.
  */
 export function markersOf(version) {
-  const chapters = chaptersOf(version);
+  const chapters = chaptersOf(version).map(chapter => ({
+    ...chapter,
+    phrases: phrasesOf(chapter.title),
+  }));
   const intro = introChapter(chapters, version.durationSec);
   const credits = creditsChapter(chapters, version.durationSec);
   return {

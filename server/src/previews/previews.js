@@ -1,13 +1,13 @@
 import fs from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import range from 'lodash/range';
 import pLimit from 'p-limit';
 import { Tickets } from '../access/tickets';
-import { Log } from '../core/log';
-import { DerivedFiles, revisionOf } from '../derived/derivedFiles';
+import { DerivedFiles } from '../derived/derivedFiles';
+import { EarlyWork } from '../derived/earlyWork';
 import { Enrichment } from '../enrich/enrichment';
 import { MediaService } from '../media/media.service';
+import { revisionOf } from '../media/versions';
 import { layoutOf } from './layout';
 import { SheetMaker } from './sheetMaker';
 
@@ -18,18 +18,20 @@ const PLAYBACK_HEAD_START_MS = 10_000;
 
 /** The small pictures that the scrubber shows. */
 @Injectable()
-@Dependencies(SheetMaker, DerivedFiles, MediaService, Tickets, Enrichment, Log)
+@Dependencies(SheetMaker, DerivedFiles, MediaService, Tickets, Enrichment)
 export class Previews {
   #inTurn = pLimit(SHEETS_AT_ONCE);
-  #latestOpening = new AbortController();
+  #early = new EarlyWork({
+    delayMs: PLAYBACK_HEAD_START_MS,
+    work: (version, signal) => this.#makeAll(version, signal),
+  });
 
-  constructor(maker, derived, media, tickets, enrichment, log) {
+  constructor(maker, derived, media, tickets, enrichment) {
     this.maker = maker;
     this.derived = derived;
     this.media = media;
     this.tickets = tickets;
     this.enrichment = enrichment;
-    this.log = log;
   }
 
   onModuleInit() {
@@ -43,7 +45,7 @@ export class Previews {
   }
 
   onModuleDestroy() {
-    this.#latestOpening.abort();
+    this.#early.stop();
   }
 
   /**
@@ -57,7 +59,7 @@ export class Previews {
     if (!layout) {
       return null;
     }
-    this.#makeSoon(version);
+    this.#early.start(version);
     const { sheetCount, ...grid } = layout;
     const details = { versionId: version.id, revision: revisionOf(version) };
     const ticket = this.tickets.issue(PREVIEWS_TICKET, viewer, itemId, {
@@ -81,16 +83,6 @@ export class Previews {
       throw new NotFoundException('This video has no such preview.');
     }
     return fs.readFile(await this.#sheet(version, sheetNo));
-  }
-
-  /** Only the video opened last is hurried; enriching gets to the others. */
-  #makeSoon(version) {
-    this.#latestOpening.abort();
-    this.#latestOpening = new AbortController();
-    const { signal } = this.#latestOpening;
-    sleep(PLAYBACK_HEAD_START_MS, null, { signal })
-      .then(() => this.#makeAll(version, signal))
-      .catch(err => this.log.debug({ err }, 'Previews were not made ready'));
   }
 
   async #makeAll(version, signal) {

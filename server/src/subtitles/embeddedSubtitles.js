@@ -2,8 +2,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { Log } from '../core/log';
 import { DerivedFiles } from '../derived/derivedFiles';
+import { EarlyWork } from '../derived/earlyWork';
 import { Enrichment } from '../enrich/enrichment';
 import { Ffmpeg } from '../ffmpeg/ffmpeg';
 import { inputArgs } from '../ffmpeg/inputArgs';
@@ -14,6 +14,7 @@ import { readCues, shiftCues } from './formats/readCues';
 import { textStreamsOf } from './tracksOf';
 
 const FILES_AT_ONCE = 3;
+const PLAYBACK_HEAD_START_MS = 3000;
 const TIMEOUT_MS = 60 * 60_000;
 const COPIED_FORMATS = { subrip: 'srt', ass: 'ass', webvtt: 'webvtt' };
 
@@ -32,17 +33,20 @@ function outputArgs({ index, codec }) {
 
 /** Takes the text tracks out of a file, all in one reading of it, and keeps them. */
 @Injectable()
-@Dependencies(DerivedFiles, MediaService, Locations, Ffmpeg, Enrichment, Log)
+@Dependencies(DerivedFiles, MediaService, Locations, Ffmpeg, Enrichment)
 export class EmbeddedSubtitles {
   #inTurn = pLimit(FILES_AT_ONCE);
+  #early = new EarlyWork({
+    delayMs: PLAYBACK_HEAD_START_MS,
+    work: (version, signal) => this.#extractAll(version, signal),
+  });
 
-  constructor(derived, media, locations, ffmpeg, enrichment, log) {
+  constructor(derived, media, locations, ffmpeg, enrichment) {
     this.derived = derived;
     this.media = media;
     this.locations = locations;
     this.ffmpeg = ffmpeg;
     this.enrichment = enrichment;
-    this.log = log;
   }
 
   onModuleInit() {
@@ -55,13 +59,12 @@ export class EmbeddedSubtitles {
     });
   }
 
-  /** Starts early on a version, unless that would take a waiting viewer's turn. */
+  onModuleDestroy() {
+    this.#early.stop();
+  }
+
   prepare(version) {
-    if (this.#inTurn.activeCount < FILES_AT_ONCE - 1) {
-      this.#extractAll(version).catch(err =>
-        this.log.debug({ err }, 'Subtitles were not made ready'),
-      );
-    }
+    this.#early.start(version);
   }
 
   /** A stream's cues, timed from the start of its file. */

@@ -1,7 +1,7 @@
+import crypto from 'node:crypto';
 import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import upperFirst from 'lodash/upperFirst';
-import { shortDigest } from '../derived/derivedFiles';
 import { fileTypeOf } from '../reading/fileTypes';
 import { extensionOf, stemOf } from '../reading/paths';
 import { languageName, languageTag, UNKNOWN_LANGUAGE } from './languages';
@@ -73,6 +73,8 @@ function nameOf({ lang, note, isForced, isSdh }) {
     .filter(Boolean)
     .join(' · ');
 }
+
+const shortDigest = text => crypto.hash('sha1', text).slice(0, 12);
 
 const idOf = ({ path, streamIndex = 0 }, part) =>
   path
