@@ -1,9 +1,12 @@
 import { admit } from './fake/access';
 import { libraryRoutes } from './fake/library';
+import { markRoutes } from './fake/marks';
 import { pairingRoutes } from './fake/pairing';
+import { playbackRoutes } from './fake/playback';
 import { profileRoutes } from './fake/profiles';
 import { progressRoutes } from './fake/progress';
 import { Refusal, refuse } from './fake/refuse';
+import { searchRoutes } from './fake/search';
 import { seedState } from './fake/seed';
 import { serverRoutes } from './fake/server';
 
@@ -13,6 +16,9 @@ const RESOURCES = [
   profileRoutes,
   libraryRoutes,
   progressRoutes,
+  markRoutes,
+  searchRoutes,
+  playbackRoutes,
 ];
 
 const toPattern = name => new RegExp(`^${name.replace(/:\w+/g, '([^/]+)')}$`);

@@ -1,4 +1,6 @@
 import axios from 'axios';
+import { createSoundFocus } from './playback/createSoundFocus';
+import { createVideo } from './playback/video/createVideo';
 import { createConnection } from './session/createConnection';
 import { createIdleLock } from './session/createIdleLock';
 import { createSession } from './session/createSession';
@@ -33,11 +35,14 @@ export function createServices(platform, { http = axios.create() } = {}) {
     profileValues: createProfileValues({ storage, session }),
     views: createViews({ storage, session }),
     progress: createProgressQueue({ storage, session, client }),
+    soundFocus: createSoundFocus(),
+    video: createVideo({ platform, session }),
   };
   const stopKeepingInTouch = keepInTouch(services);
 
   /** Ends every timer and subscription. */
   function stop() {
+    services.video.stop();
     stopKeepingInTouch();
     transport.stop();
     services.idleLock.stop();

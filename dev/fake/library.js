@@ -19,16 +19,41 @@ export function presentItem(state, profile, item) {
     positionSec: row.positionSec,
     finished: row.finished,
   };
-  return { ...item, ...(progress && { progress }) };
+  const marks = state.marks[`${profile.id}/${item.id}`];
+  return {
+    ...item,
+    isFavorite: marks?.isFavorite ?? false,
+    isWatched: marks?.isWatched ?? row?.finished ?? false,
+    ...(progress && { progress }),
+  };
 }
 
-export function pageOf(items, { cursor = 0, limit = PAGE_SIZE }) {
+export function pageOf(
+  items,
+  { offset = 0, cursor = offset, limit = PAGE_SIZE },
+) {
   const end = Number(cursor) + Number(limit);
   return {
     items: items.slice(Number(cursor), end),
     total: items.length,
     nextCursor: end < items.length ? String(end) : null,
   };
+}
+
+const ORDERS = {
+  title: (a, b) => a.title.localeCompare(b.title),
+  added: (a, b) => b.addedAt.localeCompare(a.addedAt),
+  year: (a, b) => b.year - a.year,
+};
+
+const distinct = values => [...new Set(values.filter(Boolean))].sort();
+
+function lettersOf(items) {
+  const initials = items.map(item => item.title[0].toUpperCase());
+  return distinct(initials).map(letter => ({
+    letter,
+    offset: initials.indexOf(letter),
+  }));
 }
 
 const isUnderWay = ({ progress }) =>
@@ -38,13 +63,26 @@ export function libraryRoutes({ route, state }) {
   const itemsFor = profile =>
     state.items.map(item => presentItem(state, profile, item));
 
-  route('GET /library', ({ profile, query }) => {
-    const items = itemsFor(profile)
+  const select = (profile, query) =>
+    itemsFor(profile)
       .filter(item => !query.kind || item.kind === query.kind)
       .filter(item => !query.genre || item.genres.includes(query.genre))
       .filter(item => !query.year || item.year === Number(query.year))
-      .sort((a, b) => a.title.localeCompare(b.title));
-    return pageOf(items, query);
+      .filter(item => !query.unwatched || !item.isWatched)
+      .sort(ORDERS[query.sort ?? 'title']);
+
+  route('GET /library', ({ profile, query }) =>
+    pageOf(select(profile, query), query),
+  );
+
+  route('GET /library/facets', ({ profile, query }) => {
+    const wholeKind = select(profile, { kind: query.kind });
+    return {
+      hasSources: state.items.length > 0,
+      genres: distinct(wholeKind.flatMap(item => item.genres)),
+      years: distinct(wholeKind.map(item => item.year)).reverse(),
+      letters: lettersOf(select(profile, query)),
+    };
   });
 
   route('GET /items/:id', ({ profile, params }) => {
@@ -59,6 +97,8 @@ export function libraryRoutes({ route, state }) {
     const items = itemsFor(profile);
     const recent = items.filter(item => !item.seriesId && !item.albumId);
     return {
+      hasSources: items.length > 0,
+      featured: recent[0] ? { ...recent[0], reason: 'Just added' } : null,
       rows: [
         {
           id: 'continue',
@@ -67,7 +107,11 @@ export function libraryRoutes({ route, state }) {
         },
         { id: 'recent', title: 'Recently added', items: recent },
         { id: 'recommended', title: 'Recommended', items: [] },
-        { id: 'favorites', title: 'Favorites', items: [] },
+        {
+          id: 'favorites',
+          title: 'Favorites',
+          items: items.filter(item => item.isFavorite),
+        },
         { id: 'rediscover', title: 'Rediscover', items: [] },
       ],
     };

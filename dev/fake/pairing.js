@@ -4,7 +4,9 @@ import { parseOrRefuse, refuse } from './refuse';
 import { describeServer } from './server';
 
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ';
-const CODE_LIFE_MS = 10 * 60_000;
+const INVITATION_MS = 10 * 60_000;
+
+const invitationEnd = now => new Date(now + INVITATION_MS).toISOString();
 
 function publicKeyOf({ keys }) {
   const { x } = keys.publicKey.export({ format: 'jwk' });
@@ -26,7 +28,7 @@ export function pairingRoutes({ route, state }) {
     } else if (isRelayed || !state.isPairingOpen) {
       refuse(403, 'This server needs a pairing code.');
     }
-    const device = { token: randomUUID(), name: deviceName };
+    const device = { id: randomUUID(), token: randomUUID(), name: deviceName };
     state.devices.push(device);
     state.isPairingOpen = false;
     return {
@@ -39,10 +41,28 @@ export function pairingRoutes({ route, state }) {
     state.devices = state.devices.filter(other => other !== device);
   });
 
+  route('GET /devices', 'owner', ({ device, now }) =>
+    state.devices.map(({ id, name }) => ({
+      id,
+      name,
+      lastSeenAt: new Date(now).toISOString(),
+      isCurrent: id === device.id,
+    })),
+  );
+
+  route('DELETE /devices/:id', 'owner', ({ params }) => {
+    state.devices = state.devices.filter(({ id }) => id !== params.id);
+  });
+
+  route('POST /pairing-window', 'owner', ({ now }) => {
+    state.isPairingOpen = true;
+    return { expiresAt: invitationEnd(now) };
+  });
+
   route('POST /pairing-codes', 'owner', ({ now }) => {
     const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
     const code = Array.from({ length: CODE_LENGTH }, letter).join('');
     state.pairingCodes.push(code);
-    return { code, expiresAt: new Date(now + CODE_LIFE_MS).toISOString() };
+    return { code, expiresAt: invitationEnd(now) };
   });
 }

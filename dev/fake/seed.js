@@ -101,5 +101,6 @@ export function seedState() {
     ],
     items: [...makeMovies(), ...makeSeries(), ...makeAlbum()],
     progress: [],
+    marks: {},
   };
 }

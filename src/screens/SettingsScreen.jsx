@@ -1,15 +1,19 @@
 import { Page } from '../components/nav/Page';
 import { AboutPanel } from '../components/settings/AboutPanel';
 import { DevicesPanel } from '../components/settings/DevicesPanel';
+import { PlaybackPanel } from '../components/settings/PlaybackPanel';
 import { ProfilesPanel } from '../components/settings/ProfilesPanel';
 import { ServerCard } from '../components/settings/ServerCard';
 import { SignOutPanel } from '../components/settings/SignOutPanel';
+import { SubtitlesPanel } from '../components/settings/SubtitlesPanel';
 import { ThemePanel } from '../components/settings/ThemePanel';
 
 export default function SettingsScreen() {
   return (
     <Page overline="Porchlight" title="Settings">
       <ServerCard />
+      <PlaybackPanel />
+      <SubtitlesPanel />
       <ThemePanel />
       <ProfilesPanel />
       <DevicesPanel />
