@@ -34,6 +34,7 @@ class TestServer {
       consolePort: 0,
       dataDir: scratchFolder(),
       logLevel: 'error',
+      hardwareEncoders: [],
       ...settings,
     };
   }
