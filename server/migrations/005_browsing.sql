@@ -30,12 +30,21 @@ $$ select lower(names::text collate "und-x-icu")::text[] $$;
 alter table items
   add column sort_title text collate "C" not null
     generated always as (sort_key(title)) stored,
+  -- Ascends from the newest year to the undated.
+  add column year_key integer not null
+    generated always as (-coalesce(year, 0)) stored,
   add column genre_keys text[] not null
     generated always as (lower_each(genres)) stored;
 
-create index items_by_title on items (kind, sort_title, id);
-create index items_by_added on items (kind, added_at, id);
-create index items_by_year on items (kind, (-coalesce(year, 0)), sort_title, id);
+-- These hold all that the visibility rule reads, so that counting a list or
+-- jumping deep into it reads no rows.
+create index items_by_title on items (kind, sort_title, id)
+  include (missing, source_id, subscription_id, min_age);
+create index items_by_added on items (kind, added_at, id)
+  include (missing, source_id, subscription_id, min_age);
+create index items_by_year on items (kind, year_key, sort_title, id)
+  include (missing, source_id, subscription_id, min_age);
+
 create index items_by_taken
   on items (kind, coalesce(taken_at, added_at at time zone 'UTC'), id)
   where kind in ('photo', 'homevideo', 'rawClip');
@@ -43,9 +52,6 @@ create index items_by_genre on items using gin (genre_keys);
 create index items_by_day_taken
   on items (date_part('month', taken_at), date_part('day', taken_at))
   where taken_at is not null;
--- Holds all that the visibility rule reads, so that counting reads no rows.
-create index items_to_count
-  on items (kind, missing, source_id, subscription_id, min_age);
 -- Ids are random, so a run of this index is a fair sample.
 create index items_to_sample on items (kind, id)
   where kind in ('movie', 'series', 'album');
@@ -105,7 +111,6 @@ create trigger queue_changed_item after update on items for each row
 
 drop function queue_items_for_search cascade;
 drop table search_words, search_entries, search_queue;
-drop index items_by_added, items_by_taken, items_by_day_taken, items_to_count,
-  items_to_sample;
-alter table items drop column sort_title, drop column genre_keys;
+drop index items_by_added, items_by_taken, items_by_day_taken, items_to_sample;
+alter table items drop column sort_title, drop column year_key, drop column genre_keys;
 drop function sort_key, lower_each;

@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { EditsController } from './edits.controller';
+import { EditsRepository } from './edits.repository';
+import { EditsService } from './edits.service';
 
-@Module({})
+@Module({
+  controllers: [EditsController],
+  providers: [EditsRepository, EditsService],
+})
 export class EditsModule {}

@@ -39,7 +39,7 @@ export class RediscoverRepository {
   forgotten(viewer, { addedBefore, madeBefore, idleSince, pivot, limit }) {
     const samples = SUGGESTED_KINDS.map(kind => {
       const condition = sql`
-        i.kind = ${kind} and ${visibleTo(viewer)}
+        ${visibleTo(viewer)}
         and (i.added_at < ${addedBefore} or i.year < ${madeBefore})
         and not ${playedSince(viewer, idleSince)}`;
       return sql`
@@ -47,7 +47,7 @@ export class RediscoverRepository {
           select p.watched_at from progress p
           where p.profile_id = ${viewer.profile.id} and p.item_id = i.id
         )
-        from ${sampleOf(condition, { pivot, limit })} i`;
+        from ${sampleOf(kind, condition, { pivot, limit })} i`;
     });
     return this.db.many(join(samples, ' union all '));
   }

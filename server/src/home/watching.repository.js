@@ -12,7 +12,7 @@ import {
 import { RESUMABLE_KINDS } from '../items/kinds';
 import { BEGUN_AFTER_SEC } from '../progress/progressRules';
 
-const RECENT_PLAYS = 3000;
+const RECENT_PLAYS = 1500;
 
 const IS_UNDER_WAY = sql`(not p.finished and p.position_sec > ${BEGUN_AFTER_SEC})`;
 

@@ -1,15 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
+import { markersOf } from '../intros/markersOf';
 import { MediaRepository } from '../media/media.repository';
 import { MediaService } from '../media/media.service';
+import { SubtitleTracks } from '../subtitles/subtitleTracks';
 
 // Enough for a disk that is awake. One that is asleep must not hold up browsing.
 const PROBE_WAIT_MS = 1200;
 const KINDS_WITH_TRACKS = ['movie', 'episode', 'extra', 'homevideo'];
 
-const NO_TRACKS = {
-  subtitleTracks: [],
+const NO_MARKERS = {
   introStartSec: null,
   introEndSec: null,
   creditsStartSec: null,
@@ -27,11 +27,12 @@ const presentVersion = ({ id, label, files }) => ({
 
 /** What an item's files tell about it. */
 @Injectable()
-@Dependencies(MediaRepository, MediaService)
+@Dependencies(MediaRepository, MediaService, SubtitleTracks)
 export class ItemMedia {
-  constructor(repository, media) {
+  constructor(repository, media, subtitles) {
     this.repository = repository;
     this.media = media;
+    this.subtitles = subtitles;
   }
 
   /** The versions, best first, and the best one's file, subtitles and markers. */
@@ -41,8 +42,10 @@ export class ItemMedia {
     return {
       file: versions[0]?.file ?? null,
       versions,
-      ...NO_TRACKS,
-      ...pick(opened, Object.keys(NO_TRACKS)),
+      subtitleTracks: opened
+        ? this.subtitles.list(viewer, item.id, opened)
+        : [],
+      ...(opened ? markersOf(opened) : NO_MARKERS),
     };
   }
 
@@ -51,7 +54,7 @@ export class ItemMedia {
     const opened = await this.#open(item, versionId);
     return {
       durationSec: opened?.durationSec || item.durationSec,
-      creditsStartSec: opened && opened.creditsStartSec,
+      creditsStartSec: opened && markersOf(opened).creditsStartSec,
     };
   }
 

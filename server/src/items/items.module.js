@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
 import { MediaModule } from '../media/media.module';
 import { MediaRepository } from '../media/media.repository';
+import { SubtitlesModule } from '../subtitles/subtitles.module';
 import { ItemMedia } from './itemMedia';
 import { ItemsController } from './items.controller';
 import { ItemsRepository } from './items.repository';
@@ -10,7 +11,7 @@ import { ItemSummaries } from './itemSummaries';
 import { SummariesRepository } from './summaries.repository';
 
 @Module({
-  imports: [ArtworkModule, MediaModule],
+  imports: [ArtworkModule, MediaModule, SubtitlesModule],
   controllers: [ItemsController],
   providers: [
     MediaRepository,

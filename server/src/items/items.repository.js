@@ -32,14 +32,18 @@ export class ItemsRepository {
   }
 
   /** An artist's albums, oldest first, then those that they are a guest on. */
-  albumsOf(viewer, { sourceId, title }) {
+  albumsOf(viewer, artistId) {
     return this.db.many(sql`
-      select i.id, not i.artists @> ${[title]} as is_guest from items i
-      where ${visibleTo(viewer)} and i.kind = 'album' and i.id in (
-        select coalesce(work.parent_id, work.id) from items work
-        where work.source_id = ${sourceId} and work.artists @> ${[title]}
-          and ${visibleTo(viewer, 'work')}
-      )
+      select i.id,
+        not i.artists && array[artist.title, artist.scanned ->> 'title'] as is_guest
+      from items i, items artist
+      where artist.id = ${artistId} and ${visibleTo(
+      viewer,
+    )} and i.id = any(array(
+        select track.parent_id from items track
+        where track.kind = 'track' and track.artist_ids @> ${[artistId]}
+          and ${visibleTo(viewer, 'track')}
+      ))
       order by is_guest, i.year, i.sort_title, i.id`);
   }
 

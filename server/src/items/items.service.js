@@ -81,7 +81,7 @@ export class ItemsService {
 
   #childrenOf(viewer, item) {
     if (item.kind === 'artist') {
-      return this.repository.albumsOf(viewer, item);
+      return this.repository.albumsOf(viewer, item.id);
     }
     const kind = CHILD_KIND[item.kind];
     return kind ? this.repository.children(viewer, item.id, kind) : [];

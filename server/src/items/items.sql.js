@@ -14,14 +14,17 @@ export function playingOrder(alias = 'i') {
     ${item}.id`;
 }
 
-/** Whether the viewer has ever seen the item named `alias` to its end. */
-export const watchedBy = (viewer, alias = 'i') => sql`
+/**
+ * Whether the viewer has ever seen the item named `alias` to its end. "is true"
+ * keeps it from becoming a join, which stale statistics can make quadratic.
+ */
+export const watchedBy = (viewer, alias = 'i') => sql`(
   exists (
     select from progress seen
     where seen.profile_id = ${viewer.profile.id}
       and seen.item_id = ${raw(alias)}.id and seen.watched_at is not null
-    offset 0
-  )`;
+  ) is true
+)`;
 
 /** Whether episode `i` comes after `alias`. Seasons and specials never mix. */
 export function followsEpisode(alias) {

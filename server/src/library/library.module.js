@@ -3,11 +3,18 @@ import { ItemsModule } from '../items/items.module';
 import { LibraryController } from './library.controller';
 import { LibraryRepository } from './library.repository';
 import { LibraryService } from './library.service';
+import { StatisticsRepository } from './statistics.repository';
+import { StatisticsKeeper } from './statisticsKeeper';
 
 @Module({
   imports: [ItemsModule],
   controllers: [LibraryController],
-  providers: [LibraryRepository, LibraryService],
+  providers: [
+    LibraryRepository,
+    LibraryService,
+    StatisticsRepository,
+    StatisticsKeeper,
+  ],
   exports: [LibraryService],
 })
 export class LibraryModule {}

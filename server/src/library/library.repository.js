@@ -5,7 +5,7 @@ import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { watchedBy } from '../items/items.sql';
 import { CHILD_KIND } from '../items/kinds';
-import { SORTS, YEAR_KEY } from './sorts.sql';
+import { SORTS } from './sorts.sql';
 
 function isUnwatched(viewer, kind) {
   const itself = sql`not ${watchedBy(viewer)}`;
@@ -27,7 +27,7 @@ function matching(viewer, { kind, genre, year, unwatched }) {
     visibleTo(viewer),
     kind ? sql`i.kind = ${kind}` : sql`i.kind = any(${LISTED_KINDS})`,
     genre && sql`i.genre_keys @> lower_each(${[genre]})`,
-    year !== undefined && sql`${YEAR_KEY} = ${-year}`,
+    year !== undefined && sql`i.year_key = ${-year}`,
     unwatched && isUnwatched(viewer, kind),
   ];
   return join(conditions.filter(Boolean), ' and ');
@@ -42,11 +42,11 @@ export class LibraryRepository {
 
   /** `[{ id, place }]`. The indexes begin with the kind, so each is read apart. */
   page(viewer, filters, { sort, after, offset, limit }) {
-    const { place, order, isAfter } = SORTS[sort];
+    const { columns, place, order, isAfter } = SORTS[sort];
     const kinds = filters.kind ? [filters.kind] : LISTED_KINDS;
     const runs = kinds.map(
       kind => sql`(
-        select i.id, i.sort_title, i.year, i.added_at, i.taken_at from items i
+        select i.id, ${columns} from items i
         where ${matching(viewer, { ...filters, kind })}
           and ${after ? isAfter(after) : sql`true`}
         order by ${order} limit ${offset + limit}

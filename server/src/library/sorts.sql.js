@@ -2,10 +2,12 @@ import sql, { join } from 'sql-template-tag';
 import { z } from 'zod';
 import { id } from '../../../contract/fields';
 
-function sortOn(columns, { newestFirst = false, values }) {
-  const keys = [...columns, sql`i.id`];
+function sortOn(expressions, { columns, newestFirst = false, values }) {
+  const keys = [...expressions, sql`i.id`];
   const beyond = newestFirst ? sql`<` : sql`>`;
   return {
+    /** What the order is worked out from. */
+    columns: columns ?? join(expressions),
     /** Checks a place that came back in a cursor. */
     placeSchema: z.tuple([...values, id]),
     // JSON keeps the microseconds that a JavaScript date would drop.
@@ -15,13 +17,10 @@ function sortOn(columns, { newestFirst = false, values }) {
   };
 }
 
-/** Ascends from the newest year to the undated, as `items_by_year` does. */
-export const YEAR_KEY = sql`(-coalesce(i.year, 0))`;
-
 /** The library's orders. Each one has an index with the same columns. */
 export const SORTS = {
   title: sortOn([sql`i.sort_title`], { values: [z.string()] }),
-  year: sortOn([YEAR_KEY, sql`i.sort_title`], {
+  year: sortOn([sql`i.year_key`, sql`i.sort_title`], {
     values: [z.int32(), z.string()],
   }),
   added: sortOn([sql`i.added_at`], {
@@ -30,6 +29,7 @@ export const SORTS = {
   }),
   taken: sortOn([sql`coalesce(i.taken_at, i.added_at at time zone 'UTC')`], {
     newestFirst: true,
+    columns: sql`i.taken_at, i.added_at`,
     values: [z.iso.datetime({ local: true })],
   }),
 };

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { isFinished } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemMedia } from '../items/itemMedia';
 import { notAfter } from './notAfter';
 import { ProgressRepository } from './progress.repository';
-import { isFinished } from './progressRules';
 
 @Injectable()
 @Dependencies(ProgressRepository, AccessService, ItemMedia, Clock)

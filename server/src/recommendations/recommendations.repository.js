@@ -7,7 +7,7 @@ import { SUGGESTED_KINDS } from '../items/kinds';
 import { itemsMatching } from '../search/search.sql';
 import { sampleOf } from './sample.sql';
 
-const RECENT_PLAYS = 500;
+const RECENT_PLAYS = 300;
 const RECENT_FAVORITES = 50;
 const SEEDS_PER_KIND = 3;
 // Less of an item than this says nothing about taste.
@@ -86,14 +86,14 @@ export class RecommendationsRepository {
   sampled(viewer, shelves, { onlyNew, pivot, limit }) {
     const samples = shelves.map(({ kind, genreKeys }) => {
       const condition = sql`
-        i.kind = ${kind} and ${visibleTo(viewer)}
+        ${visibleTo(viewer)}
         and ${
           genreKeys.length > 0 ? sql`i.genre_keys && ${genreKeys}` : sql`true`
         }
         and ${onlyNew ? isNewTo(viewer) : sql`true`}`;
       return sql`
         select ${WORK_COLUMNS}, '[]'::jsonb as people
-        from ${sampleOf(condition, { pivot, limit })} i`;
+        from ${sampleOf(kind, condition, { pivot, limit })} i`;
     });
     return this.db.many(join(samples, ' union all '));
   }

@@ -1,16 +1,19 @@
 import sql from 'sql-template-tag';
+import { itemWithId } from '../items/items.sql';
 
 /**
- * Up to `limit` rows of `items i` that meet `condition`, reading on from the id
- * `pivot` and round to it again. Ids are random, so this is a fair sample.
+ * Up to `limit` items `i` of a kind that meet `condition`, reading on from the id
+ * `pivot` and round to it again. Ids are random, so this is a fair sample. The
+ * condition is tried only on as many as it takes.
  */
-export function sampleOf(condition, { pivot, limit }) {
+export function sampleOf(kind, condition, { pivot, limit }) {
   const run = range => sql`(
-    select * from items i where ${condition} and ${range}
-    order by i.id limit ${limit}
+    select id from items where kind = ${kind} and ${range} order by id
   )`;
   return sql`(
-    ${run(sql`i.id >= ${pivot}`)} union all ${run(sql`i.id < ${pivot}`)}
-    limit ${limit}
+    select i.* from (
+      ${run(sql`id >= ${pivot}`)} union all ${run(sql`id < ${pivot}`)}
+    ) shuffled, ${itemWithId(sql`shuffled.id`)}
+    where ${condition} limit ${limit}
   )`;
 }

@@ -60,12 +60,4 @@ export class IndexRepository {
       return itemIds.length;
     });
   }
-
-  /** Brings the planner's statistics up to date, sooner than autovacuum would. */
-  refreshStatistics() {
-    return this.db.run(sql`
-      vacuum (analyze, skip_locked, truncate false)
-        items (kind, source_id, parent_id, year, genre_keys, min_age, missing, added_at),
-        progress, search_queue, search_words, search_entries (item_id)`);
-  }
 }

@@ -21,6 +21,9 @@ function excerptOf(description, chunks) {
   const matchAt = words.findIndex(
     word => chunksFoundIn(word, chunks).length > 0,
   );
+  if (matchAt === -1) {
+    return undefined;
+  }
   const start = Math.max(0, matchAt - WORDS_BEFORE_MATCH);
   const excerpt = truncate(words.slice(start).join(' '), {
     length: EXCERPT_LENGTH,
@@ -39,13 +42,16 @@ export function matchedText(item, { chunks }, chip) {
     return undefined;
   }
   const texts = textsOf(item);
-  const matches = fieldsUnder(chip)
-    .filter(field => field !== 'title')
+  const names = fieldsUnder(chip)
+    .filter(field => field !== 'title' && field !== 'description')
     .flatMap(field => texts[field].filter(Boolean))
-    .map(text => ({ text, count: chunksFoundIn(text, chunks).length }))
-    .filter(({ count }) => count > 0);
-  const best = maxBy(matches, 'count')?.text;
-  return best && texts.description.includes(best)
-    ? excerptOf(best, chunks)
-    : best;
+    .map(text => ({ text, count: chunksFoundIn(text, chunks).length }));
+  const best = maxBy(names, 'count');
+  if (best?.count > 0) {
+    return best.text;
+  }
+  const [description] = texts.description;
+  return chip === 'all' && description
+    ? excerptOf(description, chunks)
+    : undefined;
 }

@@ -2,12 +2,12 @@ import { chunksOf, squash } from './words';
 
 const MAX_QUERY_LENGTH = 120;
 const MAX_CHUNKS = 10;
-const FILLERS = ['the', 'a', 'an', 'and'];
+const FILLERS = ['the', 'a', 'an', 'and', 'of'];
 
 /**
  * What was typed, as `{ whole, chunks }`. Fillers are dropped, so that "the
  * eaves" finds "Eaves" and "salt and stone" finds "Salt & Stone". The last word
- * stays, since it may be the start of a longer one.
+ * stays, and is the one that is not `isWhole`: it may be the start of a longer one.
  */
 export function readQuery(typed, field) {
   const text = typed.slice(0, MAX_QUERY_LENGTH).trim();
@@ -17,5 +17,10 @@ export function readQuery(typed, field) {
   const chunks = chunksOf(wanted).filter(
     ({ joined }, at, all) => at === all.length - 1 || !FILLERS.includes(joined),
   );
-  return { whole: squash(wanted), chunks: chunks.slice(0, MAX_CHUNKS) };
+  return {
+    whole: squash(wanted),
+    chunks: chunks
+      .slice(0, MAX_CHUNKS)
+      .map((chunk, at) => ({ ...chunk, isWhole: at < chunks.length - 1 })),
+  };
 }

@@ -46,7 +46,7 @@ export class SearchService {
 
     let rows = await find(query);
     if (rows.length === 0) {
-      query = await this.#withCorrections(query);
+      query = await this.#loosened(query);
       rows = await find(query);
     }
     const groups = await this.#present(viewer, rows, row =>
@@ -55,9 +55,11 @@ export class SearchService {
     return { groups, isComplete };
   }
 
-  async #withCorrections(query) {
+  /** The query with every word free to be cut short, or to have one typo. */
+  async #loosened(query) {
     const chunks = query.chunks.map(async chunk => ({
       ...chunk,
+      isWhole: false,
       corrections: isSpelled(chunk.joined)
         ? await this.repository.wordsLike(slipsOf(chunk.joined))
         : [],

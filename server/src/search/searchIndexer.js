@@ -1,23 +1,20 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { Log } from '../core/log';
+import { repeatEvery } from '../library/repeatEvery';
 import { IndexRepository } from './index.repository';
 import { entryOf } from './terms';
 
 const POLL_EVERY_MS = 2000;
 const BATCH_SIZE = 250;
 const MAX_AWAITED_BACKLOG = 5000;
-const CHANGES_PER_STATISTICS = 2000;
 
 /** Keeps the search index level with the items, a moment behind each change. */
 @Injectable()
 @Dependencies(IndexRepository, Log)
 export class SearchIndexer {
   #inTurn = pLimit(1);
-  #changesSinceStatistics = 0;
-  #isStopped = false;
-  #timer;
-  #round;
+  #stop;
 
   constructor(repository, log) {
     this.repository = repository;
@@ -25,19 +22,15 @@ export class SearchIndexer {
   }
 
   onModuleInit() {
-    this.#timer = setInterval(() => {
-      this.#round ??= this.#indexEverything()
-        .catch(err =>
-          this.log.warn({ err }, 'Could not update the search index'),
-        )
-        .finally(() => (this.#round = null));
-    }, POLL_EVERY_MS);
+    this.#stop = repeatEvery(
+      POLL_EVERY_MS,
+      signal => this.#indexEverything(signal),
+      err => this.log.warn({ err }, 'Could not update the search index'),
+    );
   }
 
-  async onModuleDestroy() {
-    this.#isStopped = true;
-    clearInterval(this.#timer);
-    await this.#round;
+  onModuleDestroy() {
+    return this.#stop?.();
   }
 
   /**
@@ -55,23 +48,13 @@ export class SearchIndexer {
     return true;
   }
 
-  async #indexEverything() {
-    while (!this.#isStopped && (await this.repository.backlog(1)) > 0) {
+  async #indexEverything(signal) {
+    while (!signal.aborted && (await this.repository.backlog(1)) > 0) {
       await this.#indexBatch();
-    }
-    if (
-      !this.#isStopped &&
-      this.#changesSinceStatistics >= CHANGES_PER_STATISTICS
-    ) {
-      this.#changesSinceStatistics = 0;
-      await this.repository.refreshStatistics();
     }
   }
 
-  async #indexBatch() {
-    const count = await this.#inTurn(() =>
-      this.repository.indexQueued(BATCH_SIZE, entryOf),
-    );
-    this.#changesSinceStatistics += count;
+  #indexBatch() {
+    return this.#inTurn(() => this.repository.indexQueued(BATCH_SIZE, entryOf));
   }
 }

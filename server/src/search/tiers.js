@@ -25,13 +25,19 @@ function sparingly(kind, field, word) {
 
 /** Each chunk must stand in one of the fields: joined, in parts or corrected. */
 function everyChunk(kind, chunks, fields, match) {
-  const inFields = (word, how = match) =>
+  const inFields = (word, how) =>
     anyOf(fields.map(field => how(kind, field, word)));
-  const readingsOf = ({ joined, parts, corrections = [] }) => [
-    inFields(joined),
-    ...(parts.length > 1 ? [allOf(parts.map(part => inFields(part)))] : []),
-    ...corrections.map(word => inFields(word, exactly)),
-  ];
+  function readingsOf({ joined, parts, isWhole, corrections = [] }) {
+    const how = isWhole ? exactly : match;
+    const inParts = parts.map(part =>
+      inFields(part, isUnspaced(part) ? match : how),
+    );
+    return [
+      allOf(inParts),
+      ...(parts.length > 1 ? [inFields(joined, how)] : []),
+      ...corrections.map(word => inFields(word, exactly)),
+    ];
+  }
   return allOf(chunks.map(chunk => anyOf(readingsOf(chunk))));
 }
 

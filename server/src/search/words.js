@@ -5,6 +5,7 @@ import deburr from 'lodash/deburr';
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
 const UNSPACED_RUN =
   /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
+const PLAIN_TEXT = /^[ -~\n]*$/;
 const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
 const MAX_WORD_LENGTH = 60;
@@ -16,6 +17,9 @@ const shorten = word =>
 
 /** Text without case or accents: "Søndre Måkekor" gives "sondre makekor". */
 function fold(text) {
+  if (PLAIN_TEXT.test(text)) {
+    return text.toLowerCase();
+  }
   const bare = text.normalize('NFKD').toLowerCase().replace(OPTIONAL_MARKS, '');
   return deburr(bare).replaceAll('ς', 'σ').normalize('NFC');
 }

@@ -58,13 +58,13 @@ describe('an item in full', () => {
 
   it("lists an artist's own albums by year, then those with a guest track", async () => {
     const [artist] = await home.seed({ kind: 'artist', title: 'Eaves' });
-    const by = { sourceId: artist.sourceId, kind: 'album', artists: ['Eaves'] };
-    const [mix] = await home.seed(
-      { ...by, title: 'Mix', year: 1990, artists: [] },
-      { ...by, title: 'Late', year: 2010 },
-      { ...by, title: 'Young', year: 2000 },
+    const albums = await home.seed(
+      { kind: 'album', title: 'Mix', year: 1990 },
+      { kind: 'album', title: 'Late', year: 2010, artists: ['Eaves'] },
+      { kind: 'album', title: 'Young', year: 2000, artists: ['Eaves'] },
     );
-    await home.seed({ ...by, kind: 'track', title: 'Guest', parentId: mix.id });
+    const track = { kind: 'track', title: 'Song', artistIds: [artist.id] };
+    await home.seed(...albums.map(({ id }) => ({ ...track, parentId: id })));
     assert.deepEqual(titlesOf((await inFull(artist)).children), [
       'Young',
       'Late',

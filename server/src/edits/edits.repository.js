@@ -1,0 +1,78 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+
+// Any write to an item has the `lay_edits_over_item` trigger work its
+// corrections out again, also one that takes nothing from `edits`.
+const relayEdits = (queries, condition, overruled = []) =>
+  queries.run(sql`
+    update items set edits = edits - ${overruled}::text[] where ${condition}`);
+
+const inFolder = (sourceId, folder) =>
+  sql`source_id = ${sourceId} and is_within(folder, ${folder})`;
+
+/** `edits` are column values, by the columns' own names. */
+@Injectable()
+@Dependencies(Database)
+export class EditsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  item(id) {
+    return this.db.one(sql`
+      select i.edits, i.people, i.scanned -> 'people' as scanned_people, i.folder,
+        i.source_id, s.name as source_name
+      from items i left join sources s on s.id = i.source_id where i.id = ${id}`);
+  }
+
+  hasSource(id) {
+    return this.db.one(sql`select from sources where id = ${id}`);
+  }
+
+  foldersAround(sourceId, folder) {
+    return this.db.many(sql`
+      select f.folder, f.edits from folder_edits f
+      where f.source_id = ${sourceId} and is_within(${folder}, f.folder)`);
+  }
+
+  /** `sharedColumns` replace what the item's children were given one by one. */
+  editItem(id, edits, sharedColumns) {
+    return this.db.transaction(async queries => {
+      await queries.run(
+        sql`update items set edits = edits || ${edits} where id = ${id}`,
+      );
+      await relayEdits(queries, sql`parent_id = ${id}`, sharedColumns);
+    });
+  }
+
+  undoItem(id) {
+    return this.db.transaction(async queries => {
+      await queries.run(sql`update items set edits = '{}' where id = ${id}`);
+      await relayEdits(queries, sql`parent_id = ${id}`);
+    });
+  }
+
+  /** Replaces earlier corrections of the same columns anywhere inside the folder. */
+  editFolder(sourceId, folder, edits) {
+    const columns = Object.keys(edits);
+    return this.db.transaction(async queries => {
+      await queries.run(sql`
+        update folder_edits set edits = edits - ${columns}::text[]
+        where ${inFolder(sourceId, folder)}`);
+      await queries.run(sql`
+        insert into folder_edits as f values (${sourceId}, ${folder}, ${edits})
+        on conflict (source_id, folder) do update set edits = f.edits || excluded.edits`);
+      await queries.run(sql`delete from folder_edits where edits = '{}'`);
+      return relayEdits(queries, inFolder(sourceId, folder), columns);
+    });
+  }
+
+  undoFolder(sourceId, folder) {
+    return this.db.transaction(async queries => {
+      await queries.run(sql`
+        delete from folder_edits where source_id = ${sourceId} and folder = ${folder}`);
+      await relayEdits(queries, inFolder(sourceId, folder));
+    });
+  }
+}

@@ -1,0 +1,83 @@
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import pick from 'lodash/pick';
+import { itemEdits, sharedEdits } from '../../../contract/edits';
+import { AccessService } from '../access/access.service';
+import { columnsOf, fieldsOf } from './editedColumns';
+import { EditsRepository } from './edits.repository';
+
+/** "a/b" gives "a/b", "a" and "". */
+function foldersUpFrom(folder) {
+  const names = folder ? folder.split('/') : [];
+  return [
+    ...names.map((_, depth) => names.slice(0, names.length - depth).join('/')),
+    '',
+  ];
+}
+
+@Injectable()
+@Dependencies(EditsRepository, AccessService)
+export class EditsService {
+  constructor(repository, access) {
+    this.repository = repository;
+    this.access = access;
+  }
+
+  /** Which of an item's fields are corrected, and its folders, innermost first. */
+  async describe(viewer, itemId) {
+    const { edits, sourceId, sourceName, folder } = await this.#requireItem(
+      viewer,
+      itemId,
+    );
+    const edited = await this.repository.foldersAround(sourceId, folder);
+    const present = path => ({
+      sourceId,
+      folder: path,
+      name: path.split('/').at(-1) || sourceName,
+      edits: fieldsOf(
+        edited.find(row => row.folder === path)?.edits ?? {},
+        sharedEdits,
+      ),
+    });
+    return {
+      editedFields: Object.keys(fieldsOf(edits, itemEdits)),
+      folders: sourceId ? foldersUpFrom(folder).map(present) : [],
+    };
+  }
+
+  async editItem(viewer, itemId, fields) {
+    const { people, scannedPeople } = await this.#requireItem(viewer, itemId);
+    const shared = columnsOf(pick(fields, Object.keys(sharedEdits.shape)));
+    await this.repository.editItem(
+      itemId,
+      columnsOf(fields, scannedPeople ?? people),
+      Object.keys(shared),
+    );
+  }
+
+  async undoItem(viewer, itemId) {
+    await this.access.requireItem(viewer, itemId);
+    await this.repository.undoItem(itemId);
+  }
+
+  async editFolder(sourceId, { folder, ...fields }) {
+    if (!(await this.repository.hasSource(sourceId))) {
+      throw new NotFoundException('There is no such source.');
+    }
+    return {
+      itemCount: await this.repository.editFolder(
+        sourceId,
+        folder,
+        columnsOf(fields),
+      ),
+    };
+  }
+
+  undoFolder(sourceId, folder) {
+    return this.repository.undoFolder(sourceId, folder);
+  }
+
+  async #requireItem(viewer, itemId) {
+    await this.access.requireItem(viewer, itemId);
+    return this.repository.item(itemId);
+  }
+}
