@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import Heart from 'lucide-react-native/icons/heart';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
+import { useItemMarks } from '../../hooks/useItemMarks';
+import { useSession } from '../../hooks/useSession';
+import { aboutKind } from '../../lib/itemKinds';
+import { confirm } from '../../overlays/confirm';
+import { DetailAction } from './DetailAction';
+
+/** What can be done with the item besides playing it, one `DetailAction` each. */
+export function ActionRow({ item }) {
+  const navigation = useNavigation();
+  const { profile } = useSession();
+  const { isFavorite, isWatched, toggleFavorite, toggleWatched } =
+    useItemMarks(item);
+
+  return (
+    <View style={styles.row}>
+      <DetailAction
+        icon={Heart}
+        label="Favorite"
+        isOn={isFavorite}
+        filled={isFavorite}
+        onPress={toggleFavorite}
+      />
+      {aboutKind(item.kind).isWatchable && (
+        <DetailAction
+          icon={isWatched ? CircleCheckBig : Check}
+          label="Watched"
+          isOn={isWatched}
+          onPress={() => changeWatched(item, isWatched, toggleWatched)}
+        />
+      )}
+      {profile?.isOwner && (
+        <DetailAction
+          icon={Pencil}
+          label="Edit"
+          onPress={() => navigation.navigate('EditItem', { itemId: item.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A series asks first, since one tap replaces the marks of all its episodes. */
+async function changeWatched(item, isWatched, toggleWatched) {
+  const state = isWatched ? 'unwatched' : 'watched';
+  const question = {
+    title: `Mark every episode as ${state}?`,
+    message: `This replaces your place in ${item.title}.`,
+    confirmLabel: `Mark all as ${state}`,
+  };
+  if (item.kind !== 'series' || (await confirm(question))) {
+    await toggleWatched();
+  }
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,59 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { aboutKind } from '../../lib/itemKinds';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Artwork } from '../media/Artwork';
+import { heightOf } from '../media/shapes';
+import { Gradient } from '../ui/Gradient';
+
+const MAX_SCREEN_SHARE = 0.42;
+const POSTER_BLUR = 12;
+
+export function useBackdropHeight() {
+  const { width, height } = useWindowDimensions();
+  const pictureHeight = Math.min(
+    heightOf('still', width),
+    height * MAX_SCREEN_SHARE,
+  );
+  return Math.round(pictureHeight + useSafeAreaInsets().top);
+}
+
+/** The wide picture at the top of Detail. A softened poster stands in for none. */
+export function Backdrop({ item }) {
+  const { ground } = useTheme().colors;
+  const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const height = useBackdropHeight();
+  const isWide = aboutKind(item.kind).shape === 'still';
+  const isSharp = Boolean(isWide ? item.artworkUrl : item.backdropUrl);
+  const fade = [
+    // The status bar keeps the theme's colour, so it gets the theme's ground.
+    { color: ground, opacity: top > 0 ? 0.8 : 0, at: 0 },
+    { color: ground, opacity: 0, at: Math.min(0.5, (2 * top) / height) },
+    { color: ground, opacity: 0, at: 0.55 },
+    { color: ground, opacity: 0.75, at: 0.86 },
+    { color: ground, opacity: 1, at: 0.99 },
+  ];
+
+  return (
+    <View style={styles.clip}>
+      <Artwork
+        item={item}
+        shape="still"
+        width={width}
+        height={height}
+        radius={0}
+        fit="cover"
+        blur={isSharp ? undefined : POSTER_BLUR}
+        style={!isSharp && styles.enlarged}
+      />
+      <Gradient stops={fade} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  // A blurred picture thins out at its edges.
+  enlarged: { transform: [{ scale: 1.2 }] },
+});

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { episodeFactsOf } from '../../lib/detailFacts';
+import { layout, space } from '../../theme/tokens';
+import { ItemRow } from '../media/ItemRow';
+import { Txt } from '../ui/Txt';
+
+const STILL_WIDTH = 128;
+
+/** An episode in its series. A tap plays it. */
+export const EpisodeRow = memo(function ListedEpisode({ episode }) {
+  const { playItem } = useOpenItem();
+  return (
+    <View style={styles.block}>
+      <ItemRow
+        item={episode}
+        place="series"
+        artworkWidth={STILL_WIDTH}
+        caption={episodeFactsOf(episode)}
+        onPress={playItem}
+      />
+      {Boolean(episode.description) && (
+        <Txt
+          variant="supporting"
+          color="textMuted"
+          numberOfLines={2}
+          style={styles.plot}
+        >
+          {episode.description}
+        </Txt>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: { paddingBottom: space.xs },
+  plot: { paddingHorizontal: layout.pageEdge, paddingBottom: space.sm },
+});

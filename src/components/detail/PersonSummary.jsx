@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { roleName } from '../../lib/detailFacts';
+import { layout, space } from '../../theme/tokens';
+import { formatCount, joinFacts } from '../../utils/formatText';
+import { Artwork } from '../media/Artwork';
+import { shapes } from '../media/shapes';
+import { Txt } from '../ui/Txt';
+
+/** A person's portrait, what they do, and how much of their work the library has. */
+export function PersonSummary({ person }) {
+  const { name, pictureUrl, roles, items } = person;
+  return (
+    <View style={styles.row}>
+      <Artwork
+        item={{ kind: 'person', title: name, artworkUrl: pictureUrl }}
+        width={shapes.circle.railWidth}
+      />
+      <View style={styles.words}>
+        {roles.length > 0 && (
+          <Txt variant="headingSmall">{joinFacts(...roles.map(roleName))}</Txt>
+        )}
+        <Txt variant="supporting" color="textMuted">
+          {formatCount(items.length, 'title')} in your library
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: layout.pageEdge,
+    marginBottom: layout.sectionGap,
+  },
+  words: { flex: 1, gap: space.hair },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { usePreparePlayback } from '../../hooks/usePreparePlayback';
+import { useServices } from '../../hooks/useServices';
+import { playLabelOf } from '../../lib/detailFacts';
+import { resumeSecOf } from '../../lib/resume';
+import { space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { PlayButton } from '../ui/PlayButton';
+
+/** Play, or Resume beside Start over. `playable` is the item, or a series' next episode. */
+export function PlayActions({ item, playable }) {
+  const { playItem } = useOpenItem();
+  const { progress } = useServices();
+  const resumeSec = resumeSecOf(playable, progress.queuedFor(playable.id));
+  usePreparePlayback(playable);
+
+  return (
+    <View style={styles.row}>
+      <PlayButton
+        label={playLabelOf(item, playable, resumeSec)}
+        onPress={() => playItem(playable)}
+        style={styles.main}
+      />
+      {resumeSec > 0 && (
+        <Button
+          variant="outlined"
+          label="Start over"
+          onPress={() => playItem(playable, { startSec: 0 })}
+          style={styles.other}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  main: { flexGrow: 4 },
+  other: { flexGrow: 1 },
+});

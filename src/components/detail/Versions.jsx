@@ -1,0 +1,36 @@
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { describeVersion } from '../../lib/detailFacts';
+import { layout } from '../../theme/tokens';
+import { Panel } from '../ui/Panel';
+import { SectionHeading } from '../ui/SectionHeading';
+import { ValueRow } from '../ui/ValueRow';
+
+/** The cuts and copies of one movie or episode. A tap plays that one. */
+export function Versions({ item }) {
+  const { playItem } = useOpenItem();
+  return (
+    <View>
+      <SectionHeading title="Versions" />
+      <Panel style={styles.panel}>
+        {item.versions.map(version => {
+          const { name, facts } = describeVersion(version);
+          return (
+            <ValueRow
+              key={version.id}
+              icon={Play}
+              label={name}
+              hint={facts}
+              onPress={() => playItem(item, { versionId: version.id })}
+            />
+          );
+        })}
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { marginHorizontal: layout.pageEdge },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { editItem, undoItemEdits } from '../../api/edits';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { itemForm } from '../../lib/editForm';
+import { aboutKind } from '../../lib/itemKinds';
+import { showToast } from '../../overlays/toasts';
+import { ErrorText } from '../form/ErrorText';
+import { Page } from '../nav/Page';
+import { Button } from '../ui/Button';
+import { Txt } from '../ui/Txt';
+import { askToUndo } from './askToUndo';
+import { EditFields } from './EditFields';
+import { ManyAtOnce } from './ManyAtOnce';
+import { Pictures } from './Pictures';
+
+const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
+/**
+ * The form for an item as it was when the form opened. Where the item has since
+ * changed and nothing typed would be lost, it calls `onOutdated` to start afresh.
+ */
+export function EditItemForm({ item, edits, onOutdated }) {
+  const navigation = useNavigation();
+  const { client, views } = useServices();
+  const { name, isVideo } = aboutKind(item.kind);
+  const [{ initialValues, schema }] = useState(() => itemForm(item));
+  const form = useForm({
+    initialValues,
+    schema,
+    async onSubmit(fields) {
+      await editItem(client, item.id, fields);
+      navigation.goBack();
+      showToast({ message: 'Changes saved' });
+      views.invalidate();
+    },
+  });
+  useLeaveGuard(form.isDirty);
+
+  const isOutdated =
+    isSame(form.values, initialValues) &&
+    !isSame(itemForm(item).initialValues, initialValues);
+  useEffect(() => {
+    if (isOutdated) {
+      onOutdated();
+    }
+  }, [isOutdated, onOutdated]);
+
+  async function undo() {
+    await undoItemEdits(client, item.id);
+    await views.invalidate();
+  }
+
+  return (
+    <Page
+      overline={item.title}
+      title={`Edit ${name}`}
+      footer={
+        <>
+          <ErrorText message={form.formError} />
+          <Button label="Save" busy={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
+    >
+      {(isVideo || item.kind === 'series') && <Pictures item={item} />}
+      {item.kind === 'series' && (
+        <Txt variant="supporting" color="textMuted">
+          Genres, moods and the age rating apply to every episode, later ones
+          too.
+        </Txt>
+      )}
+      <EditFields form={form} />
+      {edits.folders.length > 0 && (
+        <ManyAtOnce item={item} folders={edits.folders} />
+      )}
+      {edits.editedFields.length > 0 && (
+        <Button
+          variant="outlined"
+          destructive
+          label="Undo my corrections"
+          onPress={() => askToUndo(item.title, undo)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { editFolder, undoFolderEdits } from '../../api/edits';
+import { useForm } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import { folderForm } from '../../lib/editForm';
+import { closeSheet } from '../../overlays/sheets';
+import { showToast } from '../../overlays/toasts';
+import { space } from '../../theme/tokens';
+import { formatCount } from '../../utils/formatText';
+import { ErrorText } from '../form/ErrorText';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { askToUndo } from './askToUndo';
+import { EditFields } from './EditFields';
+
+/** Sets genres, moods or a rating for everything in a folder. */
+export function FolderSheet({ folder }) {
+  const { client, views } = useServices();
+  const form = useForm({
+    ...folderForm(folder.edits),
+    async onSubmit(fields) {
+      const { itemCount } = await editFolder(client, folder, fields);
+      await finish();
+      showToast({ message: `Changed ${formatCount(itemCount, 'item')}` });
+    },
+  });
+
+  async function finish() {
+    await views.invalidate();
+    closeSheet();
+  }
+
+  async function undo() {
+    await undoFolderEdits(client, folder);
+    await finish();
+  }
+
+  return (
+    <Sheet
+      title={`Everything in ${folder.name}`}
+      subtitle="Files that arrive later get these too. An empty field is left to the files."
+      isDirty={form.isDirty}
+      footer={
+        <>
+          <ErrorText message={form.formError} />
+          <Button
+            label="Apply to folder"
+            busy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <View style={styles.fields}>
+        <EditFields form={form} />
+        {Object.keys(folder.edits).length > 0 && (
+          <Button
+            variant="plain"
+            destructive
+            label="Undo for this folder"
+            onPress={() => askToUndo(folder.name, undo)}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,21 @@
+import { confirm } from '../../overlays/confirm';
+import { showToast } from '../../overlays/toasts';
+
+/** Asks whether to drop the corrections to `name`, and runs `undo` if so. */
+export async function askToUndo(name, undo) {
+  const isAgreed = await confirm({
+    title: 'Undo your corrections?',
+    message: `${name} goes back to what its files say.`,
+    confirmLabel: 'Undo corrections',
+    destructive: true,
+  });
+  if (!isAgreed) {
+    return;
+  }
+  try {
+    await undo();
+    showToast({ message: 'Corrections undone' });
+  } catch (error) {
+    showToast({ message: error.message });
+  }
+}

@@ -1,0 +1,99 @@
+import { formatBytes } from '../utils/formatBytes';
+import { formatDate } from '../utils/formatDate';
+import { formatClock, formatDuration } from '../utils/formatDuration';
+import { formatCount, formatEpisode, joinFacts } from '../utils/formatText';
+import { remainingSecOf } from './describeItem';
+import { aboutKind } from './itemKinds';
+
+export const roleName = role => role.charAt(0).toUpperCase() + role.slice(1);
+
+/** The small line over Detail's title: "Movie", or "S2 E4" for an episode. */
+export const overlineOf = item =>
+  formatEpisode(item) || aboutKind(item.kind).name;
+
+function lengthOf({ kind, children, durationSec }) {
+  if (kind !== 'series') {
+    return formatDuration(durationSec);
+  }
+  const seasons = new Set(
+    children.map(episode => episode.season).filter(Boolean),
+  );
+  return seasons.size > 1
+    ? formatCount(seasons.size, 'season')
+    : formatCount(children.length, 'episode');
+}
+
+/** "2019 · 1 h 52 min · PG · HDR". */
+export const detailFactsOf = item =>
+  joinFacts(
+    item.takenAt ? formatDate(item.takenAt) : item.year,
+    lengthOf(item),
+    item.ageRating,
+    item.hdr && 'HDR',
+  );
+
+/** "Play" or "Resume from 20:00". A series names the episode in place of the time. */
+export function playLabelOf(item, playable, resumeSec) {
+  const isBegun = resumeSec > 0;
+  const episode = item.kind === 'series' && formatEpisode(playable);
+  if (episode) {
+    return `${isBegun ? 'Resume' : 'Play'} ${episode}`;
+  }
+  return isBegun ? `Resume from ${formatClock(resumeSec)}` : 'Play';
+}
+
+/** The line under an episode in its series: "Episode 4 · 18 min left". */
+export function episodeFactsOf(item) {
+  const { episode, episodeEnd } = item;
+  const remainingSec = remainingSecOf(item);
+  const number =
+    episodeEnd > episode
+      ? `Episodes ${episode}–${episodeEnd}`
+      : `Episode ${episode}`;
+  return joinFacts(
+    Number.isInteger(episode) && number !== item.title && number,
+    remainingSec
+      ? `${formatDuration(remainingSec)} left`
+      : formatDuration(item.durationSec),
+  );
+}
+
+/** `{ name, facts }` that tell one version from another. */
+export const describeVersion = ({
+  label,
+  file,
+  width,
+  height,
+  durationSec,
+  sizeBytes,
+}) => ({
+  name: label || file.split('/').pop(),
+  facts: joinFacts(
+    width && `${width} × ${height}`,
+    formatDuration(durationSec),
+    formatBytes(sizeBytes),
+  ),
+});
+
+/** The cast and then the crew as tiles, with each person once. */
+export function personTilesOf(people) {
+  const isActor = person => person.role === 'actor';
+  const tiles = new Map();
+  for (const person of [
+    ...people.filter(isActor),
+    ...people.filter(other => !isActor(other)),
+  ]) {
+    const earlier = tiles.get(person.name);
+    tiles.set(person.name, {
+      id: person.name,
+      kind: 'person',
+      title: person.name,
+      artworkUrl: earlier?.artworkUrl ?? person.pictureUrl,
+      caption: joinFacts(
+        earlier?.caption,
+        person.character || roleName(person.role),
+      ),
+    });
+  }
+  return [...tiles.values()];
+}
