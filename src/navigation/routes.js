@@ -1,5 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { lazy } from 'react';
+import PlayerScreen from '../screens/PlayerScreen';
 
 /**
  * The screens that are pushed over the tabs, each loaded on its first visit.
@@ -7,6 +8,28 @@ import { lazy } from 'react';
  * `menuIcon` lists the screen in the avatar's menu.
  */
 export const routes = [
+  {
+    name: 'Detail',
+    kind: 'browser',
+    component: lazy(() => import('../screens/DetailScreen')),
+  },
+  {
+    name: 'Person',
+    kind: 'browser',
+    component: lazy(() => import('../screens/PersonScreen')),
+  },
+  {
+    name: 'EditItem',
+    kind: 'editor',
+    component: lazy(() => import('../screens/EditItemScreen')),
+  },
+  {
+    name: 'Player',
+    kind: 'viewer',
+    // Not lazy: React holds a suspended screen back for 300 ms, and Play must
+    // be instant.
+    component: PlayerScreen,
+  },
   {
     name: 'Settings',
     kind: 'browser',
