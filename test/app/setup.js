@@ -16,6 +16,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The library's own mock drops what is inside its touchables, banners included.
+jest.mock('react-native-gesture-handler', () => ({
+  ...jest.requireActual('react-native-gesture-handler'),
+  TouchableWithoutFeedback: require('react-native').View,
+}));
+
 // Nothing is laid out under Jest, and a FlashList with no size draws no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const list = { x: 0, y: 0, width: 400, height: 900 };

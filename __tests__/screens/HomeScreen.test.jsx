@@ -1,0 +1,160 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { makeItem } from '../../dev/fake/seed';
+import { createFakeServer } from '../../dev/fakeServer';
+import { renderApp } from '../../test/app/renderApp';
+import { tap } from '../../test/app/gestures';
+
+const tileIn = async (row, name) =>
+  within(await screen.findByLabelText(row)).findByRole('button', { name });
+const hold = async (row, name) =>
+  fireEvent(await tileIn(row, name), 'longPress');
+const refresh = services => act(() => services.views.invalidate());
+
+async function renderWithMovieStarted() {
+  const phone = await renderApp();
+  const itemId = phone.server.state.items[0].id;
+  await act(() =>
+    phone.services.progress.report({ itemId, positionSec: 4200 }),
+  );
+  await refresh(phone.services);
+  return phone;
+}
+
+test('a started movie says how much of it is left', async () => {
+  await renderWithMovieStarted();
+  expect(
+    await tileIn('Continue watching', 'Harbour Lights, movie, 42 minutes left'),
+  ).toBeOnTheScreen();
+});
+
+test('the feature card says why it is suggested', async () => {
+  await renderApp();
+  expect(
+    await screen.findByRole('button', {
+      name: 'Just added, Harbour Lights, movie',
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('of the empty rows, only Favorites stays, with a hint', async () => {
+  await renderApp();
+  expect(await screen.findByText(/Tap the heart/)).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Rediscover' })).toBeNull();
+});
+
+test('a server with no folders says to add some', async () => {
+  await renderApp({ server: createFakeServer({ items: [] }) });
+  expect(
+    await screen.findByRole('heading', { name: 'Add folders on your server' }),
+  ).toBeOnTheScreen();
+});
+
+test('coming back to Home shows what has arrived since', async () => {
+  const { server } = await renderApp();
+  await screen.findByLabelText('Recently added');
+  await tap('Search', 'tab');
+  server.state.items.unshift(makeItem({ title: 'First Frost' }));
+  await tap('Home', 'tab');
+  expect(
+    await tileIn('Recently added', 'First Frost, movie'),
+  ).toBeOnTheScreen();
+});
+
+test('a failed refresh keeps the rows under a retry row', async () => {
+  const { server, services } = await renderApp();
+  await screen.findByLabelText('Recently added');
+  server.fail(500, { only: 'GET /home' });
+  await refresh(services);
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(
+    await tileIn('Recently added', 'Winter Post, movie'),
+  ).toBeOnTheScreen();
+});
+
+test('Retry loads a Home that failed', async () => {
+  const server = createFakeServer();
+  server.fail(500, { only: 'GET /home' });
+  await renderApp({ server });
+  await screen.findByRole('alert');
+  server.recover();
+  await tap('Retry');
+  expect(
+    await tileIn('Recently added', 'Winter Post, movie'),
+  ).toBeOnTheScreen();
+});
+
+test('offline, a banner shows over the rows that were loaded', async () => {
+  const { server, services } = await renderApp();
+  await screen.findByLabelText('Recently added');
+  server.fail('unreachable');
+  await refresh(services);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Offline — showing downloads',
+  );
+  expect(
+    await tileIn('Recently added', 'Winter Post, movie'),
+  ).toBeOnTheScreen();
+});
+
+test("the avatar's menu leads back to the profiles", async () => {
+  const { services } = await renderApp();
+  await tap('Menu');
+  await tap('Switch profile');
+  await waitFor(() => expect(services.session.get().profile).toBeNull());
+});
+
+describe('holding a tile', () => {
+  test('adds it to Favorites', async () => {
+    await renderApp();
+    await hold('Recently added', 'Winter Post, movie');
+    await tap('Add to Favorites');
+    expect(await tileIn('Favorites', 'Winter Post, movie')).toBeOnTheScreen();
+  });
+
+  test('marks it watched before the server answers', async () => {
+    const { server } = await renderApp();
+    await hold('Recently added', 'Winter Post, movie');
+    server.fail('slow', { only: 'PUT /watched/:id' });
+    await tap('Mark as watched');
+    expect(
+      await tileIn('Recently added', 'Winter Post, movie, watched'),
+    ).toBeOnTheScreen();
+    await act(async () => server.recover());
+  });
+
+  test('takes a refused favorite back, and says why', async () => {
+    const { server } = await renderApp();
+    server.fail(404, {
+      only: 'PUT /favorites/:id',
+      message: 'That item is gone.',
+    });
+    await hold('Recently added', 'Winter Post, movie');
+    await tap('Add to Favorites');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'That item is gone.',
+    );
+    await hold('Recently added', 'Winter Post, movie');
+    expect(
+      screen.getByRole('button', { name: 'Add to Favorites' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('removes it from Continue watching, and Undo brings it back', async () => {
+    await renderWithMovieStarted();
+    await hold('Continue watching', /^Harbour Lights/);
+    await tap('Remove from Continue watching');
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText('Continue watching').length).toBe(0),
+    );
+    await tap('Undo');
+    expect(
+      await tileIn('Continue watching', /42 minutes left/),
+    ).toBeOnTheScreen();
+  });
+});

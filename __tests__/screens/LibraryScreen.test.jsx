@@ -1,0 +1,155 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { makeItem } from '../../dev/fake/seed';
+import { createFakeServer } from '../../dev/fakeServer';
+import { useLibraryItems } from '../../src/hooks/useLibraryItems';
+import { createTestServices } from '../../test/app/createTestServices';
+import { renderApp } from '../../test/app/renderApp';
+import { renderHookWithServices } from '../../test/app/renderHookWithServices';
+import { tap } from '../../test/app/gestures';
+
+async function openLibrary(options) {
+  const phone = await renderApp({ profile: 'Sam', ...options });
+  await tap('Library', 'tab');
+  return phone;
+}
+
+function expectMovies(titles) {
+  const shown = () =>
+    screen
+      .getAllByLabelText(/, movie$/)
+      .map(tile => tile.props.accessibilityLabel);
+  return waitFor(() =>
+    expect(shown()).toEqual(titles.map(title => `${title}, movie`)),
+  );
+}
+
+async function filterBy(...choices) {
+  for (const name of ['Filter', ...choices, 'Done']) {
+    await tap(name);
+  }
+}
+
+function createHugeServer() {
+  const server = createFakeServer();
+  server.route('GET /library', ({ query: { offset, limit } }) => ({
+    total: 100000,
+    items: Array.from({ length: limit }, (_, index) =>
+      makeItem({ title: `Movie ${Number(offset) + index}` }),
+    ),
+  }));
+  server.route('GET /library/facets', () => ({
+    letters: [
+      { letter: 'A', offset: 0 },
+      { letter: 'M', offset: 60000 },
+    ],
+  }));
+  return server;
+}
+
+const offsetsAskedOf = server =>
+  server.requestsTo('GET /library').map(({ query }) => Number(query.offset));
+
+test('the Library opens on movies, by title', async () => {
+  await openLibrary();
+  await expectMovies(['Harbour Lights', 'The Long Orchard', 'Winter Post']);
+});
+
+test('the TV segment lists series', async () => {
+  await openLibrary();
+  await tap('TV', 'tab');
+  expect(
+    await screen.findByRole('button', { name: 'Signal Hill, series' }),
+  ).toBeOnTheScreen();
+});
+
+test('sorting by year puts the newest first', async () => {
+  await openLibrary();
+  await tap('Sort');
+  await tap(/^Year/, 'radio');
+  await expectMovies(['Winter Post', 'Harbour Lights', 'The Long Orchard']);
+});
+
+test('a genre narrows the list until its chip is removed', async () => {
+  await openLibrary();
+  await filterBy('Comedy');
+  await expectMovies(['The Long Orchard']);
+  await tap('Remove Comedy');
+  expect(await screen.findByText('3 movies')).toBeOnTheScreen();
+});
+
+test('filters that match nothing can be cleared', async () => {
+  await openLibrary();
+  await filterBy('Comedy', 'Year, Any', '2022');
+  await tap('Clear filters');
+  expect(await screen.findByText('3 movies')).toBeOnTheScreen();
+});
+
+test('a movie marked watched leaves the unwatched list', async () => {
+  await openLibrary();
+  await tap('Show as list');
+  await tap('Filter');
+  await tap('Unwatched only', 'switch');
+  await tap('Done');
+  await tap('More for Harbour Lights');
+  await tap('Mark as watched');
+  await expectMovies(['The Long Orchard', 'Winter Post']);
+});
+
+test("one segment's filter leaves the others alone", async () => {
+  await openLibrary();
+  await filterBy('Comedy');
+  await tap('TV', 'tab');
+  expect(await screen.findByText('1 series')).toBeOnTheScreen();
+});
+
+test('a segment remembers its choices after a restart', async () => {
+  const { restart } = await openLibrary();
+  await filterBy('Comedy');
+  await restart();
+  await tap('Library', 'tab');
+  await expectMovies(['The Long Orchard']);
+});
+
+test('with no folders, it says to add some', async () => {
+  await openLibrary({ server: createFakeServer({ items: [] }) });
+  await screen.findByText('0 movies');
+  expect(
+    await screen.findByRole('heading', { name: 'Add folders on your server' }),
+  ).toBeOnTheScreen();
+});
+
+describe('in a library of 100,000 movies', () => {
+  test('the scrubber loads a letter without the pages before it', async () => {
+    const { server } = await openLibrary({ server: createHugeServer() });
+    fireEvent(
+      await screen.findByRole('slider', { name: 'Jump to letter' }),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'increment' },
+      },
+    );
+    await waitFor(() => expect(offsetsAskedOf(server)).toContain(60000));
+    expect(offsetsAskedOf(server)).not.toContain(240);
+  });
+
+  test('scrolling on by a page asks for only the next one', async () => {
+    const { services, server } = await createTestServices({
+      server: createHugeServer(),
+    });
+    const { result } = renderHookWithServices(
+      () => useLibraryItems({ kind: 'movie' }),
+      services,
+    );
+    act(() => result.current.lookAt(60000));
+    await waitFor(() =>
+      expect(result.current.itemAt(60120)?.title).toBe('Movie 60120'),
+    );
+    const askedBefore = offsetsAskedOf(server).length;
+
+    act(() => result.current.lookAt(60120));
+    await waitFor(() =>
+      expect(result.current.itemAt(60240)?.title).toBe('Movie 60240'),
+    );
+    expect(offsetsAskedOf(server).slice(askedBefore)).toEqual([60240]);
+  });
+});
