@@ -1,4 +1,6 @@
 import { admit } from './fake/access';
+import { editRoutes } from './fake/edits';
+import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
 import { markRoutes } from './fake/marks';
 import { pairingRoutes } from './fake/pairing';
@@ -15,6 +17,8 @@ const RESOURCES = [
   pairingRoutes,
   profileRoutes,
   libraryRoutes,
+  itemRoutes,
+  editRoutes,
   progressRoutes,
   markRoutes,
   searchRoutes,

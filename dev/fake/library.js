@@ -85,14 +85,6 @@ export function libraryRoutes({ route, state }) {
     };
   });
 
-  route('GET /items/:id', ({ profile, params }) => {
-    const item = presentItem(state, profile, findItem(state, params.id));
-    const children = itemsFor(profile).filter(
-      child => child.seriesId === item.id || child.albumId === item.id,
-    );
-    return children.length > 0 ? { ...item, children } : item;
-  });
-
   route('GET /home', ({ profile }) => {
     const items = itemsFor(profile);
     const recent = items.filter(item => !item.seriesId && !item.albumId);
