@@ -59,7 +59,7 @@ export const Tile = memo(function ItemTile({
               variant="caption"
               color="textMuted"
               align={align}
-              numberOfLines={3}
+              numberOfLines={shape === 'circle' ? 2 : 3}
             >
               {caption}
             </Txt>
