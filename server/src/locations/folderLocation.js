@@ -1,11 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Readable } from 'node:stream';
+import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { isGone, locationError, reasonFor } from './failures';
 import { isWithin, joinPath } from './paths';
 
 const CHUNK_BYTES = 256 * 1024;
+
+// The native one, which fs.promises has, fails on Windows' virtual drives.
+const realPath = promisify(fs.realpath);
 
 const describeStats = stats => ({
   size: stats.size,
@@ -116,16 +120,15 @@ export class FolderLocation {
   }
 
   #followLink(file) {
-    const { native: realPath } = fs.realpathSync;
-    const target = realPath(this.#absolute(file));
-    return fs.statSync(requireWithin(realPath(this.root), target));
+    const target = fs.realpathSync(this.#absolute(file));
+    return fs.statSync(requireWithin(fs.realpathSync(this.root), target));
   }
 
   #real(file) {
     return this.#onOneThread(async () =>
       requireWithin(
-        await fs.promises.realpath(this.root),
-        await fs.promises.realpath(this.#absolute(file)),
+        await realPath(this.root),
+        await realPath(this.#absolute(file)),
       ),
     );
   }

@@ -14,6 +14,7 @@ import { ScanStateRepository } from './scanState.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
 import { TidyRepository } from './tidying/tidy.repository';
 
+// A scan this large lasts long enough to have to yield to playback.
 const LARGE_SCAN_FILES = 5000;
 
 function whyOffline(error) {
@@ -84,12 +85,15 @@ export class SourceScanner {
       return [];
     }
 
+    const isLarge = toRead >= LARGE_SCAN_FILES;
     progress.filesToRead += toRead;
     progress.filesGone += gone;
     await this.state.setNeedsTidying(source.id, true);
     await changes.markGoneFilesMissing(source.id);
-    await this.enrichment.holdDuring(() => this.#readAndIndex(scan));
-    if (toRead >= LARGE_SCAN_FILES) {
+    await this.enrichment.holdDuring(() =>
+      this.#readAndIndex({ ...scan, isLarge }),
+    );
+    if (isLarge) {
       await tidy.refreshStatistics();
     }
 

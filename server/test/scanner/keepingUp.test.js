@@ -26,6 +26,20 @@ describe('a watched folder', () => {
     assert.deepEqual(await home.titles('movie'), ['Alder', 'Birch', 'Orchard']);
   });
 
+  it('goes on watching inside a folder that was moved in whole', async () => {
+    const shelf = await shelfWith(ORCHARD, '../Box/Inner/Alder (2001).mp4');
+    await home.add('movies', shelf);
+    await shelf.addClip('Cedar (2003).mp4');
+    await untilListed(home, 'Cedar');
+    await shelf.move('../Box', 'Box');
+    await untilListed(home, 'Alder');
+
+    await shelf.addClip('Box/Inner/Birch (2002).mp4');
+
+    await untilListed(home, 'Birch');
+    assert.equal((await home.list('movie')).length, 4);
+  });
+
   it('lists files written a moment ago by the time indexing ends', async () => {
     const shelf = await shelfWith();
     await writeFile(shelf.pathOf(ORCHARD), await clipBytes());

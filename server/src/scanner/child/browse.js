@@ -35,5 +35,8 @@ export function listDrives() {
 /** Where a folder really is. Fails unless it can be listed. */
 export function resolveFolder({ folder }) {
   fs.opendirSync(folder).closeSync();
-  return fs.realpathSync.native(folder);
+  // The native call settles letter case too, but fails on Windows' virtual drives.
+  return process.platform === 'win32'
+    ? fs.realpathSync(folder)
+    : fs.realpathSync.native(folder);
 }

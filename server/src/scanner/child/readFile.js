@@ -3,13 +3,16 @@ import {
   isAway,
   isGone,
   isLocationError,
+  locationError,
   reasonFor,
 } from '../../locations/failures';
 import { describeFile } from '../../reading/describeFile';
-import { isCutShort } from './isCutShort';
+import { statedSize } from '../../reading/headers/wholeness';
 
 const HASHED_BYTES = 16 * 1024;
 const STALLED_COPY_MS = 10 * 60_000;
+// Some programs count a RIFF file's own header into its length.
+const MISCOUNTED_BYTES = 8;
 
 const STILL_ARRIVING = {
   problem:
@@ -19,7 +22,13 @@ const STILL_ARRIVING = {
 
 const hash = content => crypto.hash('sha1', content).slice(0, 20);
 
-async function isStillArriving(handle, file, head) {
+// A copy that has paused shows only in being shorter than its header says.
+async function isCutShort(handle, size) {
+  const read = (offset, length) => handle.read(offset, length);
+  return (await statedSize({ read, size })) > size + MISCOUNTED_BYTES;
+}
+
+async function isStillArriving(handle, file) {
   const now = await handle.stat?.();
   if (!now) {
     return false;
@@ -28,13 +37,12 @@ async function isStillArriving(handle, file, head) {
     return true;
   }
   const isRecent = Date.now() - now.touchedMs < STALLED_COPY_MS;
-  return isRecent && isCutShort(handle, file.size, head);
+  return isRecent && isCutShort(handle, file.size);
 }
 
 async function readOpenFile(location, sourceType, found, handle) {
   const { path, size, modifiedMs, sidecars } = found;
-  const head = await handle.read(0, HASHED_BYTES);
-  if (await isStillArriving(handle, found, head)) {
+  if (await isStillArriving(handle, found)) {
     return STILL_ARRIVING;
   }
   const description = await describeFile({
@@ -44,6 +52,7 @@ async function readOpenFile(location, sourceType, found, handle) {
     open: async other =>
       other === path ? { ...handle, close() {} } : location.open(other),
   });
+  const head = await handle.read(0, HASHED_BYTES);
   const tailStart = Math.max(0, size - HASHED_BYTES);
   const tail = await handle.read(tailStart, HASHED_BYTES);
   const partialHash = hash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
@@ -51,16 +60,13 @@ async function readOpenFile(location, sourceType, found, handle) {
   return { ...description, partialHash, revision };
 }
 
-function explain(error) {
-  if (isAway(error)) {
-    throw error;
+async function explain(error, location) {
+  if ((isGone(error) || isAway(error)) && !(await location.isPresent())) {
+    throw locationError('EEMPTY');
   }
   // Windows locks a file for as long as it is being copied.
   if (error.code === 'EBUSY') {
     return STILL_ARRIVING;
-  }
-  if (isGone(error)) {
-    return { problem: reasonFor(error), retry: 'soon' };
   }
   // Giving a permission changes neither a file's size nor its date.
   const retry = isLocationError(error) ? 'nextScan' : 'whenChanged';
@@ -77,7 +83,7 @@ export async function readFile(location, sourceType, found) {
     handle = await location.open(found.path);
     return await readOpenFile(location, sourceType, found, handle);
   } catch (error) {
-    return explain(error);
+    return await explain(error, location);
   } finally {
     await handle?.close();
   }

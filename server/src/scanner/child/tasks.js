@@ -1,3 +1,4 @@
+import os from 'node:os';
 import { createLocation } from '../../locations/createLocation';
 import { Walk } from './walk';
 
@@ -17,7 +18,10 @@ export async function checkSource({ source }, onProgress) {
   await createLocation(source.location).list('', onProgress);
 }
 
-export async function readFiles({ source, files }, onProgress) {
+export async function readFiles({ source, files, isBackground }, onProgress) {
+  if (isBackground) {
+    os.setPriority(os.constants.priority.PRIORITY_LOW);
+  }
   // Loaded here, since most scans find nothing to read.
   const { readFile } = require('./readFile');
   const location = createLocation(source.location);

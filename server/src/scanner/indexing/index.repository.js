@@ -6,6 +6,7 @@ import {
   itemColumnsOf,
   itemRecord,
   itemRecordValues,
+  uncorrected,
 } from './itemColumns.sql';
 import { storableJson } from './storableJson';
 
@@ -34,11 +35,13 @@ class BatchWriter {
         is distinct from (excluded.missing, ${itemColumnsOf('excluded')})`);
   }
 
-  /** What episodes repeat of these series, with the owner's edits. */
+  /** What episodes repeat of these series. A trigger adds the owner's edits. */
   seriesDetails(ids) {
     return this.db.many(sql`
-      select id, title as series_title, genres, moods, age_rating, min_age
-      from items where id = any(${ids}::uuid[])`);
+      select s.id, s.title as series_title, s.genres, s.moods, s.age_rating,
+        s.min_age
+      from items stored, ${uncorrected('stored')} s
+      where stored.id = any(${ids}::uuid[])`);
   }
 
   noteSuccessors(successorOf) {

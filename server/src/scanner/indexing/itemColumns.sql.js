@@ -57,3 +57,7 @@ export const itemRecord = list(({ field, type }) => `${field} ${type}`);
 export const itemRecordValues = list(({ field, type }) =>
   type in BLANK_OF_TYPE ? `coalesce(${field}, ${BLANK_OF_TYPE[type]})` : field,
 );
+
+/** The `items` row `alias` as its files have it, without the owner's corrections. */
+export const uncorrected = alias =>
+  raw(`jsonb_populate_record(${alias}, ${alias}.scanned)`);

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
-import { itemColumnsOf } from './itemColumns.sql';
+import { itemColumnsOf, uncorrected } from './itemColumns.sql';
 import { storableJson } from './storableJson';
 
 const MOST_LOST_COPIES = 1000;
@@ -80,8 +80,8 @@ export class KnownRepository {
               and ${hasSettledFile(sql`child.id`)} offset 0)
           else ${hasSettledFile(sql`i.id`)}
         end as is_held
-      from items i
-      where i.id = any(array(select unnest(array[id, parent_id]) from named))`);
+      from items stored, ${uncorrected('stored')} i
+      where stored.id = any(array(select unnest(array[id, parent_id]) from named))`);
   }
 
   /** The files that these items have at other paths. */

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isAway, locationError } from '../../locations/failures';
 import { isLostCall } from '../diskProcess';
 
 const FILES_A_TASK = 40;
@@ -8,8 +9,11 @@ const MOST_FILES_A_BATCH = 400;
 // A file must stand still this long before it is taken to be whole.
 const QUIET_MS = 2000;
 
-const BROKE_ITS_READER = {
-  problem: 'Reading it took too long or too much memory.',
+const HANGS_THAT_MEAN_OFFLINE = 3;
+
+const HUNG = { problem: 'Reading it took too long.', retry: 'nextScan' };
+const CRASHED = {
+  problem: 'It is damaged in a way that stops its reader.',
   retry: 'whenChanged',
 };
 
@@ -36,22 +40,33 @@ async function untilQuiet(files, walkedMs, signal) {
 
 /** When a process is lost, either the source is away or one file is to blame. */
 async function read(scan, files) {
-  const { source, pool, borrower } = scan;
+  const { source, pool, borrower, isLarge: isBackground } = scan;
   try {
-    const readings = await pool.run(borrower, 'readFiles', { source, files });
+    const input = { source, files, isBackground };
+    const readings = await pool.run(borrower, 'readFiles', input);
     return readings.map((reading, n) => ({ ...reading, file: files[n] }));
   } catch (error) {
     if (!isLostCall(error)) {
       throw error;
     }
+    await pool.run(borrower, 'checkSource', { source });
+    return files.length > 1
+      ? readOneByOne(scan, files)
+      : [{ ...(isAway(error) ? HUNG : CRASHED), file: files[0] }];
   }
-  await pool.run(borrower, 'checkSource', { source });
-  if (files.length === 1) {
-    return [{ ...BROKE_ITS_READER, file: files[0] }];
-  }
+}
+
+// A share that has hung can go on listing its folders from the system's cache.
+async function readOneByOne(scan, files) {
   const readings = [];
+  let hangsInARow = 0;
   for (const file of files) {
-    readings.push(...(await read(scan, [file])));
+    const [reading] = await read(scan, [file]);
+    hangsInARow = reading.problem === HUNG.problem ? hangsInARow + 1 : 0;
+    if (hangsInARow === HANGS_THAT_MEAN_OFFLINE) {
+      throw locationError('ETIMEDOUT');
+    }
+    readings.push(reading);
   }
   return readings;
 }

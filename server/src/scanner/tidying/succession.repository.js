@@ -1,7 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
-import { itemColumns, itemColumnsOf } from '../indexing/itemColumns.sql';
+import {
+  itemColumns,
+  itemColumnsOf,
+  uncorrected,
+} from '../indexing/itemColumns.sql';
 
 // Three ways to find the items that may be the missing item `old` over again.
 
@@ -108,8 +112,11 @@ async function takeOverItems(db, pairs) {
       and parent.id = old.parent_id and parent.id <> new.parent_id`);
   await db.run(sql`
     update items i set (source_id, missing, successor_id, thumbhash, ${itemColumns})
-      = (new.source_id, false, null, new.thumbhash, ${itemColumnsOf('new')})
-    from ${pairs}, items new where i.id = old_id and new.id = new_id`);
+      = (new.source_id, false, null, new.thumbhash, ${itemColumnsOf('new')}),
+      edits = i.edits || new.edits,
+      chosen_artwork = i.chosen_artwork || new.chosen_artwork
+    from ${pairs}, items stored, ${uncorrected('stored')} new
+    where i.id = old_id and stored.id = new_id`);
   await db.run(sql`
     update items set missing = true, match_key = null, parent_id = null
     from ${pairs} where id = new_id`);

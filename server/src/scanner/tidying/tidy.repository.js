@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { uncorrected } from '../indexing/itemColumns.sql';
 
 const VARIOUS_ARTISTS = 'Various Artists';
 
@@ -39,7 +40,8 @@ export class TidyRepository {
       )
       update items i
       set (parent_id, age_rating, min_age) = (o.id, o.age_rating, o.min_age)
-      from links left join items o on o.id = links.owner_id
+      from links left join items stored on stored.id = links.owner_id
+      left join ${uncorrected('stored')} o on true
       where i.id = links.id and (i.parent_id, i.age_rating, i.min_age)
         is distinct from (o.id, o.age_rating, o.min_age)`);
   }
@@ -84,18 +86,25 @@ export class TidyRepository {
   }
 
   repeatSeriesDetails(sourceId) {
-    const repeated = sql`(
-      s.title, coalesce(nullif(s.genres, '{}'), i.genres),
-      coalesce(nullif(s.moods, '{}'), i.moods),
-      coalesce(s.age_rating, i.age_rating), coalesce(s.min_age, i.min_age))`;
+    const repeated = sql`
+      s.title, coalesce(nullif(s.genres, '{}'), e.genres),
+      coalesce(nullif(s.moods, '{}'), e.moods),
+      coalesce(s.age_rating, e.age_rating), coalesce(s.min_age, e.min_age)`;
     return this.db.run(sql`
-      update items i
-      set (series_title, genres, moods, age_rating, min_age) = ${repeated}
-      from items s
-      where i.source_id = ${sourceId} and i.kind = 'episode'
-        and s.id = i.parent_id
-        and (i.series_title, i.genres, i.moods, i.age_rating, i.min_age)
-          is distinct from ${repeated}`);
+      with behind (id, title, genres, moods, age_rating, min_age) as materialized (
+        select e.id, ${repeated}
+        from items series, ${uncorrected('series')} s, lateral (
+          select e.* from items child, ${uncorrected('child')} e
+          where child.parent_id = series.id offset 0
+        ) e
+        where series.source_id = ${sourceId} and series.kind = 'series'
+          and e.kind = 'episode'
+          and (e.series_title, e.genres, e.moods, e.age_rating, e.min_age)
+            is distinct from (${repeated})
+      )
+      update items i set (series_title, genres, moods, age_rating, min_age)
+        = (b.title, b.genres, b.moods, b.age_rating, b.min_age)
+      from behind b where i.id = b.id`);
   }
 
   /** The one artist who leads every track, or else Various Artists. */

@@ -1,36 +1,90 @@
 // Runs in a process of its own, since watching a share can hang. It is plain
-// CommonJS so that it need not load Babel and stays small.
+// CommonJS so that it loads no compiler and stays small.
 const fs = require('node:fs/promises');
 const path = require('node:path');
 const watcher = require('@parcel/watcher');
 
-async function watch({ sourceId, folder }) {
-  // Events name real paths, whichever link led to the folder.
-  const root = await fs.realpath(folder);
-  const stepsTo = event => path.relative(root, event.path).split(path.sep);
-  const isHidden = steps =>
-    steps.some(name => name.startsWith('.') && name !== '.actors');
+const isHidden = steps =>
+  steps.some(name => name.startsWith('.') && name !== '.actors');
 
-  await watcher.subscribe(root, (error, events = []) => {
-    const names = events
-      .map(stepsTo)
+class SourceWatch {
+  #innerWatches = new Map();
+
+  constructor(sourceId, root) {
+    this.sourceId = sourceId;
+    this.root = root;
+  }
+
+  async start() {
+    await watcher.subscribe(this.root, this.#hear);
+    // A file may have come between the scan and the start of the watch.
+    this.#tell({ within: null });
+  }
+
+  #hear = (error, events = []) => {
+    if (
+      error ||
+      events.some(event => event.path === this.root && event.type === 'delete')
+    ) {
+      this.#tell({ isBroken: true });
+      return;
+    }
+    this.#report(events.map(event => event.path));
+    if (process.platform === 'linux') {
+      // It fails for all that is not a folder, or is gone again.
+      events.forEach(event => this.#followInnerFolders(event).catch(() => {}));
+    }
+  };
+
+  // On Linux the library watches a new folder, but not those already inside it.
+  async #followInnerFolders({ type, path: folder }) {
+    if (type === 'delete') {
+      await this.#dropInnerWatches(folder);
+    } else if (type === 'create') {
+      const entries = await fs.readdir(folder, { withFileTypes: true });
+      for (const { name } of entries.filter(entry => entry.isDirectory())) {
+        const inner = path.join(folder, name);
+        this.#innerWatches.set(
+          inner,
+          await watcher.subscribe(inner, this.#hear),
+        );
+        this.#report([inner]);
+      }
+    }
+  }
+
+  async #dropInnerWatches(folder) {
+    for (const [inner, subscription] of this.#innerWatches) {
+      if (`${inner}/`.startsWith(`${folder}/`)) {
+        this.#innerWatches.delete(inner);
+        await subscription.unsubscribe();
+      }
+    }
+  }
+
+  #report(paths) {
+    const topNames = paths
+      .map(each => path.relative(this.root, each).split(path.sep))
       .filter(steps => !isHidden(steps))
       .map(([topName]) => topName);
-    // After an error, or an event on the folder itself, anything may differ.
-    if (error || names.includes('')) {
-      process.send({ sourceId, isBroken: true });
-    } else if (names.length > 0) {
-      process.send({ sourceId, within: [...new Set(names)] });
+    if (topNames.length > 0) {
+      this.#tell({ within: [...new Set(topNames)] });
     }
-  });
-  // A file may have come between the scan and the start of the watch.
-  process.send({ sourceId, within: null });
+  }
+
+  #tell(news) {
+    process.send({ sourceId: this.sourceId, ...news });
+  }
 }
 
-process.on('message', request =>
-  watch(request).catch(({ message }) =>
-    process.send({ sourceId: request.sourceId, failure: message }),
-  ),
-);
+process.on('message', async ({ sourceId, folder }) => {
+  try {
+    // Events name real paths, whichever link led to the folder.
+    await new SourceWatch(sourceId, await fs.realpath(folder)).start();
+  } catch ({ message }) {
+    process.send({ sourceId, failure: message });
+  }
+});
+
 // An ordinary exit would wait for a thread that a hung share holds.
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
