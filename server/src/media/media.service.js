@@ -3,7 +3,6 @@ import {
   Injectable,
   NotFoundException,
   ServiceUnavailableException,
-  UnprocessableEntityException,
 } from '@nestjs/common';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Enrichment } from '../enrich/enrichment';
@@ -11,11 +10,11 @@ import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { Locations } from '../locations/locations';
 import { MediaRepository } from './media.repository';
 import { probeInput } from './probeInput';
-import { DamagedFileException } from './unplayable';
+import { DamagedFileException, NothingToPlayException } from './unplayable';
 
 function chooseVersion(versions, versionId) {
   if (versions.length === 0) {
-    throw new UnprocessableEntityException('This item has nothing to play.');
+    throw new NothingToPlayException();
   }
   const version = versionId
     ? versions.find(candidate => candidate.id === versionId)

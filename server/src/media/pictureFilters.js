@@ -1,8 +1,5 @@
 const TRANSFERS = { hdr10: 'smpte2084', hlg: 'arib-std-b67' };
 
-// These mark each frame as interlaced or not, whatever the file's header says.
-const CODECS_THAT_MIX_FIELDS = ['mpeg2video', 'dvvideo', 'vc1'];
-
 const even = pixels => Math.max(2, 2 * Math.round(pixels / 2));
 const evenBelow = pixels => even(pixels - (pixels % 2));
 
@@ -39,10 +36,8 @@ const toneMap = hdr => [
  */
 export function pictureFilters(video, box) {
   const { width, height } = fitPicture(video, box);
-  const mayHaveFields =
-    video.isInterlaced || CODECS_THAT_MIX_FIELDS.includes(video.codec);
   return [
-    ...(mayHaveFields ? ['yadif=deint=interlaced'] : []),
+    ...(video.mayHaveFields ? ['yadif=deint=interlaced'] : []),
     // Scaling comes first because tone mapping is paid for by the pixel.
     `scale=${width}:${height}:out_range=tv`,
     'setsar=1',

@@ -2,7 +2,11 @@ import { inputArgs } from '../ffmpeg/inputArgs';
 import { readProbe } from './readProbe';
 
 const TIMEOUT_MS = 45_000;
-const REPORT = '-of json -show_format -show_streams -show_chapters'.split(' ');
+const REPORT = [
+  '-of json -show_format -show_streams -show_chapters',
+  // A header can call a video progressive when its frames are interlaced.
+  '-show_entries frame=interlaced_frame -read_intervals %+#3',
+].flatMap(options => options.split(' '));
 const READ_THROUGH = '-sn -c copy -progress pipe:1 -f null -'.split(' ');
 
 /** A recording that was never closed states no length, so it is read through. */

@@ -76,7 +76,8 @@ const readChapter = chapter => ({
  * ffprobe's report, as what is stored in `files.probe`. `startSec` is the
  * timestamp at which the file begins, and `video` is null for sound alone.
  */
-export function readProbe({ format, streams, chapters = [] }) {
+export function readProbe(report) {
+  const { format, streams, chapters = [] } = report;
   const ofType = type => streams.filter(stream => stream.codec_type === type);
   const video = ofType('video').find(
     stream => !stream.disposition.attached_pic && stream.width > 0,
@@ -87,7 +88,9 @@ export function readProbe({ format, streams, chapters = [] }) {
     startSec,
     durationSec: endSec && endSec > startSec ? endSec - startSec : null,
     bitrate: Number(format.bit_rate) || null,
-    video: video ? { ...readVideo(video), ...readSpan(video, format) } : null,
+    video: video
+      ? { ...readVideo(video, report), ...readSpan(video, format) }
+      : null,
     // Broadcasts announce tracks that they never send.
     audio: ofType('audio')
       .filter(stream => stream.channels > 0)

@@ -1,6 +1,7 @@
 const HDR_BY_TRANSFER = { smpte2084: 'hdr10', 'arib-std-b67': 'hlg' };
 const HDR_BY_DOLBY_FALLBACK = { 1: 'hdr10', 4: 'hlg', 6: 'hdr10' };
 const INTERLACED_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+const CODECS_THAT_MIX_FIELDS = ['mpeg2video', 'dvvideo', 'vc1'];
 const MAX_BASE_RATE = 61;
 
 /** "30000/1001" or "64:45" as a number, or null where it is unknown. */
@@ -33,6 +34,17 @@ function readFrameRate(stream) {
   return isBaseUsable ? base : average ?? base;
 }
 
+/** Broadcasts and discs go between interlaced and progressive as they please. */
+function readFields(stream, { format, frames = [] }) {
+  const isInterlaced =
+    INTERLACED_ORDERS.includes(stream.field_order) ||
+    frames.some(frame => frame.interlaced_frame === 1);
+  const mayMix =
+    format.format_name === 'mpegts' ||
+    CODECS_THAT_MIX_FIELDS.includes(stream.codec_name);
+  return { isInterlaced, mayHaveFields: isInterlaced || mayMix };
+}
+
 function readRange(stream) {
   const dolby = sideData(stream, 'dv_profile');
   const fallback = dolby?.dv_bl_signal_compatibility_id;
@@ -55,7 +67,7 @@ function readRange(stream) {
  * ffprobe's video stream as `probe.video`. `width` and `height` are the size at
  * which it is shown, after rotation and pixel shape.
  */
-export function readVideo(stream) {
+export function readVideo(stream, report) {
   const degrees = sideData(stream, 'rotation')?.rotation ?? 0;
   const rotation = (Math.round(degrees) + 360) % 360;
   const pixelFormat = stream.pix_fmt ?? 'yuv420p';
@@ -70,7 +82,7 @@ export function readVideo(stream) {
     hasSquarePixels: Math.abs(pixelShapeOf(stream) - 1) < 0.01,
     pixelFormat,
     bitDepth: Number(pixelFormat.match(/p(\d+)[lb]e$/)?.[1] ?? 8),
-    isInterlaced: INTERLACED_ORDERS.includes(stream.field_order),
+    ...readFields(stream, report),
     frameRate: readFrameRate(stream),
     ...readRange(stream),
   };

@@ -16,15 +16,19 @@ const NAMES = {
   vorbis: 'Vorbis',
 };
 
-// The others have a second layer, which only disc players decode.
-const SINGLE_LAYER_DOLBY_PROFILES = [5, 8];
+const TWO_LAYER_DOLBY_PROFILES = [4, 7];
 
 export const nameOfCodec = codec =>
   NAMES[codec] ?? codec.split('_')[0].toUpperCase();
 
+/** Only disc players decode that layer, and it can stop a phone's decoder. */
+export const hasSecondDolbyLayer = video =>
+  TWO_LAYER_DOLBY_PROFILES.includes(video?.dolbyVision?.profile);
+
 export const showsDolbyVision = (video, device) =>
-  device.hdr.includes('dolbyvision') &&
-  SINGLE_LAYER_DOLBY_PROFILES.includes(video?.dolbyVision?.profile);
+  Boolean(video.dolbyVision) &&
+  !hasSecondDolbyLayer(video) &&
+  device.hdr.includes('dolbyvision');
 
 function decoderLimit(video, device) {
   const name = nameOfCodec(video.codec);

@@ -1,6 +1,7 @@
 import { fitsInHls } from '../streaming/codecNames';
 import {
   audioLimit,
+  hasSecondDolbyLayer,
   nameOfCodec,
   showsDolbyVision,
   videoLimit,
@@ -22,6 +23,7 @@ function playsAsFile(version, { device, audioNo }) {
     device.containers.includes(container) &&
     // Apple's players show nothing for HEVC under this tag.
     video?.codecTag !== 'hev1' &&
+    !hasSecondDolbyLayer(video) &&
     (audio.length === 0 ||
       (isPickedUnasked(audio, audioNo) && !audioLimit(audio[0], device)))
   );

@@ -3,6 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { device } from '../../../contract/playback';
 import { AccessService } from '../access/access.service';
 import { MediaService } from '../media/media.service';
+import { NothingToPlayException } from '../media/unplayable';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
 import { Sessions } from '../streaming/sessions';
 import { Streams } from '../streaming/streams';
@@ -73,7 +74,10 @@ export class PlaybackService {
 
   /** The `version` and `startSec`, with all that `decide` gives for a request. */
   async choose(viewer, itemId, request) {
-    await this.access.requireItem(viewer, itemId);
+    const item = await this.access.requireItem(viewer, itemId);
+    if (item.kind === 'photo') {
+      throw new NothingToPlayException();
+    }
     const version = await this.media.open(itemId, request.versionId);
     await this.delivery.requireReachable(version);
 

@@ -1,4 +1,4 @@
-import { hevcTag } from './encode/videoArgs';
+import { hasTrueColours } from '../media/pictureFilters';
 
 // High profile at level 4.2, which covers 1080p at 60 frames a second.
 const CONVERTED_VIDEO = 'avc1.64002a';
@@ -17,8 +17,8 @@ const VIDEO_NAMES = {
     const profile = H264_PROFILES[video.profile] ?? '6400';
     return `avc1.${profile}${twoDigits(levelOr(video, 41), 16)}`;
   },
-  hevc(video, { keepsDolbyVision }) {
-    if (hevcTag(video, keepsDolbyVision) === 'dvh1') {
+  hevc(video) {
+    if (!hasTrueColours(video)) {
       const { profile, level } = video.dolbyVision;
       return `dvh1.${twoDigits(profile)}.${twoDigits(level)}`;
     }
@@ -35,6 +35,17 @@ const AUDIO_NAMES = { aac: 'mp4a.40.2', ac3: 'ac-3', eac3: 'ec-3' };
 /** Whether HLS can carry a track with this codec as it is. */
 export const fitsInHls = ({ codec }) =>
   codec in VIDEO_NAMES || codec in AUDIO_NAMES;
+
+/**
+ * An MP4 header with the tag that its video needs. Dolby Vision with no layer
+ * beneath it has a tag of its own, which ffmpeg 5 cannot write.
+ */
+export function withRightTag(header, video) {
+  const text = header.toString('latin1');
+  return hasTrueColours(video)
+    ? header
+    : Buffer.from(text.replace('hvc1', 'dvh1'), 'latin1');
+}
 
 /** What a playlist's CODECS attribute says of a file sent under a plan. */
 export function codecNames({ video, audio }, plan) {

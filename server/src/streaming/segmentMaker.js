@@ -9,6 +9,7 @@ import { EncoderChoice } from './encode/encoderChoice';
 import { readFromSec, runArgs } from './encode/runArgs';
 import { SOFTWARE_ENCODER } from './encode/videoEncoders';
 import { keyframeBefore, seeksBlindly } from './keyframes/keyframeBefore';
+import { Keyframes } from './keyframes/keyframes';
 import { TIMESTAMP_OFFSET_SEC } from './timeline';
 
 const CUTTERS = { ts: cutTransportStream, fmp4: cutFragmentedMp4 };
@@ -31,12 +32,13 @@ function cutOptions(timeline, firstIndex) {
  * so on every system it rests whenever the next segment is not being asked for.
  */
 @Injectable()
-@Dependencies(Ffmpeg, Locations, EncoderChoice, Log)
+@Dependencies(Ffmpeg, Locations, EncoderChoice, Keyframes, Log)
 export class SegmentMaker {
-  constructor(ffmpeg, locations, encoderChoice, log) {
+  constructor(ffmpeg, locations, encoderChoice, keyframes, log) {
     this.ffmpeg = ffmpeg;
     this.locations = locations;
     this.encoderChoice = encoderChoice;
+    this.keyframes = keyframes;
     this.log = log;
   }
 
@@ -53,7 +55,10 @@ export class SegmentMaker {
     for (const encoder of encoders) {
       const attempt = { stream, location, encoder, firstIndex: next, signal };
       for await (const segment of this.#attempt(attempt)) {
-        next = segment.index + 1;
+        if (segment.index !== next) {
+          break;
+        }
+        next += 1;
         yield segment;
       }
       if (next > lastIndex) {
@@ -62,6 +67,9 @@ export class SegmentMaker {
     }
     // A file that is gone is reported as that, and not as damaged.
     await location.stat(file.path);
+    if (stream.plan.method === 'copy') {
+      this.keyframes.distrust(file);
+    }
     throw new DamagedFileException();
   }
 

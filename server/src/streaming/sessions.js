@@ -36,11 +36,11 @@ export class Sessions {
   }
 
   onModuleInit() {
-    this.#sweeper = setInterval(() => this.#sweep(), SWEEP_EVERY_MS).unref();
+    this.sweeper = setInterval(() => this.sweep(), SWEEP_EVERY_MS).unref();
   }
 
   onModuleDestroy() {
-    clearInterval(this.#sweeper);
+    clearInterval(this.sweeper);
     this.#byId.forEach(session => this.close(session));
   }
 
@@ -61,16 +61,7 @@ export class Sessions {
   begin(details) {
     const earlier = this.#ofDevice(details.deviceId);
     const session = this.resume(details);
-    // Not every client says stop. One that is still playing gets a new encoder.
-    for (const other of earlier.filter(
-      one => one.isEncoding && !one.isWaiting,
-    )) {
-      if (other.stream === session.stream) {
-        session.takeOver(other);
-      } else {
-        other.run.stop();
-      }
-    }
+    earlier.forEach(other => this.#handOver(other, session));
     try {
       session.workAhead();
     } catch (error) {
@@ -114,6 +105,37 @@ export class Sessions {
     session.close();
   }
 
+  /** Ends what viewers have left behind. */
+  sweep() {
+    const nowMs = this.clock.now().getTime();
+    for (const session of this.#byId.values()) {
+      if (session.isWaiting) {
+        this.touch(session);
+      } else if (nowMs - session.lastSeenMs > IDLE_MS) {
+        this.close(session);
+      }
+    }
+    this.streams.discardExpired(nowMs);
+  }
+
+  /**
+   * A device that starts something new has most likely left what it played,
+   * though not every client says so. If it has not, it gets an encoder again.
+   */
+  #handOver(earlier, session) {
+    const isSameItem = earlier.stream.version.id === session.stream.version.id;
+    if (earlier.isWaiting) {
+      // A change of quality must work on a full server too.
+      if (isSameItem && !this.#hasRoomFor(session)) {
+        this.close(earlier);
+      }
+    } else if (earlier.isEncoding && earlier.stream === session.stream) {
+      session.takeOver(earlier);
+    } else {
+      earlier.run?.stop();
+    }
+  }
+
   #ofDevice(deviceId) {
     return [...this.#byId.values()].filter(one => one.deviceId === deviceId);
   }
@@ -140,17 +162,5 @@ export class Sessions {
       );
     }
     this.close(preparing);
-  }
-
-  #sweep() {
-    const nowMs = this.clock.now().getTime();
-    for (const session of this.#byId.values()) {
-      if (session.isWaiting) {
-        this.touch(session);
-      } else if (nowMs - session.lastSeenMs > IDLE_MS) {
-        this.close(session);
-      }
-    }
-    this.streams.discardExpired(nowMs);
   }
 }

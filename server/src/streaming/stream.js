@@ -1,3 +1,4 @@
+import { withRightTag } from './codecNames';
 import { Timeline } from './timeline';
 
 /** One version under one plan. Everyone who plays it shares its segments. */
@@ -36,7 +37,8 @@ export class Stream {
     const part = this.timeline.partOf(firstIndex);
     const segments = this.maker.segments(this, firstIndex, signal);
     for await (const { index, data, header } of segments) {
-      this.headers[part.no] ??= header;
+      this.headers[part.no] ??=
+        header && withRightTag(header, part.file.probe.video);
       if (!this.cache.has(this.key, index)) {
         await this.cache.write(this.key, index, data);
       }

@@ -1,5 +1,6 @@
 import crypto from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { DamagedFileException } from '../media/unplayable';
 import { Keyframes } from './keyframes/keyframes';
 import { SegmentCache } from './segmentCache';
 import { SegmentMaker } from './segmentMaker';
@@ -26,8 +27,11 @@ export class Streams {
   }
 
   async open({ version, plan, subtitleParts }) {
-    const keyframes =
-      plan.method === 'copy' ? await this.keyframesOf(version) : null;
+    const isCopy = plan.method === 'copy';
+    const keyframes = isCopy ? await this.keyframesOf(version) : null;
+    if (isCopy && !keyframes) {
+      throw new DamagedFileException();
+    }
     const files = version.files.map(file => [
       file.id,
       file.path,

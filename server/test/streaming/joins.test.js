@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { CONVERTING, IPHONE, startCinema } from './support/cinema';
+import { CONVERTING, COPYING, startCinema } from './support/cinema';
 import {
+  assertNear,
   lightsUpAtSec,
   seamsIn,
   soundsAtSec,
@@ -28,10 +29,9 @@ const FILES = {
   ),
   'Hushed.mkv': clapper(`${h264(50)} -c:a aac`, { videoSec: 10, audioSec: 5 }),
   'Frozen.mkv': clapper(`${h264(50)} -c:a aac`, { videoSec: 5, audioSec: 10 }),
+  'Tube.webm': clapper('-c:v libvpx-vp9 -deadline realtime -g 40 -c:a libopus'),
   'Belated.mkv': clapper(`${h264(50)} -af atrim=start=2.5 -c:a flac`),
 };
-
-const COPYING = { device: { ...IPHONE, containers: [] } };
 
 const CASES = [
   ['Film', 'transcode', 'a film with surround sound'],
@@ -53,14 +53,8 @@ const CASES = [
   ['Shifted', 'copy', 'Matroska that starts at 20 s'],
   ['Efficient', 'copy', 'HEVC and Dolby Digital'],
   ['Lossless', 'copy', 'HEVC with converted sound'],
+  ['Tube', 'copy', 'VP9 from WebM'],
 ];
-
-function assertNear(actual, expected, within) {
-  assert.ok(
-    Math.abs(actual - expected) <= within,
-    `${actual} is not within ${within} of ${expected}`,
-  );
-}
 
 describe('a viewer who seeks before every segment', () => {
   let cinema;

@@ -62,12 +62,28 @@ function spanOf(run, track, fromSec) {
   };
 }
 
+/**
+ * ffmpeg decodes several frames just to learn what is in a file. Where the
+ * header says it all, and the frames are to be decoded anyway, that is skipped.
+ */
+const needsNoSurvey = ({ plan, file, subtitle }) =>
+  plan.method === 'transcode' &&
+  !subtitle &&
+  ['mkv', 'mp4'].includes(file.probe.container) &&
+  ['h264', 'hevc'].includes(file.probe.video?.codec);
+
+// The filters do the trimming, since they may need a frame from long before.
+const seekArgs = ({ file, seekSec }) => [
+  ...['-noaccurate_seek', '-seek_timestamp', '1'],
+  ...['-ss', seconds(file.probe.startSec + seekSec)],
+];
+
 function inputsOf(run) {
   const { file, input, seekSec, subtitle } = run;
   const { zeroSec } = clockOf(run);
   const media = [
-    // The filters do the trimming, since they may need a frame from long before.
-    ...(seekSec > 0 ? ['-noaccurate_seek', '-ss', seconds(seekSec)] : []),
+    ...(needsNoSurvey(run) ? ['-nofind_stream_info'] : []),
+    ...(seekSec > 0 ? seekArgs(run) : []),
     ...['-itsoffset', seconds(-file.probe.startSec - zeroSec)],
     ...inputArgs(input),
   ];

@@ -36,10 +36,6 @@ export function encodeVideoArgs(options) {
   ];
 }
 
-/** Apple's players take HEVC only under these tags. */
-export const hevcTag = (video, keepsDolbyVision) =>
-  keepsDolbyVision && !video.dolbyVision.hasFallback ? 'dvh1' : 'hvc1';
-
 function dolbyVisionArgs(keepsDolbyVision) {
   // ffmpeg writes Dolby's box only when told that it may. The units of types
   // 62 and 63 are Dolby's additions to the ordinary layer.
@@ -53,7 +49,8 @@ export function copyVideoArgs({ video, keepsDolbyVision }) {
   const isHevc = video.codec === 'hevc';
   return [
     ...['-map', `0:${video.index}`, '-c:v', 'copy'],
-    ...(isHevc ? ['-tag:v', hevcTag(video, keepsDolbyVision)] : []),
+    // Apple's players take HEVC only under this tag.
+    ...(isHevc ? ['-tag:v', 'hvc1'] : []),
     ...(isHevc && video.dolbyVision ? dolbyVisionArgs(keepsDolbyVision) : []),
   ];
 }

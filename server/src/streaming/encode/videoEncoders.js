@@ -1,3 +1,12 @@
+import os from 'node:os';
+
+// Each frame of lookahead and each thread holds the first segment back by one
+// frame, and x264 would take one and a half threads for every core.
+const X264_TUNING = [
+  'subme=1:scenecut=0:rc-lookahead=3:sync-lookahead=0:b-pyramid=none',
+  `threads=${Math.min(6, os.availableParallelism())}`,
+].join(':');
+
 const words = text => text.split(' ');
 
 /**
@@ -6,10 +15,7 @@ const words = text => text.split(' ');
  */
 export const SOFTWARE_ENCODER = {
   name: 'libx264',
-  args: () =>
-    words(
-      '-preset veryfast -crf 23 -x264-params subme=1:rc-lookahead=4:sync-lookahead=0:scenecut=0',
-    ),
+  args: () => words(`-preset veryfast -crf 23 -x264-params ${X264_TUNING}`),
 };
 
 // Hardware has no quality setting that works on every chip, so it aims at a

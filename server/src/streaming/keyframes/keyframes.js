@@ -16,6 +16,8 @@ const LONGEST_GAP_SEC = 30;
 // A file trimmed without encoding starts on a keyframe from before its start.
 const FIRST_KEYFRAME_SEC = { from: -0.1, to: 0.5 };
 
+const keyOf = file => `${file.id}:${file.revision}`;
+
 function coversFile(times, durationSec) {
   const gapAfter = (time, at) => (times[at + 1] ?? durationSec) - time;
   return (
@@ -53,9 +55,13 @@ export class Keyframes {
 
   /** Seconds from the file's start, or null where it has no usable index. */
   async of(file) {
-    const key = `${file.id}:${file.revision}`;
-    const times = await this.#known.fetch(key, { context: file });
+    const times = await this.#known.fetch(keyOf(file), { context: file });
     return coversFile(times, file.durationSec) ? times : null;
+  }
+
+  /** Copying by this file's index has failed, so from now on it has none. */
+  distrust(file) {
+    this.#known.set(keyOf(file), []);
   }
 
   async #readIndex({ sourceId, path, size, probe }) {

@@ -15,6 +15,9 @@ export const IPHONE = {
 /** A device that claims no decoder, so that every video is converted for it. */
 export const CONVERTING = { device: { video: [] } };
 
+/** One that has the decoders but opens no file, so that video is copied. */
+export const COPYING = { device: { ...IPHONE, containers: [] } };
+
 /**
  * A test server with one movie for each `'Title.ext': file => makeIt(file)`.
  * Its helpers take the title.

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { TIMESTAMP_OFFSET_SEC } from '../../../src/streaming/timeline';
@@ -57,4 +58,11 @@ export function seamsIn({ times }) {
   const steps = times.slice(1).map((time, at) => time - times[at]);
   const usual = [...steps].sort((a, b) => a - b)[steps.length >> 1];
   return times.filter((_, at) => Math.abs(steps[at] - usual) > 0.002);
+}
+
+export function assertNear(actual, expected, within) {
+  assert.ok(
+    Math.abs(actual - expected) <= within,
+    `${actual} is not within ${within} of ${expected}`,
+  );
 }

@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import { makeMedia } from '../../support/media';
 
 export const CUE_SEC = 4;
@@ -31,3 +32,35 @@ export const clapper =
       `-f lavfi -i aevalsrc='gte(t,${cueSec})*sin(2764*t)/2':d=${audioSec}:s=44100`,
       options,
     );
+
+/** Overwrites bytes of an MP4, counted from the name of its first such box. */
+async function patchBox(file, type, offset, hex) {
+  const bytes = await fs.readFile(file);
+  bytes.write(hex, bytes.indexOf(type, bytes.indexOf('moov')) + offset, 'hex');
+  await fs.writeFile(file, bytes);
+}
+
+/** Marks an MP4 as a phone held upright does. ffmpeg's option for it varies. */
+export const turnClockwise = file =>
+  patchBox(file, 'tkhd', 44, '000000000001000000000000ffff000000000000');
+
+/** Gives an MP4 the Dolby Vision record of profile 5, or of 8.1, over HDR10. */
+export function markAsDolbyVision(file, profile) {
+  const record = { 5: '01000a0d00', 8: '0100100d10' }[profile];
+  return patchBox(
+    file,
+    'btrt',
+    0,
+    Buffer.from('dvcC').toString('hex') + record,
+  );
+}
+
+/** Makes one second of a flat colour in HDR, by ffmpeg's name for the transfer. */
+export const hdrColour = (colour, transfer) => file =>
+  makeMedia(
+    file,
+    `-f lavfi -i color=${colour}:s=160x90:r=10:d=1,format=gbrp`,
+    `-vf zscale=pin=bt709:tin=bt709:p=bt2020:t=${transfer}:m=bt2020nc:r=tv,format=yuv420p10le`,
+    hevc(10),
+    `-color_primaries bt2020 -color_trc ${transfer} -colorspace bt2020nc`,
+  );
