@@ -44,8 +44,15 @@ export class ArtworkController {
   @Get('artwork/:ticket')
   @ForTicket(ARTWORK_TICKET)
   @Args(Ticket(), Query({ schema: artworkQuery }), Res())
-  async show({ itemId, revision }, { width }, response) {
-    sendPicture(response, await this.artwork.picture(itemId, revision, width));
+  async show(ticket, { width }, response) {
+    sendPicture(response, await this.artwork.picture(ticket, width));
+  }
+
+  @Get('items/:id/frames')
+  @ForOwner()
+  @Args(Viewer(), IdParam())
+  listFrames(viewer, id) {
+    return this.choices.listFrames(viewer, id);
   }
 
   @Put('items/:id/artwork/:role')

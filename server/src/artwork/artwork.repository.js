@@ -43,7 +43,7 @@ export class ArtworkRepository {
   /** The first file of an item, or of a series' earliest episode. */
   firstFileOf(itemId) {
     return this.db.one(sql`
-      select f.id, f.source_id, f.path, f.revision
+      select f.id, f.source_id, f.path, f.revision, v.item_id
       from items i
       join versions v on v.item_id = i.id
       join files f on f.version_id = v.id and not f.missing

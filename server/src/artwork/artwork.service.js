@@ -2,7 +2,7 @@ import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
 import { ArtworkRepository } from './artwork.repository';
 import { ArtworkPreparer } from './artworkPreparer';
-import { Frames } from './frames';
+import { Frames, KINDS_WITH_FRAMES } from './frames';
 import { Images } from './images';
 import { Renditions } from './renditions';
 import { Uploads } from './uploads';
@@ -33,13 +33,16 @@ export class ArtworkService {
   }
 
   /** `{ bytes, isStandIn }`. A stand-in is the best there is for the moment. */
-  async picture(itemId, revision, width) {
+  async picture({ itemId, revision, atSec }, width) {
     const cached = await this.renditions.cached(revision, width);
     if (cached) {
       return cached;
     }
     const item = await this.#require(itemId);
-    const picture = picturesOf(item).find(each => each?.revision === revision);
+    const picture =
+      atSec === undefined
+        ? picturesOf(item).find(each => each?.revision === revision)
+        : { from: 'moment', revision, atSec };
     const rendition = picture
       ? await this.renditions.makeOrStandIn(item, picture, width)
       : await this.renditions.standIn(revision);
@@ -47,6 +50,14 @@ export class ArtworkService {
       throw new NotFoundException('That picture has been replaced.');
     }
     return rendition;
+  }
+
+  /** Frames that `chooseFrame` would take, each `{ revision, atSec }`. */
+  async candidateFrames(itemId) {
+    const { kind } = await this.#require(itemId);
+    return KINDS_WITH_FRAMES.includes(kind)
+      ? this.frames.candidates(itemId)
+      : [];
   }
 
   async chooseUpload(itemId, role, bytes) {

@@ -16,20 +16,20 @@ export class ArtworkAddresses {
 
   /** `role` is 'primary', 'backdrop' or 'logo'. Null where there is none. */
   of(viewer, { id, artwork }, role = 'primary') {
-    return this.#address(viewer, id, artwork?.[role]);
+    return this.ofPicture(viewer, id, artwork?.[role]);
   }
 
   /** The portrait of one of the item's `people`, or null. */
   ofPerson(viewer, item, person) {
-    return this.#address(viewer, item.id, person.picture);
+    return this.ofPicture(viewer, item.id, person.picture);
   }
 
-  #address(viewer, itemId, picture) {
+  ofPicture(viewer, itemId, picture) {
     if (!picture) {
       return null;
     }
     const ticket = this.tickets.issue(ARTWORK_TICKET, viewer, itemId, {
-      details: { revision: picture.revision },
+      details: { revision: picture.revision, atSec: picture.atSec },
       isLasting: true,
     });
     return `artwork/${ticket}`;

@@ -2,14 +2,25 @@ import { BadRequestException, Dependencies, Injectable } from '@nestjs/common';
 import { frameChoice } from '../../../contract/artwork';
 import { AccessService } from '../access/access.service';
 import { ArtworkService } from './artwork.service';
+import { ArtworkAddresses } from './artworkAddresses';
 
 /** The owner's choices of artwork, as they come from a phone. */
 @Injectable()
-@Dependencies(AccessService, ArtworkService)
+@Dependencies(AccessService, ArtworkService, ArtworkAddresses)
 export class ArtworkChoices {
-  constructor(access, artwork) {
+  constructor(access, artwork, addresses) {
     this.access = access;
     this.artwork = artwork;
+    this.addresses = addresses;
+  }
+
+  async listFrames(viewer, itemId) {
+    await this.access.requireItem(viewer, itemId);
+    const frames = await this.artwork.candidateFrames(itemId);
+    return frames.map(frame => ({
+      atSec: frame.atSec,
+      url: this.addresses.ofPicture(viewer, itemId, frame),
+    }));
   }
 
   /** `body` is a picture's bytes, or `{ frameAtSec }`. */

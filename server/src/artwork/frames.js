@@ -13,9 +13,20 @@ import {
   hasTrueColours,
   pictureFilters,
 } from '../media/pictureFilters';
+import { revisionOf } from '../reading/pictures';
+import { ArtworkRepository } from './artwork.repository';
+
+export const KINDS_WITH_FRAMES = [
+  'movie',
+  'series',
+  'episode',
+  'extra',
+  'homevideo',
+];
 
 const BOX = { maxWidth: 1920, maxHeight: 1920 };
 const TIMEOUT_MS = 90_000;
+const CANDIDATES = 12;
 const SAMPLES = 4001;
 const GOOD_SCORE = 24;
 const NEAREST_KEYFRAME = ['-skip_frame', 'nokey', '-noaccurate_seek'];
@@ -62,9 +73,10 @@ function toImage(pixels, video) {
 
 /** Frames of a video as sharp images: upright, in their true shape and in SDR. */
 @Injectable()
-@Dependencies(MediaService, Locations, Ffmpeg)
+@Dependencies(ArtworkRepository, MediaService, Locations, Ffmpeg)
 export class Frames {
-  constructor(media, locations, ffmpeg) {
+  constructor(repository, media, locations, ffmpeg) {
+    this.repository = repository;
     this.media = media;
     this.locations = locations;
     this.ffmpeg = ffmpeg;
@@ -86,9 +98,21 @@ export class Frames {
     return toImage(best.pixels, clip.video);
   }
 
-  /** The frame at a second of the item's own timeline. */
-  async at(itemId, atSec) {
-    const { files, durationSec } = await this.media.open(itemId);
+  /** Pictures to choose from, each `{ revision, atSec }`, evenly spread. */
+  async candidates(itemId) {
+    const { files, durationSec } = await this.#timelineOf(itemId);
+    const content = files.map(({ revision }) => revision).join();
+    return Array.from({ length: CANDIDATES }, (_, index) => {
+      const atSec = Number(
+        ((durationSec * (index + 0.5)) / CANDIDATES).toFixed(2),
+      );
+      return { revision: revisionOf(`${content}@${atSec}`), atSec };
+    });
+  }
+
+  /** The frame at a second of the item's timeline, or of a series' first episode. */
+  async at(itemId, atSec, options) {
+    const { files, durationSec } = await this.#timelineOf(itemId);
     if (atSec >= durationSec) {
       throw new UnprocessableEntityException(
         'The video ends before that moment.',
@@ -97,7 +121,12 @@ export class Frames {
     const file = files.findLast(({ offsetSec }) => offsetSec <= atSec);
     const clip = await this.#open(file);
     const moment = { atSec: atSec - file.offsetSec, isExact: true };
-    return toImage(await this.#grab(clip, moment), clip.video);
+    return toImage(await this.#grab(clip, moment, options), clip.video);
+  }
+
+  async #timelineOf(itemId) {
+    const first = await this.repository.firstFileOf(itemId);
+    return this.media.open(first?.itemId ?? itemId);
   }
 
   async #open(file) {

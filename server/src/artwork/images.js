@@ -8,6 +8,8 @@ import { rgbaToThumbHash } from 'thumbhash';
 import { MAX_PICTURE_PIXELS, TOO_MANY_PIXELS } from '../reading/pictures';
 import { HeicDecoder } from './heicDecoder';
 
+// Content decides the decoder, and these are the ones that hold plain pixels.
+const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 const THUMBHASH_PX = 48;
 // A long screenshot would otherwise be too tall for a phone to draw.
 const MAX_HEIGHT_IN_WIDTHS = 4;
@@ -15,8 +17,6 @@ const MAX_HEIGHT_PX = 8192;
 
 // Each picture is decoded once, so libvips' own cache would only hold memory.
 sharp.cache(false);
-// A file's content decides its decoder, and SVG can name other files.
-sharp.block({ operation: ['VipsForeignLoadSvg'] });
 
 /** A picture whose content is the problem, so that asking again won't help. */
 export class BadPictureException extends UnprocessableEntityException {
@@ -44,11 +44,14 @@ export class Images {
 
   /** A picture file's bytes as an upright sharp image. */
   async open(bytes) {
-    const { width, height, compression, icc } = await sharp(bytes, {
+    const { format, width, height, compression, icc } = await sharp(bytes, {
       limitInputPixels: false,
     })
       .metadata()
       .catch(refuse);
+    if (!FORMATS.includes(format)) {
+      refuse();
+    }
     if (width * height > MAX_PICTURE_PIXELS) {
       throw new BadPictureException(TOO_MANY_PIXELS);
     }

@@ -7,11 +7,9 @@ import { fileTypeOf } from '../reading/fileTypes';
 import { MAX_PICTURE_BYTES, revisionOf } from '../reading/pictures';
 import { UnreadableFile } from '../reading/unreadableFile';
 import { ArtworkRepository } from './artwork.repository';
-import { Frames } from './frames';
+import { Frames, KINDS_WITH_FRAMES } from './frames';
 import { BadPictureException, Images } from './images';
 import { Uploads } from './uploads';
-
-const KINDS_WITH_FRAMES = ['movie', 'series', 'episode', 'extra', 'homevideo'];
 
 async function readCover(location, { path, revision }) {
   const { size } = await location.stat(path);
@@ -51,6 +49,9 @@ export class Originals {
    * shows a frame. So does one whose poster is gone, but only as a stand-in.
    */
   async open(item, picture, options) {
+    if (picture.from === 'moment') {
+      return { image: await this.frames.at(item.id, picture.atSec, options) };
+    }
     if (picture.from === 'frame') {
       return { image: await this.#frameOf(item, picture, options) };
     }

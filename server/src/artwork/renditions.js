@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
+import { SharedWork } from '../derived/sharedWork';
 import { ArtworkCache } from './artworkCache';
 import { Images } from './images';
 import { Originals } from './originals';
@@ -19,10 +20,9 @@ const rungFor = width =>
 @Injectable()
 @Dependencies(ArtworkCache, Originals, Images)
 export class Renditions {
-  #underWay = new Map();
+  #making = new SharedWork();
   // A queue for each source, so that a hung share holds up no other.
   #queueBySource = new Map();
-  #stopping = new AbortController();
 
   constructor(cache, originals, images) {
     this.cache = cache;
@@ -31,21 +31,15 @@ export class Renditions {
   }
 
   onModuleDestroy() {
-    this.#stopping.abort();
+    this.#making.stop();
   }
 
   /** `{ bytes, isStandIn }` of one of an item's pictures. */
   make(item, picture, width, { isBackground = false } = {}) {
     const rung = rungFor(width);
-    const key = `${picture.revision}-${rung}`;
-    if (!this.#underWay.has(key)) {
-      const work = this.#find(item, picture, rung, isBackground);
-      this.#underWay.set(
-        key,
-        work.finally(() => this.#underWay.delete(key)),
-      );
-    }
-    return this.#underWay.get(key);
+    return this.#making.join(`${picture.revision}-${rung}`, signal =>
+      this.#find(item, picture, rung, { signal, isBackground }),
+    );
   }
 
   /** Like `make`, but where the original is away a smaller copy stands in. */
@@ -73,14 +67,14 @@ export class Renditions {
     return bytes && { bytes, isStandIn: true };
   }
 
-  async #find(item, picture, rung, isBackground) {
+  async #find(item, picture, rung, options) {
     const cached = await this.cached(picture.revision, rung);
     if (cached) {
       return cached;
     }
     const made =
       (await this.#fromWiderCopy(picture, rung)) ??
-      (await this.#fromOriginal(item, picture, rung, isBackground));
+      (await this.#fromOriginal(item, picture, rung, options));
     if (!made.isStandIn) {
       await this.cache.put(picture.revision, rung, made.bytes);
     }
@@ -97,17 +91,17 @@ export class Renditions {
     );
   }
 
-  #fromOriginal(item, picture, rung, isBackground) {
+  #fromOriginal(item, picture, rung, options) {
     if (!this.#queueBySource.has(item.sourceId)) {
       this.#queueBySource.set(item.sourceId, pLimit(ORIGINALS_AT_ONCE));
     }
     return this.#queueBySource.get(item.sourceId)(async () => {
-      const { signal } = this.#stopping;
-      signal.throwIfAborted();
-      const { image, isStandIn } = await this.originals.open(item, picture, {
-        signal,
-        isBackground,
-      });
+      options.signal.throwIfAborted();
+      const { image, isStandIn } = await this.originals.open(
+        item,
+        picture,
+        options,
+      );
       return { bytes: await this.images.encode(image, rung), isStandIn };
     });
   }

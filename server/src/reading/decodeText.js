@@ -1,17 +1,28 @@
+import { isUtf8 } from 'node:buffer';
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 
-// chardet gives sound UTF-8 with few accents this score, and Latin-1 a higher one.
-const SOUND_UTF8_CONFIDENCE = 80;
+// chardet calls Windows' Greek ISO-8859-7, which has "Ά" at this byte instead.
+const ISO_GREEK_ALPHA = 0xb6;
 
-const isSoundUtf8 = ({ name, confidence }) =>
-  name === 'UTF-8' && confidence >= SOUND_UTF8_CONFIDENCE;
+function guessEncoding(bytes) {
+  const { name = 'utf8' } =
+    analyse(bytes).find(match => iconv.encodingExists(match.name)) ?? {};
+  return name === 'ISO-8859-7' && !bytes.includes(ISO_GREEK_ALPHA)
+    ? 'windows-1253'
+    : name;
+}
 
-/** The text in a file of any common encoding, without its byte order mark. */
-export function decodeText(bytes) {
-  const matches = analyse(bytes).filter(({ name }) =>
-    iconv.encodingExists(name),
-  );
-  const match = matches.find(isSoundUtf8) ?? matches[0];
-  return iconv.decode(bytes, match?.name ?? 'utf8');
+/**
+ * The text in a file of any common encoding, without its byte order mark.
+ * `declared` is a legacy encoding that the file or its sender names. Valid UTF-8
+ * comes first: chardet takes it for Latin-1 when it has few accents, and editors
+ * leave an old label behind.
+ */
+export function decodeText(bytes, declared) {
+  if (isUtf8(bytes) && !bytes.includes(0)) {
+    return iconv.decode(bytes, 'utf8');
+  }
+  const isKnown = declared && iconv.encodingExists(declared);
+  return iconv.decode(bytes, isKnown ? declared : guessEncoding(bytes));
 }

@@ -1,3 +1,4 @@
+import { describeCompanions } from './describe/describeCompanions';
 import { describeEpisode } from './describe/describeEpisode';
 import { describeExtra, describeMovie } from './describe/describeMovie';
 import { describeHomeVideo, describePhoto } from './describe/describeShot';
@@ -29,7 +30,7 @@ const DESCRIBERS = {
  *   `key` are the parts of one version.
  * - `companions`: its subtitle and lyric files.
  * - `watchedAt`: when an NFO file says that it was watched, or null.
- * - `warnings`: `[{ path, message }]` for sidecars that had to be skipped.
+ * - `warnings`: `[{ path, message }]` for flaws that did not cost the item.
  *
  * Throws UnreadableFile for bad content, and the errors of `open` as they are.
  */
@@ -55,7 +56,7 @@ export async function describeFile({ sourceType, file, sidecars, open }) {
       partNo: name.partNo ?? 1,
       durationSec: item.durationSec,
     },
-    companions: sidecars.companions,
+    companions: await describeCompanions(sidecars.companions, open),
     watchedAt,
     warnings: [...new Map(warnings.map(each => [each.path, each])).values()],
   };

@@ -31,11 +31,21 @@ export const filePicture = (file, order = 0) =>
 export const framePicture = (file, order = 0) =>
   inFile('frame', file, FRAME_RANK + order);
 
+// An album's tracks come one after another, and comparing beats hashing again.
+let latestCover = { bytes: Buffer.alloc(0), revision: revisionOf('') };
+
+function revisionOfCover(bytes) {
+  if (Buffer.compare(bytes, latestCover.bytes) !== 0) {
+    latestCover = { bytes, revision: revisionOf(bytes) };
+  }
+  return latestCover.revision;
+}
+
 /** The cover inside a file, if any. An album's tracks share one revision of it. */
 export const embeddedPicture = (file, cover, order = 0) =>
   cover && {
     from: 'embedded',
     path: file.path,
-    revision: revisionOf(cover),
+    revision: revisionOfCover(cover),
     rank: EMBEDDED_RANK + order,
   };

@@ -1,3 +1,4 @@
+import { nameOf } from '../locations/paths';
 import { clockTimeIn } from './clockTimes';
 import { fileTypeOf } from './fileTypes';
 import { ACTORS_FOLDER, isHidden, isIgnoredFolder } from './litter';
@@ -64,7 +65,9 @@ export function isMediaPath(sourceType, path) {
  * episodes there are numbered without seasons, and the `mainTitle` of a disc.
  */
 export function readName(sourceType, path, context = {}) {
-  return isMediaPath(sourceType, path)
-    ? READERS[sourceType][fileTypeOf(path)](splitPath(path), context)
-    : null;
+  if (!isMediaPath(sourceType, path)) {
+    return null;
+  }
+  const name = READERS[sourceType][fileTypeOf(path)](splitPath(path), context);
+  return name.title.trim() ? name : { ...name, title: nameOf(path) };
 }

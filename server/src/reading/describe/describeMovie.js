@@ -38,7 +38,7 @@ export async function describeExtra(reading) {
     artwork: { primary: filePicture(sidecars.thumb) ?? framePicture(file) },
   };
   return {
-    item: toItem(own, name, await videoHeaderOf(reading), { title: 'Extra' }),
+    item: toItem(own, name, await videoHeaderOf(reading)),
     parent: name.owner,
   };
 }

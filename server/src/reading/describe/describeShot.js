@@ -54,6 +54,7 @@ export async function describeHomeVideo(reading) {
   const nfo = await nfoIn(sidecars.nfos, 'movie', reading);
   const { make, model } = header.tags;
   const takenAt =
+    nfo.premieredAt ??
     timeInTags(header, name.takenAt) ??
     name.takenAt ??
     localClockTime(file.modifiedMs);

@@ -101,6 +101,9 @@ async function readTrack(reading) {
   const header = await audioHeaderOf(reading, {
     skipCovers: Boolean(sidecars.cover),
   });
+  if (header.warning) {
+    reading.warnings.push({ path: reading.file.path, message: header.warning });
+  }
   const tagged = takeDisc(header.tags.album ?? '');
   const albumTitle = tagged.name || name.album || header.tags.album;
   // The picture in a folder of loose tracks is not every album's cover.

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { splitLabels } from '../genres';
 import { cleanLine, distinctNames, yearIn } from '../text';
 import { tagReader } from './videoTags';
@@ -9,6 +10,13 @@ const ALBUM_ARTIST_TAG =
   /^(?:TPE2|TP2|ALBUM[ _]?ARTIST|aART|WM\/AlbumArtist)$/i;
 
 const isStated = name => name && !PLACEHOLDER.test(name);
+
+/** WAV and old ID3 tags are read as Latin-1, though most now hold UTF-8. */
+function asWritten(text) {
+  const bytes =
+    /^[^\u0100-\uffff]+$/.test(text ?? '') && Buffer.from(text, 'latin1');
+  return bytes && isUtf8(bytes) ? bytes.toString() : text;
+}
 
 const position = number =>
   Number.isInteger(number) && number > 0 && number <= MAX_POSITION
@@ -34,13 +42,15 @@ function creditsIn(native, tagName, first) {
 /** What music-metadata found, as `describeTrack` takes it. */
 export function readAudioTags({ common, native }) {
   const credits = (tagName, first) =>
-    distinctNames(creditsIn(native, tagName, first)).filter(isStated);
+    distinctNames(creditsIn(native, tagName, first).map(asWritten)).filter(
+      isStated,
+    );
   const listsArtists = Object.values(native).some(tags =>
     tags.some(({ id }) => /(?:^|:)artists$/i.test(id)),
   );
   return {
-    title: cleanLine(common.title),
-    album: isStated(common.album) ? cleanLine(common.album) : null,
+    title: cleanLine(asWritten(common.title)),
+    album: isStated(common.album) ? cleanLine(asWritten(common.album)) : null,
     credits: credits(ARTIST_TAG, common.artist),
     albumCredits: credits(ALBUM_ARTIST_TAG, common.albumartist),
     listedArtists: listsArtists ? credits(/(?:^|:)artists$/i) : [],
@@ -48,7 +58,7 @@ export function readAudioTags({ common, native }) {
     isCompilation: Boolean(common.compilation),
     composers: distinctNames(common.composer ?? []),
     year: yearIn(common.year ?? common.date ?? common.originalyear),
-    genres: splitLabels(common.genre ?? []).filter(isStated),
+    genres: splitLabels((common.genre ?? []).map(asWritten)).filter(isStated),
     moods: splitLabels([common.mood ?? []].flat()),
     discNo: position(common.disk.no),
     trackNo: position(common.track.no),

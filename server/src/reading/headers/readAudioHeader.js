@@ -3,7 +3,12 @@ import { AbstractRandomAccessTokenizer, EndOfStreamError } from 'strtok3';
 import { UnreadableFile } from '../unreadableFile';
 import { readAudioTags, readPlainAudioTags } from './audioTags';
 import { probeWithFfprobe } from './ffprobe';
-import { isAboutAsLong, requireWhole, sizeOfMp3 } from './wholeness';
+import {
+  isAboutAsLong,
+  requireWhole,
+  shortfallOf,
+  sizeOfMp3,
+} from './wholeness';
 
 class FileTokenizer extends AbstractRandomAccessTokenizer {
   constructor(file, { trustsName }) {
@@ -38,32 +43,49 @@ async function parse(file, { skipCovers }) {
     .catch(() => null);
 }
 
-/** An MP3's length is a guess, unless a Xing frame that fits the file states it. */
-async function statedDuration(file, { container, duration }) {
-  const isSure =
-    container !== 'MPEG' || isAboutAsLong(file.size, await sizeOfMp3(file));
-  return isSure && Number.isFinite(duration) ? duration : null;
-}
-
 // Loaded on demand, since most music needs no second library.
 const measureSound = file => require('./container').measureSound(file);
 
-/** `{ durationSec, tags, cover }` of an open file. */
+/** An MP3's length is a guess, unless a Xing frame that fits the file states it. */
+async function lengthOf(file, { container, duration }) {
+  const isMp3 = container === 'MPEG';
+  const statedSize = isMp3 ? await sizeOfMp3(file) : null;
+  const isSure =
+    duration > 0 &&
+    Number.isFinite(duration) &&
+    (!isMp3 || isAboutAsLong(file.size, statedSize));
+  return {
+    durationSec: isSure ? duration : await measureSound(file),
+    // Programs that split MP3s leave the old frame in, so this only warns.
+    warning: shortfallOf(file, statedSize),
+  };
+}
+
+async function readWithFfprobe(file) {
+  const probe = await probeWithFfprobe(file);
+  if (!probe?.durationSec || !probe.audio[0]?.channels) {
+    throw new UnreadableFile('It is damaged, or is not a sound file.');
+  }
+  return {
+    durationSec: probe.durationSec,
+    tags: readPlainAudioTags(probe.tags),
+  };
+}
+
+/** `{ durationSec, tags, cover, warning }` of an open file. */
 export async function readAudioHeader(file, { skipCovers = false } = {}) {
   await requireWhole(file);
   const parsed = await parse(file, { skipCovers });
-  const durationSec =
-    parsed &&
-    ((await statedDuration(file, parsed.format)) || (await measureSound(file)));
-  const probe = durationSec > 0 ? null : await probeWithFfprobe(file);
-  if (!(durationSec > 0) && !(probe?.durationSec && probe.audio[0]?.channels)) {
-    throw new UnreadableFile('It is damaged, or is not a sound file.');
+  if (!parsed) {
+    return readWithFfprobe(file);
   }
-  const pictures = parsed?.common.picture ?? [];
+  const { durationSec, warning } = await lengthOf(file, parsed.format);
+  const pictures = parsed.common.picture ?? [];
   const front = pictures.find(({ type }) => type === 'Cover (front)');
   return {
-    durationSec: probe?.durationSec ?? durationSec,
-    tags: parsed ? readAudioTags(parsed) : readPlainAudioTags(probe.tags),
+    durationSec: durationSec || (await readWithFfprobe(file)).durationSec,
+    tags: readAudioTags(parsed),
     cover: (front ?? pictures[0])?.data,
+    warning,
   };
 }

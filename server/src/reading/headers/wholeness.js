@@ -57,7 +57,8 @@ export async function sizeOfMp3({ read }) {
     : null;
 }
 
-async function statedSize(file) {
+/** The size that the header of `{ read, size }` states, or null. */
+export async function statedSize(file) {
   const head = await file.read(0, 128);
   const magic = head.toString('latin1', 0, 12);
   if (/^[^]{4}(?:ftyp|moov|mdat|wide)/.test(magic)) {
@@ -75,13 +76,17 @@ async function statedSize(file) {
 export const isAboutAsLong = (size, stated) =>
   Math.abs(size - stated) <= stated * TOLERATED_LOSS;
 
-/** Refuses a file that is much shorter than its own header says. */
+/** The reason, where a file is much shorter than its header says, or null. */
+export function shortfallOf({ size }, stated) {
+  const percent = Math.floor((100 * size) / stated);
+  return stated > size && !isAboutAsLong(size, stated)
+    ? `It is cut short: only ${percent}% of it is there. Copy it again.`
+    : null;
+}
+
 export async function requireWhole(file) {
-  const stated = await statedSize(file);
-  if (stated > file.size && !isAboutAsLong(file.size, stated)) {
-    const percent = Math.floor((100 * file.size) / stated);
-    throw new UnreadableFile(
-      `It is cut short: only ${percent}% of it is there. Copy it again.`,
-    );
+  const shortfall = shortfallOf(file, await statedSize(file));
+  if (shortfall) {
+    throw new UnreadableFile(shortfall);
   }
 }

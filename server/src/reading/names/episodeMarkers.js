@@ -21,8 +21,10 @@ const MARKERS = [
 // "4x4" is more often a word, so this counts only where nothing else does.
 const SHORT_MARKER = /(?<![a-z\d])(\d{1,2})x(\d)(?![a-z\d])/i;
 
+// A marked number, as in "-E05", or a bare one that no title follows, as in "-05".
 const FURTHER_EPISODE =
-  /^(?:[ ._+&-]*(?:s\d{1,4}[ ._]?e|\d{1,4}x|ep?)|x|[-+&]x?(?!26[45])|(?: & | and ))(\d{1,4})(?![\dpi]|-?bit|st|nd|rd|th)/i;
+  /^(?:[ ._+&-]*(?:s\d{1,4}[ ._]?e|\d{1,4}x|ep?)|-?x|(?:[-+&]| & | and )(?![1-9]\d* [a-z]))(\d{1,4})(?![\dpik]|-?bit|d\b|st|nd|rd|th)/i;
+const NEXT_EPISODE = /^[-+&](\d{2,4})(?= )/;
 const REVISION = /^v\d(?![a-z\d])/i;
 // "S01E05a" and "S01E05.5" are episodes of their own beside "S01E05".
 const SUBDIVISION = /^(?:[a-d]|\.5(?=$|[ [(]))(?![a-z\d])/i;
@@ -30,17 +32,19 @@ const SUBDIVISION = /^(?:[a-d]|\.5(?=$|[ [(]))(?![a-z\d])/i;
 const YEAR_FIRST = /(?<![a-z\d])(\d{4})([ ._-]?)(\d\d)\2(\d\d)(?![a-z\d\]])/i;
 const YEAR_LAST = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d{4})(?!\d)/;
 
+function findFurther(last, text) {
+  const marked = FURTHER_EPISODE.exec(text);
+  const match = marked ?? NEXT_EPISODE.exec(text);
+  const step = Number(match?.[1]) - last;
+  return step > 0 && step <= (marked ? MAX_EPISODES_IN_FILE : 1) ? match : null;
+}
+
 /** Reads on from an episode's number, through a range or a chain of others. */
 export function readRange(episode, following) {
   let last = episode;
   let after = following.replace(REVISION, '');
-  for (;;) {
-    const match = FURTHER_EPISODE.exec(after);
-    const next = Number(match?.[1]);
-    if (!(next > last && next - episode < MAX_EPISODES_IN_FILE)) {
-      break;
-    }
-    last = next;
+  for (let match; (match = findFurther(last, after)); ) {
+    last = Number(match[1]);
     after = after.slice(match[0].length);
   }
   const [subdivision = ''] = SUBDIVISION.exec(after) ?? [];

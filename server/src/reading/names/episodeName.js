@@ -4,14 +4,14 @@ import { readMarker } from './episodeMarkers';
 import { readEpisodeNumbers } from './episodeNumbers';
 import { findExtrasFolder, readExtraSuffix } from './extras';
 import { discNumberOf, isDiscFolder } from './folderNames';
-import { beforeTags, describeTags } from './releaseTags';
+import { beforeTags, describeTags, isAllTags } from './releaseTags';
 import { readSeasonFolder } from './seasonFolders';
 import { chooseSeries, readSeriesFolders } from './seriesName';
 import { toWords } from './titles';
 import { takePart } from './versions';
 
 const TRAILING_BRACKETS = /(?:\s*\[[^\]]*\])+$/;
-const RELEASE_GROUP_ONLY = /^(?:\.(?:WEB|PROPER|REPACK))*-[A-Zi\d]{2,}$/;
+const RELEASE_GROUP = /-[A-Zi\d]{2,}$/;
 
 function extraOfSeries(folders, title) {
   const series = chooseSeries(readSeriesFolders(folders), '', {});
@@ -26,13 +26,20 @@ function extraOfSeries(folders, title) {
 
 function readExtra(folders, stem) {
   const marker = readMarker(stem);
-  const extrasAt = findExtrasFolder(folders, () => !marker);
-  if (extrasAt >= 0 && marker?.season !== 0) {
+  const extrasAt = findExtrasFolder(
+    folders,
+    above => !marker && above === folders.at(-2),
+  );
+  const isEpisode =
+    extrasAt < 0 ||
+    marker?.season === 0 ||
+    (marker && foldName(marker.before) === foldName(folders[extrasAt]));
+  if (!isEpisode) {
     return extraOfSeries(folders.slice(0, extrasAt), toWords(stem));
   }
   // An episode may well be called "The Interview", so only Kodi's form counts.
   const suffix = readExtraSuffix(stem);
-  const isExtra = suffix && (!suffix.subject || /\S-[a-z]+\d*$/.test(stem));
+  const isExtra = suffix && (!suffix.subject || suffix.isKodiForm);
   return isExtra && folders.length > 0
     ? extraOfSeries(folders, toWords(suffix.subject) || suffix.title)
     : null;
@@ -74,7 +81,7 @@ function readAfterNumbers(after) {
   return {
     partNo: partNo ?? 1,
     remainder,
-    ownTitle: RELEASE_GROUP_ONLY.test(head)
+    ownTitle: isAllTags(head.replace(RELEASE_GROUP, ''))
       ? ''
       : toWords(head.replace(TRAILING_BRACKETS, '')),
     label: (tags && describeTags(tags)) || null,

@@ -15,7 +15,7 @@ const pattern = source => new RegExp(source, 'iu');
 
 // Ways to write a number with no season, from the surest to the loosest.
 const LONE_NUMBERS = [
-  { find: pattern(`^(\\d{1,4})${END}(?!.* - \\d+(?: ?[[(]|$))`) },
+  { find: pattern(`^(\\d{1,4})${END}`), needsSeries: true },
   {
     find: pattern(
       `(?<![\\p{L}\\d])(?:${EPISODE_WORDS})[ ._#-]*(\\d{1,4})(?:${END}|(?=e\\d))`,
@@ -70,9 +70,11 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
     /(?<!\d)\d{4}(?!\d)/g,
     digits => (isPlausibleYear(Number(digits)) ? '____' : digits),
   );
-  for (const { find, isAbsolute } of LONE_NUMBERS) {
+  // Where only the name can tell the series, a leading number is part of it.
+  const mayBeTitle = !seriesTitle && season === null && / - \d/.test(text);
+  for (const { find, isAbsolute, needsSeries } of LONE_NUMBERS) {
     const match = find.exec(text);
-    if (match) {
+    if (match && !(needsSeries && mayBeTitle)) {
       const before = name.slice(0, start + match.index);
       const stated = readSeasonFolder(before);
       const known = stated?.season ?? season;
@@ -96,6 +98,11 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
   return null;
 }
 
+function readLikelyShortMarker(name, { seriesTitle, season }) {
+  const marker = readShortMarker(seriesTitle) ? null : readShortMarker(name);
+  return season === null || marker?.season === season ? marker : null;
+}
+
 function readSeasonDashEpisode(name, { season }) {
   const match = SEASON_DASH_EPISODE.exec(name);
   const agrees =
@@ -115,11 +122,10 @@ function readSeasonDashEpisode(name, { season }) {
  * is what the folders say: `{ seriesTitle, season, isCountedThrough }`.
  */
 export function readEpisodeNumbers(name, known) {
-  const isTitleLikeMarker = readShortMarker(known.seriesTitle) !== null;
   return (
     readMarker(name) ??
     readAirDate(name) ??
-    (isTitleLikeMarker ? null : readShortMarker(name)) ??
+    readLikelyShortMarker(name, known) ??
     readSeasonDashEpisode(name, known) ??
     readLoneNumber(name, known)
   );

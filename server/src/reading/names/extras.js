@@ -1,7 +1,7 @@
 import { foldName } from '../text';
 import { isGroupingFolder } from './folderNames';
-import { hasReleaseTag } from './releaseTags';
-import { readTitle, toWords } from './titles';
+import { beforeTags, hasReleaseTag } from './releaseTags';
+import { toWords } from './titles';
 
 const EXTRAS_FOLDER =
   /^(?:extras?|featurettes?|trailers?|behind.the.scenes|deleted.scenes|making.of|bloopers|outtakes|special.features|bonus(?:.(?:features|disc|material|content))?)$/i;
@@ -27,23 +27,27 @@ const TITLE_BY_SUFFIX = {
 };
 const SUFFIX =
   /(^|[ ._-]+)[[(]?(behind.?the.?scenes|deleted(?:.?scenes?)?|making.?of|clip|extra|featurette|interview|other|scene|short|teaser|trailer)[ ._-]?(\d{0,2})[\])]?$/i;
-const SAMPLE = /^!?sample(?:$|-)|[._-] ?sample\d?$|[[(]sample[\])]/i;
+const SAMPLE_NAMES = [
+  /^!?sample(?:$|-)|[[(]sample[\])]/i,
+  /(?:[._-]sample|-Sample|[._-]SAMPLE)\d?$/,
+  /(?:\d{4}\)?[ ._-]+|e\d\d[._])sample\d?$/i,
+];
+// "the-interview" and "the.sample" end a title.
+const ENDS_IN_ARTICLE = /(?:^|[ ._-])(?:the|an|a(?![._-]sample))[ ._-][a-z]+$/i;
 
 /** A release's sample, or a clip that only decorates another program's pages. */
 export function isSample({ folders, stem }) {
-  const folder = folders.at(-1) ?? '';
-  if (folders.length > 1 && IGNORED_FOLDER.test(folder)) {
+  if (IGNORED_FOLDER.test(folders.at(-1) ?? '')) {
     return true;
   }
   if (!/sample/i.test(stem)) {
     return false;
   }
-  const { title, year, rest } = readTitle(stem);
-  const isTitled =
-    year || foldName(title) === foldName(readTitle(folder).title);
-  return /(?:^|[\W_])sample(?:\d?$|[-\])])/i.test(rest) && /\S/.test(title)
-    ? !/\p{L} sample$/iu.test(rest) || hasReleaseTag(rest)
-    : SAMPLE.test(stem) && !isTitled;
+  const head = beforeTags(stem).trimEnd();
+  return (
+    /(?<![a-z])sample(?![a-z])/i.test(stem.slice(head.length)) ||
+    (SAMPLE_NAMES.some(name => name.test(head)) && !ENDS_IN_ARTICLE.test(head))
+  );
 }
 
 /**
@@ -61,26 +65,26 @@ export function findExtrasFolder(folders, namesOwner) {
 }
 
 /**
- * `{ subject, title, isSure }` of a name that ends like an extra's, or null. It
- * is sure in Kodi's form, "-trailer", and behind a year. Otherwise the word may
- * be the end of a film's title.
+ * `{ subject, title, isKodiForm }` of a name that ends like an extra's, or null.
+ * Outside Kodi's form, "-trailer", the word may be the end of a title.
  */
 export function readExtraSuffix(stem) {
-  const match = SUFFIX.exec(stem);
-  if (!match) {
+  const match = SUFFIX.exec(stem) ?? SUFFIX.exec(beforeTags(stem).trimEnd());
+  if (!match || ENDS_IN_ARTICLE.test(match.input)) {
     return null;
   }
   const [, separator, word, number] = match;
   const subject = stem.slice(0, match.index);
-  const isReleaseGroup =
-    separator === '-' && /^[A-Zi]+$/.test(word) && hasReleaseTag(subject);
-  if (isReleaseGroup && !/trailer/i.test(word)) {
+  const isTrailer = /trailer/i.test(word);
+  const isReleaseGroup = /^[A-Zi]+$/.test(word) && hasReleaseTag(subject);
+  if (isReleaseGroup && !isTrailer) {
     return null;
   }
-  const isKodiForm = separator === '-' && /^[a-z]+$|^trailer$/.test(word);
+  const isSlug = /^[a-z\d]+(?:-[a-z\d]+)+$/.test(subject);
   return {
     subject,
     title: toWords(`${TITLE_BY_SUFFIX[foldName(word)] ?? word} ${number}`),
-    isSure: isKodiForm || readTitle(subject).year !== null,
+    isKodiForm:
+      separator === '-' && (isTrailer || (/^[a-z]+$/.test(word) && !isSlug)),
   };
 }

@@ -12,11 +12,12 @@ const GROUPING = new RegExp(
   `^[\\W_]*(?:(?:${GROUPING_WORDS})(?:[ ._-]+|$))+$`,
   'i',
 );
+const ALPHABET = /^(?:[a-z#]|[a-z]-[a-z]|0-9)$/i;
 const DISC_STRUCTURE = /^(?:video_ts|bdmv|stream)$/i;
 
 /** A folder that sorts things, such as "Kids TV", and is not named after one. */
 export const isGroupingFolder = name =>
-  !/[^\p{ASCII}]/u.test(name) && GROUPING.test(name);
+  ALPHABET.test(name) || (!/[^\p{ASCII}]/u.test(name) && GROUPING.test(name));
 
 /** The number of a folder called just "CD2" or "Disc 2", or null. */
 export function discNumberOf(name) {

@@ -5,7 +5,7 @@ import { readTitle, toWords } from './titles';
 import { labelOf, takePart } from './versions';
 
 const SEVERAL_FILMS =
-  /\b(?:collection|trilogy|duology|quadrilogy|anthology|box.?set|filmography)\b|\d{4} ?[-–] ?\d{4}(?![pi])/i;
+  /(?<!^the |^)\b(?:collection|trilogy|duology|quadrilogy|anthology|box.?set|filmography)\b|\d{4} ?[-–] ?\d{4}(?![pi])/i;
 // What rippers and downloaders call a file when its folder has the real name.
 const NAMELESS =
   /^(?:|movie|film|video|main|feature|\d{3,4}[pi]|(?:title|[a-z]\d)?[ _]?t?\d\d(?<=\D\d\d)|\d{5}|vts_\d\d_\d|(?=(?:[a-z]*\d+[a-z]){3})[a-z\d]{16,})$/i;
@@ -32,18 +32,18 @@ function readMovieFolder(folders) {
   };
 }
 
-function readMovieFile(stem) {
+/** `whole` is the name without its part number, which a film's parts share. */
+function readMovieFile(rawStem) {
+  const stem = rawStem.normalize('NFC');
+  const named = readTitle(stem);
   const dvd = DVD_PIECE.exec(stem);
   if (dvd) {
-    return { ...readTitle(stem), partNo: Number(dvd[2]), whole: dvd[1] };
+    return { ...named, partNo: Number(dvd[2]), whole: dvd[1] };
   }
-  const named = readTitle(stem);
-  if (named.year) {
-    const { partNo, remainder } = takePart(named.rest, { isPastTitle: true });
-    const whole = partNo
-      ? `${named.title}|${named.edition}|${remainder}`
-      : stem;
-    return { ...named, rest: remainder, partNo, whole };
+  const late = takePart(named.year ? named.rest : '', { isPastTitle: true });
+  if (late.partNo) {
+    const whole = [named.title, named.edition, late.remainder].join('|');
+    return { ...named, rest: late.remainder, partNo: late.partNo, whole };
   }
   const { partNo, remainder } = takePart(stem, { isPastTitle: false });
   return {
@@ -59,10 +59,11 @@ function isNamedByFolder({ byFile, byFolder, stem, isShared }) {
   if (NAMELESS.test(stem) || NAMELESS.test(byFile.whole)) {
     return true;
   }
-  if (!byFile.year) {
-    return fileTitle === folderTitle || (byFolder.isFormal && !isShared);
-  }
   const isAbbreviated = GROUP_PREFIXED.test(stem) && !isShared;
+  if (!byFile.year) {
+    const isBetterNamed = byFolder.isFormal || (byFolder.year && isAbbreviated);
+    return fileTitle === folderTitle || (isBetterNamed && !isShared);
+  }
   return byFile.year === byFolder.year
     ? fileTitle === folderTitle || isAbbreviated
     : `${fileTitle}${byFile.year}` === folderTitle;
@@ -104,39 +105,49 @@ const extraOfMovie = (movie, title) => ({
 
 const movieOwning = folders => readMovie({ folders, stem: '' }, {});
 
-function readSuffixedExtra({ folders, stem }) {
+function readSuffixedExtra({ folders, stem }, { isShared }) {
   const suffix = readExtraSuffix(stem);
   if (!suffix) {
     return null;
   }
   const { byFolder } = readMovieFolder(folders);
-  const isFolderTitle = name => haveOneTitle(readTitle(name), byFolder);
-  const isAboutFolder =
-    byFolder &&
-    (byFolder.isFormal || !suffix.subject || isFolderTitle(suffix.subject));
-  const isWholeTitle = isFolderTitle(stem) && !isFolderTitle(suffix.subject);
-  if (isWholeTitle || !(suffix.isSure || isAboutFolder)) {
+  const subject = readTitle(suffix.subject);
+  if (byFolder && (!suffix.subject || haveOneTitle(subject, byFolder))) {
+    return extraOfMovie(
+      readMovie({ folders, stem: suffix.subject }, {}),
+      suffix.title,
+    );
+  }
+  if (haveOneTitle(readTitle(stem), byFolder)) {
     return null;
   }
-  const movie = readMovie({ folders, stem: suffix.subject }, {});
-  const subject = readTitle(suffix.subject);
-  const namesMovie = !suffix.subject || !byFolder || subject.year;
-  return namesMovie || isFolderTitle(suffix.subject)
-    ? extraOfMovie(movie, suffix.title)
-    : extraOfMovie(movieOwning(folders), subject.title);
+  const isFolders =
+    byFolder?.isFormal || (byFolder && suffix.isKodiForm && !subject.year);
+  if (isFolders && !isShared) {
+    const title = toWords(
+      (suffix.isKodiForm ? suffix.subject : stem).normalize('NFC'),
+    );
+    return extraOfMovie(movieOwning(folders), title);
+  }
+  return suffix.isKodiForm || subject.year
+    ? extraOfMovie(
+        readMovie({ folders, stem: suffix.subject }, { isShared }),
+        suffix.title,
+      )
+    : null;
 }
 
 /** The movie, or the extra of a movie, that a split path names. */
 export function readMovieName(parts, context) {
   const extrasAt = findExtrasFolder(
     parts.folders,
-    folder => readTitle(folder).isFormal,
+    folder => context.isBelowMovie || readTitle(folder).isFormal,
   );
   if (extrasAt >= 0) {
     const movie = movieOwning(parts.folders.slice(0, extrasAt));
     return extraOfMovie(movie, toWords(parts.stem.normalize('NFC')));
   }
-  const name = readSuffixedExtra(parts) ?? readMovie(parts, context);
+  const name = readSuffixedExtra(parts, context) ?? readMovie(parts, context);
   const isSideTitle =
     context.mainTitle &&
     name.kind === 'movie' &&

@@ -29,7 +29,7 @@ const LIKELY_TAGS = wholeWord([
 ]);
 
 const EDITION = wholeWord([
-  "(?:director'?s|extended|theatrical|unrated|ultimate|special|collector'?s)[ ._](?:cut|edition|version)",
+  "(?:the[ ._])?(?:director'?s|extended|theatrical|unrated|ultimate|special|collector'?s)[ ._](?:cut|edition|version)",
   'remastered|unrated|4k',
 ]);
 
@@ -46,6 +46,13 @@ const TAG_BLOCK = new RegExp(
   'gi',
 );
 const LAST_WORD_TAG = new RegExp(`[ ._-](${LIKELY_TAGS})[ ._-]*$`, 'i');
+const CLOSING_EDITION = new RegExp(
+  `(?<!^the|^)[ ._][[(]?${EDITION}[\\])]?[ ._]*$`,
+  'i',
+);
+const SHOUTED_EDITION =
+  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK)[ ._]*$/;
+const ONLY_TAGS = new RegExp(`^(?:[._]${LIKELY_TAGS})*[ ._]*$`, 'i');
 const OPEN_BRACKET = /[[({][^\])}]*$/;
 
 export const hasReleaseTag = text => SURE_TAG.test(text);
@@ -71,6 +78,14 @@ export function beforeTags(text) {
   const head = text.slice(0, block.index).replace(OPEN_BRACKET, '');
   return withoutShoutedTags(head).replace(/\.$/, '');
 }
+
+/** A title without the edition that some names put before the year. */
+export function beforeEdition(text) {
+  const match = CLOSING_EDITION.exec(text) ?? SHOUTED_EDITION.exec(text);
+  return match ? text.slice(0, match.index) : text;
+}
+
+export const isAllTags = text => ONLY_TAGS.test(text);
 
 const EDITION_LABELS = {
   directors: "Director's Cut",

@@ -6,18 +6,32 @@ import { readTitle, toWords } from './titles';
 
 const WHOLE_RUN =
   /[ ._-]+[[(]?(?:the[ ._])?complete(?:[ ._](?:series|collection)|[ ._-]*$|(?=[ ._]\d))/i;
+const EPISODE_RANGE = / [[(]?0+1 ?[-~] ?\d+[\])]?/;
 const BRACKETS_ONLY = /^(?:\[[^\]]*\]|[\W_])*$/;
 const EPISODE_FOLDER = /^(?:episode|ep|e)[ ._]*\d+/i;
 
 /** The series that the text before a season or an episode names, or null. */
 function readSeriesTitle(text) {
-  const name = text.replace(WHOLE_RUN, '').replace(/[ _[(-]+$/, '');
+  const name = text
+    .replace(WHOLE_RUN, '')
+    .replace(EPISODE_RANGE, '')
+    .replace(/[ _[(-]+$/, '');
   const isEmpty =
     !toWords(name) || (BRACKETS_ONLY.test(name) && !/[^\p{ASCII}]/u.test(name));
   return isEmpty ? null : readTitle(name);
 }
 
-function readInnerFolder(name) {
+/** "2" or "2021" below a series is a season, and "24" below "Drama" is a series. */
+const isNumberedSeason = (name, index, folders) =>
+  /^(?:\d{1,2}|(?:19|20)\d\d)$/.test(name) &&
+  index > 0 &&
+  index === folders.length - 1 &&
+  !isGroupingFolder(folders[index - 1]);
+
+function readInnerFolder(name, index, folders) {
+  if (isNumberedSeason(name, index, folders)) {
+    return { season: Number(name), before: '' };
+  }
   if (isDiscFolder(name) || EPISODE_FOLDER.test(name)) {
     return { season: null, before: '' };
   }

@@ -1,4 +1,9 @@
-import { beforeTags, hasReleaseTag, startsWithTag } from './releaseTags';
+import {
+  beforeEdition,
+  beforeTags,
+  hasReleaseTag,
+  startsWithTag,
+} from './releaseTags';
 
 const FIRST_FILM_YEAR = 1888;
 
@@ -44,7 +49,8 @@ export function toWords(text) {
 function toTitle(head, wholeName) {
   const words = toWords(head);
   const isSlug =
-    !/[\s_]/.test(wholeName) &&
+    !/[\s_.]/.test(wholeName) &&
+    /[a-z]{3}/.test(words) &&
     /^[^ ]+-[^ ]+-[^ ]+$|^[a-z]{3,}-[a-z]{4,}$/.test(words);
   return (isSlug ? words.replaceAll('-', ' ') : words).replace(
     /^(.+), (The|An?)$/,
@@ -106,7 +112,7 @@ export function readTitle(rawName) {
   const [bracketed] = yearsIn(name, BRACKETED_YEAR);
   const { head, year, rest } =
     bracketed ?? splitAtBareYear(name) ?? splitAtTags(name);
-  const untagged = hasReleaseTag(head) ? beforeTags(head) : head;
+  const untagged = hasReleaseTag(head) ? beforeTags(head) : beforeEdition(head);
   return {
     title: toTitle(untagged, name) || toWords(given) || given,
     year,

@@ -2,7 +2,7 @@ import { foldName } from '../text';
 import { isPlausibleYear } from './titles';
 
 const DISC =
-  /(?:^|[ ._,-]+|\s*[[(])(?:cd|dis[ck]|disque|disco)[ ._#-]*(\d{1,2})(?!\d)(?: ?(?:of|\/) ?\d+)?(?:[\])]?$|\s*[-:.([].*$)/i;
+  /(?:^|[ ._,-]+|\s*[[(])(?:cd|dis[ck]|disque)[ ._#-]*(\d{1,2})(?!\d)(?: ?(?:of|\/) ?\d+)?(?:[\])]?$|\s*[-:.([].*$)/i;
 const FORMAT_NOTE =
   /\s*[[({][^[\](){}]*\b(?:flac|mp3|aac|alac|ogg|opus|web|vinyl|lossless|v0|320|\d+ ?kbps|(?:16|24)[ -]?(?:bit|44|48|96))\b[^[\](){}]*[\])}]/gi;
 const YEAR_NOTE =

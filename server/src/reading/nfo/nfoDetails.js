@@ -9,7 +9,7 @@ const UNDATED_WATCH = new Date(0).toISOString();
 const STYLE_TAGS = 'a|b|i|u|em|strong|span|font|div|sub|sup|color';
 const STYLE_TAG = new RegExp(`^(?:${STYLE_TAGS})$`);
 const MARKUP = new RegExp(
-  `</?(?:${STYLE_TAGS})(?: [^<>]*=[^<>]*)?>|\\[/?(?:b|i|color[^[\\]]*)\\]`,
+  `</?(?:${STYLE_TAGS})(?: [^<>=]*=[^<>]*)?>|\\[/?(?:b|i|color[^[\\]]*)\\]`,
   'gi',
 );
 const LINE_BREAK = /<br ?\/?>|<\/?p>|\[CR\]/gi;
@@ -105,6 +105,7 @@ const detailsOfOne = element => ({
     textsOf(element, 'year', 'aired', 'premiered', 'releasedate')
       .map(yearIn)
       .find(Boolean) ?? null,
+  premieredAt: clockTimeIn(lineOf(element, 'premiered', 'aired')),
   description: descriptionOf(element),
   genres: splitLabels(textsOf(element, 'genre')),
   moods: splitLabels(textsOf(element, 'mood')),

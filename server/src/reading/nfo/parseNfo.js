@@ -36,8 +36,10 @@ function parseElements(xml) {
       addText(element.text);
     }
   };
-  parser.write(xml.replace(STRAY_BRACKET, (_, cdata) => cdata ?? '&lt;'));
-  return top.children;
+  const escaped = xml.replace(STRAY_BRACKET, (_, cdata) => cdata ?? '&lt;');
+  // sax reads a single root, and a file of several episodes has one for each.
+  parser.write(`<nfo>${escaped}`);
+  return top.children[0].children;
 }
 
 /**

@@ -1,6 +1,6 @@
-import { nameOf } from '../../locations/paths';
+import { folderOf, nameOf } from '../../locations/paths';
 import { takePart } from '../names/versions';
-import { isMediaPath, readName } from '../readName';
+import { readName } from '../readName';
 import {
   findClipSidecars,
   findPictures,
@@ -19,23 +19,35 @@ function mainTitleOf(movies) {
   return [...sizes].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
-function surveyFolder(folder) {
-  const videos = folder
+const moviesIn = folder =>
+  folder
     .all('video')
-    .filter(({ path }) => isMediaPath('movies', path));
-  if (videos.length <= 1) {
-    return { isShared: false, hasParts: false };
-  }
-  const movies = videos
     .map(({ path, size }) => ({
       ...readName('movies', path, { isShared: true }),
+      path,
       size,
     }))
     .filter(({ kind }) => kind === 'movie');
+
+function surveyVideos(folder) {
+  // An extra with a plain name must not pass for a second film.
+  const isMovie = ({ path }) => readName('movies', path).kind === 'movie';
+  const movies =
+    folder.all('video').length > 1 ? moviesIn(folder).filter(isMovie) : [];
   return {
     isShared: new Set(movies.map(({ matchKey }) => matchKey)).size > 1,
     hasParts: movies.some(({ partNo }) => partNo > 1),
     mainTitle: DISC_FILES.test(folder.path) ? mainTitleOf(movies) : undefined,
+  };
+}
+
+function surveyFolder({ folder, folderAt }) {
+  const above = folderAt(folderOf(folder.path));
+  return {
+    ...surveyVideos(folder),
+    isBelowMovie: above.remember('isMovie', () =>
+      moviesIn(above).some(({ hasOwnFolder }) => hasOwnFolder),
+    ),
   };
 }
 
@@ -51,7 +63,7 @@ function stemsOf(stem, movie, { hasParts }) {
 
 export function findMovieSidecars(place) {
   const { path, stem, folder, folderAt } = place;
-  const context = folder.remember('movies', () => surveyFolder(folder));
+  const context = folder.remember('movies', () => surveyFolder(place));
   const movie = readName('movies', path, context);
   if (movie.kind === 'extra') {
     return { context, ...findClipSidecars(place) };

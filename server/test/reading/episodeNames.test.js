@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { readName } from '../../src/reading/readName';
+import { countDistinct, namesAmong } from './imaginedFolder';
+
+const read = path => readName('tv', path);
+
+const placeOf = ({ series, season, episode, episodeEnd }) =>
+  `${series} ${season}:${episode}${episodeEnd ? `-${episodeEnd}` : ''}`;
+
+describe('an episode finds its place in its series', () => {
+  const examples = [
+    ['Lock Nine/Season 02/Lock Nine - S02E07 - Silt.mkv', 'Lock Nine 2:7'],
+    ['Lock.Nine.2011.s02e07.1080p.WEB-OWL.mkv', 'Lock Nine 2:7'],
+    ['Downloads/Lock_Nine_S02-E07.mkv', 'Lock Nine 2:7'],
+    ['Lock.Nine.S02.720p-OWL/owl-ln.s02e07.mkv', 'Lock Nine 2:7'],
+    ['Lock.Nine.S02E07.720p-OWL/f8a1c09d77be.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine Complete Series/Season Two/07.mkv', 'Lock Nine 2:7'],
+    ['Kids/Lock Nine/Series 2/Episode 7 - Silt.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine/2/07 - 12 Barges.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine/S2/2-07 Silt.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine/Season 2/07 - The 4x4.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine/Lock Nine (2x07).avi', 'Lock Nine 2:7'],
+    ['Lock Nine/lock.nine.207.hdtv-owl.mp4', 'Lock Nine 2:7'],
+    ['Lock Nine/Lock.Nine.S02E07-4K.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine/Lock Nine S02E07-12 Barges.mkv', 'Lock Nine 2:7'],
+    ['Lock Nine/Lock Nine S02E07E08E09.mkv', 'Lock Nine 2:7-9'],
+    ['Lock Nine/Lock Nine S02E07-S02E08.mkv', 'Lock Nine 2:7-8'],
+    ['Lock Nine/Lock Nine 2x07-08 Silt.mkv', 'Lock Nine 2:7-8'],
+    ['Lock Nine/Specials/3 - Regatta.mkv', 'Lock Nine 0:3'],
+    ['Sluis/Seizoen 2/Aflevering 7.mkv', 'Sluis 2:7'],
+    ['Esclusa/2ª Temporada/Capi\u0301tulo 7.mkv', 'Esclusa 2:7'],
+    ['Шлюз/2 сезон/07 серия.mkv', 'Шлюз 2:7'],
+    ['水門/シーズン2/第7話.mkv', '水門 2:7'],
+    ['48/Season 1/48 - 05.mkv', '48 1:5'],
+    ['The 300/Season 2/The 300 - 205 - Fog.mkv', 'The 300 2:5'],
+    ['Late Post/2019/Late Post 2019_12_05.ts', 'Late Post 2019:1205'],
+    ['Late Post/Late Post 25.12.2019.ts', 'Late Post 2019:1225'],
+    ['[Owl] Suimon 100 - 12v2 (1080p) [E1234567].mkv', 'Suimon 100 1:12'],
+    ['[Owl] Suimon 2nd Season - 07 [720p].mkv', 'Suimon 2:7'],
+    ['Suimon/Suimon - 812 - The 7 Gates.mkv', 'Suimon 1:812'],
+  ];
+  for (const [path, place] of examples) {
+    test(path, () => assert.equal(placeOf(read(path)), place));
+  }
+});
+
+describe('an episode takes its title from its name', () => {
+  const examples = [
+    ['Lock.Nine.S01E02.High.Water.720p.BluRay.mkv', 'High Water'],
+    ['Lock Nine - S01E02 - High Water (1080p x265 Owl).mkv', 'High Water'],
+    ['Lock Nine - S01E02 - Flood Part 2.mkv', 'Flood Part 2'],
+    ['Lock Nine/Lock Nine - S01E02 - Exit Interview.mkv', 'Exit Interview'],
+    ['Lock Nine (2011) - S01E02 - Soil Sample.mkv', 'Soil Sample'],
+    ['lock.nine.s01e02.proper.web.h264-owl.mkv', 'Episode 2'],
+    ['Late.Post.2019.12.05.720p.mkv', 'December 5, 2019'],
+  ];
+  for (const [path, title] of examples) {
+    test(path, () => assert.equal(read(path).title, title));
+  }
+});
+
+test('a folder, a season pack and a loose file make one series', () => {
+  const names = namesAmong('tv', [
+    'Lock Nine/Season 1/Lock.Nine.2011.S01E01.mkv',
+    'Lock.Nine.S02.1080p/Lock.Nine.S02E01.mkv',
+    'Incoming/lock.nine.s03e01.mkv',
+  ]);
+  assert.equal(countDistinct(names, 'seriesKey'), 1);
+});
+
+test('series that share a name or a folder stay apart', () => {
+  const paths = [
+    'The Yard (1998)/S01E01.mkv',
+    'The Yard (2020)/S01E01.mkv',
+    'The Yard (US)/S01E01.mkv',
+    'Danish/The Yard/S01E01.mkv',
+    'Irish/The Yard/S01E01.mkv',
+    'From Sam/Lock.Nine.S01E01.mkv',
+    'From Sam/Late.Post.S01E01.mkv',
+  ];
+  assert.equal(
+    countDistinct(namesAmong('tv', paths), 'seriesKey'),
+    paths.length,
+  );
+});
+
+test('two copies of an episode are versions of one', () => {
+  const names = namesAmong('tv', [
+    'Lock Nine/Lock Nine 1x02 Silt.avi',
+    'Lock Nine/Season 1/Lock.Nine.S01E02.2160p.mkv',
+  ]);
+  assert.equal(countDistinct(names, 'matchKey'), 1);
+});
+
+test('different episodes are never taken for versions of one', () => {
+  const paths = [
+    'Lock Nine/Lock Nine S01E05a.mkv',
+    'Lock Nine/Lock Nine S01E05b.mkv',
+    'Lock Nine/Specials/Regatta.mkv',
+    'Lock Nine/Specials/Frost Fair.mkv',
+    'Lock Nine/Season 2/Disc 1/01.mkv',
+    'Lock Nine/Season 2/Disc 2/01.mkv',
+  ];
+  assert.equal(
+    countDistinct(namesAmong('tv', paths), 'matchKey'),
+    paths.length,
+  );
+});
+
+test('episode 101 of a series that is counted through is not 1x01', () => {
+  const names = namesAmong('tv', [
+    'Suimon/Suimon 001.mkv',
+    'Suimon/Suimon 101.mkv',
+  ]);
+  assert.deepEqual(names.map(placeOf), ['Suimon 1:1', 'Suimon 1:101']);
+});
+
+test('an extra goes with its series', () => {
+  const [episode, extra] = namesAmong('tv', [
+    'Lock Nine (2011)/Season 1/01.mkv',
+    'Lock Nine (2011)/Season 1/Featurettes/Sets.mkv',
+  ]);
+  assert.equal(extra.owner.matchKey, episode.seriesKey);
+});

@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { readName } from '../../src/reading/readName';
+import { countDistinct, namesAmong } from './imaginedFolder';
+
+const read = path => readName('movies', path);
+
+describe('a movie is listed under its title and year', () => {
+  const examples = [
+    ['Copper Mile (1994)/Copper Mile (1994).mkv', 'Copper Mile', 1994],
+    ['Copper.Mile.1994.2160p.UHD.BluRay.x265-OWL.mkv', 'Copper Mile', 1994],
+    ['Copper_Mile_[1994]_XviD.AVI', 'Copper Mile', 1994],
+    ['The-Copper-Mile-1994-1080p.mp4', 'The Copper Mile', 1994],
+    ['Copper Mile, The (1994).avi', 'The Copper Mile', 1994],
+    ['Spy Films/1994 - Copper Mile.mkv', 'Copper Mile', 1994],
+    ['www.example.org - Copper Mile 1994 720p.mkv', 'Copper Mile', 1994],
+    ['[Owl] Copper Mile (1994) [1080p][0A1B2C3D].mkv', 'Copper Mile', 1994],
+    ['Copper Mile (1994) (2020 Restoration).mkv', 'Copper Mile', 1994],
+    ['Copper.Mile.1994.Final.Cut.2007.1080p.mkv', 'Copper Mile', 1994],
+    ['Copper.Mile.Directors.Cut.1994.720p.mkv', 'Copper Mile', 1994],
+    ['Copper.Mile.GERMAN.DVDRip.avi', 'Copper Mile', null],
+    ['Copper Mile.1280x720.mkv', 'Copper Mile', null],
+    ['Copper Mile (1994) {tmdb-7}/movie.mkv', 'Copper Mile', 1994],
+    ['Copper.Mile.1994.1080p-OWL/kQ3vT9xa.mkv', 'Copper Mile', 1994],
+    ['Copper Mile 1994/cm-xvid-owl.avi', 'Copper Mile', 1994],
+    ['Copper Mile (1994)/BDMV/STREAM/00001.m2ts', 'Copper Mile', 1994],
+    ['Festival 2019/Copper Mile.mkv', 'Copper Mile', null],
+    ['1908.2014.720p.mkv', '1908', 2014],
+    ['1908.mkv', '1908', null],
+    ['cd1.avi', 'cd1.avi', null],
+    ['Autumn of 1976.mkv', 'Autumn of 1976', null],
+    ['Tram.2140.2019.WEB-DL.mkv', 'Tram 2140', 2019],
+    ['Tram 1985 (2019)/Tram 1985.mkv', 'Tram 1985', 2019],
+    ['The.Real.German.Cam.2008.GERMAN.720p.mkv', 'The Real German Cam', 2008],
+    ['R.S.V.P.Tonight.1999.mkv', 'R.S.V.P. Tonight', 1999],
+    ['Dr. Quill, Esq. (1962).mkv', 'Dr. Quill, Esq.', 1962],
+    ['...And Then Rain (1979).mkv', '...And Then Rain', 1979],
+    ['[OFF] 2 (2009).mkv', '[OFF] 2', 2009],
+    ['Hedge War Part 2.mkv', 'Hedge War Part 2', null],
+    ['The Interview.mkv', 'The Interview', null],
+    ['Soil Sample.mkv', 'Soil Sample', null],
+    ['Studio Owl/Shorts/Paper Boat (2012).mkv', 'Paper Boat', 2012],
+    ['Cre\u0300me Bru\u0302le\u0301e (2003).mkv', 'Crème Brûlée', 2003],
+    ['雨の駅（1998）.mkv', '雨の駅', 1998],
+  ];
+  for (const [path, title, year] of examples) {
+    test(path, () => {
+      const name = read(path);
+      assert.deepEqual(
+        [name.kind, name.title, name.year],
+        ['movie', title, year],
+      );
+    });
+  }
+});
+
+describe('an extra goes with its movie', () => {
+  const movie = 'Copper Mile (1994)/Copper Mile (1994).mkv';
+  const examples = [
+    'Copper Mile (1994)/trailer.mov',
+    'Copper Mile (1994)/Theatrical Trailer.mov',
+    'Copper Mile (1994)/Copper Mile (1994) Trailer 1080p.mp4',
+    'Copper Mile (1994)/Reunion 2024-featurette.mkv',
+    'Copper Mile (1994)/Deleted Scenes/The Ford.mkv',
+    'Copper Mile (1994)-trailer.mp4',
+  ];
+  for (const path of examples) {
+    test(path, () => {
+      const [film, extra] = namesAmong('movies', [movie, path]);
+      assert.equal(extra.owner.matchKey, film.matchKey);
+    });
+  }
+
+  test('also where the movie has no year', () => {
+    const [film, extra] = namesAmong('movies', [
+      'Copper Mile/Copper Mile.mkv',
+      'Copper Mile/Interviews/Cast.mkv',
+    ]);
+    assert.equal(extra.owner.matchKey, film.matchKey);
+  });
+});
+
+describe('litter is left out', () => {
+  const examples = [
+    '._Copper Mile (1994).mkv',
+    '@Recycle/Copper Mile (1994).mkv',
+    '.stversions/Copper Mile (1994).mkv',
+    '_UNPACK_Copper.Mile.1994/Copper.Mile.1994.mkv',
+    'Copper Mile (1994).mkv.!qB',
+    'Copper Mile (1994)/sample-copper.mile.1994.mkv',
+    'Copper Mile (1994)/Samples/cm.mkv',
+    'Copper.Mile.1994.720p-OWL.sample.mkv',
+    'Copper Mile (1994)/VIDEO_TS/VIDEO_TS.VOB',
+  ];
+  for (const path of examples) {
+    test(path, () => assert.equal(read(path), null));
+  }
+});
+
+test('editions and qualities are labelled versions of one movie', () => {
+  const names = namesAmong('movies', [
+    'Salt & Café (1994)/Salt & Café (1994) - Noir.mkv',
+    'Salt & Café (1994) {edition-Extended}.mkv',
+    '4K/Salt.and.Cafe.1994.2160p.HDR.BluRay.mkv',
+  ]);
+  assert.equal(countDistinct(names, 'matchKey'), 1);
+  assert.deepEqual(
+    names.map(({ label }) => label),
+    ['Noir', 'Extended', '2160p HDR Blu-ray'],
+  );
+});
+
+test('different films are never taken for versions of one', () => {
+  const paths = [
+    'Hedge War (1961).mkv',
+    'Hedge War (2011).mkv',
+    'Hedge War (2011) {tmdb-2}.mkv',
+    'Stage/Hedge War.mkv',
+    'Screen/Hedge War.mkv',
+    'Best of (2019)/Tram.mkv',
+    'Best of (2019)/Ferry.mkv',
+    'ガラス (2001).mkv',
+    'カラス (2001).mkv',
+  ];
+  assert.equal(
+    countDistinct(namesAmong('movies', paths), 'matchKey'),
+    paths.length,
+  );
+});
+
+describe('the pieces of a film play as one version, in order', () => {
+  const examples = [
+    'Tram (1970) - Part #.avi',
+    'Tram (1970) (Disc # of 2).avi',
+    'Tram.1970.DVDRip.CD#-OWL.avi',
+    'Tram CD# (1970).avi',
+    'Tram cd#.avi',
+    'Tram (1970)/CD#/owl-tram#.avi',
+    'Tram (1970)/VIDEO_TS/VTS_01_#.VOB',
+  ];
+  for (const path of examples) {
+    test(path, () => {
+      const names = namesAmong(
+        'movies',
+        ['1', '2'].map(number => path.replaceAll('#', number)),
+      );
+      assert.equal(countDistinct(names, 'matchKey'), 1);
+      assert.equal(countDistinct(names, 'versionKey'), 1);
+      assert.deepEqual(
+        names.map(({ partNo }) => partNo),
+        [1, 2],
+      );
+    });
+  }
+});
+
+test("a disc's largest title is the film, and the others are extras", () => {
+  const paths = ['01_1', '02_1', '02_2'].map(
+    title => `Tram (1970)/VIDEO_TS/VTS_${title}.VOB`,
+  );
+  assert.deepEqual(
+    namesAmong('movies', paths).map(({ kind }) => kind),
+    ['extra', 'movie', 'movie'],
+  );
+});

@@ -1,0 +1,37 @@
+import { FolderLocation } from '../../src/locations/folderLocation';
+import { joinPath } from '../../src/locations/paths';
+import { describeFile } from '../../src/reading/describeFile';
+import { findSidecars } from '../../src/reading/findSidecars';
+
+/** What `describeFile` says of one file in a folder on disk, and `bytesRead`. */
+export async function describeIn(root, sourceType, path) {
+  const location = new FolderLocation({ path: root });
+  const listings = new Map();
+  const list = folder => {
+    const { files, folders } = location.list(folder, () => {});
+    listings.set(folder, files);
+    folders.forEach(name => list(joinPath(folder, name)));
+  };
+  list('');
+
+  let bytesRead = 0;
+  const open = file => {
+    const handle = location.open(file);
+    const read = (offset, length) => {
+      bytesRead += length;
+      return handle.read(offset, length);
+    };
+    return { ...handle, read };
+  };
+  const description = await describeFile({
+    sourceType,
+    file: { path, ...(await location.stat(path)) },
+    sidecars: findSidecars(
+      sourceType,
+      path,
+      folder => listings.get(folder) ?? [],
+    ),
+    open,
+  });
+  return { ...description, bytesRead };
+}
