@@ -87,18 +87,17 @@ export class Previews {
 
   async #makeAll(version, signal) {
     for (const sheetNo of range(layoutOf(version)?.sheetCount ?? 0)) {
-      await this.#sheet(version, sheetNo, signal);
+      await this.#sheet(version, sheetNo, { signal, isBackground: true });
     }
   }
 
-  #sheet(version, sheetNo, signal) {
+  #sheet(version, sheetNo, { signal, isBackground } = {}) {
+    const draw = stop =>
+      this.maker.draw(version, sheetNo, { signal: stop, isBackground });
     return this.derived.get(version, `preview-${sheetNo}.jpg`, {
       signal,
       make: async (target, stop) =>
-        fs.writeFile(
-          target,
-          await this.#inTurn(() => this.maker.draw(version, sheetNo, stop)),
-        ),
+        fs.writeFile(target, await this.#inTurn(draw, stop)),
     });
   }
 }

@@ -27,6 +27,8 @@ function keyframeArgs(
   ];
   return [
     ...['-threads', '1', '-skip_frame', 'nokey', '-noaccurate_seek'],
+    // AVI stores no display times, and its pictures would come a keyframe late.
+    ...['-fflags', '+genpts'],
     ...(startSec > 0 ? ['-ss', startSec.toFixed(3)] : []),
     ...inputArgs(input),
     ...[
@@ -67,25 +69,24 @@ export class SheetMaker {
     this.ffmpeg = ffmpeg;
   }
 
-  /** Resolves to the bytes of a JPEG. */
-  async draw(version, sheetNo, signal) {
-    signal.throwIfAborted();
+  /** Resolves to the bytes of a JPEG. `options` is `{ signal, isBackground }`. */
+  async draw(version, sheetNo, options) {
+    options.signal.throwIfAborted();
     const layout = layoutOf(version);
     const pictures = [];
     for (const stretch of stretchesOf(version, layout, sheetNo)) {
-      pictures.push(...(await this.#picturesOf(stretch, layout, signal)));
+      pictures.push(...(await this.#picturesOf(stretch, layout, options)));
     }
     return layOut(pictures, layout).jpeg({ quality: JPEG_QUALITY }).toBuffer();
   }
 
-  async #picturesOf(stretch, layout, signal) {
+  async #picturesOf(stretch, layout, options) {
     const location = await this.locations.of(stretch.file.sourceId);
     const input = await location.ffmpegInput(stretch.file.path);
     const pixels = await this.ffmpeg
       .run(keyframeArgs(input, stretch, layout), {
-        signal,
+        ...options,
         timeoutMs: TIMEOUT_MS,
-        isBackground: true,
       })
       .catch(error => {
         throw error instanceof FfmpegError

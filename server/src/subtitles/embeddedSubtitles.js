@@ -99,13 +99,14 @@ export class EmbeddedSubtitles {
     const location = await this.locations.of(file.sourceId);
     const input = await location.ffmpegInput(file.path);
     await fs.mkdir(folder);
+    // Copying needs little processor, and at low priority a transcode starves it.
     await this.ffmpeg.run(
       [
         '-copyts',
         ...inputArgs(input),
         ...textStreamsOf(file).flatMap(outputArgs),
       ],
-      { cwd: folder, signal, timeoutMs: TIMEOUT_MS, isBackground: true },
+      { cwd: folder, signal, timeoutMs: TIMEOUT_MS },
     );
   }
 }
