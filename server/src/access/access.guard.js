@@ -54,8 +54,12 @@ export class AccessGuard {
         'This device is not paired with the server.',
       );
     }
-    if (who === 'profile' && !viewer.profile) {
-      throw new ForbiddenException('Open a profile on this device first.');
+    if (['profile', 'owner'].includes(who) && !viewer.profile) {
+      // The code tells the app to return to the Profile picker.
+      throw new ForbiddenException({
+        message: 'Open a profile on this device first.',
+        code: 'profileNotOpen',
+      });
     }
     if (who === 'owner') {
       requireOwner(viewer);

@@ -21,13 +21,13 @@ const ANSWER_BY_CODE = {
 
 function refusalIn(error) {
   if (error instanceof HttpException) {
-    return [error.getStatus(), error.message];
+    return [error.getStatus(), error.message, error.getResponse().code];
   }
   // Express marks the errors that are the caller's, such as too large a body.
   return error.expose ? [error.status, error.message] : null;
 }
 
-/** Gives every error the shape `{ statusCode, message }`. */
+/** Gives every error the shape `{ statusCode, message, code? }`. */
 @Catch()
 @Dependencies(Log)
 export class ErrorsFilter {
@@ -40,14 +40,17 @@ export class ErrorsFilter {
     if (response.destroyed) {
       return;
     }
-    const [statusCode, message] =
+    const [statusCode, message, code] =
       refusalIn(error) ?? this.#fault(error, response.req);
     if (response.headersSent) {
       response.destroy();
       return;
     }
     response.removeHeader('Cache-Control');
-    response.status(statusCode).type('json').json({ statusCode, message });
+    response
+      .status(statusCode)
+      .type('json')
+      .json({ statusCode, message, code });
   }
 
   #fault(err, request) {

@@ -1,0 +1,121 @@
+import { after, before, describe } from 'node:test';
+import { makeItem } from '../../dev/fake/seed';
+import { createFakeServer } from '../../dev/fakeServer';
+import { seedItems } from '../../server/test/support/seedItems';
+import { startNewServer } from '../../server/test/support/testServer';
+
+export const OWNER_PIN = '2468';
+
+async function startFake() {
+  const fake = createFakeServer({ profiles: [], items: [] });
+  return {
+    async send({ address, ...request }) {
+      const [path, search] = address.split('?');
+      const query = Object.fromEntries(new URLSearchParams(search));
+      return structuredClone(await fake.handle({ ...request, path, query }));
+    },
+    async addItems(rows) {
+      const items = rows.map(makeItem);
+      fake.state.items.push(...items);
+      return items;
+    },
+    stop() {},
+  };
+}
+
+async function startReal() {
+  const real = await startNewServer();
+  return {
+    async send({ method, address, headers, body }) {
+      const response = await fetch(new URL(address, real.url), {
+        method,
+        headers: { ...headers, 'content-type': 'application/json' },
+        body: JSON.stringify(body),
+      });
+      const text = await response.text();
+      return { status: response.status, body: text && JSON.parse(text) };
+    },
+    addItems: rows => seedItems(real.db, rows),
+    stop: () => real.stop(),
+  };
+}
+
+/** One phone. `ask('GET /home', body?)` gives the body of a call that must succeed. */
+function createCaller(server, { token, profile } = {}) {
+  const headers = {
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(profile && { 'x-profile-id': profile.id }),
+  };
+
+  function send(line, body) {
+    const [method, address] = line.split(' ');
+    return server.send({ method, address, headers, body });
+  }
+
+  async function ask(line, body) {
+    const answer = await send(line, body);
+    if (answer.status >= 300) {
+      throw new Error(`${line} gave ${answer.status}: ${answer.body.message}`);
+    }
+    return answer.body;
+  }
+
+  return {
+    profile,
+    send,
+    ask,
+    statusOf: async (line, body) => (await send(line, body)).status,
+    /** The same phone, naming a profile whether or not it has opened it. */
+    naming: other => createCaller(server, { token, profile: other }),
+  };
+}
+
+async function open(phone, profile, pin) {
+  await phone.ask(`POST /profiles/${profile.id}/session`, { pin });
+  return phone.naming(profile);
+}
+
+/** Sets a new server up as its first user would, through the API alone. */
+async function moveIn(server) {
+  const stranger = createCaller(server);
+  const pair = code =>
+    stranger.ask('POST /pair', { deviceName: 'Phone', code });
+  const firstPairing = await pair();
+  const phone = createCaller(server, firstPairing);
+  const fields = { name: 'Robin', pin: OWNER_PIN };
+  const owner = await open(
+    phone,
+    await phone.ask('POST /profiles', fields),
+    OWNER_PIN,
+  );
+
+  async function pairPhone() {
+    const { code } = await owner.ask('POST /pairing-codes');
+    return createCaller(server, await pair(code));
+  }
+
+  async function addViewer(name) {
+    return open(await pairPhone(), await owner.ask('POST /profiles', { name }));
+  }
+
+  return { stranger, owner, firstPairing, pairPhone, addViewer };
+}
+
+/** Runs the tests that `defineTests(home)` declares on the fake and the real server. */
+export function onBothServers(defineTests) {
+  const starters = {
+    'the fake server': startFake,
+    'the real server': startReal,
+  };
+  for (const [name, start] of Object.entries(starters)) {
+    describe(name, () => {
+      const home = {};
+      before(async () => {
+        home.server = await start();
+        Object.assign(home, await moveIn(home.server));
+      });
+      after(() => home.server.stop());
+      defineTests(home);
+    });
+  }
+}
