@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { tap } from '../test/app/gestures';
+import { fill, tap } from '../test/app/gestures';
 import { renderApp } from '../test/app/renderApp';
 import { renderWithServices } from '../test/app/renderWithServices';
 
@@ -26,4 +26,13 @@ test('a screen that fails to draw offers a fresh start', async () => {
   isBroken = false;
   await tap('Start again');
   expect(screen.getByText('Mended')).toBeOnTheScreen();
+});
+
+test('a 401 behind the PIN sheet takes the sheet away', async () => {
+  const { server } = await renderApp({ profile: null });
+  await tap('Robin, locked');
+  server.state.devices = [];
+  await fill('PIN', '1234');
+  await screen.findByText('Welcome home');
+  expect(screen.queryByLabelText('PIN')).toBeNull();
 });

@@ -190,3 +190,13 @@ test("a stranger that advertises the server's id is not followed", async () => {
   expect(transport.get().link).toBe('remote');
   expect(session.get().server.homeUrl).toBe(HOME_URL);
 });
+
+test('a tap on Retry looks for the server at once', async () => {
+  const { client, server, transport } = await pairAtHome();
+  server.fail('unreachable');
+  await transport.confirm();
+  server.recover();
+  await Promise.allSettled([client.get('home'), pass(0)]);
+
+  expect(transport.get().link).toBe('home');
+});

@@ -85,3 +85,12 @@ test('a view that failed offline loads by itself on reconnect', async () => {
   platform.network.change('wifi');
   await waitFor(() => expect(result.current.error).toBeNull());
 });
+
+test('what the server no longer shows leaves the screen and the cache', async () => {
+  const { views, waitForData } = await showWord({
+    cached: ['old'],
+    failure: 404,
+  });
+  await waitForData(undefined);
+  expect(views.read('word:a')).toBeUndefined();
+});

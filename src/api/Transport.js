@@ -36,6 +36,10 @@ export class Transport {
     if (Date.now() > this.#trustedUntilMs) {
       return this.confirm();
     }
+    if (this.get().link === 'offline') {
+      // The call fails without waiting, but it is a good moment to look again.
+      this.confirm();
+    }
     return this.#provenBase();
   }
 

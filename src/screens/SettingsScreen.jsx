@@ -7,16 +7,18 @@ import { ServerCard } from '../components/settings/ServerCard';
 import { SignOutPanel } from '../components/settings/SignOutPanel';
 import { SubtitlesPanel } from '../components/settings/SubtitlesPanel';
 import { ThemePanel } from '../components/settings/ThemePanel';
+import { useSession } from '../hooks/useSession';
 
 export default function SettingsScreen() {
+  const isOwner = useSession().profile?.isOwner;
   return (
     <Page overline="Porchlight" title="Settings">
       <ServerCard />
       <PlaybackPanel />
       <SubtitlesPanel />
       <ThemePanel />
-      <ProfilesPanel />
-      <DevicesPanel />
+      {isOwner && <ProfilesPanel />}
+      {isOwner && <DevicesPanel />}
       <SignOutPanel />
       <AboutPanel />
     </Page>

@@ -42,7 +42,13 @@ export function createPairing({ http, session, deviceClient, deviceName }) {
     const client = createPublicClient({ http, base, name });
     const { token, server } = await pairDevice(client, { deviceName, code });
     const route = isRelayBase(base) ? { remoteUrl: base } : { homeUrl: base };
-    await session.begin({ homeUrl: null, ...server, ...route }, token);
+    const { now, ...details } = server;
+    const clockOffsetMs = Date.parse(now) - Date.now();
+    await session.begin(
+      { homeUrl: null, ...details, ...route, lastSeen: now },
+      token,
+    );
+    session.setClockOffset(clockOffsetMs);
   }
 
   /** Learns the server's name, edition, remote address and clock. */

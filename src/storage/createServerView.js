@@ -37,6 +37,10 @@ export function createServerView({ session, views, key, keep, load }) {
     } catch (error) {
       if (isWanted()) {
         request = null;
+        // What is gone, or now past a child's limit, must leave the cache too.
+        if (error.status === 404) {
+          show(undefined, keep);
+        }
         change({ error, isRefreshing: false });
       }
     }

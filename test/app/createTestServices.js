@@ -15,7 +15,7 @@ afterEach(() => {
 
 async function signIn({ pairing, profiles, session }, server, profileName) {
   await pairing.pair(await pairing.lookUp([HOME_URL]));
-  await Promise.all([pairing.refreshServer(), profiles.refresh()]);
+  await profiles.refresh();
   if (profileName) {
     const isChosen = ({ name }) => name === profileName;
     const { pin } = server.state.profiles.find(isChosen);

@@ -12,11 +12,13 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { TouchWatcher } from './TouchWatcher';
 
+// A new key drops the last profile's navigation history, sheets and toasts.
+const sessionKeyOf = ({ server, profile }) => `${server?.id}/${profile?.id}`;
+
 export function AppProviders({ services, children }) {
   const theme = useStore(services.settings, settings => settings.theme);
-  const profileId = useStore(services.session, ({ profile }) => profile?.id);
+  const sessionKey = useStore(services.session, sessionKeyOf);
 
-  // The key gives each profile a navigation history of its own.
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView style={styles.root}>
@@ -24,7 +26,7 @@ export function AppProviders({ services, children }) {
           <ThemeProvider choice={theme}>
             <ErrorBoundary>
               <TouchWatcher onTouch={services.idleLock.noteTouch}>
-                <AppNavigationContainer key={profileId}>
+                <AppNavigationContainer key={sessionKey}>
                   <OverlayHosts>{children}</OverlayHosts>
                 </AppNavigationContainer>
               </TouchWatcher>

@@ -50,7 +50,7 @@ export function InviteSheet() {
   return (
     <Sheet
       title="Add a device"
-      subtitle="For ten minutes, one phone on your Wi-Fi can join with a tap. This code works once, for as long."
+      subtitle="In the next ten minutes, a phone on your Wi-Fi can join with a tap. If it asks for a code, enter this one."
     >
       {isLoading && <Dots style={styles.middle} />}
       {error && <RetryRow message={error.message} onRetry={refresh} />}

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
-import { useSession } from '../../hooks/useSession';
 import { openSheet } from '../../overlays/sheets';
 import { iconSize, space } from '../../theme/tokens';
 import { joinFacts } from '../../utils/formatText';
@@ -43,18 +42,16 @@ function ProfileRow({ profile }) {
   );
 }
 
-/** Only an owner sees it. */
 export function ProfilesPanel() {
-  const isOwner = useSession().profile?.isOwner;
   const { profiles } = useProfileList();
-  return isOwner ? (
+  return (
     <Panel title="Profiles">
       {profiles.map(profile => (
         <ProfileRow key={profile.id} profile={profile} />
       ))}
       <ProfileRow />
     </Panel>
-  ) : null;
+  );
 }
 
 const styles = StyleSheet.create({
