@@ -19,6 +19,13 @@ export function rungFor(rungs, bitsPerSec) {
   return rungs.find(rung => rung.bitrate <= allowance);
 }
 
+/** False where the slowest link and the fastest would both keep `quality`. */
+export const isWorthMeasuring = (rungs, quality) =>
+  rungs.length > 0 &&
+  [0, Infinity].some(
+    bitsPerSec => rungFor(rungs, bitsPerSec).quality !== quality,
+  );
+
 /**
  * The quality to play next, given `samples` of throughput, oldest first.
  *

@@ -4,20 +4,23 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { proofText } from '../../../contract/pairing';
 import { version } from '../../package.json';
 import { Clock } from '../core/clock';
+import { Config } from '../core/config';
 import { Keys } from '../core/keys';
+import { reachableHosts } from '../discovery/homeNetwork';
 import { IdentityRepository } from './identity.repository';
 
 /** Who this server is: its id, name, edition and key. */
 @Injectable()
-@Dependencies(IdentityRepository, Keys, Clock)
+@Dependencies(IdentityRepository, Keys, Clock, Config)
 export class IdentityService {
   /** Emits 'changed' after the owner has changed a setting. */
   events = new EventEmitter();
 
-  constructor(repository, keys, clock) {
+  constructor(repository, keys, clock, config) {
     this.repository = repository;
     this.keys = keys;
     this.clock = clock;
+    this.config = config;
   }
 
   async onModuleInit() {
@@ -34,6 +37,7 @@ export class IdentityService {
       ...(await this.describeToAnyone()),
       version,
       publicKey: this.keys.publicKey,
+      lanHost: reachableHosts(this.config.host)[0],
       remoteId: null,
       remoteUrl: null,
     };

@@ -1,20 +1,31 @@
 import Cast from 'lucide-react-native/icons/cast';
+import { StyleSheet } from 'react-native';
 import { openSheet } from '../../overlays/sheets';
-import { IconButton } from '../ui/IconButton';
+import { useTheme } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
+import { Disc } from '../ui/Disc';
+import { Icon } from '../ui/Icon';
+import { Press } from '../ui/Press';
 import { CastSheet } from './CastSheet';
 import { useCast } from './useCast';
 
 /** Opens the list of displays. Nothing of Cast runs until it is tapped. */
-export function CastButton({ overMedia = false }) {
+export function CastButton({ isOverPlayer = false }) {
+  const { colors } = useTheme();
   const isConnected = useCast(({ connection }) => connection === 'connected');
   return (
-    <IconButton
-      icon={Cast}
+    <Press
       label={isConnected ? 'Cast, connected' : 'Cast'}
-      variant={isConnected ? 'filled' : 'plain'}
       onPress={() =>
-        openSheet(CastSheet, { isOverPlayer: overMedia }, { overMedia })
+        openSheet(CastSheet, { isOverPlayer }, { overMedia: isOverPlayer })
       }
-    />
+      style={styles.target}
+    >
+      <Disc size={36} fill={isConnected ? colors.brand : undefined}>
+        <Icon icon={Cast} color={isConnected ? 'onBrand' : 'textMain'} />
+      </Disc>
+    </Press>
   );
 }
+
+const styles = StyleSheet.create({ target: { padding: space.xxs } });

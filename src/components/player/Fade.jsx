@@ -12,11 +12,10 @@ export function Fade({ isShown, children }) {
   return (
     <Animated.View
       aria-hidden={!isShown}
-      style={[StyleSheet.absoluteFill, styles.layer, fading]}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, fading]}
     >
       {(isShown || wasShown) && children}
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

@@ -5,7 +5,7 @@ import {
   textSubtitleIdOf,
   textSubtitlesOf,
 } from '../../playback/video/createTracks';
-import { isRunning } from '../../playback/video/playerState';
+import { isOnTelevision, isRunning } from '../../playback/video/playerState';
 import { Still } from './Still';
 
 /** Where the app's own subtitles can't be seen, the system draws them. */
@@ -29,6 +29,7 @@ export function Picture({ player }) {
   const { View: VideoView } = useServices().platform.video;
   const now = useStore(player.state);
   const { media, isCasting } = now;
+  const isElsewhere = isOnTelevision(now);
 
   return (
     <>
@@ -47,8 +48,8 @@ export function Picture({ player }) {
           {...player.events}
         />
       )}
-      {(!now.hasStarted || isCasting || now.isAirPlay) && (
-        <Still url={now.stillUrl} />
+      {(!now.hasStarted || isElsewhere) && (
+        <Still url={now.stillUrl} isDimmed={isElsewhere} />
       )}
     </>
   );

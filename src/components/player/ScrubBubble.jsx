@@ -52,7 +52,12 @@ export function ScrubBubble({ source, stream, positionSec, barWidth }) {
 
   return (
     <View aria-hidden style={[styles.place, { left }]}>
-      <View style={[styles.bubble, { backgroundColor: colors.raised }]}>
+      <View
+        style={[
+          styles.bubble,
+          { backgroundColor: colors.raised, borderColor: colors.textMuted },
+        ]}
+      >
         {stream.previews && (
           <PreviewPicture
             source={source}
@@ -89,7 +94,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  bubble: { maxWidth: '100%', borderRadius: radius.card, overflow: 'hidden' },
+  bubble: {
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   window: { alignSelf: 'center', overflow: 'hidden' },
   sheet: { position: 'absolute' },
   words: { paddingHorizontal: space.md, paddingVertical: space.xs },

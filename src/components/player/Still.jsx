@@ -1,6 +1,6 @@
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useArtworkAddress } from '../../hooks/useArtworkAddress';
-import { BLACK } from '../../theme/themes';
+import { BLACK, MEDIA_SCRIM } from '../../theme/themes';
 
 const ROW_STILL_WIDTH = 128;
 const TILE_STILL_WIDTH = 256;
@@ -22,7 +22,7 @@ function Layer({ url, width, fit }) {
  * The picture that was tapped, filling the player. It is drawn at each size that
  * a row, a tile or Detail may have fetched, so one of them shows with no wait.
  */
-export function Still({ url }) {
+export function Still({ url, isDimmed }) {
   const { width, height } = useWindowDimensions();
   const widths = [ROW_STILL_WIDTH, TILE_STILL_WIDTH, Math.min(width, height)];
   const fit = width > height ? 'cover' : 'contain';
@@ -30,8 +30,12 @@ export function Still({ url }) {
     <View testID="still" style={[StyleSheet.absoluteFill, styles.backing]}>
       {Boolean(url) &&
         widths.map(one => <Layer key={one} url={url} width={one} fit={fit} />)}
+      {isDimmed && <View style={[StyleSheet.absoluteFill, styles.dimming]} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ backing: { backgroundColor: BLACK } });
+const styles = StyleSheet.create({
+  backing: { backgroundColor: BLACK },
+  dimming: { backgroundColor: MEDIA_SCRIM },
+});

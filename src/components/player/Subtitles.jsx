@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from '../../hooks/useStore';
 import { clamp } from '../../lib/clamp';
 import { cueTextAt } from '../../lib/cues';
+import { isOnTelevision } from '../../playback/video/playerState';
 import { space } from '../../theme/tokens';
 import { CueText } from './CueText';
 
@@ -30,7 +31,7 @@ export function Subtitles({ player, clearance }) {
   const now = useStore(player.state);
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  if (!now.cues || now.isCasting || now.isAirPlay || now.isPictureInPicture) {
+  if (!now.cues || isOnTelevision(now) || now.isPictureInPicture) {
     return null;
   }
   const marginAt = side =>

@@ -68,7 +68,7 @@ export function TopBar({ player, title, caption, onClose }) {
       <View style={styles.row}>
         <IconButton icon={X} label="Close" glyphSize={24} onPress={onClose} />
         <View style={styles.middle}>{!isNarrow && titles}</View>
-        <CastButton overMedia />
+        <CastButton isOverPlayer />
         {!isCasting && <PhoneButtons player={player} />}
       </View>
       {isNarrow && titles}

@@ -1,38 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { textSubtitleIdOf } from '../../playback/video/createTracks';
+import { isOnTelevision } from '../../playback/video/playerState';
 import { space } from '../../theme/tokens';
 import { joinFacts } from '../../utils/formatText';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
-import { Txt } from '../ui/Txt';
+import { TwoPartPill } from '../ui/TwoPartPill';
 import { SubtitleTiming } from './SubtitleTiming';
 
+const PARTS = [
+  { value: 'subtitles', label: 'Subtitles' },
+  { value: 'audio', label: 'Audio' },
+];
 const CHANNEL_LAYOUTS = { 1: 'Mono', 2: 'Stereo', 6: '5.1', 8: '7.1' };
-
-function Group({ title, children }) {
-  return (
-    <View role="radiogroup" aria-label={title} style={styles.group}>
-      <Txt role="heading" variant="overline" color="textHint">
-        {title}
-      </Txt>
-      {children}
-    </View>
-  );
-}
 
 function SubtitleRows({ player, now }) {
   const { stream, subtitle, cues } = now;
   const loadingId = cues ? null : textSubtitleIdOf(now);
+  const hasNone = stream.subtitleTracks.length === 0;
   return (
-    <Group title="Subtitles">
+    <>
       <SheetRow
         label="Off"
-        reason={
-          stream.subtitleTracks.length === 0
-            ? 'This video has no subtitles.'
-            : undefined
-        }
+        reason={hasNone ? 'This video has no subtitles.' : undefined}
         selected={subtitle === null}
         onPress={() => player.chooseSubtitle(null)}
       />
@@ -49,43 +41,43 @@ function SubtitleRows({ player, now }) {
           onPress={() => player.chooseSubtitle(track)}
         />
       ))}
-    </Group>
+    </>
   );
 }
 
-function AudioRows({ player, stream }) {
-  return (
-    <Group title="Audio">
-      {stream.audioTracks.map((track, index) => {
-        const label = track.name ?? track.title ?? `Track ${index + 1}`;
-        return (
-          <SheetRow
-            key={track.id}
-            label={label}
-            reason={joinFacts(
-              track.title !== label && track.title,
-              CHANNEL_LAYOUTS[track.channels],
-            )}
-            selected={track.id === stream.audioTrackId}
-            onPress={() => player.chooseAudio(track)}
-          />
-        );
-      })}
-    </Group>
-  );
+function AudioRows({ player, now: { stream } }) {
+  return stream.audioTracks.map((track, index) => {
+    const label = track.name ?? track.title ?? `Track ${index + 1}`;
+    return (
+      <SheetRow
+        key={track.id}
+        label={label}
+        reason={joinFacts(
+          track.title !== label && track.title,
+          CHANNEL_LAYOUTS[track.channels],
+        )}
+        selected={track.id === stream.audioTrackId}
+        onPress={() => player.chooseAudio(track)}
+      />
+    );
+  });
 }
 
 /** One menu for subtitles and audio. It stays open, so that both can be chosen. */
 export function TracksSheet({ player }) {
   const now = useStore(player.state);
-  const { stream } = now;
-  const isDrawnHere =
-    textSubtitleIdOf(now) !== null && !now.isCasting && !now.isAirPlay;
+  const [part, setPart] = useState('subtitles');
+  const Rows = part === 'subtitles' ? SubtitleRows : AudioRows;
+  const canNudge =
+    part === 'subtitles' &&
+    textSubtitleIdOf(now) !== null &&
+    !isOnTelevision(now);
+
   return (
     <Sheet
       title="Subtitles and audio"
       footer={
-        isDrawnHere && (
+        canNudge && (
           <SubtitleTiming
             delaySec={now.subtitleDelaySec}
             onChange={player.setSubtitleDelay}
@@ -93,12 +85,18 @@ export function TracksSheet({ player }) {
         )
       }
     >
-      {stream && <SubtitleRows player={player} now={now} />}
-      {stream?.audioTracks.length > 0 && (
-        <AudioRows player={player} stream={stream} />
+      {now.stream?.audioTracks.length > 0 && (
+        <TwoPartPill
+          label="Show"
+          options={PARTS}
+          value={part}
+          onChange={setPart}
+          style={styles.parts}
+        />
       )}
+      {now.stream && <Rows player={player} now={now} />}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ group: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({ parts: { marginBottom: space.sm } });

@@ -5,8 +5,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStore } from '../../hooks/useStore';
 import { COUNTDOWN_SEC } from '../../lib/upNext';
 import { MEDIA_SCRIM } from '../../theme/themes';
-import { iconSize, radius, space } from '../../theme/tokens';
-import { formatEpisode, joinSpoken } from '../../utils/formatText';
+import { iconSize, layout, radius, space } from '../../theme/tokens';
+import { formatEpisode, joinFacts, joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
 import { Disc } from '../ui/Disc';
 import { Frosted } from '../ui/Frosted';
@@ -16,7 +16,7 @@ import { Press } from '../ui/Press';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Txt } from '../ui/Txt';
 
-const CARD_WIDTH = 320;
+const CARD_WIDTH = 290;
 const HEADINGS = {
   countdown: 'Up next',
   offer: 'Up next',
@@ -34,18 +34,18 @@ function Card({ upNext, prompt, next }) {
   useAnnouncement(joinSpoken(HEADINGS[prompt], next.title));
 
   return (
-    <Frosted radius={radius.panel} style={[styles.card, { width }]}>
+    <Frosted radius={radius.card} style={[styles.card, { width }]}>
       <Press
         feedback="card"
         label={`Play next, ${next.title}`}
         onPress={upNext.playNext}
         style={styles.episode}
       >
-        <Artwork item={next} shape="still" width={96}>
-          <Disc aria-hidden size={36} fill={MEDIA_SCRIM}>
+        <Artwork item={next} shape="still" width={76}>
+          <Disc aria-hidden size={32} fill={MEDIA_SCRIM}>
             {isCounting ? (
               <ProgressRing
-                size={36}
+                size={32}
                 fraction={1 - secondsLeft / COUNTDOWN_SEC}
               >
                 {glyph}
@@ -60,10 +60,7 @@ function Card({ upNext, prompt, next }) {
             {isCounting ? `Up next in ${secondsLeft} s` : HEADINGS[prompt]}
           </Txt>
           <Txt variant="itemName" numberOfLines={1} compact>
-            {next.title}
-          </Txt>
-          <Txt variant="caption" color="textMuted" compact>
-            {formatEpisode(next)}
+            {joinFacts(formatEpisode(next), next.title)}
           </Txt>
         </View>
       </Press>
@@ -85,8 +82,9 @@ export function UpNextCard({ upNext, next }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.hair },
   episode: {
+    minHeight: layout.minTarget,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,11 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { sheetStore } from '../../overlays/sheets';
+import { isOnTelevision } from '../../playback/video/playerState';
 
 const FADE_AFTER_MS = 3000;
 
 const isAtRest = ({ isPaused, phase }) => isPaused || phase === 'ended';
-const isRemote = ({ isCasting, isAirPlay }) => isCasting || isAirPlay;
 
 /**
  * Whether the controls show. They fade three seconds after the last touch while
@@ -14,7 +14,7 @@ const isRemote = ({ isCasting, isAirPlay }) => isCasting || isAirPlay;
  */
 export function useControlsVisibility({ state, playhead }) {
   const hasScreenReader = useStore(useServices().platform.screenReader);
-  const isPinned = useStore(state, isRemote) || hasScreenReader;
+  const isPinned = useStore(state, isOnTelevision) || hasScreenReader;
   const isResting = useStore(state, isAtRest);
   const hasStarted = useStore(state, now => now.hasStarted);
   const isScrubbing = useStore(playhead, ({ scrubSec }) => scrubSec !== null);

@@ -38,6 +38,8 @@ export function createCasting({ services, state, recovery, events }) {
     state.update({
       isCasting,
       media: null,
+      isAirPlay: false,
+      isPictureInPicture: false,
       phase: 'opening',
       ...(isLost && { isPaused: true }),
     });

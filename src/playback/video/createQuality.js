@@ -1,8 +1,16 @@
-import { nextQuality, rungBelow, sampleBytesFor } from '../../lib/autoQuality';
+import {
+  isWorthMeasuring,
+  nextQuality,
+  rungBelow,
+  sampleBytesFor,
+} from '../../lib/autoQuality';
 import { isWaiting } from './playerState';
+import { streamRequest } from './streamRequest';
+
+const HEAD_START_SEC = 3;
 
 /** The viewer's choice of quality, and Auto's choice of rung. */
-export function createQuality({ services, state, recovery }) {
+export function createQuality({ services, state, playhead, recovery }) {
   const tooSlowToConvert = new Set();
   let samples = [];
 
@@ -47,6 +55,14 @@ export function createQuality({ services, state, recovery }) {
     return now.stream === stream && now.quality === 'auto' && !now.isCasting;
   };
 
+  /** Lets the server get ahead on a rung, so that moving to it is quick. */
+  async function giveHeadStart(autoQuality) {
+    const now = { ...state.get(), autoQuality };
+    const startSec = playhead.get().positionSec + HEAD_START_SEC * now.rate;
+    now.source.prepare?.(await streamRequest(services, now, startSec));
+    await new Promise(resolve => setTimeout(resolve, HEAD_START_SEC * 1000));
+  }
+
   async function followLink({ sampleCount = 1 } = {}) {
     const { source, stream } = state.get();
     const { quality } = stream;
@@ -55,7 +71,11 @@ export function createQuality({ services, state, recovery }) {
         !tooSlowToConvert.has(rung.quality) ||
         !rungBelow(stream.rungs, rung.quality),
     );
-    if (!isAutoOn(stream) || !source.measure || rungs.length < 2) {
+    if (
+      !isAutoOn(stream) ||
+      !source.measure ||
+      !isWorthMeasuring(rungs, quality)
+    ) {
       return;
     }
     const { bitrate } = stream.rungs.find(rung => rung.quality === quality);
@@ -68,7 +88,10 @@ export function createQuality({ services, state, recovery }) {
     }
     const isStalled = isWaiting(state.get());
     const autoQuality = nextQuality({ rungs, quality, samples, isStalled });
-    if (autoQuality !== quality) {
+    if (autoQuality !== quality && !isStalled) {
+      await giveHeadStart(autoQuality);
+    }
+    if (autoQuality !== quality && isAutoOn(stream)) {
       await recovery.change({ autoQuality });
     }
   }

@@ -29,11 +29,16 @@ export function createStreams({ services, state, playhead }) {
     state.update({ item, source, trackChoices });
   }
 
+  // Saved progress may come from a longer version, and live streams have no length.
+  function startSecIn({ durationSec }) {
+    const { positionSec } = playhead.get();
+    const isPastEnd = positionSec >= durationSec && !state.get().hasStarted;
+    return isPastEnd ? 0 : Math.min(positionSec, durationSec);
+  }
+
   function show({ stream, subtitle }) {
     const { item, source, quality, media: earlier } = state.get();
-    const { positionSec } = playhead.get();
-    // Progress may come from a longer version, and live streams have no length.
-    const startSec = positionSec < stream.durationSec ? positionSec : 0;
+    const startSec = startSecIn(stream);
     const media = mediaOf({ item, stream }, source.addressOf, startSec);
     // The view loads an address only once, so trying it again takes a new view.
     const viewNo = (earlier?.viewNo ?? 0) + Number(earlier?.url === media.url);
@@ -61,7 +66,7 @@ export function createStreams({ services, state, playhead }) {
     const { positionSec } = playhead.get();
     const request = await streamRequest(services, state.get(), positionSec);
     const opened = await openStream(source, request, trackChoices);
-    if (signal.aborted) {
+    if (signal.aborted || state.get().phase === 'ended') {
       source.close?.(opened.stream);
     } else {
       show(opened);

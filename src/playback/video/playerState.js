@@ -33,6 +33,8 @@ export const isLoaded = ({ phase }) => ['loading', 'playing'].includes(phase);
 
 export const isRunning = state => isLoaded(state) && !state.isPaused;
 
+export const isOnTelevision = state => state.isCasting || state.isAirPlay;
+
 /** The viewer is waiting for a picture. */
 export const isWaiting = ({ phase, isBuffering, isPaused }) =>
   ['opening', 'loading', 'reconnecting'].includes(phase) ||
