@@ -1,4 +1,4 @@
-const TRANSFERS = { hdr10: 'smpte2084', hlg: 'arib-std-b67' };
+import { toneMap } from './toneMap';
 
 const even = pixels => Math.max(2, 2 * Math.round(pixels / 2));
 const evenBelow = pixels => even(pixels - (pixels % 2));
@@ -20,15 +20,6 @@ export function fitPicture(video, box = {}) {
  */
 export const hasTrueColours = video => video.dolbyVision?.hasFallback !== false;
 
-// Möbius leaves shadows and mid-tones as they are, and rolls off highlights.
-const toneMap = hdr => [
-  `zscale=tin=${TRANSFERS[hdr]}:pin=bt2020:min=bt2020nc:t=linear:p=bt2020:npl=100`,
-  'format=gbrpf32le',
-  'zscale=p=bt709',
-  'tonemap=mobius:desat=0',
-  'zscale=t=bt709:m=bt709:r=tv',
-];
-
 /**
  * The ffmpeg filter chain that turns `probe.video` into progressive 8-bit SDR
  * frames with square pixels, of the size that `fitPicture` gives for the box
@@ -36,12 +27,13 @@ const toneMap = hdr => [
  */
 export function pictureFilters(video, box) {
   const { width, height } = fitPicture(video, box);
+  const scale = `scale=${width}:${height}`;
   return [
     ...(video.mayHaveFields ? ['yadif=deint=interlaced'] : []),
     // Scaling comes first because tone mapping is paid for by the pixel.
-    `scale=${width}:${height}:out_range=tv`,
+    ...(video.hdr
+      ? [`${scale}:in_color_matrix=bt2020`, ...toneMap(video.hdr)]
+      : [`${scale}:out_range=tv`, 'format=yuv420p']),
     'setsar=1',
-    ...(video.hdr ? toneMap(video.hdr) : []),
-    'format=yuv420p',
   ].join(',');
 }

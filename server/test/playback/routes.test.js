@@ -9,7 +9,7 @@ import { NowPlaying } from '../../src/playback/nowPlaying';
 import { IPHONE, startCinema } from '../streaming/support/cinema';
 import { openHls } from '../streaming/support/hls';
 import { tracksOf } from '../streaming/support/measure';
-import { clapper, hdrColour, hevc } from '../streaming/support/sources';
+import { clapper, hdrBrick, hevc } from '../streaming/support/sources';
 import { untilEnriched } from '../support/library';
 import { makeClip, makeMedia, writeFile } from '../support/media';
 
@@ -18,7 +18,7 @@ const FILES = {
   'Efficient.mkv': clapper(`${hevc(25)} -c:a ac3`),
   'Efficient.en.srt': file =>
     writeFile(file, '1\n00:00:04,000 --> 00:00:05,000\nLights!\n'),
-  'Bright.mkv': hdrColour('white', 'smpte2084'),
+  'Bright.mkv': hdrBrick('smpte2084'),
   'Marathon.avi': file =>
     makeMedia(file, '-f lavfi -i color=s=32x18:r=1:d=3600 -c:v mpeg4'),
 };

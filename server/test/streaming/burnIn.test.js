@@ -17,16 +17,16 @@ function pgsSegment(timeSec, type, hex) {
   return Buffer.concat([header, body]);
 }
 
-/** A white block over the lower half of a 320 by 180 canvas, from 8.75 to 12 s. */
+/** A white block over the lower half of a 320 by 180 canvas, from 8.25 to 12 s. */
 const PGS = Buffer.concat([
-  pgsSegment(8.75, 0x16, '0140 00b4 10 0000 80 00 00 01 0000 00 00 0000 005a'),
-  pgsSegment(8.75, 0x14, '00 00 01 eb 80 80 ff'),
+  pgsSegment(8.25, 0x16, '0140 00b4 10 0000 80 00 00 01 0000 00 00 0000 005a'),
+  pgsSegment(8.25, 0x14, '00 00 01 eb 80 80 ff'),
   pgsSegment(
-    8.75,
+    8.25,
     0x15,
     `0000 00 c0 000220 0140 005a ${'00c140010000'.repeat(90)}`,
   ),
-  pgsSegment(8.75, 0x80, ''),
+  pgsSegment(8.25, 0x80, ''),
   pgsSegment(12, 0x16, '0140 00b4 10 0001 00 00 00 00'),
   pgsSegment(12, 0x80, ''),
 ]);
@@ -35,7 +35,7 @@ const VOBSUB_INDEX = `# VobSub index file, v7 (do not modify this line!)
 size: 320x180
 palette: ${Array(16).fill('ffffff').join(', ')}
 id: en, index: 0
-timestamp: 00:00:08:750, filepos: 000000000
+timestamp: 00:00:08:250, filepos: 000000000
 `;
 
 const BLACK =

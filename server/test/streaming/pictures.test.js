@@ -5,15 +5,12 @@ import { makeMedia } from '../support/media';
 import { CONVERTING, COPYING, IPHONE, startCinema } from './support/cinema';
 import { assertNear, coloursOf, tracksOf } from './support/measure';
 import {
+  BRICK,
   h264,
-  hdrColour,
+  hdrBrick,
   markAsDolbyVision,
   turnClockwise,
 } from './support/sources';
-
-const BRICK = [150, 70, 40];
-const hdrBrick = transfer =>
-  hdrColour(`0x${Buffer.from(BRICK).toString('hex')}`, transfer);
 
 const lavfi = (graph, options) => file =>
   makeMedia(file, `-f lavfi -i ${graph}`, options);

@@ -5,8 +5,12 @@ const TO_STEREO = `aresample=${SAMPLE_RATE}:ochl=stereo`;
 
 // Speech is in the centre channel, which a plain downmix leaves at under a
 // third of its level. This keeps most of it, and limits the peaks that follow.
+const mixOf = side =>
+  `F${side}=0.85*FC+0.6*F${side}+0.35*S${side}+0.35*B${side}+0.25*BC`;
 const DOWNMIX = [
-  `${TO_STEREO}:clev=1.4:slev=0.6:rematrix_maxval=1.8`,
+  'aformat=sample_fmts=fltp',
+  `pan=stereo|${mixOf('L')}|${mixOf('R')}`,
+  TO_STEREO,
   'alimiter=limit=0.95:level=0:latency=1',
 ];
 

@@ -16,7 +16,13 @@ export const IPHONE = {
 export const CONVERTING = { device: { video: [] } };
 
 /** One that has the decoders but opens no file, so that video is copied. */
-export const COPYING = { device: { ...IPHONE, containers: [] } };
+export const COPYING = {
+  device: {
+    ...IPHONE,
+    containers: [],
+    video: [...IPHONE.video, { codec: 'vp9' }],
+  },
+};
 
 /**
  * A test server with one movie for each `'Title.ext': file => makeIt(file)`.

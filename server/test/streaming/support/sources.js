@@ -55,12 +55,20 @@ export function markAsDolbyVision(file, profile) {
   );
 }
 
-/** Makes one second of a flat colour in HDR, by ffmpeg's name for the transfer. */
-export const hdrColour = (colour, transfer) => file =>
+export const BRICK = [150, 70, 40];
+
+// That colour as 10-bit Y:Cb:Cr under each transfer, as the zimg library has it.
+const BRICK_IN_HDR = {
+  smpte2084: '310:466:556',
+  'arib-std-b67': '270:461:571',
+};
+
+/** Makes one second of brick red in HDR, by ffmpeg's name for the transfer. */
+export const hdrBrick = transfer => file =>
   makeMedia(
     file,
-    `-f lavfi -i color=${colour}:s=160x90:r=10:d=1,format=gbrp`,
-    `-vf zscale=pin=bt709:tin=bt709:p=bt2020:t=${transfer}:m=bt2020nc:r=tv,format=yuv420p10le`,
+    `-f lavfi -i color=s=160x90:r=10:d=1,format=yuv420p10le,geq=${BRICK_IN_HDR[transfer]}`,
+    `-vf setparams=color_primaries=bt2020:color_trc=${transfer}:colorspace=bt2020nc`,
     hevc(10),
     `-color_primaries bt2020 -color_trc ${transfer} -colorspace bt2020nc`,
   );
