@@ -12,6 +12,9 @@ export async function runServer() {
     const server = await startServer(settings);
     stopOnSignals(server.stop);
     console.log(`Porchlight is at ${server.url}`);
+    console.log(
+      `Its console, for this computer only, is at ${server.consoleUrl}`,
+    );
   } catch (error) {
     exitWith(error);
   }

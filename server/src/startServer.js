@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import fs from 'node:fs/promises';
 import { corsOptions } from './access/crossOrigin';
 import { AppModule } from './app.module';
+import { createConsole } from './console/createConsole';
 import { Clock } from './core/clock';
 import { Config } from './core/config';
 import { Database } from './core/database';
@@ -13,6 +14,8 @@ import { httpUrl, reachableHosts } from './discovery/homeNetwork';
 import { createHttpApp } from './http/createHttpApp';
 import { publishOpenApi } from './http/openApi';
 import { Jobs } from './jobs/jobs';
+
+const CONSOLE_HOST = '127.0.0.1';
 
 async function makeDataFolder({ dataDir }) {
   await fs
@@ -34,7 +37,7 @@ async function createApi(core) {
   return app.init();
 }
 
-/** Starts the whole server from a Config's values: `{ app, url, stop }`. */
+/** Starts the whole server from a Config's values: `{ app, url, consoleUrl, stop }`. */
 export async function startServer(settings, { clock = new Clock() } = {}) {
   const config = new Config(settings);
   const log = createLog(config);
@@ -43,19 +46,31 @@ export async function startServer(settings, { clock = new Clock() } = {}) {
   await makeDataFolder(config);
 
   const app = await createApi({ config, clock, database, log });
+  const consoleApp = await createConsole(app);
   const port = await listen(app.getHttpServer(), {
     host: config.host,
     port: config.port,
     setting: 'PORCHLIGHT_PORT',
   });
+  const consolePort = await listen(consoleApp.getHttpServer(), {
+    host: CONSOLE_HOST,
+    port: config.consolePort,
+    setting: 'PORCHLIGHT_CONSOLE_PORT',
+  });
   await app.get(Jobs).start();
   await app.get(DiscoveryService).advertise(port);
 
   async function stop() {
+    await consoleApp.close();
     await app.get(Jobs).stop();
     await app.close();
     await database.close();
   }
 
-  return { app, url: httpUrl(reachableHosts(config.host)[0], port), stop };
+  return {
+    app,
+    url: httpUrl(reachableHosts(config.host)[0], port),
+    consoleUrl: httpUrl(CONSOLE_HOST, consolePort),
+    stop,
+  };
 }

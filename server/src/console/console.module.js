@@ -1,0 +1,86 @@
+import { Module, Scope } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { AccessService } from '../access/access.service';
+import { ArtworkController } from '../artwork/artwork.controller';
+import { ArtworkService } from '../artwork/artwork.service';
+import { ArtworkChoices } from '../artwork/artworkChoices';
+import { Config } from '../core/config';
+import { Database } from '../core/database';
+import { Log } from '../core/log';
+import { IdentityController } from '../identity/identity.controller';
+import { IdentityService } from '../identity/identity.service';
+import { PairingController } from '../pairing/pairing.controller';
+import { PairingRepository } from '../pairing/pairing.repository';
+import { PairingService } from '../pairing/pairing.service';
+import { NowPlaying } from '../playback/nowPlaying';
+import { ProfilesController } from '../profiles/profiles.controller';
+import { ProfilesService } from '../profiles/profiles.service';
+import { SessionsService } from '../profiles/sessions.service';
+import { ScanController } from '../scanner/scan.controller';
+import { Scanner } from '../scanner/scanner';
+import { SearchService } from '../search/search.service';
+import { FoldersService } from '../sources/folders.service';
+import { SourcesController } from '../sources/sources.controller';
+import { SourcesService } from '../sources/sources.service';
+import { ConsoleController } from './console.controller';
+import { ConsoleGuard } from './console.guard';
+import { ConsoleRepository } from './console.repository';
+import { API_SERVER, ConsoleService } from './console.service';
+import { PicturedItems } from './picturedItems';
+
+/** The console serves the routes that these mark as the owner's. */
+const BORROWED_CONTROLLERS = [
+  ArtworkController,
+  IdentityController,
+  PairingController,
+  ProfilesController,
+  ScanController,
+  SourcesController,
+];
+
+const BORROWED_SERVICES = [
+  AccessService,
+  ArtworkChoices,
+  ArtworkService,
+  Config,
+  Database,
+  FoldersService,
+  IdentityService,
+  NowPlaying,
+  PairingRepository,
+  PairingService,
+  ProfilesService,
+  Scanner,
+  SearchService,
+  SessionsService,
+  SourcesService,
+];
+
+@Module({
+  controllers: [ConsoleController, ...BORROWED_CONTROLLERS],
+  providers: [
+    ConsoleRepository,
+    ConsoleService,
+    PicturedItems,
+    { provide: APP_GUARD, useClass: ConsoleGuard, scope: Scope.REQUEST },
+  ],
+})
+export class ConsoleModule {
+  static beside(api) {
+    // Nest calls no lifecycle hook on what is request-scoped, so the API stays
+    // the only one to start and stop these services.
+    const borrow = service => ({
+      provide: service,
+      useFactory: () => api.get(service),
+      scope: Scope.REQUEST,
+    });
+    return {
+      module: ConsoleModule,
+      providers: [
+        { provide: Log, useValue: api.get(Log) },
+        { provide: API_SERVER, useValue: api.getHttpServer() },
+        ...BORROWED_SERVICES.map(borrow),
+      ],
+    };
+  }
+}

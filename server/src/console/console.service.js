@@ -1,0 +1,80 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import QRCode from 'qrcode';
+import { pairingLink } from '../../../contract/pairing';
+import { Config } from '../core/config';
+import { httpUrl, isLoopback, reachableHosts } from '../discovery/homeNetwork';
+import { IdentityService } from '../identity/identity.service';
+import { PairingRepository } from '../pairing/pairing.repository';
+import { PairingService } from '../pairing/pairing.service';
+import { NowPlaying } from '../playback/nowPlaying';
+import { ProfilesService } from '../profiles/profiles.service';
+import { PicturedItems } from './picturedItems';
+
+/** The HTTP server that phones talk to. */
+export const API_SERVER = Symbol('API server');
+
+@Injectable()
+@Dependencies(
+  API_SERVER,
+  Config,
+  IdentityService,
+  PairingService,
+  PairingRepository,
+  ProfilesService,
+  NowPlaying,
+  PicturedItems,
+)
+export class ConsoleService {
+  constructor(api, config, identity, pairing, devices, profiles, plays, items) {
+    this.api = api;
+    this.config = config;
+    this.identity = identity;
+    this.pairing = pairing;
+    this.devices = devices;
+    this.profiles = profiles;
+    this.plays = plays;
+    this.items = items;
+  }
+
+  /** What every part of the page may show. */
+  async overview() {
+    const profiles = await this.profiles.list();
+    return {
+      server: await this.identity.describeToPaired(),
+      addresses: this.#addresses(),
+      isOnNetwork: !reachableHosts(this.config.host).every(isLoopback),
+      dataDir: this.config.dataPath(),
+      hasEverPaired: await this.devices.hasEverPaired(),
+      owners: profiles.filter(profile => profile.isOwner),
+    };
+  }
+
+  /** Opens one-tap pairing, and gives `{ code, expiresAt, qrCodeUrl }` as well. */
+  async invite() {
+    const { code, expiresAt } = await this.pairing.createCode();
+    this.pairing.allowOneTap();
+    const link = pairingLink({ address: this.#addresses()[0], code });
+    const qrCodeUrl = await QRCode.toDataURL(link, { scale: 10 });
+    return { code, expiresAt, qrCodeUrl };
+  }
+
+  async nowPlaying(viewer) {
+    const plays = await this.plays.list();
+    const items = await this.items.byIds(
+      viewer,
+      plays.map(play => play.itemId),
+    );
+    return {
+      encoderName: this.plays.encoderName,
+      plays: plays.map(play => ({
+        ...play,
+        item: items.find(item => item.id === play.itemId),
+      })),
+    };
+  }
+
+  #addresses() {
+    const { port } = this.api.address();
+    return reachableHosts(this.config.host).map(host => httpUrl(host, port));
+  }
+}

@@ -1,0 +1,89 @@
+// The server's console loads this file as it is, so it imports no package.
+import { formatCount, joinFacts } from '../utils/formatText';
+import { aboutKind } from './itemKinds';
+
+export const SOURCE_TYPE_NAMES = {
+  movies: 'Movies',
+  tv: 'TV',
+  music: 'Music',
+  photos: 'Photos',
+  homevideos: 'Home videos',
+  studio: 'Camera clips',
+};
+
+const COUNTED_KINDS = [
+  'movie',
+  'series',
+  'episode',
+  'album',
+  'track',
+  'photo',
+  'homevideo',
+  'rawClip',
+];
+
+/** What a folder may hold on a server of this edition. */
+export function sourceTypesOf(edition) {
+  return Object.keys(SOURCE_TYPE_NAMES).filter(
+    type => type !== 'studio' || edition === 'studio',
+  );
+}
+
+/** "3 series · 41 episodes". */
+function describeCounts(counts) {
+  const facts = COUNTED_KINDS.filter(kind => counts[kind]).map(kind => {
+    const { name, plural } = aboutKind(kind);
+    return formatCount(counts[kind], name, plural);
+  });
+  return joinFacts(...facts);
+}
+
+function describeScan({ filesFound, filesToRead, filesRead }) {
+  if (filesToRead === 0) {
+    const found = filesFound > 0 && `${formatCount(filesFound, 'file')} found`;
+    return {
+      detail: joinFacts('Looking through the folder', found),
+      fraction: 0,
+    };
+  }
+  const files = formatCount(filesToRead, 'file');
+  return {
+    detail: `${filesRead.toLocaleString('en-US')} of ${files} read`,
+    fraction: filesRead / filesToRead,
+  };
+}
+
+/**
+ * A source's state in words: `{ label, detail, isTrouble }`, and while it is
+ * being scanned the `fraction` that is done.
+ */
+export function describeSource({ state, problem, counts, scan }) {
+  if (scan.isIndexing) {
+    return { label: 'Scanning', ...describeScan(scan) };
+  }
+  if (state === 'offline' || problem) {
+    const label = state === 'offline' ? 'Offline' : 'Scan failed';
+    return { label, detail: problem, isTrouble: true };
+  }
+  const held = describeCounts(counts);
+  return held
+    ? { label: 'Up to date', detail: held }
+    : {
+        label: 'Empty',
+        detail: 'Nothing found yet. New files appear by themselves.',
+      };
+}
+
+export const describeProblemCount = count =>
+  `${formatCount(count, 'file')} could not be read`;
+
+/** What to ask before a source is removed. */
+export function removalQuestion({ name }) {
+  return {
+    title: `Remove ${name}?`,
+    message:
+      "Its items leave the library, with everyone's progress and favorites. No file is deleted. If the folder has only moved, change its path instead.",
+    confirmLabel: 'Remove folder',
+    destructive: true,
+  };
+}
