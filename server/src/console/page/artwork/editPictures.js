@@ -1,0 +1,93 @@
+import { aboutKind } from '/app/lib/itemKinds';
+import { api } from '../api.js';
+import { html, when } from '../html.js';
+import { button } from '../parts/controls.js';
+import { openDialog } from '../parts/dialog.js';
+import { errorText } from '../parts/states.js';
+import { createTask } from '../parts/task.js';
+import { refresh } from '../view.js';
+import { factsOf, picture } from './picture.js';
+
+const PRIMARY_NAMES = {
+  poster: 'Poster',
+  still: 'Still',
+  square: 'Cover',
+  circle: 'Portrait',
+};
+
+function originOf(current) {
+  if (!current) {
+    return 'None yet';
+  }
+  return current.isChosen ? 'Your choice' : 'From the files';
+}
+
+const uploadButton = (name, { run, isBusy }) => html`
+  <label class="button outlined" aria-busy=${isBusy}>
+    Upload
+    <input
+      type="file"
+      accept="image/*"
+      aria-label="Upload: ${name}"
+      @change=${({ target }) => {
+        const [file] = target.files;
+        // Otherwise choosing the same file again would be no change.
+        target.value = '';
+        return file && run(file);
+      }}
+    />
+  </label>
+`;
+
+/** Lets the owner upload each of an item's pictures, or go back to the file's. */
+export function editPictures(listedItem) {
+  let item = listedItem;
+
+  function createEditor(role, name) {
+    const route = `items/${item.id}/artwork/${role}`;
+    const choose = createTask(async file => {
+      await (file ? api.put(route, file) : api.delete(route));
+      item = await api.get(`items/${item.id}`);
+      await refresh();
+    });
+    const undoButton = () =>
+      button({
+        label: "Use the file's",
+        about: name,
+        look: 'plain',
+        onClick: () => choose.run(null),
+      });
+
+    return () => html`
+      <li class="role" aria-label=${name}>
+        <div class="well">${picture(item, role)}</div>
+        <div>
+          <h3 class="name">${name}</h3>
+          <p class="supporting" role="status">
+            ${originOf(item.pictures[role])}
+          </p>
+          <div class="actions">
+            ${uploadButton(name, choose)}
+            ${when(item.pictures[role]?.isChosen, undoButton)}
+          </div>
+          ${errorText(choose.error)}
+        </div>
+      </li>
+    `;
+  }
+
+  const editors = [
+    createEditor('primary', PRIMARY_NAMES[aboutKind(item.kind).shape]),
+    createEditor('backdrop', 'Backdrop'),
+    createEditor('logo', 'Logo'),
+  ];
+  openDialog({
+    title: item.title,
+    message: factsOf(item),
+    isWide: true,
+    draw: () =>
+      html`<ul class="divided">
+        ${editors.map(draw => draw())}
+      </ul>`,
+  });
+}

@@ -1,0 +1,30 @@
+import { aboutKind } from '/app/lib/itemKinds';
+import { formatEpisode, initialOf, joinFacts } from '/app/utils/formatText';
+import { html, keyed, when } from '../html.js';
+
+const WIDTH_PX = 480;
+
+/** What tells an item from others of its title: "Tides · S1 E2 · 2019". */
+export const factsOf = item =>
+  joinFacts(item.artist, item.seriesTitle, formatEpisode(item), item.year);
+
+const image = ({ url }) =>
+  keyed(
+    url,
+    html`<img
+      src="${url}?width=${WIDTH_PX}"
+      alt=""
+      loading="lazy"
+      @error=${event => (event.target.hidden = true)}
+    />`,
+  );
+
+/** An item's picture in its shape, or the title's initial where there is none. */
+export function picture(item, role = 'primary') {
+  const shape = role === 'primary' ? aboutKind(item.kind).shape : role;
+  return html`
+    <span class="picture ${shape}" aria-hidden="true">
+      <span>${initialOf(item.title)}</span>${when(item.pictures[role], image)}
+    </span>
+  `;
+}

@@ -1,0 +1,15 @@
+import { render } from './html.js';
+
+const mounted = new Map();
+
+/** Call after changing any state. lit-html touches only what differs. */
+export function redraw() {
+  mounted.forEach((draw, element) => render(draw(), element));
+}
+
+/** Keeps `element` filled with what `draw` gives. Returns the way to stop. */
+export function mount(element, draw) {
+  mounted.set(element, draw);
+  redraw();
+  return () => mounted.delete(element);
+}

@@ -1,0 +1,49 @@
+import { html, keyed, nothing, when } from './html.js';
+import { icon } from './parts/icon.js';
+import { loading, notice } from './parts/states.js';
+import { sections } from './sections/sections.js';
+import { steps } from './setup/steps.js';
+
+function sectionLinks(current) {
+  const link = section => html`
+    <a
+      href="#${section.id}"
+      aria-current=${section === current ? 'page' : nothing}
+    >
+      ${icon(section.icon)}<span>${section.title}</span>
+    </a>
+  `;
+  return html`<nav class="sections" aria-label="Sections">
+    ${sections.map(link)}
+  </nav>`;
+}
+
+function stepLinks(current) {
+  const link = (step, index) => html`
+    <a href="#${step.id}" aria-current=${step === current ? 'step' : nothing}>
+      <span class="number">${index + 1}</span>${step.title}
+    </a>
+  `;
+  return html`<nav class="steps" aria-label="Setup">${steps.map(link)}</nav>`;
+}
+
+/** The whole page: the bar, and under it the place that is on show. */
+export function frame({ place, view, data, error }) {
+  const isSetup = steps.includes(place);
+  const skipLink = html`<a class="button plain" href="#${sections[0].id}"
+    >Leave setup</a
+  >`;
+  const content = () =>
+    keyed(view, html`<div class="content">${view.draw(data)}</div>`);
+
+  return html`
+    <header class="bar">
+      <span class="logotype">Porchlight</span>
+      ${isSetup ? skipLink : sectionLinks(place)}
+    </header>
+    <main tabindex="-1" aria-label=${place.title}>
+      ${when(isSetup, () => stepLinks(place))} ${when(error, notice)}
+      ${when(data, content)} ${when(!data && !error, loading)}
+    </main>
+  `;
+}

@@ -1,0 +1,31 @@
+import { api } from './api.js';
+import { mount } from './drawing.js';
+import { frame } from './frame.js';
+import { closeDialogs } from './parts/dialog.js';
+import { sections } from './sections/sections.js';
+import { steps } from './setup/steps.js';
+import { keepFresh, show, shown } from './view.js';
+
+async function start() {
+  const overview = await api.get('overview').catch(() => null);
+  const isFirstRun = overview?.hasEverPaired === false;
+  const places = isFirstRun ? [...steps, ...sections] : sections;
+
+  function showNamedPlace() {
+    const place =
+      places.find(({ id }) => `#${id}` === location.hash) ?? places[0];
+    document.title = `${place.title} · Porchlight`;
+    return show(place);
+  }
+
+  window.addEventListener('hashchange', () => {
+    closeDialogs();
+    showNamedPlace();
+    document.querySelector('main').focus({ preventScroll: true });
+  });
+  showNamedPlace();
+  mount(document.getElementById('page'), () => frame(shown));
+  keepFresh();
+}
+
+start();

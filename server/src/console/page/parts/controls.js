@@ -1,0 +1,55 @@
+import { html, nothing, when } from '../html.js';
+import { icon } from './icon.js';
+
+/**
+ * A pill. `look` is 'filled', 'outlined' or 'plain', with 'destructive' if it
+ * is. `about` tells a screen reader which of several like it this one is.
+ * Without `onClick` it submits its form.
+ */
+export const button = ({
+  label,
+  about,
+  look = 'outlined',
+  iconName,
+  isBusy = false,
+  onClick,
+}) => html`
+  <button
+    class="button ${look}"
+    type=${onClick ? 'button' : 'submit'}
+    aria-label=${about ? `${label}: ${about}` : nothing}
+    aria-busy=${isBusy}
+    @click=${onClick}
+  >
+    ${when(iconName, icon)}${label}
+  </button>
+`;
+
+/** One choice among `options`, each `{ value, label }`, as a form's field. */
+export function chips({ legend, name, options, chosen, onChange }) {
+  const chip = ({ value, label }) => html`
+    <label class="chip">
+      <input
+        type="radio"
+        required
+        name=${name}
+        value=${value}
+        ?checked=${value === chosen}
+        @change=${() => onChange?.(value)}
+      />
+      <span>${label}</span>
+    </label>
+  `;
+  return html`
+    <fieldset>
+      <legend class="label">${legend}</legend>
+      <div class="chips">${options.map(chip)}</div>
+    </fieldset>
+  `;
+}
+
+/** A form's submit handler, which runs `task` with the fields by name. */
+export const submitTo = task => event => {
+  event.preventDefault();
+  task.run(Object.fromEntries(new FormData(event.target)));
+};

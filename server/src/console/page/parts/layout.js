@@ -1,0 +1,33 @@
+import { html, when } from '../html.js';
+
+/** A large light title under an overline, with a `lead` and `actions` if any. */
+export const pageHeading = ({ overline, title, lead, actions }) => html`
+  <div class="heading">
+    <div>
+      <p class="overline">${overline}</p>
+      <h1>${title}</h1>
+      ${when(lead, () => html`<p class="lead">${lead}</p>`)}
+    </div>
+    ${when(actions, () => html`<div class="actions">${actions}</div>`)}
+  </div>
+`;
+
+/** A card under an overline. */
+export const panel = (title, content) => html`
+  <section class="panel" aria-label=${title}>
+    <h2 class="overline">${title}</h2>
+    <div class="card">${content}</div>
+  </section>
+`;
+
+/** A name over its second line, between whatever leads and trails the row. */
+export const row = ({ leading, name, detail, trailing }) => html`
+  <div class="row">
+    ${leading}
+    <div class="words">
+      <p class="name">${name}</p>
+      <p class="supporting">${detail}</p>
+    </div>
+    ${trailing}
+  </div>
+`;

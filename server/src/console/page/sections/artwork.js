@@ -1,0 +1,91 @@
+import { aboutKind } from '/app/lib/itemKinds';
+import { api } from '../api.js';
+import { editPictures } from '../artwork/editPictures.js';
+import { factsOf, picture } from '../artwork/picture.js';
+import { html, repeat } from '../html.js';
+import { pageHeading } from '../parts/layout.js';
+import { emptyState } from '../parts/states.js';
+import { refresh } from '../view.js';
+
+const TYPING_PAUSE_MS = 250;
+
+const tile = item => html`
+  <button type="button" class="tile" @click=${() => editPictures(item)}>
+    ${picture(item)}
+    <span class="title">${item.title}</span>
+    <span class="supporting">${factsOf(item)}</span>
+  </button>
+`;
+
+function groupsOf(items) {
+  const kinds = [...new Set(items.map(item => item.kind))];
+  return kinds.map(kind => {
+    const { heading, shape } = aboutKind(kind);
+    const ofKind = items.filter(item => item.kind === kind);
+    return html`
+      <section class="stack" aria-label=${heading}>
+        <h2>${heading}</h2>
+        <div class="tiles ${shape}">
+          ${repeat(ofKind, item => item.id, tile)}
+        </div>
+      </section>
+    `;
+  });
+}
+
+const nothingFound = query =>
+  emptyState({
+    iconName: 'photos',
+    title: query
+      ? `Nothing is called "${query}"`
+      : 'No movies, series or albums yet',
+    hint: query
+      ? 'Try fewer words.'
+      : 'Add a folder, or search for a home video by its name.',
+  });
+
+function open() {
+  let typed = '';
+  let timer;
+
+  function onInput(event) {
+    typed = event.target.value;
+    clearTimeout(timer);
+    timer = setTimeout(refresh, TYPING_PAUSE_MS);
+  }
+
+  async function load() {
+    const query = typed.trim();
+    return {
+      query,
+      items: await api.get('items', { q: query, field: 'title' }),
+    };
+  }
+
+  const draw = ({ server, query, items }) => html`
+    ${pageHeading({
+      overline: server.name,
+      title: 'Artwork',
+      lead: 'Give an item a poster, backdrop or logo of your own. No scan undoes it, and your folders stay as they are.',
+    })}
+    <label class="field">
+      <span class="label">Find by title</span>
+      <input
+        type="search"
+        maxlength="500"
+        placeholder="A movie, series, episode, album or artist"
+        @input=${onInput}
+      />
+    </label>
+    ${items.length > 0 ? groupsOf(items) : nothingFound(query)}
+  `;
+
+  return { load, draw, isStill: true };
+}
+
+export const artworkSection = {
+  id: 'artwork',
+  title: 'Artwork',
+  icon: 'photos',
+  open,
+};

@@ -1,0 +1,41 @@
+import { SOURCE_TYPE_NAMES, sourceTypesOf } from '/app/lib/describeSource';
+import { html, when } from '../html.js';
+import { emblem } from '../parts/icon.js';
+import { pageHeading } from '../parts/layout.js';
+import { loadSources, sourceCards } from '../sources/sourceCards.js';
+import { askForNewSource } from '../sources/sourceDialogs.js';
+
+const typeTile = (server, type) => html`
+  <button
+    type="button"
+    class="card"
+    @click=${() => askForNewSource(server, type)}
+  >
+    ${emblem(type)}
+    <span class="name">${SOURCE_TYPE_NAMES[type]}</span>
+    <span class="supporting">Add a folder</span>
+  </button>
+`;
+
+const draw = ({ server, sources }) => html`
+  ${pageHeading({
+    overline: 'Welcome to Porchlight',
+    title: 'Where do you keep things?',
+    lead: 'Add a folder, a drive or a mounted share for each kind that you have. Porchlight reads your files where they sit, and never changes them.',
+  })}
+  <div class="types">
+    ${sourceTypesOf(server.edition).map(type => typeTile(server, type))}
+  </div>
+  ${when(sources.length, () => sourceCards(sources))}
+  <div class="actions onward">
+    ${sources.length > 0
+      ? html`<a class="button filled" href="#setup-scan">Continue</a>`
+      : html`<a class="button plain" href="#setup-phone">Add folders later</a>`}
+  </div>
+`;
+
+export const foldersStep = {
+  id: 'setup-folders',
+  title: 'Add folders',
+  open: () => ({ load: loadSources, draw }),
+};

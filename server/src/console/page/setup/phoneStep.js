@@ -1,0 +1,39 @@
+import { api } from '../api.js';
+import { html } from '../html.js';
+import { createInvitation } from '../pairing/invitation.js';
+import { pageHeading } from '../parts/layout.js';
+
+function open() {
+  const invitation = createInvitation();
+  let hasInvited = false;
+
+  // A phone may have paired during an earlier step, and then no other is invited.
+  async function load() {
+    const devices = await api.get('devices');
+    if (devices.length === 0 && !hasInvited) {
+      hasInvited = true;
+      await invitation.start();
+    }
+    return { devices };
+  }
+
+  function draw(data) {
+    const [phone] = data.devices;
+    return html`
+      ${pageHeading({
+        overline: data.server.name,
+        title: phone ? "You're all set" : 'Pair your phone',
+      })}
+      ${invitation.draw(data, phone)}
+      <div class="actions onward">
+        ${phone
+          ? html`<a class="button filled" href="#folders">Finish setup</a>`
+          : html`<a class="button outlined" href="#setup-scan">Back</a>`}
+      </div>
+    `;
+  }
+
+  return { load, draw };
+}
+
+export const phoneStep = { id: 'setup-phone', title: 'Pair a phone', open };

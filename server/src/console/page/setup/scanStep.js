@@ -1,0 +1,35 @@
+import { html } from '../html.js';
+import { pageHeading } from '../parts/layout.js';
+import { describeScanState } from '../sources/describeScanState.js';
+import { loadSources, sourceCards } from '../sources/sourceCards.js';
+
+function wordsFor({ sources, scan }) {
+  if (sources.length === 0) {
+    return {
+      title: 'Nothing to scan yet',
+      lead: 'Go back to add a folder, or add one later from your phone.',
+    };
+  }
+  const lead = describeScanState(scan);
+  return scan.state === 'indexing'
+    ? {
+        title: 'Building your library',
+        lead: `${lead} There is no need to wait.`,
+      }
+    : { title: 'Your library is ready', lead };
+}
+
+const draw = data => html`
+  ${pageHeading({ overline: data.server.name, ...wordsFor(data) })}
+  ${sourceCards(data.sources)}
+  <div class="actions onward">
+    <a class="button outlined" href="#setup-folders">Back</a>
+    <a class="button filled" href="#setup-phone">Continue</a>
+  </div>
+`;
+
+export const scanStep = {
+  id: 'setup-scan',
+  title: 'Scan',
+  open: () => ({ load: loadSources, draw }),
+};

@@ -1,0 +1,6 @@
+import { foldersStep } from './foldersStep.js';
+import { phoneStep } from './phoneStep.js';
+import { scanStep } from './scanStep.js';
+
+/** The first run, offered until a phone has paired. A step is shaped like a section. */
+export const steps = [foldersStep, scanStep, phoneStep];

@@ -1,0 +1,90 @@
+import {
+  describeProblemCount,
+  describeSource,
+  SOURCE_TYPE_NAMES,
+} from '/app/lib/describeSource';
+import { joinFacts } from '/app/utils/formatText';
+import { api } from '../api.js';
+import { html, nothing, repeat, when } from '../html.js';
+import { button } from '../parts/controls.js';
+import { emblem } from '../parts/icon.js';
+import { row } from '../parts/layout.js';
+import { showToast } from '../parts/toast.js';
+import { refresh } from '../view.js';
+import { showProblems } from './showProblems.js';
+import { askForNewPath, askToRemove } from './sourceDialogs.js';
+
+export async function loadSources() {
+  const [sources, scan] = await Promise.all([
+    api.get('sources'),
+    api.get('scan'),
+  ]);
+  return { sources, scan };
+}
+
+/** A scan that finds no change is over before it shows, so a toast says that it ran. */
+export async function startScan(route, what) {
+  try {
+    await api.post(route);
+    showToast(`Looking for changes in ${what}`);
+    await refresh();
+  } catch (error) {
+    showToast(error.message);
+  }
+}
+
+function actionsOf(source) {
+  const action = (label, onClick, look = 'plain') =>
+    button({ label, about: source.name, look, onClick });
+  return html`
+    <div class="actions">
+      ${action('Scan', () =>
+        startScan(`sources/${source.id}/scan`, source.name),
+      )}
+      ${action('Change path', () => askForNewPath(source))}
+      ${action('Remove', () => askToRemove(source), 'plain destructive')}
+    </div>
+  `;
+}
+
+const problemsButton = source =>
+  button({
+    label: describeProblemCount(source.problemCount),
+    look: 'plain destructive',
+    iconName: 'alert',
+    onClick: () => showProblems(source),
+  });
+
+function sourceCard(source) {
+  const { label, detail, isTrouble, fraction } = describeSource(source);
+  const typeName = SOURCE_TYPE_NAMES[source.type];
+  const progress = () =>
+    html`<progress
+      aria-label="Scanning ${source.name}"
+      value=${fraction || nothing}
+    ></progress>`;
+
+  return html`
+    <li class="card source" aria-label=${source.name}>
+      ${row({
+        leading: emblem(source.type),
+        name: source.name,
+        detail: joinFacts(typeName !== source.name && typeName, source.path),
+        trailing: html`<span class="badge ${isTrouble ? 'trouble' : ''}"
+          >${label}</span
+        >`,
+      })}
+      ${when(source.scan.isIndexing, progress)}
+      <div class="foot">
+        <p>${detail}</p>
+        ${when(source.problemCount, () => problemsButton(source))}
+        ${actionsOf(source)}
+      </div>
+    </li>
+  `;
+}
+
+export const sourceCards = sources =>
+  html`<ul class="stack">
+    ${repeat(sources, source => source.id, sourceCard)}
+  </ul>`;

@@ -1,0 +1,45 @@
+import { api } from './api.js';
+import { redraw } from './drawing.js';
+
+const REFRESH_EVERY_MS = 1500;
+
+/** What is on show: a section or a step of the setup, and its latest answers. */
+export const shown = { place: null, view: null, data: null, error: null };
+
+let latestLoad = null;
+
+async function load(view) {
+  try {
+    const answers = await Promise.all([api.get('overview'), view.load?.()]);
+    return { data: Object.assign(...answers), error: null };
+  } catch (error) {
+    return { error: error.message };
+  }
+}
+
+/** Asks the server again. A failure keeps the content, and a stale answer is dropped. */
+export async function refresh() {
+  const loading = load(shown.view);
+  latestLoad = loading;
+  const outcome = await loading;
+  if (loading === latestLoad) {
+    Object.assign(shown, outcome);
+    redraw();
+  }
+}
+
+export function show(place) {
+  Object.assign(shown, { place, view: place.open(), data: null, error: null });
+  redraw();
+  return refresh();
+}
+
+/** Refreshes for as long as the page is open and someone can see it. */
+export function keepFresh() {
+  setTimeout(async () => {
+    if (!document.hidden && (!shown.view.isStill || shown.error)) {
+      await refresh();
+    }
+    keepFresh();
+  }, REFRESH_EVERY_MS);
+}
