@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { tap } from '../../test/app/gestures';
+import { renderApp } from '../../test/app/renderApp';
 import { renderDetail } from '../../test/app/renderDetail';
 
 const makeMovie = fields =>
@@ -97,6 +98,15 @@ test('a description that is cut off opens with More', async () => {
   fireEvent(shown, 'layout', { nativeEvent: { layout: { height: 66 } } });
   await tap('More');
   expect(shown).not.toHaveProp('numberOfLines');
+});
+
+test('a genre opens the Library at that genre', async () => {
+  await renderApp();
+  await tap('The Long Orchard, movie');
+  await tap('Comedy');
+  expect(
+    await screen.findByRole('button', { name: 'Remove Comedy' }),
+  ).toBeOnTheScreen();
 });
 
 test('More like this leads to a similar movie', async () => {

@@ -71,7 +71,7 @@ test('a rating for the folder leaves its empty fields to the files', async () =>
   await fill('Age rating', 'PG');
   await tap('Apply to folder');
   expect(await screen.findByText('Changed 1 item')).toBeOnTheScreen();
-  expect(bodiesSentTo(server, 'PATCH /sources/:id/edits')).toEqual([
+  expect(bodiesSentTo(server, 'PUT /sources/:id/edits')).toEqual([
     { folder: '', ageRating: 'PG' },
   ]);
 });

@@ -24,7 +24,7 @@ export function editRoutes({ route, state }) {
     scannedById.delete(params.id);
   });
 
-  route('PATCH /sources/:id/edits', 'owner', ({ body }) => {
+  route('PUT /sources/:id/edits', 'owner', ({ body }) => {
     const { folder: path, ...edits } = body;
     Object.assign(folder, { folder: path, edits });
     state.items.forEach(item => Object.assign(item, edits));

@@ -44,6 +44,8 @@ create index items_by_added on items (kind, added_at, id)
   include (missing, source_id, subscription_id, min_age);
 create index items_by_year on items (kind, year_key, sort_title, id)
   include (missing, source_id, subscription_id, min_age);
+create index items_to_count
+  on items (kind, missing, source_id, subscription_id, min_age);
 
 create index items_by_taken
   on items (kind, coalesce(taken_at, added_at at time zone 'UTC'), id)
@@ -111,6 +113,7 @@ create trigger queue_changed_item after update on items for each row
 
 drop function queue_items_for_search cascade;
 drop table search_words, search_entries, search_queue;
-drop index items_by_added, items_by_taken, items_by_day_taken, items_to_sample;
+drop index items_by_added, items_by_taken, items_by_day_taken, items_to_count,
+  items_to_sample;
 alter table items drop column sort_title, drop column year_key, drop column genre_keys;
 drop function sort_key, lower_each;

@@ -16,7 +16,7 @@ const FOLDER_TIMEOUT_MS = 120_000;
 
 /** Resolves to `{ itemCount }`. */
 export function editFolder(client, { sourceId, folder }, fields) {
-  return client.patch(`sources/${sourceId}/edits`, {
+  return client.put(`sources/${sourceId}/edits`, {
     body: { folder, ...fields },
     timeoutMs: FOLDER_TIMEOUT_MS,
   });

@@ -12,9 +12,7 @@ export default function DetailScreen({ route }) {
     fetchItem(client, itemId, { signal }),
   );
 
-  // The cached copy of an item that is gone, or now hidden, is not shown.
-  const isGone = view.error?.status === 404;
-  if (isGone || (view.error && !view.data)) {
+  if (view.error && !view.data) {
     return (
       <Page title="Can't open this">
         <RetryRow message={view.error.message} onRetry={view.refresh} />

@@ -1,7 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { editRoutes } from '../../dev/fake/edits';
-import { itemRoutes } from '../../dev/fake/items';
 import { createFakeServer } from '../../dev/fakeServer';
 import DetailScreen from '../../src/screens/DetailScreen';
 import EditItemScreen from '../../src/screens/EditItemScreen';
@@ -17,8 +15,6 @@ const Stack = createNativeStackNavigator();
  */
 export async function renderDetail(items, { prepare, profile } = {}) {
   const server = createFakeServer({ items });
-  itemRoutes(server);
-  editRoutes(server);
   prepare?.(server);
   const onPlay = jest.fn();
 

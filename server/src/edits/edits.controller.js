@@ -6,6 +6,7 @@ import {
   Get,
   HttpCode,
   Patch,
+  Put,
   Query,
 } from '@nestjs/common';
 import { folderChoice, folderEdits, itemEdits } from '../../../contract/edits';
@@ -43,7 +44,7 @@ export class EditsController {
     return this.edits.undoItem(viewer, id);
   }
 
-  @Patch('sources/:id/edits')
+  @Put('sources/:id/edits')
   @ForOwner()
   @Args(IdParam(), Body({ schema: folderEdits }))
   editFolder(sourceId, fields) {

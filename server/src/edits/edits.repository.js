@@ -53,26 +53,17 @@ export class EditsRepository {
     });
   }
 
-  /** Replaces earlier corrections of the same columns anywhere inside the folder. */
-  editFolder(sourceId, folder, edits) {
-    const columns = Object.keys(edits);
+  /** `overruled` columns lose their earlier corrections anywhere in the folder. */
+  editFolder({ sourceId, folder }, edits, overruled) {
     return this.db.transaction(async queries => {
       await queries.run(sql`
-        update folder_edits set edits = edits - ${columns}::text[]
+        update folder_edits set edits = edits - ${overruled}::text[]
         where ${inFolder(sourceId, folder)}`);
       await queries.run(sql`
-        insert into folder_edits as f values (${sourceId}, ${folder}, ${edits})
-        on conflict (source_id, folder) do update set edits = f.edits || excluded.edits`);
+        insert into folder_edits values (${sourceId}, ${folder}, ${edits})
+        on conflict (source_id, folder) do update set edits = excluded.edits`);
       await queries.run(sql`delete from folder_edits where edits = '{}'`);
-      return relayEdits(queries, inFolder(sourceId, folder), columns);
-    });
-  }
-
-  undoFolder(sourceId, folder) {
-    return this.db.transaction(async queries => {
-      await queries.run(sql`
-        delete from folder_edits where source_id = ${sourceId} and folder = ${folder}`);
-      await relayEdits(queries, inFolder(sourceId, folder));
+      return relayEdits(queries, inFolder(sourceId, folder), overruled);
     });
   }
 }

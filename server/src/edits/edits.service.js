@@ -1,5 +1,8 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import snakeCase from 'lodash/snakeCase';
 import { itemEdits, sharedEdits } from '../../../contract/edits';
 import { AccessService } from '../access/access.service';
 import { columnsOf, fieldsOf } from './editedColumns';
@@ -13,6 +16,9 @@ function foldersUpFrom(folder) {
     '',
   ];
 }
+
+const editsOf = (folder, rows) =>
+  rows.find(row => row.folder === folder)?.edits ?? {};
 
 @Injectable()
 @Dependencies(EditsRepository, AccessService)
@@ -33,10 +39,7 @@ export class EditsService {
       sourceId,
       folder: path,
       name: path.split('/').at(-1) || sourceName,
-      edits: fieldsOf(
-        edited.find(row => row.folder === path)?.edits ?? {},
-        sharedEdits,
-      ),
+      edits: fieldsOf(editsOf(path, edited), sharedEdits),
     });
     return {
       editedFields: Object.keys(fieldsOf(edits, itemEdits)),
@@ -59,21 +62,31 @@ export class EditsService {
     await this.repository.undoItem(itemId);
   }
 
+  /** Replaces a folder's corrections. What changes wins over those made inside it. */
   async editFolder(sourceId, { folder, ...fields }) {
     if (!(await this.repository.hasSource(sourceId))) {
       throw new NotFoundException('There is no such source.');
     }
-    return {
-      itemCount: await this.repository.editFolder(
-        sourceId,
-        folder,
-        columnsOf(fields),
-      ),
-    };
+    const earlier = editsOf(
+      folder,
+      await this.repository.foldersAround(sourceId, folder),
+    );
+    const edits = columnsOf(fields);
+    const changed = pickBy(
+      fields,
+      (_, field) =>
+        !isEqual(edits[snakeCase(field)], earlier[snakeCase(field)]),
+    );
+    const itemCount = await this.repository.editFolder(
+      { sourceId, folder },
+      edits,
+      Object.keys(columnsOf(changed)),
+    );
+    return { itemCount };
   }
 
-  undoFolder(sourceId, folder) {
-    return this.repository.undoFolder(sourceId, folder);
+  async undoFolder(sourceId, folder) {
+    await this.editFolder(sourceId, { folder });
   }
 
   async #requireItem(viewer, itemId) {

@@ -7,7 +7,7 @@ const SINGLE_KINDS = ['movie', 'album', 'homevideo', 'youtube'];
 const KINDS_BY_PARENT = ['episode', 'podcastEpisode'];
 const KINDS_BY_FOLDER = ['photo', 'rawClip'];
 // The newest so many of a grouped kind are looked through for their groups.
-const GROUPED_WINDOW = 1500;
+const GROUPED_WINDOW = 1200;
 const ARRIVED_TOGETHER = '7 days';
 
 const newestOfEach = (viewer, kinds, limit) => sql`

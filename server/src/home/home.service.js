@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import dayjs from 'dayjs';
+import sortBy from 'lodash/sortBy';
 import { Clock } from '../core/clock';
 import { FavoritesService } from '../favorites/favorites.service';
 import { ItemSummaries } from '../items/itemSummaries';
@@ -22,6 +23,14 @@ const ROWS = [
   { id: 'favorites', title: 'Favorites' },
   { id: 'rediscover', title: 'Rediscover' },
 ];
+
+/** The last row, Rediscover, leads with what no row above it shows. */
+function withRepeatsLast(lists) {
+  const above = lists.slice(0, -1);
+  const shown = new Set(above.flat().map(entry => entry.id));
+  const isRepeat = entry => shown.has(entry.id) && !entry.isMemory;
+  return [...above, sortBy(lists.at(-1), isRepeat)];
+}
 
 /** The best recommendation that has the pictures to fill the feature card. */
 function featuredIn(rows) {
@@ -75,7 +84,10 @@ export class HomeService {
       this.library.hasSources(viewer),
       ...ROWS.map(row => entries[row.id]),
     ]);
-    const items = await this.summaries.describeLists(viewer, lists);
+    const items = await this.summaries.describeLists(
+      viewer,
+      withRepeatsLast(lists),
+    );
     const rows = ROWS.map((row, place) => ({ ...row, items: items[place] }));
     return { rows, featured: featuredIn(rows), hasSources };
   }

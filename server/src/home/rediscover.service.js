@@ -48,6 +48,7 @@ export class RediscoverService {
     return memories.map(({ id, year }) => ({
       id,
       caption: `On this day in ${year}`,
+      isMemory: true,
     }));
   }
 

@@ -5,8 +5,8 @@ import { squash, withoutArticle, wordsOf } from '../search/words';
 const WEIGHTS = {
   collection: 6,
   maker: 3,
-  lead: 2,
-  genre: 1.5,
+  lead: 1.25,
+  genre: 2,
   firstWord: 1,
   mood: 0.5,
 };

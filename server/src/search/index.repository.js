@@ -49,14 +49,14 @@ export class IndexRepository {
     return count;
   }
 
-  /** Indexes the oldest changes with `entryOf`, and resolves to their number. */
-  indexQueued(limit, entryOf) {
+  /** Indexes the oldest changes with `entriesOf`, and resolves to their number. */
+  indexQueued(limit, entriesOf) {
     return this.db.transaction(async queries => {
       const itemIds = await takeQueued(queries, limit);
       const items = await queries.many(
         sql`select ${SEARCHED_COLUMNS} from items i where i.id = any(${itemIds})`,
       );
-      await replaceEntries(queries, itemIds, items.map(entryOf));
+      await replaceEntries(queries, itemIds, await entriesOf(items));
       return itemIds.length;
     });
   }

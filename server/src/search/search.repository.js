@@ -5,7 +5,7 @@ import { playingOrder } from '../items/items.sql';
 import { itemsMatching, SEARCHED_COLUMNS } from './search.sql';
 
 // Only so many more than are shown get ranked, however common the word is.
-const RANKED_PER_SHOWN = 4;
+const RANKED_BEYOND_SHOWN = 60;
 const MAX_CORRECTIONS = 12;
 
 @Injectable()
@@ -26,7 +26,7 @@ export class SearchRepository {
   /** The best `limit` items for each list of tiers in `searches`. */
   best(viewer, searches, limit) {
     const matches = itemsMatching(viewer, sql`search.tiers`, {
-      limit: limit * RANKED_PER_SHOWN,
+      limit: limit + RANKED_BEYOND_SHOWN,
     });
     return this.db.many(sql`
       select found.*

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { Log } from '../core/log';
@@ -8,6 +9,15 @@ import { entryOf } from './terms';
 const POLL_EVERY_MS = 2000;
 const BATCH_SIZE = 250;
 const MAX_AWAITED_BACKLOG = 5000;
+
+async function entriesOf(items) {
+  const entries = [];
+  for (const item of items) {
+    entries.push(entryOf(item));
+    await letOthersRun();
+  }
+  return entries;
+}
 
 /** Keeps the search index level with the items, a moment behind each change. */
 @Injectable()
@@ -55,6 +65,8 @@ export class SearchIndexer {
   }
 
   #indexBatch() {
-    return this.#inTurn(() => this.repository.indexQueued(BATCH_SIZE, entryOf));
+    return this.#inTurn(() =>
+      this.repository.indexQueued(BATCH_SIZE, entriesOf),
+    );
   }
 }

@@ -47,7 +47,7 @@ export function textsOf(item) {
       item.collection,
       KINDS_NAMED_BY_FOLDER.includes(item.kind) ? item.folder : null,
     ],
-    description: [item.description?.slice(0, MAX_TEXT_LENGTH)],
+    description: [item.description],
   };
 }
 
@@ -70,7 +70,10 @@ export function entryOf(item) {
       .forEach(name => terms.add(termOf(item.kind, field, squash(name))));
   }
   for (const [field, texts] of Object.entries(textsOf(item))) {
-    const words = texts.filter(Boolean).flatMap(wordsOf).slice(0, MAX_TERMS);
+    const words = texts
+      .filter(Boolean)
+      .flatMap(text => wordsOf(text.slice(0, MAX_TEXT_LENGTH)))
+      .slice(0, MAX_TERMS);
     words.forEach(word => terms.add(termOf(item.kind, field, word)));
     if (field !== 'description') {
       spellings.push(...words.filter(isSpelled));

@@ -6,6 +6,7 @@ const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
 const UNSPACED_RUN =
   /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
 const PLAIN_TEXT = /^[ -~\n]*$/;
+const PLAIN_WORD = /^[a-z\d]+$/;
 const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
 const MAX_WORD_LENGTH = 60;
@@ -44,26 +45,34 @@ function splitByScript(run) {
     .flatMap(piece => (isUnspaced(piece) ? pairsOf(piece) : shorten(piece)));
 }
 
-/**
- * What stands between a text's spaces, each as its `parts` and `joined` without
- * punctuation: "Spider-Man" gives "spider" and "man", and "spiderman".
- */
-export function chunksOf(text) {
-  return fold(text)
-    .split(/\s+/)
-    .map(chunk => chunk.match(LETTER_RUNS))
-    .filter(Boolean)
-    .map(runs => ({
-      parts: runs.flatMap(splitByScript),
-      joined: shorten(runs.join('')),
-    }));
+/** "spider-man" has the `parts` "spider" and "man", which `joined` are "spiderman". */
+function readChunk(chunk) {
+  const runs = chunk.match(LETTER_RUNS) ?? [];
+  return { parts: runs.flatMap(splitByScript), joined: shorten(runs.join('')) };
 }
+
+/** What stands between a text's spaces, as `[{ parts, joined }]`. */
+export const chunksOf = text =>
+  fold(text)
+    .split(/\s+/)
+    .map(readChunk)
+    .filter(chunk => chunk.joined);
 
 /** Every word that a text can be found by. */
 export function wordsOf(text) {
-  return chunksOf(text).flatMap(({ parts, joined }) =>
-    parts.length > 1 && !isUnspaced(joined) ? [...parts, joined] : parts,
-  );
+  const words = [];
+  for (const chunk of fold(text).split(/\s+/)) {
+    if (PLAIN_WORD.test(chunk)) {
+      words.push(shorten(chunk));
+      continue;
+    }
+    const { parts, joined } = readChunk(chunk);
+    words.push(...parts);
+    if (parts.length > 1 && !isUnspaced(joined)) {
+      words.push(joined);
+    }
+  }
+  return words;
 }
 
 /** A whole name as one word. A name such as "÷" keeps its symbols. */

@@ -12,7 +12,7 @@ describe("the owner's corrections", () => {
   const undo = item => home.owner.delete(`/items/${item.id}/edits`).expect(204);
   const editFolder = (item, folder, fields) =>
     home.owner
-      .patch(`/sources/${item.sourceId}/edits`, { folder, ...fields })
+      .put(`/sources/${item.sourceId}/edits`, { folder, ...fields })
       .expect(200);
   const listed = async (params, phone) =>
     titlesOf((await home.read('/library', params, phone)).items);
@@ -99,6 +99,14 @@ describe("the owner's corrections", () => {
     assert.equal((await inFull(item)).ageRating, 'G');
   });
 
+  it("keep an item's own rating when only its folder's genres change", async () => {
+    const [item] = await home.seed({ title: 'Wolves', folder: 'Kids' });
+    await editFolder(item, 'Kids', { ageRating: 'G' });
+    await edit(item, { ageRating: 'R' });
+    await editFolder(item, 'Kids', { ageRating: 'G', genres: ['Family'] });
+    await home.child.get(`/items/${item.id}`).expect(404);
+  });
+
   it('are undone for a folder', async () => {
     const [item] = await home.seed({
       title: 'Oars',
@@ -142,7 +150,7 @@ describe("the owner's corrections", () => {
     const [{ id, sourceId }] = await home.seed({ title: 'Kittens', minAge: 0 });
     await home.child.patch(`/items/${id}`, { title: 'Mine' }).expect(403);
     await home.child
-      .patch(`/sources/${sourceId}/edits`, { folder: '', ageRating: 'G' })
+      .put(`/sources/${sourceId}/edits`, { folder: '', ageRating: 'G' })
       .expect(403);
   });
 });

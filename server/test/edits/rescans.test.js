@@ -55,7 +55,7 @@ describe('corrections and later scans', () => {
   it("gives a file that arrives later its folder's rating", async () => {
     const source = await sourceWith('movies', 'Kids/Kittens (2001).mp4');
     await owner
-      .patch(`/sources/${source.id}/edits`, { folder: 'Kids', ageRating: 'G' })
+      .put(`/sources/${source.id}/edits`, { folder: 'Kids', ageRating: 'G' })
       .expect(200);
     await source.add('Kids/Puppies (2004)/Puppies (2004).mp4');
     const movie = await inFull(await findItem(owner, 'movie', 'Puppies'));
@@ -77,7 +77,7 @@ describe('corrections and later scans', () => {
   it("covers a series and its episodes through the series' folder", async () => {
     const source = await sourceWith('tv', 'Ferry/Season 1/Ferry S01E01.mp4');
     await owner
-      .patch(`/sources/${source.id}/edits`, {
+      .put(`/sources/${source.id}/edits`, {
         folder: 'Ferry',
         genres: ['Travel'],
       })
@@ -93,7 +93,7 @@ describe('corrections and later scans', () => {
     const source = await sourceWith('movies', 'Wolves.mp4');
     const movie = await findItem(owner, 'movie', 'Wolves');
     await owner
-      .patch(`/sources/${source.id}/edits`, { folder: '', ageRating: 'G' })
+      .put(`/sources/${source.id}/edits`, { folder: '', ageRating: 'G' })
       .expect(200);
     await source.add(
       'Wolves.nfo',

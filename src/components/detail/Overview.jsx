@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
-import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
 import { ActionRow } from './ActionRow';
 import { Description } from './Description';
+import { GenreChips } from './GenreChips';
 import { PlayActions } from './PlayActions';
 
 /** What follows the title: Play, the other actions, the description and the genres. */
@@ -15,13 +14,7 @@ export function Overview({ item, playable }) {
         <ActionRow item={item} />
       </View>
       {Boolean(item.description) && <Description text={item.description} />}
-      {item.genres.length > 0 && (
-        <ChipGroup>
-          {item.genres.map(genre => (
-            <Chip key={genre} label={genre} />
-          ))}
-        </ChipGroup>
-      )}
+      {item.genres.length > 0 && <GenreChips item={item} />}
     </View>
   );
 }

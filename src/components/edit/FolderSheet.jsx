@@ -38,7 +38,7 @@ export function FolderSheet({ folder }) {
   return (
     <Sheet
       title={`Everything in ${folder.name}`}
-      subtitle="Files that arrive later get these too. An empty field is left to the files."
+      subtitle="These replace what each item has, and files that arrive later get them too. An empty field is left to the files."
       isDirty={form.isDirty}
       footer={
         <>
