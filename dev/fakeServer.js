@@ -11,6 +11,7 @@ import { Refusal, refuse } from './fake/refuse';
 import { searchRoutes } from './fake/search';
 import { seedState } from './fake/seed';
 import { serverRoutes } from './fake/server';
+import { sourceRoutes } from './fake/sources';
 
 const RESOURCES = [
   serverRoutes,
@@ -23,6 +24,7 @@ const RESOURCES = [
   markRoutes,
   searchRoutes,
   playbackRoutes,
+  sourceRoutes,
 ];
 
 const toPattern = name => new RegExp(`^${name.replace(/:\w+/g, '([^/]+)')}$`);

@@ -100,6 +100,8 @@ export function seedState() {
       profile({ name: 'Sam', isOwner: false, pin: null }),
     ],
     items: [...makeMovies(), ...makeSeries(), ...makeAlbum()],
+    folders: ['/', '/media', '/media/Movies', '/media/TV', '/backup'],
+    sources: [],
     progress: [],
     marks: {},
   };

@@ -70,12 +70,22 @@ export function describeSource({ state, problem, counts, scan }) {
     ? { label: 'Up to date', detail: held }
     : {
         label: 'Empty',
-        detail: 'Nothing found yet. New files appear by themselves.',
+        detail: 'Nothing to play here yet',
       };
 }
 
 export const describeProblemCount = count =>
   `${formatCount(count, 'file')} could not be read`;
+
+/** What to ask when a source has moved. An offline folder is no place to browse from. */
+export function moveQuestion({ name, path, state }) {
+  return {
+    title: `Where is ${name} now?`,
+    message: `It was at ${path}. Its items keep their progress and favorites.`,
+    confirmLabel: 'Use this folder',
+    startPath: state === 'offline' ? '' : path,
+  };
+}
 
 /** What to ask before a source is removed. */
 export function removalQuestion({ name }) {

@@ -36,4 +36,9 @@ export const routes = [
     menuIcon: Settings,
     component: lazy(() => import('../screens/SettingsScreen')),
   },
+  {
+    name: 'Sources',
+    kind: 'browser',
+    component: lazy(() => import('../screens/SourcesScreen')),
+  },
 ];

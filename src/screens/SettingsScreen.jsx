@@ -1,6 +1,7 @@
 import { Page } from '../components/nav/Page';
 import { AboutPanel } from '../components/settings/AboutPanel';
 import { DevicesPanel } from '../components/settings/DevicesPanel';
+import { LibraryPanel } from '../components/settings/LibraryPanel';
 import { PlaybackPanel } from '../components/settings/PlaybackPanel';
 import { ProfilesPanel } from '../components/settings/ProfilesPanel';
 import { ServerCard } from '../components/settings/ServerCard';
@@ -14,6 +15,7 @@ export default function SettingsScreen() {
   return (
     <Page overline="Porchlight" title="Settings">
       <ServerCard />
+      {isOwner && <LibraryPanel />}
       <PlaybackPanel />
       <SubtitlesPanel />
       <ThemePanel />

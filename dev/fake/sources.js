@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { posix } from 'node:path';
+import { pageQuery } from '../../contract/fields';
+import { newSource, sourceChanges } from '../../contract/sources';
+import { parseOrRefuse, refuse } from './refuse';
+
+const AT_REST = {
+  isIndexing: false,
+  filesFound: 0,
+  filesToRead: 0,
+  filesRead: 0,
+};
+const BEGUN = { ...AT_REST, isIndexing: true };
+
+/** A row of `state.sources`. A scan stands still until a test moves it on. */
+export const makeSource = fields => ({
+  id: randomUUID(),
+  type: 'movies',
+  name: posix.basename(fields.path),
+  state: 'online',
+  problem: null,
+  counts: {},
+  problems: [],
+  scan: AT_REST,
+  ...fields,
+});
+
+const describe = ({ problems, ...source }) => ({
+  ...source,
+  problemCount: problems.length,
+});
+
+export function sourceRoutes({ route, state }) {
+  const find = ({ id }) =>
+    state.sources.find(source => source.id === id) ??
+    refuse(404, 'That source no longer exists.');
+
+  function requireFolder(path) {
+    if (!state.folders.includes(path)) {
+      refuse(422, `The server has no folder at "${path}".`);
+    }
+  }
+
+  route('GET /sources', 'owner', () => state.sources.map(describe));
+
+  route('POST /sources', 'owner', ({ body }) => {
+    const fields = parseOrRefuse(newSource, body);
+    requireFolder(fields.path);
+    state.sources.push(makeSource({ ...fields, scan: BEGUN }));
+    return describe(state.sources.at(-1));
+  });
+
+  route('PATCH /sources/:id', 'owner', ({ params, body }) => {
+    const source = find(params);
+    const changes = parseOrRefuse(sourceChanges, body);
+    requireFolder(changes.path ?? source.path);
+    return describe(Object.assign(source, changes, { scan: BEGUN }));
+  });
+
+  route('DELETE /sources/:id', 'owner', ({ params }) => {
+    state.sources.splice(state.sources.indexOf(find(params)), 1);
+  });
+
+  route('POST /sources/:id/scan', 'owner', ({ params }) =>
+    describe(Object.assign(find(params), { scan: BEGUN })),
+  );
+
+  route('GET /sources/:id/problems', 'owner', ({ params, query }) => {
+    const { problems } = find(params);
+    const { cursor = 0, limit } = parseOrRefuse(pageQuery, query);
+    const end = Number(cursor) + limit;
+    return {
+      items: problems.slice(Number(cursor), end),
+      total: problems.length,
+      nextCursor: end < problems.length ? String(end) : null,
+    };
+  });
+
+  route('GET /folders', 'owner', ({ query: { path } }) => {
+    if (!path) {
+      return { path: null, parent: null, folders: [{ name: '/', path: '/' }] };
+    }
+    requireFolder(path);
+    const folders = state.folders
+      .filter(each => each !== '/' && posix.dirname(each) === path)
+      .map(each => ({ name: posix.basename(each), path: each }));
+    return { path, parent: path === '/' ? null : posix.dirname(path), folders };
+  });
+}

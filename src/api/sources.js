@@ -1,0 +1,45 @@
+// A sleeping drive has 40 s to answer, and a large source takes a while to forget.
+const SLOW_TIMEOUT_MS = 120_000;
+
+export function fetchSources(client, { signal }) {
+  return client.get('sources', { signal });
+}
+
+export function addSource(client, { type, path }) {
+  return client.post('sources', {
+    body: { type, path },
+    timeoutMs: SLOW_TIMEOUT_MS,
+  });
+}
+
+export function moveSource(client, sourceId, path) {
+  return client.patch(`sources/${sourceId}`, {
+    body: { path },
+    timeoutMs: SLOW_TIMEOUT_MS,
+  });
+}
+
+export function removeSource(client, sourceId) {
+  return client.delete(`sources/${sourceId}`, { timeoutMs: SLOW_TIMEOUT_MS });
+}
+
+export function scanSource(client, sourceId) {
+  return client.post(`sources/${sourceId}/scan`);
+}
+
+/** A page of `{ path, reason }` for the files that could not be read. */
+export function fetchProblems(client, sourceId, { cursor, signal }) {
+  return client.get(`sources/${sourceId}/problems`, {
+    params: { cursor },
+    signal,
+  });
+}
+
+/** `{ path, parent, folders }`. An empty path gives the home folder and the drives. */
+export function fetchFolders(client, path, { signal }) {
+  return client.get('folders', {
+    params: { path },
+    signal,
+    timeoutMs: SLOW_TIMEOUT_MS,
+  });
+}

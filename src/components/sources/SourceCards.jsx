@@ -1,0 +1,102 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { StyleSheet, View } from 'react-native';
+import { describeProblemCount, describeSource } from '../../lib/describeSource';
+import { openSheet } from '../../overlays/sheets';
+import { useTheme } from '../../theme/ThemeProvider';
+import { layout, radius, space } from '../../theme/tokens';
+import { Badge } from '../ui/Badge';
+import { Disc } from '../ui/Disc';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Panel } from '../ui/Panel';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Txt } from '../ui/Txt';
+import { ValueRow } from '../ui/ValueRow';
+import { ProblemsSheet } from './ProblemsSheet';
+import { SourceActionsSheet } from './SourceActionsSheet';
+import { SOURCE_ICONS } from './sourceIcons';
+
+function SourceHeading({ source }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.heading}>
+      <Disc size={layout.minTarget} fill={colors.brandWash}>
+        <Icon icon={SOURCE_ICONS[source.type]} color="brand" />
+      </Disc>
+      <View style={styles.words}>
+        <Txt role="heading" variant="headingSmall">
+          {source.name}
+        </Txt>
+        <Txt variant="supporting" color="textMuted" selectable>
+          {source.path}
+        </Txt>
+      </View>
+      <IconButton
+        icon={Ellipsis}
+        label={`More for ${source.name}`}
+        onPress={() => openSheet(SourceActionsSheet, { source })}
+      />
+    </View>
+  );
+}
+
+function SourceCard({ source }) {
+  const { label, detail, isTrouble, fraction } = describeSource(source);
+  return (
+    <Panel>
+      <View style={styles.body}>
+        <SourceHeading source={source} />
+        {source.scan.isIndexing && (
+          <ProgressBar
+            fraction={fraction}
+            label={`Scanning ${source.name}`}
+            style={styles.bar}
+          />
+        )}
+        <View accessible style={styles.state}>
+          <Badge label={label} tone={isTrouble ? 'negative' : 'wash'} />
+          <Txt variant="supporting" style={styles.detail}>
+            {detail}
+          </Txt>
+        </View>
+      </View>
+      {source.problemCount > 0 && (
+        <ValueRow
+          icon={CircleAlert}
+          label={describeProblemCount(source.problemCount)}
+          onPress={() => openSheet(ProblemsSheet, { source })}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function SourceCards({ sources }) {
+  return (
+    <View style={styles.cards}>
+      {sources.map(source => (
+        <SourceCard key={source.id} source={source} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: layout.tileGap },
+  body: { padding: space.lg, gap: space.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginRight: -space.sm,
+  },
+  words: { flex: 1, marginLeft: space.md },
+  bar: { borderRadius: radius.pill },
+  state: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  detail: { flexShrink: 1 },
+});

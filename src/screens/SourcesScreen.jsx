@@ -1,0 +1,39 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Page } from '../components/nav/Page';
+import { FirstSource, NewSourceSheet } from '../components/sources/NewSource';
+import { SourceCards } from '../components/sources/SourceCards';
+import { useSources } from '../components/sources/useSources';
+import { Button } from '../components/ui/Button';
+import { Skeleton } from '../components/ui/Skeleton';
+import { ViewStates } from '../components/ui/ViewStates';
+import { useSession } from '../hooks/useSession';
+import { openSheet } from '../overlays/sheets';
+import { radius } from '../theme/tokens';
+
+export default function SourcesScreen() {
+  const { server } = useSession();
+  const view = useSources();
+
+  return (
+    <Page overline={server?.name} title="Folders" onRefresh={view.refresh}>
+      <ViewStates
+        view={view}
+        padded
+        skeleton={<Skeleton height={120} radius={radius.panel} />}
+        isEmpty={sources => sources.length === 0}
+        empty={<FirstSource />}
+      >
+        {sources => (
+          <>
+            <Button
+              label="Add a folder"
+              icon={Plus}
+              onPress={() => openSheet(NewSourceSheet)}
+            />
+            <SourceCards sources={sources} />
+          </>
+        )}
+      </ViewStates>
+    </Page>
+  );
+}
