@@ -73,7 +73,7 @@ function open() {
       <input
         type="search"
         maxlength="500"
-        placeholder="A movie, series, episode, album or artist"
+        placeholder="A movie, series, album or artist"
         @input=${onInput}
       />
     </label>

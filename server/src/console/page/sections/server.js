@@ -76,7 +76,7 @@ const ownerRow = owner => html`
     ${row({
       leading: emblem('lock'),
       name: owner.name,
-      detail: 'A forgotten PIN is replaced here.',
+      detail: 'Forgot the PIN?',
       trailing: button({
         label: 'Reset PIN',
         about: owner.name,

@@ -22,16 +22,17 @@ const draw = ({ server, sources }) => html`
     overline: 'Welcome to Porchlight',
     title: 'Where do you keep things?',
     lead: 'Add a folder, a drive or a mounted share for each kind that you have. Porchlight reads your files where they sit, and never changes them.',
+    actions:
+      sources.length > 0
+        ? html`<a class="button filled" href="#setup-scan">Continue</a>`
+        : html`<a class="button outlined" href="#setup-phone"
+            >Add folders later</a
+          >`,
   })}
   <div class="types">
     ${sourceTypesOf(server.edition).map(type => typeTile(server, type))}
   </div>
   ${when(sources.length, () => sourceCards(sources))}
-  <div class="actions onward">
-    ${sources.length > 0
-      ? html`<a class="button filled" href="#setup-scan">Continue</a>`
-      : html`<a class="button plain" href="#setup-phone">Add folders later</a>`}
-  </div>
 `;
 
 export const foldersStep = {

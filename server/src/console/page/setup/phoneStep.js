@@ -23,13 +23,11 @@ function open() {
       ${pageHeading({
         overline: data.server.name,
         title: phone ? "You're all set" : 'Pair your phone',
+        actions: phone
+          ? html`<a class="button filled" href="#folders">Finish setup</a>`
+          : html`<a class="button outlined" href="#setup-scan">Back</a>`,
       })}
       ${invitation.draw(data, phone)}
-      <div class="actions onward">
-        ${phone
-          ? html`<a class="button filled" href="#folders">Finish setup</a>`
-          : html`<a class="button outlined" href="#setup-scan">Back</a>`}
-      </div>
     `;
   }
 

@@ -19,13 +19,18 @@ function wordsFor({ sources, scan }) {
     : { title: 'Your library is ready', lead };
 }
 
+const ONWARD = html`
+  <a class="button outlined" href="#setup-folders">Back</a>
+  <a class="button filled" href="#setup-phone">Continue</a>
+`;
+
 const draw = data => html`
-  ${pageHeading({ overline: data.server.name, ...wordsFor(data) })}
+  ${pageHeading({
+    overline: data.server.name,
+    ...wordsFor(data),
+    actions: ONWARD,
+  })}
   ${sourceCards(data.sources)}
-  <div class="actions onward">
-    <a class="button outlined" href="#setup-folders">Back</a>
-    <a class="button filled" href="#setup-phone">Continue</a>
-  </div>
 `;
 
 export const scanStep = {

@@ -1,36 +1,47 @@
 import { api } from '../api.js';
+import { redraw } from '../drawing.js';
 import { html, live, repeat, when } from '../html.js';
 import { icon } from '../parts/icon.js';
 import { errorText } from '../parts/states.js';
-import { createTask } from '../parts/task.js';
 
 /** A form's `path` field, filled by typing or by walking the server's folders. */
 export function createFolderPicker(startPath = '') {
-  let typedPath = startPath;
+  let typedPath;
   let listing = null;
+  let error = null;
+  let awaited = null;
 
-  const browse = createTask(async path => {
-    const typedBefore = typedPath;
-    listing = await api.get('folders', { path });
-    // A slow drive's answer must not replace what was typed in the meantime.
-    if (typedPath === typedBefore) {
-      typedPath = listing.path ?? '';
+  // A share can take long to answer, and by then another folder may be wanted.
+  async function browse(path) {
+    const request = api.get('folders', { path });
+    typedPath = path;
+    awaited = request;
+    redraw();
+    const [{ value, reason }] = await Promise.allSettled([request]);
+    if (request === awaited) {
+      listing = value ?? listing;
+      error = reason?.message;
+      awaited = null;
+      redraw();
     }
-  });
+  }
 
-  // The pressed row is about to go, so the list takes the focus from it.
   const goTo = path => async event => {
+    // The second half of a double click would land on a row of the next folder.
+    if (event.detail === 2) {
+      return;
+    }
+    // The pressed row is about to go, so the list takes the focus from it.
     const list = event.target.closest('.folders');
     list.focus();
-    typedPath = browse.isBusy ? typedPath : path;
-    await browse.run(path);
+    await browse(path);
     list.scrollTop = 0;
   };
 
   function browseOnEnter(event) {
     if (event.key === 'Enter') {
       event.preventDefault();
-      browse.run(typedPath);
+      browse(typedPath);
     }
   }
 
@@ -48,7 +59,7 @@ export function createFolderPicker(startPath = '') {
     </button>
   `;
 
-  browse.run(startPath);
+  browse(startPath);
   return () => html`
     <label class="field">
       <span class="label">Folder on the server</span>
@@ -59,21 +70,21 @@ export function createFolderPicker(startPath = '') {
         autocapitalize="none"
         spellcheck="false"
         placeholder="Choose below, or type a path"
-        aria-invalid=${Boolean(browse.error)}
+        aria-invalid=${Boolean(error)}
         .value=${live(typedPath)}
         @input=${event => (typedPath = event.target.value)}
         @keydown=${browseOnEnter}
       />
     </label>
-    ${errorText(browse.error)}
+    ${errorText(error)}
     <div
       class="folders"
       role="group"
       aria-label=${listing?.path ?? 'Home folder and drives'}
-      aria-busy=${browse.isBusy}
+      aria-busy=${Boolean(awaited)}
       tabindex="-1"
     >
-      ${when(listing ? listing.path : browse.error, upRow)}
+      ${when(listing ? listing.path : error, upRow)}
       ${repeat(listing?.folders ?? [], folder => folder.path, folderRow)}
       ${when(
         listing?.folders.length === 0,

@@ -70,13 +70,13 @@ function sourceCard(source) {
         leading: emblem(source.type),
         name: source.name,
         detail: joinFacts(typeName !== source.name && typeName, source.path),
-        trailing: html`<span class="badge ${isTrouble ? 'trouble' : ''}"
-          >${label}</span
-        >`,
       })}
       ${when(source.scan.isIndexing, progress)}
       <div class="foot">
-        <p>${detail}</p>
+        <p>
+          <span class="badge ${isTrouble ? 'trouble' : ''}">${label}</span>
+          <span>${detail}</span>
+        </p>
         ${when(source.problemCount, () => problemsButton(source))}
         ${actionsOf(source)}
       </div>

@@ -1,4 +1,5 @@
 import {
+  moveQuestion,
   removalQuestion,
   SOURCE_TYPE_NAMES,
   sourceTypesOf,
@@ -58,12 +59,11 @@ export function askForNewSource({ edition }, type) {
 }
 
 export function askForNewPath(source) {
+  const { startPath, ...question } = moveQuestion(source);
   openDialog({
-    title: `Where is ${source.name} now?`,
-    message: 'Its items keep their progress, favorites and corrections.',
+    ...question,
     isWide: true,
-    draw: createFolderPicker(source.path),
-    confirmLabel: 'Use this folder',
+    draw: createFolderPicker(startPath),
     onConfirm: ({ path }) => api.patch(`sources/${source.id}`, { path }),
   });
 }

@@ -18,7 +18,7 @@
 :root {
   --settle: cubic-bezier(0.2, 0.7, 0.2, 1);
   --hairline: 1px solid var(--divider);
-  scrollbar-gutter: stable;
+  overflow-y: scroll;
   scroll-padding-block: 6rem;
 }
 

@@ -17,6 +17,7 @@
   padding: 4px 5px 4px 24px;
   border: var(--hairline);
   border-radius: 28px;
+  box-shadow: 0 -20px 12px 20px var(--ground);
   background: var(--raised);
 }
 

@@ -39,6 +39,10 @@
 }
 
 .source .foot p {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 10px;
   padding: 4px 12px;
 }
 

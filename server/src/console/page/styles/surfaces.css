@@ -119,10 +119,6 @@ dialog::backdrop {
   background: rgb(0 0 0 / 45%);
 }
 
-:root:has(dialog[open]) {
-  overflow: hidden;
-}
-
 dialog form {
   display: flex;
   flex-direction: column;
@@ -141,6 +137,7 @@ dialog :is(.body, footer) {
 }
 
 dialog .body {
+  overscroll-behavior: contain;
   overflow-y: auto;
 }
 
