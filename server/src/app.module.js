@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
 import { ArtworkModule } from './artwork/artwork.module';
+import { ChannelsModule } from './channels/channels.module';
 import { CoreModule } from './core/core.module';
 import { DiscoveryModule } from './discovery/discovery.module';
 import { EditsModule } from './edits/edits.module';
@@ -41,6 +42,7 @@ import { SubtitlesModule } from './subtitles/subtitles.module';
     SubtitlesModule,
     IntrosModule,
     PreviewsModule,
+    ChannelsModule,
   ],
 })
 export class AppModule {

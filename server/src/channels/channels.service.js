@@ -1,0 +1,146 @@
+import {
+  Dependencies,
+  Injectable,
+  UnprocessableEntityException,
+} from '@nestjs/common';
+import isEqual from 'lodash/isEqual';
+import pLimit from 'p-limit';
+import { NO_MATCHES } from '../../../contract/channels';
+import { Clock } from '../core/clock';
+import { Jobs } from '../jobs/jobs';
+import { ChannelsRepository } from './channels.repository';
+import { NoSuchChannelException } from './noSuchChannel';
+import {
+  comingItemIds,
+  EMPTY_SCHEDULE,
+  extendSchedule,
+  isRunningShort,
+  mendSchedule,
+  replanSchedule,
+} from './schedule/schedule';
+import { SchedulesRepository } from './schedules.repository';
+
+const MAX_CHANNELS = 200;
+const EXTEND_JOB = 'extendChannels';
+// Each schedule is due once a day, but the computer may be asleep at any hour.
+const HOURLY = '7 * * * *';
+
+/** Makes every change to channels and their schedules, one at a time. */
+@Injectable()
+@Dependencies(ChannelsRepository, SchedulesRepository, Clock, Jobs)
+export class ChannelsService {
+  #inTurn = pLimit(1);
+
+  constructor(channels, schedules, clock, jobs) {
+    this.channels = channels;
+    this.schedules = schedules;
+    this.clock = clock;
+    this.jobs = jobs;
+  }
+
+  async onModuleInit() {
+    this.jobs.define(EXTEND_JOB, (_, signal) => this.extendDue({ signal }), {
+      cron: HOURLY,
+    });
+    await this.jobs.add(EXTEND_JOB, {}, { jobKey: EXTEND_JOB });
+  }
+
+  create(fields) {
+    return this.#inTurn(async () => {
+      if ((await this.channels.all()).length >= MAX_CHANNELS) {
+        throw new UnprocessableEntityException(
+          `A server has room for ${MAX_CHANNELS} channels. Delete one first.`,
+        );
+      }
+      const plan = await this.#requirePlan(fields);
+      return this.#save(extendSchedule(EMPTY_SCHEDULE, plan), queries =>
+        this.channels.insert(queries, fields, new Date(plan.nowMs)),
+      );
+    });
+  }
+
+  /** A new name alone leaves the schedule as it is. */
+  change(id, fields) {
+    return this.#inTurn(async () => {
+      const before = await this.channels.find(id);
+      if (!before) {
+        throw new NoSuchChannelException();
+      }
+      const stored = await this.schedules.load(id);
+      const schedule =
+        before.order === fields.order && isEqual(before.rules, fields.rules)
+          ? stored
+          : replanSchedule(stored, await this.#requirePlan(fields));
+      return this.#save(schedule, queries =>
+        this.channels.update(queries, id, fields),
+      );
+    });
+  }
+
+  async remove(id) {
+    if (!(await this.#inTurn(() => this.channels.remove(id)))) {
+      throw new NoSuchChannelException();
+    }
+  }
+
+  /** Extends the schedules, of `ids` or of all, that no longer cover a week. */
+  async extendDue({ ids, signal }) {
+    const nowMs = this.clock.now().getTime();
+    for (const { id, endMs } of await this.schedules.ends()) {
+      const isWanted = (ids?.includes(id) ?? true) && !signal?.aborted;
+      if (isWanted && isRunningShort(endMs, nowMs)) {
+        await this.refresh(id);
+      }
+    }
+  }
+
+  /** Replaces the items that have gone, and extends the schedule if it is due. */
+  refresh(id) {
+    return this.#inTurn(async () => {
+      const channel = await this.channels.find(id);
+      const schedule = channel && (await this.#refreshed(channel));
+      if (schedule) {
+        await this.#save(schedule, () => channel);
+      }
+    });
+  }
+
+  /** Null where there is nothing to do. */
+  async #refreshed(channel) {
+    const nowMs = this.clock.now().getTime();
+    const stored = await this.schedules.load(channel.id);
+    const goneIds = await this.schedules.goneAmong(
+      comingItemIds(stored, nowMs),
+    );
+    const isDue = isRunningShort(stored.runs.at(-1)?.endMs, nowMs);
+    const plan = (isDue || goneIds.size > 0) && (await this.planFor(channel));
+    if (!plan || plan.pool.length === 0) {
+      return null;
+    }
+    const mended = mendSchedule(stored, goneIds, plan);
+    return isDue ? extendSchedule(mended, plan) : mended;
+  }
+
+  /** What the functions in schedule/schedule.js take. */
+  async planFor({ rules, order }) {
+    const pool = await this.schedules.pool({ rules, order });
+    const nowMs = this.clock.now().getTime();
+    return { pool, order, nowMs, random: Math.random };
+  }
+
+  async #requirePlan(fields) {
+    const plan = await this.planFor(fields);
+    if (plan.pool.length === 0) {
+      throw new UnprocessableEntityException(NO_MATCHES);
+    }
+    return plan;
+  }
+
+  #save(schedule, saveChannel) {
+    return this.channels.transaction(async queries => {
+      const channel = await saveChannel(queries);
+      await this.schedules.store(queries, channel.id, schedule);
+      return channel;
+    });
+  }
+}

@@ -1,0 +1,98 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import truncate from 'lodash/truncate';
+import { ChannelsService } from './channels.service';
+import { EditorRepository } from './editor.repository';
+import { Lineup } from './lineup';
+import { Listings } from './listings';
+import { lengthMsOf, slotsOf } from './schedule/runs';
+import { EMPTY_SCHEDULE, extendSchedule } from './schedule/schedule';
+
+const PREVIEW_SLOTS = 5;
+const FEWEST_TO_SUGGEST = 2;
+
+const KIND_CHANNELS = {
+  movie: 'Movie night',
+  track: 'Jukebox',
+  homevideo: 'Home movies',
+};
+
+const genreChannel = ({ name, itemCount }) => ({
+  name: `${truncate(name, { length: 60 })} all day`,
+  rules: { kinds: ['movie', 'episode'], genres: [name] },
+  order: 'shuffle',
+  itemCount,
+});
+
+const decadeChannel = ({ year, itemCount }) => ({
+  name: `Movies of the ${year}s`,
+  rules: { kinds: ['movie'], yearFrom: year, yearTo: year + 9 },
+  order: 'shuffle',
+  itemCount,
+});
+
+const marathon = ({ id, title, itemCount }) => ({
+  name: `${truncate(title, { length: 60 })} marathon`,
+  rules: { kinds: ['episode'], seriesIds: [id] },
+  order: 'sequential',
+  itemCount,
+});
+
+const kindChannel = ({ kind, itemCount }) => ({
+  name: KIND_CHANNELS[kind],
+  rules: { kinds: [kind] },
+  order: 'shuffle',
+  itemCount,
+});
+
+/** Helps the owner to make a channel. It changes nothing. */
+@Injectable()
+@Dependencies(EditorRepository, ChannelsService, Lineup, Listings)
+export class EditorService {
+  constructor(repository, channels, lineup, listings) {
+    this.repository = repository;
+    this.channels = channels;
+    this.lineup = lineup;
+    this.listings = listings;
+  }
+
+  /** A channel, with the `names` of the ids in its rules. */
+  async describe(viewer, id) {
+    const channel = await this.lineup.require(viewer, id);
+    const { seriesIds, itemIds, folders } = channel.rules;
+    const sourceIds = folders.map(folder => folder.sourceId);
+    const ids = [...seriesIds, ...itemIds, ...sourceIds];
+    return { ...channel, names: await this.repository.names(viewer, ids) };
+  }
+
+  choices(viewer, query) {
+    return this.repository.choices(viewer, query);
+  }
+
+  async preview(viewer, fields) {
+    const plan = await this.channels.planFor(fields);
+    const { runs } = extendSchedule(EMPTY_SCHEDULE, plan);
+    const first = slotsOf(runs, { limit: PREVIEW_SLOTS });
+    const [{ slots }] = await this.listings.describe(viewer, [first]);
+    return {
+      itemCount: plan.pool.length,
+      durationSec: lengthMsOf(plan.pool) / 1000,
+      slots,
+    };
+  }
+
+  /** Ready-made channels, each fit to be posted as it is. */
+  async suggestions(viewer) {
+    const [genres, decades, series, kinds] = await Promise.all([
+      this.repository.topGenres(viewer, 2),
+      this.repository.topDecades(viewer, 1),
+      this.repository.longestSeries(viewer, 1),
+      this.repository.kindCounts(viewer, Object.keys(KIND_CHANNELS)),
+    ]);
+    return [
+      ...genres.map(genreChannel),
+      ...decades.map(decadeChannel),
+      ...series.map(marathon),
+      ...kinds.map(kindChannel),
+    ].filter(({ itemCount }) => itemCount >= FEWEST_TO_SUGGEST);
+  }
+}

@@ -1,0 +1,85 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { empty } from 'sql-template-tag';
+import { allowedFor } from '../access/visibility';
+import { Database } from '../core/database';
+import { matching } from './rules.sql';
+
+// Specials come after the last season.
+const SEQUENCE = sql`
+  order by parent.sort_title, i.parent_id, i.kind,
+    coalesce(i.season = 0, false), i.season, i.episode,
+    coalesce(i.disc_no, 1), i.track_no,
+    i.year, i.taken_at, i.sort_title, i.id`;
+
+@Injectable()
+@Dependencies(Database)
+export class SchedulesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  pool({ rules, order }) {
+    return this.db.many(sql`
+      select i.id, i.kind, i.parent_id, round(i.duration_sec * 1000) as length_ms
+      from items i left join items parent on parent.id = i.parent_id
+      where ${matching(rules)}
+      ${order === 'sequential' ? SEQUENCE : empty}`);
+  }
+
+  /** Those of `ids` that are missing or have been deleted. */
+  async goneAmong(ids) {
+    const rows = await this.db.many(sql`
+      select id from unnest(${ids}::uuid[]) id
+      except select id from items where id = any(${ids}) and not missing`);
+    return new Set(rows.map(row => row.id));
+  }
+
+  /** What a guide says of each item, missing ones too. */
+  listings(viewer, ids) {
+    return this.db.many(sql`
+      select i.id, i.missing, i.kind, i.title, i.series_title, i.season, i.episode,
+        i.artist, case when i.kind = 'track' then i.parent_id end as album_id
+      from items i where i.id = any(${ids}) and ${allowedFor(viewer)}`);
+  }
+
+  /** `{ id, endMs }` of every channel's schedule. */
+  ends() {
+    return this.db.many(sql`
+      select id, (
+        select end_ms from channel_runs where channel_id = c.id
+        order by start_ms desc limit 1
+      ) from channels c`);
+  }
+
+  runsIn(channelIds, { fromMs, toMs }) {
+    return this.db.many(sql`
+      select channel_id, start_ms, end_ms, entries from channel_runs
+      where channel_id = any(${channelIds})
+        and end_ms > ${fromMs} and start_ms < ${toMs}
+      order by channel_id, start_ms`);
+  }
+
+  async load(channelId) {
+    const { playedIds } = await this.db.one(sql`
+      select to_json(played_ids) as played_ids from channels where id = ${channelId}`);
+    const always = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
+    return { playedIds, runs: await this.runsIn([channelId], always) };
+  }
+
+  /** Call inside a transaction, whose `queries` these are. */
+  async store(queries, channelId, { runs, playedIds }) {
+    const rows = runs.map(run => ({
+      ...run,
+      ids: [...new Set(run.entries.map(entry => entry.itemId))],
+    }));
+    await queries.run(sql`
+      update channels set played_ids = ${playedIds} where id = ${channelId}`);
+    await queries.run(
+      sql`delete from channel_runs where channel_id = ${channelId}`,
+    );
+    await queries.run(sql`
+      insert into channel_runs (channel_id, start_ms, end_ms, entries, item_ids)
+      select ${channelId}, * from json_to_recordset(${JSON.stringify(rows)})
+        as ("startMs" bigint, "endMs" bigint, entries json, ids uuid[])`);
+  }
+}
