@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import { BRICK, hdrBrick } from '../streaming/support/sources';
 import { addSource, findItem } from '../support/library';
 import { makeClip, makeMedia, writeFile } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -38,12 +39,7 @@ before(async () => {
     `${RUST_CLIP}:d=10 -vf fade=in:st=6:d=0.2`,
     H264,
   );
-  await makeMedia(
-    at('Bright.mkv'),
-    `${RUST_CLIP}:d=1`,
-    '-vf zscale=pin=bt709:tin=bt709:min=170m:p=bt2020:t=smpte2084:m=bt2020nc,format=yuv420p10le',
-    '-c:v libx265 -preset ultrafast -color_primaries bt2020 -color_trc smpte2084 -colorspace bt2020nc',
-  );
+  await hdrBrick('smpte2084')(at('Bright.mp4'));
   await makeClip(at('Torn Poster.mkv'));
   await writeFile(at('Torn Poster-poster.jpg'), 'not a picture');
   await makeMedia(path.join(tv, 'Lock/S01E01.mkv'), `${RUST_CLIP}:d=2`, H264);
@@ -80,7 +76,7 @@ test('a film that opens in darkness is not shown by a black frame', async () => 
 });
 
 test('an HDR film is shown in its true colours', async () => {
-  assert.ok(await shows(await artworkOf('Bright'), RUST, { tolerance: 20 }));
+  assert.ok(await shows(await artworkOf('Bright'), BRICK, { tolerance: 20 }));
 });
 
 test('a movie whose poster is damaged is shown by a frame', async () => {

@@ -27,6 +27,7 @@ describe('a movie is listed under its title and year', () => {
     ['Festival 2019/Copper Mile.mkv', 'Copper Mile', null],
     ['1908.2014.720p.mkv', '1908', 2014],
     ['1908.mkv', '1908', null],
+    ['The.1976.French.Derby.2008.720p.mkv', 'The 1976 French Derby', 2008],
     ['cd1.avi', 'cd1.avi', null],
     ['Autumn of 1976.mkv', 'Autumn of 1976', null],
     ['Tram.2140.2019.WEB-DL.mkv', 'Tram 2140', 2019],

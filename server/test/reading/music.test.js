@@ -181,6 +181,12 @@ test('two albums with one name in one folder go by their album artists', async (
   assert.equal(count, 2);
 });
 
+test('two songs whose files differ only in extension are two tracks', async () => {
+  const one = await read('takes/take.mp3', { title: 'Ebb' });
+  const other = await read('takes/take.flac', { title: 'Flow' });
+  assert.notEqual(one.item.matchKey, other.item.matchKey);
+});
+
 test('an album and its artist take their NFO files and pictures', async () => {
   await writeFile(
     at('Finch/artist.nfo'),

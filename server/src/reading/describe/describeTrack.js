@@ -141,12 +141,14 @@ export async function describeTrack(reading) {
   const title = tags.title ?? name.title;
   const { artist, artists } = creditTrack(track);
   // With no number, two tracks of one title may be two recordings.
-  const identity = trackNo
-    ? [discNo, trackNo, foldName(title), foldName(artist)]
-    : [file.path.normalize('NFC').replace(/\.\w+$/, '')];
+  const place = trackNo
+    ? `${discNo}.${trackNo}`
+    : file.path.normalize('NFC').replace(/\.\w+$/, '');
   const own = {
     kind: 'track',
-    matchKey: [album?.matchKey, ...identity].join('|'),
+    matchKey: [album?.matchKey, place, foldName(title), foldName(artist)].join(
+      '|',
+    ),
     title,
     artist,
     artists,

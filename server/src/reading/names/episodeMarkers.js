@@ -23,7 +23,7 @@ const SHORT_MARKER = /(?<![a-z\d])(\d{1,2})x(\d)(?![a-z\d])/i;
 
 // A marked number, as in "-E05", or a bare one that no title follows, as in "-05".
 const FURTHER_EPISODE =
-  /^(?:[ ._+&-]*(?:s\d{1,4}[ ._]?e|\d{1,4}x|ep?)|-?x|(?:[-+&]| & | and )(?![1-9]\d* [a-z]))(\d{1,4})(?![\dpik]|-?bit|d\b|st|nd|rd|th)/i;
+  /^(?:[ ._+&-]*(?:s\d{1,4}[ ._]?e|\d{1,4}x|ep?)|-?x(?!26[45])|(?:[-+&]| & | and )(?![1-9]\d* [a-z]))(\d{1,4})(?![\dpik]|-?bit|d\b|st|nd|rd|th)/i;
 const NEXT_EPISODE = /^[-+&](\d{2,4})(?= )/;
 const REVISION = /^v\d(?![a-z\d])/i;
 // "S01E05a" and "S01E05.5" are episodes of their own beside "S01E05".

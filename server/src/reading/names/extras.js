@@ -33,7 +33,8 @@ const SAMPLE_NAMES = [
   /(?:\d{4}\)?[ ._-]+|e\d\d[._])sample\d?$/i,
 ];
 // "the-interview" and "the.sample" end a title.
-const ENDS_IN_ARTICLE = /(?:^|[ ._-])(?:the|an|a(?![._-]sample))[ ._-][a-z]+$/i;
+const ENDS_IN_ARTICLE =
+  /(?:(?:^|[ ._-])the[ ._-]|^an?[ ._-]|([ ._-])an?\1)[a-z]+$/i;
 
 /** A release's sample, or a clip that only decorates another program's pages. */
 export function isSample({ folders, stem }) {

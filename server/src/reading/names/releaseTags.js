@@ -47,7 +47,7 @@ const TAG_BLOCK = new RegExp(
 );
 const LAST_WORD_TAG = new RegExp(`[ ._-](${LIKELY_TAGS})[ ._-]*$`, 'i');
 const CLOSING_EDITION = new RegExp(
-  `(?<!^the|^)[ ._][[(]?${EDITION}[\\])]?[ ._]*$`,
+  `(?<!^the|^an?|^)[ ._][[(]?${EDITION}[\\])]?[ ._]*$`,
   'i',
 );
 const SHOUTED_EDITION =

@@ -1,11 +1,13 @@
 import { foldName } from '../text';
 import { readAirDate, readMarker } from './episodeMarkers';
 import { isDiscFolder, isGroupingFolder } from './folderNames';
+import { hasReleaseTag } from './releaseTags';
 import { readSeasonFolder } from './seasonFolders';
 import { readTitle, toWords } from './titles';
 
 const WHOLE_RUN =
   /[ ._-]+[[(]?(?:the[ ._])?complete(?:[ ._](?:series|collection)|[ ._-]*$|(?=[ ._]\d))/i;
+const SEVERAL_SEASONS = /\d ?(?:[-–,+& ]|to) ?s?\d{1,2}(?!\d)/i;
 const EPISODE_RANGE = / [[(]?0+1 ?[-~] ?\d+[\])]?/;
 const BRACKETS_ONLY = /^(?:\[[^\]]*\]|[\W_])*$/;
 const EPISODE_FOLDER = /^(?:episode|ep|e)[ ._]*\d+/i;
@@ -21,17 +23,7 @@ function readSeriesTitle(text) {
   return isEmpty ? null : readTitle(name);
 }
 
-/** "2" or "2021" below a series is a season, and "24" below "Drama" is a series. */
-const isNumberedSeason = (name, index, folders) =>
-  /^(?:\d{1,2}|(?:19|20)\d\d)$/.test(name) &&
-  index > 0 &&
-  index === folders.length - 1 &&
-  !isGroupingFolder(folders[index - 1]);
-
-function readInnerFolder(name, index, folders) {
-  if (isNumberedSeason(name, index, folders)) {
-    return { season: Number(name), before: '' };
-  }
+function readInnerFolder(name) {
   if (isDiscFolder(name) || EPISODE_FOLDER.test(name)) {
     return { season: null, before: '' };
   }
@@ -41,16 +33,41 @@ function readInnerFolder(name, index, folders) {
   );
 }
 
+/** "2" or "2021" below a series is a season, unless the file names it as the series. */
+function readNumberedSeason(folders, stem) {
+  const name = folders.at(-1);
+  const isSeason =
+    /^(?:\d{1,2}|(?:19|20)\d\d)$/.test(name) &&
+    folders.length > 1 &&
+    !isGroupingFolder(folders.at(-2)) &&
+    toWords(readMarker(stem)?.before ?? '') !== name;
+  return isSeason ? { season: Number(name), before: '' } : null;
+}
+
+/** "5 Seasons" is a series when it holds "Season 1". "Seasons 1-5" is a pack. */
+const holdsAnotherSeason = (name, reading, below) =>
+  Number.isInteger(below?.season) &&
+  below.season > 0 &&
+  below.season !== reading.season &&
+  !SEVERAL_SEASONS.test(name) &&
+  !hasReleaseTag(name);
+
 /**
  * Splits an episode's folders where seasons, discs and releases begin:
  * `{ outer, inner, season, byFolder, byPack }`. The last two are the series as
  * the last outer folder and as a season pack name it.
  */
-export function readSeriesFolders(folders) {
+export function readSeriesFolders(folders, stem = '') {
   const readings = folders.map(readInnerFolder);
+  if (folders.length > 0) {
+    readings[folders.length - 1] ??= readNumberedSeason(folders, stem);
+  }
   const firstInner = readings.findIndex(
     (reading, index) =>
-      reading && (index > 0 || reading.season !== null || folders.length === 1),
+      reading &&
+      (index > 0 || reading.season !== null || folders.length === 1) &&
+      (reading.season === null ||
+        !holdsAnotherSeason(folders[index], reading, readings[index + 1])),
   );
   const depth = firstInner < 0 ? folders.length : firstInner;
   const inner = readings.slice(depth).filter(Boolean);

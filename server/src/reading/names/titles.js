@@ -51,6 +51,7 @@ function toTitle(head, wholeName) {
   const isSlug =
     !/[\s_.]/.test(wholeName) &&
     /[a-z]{3}/.test(words) &&
+    (head !== wholeName || !/[A-Z]/.test(head)) &&
     /^[^ ]+-[^ ]+-[^ ]+$|^[a-z]{3,}-[a-z]{4,}$/.test(words);
   return (isSlug ? words.replaceAll('-', ' ') : words).replace(
     /^(.+), (The|An?)$/,
@@ -70,7 +71,8 @@ const yearsIn = (name, pattern) =>
 function splitAtBareYear(name) {
   const isRelease = hasReleaseTag(name);
   const candidates = yearsIn(name, BARE_YEAR).filter(
-    ({ head }) => isRelease || !LEADS_INTO_YEAR.test(head),
+    ({ head }, index, all) =>
+      !LEADS_INTO_YEAR.test(head) || (isRelease && index === all.length - 1),
   );
   const endsTitle = ({ rest }) =>
     /^\s*(?:$|[[({]|[-–] (?!\d{4}\b))/.test(rest) ||
