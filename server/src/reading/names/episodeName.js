@@ -107,7 +107,7 @@ function identityOf(numbers, ownTitle, layout) {
 }
 
 function readEpisode({ folders, extension }, stem, context) {
-  const layout = readSeriesFolders(folders);
+  const layout = readSeriesFolders(folders, stem);
   const unnumbered = {
     before: folders.length > 0 ? '' : stem,
     episode: null,
