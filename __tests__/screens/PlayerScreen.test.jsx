@@ -230,6 +230,20 @@ test('Cast starts only when asked, and then takes the picture', async () => {
   expect(platform.video.props).toBeNull();
 });
 
+test('the next episode rolls in with no controls and no dots', async () => {
+  const next = server.state.items.find(item => item.title === 'Low Tide');
+  server.route(`GET /items/${episode.id}`, () => ({ ...episode, next }));
+  await watch();
+  await pass(4000);
+  await reach(1493);
+  expect(screen.getByText('Up next in 7 s')).toBeOnTheScreen();
+  await act(() => platform.video.props.onEnd());
+  await pass(1000);
+  expect(platform.video.props.source.title).toBe('Low Tide');
+  expect(screen.queryByRole('progressbar')).toBeNull();
+  expect(button('Close')).toBeNull();
+});
+
 test('the player closes when nothing follows', async () => {
   episode = server.state.items.find(item => item.title === 'The Keeper');
   await watch();

@@ -5,7 +5,11 @@ import {
   textSubtitleIdOf,
   textSubtitlesOf,
 } from '../../playback/video/createTracks';
-import { isOnTelevision, isRunning } from '../../playback/video/playerState';
+import {
+  isOnTelevision,
+  isRunning,
+  isSoundOnly,
+} from '../../playback/video/playerState';
 import { Still } from './Still';
 
 /** Where the app's own subtitles can't be seen, the system draws them. */
@@ -48,8 +52,12 @@ export function Picture({ player }) {
           {...player.events}
         />
       )}
-      {(!now.hasStarted || isElsewhere) && (
-        <Still url={now.stillUrl} isDimmed={isElsewhere} />
+      {(!now.hasStarted || isElsewhere || isSoundOnly(now)) && (
+        <Still
+          url={now.stillUrl}
+          isDimmed={isElsewhere}
+          isUncropped={isSoundOnly(now)}
+        />
       )}
     </>
   );

@@ -22,10 +22,10 @@ function Layer({ url, width, fit }) {
  * The picture that was tapped, filling the player. It is drawn at each size that
  * a row, a tile or Detail may have fetched, so one of them shows with no wait.
  */
-export function Still({ url, isDimmed }) {
+export function Still({ url, isDimmed, isUncropped }) {
   const { width, height } = useWindowDimensions();
   const widths = [ROW_STILL_WIDTH, TILE_STILL_WIDTH, Math.min(width, height)];
-  const fit = width > height ? 'cover' : 'contain';
+  const fit = width > height && !isUncropped ? 'cover' : 'contain';
   return (
     <View testID="still" style={[StyleSheet.absoluteFill, styles.backing]}>
       {Boolean(url) &&

@@ -24,7 +24,13 @@ function useHasLasted(durationMs) {
 
 function Wait({ player, isRaised }) {
   const { server, link } = useSession();
-  const isNoticeable = useHasLasted(DOTS_AFTER_MS);
+  const isRollingIn = useStore(
+    player.state,
+    now => now.isPrepared && !now.hasStarted,
+  );
+  const isNoticeable = useHasLasted(
+    isRollingIn ? REASON_AFTER_MS : DOTS_AFTER_MS,
+  );
   const isLong = useHasLasted(REASON_AFTER_MS);
   const reason = useStore(player.state, now =>
     isLong ? reasonForWait(now, { serverName: server?.name, link }) : null,

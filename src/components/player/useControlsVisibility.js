@@ -16,7 +16,7 @@ export function useControlsVisibility({ state, playhead }) {
   const hasScreenReader = useStore(useServices().platform.screenReader);
   const isPinned = useStore(state, isOnTelevision) || hasScreenReader;
   const isResting = useStore(state, isAtRest);
-  const hasStarted = useStore(state, now => now.hasStarted);
+  const hasStarted = useStore(state, now => now.hasStarted || now.isPrepared);
   const isScrubbing = useStore(playhead, ({ scrubSec }) => scrubSec !== null);
   const hasSheet = useStore(sheetStore, sheets => sheets.length > 0);
   const [isWanted, setIsWanted] = useState(true);

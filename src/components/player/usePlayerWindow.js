@@ -3,13 +3,17 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from '../../hooks/useStore';
 import { closeAllSheets } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
+import { isSoundOnly } from '../../playback/video/playerState';
 
 /** Null while the video's shape is unknown, so that the phone turns only once. */
 function orientationOf({ stream, isCasting }) {
   if (isCasting) {
     return 'default';
   }
-  return stream && (stream.height > stream.width ? 'portrait_up' : 'landscape');
+  if (!stream || isSoundOnly({ stream })) {
+    return null;
+  }
+  return stream.height > stream.width ? 'portrait_up' : 'landscape';
 }
 
 /** Turns the screen to suit the video, shows the player's notices and tidies its sheets. */

@@ -41,9 +41,10 @@ export function createPlayer(services) {
     /**
      * `findProgramme({ signal })` resolves to `{ item, source, startSec }`; see
      * serverSource.js for what a source is. The still shows until the first frame.
+     * One that `isPrepared` rolls in without raising the controls or the dots.
      */
-    load(findProgramme, { stillUrl = null } = {}) {
-      streams.setProgramme(findProgramme, stillUrl);
+    load(findProgramme, { stillUrl, isPrepared } = {}) {
+      streams.setProgramme(findProgramme, { stillUrl, isPrepared });
       return recovery.retry();
     },
 

@@ -17,10 +17,10 @@ export function createStreams({ services, state, playhead }) {
     }
   }
 
-  function setProgramme(find, stillUrl) {
+  function setProgramme(find, { stillUrl = null, isPrepared = false }) {
     close();
     findProgramme = find;
-    state.update({ ...NO_PROGRAMME, stillUrl });
+    state.update({ ...NO_PROGRAMME, stillUrl, isPrepared });
   }
 
   function begin({ item, source, startSec }) {

@@ -18,6 +18,7 @@ export const NO_PROGRAMME = {
   stream: null,
   stillUrl: null,
   problem: null,
+  isPrepared: false,
   hasStarted: false,
   isPaused: false,
   isBuffering: false,
@@ -32,6 +33,9 @@ export const NO_PROGRAMME = {
 export const isLoaded = ({ phase }) => ['loading', 'playing'].includes(phase);
 
 export const isRunning = state => isLoaded(state) && !state.isPaused;
+
+/** Music on a channel: the server gives no size for sound. */
+export const isSoundOnly = ({ stream }) => stream?.width === null;
 
 export const isOnTelevision = state => state.isCasting || state.isAirPlay;
 

@@ -40,7 +40,11 @@ export function watchItem(services, wanted) {
 
   reportProgress(services, player);
   const upNext = createUpNext(services, player, next =>
-    play({ itemId: next.id, stillUrl: pictureUrlOf(next, 'still') }),
+    play({
+      itemId: next.id,
+      stillUrl: pictureUrlOf(next, 'still'),
+      isPrepared: true,
+    }),
   );
   play(wanted);
 
