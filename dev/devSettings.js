@@ -1,0 +1,34 @@
+import net from 'node:net';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { readSettings } from '../server/src/core/config';
+import { listen } from '../server/src/core/setupError';
+import { databaseUrlFor } from './databases';
+import { DEV_DIR } from './sampleHousehold';
+
+async function freePort(host, port, setting) {
+  const probe = net.createServer();
+  const free = await listen(probe, { host, port: Number(port), setting });
+  await promisify(probe.close).call(probe);
+  return free;
+}
+
+/** The server's settings with dev's defaults, and four ports known to be free. */
+export async function readDevSettings(env) {
+  const settings = readSettings({
+    ...env,
+    DATABASE_URL: env.DATABASE_URL || databaseUrlFor('porchlight_dev'),
+    PORCHLIGHT_HOST: env.PORCHLIGHT_HOST || '127.0.0.1',
+    PORCHLIGHT_DATA_DIR: env.PORCHLIGHT_DATA_DIR || path.join(DEV_DIR, 'data'),
+  });
+  const portOf = (setting, usual) =>
+    freePort(settings.host, env[setting] || usual, setting);
+  return {
+    ...settings,
+    logLevel: 'warn',
+    port: await portOf('PORCHLIGHT_PORT', settings.port),
+    consolePort: await portOf('PORCHLIGHT_CONSOLE_PORT', settings.consolePort),
+    previewPort: await portOf('PORCHLIGHT_PREVIEW_PORT', 7342),
+    metroPort: await portOf('RCT_METRO_PORT', 8081),
+  };
+}

@@ -1,0 +1,56 @@
+import path from 'node:path';
+import { globSync } from 'tinyglobby';
+import { IdentityService } from '../server/src/identity/identity.service';
+import { ProfilesService } from '../server/src/profiles/profiles.service';
+import { Scanner } from '../server/src/scanner/scanner';
+import { SourcesService } from '../server/src/sources/sources.service';
+import { waitFor } from '../server/test/support/waitFor';
+
+/** Where `npm run dev` keeps what it makes. */
+export const DEV_DIR = path.join(__dirname, '..', '.dev');
+export const SAMPLE_LIBRARY_DIR = path.join(DEV_DIR, 'library');
+
+export const TEST_LOGINS = [
+  { name: 'Robin', avatar: 'lamp', pin: '1234' },
+  { name: 'Sam', avatar: 'guitar' },
+  { name: 'Pip', avatar: 'rocket', ageLimit: 7 },
+];
+
+const AS_OWNER = { profile: { isOwner: true } };
+
+async function scanSampleFolders(app, sampleSources) {
+  for (const source of sampleSources) {
+    await app.get(SourcesService).add(source);
+  }
+  await waitFor(async () => {
+    const { state } = await app.get(Scanner).status();
+    return state !== 'indexing';
+  });
+}
+
+/** Each file in household/ adds what the family has made of one feature. */
+async function furnish(app) {
+  const profiles = await app.get(ProfilesService).list();
+  const viewerOf = name => ({
+    hiddenSourceIds: [],
+    profile: profiles.find(profile => profile.name === name),
+  });
+  const parts = globSync('household/*.js', { cwd: __dirname, absolute: true });
+  for (const part of parts.sort()) {
+    await require(part).default({ app, viewerOf });
+  }
+}
+
+/** Gives a server with no profiles yet the test logins and their things. */
+export async function moveSampleHouseholdIn(app, sampleSources) {
+  const profiles = app.get(ProfilesService);
+  if ((await profiles.list()).length > 0) {
+    return;
+  }
+  await app.get(IdentityService).change({ name: 'Den PC' });
+  for (const login of TEST_LOGINS) {
+    await profiles.create(AS_OWNER, login);
+  }
+  await scanSampleFolders(app, sampleSources);
+  await furnish(app);
+}

@@ -1,0 +1,77 @@
+// `npm run dev`: the real server with a sample library, Metro, and the preview.
+import { exitWith } from '../server/src/core/setupError';
+import { stopOnSignals } from '../server/src/core/stopOnSignals';
+import { httpUrl, reachableHosts } from '../server/src/discovery/homeNetwork';
+import { requireFfmpeg } from '../server/src/ffmpeg/ffmpeg';
+import { PairingService } from '../server/src/pairing/pairing.service';
+import { startServer } from '../server/src/startServer';
+import { ensureDatabase } from './databases';
+import { readDevSettings } from './devSettings';
+import { startPreview } from './preview/startPreview';
+import {
+  moveSampleHouseholdIn,
+  SAMPLE_LIBRARY_DIR,
+  TEST_LOGINS,
+} from './sampleHousehold';
+import { makeSampleLibrary } from './samples/makeSampleLibrary';
+import { startMetro } from './startMetro';
+
+async function startDevServer(settings, sampleSources) {
+  const hosts = [...reachableHosts(settings.host), '127.0.0.1', 'localhost'];
+  const server = await startServer({
+    ...settings,
+    trustedOrigins: hosts.map(host => httpUrl(host, settings.previewPort)),
+  });
+  await moveSampleHouseholdIn(server.app, sampleSources);
+
+  // Every fresh browser is a new phone, and each should get in with one tap.
+  const pairing = server.app.get(PairingService);
+  server.app
+    .getHttpServer()
+    .prependListener('request', () => pairing.allowOneTap());
+  return server;
+}
+
+function describeLogin({ name, pin, ageLimit }) {
+  if (pin) {
+    return `${name} (the owner, PIN ${pin})`;
+  }
+  return ageLimit ? `${name} (a child of ${ageLimit})` : name;
+}
+
+async function main() {
+  const settings = await readDevSettings(process.env);
+  await requireFfmpeg();
+  await ensureDatabase(settings.databaseUrl);
+
+  console.log(
+    'Making the sample library, which takes about a minute the first time…',
+  );
+  const sampleSources = await makeSampleLibrary(SAMPLE_LIBRARY_DIR);
+
+  const { host, previewPort, metroPort } = settings;
+  const server = await startDevServer(settings, sampleSources);
+  const preview = await startPreview({
+    host,
+    port: previewPort,
+    serverUrl: server.url,
+  });
+  const metro = startMetro({ host, port: metroPort });
+  stopOnSignals(() =>
+    Promise.all([metro.close(), preview.close(), server.stop()]),
+  );
+
+  const [shownHost] = reachableHosts(host);
+  console.log(`
+  App preview  ${httpUrl(shownHost, previewPort)}
+  Console      ${server.consoleUrl}
+  Server       ${server.url}
+  Metro        ${httpUrl(shownHost, metroPort)}
+
+  Test logins  ${TEST_LOGINS.map(describeLogin).join(', ')}
+
+  Ctrl-C ends all of it.
+`);
+}
+
+main().catch(exitWith);
