@@ -76,7 +76,7 @@ export function decide(version, request, { hasIndex = true } = {}) {
   return {
     plan: { ...chosen, audioNo, ...(burnSubtitleId && { burnSubtitleId }) },
     originalBlockedBy: original.reason,
-    needsIndex: ladder.some(plan => plan.method === 'copy'),
+    needsIndex: [chosen, ladder[0]].some(plan => plan.method === 'copy'),
     rungs: ladder.map(plan => {
       const { bitrate, height } = whatIsSent(version, plan);
       return { quality: plan.quality, bitrate, height };

@@ -52,7 +52,7 @@ export function codecNames({ video, audio }, plan) {
   const track = audio[plan.audioNo];
   const videoName =
     plan.method === 'copy'
-      ? VIDEO_NAMES[video.codec](video, plan)
+      ? VIDEO_NAMES[video.codec](video)
       : video && CONVERTED_VIDEO;
   const audioName =
     track && AUDIO_NAMES[plan.copiesAudio ? track.codec : 'aac'];

@@ -49,8 +49,8 @@ export class SegmentMaker {
   async *segments(stream, firstIndex, signal) {
     const { file, lastIndex } = stream.timeline.partOf(firstIndex);
     const location = await this.locations.of(file.sourceId);
-    // Hardware can refuse a size, or one session too many. Software carries on.
-    const encoders = new Set([this.encoderChoice.current, SOFTWARE_ENCODER]);
+    // Hardware can refuse a size or one session too many, and any run can crash.
+    const encoders = [this.encoderChoice.current, SOFTWARE_ENCODER];
     let next = firstIndex;
     for (const encoder of encoders) {
       const attempt = { stream, location, encoder, firstIndex: next, signal };

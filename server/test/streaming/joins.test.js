@@ -30,6 +30,9 @@ const FILES = {
   'Hushed.mkv': clapper(`${h264(50)} -c:a aac`, { videoSec: 10, audioSec: 5 }),
   'Frozen.mkv': clapper(`${h264(50)} -c:a aac`, { videoSec: 5, audioSec: 10 }),
   'Tube.webm': clapper('-c:v libvpx-vp9 -deadline realtime -g 40 -c:a libopus'),
+  'Overture.mkv': clapper(
+    `-vf trim=start=2 -fps_mode passthrough ${h264(40)} -c:a aac`,
+  ),
   'Belated.mkv': clapper(`${h264(50)} -af atrim=start=2.5 -c:a flac`),
 };
 
@@ -38,6 +41,7 @@ const CASES = [
   ['Phone', 'transcode', 'an MP4 at 29.97 frames a second'],
   ['Sparse', 'transcode', 'a file with one keyframe'],
   ['Efficient', 'transcode', 'HEVC with open GOPs'],
+  ['Open', 'transcode', 'H.264 with open GOPs'],
   ['Old', 'transcode', 'an old AVI'],
   ['Broadcast', 'transcode', 'MPEG-TS that starts at 5,000 s'],
   ['Disc', 'transcode', 'an MPEG-2 program stream'],
@@ -46,10 +50,10 @@ const CASES = [
   ['Variable', 'transcode', 'a variable rate with a long still'],
   ['Hushed', 'transcode', 'sound that ends early'],
   ['Frozen', 'transcode', 'a picture that ends early'],
+  ['Overture', 'transcode', 'a picture that begins late'],
   ['Belated', 'transcode', 'sound that begins late'],
   ['Film', 'copy', 'H.264 and Dolby Digital from Matroska'],
   ['Phone', 'copy', 'H.264 and AAC from MP4'],
-  ['Open', 'copy', 'H.264 with open GOPs and converted sound'],
   ['Shifted', 'copy', 'Matroska that starts at 20 s'],
   ['Efficient', 'copy', 'HEVC and Dolby Digital'],
   ['Lossless', 'copy', 'HEVC with converted sound'],

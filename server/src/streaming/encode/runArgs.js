@@ -21,13 +21,6 @@ const MUXER_ARGS = {
   fmp4: '-f mp4 -use_editlist 0 -video_track_timescale 90000 -movflags frag_keyframe+delay_moov+default_base_moof+frag_discont+skip_trailer',
 };
 
-// The keyframes of an open GOP come without the parameters that a player needs
-// in order to start there.
-const REPEAT_H264_PARAMETERS = [
-  '-bsf:v',
-  'h264_mp4toannexb,filter_units=remove_types=9,dump_extra=freq=keyframe',
-];
-
 const seconds = value => value.toFixed(6);
 
 /** Where in its file a run must start reading, to be settled by `fromSec`. */
@@ -72,18 +65,22 @@ const needsNoSurvey = ({ plan, file, subtitle }) =>
   ['mkv', 'mp4'].includes(file.probe.container) &&
   ['h264', 'hevc'].includes(file.probe.video?.codec);
 
-// The filters do the trimming, since they may need a frame from long before.
-const seekArgs = ({ file, seekSec }) => [
-  ...['-noaccurate_seek', '-seek_timestamp', '1'],
-  ...['-ss', seconds(file.probe.startSec + seekSec)],
-];
+function seekArgs({ file: { probe }, seekSec }) {
+  // A seek to before the first picture would skip the sound up to it.
+  const earliestSec = probe.video ? delayOf(probe.video, probe) : 0;
+  const timestamp = seconds(probe.startSec + seekSec);
+  // The filters do the trimming, since they may need a frame from long before.
+  return seekSec > earliestSec
+    ? ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', timestamp]
+    : [];
+}
 
 function inputsOf(run) {
-  const { file, input, seekSec, subtitle } = run;
+  const { file, input, subtitle } = run;
   const { zeroSec } = clockOf(run);
   const media = [
     ...(needsNoSurvey(run) ? ['-nofind_stream_info'] : []),
-    ...(seekSec > 0 ? seekArgs(run) : []),
+    ...seekArgs(run),
     ...['-itsoffset', seconds(-file.probe.startSec - zeroSec)],
     ...inputArgs(input),
   ];
@@ -117,13 +114,10 @@ function convertedVideo(run) {
 }
 
 function videoOf(run) {
-  const { method, segmentFormat, keepsDolbyVision } = run.plan;
+  const { method, keepsDolbyVision } = run.plan;
   const { video } = run.file.probe;
   if (method === 'copy') {
-    return [
-      ...copyVideoArgs({ video, keepsDolbyVision }),
-      ...(segmentFormat === 'ts' ? REPEAT_H264_PARAMETERS : []),
-    ];
+    return copyVideoArgs({ video, keepsDolbyVision });
   }
   return video ? convertedVideo(run) : [];
 }

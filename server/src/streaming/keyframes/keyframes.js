@@ -3,7 +3,7 @@ import { Dependencies, HttpException, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { Locations } from '../../locations/locations';
 import { matroskaKeyframes } from './matroskaKeyframes';
-import { mp4Keyframes } from './mp4Keyframes';
+import { mp4Keyframes, standsAlone } from './videoPackets';
 
 const READERS = {
   mkv: matroskaKeyframes,
@@ -11,6 +11,7 @@ const READERS = {
   mp4: mp4Keyframes,
 };
 const REMEMBERED_FILES = 200;
+const DISTRUST_MS = 10 * 60_000;
 const MAX_INDEX_BYTES = 64 * 1024 * 1024;
 const LONGEST_GAP_SEC = 30;
 // A file trimmed without encoding starts on a keyframe from before its start.
@@ -39,6 +40,18 @@ function indexReader(location, path) {
   };
 }
 
+async function readCuts(bytes, { container, video, startSec }) {
+  const timestamps = (await READERS[container]?.(bytes)) ?? [];
+  const sample = timestamps[Math.floor(timestamps.length / 2)];
+  const hasOpenGops =
+    video.codec === 'h264' &&
+    timestamps.length > 1 &&
+    !(await standsAlone(bytes, sample));
+  return hasOpenGops
+    ? []
+    : timestamps.map(time => time - startSec).sort((a, b) => a - b);
+}
+
 /** Where a file's video can be cut without encoding it. */
 @Injectable()
 @Dependencies(Locations)
@@ -59,18 +72,15 @@ export class Keyframes {
     return coversFile(times, file.durationSec) ? times : null;
   }
 
-  /** Copying by this file's index has failed, so from now on it has none. */
+  /** Copying by this file's index has failed, so for a while it has none. */
   distrust(file) {
-    this.#known.set(keyOf(file), []);
+    this.#known.set(keyOf(file), [], { ttl: DISTRUST_MS });
   }
 
   async #readIndex({ sourceId, path, size, probe }) {
     const read = indexReader(await this.locations.of(sourceId), path);
     try {
-      const timestamps = (await READERS[probe.container]?.(read, size)) ?? [];
-      return timestamps
-        .map(time => time - probe.startSec)
-        .sort((a, b) => a - b);
+      return await readCuts({ read, size }, probe);
     } catch (error) {
       if (error instanceof HttpException) {
         throw error;

@@ -94,7 +94,7 @@ async function findElements(read) {
 }
 
 /** The timestamps of the video's indexed keyframes, by `read(start, end)`. */
-export async function matroskaKeyframes(read) {
+export async function matroskaKeyframes({ read }) {
   const positions = await findElements(read);
   if (!positions.has(ID.cues)) {
     return [];
