@@ -1,4 +1,5 @@
 import { admit } from './fake/access';
+import { channelRoutes } from './fake/channels';
 import { editRoutes } from './fake/edits';
 import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
@@ -25,6 +26,7 @@ const RESOURCES = [
   searchRoutes,
   playbackRoutes,
   sourceRoutes,
+  channelRoutes,
 ];
 
 const toPattern = name => new RegExp(`^${name.replace(/:\w+/g, '([^/]+)')}$`);

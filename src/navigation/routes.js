@@ -1,6 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { lazy } from 'react';
 import PlayerScreen from '../screens/PlayerScreen';
+import WatchChannelScreen from '../screens/WatchChannelScreen';
 
 /**
  * The screens that are pushed over the tabs, each loaded on its first visit.
@@ -29,6 +30,12 @@ export const routes = [
     // Not lazy: React holds a suspended screen back for 300 ms, and Play must
     // be instant.
     component: PlayerScreen,
+  },
+  { name: 'WatchChannel', kind: 'viewer', component: WatchChannelScreen },
+  {
+    name: 'ChannelEditor',
+    kind: 'editor',
+    component: lazy(() => import('../screens/ChannelEditorScreen')),
   },
   {
     name: 'Settings',
