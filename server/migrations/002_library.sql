@@ -78,7 +78,7 @@ create table items (
 
 create index items_by_match_key on items (source_id, kind, match_key);
 create index items_missing on items (source_id) where missing;
-create index albums_by_title on items (title) where kind = 'album';
+create index albums_by_title on items (kind, title) where kind = 'album';
 create index items_by_parent on items (parent_id) where parent_id is not null;
 
 create table versions (
@@ -126,7 +126,6 @@ create table files (
 
 create index files_by_version on files (version_id);
 create index files_by_content on files (partial_hash, missing);
-create index files_missing on files (source_id) where missing;
 create index files_to_enrich on files (source_id, path)
   where pending <> '{}' and not missing;
 create index files_with_problems on files (source_id)

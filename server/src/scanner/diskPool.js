@@ -52,9 +52,12 @@ export class DiskPool {
     this.#userOfBusy.forEach((_, child) => child.stop());
   }
 
-  #admit() {
+  // A process stays with its last user where it can, since it has loaded and
+  // warmed up the parsers for that source's files.
+  #admit(lastUser) {
     while (this.#waiting.length > 0 && this.#userOfBusy.size < this.size) {
-      this.#serve(this.#firstWithNone() ?? this.#waiting[0]);
+      const again = this.#waiting.find(({ user }) => user === lastUser);
+      this.#serve(this.#firstWithNone() ?? again ?? this.#waiting[0]);
     }
     if (this.#firstWithNone()) {
       this.#overflowTimer ??= setTimeout(this.#overflow, LONGEST_WAIT_MS);
@@ -86,10 +89,11 @@ export class DiskPool {
   }
 
   #takeBack(child) {
+    const user = this.#userOfBusy.get(child);
     this.#userOfBusy.delete(child);
     const timer = setTimeout(() => this.#retire(child), IDLE_MS).unref();
     this.#timerOfIdle.set(child, timer);
-    this.#admit();
+    this.#admit(user);
   }
 
   #retire(child) {

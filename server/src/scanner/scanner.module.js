@@ -5,7 +5,6 @@ import { ChangesRepository } from './changes.repository';
 import { DiskPool } from './diskPool';
 import { IndexRepository } from './indexing/index.repository';
 import { Indexer } from './indexing/indexer';
-import { KnownRepository } from './indexing/known.repository';
 import { ScanController } from './scan.controller';
 import { Scanner } from './scanner';
 import { ScanStateRepository } from './scanState.repository';
@@ -22,7 +21,6 @@ import { Watcher } from './watching/watcher';
     DiskPool,
     Indexer,
     IndexRepository,
-    KnownRepository,
     Scanner,
     ScanStateRepository,
     SourceScanner,

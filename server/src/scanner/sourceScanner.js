@@ -85,7 +85,7 @@ export class SourceScanner {
       return [];
     }
 
-    const isLarge = toRead >= LARGE_SCAN_FILES;
+    const isLarge = toRead + gone >= LARGE_SCAN_FILES;
     progress.filesToRead += toRead;
     progress.filesGone += gone;
     await this.state.setNeedsTidying(source.id, true);

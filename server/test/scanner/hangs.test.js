@@ -29,6 +29,16 @@ describe('a share that hangs for good', () => {
     assert.match(problem, /does not answer/);
     assert.deepEqual(await home.titles('movie'), ['Harbour']);
   });
+
+  it('is marked offline though its folders can still be listed', async () => {
+    const shelf = await shelfWith(...clipNames(3));
+    disk.set({ [shelf.root]: 'hangOnFiles' });
+
+    const source = await home.add('homevideos', shelf);
+
+    const { state, problemCount } = await home.source(source);
+    assert.deepEqual([state, problemCount], ['offline', 0]);
+  });
 });
 
 describe('a share that hangs in the middle of a scan', () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
+import { makeMedia } from '../support/media';
 import { shareHousehold, shelfWith } from './support/shelf';
 
 const HARBOUR = 'Harbour (2001).mp4';
@@ -139,6 +140,23 @@ describe('a file that moves or changes', () => {
     await home.rescan();
 
     assert.equal(Math.round((await home.open(movie)).durationSec), 4);
+  });
+
+  it('forgets the tracks of the content that it had before', async () => {
+    const shelf = await scanned('movies', HARBOUR);
+    const { id } = await home.find('movie', 'Harbour');
+    const play = () => home.owner.post(`/playback/${id}`, {});
+    assert.equal((await play()).body.audioTracks.length, 1);
+
+    await makeMedia(
+      shelf.pathOf('../dubbed.mp4'),
+      ['-i', shelf.pathOf(HARBOUR)],
+      '-map 0 -map 0:a -c copy',
+    );
+    await shelf.move('../dubbed.mp4', HARBOUR);
+    await home.rescan();
+
+    assert.equal((await play()).body.audioTracks.length, 2);
   });
 
   it('keeps a series and its episodes when their names change', async () => {

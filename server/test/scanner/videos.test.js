@@ -74,6 +74,31 @@ describe('movies and series', () => {
     assert.equal((await home.find('series', 'Tides')).description, null);
   });
 
+  it('finds a series a new picture when the episode that gave one goes', async () => {
+    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    await home.add('tv', shelf);
+    const before = await home.find('series', 'Tides');
+
+    await shelf.remove('Tides/S01E01.mp4');
+    await home.rescan();
+
+    const { artworkUrl } = await home.open(before);
+    assert.notEqual(artworkUrl, before.artworkUrl);
+    await home.owner.get(artworkUrl).expect(200);
+  });
+
+  it("keeps the owner's title when a file is renamed", async () => {
+    const shelf = await shelfWith('rip01.mp4');
+    await home.add('movies', shelf);
+    const [{ id }] = await home.list('movie');
+    await home.owner.patch(`/items/${id}`, { title: 'Harbour' }).expect(204);
+
+    await shelf.move('rip01.mp4', 'Unsorted/other.mp4');
+    await home.rescan();
+
+    assert.deepEqual(await home.titles('movie'), ['Harbour']);
+  });
+
   it('gives a new episode the genres that the owner gave its series', async () => {
     const shelf = await shelfWith('Tides/S01E01.mp4');
     await home.add('tv', shelf);

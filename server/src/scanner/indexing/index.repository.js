@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { byIndex } from '../byIndex.sql';
 import {
   itemColumns,
   itemColumnsOf,
@@ -8,6 +9,7 @@ import {
   itemRecordValues,
   uncorrected,
 } from './itemColumns.sql';
+import { KnownRows } from './known.repository';
 import { storableJson } from './storableJson';
 
 const recordsOf = rows => sql`json_to_recordset(${storableJson(rows)})`;
@@ -127,15 +129,15 @@ class BatchWriter {
 @Dependencies(Database)
 export class IndexRepository {
   constructor(db) {
-    this.db = db;
+    this.db = byIndex(db);
   }
 
-  /** Runs `work(writer)` in one transaction. */
+  /** Runs `work(known, writer)` in one transaction. */
   writeBatch(sourceId, work) {
     return this.db.transaction(async db => {
       // A batch that a power cut loses is read again, so none waits for the disk.
       await db.run(sql`set local synchronous_commit = off`);
-      await work(new BatchWriter(db, sourceId));
+      await work(new KnownRows(db), new BatchWriter(db, sourceId));
     });
   }
 }

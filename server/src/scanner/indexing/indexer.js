@@ -3,7 +3,6 @@ import { Enrichment } from '../../enrich/enrichment';
 import { keyOf } from './chooseItems';
 import { findEarlierFiles } from './findEarlierFiles';
 import { IndexRepository } from './index.repository';
-import { KnownRepository } from './known.repository';
 import { isFilled } from './mergeDetails';
 import { planItems } from './planItems';
 import { planVersions } from './planVersions';
@@ -41,10 +40,9 @@ async function repeatSeriesDetails(writer, rows) {
 
 /** Turns a batch of readings into rows. */
 @Injectable()
-@Dependencies(KnownRepository, IndexRepository, Enrichment)
+@Dependencies(IndexRepository, Enrichment)
 export class Indexer {
-  constructor(known, repository, enrichment) {
-    this.known = known;
+  constructor(repository, enrichment) {
     this.repository = repository;
     this.enrichment = enrichment;
   }
@@ -52,8 +50,8 @@ export class Indexer {
   async index(sourceId, readings, foundAt) {
     const readable = readings.filter(reading => !reading.problem);
     const problems = readings.filter(reading => reading.problem);
-    const plan = await this.#plan(sourceId, readable);
-    await this.repository.writeBatch(sourceId, async writer => {
+    await this.repository.writeBatch(sourceId, async (known, writer) => {
+      const plan = await this.#plan(known, sourceId, readable);
       await this.#writeItems(writer, plan, foundAt);
       await this.#writeFiles(writer, plan);
       await ifAny(problems.map(problemRow), rows => writer.saveProblems(rows));
@@ -61,17 +59,17 @@ export class Indexer {
     });
   }
 
-  async #plan(sourceId, readable) {
+  async #plan(known, sourceId, readable) {
     const paths = pathsOf(readable);
     const hashes = [...new Set(readable.map(each => each.partialHash))];
-    const knownFiles = await this.known.files(sourceId, paths, hashes);
+    const knownFiles = await known.files(sourceId, paths, hashes);
     const earlierOf = findEarlierFiles(readable, knownFiles);
     const readings = readable.map(reading => ({
       ...reading,
       earlier: earlierOf.get(reading),
     }));
 
-    const knownItems = await this.known.items(
+    const knownItems = await known.items(
       sourceId,
       keysIn(readings),
       [...earlierOf.values()].map(file => file.itemId),
@@ -82,7 +80,7 @@ export class Indexer {
       .filter(({ item }) => !item.isNew)
       .map(({ item }) => item.id);
     const otherFiles =
-      knownIds.length > 0 ? await this.known.otherFiles(knownIds, paths) : [];
+      knownIds.length > 0 ? await known.otherFiles(knownIds, paths) : [];
     return { ...items, versions: planVersions(items.placed, otherFiles) };
   }
 

@@ -1,13 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../../core/database';
 import { itemColumnsOf, uncorrected } from './itemColumns.sql';
 import { storableJson } from './storableJson';
 
 const MOST_LOST_COPIES = 1000;
-
-// A first scan fills these tables faster than their statistics follow. A lateral
-// subquery with a limit or an offset is an index lookup whatever they say.
 
 const hasSettledFile = itemId => sql`exists (
   select from versions v, lateral (
@@ -20,9 +15,7 @@ const hasSettledFile = itemId => sql`exists (
   where v.item_id = ${itemId} offset 0)`;
 
 /** What the library already holds that bears on a batch of readings. */
-@Injectable()
-@Dependencies(Database)
-export class KnownRepository {
+export class KnownRows {
   constructor(db) {
     this.db = db;
   }

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { byIndex } from '../byIndex.sql';
 import {
   itemColumns,
   itemColumnsOf,
@@ -52,7 +53,7 @@ const withItsPlaceOnTheAlbum = sql`
 @Dependencies(Database)
 export class SuccessionRepository {
   constructor(db) {
-    this.db = db;
+    this.db = byIndex(db);
   }
 
   reuniteCopies(sourceType, since) {

@@ -1,12 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { byIndex } from '../byIndex.sql';
 import { uncorrected } from '../indexing/itemColumns.sql';
 
 const VARIOUS_ARTISTS = 'Various Artists';
 
-// `offset 0` keeps a subquery an index lookup for each row. Right after a scan,
-// stale statistics would otherwise pick joins that take minutes.
 const presentFilesOf = itemId => sql`
   select f.id from versions v, lateral (
     select id from files where version_id = v.id and not missing offset 0
@@ -17,7 +16,7 @@ const presentFilesOf = itemId => sql`
 @Dependencies(Database)
 export class TidyRepository {
   constructor(db) {
-    this.db = db;
+    this.db = byIndex(db);
   }
 
   linkExtras(sourceId) {
