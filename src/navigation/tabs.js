@@ -1,6 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
+import Tv from 'lucide-react-native/icons/tv';
 import { lazy } from 'react';
 
 /** The tabs of the dock, in order. Each loads on its first visit. */
@@ -14,6 +15,11 @@ export const tabs = [
     name: 'Library',
     icon: LibraryBig,
     component: lazy(() => import('../screens/LibraryScreen')),
+  },
+  {
+    name: 'Channels',
+    icon: Tv,
+    component: lazy(() => import('../screens/ChannelsScreen')),
   },
   {
     name: 'Search',

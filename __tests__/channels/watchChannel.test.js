@@ -1,0 +1,149 @@
+import { addChannel, slotsPlaying } from '../../dev/fake/channels';
+import { watchChannel } from '../../src/channels/watchChannel';
+import { createWatchingPhone, settle } from '../../test/app/watch';
+
+const EPISODE_SEC = 1500;
+let phone;
+let episodes;
+
+function airing(name, titles, startedSecAgo) {
+  const startMs = Date.now() - startedSecAgo * 1000;
+  const slots = slotsPlaying(titles.map(phone.itemNamed), startMs);
+  return addChannel(phone.server.state, { name }, slots);
+}
+
+/** "Title at seconds" for each request that reached a playback route. */
+const asked = (route = 'POST /playback/:id') =>
+  phone.server.requestsTo(route).map(({ line, body }) => {
+    const item = phone.server.state.items.find(({ id }) => line.includes(id));
+    return `${item.title} at ${Math.round(body.startSec)}`;
+  });
+const prepared = () => asked('POST /playback/:id/prepare');
+
+async function tuneIn(startedSecAgo, change) {
+  episodes = airing(
+    'Episodes',
+    ['Arrival', 'Low Tide', 'The Keeper'],
+    startedSecAgo,
+  );
+  change?.();
+  const viewing = watchChannel(phone.services, episodes);
+  const { player, tuner } = viewing;
+  const leave = phone.services.video.show(viewing);
+
+  async function playFor(durationSec) {
+    for (let second = 0; second < durationSec; second++) {
+      player.events.onFirstFrame();
+      await settle(1000);
+      const { phase } = player.state.get();
+      if (phase === 'playing') {
+        player.events.onProgress({
+          positionSec: player.playhead.get().positionSec + 1,
+        });
+      }
+      await settle();
+    }
+  }
+
+  await settle();
+  return { player, tuner, playFor, leave };
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phone = await createWatchingPhone();
+});
+
+test("a channel is joined by the server's clock, not the phone's", async () => {
+  phone.server.state.clockOffsetMs = 600_000;
+  await tuneIn(120);
+  expect(asked()).toEqual(['Arrival at 720']);
+});
+
+test.each([
+  [5, 'Arrival at 1495'],
+  [4.9, 'Low Tide at 0'],
+])('with %d s left, joining plays %s', async (leftSec, expected) => {
+  await tuneIn(EPISODE_SEC - leftSec);
+  expect(asked()).toEqual([expected]);
+});
+
+test('the next programme is made ready, and starts on time', async () => {
+  const { playFor } = await tuneIn(EPISODE_SEC - 30);
+  await playFor(29);
+  expect(prepared()).toEqual(['Low Tide at 0']);
+  expect(asked()).toHaveLength(1);
+  await playFor(1);
+  expect(asked()).toEqual(['Arrival at 1470', 'Low Tide at 0']);
+});
+
+test('an edit made during a programme decides what follows it', async () => {
+  const { playFor } = await tuneIn(EPISODE_SEC - 30);
+  episodes.slots[1] = {
+    ...episodes.slots[1],
+    item: phone.itemNamed('Winter Post'),
+  };
+  await playFor(30);
+  expect(asked().pop()).toBe('Winter Post at 0');
+});
+
+test('a stand-in that is shorter than its slot repeats', async () => {
+  const { player, playFor } = await tuneIn(390, () => {
+    episodes.slots[0].item = phone.itemNamed('Noon');
+  });
+  await playFor(10);
+  player.events.onEnd();
+  await settle();
+  expect(asked()).toEqual(['Noon at 190', 'Noon at 0']);
+});
+
+test('the channels on either side are made ready, once', async () => {
+  airing('Dramas', ['Harbour Lights'], 100);
+  airing('Comedies', ['The Long Orchard'], 200);
+  const { playFor } = await tuneIn(60);
+  await playFor(20);
+  expect(prepared()).toEqual([
+    'Harbour Lights at 102',
+    'The Long Orchard at 204',
+  ]);
+});
+
+test('channel up joins the next channel live', async () => {
+  airing('Dramas', ['Harbour Lights'], 100);
+  const { tuner } = await tuneIn(60);
+  await Promise.all([tuner.tune(tuner.get().up), settle()]);
+  expect(asked().pop()).toBe('Harbour Lights at 100');
+});
+
+test('after Start over, the programme is not cut off when its slot ends', async () => {
+  const { tuner, playFor } = await tuneIn(EPISODE_SEC - 10);
+  tuner.startOver();
+  await playFor(20);
+  expect(asked()).toEqual(['Arrival at 1490', 'Arrival at 0']);
+  expect(tuner.get().isLive).toBe(false);
+});
+
+test('Back to live catches up after a long pause', async () => {
+  const { player, tuner, playFor } = await tuneIn(EPISODE_SEC - 31);
+  await playFor(1);
+  player.pause();
+  await settle(90_000);
+  await Promise.all([tuner.goLive(), settle()]);
+  expect(asked()).toEqual(['Arrival at 1469', 'Low Tide at 60']);
+});
+
+test('a channel carries on after a programme that cannot play', async () => {
+  phone.server.fail(422, { only: 'POST /playback/:id' });
+  await tuneIn(EPISODE_SEC - 30);
+  phone.server.recover();
+  await settle(30_000);
+  expect(asked()).toEqual(['Arrival at 1470', 'Low Tide at 0']);
+});
+
+test('passing through a channel saves no progress', async () => {
+  const { playFor, leave } = await tuneIn(600);
+  await playFor(40);
+  leave();
+  await settle(20_000);
+  expect(phone.server.requestsTo('PUT /progress')).toEqual([]);
+});

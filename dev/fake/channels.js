@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import {
+  CHANNEL_KINDS,
+  channelFields,
+  NO_MATCHES,
+} from '../../contract/channels';
+import { refuse } from './refuse';
+
+const TABLE_MS = 26 * 60 * 60_000;
+
+/** A table of slots that plays `items` in turn from `fromMs`, for a good day. */
+export function slotsPlaying(items, fromMs) {
+  const slots = [];
+  for (let atMs = fromMs; items.length > 0 && atMs < fromMs + TABLE_MS; ) {
+    const item = items[slots.length % items.length];
+    const { id: itemId, title, seriesTitle, season, episode } = item;
+    const start = new Date(atMs).toISOString();
+    atMs += item.durationSec * 1000;
+    const end = new Date(atMs).toISOString();
+    slots.push({
+      itemId,
+      title,
+      seriesTitle,
+      season,
+      episode,
+      start,
+      end,
+      item,
+    });
+  }
+  return slots;
+}
+
+/** Puts a channel with a table of `slots` on a fake server. */
+export function addChannel(state, fields, slots) {
+  const number = state.channels.length + 1;
+  const channel = {
+    id: randomUUID(),
+    number,
+    ...channelFields.parse(fields),
+    slots,
+  };
+  state.channels.push(channel);
+  return channel;
+}
+
+/** Of the rules, only kinds and genres count here, and nothing is shuffled or grouped. */
+export function channelRoutes({ route, state }) {
+  state.channels = [];
+
+  const find = id =>
+    state.channels.find(channel => channel.id === id) ??
+    refuse(404, 'That channel is not on this server.');
+
+  const matches = ({ kinds = [], genres = [] } = {}) =>
+    state.items.filter(
+      item =>
+        (kinds.length > 0 ? kinds : CHANNEL_KINDS).includes(item.kind) &&
+        (genres.length === 0 || genres.some(one => item.genres.includes(one))),
+    );
+
+  const scheduleFor = ({ rules }, now) =>
+    matches(rules).length > 0
+      ? slotsPlaying(matches(rules), now)
+      : refuse(422, NO_MATCHES);
+
+  const onAir = (channel, from) => ({
+    ...channel,
+    slots: channel.slots
+      .filter(({ end }) => new Date(end) > new Date(from))
+      .slice(0, 3),
+  });
+
+  const pageOf = items => ({ items, total: items.length, nextCursor: null });
+
+  route('GET /channels/:id', ({ params }) => ({
+    ...find(params.id),
+    names: {},
+  }));
+  route('GET /channels', ({ now }) =>
+    pageOf(state.channels.map(channel => onAir(channel, now))),
+  );
+  route('GET /channels/guide', () => pageOf(state.channels));
+
+  route('GET /channels/:id/airing', ({ params, query, now }) => {
+    const { channels } = state;
+    const at = channels.indexOf(find(params.id));
+    const [channel, up = null, down = null] = (
+      channels.length > 1 ? [0, 1, -1] : [0]
+    ).map(step =>
+      onAir(channels.at((at + step) % channels.length), query.from ?? now),
+    );
+    return { now: new Date(now).toISOString(), channel, up, down };
+  });
+
+  route('GET /channels/suggestions', 'owner', () => {
+    const rules = { kinds: ['movie'] };
+    const itemCount = matches(rules).length;
+    return [{ name: 'Movie night', rules, order: 'shuffle', itemCount }];
+  });
+
+  route('GET /channels/choices', 'owner', () => {
+    const genres = [...new Set(state.items.flatMap(item => item.genres))];
+    return {
+      choices: genres.map(value => ({ value, label: value })),
+      hasMore: false,
+    };
+  });
+
+  route('POST /channels/preview', 'owner', ({ body, now }) => {
+    const items = matches(body.rules);
+    return {
+      itemCount: items.length,
+      durationSec: items.reduce((sum, item) => sum + item.durationSec, 0),
+      slots: slotsPlaying(items, now).slice(0, 5),
+    };
+  });
+
+  route('POST /channels', 'owner', ({ body, now }) =>
+    addChannel(state, body, scheduleFor(body, now)),
+  );
+
+  route('PUT /channels/:id', 'owner', ({ params, body, now }) =>
+    Object.assign(find(params.id), body, { slots: scheduleFor(body, now) }),
+  );
+
+  route('DELETE /channels/:id', 'owner', ({ params }) => {
+    state.channels.splice(state.channels.indexOf(find(params.id)), 1);
+  });
+}

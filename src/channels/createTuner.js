@@ -1,0 +1,89 @@
+import { ApiError } from '../api/ApiError';
+import { fetchAiring } from '../api/channels';
+import { joinPoint } from '../lib/channelSlots';
+import { createStore } from '../lib/createStore';
+import { pictureUrlOf } from '../lib/itemPicture';
+import { serverSource } from '../playback/video/serverSource';
+
+const OFF_AIR =
+  'This channel is off the air, since nothing in the library matches its rules.';
+
+/**
+ * Puts a channel's slots on a player. Its store holds the `channel`, those `up`
+ * and `down` from it, the `slot` that plays, those `coming`, and `isLive`.
+ * `originMs` is where in the schedule the playing item's own clock starts.
+ */
+export function createTuner(services, player) {
+  const store = createStore({ up: null, down: null });
+  const update = changes => store.set(now => ({ ...now, ...changes }));
+  let { clockOffsetMs } = services.session.get();
+
+  const serverNow = () => Date.now() + clockOffsetMs;
+  const stillOf = slot => slot && pictureUrlOf(slot.item, 'still');
+
+  const programmeOf = ({ item }, startSec) => ({
+    item,
+    source: serverSource(services, item.id),
+    startSec,
+  });
+
+  /** What is on this channel and its neighbours, now or at `from`. */
+  async function ask(options = {}) {
+    const { id } = store.get().channel;
+    const airing = await fetchAiring(services.client, id, options);
+    clockOffsetMs = Date.parse(airing.now) - Date.now();
+    return airing;
+  }
+
+  async function findLive({ signal }) {
+    const { channel, up, down } = await ask({ signal });
+    const joined = joinPoint(channel.slots, serverNow());
+    update({ channel, up, down });
+    if (!joined) {
+      throw new ApiError(OFF_AIR, { status: 404 });
+    }
+    const { slot, coming, offsetSec } = joined;
+    const joinedAtMs = Math.max(serverNow(), Date.parse(slot.start));
+    update({ slot, coming, originMs: joinedAtMs - offsetSec * 1000 });
+    return programmeOf(slot, offsetSec);
+  }
+
+  /** Joins what is on. Any `slots` that come with the channel give the still. */
+  function tune(channel) {
+    const likely = joinPoint(channel.slots ?? [], serverNow());
+    update({ channel, slot: null, coming: [], isLive: true });
+    return player.load(findLive, { stillUrl: stillOf(likely?.slot) });
+  }
+
+  function playFromStart(changes) {
+    update(changes);
+    const { slot } = store.get();
+    return player.load(async () => programmeOf(slot, 0), {
+      stillUrl: stillOf(slot),
+      isPrepared: true,
+    });
+  }
+
+  const goLive = () => tune(store.get().channel);
+
+  function advance() {
+    const [slot, ...coming] = store.get().coming;
+    return slot
+      ? playFromStart({ slot, coming, originMs: Date.parse(slot.start) })
+      : goLive();
+  }
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    update,
+    serverNow,
+    ask,
+    tune,
+    goLive,
+    advance,
+    repeatAt: originMs => playFromStart({ originMs }),
+    startOver: () =>
+      playFromStart({ originMs: Date.parse(store.get().slot.start) }),
+  };
+}

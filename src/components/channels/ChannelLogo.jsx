@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { avatarFills } from '../../theme/avatarFills';
+import { OverMedia } from '../../theme/ThemeProvider';
+import { initialOf } from '../../utils/formatText';
+import { Txt } from '../ui/Txt';
+
+const FILLS = Object.values(avatarFills);
+
+/** "Saturday cartoons" gives SC. Small words count only where there are no others. */
+function monogramOf(name) {
+  const words = name.split(/\s+/).filter(initialOf);
+  const chief = words.filter(word => !/^([a-z]{1,3}|The|A)$/.test(word));
+  return (chief.length > 0 ? chief : words).slice(0, 2).map(initialOf).join('');
+}
+
+function fillOf(name) {
+  const sum = [...name].reduce(
+    (total, letter) => total + letter.codePointAt(0),
+    0,
+  );
+  return FILLS[sum % FILLS.length];
+}
+
+/** A monogram on a colour, both made from the channel's name. */
+export function ChannelLogo({ channel: { name, number }, size = 40 }) {
+  const tile = {
+    width: size,
+    height: size,
+    borderRadius: size * 0.3,
+    backgroundColor: fillOf(name),
+  };
+  return (
+    <View aria-hidden style={[styles.tile, tile]}>
+      <OverMedia>
+        <Txt
+          variant="badge"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+        >
+          {monogramOf(name) || number}
+        </Txt>
+      </OverMedia>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { fetchChoices } from '../../../api/channels';
+import { useServerView } from '../../../hooks/useServerView';
+import { useSettled } from '../../../hooks/useSettled';
+import { choiceKeyOf, isAmong, toggled } from '../../../lib/channelForm';
+import { aboutKind } from '../../../lib/itemKinds';
+import { closeSheet } from '../../../overlays/sheets';
+import { space } from '../../../theme/tokens';
+import { joinFacts } from '../../../utils/formatText';
+import { Field } from '../../form/Field';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { SheetRow } from '../../ui/SheetRow';
+import { Txt } from '../../ui/Txt';
+import { ViewStates } from '../../ui/ViewStates';
+
+const TYPING_PAUSE_MS = 300;
+
+function Note({ children }) {
+  return (
+    <Txt variant="supporting" color="textMuted" style={styles.spaced}>
+      {children}
+    </Txt>
+  );
+}
+
+/** Searches what a `rule` can name. Each tick calls `onChange(chosen, choice)`. */
+export function ChoicesSheet({ title, rule, initiallyChosen, onChange }) {
+  const [chosen, setChosen] = useState(initiallyChosen);
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed, TYPING_PAUSE_MS);
+  const found = useServerView(
+    `channelChoices:${rule}:${q}`,
+    (client, signal) => fetchChoices(client, { rule, q, signal }),
+    { keep: false },
+  );
+
+  function toggle(choice) {
+    const next = toggled(chosen, choice.value);
+    setChosen(next);
+    onChange(next, choice);
+  }
+
+  return (
+    <Sheet title={title} footer={<Button label="Done" onPress={closeSheet} />}>
+      <Field
+        label="Search"
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.spaced}
+      />
+      <ViewStates
+        view={found}
+        padded
+        isEmpty={({ choices }) => choices.length === 0}
+        empty={<Note>Nothing found. Try a shorter search.</Note>}
+      >
+        {({ choices }) =>
+          choices.map(choice => (
+            <SheetRow
+              key={choiceKeyOf(choice.value)}
+              role="checkbox"
+              label={choice.label}
+              reason={joinFacts(
+                rule === 'itemIds' && aboutKind(choice.kind).heading,
+                choice.hint,
+              )}
+              selected={isAmong(chosen, choice.value)}
+              onPress={() => toggle(choice)}
+            />
+          ))
+        }
+      </ViewStates>
+      {found.data?.hasMore && <Note>Search to find more.</Note>}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { marginVertical: space.sm } });
