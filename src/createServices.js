@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createMusic } from './playback/audio/createMusic';
 import { createSoundFocus } from './playback/createSoundFocus';
 import { createVideo } from './playback/video/createVideo';
 import { createConnection } from './session/createConnection';
@@ -38,16 +39,18 @@ export function createServices(platform, { http = axios.create() } = {}) {
     soundFocus: createSoundFocus(),
     video: createVideo({ platform, session }),
   };
+  const music = createMusic(services);
   const stopKeepingInTouch = keepInTouch(services);
 
   /** Ends every timer and subscription. */
   function stop() {
     services.video.stop();
+    music.stop();
     stopKeepingInTouch();
     transport.stop();
     services.idleLock.stop();
     services.progress.stop();
   }
 
-  return { ...services, stop };
+  return { ...services, music, stop };
 }

@@ -1,6 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { aboutKind } from '../lib/itemKinds';
 import { pictureUrlOf } from '../lib/itemPicture';
+import { usePlayMusic } from './usePlayMusic';
+
+const KINDS_PLAYED_ON_OPENING = ['track', 'radio'];
 
 /**
  * The one place that decides what opening and playing an item of each kind
@@ -8,6 +12,7 @@ import { pictureUrlOf } from '../lib/itemPicture';
  */
 export function useOpenItem() {
   const navigation = useNavigation();
+  const music = usePlayMusic();
 
   return useMemo(() => {
     const push = (route, params) =>
@@ -16,16 +21,23 @@ export function useOpenItem() {
     function openItem(item) {
       if (item.kind === 'person') {
         push('Person', { name: item.title });
+      } else if (KINDS_PLAYED_ON_OPENING.includes(item.kind)) {
+        music.play(item);
       } else {
         push('Detail', { itemId: item.id });
       }
     }
 
-    function playItem(item, choices) {
+    function playVideo(item, choices) {
       const stillUrl = pictureUrlOf(item, 'still');
       navigation.navigate('Player', { itemId: item.id, stillUrl, ...choices });
     }
 
+    const playItem = (item, choices) =>
+      aboutKind(item.kind).isAudio
+        ? music.play(item)
+        : playVideo(item, choices);
+
     return { openItem, playItem };
-  }, [navigation]);
+  }, [music, navigation]);
 }

@@ -4,6 +4,8 @@ function kind(name, heading, shape, traits = {}) {
 
 const VIDEO = { isVideo: true, isWatchable: true };
 
+const AUDIO = { isAudio: true };
+
 const KINDS = {
   movie: kind('movie', 'Movies', 'poster', VIDEO),
   series: kind('series', 'Series', 'poster', {
@@ -15,14 +17,14 @@ const KINDS = {
   youtube: kind('YouTube video', 'YouTube', 'still', VIDEO),
   rawClip: kind('clip', 'Clips', 'still', { isVideo: true }),
   extra: kind('extra', 'Extras', 'still', { isVideo: true }),
-  album: kind('album', 'Albums', 'square'),
-  track: kind('track', 'Tracks', 'square'),
-  artist: kind('artist', 'Artists', 'circle'),
+  album: kind('album', 'Albums', 'square', AUDIO),
+  track: kind('track', 'Tracks', 'square', AUDIO),
+  artist: kind('artist', 'Artists', 'circle', AUDIO),
   person: kind('person', 'People', 'circle', { plural: 'people' }),
   photo: kind('photo', 'Photos', 'square'),
   podcast: kind('podcast', 'Podcasts', 'square'),
-  podcastEpisode: kind('podcast episode', 'Podcast episodes', 'square'),
-  radio: kind('radio station', 'Radio', 'square', { hasLogo: true }),
+  podcastEpisode: kind('podcast episode', 'Podcast episodes', 'square', AUDIO),
+  radio: kind('radio station', 'Radio', 'square', { ...AUDIO, hasLogo: true }),
   iptv: kind('TV channel', 'IPTV', 'square', { hasLogo: true }),
 };
 
@@ -30,7 +32,7 @@ const UNKNOWN_KIND = kind('item', 'Other', 'square');
 
 /**
  * How the app speaks of and draws a kind of item:
- * `{ name, plural, heading, shape, isVideo, isWatchable, hasLogo }`.
+ * `{ name, plural, heading, shape, isVideo, isAudio, isWatchable, hasLogo }`.
  */
 export function aboutKind(kindId) {
   return KINDS[kindId] ?? UNKNOWN_KIND;

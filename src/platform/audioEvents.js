@@ -2,14 +2,13 @@ import TrackPlayer, { Event, State } from 'react-native-track-player';
 
 const RESTART_AFTER_SEC = 3;
 
+// Ready and Error are left out: neither says that the listener paused.
 const STATES = {
   [State.None]: 'idle',
   [State.Stopped]: 'idle',
   [State.Loading]: 'buffering',
   [State.Buffering]: 'buffering',
-  [State.Ready]: 'paused',
   [State.Paused]: 'paused',
-  [State.Error]: 'paused',
   [State.Playing]: 'playing',
   [State.Ended]: 'ended',
 };
@@ -35,9 +34,11 @@ export function answerRemoteButtons() {
 }
 
 export function forwardPlayerEvents(emit) {
-  on(Event.PlaybackState, ({ state }) =>
-    emit({ type: 'state', state: STATES[state] }),
-  );
+  on(Event.PlaybackState, ({ state }) => {
+    if (STATES[state]) {
+      emit({ type: 'state', state: STATES[state] });
+    }
+  });
   on(Event.PlaybackActiveTrackChanged, ({ index, track }) => {
     if (track) {
       emit({ type: 'track', index, id: track.id });
@@ -51,6 +52,12 @@ export function forwardPlayerEvents(emit) {
       durationSec: duration,
     }),
   );
+  on(Event.MetadataTimedReceived, ({ metadata }) => {
+    const { title } = metadata.find(entry => entry.title) ?? {};
+    if (title) {
+      emit({ type: 'title', title });
+    }
+  });
   on(Event.PlaybackError, ({ message, error }) =>
     emit({ type: 'error', detail: message ?? error }),
   );

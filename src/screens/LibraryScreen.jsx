@@ -11,6 +11,7 @@ export default function LibraryScreen() {
   const [chosenKind, chooseKind] = useProfileValue('librarySegment');
   const segment =
     segments.find(({ kind }) => kind === chosenKind) ?? segments[0];
+  const Segment = segment.Component ?? LibrarySegment;
   const picker = (
     <ChipRow
       label="Kind of media"
@@ -21,9 +22,7 @@ export default function LibraryScreen() {
     />
   );
 
-  return (
-    <LibrarySegment key={segment.kind} segment={segment} header={picker} />
-  );
+  return <Segment key={segment.kind} segment={segment} header={picker} />;
 }
 
 const styles = StyleSheet.create({

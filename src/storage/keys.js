@@ -22,6 +22,8 @@ export const KEYS = {
   viewSizes: onPhone('viewSizes', 1),
   view: (owner, viewKey) => inProfile(owner, `views/${viewKey}`, 1),
   profileValues: owner => inProfile(owner, 'values', 1),
+  musicQueue: owner => inProfile(owner, 'musicQueue', 1),
+  musicPlace: owner => inProfile(owner, 'musicPlace', 1),
   progressQueue: owner => inProfile(owner, 'progressQueue', 1),
 };
 

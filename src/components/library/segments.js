@@ -1,4 +1,7 @@
-/** The Library's segments, in order. Each lists one kind of item in that kind's shape. */
+/**
+ * The Library's segments, in order. Each lists one kind of item in that kind's
+ * shape, unless it has a `Component`, which takes `{ segment, header }`.
+ */
 export const segments = [
   { label: 'Movies', kind: 'movie', defaultSort: 'title' },
   { label: 'TV', kind: 'series', defaultSort: 'title' },

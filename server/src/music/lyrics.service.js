@@ -1,0 +1,51 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { AccessService } from '../access/access.service';
+import { Locations } from '../locations/locations';
+import { MediaService } from '../media/media.service';
+import { decodeText } from '../reading/decodeText';
+import { extensionOf } from '../reading/paths';
+import { NO_LYRICS, parseLyrics } from './parseLyrics';
+import { readTaggedLyrics } from './taggedLyrics';
+
+const MAX_LRC_BYTES = 512 * 1024;
+
+async function fromSidecar(location, { companions }) {
+  const lrc = companions.find(({ path }) => extensionOf(path) === 'lrc');
+  if (!lrc?.size) {
+    return NO_LYRICS;
+  }
+  const bytes = await location.readAll(lrc.path, { maxBytes: MAX_LRC_BYTES });
+  return parseLyrics(decodeText(bytes));
+}
+
+async function fromTags(location, file) {
+  const stream = await location.read(file.path);
+  // A file can play although its tags are beyond reading.
+  return readTaggedLyrics(stream, file)
+    .catch(() => [])
+    .finally(() => stream.destroy());
+}
+
+@Injectable()
+@Dependencies(AccessService, MediaService, Locations)
+export class LyricsService {
+  constructor(access, media, locations) {
+    this.access = access;
+    this.media = media;
+    this.locations = locations;
+  }
+
+  /** Timed lyrics come before plain ones, and then an .lrc file before the tags. */
+  async of(viewer, itemId) {
+    const { kind } = await this.access.requireItem(viewer, itemId);
+    if (kind !== 'track') {
+      return NO_LYRICS;
+    }
+    const [file] = (await this.media.find(itemId)).files;
+    const location = await this.locations.of(file.sourceId);
+    const beside = await fromSidecar(location, file);
+    const inside = beside.isTimed ? [] : await fromTags(location, file);
+    const found = [beside, ...inside].filter(({ lines }) => lines.length > 0);
+    return found.find(lyrics => lyrics.isTimed) ?? found[0] ?? NO_LYRICS;
+  }
+}

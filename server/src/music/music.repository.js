@@ -1,0 +1,82 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { join, raw } from 'sql-template-tag';
+import { MAX_SELECTION_LENGTH } from '../../../contract/music';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+import { playingOrder } from '../items/items.sql';
+
+const MAX_LABELS = 100;
+
+function isTrackOf(viewer, { artistId, genre, mood } = {}) {
+  const conditions = [
+    sql`i.kind = 'track' and ${visibleTo(viewer)}`,
+    artistId && sql`i.artist_ids @> ${[artistId]}`,
+    genre && sql`i.genre_keys @> lower_each(${[genre]})`,
+    mood &&
+      sql`i.moods <> '{}' and lower_each(i.moods) @> lower_each(${[mood]})`,
+  ];
+  return join(conditions.filter(Boolean), ' and ');
+}
+
+@Injectable()
+@Dependencies(Database)
+export class MusicRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** Tracks on a drive that is away would only be skipped, so none is drawn. */
+  shuffle(viewer, filter) {
+    return this.db.many(sql`
+      select i.id from items i
+      where ${isTrackOf(viewer, filter)}
+        and i.source_id not in (select id from sources where state = 'offline')
+      order by random() limit ${MAX_SELECTION_LENGTH}`);
+  }
+
+  /** The commonest values of `column`, each once however it is capitalised. */
+  async labels(viewer, column) {
+    const rows = await this.db.many(sql`
+      select (array_agg(name order by uses desc, name))[1] as name
+      from (
+        select name, count(*) as uses
+        from items i, unnest(i.${raw(column)}) name
+        where ${isTrackOf(viewer)} group by name
+      ) spellings
+      group by lower_each(array[name])
+      order by sum(uses) desc, 1 limit ${MAX_LABELS}`);
+    return rows.map(row => row.name);
+  }
+
+  /** Album by album, oldest first, and then the tracks that have none. */
+  tracksBy(viewer, artistId) {
+    return this.db.many(sql`
+      select i.id from items i left join items album on album.id = i.parent_id
+      where ${isTrackOf(viewer, { artistId })}
+      order by album.year, album.sort_title, album.id, ${playingOrder()}
+      limit ${MAX_SELECTION_LENGTH}`);
+  }
+
+  /** The artists on a track or on an album, those with most tracks first. */
+  artistsOf(viewer, itemId) {
+    return this.db.many(sql`
+      select credited.id from items i, unnest(i.artist_ids) credited (id)
+      where (i.id = ${itemId} or i.parent_id = ${itemId})
+        and ${isTrackOf(viewer)}
+      group by credited.id
+      order by count(*) desc, min(i.track_no), credited.id`);
+  }
+
+  /** What is known of each track's file without opening it. */
+  filesOf(viewer, itemIds) {
+    return this.db.many(sql`
+      select distinct on (i.id) i.id as item_id, f.path, f.size, f.duration_sec,
+        f.version_id, f.probe ->> 'container' as container,
+        f.probe #>> '{audio,0,codec}' as codec
+      from items i
+      join versions v on v.item_id = i.id
+      join files f on f.version_id = v.id and not f.missing
+      where i.id = any(${itemIds}) and ${isTrackOf(viewer)}
+      order by i.id, f.problem is not null, f.size desc`);
+  }
+}

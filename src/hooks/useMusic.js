@@ -1,0 +1,9 @@
+import { useServices } from './useServices';
+import { useStore } from './useStore';
+
+/** Follows the part of the audio player's state that `select` picks. */
+export const useMusic = select => useStore(useServices().music.state, select);
+
+/** The same for its playhead, which changes four times a second. */
+export const useMusicPlayhead = select =>
+  useStore(useServices().music.playhead, select);

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { describeError } from '../api/ApiError';
+import { showToast } from '../overlays/toasts';
+import { selectionOf, shuffleOf, tracksOf } from '../playback/audio/selections';
+import { useServices } from './useServices';
+
+let latestSelecting = null;
+
+const toastError = error => showToast({ message: describeError(error) });
+
+/** Plays or queues a track, an album, an artist or a shuffle, and says how that went. */
+export function usePlayMusic() {
+  const { client, music, session } = useServices();
+
+  return useMemo(() => {
+    const owner = session.owner();
+
+    // Of two quick taps the later wins, whichever is answered first.
+    async function start(selecting) {
+      latestSelecting = selecting;
+      const { items, ...options } = await selecting;
+      if (items.length === 0) {
+        showToast({ message: 'There are no tracks to play' });
+      } else if (selecting === latestSelecting && session.isOpenFor(owner)) {
+        music.play(items, options);
+      }
+    }
+
+    async function enqueue(put, item, message) {
+      const tracks = await tracksOf(client, item);
+      if (session.isOpenFor(owner) && (await put(tracks))) {
+        showToast({ message });
+      }
+    }
+
+    return {
+      play: item => start(selectionOf(client, item)).catch(toastError),
+      shuffle: (filter, name) =>
+        start(shuffleOf(client, filter, name)).catch(toastError),
+      playNext: item =>
+        enqueue(music.playNext, item, 'Playing next').catch(toastError),
+      add: item =>
+        enqueue(music.add, item, 'Added to the queue').catch(toastError),
+    };
+  }, [client, music, session]);
+}

@@ -1,0 +1,63 @@
+import { fetchTrackAddresses } from '../../api/music';
+import { startPlayback } from '../../api/playback';
+
+// Addresses last 24 hours. Half of that leaves time for the longest track.
+const RENEW_AFTER_MS = 12 * 60 * 60_000;
+
+const isTrack = item => item.kind === 'track';
+
+/** The one part of the audio player that knows where an item's sound comes from. */
+export function createAddresses({ platform, client, session }) {
+  const known = new Map();
+  session.onReset(() => known.clear());
+
+  const isFresh = ({ id }) => Date.now() - known.get(id)?.atMs < RENEW_AFTER_MS;
+
+  /** Keeps the `[{ itemId, url }]` that `ask(device)` gives, for the profile that asked. */
+  async function learn(ask) {
+    const owner = session.owner();
+    const found = await ask(await platform.video.capabilities());
+    if (session.isOpenFor(owner)) {
+      const atMs = Date.now();
+      found.forEach(({ itemId, url }) => known.set(itemId, { url, atMs }));
+    }
+  }
+
+  /** Has the server look at this one item. Rejects with the reason if it can't play. */
+  const renew = item =>
+    learn(async device => {
+      const { url } = await startPlayback(client, item.id, { device });
+      return [{ itemId: item.id, url }];
+    });
+
+  const renewTracks = tracks =>
+    learn(async device => {
+      const itemIds = tracks.map(track => track.id);
+      return (await fetchTrackAddresses(client, { itemIds, device })).addresses;
+    });
+
+  return {
+    renew,
+
+    /** Fetches the addresses that are missing or old. */
+    async gather(items) {
+      const due = items.filter(item => !isFresh(item));
+      const tracks = due.filter(isTrack);
+      if (tracks.length > 0) {
+        await renewTracks(tracks);
+      }
+      const asked = due.filter(item => !isTrack(item)).map(renew);
+      await Promise.allSettled(asked);
+      await Promise.all(asked);
+    },
+
+    /** An item's whole address by the route in use, if it has one yet. */
+    urlOf: item => client.addressOf(known.get(item.id)?.url),
+
+    /** Whether the server has said that this profile can no longer play it. */
+    isGone: item => known.get(item.id)?.url === null && isFresh(item),
+
+    /** Has the next `gather` ask for an item again. */
+    forget: item => known.delete(item.id),
+  };
+}

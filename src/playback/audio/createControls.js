@@ -1,0 +1,74 @@
+import { clamp } from '../../lib/clamp';
+import { isLive } from './musicState';
+import { currentItemOf, neighbourOf } from './queue';
+
+// Later than this, Previous means "from the top".
+const RESTART_AFTER_SEC = 3;
+
+/** The buttons of the audio player. */
+export function createControls({ services, state, playhead, native, deck }) {
+  const { audio } = services.platform;
+
+  function resume() {
+    // What a paused station has buffered is no longer live.
+    if (isLive(currentItemOf(state.get()))) {
+      native.release();
+    }
+    state.update({ isPlaying: true, isWaiting: true, problem: null });
+    return deck.sync();
+  }
+
+  function pause() {
+    state.update({ isPlaying: false, isWaiting: false });
+    return audio.pause();
+  }
+
+  async function seek(toSec) {
+    const { durationSec } = playhead.get();
+    const positionSec = clamp(toSec, 0, durationSec || Infinity);
+    playhead.set({ positionSec, durationSec });
+    if (native.isLoaded()) {
+      await audio.seek(positionSec);
+    }
+  }
+
+  async function jumpTo(key) {
+    if (key === state.get().currentKey) {
+      await seek(0);
+    }
+    state.update({ currentKey: key });
+    return resume();
+  }
+
+  async function next() {
+    const entry = neighbourOf(state.get(), 1);
+    return entry && jumpTo(entry.key);
+  }
+
+  function previous() {
+    const entry = neighbourOf(state.get(), -1);
+    const hasJustBegun = playhead.get().positionSec <= RESTART_AFTER_SEC;
+    return entry && hasJustBegun ? jumpTo(entry.key) : seek(0);
+  }
+
+  return {
+    resume,
+    pause,
+    seek,
+    jumpTo,
+    next,
+    previous,
+    toggle: () => (state.get().isPlaying ? pause() : resume()),
+    skip: bySec => seek(playhead.get().positionSec + bySec),
+
+    setRepeat(repeat) {
+      state.update({ repeat });
+      return deck.sync();
+    },
+
+    setSpeechRate(speechRate) {
+      state.update({ speechRate });
+      return deck.sync();
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import { createTurns } from '../../platform/createTurns';
+import { creditOf, isLive, isSpeech } from './musicState';
+import { currentItemOf } from './queue';
+
+const LOCK_SCREEN_PIXELS = 640;
+
+/**
+ * Keeps the native player in step with the state. That player is given the
+ * whole queue, so it needs no JavaScript to go from one track to the next.
+ * `onGone(items)` hears of items that have left the library, and
+ * `onFailure(error)` that the current one can't be loaded.
+ */
+export function createDeck(parts, { onGone, onFailure }) {
+  const { services, state, playhead, addresses, native } = parts;
+  const { audio } = services.platform;
+  const inTurn = createTurns();
+  let told = {};
+
+  const toTrack = ({ key, item }) => ({
+    id: key,
+    url: addresses.urlOf(item),
+    isHls: addresses.urlOf(item)?.endsWith('.m3u8'),
+    isLive: isLive(item),
+    title: item.title,
+    artist: creditOf(item),
+    album: item.album,
+    durationSec: item.durationSec,
+    artworkUrl:
+      item.artworkUrl &&
+      services.client.addressOf(
+        `${item.artworkUrl}?width=${LOCK_SCREEN_PIXELS}`,
+      ),
+  });
+
+  /** Resolves to the error, if any: what has an address already can still play. */
+  async function gatherAddresses() {
+    const items = state.get().entries.map(entry => entry.item);
+    const error = await addresses.gather(items).catch(thrown => thrown);
+    const gone = items.filter(addresses.isGone);
+    if (gone.length > 0) {
+      gone.forEach(addresses.forget);
+      onGone(gone);
+    }
+    return error;
+  }
+
+  /** A track that still sounds keeps its old address until it runs dry. */
+  function mustLoad({ id, url }) {
+    const { isPlaying, isWaiting } = state.get();
+    const isSounding = native.isActive(id) && isPlaying && !isWaiting;
+    const held = native.find(id);
+    return !held || (held.url !== url && !isSounding);
+  }
+
+  async function handOver(tracks, current) {
+    const startSec = current.isLive ? 0 : playhead.get().positionSec;
+    if (mustLoad(current)) {
+      await native.load(tracks, current.id, startSec);
+      return;
+    }
+    if (!native.isActive(current.id)) {
+      await native.skipTo(current.id, startSec);
+    }
+    if (native.isLoaded()) {
+      await native.rearrange(tracks);
+    }
+  }
+
+  async function matchSettings() {
+    const now = state.get();
+    const rate = isSpeech(currentItemOf(now)) ? now.speechRate : 1;
+    if (rate !== told.rate) {
+      await audio.setRate(rate);
+    }
+    if (now.repeat !== told.repeat) {
+      await audio.setRepeat(now.repeat);
+    }
+    told = { rate, repeat: now.repeat };
+  }
+
+  async function catchUp() {
+    if (!state.get().isPlaying && !native.isLoaded()) {
+      return;
+    }
+    const askedKey = state.get().currentKey;
+    const error = await gatherAddresses();
+    const { entries, currentKey } = state.get();
+    const tracks = entries.map(toTrack).filter(track => track.url);
+    const current = tracks.find(track => track.id === currentKey);
+    if (!current) {
+      if (error && currentKey === askedKey) {
+        throw error;
+      }
+      return;
+    }
+    await handOver(tracks, current);
+    await matchSettings();
+    const { isPlaying, isWaiting } = state.get();
+    if (isPlaying && isWaiting && native.isLoaded()) {
+      await audio.play();
+    }
+  }
+
+  return {
+    /** Call after any change. It resolves once the native player has followed. */
+    sync: () => inTurn(catchUp).catch(onFailure),
+
+    unload() {
+      native.release();
+      return audio.clear();
+    },
+  };
+}

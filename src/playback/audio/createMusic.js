@@ -1,0 +1,104 @@
+import { createStore } from '../../lib/createStore';
+import { createWatchedStore } from '../../lib/createWatchedStore';
+import { createEmitter } from '../../platform/createEmitter';
+import { formatCount } from '../../utils/formatText';
+import { createAddresses } from './createAddresses';
+import { createControls } from './createControls';
+import { createDeck } from './createDeck';
+import { createListeningReports } from './createListeningReports';
+import { createNativeQueue } from './createNativeQueue';
+import { createQueueControls } from './createQueueControls';
+import { createRecovery } from './createRecovery';
+import { createSleepTimer } from './createSleepTimer';
+import { followPlayer } from './followPlayer';
+import { SILENCE } from './musicState';
+import { currentItemOf } from './queue';
+import { rememberQueue } from './rememberQueue';
+
+/** While it plays, its profile stays open and video stays quiet. */
+function holdWhilePlaying({ services, state, controls }) {
+  const { idleLock, soundFocus } = services;
+  let releaseProfile = null;
+  state.watch(
+    now => now.isPlaying,
+    isPlaying => {
+      releaseProfile?.();
+      releaseProfile = isPlaying ? idleLock.hold() : null;
+      (isPlaying ? soundFocus.take : soundFocus.release)(controls.pause);
+    },
+  );
+}
+
+function cueEachItem({ state, playhead }, reports) {
+  state.watch(
+    now => now.currentKey,
+    () => {
+      const item = currentItemOf(state.get());
+      playhead.set({
+        positionSec: reports.startSecOf(item),
+        durationSec: item?.durationSec ?? 0,
+      });
+      state.update({ songTitle: null });
+    },
+  );
+}
+
+const describeGone = items =>
+  items.length === 1
+    ? `Skipped “${items[0].title}”, which isn't in the library now`
+    : `Skipped ${formatCount(items.length, 'track')} not in the library now`;
+
+/**
+ * The player of tracks, podcast episodes and radio. It takes list items.
+ *
+ * - Stores: `state` (see musicState.js and queue.js) and `playhead`
+ *   (`{ positionSec, durationSec }`). `onNotice(listener)` hears sentences to show.
+ * - Queue: `play(items, { index, shuffle, sourceName })`, `playNext(items)`,
+ *   `add(items)`, `move(key, toIndex)`, `remove(key)`, which returns its undo,
+ *   `toggleShuffle()`, `setRepeat(mode)`, `clear()`.
+ * - Playing: `resume()`, `pause()`, `toggle()`, `next()`, `previous()`,
+ *   `jumpTo(key)`, `seek(toSec)`, `skip(bySec)`, `setSpeechRate(rate)`.
+ * - Sleep: `sleepAfter(minutes)`, `sleepAtTrackEnd()`, `cancelSleep()`.
+ */
+export function createMusic(services) {
+  const notices = createEmitter();
+  const parts = {
+    services,
+    notify: notices.emit,
+    state: createWatchedStore(SILENCE),
+    playhead: createStore({ positionSec: 0, durationSec: 0 }),
+    addresses: createAddresses(services),
+    native: createNativeQueue(services.platform.audio),
+  };
+  parts.deck = createDeck(parts, {
+    onFailure: error => parts.recovery.onFailure(error),
+    onGone(items) {
+      const gone = new Set(items);
+      notices.emit(describeGone(items));
+      drop(entry => gone.has(entry.item));
+    },
+  });
+  parts.controls = createControls(parts);
+  parts.recovery = createRecovery(parts);
+  const { drop, ...queueControls } = createQueueControls(parts);
+  const sleepTimer = createSleepTimer(parts);
+  const reports = createListeningReports(parts);
+
+  cueEachItem(parts, reports);
+  holdWhilePlaying(parts);
+  const stops = [
+    rememberQueue(parts),
+    followPlayer(parts, [reports, sleepTimer, parts.recovery]),
+    services.transport.subscribe(parts.recovery.onRouteChange),
+  ];
+
+  return {
+    state: parts.state,
+    playhead: parts.playhead,
+    onNotice: notices.subscribe,
+    ...parts.controls,
+    ...queueControls,
+    ...sleepTimer.controls,
+    stop: () => stops.forEach(stop => stop()),
+  };
+}

@@ -1,0 +1,90 @@
+import { MAX_QUEUE_LENGTH } from '../../../contract/music';
+import { clamp } from '../../lib/clamp';
+import { formatCount } from '../../utils/formatText';
+import { isLive } from './musicState';
+import * as queue from './queue';
+
+const FULL = `The queue holds up to ${formatCount(MAX_QUEUE_LENGTH, 'track')}`;
+
+/** Everything that changes what is queued. */
+export function createQueueControls({ state, deck, controls, notify }) {
+  function edit(rule) {
+    state.set(rule);
+    return deck.sync();
+  }
+
+  function clear() {
+    state.update({ isPlaying: false, problem: null, sleep: null });
+    state.set(queue.emptied);
+    return deck.unload();
+  }
+
+  async function play(items, { index, shuffle, sourceName = null } = {}) {
+    if (items.length === 0) {
+      return;
+    }
+    const surplus = Math.max(0, items.length - MAX_QUEUE_LENGTH);
+    const from = clamp(index ?? 0, 0, surplus);
+    const taken = items.slice(from, from + MAX_QUEUE_LENGTH);
+    if (surplus > 0) {
+      notify(FULL);
+    }
+    deck.unload();
+    state.set(now => ({
+      ...queue.replaced(now, taken, { index: index && index - from, shuffle }),
+      sourceName,
+    }));
+    await controls.resume();
+  }
+
+  /** Resolves to whether they fitted. Nothing would ever follow a station, so it gives way. */
+  async function enqueue(rule, items) {
+    const current = queue.currentItemOf(state.get());
+    if (!current || isLive(current)) {
+      await play(items);
+    } else if (state.get().entries.length + items.length > MAX_QUEUE_LENGTH) {
+      notify(FULL);
+      return false;
+    } else {
+      await edit(now => rule(now, items));
+    }
+    return true;
+  }
+
+  /** Takes entries out. With none left to come, the music stops. */
+  function drop(isUnwanted) {
+    const before = state.get();
+    const toCome = before.entries.slice(queue.currentIndexOf(before));
+    if (before.entries.every(isUnwanted)) {
+      return clear();
+    }
+    if (toCome.every(isUnwanted) && before.repeat !== 'all') {
+      controls.pause();
+    }
+    return edit(now => queue.without(now, isUnwanted));
+  }
+
+  function remove(key) {
+    const index = queue.indexOfKey(state.get(), key);
+    const removed = state.get().entries[index];
+    drop(entry => entry === removed);
+    return () => removed && edit(now => queue.withEntry(now, removed, index));
+  }
+
+  function move(key, toIndex) {
+    const moved = state.get().entries.find(entry => entry.key === key);
+    return moved && edit(now => queue.withEntry(now, moved, toIndex));
+  }
+
+  return {
+    play,
+    clear,
+    drop,
+    remove,
+    move,
+    playNext: items => enqueue(queue.withNext, items),
+    add: items => enqueue(queue.withLast, items),
+    toggleShuffle: () =>
+      edit(queue.isShuffled(state.get()) ? queue.unshuffled : queue.shuffled),
+  };
+}

@@ -1,0 +1,104 @@
+import { describeError } from '../../api/ApiError';
+import { isLive } from './musicState';
+import { currentItemOf, neighbourOf } from './queue';
+
+const RETRIES = 1;
+const LIVE_RETRIES = 5;
+// More than this, and the fault is the drive's or the server's.
+const MAX_SKIPS_IN_A_ROW = 4;
+const HEALTHY_AFTER_SEC = 5;
+// Music that came back any later would startle.
+const RESUME_WITHIN_MS = 5 * 60_000;
+
+/**
+ * What happens when an item fails. It gets a new address and carries on from
+ * where it was. Failing that it is skipped, unless the server is out of reach:
+ * then it waits.
+ */
+export function createRecovery(parts) {
+  const { state, playhead, addresses, native, deck, controls, notify } = parts;
+  let retries = 0;
+  let skips = 0;
+  let failedAtSec = 0;
+  let cutOffAtMs = null;
+
+  state.watch(
+    now => now.currentKey,
+    () => {
+      retries = 0;
+      failedAtSec = 0;
+    },
+  );
+
+  function halt(problem, { isCutOff = false } = {}) {
+    retries = 0;
+    skips = 0;
+    cutOffAtMs = isCutOff ? Date.now() : null;
+    controls.pause();
+    state.update({ problem });
+    notify(problem);
+  }
+
+  function skip(reason) {
+    const { title } = currentItemOf(state.get());
+    const next = neighbourOf(state.get(), 1);
+    if (!next || skips >= MAX_SKIPS_IN_A_ROW) {
+      return halt(`Couldn't play “${title}”. ${reason}`);
+    }
+    skips += 1;
+    notify(`Skipped “${title}”. ${reason}`);
+    return controls.jumpTo(next.key);
+  }
+
+  function onFailure(error) {
+    if (!state.get().isPlaying) {
+      return native.release();
+    }
+    return error.status
+      ? skip(error.message)
+      : halt(describeError(error), { isCutOff: true });
+  }
+
+  async function onPlayerError() {
+    const { currentKey, isPlaying } = state.get();
+    const item = currentItemOf(state.get());
+    native.release();
+    if (!isPlaying) {
+      return undefined;
+    }
+    if (retries >= (isLive(item) ? LIVE_RETRIES : RETRIES)) {
+      return skip(
+        isLive(item) ? "It isn't answering." : "This phone couldn't read it.",
+      );
+    }
+    retries += 1;
+    failedAtSec = isLive(item) ? 0 : playhead.get().positionSec;
+    state.update({ isWaiting: true });
+    return addresses
+      .renew(item)
+      .then(
+        deck.sync,
+        error => currentKey === state.get().currentKey && onFailure(error),
+      );
+  }
+
+  return {
+    onFailure,
+    onPlayerError,
+
+    onProgress({ positionSec }) {
+      if (Math.abs(positionSec - failedAtSec) > HEALTHY_AFTER_SEC) {
+        retries = 0;
+        skips = 0;
+      }
+    },
+
+    onRouteChange({ link }) {
+      const wasJustCutOff =
+        state.get().problem && Date.now() - cutOffAtMs < RESUME_WITHIN_MS;
+      if (link !== 'offline') {
+        (wasJustCutOff ? controls.resume : deck.sync)();
+      }
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { isLive } from './musicState';
+import { currentItemOf, indexOfKey } from './queue';
+
+/**
+ * Brings the state up to date with what the native player does by itself, or
+ * is told by the lock screen. `listeners` each have an `onProgress(playhead)`.
+ */
+export function followPlayer(parts, listeners) {
+  const { state, playhead, native, deck, controls, recovery } = parts;
+
+  function onEnded() {
+    if (isLive(currentItemOf(state.get()))) {
+      recovery.onPlayerError();
+      return;
+    }
+    controls.pause();
+    controls.seek(0);
+    state.update({ currentKey: state.get().entries[0].key });
+    deck.sync();
+  }
+
+  const onState = {
+    playing: () => state.update({ isPlaying: true, isWaiting: false }),
+    paused: () => state.update({ isPlaying: false, isWaiting: false }),
+    ended: onEnded,
+    buffering() {
+      state.update({ isWaiting: true });
+      deck.sync();
+    },
+  };
+
+  const onEvent = {
+    state: event => onState[event.state]?.(),
+    error: recovery.onPlayerError,
+    title: ({ title }) => state.update({ songTitle: title }),
+
+    track({ id }) {
+      if (indexOfKey(state.get(), id) !== -1) {
+        state.update({ currentKey: id });
+        const { positionSec: resumeSec } = playhead.get();
+        if (resumeSec > 0) {
+          controls.seek(resumeSec);
+        }
+      }
+      deck.sync();
+    },
+
+    progress({ positionSec, durationSec }) {
+      if (native.isActive(state.get().currentKey)) {
+        playhead.set(now => ({
+          positionSec,
+          durationSec: durationSec > 0 ? durationSec : now.durationSec,
+        }));
+        listeners.forEach(listener => listener.onProgress(playhead.get()));
+      }
+    },
+  };
+
+  return native.subscribe(event => onEvent[event.type](event));
+}

@@ -1,0 +1,27 @@
+import { EMPTY_QUEUE } from './queue';
+
+export const SILENCE = {
+  ...EMPTY_QUEUE,
+  // What the queue was started from, such as an album's or a playlist's name.
+  sourceName: null,
+  // 'off', 'all' or 'one'
+  repeat: 'off',
+  // The speed of podcasts. Music always plays at its own.
+  speechRate: 1,
+  // What the listener wants. It holds while the sound is waited for.
+  isPlaying: false,
+  isWaiting: false,
+  // The sentence that says why it stopped by itself.
+  problem: null,
+  // What a radio station says that it is playing.
+  songTitle: null,
+  // `{ minutes, endsAtMs }` or `{ isAtTrackEnd: true }`
+  sleep: null,
+};
+
+export const isLive = item => item?.kind === 'radio';
+
+export const isSpeech = item => item?.kind === 'podcastEpisode';
+
+/** Who an item is by: a track's artist, or an episode's podcast. */
+export const creditOf = item => item.artist ?? item.seriesTitle;
