@@ -6,6 +6,7 @@ import { CoreModule } from './core/core.module';
 import { DiscoveryModule } from './discovery/discovery.module';
 import { EditsModule } from './edits/edits.module';
 import { FavoritesModule } from './favorites/favorites.module';
+import { HistoryModule } from './history/history.module';
 import { HomeModule } from './home/home.module';
 import { IdentityModule } from './identity/identity.module';
 import { IntrosModule } from './intros/intros.module';
@@ -13,6 +14,7 @@ import { ItemsModule } from './items/items.module';
 import { LibraryModule } from './library/library.module';
 import { PairingModule } from './pairing/pairing.module';
 import { PlaybackModule } from './playback/playback.module';
+import { PlaylistsModule } from './playlists/playlists.module';
 import { PreviewsModule } from './previews/previews.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { ProgressModule } from './progress/progress.module';
@@ -37,6 +39,8 @@ import { SubtitlesModule } from './subtitles/subtitles.module';
     HomeModule,
     ProgressModule,
     FavoritesModule,
+    HistoryModule,
+    PlaylistsModule,
     EditsModule,
     PlaybackModule,
     SubtitlesModule,
