@@ -73,4 +73,4 @@ export function FolderBrowserSheet({
   );
 }
 
-const styles = StyleSheet.create({ field: { marginBottom: space.sm } });
+const styles = StyleSheet.create({ field: { marginVertical: space.sm } });

@@ -60,7 +60,7 @@ export function editPictures(listedItem) {
 
     return () => html`
       <li class="role" aria-label=${name}>
-        <div class="well">${picture(item, role)}</div>
+        <div>${picture(item, role)}</div>
         <div>
           <h3 class="name">${name}</h3>
           <p class="supporting" role="status">
