@@ -50,6 +50,7 @@ export class Database extends Queries {
     const pool = new pg.Pool({
       connectionString: databaseUrl,
       connectionTimeoutMillis: 15_000,
+      idleTimeoutMillis: 0,
       // Compiling a query takes PostgreSQL longer than running any of ours.
       options: '-c jit=off',
       types,
