@@ -1,11 +1,15 @@
 import { admit } from './fake/access';
 import { channelRoutes } from './fake/channels';
 import { editRoutes } from './fake/edits';
+import { favoriteRoutes } from './fake/favorites';
+import { historyRoutes } from './fake/history';
 import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
 import { markRoutes } from './fake/marks';
+import { musicRoutes } from './fake/music';
 import { pairingRoutes } from './fake/pairing';
 import { playbackRoutes } from './fake/playback';
+import { playlistRoutes } from './fake/playlists';
 import { profileRoutes } from './fake/profiles';
 import { progressRoutes } from './fake/progress';
 import { Refusal, refuse } from './fake/refuse';
@@ -23,6 +27,10 @@ const RESOURCES = [
   editRoutes,
   progressRoutes,
   markRoutes,
+  favoriteRoutes,
+  historyRoutes,
+  playlistRoutes,
+  musicRoutes,
   searchRoutes,
   playbackRoutes,
   sourceRoutes,

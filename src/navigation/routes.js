@@ -1,3 +1,6 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Heart from 'lucide-react-native/icons/heart';
+import ListMusic from 'lucide-react-native/icons/list-music';
 import Settings from 'lucide-react-native/icons/settings';
 import { lazy } from 'react';
 import PlayerScreen from '../screens/PlayerScreen';
@@ -36,6 +39,39 @@ export const routes = [
     name: 'ChannelEditor',
     kind: 'editor',
     component: lazy(() => import('../screens/ChannelEditorScreen')),
+  },
+  {
+    name: 'Playlists',
+    kind: 'browser',
+    menuIcon: ListMusic,
+    component: lazy(() => import('../screens/PlaylistsScreen')),
+  },
+  {
+    name: 'Playlist',
+    kind: 'browser',
+    component: lazy(() => import('../screens/PlaylistScreen')),
+  },
+  {
+    name: 'ImportPlaylist',
+    kind: 'browser',
+    component: lazy(() => import('../screens/ImportPlaylistScreen')),
+  },
+  {
+    name: 'Favorites',
+    kind: 'browser',
+    menuIcon: Heart,
+    component: lazy(() => import('../screens/FavoritesScreen')),
+  },
+  {
+    name: 'FavoritesOfKind',
+    kind: 'browser',
+    component: lazy(() => import('../screens/FavoritesOfKindScreen')),
+  },
+  {
+    name: 'History',
+    kind: 'browser',
+    menuIcon: Clock,
+    component: lazy(() => import('../screens/HistoryScreen')),
   },
   {
     name: 'Settings',

@@ -10,12 +10,16 @@ import { BackButton } from './BackButton';
 
 const TITLE_GONE_AT_OFFSET = 56;
 
-/** Tells, through the `scrollProps` of a page, when its large title has scrolled away. */
+/** Tells, through a page's `scrollProps` or `noteOffset`, when its large title has scrolled away. */
 export function useTitleScroll() {
   const [isTitleGone, setIsTitleGone] = useState(false);
-  const onScroll = event =>
-    setIsTitleGone(event.nativeEvent.contentOffset.y > TITLE_GONE_AT_OFFSET);
-  return { isTitleGone, scrollProps: { onScroll, scrollEventThrottle: 16 } };
+  const noteOffset = offset => setIsTitleGone(offset > TITLE_GONE_AT_OFFSET);
+  const onScroll = event => noteOffset(event.nativeEvent.contentOffset.y);
+  return {
+    isTitleGone,
+    noteOffset,
+    scrollProps: { onScroll, scrollEventThrottle: 16 },
+  };
 }
 
 /** The top of a pushed screen: Back, the title once `showsTitle`, and an `action`. */

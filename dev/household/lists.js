@@ -1,0 +1,46 @@
+import { libraryQuery } from '../../contract/library';
+import { FavoritesService } from '../../server/src/favorites/favorites.service';
+import { HistoryService } from '../../server/src/history/history.service';
+import { LibraryService } from '../../server/src/library/library.service';
+import { PlaylistsService } from '../../server/src/playlists/playlists.service';
+
+const HOUR_MS = 3600_000;
+const HOURS_BETWEEN_SITTINGS = 7.3;
+
+export default async function addLists({ app, viewerOf }) {
+  const robin = viewerOf('Robin');
+  const [tracks, movies, homeVideos] = await Promise.all(
+    ['track', 'movie', 'homevideo'].map(async kind => {
+      const page = libraryQuery.parse({ kind, limit: 200 });
+      return (await app.get(LibraryService).page(robin, page)).items;
+    }),
+  );
+  const openers = tracks.filter(track => track.trackNo === 1);
+
+  const playlists = {
+    'Rainy day films': movies.slice(0, 5),
+    'Family evening': [
+      openers[0],
+      ...homeVideos.slice(0, 2),
+      openers[1],
+      movies[5],
+    ],
+    'Sunday morning': tracks.filter(track => track.trackNo <= 2),
+  };
+  for (const [name, items] of Object.entries(playlists)) {
+    const itemIds = items.map(item => item.id);
+    await app.get(PlaylistsService).create(robin, { name, itemIds });
+  }
+
+  const played = [...playlists['Family evening'], ...openers.slice(2, 6)];
+  for (const [index, { id }] of played.entries()) {
+    const agoMs = (index + 1) * HOURS_BETWEEN_SITTINGS * HOUR_MS;
+    await app
+      .get(HistoryService)
+      .record(robin, id, new Date(Date.now() - agoMs));
+  }
+
+  for (const { id } of openers.slice(0, 4)) {
+    await app.get(FavoritesService).add(robin, id);
+  }
+}

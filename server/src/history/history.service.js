@@ -1,0 +1,59 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import keyBy from 'lodash/keyBy';
+import { AccessService } from '../access/access.service';
+import { Clock } from '../core/clock';
+import { ItemSummaries } from '../items/itemSummaries';
+import { notAfter } from '../progress/notAfter';
+import { HistoryRepository } from './history.repository';
+import { pageByTime } from './pageByTime';
+
+// A longer break than this makes a new sitting.
+const SITTING_GAP_MS = 60 * 60_000;
+
+@Injectable()
+@Dependencies(HistoryRepository, ItemSummaries, AccessService, Clock)
+export class HistoryService {
+  constructor(repository, summaries, access, clock) {
+    this.repository = repository;
+    this.summaries = summaries;
+    this.access = access;
+    this.clock = clock;
+  }
+
+  /** A page of `{ id, playedAt, item }`, newest first. */
+  async page(viewer, query) {
+    const [{ rows, nextCursor }, total] = await Promise.all([
+      pageByTime(query, range => this.repository.page(viewer, range)),
+      this.repository.count(viewer),
+    ]);
+    const itemIds = rows.map(row => row.itemId);
+    const played = keyBy(await this.summaries.byIds(viewer, itemIds), 'id');
+    const items = rows
+      .map(({ id, playedAt, itemId }) => ({
+        id,
+        playedAt,
+        item: played[itemId],
+      }))
+      .filter(entry => entry.item);
+    return { items, total, nextCursor };
+  }
+
+  /** Notes that the viewer was playing an item that they are known to be allowed. */
+  record(viewer, itemId, playedAt) {
+    const entry = { profileId: viewer.profile.id, itemId, playedAt };
+    return this.repository.record(entry, SITTING_GAP_MS);
+  }
+
+  async add(viewer, { itemId, playedAt }) {
+    await this.access.requireItem(viewer, itemId, { mayBeMissing: true });
+    await this.record(viewer, itemId, notAfter(this.clock.now(), playedAt));
+  }
+
+  async remove(viewer, id) {
+    await this.repository.remove(viewer.profile.id, id);
+  }
+
+  async clear(viewer) {
+    await this.repository.clear(viewer.profile.id);
+  }
+}

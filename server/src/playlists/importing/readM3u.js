@@ -1,0 +1,41 @@
+import { unescape } from 'node:querystring';
+import { decodeText } from '../../reading/decodeText';
+
+const NAME_LINE = /^#PLAYLIST:/i;
+// "#1 Crush.mp3" is a song, and no directive begins with a digit.
+const COMMENT = /^#(?!\d.*\.\w{2,4}$)/;
+const FILE_URL = /^file:/i;
+const WEB_ADDRESS = /^(https?|mms|rtsp):\/\//i;
+// DOS ends a file with Ctrl-Z, and some players pad theirs with zero bytes.
+const CONTROL_CHARACTERS = /\p{Cc}/gu;
+
+/** What a line may mean as a path. VLC escapes relative paths as it does URLs. */
+function pathsOf(text) {
+  const path = text.replace(/^"(.*)"$/, '$1').replaceAll('\\', '/');
+  if (WEB_ADDRESS.test(path)) {
+    return [];
+  }
+  const plain = path.replace(FILE_URL, '');
+  return [...new Set([plain, unescape(plain)])];
+}
+
+/**
+ * `{ name, entries }` of an .m3u or .m3u8 file. An entry is
+ * `{ lineNo, text, paths }`, and a web address has no paths.
+ */
+export function readM3u(bytes) {
+  const lines = decodeText(bytes)
+    .split(/\r\n|\r|\n/)
+    .map(line => line.replace(CONTROL_CHARACTERS, '').trim());
+  return {
+    name: lines
+      .find(line => NAME_LINE.test(line))
+      ?.replace(NAME_LINE, '')
+      .trim(),
+    entries: lines.flatMap((text, index) =>
+      text && !COMMENT.test(text)
+        ? [{ lineNo: index + 1, text, paths: pathsOf(text) }]
+        : [],
+    ),
+  };
+}

@@ -1,0 +1,158 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Equal from 'lucide-react-native/icons/equal';
+import FileX from 'lucide-react-native/icons/file-x';
+import { memo } from 'react';
+import {
+  PixelRatio,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { factsOf, spokenPhraseOf } from '../../lib/describeItem';
+import { aboutKind } from '../../lib/itemKinds';
+import { clamp } from '../../lib/clamp';
+import { openSheet } from '../../overlays/sheets';
+import { useTheme } from '../../theme/ThemeProvider';
+import { layout, radius, space } from '../../theme/tokens';
+import { maxFontScale } from '../../theme/type';
+import { joinSpoken } from '../../utils/formatText';
+import { MarkedArtwork } from '../media/MarkedArtwork';
+import { shapes } from '../media/shapes';
+import { IconButton } from '../ui/IconButton';
+import { Press } from '../ui/Press';
+import { SwipeToRemove } from '../ui/SwipeToRemove';
+import { Txt } from '../ui/Txt';
+import { EntryActionsSheet, entryActionsOf } from './EntryActionsSheet';
+import { Mosaic } from './Mosaic';
+
+const PICTURE_SIZE = shapes.square.rowWidth;
+// Two lines of a name over one of facts.
+const WORDS_HEIGHT = 62;
+
+/** The strip at a row's right edge where a drag begins. */
+export const HANDLE_WIDTH = layout.minTarget + space.sm;
+
+/** Rows share one height, so that a list of thousands need not measure them. */
+export function useEntryHeight() {
+  const scale = clamp(useWindowDimensions().fontScale, 1, maxFontScale.content);
+  return PixelRatio.roundToNearestPixel(WORDS_HEIGHT * scale + space.xxs);
+}
+
+function Summary({ item, ...pressProps }) {
+  const { whyUnavailable } = item;
+  const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
+  const label = whyUnavailable
+    ? joinSpoken(item.title, whyUnavailable)
+    : spokenPhraseOf(item, { isWatched });
+
+  return (
+    <Press feedback="row" label={label} style={styles.summary} {...pressProps}>
+      {whyUnavailable ? (
+        <Mosaic icon={FileX} size={PICTURE_SIZE} />
+      ) : (
+        <MarkedArtwork
+          item={item}
+          shape="square"
+          width={PICTURE_SIZE}
+          radius={radius.thumbnail}
+          isWatched={isWatched}
+        />
+      )}
+      <View style={styles.words}>
+        <Txt
+          variant="itemName"
+          color={whyUnavailable && 'textHint'}
+          numberOfLines={2}
+        >
+          {item.title}
+        </Txt>
+        <Txt variant="supporting" color="textMuted" numberOfLines={1}>
+          {whyUnavailable ?? factsOf(item)}
+        </Txt>
+      </View>
+    </Press>
+  );
+}
+
+/** Entry `index` of `count`. A tap plays from it, and its handle calls `onLift`. */
+export const EntryRow = memo(function Entry({
+  item,
+  index,
+  count,
+  isLifted,
+  edits,
+  onPlay,
+  onLift,
+}) {
+  const { colors } = useTheme();
+  const height = useEntryHeight();
+  const onRemove = () => edits.remove(index, item.title);
+  const actions = entryActionsOf({
+    index,
+    count,
+    onMove: edits.move,
+    onRemove,
+  });
+  const showActions = () => openSheet(EntryActionsSheet, { item, actions });
+
+  return (
+    <SwipeToRemove enabled={!isLifted} onRemove={onRemove}>
+      <View
+        style={[
+          styles.row,
+          { height },
+          isLifted && { backgroundColor: colors.brandWash },
+        ]}
+      >
+        <Summary
+          item={item}
+          onPress={item.whyUnavailable ? showActions : () => onPlay(index)}
+          onLongPress={showActions}
+          accessibilityActions={actions.map(({ label }) => ({
+            name: label,
+            label,
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions
+              .find(({ label }) => label === nativeEvent.actionName)
+              ?.onPress()
+          }
+        />
+        <IconButton
+          icon={EllipsisVertical}
+          color="textHint"
+          label={`More for ${item.title}`}
+          onPress={showActions}
+        />
+        <IconButton
+          icon={Equal}
+          color={isLifted ? 'brand' : 'textHint'}
+          label={`Reorder ${item.title}`}
+          aria-selected={isLifted}
+          onPressIn={onLift}
+          // A screen reader cannot drag, so its double tap offers the moves.
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={showActions}
+          onAccessibilityTap={showActions}
+        />
+      </View>
+    </SwipeToRemove>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: layout.pageEdge,
+    paddingRight: space.sm,
+  },
+  summary: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  words: { flex: 1, gap: space.hair },
+});

@@ -1,0 +1,107 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useServices } from '../../hooks/useServices';
+import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
+import { useContentInsets } from '../nav/useContentInsets';
+import { EmptyState } from '../ui/EmptyState';
+import { ViewError } from '../ui/ViewError';
+import { EntryRow, HANDLE_WIDTH, useEntryHeight } from './EntryRow';
+import { PlaylistHeading } from './PlaylistHeading';
+import { useDraggedEntries } from './useDraggedEntries';
+import { useEntryEdits } from './useEntryEdits';
+import { useEntryItems } from './useEntryItems';
+import { usePlayPlaylist } from './usePlayPlaylist';
+
+// Anywhere else, a finger scrolls the list or swipes a row.
+const HANDLES = { right: 0, width: HANDLE_WIDTH };
+// The list's own spring is written for an older Reanimated, and is slow to rest in this one.
+const DROP_SPRING = {
+  damping: 40,
+  stiffness: 400,
+  mass: 1,
+  energyThreshold: 1e-4,
+};
+
+const keyOf = entry => entry.key;
+
+const empty = (
+  <EmptyState
+    icon={ListPlus}
+    title="Nothing here yet"
+    hint="Choose Add to playlist on a song or video."
+  />
+);
+
+/** The entries of a loaded `usePlaylist` view, to play, drag and swipe away. */
+export function PlaylistEditor({ view, onScrollOffsetChange }) {
+  const playlist = view.data;
+  const { haptics } = useServices().platform;
+  const { bottom } = useContentInsets();
+  const height = useEntryHeight();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const edits = useEntryEdits(playlist);
+  const playing = usePlayPlaylist(playlist);
+  const { itemsById, onViewableItemsChanged } = useEntryItems(playlist);
+  const { entries, onDragEnd } = useDraggedEntries(
+    playlist.itemIds,
+    edits.move,
+  );
+
+  const renderEntry = useCallback(
+    ({ item: { itemId }, getIndex, drag, isActive }) =>
+      itemsById.has(itemId) ? (
+        <EntryRow
+          item={itemsById.get(itemId)}
+          index={getIndex()}
+          count={entries.length}
+          isLifted={isActive}
+          edits={edits}
+          onPlay={playing.playFrom}
+          onLift={drag}
+        />
+      ) : (
+        <View style={{ height }}>
+          <ItemRowSkeleton shape="square" />
+        </View>
+      ),
+    [itemsById, entries, edits, playing.playFrom, height],
+  );
+
+  return (
+    <DraggableFlatList
+      data={entries}
+      keyExtractor={keyOf}
+      renderItem={renderEntry}
+      getItemLayout={(_, index) => ({
+        index,
+        length: height,
+        offset: headerHeight + index * height,
+      })}
+      initialNumToRender={12}
+      windowSize={5}
+      onViewableItemsChanged={onViewableItemsChanged}
+      onScrollOffsetChange={onScrollOffsetChange}
+      dragHitSlop={HANDLES}
+      animationConfig={DROP_SPRING}
+      autoscrollThreshold={bottom}
+      onDragBegin={haptics.impact}
+      onPlaceholderIndexChange={haptics.select}
+      onDragEnd={onDragEnd}
+      containerStyle={styles.list}
+      contentContainerStyle={{ paddingBottom: bottom }}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          <PlaylistHeading playlist={playlist} playing={playing} />
+          <ViewError view={view} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

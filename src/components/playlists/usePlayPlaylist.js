@@ -1,0 +1,64 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useMemo, useState } from 'react';
+import { lookUpItems } from '../../api/playlists';
+import { useServices } from '../../hooks/useServices';
+import { pictureUrlOf } from '../../lib/itemPicture';
+import { closeAllSheets } from '../../overlays/sheets';
+import { showToast } from '../../overlays/toasts';
+
+const playerScreenOn = navigation => ({
+  open(item) {
+    closeAllSheets();
+    navigation.navigate('Player', {
+      itemId: item.id,
+      stillUrl: pictureUrlOf(item, 'still'),
+      isInPlaylist: true,
+    });
+  },
+  close() {
+    if (navigation.getCurrentRoute().name === 'Player') {
+      navigation.goBack();
+    }
+  },
+});
+
+/** `playFrom(index)` and `shuffle()`, which pass over what cannot play, and `isStarting`. */
+export function usePlayPlaylist({ name, itemIds }) {
+  const { client, playlists } = useServices();
+  // The app's own navigation, since a playlist plays on after its screen is gone.
+  const navigation = useContext(NavigationContainerRefContext);
+  const [isStarting, setIsStarting] = useState(false);
+
+  const controls = useMemo(() => {
+    async function start(entryIndex, begin) {
+      setIsStarting(true);
+      try {
+        const items = await lookUpItems(client, itemIds);
+        const playable = new Set(items.map(item => item.id));
+        const index = itemIds
+          .slice(0, entryIndex)
+          .filter(id => playable.has(id)).length;
+        if (index < items.length) {
+          begin(
+            { name, items, playerScreen: playerScreenOn(navigation) },
+            index,
+          );
+        } else {
+          showToast({
+            message: 'Nothing here can play. The files are missing.',
+          });
+        }
+      } catch (error) {
+        showToast({ message: error.message });
+      }
+      setIsStarting(false);
+    }
+
+    return {
+      playFrom: index => start(index, playlists.playthrough.play),
+      shuffle: () => start(0, playlists.playthrough.shuffle),
+    };
+  }, [client, playlists, navigation, name, itemIds]);
+
+  return { ...controls, isStarting };
+}

@@ -1,0 +1,12 @@
+import { showToast } from './toasts';
+
+/** Resolves to whether a change was saved, and shows why if it was not. */
+export async function isSaved(saving) {
+  try {
+    await saving;
+    return true;
+  } catch (error) {
+    showToast({ message: error.message });
+    return false;
+  }
+}

@@ -1,0 +1,89 @@
+import { AppState } from 'react-native';
+import { aboutKind } from '../lib/itemKinds';
+import { inRandomOrder } from '../playback/audio/queue';
+
+const isVideo = item => Boolean(aboutKind(item.kind).isVideo);
+
+/** Where the songs round `index` start and end, with no video between them. */
+function songsAround(items, index) {
+  const videos = items.map(isVideo);
+  const nextVideo = videos.indexOf(true, index);
+  return {
+    start: videos.lastIndexOf(true, index) + 1,
+    end: nextVideo === -1 ? items.length : nextVideo,
+  };
+}
+
+/**
+ * Plays a playlist of any mix of kinds. Each run of songs becomes the music's
+ * queue, and videos go to the Player, which asks here what follows.
+ */
+export function createPlaythrough(services) {
+  let playing = null;
+
+  services.session.onReset(() => {
+    playing = null;
+  });
+
+  function playSongs(list, index) {
+    const { start, end } = songsAround(list.items, index);
+    services.music.play(list.items.slice(start, end), {
+      index: index - start,
+      sourceName: list.name,
+      onFinished: end < list.items.length ? () => playOn(list, end) : undefined,
+    });
+  }
+
+  function playAt(list, index) {
+    if (isVideo(list.items[index])) {
+      playing = { list, index };
+      list.playerScreen.open(list.items[index]);
+    } else {
+      playSongs(list, index);
+    }
+  }
+
+  // A video cannot start in a pocket, so there the music carries on past it.
+  function playOn(list, from) {
+    const isAway = AppState.currentState === 'background';
+    const index = list.items.findIndex(
+      (item, at) => at >= from && !(isAway && isVideo(item)),
+    );
+    if (index !== -1) {
+      playAt(list, index);
+    }
+  }
+
+  return {
+    /** `list` is `{ name, items, playerScreen: { open(item), close() } }`. */
+    play: playAt,
+
+    shuffle(list) {
+      if (list.items.some(isVideo)) {
+        playAt({ ...list, items: inRandomOrder(list.items) }, 0);
+      } else {
+        services.music.play(list.items, {
+          shuffle: true,
+          sourceName: list.name,
+        });
+      }
+    },
+
+    /** What follows the video that is playing, or null. */
+    upcoming: () => playing?.list.items[playing.index + 1] ?? null,
+
+    /** Moves on from a video: to the next through `playVideo`, or back to the music. */
+    advance(playVideo) {
+      const { list } = playing;
+      const index = playing.index + 1;
+      playing = { list, index };
+      if (isVideo(list.items[index])) {
+        playVideo(list.items[index]);
+      } else {
+        services.video.stop();
+        list.playerScreen.close();
+        playSongs(list, index);
+      }
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { fetchFavorites } from '../api/favorites';
+import { ItemRow } from '../components/media/ItemRow';
+import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
+import { ListPage } from '../components/nav/ListPage';
+import { ViewStates } from '../components/ui/ViewStates';
+import { usePagedView } from '../hooks/usePagedView';
+import { aboutKind } from '../lib/itemKinds';
+import { formatCount } from '../utils/formatText';
+
+const idOf = item => item.id;
+const renderItem = ({ item }) => <ItemRow item={item} />;
+
+/** Every favorite of one kind, newest first. */
+export default function FavoritesOfKindScreen({ route }) {
+  const { kind } = route.params;
+  const { heading, shape } = aboutKind(kind);
+  const view = usePagedView(`favorites:${kind}`, (client, page) =>
+    fetchFavorites(client, { kind, ...page }),
+  );
+
+  return (
+    <ListPage
+      overline={view.data ? formatCount(view.total, 'favorite') : 'Favorites'}
+      title={heading}
+      onRefresh={view.refresh}
+      header={
+        <ViewStates
+          view={view}
+          skeleton={<ItemRowSkeleton shape={shape} count={6} />}
+        >
+          {() => null}
+        </ViewStates>
+      }
+      data={view.items}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      onEndReached={view.loadMore}
+    />
+  );
+}
