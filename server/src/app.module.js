@@ -12,6 +12,7 @@ import { IdentityModule } from './identity/identity.module';
 import { IntrosModule } from './intros/intros.module';
 import { ItemsModule } from './items/items.module';
 import { LibraryModule } from './library/library.module';
+import { MusicModule } from './music/music.module';
 import { PairingModule } from './pairing/pairing.module';
 import { PlaybackModule } from './playback/playback.module';
 import { PlaylistsModule } from './playlists/playlists.module';
@@ -41,6 +42,7 @@ import { SubtitlesModule } from './subtitles/subtitles.module';
     FavoritesModule,
     HistoryModule,
     PlaylistsModule,
+    MusicModule,
     EditsModule,
     PlaybackModule,
     SubtitlesModule,
