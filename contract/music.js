@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id } from './fields';
 import { device } from './playback';
 
-export const MAX_QUEUE_LENGTH = 5000;
+export const MAX_QUEUE_LENGTH = 10_000;
 
 /** How many tracks a shuffle draws, and the most that an artist lists. */
 export const MAX_SELECTION_LENGTH = 1000;

@@ -2,6 +2,7 @@ import axios from 'axios';
 import { createMusic } from './playback/audio/createMusic';
 import { createSoundFocus } from './playback/createSoundFocus';
 import { createVideo } from './playback/video/createVideo';
+import { createPlaylists } from './playlists/createPlaylists';
 import { createConnection } from './session/createConnection';
 import { createIdleLock } from './session/createIdleLock';
 import { createSession } from './session/createSession';
@@ -39,18 +40,19 @@ export function createServices(platform, { http = axios.create() } = {}) {
     soundFocus: createSoundFocus(),
     video: createVideo({ platform, session }),
   };
-  const music = createMusic(services);
+  services.music = createMusic(services);
+  services.playlists = createPlaylists(services);
   const stopKeepingInTouch = keepInTouch(services);
 
   /** Ends every timer and subscription. */
   function stop() {
     services.video.stop();
-    music.stop();
+    services.music.stop();
     stopKeepingInTouch();
     transport.stop();
     services.idleLock.stop();
     services.progress.stop();
   }
 
-  return { ...services, music, stop };
+  return { ...services, stop };
 }

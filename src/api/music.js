@@ -16,3 +16,7 @@ export const fetchArtistTracks = (client, artistId, { signal } = {}) =>
 /** `{ isTimed, lines: [{ startSec, text }] }`, with no lines where there are none. */
 export const fetchLyrics = (client, itemId, { signal }) =>
   client.get(`items/${itemId}/lyrics`, { signal });
+
+/** The artists on a track or an album. */
+export const fetchArtistsOf = (client, itemId, { signal }) =>
+  client.get(`items/${itemId}/artists`, { signal });

@@ -4,9 +4,15 @@ import { useProfileValue } from './useProfileValue';
  * How the open profile last left a Library segment. `selection` is what the
  * server is asked for: `{ kind, genre, year, unwatched }`.
  */
-export function useLibraryChoices({ kind, defaultSort }) {
+export function useLibraryChoices({ kind, defaultSort, startsAsList = false }) {
   const [stored, store] = useProfileValue(`library:${kind}`, {});
-  const { sort = defaultSort, isList = false, genre, year, unwatched } = stored;
+  const {
+    sort = defaultSort,
+    isList = startsAsList,
+    genre,
+    year,
+    unwatched,
+  } = stored;
   return {
     sort,
     isList,

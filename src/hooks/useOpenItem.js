@@ -4,8 +4,6 @@ import { aboutKind } from '../lib/itemKinds';
 import { pictureUrlOf } from '../lib/itemPicture';
 import { usePlayMusic } from './usePlayMusic';
 
-const KINDS_PLAYED_ON_OPENING = ['track', 'radio'];
-
 /**
  * The one place that decides what opening and playing an item of each kind
  * does. `playItem` takes `{ startSec, versionId }`, and resumes by default.
@@ -21,7 +19,7 @@ export function useOpenItem() {
     function openItem(item) {
       if (item.kind === 'person') {
         push('Person', { name: item.title });
-      } else if (KINDS_PLAYED_ON_OPENING.includes(item.kind)) {
+      } else if (aboutKind(item.kind).playsOnOpening) {
         music.play(item);
       } else {
         push('Detail', { itemId: item.id });

@@ -2,10 +2,13 @@ import { formatDuration, speakDuration } from '../utils/formatDuration';
 import { formatEpisode, joinFacts, joinSpoken } from '../utils/formatText';
 import { aboutKind } from './itemKinds';
 
-/** The seconds left of an item that was started and not finished, else 0. */
-export function remainingSecOf({ progress, durationSec }) {
+/** The seconds left of an item that was started and not finished, else 0. A song is never resumed. */
+export function remainingSecOf({ kind, progress, durationSec }) {
   const isUnderWay =
-    progress?.positionSec > 0 && !progress.finished && durationSec > 0;
+    kind !== 'track' &&
+    progress?.positionSec > 0 &&
+    !progress.finished &&
+    durationSec > 0;
   return isUnderWay ? Math.max(0, durationSec - progress.positionSec) : 0;
 }
 

@@ -3,8 +3,8 @@ function kind(name, heading, shape, traits = {}) {
 }
 
 const VIDEO = { isVideo: true, isWatchable: true };
-
 const AUDIO = { isAudio: true };
+const MUSIC = { isAudio: true, isMusic: true };
 
 const KINDS = {
   movie: kind('movie', 'Movies', 'poster', VIDEO),
@@ -17,14 +17,18 @@ const KINDS = {
   youtube: kind('YouTube video', 'YouTube', 'still', VIDEO),
   rawClip: kind('clip', 'Clips', 'still', { isVideo: true }),
   extra: kind('extra', 'Extras', 'still', { isVideo: true }),
-  album: kind('album', 'Albums', 'square', AUDIO),
-  track: kind('track', 'Tracks', 'square', AUDIO),
-  artist: kind('artist', 'Artists', 'circle', AUDIO),
+  album: kind('album', 'Albums', 'square', MUSIC),
+  track: kind('track', 'Tracks', 'square', { ...MUSIC, playsOnOpening: true }),
+  artist: kind('artist', 'Artists', 'circle', MUSIC),
   person: kind('person', 'People', 'circle', { plural: 'people' }),
   photo: kind('photo', 'Photos', 'square'),
   podcast: kind('podcast', 'Podcasts', 'square'),
   podcastEpisode: kind('podcast episode', 'Podcast episodes', 'square', AUDIO),
-  radio: kind('radio station', 'Radio', 'square', { ...AUDIO, hasLogo: true }),
+  radio: kind('radio station', 'Radio', 'square', {
+    ...AUDIO,
+    playsOnOpening: true,
+    hasLogo: true,
+  }),
   iptv: kind('TV channel', 'IPTV', 'square', { hasLogo: true }),
 };
 
@@ -32,7 +36,8 @@ const UNKNOWN_KIND = kind('item', 'Other', 'square');
 
 /**
  * How the app speaks of and draws a kind of item:
- * `{ name, plural, heading, shape, isVideo, isAudio, isWatchable, hasLogo }`.
+ * `{ name, plural, heading, shape, isVideo, isAudio, isMusic, isWatchable,
+ * playsOnOpening, hasLogo }`.
  */
 export function aboutKind(kindId) {
   return KINDS[kindId] ?? UNKNOWN_KIND;

@@ -21,6 +21,8 @@ export const timings = {
 /** Configs for Reanimated's `withSpring`. */
 export const springs = {
   press: { stiffness: 300, damping: 26, mass: 1 },
+  // The draggable list's own spring is slow to rest in this Reanimated.
+  drop: { stiffness: 400, damping: 40, mass: 1, energyThreshold: 1e-4 },
   layer: { stiffness: 260, damping: 30, mass: 1 },
 };
 

@@ -21,7 +21,7 @@ function readLine(line) {
     text: line
       .slice(textStart)
       .replace(WORD_TIME, '')
-      .replace(/\s+/g, ' ')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim(),
   };
 }

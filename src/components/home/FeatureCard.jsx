@@ -26,7 +26,7 @@ const SCRIM = [
 export function FeatureCard({ item }) {
   const { width } = useWindowDimensions();
   const { play, pressProps } = useItemPress(item, {});
-  const { shape, isVideo } = aboutKind(item.kind);
+  const { shape, isVideo, isAudio } = aboutKind(item.kind);
   const playLabel = remainingSecOf(item) ? 'Resume' : 'Play';
 
   return (
@@ -62,7 +62,7 @@ export function FeatureCard({ item }) {
           <Txt variant="supporting" numberOfLines={2}>
             {joinFacts(factsOf(item), item.genres?.[0])}
           </Txt>
-          {isVideo && (
+          {(isVideo || isAudio) && (
             <PlayButton
               role="none"
               label={playLabel}

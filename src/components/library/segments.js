@@ -1,3 +1,5 @@
+import { MusicSegment } from '../music/MusicSegment';
+
 /**
  * The Library's segments, in order. Each lists one kind of item in that kind's
  * shape, unless it has a `Component`, which takes `{ segment, header }`.
@@ -5,5 +7,6 @@
 export const segments = [
   { label: 'Movies', kind: 'movie', defaultSort: 'title' },
   { label: 'TV', kind: 'series', defaultSort: 'title' },
+  { label: 'Music', kind: 'album', Component: MusicSegment },
   { label: 'Home videos', kind: 'homevideo', defaultSort: 'added' },
 ];

@@ -1,6 +1,7 @@
 import { useItemMarks } from '../../hooks/useItemMarks';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { spokenPhraseOf } from '../../lib/describeItem';
+import { aboutKind } from '../../lib/itemKinds';
 import { ItemActionsSheet } from '../../overlays/ItemActionsSheet';
 import { openSheet } from '../../overlays/sheets';
 
@@ -12,7 +13,8 @@ const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
  */
 export function useItemPress(item, { onPress, place }) {
   const { openItem, playItem } = useOpenItem();
-  const { isWatched } = useItemMarks(item);
+  const isWatched =
+    useItemMarks(item).isWatched && !aboutKind(item.kind).isMusic;
   const hasActions = item.kind !== 'person';
   const showActions = hasActions
     ? () => openSheet(ItemActionsSheet, { item, place })

@@ -40,9 +40,19 @@ export function createControls({ services, state, playhead, native, deck }) {
     return resume();
   }
 
-  async function next() {
+  /** Leaves the queue paused at its start, ready to be played again. */
+  function finish() {
+    const { entries, onFinished } = state.get();
+    pause();
+    seek(0);
+    state.update({ currentKey: entries[0]?.key ?? null, onFinished: null });
+    onFinished?.();
+    return deck.sync();
+  }
+
+  function next() {
     const entry = neighbourOf(state.get(), 1);
-    return entry && jumpTo(entry.key);
+    return entry ? jumpTo(entry.key) : finish();
   }
 
   function previous() {
@@ -56,6 +66,7 @@ export function createControls({ services, state, playhead, native, deck }) {
     pause,
     seek,
     jumpTo,
+    finish,
     next,
     previous,
     toggle: () => (state.get().isPlaying ? pause() : resume()),

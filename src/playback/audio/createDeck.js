@@ -2,7 +2,7 @@ import { createTurns } from '../../platform/createTurns';
 import { creditOf, isLive, isSpeech } from './musicState';
 import { currentItemOf } from './queue';
 
-const LOCK_SCREEN_PIXELS = 640;
+const LOCK_SCREEN_PIXELS = 780;
 
 /**
  * Keeps the native player in step with the state. That player is given the

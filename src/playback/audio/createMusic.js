@@ -53,12 +53,12 @@ const describeGone = items =>
  *
  * - Stores: `state` (see musicState.js and queue.js) and `playhead`
  *   (`{ positionSec, durationSec }`). `onNotice(listener)` hears sentences to show.
- * - Queue: `play(items, { index, shuffle, sourceName })`, `playNext(items)`,
- *   `add(items)`, `move(key, toIndex)`, `remove(key)`, which returns its undo,
- *   `toggleShuffle()`, `setRepeat(mode)`, `clear()`.
+ * - Queue: `play(items, { index, shuffle, sourceName, onFinished })`,
+ *   `playNext(items)`, `add(items)`, `move(key, toIndex)`, `toggleShuffle()`,
+ *   `setRepeat(mode)`. `remove(key)` and `clear()` return their undo.
  * - Playing: `resume()`, `pause()`, `toggle()`, `next()`, `previous()`,
  *   `jumpTo(key)`, `seek(toSec)`, `skip(bySec)`, `setSpeechRate(rate)`.
- * - Sleep: `sleepAfter(minutes)`, `sleepAtTrackEnd()`, `cancelSleep()`.
+ * - Sleep: `sleepAfter(minutes | 'end' | 'off')`.
  */
 export function createMusic(services) {
   const notices = createEmitter();
@@ -98,7 +98,7 @@ export function createMusic(services) {
     onNotice: notices.subscribe,
     ...parts.controls,
     ...queueControls,
-    ...sleepTimer.controls,
+    sleepAfter: sleepTimer.sleepAfter,
     stop: () => stops.forEach(stop => stop()),
   };
 }

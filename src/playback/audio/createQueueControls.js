@@ -7,19 +7,29 @@ import * as queue from './queue';
 const FULL = `The queue holds up to ${formatCount(MAX_QUEUE_LENGTH, 'track')}`;
 
 /** Everything that changes what is queued. */
-export function createQueueControls({ state, deck, controls, notify }) {
+export function createQueueControls(parts) {
+  const { state, playhead, deck, controls, notify } = parts;
+
   function edit(rule) {
     state.set(rule);
     return deck.sync();
   }
 
   function clear() {
-    state.update({ isPlaying: false, problem: null, sleep: null });
-    state.set(queue.emptied);
-    return deck.unload();
+    const before = state.get();
+    const place = playhead.get();
+    const stopped = { isPlaying: false, problem: null, sleep: null };
+    state.set({ ...queue.emptied(before), ...stopped });
+    deck.unload();
+    return () => {
+      if (state.get().keysUsed === before.keysUsed) {
+        state.set({ ...before, ...stopped });
+        playhead.set(place);
+      }
+    };
   }
 
-  async function play(items, { index, shuffle, sourceName = null } = {}) {
+  async function play(items, { index, shuffle, sourceName, onFinished } = {}) {
     if (items.length === 0) {
       return;
     }
@@ -33,6 +43,9 @@ export function createQueueControls({ state, deck, controls, notify }) {
     state.set(now => ({
       ...queue.replaced(now, taken, { index: index && index - from, shuffle }),
       sourceName,
+      onFinished,
+      // Podcasts and radio have no Repeat button to turn it off with.
+      repeat: taken[0].kind === 'track' ? now.repeat : 'off',
     }));
     await controls.resume();
   }

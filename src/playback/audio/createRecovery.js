@@ -2,8 +2,10 @@ import { describeError } from '../../api/ApiError';
 import { isLive } from './musicState';
 import { currentItemOf, neighbourOf } from './queue';
 
-const RETRIES = 1;
-const LIVE_RETRIES = 5;
+const FILE_FAULT = { maxRetries: 1, reason: "This phone couldn't read it." };
+const STREAM_FAULT = { maxRetries: 5, reason: "It isn't answering." };
+// The item is missing, damaged or on a drive that is away.
+const REFUSALS = [404, 422, 503];
 // More than this, and the fault is the drive's or the server's.
 const MAX_SKIPS_IN_A_ROW = 4;
 const HEALTHY_AFTER_SEC = 5;
@@ -51,35 +53,39 @@ export function createRecovery(parts) {
   }
 
   function onFailure(error) {
-    if (!state.get().isPlaying) {
-      return native.release();
+    native.release();
+    if (state.get().isPlaying) {
+      halt(describeError(error), { isCutOff: error.status === 0 });
     }
-    return error.status
-      ? skip(error.message)
-      : halt(describeError(error), { isCutOff: true });
   }
 
-  async function onPlayerError() {
-    const { currentKey, isPlaying } = state.get();
-    const item = currentItemOf(state.get());
-    native.release();
-    if (!isPlaying) {
-      return undefined;
-    }
-    if (retries >= (isLive(item) ? LIVE_RETRIES : RETRIES)) {
-      return skip(
-        isLive(item) ? "It isn't answering." : "This phone couldn't read it.",
-      );
-    }
+  async function retry(item) {
+    const { currentKey } = state.get();
     retries += 1;
     failedAtSec = isLive(item) ? 0 : playhead.get().positionSec;
     state.update({ isWaiting: true });
-    return addresses
-      .renew(item)
-      .then(
-        deck.sync,
-        error => currentKey === state.get().currentKey && onFailure(error),
-      );
+    const error = await addresses.renew(item).catch(thrown => thrown);
+    if (!error || currentKey !== state.get().currentKey) {
+      deck.sync();
+    } else if (REFUSALS.includes(error.status) && state.get().isPlaying) {
+      skip(error.message);
+    } else {
+      onFailure(error);
+    }
+  }
+
+  function onPlayerError() {
+    const item = currentItemOf(state.get());
+    const { maxRetries, reason } = isLive(item) ? STREAM_FAULT : FILE_FAULT;
+    native.release();
+    if (!state.get().isPlaying) {
+      return;
+    }
+    if (retries < maxRetries) {
+      retry(item);
+    } else {
+      skip(reason);
+    }
   }
 
   return {

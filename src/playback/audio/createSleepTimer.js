@@ -17,7 +17,14 @@ export function createSleepTimer({ services, state, controls }) {
 
   const remainingMs = () =>
     (state.get().sleep?.endsAtMs ?? Infinity) - Date.now();
-  const cancelSleep = () => state.update({ sleep: null });
+
+  /** `after` is a number of minutes, 'end' for the end of the item, or 'off'. */
+  function sleepAfter(after) {
+    const endsAtMs = Number.isFinite(after)
+      ? Date.now() + after * 60_000
+      : null;
+    state.update({ sleep: after === 'off' ? null : { after, endsAtMs } });
+  }
 
   state.watch(
     now => now.sleep,
@@ -26,29 +33,19 @@ export function createSleepTimer({ services, state, controls }) {
   // A timer that ran out during a pause must not stop the next Play.
   state.watch(
     now => now.isPlaying,
-    () => remainingMs() <= 0 && cancelSleep(),
+    () => remainingMs() <= 0 && sleepAfter('off'),
   );
 
   function onProgress({ positionSec, durationSec }) {
     const isTrackOver =
       durationSec > 0 && durationSec - positionSec <= TRACK_END_SEC;
-    if (state.get().sleep?.isAtTrackEnd ? isTrackOver : remainingMs() <= 0) {
+    if (state.get().sleep?.after === 'end' ? isTrackOver : remainingMs() <= 0) {
       controls.pause();
-      cancelSleep();
+      sleepAfter('off');
     } else {
       setVolume(clamp(remainingMs() / FADE_MS, 0, 1));
     }
   }
 
-  return {
-    onProgress,
-    controls: {
-      cancelSleep,
-      sleepAtTrackEnd: () => state.update({ sleep: { isAtTrackEnd: true } }),
-      sleepAfter: minutes =>
-        state.update({
-          sleep: { minutes, endsAtMs: Date.now() + minutes * 60_000 },
-        }),
-    },
-  };
+  return { onProgress, sleepAfter };
 }

@@ -8,21 +8,15 @@ import { currentItemOf, indexOfKey } from './queue';
 export function followPlayer(parts, listeners) {
   const { state, playhead, native, deck, controls, recovery } = parts;
 
-  function onEnded() {
-    if (isLive(currentItemOf(state.get()))) {
-      recovery.onPlayerError();
-      return;
-    }
-    controls.pause();
-    controls.seek(0);
-    state.update({ currentKey: state.get().entries[0].key });
-    deck.sync();
-  }
-
   const onState = {
-    playing: () => state.update({ isPlaying: true, isWaiting: false }),
+    playing: () =>
+      state.update({ isPlaying: true, isWaiting: false, problem: null }),
     paused: () => state.update({ isPlaying: false, isWaiting: false }),
-    ended: onEnded,
+    // A station has no end, so its connection must have dropped.
+    ended: () =>
+      isLive(currentItemOf(state.get()))
+        ? recovery.onPlayerError()
+        : controls.finish(),
     buffering() {
       state.update({ isWaiting: true });
       deck.sync();

@@ -4,6 +4,8 @@ export const SILENCE = {
   ...EMPTY_QUEUE,
   // What the queue was started from, such as an album's or a playlist's name.
   sourceName: null,
+  // Called once this queue has played to its end.
+  onFinished: null,
   // 'off', 'all' or 'one'
   repeat: 'off',
   // The speed of podcasts. Music always plays at its own.
@@ -15,7 +17,7 @@ export const SILENCE = {
   problem: null,
   // What a radio station says that it is playing.
   songTitle: null,
-  // `{ minutes, endsAtMs }` or `{ isAtTrackEnd: true }`
+  // `{ after, endsAtMs }` while the sleep timer runs.
   sleep: null,
 };
 

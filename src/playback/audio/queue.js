@@ -36,7 +36,7 @@ const insert = (list, index, added) => [
   ...list.slice(index),
 ];
 
-const inRandomOrder = list =>
+export const inRandomOrder = list =>
   list
     .map(value => ({ value, rank: Math.random() }))
     .sort((one, other) => one.rank - other.rank)

@@ -1,0 +1,140 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { fetchLyrics } from '../../api/music';
+import { useMusicPlayhead } from '../../hooks/useMusic';
+import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
+import { sungFromSec } from '../../lib/lyrics';
+import { layout, space } from '../../theme/tokens';
+import { fonts } from '../../theme/type';
+import { EmptyState } from '../ui/EmptyState';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { ViewStates } from '../ui/ViewStates';
+
+// Someone who scrolls away to read is left in peace for this long.
+const READING_MS = 4000;
+const SUNG_LINE_SHARE = 0.35;
+
+function TimedLine({ line, isSung, onSung }) {
+  const { music } = useServices();
+  const [top, setTop] = useState(null);
+
+  useEffect(() => {
+    if (isSung && top !== null) {
+      onSung(top);
+    }
+  }, [isSung, onSung, top]);
+
+  return (
+    <Press
+      feedback="row"
+      label={line.text || 'Instrumental'}
+      aria-selected={isSung}
+      onPress={() => music.seek(line.startSec)}
+      onLayout={event => setTop(event.nativeEvent.layout.y)}
+      style={styles.timedLine}
+    >
+      <Txt
+        variant="headingMedium"
+        color={isSung ? 'brand' : 'textMuted'}
+        style={!isSung && styles.light}
+      >
+        {line.text || '· · ·'}
+      </Txt>
+    </Press>
+  );
+}
+
+function TimedLines({ lines, onSung }) {
+  const sungSec = useMusicPlayhead(now => sungFromSec(lines, now.positionSec));
+  return lines.map((line, index) => (
+    <TimedLine
+      key={index}
+      line={line}
+      isSung={line.startSec === sungSec}
+      onSung={onSung}
+    />
+  ));
+}
+
+/** Scrolls to keep the sung line in view. */
+function useFollowing() {
+  const ref = useRef(null);
+  const touchedAtMs = useRef(0);
+  const animated = !useReducedMotion();
+  const [height, setHeight] = useState(0);
+  const [sungTop, setSungTop] = useState(0);
+
+  useEffect(() => {
+    if (Date.now() - touchedAtMs.current > READING_MS) {
+      const y = Math.max(0, sungTop - height * SUNG_LINE_SHARE);
+      ref.current.scrollTo({ y, animated });
+    }
+  }, [animated, height, sungTop]);
+
+  const scrollProps = {
+    ref,
+    onLayout: event => setHeight(event.nativeEvent.layout.height),
+    onScrollBeginDrag() {
+      touchedAtMs.current = Date.now();
+    },
+  };
+  return { scrollProps, setSungTop };
+}
+
+/** A track's words. Timed lines follow the song, and a tap on one goes there. */
+export function Lyrics({ item }) {
+  const { scrollProps, setSungTop } = useFollowing();
+  const view = useServerView(`lyrics:${item.id}`, (client, signal) =>
+    fetchLyrics(client, item.id, { signal }),
+  );
+
+  return (
+    <ScrollView
+      {...scrollProps}
+      nestedScrollEnabled
+      showsVerticalScrollIndicator={false}
+      style={[StyleSheet.absoluteFill, styles.frame]}
+      contentContainerStyle={styles.lines}
+    >
+      <ViewStates
+        view={view}
+        padded
+        isEmpty={({ lines }) => lines.length === 0}
+        empty={
+          <EmptyState
+            title="No lyrics for this track"
+            hint="Add them to its tags, or put an .lrc file of the same name beside it."
+          />
+        }
+      >
+        {({ isTimed, lines }) =>
+          isTimed ? (
+            <TimedLines lines={lines} onSung={setSungTop} />
+          ) : (
+            <Txt variant="headingMedium" style={[styles.light, styles.airy]}>
+              {lines.map(line => line.text).join('\n')}
+            </Txt>
+          )
+        }
+      </ViewStates>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginVertical: space.md },
+  lines: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: layout.pageEdge,
+  },
+  timedLine: { paddingVertical: space.sm },
+  light: { fontFamily: fonts.regular },
+  airy: { lineHeight: 34 },
+});

@@ -1,0 +1,93 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { StyleSheet, View } from 'react-native';
+import { useMusic } from '../../hooks/useMusic';
+import { currentItemOf } from '../../playback/audio/queue';
+import { layout, radius, space } from '../../theme/tokens';
+import { formatClock, speakDuration } from '../../utils/formatDuration';
+import { joinSpoken } from '../../utils/formatText';
+import { MarkedArtwork } from '../media/MarkedArtwork';
+import { useItemPress } from '../media/useItemPress';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+
+/**
+ * A track, in `brand` while it is the current one. In its album (`place`) it
+ * leads with its number, and elsewhere with its cover.
+ */
+export function TrackRow({ track, caption, place, onPlay }) {
+  const isCurrent = useMusic(now => currentItemOf(now)?.id === track.id);
+  const { pressProps, showActions } = useItemPress(track, {
+    onPress: onPlay,
+    place,
+  });
+  const label = joinSpoken(
+    track.title,
+    caption,
+    speakDuration(track.durationSec),
+    isCurrent && 'now playing',
+  );
+
+  return (
+    <View style={styles.row}>
+      <Press feedback="row" {...pressProps} label={label} style={styles.main}>
+        {place === 'album' ? (
+          <Txt
+            variant="supporting"
+            color={isCurrent ? 'brand' : 'textHint'}
+            style={styles.number}
+          >
+            {track.trackNo ?? '·'}
+          </Txt>
+        ) : (
+          <MarkedArtwork item={track} width={44} radius={radius.thumbnail} />
+        )}
+        <View style={styles.words}>
+          <Txt
+            variant="itemName"
+            color={isCurrent ? 'brand' : 'textMain'}
+            numberOfLines={2}
+          >
+            {track.title}
+          </Txt>
+          {Boolean(caption) && (
+            <Txt variant="supporting" color="textMuted" numberOfLines={1}>
+              {caption}
+            </Txt>
+          )}
+        </View>
+        {isCurrent && <Icon icon={AudioLines} color="brand" />}
+        <Txt variant="caption" color="textHint">
+          {formatClock(track.durationSec)}
+        </Txt>
+      </Press>
+      <IconButton
+        icon={EllipsisVertical}
+        color="textHint"
+        label={`More for ${track.title}`}
+        onPress={showActions}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: layout.pageEdge,
+    paddingRight: space.sm,
+  },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  number: { minWidth: 18 },
+  words: { flex: 1 },
+});

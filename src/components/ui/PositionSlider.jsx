@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { layout } from '../../theme/tokens';
+import { formatClock } from '../../utils/formatDuration';
+
+const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEP_SEC = 10;
+
+function useScrubGesture({ scrubTo, endScrub }, secPerPoint) {
+  return useMemo(() => {
+    const follow = ({ x }) => scrubTo(x * secPerPoint);
+    const finish = (_, isComplete) => endScrub({ isCancelled: !isComplete });
+    return Gesture.Race(
+      Gesture.Pan()
+        .withTestId('scrub')
+        .runOnJS(true)
+        .minDistance(2)
+        .onStart(follow)
+        .onUpdate(follow)
+        .onEnd(finish),
+      Gesture.Tap().runOnJS(true).onStart(follow).onEnd(finish),
+    );
+  }, [endScrub, scrubTo, secPerPoint]);
+}
+
+/**
+ * The touchable, spoken part of a seek bar, drawn by `children(width)`. A
+ * `scrubber` has `scrubTo(sec)`, `endScrub({ isCancelled })` and `skip(bySec)`.
+ */
+export function PositionSlider({
+  scrubber,
+  positionSec,
+  durationSec,
+  style,
+  children,
+}) {
+  const [width, setWidth] = useState(1);
+  const gesture = useScrubGesture(scrubber, durationSec / width);
+  const spoken = `${formatClock(positionSec)} of ${formatClock(durationSec)}`;
+  const step = ({ nativeEvent: { actionName } }) =>
+    scrubber.skip(actionName === 'increment' ? STEP_SEC : -STEP_SEC);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label="Position"
+        aria-valuemin={0}
+        aria-valuemax={Math.floor(durationSec)}
+        aria-valuenow={Math.floor(positionSec)}
+        aria-valuetext={spoken}
+        accessibilityActions={STEPS}
+        onAccessibilityAction={step}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.target, style]}
+      >
+        {children(width)}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { height: layout.minTarget },
+});
