@@ -67,11 +67,12 @@ export class Listings {
   }
 
   async #read(viewer, channels, window) {
+    const nowMs = this.clock.now().getTime();
     const ids = channels.map(({ id }) => id);
     const runs = groupBy(await this.schedules.runsIn(ids, window), 'channelId');
     const lists = ids.map(id => {
       const slots = slotsOf(runs[id] ?? [], window);
-      return window.isGrouped ? groupShortSlots(slots) : slots;
+      return window.isGrouped ? groupShortSlots(slots, nowMs) : slots;
     });
     return this.describe(viewer, lists);
   }
