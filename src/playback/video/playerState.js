@@ -1,4 +1,4 @@
-import { createStore } from '../../lib/createStore';
+import { createWatchedStore } from '../../lib/createWatchedStore';
 import { firstQualities } from './streamRequest';
 
 /**
@@ -46,7 +46,7 @@ export const isWaiting = ({ phase, isBuffering, isPaused }) =>
 
 /** A player's store. The position is kept apart, in its playhead. */
 export function createPlayerState(services) {
-  const store = createStore({
+  const store = createWatchedStore({
     ...NO_PROGRAMME,
     ...firstQualities(services),
     media: null,
@@ -58,25 +58,10 @@ export function createPlayerState(services) {
     isAirPlay: false,
     isPictureInPicture: false,
   });
-  const update = changes => store.set(state => ({ ...state, ...changes }));
-
-  /** Calls `listener` with what `select` picks, whenever that changes. */
-  function watch(select, listener) {
-    let seen = select(store.get());
-    return store.subscribe(state => {
-      if (select(state) !== seen) {
-        seen = select(state);
-        listener(seen);
-      }
-    });
-  }
 
   return {
-    get: store.get,
-    subscribe: store.subscribe,
-    update,
-    watch,
+    ...store,
     /** Tells the viewer something that does not stop the picture. */
-    notify: message => update({ notice: { message } }),
+    notify: message => store.update({ notice: { message } }),
   };
 }
