@@ -115,6 +115,14 @@ test('channel up joins the next channel live', async () => {
   expect(asked().pop()).toBe('Harbour Lights at 100');
 });
 
+test("a song's cover shows, also when the channel was joined from the guide", async () => {
+  phone.itemNamed('Noon').artworkUrl = 'cover.jpg';
+  const { id } = airing('Songs', ['Noon'], 10);
+  const { player, tuner } = await tuneIn(60);
+  await Promise.all([tuner.tune({ id }), settle()]);
+  expect(player.state.get().stillUrl).toBe('cover.jpg');
+});
+
 test('after Start over, the programme is not cut off when its slot ends', async () => {
   const { tuner, playFor } = await tuneIn(EPISODE_SEC - 10);
   tuner.startOver();

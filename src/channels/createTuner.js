@@ -45,10 +45,11 @@ export function createTuner(services, player) {
     const { slot, coming, offsetSec } = joined;
     const joinedAtMs = Math.max(serverNow(), Date.parse(slot.start));
     update({ slot, coming, originMs: joinedAtMs - offsetSec * 1000 });
+    player.state.update({ stillUrl: stillOf(slot) });
     return programmeOf(slot, offsetSec);
   }
 
-  /** Joins what is on. Any `slots` that come with the channel give the still. */
+  /** Joins what is on. Any `slots` that come with the channel give a still at once. */
   function tune(channel) {
     const likely = joinPoint(channel.slots ?? [], serverNow());
     update({ channel, slot: null, coming: [], isLive: true });

@@ -25,6 +25,11 @@ const EXTEND_JOB = 'extendChannels';
 // Each schedule is due once a day, but the computer may be asleep at any hour.
 const HOURLY = '7 * * * *';
 
+const isOnlyRenamed = (before, { name, rules, order }) =>
+  name !== before.name &&
+  order === before.order &&
+  isEqual(rules, before.rules);
+
 /** Makes every change to channels and their schedules, one at a time. */
 @Injectable()
 @Dependencies(ChannelsRepository, SchedulesRepository, Clock, Jobs)
@@ -67,10 +72,9 @@ export class ChannelsService {
         throw new NoSuchChannelException();
       }
       const stored = await this.schedules.load(id);
-      const schedule =
-        before.order === fields.order && isEqual(before.rules, fields.rules)
-          ? stored
-          : replanSchedule(stored, await this.#requirePlan(fields));
+      const schedule = isOnlyRenamed(before, fields)
+        ? stored
+        : replanSchedule(stored, await this.#requirePlan(fields));
       return this.#save(schedule, queries =>
         this.channels.update(queries, id, fields),
       );

@@ -81,6 +81,15 @@ test('editing a channel keeps what is on now', async () => {
   assert.deepEqual(uniq(titlesOf(rest)), ['Birch']);
 });
 
+test('saving a channel again brings in what has arrived since', async () => {
+  await home.seed(film('Alder'));
+  const channel = await home.addChannel();
+  await home.seed(film('Birch'));
+  await home.owner.put(`/channels/${channel.id}`, channel).expect(200);
+  const [, next] = await home.guideOf(channel);
+  assert.equal(next.title, 'Birch');
+});
+
 for (const [edit, changes, status] of [
   ['a new name', { name: 'Late show' }, 200],
   ['a refused edit', { rules: { kinds: ['photo'] } }, 422],
