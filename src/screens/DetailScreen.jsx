@@ -2,9 +2,13 @@ import { fetchItem } from '../api/items';
 import { DetailFrame } from '../components/detail/DetailFrame';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
 import { VideoDetail } from '../components/detail/VideoDetail';
+import { AlbumDetail } from '../components/music/AlbumDetail';
+import { ArtistDetail } from '../components/music/ArtistDetail';
 import { Page } from '../components/nav/Page';
 import { RetryRow } from '../components/ui/RetryRow';
 import { useServerView } from '../hooks/useServerView';
+
+const DETAIL_OF_KIND = { album: AlbumDetail, artist: ArtistDetail };
 
 export default function DetailScreen({ route }) {
   const { itemId } = route.params;
@@ -19,8 +23,9 @@ export default function DetailScreen({ route }) {
       </Page>
     );
   }
+  const Detail = DETAIL_OF_KIND[view.data?.kind] ?? VideoDetail;
   return view.data ? (
-    <VideoDetail view={view} />
+    <Detail view={view} />
   ) : (
     <DetailFrame header={<DetailSkeleton />} />
   );

@@ -2,17 +2,25 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { isFinished } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
+import { HistoryService } from '../history/history.service';
 import { ItemMedia } from '../items/itemMedia';
 import { notAfter } from './notAfter';
 import { ProgressRepository } from './progress.repository';
 
 @Injectable()
-@Dependencies(ProgressRepository, AccessService, ItemMedia, Clock)
+@Dependencies(
+  ProgressRepository,
+  AccessService,
+  ItemMedia,
+  HistoryService,
+  Clock,
+)
 export class ProgressService {
-  constructor(repository, access, media, clock) {
+  constructor(repository, access, media, history, clock) {
     this.repository = repository;
     this.access = access;
     this.media = media;
+    this.history = history;
     this.clock = clock;
   }
 
@@ -30,6 +38,9 @@ export class ProgressService {
     const wasLatest = await this.repository.saveIfLatest(progress);
     if (!wasLatest && progress.finished) {
       await this.repository.addLateViewing(progress);
+    }
+    if (positionSec > 0) {
+      await this.history.record(viewer, itemId, progress.updatedAt);
     }
     return this.repository.find(viewer.profile.id, itemId);
   }
