@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createDownloads } from './downloads/createDownloads';
 import { createMusic } from './playback/audio/createMusic';
 import { createSoundFocus } from './playback/createSoundFocus';
 import { createVideo } from './playback/video/createVideo';
@@ -7,6 +8,7 @@ import { createConnection } from './session/createConnection';
 import { createIdleLock } from './session/createIdleLock';
 import { createSession } from './session/createSession';
 import { keepInTouch } from './session/keepInTouch';
+import { createFavoriteQueue } from './storage/createFavoriteQueue';
 import { createProfileValues } from './storage/createProfileValues';
 import { createProgressQueue } from './storage/createProgressQueue';
 import { createSettings } from './storage/createSettings';
@@ -40,6 +42,8 @@ export function createServices(platform, { http = axios.create() } = {}) {
     soundFocus: createSoundFocus(),
     video: createVideo({ platform, session }),
   };
+  services.favorites = createFavoriteQueue(services);
+  services.downloads = createDownloads(services);
   services.music = createMusic(services);
   services.playlists = createPlaylists(services);
   const stopKeepingInTouch = keepInTouch(services);
@@ -48,6 +52,7 @@ export function createServices(platform, { http = axios.create() } = {}) {
   function stop() {
     services.video.stop();
     services.music.stop();
+    services.downloads.stop();
     stopKeepingInTouch();
     transport.stop();
     services.idleLock.stop();

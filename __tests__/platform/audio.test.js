@@ -114,6 +114,11 @@ test.each([
     { type: 'progress', index: 2, positionSec: 5, durationSec: 9 },
   ],
   [
+    Event.MetadataTimedReceived,
+    { metadata: [{ title: 'The Eaves - Dusk' }] },
+    { type: 'title', title: 'The Eaves - Dusk' },
+  ],
+  [
     Event.PlaybackError,
     { error: 'No route' },
     { type: 'error', detail: 'No route' },
@@ -123,4 +128,11 @@ test.each([
   audio.subscribe(listener);
   raise(event, payload);
   expect(listener).toHaveBeenCalledWith(heard);
+});
+
+test.each([State.Ready, State.Error])('%s is not taken for a pause', state => {
+  const listener = jest.fn();
+  audio.subscribe(listener);
+  raise(Event.PlaybackState, { state });
+  expect(listener).not.toHaveBeenCalled();
 });

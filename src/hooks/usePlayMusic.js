@@ -10,9 +10,10 @@ const toastError = error => showToast({ message: describeError(error) });
 
 /** Plays or queues a track, an album, an artist or a shuffle, and says how that went. */
 export function usePlayMusic() {
-  const { client, music, session } = useServices();
+  const services = useServices();
 
   return useMemo(() => {
+    const { music, session } = services;
     const owner = session.owner();
 
     // Of two quick taps the later wins, whichever is answered first.
@@ -27,20 +28,20 @@ export function usePlayMusic() {
     }
 
     async function enqueue(put, item, message) {
-      const tracks = await tracksOf(client, item);
+      const tracks = await tracksOf(services, item);
       if (session.isOpenFor(owner) && (await put(tracks))) {
         showToast({ message });
       }
     }
 
     return {
-      play: item => start(selectionOf(client, item)).catch(toastError),
+      play: item => start(selectionOf(services, item)).catch(toastError),
       shuffle: (filter, name) =>
-        start(shuffleOf(client, filter, name)).catch(toastError),
+        start(shuffleOf(services, filter, name)).catch(toastError),
       playNext: item =>
         enqueue(music.playNext, item, 'Playing next').catch(toastError),
       add: item =>
         enqueue(music.add, item, 'Added to the queue').catch(toastError),
     };
-  }, [client, music, session]);
+  }, [services]);
 }

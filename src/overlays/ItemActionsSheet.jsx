@@ -1,3 +1,4 @@
+import { DownloadMenuRow } from '../components/downloads/DownloadMenuRow';
 import { Artwork } from '../components/media/Artwork';
 import { shapes } from '../components/media/shapes';
 import {
@@ -40,6 +41,7 @@ export function ItemActionsSheet({ item, place, children }) {
       )}
       <FavoriteRow item={item} />
       <AddToPlaylistRow item={item} />
+      <DownloadMenuRow item={item} />
       {isWatchable && <WatchedRow item={item} />}
       {place === 'continue' && <StopContinuingRow item={item} />}
       {item.kind === 'episode' && place !== 'series' && (

@@ -30,7 +30,7 @@ export function CoverGlow({ item, isFaint = false }) {
             width={Math.max(width, height * 0.7)}
             radius={0}
             fit="cover"
-            blur={14}
+            blur={32}
             style={styles.enlarged}
           />
         )}

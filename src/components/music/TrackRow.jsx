@@ -1,9 +1,12 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
+import { useIsDownloaded } from '../../hooks/useDownloads';
 import { useMusic } from '../../hooks/useMusic';
+import { useSession } from '../../hooks/useSession';
 import { currentItemOf } from '../../playback/audio/queue';
-import { layout, radius, space } from '../../theme/tokens';
+import { iconSize, layout, opacity, radius, space } from '../../theme/tokens';
 import { formatClock, speakDuration } from '../../utils/formatDuration';
 import { joinSpoken } from '../../utils/formatText';
 import { MarkedArtwork } from '../media/MarkedArtwork';
@@ -19,6 +22,8 @@ import { Txt } from '../ui/Txt';
  */
 export function TrackRow({ track, caption, place, onPlay }) {
   const isCurrent = useMusic(now => currentItemOf(now)?.id === track.id);
+  const isDownloaded = useIsDownloaded(track);
+  const isOutOfReach = useSession().link === 'offline' && !isDownloaded;
   const { pressProps, showActions } = useItemPress(track, {
     onPress: onPlay,
     place,
@@ -27,6 +32,7 @@ export function TrackRow({ track, caption, place, onPlay }) {
     track.title,
     caption,
     speakDuration(track.durationSec),
+    isDownloaded && 'downloaded',
     isCurrent && 'now playing',
   );
 
@@ -44,7 +50,7 @@ export function TrackRow({ track, caption, place, onPlay }) {
         ) : (
           <MarkedArtwork item={track} width={44} radius={radius.thumbnail} />
         )}
-        <View style={styles.words}>
+        <View style={[styles.words, isOutOfReach && styles.dimmed]}>
           <Txt
             variant="itemName"
             color={isCurrent ? 'brand' : 'textMain'}
@@ -59,6 +65,9 @@ export function TrackRow({ track, caption, place, onPlay }) {
           )}
         </View>
         {isCurrent && <Icon icon={AudioLines} color="brand" />}
+        {isDownloaded && place === 'album' && (
+          <Icon icon={ArrowDown} size={iconSize.small} color="brand" />
+        )}
         <Txt variant="caption" color="textHint">
           {formatClock(track.durationSec)}
         </Txt>
@@ -89,5 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   number: { minWidth: 18 },
+  dimmed: { opacity: opacity.disabled },
   words: { flex: 1 },
 });

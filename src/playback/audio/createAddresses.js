@@ -7,7 +7,7 @@ const RENEW_AFTER_MS = 12 * 60 * 60_000;
 const isTrack = item => item.kind === 'track';
 
 /** The one part of the audio player that knows where an item's sound comes from. */
-export function createAddresses({ platform, client, session }) {
+export function createAddresses({ platform, client, session, downloads }) {
   const known = new Map();
   session.onReset(() => known.clear());
 
@@ -41,18 +41,23 @@ export function createAddresses({ platform, client, session }) {
 
     /** Fetches the addresses that are missing or old. */
     async gather(items) {
-      const due = items.filter(item => !isFresh(item));
+      const due = items.filter(
+        item => !isFresh(item) && !downloads.mediaUrlOf(item.id),
+      );
       const tracks = due.filter(isTrack);
       if (tracks.length > 0) {
         await renewTracks(tracks);
       }
       const asked = due.filter(item => !isTrack(item)).map(renew);
+      // One item's refusal must not be told before the others have arrived.
       await Promise.allSettled(asked);
       await Promise.all(asked);
     },
 
-    /** An item's whole address by the route in use, if it has one yet. */
-    urlOf: item => client.addressOf(known.get(item.id)?.url),
+    /** Its download, or else its address by the route in use, if it has one yet. */
+    urlOf: item =>
+      downloads.mediaUrlOf(item.id) ??
+      client.addressOf(known.get(item.id)?.url),
 
     /** Whether the server has said that this profile can no longer play it. */
     isGone: item => known.get(item.id)?.url === null && isFresh(item),

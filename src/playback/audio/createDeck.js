@@ -16,21 +16,24 @@ export function createDeck(parts, { onGone, onFailure }) {
   const inTurn = createTurns();
   let told = {};
 
-  const toTrack = ({ key, item }) => ({
-    id: key,
-    url: addresses.urlOf(item),
-    isHls: addresses.urlOf(item)?.endsWith('.m3u8'),
-    isLive: isLive(item),
-    title: item.title,
-    artist: creditOf(item),
-    album: item.album,
-    durationSec: item.durationSec,
-    artworkUrl:
-      item.artworkUrl &&
-      services.client.addressOf(
-        `${item.artworkUrl}?width=${LOCK_SCREEN_PIXELS}`,
-      ),
-  });
+  const coverOf = ({ artworkUrl }) =>
+    services.downloads.pictureUrlOf(artworkUrl) ??
+    services.client.addressOf(`${artworkUrl}?width=${LOCK_SCREEN_PIXELS}`);
+
+  function toTrack({ key, item }) {
+    const url = addresses.urlOf(item);
+    return {
+      id: key,
+      url,
+      isHls: url?.endsWith('.m3u8'),
+      isLive: isLive(item),
+      title: item.title,
+      artist: creditOf(item),
+      album: item.album,
+      durationSec: item.durationSec,
+      artworkUrl: item.artworkUrl && coverOf(item),
+    };
+  }
 
   /** Resolves to the error, if any: what has an address already can still play. */
   async function gatherAddresses() {

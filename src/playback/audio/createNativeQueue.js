@@ -93,7 +93,8 @@ export function createNativeQueue(audio) {
       hasArrived ||= isOfActive;
       return isOfActive;
     }
-    return held.length > 0;
+    const isEcho = !hasArrived && ['paused', 'ended'].includes(event.state);
+    return held.length > 0 && !isEcho;
   }
 
   return {

@@ -35,8 +35,12 @@ export function createRecovery(parts) {
   function halt(problem, { isCutOff = false } = {}) {
     retries = 0;
     skips = 0;
-    cutOffAtMs = isCutOff ? Date.now() : null;
     controls.pause();
+    // Whatever plays next, a video too, takes away the wish to carry on.
+    parts.services.soundFocus.take(() => {
+      cutOffAtMs = null;
+    });
+    cutOffAtMs = isCutOff ? Date.now() : null;
     state.update({ problem });
     notify(problem);
   }
@@ -101,7 +105,9 @@ export function createRecovery(parts) {
 
     onRouteChange({ link }) {
       const wasJustCutOff =
-        state.get().problem && Date.now() - cutOffAtMs < RESUME_WITHIN_MS;
+        state.get().problem &&
+        cutOffAtMs &&
+        Date.now() - cutOffAtMs < RESUME_WITHIN_MS;
       if (link !== 'offline') {
         (wasJustCutOff ? controls.resume : deck.sync)();
       }

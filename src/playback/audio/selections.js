@@ -1,10 +1,9 @@
-import { fetchItem } from '../../api/items';
 import { fetchArtistTracks, fetchShuffle } from '../../api/music';
 
 /** What an item stands for in a queue: an album's or an artist's tracks, or itself. */
-export async function tracksOf(client, item) {
+export async function tracksOf({ client, downloads }, item) {
   if (item.kind === 'album') {
-    return item.children ?? (await fetchItem(client, item.id)).children;
+    return item.children ?? (await downloads.fetchItem(item.id)).children;
   }
   if (item.kind === 'artist') {
     return (await fetchArtistTracks(client, item.id)).items;
@@ -13,9 +12,9 @@ export async function tracksOf(client, item) {
 }
 
 /** A track plays on into the rest of its album, where that can be had. */
-async function withinAlbum(client, track) {
+async function withinAlbum(services, track) {
   const album = { id: track.albumId, kind: 'album' };
-  const items = await tracksOf(client, album).catch(() => []);
+  const items = await tracksOf(services, album).catch(() => []);
   const index = items.findIndex(({ id }) => id === track.id);
   return index === -1
     ? { items: [track] }
@@ -23,16 +22,16 @@ async function withinAlbum(client, track) {
 }
 
 /** The `{ items, index, sourceName }` that playing an item starts. */
-export async function selectionOf(client, item) {
+export async function selectionOf(services, item) {
   if (item.albumId) {
-    return withinAlbum(client, item);
+    return withinAlbum(services, item);
   }
   const sourceName = item.seriesTitle ?? item.title;
-  return { items: await tracksOf(client, item), sourceName };
+  return { items: await tracksOf(services, item), sourceName };
 }
 
 /** The same for a shuffle of `{ artistId, genre, mood }`. */
-export async function shuffleOf(client, filter, sourceName) {
+export async function shuffleOf({ client }, filter, sourceName) {
   const { items } = await fetchShuffle(client, filter);
   return { items, sourceName, shuffle: true };
 }
