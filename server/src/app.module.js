@@ -16,6 +16,7 @@ import { MusicModule } from './music/music.module';
 import { PairingModule } from './pairing/pairing.module';
 import { PlaybackModule } from './playback/playback.module';
 import { PlaylistsModule } from './playlists/playlists.module';
+import { PodcastsModule } from './podcasts/podcasts.module';
 import { PreviewsModule } from './previews/previews.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { ProgressModule } from './progress/progress.module';
@@ -23,6 +24,7 @@ import { ScannerModule } from './scanner/scanner.module';
 import { SearchModule } from './search/search.module';
 import { SourcesModule } from './sources/sources.module';
 import { SubtitlesModule } from './subtitles/subtitles.module';
+import { YoutubeModule } from './youtube/youtube.module';
 
 @Module({
   imports: [
@@ -49,6 +51,8 @@ import { SubtitlesModule } from './subtitles/subtitles.module';
     IntrosModule,
     PreviewsModule,
     ChannelsModule,
+    PodcastsModule,
+    YoutubeModule,
   ],
 })
 export class AppModule {
