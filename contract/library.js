@@ -14,6 +14,7 @@ export const LISTED_KINDS = [
   'podcast',
   'podcastEpisode',
   'radio',
+  'youtubeChannel',
   'youtube',
   'iptv',
   'rawClip',

@@ -50,7 +50,8 @@ export class AccessRepository {
 
   allowedItem(viewer, itemId) {
     return this.db.one(sql`
-      select i.id, i.kind, i.title, i.parent_id, i.duration_sec, i.missing
+      select i.id, i.kind, i.title, i.parent_id, i.duration_sec, i.missing,
+        i.is_live
       from items i where i.id = ${itemId} and ${allowedFor(viewer)}`);
   }
 }

@@ -33,6 +33,6 @@ import { Uploads } from './uploads';
     Renditions,
     Uploads,
   ],
-  exports: [ArtworkAddresses, ArtworkService],
+  exports: [ArtworkAddresses, ArtworkService, Images, Originals],
 })
 export class ArtworkModule {}

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { Database } from '../core/database';
 
 const PICTURED = sql`
-  i.id, i.kind, i.source_id, i.people, i.thumbhash_of,
+  i.id, i.kind, i.source_id, i.subscription_id, i.people, i.thumbhash_of,
   i.artwork || i.chosen_artwork as artwork`;
 
 @Injectable()

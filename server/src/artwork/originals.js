@@ -36,12 +36,19 @@ async function readCover(location, { path, revision }) {
 @Injectable()
 @Dependencies(ArtworkRepository, Locations, Frames, Images, Uploads)
 export class Originals {
+  #readerByOrigin = new Map();
+
   constructor(repository, locations, frames, images, uploads) {
     this.repository = repository;
     this.locations = locations;
     this.frames = frames;
     this.images = images;
-    this.uploads = uploads;
+    this.addOrigin('upload', (item, picture) => uploads.read(picture));
+  }
+
+  /** `read(item, picture)` resolves to the bytes of a picture with this `from`. */
+  addOrigin(from, read) {
+    this.#readerByOrigin.set(from, read);
   }
 
   /**
@@ -72,11 +79,12 @@ export class Originals {
     }
   }
 
-  async #bytesOf({ sourceId }, picture) {
-    if (picture.from === 'upload') {
-      return this.uploads.read(picture);
+  async #bytesOf(item, picture) {
+    const read = this.#readerByOrigin.get(picture.from);
+    if (read) {
+      return read(item, picture);
     }
-    const location = await this.locations.of(sourceId);
+    const location = await this.locations.of(item.sourceId);
     return picture.from === 'embedded'
       ? readCover(location, picture)
       : location.readAll(picture.path, { maxBytes: MAX_PICTURE_BYTES });

@@ -92,10 +92,11 @@ export class Renditions {
   }
 
   #fromOriginal(item, picture, rung, options) {
-    if (!this.#queueBySource.has(item.sourceId)) {
-      this.#queueBySource.set(item.sourceId, pLimit(ORIGINALS_AT_ONCE));
+    const sourceId = item.sourceId ?? item.subscriptionId;
+    if (!this.#queueBySource.has(sourceId)) {
+      this.#queueBySource.set(sourceId, pLimit(ORIGINALS_AT_ONCE));
     }
-    return this.#queueBySource.get(item.sourceId)(async () => {
+    return this.#queueBySource.get(sourceId)(async () => {
       options.signal.throwIfAborted();
       const { image, isStandIn } = await this.originals.open(
         item,

@@ -5,6 +5,11 @@ import { SummariesRepository } from './summaries.repository';
 
 const cameraFields = row => pick(row, 'takenAt', 'width', 'height');
 
+const showFields = row => ({
+  seriesId: row.parentId,
+  seriesTitle: row.seriesTitle,
+});
+
 const FIELDS_OF_KIND = {
   episode: row => ({
     seriesId: row.parentId,
@@ -16,10 +21,9 @@ const FIELDS_OF_KIND = {
     albumId: row.parentId,
     ...pick(row, 'artist', 'album', 'discNo', 'trackNo'),
   }),
-  podcastEpisode: row => ({
-    seriesId: row.parentId,
-    seriesTitle: row.seriesTitle,
-  }),
+  podcast: row => pick(row, 'artist'),
+  podcastEpisode: showFields,
+  youtube: showFields,
   photo: cameraFields,
   homevideo: cameraFields,
   rawClip: cameraFields,
@@ -78,6 +82,7 @@ export class ItemSummaries {
       ...FIELDS_OF_KIND[row.kind]?.(row),
       ...(updatedAt && { progress: { positionSec, finished, updatedAt } }),
       ...(subscriptionId && { subscriptionId }),
+      ...(row.isLive && { isLive: true }),
     };
   }
 

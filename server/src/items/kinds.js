@@ -3,6 +3,7 @@ export const CHILD_KIND = {
   series: 'episode',
   album: 'track',
   podcast: 'podcastEpisode',
+  youtubeChannel: 'youtube',
 };
 
 /** What is worth coming back to in the middle. A song or a live stream is not. */

@@ -30,7 +30,7 @@ export class SummariesRepository {
       select i.id, i.kind, i.title, i.year, i.genres, i.duration_sec, i.added_at,
         i.parent_id, i.subscription_id, i.series_title, i.season, i.episode,
         i.episode_end, i.artist, i.album, i.disc_no, i.track_no, i.taken_at,
-        i.width, i.height, i.thumbhash,
+        i.width, i.height, i.thumbhash, i.is_live,
         i.artwork || i.chosen_artwork as artwork,
         (
           select parent.artwork || parent.chosen_artwork from items parent

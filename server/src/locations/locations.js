@@ -33,6 +33,11 @@ export class Locations {
     return this.#bySourceId.get(sourceId);
   }
 
+  /** Makes `of(id)` give a location that is no source's, with the same methods. */
+  add(id, location) {
+    this.#bySourceId.set(id, location);
+  }
+
   /** Call when a source is changed or removed. */
   forget(sourceId) {
     this.#bySourceId.delete(sourceId);

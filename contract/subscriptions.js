@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { typedName } from './fields';
+
+export const SUBSCRIPTION_TYPES = ['podcast', 'radio', 'iptv', 'youtube'];
+
+export const MAX_OPML_CHARS = 900_000;
+
+const address = rule =>
+  z.string(rule).trim().min(1, rule).max(4000, 'That address is too long.');
+
+const optional = schema =>
+  z.preprocess(
+    value => (value?.trim?.() === '' ? null : value),
+    schema.nullish(),
+  );
+
+export const newSubscription = z.object({
+  type: z.enum(
+    SUBSCRIPTION_TYPES,
+    `Say what to subscribe to: ${SUBSCRIPTION_TYPES.join(', ')}.`,
+  ),
+  sourceUrl: address('Enter an address.'),
+  guideUrl: optional(address("Enter the guide's address.")),
+  /** For a source that does not say what it is called. */
+  title: optional(typedName(100)),
+});
+
+export const podcastDirectory = z.object({
+  url: address("Enter the directory's address."),
+});
+
+const SEARCH_RULE = 'Enter a name or a subject.';
+
+export const directoryQuery = z.object({
+  q: z
+    .string(SEARCH_RULE)
+    .trim()
+    .min(1, SEARCH_RULE)
+    .max(200, 'Search for fewer words.'),
+});
+
+const OPML_RULE = "Enter the OPML file's address, or paste its text.";
+
+/** `opml` is the file's text, or an address at which it can be had. */
+export const opmlImport = z.object({
+  opml: z
+    .string(OPML_RULE)
+    .trim()
+    .min(1, OPML_RULE)
+    .max(MAX_OPML_CHARS, 'That list is too long. Import it in parts.'),
+});

@@ -1,0 +1,73 @@
+import os from 'node:os';
+import ipaddr from 'ipaddr.js';
+import { SourceError } from './sourceError';
+
+const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
+// IPTV providers write /live/<user>/<password>/<number>.ts, or leave out "live".
+const LOGIN_IN_PATH =
+  /^(\/(?:live|movie|series|playlist))?\/[^/]+\/[^/]+(?=\/(?:\d+(?:\.ts|\.m3u8)?|m3u\w*)$)/;
+
+/** The URL of an HTTP(S) address, which may be relative to `base`; else null. */
+export function webUrl(address, base) {
+  const url = address ? URL.parse(address.trim(), base) : null;
+  return ['http:', 'https:'].includes(url?.protocol) ? url : null;
+}
+
+export function requireWebUrl(address, base) {
+  const url = webUrl(address, base);
+  if (!url) {
+    throw new SourceError(
+      'Only addresses that start with http:// or https:// can be opened.',
+    );
+  }
+  return url;
+}
+
+/** The address that a person means by what they typed or pasted. */
+export function typedAddress(text) {
+  const bare = text.trim().replace(/^(feed|itpc|pcast|podcast):(\/\/)?/i, '');
+  const hasScheme = /^[a-z][a-z\d+.-]*:\/|^\//i.test(bare);
+  // A port or a numeric host is nearly always a server with no certificate.
+  const scheme = /^([^/]+:\d+|[\d.]+)(\/|$)/.test(bare) ? 'http' : 'https';
+  return requireWebUrl(hasScheme ? bare : `${scheme}://${bare}`).href;
+}
+
+/** What stays the same however an address is spelled. */
+export function identityOf(address) {
+  const { host, pathname, search } = new URL(address);
+  return host.replace(/^www\./, '') + pathname.replace(/\/$/, '') + search;
+}
+
+/** An address without the parts that can hold a password. */
+export function withoutSecrets(address) {
+  const { origin, pathname, search } = new URL(address);
+  return origin + pathname.replace(LOGIN_IN_PATH, '$1/…') + (search && '?…');
+}
+
+const hostAndPort = ({ hostname, port, protocol }) =>
+  `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`;
+
+/** The typed address that has the same host and port as `url`, if any. */
+export const typedTwinOf = (url, typedUrls) =>
+  typedUrls
+    .map(typed => new URL(typed))
+    .find(typed => hostAndPort(typed) === hostAndPort(url));
+
+const ownNetworks = () =>
+  Object.values(os.networkInterfaces())
+    .flat()
+    .flatMap(({ cidr }) => cidr ?? []);
+
+/**
+ * Whether an IP address is on the public internet. With IPv6, devices at home
+ * have global addresses too, so this computer's own networks never count.
+ */
+export function isPublicAddress(address, networks = ownNetworks()) {
+  const ip = ipaddr.process(address);
+  const isWithin = range => range[0].kind() === ip.kind() && ip.match(range);
+  return (
+    ip.range() === 'unicast' &&
+    (ip.kind() === 'ipv4' || isWithin(GLOBAL_IPV6)) &&
+    !networks.some(cidr => isWithin(ipaddr.parseCIDR(cidr)))
+  );
+}

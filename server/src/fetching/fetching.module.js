@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { Fetcher } from './fetcher';
+
+@Module({ providers: [Fetcher], exports: [Fetcher] })
+export class FetchingModule {}

@@ -1,0 +1,138 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import union from 'lodash/union';
+import pLimit from 'p-limit';
+import { Clock } from '../core/clock';
+import { Log } from '../core/log';
+import { SourceError } from '../fetching/sourceError';
+import { repeatEvery } from '../library/repeatEvery';
+import { SubscriptionsRepository } from './subscriptions.repository';
+import { SubscriptionTypes } from './subscriptionTypes';
+
+const LOOK_EVERY_MS = 60_000;
+const RETRY_AFTER_MS = 30 * 60_000;
+const REFRESHES_AT_ONCE = 3;
+const UNEXPECTED =
+  'Something went wrong on the server. Its log has the details.';
+
+/** Reads subscriptions again, when they are due and when the owner asks. */
+@Injectable()
+@Dependencies(SubscriptionsRepository, SubscriptionTypes, Clock, Log)
+export class Refresher {
+  #runById = new Map();
+  #stopLooking;
+
+  constructor(repository, types, clock, log) {
+    this.repository = repository;
+    this.types = types;
+    this.clock = clock;
+    this.log = log;
+  }
+
+  onApplicationBootstrap() {
+    this.#stopLooking = repeatEvery(
+      LOOK_EVERY_MS,
+      signal => this.refreshDue(signal),
+      err => this.log.warn({ err }, 'Refreshing subscriptions failed'),
+    );
+  }
+
+  async onModuleDestroy() {
+    const running = [...this.#runById.keys()];
+    await Promise.all([
+      this.#stopLooking?.(),
+      ...running.map(id => this.cancel(id)),
+    ]);
+  }
+
+  isRefreshing(id) {
+    return this.#runById.has(id);
+  }
+
+  async refreshDue(signal) {
+    const due = (await this.repository.all()).filter(each => this.#isDue(each));
+    await pLimit(REFRESHES_AT_ONCE).map(
+      due,
+      ({ id }) => signal?.aborted || this.refresh(id),
+    );
+  }
+
+  /** A failure is noted on the subscription, whose items stay as they were. */
+  async refresh(id) {
+    await (this.#runById.get(id)?.ended ??
+      this.#run(id, signal => this.#readAgain(id, signal)));
+  }
+
+  /** Stores a reading that has been made already, and throws where that fails. */
+  async store(subscription, reading) {
+    while (this.isRefreshing(subscription.id)) {
+      await this.#runById.get(subscription.id).ended;
+    }
+    await this.#run(subscription.id, signal =>
+      this.#save(subscription, reading, signal),
+    );
+  }
+
+  async cancel(id) {
+    const run = this.#runById.get(id);
+    run?.controller.abort();
+    await run?.ended;
+  }
+
+  #isDue({ type, checkedAt, error }) {
+    const { refreshEveryMs } = this.types.get(type);
+    const waitMs = error
+      ? Math.min(RETRY_AFTER_MS, refreshEveryMs)
+      : refreshEveryMs;
+    return checkedAt === null || this.clock.now() - checkedAt >= waitMs;
+  }
+
+  #run(id, work) {
+    const controller = new AbortController();
+    const result = work(controller.signal).finally(() =>
+      this.#runById.delete(id),
+    );
+    this.#runById.set(id, { controller, ended: result.catch(() => {}) });
+    return result;
+  }
+
+  async #readAgain(id, signal) {
+    const subscription = await this.repository.find(id);
+    if (!subscription) {
+      return;
+    }
+    try {
+      const reading = await this.types
+        .get(subscription.type)
+        .read(subscription, { signal });
+      await this.#save(subscription, reading, signal);
+    } catch (error) {
+      if (!signal.aborted) {
+        await this.#noteFailure(id, error);
+      }
+    }
+  }
+
+  async #save(stored, reading, signal) {
+    const title = (!stored.isNamedByOwner && reading?.title) || stored.title;
+    const identities = union(stored.identities, reading?.identities);
+    const subscription = { ...stored, title, identities };
+    const { state = stored.state, warning = null } =
+      (await reading?.save(subscription, signal)) ?? {};
+    await this.repository.noteRefresh(
+      { ...subscription, state, error: warning },
+      this.clock.now(),
+    );
+  }
+
+  #noteFailure(id, err) {
+    const isExpected = err instanceof SourceError;
+    if (!isExpected) {
+      this.log.error({ err, subscriptionId: id }, 'A refresh failed');
+    }
+    return this.repository.noteFailure(
+      id,
+      isExpected ? err.message : UNEXPECTED,
+      this.clock.now(),
+    );
+  }
+}

@@ -1,0 +1,121 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import chunk from 'lodash/chunk';
+import uniqBy from 'lodash/uniqBy';
+import sql, { raw } from 'sql-template-tag';
+import { Database } from '../core/database';
+import { revisionOf } from '../reading/pictures';
+
+const ROWS_AT_ONCE = 1000;
+const COLUMNS = [
+  'parent_id',
+  'title',
+  'year',
+  'description',
+  'genres',
+  'artist',
+  'series_title',
+  'season',
+  'episode',
+  'track_no',
+  'duration_sec',
+  'age_rating',
+  'min_age',
+  'artwork',
+  'remote',
+  'is_live',
+  'missing',
+];
+
+const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
+
+const remotePicture = url =>
+  url ? { from: 'remote', url, revision: revisionOf(url) } : undefined;
+
+const rowOf = entry => ({
+  match_key: entry.matchKey,
+  parent_id: entry.parentId,
+  title: entry.title,
+  year: entry.year,
+  description: entry.description,
+  genres: entry.genres ?? [],
+  artist: entry.artist,
+  series_title: entry.seriesTitle,
+  season: entry.season,
+  episode: entry.episode,
+  track_no: entry.trackNo,
+  duration_sec: entry.durationSec,
+  age_rating: entry.ageRating,
+  min_age: entry.minAge,
+  artwork: {
+    primary: remotePicture(entry.pictureUrl),
+    backdrop: remotePicture(entry.backdropUrl),
+  },
+  remote: entry.remote,
+  is_live: entry.isLive ?? false,
+  missing: false,
+  added_at: entry.addedAt,
+});
+
+/** The rows in `items` that come from subscriptions. */
+@Injectable()
+@Dependencies(Database)
+export class SubscribedItemsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /**
+   * Adds entries, or updates those whose `matchKey` is known, all or none. An
+   * entry needs `matchKey` and `title`; `rowOf` lists what else it may have.
+   */
+  save(subscriptionId, kind, entries) {
+    return this.db.transaction(async queries => {
+      for (const batch of chunk(uniqBy(entries, 'matchKey'), ROWS_AT_ONCE)) {
+        const rows = JSON.stringify(batch.map(rowOf));
+        await queries.run(sql`
+          insert into items (subscription_id, kind, match_key, added_at, ${columns()})
+          select ${subscriptionId}, ${kind}, match_key, coalesce(added_at, now()),
+            ${columns()}
+          from json_populate_recordset(null::items, ${rows})
+          on conflict (subscription_id, kind, match_key) where subscription_id is not null
+          do update set (${columns()}) = (${columns('excluded.')})
+          where (${columns('items.')}) is distinct from (${columns(
+          'excluded.',
+        )})`);
+      }
+    });
+  }
+
+  /** Like `save`, for one entry. Resolves to its item's id. */
+  async saveOne(subscriptionId, kind, entry) {
+    await this.save(subscriptionId, kind, [entry]);
+    const { id } = await this.db.one(sql`
+      select id from items
+      where subscription_id = ${subscriptionId} and kind = ${kind}
+        and match_key = ${entry.matchKey}`);
+    return id;
+  }
+
+  /** Takes all other items out of the lists. They keep their favorites, should they return. */
+  hideAllBut(subscriptionId, kind, matchKeys) {
+    return this.db.run(sql`
+      update items set missing = true
+      where subscription_id = ${subscriptionId} and kind = ${kind} and not missing
+        and match_key not in (select unnest(${matchKeys}::text[]))`);
+  }
+
+  known(subscriptionId, kind) {
+    return this.db.many(sql`
+      select id, match_key, title, added_at, duration_sec, remote, is_live from items
+      where subscription_id = ${subscriptionId} and kind = ${kind}`);
+  }
+
+  /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */
+  find(itemId) {
+    return this.db.one(sql`
+      select i.id, i.kind, i.title, i.duration_sec, i.remote, i.is_live,
+        i.subscription_id, s.source_url, s.guide_url, s.listed_at
+      from items i join subscriptions s on s.id = i.subscription_id
+      where i.id = ${itemId}`);
+  }
+}

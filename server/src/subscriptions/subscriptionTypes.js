@@ -1,0 +1,28 @@
+import { Injectable } from '@nestjs/common';
+
+/**
+ * Each type of subscription adds itself here, from `onModuleInit`, as
+ * `{ refreshEveryMs, addressOf?(typed), read(source, { signal, isPreview }) }`.
+ *
+ * `source` is `{ sourceUrl, guideUrl, state }`, with `id` once it is stored.
+ * `read` stores nothing, and throws a SourceError that names the cause. It
+ * resolves to null where nothing has changed, or else to a reading:
+ *
+ * - `title`, and for the preview `summary`, `description`, `pictureUrl` and
+ *   `samples`, the titles of a few things in it
+ * - `identities`: other names by which the same source may be added
+ * - `save(subscription, signal)`, which stores its items and may resolve to
+ *   `{ state, warning }`. The next `read` gets that state.
+ */
+@Injectable()
+export class SubscriptionTypes {
+  #byName = new Map();
+
+  add(name, type) {
+    this.#byName.set(name, type);
+  }
+
+  get(name) {
+    return this.#byName.get(name);
+  }
+}

@@ -1,0 +1,65 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Post,
+} from '@nestjs/common';
+import { newSubscription } from '../../../contract/subscriptions';
+import { ForOwner, ForProfile, Viewer } from '../access/marks';
+import { Args, IdParam } from '../http/args';
+import { Refresher } from './refresher';
+import { SubscriptionList } from './subscriptionList';
+import { SubscriptionsService } from './subscriptions.service';
+
+@Controller('subscriptions')
+@Dependencies(SubscriptionsService, SubscriptionList, Refresher)
+export class SubscriptionsController {
+  constructor(subscriptions, list, refresher) {
+    this.subscriptions = subscriptions;
+    this.list = list;
+    this.refresher = refresher;
+  }
+
+  @Get()
+  @ForProfile()
+  @Args(Viewer())
+  all(viewer) {
+    return this.list.all(viewer);
+  }
+
+  @Post()
+  @ForOwner()
+  @Args(Viewer(), Body({ schema: newSubscription }))
+  async add(viewer, fields) {
+    const { id } = await this.subscriptions.add(fields);
+    return this.list.one(viewer, id);
+  }
+
+  @Post('preview')
+  @HttpCode(200)
+  @ForOwner()
+  @Args(Body({ schema: newSubscription }))
+  preview(fields) {
+    return this.subscriptions.preview(fields);
+  }
+
+  @Post(':id/refresh')
+  @HttpCode(200)
+  @ForOwner()
+  @Args(Viewer(), IdParam())
+  async refresh(viewer, id) {
+    await this.refresher.refresh(id);
+    return this.list.one(viewer, id);
+  }
+
+  @Delete(':id')
+  @HttpCode(204)
+  @ForOwner()
+  @Args(IdParam())
+  remove(id) {
+    return this.subscriptions.remove(id);
+  }
+}

@@ -1,0 +1,92 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { visibleTo } from '../access/visibility';
+import { Database } from '../core/database';
+
+const PLAYABLE_KINDS = ['podcastEpisode', 'radio', 'iptv', 'youtube'];
+const KINDS_THAT_STAND_FOR_ONE = ['podcast', 'radio', 'youtubeChannel'];
+
+@Injectable()
+@Dependencies(Database)
+export class SubscriptionsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  all() {
+    return this.db.many(sql`select * from subscriptions order by checked_at`);
+  }
+
+  find(id) {
+    return this.db.one(sql`select * from subscriptions where id = ${id}`);
+  }
+
+  findKnownAs(type, identities) {
+    return this.db.one(sql`
+      select * from subscriptions
+      where type = ${type} and identities && ${identities} order by created_at`);
+  }
+
+  /** All of them or the one with `id`, each with what the viewer may see of it. */
+  seenBy(viewer, id = null) {
+    const itemsOf = kinds => sql`
+      from items i
+      where i.subscription_id = s.id and i.kind = any(${kinds}) and ${visibleTo(
+      viewer,
+    )}`;
+    return this.db.many(sql`
+      select s.*,
+        (select count(*) ${itemsOf(PLAYABLE_KINDS)}) as item_count,
+        (select i.id ${itemsOf(KINDS_THAT_STAND_FOR_ONE)} limit 1) as item_id
+      from subscriptions s where s.id = coalesce(${id}, s.id)
+      order by sort_key(s.title), s.id`);
+  }
+
+  add({
+    type,
+    title,
+    isNamedByOwner,
+    sourceUrl,
+    guideUrl,
+    listedAt,
+    identities,
+  }) {
+    return this.db.one(sql`
+      insert into subscriptions
+        (type, title, is_named_by_owner, source_url, guide_url, listed_at, identities)
+      values (
+        ${type}, ${title}, ${isNamedByOwner}, ${sourceUrl}, ${guideUrl},
+        ${listedAt}, ${identities}
+      )
+      returning *`);
+  }
+
+  noteRefresh(subscription, at) {
+    const {
+      id,
+      title,
+      isNamedByOwner,
+      sourceUrl,
+      guideUrl,
+      listedAt,
+      identities,
+      state,
+      error,
+    } = subscription;
+    return this.db.run(sql`
+      update subscriptions set title = ${title}, is_named_by_owner = ${isNamedByOwner},
+        source_url = ${sourceUrl}, guide_url = ${guideUrl}, listed_at = ${listedAt},
+        identities = ${identities}, state = ${JSON.stringify(state)},
+        error = ${error}, refreshed_at = ${at}, checked_at = ${at}
+      where id = ${id}`);
+  }
+
+  noteFailure(id, error, at) {
+    return this.db.run(sql`
+      update subscriptions set error = ${error}, checked_at = ${at} where id = ${id}`);
+  }
+
+  remove(id) {
+    return this.db.run(sql`delete from subscriptions where id = ${id}`);
+  }
+}

@@ -1,0 +1,113 @@
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import union from 'lodash/union';
+import pLimit from 'p-limit';
+import { identityOf, typedAddress } from '../fetching/addresses';
+import { Refresher } from './refresher';
+import { RemotePictures } from './remotePictures';
+import { SubscriptionsRepository } from './subscriptions.repository';
+import { SubscriptionTypes } from './subscriptionTypes';
+
+const PREVIEW_SAMPLES = 3;
+
+export const noSuchSubscription = () =>
+  new NotFoundException('That subscription has been removed.');
+
+@Injectable()
+@Dependencies(
+  SubscriptionsRepository,
+  SubscriptionTypes,
+  Refresher,
+  RemotePictures,
+)
+export class SubscriptionsService {
+  #oneAtATime = pLimit(1);
+
+  constructor(repository, types, refresher, pictures) {
+    this.repository = repository;
+    this.types = types;
+    this.refresher = refresher;
+    this.pictures = pictures;
+  }
+
+  /** What adding would bring. It stores nothing. */
+  async preview(fields) {
+    const { source, reading } = await this.#read(fields, { isPreview: true });
+    const known = await this.repository.findKnownAs(
+      source.type,
+      source.identities,
+    );
+    return {
+      type: source.type,
+      title: source.title,
+      summary: reading.summary ?? null,
+      description: reading.description ?? null,
+      samples: reading.samples?.slice(0, PREVIEW_SAMPLES) ?? [],
+      artworkUrl: await this.pictures.inline(source, reading.pictureUrl),
+      isSubscribed: known !== null,
+    };
+  }
+
+  /** Resolves to `{ id, isNew }`. A source that is there already is refreshed. */
+  async add(fields, { signal } = {}) {
+    const { source, reading } = await this.#read(fields, { signal });
+    const { subscription, isNew } = await this.#oneAtATime(() =>
+      this.#findOrCreate(source),
+    );
+    try {
+      await this.refresher.store(subscription, reading);
+    } catch (error) {
+      if (isNew) {
+        await this.repository.remove(subscription.id);
+      }
+      throw error;
+    }
+    return { id: subscription.id, isNew };
+  }
+
+  async remove(id) {
+    await this.refresher.cancel(id);
+    if ((await this.repository.remove(id)) === 0) {
+      throw noSuchSubscription();
+    }
+  }
+
+  async #read({ type, sourceUrl, guideUrl, title, listedAt = null }, options) {
+    const reader = this.types.get(type);
+    const addresses = {
+      sourceUrl: reader.addressOf?.(sourceUrl) ?? typedAddress(sourceUrl),
+      guideUrl: type === 'iptv' && guideUrl ? typedAddress(guideUrl) : null,
+      listedAt,
+    };
+    const reading = await reader.read({ ...addresses, state: {} }, options);
+    const source = {
+      ...addresses,
+      type,
+      title: title ?? (reading.title || new URL(addresses.sourceUrl).hostname),
+      isNamedByOwner: Boolean(title),
+      identities: union([identityOf(addresses.sourceUrl)], reading.identities),
+    };
+    return { source, reading };
+  }
+
+  /** Adding again is how the owner gives a new password, guide or name. */
+  async #findOrCreate(source) {
+    const known = await this.repository.findKnownAs(
+      source.type,
+      source.identities,
+    );
+    if (!known) {
+      return { subscription: await this.repository.add(source), isNew: true };
+    }
+    const subscription = {
+      ...known,
+      ...(source.isNamedByOwner && {
+        title: source.title,
+        isNamedByOwner: true,
+      }),
+      ...(!source.listedAt && { sourceUrl: source.sourceUrl, listedAt: null }),
+      guideUrl: source.guideUrl ?? known.guideUrl,
+      identities: union(known.identities, source.identities),
+    };
+    return { subscription, isNew: false };
+  }
+}

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { SubscriptionsModule } from '../subscriptions/subscriptions.module';
+
+@Module({ imports: [SubscriptionsModule] })
+export class YoutubeModule {}
