@@ -1,3 +1,4 @@
+import crypto from 'node:crypto';
 import { withRightTag } from './codecNames';
 import { Timeline } from './timeline';
 
@@ -6,6 +7,8 @@ export class Stream {
   /** For fragmented MP4, each part's header, once a run has given it. */
   headers = [];
   keepUntilMs = 0;
+  #cacheKey = crypto.randomUUID();
+  #isDiscarded = false;
 
   constructor({ key, version, plan, keyframes, subtitleParts }, maker, cache) {
     this.key = key;
@@ -19,13 +22,13 @@ export class Stream {
 
   /** A finished segment's bytes, or null. */
   read(index) {
-    return this.cache.read(this.key, index);
+    return this.cache.read(this.#cacheKey, index);
   }
 
   /** The first segment in a range that has yet to be made, or null. */
   firstMissing(fromIndex, toIndex) {
     for (let index = fromIndex; index <= toIndex; index++) {
-      if (!this.cache.has(this.key, index)) {
+      if (!this.cache.has(this.#cacheKey, index)) {
         return index;
       }
     }
@@ -39,14 +42,19 @@ export class Stream {
     for await (const { index, data, header } of segments) {
       this.headers[part.no] ??=
         header && withRightTag(header, part.file.probe.video);
-      if (!this.cache.has(this.key, index)) {
-        await this.cache.write(this.key, index, data);
+      if (!this.cache.has(this.#cacheKey, index)) {
+        await this.cache.write(this.#cacheKey, index, data);
+      }
+      // It may have been discarded while that segment was being written.
+      if (this.#isDiscarded) {
+        this.discard();
       }
       yield index;
     }
   }
 
   discard() {
-    this.cache.drop(this.key);
+    this.#isDiscarded = true;
+    this.cache.drop(this.#cacheKey);
   }
 }

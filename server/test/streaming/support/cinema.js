@@ -33,7 +33,7 @@ export async function startCinema(makers, settings) {
   await pLimit(2).map(Object.entries(makers), ([name, make]) =>
     make(path.join(folder, name)),
   );
-  const server = await startTestServer({ hardwareEncoders: [], ...settings });
+  const server = await startTestServer(settings);
   await addSource(server.owner, 'movies', folder);
 
   const idOf = async title => (await findItem(server.owner, 'movie', title)).id;
