@@ -14,6 +14,7 @@ import { ItemsModule } from './items/items.module';
 import { LibraryModule } from './library/library.module';
 import { MusicModule } from './music/music.module';
 import { PairingModule } from './pairing/pairing.module';
+import { PhotosModule } from './photos/photos.module';
 import { PlaybackModule } from './playback/playback.module';
 import { PlaylistsModule } from './playlists/playlists.module';
 import { PodcastsModule } from './podcasts/podcasts.module';
@@ -45,6 +46,7 @@ import { YoutubeModule } from './youtube/youtube.module';
     HistoryModule,
     PlaylistsModule,
     MusicModule,
+    PhotosModule,
     EditsModule,
     PlaybackModule,
     SubtitlesModule,
