@@ -1,5 +1,6 @@
 import { admit } from './fake/access';
 import { channelRoutes } from './fake/channels';
+import { downloadRoutes } from './fake/downloads';
 import { editRoutes } from './fake/edits';
 import { favoriteRoutes } from './fake/favorites';
 import { historyRoutes } from './fake/history';
@@ -8,6 +9,7 @@ import { libraryRoutes } from './fake/library';
 import { markRoutes } from './fake/marks';
 import { musicRoutes } from './fake/music';
 import { pairingRoutes } from './fake/pairing';
+import { photoRoutes } from './fake/photos';
 import { playbackRoutes } from './fake/playback';
 import { playlistRoutes } from './fake/playlists';
 import { profileRoutes } from './fake/profiles';
@@ -31,6 +33,8 @@ const RESOURCES = [
   historyRoutes,
   playlistRoutes,
   musicRoutes,
+  photoRoutes,
+  downloadRoutes,
   searchRoutes,
   playbackRoutes,
   sourceRoutes,

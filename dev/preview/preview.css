@@ -120,3 +120,15 @@ textarea:focus {
   font: 15px HankenGrotesk-Medium;
   cursor: pointer;
 }
+
+/* A phone measures a row within its list's content. react-native-web takes off
+   how far each positioned ancestor has scrolled, which would misplace a drag. */
+[data-testid='draggable-list'] {
+  position: static !important;
+  transform: none !important;
+}
+
+/* Otherwise a browser takes a finger on a drag handle for scrolling. */
+[data-testid='draggable-list'] [aria-label^='Reorder'] {
+  touch-action: none;
+}

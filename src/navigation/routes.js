@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Settings from 'lucide-react-native/icons/settings';
 import { lazy } from 'react';
+import PhotoViewerScreen from '../screens/PhotoViewerScreen';
 import PlayerScreen from '../screens/PlayerScreen';
 import WatchChannelScreen from '../screens/WatchChannelScreen';
 
@@ -35,6 +36,12 @@ export const routes = [
     component: PlayerScreen,
   },
   { name: 'WatchChannel', kind: 'viewer', component: WatchChannelScreen },
+  { name: 'PhotoViewer', kind: 'viewer', component: PhotoViewerScreen },
+  {
+    name: 'PhotoAlbum',
+    kind: 'browser',
+    component: lazy(() => import('../screens/PhotoAlbumScreen')),
+  },
   {
     name: 'ChannelEditor',
     kind: 'editor',
@@ -72,6 +79,11 @@ export const routes = [
     kind: 'browser',
     menuIcon: Clock,
     component: lazy(() => import('../screens/HistoryScreen')),
+  },
+  {
+    name: 'Downloads',
+    kind: 'browser',
+    component: lazy(() => import('../screens/DownloadsScreen')),
   },
   {
     name: 'Settings',

@@ -3,12 +3,12 @@ import { ItemRow } from '../components/media/ItemRow';
 import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
 import { ListPage } from '../components/nav/ListPage';
 import { ViewStates } from '../components/ui/ViewStates';
+import { useOpenItem } from '../hooks/useOpenItem';
 import { usePagedView } from '../hooks/usePagedView';
 import { aboutKind } from '../lib/itemKinds';
 import { formatCount } from '../utils/formatText';
 
 const idOf = item => item.id;
-const renderItem = ({ item }) => <ItemRow item={item} />;
 
 /** Every favorite of one kind, newest first. */
 export default function FavoritesOfKindScreen({ route }) {
@@ -17,6 +17,9 @@ export default function FavoritesOfKindScreen({ route }) {
   const view = usePagedView(`favorites:${kind}`, (client, page) =>
     fetchFavorites(client, { kind, ...page }),
   );
+  const { openItem } = useOpenItem();
+  const open = item => openItem(item, view.items);
+  const renderItem = ({ item }) => <ItemRow item={item} onPress={open} />;
 
   return (
     <ListPage

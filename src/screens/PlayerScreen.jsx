@@ -13,6 +13,7 @@ import { TransportButtons } from '../components/player/TransportButtons';
 import { UpNextCard } from '../components/player/UpNextCard';
 import { useItemViewing } from '../components/player/useItemViewing';
 import { useStore } from '../hooks/useStore';
+import { aboutKind } from '../lib/itemKinds';
 import { originOf } from '../playback/video/mediaOf';
 
 const isAllWatched = ({ phase, item }) => phase === 'ended' && !item.next;
@@ -52,7 +53,7 @@ function Viewing({ viewing: { player, upNext }, onClose }) {
               {item?.next && (
                 <MenuButton
                   icon={SkipForward}
-                  label="Next episode"
+                  label={`Next ${aboutKind(item.next.kind).name}`}
                   shortLabel="Next"
                   onPress={upNext.playNext}
                 />

@@ -11,3 +11,9 @@ export async function fill(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
 }
+
+/** Opens a screen from the avatar's menu. */
+export async function openFromMenu(name) {
+  await tap('Menu');
+  await tap(name);
+}

@@ -74,7 +74,25 @@ const planArtist = artist =>
     textFile('artist.nfo', artistNfo(artist)),
   ]);
 
+/** The last track of each one-disc album, as a player on Windows would list them. */
+function planPlaylistFile() {
+  const lines = ALBUMS.filter(album => album.discs.length === 1).map(album => {
+    const [titles] = album.discs;
+    const name = `${twoDigits(titles.length)} ${titles.at(-1)}.${
+      album.extension
+    }`;
+    return [
+      'D:\\Music',
+      album.artist,
+      `${album.title} (${album.year})`,
+      name,
+    ].join('\\');
+  });
+  return textFile('Closing tracks.m3u8', ['#EXTM3U', ...lines].join('\r\n'));
+}
+
 export const planMusic = () => [
   ...ALBUMS.flatMap(planAlbum),
   ...ARTISTS.flatMap(planArtist),
+  planPlaylistFile(),
 ];

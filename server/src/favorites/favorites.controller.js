@@ -28,6 +28,13 @@ export class FavoritesController {
     return this.favorites.page(viewer, query);
   }
 
+  @Get('groups')
+  @ForProfile()
+  @Args(Viewer())
+  groups(viewer) {
+    return this.favorites.groups(viewer);
+  }
+
   @Put(':itemId')
   @HttpCode(204)
   @ForProfile()

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
+import { LISTED_KINDS } from '../../../contract/library';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 
@@ -22,6 +23,15 @@ export class FavoritesRepository {
       from ${favoritesOf(viewer, kind)}
         ${after ? sql`and (f.created_at, f.item_id) < (${join(after)})` : empty}
       order by f.created_at desc, f.item_id desc limit ${limit}`);
+  }
+
+  /** `[{ kind, total, ids }]`, with the ids of the newest `limit`. */
+  ofEachKind(viewer, limit) {
+    return this.db.many(sql`
+      select i.kind, count(*) as total,
+        (array_agg(i.id order by f.created_at desc, i.id desc))[1:${limit}] as ids
+      from ${favoritesOf(viewer)}
+      group by i.kind order by array_position(${LISTED_KINDS}, i.kind)`);
   }
 
   async count(viewer, kind) {

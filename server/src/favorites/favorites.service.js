@@ -1,14 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { z } from 'zod';
-import { id } from '../../../contract/fields';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
-import { readCursor, writeCursor } from '../items/cursors';
 import { ItemSummaries } from '../items/itemSummaries';
+import { pageByTime } from '../history/pageByTime';
 import { notAfter } from '../progress/notAfter';
 import { FavoritesRepository } from './favorites.repository';
 
-const placeSchema = z.tuple([z.iso.datetime({ offset: true }), id]);
+const GROUP_SIZE = 12;
 
 @Injectable()
 @Dependencies(FavoritesRepository, ItemSummaries, AccessService, Clock)
@@ -20,20 +18,36 @@ export class FavoritesService {
     this.clock = clock;
   }
 
-  async page(viewer, { kind, cursor, limit }) {
-    const after = cursor && readCursor(cursor, placeSchema);
-    const [rows, total] = await Promise.all([
-      this.repository.page(viewer, { kind, after, limit: limit + 1 }),
+  async page(viewer, { kind, ...query }) {
+    const [{ rows, nextCursor }, total] = await Promise.all([
+      pageByTime(query, range =>
+        this.repository.page(viewer, { kind, ...range }),
+      ),
       this.repository.count(viewer, kind),
     ]);
-    const shown = rows.slice(0, limit);
     return {
       items: await this.summaries.byIds(
         viewer,
-        shown.map(row => row.id),
+        rows.map(row => row.id),
       ),
       total,
-      nextCursor: rows.length > limit ? writeCursor(shown.at(-1).place) : null,
+      nextCursor,
+    };
+  }
+
+  /** `{ groups: [{ kind, total, items }] }`, with the newest few of each kind. */
+  async groups(viewer) {
+    const kinds = await this.repository.ofEachKind(viewer, GROUP_SIZE);
+    const lists = await this.summaries.describeLists(
+      viewer,
+      kinds.map(({ ids }) => ids.map(id => ({ id }))),
+    );
+    return {
+      groups: kinds.map(({ kind, total }, index) => ({
+        kind,
+        total,
+        items: lists[index],
+      })),
     };
   }
 

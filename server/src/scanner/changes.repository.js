@@ -69,6 +69,20 @@ export class ChangesRepository {
     });
   }
 
+  /** A file that is still there keeps its row, and so its id. */
+  replacePlaylistFiles(sourceId, paths, within) {
+    return this.db.run(sql`
+      with gone as (
+        delete from playlist_files
+        where source_id = ${sourceId} and ${isCovered(
+      within,
+    )} and path <> all(${paths})
+      )
+      insert into playlist_files (source_id, path)
+      select ${sourceId}, unnest(${paths}::text[])
+      on conflict do nothing`);
+  }
+
   /** `{ toRead, gone }` */
   count(sourceId) {
     return this.db.one(sql`

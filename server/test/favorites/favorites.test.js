@@ -31,6 +31,15 @@ describe('favorites', () => {
     ]);
   });
 
+  it('come newest first in the section of each kind', async () => {
+    await favorInOrder({ title: 'Song', kind: 'track' }, 'Older', 'Newer');
+    const { groups } = await home.read('/favorites/groups');
+    assert.deepEqual(
+      groups.map(group => titlesOf(group.items)),
+      [['Newer', 'Older'], ['Song']],
+    );
+  });
+
   it('come in pages', async () => {
     await favorInOrder('A', 'B', 'C');
     const { nextCursor, total } = await home.read('/favorites', { limit: 2 });

@@ -1,5 +1,8 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
+import { addAllToPlaylist } from '../playlists/addToPlaylist';
+import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { SectionHeading } from '../ui/SectionHeading';
 
@@ -21,11 +24,21 @@ export function SeasonPicker({ groups, shown, onChoose }) {
           style={styles.spaced}
         />
       )}
+      {hasChoice && (
+        <Button
+          variant="plain"
+          icon={ListPlus}
+          label="Add season to playlist"
+          onPress={() => addAllToPlaylist(shown.label, shown.episodes)}
+          style={styles.add}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   block: { marginTop: layout.sectionGap },
+  add: { alignSelf: 'flex-start', marginLeft: layout.pageEdge - space.md },
   spaced: { marginBottom: space.sm },
 });

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListX from 'lucide-react-native/icons/list-x';
-import { factsOf } from '../../lib/describeItem';
+import { mixedListFactsOf } from '../../lib/mixedListFacts';
 import { ItemActionsSheet } from '../../overlays/ItemActionsSheet';
 import { MenuRow } from '../../overlays/MenuRow';
 import { openSheet } from '../../overlays/sheets';
@@ -26,7 +26,7 @@ export function HistoryRow({ entry, onRemove }) {
       <ItemRow
         item={item}
         shape="square"
-        caption={joinFacts(formatTimeOfDay(playedAt), factsOf(item))}
+        caption={joinFacts(formatTimeOfDay(playedAt), mixedListFactsOf(item))}
         trailing={
           <IconButton
             icon={EllipsisVertical}

@@ -3,7 +3,13 @@ import { useServices } from '../../hooks/useServices';
 import { watchItem } from '../../playback/video/watchItem';
 
 /** Plays what the Player route names, or rejoins it where it is being cast. */
-export function useItemViewing({ itemId, startSec, versionId, stillUrl }) {
+export function useItemViewing({
+  itemId,
+  startSec,
+  versionId,
+  stillUrl,
+  isInPlaylist,
+}) {
   const services = useServices();
   const [viewing, setViewing] = useState(null);
 
@@ -13,10 +19,16 @@ export function useItemViewing({ itemId, startSec, versionId, stillUrl }) {
       underWay?.route().params.itemId === itemId && startSec === undefined;
     const wanted = isRejoining
       ? underWay
-      : watchItem(services, { itemId, startSec, versionId, stillUrl });
+      : watchItem(services, {
+          itemId,
+          startSec,
+          versionId,
+          stillUrl,
+          isInPlaylist,
+        });
     setViewing(wanted);
     return services.video.show(wanted);
-  }, [services, itemId, startSec, versionId, stillUrl]);
+  }, [services, itemId, startSec, versionId, stillUrl, isInPlaylist]);
 
   return viewing;
 }

@@ -3,9 +3,11 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import ListMinus from 'lucide-react-native/icons/list-minus';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ItemActionsSheet } from '../../overlays/ItemActionsSheet';
 import { MenuRow } from '../../overlays/MenuRow';
+import { useTheme } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
 import { Sheet } from '../ui/Sheet';
 
 /** What can be done to an entry with no gesture: `[{ label, icon, onPress }]`. */
@@ -32,6 +34,7 @@ export function entryActionsOf({ index, count, onMove, onRemove }) {
 
 /** An entry's `actions`, above its item's own where that can play. */
 export function EntryActionsSheet({ item, actions }) {
+  const { colors } = useTheme();
   const rows = actions.map(action => (
     <MenuRow key={action.label} {...action} />
   ));
@@ -40,6 +43,13 @@ export function EntryActionsSheet({ item, actions }) {
       {rows}
     </Sheet>
   ) : (
-    <ItemActionsSheet item={item}>{rows}</ItemActionsSheet>
+    <ItemActionsSheet item={item}>
+      {rows}
+      <View style={[styles.rule, { backgroundColor: colors.divider }]} />
+    </ItemActionsSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  rule: { height: 1, marginVertical: space.xs },
+});

@@ -8,10 +8,13 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { factsOf, spokenPhraseOf } from '../../lib/describeItem';
-import { aboutKind } from '../../lib/itemKinds';
+import { useMusic } from '../../hooks/useMusic';
 import { clamp } from '../../lib/clamp';
+import { spokenPhraseOf } from '../../lib/describeItem';
+import { aboutKind } from '../../lib/itemKinds';
+import { mixedListFactsOf } from '../../lib/mixedListFacts';
 import { openSheet } from '../../overlays/sheets';
+import { currentItemOf } from '../../playback/audio/queue';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
 import { maxFontScale } from '../../theme/type';
@@ -41,9 +44,14 @@ export function useEntryHeight() {
 function Summary({ item, ...pressProps }) {
   const { whyUnavailable } = item;
   const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
+  const isCurrent = useMusic(now => currentItemOf(now)?.id === item.id);
+  const ink = isCurrent ? 'brand' : 'textMain';
   const label = whyUnavailable
     ? joinSpoken(item.title, whyUnavailable)
-    : spokenPhraseOf(item, { isWatched });
+    : joinSpoken(
+        spokenPhraseOf(item, { isWatched }),
+        isCurrent && 'now playing',
+      );
 
   return (
     <Press feedback="row" label={label} style={styles.summary} {...pressProps}>
@@ -61,13 +69,13 @@ function Summary({ item, ...pressProps }) {
       <View style={styles.words}>
         <Txt
           variant="itemName"
-          color={whyUnavailable && 'textHint'}
+          color={whyUnavailable ? 'textHint' : ink}
           numberOfLines={2}
         >
           {item.title}
         </Txt>
         <Txt variant="supporting" color="textMuted" numberOfLines={1}>
-          {whyUnavailable ?? factsOf(item)}
+          {whyUnavailable ?? mixedListFactsOf(item)}
         </Txt>
       </View>
     </Press>

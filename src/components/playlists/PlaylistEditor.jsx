@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useServices } from '../../hooks/useServices';
+import { springs } from '../../theme/motion';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
 import { useContentInsets } from '../nav/useContentInsets';
 import { EmptyState } from '../ui/EmptyState';
@@ -16,13 +17,6 @@ import { usePlayPlaylist } from './usePlayPlaylist';
 
 // Anywhere else, a finger scrolls the list or swipes a row.
 const HANDLES = { right: 0, width: HANDLE_WIDTH };
-// The list's own spring is written for an older Reanimated, and is slow to rest in this one.
-const DROP_SPRING = {
-  damping: 40,
-  stiffness: 400,
-  mass: 1,
-  energyThreshold: 1e-4,
-};
 
 const keyOf = entry => entry.key;
 
@@ -71,6 +65,7 @@ export function PlaylistEditor({ view, onScrollOffsetChange }) {
 
   return (
     <DraggableFlatList
+      testID="draggable-list"
       data={entries}
       keyExtractor={keyOf}
       renderItem={renderEntry}
@@ -84,7 +79,7 @@ export function PlaylistEditor({ view, onScrollOffsetChange }) {
       onViewableItemsChanged={onViewableItemsChanged}
       onScrollOffsetChange={onScrollOffsetChange}
       dragHitSlop={HANDLES}
-      animationConfig={DROP_SPRING}
+      animationConfig={springs.drop}
       autoscrollThreshold={bottom}
       onDragBegin={haptics.impact}
       onPlaceholderIndexChange={haptics.select}

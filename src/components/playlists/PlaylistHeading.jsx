@@ -1,7 +1,10 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
 import { joinFacts } from '../../utils/formatText';
+import { DownloadAllButton } from '../downloads/DownloadAllButton';
+import { playlistTarget } from '../downloads/targets';
 import { PageTitle } from '../nav/PageTitle';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
@@ -10,6 +13,7 @@ import { sizeOf } from './describePlaylist';
 /** A playlist's name and size, with the buttons of `usePlayPlaylist`'s `playing`. */
 export function PlaylistHeading({ playlist, playing }) {
   const count = playlist.itemIds.length;
+  const download = useMemo(() => playlistTarget(playlist), [playlist]);
   return (
     <>
       <PageTitle
@@ -36,6 +40,9 @@ export function PlaylistHeading({ playlist, playing }) {
           )}
         </View>
       )}
+      {count > 0 && (
+        <DownloadAllButton label="Download playlist" target={download} />
+      )}
     </>
   );
 }
@@ -46,6 +53,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: space.md,
     paddingHorizontal: layout.pageEdge,
-    paddingBottom: space.lg,
+    paddingBottom: space.sm,
   },
 });

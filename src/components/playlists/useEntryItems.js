@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { lookUpItems } from '../../api/playlists';
 import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
 
 const STRETCH_LENGTH = 50;
 
@@ -21,6 +21,7 @@ export function useEntryItems({
   firstItems,
   unavailable,
 }) {
+  const { downloads } = useServices();
   const [stretch, setStretch] = useState(0);
   const nearbyIds = itemIds.slice(
     Math.max(0, stretch - 1) * STRETCH_LENGTH,
@@ -28,7 +29,7 @@ export function useEntryItems({
   );
   const { data: nearby } = useServerView(
     `entries:${id}:${updatedAt}:${stretch}`,
-    (client, signal) => lookUpItems(client, nearbyIds, { signal }),
+    (_, signal) => downloads.lookUpItems(nearbyIds, { signal }),
     { enabled: stretch > 0, keep: false },
   );
 

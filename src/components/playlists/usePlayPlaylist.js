@@ -1,6 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useMemo, useState } from 'react';
-import { lookUpItems } from '../../api/playlists';
 import { useServices } from '../../hooks/useServices';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { closeAllSheets } from '../../overlays/sheets';
@@ -24,7 +23,7 @@ const playerScreenOn = navigation => ({
 
 /** `playFrom(index)` and `shuffle()`, which pass over what cannot play, and `isStarting`. */
 export function usePlayPlaylist({ name, itemIds }) {
-  const { client, playlists } = useServices();
+  const { downloads, playlists } = useServices();
   // The app's own navigation, since a playlist plays on after its screen is gone.
   const navigation = useContext(NavigationContainerRefContext);
   const [isStarting, setIsStarting] = useState(false);
@@ -33,7 +32,7 @@ export function usePlayPlaylist({ name, itemIds }) {
     async function start(entryIndex, begin) {
       setIsStarting(true);
       try {
-        const items = await lookUpItems(client, itemIds);
+        const items = await downloads.lookUpItems(itemIds);
         const playable = new Set(items.map(item => item.id));
         const index = itemIds
           .slice(0, entryIndex)
@@ -45,7 +44,8 @@ export function usePlayPlaylist({ name, itemIds }) {
           );
         } else {
           showToast({
-            message: 'Nothing here can play. The files are missing.',
+            message:
+              "That can't play now. Its file is missing or out of reach.",
           });
         }
       } catch (error) {
@@ -58,7 +58,7 @@ export function usePlayPlaylist({ name, itemIds }) {
       playFrom: index => start(index, playlists.playthrough.play),
       shuffle: () => start(0, playlists.playthrough.shuffle),
     };
-  }, [client, playlists, navigation, name, itemIds]);
+  }, [downloads, playlists, navigation, name, itemIds]);
 
   return { ...controls, isStarting };
 }

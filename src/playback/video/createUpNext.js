@@ -1,4 +1,5 @@
 import { createStore } from '../../lib/createStore';
+import { aboutKind } from '../../lib/itemKinds';
 import {
   handoverSecOf,
   isTimeToPrepare,
@@ -28,7 +29,7 @@ export function createUpNext(services, { state, playhead }, playItem) {
     });
   }
 
-  function countDown({ stream }, positionSec) {
+  function countDown({ item, stream }, positionSec) {
     episode.dueSec = handoverSecOf(stream, positionSec, episode.dueSec ?? null);
     if (episode.dueSec === null) {
       store.set({ prompt: null });
@@ -38,7 +39,8 @@ export function createUpNext(services, { state, playhead }, playItem) {
         secondsLeft: Math.ceil(episode.dueSec - positionSec),
       });
     } else {
-      unattendedCount += 1;
+      // A playlist of short clips must not stop every few minutes to ask.
+      unattendedCount += item.kind === 'episode' ? 1 : 0;
       playNext();
     }
   }
@@ -51,7 +53,10 @@ export function createUpNext(services, { state, playhead }, playItem) {
       store.set({ prompt: null });
       return;
     }
-    if (isTimeToPrepare(now.stream, positionSec)) {
+    if (
+      aboutKind(now.item.next.kind).isVideo &&
+      isTimeToPrepare(now.stream, positionSec)
+    ) {
       prepareOnce(now);
     }
     if (now.phase === 'ended') {

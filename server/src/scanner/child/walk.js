@@ -7,6 +7,7 @@ import { isIgnoredFolder, isMediaPath } from '../../reading/readName';
 const PAGE_ENTRIES = 1000;
 const SIDECAR_FOLDER = /^(\.actors|subs|subtitles)$/i;
 const LITTER = /^\.|^(desktop\.ini|thumbs\.db)$/i;
+const PLAYLIST_FILE = /^[^.].*\.m3u8?$/i;
 const NO_FILES = [];
 
 /** A folder's entries in the order that PostgreSQL gives their whole paths. */
@@ -38,17 +39,21 @@ export class Walk {
   }
 
   /**
-   * `{ files, unreadable, isLast }`. Fails with EEMPTY for a source with nothing
-   * in it, as a mount point is when its drive is away.
+   * `{ files, playlists, unreadable, isLast }`. Fails with EEMPTY for a source
+   * with nothing in it, as a mount point is when its drive is away.
    */
   async nextPage() {
-    const page = { files: [], unreadable: [], isLast: false };
+    const page = { files: [], playlists: [], unreadable: [], isLast: false };
     while (page.files.length + page.unreadable.length < PAGE_ENTRIES) {
       const { value: entry, done } = await this.#entries.next();
       if (done) {
         return { ...page, isLast: true };
       }
-      (entry.fingerprint ? page.files : page.unreadable).push(entry);
+      if (entry.isPlaylist) {
+        page.playlists.push(entry.path);
+      } else {
+        (entry.fingerprint ? page.files : page.unreadable).push(entry);
+      }
     }
     return page;
   }
@@ -81,6 +86,8 @@ export class Walk {
       const path = joinPath(folder, name);
       if (file && isMediaPath(this.type, path)) {
         yield this.#describe(path, file);
+      } else if (file && this.type === 'music' && PLAYLIST_FILE.test(name)) {
+        yield { path, isPlaylist: true };
       } else if (!file && this.#enters(folder, name)) {
         yield* this.#visit(path);
       }

@@ -1,12 +1,14 @@
 async function compareEveryPage(scan, child) {
   const { source, within, changes, progress } = scan;
   const unreadable = [];
+  const playlists = [];
   let after = '';
   let page = await child.call('startWalk', { source, within });
   for (;;) {
     const { files, isLast } = page;
     const through = isLast ? null : files.at(-1)?.path;
     unreadable.push(...page.unreadable);
+    playlists.push(...page.playlists);
     progress.filesFound += files.length;
     [page] = await Promise.all([
       !isLast && child.call('continueWalk'),
@@ -14,7 +16,7 @@ async function compareEveryPage(scan, child) {
         changes.compare(source.id, files, { after, through, within }),
     ]);
     if (isLast) {
-      return unreadable;
+      return { unreadable, playlists };
     }
     after = through ?? after;
   }
@@ -28,7 +30,7 @@ async function compareEveryPage(scan, child) {
 export async function findChanges(scan) {
   const { source, within, changes, pool, borrower } = scan;
   await changes.clear(source.id);
-  const unreadable = await pool.lend(borrower, child =>
+  const { unreadable, playlists } = await pool.lend(borrower, child =>
     compareEveryPage(scan, child),
   );
   await changes.spare(
@@ -36,5 +38,6 @@ export async function findChanges(scan) {
     unreadable.map(({ path }) => path),
   );
   await changes.replaceUnreadable(source.id, unreadable, within);
+  await changes.replacePlaylistFiles(source.id, playlists, within);
   return changes.count(source.id);
 }

@@ -100,6 +100,7 @@ export class SuccessionRepository {
           ${found.map(pair => pair.newId)}::uuid[]) pair (old_id, new_id)`;
         await takeOverItems(db, pairs);
         await takeOverHistory(db, pairs);
+        await takeOverLists(db, pairs);
       }
     });
   }
@@ -126,6 +127,22 @@ async function takeOverItems(db, pairs) {
   await db.run(sql`delete from versions using ${pairs} where item_id = old_id`);
   await db.run(sql`
     update versions set item_id = old_id from ${pairs} where item_id = new_id`);
+}
+
+/** The newcomer's places in playlists and in the lists of what was played. */
+async function takeOverLists(db, pairs) {
+  await db.run(sql`
+    update history set item_id = old_id from ${pairs} where item_id = new_id`);
+  await db.run(sql`
+    update playlists set updated_at = updated_at + interval '1 millisecond',
+      item_ids = array(
+        select coalesce((swap.old_ids ->> entry.id::text)::uuid, entry.id)
+        from unnest(item_ids) with ordinality entry (id, place) order by place)
+    from (
+      select array_agg(new_id) as new_ids, jsonb_object_agg(new_id, old_id) as old_ids
+      from ${pairs}
+    ) swap
+    where item_ids && swap.new_ids`);
 }
 
 /** What viewers did with the newcomer while both were listed. */

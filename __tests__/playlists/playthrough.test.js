@@ -1,0 +1,75 @@
+import { AppState } from 'react-native';
+import { currentItemOf } from '../../src/playback/audio/queue';
+import { createWatchingPhone, settle } from '../../test/app/watch';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  AppState.currentState = 'active';
+  jest.useRealTimers();
+});
+
+async function play(titles, index = 0) {
+  const phone = await createWatchingPhone();
+  const { music, playlists } = phone.services;
+  const playerScreen = { open: jest.fn(), close: jest.fn() };
+  const items = titles.map(phone.itemNamed);
+  playlists.playthrough.play({ name: 'Evening', items, playerScreen }, index);
+  await settle();
+
+  return {
+    playerScreen,
+    music,
+    queued: () => music.state.get().entries.map(({ item }) => item.title),
+    opened: () => playerScreen.open.mock.calls.map(([item]) => item.title),
+    watch: title => phone.watch(title, { isInPlaylist: true }),
+    async finishSong() {
+      phone.platform.audio.finishTrack();
+      await settle();
+    },
+  };
+}
+
+test('a playlist of songs is queued whole, from the one that was tapped', async () => {
+  const { queued, music } = await play(['Dusk', 'Morning', 'Dusk'], 1);
+  expect(queued()).toEqual(['Dusk', 'Morning', 'Dusk']);
+  expect(currentItemOf(music.state.get()).title).toBe('Morning');
+});
+
+test('a video opens when the song before it ends', async () => {
+  const { finishSong, opened } = await play(['Dusk', 'Winter Post']);
+  expect(opened()).toEqual([]);
+  await finishSong();
+  expect(opened()).toEqual(['Winter Post']);
+});
+
+test('with the screen off, the music carries on past a video', async () => {
+  const { finishSong, opened, queued } = await play([
+    'Dusk',
+    'Winter Post',
+    'Noon',
+  ]);
+  AppState.currentState = 'background';
+  await finishSong();
+  expect([opened(), queued()]).toEqual([[], ['Noon']]);
+});
+
+test("an episode is followed by the playlist's next entry, not its series'", async () => {
+  const { watch } = await play(['Arrival', 'Winter Post']);
+  const { player, showPicture, now } = await watch('Arrival');
+  player.events.onEnd();
+  await showPicture();
+  expect(now().item.title).toBe('Winter Post');
+});
+
+test('nothing follows the last entry', async () => {
+  const { watch } = await play(['Arrival']);
+  expect((await watch('Arrival')).now().item.next).toBeNull();
+});
+
+test('the player closes for the song that follows a video', async () => {
+  const { watch, queued, playerScreen } = await play(['Winter Post', 'Noon']);
+  (await watch('Winter Post')).player.events.onEnd();
+  await settle();
+  expect(playerScreen.close).toHaveBeenCalledTimes(1);
+  expect(queued()).toEqual(['Noon']);
+});

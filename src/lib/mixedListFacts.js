@@ -1,0 +1,14 @@
+import { joinFacts } from '../utils/formatText';
+import { factsOf } from './describeItem';
+import { aboutKind } from './itemKinds';
+
+const capitalised = text => text[0].toUpperCase() + text.slice(1);
+
+/** `factsOf` among other kinds, where "Movie" says more than a year does. */
+export function mixedListFactsOf(item) {
+  const hasOrigin = item.seriesTitle ?? item.artist;
+  return joinFacts(
+    !hasOrigin && capitalised(aboutKind(item.kind).name),
+    factsOf({ ...item, year: null }),
+  );
+}
