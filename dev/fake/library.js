@@ -43,6 +43,8 @@ export function pageOf(
 const ORDERS = {
   title: (a, b) => a.title.localeCompare(b.title),
   added: (a, b) => b.addedAt.localeCompare(a.addedAt),
+  taken: (a, b) =>
+    (b.takenAt ?? b.addedAt).localeCompare(a.takenAt ?? a.addedAt),
   year: (a, b) => b.year - a.year,
 };
 

@@ -1,58 +1,11 @@
-import { useCallback, useState } from 'react';
 import { fetchLibrary } from '../api/library';
-import { useServerView } from './useServerView';
-import { useSettled } from './useSettled';
+import { usePageWindow } from './usePageWindow';
 
-const PAGE_SIZE = 120;
-const SCROLL_PAUSE_MS = 60;
-
-const pageNumberOf = index => Math.floor(index / PAGE_SIZE);
-
-function usePage(query, number, options) {
-  const params = { ...query, offset: number * PAGE_SIZE, limit: PAGE_SIZE };
-  const view = useServerView(
-    `library:${JSON.stringify(params)}`,
-    (client, signal) => fetchLibrary(client, params, { signal }),
-    options,
-  );
-  return { ...view, number };
-}
-
-function useNearbyPage(query, number, total) {
-  const enabled = number > 0 && number * PAGE_SIZE < total;
-  return usePage(query, number, { enabled, keep: false });
-}
-
-/**
- * Any part of a library of any size, by position. It holds the first page,
- * which is stored, and the three pages round the position given to `lookAt`.
- * `itemAt` is undefined for an item that has not arrived.
- */
+/** The Library's items for a query, by position; see `usePageWindow`. */
 export function useLibraryItems(query) {
-  const [numberInView, setNumberInView] = useState(0);
-  const centre = useSettled(numberInView, SCROLL_PAUSE_MS);
-  const firstPage = usePage(query, 0);
-  const total = firstPage.data?.total ?? 0;
-
-  // In this order a page stays with one hook for as long as it is nearby, so
-  // scrolling on by a page loads only the one that is new.
-  const nearby = [centre - 1, centre, centre + 1].sort(
-    (a, b) => ((a + 3) % 3) - ((b + 3) % 3),
-  );
-  const pages = [
-    firstPage,
-    useNearbyPage(query, nearby[0], total),
-    useNearbyPage(query, nearby[1], total),
-    useNearbyPage(query, nearby[2], total),
-  ];
-  const pageAt = number => pages.find(page => page.number === number);
-
-  return {
-    total,
-    firstPage,
-    pageInView: pageAt(centre),
-    itemAt: index =>
-      pageAt(pageNumberOf(index))?.data?.items[index % PAGE_SIZE],
-    lookAt: useCallback(index => setNumberInView(pageNumberOf(index)), []),
-  };
+  return usePageWindow({
+    name: 'library',
+    paramsAt: offset => ({ ...query, offset }),
+    fetchPage: fetchLibrary,
+  });
 }

@@ -1,2 +1,4 @@
-export const clamp = (value, lowest, highest) =>
-  Math.max(lowest, Math.min(value, highest));
+export function clamp(value, lowest, highest) {
+  'worklet';
+  return Math.max(lowest, Math.min(value, highest));
+}

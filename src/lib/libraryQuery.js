@@ -1,8 +1,18 @@
-export const SORTS = [
+const SORTS = [
   { value: 'title', label: 'Title', reason: 'A to Z' },
   { value: 'added', label: 'Date added', reason: 'Latest first' },
   { value: 'year', label: 'Year', reason: 'Newest first' },
 ];
+
+const BY_DATE_SHOT = {
+  value: 'taken',
+  label: 'Date shot',
+  reason: 'Latest first',
+};
+
+/** The orders that a kind of item can be listed in. */
+export const sortsOf = kind =>
+  kind === 'homevideo' ? [BY_DATE_SHOT, ...SORTS] : SORTS;
 
 export const NO_FILTERS = {
   genre: undefined,

@@ -19,10 +19,10 @@ export default function SearchScreen() {
   const recent = useRecentSearches();
   const { openItem } = useOpenItem();
 
-  function openResult(item) {
+  function openResult(item, group) {
     Keyboard.dismiss();
     recent.remember(query);
-    openItem(item);
+    openItem(item, group);
   }
 
   const bar = (

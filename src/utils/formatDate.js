@@ -6,10 +6,14 @@ export function formatDate(time) {
 }
 
 /** The time of day as the phone's language writes it: "8:30 PM" or "20:30". */
-export function formatTimeOfDay(time) {
+export function formatTimeOfDay(time, { timeZone } = {}) {
   return dayjs(time)
     .toDate()
-    .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+    .toLocaleTimeString(undefined, {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone,
+    });
 }
 
 /** "Today", "Yesterday" or "Tomorrow", and the date for any other day. */
@@ -18,4 +22,19 @@ export function formatDay(time, now = Date.now()) {
     .startOf('day')
     .diff(dayjs(now).startOf('day'), 'day');
   return ['Yesterday', 'Today', 'Tomorrow'][days + 1] ?? formatDate(time);
+}
+
+/** "Sunday". */
+export function formatWeekday(time) {
+  return dayjs(time).format('dddd');
+}
+
+/** "June 2019". */
+export function formatMonth(time) {
+  return dayjs(time).format('MMMM YYYY');
+}
+
+/** The time on a camera's clock. Read as UTC, since the phone's zone may skip that hour. */
+export function formatCameraTime(takenAt) {
+  return formatTimeOfDay(`${takenAt}Z`, { timeZone: 'UTC' });
 }

@@ -14,7 +14,7 @@ function episodesCaption({ count, seasons }) {
 }
 
 function tileOf(arrival) {
-  const { id, kind, parentId, count, hasMore } = arrival;
+  const { id, kind, parentId, count, hasMore, sourceId, folder } = arrival;
   if (count === 1) {
     return { id };
   }
@@ -22,7 +22,11 @@ function tileOf(arrival) {
     return { id: parentId, caption: episodesCaption(arrival) };
   }
   const things = kind === 'photo' ? 'photos' : 'clips';
-  return { id, caption: `${count}${hasMore ? '+' : ''} ${things}` };
+  return {
+    id,
+    caption: `${count}${hasMore ? '+' : ''} ${things}`,
+    ...(kind === 'photo' && { photoAlbum: { sourceId, folder } }),
+  };
 }
 
 /** Recently added, as `[{ id, caption? }]`. What came together is one tile. */

@@ -52,7 +52,7 @@ export class ArrivalsRepository {
   /** One row a folder of photos or clips. `hasMore` where the count fell short. */
   byFolder(viewer, limit) {
     return this.db.many(sql`
-      select (array_agg(id order by place))[1] as id, kind,
+      select (array_agg(id order by place))[1] as id, kind, source_id, folder,
         max(added_at) as added_at, count(*), max(place) = ${GROUPED_WINDOW} as has_more
       from (
         select i.*,
@@ -61,6 +61,6 @@ export class ArrivalsRepository {
         from ${newestOfEach(viewer, KINDS_BY_FOLDER, GROUPED_WINDOW)}
       ) arrivals
       where added_at > newest_at - ${ARRIVED_TOGETHER}::interval
-      group by kind, source_id, folder order by 3 desc, 1 limit ${limit}`);
+      group by kind, source_id, folder order by max(added_at) desc, 1 limit ${limit}`);
   }
 }

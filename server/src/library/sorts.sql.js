@@ -2,7 +2,8 @@ import sql, { join } from 'sql-template-tag';
 import { z } from 'zod';
 import { id } from '../../../contract/fields';
 
-function sortOn(expressions, { columns, newestFirst = false, values }) {
+/** An order that a cursor can carry on in. `values` are the schemas of its keys. */
+export function sortOn(expressions, { columns, newestFirst = false, values }) {
   const keys = [...expressions, sql`i.id`];
   const beyond = newestFirst ? sql`<` : sql`>`;
   return {

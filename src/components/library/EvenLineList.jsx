@@ -13,14 +13,17 @@ const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
 const OFF = { disabled: true };
 
 /**
- * A tab of `lineCount` lines that must all be one height, drawn by
- * `renderLine(number)`. Its ref has `jumpTo(number)`.
+ * A `Page` of `lineCount` lines, drawn by `renderLine(number)`. All must be one
+ * height, or one height for each `getItemType(number)`. Its ref has
+ * `jumpTo(number)`, which leaves `clearance` above the line, a tab's by default.
  */
 export function EvenLineList({
   ref,
   lineCount,
   renderLine,
   onLineInView,
+  Page = TabListPage,
+  clearance,
   ...pageProps
 }) {
   const { top } = useContentInsets();
@@ -37,7 +40,7 @@ export function EvenLineList({
   useImperativeHandle(ref, () => ({
     jumpTo(line) {
       const { y } = list.current.getLayout(Math.min(line, length - 1));
-      const offset = list.current.getFirstItemOffset() + y - top;
+      const offset = list.current.getFirstItemOffset() + y - (clearance ?? top);
       list.current.scrollToOffset({ offset, animated: false });
     },
   }));
@@ -53,7 +56,7 @@ export function EvenLineList({
   );
 
   return (
-    <TabListPage
+    <Page
       listRef={list}
       data={lines}
       keyExtractor={String}

@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { StyleSheet, View } from 'react-native';
 import { aboutKind } from '../../lib/itemKinds';
-import { activeFiltersOf, SORTS } from '../../lib/libraryQuery';
+import { activeFiltersOf, sortsOf } from '../../lib/libraryQuery';
 import { ChoiceSheet } from '../../overlays/ChoiceSheet';
 import { LibraryFilterSheet } from '../../overlays/LibraryFilterSheet';
 import { openSheet } from '../../overlays/sheets';
@@ -25,7 +25,7 @@ export function LibraryTools({ segment, choices, total }) {
   const chooseSort = () =>
     openSheet(ChoiceSheet, {
       title: 'Sort by',
-      options: SORTS,
+      options: sortsOf(segment.kind),
       value: sort,
       onChoose: chosen => change({ sort: chosen }),
     });

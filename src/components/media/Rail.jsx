@@ -1,4 +1,6 @@
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout } from '../../theme/tokens';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -22,6 +24,8 @@ export function Rail({
   style,
 }) {
   const screen = useWindowDimensions();
+  const { openItem } = useOpenItem();
+  const open = useCallback(item => openItem(item, items), [items, openItem]);
   const railHeightOf = own => heightOf(own, railWidthOf(own, screen.width));
   const shapeOf = item => shape ?? aboutKind(item.kind).shape;
   const height = Math.max(...items.map(item => railHeightOf(shapeOf(item))));
@@ -34,7 +38,7 @@ export function Rail({
       name={nameOf?.(item)}
       caption={captionOf?.(item)}
       place={place}
-      onPress={onPressItem}
+      onPress={onPressItem ?? open}
     />
   );
 

@@ -7,14 +7,17 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 /**
  * A pushed screen that is one long list. `header` is an element under the
- * title, and the remaining props are FlashList's.
+ * title, and children float over the list. `listRef` receives the FlashList, and
+ * the remaining props are that list's.
  */
 export function ListPage({
   overline,
   title,
   action,
   header,
+  listRef,
   onRefresh,
+  children,
   ...listProps
 }) {
   const { bottom } = useContentInsets();
@@ -25,6 +28,7 @@ export function ListPage({
     <Ground>
       <PageBar title={title} showsTitle={isTitleGone} action={action} />
       <FlashList
+        ref={listRef}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
@@ -38,6 +42,7 @@ export function ListPage({
           </>
         }
       />
+      {children}
     </Ground>
   );
 }

@@ -7,10 +7,16 @@ import { useContentInsets } from './useContentInsets';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**
- * A tab that is one long list. Children float over it, `listRef` receives the
- * FlashList, and the remaining props are that list's.
+ * A tab that is one long list, under `header`. Children float over it, `listRef`
+ * receives the FlashList, and the remaining props are that list's.
  */
-export function TabListPage({ listRef, onRefresh, children, ...listProps }) {
+export function TabListPage({
+  listRef,
+  header,
+  onRefresh,
+  children,
+  ...listProps
+}) {
   const { top, bottom } = useContentInsets();
   const refreshControl = usePullToRefresh(onRefresh, top);
   const ownRef = useRef(null);
@@ -27,6 +33,7 @@ export function TabListPage({ listRef, onRefresh, children, ...listProps }) {
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}
+        ListHeaderComponent={header}
         {...listProps}
       />
       {children}

@@ -22,6 +22,7 @@ export function ResultGroup({ kind, items, query, field, isAlone, onOpen }) {
   const canUnfold =
     !isUnfolded && (serverHasMore || best.length < items.length);
   const unfold = { label: 'Show more', onPress: () => setIsUnfolded(true) };
+  const open = item => onOpen(item, (isUnfolded && more.data) || items);
 
   return (
     <View style={styles.group}>
@@ -32,7 +33,7 @@ export function ResultGroup({ kind, items, query, field, isAlone, onOpen }) {
       />
       <ViewError view={more} />
       {shown.map(item => (
-        <ResultRow key={item.id} item={item} query={query} onOpen={onOpen} />
+        <ResultRow key={item.id} item={item} query={query} onOpen={open} />
       ))}
     </View>
   );

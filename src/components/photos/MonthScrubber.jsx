@@ -1,0 +1,137 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { clamp } from '../../lib/clamp';
+import { yearMarksOf } from '../../lib/photoTimeline';
+import { useTheme } from '../../theme/ThemeProvider';
+import { iconSize, layout, radius, space } from '../../theme/tokens';
+import { formatMonth } from '../../utils/formatDate';
+import { useContentInsets } from '../nav/useContentInsets';
+import { Badge } from '../ui/Badge';
+import { Frosted } from '../ui/Frosted';
+import { Icon } from '../ui/Icon';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { useScrubberDrag } from './useScrubberDrag';
+
+const HEADER_HEIGHT = 156;
+const THUMB_HEIGHT = layout.controlHeight;
+const YEAR_GAP = 24;
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+// The first line in view may lie under the header, so the second one decides.
+const monthInView = (months, line) =>
+  months.filter(month => month.line <= line + 1).length - 1;
+
+/** A thumb at the page's edge that is dragged through `months`, calling `onJump(month)`. */
+export function MonthScrubber({ months, lineInView, onJump, onTap }) {
+  const { colors } = useTheme();
+  const { haptics } = useServices().platform;
+  const insets = useContentInsets();
+  const top = insets.top + HEADER_HEIGHT;
+  const length =
+    useWindowDimensions().height - top - insets.bottom - THUMB_HEIGHT;
+  const step = length / (months.length - 1);
+
+  const monthAt = notch => months[clamp(notch, 0, months.length - 1)].month;
+  const jumpTo = notch => onJump(monthAt(notch));
+  const restingNotch = useStore(lineInView, line => monthInView(months, line));
+  const { drag, thumbStyle, heldNotch } = useScrubberDrag({
+    length,
+    step,
+    restingNotch,
+    onRest: jumpTo,
+  });
+  const isHeld = heldNotch !== null;
+  const name = formatMonth(monthAt(heldNotch ?? restingNotch));
+  const years = isHeld ? yearMarksOf(months, { step, minGap: YEAR_GAP }) : [];
+
+  useEffect(() => {
+    if (heldNotch !== null) {
+      haptics.select();
+    }
+  }, [haptics, heldNotch]);
+
+  return (
+    <View style={[styles.track, { top, right: insets.right }]}>
+      {years.map(({ year, y }) => (
+        <View key={year} aria-hidden style={[styles.year, { top: y }]}>
+          <Badge tone="scrim" label={year} />
+        </View>
+      ))}
+      <Animated.View
+        pointerEvents="box-none"
+        style={[styles.slider, thumbStyle]}
+      >
+        {isHeld && (
+          <View style={[styles.bubble, { backgroundColor: colors.brand }]}>
+            <Txt variant="headingSmall" color="onBrand" compact>
+              {name}
+            </Txt>
+          </View>
+        )}
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            <Press
+              role="slider"
+              label="Month"
+              aria-valuetext={name}
+              accessibilityActions={ADJUSTMENTS}
+              onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+                jumpTo(restingNotch + (actionName === 'increment' ? 1 : -1))
+              }
+              onPress={onTap}
+              style={styles.target}
+            >
+              <Frosted style={styles.thumb}>
+                <Icon
+                  icon={ChevronsUpDown}
+                  size={iconSize.small}
+                  color="brand"
+                />
+              </Frosted>
+            </Press>
+          </View>
+        </GestureDetector>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  year: {
+    position: 'absolute',
+    right: layout.minTarget,
+    height: THUMB_HEIGHT,
+    justifyContent: 'center',
+  },
+  slider: { flexDirection: 'row', alignItems: 'center' },
+  bubble: {
+    marginRight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+  },
+  target: {
+    width: layout.minTarget,
+    alignItems: 'flex-end',
+    paddingRight: space.xxs,
+  },
+  thumb: {
+    width: 28,
+    height: THUMB_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import { createStore } from '../../lib/createStore';
+import { layOutTimeline, photoGridOf } from '../../lib/photoTimeline';
+import { openSheet } from '../../overlays/sheets';
+import { formatCount } from '../../utils/formatText';
+import { EvenLineList } from '../library/EvenLineList';
+import { NoMedia } from '../library/NoMedia';
+import { useContentInsets } from '../nav/useContentInsets';
+import { ViewError } from '../ui/ViewError';
+import { ViewStates } from '../ui/ViewStates';
+import { MonthScrubber } from './MonthScrubber';
+import { MonthSheet } from './MonthSheet';
+import { DayHeading, PhotoRow, TimelineSkeleton } from './TimelineLines';
+import { PhotoTools } from './PhotoTools';
+import { PHOTO_VIEWS } from './useTimeline';
+
+const SCRUBBER_FROM_LINES = 16;
+
+/**
+ * A `useTimeline` result as a page of squares under day headings. The list has
+ * its whole length from the start, and fills in round what is in view. The
+ * remaining props are `EvenLineList`'s.
+ */
+export function Timeline({ timeline, header, ...pageProps }) {
+  const { album, calendar, days, pageInView, itemAt, lookAt } = timeline;
+  const navigation = useNavigation();
+  const { views } = useServices();
+  const { top } = useContentInsets();
+  const { columns, tileSize } = photoGridOf(useWindowDimensions().width);
+  const { lines, months } = useMemo(
+    () => layOutTimeline(days, columns),
+    [columns, days],
+  );
+  const list = useRef(null);
+  // A store, so that scrolling redraws the scrubber and not the list.
+  const [lineInView] = useState(() => createStore(0));
+  const canJump = months.length > 1 && lines.length >= SCRUBBER_FROM_LINES;
+
+  const followScroll = useCallback(
+    line => {
+      lineInView.set(line);
+      lookAt(lines[line]?.start ?? 0);
+    },
+    [lineInView, lines, lookAt],
+  );
+
+  const openPhoto = useCallback(
+    (item, index, isSlideshow = false) =>
+      navigation.navigate('PhotoViewer', { album, item, index, isSlideshow }),
+    [album, navigation],
+  );
+
+  function jumpTo(month) {
+    const line = months.find(other => other.month === month)?.line ?? 0;
+    followScroll(line);
+    list.current.jumpTo(line);
+  }
+
+  const chooseMonth = () =>
+    openSheet(MonthSheet, { months: calendar.data.months, onChoose: jumpTo });
+
+  const renderLine = number =>
+    lines[number].day ? (
+      <DayHeading day={lines[number].day} />
+    ) : (
+      <PhotoRow
+        {...lines[number]}
+        tileSize={tileSize}
+        itemAt={itemAt}
+        onOpen={openPhoto}
+      />
+    );
+
+  const summary = (
+    <ViewStates
+      view={calendar}
+      skeleton={<TimelineSkeleton columns={columns} tileSize={tileSize} />}
+      isEmpty={({ total }) => total === 0}
+      empty={
+        <NoMedia hasSources={calendar.data?.hasSources} title="No photos yet" />
+      }
+    >
+      {({ total }) => (
+        <PhotoTools
+          count={formatCount(total, 'photo')}
+          onChooseMonth={canJump && chooseMonth}
+          onSlideshow={total > 1 && (() => openPhoto(itemAt(0), 0, true))}
+        />
+      )}
+    </ViewStates>
+  );
+
+  return (
+    <EvenLineList
+      key={`${columns} × ${tileSize}`}
+      ref={list}
+      lineCount={lines.length}
+      renderLine={renderLine}
+      getItemType={number => (lines[number]?.day ? 'heading' : 'row')}
+      onLineInView={followScroll}
+      onRefresh={() => views.invalidate(PHOTO_VIEWS)}
+      header={
+        <>
+          {header}
+          {summary}
+        </>
+      }
+      {...pageProps}
+    >
+      {canJump && (
+        <MonthScrubber
+          months={months}
+          lineInView={lineInView}
+          onJump={jumpTo}
+          onTap={chooseMonth}
+        />
+      )}
+      {calendar.data && !pageInView.data && (
+        <ViewError view={pageInView} style={[styles.floating, { top }]} />
+      )}
+    </EvenLineList>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: { position: 'absolute', left: 0, right: 0 },
+});

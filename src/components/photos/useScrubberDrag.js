@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from '../../lib/clamp';
+import { timings } from '../../theme/motion';
+
+const DRAG_SLOP = 4;
+// A jump redraws the whole list, so notches that a finger only passes get none.
+const FINGER_REST_MS = 90;
+
+/**
+ * A thumb on a track of `length` with a notch every `step`. It follows a finger
+ * on the UI thread, however busy the list is. `heldNotch` is null unless it is held,
+ * and `onRest(notch)` is called when the finger pauses or lifts.
+ */
+export function useScrubberDrag({ length, step, restingNotch, onRest }) {
+  const [notch, setNotch] = useState(null);
+  const [isHeld, setIsHeld] = useState(false);
+  const y = useSharedValue(restingNotch * step);
+  const startY = useSharedValue(0);
+
+  const rest = useEffectEvent(() => notch !== null && onRest(notch));
+  useEffect(() => {
+    const timer = setTimeout(() => rest(), isHeld ? FINGER_REST_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isHeld, notch]);
+
+  useEffect(() => {
+    if (!isHeld) {
+      y.value = withTiming(restingNotch * step, timings.select);
+    }
+  }, [isHeld, restingNotch, step, y]);
+
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .minDistance(DRAG_SLOP)
+        .onStart(() => {
+          'worklet';
+          startY.value = y.value;
+          scheduleOnRN(setNotch, Math.round(y.value / step));
+          scheduleOnRN(setIsHeld, true);
+        })
+        .onUpdate(({ translationY }) => {
+          'worklet';
+          y.value = clamp(startY.value + translationY, 0, length);
+          scheduleOnRN(setNotch, Math.round(y.value / step));
+        })
+        .onFinalize(() => {
+          'worklet';
+          scheduleOnRN(setIsHeld, false);
+        }),
+    [length, startY, step, y],
+  );
+  const thumbStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: y.value }] }),
+    [y],
+  );
+
+  return { drag, thumbStyle, heldNotch: isHeld ? notch : null };
+}

@@ -1,0 +1,58 @@
+import { useCallback, useState } from 'react';
+import { useServerView } from './useServerView';
+import { useSettled } from './useSettled';
+
+const PAGE_SIZE = 120;
+const SCROLL_PAUSE_MS = 60;
+
+const pageNumberOf = index => Math.floor(index / PAGE_SIZE);
+
+function usePage({ name, paramsAt, fetchPage }, number, options) {
+  const params = { ...paramsAt(number * PAGE_SIZE), limit: PAGE_SIZE };
+  const view = useServerView(
+    `${name}:${JSON.stringify(params)}`,
+    (client, signal) => fetchPage(client, params, { signal }),
+    options,
+  );
+  return { ...view, number };
+}
+
+function useNearbyPage(list, number, total) {
+  const enabled = number > 0 && number * PAGE_SIZE < total;
+  return usePage(list, number, { enabled, keep: false });
+}
+
+/**
+ * Any part of a list of any size, by position. `list` is `{ name,
+ * paramsAt(index), fetchPage(client, params, { signal }) }`. It holds the first
+ * page, which is stored, and the three pages round the position given to
+ * `lookAt`. `itemAt` is undefined for an item that has not arrived.
+ */
+export function usePageWindow(list, startIndex = 0) {
+  const [numberInView, setNumberInView] = useState(pageNumberOf(startIndex));
+  const centre = useSettled(numberInView, SCROLL_PAUSE_MS);
+  const firstPage = usePage(list, 0);
+  const total = firstPage.data?.total ?? 0;
+
+  // In this order a page stays with one hook for as long as it is nearby, so
+  // scrolling on by a page loads only the one that is new.
+  const nearby = [centre - 1, centre, centre + 1].sort(
+    (a, b) => ((a + 3) % 3) - ((b + 3) % 3),
+  );
+  const pages = [
+    firstPage,
+    useNearbyPage(list, nearby[0], total),
+    useNearbyPage(list, nearby[1], total),
+    useNearbyPage(list, nearby[2], total),
+  ];
+  const pageAt = number => pages.find(page => page.number === number);
+
+  return {
+    total,
+    firstPage,
+    pageInView: pageAt(centre),
+    itemAt: index =>
+      pageAt(pageNumberOf(index))?.data?.items[index % PAGE_SIZE],
+    lookAt: useCallback(index => setNumberInView(pageNumberOf(index)), []),
+  };
+}
