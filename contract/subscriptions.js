@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedName } from './fields';
+import { id, pageQuery, typedName } from './fields';
 
 export const SUBSCRIPTION_TYPES = ['podcast', 'radio', 'iptv', 'youtube'];
 
@@ -29,6 +29,10 @@ export const podcastDirectory = z.object({
   url: address("Enter the directory's address."),
 });
 
+export const directoryListing = z.object({
+  feedUrl: address("Enter the feed's address."),
+});
+
 const SEARCH_RULE = 'Enter a name or a subject.';
 
 export const directoryQuery = z.object({
@@ -48,4 +52,15 @@ export const opmlImport = z.object({
     .trim()
     .min(1, OPML_RULE)
     .max(MAX_OPML_CHARS, 'That list is too long. Import it in parts.'),
+});
+
+export const episodesQuery = pageQuery.extend({
+  cursor: id.optional(),
+  order: z.enum(['newest', 'oldest']).default('newest'),
+  unplayed: z.stringbool().default(false),
+});
+
+/** A podcast can have thousands of children, which a phone asks for by the page. */
+export const itemQuery = z.object({
+  maxEpisodes: z.coerce.number().int().min(0).max(1e6).optional(),
 });

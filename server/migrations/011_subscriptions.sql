@@ -30,8 +30,11 @@ alter table items
 create unique index items_by_subscription on items (subscription_id, kind, match_key)
   where subscription_id is not null;
 
+alter table server_settings add column podcast_directory_url text;
+
 -- Down Migration
 
+alter table server_settings drop column podcast_directory_url;
 delete from subscriptions;
 drop index items_by_subscription;
 alter table items drop column remote, drop column is_live;

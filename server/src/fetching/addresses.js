@@ -3,6 +3,8 @@ import ipaddr from 'ipaddr.js';
 import { SourceError } from './sourceError';
 
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
+const KEY_CHARS = 12;
+const QUERY_KEY_CHARS = 8;
 // IPTV providers write /live/<user>/<password>/<number>.ts, or leave out "live".
 const LOGIN_IN_PATH =
   /^(\/(?:live|movie|series|playlist))?\/[^/]+\/[^/]+(?=\/(?:\d+(?:\.ts|\.m3u8)?|m3u\w*)$)/;
@@ -70,4 +72,20 @@ export function isPublicAddress(address, networks = ownNetworks()) {
     (ip.kind() === 'ipv4' || isWithin(GLOBAL_IPV6)) &&
     !networks.some(cidr => isWithin(ipaddr.parseCIDR(cidr)))
   );
+}
+
+/** A function that blots out of a text's links whatever may be a key in `address`. */
+export function secretHider(address) {
+  const { password, pathname, search } = new URL(address);
+  const looksLikeKey = part => part.length >= KEY_CHARS && /\d/.test(part);
+  const queryValues = search.split('&').map(pair => pair.split('=').at(-1));
+  const secrets = [
+    password,
+    ...queryValues.filter(value => value.length >= QUERY_KEY_CHARS),
+    ...pathname.split(/[/.]/).filter(looksLikeKey),
+  ].filter(Boolean);
+  const hide = link =>
+    secrets.reduce((rest, secret) => rest.replaceAll(secret, '…'), link);
+  return text =>
+    secrets.length > 0 && text ? text.replace(/https?:\/\/\S+/g, hide) : text;
 }

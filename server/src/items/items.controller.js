@@ -1,4 +1,5 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { itemQuery } from '../../../contract/subscriptions';
 import { ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { ItemsService } from './items.service';
@@ -12,8 +13,8 @@ export class ItemsController {
 
   @Get('items/:id')
   @ForProfile()
-  @Args(Viewer(), IdParam())
-  inFull(viewer, id) {
-    return this.items.inFull(viewer, id);
+  @Args(Viewer(), IdParam(), Query({ schema: itemQuery }))
+  inFull(viewer, id, query) {
+    return this.items.inFull(viewer, id, query);
   }
 }

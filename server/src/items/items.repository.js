@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { followsEpisode, playingOrder } from './items.sql';
+import { EPISODE_TEASER, followsEpisode, playingOrder } from './items.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -21,14 +21,20 @@ export class ItemsRepository {
   }
 
   children(viewer, parentId, kind) {
-    const order =
-      kind === 'podcastEpisode' ? sql`i.added_at desc, i.id` : playingOrder();
     return this.db.many(sql`
       select i.id, i.description from items i
       where i.parent_id = ${parentId} and i.kind = ${kind} and ${visibleTo(
       viewer,
     )}
-      order by ${order}`);
+      order by ${playingOrder()}`);
+  }
+
+  /** A podcast's episodes or a YouTube channel's videos, newest first. */
+  newestChildren(viewer, parentId, limit = null) {
+    return this.db.many(sql`
+      select i.id, ${EPISODE_TEASER} as description from items i
+      where i.parent_id = ${parentId} and ${visibleTo(viewer)}
+      order by i.added_at desc, i.id desc limit ${limit}`);
   }
 
   /** An artist's albums, oldest first, then those that they are a guest on. */

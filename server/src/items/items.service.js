@@ -5,7 +5,7 @@ import { episodeToPlay } from './episodeToPlay';
 import { ItemMedia } from './itemMedia';
 import { ItemsRepository } from './items.repository';
 import { ItemSummaries } from './itemSummaries';
-import { CHILD_KIND } from './kinds';
+import { CHILD_KIND, SUBSCRIBED_SHOW_KINDS } from './kinds';
 
 // An item in full has every field of a MediaItem, whatever its kind.
 const UNSET_FIELDS = {
@@ -33,7 +33,7 @@ export class ItemsService {
     this.addresses = addresses;
   }
 
-  async inFull(viewer, id) {
+  async inFull(viewer, id, { maxEpisodes } = {}) {
     const item = await this.access.requireItem(viewer, id);
     // This comes before the details, because a first opening settles `hdr`.
     const media = await this.media.describe(viewer, item);
@@ -41,7 +41,11 @@ export class ItemsService {
       this.summaries.byIds(viewer, [id]),
       this.#details(viewer, id),
     ]);
-    const family = await this.#family(viewer, { ...item, ...details });
+    const family = await this.#family(
+      viewer,
+      { ...item, ...details },
+      maxEpisodes,
+    );
     return { ...UNSET_FIELDS, ...summary, ...details, ...media, ...family };
   }
 
@@ -63,9 +67,9 @@ export class ItemsService {
     };
   }
 
-  async #family(viewer, item) {
+  async #family(viewer, item, maxEpisodes) {
     const lists = await Promise.all([
-      this.#childrenOf(viewer, item),
+      this.#childrenOf(viewer, item, maxEpisodes),
       this.repository.children(viewer, item.id, 'extra'),
       this.#followersOf(viewer, item),
     ]);
@@ -79,7 +83,10 @@ export class ItemsService {
     };
   }
 
-  #childrenOf(viewer, item) {
+  #childrenOf(viewer, item, maxEpisodes) {
+    if (SUBSCRIBED_SHOW_KINDS.includes(item.kind)) {
+      return this.repository.newestChildren(viewer, item.id, maxEpisodes);
+    }
     if (item.kind === 'artist') {
       return this.repository.albumsOf(viewer, item.id);
     }

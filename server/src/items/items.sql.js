@@ -63,3 +63,6 @@ export function playedSince(viewer, moment) {
     offset 0
   ))`;
 }
+
+/** As much of an episode's show notes as its row in a list can show. */
+export const EPISODE_TEASER = sql`left(i.description, 240)`;

@@ -6,6 +6,8 @@ export const CHILD_KIND = {
   youtubeChannel: 'youtube',
 };
 
+export const SUBSCRIBED_SHOW_KINDS = ['podcast', 'youtubeChannel'];
+
 /** What is worth coming back to in the middle. A song or a live stream is not. */
 export const RESUMABLE_KINDS = [
   'movie',

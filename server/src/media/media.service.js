@@ -43,6 +43,7 @@ function onOneTimeline(version, probes) {
 @Dependencies(MediaRepository, Locations, Ffmpeg, Enrichment)
 export class MediaService {
   #probing = new Map();
+  #findElsewhere;
 
   constructor(repository, locations, ffmpeg, enrichment) {
     this.repository = repository;
@@ -61,9 +62,17 @@ export class MediaService {
     });
   }
 
+  /** `find(itemId)` gives the probed version of an item that has no files. */
+  lookElsewhere(find) {
+    this.#findElsewhere = find;
+  }
+
   /** A version and its files as stored: the best one, unless it is named. */
   async find(itemId, versionId) {
-    return chooseVersion(await this.repository.versionsOf(itemId), versionId);
+    const versions = await this.repository.versionsOf(itemId);
+    return versions.length === 0 && this.#findElsewhere
+      ? this.#findElsewhere(itemId)
+      : chooseVersion(versions, versionId);
   }
 
   /**

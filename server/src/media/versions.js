@@ -13,3 +13,7 @@ export const chaptersOf = ({ files }) =>
       title,
     })),
   );
+
+/** Whether one file holds all of a version. YouTube keeps the sound in another. */
+export const isOneFile = ({ files }) =>
+  files.length === 1 && !files[0].soundPath;

@@ -1,3 +1,4 @@
+import { isOneFile } from '../media/versions';
 import { fitsInHls } from '../streaming/codecNames';
 import {
   audioLimit,
@@ -16,10 +17,10 @@ const isPickedUnasked = (audio, audioNo) =>
   audioNo === 0 && audio.findIndex(track => track.isDefault) <= 0;
 
 function playsAsFile(version, { device, audioNo }) {
-  const [{ probe }, ...laterParts] = version.files;
+  const [{ probe }] = version.files;
   const { container, video, audio } = probe;
   return (
-    laterParts.length === 0 &&
+    isOneFile(version) &&
     device.containers.includes(container) &&
     // Apple's players show nothing for HEVC under this tag.
     video?.codecTag !== 'hev1' &&

@@ -68,6 +68,11 @@ export class PlaybackController {
   @ForProfile()
   @Args(Viewer(), IdParam(), Query({ schema: streamQuery }), Res())
   async stream(viewer, itemId, query, response) {
+    const live = await this.playback.startIfLive(viewer, itemId, query);
+    if (live) {
+      response.redirect(`../${live.url}`);
+      return;
+    }
     const file =
       query.quality === 'original' &&
       (await this.playback.wholeFile(viewer, itemId, query.versionId));

@@ -4,6 +4,7 @@ import { device } from '../../../contract/playback';
 import { AccessService } from '../access/access.service';
 import { MediaService } from '../media/media.service';
 import { NothingToPlayException } from '../media/unplayable';
+import { isOneFile } from '../media/versions';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
 import { Sessions } from '../streaming/sessions';
 import { Streams } from '../streaming/streams';
@@ -26,6 +27,8 @@ const PLAIN_HLS_PLAYER = device.parse({ containers: [], audio: ['aac'] });
   ViewingAids,
 )
 export class PlaybackService {
+  #livePlayerByKind = new Map();
+
   constructor(access, media, streams, sessions, delivery, aids) {
     this.access = access;
     this.media = media;
@@ -35,7 +38,16 @@ export class PlaybackService {
     this.aids = aids;
   }
 
+  /** Live items of this kind are played by `start(viewer, item, request)`. */
+  addLivePlayer(kind, start) {
+    this.#livePlayerByKind.set(kind, start);
+  }
+
   async start(viewer, itemId, request) {
+    const live = await this.startIfLive(viewer, itemId, request);
+    if (live) {
+      return live;
+    }
     const choice = await this.choose(viewer, itemId, request);
     const { sessionId, folder } = await this.#begin(viewer, itemId, choice);
     return {
@@ -43,6 +55,15 @@ export class PlaybackService {
       ...describeChoice(choice, folder),
       ...this.aids.describe(viewer, itemId, choice.version),
     };
+  }
+
+  /** What `start` gives for a live item, and null for any other. */
+  async startIfLive(viewer, itemId, request) {
+    const item = await this.access.requireItem(viewer, itemId);
+    const start = item.isLive && this.#livePlayerByKind.get(item.kind);
+    return start
+      ? start(viewer, item, { device: PLAIN_HLS_PLAYER, ...request })
+      : null;
   }
 
   /** The address of HLS for a client that has not said what it can play. */
@@ -68,8 +89,8 @@ export class PlaybackService {
   /** The one file that holds a version, or null where it has several. */
   async wholeFile(viewer, itemId, versionId) {
     await this.access.requireItem(viewer, itemId);
-    const { files } = await this.media.find(itemId, versionId);
-    return files.length === 1 ? files[0] : null;
+    const version = await this.media.find(itemId, versionId);
+    return isOneFile(version) ? version.files[0] : null;
   }
 
   /** The `version` and `startSec`, with all that `decide` gives for a request. */

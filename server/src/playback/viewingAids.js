@@ -20,7 +20,10 @@ export class ViewingAids {
       subtitleTracks: this.subtitles.list(viewer, itemId, version),
       chapters: chaptersOf(version),
       ...markersOf(version),
-      previews: this.previews.describe(viewer, itemId, version),
+      // Making them would fetch all of a video that is not at home.
+      previews: version.isRemote
+        ? null
+        : this.previews.describe(viewer, itemId, version),
     };
   }
 

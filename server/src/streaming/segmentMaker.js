@@ -111,7 +111,18 @@ export class SegmentMaker {
       streamIndex: burned.streamIndex,
       input: burned.path && (await location.ffmpegInput(burned.path)),
     };
-    return { plan, file, fromSec, input, seekSec, encoder, subtitle };
+    const soundInput =
+      file.soundPath && (await location.ffmpegInput(file.soundPath));
+    return {
+      plan,
+      file,
+      fromSec,
+      input,
+      soundInput,
+      seekSec,
+      encoder,
+      subtitle,
+    };
   }
 
   async *#output(args, signal) {

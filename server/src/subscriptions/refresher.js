@@ -19,6 +19,9 @@ const UNEXPECTED =
 @Dependencies(SubscriptionsRepository, SubscriptionTypes, Clock, Log)
 export class Refresher {
   #runById = new Map();
+  #queue = pLimit(REFRESHES_AT_ONCE);
+  #queuedIds = new Set();
+  #isStopping = false;
   #stopLooking;
 
   constructor(repository, types, clock, log) {
@@ -31,12 +34,13 @@ export class Refresher {
   onApplicationBootstrap() {
     this.#stopLooking = repeatEvery(
       LOOK_EVERY_MS,
-      signal => this.refreshDue(signal),
+      () => this.refreshDue(),
       err => this.log.warn({ err }, 'Refreshing subscriptions failed'),
     );
   }
 
   async onModuleDestroy() {
+    this.#isStopping = true;
     const running = [...this.#runById.keys()];
     await Promise.all([
       this.#stopLooking?.(),
@@ -48,12 +52,23 @@ export class Refresher {
     return this.#runById.has(id);
   }
 
-  async refreshDue(signal) {
+  async refreshDue() {
     const due = (await this.repository.all()).filter(each => this.#isDue(each));
-    await pLimit(REFRESHES_AT_ONCE).map(
-      due,
-      ({ id }) => signal?.aborted || this.refresh(id),
-    );
+    await this.refreshSoon(due.map(({ id }) => id));
+  }
+
+  /** Refreshes each in its turn. It never rejects, so nobody has to wait for it. */
+  async refreshSoon(ids) {
+    const unqueued = ids.filter(id => !this.#queuedIds.has(id));
+    unqueued.forEach(id => this.#queuedIds.add(id));
+    await this.#queue
+      .map(unqueued, async id => {
+        this.#queuedIds.delete(id);
+        if (!this.#isStopping) {
+          await this.refresh(id);
+        }
+      })
+      .catch(err => this.log.warn({ err }, 'A refresh could not be noted'));
   }
 
   /** A failure is noted on the subscription, whose items stay as they were. */
@@ -104,12 +119,22 @@ export class Refresher {
       const reading = await this.types
         .get(subscription.type)
         .read(subscription, { signal });
-      await this.#save(subscription, reading, signal);
+      await ((await this.#isImportedTwice(subscription, reading))
+        ? this.repository.remove(id)
+        : this.#save(subscription, reading, signal));
     } catch (error) {
       if (!signal.aborted) {
         await this.#noteFailure(id, error);
       }
     }
+  }
+
+  /** An imported address can turn out to lead to a source that is here already. */
+  async #isImportedTwice({ id, type, refreshedAt }, reading) {
+    const twin =
+      refreshedAt === null &&
+      (await this.repository.findKnownAs(type, reading.identities ?? []));
+    return Boolean(twin) && twin.id !== id;
   }
 
   async #save(stored, reading, signal) {

@@ -104,6 +104,13 @@ export class SubscribedItemsRepository {
         and match_key not in (select unnest(${matchKeys}::text[]))`);
   }
 
+  noteDuration(itemId, measuredSec) {
+    return this.db.run(sql`
+      update items set duration_sec = ${measuredSec},
+        remote = remote || ${JSON.stringify({ measuredSec })}
+      where id = ${itemId}`);
+  }
+
   known(subscriptionId, kind) {
     return this.db.many(sql`
       select id, match_key, title, added_at, duration_sec, remote, is_live from items

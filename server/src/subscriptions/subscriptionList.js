@@ -55,7 +55,8 @@ export class SubscriptionList {
       itemCount: row.itemCount,
       item: itemById.get(row.itemId) ?? null,
       refreshedAt: row.refreshedAt,
-      isRefreshing: this.refresher.isRefreshing(row.id),
+      isRefreshing:
+        row.checkedAt === null || this.refresher.isRefreshing(row.id),
       error: row.error,
     }));
   }

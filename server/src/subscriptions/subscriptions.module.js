@@ -3,6 +3,13 @@ import { ArtworkModule } from '../artwork/artwork.module';
 import { FetchingModule } from '../fetching/fetching.module';
 import { GatewayModule } from '../gateway/gateway.module';
 import { ItemsModule } from '../items/items.module';
+import { LocationsModule } from '../locations/locations.module';
+import { MediaModule } from '../media/media.module';
+import { EpisodesController } from './episodes.controller';
+import { EpisodesRepository } from './episodes.repository';
+import { EpisodesService } from './episodes.service';
+import { OpenFiles } from './media/openFiles';
+import { RemoteVersions } from './media/remoteVersions';
 import { Refresher } from './refresher';
 import { RemotePictures } from './remotePictures';
 import { SubscribedItemsRepository } from './subscribedItems.repository';
@@ -13,6 +20,8 @@ import { SubscriptionsService } from './subscriptions.service';
 import { SubscriptionTypes } from './subscriptionTypes';
 
 const shared = [
+  OpenFiles,
+  SubscriptionList,
   Refresher,
   RemotePictures,
   SubscribedItemsRepository,
@@ -22,9 +31,16 @@ const shared = [
 ];
 
 @Module({
-  imports: [ArtworkModule, FetchingModule, GatewayModule, ItemsModule],
-  controllers: [SubscriptionsController],
-  providers: [...shared, SubscriptionList],
+  imports: [
+    ArtworkModule,
+    FetchingModule,
+    GatewayModule,
+    ItemsModule,
+    LocationsModule,
+    MediaModule,
+  ],
+  controllers: [EpisodesController, SubscriptionsController],
+  providers: [...shared, EpisodesRepository, EpisodesService, RemoteVersions],
   exports: [...shared, FetchingModule, GatewayModule],
 })
 export class SubscriptionsModule {}

@@ -64,6 +64,29 @@ export class SubscriptionsService {
     return { id: subscription.id, isNew };
   }
 
+  /**
+   * Lists many `{ type, sourceUrl, title, listedAt }` at once, and reads them in
+   * the background. Resolves to the number that were new.
+   */
+  async addUnread(sources) {
+    const ids = [];
+    for (const { title, ...source } of sources) {
+      const { subscription, isNew } = await this.#oneAtATime(() =>
+        this.#findOrCreate({
+          ...source,
+          title: title ?? new URL(source.sourceUrl).hostname,
+          isNamedByOwner: false,
+          identities: [identityOf(source.sourceUrl)],
+        }),
+      );
+      if (isNew) {
+        ids.push(subscription.id);
+      }
+    }
+    this.refresher.refreshSoon(ids);
+    return ids.length;
+  }
+
   async remove(id) {
     await this.refresher.cancel(id);
     if ((await this.repository.remove(id)) === 0) {

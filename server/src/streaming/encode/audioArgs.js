@@ -14,9 +14,11 @@ const DOWNMIX = [
   'alimiter=limit=0.95:level=0:latency=1',
 ];
 
-/** The start of a filter chain: a track of the first input, in stereo. */
+const streamOf = ({ inputNo = 0, index }) => `${inputNo}:${index}`;
+
+/** The start of a filter chain: a track, in stereo. */
 export const stereoOf = track =>
-  `[0:${track.index}]${track.channels > 2 ? DOWNMIX.join(',') : TO_STEREO}`;
+  `[${streamOf(track)}]${track.channels > 2 ? DOWNMIX.join(',') : TO_STEREO}`;
 
 /** The output arguments that encode a filter chain's sound as AAC. */
 export const encodeAudioArgs = (chain, bitrate = BEST_BITRATE) => [
@@ -25,6 +27,6 @@ export const encodeAudioArgs = (chain, bitrate = BEST_BITRATE) => [
 ];
 
 export const copyAudioArgs = track => [
-  ...['-map', `0:${track.index}`],
+  ...['-map', streamOf(track)],
   ...['-c:a', 'copy'],
 ];

@@ -76,14 +76,16 @@ function seekArgs({ file: { probe }, seekSec }) {
 }
 
 function inputsOf(run) {
-  const { file, input, subtitle } = run;
+  const { file, input, soundInput, subtitle } = run;
   const { zeroSec } = clockOf(run);
-  const media = [
-    ...(needsNoSurvey(run) ? ['-nofind_stream_info'] : []),
-    ...seekArgs(run),
-    ...['-itsoffset', seconds(-file.probe.startSec - zeroSec)],
-    ...inputArgs(input),
-  ];
+  const media = [input, soundInput]
+    .filter(Boolean)
+    .flatMap(each => [
+      ...(needsNoSurvey(run) ? ['-nofind_stream_info'] : []),
+      ...seekArgs(run),
+      ...['-itsoffset', seconds(-file.probe.startSec - zeroSec)],
+      ...inputArgs(each),
+    ]);
   if (!subtitle?.input) {
     return media;
   }
@@ -144,7 +146,7 @@ function audioOf(run) {
  * The arguments of one run of ffmpeg, which writes `file` from `fromSec` to its
  * end to standard output, as `plan` says. A run also has the file's `input`,
  * the `seekSec` to open it at, an `encoder`, and perhaps a `subtitle` to burn
- * in: `{ streamIndex, input? }`.
+ * in, `{ streamIndex, input? }`, or a `soundInput` of its own.
  */
 export function runArgs(run) {
   const offsetSec = TIMESTAMP_OFFSET_SEC + clockOf(run).zeroInItemSec;

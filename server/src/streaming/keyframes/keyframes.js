@@ -59,7 +59,8 @@ export class Keyframes {
   #known = new LRUCache({
     max: REMEMBERED_FILES,
     ignoreFetchAbort: true,
-    fetchMethod: (key, stale, { context: file }) => this.#readIndex(file),
+    fetchMethod: async (key, stale, { context: file }) =>
+      file.keyframesSec ?? this.#readIndex(file),
   });
 
   constructor(locations) {

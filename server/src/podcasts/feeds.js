@@ -1,0 +1,109 @@
+import { buffer } from 'node:stream/consumers';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { identityOf } from '../fetching/addresses';
+import { Fetcher } from '../fetching/fetcher';
+import { SourceError } from '../fetching/sourceError';
+import { peek } from '../fetching/streams';
+import { targetOf } from '../fetching/targets';
+import { textOf } from '../fetching/textOf';
+import { feedsOnPage, isWebPage } from './feedsOnPage';
+import { readFeed } from './readFeed';
+
+const LIMITS = { maxBytes: 50e6, timeoutMs: 30_000 };
+const OPENING_BYTES = 512;
+const FEEDS_TRIED_ON_PAGE = 3;
+
+const hasEpisodes = found => found?.podcast.episodes.length > 0;
+
+/** So that a radio stream is refused at once, and not read up to the limit. */
+function isMedia(opening, headers) {
+  const startsAsMarkup = /^[\s\0\xef\xbb\xbf\xfe\xff]*(<|$)/.test(
+    opening.toString('latin1'),
+  );
+  const hasMediaType = /^(audio|video|image)\//.test(headers['content-type']);
+  return !startsAsMarkup && (hasMediaType || opening.includes(0));
+}
+
+/** Finds and fetches a podcast's feed, wherever it has moved to. */
+@Injectable()
+@Dependencies(Fetcher)
+export class Feeds {
+  constructor(fetcher) {
+    this.fetcher = fetcher;
+  }
+
+  /**
+   * `{ podcast, feedUrl, fetchedUrl, validators }`, where `feedUrl` is the
+   * address to ask next time. Null where the feed has not changed.
+   */
+  async read(source, signal) {
+    const { feedUrl = source.sourceUrl, validators } = source.state;
+    const document = await this.#fetch(source, feedUrl, { signal, validators });
+    if (document.isUnchanged) {
+      return null;
+    }
+    const found = isWebPage(document.text)
+      ? await this.#discover(source, document, signal)
+      : this.#parse(document);
+    const latest = (await this.#followMove(source, found, signal)) ?? found;
+    if (!hasEpisodes(latest)) {
+      throw new SourceError('That feed has no episodes to listen to.');
+    }
+    return latest;
+  }
+
+  async #fetch(source, url, options) {
+    const answer = await this.fetcher.open(targetOf(source, url), {
+      ...LIMITS,
+      ...options,
+    });
+    const { opening, body } = await peek(answer.body, OPENING_BYTES);
+    if (isMedia(opening, answer.headers)) {
+      body.destroy();
+      throw new SourceError(
+        "That address is a recording, a stream or a picture, and not a podcast's feed.",
+      );
+    }
+    const text = textOf({ ...answer, bytes: await buffer(body) });
+    return { ...answer, text, feedUrl: answer.movedTo ?? url };
+  }
+
+  #parse({ text, url, feedUrl, validators }) {
+    return {
+      podcast: readFeed(text, url),
+      feedUrl,
+      fetchedUrl: url,
+      validators,
+    };
+  }
+
+  async #discover(source, page, signal) {
+    let failure = new SourceError(
+      'That address is a web page, and it names no podcast feed. Look on it for a link called RSS.',
+    );
+    // A feed that has become a web page must not turn into some other podcast.
+    const urls = source.state.feedUrl ? [] : feedsOnPage(page.text, page.url);
+    for (const url of urls.slice(0, FEEDS_TRIED_ON_PAGE)) {
+      try {
+        const found = this.#parse(await this.#fetch(source, url, { signal }));
+        if (hasEpisodes(found)) {
+          return found;
+        }
+      } catch (error) {
+        failure = error;
+      }
+    }
+    throw failure;
+  }
+
+  /** A new address is trusted only once it works, since many are left over or mistyped. */
+  async #followMove(source, { podcast: { newFeedUrl }, fetchedUrl }, signal) {
+    if (!newFeedUrl || identityOf(newFeedUrl) === identityOf(fetchedUrl)) {
+      return null;
+    }
+    const moved = await this.#fetch(source, newFeedUrl, { signal })
+      .then(document => this.#parse(document))
+      .catch(() => null);
+    return hasEpisodes(moved) ? moved : null;
+  }
+}

@@ -1,0 +1,40 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { typedAddress } from '../fetching/addresses';
+import { Fetcher } from '../fetching/fetcher';
+import { targetOf } from '../fetching/targets';
+import { textOf } from '../fetching/textOf';
+import { SubscriptionsService } from '../subscriptions/subscriptions.service';
+import { readOpml } from './readOpml';
+
+const LIMITS = { maxBytes: 5e6, timeoutMs: 20_000 };
+
+/** Subscribes to every feed in an OPML file. Each gives `{ added, alreadyThere, skipped }`. */
+@Injectable()
+@Dependencies(SubscriptionsService, Fetcher)
+export class OpmlImport {
+  constructor(subscriptions, fetcher) {
+    this.subscriptions = subscriptions;
+    this.fetcher = fetcher;
+  }
+
+  async fromTextOrAddress(opml) {
+    if (/[<\s]/.test(opml)) {
+      return this.#import(opml, null);
+    }
+    const sourceUrl = typedAddress(opml);
+    const answer = await this.fetcher.read(targetOf({ sourceUrl }), LIMITS);
+    return this.#import(textOf(answer), sourceUrl);
+  }
+
+  fromFile(bytes) {
+    return this.#import(textOf({ bytes }), null);
+  }
+
+  async #import(text, listedAt) {
+    const { feeds, skipped } = readOpml(text);
+    const added = await this.subscriptions.addUnread(
+      feeds.map(feed => ({ ...feed, type: 'podcast', listedAt })),
+    );
+    return { added, alreadyThere: feeds.length - added, skipped };
+  }
+}

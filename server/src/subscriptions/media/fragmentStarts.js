@@ -1,0 +1,44 @@
+const BOX_HEADER_BYTES = 8;
+const REFERENCE_BYTES = 12;
+
+/** The index of a ten-hour video ends well within this. */
+export const INDEX_WITHIN_BYTES = 256 * 1024;
+
+function findBox(bytes, name) {
+  let at = 0;
+  while (at + BOX_HEADER_BYTES <= bytes.length) {
+    const size = Math.max(bytes.readUInt32BE(at), BOX_HEADER_BYTES);
+    if (bytes.toString('latin1', at + 4, at + 8) === name) {
+      return at + size <= bytes.length
+        ? bytes.subarray(at + BOX_HEADER_BYTES, at + size)
+        : null;
+    }
+    at += size;
+  }
+  return null;
+}
+
+/**
+ * When each fragment of a DASH MP4 begins, in seconds after the first, from the
+ * `sidx` box in its opening bytes. Each begins with a keyframe. Walking the
+ * fragments themselves would take a request for every few seconds of video.
+ */
+export function fragmentStarts(opening) {
+  const index = findBox(opening, 'sidx');
+  if (!index) {
+    return [];
+  }
+  const ticksPerSec = index.readUInt32BE(8);
+  const hasLongTimes = index[0] > 0;
+  const starts = [];
+  let ticks = 0;
+  for (
+    let at = hasLongTimes ? 32 : 24;
+    at + REFERENCE_BYTES <= index.length;
+    at += REFERENCE_BYTES
+  ) {
+    starts.push(ticks / ticksPerSec);
+    ticks += index.readUInt32BE(at + 4);
+  }
+  return starts;
+}

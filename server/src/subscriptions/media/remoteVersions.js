@@ -1,0 +1,128 @@
+import { buffer } from 'node:stream/consumers';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Ffmpeg, FfmpegError } from '../../ffmpeg/ffmpeg';
+import { Gateway } from '../../gateway/gateway';
+import { Locations } from '../../locations/locations';
+import { MediaService } from '../../media/media.service';
+import { probeInput } from '../../media/probeInput';
+import { DamagedFileException } from '../../media/unplayable';
+import { revisionOf } from '../../reading/pictures';
+import { SubscribedItemsRepository } from '../subscribedItems.repository';
+import { fragmentStarts, INDEX_WITHIN_BYTES } from './fragmentStarts';
+import { OpenFiles, pathOf } from './openFiles';
+import { REMOTE_LOCATION_ID, RemoteLocation } from './remoteLocation';
+
+const extensionFor = ({ container, video }) =>
+  container === 'mp4' && !video ? 'm4a' : container;
+
+/**
+ * Gives a podcast episode or a YouTube video a version, so that it is played,
+ * converted and downloaded just as a file of the library is.
+ */
+@Injectable()
+@Dependencies(
+  OpenFiles,
+  SubscribedItemsRepository,
+  MediaService,
+  Locations,
+  Gateway,
+  Ffmpeg,
+)
+export class RemoteVersions {
+  #versionByOpening = new WeakMap();
+
+  constructor(files, items, media, locations, gateway, ffmpeg) {
+    this.files = files;
+    this.items = items;
+    this.media = media;
+    this.locations = locations;
+    this.location = new RemoteLocation(files, gateway);
+    this.ffmpeg = ffmpeg;
+  }
+
+  onModuleInit() {
+    this.locations.add(REMOTE_LOCATION_ID, this.location);
+    this.media.lookElsewhere(itemId => this.#find(itemId));
+  }
+
+  /** A file that changes while it is probed is opened anew, and that one counts. */
+  async #find(itemId) {
+    const first = await this.files.of(itemId);
+    const probing = this.#versionOf(itemId, first);
+    await probing.catch(() => {});
+    const latest = await this.files.of(itemId);
+    return latest === first ? probing : this.#versionOf(itemId, latest);
+  }
+
+  #versionOf(itemId, opened) {
+    if (!this.#versionByOpening.has(opened)) {
+      const version = this.#describe(itemId, opened);
+      this.#versionByOpening.set(opened, version);
+      version.catch(() => this.#versionByOpening.delete(opened));
+    }
+    return this.#versionByOpening.get(opened);
+  }
+
+  async #describe(itemId, { media, sound, chapters }) {
+    const { probe, ...parts } = sound
+      ? await this.#probeApart(itemId)
+      : { probe: await this.#probe(pathOf(itemId, 'media')) };
+    const size = media.size + (sound?.size ?? 0);
+    // Feeds misstate lengths, and finishing an episode is judged by its length.
+    await this.items.noteDuration(itemId, probe.durationSec);
+    const file = {
+      ...parts,
+      id: itemId,
+      sourceId: REMOTE_LOCATION_ID,
+      path: pathOf(itemId, 'media', extensionFor(probe)),
+      size,
+      revision: revisionOf(`${itemId}:${size}`),
+      companions: [],
+      durationSec: probe.durationSec,
+      probe: { ...probe, subtitles: [], chapters: chapters ?? probe.chapters },
+    };
+    return {
+      id: itemId,
+      isRemote: true,
+      label: null,
+      introStartSec: null,
+      introEndSec: null,
+      creditsStartSec: null,
+      files: [file],
+    };
+  }
+
+  /** The picture's file, with the tracks of the sound's file as a second input. */
+  async #probeApart(itemId) {
+    const [path, soundPath] = [
+      pathOf(itemId, 'media'),
+      pathOf(itemId, 'sound'),
+    ];
+    const [picture, sound, opening] = await Promise.all([
+      this.#probe(path),
+      this.#probe(soundPath),
+      this.location.read(path, { end: INDEX_WITHIN_BYTES }).then(buffer),
+    ]);
+    const probe = {
+      ...picture,
+      bitrate: picture.bitrate + sound.bitrate,
+      audio: sound.audio.map(track => ({ ...track, inputNo: 1 })),
+    };
+    return { probe, soundPath, keyframesSec: fragmentStarts(opening) };
+  }
+
+  async #probe(path) {
+    const probe = await probeInput(
+      this.ffmpeg,
+      await this.location.ffmpegInput(path),
+    ).catch(error => {
+      throw error instanceof FfmpegError
+        ? new DamagedFileException(error)
+        : error;
+    });
+    if (!probe.durationSec || (!probe.video && probe.audio.length === 0)) {
+      throw new DamagedFileException();
+    }
+    return probe;
+  }
+}
