@@ -4,6 +4,7 @@ import { ArtworkModule } from './artwork/artwork.module';
 import { ChannelsModule } from './channels/channels.module';
 import { CoreModule } from './core/core.module';
 import { DiscoveryModule } from './discovery/discovery.module';
+import { DownloadsModule } from './downloads/downloads.module';
 import { EditsModule } from './edits/edits.module';
 import { FavoritesModule } from './favorites/favorites.module';
 import { HistoryModule } from './history/history.module';
@@ -52,6 +53,7 @@ import { YoutubeModule } from './youtube/youtube.module';
     SubtitlesModule,
     IntrosModule,
     PreviewsModule,
+    DownloadsModule,
     ChannelsModule,
     PodcastsModule,
     YoutubeModule,
