@@ -21,7 +21,7 @@ function chooseRung(item, { device, quality, burnSubtitleId }) {
   return { rungs, quality: rung.quality, method };
 }
 
-function tracksOf(item, request) {
+export function tracksOf(item, request) {
   const { audioTracks = AUDIO_TRACKS } = item;
   const asked = audioTracks.find(track => track.id === request.audioTrackId);
   return {

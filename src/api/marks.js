@@ -1,9 +1,9 @@
-function setMark(client, path, isSet) {
-  return isSet ? client.put(path) : client.delete(path);
+function setMark(client, path, isSet, body) {
+  return isSet ? client.put(path, { body }) : client.delete(path);
 }
 
-export function saveFavorite(client, itemId, isFavorite) {
-  return setMark(client, `favorites/${itemId}`, isFavorite);
+export function saveFavorite(client, itemId, { isFavorite, createdAt }) {
+  return setMark(client, `favorites/${itemId}`, isFavorite, { createdAt });
 }
 
 export function saveWatched(client, itemId, isWatched) {

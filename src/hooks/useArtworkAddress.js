@@ -1,5 +1,6 @@
 import { PixelRatio } from 'react-native';
 import { ARTWORK_WIDTHS_PX } from '../../contract/artwork';
+import { useDownloads } from './useDownloads';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
@@ -8,8 +9,12 @@ export function useArtworkAddress(url, width) {
   const { client } = useServices();
   // The server's address differs at home and away, so follow the session.
   useSession();
+  const keptUrl = useDownloads(downloads => downloads.pictureUrlOf(url));
   if (!url) {
     return null;
+  }
+  if (keptUrl) {
+    return keptUrl;
   }
   const address = client.addressOf(url);
   const isFromServer = address !== url;

@@ -1,6 +1,7 @@
-import { saveFavorite, deleteProgress, saveWatched } from '../api/marks';
+import { deleteProgress, saveWatched } from '../api/marks';
 import { createStore } from '../lib/createStore';
 import { showToast } from '../overlays/toasts';
+import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
 
@@ -19,16 +20,20 @@ function showChange(item, change) {
  * back with a toast if the server refuses it. Each resolves to whether it saved.
  */
 export function useItemMarks(item) {
-  const { client, views } = useServices();
+  const { client, views, favorites, downloads, profileValues } = useServices();
+  const queuedFavorite = useStore(profileValues, values =>
+    queuedFavoriteOf(values, item.id),
+  );
   const changes = useStore(changeStore, ({ byItem }) => byItem.get(item));
   const marks = {
-    isFavorite: changes?.isFavorite ?? Boolean(item.isFavorite),
+    isFavorite:
+      queuedFavorite ?? changes?.isFavorite ?? Boolean(item.isFavorite),
     isWatched: changes?.isWatched ?? Boolean(item.isWatched),
   };
 
-  async function trySaving(save, isSet) {
+  async function trySaving(saving) {
     try {
-      await save(client, item.id, isSet);
+      await saving;
     } catch (error) {
       showToast({ message: error.message });
       return false;
@@ -40,8 +45,10 @@ export function useItemMarks(item) {
   async function toggle(mark, save) {
     const wasSet = marks[mark];
     showChange(item, { [mark]: !wasSet });
-    const isSaved = await trySaving(save, !wasSet);
-    if (!isSaved) {
+    const isSaved = await trySaving(save(!wasSet));
+    if (isSaved) {
+      downloads.noteMarks(item.id, { [mark]: !wasSet });
+    } else {
       showChange(item, { [mark]: wasSet });
     }
     return isSaved;
@@ -49,8 +56,10 @@ export function useItemMarks(item) {
 
   return {
     ...marks,
-    toggleFavorite: () => toggle('isFavorite', saveFavorite),
-    toggleWatched: () => toggle('isWatched', saveWatched),
-    stopContinuing: () => trySaving(deleteProgress),
+    toggleFavorite: () =>
+      toggle('isFavorite', isSet => favorites.save(item.id, isSet)),
+    toggleWatched: () =>
+      toggle('isWatched', isSet => saveWatched(client, item.id, isSet)),
+    stopContinuing: () => trySaving(deleteProgress(client, item.id)),
   };
 }

@@ -1,4 +1,3 @@
-import { fetchItem } from '../api/items';
 import { DetailFrame } from '../components/detail/DetailFrame';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
 import { VideoDetail } from '../components/detail/VideoDetail';
@@ -7,13 +6,15 @@ import { ArtistDetail } from '../components/music/ArtistDetail';
 import { Page } from '../components/nav/Page';
 import { RetryRow } from '../components/ui/RetryRow';
 import { useServerView } from '../hooks/useServerView';
+import { useServices } from '../hooks/useServices';
 
 const DETAIL_OF_KIND = { album: AlbumDetail, artist: ArtistDetail };
 
 export default function DetailScreen({ route }) {
   const { itemId } = route.params;
-  const view = useServerView(`item:${itemId}`, (client, signal) =>
-    fetchItem(client, itemId, { signal }),
+  const { downloads } = useServices();
+  const view = useServerView(`item:${itemId}`, (_, signal) =>
+    downloads.fetchItem(itemId, { signal }),
   );
 
   if (view.error && !view.data) {

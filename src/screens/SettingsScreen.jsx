@@ -1,6 +1,7 @@
 import { Page } from '../components/nav/Page';
 import { AboutPanel } from '../components/settings/AboutPanel';
 import { DevicesPanel } from '../components/settings/DevicesPanel';
+import { DownloadsPanel } from '../components/settings/DownloadsPanel';
 import { LibraryPanel } from '../components/settings/LibraryPanel';
 import { PlaybackPanel } from '../components/settings/PlaybackPanel';
 import { ProfilesPanel } from '../components/settings/ProfilesPanel';
@@ -17,6 +18,7 @@ export default function SettingsScreen() {
       <ServerCard />
       {isOwner && <LibraryPanel />}
       <PlaybackPanel />
+      <DownloadsPanel />
       <SubtitlesPanel />
       <ThemePanel />
       {isOwner && <ProfilesPanel />}

@@ -6,9 +6,12 @@ import { AppState } from 'react-native';
  */
 export function keepInTouch(services) {
   const { platform, session, transport, views, progress } = services;
-  const { pairing, profiles, idleLock } = services;
+  const { pairing, profiles, idleLock, favorites } = services;
   let serverId = session.get().server?.id;
   let { link } = transport.get();
+
+  const sendQueued = () =>
+    Promise.allSettled([progress.sync(), favorites.sync()]);
 
   // Nobody waits for these, and the next reconnect tries them again.
   function catchUp() {
@@ -16,7 +19,7 @@ export function keepInTouch(services) {
       Promise.allSettled([
         pairing.refreshServer(),
         profiles.refresh(),
-        progress.sync(),
+        sendQueued(),
       ]);
     }
   }
@@ -33,7 +36,8 @@ export function keepInTouch(services) {
     link = transport.get().link;
     if (wasOffline && link !== 'offline') {
       catchUp();
-      views.invalidate();
+      // Views that loaded any sooner would lack what was done offline.
+      sendQueued().then(() => views.invalidate());
     }
   }
 
@@ -47,7 +51,7 @@ export function keepInTouch(services) {
   const stops = [
     () => appState.remove(),
     session.subscribe(onSessionChange),
-    session.onReset(progress.sync),
+    session.onReset(sendQueued),
     transport.subscribe(onRouteChange),
     platform.network.subscribe(() => transport.recheck()),
   ];

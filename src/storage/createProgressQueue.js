@@ -1,4 +1,5 @@
 import { saveProgress } from '../api/progress';
+import { createEmitter } from '../platform/createEmitter';
 import { KEYS } from './keys';
 
 const RETRY_MS = 30_000;
@@ -12,6 +13,7 @@ const REFUSALS = [400, 404, 422];
  */
 export function createProgressQueue({ storage, session, client }) {
   const refusedItemIds = new Set();
+  const reports = createEmitter();
   let syncing = Promise.resolve();
   let retryTimer;
   let lastStampMs = 0;
@@ -69,11 +71,13 @@ export function createProgressQueue({ storage, session, client }) {
       // The latest stamp wins on the server, so two reports never share one.
       lastStampMs = Math.max(session.serverNow(), lastStampMs + 1);
       const updatedAt = new Date(lastStampMs).toISOString();
+      const entry = { ...rest, itemId, positionSec, updatedAt };
       refusedItemIds.delete(itemId);
       storage.write(KEYS.progressQueue(owner), {
         ...read(owner),
-        [itemId]: { ...rest, itemId, positionSec, updatedAt },
+        [itemId]: entry,
       });
+      reports.emit({ entry, owner });
     }
     return sync();
   }
@@ -84,5 +88,11 @@ export function createProgressQueue({ storage, session, client }) {
     return owner ? read(owner)[itemId] : undefined;
   }
 
-  return { report, sync, queuedFor, stop: () => clearTimeout(retryTimer) };
+  return {
+    report,
+    sync,
+    queuedFor,
+    onReport: reports.subscribe,
+    stop: () => clearTimeout(retryTimer),
+  };
 }

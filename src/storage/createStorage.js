@@ -8,11 +8,22 @@ function parse(text) {
 
 /** Versioned JSON over `platform.keyValue`. Keys come from `KEYS`. */
 export function createStorage(keyValue) {
+  const namesIn = folder =>
+    keyValue.keys().filter(name => name.startsWith(folder));
+
+  function read({ name, version }) {
+    const stored = parse(keyValue.get(name));
+    return stored?.version === version ? stored.value : undefined;
+  }
+
   return {
-    read({ name, version }) {
-      const stored = parse(keyValue.get(name));
-      return stored?.version === version ? stored.value : undefined;
-    },
+    read,
+
+    /** The values of all keys that start with this one's name. */
+    readFolder: ({ name: folder, version }) =>
+      namesIn(folder)
+        .map(name => read({ name, version }))
+        .filter(Boolean),
 
     /** Returns how many characters it stored. */
     write({ name, version }, value) {
@@ -26,10 +37,7 @@ export function createStorage(keyValue) {
     },
 
     removeFolder(folder) {
-      keyValue
-        .keys()
-        .filter(name => name.startsWith(folder))
-        .forEach(name => keyValue.remove(name));
+      namesIn(folder).forEach(name => keyValue.remove(name));
     },
   };
 }

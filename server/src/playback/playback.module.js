@@ -32,6 +32,6 @@ import { ViewingAids } from './viewingAids';
     PlaybackService,
     ViewingAids,
   ],
-  exports: [NowPlaying, PlaybackService],
+  exports: [DeliveryService, NowPlaying, PlaybackService],
 })
 export class PlaybackModule {}

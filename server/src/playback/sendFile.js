@@ -3,6 +3,8 @@ import { HttpException, HttpStatus } from '@nestjs/common';
 
 const UNSATISFIABLE = -1;
 
+export const etagOf = ({ size, modifiedMs }) => `"${size}-${modifiedMs}"`;
+
 /** The one range to send, or null for the whole file. */
 function rangeOf(request, response, size) {
   const condition = request.get('If-Range');
@@ -28,7 +30,7 @@ export async function sendFile(response, { location, path, type }) {
   response.set({
     'Accept-Ranges': 'bytes',
     'Cache-Control': 'private, no-cache',
-    ETag: `"${size}-${modifiedMs}"`,
+    ETag: etagOf({ size, modifiedMs }),
     'Last-Modified': new Date(modifiedMs).toUTCString(),
   });
   const range = rangeOf(request, response, size);

@@ -17,6 +17,6 @@ import { Streams } from './streams';
     Sessions,
     Streams,
   ],
-  exports: [EncoderChoice, Sessions, Streams],
+  exports: [EncoderChoice, SegmentMaker, Sessions, Streams],
 })
 export class StreamingModule {}

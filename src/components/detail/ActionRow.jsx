@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Heart from 'lucide-react-native/icons/heart';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { useItemMarks } from '../../hooks/useItemMarks';
 import { useSession } from '../../hooks/useSession';
 import { aboutKind } from '../../lib/itemKinds';
 import { confirm } from '../../overlays/confirm';
+import { DownloadAction } from '../downloads/DownloadAction';
+import { addToPlaylist, fitsPlaylist } from '../playlists/addToPlaylist';
 import { DetailAction } from './DetailAction';
 
 /** What can be done with the item besides playing it, one `DetailAction` each. */
@@ -26,6 +29,13 @@ export function ActionRow({ item }) {
         filled={isFavorite}
         onPress={toggleFavorite}
       />
+      {fitsPlaylist(item) && (
+        <DetailAction
+          icon={ListPlus}
+          label="Add to playlist"
+          onPress={() => addToPlaylist(item)}
+        />
+      )}
       {aboutKind(item.kind).isWatchable && (
         <DetailAction
           icon={isWatched ? CircleCheckBig : Check}
@@ -34,6 +44,7 @@ export function ActionRow({ item }) {
           onPress={() => changeWatched(item, isWatched, toggleWatched)}
         />
       )}
+      <DownloadAction item={item} />
       {profile?.isOwner && (
         <DetailAction
           icon={Pencil}

@@ -4,8 +4,8 @@ import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
-/** A labelled icon in Detail's action row. Give `isOn` for one that toggles. */
-export function DetailAction({ icon, label, isOn, filled, onPress }) {
+/** A labelled `icon`, or a drawn `glyph`, in Detail's action row. Give `isOn` for one that toggles. */
+export function DetailAction({ icon, glyph, label, isOn, filled, onPress }) {
   const color = isOn ? 'brand' : 'textMuted';
   return (
     <Press
@@ -15,7 +15,9 @@ export function DetailAction({ icon, label, isOn, filled, onPress }) {
       onPress={onPress}
       style={styles.action}
     >
-      <Icon icon={icon} size={iconSize.dock} color={color} filled={filled} />
+      {glyph ?? (
+        <Icon icon={icon} size={iconSize.dock} color={color} filled={filled} />
+      )}
       <Txt variant="caption" color={color} align="center">
         {label}
       </Txt>

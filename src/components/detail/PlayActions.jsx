@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsDownloaded } from '../../hooks/useDownloads';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { usePreparePlayback } from '../../hooks/usePreparePlayback';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { playLabelOf } from '../../lib/detailFacts';
 import { resumeSecOf } from '../../lib/resume';
 import { space } from '../../theme/tokens';
@@ -13,8 +15,13 @@ export function PlayActions({ item, playable }) {
   const { playItem } = useOpenItem();
   const { progress } = useServices();
   const resumeSec = resumeSecOf(playable, progress.queuedFor(playable.id));
+  const isOffline = useSession().link === 'offline';
+  const isDownloaded = useIsDownloaded(playable);
   usePreparePlayback(playable);
 
+  if (isOffline && !isDownloaded) {
+    return <PlayButton label="Not downloaded" disabled />;
+  }
   return (
     <View style={styles.row}>
       <PlayButton

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { groupEpisodes, shownGroup } from '../../lib/episodeGroups';
 import { aboutKind } from '../../lib/itemKinds';
+import { DownloadSeason } from '../downloads/DownloadSeason';
 import { ViewError } from '../ui/ViewError';
 import { DetailFrame } from './DetailFrame';
 import { DetailHeading } from './DetailHeading';
@@ -46,6 +47,7 @@ export function VideoDetail({ view }) {
               onChoose={setChosenGroup}
             />
           )}
+          {group && <DownloadSeason series={item} group={group} />}
         </>
       }
       data={group?.episodes}

@@ -1,6 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { factsOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout, radius, space } from '../../theme/tokens';
@@ -31,6 +32,7 @@ export const ItemRow = memo(function ListedItem({
     onPress,
     place,
   });
+  const ink = useIsCurrentAudio(item) ? 'brand' : 'textMain';
   const moreButton = showActions && (
     <IconButton
       icon={EllipsisVertical}
@@ -51,7 +53,7 @@ export const ItemRow = memo(function ListedItem({
           isWatched={isWatched}
         />
         <View style={styles.words}>
-          <Txt variant="itemName" numberOfLines={2}>
+          <Txt variant="itemName" color={ink} numberOfLines={2}>
             {name}
           </Txt>
           {Boolean(caption) && (

@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
+import { useIsDownloaded } from '../../hooks/useDownloads';
 import { useSession } from '../../hooks/useSession';
 import { remainingSecOf } from '../../lib/describeItem';
 import { OverMedia, useTheme } from '../../theme/ThemeProvider';
@@ -32,7 +33,8 @@ export function MarkedArtwork({
   showsDuration = false,
   ...artworkProps
 }) {
-  const isOutOfReach = useSession().link === 'offline' && !item.isDownloaded;
+  const isDownloaded = useIsDownloaded(item);
+  const isOutOfReach = useSession().link === 'offline' && !isDownloaded;
   return (
     <Artwork
       item={item}
@@ -41,7 +43,7 @@ export function MarkedArtwork({
     >
       <OverMedia>
         <View style={styles.marks}>
-          {item.isDownloaded && <Mark icon={ArrowDown} />}
+          {isDownloaded && <Mark icon={ArrowDown} />}
           {isWatched && <Mark icon={Check} />}
         </View>
         {showsDuration && item.durationSec > 0 && (

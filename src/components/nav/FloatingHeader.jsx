@@ -3,19 +3,21 @@ import { useSession } from '../../hooks/useSession';
 import { MenuSheet } from '../../overlays/MenuSheet';
 import { openSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
+import { DownloadsButton } from '../downloads/DownloadsButton';
 import { CastButton } from '../player/CastButton';
 import { Avatar } from '../ui/Avatar';
 import { Logotype } from '../ui/Logotype';
 import { Press } from '../ui/Press';
 import { FloatingBar } from './FloatingBar';
 
-/** The header that the tabs share: the logotype, Cast, and the avatar that opens the menu. */
+/** The header that the tabs share: the logotype, Cast, Downloads, and the avatar that opens the menu. */
 export function FloatingHeader() {
   const { profile } = useSession();
   return (
     <FloatingBar>
       <Logotype style={styles.logotype} />
       <CastButton />
+      <DownloadsButton />
       <Press
         label="Menu"
         onPress={() => openSheet(MenuSheet)}

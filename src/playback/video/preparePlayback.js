@@ -1,3 +1,4 @@
+import { isOnPhone } from '../../downloads/downloadedProgramme';
 import { resumeSecOf } from '../../lib/resume';
 import { serverSource } from './serverSource';
 import { firstQualities, streamRequest } from './streamRequest';
@@ -21,6 +22,9 @@ export async function preparePlayback(
     trackChoices: recallTracks(services.profileValues, item),
     isCasting: services.platform.cast.current().connection === 'connected',
   };
+  if (isOnPhone(services, item.id, versionId) && !state.isCasting) {
+    return;
+  }
   const request = await streamRequest(services, state, startSec);
   await serverSource(services, item.id, versionId).prepare(request);
 }

@@ -1,4 +1,9 @@
 import { fetchItem } from '../../api/items';
+import {
+  downloadedItem,
+  downloadedSource,
+  isOnPhone,
+} from '../../downloads/downloadedProgramme';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { resumeSecOf } from '../../lib/resume';
 import { createPlayer } from './createPlayer';
@@ -9,25 +14,33 @@ import { serverSource } from './serverSource';
 /** The one place that decides where a library item is played from. */
 async function findProgramme(
   services,
-  { itemId, startSec, versionId },
+  { itemId, startSec, versionId, isInPlaylist },
   options,
 ) {
+  const isDownloaded = isOnPhone(services, itemId, versionId);
+  const server = serverSource(services, itemId, versionId);
   // Asked afresh, since the viewer may have watched on from another phone.
-  const item = await fetchItem(services.client, itemId, options);
+  const item = await (isDownloaded
+    ? downloadedItem(services, itemId, options)
+    : fetchItem(services.client, itemId, options));
   return {
-    item,
-    source: serverSource(services, itemId, versionId),
+    item: isInPlaylist
+      ? { ...item, next: services.playlists.playthrough.upcoming() }
+      : item,
+    source: isDownloaded ? downloadedSource(services, itemId, server) : server,
     startSec:
       startSec ?? resumeSecOf(item, services.progress.queuedFor(itemId)),
   };
 }
 
 /**
- * Starts `{ itemId, startSec?, versionId?, stillUrl? }` with its progress saved
- * and the next episode to follow. Gives a viewing for `services.video.show`.
+ * Starts `{ itemId, startSec?, versionId?, stillUrl?, isInPlaylist? }` with its
+ * progress saved, and the playlist's next entry or else the next episode to
+ * follow. Gives a viewing for `services.video.show`.
  */
 export function watchItem(services, wanted) {
   const player = createPlayer(services);
+  const { isInPlaylist } = wanted;
   let { itemId } = wanted;
 
   function play(choice) {
@@ -38,19 +51,25 @@ export function watchItem(services, wanted) {
     );
   }
 
-  reportProgress(services, player);
-  const upNext = createUpNext(services, player, next =>
+  const rollOn = next =>
     play({
       itemId: next.id,
       stillUrl: pictureUrlOf(next, 'still'),
       isPrepared: true,
-    }),
+      isInPlaylist,
+    });
+
+  reportProgress(services, player);
+  const upNext = createUpNext(services, player, next =>
+    isInPlaylist
+      ? services.playlists.playthrough.advance(rollOn)
+      : rollOn(next),
   );
   play(wanted);
 
   return {
     player,
     upNext,
-    route: () => ({ name: 'Player', params: { itemId } }),
+    route: () => ({ name: 'Player', params: { itemId, isInPlaylist } }),
   };
 }

@@ -1,0 +1,70 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Post,
+  Res,
+} from '@nestjs/common';
+import { ApiParam } from '@nestjs/swagger';
+import {
+  downloadRequest,
+  reviewRequest,
+  sizesRequest,
+} from '../../../contract/downloads';
+import { ForProfile, ForTicket, Ticket, Viewer } from '../access/marks';
+import { Args, IdParam } from '../http/args';
+import { sendFile } from '../playback/sendFile';
+import { DOWNLOAD_TICKET, DownloadsService } from './downloads.service';
+import { PreparedFiles } from './preparing/preparedFiles';
+
+@Controller('downloads')
+@Dependencies(DownloadsService, PreparedFiles)
+export class DownloadsController {
+  constructor(downloads, prepared) {
+    this.downloads = downloads;
+    this.prepared = prepared;
+  }
+
+  @Post('sizes')
+  @HttpCode(200)
+  @ForProfile()
+  @Args(Viewer(), Body({ schema: sizesRequest }))
+  sizes(viewer, request) {
+    return this.downloads.sizes(viewer, request);
+  }
+
+  @Post('review')
+  @HttpCode(200)
+  @ForProfile()
+  @Args(Viewer(), Body({ schema: reviewRequest }))
+  review(viewer, { itemIds }) {
+    return this.downloads.review(viewer, itemIds);
+  }
+
+  @Post(':id')
+  @HttpCode(200)
+  @ForProfile()
+  @Args(Viewer(), IdParam(), Body({ schema: downloadRequest }))
+  offer(viewer, id, request) {
+    return this.downloads.offer(viewer, id, request);
+  }
+
+  @Delete('prepared/:id')
+  @HttpCode(204)
+  @ForProfile()
+  @Args(Viewer(), IdParam())
+  release(viewer, id) {
+    return this.prepared.release(viewer, id);
+  }
+
+  @Get(':ticket/media.:extension')
+  @ApiParam({ name: 'extension', type: String })
+  @ForTicket(DOWNLOAD_TICKET)
+  @Args(Ticket(), Res())
+  async media(ticket, response) {
+    await sendFile(response, await this.downloads.fileToSend(ticket));
+  }
+}

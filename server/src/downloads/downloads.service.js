@@ -1,0 +1,106 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
+import { AccessService } from '../access/access.service';
+import { Tickets } from '../access/tickets';
+import { ItemSummaries } from '../items/itemSummaries';
+import { etagOf } from '../playback/sendFile';
+import { DownloadsRepository } from './downloads.repository';
+import { LibraryOrigin } from './libraryOrigin';
+import { unchangedWhileRead } from './unchangedWhileRead';
+
+export const DOWNLOAD_TICKET = 'download';
+
+const ITEMS_SIZED_AT_ONCE = 4;
+
+@Injectable()
+@Dependencies(
+  DownloadsRepository,
+  AccessService,
+  Tickets,
+  ItemSummaries,
+  LibraryOrigin,
+)
+export class DownloadsService {
+  #originByKind = new Map();
+
+  constructor(repository, access, tickets, summaries, library) {
+    this.repository = repository;
+    this.access = access;
+    this.tickets = tickets;
+    this.summaries = summaries;
+    this.library = library;
+  }
+
+  /**
+   * Call from `onModuleInit`, for a kind whose media is not a library file. An
+   * origin has the three methods of LibraryOrigin.
+   */
+  addOrigin(kind, origin) {
+    this.#originByKind.set(kind, origin);
+  }
+
+  /** `[{ itemId, sizes }]` of the items that the viewer may see. */
+  async sizes(viewer, { itemIds, device }) {
+    const items = await this.summaries.byIds(viewer, itemIds);
+    return pLimit(ITEMS_SIZED_AT_ONCE).map(items, async item => ({
+      itemId: item.id,
+      sizes: await this.#originOf(item).sizes(viewer, item, device),
+    }));
+  }
+
+  async offer(viewer, itemId, request) {
+    const item = await this.access.requireItem(viewer, itemId);
+    const { file, ...about } = await this.#originOf(item).offer(
+      viewer,
+      item,
+      request,
+    );
+    if (!file) {
+      return {
+        ...about,
+        state: 'preparing',
+        url: null,
+        bytesTotal: null,
+        etag: null,
+      };
+    }
+    const details = { kind: item.kind, file };
+    const { location, path } = await this.fileToSend({ ...details, itemId });
+    const stats = await location.stat(path);
+    const ticket = this.tickets.issue(DOWNLOAD_TICKET, viewer, itemId, {
+      details,
+    });
+    return {
+      ...about,
+      state: 'ready',
+      url: `downloads/${ticket}/media.${file.extension}`,
+      bytesTotal: stats.size,
+      etag: etagOf(stats),
+    };
+  }
+
+  async fileToSend({ itemId, kind, file }) {
+    const found = await this.#originOf({ kind }).locate(itemId, file);
+    return {
+      ...found,
+      location: unchangedWhileRead(found.location),
+      type: file.extension,
+    };
+  }
+
+  /**
+   * How a phone's downloads stand now. One that has merely left the library is
+   * in neither list, since the phone may hold its only copy.
+   */
+  async review(viewer, itemIds) {
+    const [items, forbiddenIds] = await Promise.all([
+      this.summaries.byIds(viewer, itemIds),
+      this.repository.forbiddenAmong(viewer, itemIds),
+    ]);
+    return { items, forbiddenIds };
+  }
+
+  #originOf({ kind }) {
+    return this.#originByKind.get(kind) ?? this.library;
+  }
+}

@@ -1,0 +1,23 @@
+import { HttpException, HttpStatus } from '@nestjs/common';
+
+export class DiskFullException extends HttpException {
+  constructor() {
+    super(
+      "The server's disk is too full to prepare this. Make room there, then try again.",
+      HttpStatus.INSUFFICIENT_STORAGE,
+    );
+  }
+}
+
+/** A failure of preparing as `{ status, message }`, fit to show. */
+export function problemOf(error) {
+  const isDiskFull =
+    error.code === 'ENOSPC' || /No space left/.test(error.stderr);
+  const known = isDiskFull ? new DiskFullException() : error;
+  return known instanceof HttpException
+    ? { status: known.getStatus(), message: known.message }
+    : {
+        status: HttpStatus.SERVICE_UNAVAILABLE,
+        message: "The server couldn't prepare this. Its log says why.",
+      };
+}

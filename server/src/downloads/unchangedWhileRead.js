@@ -1,0 +1,36 @@
+import { ConflictException } from '@nestjs/common';
+import { etagOf } from '../playback/sendFile';
+
+async function* checkedAtEnd(body, length, check) {
+  let bytesLeft = length;
+  for await (const chunk of body) {
+    bytesLeft -= chunk.length;
+    if (bytesLeft === 0) {
+      await check();
+    }
+    yield chunk;
+  }
+  if (bytesLeft > 0) {
+    await check();
+  }
+}
+
+/**
+ * A location whose reads break off before their last bytes if the file was
+ * written to meanwhile, so that a mix of two files never arrives whole.
+ */
+export const unchangedWhileRead = location => ({
+  stat: path => location.stat(path),
+
+  async read(path, range) {
+    const etag = etagOf(await location.stat(path));
+    const body = await location.read(path, range);
+    return checkedAtEnd(body, range.end - range.start + 1, async () => {
+      if (etagOf(await location.stat(path)) !== etag) {
+        throw new ConflictException(
+          'The file changed while it was being sent.',
+        );
+      }
+    });
+  },
+});

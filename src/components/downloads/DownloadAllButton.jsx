@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { layout, space } from '../../theme/tokens';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { DownloadGlyph } from './DownloadGlyph';
+import { useDownloadControl } from './useDownloadControl';
+
+/** Downloads a whole season or playlist, from the top of its list. `label` is its first wording. */
+export function DownloadAllButton({ target, label }) {
+  const control = useDownloadControl(target);
+  const { standing, fraction } = control;
+  const wording = standing === 'none' ? label : control.label;
+  return (
+    <Press
+      feedback="row"
+      label={wording}
+      onPress={control.press}
+      style={styles.button}
+    >
+      <DownloadGlyph standing={standing} fraction={fraction} color="brand" />
+      <Txt variant="itemName" color="brand">
+        {wording}
+      </Txt>
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: layout.minTarget,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: layout.pageEdge,
+  },
+});

@@ -1,0 +1,36 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Pause from 'lucide-react-native/icons/pause';
+import { iconSize } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { ProgressRing } from '../ui/ProgressRing';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+
+const AT_REST = {
+  none: { icon: ArrowDownToLine },
+  failed: { icon: CircleAlert, color: 'negative' },
+  done: { icon: CircleArrowDown, color: 'brand' },
+};
+
+/** The icon of a `standing`, which is a ring while there is more to come. */
+export function DownloadGlyph({
+  standing,
+  fraction,
+  color,
+  size = iconSize.dock,
+}) {
+  if (standing in AT_REST) {
+    return <Icon size={size} color={color} {...AT_REST[standing]} />;
+  }
+  return (
+    <ProgressRing fraction={fraction} size={iconSize.dock} thickness={2}>
+      <Icon
+        icon={standing === 'paused' ? Pause : ArrowDown}
+        size={12}
+        color="brand"
+        strokeWidth={2.6}
+      />
+    </ProgressRing>
+  );
+}

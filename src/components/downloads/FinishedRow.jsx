@@ -1,0 +1,42 @@
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { factsOf } from '../../lib/describeItem';
+import { formatBytes } from '../../utils/formatBytes';
+import { joinFacts } from '../../utils/formatText';
+import { ItemRow } from '../media/ItemRow';
+import { usePlayPlaylist } from '../playlists/usePlayPlaylist';
+import { DeleteButton } from './DeleteButton';
+import { PICTURE_WIDTH } from './DownloadRow';
+
+function PlayableRow({ download, group, onPress }) {
+  const { item, bytesTotal } = download;
+  const facts = factsOf(
+    group.kind === 'series' ? { ...item, seriesTitle: null } : item,
+  );
+  return (
+    <ItemRow
+      item={item}
+      artworkWidth={PICTURE_WIDTH}
+      caption={joinFacts(facts, formatBytes(bytesTotal))}
+      place="downloads"
+      onPress={onPress}
+      trailing={<DeleteButton title={item.title} downloads={[download]} />}
+    />
+  );
+}
+
+function PlaylistEntry({ download, group }) {
+  const { playFrom } = usePlayPlaylist(group.playlist);
+  const play = () =>
+    playFrom(Math.max(0, group.playlist.itemIds.indexOf(download.itemId)));
+  return <PlayableRow download={download} group={group} onPress={play} />;
+}
+
+/** A finished download in its `group`. A tap plays it, and then what follows it there. */
+export function FinishedRow({ download, group }) {
+  const { playItem } = useOpenItem();
+  return group.playlist ? (
+    <PlaylistEntry download={download} group={group} />
+  ) : (
+    <PlayableRow download={download} group={group} onPress={playItem} />
+  );
+}

@@ -1,0 +1,40 @@
+import { DOWNLOAD_QUALITIES } from '../../../contract/downloads';
+import { formatBytes } from '../../utils/formatBytes';
+
+const LABELS = {
+  video: {
+    original: 'Original',
+    '1080p': '1080p',
+    '720p': '720p',
+    '480p': '480p',
+  },
+  music: { original: 'Original', '1080p': 'High', '480p': 'Compact' },
+};
+
+/**
+ * `[{ quality, label, size, bytes }]` for 'video' or 'music', best first. A
+ * quality that would come out the same as the one above it is left out.
+ */
+export function qualityChoicesOf(sizes, medium) {
+  const labels = LABELS[medium];
+  return sizes
+    .filter(({ quality }) => quality in labels)
+    .filter(({ bytes }, index, offered) => bytes !== offered[index - 1]?.bytes)
+    .map(({ quality, bytes, isExact }) => ({
+      quality,
+      bytes,
+      label:
+        quality === 'original' && !isExact
+          ? 'Best for this phone'
+          : labels[quality],
+      size: isExact ? formatBytes(bytes) : `About ${formatBytes(bytes)}`,
+    }));
+}
+
+/** The choice that stands for a quality: itself, or the one above that it equals. */
+export function nearestChoice(choices, quality) {
+  const rankOf = one => DOWNLOAD_QUALITIES.indexOf(one);
+  return choices
+    .filter(choice => rankOf(choice.quality) <= rankOf(quality))
+    .pop();
+}

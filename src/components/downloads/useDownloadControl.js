@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeError } from '../../api/ApiError';
+import { useDownloads } from '../../hooks/useDownloads';
+import { useServices } from '../../hooks/useServices';
+import { fractionOf, standingOf } from '../../lib/describeDownload';
+import { openSheet } from '../../overlays/sheets';
+import { showToast } from '../../overlays/toasts';
+import { askToDelete } from './askToDelete';
+import { DownloadSheet } from './DownloadSheet';
+
+const LABELS = {
+  none: 'Download',
+  queued: 'Queued',
+  downloading: 'Downloading',
+  paused: 'Paused',
+  failed: 'Failed',
+  done: 'Downloaded',
+};
+
+/**
+ * What a Download button shows and does, for a target of targets.js:
+ * `{ standing, label, fraction, press }`.
+ */
+export function useDownloadControl(target) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { title, itemIds, playlist } = target;
+  useDownloads(({ all }) => all());
+
+  const downloads = itemIds
+    .map(services.downloads.find)
+    .filter(one => one && (!playlist || one.keptFor.includes(playlist.id)));
+  const standing = standingOf(downloads, itemIds.length);
+
+  async function choose() {
+    try {
+      const items = await target.findItems(services);
+      openSheet(DownloadSheet, { selection: { title, items, playlist } });
+    } catch (error) {
+      showToast({ message: describeError(error) });
+    }
+  }
+
+  function press() {
+    if (standing === 'none') {
+      choose();
+    } else if (standing === 'done') {
+      askToDelete(services.downloads, {
+        title,
+        downloads,
+        keeper: playlist?.id,
+      });
+    } else {
+      navigation.navigate('Downloads');
+    }
+  }
+
+  return {
+    standing,
+    label: LABELS[standing],
+    fraction: fractionOf(downloads),
+    press,
+  };
+}

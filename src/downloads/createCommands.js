@@ -1,0 +1,115 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { ITSELF, parentIdOf } from '../lib/downloadGroups';
+import { burnedIdOf } from '../lib/trackChoice';
+import { recallTracks } from '../playback/video/trackMemory';
+import { release } from './attemptDownload';
+
+const detailIdsOf = ({ item, keptFor }) => [
+  item.id,
+  parentIdOf(item),
+  ...keptFor,
+];
+const picturePathsOf = ({ pictures }) => Object.values(pictures);
+
+/** What the viewer can do to one profile's downloads. */
+export function createCommands(parts, queue) {
+  const { platform, profileValues, owner, profileFolder, shelf, client, bin } =
+    parts;
+  const randomName = () => bytesToHex(platform.randomBytes(8));
+
+  function newDownload(item, fields) {
+    const trackChoices = recallTracks(profileValues, item);
+    return {
+      itemId: item.id,
+      profileId: owner.profileId,
+      state: 'queued',
+      bytesDone: 0,
+      bytesTotal: 0,
+      localPath: null,
+      error: null,
+      item,
+      folder: `${profileFolder}/${item.id}-${fields.batch.id}`,
+      preparedFraction: null,
+      pictures: {},
+      keptFor: [],
+      trackChoices,
+      trackIds: {
+        audioTrackId: trackChoices.audio?.id ?? null,
+        burnSubtitleId: burnedIdOf(trackChoices.subtitle),
+      },
+      ...fields,
+    };
+  }
+
+  function changeState(downloads, fromStates, state) {
+    const changed = downloads
+      .map(({ itemId }) => shelf.get(itemId))
+      .filter(download => fromStates.includes(download?.state));
+    changed.forEach(queue.end);
+    shelf.put(changed.map(download => ({ ...download, state, error: null })));
+    queue.advance();
+  }
+
+  const resume = downloads =>
+    changeState(downloads, ['paused', 'failed'], 'queued');
+
+  /** Queues list `items`. What is here already stays as it is. `title` is for the alert. */
+  function add({ items, quality, title, playlist }) {
+    const batch = { id: randomName(), title };
+    const firstPlace = (shelf.all().pop()?.placeInLine ?? 0) + 1;
+    if (playlist) {
+      shelf.details.write(playlist.id, { item: playlist });
+    }
+    const downloads = items.map((item, index) => {
+      const download =
+        shelf.get(item.id) ??
+        newDownload(item, { quality, batch, placeInLine: firstPlace + index });
+      const keptFor = new Set([...download.keptFor, playlist?.id ?? ITSELF]);
+      return { ...download, keptFor: [...keptFor] };
+    });
+    shelf.put(downloads);
+    resume(downloads);
+  }
+
+  /** What `of` gives for the deleted downloads and for none of the rest. */
+  function leftOver(deleted, of) {
+    const stillUsed = new Set(shelf.all().flatMap(of));
+    return [...new Set(deleted.flatMap(of))].filter(
+      one => one && !stillUsed.has(one),
+    );
+  }
+
+  /** Deletes downloads. With a `keeper`, those that are also kept for another stay. */
+  function remove(asked, keeper) {
+    const downloads = asked
+      .map(({ itemId }) => shelf.get(itemId))
+      .filter(Boolean);
+    const othersOf = ({ keptFor }) =>
+      keptFor.filter(one => keeper && one !== keeper);
+    const deleted = downloads.filter(
+      download => othersOf(download).length === 0,
+    );
+    const spared = downloads.filter(download => othersOf(download).length > 0);
+    const ending = Promise.all(deleted.map(queue.end));
+
+    shelf.put(
+      spared.map(download => ({ ...download, keptFor: othersOf(download) })),
+    );
+    shelf.remove(deleted);
+    leftOver(downloads, detailIdsOf).forEach(shelf.details.remove);
+    deleted.forEach(download => release(client, download));
+    const folders = deleted.map(({ folder }) => folder);
+    return bin.discard(
+      [...folders, ...leftOver(deleted, picturePathsOf)],
+      ending,
+    );
+  }
+
+  return {
+    add,
+    remove,
+    resume,
+    pause: downloads =>
+      changeState(downloads, ['queued', 'downloading'], 'paused'),
+  };
+}

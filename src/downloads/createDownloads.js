@@ -1,0 +1,126 @@
+import { fetchItem } from '../api/items';
+import { lookUpItems } from '../api/playlists';
+import { createEmitter } from '../platform/createEmitter';
+import { createBin } from './createBin';
+import { createNotices } from './createNotices';
+import { createProfileDownloads, folderOf } from './createProfileDownloads';
+import { holdUpOf } from './networkRules';
+
+/**
+ * `services.downloads`. It shows and changes only the open profile's downloads,
+ * though a transfer that another profile began runs on to its end.
+ */
+export function createDownloads(services) {
+  const { platform, storage, session, settings, transport, client, progress } =
+    services;
+  const changes = createEmitter();
+  const notices = createNotices(services);
+  const bin = createBin({ storage, files: platform.files });
+  const byFolder = new Map();
+  let list = null;
+
+  const ofOwner = owner => (owner ? byFolder.get(folderOf(owner)) : undefined);
+  const open = () => ofOwner(session.owner());
+
+  function onChange() {
+    list = null;
+    notices.follow([...byFolder.values()].flatMap(one => one.atWork()));
+    changes.emit();
+  }
+
+  function adjust() {
+    const owner = session.owner();
+    if (owner && !open()) {
+      byFolder.set(
+        folderOf(owner),
+        createProfileDownloads(services, { owner, bin, notices, onChange }),
+      );
+    }
+    byFolder.forEach(one => one.adjust());
+    onChange();
+  }
+
+  function forget(scope) {
+    const folders = [...byFolder.keys()].filter(folder =>
+      folder.startsWith(folderOf(scope)),
+    );
+    const stopping = folders.map(folder => byFolder.get(folder).stop());
+    folders.forEach(folder => byFolder.delete(folder));
+    bin.discard([folderOf(scope)], Promise.all(stopping));
+    onChange();
+  }
+
+  /** The server's answer or, where none comes, what `recall` finds on the phone. */
+  const orFromPhone = (asking, recall) =>
+    asking.catch(error => {
+      const kept = !error.isCancelled && recall();
+      if (!kept) {
+        throw error;
+      }
+      return kept;
+    });
+
+  const stops = [
+    ...[session, settings, transport, platform.network].map(store =>
+      store.subscribe(adjust),
+    ),
+    session.onForget(forget),
+    progress.onReport(({ entry, owner }) =>
+      ofOwner(owner)?.noteProgress(entry),
+    ),
+  ];
+  adjust();
+
+  return {
+    subscribe: changes.subscribe,
+    all: () => (list ??= open()?.all() ?? []),
+    find: itemId => open()?.find(itemId),
+    holdUp: () => holdUpOf(services),
+
+    /** Queues `{ items, quality, title, playlist? }`. */
+    add(selection) {
+      notices.askPermission();
+      open()?.add(selection);
+    },
+    pause: downloads => open()?.pause(downloads),
+    /** Also retries those that failed. */
+    resume: downloads => open()?.resume(downloads),
+    remove: (downloads, keeper) => open()?.remove(downloads, keeper),
+
+    // These are described in createShelf.js, offlineLibrary.js and keepCurrent.js.
+    canPlay: itemId => open()?.canPlay(itemId) ?? false,
+    itemOf: itemId => open()?.itemOf(itemId),
+    itemsOf: itemIds => open()?.itemsOf(itemIds) ?? [],
+    playlistOf: playlistId => open()?.playlistOf(playlistId),
+    streamOf: itemId => open()?.streamOf(itemId),
+    mediaUrlOf: itemId => open()?.mediaUrlOf(itemId),
+    pictureUrlOf: url => open()?.pictureUrlOf(url),
+    noteMarks: (itemId, marks) => open()?.noteMarks(itemId, marks),
+
+    /** An item in full from the server, or else from the phone. */
+    fetchItem(itemId, options) {
+      const asker = open();
+      const asking = fetchItem(client, itemId, options).then(item => {
+        if (asker?.canPlay(itemId)) {
+          asker.noteItem(item);
+        }
+        return item;
+      });
+      return orFromPhone(asking, () => asker?.itemOf(itemId));
+    },
+
+    /** List items from the server, or else those of them that are on the phone. */
+    lookUpItems(itemIds, options) {
+      const kept = open()?.itemsOf(itemIds) ?? [];
+      return orFromPhone(
+        lookUpItems(client, itemIds, options),
+        () => kept.length > 0 && kept,
+      );
+    },
+
+    stop() {
+      stops.forEach(stop => stop());
+      byFolder.forEach(one => one.stop());
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { createTurns } from '../platform/createTurns';
+import { clientFor } from './clientFor';
+import { createCommands } from './createCommands';
+import { createQueue } from './createQueue';
+import { createShelf } from './createShelf';
+import { keepCurrent } from './keepCurrent';
+import { holdUpOf } from './networkRules';
+import { offlineLibrary } from './offlineLibrary';
+
+/** Where the files of `{ serverId, profileId? }` lie. */
+export const folderOf = ({ serverId, profileId }) =>
+  ['downloads', serverId, profileId].filter(Boolean).join('/');
+
+// Both are tried again: the review on reconnecting, the check at the next start.
+const leaveForLater = () => {};
+
+/** One profile's downloads, with the queue that works on them. */
+export function createProfileDownloads(
+  services,
+  { owner, bin, notices, onChange },
+) {
+  const shelf = createShelf({ storage: services.storage, owner, onChange });
+  const client = clientFor(owner, services);
+  const parts = {
+    ...services,
+    owner,
+    bin,
+    shelf,
+    client,
+    profileFolder: folderOf(owner),
+    inTurn: createTurns(),
+    onDone: download => notices.announce(download, shelf.all()),
+  };
+  const queue = createQueue(parts);
+  const commands = createCommands(parts, queue);
+  const { review, checkFiles, ...notes } = keepCurrent(parts, commands);
+  let wasInTouch = false;
+
+  checkFiles().catch(leaveForLater);
+
+  return {
+    ...commands,
+    ...notes,
+    ...offlineLibrary(parts),
+    all: shelf.all,
+    find: shelf.get,
+    canPlay: shelf.canPlay,
+    stop: queue.stop,
+
+    /** The downloads that the phone should stay awake for, among their finished fellows. */
+    atWork() {
+      const isFree = client.canCall() && !holdUpOf(services);
+      return shelf
+        .all()
+        .filter(({ state }) => isFree || state === 'downloading');
+    },
+
+    /** Call when the network, the link, the settings or the session has changed. */
+    adjust() {
+      if (client.canCall() && !wasInTouch) {
+        review().catch(leaveForLater);
+      }
+      wasInTouch = client.canCall();
+      queue.advance();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { describeError } from '../api/ApiError';
+
+export const NO_SPACE = 'Not enough storage';
+
+const TRIES = 3;
+const PASSING_OUTCOMES = ['interrupted', 'cancelled'];
+// No answer, a phone that was signed out, and a profile that is not open.
+const PASSING_STATUSES = [0, 401, 403];
+
+const TRANSFER_PROBLEMS = {
+  changed: 'The file keeps changing on the server. Try again later.',
+  refused: "The server wouldn't send the file. Try again.",
+};
+
+/**
+ * `{ message, tries }`: a download fails with the message once this has
+ * happened that many times. Null where it should wait for as long as it takes.
+ */
+export function judgeFailure(error) {
+  const { outcome, status, code } = error;
+  if (outcome === 'noSpace' || code === 'ENOSPC') {
+    return { message: NO_SPACE, tries: 1 };
+  }
+  if (outcome) {
+    return PASSING_OUTCOMES.includes(outcome)
+      ? null
+      : { message: TRANSFER_PROBLEMS[outcome], tries: TRIES };
+  }
+  if (PASSING_STATUSES.includes(status)) {
+    return null;
+  }
+  return { message: describeError(error), tries: status < 500 ? 1 : TRIES };
+}

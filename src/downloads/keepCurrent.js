@@ -1,0 +1,92 @@
+import { isFinished } from '../../contract/progressRules';
+import { reviewDownloads } from '../api/downloads';
+
+const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
+
+/** Keeps what a shelf knows of its items in step, so that it is right once offline. */
+export function keepCurrent({ platform, shelf, client }, commands) {
+  /** Takes in any of `{ isFavorite, isWatched, progress }`. */
+  function noteMarks(itemId, marks) {
+    const download = shelf.get(itemId);
+    const details = !download && shelf.details.read(itemId);
+    if (download) {
+      shelf.update(download, { item: { ...download.item, ...marks } });
+    } else if (details) {
+      shelf.details.write(itemId, { item: { ...details.item, ...marks } });
+    }
+  }
+
+  function noteProgress({ itemId, positionSec, updatedAt }) {
+    const item = shelf.get(itemId)?.item;
+    if (item) {
+      const finished = isFinished(
+        positionSec,
+        shelf.details.read(itemId)?.stream ?? item,
+      );
+      noteMarks(itemId, {
+        progress: { positionSec, finished, updatedAt },
+        isWatched: item.isWatched || finished,
+      });
+    }
+  }
+
+  /** A download with the server's marks, unless this phone has watched on since. */
+  function withMarksOf({ id, isFavorite, isWatched, progress }) {
+    const download = shelf.get(id);
+    const isAhead = download.item.progress?.updatedAt > progress?.updatedAt;
+    const marks = isAhead
+      ? { isFavorite }
+      : { isFavorite, isWatched, progress };
+    return { ...download, item: { ...download.item, ...marks } };
+  }
+
+  const noteListItems = items =>
+    shelf.put(items.filter(({ id }) => shelf.get(id)).map(withMarksOf));
+
+  /** An intro may have been found after its episode was downloaded. */
+  function noteItem(item) {
+    const details = shelf.get(item.id) && shelf.details.read(item.id);
+    if (details) {
+      const isSameCut = details.stream.versionId === item.versions[0]?.id;
+      const markers = MARKERS.map(name => [
+        name,
+        details.stream[name] ?? (isSameCut ? item[name] : null),
+      ]);
+      shelf.details.write(item.id, {
+        item: { ...details.item, next: item.next },
+        stream: { ...details.stream, ...Object.fromEntries(markers) },
+      });
+    }
+    noteListItems([item, ...(item.children ?? [])]);
+  }
+
+  /** Also deletes what the owner has since put past this profile's limits. */
+  async function review() {
+    const itemIds = shelf.all().map(({ itemId }) => itemId);
+    const { items, forbiddenIds } = await reviewDownloads(client, itemIds);
+    noteListItems(items);
+    if (forbiddenIds.length > 0) {
+      await commands.remove(forbiddenIds.map(itemId => ({ itemId })));
+    }
+  }
+
+  async function checkFiles() {
+    for (const download of shelf
+      .all()
+      .filter(({ state }) => state === 'done')) {
+      if (
+        (await platform.files.size(download.localPath)) !== download.bytesTotal
+      ) {
+        const error = 'Its file is no longer on this phone';
+        shelf.update(download, {
+          state: 'failed',
+          error,
+          etag: null,
+          bytesDone: 0,
+        });
+      }
+    }
+  }
+
+  return { noteMarks, noteProgress, noteItem, review, checkFiles };
+}

@@ -1,0 +1,68 @@
+import { formatBytes } from '../utils/formatBytes';
+import { formatCount, joinFacts } from '../utils/formatText';
+import { aboutKind } from './itemKinds';
+
+const HOLD_UPS = {
+  cellular: 'Waiting for Wi-Fi',
+  offline: 'Waiting for your server',
+};
+
+export const isDone = download => download?.state === 'done';
+
+export const isUnderWay = ({ state }) =>
+  ['queued', 'downloading'].includes(state);
+
+export const bytesOf = downloads =>
+  downloads.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
+
+/** How far some downloads are, from 0 to 1. Each counts alike, since sizes come late. */
+export function fractionOf(downloads) {
+  const shares = downloads.map(
+    ({ bytesDone, bytesTotal }) => bytesDone / (bytesTotal || 1),
+  );
+  return shares.reduce((sum, share) => sum + share, 0) / (shares.length || 1);
+}
+
+/** "8 episodes", or "12 items" for a mix. */
+export function countItems(items) {
+  const isOneKind = items.every(item => item.kind === items[0].kind);
+  const { name, plural } = aboutKind(isOneKind ? items[0]?.kind : undefined);
+  return formatCount(items.length, name, plural);
+}
+
+/** A download's state in words. `holdUp` is 'cellular', 'offline' or null. */
+export function describeDownload(download, holdUp) {
+  const { state, bytesDone, bytesTotal, preparedFraction, error } = download;
+  const amount = `${formatBytes(bytesDone)} of ${formatBytes(bytesTotal)}`;
+  const soFar = bytesDone > 0 && amount;
+  if (state === 'done') {
+    return formatBytes(bytesTotal);
+  }
+  if (state === 'failed') {
+    return error;
+  }
+  if (state === 'paused' || holdUp) {
+    return joinFacts(state === 'paused' ? 'Paused' : HOLD_UPS[holdUp], soFar);
+  }
+  if (state === 'downloading') {
+    return amount;
+  }
+  return preparedFraction === null
+    ? joinFacts('Queued', soFar)
+    : joinFacts('Preparing', `${Math.floor(preparedFraction * 100)}%`);
+}
+
+/** One state for the downloads of `wantedCount` items, or 'none' while some have yet to be asked for. */
+export function standingOf(downloads, wantedCount = downloads.length) {
+  const isAny = state => downloads.some(download => download.state === state);
+  const standing = ['downloading', 'queued', 'failed', 'paused', 'done'].find(
+    isAny,
+  );
+  return standing && downloads.length === wantedCount ? standing : 'none';
+}
+
+/** Those of `all` that were asked for together with any of `some`. */
+export function withTheirBatches(some, all) {
+  const batchIds = new Set(some.map(({ batch }) => batch.id));
+  return all.filter(({ batch }) => batchIds.has(batch.id));
+}

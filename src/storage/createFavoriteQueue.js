@@ -1,0 +1,58 @@
+import { saveFavorite } from '../api/marks';
+import { createTurns } from '../platform/createTurns';
+
+const VALUE_NAME = 'queuedFavorites';
+
+/** Whether an item is a favorite by a change that the server has yet to hear, if there is one. */
+export const queuedFavoriteOf = (profileValues, itemId) =>
+  profileValues[VALUE_NAME]?.[itemId]?.isFavorite;
+
+/** Saves the open profile's favorites, and keeps those made offline until they can be sent. */
+export function createFavoriteQueue({ session, client, profileValues }) {
+  const inTurn = createTurns();
+  const read = () => profileValues.get()[VALUE_NAME] ?? {};
+
+  function drop(itemId, entry) {
+    const { [itemId]: queued, ...others } = read();
+    if (queued === entry) {
+      profileValues.set(VALUE_NAME, others);
+    }
+  }
+
+  /** An entry that was replaced, or whose profile has closed, is no longer in `read()`. */
+  const send = (itemId, entry) =>
+    inTurn(async () => {
+      if (read()[itemId] === entry) {
+        await saveFavorite(client, itemId, entry);
+        drop(itemId, entry);
+      }
+    });
+
+  /** Rejects only if the server refuses. With no answer, the change is sent later. */
+  async function save(itemId, isFavorite) {
+    const entry = {
+      isFavorite,
+      createdAt: new Date(session.serverNow()).toISOString(),
+    };
+    profileValues.set(VALUE_NAME, { ...read(), [itemId]: entry });
+    try {
+      await send(itemId, entry);
+    } catch (error) {
+      if (error.status) {
+        drop(itemId, entry);
+        throw error;
+      }
+    }
+  }
+
+  const sync = () =>
+    Promise.all(
+      Object.entries(read()).map(([itemId, entry]) =>
+        send(itemId, entry).catch(
+          error => error.status === 404 && drop(itemId, entry),
+        ),
+      ),
+    );
+
+  return { save, sync };
+}
