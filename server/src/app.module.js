@@ -11,6 +11,7 @@ import { HistoryModule } from './history/history.module';
 import { HomeModule } from './home/home.module';
 import { IdentityModule } from './identity/identity.module';
 import { IntrosModule } from './intros/intros.module';
+import { IptvModule } from './iptv/iptv.module';
 import { ItemsModule } from './items/items.module';
 import { LibraryModule } from './library/library.module';
 import { MusicModule } from './music/music.module';
@@ -22,6 +23,7 @@ import { PodcastsModule } from './podcasts/podcasts.module';
 import { PreviewsModule } from './previews/previews.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { ProgressModule } from './progress/progress.module';
+import { RadioModule } from './radio/radio.module';
 import { ScannerModule } from './scanner/scanner.module';
 import { SearchModule } from './search/search.module';
 import { SourcesModule } from './sources/sources.module';
@@ -57,6 +59,8 @@ import { YoutubeModule } from './youtube/youtube.module';
     ChannelsModule,
     PodcastsModule,
     YoutubeModule,
+    RadioModule,
+    IptvModule,
   ],
 })
 export class AppModule {
