@@ -47,6 +47,10 @@ export function placeOf(days, index) {
   return { offset: index };
 }
 
+/** The index of the month in view. The first `line` may lie under a header, so the next decides. */
+export const monthInView = (months, line) =>
+  months.filter(month => month.line <= line + 1).length - 1;
+
 export const yearOf = ({ month }) => month.slice(0, 'YYYY'.length);
 
 /** The `{ year, y }` marks beside a scrubber of months, at least `minGap` apart. */

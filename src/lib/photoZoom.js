@@ -7,6 +7,8 @@ export const MAX_SCALE = 4;
 export const UNZOOMED = { scale: 1, x: 0, y: 0 };
 
 const FLICK_SPEED = 400;
+const GLIDE_SEC = 0.12;
+const BARELY_ZOOMED = 1.1;
 
 /** The size at which a photo just fits a frame. */
 export function fitInside({ width, height }, frame) {
@@ -35,6 +37,21 @@ export function zoomAbout(zoom, wanted, point, sizes) {
   const x = fromCentreX - (fromCentreX - zoom.x) * growth;
   const y = fromCentreY - (fromCentreY - zoom.y) * growth;
   return keepInFrame({ scale, x, y }, sizes);
+}
+
+/** Where a zoom comes to rest once the fingers lift, at these speeds. */
+export function zoomAtRest(
+  { scale, x, y },
+  { velocityX = 0, velocityY = 0 },
+  sizes,
+) {
+  'worklet';
+  const glided = {
+    scale: scale < BARELY_ZOOMED ? 1 : scale,
+    x: x + velocityX * GLIDE_SEC,
+    y: y + velocityY * GLIDE_SEC,
+  };
+  return keepInFrame(glided, sizes);
 }
 
 /** Where a swipe that began on `page` and was let go at `position` comes to rest. */

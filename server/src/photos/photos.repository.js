@@ -41,9 +41,9 @@ export class PhotosRepository {
   /** `[{ day, count }]`, oldest first. */
   days(viewer, album) {
     return this.db.many(sql`
-      select to_char(i.taken_day::timestamp, 'YYYY-MM-DD') as day, count(*)
+      select to_char(i.timeline_day::timestamp, 'YYYY-MM-DD') as day, count(*)
       from items i where ${selected(viewer, album)}
-      group by i.taken_day order by i.taken_day`);
+      group by i.timeline_day order by i.timeline_day`);
   }
 
   /** The folders, latest photo first. Each row has the `total` of folders. */
@@ -56,12 +56,12 @@ export class PhotosRepository {
         (
           select i.id from items i
           where i.source_id = a.source_id and i.folder = a.folder
-            and i.taken_day = a.first_day and ${shotsOf(viewer)}
+            and i.timeline_day = a.first_day and ${shotsOf(viewer)}
           order by i.kind = 'photo' desc, i.taken_at, i.sort_title limit 1
         ) as cover_id
       from (
         select i.source_id, i.folder, count(*), count(*) over () as total,
-          min(i.taken_day) as first_day, max(i.taken_day) as last_day
+          min(i.timeline_day) as first_day, max(i.timeline_day) as last_day
         from items i where ${shotsOf(viewer)}
         group by i.source_id, i.folder
         order by last_day desc, i.folder, i.source_id

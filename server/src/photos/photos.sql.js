@@ -5,7 +5,7 @@ import { sortOn } from '../library/sorts.sql';
 
 /** The photos that the viewer may see, with the clips that lie among them. */
 export const shotsOf = viewer => sql`(
-  i.kind in ('photo', 'homevideo') and i.taken_day is not null
+  i.kind in ('photo', 'homevideo') and i.timeline_day is not null
   and (
     i.kind = 'photo'
     or i.source_id = any(array(select id from sources where type = 'photos'))
@@ -20,7 +20,7 @@ export const inAlbum = ({ sourceId, folder }) =>
 
 // The day leads because the indexes hold it. Names order a burst within a second.
 const byTimeTaken = newestFirst =>
-  sortOn([sql`i.taken_day`, sql`i.taken_at`, sql`i.sort_title`], {
+  sortOn([sql`i.timeline_day`, sql`i.taken_at`, sql`i.sort_title`], {
     newestFirst,
     values: [z.iso.date(), z.iso.datetime({ local: true }), z.string()],
   });
@@ -31,13 +31,13 @@ const lengthOf = period => (isMonth(period) ? '1 month' : '1 day');
 
 const NEWEST_FIRST = {
   ...byTimeTaken(true),
-  isFrom: period => sql`i.taken_day <
+  isFrom: period => sql`i.timeline_day <
     (${firstDayOf(period)}::date + ${lengthOf(period)}::interval)::date`,
 };
 
 const OLDEST_FIRST = {
   ...byTimeTaken(false),
-  isFrom: period => sql`i.taken_day >= ${firstDayOf(period)}`,
+  isFrom: period => sql`i.timeline_day >= ${firstDayOf(period)}`,
 };
 
 /** The timeline runs back from today, and an album tells its story forwards. */

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { clamp } from '../../lib/clamp';
-import { yearMarksOf } from '../../lib/photoTimeline';
+import { monthInView, yearMarksOf } from '../../lib/photoTimeline';
 import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
 import { formatMonth } from '../../utils/formatDate';
@@ -14,7 +14,6 @@ import { useContentInsets } from '../nav/useContentInsets';
 import { Badge } from '../ui/Badge';
 import { Frosted } from '../ui/Frosted';
 import { Icon } from '../ui/Icon';
-import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { useScrubberDrag } from './useScrubberDrag';
 
@@ -22,10 +21,6 @@ const HEADER_HEIGHT = 156;
 const THUMB_HEIGHT = layout.controlHeight;
 const YEAR_GAP = 24;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
-
-// The first line in view may lie under the header, so the second one decides.
-const monthInView = (months, line) =>
-  months.filter(month => month.line <= line + 1).length - 1;
 
 /** A thumb at the page's edge that is dragged through `months`, calling `onJump(month)`. */
 export function MonthScrubber({ months, lineInView, onJump, onTap }) {
@@ -40,11 +35,12 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
   const monthAt = notch => months[clamp(notch, 0, months.length - 1)].month;
   const jumpTo = notch => onJump(monthAt(notch));
   const restingNotch = useStore(lineInView, line => monthInView(months, line));
-  const { drag, thumbStyle, heldNotch } = useScrubberDrag({
+  const { gesture, placeStyle, touchStyle, heldNotch } = useScrubberDrag({
     length,
     step,
     restingNotch,
     onRest: jumpTo,
+    onTap,
   });
   const isHeld = heldNotch !== null;
   const name = formatMonth(monthAt(heldNotch ?? restingNotch));
@@ -65,7 +61,7 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
       ))}
       <Animated.View
         pointerEvents="box-none"
-        style={[styles.slider, thumbStyle]}
+        style={[styles.slider, placeStyle]}
       >
         {isHeld && (
           <View style={[styles.bubble, { backgroundColor: colors.brand }]}>
@@ -74,28 +70,23 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
             </Txt>
           </View>
         )}
-        <GestureDetector gesture={drag}>
-          <View collapsable={false}>
-            <Press
-              role="slider"
-              label="Month"
-              aria-valuetext={name}
-              accessibilityActions={ADJUSTMENTS}
-              onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-                jumpTo(restingNotch + (actionName === 'increment' ? 1 : -1))
-              }
-              onPress={onTap}
-              style={styles.target}
-            >
-              <Frosted style={styles.thumb}>
-                <Icon
-                  icon={ChevronsUpDown}
-                  size={iconSize.small}
-                  color="brand"
-                />
-              </Frosted>
-            </Press>
-          </View>
+        <GestureDetector gesture={gesture}>
+          <Animated.View
+            accessible
+            collapsable={false}
+            role="slider"
+            label="Month"
+            aria-valuetext={name}
+            accessibilityActions={ADJUSTMENTS}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+              jumpTo(restingNotch + (actionName === 'increment' ? 1 : -1))
+            }
+            style={[styles.target, touchStyle]}
+          >
+            <Frosted style={styles.thumb}>
+              <Icon icon={ChevronsUpDown} size={iconSize.small} color="brand" />
+            </Frosted>
+          </Animated.View>
         </GestureDetector>
       </Animated.View>
     </View>

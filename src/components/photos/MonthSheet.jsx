@@ -1,24 +1,57 @@
+import dayjs from 'dayjs';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { yearOf } from '../../lib/photoTimeline';
-import { MenuRow } from '../../overlays/MenuRow';
-import { space } from '../../theme/tokens';
+import { closeSheet } from '../../overlays/sheets';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, space } from '../../theme/tokens';
 import { formatMonth } from '../../utils/formatDate';
-import { formatCount } from '../../utils/formatText';
+import { formatCount, joinSpoken } from '../../utils/formatText';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
+import { Press } from '../ui/Press';
 import { Sheet } from '../ui/Sheet';
+import { Txt } from '../ui/Txt';
 
-/** The years that have photos, over the chosen year's `months` (`{ month, count }`). */
-export function MonthSheet({ months, onChoose }) {
-  const years = [...new Set(months.map(yearOf))];
-  const [chosenYear, chooseYear] = useState(years[0]);
-  const monthsOfYear = months.filter(month => yearOf(month) === chosenYear);
+const monthsOf = year =>
+  Array.from(
+    { length: 12 },
+    (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`,
+  );
+
+function Month({ month, count = 0, onPress }) {
+  const { colors } = useTheme();
+  const photos = formatCount(count, 'photo');
+  return (
+    <Press
+      label={joinSpoken(formatMonth(month), photos)}
+      disabled={count === 0}
+      onPress={onPress}
+      style={[styles.month, count > 0 && { backgroundColor: colors.brandWash }]}
+    >
+      <Txt variant="itemName">{dayjs(month).format('MMM')}</Txt>
+      {count > 0 && (
+        <Txt variant="caption" color="textMuted" align="center">
+          {photos}
+        </Txt>
+      )}
+    </Press>
+  );
+}
+
+/** The years that have photos, over one year's months. `months` is `[{ month, count }]`. */
+export function MonthSheet({ months, startYear, onChoose }) {
+  const [chosenYear, chooseYear] = useState(startYear);
+
+  function choose(month) {
+    closeSheet();
+    onChoose(month);
+  }
 
   return (
     <Sheet title="Jump to a month">
-      <ChipGroup style={styles.years}>
-        {years.map(year => (
+      <ChipGroup>
+        {[...new Set(months.map(yearOf))].map(year => (
           <Chip
             key={year}
             label={year}
@@ -27,18 +60,33 @@ export function MonthSheet({ months, onChoose }) {
           />
         ))}
       </ChipGroup>
-      {monthsOfYear.map(({ month, count }) => (
-        <MenuRow
-          key={month}
-          label={formatMonth(month)}
-          reason={formatCount(count, 'photo')}
-          onPress={() => onChoose(month)}
-        />
-      ))}
+      <View style={styles.months}>
+        {monthsOf(chosenYear).map(month => (
+          <Month
+            key={month}
+            month={month}
+            count={months.find(other => other.month === month)?.count}
+            onPress={() => choose(month)}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  years: { marginBottom: space.sm },
+  months: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    marginTop: space.md,
+  },
+  month: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
 });

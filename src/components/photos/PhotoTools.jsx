@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     minHeight: layout.controlHeight,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     paddingLeft: layout.pageEdge,
     paddingRight: layout.pageEdge - space.sm,

@@ -3,7 +3,12 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { createStore } from '../../lib/createStore';
-import { layOutTimeline, photoGridOf } from '../../lib/photoTimeline';
+import {
+  layOutTimeline,
+  monthInView,
+  photoGridOf,
+  yearOf,
+} from '../../lib/photoTimeline';
 import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../utils/formatText';
 import { EvenLineList } from '../library/EvenLineList';
@@ -60,7 +65,11 @@ export function Timeline({ timeline, header, ...pageProps }) {
   }
 
   const chooseMonth = () =>
-    openSheet(MonthSheet, { months: calendar.data.months, onChoose: jumpTo });
+    openSheet(MonthSheet, {
+      months: calendar.data.months,
+      startYear: yearOf(months[monthInView(months, lineInView.get())]),
+      onChoose: jumpTo,
+    });
 
   const renderLine = number =>
     lines[number].day ? (

@@ -10,6 +10,7 @@ import { clamp } from '../../lib/clamp';
 import { timings } from '../../theme/motion';
 
 const DRAG_SLOP = 4;
+const TOUCHED_SCALE = 1.15;
 // A jump redraws the whole list, so notches that a finger only passes get none.
 const FINGER_REST_MS = 90;
 
@@ -18,10 +19,11 @@ const FINGER_REST_MS = 90;
  * on the UI thread, however busy the list is. `heldNotch` is null unless it is held,
  * and `onRest(notch)` is called when the finger pauses or lifts.
  */
-export function useScrubberDrag({ length, step, restingNotch, onRest }) {
+export function useScrubberDrag({ length, step, restingNotch, onRest, onTap }) {
   const [notch, setNotch] = useState(null);
   const [isHeld, setIsHeld] = useState(false);
   const y = useSharedValue(restingNotch * step);
+  const scale = useSharedValue(1);
   const startY = useSharedValue(0);
 
   const rest = useEffectEvent(() => notch !== null && onRest(notch));
@@ -40,6 +42,10 @@ export function useScrubberDrag({ length, step, restingNotch, onRest }) {
     () =>
       Gesture.Pan()
         .minDistance(DRAG_SLOP)
+        .onBegin(() => {
+          'worklet';
+          scale.value = withTiming(TOUCHED_SCALE, timings.press);
+        })
         .onStart(() => {
           'worklet';
           startY.value = y.value;
@@ -53,14 +59,25 @@ export function useScrubberDrag({ length, step, restingNotch, onRest }) {
         })
         .onFinalize(() => {
           'worklet';
+          scale.value = withTiming(1, timings.press);
           scheduleOnRN(setIsHeld, false);
         }),
-    [length, startY, step, y],
+    [length, scale, startY, step, y],
   );
-  const thumbStyle = useAnimatedStyle(
+  const tap = Gesture.Tap().runOnJS(true).onStart(onTap);
+  const touchStyle = useAnimatedStyle(
+    () => ({ transform: [{ scale: scale.value }] }),
+    [scale],
+  );
+  const placeStyle = useAnimatedStyle(
     () => ({ transform: [{ translateY: y.value }] }),
     [y],
   );
 
-  return { drag, thumbStyle, heldNotch: isHeld ? notch : null };
+  return {
+    gesture: Gesture.Race(drag, tap),
+    placeStyle,
+    touchStyle,
+    heldNotch: isHeld ? notch : null,
+  };
 }

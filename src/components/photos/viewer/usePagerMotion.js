@@ -19,8 +19,7 @@ import { timings } from '../../../theme/motion';
 export function usePagerMotion(index, frame) {
   const page = useSharedValue(index);
   const position = useSharedValue(index);
-  // An animation changes the object that it starts from, so each gets a copy.
-  const zoom = useSharedValue({ ...UNZOOMED });
+  const zoom = useSharedValue(UNZOOMED);
   const drop = useSharedValue(0);
   const purpose = useSharedValue(null);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -35,7 +34,7 @@ export function usePagerMotion(index, frame) {
   }, [index, page, position]);
 
   useEffect(() => {
-    zoom.value = { ...UNZOOMED };
+    zoom.value = UNZOOMED;
   }, [frame.width, index, zoom]);
 
   useAnimatedReaction(

@@ -1,7 +1,12 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { keepInFrame, pageAfterSwipe, zoomAbout } from '../../../lib/photoZoom';
+import {
+  keepInFrame,
+  pageAfterSwipe,
+  zoomAbout,
+  zoomAtRest,
+} from '../../../lib/photoZoom';
 import { springs, timings } from '../../../theme/motion';
 
 // Every callback here is a worklet. Each copies what it names to the UI thread,
@@ -25,6 +30,14 @@ function purposeOf({ translationX, translationY, numberOfPointers }, scale) {
     return null;
   }
   return Math.abs(translationX) > Math.abs(translationY) ? 'page' : 'close';
+}
+
+function letZoomRest(zoom, speeds, sizes) {
+  'worklet';
+  zoom.value = withTiming(
+    zoomAtRest(zoom.value, speeds, sizes),
+    timings.sheetIn,
+  );
 }
 
 /** One drag looks round a zoomed photo, or pages, or closes, and never changes its mind. */
@@ -57,7 +70,9 @@ function drag(motion, { sizes, total, onPage, onClose }) {
         scheduleOnRN(onClose);
         return;
       }
-      if (endedAs === 'page') {
+      if (endedAs === 'look') {
+        letZoomRest(zoom, { velocityX, velocityY }, sizes);
+      } else if (endedAs === 'page') {
         const draggedTo = page.value - translationX / sizes.frame.width;
         page.value = pageAfterSwipe({
           page: page.value,
@@ -77,18 +92,18 @@ function drag(motion, { sizes, total, onPage, onClose }) {
 }
 
 function pinch({ zoom, purpose }, { sizes }) {
-  return Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    'worklet';
-    if (purpose.value === null || purpose.value === 'look') {
-      const wanted = zoom.value.scale * scaleChange;
-      zoom.value = zoomAbout(
-        zoom.value,
-        wanted,
-        { x: focalX, y: focalY },
-        sizes,
-      );
-    }
-  });
+  return Gesture.Pinch()
+    .onChange(({ scaleChange, focalX: x, focalY: y }) => {
+      'worklet';
+      if (purpose.value === null || purpose.value === 'look') {
+        const wanted = zoom.value.scale * scaleChange;
+        zoom.value = zoomAbout(zoom.value, wanted, { x, y }, sizes);
+      }
+    })
+    .onEnd(() => {
+      'worklet';
+      letZoomRest(zoom, {}, sizes);
+    });
 }
 
 function doubleTap({ zoom }, { sizes }) {
