@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { CHANNEL_KINDS } from '../../../contract/channels';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
 import { matching } from './rules.sql';
@@ -45,19 +46,28 @@ export class ChannelsRepository {
     return this.db.run(sql`delete from channels where id = ${id}`);
   }
 
-  /** Whether its rules match, or its schedule still holds, anything forbidden. */
-  async isHiddenFrom(viewer, { id, rules }, nowMs) {
-    const isForbidden = sql`not ${allowedFor(viewer)}`;
-    const { isHidden } = await this.db.one(sql`
-      select exists (select from items i where ${isForbidden} and ${matching(
-      rules,
-    )})
-        or exists (
-          select from items i where ${isForbidden} and i.id = any(array(
-            select unnest(item_ids) from channel_runs
-            where channel_id = ${id} and end_ms > ${nowMs}
-          ))
-        ) as is_hidden`);
-    return isHidden;
+  /** The kinds of which the library holds something that the viewer may not see. */
+  async forbiddenKinds(viewer) {
+    const rows = await this.db.many(sql`
+      select distinct kind from items i
+      where kind = any(${CHANNEL_KINDS}) and not ${allowedFor(viewer)}`);
+    return rows.map(row => row.kind);
+  }
+
+  async schedulesForbidden(viewer, id, { fromMs, toMs }) {
+    const found = await this.db.one(sql`
+      select from items i where not ${allowedFor(viewer)} and i.id = any(array(
+        select unnest(item_ids) from channel_runs
+        where channel_id = ${id} and end_ms > ${fromMs} and start_ms <= ${toMs}
+      )) limit 1`);
+    return found !== null;
+  }
+
+  // Asked only for one row, PostgreSQL reads the whole table in the hope of it.
+  async matchesForbidden(viewer, rules) {
+    const { count } = await this.db.one(sql`
+      select count(*) from items i
+      where not ${allowedFor(viewer)} and ${matching(rules)}`);
+    return count > 0;
   }
 }

@@ -8,6 +8,15 @@ import { NoSuchChannelException } from './noSuchChannel';
 
 const CHECKS_AT_ONCE = 4;
 
+async function firstOf(channels, maySee) {
+  for (const channel of channels) {
+    if (await maySee(channel)) {
+      return channel;
+    }
+  }
+  return null;
+}
+
 /** The channels that a viewer may see: those with nothing that they may not. */
 @Injectable()
 @Dependencies(ChannelsRepository, Clock)
@@ -19,7 +28,8 @@ export class Lineup {
 
   async require(viewer, id) {
     const channel = await this.repository.find(id);
-    if (!channel || (await this.#isHidden(viewer, channel))) {
+    const maySee = await this.#judgeFor(viewer);
+    if (!channel || !(await maySee(channel))) {
       throw new NoSuchChannelException();
     }
     return channel;
@@ -28,10 +38,9 @@ export class Lineup {
   async page(viewer, { cursor, limit }) {
     const afterNumber = cursor ? readCursor(cursor, z.int()) : 0;
     const all = await this.repository.all();
-    const isHidden = await pLimit(CHECKS_AT_ONCE).map(all, channel =>
-      this.#isHidden(viewer, channel),
-    );
-    const visible = all.filter((_, at) => !isHidden[at]);
+    const maySee = await this.#judgeFor(viewer);
+    const isVisible = await pLimit(CHECKS_AT_ONCE).map(all, maySee);
+    const visible = all.filter((_, at) => isVisible[at]);
     const rest = visible.filter(({ number }) => number > afterNumber);
     const items = rest.slice(0, limit);
     return {
@@ -48,24 +57,34 @@ export class Lineup {
       ...all.filter(other => other.number > number),
       ...all.filter(other => other.number < number),
     ];
+    const maySee = await this.#judgeFor(viewer);
     const neighbours = await Promise.all([
-      this.#firstVisible(viewer, upwards),
-      this.#firstVisible(viewer, upwards.toReversed()),
+      firstOf(upwards, maySee),
+      firstOf(upwards.toReversed(), maySee),
     ]);
     return neighbours.filter(Boolean);
   }
 
-  async #firstVisible(viewer, channels) {
-    for (const channel of channels) {
-      if (!(await this.#isHidden(viewer, channel))) {
-        return channel;
-      }
-    }
-    return null;
-  }
+  /** Gives a function that resolves to whether the viewer may see a channel. */
+  async #judgeFor(viewer) {
+    const { repository } = this;
+    const fromMs = this.clock.now().getTime();
+    const forbiddenKinds = await repository.forbiddenKinds(viewer);
 
-  #isHidden(viewer, channel) {
-    const nowMs = this.clock.now().getTime();
-    return this.repository.isHiddenFrom(viewer, channel, nowMs);
+    async function holdsForbidden({ id, rules }) {
+      const kinds = forbiddenKinds.filter(
+        kind => rules.kinds.length === 0 || rules.kinds.includes(kind),
+      );
+      // Where its kinds are all safe, only what is on now can be from older rules.
+      const toMs = kinds.length > 0 ? Number.MAX_SAFE_INTEGER : fromMs;
+      return (
+        (await repository.schedulesForbidden(viewer, id, { fromMs, toMs })) ||
+        (kinds.length > 0 &&
+          repository.matchesForbidden(viewer, { ...rules, kinds }))
+      );
+    }
+
+    return async channel =>
+      forbiddenKinds.length === 0 || !(await holdsForbidden(channel));
   }
 }

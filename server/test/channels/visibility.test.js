@@ -41,6 +41,22 @@ test('a channel is hidden as soon as one of its films is rated higher', async ()
   await assertHidden(channel, home.child);
 });
 
+test('a channel is hidden as soon as a grim film matches it, before that is scheduled', async () => {
+  await home.seed(GENTLE);
+  const channel = await home.addChannel();
+  await home.seed(GRIM);
+  await assertHidden(channel, home.child);
+});
+
+test('a channel turned over to music stays hidden while a grim film is still on', async () => {
+  await home.seed(GRIM, film('Song', { kind: 'track' }));
+  const channel = await home.addChannel({ kinds: ['movie'] });
+  await home.owner
+    .put(`/channels/${channel.id}`, { ...channel, rules: { kinds: ['track'] } })
+    .expect(200);
+  await assertHidden(channel, home.child);
+});
+
 test('a channel made gentle appears once its last grim film ends, and never names it', async () => {
   const [, grim] = await home.seed(GENTLE, GRIM);
   const channel = await home.addChannel({ itemIds: [grim.id] });
