@@ -136,3 +136,9 @@ test.each([State.Ready, State.Error])('%s is not taken for a pause', state => {
   raise(Event.PlaybackState, { state });
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('on iOS, tracks go before a lone one by moving it behind them', async () => {
+  TrackPlayer.getTrack.mockResolvedValue(null);
+  await audio.add([SONG, SONG], 0);
+  expect(TrackPlayer.move).toHaveBeenCalledWith(0, 2);
+});

@@ -1,3 +1,4 @@
+import { currentItemOf } from '../playback/audio/queue';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
 
@@ -7,3 +8,6 @@ export const useMusic = select => useStore(useServices().music.state, select);
 /** The same for its playhead, which changes four times a second. */
 export const useMusicPlayhead = select =>
   useStore(useServices().music.playhead, select);
+
+export const useIsCurrentAudio = item =>
+  useMusic(now => currentItemOf(now)?.id === item.id);

@@ -2,11 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { aboutKind } from '../lib/itemKinds';
 import { pictureUrlOf } from '../lib/itemPicture';
+import { viewableAmong } from '../lib/photoTimeline';
 import { usePlayMusic } from './usePlayMusic';
 
 /**
  * The one place that decides what opening and playing an item of each kind
  * does. `playItem` takes `{ startSec, versionId }`, and resumes by default.
+ * `openItem` takes the list that the item is in, for a photo to page through.
  */
 export function useOpenItem() {
   const navigation = useNavigation();
@@ -16,9 +18,13 @@ export function useOpenItem() {
     const push = (route, params) =>
       navigation.dispatch(StackActions.push(route, params));
 
-    function openItem(item) {
+    function openItem(item, list = [item]) {
       if (item.kind === 'person') {
         push('Person', { name: item.title });
+      } else if (item.photoAlbum) {
+        push('PhotoAlbum', item.photoAlbum);
+      } else if (item.kind === 'photo') {
+        navigation.navigate('PhotoViewer', viewableAmong(list, item));
       } else if (aboutKind(item.kind).playsOnOpening) {
         music.play(item);
       } else {

@@ -1,3 +1,4 @@
+import { formatDate } from '../utils/formatDate';
 import { formatDuration, speakDuration } from '../utils/formatDuration';
 import { formatEpisode, joinFacts, joinSpoken } from '../utils/formatText';
 import { aboutKind } from './itemKinds';
@@ -17,6 +18,8 @@ export function tileNameOf(item) {
   return item.seriesTitle ?? item.title;
 }
 
+const dateOf = item => (item.takenAt ? formatDate(item.takenAt) : item.year);
+
 function lengthOf(item) {
   const remainingSec = remainingSecOf(item);
   return remainingSec
@@ -27,22 +30,22 @@ function lengthOf(item) {
 /** The line under a tile. Only a wide one has room for "S2 E4 · 18 min left". */
 export function tileCaptionOf(item, { isWide }) {
   const origin =
-    item.caption || formatEpisode(item) || item.artist || item.year;
+    item.caption || formatEpisode(item) || item.artist || dateOf(item);
   return joinFacts(origin, isWide && remainingSecOf(item) && lengthOf(item));
 }
 
 /** The line under an item's own title: "Night Ferry · S2 E4 · 42 min". */
 export function factsOf(item) {
-  const year = item.kind !== 'track' && item.year;
+  const date = item.kind !== 'track' && dateOf(item);
   return joinFacts(
     item.seriesTitle ?? item.artist,
-    formatEpisode(item) || year,
+    formatEpisode(item) || date,
     lengthOf(item),
   );
 }
 
 /** An item as one phrase: "Harbour Lights, movie, 42 minutes left". */
-export function spokenPhraseOf(item, { isWatched }) {
+export function spokenPhraseOf(item, { isWatched, isDownloaded }) {
   const { name } = aboutKind(item.kind);
   const remainingSec = remainingSecOf(item);
   return joinSpoken(
@@ -53,6 +56,6 @@ export function spokenPhraseOf(item, { isWatched }) {
     item.caption,
     remainingSec && `${speakDuration(remainingSec)} left`,
     isWatched && 'watched',
-    item.isDownloaded && 'downloaded',
+    isDownloaded && 'downloaded',
   );
 }

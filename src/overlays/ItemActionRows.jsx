@@ -5,11 +5,13 @@ import Info from 'lucide-react-native/icons/info';
 import ListX from 'lucide-react-native/icons/list-x';
 import Play from 'lucide-react-native/icons/play';
 import Tv from 'lucide-react-native/icons/tv';
+import { PhotoDetailsSheet } from '../components/photos/PhotoDetailsSheet';
 import { useItemMarks } from '../hooks/useItemMarks';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { useServices } from '../hooks/useServices';
 import { remainingSecOf } from '../lib/describeItem';
 import { MenuRow } from './MenuRow';
+import { openSheet } from './sheets';
 import { showToast } from './toasts';
 
 async function toastOnceSaved(saving, toast) {
@@ -90,5 +92,9 @@ export function SeriesRow({ item }) {
 
 export function DetailsRow({ item }) {
   const { openItem } = useOpenItem();
-  return <MenuRow icon={Info} label="Details" onPress={() => openItem(item)} />;
+  const show = () =>
+    item.kind === 'photo'
+      ? openSheet(PhotoDetailsSheet, { item })
+      : openItem(item);
+  return <MenuRow icon={Info} label="Details" onPress={show} />;
 }

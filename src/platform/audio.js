@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import TrackPlayer, {
   AppKilledPlaybackBehavior,
   Capability,
@@ -51,11 +52,8 @@ export function createAudio() {
   return {
     subscribe,
     setQueue: withPlayer(setQueue),
-    add: withPlayer((tracks, beforeIndex) =>
-      TrackPlayer.add(tracks.map(toPlayerTrack), beforeIndex),
-    ),
+    add: withPlayer(add),
     remove: withPlayer(TrackPlayer.remove),
-    move: withPlayer(TrackPlayer.move),
     skipTo: withPlayer((index, startSec = 0) =>
       TrackPlayer.skip(index, startSec),
     ),
@@ -97,6 +95,21 @@ async function setQueue(tracks, { index = 0, startSec = 0 } = {}) {
   await TrackPlayer.setQueue(tracks.map(toPlayerTrack));
   if (index > 0 || startSec > 0) {
     await TrackPlayer.skip(index, startSec);
+  }
+}
+
+// iOS loses count of the current track when others are put before a lone one.
+async function add(tracks, beforeIndex) {
+  const added = tracks.map(toPlayerTrack);
+  const isBeforeLoneTrack =
+    Platform.OS === 'ios' &&
+    beforeIndex === 0 &&
+    !(await TrackPlayer.getTrack(1));
+  if (isBeforeLoneTrack) {
+    await TrackPlayer.add(added);
+    await TrackPlayer.move(0, added.length);
+  } else {
+    await TrackPlayer.add(added, beforeIndex);
   }
 }
 

@@ -65,9 +65,6 @@ export function createAudioQueue({ emit, onCurrent }) {
       add: async (list, beforeIndex) => add(list, beforeIndex),
       remove: async indexes => remove(indexes),
       skipTo: async (index, startSec) => skipTo(index, startSec),
-      async move(from, to) {
-        tracks.splice(to, 0, ...tracks.splice(from, 1));
-      },
       async setRepeat(mode) {
         repeat = mode;
       },

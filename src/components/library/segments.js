@@ -1,4 +1,5 @@
 import { MusicSegment } from '../music/MusicSegment';
+import { PhotosSegment } from '../photos/PhotosSegment';
 
 /**
  * The Library's segments, in order. Each lists one kind of item in that kind's
@@ -8,5 +9,6 @@ export const segments = [
   { label: 'Movies', kind: 'movie', defaultSort: 'title' },
   { label: 'TV', kind: 'series', defaultSort: 'title' },
   { label: 'Music', kind: 'album', Component: MusicSegment },
-  { label: 'Home videos', kind: 'homevideo', defaultSort: 'added' },
+  { label: 'Photos', kind: 'photo', Component: PhotosSegment },
+  { label: 'Home videos', kind: 'homevideo', defaultSort: 'taken' },
 ];

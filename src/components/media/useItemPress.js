@@ -1,3 +1,4 @@
+import { useIsDownloaded } from '../../hooks/useDownloads';
 import { useItemMarks } from '../../hooks/useItemMarks';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { spokenPhraseOf } from '../../lib/describeItem';
@@ -15,6 +16,7 @@ export function useItemPress(item, { onPress, place }) {
   const { openItem, playItem } = useOpenItem();
   const isWatched =
     useItemMarks(item).isWatched && !aboutKind(item.kind).isMusic;
+  const isDownloaded = useIsDownloaded(item);
   const hasActions = item.kind !== 'person';
   const showActions = hasActions
     ? () => openSheet(ItemActionsSheet, { item, place })
@@ -25,7 +27,7 @@ export function useItemPress(item, { onPress, place }) {
     showActions,
     play: () => playItem(item),
     pressProps: {
-      label: spokenPhraseOf(item, { isWatched }),
+      label: spokenPhraseOf(item, { isWatched, isDownloaded }),
       onPress: () => (onPress ?? openItem)(item),
       onLongPress: showActions,
       accessibilityActions: hasActions ? SCREEN_READER_ACTIONS : undefined,

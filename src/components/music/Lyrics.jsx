@@ -6,9 +6,12 @@ import { useMusicPlayhead } from '../../hooks/useMusic';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { sungFromSec } from '../../lib/lyrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
 import { fonts } from '../../theme/type';
+import { Disc } from '../ui/Disc';
 import { EmptyState } from '../ui/EmptyState';
+import { Gradient } from '../ui/Gradient';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
@@ -19,6 +22,7 @@ const SUNG_LINE_SHARE = 0.35;
 
 function TimedLine({ line, isSung, onSung }) {
   const { music } = useServices();
+  const { colors } = useTheme();
   const [top, setTop] = useState(null);
 
   useEffect(() => {
@@ -36,11 +40,8 @@ function TimedLine({ line, isSung, onSung }) {
       onLayout={event => setTop(event.nativeEvent.layout.y)}
       style={styles.timedLine}
     >
-      <Txt
-        variant="headingMedium"
-        color={isSung ? 'brand' : 'textMuted'}
-        style={!isSung && styles.light}
-      >
+      {isSung && <Disc size={6} fill={colors.brand} style={styles.marker} />}
+      <Txt variant="headingMedium" color={isSung ? 'brand' : 'textHint'}>
         {line.text || '· · ·'}
       </Txt>
     </Press>
@@ -86,41 +87,48 @@ function useFollowing() {
 
 /** A track's words. Timed lines follow the song, and a tap on one goes there. */
 export function Lyrics({ item }) {
+  const { ground } = useTheme().colors;
   const { scrollProps, setSungTop } = useFollowing();
   const view = useServerView(`lyrics:${item.id}`, (client, signal) =>
     fetchLyrics(client, item.id, { signal }),
   );
 
   return (
-    <ScrollView
-      {...scrollProps}
-      nestedScrollEnabled
-      showsVerticalScrollIndicator={false}
-      style={[StyleSheet.absoluteFill, styles.frame]}
-      contentContainerStyle={styles.lines}
-    >
-      <ViewStates
-        view={view}
-        padded
-        isEmpty={({ lines }) => lines.length === 0}
-        empty={
-          <EmptyState
-            title="No lyrics for this track"
-            hint="Add them to its tags, or put an .lrc file of the same name beside it."
-          />
-        }
+    <>
+      <ScrollView
+        {...scrollProps}
+        nestedScrollEnabled
+        showsVerticalScrollIndicator={false}
+        style={[StyleSheet.absoluteFill, styles.frame]}
+        contentContainerStyle={styles.lines}
       >
-        {({ isTimed, lines }) =>
-          isTimed ? (
-            <TimedLines lines={lines} onSung={setSungTop} />
-          ) : (
-            <Txt variant="headingMedium" style={[styles.light, styles.airy]}>
-              {lines.map(line => line.text).join('\n')}
-            </Txt>
-          )
-        }
-      </ViewStates>
-    </ScrollView>
+        <ViewStates
+          view={view}
+          padded
+          isEmpty={({ lines }) => lines.length === 0}
+          empty={
+            <EmptyState
+              title="No lyrics for this track"
+              hint="Add them to its tags, or put an .lrc file of the same name beside it."
+            />
+          }
+        >
+          {({ isTimed, lines }) =>
+            isTimed ? (
+              <TimedLines lines={lines} onSung={setSungTop} />
+            ) : (
+              <Txt variant="headingMedium" style={styles.plain}>
+                {lines.map(line => line.text).join('\n')}
+              </Txt>
+            )
+          }
+        </ViewStates>
+      </ScrollView>
+      <Gradient
+        stops={[{ color: ground, opacity: 0 }, { color: ground }]}
+        style={styles.fade}
+      />
+    </>
   );
 }
 
@@ -132,9 +140,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,
+    paddingBottom: space.huge,
     paddingHorizontal: layout.pageEdge,
   },
   timedLine: { paddingVertical: space.sm },
-  light: { fontFamily: fonts.regular },
-  airy: { lineHeight: 34 },
+  marker: { position: 'absolute', left: -14, top: space.xl },
+  plain: { fontFamily: fonts.regular, lineHeight: 34 },
+  fade: { top: 'auto', bottom: space.sm, height: 48 },
 });

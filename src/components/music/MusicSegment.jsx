@@ -1,14 +1,10 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { StyleSheet, View } from 'react-native';
 import { useProfileValue } from '../../hooks/useProfileValue';
 import { aboutKind } from '../../lib/itemKinds';
 import { openSheet } from '../../overlays/sheets';
-import { useTheme } from '../../theme/ThemeProvider';
-import { layout, radius, space } from '../../theme/tokens';
 import { LibrarySegment } from '../library/LibrarySegment';
+import { ShelfTabs } from '../library/ShelfTabs';
 import { IconButton } from '../ui/IconButton';
-import { Press } from '../ui/Press';
-import { Txt } from '../ui/Txt';
 import { ShuffleSheet } from './ShuffleSheet';
 
 const SHELVES = [
@@ -17,30 +13,10 @@ const SHELVES = [
   { kind: 'track', defaultSort: 'title', startsAsList: true },
 ];
 
-function ShelfTab({ kind, isChosen, onPress }) {
-  const { colors } = useTheme();
-  const { heading } = aboutKind(kind);
-  return (
-    <Press
-      role="tab"
-      feedback="row"
-      label={heading}
-      aria-selected={isChosen}
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <Txt variant="headingSmall" color={isChosen ? 'textMain' : 'textHint'}>
-        {heading}
-      </Txt>
-      <View
-        style={[
-          styles.underline,
-          isChosen && { backgroundColor: colors.brand },
-        ]}
-      />
-    </Press>
-  );
-}
+const TABS = SHELVES.map(({ kind }) => ({
+  value: kind,
+  label: aboutKind(kind).heading,
+}));
 
 /** The Library's music, by album, artist or track. */
 export function MusicSegment({ header }) {
@@ -54,47 +30,21 @@ export function MusicSegment({ header }) {
       header={
         <>
           {header}
-          <View style={styles.row}>
-            <View role="tablist" aria-label="Music" style={styles.tabs}>
-              {SHELVES.map(({ kind }) => (
-                <ShelfTab
-                  key={kind}
-                  kind={kind}
-                  isChosen={kind === shelf.kind}
-                  onPress={() => chooseKind(kind)}
-                />
-              ))}
-            </View>
+          <ShelfTabs
+            label="Music"
+            options={TABS}
+            value={shelf.kind}
+            onChange={chooseKind}
+          >
             <IconButton
               icon={Shuffle}
               variant="filled"
               label="Shuffle"
               onPress={() => openSheet(ShuffleSheet)}
             />
-          </View>
+          </ShelfTabs>
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: space.sm,
-    paddingHorizontal: layout.pageEdge,
-  },
-  tabs: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.xl,
-  },
-  tab: {
-    minHeight: layout.minTarget,
-    justifyContent: 'center',
-    gap: space.xxs,
-  },
-  underline: { height: 2, borderRadius: radius.pill },
-});

@@ -28,7 +28,7 @@ import { UpNextPill } from './UpNextPill';
 import { useLayerMotion } from './useLayerMotion';
 
 const BAR_HEIGHT = 64;
-const STAGE_MIN_HEIGHT = 150;
+const STAGE_MIN_HEIGHT = 112;
 const SHORT_BELOW_HEIGHT = 700;
 
 /** A queued item may be days old, so its marks are asked for again. */

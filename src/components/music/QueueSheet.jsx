@@ -74,6 +74,7 @@ export function QueueSheet() {
     <>
       <QueueHeading />
       <DraggableFlatList
+        testID="draggable-list"
         data={entries}
         keyExtractor={keyOf}
         renderItem={renderRow}

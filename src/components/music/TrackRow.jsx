@@ -3,9 +3,8 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 import { useIsDownloaded } from '../../hooks/useDownloads';
-import { useMusic } from '../../hooks/useMusic';
+import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { useSession } from '../../hooks/useSession';
-import { currentItemOf } from '../../playback/audio/queue';
 import { iconSize, layout, opacity, radius, space } from '../../theme/tokens';
 import { formatClock, speakDuration } from '../../utils/formatDuration';
 import { joinSpoken } from '../../utils/formatText';
@@ -21,7 +20,7 @@ import { Txt } from '../ui/Txt';
  * leads with its number, and elsewhere with its cover.
  */
 export function TrackRow({ track, caption, place, onPlay }) {
-  const isCurrent = useMusic(now => currentItemOf(now)?.id === track.id);
+  const isCurrent = useIsCurrentAudio(track);
   const isDownloaded = useIsDownloaded(track);
   const isOutOfReach = useSession().link === 'offline' && !isDownloaded;
   const { pressProps, showActions } = useItemPress(track, {

@@ -84,8 +84,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: space.sm,
   },
+  // Each tab starts at its name's width, so that all fit beside the mini player.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: layout.minTarget,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: space.hair,

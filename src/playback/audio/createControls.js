@@ -14,7 +14,8 @@ export function createControls({ services, state, playhead, native, deck }) {
     if (isLive(currentItemOf(state.get()))) {
       native.release();
     }
-    state.update({ isPlaying: true, isWaiting: true, problem: null });
+    const isWaiting = !state.get().isPlaying || state.get().isWaiting;
+    state.update({ isPlaying: true, isWaiting, problem: null });
     return deck.sync();
   }
 

@@ -59,6 +59,7 @@ export function createDeck(parts, { onGone, onFailure }) {
     const startSec = current.isLive ? 0 : playhead.get().positionSec;
     if (mustLoad(current)) {
       await native.load(tracks, current.id, startSec);
+      state.update({ isWaiting: true });
       return;
     }
     if (!native.isActive(current.id)) {

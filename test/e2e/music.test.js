@@ -1,0 +1,121 @@
+/* global window */
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { after, afterEach, before, beforeEach, test } from 'node:test';
+import { addSource } from '../../server/test/support/library';
+import { makeTrack } from '../../server/test/support/media';
+import { scratchFolder } from '../../server/test/support/scratch';
+import { waitFor } from '../../server/test/support/waitFor';
+import { button, seekTo } from './support/player';
+import { startStage } from './support/stage';
+
+// Neither the files' names nor the titles sort into playing order.
+const STEPS = [
+  { file: 'd.mp3', title: 'Path', disc: 1, track: 1 },
+  { file: 'c.flac', title: 'Gate', disc: 1, track: 2 },
+  { file: 'b.m4a', title: 'Porch', disc: 1, track: 10 },
+  { file: 'a.opus', title: 'Door', disc: 2, track: 1 },
+];
+// Chromium can't play AIFF, so the server converts the first.
+const LONG_FILES = ['01 Drift.aiff', '02 Ebb.mp3', '03 Flow.mp3'];
+
+const folder = scratchFolder();
+let stage;
+let page;
+
+before(async () => {
+  const make = (file, tags, durationSec) =>
+    makeTrack(path.join(folder, 'Ada', file), tags, { durationSec });
+  await Promise.all([
+    ...STEPS.map(({ file, ...tags }) =>
+      make(`Steps/${file}`, { ...tags, artist: 'Ada', album: 'Steps' }, 3),
+    ),
+    ...LONG_FILES.map(file => make(`Tides/${file}`, {}, 120)),
+  ]);
+  stage = await startStage();
+  await addSource(stage.server.owner, 'music', folder);
+});
+beforeEach(async () => {
+  page = await stage.openApp();
+});
+afterEach(async () => {
+  await stage.closeApps();
+  assert.deepEqual(page.errors, []);
+});
+after(() => stage.stop());
+
+async function playAlbum(title) {
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('tab', { name: 'Music' }).click();
+  await page.getByRole('button', { name: `${title}, album` }).click();
+  await button(page, 'Play').click();
+}
+
+const readAudio = () => page.evaluate(() => window.porchlightPreview.audio());
+
+const untilHeardPast = sec =>
+  waitFor(async () => {
+    const audio = await readAudio();
+    return audio.isPlaying && audio.positionSec > sec && audio;
+  });
+
+/** Resolves to the titles whose sound ran, once the music has stopped. */
+const titlesHeard = () =>
+  page.evaluate(async () => {
+    const titles = new Set();
+    for (;;) {
+      const { tracks, index, isPlaying, positionSec } =
+        window.porchlightPreview.audio();
+      if (isPlaying && positionSec > 0.2) {
+        titles.add(tracks[index].title);
+      } else if (!isPlaying && index === 0 && titles.size > 1) {
+        return [...titles];
+      }
+      await new Promise(resolve => setTimeout(resolve, 50));
+    }
+  });
+
+test(
+  'Acceptance check 11: an album plays by disc and then by track number',
+  { timeout: 120_000 },
+  async () => {
+    const [heard] = await Promise.all([titlesHeard(), playAlbum('Steps')]);
+
+    assert.deepEqual(heard, ['Path', 'Gate', 'Porch', 'Door']);
+  },
+);
+
+test('a converted track plays, and plays on from a seek', async () => {
+  await playAlbum('Tides');
+  await untilHeardPast(0.2);
+  await page.getByRole('button', { name: /^Now playing/ }).click();
+  await seekTo(page, 90);
+
+  const { tracks, index } = await untilHeardPast(91);
+  assert.match(tracks[index].url, /converted\.m3u8$/);
+});
+
+test('a track that is dragged to the top of the queue stays there after a restart', async () => {
+  await playAlbum('Tides');
+  await page.getByRole('button', { name: /^Now playing/ }).click();
+  await page.getByRole('button', { name: /^Queue/ }).click();
+  await button(page, 'Reorder Flow').hover();
+  const top = await button(page, 'Reorder Drift').boundingBox();
+  await page.mouse.down();
+  await button(page, 'Moving Flow').waitFor();
+  await page.mouse.move(top.x + top.width / 2, top.y, { steps: 20 });
+  await page.mouse.up();
+  await waitFor(async () => (await readAudio()).index === 1);
+
+  await page.reload();
+  await page
+    .getByRole('button', { name: 'Now playing, Drift, paused' })
+    .click();
+  await button(page, 'Play').click();
+
+  const { tracks } = await untilHeardPast(0.2);
+  assert.deepEqual(
+    tracks.map(track => track.title),
+    ['Flow', 'Drift', 'Ebb'],
+  );
+});
