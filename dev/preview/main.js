@@ -1,3 +1,4 @@
+import { endSlidesWithoutClick } from './endSlidesWithoutClick';
 import './preview.css';
 
 const LARGER_THAN_A_PHONE = '(min-width: 600px) and (min-height: 600px)';
@@ -13,5 +14,6 @@ function showPhoneFrame() {
 if (window.matchMedia(LARGER_THAN_A_PHONE).matches) {
   showPhoneFrame();
 } else {
+  endSlidesWithoutClick();
   import('./startApp').then(({ startApp }) => startApp());
 }

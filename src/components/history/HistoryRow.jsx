@@ -22,7 +22,7 @@ export function HistoryRow({ entry, onRemove }) {
   }
 
   return (
-    <SwipeToRemove key={entry.id} onRemove={remove}>
+    <SwipeToRemove onRemove={remove}>
       <ItemRow
         item={item}
         shape="square"

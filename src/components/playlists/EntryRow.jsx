@@ -32,13 +32,10 @@ const PICTURE_SIZE = shapes.square.rowWidth;
 // Two lines of a name over one of facts.
 const WORDS_HEIGHT = 62;
 
-/** The strip at a row's right edge where a drag begins. */
-export const HANDLE_WIDTH = layout.minTarget + space.sm;
-
 /** Rows share one height, so that a list of thousands need not measure them. */
 export function useEntryHeight() {
   const scale = clamp(useWindowDimensions().fontScale, 1, maxFontScale.content);
-  return PixelRatio.roundToNearestPixel(WORDS_HEIGHT * scale + space.xxs);
+  return PixelRatio.roundToNearestPixel(WORDS_HEIGHT * scale + space.sm);
 }
 
 function Summary({ item, ...pressProps }) {

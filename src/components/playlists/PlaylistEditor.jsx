@@ -1,22 +1,18 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
-import { useServices } from '../../hooks/useServices';
-import { springs } from '../../theme/motion';
+import { layout } from '../../theme/tokens';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
 import { useContentInsets } from '../nav/useContentInsets';
+import { DraggableList } from '../ui/DraggableList';
 import { EmptyState } from '../ui/EmptyState';
 import { ViewError } from '../ui/ViewError';
-import { EntryRow, HANDLE_WIDTH, useEntryHeight } from './EntryRow';
+import { EntryRow, useEntryHeight } from './EntryRow';
 import { PlaylistHeading } from './PlaylistHeading';
 import { useDraggedEntries } from './useDraggedEntries';
 import { useEntryEdits } from './useEntryEdits';
 import { useEntryItems } from './useEntryItems';
 import { usePlayPlaylist } from './usePlayPlaylist';
-
-// Anywhere else, a finger scrolls the list or swipes a row.
-const HANDLES = { right: 0, width: HANDLE_WIDTH };
 
 const keyOf = entry => entry.key;
 
@@ -31,7 +27,6 @@ const empty = (
 /** The entries of a loaded `usePlaylist` view, to play, drag and swipe away. */
 export function PlaylistEditor({ view, onScrollOffsetChange }) {
   const playlist = view.data;
-  const { haptics } = useServices().platform;
   const { bottom } = useContentInsets();
   const height = useEntryHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -64,8 +59,7 @@ export function PlaylistEditor({ view, onScrollOffsetChange }) {
   );
 
   return (
-    <DraggableFlatList
-      testID="draggable-list"
+    <DraggableList
       data={entries}
       keyExtractor={keyOf}
       renderItem={renderEntry}
@@ -75,14 +69,9 @@ export function PlaylistEditor({ view, onScrollOffsetChange }) {
         offset: headerHeight + index * height,
       })}
       initialNumToRender={12}
-      windowSize={5}
       onViewableItemsChanged={onViewableItemsChanged}
       onScrollOffsetChange={onScrollOffsetChange}
-      dragHitSlop={HANDLES}
-      animationConfig={springs.drop}
-      autoscrollThreshold={bottom}
-      onDragBegin={haptics.impact}
-      onPlaceholderIndexChange={haptics.select}
+      autoscrollThreshold={layout.dockClearance}
       onDragEnd={onDragEnd}
       containerStyle={styles.list}
       contentContainerStyle={{ paddingBottom: bottom }}

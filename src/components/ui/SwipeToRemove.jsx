@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -17,14 +18,22 @@ const SCROLL_DISTANCE = 12;
 const REMOVE_DISTANCE = 120;
 const FLICK_POINTS_PER_SEC = 900;
 
-/**
- * A row that a swipe to the left removes. It stays slid out, so in a list that
- * recycles its rows, give it its entry's key.
- */
+/** A row that a swipe to the left removes. */
 export function SwipeToRemove({ onRemove, enabled = true, children }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
+  const [removalCount, setRemovalCount] = useState(0);
+
+  // A list may hand the emptied row to another entry, which has to be in view.
+  useEffect(() => {
+    offset.value = 0;
+  }, [offset, removalCount]);
+
+  function remove() {
+    onRemove();
+    setRemovalCount(count => count + 1);
+  }
 
   const swipe = Gesture.Pan()
     .enabled(enabled)
@@ -42,7 +51,7 @@ export function SwipeToRemove({ onRemove, enabled = true, children }) {
       if (wasReleased && isFarEnough) {
         offset.value = withTiming(-width, timings.select, () => {
           'worklet';
-          scheduleOnRN(onRemove);
+          scheduleOnRN(remove);
         });
       } else {
         offset.value = withTiming(0, timings.select);
