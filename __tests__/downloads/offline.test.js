@@ -227,6 +227,17 @@ describe('keeping and deleting', () => {
     ]);
   });
 
+  test.each([
+    ['has left the library still plays', false, 'playing'],
+    ["was just put past the profile's limit does not", true, 'failed'],
+  ])('a download that %s', async (_, isForbidden, phase) => {
+    const phone = await createDownloadingPhone();
+    await phone.download([MOVIE]);
+    Object.assign(phone.itemNamed(MOVIE), { isForbidden });
+    phone.server.fail(404, { only: 'GET /items/:id' });
+    expect((await phone.watch(MOVIE)).now().phase).toBe(phase);
+  });
+
   test('a phone that the server signed out has its downloads once it pairs again', async () => {
     const phone = await createDownloadingPhone();
     const { client, pairing, profiles, session } = phone.services;

@@ -178,6 +178,14 @@ describe('storage', () => {
     expect(phone.wire.ranges).toEqual([]);
   });
 
+  test('a file that has no hope of fitting fails without waiting to be prepared', async () => {
+    const phone = await createDownloadingPhone();
+    phone.itemNamed(MOVIE).preparedFraction = 0;
+    phone.platform.files.capacityBytes = 10_000;
+    await phone.download([MOVIE]);
+    expect(wordsOn(phone)).toBe('Not enough storage');
+  });
+
   test('a disk that fills up fails the download, which finishes once there is room', async () => {
     const phone = await phonePartWay();
     phone.platform.files.capacityBytes = 20_000;
@@ -204,6 +212,15 @@ describe('the background', () => {
     const { platform } = await phonePartWay();
     expect(platform.notifications.ongoing.body).toBe('1 item to go');
     await settle(AMPLE_MS);
+    expect(platform.notifications.ongoing).toBeNull();
+  });
+
+  test('the notice outlasts a short loss of Wi-Fi, but not a long one', async () => {
+    const { platform } = await phonePartWay();
+    platform.network.change('none');
+    await settle(5 * 60_000);
+    expect(platform.notifications.ongoing.body).toBe('Waiting to carry on');
+    await settle(15 * 60_000);
     expect(platform.notifications.ongoing).toBeNull();
   });
 

@@ -45,6 +45,7 @@ export function downloadRoutes({ route, state }) {
       ...tracksOf(item, body),
       ...(body.quality !== 'original' && { preparedId: item.id }),
       preparedFraction,
+      estimatedBytes: bytes.length,
       durationSec,
       introStartSec,
       introEndSec,

@@ -6,6 +6,8 @@ import { TransferError, transferFile } from './transferFile';
 
 // Left free for the system, and for the app's own records.
 const SPARE_BYTES = 50e6;
+// A prepared file can come out well under its estimate.
+const LEAST_SHARE_OF_ESTIMATE = 0.25;
 const PROGRESS_EVERY_MS = 400;
 
 /** A file that is never released leaves the server after a week, so a failure is harmless. */
@@ -44,27 +46,24 @@ async function ask({ client, platform, download, signal, update }) {
   return offer;
 }
 
-/** Drops the bytes of any earlier file, and only then takes on the new one's ETag. */
-async function startAfresh(
-  { platform: { files }, shelf, download, update },
-  offer,
-) {
-  update({
-    etag: null,
-    bytesDone: 0,
-    bytesTotal: offer.bytesTotal,
-    hasExtras: false,
-  });
-  await files.remove(download.folder);
-  const freeBytes = await files.freeBytes();
+async function requireRoom({ platform, shelf }, bytes) {
+  const freeBytes = await platform.files.freeBytes();
   const promisedBytes = shelf
     .all()
     .filter(({ state }) => state === 'downloading')
     .reduce((sum, other) => sum + other.bytesTotal - other.bytesDone, 0);
-  if (offer.bytesTotal + promisedBytes + SPARE_BYTES > freeBytes) {
+  if (bytes + promisedBytes + SPARE_BYTES > freeBytes) {
     throw new TransferError({ outcome: 'noSpace' });
   }
-  update({ etag: offer.etag, state: 'downloading' });
+}
+
+/** Drops the bytes of any earlier file, and only then takes on the new one's ETag. */
+async function startAfresh(attempt, { etag, bytesTotal }) {
+  const { platform, download, update } = attempt;
+  update({ etag: null, bytesDone: 0, bytesTotal, hasExtras: false });
+  await platform.files.remove(download.folder);
+  await requireRoom(attempt, bytesTotal);
+  update({ etag, state: 'downloading' });
 }
 
 function progressReporter({ update }) {
@@ -85,6 +84,7 @@ export async function attemptDownload(attempt) {
   const { client, download, update } = attempt;
   const offer = await ask(attempt);
   if (offer.state === 'preparing') {
+    await requireRoom(attempt, offer.estimatedBytes * LEAST_SHARE_OF_ESTIMATE);
     return;
   }
   const { url, etag, bytesTotal } = offer;

@@ -1,10 +1,9 @@
-import { fetchItem } from '../api/items';
-import { lookUpItems } from '../api/playlists';
 import { createEmitter } from '../platform/createEmitter';
 import { createBin } from './createBin';
 import { createNotices } from './createNotices';
 import { createProfileDownloads, folderOf } from './createProfileDownloads';
 import { holdUpOf } from './networkRules';
+import { fetchItemOrDownload, lookUpItemsOrDownloads } from './serverOrPhone';
 
 /**
  * `services.downloads`. It shows and changes only the open profile's downloads,
@@ -24,7 +23,11 @@ export function createDownloads(services) {
 
   function onChange() {
     list = null;
-    notices.follow([...byFolder.values()].flatMap(one => one.atWork()));
+    const profiles = [...byFolder.values()];
+    notices.follow({
+      atWork: profiles.flatMap(one => one.atWork()),
+      all: profiles.flatMap(one => one.all()),
+    });
     changes.emit();
   }
 
@@ -49,16 +52,6 @@ export function createDownloads(services) {
     bin.discard([folderOf(scope)], Promise.all(stopping));
     onChange();
   }
-
-  /** The server's answer or, where none comes, what `recall` finds on the phone. */
-  const orFromPhone = (asking, recall) =>
-    asking.catch(error => {
-      const kept = !error.isCancelled && recall();
-      if (!kept) {
-        throw error;
-      }
-      return kept;
-    });
 
   const stops = [
     ...[session, settings, transport, platform.network].map(store =>
@@ -97,30 +90,17 @@ export function createDownloads(services) {
     pictureUrlOf: url => open()?.pictureUrlOf(url),
     noteMarks: (itemId, marks) => open()?.noteMarks(itemId, marks),
 
-    /** An item in full from the server, or else from the phone. */
-    fetchItem(itemId, options) {
-      const asker = open();
-      const asking = fetchItem(client, itemId, options).then(item => {
-        if (asker?.canPlay(itemId)) {
-          asker.noteItem(item);
-        }
-        return item;
-      });
-      return orFromPhone(asking, () => asker?.itemOf(itemId));
-    },
+    notePlaylist: playlist => open()?.notePlaylist(playlist),
 
-    /** List items from the server, or else those of them that are on the phone. */
-    lookUpItems(itemIds, options) {
-      const kept = open()?.itemsOf(itemIds) ?? [];
-      return orFromPhone(
-        lookUpItems(client, itemIds, options),
-        () => kept.length > 0 && kept,
-      );
-    },
+    fetchItem: (itemId, options) =>
+      fetchItemOrDownload({ client, downloads: open() }, itemId, options),
+    lookUpItems: (itemIds, options) =>
+      lookUpItemsOrDownloads({ client, downloads: open() }, itemIds, options),
 
     stop() {
       stops.forEach(stop => stop());
       byFolder.forEach(one => one.stop());
+      notices.stop();
     },
   };
 }

@@ -6,13 +6,39 @@ import {
 import { formatCount } from '../utils/formatText';
 
 const UPDATE_EVERY_MS = 1000;
+// Android lets no app bring its notice back from the background, so it outlasts
+// a router's restart or a walk in the garden.
+const WAIT_AWAKE_MS = 15 * 60_000;
 
 // A notice that the system refuses is never a reason to stop downloading.
 const ignoreRefusal = () => {};
 
 /** The system's notifications: one alert a batch, and the notice that keeps Android awake. */
 export function createNotices({ platform: { notifications }, session }) {
-  let shown = { count: 0, atMs: 0 };
+  let shown = null;
+  let patience;
+
+  function show(body, fraction) {
+    if (body !== shown?.body || Date.now() - shown.atMs >= UPDATE_EVERY_MS) {
+      shown = { body, fraction, atMs: Date.now() };
+      notifications
+        .showOngoing({ title: 'Downloading', body, fraction })
+        .catch(ignoreRefusal);
+    }
+  }
+
+  function stopWaiting() {
+    clearTimeout(patience);
+    patience = null;
+  }
+
+  function hide() {
+    stopWaiting();
+    if (shown) {
+      shown = null;
+      notifications.hideOngoing().catch(ignoreRefusal);
+    }
+  }
 
   return {
     askPermission: () => notifications.requestPermission().catch(ignoreRefusal),
@@ -31,24 +57,23 @@ export function createNotices({ platform: { notifications }, session }) {
       }
     },
 
-    /** Follows the downloads of the queues that are free to work. */
-    follow(downloads) {
-      const left = downloads.filter(isUnderWay);
-      const count = left.length;
-      const isDue = count > 0 && Date.now() - shown.atMs >= UPDATE_EVERY_MS;
-      if (count === shown.count && !isDue) {
-        return;
+    /** `atWork` are those of `all` downloads whose queue is free to work. */
+    follow({ atWork, all }) {
+      const left = atWork.filter(isUnderWay);
+      if (left.length > 0) {
+        stopWaiting();
+        show(
+          `${formatCount(left.length, 'item')} to go`,
+          fractionOf(withTheirBatches(left, all)),
+        );
+      } else if (shown && all.some(isUnderWay)) {
+        patience ??= setTimeout(hide, WAIT_AWAKE_MS);
+        show('Waiting to carry on', shown.fraction);
+      } else {
+        hide();
       }
-      shown = { count, atMs: Date.now() };
-      const notice = {
-        title: 'Downloading',
-        body: `${formatCount(count, 'item')} to go`,
-        fraction: fractionOf(withTheirBatches(left, downloads)),
-      };
-      (count > 0
-        ? notifications.showOngoing(notice)
-        : notifications.hideOngoing()
-      ).catch(ignoreRefusal);
     },
+
+    stop: hide,
   };
 }

@@ -11,6 +11,8 @@ import { offlineLibrary } from './offlineLibrary';
 export const folderOf = ({ serverId, profileId }) =>
   ['downloads', serverId, profileId].filter(Boolean).join('/');
 
+const REVIEW_EVERY_MS = 10 * 60_000;
+
 // Both are tried again: the review on reconnecting, the check at the next start.
 const leaveForLater = () => {};
 
@@ -34,7 +36,12 @@ export function createProfileDownloads(
   const queue = createQueue(parts);
   const commands = createCommands(parts, queue);
   const { review, checkFiles, ...notes } = keepCurrent(parts, commands);
-  let wasInTouch = false;
+  let reviewedAtMs = 0;
+
+  function reviewNow() {
+    reviewedAtMs = Date.now();
+    return review().catch(leaveForLater);
+  }
 
   checkFiles().catch(leaveForLater);
 
@@ -45,9 +52,10 @@ export function createProfileDownloads(
     all: shelf.all,
     find: shelf.get,
     canPlay: shelf.canPlay,
+    review: reviewNow,
     stop: queue.stop,
 
-    /** The downloads that the phone should stay awake for, among their finished fellows. */
+    /** All its downloads while the queue is free to work, and otherwise those still running. */
     atWork() {
       const isFree = client.canCall() && !holdUpOf(services);
       return shelf
@@ -57,10 +65,11 @@ export function createProfileDownloads(
 
     /** Call when the network, the link, the settings or the session has changed. */
     adjust() {
-      if (client.canCall() && !wasInTouch) {
-        review().catch(leaveForLater);
+      if (!client.canCall()) {
+        reviewedAtMs = 0;
+      } else if (Date.now() - reviewedAtMs > REVIEW_EVERY_MS) {
+        reviewNow();
       }
-      wasInTouch = client.canCall();
       queue.advance();
     },
   };

@@ -60,6 +60,13 @@ export function keepCurrent({ platform, shelf, client }, commands) {
     noteListItems([item, ...(item.children ?? [])]);
   }
 
+  /** A downloaded playlist takes on its latest name and order. */
+  function notePlaylist(playlist) {
+    if (shelf.details.read(playlist.id)) {
+      shelf.details.write(playlist.id, { item: playlist });
+    }
+  }
+
   /** Also deletes what the owner has since put past this profile's limits. */
   async function review() {
     const itemIds = shelf.all().map(({ itemId }) => itemId);
@@ -88,5 +95,12 @@ export function keepCurrent({ platform, shelf, client }, commands) {
     }
   }
 
-  return { noteMarks, noteProgress, noteItem, review, checkFiles };
+  return {
+    noteMarks,
+    noteProgress,
+    noteItem,
+    notePlaylist,
+    review,
+    checkFiles,
+  };
 }

@@ -16,7 +16,8 @@ const DOWNLOADABLE_KINDS = [
 ];
 const UNNUMBERED = Number.MAX_SAFE_INTEGER;
 
-export const isDownloadable = ({ kind }) => DOWNLOADABLE_KINDS.includes(kind);
+export const isDownloadable = ({ kind, isLive }) =>
+  !isLive && DOWNLOADABLE_KINDS.includes(kind);
 
 export const parentIdOf = item => item.seriesId ?? item.albumId ?? null;
 

@@ -4,11 +4,17 @@ import { VideoDetail } from '../components/detail/VideoDetail';
 import { AlbumDetail } from '../components/music/AlbumDetail';
 import { ArtistDetail } from '../components/music/ArtistDetail';
 import { Page } from '../components/nav/Page';
+import { ShowDetail } from '../components/shows/ShowDetail';
 import { RetryRow } from '../components/ui/RetryRow';
 import { useServerView } from '../hooks/useServerView';
 import { useServices } from '../hooks/useServices';
 
-const DETAIL_OF_KIND = { album: AlbumDetail, artist: ArtistDetail };
+const DETAIL_OF_KIND = {
+  album: AlbumDetail,
+  artist: ArtistDetail,
+  podcast: ShowDetail,
+  youtubeChannel: ShowDetail,
+};
 
 export default function DetailScreen({ route }) {
   const { itemId } = route.params;

@@ -99,7 +99,7 @@ async function checkSubtitles() {
   await page.getByText('Bonsoir.').first().waitFor();
   await page.getByRole('radio', { name: 'English, External' }).click();
   await page.getByText('Good evening.').first().waitFor();
-  await page.keyboard.press('Escape');
+  await page.getByLabel('Dismiss').click({ position: { x: 10, y: 100 } });
   await resume(page);
 }
 

@@ -8,7 +8,7 @@ import { SubtitlesModule } from '../subtitles/subtitles.module';
 import { DownloadsController } from './downloads.controller';
 import { DownloadsRepository } from './downloads.repository';
 import { DownloadsService } from './downloads.service';
-import { LibraryOrigin } from './libraryOrigin';
+import { DownloadFiles } from './downloadFiles';
 import { FileMaker } from './preparing/fileMaker';
 import { PreparedRepository } from './preparing/prepared.repository';
 import { PreparedFiles } from './preparing/preparedFiles';
@@ -27,7 +27,7 @@ import { PreparedFiles } from './preparing/preparedFiles';
     DownloadsRepository,
     DownloadsService,
     FileMaker,
-    LibraryOrigin,
+    DownloadFiles,
     PreparedFiles,
     PreparedRepository,
   ],

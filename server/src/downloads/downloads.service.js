@@ -5,7 +5,7 @@ import { Tickets } from '../access/tickets';
 import { ItemSummaries } from '../items/itemSummaries';
 import { etagOf } from '../playback/sendFile';
 import { DownloadsRepository } from './downloads.repository';
-import { LibraryOrigin } from './libraryOrigin';
+import { DownloadFiles } from './downloadFiles';
 import { unchangedWhileRead } from './unchangedWhileRead';
 
 export const DOWNLOAD_TICKET = 'download';
@@ -18,25 +18,15 @@ const ITEMS_SIZED_AT_ONCE = 4;
   AccessService,
   Tickets,
   ItemSummaries,
-  LibraryOrigin,
+  DownloadFiles,
 )
 export class DownloadsService {
-  #originByKind = new Map();
-
-  constructor(repository, access, tickets, summaries, library) {
+  constructor(repository, access, tickets, summaries, files) {
     this.repository = repository;
     this.access = access;
     this.tickets = tickets;
     this.summaries = summaries;
-    this.library = library;
-  }
-
-  /**
-   * Call from `onModuleInit`, for a kind whose media is not a library file. An
-   * origin has the three methods of LibraryOrigin.
-   */
-  addOrigin(kind, origin) {
-    this.#originByKind.set(kind, origin);
+    this.files = files;
   }
 
   /** `[{ itemId, sizes }]` of the items that the viewer may see. */
@@ -44,17 +34,13 @@ export class DownloadsService {
     const items = await this.summaries.byIds(viewer, itemIds);
     return pLimit(ITEMS_SIZED_AT_ONCE).map(items, async item => ({
       itemId: item.id,
-      sizes: await this.#originOf(item).sizes(viewer, item, device),
+      sizes: await this.files.sizes(viewer, item, device),
     }));
   }
 
   async offer(viewer, itemId, request) {
     const item = await this.access.requireItem(viewer, itemId);
-    const { file, ...about } = await this.#originOf(item).offer(
-      viewer,
-      item,
-      request,
-    );
+    const { file, ...about } = await this.files.offer(viewer, item, request);
     if (!file) {
       return {
         ...about,
@@ -64,11 +50,10 @@ export class DownloadsService {
         etag: null,
       };
     }
-    const details = { kind: item.kind, file };
-    const { location, path } = await this.fileToSend({ ...details, itemId });
+    const { location, path } = await this.fileToSend({ itemId, file });
     const stats = await location.stat(path);
     const ticket = this.tickets.issue(DOWNLOAD_TICKET, viewer, itemId, {
-      details,
+      details: { file },
     });
     return {
       ...about,
@@ -79,8 +64,8 @@ export class DownloadsService {
     };
   }
 
-  async fileToSend({ itemId, kind, file }) {
-    const found = await this.#originOf({ kind }).locate(itemId, file);
+  async fileToSend({ itemId, file }) {
+    const found = await this.files.locate(itemId, file);
     return {
       ...found,
       location: unchangedWhileRead(found.location),
@@ -98,9 +83,5 @@ export class DownloadsService {
       this.repository.forbiddenAmong(viewer, itemIds),
     ]);
     return { items, forbiddenIds };
-  }
-
-  #originOf({ kind }) {
-    return this.#originByKind.get(kind) ?? this.library;
   }
 }

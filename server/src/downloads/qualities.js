@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { whatIsSent } from '../playback/ladder';
 import { rungOf } from '../streaming/rungs';
 
 // Lossy music stays under this, and would lose more than it saved by converting.
@@ -6,9 +7,10 @@ const LOSSLESS_FROM_BITRATE = 420e3;
 const CONVERTED_MUSIC_BITRATE = 256e3;
 // A rung's bitrate is a ceiling, which most video stays this far under.
 const USUAL_SHARE_OF_RUNG = 0.8;
-// Converting a lean file takes more bits than it has, but not without bound.
-const MOST_GROWTH = 3;
+// Converting is quick, so a pixel takes more bits than in a carefully made file.
+const GROWTH_PER_PIXEL = 2;
 
+const pixelsOf = ({ width, height }) => width * height;
 const sizeOf = version => sumBy(version.files, 'size');
 const durationSecOf = version => sumBy(version.files, 'durationSec') ?? 0;
 const bitrateOf = version => (8 * sizeOf(version)) / durationSecOf(version);
@@ -52,9 +54,22 @@ export function videoSize(version, { method, quality }) {
   if (method !== 'transcode') {
     return ownSize(version, method === 'direct');
   }
-  const usualBitrate = rungOf(quality).bitrate * USUAL_SHARE_OF_RUNG;
+  const rung = rungOf(quality);
+  const pixelShare =
+    pixelsOf(whatIsSent(version, { method, quality })) /
+    pixelsOf(version.files[0].probe.video);
+  const likeSource =
+    bitrateOf(version) * pixelShare * GROWTH_PER_PIXEL + rung.audioBitrate;
   return estimate(
     version,
-    Math.min(usualBitrate, bitrateOf(version) * MOST_GROWTH),
+    Math.min(likeSource, rung.bitrate * USUAL_SHARE_OF_RUNG),
   );
+}
+
+/** About how large a prepared file will be. */
+export function preparedBytesOf(version, plan) {
+  const { video } = version.files[0].probe;
+  return (
+    video ? videoSize(version, plan) : convertedMusicSize(version, plan.quality)
+  ).bytes;
 }

@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { DownloadsService } from '../../src/downloads/downloads.service';
-import { FolderLocation } from '../../src/locations/folderLocation';
 import { IPHONE } from '../streaming/support/cinema';
-import { addSource, listItems } from '../support/library';
-import { makeClip, writeFile } from '../support/media';
-import { scratchFolder } from '../support/scratch';
+import { makeClip } from '../support/media';
 import { startDepot } from './support';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -113,22 +109,4 @@ test("a child can't download, size or keep what is past their limit", async () =
 
 test('a quality that does not exist is refused', async () => {
   assert.equal((await depot.ask('Plain', { quality: '8k' })).status, 400);
-});
-
-test('a kind with an origin of its own is downloaded from there', async () => {
-  const { owner, app } = depot.server;
-  const [library, elsewhere] = [scratchFolder(), scratchFolder()];
-  await makeClip(path.join(library, 'Picnic.mp4'));
-  await writeFile(path.join(elsewhere, 'fetched'), 'from elsewhere');
-  await addSource(owner, 'homevideos', library);
-  app.get(DownloadsService).addOrigin('homevideo', {
-    offer: () => ({ file: { extension: 'mp3', name: 'fetched' } }),
-    locate: (_, file) => ({
-      location: new FolderLocation({ path: elsewhere }),
-      path: file.name,
-    }),
-  });
-  const [{ id }] = await listItems(owner, 'homevideo');
-  const { body } = await owner.post(`/downloads/${id}`, ORIGINAL);
-  assert.equal(String(await depot.bytesOf(body)), 'from elsewhere');
 });

@@ -36,10 +36,10 @@ export function ActionRow({ item }) {
           onPress={() => addToPlaylist(item)}
         />
       )}
-      {aboutKind(item.kind).isWatchable && (
+      {aboutKind(item.kind).isWatchable && !item.isLive && (
         <DetailAction
           icon={isWatched ? CircleCheckBig : Check}
-          label="Watched"
+          label={item.kind === 'podcastEpisode' ? 'Played' : 'Watched'}
           isOn={isWatched}
           onPress={() => changeWatched(item, isWatched, toggleWatched)}
         />

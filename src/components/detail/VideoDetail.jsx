@@ -17,7 +17,8 @@ function playableOf(item) {
   if (item.kind === 'series') {
     return item.next;
   }
-  return aboutKind(item.kind).isVideo ? item : null;
+  const { isVideo, isAudio } = aboutKind(item.kind);
+  return isVideo || isAudio ? item : null;
 }
 
 /** Detail for a movie, a series, an episode or a home video, from its loaded `view`. */

@@ -5,12 +5,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { describeDownload, fractionOf } from '../../lib/describeDownload';
+import {
+  describeDownload,
+  fractionOf,
+  isDone,
+} from '../../lib/describeDownload';
 import { factsOf } from '../../lib/describeItem';
 import { MenuRow } from '../../overlays/MenuRow';
 import { openSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
-import { formatEpisode, joinFacts, joinSpoken } from '../../utils/formatText';
+import {
+  formatCount,
+  formatEpisode,
+  joinFacts,
+  joinSpoken,
+} from '../../utils/formatText';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
@@ -29,6 +38,7 @@ function QueueRowSheet({ download }) {
   const { downloads } = useServices();
   const { item, state } = download;
   const { icon, label, command } = ACTIONS[state];
+  const unfinished = downloads.all().filter(other => !isDone(other));
   return (
     <Sheet title={item.title} subtitle={factsOf(item)}>
       <MenuRow
@@ -44,6 +54,19 @@ function QueueRowSheet({ download }) {
           askToDelete(downloads, { title: item.title, downloads: [download] })
         }
       />
+      {unfinished.length > 1 && (
+        <MenuRow
+          icon={Trash}
+          label="Delete all in progress"
+          destructive
+          onPress={() =>
+            askToDelete(downloads, {
+              title: formatCount(unfinished.length, 'download'),
+              downloads: unfinished,
+            })
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -13,13 +13,15 @@ const LABELS = {
 
 /**
  * `[{ quality, label, size, bytes }]` for 'video' or 'music', best first. A
- * quality that would come out the same as the one above it is left out.
+ * quality that would come out no smaller than a better one is left out.
  */
 export function qualityChoicesOf(sizes, medium) {
   const labels = LABELS[medium];
   return sizes
     .filter(({ quality }) => quality in labels)
-    .filter(({ bytes }, index, offered) => bytes !== offered[index - 1]?.bytes)
+    .filter(({ bytes }, index, offered) =>
+      offered.slice(0, index).every(better => bytes < better.bytes),
+    )
     .map(({ quality, bytes, isExact }) => ({
       quality,
       bytes,
@@ -31,7 +33,7 @@ export function qualityChoicesOf(sizes, medium) {
     }));
 }
 
-/** The choice that stands for a quality: itself, or the one above that it equals. */
+/** The choice that stands for a quality: itself, or the nearest better one. */
 export function nearestChoice(choices, quality) {
   const rankOf = one => DOWNLOAD_QUALITIES.indexOf(one);
   return choices

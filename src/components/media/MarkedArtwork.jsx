@@ -53,6 +53,9 @@ export function MarkedArtwork({
             style={styles.duration}
           />
         )}
+        {showsDuration && item.isLive && (
+          <Badge tone="negative" label="Live" style={styles.duration} />
+        )}
         {remainingSecOf(item) > 0 && (
           <ProgressBar
             fraction={item.progress.positionSec / item.durationSec}

@@ -6,7 +6,7 @@ import { Ffmpeg } from '../../ffmpeg/ffmpeg';
 import { DeliveryService } from '../../playback/delivery.service';
 import { NowPlaying } from '../../playback/nowPlaying';
 import { SegmentMaker } from '../../streaming/segmentMaker';
-import { convertedMusicSize, videoSize } from '../qualities';
+import { preparedBytesOf } from '../qualities';
 import { packMp4 } from './packMp4';
 import { PreparedRepository } from './prepared.repository';
 import { DiskFullException } from './problems';
@@ -19,9 +19,7 @@ const SHARE_OF_SEGMENTS = 0.95;
 
 /** The segments and the finished file lie side by side for a moment. */
 async function requireRoom(folder, version, { plan, bytesMade }) {
-  const { bytes } = version.files[0].probe.video
-    ? videoSize(version, plan)
-    : convertedMusicSize(version, plan.quality);
+  const bytes = preparedBytesOf(version, plan);
   const { bavail, bsize } = await fs.statfs(folder);
   if (bavail * bsize < 2 * bytes - bytesMade + SPARE_BYTES) {
     throw new DiskFullException();

@@ -5,7 +5,7 @@ import { device as deviceSchema } from '../../../contract/playback';
 import { markersOf } from '../intros/markersOf';
 import { Locations } from '../locations/locations';
 import { MediaService } from '../media/media.service';
-import { chaptersOf } from '../media/versions';
+import { chaptersOf, isOneFile } from '../media/versions';
 import { likelySupportFor } from '../music/likelyFormat';
 import { decide } from '../playback/decide';
 import { describeChoice } from '../playback/describeChoice';
@@ -15,6 +15,7 @@ import { PreparedFiles } from './preparing/preparedFiles';
 import {
   convertedMusicSize,
   ownSize,
+  preparedBytesOf,
   shrinksMusic,
   videoQualityFor,
   videoSize,
@@ -47,7 +48,7 @@ const forEachQuality = sizeAt =>
     DOWNLOAD_QUALITIES.map(quality => [quality, sizeAt(quality)]),
   );
 
-/** Downloads of the library's own files: as they are, or prepared where they must be. */
+/** Which file an item is downloaded as: its own, or a prepared one where that won't do. */
 @Injectable()
 @Dependencies(
   PlaybackService,
@@ -56,7 +57,7 @@ const forEachQuality = sizeAt =>
   SubtitleTracks,
   PreparedFiles,
 )
-export class LibraryOrigin {
+export class DownloadFiles {
   constructor(playback, media, locations, subtitles, prepared) {
     this.playback = playback;
     this.media = media;
@@ -121,6 +122,7 @@ export class LibraryOrigin {
       quality,
       preparedId,
       preparedFraction: fractionMade,
+      estimatedBytes: preparedBytesOf(version, { ...plan, quality }),
       file: isReady ? { extension, preparedId } : null,
     };
   }
@@ -158,7 +160,7 @@ export class LibraryOrigin {
     if (
       !request.device &&
       request.quality === 'original' &&
-      version.files.length === 1
+      isOneFile(version)
     ) {
       return { version, plan: WHOLE_FILE };
     }
