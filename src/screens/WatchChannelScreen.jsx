@@ -33,7 +33,15 @@ function WayPastFailure({ player, tuner }) {
 }
 
 function Menus({ player, tuner }) {
-  const { slot, isLive } = useStore(tuner);
+  const { channel, slot, isLive } = useStore(tuner);
+  // A live stream has one sound track, and no beginning to go back to.
+  if (channel.isLive) {
+    return (
+      <MenuButtonRow>
+        <QualityButton player={player} />
+      </MenuButtonRow>
+    );
+  }
   return (
     <MenuButtonRow>
       <TracksButton player={player} />
@@ -53,6 +61,7 @@ function Menus({ player, tuner }) {
 
 function Viewing({ viewing: { player, tuner }, onClose }) {
   const slot = useStore(tuner, now => now.slot);
+  const title = useStore(tuner, now => now.channel.title);
   return (
     <>
       <PlayerFrame
@@ -62,6 +71,7 @@ function Viewing({ viewing: { player, tuner }, onClose }) {
           <TopBar
             player={player}
             onClose={onClose}
+            title={title}
             {...(slot && describeSlot(slot))}
           />
         }

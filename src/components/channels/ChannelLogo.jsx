@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { avatarFills } from '../../theme/avatarFills';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { initialOf } from '../../utils/formatText';
+import { Artwork } from '../media/Artwork';
 import { Txt } from '../ui/Txt';
 
 const FILLS = Object.values(avatarFills);
@@ -21,8 +22,12 @@ function fillOf(name) {
   return FILLS[sum % FILLS.length];
 }
 
-/** A monogram on a colour, both made from the channel's name. */
-export function ChannelLogo({ channel: { name, number }, size = 40 }) {
+/** A channel's own picture, or a monogram on a colour, both made from its name. */
+export function ChannelLogo({ channel, size = 40 }) {
+  const { name, number, artworkUrl } = channel;
+  if (artworkUrl) {
+    return <Artwork item={channel} shape="square" width={size} />;
+  }
   const tile = {
     width: size,
     height: size,

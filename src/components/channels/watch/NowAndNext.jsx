@@ -3,6 +3,7 @@ import { useStore } from '../../../hooks/useStore';
 import { describeNext, fractionAired } from '../../../lib/channelSlots';
 import { space } from '../../../theme/tokens';
 import { formatTimeOfDay } from '../../../utils/formatDate';
+import { joinFacts } from '../../../utils/formatText';
 import { Badge } from '../../ui/Badge';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Txt } from '../../ui/Txt';
@@ -39,7 +40,7 @@ export function NowAndNext({ player, tuner }) {
         <ChannelLogo channel={channel} />
         <View style={styles.fill}>
           <Txt variant="itemName" numberOfLines={1} compact>
-            {`${channel.number} · ${channel.name}`}
+            {joinFacts(channel.number, channel.name)}
           </Txt>
           {coming.length > 0 && (
             <Txt variant="supporting" numberOfLines={1} compact>

@@ -1,8 +1,9 @@
 import { useLayoutEffect, useState } from 'react';
 import { watchChannel } from '../../../channels/watchChannel';
 import { useServices } from '../../../hooks/useServices';
+import { watchLive } from '../../../live/watchLive';
 
-/** Joins a channel, or returns to it where it is being cast. */
+/** Joins a channel or a live item, or returns to it where it is being cast. */
 export function useChannelViewing(channel) {
   const services = useServices();
   const [viewing, setViewing] = useState(null);
@@ -10,7 +11,8 @@ export function useChannelViewing(channel) {
   useLayoutEffect(() => {
     const underWay = services.video.get();
     const isTunedIn = underWay?.route().params.channel?.id === channel.id;
-    const wanted = isTunedIn ? underWay : watchChannel(services, channel);
+    const watch = channel.isLive ? watchLive : watchChannel;
+    const wanted = isTunedIn ? underWay : watch(services, channel);
     setViewing(wanted);
     return services.video.show(wanted);
   }, [services, channel]);
