@@ -13,6 +13,8 @@ import { PairingController } from '../pairing/pairing.controller';
 import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
 import { NowPlaying } from '../playback/nowPlaying';
+import { OpmlController } from '../podcasts/opml.controller';
+import { OpmlImport } from '../podcasts/opmlImport';
 import { ProfilesController } from '../profiles/profiles.controller';
 import { ProfilesService } from '../profiles/profiles.service';
 import { SessionsService } from '../profiles/sessions.service';
@@ -22,6 +24,8 @@ import { SearchService } from '../search/search.service';
 import { FoldersService } from '../sources/folders.service';
 import { SourcesController } from '../sources/sources.controller';
 import { SourcesService } from '../sources/sources.service';
+import { SubscriptionList } from '../subscriptions/subscriptionList';
+import { SubscriptionsConsoleController } from '../subscriptions/subscriptionsConsole.controller';
 import { ConsoleController } from './console.controller';
 import { ConsoleGuard } from './console.guard';
 import { ConsoleRepository } from './console.repository';
@@ -32,6 +36,7 @@ import { PicturedItems } from './picturedItems';
 const BORROWED_CONTROLLERS = [
   ArtworkController,
   IdentityController,
+  OpmlController,
   PairingController,
   ProfilesController,
   ScanController,
@@ -47,6 +52,7 @@ const BORROWED_SERVICES = [
   FoldersService,
   IdentityService,
   NowPlaying,
+  OpmlImport,
   PairingRepository,
   PairingService,
   ProfilesService,
@@ -54,10 +60,15 @@ const BORROWED_SERVICES = [
   SearchService,
   SessionsService,
   SourcesService,
+  SubscriptionList,
 ];
 
 @Module({
-  controllers: [ConsoleController, ...BORROWED_CONTROLLERS],
+  controllers: [
+    ConsoleController,
+    SubscriptionsConsoleController,
+    ...BORROWED_CONTROLLERS,
+  ],
   providers: [
     ConsoleRepository,
     ConsoleService,

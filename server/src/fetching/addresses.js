@@ -28,7 +28,7 @@ export function requireWebUrl(address, base) {
 /** The address that a person means by what they typed or pasted. */
 export function typedAddress(text) {
   const bare = text.trim().replace(/^(feed|itpc|pcast|podcast):(\/\/)?/i, '');
-  const hasScheme = /^[a-z][a-z\d+.-]*:\/|^\//i.test(bare);
+  const hasScheme = /^[a-z][a-z\d+.-]*:[/\\]|^[/\\]/i.test(bare);
   // A port or a numeric host is nearly always a server with no certificate.
   const scheme = /^([^/]+:\d+|[\d.]+)(\/|$)/.test(bare) ? 'http' : 'https';
   return requireWebUrl(hasScheme ? bare : `${scheme}://${bare}`).href;

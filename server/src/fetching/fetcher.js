@@ -18,6 +18,9 @@ const conditionsFor = validators => ({
   'If-Modified-Since': validators?.lastModified,
 });
 
+const isConditional = ({ headers }) =>
+  Boolean(headers['If-None-Match'] ?? headers['If-Modified-Since']);
+
 const tooSlow = () => new DOMException('Too slow', 'TimeoutError');
 
 /** Every request that the server makes to a subscribed source goes through here. */
@@ -90,7 +93,7 @@ export class Fetcher {
       const asking = request(url, { ...target, signal: transfer.signal });
       const response = await this.#patiently(asking, url, transfer);
       const { status } = response;
-      if (status < 300 || status === NOT_MODIFIED) {
+      if (status < 300 || (status === NOT_MODIFIED && isConditional(target))) {
         return { response, url, movedTo };
       }
       response.data.destroy();

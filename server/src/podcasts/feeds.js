@@ -40,7 +40,10 @@ export class Feeds {
     const { feedUrl = source.sourceUrl, validators } = source.state;
     const document = await this.#fetch(source, feedUrl, { signal, validators });
     if (document.isUnchanged) {
-      return null;
+      const atNewAddress = { ...source, state: { feedUrl: document.movedTo } };
+      return validators && document.movedTo
+        ? this.read(atNewAddress, signal)
+        : null;
     }
     const found = isWebPage(document.text)
       ? await this.#discover(source, document, signal)

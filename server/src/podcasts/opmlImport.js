@@ -6,7 +6,9 @@ import { textOf } from '../fetching/textOf';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { readOpml } from './readOpml';
 
-const LIMITS = { maxBytes: 5e6, timeoutMs: 20_000 };
+export const MAX_OPML_BYTES = 5e6;
+
+const LIMITS = { maxBytes: MAX_OPML_BYTES, timeoutMs: 20_000 };
 
 /** Subscribes to every feed in an OPML file. Each gives `{ added, alreadyThere, skipped }`. */
 @Injectable()

@@ -3,7 +3,6 @@ import {
   Controller,
   Dependencies,
   Get,
-  HttpCode,
   Post,
   Put,
   Query,
@@ -11,21 +10,18 @@ import {
 import {
   directoryListing,
   directoryQuery,
-  opmlImport,
   podcastDirectory,
 } from '../../../contract/subscriptions';
 import { ForOwner, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { SubscriptionList } from '../subscriptions/subscriptionList';
 import { DirectoryService } from './directory.service';
-import { OpmlImport } from './opmlImport';
 
 @Controller('podcasts')
-@Dependencies(DirectoryService, OpmlImport, SubscriptionList)
+@Dependencies(DirectoryService, SubscriptionList)
 export class PodcastsController {
-  constructor(directory, opml, list) {
+  constructor(directory, list) {
     this.directory = directory;
-    this.opml = opml;
     this.list = list;
   }
 
@@ -55,13 +51,5 @@ export class PodcastsController {
   async subscribe(viewer, { feedUrl }) {
     const { id } = await this.directory.subscribe(feedUrl);
     return this.list.one(viewer, id);
-  }
-
-  @Post('import')
-  @HttpCode(200)
-  @ForOwner()
-  @Args(Body({ schema: opmlImport }))
-  import({ opml }) {
-    return this.opml.fromTextOrAddress(opml);
   }
 }

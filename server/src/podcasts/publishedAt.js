@@ -14,13 +14,16 @@ const OFFSET_BY_ZONE = {
 };
 const OTHER_ZONE = / (?!GMT|UTC|[ECMP][SD]T)([A-Z]{3,5})$/;
 const WEEKDAY = /^\p{L}+\.?,\s*/u;
-const WITH_YEAR = /\b(19[7-9]|20\d)\d\b|\d \p{L}{3} \d\d /u;
+// The year comes first or the month is named, since 04/06/2024 is either of two days.
+const UNAMBIGUOUS =
+  /^(19|20)\d\d[-/]\d|^(\d{1,2}[ -])?[a-z]{3,9}[ .-]+(\d{1,2},? )?(19|20)?\d\d\b/i;
 
 /** A feed's date in ISO 8601, or null for one that can't be read. */
 export function publishedAt(text = '') {
   const plain = text
     .trim()
+    .replace(/\s+/g, ' ')
     .replace(WEEKDAY, '')
     .replace(OTHER_ZONE, (_, zone) => ` ${OFFSET_BY_ZONE[zone] ?? 'GMT'}`);
-  return WITH_YEAR.test(plain) ? new Date(plain).toJSON() : null;
+  return UNAMBIGUOUS.test(plain) ? new Date(plain).toJSON() : null;
 }

@@ -46,14 +46,21 @@ export class SegmentMaker {
    * Yields a stream's segments from `firstIndex` to the end of that file, or
    * throws an HTTP error that says why it could not get that far.
    */
-  async *segments(stream, firstIndex, signal) {
+  async *segments(stream, firstIndex, signal, { isBackground } = {}) {
     const { file, lastIndex } = stream.timeline.partOf(firstIndex);
     const location = await this.locations.of(file.sourceId);
     // Hardware can refuse a size or one session too many, and any run can crash.
     const encoders = [this.encoderChoice.current, SOFTWARE_ENCODER];
     let next = firstIndex;
     for (const encoder of encoders) {
-      const attempt = { stream, location, encoder, firstIndex: next, signal };
+      const attempt = {
+        stream,
+        location,
+        encoder,
+        firstIndex: next,
+        signal,
+        isBackground,
+      };
       for await (const segment of this.#attempt(attempt)) {
         if (segment.index !== next) {
           break;
@@ -74,13 +81,13 @@ export class SegmentMaker {
   }
 
   async *#attempt(attempt) {
-    const { stream, firstIndex, signal } = attempt;
+    const { stream, firstIndex } = attempt;
     const { file, lastIndex } = stream.timeline.partOf(firstIndex);
     const isWanted = ({ index, isClosed }) =>
       index === lastIndex ||
       (isClosed && index >= firstIndex && index < lastIndex);
     try {
-      const output = this.#output(runArgs(await this.#runOf(attempt)), signal);
+      const output = this.#output(runArgs(await this.#runOf(attempt)), attempt);
       const options = cutOptions(stream.timeline, firstIndex);
       const cut = CUTTERS[stream.plan.segmentFormat];
       for await (const segment of cut(output, options)) {
@@ -125,8 +132,11 @@ export class SegmentMaker {
     };
   }
 
-  async *#output(args, signal) {
-    const { child, finished } = this.ffmpeg.start(args, { signal });
+  async *#output(args, { signal, isBackground }) {
+    const { child, finished } = this.ffmpeg.start(args, {
+      signal,
+      isBackground,
+    });
     // It may fail while nothing is reading, or after the reader has left.
     finished.catch(() => {});
     try {

@@ -3,9 +3,9 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import clamp from 'lodash/clamp';
 import { SourceError } from '../fetching/sourceError';
 import { targetOf } from '../fetching/targets';
+import { LiveStreams } from '../live/liveStreams';
 import { OpenFiles } from '../subscriptions/media/openFiles';
 import { Refresher } from '../subscriptions/refresher';
-import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { FORMATS, YtDlp } from './ytDlp';
 
 const LONGEST_WAIT_MS = 30_000;
@@ -25,11 +25,11 @@ async function targetWhenReady(item, format, signal) {
 
 /** Finds where a video or a broadcast can be had just now. Addresses last hours. */
 @Injectable()
-@Dependencies(OpenFiles, SubscribedItemsRepository, Refresher, YtDlp)
+@Dependencies(OpenFiles, LiveStreams, Refresher, YtDlp)
 export class YoutubeMedia {
-  constructor(files, items, refresher, ytDlp) {
+  constructor(files, liveStreams, refresher, ytDlp) {
     this.files = files;
-    this.items = items;
+    this.liveStreams = liveStreams;
     this.refresher = refresher;
     this.ytDlp = ytDlp;
   }
@@ -38,11 +38,12 @@ export class YoutubeMedia {
     this.files.addKind('youtube', (item, signal) =>
       this.#locateVideo(item, signal),
     );
+    this.liveStreams.addKind('youtube', {
+      findTarget: item => this.#locateBroadcast(item),
+    });
   }
 
-  /** The target of a broadcast's HLS. */
-  async locateBroadcast(itemId) {
-    const item = await this.items.find(itemId);
+  async #locateBroadcast(item) {
     const details = await this.ytDlp.inspect(item.remote.url, {
       format: FORMATS.live,
     });

@@ -15,7 +15,7 @@ const REORDERED_FRAMES = 4;
 const LONGEST_SUBTITLE_SEC = 7;
 const PICTURE_SUBTITLE_FORMATS = 'vobsub,mpeg,sup';
 
-const MUXER_ARGS = {
+export const MUXER_ARGS = {
   // One audio frame to a packet, so that a segment can end after any of them.
   ts: '-f mpegts -mpegts_copyts 1 -muxdelay 0 -pes_payload_size 0',
   fmp4: '-f mp4 -use_editlist 0 -video_track_timescale 90000 -movflags frag_keyframe+delay_moov+default_base_moof+frag_discont+skip_trailer',

@@ -11,6 +11,11 @@ const ring = (x, y, radius) =>
 const PATHS = {
   alert: `${ring(12, 12, 9.5)}M12 7.5v5M12 16.25v.01`,
   check: 'M5 12.5l4.5 4.5L19 7.5',
+  feed: `${ring(
+    5.5,
+    18.5,
+    1,
+  )}M4.5 11.5a8 8 0 0 1 8 8M4.5 4.5a15 15 0 0 1 15 15`,
   folder:
     'M3 6a2 2 0 0 1 2-2h4l2.5 3H19a2 2 0 0 1 2 2v9a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2z',
   homevideos: `${box(2, 6, 14, 12)}M16 10.5l6-3v9l-6-3`,

@@ -3,6 +3,7 @@ import { devicesSection } from './devices.js';
 import { foldersSection } from './folders.js';
 import { nowPlayingSection } from './nowPlaying.js';
 import { serverSection } from './server.js';
+import { subscriptionsSection } from './subscriptions.js';
 
 /**
  * The console's sections, each `{ id, title, icon, open }`. `open()` runs on
@@ -12,6 +13,7 @@ import { serverSection } from './server.js';
  */
 export const sections = [
   foldersSection,
+  subscriptionsSection,
   devicesSection,
   nowPlayingSection,
   artworkSection,

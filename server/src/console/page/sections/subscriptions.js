@@ -1,0 +1,90 @@
+import { formatCount, joinFacts } from '/app/utils/formatText';
+import { api } from '../api.js';
+import { html, repeat, when } from '../html.js';
+import { emblem } from '../parts/icon.js';
+import { pageHeading, panel, row } from '../parts/layout.js';
+import { emptyState, errorText } from '../parts/states.js';
+import { createTask } from '../parts/task.js';
+import { refresh } from '../view.js';
+
+const NO_SUBSCRIPTIONS = {
+  iconName: 'feed',
+  title: 'No subscriptions yet',
+  hint: 'Export an OPML file from your podcast app, and import it here.',
+};
+
+const importButton = ({ run, isBusy }) => html`
+  <label class="button filled" aria-busy=${isBusy}>
+    Import an OPML file
+    <input
+      type="file"
+      accept=".opml,.xml,.txt"
+      @change=${({ target }) => {
+        const [file] = target.files;
+        target.value = '';
+        return file && run(file);
+      }}
+    />
+  </label>
+`;
+
+const outcomeNote = ({ added, alreadyThere, skipped }) => html`
+  <p role="status">
+    ${joinFacts(
+      `${formatCount(added, 'podcast')} added`,
+      alreadyThere > 0 && `${alreadyThere} already here`,
+      skipped.length > 0 && `No usable address for ${skipped.join(', ')}`,
+    )}
+  </p>
+`;
+
+const subscriptionRow = ({ title, sourceUrl, isRefreshing, error }) => html`
+  <li>
+    ${row({
+      leading: emblem(error ? 'alert' : 'feed'),
+      name: title,
+      detail: isRefreshing ? 'Refreshing' : error ?? sourceUrl,
+    })}
+  </li>
+`;
+
+const subscriptionList = subscriptions =>
+  panel(
+    formatCount(subscriptions.length, 'subscription'),
+    html`<ul class="divided">
+      ${repeat(subscriptions, ({ id }) => id, subscriptionRow)}
+    </ul>`,
+  );
+
+function open() {
+  let outcome = null;
+  const importFile = createTask(async file => {
+    outcome = null;
+    outcome = await api.post('podcasts/import/file', file);
+    await refresh();
+  });
+  return {
+    load: async () => ({
+      subscriptions: (await api.get('subscriptions')).items,
+    }),
+    draw: ({ server, subscriptions }) => html`
+      ${pageHeading({
+        overline: server.name,
+        title: 'Subscriptions',
+        lead: 'Bring your podcasts over from another app. Add and remove single subscriptions on the phone.',
+        actions: importButton(importFile),
+      })}
+      ${errorText(importFile.error)} ${when(outcome, outcomeNote)}
+      ${subscriptions.length > 0
+        ? subscriptionList(subscriptions)
+        : emptyState(NO_SUBSCRIPTIONS)}
+    `,
+  };
+}
+
+export const subscriptionsSection = {
+  id: 'subscriptions',
+  title: 'Subscriptions',
+  icon: 'feed',
+  open,
+};

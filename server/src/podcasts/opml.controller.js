@@ -1,0 +1,53 @@
+import { promisify } from 'node:util';
+import {
+  Body,
+  Controller,
+  Dependencies,
+  HttpCode,
+  PayloadTooLargeException,
+  Post,
+  Req,
+} from '@nestjs/common';
+import express from 'express';
+import { opmlImport } from '../../../contract/subscriptions';
+import { ForOwner } from '../access/marks';
+import { Args } from '../http/args';
+import { MAX_OPML_BYTES, OpmlImport } from './opmlImport';
+
+const parseBytes = promisify(
+  express.raw({ type: () => true, limit: MAX_OPML_BYTES }),
+);
+
+@Controller('podcasts/import')
+@Dependencies(OpmlImport)
+export class OpmlController {
+  constructor(opml) {
+    this.opml = opml;
+  }
+
+  @Post()
+  @HttpCode(200)
+  @ForOwner()
+  @Args(Body({ schema: opmlImport }))
+  fromTextOrAddress({ opml }) {
+    return this.opml.fromTextOrAddress(opml);
+  }
+
+  /** The body is the file itself, in whatever encoding it was saved. */
+  @Post('file')
+  @HttpCode(200)
+  @ForOwner()
+  @Args(Req())
+  async fromFile(request) {
+    await parseBytes(request, request.res).catch(error => {
+      throw error.type === 'entity.too.large'
+        ? new PayloadTooLargeException(
+            `Choose an OPML file of up to ${MAX_OPML_BYTES / 1e6} MB.`,
+          )
+        : error;
+    });
+    return this.opml.fromFile(
+      Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
+    );
+  }
+}

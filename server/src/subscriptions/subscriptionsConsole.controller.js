@@ -1,0 +1,20 @@
+import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Viewer } from '../access/marks';
+import { ForConsole } from '../console/console.guard';
+import { Args } from '../http/args';
+import { SubscriptionList } from './subscriptionList';
+
+@Controller('subscriptions')
+@ForConsole()
+@Dependencies(SubscriptionList)
+export class SubscriptionsConsoleController {
+  constructor(list) {
+    this.list = list;
+  }
+
+  @Get()
+  @Args(Viewer())
+  all(viewer) {
+    return this.list.all(viewer);
+  }
+}

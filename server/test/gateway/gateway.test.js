@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { Fetcher } from '../../src/fetching/fetcher';
+import { targetOf } from '../../src/fetching/targets';
+import { Gateway } from '../../src/gateway/gateway';
+import { rewritePlaylist } from '../../src/gateway/relayStream';
+import { inspect, makeClip } from '../support/media';
+import { scratchFolder } from '../support/scratch';
+import { startSite } from '../support/site';
+
+const gateway = new Gateway(new Fetcher({}));
+let site;
+let neighbour;
+let clip;
+
+before(async () => {
+  await gateway.onModuleInit();
+  [site, neighbour] = await Promise.all([startSite(), startSite()]);
+  clip = await makeClip(path.join(scratchFolder(), 'clip.ts'), {
+    durationSec: 1,
+  });
+  site.serve('/clip.ts', await fs.readFile(clip));
+  neighbour.serve('/clip.ts', await fs.readFile(clip));
+});
+after(() => {
+  gateway.onModuleDestroy();
+  [site, neighbour].forEach(each => each.stop());
+});
+
+function inputForPlaylistOf(segmentUrl, options) {
+  const playlist = `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${segmentUrl}\n#EXT-X-ENDLIST\n`;
+  const sourceUrl = `${site.serve('/list.m3u8', playlist)}?password=hunter2`;
+  return gateway.addressOfStream(targetOf({ sourceUrl }), options);
+}
+
+test('ffmpeg plays HLS through the gateway', async () => {
+  const { streams } = await inspect(inputForPlaylistOf('clip.ts'));
+  assert.deepEqual(
+    streams.map(stream => stream.codec_name),
+    ['h264', 'aac'],
+  );
+});
+
+test('ffmpeg is never shown a password', async () => {
+  const input = inputForPlaylistOf('clip.ts?password=hunter2');
+  assert.doesNotMatch(input + (await (await fetch(input)).text()), /hunter2/);
+});
+
+test("a playlist can't send ffmpeg to another device at home", async () => {
+  const failures = [];
+  const onFailure = error => failures.push(error.message);
+  await assert.rejects(
+    inspect(inputForPlaylistOf(`${neighbour.url}/clip.ts`, { onFailure })),
+  );
+  assert.match(failures[0], /another device on the home network/);
+  assert.deepEqual(neighbour.requests, []);
+});
+
+test("a playlist can't send ffmpeg to a file", async () => {
+  await assert.rejects(inspect(inputForPlaylistOf(`file://${clip}`)));
+});
+
+test('an address that the gateway did not give out leads nowhere', async () => {
+  const { status } = await fetch(
+    new URL('/guess/media.ts', inputForPlaylistOf('clip.ts')),
+  );
+  assert.equal(status, 404);
+});
+
+test('every address in a playlist is replaced, however it is written', () => {
+  const playlist =
+    '#EXTM3U\r#EXT-X-KEY:URI=key,IV=1\r\n#EXT-X-MAP:URI="a,b"\n#EXTINF:1,\0one';
+  assert.equal(
+    rewritePlaylist(playlist, address => `<${address}>`),
+    '#EXTM3U\n#EXT-X-KEY:URI="<key>",IV=1\n#EXT-X-MAP:URI="<a,b>"\n#EXTINF:1,\n<one>\n',
+  );
+});
