@@ -146,6 +146,12 @@ describe('a podcast episode', () => {
     expect(heard()).toMatchObject({ title: 'Talk', positionSec: 600 });
   });
 
+  test('can be started over', async () => {
+    const episode = makeEpisode({ progress: { positionSec: 600 } });
+    const { heard } = await listenTo([episode], { startSec: 0 });
+    expect(heard().positionSec).toBe(0);
+  });
+
   test('keeps its speed to itself', async () => {
     const { music, audio, finishTrack } = await listenTo([
       makeEpisode(),

@@ -39,7 +39,7 @@ export function useOpenItem() {
 
     const playItem = (item, choices) =>
       aboutKind(item.kind).isAudio
-        ? music.play(item)
+        ? music.play(item, choices)
         : playVideo(item, choices);
 
     return { openItem, playItem };

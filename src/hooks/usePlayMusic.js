@@ -17,13 +17,13 @@ export function usePlayMusic() {
     const owner = session.owner();
 
     // Of two quick taps the later wins, whichever is answered first.
-    async function start(selecting) {
+    async function start(selecting, startSec) {
       latestSelecting = selecting;
       const { items, ...options } = await selecting;
       if (items.length === 0) {
         showToast({ message: 'There are no tracks to play' });
       } else if (selecting === latestSelecting && session.isOpenFor(owner)) {
-        music.play(items, options);
+        music.play(items, { ...options, startSec });
       }
     }
 
@@ -35,7 +35,8 @@ export function usePlayMusic() {
     }
 
     return {
-      play: item => start(selectionOf(services, item)).catch(toastError),
+      play: (item, { startSec } = {}) =>
+        start(selectionOf(services, item), startSec).catch(toastError),
       shuffle: (filter, name) =>
         start(shuffleOf(services, filter, name)).catch(toastError),
       playNext: item =>

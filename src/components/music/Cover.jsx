@@ -86,12 +86,12 @@ export function Cover({ item }) {
     Math.min(room.width - SIDE_ROOM, room.height - space.huge, MAX_SIZE);
 
   return (
-    <View
-      onLayout={event => setRoom(event.nativeEvent.layout)}
-      style={[StyleSheet.absoluteFill, styles.room]}
-    >
-      {size > 0 && (
-        <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View
+        onLayout={event => setRoom(event.nativeEvent.layout)}
+        style={[StyleSheet.absoluteFill, styles.room]}
+      >
+        {size > 0 && (
           <Animated.View style={[styles.lifted, gliding]}>
             <Artwork
               item={item}
@@ -99,9 +99,9 @@ export function Cover({ item }) {
               radius={radius.cover}
             />
           </Animated.View>
-        </GestureDetector>
-      )}
-    </View>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -53,7 +53,7 @@ const describeGone = items =>
  *
  * - Stores: `state` (see musicState.js and queue.js) and `playhead`
  *   (`{ positionSec, durationSec }`). `onNotice(listener)` hears sentences to show.
- * - Queue: `play(items, { index, shuffle, sourceName, onFinished })`,
+ * - Queue: `play(items, { index, startSec, shuffle, sourceName, onFinished })`,
  *   `playNext(items)`, `add(items)`, `move(key, toIndex)`, `toggleShuffle()`,
  *   `setRepeat(mode)`. `remove(key)` and `clear()` return their undo.
  * - Playing: `resume()`, `pause()`, `toggle()`, `next()`, `previous()`,

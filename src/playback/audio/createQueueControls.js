@@ -29,7 +29,8 @@ export function createQueueControls(parts) {
     };
   }
 
-  async function play(items, { index, shuffle, sourceName, onFinished } = {}) {
+  async function play(items, options = {}) {
+    const { index, startSec, shuffle, sourceName, onFinished } = options;
     if (items.length === 0) {
       return;
     }
@@ -47,6 +48,9 @@ export function createQueueControls(parts) {
       // Podcasts and radio have no Repeat button to turn it off with.
       repeat: taken[0].kind === 'track' ? now.repeat : 'off',
     }));
+    if (startSec !== undefined) {
+      controls.seek(startSec);
+    }
     await controls.resume();
   }
 
