@@ -7,6 +7,12 @@ const SELF_CONTAINED_FORMATS = [
 
 const PROTOCOLS = { file: 'file', http: 'http,tcp', pipe: 'pipe' };
 
+const whitelisted = (input, protocols, formats) => [
+  ...['-protocol_whitelist', protocols],
+  ...['-format_whitelist', formats],
+  ...['-i', input],
+];
+
 /**
  * The arguments that open an input: `file:<path>`, `pipe:0`, or an address on
  * the server's own gateway. Options such as `-ss` go before them.
@@ -16,12 +22,13 @@ export function inputArgs(input, { formats = SELF_CONTAINED_FORMATS } = {}) {
   if (!protocols) {
     throw new Error('An ffmpeg input starts with file:, pipe: or http:');
   }
-  return [
-    '-protocol_whitelist',
-    protocols,
-    '-format_whitelist',
-    formats,
-    '-i',
-    input,
-  ];
+  return whitelisted(input, protocols, formats);
 }
+
+/** The same for an HLS playlist on the gateway, whose segments may be encrypted. */
+export const hlsInputArgs = address =>
+  whitelisted(
+    address,
+    `${PROTOCOLS.http},crypto`,
+    `hls,webvtt,${SELF_CONTAINED_FORMATS}`,
+  );

@@ -1,29 +1,14 @@
 import { gzipSync } from 'node:zlib';
-import { Controller, Dependencies, Get, Param, Res } from '@nestjs/common';
-import { ApiParam } from '@nestjs/swagger';
-import { z } from 'zod';
+import { Controller, Dependencies, Get, Res } from '@nestjs/common';
 import { ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
 import { DeliveryService, MEDIA_TICKET } from './delivery.service';
+import { AnyExtension, NumberParam, send } from './hlsHttp';
 import { PLAYLIST_TYPE, SEGMENT_TYPES } from './mediaTypes';
 import { sendFile } from './sendFile';
 
 const WORTH_COMPRESSING_CHARS = 16_000;
-
-const NumberParam = () =>
-  Param('no', { schema: z.coerce.number().int().min(0) });
-
-// Players tell formats apart by the ending, which the server has no use for.
-const AnyExtension = () => ApiParam({ name: 'extension', type: String });
-
-function send(response, type, body) {
-  response.set({
-    'Cache-Control': 'no-store',
-    'Content-Length': Buffer.byteLength(body),
-  });
-  response.type(type).end(body);
-}
 
 /** A film's playlist has thousands of lines, and the first picture waits on it. */
 function sendPlaylist(response, text) {

@@ -12,13 +12,19 @@ const GONE_AFTER_MS = 60_000;
 @Dependencies(NowPlayingRepository, Sessions, EncoderChoice, Enrichment, Clock)
 export class NowPlaying {
   #byDevice = new Map();
+  #keepers;
 
   constructor(repository, sessions, encoderChoice, enrichment, clock) {
     this.repository = repository;
-    this.sessions = sessions;
+    this.#keepers = [sessions];
     this.encoderChoice = encoderChoice;
     this.enrichment = enrichment;
     this.clock = clock;
+  }
+
+  /** Adds another keeper of sessions, with `find(id)` and `close(session)`. */
+  addSessions(keeper) {
+    this.#keepers.push(keeper);
   }
 
   /** ffmpeg's name for the encoder that converts video, such as 'libx264'. */
@@ -60,7 +66,7 @@ export class NowPlaying {
     }
     const session = this.#sessionOf({ deviceId, sessionId });
     if (session) {
-      this.sessions.close(session);
+      this.#keeperOf(sessionId).close(session);
     }
   }
 
@@ -69,8 +75,12 @@ export class NowPlaying {
     this.enrichment.giveWay();
   }
 
+  #keeperOf(sessionId) {
+    return this.#keepers.find(keeper => keeper.find(sessionId));
+  }
+
   #sessionOf({ deviceId, sessionId }) {
-    const session = this.sessions.find(sessionId);
+    const session = this.#keeperOf(sessionId)?.find(sessionId);
     return session?.deviceId === deviceId ? session : null;
   }
 

@@ -14,15 +14,18 @@ function guessEncoding(bytes) {
 }
 
 /**
- * The text in a file of any common encoding, without its byte order mark.
  * `declared` is a legacy encoding that the file or its sender names. Valid UTF-8
  * comes first: chardet takes it for Latin-1 when it has few accents, and editors
  * leave an old label behind.
  */
-export function decodeText(bytes, declared) {
+export function encodingOf(bytes, declared) {
   if (isUtf8(bytes) && !bytes.includes(0)) {
-    return iconv.decode(bytes, 'utf8');
+    return 'utf8';
   }
   const isKnown = declared && iconv.encodingExists(declared);
-  return iconv.decode(bytes, isKnown ? declared : guessEncoding(bytes));
+  return isKnown ? declared : guessEncoding(bytes);
 }
+
+/** The text in a file of any common encoding, without its byte order mark. */
+export const decodeText = (bytes, declared) =>
+  iconv.decode(bytes, encodingOf(bytes, declared));

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { guideWindow } from './channels';
+import { pageQuery } from './fields';
+
+/** Which IPTV channels: those of a group, the profile's favorites, or all. */
+export const lineupQuery = z.object({
+  group: z.string().max(300).optional(),
+  favorites: z.stringbool().optional(),
+});
+
+export const lineupPageQuery = lineupQuery.extend(pageQuery.shape);
+
+export const lineupGuideQuery = lineupPageQuery.extend(guideWindow.shape);

@@ -1,0 +1,81 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+
+// For a channel's last programme, where the guide gives it no end.
+const USUAL_LENGTH = '1 hour';
+
+@Injectable()
+@Dependencies(Database)
+export class GuidesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  channelsOf(subscriptionId) {
+    return this.db.many(sql`
+      select id, remote->>'guideId' as guide_id, remote->>'guideName' as guide_name,
+        remote->>'name' as name, remote->'shiftHours' as shift_hours
+      from items where subscription_id = ${subscriptionId} and kind = 'iptv' and not missing`);
+  }
+
+  /** The id of a new, unseen guide. It clears away any that was never finished. */
+  async begin(subscriptionId) {
+    const { id } = await this.db.one(sql`
+      with unfinished as (
+        delete from iptv_guides g where subscription_id = ${subscriptionId}
+          and not exists (select from iptv_guide_links where guide_id = g.id)
+      )
+      insert into iptv_guides (subscription_id) values (${subscriptionId}) returning id`);
+    return id;
+  }
+
+  add(guideId, programmes) {
+    return this.db.run(sql`
+      insert into iptv_programmes
+        (guide_id, listing_no, starts_at, ends_at, title, subtitle, description)
+      select ${guideId}, "listingNo", to_timestamp("startMs" / 1000),
+        to_timestamp("endMs" / 1000), title, subtitle, description
+      from json_to_recordset(${JSON.stringify(programmes)}) as (
+        "listingNo" integer, "startMs" bigint, "endMs" bigint,
+        title text, subtitle text, description text
+      )`);
+  }
+
+  /** Shows a finished guide in place of the one before it. */
+  publish(subscriptionId, guideId, links) {
+    return this.db.transaction(async queries => {
+      await queries.run(sql`
+        delete from iptv_guides where subscription_id = ${subscriptionId} and id <> ${guideId}`);
+      await queries.run(sql`
+        insert into iptv_guide_links (item_id, guide_id, listing_no, shift)
+        select "itemId", ${guideId}, "listingNo", "shiftHours" * interval '1 hour'
+        from json_to_recordset(${JSON.stringify(links)})
+          as ("itemId" uuid, "listingNo" integer, "shiftHours" real)`);
+    });
+  }
+
+  /**
+   * `[{ itemId, start, end, title, caption }]` in order, with `description` if
+   * asked. A programme ends, at the latest, when the next one starts.
+   */
+  slots(itemIds, { from, to, limit, isDescribed = false }) {
+    const description = isDescribed ? sql`, description` : sql``;
+    return this.db.many(sql`
+      select link.item_id, slot.* from iptv_guide_links link, lateral (
+        select * from (
+          select starts_at + link.shift as start,
+            coalesce(
+              least(ends_at, lead(starts_at) over (order by starts_at, ends_at)),
+              starts_at + ${USUAL_LENGTH}::interval
+            ) + link.shift as "end",
+            title, subtitle as caption ${description}
+          from iptv_programmes
+          where guide_id = link.guide_id and listing_no = link.listing_no
+        ) programme
+        where "end" > start and "end" > ${from} and start < ${to}
+        order by start limit ${limit}
+      ) slot
+      where link.item_id = any(${itemIds}) order by slot.start`);
+  }
+}

@@ -1,0 +1,111 @@
+import { buffer } from 'node:stream/consumers';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Fetcher } from '../fetching/fetcher';
+import { targetOf } from '../fetching/targets';
+import { textOf } from '../fetching/textOf';
+import { LiveStreams } from '../live/liveStreams';
+import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
+import { SubscriptionTypes } from '../subscriptions/subscriptionTypes';
+import { GuideLoader } from './guide/guideLoader';
+import { readPlaylist } from './readPlaylist';
+import { recogniseChannels } from './recogniseChannels';
+import { openText } from './openText';
+
+const REFRESH_EVERY_MS = 12 * 60 * 60_000;
+const LIMITS = { maxBytes: 150e6, timeoutMs: 120_000 };
+const SAMPLE_COUNT = 3;
+
+const counted = (count, noun) =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+function summaryOf(channels, guideUrl) {
+  const { size } = new Set(channels.flatMap(channel => channel.groups));
+  return [
+    counted(channels.length, 'channel'),
+    size > 0 && counted(size, 'group'),
+    guideUrl ? 'With a guide' : 'No guide',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** IPTV playlists as subscriptions. Each channel is a live item, with its groups as genres. */
+@Injectable()
+@Dependencies(
+  SubscriptionTypes,
+  SubscribedItemsRepository,
+  LiveStreams,
+  GuideLoader,
+  Fetcher,
+)
+export class IptvPlaylists {
+  constructor(types, items, streams, guides, fetcher) {
+    this.types = types;
+    this.items = items;
+    this.streams = streams;
+    this.guides = guides;
+    this.fetcher = fetcher;
+  }
+
+  onModuleInit() {
+    this.types.add('iptv', {
+      refreshEveryMs: REFRESH_EVERY_MS,
+      read: (source, options) => this.#read(source, options),
+    });
+    this.streams.addKind('iptv', {
+      findTarget: item => targetOf(item, item.remote.url, item.remote.headers),
+    });
+  }
+
+  async #read(source, { signal }) {
+    const { title, channels, guideUrl } = await this.#fetch(source, signal);
+    // A wrong address is refused while the owner still has the form open.
+    if (source.guideUrl && !source.id) {
+      await this.guides.check(targetOf(source, source.guideUrl), signal);
+    }
+    return {
+      title,
+      summary: summaryOf(channels, source.guideUrl ?? guideUrl),
+      samples: channels.slice(0, SAMPLE_COUNT).map(channel => channel.name),
+      save: async (subscription, stopped) => {
+        await this.#saveChannels(subscription.id, channels);
+        const url = subscription.guideUrl ?? guideUrl;
+        return {
+          warning: url && (await this.guides.load(subscription, url, stopped)),
+        };
+      },
+    };
+  }
+
+  async #fetch(source, signal) {
+    const { body, url, headers } = await openText(
+      this.fetcher,
+      targetOf(source),
+      {
+        ...LIMITS,
+        signal,
+        expected: 'an M3U playlist',
+      },
+    );
+    return readPlaylist(textOf({ bytes: await buffer(body), headers }), url);
+  }
+
+  async #saveChannels(subscriptionId, channels) {
+    const known = await this.items.known(subscriptionId, 'iptv');
+    const keys = recogniseChannels(
+      channels,
+      known.map(({ matchKey, remote }) => ({ ...remote, matchKey })),
+    );
+    const entries = channels.map((channel, at) => ({
+      matchKey: keys[at],
+      title: channel.name,
+      genres: channel.groups,
+      trackNo: at + 1,
+      pictureUrl: channel.logoUrl,
+      isLive: true,
+      remote: channel,
+    }));
+    await this.items.save(subscriptionId, 'iptv', entries);
+    await this.items.hideAllBut(subscriptionId, 'iptv', keys);
+  }
+}

@@ -1,0 +1,106 @@
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import dayjs from 'dayjs';
+import groupBy from 'lodash/groupBy';
+import { z } from 'zod';
+import { Clock } from '../core/clock';
+import { readCursor, writeCursor } from '../items/cursors';
+import { ItemSummaries } from '../items/itemSummaries';
+import { GuidesRepository } from './guide/guides.repository';
+import { LineupRepository } from './lineup.repository';
+
+const GUIDE_HOURS = 24;
+const SLOTS_ON_AIR = 3;
+const MAX_SLOTS_OF_ONE = 500;
+
+const offsetSchema = z.int32().min(0);
+
+const windowOf = (now, { from = now, to }) => ({
+  from,
+  to: to ?? dayjs(from).add(GUIDE_HOURS, 'hour').toDate(),
+  limit: MAX_SLOTS_OF_ONE,
+});
+
+const onAirAt = now => ({ ...windowOf(now, {}), limit: SLOTS_ON_AIR });
+
+/** What is on the IPTV channels. Each is a list item with `name`, `number` and `slots`. */
+@Injectable()
+@Dependencies(LineupRepository, GuidesRepository, ItemSummaries, Clock)
+export class LineupService {
+  constructor(repository, guides, summaries, clock) {
+    this.repository = repository;
+    this.guides = guides;
+    this.summaries = summaries;
+    this.clock = clock;
+  }
+
+  async groups(viewer) {
+    const [groups, total] = await Promise.all([
+      this.repository.groups(viewer),
+      this.repository.count(viewer),
+    ]);
+    return { groups, total };
+  }
+
+  onNow(viewer, query) {
+    return this.#page(viewer, query, onAirAt(this.clock.now()));
+  }
+
+  grid(viewer, query) {
+    return this.#page(viewer, query, windowOf(this.clock.now(), query));
+  }
+
+  /** A channel with what is on it, and the channels up and down from it. */
+  async airing(viewer, id, filters) {
+    const now = this.clock.now();
+    const watched = await this.#require(viewer, id);
+    const neighbours = await this.repository.neighboursOf(viewer, id, filters);
+    const [channel, up = null, down = null] = await this.#withSlots(
+      viewer,
+      [watched, ...neighbours.filter(Boolean)],
+      onAirAt(now),
+    );
+    return { now, channel, up, down };
+  }
+
+  /** One channel's programmes, with their descriptions. */
+  async guideOf(viewer, id, query) {
+    const now = this.clock.now();
+    await this.#require(viewer, id);
+    const window = { ...windowOf(now, query), isDescribed: true };
+    return { now, slots: await this.guides.slots([id], window) };
+  }
+
+  async #require(viewer, id) {
+    const channel = await this.repository.find(viewer, id);
+    if (!channel) {
+      throw new NotFoundException('That channel is no longer in its playlist.');
+    }
+    return channel;
+  }
+
+  async #page(viewer, { cursor, limit, ...filters }, window) {
+    const offset = cursor ? readCursor(cursor, offsetSchema) : 0;
+    const [channels, total] = await Promise.all([
+      this.repository.page(viewer, filters, { offset, limit }),
+      this.repository.count(viewer, filters),
+    ]);
+    return {
+      now: this.clock.now(),
+      items: await this.#withSlots(viewer, channels, window),
+      total,
+      nextCursor: offset + limit < total ? writeCursor(offset + limit) : null,
+    };
+  }
+
+  async #withSlots(viewer, channels, window) {
+    const [items, slots] = await Promise.all([
+      this.summaries.describe(viewer, channels),
+      this.guides.slots(
+        channels.map(channel => channel.id),
+        window,
+      ),
+    ]);
+    const slotsById = groupBy(slots, 'itemId');
+    return items.map(item => ({ ...item, slots: slotsById[item.id] ?? [] }));
+  }
+}

@@ -1,0 +1,80 @@
+import { inputArgs } from '../ffmpeg/inputArgs';
+import {
+  copyAudioArgs,
+  encodeAudioArgs,
+  stereoOf,
+} from '../streaming/encode/audioArgs';
+import { MUXER_ARGS } from '../streaming/encode/runArgs';
+import { copyVideoArgs, encodeVideoArgs } from '../streaming/encode/videoArgs';
+import { rungOf } from '../streaming/rungs';
+
+export const SEGMENT_SEC = 2;
+
+const words = text => text.split(' ');
+
+// With one programme there is no need to listen for five seconds for others.
+const RECEIVED = [
+  ...words('-f mpegts -scan_all_pmts 0'),
+  ...inputArgs('pipe:0'),
+];
+
+export const PROBE_ARGS = [
+  ...words('-of json -show_format -show_streams'),
+  ...RECEIVED,
+];
+
+function receivedTracks({ isSoundOnly, isMaster }) {
+  if (isSoundOnly) {
+    // Stations also send Vorbis, Opus and FLAC, which HLS can't carry.
+    return words('-vn -c:a aac -aac_coder fast -b:a 192k -ar 48000 -ac 2');
+  }
+  // Among a master playlist's tracks, ffmpeg picks the best by itself.
+  return words(isMaster ? '-c copy' : '-map 0:V:0? -map 0:a:0? -c copy');
+}
+
+/** The run that writes a source's picture and sound to standard output as MPEG-TS. */
+export const receiveArgs = (input, source) => [
+  ...input,
+  ...receivedTracks(source),
+  ...words('-sn -dn -map_metadata -1 -f mpegts pipe:1'),
+];
+
+function videoArgs({ video }, plan, encoder) {
+  if (!video) {
+    return [];
+  }
+  if (plan.method === 'copy') {
+    return copyVideoArgs({ video, keepsDolbyVision: plan.keepsDolbyVision });
+  }
+  return [
+    ...encodeVideoArgs({ video, encoder, rung: rungOf(plan.quality) }),
+    ...['-force_key_frames', `expr:gte(t,n_forced*${SEGMENT_SEC})`],
+  ];
+}
+
+function audioArgs({ video, audio: [track] }, plan) {
+  if (!track) {
+    return [];
+  }
+  const isAac = track.codec === 'aac';
+  if (video ? plan.copiesAudio : isAac) {
+    const needsMp4Header = isAac && plan.segmentFormat === 'fmp4';
+    return [
+      ...copyAudioArgs(track),
+      ...(needsMp4Header ? words('-bsf:a aac_adtstoasc') : []),
+    ];
+  }
+  return encodeAudioArgs(
+    `${stereoOf(track)},aresample=async=1`,
+    rungOf(plan.quality)?.audioBitrate,
+  );
+}
+
+/** The run that turns what was received into what a plan sends, ready to be cut. */
+export const packArgs = (probe, plan, encoder) => [
+  ...RECEIVED,
+  ...videoArgs(probe, plan, encoder),
+  ...audioArgs(probe, plan),
+  ...words(MUXER_ARGS[plan.segmentFormat]),
+  'pipe:1',
+];

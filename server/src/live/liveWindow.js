@@ -1,0 +1,60 @@
+import sumBy from 'lodash/sumBy';
+import { SEGMENT_SEC } from './liveArgs';
+
+const KEPT_SEGMENTS = 15;
+const DEFAULT_MAX_BYTES = 64e6;
+
+/** The newest segments of a live stream, held in memory, and their playlist. */
+export class LiveWindow {
+  targetSec = SEGMENT_SEC;
+  #segments = [];
+  #nextNo = 0;
+
+  constructor(maxBytes = DEFAULT_MAX_BYTES) {
+    this.maxBytes = maxBytes;
+  }
+
+  /** Takes `{ data, header, durationSec, runNo }`. Each run has timestamps of its own. */
+  add(segment) {
+    const segments = this.#segments;
+    segments.push({ ...segment, no: this.#nextNo });
+    this.#nextNo += 1;
+    this.targetSec = Math.max(this.targetSec, Math.round(segment.durationSec));
+    const isTooLarge = () =>
+      segments.length > KEPT_SEGMENTS ||
+      sumBy(segments, 'data.length') > this.maxBytes;
+    while (segments.length > 1 && isTooLarge()) {
+      segments.shift();
+    }
+  }
+
+  segment(no) {
+    return this.#segments.find(segment => segment.no === no)?.data;
+  }
+
+  header(runNo) {
+    return this.#segments.find(segment => segment.runNo === runNo)?.header;
+  }
+
+  playlist() {
+    const [first] = this.#segments;
+    const linesOf = ({ no, runNo, header, durationSec }, at) => {
+      const beginsRun = runNo !== this.#segments[at - 1]?.runNo;
+      return [
+        beginsRun && at > 0 && '#EXT-X-DISCONTINUITY',
+        beginsRun && header && `#EXT-X-MAP:URI="headers/${runNo}.mp4"`,
+        `#EXTINF:${durationSec.toFixed(3)},`,
+        `segments/${no}.${header ? 'm4s' : 'ts'}`,
+      ];
+    };
+    return [
+      '#EXTM3U',
+      '#EXT-X-VERSION:6',
+      `#EXT-X-TARGETDURATION:${this.targetSec}`,
+      `#EXT-X-MEDIA-SEQUENCE:${first.no}`,
+      `#EXT-X-DISCONTINUITY-SEQUENCE:${first.runNo}`,
+      ...this.#segments.flatMap(linesOf).filter(Boolean),
+      '',
+    ].join('\n');
+  }
+}

@@ -1,0 +1,115 @@
+import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Fetcher } from '../fetching/fetcher';
+import { SourceError } from '../fetching/sourceError';
+import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
+import { hlsInputArgs, inputArgs } from '../ffmpeg/inputArgs';
+import { Gateway } from '../gateway/gateway';
+import { readProbe } from '../media/readProbe';
+import { soundOfIcy } from './icy';
+import { PROBE_ARGS, receiveArgs } from './liveArgs';
+import { openSource } from './openSource';
+import { Splitter } from './splitter';
+
+const NOT_FOUND = 404;
+const ASK_AGAIN_MS = 1000;
+
+const unplayable = () =>
+  new SourceError(
+    'It sends no sound or picture that can be played. It may be off the air or copy-protected.',
+  );
+
+/** Feeds a run of ffmpeg, whose own ending tells how that went. */
+export function feed(source, { child }) {
+  pipeline(source, child.stdin).catch(() => {});
+}
+
+function mediaOf({ body, headers }, onTitle) {
+  const intervalBytes = Number.parseInt(headers['icy-metaint'], 10);
+  return intervalBytes > 0 ? soundOfIcy(body, intervalBytes, onTitle) : body;
+}
+
+/** Makes one connection to a live source, and turns what it sends into MPEG-TS. */
+@Injectable()
+@Dependencies(Fetcher, Gateway, Ffmpeg)
+export class Receiver {
+  #hlsHelp;
+
+  constructor(fetcher, gateway, ffmpeg) {
+    this.fetcher = fetcher;
+    this.gateway = gateway;
+    this.ffmpeg = ffmpeg;
+  }
+
+  /**
+   * Resolves to a reception, `{ probe, splitter, headers, listed }`, once it is
+   * known what the source sends. It lasts until the source or the signal ends it.
+   */
+  async receive(target, { signal: stopped, isSoundOnly, onTitle = () => {} }) {
+    const ended = new AbortController();
+    const signal = AbortSignal.any([stopped, ended.signal]);
+    let refusal = null;
+    const onFailure = error => {
+      refusal = error instanceof SourceError ? error : refusal;
+    };
+    try {
+      const source = await this.#open(target, signal);
+      source.body?.on('error', onFailure);
+      const input = await this.#inputFor(source, onFailure);
+      const args = receiveArgs(input, { ...source, isSoundOnly });
+      const run = this.ffmpeg.start(args, { signal });
+      if (source.body) {
+        feed(mediaOf(source, onTitle), run);
+      }
+      const splitter = new Splitter();
+      const pouring = splitter.pour(run.child.stdout, signal);
+      Promise.allSettled([pouring, run.finished]).then(() => ended.abort());
+      const { headers = {}, listed = {} } = source;
+      const probe = await this.#probe(splitter, stopped);
+      return { probe, splitter, headers, listed };
+    } catch (error) {
+      ended.abort();
+      throw refusal ?? (error instanceof FfmpegError ? unplayable() : error);
+    }
+  }
+
+  /** A provider can take a moment to notice that the last channel was left. */
+  #open(target, signal) {
+    const open = () => openSource(this.fetcher, target, { signal });
+    return open().catch(async error => {
+      if (!error.sourceStatus || error.sourceStatus === NOT_FOUND) {
+        throw error;
+      }
+      await sleep(ASK_AGAIN_MS, null, { signal });
+      return open();
+    });
+  }
+
+  async #inputFor({ hls }, onFailure) {
+    if (!hls) {
+      return inputArgs('pipe:0');
+    }
+    // Providers give segments any ending, which later releases of ffmpeg refuse
+    // unless told not to. Earlier ones refuse the option.
+    this.#hlsHelp ??= String(await this.ffmpeg.run(['-h', 'demuxer=hls']));
+    const isPicky = this.#hlsHelp.includes('extension_picky');
+    return [
+      ...(isPicky ? ['-extension_picky', '0'] : []),
+      ...['-http_multiple', '0'],
+      ...hlsInputArgs(this.gateway.addressOfStream(hls, { onFailure })),
+    ];
+  }
+
+  async #probe(splitter, signal) {
+    const run = this.ffmpeg.start(PROBE_ARGS, { program: 'ffprobe', signal });
+    feed(splitter.tap(), run);
+    const [report] = await Promise.all([text(run.child.stdout), run.finished]);
+    const probe = readProbe(JSON.parse(report));
+    if (!probe.video && probe.audio.length === 0) {
+      throw unplayable();
+    }
+    return probe;
+  }
+}

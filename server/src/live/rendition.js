@@ -1,0 +1,124 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HttpException } from '@nestjs/common';
+import { SourceError } from '../fetching/sourceError';
+import { cutLive } from './cutLive';
+import { packArgs } from './liveArgs';
+import { LiveWindow } from './liveWindow';
+import { feed } from './receiver';
+
+// Players start three segments from the end of a live playlist.
+const LEAD_SEGMENTS = 3;
+const READY_AFTER_SEC = 5.5;
+const START_WITHIN_MS = 25_000;
+const RETURN_WITHIN_MS = 50_000;
+const RETRY_STEP_MS = 1000;
+const BEHIND_BYTES = 20e6;
+
+/** A broadcast as HLS under one plan. It carries on over a dropped connection. */
+export class Rendition {
+  /** Why it has stopped, as an error fit to show. */
+  failure = null;
+  #stopper = new AbortController();
+  #changes = new EventEmitter().setMaxListeners(0);
+  #madeSec = 0;
+  #playedOutAtMs = 0;
+  #deadline;
+  #lastError;
+  #tap;
+
+  constructor(broadcast, plan, { ffmpeg, encoder, log }) {
+    this.broadcast = broadcast;
+    this.plan = plan;
+    this.ffmpeg = ffmpeg;
+    this.encoder = encoder;
+    this.log = log;
+    this.window = new LiveWindow();
+    this.#expectSegmentWithin(START_WITHIN_MS);
+    this.#keepPacking().catch(() => this.#giveUp());
+  }
+
+  get isKeepingUp() {
+    return (this.#tap?.writableLength ?? 0) < BEHIND_BYTES;
+  }
+
+  async untilReady() {
+    while (!this.failure && this.#madeSec < READY_AFTER_SEC) {
+      await once(this.#changes, 'change');
+    }
+    if (this.failure) {
+      throw this.failure;
+    }
+  }
+
+  stop(failure = new SourceError('This stream has been stopped.')) {
+    this.failure ??= failure;
+    clearTimeout(this.#deadline);
+    this.#stopper.abort();
+    this.#changes.emit('change');
+  }
+
+  async #keepPacking() {
+    const { signal } = this.#stopper;
+    let runNo = 0;
+    let failures = 0;
+    do {
+      await sleep(failures * RETRY_STEP_MS, null, { signal });
+      const madeBeforeSec = this.#madeSec;
+      this.#lastError = await this.#pack(runNo, signal).catch(error => error);
+      const hasMade = this.#madeSec > madeBeforeSec;
+      runNo += hasMade ? 1 : 0;
+      failures = hasMade ? 0 : failures + 1;
+    } while (this.#madeSec > 0);
+    this.#giveUp();
+  }
+
+  async #pack(runNo, signal) {
+    const { probe, splitter } = await this.broadcast.reception();
+    signal.throwIfAborted();
+    const args = packArgs(probe, this.plan, this.encoder);
+    const run = this.ffmpeg.start(args, { signal });
+    this.#tap = splitter.tap();
+    feed(this.#tap, run);
+    const segments = cutLive(run.child.stdout, probe, this.plan.segmentFormat);
+    await Promise.allSettled([
+      run.finished,
+      this.#publish(segments, runNo, signal),
+    ]);
+    await run.finished;
+  }
+
+  /** Sources send in bursts, and a file all at once, so segments wait their turn. */
+  async #publish(segments, runNo, signal) {
+    for await (const segment of segments) {
+      const leadMs = LEAD_SEGMENTS * this.window.targetSec * 1000;
+      const earlyMs = this.#playedOutAtMs - leadMs - performance.now();
+      await sleep(Math.max(0, earlyMs), null, { signal });
+      this.window.add({ ...segment, runNo });
+      this.#madeSec += segment.durationSec;
+      this.#playedOutAtMs =
+        Math.max(this.#playedOutAtMs, performance.now()) +
+        segment.durationSec * 1000;
+      this.#expectSegmentWithin(RETURN_WITHIN_MS);
+      this.#changes.emit('change');
+    }
+  }
+
+  #expectSegmentWithin(waitMs) {
+    clearTimeout(this.#deadline);
+    this.#deadline = setTimeout(() => this.#giveUp(), waitMs);
+  }
+
+  #giveUp() {
+    const err = this.#lastError;
+    const isFitToShow = err instanceof HttpException;
+    if (err && !isFitToShow && !this.failure) {
+      this.log.warn({ err }, 'A live stream could not be packed');
+    }
+    this.stop(
+      isFitToShow
+        ? err
+        : new SourceError('Nothing that can be played is arriving from it.'),
+    );
+  }
+}
