@@ -166,3 +166,13 @@ test('an import shows the lines that were left out', async () => {
   await tap(/^Trip/);
   expect(await screen.findByText('Lost.mp3')).toBeOnTheScreen();
 });
+
+test('a season is added from its series', async () => {
+  const home = serverWithPlaylist();
+  home.itemNamed('The Keeper').season = 2;
+  await renderApp(home);
+  await tap(/^Signal Hill/);
+  await tap('Add season to playlist');
+  await tap(/^Evening/);
+  await expectStored(home, ['Arrival', 'Low Tide']);
+});

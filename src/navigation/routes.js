@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Rss from 'lucide-react-native/icons/rss';
 import Settings from 'lucide-react-native/icons/settings';
 import { lazy } from 'react';
 import PhotoViewerScreen from '../screens/PhotoViewerScreen';
@@ -84,6 +85,12 @@ export const routes = [
     name: 'Downloads',
     kind: 'browser',
     component: lazy(() => import('../screens/DownloadsScreen')),
+  },
+  {
+    name: 'Subscriptions',
+    kind: 'browser',
+    menuIcon: Rss,
+    component: lazy(() => import('../screens/SubscriptionsScreen')),
   },
   {
     name: 'Settings',

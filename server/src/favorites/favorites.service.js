@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
-import { pageByTime } from '../history/pageByTime';
+import { pageByTime } from '../items/pageByTime';
 import { notAfter } from '../progress/notAfter';
 import { FavoritesRepository } from './favorites.repository';
 

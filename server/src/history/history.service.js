@@ -3,9 +3,9 @@ import keyBy from 'lodash/keyBy';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
+import { pageByTime } from '../items/pageByTime';
 import { notAfter } from '../progress/notAfter';
 import { HistoryRepository } from './history.repository';
-import { pageByTime } from './pageByTime';
 
 // A longer break than this makes a new sitting.
 const SITTING_GAP_MS = 60 * 60_000;

@@ -26,7 +26,8 @@ const coverIds = viewer => sql`array(
 
 /**
  * The running time of playlist `p`, and its items that cannot play. One that is
- * deleted, or hidden from the viewer, has no title.
+ * deleted, or hidden from the viewer, has no title. A full join is never run
+ * as a nested loop, which the planner would pick, taking any array for short.
  */
 const contents = viewer => sql`lateral (
   select coalesce(sum(i.duration_sec) filter (where not i.missing), 0) as duration_sec,
@@ -35,7 +36,10 @@ const contents = viewer => sql`lateral (
         filter (where i.missing is not false),
       '[]') as unavailable
   from unnest(p.item_ids) entry (id)
-  left join ${ENTRY_ITEM} on ${allowedFor(viewer)}
+  full join (
+    select id, title, missing, duration_sec from items i
+    where id = any(p.item_ids) and ${allowedFor(viewer)} offset 0
+  ) i on i.id = entry.id
 ) contents`;
 
 @Injectable()

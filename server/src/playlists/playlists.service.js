@@ -9,8 +9,8 @@ import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import { Clock } from '../core/clock';
-import { pageByTime } from '../history/pageByTime';
 import { ItemSummaries } from '../items/itemSummaries';
+import { pageByTime } from '../items/pageByTime';
 import { PlaylistsRepository } from './playlists.repository';
 
 // A playlist comes with the items of this many entries; the rest are looked up.
@@ -98,6 +98,7 @@ export class PlaylistsService {
 
   async #requireAddable(viewer, itemIds) {
     if (
+      itemIds.length > 0 &&
       (await this.repository.countAddable(viewer, itemIds)) < itemIds.length
     ) {
       throw new UnprocessableEntityException(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id } from '../../../contract/fields';
-import { readCursor, writeCursor } from '../items/cursors';
+import { readCursor, writeCursor } from './cursors';
 
 const placeSchema = z.tuple([z.iso.datetime({ offset: true }), id]);
 
