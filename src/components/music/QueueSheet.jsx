@@ -1,21 +1,17 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
 import { closeAllSheets } from '../../overlays/sheets';
 import { SheetSlot } from '../../overlays/SheetSlot';
 import { currentIndexOf } from '../../playback/audio/queue';
-import { springs } from '../../theme/motion';
 import { layout, space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
 import { formatCount, joinFacts } from '../../utils/formatText';
+import { DraggableList } from '../ui/DraggableList';
 import { borrowFocus } from '../ui/screenReaderFocus';
 import { Txt } from '../ui/Txt';
 import { QueueRow, useQueueRowHeight } from './QueueRow';
-
-// Anywhere else, a finger scrolls the list or swipes a row.
-const HANDLES = { right: 0, width: layout.controlHeight };
 
 const keyOf = entry => entry.key;
 
@@ -51,7 +47,7 @@ function QueueHeading() {
 
 /** The whole queue, opened at the current track. */
 export function QueueSheet() {
-  const { music, platform } = useServices();
+  const { music } = useServices();
   const slot = useContext(SheetSlot);
   const screen = useWindowDimensions();
   const entries = useMusic(now => now.entries);
@@ -73,8 +69,7 @@ export function QueueSheet() {
   return (
     <>
       <QueueHeading />
-      <DraggableFlatList
-        testID="draggable-list"
+      <DraggableList
         data={entries}
         keyExtractor={keyOf}
         renderItem={renderRow}
@@ -84,10 +79,6 @@ export function QueueSheet() {
           length: rowHeight,
           offset: index * rowHeight,
         })}
-        windowSize={5}
-        dragHitSlop={HANDLES}
-        animationConfig={springs.drop}
-        onDragBegin={platform.haptics.impact}
         onDragEnd={({ data, to }) => music.move(data[to].key, to)}
         containerStyle={[styles.list, { height }]}
       />
