@@ -51,6 +51,7 @@ async function openNowPlaying() {
 async function openNowPlayingOf(fields) {
   const item = makeItem({ title: 'Harbour', ...fields });
   const phone = await openMusic([item]);
+  phone.server.route('GET /radio/:id/song', () => ({ title: 'Ada - Yew' }));
   await act(() => phone.services.music.play([item]));
   await tap(/^Now playing/);
   return phone;
@@ -148,9 +149,8 @@ test('a podcast skips by time', async () => {
 });
 
 test('radio shows Live and its song, with no seek bar', async () => {
-  const { audio } = await openNowPlayingOf({ kind: 'radio' });
-  act(() => audio.emit({ type: 'title', title: 'Ada - Yew' }));
+  await openNowPlayingOf({ kind: 'radio' });
   expect(screen.getByText('Live')).toBeOnTheScreen();
-  expect(screen.getByText('Ada - Yew')).toBeOnTheScreen();
+  expect(await screen.findByText('Ada - Yew')).toBeOnTheScreen();
   expect(screen.queryByRole('slider')).toBeNull();
 });

@@ -114,11 +114,6 @@ test.each([
     { type: 'progress', index: 2, positionSec: 5, durationSec: 9 },
   ],
   [
-    Event.MetadataTimedReceived,
-    { metadata: [{ title: 'The Eaves - Dusk' }] },
-    { type: 'title', title: 'The Eaves - Dusk' },
-  ],
-  [
     Event.PlaybackError,
     { error: 'No route' },
     { type: 'error', detail: 'No route' },

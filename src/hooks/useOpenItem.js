@@ -25,14 +25,18 @@ export function useOpenItem() {
         push('PhotoAlbum', item.photoAlbum);
       } else if (item.kind === 'photo') {
         navigation.navigate('PhotoViewer', viewableAmong(list, item));
-      } else if (aboutKind(item.kind).playsOnOpening) {
-        music.play(item);
+      } else if (item.isLive || aboutKind(item.kind).playsOnOpening) {
+        playItem(item);
       } else {
         push('Detail', { itemId: item.id });
       }
     }
 
     function playVideo(item, choices) {
+      if (item.isLive) {
+        navigation.navigate('WatchChannel', { channel: item });
+        return;
+      }
       const stillUrl = pictureUrlOf(item, 'still');
       navigation.navigate('Player', { itemId: item.id, stillUrl, ...choices });
     }

@@ -29,7 +29,10 @@ const KINDS = {
     playsOnOpening: true,
     hasLogo: true,
   }),
-  iptv: kind('TV channel', 'IPTV', 'square', { hasLogo: true }),
+  iptv: kind('TV channel', 'IPTV', 'square', {
+    playsOnOpening: true,
+    hasLogo: true,
+  }),
 };
 
 const UNKNOWN_KIND = kind('item', 'Other', 'square');

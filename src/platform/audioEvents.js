@@ -52,12 +52,6 @@ export function forwardPlayerEvents(emit) {
       durationSec: duration,
     }),
   );
-  on(Event.MetadataTimedReceived, ({ metadata }) => {
-    const { title } = metadata.find(entry => entry.title) ?? {};
-    if (title) {
-      emit({ type: 'title', title });
-    }
-  });
   on(Event.PlaybackError, ({ message, error }) =>
     emit({ type: 'error', detail: message ?? error }),
   );

@@ -18,7 +18,13 @@ const RECEIVED = [
   ...inputArgs('pipe:0'),
 ];
 
-export const PROBE_ARGS = [
+// ffmpeg would otherwise spend seconds making sure of sound that begins in the
+// middle of a frame, and waiting for a picture that never comes.
+const patienceFor = ({ isSoundOnly }) =>
+  isSoundOnly ? words('-formatprobesize 16384 -analyzeduration 300000') : [];
+
+export const probeArgs = source => [
+  ...patienceFor(source),
   ...words('-of json -show_format -show_streams'),
   ...RECEIVED,
 ];
@@ -34,6 +40,7 @@ function receivedTracks({ isSoundOnly, isMaster }) {
 
 /** The run that writes a source's picture and sound to standard output as MPEG-TS. */
 export const receiveArgs = (input, source) => [
+  ...patienceFor(source),
   ...input,
   ...receivedTracks(source),
   ...words('-sn -dn -map_metadata -1 -f mpegts pipe:1'),

@@ -9,7 +9,7 @@ import { hlsInputArgs, inputArgs } from '../ffmpeg/inputArgs';
 import { Gateway } from '../gateway/gateway';
 import { readProbe } from '../media/readProbe';
 import { soundOfIcy } from './icy';
-import { PROBE_ARGS, receiveArgs } from './liveArgs';
+import { probeArgs, receiveArgs } from './liveArgs';
 import { openSource } from './openSource';
 import { Splitter } from './splitter';
 
@@ -67,7 +67,7 @@ export class Receiver {
       const pouring = splitter.pour(run.child.stdout, signal);
       Promise.allSettled([pouring, run.finished]).then(() => ended.abort());
       const { headers = {}, listed = {} } = source;
-      const probe = await this.#probe(splitter, stopped);
+      const probe = await this.#probe(splitter, { isSoundOnly }, stopped);
       return { probe, splitter, headers, listed };
     } catch (error) {
       ended.abort();
@@ -102,8 +102,11 @@ export class Receiver {
     ];
   }
 
-  async #probe(splitter, signal) {
-    const run = this.ffmpeg.start(PROBE_ARGS, { program: 'ffprobe', signal });
+  async #probe(splitter, source, signal) {
+    const run = this.ffmpeg.start(probeArgs(source), {
+      program: 'ffprobe',
+      signal,
+    });
     feed(splitter.tap(), run);
     const [report] = await Promise.all([text(run.child.stdout), run.finished]);
     const probe = readProbe(JSON.parse(report));

@@ -13,7 +13,7 @@ const READY_AFTER_SEC = 5.5;
 const START_WITHIN_MS = 25_000;
 const RETURN_WITHIN_MS = 50_000;
 const RETRY_STEP_MS = 1000;
-const BEHIND_BYTES = 20e6;
+const BACKLOG_BYTES = 1e6;
 
 /** A broadcast as HLS under one plan. It carries on over a dropped connection. */
 export class Rendition {
@@ -38,8 +38,11 @@ export class Rendition {
     this.#keepPacking().catch(() => this.#giveUp());
   }
 
+  /** False when viewers have run dry although more has arrived. */
   get isKeepingUp() {
-    return (this.#tap?.writableLength ?? 0) < BEHIND_BYTES;
+    const hasBacklog = this.#tap?.writableLength > BACKLOG_BYTES;
+    const leadMs = this.#playedOutAtMs - performance.now();
+    return !hasBacklog || leadMs > this.window.targetSec * 1000;
   }
 
   async untilReady() {

@@ -1,3 +1,4 @@
+import { IptvSegment } from '../iptv/IptvSegment';
 import { MusicSegment } from '../music/MusicSegment';
 import { PhotosSegment } from '../photos/PhotosSegment';
 
@@ -11,4 +12,6 @@ export const segments = [
   { label: 'Music', kind: 'album', Component: MusicSegment },
   { label: 'Photos', kind: 'photo', Component: PhotosSegment },
   { label: 'Home videos', kind: 'homevideo', defaultSort: 'taken' },
+  { label: 'Radio', kind: 'radio', defaultSort: 'title' },
+  { label: 'IPTV', kind: 'iptv', Component: IptvSegment },
 ];

@@ -6,13 +6,14 @@ import { useMusic } from '../../hooks/useMusic';
 import { creditOf, isLive } from '../../playback/audio/musicState';
 import { layout, space } from '../../theme/tokens';
 import { addToPlaylist } from '../playlists/addToPlaylist';
+import { useSong } from '../radio/useSong';
 import { IconButton } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
 import { ToggleButton } from './ToggleButton';
 
 /** The title and who it is by, between Favorite and Add to playlist, over any problem. */
 export function NowPlayingTitle({ item }) {
-  const songTitle = useMusic(now => now.songTitle);
+  const songTitle = useSong(item);
   const problem = useMusic(now => now.problem);
   const { isFavorite, toggleFavorite } = useItemMarks(item);
   const credit = isLive(item) ? songTitle : creditOf(item);

@@ -38,7 +38,6 @@ function cueEachItem({ state, playhead }, reports) {
         positionSec: reports.startSecOf(item),
         durationSec: item?.durationSec ?? 0,
       });
-      state.update({ songTitle: null });
     },
   );
 }

@@ -26,7 +26,6 @@ export function followPlayer(parts, listeners) {
   const onEvent = {
     state: event => onState[event.state]?.(),
     error: recovery.onPlayerError,
-    title: ({ title }) => state.update({ songTitle: title }),
 
     track({ id }) {
       if (indexOfKey(state.get(), id) !== -1) {

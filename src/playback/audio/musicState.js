@@ -15,8 +15,6 @@ export const SILENCE = {
   isWaiting: false,
   // The sentence that says why it stopped by itself.
   problem: null,
-  // What a radio station says that it is playing.
-  songTitle: null,
   // `{ after, endsAtMs }` while the sleep timer runs.
   sleep: null,
 };

@@ -22,7 +22,9 @@ export function createPictureEvents({ state, playhead, controls, recovery }) {
   function onProgress(progress) {
     // Over AirPlay, or with sound alone, the clock runs and no frame is drawn.
     const playedSec = progress.positionSec - state.get().media?.startSec;
-    if (playedSec > MOVING_FROM_SEC && playedSec < MOVING_WITHIN_SEC) {
+    const isNearStart =
+      playedSec < MOVING_WITHIN_SEC || state.get().stream?.isLive;
+    if (playedSec > MOVING_FROM_SEC && isNearStart) {
       onFirstFrame();
     }
     // Until then a player reports 0, which would lose the viewer's place.

@@ -59,10 +59,11 @@ export function createRecovery({ services, state, playhead, streams }) {
 
   /** The phone or the display gave up on the stream. */
   async function onError({ kind }) {
-    if (!isLoaded(state.get())) {
+    const { source, stream, needsConverting, isPaused } = state.get();
+    // The server lets a paused live stream go, and Play joins it again.
+    if (!isLoaded(state.get()) || (isPaused && stream.isLive)) {
       return;
     }
-    const { source, stream, needsConverting } = state.get();
     state.update({ phase: 'opening' });
     const status = await source.statusOf?.(stream).catch(() => null);
     if (state.get().stream !== stream || state.get().phase !== 'opening') {

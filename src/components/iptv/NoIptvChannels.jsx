@@ -1,0 +1,26 @@
+import Heart from 'lucide-react-native/icons/heart';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
+import { EmptyState } from '../ui/EmptyState';
+
+const NO_FAVORITES = {
+  icon: Heart,
+  title: 'No favorite channels yet',
+  hint: "Choose Favorite in a channel's menu to keep it here.",
+};
+const EMPTY_GROUP = {
+  icon: ListFilter,
+  title: 'This group is empty',
+  hint: 'Its channels have left the playlist.',
+};
+
+export function NoIptvChannels({ lineup: { group, favorites }, onShowAll }) {
+  return group || favorites ? (
+    <EmptyState
+      {...(favorites ? NO_FAVORITES : EMPTY_GROUP)}
+      action={{ label: 'Show all channels', onPress: onShowAll }}
+    />
+  ) : (
+    <NoSubscriptions type="iptv" />
+  );
+}
