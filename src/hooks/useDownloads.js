@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from './useServices';
+import { useSession } from './useSession';
 
 /** Follows what `read(services.downloads)` gives, which must not be a newly built object. */
 export function useDownloads(read) {
@@ -10,3 +11,9 @@ export function useDownloads(read) {
 /** Whether an item, or any episode or track of it, plays from the phone. */
 export const useIsDownloaded = item =>
   useDownloads(downloads => downloads.canPlay(item.id));
+
+/** Whether an item can't play just now: the server is away, and it isn't on the phone. */
+export function useIsOutOfReach(item) {
+  const isDownloaded = useIsDownloaded(item);
+  return useSession().link === 'offline' && !isDownloaded;
+}

@@ -5,6 +5,7 @@ import { DownloadsPanel } from '../components/settings/DownloadsPanel';
 import { LibraryPanel } from '../components/settings/LibraryPanel';
 import { PlaybackPanel } from '../components/settings/PlaybackPanel';
 import { ProfilesPanel } from '../components/settings/ProfilesPanel';
+import { RemoteAccessPanel } from '../components/settings/RemoteAccessPanel';
 import { ServerCard } from '../components/settings/ServerCard';
 import { SignOutPanel } from '../components/settings/SignOutPanel';
 import { SubtitlesPanel } from '../components/settings/SubtitlesPanel';
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
   return (
     <Page overline="Porchlight" title="Settings">
       <ServerCard />
+      {isOwner && <RemoteAccessPanel />}
       {isOwner && <LibraryPanel />}
       <PlaybackPanel />
       <DownloadsPanel />

@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
 
+const REFRESH_SERVER_MS = 60_000;
+
 /**
  * Looks for the server whenever the phone may have moved, and catches up with
  * it whenever it is back. Returns a function that stops all of that.
@@ -48,7 +50,14 @@ export function keepInTouch(services) {
       catchUp();
     }
   });
+  // Remote access may be turned on while the app is open, and a phone has to
+  // know the address before it leaves.
+  const timer = setInterval(
+    () => link === 'home' && Promise.allSettled([pairing.refreshServer()]),
+    REFRESH_SERVER_MS,
+  );
   const stops = [
+    () => clearInterval(timer),
     () => appState.remove(),
     session.subscribe(onSessionChange),
     session.onReset(sendQueued),

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsDownloaded } from '../../hooks/useDownloads';
+import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { usePreparePlayback } from '../../hooks/usePreparePlayback';
 import { useServices } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
 import { playLabelOf } from '../../lib/detailFacts';
 import { resumeSecOf } from '../../lib/resume';
 import { space } from '../../theme/tokens';
@@ -15,11 +14,10 @@ export function PlayActions({ item, playable }) {
   const { playItem } = useOpenItem();
   const { progress } = useServices();
   const resumeSec = resumeSecOf(playable, progress.queuedFor(playable.id));
-  const isOffline = useSession().link === 'offline';
-  const isDownloaded = useIsDownloaded(playable);
+  const isOutOfReach = useIsOutOfReach(playable);
   usePreparePlayback(playable);
 
-  if (isOffline && !isDownloaded) {
+  if (isOutOfReach) {
     return <PlayButton label="Not downloaded" disabled />;
   }
   return (

@@ -4,7 +4,7 @@ import { Artwork } from '../media/Artwork';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
-/** Every picture on the Downloads screen is this wide, so that the names line up. */
+/** Pictures of every shape are this wide, so that the names line up. */
 export const PICTURE_WIDTH = 64;
 
 /** A row whose tap and caption are about the download, where an `ItemRow`'s are about the item. */

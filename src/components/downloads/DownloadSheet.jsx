@@ -43,6 +43,14 @@ function useChoices(items, medium) {
   );
 }
 
+function Note({ children }) {
+  return (
+    <Txt variant="supporting" color="textMuted" style={styles.note}>
+      {children}
+    </Txt>
+  );
+}
+
 /** Shows what a selection of `{ title, items, playlist? }` takes at each quality, and queues it. */
 export function DownloadSheet({ selection }) {
   const { title, items } = selection;
@@ -96,13 +104,14 @@ export function DownloadSheet({ selection }) {
           ))
         }
       </ViewStates>
+      {view.data?.length === 1 && (
+        <Note>A lower quality would be no smaller.</Note>
+      )}
       {waitsForWifi && (
-        <Txt variant="supporting" color="textMuted" style={styles.note}>
-          You're on mobile data, so this will wait for Wi-Fi.
-        </Txt>
+        <Note>You're on mobile data, so this will wait for Wi-Fi.</Note>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({ note: { paddingTop: space.sm } });

@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { factsOf } from '../../lib/describeItem';
+import { space } from '../../theme/tokens';
 import { formatBytes } from '../../utils/formatBytes';
 import { joinFacts } from '../../utils/formatText';
 import { ItemRow } from '../media/ItemRow';
@@ -9,13 +11,15 @@ import { PICTURE_WIDTH } from './DownloadRow';
 
 function PlayableRow({ download, group, onPress }) {
   const { item, bytesTotal } = download;
+  const isAlone = group.kind === 'single';
   const facts = factsOf(
     group.kind === 'series' ? { ...item, seriesTitle: null } : item,
   );
   return (
     <ItemRow
       item={item}
-      artworkWidth={PICTURE_WIDTH}
+      artworkWidth={isAlone ? PICTURE_WIDTH : undefined}
+      style={!isAlone && styles.member}
       caption={joinFacts(facts, formatBytes(bytesTotal))}
       place="downloads"
       onPress={onPress}
@@ -40,3 +44,5 @@ export function FinishedRow({ download, group }) {
     <PlayableRow download={download} group={group} onPress={playItem} />
   );
 }
+
+const styles = StyleSheet.create({ member: { marginLeft: space.lg } });

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { factsOf, remainingSecOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { OverMedia } from '../../theme/ThemeProvider';
@@ -27,6 +28,7 @@ export function FeatureCard({ item }) {
   const { width } = useWindowDimensions();
   const { play, pressProps } = useItemPress(item, {});
   const { shape, isVideo, isAudio } = aboutKind(item.kind);
+  const isOutOfReach = useIsOutOfReach(item);
   const playLabel = remainingSecOf(item) ? 'Resume' : 'Play';
 
   return (
@@ -62,7 +64,7 @@ export function FeatureCard({ item }) {
           <Txt variant="supporting" numberOfLines={2}>
             {joinFacts(factsOf(item), item.genres?.[0])}
           </Txt>
-          {(isVideo || isAudio) && (
+          {(isVideo || isAudio) && !isOutOfReach && (
             <PlayButton
               role="none"
               label={playLabel}

@@ -51,6 +51,7 @@ export const ItemRow = memo(function ListedItem({
           width={artworkWidth}
           radius={shape === 'circle' ? radius.pill : radius.thumbnail}
           isWatched={isWatched}
+          showsArrow={place !== 'downloads'}
         />
         <View style={styles.words}>
           <Txt variant="itemName" color={ink} numberOfLines={2}>

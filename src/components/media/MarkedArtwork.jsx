@@ -1,8 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
-import { useIsDownloaded } from '../../hooks/useDownloads';
-import { useSession } from '../../hooks/useSession';
+import { useIsDownloaded, useIsOutOfReach } from '../../hooks/useDownloads';
 import { remainingSecOf } from '../../lib/describeItem';
 import { OverMedia, useTheme } from '../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../theme/themes';
@@ -31,10 +30,11 @@ export function MarkedArtwork({
   item,
   isWatched,
   showsDuration = false,
+  showsArrow = true,
   ...artworkProps
 }) {
   const isDownloaded = useIsDownloaded(item);
-  const isOutOfReach = useSession().link === 'offline' && !isDownloaded;
+  const isOutOfReach = useIsOutOfReach(item);
   return (
     <Artwork
       item={item}
@@ -43,7 +43,7 @@ export function MarkedArtwork({
     >
       <OverMedia>
         <View style={styles.marks}>
-          {isDownloaded && <Mark icon={ArrowDown} />}
+          {showsArrow && isDownloaded && <Mark icon={ArrowDown} />}
           {isWatched && <Mark icon={Check} />}
         </View>
         {showsDuration && item.durationSec > 0 && (

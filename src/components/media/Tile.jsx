@@ -1,6 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsOutOfReach } from '../../hooks/useDownloads';
 import {
   remainingSecOf,
   tileCaptionOf,
@@ -34,6 +35,7 @@ export const Tile = memo(function ItemTile({
     onPress,
     place,
   });
+  const isOutOfReach = useIsOutOfReach(item);
   const isStill = shape === 'still';
   const isStarted = remainingSecOf(item) > 0;
   const align = shape === 'circle' ? 'center' : undefined;
@@ -66,7 +68,7 @@ export const Tile = memo(function ItemTile({
           )}
         </View>
       </Press>
-      {isStill && aboutKind(item.kind).isVideo && (
+      {isStill && !isOutOfReach && aboutKind(item.kind).isVideo && (
         <IconButton
           variant="scrim"
           icon={Play}
