@@ -20,6 +20,14 @@ export const proofRequest = z.object({ nonce: z.string().min(1).max(256) });
 /** What a server signs to prove that it holds its key. */
 export const proofText = nonce => `porchlight-proof:${nonce}`;
 
+// A bare computer name, or one that the public DNS cannot hand out.
+export const HOME_NAME =
+  /^[^.:]+$|\.(local|lan|home|home\.arpa|internal|localdomain)\.?$/i;
+
+/** Whether an invitation should carry the server's remote address. */
+export const isReachableFromAway = ({ remoteAccess, relayProblem }) =>
+  Boolean(remoteAccess) && !relayProblem;
+
 /** A link, also shown as a QR code, that carries an address and a code. */
 export const pairingLink = ({ address, code }) =>
   `porchlight://pair?address=${encodeURIComponent(address)}&code=${code}`;

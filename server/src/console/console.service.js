@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import QRCode from 'qrcode';
-import { pairingLink } from '../../../contract/pairing';
+import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
 import { Config } from '../core/config';
 import { httpUrl, isLoopback, reachableHosts } from '../discovery/homeNetwork';
 import { IdentityService } from '../identity/identity.service';
@@ -49,13 +49,17 @@ export class ConsoleService {
     };
   }
 
-  /** Opens one-tap pairing, and gives `{ code, expiresAt, qrCodeUrl }` as well. */
+  /** Opens one-tap pairing, and gives a code. With `relayUrl`, that works from away too. */
   async invite() {
     const { code, expiresAt } = await this.pairing.createCode();
     this.pairing.allowOneTap();
-    const link = pairingLink({ address: this.#addresses()[0], code });
+    const server = await this.identity.describeToPaired();
+    const [address, relayUrl] = isReachableFromAway(server)
+      ? [server.remoteUrl, server.relayUrl]
+      : [this.#addresses()[0], null];
+    const link = pairingLink({ address, code });
     const qrCodeUrl = await QRCode.toDataURL(link, { scale: 10 });
-    return { code, expiresAt, qrCodeUrl };
+    return { code, expiresAt, link, qrCodeUrl, relayUrl };
   }
 
   async nowPlaying(viewer) {

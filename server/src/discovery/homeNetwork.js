@@ -1,5 +1,6 @@
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
+import { HOME_NAME } from '../../../contract/pairing';
 
 const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
 
@@ -11,6 +12,10 @@ export const isLoopback = host =>
 
 /** Whether an IP address is this computer's own or one on a home network. */
 export const isHomeAddress = address => HOME_RANGES.includes(rangeOf(address));
+
+/** Whether a URL's host name, by its form alone, is one on a home network. */
+export const isHomeHost = (hostname = '') =>
+  HOME_NAME.test(hostname) || isHomeAddress(hostname.replace(/^\[|\]$/g, ''));
 
 /** The addresses at which a server listening on `host` can be reached. */
 export function reachableHosts(host) {

@@ -1,26 +1,39 @@
 import { EventEmitter } from 'node:events';
 import os from 'node:os';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import isEmpty from 'lodash/isEmpty';
+import pick from 'lodash/pick';
 import { proofText } from '../../../contract/pairing';
 import { version } from '../../package.json';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { Keys } from '../core/keys';
 import { reachableHosts } from '../discovery/homeNetwork';
+import { RemoteService } from '../remote/remote.service';
 import { IdentityRepository } from './identity.repository';
 
 /** Who this server is: its id, name, edition and key. */
 @Injectable()
-@Dependencies(IdentityRepository, Keys, Clock, Config)
+@Dependencies(
+  IdentityRepository,
+  Keys,
+  Clock,
+  Config,
+  RemoteService,
+  HttpAdapterHost,
+)
 export class IdentityService {
   /** Emits 'changed' after the owner has changed a setting. */
   events = new EventEmitter();
 
-  constructor(repository, keys, clock, config) {
+  constructor(repository, keys, clock, config, remote, adapterHost) {
     this.repository = repository;
     this.keys = keys;
     this.clock = clock;
     this.config = config;
+    this.remote = remote;
+    this.adapterHost = adapterHost;
   }
 
   async onModuleInit() {
@@ -38,8 +51,8 @@ export class IdentityService {
       version,
       publicKey: this.keys.publicKey,
       lanHost: reachableHosts(this.config.host)[0],
-      remoteId: null,
-      remoteUrl: null,
+      port: this.adapterHost.httpAdapter.getHttpServer().address()?.port,
+      ...(await this.remote.describe()),
     };
   }
 
@@ -49,6 +62,10 @@ export class IdentityService {
   }
 
   async change(changes) {
+    const remoteChanges = pick(changes, 'remoteAccess', 'relayUrl');
+    if (!isEmpty(remoteChanges)) {
+      await this.remote.change(remoteChanges);
+    }
     await this.repository.update(changes);
     this.events.emit('changed');
     return this.describeToPaired();

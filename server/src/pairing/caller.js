@@ -1,5 +1,5 @@
 import { createParamDecorator } from '@nestjs/common';
-import { isHomeAddress } from '../discovery/homeNetwork';
+import { isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
 
 // The relay's tunnel sets Via, as proxies set one of these.
 const PROXY_HEADERS = [
@@ -10,13 +10,6 @@ const PROXY_HEADERS = [
   'x-forwarded-proto',
   'x-real-ip',
 ];
-
-// A bare computer name, or one that the public DNS cannot hand out.
-const HOME_NAME =
-  /^[^.:]+$|\.(local|lan|home|home\.arpa|internal|localdomain)\.?$/i;
-
-const isHomeHost = (hostname = '') =>
-  HOME_NAME.test(hostname) || isHomeAddress(hostname.replace(/^\[|\]$/g, ''));
 
 /**
  * Where a request to pair comes from. Relayed and proxied requests arrive from

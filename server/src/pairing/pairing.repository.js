@@ -25,6 +25,13 @@ export class PairingRepository {
       on conflict (code_hash) do update set expires_at = excluded.expires_at`);
   }
 
+  async newestCodeHashes(now, limit) {
+    const codes = await this.db.many(sql`
+      select code_hash from pairing_codes where expires_at > ${now}
+      order by expires_at desc limit ${limit}`);
+    return codes.map(code => code.codeHash);
+  }
+
   /** True for the one caller who gets to use the code. */
   async takeCode(codeHash, now) {
     const taken = await this.db.run(sql`

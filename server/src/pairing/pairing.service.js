@@ -13,10 +13,13 @@ import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { TooManyTriesException } from '../http/tooManyTries';
 import { IdentityService } from '../identity/identity.service';
+import { RelayRequests } from '../remote/relayRequests';
 import { PairingRepository } from './pairing.repository';
 
 const INVITATION_MINUTES = 10;
 const WRONG_CODES = { points: 10, duration: 5 * 60 };
+// Everyone outside shares one allowance, since addresses are cheap there.
+const AWAY = 'away';
 // Without 0, 1, I, L and O, which people mistake for each other.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
@@ -27,16 +30,21 @@ const randomCode = () =>
   ).join('');
 
 @Injectable()
-@Dependencies(PairingRepository, IdentityService, Config, Clock)
+@Dependencies(PairingRepository, IdentityService, Config, Clock, RelayRequests)
 export class PairingService {
   #tapOpenUntil = null;
   #wrongCodes = new RateLimiterMemory(WRONG_CODES);
 
-  constructor(repository, identity, config, clock) {
+  constructor(repository, identity, config, clock, relayRequests) {
     this.repository = repository;
     this.identity = identity;
     this.config = config;
     this.clock = clock;
+    this.relayRequests = relayRequests;
+  }
+
+  onModuleInit() {
+    this.relayRequests.findCodesWith(limit => this.#spendRelayGuess(limit));
   }
 
   async onApplicationBootstrap() {
@@ -97,13 +105,28 @@ export class PairingService {
     return dayjs(this.clock.now()).add(INVITATION_MINUTES, 'minute').toDate();
   }
 
-  async #takeCode(caller, code) {
-    // Everyone outside shares one allowance, since addresses are cheap there.
-    const key = caller.isAtHome ? caller.address : 'away';
-    // The try is counted first, so that parallel guesses gain nothing.
-    await this.#wrongCodes.consume(key).catch(({ msBeforeNext }) => {
+  // A try is counted before it is judged, so that parallel guesses gain nothing.
+  #countTry(key) {
+    return this.#wrongCodes.consume(key).catch(({ msBeforeNext }) => {
       throw new TooManyTriesException('codes', msBeforeNext);
     });
+  }
+
+  // Asking the relay whose a code is tests that code, so it costs a try too.
+  async #spendRelayGuess(limit) {
+    const digests = await this.repository.newestCodeHashes(
+      this.clock.now(),
+      limit,
+    );
+    if (digests.length > 0) {
+      await this.#countTry(AWAY);
+    }
+    return digests;
+  }
+
+  async #takeCode(caller, code) {
+    const key = caller.isAtHome ? caller.address : AWAY;
+    await this.#countTry(key);
     if (!(await this.repository.takeCode(digestOf(code), this.clock.now()))) {
       throw new ForbiddenException(
         'That code is wrong, used or too old. Ask for a new one.',

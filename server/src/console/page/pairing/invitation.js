@@ -6,13 +6,28 @@ import { emblem } from '../parts/icon.js';
 import { row } from '../parts/layout.js';
 import { emptyState, loading, notice } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
+import { showToast } from '../parts/toast.js';
 
 const LOOPBACK_ONLY =
   'The server listens only on this computer, so phones cannot reach it. Start it without PORCHLIGHT_HOST to let them.';
 
 export const hostOf = address => new URL(address).host;
 
-function openCard({ code, qrCodeUrl }, minutesLeft, { server, addresses }) {
+const copy = link =>
+  navigator.clipboard.writeText(link).then(
+    () => showToast('Link copied'),
+    () => showToast("Couldn't copy the link. Use the code instead."),
+  );
+
+const awayAddress = relayUrl => html`
+  <div>
+    <dt class="overline">Address from away</dt>
+    <dd class="address">${relayUrl}</dd>
+  </div>
+`;
+
+function openCard(invitation, minutesLeft, { server, addresses }) {
+  const { code, link, qrCodeUrl, relayUrl } = invitation;
   const [address, ...others] = addresses.map(hostOf);
   return html`
     <section class="card invitation" aria-label="Pairing">
@@ -32,6 +47,7 @@ function openCard({ code, qrCodeUrl }, minutesLeft, { server, addresses }) {
               other => html`<dd class="supporting">or ${other}</dd>`,
             )}
           </div>
+          ${when(relayUrl, awayAddress)}
           <div>
             <dt class="overline">Pairing code</dt>
             <dd class="code">${code}</dd>
@@ -44,6 +60,11 @@ function openCard({ code, qrCodeUrl }, minutesLeft, { server, addresses }) {
       <figure>
         <img src=${qrCodeUrl} alt="QR code for pairing" />
         <figcaption class="supporting">Or scan this with its camera</figcaption>
+        ${button({
+          label: 'Copy link',
+          look: 'plain',
+          onClick: () => copy(link),
+        })}
       </figure>
     </section>
   `;
@@ -96,7 +117,9 @@ export function createInvitation() {
     }
     const minutesLeft = Math.max(1, Math.round(msLeft / 60_000));
     return html`${openCard(invitation, minutesLeft, data)}
-    ${when(!data.isOnNetwork, () => notice(LOOPBACK_ONLY))}`;
+    ${when(!data.isOnNetwork && !invitation.relayUrl, () =>
+      notice(LOOPBACK_ONLY),
+    )}`;
   }
 
   const newcomerAmong = devices =>

@@ -1,0 +1,111 @@
+import { api } from '../api.js';
+import { html, when } from '../html.js';
+import { hostOf } from '../pairing/invitation.js';
+import { button, submitTo } from '../parts/controls.js';
+import { emblem } from '../parts/icon.js';
+import { pageHeading, panel, row } from '../parts/layout.js';
+import { errorText } from '../parts/states.js';
+import { createTask } from '../parts/task.js';
+import { showToast } from '../parts/toast.js';
+import { refresh } from '../view.js';
+
+function stateOf({ remoteAccess, relayProblem, relayUrl }) {
+  if (!remoteAccess) {
+    return {
+      leading: emblem('lock'),
+      name: 'Remote access is off',
+      detail: 'Phones reach this server only on your home network.',
+    };
+  }
+  if (relayProblem) {
+    return {
+      leading: emblem('alert'),
+      name: 'Trying to reach the relay',
+      detail: relayProblem,
+    };
+  }
+  return {
+    leading: emblem('globe'),
+    name: 'Remote access is on',
+    detail: `Phones that are away come in through ${hostOf(relayUrl)}.`,
+  };
+}
+
+function stateCard(server, turningOff) {
+  const trailing = when(server.remoteAccess, () =>
+    button({
+      label: 'Turn off',
+      isBusy: turningOff.isBusy,
+      onClick: turningOff.run,
+    }),
+  );
+  return html`
+    <div class="card" role="status">
+      ${row({ ...stateOf(server), trailing })} ${errorText(turningOff.error)}
+    </div>
+  `;
+}
+
+const relayForm = (server, turningOn) => html`
+  <form class="stack" @submit=${submitTo(turningOn)}>
+    <label class="field">
+      <span class="label">Relay address</span>
+      <input
+        name="relayUrl"
+        required
+        inputmode="url"
+        autocomplete="off"
+        spellcheck="false"
+        placeholder="relay.example.org"
+        aria-invalid=${Boolean(turningOn.error)}
+        value=${server.relayUrl ?? ''}
+      />
+    </label>
+    ${errorText(turningOn.error)}
+    <p class="supporting">
+      The relay is a small program that you run on a host on the internet. It
+      stores nothing, but it can see what passes through, so use one that you
+      trust. docs/remote-access.md shows how to set it up.
+    </p>
+    <div class="actions onward">
+      ${button({
+        label: server.remoteAccess ? 'Test and save' : 'Test and turn on',
+        look: 'filled',
+        isBusy: turningOn.isBusy,
+      })}
+    </div>
+  </form>
+`;
+
+async function change(settings, outcome) {
+  await api.patch('server', settings);
+  await refresh();
+  showToast(outcome);
+}
+
+function open() {
+  const turningOn = createTask(({ relayUrl }) =>
+    change({ remoteAccess: true, relayUrl }, 'The test call came through'),
+  );
+  const turningOff = createTask(() =>
+    change({ remoteAccess: false }, 'Closed to phones that are away'),
+  );
+  return {
+    draw: ({ server }) => html`
+      ${pageHeading({
+        overline: server.name,
+        title: 'Remote access',
+        lead: 'Lets paired phones play the library away from home, with no port forwarding.',
+      })}
+      ${stateCard(server, turningOff)}
+      ${panel('Relay', relayForm(server, turningOn))}
+    `,
+  };
+}
+
+export const remoteSection = {
+  id: 'remote',
+  title: 'Remote access',
+  icon: 'globe',
+  open,
+};

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import countBy from 'lodash/countBy';
+import { startRelay } from '../../../relay/startRelay';
+import { createPhone } from '../support/phone';
+import { goAway } from '../support/relay';
+import { startTestServer } from '../support/testServer';
+
+const deviceName = 'Far phone';
+let server;
+let relay;
+let away;
+
+before(async () => {
+  server = await startTestServer();
+  relay = await startRelay({ host: '127.0.0.1', port: 0 });
+  away = await goAway(server, relay.url);
+});
+after(() => Promise.all([server.stop(), relay.stop()]));
+
+const newCode = async () =>
+  (await server.owner.post('/pairing-codes')).body.code;
+const find = code => createPhone(relay.url).post('/find-home', { code });
+const pair = code => away.stranger.post('/pair', { deviceName, code });
+
+async function forgetEarlierTries() {
+  await server.restart();
+  away = await goAway(server, relay.url);
+}
+
+test('through the relay a tap never pairs, even while it would at home', async () => {
+  await server.owner.post('/pairing-window').expect(201);
+  await pair(undefined).expect(403);
+  await server.stranger.post('/pair', { deviceName }).expect(201);
+});
+
+test("the relay's address and a code are enough to pair, once", async () => {
+  const code = await newCode();
+  await find(code).expect(200, { remoteId: away.remoteId });
+  await pair(code).expect(201);
+  await find(code).expect(403);
+});
+
+test('the relay finds no home for a code that has run out', async () => {
+  const code = await newCode();
+  server.clock.advance(11 * 60_000);
+  await find(code).expect(403);
+});
+
+test("the console's link pairs a phone that is away", async () => {
+  const { body } = await createPhone(server.consoleUrl).post(
+    '/api/invitations',
+  );
+  const { searchParams } = new URL(body.link);
+  assert.equal(searchParams.get('address'), away.remoteUrl);
+  await pair(searchParams.get('code')).expect(201);
+});
+
+test('guesses at the relay and at the server share ten tries, also in parallel', async () => {
+  await forgetEarlierTries();
+  const code = await newCode();
+  const guesses = await Promise.all(
+    Array.from({ length: 16 }, (_, n) => (n % 2 ? find : pair)('000000')),
+  );
+  assert.deepEqual(countBy(guesses, 'status'), { 403: 10, 429: 6 });
+  await find(code).expect(429);
+  await pair(code).expect(429);
+});
+
+test('guesses from away do not lock out a phone at home', async () => {
+  const code = await newCode();
+  await Promise.all(Array.from({ length: 11 }, () => find('000000')));
+  await server.stranger.post('/pair', { deviceName, code }).expect(201);
+});
