@@ -13,7 +13,7 @@ async function freePort(host, port, setting) {
   return free;
 }
 
-/** The server's settings with dev's defaults, and four ports known to be free. */
+/** The server's settings with dev's defaults, and ports known to be free. */
 export async function readDevSettings(env) {
   const settings = readSettings({
     ...env,
@@ -29,6 +29,8 @@ export async function readDevSettings(env) {
     port: await portOf('PORCHLIGHT_PORT', settings.port),
     consolePort: await portOf('PORCHLIGHT_CONSOLE_PORT', settings.consolePort),
     previewPort: await portOf('PORCHLIGHT_PREVIEW_PORT', 7342),
+    feedsPort: await portOf('PORCHLIGHT_FEEDS_PORT', 7345),
+    relayPort: await portOf('RELAY_PORT', 7350),
     metroPort: await portOf('RCT_METRO_PORT', 8081),
   };
 }

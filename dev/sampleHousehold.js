@@ -9,6 +9,7 @@ import { waitFor } from '../server/test/support/waitFor';
 /** Where `npm run dev` keeps what it makes. */
 export const DEV_DIR = path.join(__dirname, '..', '.dev');
 export const SAMPLE_LIBRARY_DIR = path.join(DEV_DIR, 'library');
+export const FEEDS_DIR = path.join(DEV_DIR, 'feeds');
 
 export const TEST_LOGINS = [
   { name: 'Robin', avatar: 'lamp', pin: '1234' },
@@ -29,7 +30,7 @@ async function scanSampleFolders(app, sampleSources) {
 }
 
 /** Each file in household/ adds what the family has made of one feature. */
-async function furnish(app) {
+async function furnish(app, feedsUrl) {
   const profiles = await app.get(ProfilesService).list();
   const viewerOf = name => ({
     hiddenSourceIds: [],
@@ -37,12 +38,12 @@ async function furnish(app) {
   });
   const parts = globSync('household/*.js', { cwd: __dirname, absolute: true });
   for (const part of parts.sort()) {
-    await require(part).default({ app, viewerOf });
+    await require(part).default({ app, viewerOf, feedsUrl });
   }
 }
 
 /** Gives a server with no profiles yet the test logins and their things. */
-export async function moveSampleHouseholdIn(app, sampleSources) {
+export async function moveSampleHouseholdIn(app, sampleSources, feedsUrl) {
   const profiles = app.get(ProfilesService);
   if ((await profiles.list()).length > 0) {
     return;
@@ -52,5 +53,5 @@ export async function moveSampleHouseholdIn(app, sampleSources) {
     await profiles.create(AS_OWNER, login);
   }
   await scanSampleFolders(app, sampleSources);
-  await furnish(app);
+  await furnish(app, feedsUrl);
 }

@@ -7,22 +7,26 @@ import { PairingService } from '../server/src/pairing/pairing.service';
 import { startServer } from '../server/src/startServer';
 import { ensureDatabase } from './databases';
 import { readDevSettings } from './devSettings';
+import { startFeeds } from './feeds/startFeeds';
 import { startPreview } from './preview/startPreview';
 import {
+  FEEDS_DIR,
   moveSampleHouseholdIn,
   SAMPLE_LIBRARY_DIR,
   TEST_LOGINS,
 } from './sampleHousehold';
 import { makeSampleLibrary } from './samples/makeSampleLibrary';
+import { startDevRelay } from './startDevRelay';
 import { startMetro } from './startMetro';
 
-async function startDevServer(settings, sampleSources) {
+async function startDevServer(settings, sampleSources, feeds) {
   const hosts = [...reachableHosts(settings.host), '127.0.0.1', 'localhost'];
   const server = await startServer({
     ...settings,
+    ...feeds.settings,
     trustedOrigins: hosts.map(host => httpUrl(host, settings.previewPort)),
   });
-  await moveSampleHouseholdIn(server.app, sampleSources);
+  await moveSampleHouseholdIn(server.app, sampleSources, feeds.url);
 
   // Every fresh browser is a new phone, and each should get in with one tap.
   const pairing = server.app.get(PairingService);
@@ -50,7 +54,12 @@ async function main() {
   const sampleSources = await makeSampleLibrary(SAMPLE_LIBRARY_DIR);
 
   const { host, previewPort, metroPort } = settings;
-  const server = await startDevServer(settings, sampleSources);
+  const feeds = await startFeeds({
+    port: settings.feedsPort,
+    dataDir: FEEDS_DIR,
+  });
+  const server = await startDevServer(settings, sampleSources, feeds);
+  const relay = await startDevRelay(server.app, settings.relayPort);
   const preview = await startPreview({
     host,
     port: previewPort,
@@ -58,7 +67,13 @@ async function main() {
   });
   const metro = startMetro({ host, port: metroPort });
   stopOnSignals(() =>
-    Promise.all([metro.close(), preview.close(), server.stop()]),
+    Promise.all([
+      metro.close(),
+      preview.close(),
+      server.stop(),
+      relay.stop(),
+      feeds.close(),
+    ]),
   );
 
   const [shownHost] = reachableHosts(host);
@@ -66,6 +81,7 @@ async function main() {
   App preview  ${httpUrl(shownHost, previewPort)}
   Console      ${server.consoleUrl}
   Server       ${server.url}
+  Relay        ${relay.url}
   Metro        ${httpUrl(shownHost, metroPort)}
 
   Test logins  ${TEST_LOGINS.map(describeLogin).join(', ')}

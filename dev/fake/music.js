@@ -20,7 +20,7 @@ export function musicRoutes({ route, state }) {
   route('POST /music/addresses', ({ body }) => ({
     addresses: distinct(body.itemIds).map(itemId => ({
       itemId,
-      url: tracks().some(track => track.id === itemId)
+      url: state.items.some(item => item.id === itemId)
         ? `music/play/${randomUUID()}/original.mp3`
         : null,
     })),

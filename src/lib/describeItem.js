@@ -1,4 +1,4 @@
-import { formatDate } from '../utils/formatDate';
+import { formatDate, formatDay } from '../utils/formatDate';
 import { formatDuration, speakDuration } from '../utils/formatDuration';
 import { formatEpisode, joinFacts, joinSpoken } from '../utils/formatText';
 import { aboutKind } from './itemKinds';
@@ -13,14 +13,23 @@ export function remainingSecOf({ kind, progress, durationSec }) {
   return isUnderWay ? Math.max(0, durationSec - progress.positionSec) : 0;
 }
 
-/** The name on a tile. Away from its series, an episode goes by the series' name. */
+/** The name on a tile. Away from its series, a TV episode goes by the series' name. */
 export function tileNameOf(item) {
-  return item.seriesTitle ?? item.title;
+  return aboutKind(item.kind).isDated
+    ? item.title
+    : item.seriesTitle ?? item.title;
 }
 
 const dateOf = item => (item.takenAt ? formatDate(item.takenAt) : item.year);
 
-function lengthOf(item) {
+/** The day that a podcast episode or YouTube video came out, or that it is on now. */
+export function releaseOf({ kind, year, addedAt, isLive }) {
+  const day = isLive ? 'Live now' : year && formatDay(addedAt);
+  return aboutKind(kind).isDated && day;
+}
+
+/** "42 min", or "18 min left". */
+export function lengthOf(item) {
   const remainingSec = remainingSecOf(item);
   return remainingSec
     ? `${formatDuration(remainingSec)} left`
@@ -29,8 +38,9 @@ function lengthOf(item) {
 
 /** The line under a tile. Only a wide one has room for "S2 E4 · 18 min left". */
 export function tileCaptionOf(item, { isWide }) {
+  const show = aboutKind(item.kind).isDated && item.seriesTitle;
   const origin =
-    item.caption || formatEpisode(item) || item.artist || dateOf(item);
+    item.caption || show || formatEpisode(item) || item.artist || dateOf(item);
   return joinFacts(origin, isWide && remainingSecOf(item) && lengthOf(item));
 }
 
@@ -39,7 +49,7 @@ export function factsOf(item) {
   const date = item.kind !== 'track' && dateOf(item);
   return joinFacts(
     item.seriesTitle ?? item.artist,
-    formatEpisode(item) || date,
+    releaseOf(item) || formatEpisode(item) || date,
     lengthOf(item),
   );
 }

@@ -2,7 +2,7 @@ import { formatBytes } from '../utils/formatBytes';
 import { formatDate } from '../utils/formatDate';
 import { formatClock, formatDuration } from '../utils/formatDuration';
 import { formatCount, formatEpisode, joinFacts } from '../utils/formatText';
-import { remainingSecOf } from './describeItem';
+import { releaseOf, remainingSecOf } from './describeItem';
 import { aboutKind } from './itemKinds';
 
 export const roleName = role => role.charAt(0).toUpperCase() + role.slice(1);
@@ -26,16 +26,20 @@ function lengthOf({ kind, children, durationSec }) {
 /** "2019 · 1 h 52 min · PG · HDR". */
 export const detailFactsOf = item =>
   joinFacts(
-    item.takenAt ? formatDate(item.takenAt) : item.year,
+    item.artist,
+    item.takenAt ? formatDate(item.takenAt) : releaseOf(item) || item.year,
     lengthOf(item),
     item.ageRating,
     item.hdr && 'HDR',
   );
 
-/** "Play" or "Resume from 20:00". A series names the episode in place of the time. */
+/** "Play" or "Resume from 20:00". A series or a show names the episode in place of the time. */
 export function playLabelOf(item, playable, resumeSec) {
   const isBegun = resumeSec > 0;
-  const episode = item.kind === 'series' && formatEpisode(playable);
+  const episode =
+    item.kind === 'series'
+      ? formatEpisode(playable)
+      : item.id !== playable.id && 'latest';
   if (episode) {
     return `${isBegun ? 'Resume' : 'Play'} ${episode}`;
   }

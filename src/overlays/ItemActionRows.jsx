@@ -48,7 +48,8 @@ export function FavoriteRow({ item }) {
 
 export function WatchedRow({ item }) {
   const { isWatched, toggleWatched } = useItemMarks(item);
-  const state = isWatched ? 'unwatched' : 'watched';
+  const done = item.kind === 'podcastEpisode' ? 'played' : 'watched';
+  const state = isWatched ? `un${done}` : done;
   return (
     <MenuRow
       icon={isWatched ? EyeOff : Eye}

@@ -67,6 +67,16 @@ export class MusicRepository {
       order by count(*) desc, min(i.track_no), credited.id`);
   }
 
+  /** What a podcast episode's address says of its file. */
+  enclosuresOf(viewer, itemIds) {
+    return this.db.many(sql`
+      select i.id as item_id, split_part(i.remote ->> 'url', '?', 1) as path
+      from items i
+      where i.id = any(${itemIds}) and i.kind = 'podcastEpisode' and ${visibleTo(
+      viewer,
+    )}`);
+  }
+
   /** What is known of each track's file without opening it. */
   filesOf(viewer, itemIds) {
     return this.db.many(sql`

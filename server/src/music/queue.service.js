@@ -24,7 +24,10 @@ export class QueueService {
   }
 
   async addresses(viewer, { itemIds, device }) {
-    const files = await this.repository.filesOf(viewer, itemIds);
+    const files = [
+      ...(await this.repository.filesOf(viewer, itemIds)),
+      ...(await this.repository.enclosuresOf(viewer, itemIds)),
+    ];
     const urls = new Map(
       files.map(file => [file.itemId, this.#urlOf(viewer, file, device)]),
     );

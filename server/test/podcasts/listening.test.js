@@ -43,6 +43,16 @@ test('an episode plays through the server as it is', async () => {
   assert.deepEqual(await home.bytesAt(url), sound);
 });
 
+test('an episode in a queue is not fetched until its turn', async () => {
+  const { id } = await episodeServedBy(withRanges);
+  const { body } = await home.owner.post('/music/addresses', { itemIds: [id] });
+  assert.deepEqual(
+    home.site.requests.map(request => request.path),
+    ['/feed'],
+  );
+  assert.deepEqual(await home.bytesAt(body.addresses[0].url), sound);
+});
+
 test('a listener can skip into the middle of it', async () => {
   const { url } = await home.play(await episodeServedBy(withRanges));
   assert.deepEqual(await home.bytesAt(url, MIDDLE), sound.subarray(1000, 2000));

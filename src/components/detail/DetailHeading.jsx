@@ -62,7 +62,7 @@ export function DetailHeading({ item }) {
       <Backdrop item={item} />
       <View style={styles.words}>
         {shape !== 'still' && <Poster item={item} shape={shape} />}
-        {item.kind === 'episode' && <SeriesLink item={item} />}
+        {Boolean(item.seriesId) && <SeriesLink item={item} />}
         <Txt variant="overline" color="textHint">
           {overlineOf(item)}
         </Txt>

@@ -1,13 +1,16 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { aboutKind } from '../../lib/itemKinds';
 import { activeFiltersOf, NO_FILTERS } from '../../lib/libraryQuery';
+import { typeOfKind } from '../../lib/subscriptionTypes';
+import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
 import { EmptyState } from '../ui/EmptyState';
 import { ViewStates } from '../ui/ViewStates';
 import { NoMedia } from './NoMedia';
 
-/** Why a segment has nothing in it: its filters, or the server's folders. */
+/** Why a segment has nothing in it: its filters, or the server's folders or subscriptions. */
 export function LibraryEmpty({ choices: { selection, change }, facets }) {
   const { plural } = aboutKind(selection.kind);
+  const subscriptionType = typeOfKind(selection.kind);
 
   if (activeFiltersOf(selection).length > 0) {
     return (
@@ -18,6 +21,9 @@ export function LibraryEmpty({ choices: { selection, change }, facets }) {
         action={{ label: 'Clear filters', onPress: () => change(NO_FILTERS) }}
       />
     );
+  }
+  if (subscriptionType) {
+    return <NoSubscriptions type={subscriptionType} />;
   }
   return (
     <ViewStates view={facets}>

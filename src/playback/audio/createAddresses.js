@@ -4,7 +4,7 @@ import { startPlayback } from '../../api/playback';
 // Addresses last 24 hours. Half of that leaves time for the longest track.
 const RENEW_AFTER_MS = 12 * 60 * 60_000;
 
-const isTrack = item => item.kind === 'track';
+const isRecording = item => ['track', 'podcastEpisode'].includes(item.kind);
 
 /** The one part of the audio player that knows where an item's sound comes from. */
 export function createAddresses({ platform, client, session, downloads }) {
@@ -44,11 +44,11 @@ export function createAddresses({ platform, client, session, downloads }) {
       const due = items.filter(
         item => !isFresh(item) && !downloads.mediaUrlOf(item.id),
       );
-      const tracks = due.filter(isTrack);
+      const tracks = due.filter(isRecording);
       if (tracks.length > 0) {
         await renewTracks(tracks);
       }
-      const asked = due.filter(item => !isTrack(item)).map(renew);
+      const asked = due.filter(item => !isRecording(item)).map(renew);
       // One item's refusal must not be told before the others have arrived.
       await Promise.allSettled(asked);
       await Promise.all(asked);

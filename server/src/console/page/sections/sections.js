@@ -2,6 +2,7 @@ import { artworkSection } from './artwork.js';
 import { devicesSection } from './devices.js';
 import { foldersSection } from './folders.js';
 import { nowPlayingSection } from './nowPlaying.js';
+import { remoteSection } from './remote.js';
 import { serverSection } from './server.js';
 import { subscriptionsSection } from './subscriptions.js';
 
@@ -15,6 +16,7 @@ export const sections = [
   foldersSection,
   subscriptionsSection,
   devicesSection,
+  remoteSection,
   nowPlayingSection,
   artworkSection,
   serverSection,

@@ -1,0 +1,93 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { layout, space } from '../../theme/tokens';
+import { formatDay } from '../../utils/formatDate';
+import { formatEpisode, joinFacts } from '../../utils/formatText';
+import { DownloadGlyph } from '../downloads/DownloadGlyph';
+import { itemTarget } from '../downloads/targets';
+import { useDownloadControl } from '../downloads/useDownloadControl';
+import { useItemPress } from '../media/useItemPress';
+import { Disc } from '../ui/Disc';
+import { IconButton } from '../ui/IconButton';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { ListenChip } from './ListenChip';
+
+function DownloadButton({ episode }) {
+  const { standing, fraction, label, press } = useDownloadControl(
+    itemTarget(episode),
+  );
+  return (
+    <Press label={`${label}: ${episode.title}`} onPress={press}>
+      <Disc size={layout.minTarget}>
+        <DownloadGlyph
+          standing={standing}
+          fraction={fraction}
+          color="textHint"
+        />
+      </Disc>
+    </Press>
+  );
+}
+
+/** An episode in its podcast. A tap opens its notes, and the chip plays it. */
+export const PodcastEpisodeRow = memo(function ListedEpisode({ episode }) {
+  const { colors } = useTheme();
+  const { isWatched, showActions, pressProps } = useItemPress(episode, {
+    place: 'series',
+  });
+
+  return (
+    <View style={[styles.block, { borderColor: colors.divider }]}>
+      <Press feedback="row" style={styles.words} {...pressProps}>
+        <Txt variant="overline" color="textHint">
+          {joinFacts(
+            episode.year && formatDay(episode.addedAt),
+            formatEpisode(episode),
+          )}
+        </Txt>
+        <Txt
+          variant="itemName"
+          color={isWatched ? 'textMuted' : 'textMain'}
+          numberOfLines={2}
+        >
+          {episode.title}
+        </Txt>
+        {Boolean(episode.description) && (
+          <Txt variant="supporting" color="textMuted" numberOfLines={2}>
+            {episode.description.replace(/\s+/g, ' ')}
+          </Txt>
+        )}
+      </Press>
+      <View style={styles.controls}>
+        <View style={styles.listen}>
+          <ListenChip episode={episode} isPlayed={isWatched} />
+        </View>
+        <DownloadButton episode={episode} />
+        <IconButton
+          icon={EllipsisVertical}
+          color="textHint"
+          label={`More for ${episode.title}`}
+          onPress={showActions}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: {
+    marginHorizontal: layout.pageEdge,
+    paddingBottom: space.xs,
+    borderTopWidth: 1,
+  },
+  words: { gap: space.xxs, paddingTop: space.lg, paddingBottom: space.xxs },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -space.md,
+  },
+  listen: { flex: 1, flexDirection: 'row' },
+});

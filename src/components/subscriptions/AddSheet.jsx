@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
+import { space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+
+/** The frame of each way to add. `header(isDirty)` goes above the form's fields. */
+export function AddSheet({
+  type,
+  header,
+  form,
+  label,
+  isDirty = form.isDirty,
+  children,
+}) {
+  return (
+    <Sheet
+      title={`Add a ${ABOUT_TYPE[type].name}`}
+      isDirty={isDirty && !form.isSubmitting}
+      footer={
+        <Button label={label} busy={form.isSubmitting} onPress={form.submit} />
+      }
+    >
+      <View style={styles.fields}>
+        {header?.(isDirty)}
+        {children}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, paddingBottom: space.sm },
+});

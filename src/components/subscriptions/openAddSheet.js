@@ -1,0 +1,6 @@
+import { openSheet } from '../../overlays/sheets';
+import { AddByAddress } from './AddByAddress';
+import { AddPodcastSheet } from './AddPodcastSheet';
+
+export const openAddSheet = type =>
+  openSheet(type === 'podcast' ? AddPodcastSheet : AddByAddress, { type });

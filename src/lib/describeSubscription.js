@@ -1,0 +1,49 @@
+import dayjs from 'dayjs';
+import { formatDate, formatTimeOfDay } from '../utils/formatDate';
+import { formatCount, joinFacts } from '../utils/formatText';
+import { ABOUT_TYPE } from './subscriptionTypes';
+
+function freshnessOf({ isRefreshing, refreshedAt }) {
+  if (isRefreshing) {
+    return 'Refreshing';
+  }
+  if (!refreshedAt) {
+    return 'Never refreshed';
+  }
+  return dayjs().isSame(refreshedAt, 'day')
+    ? `Refreshed ${formatTimeOfDay(refreshedAt)}`
+    : `Refreshed ${formatDate(refreshedAt)}`;
+}
+
+/** "212 episodes · Refreshed 8:30 PM". */
+export function subscriptionFactsOf(subscription) {
+  const { holds } = ABOUT_TYPE[subscription.type];
+  const { itemCount } = subscription;
+  return joinFacts(
+    holds && itemCount > 0 && formatCount(itemCount, holds),
+    freshnessOf(subscription),
+  );
+}
+
+export function removalQuestion({ type, title }) {
+  const { name, holds } = ABOUT_TYPE[type];
+  return {
+    title: `Remove ${title}?`,
+    message: holds
+      ? `Its ${holds}s leave the library, along with everyone's favorites and progress in them.`
+      : "It leaves the library and everyone's favorites.",
+    confirmLabel: `Remove ${name}`,
+    destructive: true,
+  };
+}
+
+/** "12 podcasts added · 3 already here". */
+export const importSummaryOf = ({ added, alreadyThere, skipped }) =>
+  joinFacts(
+    `${formatCount(added, 'podcast')} added`,
+    alreadyThere > 0 && `${alreadyThere} already here`,
+    skipped.length > 0 &&
+      `No usable address for ${
+        skipped.length === 1 ? skipped[0] : skipped.length
+      }`,
+  );
