@@ -36,7 +36,8 @@ export async function startFeeds({ port, dataDir }) {
   }
   return {
     url,
-    settings: standInYoutube(`${url}/youtube`),
+    // Media is made when it is first asked for, which can take a while.
+    settings: { ...standInYoutube(`${url}/youtube`), fetchPatienceMs: 60_000 },
     async close() {
       server.close();
       server.closeAllConnections();

@@ -14,6 +14,7 @@ import { Uploads } from './uploads';
 async function readCover(location, { path, revision }) {
   const { size } = await location.stat(path);
   const open = async () => ({
+    isRemote: location.isRemote,
     ffmpegInput: await location.ffmpegInput(path),
     read: async (start, length) =>
       buffer(await location.read(path, { start, end: start + length - 1 })),

@@ -51,6 +51,15 @@ export class Gateway {
     );
   }
 
+  /** The same for all of a location's files: append a path in base64url. */
+  addressOfFiles(locationId, location) {
+    const address = this.#admit([locationId], '', async response => {
+      const path = Buffer.from(response.req.query.path, 'base64url').toString();
+      await sendFile(response, { location, path, type: 'bin' });
+    });
+    return `${address}?path=`;
+  }
+
   /**
    * An input for a Fetcher's target: a stream, or HLS, whose every address
    * leads back here. `onFailure(error)` hears why ffmpeg was refused.

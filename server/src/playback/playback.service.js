@@ -75,6 +75,9 @@ export class PlaybackService {
   }
 
   async prepare(viewer, itemId, request) {
+    if (!(await this.#canBePrepared(viewer, itemId, request))) {
+      return;
+    }
     const { version, plan, startSec } = await this.choose(
       viewer,
       itemId,
@@ -112,6 +115,16 @@ export class PlaybackService {
       decision = decide(version, wishes, { hasIndex: false });
     }
     return { ...decision, version, startSec: request.startSec };
+  }
+
+  /** Looking at an item must not tune in to it, or make a sync client download it. */
+  async #canBePrepared(viewer, itemId, { versionId }) {
+    const { isLive } = await this.access.requireItem(viewer, itemId);
+    if (isLive) {
+      return false;
+    }
+    const { files } = await this.media.find(itemId, versionId);
+    return !files.some(file => file.isOnlineOnly);
   }
 
   async #begin(viewer, itemId, { version, plan, startSec }) {
