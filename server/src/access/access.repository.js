@@ -3,12 +3,13 @@ import sql from 'sql-template-tag';
 import { Database } from '../core/database';
 import { allowedFor } from './visibility';
 
+const EDITION_LIMITS = sql`
+  s.edition,
+  array(select id from sources where needs_studio and s.edition <> 'studio') as hidden_source_ids`;
+
 const selectViewer = (isDevice, isProfile) => sql`
-  select d.id as device_id, s.edition,
+  select d.id as device_id, ${EDITION_LIMITS},
     d.last_seen_at < now() - interval '1 minute' as was_away,
-    array(
-      select id from sources where needs_studio and s.edition <> 'studio'
-    ) as hidden_source_ids,
     (
       select json_build_object(
         'id', p.id, 'isOwner', p.is_owner, 'ageLimit', p.age_limit,
@@ -40,6 +41,10 @@ export class AccessRepository {
     return this.db.one(
       selectViewer(sql`d.id = ${deviceId}`, sql`p.id = ${profileId}`),
     );
+  }
+
+  editionLimits() {
+    return this.db.one(sql`select ${EDITION_LIMITS} from server_settings s`);
   }
 
   markSeen(deviceId) {

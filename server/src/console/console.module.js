@@ -4,6 +4,8 @@ import { AccessService } from '../access/access.service';
 import { ArtworkController } from '../artwork/artwork.controller';
 import { ArtworkService } from '../artwork/artwork.service';
 import { ArtworkChoices } from '../artwork/artworkChoices';
+import { BackupsController } from '../backup/backups.controller';
+import { BackupsService } from '../backup/backups.service';
 import { Config } from '../core/config';
 import { Database } from '../core/database';
 import { Log } from '../core/log';
@@ -47,6 +49,7 @@ const BORROWED_SERVICES = [
   AccessService,
   ArtworkChoices,
   ArtworkService,
+  BackupsService,
   Config,
   Database,
   FoldersService,
@@ -65,6 +68,7 @@ const BORROWED_SERVICES = [
 
 @Module({
   controllers: [
+    BackupsController,
     ConsoleController,
     SubscriptionsConsoleController,
     ...BORROWED_CONTROLLERS,

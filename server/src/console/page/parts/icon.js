@@ -10,6 +10,12 @@ const ring = (x, y, radius) =>
 // Strokes on a 24 grid, as the app's icons are.
 const PATHS = {
   alert: `${ring(12, 12, 9.5)}M12 7.5v5M12 16.25v.01`,
+  archive: `${box(
+    2.5,
+    3.5,
+    19,
+    5,
+  )}M4.5 8.5v10a2 2 0 0 0 2 2h11a2 2 0 0 0 2-2v-10M10 12.5h4`,
   check: 'M5 12.5l4.5 4.5L19 7.5',
   feed: `${ring(
     5.5,

@@ -1,4 +1,5 @@
 import { artworkSection } from './artwork.js';
+import { backupsSection } from './backups.js';
 import { devicesSection } from './devices.js';
 import { foldersSection } from './folders.js';
 import { nowPlayingSection } from './nowPlaying.js';
@@ -19,5 +20,6 @@ export const sections = [
   remoteSection,
   nowPlayingSection,
   artworkSection,
+  backupsSection,
   serverSection,
 ];
