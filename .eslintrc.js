@@ -2,6 +2,7 @@ const PHONE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
   '@react-native-community/netinfo',
+  '@sayem314/react-native-keep-awake',
   'react-native-blob-util',
   'react-native-get-random-values',
   'react-native-google-cast',

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { Linking, NativeModules, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { createPhonePlatform } from '../../src/platform/createPhonePlatform';
@@ -12,6 +16,10 @@ jest.mock('@notifee/react-native', () => ({
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
@@ -71,6 +79,13 @@ test('a link opened while the app runs arrives as its address', () => {
   phone.links.subscribe(listener);
   Linking.addEventListener.mock.lastCall[1]({ url: 'porchlight://pair' });
   expect(listener).toHaveBeenCalledWith('porchlight://pair');
+});
+
+test('the screen stays on until it is released', () => {
+  const release = phone.keepScreenOn();
+  expect(activateKeepAwake).toHaveBeenCalled();
+  release();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
 test("a mistake is felt as the system's error pattern", () => {

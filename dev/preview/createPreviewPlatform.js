@@ -59,6 +59,7 @@ export async function createPreviewPlatform({ serverUrl }) {
     transfers: createTransfers({ files, fetchToFile }),
     notifications,
     haptics: STILL_HAPTICS,
+    keepScreenOn: () => () => {},
     // A page can't tell whether a screen reader is on.
     screenReader: createStore(false),
     links: {

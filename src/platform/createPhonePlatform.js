@@ -7,6 +7,7 @@ import { discovery } from './discovery';
 import { fetchToFile } from './fetchToFile';
 import { files, keepOutOfBackups } from './files';
 import { haptics } from './haptics';
+import { keepScreenOn } from './keepScreenOn';
 import { createKeyValue } from './keyValue';
 import { links } from './links';
 import { createNetwork } from './network';
@@ -39,6 +40,7 @@ export function createPhonePlatform() {
     transfers: createTransfers({ files, fetchToFile }),
     notifications: createNotifications(),
     haptics,
+    keepScreenOn,
     screenReader: createScreenReader(),
     links,
   };

@@ -38,6 +38,7 @@ export function createFakePlatform(overrides = {}) {
       success: jest.fn(),
       error: jest.fn(),
     },
+    keepScreenOn: jest.fn(() => jest.fn()),
     screenReader: createStore(false),
     links: createFakeLinks(),
     ...overrides,

@@ -75,7 +75,7 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
             accessible
             collapsable={false}
             role="slider"
-            label="Month"
+            aria-label="Month"
             aria-valuetext={name}
             accessibilityActions={ADJUSTMENTS}
             onAccessibilityAction={({ nativeEvent: { actionName } }) =>

@@ -1,25 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { createStore } from '../../lib/createStore';
-import {
-  layOutTimeline,
-  monthInView,
-  photoGridOf,
-  yearOf,
-} from '../../lib/photoTimeline';
+import { layOutTimeline, monthInView, yearOf } from '../../lib/photoTimeline';
 import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../utils/formatText';
 import { EvenLineList } from '../library/EvenLineList';
 import { NoMedia } from '../library/NoMedia';
 import { useContentInsets } from '../nav/useContentInsets';
 import { ViewError } from '../ui/ViewError';
-import { ViewStates } from '../ui/ViewStates';
 import { MonthScrubber } from './MonthScrubber';
 import { MonthSheet } from './MonthSheet';
 import { DayHeading, PhotoRow, TimelineSkeleton } from './TimelineLines';
 import { PhotoTools } from './PhotoTools';
+import { usePhotoGrid } from './usePhotoGrid';
 import { PHOTO_VIEWS } from './useTimeline';
 
 const SCRUBBER_FROM_LINES = 16;
@@ -34,7 +29,7 @@ export function Timeline({ timeline, header, ...pageProps }) {
   const navigation = useNavigation();
   const { views } = useServices();
   const { top } = useContentInsets();
-  const { columns, tileSize } = photoGridOf(useWindowDimensions().width);
+  const { columns, tileSize } = usePhotoGrid();
   const { lines, months } = useMemo(
     () => layOutTimeline(days, columns),
     [columns, days],
@@ -83,23 +78,20 @@ export function Timeline({ timeline, header, ...pageProps }) {
       />
     );
 
-  const summary = (
-    <ViewStates
-      view={calendar}
-      skeleton={<TimelineSkeleton columns={columns} tileSize={tileSize} />}
-      isEmpty={({ total }) => total === 0}
-      empty={
-        <NoMedia hasSources={calendar.data?.hasSources} title="No photos yet" />
-      }
-    >
-      {({ total }) => (
-        <PhotoTools
-          count={formatCount(total, 'photo')}
-          onChooseMonth={canJump && chooseMonth}
-          onSlideshow={total > 1 && (() => openPhoto(itemAt(0), 0, true))}
-        />
-      )}
-    </ViewStates>
+  const total = calendar.data?.total;
+  const tools = (
+    <PhotoTools
+      count={total > 0 && formatCount(total, 'photo')}
+      onChooseMonth={canJump && chooseMonth}
+      onSlideshow={total > 1 && (() => openPhoto(itemAt(0), 0, true))}
+    />
+  );
+  const whenEmpty = calendar.data ? (
+    <NoMedia hasSources={calendar.data.hasSources} title="No photos yet" />
+  ) : (
+    calendar.isLoading && (
+      <TimelineSkeleton columns={columns} tileSize={tileSize} />
+    )
   );
 
   return (
@@ -114,9 +106,11 @@ export function Timeline({ timeline, header, ...pageProps }) {
       header={
         <>
           {header}
-          {summary}
+          {tools}
+          <ViewError view={calendar} />
         </>
       }
+      ListEmptyComponent={whenEmpty}
       {...pageProps}
     >
       {canJump && (

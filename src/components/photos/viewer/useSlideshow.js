@@ -5,12 +5,16 @@ const SLIDE_MS = 4000;
 
 /** While `isPlaying`, calls `onNext` once the photo at `index` has been ready for a while. */
 export function useSlideshow({ isPlaying, index, isReady, onNext }) {
-  const { idleLock } = useServices();
+  const { idleLock, platform } = useServices();
   const showNext = useEffectEvent(onNext);
 
   useEffect(
     () => (isPlaying ? idleLock.hold() : undefined),
     [idleLock, isPlaying],
+  );
+  useEffect(
+    () => (isPlaying ? platform.keepScreenOn() : undefined),
+    [isPlaying, platform],
   );
 
   useEffect(() => {
