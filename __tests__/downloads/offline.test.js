@@ -117,6 +117,21 @@ describe('playing', () => {
     expect((await phone.watch(MOVIE)).now().media.startSec).toBe(1200);
   });
 
+  test('a place reached offline is still there after reconnecting and leaving again', async () => {
+    const phone = await createDownloadingPhone();
+    await phone.download([MOVIE]);
+    await goOffline(phone);
+    await phone.services.progress.report({
+      itemId: phone.itemNamed(MOVIE).id,
+      positionSec: 600,
+    });
+    phone.server.recover();
+    phone.platform.network.change('wifi');
+    await settle();
+    await goOffline(phone);
+    expect((await phone.watch(MOVIE)).now().media.startSec).toBe(600);
+  });
+
   test('a downloaded album plays with the server off', async () => {
     const phone = await createDownloadingPhone();
     const setQueue = jest.spyOn(phone.platform.audio, 'setQueue');

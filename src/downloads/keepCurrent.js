@@ -4,7 +4,9 @@ import { reviewDownloads } from '../api/downloads';
 const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
 
 /** Keeps what a shelf knows of its items in step, so that it is right once offline. */
-export function keepCurrent({ platform, shelf, client }, commands) {
+export function keepCurrent(parts, commands) {
+  const { platform, session, shelf, client, progress: progressQueue } = parts;
+
   /** Takes in any of `{ isFavorite, isWatched, progress }`. */
   function noteMarks(itemId, marks) {
     const download = shelf.get(itemId);
@@ -33,7 +35,11 @@ export function keepCurrent({ platform, shelf, client }, commands) {
   /** A download with the server's marks, unless this phone has watched on since. */
   function withMarksOf({ id, isFavorite, isWatched, progress }) {
     const download = shelf.get(id);
-    const isAhead = download.item.progress?.updatedAt > progress?.updatedAt;
+    const keptAtMs = Date.parse(download.item.progress?.updatedAt);
+    // A stamp from the future was made by a wrong clock, and must not win for ever.
+    const isAhead =
+      keptAtMs > Date.parse(progress?.updatedAt) &&
+      keptAtMs <= session.serverNow();
     const marks = isAhead
       ? { isFavorite }
       : { isFavorite, isWatched, progress };
@@ -69,6 +75,8 @@ export function keepCurrent({ platform, shelf, client }, commands) {
 
   /** Also deletes what the owner has since put past this profile's limits. */
   async function review() {
+    // Otherwise the answer would lack what was watched offline.
+    await progressQueue.sync();
     const itemIds = shelf.all().map(({ itemId }) => itemId);
     const { items, forbiddenIds } = await reviewDownloads(client, itemIds);
     noteListItems(items);

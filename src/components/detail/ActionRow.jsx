@@ -9,6 +9,7 @@ import { useItemMarks } from '../../hooks/useItemMarks';
 import { useSession } from '../../hooks/useSession';
 import { aboutKind } from '../../lib/itemKinds';
 import { confirm } from '../../overlays/confirm';
+import { space } from '../../theme/tokens';
 import { DownloadAction } from '../downloads/DownloadAction';
 import { addToPlaylist, fitsPlaylist } from '../playlists/addToPlaylist';
 import { DetailAction } from './DetailAction';
@@ -70,5 +71,5 @@ async function changeWatched(item, isWatched, toggleWatched) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.md },
 });

@@ -28,7 +28,7 @@ export function DetailAction({ icon, glyph, label, isOn, filled, onPress }) {
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: layout.minTarget,
     minHeight: layout.controlHeight,
     alignItems: 'center',
     gap: space.xxs,

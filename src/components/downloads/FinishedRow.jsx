@@ -9,9 +9,12 @@ import { usePlayPlaylist } from '../playlists/usePlayPlaylist';
 import { DeleteButton } from './DeleteButton';
 import { PICTURE_WIDTH } from './DownloadRow';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function PlayableRow({ download, group, onPress }) {
   const { item, bytesTotal } = download;
   const isAlone = group.kind === 'single';
+  const size = formatBytes(bytesTotal).replace(' ', NO_BREAK_SPACE);
   const facts = factsOf(
     group.kind === 'series' ? { ...item, seriesTitle: null } : item,
   );
@@ -20,7 +23,7 @@ function PlayableRow({ download, group, onPress }) {
       item={item}
       artworkWidth={isAlone ? PICTURE_WIDTH : undefined}
       style={!isAlone && styles.member}
-      caption={joinFacts(facts, formatBytes(bytesTotal))}
+      caption={joinFacts(facts, item.kind !== 'track' && size)}
       place="downloads"
       onPress={onPress}
       trailing={<DeleteButton title={item.title} downloads={[download]} />}

@@ -1,10 +1,13 @@
 /** The likeliest cause of a long wait for the picture, as a sentence. */
 export function reasonForWait(
-  { phase, stream, isCasting },
+  { phase, item, stream, isCasting },
   { serverName, link },
 ) {
   if (phase === 'reconnecting' || link === 'offline') {
     return `Reconnecting to ${serverName}. Your place is kept.`;
+  }
+  if (phase === 'opening' && item?.isLive) {
+    return 'Waiting for the live stream to arrive.';
   }
   if (phase === 'opening') {
     return `Waiting for ${serverName}. Its drive may be waking up.`;
