@@ -1,7 +1,9 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { Config } from '../core/config';
+import { Gateway } from '../gateway/gateway';
 import { createLocation } from './createLocation';
 import { LocationsRepository } from './locations.repository';
+import { Logins } from './logins';
 import { SourceLocation } from './sourceLocation';
 
 // A sleeping NAS needs about 15 s to wake its disks.
@@ -9,13 +11,16 @@ const PATIENCE_MS = 40_000;
 
 /** The only way from the server's own process to a media file. */
 @Injectable()
-@Dependencies(LocationsRepository, Config)
+@Dependencies(LocationsRepository, Logins, Gateway, Config)
 export class Locations {
   #bySourceId = new Map();
   #troubleListeners = [];
+  #onDownload = () => {};
 
-  constructor(repository, config) {
+  constructor(repository, logins, gateway, config) {
     this.repository = repository;
+    this.logins = logins;
+    this.gateway = gateway;
     /** How long a source may stay silent before it counts as offline. */
     this.patienceMs = config.sourcePatienceMs ?? PATIENCE_MS;
   }
@@ -38,6 +43,25 @@ export class Locations {
     this.#bySourceId.set(id, location);
   }
 
+  /**
+   * What `createLocation` takes for a source. It holds the login in the clear,
+   * so it may go to a child process only as a message.
+   */
+  settingsOf({ id, location }) {
+    if (!location.sealedLogin) {
+      return location;
+    }
+    const current = {
+      stat: async path => (await this.of(id)).stat(path),
+      read: async (path, range) => (await this.of(id)).read(path, range),
+    };
+    return {
+      ...location,
+      login: this.logins.unseal(location.sealedLogin),
+      gatewayAddress: this.gateway.addressOfFiles(id, current),
+    };
+  }
+
   /** Call when a source is changed or removed. */
   forget(sourceId) {
     this.#bySourceId.delete(sourceId);
@@ -48,11 +72,18 @@ export class Locations {
     this.#troubleListeners.push(listener);
   }
 
-  #create({ id, name, location }) {
-    return new SourceLocation(createLocation(location), {
+  /** `listener({ sourceId, path })` hears of each cloud folder's file that is read whole. */
+  onDownload(listener) {
+    this.#onDownload = listener;
+  }
+
+  #create(source) {
+    const { id, name } = source;
+    return new SourceLocation(createLocation(this.settingsOf(source)), {
       name,
       patienceMs: this.patienceMs,
       onTrouble: () => this.#troubleListeners.forEach(tell => tell(id)),
+      onDownload: path => this.#onDownload({ sourceId: id, path }),
     });
   }
 }
