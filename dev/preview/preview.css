@@ -132,3 +132,10 @@ textarea:focus {
 [data-testid='draggable-list'] [aria-label^='Reorder'] {
   touch-action: none;
 }
+
+/* A phone keeps a covered screen laid out. The browser's navigator takes it out
+   of the layout, and its lists would then measure every row as nothing. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,6 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { Ground } from './Ground';
 import { PageBar, useTitleScroll } from './PageBar';
-import { PageList } from './PageList';
 import { PageTitle } from './PageTitle';
 import { useContentInsets } from './useContentInsets';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -27,7 +27,7 @@ export function ListPage({
   return (
     <Ground>
       <PageBar title={title} showsTitle={isTitleGone} action={action} />
-      <PageList
+      <FlashList
         ref={listRef}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { FloatingHeader } from './FloatingHeader';
 import { Ground } from './Ground';
-import { PageList } from './PageList';
 import { useScrollToTopRequest } from './scrollToTop';
 import { useContentInsets } from './useContentInsets';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -28,7 +28,7 @@ export function TabListPage({
   return (
     <Ground>
       <FloatingHeader />
-      <PageList
+      <FlashList
         ref={list}
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}

@@ -29,7 +29,12 @@ export const PhotoTile = memo(function TimelineTile({
 
   return (
     <Press feedback="row" {...pressProps} label={label}>
-      <Artwork item={item} shape="square" width={size} radius={0}>
+      <Artwork
+        item={{ ...item, title: '' }}
+        shape="square"
+        width={size}
+        radius={0}
+      >
         {item.durationSec > 0 && (
           <Badge
             tone="scrim"
