@@ -35,6 +35,9 @@ export const detailFactsOf = item =>
 
 /** "Play" or "Resume from 20:00". A series or a show names the episode in place of the time. */
 export function playLabelOf(item, playable, resumeSec) {
+  if (playable.isLive) {
+    return 'Watch live';
+  }
   const isBegun = resumeSec > 0;
   const episode =
     item.kind === 'series'
@@ -56,6 +59,7 @@ export function episodeFactsOf(item) {
       : `Episode ${episode}`;
   return joinFacts(
     Number.isInteger(episode) && number !== item.title && number,
+    releaseOf(item),
     remainingSec
       ? `${formatDuration(remainingSec)} left`
       : formatDuration(item.durationSec),

@@ -6,6 +6,7 @@ import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from 'request-filtering-agent';
+import { acceptingIcy } from './acceptingIcy';
 import { isPublicAddress, typedTwinOf } from './addresses';
 import { SourceError } from './sourceError';
 
@@ -27,12 +28,12 @@ const ONLY_PUBLIC = {
 };
 
 const FOR_FOUND_HOSTS = {
-  httpAgent: new RequestFilteringHttpAgent(ONLY_PUBLIC),
+  httpAgent: new (acceptingIcy(RequestFilteringHttpAgent))(ONLY_PUBLIC),
   httpsAgent: new RequestFilteringHttpsAgent(ONLY_PUBLIC),
 };
 
 const FOR_TYPED_HOSTS = {
-  httpAgent: new http.Agent(),
+  httpAgent: new (acceptingIcy(http.Agent))(),
   httpsAgent: new https.Agent(),
 };
 

@@ -46,8 +46,9 @@ export class Gateway {
 
   /** A seekable input for a file of any location. `locationId` tells locations apart. */
   addressOfFile(locationId, location, path) {
-    return this.#admit([locationId, path], '', response =>
-      sendFile(response, { location, path, type: 'bin' }),
+    return (
+      this.addressOfFiles(locationId, location) +
+      Buffer.from(path).toString('base64url')
     );
   }
 

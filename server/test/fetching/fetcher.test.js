@@ -91,6 +91,17 @@ test('the limit of size counts what a compressed answer unpacks to', async () =>
   await assert.rejects(read(url, { maxBytes: 2e6 }), /limit of 2 MB/);
 });
 
+test("an old Shoutcast station's answer is understood", async () => {
+  const url = site.serve('/a', ({ socket }) =>
+    socket.end('ICY 200 OK\r\nicy-name:Harbour FM\r\n\r\nsound'),
+  );
+  const { headers, bytes } = await read(url);
+  assert.deepEqual(
+    [headers['icy-name'], String(bytes)],
+    ['Harbour FM', 'sound'],
+  );
+});
+
 test('a host that never answers is given up on', async () => {
   const sourceUrl = site.serve('/a', () => {});
   await assert.rejects(

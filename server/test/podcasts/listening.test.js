@@ -143,6 +143,13 @@ test('an episode that its host has removed says so', async () => {
   );
 });
 
+test('an episode plays once its host has stopped sending an error page', async () => {
+  const item = await episodeServedBy('<html>Back soon</html>');
+  await refusalToPlay(item);
+  home.site.serve('/1.mp3', withRanges);
+  assert.deepEqual(await home.bytesAt((await home.play(item)).url), sound);
+});
+
 test('an episode on another device at home is not fetched', async () => {
   const item = await episodeServedBy(undefined, {
     url: home.neighbour.serve('/1.mp3', sound),

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
+import { Txt } from '../ui/Txt';
 import { ActionRow } from './ActionRow';
 import { Description } from './Description';
 import { GenreChips } from './GenreChips';
@@ -13,7 +14,13 @@ export function Overview({ item, playable }) {
         {playable && <PlayActions item={item} playable={playable} />}
         <ActionRow item={item} />
       </View>
-      {Boolean(item.description) && <Description text={item.description} />}
+      {Boolean(item.description) &&
+        (item.kind === 'podcastEpisode' ? (
+          // Show notes are what the page is for, and hold addresses to copy.
+          <Txt selectable>{item.description}</Txt>
+        ) : (
+          <Description text={item.description} />
+        ))}
       {item.genres.length > 0 && <GenreChips item={item} />}
     </View>
   );

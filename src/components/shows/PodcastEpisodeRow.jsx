@@ -57,7 +57,7 @@ export const PodcastEpisodeRow = memo(function ListedEpisode({ episode }) {
         </Txt>
         {Boolean(episode.description) && (
           <Txt variant="supporting" color="textMuted" numberOfLines={2}>
-            {episode.description.replace(/\s+/g, ' ')}
+            {episode.description.split('\n\n')[0]}
           </Txt>
         )}
       </Press>

@@ -75,7 +75,7 @@ export class OpenFiles {
   /** Locates a file that has stopped answering again, unless another reader has. */
   async reopen(path, failedFile) {
     if ((await this.at(path)) === failedFile) {
-      this.#forget(path);
+      this.forget(path);
     }
     return this.at(path);
   }
@@ -83,10 +83,11 @@ export class OpenFiles {
   /** Its host sends another file each time, so from now on it is fetched whole. */
   distrust(path) {
     this.#unsteadyIds.set(partsOf(path)[0], true);
-    this.#forget(path);
+    this.forget(path);
   }
 
-  #forget(path) {
+  /** The next to ask for this path's item opens it afresh. */
+  forget(path) {
     const [itemId] = partsOf(path);
     // Deleting one that is still being opened would fail whoever waits for it.
     if (this.#byItemId.has(itemId)) {

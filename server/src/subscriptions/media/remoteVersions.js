@@ -45,20 +45,18 @@ export class RemoteVersions {
     this.media.lookElsewhere(itemId => this.#find(itemId));
   }
 
-  /** A file that changes while it is probed is opened anew, and that one counts. */
+  /** A file that fails or changes while it is probed is opened once more. */
   async #find(itemId) {
     const first = await this.files.of(itemId);
-    const probing = this.#versionOf(itemId, first);
-    await probing.catch(() => {});
-    const latest = await this.files.of(itemId);
-    return latest === first ? probing : this.#versionOf(itemId, latest);
+    await this.#versionOf(itemId, first).catch(() => {});
+    return this.#versionOf(itemId, await this.files.of(itemId));
   }
 
   #versionOf(itemId, opened) {
     if (!this.#versionByOpening.has(opened)) {
       const version = this.#describe(itemId, opened);
       this.#versionByOpening.set(opened, version);
-      version.catch(() => this.#versionByOpening.delete(opened));
+      version.catch(() => this.files.forget(pathOf(itemId, 'media')));
     }
     return this.#versionByOpening.get(opened);
   }

@@ -51,13 +51,21 @@
   align-items: center;
   gap: 8px;
   min-height: 44px;
-  padding: 0 16px;
+  padding: 0 10px;
   border-radius: 22px;
+  font-size: 15px;
   color: var(--text-muted);
   font-weight: 500;
   white-space: nowrap;
   outline-offset: -2px;
   transition: background 200ms;
+}
+
+/* Beside the logotype there is room for every name, but for only one icon. */
+@media (width > 52rem) {
+  .sections a:not([aria-current]) .icon {
+    display: none;
+  }
 }
 
 .sections a:hover {

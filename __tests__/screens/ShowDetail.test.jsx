@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { pageOf } from '../../dev/fake/library';
+import { makeItem } from '../../dev/fake/seed';
+import { tap } from '../../test/app/gestures';
+import { renderDetail } from '../../test/app/renderDetail';
+
+const podcast = makeItem({ kind: 'podcast', title: 'Slack Water' });
+const episode = makeItem({
+  kind: 'podcastEpisode',
+  title: 'Eleven minutes across',
+  description: 'The shortest ferry route.\n\nPresented by Ines.',
+  seriesId: podcast.id,
+  seriesTitle: podcast.title,
+  durationSec: 1800,
+});
+
+const openShow = (show, child) =>
+  renderDetail([show, child], {
+    prepare: server =>
+      server.route('GET /items/:id/episodes', ({ query }) =>
+        pageOf(String(query.unplayed) === 'true' ? [] : [child], query),
+      ),
+  });
+
+test('an episode plays from its row, which then offers Pause', async () => {
+  await openShow(podcast, episode);
+  await tap('Play Eleven minutes across');
+  expect(
+    await screen.findByRole('button', { name: 'Pause Eleven minutes across' }),
+  ).toBeOnTheScreen();
+});
+
+test('a tap on an episode opens all of its show notes', async () => {
+  await openShow(podcast, episode);
+  await tap(/^Eleven minutes across/);
+  expect(await screen.findByText(/Presented by Ines/)).toBeOnTheScreen();
+});
+
+test('a listener with nothing unplayed is told so', async () => {
+  await openShow(podcast, episode);
+  await tap('Unplayed');
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+});
+
+test('a YouTube channel that is on air leads with its broadcast', async () => {
+  const channel = makeItem({ kind: 'youtubeChannel', title: 'Harbour Watch' });
+  await openShow(
+    channel,
+    makeItem({
+      kind: 'youtube',
+      title: 'The pier',
+      seriesId: channel.id,
+      isLive: true,
+    }),
+  );
+  expect(await screen.findByText('Live now')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Watch live' })).toBeOnTheScreen();
+});
