@@ -3,6 +3,7 @@ import {
   baseOfFound,
   basesFor,
   readPairingLink,
+  typedFormOf,
 } from '../../src/lib/serverAddress';
 
 test.each([
@@ -10,6 +11,9 @@ test.each([
   [' Den-PC.local:9000\n', ['http://den-pc.local:9000/']],
   ['HTTP://den:9000/?from=chat#top', ['http://den:9000/']],
   ['https://media.example.org/porch', ['https://media.example.org/porch/']],
+  ['relay.example.org', ['https://relay.example.org/']],
+  ['relay.example.org:8443', ['https://relay.example.org:8443/']],
+  ['den.fritz.box:7340', ['http://den.fritz.box:7340/']],
   ['relay.example.org/h/AbC', ['https://relay.example.org/h/AbC/']],
   ['http://relay.test:81/h/abc/', ['http://relay.test:81/h/abc/']],
   ['[fd00::2]:7340', ['http://[fd00::2]:7340/']],
@@ -21,6 +25,14 @@ test.each(['', 'den pc', 'den:99999', 'ftp://den', 'http://me:pw@den', 'den:'])(
   '%j is no address',
   text => expect(basesFor(text)).toEqual([]),
 );
+
+test.each([
+  ['https://relay.example.org', 'relay.example.org'],
+  ['http://192.168.1.20:7340/', '192.168.1.20:7340'],
+  ['https://203.0.113.9', 'https://203.0.113.9'],
+])('%s is shown for typing as %s', (address, typed) => {
+  expect(typedFormOf(address)).toBe(typed);
+});
 
 test('a discovered IPv6 host gets its brackets', () => {
   expect(baseOfFound({ host: 'fd00::2', port: 1 })).toBe('http://[fd00::2]:1/');

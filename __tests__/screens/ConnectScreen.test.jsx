@@ -13,7 +13,7 @@ const LINK = pairingLink({ address: RELAY_URL, code: CODE });
 async function install({ isPairingOpen = true, platform } = {}) {
   const server = createFakeServer({ isPairingOpen, pairingCodes: [CODE] });
   const app = await renderApp({ server, platform, isPaired: false });
-  app.hosts.set(RELAY_URL, server);
+  app.hosts.set(RELAY_URL, server).set('http://den.local:7340/', server);
   const found = { ...server.state.server, host: 'den.test', port: 7340 };
   return {
     ...app,
@@ -82,7 +82,7 @@ test('an empty search shows set-up steps, until a server turns up', async () => 
   expect(screen.getByRole('button', { name: /Den PC/ })).toBeOnTheScreen();
 });
 
-test.each(['den.test', 'den.test:7340', 'http://den.test:7340/', LINK])(
+test.each(['den.local', 'den.test:7340', 'http://den.test:7340/', LINK])(
   'entering %s connects',
   async address => {
     await install();
@@ -94,11 +94,11 @@ test.each(['den.test', 'den.test:7340', 'http://den.test:7340/', LINK])(
 
 test.each([
   ['den pc', /Enter an address such as/],
-  ['attic.test', /Can't reach attic.test:7340/],
-  ['printer.test:631', /isn't a Porchlight server/],
+  ['attic.local', /Can't reach attic.local:7340/],
+  ['printer.local:631', /isn't a Porchlight server/],
 ])('entering %s explains what is wrong', async (address, explanation) => {
   const { hosts } = await install();
-  hosts.set('http://printer.test:631/', {
+  hosts.set('http://printer.local:631/', {
     handle: async () => ({ status: 200, body: '<html>' }),
   });
   await tap('Enter address');
@@ -108,7 +108,7 @@ test.each([
 
 test('with discovery denied, address entry is already open', async () => {
   await install({ platform: platformDenyingDiscovery('android') });
-  await connectTo('den.test');
+  await connectTo('den.local');
   await expectPicker();
 });
 

@@ -1,5 +1,9 @@
 import { sign } from 'node:crypto';
 import { proofText } from '../../contract/pairing';
+import { serverChanges } from '../../contract/server';
+import { parseOrRefuse, refuse } from './refuse';
+
+const REMOTE_ID = 'den';
 
 export function describeServer(state, now) {
   return { ...state.server, now: new Date(now).toISOString() };
@@ -21,7 +25,14 @@ export function serverRoutes({ route, state }) {
   });
 
   route('PATCH /server', 'owner', ({ body, now }) => {
-    Object.assign(state.server, body);
+    const next = { ...state.server, ...parseOrRefuse(serverChanges, body) };
+    if (next.remoteAccess && !next.relayUrl) {
+      refuse(422, "Remote access needs a relay. Enter your relay's address.");
+    }
+    Object.assign(state.server, next, {
+      remoteId: next.remoteAccess ? REMOTE_ID : null,
+      remoteUrl: next.remoteAccess ? `${next.relayUrl}/h/${REMOTE_ID}/` : null,
+    });
     return describeServer(state, now);
   });
 }

@@ -22,14 +22,21 @@ export function createConnection({ platform, session, http }) {
   });
   const offlinePins = createOfflinePins(platform);
   const access = createProfileAccess({ session, deviceClient, offlinePins });
+  const client = clientWith({
+    identify: access.identify,
+    onRefusal: access.onRefusal,
+  });
 
   return {
     transport,
-    client: clientWith({
-      identify: access.identify,
-      onRefusal: access.onRefusal,
+    client,
+    pairing: createPairing({
+      http,
+      session,
+      deviceClient,
+      profileClient: client,
+      deviceName,
     }),
-    pairing: createPairing({ http, session, deviceClient, deviceName }),
     profiles: createProfiles({ session, access, deviceClient, ownerClient }),
   };
 }

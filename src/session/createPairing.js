@@ -1,13 +1,24 @@
 import { ApiError } from '../api/ApiError';
 import { createPublicClient } from '../api/createClient';
-import { pairDevice, unpairDevice } from '../api/pairing';
-import { fetchServer } from '../api/server';
-import { hostOf, isRelayBase } from '../lib/serverAddress';
+import { findHome, pairDevice, unpairDevice } from '../api/pairing';
+import { fetchServer, updateServer } from '../api/server';
+import {
+  baseOfFound,
+  baseThroughRelay,
+  hostOf,
+  isRelayBase,
+} from '../lib/serverAddress';
 
 const BRIEF = { timeoutMs: 8000 };
 
 /** Pairing with a server, keeping its record fresh, and signing out. */
-export function createPairing({ http, session, deviceClient, deviceName }) {
+export function createPairing({
+  http,
+  session,
+  deviceClient,
+  profileClient,
+  deviceName,
+}) {
   async function identify(base) {
     const host = hostOf(base);
     const client = createPublicClient({ http, base, name: host });
@@ -16,6 +27,9 @@ export function createPairing({ http, session, deviceClient, deviceName }) {
         throw error;
       }
     });
+    if (found?.isRelay) {
+      return { base, name: host, isRelay: true };
+    }
     if (!found?.id || !found.edition) {
       throw new ApiError(
         `${host} answered, but it isn't a Porchlight server. Check the address and port.`,
@@ -24,7 +38,10 @@ export function createPairing({ http, session, deviceClient, deviceName }) {
     return { base, id: found.id, name: found.name };
   }
 
-  /** `{ base, id, name }` of the server at the first of `bases` that has one. */
+  /**
+   * `{ base, id, name }` of the server at the first of `bases` that has one.
+   * A relay gives `{ base, name, isRelay }`, and the code then picks its server.
+   */
   async function lookUp(bases) {
     const errors = [];
     for (const base of bases) {
@@ -37,23 +54,31 @@ export function createPairing({ http, session, deviceClient, deviceName }) {
     throw errors[0];
   }
 
+  async function baseOfInviter({ base, name }, code) {
+    if (!code) {
+      throw new ApiError('Enter the pairing code.', { status: 403 });
+    }
+    const relay = createPublicClient({ http, base, name });
+    const { remoteId } = await findHome(relay, code);
+    return baseThroughRelay(base, remoteId);
+  }
+
   /** Throws a 403 where the server wants a code, or another code. */
-  async function pair({ base, name }, code) {
-    const client = createPublicClient({ http, base, name });
+  async function pair(found, code) {
+    const base = found.isRelay ? await baseOfInviter(found, code) : found.base;
+    const client = createPublicClient({ http, base, name: found.name });
     const { token, server } = await pairDevice(client, { deviceName, code });
-    const route = isRelayBase(base) ? { remoteUrl: base } : { homeUrl: base };
+    const { lanHost: host, port } = server;
+    const routes = isRelayBase(base)
+      ? { remoteUrl: base, homeUrl: baseOfFound({ host, port }) }
+      : { homeUrl: base };
     const { now, ...details } = server;
     const clockOffsetMs = Date.parse(now) - Date.now();
-    await session.begin(
-      { homeUrl: null, ...details, ...route, lastSeen: now },
-      token,
-    );
+    await session.begin({ ...details, ...routes, lastSeen: now }, token);
     session.setClockOffset(clockOffsetMs);
   }
 
-  /** Learns the server's name, edition, remote address and clock. */
-  async function refreshServer() {
-    const { now, ...details } = await fetchServer(deviceClient);
+  function learn({ now, ...details }) {
     const { server } = session.get();
     if (server?.id === details.id) {
       const { publicKey, homeUrl } = server;
@@ -62,11 +87,18 @@ export function createPairing({ http, session, deviceClient, deviceName }) {
     }
   }
 
+  /** Learns the server's name, edition, remote address and clock. */
+  const refreshServer = () => fetchServer(deviceClient).then(learn);
+
+  /** Changes the server's settings, as the owner. */
+  const changeServer = changes =>
+    updateServer(profileClient, changes).then(learn);
+
   /** Works offline too; the server then lists the device until it is removed. */
   async function signOut() {
     await Promise.allSettled([unpairDevice(deviceClient, BRIEF)]);
     await session.end();
   }
 
-  return { lookUp, pair, refreshServer, signOut };
+  return { lookUp, pair, refreshServer, changeServer, signOut };
 }

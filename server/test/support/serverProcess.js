@@ -7,6 +7,9 @@ import { scratchDatabase, scratchFolder } from './scratch';
 
 const OWNER = { name: 'Owner', pin: '4821' };
 
+export const memoryMbOf = pid =>
+  Number(execFileSync('ps', ['-o', 'rss=', '-p', pid])) / 1024;
+
 /** `npm run server` as a process of its own, to be timed, weighed or killed. */
 class ServerProcess {
   #child;
@@ -54,7 +57,7 @@ class ServerProcess {
   }
 
   memoryMb() {
-    return Number(execFileSync('ps', ['-o', 'rss=', '-p', this.pid])) / 1024;
+    return memoryMbOf(this.pid);
   }
 
   async addOwner() {

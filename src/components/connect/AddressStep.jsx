@@ -11,7 +11,7 @@ const schema = z.object({ address: addressInput });
 
 // On iOS the permission guards every address at home, typed ones included.
 const DENIED_HINTS = {
-  ios: "Porchlight isn't allowed on your local network. Turn on Local Network in the phone's settings, or enter your server's remote address.",
+  ios: "Porchlight isn't allowed on your local network. Turn on Local Network in the phone's settings, or enter your relay's address.",
   android:
     "Porchlight isn't allowed to search this network, so enter your server's address.",
 };

@@ -41,7 +41,7 @@ export function CodeStep({ server, suggestedAddress = '' }) {
       {!server && (
         <Field
           label="Server address"
-          hint="Away from home, use its remote address."
+          hint="Away from home, use your relay's address."
           {...ADDRESS_INPUT}
           {...form.field('address')}
           onSubmitEditing={() => codeField.current.focus()}

@@ -1,70 +1,83 @@
-import { Share, StyleSheet, View } from 'react-native';
-import { pairingLink } from '../../../contract/pairing';
+import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
 import { inviteDevice } from '../../api/pairing';
 import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { typedFormOf } from '../../lib/serverAddress';
 import { showToast } from '../../overlays/toasts';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dots } from '../ui/Dots';
+import { QrCode } from '../ui/QrCode';
 import { RetryRow } from '../ui/RetryRow';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
 
-function Invitation({ address, code }) {
-  const share = () =>
-    Share.share({ message: pairingLink({ address, code }) }).catch(() =>
-      showToast({ message: "Couldn't share the link. Use the code instead." }),
-    );
+const QR_CODE_SIZE = 196;
+// On a short phone the QR code shrinks, to keep the six characters in view.
+const QR_SHARE_OF_HEIGHT = 0.21;
 
+const share = link =>
+  Share.share({ message: link }).catch(() =>
+    showToast({ message: "Couldn't share the link. Use the code instead." }),
+  );
+
+function Invitation({ link, code, whereToType }) {
+  const { height } = useWindowDimensions();
+  const size = Math.min(QR_CODE_SIZE, height * QR_SHARE_OF_HEIGHT);
   return (
-    <>
-      <View style={styles.middle}>
-        <Txt
-          variant="displayLarge"
-          color="brand"
-          selectable
-          compact
-          aria-label={[...code].join(' ')}
-          style={styles.code}
-        >
-          {code}
-        </Txt>
-        <Txt variant="supporting" color="textMuted" align="center" selectable>
-          {address}
-        </Txt>
-      </View>
-      <Button label="Share as a link" onPress={share} />
-    </>
+    <View style={styles.middle}>
+      <QrCode text={link} label="QR code for pairing" size={size} />
+      <Txt
+        variant="displayLarge"
+        color="brand"
+        selectable
+        compact
+        aria-label={[...code].join(' ')}
+        style={styles.code}
+      >
+        {code}
+      </Txt>
+      <Txt variant="supporting" color="textMuted" align="center" selectable>
+        {whereToType}
+      </Txt>
+    </View>
   );
 }
 
 export function InviteSheet() {
+  const { pairing } = useServices();
   const { server } = useSession();
   const { data, error, isLoading, refresh } = useServerView(
     'invitation',
-    inviteDevice,
+    client => pairing.refreshServer().then(() => inviteDevice(client)),
     { keep: false },
   );
+  const [address, whereToType] = isReachableFromAway(server)
+    ? [server.remoteUrl, `From anywhere: ${typedFormOf(server.relayUrl)}`]
+    : [server.homeUrl, `At home only: ${typedFormOf(server.homeUrl)}`];
+  const link = data && pairingLink({ address, code: data.code });
 
   return (
     <Sheet
       title="Add a device"
-      subtitle="In the next ten minutes, a phone on your Wi-Fi can join with a tap. If it asks for a code, enter this one."
+      subtitle="For ten minutes, a phone can scan this, type the code, or tap in on your Wi-Fi."
+      footer={
+        link && <Button label="Share as a link" onPress={() => share(link)} />
+      }
     >
-      {isLoading && <Dots style={styles.middle} />}
+      {isLoading && <Dots style={styles.wait} />}
       {error && <RetryRow message={error.message} onRetry={refresh} />}
       {data && (
-        <Invitation
-          address={server.remoteUrl ?? server.homeUrl}
-          code={data.code}
-        />
+        <Invitation link={link} code={data.code} whereToType={whereToType} />
       )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: { alignItems: 'center', gap: space.xxs, paddingVertical: space.xxl },
-  code: { letterSpacing: space.xs },
+  wait: { minHeight: QR_CODE_SIZE },
+  middle: { alignItems: 'center', gap: space.xxs, paddingVertical: space.md },
+  code: { marginTop: space.md, letterSpacing: space.xs },
 });

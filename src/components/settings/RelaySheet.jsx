@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { relayAddress } from '../../../contract/server';
+import { useForm } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { closeAllSheets } from '../../overlays/sheets';
+import { showToast } from '../../overlays/toasts';
+import { ADDRESS_INPUT, Field } from '../form/Field';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+
+const schema = z.object({ relayUrl: relayAddress });
+
+/** Takes a relay's address, and turns remote access on once it has passed the test. */
+export function RelaySheet() {
+  const { pairing } = useServices();
+  const { server } = useSession();
+  const form = useForm({
+    schema,
+    initialValues: { relayUrl: server.relayUrl ?? '' },
+    refusalField: 'relayUrl',
+    async onSubmit({ relayUrl }) {
+      await pairing.changeServer({ relayUrl, remoteAccess: true });
+      closeAllSheets();
+      showToast({ message: 'Remote access is on' });
+    },
+  });
+
+  return (
+    <Sheet
+      title="Your relay"
+      subtitle="Phones that are away reach your server through a relay: a small program that you run on a host on the internet."
+      isDirty={form.isDirty}
+      footer={
+        <Button
+          label={server.remoteAccess ? 'Test and save' : 'Test and turn on'}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Field
+        label="Relay address"
+        placeholder="relay.example.org"
+        hint="It can see what passes through, so use one that you trust."
+        autoFocus
+        {...ADDRESS_INPUT}
+        {...form.field('relayUrl')}
+      />
+    </Sheet>
+  );
+}

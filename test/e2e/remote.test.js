@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { after, afterEach, before, test } from 'node:test';
+import { addSource } from '../../server/test/support/library';
+import { makeMedia } from '../../server/test/support/media';
+import { createPhone } from '../../server/test/support/phone';
+import { goAway, startRelayProcess } from '../../server/test/support/relay';
+import { scratchFolder } from '../../server/test/support/scratch';
+import { openPage } from './support/browser';
+import {
+  button,
+  openDetail,
+  pause,
+  pressPlay,
+  resume,
+  seekTo,
+  untilDecoding,
+} from './support/player';
+import { chooseProfile, startStage } from './support/stage';
+
+// Further in than a player buffers.
+const LATER_SEC = 1200;
+
+let stage;
+let relay;
+let page;
+
+before(async () => {
+  const film = await makeMedia(
+    path.join(scratchFolder(), 'Far Shore.avi'),
+    '-f lavfi -i testsrc2=s=160x90:r=2:d=1800 -c:v mpeg4',
+  );
+  [stage, relay] = await Promise.all([startStage(), startRelayProcess()]);
+  await addSource(stage.server.owner, 'movies', path.dirname(film));
+});
+afterEach(async () => {
+  await stage.closeApps();
+  await stage.server.owner.patch('/server', {
+    remoteAccess: false,
+    relayUrl: null,
+  });
+  assert.deepEqual(page.errors, []);
+});
+after(() => Promise.all([stage.stop(), relay.switchOff()]));
+
+const joinNetwork = network =>
+  page.evaluate(
+    kind => window.porchlightPreview.set({ network: kind }),
+    network,
+  );
+
+async function leaveHome() {
+  await page.route(`${stage.server.url}/**`, route => route.abort());
+  await joinNetwork('cellular');
+}
+
+async function comeHome() {
+  await page.unrouteAll();
+  await joinNetwork('wifi');
+}
+
+async function installAway() {
+  page = await stage.installApp();
+  await button(page, 'Use a pairing code').waitFor();
+  await leaveHome();
+}
+
+const segmentFrom = origin =>
+  page.waitForResponse(
+    response =>
+      response.ok() &&
+      response.url().startsWith(`${origin}/`) &&
+      response.url().endsWith('.ts'),
+  );
+
+async function openSettings() {
+  await button(page, 'Menu').click();
+  await button(page, 'Settings').click();
+}
+
+async function untilInThroughRelay() {
+  await chooseProfile(page);
+  await openSettings();
+  await page.getByText('Connected through your relay').waitFor();
+}
+
+test('a film plays through the relay, plays on after it restarts, and moves back home', async () => {
+  await goAway(stage.server, relay.url);
+  page = await stage.openApp();
+  await leaveHome();
+  await openDetail(page, 'Far Shore');
+  await Promise.all([segmentFrom(relay.url), pressPlay(page)]);
+
+  await pause(page);
+  await relay.switchOff('SIGKILL');
+  await seekTo(page, LATER_SEC);
+  await resume(page);
+  await page.getByText(/Reconnecting/).waitFor();
+  await relay.switchOn();
+  const resumedSec = await untilDecoding(page, LATER_SEC - 30);
+  assert.ok(resumedSec < LATER_SEC + 30, `It resumed at ${resumedSec} s`);
+
+  await Promise.all([segmentFrom(stage.server.url), comeHome()]);
+  const homeSec = await untilDecoding(page, resumedSec);
+  assert.ok(homeSec < resumedSec + 120, `It went on at ${homeSec} s`);
+});
+
+test('the owner turns remote access on in Settings, and then leaves home', async () => {
+  page = await stage.openApp();
+  await openSettings();
+  await page.getByRole('switch', { name: 'Remote access' }).click();
+  await page.getByLabel('Relay address').fill(relay.url);
+  await button(page, 'Test and turn on').click();
+  await page.getByText('Paired phones can play from anywhere.').waitFor();
+  await leaveHome();
+  await page.getByText('Connected through your relay').waitFor();
+});
+
+test("a phone that is away pairs with the relay's address and a code, and later finds home", async () => {
+  await goAway(stage.server, relay.url);
+  const { body } = await stage.server.owner.post('/pairing-codes');
+  await installAway();
+  await button(page, 'Use a pairing code').click();
+  await page.getByLabel('Server address').fill(new URL(relay.url).host);
+  await page.locator('input').last().fill(body.code);
+  await untilInThroughRelay();
+  await comeHome();
+  await page.getByText('Connected at home').waitFor();
+});
+
+test("a phone that is away pairs with the console's link", async () => {
+  await goAway(stage.server, relay.url);
+  const { body } = await createPhone(stage.server.consoleUrl).post(
+    '/api/invitations',
+  );
+  await installAway();
+  await page.evaluate(
+    link => window.porchlightPreview.openLink(link),
+    body.link,
+  );
+  await button(page, 'Connect to server').click();
+  await untilInThroughRelay();
+});
+
+test('the console turns remote access on and off', async () => {
+  page = await openPage(stage.browser, stage.server.consoleUrl);
+  await page.getByRole('link', { name: 'Remote access' }).click();
+  await page.getByLabel('Relay address').fill(relay.url);
+  await button(page, 'Test and turn on').click();
+  await page.getByText('Remote access is on').waitFor();
+  await button(page, 'Turn off').click();
+  await page.getByText('Remote access is off').waitFor();
+});
