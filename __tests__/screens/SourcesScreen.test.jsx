@@ -119,6 +119,13 @@ test('a source whose drive is gone can be pointed at another folder', async () =
   expect(await screen.findByText('/backup')).toBeOnTheScreen();
 });
 
+test('a WebDAV source leads to the console, not to the folder browser', async () => {
+  await openWithMovies({ kind: 'webdav', path: 'https://nas.example/Movies' });
+  await tap('More for Movies');
+  expect(await screen.findByText(/on the server's console/)).toBeOnTheScreen();
+  expect(screen.queryByText('Change path')).toBeNull();
+});
+
 test('removing a source asks first', async () => {
   const server = await openWithMovies();
   await tap('More for Movies');

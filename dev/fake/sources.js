@@ -16,6 +16,7 @@ const BEGUN = { ...AT_REST, isIndexing: true };
 export const makeSource = fields => ({
   id: randomUUID(),
   type: 'movies',
+  kind: 'folder',
   name: posix.basename(fields.path),
   state: 'online',
   problem: null,

@@ -11,6 +11,13 @@ export const SOURCE_TYPE_NAMES = {
   studio: 'Camera clips',
 };
 
+export const LOCATION_KIND_NAMES = {
+  folder: 'Folder, drive or share',
+  cloud: 'Cloud folder',
+  webdav: 'WebDAV',
+  s3: 'S3',
+};
+
 const COUNTED_KINDS = [
   'movie',
   'series',
@@ -28,6 +35,12 @@ export function sourceTypesOf(edition) {
     type => type !== 'studio' || edition === 'studio',
   );
 }
+
+export const isOnAnotherHost = ({ kind }) => kind === 'webdav' || kind === 's3';
+
+/** "/media/Films", or "WebDAV · https://nas/Films". */
+export const describePlace = ({ kind, path }) =>
+  joinFacts(kind !== 'folder' && LOCATION_KIND_NAMES[kind], path);
 
 /** "3 series · 41 episodes". */
 function describeCounts(counts) {
@@ -78,12 +91,13 @@ export const describeProblemCount = count =>
   `${formatCount(count, 'file')} could not be read`;
 
 /** What to ask when a source has moved. An offline folder is no place to browse from. */
-export function moveQuestion({ name, path, state }) {
+export function moveQuestion({ name, kind, path, state }) {
+  const isRemote = isOnAnotherHost({ kind });
   return {
     title: `Where is ${name} now?`,
     message: `It was at ${path}. Its items keep their progress and favorites.`,
-    confirmLabel: 'Use this folder',
-    startPath: state === 'offline' ? '' : path,
+    confirmLabel: isRemote ? 'Save' : 'Use this folder',
+    startPath: isRemote || state === 'offline' ? '' : path,
   };
 }
 

@@ -1,10 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Database } from '../core/database';
+import { isInEdition, isOnlineOnly, isRemote } from '../sources/sources.sql';
+
+const waitsToBeOpened = sql`(${isOnlineOnly} or (${isRemote} and not f.is_opened))`;
 
 const waitsFor = stepNames => sql`
   f.pending <> '{}' and not f.missing and f.pending && ${stepNames}::text[]
-  and f.source_id in (select id from sources where state = 'online')`;
+  and exists (
+    select from sources s where s.id = f.source_id and s.state = 'online'
+      and ${isInEdition} and not ${waitsToBeOpened})`;
 
 @Injectable()
 @Dependencies(Database)
@@ -35,6 +40,20 @@ export class EnrichRepository {
     return this.db.run(sql`
       update files set pending = array_remove(pending, ${stepName})
       where id = ${id} and revision = ${revision}`);
+  }
+
+  /**
+   * `{ isUnread }` if the file was waiting for this, or else nothing. One that
+   * was known only by its name loses its fingerprint, so that a scan reads it.
+   */
+  markOpened({ sourceId, path }) {
+    return this.db.one(sql`
+      update files f set is_opened = true,
+        fingerprint = case when not ${isOnlineOnly} then fingerprint end
+      from sources s
+      where s.id = f.source_id and f.source_id = ${sourceId} and f.path = ${path}
+        and ${waitsToBeOpened}
+      returning fingerprint is null as is_unread`);
   }
 
   async countWaiting(stepNames) {

@@ -33,6 +33,7 @@ export class Enrichment {
   #holds = 0;
   #heavyResumesMs = 0;
   #heavyBatch = null;
+  #onUnreadOpened = () => {};
 
   constructor(repository, jobs, log) {
     this.repository = repository;
@@ -53,6 +54,7 @@ export class Enrichment {
    * or changed file of these item `kinds`, with `{ id, sourceId, path, size,
    * revision, versionId, itemId, kind, durationSec }`. A failure is logged and
    * not tried again, unless the file was out of reach or the signal aborted.
+   * A file on another host, or only online, waits for `noteOpened`.
    * From `order` 30 on a step is heavy: it runs alone, and playback aborts it.
    */
   addStep(step) {
@@ -71,6 +73,27 @@ export class Enrichment {
   giveWay() {
     this.#heavyResumesMs = Date.now() + GIVE_WAY_MS;
     this.#heavyBatch?.abort();
+  }
+
+  /** Someone has played or viewed these `{ sourceId, path }`. It never rejects. */
+  async noteOpened(files) {
+    try {
+      for (const file of files) {
+        const waited = await this.repository.markOpened(file);
+        if (waited?.isUnread) {
+          this.#onUnreadOpened(file);
+        } else if (waited) {
+          await this.wake();
+        }
+      }
+    } catch (err) {
+      this.log.warn({ err }, 'Could not note that a file was opened');
+    }
+  }
+
+  /** `listener({ sourceId, path })` hears of an online-only file's first opening. */
+  onUnreadOpened(listener) {
+    this.#onUnreadOpened = listener;
   }
 
   /** Starts no batch until `work` has ended, since indexing comes first. */

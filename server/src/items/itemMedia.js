@@ -65,7 +65,8 @@ export class ItemMedia {
     }
     const versions = await this.#versionsOf(item);
     const version = versions.find(({ id }) => id === versionId) ?? versions[0];
-    return version
+    // Looking at an item must not make a sync client download it.
+    return version && !version.files.some(file => file.isOnlineOnly)
       ? this.media.open(item.id, version.id, { waitMs: PROBE_WAIT_MS })
       : null;
   }

@@ -1,10 +1,23 @@
+import { CloudLocation } from './cloudLocation';
 import { FolderLocation } from './folderLocation';
 
-const LOCATION_BY_KIND = { folder: FolderLocation };
+// The remote kinds load when first used, so that a local scan never waits for them.
+function remote(Store, settings) {
+  const { RemoteLocation } = require('./remote/remoteLocation');
+  return new RemoteLocation(new Store(settings), settings);
+}
+
+const CREATE_BY_KIND = {
+  folder: settings => new FolderLocation(settings),
+  cloud: settings => new CloudLocation(settings),
+  webdav: settings =>
+    remote(require('./remote/webdavStore').WebdavStore, settings),
+  s3: settings => remote(require('./remote/s3Store').S3Store, settings),
+};
 
 /**
- * A location from a source's settings. Each kind is one class with no Nest in
- * it, whose methods may be async and fail with the codes of failures.js.
+ * A location from a source's settings. Each kind is a class with no
+ * decorators, whose methods may be async and fail as failures.js says.
  *
  * For the scanner's child processes:
  * - `list(folder, onProgress)`: `{ folders: [name], files: [{ name, size,
@@ -20,4 +33,4 @@ const LOCATION_BY_KIND = { folder: FolderLocation };
  * - `isPresent()`: whether anything at all is there
  */
 export const createLocation = settings =>
-  new LOCATION_BY_KIND[settings.kind](settings);
+  CREATE_BY_KIND[settings.kind](settings);

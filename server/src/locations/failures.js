@@ -16,6 +16,7 @@ const REASON_BY_CODE = {
   EEMPTY: 'It is empty.',
   EIO: 'The drive reported a read error.',
   ECONNRESET: AWAY,
+  EHOST: AWAY,
   EHOSTDOWN: AWAY,
   EHOSTUNREACH: AWAY,
   ENETUNREACH: AWAY,
@@ -32,11 +33,20 @@ const REASON_BY_CODE = {
 export const locationError = code =>
   Object.assign(new Error(REASON_BY_CODE[code]), { code });
 
+/** An outage of a WebDAV or S3 host, with its own sentence for the cause. */
+export const hostError = reason =>
+  Object.assign(new Error(reason), { code: 'EHOST' });
+
+export const isHostError = error => error.code === 'EHOST';
+
 /** Whether the location failed, rather than the content of a file. */
 export const isLocationError = error => error.code in REASON_BY_CODE;
 
 /** A sentence for the owner, with no absolute path in it. */
-export const reasonFor = error => REASON_BY_CODE[error.code] ?? error.message;
+export const reasonFor = error =>
+  isHostError(error)
+    ? error.message
+    : REASON_BY_CODE[error.code] ?? error.message;
 
 export const isGone = error => REASON_BY_CODE[error.code] === GONE;
 

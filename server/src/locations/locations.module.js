@@ -1,9 +1,12 @@
 import { Module } from '@nestjs/common';
+import { GatewayModule } from '../gateway/gateway.module';
 import { Locations } from './locations';
 import { LocationsRepository } from './locations.repository';
+import { Logins } from './logins';
 
 @Module({
-  providers: [Locations, LocationsRepository],
-  exports: [Locations],
+  imports: [GatewayModule],
+  providers: [Locations, LocationsRepository, Logins],
+  exports: [Locations, Logins],
 })
 export class LocationsModule {}

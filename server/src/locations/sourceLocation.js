@@ -7,6 +7,7 @@ import {
 import {
   isAway,
   isGone,
+  isHostError,
   isLocationError,
   locationError,
   reasonFor,
@@ -22,10 +23,11 @@ export class FileMissingError extends NotFoundException {
 }
 
 export class SourceOfflineError extends ServiceUnavailableException {
-  constructor(sourceName) {
-    super(
-      `"${sourceName}" is offline. Check that its drive or share is connected.`,
-    );
+  constructor(
+    sourceName,
+    reason = 'Check that its drive or share is connected.',
+  ) {
+    super(`"${sourceName}" is offline. ${reason}`);
   }
 }
 
@@ -34,11 +36,22 @@ export class SourceLocation {
   #location;
   #overdueCalls = 0;
 
-  constructor(location, { name, patienceMs, onTrouble }) {
+  constructor(location, { name, patienceMs, onTrouble, onDownload }) {
     this.#location = location;
     this.name = name;
     this.patienceMs = patienceMs;
     this.onTrouble = onTrouble;
+    this.onDownload = onDownload;
+  }
+
+  /** Whether every read is a request to another host. */
+  get isRemote() {
+    return Boolean(this.#location.isRemote);
+  }
+
+  /** How often that host has been out of reach. */
+  get outageCount() {
+    return this.#location.outageCount ?? 0;
   }
 
   /** `{ size, modifiedMs }` */
@@ -58,9 +71,13 @@ export class SourceLocation {
       throw new UnprocessableEntityException('The file is too large to read.');
     }
     const stream = await this.read(path, { end: size - 1 });
-    return this.#call(path, () => buffer(stream)).finally(() =>
+    const bytes = await this.#call(path, () => buffer(stream)).finally(() =>
       stream.destroy(),
     );
+    if (this.#location.isCloud) {
+      this.onDownload(path);
+    }
+    return bytes;
   }
 
   /** What `inputArgs` takes. */
@@ -100,6 +117,9 @@ export class SourceLocation {
       );
     }
     this.onTrouble();
+    if (isHostError(error)) {
+      return new SourceOfflineError(this.name, error.message);
+    }
     const isPresent =
       isGone(error) &&
       (await this.#inTime(() => this.#location.isPresent()).catch(() => false));

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { isOnlineOnly, isRemote } from '../sources/sources.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -17,7 +18,8 @@ export class MediaRepository {
         json_agg(json_build_object(
           'id', f.id, 'sourceId', f.source_id, 'path', f.path, 'size', f.size,
           'revision', f.revision, 'companions', f.companions,
-          'durationSec', f.duration_sec, 'probe', f.probe
+          'durationSec', f.duration_sec, 'probe', f.probe,
+          'isRemote', ${isRemote}, 'isOnlineOnly', ${isOnlineOnly}
         ) order by f.part_no, f.path) filter (where not f.missing) as files
       from versions v
       join files f on f.version_id = v.id

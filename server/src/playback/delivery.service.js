@@ -6,6 +6,7 @@ import {
   NotFoundException,
 } from '@nestjs/common';
 import { Tickets } from '../access/tickets';
+import { Enrichment } from '../enrich/enrichment';
 import { Locations } from '../locations/locations';
 import { MediaService } from '../media/media.service';
 import { revisionOf } from '../media/versions';
@@ -45,9 +46,19 @@ function required(value) {
   Sessions,
   NowPlaying,
   ViewingAids,
+  Enrichment,
 )
 export class DeliveryService {
-  constructor(tickets, media, locations, streams, sessions, nowPlaying, aids) {
+  constructor(
+    tickets,
+    media,
+    locations,
+    streams,
+    sessions,
+    nowPlaying,
+    aids,
+    enrichment,
+  ) {
     this.tickets = tickets;
     this.media = media;
     this.locations = locations;
@@ -55,6 +66,7 @@ export class DeliveryService {
     this.sessions = sessions;
     this.nowPlaying = nowPlaying;
     this.aids = aids;
+    this.enrichment = enrichment;
   }
 
   /** The signed folder, relative to the API's base, that a play is served from. */
@@ -65,6 +77,7 @@ export class DeliveryService {
       revision: revisionOf(version),
     };
     this.nowPlaying.note(viewer, { ...details, itemId });
+    this.#noteOpened(version.files);
     return `media/${this.tickets.issue(MEDIA_TICKET, viewer, itemId, {
       details,
     })}`;
@@ -89,6 +102,7 @@ export class DeliveryService {
   /** What `sendFile` needs in order to send a file of the library as it is. */
   async fileToSend(viewer, { itemId, sessionId }, file) {
     this.nowPlaying.note(viewer, { itemId, sessionId, plan: WHOLE_FILE });
+    this.#noteOpened([file]);
     return {
       location: await this.locations.of(file.sourceId),
       path: file.path,
@@ -132,6 +146,12 @@ export class DeliveryService {
     required(ticket.plan.segmentFormat === 'fmp4');
     return this.#fromSession(viewer, ticket, session =>
       session.header(required(session.stream.timeline.parts[partNo]), signal),
+    );
+  }
+
+  #noteOpened(files) {
+    this.enrichment.noteOpened(
+      files.filter(file => file.isRemote || file.isOnlineOnly),
     );
   }
 

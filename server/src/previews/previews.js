@@ -59,7 +59,10 @@ export class Previews {
     if (!layout) {
       return null;
     }
-    this.#early.start(version);
+    // From another host they would take the line that the video needs.
+    if (!version.files.some(file => file.isRemote)) {
+      this.#early.start(version);
+    }
     const { sheetCount, ...grid } = layout;
     const details = { versionId: version.id, revision: revisionOf(version) };
     const ticket = this.tickets.issue(PREVIEWS_TICKET, viewer, itemId, {

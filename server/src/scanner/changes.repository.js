@@ -101,12 +101,15 @@ export class ChangesRepository {
       where source_id = ${sourceId} and path = any(array(select path from gone))`);
   }
 
-  /** What the walk found, for the next files to read. */
+  /** What the walk found, for the next files to read, with `isOpened`. */
   async nextToRead(sourceId, after, limit) {
     const rows = await this.db.many(sql`
-      select found from scan_changes
+      select found, (
+        select is_opened from files f where (f.source_id, f.path) = (c.source_id, c.path)
+      ) as is_opened
+      from scan_changes c
       where source_id = ${sourceId} and path > ${after}
       order by path limit ${limit}`);
-    return rows.map(row => row.found);
+    return rows.map(({ found, isOpened }) => ({ ...found, isOpened }));
   }
 }

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { isInEdition } from '../sources/sources.sql';
 
 /** What scans read and note on a source's own row. */
 @Injectable()
@@ -10,9 +11,10 @@ export class ScanStateRepository {
     this.db = db;
   }
 
+  /** Of the sources that the server's edition has. */
   async sourceIds() {
     const rows = await this.db.many(
-      sql`select id from sources order by created_at`,
+      sql`select id from sources s where ${isInEdition} order by created_at`,
     );
     return rows.map(row => row.id);
   }
@@ -42,10 +44,12 @@ export class ScanStateRepository {
     );
   }
 
-  /** `{ problemCount, offlineCount }` over all sources. */
+  /** `{ problemCount, offlineCount }` over those sources. */
   countTrouble() {
     return this.db.one(sql`
-      select (select count(*) from source_problems) as problem_count,
-        (select count(*) from sources where state = 'offline') as offline_count`);
+      with shown as (select id, state from sources s where ${isInEdition})
+      select (select count(*) from shown where state = 'offline') as offline_count,
+        (select count(*) from source_problems
+          where source_id in (select id from shown)) as problem_count`);
   }
 }

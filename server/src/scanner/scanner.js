@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import difference from 'lodash/difference';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { Enrichment } from '../enrich/enrichment';
@@ -26,6 +27,7 @@ const COUNTS = ['filesFound', 'filesToRead', 'filesRead'];
 )
 export class Scanner {
   #bySourceId = new Map();
+  #isDestroyed = false;
 
   constructor(scanner, state, watcher, locations, enrichment, config, log) {
     this.sourceScanner = scanner;
@@ -41,15 +43,31 @@ export class Scanner {
     const timersOf = id => this.#bySourceId.get(id)?.timers;
     this.watcher.onChange((id, within) => timersOf(id)?.noteChange(within));
     this.locations.onTrouble(id => timersOf(id)?.noteTrouble());
-    (await this.state.sourceIds()).forEach(id => this.start(id));
+    this.locations.onDownload(file => this.enrichment.noteOpened([file]));
+    this.enrichment.onUnreadOpened(({ sourceId, path }) =>
+      timersOf(sourceId)?.noteChange(path.split('/', 1)),
+    );
+    await this.followEdition();
   }
 
   async onModuleDestroy() {
+    this.#isDestroyed = true;
     await Promise.all([...this.#bySourceId.keys()].map(id => this.#halt(id)));
+  }
+
+  /** Starts the sources that the server's edition has, and stops the others. */
+  async followEdition() {
+    const wanted = await this.state.sourceIds();
+    const running = [...this.#bySourceId.keys()];
+    difference(wanted, running).forEach(id => this.start(id));
+    await Promise.all(difference(running, wanted).map(id => this.stop(id)));
   }
 
   /** Scans a source now, and keeps up with it from then on. */
   start(sourceId) {
+    if (this.#isDestroyed) {
+      return;
+    }
     const queue = new ScanQueue(run => this.#scan(sourceId, run, timers));
     const timers = new ScanTimers(queue, this.config);
     this.#bySourceId.set(sourceId, { queue, timers });

@@ -3,6 +3,7 @@ import { Clock } from '../core/clock';
 import { Log } from '../core/log';
 import { Enrichment } from '../enrich/enrichment';
 import { isGone, isLocationError, reasonFor } from '../locations/failures';
+import { Locations } from '../locations/locations';
 import { ChangesRepository } from './changes.repository';
 import { DiskPool } from './diskPool';
 import { Indexer } from './indexing/indexer';
@@ -17,9 +18,11 @@ import { TidyRepository } from './tidying/tidy.repository';
 // A scan this large lasts long enough to have to yield to playback.
 const LARGE_SCAN_FILES = 5000;
 
-function whyOffline(error) {
+function whyOffline(error, location) {
   if (error.code === 'EEMPTY') {
-    return 'The folder is empty. Check that its drive or share is mounted.';
+    return location.path
+      ? 'The folder is empty. Check that its drive or share is mounted.'
+      : 'Nothing is at that address any more.';
   }
   return isGone(error)
     ? "The folder can't be found. Check that its drive or share is connected."
@@ -32,6 +35,7 @@ function whyOffline(error) {
   ScanStateRepository,
   Enrichment,
   Clock,
+  Locations,
   DiskPool,
   ChangesRepository,
   Indexer,
@@ -40,11 +44,12 @@ function whyOffline(error) {
   Log,
 )
 export class SourceScanner {
-  constructor(state, enrichment, clock, ...tools) {
+  constructor(state, enrichment, clock, locations, ...tools) {
     const [pool, changes, indexer, tidy, succession, log] = tools;
     this.state = state;
     this.enrichment = enrichment;
     this.clock = clock;
+    this.locations = locations;
     this.tools = { pool, changes, indexer, tidy, succession, log };
   }
 
@@ -53,10 +58,12 @@ export class SourceScanner {
    * as it goes. Resolves to `{ source, isOnline }`.
    */
   async scan(sourceId, { within, progress, signal }) {
-    const source = await this.state.find(sourceId);
+    const stored = await this.state.find(sourceId);
+    const source = { ...stored, location: this.locations.settingsOf(stored) };
     const scan = {
       ...this.tools,
       source,
+      location: await this.locations.of(sourceId),
       within,
       progress,
       borrower: { user: sourceId, signal },
@@ -119,7 +126,11 @@ export class SourceScanner {
       await this.state.setState(source.id, 'online', null);
       await this.state.setScannedAt(source.id, this.clock.now());
     } else {
-      await this.state.setState(source.id, 'offline', whyOffline(error));
+      await this.state.setState(
+        source.id,
+        'offline',
+        whyOffline(error, source.location),
+      );
     }
     return isOnline;
   }

@@ -63,11 +63,11 @@ export class FoldersService {
     };
   }
 
-  /** The settings of a folder location, or a refusal that says what is wrong. */
+  /** A folder's `{ path, realPath }`, or a refusal that says what is wrong. */
   async locate(typed) {
     const folder = absolutePath(typed);
     const realPath = await this.#look('resolveFolder', folder);
-    return { kind: 'folder', path: folder, realPath };
+    return { path: folder, realPath };
   }
 
   async #startingPlaces() {

@@ -11,6 +11,7 @@ import {
 } from '@nestjs/common';
 import { pageQuery } from '../../../contract/fields';
 import {
+  connectionTest,
   folderQuery,
   newSource,
   sourceChanges,
@@ -39,6 +40,14 @@ export class SourcesController {
   @Args(Body({ schema: newSource }))
   add(fields) {
     return this.sources.add(fields);
+  }
+
+  @Post('sources/connection-test')
+  @HttpCode(200)
+  @ForOwner()
+  @Args(Body({ schema: connectionTest }))
+  testConnection(fields) {
+    return this.sources.testConnection(fields);
   }
 
   @Get('sources/:id')

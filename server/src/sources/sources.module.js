@@ -3,6 +3,8 @@ import { IdentityModule } from '../identity/identity.module';
 import { LocationsModule } from '../locations/locations.module';
 import { ScannerModule } from '../scanner/scanner.module';
 import { FoldersService } from './folders.service';
+import { Overlaps } from './overlaps';
+import { RemotesService } from './remotes.service';
 import { SourcesController } from './sources.controller';
 import { SourcesRepository } from './sources.repository';
 import { SourcesService } from './sources.service';
@@ -10,7 +12,13 @@ import { SourcesService } from './sources.service';
 @Module({
   imports: [IdentityModule, LocationsModule, ScannerModule],
   controllers: [SourcesController],
-  providers: [FoldersService, SourcesRepository, SourcesService],
+  providers: [
+    FoldersService,
+    Overlaps,
+    RemotesService,
+    SourcesRepository,
+    SourcesService,
+  ],
   exports: [FoldersService, SourcesService],
 })
 export class SourcesModule {}

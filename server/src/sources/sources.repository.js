@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { isInEdition } from './sources.sql';
 
 const withCounts = sql`
   select s.id, s.type, s.name, s.location, s.state, s.problem, s.scanned_at,
@@ -9,7 +10,7 @@ const withCounts = sql`
       where source_id = s.id and not missing group by kind
     ) kinds) as counts,
     (select count(*) from source_problems where source_id = s.id) as problem_count
-  from sources s`;
+  from sources s where ${isInEdition}`;
 
 @Injectable()
 @Dependencies(Database)
@@ -23,12 +24,12 @@ export class SourcesRepository {
   }
 
   find(id) {
-    return this.db.one(sql`${withCounts} where s.id = ${id}`);
+    return this.db.one(sql`${withCounts} and s.id = ${id}`);
   }
 
-  folders() {
+  locationsOfEveryEdition() {
     return this.db.many(sql`
-      select id, name, location from sources where location ->> 'kind' = 'folder'`);
+      select id, name, location, ${isInEdition} as is_in_edition from sources s`);
   }
 
   add({ type, name, location, needsStudio }) {
@@ -38,9 +39,10 @@ export class SourcesRepository {
       returning id`);
   }
 
-  save({ id, name, location }) {
+  save({ id, name, location, needsStudio }) {
     return this.db.run(sql`
-      update sources set name = ${name}, location = ${JSON.stringify(location)}
+      update sources set name = ${name}, location = ${JSON.stringify(location)},
+        needs_studio = ${needsStudio}
       where id = ${id}`);
   }
 

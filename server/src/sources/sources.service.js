@@ -1,7 +1,4 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import {
-  ConflictException,
   Dependencies,
   ForbiddenException,
   Injectable,
@@ -9,49 +6,68 @@ import {
 } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { Config } from '../core/config';
+import { Log } from '../core/log';
 import { IdentityService } from '../identity/identity.service';
 import { readCursor, writeCursor } from '../items/cursors';
 import { Locations } from '../locations/locations';
-import { isWithin } from '../locations/paths';
 import { Scanner } from '../scanner/scanner';
+import { describeLocation, nameOfLocation } from './describeLocation';
 import { FoldersService } from './folders.service';
+import { Overlaps } from './overlaps';
+import { isRemoteKind, REMOTE_KINDS } from './remoteKinds';
+import { RemotesService } from './remotes.service';
 import { SourcesRepository } from './sources.repository';
 
 const problemPlace = z.tuple([z.string(), z.string()]);
 
-function overlapOf(folder, other, otherName) {
-  const isInside = isWithin(other, folder);
-  const isAround = isWithin(folder, other);
-  if (isInside && isAround) {
-    return `That folder is already in use as ${otherName}.`;
+const needsStudio = (type, kind) => type === 'studio' || kind !== 'folder';
+
+/** The kind of location that a request names, if any. A cloud folder that moves stays one. */
+function kindIn(fields, earlier) {
+  if (fields.path) {
+    const isCloud = fields.isCloud ?? earlier?.kind === 'cloud';
+    return isCloud ? 'cloud' : 'folder';
   }
-  if (isInside) {
-    return `That folder is inside ${otherName}. Choose one outside it.`;
-  }
-  return isAround && `That folder holds ${otherName}. Choose one beside it.`;
+  return Object.keys(REMOTE_KINDS).find(kind => fields[kind]);
 }
 
 @Injectable()
 @Dependencies(
   SourcesRepository,
   FoldersService,
+  RemotesService,
+  Overlaps,
   Scanner,
   Locations,
   IdentityService,
-  Config,
+  Log,
 )
 export class SourcesService {
   // Two racing calls must not both pass the check for overlap.
   #oneAtATime = pLimit(1);
 
-  constructor(repository, folders, scanner, locations, identity, config) {
+  constructor(
+    repository,
+    folders,
+    remotes,
+    overlaps,
+    scanner,
+    locations,
+    identity,
+    log,
+  ) {
     this.repository = repository;
     this.folders = folders;
+    this.remotes = remotes;
+    this.overlaps = overlaps;
     this.scanner = scanner;
     this.locations = locations;
     this.identity = identity;
-    this.config = config;
+    identity.events.on('changed', () =>
+      this.#oneAtATime(() => scanner.followEdition()).catch(err =>
+        log.error({ err }, 'Could not apply the edition to scanning'),
+      ),
+    );
   }
 
   async list() {
@@ -64,43 +80,57 @@ export class SourcesService {
   }
 
   /** Resolves to the source once its first scan has begun. */
-  async add({ type, path: typedPath, name }) {
-    const needsStudio = type === 'studio';
-    if (needsStudio) {
-      await this.#requireStudio();
-    }
-    const location = await this.folders.locate(typedPath);
+  async add({ type, name, ...fields }) {
+    const location = await this.#locate(fields, { type });
     return this.#oneAtATime(async () => {
-      await this.#requireNoOverlap(location);
+      await this.overlaps.requireNone(location);
       const { id } = await this.repository.add({
         type,
-        name: name ?? (path.basename(location.path) || location.path),
+        name: name ?? nameOfLocation(location),
         location,
-        needsStudio,
+        needsStudio: needsStudio(type, location.kind),
       });
-      this.scanner.start(id);
+      await this.scanner.followEdition();
       return this.get(id);
     });
   }
 
-  /** At a new path, files are known by their place inside it or their content. */
-  async change(id, { name, path: typedPath }) {
-    const location = typedPath && (await this.folders.locate(typedPath));
+  /** At a new location, files are known by their place inside it or their content. */
+  async change(id, { name, ...fields }) {
+    const moved = await this.#locate(fields, await this.#require(id));
     return this.#oneAtATime(async () => {
       const source = await this.#require(id);
-      const renamed = { ...source, name: name ?? source.name };
-      if (location) {
-        await this.#requireNoOverlap(location, id);
+      const location = moved ?? source.location;
+      if (moved) {
+        await this.overlaps.requireNone(moved, id);
         await this.scanner.stop(id);
-        await this.repository
-          .save({ ...renamed, location })
-          .finally(() => this.scanner.start(id));
-      } else {
-        await this.repository.save(renamed);
       }
-      this.locations.forget(id);
+      try {
+        await this.repository.save({
+          id,
+          name: name ?? source.name,
+          location,
+          needsStudio: needsStudio(source.type, location.kind),
+        });
+        this.locations.forget(id);
+      } finally {
+        await this.scanner.followEdition();
+      }
       return this.get(id);
     });
+  }
+
+  /** `{ isEmpty }`, or the refusal that adding it or changing `sourceId` to it would get. */
+  async testConnection({ sourceId, ...fields }) {
+    await this.#requireStudio();
+    const kind = kindIn(fields);
+    const source = sourceId && (await this.#require(sourceId));
+    const { isEmpty } = await this.remotes.locate(
+      kind,
+      fields[kind],
+      source?.location,
+    );
+    return { isEmpty };
   }
 
   /** Forgets the source's items and their history. No file is touched. */
@@ -137,7 +167,21 @@ export class SourcesService {
 
   #describe({ location, ...source }) {
     const scan = this.scanner.progressOf(source.id);
-    return { ...source, path: location.path, scan };
+    return { ...source, ...describeLocation(location), scan };
+  }
+
+  /** The location that a request names for a source, or null where it names none. */
+  async #locate(fields, { type, location: earlier }) {
+    const kind = kindIn(fields, earlier);
+    if (!kind) {
+      return null;
+    }
+    if (needsStudio(type, kind)) {
+      await this.#requireStudio();
+    }
+    return isRemoteKind(kind)
+      ? (await this.remotes.locate(kind, fields[kind], earlier)).location
+      : { kind, ...(await this.folders.locate(fields.path)) };
   }
 
   async #require(id) {
@@ -154,26 +198,6 @@ export class SourcesService {
       throw new ForbiddenException(
         "That needs the Studio edition. Switch to it in the server's settings.",
       );
-    }
-  }
-
-  async #requireNoOverlap({ realPath }, ownId) {
-    const dataDir = await fs.realpath(this.config.dataDir);
-    const sources = await this.repository.folders();
-    const refusal = [
-      ...sources
-        .filter(({ id }) => id !== ownId)
-        .map(({ name, location }) =>
-          overlapOf(
-            realPath,
-            location.realPath ?? location.path,
-            `the source "${name}"`,
-          ),
-        ),
-      overlapOf(realPath, dataDir, "Porchlight's own data folder"),
-    ].find(Boolean);
-    if (refusal) {
-      throw new ConflictException(refusal);
     }
   }
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { newSource } from '../../../contract/sources';
+import { folderChoice } from '../../../contract/sources';
 import { useForm } from '../../hooks/useForm';
 import { closeSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
@@ -9,8 +9,6 @@ import { Field } from '../form/Field';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { FolderList } from './FolderList';
-
-const folderChoice = newSource.pick({ path: true });
 
 /**
  * Finds a folder on the server, by walking or by typing. It closes once

@@ -1,7 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
-import { describeProblemCount, describeSource } from '../../lib/describeSource';
+import {
+  describePlace,
+  describeProblemCount,
+  describeSource,
+} from '../../lib/describeSource';
 import { openSheet } from '../../overlays/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
@@ -29,7 +33,7 @@ function SourceHeading({ source }) {
           {source.name}
         </Txt>
         <Txt variant="supporting" color="textMuted" selectable>
-          {source.path}
+          {describePlace(source)}
         </Txt>
       </View>
       <IconButton

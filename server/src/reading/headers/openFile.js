@@ -26,8 +26,8 @@ function withWindows(handle, size) {
 }
 
 /**
- * Runs `work({ path, size, read, ffmpegInput })` on an open file. Parsers hide a
- * failed read or take it for damage, so it is thrown here whatever they do.
+ * Runs `work({ path, size, read, ffmpegInput, isRemote })` on an open file. Parsers
+ * hide a failed read or take it for damage, so it is thrown here whatever they do.
  */
 export async function withFile(open, { path, size }, work) {
   const handle = await open(path);
@@ -49,6 +49,7 @@ export async function withFile(open, { path, size }, work) {
       size,
       read,
       ffmpegInput: handle.ffmpegInput,
+      isRemote: handle.isRemote,
     });
     if (failure) {
       throw failure;

@@ -54,8 +54,10 @@ async function lengthOf(file, { container, duration }) {
     duration > 0 &&
     Number.isFinite(duration) &&
     (!isMp3 || isAboutAsLong(file.size, statedSize));
+  // These have no index, so measuring one fetches all of it.
+  const isTooDear = file.isRemote && /^(MPEG|ADTS)/.test(container);
   return {
-    durationSec: isSure ? duration : await measureSound(file),
+    durationSec: isSure || isTooDear ? duration : await measureSound(file),
     // Programs that split MP3s leave the old frame in, so this only warns.
     warning: shortfallOf(file, statedSize),
   };

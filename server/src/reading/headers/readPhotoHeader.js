@@ -9,6 +9,7 @@ import { cleanLine } from '../text';
 import { UnreadableFile } from '../unreadableFile';
 
 const FIRST_READ_BYTES = 128 * 1024;
+const LARGEST_REMOTE_READ_BYTES = 16 * 1024 * 1024;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
 const OPTIONS = {
   expanded: true,
@@ -31,11 +32,15 @@ function parseTags(bytes) {
   }
 }
 
+const isTooDear = ({ isRemote, size }) =>
+  isRemote && size > LARGEST_REMOTE_READ_BYTES;
+
 /** A JPEG's details are at its start. In other formats they may be anywhere. */
-async function loadTags({ read, size }) {
+async function loadTags(file) {
+  const { read, size } = file;
   const tags = parseTags(await read(0, FIRST_READ_BYTES));
   const isComplete = tags.metadataRange?.complete || size <= FIRST_READ_BYTES;
-  return isComplete ? tags : parseTags(await read(0, size));
+  return isComplete || isTooDear(file) ? tags : parseTags(await read(0, size));
 }
 
 function sizeInTags({ file, pngFile, exif }) {
@@ -99,7 +104,9 @@ export async function readPhotoHeader(file) {
     ? sizeInTags(tags)
     : {};
   const { width, height } =
-    stated.width && stated.height ? stated : await sizeByDecoder(file);
+    (stated.width && stated.height) || isTooDear(file)
+      ? stated
+      : await sizeByDecoder(file);
   if (width * height > MAX_PICTURE_PIXELS) {
     throw new UnreadableFile(TOO_MANY_PIXELS);
   }

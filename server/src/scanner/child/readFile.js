@@ -40,6 +40,21 @@ async function isStillArriving(handle, file) {
   return isRecent && isCutShort(handle, file.size);
 }
 
+async function hashOfEnds(handle, { size }) {
+  const length = Math.min(size, HASHED_BYTES);
+  const head = await handle.read(0, length);
+  const tail = await handle.read(size - length, length);
+  return hash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
+}
+
+// A cloud folder's file must stay the same file as its content comes and goes.
+const hashOfListing = ({ size, modifiedMs }) => hash(`${size} ${modifiedMs}`);
+
+const identityOf = (partialHash, { modifiedMs }) => ({
+  partialHash,
+  revision: hash(`${partialHash} ${modifiedMs}`),
+});
+
 async function readOpenFile(location, sourceType, found, handle) {
   const { path, size, modifiedMs, sidecars } = found;
   if (await isStillArriving(handle, found)) {
@@ -52,12 +67,36 @@ async function readOpenFile(location, sourceType, found, handle) {
     open: async other =>
       other === path ? { ...handle, close() {} } : location.open(other),
   });
-  const head = await handle.read(0, HASHED_BYTES);
-  const tailStart = Math.max(0, size - HASHED_BYTES);
-  const tail = await handle.read(tailStart, HASHED_BYTES);
-  const partialHash = hash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
-  const revision = hash(`${partialHash} ${modifiedMs}`);
-  return { ...description, partialHash, revision };
+  const partialHash = location.isCloud
+    ? hashOfListing(found)
+    : await hashOfEnds(handle, found);
+  return { ...description, ...identityOf(partialHash, found) };
+}
+
+/** Showing a frame of a video would download it. */
+function withoutFrames(item) {
+  const pictures = Object.entries(item.artwork ?? {}).filter(
+    ([, { from }]) => from !== 'frame',
+  );
+  return item.artwork
+    ? { ...item, artwork: Object.fromEntries(pictures) }
+    : item;
+}
+
+async function readByName(location, sourceType, found) {
+  const { path, size, modifiedMs, sidecars } = found;
+  const { item, parent, ...description } = await describeFile({
+    sourceType,
+    file: { path, size, modifiedMs, isOnlineOnly: true },
+    sidecars,
+    open: async other => location.open(other),
+  });
+  return {
+    ...description,
+    item: withoutFrames(item),
+    parent: parent && withoutFrames(parent),
+    ...identityOf(hashOfListing(found), found),
+  };
 }
 
 async function explain(error, location) {
@@ -80,6 +119,13 @@ async function explain(error, location) {
 export async function readFile(location, sourceType, found) {
   let handle;
   try {
+    if (
+      location.isCloud &&
+      !found.isOpened &&
+      location.isOnlineOnly(found.path)
+    ) {
+      return await readByName(location, sourceType, found);
+    }
     handle = await location.open(found.path);
     return await readOpenFile(location, sourceType, found, handle);
   } catch (error) {

@@ -1,8 +1,12 @@
 import os from 'node:os';
+import { Readable } from 'node:stream';
 import { createLocation } from '../../locations/createLocation';
 import { Walk } from './walk';
 
 export { browseFolder, listDrives, resolveFolder } from './browse';
+
+// Reading from another host is mostly waiting.
+const REMOTE_FILES_AT_ONCE = 4;
 
 let walk;
 
@@ -25,10 +29,11 @@ export async function readFiles({ source, files, isBackground }, onProgress) {
   // Loaded here, since most scans find nothing to read.
   const { readFile } = require('./readFile');
   const location = createLocation(source.location);
-  const readings = [];
-  for (const file of files) {
-    readings.push(await readFile(location, source.type, file));
+  const readOne = async file => {
+    const reading = await readFile(location, source.type, file);
     onProgress();
-  }
-  return readings;
+    return reading;
+  };
+  const concurrency = location.isRemote ? REMOTE_FILES_AT_ONCE : 1;
+  return Readable.from(files).map(readOne, { concurrency }).toArray();
 }

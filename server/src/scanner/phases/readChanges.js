@@ -38,6 +38,10 @@ async function untilQuiet(files, walkedMs, signal) {
   }
 }
 
+// ffprobe reads a remote file through this process, and takes an outage for damage.
+const inDoubt = reading =>
+  reading.retry === 'whenChanged' ? { ...reading, retry: 'nextScan' } : reading;
+
 /** When a process is lost, either the source is away or one file is to blame. */
 async function read(scan, files) {
   const { source, pool, borrower, isLarge: isBackground } = scan;
@@ -80,7 +84,11 @@ export async function* readChanges(scan) {
   const walkedMs = Date.now();
   const readTask = async files => {
     await untilQuiet(files, walkedMs, scan.borrower.signal);
-    return read(scan, files);
+    const { outageCount } = scan.location;
+    const readings = await read(scan, files);
+    return scan.location.outageCount > outageCount
+      ? readings.map(inDoubt)
+      : readings;
   };
   const ready = Readable.from(
     Readable.from(tasksOf(scan)).map(readTask, { concurrency: scan.pool.size }),

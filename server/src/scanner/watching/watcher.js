@@ -20,7 +20,7 @@ export class Watcher {
   }
 
   watch({ id: sourceId, location }) {
-    if (location.kind === 'folder' && !this.#folderOfSource.has(sourceId)) {
+    if (location.path && !this.#folderOfSource.has(sourceId)) {
       this.#folderOfSource.set(sourceId, location.path);
       this.#send(sourceId, location.path);
     }

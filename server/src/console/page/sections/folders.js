@@ -33,7 +33,7 @@ function draw({ server, sources, scan }) {
       lead: hasSources && describeScanState(scan),
       actions: [when(hasSources, scanAllButton), addButton],
     })}
-    ${hasSources ? sourceCards(sources) : emptyState(NO_FOLDERS)}
+    ${hasSources ? sourceCards(server, sources) : emptyState(NO_FOLDERS)}
   `;
 }
 

@@ -33,8 +33,8 @@ const settingsForm = (server, saving) => html`
       ],
     })}
     <p class="supporting">
-      Studio adds folders of camera clips. Switching back hides them and loses
-      nothing.
+      Studio adds camera clips, cloud folders, WebDAV and S3. Switching back
+      hides them and loses nothing.
     </p>
     <div class="actions onward">
       ${button({

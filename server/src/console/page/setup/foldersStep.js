@@ -32,7 +32,7 @@ const draw = ({ server, sources }) => html`
   <div class="types">
     ${sourceTypesOf(server.edition).map(type => typeTile(server, type))}
   </div>
-  ${when(sources.length, () => sourceCards(sources))}
+  ${when(sources.length, () => sourceCards(server, sources))}
 `;
 
 export const foldersStep = {

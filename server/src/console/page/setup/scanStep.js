@@ -30,7 +30,7 @@ const draw = data => html`
     ...wordsFor(data),
     actions: ONWARD,
   })}
-  ${sourceCards(data.sources)}
+  ${sourceCards(data.server, data.sources)}
 `;
 
 export const scanStep = {

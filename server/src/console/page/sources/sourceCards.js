@@ -1,6 +1,8 @@
 import {
+  describePlace,
   describeProblemCount,
   describeSource,
+  isOnAnotherHost,
   SOURCE_TYPE_NAMES,
 } from '/app/lib/describeSource';
 import { joinFacts } from '/app/utils/formatText';
@@ -12,7 +14,7 @@ import { row } from '../parts/layout.js';
 import { showToast } from '../parts/toast.js';
 import { refresh } from '../view.js';
 import { showProblems } from './showProblems.js';
-import { askForNewPath, askToRemove } from './sourceDialogs.js';
+import { askForNewLocation, askToRemove } from './sourceDialogs.js';
 
 export async function loadSources() {
   const [sources, scan] = await Promise.all([
@@ -33,15 +35,16 @@ export async function startScan(route, what) {
   }
 }
 
-function actionsOf(source) {
+function actionsOf(server, source) {
   const action = (label, onClick, look = 'plain') =>
     button({ label, about: source.name, look, onClick });
+  const moveLabel = isOnAnotherHost(source) ? 'Connection' : 'Change path';
   return html`
     <div class="actions">
       ${action('Scan', () =>
         startScan(`sources/${source.id}/scan`, source.name),
       )}
-      ${action('Change path', () => askForNewPath(source))}
+      ${action(moveLabel, () => askForNewLocation(server, source))}
       ${action('Remove', () => askToRemove(source), 'plain destructive')}
     </div>
   `;
@@ -55,7 +58,7 @@ const problemsButton = source =>
     onClick: () => showProblems(source),
   });
 
-function sourceCard(source) {
+function sourceCard(server, source) {
   const { label, detail, isTrouble, fraction } = describeSource(source);
   const typeName = SOURCE_TYPE_NAMES[source.type];
   const progress = () =>
@@ -69,7 +72,10 @@ function sourceCard(source) {
       ${row({
         leading: emblem(source.type),
         name: source.name,
-        detail: joinFacts(typeName !== source.name && typeName, source.path),
+        detail: joinFacts(
+          typeName !== source.name && typeName,
+          describePlace(source),
+        ),
       })}
       ${when(source.scan.isIndexing, progress)}
       <div class="foot">
@@ -78,13 +84,17 @@ function sourceCard(source) {
           <span>${detail}</span>
         </p>
         ${when(source.problemCount, () => problemsButton(source))}
-        ${actionsOf(source)}
+        ${actionsOf(server, source)}
       </div>
     </li>
   `;
 }
 
-export const sourceCards = sources =>
+export const sourceCards = (server, sources) =>
   html`<ul class="stack">
-    ${repeat(sources, source => source.id, sourceCard)}
+    ${repeat(
+      sources,
+      source => source.id,
+      source => sourceCard(server, source),
+    )}
   </ul>`;

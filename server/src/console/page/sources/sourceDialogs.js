@@ -5,12 +5,10 @@ import {
   sourceTypesOf,
 } from '/app/lib/describeSource';
 import { api } from '../api.js';
-import { redraw } from '../drawing.js';
-import { html, when } from '../html.js';
+import { html } from '../html.js';
 import { chips } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
-import { createFolderPicker } from './folderPicker.js';
-import { locationKinds } from './locationKinds.js';
+import { createLocationChooser } from './locationKinds.js';
 
 const typeChips = (edition, chosen) =>
   chips({
@@ -24,47 +22,26 @@ const typeChips = (edition, chosen) =>
   });
 
 export function askForNewSource({ edition }, type) {
-  const kinds = locationKinds.filter(({ editions }) =>
-    editions.includes(edition),
-  );
-  let kind;
-  let drawFields;
-
-  function chooseKind(id) {
-    kind = kinds.find(each => each.id === id);
-    drawFields = kind.createFields();
-    redraw();
-  }
-
-  const kindChips = () =>
-    chips({
-      legend: 'Where it is',
-      name: 'kind',
-      chosen: kind.id,
-      options: kinds.map(({ id, label }) => ({ value: id, label })),
-      onChange: chooseKind,
-    });
-
-  chooseKind(kinds[0].id);
+  const location = createLocationChooser(edition);
   openDialog({
     title: 'Add a folder',
     isWide: true,
-    draw: () =>
-      html`${typeChips(edition, type)} ${when(kinds.length > 1, kindChips)}
-      ${drawFields()}`,
+    draw: () => html`${typeChips(edition, type)} ${location.draw()}`,
     confirmLabel: 'Add this folder',
     onConfirm: fields =>
-      api.post('sources', { type: fields.type, ...kind.toSource(fields) }),
+      api.post('sources', { type: fields.type, ...location.toSource(fields) }),
   });
 }
 
-export function askForNewPath(source) {
+export function askForNewLocation({ edition }, source) {
   const { startPath, ...question } = moveQuestion(source);
+  const location = createLocationChooser(edition, { source, startPath });
   openDialog({
     ...question,
     isWide: true,
-    draw: createFolderPicker(startPath),
-    onConfirm: ({ path }) => api.patch(`sources/${source.id}`, { path }),
+    draw: location.draw,
+    onConfirm: fields =>
+      api.patch(`sources/${source.id}`, location.toSource(fields)),
   });
 }
 

@@ -85,11 +85,16 @@
 }
 
 .error,
+.success,
 .notice {
   display: flex;
   gap: 8px;
   color: var(--negative);
   font-size: 0.875rem;
+}
+
+.success {
+  color: var(--positive);
 }
 
 .notice {
@@ -139,6 +144,28 @@ dialog :is(.body, footer) {
 dialog .body {
   overscroll-behavior: contain;
   overflow-y: auto;
+}
+
+dialog .fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+  gap: 12px;
+}
+
+dialog .fields .whole {
+  grid-column: 1 / -1;
+}
+
+.connection-test {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px 16px;
+  margin-top: 4px;
+}
+
+.connection-test p {
+  flex: 1 1 14rem;
 }
 
 dialog footer .actions {

@@ -1,0 +1,157 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { isAway, locationError } from '../failures';
+import { joinPath } from '../paths';
+import { RangeReader } from './rangeReader';
+import { explainFailure } from './remoteFailures';
+import { Transfer } from './transfer';
+
+// Just short of the time after which a silent child process is killed.
+const LISTING_MS = 35_000;
+const DEEPEST_SAMPLE = 4;
+
+// An address resolves these, so they could lead out of the source.
+const isStep = name => ['', '.', '..'].includes(name);
+const isReachable = ({ name }) => !isStep(name) && !/[/\0]/.test(name);
+
+/**
+ * A location on another host. Its store speaks the protocol, and has:
+ * - `url`, whose host is named in messages
+ * - `listPage(folder, { cursor, signal })`: `{ cursor, entries: [{ name,
+ *   isFolder, size, modifiedMs }] }`
+ * - `get(path, { start, end, signal })`: a Response, or an error with `status`
+ * - `reasonFor(error)`: the protocol's own cause of a failure, or null
+ */
+export class RemoteLocation {
+  isRemote = true;
+  /** How often the host has been out of reach. */
+  outageCount = 0;
+  #store;
+  #gatewayAddress;
+
+  constructor(store, { gatewayAddress }) {
+    this.#store = store;
+    this.#gatewayAddress = gatewayAddress;
+  }
+
+  async list(folder, onProgress) {
+    const folders = new Set();
+    const files = new Map();
+    let cursor = null;
+    do {
+      const page = await this.#listPage(
+        folder,
+        cursor,
+        new Transfer(LISTING_MS),
+      );
+      for (const { name, isFolder, size, modifiedMs } of page.entries) {
+        if (isFolder) {
+          folders.add(name);
+        } else {
+          files.set(name, { name, size, modifiedMs });
+        }
+      }
+      onProgress?.();
+      cursor = page.cursor;
+    } while (cursor);
+    return {
+      folders: [...folders],
+      files: [...files.values()],
+      unreadable: [],
+    };
+  }
+
+  open(path) {
+    // A file's start is read for its header, and again for its hash.
+    let head = Buffer.alloc(0);
+    const read = async (start, length) => {
+      if (start + length <= head.length) {
+        return head.subarray(start, start + length);
+      }
+      const bytes = await buffer(
+        await this.read(path, { start, end: start + length - 1 }),
+      );
+      head = start === 0 ? bytes : head;
+      return bytes;
+    };
+    return {
+      isRemote: true,
+      ffmpegInput: this.ffmpegInput(path),
+      read,
+      close() {},
+    };
+  }
+
+  async stat(path) {
+    const firstByte = await this.read(path, { end: 0 });
+    await buffer(firstByte);
+    return firstByte.stats ?? { size: 0, modifiedMs: 0 };
+  }
+
+  async read(path, { start = 0, end = Infinity } = {}) {
+    if (path.split('/').some(isStep) || path.split(/[/\\]/).includes('..')) {
+      throw locationError('EOUTSIDE');
+    }
+    if (end < start) {
+      return Readable.from([]);
+    }
+    return new RangeReader({
+      get: range => this.#store.get(path, range),
+      explain: error => this.#explain(error, path),
+      start,
+      end,
+    }).open();
+  }
+
+  ffmpegInput(path) {
+    return this.#gatewayAddress + Buffer.from(path).toString('base64url');
+  }
+
+  async isPresent() {
+    const { entries } = await this.#listPage(
+      '',
+      null,
+      new Transfer(LISTING_MS),
+    );
+    return entries.length > 0;
+  }
+
+  /** Lists the top and reads a byte of some file. Resolves to `{ isEmpty }`. */
+  async test(folder = '', depth = 0) {
+    const { entries } = await this.#listPage(folder, null, new Transfer());
+    const shown = entries.filter(({ name }) => !/^[.@#$]/.test(name));
+    const file = shown.find(({ isFolder, size }) => !isFolder && size > 1);
+    const inner = shown.find(({ isFolder }) => isFolder);
+    try {
+      if (file) {
+        await this.stat(joinPath(folder, file.name));
+      } else if (inner && depth < DEEPEST_SAMPLE) {
+        await this.test(joinPath(folder, inner.name), depth + 1);
+      }
+    } catch (error) {
+      // One file or folder that is closed to us says nothing of the rest.
+      if (isAway(error)) {
+        throw error;
+      }
+    }
+    return { isEmpty: entries.length === 0 };
+  }
+
+  async #listPage(folder, cursor, transfer) {
+    try {
+      const page = await transfer.ask(signal =>
+        this.#store.listPage(folder, { cursor, signal }),
+      );
+      return { ...page, entries: page.entries.filter(isReachable) };
+    } catch (error) {
+      transfer.stop();
+      throw this.#explain(error, folder);
+    }
+  }
+
+  #explain(error, path) {
+    const failure = explainFailure(error, this.#store, { isTop: path === '' });
+    this.outageCount += isAway(failure) ? 1 : 0;
+    return failure;
+  }
+}

@@ -1,0 +1,127 @@
+import { decodeXML } from 'entities';
+import { XMLParser } from 'fast-xml-parser';
+import { S3mini } from 's3mini';
+
+const PAGE_KEYS = 1000;
+const NOT_A_LISTING = 'NotAListing';
+const REDIRECTS = [301, 302, 307, 308];
+const WRONG_REGION =
+  'has that bucket in another region. Check the region and endpoint';
+
+const REASON_BY_CODE = {
+  InvalidAccessKeyId: 'does not know that access key ID',
+  SignatureDoesNotMatch: 'refused the secret access key',
+  NoSuchBucket: 'has no bucket of that name',
+  AuthorizationHeaderMalformed: WRONG_REGION,
+  IllegalLocationConstraintException: WRONG_REGION,
+  PermanentRedirect: WRONG_REGION,
+  RequestTimeTooSkewed: "disagrees about the time. Set the server's clock",
+  InvalidObjectState: 'keeps this file in an archive. Restore it first',
+  [NOT_A_LISTING]: 'answers, but not as an S3 bucket. Check the endpoint',
+};
+
+// s3mini's own listing trims names, leaves "&#39;" in them, and takes any web
+// page for an empty bucket. So it only signs, and the answer is read here.
+const parser = new XMLParser({
+  parseTagValue: false,
+  processEntities: false,
+  trimValues: false,
+  isArray: name => name === 'Contents' || name === 'CommonPrefixes',
+});
+
+function readPage(xml, prefix) {
+  const page = parser.parse(xml).ListBucketResult;
+  const hasMore = page?.IsTruncated === 'true';
+  if (!page || (hasMore && !page.NextContinuationToken)) {
+    throw Object.assign(new Error('Not a listing'), { code: NOT_A_LISTING });
+  }
+  const nameIn = key => decodeXML(key).slice(prefix.length);
+  const folders = (page.CommonPrefixes ?? []).map(({ Prefix }) => ({
+    name: nameIn(Prefix).replace(/\/$/, ''),
+    isFolder: true,
+  }));
+  const files = (page.Contents ?? []).map(({ Key, Size, LastModified }) => ({
+    name: nameIn(Key),
+    size: Number(Size),
+    modifiedMs: Date.parse(LastModified) || 0,
+  }));
+  return {
+    entries: [...folders, ...files],
+    cursor: hasMore ? decodeXML(page.NextContinuationToken) : null,
+  };
+}
+
+/** Dashboards give an endpoint bare, or with the bucket in its host or path. */
+function bucketUrl(endpoint, bucket) {
+  const { origin, hostname, pathname } = new URL(endpoint);
+  const labels = hostname.split('.');
+  const base = pathname.replace(/\/$/, '');
+  const namesBucket =
+    (labels.length > 3 && labels[0] === bucket) || base.endsWith(`/${bucket}`);
+  return new URL(origin + (namesBucket ? base : `${base}/${bucket}`));
+}
+
+/** The keys under a prefix of an S3 bucket, as a RemoteLocation's store. */
+export class S3Store {
+  #signing;
+  #root;
+
+  constructor({ endpoint, region, bucket, prefix, login }) {
+    const { accessKeyId = '', secretAccessKey = '' } = login;
+    this.url = bucketUrl(endpoint, bucket);
+    this.#signing = {
+      endpoint: this.url.href,
+      region,
+      accessKeyId,
+      secretAccessKey,
+    };
+    this.#root = prefix ? `${prefix}/` : '';
+  }
+
+  async listPage(folder, { cursor, signal }) {
+    const prefix = this.#root + (folder ? `${folder}/` : '');
+    const query = {
+      'list-type': 2,
+      'max-keys': PAGE_KEYS,
+      delimiter: '/',
+      ...(prefix && { prefix }),
+      ...(cursor && { 'continuation-token': cursor }),
+    };
+    const response = await this.#client(signal).getObjectRaw(
+      '',
+      true,
+      0,
+      undefined,
+      query,
+    );
+    return readPage(await response.text(), prefix);
+  }
+
+  get(path, { start, end, signal }) {
+    return this.#client(signal).getObjectRaw(
+      this.#root + path,
+      false,
+      start,
+      end + 1,
+    );
+  }
+
+  reasonFor({ status, body, code }) {
+    const stated = /<Code>(\w+)</.exec(body ?? '')?.[1] ?? code;
+    if (Object.hasOwn(REASON_BY_CODE, stated)) {
+      return REASON_BY_CODE[stated];
+    }
+    return REDIRECTS.includes(status)
+      ? 'redirects elsewhere. Check the endpoint and region'
+      : null;
+  }
+
+  // s3mini takes no signal with a request, so each gets a client of its own.
+  #client(signal) {
+    return new S3mini({
+      ...this.#signing,
+      fetch: (url, request) =>
+        fetch(url, { ...request, signal, redirect: 'manual' }),
+    });
+  }
+}

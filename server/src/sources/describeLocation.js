@@ -1,0 +1,26 @@
+import path from 'node:path';
+import omit from 'lodash/omit';
+import { isRemoteKind, placeOf } from './remoteKinds';
+
+/** `{ kind, path }`, and `webdav` or `s3` with that kind's settings but no login. */
+export function describeLocation(location) {
+  const { kind } = location;
+  if (!isRemoteKind(kind)) {
+    return { kind, path: location.path };
+  }
+  const { origin, steps } = placeOf(location);
+  return {
+    kind,
+    path: [origin, ...steps].join('/'),
+    [kind]: omit(location, 'kind', 'sealedLogin'),
+  };
+}
+
+/** The name of a source whose owner gave none. */
+export function nameOfLocation(location) {
+  if (!isRemoteKind(location.kind)) {
+    return path.basename(location.path) || location.path;
+  }
+  const { origin, steps } = placeOf(location);
+  return steps.at(-1) ?? new URL(origin).hostname;
+}
