@@ -19,3 +19,5 @@ export const downloadRequest = playbackRequest
 export const sizesRequest = z.object({ itemIds, device: device.optional() });
 
 export const reviewRequest = z.object({ itemIds });
+
+export const forbiddenRequest = z.object({ itemIds, profileId: id });

@@ -78,5 +78,11 @@ export function downloadRoutes({ route, state }) {
     };
   });
 
+  route('POST /downloads/forbidden', 'device', ({ body }) => ({
+    forbiddenIds: itemsAmong(body.itemIds)
+      .filter(item => item.isForbidden)
+      .map(item => item.id),
+  }));
+
   route('DELETE /downloads/prepared/:id', () => {});
 }

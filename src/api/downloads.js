@@ -33,6 +33,12 @@ export async function fetchDownloadSizes(client, body, { signal }) {
   });
 }
 
+/** Those of `{ itemIds, profileId }` that are past that profile's limits. It need not be open. */
+export async function fetchForbiddenIds(client, body) {
+  const answers = await postInBatches(client, 'downloads/forbidden', body);
+  return answers.flatMap(answer => answer.forbiddenIds);
+}
+
 /** Fresh list `items`, and the `forbiddenIds` that are now past the profile's limits. */
 export async function reviewDownloads(client, itemIds) {
   const answers = await postInBatches(client, 'downloads/review', { itemIds });

@@ -2,7 +2,7 @@ import { noAnswer } from '../api/ApiError';
 
 /**
  * Calls the server for one profile's downloads. They go on behind the Profile
- * picker, since the server holds a profile open until another one is chosen.
+ * picker, where the server holds their profile open until they are done.
  */
 export function clientFor(owner, { client, session, transport }) {
   function canCall() {

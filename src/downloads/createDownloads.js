@@ -1,3 +1,4 @@
+import { isUnderWay } from '../lib/describeDownload';
 import { createEmitter } from '../platform/createEmitter';
 import { createBin } from './createBin';
 import { createNotices } from './createNotices';
@@ -31,14 +32,18 @@ export function createDownloads(services) {
     changes.emit();
   }
 
-  function adjust() {
-    const owner = session.owner();
-    if (owner && !open()) {
+  function load(owner) {
+    if (owner && !ofOwner(owner)) {
       byFolder.set(
         folderOf(owner),
         createProfileDownloads(services, { owner, bin, notices, onChange }),
       );
     }
+    return ofOwner(owner);
+  }
+
+  function adjust() {
+    load(session.owner());
     byFolder.forEach(one => one.adjust());
     onChange();
   }
@@ -58,6 +63,7 @@ export function createDownloads(services) {
       store.subscribe(adjust),
     ),
     session.onForget(forget),
+    session.onRestrict(owner => load(owner).removeForbidden()),
     progress.onReport(({ entry, owner }) =>
       ofOwner(owner)?.noteProgress(entry),
     ),
@@ -69,6 +75,7 @@ export function createDownloads(services) {
     all: () => (list ??= open()?.all() ?? []),
     find: itemId => open()?.find(itemId),
     holdUp: () => holdUpOf(services),
+    hasUnfinished: owner => (ofOwner(owner)?.all() ?? []).some(isUnderWay),
 
     /** Queues `{ items, quality, title, playlist? }`. */
     add(selection) {

@@ -75,11 +75,11 @@ export function keepCurrent(parts, commands) {
 
   /** Also deletes what the owner has since put past this profile's limits. */
   async function review() {
-    // Otherwise the answer would lack what was watched offline.
-    await progressQueue.sync();
     const itemIds = shelf.all().map(({ itemId }) => itemId);
+    // The answer may not yet know of what was watched offline.
+    const unsentIds = new Set(itemIds.filter(progressQueue.queuedFor));
     const { items, forbiddenIds } = await reviewDownloads(client, itemIds);
-    noteListItems(items);
+    noteListItems(items.filter(({ id }) => !unsentIds.has(id)));
     if (forbiddenIds.length > 0) {
       await commands.remove(forbiddenIds.map(itemId => ({ itemId })));
     }

@@ -11,10 +11,17 @@ import {
 import { ApiParam } from '@nestjs/swagger';
 import {
   downloadRequest,
+  forbiddenRequest,
   reviewRequest,
   sizesRequest,
 } from '../../../contract/downloads';
-import { ForProfile, ForTicket, Ticket, Viewer } from '../access/marks';
+import {
+  ForDevice,
+  ForProfile,
+  ForTicket,
+  Ticket,
+  Viewer,
+} from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { sendFile } from '../playback/sendFile';
 import { DOWNLOAD_TICKET, DownloadsService } from './downloads.service';
@@ -42,6 +49,14 @@ export class DownloadsController {
   @Args(Viewer(), Body({ schema: reviewRequest }))
   review(viewer, { itemIds }) {
     return this.downloads.review(viewer, itemIds);
+  }
+
+  @Post('forbidden')
+  @HttpCode(200)
+  @ForDevice()
+  @Args(Viewer(), Body({ schema: forbiddenRequest }))
+  forbidden(viewer, request) {
+    return this.downloads.forbiddenFor(viewer, request);
   }
 
   @Post(':id')

@@ -84,4 +84,12 @@ export class DownloadsService {
     ]);
     return { items, forbiddenIds };
   }
+
+  /** The same `forbiddenIds` for a profile that is not open, since it may next be opened offline. */
+  async forbiddenFor(viewer, { profileId, itemIds }) {
+    const limited = await this.access.viewerAs(viewer, profileId);
+    return {
+      forbiddenIds: await this.repository.forbiddenAmong(limited, itemIds),
+    };
+  }
 }
