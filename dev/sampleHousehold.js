@@ -48,7 +48,7 @@ export async function moveSampleHouseholdIn(app, sampleSources, feedsUrl) {
   if ((await profiles.list()).length > 0) {
     return;
   }
-  await app.get(IdentityService).change({ name: 'Den PC' });
+  await app.get(IdentityService).change({ name: 'Den PC', edition: 'studio' });
   for (const login of TEST_LOGINS) {
     await profiles.create(AS_OWNER, login);
   }

@@ -44,6 +44,7 @@ function onOneTimeline(version, probes) {
 export class MediaService {
   #probing = new Map();
   #findElsewhere;
+  #toPlayable = version => version;
 
   constructor(repository, locations, ffmpeg, enrichment) {
     this.repository = repository;
@@ -67,12 +68,17 @@ export class MediaService {
     this.#findElsewhere = find;
   }
 
+  /** `toPlayable(version, itemId)` may give other files to play, such as a RAW clip's proxy. */
+  playThrough(toPlayable) {
+    this.#toPlayable = toPlayable;
+  }
+
   /** A version and its files as stored: the best one, unless it is named. */
   async find(itemId, versionId) {
     const versions = await this.repository.versionsOf(itemId);
     return versions.length === 0 && this.#findElsewhere
       ? this.#findElsewhere(itemId)
-      : chooseVersion(versions, versionId);
+      : this.#toPlayable(chooseVersion(versions, versionId), itemId);
   }
 
   /**

@@ -9,6 +9,7 @@ import { plainText } from './showNotes';
 
 const MAX_EPISODES = 25_000;
 const MAX_NUMBER = 1_000_000;
+const CDATA_OR_BARE_SIGN = /<!\[CDATA\[.*?(?:\]\]>|$)|<(?=[\s\d<=$-])/gs;
 const MEDIA_TYPE = /^(audio|video)\b|ogg|mpe?g/i;
 const MEDIA_ENDING = /\.(mp3|m4[abv]|mp4|aac|og[ga]|opus|flac|wav|mov)$/i;
 const OTHER_TYPE = /^(image|text)\b|pdf|zip|torrent/i;
@@ -72,9 +73,13 @@ function readEpisode(item, feedUrl) {
   };
 }
 
+// One "I <3 radio" that nobody escaped would otherwise cost the whole feed.
+const escapeBareSigns = text =>
+  text.replace(CDATA_OR_BARE_SIGN, found => (found === '<' ? '&lt;' : found));
+
 function parse(text) {
   try {
-    return parseFeed(text).feed;
+    return parseFeed(escapeBareSigns(text)).feed;
   } catch {
     throw new SourceError(
       /<(rss|feed)\b/i.test(text)

@@ -53,6 +53,21 @@ test('an episode in a queue is not fetched until its turn', async () => {
   assert.deepEqual(await home.bytesAt(body.addresses[0].url), sound);
 });
 
+test('a long episode arrives whole, though it is fetched in pieces', async () => {
+  const long = await makeTrack(
+    path.join(scratchFolder(), 'long.wav'),
+    {},
+    { durationSec: 200 },
+  );
+  const item = await episodeServedBy((request, response) =>
+    response.sendFile(long, { dotfiles: 'allow' }),
+  );
+  const { url } = await home.play(item, {
+    device: { containers: ['wav'], audio: ['pcm_s16le'] },
+  });
+  assert.ok((await home.bytesAt(url)).equals(await fs.readFile(long)));
+});
+
 test('a listener can skip into the middle of it', async () => {
   const { url } = await home.play(await episodeServedBy(withRanges));
   assert.deepEqual(await home.bytesAt(url, MIDDLE), sound.subarray(1000, 2000));

@@ -55,6 +55,13 @@ test("a warning that the publisher's site printed above the feed is passed over"
   assert.equal(episodes.length, 1);
 });
 
+test('a less-than sign that was not escaped is still one', () => {
+  assert.equal(
+    episodesIn(episode(1, { title: 'I <3 radio' }))[0].title,
+    'I <3 radio',
+  );
+});
+
 test('a length is read in each of its forms, and nonsense is none', () => {
   const lengths = ['1:02:03', '62:03', '3723', 'soon'];
   const episodes = episodesIn(
