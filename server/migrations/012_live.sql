@@ -3,14 +3,17 @@
 -- An IPTV channel's track_no is its place in its playlist.
 create index items_in_lineup on items (subscription_id, track_no) where kind = 'iptv';
 
+-- Guides are large and can be fetched again, so their tables are unlogged: quick
+-- to write, empty after a crash, and empty in a backup.
+
 -- One loading of a playlist's guide. It is shown once channels are linked to it,
 -- so a refresh that fails leaves the one before in place.
-create table iptv_guides (
+create unlogged table iptv_guides (
   id integer primary key generated always as identity,
   subscription_id uuid not null references subscriptions on delete cascade
 );
 
-create table iptv_programmes (
+create unlogged table iptv_programmes (
   guide_id integer not null references iptv_guides on delete cascade,
   -- Stands for one of the guide's channels.
   listing_no integer not null,
@@ -24,7 +27,7 @@ create table iptv_programmes (
 
 create index iptv_programmes_by_listing on iptv_programmes (guide_id, listing_no);
 
-create table iptv_guide_links (
+create unlogged table iptv_guide_links (
   item_id uuid primary key references items on delete cascade,
   guide_id integer not null references iptv_guides on delete cascade,
   listing_no integer not null,

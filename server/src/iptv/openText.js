@@ -10,11 +10,7 @@ const LAST_BYTE_NEVER_IN_TEXT = 8;
 const MAX_STRAY_SHARE = 0.005;
 
 function unzipped(source, maxBytes) {
-  const gunzip = pipeline(
-    source,
-    createGunzip({ chunkSize: 65_536 }),
-    () => {},
-  );
+  const gunzip = pipeline(source, createGunzip(), () => {});
   const chunks = gunzip[Symbol.asyncIterator]();
   let bytesRead = 0;
   return readableOf(async () => {

@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import iconv from 'iconv-lite';
 import sql from 'sql-template-tag';
 import { GuideLoader } from '../../src/iptv/guide/guideLoader';
+import { Refresher } from '../../src/subscriptions/refresher';
 import { m3uOf, minute, programme, xmltvOf } from '../live/sources';
 import { startSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -212,6 +213,14 @@ test('a channel with tvg-shift shows its programmes that much later', async () =
     NEWS,
   );
   assert.deepEqual(await timesOn(), [[minute(50), minute(120)]]);
+});
+
+test('a guide that was lost in a power cut is fetched again after the restart', async () => {
+  await subscribe([ONE], NEWS);
+  await server.db.run(sql`delete from iptv_guides`);
+  await server.restart();
+  await server.app.get(Refresher).refreshDue();
+  assert.deepEqual(await titlesOn(), [['News']]);
 });
 
 const CHANGED = xmltvOf(programme('one.test', 'Changed', -10, 60));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import crypto from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { pathToFileURL } from 'node:url';
 import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
 import {
   H264_AAC,
@@ -10,7 +11,8 @@ import {
   recording,
 } from '../live/sources';
 import { openHls } from '../streaming/support/hls';
-import { inspect } from '../support/media';
+import { inspect, writeFile } from '../support/media';
+import { scratchFolder } from '../support/scratch';
 import { startSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { waitFor } from '../support/waitFor';
@@ -251,6 +253,13 @@ for (const [what, playlistWith] of [
     assert.deepEqual(other.requests, []);
   });
 }
+
+test("a channel's segment cannot be a file on the server", async () => {
+  const file = await writeFile(`${scratchFolder()}/private.ts`, broadcast);
+  const playlist = hlsOf('#EXTINF:20,', pathToFileURL(file), '#EXT-X-ENDLIST');
+  const channel = await channelAt(site.serve('/local.m3u8', playlist));
+  assert.match(await refusalOf(channel), /Only addresses that start with http/);
+});
 
 test('a channel itself cannot be on another device at home', async () => {
   const channel = await channelAt(other.serve('/private.ts', broadcast));

@@ -76,6 +76,15 @@ test('an .m3u file that names an Ogg stream plays as AAC, which every phone take
   assert.deepEqual(await codecsAt(address), ['aac']);
 });
 
+test('an old Shoutcast server, which does not speak HTTP, plays', async () => {
+  const greeting = Buffer.from('ICY 200 OK\r\nicy-name:Valve Radio\r\n\r\n');
+  const shoutcast = ({ socket }) =>
+    socket.write(Buffer.concat([greeting, mp3]));
+  const { item, address } = await listenTo(site.serve('/old', shoutcast));
+  assert.equal(item.title, 'Valve Radio');
+  assert.deepEqual(await codecsAt(address), ['aac']);
+});
+
 test('an HLS station plays', async () => {
   site.serve('/hls/1.aac', await recording('tone.aac', TONE));
   const hls = '#EXTM3U\n#EXT-X-TARGETDURATION:20\n#EXTINF:20,\n1.aac\n';

@@ -43,6 +43,11 @@ export class GuideLoader {
     this.log = log;
   }
 
+  // A power cut or a restored backup leaves no guides.
+  async onModuleInit() {
+    await this.repository.markUnguidedAsDue();
+  }
+
   onModuleDestroy() {
     this.#stopperById.forEach(stopper => stopper.abort());
     return this.#oneAtATime(() => {});

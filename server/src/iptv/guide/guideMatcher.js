@@ -3,11 +3,13 @@ import { foldName } from '../../reading/text';
 const QUALITY_MARKS =
   /\[[^[\]]*\]|\b(?:[FU]?HD|SD|4K|HEVC|H\.?26[45]|\d{3,4}[pi]|[56]0 ?fps)\b/gi;
 const COUNTRY_PREFIX = /^\|?[A-Z]{2,3} ?[:|]/;
+const MAX_NAMESAKES = 20;
+const NONE = [];
 
 // A piece of a parser's text keeps all of that text in memory, and a copy does not.
 const copyOf = text => Buffer.from(text).toString();
 
-const idSign = id => copyOf(`id ${id.trim().normalize().toLowerCase()}`);
+const idSign = id => `id ${id.trim().normalize().toLowerCase()}`;
 const nameSign = name => `name ${foldName(name)}`;
 const looseSign = name =>
   `like ${foldName(name.normalize('NFKC').replace(QUALITY_MARKS, ''))}`;
@@ -33,44 +35,44 @@ function signsOf({ guideId, guideName, name }) {
  * past, so that programmes which nobody can watch are never stored.
  */
 export class GuideMatcher {
-  #wanted;
   #listingById = new Map();
+  // Its keys are all that the playlist's channels may be known by.
   #listingsBySign = new Map();
 
   /** Takes `[{ id, guideId, guideName, name, shiftHours }]`. */
   constructor(channels) {
-    this.channels = channels.map(({ id, shiftHours, ...names }) => ({
-      id,
-      shiftHours,
-      signs: signsOf(names),
-    }));
-    this.#wanted = new Set(this.channels.flatMap(channel => channel.signs));
+    this.channels = channels;
+    for (const channel of channels) {
+      signsOf(channel).forEach(sign => this.#listingsBySign.set(sign, NONE));
+    }
   }
 
-  /** Notes a `<channel>`. */
+  /** Notes a `<channel>`, and gives its listing if some channel may want it. */
   declare(id, names) {
     const signs = [idSign(id), ...names.map(nameSign), ...names.map(looseSign)];
-    const wanted = signs.filter(sign => this.#wanted.has(sign));
+    const wanted = signs.filter(
+      sign => this.#listingsBySign.get(sign)?.length < MAX_NAMESAKES,
+    );
     if (wanted.length === 0) {
-      return;
+      return null;
     }
     const listing = this.#listingById.get(idSign(id)) ?? {
       no: this.#listingById.size,
+      hasProgrammes: false,
     };
-    this.#listingById.set(idSign(id), listing);
+    this.#listingById.set(copyOf(idSign(id)), listing);
     for (const sign of wanted) {
-      const others = this.#listingsBySign.get(sign) ?? [];
-      others.push(listing);
-      this.#listingsBySign.set(sign, others);
+      this.#listingsBySign.set(
+        sign,
+        this.#listingsBySign.get(sign).concat(listing),
+      );
     }
+    return listing;
   }
 
   /** The number under which to store a programme of this `<channel>`, or null. */
   admit(id) {
-    if (!this.#listingById.has(idSign(id))) {
-      this.declare(id, [id]);
-    }
-    const listing = this.#listingById.get(idSign(id));
+    const listing = this.#listingById.get(idSign(id)) ?? this.declare(id, [id]);
     if (listing) {
       listing.hasProgrammes = true;
     }
@@ -79,13 +81,12 @@ export class GuideMatcher {
 
   /** `[{ itemId, listingNo, shiftHours }]` for the channels that have programmes. */
   links() {
-    return this.channels.flatMap(({ id, signs, shiftHours }) => {
-      const listing = signs
-        .map(sign =>
-          this.#listingsBySign.get(sign)?.find(one => one.hasProgrammes),
-        )
-        .find(Boolean);
-      return listing ? { itemId: id, listingNo: listing.no, shiftHours } : [];
+    return this.channels.flatMap(channel => {
+      const listing = signsOf(channel)
+        .flatMap(sign => this.#listingsBySign.get(sign))
+        .find(one => one.hasProgrammes);
+      const { id: itemId, shiftHours } = channel;
+      return listing ? { itemId, listingNo: listing.no, shiftHours } : [];
     });
   }
 }

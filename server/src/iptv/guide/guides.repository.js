@@ -19,6 +19,16 @@ export class GuidesRepository {
       from items where subscription_id = ${subscriptionId} and kind = 'iptv' and not missing`);
   }
 
+  /** Has every playlist that lacks a guide refreshed at the next chance. */
+  markUnguidedAsDue() {
+    return this.db.run(sql`
+      update subscriptions s set checked_at = null
+      where type = 'iptv' and not exists (
+        select from iptv_guides g join iptv_guide_links link on link.guide_id = g.id
+        where g.subscription_id = s.id
+      )`);
+  }
+
   /** The id of a new, unseen guide. It clears away any that was never finished. */
   async begin(subscriptionId) {
     const { id } = await this.db.one(sql`
