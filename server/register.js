@@ -3,6 +3,9 @@
 require('@babel/register')({
   cwd: __dirname,
   extensions: ['.js'],
+  // Source maps would stay in memory. Keeping the lines keeps stack traces right.
+  sourceMaps: false,
+  retainLines: true,
   ignore: [/[\\/]node_modules[\\/]/],
 });
 
