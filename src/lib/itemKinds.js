@@ -14,7 +14,11 @@ const KINDS = {
   }),
   episode: kind('episode', 'Episodes', 'still', VIDEO),
   homevideo: kind('home video', 'Home videos', 'still', VIDEO),
-  youtube: kind('YouTube video', 'YouTube', 'still', VIDEO),
+  youtubeChannel: kind('YouTube channel', 'YouTube channels', 'circle'),
+  youtube: kind('YouTube video', 'YouTube', 'still', {
+    ...VIDEO,
+    isDated: true,
+  }),
   rawClip: kind('clip', 'Clips', 'still', { isVideo: true }),
   extra: kind('extra', 'Extras', 'still', { isVideo: true }),
   album: kind('album', 'Albums', 'square', MUSIC),
@@ -23,7 +27,11 @@ const KINDS = {
   person: kind('person', 'People', 'circle', { plural: 'people' }),
   photo: kind('photo', 'Photos', 'square'),
   podcast: kind('podcast', 'Podcasts', 'square'),
-  podcastEpisode: kind('podcast episode', 'Podcast episodes', 'square', AUDIO),
+  podcastEpisode: kind('podcast episode', 'Podcast episodes', 'square', {
+    ...AUDIO,
+    isWatchable: true,
+    isDated: true,
+  }),
   radio: kind('radio station', 'Radio', 'square', {
     ...AUDIO,
     playsOnOpening: true,
@@ -40,7 +48,7 @@ const UNKNOWN_KIND = kind('item', 'Other', 'square');
 /**
  * How the app speaks of and draws a kind of item:
  * `{ name, plural, heading, shape, isVideo, isAudio, isMusic, isWatchable,
- * playsOnOpening, hasLogo }`.
+ * playsOnOpening, isDated, hasLogo }`.
  */
 export function aboutKind(kindId) {
   return KINDS[kindId] ?? UNKNOWN_KIND;

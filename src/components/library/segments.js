@@ -1,6 +1,7 @@
 import { IptvSegment } from '../iptv/IptvSegment';
 import { MusicSegment } from '../music/MusicSegment';
 import { PhotosSegment } from '../photos/PhotosSegment';
+import { ShowSegment } from '../shows/ShowSegment';
 
 /**
  * The Library's segments, in order. Each lists one kind of item in that kind's
@@ -12,6 +13,8 @@ export const segments = [
   { label: 'Music', kind: 'album', Component: MusicSegment },
   { label: 'Photos', kind: 'photo', Component: PhotosSegment },
   { label: 'Home videos', kind: 'homevideo', defaultSort: 'taken' },
+  { label: 'Podcasts', kind: 'podcast', Component: ShowSegment },
   { label: 'Radio', kind: 'radio', defaultSort: 'title' },
+  { label: 'YouTube', kind: 'youtube', Component: ShowSegment },
   { label: 'IPTV', kind: 'iptv', Component: IptvSegment },
 ];
