@@ -6,7 +6,7 @@ import { EmptyState } from '../ui/EmptyState';
 const NO_FAVORITES = {
   icon: Heart,
   title: 'No favorite channels yet',
-  hint: "Choose Favorite in a channel's menu to keep it here.",
+  hint: "Choose Add to Favorites in a channel's menu.",
 };
 const EMPTY_GROUP = {
   icon: ListFilter,

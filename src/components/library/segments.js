@@ -1,11 +1,13 @@
 import { IptvSegment } from '../iptv/IptvSegment';
 import { MusicSegment } from '../music/MusicSegment';
 import { PhotosSegment } from '../photos/PhotosSegment';
+import { StudioSegment } from '../studio/StudioSegment';
 import { ShowSegment } from '../shows/ShowSegment';
 
 /**
  * The Library's segments, in order. Each lists one kind of item in that kind's
  * shape, unless it has a `Component`, which takes `{ segment, header }`.
+ * One with an `edition` shows only on a server of that edition.
  */
 export const segments = [
   { label: 'Movies', kind: 'movie', defaultSort: 'title' },
@@ -17,4 +19,10 @@ export const segments = [
   { label: 'Radio', kind: 'radio', defaultSort: 'title' },
   { label: 'YouTube', kind: 'youtube', Component: ShowSegment },
   { label: 'IPTV', kind: 'iptv', Component: IptvSegment },
+  {
+    label: 'Studio',
+    kind: 'rawClip',
+    Component: StudioSegment,
+    edition: 'studio',
+  },
 ];
