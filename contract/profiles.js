@@ -8,6 +8,12 @@ const PIN_RULE = `A PIN has ${PIN_LENGTH} digits.`;
 
 export const pin = z.string(PIN_RULE).regex(/^\d{4}$/, PIN_RULE);
 
+export const NO_LIMITS = {
+  ageLimit: null,
+  allowUnrated: false,
+  sourceIds: null,
+};
+
 export const newProfile = z.object({
   name: typedName(40),
   avatar: z.enum(AVATARS).optional(),

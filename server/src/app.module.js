@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module';
 import { ArtworkModule } from './artwork/artwork.module';
+import { BackupModule } from './backup/backup.module';
 import { ChannelsModule } from './channels/channels.module';
 import { CoreModule } from './core/core.module';
 import { DiscoveryModule } from './discovery/discovery.module';
@@ -27,6 +28,7 @@ import { RadioModule } from './radio/radio.module';
 import { ScannerModule } from './scanner/scanner.module';
 import { SearchModule } from './search/search.module';
 import { SourcesModule } from './sources/sources.module';
+import { StudioModule } from './studio/studio.module';
 import { SubtitlesModule } from './subtitles/subtitles.module';
 import { YoutubeModule } from './youtube/youtube.module';
 
@@ -61,6 +63,8 @@ import { YoutubeModule } from './youtube/youtube.module';
     YoutubeModule,
     RadioModule,
     IptvModule,
+    StudioModule,
+    BackupModule,
   ],
 })
 export class AppModule {

@@ -1,14 +1,13 @@
 import 'reflect-metadata';
-import fs from 'node:fs/promises';
 import { corsOptions } from './access/crossOrigin';
 import { AppModule } from './app.module';
 import { createConsole } from './console/createConsole';
 import { Clock } from './core/clock';
-import { Config } from './core/config';
+import { Config, makeDataFolder } from './core/config';
 import { Database } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
-import { listen, SetupError } from './core/setupError';
+import { listen } from './core/setupError';
 import { DiscoveryService } from './discovery/discovery.service';
 import { httpUrl, reachableHosts } from './discovery/homeNetwork';
 import { createHttpApp } from './http/createHttpApp';
@@ -16,16 +15,6 @@ import { publishOpenApi } from './http/openApi';
 import { Jobs } from './jobs/jobs';
 
 const CONSOLE_HOST = '127.0.0.1';
-
-async function makeDataFolder({ dataDir }) {
-  await fs
-    .mkdir(dataDir, { recursive: true, mode: 0o700 })
-    .catch(({ code }) => {
-      throw new SetupError(
-        `Can't make the data folder ${dataDir} (${code}). Set PORCHLIGHT_DATA_DIR to a folder that you can write to.`,
-      );
-    });
-}
 
 async function createApi(core) {
   const app = await createHttpApp(AppModule.with(core));

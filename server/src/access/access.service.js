@@ -34,6 +34,20 @@ export class AccessService {
     return found;
   }
 
+  /** The part of every viewer that comes from the server: `{ edition, hiddenSourceIds }`. */
+  editionLimits() {
+    return this.repository.editionLimits();
+  }
+
+  /** The viewer that a device would be with this profile open, to tell what is hidden from it. */
+  async viewerAs({ deviceId }, profileId) {
+    const viewer = await this.repository.viewerByIds(deviceId, profileId);
+    if (!viewer?.profile) {
+      throw new NotFoundException('That profile no longer exists.');
+    }
+    return viewer;
+  }
+
   async redeem(purpose, ticket) {
     const { deviceId, profileId, itemId, details } = this.tickets.read(
       purpose,

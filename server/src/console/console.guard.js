@@ -5,8 +5,8 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { AccessService } from '../access/access.service';
 import { ACCESS } from '../access/marks';
-import { ConsoleRepository } from './console.repository';
 
 const FOR_CONSOLE = 'porchlight:console';
 
@@ -23,11 +23,11 @@ const OWNER_WITHOUT_PROFILE = {
 
 /** Whoever sits at the server's computer may do what an owner may, with no device. */
 @Injectable()
-@Dependencies(Reflector, ConsoleRepository)
+@Dependencies(Reflector, AccessService)
 export class ConsoleGuard {
-  constructor(reflector, repository) {
+  constructor(reflector, access) {
     this.reflector = reflector;
-    this.repository = repository;
+    this.access = access;
   }
 
   async canActivate(context) {
@@ -38,7 +38,7 @@ export class ConsoleGuard {
       throw new ForbiddenException('This route is for phones.');
     }
     context.switchToHttp().getRequest().viewer = {
-      ...(await this.repository.editionLimits()),
+      ...(await this.access.editionLimits()),
       deviceId: null,
       profile: OWNER_WITHOUT_PROFILE,
     };

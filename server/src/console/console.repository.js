@@ -10,15 +10,6 @@ export class ConsoleRepository {
     this.db = db;
   }
 
-  /** The part of a viewer that comes from the server: `{ edition, hiddenSourceIds }`. */
-  editionLimits() {
-    return this.db.one(sql`
-      select edition, array(
-        select id from sources where needs_studio and edition <> 'studio'
-      ) as hidden_source_ids
-      from server_settings`);
-  }
-
   newest(viewer, { kinds, limit }) {
     return this.db.many(sql`
       select i.id from items i

@@ -8,7 +8,12 @@ const PROJECT = path.resolve(__dirname, '../../..');
 const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 
 /** The app's wording, which the page imports from /app/. These import only each other. */
-const APP_MODULES = ['lib/describeSource', 'lib/itemKinds', 'utils/formatText'];
+const APP_MODULES = [
+  'lib/describeSource',
+  'lib/itemKinds',
+  'utils/formatBytes',
+  'utils/formatText',
+];
 
 const colorsOf = ({ colors }) =>
   Object.entries(colors)

@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -29,6 +30,7 @@ const environment = z.object({
   PORCHLIGHT_DATA_DIR: z
     .string()
     .default(envPaths('porchlight', { suffix: '' }).data),
+  PORCHLIGHT_BACKUP_DIR: z.string().optional(),
 });
 
 export class Config {
@@ -44,6 +46,20 @@ export class Config {
   dataPath(...parts) {
     return path.resolve(this.dataDir, ...parts);
   }
+
+  backupPath() {
+    return path.resolve(this.backupDir ?? this.dataPath('backups'));
+  }
+}
+
+export async function makeDataFolder({ dataDir }) {
+  await fs
+    .mkdir(dataDir, { recursive: true, mode: 0o700 })
+    .catch(({ code }) => {
+      throw new SetupError(
+        `Can't make the data folder ${dataDir} (${code}). Set PORCHLIGHT_DATA_DIR to a folder that you can write to.`,
+      );
+    });
 }
 
 /** The values for a Config, from environment variables. */
@@ -60,5 +76,6 @@ export function readSettings(env) {
     consolePort: data.PORCHLIGHT_CONSOLE_PORT,
     rescanMinutes: data.PORCHLIGHT_RESCAN_MINUTES,
     dataDir: data.PORCHLIGHT_DATA_DIR,
+    backupDir: data.PORCHLIGHT_BACKUP_DIR,
   };
 }

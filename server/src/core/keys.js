@@ -1,12 +1,14 @@
 import crypto from 'node:crypto';
 import fs from 'node:fs';
 
+export const KEY_FILE = 'server-key.pem';
+
 /** The server's one secret, an Ed25519 key in its data folder. */
 export class Keys {
   #privateKey;
 
   constructor(config) {
-    const file = config.dataPath('server-key.pem');
+    const file = config.dataPath(KEY_FILE);
     if (!fs.existsSync(file)) {
       const { privateKey } = crypto.generateKeyPairSync('ed25519');
       const pem = privateKey.export({ type: 'pkcs8', format: 'pem' });

@@ -1,9 +1,11 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { SetupError } from './setupError';
 
 const MIGRATIONS_DIR = path.join(__dirname, '..', '..', 'migrations');
 
+export const MIGRATIONS_TABLE = 'migrations';
 export const NO_SUCH_DATABASE = '3D000';
 
 /** Says why PostgreSQL could not be reached, without repeating its password. */
@@ -16,7 +18,21 @@ export function databaseSetupError(error) {
   return new SetupError(`Can't use PostgreSQL (${cause}). ${fix}`);
 }
 
-export async function migrate(database, log) {
+/** The names of the migrations that this version has, oldest first. */
+export async function listMigrations() {
+  const files = await fs.readdir(MIGRATIONS_DIR);
+  return files
+    .filter(file => /^\d.*\.sql$/.test(file))
+    .map(file => path.parse(file).name)
+    .sort();
+}
+
+/** Applies the next `count` migrations, or with the direction 'down' undoes them. */
+export async function migrate(
+  database,
+  log,
+  { direction = 'up', count = Infinity } = {},
+) {
   const dbClient = await database.pool.connect().catch(error => {
     throw databaseSetupError(error);
   });
@@ -24,8 +40,9 @@ export async function migrate(database, log) {
     await runner({
       dbClient,
       dir: MIGRATIONS_DIR,
-      direction: 'up',
-      migrationsTable: 'migrations',
+      direction,
+      count,
+      migrationsTable: MIGRATIONS_TABLE,
       singleTransaction: true,
       log: message => log.debug(message),
     });

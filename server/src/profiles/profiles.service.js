@@ -7,12 +7,12 @@ import {
 } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { AVATARS } from '../../../contract/avatars';
+import { NO_LIMITS } from '../../../contract/profiles';
 import { requireOwner } from '../access/access.service';
 import { hashPin } from './pins';
 import { ProfilesRepository } from './profiles.repository';
 
 const MAX_PROFILES = 100;
-const NO_LIMITS = { ageLimit: null, allowUnrated: false, sourceIds: null };
 
 export const describeProfile = profile => ({
   id: profile.id,

@@ -4,6 +4,7 @@ import { html, repeat } from '../html.js';
 import { createInvitation } from '../pairing/invitation.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
+import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading, panel, row } from '../parts/layout.js';
 import { emptyState } from '../parts/states.js';
@@ -13,11 +14,6 @@ const NO_DEVICES = {
   title: 'No phones yet',
   hint: 'Pair a phone to let it play your library.',
 };
-
-const dayAndTime = new Intl.DateTimeFormat(undefined, {
-  dateStyle: 'medium',
-  timeStyle: 'short',
-});
 
 function askToSignOut(device) {
   openDialog({
@@ -36,7 +32,7 @@ const deviceRow = device => html`
       name: device.name,
       detail: joinFacts(
         device.profileName,
-        `Last seen ${dayAndTime.format(new Date(device.lastSeenAt))}`,
+        `Last seen ${formatMoment(device.lastSeenAt)}`,
       ),
       trailing: button({
         label: 'Sign out',

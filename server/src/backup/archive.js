@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import * as tar from 'tar';
+import { z } from 'zod';
+
+const MANIFEST = 'manifest.json';
+
+export const DRAFT_ENDING = '.draft';
+
+// No part starts with a dot, so none leads out of the folder.
+const innerPath = z.string().regex(/^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/);
+
+const manifestSchema = z.object({
+  serverName: z.string(),
+  madeAt: z.coerce.date(),
+  migrations: z.array(z.string()).min(1),
+  tables: z.array(
+    z.object({
+      name: z.string(),
+      columns: z.array(z.string()),
+      file: innerPath,
+    }),
+  ),
+  dataFiles: z.array(innerPath),
+  sha256: z.record(innerPath, z.string()),
+});
+
+const filesOf = ({ tables, dataFiles }) => [
+  ...tables.map(table => table.file),
+  ...dataFiles,
+];
+
+async function sha256Of(file) {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(file), hash);
+  return hash.digest('hex');
+}
+
+/** Packs the files in `folder` that `contents` names. `target` appears whole or not at all. */
+export async function pack(folder, contents, target, signal) {
+  const files = filesOf(contents);
+  const sha256 = {};
+  for (const file of files) {
+    sha256[file] = await sha256Of(path.join(folder, file));
+  }
+  const manifest = manifestSchema.parse({ ...contents, sha256 });
+  await fs.writeFile(
+    path.join(folder, MANIFEST),
+    JSON.stringify(manifest, null, 2),
+  );
+
+  const draft = target + DRAFT_ENDING;
+  try {
+    await pipeline(
+      tar.create({ cwd: folder, portable: true, strict: true }, [
+        MANIFEST,
+        ...files,
+      ]),
+      // Unlike tar's own, Node's gzip works off the thread that serves requests.
+      createGzip(),
+      createWriteStream(draft, { mode: 0o600, flush: true }),
+      { signal },
+    );
+    await fs.rename(draft, target);
+  } finally {
+    await fs.rm(draft, { force: true });
+  }
+}
+
+/** Unpacks into `folder` and gives the manifest. Rejects unless every file is as it was packed. */
+export async function unpack(archive, folder) {
+  await tar.extract({
+    file: archive,
+    cwd: folder,
+    strict: true,
+    preserveOwner: false,
+    filter: (_, entry) => entry.type === 'File',
+  });
+  const manifest = manifestSchema.parse(
+    JSON.parse(await fs.readFile(path.join(folder, MANIFEST))),
+  );
+  for (const file of filesOf(manifest)) {
+    if ((await sha256Of(path.join(folder, file))) !== manifest.sha256[file]) {
+      throw new Error(`${file} has changed`);
+    }
+  }
+  return manifest;
+}

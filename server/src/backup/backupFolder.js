@@ -1,0 +1,107 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import dayjs from 'dayjs';
+import difference from 'lodash/difference';
+import uniqBy from 'lodash/uniqBy';
+import { DRAFT_ENDING } from './archive';
+
+const KEPT = { newest: 3, days: 7, months: 6 };
+const NAME_ENDING = /(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)Z\.tar\.gz$/;
+
+const ifAbsent = fallback => error => {
+  if (error.code !== 'ENOENT') {
+    throw error;
+  }
+  return fallback;
+};
+
+/** Only days and months that have a backup count, so a long time switched off costs none. */
+function surplusOf(newestFirst) {
+  const lastOfEach = period =>
+    uniqBy(newestFirst, ({ madeAt }) =>
+      dayjs(madeAt).startOf(period).valueOf(),
+    );
+  return difference(
+    newestFirst,
+    newestFirst.slice(0, KEPT.newest),
+    lastOfEach('day').slice(0, KEPT.days),
+    lastOfEach('month').slice(0, KEPT.months),
+  );
+}
+
+/**
+ * One server's backups in a folder. Their names hold the server's id, so a new
+ * server that is given the same folder never removes those of the old one.
+ */
+export class BackupFolder {
+  constructor(folder, serverId) {
+    this.path = folder;
+    this.prefix = `porchlight-${serverId.slice(0, 8)}-`;
+  }
+
+  pathOf(name) {
+    return path.join(this.path, name);
+  }
+
+  /** Windows allows no colon in a name. */
+  nameFor(madeAt) {
+    return `${this.prefix}${madeAt
+      .toISOString()
+      .slice(0, 19)
+      .replaceAll(':', '-')}Z.tar.gz`;
+  }
+
+  /** The folders above it are not made: they may be a disk that is unplugged. */
+  make() {
+    return fs
+      .access(this.path)
+      .catch(() => fs.mkdir(this.path, { mode: 0o700 }));
+  }
+
+  /** `[{ name, madeAt, sizeBytes }]`, newest first. */
+  async list() {
+    const names = (await this.#names()).filter(name => NAME_ENDING.test(name));
+    const backups = await Promise.all(
+      names
+        .sort()
+        .reverse()
+        .map(name => this.#describe(name).catch(ifAbsent(null))),
+    );
+    return backups.filter(Boolean);
+  }
+
+  /** Removes the backups that are no longer kept, and any that a crash left half written. */
+  async tidy(now) {
+    // Those from a clock that was once set ahead must not push out today's.
+    const past = (await this.list()).filter(({ madeAt }) => madeAt <= now);
+    const drafts = (await this.#names()).filter(name =>
+      name.endsWith(DRAFT_ENDING),
+    );
+    for (const name of [
+      ...surplusOf(past).map(backup => backup.name),
+      ...drafts,
+    ]) {
+      await fs.rm(this.pathOf(name), { force: true });
+    }
+  }
+
+  async isOnDiskOf(otherFolder) {
+    const own = await fs.stat(this.path).catch(() => null);
+    return own?.dev === (await fs.stat(otherFolder)).dev;
+  }
+
+  async #names() {
+    const names = await fs.readdir(this.path).catch(ifAbsent([]));
+    return names.filter(name => name.startsWith(this.prefix));
+  }
+
+  async #describe(name) {
+    const [, dayAndHour, minute, second] = name.match(NAME_ENDING);
+    const { size } = await fs.stat(this.pathOf(name));
+    return {
+      name,
+      madeAt: new Date(`${dayAndHour}:${minute}:${second}Z`),
+      sizeBytes: size,
+    };
+  }
+}

@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { writeWhole } from '../artwork/writeWhole';
+import { KEY_FILE } from '../core/keys';
+
+const SINGLE_FILES = [KEY_FILE, 'yt-dlp.conf'];
+const PICTURES_FOLDER = 'chosen-artwork';
+// Half-written uploads, and what file managers leave behind, have other names.
+const PICTURE_NAME = /^[\w-]+$/;
+
+/** The files of a data folder that cannot be made again, with forward slashes. */
+export async function listDataFiles(dataDir) {
+  const isThere = name => existsSync(path.join(dataDir, name));
+  const pictures = isThere(PICTURES_FOLDER)
+    ? await fs.readdir(path.join(dataDir, PICTURES_FOLDER))
+    : [];
+  return [
+    ...SINGLE_FILES.filter(isThere),
+    ...pictures
+      .filter(name => PICTURE_NAME.test(name))
+      .map(name => `${PICTURES_FOLDER}/${name}`),
+  ];
+}
+
+/** Only their owner can read the copies. With `flush` they outlive a power cut. */
+export async function copyDataFiles(names, { from, to, flush }) {
+  for (const name of names) {
+    const bytes = await fs.readFile(path.join(from, name));
+    await writeWhole(path.join(to, name), bytes, { flush, mode: 0o600 });
+  }
+}
+
+/** Runs `work(folder)` on an empty folder that only its owner can enter, and removes it. */
+export async function inWorkFolder(folder, work) {
+  const remove = () => fs.rm(folder, { recursive: true, force: true });
+  await remove();
+  await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+  return work(folder).finally(remove);
+}

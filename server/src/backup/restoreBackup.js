@@ -1,0 +1,119 @@
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import intersectionBy from 'lodash/intersectionBy';
+import { Config, makeDataFolder } from '../core/config';
+import { Database } from '../core/database';
+import { KEY_FILE } from '../core/keys';
+import { createLog } from '../core/log';
+import { databaseSetupError, listMigrations, migrate } from '../core/migrate';
+import { SetupError } from '../core/setupError';
+import { unpack } from './archive';
+import { copyDataFiles, inWorkFolder } from './dataFiles';
+import { TablesRepository } from './tables.repository';
+
+const USE_A_NEW_DATABASE =
+  'Make an empty one with createdb, and set DATABASE_URL to it.';
+
+const isBeginningOf = (all, names) =>
+  names.every((name, index) => name === all[index]);
+
+async function readBackup(file, folder) {
+  await fs.access(file, fs.constants.R_OK).catch(({ code }) => {
+    throw new SetupError(
+      `Can't read ${file} (${code}). Check its path, and that this account may read it.`,
+    );
+  });
+  const manifest = await unpack(file, folder).catch(({ code }) => {
+    throw new SetupError(
+      code === 'ENOSPC'
+        ? `There is no room to unpack the backup in ${folder}. Free some space there.`
+        : `${file} is damaged, or is not a Porchlight backup. Try another one.`,
+    );
+  });
+  if (!isBeginningOf(await listMigrations(), manifest.migrations)) {
+    throw new SetupError(
+      'That backup is from a newer Porchlight. Update this one, then restore it.',
+    );
+  }
+  return manifest;
+}
+
+/** A server that was only started and stopped has left tables with nothing in them. */
+async function clearDatabase({ database, repository, log }) {
+  const isInUse = await repository.hasOtherConnections().catch(error => {
+    throw databaseSetupError(error);
+  });
+  if (isInUse) {
+    throw new SetupError(
+      'That database is in use. Stop Porchlight, and any other program that has it open.',
+    );
+  }
+  if (
+    (await repository.list()).some(({ name }) => name === 'server_settings')
+  ) {
+    const household = await repository.household();
+    if (household) {
+      throw new SetupError(
+        `That database already holds the server "${household.name}". ${USE_A_NEW_DATABASE}`,
+      );
+    }
+    await migrate(database, log, { direction: 'down' });
+  }
+  if ((await repository.list()).length > 0) {
+    throw new SetupError(
+      `That database holds another program's tables. ${USE_A_NEW_DATABASE}`,
+    );
+  }
+}
+
+/** The key that was there may be another household's, so it is never overwritten. */
+async function setOtherKeyAside(config, folder) {
+  const present = config.dataPath(KEY_FILE);
+  const restored = await fs.readFile(path.join(folder, KEY_FILE));
+  if (existsSync(present) && !restored.equals(await fs.readFile(present))) {
+    await fs.rename(present, `${present}.replaced-${Date.now()}`);
+  }
+}
+
+// The rows go in last and all at once, so a restore that is cut short can be run again.
+async function restoreInto(parts, manifest, folder) {
+  const { config, database, repository, log } = parts;
+  await clearDatabase(parts);
+  await migrate(database, log, { count: manifest.migrations.length });
+  await setOtherKeyAside(config, folder);
+  await copyDataFiles(manifest.dataFiles, {
+    from: folder,
+    to: config.dataPath(),
+    flush: true,
+  });
+  // The old database may have had tables that are not Porchlight's.
+  const tables = intersectionBy(
+    manifest.tables,
+    await repository.list(),
+    'name',
+  );
+  await repository.load(
+    tables.map(table => ({ ...table, file: path.join(folder, table.file) })),
+  );
+  await migrate(database, log);
+}
+
+/** Restores `file` into the database and data folder of `settings`: `{ serverName, madeAt }`. */
+export async function restoreBackup(file, settings) {
+  const config = new Config(settings);
+  await makeDataFolder(config);
+  const log = createLog(config);
+  const database = new Database(config.databaseUrl, log);
+  const parts = {
+    config,
+    database,
+    repository: new TablesRepository(database),
+    log,
+  };
+  return inWorkFolder(config.dataPath('restoring'), async folder => {
+    const manifest = await readBackup(file, folder);
+    await restoreInto(parts, manifest, folder);
+    return manifest;
+  }).finally(() => database.close());
+}

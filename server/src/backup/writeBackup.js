@@ -1,0 +1,52 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { pack } from './archive';
+import { copyDataFiles, inWorkFolder, listDataFiles } from './dataFiles';
+
+/** Every other table is saved, unless it is unlogged and so would not outlive a crash either. */
+export const TABLES_LEFT_OUT = [
+  // They are short-lived, or stand for files that a backup does not hold.
+  'pairing_codes',
+  'prepared_downloads',
+  'download_claims',
+  // These would dwarf all the rest. The intros found with them are in `versions`.
+  'soundprints',
+  'shared_themes',
+];
+
+async function saveTables(repository, folder, signal) {
+  const tables = (await repository.list())
+    .filter(
+      ({ name, isUnlogged }) => !isUnlogged && !TABLES_LEFT_OUT.includes(name),
+    )
+    .map((table, index) => ({ ...table, file: `tables/${index}.tsv` }));
+  await fs.mkdir(path.join(folder, 'tables'));
+  for (const table of tables) {
+    signal?.throwIfAborted();
+    await repository.save(table, path.join(folder, table.file));
+  }
+  return tables;
+}
+
+/** Writes the household's tables and files, as they are at one moment, to `target`. */
+export function writeBackup(
+  { repository, config },
+  { target, madeAt, signal },
+) {
+  return inWorkFolder(config.dataPath('backing-up'), async folder => {
+    const contents = await repository.atOneMoment(async moment => {
+      const { name: serverName } = await moment.household();
+      // Straight after that first query, since a picture is removed once it is replaced.
+      const dataFiles = await listDataFiles(config.dataPath());
+      await copyDataFiles(dataFiles, { from: config.dataPath(), to: folder });
+      return {
+        serverName,
+        madeAt,
+        dataFiles,
+        migrations: await moment.migrationNames(),
+        tables: await saveTables(moment, folder, signal),
+      };
+    });
+    await pack(folder, contents, target, signal);
+  });
+}

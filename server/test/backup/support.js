@@ -1,0 +1,57 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import pg from 'pg';
+import sql, { raw } from 'sql-template-tag';
+import { Database } from '../../src/core/database';
+import { createPhone } from '../support/phone';
+import { scratchDatabase, scratchFolder } from '../support/scratch';
+
+export const consoleOf = server => createPhone(`${server.consoleUrl}/api`);
+
+export const statusOf = async server =>
+  (await consoleOf(server).get('/backups').expect(200)).body;
+
+/** Presses "Back up now", and gives the new file's path. */
+export async function backUp(server) {
+  const { body } = await consoleOf(server).post('/backups').expect(201);
+  return path.join((await statusOf(server)).folder, body.name);
+}
+
+/** The settings of a computer with an empty database and no data folder yet. */
+export async function newComputer(test) {
+  const database = await scratchDatabase();
+  test.after(database.drop);
+  return {
+    databaseUrl: database.url,
+    dataDir: path.join(scratchFolder(), 'data'),
+    logLevel: 'error',
+  };
+}
+
+export function withDatabase({ databaseUrl }, work) {
+  const db = new Database(databaseUrl, console);
+  return work(db).finally(() => db.close());
+}
+
+/** Every row of every table, by the table's name. */
+export async function everyRow(db) {
+  const tables = await db.many(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  const rows = {};
+  for (const { name } of tables) {
+    rows[name] = await db.many(
+      sql`select t::text as row from ${raw(
+        pg.escapeIdentifier(name),
+      )} t order by 1`,
+    );
+  }
+  return rows;
+}
+
+/** A copy of a file, with its bytes put through `change`. */
+export async function changedCopy(file, change) {
+  const copy = path.join(scratchFolder(), path.basename(file));
+  await fs.writeFile(copy, change(await fs.readFile(file)));
+  return copy;
+}
