@@ -12,6 +12,19 @@ const COVERS_FROM_ENTRIES = 200;
 const STORED = sql`
   p.id, p.profile_id, p.name, to_json(p.item_ids) as item_ids, p.updated_at`;
 
+/** The entries of playlist `p` that are not past the viewer's limits. */
+const shownIds = viewer => sql`array(
+  select entry.id from unnest(p.item_ids) with ordinality entry (id, place)
+  where entry.id not in (
+    select id from items i where id = any(p.item_ids) and not ${allowedFor(
+      viewer,
+    )}
+  ) order by entry.place)`;
+
+/** The columns of playlist `p` as the viewer sees it. */
+const asSeenBy = viewer => sql`
+  p.id, p.profile_id, p.name, p.updated_at, ${shownIds(viewer)} as item_ids`;
+
 const ENTRY_ITEM = itemWithId(sql`entry.id`);
 
 /** The first entries of playlist `p`, no two from one album or series. */
@@ -26,8 +39,8 @@ const coverIds = viewer => sql`array(
 
 /**
  * The running time of playlist `p`, and its items that cannot play. One that is
- * deleted, or hidden from the viewer, has no title. A full join is never run
- * as a nested loop, which the planner would pick, taking any array for short.
+ * deleted has no title. A full join is never run as a nested loop, which the
+ * planner would pick, taking any array for short.
  */
 const contents = viewer => sql`lateral (
   select coalesce(sum(i.duration_sec) filter (where not i.missing), 0) as duration_sec,
@@ -56,7 +69,8 @@ export class PlaylistsRepository {
         ${itemId ? sql`${itemId} = any(p.item_ids) as has_item,` : empty}
         json_build_array(p.updated_at, p.id) as place
       from (
-        select * from playlists where profile_id = ${viewer.profile.id}
+        select ${asSeenBy(viewer)} from playlists p
+        where profile_id = ${viewer.profile.id}
           ${after ? sql`and (updated_at, id) < (${join(after)})` : empty}
         order by updated_at desc, id desc limit ${limit}
       ) p, ${contents(viewer)}
@@ -70,17 +84,22 @@ export class PlaylistsRepository {
     return count;
   }
 
-  find(profileId, id) {
+  /** With every entry in `itemIds`, and those that the viewer knows of in `shownIds`. */
+  find(viewer, id) {
     return this.db.one(sql`
-      select ${STORED} from playlists p
-      where p.id = ${id} and p.profile_id = ${profileId}`);
+      select ${STORED}, to_json(${shownIds(
+      viewer,
+    )}) as shown_ids from playlists p
+      where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
   }
 
   findWithContents(viewer, id) {
     return this.db.one(sql`
       select ${STORED}, contents.*, ${coverIds(viewer)} as cover_ids
-      from playlists p, ${contents(viewer)}
-      where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
+      from (
+        select ${asSeenBy(viewer)} from playlists p
+        where id = ${id} and profile_id = ${viewer.profile.id} limit 1
+      ) p, ${contents(viewer)}`);
   }
 
   /** How many of these items the viewer may put in a playlist. */

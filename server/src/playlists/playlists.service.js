@@ -25,6 +25,18 @@ function requireFound(playlist) {
   return playlist;
 }
 
+/** The viewer's new order, with the entries that are hidden from them back in their places. */
+function withHiddenEntries(itemIds, stored) {
+  const hiddenIds = new Set(difference(stored.itemIds, stored.shownIds));
+  const merged = itemIds.filter(id => !hiddenIds.has(id));
+  stored.itemIds.forEach((id, place) => {
+    if (hiddenIds.has(id)) {
+      merged.splice(place, 0, id);
+    }
+  });
+  return merged;
+}
+
 @Injectable()
 @Dependencies(PlaylistsRepository, ItemSummaries, Clock)
 export class PlaylistsService {
@@ -76,15 +88,20 @@ export class PlaylistsService {
   }
 
   async change(viewer, id, fields) {
-    const stored = requireFound(
-      await this.repository.find(viewer.profile.id, id),
-    );
+    const stored = requireFound(await this.repository.find(viewer, id));
     // What it already holds may stay, whatever has become of the item since.
     await this.#requireAddable(
       viewer,
       uniq(difference(fields.itemIds, stored.itemIds)),
     );
-    if (!(await this.repository.change(id, fields, this.clock.now()))) {
+    const itemIds = fields.itemIds && withHiddenEntries(fields.itemIds, stored);
+    if (
+      !(await this.repository.change(
+        id,
+        { ...fields, itemIds },
+        this.clock.now(),
+      ))
+    ) {
       throw new ConflictException(
         'This playlist was changed on another device. Load it again, then repeat your change.',
       );
