@@ -15,15 +15,18 @@ const NO_MARKERS = {
   creditsStartSec: null,
 };
 
-const presentVersion = ({ id, label, files }) => ({
-  id,
-  label,
-  file: files[0].path,
-  sizeBytes: sumBy(files, 'size'),
-  durationSec: sumBy(files, 'durationSec') ?? null,
-  width: files[0].probe?.video?.width ?? null,
-  height: files[0].probe?.video?.height ?? null,
-});
+/** A version in several parts has an entry for each file, all with its id. */
+const presentVersion = ({ id, label, files }) =>
+  files.map((file, index) => ({
+    id,
+    label,
+    file: file.path,
+    partNo: index + 1,
+    sizeBytes: sumBy(files, 'size'),
+    durationSec: sumBy(files, 'durationSec') ?? null,
+    width: files[0].probe?.video?.width ?? null,
+    height: files[0].probe?.video?.height ?? null,
+  }));
 
 /** What an item's files tell about it. */
 @Injectable()
@@ -38,7 +41,7 @@ export class ItemMedia {
   /** The versions, best first, and the best one's file, subtitles and markers. */
   async describe(viewer, item) {
     const opened = await this.#open(item);
-    const versions = (await this.#versionsOf(item)).map(presentVersion);
+    const versions = (await this.#versionsOf(item)).flatMap(presentVersion);
     return {
       file: versions[0]?.file ?? null,
       versions,

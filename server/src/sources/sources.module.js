@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { Uploads } from '../artwork/uploads';
 import { IdentityModule } from '../identity/identity.module';
 import { LocationsModule } from '../locations/locations.module';
 import { ScannerModule } from '../scanner/scanner.module';
@@ -18,6 +19,7 @@ import { SourcesService } from './sources.service';
     RemotesService,
     SourcesRepository,
     SourcesService,
+    Uploads,
   ],
   exports: [FoldersService, SourcesService],
 })

@@ -46,10 +46,13 @@ export class SourcesRepository {
       where id = ${id}`);
   }
 
+  /** Resolves to the pictures that the owner chose for its items, each `{ picture }`. */
   remove(id) {
-    return this.db.run(sql`
-      with unfinished as (delete from scan_changes where source_id = ${id})
-      delete from sources where id = ${id}`);
+    return this.db.many(sql`
+      with unfinished as (delete from scan_changes where source_id = ${id}),
+        removed as (delete from sources where id = ${id})
+      select value as picture from items, jsonb_each(chosen_artwork)
+      where source_id = ${id}`);
   }
 
   /** The problems after the place `[path, reason]`, by path. */

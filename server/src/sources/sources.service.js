@@ -6,6 +6,7 @@ import {
 } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { z } from 'zod';
+import { Uploads } from '../artwork/uploads';
 import { Log } from '../core/log';
 import { IdentityService } from '../identity/identity.service';
 import { readCursor, writeCursor } from '../items/cursors';
@@ -39,6 +40,7 @@ function kindIn(fields, earlier) {
   Overlaps,
   Scanner,
   Locations,
+  Uploads,
   IdentityService,
   Log,
 )
@@ -53,6 +55,7 @@ export class SourcesService {
     overlaps,
     scanner,
     locations,
+    uploads,
     identity,
     log,
   ) {
@@ -62,6 +65,7 @@ export class SourcesService {
     this.overlaps = overlaps;
     this.scanner = scanner;
     this.locations = locations;
+    this.uploads = uploads;
     this.identity = identity;
     identity.events.on('changed', () =>
       this.#oneAtATime(() => scanner.followEdition()).catch(err =>
@@ -138,11 +142,14 @@ export class SourcesService {
     return this.#oneAtATime(async () => {
       await this.#require(id);
       await this.scanner.stop(id);
-      await this.repository.remove(id).catch(error => {
+      const chosen = await this.repository.remove(id).catch(error => {
         this.scanner.start(id);
         throw error;
       });
       this.locations.forget(id);
+      await Promise.all(
+        chosen.map(({ picture }) => this.uploads.remove(picture)),
+      );
     });
   }
 
