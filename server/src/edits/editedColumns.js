@@ -2,6 +2,7 @@ import { UnprocessableEntityException } from '@nestjs/common';
 import mapKeys from 'lodash/mapKeys';
 import snakeCase from 'lodash/snakeCase';
 import { readAgeRating } from '../reading/ageRatings';
+import { moodsOf } from '../reading/genres';
 
 function ratingOf(text) {
   const rating = readAgeRating(text);
@@ -24,10 +25,11 @@ const withPictures = (people, knownPeople) =>
 
 /** The column values that the fields of an edit stand for. */
 export function columnsOf(fields, knownPeople = []) {
-  const { ageRating, people } = fields;
+  const { ageRating, genres, people } = fields;
   const values = {
     ...fields,
     ...(ageRating !== undefined && ratingOf(ageRating)),
+    ...(genres && { genreMoods: moodsOf(genres) }),
     ...(people && { people: withPictures(people, knownPeople) }),
   };
   return mapKeys(values, (_, field) => snakeCase(field));

@@ -6,7 +6,9 @@ import { Database } from '../core/database';
 // corrections out again, also one that takes nothing from `edits`.
 const relayEdits = (queries, condition, overruled = []) =>
   queries.run(sql`
-    update items set edits = edits - ${overruled}::text[] where ${condition}`);
+    update items set edits = edits - ${overruled}::text[],
+      carried_edits = carried_edits - ${overruled}::text[]
+    where ${condition}`);
 
 const inFolder = (sourceId, folder) =>
   sql`source_id = ${sourceId} and is_within(folder, ${folder})`;
@@ -21,8 +23,8 @@ export class EditsRepository {
 
   item(id) {
     return this.db.one(sql`
-      select i.edits, i.people, i.scanned -> 'people' as scanned_people, i.folder,
-        i.source_id, s.name as source_name
+      select i.carried_edits || i.edits as edits, i.people, i.folder, i.source_id,
+        i.scanned -> 'people' as scanned_people, s.name as source_name
       from items i left join sources s on s.id = i.source_id where i.id = ${id}`);
   }
 
@@ -48,8 +50,10 @@ export class EditsRepository {
 
   undoItem(id) {
     return this.db.transaction(async queries => {
-      await queries.run(sql`update items set edits = '{}' where id = ${id}`);
-      await relayEdits(queries, sql`parent_id = ${id}`);
+      await queries.run(sql`
+        update items set edits = '{}', carried_edits = '{}' where id = ${id}`);
+      await queries.run(sql`
+        update items set carried_edits = '{}' where parent_id = ${id}`);
     });
   }
 

@@ -45,7 +45,9 @@ export function toItem(...accounts) {
       }
     }
   }
-  item.moods = item.moods.length > 0 ? item.moods : moodsOf(item.genres);
+  const genreMoods = moodsOf(item.genres);
+  item.hasNamedMoods = item.moods.some(mood => !genreMoods.includes(mood));
+  item.moods = item.moods.length > 0 ? item.moods : genreMoods;
   item.artwork = Object.fromEntries(
     Object.entries(item.artwork).filter(([, picture]) => picture),
   );

@@ -10,6 +10,7 @@ const TYPE_OF_FIELD = {
   description: 'text',
   genres: 'text[]',
   moods: 'text[]',
+  hasNamedMoods: 'boolean',
   people: 'jsonb',
   ageRating: 'text',
   minAge: 'integer',

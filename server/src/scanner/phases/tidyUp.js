@@ -18,6 +18,7 @@ export async function tidyUp({ source, startedAt, tidy, succession }) {
   await tidy.repeatSeriesDetails(source.id);
   await tidy.guessAlbumArtists(source.id);
   await tidy.refreshMissingArtists(source.id);
+  await tidy.followRenamedFolders(source.id);
   if (!source.scannedAt) {
     await tidy.dateArtists(source.id);
   }

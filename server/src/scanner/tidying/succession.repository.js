@@ -120,7 +120,8 @@ async function takeOverItems(db, pairs) {
     from ${pairs}, items stored, ${uncorrected('stored')} new
     where i.id = old_id and stored.id = new_id`);
   await db.run(sql`
-    update items set missing = true, match_key = null, parent_id = null
+    update items
+    set missing = true, match_key = null, parent_id = null, chosen_artwork = '{}'
     from ${pairs} where id = new_id`);
   await db.run(sql`
     update items set parent_id = old_id from ${pairs} where parent_id = new_id`);

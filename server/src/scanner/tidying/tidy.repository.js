@@ -179,6 +179,36 @@ export class TidyRepository {
       )`);
   }
 
+  /**
+   * A renamed folder takes its corrections along, for the files that come later.
+   * It counts as renamed once it is empty and nothing else is under the new name.
+   */
+  followRenamedFolders(sourceId) {
+    const itemsIn = folder => sql`
+      select from items
+      where source_id = ${sourceId} and not missing and is_within(folder, ${folder})`;
+    return this.db.transaction(async db => {
+      const renamedCount = await db.run(sql`
+        update folder_edits f set folder = renamed_to, renamed_to = null
+        where source_id = ${sourceId} and renamed_to <> ''
+          and not exists (${itemsIn(sql`f.folder`)})
+          and not exists (${itemsIn(sql`f.renamed_to`)}
+            and not carried_edits ?& array(select jsonb_object_keys(f.edits)))
+          and not exists (
+            select from folder_edits where source_id = ${sourceId}
+              and folder <> f.folder and f.renamed_to in (folder, renamed_to))`);
+      if (renamedCount > 0) {
+        await db.run(sql`
+          update items i set carried_edits = '{}'
+          where source_id = ${sourceId} and carried_edits <> '{}'
+            and carried_edits <@ (
+              select jsonb_object_agg(key, value order by length(f.folder))
+              from folder_edits f, jsonb_each(f.edits)
+              where f.source_id = i.source_id and is_within(i.folder, f.folder))`);
+      }
+    });
+  }
+
   /** Lists plan badly until the statistics know of a large scan's rows. */
   refreshStatistics() {
     return this.db.run(sql`analyze (skip_locked) items, versions, files`);
