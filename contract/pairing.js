@@ -20,6 +20,12 @@ export const proofRequest = z.object({ nonce: z.string().min(1).max(256) });
 /** What a server signs to prove that it holds its key. */
 export const proofText = nonce => `porchlight-proof:${nonce}`;
 
+/**
+ * Begins a nonce that is meant for the home address. The server signs none that
+ * comes by the relay, or a stranger at that address could fetch the proof there.
+ */
+export const HOME_NONCE_PREFIX = 'home:';
+
 // A bare computer name, or one that the public DNS cannot hand out.
 export const HOME_NAME =
   /^[^.:]+$|\.(local|lan|home|home\.arpa|internal|localdomain)\.?$/i;

@@ -3,8 +3,6 @@
 const crypto = require('node:crypto');
 
 const TUNNEL_PATH = '/tunnel';
-const HEARTBEAT_MS = 15_000;
-const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 
 /** The `:authority` of a request in the tunnel says what it is about. */
 const TOPICS = {
@@ -21,11 +19,6 @@ const REFUSALS = {
   notListed: 4002,
   full: 4003,
   replaced: 4004,
-};
-
-const SOCKET_OPTIONS = {
-  maxPayload: 2 * 1024 * 1024,
-  perMessageDeflate: false,
 };
 
 // A call may have this much on its way, which is all that a slow phone costs in
@@ -47,27 +40,6 @@ const remoteIdOf = publicKey =>
  */
 const claimText = (relayOrigin, nonce) =>
   `porchlight-relay:${JSON.stringify([relayOrigin, nonce])}`;
-
-/** Ends a WebSocket whose other end has fallen silent or stopped reading. */
-function endWhenDead(socket, heartbeatMs = HEARTBEAT_MS) {
-  let wasHeard = true;
-  function onHeard() {
-    wasHeard = true;
-    if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
-      socket.terminate();
-    }
-  }
-  const timer = setInterval(() => {
-    if (wasHeard) {
-      wasHeard = false;
-      socket.ping();
-    } else {
-      socket.terminate();
-    }
-  }, heartbeatMs);
-  socket.on('message', onHeard).on('ping', onHeard).on('pong', onHeard);
-  socket.once('close', () => clearInterval(timer));
-}
 
 const CONNECTION_HEADERS = [
   'connection',
@@ -93,11 +65,9 @@ const endToEnd = headers =>
 module.exports = {
   claimText,
   endToEnd,
-  endWhenDead,
   REFUSALS,
   remoteIdOf,
   SESSION_OPTIONS,
-  SOCKET_OPTIONS,
   TOPICS,
   TUNNEL_PATH,
   TUNNEL_WINDOW_BYTES,

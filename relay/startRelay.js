@@ -6,7 +6,8 @@ const { urlAt } = require('./claims');
 const { createHomeFinder } = require('./findHome');
 const { forward } = require('./forward');
 const { Homes } = require('./homes');
-const { SOCKET_OPTIONS, TUNNEL_PATH } = require('./protocol');
+const { TUNNEL_PATH } = require('./protocol');
+const { SOCKET_OPTIONS } = require('./socket');
 const { Tunnel } = require('./tunnel');
 
 const MAX_HOMES = 50;

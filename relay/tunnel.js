@@ -1,15 +1,8 @@
 const http2 = require('node:http2');
-const { createWebSocketStream } = require('ws');
-const {
-  endWhenDead,
-  SESSION_OPTIONS,
-  TUNNEL_WINDOW_BYTES,
-} = require('./protocol');
+const { SESSION_OPTIONS, TUNNEL_WINDOW_BYTES } = require('./protocol');
+const { bytesOver, endWhenDead, ignoreError } = require('./socket');
 
 const ANSWER_DEADLINE_MS = 10_000;
-
-// Whatever fails in a tunnel also closes, and that is where it is dealt with.
-const ignore = () => {};
 
 /** The relay's end of one home's connection. */
 class Tunnel {
@@ -20,10 +13,10 @@ class Tunnel {
   constructor(socket, heartbeatMs) {
     const session = http2.connect('http://home', {
       ...SESSION_OPTIONS,
-      createConnection: () => createWebSocketStream(socket).on('error', ignore),
+      createConnection: () => bytesOver(socket),
     });
     session.setLocalWindowSize(TUNNEL_WINDOW_BYTES);
-    session.on('error', ignore).once('close', () => socket.terminate());
+    session.on('error', ignoreError).once('close', () => socket.terminate());
     socket.once('close', () => session.destroy(new Error('The home has left')));
     endWhenDead(socket, heartbeatMs);
     this.#socket = socket;
@@ -45,7 +38,9 @@ class Tunnel {
       options,
     );
     this.openCalls++;
-    return stream.on('error', ignore).once('close', () => this.openCalls--);
+    return stream
+      .on('error', ignoreError)
+      .once('close', () => this.openCalls--);
   }
 
   /** Asks a question of the relay's own. Both it and its answer are headers. */

@@ -8,12 +8,13 @@ import { renderApp } from '../../test/app/renderApp';
 import { fill, tap } from '../../test/app/gestures';
 
 const CODE = 'K7M2QX';
+const LOCAL_URL = 'http://den.local:7340/';
 const LINK = pairingLink({ address: RELAY_URL, code: CODE });
 
 async function install({ isPairingOpen = true, platform } = {}) {
   const server = createFakeServer({ isPairingOpen, pairingCodes: [CODE] });
   const app = await renderApp({ server, platform, isPaired: false });
-  app.hosts.set(RELAY_URL, server).set('http://den.local:7340/', server);
+  app.hosts.set(RELAY_URL, server).set(LOCAL_URL, server);
   const found = { ...server.state.server, host: 'den.test', port: 7340 };
   return {
     ...app,
@@ -122,7 +123,8 @@ test("with the local network denied, an iPhone is led to the phone's settings", 
 });
 
 test('a phone that is away pairs with the remote address and a code', async () => {
-  const { services } = await install();
+  const { hosts, services } = await install();
+  hosts.delete(LOCAL_URL);
   await tap('Use a pairing code');
   await fill('Server address', 'relay.test/h/den');
   await fill('Pairing code', CODE);

@@ -103,6 +103,7 @@ export class Transport {
   #proves({ link, base }) {
     return this.#parts.holdsKey({
       base,
+      isHome: link === 'home',
       publicKey: this.#server()?.publicKey,
       timeoutMs: link === 'home' ? LAN_TIMEOUT_MS : RELAY_TIMEOUT_MS,
     });

@@ -1,17 +1,18 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { proofText } from '../../contract/pairing';
+import { HOME_NONCE_PREFIX, proofText } from '../../contract/pairing';
 
 const NONCE_BYTES = 16;
 
 /**
- * Gives `holdsKey({ base, publicKey, timeoutMs })`, which asks an address to
- * sign a fresh nonce. It sends nothing secret, and resolves to false for
+ * Gives `holdsKey({ base, isHome, publicKey, timeoutMs })`, which asks an address
+ * to sign a fresh nonce. It sends nothing secret, and resolves to false for
  * silence, a stranger or a wrong signature alike.
  */
 export function createKeyCheck({ http, randomBytes }) {
-  return async function holdsKey({ base, publicKey, timeoutMs }) {
-    const nonce = bytesToHex(randomBytes(NONCE_BYTES));
+  return async function holdsKey({ base, isHome, publicKey, timeoutMs }) {
+    const prefix = isHome ? HOME_NONCE_PREFIX : '';
+    const nonce = prefix + bytesToHex(randomBytes(NONCE_BYTES));
     try {
       const { data } = await http.post(
         `${base}server/proof`,

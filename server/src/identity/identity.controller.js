@@ -11,6 +11,7 @@ import { proofRequest } from '../../../contract/pairing';
 import { serverChanges } from '../../../contract/server';
 import { ForAnyone, ForOwner, Viewer } from '../access/marks';
 import { Args } from '../http/args';
+import { Caller } from '../pairing/caller';
 import { IdentityService } from './identity.service';
 
 @Controller('server')
@@ -32,9 +33,9 @@ export class IdentityController {
   @Post('proof')
   @HttpCode(200)
   @ForAnyone()
-  @Args(Body({ schema: proofRequest }))
-  prove({ nonce }) {
-    return this.identity.prove(nonce);
+  @Args(Caller(), Body({ schema: proofRequest }))
+  prove(caller, { nonce }) {
+    return this.identity.prove(caller, nonce);
   }
 
   @Patch()

@@ -1,10 +1,10 @@
 import { EventEmitter } from 'node:events';
 import os from 'node:os';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Dependencies, ForbiddenException, Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
-import { proofText } from '../../../contract/pairing';
+import { HOME_NONCE_PREFIX, proofText } from '../../../contract/pairing';
 import { version } from '../../package.json';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
@@ -56,7 +56,10 @@ export class IdentityService {
     };
   }
 
-  async prove(nonce) {
+  async prove(caller, nonce) {
+    if (caller.isRelayed && nonce.startsWith(HOME_NONCE_PREFIX)) {
+      throw new ForbiddenException('That proof is given only at home.');
+    }
     const { id } = await this.repository.read();
     return { serverId: id, signature: this.keys.sign(proofText(nonce)) };
   }

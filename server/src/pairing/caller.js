@@ -1,7 +1,10 @@
 import { createParamDecorator } from '@nestjs/common';
 import { isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
 
-// The relay's tunnel sets Via, as proxies set one of these.
+/** The Via header of every call that comes through the relay. */
+export const RELAY_MARK = '2 porchlight-relay';
+
+// A proxy sets one of these.
 const PROXY_HEADERS = [
   'via',
   'forwarded',
@@ -12,7 +15,7 @@ const PROXY_HEADERS = [
 ];
 
 /**
- * Where a request to pair comes from. Relayed and proxied requests arrive from
+ * Where a request comes from. Relayed and proxied requests arrive from
  * loopback too, so the address alone never makes a caller count as at home.
  */
 export function describeCaller({ headers, hostname, socket }) {
@@ -20,7 +23,12 @@ export function describeCaller({ headers, hostname, socket }) {
     isHomeAddress(socket.remoteAddress) &&
     isHomeHost(hostname) &&
     !PROXY_HEADERS.some(name => name in headers);
-  return { isAtHome, address: socket.remoteAddress, origin: headers.origin };
+  return {
+    isAtHome,
+    isRelayed: headers.via === RELAY_MARK,
+    address: socket.remoteAddress,
+    origin: headers.origin,
+  };
 }
 
 export const Caller = createParamDecorator((_, context) =>

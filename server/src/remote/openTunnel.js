@@ -1,30 +1,31 @@
 import http2 from 'node:http2';
-import { createWebSocketStream, WebSocket } from 'ws';
+import { WebSocket } from 'ws';
 import {
-  endWhenDead,
   SESSION_OPTIONS,
-  SOCKET_OPTIONS,
   TOPICS,
   TUNNEL_PATH,
   TUNNEL_WINDOW_BYTES,
 } from '../../../relay/protocol';
+import {
+  bytesOver,
+  endWhenDead,
+  ignoreError,
+  SOCKET_OPTIONS,
+} from '../../../relay/socket';
 import { describeClosing, describeFailure } from './problems';
 
 const WELCOME_DEADLINE_MS = 12_000;
 const LAST_ANSWERS_MS = 2000;
 
-// Whatever fails in a tunnel also closes, and that is where it is dealt with.
-const ignore = () => {};
-
 function serveOver(socket, onRequest) {
   const session = http2.performServerHandshake(
-    createWebSocketStream(socket).on('error', ignore),
+    bytesOver(socket),
     SESSION_OPTIONS,
   );
   session.setLocalWindowSize(TUNNEL_WINDOW_BYTES);
-  session.on('error', ignore).once('close', () => socket.close());
+  session.on('error', ignoreError).once('close', () => socket.close());
   session.on('stream', (stream, headers) =>
-    onRequest(stream.on('error', ignore), headers),
+    onRequest(stream.on('error', ignoreError), headers),
   );
   socket.once('close', () => session.destroy(new Error('The relay has left')));
   return session;

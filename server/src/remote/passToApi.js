@@ -1,6 +1,7 @@
 import http from 'node:http';
 import omit from 'lodash/omit';
 import { endToEnd } from '../../../relay/protocol';
+import { RELAY_MARK } from '../pairing/caller';
 
 const LOOPBACK_OF = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
@@ -11,7 +12,7 @@ function headersForApi(stream, headers) {
     // request, one that lacks the mark below.
     ...(!stream.endAfterHeaders && { 'transfer-encoding': 'chunked' }),
     // This is what keeps the caller from counting as at home.
-    via: '2 porchlight-relay',
+    via: RELAY_MARK,
   };
 }
 

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import axios from 'axios';
 import countBy from 'lodash/countBy';
 import { startRelay } from '../../../relay/startRelay';
+import { createKeyCheck } from '../../../src/api/proof';
 import { createPhone } from '../support/phone';
 import { goAway } from '../support/relay';
 import { startTestServer } from '../support/testServer';
@@ -54,6 +57,18 @@ test("the console's link pairs a phone that is away", async () => {
   const { searchParams } = new URL(body.link);
   assert.equal(searchParams.get('address'), away.remoteUrl);
   await pair(searchParams.get('code')).expect(201);
+});
+
+test('a proof fetched through the relay cannot vouch for a home address', async () => {
+  const holdsKey = createKeyCheck({
+    http: axios.create({ proxy: false }),
+    randomBytes,
+  });
+  const { publicKey } = (await server.owner.get('/server')).body;
+  const proves = (base, isHome) => holdsKey({ base, isHome, publicKey });
+  assert.equal(await proves(`${server.url}/`, true), true);
+  assert.equal(await proves(away.remoteUrl, false), true);
+  assert.equal(await proves(away.remoteUrl, true), false);
 });
 
 test('guesses at the relay and at the server share ten tries, also in parallel', async () => {

@@ -1,0 +1,42 @@
+// The WebSocket under a tunnel, which both ends treat alike.
+const { createWebSocketStream } = require('ws');
+
+const HEARTBEAT_MS = 15_000;
+// A message is part of one HTTP/2 frame, and those hold 16 KB.
+const MAX_MESSAGE_BYTES = 128 * 1024;
+const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
+
+const SOCKET_OPTIONS = {
+  maxPayload: MAX_MESSAGE_BYTES,
+  perMessageDeflate: false,
+};
+
+/** Whatever fails in a tunnel also closes, and that is where it is dealt with. */
+const ignoreError = () => {};
+
+/** An open WebSocket as a stream of bytes. */
+const bytesOver = socket =>
+  createWebSocketStream(socket).on('error', ignoreError);
+
+/** Ends a WebSocket whose other end has fallen silent or stopped reading. */
+function endWhenDead(socket, heartbeatMs = HEARTBEAT_MS) {
+  let wasHeard = true;
+  function onHeard() {
+    wasHeard = true;
+    if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
+      socket.terminate();
+    }
+  }
+  const timer = setInterval(() => {
+    if (wasHeard) {
+      wasHeard = false;
+      socket.ping();
+    } else {
+      socket.terminate();
+    }
+  }, heartbeatMs);
+  socket.on('message', onHeard).on('ping', onHeard).on('pong', onHeard);
+  socket.once('close', () => clearInterval(timer));
+}
+
+module.exports = { bytesOver, endWhenDead, ignoreError, SOCKET_OPTIONS };
