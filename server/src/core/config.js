@@ -10,6 +10,11 @@ const port = name => {
   return z.coerce.number(rule).int(rule).min(0, rule).max(65535, rule);
 };
 
+const wholeNumber = (name, least) => {
+  const rule = `${name} must be a whole number, ${least} or more.`;
+  return z.coerce.number(rule).int(rule).min(least, rule).optional();
+};
+
 const RESCAN_RULE =
   'PORCHLIGHT_RESCAN_MINUTES must be a number of minutes, up to 10080.';
 
@@ -31,6 +36,11 @@ const environment = z.object({
     .string()
     .default(envPaths('porchlight', { suffix: '' }).data),
   PORCHLIGHT_BACKUP_DIR: z.string().optional(),
+  PORCHLIGHT_MAX_ENCODERS: wholeNumber('PORCHLIGHT_MAX_ENCODERS', 1),
+  PORCHLIGHT_SEGMENT_CACHE_MB: wholeNumber('PORCHLIGHT_SEGMENT_CACHE_MB', 100),
+  PORCHLIGHT_HARDWARE_ENCODING: z
+    .stringbool('PORCHLIGHT_HARDWARE_ENCODING must be on or off.')
+    .default(true),
 });
 
 export class Config {
@@ -77,5 +87,10 @@ export function readSettings(env) {
     rescanMinutes: data.PORCHLIGHT_RESCAN_MINUTES,
     dataDir: data.PORCHLIGHT_DATA_DIR,
     backupDir: data.PORCHLIGHT_BACKUP_DIR,
+    maxEncoders: data.PORCHLIGHT_MAX_ENCODERS,
+    segmentCacheBytes:
+      data.PORCHLIGHT_SEGMENT_CACHE_MB &&
+      data.PORCHLIGHT_SEGMENT_CACHE_MB * 1024 ** 2,
+    hardwareEncoders: data.PORCHLIGHT_HARDWARE_ENCODING ? undefined : [],
   };
 }
