@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { createLocation } from '../../src/locations/createLocation';
 import { shelfWith } from '../scanner/support/shelf';
@@ -12,9 +14,9 @@ import {
 } from './support/rclone';
 import { shareStudio } from './support/studio';
 
-const ONE_FILE = `<multistatus xmlns="DAV:">
+const listingOf = (name, size) => `<multistatus xmlns="DAV:">
   <response><href>/</href><propstat><prop><resourcetype><collection/></resourcetype></prop></propstat></response>
-  <response><href>/a.mp4</href><propstat><prop><getcontentlength>10</getcontentlength></prop></propstat></response>
+  <response><href>/${name}</href><propstat><prop><getcontentlength>${size}</getcontentlength></prop></propstat></response>
 </multistatus>`;
 
 const home = shareStudio();
@@ -144,10 +146,9 @@ describe('connecting to the wrong kind of host', () => {
   it('names a server that cannot send ranges', async t => {
     const site = await siteFor(t);
     site.serve('/a.mp4', '0123456789');
-    await tryOut({ webdav: { url: site.serve('/', ONE_FILE) } }).expect(
-      422,
-      /part of a file/,
-    );
+    await tryOut({
+      webdav: { url: site.serve('/', listingOf('a.mp4', 10)) },
+    }).expect(422, /part of a file/);
   });
 
   it('follows no redirect to another address at home', async t => {
@@ -185,6 +186,27 @@ describe('reading from another host', () => {
       dropConnection();
     }
     assert.equal(content, '0123456789');
+  });
+
+  it('does not take an outage during a scan for a damaged file', async t => {
+    const { root } = await shelfWith('Harbour.avi');
+    const { size } = await fs.stat(path.join(root, 'Harbour.avi'));
+    const site = await siteFor(t);
+    const url = site.serve('/', listingOf('Harbour.avi', size));
+    const sendFilm = (request, response) =>
+      response.sendFile('Harbour.avi', { root });
+    // Only ffprobe asks for the whole of it.
+    site.serve('/Harbour.avi', (request, response) =>
+      request.get('Range') === `bytes=0-${size - 1}`
+        ? response.sendStatus(503)
+        : sendFilm(request, response),
+    );
+    await home.connect('movies', { webdav: { url } });
+    assert.deepEqual(await home.titles('movie'), []);
+
+    site.serve('/Harbour.avi', sendFilm);
+    await home.rescan();
+    assert.deepEqual(await home.titles('movie'), ['Harbour']);
   });
 
   it('never leaves its folder', async t => {

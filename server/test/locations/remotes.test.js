@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
 import range from 'lodash/range';
 import sql from 'sql-template-tag';
+import { Locations } from '../../src/locations/locations';
 import { shelfWith } from '../scanner/support/shelf';
 import { openHls } from '../streaming/support/hls';
 import { untilEnriched } from '../support/library';
@@ -211,6 +212,18 @@ for (const [kind, serve] of Object.entries({
         await home.server.db.many(sql`select * from sources`),
       ]);
       assert.ok(!everything.includes(SECRET) && !everything.includes(USER));
+    });
+
+    it('gives ffmpeg an address with no login in it', async () => {
+      const { id } = await connect('movies', 'One');
+      const location = await home.server.app.get(Locations).of(id);
+      const input = await location.ffmpegInput('Harbour (2001).mp4');
+
+      assert.match(
+        input,
+        /^http:\/\/127\.0\.0\.1:\d+\/[\da-f]+\/media\?path=[\w-]+$/,
+      );
+      assert.equal((await inspect(input)).streams.length, 2);
     });
 
     it('goes offline in an outage, and comes back with nothing lost', async t => {

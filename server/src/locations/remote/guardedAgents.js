@@ -9,6 +9,8 @@ import { isPublicAddress } from '../../fetching/addresses';
 
 export const REDIRECT_REFUSED = 'EREDIRECT';
 
+const IDLE_CONNECTION_MS = 5000;
+
 function requirePublic(address) {
   if (!isPublicAddress(address)) {
     throw Object.assign(new Error('Not public'), { code: REDIRECT_REFUSED });
@@ -29,7 +31,7 @@ function guardedAgent(Agent, FilteringAgent, isTyped) {
         : onlyPublic.createConnection(options, onConnect);
     }
   }
-  return new GuardedAgent({ keepAlive: true });
+  return new GuardedAgent({ keepAlive: true, timeout: IDLE_CONNECTION_MS });
 }
 
 /** Agents that reach the typed URL's host and port, and else only the public internet. */

@@ -1,6 +1,7 @@
+import querystring from 'node:querystring';
+import { AwsClient } from 'aws4fetch';
 import { decodeXML } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
-import { S3mini } from 's3mini';
 
 const PAGE_KEYS = 1000;
 const NOT_A_LISTING = 'NotAListing';
@@ -20,8 +21,7 @@ const REASON_BY_CODE = {
   [NOT_A_LISTING]: 'answers, but not as an S3 bucket. Check the endpoint',
 };
 
-// s3mini's own listing trims names, leaves "&#39;" in them, and takes any web
-// page for an empty bucket. So it only signs, and the answer is read here.
+// A name may look like a number, end in a space, or hold "&#39;".
 const parser = new XMLParser({
   parseTagValue: false,
   processEntities: false,
@@ -58,70 +58,74 @@ function bucketUrl(endpoint, bucket) {
   const base = pathname.replace(/\/$/, '');
   const namesBucket =
     (labels.length > 3 && labels[0] === bucket) || base.endsWith(`/${bucket}`);
-  return new URL(origin + (namesBucket ? base : `${base}/${bucket}`));
+  return new URL(origin + (namesBucket ? `${base}/` : `${base}/${bucket}/`));
 }
 
 /** The keys under a prefix of an S3 bucket, as a RemoteLocation's store. */
 export class S3Store {
-  #signing;
+  #signer;
   #root;
 
   constructor({ endpoint, region, bucket, prefix, login }) {
-    const { accessKeyId = '', secretAccessKey = '' } = login;
+    const { accessKeyId, secretAccessKey = '' } = login;
     this.url = bucketUrl(endpoint, bucket);
-    this.#signing = {
-      endpoint: this.url.href,
-      region,
-      accessKeyId,
-      secretAccessKey,
-    };
+    // A public bucket needs no key.
+    this.#signer =
+      accessKeyId &&
+      new AwsClient({ service: 's3', region, accessKeyId, secretAccessKey });
     this.#root = prefix ? `${prefix}/` : '';
   }
 
   async listPage(folder, { cursor, signal }) {
     const prefix = this.#root + (folder ? `${folder}/` : '');
-    const query = {
+    const query = querystring.stringify({
       'list-type': 2,
       'max-keys': PAGE_KEYS,
       delimiter: '/',
       ...(prefix && { prefix }),
       ...(cursor && { 'continuation-token': cursor }),
-    };
-    const response = await this.#client(signal).getObjectRaw(
-      '',
-      true,
-      0,
-      undefined,
-      query,
-    );
+    });
+    const response = await this.#request(`?${query}`, { signal });
     return readPage(await response.text(), prefix);
   }
 
   get(path, { start, end, signal }) {
-    return this.#client(signal).getObjectRaw(
-      this.#root + path,
-      false,
-      start,
-      end + 1,
-    );
+    const key = (this.#root + path)
+      .split('/')
+      .map(encodeURIComponent)
+      .join('/');
+    return this.#request(key, {
+      headers: { Range: `bytes=${start}-${end}` },
+      signal,
+    });
   }
 
-  reasonFor({ status, body, code }) {
-    const stated = /<Code>(\w+)</.exec(body ?? '')?.[1] ?? code;
-    if (Object.hasOwn(REASON_BY_CODE, stated)) {
-      return REASON_BY_CODE[stated];
+  reasonFor({ status, code }) {
+    if (Object.hasOwn(REASON_BY_CODE, code)) {
+      return REASON_BY_CODE[code];
     }
     return REDIRECTS.includes(status)
       ? 'redirects elsewhere. Check the endpoint and region'
       : null;
   }
 
-  // s3mini takes no signal with a request, so each gets a client of its own.
-  #client(signal) {
-    return new S3mini({
-      ...this.#signing,
-      fetch: (url, request) =>
-        fetch(url, { ...request, signal, redirect: 'manual' }),
+  async #request(address, { headers, signal }) {
+    const url = this.url.href + address;
+    const signed = this.#signer
+      ? await this.#signer.sign(url, { headers })
+      : { headers };
+    const response = await fetch(url, {
+      headers: signed.headers,
+      redirect: 'manual',
+      signal,
     });
+    if (!response.ok) {
+      const code = /<Code>(\w+)</.exec(await response.text())?.[1];
+      throw Object.assign(new Error('Refused'), {
+        status: response.status,
+        code,
+      });
+    }
+    return response;
   }
 }

@@ -120,6 +120,11 @@ dialog.wide {
   width: 38rem;
 }
 
+/* Each kind of location has its own height, and the chips must not move. */
+dialog:has([name='kind']) {
+  margin-top: max(11px, 50dvh - 24rem);
+}
+
 dialog::backdrop {
   background: rgb(0 0 0 / 45%);
 }
