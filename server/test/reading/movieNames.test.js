@@ -42,6 +42,17 @@ describe('a movie is listed under its title and year', () => {
     ['Soil Sample.mkv', 'Soil Sample', null],
     ['Studio Owl/Shorts/Paper Boat (2012).mkv', 'Paper Boat', 2012],
     ['Cre\u0300me Bru\u0302le\u0301e (2003).mkv', 'Crème Brûlée', 2003],
+    ['the.end.of.the.mile.1994.720p-owl.mkv', 'The End of the Mile', 1994],
+    ['Quill.com (2002).mkv', 'Quill.com', 2002],
+    ['Copper Mile {1994}.mkv', 'Copper Mile', 1994],
+    ['Copper Mile (Ida Fenn 1994).avi', 'Copper Mile', 1994],
+    ['Owls (Live 1986) (2003).mkv', 'Owls (Live 1986)', 2003],
+    ['Mile Collection/02 - Copper Mile (1994).mkv', 'Copper Mile', 1994],
+    ['Lessons/02 - Knots.mkv', '02 - Knots', null],
+    ['Copper Mile.avi.mp4', 'Copper Mile', null],
+    ['Copper_Mile_t00.mkv', 'Copper Mile', null],
+    ['Copper%20Mile%20(1994).mp4', 'Copper Mile', 1994],
+    ['The+Copper+Mile+1994.mp4', 'The Copper Mile', 1994],
     ['雨の駅（1998）.mkv', '雨の駅', 1998],
   ];
   for (const [path, title, year] of examples) {
@@ -90,6 +101,8 @@ describe('litter is left out', () => {
     'Copper Mile (1994).mkv.!qB',
     'Copper Mile (1994)/sample-copper.mile.1994.mkv',
     'Copper Mile (1994)/Samples/cm.mkv',
+    'Copper Mile (1994)/RARBG.mp4',
+    'Copper Mile (1994)/theme.mp4',
     'Copper.Mile.1994.720p-OWL.sample.mkv',
     'Copper Mile (1994)/VIDEO_TS/VIDEO_TS.VOB',
   ];
@@ -162,5 +175,13 @@ test("a disc's largest title is the film, and the others are extras", () => {
   assert.deepEqual(
     namesAmong('movies', paths).map(({ kind }) => kind),
     ['extra', 'movie', 'movie'],
+  );
+});
+
+test("a ripped disc's titles are one film and its extras", () => {
+  const paths = ['Tram/Tram_t00.mkv', 'Tram/Tram_t01.mkv'];
+  assert.deepEqual(
+    namesAmong('movies', paths).map(({ kind }) => kind),
+    ['movie', 'extra'],
   );
 });

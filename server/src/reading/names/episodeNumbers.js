@@ -7,7 +7,7 @@ import {
   readShortMarker,
 } from './episodeMarkers';
 import { beforeTags } from './releaseTags';
-import { readSeasonFolder } from './seasonFolders';
+import { NUMBER_WORDS, numberOf, readSeasonFolder } from './seasonFolders';
 import { isPlausibleYear } from './titles';
 
 const END = '(?=v\\d|[a-d]?(?![\\p{L}\\d]))';
@@ -27,13 +27,26 @@ const LONE_NUMBERS = [
     isAbsolute: true,
   },
   { find: pattern(`(?:[ _][-–][ _]|#)(\\d{1,4})${END}`), isAbsolute: true },
+  {
+    find: pattern(
+      `(?:^[ ._]*|[-–][ _])(?:ova|oad|sp|special)[ ._]*(\\d{1,2})${END}`,
+    ),
+    isSpecial: true,
+  },
   { find: pattern('(?:part[ ._]?)?(?<!\\d)(\\d{1,2})[ ._]?of[ ._]?\\d+') },
   {
     find: pattern(`(?<!\\p{L})(?:part|pt|chapter|teil)[ ._]*(\\d{1,2})${END}`),
   },
   { find: pattern(`(?<=[ ._[-])(\\d{2,4}|\\d(?=$| - ))${END}`) },
+  {
+    find: pattern(
+      `^[ ._-]*(?:part|episode|chapter)[ ._](${NUMBER_WORDS})(?!\\p{L})`,
+    ),
+  },
 ];
-const SEASON_DASH_EPISODE = /^(\d{1,2})[-._](\d\d)(?!\d)/;
+// Behind a title, "01-02" is two episodes and "1.02" is one.
+const SEASON_DASH_EPISODE =
+  /^(?:[ ._[(-]+(?=\d\d?\.|\d-))?(\d{1,2})[-._](\d\d)(?!\d|-?bit)/;
 const LEADING_GROUP = /^\[[^\]]*\][ ._]*/;
 
 /** How much of the name's start is the series' title, digits and all. */
@@ -49,8 +62,7 @@ function lengthOfTitleIn(name, seriesTitle) {
 }
 
 /** "407" is the seventh of season 4, unless the series is counted through. */
-function splitNumber(digits, { season, isAbsolute }) {
-  const number = Number(digits);
+function splitNumber(number, { season, isAbsolute }) {
   const hundreds = Math.floor(number / 100);
   const isRunTogether =
     hundreds > 0 &&
@@ -65,22 +77,25 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
   const group = LEADING_GROUP.exec(name)?.[0] ?? '';
   const start =
     group.length + lengthOfTitleIn(name.slice(group.length), seriesTitle);
-  // A year is no episode. Blanking it keeps the positions of all the rest.
+  // "2005" in season 20 is an episode. Blanking a year keeps the other positions.
+  const isYear = number =>
+    isPlausibleYear(number) && Math.floor(number / 100) !== season;
   const text = beforeTags(name.slice(start)).replace(
     /(?<!\d)\d{4}(?!\d)/g,
-    digits => (isPlausibleYear(Number(digits)) ? '____' : digits),
+    digits => (isYear(Number(digits)) ? '____' : digits),
   );
   // Where only the name can tell the series, a leading number is part of it.
   const mayBeTitle = !seriesTitle && season === null && / - \d/.test(text);
-  for (const { find, isAbsolute, needsSeries } of LONE_NUMBERS) {
+  for (const { find, isAbsolute, isSpecial, needsSeries } of LONE_NUMBERS) {
     const match = find.exec(text);
     if (match && !(needsSeries && mayBeTitle)) {
       const before = name.slice(0, start + match.index);
       const stated = readSeasonFolder(before);
-      const known = stated?.season ?? season;
+      const known = isSpecial ? 0 : stated?.season ?? season;
+      const count = numberOf(match[1]);
       const number = isCountedThrough
-        ? { season: known, episode: Number(match[1]) }
-        : splitNumber(match[1], {
+        ? { season: known, episode: count }
+        : splitNumber(count, {
             season: known,
             isAbsolute: isAbsolute || group,
           });
@@ -91,7 +106,7 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
           number.episode,
           name.slice(before.length + match[0].length),
         ),
-        isPlainCount: number.episode === Number(match[1]),
+        isPlainCount: number.episode === count,
       };
     }
   }
@@ -103,14 +118,16 @@ function readLikelyShortMarker(name, { seriesTitle, season }) {
   return season === null || marker?.season === season ? marker : null;
 }
 
-function readSeasonDashEpisode(name, { season }) {
+function readSeasonDashEpisode(wholeName, { seriesTitle, season }) {
+  const before = wholeName.slice(0, lengthOfTitleIn(wholeName, seriesTitle));
+  const name = wholeName.slice(before.length);
   const match = SEASON_DASH_EPISODE.exec(name);
   const agrees =
     match &&
     (season === null ? match[1].length === 1 : season === Number(match[1]));
   return agrees
     ? {
-        before: '',
+        before,
         season: Number(match[1]),
         ...readRange(Number(match[2]), name.slice(match[0].length)),
       }

@@ -8,6 +8,8 @@ const EXTRAS_FOLDER =
 // People also sort whole films into folders with these names.
 const VAGUE_FOLDER = /^(?:interviews?|scenes|shorts|clips|others?)$/i;
 const IGNORED_FOLDER = /^(?:samples?|backdrops|theme-music)$/i;
+// A release site's advertisement, and the theme that other programs loop.
+const IGNORED_FILE = /^(?:RARBG(?:\.\w+)?|ETRG|theme)$/;
 
 const TITLE_BY_SUFFIX = {
   behindthescenes: 'Behind the Scenes',
@@ -38,7 +40,7 @@ const ENDS_IN_ARTICLE =
 
 /** A release's sample, or a clip that only decorates another program's pages. */
 export function isSample({ folders, stem }) {
-  if (IGNORED_FOLDER.test(folders.at(-1) ?? '')) {
+  if (IGNORED_FOLDER.test(folders.at(-1) ?? '') || IGNORED_FILE.test(stem)) {
     return true;
   }
   if (!/sample/i.test(stem)) {

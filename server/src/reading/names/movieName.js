@@ -11,6 +11,8 @@ const NAMELESS =
   /^(?:|movie|film|video|main|feature|\d{3,4}[pi]|(?:title|[a-z]\d)?[ _]?t?\d\d(?<=\D\d\d)|\d{5}|vts_\d\d_\d|(?=(?:[a-z]*\d+[a-z]){3})[a-z\d]{16,})$/i;
 const GROUP_PREFIXED = /^[a-z\d]+-[a-z\d._-]+$/;
 const DVD_PIECE = /^(vts_\d\d)_(\d)$/i;
+// A ripper numbers each of a disc's titles so.
+export const RIPPED_TITLE = /_t\d\d(?=$|\.mkv$)/;
 
 /** With no year to tell namesakes apart, only files in one folder are one film. */
 function matchKeyOf({ title, year, databaseId }, folder) {
@@ -35,7 +37,7 @@ function readMovieFolder(folders) {
 /** `whole` is the name without its part number, which a film's parts share. */
 function readMovieFile(rawStem) {
   const stem = rawStem.normalize('NFC');
-  const named = readTitle(stem);
+  const named = readTitle(stem.replace(RIPPED_TITLE, ''));
   const dvd = DVD_PIECE.exec(stem);
   if (dvd) {
     return { ...named, partNo: Number(dvd[2]), whole: dvd[1] };

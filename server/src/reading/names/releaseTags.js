@@ -51,7 +51,7 @@ const CLOSING_EDITION = new RegExp(
   'i',
 );
 const SHOUTED_EDITION =
-  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK)[ ._]*$/;
+  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK|DVD|VHS)[ ._]*$/;
 const ONLY_TAGS = new RegExp(`^(?:[._]${LIKELY_TAGS})*[ ._]*$`, 'i');
 const OPEN_BRACKET = /[[({][^\])}]*$/;
 

@@ -122,6 +122,18 @@ function toSeries({ title, year, databaseId }, { folder, above }) {
 }
 
 /**
+ * A folder "Moon 1999" is named so, unless its files leave the number out or
+ * bracket it. Cutting a title short is worse than showing a year in it.
+ */
+function endsInNumber(folderName, { title, year }, textBefore) {
+  const whole = `${title} ${year}`;
+  const isYearInFile =
+    foldName(textBefore) === foldName(title) ||
+    textBefore.includes(`(${year})`);
+  return folderName.normalize('NFC') === whole && !isYearInFile;
+}
+
+/**
  * `{ title, year, matchKey, folder }` of the series, from its folders and the
  * text before the episode's number. A loose episode's `folder` is null.
  */
@@ -132,7 +144,10 @@ export function chooseSeries(layout, textBefore, { isShared }) {
     const above = outer
       .slice(0, -1)
       .filter(name => !isGroupingFolder(name) && !isDiscFolder(name));
-    return toSeries(byFolder, { folder: outer.join('/'), above });
+    const series = toSeries(byFolder, { folder: outer.join('/'), above });
+    return endsInNumber(outer.at(-1), series, textBefore)
+      ? { ...series, title: `${series.title} ${series.year}`, year: null }
+      : series;
   }
   if (byPack) {
     return toSeries(byPack, {

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import {
   beforeEdition,
   beforeTags,
@@ -14,13 +15,20 @@ const SITE = /^www\.[\w-]+\.\w+[ ._]*-[ ._]*/i;
 const GROUP =
   /^(?:[[【](?!\d{4}[\]】])[^\]】]*[\]】][ ._-]*)+(?=[^[( ._-])(?!\d?[ .]*\(|(?:\d[ .])?\d{4}(?:$|\.))/;
 const BRACKETED_YEAR =
-  /[[(（](?:[^[\]()]*, ?)?(\d{4})(?:(?: ?[-–] ?(?:\d{4})?)?[\])）]|(?=[, ][^[(]*[\])]))/g;
+  /[[({（](?:[^[\]()]*, ?|(?:[A-Z][^\s[\]()]* )+(?!.*\(\d{4}\)))?(\d{4})(?:(?: ?[-–] ?(?:\d{4})?)?[\])}）]|(?=[, ][^[(]*[\])]))/g;
 const BARE_YEAR = /(?<=[ ._,-])(\d{4})(?=$|[ ._,[({-])/g;
 const LEADING_YEAR = /^(?:[[(](\d{4})[\])][ ._-]*|(\d{4}) [-–] )(?=\S)/;
 const LEADS_INTO_YEAR = /(?:^|[ ._])(?:of|in|since|until|the|year)[ _]?$/i;
 const REISSUE =
   /^[ ._](?:19|20)\d\d[ ._](?:remaster|restoration|re-?release)\b/i;
-const KEPT_DOTS = /((?<!\p{L})(?:\p{Lu}\.)+\p{Lu}(?:\.|$)|(?<![^.])\d\.\d$)/u;
+// As in "R.S.V.P.", "Club 2.0", "Quill.0", "10.11.62" and "Pell.com".
+const KEPT_DOTS =
+  /((?<!\p{L})(?:\p{Lu}\.)+\p{Lu}(?:\.|$)|(?<![^.])\d\.\d$|^[\d.]+\d$|[^.]+\.(?:0|com)$)/u;
+// "02 - " orders a collection, where a title and its year follow.
+const PLACE_IN_COLLECTION = /^0\d+(?: [-–]|\.) (?=\d{4} [-–] |\D.*\b\d{4}\b)/;
+const FIRST_LETTERS =
+  /^[a-z]|(?<= )(?!(?:an?|and|at|for|in|of|on|the|to) )[a-z]/g;
+const EARLIER_EXTENSION = /\.(?:avi|mkv|mp4|m4v|mov|mpe?g|wmv|flv)$/;
 
 export const isPlausibleYear = year =>
   year >= FIRST_FILM_YEAR && year <= new Date().getFullYear() + 2;
@@ -46,8 +54,16 @@ export function toWords(text) {
   return spaced.replace(/\s+/g, ' ').replace(/^[ -]+|[ -]+$/g, '');
 }
 
+/** A release such as "the.long.mile" lost its capitals along with its spaces. */
+function toCapitalizedWords(text) {
+  const words = toWords(text);
+  return /^[a-z\d'-]+(?:\.[a-z\d'-]+)+\.?$/.test(text)
+    ? words.replace(FIRST_LETTERS, letter => letter.toUpperCase())
+    : words;
+}
+
 function toTitle(head, wholeName) {
-  const words = toWords(head);
+  const words = toCapitalizedWords(head);
   const isSlug =
     !/[\s_.]/.test(wholeName) &&
     /[a-z]{3}/.test(words) &&
@@ -96,6 +112,12 @@ function splitAtTags(name) {
   };
 }
 
+/** A download may be named as its address was, with "%20" or "+" for a space. */
+function unescaped(name) {
+  const isEscaped = !name.includes(' ') && /%20|\w\+\w+\+[\w(]/.test(name);
+  return isEscaped ? querystring.unescape(name.replaceAll('+', ' ')) : name;
+}
+
 /**
  * What the name of a file or folder says:
  * `{ title, year, rest, edition, databaseId, isFormal }`. `rest` is what follows
@@ -103,11 +125,13 @@ function splitAtTags(name) {
  * tags, as "Films 2020" has not.
  */
 export function readTitle(rawName) {
-  const given = rawName.normalize('NFC');
+  const given = unescaped(rawName).normalize('NFC');
   const [id] = given.matchAll(DATABASE_ID);
   const name = given
     .replace(DATABASE_ID, '')
     .replace(EDITION, '')
+    .replace(EARLIER_EXTENSION, '')
+    .replace(PLACE_IN_COLLECTION, '')
     .replace(SITE, '')
     .replace(GROUP, '');
 

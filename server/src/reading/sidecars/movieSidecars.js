@@ -1,4 +1,5 @@
 import { folderOf, nameOf } from '../../locations/paths';
+import { RIPPED_TITLE } from '../names/movieName';
 import { takePart } from '../names/versions';
 import { readName } from '../readName';
 import {
@@ -34,10 +35,14 @@ function surveyVideos(folder) {
   const isMovie = ({ path }) => readName('movies', path).kind === 'movie';
   const movies =
     folder.all('video').length > 1 ? moviesIn(folder).filter(isMovie) : [];
+  const isShared = new Set(movies.map(({ matchKey }) => matchKey)).size > 1;
+  const isOneDisc =
+    DISC_FILES.test(folder.path) ||
+    (!isShared && movies.every(({ path }) => RIPPED_TITLE.test(path)));
   return {
-    isShared: new Set(movies.map(({ matchKey }) => matchKey)).size > 1,
+    isShared,
     hasParts: movies.some(({ partNo }) => partNo > 1),
-    mainTitle: DISC_FILES.test(folder.path) ? mainTitleOf(movies) : undefined,
+    mainTitle: isOneDisc ? mainTitleOf(movies) : undefined,
   };
 }
 
