@@ -16,6 +16,8 @@ const hold = async (row, name) =>
   fireEvent(await tileIn(row, name), 'longPress');
 const refresh = services => act(() => services.views.invalidate());
 
+afterEach(() => jest.useRealTimers());
+
 async function renderWithMovieStarted() {
   const phone = await renderApp();
   const itemId = phone.server.state.items[0].id;
@@ -53,6 +55,19 @@ test('a server with no folders says to add some', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Add folders on your server' }),
   ).toBeOnTheScreen();
+});
+
+test('an empty Home fills by itself once the server finds something', async () => {
+  jest.useFakeTimers({
+    doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate', 'clearImmediate'],
+  });
+  const { server } = await renderApp({
+    server: createFakeServer({ items: [] }),
+  });
+  await screen.findByRole('heading', { name: 'Add folders on your server' });
+  server.state.items.push(makeItem({ title: 'First Frost' }));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(await screen.findByLabelText('Recently added')).toBeOnTheScreen();
 });
 
 test('coming back to Home shows what has arrived since', async () => {

@@ -21,6 +21,11 @@ test('a picture is fetched at about the size that it is drawn', async () => {
   expect(addresses()).toEqual([`${HOME_URL}artwork/a1?width=240`]);
 });
 
+test('a wide frame that stands in for a poster is fetched wider, to stay sharp', async () => {
+  await show({ backdropUrl: movie.artworkUrl });
+  expect(addresses()).toEqual([`${HOME_URL}artwork/a1?width=480`]);
+});
+
 test('a picture on the phone is read as it is', async () => {
   await show({ artworkUrl: 'file:///downloads/a1.jpg' });
   expect(addresses()).toEqual(['file:///downloads/a1.jpg']);

@@ -33,6 +33,8 @@ after(() => server.stop());
 const tram = () => findItem(server.owner, 'movie', 'Tram');
 const upload = (bytes, phone = server.owner) =>
   phone.put(address).type('image/png').send(bytes);
+const keptPictures = () =>
+  fs.readdir(path.join(server.settings.dataDir, 'chosen-artwork'));
 
 async function poster() {
   return (await server.stranger.get((await tram()).artworkUrl).expect(200))
@@ -65,10 +67,22 @@ test('the owner can go back to the poster that was found', async () => {
 test('a poster that is replaced leaves no file behind', async () => {
   await upload(bluePoster).expect(204);
   await upload(bluePoster).expect(204);
-  const kept = await fs.readdir(
-    path.join(server.settings.dataDir, 'chosen-artwork'),
-  );
-  assert.equal(kept.length, 1);
+  assert.equal((await keptPictures()).length, 1);
+});
+
+test('a source that is removed takes its posters along, and no others', async () => {
+  const other = scratchFolder();
+  await fs.copyFile(path.join(folder, 'Tram.mkv'), path.join(other, 'Bus.mkv'));
+  const source = await addSource(server.owner, 'movies', other);
+  const bus = await findItem(server.owner, 'movie', 'Bus');
+  await upload(bluePoster).expect(204);
+  const earlier = await keptPictures();
+  await server.owner
+    .put(`/items/${bus.id}/artwork/primary`, { frameAtSec: 3 })
+    .expect(204);
+
+  await server.owner.delete(`/sources/${source.id}`).expect(204);
+  assert.deepEqual(await keptPictures(), earlier);
 });
 
 test('the owner can pick a frame by its second', async () => {

@@ -25,6 +25,7 @@ describe('a disk in trouble', () => {
     'is absent': () => {},
     'is an empty mount point': shelf => fs.mkdir(shelf.root),
     'holds only litter': shelf => shelf.write('.DS_Store', ''),
+    'holds only a note': shelf => shelf.write('NOT_MOUNTED.txt', ''),
   };
   for (const [how, leaveBehind] of Object.entries(absences)) {
     it(`is offline and loses nothing while its folder ${how}`, async () => {

@@ -14,6 +14,16 @@ describe('movies and series', () => {
     assert.deepEqual(lengths.map(Math.round), [4]);
   });
 
+  it('names each file of a movie in parts, under one version', async () => {
+    await home.add('movies', await shelfWith(...PARTS));
+
+    const { versions } = await home.find('movie', 'Harbour');
+    assert.deepEqual(
+      versions.map(({ id, file }) => [id, file]),
+      PARTS.map(file => [versions[0].id, file]),
+    );
+  });
+
   it('adds a part that arrives later', async () => {
     const shelf = await shelfWith(PARTS[0]);
     await home.add('movies', shelf);

@@ -23,7 +23,7 @@ export function Related({ item }) {
   return (
     <View style={styles.sections}>
       <FilledRail title="Cast and crew" items={personTilesOf(item.people)} />
-      {item.versions.length > 1 && <Versions item={item} />}
+      <Versions item={item} />
       <FilledRail
         title="Extras"
         items={item.extras}

@@ -10,11 +10,15 @@ import { ValueRow } from '../ui/ValueRow';
 /** The cuts and copies of one movie or episode. A tap plays that one. */
 export function Versions({ item }) {
   const { playItem } = useOpenItem();
+  const versions = item.versions.filter(({ partNo = 1 }) => partNo === 1);
+  if (versions.length < 2) {
+    return null;
+  }
   return (
     <View>
       <SectionHeading title="Versions" />
       <Panel style={styles.panel}>
-        {item.versions.map(version => {
+        {versions.map(version => {
           const { name, facts } = describeVersion(version);
           return (
             <ValueRow

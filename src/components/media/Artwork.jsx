@@ -27,7 +27,10 @@ export function Artwork({
   children,
 }) {
   const { colors } = useTheme();
-  const address = useArtworkAddress(url, blur ? 1 : width);
+  // With no poster a wide frame stands in, and only its middle shows.
+  const isCropped = shape === 'poster' && url === item.backdropUrl;
+  const pictureWidth = isCropped ? width * 2 : width;
+  const address = useArtworkAddress(url, blur ? 1 : pictureWidth);
   const [failedAddress, setFailedAddress] = useState(null);
   const hasPicture = Boolean(address) && address !== failedAddress;
   const hasStandIn =
