@@ -8,6 +8,7 @@ import { createConnection } from './session/createConnection';
 import { createIdleLock } from './session/createIdleLock';
 import { createSession } from './session/createSession';
 import { keepInTouch } from './session/keepInTouch';
+import { releaseLeftProfiles } from './session/releaseLeftProfiles';
 import { createFavoriteQueue } from './storage/createFavoriteQueue';
 import { createProfileValues } from './storage/createProfileValues';
 import { createProgressQueue } from './storage/createProgressQueue';
@@ -47,9 +48,11 @@ export function createServices(platform, { http = axios.create() } = {}) {
   services.music = createMusic(services);
   services.playlists = createPlaylists(services);
   const stopKeepingInTouch = keepInTouch(services);
+  const stopReleasing = releaseLeftProfiles(services);
 
   /** Ends every timer and subscription. */
   function stop() {
+    stopReleasing();
     services.video.stop();
     services.music.stop();
     services.downloads.stop();

@@ -1,11 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { newProfile, profileChanges } from '../../contract/profiles';
+import { newProfile, NO_LIMITS, profileChanges } from '../../contract/profiles';
 import { parseOrRefuse, refuse } from './refuse';
 
 const WRONG_PINS_BEFORE_LOCKOUT = 5;
 
-function present({ id, name, avatar, pin, isOwner }) {
-  return { id, name, avatar, hasPin: Boolean(pin), isOwner };
+function present(profile) {
+  const { id, name, avatar, pin, isOwner } = profile;
+  const { ageLimit, allowUnrated, sourceIds } = { ...NO_LIMITS, ...profile };
+  return {
+    id,
+    name,
+    avatar,
+    hasPin: Boolean(pin),
+    isOwner,
+    ageLimit,
+    allowUnrated,
+    sourceIds,
+  };
 }
 
 function checkPin(profile, pin) {
@@ -58,5 +69,9 @@ export function profileRoutes({ route, state }) {
     checkPin(profile, body?.pin);
     device.profileId = profile.id;
     return present(profile);
+  });
+
+  route('DELETE /session', 'device', ({ device }) => {
+    device.profileId = null;
   });
 }

@@ -11,3 +11,5 @@ export const deleteProfile = (client, profileId) =>
 
 export const openProfileSession = (client, profileId, pin) =>
   client.post(`profiles/${profileId}/session`, { body: { pin } });
+
+export const closeProfileSession = client => client.delete('session');

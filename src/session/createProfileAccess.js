@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError';
-import { openProfileSession } from '../api/profiles';
+import { closeProfileSession, openProfileSession } from '../api/profiles';
+import { createTurns } from '../platform/createTurns';
 
 // Being able to open offline later is never a reason to fail online now.
 const ignoreKeychainFailure = () => {};
@@ -12,13 +13,16 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
   // Held in memory only, until the server has seen it.
   let offlinePin;
   let claim = null;
+  let isAuthorized = false;
+  // A close that overtook the next opening would shut the wrong profile.
+  const inTurn = createTurns();
 
   session.onReset(() => {
     claim = null;
+    isAuthorized = false;
   });
 
-  /** Has the server check the PIN, without entering the profile. */
-  async function authorize(profile, pin) {
+  async function requestGrant(profile, pin) {
     try {
       await openProfileSession(deviceClient, profile.id, pin);
     } catch (error) {
@@ -29,9 +33,30 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
       }
       throw error;
     }
-    session.setGrantedProfileId(profile.id);
     await rememberPin(profile.id, pin);
   }
+
+  /** Has the server check the PIN, without entering the profile. It holds until `close`. */
+  const authorize = (profile, pin) =>
+    inTurn(async () => {
+      await requestGrant(profile, pin);
+      isAuthorized = true;
+      session.setGrantedProfileId(profile.id);
+    });
+
+  /** Whether the server holds a profile open that nobody on this phone is in. */
+  function isGrantUnused() {
+    const { profile, grantedProfileId } = session.get();
+    return Boolean(grantedProfileId) && !profile && !isAuthorized;
+  }
+
+  const releaseGrant = () =>
+    inTurn(async () => {
+      if (isGrantUnused()) {
+        await closeProfileSession(deviceClient);
+        session.setGrantedProfileId(null);
+      }
+    });
 
   async function rememberPin(profileId, pin) {
     if (pin) {
@@ -57,6 +82,7 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
 
   function close() {
     offlinePin = undefined;
+    isAuthorized = false;
     session.setProfile(null);
   }
 
@@ -68,7 +94,8 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
 
   async function claimSession(profile) {
     try {
-      await authorize(profile, offlinePin);
+      await inTurn(() => requestGrant(profile, offlinePin));
+      session.setGrantedProfileId(profile.id);
       offlinePin = undefined;
     } catch (error) {
       if (![403, 404, 429].includes(error.status)) {
@@ -106,5 +133,14 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
     close();
   }
 
-  return { open, close, authorize, rememberPin, identify, onRefusal };
+  return {
+    open,
+    close,
+    authorize,
+    isGrantUnused,
+    releaseGrant,
+    rememberPin,
+    identify,
+    onRefusal,
+  };
 }

@@ -4,6 +4,8 @@ import {
   fetchProfiles,
   updateProfile,
 } from '../api/profiles';
+import { fetchSources } from '../api/sources';
+import { fetchSubscriptions } from '../api/subscriptions';
 
 /**
  * The household's profiles, which are listed in the session. The server takes
@@ -25,7 +27,18 @@ export function createProfiles({ session, access, deviceClient, ownerClient }) {
     /** Returns to the Profile picker. */
     close: access.close,
     authorize: access.authorize,
+    isGrantUnused: access.isGrantUnused,
+    releaseGrant: access.releaseGrant,
     refresh,
+
+    /** What a profile's sources are chosen from. */
+    async listSources() {
+      const [folders, { items }] = await Promise.all([
+        fetchSources(ownerClient, {}),
+        fetchSubscriptions(ownerClient, {}),
+      ]);
+      return { folders, subscriptions: items };
+    },
 
     /** Makes a new server's first profile, and enters it. */
     async addOwner(fields) {

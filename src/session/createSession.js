@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { createStore } from '../lib/createStore';
+import { isStricter } from '../lib/profileLimits';
 import { KEYS, profileFolder, serverFolder } from '../storage/keys';
 import { createTokenKeeper } from './createTokenKeeper';
 
@@ -31,6 +32,7 @@ export function createSession({ storage, secrets }) {
   const token = createTokenKeeper(secrets);
   const resetListeners = new Set();
   const forgetListeners = new Set();
+  const restrictListeners = new Set();
 
   function change(changes) {
     const before = store.get();
@@ -55,12 +57,22 @@ export function createSession({ storage, secrets }) {
   }
 
   function setProfiles(profiles) {
-    const { server, profile, profiles: before } = store.get();
+    const { server, profile } = store.get();
+    const before = store.get().profiles ?? [];
+    const ownerOf = ({ id }) => ({ serverId: server.id, profileId: id });
     const find = id => profiles.find(candidate => candidate.id === id);
-    change({ profiles, profile: find(profile?.id) ?? null });
-    before
-      ?.filter(({ id }) => !find(id))
-      .forEach(({ id }) => forget({ serverId: server.id, profileId: id }));
+    const deleted = before.filter(old => !find(old.id));
+    const restricted = before.filter(
+      old => find(old.id) && isStricter(find(old.id), old),
+    );
+
+    // Closing takes away whatever is on screen or playing past the new limits.
+    const mustClose = restricted.some(({ id }) => id === profile?.id);
+    change({ profiles, profile: mustClose ? null : find(profile?.id) ?? null });
+    deleted.map(ownerOf).forEach(forget);
+    restricted
+      .map(ownerOf)
+      .forEach(scope => restrictListeners.forEach(listener => listener(scope)));
   }
 
   /** Returns to Connect and keeps all else, for when the phone pairs again. */
@@ -106,6 +118,9 @@ export function createSession({ storage, secrets }) {
      * user signed out or the profile was deleted. A 401 is not such a case.
      */
     onForget: listener => listen(forgetListeners, listener),
+
+    /** `{ serverId, profileId }` has stricter limits, so what is stored for it may be past them. */
+    onRestrict: listener => listen(restrictListeners, listener),
 
     setProfile: profile => change({ profile }),
     setGrantedProfileId: grantedProfileId => change({ grantedProfileId }),

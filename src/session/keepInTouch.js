@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-const REFRESH_SERVER_MS = 60_000;
+// Well past the time that Transport trusts a quiet address, which it would renew.
+const REFRESH_SERVER_MS = 5 * 60_000;
 
 /**
  * Looks for the server whenever the phone may have moved, and catches up with
@@ -51,9 +52,9 @@ export function keepInTouch(services) {
     }
   });
   // Remote access may be turned on while the app is open, and a phone has to
-  // know the address before it leaves.
+  // know the address before it leaves. A child's limits may change too.
   const timer = setInterval(
-    () => link === 'home' && Promise.allSettled([pairing.refreshServer()]),
+    () => link !== 'offline' && catchUp(),
     REFRESH_SERVER_MS,
   );
   const stops = [

@@ -1,9 +1,12 @@
 import { createViewCache } from './createViewCache';
+import { KEYS } from './keys';
 
 /** The open profile's cached views, and the ones that are on screen. */
 export function createViews({ storage, session }) {
   const cache = createViewCache(storage);
   const mounted = new Set();
+
+  session.onRestrict(owner => storage.removeFolder(KEYS.view(owner, '').name));
 
   return {
     read(key) {

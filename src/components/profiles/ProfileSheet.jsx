@@ -11,6 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { AvatarPicker } from './AvatarPicker';
 import { DeleteProfileButton } from './DeleteProfileButton';
+import { LimitsPanel } from './LimitsPanel';
 import { PinField } from './PinField';
 import { blankProfile, isLastOwner, profileFormSchema } from './profileForm';
 
@@ -18,11 +19,21 @@ import { blankProfile, isLastOwner, profileFormSchema } from './profileForm';
 export function ProfileSheet({ profile }) {
   const { profiles, session } = useServices();
   const household = session.get().profiles ?? [];
-  const { name, avatar, hasPin, isOwner } = profile ?? blankProfile(household);
+  const { name, avatar, hasPin, isOwner, ageLimit, allowUnrated, sourceIds } =
+    profile ?? blankProfile(household);
   const mustStay = isLastOwner(profile, household);
   const form = useForm({
     schema: profileFormSchema({ hasPin }),
-    initialValues: { name, avatar, isOwner, hasPin, pin: '' },
+    initialValues: {
+      name,
+      avatar,
+      isOwner,
+      ageLimit,
+      allowUnrated,
+      sourceIds,
+      hasPin,
+      pin: '',
+    },
     async onSubmit(fields) {
       await (profile
         ? profiles.update(profile.id, fields)
@@ -87,6 +98,12 @@ export function ProfileSheet({ profile }) {
             hint={
               hasPin ? 'Leave it blank to keep the current PIN.' : undefined
             }
+          />
+        )}
+        {!values.isOwner && (
+          <LimitsPanel
+            form={form}
+            otherProfiles={household.filter(({ id }) => id !== profile?.id)}
           />
         )}
         {profile && !mustStay && <DeleteProfileButton profile={profile} />}

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { AVATARS } from '../../../contract/avatars';
-import { newProfile } from '../../../contract/profiles';
+import { newProfile, NO_LIMITS } from '../../../contract/profiles';
 
 /**
  * The profile sheet's rules. It gives the fields to send: blank cells keep the
- * PIN that a profile already has, and switching the PIN off clears it.
+ * PIN that a profile already has, and switching the PIN off clears it. An owner
+ * has no limits.
  */
 export function profileFormSchema(profile) {
   return newProfile
@@ -15,6 +16,9 @@ export function profileFormSchema(profile) {
       }
       return profile.hasPin && pin === '' ? fields : { ...fields, pin };
     })
+    .transform(fields =>
+      fields.isOwner ? { ...fields, ...NO_LIMITS } : fields,
+    )
     .pipe(newProfile);
 }
 
@@ -22,7 +26,7 @@ export function profileFormSchema(profile) {
 export function blankProfile(household) {
   const isFree = avatar => !household.some(other => other.avatar === avatar);
   const avatar = AVATARS.find(isFree) ?? AVATARS[0];
-  return { name: '', avatar, hasPin: false, isOwner: false };
+  return { name: '', avatar, hasPin: false, isOwner: false, ...NO_LIMITS };
 }
 
 export function isLastOwner(profile, household) {

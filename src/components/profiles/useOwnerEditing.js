@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
 import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { closeAllSheets, openSheet } from '../../overlays/sheets';
+import { closeAllSheets, openSheet, sheetStore } from '../../overlays/sheets';
 import { PinSheet } from './PinSheet';
 
 // A tablet left on the sofa must not stay in the owner's hands.
@@ -12,14 +13,19 @@ const EDITING_MS = 5 * 60_000;
 export function useOwnerEditing() {
   const { profiles, session } = useServices();
   const [isEditing, setIsEditing] = useState(false);
-  const stopEditing = () => setIsEditing(false);
+  const sheets = useStore(sheetStore);
+  const stopEditing = useCallback(() => {
+    closeAllSheets();
+    profiles.close();
+    setIsEditing(false);
+  }, [profiles]);
   useBackButton(isEditing, stopEditing);
 
+  // Each sheet that opens or closes starts the wait afresh.
   useEffect(() => {
-    const timer =
-      isEditing && setTimeout(() => setIsEditing(false), EDITING_MS);
+    const timer = isEditing && setTimeout(stopEditing, EDITING_MS);
     return () => clearTimeout(timer);
-  }, [isEditing]);
+  }, [isEditing, stopEditing, sheets]);
 
   function askForPin(owner) {
     openSheet(PinSheet, {

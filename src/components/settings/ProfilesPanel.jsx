@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
+import { describeLimits } from '../../lib/profileLimits';
 import { openSheet } from '../../overlays/sheets';
 import { iconSize, space } from '../../theme/tokens';
 import { joinFacts } from '../../utils/formatText';
@@ -33,7 +34,14 @@ function ProfileRow({ profile }) {
       )}
       <RowLayout
         label={profile?.name ?? 'Add profile'}
-        hint={joinFacts(profile?.isOwner && 'Owner', profile?.hasPin && 'PIN')}
+        hint={
+          profile &&
+          joinFacts(
+            profile.isOwner && 'Owner',
+            profile.hasPin && 'PIN',
+            describeLimits(profile),
+          )
+        }
         style={styles.words}
       >
         <Icon icon={ChevronRight} size={iconSize.small} color="textHint" />

@@ -49,6 +49,10 @@ export function rememberQueue({ services, state, playhead, deck }) {
       savePlace();
     }
   });
+  session.onRestrict(restricted => {
+    storage.remove(KEYS.musicQueue(restricted));
+    storage.remove(KEYS.musicPlace(restricted));
+  });
   return session.onReset(() => {
     deck.unload();
     restore();

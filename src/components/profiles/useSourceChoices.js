@@ -1,0 +1,32 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
+
+const choicesOf = ({ folders, subscriptions }) => [
+  ...folders.map(({ id, name, path }) => ({ id, name, detail: path })),
+  ...subscriptions.map(({ id, title, type }) => ({
+    id,
+    name: title,
+    detail: ABOUT_TYPE[type].heading,
+  })),
+];
+
+/**
+ * Every folder and subscription as `{ id, name, detail }`, in a view's shape.
+ * `useServerView` needs an open profile, and the Profile picker has none.
+ */
+export function useSourceChoices() {
+  const { profiles } = useServices();
+  const [answer, setAnswer] = useState({});
+
+  const refresh = useCallback(() => {
+    setAnswer({});
+    profiles.listSources().then(
+      sources => setAnswer({ data: choicesOf(sources) }),
+      error => setAnswer({ error }),
+    );
+  }, [profiles]);
+  useEffect(refresh, [refresh]);
+
+  return { ...answer, refresh };
+}
