@@ -1,3 +1,4 @@
+/* global window */
 import assert from 'node:assert/strict';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
 import range from 'lodash/range';
@@ -7,6 +8,7 @@ import { scratchFolder } from '../../server/test/support/scratch';
 import { startSite } from '../../server/test/support/site';
 import { startTestServer } from '../../server/test/support/testServer';
 import { waitFor } from '../../server/test/support/waitFor';
+import { untilDecoding } from './support/player';
 import { startStage } from './support/stage';
 
 let feeds;
@@ -47,6 +49,19 @@ async function subscribeInForm(label, address) {
   await tap('Subscribe');
 }
 
+async function downloadAndGoOffline(buttonName) {
+  await tap(buttonName);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Download', exact: true })
+    .click();
+  await waitFor(() =>
+    page.evaluate(() => window.porchlightPreview.alerts.length),
+  );
+  await page.evaluate(() => window.porchlightPreview.set({ network: 'none' }));
+  await page.getByText('Offline — showing downloads').waitFor();
+}
+
 test('the owner subscribes to a podcast by its website, and listens to it', async () => {
   for (const name of ['Menu', 'Subscriptions', 'Add a podcast']) {
     await tap(name);
@@ -80,6 +95,33 @@ test('the owner subscribes to a YouTube channel, and watches its latest video', 
   const video = page.locator('video');
   await waitFor(() => video.evaluate(({ currentTime }) => currentTime > 1));
   assert.ok(await video.evaluate(({ videoWidth }) => videoWidth > 0));
+});
+
+test('a downloaded episode plays offline', async () => {
+  const sourceUrl = `${feeds.url}/podcasts/branch-line`;
+  await stage.server.owner
+    .post('/subscriptions', { type: 'podcast', sourceUrl })
+    .expect(201);
+  await tap('Library', 'tab');
+  await tap('Podcasts', 'tab');
+  await tap(/^Branch Line/);
+  await downloadAndGoOffline('Download: Twenty-one arches');
+  await tap('Play Twenty-one arches');
+  await waitFor(() =>
+    page.evaluate(() => window.porchlightPreview.audio().positionSec > 1),
+  );
+});
+
+test('a downloaded YouTube video plays offline', async () => {
+  await stage.server.owner
+    .post('/subscriptions', { type: 'youtube', sourceUrl: '@allotmentyear' })
+    .expect(201);
+  await tap('Library', 'tab');
+  await tap('YouTube', 'tab');
+  await tap(/^Seedlings on the sill/);
+  await downloadAndGoOffline('Download');
+  await tap('Play');
+  await untilDecoding(page);
 });
 
 test('a podcast of 3,000 episodes scrolls on, drawing only the rows near the screen', async context => {
