@@ -19,6 +19,7 @@ import { searchRoutes } from './fake/search';
 import { seedState } from './fake/seed';
 import { serverRoutes } from './fake/server';
 import { sourceRoutes } from './fake/sources';
+import { studioRoutes } from './fake/studio';
 
 const RESOURCES = [
   serverRoutes,
@@ -34,6 +35,7 @@ const RESOURCES = [
   playlistRoutes,
   musicRoutes,
   photoRoutes,
+  studioRoutes,
   downloadRoutes,
   searchRoutes,
   playbackRoutes,

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { inFolder } from './plans/files';
+import { planClips } from './plans/planClips';
 import { planHomeVideos } from './plans/planHomeVideos';
 import { planMovies } from './plans/planMovies';
 import { planMusic } from './plans/planMusic';
@@ -13,6 +14,7 @@ const SOURCES = [
   { type: 'music', folder: 'Music', plan: planMusic },
   { type: 'photos', folder: 'Photos', plan: planPhotos },
   { type: 'homevideos', folder: 'Home videos', plan: planHomeVideos },
+  { type: 'studio', folder: 'Camera cards', plan: planClips },
 ];
 
 /**

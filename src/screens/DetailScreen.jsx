@@ -5,6 +5,7 @@ import { AlbumDetail } from '../components/music/AlbumDetail';
 import { ArtistDetail } from '../components/music/ArtistDetail';
 import { Page } from '../components/nav/Page';
 import { ShowDetail } from '../components/shows/ShowDetail';
+import { ClipDetail } from '../components/studio/ClipDetail';
 import { RetryRow } from '../components/ui/RetryRow';
 import { useServerView } from '../hooks/useServerView';
 import { useServices } from '../hooks/useServices';
@@ -13,6 +14,7 @@ const DETAIL_OF_KIND = {
   album: AlbumDetail,
   artist: ArtistDetail,
   podcast: ShowDetail,
+  rawClip: ClipDetail,
   youtubeChannel: ShowDetail,
 };
 

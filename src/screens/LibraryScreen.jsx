@@ -4,18 +4,22 @@ import { segments } from '../components/library/segments';
 import { ChipRow } from '../components/ui/ChipRow';
 import { useProfileValue } from '../hooks/useProfileValue';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
+import { useSession } from '../hooks/useSession';
 import { space } from '../theme/tokens';
 
 export default function LibraryScreen() {
   useRefreshOnReturn('library:');
   const [chosenKind, chooseKind] = useProfileValue('librarySegment');
-  const segment =
-    segments.find(({ kind }) => kind === chosenKind) ?? segments[0];
+  const { server } = useSession();
+  const offered = segments.filter(
+    ({ edition }) => !edition || edition === server?.edition,
+  );
+  const segment = offered.find(({ kind }) => kind === chosenKind) ?? offered[0];
   const Segment = segment.Component ?? LibrarySegment;
   const picker = (
     <ChipRow
       label="Kind of media"
-      options={segments.map(({ kind, label }) => ({ value: kind, label }))}
+      options={offered.map(({ kind, label }) => ({ value: kind, label }))}
       value={segment.kind}
       onChange={chooseKind}
       style={styles.picker}

@@ -12,6 +12,7 @@ import { TracksButton } from '../components/player/TracksButton';
 import { TransportButtons } from '../components/player/TransportButtons';
 import { UpNextCard } from '../components/player/UpNextCard';
 import { useItemViewing } from '../components/player/useItemViewing';
+import { Timecode } from '../components/studio/Timecode';
 import { useStore } from '../hooks/useStore';
 import { aboutKind } from '../lib/itemKinds';
 import { originOf } from '../playback/video/mediaOf';
@@ -45,6 +46,9 @@ function Viewing({ viewing: { player, upNext }, onClose }) {
         center={<TransportButtons player={player} />}
         bottom={
           <>
+            {item?.cameraMeta && (
+              <Timecode player={player} cameraMeta={item.cameraMeta} />
+            )}
             <SeekBar player={player} />
             <MenuButtonRow>
               <TracksButton player={player} />

@@ -28,7 +28,15 @@ export class ArtworkPreparer {
     this.enrichment.addStep({
       name: 'artwork',
       order: 20,
-      kinds: ['movie', 'episode', 'extra', 'track', 'photo', 'homevideo'],
+      kinds: [
+        'movie',
+        'episode',
+        'extra',
+        'track',
+        'photo',
+        'homevideo',
+        'rawClip',
+      ],
       run: file => this.#prepareAround(file),
     });
   }

@@ -130,7 +130,8 @@ export class Frames {
   }
 
   async #open(file) {
-    const { video, durationSec } = await this.media.probeFile(file);
+    const { video, durationSec } =
+      file.probe ?? (await this.media.probeFile(file));
     if (!video || !hasTrueColours(video)) {
       throw new UnprocessableEntityException(
         'No picture can be made from this file.',

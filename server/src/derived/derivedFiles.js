@@ -7,10 +7,10 @@ import { revisionOf } from '../media/versions';
 import { DerivedRepository } from './derived.repository';
 import { SharedWork } from './sharedWork';
 
-const remove = target =>
+export const remove = target =>
   fs.rm(target, { recursive: true, force: true, maxRetries: 3 });
 
-const exists = target =>
+export const exists = target =>
   fs.access(target).then(
     () => true,
     () => false,
@@ -43,7 +43,7 @@ export class DerivedFiles {
    * yet, `make(path, signal)` writes it, once for all who are waiting.
    */
   async get(version, name, { make, signal }) {
-    const target = path.join(this.root, version.id, revisionOf(version), name);
+    const target = this.pathOf(version, name);
     if (!(await exists(target))) {
       await this.#making.join(
         target,
@@ -52,6 +52,11 @@ export class DerivedFiles {
       );
     }
     return target;
+  }
+
+  /** Where `get` keeps `name`, whether or not it has been made. */
+  pathOf(version, name) {
+    return path.join(this.root, version.id, revisionOf(version), name);
   }
 
   /** Removes what was made for versions that have left the library. */

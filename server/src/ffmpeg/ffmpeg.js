@@ -30,7 +30,7 @@ export async function requireFfmpeg() {
   await Promise.all(['ffmpeg', 'ffprobe'].map(check));
 }
 
-function lowerPriority(child) {
+export function lowerPriority(child) {
   try {
     os.setPriority(child.pid, os.constants.priority.PRIORITY_LOW);
   } catch {

@@ -13,6 +13,8 @@ const DESCRIBERS = {
   track: describeTrack,
   photo: describePhoto,
   homevideo: describeHomeVideo,
+  // Loaded when first needed, so that other scans never wait for it.
+  rawClip: reading => require('./clips/describeClip').describeClip(reading),
 };
 
 /**

@@ -6,6 +6,8 @@ const EXTENSIONS = {
   audio:
     'aac ac3 aif aifc aiff ape caf dsf flac m4a m4b mka mp2 mp3 mpc oga ogg opus tta wav wma wv',
   picture: 'avif gif heic heif hif jfif jpe jpeg jpg png tif tiff webp',
+  rawVideo: 'braw crm nev r3d',
+  rawFrame: 'ari arx dng',
   subtitle: 'ass idx smi srt ssa sub sup vtt',
   lyrics: 'lrc',
 };
@@ -16,5 +18,5 @@ const TYPE_BY_EXTENSION = new Map(
   ),
 );
 
-/** 'video', 'audio', 'picture', 'subtitle', 'lyrics' or undefined. */
+/** One of the types above, or undefined. */
 export const fileTypeOf = path => TYPE_BY_EXTENSION.get(extensionOf(path));

@@ -21,12 +21,15 @@ const FINDERS = {
   music: findTrackSidecars,
   photos: findShotSidecars,
   homevideos: findShotSidecars,
+  // Loaded when first needed, so that other scans never wait for it.
+  studio: place => require('./clips/takeSidecars').findTakeSidecars(place),
 };
 
 /**
  * All that bears on a media file from outside it: NFO files, pictures, subtitles
  * and lyrics, and what its neighbours' names add. It is plain JSON for
- * `describeFile`, and changes whenever the file should be read again.
+ * `describeFile`, and changes whenever the file should be read again. It is null
+ * for a file that only belongs to another's item, such as a camera's proxy.
  *
  * `listFolder(path)` gives `[{ name, size, modifiedMs }]` with no I/O. Work is
  * shared between a folder's files for as long as it gives the same array.

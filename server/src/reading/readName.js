@@ -1,4 +1,5 @@
 import { nameOf } from '../locations/paths';
+import { readSequenceName, readTakeName } from './clips/clipNames';
 import { clockTimeIn } from './clockTimes';
 import { fileTypeOf } from './fileTypes';
 import { ACTORS_FOLDER, isHidden, isIgnoredFolder } from './litter';
@@ -33,6 +34,11 @@ const READERS = {
   // A camera puts its clips among its photos.
   photos: { picture: shotReader('photo'), video: shotReader('homevideo') },
   homevideos: { video: shotReader('homevideo') },
+  studio: {
+    video: readTakeName,
+    rawVideo: readTakeName,
+    rawFrame: readSequenceName,
+  },
 };
 
 /** Whether the file is an item in a source of this type, by its path alone. */
@@ -59,6 +65,7 @@ export function isMediaPath(sourceType, path) {
  * - extra: `extraOf` (a title) and `owner: { kind, matchKey, folder }`
  * - track: `artist, album, discNo, trackNo, albumFolder, artistFolder`
  * - photo, homevideo: `takenAt`
+ * - rawClip: `takenAt, matchKey, versionKey, partNo`
  *
  * `context` is what the file's neighbours add, from `findSidecars`: `isShared`
  * where its folder holds several movies or series, `isCountedThrough` where

@@ -35,7 +35,7 @@ export const Tile = memo(function ItemTile({
     onPress,
     place,
   });
-  const isOutOfReach = useIsOutOfReach(item);
+  const canPlay = !useIsOutOfReach(item) && item.isPlayable !== false;
   const isStill = shape === 'still';
   const isStarted = remainingSecOf(item) > 0;
   const align = shape === 'circle' ? 'center' : undefined;
@@ -68,7 +68,7 @@ export const Tile = memo(function ItemTile({
           )}
         </View>
       </Press>
-      {isStill && !isOutOfReach && aboutKind(item.kind).isVideo && (
+      {isStill && canPlay && aboutKind(item.kind).isVideo && (
         <IconButton
           variant="scrim"
           icon={Play}

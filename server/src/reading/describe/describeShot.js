@@ -35,7 +35,7 @@ export async function describePhoto(reading) {
  * A container's creation time is in UTC and says nothing of where the camera
  * was. A name that agrees with it, give or take a zone, is the camera's clock.
  */
-function timeInTags({ tags, createdMs }, timeInName) {
+export function timeInTags({ tags, createdMs }, timeInName) {
   if (hasTimeOfDay(tags.shotAt) || !(createdMs > EARLIEST_SET_CLOCK_MS)) {
     return tags.shotAt;
   }

@@ -5,21 +5,24 @@ import { readProbe } from '../../media/readProbe';
 import { UnreadableFile } from '../unreadableFile';
 
 const TIMEOUT_MS = 30_000;
-const REPORT = '-v error -of json -show_format -show_streams'.split(' ');
+const AS_JSON = ['-v', 'error', '-of', 'json'];
+// By default it fetches 5 MB, in search of tracks that a scan has no use for.
+const SHORT_LOOK = ['-probesize', '1000000'];
+const HEADERS = ['-show_format', '-show_streams'];
 
-/**
- * For formats that nothing in this process reads: `readProbe`'s result with the
- * file's `tags`, or null where ffprobe can't read it either.
- */
-export async function probeWithFfprobe({ ffmpegInput }) {
+/** ffprobe's report on an open file, or null where it can't read it. */
+export async function runFfprobe(
+  { ffmpegInput, isRemote },
+  sections = HEADERS,
+) {
+  const look = isRemote ? SHORT_LOOK : [];
   try {
     const { stdout } = await promisify(execFile)(
       'ffprobe',
-      [...REPORT, ...inputArgs(ffmpegInput)],
+      [...AS_JSON, ...sections, ...look, ...inputArgs(ffmpegInput)],
       { timeout: TIMEOUT_MS, killSignal: 'SIGKILL', windowsHide: true },
     );
-    const report = JSON.parse(stdout);
-    return { ...readProbe(report), tags: report.format.tags ?? {} };
+    return JSON.parse(stdout);
   } catch (error) {
     if (error.killed) {
       throw new UnreadableFile('Reading it took too long.');
@@ -29,4 +32,13 @@ export async function probeWithFfprobe({ ffmpegInput }) {
     }
     return null;
   }
+}
+
+/**
+ * For formats that nothing in this process reads: `readProbe`'s result with the
+ * file's `tags`, or null where ffprobe can't read it either.
+ */
+export async function probeWithFfprobe(file) {
+  const report = await runFfprobe(file);
+  return report && { ...readProbe(report), tags: report.format.tags ?? {} };
 }

@@ -1,11 +1,13 @@
 import crypto from 'node:crypto';
 import { isGone, locationError, reasonFor } from '../../locations/failures';
 import { joinPath } from '../../locations/paths';
+import { fileTypeOf } from '../../reading/fileTypes';
 import { findSidecars } from '../../reading/findSidecars';
 import { isIgnoredFolder, isMediaPath } from '../../reading/readName';
 
 const PAGE_ENTRIES = 1000;
 const SIDECAR_FOLDER = /^(\.actors|subs|subtitles)$/i;
+const PROXY_FOLDER = /^prox(y|ies)$/i;
 const LITTER = /^\.|^(desktop\.ini|thumbs\.db)$/i;
 const PLAYLIST_FILE = /^[^.].*\.m3u8?$/i;
 const NO_FILES = [];
@@ -20,7 +22,9 @@ function inPathOrder({ files, folders }) {
 
 const isBare = ({ files, folders, unreadable }) =>
   folders.every(isIgnoredFolder) &&
-  [...files, ...unreadable].every(({ name }) => LITTER.test(name));
+  [...files.filter(({ name }) => fileTypeOf(name)), ...unreadable].every(
+    ({ name }) => LITTER.test(name),
+  );
 
 /**
  * Lists a source's media files in path order, a page at a time, and opens none.
@@ -85,7 +89,10 @@ export class Walk {
     for (const { file, name = file.name } of inPathOrder(listing)) {
       const path = joinPath(folder, name);
       if (file && isMediaPath(this.type, path)) {
-        yield this.#describe(path, file);
+        const found = this.#describe(path, file);
+        if (found) {
+          yield found;
+        }
       } else if (file && this.type === 'music' && PLAYLIST_FILE.test(name)) {
         yield { path, isPlaylist: true };
       } else if (!file && this.#enters(folder, name)) {
@@ -103,6 +110,9 @@ export class Walk {
   #describe(path, { size, modifiedMs }) {
     this.onProgress();
     const sidecars = findSidecars(this.type, path, this.#filesIn);
+    if (!sidecars) {
+      return null;
+    }
     const facts = JSON.stringify([size, modifiedMs, sidecars]);
     const fingerprint = crypto.hash('sha1', facts).slice(0, 20);
     return { path, size, modifiedMs, sidecars, fingerprint };
@@ -132,7 +142,8 @@ export class Walk {
   // fails is reported when the walk gets there.
   async #listSidecarFolders(folder, { folders }) {
     const tryToList = path => this.#list(path, folder).catch(() => null);
-    for (const name of folders.filter(each => SIDECAR_FOLDER.test(each))) {
+    const wanted = this.type === 'studio' ? PROXY_FOLDER : SIDECAR_FOLDER;
+    for (const name of folders.filter(each => wanted.test(each))) {
       const path = joinPath(folder, name);
       for (const inner of (await tryToList(path))?.folders ?? []) {
         await tryToList(joinPath(path, inner));

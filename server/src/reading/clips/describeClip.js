@@ -1,0 +1,68 @@
+import { folderOf } from '../../locations/paths';
+import { localClockTime } from '../clockTimes';
+import { timeInTags } from '../describe/describeShot';
+import { toItem } from '../describe/toItem';
+import { extensionOf } from '../paths';
+import { framePicture } from '../pictures';
+import { yearIn } from '../text';
+import { cameraMetaOf, pictureOf } from './cameraMeta';
+import {
+  CLOSED_FORMATS,
+  DEVELOPED_FORMATS,
+  FORMAT_BY_EXTENSION,
+} from './formats';
+import { readClipHeader } from './readClipHeader';
+import { STILL_SHARE, withRole } from './sequence';
+
+function stillOf({ format, proxySec }, { file, sidecars }) {
+  if (DEVELOPED_FORMATS.includes(format)) {
+    return { ...framePicture(file), from: 'developed' };
+  }
+  if (!CLOSED_FORMATS.includes(format)) {
+    return framePicture(file);
+  }
+  const [proxy] = withRole(sidecars.companions, 'proxy');
+  const moment = {
+    from: 'moment',
+    path: file.path,
+    atSec: proxySec * STILL_SHARE,
+  };
+  return proxySec && { ...framePicture(proxy), ...moment };
+}
+
+const takenAtOf = ({ takenAt, createdMs }, { name, file }) =>
+  timeInTags({ tags: { shotAt: takenAt }, createdMs }, name.takenAt) ??
+  name.takenAt ??
+  localClockTime(file.modifiedMs);
+
+export async function describeClip(reading) {
+  const { name, file, sidecars } = reading;
+  const { kind, title, matchKey } = name;
+  // Opening an online-only file would download it.
+  const header = file.isOnlineOnly
+    ? { format: FORMAT_BY_EXTENSION[extensionOf(file.path)] }
+    : await readClipHeader(reading);
+  const { durationSec, hdr } = header;
+  const own = {
+    kind,
+    title,
+    matchKey,
+    folder: folderOf(file.path),
+    durationSec,
+  };
+
+  // A take's first file speaks for it, and the others add only their length.
+  if (sidecars.isLaterPart) {
+    return { item: toItem(own, { durationSec: file.isOnlineOnly ? null : 0 }) };
+  }
+  const takenAt = takenAtOf(header, reading);
+  return {
+    item: toItem(own, pictureOf(header), {
+      hdr,
+      takenAt,
+      year: yearIn(takenAt),
+      cameraMeta: cameraMetaOf(header),
+      artwork: { primary: !file.isOnlineOnly && stillOf(header, reading) },
+    }),
+  };
+}

@@ -1,0 +1,81 @@
+import { withFile } from '../headers/openFile';
+import { requireWhole } from '../headers/wholeness';
+import { extensionOf } from '../paths';
+import { UnreadableFile } from '../unreadableFile';
+import { firstStated, pictureOf } from './cameraMeta';
+import { CLOSED_FORMATS, FORMAT_BY_EXTENSION } from './formats';
+import { readArri } from './readArri';
+import { readContainer } from './readContainer';
+import { readDng } from './readDng';
+import { readRed } from './readRed';
+import { readSonyNotes } from './readSonyNotes';
+import { DEFAULT_FRAME_RATE, framePathsOf, withRole } from './sequence';
+
+const READER_BY_EXTENSION = {
+  ari: readArri,
+  arx: readArri,
+  dng: readDng,
+  r3d: readRed,
+};
+
+async function readOwnHeader(file) {
+  const extension = extensionOf(file.path);
+  const format = FORMAT_BY_EXTENSION[extension];
+  await requireWhole(file);
+  const header = await (READER_BY_EXTENSION[extension] ?? readContainer)(file);
+  if (format) {
+    return { ...header, format, codec: format };
+  }
+  if (!header.format || !header.durationSec) {
+    throw new UnreadableFile('It is damaged, or is not a video.');
+  }
+  return header;
+}
+
+/** A sidecar that can't be read costs the clip only what it would have added. */
+const readSidecar = ({ open, warnings }, file, read) =>
+  withFile(open, file, read).catch(error => {
+    if (!(error instanceof UnreadableFile)) {
+      throw error;
+    }
+    warnings.push({ path: file.path, message: error.message });
+    return null;
+  });
+
+/** What the camera's proxy adds to a closed format. Its picture is not the clip's. */
+async function readProxies(reading) {
+  const headers = [];
+  for (const file of withRole(reading.sidecars.companions, 'proxy')) {
+    headers.push(await readSidecar(reading, file, readOwnHeader));
+  }
+  const proxySec = headers.reduce(
+    (sum, each) => sum + (each?.durationSec ?? 0),
+    0,
+  );
+  return {
+    ...headers[0],
+    width: null,
+    height: null,
+    durationSec: proxySec,
+    proxySec,
+  };
+}
+
+function lengthOfSequence({ companions }, header) {
+  const frameRate = pictureOf(header).frameRate ?? DEFAULT_FRAME_RATE;
+  return { durationSec: framePathsOf(companions).length / frameRate };
+}
+
+/** All that a clip's file, its camera's notes and its camera's proxy say. */
+export async function readClipHeader(reading) {
+  const { file, sidecars, open } = reading;
+  const own = await withFile(open, file, readOwnHeader);
+  return firstStated(
+    sidecars.notes &&
+      (await readSidecar(reading, sidecars.notes, readSonyNotes)),
+    own,
+    CLOSED_FORMATS.includes(own.format)
+      ? await readProxies(reading)
+      : lengthOfSequence(sidecars, own),
+  );
+}

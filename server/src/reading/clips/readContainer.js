@@ -1,0 +1,103 @@
+import { clockTimeIn } from '../clockTimes';
+import { runFfprobe } from '../headers/ffprobe';
+import { tagReader } from '../headers/videoTags';
+import { readProbe } from '../../media/readProbe';
+import { extensionOf } from '../paths';
+import { firstStated } from './cameraMeta';
+import { codecOf } from './codecs';
+import { PRORES_RAW } from './formats';
+import {
+  FRAME_HEADER_BYTES,
+  readBlackmagicFrame,
+  readProResRawFrame,
+} from './frameHeaders';
+import { readCanonExif } from './readCanonExif';
+
+const FIRST_FRAME =
+  '-select_streams v:0 -show_entries packet=pos -read_intervals %+#1'.split(
+    ' ',
+  );
+
+// Makers agree on a tag's last word more than on what comes before it, as in
+// "com.arri.camera.LensType" and "lens_type".
+const TAG_WORDS = {
+  make: 'manufacturer make companyname',
+  model: 'cameramodel cameratype modelname model cameraname',
+  lens: 'lensmodel lenstype lens',
+  focalLengthMm: 'focallength',
+  iso: 'iso exposureindexasa exposureindex isosensitivity',
+  shutterAngle: 'shutterangle',
+  shutter: 'shutterspeed shutter',
+  aperture: 'aperture fnumber irisfnumber',
+  kelvin: 'whitebalancekelvin whitebalance',
+  timecode: 'timecode',
+  reel: 'reelname reel',
+};
+
+const byLastWord = tags =>
+  Object.fromEntries(
+    Object.entries(tags).map(([name, value]) => [
+      name.split('.').at(-1).replaceAll('_', ''),
+      value,
+    ]),
+  );
+
+function detailsIn(tag) {
+  const details = Object.entries(TAG_WORDS).map(([name, words]) => [
+    name,
+    tag(...words.split(' ')),
+  ]);
+  const { make, ...rest } = Object.fromEntries(details);
+  return {
+    ...rest,
+    // An MXF file's company is whoever wrote it.
+    make: make === 'FFmpeg' ? null : make,
+    takenAt: clockTimeIn(tag('creationdate')),
+    createdMs: Date.parse(tag('creationtime', 'modificationdate')),
+  };
+}
+
+function pictureIn(report) {
+  const { durationSec, video } = readProbe(report);
+  const { width, height, frameRate, hdr } = video ?? {};
+  return { durationSec, width, height, frameRate, hdr: Boolean(hdr) };
+}
+
+async function readFirstFrame(file) {
+  const report = await runFfprobe(file, FIRST_FRAME);
+  const at = Number(report?.packets?.[0]?.pos);
+  return at >= 0 ? file.read(at, FRAME_HEADER_BYTES) : Buffer.alloc(0);
+}
+
+/** What makers keep outside the tags that ffprobe reads. */
+async function readMakersNotes(file, format) {
+  const extension = extensionOf(file.path);
+  if (extension === 'braw') {
+    return [readBlackmagicFrame(await readFirstFrame(file))];
+  }
+  if (format === PRORES_RAW) {
+    return [readProResRawFrame(await readFirstFrame(file))];
+  }
+  return ['crm', 'mp4'].includes(extension) ? readCanonExif(file) : [];
+}
+
+/** The header of a QuickTime, MP4 or MXF file; empty where ffprobe can't read it. */
+export async function readContainer(file) {
+  const report = await runFfprobe(file);
+  if (!report) {
+    return {};
+  }
+  const { format, streams } = report;
+  const allTags = [...streams, format].map(({ tags = {} }) => byLastWord(tags));
+  const tag = tagReader(Object.assign({}, ...allTags));
+  const codec = codecOf(
+    streams.find(stream => stream.codec_type === 'video'),
+    { company: tag('companyname'), brand: tag('majorbrand') },
+  );
+  return firstStated(
+    pictureIn(report),
+    codec,
+    detailsIn(tag),
+    ...(await readMakersNotes(file, codec.format)),
+  );
+}

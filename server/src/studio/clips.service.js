@@ -1,0 +1,135 @@
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import { AccessService } from '../access/access.service';
+import { ArtworkAddresses } from '../artwork/artworkAddresses';
+import { readCursor, writeCursor } from '../items/cursors';
+import { ItemSummaries } from '../items/itemSummaries';
+import { SORTS } from '../library/sorts.sql';
+import { CLOSED_FORMATS, isRawFormat } from '../reading/clips/formats';
+import { withRole } from '../reading/clips/sequence';
+import { ClipPlayback } from './clipPlayback';
+import { ClipsRepository } from './clips.repository';
+import { filmstripOf } from './filmstrip';
+import { Proxies } from './proxies';
+
+const namesOf = (counts, field) =>
+  uniq(counts.map(row => row[field]).filter(Boolean)).sort((a, b) =>
+    a.localeCompare(b),
+  );
+
+const totalOf = (counts, { camera, format }) =>
+  sumBy(
+    counts.filter(
+      row =>
+        (!camera || row.camera === camera) &&
+        (!format || row.format === format),
+    ),
+    'count',
+  );
+
+/** A sequence's own file is only its first frame. */
+function sizeOf({ files }) {
+  const { companions } = files[0];
+  const frames = withRole(companions, 'frames');
+  const parts =
+    frames.length > 0 ? [...frames, ...withRole(companions, 'sound')] : files;
+  return {
+    sizeBytes: sumBy(parts, 'size'),
+    fileCount: sumBy(parts, part => part.count ?? 1),
+  };
+}
+
+function playsFromOf(format) {
+  if (!isRawFormat(format)) {
+    return 'original';
+  }
+  return CLOSED_FORMATS.includes(format) ? 'cameraProxy' : 'developedProxy';
+}
+
+@Injectable()
+@Dependencies(
+  ClipsRepository,
+  ClipPlayback,
+  Proxies,
+  ItemSummaries,
+  AccessService,
+  ArtworkAddresses,
+)
+export class ClipsService {
+  constructor(repository, playback, proxies, summaries, access, addresses) {
+    this.repository = repository;
+    this.playback = playback;
+    this.proxies = proxies;
+    this.summaries = summaries;
+    this.access = access;
+    this.addresses = addresses;
+  }
+
+  /** A list of clips, with all the `cameras` and `formats` that it can be filtered by. */
+  async page(viewer, { cursor, limit, ...filters }) {
+    const after = cursor && readCursor(cursor, SORTS.taken.placeSchema);
+    const [found, counts] = await Promise.all([
+      this.repository.page(viewer, filters, { after, limit: limit + 1 }),
+      this.repository.counts(viewer),
+    ]);
+    const rows = found.slice(0, limit);
+    const entries = rows.map(row => this.#entryOf(row));
+    return {
+      items: await this.summaries.describe(viewer, entries),
+      total: totalOf(counts, filters),
+      nextCursor: found.length > limit ? writeCursor(rows.at(-1).place) : null,
+      cameras: namesOf(counts, 'camera'),
+      formats: namesOf(counts, 'format'),
+      isDeveloping: this.proxies.isDeveloping,
+    };
+  }
+
+  /** What Clip details shows besides the item: whether it plays, its files and its filmstrip. */
+  async describe(viewer, itemId) {
+    const clip = await this.#require(viewer, itemId);
+    const { version, format, sourceName } = clip;
+    const {
+      state,
+      fraction = null,
+      reason = null,
+    } = await this.playback.stateOf(clip);
+    const canBePictured =
+      state === 'ready' && !version.files.some(file => file.isOnlineOnly);
+    return {
+      state,
+      fraction,
+      reason,
+      playsFrom: playsFromOf(format),
+      sourceName,
+      ...sizeOf(version),
+      filmstrip: (canBePictured ? filmstripOf(version) : []).map(picture => ({
+        atSec: picture.atSec,
+        url: this.addresses.ofPicture(viewer, itemId, picture),
+      })),
+    };
+  }
+
+  async develop(viewer, itemId) {
+    await this.playback.hurry(await this.#require(viewer, itemId));
+  }
+
+  async #require(viewer, itemId) {
+    const { kind } = await this.access.requireItem(viewer, itemId);
+    if (kind !== 'rawClip') {
+      throw new NotFoundException('That item is not a camera clip.');
+    }
+    return this.playback.clipOf(itemId);
+  }
+
+  #entryOf({ id, camera, format, hasCameraProxy }) {
+    const { state, fraction } = this.proxies.progressOf(id);
+    return {
+      id,
+      camera,
+      format,
+      isPlayable: hasCameraProxy || !CLOSED_FORMATS.includes(format),
+      developedFraction: state === 'developing' ? fraction : null,
+    };
+  }
+}

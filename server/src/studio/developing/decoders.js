@@ -1,0 +1,49 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Config } from '../../core/config';
+import { Ffmpeg, lowerPriority } from '../../ffmpeg/ffmpeg';
+
+const LIBRAW_TIMEOUT_MS = 10 * 60_000;
+
+/** The open decoders of sensor data that this computer has. */
+@Injectable()
+@Dependencies(Ffmpeg, Config)
+export class Decoders {
+  #ffmpegDecoders;
+
+  constructor(ffmpeg, config) {
+    this.ffmpeg = ffmpeg;
+    this.libRawProgram = config.libRawProgram ?? 'dcraw_emu';
+  }
+
+  async hasProResRaw() {
+    this.#ffmpegDecoders ??= String(await this.ffmpeg.run(['-decoders']));
+    return this.#ffmpegDecoders.includes(' prores_raw ');
+  }
+
+  /** Resolves to false where LibRaw is not installed. It passes over a bad frame. */
+  async runLibRaw(args, { cwd, signal, isBackground }) {
+    const run = promisify(execFile)(this.libRawProgram, args, {
+      cwd,
+      signal,
+      timeout: LIBRAW_TIMEOUT_MS,
+      killSignal: 'SIGKILL',
+      windowsHide: true,
+      // Its threads spin while they wait, which takes the cores from playback.
+      env: { ...process.env, OMP_NUM_THREADS: '1' },
+    });
+    if (isBackground) {
+      run.child.once('spawn', () => lowerPriority(run.child));
+    }
+    const failure = await run.then(
+      () => null,
+      error => error,
+    );
+    signal.throwIfAborted();
+    if (failure?.signal) {
+      throw failure;
+    }
+    return failure?.code !== 'ENOENT';
+  }
+}

@@ -1,0 +1,32 @@
+import {
+  ServiceUnavailableException,
+  UnprocessableEntityException,
+} from '@nestjs/common';
+import { CINEMA_DNG } from '../reading/clips/formats';
+
+export const NEEDS_NEWER_FFMPEG =
+  "The server's ffmpeg can't develop ProRes RAW. Install ffmpeg 8 or later there, then restart the server.";
+
+export const needsCameraProxy = format =>
+  `Only its maker's software can develop ${format}, and this clip has no proxy. Put a proxy of the same name beside it, or in a Proxy folder there.`;
+
+export class UndevelopableException extends UnprocessableEntityException {
+  constructor(format, cause) {
+    const advice =
+      format === CINEMA_DNG
+        ? ', or need a decoder that the server lacks. LibRaw reads the most cameras'
+        : '';
+    super(`This clip can't be developed. Its frames are damaged${advice}.`, {
+      cause,
+    });
+  }
+}
+
+export class StillDevelopingException extends ServiceUnavailableException {
+  constructor(fraction) {
+    const percent = Math.floor(fraction * 100);
+    super(
+      `This clip is being developed, and is ${percent}% done. Try again shortly.`,
+    );
+  }
+}

@@ -1,0 +1,106 @@
+import { StyleSheet, View } from 'react-native';
+import { fetchClip } from '../../api/studio';
+import { useServerView } from '../../hooks/useServerView';
+import { clipPanelsOf } from '../../lib/clipFacts';
+import { layout, space } from '../../theme/tokens';
+import { formatCameraTime, formatDate } from '../../utils/formatDate';
+import { formatClock } from '../../utils/formatDuration';
+import { joinFacts } from '../../utils/formatText';
+import { DetailFrame } from '../detail/DetailFrame';
+import { Overview } from '../detail/Overview';
+import { Panel } from '../ui/Panel';
+import { Txt } from '../ui/Txt';
+import { ValueRow } from '../ui/ValueRow';
+import { ViewError } from '../ui/ViewError';
+import { ClipNotice } from './ClipNotice';
+import { ClipStill } from './ClipStill';
+import { Filmstrip } from './Filmstrip';
+import { useFollowDeveloping } from './useFollowDeveloping';
+
+const UNDER_WAY = ['waiting', 'developing'];
+
+function ClipHeading({ item: { title, takenAt, durationSec } }) {
+  return (
+    <View style={styles.heading}>
+      <Txt
+        role="heading"
+        variant="headingLarge"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
+        {title}
+      </Txt>
+      <Txt variant="supporting" color="textMuted">
+        {joinFacts(
+          takenAt && formatDate(takenAt),
+          takenAt && formatCameraTime(takenAt),
+          durationSec && formatClock(durationSec),
+        )}
+      </Txt>
+    </View>
+  );
+}
+
+function ClipPanels({ item, clip }) {
+  return (
+    <View style={styles.panels}>
+      {clipPanelsOf(item, clip).map(({ title, facts }) => (
+        <Panel key={title} title={title}>
+          {facts.map(([label, value]) => (
+            <ValueRow key={label} label={label} value={value} />
+          ))}
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
+/** Detail for a camera clip, from its loaded `view`. */
+export function ClipDetail({ view }) {
+  const item = view.data;
+  const key = `clip:${item.id}`;
+  const clipView = useServerView(key, (client, signal) =>
+    fetchClip(client, item.id, { signal }),
+  );
+  const clip = clipView.data;
+  useFollowDeveloping(key, !clipView.error && UNDER_WAY.includes(clip?.state));
+  // With no word from the server, a download of it may still play.
+  const canPlay = clip ? clip.state === 'ready' : Boolean(clipView.error);
+
+  return (
+    <DetailFrame
+      title={item.title}
+      onRefresh={() => Promise.all([view.refresh(), clipView.refresh()])}
+      header={
+        <>
+          <ClipStill
+            item={item}
+            isRaw={clip && clip.playsFrom !== 'original'}
+            canPlay={canPlay}
+          />
+          <ClipHeading item={item} />
+          <ViewError view={view.error ? view : { ...clipView, data: item }} />
+          {canPlay && <Overview item={item} playable={item} />}
+          {clip && !canPlay && <ClipNotice item={item} clipView={clipView} />}
+          {clip?.filmstrip.length > 1 && (
+            <Filmstrip item={item} pictures={clip.filmstrip} />
+          )}
+        </>
+      }
+      footer={!clipView.isLoading && <ClipPanels item={item} clip={clip} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    gap: space.xxs,
+    paddingTop: space.lg,
+    paddingHorizontal: layout.pageEdge,
+  },
+  panels: {
+    gap: space.xl,
+    paddingTop: space.xxl,
+    paddingHorizontal: layout.pageEdge,
+  },
+});

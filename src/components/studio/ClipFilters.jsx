@@ -1,0 +1,48 @@
+import Film from 'lucide-react-native/icons/film';
+import Video from 'lucide-react-native/icons/video';
+import { ChoiceSheet } from '../../overlays/ChoiceSheet';
+import { openSheet } from '../../overlays/sheets';
+import { formatCount } from '../../utils/formatText';
+import { ToolButton, ToolRow } from '../library/ToolRow';
+
+const FILTERS = [
+  { name: 'camera', title: 'Camera', icon: Video, choices: 'cameras' },
+  { name: 'format', title: 'Format', icon: Film, choices: 'formats' },
+];
+
+/** The count of a loaded `list` of clips, and its filters by camera and format. */
+export function ClipFilters({ list, filters, onChange }) {
+  const change = (name, value) => onChange({ ...filters, [name]: value });
+
+  const choose = ({ name, title, choices }) =>
+    openSheet(ChoiceSheet, {
+      title,
+      options: [
+        { value: undefined, label: `All ${choices}` },
+        ...list[choices].map(value => ({ value, label: value })),
+      ],
+      value: filters[name],
+      onChoose: value => change(name, value),
+    });
+
+  return (
+    <ToolRow
+      count={list && formatCount(list.total, 'clip')}
+      filters={FILTERS.map(({ name }) => ({
+        name,
+        label: filters[name],
+      })).filter(({ label }) => label)}
+      onRemoveFilter={name => change(name, undefined)}
+    >
+      {FILTERS.map(filter => (
+        <ToolButton
+          key={filter.name}
+          icon={filter.icon}
+          label={filter.title}
+          disabled={!list?.[filter.choices].length}
+          onPress={() => choose(filter)}
+        />
+      ))}
+    </ToolRow>
+  );
+}

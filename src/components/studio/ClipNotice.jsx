@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { developClip } from '../../api/studio';
+import { useServices } from '../../hooks/useServices';
+import { developingLabel } from '../../lib/clipFacts';
+import { showToast } from '../../overlays/toasts';
+import { layout, space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Txt } from '../ui/Txt';
+
+const wordsOf = ({ state, fraction, reason }) =>
+  ({
+    waiting: {
+      title: 'Not developed yet',
+      hint: 'The server makes a proxy of a RAW clip for viewing.',
+      action: 'Develop now',
+    },
+    developing: {
+      title: developingLabel(fraction),
+      hint: 'It carries on if you leave this screen.',
+    },
+    failed: { title: 'Developing stopped', hint: reason, action: 'Try again' },
+    unplayable: { title: "This clip can't play", hint: reason },
+  }[state]);
+
+/** Stands in for Play: how far a clip's proxy is, or why it has none. */
+export function ClipNotice({ item, clipView }) {
+  const { client } = useServices();
+  const [isAsking, setIsAsking] = useState(false);
+  const clip = clipView.data;
+  const { title, hint, action } = wordsOf(clip);
+
+  async function develop() {
+    setIsAsking(true);
+    try {
+      await developClip(client, item.id);
+      clipView.setData({ ...clip, state: 'developing' });
+    } catch (error) {
+      showToast({ message: error.message });
+    }
+    setIsAsking(false);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Txt variant="itemName">{title}</Txt>
+      {clip.state === 'developing' && (
+        <ProgressBar fraction={clip.fraction} height={4} label="Developing" />
+      )}
+      <Txt variant="supporting" color="textMuted">
+        {hint}
+      </Txt>
+      {action && (
+        <Button
+          label={action}
+          busy={isAsking}
+          onPress={develop}
+          style={styles.action}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    padding: space.lg,
+    marginTop: space.lg,
+    marginHorizontal: layout.pageEdge,
+  },
+  action: { marginTop: space.xxs },
+});
