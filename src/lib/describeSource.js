@@ -38,9 +38,12 @@ export function sourceTypesOf(edition) {
 
 export const isOnAnotherHost = ({ kind }) => kind === 'webdav' || kind === 's3';
 
-/** "/media/Films", or "WebDAV · https://nas/Films". */
+/** "/media/Films", or "WebDAV · nas/Films". */
 export const describePlace = ({ kind, path }) =>
-  joinFacts(kind !== 'folder' && LOCATION_KIND_NAMES[kind], path);
+  joinFacts(
+    kind !== 'folder' && LOCATION_KIND_NAMES[kind],
+    path.replace(/^https?:\/\//, ''),
+  );
 
 /** "3 series · 41 episodes". */
 function describeCounts(counts) {

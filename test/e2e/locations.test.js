@@ -83,7 +83,7 @@ describe("Studio's console", () => {
       await press('Connection: Shelf');
       await fill({ 'Folder in the bucket': 'Films' });
       await press('Save');
-      await see(`S3 · ${host.url}/Shelf/Films`);
+      await see(`S3 · ${new URL(host.url).host}/Shelf/Films`);
     },
   );
 

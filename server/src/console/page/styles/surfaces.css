@@ -122,7 +122,7 @@ dialog.wide {
 
 /* Each kind of location has its own height, and the chips must not move. */
 dialog:has([name='kind']) {
-  margin-top: max(11px, 50dvh - 24rem);
+  margin-top: 11px;
 }
 
 dialog::backdrop {
