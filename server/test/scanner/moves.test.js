@@ -54,6 +54,40 @@ describe('a file that moves or changes', () => {
     assert.equal(after.addedAt, before.addedAt);
   });
 
+  const fullerNames = [
+    ['movies', 'movie', 'Tram.mp4', 'Tram (1970)/Tram.1970.1080p.mp4'],
+    ['movies', 'movie', 'Tram (1970).mp4', 'Tram (1970) {tmdb-7}.mp4'],
+    ['tv', 'episode', 'Quay/S01E01.mp4', 'Quay (2011)/Season 1/S01E01.mp4'],
+  ];
+  for (const [type, kind, oldFile, newFile] of fullerNames) {
+    it(`keeps its id when ${newFile} replaces ${oldFile}`, async () => {
+      const shelf = await shelfWith(oldFile);
+      await home.add(type, shelf);
+      const [{ id }] = await home.list(kind);
+
+      await shelf.addClip(newFile);
+      await shelf.remove(oldFile);
+      await home.rescan();
+
+      assert.deepEqual(
+        (await home.list(kind)).map(item => item.id),
+        [id],
+      );
+    });
+  }
+
+  it('does not hand its history to a remake', async () => {
+    const shelf = await shelfWith('Tram (1970).mp4');
+    await home.add('movies', shelf);
+    const { id } = await home.find('movie', 'Tram');
+
+    await shelf.addClip('Tram (2020).mp4');
+    await shelf.remove('Tram (1970).mp4');
+    await home.rescan();
+
+    assert.notEqual((await home.find('movie', 'Tram')).id, id);
+  });
+
   it('is one movie while the better copy stands beside it', async () => {
     const shelf = await scanned('movies', HARBOUR);
     const movie = await home.find('movie', 'Harbour');

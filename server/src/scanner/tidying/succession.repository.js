@@ -8,7 +8,9 @@ import {
   uncorrected,
 } from '../indexing/itemColumns.sql';
 
-// Three ways to find the items that may be the missing item `old` over again.
+const yearIn = key => sql`substring(${key} from '[|]([0-9]{4})(?:[|]|$)')`;
+
+// Four ways to find the items that may be the missing item `old` over again.
 
 // A third copy would leave it open which one took over. In another source, only
 // a file that kept its name counts.
@@ -33,6 +35,29 @@ const withItsNameElsewhere = sql`
     offset 0
   ) i
   where old.kind in ('movie', 'episode')`;
+
+// A better copy's name often gains a year or a database id, which changes its
+// key. The length tells it from a remake, with room for PAL's 4% of speed.
+const withAFullerName = sql`
+  select i.id from split_part(old.match_key, '|', 1) old_title, lateral (
+    select match_key from items
+    where source_id = old.source_id and not missing
+      and kind = case old.kind when 'episode' then 'series' else 'movie' end
+      and match_key >= old_title and match_key < old_title || '}'
+      and split_part(match_key, '|', 1) = old_title
+      and (${yearIn(sql`match_key`)} = ${yearIn(
+  sql`old.match_key`,
+)}) is not false
+    offset 0
+  ) namesake, lateral (
+    select id, duration_sec from items
+    where source_id = old.source_id and kind = old.kind
+      and match_key = namesake.match_key || case old.kind
+        when 'episode' then substring(old.match_key from '[|][^|]*$') else '' end
+    offset 0
+  ) i
+  where old.kind in ('movie', 'episode')
+    and abs(i.duration_sec - old.duration_sec) <= old.duration_sec * 0.05`;
 
 const withItsPlaceOnTheAlbum = sql`
   select track.id from items album, lateral (
@@ -63,7 +88,7 @@ export class SuccessionRepository {
         old.kind not in ('series', 'album', 'artist')
         and old.source_id in (select id from sources where type = ${sourceType})`,
       sql`(${withItsOnlyCopy}) union (${withItsNameElsewhere})
-        union (${withItsPlaceOnTheAlbum})`,
+        union (${withAFullerName}) union (${withItsPlaceOnTheAlbum})`,
     );
   }
 
