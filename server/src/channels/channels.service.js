@@ -12,6 +12,7 @@ import { ChannelsRepository } from './channels.repository';
 import { NoSuchChannelException } from './noSuchChannel';
 import {
   comingItemIds,
+  coverOffline,
   EMPTY_SCHEDULE,
   extendSchedule,
   isRunningShort,
@@ -109,6 +110,22 @@ export class ChannelsService {
     });
   }
 
+  /** Keeps a channel on the air with what is on its other drives, if anything is. */
+  carryOnWithoutOffline(id) {
+    return this.#inTurn(async () => {
+      const channel = await this.channels.find(id);
+      const plan =
+        channel && (await this.planFor(channel, { skipsOffline: true }));
+      if (plan?.pool.length > 0) {
+        const stored = await this.schedules.load(id);
+        const offlineIds = await this.schedules.offlineAmong(
+          comingItemIds(stored, plan.nowMs),
+        );
+        await this.#save(coverOffline(stored, offlineIds, plan), () => channel);
+      }
+    });
+  }
+
   /** Null where there is nothing to do. */
   async #refreshed(channel) {
     const nowMs = this.clock.now().getTime();
@@ -126,8 +143,8 @@ export class ChannelsService {
   }
 
   /** What the functions in schedule/schedule.js take. */
-  async planFor({ rules, order }) {
-    const pool = await this.schedules.pool({ rules, order });
+  async planFor({ rules, order }, poolOptions) {
+    const pool = await this.schedules.pool({ rules, order }, poolOptions);
     const nowMs = this.clock.now().getTime();
     return { pool, order, nowMs, random: Math.random };
   }

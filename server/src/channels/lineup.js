@@ -66,8 +66,10 @@ export class Lineup {
   }
 
   /** Gives a function that resolves to whether the viewer may see a channel. */
-  async #judgeFor(viewer) {
+  async #judgeFor({ profile }) {
     const { repository } = this;
+    // What the edition hides is gone for everyone, and its slots get stand-ins.
+    const viewer = { profile, hiddenSourceIds: [] };
     const fromMs = this.clock.now().getTime();
     const forbiddenKinds = await repository.forbiddenKinds(viewer);
 

@@ -6,6 +6,7 @@ import { groupShortSlots } from './schedule/groupShortSlots';
 import { slotsOf } from './schedule/runs';
 import { SchedulesRepository } from './schedules.repository';
 
+const SOON_MS = 10 * 60_000;
 const REMOVED = { missing: true, title: 'No longer in the library' };
 
 // JSON leaves out what is undefined, which keeps a long guide small.
@@ -38,8 +39,12 @@ export class Listings {
     await this.channels.extendDue({ ids: channels.map(({ id }) => id) });
     let lists = await this.#read(viewer, channels, window);
     const broken = channels.filter((_, at) => lists[at].hasHoles);
-    if (broken.length > 0) {
-      await Promise.all(broken.map(({ id }) => this.channels.refresh(id)));
+    const cutOff = channels.filter((_, at) => lists[at].needsOfflineSoon);
+    if (broken.length + cutOff.length > 0) {
+      await Promise.all([
+        ...broken.map(({ id }) => this.channels.refresh(id)),
+        ...cutOff.map(({ id }) => this.channels.carryOnWithoutOffline(id)),
+      ]);
       lists = await this.#read(viewer, channels, window);
     }
     return channels.map((channel, at) => ({
@@ -49,8 +54,8 @@ export class Listings {
   }
 
   /**
-   * `{ slots, hasHoles }` for each list of a schedule's slots. One that has yet
-   * to end is left out if its item has gone, which makes a hole.
+   * `{ slots, hasHoles, needsOfflineSoon }` for each list of a schedule's slots.
+   * One that has yet to end is left out if its item has gone, which makes a hole.
    */
   async describe(viewer, lists) {
     const nowMs = this.clock.now().getTime();
@@ -58,11 +63,18 @@ export class Listings {
     const rows = await this.schedules.listings(viewer, [...ids]);
     const items = new Map(rows.map(row => [row.id, row]));
     const itemOf = slot => items.get(slot.itemId) ?? REMOVED;
+    const isSoon = slot => slot.endMs > nowMs && slot.startMs < nowMs + SOON_MS;
     return lists.map(list => {
       const slots = list
         .filter(slot => slot.endMs <= nowMs || !itemOf(slot).missing)
         .map(slot => present(slot, itemOf(slot)));
-      return { slots, hasHoles: slots.length < list.length };
+      return {
+        slots,
+        hasHoles: slots.length < list.length,
+        needsOfflineSoon: list.some(
+          one => isSoon(one) && itemOf(one).isOffline,
+        ),
+      };
     });
   }
 

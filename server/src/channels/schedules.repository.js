@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
-import { matching } from './rules.sql';
+import { matching, SCHEDULABLE } from './rules.sql';
 
 // Specials come after the last season.
 const SEQUENCE = sql`
@@ -11,6 +11,9 @@ const SEQUENCE = sql`
     coalesce(i.disc_no, 1), i.track_no,
     i.year, i.taken_at, i.sort_title, i.id`;
 
+const IS_OFFLINE = sql`i.source_id = any(array(
+  select id from sources where state = 'offline'))`;
+
 @Injectable()
 @Dependencies(Database)
 export class SchedulesRepository {
@@ -18,19 +21,28 @@ export class SchedulesRepository {
     this.db = db;
   }
 
-  pool({ rules, order }) {
+  pool({ rules, order }, { skipsOffline = false } = {}) {
     return this.db.many(sql`
       select i.id, i.kind, i.parent_id, round(i.duration_sec * 1000) as length_ms
       from items i left join items parent on parent.id = i.parent_id
-      where ${matching(rules)}
+      where ${matching(rules)} ${
+      skipsOffline ? sql`and not ${IS_OFFLINE}` : empty
+    }
       ${order === 'sequential' ? SEQUENCE : empty}`);
   }
 
-  /** Those of `ids` that are missing or have been deleted. */
+  /** Those of `ids` that are missing, deleted, or not part of this edition. */
   async goneAmong(ids) {
     const rows = await this.db.many(sql`
       select id from unnest(${ids}::uuid[]) id
-      except select id from items where id = any(${ids}) and not missing`);
+      except select id from items i where id = any(${ids}) and ${SCHEDULABLE}`);
+    return new Set(rows.map(row => row.id));
+  }
+
+  /** Those of `ids` whose drive or share is away. */
+  async offlineAmong(ids) {
+    const rows = await this.db.many(sql`
+      select id from items i where id = any(${ids}) and ${IS_OFFLINE}`);
     return new Set(rows.map(row => row.id));
   }
 
@@ -38,7 +50,8 @@ export class SchedulesRepository {
   listings(viewer, ids) {
     return this.db.many(sql`
       select i.id, i.missing, i.kind, i.title, i.series_title, i.season, i.episode,
-        i.artist, case when i.kind = 'track' then i.parent_id end as album_id
+        i.artist, case when i.kind = 'track' then i.parent_id end as album_id,
+        ${IS_OFFLINE} as is_offline
       from items i where i.id = any(${ids}) and ${allowedFor(viewer)}`);
   }
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
@@ -131,6 +131,33 @@ test('a channel carries on when one of its sources is removed', async () => {
   const after = await home.guideOf(channel);
   assert.deepEqual(timesOf(after), timesOf(before));
   assert.deepEqual(uniq(titlesOf(after)), ['Birch']);
+});
+
+describe('while a drive is away', () => {
+  const unplug = ({ sourceId }) =>
+    home.db.run(
+      sql`update sources set state = 'offline' where id = ${sourceId}`,
+    );
+
+  test('its films give way for the next hours, and keep their later slots', async () => {
+    const [alder] = await home.seed(film('Alder'));
+    await home.seed(film('Birch'));
+    const channel = await home.addChannel();
+    const before = await home.guideOf(channel);
+    await unplug(alder);
+    const after = await home.guideOf(channel);
+    assert.deepEqual(timesOf(after), timesOf(before));
+    assert.deepEqual(titlesOf(after.slice(0, 2)), ['Birch', 'Birch']);
+    assert.deepEqual(after.slice(2), before.slice(2));
+  });
+
+  test('a channel that has nothing elsewhere keeps its guide', async () => {
+    const [alder] = await home.seed(film('Alder'), film('Birch'));
+    const channel = await home.addChannel();
+    const before = await home.guideOf(channel);
+    await unplug(alder);
+    assert.deepEqual(await home.guideOf(channel), before);
+  });
 });
 
 test('a channel with nothing left is off the air until something matches again', async () => {

@@ -80,15 +80,17 @@ test('a channel that draws on a source which a profile lacks is hidden from it',
   await assertHidden(await home.addChannel(), lodger);
 });
 
-test('a channel with Studio sources is hidden on the standard edition', async () => {
+test('a channel carries on without its Studio sources on the standard edition', async () => {
   const setEdition = edition =>
     home.db.run(sql`update server_settings set edition = ${edition}`);
   const sourceId = await seedSource(home.db, { needsStudio: true });
-  await home.seed({ ...GENTLE, sourceId });
+  await home.seed({ ...GRIM, sourceId });
+  await home.seed(GENTLE);
   await setEdition('studio');
   const channel = await home.addChannel();
   await setEdition('standard');
-  await assertHidden(channel, home.owner);
+  const titles = titlesOf(await home.guideOf(channel));
+  assert.deepEqual(new Set(titles), new Set(['Gentle']));
 });
 
 test('only the owner makes, edits and deletes channels', async () => {

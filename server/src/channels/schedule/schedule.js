@@ -12,6 +12,7 @@ export const EMPTY_SCHEDULE = { runs: [], playedIds: [] };
 
 const DAYS_PROMISED = 7;
 const DAYS_REMEMBERED = 7;
+const HOURS_COVERED = 2;
 
 // In hours, since a calendar day is shorter or longer when the clocks change.
 const addDays = (atMs, days) =>
@@ -69,6 +70,15 @@ export function mendSchedule(schedule, goneIds, plan) {
   const lastId = lastIdOf(past);
   const mended = withStandIns(coming, { goneIds, lastId }, plan);
   return { ...schedule, runs: [...past, ...mended] };
+}
+
+/** The same, for the next few hours alone, since a drive that is away may return. */
+export function coverOffline(schedule, offlineIds, plan) {
+  const atMs = dayjs(plan.nowMs).add(HOURS_COVERED, 'hour').valueOf();
+  const untilMs = slotAt(schedule.runs, atMs)?.endMs ?? atMs;
+  const [soon, later] = splitRuns(schedule.runs, untilMs);
+  const { runs } = mendSchedule({ runs: soon }, offlineIds, plan);
+  return { ...schedule, runs: [...runs, ...later] };
 }
 
 /** Each item that is on now or still to come. */
