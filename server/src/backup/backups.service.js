@@ -65,11 +65,13 @@ export class BackupsService {
       this.#checkedAt,
       this.#problem ? 'hour' : 'day',
     );
-    if (hasLooked || !(await this.repository.household())) {
+    const folder = !hasLooked && (await this.#folder());
+    if (!folder) {
       return;
     }
     this.#checkedAt = now;
-    const { backups } = await this.status();
+    // A folder that cannot be read fails the backup too, which then says why.
+    const backups = await folder.list().catch(() => []);
     if (
       !backups.some(({ madeAt }) => now.isSame(madeAt, 'day')) ||
       this.#problem
