@@ -74,6 +74,14 @@ describe('a server with an owner', () => {
     await pair(server, code.toLowerCase()).expect(201);
   });
 
+  it('gives codes that vary in every place', async () => {
+    const codes = await Promise.all(Array.from({ length: 40 }, newCode));
+    const varieties = [...codes[0]].map(
+      (_, place) => new Set(codes.map(code => code[place])).size,
+    );
+    assert.ok(Math.min(...varieties) > 8);
+  });
+
   it('lets one of several racing phones use a code', async () => {
     const code = await newCode();
     const answers = await Promise.all([1, 2, 3].map(() => pair(server, code)));
