@@ -14,13 +14,8 @@ const rungs = [
 
 const light = [{ quality: 'original', bitrate: MBIT }, ...rungs.slice(1)];
 
-const after = (quality, mbits, isStalled = false) =>
-  nextQuality({
-    rungs,
-    quality,
-    samples: mbits.map(one => one * MBIT),
-    isStalled,
-  });
+const after = (quality, mbit, isStalled = false) =>
+  nextQuality({ rungs, quality, bitsPerSec: mbit * MBIT, isStalled });
 
 test.each([
   [30, 'original'],
@@ -41,18 +36,12 @@ test('no data is spent on measuring where no link would change the rung', () => 
   expect(isWorthMeasuring(light, '720p')).toBe(true);
 });
 
-test('one odd measurement changes nothing', () => {
-  expect(after('1080p', [2])).toBe('1080p');
-  expect(after('1080p', [15, 2])).toBe('1080p');
-  expect(after('1080p', [2, 90])).toBe('1080p');
+test('each measurement moves it to the best rung that the link carries', () => {
+  expect(after('original', 7)).toBe('720p');
+  expect(after('480p', 15)).toBe('1080p');
 });
 
-test('two measurements move it as far as both allow', () => {
-  expect(after('original', [2, 7])).toBe('720p');
-  expect(after('480p', [90, 15])).toBe('1080p');
-});
-
-test('a stalled picture steps down on one measurement, and never up', () => {
-  expect(after('1080p', [2], true)).toBe('480p');
-  expect(after('720p', [90, 90], true)).toBe('720p');
+test('a stalled picture steps down, and never up', () => {
+  expect(after('1080p', 2, true)).toBe('480p');
+  expect(after('720p', 90, true)).toBe('720p');
 });

@@ -27,26 +27,13 @@ export const isWorthMeasuring = (rungs, quality) =>
   );
 
 /**
- * The quality to play next, given `samples` of throughput, oldest first.
- *
- * A change interrupts the picture for a moment, so it takes two samples in a
- * row that agree on its direction. A stalled picture steps down on one.
+ * The quality to play next. A picture that stalls on a fast link is waiting for
+ * the server, so it does not step up.
  */
-export function nextQuality({ rungs, quality, samples, isStalled }) {
+export function nextQuality({ rungs, quality, bitsPerSec, isStalled }) {
   const current = rungs.findIndex(rung => rung.quality === quality);
-  const [latest, earlier = current] = samples
-    .slice(-2)
-    .reverse()
-    .map(bitsPerSec => rungs.indexOf(rungFor(rungs, bitsPerSec)));
-  if (isStalled || current < 0) {
-    return rungs[Math.max(current, latest)].quality;
-  }
-  const agreed = clamp(
-    current,
-    Math.min(latest, earlier),
-    Math.max(latest, earlier),
-  );
-  return rungs[agreed].quality;
+  const carried = rungs.indexOf(rungFor(rungs, bitsPerSec));
+  return rungs[isStalled ? Math.max(current, carried) : carried].quality;
 }
 
 /** The rung under `quality`, if there is one. */

@@ -32,7 +32,7 @@ test('Auto follows the link down and up again, from the same position', async ()
     startSec: 600,
   });
   limitLinkTo(7);
-  await settle(25_000);
+  await settle(15_000);
   await showPicture();
   expect(now()).toMatchObject({
     stream: { quality: '720p' },
@@ -40,7 +40,7 @@ test('Auto follows the link down and up again, from the same position', async ()
   });
 
   limitLinkTo(100);
-  await settle(25_000);
+  await settle(15_000);
   expect(now().stream.quality).toBe('original');
 });
 
@@ -51,7 +51,7 @@ test('Auto has a rung made ready before it leaves a picture that is playing', as
     playingMeanwhile[body.quality] = now().stream.quality;
   });
   limitLinkTo(7);
-  await settle(25_000);
+  await settle(15_000);
   expect(playingMeanwhile).toEqual({ '720p': 'original' });
 });
 

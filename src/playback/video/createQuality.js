@@ -12,20 +12,12 @@ const HEAD_START_SEC = 3;
 /** The viewer's choice of quality, and Auto's choice of rung. */
 export function createQuality({ services, state, playhead, recovery }) {
   const tooSlowToConvert = new Set();
-  let samples = [];
-
-  state.watch(
-    ({ stream }) => stream,
-    () => {
-      samples = [];
-    },
-  );
 
   function choose(quality) {
     const playing = state.get().stream.quality;
     if (quality === 'auto') {
       state.update({ quality, autoQuality: playing });
-      return followLink({ sampleCount: 2 });
+      return followLink();
     }
     return quality === playing
       ? state.update({ quality })
@@ -63,7 +55,7 @@ export function createQuality({ services, state, playhead, recovery }) {
     await new Promise(resolve => setTimeout(resolve, HEAD_START_SEC * 1000));
   }
 
-  async function followLink({ sampleCount = 1 } = {}) {
+  async function followLink() {
     const { source, stream } = state.get();
     const { quality } = stream;
     const rungs = stream.rungs.filter(
@@ -79,15 +71,12 @@ export function createQuality({ services, state, playhead, recovery }) {
       return;
     }
     const { bitrate } = stream.rungs.find(rung => rung.quality === quality);
-    for (let taken = 0; taken < sampleCount; taken++) {
-      const sample = await source.measure(sampleBytesFor(bitrate));
-      if (sample === null || !isAutoOn(stream)) {
-        return;
-      }
-      samples = [...samples.slice(-1), sample];
+    const bitsPerSec = await source.measure(sampleBytesFor(bitrate));
+    if (bitsPerSec === null || !isAutoOn(stream)) {
+      return;
     }
     const isStalled = isWaiting(state.get());
-    const autoQuality = nextQuality({ rungs, quality, samples, isStalled });
+    const autoQuality = nextQuality({ rungs, quality, bitsPerSec, isStalled });
     if (autoQuality !== quality && !isStalled) {
       await giveHeadStart(autoQuality);
     }
