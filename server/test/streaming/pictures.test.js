@@ -8,6 +8,7 @@ import {
   BRICK,
   h264,
   hdrBrick,
+  hdrGreen,
   markAsDolbyVision,
   turnClockwise,
 } from './support/sources';
@@ -41,6 +42,7 @@ const FILES = {
   ),
   'Broadcast.mkv': hdrBrick('arib-std-b67'),
   'Bright.mkv': hdrBrick('smpte2084'),
+  'Meadow.mkv': hdrGreen,
   'Layered.mp4': dolbyVision(8),
   'Pure.mp4': dolbyVision(5),
 };
@@ -108,6 +110,11 @@ describe('the picture that a viewer is sent', () => {
       assert.equal((await tracksOf(saved)).video.color_transfer, 'bt709');
     });
   }
+
+  it('has no tint in a vivid colour that was HDR', async () => {
+    const [[red, green, blue]] = await coloursOf(await save('Meadow'));
+    assert.ok(green > 190 && red < 30 && blue < 30, `${[red, green, blue]}`);
+  });
 
   it('is still HDR when copied for an iPhone, under the tag that it needs', async () => {
     const { hls } = await cinema.play('Bright', { device: IPHONE });

@@ -63,12 +63,17 @@ const BRICK_IN_HDR = {
   'arib-std-b67': '270:461:571',
 };
 
-/** Makes one second of brick red in HDR, by ffmpeg's name for the transfer. */
-export const hdrBrick = transfer => file =>
+const hdrColour = (transfer, colour) => file =>
   makeMedia(
     file,
-    `-f lavfi -i color=s=160x90:r=10:d=1,format=yuv420p10le,geq=${BRICK_IN_HDR[transfer]}`,
+    `-f lavfi -i color=s=160x90:r=10:d=1,format=yuv420p10le,geq=${colour}`,
     `-vf setparams=color_primaries=bt2020:color_trc=${transfer}:colorspace=bt2020nc`,
     hevc(10),
     `-color_primaries bt2020 -color_trc ${transfer} -colorspace bt2020nc`,
   );
+
+/** Makes one second of brick red in HDR, by ffmpeg's name for the transfer. */
+export const hdrBrick = transfer => hdrColour(transfer, BRICK_IN_HDR[transfer]);
+
+/** The purest green of an ordinary screen, in HLG. */
+export const hdrGreen = hdrColour('arib-std-b67', '538:369:437');
