@@ -35,6 +35,7 @@ export const playbackRequest = z
     versionId: id.nullish(),
     audioTrackId: trackId.nullish(),
     burnSubtitleId: trackId.nullish(),
+    prefersFmp4: z.boolean().default(false),
     startSec: positionSec.default(0),
   })
   .prefault({});

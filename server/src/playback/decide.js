@@ -59,9 +59,10 @@ function planLadder(version, original, wishes) {
  */
 export function decide(version, request, { hasIndex = true } = {}) {
   requireWhole(version);
-  const { device, quality, audioTrackId, burnSubtitleId } = request;
+  const { device, quality, audioTrackId, burnSubtitleId, prefersFmp4 } =
+    request;
   const audioNo = chooseAudioNo(version.files[0].probe, audioTrackId);
-  const wishes = { device, audioNo, burnSubtitleId, hasIndex };
+  const wishes = { device, audioNo, burnSubtitleId, prefersFmp4, hasIndex };
   const original = burnSubtitleId ? BURNING_IN : keepSource(version, wishes);
   const ladder = planLadder(version, original, wishes);
   if (ladder.length === 0) {

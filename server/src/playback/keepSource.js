@@ -57,7 +57,8 @@ function copyVideo(probes, wishes) {
   const reason = reasons.find(Boolean) ?? null;
   const plan = {
     method: 'copy',
-    segmentFormat: video.codec === 'h264' ? 'ts' : 'fmp4',
+    segmentFormat:
+      video.codec === 'h264' && !wishes.prefersFmp4 ? 'ts' : 'fmp4',
     copiesAudio: reason === null,
     keepsDolbyVision: probes.every(probe =>
       showsDolbyVision(probe.video, wishes.device),

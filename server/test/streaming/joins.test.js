@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { TIMESTAMP_OFFSET_SEC } from '../../src/streaming/timeline';
+import { inspect } from '../support/media';
 import { CONVERTING, COPYING, startCinema } from './support/cinema';
 import {
   assertNear,
@@ -87,6 +89,37 @@ describe('a viewer who seeks before every segment', () => {
 
       it('finds picture and sound in step with the clock', async () => {
         assertNear(await lightsUpAtSec(saved), CUE_SEC, 0.045);
+        assertNear(await soundsAtSec(saved), CUE_SEC, 0.045);
+      });
+    });
+  }
+
+  for (const title of ['Film', 'Phone', 'Shifted']) {
+    describe(`in the H.264 of ${title}, copied into fragmented MP4`, () => {
+      let saved;
+      let firstPicture;
+      before(async () => {
+        const request = { ...COPYING, prefersFmp4: true, startSec: 99 };
+        const playback = await cinema.play(title, request);
+        assert.equal(playback.segmentFormat, 'fmp4');
+        saved = await playback.hls.saveBackwards();
+        const { packets } = await inspect(saved, ['-show_packets']);
+        firstPicture = packets.find(one => one.codec_type === 'video');
+      });
+
+      it('gets no gap or overlap', async () => {
+        const { video, audio } = await tracksOf(saved);
+        assert.deepEqual([...seamsIn(video), ...seamsIn(audio)], []);
+      });
+
+      it('has no hole to seek over at the start', () => {
+        assertNear(firstPicture.dts_time - TIMESTAMP_OFFSET_SEC, 0, 0.01);
+      });
+
+      it('finds picture and sound in step with the clock', async () => {
+        // ffmpeg reads signed offsets by showing every picture this much later.
+        const lateSec = firstPicture.pts_time - firstPicture.dts_time;
+        assertNear((await lightsUpAtSec(saved)) - lateSec, CUE_SEC, 0.045);
         assertNear(await soundsAtSec(saved), CUE_SEC, 0.045);
       });
     });

@@ -20,6 +20,8 @@ export async function streamRequest({ platform }, state, startSec) {
     quality: quality === 'auto' ? autoQuality : quality,
     audioTrackId: trackChoices.audio?.id ?? null,
     burnSubtitleId: burnedIdOf(trackChoices.subtitle),
+    // Older Cast displays take picture and sound together only in MPEG-TS.
+    prefersFmp4: !state.isCasting,
     startSec,
   };
 }

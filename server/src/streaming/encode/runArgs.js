@@ -18,7 +18,8 @@ const PICTURE_SUBTITLE_FORMATS = 'vobsub,mpeg,sup';
 export const MUXER_ARGS = {
   // One audio frame to a packet, so that a segment can end after any of them.
   ts: '-f mpegts -mpegts_copyts 1 -muxdelay 0 -pes_payload_size 0',
-  fmp4: '-f mp4 -use_editlist 0 -video_track_timescale 90000 -movflags frag_keyframe+delay_moov+default_base_moof+frag_discont+skip_trailer',
+  // Sound is mixed in with the pictures, so that a player can start on part of a segment.
+  fmp4: '-f mp4 -frag_interleave 12 -use_editlist 0 -video_track_timescale 90000 -movflags frag_keyframe+delay_moov+default_base_moof+frag_discont+skip_trailer',
 };
 
 const seconds = value => value.toFixed(6);
@@ -143,6 +144,17 @@ function audioOf(run) {
 }
 
 /**
+ * Reordered frames are decoded before they are shown, which leaves a hole at
+ * the start for the player to seek over. Signed offsets close it. They need
+ * closed GOPs for separate runs to agree, and only H.264 is checked for those.
+ */
+function muxerArgs({ plan: { segmentFormat }, file: { probe } }) {
+  const isSigned = segmentFormat === 'fmp4' && probe.video.codec === 'h264';
+  const flag = isSigned ? '+negative_cts_offsets' : '';
+  return `${MUXER_ARGS[segmentFormat]}${flag}`.split(' ');
+}
+
+/**
  * The arguments of one run of ffmpeg, which writes `file` from `fromSec` to its
  * end to standard output, as `plan` says. A run also has the file's `input`,
  * the `seekSec` to open it at, an `encoder`, and perhaps a `subtitle` to burn
@@ -157,7 +169,7 @@ export function runArgs(run) {
     ...['-map_metadata', '-1', '-map_chapters', '-1'],
     ...['-avoid_negative_ts', 'disabled'],
     ...['-output_ts_offset', seconds(offsetSec)],
-    ...MUXER_ARGS[run.plan.segmentFormat].split(' '),
+    ...muxerArgs(run),
     'pipe:1',
   ];
 }
