@@ -73,9 +73,13 @@ export class MediaService {
     this.#toPlayable = toPlayable;
   }
 
+  versionsOf(itemId) {
+    return this.repository.versionsOf(itemId);
+  }
+
   /** A version and its files as stored: the best one, unless it is named. */
   async find(itemId, versionId) {
-    const versions = await this.repository.versionsOf(itemId);
+    const versions = await this.versionsOf(itemId);
     return versions.length === 0 && this.#findElsewhere
       ? this.#findElsewhere(itemId)
       : this.#toPlayable(chooseVersion(versions, versionId), itemId);

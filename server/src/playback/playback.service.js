@@ -11,6 +11,7 @@ import { Streams } from '../streaming/streams';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
 import { describeChoice } from './describeChoice';
+import { versionFor } from './versionFor';
 import { ViewingAids } from './viewingAids';
 
 /** What /stream promises: segments of H.264 and AAC, and never a whole file. */
@@ -48,7 +49,7 @@ export class PlaybackService {
     if (live) {
       return live;
     }
-    const choice = await this.choose(viewer, itemId, request);
+    const choice = await this.#chooseAmongVersions(viewer, itemId, request);
     const { sessionId, folder } = await this.#begin(viewer, itemId, choice);
     return {
       sessionId,
@@ -78,7 +79,7 @@ export class PlaybackService {
     if (!(await this.#canBePrepared(viewer, itemId, request))) {
       return;
     }
-    const { version, plan, startSec } = await this.choose(
+    const { version, plan, startSec } = await this.#chooseAmongVersions(
       viewer,
       itemId,
       request,
@@ -115,6 +116,19 @@ export class PlaybackService {
       decision = decide(version, wishes, { hasIndex: false });
     }
     return { ...decision, version, startSec: request.startSec };
+  }
+
+  async #chooseAmongVersions(viewer, itemId, request) {
+    const suited =
+      !request.versionId &&
+      versionFor(await this.media.versionsOf(itemId), request.device);
+    const asAsked = () => this.choose(viewer, itemId, request);
+    // The version that suits the device may be on a drive that is away.
+    return suited
+      ? this.choose(viewer, itemId, { ...request, versionId: suited.id }).catch(
+          asAsked,
+        )
+      : asAsked();
   }
 
   /** Looking at an item must not tune in to it, or make a sync client download it. */
