@@ -3,6 +3,7 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
+import { isIgnoredFolder } from '../reading/litter';
 import { isGone, locationError, reasonFor } from './failures';
 import { isWithin, joinPath } from './paths';
 
@@ -95,10 +96,10 @@ export class FolderLocation {
     return `file:${await this.#real(file)}`;
   }
 
-  /** False for a folder that is absent, or a mount point with nothing on it. */
+  /** False for a folder that is absent, or a mount point with only litter in it. */
   async isPresent() {
     const names = await this.#onOneThread(fs.promises.readdir, this.root);
-    return names.length > 0;
+    return names.some(name => !isIgnoredFolder(name));
   }
 
   async *#chunks(handle, start, end) {

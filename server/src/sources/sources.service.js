@@ -87,14 +87,14 @@ export class SourcesService {
   async add({ type, name, ...fields }) {
     const location = await this.#locate(fields, { type });
     return this.#oneAtATime(async () => {
-      await this.overlaps.requireNone(location);
+      await this.#requireRoomFor({ type, location });
       const { id } = await this.repository.add({
         type,
         name: name ?? nameOfLocation(location),
         location,
         needsStudio: needsStudio(type, location.kind),
       });
-      await this.scanner.followEdition();
+      this.scanner.start(id);
       return this.get(id);
     });
   }
@@ -106,7 +106,7 @@ export class SourcesService {
       const source = await this.#require(id);
       const location = moved ?? source.location;
       if (moved) {
-        await this.overlaps.requireNone(moved, id);
+        await this.#requireRoomFor({ ...source, location });
         await this.scanner.stop(id);
       }
       try {
@@ -118,7 +118,9 @@ export class SourcesService {
         });
         this.locations.forget(id);
       } finally {
-        await this.scanner.followEdition();
+        if (moved) {
+          this.scanner.start(id);
+        }
       }
       return this.get(id);
     });
@@ -197,6 +199,14 @@ export class SourcesService {
       throw new NotFoundException('That source no longer exists.');
     }
     return source;
+  }
+
+  /** The edition may have changed while the location was being tested. */
+  async #requireRoomFor({ id, type, location }) {
+    if (needsStudio(type, location.kind)) {
+      await this.#requireStudio();
+    }
+    await this.overlaps.requireNone(location, id);
   }
 
   async #requireStudio() {

@@ -62,6 +62,12 @@ describe('a folder location', () => {
     });
   });
 
+  it('says that the source is offline when only litter is there', async () => {
+    const { location } = folderWith({ '.DS_Store': 'x' });
+
+    await assert.rejects(location.stat('a'), /is offline/);
+  });
+
   it('does not climb out of its folder', async () => {
     const { root: other } = folderWith({ secret: 'x' });
     const { location } = folderWith({});
