@@ -140,6 +140,10 @@ test('after any flurry of taps, the player holds what the queue shows', async ()
       }
     }
     await settle();
+    // A queue that is paused before it has loaded waits for Play.
+    if (!music.state.get().isPlaying && !heard().id) {
+      await music.resume();
+    }
     const { entries, currentKey } = music.state.get();
     expect(audio.describe().tracks.map(({ id }) => id)).toEqual(
       entries.map(({ key }) => key),

@@ -21,6 +21,7 @@ export function createDownloads(services) {
 
   const ofOwner = owner => (owner ? byFolder.get(folderOf(owner)) : undefined);
   const open = () => ofOwner(session.owner());
+  const canPlay = itemId => open()?.canPlay(itemId) ?? false;
 
   function onChange() {
     list = null;
@@ -77,6 +78,9 @@ export function createDownloads(services) {
     holdUp: () => holdUpOf(services),
     hasUnfinished: owner => (ofOwner(owner)?.all() ?? []).some(isUnderWay),
 
+    /** Whether an item can play just now, from the server or from the phone. */
+    isInReach: item => transport.get().link !== 'offline' || canPlay(item.id),
+
     /** Queues `{ items, quality, title, playlist? }`. */
     add(selection) {
       notices.askPermission();
@@ -88,15 +92,13 @@ export function createDownloads(services) {
     remove: (downloads, keeper) => open()?.remove(downloads, keeper),
 
     // These are described in createShelf.js, offlineLibrary.js and keepCurrent.js.
-    canPlay: itemId => open()?.canPlay(itemId) ?? false,
+    canPlay,
     itemOf: itemId => open()?.itemOf(itemId),
-    itemsOf: itemIds => open()?.itemsOf(itemIds) ?? [],
     playlistOf: playlistId => open()?.playlistOf(playlistId),
     streamOf: itemId => open()?.streamOf(itemId),
     mediaUrlOf: itemId => open()?.mediaUrlOf(itemId),
     pictureUrlOf: url => open()?.pictureUrlOf(url),
     noteMarks: (itemId, marks) => open()?.noteMarks(itemId, marks),
-
     notePlaylist: playlist => open()?.notePlaylist(playlist),
 
     fetchItem: (itemId, options) =>

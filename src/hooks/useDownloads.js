@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from './useServices';
-import { useSession } from './useSession';
 
 /** Follows what `read(services.downloads)` gives, which must not be a newly built object. */
 export function useDownloads(read) {
@@ -13,7 +12,5 @@ export const useIsDownloaded = item =>
   useDownloads(downloads => downloads.canPlay(item.id));
 
 /** Whether an item can't play just now: the server is away, and it isn't on the phone. */
-export function useIsOutOfReach(item) {
-  const isDownloaded = useIsDownloaded(item);
-  return useSession().link === 'offline' && !isDownloaded;
-}
+export const useIsOutOfReach = item =>
+  useDownloads(downloads => !downloads.isInReach(item));

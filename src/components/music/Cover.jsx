@@ -10,7 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
-import { indexOfKey, neighbourOf } from '../../playback/audio/queue';
+import { indexOfKey } from '../../playback/audio/queue';
 import { timings } from '../../theme/motion';
 import { BLACK, withOpacity } from '../../theme/themes';
 import { radius, space } from '../../theme/tokens';
@@ -47,7 +47,7 @@ function useSwipe(shift) {
   const { music } = useServices();
 
   function turnBy(step) {
-    const entry = neighbourOf(music.state.get(), step);
+    const entry = music.neighbour(step);
     if (entry) {
       music.jumpTo(entry.key);
     }

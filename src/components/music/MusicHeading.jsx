@@ -1,6 +1,7 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout, radius, space } from '../../theme/tokens';
 import { ActionRow } from '../detail/ActionRow';
@@ -23,6 +24,7 @@ export function MusicHeading({ item, facts, onPlay, onShuffle }) {
     COVER_MAX_WIDTH,
   );
   const paddingTop = useSafeAreaInsets().top + space.huge;
+  const isOutOfReach = useIsOutOfReach(item);
   const isShort = item.title.length <= SHORT_TITLE_CHARS;
 
   return (
@@ -57,11 +59,16 @@ export function MusicHeading({ item, facts, onPlay, onShuffle }) {
       </View>
       <View style={styles.actions}>
         <View style={styles.pills}>
-          <PlayButton onPress={onPlay} style={styles.pill} />
+          <PlayButton
+            disabled={isOutOfReach}
+            onPress={onPlay}
+            style={styles.pill}
+          />
           <Button
             variant="outlined"
             icon={Shuffle}
             label="Shuffle"
+            disabled={isOutOfReach}
             onPress={onShuffle}
             style={styles.pill}
           />

@@ -2,13 +2,14 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Equal from 'lucide-react-native/icons/equal';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
 import { clamp } from '../../lib/clamp';
 import { openSheet } from '../../overlays/sheets';
 import { creditOf } from '../../playback/audio/musicState';
 import { useTheme } from '../../theme/ThemeProvider';
-import { layout, radius, space } from '../../theme/tokens';
+import { layout, opacity, radius, space } from '../../theme/tokens';
 import { maxFontScale } from '../../theme/type';
 import { joinFacts, joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
@@ -36,6 +37,7 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
   const { music } = useServices();
   const { colors } = useTheme();
   const isCurrent = useMusic(now => now.currentKey === key);
+  const isOutOfReach = useIsOutOfReach(item);
   const surface = {
     height: useQueueRowHeight(),
     backgroundColor: isLifted ? colors.brandWash : colors.raised,
@@ -60,13 +62,19 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
             item.title,
             creditOf(item),
             isCurrent && 'now playing',
+            isOutOfReach && 'not downloaded',
           )}
           onPress={() => music.jumpTo(key)}
           accessibilityActions={SPOKEN_ACTIONS}
           onAccessibilityAction={act}
           style={styles.main}
         >
-          <Artwork item={item} width={44} radius={radius.thumbnail} />
+          <Artwork
+            item={item}
+            width={44}
+            radius={radius.thumbnail}
+            style={isOutOfReach && styles.dimmed}
+          />
           <View style={styles.words}>
             <Txt
               variant="itemName"
@@ -76,7 +84,11 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
               {item.title}
             </Txt>
             <Txt variant="supporting" color="textMuted" numberOfLines={1}>
-              {joinFacts(isCurrent && 'Now playing', creditOf(item))}
+              {joinFacts(
+                isCurrent && 'Now playing',
+                isOutOfReach && 'Not downloaded',
+                creditOf(item),
+              )}
             </Txt>
           </View>
         </Press>
@@ -114,5 +126,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
   },
+  dimmed: { opacity: opacity.disabled },
   words: { flex: 1 },
 });

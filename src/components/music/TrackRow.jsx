@@ -2,9 +2,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
-import { useIsDownloaded } from '../../hooks/useDownloads';
+import { useIsDownloaded, useIsOutOfReach } from '../../hooks/useDownloads';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
-import { useSession } from '../../hooks/useSession';
 import { iconSize, layout, opacity, radius, space } from '../../theme/tokens';
 import { formatClock, speakDuration } from '../../utils/formatDuration';
 import { joinSpoken } from '../../utils/formatText';
@@ -22,7 +21,7 @@ import { Txt } from '../ui/Txt';
 export function TrackRow({ track, caption, place, onPlay }) {
   const isCurrent = useIsCurrentAudio(track);
   const isDownloaded = useIsDownloaded(track);
-  const isOutOfReach = useSession().link === 'offline' && !isDownloaded;
+  const isOutOfReach = useIsOutOfReach(track);
   const { pressProps, showActions } = useItemPress(track, {
     onPress: onPlay,
     place,

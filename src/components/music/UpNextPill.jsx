@@ -1,9 +1,8 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { StyleSheet, View } from 'react-native';
-import { useMusic } from '../../hooks/useMusic';
+import { useNextAudio } from '../../hooks/useMusic';
 import { openSheet } from '../../overlays/sheets';
 import { isLive } from '../../playback/audio/musicState';
-import { neighbourOf } from '../../playback/audio/queue';
 import { layout, space } from '../../theme/tokens';
 import { joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
@@ -15,7 +14,7 @@ import { QueueSheet } from './QueueSheet';
 
 /** Names what follows `item`, and opens the queue. */
 export function UpNextPill({ item }) {
-  const next = useMusic(now => neighbourOf(now, 1)?.item);
+  const next = useNextAudio();
   if (isLive(item) && !next) {
     return null;
   }

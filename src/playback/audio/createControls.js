@@ -9,6 +9,11 @@ const RESTART_AFTER_SEC = 3;
 export function createControls({ services, state, playhead, native, deck }) {
   const { audio } = services.platform;
 
+  /** Where Next (`step` 1) or Previous (-1) leads. Offline, a download comes first. */
+  const neighbour = step =>
+    neighbourOf(state.get(), step, services.downloads.isInReach) ??
+    neighbourOf(state.get(), step);
+
   function resume() {
     // What a paused station has buffered is no longer live.
     if (isLive(currentItemOf(state.get()))) {
@@ -52,12 +57,12 @@ export function createControls({ services, state, playhead, native, deck }) {
   }
 
   function next() {
-    const entry = neighbourOf(state.get(), 1);
+    const entry = neighbour(1);
     return entry ? jumpTo(entry.key) : finish();
   }
 
   function previous() {
-    const entry = neighbourOf(state.get(), -1);
+    const entry = neighbour(-1);
     const hasJustBegun = playhead.get().positionSec <= RESTART_AFTER_SEC;
     return entry && hasJustBegun ? jumpTo(entry.key) : seek(0);
   }
@@ -68,6 +73,7 @@ export function createControls({ services, state, playhead, native, deck }) {
     seek,
     jumpTo,
     finish,
+    neighbour,
     next,
     previous,
     toggle: () => (state.get().isPlaying ? pause() : resume()),

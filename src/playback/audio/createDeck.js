@@ -14,6 +14,7 @@ export function createDeck(parts, { onGone, onFailure }) {
   const { services, state, playhead, addresses, native } = parts;
   const { audio } = services.platform;
   const inTurn = createTurns();
+  const inTurnToAsk = createTurns();
   let told = {};
 
   const coverOf = ({ artworkUrl }) =>
@@ -82,19 +83,14 @@ export function createDeck(parts, { onGone, onFailure }) {
     told = { rate, repeat: now.repeat };
   }
 
-  async function catchUp() {
-    if (!state.get().isPlaying && !native.isLoaded()) {
-      return;
-    }
-    const askedKey = state.get().currentKey;
-    const error = await gatherAddresses();
+  const isIdle = () => !state.get().isPlaying && !native.isLoaded();
+
+  /** Gives the native player what has an address so far. */
+  async function follow() {
     const { entries, currentKey } = state.get();
     const tracks = entries.map(toTrack).filter(track => track.url);
     const current = tracks.find(track => track.id === currentKey);
-    if (!current) {
-      if (error && currentKey === askedKey) {
-        throw error;
-      }
+    if (!current || isIdle()) {
       return;
     }
     await handOver(tracks, current);
@@ -105,9 +101,29 @@ export function createDeck(parts, { onGone, onFailure }) {
     }
   }
 
+  async function catchUp() {
+    const item = currentItemOf(state.get());
+    if (!item || (await inTurn(isIdle))) {
+      return;
+    }
+    // A download never waits for the addresses of the tracks round it.
+    if (services.downloads.canPlay(item.id)) {
+      await inTurn(follow);
+    }
+    const error = await inTurnToAsk(gatherAddresses);
+    if (
+      error &&
+      item === currentItemOf(state.get()) &&
+      !addresses.urlOf(item)
+    ) {
+      throw error;
+    }
+    await inTurn(follow);
+  }
+
   return {
     /** Call after any change. It resolves once the native player has followed. */
-    sync: () => inTurn(catchUp).catch(onFailure),
+    sync: () => catchUp().catch(onFailure),
 
     unload() {
       native.release();

@@ -1,4 +1,5 @@
 import { MAX_QUEUE_LENGTH } from '../../../contract/music';
+import { noAnswer } from '../../api/ApiError';
 import { clamp } from '../../lib/clamp';
 import { formatCount } from '../../utils/formatText';
 import { isLive } from './musicState';
@@ -9,6 +10,7 @@ const FULL = `The queue holds up to ${formatCount(MAX_QUEUE_LENGTH, 'track')}`;
 /** Everything that changes what is queued. */
 export function createQueueControls(parts) {
   const { state, playhead, deck, controls, notify } = parts;
+  const { downloads, session } = parts.services;
 
   function edit(rule) {
     state.set(rule);
@@ -34,6 +36,10 @@ export function createQueueControls(parts) {
     if (items.length === 0) {
       return;
     }
+    if (!items.slice(index).some(downloads.isInReach)) {
+      notify(noAnswer('offline', session.get().server?.name).message);
+      return;
+    }
     const surplus = Math.max(0, items.length - MAX_QUEUE_LENGTH);
     const from = clamp(index ?? 0, 0, surplus);
     const taken = items.slice(from, from + MAX_QUEUE_LENGTH);
@@ -45,8 +51,9 @@ export function createQueueControls(parts) {
       ...queue.replaced(now, taken, { index: index && index - from, shuffle }),
       sourceName,
       onFinished,
-      // Podcasts and radio have no Repeat button to turn it off with.
-      repeat: taken[0].kind === 'track' ? now.repeat : 'off',
+      // Podcasts and radio have no Repeat button to turn it off with, and
+      // what waits for this queue to finish would wait for ever.
+      repeat: taken[0].kind === 'track' && !onFinished ? now.repeat : 'off',
     }));
     if (startSec !== undefined) {
       controls.seek(startSec);

@@ -14,15 +14,18 @@ const RESUME_WITHIN_MS = 5 * 60_000;
 
 /**
  * What happens when an item fails. It gets a new address and carries on from
- * where it was. Failing that it is skipped, unless the server is out of reach:
- * then it waits.
+ * where it was. Failing that it is skipped, unless the server is out of reach
+ * and no download follows: then it waits.
  */
 export function createRecovery(parts) {
   const { state, playhead, addresses, native, deck, controls, notify } = parts;
+  const { downloads, soundFocus } = parts.services;
   let retries = 0;
   let skips = 0;
   let failedAtSec = 0;
   let cutOffAtMs = null;
+
+  const isDownloaded = item => downloads.canPlay(item.id);
 
   state.watch(
     now => now.currentKey,
@@ -37,7 +40,7 @@ export function createRecovery(parts) {
     skips = 0;
     controls.pause();
     // Whatever plays next, a video too, takes away the wish to carry on.
-    parts.services.soundFocus.take(() => {
+    soundFocus.take(() => {
       cutOffAtMs = null;
     });
     cutOffAtMs = isCutOff ? Date.now() : null;
@@ -47,7 +50,7 @@ export function createRecovery(parts) {
 
   function skip(reason) {
     const { title } = currentItemOf(state.get());
-    const next = neighbourOf(state.get(), 1);
+    const next = controls.neighbour(1);
     if (!next || skips >= MAX_SKIPS_IN_A_ROW) {
       return halt(`Couldn't play “${title}”. ${reason}`);
     }
@@ -58,7 +61,12 @@ export function createRecovery(parts) {
 
   function onFailure(error) {
     native.release();
-    if (state.get().isPlaying) {
+    if (!state.get().isPlaying) {
+      return;
+    }
+    if (error.isOffline && neighbourOf(state.get(), 1, isDownloaded)) {
+      skip("It isn't downloaded.");
+    } else {
       halt(describeError(error), { isCutOff: error.status === 0 });
     }
   }
@@ -68,7 +76,9 @@ export function createRecovery(parts) {
     retries += 1;
     failedAtSec = isLive(item) ? 0 : playhead.get().positionSec;
     state.update({ isWaiting: true });
-    const error = await addresses.renew(item).catch(thrown => thrown);
+    const error = isDownloaded(item)
+      ? null
+      : await addresses.renew(item).catch(thrown => thrown);
     if (!error || currentKey !== state.get().currentKey) {
       deck.sync();
     } else if (REFUSALS.includes(error.status) && state.get().isPlaying) {

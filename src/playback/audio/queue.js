@@ -20,12 +20,18 @@ export const currentItemOf = queue =>
 
 export const isShuffled = queue => queue.unshuffledKeys !== null;
 
-/** The entry that Next (`step` 1) or Previous (-1) leads to. Repeat joins the ends. */
-export function neighbourOf(queue, step) {
-  const { entries, repeat } = queue;
-  const index = currentIndexOf(queue) + step;
-  const wrapped = (index + entries.length) % entries.length;
-  return entries[repeat === 'all' ? wrapped : index] ?? null;
+/**
+ * The nearest entry after (`step` 1) or before (-1) the current one whose item
+ * `isWanted`. Repeat joins the ends.
+ */
+export function neighbourOf(queue, step, isWanted = () => true) {
+  const entries = step > 0 ? queue.entries : [...queue.entries].reverse();
+  const index = indexOfKey({ entries }, queue.currentKey);
+  const ahead = entries.find(({ item }, at) => at > index && isWanted(item));
+  const wrapsRound = !ahead && queue.repeat === 'all';
+  return (
+    (wrapsRound ? entries.find(({ item }) => isWanted(item)) : ahead) ?? null
+  );
 }
 
 const keysOf = entries => entries.map(entry => entry.key);
