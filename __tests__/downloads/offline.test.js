@@ -281,3 +281,17 @@ describe('keeping and deleting', () => {
     ).toEqual([]);
   });
 });
+
+test('a download made a favorite offline is still one after reconnecting', async () => {
+  const phone = await createDownloadingPhone();
+  const { downloads, favorites } = phone.services;
+  const { id } = phone.itemNamed(MOVIE);
+  await phone.download([MOVIE]);
+  await goOffline(phone);
+  await favorites.save(id, true);
+  downloads.noteMarks(id, { isFavorite: true });
+  phone.server.recover();
+  phone.platform.network.change('wifi');
+  await settle();
+  expect(downloads.itemOf(id).isFavorite).toBe(true);
+});

@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
+import { makeItem } from '../../dev/fake/seed';
 import { currentItemOf } from '../../src/playback/audio/queue';
-import { createWatchingPhone, settle } from '../../test/app/watch';
+import { createDownloadingPhone } from '../../test/app/downloading';
+import { settle } from '../../test/app/watch';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
@@ -8,16 +10,25 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-async function play(titles, index = 0) {
-  const phone = await createWatchingPhone();
-  const { music, playlists } = phone.services;
+async function play(titles, { index = 0, prepare } = {}) {
+  const phone = await createDownloadingPhone();
+  phone.server.state.items.push(
+    makeItem({ kind: 'iptv', title: 'News', isLive: true }),
+  );
+  await prepare?.(phone);
+  const { downloads, music, playlists } = phone.services;
   const playerScreen = { open: jest.fn(), close: jest.fn() };
-  const items = titles.map(phone.itemNamed);
-  playlists.playthrough.play({ name: 'Evening', items, playerScreen }, index);
+  const playAlone = jest.fn();
+  const items = await downloads.lookUpItems(
+    titles.map(title => phone.itemNamed(title).id),
+  );
+  const list = { name: 'Evening', items, playAlone, playerScreen };
+  playlists.playthrough.play(list, index);
   await settle();
 
   return {
     playerScreen,
+    playAlone,
     music,
     queued: () => music.state.get().entries.map(({ item }) => item.title),
     opened: () => playerScreen.open.mock.calls.map(([item]) => item.title),
@@ -30,7 +41,9 @@ async function play(titles, index = 0) {
 }
 
 test('a playlist of songs is queued whole, from the one that was tapped', async () => {
-  const { queued, music } = await play(['Dusk', 'Morning', 'Dusk'], 1);
+  const { queued, music } = await play(['Dusk', 'Morning', 'Dusk'], {
+    index: 1,
+  });
   expect(queued()).toEqual(['Dusk', 'Morning', 'Dusk']);
   expect(currentItemOf(music.state.get()).title).toBe('Morning');
 });
@@ -72,4 +85,38 @@ test('the player closes for the song that follows a video', async () => {
   await settle();
   expect(playerScreen.close).toHaveBeenCalledTimes(1);
   expect(queued()).toEqual(['Noon']);
+});
+
+test('Repeat left on from an album does not keep a video from coming', async () => {
+  const { finishSong, opened } = await play(['Dusk', 'Winter Post'], {
+    prepare: ({ services }) => services.music.setRepeat('all'),
+  });
+  await finishSong();
+  expect(opened()).toEqual(['Winter Post']);
+});
+
+test('a live entry, which would never end, is passed over', async () => {
+  const { queued } = await play(['Dusk', 'News', 'Noon']);
+  expect(queued()).toEqual(['Dusk', 'Noon']);
+});
+
+test('a live entry that is tapped plays by itself', async () => {
+  const { playAlone } = await play(['Dusk', 'News'], { index: 1 });
+  expect(playAlone.mock.calls).toMatchObject([[{ title: 'News' }]]);
+});
+
+test('offline, a mix plays through the entries that are downloaded', async () => {
+  const { finishSong, watch, opened, queued } = await play(
+    ['Dusk', 'Morning', 'Arrival', 'Winter Post', 'Noon'],
+    {
+      async prepare(phone) {
+        await phone.download(['Noon', 'Winter Post', 'Dusk']);
+        phone.platform.network.change('none');
+      },
+    },
+  );
+  await finishSong();
+  (await watch('Winter Post')).player.events.onEnd();
+  await settle();
+  expect([opened(), queued()]).toEqual([['Winter Post'], ['Noon']]);
 });

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { currentItemOf } from '../../src/playback/audio/queue';
 import { serveFiles } from '../../test/app/downloading';
 import { createFakePlatform } from '../../test/app/fakePlatform';
 import { renderApp } from '../../test/app/renderApp';
@@ -89,4 +90,19 @@ test('the viewer sees the size of each quality, and gets the one that they choos
   fireEvent.press(screen.getByRole('radio', { name: '480p, About 12 KB' }));
   await press('Download');
   expect(services.downloads.all()).toMatchObject([{ quality: '480p' }]);
+});
+
+test('a song that has left its downloaded playlist still plays when tapped', async () => {
+  const { server, platform, services } = await renderApp();
+  const items = server.state.items.filter(item => item.kind === 'track');
+  const playlist = { id: 'evening', name: 'Evening', itemIds: [items[0].id] };
+  platform.transfers.fetch = serveFiles(server).fetch;
+  await press('Downloads');
+  await act(async () =>
+    services.downloads.add({ items, quality: 'original', playlist }),
+  );
+  await press(new RegExp(`^${items[1].title},.*downloaded`));
+  await waitFor(() =>
+    expect(currentItemOf(services.music.state.get()).id).toBe(items[1].id),
+  );
 });

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { makeItem } from '../../dev/fake/seed';
+import { serveFiles } from '../../test/app/downloading';
 import { fill, openFromMenu, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { serverWithPlaylist } from '../../test/app/withPlaylist';
@@ -175,4 +177,22 @@ test('a season is added from its series', async () => {
   await tap('Add season to playlist');
   await tap(/^Evening/);
   await expectStored(home, ['Arrival', 'Low Tide']);
+});
+
+test('a playlist is downloaded without its radio station', async () => {
+  const home = serverWithPlaylist('Morning');
+  const station = makeItem({ kind: 'radio', title: 'Bay FM', isLive: true });
+  home.server.state.items.push(station);
+  home.playlist.itemIds.push(station.id);
+  const { platform, services } = await renderApp(home);
+  platform.transfers.fetch = serveFiles(home.server).fetch;
+  await openFromMenu('Playlists');
+  await tap(/^Evening/);
+  await tap('Download playlist');
+  await screen.findByRole('radio', { name: /^Original/ });
+  await tap('Download');
+  await screen.findByRole('button', { name: 'Downloaded' });
+  expect(services.downloads.all()).toMatchObject([
+    { item: { title: 'Morning' } },
+  ]);
 });

@@ -1,11 +1,16 @@
 import { isFinished } from '../../contract/progressRules';
 import { reviewDownloads } from '../api/downloads';
+import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 
 const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
 
 /** Keeps what a shelf knows of its items in step, so that it is right once offline. */
 export function keepCurrent(parts, commands) {
   const { platform, session, shelf, client, progress: progressQueue } = parts;
+
+  const hasUnsentMarks = itemId =>
+    progressQueue.queuedFor(itemId) ||
+    queuedFavoriteOf(parts.profileValues.get(), itemId) !== undefined;
 
   /** Takes in any of `{ isFavorite, isWatched, progress }`. */
   function noteMarks(itemId, marks) {
@@ -76,8 +81,8 @@ export function keepCurrent(parts, commands) {
   /** Also deletes what the owner has since put past this profile's limits. */
   async function review() {
     const itemIds = shelf.all().map(({ itemId }) => itemId);
-    // The answer may not yet know of what was watched offline.
-    const unsentIds = new Set(itemIds.filter(progressQueue.queuedFor));
+    // The answer may not yet know of what was done offline.
+    const unsentIds = new Set(itemIds.filter(hasUnsentMarks));
     const { items, forbiddenIds } = await reviewDownloads(client, itemIds);
     noteListItems(items.filter(({ id }) => !unsentIds.has(id)));
     if (forbiddenIds.length > 0) {

@@ -4,6 +4,9 @@ import { inRandomOrder } from '../playback/audio/queue';
 
 const isVideo = item => Boolean(aboutKind(item.kind).isVideo);
 
+// What is live never ends, so it is passed over unless it is the entry tapped.
+const isRecorded = item => !item.isLive;
+
 /** Where the songs round `index` start and end, with no video between them. */
 function songsAround(items, index) {
   const videos = items.map(isVideo);
@@ -54,20 +57,30 @@ export function createPlaythrough(services) {
     }
   }
 
-  return {
-    /** `list` is `{ name, items, playerScreen: { open(item), close() } }`. */
-    play: playAt,
+  function play(list, index) {
+    if (isRecorded(list.items[index])) {
+      const earlier = list.items.slice(0, index).filter(isRecorded);
+      playAt({ ...list, items: list.items.filter(isRecorded) }, earlier.length);
+    } else {
+      list.playAlone(list.items[index]);
+    }
+  }
 
-    shuffle(list) {
-      if (list.items.some(isVideo)) {
-        playAt({ ...list, items: inRandomOrder(list.items) }, 0);
-      } else {
-        services.music.play(list.items, {
-          shuffle: true,
-          sourceName: list.name,
-        });
-      }
-    },
+  function shuffle(list) {
+    const items = list.items.filter(isRecorded);
+    if (items.length === 0) {
+      list.playAlone(inRandomOrder(list.items)[0]);
+    } else if (items.some(isVideo)) {
+      playAt({ ...list, items: inRandomOrder(items) }, 0);
+    } else {
+      services.music.play(items, { shuffle: true, sourceName: list.name });
+    }
+  }
+
+  return {
+    /** `list` is `{ name, items, playAlone(item), playerScreen: { open(item), close() } }`. */
+    play,
+    shuffle,
 
     /** What follows the video that is playing, or null. */
     upcoming: () => playing?.list.items[playing.index + 1] ?? null,

@@ -33,15 +33,15 @@ function PlayableRow({ download, group, onPress }) {
 
 function PlaylistEntry({ download, group }) {
   const { playFrom } = usePlayPlaylist(group.playlist);
-  const play = () =>
-    playFrom(Math.max(0, group.playlist.itemIds.indexOf(download.itemId)));
+  const play = () => playFrom(group.playlist.itemIds.indexOf(download.itemId));
   return <PlayableRow download={download} group={group} onPress={play} />;
 }
 
 /** A finished download in its `group`. A tap plays it, and then what follows it there. */
 export function FinishedRow({ download, group }) {
   const { playItem } = useOpenItem();
-  return group.playlist ? (
+  // It stays on the phone when it is taken out of its playlist.
+  return group.playlist?.itemIds.includes(download.itemId) ? (
     <PlaylistEntry download={download} group={group} />
   ) : (
     <PlayableRow download={download} group={group} onPress={playItem} />

@@ -4,6 +4,7 @@
  */
 import { fetchItem } from '../../api/items';
 import { lookUpItems } from '../../api/playlists';
+import { isDownloadable } from '../../lib/downloadGroups';
 
 export const itemsTarget = (title, items) => ({
   title,
@@ -23,15 +24,21 @@ export function itemTarget(item) {
   );
 }
 
-export function playlistTarget({ id, name, itemIds, unavailable = [] }) {
-  const goneIds = new Set(unavailable.map(item => item.id));
-  const presentIds = [...new Set(itemIds)].filter(
-    itemId => !goneIds.has(itemId),
+/** It leaves out the entries that are missing, and those such as stations that are no file. */
+export function playlistTarget({ id, name, itemIds, firstItems, unavailable }) {
+  const leftOut = [
+    ...unavailable,
+    ...firstItems.filter(item => !isDownloadable(item)),
+  ];
+  const leftOutIds = new Set(leftOut.map(item => item.id));
+  const wantedIds = [...new Set(itemIds)].filter(
+    itemId => !leftOutIds.has(itemId),
   );
   return {
     title: name,
-    itemIds: presentIds,
+    itemIds: wantedIds,
     playlist: { id, name, itemIds },
-    findItems: ({ client }) => lookUpItems(client, presentIds),
+    findItems: async ({ client }) =>
+      (await lookUpItems(client, wantedIds)).filter(isDownloadable),
   };
 }

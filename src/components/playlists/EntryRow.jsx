@@ -8,13 +8,12 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useMusic } from '../../hooks/useMusic';
+import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { clamp } from '../../lib/clamp';
 import { spokenPhraseOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { mixedListFactsOf } from '../../lib/mixedListFacts';
 import { openSheet } from '../../overlays/sheets';
-import { currentItemOf } from '../../playback/audio/queue';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
 import { maxFontScale } from '../../theme/type';
@@ -41,7 +40,7 @@ export function useEntryHeight() {
 function Summary({ item, ...pressProps }) {
   const { whyUnavailable } = item;
   const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
-  const isCurrent = useMusic(now => currentItemOf(now)?.id === item.id);
+  const isCurrent = useIsCurrentAudio(item);
   const ink = isCurrent ? 'brand' : 'textMain';
   const label = whyUnavailable
     ? joinSpoken(item.title, whyUnavailable)

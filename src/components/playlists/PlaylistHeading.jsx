@@ -40,7 +40,7 @@ export function PlaylistHeading({ playlist, playing }) {
           )}
         </View>
       )}
-      {count > 0 && (
+      {download.itemIds.length > 0 && (
         <DownloadAllButton label="Download playlist" target={download} />
       )}
     </>

@@ -7,9 +7,8 @@ const ADDED_AS_CHILDREN = ['album', 'series'];
 
 const idsOf = items => items.map(item => item.id);
 
-export const fitsPlaylist = ({ kind, isLive }) =>
-  !isLive &&
-  (PLAYLIST_KINDS.includes(kind) || ADDED_AS_CHILDREN.includes(kind));
+export const fitsPlaylist = ({ kind }) =>
+  PLAYLIST_KINDS.includes(kind) || ADDED_AS_CHILDREN.includes(kind);
 
 /** Asks which playlist should get these items, which `title` names together. */
 export function addAllToPlaylist(title, items) {

@@ -1,5 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useMemo, useState } from 'react';
+import { describeError } from '../../api/ApiError';
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { useServices } from '../../hooks/useServices';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { closeAllSheets } from '../../overlays/sheets';
@@ -26,6 +28,7 @@ export function usePlayPlaylist({ name, itemIds }) {
   const { downloads, playlists } = useServices();
   // The app's own navigation, since a playlist plays on after its screen is gone.
   const navigation = useContext(NavigationContainerRefContext);
+  const { playItem: playAlone } = useOpenItem();
   const [isStarting, setIsStarting] = useState(false);
 
   const controls = useMemo(() => {
@@ -39,7 +42,12 @@ export function usePlayPlaylist({ name, itemIds }) {
           .filter(id => playable.has(id)).length;
         if (index < items.length) {
           begin(
-            { name, items, playerScreen: playerScreenOn(navigation) },
+            {
+              name,
+              items,
+              playAlone,
+              playerScreen: playerScreenOn(navigation),
+            },
             index,
           );
         } else {
@@ -49,7 +57,7 @@ export function usePlayPlaylist({ name, itemIds }) {
           });
         }
       } catch (error) {
-        showToast({ message: error.message });
+        showToast({ message: describeError(error) });
       }
       setIsStarting(false);
     }
@@ -58,7 +66,7 @@ export function usePlayPlaylist({ name, itemIds }) {
       playFrom: index => start(index, playlists.playthrough.play),
       shuffle: () => start(0, playlists.playthrough.shuffle),
     };
-  }, [downloads, playlists, navigation, name, itemIds]);
+  }, [downloads, playlists, navigation, playAlone, name, itemIds]);
 
   return { ...controls, isStarting };
 }
