@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../dev/fakeServer';
 import { openFromMenu, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
@@ -27,6 +27,14 @@ test('a removed entry comes back with Undo', async () => {
   await screen.findByText('No history yet');
   await tap('Undo');
   expect(await findRow()).toBeOnTheScreen();
+});
+
+test('a long press offers to remove an entry too', async () => {
+  await openHistory();
+  const row = await findRow();
+  await act(async () => fireEvent(row, 'longPress'));
+  await tap('Remove from History');
+  expect(await screen.findByText('No history yet')).toBeOnTheScreen();
 });
 
 test('an entry that could not be removed stays', async () => {

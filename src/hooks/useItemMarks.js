@@ -1,6 +1,6 @@
 import { deleteProgress, saveWatched } from '../api/marks';
 import { createStore } from '../lib/createStore';
-import { showToast } from '../overlays/toasts';
+import { isSaved } from '../overlays/isSaved';
 import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
@@ -32,26 +32,23 @@ export function useItemMarks(item) {
   };
 
   async function trySaving(saving) {
-    try {
-      await saving;
-    } catch (error) {
-      showToast({ message: error.message });
-      return false;
+    const wasSaved = await isSaved(saving);
+    if (wasSaved) {
+      views.invalidate();
     }
-    views.invalidate();
-    return true;
+    return wasSaved;
   }
 
   async function toggle(mark, save) {
     const wasSet = marks[mark];
     showChange(item, { [mark]: !wasSet });
-    const isSaved = await trySaving(save(!wasSet));
-    if (isSaved) {
+    const wasSaved = await trySaving(save(!wasSet));
+    if (wasSaved) {
       downloads.noteMarks(item.id, { [mark]: !wasSet });
     } else {
       showChange(item, { [mark]: wasSet });
     }
-    return isSaved;
+    return wasSaved;
   }
 
   return {

@@ -23,6 +23,7 @@ export const ItemRow = memo(function ListedItem({
   name = item.title,
   caption = factsOf(item),
   place,
+  menuRows,
   onPress,
   trailing,
   style,
@@ -31,6 +32,7 @@ export const ItemRow = memo(function ListedItem({
   const { isWatched, showActions, pressProps } = useItemPress(item, {
     onPress,
     place,
+    menuRows,
   });
   const ink = useIsCurrentAudio(item) ? 'brand' : 'textMain';
   const moreButton = showActions && (

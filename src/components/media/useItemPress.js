@@ -10,16 +10,17 @@ const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
 
 /**
  * What a tile and a row share: a tap opens the item, and a long press shows its
- * actions. `place` names where it is listed, for actions that belong there.
+ * actions. `place` names where it is listed, for actions that belong there,
+ * and `menuRows` are that list's own.
  */
-export function useItemPress(item, { onPress, place }) {
+export function useItemPress(item, { onPress, place, menuRows }) {
   const { openItem, playItem } = useOpenItem();
   const isWatched =
     useItemMarks(item).isWatched && !aboutKind(item.kind).isMusic;
   const isDownloaded = useIsDownloaded(item);
   const hasActions = item.kind !== 'person';
   const showActions = hasActions
-    ? () => openSheet(ItemActionsSheet, { item, place })
+    ? () => openSheet(ItemActionsSheet, { item, place, children: menuRows })
     : undefined;
 
   return {
