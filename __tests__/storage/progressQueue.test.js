@@ -1,9 +1,14 @@
-import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import {
   createTestServices,
   HOME_URL,
 } from '../../test/app/createTestServices';
+import { settle } from '../../test/app/watch';
+
+const STEP_MS = 400;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 const positionsOn = server => server.state.progress.map(row => row.positionSec);
 
@@ -20,7 +25,8 @@ test('progress made offline syncs by itself on reconnect', async () => {
   const { server, platform } = await watchOffline();
   server.recover();
   platform.network.change('cellular');
-  await waitFor(() => expect(positionsOn(server)).toEqual([600]));
+  await settle();
+  expect(positionsOn(server)).toEqual([600]);
 });
 
 test('queued progress can be resumed from after an offline restart', async () => {
@@ -34,7 +40,8 @@ test('a 401 loses no queued progress', async () => {
   Object.assign(server.state, { devices: [], isPairingOpen: true });
   server.recover();
   await transport.confirm();
-  await waitFor(() => expect(session.get().server).toBeNull());
+  await settle();
+  expect(session.get().server).toBeNull();
 
   await pairing.pair({ base: HOME_URL });
   await profiles.open(sam);
@@ -90,7 +97,7 @@ test('the last position arrives, whatever fails on the way', async () => {
     };
     for (const name of ['report', ...steps]) {
       (actions[name] ?? server.fail)(name);
-      await new Promise(resolve => setTimeout(resolve, 2));
+      await settle(STEP_MS);
     }
     server.recover();
     await services.transport.confirm();
@@ -100,6 +107,7 @@ test('the last position arrives, whatever fails on the way', async () => {
       .map(({ body }) => body.positionSec);
     expect(sent).toContain(positionSec);
     expect(services.progress.queuedFor(itemId)).toBeUndefined();
+    services.stop();
   });
   await fc.assert(property, { seed: 7, numRuns: 30 });
 });
