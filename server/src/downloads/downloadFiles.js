@@ -10,6 +10,7 @@ import { likelySupportFor } from '../music/likelyFormat';
 import { decide } from '../playback/decide';
 import { describeChoice } from '../playback/describeChoice';
 import { PlaybackService } from '../playback/playback.service';
+import { rungOf } from '../streaming/rungs';
 import { SubtitleTracks } from '../subtitles/subtitleTracks';
 import { PreparedFiles } from './preparing/preparedFiles';
 import {
@@ -105,7 +106,7 @@ export class DownloadFiles {
       return { ...about, file: { extension, versionId: version.id } };
     }
     const quality =
-      !hasVideo(version) && shrinksMusic(version, request.quality)
+      !hasVideo(version) && rungOf(request.quality)
         ? request.quality
         : plan.quality;
     const {

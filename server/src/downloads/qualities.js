@@ -1,10 +1,9 @@
 import sumBy from 'lodash/sumBy';
+import { LOSSLESS_FROM_BITS_PER_SEC } from '../music/likelyFormat';
 import { whatIsSent } from '../playback/ladder';
+import { BEST_AUDIO_BITRATE } from '../streaming/encode/audioArgs';
 import { rungOf } from '../streaming/rungs';
 
-// Lossy music stays under this, and would lose more than it saved by converting.
-const LOSSLESS_FROM_BITRATE = 420e3;
-const CONVERTED_MUSIC_BITRATE = 256e3;
 // A rung's bitrate is a ceiling, which most video stays this far under.
 const USUAL_SHARE_OF_RUNG = 0.8;
 // Converting is quick, so a pixel takes more bits than in a carefully made file.
@@ -27,9 +26,12 @@ export function videoQualityFor(version, quality) {
   return isWithin ? 'original' : quality;
 }
 
-/** Below Original, lossless music becomes AAC at that rung's bitrate for sound. */
+/** Below Original, lossless music becomes AAC. Lossy music would lose more than it saved. */
 export const shrinksMusic = (version, quality) =>
-  Boolean(rungOf(quality)) && bitrateOf(version) >= LOSSLESS_FROM_BITRATE;
+  Boolean(rungOf(quality)) && bitrateOf(version) >= LOSSLESS_FROM_BITS_PER_SEC;
+
+const audioBitrateAt = quality =>
+  rungOf(quality)?.audioBitrate ?? BEST_AUDIO_BITRATE;
 
 const estimate = (version, bitrate) => ({
   bytes: Math.round((bitrate * durationSecOf(version)) / 8),
@@ -42,17 +44,26 @@ export const ownSize = (version, isExact) => ({
 });
 
 export const convertedMusicSize = (version, quality) =>
-  estimate(
-    version,
-    shrinksMusic(version, quality)
-      ? rungOf(quality).audioBitrate
-      : CONVERTED_MUSIC_BITRATE,
-  );
+  estimate(version, audioBitrateAt(quality));
+
+/** A copy keeps the video and one audio track, and a film's others can be half its size. */
+function copiedSize(version, { audioNo, copiesAudio, quality }) {
+  const { audio } = version.files[0].probe;
+  const track = audio[audioNo];
+  const keptBitrate =
+    !track || copiesAudio ? track?.bitrate ?? 0 : audioBitrateAt(quality);
+  const videoBitrate = bitrateOf(version) - sumBy(audio, 'bitrate');
+  return estimate(version, Math.max(0, videoBitrate) + keptBitrate);
+}
 
 /** `{ bytes, isExact }` of the file that a video's playback plan comes to. */
-export function videoSize(version, { method, quality }) {
-  if (method !== 'transcode') {
-    return ownSize(version, method === 'direct');
+export function videoSize(version, plan) {
+  const { method, quality } = plan;
+  if (method === 'direct') {
+    return ownSize(version, true);
+  }
+  if (method === 'copy') {
+    return copiedSize(version, plan);
   }
   const rung = rungOf(quality);
   const pixelShare =

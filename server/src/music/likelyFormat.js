@@ -1,7 +1,7 @@
 import { extensionOf } from '../playback/mediaTypes';
 
-// AAC stops at about 320 kbit/s, so a denser .m4a is Apple Lossless.
-const LOSSLESS_FROM_BITS_PER_SEC = 420_000;
+// Lossy music stops at about 320 kbit/s, so a denser .m4a is Apple Lossless.
+export const LOSSLESS_FROM_BITS_PER_SEC = 420_000;
 
 const FORMATS = {
   mp3: { container: 'mp3', codecs: ['mp3'] },

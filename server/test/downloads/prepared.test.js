@@ -42,12 +42,19 @@ before(async () => {
         '-f lavfi -i testsrc2=s=160x90:r=10:d=2 -f lavfi -i anullsrc=d=2 -f lavfi -i sine=d=2',
         `-map 0 -map 1 -map 2 ${h264(10)} -c:a aac`,
       ),
+    'Polyglot.mkv': file =>
+      makeMedia(
+        file,
+        '-f lavfi -i testsrc2=s=320x180:r=10:d=4 -f lavfi -i anoisesrc=d=4',
+        `-map 0 -map 1 -map 1 -map 1 ${h264(10)} -c:a ac3 -b:a 448k`,
+      ),
     'Wide.mp4': file =>
       makeMedia(file, '-f lavfi -i testsrc2=s=1280x720:r=5:d=1', h264(5)),
   });
   const music = scratchFolder();
   await makeMedia(path.join(music, 'Hiss.flac'), '-f lavfi -i anoisesrc=d=3');
   await makeTrack(path.join(music, 'Hum.mp3'));
+  await makeMedia(path.join(music, 'Rain.opus'), '-f lavfi -i anoisesrc=d=3');
   await addSource(depot.server.owner, 'music', music);
 });
 after(() => depot.server.stop());
@@ -136,4 +143,19 @@ test('lossless music is made smaller below Original', async () => {
 
 test('music that is small already is never converted', async () => {
   assert.equal((await trackOffer('Hum', '480p')).method, 'direct');
+});
+
+test("music that the phone can't play is converted at the quality asked for", async () => {
+  const offer = await trackOffer('Rain', '480p');
+  const { audio } = await tracksOf(await depot.save(offer));
+  assertNear(audio.bit_rate, 128e3, 20e3);
+});
+
+test('the size shown for a film leaves out the dubs that are not sent', async () => {
+  const { body } = await depot.server.owner.post('/downloads/sizes', {
+    itemIds: [await depot.idOf('Polyglot')],
+    device: IPHONE,
+  });
+  const { bytesTotal } = await depot.ready('Polyglot', ORIGINAL);
+  assertNear(body[0].sizes.original.bytes / bytesTotal, 1, 0.1);
 });

@@ -1,6 +1,6 @@
 export const SAMPLE_RATE = 48_000;
+export const BEST_AUDIO_BITRATE = 256e3;
 
-const BEST_BITRATE = 256e3;
 const TO_STEREO = `aresample=${SAMPLE_RATE}:ochl=stereo`;
 
 // Speech is in the centre channel, which a plain downmix leaves at under a
@@ -21,7 +21,7 @@ export const stereoOf = track =>
   `[${streamOf(track)}]${track.channels > 2 ? DOWNMIX.join(',') : TO_STEREO}`;
 
 /** The output arguments that encode a filter chain's sound as AAC. */
-export const encodeAudioArgs = (chain, bitrate = BEST_BITRATE) => [
+export const encodeAudioArgs = (chain, bitrate = BEST_AUDIO_BITRATE) => [
   ...['-filter_complex', `${chain}[audio]`, '-map', '[audio]'],
   ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${bitrate}`],
 ];
