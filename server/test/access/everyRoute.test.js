@@ -1,22 +1,34 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { before, describe, test } from 'node:test';
 import difference from 'lodash/difference';
 import sql from 'sql-template-tag';
 import { createPhone } from '../support/phone';
-import { startSite } from '../support/site';
-import { OWNER_PIN, startTestServer } from '../support/testServer';
+import { OWNER_PIN } from '../support/testServer';
 import { described, leaksIn, ticketsIn } from './support/answers';
+import {
+  assertAllGive,
+  assertRefused,
+  EVERYTHING,
+  furnishedServer,
+  keenViewer,
+  marked,
+  READS,
+  routes,
+  server,
+  setLimits,
+  walk,
+  WRITES,
+} from './support/furnishedServer';
 import {
   FOR_ADULTS,
   FOR_ALL,
-  furnish,
   idsNamed,
   IN_OTHER_SOURCES,
   rowsOfProfile,
   wordsAbout,
 } from './support/household';
-import { documentedRoutes, namesOf, servedRouteNames } from './support/routes';
-import { callsAbout, callTo, send } from './support/walk';
+import { namesOf, servedRouteNames } from './support/routes';
+import { callTo, send } from './support/walk';
 import {
   DEVICE_ROUTES,
   LASTING_ROUTES,
@@ -26,84 +38,8 @@ import {
 } from './writtenRoutes';
 
 const DAY_MS = 24 * 60 * 60_000;
-const READS = ['GET'];
-const WRITES = ['POST', 'PUT', 'PATCH'];
-const EVERYTHING = [...READS, ...WRITES, 'DELETE'];
 
-let server;
-let site;
-let routes;
-
-before(async () => {
-  [server, site] = await Promise.all([
-    startTestServer({ fetchPatienceMs: 300_000, guideWaitMs: 300_000 }),
-    startSite(),
-  ]);
-  await furnish(server, site);
-  routes = await documentedRoutes(server);
-});
-after(async () => {
-  await server.stop();
-  site.stop();
-});
-
-const marked = (...marks) =>
-  routes.filter(route => marks.includes(route.access));
-
-async function assertAllGive(status, phone, calls) {
-  const answers = await send(server, phone, calls);
-  assert.ok(answers.length > 0);
-  assert.deepEqual(
-    described(answers.filter(answer => answer.status !== status)),
-    [],
-  );
-}
-
-const assertRefused = (status, phone, marks) =>
-  assertAllGive(
-    status,
-    phone,
-    marked(...marks).map(route => callTo(route)),
-  );
-
-/** Asks every profile route about every one of `things`, a method at a time. */
-async function walk(phone, methods, things) {
-  const answers = [];
-  for (const method of methods) {
-    const calls = marked('profile')
-      .filter(route => route.method === method)
-      .flatMap(route => callsAbout(route, things));
-    answers.push(...(await send(server, phone, calls)));
-  }
-  return answers;
-}
-
-/** A profile with no limits yet that has played, marked, listed and downloaded all there is. */
-async function keenViewer(words) {
-  const phone = await server.addViewer();
-  const things = { ids: await idsNamed(server), words };
-  const answers = await walk(phone, WRITES, things);
-  const { playlists } = await rowsOfProfile(server, phone);
-  const itemIds = playlists.flatMap(playlist => playlist.itemIds);
-  const { body: everything } = await phone
-    .post('/playlists', { name: words[0], itemIds })
-    .expect(201);
-  const rows = await rowsOfProfile(server, phone);
-  const oneOfEachTable = Object.values(rows).flatMap(
-    ([row]) => row?.id ?? row?.preparedId ?? [],
-  );
-  const ownIds = [everything.id, ...oneOfEachTable];
-  return {
-    phone,
-    answers,
-    rows,
-    ownIds,
-    things: { words, ids: [...things.ids, ...ownIds] },
-  };
-}
-
-const setLimits = ({ profile }, limits) =>
-  server.owner.patch(`/profiles/${profile.id}`, limits).expect(200);
+furnishedServer();
 
 describe('the list of routes', () => {
   test('leaves out no route that the server answers', () => {
