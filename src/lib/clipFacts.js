@@ -3,13 +3,13 @@ import { formatCount, joinFacts } from '../utils/formatText';
 
 const PROXY_NAMES = {
   cameraProxy: "The camera's proxy",
-  developedProxy: 'A proxy made by the server',
+  developedProxy: "The server's proxy",
 };
 
 export const developingLabel = fraction =>
   joinFacts('Developing', `${Math.floor(fraction * 100)}%`);
 
-/** The line under a clip's tile. */
+/** The lines under a clip's tile. */
 export function clipCaptionOf({
   camera,
   format,
@@ -19,14 +19,16 @@ export function clipCaptionOf({
   if (developedFraction !== null) {
     return developingLabel(developedFraction);
   }
-  return joinFacts(format, isPlayable ? camera : 'No proxy');
+  return [format, isPlayable ? camera : 'No proxy'].filter(Boolean).join('\n');
 }
 
 function fileFactsOf({ file }, clip) {
   const { sourceName, sizeBytes, fileCount, state, playsFrom } = clip ?? {};
+  const steps = file?.split('/') ?? [];
+  const name = steps.pop();
   return [
-    ['Source', sourceName],
-    ['Location', file],
+    ['Name', name],
+    ['Location', [sourceName, ...steps].filter(Boolean).join(' / ')],
     [
       'Size',
       joinFacts(

@@ -9,6 +9,7 @@ const DOWNLOADABLE_KINDS = [
   'episode',
   'extra',
   'homevideo',
+  'rawClip',
   'album',
   'track',
   'podcastEpisode',
@@ -16,8 +17,8 @@ const DOWNLOADABLE_KINDS = [
 ];
 const UNNUMBERED = Number.MAX_SAFE_INTEGER;
 
-export const isDownloadable = ({ kind, isLive }) =>
-  !isLive && DOWNLOADABLE_KINDS.includes(kind);
+export const isDownloadable = ({ kind, isLive, isPlayable = true }) =>
+  isPlayable && !isLive && DOWNLOADABLE_KINDS.includes(kind);
 
 export const parentIdOf = item => item.seriesId ?? item.albumId ?? null;
 

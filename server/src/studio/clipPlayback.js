@@ -13,7 +13,6 @@ import { MediaRepository } from '../media/media.repository';
 import { MediaService } from '../media/media.service';
 import {
   CLOSED_FORMATS,
-  DEVELOPED_FORMATS,
   isRawFormat,
   PRORES_RAW,
 } from '../reading/clips/formats';
@@ -22,14 +21,15 @@ import { Decoders } from './developing/decoders';
 import { Developer } from './developing/developer';
 import { Proxies } from './proxies';
 import { cameraProxiesOf } from './proxyFiles';
-import {
-  NEEDS_NEWER_FFMPEG,
-  needsCameraProxy,
-  StillDevelopingException,
-} from './refusals';
+import { lacksDecoder, StillDevelopingException } from './refusals';
 
 // Enough for a short clip, and well inside the time that a phone waits.
 const PLAY_WAITS_MS = 15_000;
+
+const whyUnplayable = ({ format, version }, playsFrom) =>
+  playsFrom === 'cameraProxy' && cameraProxiesOf(version).length === 0
+    ? lacksDecoder(format)
+    : null;
 
 /**
  * Has a RAW clip played, pictured and downloaded from its proxy, through the
@@ -80,10 +80,7 @@ export class ClipPlayback {
     this.media.playThrough((version, itemId) =>
       this.#toPlayable(version, itemId),
     );
-    this.originals.addOrigin('developed', async item => {
-      const { format, version } = await this.clipOf(item.id);
-      return this.developer.still(format, version.files[0]);
-    });
+    this.originals.addOrigin('developed', item => this.#stillOf(item));
     this.enrichment.addStep({
       name: 'proxy',
       order: 30,
@@ -106,17 +103,20 @@ export class ClipPlayback {
     return { ...clip, version };
   }
 
-  /** `{ state, fraction?, reason? }`: 'ready', 'unplayable', or a proxy's progress. */
+  /**
+   * `{ playsFrom, state, fraction?, reason? }`. The state is 'ready', 'unplayable'
+   * or a proxy's progress.
+   */
   async stateOf(clip) {
-    const reason = await this.#whyUnplayable(clip);
+    const playsFrom = await this.#playsFrom(clip);
+    const reason = whyUnplayable(clip, playsFrom);
     if (reason) {
-      return { state: 'unplayable', reason };
+      return { playsFrom, state: 'unplayable', reason };
     }
     const progress = this.proxies.progressOf(clip.id);
     const lacksProxy =
-      DEVELOPED_FORMATS.includes(clip.format) &&
-      !(await this.proxies.isMade(clip));
-    return lacksProxy ? progress : { state: 'ready' };
+      playsFrom === 'developedProxy' && !(await this.proxies.isMade(clip));
+    return { playsFrom, ...(lacksProxy ? progress : { state: 'ready' }) };
   }
 
   /** Starts on a clip's proxy ahead of the others, if it needs one. */
@@ -126,36 +126,52 @@ export class ClipPlayback {
     }
   }
 
-  async #canDevelop(clip) {
-    return (
-      DEVELOPED_FORMATS.includes(clip.format) &&
-      !(await this.#whyUnplayable(clip))
-    );
+  /** The RAW formats that play only through a proxy that the camera made. */
+  async undecodableFormats() {
+    return (await this.decoders.hasProResRaw())
+      ? CLOSED_FORMATS
+      : [...CLOSED_FORMATS, PRORES_RAW];
   }
 
-  async #whyUnplayable({ format, version }) {
-    if (CLOSED_FORMATS.includes(format)) {
-      return cameraProxiesOf(version).length > 0
-        ? null
-        : needsCameraProxy(format);
+  async #playsFrom({ format }) {
+    if (!isRawFormat(format)) {
+      return 'original';
     }
-    const lacksDecoder =
-      format === PRORES_RAW && !(await this.decoders.hasProResRaw());
-    return lacksDecoder ? NEEDS_NEWER_FFMPEG : null;
+    return (await this.undecodableFormats()).includes(format)
+      ? 'cameraProxy'
+      : 'developedProxy';
+  }
+
+  async #canDevelop(clip) {
+    return (await this.#playsFrom(clip)) === 'developedProxy';
+  }
+
+  async #stillOf(item) {
+    const clip = await this.clipOf(item.id);
+    if (await this.#canDevelop(clip)) {
+      return this.developer.still(clip.format, clip.version.files[0]);
+    }
+    const { image } = await this.originals.open(item, {
+      from: 'moment',
+      atSec: 0,
+    });
+    return image.png().toBuffer();
   }
 
   async #toPlayable(version, itemId) {
     const clip = { ...(await this.repository.find(itemId)), version };
-    if (!isRawFormat(clip.format)) {
+    const playsFrom = await this.#playsFrom(clip);
+    if (playsFrom === 'original') {
       return version;
     }
-    const reason = await this.#whyUnplayable(clip);
+    const reason = whyUnplayable(clip, playsFrom);
     if (reason) {
       throw new UnprocessableEntityException(reason);
     }
-    const files = CLOSED_FORMATS.includes(clip.format)
-      ? cameraProxiesOf(version)
-      : await this.#developedFilesOf(clip);
+    const files =
+      playsFrom === 'cameraProxy'
+        ? cameraProxiesOf(version)
+        : await this.#developedFilesOf(clip);
     return {
       ...version,
       files: await Promise.all(files.map(file => this.#probed(file))),

@@ -6,7 +6,6 @@ import { ArtworkAddresses } from '../artwork/artworkAddresses';
 import { readCursor, writeCursor } from '../items/cursors';
 import { ItemSummaries } from '../items/itemSummaries';
 import { SORTS } from '../library/sorts.sql';
-import { CLOSED_FORMATS, isRawFormat } from '../reading/clips/formats';
 import { withRole } from '../reading/clips/sequence';
 import { ClipPlayback } from './clipPlayback';
 import { ClipsRepository } from './clips.repository';
@@ -40,13 +39,6 @@ function sizeOf({ files }) {
   };
 }
 
-function playsFromOf(format) {
-  if (!isRawFormat(format)) {
-    return 'original';
-  }
-  return CLOSED_FORMATS.includes(format) ? 'cameraProxy' : 'developedProxy';
-}
-
 @Injectable()
 @Dependencies(
   ClipsRepository,
@@ -69,12 +61,13 @@ export class ClipsService {
   /** A list of clips, with all the `cameras` and `formats` that it can be filtered by. */
   async page(viewer, { cursor, limit, ...filters }) {
     const after = cursor && readCursor(cursor, SORTS.taken.placeSchema);
-    const [found, counts] = await Promise.all([
+    const [found, counts, undecodable] = await Promise.all([
       this.repository.page(viewer, filters, { after, limit: limit + 1 }),
       this.repository.counts(viewer),
+      this.playback.undecodableFormats(),
     ]);
     const rows = found.slice(0, limit);
-    const entries = rows.map(row => this.#entryOf(row));
+    const entries = rows.map(row => this.#entryOf(row, undecodable));
     return {
       items: await this.summaries.describe(viewer, entries),
       total: totalOf(counts, filters),
@@ -88,19 +81,15 @@ export class ClipsService {
   /** What Clip details shows besides the item: whether it plays, its files and its filmstrip. */
   async describe(viewer, itemId) {
     const clip = await this.#require(viewer, itemId);
-    const { version, format, sourceName } = clip;
-    const {
-      state,
-      fraction = null,
-      reason = null,
-    } = await this.playback.stateOf(clip);
+    const { version, sourceName } = clip;
+    const standing = await this.playback.stateOf(clip);
     const canBePictured =
-      state === 'ready' && !version.files.some(file => file.isOnlineOnly);
+      standing.state === 'ready' &&
+      !version.files.some(file => file.isOnlineOnly);
     return {
-      state,
-      fraction,
-      reason,
-      playsFrom: playsFromOf(format),
+      fraction: null,
+      reason: null,
+      ...standing,
       sourceName,
       ...sizeOf(version),
       filmstrip: (canBePictured ? filmstripOf(version) : []).map(picture => ({
@@ -122,13 +111,13 @@ export class ClipsService {
     return this.playback.clipOf(itemId);
   }
 
-  #entryOf({ id, camera, format, hasCameraProxy }) {
+  #entryOf({ id, camera, format, hasCameraProxy }, undecodable) {
     const { state, fraction } = this.proxies.progressOf(id);
     return {
       id,
       camera,
       format,
-      isPlayable: hasCameraProxy || !CLOSED_FORMATS.includes(format),
+      isPlayable: hasCameraProxy || !undecodable.includes(format),
       developedFraction: state === 'developing' ? fraction : null,
     };
   }

@@ -2,13 +2,15 @@ import {
   ServiceUnavailableException,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import { CINEMA_DNG } from '../reading/clips/formats';
+import { CINEMA_DNG, PRORES_RAW } from '../reading/clips/formats';
 
-export const NEEDS_NEWER_FFMPEG =
+const NEEDS_NEWER_FFMPEG =
   "The server's ffmpeg can't develop ProRes RAW. Install ffmpeg 8 or later there, then restart the server.";
 
-export const needsCameraProxy = format =>
-  `Only its maker's software can develop ${format}, and this clip has no proxy. Put a proxy of the same name beside it, or in a Proxy folder there.`;
+export const lacksDecoder = format =>
+  format === PRORES_RAW
+    ? NEEDS_NEWER_FFMPEG
+    : `Only its maker's software can develop ${format}, and this clip has no proxy. Put a proxy of the same name beside it, or in a Proxy folder there.`;
 
 export class UndevelopableException extends UnprocessableEntityException {
   constructor(format, cause) {
@@ -19,6 +21,12 @@ export class UndevelopableException extends UnprocessableEntityException {
     super(`This clip can't be developed. Its frames are damaged${advice}.`, {
       cause,
     });
+  }
+}
+
+export class NeedsLibRawException extends UnprocessableEntityException {
+  constructor() {
+    super('This kind of CinemaDNG needs LibRaw. Install it on the server.');
   }
 }
 

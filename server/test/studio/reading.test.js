@@ -6,6 +6,7 @@ import { readCanonExif } from '../../src/reading/clips/readCanonExif';
 import { describeFile } from '../../src/reading/describeFile';
 import { findSidecars } from '../../src/reading/findSidecars';
 import { readName } from '../../src/reading/readName';
+import { requireFfmpegReads } from '../../src/studio/developing/dngByFfmpeg';
 import { chartFrame } from './support/cards';
 
 const TAKES = {
@@ -103,3 +104,9 @@ test("a Canon clip's index gives its camera and ISO", async () => {
   ).find(Boolean);
   assert.deepEqual([model, iso], ['Canon EOS C70', 640]);
 });
+
+test('8-bit frames ask for LibRaw, since ffmpeg would show them black', () =>
+  assert.rejects(
+    requireFfmpegReads(encodeTiff(Buffer.alloc(2), { 258: shorts(8) }, {})),
+    /needs LibRaw/,
+  ));

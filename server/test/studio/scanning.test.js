@@ -7,6 +7,7 @@ import { inspect, makeClip, writeFile } from '../support/media';
 import {
   chartFrame,
   recordMovie,
+  recordUnknownMxf,
   redHeader,
   shootChart,
 } from './support/cards';
@@ -217,6 +218,18 @@ describe('a closed format', () => {
     assert.deepEqual(titlesOf(clips), ['A005_C001']);
     await assertPlays(clips[0], 1);
     await studio.pictureAt(clips[0].artworkUrl);
+  });
+
+  it('plays ARRIRAW in MXF through its proxy', async () => {
+    const clips = await studio.copyCard(async at => {
+      await recordUnknownMxf(at('A005C003.mxf'), 'ARRI');
+      await recordMovie(at('A005C003_proxy.mov'));
+    });
+    assert.deepEqual(
+      clips.map(clip => clip.cameraMeta.format),
+      ['ARRIRAW'],
+    );
+    await assertPlays(clips[0], 1);
   });
 
   it('starts to play once its proxy has been copied', async () => {

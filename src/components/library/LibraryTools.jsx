@@ -16,6 +16,9 @@ export function LibraryTools({ segment, choices, total }) {
   const { sort, isList, selection, change } = choices;
   const { name, plural } = aboutKind(segment.kind);
   const filters = activeFiltersOf(selection);
+  if (total === 0 && filters.length === 0) {
+    return null;
+  }
 
   const chooseSort = () =>
     openSheet(ChoiceSheet, {

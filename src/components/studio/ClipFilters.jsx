@@ -12,6 +12,14 @@ const FILTERS = [
 
 /** The count of a loaded `list` of clips, and its filters by camera and format. */
 export function ClipFilters({ list, filters, onChange }) {
+  const chosen = FILTERS.map(({ name }) => ({
+    name,
+    label: filters[name],
+  })).filter(({ label }) => label);
+  if (list?.total === 0 && chosen.length === 0) {
+    return null;
+  }
+
   const change = (name, value) => onChange({ ...filters, [name]: value });
 
   const choose = ({ name, title, choices }) =>
@@ -28,10 +36,7 @@ export function ClipFilters({ list, filters, onChange }) {
   return (
     <ToolRow
       count={list && formatCount(list.total, 'clip')}
-      filters={FILTERS.map(({ name }) => ({
-        name,
-        label: filters[name],
-      })).filter(({ label }) => label)}
+      filters={chosen}
       onRemoveFilter={name => change(name, undefined)}
     >
       {FILTERS.map(filter => (

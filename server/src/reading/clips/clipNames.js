@@ -24,6 +24,8 @@ export function takeOf({ stem, extension }) {
   return { take: series ? `${series}01${take}` : take, partNo: Number(part) };
 }
 
+export const isNamedProxy = stem => PROXY_ENDING.test(stem);
+
 /** The take that a video would be the camera's proxy of. */
 export const proxiedTakeOf = stem =>
   takeOf({ stem: stem.replace(PROXY_ENDING, '') }).take;

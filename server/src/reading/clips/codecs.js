@@ -45,10 +45,16 @@ function plainOf({ codec_name: name }, { company, brand }) {
 }
 
 /**
- * `{ format, codec? }` as a film-maker names ffprobe's video stream, given the
- * file's `{ company, brand }`. It has no `format` where there is no picture.
+ * `{ format, codec? }` as a film-maker names the picture among ffprobe's streams,
+ * given the file's `{ company, brand }`. Empty where there is no picture.
  */
-export function codecOf(stream = {}, maker) {
+export function codecOf(streams, maker) {
+  const stream =
+    streams.find(each => each.codec_type === 'video') ??
+    streams.find(each => !each.codec_name);
+  if (!stream) {
+    return {};
+  }
   const { codec_name: name, codec_tag_string: tag } = stream;
   if (name === 'prores' || tag in PRORES_BY_TAG) {
     return proResOf(stream);

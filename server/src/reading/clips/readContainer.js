@@ -90,10 +90,10 @@ export async function readContainer(file) {
   const { format, streams } = report;
   const allTags = [...streams, format].map(({ tags = {} }) => byLastWord(tags));
   const tag = tagReader(Object.assign({}, ...allTags));
-  const codec = codecOf(
-    streams.find(stream => stream.codec_type === 'video'),
-    { company: tag('companyname'), brand: tag('majorbrand') },
-  );
+  const codec = codecOf(streams, {
+    company: tag('companyname'),
+    brand: tag('majorbrand'),
+  });
   return firstStated(
     pictureIn(report),
     codec,

@@ -66,10 +66,10 @@ async function* entriesOf(file, start, nameOfTag) {
 }
 
 /**
- * `[{ name, value, at }]` for the tags that `nameOfTag` names, from a TIFF file's
- * first directory and those under it. A value is text or a list of numbers, and
- * `at` is where its entry lies. It reads by range, since a DNG frame may keep
- * its directories after megabytes of picture.
+ * `[{ name, value, at, directoryNo }]` for the tags that `nameOfTag` names, from a
+ * TIFF file's first directory and those under it. A value is text or a list of
+ * numbers, and `at` is where its entry lies. It reads by range, since a DNG frame
+ * may keep its directories after megabytes of picture.
  */
 export async function readTiffEntries(read, nameOfTag) {
   const head = await viewOf(read, 0, 8);
@@ -89,18 +89,24 @@ export async function readTiffEntries(read, nameOfTag) {
       if (Object.values(POINTERS).includes(entry.name)) {
         starts.push(...[entry.value].flat().filter(Number.isInteger));
       } else {
-        entries.push(entry);
+        entries.push({ ...entry, directoryNo: n });
       }
     }
   }
   return entries;
 }
 
-/** The same, as values by name. */
-export const readTiffTags = async (read, nameOfTag) =>
-  Object.fromEntries(
-    (await readTiffEntries(read, nameOfTag)).map(({ name, value }) => [
-      name,
-      value,
-    ]),
+/** The same, as values by name. The full picture's overrule those of its previews. */
+export async function readTiffTags(read, nameOfTag) {
+  const entries = await readTiffEntries(read, {
+    ...nameOfTag,
+    254: 'isPreview',
+  });
+  const previews = entries
+    .filter(({ name, value }) => name === 'isPreview' && value?.[0])
+    .map(entry => entry.directoryNo);
+  const own = entries.filter(entry => !previews.includes(entry.directoryNo));
+  return Object.fromEntries(
+    [...entries, ...own].map(({ name, value }) => [name, value]),
   );
+}

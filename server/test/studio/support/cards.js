@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import dayjs from 'dayjs';
 import range from 'lodash/range';
@@ -66,4 +67,14 @@ export function redHeader(entries) {
     return entry;
   });
   return Buffer.concat([head, ...listed], 1024);
+}
+
+/** An MXF file whose picture is in no coding that ffmpeg knows. */
+export async function recordUnknownMxf(file, company) {
+  await recordMovie(file, `-f mxf -metadata company_name=${company}`);
+  const proResLabels = /040102020306..00|0d010301021c0100|69637066/g;
+  const hex = (await fs.readFile(file, 'hex')).replace(proResLabels, label =>
+    'f'.repeat(label.length),
+  );
+  await fs.writeFile(file, hex, 'hex');
 }

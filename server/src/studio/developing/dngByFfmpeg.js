@@ -1,0 +1,67 @@
+import { rgbMatrixOf } from '../../reading/clips/cameraColour';
+import { readTiffEntries, readTiffTags } from '../../reading/clips/tiff';
+import { NeedsLibRawException } from '../refusals';
+import { sensorFilters } from './colourFilters';
+
+// Without LibRaw, ffmpeg decodes the sensor's values and its filters colour them.
+
+const COLOUR_TAGS = {
+  50721: 'colorMatrix1',
+  50722: 'colorMatrix2',
+  50723: 'calibration1',
+  50724: 'calibration2',
+  50727: 'analogBalance',
+  50728: 'neutral',
+  50729: 'whitePoint',
+};
+// A TIFF reader passes over an entry of a type that it does not know.
+const UNKNOWN_TYPE = 0xffff;
+const CODING_TAGS = { 258: 'bits', 259: 'compression' };
+const UNCOMPRESSED = 1;
+const UNCHANGED = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+const TURNS = {
+  3: ['hflip', 'vflip'],
+  6: ['transpose=clock'],
+  8: ['transpose=cclock'],
+};
+
+export const readerOf = bytes => (start, length) =>
+  bytes.subarray(start, start + length);
+
+/** ffmpeg takes 8-bit frames and plain big-endian ones, and gets them wrong. */
+export async function requireFfmpegReads(frame) {
+  const { bits, compression } = await readTiffTags(
+    readerOf(frame),
+    CODING_TAGS,
+  );
+  const isBigEndian = frame.toString('latin1', 0, 2) === 'MM';
+  const hasPlainWords = bits?.[0] === 16 && compression?.[0] === UNCOMPRESSED;
+  if (bits?.[0] === 8 || (isBigEndian && hasPlainWords)) {
+    throw new NeedsLibRawException();
+  }
+}
+
+/** Releases of ffmpeg differ in what they make of these tags, so it sees none. */
+export async function withoutColourTags(frame) {
+  const entries = await readTiffEntries(readerOf(frame), COLOUR_TAGS).catch(
+    () => [],
+  );
+  entries.forEach(({ at }) => frame.writeUInt16BE(UNKNOWN_TYPE, at + 2));
+  return frame;
+}
+
+/** The rim of a sensor is masked, and only measures black. */
+const cropTo = ([top, left, bottom, right]) => [
+  'format=rgb48le',
+  `crop=${right - left}:${bottom - top}:${left}:${top}`,
+];
+
+export const filtersForFfmpeg = ({ colour, activeArea, orientation }) => [
+  ...(activeArea ? cropTo(activeArea) : []),
+  ...sensorFilters({
+    balance: (colour.neutral ?? [1, 1, 1]).map(level => 1 / level),
+    toRgb: colour.xyzToCamera ? rgbMatrixOf(colour.xyzToCamera) : UNCHANGED,
+    gain: colour.gain,
+  }),
+  ...(TURNS[orientation] ?? []),
+];
