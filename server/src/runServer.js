@@ -1,6 +1,8 @@
 import { readSettings } from './core/config';
+import { Log } from './core/log';
 import { exitWith } from './core/setupError';
 import { stopOnSignals } from './core/stopOnSignals';
+import { surviveStrayErrors } from './core/surviveStrayErrors';
 import { requireFfmpeg } from './ffmpeg/ffmpeg';
 import { startServer } from './startServer';
 
@@ -11,6 +13,7 @@ export async function runServer() {
     await requireFfmpeg();
     const server = await startServer(settings);
     stopOnSignals(server.stop);
+    surviveStrayErrors(server.app.get(Log));
     console.log(`Porchlight is at ${server.url}`);
     console.log(
       `Its console, for this computer only, is at ${server.consoleUrl}`,

@@ -1,5 +1,6 @@
 import os from 'node:os';
 import pg from 'pg';
+import { rethrowDatabaseError } from './failures';
 
 const { INT8, NUMERIC, TIMESTAMP } = pg.types.builtins;
 
@@ -23,7 +24,9 @@ class Queries {
 
   async many({ text, values }) {
     const query = { text, values, rowMode: 'array' };
-    const { fields, rows } = await this.connection.query(query);
+    const { fields, rows } = await this.connection
+      .query(query)
+      .catch(rethrowDatabaseError);
     const keys = fields.map(field => camelCase(field.name));
     return rows.map(cells => {
       const row = {};
@@ -40,7 +43,9 @@ class Queries {
 
   /** Resolves to the number of rows changed. */
   async run({ text, values }) {
-    const { rowCount } = await this.connection.query(text, values);
+    const { rowCount } = await this.connection
+      .query(text, values)
+      .catch(rethrowDatabaseError);
     return rowCount;
   }
 }
@@ -65,11 +70,11 @@ export class Database extends Queries {
 
   /** Runs `work(queries)` in one transaction. */
   async transaction(work) {
-    const client = await this.pool.connect();
+    const client = await this.pool.connect().catch(rethrowDatabaseError);
     try {
-      await client.query('begin');
+      await client.query('begin').catch(rethrowDatabaseError);
       const result = await work(new Queries(client));
-      await client.query('commit');
+      await client.query('commit').catch(rethrowDatabaseError);
       client.release();
       return result;
     } catch (error) {
