@@ -9,10 +9,14 @@ export class StatisticsRepository {
     this.db = db;
   }
 
-  /** How many items the planner knows of, and how many have changed since. */
-  drift() {
+  /**
+   * How many items the planner knows of, and how many writes there have ever been.
+   * `n_mod_since_analyze` is no use, as only analyzing every column resets it.
+   */
+  counts() {
     return this.db.one(sql`
-      select c.reltuples::bigint as known, s.n_mod_since_analyze as changed
+      select c.reltuples::bigint as known,
+        s.n_tup_ins + s.n_tup_upd + s.n_tup_del as writes
       from pg_stat_user_tables s join pg_class c on c.oid = s.relid
       where s.relid = 'items'::regclass`);
   }

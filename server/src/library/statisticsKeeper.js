@@ -14,7 +14,8 @@ const GROWTH_SHARE = 0.25;
 @Injectable()
 @Dependencies(StatisticsRepository, Log)
 export class StatisticsKeeper {
-  #changedAtLastCheck;
+  #writesAtLastCheck;
+  #writesAtRefresh = 0;
   #stop;
 
   constructor(repository, log) {
@@ -36,14 +37,16 @@ export class StatisticsKeeper {
   }
 
   async #check() {
-    const { known, changed } = await this.repository.drift();
-    const hasSettled = changed === this.#changedAtLastCheck;
-    this.#changedAtLastCheck = changed;
+    const { known, writes } = await this.repository.counts();
+    const changed = writes - this.#writesAtRefresh;
+    const hasSettled = writes === this.#writesAtLastCheck;
+    this.#writesAtLastCheck = writes;
     if (
       changed >= FEWEST_CHANGES &&
       (hasSettled || changed > known * GROWTH_SHARE)
     ) {
       await this.repository.refresh();
+      this.#writesAtRefresh = writes;
     }
   }
 }
