@@ -3,6 +3,9 @@
 require('@babel/register')({
   cwd: __dirname,
   extensions: ['.js'],
+  // There are no such files, and Babel would look for them once for each module.
+  babelrc: false,
+  browserslistConfigFile: false,
   // Source maps would stay in memory. Keeping the lines keeps stack traces right.
   sourceMaps: false,
   retainLines: true,

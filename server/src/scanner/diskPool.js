@@ -1,9 +1,8 @@
-import os from 'node:os';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Locations } from '../locations/locations';
+import { PROCESS_COUNT, stopSpares } from './childProcesses';
 import { DiskProcess } from './diskProcess';
 
-const MAX_PROCESSES = 8;
 const LONGEST_WAIT_MS = 1500;
 const IDLE_MS = 20_000;
 
@@ -15,7 +14,7 @@ const IDLE_MS = 20_000;
 @Injectable()
 @Dependencies(Locations)
 export class DiskPool {
-  size = Math.min(MAX_PROCESSES, os.availableParallelism());
+  size = PROCESS_COUNT;
   #waiting = [];
   #userOfBusy = new Map();
   #timerOfIdle = new Map();
@@ -48,6 +47,7 @@ export class DiskPool {
   }
 
   onApplicationShutdown() {
+    stopSpares();
     this.#timerOfIdle.forEach((_, child) => this.#retire(child));
     this.#userOfBusy.forEach((_, child) => child.stop());
   }
@@ -96,9 +96,11 @@ export class DiskPool {
     this.#admit(user);
   }
 
+  // With one process too many, the spare ones are not needed either.
   #retire(child) {
     this.#endIdling(child);
     child.stop();
+    stopSpares();
   }
 
   #endIdling(child) {

@@ -1,5 +1,5 @@
-import { fork } from 'node:child_process';
 import { locationError } from '../locations/failures';
+import { takeChild } from './childProcesses';
 
 const START_PATIENCE_MS = 120_000;
 
@@ -18,11 +18,7 @@ export class DiskProcess {
 
   constructor(patienceMs) {
     this.patienceMs = patienceMs;
-    this.#child = fork(require.resolve('./child/main'), {
-      execArgv: [],
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-      windowsHide: true,
-    });
+    this.#child = takeChild();
     this.#child.on('message', message => this.#hear(message));
     this.#child.on('error', error => this.stop(lost(error)));
     this.#child.on('exit', () =>

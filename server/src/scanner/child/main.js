@@ -5,3 +5,9 @@ process.env.SUCRASE_OPTIONS = JSON.stringify({
 });
 require('sucrase/register/js');
 require('./serveTasks').serveTasks();
+
+if (process.argv.includes('--load-readers')) {
+  require('./readFile');
+  require('../../reading/headers/readAudioHeader');
+  require('../../reading/headers/readVideoHeader');
+}

@@ -57,9 +57,12 @@ export class KnownRows {
         select i.* from json_to_recordset(${storableJson(keys)})
           wanted (kind text, "matchKey" text),
         lateral (
-          select id, parent_id from items
-          where source_id = ${sourceId} and kind = wanted.kind
-            and match_key = wanted."matchKey"
+          select id, parent_id from (
+            select id, parent_id, missing from items
+            where source_id = ${sourceId} and kind = wanted.kind
+              and match_key = wanted."matchKey"
+            offset 0
+          ) namesakes
           order by missing limit 1
         ) i
         union all
