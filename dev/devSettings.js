@@ -1,3 +1,4 @@
+import crypto from 'node:crypto';
 import net from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -5,6 +6,11 @@ import { readSettings } from '../server/src/core/config';
 import { listen } from '../server/src/core/setupError';
 import { databaseUrlFor } from './databases';
 import { DEV_DIR } from './sampleHousehold';
+
+// Its rows point into this checkout's .dev folder, so no other may share it.
+const DEV_DATABASE = `porchlight_dev_${crypto
+  .hash('sha1', DEV_DIR)
+  .slice(0, 6)}`;
 
 async function freePort(host, port, setting) {
   const probe = net.createServer();
@@ -17,7 +23,7 @@ async function freePort(host, port, setting) {
 export async function readDevSettings(env) {
   const settings = readSettings({
     ...env,
-    DATABASE_URL: env.DATABASE_URL || databaseUrlFor('porchlight_dev'),
+    DATABASE_URL: env.DATABASE_URL || databaseUrlFor(DEV_DATABASE),
     PORCHLIGHT_HOST: env.PORCHLIGHT_HOST || '127.0.0.1',
     PORCHLIGHT_DATA_DIR: env.PORCHLIGHT_DATA_DIR || path.join(DEV_DIR, 'data'),
   });

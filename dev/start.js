@@ -83,6 +83,7 @@ async function main() {
   Server       ${server.url}
   Relay        ${relay.url}
   Metro        ${httpUrl(shownHost, metroPort)}
+  Database     ${new URL(settings.databaseUrl).pathname.slice(1)}
 
   Test logins  ${TEST_LOGINS.map(describeLogin).join(', ')}
 
