@@ -12,18 +12,24 @@ const COVERS_FROM_ENTRIES = 200;
 const STORED = sql`
   p.id, p.profile_id, p.name, to_json(p.item_ids) as item_ids, p.updated_at`;
 
-/** The entries of playlist `p` that are not past the viewer's limits. */
+/** The items of playlist `p` that are past the viewer's limits. */
+const hiddenIds = viewer => sql`
+  select id from items i
+  where id = any(p.item_ids) and not ${allowedFor(viewer)}`;
+
 const shownIds = viewer => sql`array(
   select entry.id from unnest(p.item_ids) with ordinality entry (id, place)
-  where entry.id not in (
-    select id from items i where id = any(p.item_ids) and not ${allowedFor(
-      viewer,
-    )}
-  ) order by entry.place)`;
+  where entry.id not in (${hiddenIds(viewer)}) order by entry.place)`;
 
 /** The columns of playlist `p` as the viewer sees it. */
 const asSeenBy = viewer => sql`
   p.id, p.profile_id, p.name, p.updated_at, ${shownIds(viewer)} as item_ids`;
+
+/** The viewer's own playlist with this id, as `p`. */
+const seenWithId = (viewer, id) => sql`(
+  select ${asSeenBy(viewer)} from playlists p
+  where id = ${id} and profile_id = ${viewer.profile.id} limit 1
+) p`;
 
 const ENTRY_ITEM = itemWithId(sql`entry.id`);
 
@@ -84,22 +90,23 @@ export class PlaylistsRepository {
     return count;
   }
 
-  /** With every entry in `itemIds`, and those that the viewer knows of in `shownIds`. */
+  /** With every entry in `itemIds`, and those past the viewer's limits in `hiddenIds`. */
   find(viewer, id) {
     return this.db.one(sql`
-      select ${STORED}, to_json(${shownIds(
-      viewer,
-    )}) as shown_ids from playlists p
+      select ${STORED}, to_json(array(${hiddenIds(viewer)})) as hidden_ids
+      from playlists p
       where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
   }
 
-  findWithContents(viewer, id) {
+  findAsSeen(viewer, id) {
     return this.db.one(sql`
-      select ${STORED}, contents.*, ${coverIds(viewer)} as cover_ids
-      from (
-        select ${asSeenBy(viewer)} from playlists p
-        where id = ${id} and profile_id = ${viewer.profile.id} limit 1
-      ) p, ${contents(viewer)}`);
+      select ${STORED}, ${coverIds(viewer)} as cover_ids
+      from ${seenWithId(viewer, id)}`);
+  }
+
+  contentsOf(viewer, id) {
+    return this.db.one(sql`
+      select contents.* from ${seenWithId(viewer, id)}, ${contents(viewer)}`);
   }
 
   /** How many of these items the viewer may put in a playlist. */

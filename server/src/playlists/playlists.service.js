@@ -5,7 +5,6 @@ import {
   NotFoundException,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import { Clock } from '../core/clock';
@@ -27,7 +26,7 @@ function requireFound(playlist) {
 
 /** The viewer's new order, with the entries that are hidden from them back in their places. */
 function withHiddenEntries(itemIds, stored) {
-  const hiddenIds = new Set(difference(stored.itemIds, stored.shownIds));
+  const hiddenIds = new Set(stored.hiddenIds);
   const merged = itemIds.filter(id => !hiddenIds.has(id));
   stored.itemIds.forEach((id, place) => {
     if (hiddenIds.has(id)) {
@@ -66,15 +65,11 @@ export class PlaylistsService {
   }
 
   async get(viewer, id) {
-    const { coverIds, ...playlist } = requireFound(
-      await this.repository.findWithContents(viewer, id),
-    );
-    const firstIds = uniq(playlist.itemIds.slice(0, FIRST_ENTRIES));
-    const [covers, firstItems] = await this.summaries.describeLists(
-      viewer,
-      [coverIds, firstIds].map(toEntries),
-    );
-    return { ...playlist, covers, firstItems };
+    const [playlist, contents] = await Promise.all([
+      this.#withFirstItems(viewer, id),
+      this.repository.contentsOf(viewer, id),
+    ]);
+    return { ...playlist, ...requireFound(contents) };
   }
 
   async create(viewer, fields) {
@@ -90,9 +85,10 @@ export class PlaylistsService {
   async change(viewer, id, fields) {
     const stored = requireFound(await this.repository.find(viewer, id));
     // What it already holds may stay, whatever has become of the item since.
+    const heldIds = new Set(stored.itemIds);
     await this.#requireAddable(
       viewer,
-      uniq(difference(fields.itemIds, stored.itemIds)),
+      uniq(fields.itemIds?.filter(itemId => !heldIds.has(itemId))),
     );
     const itemIds = fields.itemIds && withHiddenEntries(fields.itemIds, stored);
     if (
@@ -111,6 +107,18 @@ export class PlaylistsService {
 
   async remove(viewer, id) {
     requireFound(await this.repository.remove(viewer.profile.id, id));
+  }
+
+  async #withFirstItems(viewer, id) {
+    const { coverIds, ...playlist } = requireFound(
+      await this.repository.findAsSeen(viewer, id),
+    );
+    const firstIds = uniq(playlist.itemIds.slice(0, FIRST_ENTRIES));
+    const [covers, firstItems] = await this.summaries.describeLists(
+      viewer,
+      [coverIds, firstIds].map(toEntries),
+    );
+    return { ...playlist, covers, firstItems };
   }
 
   async #requireAddable(viewer, itemIds) {
