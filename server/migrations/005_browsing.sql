@@ -71,7 +71,9 @@ create table search_entries (
   terms tsvector not null
 );
 
-create index search_entries_by_term on search_entries using gin (terms);
+-- With fastupdate, new terms wait in a list that every lookup has to read through.
+create index search_entries_by_term on search_entries using gin (terms)
+  with (fastupdate = off);
 
 -- Every word of a title or a name, to look up what a typo may have meant.
 create table search_words (word text collate "C" primary key);

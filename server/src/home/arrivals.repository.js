@@ -13,7 +13,8 @@ const ARRIVED_TOGETHER = '7 days';
 const newestOfEach = (viewer, kinds, limit) => sql`
   unnest(${kinds}::text[]) wanted,
   lateral (
-    select i.id, i.kind, i.added_at, i.parent_id, i.source_id, i.folder
+    select i.id, i.kind, i.added_at, i.parent_id, i.source_id, i.folder,
+      row_number() over (order by i.added_at desc, i.id desc) as place
     from items i where i.kind = wanted and ${visibleTo(viewer)}
     order by i.added_at desc, i.id desc limit ${limit}
   ) i`;
@@ -56,8 +57,7 @@ export class ArrivalsRepository {
         max(added_at) as added_at, count(*), max(place) = ${GROUPED_WINDOW} as has_more
       from (
         select i.*,
-          row_number() over (partition by i.kind order by i.added_at desc, i.id desc) as place,
-          max(i.added_at) over (partition by i.source_id, i.folder) as newest_at
+          max(i.added_at) over (partition by i.kind, i.source_id, i.folder) as newest_at
         from ${newestOfEach(viewer, KINDS_BY_FOLDER, GROUPED_WINDOW)}
       ) arrivals
       where added_at > newest_at - ${ARRIVED_TOGETHER}::interval

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { playedSince } from '../items/items.sql';
@@ -37,18 +37,16 @@ export class RediscoverRepository {
 
   /** A sample of the older works that the viewer has not played lately. */
   forgotten(viewer, { addedBefore, madeBefore, idleSince, pivot, limit }) {
-    const samples = SUGGESTED_KINDS.map(kind => {
-      const condition = sql`
-        ${visibleTo(viewer)}
-        and (i.added_at < ${addedBefore} or i.year < ${madeBefore})
-        and not ${playedSince(viewer, idleSince)}`;
-      return sql`
-        select i.id, i.kind, i.year, i.added_at, (
-          select p.watched_at from progress p
-          where p.profile_id = ${viewer.profile.id} and p.item_id = i.id
-        )
-        from ${sampleOf(kind, condition, { pivot, limit })} i`;
-    });
-    return this.db.many(join(samples, ' union all '));
+    const condition = sql`
+      ${visibleTo(viewer)}
+      and (i.added_at < ${addedBefore} or i.year < ${madeBefore})
+      and not ${playedSince(viewer, idleSince)}`;
+    return this.db.many(sql`
+      select i.id, i.kind, i.year, i.added_at, (
+        select p.watched_at from progress p
+        where p.profile_id = ${viewer.profile.id} and p.item_id = i.id
+      )
+      from unnest(${SUGGESTED_KINDS}::text[]) wanted,
+        ${sampleOf(sql`wanted`, condition, { pivot, limit })} i`);
   }
 }

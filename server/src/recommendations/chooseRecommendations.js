@@ -20,7 +20,7 @@ function luckOf({ id }, pivot) {
 
 /** The candidates that are like `work`, the most alike first. */
 export function mostLike(work, candidates, bonusOf = () => 0) {
-  const scored = uniqBy(candidates, 'id')
+  const scored = candidates
     .map(candidate => ({ candidate, score: likeness(work, candidate) }))
     .filter(({ score }) => score > 0);
   return sortBy(

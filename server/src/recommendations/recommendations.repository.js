@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId, playedSince } from '../items/items.sql';
@@ -84,17 +84,14 @@ export class RecommendationsRepository {
    * It leaves out the people, since `linked` finds all who share one.
    */
   sampled(viewer, shelves, { onlyNew, pivot, limit }) {
-    const samples = shelves.map(({ kind, genreKeys }) => {
-      const condition = sql`
-        ${visibleTo(viewer)}
-        and ${
-          genreKeys.length > 0 ? sql`i.genre_keys && ${genreKeys}` : sql`true`
-        }
-        and ${onlyNew ? isNewTo(viewer) : sql`true`}`;
-      return sql`
-        select ${WORK_COLUMNS}, '[]'::jsonb as people
-        from ${sampleOf(kind, condition, { pivot, limit })} i`;
-    });
-    return this.db.many(join(samples, ' union all '));
+    const condition = sql`
+      ${visibleTo(viewer)}
+      and (shelf."genreKeys" = '{}' or i.genre_keys && shelf."genreKeys")
+      and ${onlyNew ? isNewTo(viewer) : sql`true`}`;
+    return this.db.many(sql`
+      select ${WORK_COLUMNS}, '[]'::jsonb as people
+      from json_to_recordset(${JSON.stringify(shelves)})
+          shelf (kind text, "genreKeys" text[]),
+        ${sampleOf(sql`shelf.kind`, condition, { pivot, limit })} i`);
   }
 }

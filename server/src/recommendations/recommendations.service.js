@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import unionBy from 'lodash/unionBy';
 import uniq from 'lodash/uniq';
 import { AccessService } from '../access/access.service';
 import { ItemSummaries } from '../items/itemSummaries';
@@ -42,10 +43,11 @@ export class RecommendationsService {
   async forViewer(viewer, { pivot, limit }) {
     const seeds = (await this.repository.seeds(viewer)).map(withTraits);
     const scope = { kinds: SUGGESTED_KINDS, onlyNew: true, pivot };
-    const candidates = await this.#candidates(viewer, seeds, scope);
+    let candidates = await this.#candidates(viewer, seeds, scope);
     const isNarrow = seeds.length > 0 && candidates.length < limit * 2;
     if (isNarrow) {
-      candidates.push(...(await this.#candidates(viewer, [], scope)));
+      const others = await this.#candidates(viewer, [], scope);
+      candidates = unionBy(candidates, others, 'id');
     }
     return chooseRecommendations({ seeds, candidates, pivot, limit });
   }
@@ -81,6 +83,6 @@ export class RecommendationsService {
         limit: SAMPLED_PER_KIND,
       }),
     ]);
-    return found.flat().map(withTraits);
+    return unionBy(...found, 'id').map(withTraits);
   }
 }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { itemWithId } from '../items/items.sql';
+import { SUGGESTED_KINDS } from '../items/kinds';
 
 /**
  * Up to `limit` items `i` of a kind that meet `condition`, reading on from the id
@@ -7,10 +8,13 @@ import { itemWithId } from '../items/items.sql';
  * condition is tried only on as many as it takes.
  */
 export function sampleOf(kind, condition, { pivot, limit }) {
+  // Only the list of kinds tells the planner that it may use `items_to_sample`.
   const run = range => sql`(
-    select id from items where kind = ${kind} and ${range} order by id
+    select id from items
+    where kind = ${kind} and kind = any(${SUGGESTED_KINDS}) and ${range}
+    order by id
   )`;
-  return sql`(
+  return sql`lateral (
     select i.* from (
       ${run(sql`id >= ${pivot}`)} union all ${run(sql`id < ${pivot}`)}
     ) shuffled, ${itemWithId(sql`shuffled.id`)}

@@ -27,10 +27,6 @@ async function replaceEntries(queries, itemIds, entries) {
   await queries.run(sql`
     insert into search_words select unnest(${[...spellings]}::text[])
     on conflict do nothing`);
-  // New terms wait in a list that every lookup would have to read through.
-  await queries.run(
-    sql`select gin_clean_pending_list('search_entries_by_term')`,
-  );
 }
 
 @Injectable()
