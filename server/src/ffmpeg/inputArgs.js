@@ -7,7 +7,11 @@ const SELF_CONTAINED_FORMATS = [
 
 const PROTOCOLS = { file: 'file', http: 'http,tcp', pipe: 'pipe' };
 
+// ffmpeg would otherwise ask the computer's `http_proxy` even for loopback.
+const NO_PROXY = ['-http_proxy', 'none'];
+
 const whitelisted = (input, protocols, formats) => [
+  ...(input.startsWith('http:') ? NO_PROXY : []),
   ...['-protocol_whitelist', protocols],
   ...['-format_whitelist', formats],
   ...['-i', input],

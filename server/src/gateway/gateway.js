@@ -62,18 +62,25 @@ export class Gateway {
   }
 
   /**
-   * An input for a Fetcher's target: a stream, or HLS, whose every address
+   * An input for the HLS playlist at a Fetcher's target. Every address in it
    * leads back here. `onFailure(error)` hears why ffmpeg was refused.
    */
   addressOfStream(target, { onFailure } = {}) {
-    const addressOf = inner => this.addressOfStream(inner, { onFailure });
-    return this.#admit(target, endingOf(target.url), response =>
-      relayStream(response, {
-        fetcher: this.fetcher,
-        target,
-        addressOf,
-        onFailure,
-      }),
+    return this.#admitTarget(target, { onFailure, mustBePlaylist: true });
+  }
+
+  #admitTarget(target, { onFailure, mustBePlaylist = false }) {
+    return this.#admit(
+      [target, mustBePlaylist],
+      endingOf(target.url),
+      response =>
+        relayStream(response, {
+          fetcher: this.fetcher,
+          target,
+          mustBePlaylist,
+          addressOf: inner => this.#admitTarget(inner, { onFailure }),
+          onFailure,
+        }),
     );
   }
 

@@ -6,6 +6,8 @@ import { PLAYLIST_TYPE } from '../playback/mediaTypes';
 
 const SIGNATURE_BYTES = 16;
 const MAX_PLAYLIST_BYTES = 16e6;
+// ffmpeg cuts a longer line short, and half an address leads somewhere else.
+const MAX_LINE_BYTES = 4000;
 const ADDRESS_ATTRIBUTE = /URI=(?:"([^"]*)"|([^,\s]*))/g;
 
 /** Puts `replace(address)` wherever ffmpeg would find an address. */
@@ -22,6 +24,7 @@ export function rewritePlaylist(text, replace) {
     .filter(Boolean);
   return lines
     .map(line => `${line.startsWith('#') ? rewriteTag(line) : replace(line)}\n`)
+    .filter(line => Buffer.byteLength(line) <= MAX_LINE_BYTES)
     .join('');
 }
 
@@ -36,7 +39,14 @@ async function playlistText(body) {
   return text;
 }
 
-async function relay(response, { fetcher, target, addressOf }, signal) {
+const isPlaylist = opening =>
+  opening
+    .toString('utf8', 0, SIGNATURE_BYTES)
+    .trimStart()
+    .startsWith('#EXTM3U');
+
+async function relay(response, route, signal) {
+  const { fetcher, target, mustBePlaylist, addressOf } = route;
   const range = response.req.get('Range');
   const headers = {
     ...target.headers,
@@ -46,12 +56,7 @@ async function relay(response, { fetcher, target, addressOf }, signal) {
   };
   const answer = await fetcher.open({ ...target, headers }, { signal });
   const { opening, body } = await peek(answer.body, SIGNATURE_BYTES);
-  if (
-    opening
-      .toString('utf8', 0, SIGNATURE_BYTES)
-      .trimStart()
-      .startsWith('#EXTM3U')
-  ) {
+  if (isPlaylist(opening)) {
     const replace = address =>
       addressOf(
         foundTarget(target, URL.parse(address, answer.url)?.href ?? ''),
@@ -60,6 +65,11 @@ async function relay(response, { fetcher, target, addressOf }, signal) {
       .type(PLAYLIST_TYPE)
       .end(rewritePlaylist(await playlistText(body), replace));
     return;
+  }
+  // ffmpeg would find a playlist behind an ID3 tag, and open its addresses unchecked.
+  if (mustBePlaylist) {
+    body.destroy();
+    throw new SourceError("The stream's playlist can't be read.");
   }
   if (answer.headers['content-range']) {
     response

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import { promisify } from 'node:util';
 import { Fetcher } from '../../src/fetching/fetcher';
 import { targetOf } from '../../src/fetching/targets';
+import { hlsInputArgs } from '../../src/ffmpeg/inputArgs';
 import { Gateway } from '../../src/gateway/gateway';
 import { rewritePlaylist } from '../../src/gateway/relayStream';
 import { inspect, makeClip } from '../support/media';
@@ -29,8 +32,15 @@ after(() => {
   [site, neighbour].forEach(each => each.stop());
 });
 
-function inputForPlaylistOf(segmentUrl, options) {
-  const playlist = `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${segmentUrl}\n#EXT-X-ENDLIST\n`;
+const playlistOf = segmentUrl =>
+  `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${segmentUrl}\n#EXT-X-ENDLIST\n`;
+
+const behindId3Tag = text => `ID3\x04\0\0\0\0\0\x0a${'\0'.repeat(10)}${text}`;
+
+const inputForPlaylistOf = (segmentUrl, options) =>
+  inputFor(playlistOf(segmentUrl), options);
+
+function inputFor(playlist, options) {
   const sourceUrl = `${site.serve('/list.m3u8', playlist)}?password=hunter2`;
   return gateway.addressOfStream(targetOf({ sourceUrl }), options);
 }
@@ -58,6 +68,28 @@ test("a playlist can't send ffmpeg to another device at home", async () => {
   assert.deepEqual(neighbour.requests, []);
 });
 
+test("a playlist behind an ID3 tag can't send ffmpeg there either", async () => {
+  const hidden = behindId3Tag(playlistOf(`${neighbour.url}/clip.ts`));
+  await assert.rejects(inspect(inputFor(hidden)));
+  assert.deepEqual(neighbour.requests, []);
+});
+
+test("a playlist dressed as a segment can't send ffmpeg there either", async () => {
+  site.serve(
+    '/hidden.ts',
+    behindId3Tag(playlistOf(`${neighbour.url}/clip.ts`)),
+  );
+  await assert.rejects(inspect(inputForPlaylistOf('hidden.ts')));
+  assert.deepEqual(neighbour.requests, []);
+});
+
+test("ffmpeg does not go through the computer's proxy", async () => {
+  const env = { ...process.env, http_proxy: neighbour.url, no_proxy: '' };
+  const args = hlsInputArgs(inputForPlaylistOf('clip.ts'));
+  await promisify(execFile)('ffprobe', args, { env });
+  assert.deepEqual(neighbour.requests, []);
+});
+
 test("a playlist can't send ffmpeg to a file", async () => {
   await assert.rejects(inspect(inputForPlaylistOf(`file://${clip}`)));
 });
@@ -75,5 +107,13 @@ test('every address in a playlist is replaced, however it is written', () => {
   assert.equal(
     rewritePlaylist(playlist, address => `<${address}>`),
     '#EXTM3U\n#EXT-X-KEY:URI="<key>",IV=1\n#EXT-X-MAP:URI="<a,b>"\n#EXTINF:1,\n<one>\n',
+  );
+});
+
+test('a line so long that ffmpeg would cut its address short is left out', () => {
+  const playlist = `#EXTM3U\n#EXT-X-KEY:NOTE=${'é'.repeat(2030)},URI="key"`;
+  assert.equal(
+    rewritePlaylist(playlist, address => address),
+    '#EXTM3U\n',
   );
 });
