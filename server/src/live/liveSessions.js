@@ -41,15 +41,17 @@ export class LiveSessions {
   });
   #sweeper;
 
-  constructor(receiver, ffmpeg, encoders, { maxEncoders }, clock, log) {
+  constructor(receiver, ffmpeg, encoders, recorded, clock, log) {
     this.receiver = receiver;
     this.encoders = encoders;
-    this.maxEncoders = maxEncoders;
+    this.recorded = recorded;
     this.clock = clock;
     this.tools = { ffmpeg, log };
   }
 
   onModuleInit() {
+    this.recorded.countLiveEncoders = () =>
+      this.#running().filter(one => convertsVideo(one.plan)).length;
     this.#sweeper = setInterval(() => this.#sweep(), SWEEP_EVERY_MS).unref();
   }
 
@@ -137,24 +139,29 @@ export class LiveSessions {
     }
   }
 
+  #running() {
+    const renditions = new Set(this.#all().map(session => session.rendition));
+    return [...renditions].filter(one => one && !one.failure);
+  }
+
   #renditionFor(broadcast, plan) {
-    const running = [
-      ...new Set(this.#all().map(session => session.rendition)),
-    ].filter(one => one && !one.failure);
+    const running = this.#running();
     const shared = running.find(
       one => one.broadcast === broadcast && isDeepStrictEqual(one.plan, plan),
     );
-    const conversions = running.filter(one => convertsVideo(one.plan));
-    const isFull =
-      running.length >= MAX_RENDITIONS ||
-      (convertsVideo(plan) && conversions.length >= this.maxEncoders);
-    if (!shared && isFull) {
+    if (shared) {
+      return shared;
+    }
+    if (running.length >= MAX_RENDITIONS) {
       throw new ServiceUnavailableException(
         'The server is carrying as many live streams as it can. Try again when someone stops.',
       );
     }
+    if (convertsVideo(plan)) {
+      this.recorded.claimLiveEncoder();
+    }
     const encoder = this.encoders.current;
-    return shared ?? new Rendition(broadcast, plan, { ...this.tools, encoder });
+    return new Rendition(broadcast, plan, { ...this.tools, encoder });
   }
 
   #sweep() {
