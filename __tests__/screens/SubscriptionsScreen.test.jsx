@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { GUIDE_REFUSED } from '../../contract/subscriptions';
 import { refuse } from '../../dev/fake/refuse';
 import { createFakeServer } from '../../dev/fakeServer';
 import SubscriptionsScreen from '../../src/screens/SubscriptionsScreen';
@@ -86,6 +87,15 @@ test('a refusal appears under the field, which keeps its text', async () => {
   expect(screen.getByLabelText('Playlist address')).toHaveDisplayValue(
     'example.org/list',
   );
+});
+
+test("a guide's refusal belongs to the guide's field", async () => {
+  const server = await open();
+  server.route('POST /subscriptions/preview', () => refuse(422, GUIDE_REFUSED));
+  await previewPlaylist();
+  await screen.findByText(GUIDE_REFUSED);
+  await fill('Guide address (optional)', 'example.org/guide');
+  expect(screen.queryByText(GUIDE_REFUSED)).toBeNull();
 });
 
 test("the first search asks for the directory's address", async () => {

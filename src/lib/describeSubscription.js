@@ -21,9 +21,13 @@ export function subscriptionFactsOf(subscription) {
   const { itemCount } = subscription;
   return joinFacts(
     holds && itemCount > 0 && formatCount(itemCount, holds),
-    freshnessOf(subscription),
+    // On a narrow phone it moves to the next line whole.
+    freshnessOf(subscription).replace(/ /g, '\u00a0'),
   );
 }
+
+export const refreshOutcomeOf = ({ title, error, isRefreshing }) =>
+  error ?? `${title} is ${isRefreshing ? 'still refreshing' : 'up to date'}`;
 
 export function removalQuestion({ type, title }) {
   const { name, holds } = ABOUT_TYPE[type];

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { newSubscription } from '../../../contract/subscriptions';
+import {
+  GUIDE_REFUSED,
+  newSubscription,
+} from '../../../contract/subscriptions';
 import { addSubscription, previewSubscription } from '../../api/subscriptions';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
@@ -48,11 +51,21 @@ export function AddByAddress({ type, header }) {
     announce(`Subscribed to ${title}`);
   }
 
+  function placeGuideRefusal(error) {
+    if (!error.message.startsWith(GUIDE_REFUSED)) {
+      throw error;
+    }
+    form.setError('guideUrl', error.message);
+  }
+
   const form = useForm({
     schema,
     initialValues: Object.fromEntries(fields.map(({ name }) => [name, ''])),
     refusalField: 'sourceUrl',
-    onSubmit: values => (previewOf(values) ? subscribe(values) : check(values)),
+    onSubmit: values =>
+      (previewOf(values) ? subscribe(values) : check(values)).catch(
+        placeGuideRefusal,
+      ),
   });
   const preview = previewOf(form.values);
 

@@ -4,7 +4,10 @@ import {
   removeSubscription,
 } from '../../api/subscriptions';
 import { useServices } from '../../hooks/useServices';
-import { removalQuestion } from '../../lib/describeSubscription';
+import {
+  refreshOutcomeOf,
+  removalQuestion,
+} from '../../lib/describeSubscription';
 import { confirm } from '../../overlays/confirm';
 import { showToast } from '../../overlays/toasts';
 
@@ -20,9 +23,9 @@ export function useSubscriptionActions() {
   return {
     announce,
 
-    refresh: ({ id, title }) =>
+    refresh: ({ id }) =>
       refreshSubscription(client, id)
-        .then(({ error }) => error ?? `${title} is up to date`, describeError)
+        .then(refreshOutcomeOf, describeError)
         .then(announce),
 
     async remove(subscription) {
