@@ -24,6 +24,7 @@ import {
 
 const ANY_PLAYER = deviceSchema.parse({});
 const WHOLE_FILE = { method: 'direct', quality: 'original', audioNo: 0 };
+const UNKNOWN_SIZE = { bytes: 0, isExact: false };
 const PLAYING_FIELDS = [
   'method',
   'quality',
@@ -68,24 +69,18 @@ export class DownloadFiles {
   }
 
   /** `{ bytes, isExact }` by quality. It prepares nothing. */
-  async sizes(viewer, item, device = ANY_PLAYER) {
-    const version = await this.media.find(item.id);
-    if (item.kind === 'track') {
-      // A playlist has too many tracks to probe while someone waits.
-      const isPlayable = likelySupportFor(version.files[0], device);
-      return forEachQuality(quality =>
-        isPlayable && !shrinksMusic(version, quality)
-          ? ownSize(version, true)
-          : convertedMusicSize(version, quality),
-      );
-    }
-    // One damaged episode must not keep the rest of its season from being chosen.
-    return this.#videoSizes(item, device).catch(error => {
-      if (!(error instanceof HttpException)) {
-        throw error;
+  async sizes(item, device = ANY_PLAYER) {
+    try {
+      return item.kind === 'track'
+        ? await this.#trackSizes(item, device)
+        : await this.#probedSizes(item, device);
+    } catch (error) {
+      // One damaged or withdrawn episode must not keep the rest from being chosen.
+      if (error instanceof HttpException) {
+        return forEachQuality(() => UNKNOWN_SIZE);
       }
-      return forEachQuality(() => ownSize(version, false));
-    });
+      throw error;
+    }
   }
 
   /**
@@ -138,7 +133,18 @@ export class DownloadFiles {
     return { location: await this.locations.of(sourceId), path };
   }
 
-  async #videoSizes(item, device) {
+  /** A playlist has too many tracks to probe while someone waits. */
+  async #trackSizes(item, device) {
+    const version = await this.media.find(item.id);
+    const isPlayable = likelySupportFor(version.files[0], device);
+    return forEachQuality(quality =>
+      isPlayable && !shrinksMusic(version, quality)
+        ? ownSize(version, true)
+        : convertedMusicSize(version, quality),
+    );
+  }
+
+  async #probedSizes(item, device) {
     const version = await this.media.open(item.id);
     return forEachQuality(asked => {
       if (!hasVideo(version)) {

@@ -34,7 +34,7 @@ export class DownloadsService {
     const items = await this.summaries.byIds(viewer, itemIds);
     return pLimit(ITEMS_SIZED_AT_ONCE).map(items, async item => ({
       itemId: item.id,
-      sizes: await this.files.sizes(viewer, item, device),
+      sizes: await this.files.sizes(item, device),
     }));
   }
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { IPHONE } from '../streaming/support/cinema';
 import { makeClip } from '../support/media';
+import { seedItems } from '../support/seedItems';
 import { startDepot } from './support';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -95,6 +96,20 @@ test('sizes are exact for an original, and start no work', async () => {
   assert.deepEqual(body[0].sizes.original, { bytes: size, isExact: true });
   assert.equal(body[1].sizes.original.isExact, false);
   assert.deepEqual(await depot.preparedIds(), []);
+});
+
+test('an item that cannot be opened does not hide the sizes of the rest', async () => {
+  const [withdrawn] = await seedItems(depot.server.db, [
+    { kind: 'podcastEpisode', title: 'Withdrawn' },
+  ]);
+  const itemIds = [withdrawn.id, await depot.idOf('Plain')];
+  const { body } = await depot.server.owner
+    .post('/downloads/sizes', { itemIds, device: IPHONE })
+    .expect(200);
+  assert.deepEqual(
+    body.map(({ sizes }) => sizes.original.isExact),
+    [false, true],
+  );
 });
 
 test("a child can't download, size or keep what is past their limit", async () => {

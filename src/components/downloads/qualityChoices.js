@@ -11,6 +11,9 @@ const LABELS = {
   music: { original: 'Original', '1080p': 'High', '480p': 'Compact' },
 };
 
+const describeEstimate = bytes =>
+  bytes > 0 ? `About ${formatBytes(bytes)}` : 'Size unknown';
+
 /**
  * `[{ quality, label, size, bytes }]` for 'video' or 'music', best first. A
  * quality that would come out no smaller than a better one is left out.
@@ -29,7 +32,7 @@ export function qualityChoicesOf(sizes, medium) {
         quality === 'original' && !isExact
           ? 'Best for this phone'
           : labels[quality],
-      size: isExact ? formatBytes(bytes) : `About ${formatBytes(bytes)}`,
+      size: isExact ? formatBytes(bytes) : describeEstimate(bytes),
     }));
 }
 
