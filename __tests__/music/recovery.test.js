@@ -150,3 +150,13 @@ test('a station whose stream ends is connected again', async () => {
   expect(heard()).toMatchObject({ isLive: true, state: 'playing' });
   expect(heard().url).not.toBe(url);
 });
+
+test('a long queue of podcast episodes starts after one request', async () => {
+  const titles = Array.from({ length: 500 }, (_, at) => `Episode ${at + 1}`);
+  const { server, heard } = await listenTo(
+    makeTracks(titles, { kind: 'podcastEpisode' }),
+  );
+  expect(heard()).toMatchObject({ title: 'Episode 1', state: 'playing' });
+  expect(server.requestsTo('POST /music/addresses')).toHaveLength(1);
+  expect(server.requestsTo('POST /playback/:id')).toEqual([]);
+});

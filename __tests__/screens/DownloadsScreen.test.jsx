@@ -106,3 +106,17 @@ test('a song that has left its downloaded playlist still plays when tapped', asy
     expect(currentItemOf(services.music.state.get()).id).toBe(items[1].id),
   );
 });
+
+test('an album plays from here without waiting for a slow server', async () => {
+  const { server, platform } = await openDownloadsOf(['Morning', 'Dusk']);
+  await findButton(/^Dusk,.*downloaded/);
+  await findButton(/^Morning,.*downloaded/);
+  server.fail('slow');
+  await press(/^Morning,.*downloaded/);
+  await waitFor(() =>
+    expect(platform.audio.describe()).toMatchObject({
+      state: 'playing',
+      tracks: [{ title: 'Morning' }, { title: 'Dusk' }],
+    }),
+  );
+});

@@ -94,6 +94,7 @@ export function createDownloads(services) {
     // These are described in createShelf.js, offlineLibrary.js and keepCurrent.js.
     canPlay,
     itemOf: itemId => open()?.itemOf(itemId),
+    itemsOf: itemIds => open()?.itemsOf(itemIds) ?? [],
     playlistOf: playlistId => open()?.playlistOf(playlistId),
     streamOf: itemId => open()?.streamOf(itemId),
     mediaUrlOf: itemId => open()?.mediaUrlOf(itemId),

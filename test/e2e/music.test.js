@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
-import { addSource } from '../../server/test/support/library';
+import { addSource, findItem } from '../../server/test/support/library';
 import { makeTrack } from '../../server/test/support/media';
 import { scratchFolder } from '../../server/test/support/scratch';
 import { waitFor } from '../../server/test/support/waitFor';
@@ -119,3 +119,38 @@ test('a track that is dragged to the top of the queue stays there after a restar
     ['Flow', 'Drift', 'Ebb'],
   );
 });
+
+async function downloadPlaylist(name, titles) {
+  const { owner } = stage.server;
+  const tracks = await Promise.all(
+    titles.map(title => findItem(owner, 'track', title)),
+  );
+  await owner.post('/playlists', { name, itemIds: tracks.map(({ id }) => id) });
+  await button(page, 'Menu').click();
+  await button(page, 'Playlists').click();
+  await button(page, new RegExp(`^${name}`)).click();
+  await button(page, 'Download playlist').click();
+  await button(page.getByRole('dialog'), 'Download').click();
+  await button(page, 'Downloaded').waitFor();
+}
+
+test(
+  'a downloaded playlist plays in its order with the server stopped and the app restarted',
+  { timeout: 120_000 },
+  async () => {
+    await downloadPlaylist('Walk', ['Door', 'Path', 'Gate']);
+    await stage.server.switchOff();
+    try {
+      await page.reload();
+      await button(page, 'Downloads').click();
+      const [heard] = await Promise.all([
+        titlesHeard(),
+        button(page, /^Door,/).click(),
+      ]);
+
+      assert.deepEqual(heard, ['Door', 'Path', 'Gate']);
+    } finally {
+      await stage.server.switchOn();
+    }
+  },
+);

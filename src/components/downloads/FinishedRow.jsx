@@ -21,6 +21,7 @@ function PlayableRow({ download, group, onPress }) {
   return (
     <ItemRow
       item={item}
+      shape={group.playlist && 'square'}
       artworkWidth={isAlone ? PICTURE_WIDTH : undefined}
       style={!isAlone && styles.member}
       caption={joinFacts(facts, item.kind !== 'track' && size)}
@@ -31,18 +32,24 @@ function PlayableRow({ download, group, onPress }) {
   );
 }
 
-function PlaylistEntry({ download, group }) {
-  const { playFrom } = usePlayPlaylist(group.playlist);
-  const play = () => playFrom(group.playlist.itemIds.indexOf(download.itemId));
+function ListEntry({ download, group }) {
+  const list = group.playlist ?? {
+    name: group.title,
+    itemIds: group.downloads.map(({ itemId }) => itemId),
+  };
+  const { playFrom } = usePlayPlaylist(list, { isFromPhone: true });
+  const play = () => playFrom(list.itemIds.indexOf(download.itemId));
   return <PlayableRow download={download} group={group} onPress={play} />;
 }
 
 /** A finished download in its `group`. A tap plays it, and then what follows it there. */
 export function FinishedRow({ download, group }) {
   const { playItem } = useOpenItem();
-  // It stays on the phone when it is taken out of its playlist.
-  return group.playlist?.itemIds.includes(download.itemId) ? (
-    <PlaylistEntry download={download} group={group} />
+  // A download stays on the phone when it is taken out of its playlist.
+  const isListed =
+    group.kind === 'album' || group.playlist?.itemIds.includes(download.itemId);
+  return isListed ? (
+    <ListEntry download={download} group={group} />
   ) : (
     <PlayableRow download={download} group={group} onPress={playItem} />
   );

@@ -23,8 +23,11 @@ const playerScreenOn = navigation => ({
   },
 });
 
-/** `playFrom(index)` and `shuffle()`, which pass over what cannot play, and `isStarting`. */
-export function usePlayPlaylist({ name, itemIds }) {
+/**
+ * `playFrom(index)` and `shuffle()`, which pass over what cannot play, and
+ * `isStarting`. With `isFromPhone`, only downloads play and the server isn't asked.
+ */
+export function usePlayPlaylist({ name, itemIds }, { isFromPhone } = {}) {
   const { downloads, playlists } = useServices();
   // The app's own navigation, since a playlist plays on after its screen is gone.
   const navigation = useContext(NavigationContainerRefContext);
@@ -35,7 +38,9 @@ export function usePlayPlaylist({ name, itemIds }) {
     async function start(entryIndex, begin) {
       setIsStarting(true);
       try {
-        const items = await downloads.lookUpItems(itemIds);
+        const items = isFromPhone
+          ? downloads.itemsOf(itemIds)
+          : await downloads.lookUpItems(itemIds);
         const playable = new Set(items.map(item => item.id));
         const index = itemIds
           .slice(0, entryIndex)
@@ -66,7 +71,7 @@ export function usePlayPlaylist({ name, itemIds }) {
       playFrom: index => start(index, playlists.playthrough.play),
       shuffle: () => start(0, playlists.playthrough.shuffle),
     };
-  }, [downloads, playlists, navigation, playAlone, name, itemIds]);
+  }, [downloads, playlists, navigation, playAlone, name, itemIds, isFromPhone]);
 
   return { ...controls, isStarting };
 }
