@@ -17,6 +17,7 @@ export function createProgressQueue({ storage, session, client }) {
   let syncing = Promise.resolve();
   let retryTimer;
   let lastStampMs = 0;
+  let isStopped = false;
 
   session.onReset(() => refusedItemIds.clear());
 
@@ -43,7 +44,7 @@ export function createProgressQueue({ storage, session, client }) {
     } catch (error) {
       if (REFUSALS.includes(error.status)) {
         setAside(owner, entry);
-      } else if (!error.isOffline) {
+      } else if (!error.isOffline && !isStopped) {
         clearTimeout(retryTimer);
         retryTimer = setTimeout(sync, RETRY_MS);
       }
@@ -93,6 +94,9 @@ export function createProgressQueue({ storage, session, client }) {
     sync,
     queuedFor,
     onReport: reports.subscribe,
-    stop: () => clearTimeout(retryTimer),
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
   };
 }
