@@ -5,6 +5,9 @@ export const SUBSCRIPTION_TYPES = ['podcast', 'radio', 'iptv', 'youtube'];
 
 export const MAX_OPML_CHARS = 900_000;
 
+/** How a refusal begins when its cause is the guide, and not the playlist. */
+export const GUIDE_REFUSED = "The guide can't be used.";
+
 const address = rule =>
   z.string(rule).trim().min(1, rule).max(4000, 'That address is too long.');
 

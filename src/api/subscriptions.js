@@ -1,4 +1,4 @@
-// The server answers once it has read the source, and a large guide takes minutes.
+// The server answers once it has read the source, and a large playlist takes minutes.
 const READING = { timeoutMs: 15 * 60_000 };
 
 export const fetchSubscriptions = (client, { signal }) =>

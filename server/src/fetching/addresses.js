@@ -5,6 +5,7 @@ import { SourceError } from './sourceError';
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 const KEY_CHARS = 12;
 const QUERY_KEY_CHARS = 8;
+const SECRET_NAME = /pass|pwd|key|token|auth/i;
 // IPTV providers write /live/<user>/<password>/<number>.ts, or leave out "live".
 const LOGIN_IN_PATH =
   /^(\/(?:live|movie|series|playlist))?\/[^/]+\/[^/]+(?=\/(?:\d+(?:\.ts|\.m3u8)?|m3u\w*)$)/;
@@ -34,11 +35,17 @@ export function typedAddress(text) {
   return requireWebUrl(hasScheme ? bare : `${scheme}://${bare}`).href;
 }
 
-/** What stays the same however an address is spelled. */
+/** What stays the same however an address is spelled, and when its password changes. */
 export function identityOf(address) {
-  const { host, pathname, search } = new URL(address);
+  const url = new URL(address);
+  url.searchParams.delete('password');
+  url.searchParams.sort();
+  const { host, pathname, search } = url;
   return host.replace(/^www\./, '') + pathname.replace(/\/$/, '') + search;
 }
+
+/** Players save a stream that has no name under its address, password and all. */
+export const unlessAddress = name => (/:\/\//.test(name) ? null : name);
 
 /** An address without the parts that can hold a password. */
 export function withoutSecrets(address) {
@@ -74,16 +81,22 @@ export function isPublicAddress(address, networks = ownNetworks()) {
   );
 }
 
-/** A function that blots out of a text's links whatever may be a key in `address`. */
-export function secretHider(address) {
+function secretsIn(address) {
   const { password, pathname, search } = new URL(address);
   const looksLikeKey = part => part.length >= KEY_CHARS && /\d/.test(part);
-  const queryValues = search.split('&').map(pair => pair.split('=').at(-1));
-  const secrets = [
+  const isSecret = ([name, value = name]) =>
+    SECRET_NAME.test(name) || value.length >= QUERY_KEY_CHARS;
+  const query = search.split(/[?&]/).map(pair => pair.split('='));
+  return [
     password,
-    ...queryValues.filter(value => value.length >= QUERY_KEY_CHARS),
+    ...query.filter(isSecret).map(([name, value = name]) => value),
     ...pathname.split(/[/.]/).filter(looksLikeKey),
   ].filter(Boolean);
+}
+
+/** A function that blots out of a text's links whatever may be a key in `addresses`. */
+export function secretHider(addresses) {
+  const secrets = addresses.flatMap(secretsIn);
   const hide = link =>
     secrets.reduce((rest, secret) => rest.replaceAll(secret, '…'), link);
   return text =>

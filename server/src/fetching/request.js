@@ -51,12 +51,13 @@ function loginFor(url, typedTwin) {
 }
 
 /** One GET under the address rule. It follows no redirect. */
-export function request(url, { typedUrls, headers, signal }) {
+export function request(url, { typedUrls, headers, isRaw, signal }) {
   const typedTwin = typedTwinOf(url, typedUrls);
   return axios.get(url.origin + url.pathname + url.search, {
     ...(typedTwin ? FOR_TYPED_HOSTS : FOR_FOUND_HOSTS),
     adapter: 'http',
     auth: loginFor(url, typedTwin),
+    decompress: !isRaw,
     headers: { 'User-Agent': 'Porchlight', Accept: '*/*', ...headers },
     maxRedirects: 0,
     // A proxy would look the host up itself, out of the agents' sight.

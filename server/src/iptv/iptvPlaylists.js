@@ -1,28 +1,25 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Fetcher } from '../fetching/fetcher';
+import { openText } from '../fetching/openText';
 import { targetOf } from '../fetching/targets';
 import { textOf } from '../fetching/textOf';
 import { LiveStreams } from '../live/liveStreams';
+import { countOf } from '../subscriptions/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { SubscriptionTypes } from '../subscriptions/subscriptionTypes';
 import { GuideLoader } from './guide/guideLoader';
 import { readPlaylist } from './readPlaylist';
 import { recogniseChannels } from './recogniseChannels';
-import { openText } from './openText';
 
 const REFRESH_EVERY_MS = 12 * 60 * 60_000;
 const LIMITS = { maxBytes: 150e6, timeoutMs: 120_000 };
-const SAMPLE_COUNT = 3;
-
-const counted = (count, noun) =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 function summaryOf(channels, guideUrl) {
   const { size } = new Set(channels.flatMap(channel => channel.groups));
   return [
-    counted(channels.length, 'channel'),
-    size > 0 && counted(size, 'group'),
+    countOf(channels.length, 'channel'),
+    size > 0 && countOf(size, 'group'),
     guideUrl ? 'With a guide' : 'No guide',
   ]
     .filter(Boolean)
@@ -66,13 +63,11 @@ export class IptvPlaylists {
     return {
       title,
       summary: summaryOf(channels, source.guideUrl ?? guideUrl),
-      samples: channels.slice(0, SAMPLE_COUNT).map(channel => channel.name),
+      samples: channels.map(channel => channel.name),
       save: async (subscription, stopped) => {
         await this.#saveChannels(subscription.id, channels);
         const url = subscription.guideUrl ?? guideUrl;
-        return {
-          warning: url && (await this.guides.load(subscription, url, stopped)),
-        };
+        return { rest: url && this.guides.load(subscription, url, stopped) };
       },
     };
   }

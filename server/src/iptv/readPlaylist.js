@@ -1,5 +1,5 @@
 import { setImmediate as giveWay } from 'node:timers/promises';
-import { webUrl } from '../fetching/addresses';
+import { unlessAddress, webUrl } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { isHls, m3uEntries } from '../live/m3u';
 import { cleanLine, distinctNames } from '../reading/text';
@@ -48,7 +48,9 @@ function channelOf(entry, base) {
   return {
     url: url.href,
     headers: channelHeaders(entry, suffix),
-    name: cleanLine(entry.name) ?? guideName ?? guideId ?? 'Unnamed channel',
+    name:
+      [cleanLine(entry.name), guideName, guideId].find(unlessAddress) ??
+      'Unnamed channel',
     number: /^\d{1,6}(\.\d{1,3})?$/.exec(attributes['tvg-chno'])?.[0],
     groups: distinctNames(groups.split(';', MAX_GROUPS_OF_ONE)),
     logoUrl: webUrl(attributes['tvg-logo'] || attributes.logo, base)?.href,

@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy';
-import { webUrl } from '../fetching/addresses';
+import { unlessAddress, webUrl } from '../fetching/addresses';
 import { cleanLine } from '../reading/text';
 import { linesOf, m3uEntries } from './m3u';
 
-const PLS_FIELD = /^(file|title)(\d+)\s*=\s*(.*)$/i;
+const PLS_FIELD = /^(file|title)(\d+)\s*=\s*(.*)$/is;
 // Shoutcast's directory puts a server's load before its name: "(#1 - 12/500)".
-const SERVER_LOAD = /^\(#\d+[^)]*\)/;
+const SERVER_LOAD = /^\(#\d[^)]*\)/;
 
 function plsEntries(text) {
   const byNumber = new Map();
@@ -29,7 +29,7 @@ export function readStationList(text, base) {
   return (isPls ? plsEntries(text) : [...m3uEntries(text)])
     .map(({ address, name, attributes }) => ({
       url: webUrl(address, relativeTo)?.href,
-      name: cleanLine(name?.replace(SERVER_LOAD, '')),
+      name: cleanLine(unlessAddress(name)?.replace(SERVER_LOAD, '')),
       logoUrl: webUrl(attributes?.['tvg-logo'], base)?.href,
     }))
     .filter(entry => entry.url);

@@ -2,27 +2,17 @@ import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { identityOf } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
+import { openText } from '../fetching/openText';
 import { SourceError } from '../fetching/sourceError';
-import { peek } from '../fetching/streams';
 import { targetOf } from '../fetching/targets';
 import { textOf } from '../fetching/textOf';
 import { feedsOnPage, isWebPage } from './feedsOnPage';
-import { readFeed } from './readFeed';
+import { podcastIn } from './podcastIn';
 
 const LIMITS = { maxBytes: 50e6, timeoutMs: 30_000 };
-const OPENING_BYTES = 512;
 const FEEDS_TRIED_ON_PAGE = 3;
 
 const hasEpisodes = found => found?.podcast.episodes.length > 0;
-
-/** So that a radio stream is refused at once, and not read up to the limit. */
-function isMedia(opening, headers) {
-  const startsAsMarkup = /^[\s\0\xef\xbb\xbf\xfe\xff]*(<|$)/.test(
-    opening.toString('latin1'),
-  );
-  const hasMediaType = /^(audio|video|image)\//.test(headers['content-type']);
-  return !startsAsMarkup && (hasMediaType || opening.includes(0));
-}
 
 /** Finds and fetches a podcast's feed, wherever it has moved to. */
 @Injectable()
@@ -47,7 +37,7 @@ export class Feeds {
     }
     const found = isWebPage(document.text)
       ? await this.#discover(source, document, signal)
-      : this.#parse(document);
+      : await this.#parse(document);
     const latest = (await this.#followMove(source, found, signal)) ?? found;
     if (!hasEpisodes(latest)) {
       throw new SourceError('That feed has no episodes to listen to.');
@@ -56,24 +46,18 @@ export class Feeds {
   }
 
   async #fetch(source, url, options) {
-    const answer = await this.fetcher.open(targetOf(source, url), {
+    const answer = await openText(this.fetcher, targetOf(source, url), {
       ...LIMITS,
       ...options,
+      expected: "a podcast's feed",
     });
-    const { opening, body } = await peek(answer.body, OPENING_BYTES);
-    if (isMedia(opening, answer.headers)) {
-      body.destroy();
-      throw new SourceError(
-        "That address is a recording, a stream or a picture, and not a podcast's feed.",
-      );
-    }
-    const text = textOf({ ...answer, bytes: await buffer(body) });
+    const text = textOf({ ...answer, bytes: await buffer(answer.body) });
     return { ...answer, text, feedUrl: answer.movedTo ?? url };
   }
 
-  #parse({ text, url, feedUrl, validators }) {
+  async #parse({ text, url, feedUrl, validators }) {
     return {
-      podcast: readFeed(text, url),
+      podcast: await podcastIn(text, url),
       feedUrl,
       fetchedUrl: url,
       validators,
@@ -88,7 +72,8 @@ export class Feeds {
     const urls = source.state.feedUrl ? [] : feedsOnPage(page.text, page.url);
     for (const url of urls.slice(0, FEEDS_TRIED_ON_PAGE)) {
       try {
-        const found = this.#parse(await this.#fetch(source, url, { signal }));
+        const document = await this.#fetch(source, url, { signal });
+        const found = await this.#parse(document);
         if (hasEpisodes(found)) {
           return found;
         }

@@ -9,7 +9,7 @@ const SIGNS = [
   ({ guid }) => [guid],
   ({ url, title, publishedAt }) => [url, title, publishedAt ?? ''],
   ({ url, publishedAt }) => [url, publishedAt ?? ''],
-  ({ title, publishedAt }) => [title, publishedAt],
+  ({ title, publishedAt }) => [title, publishedAt ?? ''],
   ({ url, publishedAt }) => [withoutQuery(url), publishedAt],
   ({ url, title }) => [withoutQuery(url), title],
 ];

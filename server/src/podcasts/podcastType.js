@@ -55,16 +55,16 @@ export class PodcastType {
       samples: podcast.episodes.map(episode => episode.title),
       identities: [identityOf(feedUrl)],
       save: async subscription => {
-        await this.#save(subscription, podcast);
+        await this.#save(subscription, found);
         return { state: { feedUrl, validators } };
       },
     };
   }
 
   /** Many feeds list only their latest episodes, so one that has left stays here. */
-  async #save({ id, title, sourceUrl }, podcast) {
+  async #save({ id, title, sourceUrl }, { podcast, feedUrl }) {
     // A private feed's notes often quote its own address.
-    const hideSecrets = secretHider(sourceUrl);
+    const hideSecrets = secretHider([sourceUrl, feedUrl]);
     const parentId = await this.items.saveOne(id, 'podcast', {
       ...pick(podcast, 'genres', 'pictureUrl'),
       ...(podcast.isExplicit && EXPLICIT),

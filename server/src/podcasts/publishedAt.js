@@ -1,17 +1,6 @@
-// JavaScript knows only the names of North America's zones.
-const OFFSET_BY_ZONE = {
-  BST: '+0100',
-  CET: '+0100',
-  CEST: '+0200',
-  EET: '+0200',
-  EEST: '+0300',
-  MSK: '+0300',
-  JST: '+0900',
-  AEST: '+1000',
-  AEDT: '+1100',
-  NZST: '+1200',
-  NZDT: '+1300',
-};
+import { HOURS_BY_ZONE } from '../subscriptions/timeZones';
+
+// JavaScript knows only the names of North America's zones. The rest lie east.
 const OTHER_ZONE = / (?!GMT|UTC|[ECMP][SD]T)([A-Z]{3,5})$/;
 const WEEKDAY = /^\p{L}+\.?,\s*/u;
 // The year comes first or the month is named, since 04/06/2024 is either of two days.
@@ -24,6 +13,6 @@ export function publishedAt(text = '') {
     .trim()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY, '')
-    .replace(OTHER_ZONE, (_, zone) => ` ${OFFSET_BY_ZONE[zone] ?? 'GMT'}`);
+    .replace(OTHER_ZONE, (_, zone) => ` GMT+${HOURS_BY_ZONE[zone] ?? 0}`);
   return UNAMBIGUOUS.test(plain) ? new Date(plain).toJSON() : null;
 }

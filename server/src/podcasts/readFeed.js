@@ -2,12 +2,10 @@ import { decodeHTMLStrict } from 'entities';
 import { parseFeed } from 'feedsmith';
 import uniqBy from 'lodash/uniqBy';
 import { webUrl } from '../fetching/addresses';
-import { SourceError } from '../fetching/sourceError';
 import { cleanLine, distinctNames } from '../reading/text';
 import { publishedAt } from './publishedAt';
 import { plainText } from './showNotes';
 
-const MAX_EPISODES = 25_000;
 const MAX_NUMBER = 1_000_000;
 const CDATA_OR_BARE_SIGN = /<!\[CDATA\[.*?(?:\]\]>|$)|<(?=[\s\d<=$-])/gs;
 const MEDIA_TYPE = /^(audio|video)\b|ogg|mpe?g/i;
@@ -31,6 +29,7 @@ function enclosureOf(item, feedUrl) {
     ...(item.enclosures ?? []),
     ...(item.links ?? []).filter(link => link.rel === 'enclosure'),
     ...(item.media?.contents ?? []),
+    ...(item.media?.groups ?? []).flatMap(group => group.contents ?? []),
   ]
     .map(each => ({
       url: webUrl(each.url ?? each.href, feedUrl),
@@ -81,26 +80,28 @@ function parse(text) {
   try {
     return parseFeed(escapeBareSigns(text)).feed;
   } catch {
-    throw new SourceError(
-      /<(rss|feed)\b/i.test(text)
-        ? "The feed is damaged, and can't be read. Its publisher has to fix it."
-        : 'What is at that address is not an RSS or Atom feed.',
-    );
+    return null;
   }
 }
 
-/** A podcast and its `episodes`, from RSS or Atom that was fetched at `feedUrl`. */
+/** A feed can list an episode twice, also at an older and a newer address. */
+const withoutRepeats = episodes =>
+  uniqBy(
+    uniqBy(episodes, each => `${each.url} ${each.title}`),
+    each => `${each.guid ?? each.url} ${each.title} ${each.publishedAt}`,
+  );
+
+/**
+ * A podcast and its `episodes`, from RSS or Atom that was fetched at `feedUrl`.
+ * Null where the text is neither.
+ */
 export function readFeed(text, feedUrl) {
   const feed = parse(text);
+  if (!feed) {
+    return null;
+  }
   const { itunes = {} } = feed;
   const items = feed.items ?? feed.entries ?? [];
-  if (items.length > MAX_EPISODES) {
-    throw new SourceError(
-      `The feed has more than the limit of ${MAX_EPISODES.toLocaleString(
-        'en',
-      )} episodes.`,
-    );
-  }
   const episodes = items
     .map(item => readEpisode(item, feedUrl))
     .filter(episode => episode.url);
@@ -119,6 +120,6 @@ export function readFeed(text, feedUrl) {
     )?.href,
     isExplicit: itunes.explicit === true,
     newFeedUrl: webUrl(itunes.newFeedUrl)?.href,
-    episodes: uniqBy(episodes, ({ url, title }) => `${url} ${title}`),
+    episodes: withoutRepeats(episodes),
   };
 }

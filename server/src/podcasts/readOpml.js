@@ -1,6 +1,6 @@
 import { parseOpml } from 'feedsmith';
 import uniqBy from 'lodash/uniqBy';
-import { identityOf, typedAddress } from '../fetching/addresses';
+import { identityOf, typedAddress, unlessAddress } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { cleanLine } from '../reading/text';
 
@@ -33,7 +33,7 @@ export function readOpml(text) {
     .filter(outline => outline.xmlUrl)
     .map(outline => ({
       sourceUrl: addressOrNull(outline.xmlUrl),
-      title: cleanLine(outline.title ?? outline.text),
+      title: cleanLine(unlessAddress(outline.title ?? outline.text)),
     }));
   const feeds = uniqBy(
     listed.filter(feed => feed.sourceUrl),

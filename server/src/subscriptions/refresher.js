@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import union from 'lodash/union';
 import pLimit from 'p-limit';
 import { Clock } from '../core/clock';
+import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { SourceError } from '../fetching/sourceError';
 import { repeatEvery } from '../library/repeatEvery';
@@ -10,13 +11,14 @@ import { SubscriptionTypes } from './subscriptionTypes';
 
 const LOOK_EVERY_MS = 60_000;
 const RETRY_AFTER_MS = 30 * 60_000;
+const WAIT_FOR_REST_MS = 10_000;
 const REFRESHES_AT_ONCE = 3;
 const UNEXPECTED =
   'Something went wrong on the server. Its log has the details.';
 
 /** Reads subscriptions again, when they are due and when the owner asks. */
 @Injectable()
-@Dependencies(SubscriptionsRepository, SubscriptionTypes, Clock, Log)
+@Dependencies(SubscriptionsRepository, SubscriptionTypes, Config, Clock, Log)
 export class Refresher {
   #runById = new Map();
   #queue = pLimit(REFRESHES_AT_ONCE);
@@ -24,9 +26,10 @@ export class Refresher {
   #isStopping = false;
   #stopLooking;
 
-  constructor(repository, types, clock, log) {
+  constructor(repository, types, config, clock, log) {
     this.repository = repository;
     this.types = types;
+    this.waitForRestMs = config.guideWaitMs ?? WAIT_FOR_REST_MS;
     this.clock = clock;
     this.log = log;
   }
@@ -73,17 +76,17 @@ export class Refresher {
 
   /** A failure is noted on the subscription, whose items stay as they were. */
   async refresh(id) {
-    await (this.#runById.get(id)?.ended ??
-      this.#run(id, signal => this.#readAgain(id, signal)));
+    await (this.#runById.get(id)?.answered ??
+      this.#run(id, run => this.#readAgain(id, run)));
   }
 
   /** Stores a reading that has been made already, and throws where that fails. */
   async store(subscription, reading) {
     while (this.isRefreshing(subscription.id)) {
-      await this.#runById.get(subscription.id).ended;
+      await this.cancel(subscription.id);
     }
-    await this.#run(subscription.id, signal =>
-      this.#save(subscription, reading, signal),
+    await this.#run(subscription.id, run =>
+      this.#save(subscription, reading, run),
     );
   }
 
@@ -101,16 +104,22 @@ export class Refresher {
     return checkedAt === null || this.clock.now() - checkedAt >= waitMs;
   }
 
+  /** Resolves when the work ends, or sooner if it calls `answer` and carries on. */
   #run(id, work) {
     const controller = new AbortController();
-    const result = work(controller.signal).finally(() =>
-      this.#runById.delete(id),
-    );
-    this.#runById.set(id, { controller, ended: result.catch(() => {}) });
+    let ended;
+    const result = new Promise((answer, refuse) => {
+      ended = work({ signal: controller.signal, answer })
+        .finally(() => this.#runById.delete(id))
+        .then(answer, refuse);
+    });
+    const answered = result.catch(() => {});
+    this.#runById.set(id, { controller, answered, ended });
     return result;
   }
 
-  async #readAgain(id, signal) {
+  async #readAgain(id, run) {
+    const { signal } = run;
     const subscription = await this.repository.find(id);
     if (!subscription) {
       return;
@@ -121,7 +130,7 @@ export class Refresher {
         .read(subscription, { signal });
       await ((await this.#isImportedTwice(subscription, reading))
         ? this.repository.remove(id)
-        : this.#save(subscription, reading, signal));
+        : this.#save(subscription, reading, run));
     } catch (error) {
       if (!signal.aborted) {
         await this.#noteFailure(id, error);
@@ -137,16 +146,28 @@ export class Refresher {
     return Boolean(twin) && twin.id !== id;
   }
 
-  async #save(stored, reading, signal) {
+  async #save(stored, reading, run) {
     const title = (!stored.isNamedByOwner && reading?.title) || stored.title;
     const identities = union(stored.identities, reading?.identities);
     const subscription = { ...stored, title, identities };
-    const { state = stored.state, warning = null } =
-      (await reading?.save(subscription, signal)) ?? {};
+    const { state = stored.state, rest } =
+      (await reading?.save(subscription, run.signal)) ?? {};
     await this.repository.noteRefresh(
-      { ...subscription, state, error: warning },
+      { ...subscription, state },
       this.clock.now(),
     );
+    if (rest) {
+      await this.#finish(stored.id, rest, run);
+    }
+  }
+
+  async #finish(id, rest, { signal, answer }) {
+    const patience = setTimeout(answer, this.waitForRestMs);
+    const warning = await rest;
+    clearTimeout(patience);
+    if (warning && !signal.aborted) {
+      await this.repository.noteFailure(id, warning, this.clock.now());
+    }
   }
 
   #noteFailure(id, err) {

@@ -12,7 +12,8 @@ import { Injectable } from '@nestjs/common';
  *   `samples`, the titles of a few things in it
  * - `identities`: other names by which the same source may be added
  * - `save(subscription, signal)`, which stores its items and may resolve to
- *   `{ state, warning }`. The next `read` gets that state.
+ *   `{ state, rest }`. The next `read` gets that state. `rest` is a promise for
+ *   long work that carries on, and gives a warning for the owner or null.
  */
 @Injectable()
 export class SubscriptionTypes {

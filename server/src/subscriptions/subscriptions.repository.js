@@ -71,13 +71,12 @@ export class SubscriptionsRepository {
       listedAt,
       identities,
       state,
-      error,
     } = subscription;
     return this.db.run(sql`
       update subscriptions set title = ${title}, is_named_by_owner = ${isNamedByOwner},
         source_url = ${sourceUrl}, guide_url = ${guideUrl}, listed_at = ${listedAt},
         identities = ${identities}, state = ${JSON.stringify(state)},
-        error = ${error}, refreshed_at = ${at}, checked_at = ${at}
+        error = null, refreshed_at = ${at}, checked_at = ${at}
       where id = ${id}`);
   }
 

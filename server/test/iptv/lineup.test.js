@@ -3,12 +3,10 @@ import { after, afterEach, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import iconv from 'iconv-lite';
 import sql from 'sql-template-tag';
-import { GuideLoader } from '../../src/iptv/guide/guideLoader';
 import { Refresher } from '../../src/subscriptions/refresher';
 import { m3uOf, minute, programme, xmltvOf } from '../live/sources';
 import { startSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
-import { waitFor } from '../support/waitFor';
 
 const PATIENT_MS = 300_000;
 const ONE = ['One', '1.ts', 'tvg-id="one.test"'];
@@ -272,21 +270,3 @@ for (const [what, playlist, guide, cause] of [
     assert.match((await add(playlist, guide).expect(422)).body.message, cause);
   });
 }
-
-test('the channels can be watched while a slow guide is still loading', async t => {
-  const loader = server.app.get(GuideLoader);
-  loader.waitMs = 0;
-  t.after(() => Object.assign(loader, { waitMs: PATIENT_MS }));
-  const callers = [];
-  const { error } = await subscribe([ONE], (_, response) => {
-    callers.push(response);
-    response.write(NEWS.replace('</tv>', ' '.repeat(20_000)));
-  });
-  assert.match(error, /still loading/);
-  assert.deepEqual(await titlesOn(), [[]]);
-  (await waitFor(() => callers[1])).end('</tv>');
-  await waitFor(
-    async () => (await get('/subscriptions')).items[0].error === null,
-  );
-  assert.deepEqual(await titlesOn(), [['News']]);
-});

@@ -128,3 +128,18 @@ test('show notes in plain text stay as they are', () => {
     '1 < 2\nWrite to <ines@example.org>',
   );
 });
+
+test('an episode that is listed at its new address and its old one is one', () => {
+  const episodes = episodesIn(episode(1, { url: '/new.mp3' }), episode(1));
+  assert.deepEqual(
+    episodes.map(({ url }) => url),
+    ['https://example.org/new.mp3'],
+  );
+});
+
+test('a recording is found inside a Media RSS group', () => {
+  const [{ url }] = episodesIn(
+    '<item><title>One</title><media:group><media:content url="/1.mp3"/></media:group></item>',
+  );
+  assert.equal(url, 'https://example.org/1.mp3');
+});

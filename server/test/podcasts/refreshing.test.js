@@ -193,3 +193,20 @@ test('played episodes can be left out of the list', async () => {
     ['Episode 1'],
   );
 });
+
+test('an undated episode whose address is its id stays one episode when that changes', async () => {
+  const undated = url =>
+    `<item><title>Pilot</title><guid>${url}</guid><enclosure url="${url}"/></item>`;
+  const subscription = await subscribeTo(undated('/1.mp3'));
+  publish(undated('/counted/1.mp3'));
+  await home.refresh(subscription);
+  assert.deepEqual(await home.titlesIn(subscription), ['Pilot']);
+});
+
+test('a feed of several megabytes, which has a thread of its own, is read whole', async () => {
+  const more = `<description>${'tide '.repeat(6000)}</description>`;
+  const { itemCount } = await subscribeTo(
+    ...range(300).map(number => episode(number, { more })),
+  );
+  assert.equal(itemCount, 300);
+});

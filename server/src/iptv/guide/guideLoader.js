@@ -1,44 +1,30 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { aborted } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
+import { GUIDE_REFUSED } from '../../../../contract/subscriptions';
 import { Clock } from '../../core/clock';
-import { Config } from '../../core/config';
 import { Log } from '../../core/log';
 import { Fetcher } from '../../fetching/fetcher';
 import { SourceError } from '../../fetching/sourceError';
 import { targetOf } from '../../fetching/targets';
-import { SubscriptionsRepository } from '../../subscriptions/subscriptions.repository';
 import { GuideMatcher } from './guideMatcher';
 import { GuidesRepository } from './guides.repository';
 import { openGuide } from './openGuide';
 import { programmesIn } from './programmesIn';
 
-const WAIT_MS = 10_000;
 const FOREIGN_KEY_VIOLATION = '23503';
-const STILL_LOADING =
-  'The channels are ready, and their guide is still loading.';
 
-const guideFailure = cause => `The guide can't be used. ${cause}`;
+const guideFailure = cause => `${GUIDE_REFUSED} ${cause}`;
 
 /** Loads playlists' guides, one at a time, and never holds one in memory. */
 @Injectable()
-@Dependencies(
-  GuidesRepository,
-  SubscriptionsRepository,
-  Fetcher,
-  Config,
-  Clock,
-  Log,
-)
+@Dependencies(GuidesRepository, Fetcher, Clock, Log)
 export class GuideLoader {
   #oneAtATime = pLimit(1);
-  #stopperById = new Map();
 
-  constructor(repository, subscriptions, fetcher, config, clock, log) {
+  constructor(repository, fetcher, clock, log) {
     this.repository = repository;
-    this.subscriptions = subscriptions;
     this.fetcher = fetcher;
-    this.waitMs = config.guideWaitMs ?? WAIT_MS;
     this.clock = clock;
     this.log = log;
   }
@@ -48,8 +34,8 @@ export class GuideLoader {
     await this.repository.markUnguidedAsDue();
   }
 
-  onModuleDestroy() {
-    this.#stopperById.forEach(stopper => stopper.abort());
+  /** The refreshes have been stopped by now, and their loads are ending. */
+  beforeApplicationShutdown() {
     return this.#oneAtATime(() => {});
   }
 
@@ -63,40 +49,16 @@ export class GuideLoader {
     guide.close();
   }
 
-  /**
-   * Resolves to a warning for the owner, or null. A large guide carries on after
-   * that, and notes on its subscription how it ended.
-   */
-  async load(subscription, url, refreshStopped) {
-    const { id } = subscription;
-    this.#stopperById.get(id)?.abort();
-    this.#stopperById.set(id, new AbortController());
-    const signal = AbortSignal.any([
-      refreshStopped,
-      this.#stopperById.get(id).signal,
-    ]);
+  /** Resolves to a warning for the owner, or null. It never rejects. */
+  load(subscription, url, signal) {
     const loading = this.#oneAtATime(() =>
-      this.#replace(id, targetOf(subscription, url), signal),
+      this.#replace(subscription.id, targetOf(subscription, url), signal),
     ).then(
       () => null,
       error => this.#explain(error, signal),
     );
-    const warning = await Promise.race([
-      loading,
-      sleep(this.waitMs, STILL_LOADING, { ref: false }),
-    ]);
-    if (warning === STILL_LOADING) {
-      loading
-        .then(
-          late =>
-            signal.aborted ||
-            this.subscriptions.noteFailure(id, late, this.clock.now()),
-        )
-        .catch(err =>
-          this.log.warn({ err }, "A guide's outcome was not noted"),
-        );
-    }
-    return warning;
+    // One that is stopped must not wait for its turn behind another's guide.
+    return Promise.race([loading, aborted(signal, this).then(() => null)]);
   }
 
   async #replace(subscriptionId, target, signal) {

@@ -1,10 +1,10 @@
 import { isAscii } from 'node:buffer';
 import { setImmediate as giveWay } from 'node:timers/promises';
 import iconv from 'iconv-lite';
+import { openText } from '../../fetching/openText';
 import { SourceError } from '../../fetching/sourceError';
 import { declaredEncoding } from '../../fetching/textOf';
 import { encodingOf } from '../../reading/decodeText';
-import { openText } from '../openText';
 
 const LIMITS = { maxBytes: 2000e6, timeoutMs: 30 * 60_000 };
 
