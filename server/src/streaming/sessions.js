@@ -25,6 +25,8 @@ const isHeavy = ({ stream }) =>
 @Injectable()
 @Dependencies(Config, Clock, Streams)
 export class Sessions {
+  /** How many pictures are being converted for live streams, which share the limit. */
+  countLiveEncoders = () => 0;
   #byId = new Map();
   #sweeper;
 
@@ -36,11 +38,11 @@ export class Sessions {
   }
 
   onModuleInit() {
-    this.sweeper = setInterval(() => this.sweep(), SWEEP_EVERY_MS).unref();
+    this.#sweeper = setInterval(() => this.sweep(), SWEEP_EVERY_MS).unref();
   }
 
   onModuleDestroy() {
-    clearInterval(this.sweeper);
+    clearInterval(this.#sweeper);
     this.#byId.forEach(session => this.close(session));
   }
 
@@ -51,7 +53,7 @@ export class Sessions {
   /** The session `{ id, deviceId, stream, startSec }`, made if it has lapsed. */
   resume(details) {
     if (!this.#byId.has(details.id)) {
-      const claimEncoder = session => this.#claimEncoder(session);
+      const claimEncoder = session => this.#claimEncoder(isHeavy(session));
       this.#byId.set(details.id, new Session(details, claimEncoder));
     }
     return this.touch(this.#byId.get(details.id));
@@ -84,11 +86,19 @@ export class Sessions {
     if (earlier) {
       this.close(earlier);
     }
-    const rivals = this.#rivalsOf(session);
-    if (this.#hasRoomFor(session) && rivals.every(one => one.isKeepingUp)) {
+    const rivals = this.#encoding(isHeavy(session));
+    if (
+      this.#hasRoom(isHeavy(session)) &&
+      rivals.every(one => one.isKeepingUp)
+    ) {
       session.workAhead();
     }
     session.untilAhead().then(() => this.close(session));
+  }
+
+  /** Makes room for one more picture to be converted live, or refuses with 503. */
+  claimLiveEncoder() {
+    this.#claimEncoder(true);
   }
 
   /** Notes that the session's viewer is still there. */
@@ -126,7 +136,7 @@ export class Sessions {
     const isSameItem = earlier.stream.version.id === session.stream.version.id;
     if (earlier.isWaiting) {
       // A change of quality must work on a full server too.
-      if (isSameItem && !this.#hasRoomFor(session)) {
+      if (isSameItem && !this.#hasRoom(isHeavy(session))) {
         this.close(earlier);
       }
     } else if (earlier.isEncoding && earlier.stream === session.stream) {
@@ -140,22 +150,24 @@ export class Sessions {
     return [...this.#byId.values()].filter(one => one.deviceId === deviceId);
   }
 
-  #rivalsOf(session) {
+  #encoding(isHeavyRun) {
     return [...this.#byId.values()].filter(
-      other => other.isEncoding && isHeavy(other) === isHeavy(session),
+      other => other.isEncoding && isHeavy(other) === isHeavyRun,
     );
   }
 
-  #hasRoomFor(session) {
-    const share = isHeavy(session) ? 1 : LIGHT_RUNS_PER_ENCODER;
-    return this.#rivalsOf(session).length < this.maxEncoders * share;
+  #hasRoom(isHeavyRun) {
+    const room = isHeavyRun
+      ? this.maxEncoders - this.countLiveEncoders()
+      : this.maxEncoders * LIGHT_RUNS_PER_ENCODER;
+    return this.#encoding(isHeavyRun).length < room;
   }
 
-  #claimEncoder(session) {
-    if (this.#hasRoomFor(session)) {
+  #claimEncoder(isHeavyRun) {
+    if (this.#hasRoom(isHeavyRun)) {
       return;
     }
-    const preparing = this.#rivalsOf(session).find(one => one.isPreparing);
+    const preparing = this.#encoding(isHeavyRun).find(one => one.isPreparing);
     if (!preparing) {
       throw new ServiceUnavailableException(
         'The server is converting as much as it can for other viewers. Try again when one of them stops.',
