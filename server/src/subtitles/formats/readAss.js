@@ -3,6 +3,15 @@ import { parse } from 'ass-compiler';
 // SSA counts its screen positions differently from ASS.
 const TOP_POSITIONS = { ass: [7, 8, 9], ssa: [5, 6, 7] };
 
+// The parser's time grows with the square of a line. Only drawings are longer.
+const MAX_LINE_CHARS = 5000;
+
+const withoutLongLines = text =>
+  text
+    .split('\n')
+    .filter(line => line.length <= MAX_LINE_CHARS)
+    .join('\n');
+
 export const isAss = text =>
   /^[ \t]*\[Events\]/im.test(text) && /^[ \t]*Format *:/im.test(text);
 
@@ -20,7 +29,7 @@ function wordsOf(fragments) {
 
 /** The cues of ASS or SSA, without their styling and drawings. */
 export function readAss(text) {
-  const { styles, events } = parse(text);
+  const { styles, events } = parse(withoutLongLines(text));
   const topPositions =
     TOP_POSITIONS[/\[V4 Styles\]/i.test(text) ? 'ssa' : 'ass'];
   const topStyles = new Set(
