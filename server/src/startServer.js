@@ -50,8 +50,9 @@ export async function startServer(settings, { clock = new Clock() } = {}) {
   await app.get(DiscoveryService).advertise(port);
 
   async function stop() {
-    await consoleApp.close();
+    // Jobs first: Ctrl-C ends their ffmpeg too, and that is no fault of a file's.
     await app.get(Jobs).stop();
+    await consoleApp.close();
     await app.close();
     await database.close();
   }

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
+import { isPassingTrouble } from '../core/failures';
 import { Log } from '../core/log';
 import { Jobs } from '../jobs/jobs';
 import {
@@ -53,7 +54,8 @@ export class Enrichment {
    * Call from `onModuleInit`. `run(file, signal)` is called once for each new
    * or changed file of these item `kinds`, with `{ id, sourceId, path, size,
    * revision, versionId, itemId, kind, durationSec }`. A failure is logged and
-   * not tried again, unless the file was out of reach or the signal aborted.
+   * not tried again, unless the file was out of reach, the signal aborted, the
+   * disk was full or the database was away.
    * A file on another host, or only online, waits for `noteOpened`.
    * From `order` 30 on a step is heavy: it runs alone, and playback aborts it.
    */
@@ -175,6 +177,9 @@ export class Enrichment {
     } catch (err) {
       if (signal.aborted || isOutOfReach(err, file)) {
         return;
+      }
+      if (isPassingTrouble(err)) {
+        throw err;
       }
       this.log.warn({ err, step: step.name, path: file.path }, 'A step failed');
     }

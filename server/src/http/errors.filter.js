@@ -1,22 +1,23 @@
 import { Catch, Dependencies, HttpException } from '@nestjs/common';
+import { DatabaseAwayError, isDiskFull } from '../core/failures';
 import { Log } from '../core/log';
 
 const BAD_TEXT = [400, 'Text cannot hold a NUL character or half a symbol.'];
+const BAD_TIME = [400, 'That date or time zone does not exist.'];
 const DISK_FULL = [507, "The server's disk is full. Free some space on it."];
 const DATABASE_AWAY = [
   503,
   "The server can't reach its database. Try again shortly.",
 ];
+const UNEXPLAINED = [500, 'Something went wrong on the server. Try again.'];
 
-/** Answers for the error codes of PostgreSQL and the system. */
-const ANSWER_BY_CODE = {
+/** By PostgreSQL's codes, for values that are well formed and that it can't hold. */
+const REFUSAL_BY_CODE = {
   22021: BAD_TEXT,
   '22P05': BAD_TEXT,
-  53100: DISK_FULL,
-  ENOSPC: DISK_FULL,
-  '57P01': DATABASE_AWAY,
-  '57P03': DATABASE_AWAY,
-  ECONNREFUSED: DATABASE_AWAY,
+  22007: BAD_TIME,
+  22008: BAD_TIME,
+  22009: BAD_TIME,
 };
 
 function refusalIn(error) {
@@ -24,7 +25,9 @@ function refusalIn(error) {
     return [error.getStatus(), error.message, error.getResponse().code];
   }
   // Express marks the errors that are the caller's, such as too large a body.
-  return error.expose ? [error.status, error.message] : null;
+  return error.expose
+    ? [error.status, error.message]
+    : REFUSAL_BY_CODE[error.code];
 }
 
 /** Gives every error the shape `{ statusCode, message, code? }`. */
@@ -56,11 +59,9 @@ export class ErrorsFilter {
   #fault(err, request) {
     // The route's pattern is logged, since its address can hold a signature.
     this.log.error({ err, route: request.route?.path }, 'A request failed');
-    return (
-      ANSWER_BY_CODE[err.code] ?? [
-        500,
-        'Something went wrong on the server. Try again.',
-      ]
-    );
+    if (err instanceof DatabaseAwayError) {
+      return DATABASE_AWAY;
+    }
+    return isDiskFull(err) ? DISK_FULL : UNEXPLAINED;
   }
 }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
 import { Database } from '../core/database';
@@ -5,6 +7,7 @@ import { Log } from '../core/log';
 import { JobsRepository } from './jobs.repository';
 
 const CONCURRENCY = 4;
+const RECONNECT_MS = 1000;
 
 /** Background work that outlives a restart, on graphile-worker. */
 @Injectable()
@@ -13,7 +16,8 @@ export class Jobs {
   #tasks = {};
   #schedule = [];
   #stopping = new AbortController();
-  #runner;
+  #interrupt = new AbortController();
+  #running;
 
   constructor(db, repository, log) {
     this.db = db;
@@ -23,10 +27,11 @@ export class Jobs {
 
   /**
    * Call from `onModuleInit`. `handler(payload, signal)` must end soon after
-   * the signal aborts. `cron` is a crontab pattern in UTC.
+   * the signal aborts, and is then run again later.
+   * `cron` is a crontab pattern in UTC.
    */
   define(name, handler, { cron } = {}) {
-    this.#tasks[name] = payload => handler(payload, this.#stopping.signal);
+    this.#tasks[name] = payload => this.#runJob(handler, payload);
     if (cron) {
       this.#schedule.push({ task: name, match: cron });
     }
@@ -45,27 +50,61 @@ export class Jobs {
   }
 
   async start() {
+    this.#running = this.#keepRunning(await this.#startRunner());
+  }
+
+  async stop() {
+    this.#stopping.abort();
+    await this.#running;
+  }
+
+  async #startRunner() {
     await this.repository.freeLocks();
-    this.#runner = await run({
+    this.#interrupt = new AbortController();
+    return run({
       ...this.#options(),
       concurrency: CONCURRENCY,
       noHandleSignals: true,
       taskList: this.#tasks,
       parsedCronItems: parseCronItems(this.#schedule),
     });
-    this.#runner.promise.catch(err =>
-      this.log.error({ err }, 'Background jobs stopped'),
-    );
   }
 
-  async stop() {
-    this.#stopping.abort();
-    await this.#runner?.stop();
+  /** A runner that has lost the database may hold locks that it knows nothing of. */
+  async #keepRunning(runner) {
+    const { signal } = this.#stopping;
+    while (runner) {
+      await once(runner.events, 'pool:listen:error', { signal }).then(
+        () => this.log.warn('Background jobs wait for the database'),
+        () => {},
+      );
+      this.#interrupt.abort();
+      await runner.stop();
+      runner = await this.#untilItWorks(() => this.#startRunner());
+    }
+  }
+
+  async #runJob(handler, payload) {
+    const { signal } = this.#interrupt;
+    await handler(payload, signal);
+    signal.throwIfAborted();
+  }
+
+  /** Resolves to null if the server stops first. */
+  async #untilItWorks(attempt) {
+    while (!this.#stopping.signal.aborted) {
+      try {
+        return await attempt();
+      } catch {
+        await sleep(RECONNECT_MS);
+      }
+    }
+    return null;
   }
 
   #options() {
     const logger = new Logger(() => (level, message) => {
-      const isFault = level === 'error' && !this.#stopping.signal.aborted;
+      const isFault = level === 'error' && !this.#interrupt.signal.aborted;
       this.log[isFault ? 'warn' : 'debug'](message);
     });
     return { pgPool: this.db.pool, logger };

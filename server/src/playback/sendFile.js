@@ -23,6 +23,19 @@ function rangeOf(request, response, size) {
   return ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : null;
 }
 
+/** An answer that merely ended early would leave the player waiting for the rest. */
+const requireLength = length =>
+  async function* (chunks) {
+    let bytesLeft = length;
+    for await (const chunk of chunks) {
+      bytesLeft -= chunk.length;
+      yield chunk;
+    }
+    if (bytesLeft > 0) {
+      throw new Error('The file ended early');
+    }
+  };
+
 /** Answers with a file from a location, or the range of it that was asked for. */
 export async function sendFile(response, { location, path, type }) {
   const request = response.req;
@@ -35,11 +48,12 @@ export async function sendFile(response, { location, path, type }) {
   });
   const range = rangeOf(request, response, size);
   const { start, end } = range ?? { start: 0, end: size - 1 };
-  const body =
-    request.method === 'HEAD' ? [] : await location.read(path, { start, end });
+  const length = end - start + 1;
+  const isHead = request.method === 'HEAD';
+  const body = isHead ? [] : await location.read(path, { start, end });
   if (range) {
     response.status(206).set('Content-Range', `bytes ${start}-${end}/${size}`);
   }
-  response.type(type).set('Content-Length', end - start + 1);
-  await pipeline(body, response);
+  response.type(type).set('Content-Length', length);
+  await pipeline(body, requireLength(isHead ? 0 : length), response);
 }
