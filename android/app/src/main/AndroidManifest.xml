@@ -48,15 +48,6 @@
         </activity>
 
         <service
-            android:name="com.brentvatne.exoplayer.VideoPlaybackService"
-            android:exported="false"
-            android:foregroundServiceType="mediaPlayback">
-            <intent-filter>
-                <action android:name="androidx.media3.session.MediaSessionService" />
-            </intent-filter>
-        </service>
-
-        <service
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"
             android:foregroundServiceType="dataSync"
