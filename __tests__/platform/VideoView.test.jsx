@@ -30,6 +30,11 @@ test('a stream opens at the resume point', () => {
   });
 });
 
+test('a video does not wait for its artwork', () => {
+  showPlayer({ source: { ...FILM, artworkUrl: 'http://server.test/still' } });
+  expect(playerProps().source.metadata).not.toHaveProperty('imageUri');
+});
+
 test('only a new address reloads the player', () => {
   const { rerender } = showPlayer();
   const { source } = playerProps();

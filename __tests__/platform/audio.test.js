@@ -69,6 +69,18 @@ test('a restored queue opens at its track and position', async () => {
   expect(TrackPlayer.skip).toHaveBeenCalledWith(1, 40);
 });
 
+test('music plays on after a skip from a track that is still loading', async () => {
+  TrackPlayer.getPlayWhenReady.mockResolvedValue(true);
+  await audio.skipTo(2);
+  expect(TrackPlayer.play).toHaveBeenCalledTimes(1);
+});
+
+test('paused music stays paused after a skip', async () => {
+  TrackPlayer.getPlayWhenReady.mockResolvedValue(false);
+  await audio.skipTo(2);
+  expect(TrackPlayer.play).not.toHaveBeenCalled();
+});
+
 test('a new queue waits until the old one has been cleared', async () => {
   const steps = [];
   TrackPlayer.reset.mockImplementation(() =>

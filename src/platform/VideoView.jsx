@@ -69,11 +69,8 @@ const toPlayerSource = source => ({
   startPosition: source.startSec
     ? Math.round(source.startSec * 1000)
     : undefined,
-  metadata: {
-    title: source.title,
-    subtitle: source.subtitle ?? undefined,
-    imageUri: source.artworkUrl ?? undefined,
-  },
+  // No artwork: iOS would hold the video back until it had fetched that.
+  metadata: { title: source.title, subtitle: source.subtitle ?? undefined },
 });
 
 const controlsOf = player => ({

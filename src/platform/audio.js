@@ -54,9 +54,7 @@ export function createAudio() {
     setQueue: withPlayer(setQueue),
     add: withPlayer(add),
     remove: withPlayer(TrackPlayer.remove),
-    skipTo: withPlayer((index, startSec = 0) =>
-      TrackPlayer.skip(index, startSec),
-    ),
+    skipTo: withPlayer(skipTo),
     clear: ifSetUp(TrackPlayer.reset),
     play: withPlayer(TrackPlayer.play),
     pause: ifSetUp(TrackPlayer.pause),
@@ -95,6 +93,15 @@ async function setQueue(tracks, { index = 0, startSec = 0 } = {}) {
   await TrackPlayer.setQueue(tracks.map(toPlayerTrack));
   if (index > 0 || startSec > 0) {
     await TrackPlayer.skip(index, startSec);
+  }
+}
+
+// iOS pauses at a skip that comes while the track before is still loading.
+async function skipTo(index, startSec = 0) {
+  const wasPlaying = await TrackPlayer.getPlayWhenReady();
+  await TrackPlayer.skip(index, startSec);
+  if (wasPlaying) {
+    await TrackPlayer.play();
   }
 }
 
