@@ -7,6 +7,8 @@ import {
 } from '@testing-library/react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
+import { HOME_URL } from '../../test/app/createTestServices';
+import { BLACK_HOLE } from '../../test/app/fakeNetwork';
 import { renderApp } from '../../test/app/renderApp';
 import { tap } from '../../test/app/gestures';
 
@@ -33,6 +35,14 @@ test('a started movie says how much of it is left', async () => {
   expect(
     await tileIn('Continue watching', 'Harbour Lights, movie, 42 minutes left'),
   ).toBeOnTheScreen();
+});
+
+test('Home is drawn from its cache before any request returns', async () => {
+  const { hosts, restart } = await renderApp({ profile: 'Sam' });
+  await screen.findByLabelText('Recently added');
+  hosts.set(HOME_URL, BLACK_HOLE);
+  await restart();
+  expect(screen.getByLabelText('Recently added')).toBeOnTheScreen();
 });
 
 test('the feature card says why it is suggested', async () => {

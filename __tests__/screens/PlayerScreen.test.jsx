@@ -29,7 +29,7 @@ beforeEach(() => {
 const pass = elapsedMs => act(() => settle(elapsedMs));
 const button = name => screen.queryByRole('button', { name });
 const reach = positionSec =>
-  act(() => platform.video.props.onProgress({ positionSec }));
+  act(async () => platform.video.props.onProgress({ positionSec }));
 const gesture = (testId, events) =>
   act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 
@@ -63,7 +63,7 @@ async function pressPlay() {
 }
 
 async function showPicture() {
-  await act(() => platform.video.props.onFirstFrame());
+  await act(async () => platform.video.props.onFirstFrame());
   await reach(0);
 }
 
@@ -119,7 +119,10 @@ test('the controls fade after 3 s, and a tap brings them back', async () => {
 
 test.each([
   ['while paused', () => tap('Pause')],
-  ['for a screen reader', () => act(() => platform.screenReader.set(true))],
+  [
+    'for a screen reader',
+    () => act(async () => platform.screenReader.set(true)),
+  ],
 ])('the controls stay %s', async (_, arrange) => {
   await watch();
   await arrange();
@@ -140,10 +143,10 @@ test('double taps at the right skip forward, and add up', async () => {
 
 test('a screen reader moves the seek bar in 10 s steps', async () => {
   await watch();
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '0:10 of 25:00',
   });
 });
@@ -152,7 +155,7 @@ test("the playhead's tick moves the seek bar without redrawing the picture", asy
   await watch();
   const propsBefore = platform.video.props;
   await reach(2);
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 2 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2 });
   expect(platform.video.props).toBe(propsBefore);
 });
 
@@ -215,7 +218,7 @@ test('in picture-in-picture the system draws the subtitles', async () => {
   await tap('Dismiss');
   await tap('Picture in picture');
   expect(platform.video.controls.enterPictureInPicture).toHaveBeenCalled();
-  await act(() => platform.video.props.onPictureInPicture(true));
+  await act(async () => platform.video.props.onPictureInPicture(true));
   expect(platform.video.props.subtitleIndex).toBe(0);
   expect(screen.queryByText('A line in French')).toBeNull();
 });
@@ -237,7 +240,7 @@ test('the next episode rolls in with no controls and no dots', async () => {
   await pass(4000);
   await reach(1493);
   expect(screen.getByText('Up next in 7 s')).toBeOnTheScreen();
-  await act(() => platform.video.props.onEnd());
+  await act(async () => platform.video.props.onEnd());
   await pass(1000);
   expect(platform.video.props.source.title).toBe('Low Tide');
   expect(screen.queryByRole('progressbar')).toBeNull();
@@ -247,7 +250,7 @@ test('the next episode rolls in with no controls and no dots', async () => {
 test('the player closes when nothing follows', async () => {
   episode = server.state.items.find(item => item.title === 'The Keeper');
   await watch();
-  await act(() => platform.video.props.onEnd());
+  await act(async () => platform.video.props.onEnd());
   await pass();
   expect(platform.video.props).toBeNull();
 });

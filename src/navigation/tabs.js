@@ -3,13 +3,15 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
 import Tv from 'lucide-react-native/icons/tv';
 import { lazy } from 'react';
+import HomeScreen from '../screens/HomeScreen';
 
-/** The tabs of the dock, in order. Each loads on its first visit. */
+/** The tabs of the dock, in order. All but Home load on their first visit. */
 export const tabs = [
   {
     name: 'Home',
     icon: House,
-    component: lazy(() => import('../screens/HomeScreen')),
+    // Not lazy: React holds a suspended screen back for 300 ms.
+    component: HomeScreen,
   },
   {
     name: 'Library',

@@ -1,14 +1,9 @@
 import { useMemo, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../components/form/AboveKeyboard';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useTheme } from '../theme/ThemeProvider';
 import { BLACK, scrimOpacity, withOpacity } from '../theme/themes';
@@ -72,7 +67,7 @@ export function SheetFrame({ isClosing, isOnTop, children }) {
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      <AboveKeyboard style={styles.stage}>
         <Pressable
           role="button"
           aria-label="Dismiss"
@@ -93,7 +88,7 @@ export function SheetFrame({ isClosing, isOnTop, children }) {
             <SheetSlot value={slot}>{children}</SheetSlot>
           </Animated.View>
         </GestureDetector>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,19 +1,22 @@
 import dayjs from 'dayjs';
 
+// Made once, since that is slow and a guide writes hundreds of times. It is
+// told the hour in UTC, so it stays right when the phone changes zone.
+const CLOCK_FACE = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
+
 /** "7 Jan 2027". */
 export function formatDate(time) {
   return dayjs(time).format('D MMM YYYY');
 }
 
 /** The time of day as the phone's language writes it: "8:30 PM" or "20:30". */
-export function formatTimeOfDay(time, { timeZone } = {}) {
-  return dayjs(time)
-    .toDate()
-    .toLocaleTimeString(undefined, {
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZone,
-    });
+export function formatTimeOfDay(time) {
+  const local = dayjs(time);
+  return CLOCK_FACE.format(Date.UTC(1970, 0, 1, local.hour(), local.minute()));
 }
 
 /** "Today", "Yesterday" or "Tomorrow", and the date for any other day. */
@@ -36,5 +39,5 @@ export function formatMonth(time) {
 
 /** The time on a camera's clock. Read as UTC, since the phone's zone may skip that hour. */
 export function formatCameraTime(takenAt) {
-  return formatTimeOfDay(`${takenAt}Z`, { timeZone: 'UTC' });
+  return CLOCK_FACE.format(new Date(`${takenAt}Z`));
 }

@@ -36,3 +36,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 configure({ asyncUtilTimeout: 20000 });
+
+// Lists, tabs and sheets update on real timers, which can fire between a test's
+// steps. React would report each as an update that the test forgot to `act`.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// What React and React Native say of the draggable list and the banner library.
+const LIBRARY_NOTICE =
+  /outdated JSX transform|^(InteractionManager|SafeAreaView) has been deprecated/;
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_NOTICE.test(message)) {
+    warn(message, ...details);
+  }
+};

@@ -32,6 +32,8 @@ export function Field({
       <BareInput
         label={label}
         accessibilityHint={error ?? hint}
+        // iOS brings a long text above the keyboard only if it doesn't scroll itself.
+        scrollEnabled={!inputProps.multiline}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

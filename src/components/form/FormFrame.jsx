@@ -1,14 +1,10 @@
 import { useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { layout, space } from '../../theme/tokens';
 import { HasDock } from '../nav/HasDock';
+import { AboveKeyboard } from './AboveKeyboard';
 
 /**
  * A full-screen form that scrolls inside the safe area and above the keyboard,
@@ -31,12 +27,8 @@ export function FormFrame({
     paddingBottom: useIsKeyboardOpen() ? space.lg : insets.bottom + clearance,
   };
 
-  // Android needs the padding too: an edge-to-edge window keeps its height.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.frame, sides, style]}
-    >
+    <AboveKeyboard style={[styles.frame, sides, style]}>
       {header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -52,7 +44,7 @@ export function FormFrame({
         {children}
       </ScrollView>
       {footer && <View style={[styles.footer, end]}>{footer}</View>}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -4,6 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
 import { useContentInsets } from '../nav/useContentInsets';
+import { adjustableProps } from '../ui/adjustableProps';
 import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';
 
@@ -13,7 +14,6 @@ const LETTER_HEIGHT = 14;
 const BUBBLE_SIZE = 64;
 // A jump redraws the whole list, so letters that a finger only passes get none.
 const FINGER_REST_MS = 90;
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The strip of `letters` (`{ letter, offset }`) that a tap or a slide jumps by. */
 export function LetterScrubber({ letters, onJump }) {
@@ -65,14 +65,9 @@ export function LetterScrubber({ letters, onJump }) {
         </Disc>
       )}
       <View
-        accessible
-        role="slider"
+        {...adjustableProps(by => moveTo(place + by))}
         aria-label="Jump to letter"
         aria-valuetext={letters[place]?.letter}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(place + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={followFinger}

@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gridOf } from './shapes';
+import { usePageWidth } from './usePageWidth';
 
 /** The `{ columns, tileWidth }` of a grid of one shape that spans the page. */
 export function useGrid(shape) {
-  const { width, fontScale } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
-  return gridOf(shape, { width: width - left - right, fontScale });
+  const { fontScale } = useWindowDimensions();
+  return gridOf(shape, { width: usePageWidth(), fontScale });
 }

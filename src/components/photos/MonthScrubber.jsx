@@ -11,6 +11,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
 import { formatMonth } from '../../utils/formatDate';
 import { useContentInsets } from '../nav/useContentInsets';
+import { adjustableProps } from '../ui/adjustableProps';
 import { Badge } from '../ui/Badge';
 import { Frosted } from '../ui/Frosted';
 import { Icon } from '../ui/Icon';
@@ -20,7 +21,6 @@ import { useScrubberDrag } from './useScrubberDrag';
 const HEADER_HEIGHT = 156;
 const THUMB_HEIGHT = layout.controlHeight;
 const YEAR_GAP = 24;
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A thumb at the page's edge that is dragged through `months`, calling `onJump(month)`. */
 export function MonthScrubber({ months, lineInView, onJump, onTap }) {
@@ -72,15 +72,10 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
         )}
         <GestureDetector gesture={gesture}>
           <Animated.View
-            accessible
+            {...adjustableProps(by => jumpTo(restingNotch + by))}
             collapsable={false}
-            role="slider"
             aria-label="Month"
             aria-valuetext={name}
-            accessibilityActions={ADJUSTMENTS}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-              jumpTo(restingNotch + (actionName === 'increment' ? 1 : -1))
-            }
             style={[styles.target, touchStyle]}
           >
             <Frosted style={styles.thumb}>

@@ -3,18 +3,23 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { createStore } from '../../lib/createStore';
-import { layOutTimeline, monthInView, yearOf } from '../../lib/photoTimeline';
+import {
+  layOutTimeline,
+  monthInView,
+  photoGridOf,
+  yearOf,
+} from '../../lib/photoTimeline';
 import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../utils/formatText';
 import { EvenLineList } from '../library/EvenLineList';
 import { NoMedia } from '../library/NoMedia';
+import { usePageWidth } from '../media/usePageWidth';
 import { useContentInsets } from '../nav/useContentInsets';
 import { ViewError } from '../ui/ViewError';
 import { MonthScrubber } from './MonthScrubber';
 import { MonthSheet } from './MonthSheet';
 import { DayHeading, PhotoRow, TimelineSkeleton } from './TimelineLines';
 import { PhotoTools } from './PhotoTools';
-import { usePhotoGrid } from './usePhotoGrid';
 import { PHOTO_VIEWS } from './useTimeline';
 
 const SCRUBBER_FROM_LINES = 16;
@@ -29,7 +34,7 @@ export function Timeline({ timeline, header, ...pageProps }) {
   const navigation = useNavigation();
   const { views } = useServices();
   const { top } = useContentInsets();
-  const { columns, tileSize } = usePhotoGrid();
+  const { columns, tileSize } = photoGridOf(usePageWidth());
   const { lines, months } = useMemo(
     () => layOutTimeline(days, columns),
     [columns, days],

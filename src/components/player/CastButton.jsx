@@ -2,7 +2,7 @@ import Cast from 'lucide-react-native/icons/cast';
 import { StyleSheet } from 'react-native';
 import { openSheet } from '../../overlays/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
-import { space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import { Disc } from '../ui/Disc';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
@@ -28,4 +28,6 @@ export function CastButton({ isOverPlayer = false }) {
   );
 }
 
-const styles = StyleSheet.create({ target: { padding: space.xxs } });
+const styles = StyleSheet.create({
+  target: { padding: space.xxs, borderRadius: radius.pill },
+});

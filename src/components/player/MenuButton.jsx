@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../theme/tokens';
+import { layout, radius, space } from '../../theme/tokens';
 import { joinFacts, joinSpoken } from '../../utils/formatText';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.xxs,
+    // On Android, a tap on a view with no shape also reaches the picture.
+    borderRadius: radius.card,
   },
   stacked: {
     flex: 1,

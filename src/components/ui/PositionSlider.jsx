@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { layout } from '../../theme/tokens';
 import { formatClock } from '../../utils/formatDuration';
+import { adjustableProps } from './adjustableProps';
 
-const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEP_SEC = 10;
 
 function useScrubGesture({ scrubTo, endScrub }, secPerPoint) {
@@ -38,21 +38,16 @@ export function PositionSlider({
   const [width, setWidth] = useState(1);
   const gesture = useScrubGesture(scrubber, durationSec / width);
   const spoken = `${formatClock(positionSec)} of ${formatClock(durationSec)}`;
-  const step = ({ nativeEvent: { actionName } }) =>
-    scrubber.skip(actionName === 'increment' ? STEP_SEC : -STEP_SEC);
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
+        {...adjustableProps(step => scrubber.skip(step * STEP_SEC))}
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSec)}
         aria-valuenow={Math.floor(positionSec)}
         aria-valuetext={spoken}
-        accessibilityActions={STEPS}
-        onAccessibilityAction={step}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={[styles.target, style]}
       >

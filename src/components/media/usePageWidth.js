@@ -1,21 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { photoGridOf } from '../../lib/photoTimeline';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/tokens';
 
 /**
- * A timeline's `{ columns, tileSize }`. They hold while the viewer above turns
- * on its side, and a phone's are always portrait, so the timeline keeps its place.
+ * The width that a grid fills. It holds while a player or photo above turns on
+ * its side, and a phone's is always upright, so the grid keeps its place.
  */
-export function usePhotoGrid() {
+export function usePageWidth() {
   const screen = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const shortSide = Math.min(screen.width, screen.height);
-  const wanted = shortSide < layout.tabletFromWidth ? shortSide : screen.width;
+  const isPhone = shortSide < layout.tabletFromWidth;
+  const wanted = isPhone ? shortSide : screen.width - left - right;
   const [width, setWidth] = useState(wanted);
   if (isFocused && width !== wanted) {
     setWidth(wanted);
   }
-  return photoGridOf(width);
+  return width;
 }
