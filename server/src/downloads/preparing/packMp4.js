@@ -24,6 +24,8 @@ export async function packMp4(ffmpeg, { input, output, stream, signal }) {
     ...['-map', '0:a?', '-c:a', 'copy'],
     ...['-movflags', '+faststart', '-f', 'mp4', `file:${output}`],
   ];
+  // The ffmpeg of a server that was killed may still be writing to the old file.
+  await fs.rm(output, { force: true });
   await ffmpeg.run(args, { signal, isBackground: true });
 
   const file = await fs.open(output, 'r+');

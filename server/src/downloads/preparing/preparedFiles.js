@@ -9,6 +9,7 @@ import {
 } from '@nestjs/common';
 import { Clock } from '../../core/clock';
 import { Config } from '../../core/config';
+import { DatabaseAwayError } from '../../core/failures';
 import { Log } from '../../core/log';
 import { Jobs } from '../../jobs/jobs';
 import { FolderLocation } from '../../locations/folderLocation';
@@ -165,6 +166,10 @@ export class PreparedFiles {
     try {
       await this.#make(row, signal);
     } catch (err) {
+      // The job runs again, and keeps the segments made so far.
+      if (err instanceof DatabaseAwayError) {
+        throw err;
+      }
       if (!signal.aborted) {
         this.log.warn({ err, itemId: row.itemId }, "Can't prepare a download");
         await this.#removeFolder(id);

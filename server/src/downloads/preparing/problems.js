@@ -1,4 +1,5 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
+import { isDiskFull } from '../../core/failures';
 
 export class DiskFullException extends HttpException {
   constructor() {
@@ -11,9 +12,7 @@ export class DiskFullException extends HttpException {
 
 /** A failure of preparing as `{ status, message }`, fit to show. */
 export function problemOf(error) {
-  const isDiskFull =
-    error.code === 'ENOSPC' || /No space left/.test(error.stderr);
-  const known = isDiskFull ? new DiskFullException() : error;
+  const known = isDiskFull(error) ? new DiskFullException() : error;
   return known instanceof HttpException
     ? { status: known.getStatus(), message: known.message }
     : {
