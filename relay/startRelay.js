@@ -14,6 +14,8 @@ const MAX_HOMES = 50;
 const MAX_CONNECTIONS = 4000;
 // Longer than a phone keeps an idle connection, so that the phone closes first.
 const IDLE_MS = 6 * 60_000;
+// An answer arrives in frames of 16 KB, and costs less when they leave together.
+const WRITE_BYTES = 128 * 1024;
 const HOME_PATH = /^\/h\/([^/?]+)(\/.*)$/;
 
 function createRouter(homes) {
@@ -47,8 +49,10 @@ function createRouter(homes) {
 async function startRelay({ host, port, heartbeatMs, ...admission }) {
   const homes = new Homes({ maxHomes: MAX_HOMES, ...admission });
   const route = createRouter(homes);
-  const server = http.createServer((request, response) =>
-    route(request, response).catch(error => sendError(response, error)),
+  const server = http.createServer(
+    { highWaterMark: WRITE_BYTES },
+    (request, response) =>
+      route(request, response).catch(error => sendError(response, error)),
   );
   server.maxConnections = MAX_CONNECTIONS;
   server.keepAliveTimeout = IDLE_MS;
