@@ -20,15 +20,23 @@ export const proofRequest = z.object({ nonce: z.string().min(1).max(256) });
 /** What a server signs to prove that it holds its key. */
 export const proofText = nonce => `porchlight-proof:${nonce}`;
 
-/**
- * Begins a nonce that is meant for the home address. The server signs none that
- * comes by the relay, or a stranger at that address could fetch the proof there.
- */
-export const HOME_NONCE_PREFIX = 'home:';
+const HOME_NONCE = /^home:[^@]*@(.*)$/;
 
-// A bare computer name, or one that the public DNS cannot hand out.
+/** A nonce for the home route. `base` ties it to one address of the server's. */
+export const homeNonce = (random, base = '') => `home:${random}@${base}`;
+
+/**
+ * Whether a nonce came by another way than it names. The server signs no such
+ * nonce, or a stranger who was sent it could fetch the proof and pass it back.
+ */
+export function wasPassedOn(nonce, { isRelayed, reachedAt }) {
+  const [isForHome, base] = HOME_NONCE.exec(nonce) ?? [];
+  return Boolean(isForHome && (isRelayed || (base && base !== reachedAt)));
+}
+
+// A bare computer name, or one of the kinds that home routers hand out.
 export const HOME_NAME =
-  /^[^.:]+$|\.(local|lan|home|home\.arpa|internal|localdomain)\.?$/i;
+  /^[^.:]+$|\.(local|lan|home|home\.arpa|internal|localdomain|fritz\.box|speedport\.ip|attlocal\.net)\.?$/i;
 
 /** Whether an invitation should carry the server's remote address. */
 export const isReachableFromAway = ({ remoteAccess, relayProblem }) =>

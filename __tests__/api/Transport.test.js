@@ -13,6 +13,11 @@ const pass = ms => jest.advanceTimersByTimeAsync(ms);
 const tokensSentTo = server =>
   server.requests.filter(({ headers }) => headers.authorization);
 
+/** Stands at one address, and passes each call on to `server` at `reachedAt`. */
+const passingOnTo = (server, reachedAt) => ({
+  handle: request => server.handle({ ...request, reachedAt }),
+});
+
 async function pairAtHome({ hasRelay = true } = {}) {
   const server = createFakeServer();
   server.state.server.remoteUrl = hasRelay ? RELAY_URL : null;
@@ -127,6 +132,14 @@ test('coming home moves back to the LAN and tells subscribers', async () => {
   ]);
 });
 
+test('a call that comes after the app has stopped leaves no search running', async () => {
+  const { server, services, transport } = await pairAtHome();
+  server.fail('unreachable');
+  services.stop();
+  await transport.confirm();
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 test('airplane mode is offline at once', async () => {
   const { platform, transport } = await pairAtHome();
   platform.network.change('none');
@@ -144,6 +157,31 @@ test('a stranger at the old address never gets the token', async () => {
   });
   expect(stranger.requestsTo('POST /server/proof')).not.toEqual([]);
   expect(tokensSentTo(stranger)).toEqual([]);
+});
+
+test('a stranger at the old address cannot borrow the proof of the real server', async () => {
+  const { hosts, restart, server } = await pairAtHome({ hasRelay: false });
+  hosts.set(HOME_URL, passingOnTo(server, NEW_HOME_URL));
+  expect(await restart().transport.resolve()).toBeNull();
+});
+
+test('a stranger that advertises itself cannot borrow that proof either', async () => {
+  const { hosts, platform, server, transport } = await pairAtHome();
+  hosts.delete(HOME_URL);
+  hosts.set(NEW_HOME_URL, passingOnTo(server, HOME_URL));
+  await transport.confirm();
+  platform.discovery.announce({ ...server.state.server, ...NEW_HOME });
+  await pass(0);
+  expect(transport.get().link).toBe('remote');
+});
+
+test("a phone that paired through the household's proxy keeps using it", async () => {
+  const { hosts, server, services } = await createTestServices({
+    isPaired: false,
+  });
+  hosts.set(HOME_URL, passingOnTo(server, NEW_HOME_URL));
+  await services.pairing.pair({ base: HOME_URL });
+  expect(await services.transport.confirm()).toBe(HOME_URL);
 });
 
 test('on another network, the same address has to prove itself again', async () => {

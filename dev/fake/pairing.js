@@ -21,7 +21,7 @@ export function pairingRoutes({ route, state }) {
     state.pairingCodes = state.pairingCodes.filter(other => other !== code);
   }
 
-  route('POST /pair', 'public', ({ body, isRelayed, now }) => {
+  route('POST /pair', 'public', ({ body, isRelayed, reachedAt, now }) => {
     const { code, deviceName } = parseOrRefuse(pairRequest, body);
     if (code) {
       spendCode(code);
@@ -34,6 +34,7 @@ export function pairingRoutes({ route, state }) {
     return {
       token: device.token,
       server: { ...describeServer(state, now), publicKey: publicKeyOf(state) },
+      reachedAt,
     };
   });
 

@@ -1,5 +1,5 @@
 import { sign } from 'node:crypto';
-import { proofText } from '../../contract/pairing';
+import { proofText, wasPassedOn } from '../../contract/pairing';
 import { serverChanges } from '../../contract/server';
 import { parseOrRefuse, refuse } from './refuse';
 
@@ -16,7 +16,10 @@ export function serverRoutes({ route, state }) {
     return device ? full : { id, name, edition, now: full.now };
   });
 
-  route('POST /server/proof', 'public', ({ body }) => {
+  route('POST /server/proof', 'public', ({ body, ...caller }) => {
+    if (wasPassedOn(body.nonce, caller)) {
+      refuse(403, 'That nonce is for another address.');
+    }
     const message = Buffer.from(proofText(body.nonce));
     return {
       serverId: state.server.id,

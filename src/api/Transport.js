@@ -23,6 +23,7 @@ export class Transport {
   #retryMs = FIRST_RETRY_MS;
   #retryTimer;
   #stopBrowsing = null;
+  #isStopped = false;
 
   constructor({ session, network, discovery, holdsKey }) {
     this.#parts = { session, network, discovery, holdsKey };
@@ -61,17 +62,23 @@ export class Transport {
 
   /** For when the phone may have moved: calls wait until a route is proven. */
   recheck() {
-    this.stop();
+    this.#forget();
     this.confirm();
   }
 
   /** For when the paired server is another one, or none. */
   reset() {
-    this.stop();
+    this.#forget();
     this.#store.set(this.#firstGuess());
   }
 
+  /** For good: a call that comes later starts no timer. */
   stop() {
+    this.#isStopped = true;
+    this.#forget();
+  }
+
+  #forget() {
     clearTimeout(this.#retryTimer);
     this.#stopBrowsing?.();
     this.#search = null;
@@ -89,23 +96,22 @@ export class Transport {
   }
 
   #routes() {
-    const { homeUrl, remoteUrl } = this.#server() ?? {};
+    const { homeUrl, isHomeDirect, remoteUrl } = this.#server() ?? {};
     return [
-      { link: 'home', base: homeUrl },
+      { link: 'home', base: homeUrl, isDirect: isHomeDirect },
       { link: 'remote', base: remoteUrl },
     ].filter(route => route.base);
   }
 
   #firstGuess() {
-    return this.#routes()[0] ?? { link: 'offline', base: null };
+    const { link = 'offline', base = null } = this.#routes()[0] ?? {};
+    return { link, base };
   }
 
-  #proves({ link, base }) {
-    return this.#parts.holdsKey({
-      base,
-      isHome: link === 'home',
+  #proves(route) {
+    return this.#parts.holdsKey(route, {
       publicKey: this.#server()?.publicKey,
-      timeoutMs: link === 'home' ? LAN_TIMEOUT_MS : RELAY_TIMEOUT_MS,
+      timeoutMs: route.link === 'home' ? LAN_TIMEOUT_MS : RELAY_TIMEOUT_MS,
     });
   }
 
@@ -141,7 +147,7 @@ export class Transport {
     }
     if (link === 'home') {
       this.#stopBrowsing?.();
-    } else if (this.#server()) {
+    } else if (this.#server() && !this.#isStopped) {
       this.#retryLater();
       this.#browse();
     }
@@ -178,10 +184,13 @@ export class Transport {
   }
 
   async #tryFound(found) {
-    const route = { link: 'home', base: baseOfFound(found) };
+    const route = { link: 'home', base: baseOfFound(found), isDirect: true };
     const isOurs = () => found.id === this.#server()?.id;
     if (isOurs() && (await this.#proves(route)) && isOurs()) {
-      this.#parts.session.updateServer({ homeUrl: route.base });
+      this.#parts.session.updateServer({
+        homeUrl: route.base,
+        isHomeDirect: true,
+      });
       this.#settle(route);
     }
   }

@@ -1,18 +1,21 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { HOME_NONCE_PREFIX, proofText } from '../../contract/pairing';
+import { homeNonce, proofText } from '../../contract/pairing';
 
 const NONCE_BYTES = 16;
 
 /**
- * Gives `holdsKey({ base, isHome, publicKey, timeoutMs })`, which asks an address
- * to sign a fresh nonce. It sends nothing secret, and resolves to false for
- * silence, a stranger or a wrong signature alike.
+ * Gives `holdsKey({ link, base, isDirect }, { publicKey, timeoutMs })`, which asks
+ * a route to sign a fresh nonce. On a direct route, the server itself has to be
+ * at `base`. It sends nothing secret, and resolves to false for silence, a
+ * stranger or a wrong signature alike.
  */
 export function createKeyCheck({ http, randomBytes }) {
-  return async function holdsKey({ base, isHome, publicKey, timeoutMs }) {
-    const prefix = isHome ? HOME_NONCE_PREFIX : '';
-    const nonce = prefix + bytesToHex(randomBytes(NONCE_BYTES));
+  return async function holdsKey(route, { publicKey, timeoutMs }) {
+    const { link, base, isDirect } = route;
+    const random = bytesToHex(randomBytes(NONCE_BYTES));
+    const nonce =
+      link === 'home' ? homeNonce(random, isDirect ? base : '') : random;
     try {
       const { data } = await http.post(
         `${base}server/proof`,

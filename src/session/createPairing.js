@@ -67,11 +67,18 @@ export function createPairing({
   async function pair(found, code) {
     const base = found.isRelay ? await baseOfInviter(found, code) : found.base;
     const client = createPublicClient({ http, base, name: found.name });
-    const { token, server } = await pairDevice(client, { deviceName, code });
+    const { token, server, reachedAt } = await pairDevice(client, {
+      deviceName,
+      code,
+    });
     const { lanHost: host, port } = server;
     const routes = isRelayBase(base)
-      ? { remoteUrl: base, homeUrl: baseOfFound({ host, port }) }
-      : { homeUrl: base };
+      ? {
+          remoteUrl: base,
+          homeUrl: baseOfFound({ host, port }),
+          isHomeDirect: true,
+        }
+      : { homeUrl: base, isHomeDirect: base === reachedAt };
     const { now, ...details } = server;
     const clockOffsetMs = Date.parse(now) - Date.now();
     await session.begin({ ...details, ...routes, lastSeen: now }, token);

@@ -5,7 +5,8 @@ import { KEYS, profileFolder, serverFolder } from '../storage/keys';
 import { createTokenKeeper } from './createTokenKeeper';
 
 const UNPAIRED = {
-  // { id, name, edition, publicKey, homeUrl, remoteId, remoteUrl, lastSeen }
+  // { id, name, edition, publicKey, homeUrl, remoteId, remoteUrl, lastSeen },
+  // and `isHomeDirect`: homeUrl is the server's own, and not a name or a proxy.
   server: null,
   // Null until the server has listed them once.
   profiles: null,

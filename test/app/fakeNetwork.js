@@ -30,6 +30,7 @@ function toRequest(config, base) {
     ),
     body: config.data ? JSON.parse(config.data) : undefined,
     isRelayed: base.includes('/h/'),
+    reachedAt: base,
   };
 }
 

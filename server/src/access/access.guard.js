@@ -7,14 +7,16 @@ import {
 import { Reflector } from '@nestjs/core';
 import { AccessService, requireOwner } from './access.service';
 import { ACCESS } from './marks';
+import { OpenAnswers } from './openAnswers';
 
 /** Refuses every request, unless its route's mark lets the caller in. */
 @Injectable()
-@Dependencies(Reflector, AccessService)
+@Dependencies(Reflector, AccessService, OpenAnswers)
 export class AccessGuard {
-  constructor(reflector, access) {
+  constructor(reflector, access, openAnswers) {
     this.reflector = reflector;
     this.access = access;
+    this.openAnswers = openAnswers;
   }
 
   async canActivate(context) {
@@ -24,22 +26,18 @@ export class AccessGuard {
       throw new ForbiddenException('This route is closed.');
     }
     if (rule.who === 'ticket') {
-      await this.#admitTicket(request, rule.purpose);
-    } else {
-      await this.#admitCaller(request, rule.who);
+      // A Cast receiver is a web page on another origin.
+      request.res.set('Access-Control-Allow-Origin', '*');
     }
+    const admit = () =>
+      rule.who === 'ticket'
+        ? this.access.redeem(rule.purpose, request.params.ticket)
+        : this.#admitCaller(request, rule.who);
+    if (request.method === 'GET') {
+      this.openAnswers.watch(request.res, admit);
+    }
+    Object.assign(request, await admit());
     return true;
-  }
-
-  async #admitTicket(request, purpose) {
-    // A Cast receiver is a web page on another origin.
-    request.res.set('Access-Control-Allow-Origin', '*');
-    const { viewer, ticket } = await this.access.redeem(
-      purpose,
-      request.params.ticket,
-    );
-    request.viewer = viewer;
-    request.ticket = ticket;
   }
 
   async #admitCaller(request, who) {
@@ -47,7 +45,6 @@ export class AccessGuard {
     const viewer = token
       ? await this.access.identify(token, request.get('X-Profile-Id'))
       : null;
-    request.viewer = viewer;
 
     if (who !== 'public' && !viewer) {
       throw new UnauthorizedException(
@@ -64,5 +61,6 @@ export class AccessGuard {
     if (who === 'owner') {
       requireOwner(viewer);
     }
+    return { viewer };
   }
 }

@@ -3,6 +3,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
 import { AccessRepository } from './access.repository';
 import { AccessService } from './access.service';
+import { OpenAnswers } from './openAnswers';
 import { Tickets } from './tickets';
 
 @Global()
@@ -10,9 +11,10 @@ import { Tickets } from './tickets';
   providers: [
     AccessRepository,
     AccessService,
+    OpenAnswers,
     Tickets,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [AccessService, Tickets],
+  exports: [AccessService, OpenAnswers, Tickets],
 })
 export class AccessModule {}

@@ -4,7 +4,7 @@ import { Dependencies, ForbiddenException, Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
-import { HOME_NONCE_PREFIX, proofText } from '../../../contract/pairing';
+import { proofText, wasPassedOn } from '../../../contract/pairing';
 import { version } from '../../package.json';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
@@ -57,8 +57,8 @@ export class IdentityService {
   }
 
   async prove(caller, nonce) {
-    if (caller.isRelayed && nonce.startsWith(HOME_NONCE_PREFIX)) {
-      throw new ForbiddenException('That proof is given only at home.');
+    if (wasPassedOn(nonce, caller)) {
+      throw new ForbiddenException('That nonce is for another address.');
     }
     const { id } = await this.repository.read();
     return { serverId: id, signature: this.keys.sign(proofText(nonce)) };

@@ -1,5 +1,5 @@
 import { createParamDecorator } from '@nestjs/common';
-import { isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
+import { httpUrl, isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
 
 /** The Via header of every call that comes through the relay. */
 export const RELAY_MARK = '2 porchlight-relay';
@@ -14,6 +14,13 @@ const PROXY_HEADERS = [
   'x-real-ip',
 ];
 
+// A socket that listens on IPv6 too gives IPv4 addresses with this in front.
+const MAPPED_IPV4 = /^::ffff:/;
+
+/** The server's own end of a connection, as a base address. No header has a say. */
+const baseAt = ({ localAddress = '', localPort }) =>
+  `${httpUrl(localAddress.replace(MAPPED_IPV4, ''), localPort)}/`;
+
 /**
  * Where a request comes from. Relayed and proxied requests arrive from
  * loopback too, so the address alone never makes a caller count as at home.
@@ -27,6 +34,7 @@ export function describeCaller({ headers, hostname, socket }) {
     isAtHome,
     isRelayed: headers.via === RELAY_MARK,
     address: socket.remoteAddress,
+    reachedAt: baseAt(socket),
     origin: headers.origin,
   };
 }

@@ -8,6 +8,7 @@ import {
 import dayjs from 'dayjs';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { CODE_LENGTH } from '../../../contract/pairing';
+import { OpenAnswers } from '../access/openAnswers';
 import { digestOf, newToken } from '../access/secrets';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
@@ -30,17 +31,25 @@ const randomCode = () =>
   ).join('');
 
 @Injectable()
-@Dependencies(PairingRepository, IdentityService, Config, Clock, RelayRequests)
+@Dependencies(
+  PairingRepository,
+  IdentityService,
+  Config,
+  Clock,
+  RelayRequests,
+  OpenAnswers,
+)
 export class PairingService {
   #tapOpenUntil = null;
   #wrongCodes = new RateLimiterMemory(WRONG_CODES);
 
-  constructor(repository, identity, config, clock, relayRequests) {
+  constructor(repository, identity, config, clock, relayRequests, openAnswers) {
     this.repository = repository;
     this.identity = identity;
     this.config = config;
     this.clock = clock;
     this.relayRequests = relayRequests;
+    this.openAnswers = openAnswers;
   }
 
   onModuleInit() {
@@ -84,7 +93,8 @@ export class PairingService {
 
     const token = newToken();
     await this.repository.addDevice(deviceName, digestOf(token));
-    return { token, server: await this.identity.describeToPaired() };
+    const server = await this.identity.describeToPaired();
+    return { token, server, reachedAt: caller.reachedAt };
   }
 
   async listDevices(currentDeviceId) {
@@ -99,6 +109,7 @@ export class PairingService {
     if (!(await this.repository.removeDevice(deviceId))) {
       throw new NotFoundException('That device is already signed out.');
     }
+    await this.openAnswers.cutRefused();
   }
 
   #invitationEnd() {

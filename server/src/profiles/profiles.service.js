@@ -9,6 +9,7 @@ import pLimit from 'p-limit';
 import { AVATARS } from '../../../contract/avatars';
 import { NO_LIMITS } from '../../../contract/profiles';
 import { requireOwner } from '../access/access.service';
+import { OpenAnswers } from '../access/openAnswers';
 import { hashPin } from './pins';
 import { ProfilesRepository } from './profiles.repository';
 
@@ -40,13 +41,14 @@ async function withChanges(profile, { pin, ...changes }) {
 }
 
 @Injectable()
-@Dependencies(ProfilesRepository)
+@Dependencies(ProfilesRepository, OpenAnswers)
 export class ProfilesService {
   // Two racing calls must not both be first, or each remove one of two owners.
   #oneAtATime = pLimit(1);
 
-  constructor(repository) {
+  constructor(repository, openAnswers) {
     this.repository = repository;
+    this.openAnswers = openAnswers;
   }
 
   async list() {
@@ -95,6 +97,7 @@ export class ProfilesService {
         await this.repository.setPinFailures(id, 0, null);
         await this.repository.closeOnOtherDevices(id, fromDeviceId);
       }
+      await this.openAnswers.cutRefused();
       return describeProfile(saved);
     });
   }
@@ -104,6 +107,7 @@ export class ProfilesService {
       await this.require(id);
       await this.#requireAnotherOwner(id);
       await this.repository.remove(id);
+      await this.openAnswers.cutRefused();
     });
   }
 

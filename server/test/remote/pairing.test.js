@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import net from 'node:net';
+import { pipeline } from 'node:stream';
 import { after, before, test } from 'node:test';
 import axios from 'axios';
 import countBy from 'lodash/countBy';
@@ -59,16 +62,33 @@ test("the console's link pairs a phone that is away", async () => {
   await pair(searchParams.get('code')).expect(201);
 });
 
-test('a proof fetched through the relay cannot vouch for a home address', async () => {
-  const holdsKey = createKeyCheck({
-    http: axios.create({ proxy: false }),
-    randomBytes,
-  });
+async function proves(route) {
+  const http = axios.create({ proxy: false });
   const { publicKey } = (await server.owner.get('/server')).body;
-  const proves = (base, isHome) => holdsKey({ base, isHome, publicKey });
-  assert.equal(await proves(`${server.url}/`, true), true);
-  assert.equal(await proves(away.remoteUrl, false), true);
-  assert.equal(await proves(away.remoteUrl, true), false);
+  return createKeyCheck({ http, randomBytes })(route, { publicKey });
+}
+
+test('a proof fetched through the relay cannot vouch for a home address', async () => {
+  assert.equal(await proves({ link: 'remote', base: away.remoteUrl }), true);
+  assert.equal(await proves({ link: 'home', base: away.remoteUrl }), false);
+});
+
+test('a proof holds at the address where a phone paired, and not for one who passes it on', async t => {
+  const { port } = new URL(server.url);
+  const middle = net.createServer(phone =>
+    pipeline(phone, net.connect(port, '127.0.0.1'), phone, () => {}),
+  );
+  await once(middle.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => middle.close());
+  const code = await newCode();
+  const { body } = await server.stranger.post('/pair', { deviceName, code });
+
+  const provesAt = base => proves({ link: 'home', base, isDirect: true });
+  assert.equal(await provesAt(body.reachedAt), true);
+  assert.equal(
+    await provesAt(`http://127.0.0.1:${middle.address().port}/`),
+    false,
+  );
 });
 
 test('guesses at the relay and at the server share ten tries, also in parallel', async () => {
