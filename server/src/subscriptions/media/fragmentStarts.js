@@ -1,5 +1,6 @@
 const BOX_HEADER_BYTES = 8;
 const REFERENCE_BYTES = 12;
+const SHORTEST_INDEX_BYTES = 24;
 
 /** The index of a ten-hour video ends well within this. */
 export const INDEX_WITHIN_BYTES = 256 * 1024;
@@ -25,7 +26,7 @@ function findBox(bytes, name) {
  */
 export function fragmentStarts(opening) {
   const index = findBox(opening, 'sidx');
-  if (!index) {
+  if (!index || index.length < SHORTEST_INDEX_BYTES) {
     return [];
   }
   const ticksPerSec = index.readUInt32BE(8);
