@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { rename } from '../core/rename';
 
 /** Writes a file so that no reader ever finds half of it. */
 export async function writeWhole(file, bytes, { flush = false, mode } = {}) {
@@ -8,7 +9,7 @@ export async function writeWhole(file, bytes, { flush = false, mode } = {}) {
   await fs.mkdir(path.dirname(file), { recursive: true });
   try {
     await fs.writeFile(draft, bytes, { flush, mode });
-    await fs.rename(draft, file);
+    await rename(draft, file);
   } catch (error) {
     await fs.rm(draft, { force: true });
     throw error;

@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import * as tar from 'tar';
 import { z } from 'zod';
+import { rename } from '../core/rename';
 
 const MANIFEST = 'manifest.json';
 
@@ -65,7 +66,7 @@ export async function pack(folder, contents, target, signal) {
       createWriteStream(draft, { mode: 0o600, flush: true }),
       { signal },
     );
-    await fs.rename(draft, target);
+    await rename(draft, target);
   } finally {
     await fs.rm(draft, { force: true });
   }

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
+import { rename } from '../core/rename';
 import { Jobs } from '../jobs/jobs';
 import { revisionOf } from '../media/versions';
 import { DerivedRepository } from './derived.repository';
@@ -78,7 +79,7 @@ export class DerivedFiles {
     await remove(draft);
     try {
       await make(draft, signal);
-      await fs.rename(draft, target);
+      await rename(draft, target);
     } finally {
       await remove(draft);
     }

@@ -22,11 +22,13 @@ export class FfmpegError extends Error {
 
 export async function requireFfmpeg() {
   const check = program =>
-    promisify(execFile)(program, ['-version']).catch(() => {
-      throw new SetupError(
-        `Can't run ${program}. Install ffmpeg 5.1 or later and put it on the PATH.`,
-      );
-    });
+    promisify(execFile)(program, ['-version'], { windowsHide: true }).catch(
+      () => {
+        throw new SetupError(
+          `Can't run ${program}. Install ffmpeg 5.1 or later and put it on the PATH.`,
+        );
+      },
+    );
   await Promise.all(['ffmpeg', 'ffprobe'].map(check));
 }
 
@@ -57,6 +59,11 @@ export class Ffmpeg {
       killSignal: 'SIGKILL',
       windowsHide: true,
     });
+    // With no file descriptors left it has no pipes, and its error comes later.
+    if (!child.stderr) {
+      child.on('error', () => {});
+      throw new Error(`Can't start ${program}: too many files are open`);
+    }
     this.#running.add(child);
     if (isBackground) {
       child.once('spawn', () => lowerPriority(child));

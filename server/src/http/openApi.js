@@ -6,6 +6,8 @@ export function publishOpenApi(app) {
   const about = new DocumentBuilder()
     .setTitle('Porchlight')
     .setVersion(version)
+    // Relative, since the API's base has a path through the relay.
+    .addServer('.')
     .addBearerAuth(
       { type: 'http', scheme: 'bearer', bearerFormat: 'device token' },
       'device',

@@ -6,6 +6,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import range from 'lodash/range';
 import pLimit from 'p-limit';
 import { Config } from '../../core/config';
+import { rename } from '../../core/rename';
 import { exists, remove } from '../../derived/derivedFiles';
 import { Ffmpeg, FfmpegError } from '../../ffmpeg/ffmpeg';
 import { Locations } from '../../locations/locations';
@@ -132,7 +133,7 @@ export class Developer {
       if (location.outageCount !== outageCount) {
         throw new SourceOfflineError(location.name);
       }
-      await fs.rename(draft, target);
+      await rename(draft, target);
     });
   }
 
