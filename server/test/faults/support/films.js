@@ -19,7 +19,7 @@ export async function addFilms(server) {
   await fs.truncate(largeFile, LARGE_BYTES);
   await makeMedia(
     path.join(folder, 'Long.avi'),
-    `-f lavfi -i testsrc2=s=160x90:r=10:d=${LONG_SEC} -c:v mpeg4`,
+    `-f lavfi -i testsrc2=s=160x90:r=4:d=${LONG_SEC} -c:v mpeg4`,
   );
   const source = await addSource(owner, 'movies', folder);
   await untilEnriched(owner);
