@@ -14,6 +14,14 @@ const REMEMBERED_ADDRESSES = 50_000;
 const endingOf = address =>
   /\.\w{1,5}$/.exec(URL.parse(address)?.pathname)?.[0] ?? '';
 
+/** With `pieceBytes` in the address, a range with no end gets only that much. */
+function limitToPiece({ headers, query }) {
+  const start = /^bytes=(\d+)-$/.exec(headers.range)?.[1];
+  if (start && query.pieceBytes) {
+    headers.range += Number(start) + Number(query.pieceBytes) - 1;
+  }
+}
+
 /**
  * Gives ffmpeg loopback addresses for what lies elsewhere. Passwords stay off
  * its command line, and all that it opens passes the address rule.
@@ -56,6 +64,7 @@ export class Gateway {
   addressOfFiles(locationId, location) {
     const address = this.#admit([locationId], '', async response => {
       const path = Buffer.from(response.req.query.path, 'base64url').toString();
+      limitToPiece(response.req);
       await sendFile(response, { location, path, type: 'bin' });
     });
     return `${address}?path=`;
