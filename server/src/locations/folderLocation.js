@@ -7,7 +7,8 @@ import { isIgnoredFolder } from '../reading/litter';
 import { isGone, locationError, reasonFor } from './failures';
 import { isWithin, joinPath } from './paths';
 
-const CHUNK_BYTES = 256 * 1024;
+// A source's streams share one thread, so each turn on it must carry a lot.
+const CHUNK_BYTES = 1024 * 1024;
 
 // The native one, which fs.promises has, fails on Windows' virtual drives.
 const realPath = promisify(fs.realpath);
