@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
-import { layout, space } from '../../theme/tokens';
+import { layout } from '../../theme/tokens';
 import { useContentInsets } from '../nav/useContentInsets';
 import { adjustableProps } from '../ui/adjustableProps';
 import { Disc } from '../ui/Disc';
@@ -94,7 +94,11 @@ export function LetterScrubber({ letters, onJump }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', width: space.huge, alignItems: 'flex-end' },
+  strip: {
+    position: 'absolute',
+    width: layout.minTarget,
+    alignItems: 'flex-end',
+  },
   notch: {
     width: layout.pageEdge,
     alignItems: 'center',

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   row: { justifyContent: 'center' },
-  besideScrubber: { paddingRight: space.huge },
+  besideScrubber: { paddingRight: layout.minTarget },
 });
