@@ -51,15 +51,13 @@ const anyItem = fc.record({
     fc.integer({ min: 2 * MINUTE_MS, max: 30 * HOUR_MS }),
   ),
 });
-const anyPool = fc
-  .array(anyItem, { minLength: 1, maxLength: 12 })
-  .map(items =>
-    items.map((item, at) => ({
-      ...item,
-      id: `i${at}`,
-      kind: item.parentId ? 'episode' : 'movie',
-    })),
-  );
+const anyPool = fc.array(anyItem, { minLength: 1, maxLength: 12 }).map(items =>
+  items.map((item, at) => ({
+    ...item,
+    id: `i${at}`,
+    kind: item.parentId ? 'episode' : 'movie',
+  })),
+);
 const anyEvent = fc.record({
   waitMs: fc.oneof(fc.nat(2 * DAY_MS), fc.nat(20 * DAY_MS)),
   change: fc.oneof(
