@@ -5,6 +5,7 @@ import {
   formatCount,
   formatEpisode,
   initialOf,
+  keepUnitsWhole,
 } from '../../src/utils/formatText';
 
 test.each([
@@ -43,6 +44,16 @@ test.each([
   [2020, null, ''],
 ])('season %p, episode %p reads %p', (season, episode, text) => {
   expect(formatEpisode({ season, episode })).toBe(text);
+});
+
+test('a number stays on one line with its unit', () => {
+  expect(keepUnitsWhole('2 seasons · 42 min')).toBe('2 seasons · 42\u00a0min');
+});
+
+test('an episode that is named by its day reads as that date', () => {
+  const dated = { season: 2021, episode: 309, airedAt: '2021-03-09T00:00:00' };
+
+  expect(formatEpisode(dated)).toBe('9 Mar 2021');
 });
 
 test.each([

@@ -54,15 +54,25 @@ export function factsOf(item) {
   );
 }
 
+/** "movie", "season 2, episode 4" or "episode, 9 Mar 2021". */
+function spokenKindOf({ kind, season, episode, airedAt }) {
+  const { name } = aboutKind(kind);
+  if (airedAt) {
+    return joinSpoken(name, formatDate(airedAt));
+  }
+  return joinSpoken(
+    season && `season ${season}`,
+    Number.isInteger(episode) ? `${name} ${episode}` : name,
+  );
+}
+
 /** An item as one phrase: "Harbour Lights, movie, 42 minutes left". */
 export function spokenPhraseOf(item, { isWatched, isDownloaded }) {
-  const { name } = aboutKind(item.kind);
   const remainingSec = remainingSecOf(item);
   return joinSpoken(
     item.title,
     item.seriesTitle,
-    item.season && `season ${item.season}`,
-    Number.isInteger(item.episode) ? `${name} ${item.episode}` : name,
+    spokenKindOf(item),
     item.caption,
     remainingSec && `${speakDuration(remainingSec)} left`,
     isWatched && 'watched',

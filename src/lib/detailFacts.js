@@ -49,16 +49,22 @@ export function playLabelOf(item, playable, resumeSec) {
   return isBegun ? `Resume from ${formatClock(resumeSec)}` : 'Play';
 }
 
+function placeInSeasonOf({ episode, episodeEnd, airedAt }) {
+  if (airedAt) {
+    return formatEpisode({ airedAt });
+  }
+  if (episodeEnd > episode) {
+    return `Episodes ${episode}–${episodeEnd}`;
+  }
+  return Number.isInteger(episode) && `Episode ${episode}`;
+}
+
 /** The line under an episode in its series: "Episode 4 · 18 min left". */
 export function episodeFactsOf(item) {
-  const { episode, episodeEnd } = item;
   const remainingSec = remainingSecOf(item);
-  const number =
-    episodeEnd > episode
-      ? `Episodes ${episode}–${episodeEnd}`
-      : `Episode ${episode}`;
+  const place = placeInSeasonOf(item);
   return joinFacts(
-    Number.isInteger(episode) && number !== item.title && number,
+    place !== item.title && place,
     releaseOf(item),
     remainingSec
       ? `${formatDuration(remainingSec)} left`

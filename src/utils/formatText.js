@@ -1,6 +1,18 @@
+const AIR_DATE = {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  timeZone: 'UTC',
+};
+
 /** "2019 · 1 h 52 min · HDR", leaving out whatever is unknown. */
 export function joinFacts(...facts) {
   return facts.filter(Boolean).join(' · ');
+}
+
+/** Keeps a line from breaking inside "42 min". */
+export function keepUnitsWhole(text) {
+  return text.replace(/(\d) (s|min|h)\b/g, '$1\u00a0$2');
 }
 
 /** Parts as one phrase for a screen reader, leaving out whatever is unknown. */
@@ -18,8 +30,14 @@ export function initialOf(name) {
   return name?.match(/[\p{L}\p{N}]\p{M}*/u)?.[0].toUpperCase() ?? '';
 }
 
-/** "S2 E4", "Special 3" or "E112". Empty when the episode has no number. */
-export function formatEpisode({ season, episode }) {
+/**
+ * "S2 E4", "Special 3", "E112", or "9 Mar 2021" for an episode that is named by
+ * its day. Empty when it has no number.
+ */
+export function formatEpisode({ season, episode, airedAt }) {
+  if (airedAt) {
+    return new Date(`${airedAt}Z`).toLocaleDateString('en-GB', AIR_DATE);
+  }
   if (!Number.isInteger(episode)) {
     return '';
   }

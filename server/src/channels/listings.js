@@ -20,6 +20,7 @@ const present = ({ itemId, startMs, endMs, count }, item) => ({
   seriesTitle: item.seriesTitle ?? undefined,
   season: item.season ?? undefined,
   episode: item.episode ?? undefined,
+  airedAt: item.kind === 'episode' && item.takenAt ? item.takenAt : undefined,
   artist: item.artist ?? undefined,
   albumId: item.albumId ?? undefined,
 });

@@ -50,7 +50,8 @@ export class SchedulesRepository {
   listings(viewer, ids) {
     return this.db.many(sql`
       select i.id, i.missing, i.kind, i.title, i.series_title, i.season, i.episode,
-        i.artist, case when i.kind = 'track' then i.parent_id end as album_id,
+        i.taken_at, i.artist,
+        case when i.kind = 'track' then i.parent_id end as album_id,
         ${IS_OFFLINE} as is_offline
       from items i where i.id = any(${ids}) and ${allowedFor(viewer)}`);
   }

@@ -14,6 +14,7 @@ const FIELDS_OF_KIND = {
   episode: row => ({
     seriesId: row.parentId,
     ...pick(row, 'seriesTitle', 'season', 'episode', 'episodeEnd'),
+    ...(row.takenAt && { airedAt: row.takenAt }),
   }),
   extra: row => pick(row, 'parentId'),
   album: row => pick(row, 'artist'),

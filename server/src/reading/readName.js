@@ -61,7 +61,7 @@ export function isMediaPath(sourceType, path) {
  * and, by kind,
  * - movie: `matchKey, folder, versionKey, partNo, label`
  * - episode: `matchKey, versionKey, partNo, label, season, episode, episodeEnd,
- *   series, seriesYear, seriesKey, seriesFolder`
+ *   series, seriesYear, seriesKey, seriesFolder`, and its air date as `takenAt`
  * - extra: `extraOf` (a title) and `owner: { kind, matchKey, folder }`
  * - track: `artist, album, discNo, trackNo, albumFolder, artistFolder`
  * - photo, homevideo: `takenAt`

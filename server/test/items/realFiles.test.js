@@ -52,6 +52,17 @@ describe('an item with real files', () => {
     return (await server.owner.get(`/items/${id}`).expect(200)).body;
   }
 
+  it('gives the day of an episode that is named by it', async () => {
+    const folder = scratchFolder();
+    await makeClip(
+      path.join(folder, 'Late Post/Late Post 2021-03-09 Tides.mp4'),
+    );
+    await addSource(server.owner, 'tv', folder);
+
+    const { airedAt } = await findItem(server.owner, 'episode', 'Tides');
+    assert.equal(airedAt, '2021-03-09T00:00:00');
+  });
+
   it('lists its versions by their paths inside the source', async () => {
     const { file, versions } = await inFull('Tide');
     assert.deepEqual(

@@ -124,6 +124,9 @@ function readEpisode({ folders, extension }, stem, context) {
     title: ownTitle || (numbers === unnumbered ? stem : numberedTitle(numbers)),
     hasOwnTitle: ownTitle !== '',
     year: numbers.airedOn?.getFullYear() ?? null,
+    takenAt: numbers.airedOn
+      ? dayjs(numbers.airedOn).format('YYYY-MM-DDTHH:mm:ss')
+      : null,
     matchKey: `${series.matchKey}|${season}x${identityOf(
       numbers,
       ownTitle,
