@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { fetchGuide } from '../../api/channels';
 import { useGuide } from '../../hooks/useGuide';
 import { describeSlot, isOnAir } from '../../lib/channelSlots';
 import { openSheet } from '../../overlays/sheets';
-import { Guide } from '../guide/Guide';
-import { FloatingHeader } from '../nav/FloatingHeader';
-import { Ground } from '../nav/Ground';
-import { useContentInsets } from '../nav/useContentInsets';
-import { ViewStates } from '../ui/ViewStates';
+import { GuidePage } from '../guide/GuidePage';
 import { BlockSheet } from './BlockSheet';
-import { ChannelLogo } from './ChannelLogo';
 import { NoChannels } from './NoChannels';
 
 const rowOf = channel => ({
@@ -22,7 +16,6 @@ const rowOf = channel => ({
 /** The next 24 hours of every channel, under the tab's `tools`. */
 export function ChannelGuide({ tools }) {
   const { navigate } = useNavigation();
-  const { top } = useContentInsets();
   const { view, span, nowMs } = useGuide('channels:guide', fetchGuide);
   const rows = useMemo(() => view.items.map(rowOf), [view.items]);
 
@@ -42,27 +35,15 @@ export function ChannelGuide({ tools }) {
   }
 
   return (
-    <Ground>
-      <FloatingHeader />
-      <View style={{ paddingTop: top }}>{tools}</View>
-      <ViewStates
-        view={view}
-        isEmpty={({ total }) => total === 0}
-        empty={<NoChannels />}
-      >
-        {() => (
-          <Guide
-            key={span.fromMs}
-            rows={rows}
-            span={span}
-            nowMs={nowMs}
-            Logo={ChannelLogo}
-            onPressRow={join}
-            onPressSlot={pressSlot}
-            onEndReached={view.loadMore}
-          />
-        )}
-      </ViewStates>
-    </Ground>
+    <GuidePage
+      header={tools}
+      view={view}
+      empty={<NoChannels />}
+      rows={rows}
+      span={span}
+      nowMs={nowMs}
+      onPressRow={join}
+      onPressSlot={pressSlot}
+    />
   );
 }

@@ -1,14 +1,14 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { factsOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
-import { layout, radius, space } from '../../theme/tokens';
-import { IconButton } from '../ui/IconButton';
+import { radius, space } from '../../theme/tokens';
+import { keepUnitsWhole } from '../../utils/formatText';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { MarkedArtwork } from './MarkedArtwork';
+import { RowFrame } from './RowFrame';
 import { shapes } from './shapes';
 import { useItemPress } from './useItemPress';
 
@@ -35,17 +35,14 @@ export const ItemRow = memo(function ListedItem({
     menuRows,
   });
   const ink = useIsCurrentAudio(item) ? 'brand' : 'textMain';
-  const moreButton = showActions && (
-    <IconButton
-      icon={EllipsisVertical}
-      color="textHint"
-      label={`More for ${item.title}`}
-      onPress={showActions}
-    />
-  );
 
   return (
-    <View style={[styles.row, style]}>
+    <RowFrame
+      item={item}
+      onMore={showActions}
+      trailing={trailing}
+      style={style}
+    >
       <Press feedback="row" style={styles.main} {...pressProps}>
         <MarkedArtwork
           item={item}
@@ -61,24 +58,17 @@ export const ItemRow = memo(function ListedItem({
           </Txt>
           {Boolean(caption) && (
             <Txt variant="supporting" color="textMuted" numberOfLines={2}>
-              {caption}
+              {typeof caption === 'string' ? keepUnitsWhole(caption) : caption}
             </Txt>
           )}
           {children}
         </View>
       </Press>
-      {trailing ?? moreButton}
-    </View>
+    </RowFrame>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: layout.pageEdge,
-    paddingRight: space.sm,
-  },
   main: {
     flex: 1,
     flexDirection: 'row',

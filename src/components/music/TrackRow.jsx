@@ -1,16 +1,15 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 import { useIsDownloaded, useIsOutOfReach } from '../../hooks/useDownloads';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
-import { iconSize, layout, opacity, radius, space } from '../../theme/tokens';
+import { iconSize, opacity, radius, space } from '../../theme/tokens';
 import { formatClock, speakDuration } from '../../utils/formatDuration';
 import { joinSpoken } from '../../utils/formatText';
 import { MarkedArtwork } from '../media/MarkedArtwork';
+import { RowFrame } from '../media/RowFrame';
 import { useItemPress } from '../media/useItemPress';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
@@ -35,7 +34,7 @@ export function TrackRow({ track, caption, place, onPlay }) {
   );
 
   return (
-    <View style={styles.row}>
+    <RowFrame item={track} onMore={showActions}>
       <Press feedback="row" {...pressProps} label={label} style={styles.main}>
         {place === 'album' ? (
           <Txt
@@ -70,23 +69,11 @@ export function TrackRow({ track, caption, place, onPlay }) {
           {formatClock(track.durationSec)}
         </Txt>
       </Press>
-      <IconButton
-        icon={EllipsisVertical}
-        color="textHint"
-        label={`More for ${track.title}`}
-        onPress={showActions}
-      />
-    </View>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: layout.pageEdge,
-    paddingRight: space.sm,
-  },
   main: {
     flex: 1,
     minHeight: 52,

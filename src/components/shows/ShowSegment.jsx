@@ -1,6 +1,4 @@
-import { useProfileValue } from '../../hooks/useProfileValue';
-import { LibrarySegment } from '../library/LibrarySegment';
-import { ShelfTabs } from '../library/ShelfTabs';
+import { ShelvedSegment } from '../library/ShelvedSegment';
 
 const SHELVES_OF_SEGMENT = {
   podcast: [
@@ -20,25 +18,12 @@ const SHELVES_OF_SEGMENT = {
 
 /** The Library's podcasts or YouTube: the shows themselves, or all that they have put out. */
 export function ShowSegment({ segment, header }) {
-  const shelves = SHELVES_OF_SEGMENT[segment.kind];
-  const [chosenKind, chooseKind] = useProfileValue(`${segment.kind}Shelf`);
-  const shelf = shelves.find(({ kind }) => kind === chosenKind) ?? shelves[0];
-
   return (
-    <LibrarySegment
-      key={shelf.kind}
-      segment={shelf}
-      header={
-        <>
-          {header}
-          <ShelfTabs
-            label={segment.label}
-            options={shelves.map(({ kind, label }) => ({ value: kind, label }))}
-            value={shelf.kind}
-            onChange={chooseKind}
-          />
-        </>
-      }
+    <ShelvedSegment
+      label={segment.label}
+      shelves={SHELVES_OF_SEGMENT[segment.kind]}
+      choiceName={`${segment.kind}Shelf`}
+      header={header}
     />
   );
 }

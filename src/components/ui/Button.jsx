@@ -8,7 +8,8 @@ import { Txt } from './Txt';
 
 /**
  * A pill: 'filled' for a screen's one main action, 'outlined' or 'plain' for
- * the rest. While `busy` it shows dots and ignores taps.
+ * the rest. An `icon` or a drawn `glyph` leads the label. While `busy` it shows
+ * dots and ignores taps.
  */
 export function Button({
   label,
@@ -16,6 +17,7 @@ export function Button({
   variant = 'filled',
   destructive = false,
   icon,
+  glyph,
   busy = false,
   style,
   ...pressProps
@@ -43,6 +45,7 @@ export function Button({
     >
       {busy && <Dots color={ink} decorative />}
       {icon && !busy && <Icon icon={icon} color={ink} />}
+      {glyph}
       <Txt variant="itemName" color={ink} align="center" style={styles.label}>
         {label}
       </Txt>
