@@ -6,8 +6,11 @@ export const fonts = {
   bold: 'HankenGrotesk-Bold',
 };
 
-/** Text scales to 200%, except in the floating bars, badges and guide cells. */
-export const maxFontScale = { content: 2, compact: 1.3 };
+/**
+ * Text scales to 200%, except in the floating bars, badges and guide cells.
+ * Titles start large, so they stop where a long word still fits a line.
+ */
+export const maxFontScale = { content: 2, title: 1.4, compact: 1.3 };
 
 function face(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily, fontSize, lineHeight, letterSpacing };

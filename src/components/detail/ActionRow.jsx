@@ -34,6 +34,7 @@ export function ActionRow({ item }) {
         <DetailAction
           icon={ListPlus}
           label="Add to playlist"
+          caption="Playlist"
           onPress={() => addToPlaylist(item)}
         />
       )}
@@ -71,5 +72,12 @@ async function changeWatched(item, isWatched, toggleWatched) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: space.hair,
+    paddingTop: space.xxs,
+    marginHorizontal: -space.md,
+  },
 });

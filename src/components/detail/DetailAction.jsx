@@ -4,8 +4,22 @@ import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
-/** A labelled `icon`, or a drawn `glyph`, in Detail's action row. Give `isOn` for one that toggles. */
-export function DetailAction({ icon, glyph, label, isOn, filled, onPress }) {
+// Wider than the usual captions, so that the icons stand evenly apart.
+const COLUMN_WIDTH = 54;
+
+/**
+ * An `icon`, or a drawn `glyph`, over a one-word `caption` in Detail's action
+ * row. Give `isOn` for one that toggles.
+ */
+export function DetailAction({
+  icon,
+  glyph,
+  label,
+  caption = label,
+  isOn,
+  filled,
+  onPress,
+}) {
   const color = isOn ? 'brand' : 'textMuted';
   return (
     <Press
@@ -19,7 +33,7 @@ export function DetailAction({ icon, glyph, label, isOn, filled, onPress }) {
         <Icon icon={icon} size={iconSize.dock} color={color} filled={filled} />
       )}
       <Txt variant="caption" color={color} align="center">
-        {label}
+        {caption}
       </Txt>
     </Press>
   );
@@ -27,11 +41,10 @@ export function DetailAction({ icon, glyph, label, isOn, filled, onPress }) {
 
 const styles = StyleSheet.create({
   action: {
-    flexGrow: 1,
-    minWidth: layout.minTarget,
+    minWidth: COLUMN_WIDTH,
     minHeight: layout.controlHeight,
     alignItems: 'center',
     gap: space.xxs,
-    padding: space.xxs,
+    paddingVertical: space.xxs,
   },
 });

@@ -9,6 +9,7 @@ import { Artwork } from '../media/Artwork';
 import { heightOf } from '../media/shapes';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
+import { Title } from '../ui/Title';
 import { Txt } from '../ui/Txt';
 import { Backdrop } from './Backdrop';
 
@@ -66,9 +67,7 @@ export function DetailHeading({ item }) {
         <Txt variant="overline" color="textHint">
           {overlineOf(item)}
         </Txt>
-        <Txt role="heading" variant="displaySmall">
-          {item.title}
-        </Txt>
+        <Title text={item.title} />
         <Txt variant="supporting" color="textMuted">
           {detailFactsOf(item)}
         </Txt>

@@ -7,11 +7,19 @@ import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
 import { Chip } from '../ui/Chip';
 import { Txt } from '../ui/Txt';
 
-function Tick({ atMs, nowMs, left }) {
+/** A half hour. It hides as it reaches the left edge, so that no half of a time shows. */
+function Tick({ atMs, nowMs, left, scrollX }) {
   const { colors } = useTheme();
   const day = formatDay(atMs, nowMs);
+  const whileWhole = useAnimatedStyle(
+    () => ({ opacity: left < scrollX.value - space.xs ? 0 : 1 }),
+    [left, scrollX],
+  );
+
   return (
-    <View style={[styles.tick, { left, borderColor: colors.fieldEdge }]}>
+    <Animated.View
+      style={[styles.tick, { left, borderColor: colors.fieldEdge }, whileWhole]}
+    >
       {day !== formatDay(nowMs, nowMs) && (
         <Txt variant="overline" color="textHint" compact>
           {day}
@@ -20,7 +28,7 @@ function Tick({ atMs, nowMs, left }) {
       <Txt variant="caption" color="textMuted" compact>
         {formatTimeOfDay(atMs)}
       </Txt>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -45,7 +53,7 @@ export function GuideRuler({ span, nowMs, across, onPressNow }) {
           style={[styles.strip, { width: xOf(span.toMs, span) }, follow]}
         >
           {ticks.map(tick => (
-            <Tick key={tick.atMs} nowMs={nowMs} {...tick} />
+            <Tick key={tick.atMs} nowMs={nowMs} scrollX={offset} {...tick} />
           ))}
         </Animated.View>
       </View>

@@ -15,7 +15,11 @@ function ShelfTab({ label, isChosen, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <Txt variant="headingSmall" color={isChosen ? 'textMain' : 'textHint'}>
+      <Txt
+        variant="headingSmall"
+        color={isChosen ? 'textMain' : 'textHint'}
+        compact
+      >
         {label}
       </Txt>
       <View

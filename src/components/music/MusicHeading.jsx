@@ -8,6 +8,7 @@ import { ActionRow } from '../detail/ActionRow';
 import { Artwork } from '../media/Artwork';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
+import { Title } from '../ui/Title';
 import { Txt } from '../ui/Txt';
 import { CoverGlow } from './CoverGlow';
 
@@ -41,13 +42,11 @@ export function MusicHeading({ item, facts, onPlay, onShuffle }) {
         <Txt variant="overline" color="textHint" align="center">
           {name}
         </Txt>
-        <Txt
-          role="heading"
+        <Title
+          text={item.title}
           variant={isShort ? 'displayLarge' : 'displaySmall'}
           align="center"
-        >
-          {item.title}
-        </Txt>
+        />
         {Boolean(item.artist) && (
           <Txt variant="itemName" align="center">
             {item.artist}

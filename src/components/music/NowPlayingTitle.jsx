@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: -space.sm,
   },
   words: { flex: 1, gap: space.hair, paddingHorizontal: space.xxs },
   side: { width: layout.minTarget },

@@ -45,8 +45,7 @@ export function Dock({ tabs, activeName, onPressTab, leading }) {
       <Gradient
         stops={[
           { color: colors.ground, opacity: 0 },
-          { color: colors.ground, opacity: 0.85 },
-          { color: colors.ground },
+          { color: colors.ground, at: 0.5 },
         ]}
       />
       {leading}

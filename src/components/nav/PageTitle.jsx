@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
+import { Title } from '../ui/Title';
 import { Txt } from '../ui/Txt';
 import { useContentInsets } from './useContentInsets';
 
@@ -9,13 +10,11 @@ export function PageTitle({ overline, title }) {
   return (
     <View style={[styles.block, { paddingTop: banner + space.xxs }]}>
       {Boolean(overline) && (
-        <Txt variant="overline" color="textHint">
+        <Txt variant="overline" color="textHint" numberOfLines={2}>
           {overline}
         </Txt>
       )}
-      <Txt role="heading" variant="displaySmall">
-        {title}
-      </Txt>
+      <Title text={title} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { factsOf } from '../../lib/describeItem';
 import { splitByMatch } from '../../lib/searchRules';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts, keepUnitsWhole } from '../../utils/formatText';
 import { ItemRow } from '../media/ItemRow';
 import { Txt } from '../ui/Txt';
 
@@ -29,7 +29,11 @@ export function ResultRow({ item, query, onOpen }) {
       name={<Highlighted variant="itemName" text={item.title} query={query} />}
       caption={
         caption && (
-          <Highlighted variant="supporting" text={caption} query={query} />
+          <Highlighted
+            variant="supporting"
+            text={keepUnitsWhole(caption)}
+            query={query}
+          />
         )
       }
       onPress={onOpen}

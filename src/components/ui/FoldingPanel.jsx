@@ -43,7 +43,7 @@ export function FoldingPanel({
           variant="supporting"
           color="textMuted"
           align="right"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.summary}
         >
           {summary}

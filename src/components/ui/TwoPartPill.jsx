@@ -35,6 +35,7 @@ export function TwoPartPill({ options, value, onChange, label, style }) {
             <Txt
               variant="itemName"
               align="center"
+              compact
               color={option.value === value ? 'onBrand' : 'textMuted'}
             >
               {option.label}
@@ -60,6 +61,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: layout.minTarget,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
   },
 });

@@ -2,6 +2,13 @@ import { Text } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { maxFontScale, textStyles } from '../../theme/type';
 
+const TITLES = [
+  'displayLarge',
+  'displaySmall',
+  'headingLarge',
+  'headingMedium',
+];
+
 /**
  * All of the app's text. `variant` names a style in theme/type.js and `color`
  * a colour token. `compact` text grows less, for parts of a fixed height.
@@ -15,11 +22,10 @@ export function Txt({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const growth = TITLES.includes(variant) ? 'title' : 'content';
   return (
     <Text
-      maxFontSizeMultiplier={
-        compact ? maxFontScale.compact : maxFontScale.content
-      }
+      maxFontSizeMultiplier={maxFontScale[compact ? 'compact' : growth]}
       style={[
         textStyles[variant],
         { color: colors[color], textAlign: align },
