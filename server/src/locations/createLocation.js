@@ -28,7 +28,8 @@ const CREATE_BY_KIND = {
  *
  * For the server:
  * - `stat(path)`: `{ size, modifiedMs }`
- * - `read(path, { start, end })`: a Readable, with `end` included
+ * - `read(path, { start, end, isAllWanted })`: a Readable, with `end` included.
+ *   `isAllWanted` promises that it will be read to there.
  * - `ffmpegInput(path)`: what `inputArgs` takes
  * - `isPresent()`: whether anything at all is there
  */

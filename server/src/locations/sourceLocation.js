@@ -70,7 +70,7 @@ export class SourceLocation {
     if (size > maxBytes) {
       throw new UnprocessableEntityException('The file is too large to read.');
     }
-    const stream = await this.read(path, { end: size - 1 });
+    const stream = await this.read(path, { end: size - 1, isAllWanted: true });
     const bytes = await this.#call(path, () => buffer(stream)).finally(() =>
       stream.destroy(),
     );

@@ -68,7 +68,10 @@ export class MediaService {
     this.#findElsewhere = find;
   }
 
-  /** `toPlayable(version, itemId)` may give other files to play, such as a RAW clip's proxy. */
+  /**
+   * `toPlayable(version, itemId, { isOpening })` may give other files to play,
+   * such as a RAW clip's proxy. With `isOpening`, they are about to be read.
+   */
   playThrough(toPlayable) {
     this.#toPlayable = toPlayable;
   }
@@ -78,11 +81,13 @@ export class MediaService {
   }
 
   /** A version and its files as stored: the best one, unless it is named. */
-  async find(itemId, versionId) {
+  async find(itemId, versionId, { isOpening = false } = {}) {
     const versions = await this.versionsOf(itemId);
     return versions.length === 0 && this.#findElsewhere
       ? this.#findElsewhere(itemId)
-      : this.#toPlayable(chooseVersion(versions, versionId), itemId);
+      : this.#toPlayable(chooseVersion(versions, versionId), itemId, {
+          isOpening,
+        });
   }
 
   /**
@@ -90,7 +95,7 @@ export class MediaService {
    * With `waitMs`, a file that is slow or unreadable has a null `probe`.
    */
   async open(itemId, versionId, { waitMs } = {}) {
-    const version = await this.find(itemId, versionId);
+    const version = await this.find(itemId, versionId, { isOpening: true });
     const probes = version.files.map(
       file =>
         file.probe ??

@@ -151,7 +151,9 @@ export class DeliveryService {
 
   #noteOpened(files) {
     this.enrichment.noteOpened(
-      files.filter(file => file.isRemote || file.isOnlineOnly),
+      files
+        .filter(file => file.isRemote || file.isOnlineOnly)
+        .map(file => file.proxyOf ?? file),
     );
   }
 

@@ -21,10 +21,15 @@ import { Decoders } from './developing/decoders';
 import { Developer } from './developing/developer';
 import { Proxies } from './proxies';
 import { cameraProxiesOf } from './proxyFiles';
-import { lacksDecoder, StillDevelopingException } from './refusals';
+import {
+  JustArrivedException,
+  lacksDecoder,
+  StillDevelopingException,
+} from './refusals';
 
 // Enough for a short clip, and well inside the time that a phone waits.
 const PLAY_WAITS_MS = 15_000;
+const RAW_CODECS = ['prores_raw', 'unknown'];
 
 const whyUnplayable = ({ format, version }, playsFrom) =>
   playsFrom === 'cameraProxy' && cameraProxiesOf(version).length === 0
@@ -77,8 +82,8 @@ export class ClipPlayback {
   }
 
   onModuleInit() {
-    this.media.playThrough((version, itemId) =>
-      this.#toPlayable(version, itemId),
+    this.media.playThrough((version, itemId, options) =>
+      this.#toPlayable(version, itemId, options),
     );
     this.originals.addOrigin('developed', item => this.#stillOf(item));
     this.enrichment.addStep({
@@ -158,8 +163,11 @@ export class ClipPlayback {
     return image.png().toBuffer();
   }
 
-  async #toPlayable(version, itemId) {
+  async #toPlayable(version, itemId, { isOpening }) {
     const clip = { ...(await this.repository.find(itemId)), version };
+    if (isOpening && clip.id && !clip.format) {
+      await this.#requirePlainVideo(version);
+    }
     const playsFrom = await this.#playsFrom(clip);
     if (playsFrom === 'original') {
       return version;
@@ -176,6 +184,16 @@ export class ClipPlayback {
       ...version,
       files: await Promise.all(files.map(file => this.#probed(file))),
     };
+  }
+
+  /** The name of an online-only .mov or .mxf does not say whether it is RAW. */
+  async #requirePlainVideo({ files }) {
+    const { video } = await this.media
+      .probeFile(files[0])
+      .finally(() => this.enrichment.noteOpened(files));
+    if (!video || RAW_CODECS.includes(video.codec)) {
+      throw new JustArrivedException();
+    }
   }
 
   /** A proxy has no row to keep its probe on. Probing one that is online would download it. */

@@ -22,5 +22,5 @@ export const inPlaceOf = (file, fields) => ({
 /** The files of the proxy that the camera recorded with a version, if any. */
 export const cameraProxiesOf = ({ files: [first] }) =>
   withRole(first.companions, 'proxy').map(({ path, size }) =>
-    inPlaceOf(first, { path, size }),
+    inPlaceOf(first, { path, size, proxyOf: first }),
   );

@@ -30,6 +30,14 @@ export class NeedsLibRawException extends UnprocessableEntityException {
   }
 }
 
+export class JustArrivedException extends ServiceUnavailableException {
+  constructor() {
+    super(
+      'This RAW clip has just been downloaded, and is being read. Try again shortly.',
+    );
+  }
+}
+
 export class StillDevelopingException extends ServiceUnavailableException {
   constructor(fraction) {
     const percent = Math.floor(fraction * 100);

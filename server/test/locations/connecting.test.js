@@ -63,6 +63,14 @@ describe('connecting to rclone', NEEDS_RCLONE, () => {
       () => s3({ secretAccessKey: 'no' }),
       /refused the secret access key/,
     ],
+    'a missing key': [
+      () => s3({ accessKeyId: '', secretAccessKey: '' }),
+      /without an access key/,
+    ],
+    'a WebDAV address as the S3 endpoint': [
+      () => s3({ endpoint: dav.url }),
+      /Check the endpoint/,
+    ],
     'a wrong bucket': [
       () => s3({ bucket: 'nothing' }),
       /no bucket of that name/,

@@ -29,7 +29,7 @@ const ODD_FILES = [
   "Tom & Ann's #1 (2003).avi",
 ];
 
-// ffprobe reads a TS file, and the system's buffers fetch some megabytes ahead of it.
+// A TS file has no index, so ffprobe reads a few megabytes at its ends.
 const LARGE_SEC = { mp4: 60, ts: 120 };
 
 const home = shareStudio();

@@ -226,8 +226,8 @@ describe('a closed format', () => {
       await recordMovie(at('A005C003_proxy.mov'));
     });
     assert.deepEqual(
-      clips.map(clip => clip.cameraMeta.format),
-      ['ARRIRAW'],
+      clips.map(({ cameraMeta }) => [cameraMeta.format, cameraMeta.codec]),
+      [['ARRIRAW', 'ARRIRAW']],
     );
     await assertPlays(clips[0], 1);
   });

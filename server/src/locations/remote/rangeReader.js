@@ -33,13 +33,16 @@ export class RangeReader extends Readable {
   /** `{ size, modifiedMs }`, once `open` has resolved. */
   stats = null;
   #transfer = new Transfer();
-  #requestBytes = FIRST_REQUEST_BYTES;
+  #requestBytes;
   #requestStart;
   #chunks = [].values();
 
   /** `get({ start, end, signal })` resolves to a Response. `explain` words a failure. */
-  constructor({ get, explain, start, end }) {
+  constructor({ get, explain, start, end, isAllWanted }) {
     super();
+    this.#requestBytes = isAllWanted
+      ? LARGEST_REQUEST_BYTES
+      : FIRST_REQUEST_BYTES;
     this.get = get;
     this.explain = explain;
     this.position = start;

@@ -23,7 +23,7 @@ export function explainFailure(error, store, { isTop }) {
   if (isHostError(error)) {
     return error;
   }
-  const reason = store.reasonFor(error);
+  const reason = store.reasonFor(error, { isTop });
   if (reason) {
     return hostError(`${store.url.host} ${reason}.`);
   }

@@ -20,7 +20,7 @@ const isReachable = ({ name }) => !isStep(name) && !/[/\0]/.test(name);
  * - `listPage(folder, { cursor, signal })`: `{ cursor, entries: [{ name,
  *   isFolder, size, modifiedMs }] }`
  * - `get(path, { start, end, signal })`: a Response, or an error with `status`
- * - `reasonFor(error)`: the protocol's own cause of a failure, or null
+ * - `reasonFor(error, { isTop })`: the protocol's own cause of a failure, or null
  */
 export class RemoteLocation {
   isRemote = true;
@@ -69,7 +69,11 @@ export class RemoteLocation {
         return head.subarray(start, start + length);
       }
       const bytes = await buffer(
-        await this.read(path, { start, end: start + length - 1 }),
+        await this.read(path, {
+          start,
+          end: start + length - 1,
+          isAllWanted: true,
+        }),
       );
       head = start === 0 ? bytes : head;
       return bytes;
@@ -88,7 +92,7 @@ export class RemoteLocation {
     return firstByte.stats ?? { size: 0, modifiedMs: 0 };
   }
 
-  async read(path, { start = 0, end = Infinity } = {}) {
+  async read(path, { start = 0, end = Infinity, isAllWanted } = {}) {
     if (path.split('/').some(isStep) || path.split(/[/\\]/).includes('..')) {
       throw locationError('EOUTSIDE');
     }
@@ -100,6 +104,7 @@ export class RemoteLocation {
       explain: error => this.#explain(error, path),
       start,
       end,
+      isAllWanted,
     }).open();
   }
 

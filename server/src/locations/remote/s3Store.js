@@ -6,6 +6,7 @@ import { XMLParser } from 'fast-xml-parser';
 const PAGE_KEYS = 1000;
 const NOT_A_LISTING = 'NotAListing';
 const REDIRECTS = [301, 302, 307, 308];
+const REFUSALS = [400, 401, 403];
 const WRONG_REGION =
   'has that bucket in another region. Check the region and endpoint';
 
@@ -100,9 +101,14 @@ export class S3Store {
     });
   }
 
-  reasonFor({ status, code }) {
+  reasonFor({ status, code }, { isTop }) {
     if (Object.hasOwn(REASON_BY_CODE, code)) {
       return REASON_BY_CODE[code];
+    }
+    if (isTop && REFUSALS.includes(status)) {
+      return this.#signer
+        ? "won't list that bucket for this key. Check the endpoint and the key's permissions"
+        : "won't list that bucket without an access key";
     }
     return REDIRECTS.includes(status)
       ? 'redirects elsewhere. Check the endpoint and region'

@@ -2,15 +2,10 @@ import { folderOf } from '../../locations/paths';
 import { localClockTime } from '../clockTimes';
 import { timeInTags } from '../describe/describeShot';
 import { toItem } from '../describe/toItem';
-import { extensionOf } from '../paths';
 import { framePicture } from '../pictures';
 import { yearIn } from '../text';
 import { cameraMetaOf, pictureOf } from './cameraMeta';
-import {
-  CLOSED_FORMATS,
-  DEVELOPED_FORMATS,
-  FORMAT_BY_EXTENSION,
-} from './formats';
+import { CLOSED_FORMATS, DEVELOPED_FORMATS } from './formats';
 import { readClipHeader } from './readClipHeader';
 import { STILL_SHARE, withRole } from './sequence';
 
@@ -38,10 +33,7 @@ const takenAtOf = ({ takenAt, createdMs }, { name, file }) =>
 export async function describeClip(reading) {
   const { name, file, sidecars } = reading;
   const { kind, title, matchKey } = name;
-  // Opening an online-only file would download it.
-  const header = file.isOnlineOnly
-    ? { format: FORMAT_BY_EXTENSION[extensionOf(file.path)] }
-    : await readClipHeader(reading);
+  const header = await readClipHeader(reading);
   const { durationSec, hdr } = header;
   const own = {
     kind,
@@ -62,7 +54,7 @@ export async function describeClip(reading) {
       takenAt,
       year: yearIn(takenAt),
       cameraMeta: cameraMetaOf(header),
-      artwork: { primary: !file.isOnlineOnly && stillOf(header, reading) },
+      artwork: { primary: durationSec > 0 && stillOf(header, reading) },
     }),
   };
 }

@@ -54,6 +54,7 @@ async function readProxies(reading) {
   );
   return {
     ...headers[0],
+    codec: null,
     width: null,
     height: null,
     durationSec: proxySec,
@@ -66,9 +67,21 @@ function lengthOfSequence({ companions }, header) {
   return { durationSec: framePathsOf(companions).length / frameRate };
 }
 
+/** Opening an online-only file would download it, but its played proxy has arrived. */
+async function readOnlineOnly(reading) {
+  const { path, isOpened } = reading.file;
+  return firstStated(
+    { format: FORMAT_BY_EXTENSION[extensionOf(path)] },
+    isOpened && (await readProxies(reading)),
+  );
+}
+
 /** All that a clip's file, its camera's notes and its camera's proxy say. */
 export async function readClipHeader(reading) {
   const { file, sidecars, open } = reading;
+  if (file.isOnlineOnly) {
+    return readOnlineOnly(reading);
+  }
   const own = await withFile(open, file, readOwnHeader);
   return firstStated(
     sidecars.notes &&

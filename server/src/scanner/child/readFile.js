@@ -8,6 +8,7 @@ import {
 } from '../../locations/failures';
 import { describeFile } from '../../reading/describeFile';
 import { statedSize } from '../../reading/headers/wholeness';
+import { wouldDownload } from './wouldDownload';
 
 const HASHED_BYTES = 16 * 1024;
 const STALLED_COPY_MS = 10 * 60_000;
@@ -84,10 +85,10 @@ function withoutFrames(item) {
 }
 
 async function readByName(location, sourceType, found) {
-  const { path, size, modifiedMs, sidecars } = found;
+  const { path, size, modifiedMs, sidecars, isOpened } = found;
   const { item, parent, ...description } = await describeFile({
     sourceType,
-    file: { path, size, modifiedMs, isOnlineOnly: true },
+    file: { path, size, modifiedMs, isOpened, isOnlineOnly: true },
     sidecars,
     open: async other => location.open(other),
   });
@@ -119,11 +120,7 @@ async function explain(error, location) {
 export async function readFile(location, sourceType, found) {
   let handle;
   try {
-    if (
-      location.isCloud &&
-      !found.isOpened &&
-      location.isOnlineOnly(found.path)
-    ) {
+    if (wouldDownload(location, found)) {
       return await readByName(location, sourceType, found);
     }
     handle = await location.open(found.path);

@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import { after, before, describe, it } from 'node:test';
+import {
+  makeOnlineOnly,
+  NEEDS_SPARSE_FILES,
+} from '../locations/support/onlineOnly';
+import {
+  NEEDS_RCLONE,
+  serveS3,
+  serveWebdav,
+} from '../locations/support/rclone';
+import { shareStudio } from '../locations/support/studio';
+import { shelfWith } from '../scanner/support/shelf';
+import { untilEnriched } from '../support/library';
+import { inspect, makeMedia } from '../support/media';
+import { waitFor } from '../support/waitFor';
+import {
+  framePath,
+  recordMovie,
+  recordUnknownMxf,
+  shootChart,
+} from './support/cards';
+import { assertShowsChart, frameOf } from './support/chart';
+
+const home = shareStudio();
+
+const stateOf = async ({ id }) => (await home.ask(`/clips/${id}`)).state;
+const addressOf = async clip =>
+  `${home.server.url}/${(await home.play(clip)).url}`;
+
+async function clipAt(place) {
+  await home.connect('studio', place);
+  const [clip] = await home.list('rawClip');
+  return home.open(clip);
+}
+
+async function developUntil(state, clip) {
+  await home.owner.post(`/clips/${clip.id}/proxy`).expect(204);
+  await waitFor(async () => (await stateOf(clip)) === state);
+}
+
+async function copyCards() {
+  const shelf = await shelfWith();
+  await shootChart(shelf.pathOf('Été + 1/A001_C001'));
+  await makeMedia(
+    shelf.pathOf('Été + 1/A001_C001/A001_C001.wav'),
+    '-f lavfi -i sine=d=1',
+  );
+  await makeMedia(
+    shelf.pathOf('Large/B001.mxf'),
+    '-f lavfi -i color=s=1280x720:r=25:d=0.04 -c:v dnxhd -b:v 90M -pix_fmt yuv422p',
+  );
+  await makeMedia(
+    shelf.pathOf('Large/Take/B002.mxf'),
+    ['-stream_loop', '149', '-i', shelf.pathOf('Large/B001.mxf')],
+    '-c copy',
+  );
+  return shelf;
+}
+
+let cards;
+
+for (const [kind, serve] of Object.entries({
+  WebDAV: serveWebdav,
+  S3: serveS3,
+})) {
+  describe(`clips on ${kind}`, NEEDS_RCLONE, () => {
+    let shelf;
+    let host;
+    before(async () => {
+      shelf = await (cards ??= copyCards());
+      host = await serve(shelf.root);
+    });
+    after(() => host?.stop());
+
+    it('plays CinemaDNG in its colours, with its sound', async () => {
+      const clip = await clipAt(host.sourceAt('Été + 1'));
+      await developUntil('ready', clip);
+
+      const address = await addressOf(clip);
+      await assertShowsChart(await frameOf(address));
+      assert.equal((await inspect(address)).streams.length, 2);
+    });
+
+    it('develops a clip after an outage that stopped it', async t => {
+      const clip = await clipAt(host.sourceAt('Été + 1'));
+      t.after(host.mend);
+      host.cut();
+      await developUntil('failed', clip);
+
+      host.mend();
+      await developUntil('ready', clip);
+      await assertShowsChart(await frameOf(await addressOf(clip)));
+    });
+
+    it('scans a large MXF clip from under 5% of its bytes', async t => {
+      const { size } = await fs.stat(shelf.pathOf('Large/Take/B002.mxf'));
+      host.bytesSent = 0;
+      const { durationSec } = await clipAt(host.sourceAt('Large/Take'));
+
+      t.diagnostic(`${host.bytesSent} of ${size} bytes`);
+      assert.equal(durationSec, 6);
+      assert.ok(host.bytesSent < size * 0.05);
+    });
+  });
+}
+
+describe('clips in a cloud folder', NEEDS_SPARSE_FILES, () => {
+  const clipIn = ({ root }) => clipAt({ path: root, isCloud: true });
+
+  it('develops no CinemaDNG unasked while one of its frames is only online', async () => {
+    const shelf = await shelfWith();
+    await shootChart(shelf.pathOf('A001_C001'));
+    await makeOnlineOnly(framePath(shelf.pathOf('A001_C001'), 7));
+    const clip = await clipIn(shelf);
+
+    await untilEnriched(home.owner);
+    assert.equal(await stateOf(clip), 'waiting');
+  });
+
+  it('takes the length and picture of a closed format from its played proxy alone', async () => {
+    const shelf = await shelfWith();
+    await recordMovie(shelf.pathOf('C001.braw'));
+    await recordMovie(shelf.pathOf('Proxy/C001.mov'));
+    const download = await makeOnlineOnly(shelf.pathOf('Proxy/C001.mov'));
+    // Online-only by its hole, yet with a header that would show if it were read.
+    await fs.truncate(shelf.pathOf('C001.braw'), 100e6);
+    const clip = await clipIn(shelf);
+
+    await download();
+    await home.play(clip);
+    await waitFor(async () => (await home.open(clip)).durationSec === 1);
+    const { artworkUrl, cameraMeta } = await home.open(clip);
+    await home.owner.get(artworkUrl).expect(200);
+    assert.equal(cameraMeta.resolution, undefined);
+  });
+
+  it('never streams an MXF that turns out to be RAW, and plays its proxy next time', async () => {
+    const shelf = await shelfWith();
+    await recordUnknownMxf(shelf.pathOf('E001.mxf'), 'ARRI');
+    await recordMovie(shelf.pathOf('Proxy/E001.mov'));
+    const download = await makeOnlineOnly(shelf.pathOf('E001.mxf'));
+    const clip = await clipIn(shelf);
+
+    await download();
+    await home.owner.post(`/playback/${clip.id}`, {}).expect(503, /Try again/);
+    await waitFor(async () => (await home.open(clip)).cameraMeta.format);
+    assert.equal((await inspect(await addressOf(clip))).streams.length, 2);
+  });
+});
