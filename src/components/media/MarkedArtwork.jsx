@@ -13,11 +13,19 @@ import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Artwork } from './Artwork';
 
-function Mark({ icon }) {
+// Two marks of the full size overflow a row's thumbnail.
+const SMALL_MARKS_BELOW_WIDTH = 64;
+
+function Mark({ icon, isSmall }) {
   const { colors } = useTheme();
   return (
-    <Disc size={22} fill={colors.ground}>
-      <Icon icon={icon} color="brand" size={13} strokeWidth={2.6} />
+    <Disc size={isSmall ? 16 : 22} fill={colors.ground}>
+      <Icon
+        icon={icon}
+        color="brand"
+        size={isSmall ? 10 : 13}
+        strokeWidth={2.6}
+      />
     </Disc>
   );
 }
@@ -35,6 +43,7 @@ export function MarkedArtwork({
 }) {
   const isDownloaded = useIsDownloaded(item);
   const isOutOfReach = useIsOutOfReach(item);
+  const isSmall = artworkProps.width < SMALL_MARKS_BELOW_WIDTH;
   return (
     <Artwork
       item={item}
@@ -43,8 +52,10 @@ export function MarkedArtwork({
     >
       <OverMedia>
         <View style={styles.marks}>
-          {showsArrow && isDownloaded && <Mark icon={ArrowDown} />}
-          {isWatched && <Mark icon={Check} />}
+          {showsArrow && isDownloaded && (
+            <Mark icon={ArrowDown} isSmall={isSmall} />
+          )}
+          {isWatched && <Mark icon={Check} isSmall={isSmall} />}
         </View>
         {showsDuration && item.durationSec > 0 && (
           <Badge
