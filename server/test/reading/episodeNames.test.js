@@ -139,3 +139,18 @@ test('an extra goes with its series', () => {
   ]);
   assert.equal(extra.owner.matchKey, episode.seriesKey);
 });
+
+test('episodes dated with a two-digit year stay apart, under their dates', () => {
+  const names = namesAmong('tv', [
+    'Late Post/Late.Post.21.03.09.720p.mkv',
+    'Late Post/Late.Post.21.03.10.720p.mkv',
+    'Late Post/Late.Post.21.04.09.720p.mkv',
+  ]);
+  assert.equal(countDistinct(names, 'matchKey'), 3);
+  assert.match(names[0].title, /21.03.09/);
+});
+
+test('a short date beside an episode number leaves the number alone', () => {
+  const name = read('Late Post/Late Post (09.03.21) - 14.mkv');
+  assert.equal(placeOf(name), 'Late Post 1:14');
+});

@@ -48,6 +48,18 @@ const LONE_NUMBERS = [
 const SEASON_DASH_EPISODE =
   /^(?:[ ._[(-]+(?=\d\d?\.|\d-))?(\d{1,2})[-._](\d\d)(?!\d|-?bit)/;
 const LEADING_GROUP = /^\[[^\]]*\][ ._]*/;
+const SHORT_DATE = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d\d)(?!\d)/;
+
+/**
+ * "21.03.09" could be any of three days, so none of it numbers the episode.
+ * "04-05-06" is three episodes. Blanking keeps the other positions.
+ */
+const blankShortDate = name =>
+  name.replace(SHORT_DATE, (date, first, mark, second, third) =>
+    mark === '-' && second - first === 1 && third - second === 1
+      ? date
+      : '_'.repeat(date.length),
+  );
 
 /** How much of the name's start is the series' title, digits and all. */
 function lengthOfTitleIn(name, seriesTitle) {
@@ -80,7 +92,7 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
   // "2005" in season 20 is an episode. Blanking a year keeps the other positions.
   const isYear = number =>
     isPlausibleYear(number) && Math.floor(number / 100) !== season;
-  const text = beforeTags(name.slice(start)).replace(
+  const text = blankShortDate(beforeTags(name.slice(start))).replace(
     /(?<!\d)\d{4}(?!\d)/g,
     digits => (isYear(Number(digits)) ? '____' : digits),
   );
@@ -121,7 +133,7 @@ function readLikelyShortMarker(name, { seriesTitle, season }) {
 function readSeasonDashEpisode(wholeName, { seriesTitle, season }) {
   const before = wholeName.slice(0, lengthOfTitleIn(wholeName, seriesTitle));
   const name = wholeName.slice(before.length);
-  const match = SEASON_DASH_EPISODE.exec(name);
+  const match = SEASON_DASH_EPISODE.exec(blankShortDate(name));
   const agrees =
     match &&
     (season === null ? match[1].length === 1 : season === Number(match[1]));
