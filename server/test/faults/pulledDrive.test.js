@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
+import { rescan } from '../support/library';
 import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
 import { addFilms } from './support/films';
@@ -13,17 +15,24 @@ const spare = scratchFolder();
 let server, films;
 
 const copyFolder = (from, to) =>
-  fs.cp(from, to, { recursive: true, preserveTimestamps: true, force: false });
+  fs.cp(from, to, { recursive: true, preserveTimestamps: true });
 
-/** The files are emptied first, so that those who have them open lose them too. */
+// A drive goes and comes back all at once, so both of these are one rename.
+
+/** The files are emptied too, so that those who have them open lose them. */
 async function pullDrive() {
-  for (const name of await fs.readdir(films.folder)) {
-    await fs.truncate(path.join(films.folder, name));
+  const pulled = path.join(scratchFolder(), 'drive');
+  await fs.rename(films.folder, pulled);
+  for (const name of await fs.readdir(pulled)) {
+    await fs.truncate(path.join(pulled, name));
   }
-  await fs.rm(films.folder, { recursive: true });
 }
 
-const plugDriveIn = () => copyFolder(spare, films.folder);
+async function plugDriveIn() {
+  const drive = path.join(scratchFolder(), 'drive');
+  await copyFolder(spare, drive);
+  await fs.rename(drive, films.folder);
+}
 
 const playLarge = () =>
   fetch(`${server.url}/stream/${films.large.id}?quality=original`, {
@@ -36,7 +45,12 @@ before(async () => {
   films = await addFilms(server);
   await copyFolder(films.folder, spare);
 });
-afterEach(plugDriveIn);
+afterEach(async () => {
+  if (!existsSync(films.folder)) {
+    await plugDriveIn();
+  }
+  await rescan(server.owner);
+});
 after(() => server.stop());
 
 test('an original breaks off, and does not leave the player waiting', async () => {
