@@ -110,6 +110,7 @@ test("one segment's filter leaves the others alone", async () => {
 test('a segment remembers its choices after a restart', async () => {
   const { restart } = await openLibrary();
   await filterBy('Comedy');
+  await expectMovies(['The Long Orchard']);
   await restart();
   await tap('Library', 'tab');
   await expectMovies(['The Long Orchard']);
