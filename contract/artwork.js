@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-export const ARTWORK_ROLES = ['primary', 'backdrop', 'logo'];
-
 /** Pictures come in these widths, so that tiles of nearly one size share one. */
 export const ARTWORK_WIDTHS_PX = [
   160, 240, 360, 480, 780, 1280, 1920, 2560, 3840,
 ];
 
 export const artworkRole = z.enum(
-  ARTWORK_ROLES,
+  ['primary', 'backdrop', 'logo'],
   'A picture is the primary one, the backdrop or the logo.',
 );
 

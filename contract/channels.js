@@ -1,14 +1,24 @@
 import { z } from 'zod';
-import { id, pageQuery, typedName } from './fields';
+import { folderInSource, id, moment, pageQuery, typedName } from './fields';
 
 export const NO_MATCHES = 'No items match these rules';
 
 /** With less than this left of a slot, a viewer joins the next. */
 export const JOIN_NEXT_UNDER_MS = 5000;
 
+const FILE_KINDS = ['movie', 'episode', 'track', 'homevideo'];
+
 /** What a channel can play. A rule may name the other kinds, and matches none. */
-export const CHANNEL_KINDS = ['movie', 'episode', 'track', 'homevideo'];
-const OTHER_KINDS = ['photo', 'podcastEpisode', 'youtube', 'rawClip'];
+export const CHANNEL_KINDS = [...FILE_KINDS, 'youtube', 'podcastEpisode'];
+const OTHER_KINDS = ['photo', 'rawClip'];
+
+/** Subscriptions need the internet, so they play only where a rule names them. */
+export function kindsPlayedBy({ kinds, seriesIds, itemIds }) {
+  if (kinds.length > 0) {
+    return kinds;
+  }
+  return seriesIds.length + itemIds.length > 0 ? CHANNEL_KINDS : FILE_KINDS;
+}
 
 const MAX_CHOICES = 2000;
 const YEAR_HINT = 'Enter a year, such as 1994.';
@@ -27,14 +37,7 @@ const year = z
   .nullable()
   .default(null);
 
-/** `path` is inside the source, with forward slashes; '' is all of it. */
-const folder = z.object({
-  sourceId: id,
-  path: z
-    .string()
-    .max(4000)
-    .transform(path => path.split('/').filter(Boolean).join('/')),
-});
+const folder = z.object({ sourceId: id, path: folderInSource });
 
 /** Series, folders and items (albums too) add up. The other rules narrow that. */
 const channelRules = z.object({
@@ -54,10 +57,8 @@ export const channelPlan = z.object({
 
 export const channelFields = channelPlan.extend({ name: typedName(80) });
 
-const moment = z.iso.datetime({ offset: true }).optional();
-
-export const airingQuery = z.object({ from: moment });
-export const guideWindow = z.object({ from: moment, to: moment });
+export const airingQuery = z.object({ from: moment }).partial();
+export const guideWindow = z.object({ from: moment, to: moment }).partial();
 export const guideQuery = pageQuery.extend(guideWindow.shape);
 
 export const choicesQuery = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { folderInSource } from './fields';
 
 /** Text that becomes null when it is left empty. */
 const optionalText = maxLength =>
@@ -54,12 +55,6 @@ export const itemEdits = z
   })
   .partial();
 
-/** A folder inside a source, with forward slashes; '' is the whole source. */
-export const folderChoice = z.object({
-  folder: z
-    .string('Name the folder.')
-    .max(1000)
-    .transform(path => path.split('/').filter(Boolean).join('/')),
-});
+export const folderChoice = z.object({ folder: folderInSource });
 
 export const folderEdits = folderChoice.extend(sharedEdits.shape);

@@ -2,6 +2,14 @@ import { z } from 'zod';
 
 export const id = z.guid('That is not a known id.');
 
+export const moment = z.iso.datetime({ offset: true });
+
+/** A folder inside a source, with forward slashes; '' is the whole source. */
+export const folderInSource = z
+  .string('Name the folder.')
+  .max(1000)
+  .transform(path => path.split('/').filter(Boolean).join('/'));
+
 /** A name that a person types, such as a profile's or a playlist's. */
 export const typedName = maxLength =>
   z

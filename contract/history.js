@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { id } from './fields';
+import { id, moment } from './fields';
 
 export const historyEntry = z.object({
   itemId: id,
-  playedAt: z.iso.datetime({ offset: true }).optional(),
+  playedAt: moment.optional(),
 });

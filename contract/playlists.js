@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, pageQuery, typedName } from './fields';
+import { id, moment, pageQuery, typedName } from './fields';
 
 export const MAX_PLAYLIST_ENTRIES = 20_000;
 export const MAX_PLAYLIST_NAME_LENGTH = 100;
@@ -35,7 +35,7 @@ export const newPlaylist = z.object({ name, itemIds: itemIds.default([]) });
 export const playlistChange = z.object({
   name: name.optional(),
   itemIds: itemIds.optional(),
-  updatedAt: z.iso.datetime({ offset: true }).nullish(),
+  updatedAt: moment.nullish(),
 });
 
 /** With an `itemId`, each playlist says whether it `hasItem`. */

@@ -3,7 +3,7 @@ import { id, pageQuery, typedName } from './fields';
 
 export const SUBSCRIPTION_TYPES = ['podcast', 'radio', 'iptv', 'youtube'];
 
-export const MAX_OPML_CHARS = 900_000;
+const MAX_OPML_CHARS = 900_000;
 
 /** How a refusal begins when its cause is the guide, and not the playlist. */
 export const GUIDE_REFUSED = "The guide can't be used.";

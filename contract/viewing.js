@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { id } from './fields';
-
-const moment = z.iso.datetime({ offset: true });
+import { id, moment } from './fields';
 
 export const progressReport = z.object({
   itemId: id,

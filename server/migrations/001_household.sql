@@ -31,6 +31,8 @@ create table devices (
   token_hash text not null unique,
   -- The one profile that is open on the device.
   profile_id uuid references profiles on delete set null,
+  -- Those that it has opened with their present PIN. It may hand in their progress.
+  opened_profile_ids uuid[] not null default '{}',
   created_at timestamptz not null default now(),
   last_seen_at timestamptz not null default now()
 );

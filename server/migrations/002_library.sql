@@ -21,7 +21,7 @@ create table sources (
 -- Everything that a list can show. What lists filter and sort by stands on the
 -- row itself, so an episode repeats its series' title, genres and age rating.
 create table items (
-  id uuid primary key default gen_random_uuid(),
+  id uuid default gen_random_uuid(),
   kind text not null,
   source_id uuid references sources on delete cascade,
   subscription_id uuid,
@@ -30,6 +30,8 @@ create table items (
   -- What the name or the tags say the item is; equal keys are one item.
   match_key text collate "C",
   title text not null,
+  -- Its title in its own language, which only Search reads.
+  original_title text,
   year integer,
   description text,
   genres text[] not null default '{}',
@@ -73,7 +75,13 @@ create table items (
   -- What an extra's place says it belongs to: { kind, matchKey, folder }.
   extra_of jsonb,
   -- True while none of its files, or of its children's, can be found.
-  missing boolean not null default false
+  missing boolean not null default false,
+  is_live boolean not null default false,
+  -- With these, going through a long playlist or history reads no rows.
+  primary key (id) include (
+    kind, parent_id, season, episode, duration_sec, is_live,
+    missing, source_id, subscription_id, min_age
+  )
 );
 
 create index items_by_match_key on items (source_id, kind, match_key);
@@ -113,6 +121,8 @@ create table files (
   duration_sec double precision,
   -- Tracks and chapters from ffprobe; null until enriched or first opened.
   probe jsonb,
+  -- A track's { container, codec }, where the scan could tell without ffprobe.
+  header_format jsonb,
   -- Subtitle and lyric files that go with it: [{ path, size, modifiedMs }].
   companions jsonb not null default '[]',
   -- The enriching steps still to run.

@@ -34,23 +34,35 @@ alter table items
   add column year_key integer not null
     generated always as (-coalesce(year, 0)) stored,
   add column genre_keys text[] not null
-    generated always as (lower_each(genres)) stored;
+    generated always as (lower_each(genres)) stored,
+  -- These stand for the lists in an index, where a long list would not fit.
+  add column genres_hash bigint not null
+    generated always as (hash_array_extended(genres, 0)) stored,
+  add column moods_hash bigint not null
+    generated always as (hash_array_extended(moods, 0)) stored;
 
 -- These hold all that the visibility rule reads, so that counting a list or
 -- jumping deep into it reads no rows.
 create index items_by_title on items (kind, sort_title, id)
   include (missing, source_id, subscription_id, min_age);
 create index items_by_added on items (kind, added_at, id)
-  include (missing, source_id, subscription_id, min_age);
+  include (parent_id, missing, source_id, subscription_id, min_age);
 create index items_by_year on items (kind, year_key, sort_title, id)
   include (missing, source_id, subscription_id, min_age);
 create index items_to_count
   on items (kind, missing, source_id, subscription_id, min_age);
+create index genres_to_count
+  on items (kind, genres_hash, missing, source_id, subscription_id, min_age)
+  where genres <> '{}';
+create index moods_to_count
+  on items (kind, moods_hash, missing, source_id, subscription_id, min_age)
+  where moods <> '{}';
 
 create index items_by_taken
   on items (kind, coalesce(taken_at, added_at at time zone 'UTC'), id)
   where kind in ('photo', 'homevideo', 'rawClip');
 create index items_by_genre on items using gin (genre_keys);
+create index tracks_by_artist on items using gin (artist_ids) where kind = 'track';
 create index items_by_day_taken
   on items (date_part('month', taken_at), date_part('day', taken_at))
   where taken_at is not null;
@@ -103,11 +115,11 @@ create trigger queue_changed_item after update on items for each row
   when (
     (old.kind, old.title, old.year, old.description, old.genres, old.moods,
       old.people, old.collection, old.series_title, old.artist, old.artists,
-      old.album, old.folder)
+      old.album, old.folder, old.original_title)
     is distinct from
     (new.kind, new.title, new.year, new.description, new.genres, new.moods,
       new.people, new.collection, new.series_title, new.artist, new.artists,
-      new.album, new.folder)
+      new.album, new.folder, new.original_title)
   )
   execute function queue_items_for_search();
 
@@ -116,6 +128,7 @@ create trigger queue_changed_item after update on items for each row
 drop function queue_items_for_search cascade;
 drop table search_words, search_entries, search_queue;
 drop index items_by_added, items_by_taken, items_by_day_taken, items_to_count,
-  items_to_sample;
-alter table items drop column sort_title, drop column year_key, drop column genre_keys;
+  items_to_sample, tracks_by_artist;
+alter table items drop column sort_title, drop column year_key, drop column genre_keys,
+  drop column genres_hash, drop column moods_hash;
 drop function sort_key, lower_each;

@@ -35,13 +35,15 @@ declare
   inherited jsonb;
   written jsonb;
 begin
-  for inherited in
-    select f.edits from folder_edits f
-    where f.source_id = new.source_id and is_within(new.folder, f.folder)
-    order by length(f.folder)
-  loop
-    wanted := wanted || inherited;
-  end loop;
+  if new.source_id is not null then
+    for inherited in
+      select f.edits from folder_edits f
+      where f.source_id = new.source_id and is_within(new.folder, f.folder)
+      order by length(f.folder)
+    loop
+      wanted := wanted || inherited;
+    end loop;
+  end if;
 
   -- A film that is moved out of a children's folder gets its stricter rating back.
   if new.carried_edits ? 'min_age' and new.carried_edits -> 'min_age'

@@ -25,6 +25,11 @@ create table channel_runs (
   primary key (channel_id, start_ms)
 );
 
+-- Items that are alike in these are allowed to the same profiles.
+create index items_by_audience
+  on items (kind, coalesce(source_id, subscription_id), coalesce(min_age, -1));
+
 -- Down Migration
 
+drop index items_by_audience;
 drop table channel_runs, channels;

@@ -24,8 +24,7 @@ create table subscriptions (
 alter table items
   add foreign key (subscription_id) references subscriptions on delete cascade,
   -- Where a subscribed item's media is. It can hold a password, so no list selects it.
-  add column remote jsonb,
-  add column is_live boolean not null default false;
+  add column remote jsonb;
 
 create unique index items_by_subscription on items (subscription_id, kind, match_key)
   where subscription_id is not null;
@@ -37,5 +36,5 @@ alter table server_settings add column podcast_directory_url text;
 alter table server_settings drop column podcast_directory_url;
 delete from subscriptions;
 drop index items_by_subscription;
-alter table items drop column remote, drop column is_live;
+alter table items drop column remote;
 drop table subscriptions cascade;

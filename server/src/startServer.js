@@ -7,7 +7,7 @@ import { Config, makeDataFolder } from './core/config';
 import { Database } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
-import { listen } from './core/setupError';
+import { listen, requireFreePort } from './core/setupError';
 import { DiscoveryService } from './discovery/discovery.service';
 import { httpUrl, reachableHosts } from './discovery/homeNetwork';
 import { createHttpApp } from './http/createHttpApp';
@@ -29,6 +29,20 @@ async function createApi(core) {
 /** Starts the whole server from a Config's values: `{ app, url, consoleUrl, stop }`. */
 export async function startServer(settings, { clock = new Clock() } = {}) {
   const config = new Config(settings);
+  const apiPlace = {
+    host: config.host,
+    port: config.port,
+    setting: 'PORCHLIGHT_PORT',
+  };
+  const consolePlace = {
+    host: CONSOLE_HOST,
+    port: config.consolePort,
+    setting: 'PORCHLIGHT_CONSOLE_PORT',
+  };
+  // Starting clears away unfinished work, which may be a running server's.
+  await requireFreePort(apiPlace);
+  await requireFreePort(consolePlace);
+
   const log = createLog(config);
   const database = new Database(config.databaseUrl, log);
   await migrate(database, log);
@@ -36,16 +50,8 @@ export async function startServer(settings, { clock = new Clock() } = {}) {
 
   const app = await createApi({ config, clock, database, log });
   const consoleApp = await createConsole(app);
-  const port = await listen(app.getHttpServer(), {
-    host: config.host,
-    port: config.port,
-    setting: 'PORCHLIGHT_PORT',
-  });
-  const consolePort = await listen(consoleApp.getHttpServer(), {
-    host: CONSOLE_HOST,
-    port: config.consolePort,
-    setting: 'PORCHLIGHT_CONSOLE_PORT',
-  });
+  const port = await listen(app.getHttpServer(), apiPlace);
+  const consolePort = await listen(consoleApp.getHttpServer(), consolePlace);
   await app.get(Jobs).start();
   await app.get(DiscoveryService).advertise(port);
 

@@ -4,8 +4,12 @@ import { rethrowDatabaseError } from './failures';
 
 const { INT8, NUMERIC, TIMESTAMP } = pg.types.builtins;
 
-// pg falls back on $USER alone, which services and containers often lack.
-pg.defaults.user ??= os.userInfo().username;
+try {
+  // pg falls back on $USER alone, which services and containers often lack.
+  pg.defaults.user ??= os.userInfo().username;
+} catch {
+  // A container's account may have no name. DATABASE_URL then gives the user.
+}
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);

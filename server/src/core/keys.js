@@ -1,7 +1,18 @@
 import crypto from 'node:crypto';
 import fs from 'node:fs';
+import { SetupError } from './setupError';
 
 export const KEY_FILE = 'server-key.pem';
+
+function readKey(file) {
+  try {
+    return crypto.createPrivateKey(fs.readFileSync(file));
+  } catch ({ code }) {
+    throw new SetupError(
+      `Can't read the server's key ${file} (${code}). Check that this account may read it, or restore a backup.`,
+    );
+  }
+}
 
 /** The server's one secret, an Ed25519 key in its data folder. */
 export class Keys {
@@ -15,7 +26,7 @@ export class Keys {
       fs.writeFileSync(`${file}.new`, pem, { mode: 0o600, flush: true });
       fs.renameSync(`${file}.new`, file);
     }
-    this.#privateKey = crypto.createPrivateKey(fs.readFileSync(file));
+    this.#privateKey = readKey(file);
   }
 
   /** What a phone pins at pairing, in hex. */

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
 /** Something that stops the server from starting: one line, cause and fix. */
 export class SetupError extends Error {}
 
@@ -13,6 +16,14 @@ export function listen(httpServer, { host, port, setting }) {
     });
     httpServer.listen(port, host, () => resolve(httpServer.address().port));
   });
+}
+
+/** Gives the port, or fails, as `listen` would, and leaves it free. */
+export async function requireFreePort(place) {
+  const trial = net.createServer(caller => caller.destroy());
+  const port = await listen(trial, place);
+  await once(trial.close(), 'close');
+  return port;
 }
 
 export function exitWith(error) {

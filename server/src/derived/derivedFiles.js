@@ -2,20 +2,11 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
-import { rename } from '../core/rename';
+import { exists, remove, rename } from '../core/files';
 import { Jobs } from '../jobs/jobs';
 import { revisionOf } from '../media/versions';
 import { DerivedRepository } from './derived.repository';
 import { SharedWork } from './sharedWork';
-
-export const remove = target =>
-  fs.rm(target, { recursive: true, force: true, maxRetries: 3 });
-
-export const exists = target =>
-  fs.access(target).then(
-    () => true,
-    () => false,
-  );
 
 /** Keeps what is made from a version's files, for as long as they stay the same. */
 @Injectable()

@@ -1,6 +1,7 @@
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
 import { SourceError } from './sourceError';
+import { webUrl } from './webUrl';
 
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 const KEY_CHARS = 12;
@@ -9,12 +10,6 @@ const SECRET_NAME = /pass|pwd|key|token|auth/i;
 // IPTV providers write /live/<user>/<password>/<number>.ts, or leave out "live".
 const LOGIN_IN_PATH =
   /^(\/(?:live|movie|series|playlist))?\/[^/]+\/[^/]+(?=\/(?:\d+(?:\.ts|\.m3u8)?|m3u\w*)$)/;
-
-/** The URL of an HTTP(S) address, which may be relative to `base`; else null. */
-export function webUrl(address, base) {
-  const url = address ? URL.parse(address.trim(), base) : null;
-  return ['http:', 'https:'].includes(url?.protocol) ? url : null;
-}
 
 export function requireWebUrl(address, base) {
   const url = webUrl(address, base);

@@ -123,9 +123,7 @@ export class Fetcher {
       bytesRead += value?.length ?? 0;
       if (bytesRead > maxBytes) {
         throw new SourceError(
-          `${url.host} sent more than the limit of ${Math.round(
-            maxBytes / 1e6,
-          )} MB.`,
+          `${url.host} sent more than the limit of ${maxBytes / 1e6} MB.`,
         );
       }
       return value;

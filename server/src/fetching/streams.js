@@ -31,6 +31,8 @@ export function readableOf(nextChunk, source) {
   // A failure while nobody is reading is reported by the next read.
   source.on('error', () => {});
   return new Readable({
+    // Chunks that wait in each layer live long enough to need a full collection.
+    highWaterMark: 0,
     read() {
       nextChunk().then(
         chunk => this.push(chunk),

@@ -10,8 +10,13 @@ const PROTOCOLS = { file: 'file', http: 'http,tcp', pipe: 'pipe' };
 // ffmpeg would otherwise ask the computer's `http_proxy` even for loopback.
 const NO_PROXY = ['-http_proxy', 'none'];
 
+/** Ends the address of a file that the gateway is to send a piece at a time. */
+export const IN_PIECES = '&inPieces';
+const ASK_AGAIN = ['-reconnect', '1', '-reconnect_delay_max', '0'];
+
 const whitelisted = (input, protocols, formats) => [
   ...(input.startsWith('http:') ? NO_PROXY : []),
+  ...(input.endsWith(IN_PIECES) ? ASK_AGAIN : []),
   ...['-protocol_whitelist', protocols],
   ...['-format_whitelist', formats],
   ...['-i', input],

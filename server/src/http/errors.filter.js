@@ -4,6 +4,7 @@ import { Log } from '../core/log';
 
 const BAD_TEXT = [400, 'Text cannot hold a NUL character or half a symbol.'];
 const BAD_TIME = [400, 'That date or time zone does not exist.'];
+const BAD_JSON = [400, 'The body is not JSON, or is nested too deeply.'];
 const DISK_FULL = [507, "The server's disk is full. Free some space on it."];
 const DATABASE_AWAY = [
   503,
@@ -21,6 +22,9 @@ const REFUSAL_BY_CODE = {
 };
 
 function refusalIn(error) {
+  if (error.cause?.type === 'entity.parse.failed') {
+    return BAD_JSON;
+  }
   if (error instanceof HttpException) {
     return [error.getStatus(), error.message, error.getResponse().code];
   }

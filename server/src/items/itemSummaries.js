@@ -1,9 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import pick from 'lodash/pick';
+import memoize from 'lodash/memoize';
 import { ArtworkAddresses } from '../artwork/artworkAddresses';
 import { SummariesRepository } from './summaries.repository';
 
-const cameraFields = row => pick(row, 'takenAt', 'width', 'height');
+const isClip = item => item.kind === 'rawClip';
+
+const cameraFields = ({ takenAt, width, height }) => ({
+  takenAt,
+  width,
+  height,
+});
 
 const showFields = row => ({
   seriesId: row.parentId,
@@ -12,17 +18,22 @@ const showFields = row => ({
 
 const FIELDS_OF_KIND = {
   episode: row => ({
-    seriesId: row.parentId,
-    ...pick(row, 'seriesTitle', 'season', 'episode', 'episodeEnd'),
+    season: row.season,
+    episode: row.episode,
+    episodeEnd: row.episodeEnd,
+    ...showFields(row),
     ...(row.takenAt && { airedAt: row.takenAt }),
   }),
-  extra: row => pick(row, 'parentId'),
-  album: row => pick(row, 'artist'),
+  extra: ({ parentId }) => ({ parentId }),
+  album: ({ artist }) => ({ artist }),
   track: row => ({
     albumId: row.parentId,
-    ...pick(row, 'artist', 'album', 'discNo', 'trackNo'),
+    artist: row.artist,
+    album: row.album,
+    discNo: row.discNo,
+    trackNo: row.trackNo,
   }),
-  podcast: row => pick(row, 'artist'),
+  podcast: ({ artist }) => ({ artist }),
   podcastEpisode: showFields,
   youtube: showFields,
   photo: cameraFields,
@@ -30,13 +41,44 @@ const FIELDS_OF_KIND = {
   rawClip: cameraFields,
 };
 
+function present(row, pictures, unplayableIds) {
+  const { positionSec, finished, updatedAt, subscriptionId } = row;
+  return {
+    id: row.id,
+    kind: row.kind,
+    title: row.title,
+    year: row.year,
+    genres: row.genres,
+    artworkUrl: pictures.primary(row),
+    backdropUrl: pictures.backdrop(row),
+    thumbhash: row.thumbhash,
+    durationSec: row.durationSec,
+    addedAt: row.addedAt,
+    isFavorite: row.isFavorite,
+    isWatched: row.isWatched,
+    ...FIELDS_OF_KIND[row.kind]?.(row),
+    ...(updatedAt && { progress: { positionSec, finished, updatedAt } }),
+    ...(subscriptionId && { subscriptionId }),
+    ...(row.isLive && { isLive: true }),
+    ...(row.hasVideo && { hasVideo: true }),
+    ...(isClip(row) && { isPlayable: !unplayableIds.includes(row.id) }),
+  };
+}
+
 /** Items in the shape that every list gives them. */
 @Injectable()
 @Dependencies(SummariesRepository, ArtworkAddresses)
 export class ItemSummaries {
+  #findUnplayableClips;
+
   constructor(repository, addresses) {
     this.repository = repository;
     this.addresses = addresses;
+  }
+
+  /** Studio knows which clips cannot play: `find(ids)` gives their ids. */
+  findUnplayableClipsWith(find) {
+    this.#findUnplayableClips = find;
   }
 
   /** In the order of `ids`, without those that the viewer may not see. */
@@ -57,43 +99,38 @@ export class ItemSummaries {
   async describeLists(viewer, lists) {
     const ids = lists.flat().map(entry => entry.id);
     const rows = ids.length > 0 ? await this.repository.byIds(viewer, ids) : [];
-    const byId = new Map(rows.map(row => [row.id, this.#present(viewer, row)]));
+    const unplayableIds = await this.#unplayableAmong(rows);
+    const pictures = {
+      primary: this.#pictureFinder(viewer, 'primary'),
+      backdrop: this.#pictureFinder(viewer, 'backdrop'),
+    };
+    const byId = new Map(rows.map(row => [row.id, row]));
     return lists.map(entries =>
       entries
         .filter(entry => byId.has(entry.id))
-        .map(entry => ({ ...byId.get(entry.id), ...entry })),
+        .map(entry => {
+          const item = present(byId.get(entry.id), pictures, unplayableIds);
+          return Object.assign(item, entry);
+        }),
     );
   }
 
-  #present(viewer, row) {
-    const { positionSec, finished, updatedAt, subscriptionId } = row;
-    return {
-      id: row.id,
-      kind: row.kind,
-      title: row.title,
-      year: row.year,
-      genres: row.genres,
-      artworkUrl: this.#pictureOf(viewer, row, 'primary'),
-      backdropUrl: this.#pictureOf(viewer, row, 'backdrop'),
-      thumbhash: row.thumbhash,
-      durationSec: row.durationSec,
-      addedAt: row.addedAt,
-      isFavorite: row.isFavorite,
-      isWatched: row.isWatched,
-      ...FIELDS_OF_KIND[row.kind]?.(row),
-      ...(updatedAt && { progress: { positionSec, finished, updatedAt } }),
-      ...(subscriptionId && { subscriptionId }),
-      ...(row.isLive && { isLive: true }),
-    };
+  #unplayableAmong(rows) {
+    const ids = rows.filter(isClip).map(clip => clip.id);
+    return ids.length > 0 ? this.#findUnplayableClips(ids) : [];
   }
 
-  /** An episode or a track with no picture borrows its series' or album's. */
-  #pictureOf(viewer, row, role) {
-    const own = this.addresses.of(viewer, row, role);
-    if (own || !row.parentArtwork) {
-      return own;
-    }
-    const parent = { id: row.parentId, artwork: row.parentArtwork };
-    return this.addresses.of(viewer, parent, role);
+  /**
+   * An episode or a track with no picture borrows its series' or album's, whose
+   * address is signed once for the whole answer.
+   */
+  #pictureFinder(viewer, role) {
+    const addressOf = item => this.addresses.of(viewer, item, role);
+    const borrowedBy = memoize(
+      row => addressOf({ id: row.parentId, artwork: row.parentArtwork }),
+      row => row.parentId,
+    );
+    return row =>
+      addressOf(row) ?? (row.parentArtwork?.[role] ? borrowedBy(row) : null);
   }
 }

@@ -23,9 +23,8 @@ export class ItemsRepository {
   children(viewer, parentId, kind) {
     return this.db.many(sql`
       select i.id, i.description from items i
-      where i.parent_id = ${parentId} and i.kind = ${kind} and ${visibleTo(
-      viewer,
-    )}
+      where i.parent_id = ${parentId} and i.kind = ${kind}
+        and ${visibleTo(viewer)}
       order by ${playingOrder()}`);
   }
 
@@ -42,10 +41,8 @@ export class ItemsRepository {
     return this.db.many(sql`
       select i.id,
         not i.artists && array[artist.title, artist.scanned ->> 'title'] as is_guest
-      from items i, items artist
-      where artist.id = ${artistId} and ${visibleTo(
-      viewer,
-    )} and i.id = any(array(
+      from items i join items artist on artist.id = ${artistId}
+      where ${visibleTo(viewer)} and i.id = any(array(
         select track.parent_id from items track
         where track.kind = 'track' and track.artist_ids @> ${[artistId]}
           and ${visibleTo(viewer, 'track')}

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import unionBy from 'lodash/unionBy';
 import { AccessService } from '../access/access.service';
 import { ArtworkAddresses } from '../artwork/artworkAddresses';
 import { episodeToPlay } from './episodeToPlay';
@@ -37,34 +38,38 @@ export class ItemsService {
     const item = await this.access.requireItem(viewer, id);
     // This comes before the details, because a first opening settles `hdr`.
     const media = await this.media.describe(viewer, item);
-    const [[summary], details] = await Promise.all([
+    const [[summary], details, family] = await Promise.all([
       this.summaries.byIds(viewer, [id]),
-      this.#details(viewer, id),
+      this.#details(viewer, item),
+      this.#family(viewer, item, maxEpisodes),
     ]);
-    const family = await this.#family(
-      viewer,
-      { ...item, ...details },
-      maxEpisodes,
-    );
     return { ...UNSET_FIELDS, ...summary, ...details, ...media, ...family };
   }
 
-  async #details(viewer, id) {
-    const { artwork, people, ...details } = await this.repository.details(
-      viewer,
-      id,
-    );
-    const item = { id, artwork, people };
+  /** An episode's own people come first, and then its series'. */
+  async #details(viewer, { id, kind, parentId }) {
+    const [{ artwork, people, ...details }, series] = await Promise.all([
+      this.repository.details(viewer, id),
+      kind === 'episode' ? this.repository.details(viewer, parentId) : null,
+    ]);
     return {
       ...details,
-      logoUrl: this.addresses.of(viewer, item, 'logo'),
-      people: people.map(person => ({
-        name: person.name,
-        role: person.role,
-        character: person.character ?? null,
-        pictureUrl: this.addresses.ofPerson(viewer, item, person),
-      })),
+      logoUrl: this.addresses.of(viewer, { id, artwork }, 'logo'),
+      people: unionBy(
+        this.#credits(viewer, id, people),
+        this.#credits(viewer, parentId, series?.people ?? []),
+        ({ name, role }) => `${role} ${name}`,
+      ),
     };
+  }
+
+  #credits(viewer, itemId, people) {
+    return people.map(({ name, role, character = null, picture }) => ({
+      name,
+      role,
+      character,
+      pictureUrl: this.addresses.ofPicture(viewer, itemId, picture),
+    }));
   }
 
   async #family(viewer, item, maxEpisodes) {

@@ -57,9 +57,8 @@ export function playedSince(viewer, moment) {
   )`;
   return sql`(${played(sql`i.id`)} or exists (
     select from items part
-    where part.parent_id = i.id and part.kind <> 'extra' and ${played(
-      sql`part.id`,
-    )}
+    where part.parent_id = i.id and part.kind <> 'extra'
+      and ${played(sql`part.id`)}
     offset 0
   ))`;
 }

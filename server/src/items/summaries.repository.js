@@ -5,6 +5,10 @@ import { Database } from '../core/database';
 import { watchedBy } from './items.sql';
 import { CHILD_KIND } from './kinds';
 
+// Making a Date for each item, only to write it out again, slows a long list.
+const ADDED_AT_AS_JSON = sql`
+  to_char(i.added_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 function allChildrenWatched(viewer) {
   const children = sql`
     select from items child
@@ -27,24 +31,26 @@ export class SummariesRepository {
   byIds(viewer, ids) {
     const profileId = viewer.profile.id;
     return this.db.many(sql`
-      select i.id, i.kind, i.title, i.year, i.genres, i.duration_sec, i.added_at,
+      select i.id, i.kind, i.title, i.year, i.genres, i.duration_sec,
+        ${ADDED_AT_AS_JSON} as added_at,
         i.parent_id, i.subscription_id, i.series_title, i.season, i.episode,
         i.episode_end, i.artist, i.album, i.disc_no, i.track_no, i.taken_at,
-        i.width, i.height, i.thumbhash, i.is_live,
+        i.width, i.height, i.thumbhash, i.is_live, i.remote->'hasVideo' as has_video,
         i.artwork || i.chosen_artwork as artwork,
         (
           select parent.artwork || parent.chosen_artwork from items parent
           where parent.id = i.parent_id and ${visibleTo(viewer, 'parent')}
         ) as parent_artwork,
         p.position_sec, p.finished, p.updated_at,
-        f.item_id is not null as is_favorite,
+        exists (
+          select from favorites where profile_id = ${profileId} and item_id = i.id
+        ) as is_favorite,
         case when i.kind = any(${Object.keys(CHILD_KIND)})
           then ${allChildrenWatched(viewer)}
           else p.watched_at is not null
         end as is_watched
       from items i
       left join progress p on p.profile_id = ${profileId} and p.item_id = i.id
-      left join favorites f on f.profile_id = ${profileId} and f.item_id = i.id
       where i.id = any(${ids}) and ${visibleTo(viewer)}`);
   }
 }

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+import { Config } from '../../src/core/config';
+import { KEY_FILE, Keys } from '../../src/core/keys';
+import { startServer } from '../../src/startServer';
 import { failedStart, takenPort } from '../support/failedStart';
+import { writeFile } from '../support/media';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
 import { startServerProcess } from '../support/serverProcess';
+import { startNewServer } from '../support/testServer';
 
 const COMMANDS = {
   'npm run server': [require.resolve('../../main')],
@@ -56,4 +63,20 @@ it('the server stops cleanly on SIGTERM', async test => {
   const server = await startServerProcess();
   test.after(() => server.stop());
   assert.equal(await server.switchOff('SIGTERM'), 0);
+});
+
+it("a second start leaves the running server's work alone", async test => {
+  const server = await startNewServer();
+  test.after(() => server.stop());
+  const { dataDir } = server.settings;
+  const frame = await writeFile(path.join(dataDir, 'developing/0.dng'), '');
+
+  await assert.rejects(startServer(server.settings), /in use/);
+  assert.ok(existsSync(frame));
+});
+
+it('a damaged key is named, with the fix', async () => {
+  const config = new Config({ dataDir: scratchFolder() });
+  await writeFile(config.dataPath(KEY_FILE), '-----BEGIN PRIV');
+  assert.throws(() => new Keys(config), /server-key\.pem.*restore a backup/);
 });

@@ -72,6 +72,26 @@ describe('an item in full', () => {
     ]);
   });
 
+  it("gives an episode its series' cast after its own, each once", async () => {
+    const cast = (...names) => names.map(name => ({ name, role: 'actor' }));
+    const [{ id: parentId }] = await home.seed({
+      kind: 'series',
+      title: 'Quay',
+      people: cast('Ada', 'Bo'),
+    });
+    const [episode] = await home.seed({
+      kind: 'episode',
+      title: 'Visit',
+      parentId,
+      people: cast('Guest', 'Bo'),
+    });
+    const { people } = await inFull(episode);
+    assert.deepEqual(
+      people.map(person => person.name),
+      ['Guest', 'Bo', 'Ada'],
+    );
+  });
+
   it('keeps extras apart from episodes', async () => {
     const series = await home.seedSeries({ title: 'Quay', seasons: { 1: 1 } });
     await home.seed({ kind: 'extra', title: 'Bloopers', parentId: series.id });

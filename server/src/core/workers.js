@@ -1,0 +1,61 @@
+import workerpool from 'workerpool';
+
+const DEFAULT_IDLE_MS = 20_000;
+const TIMEOUT_MS = 120_000;
+
+/**
+ * Runs a workerpool script's methods off the main thread, and ends idle workers
+ * to get their memory back. A 'thread' leaves some with the allocator, and a
+ * 'process' none.
+ */
+export class Workers {
+  #pool = null;
+  #idleTimer = null;
+
+  constructor(
+    script,
+    { type = 'thread', count = 1, idleMs = DEFAULT_IDLE_MS } = {},
+  ) {
+    this.script = script;
+    this.type = type;
+    this.count = count;
+    this.idleMs = idleMs;
+  }
+
+  async run(method, ...args) {
+    this.#pool ??= workerpool.pool(this.script, {
+      workerType: this.type,
+      maxWorkers: this.count,
+      workerThreadOpts: { execArgv: [] },
+      forkOpts: { serialization: 'advanced' },
+    });
+    try {
+      return await this.#pool.exec(method, args).timeout(TIMEOUT_MS);
+    } finally {
+      clearTimeout(this.#idleTimer);
+      this.#idleTimer = setTimeout(
+        () => this.#endIfIdle(),
+        this.idleMs,
+      ).unref();
+    }
+  }
+
+  /** Has a worker load its script, for a `run` that will come and report any failure. */
+  warmUp() {
+    // Every workerpool script answers to this.
+    this.run('methods').catch(() => {});
+  }
+
+  async end() {
+    const pool = this.#pool;
+    this.#pool = null;
+    clearTimeout(this.#idleTimer);
+    await pool?.terminate(true);
+  }
+
+  #endIfIdle() {
+    if (this.#pool?.stats().activeTasks === 0) {
+      this.end().catch(() => {});
+    }
+  }
+}
