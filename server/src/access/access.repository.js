@@ -43,6 +43,15 @@ export class AccessRepository {
     );
   }
 
+  viewerIfOnceOpened(deviceId, profileId) {
+    return this.db.one(
+      selectViewer(
+        sql`d.id = ${deviceId}`,
+        sql`p.id = ${profileId} and p.id = any(d.opened_profile_ids)`,
+      ),
+    );
+  }
+
   editionLimits() {
     return this.db.one(sql`select ${EDITION_LIMITS} from server_settings s`);
   }

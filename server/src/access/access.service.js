@@ -48,15 +48,30 @@ export class AccessService {
     return viewer;
   }
 
+  /** The viewer that a device was when it had this profile open. */
+  async formerViewer({ deviceId }, profileId) {
+    const viewer = await this.repository.viewerIfOnceOpened(
+      deviceId,
+      profileId,
+    );
+    if (!viewer?.profile) {
+      throw new ForbiddenException('Open that profile on this device first.');
+    }
+    return viewer;
+  }
+
   async redeem(purpose, ticket) {
     const { deviceId, profileId, itemId, details } = this.tickets.read(
       purpose,
       ticket,
     );
-    const viewer = await this.repository.viewerByIds(deviceId, profileId);
+    const viewer = await this.repository.viewerIfOnceOpened(
+      deviceId,
+      profileId,
+    );
     if (!viewer?.profile) {
       throw new ForbiddenException(
-        'This address belongs to a device or profile that is gone.',
+        'This address belongs to a device or profile that was signed out.',
       );
     }
     await this.requireItem(viewer, itemId);

@@ -4,14 +4,15 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { ApiExtension, ApiParam, ApiSecurity } from '@nestjs/swagger';
+import { CutsRefusedAnswers } from './cutsRefusedAnswers';
 
 export const ACCESS = 'porchlight:access';
 
-const mark = (rule, ...documentation) =>
+const mark = (rule, ...more) =>
   applyDecorators(
     SetMetadata(ACCESS, rule),
     ApiExtension('x-access', rule.who),
-    ...documentation,
+    ...more,
   );
 
 const WITH_PROFILE = { device: [], profile: [] };
@@ -21,7 +22,9 @@ export const ForAnyone = () => mark({ who: 'public' });
 export const ForDevice = () => mark({ who: 'device' }, ApiSecurity('device'));
 export const ForProfile = () =>
   mark({ who: 'profile' }, ApiSecurity(WITH_PROFILE));
-export const ForOwner = () => mark({ who: 'owner' }, ApiSecurity(WITH_PROFILE));
+/** Limits, ratings, sources, devices and the edition are all the owner's to change. */
+export const ForOwner = () =>
+  mark({ who: 'owner' }, ApiSecurity(WITH_PROFILE), CutsRefusedAnswers());
 
 /** For a path whose `:ticket` was issued by Tickets for the same purpose. */
 export const ForTicket = purpose =>

@@ -1,6 +1,7 @@
 import { Module, Scope } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessService } from '../access/access.service';
+import { OpenAnswers } from '../access/openAnswers';
 import { ArtworkController } from '../artwork/artwork.controller';
 import { ArtworkService } from '../artwork/artwork.service';
 import { ArtworkChoices } from '../artwork/artworkChoices';
@@ -55,6 +56,7 @@ const BORROWED_SERVICES = [
   FoldersService,
   IdentityService,
   NowPlaying,
+  OpenAnswers,
   OpmlImport,
   PairingRepository,
   PairingService,

@@ -8,7 +8,7 @@ const PROJECT = path.resolve(__dirname, '../../..');
 const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 
 /** The app's wording, which the page imports from /app/. These import only each other. */
-const APP_MODULES = [
+export const APP_MODULES = [
   'lib/describeSource',
   'lib/itemKinds',
   'utils/formatBytes',
@@ -20,10 +20,11 @@ const colorsOf = ({ colors }) =>
     .map(([name, color]) => `--${kebabCase(name)}: ${color};`)
     .join(' ');
 
-const COLORS_CSS = `:root { ${colorsOf(themes.linen)} }
-@media (prefers-color-scheme: dark) { :root { ${colorsOf(
-  themes.lamplight,
-)} } }`;
+const COLORS_CSS = `
+  :root { ${colorsOf(themes.linen)} }
+  @media (prefers-color-scheme: dark) {
+    :root { ${colorsOf(themes.lamplight)} }
+  }`;
 
 /** Serves the page, with the app's own colours, font and wording. */
 export function pageFiles() {

@@ -1,5 +1,6 @@
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
+import sortBy from 'lodash/sortBy';
 import { HOME_NAME } from '../../../contract/pairing';
 
 const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal'];
@@ -17,7 +18,10 @@ export const isHomeAddress = address => HOME_RANGES.includes(rangeOf(address));
 export const isHomeHost = (hostname = '') =>
   HOME_NAME.test(hostname) || isHomeAddress(hostname.replace(/^\[|\]$/g, ''));
 
-/** The addresses at which a server listening on `host` can be reached. */
+// Routers hand out these. WSL, Docker and VPNs have others, and may be listed first.
+const LIKELIEST_FIRST = ['192.168.', '10.', '172.', ''];
+
+/** The addresses at which a server listening on `host` can be reached, the likeliest first. */
 export function reachableHosts(host) {
   if (rangeOf(host) !== 'unspecified') {
     return [host];
@@ -26,7 +30,11 @@ export function reachableHosts(host) {
     .flat()
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => address);
-  return addresses.length > 0 ? addresses : ['127.0.0.1'];
+  return addresses.length > 0
+    ? sortBy(addresses, address =>
+        LIKELIEST_FIRST.findIndex(start => address.startsWith(start)),
+      )
+    : ['127.0.0.1'];
 }
 
 export const httpUrl = (host, port) =>

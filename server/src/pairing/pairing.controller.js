@@ -8,6 +8,7 @@ import {
   Post,
 } from '@nestjs/common';
 import { pairRequest } from '../../../contract/pairing';
+import { CutsRefusedAnswers } from '../access/cutsRefusedAnswers';
 import { ForAnyone, ForDevice, ForOwner, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { Caller } from './caller';
@@ -30,6 +31,7 @@ export class PairingController {
   @Delete('pair')
   @HttpCode(204)
   @ForDevice()
+  @CutsRefusedAnswers()
   @Args(Viewer())
   signOut(viewer) {
     return this.pairing.signOut(viewer.deviceId);

@@ -8,7 +8,6 @@ import {
 import dayjs from 'dayjs';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { CODE_LENGTH } from '../../../contract/pairing';
-import { OpenAnswers } from '../access/openAnswers';
 import { digestOf, newToken } from '../access/secrets';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
@@ -31,25 +30,17 @@ const randomCode = () =>
   ).join('');
 
 @Injectable()
-@Dependencies(
-  PairingRepository,
-  IdentityService,
-  Config,
-  Clock,
-  RelayRequests,
-  OpenAnswers,
-)
+@Dependencies(PairingRepository, IdentityService, Config, Clock, RelayRequests)
 export class PairingService {
   #tapOpenUntil = null;
   #wrongCodes = new RateLimiterMemory(WRONG_CODES);
 
-  constructor(repository, identity, config, clock, relayRequests, openAnswers) {
+  constructor(repository, identity, config, clock, relayRequests) {
     this.repository = repository;
     this.identity = identity;
     this.config = config;
     this.clock = clock;
     this.relayRequests = relayRequests;
-    this.openAnswers = openAnswers;
   }
 
   onModuleInit() {
@@ -109,7 +100,6 @@ export class PairingService {
     if (!(await this.repository.removeDevice(deviceId))) {
       throw new NotFoundException('That device is already signed out.');
     }
-    await this.openAnswers.cutRefused();
   }
 
   #invitationEnd() {

@@ -56,12 +56,16 @@ export class ProfilesRepository {
   /** Opens a profile on a device, or with null closes the one that is open. */
   setOpenProfile(deviceId, profileId) {
     return this.db.run(sql`
-      update devices set profile_id = ${profileId} where id = ${deviceId}`);
+      update devices set profile_id = ${profileId},
+        opened_profile_ids = array(
+          select id from profiles where id = any(opened_profile_ids) or id = ${profileId})
+      where id = ${deviceId}`);
   }
 
   closeOnOtherDevices(profileId, deviceId) {
     return this.db.run(sql`
-      update devices set profile_id = null
-      where profile_id = ${profileId} and id is distinct from ${deviceId}`);
+      update devices set profile_id = nullif(profile_id, ${profileId}),
+        opened_profile_ids = array_remove(opened_profile_ids, ${profileId})
+      where id is distinct from ${deviceId}`);
   }
 }

@@ -9,7 +9,6 @@ import pLimit from 'p-limit';
 import { AVATARS } from '../../../contract/avatars';
 import { NO_LIMITS } from '../../../contract/profiles';
 import { requireOwner } from '../access/access.service';
-import { OpenAnswers } from '../access/openAnswers';
 import { hashPin } from './pins';
 import { ProfilesRepository } from './profiles.repository';
 
@@ -41,14 +40,13 @@ async function withChanges(profile, { pin, ...changes }) {
 }
 
 @Injectable()
-@Dependencies(ProfilesRepository, OpenAnswers)
+@Dependencies(ProfilesRepository)
 export class ProfilesService {
   // Two racing calls must not both be first, or each remove one of two owners.
   #oneAtATime = pLimit(1);
 
-  constructor(repository, openAnswers) {
+  constructor(repository) {
     this.repository = repository;
-    this.openAnswers = openAnswers;
   }
 
   async list() {
@@ -97,7 +95,6 @@ export class ProfilesService {
         await this.repository.setPinFailures(id, 0, null);
         await this.repository.closeOnOtherDevices(id, fromDeviceId);
       }
-      await this.openAnswers.cutRefused();
       return describeProfile(saved);
     });
   }
@@ -107,7 +104,6 @@ export class ProfilesService {
       await this.require(id);
       await this.#requireAnotherOwner(id);
       await this.repository.remove(id);
-      await this.openAnswers.cutRefused();
     });
   }
 

@@ -13,6 +13,7 @@ export const DEVICE_ROUTES = [
   'POST /profiles',
   'POST /profiles/{id}/session',
   'DELETE /session',
+  'PUT /profiles/{id}/progress',
   'POST /downloads/forbidden',
 ];
 

@@ -1,6 +1,6 @@
 import { html, keyed, nothing, when } from './html.js';
 import { icon } from './parts/icon.js';
-import { loading, notice } from './parts/states.js';
+import { emptyState, loading, notice } from './parts/states.js';
 import { sections } from './sections/sections.js';
 import { steps } from './setup/steps.js';
 
@@ -27,14 +27,27 @@ function stepLinks(current) {
   return html`<nav class="steps" aria-label="Setup">${steps.map(link)}</nav>`;
 }
 
+const notLoaded = (place, error) => html`
+  <div role="alert">
+    ${emptyState({
+      iconName: 'alert',
+      title: `${place.title} can't be shown`,
+      hint: `${error} This page keeps trying.`,
+    })}
+  </div>
+`;
+
 /** The whole page: the bar, and under it the place that is on show. */
 export function frame({ place, view, data, error }) {
   const isSetup = steps.includes(place);
   const skipLink = html`<a class="button plain" href="#${sections[0].id}"
     >Leave setup</a
   >`;
-  const content = () =>
-    keyed(view, html`<div class="content">${view.draw(data)}</div>`);
+  const content = () => [
+    when(error, notice),
+    keyed(view, html`<div class="content">${view.draw(data)}</div>`),
+  ];
+  const lack = () => (error ? notLoaded(place, error) : loading());
 
   return html`
     <header class="bar">
@@ -42,8 +55,7 @@ export function frame({ place, view, data, error }) {
       ${isSetup ? skipLink : sectionLinks(place)}
     </header>
     <main tabindex="-1" aria-label=${place.title}>
-      ${when(isSetup, () => stepLinks(place))} ${when(error, notice)}
-      ${when(data, content)} ${when(!data && !error, loading)}
+      ${when(isSetup, () => stepLinks(place))} ${when(data, content, lack)}
     </main>
   `;
 }

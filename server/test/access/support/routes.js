@@ -1,7 +1,6 @@
-/** Every route in /openapi.json: `{ name, method, path, access, query, body }`, the last two being schemas. */
-export async function documentedRoutes(server) {
-  const { body } = await server.stranger.get('/openapi.json').expect(200);
-  return Object.entries(body.paths).flatMap(([path, operations]) =>
+/** Every route of an OpenAPI document: `{ name, method, path, access, query, body }`, the last two being schemas. */
+export function routesIn({ paths }) {
+  return Object.entries(paths).flatMap(([path, operations]) =>
     Object.entries(operations).map(([method, operation]) => ({
       name: `${method.toUpperCase()} ${path}`,
       method: method.toUpperCase(),
@@ -13,9 +12,12 @@ export async function documentedRoutes(server) {
   );
 }
 
-/** The names of the routes that Express really answers. */
-export function servedRouteNames(server) {
-  const { stack } = server.app.getHttpAdapter().getInstance().router;
+export const documentedRoutes = async server =>
+  routesIn((await server.stranger.get('/openapi.json').expect(200)).body);
+
+/** The names of the routes that a Nest app really answers. */
+export function servedRouteNames(app) {
+  const { stack } = app.getHttpAdapter().getInstance().router;
   return stack
     .flatMap(layer => layer.route ?? [])
     .flatMap(({ path, methods }) =>

@@ -1,7 +1,7 @@
 import { aboutKind } from '/app/lib/itemKinds';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
-import { button } from '../parts/controls.js';
+import { button, fileButton } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
@@ -21,23 +21,6 @@ function originOf(current) {
   }
   return current.isChosen ? 'Your choice' : 'From the files';
 }
-
-const uploadButton = (name, { run, isBusy }) => html`
-  <label class="button outlined" aria-busy=${isBusy}>
-    Upload
-    <input
-      type="file"
-      accept="image/*"
-      aria-label="Upload: ${name}"
-      @change=${({ target }) => {
-        const [file] = target.files;
-        // Otherwise choosing the same file again would be no change.
-        target.value = '';
-        return file && run(file);
-      }}
-    />
-  </label>
-`;
 
 /** Lets the owner upload each of an item's pictures, or go back to the file's. */
 export function editPictures(listedItem) {
@@ -67,7 +50,12 @@ export function editPictures(listedItem) {
             ${originOf(item.pictures[role])}
           </p>
           <div class="actions">
-            ${uploadButton(name, choose)}
+            ${fileButton({
+              label: 'Upload',
+              about: name,
+              accept: 'image/*',
+              task: choose,
+            })}
             ${when(item.pictures[role]?.isChosen, undoButton)}
           </div>
           ${errorText(choose.error)}

@@ -2,6 +2,7 @@ import { formatCount } from '/app/utils/formatText';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';
+import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
 import { row } from '../parts/layout.js';
 import { emptyState, loading, notice } from '../parts/states.js';
@@ -10,8 +11,6 @@ import { showToast } from '../parts/toast.js';
 
 const LOOPBACK_ONLY =
   'The server listens only on this computer, so phones cannot reach it. Start it without PORCHLIGHT_HOST to let them.';
-
-export const hostOf = address => new URL(address).host;
 
 const copy = link =>
   navigator.clipboard.writeText(link).then(
@@ -116,10 +115,11 @@ export function createInvitation() {
       return closedCard();
     }
     const minutesLeft = Math.max(1, Math.round(msLeft / 60_000));
-    return html`${openCard(invitation, minutesLeft, data)}
-    ${when(!data.isOnNetwork && !invitation.relayUrl, () =>
-      notice(LOOPBACK_ONLY),
-    )}`;
+    const isOutOfReach = !data.isOnNetwork && !invitation.relayUrl;
+    return [
+      when(isOutOfReach, () => notice(LOOPBACK_ONLY)),
+      openCard(invitation, minutesLeft, data),
+    ];
   }
 
   const newcomerAmong = devices =>

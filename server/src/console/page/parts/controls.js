@@ -25,6 +25,30 @@ export const button = ({
   </button>
 `;
 
+/** A pill that opens the file chooser, and runs `task` with the chosen file. */
+export const fileButton = ({
+  label,
+  about,
+  look = 'outlined',
+  accept,
+  task,
+}) => html`
+  <label class="button ${look}" aria-busy=${task.isBusy}>
+    ${label}
+    <input
+      type="file"
+      accept=${accept}
+      aria-label=${about ? `${label}: ${about}` : nothing}
+      @change=${({ target }) => {
+        const [file] = target.files;
+        // Otherwise choosing the same file again would be no change.
+        target.value = '';
+        return file && task.run(file);
+      }}
+    />
+  </label>
+`;
+
 /** One choice among `options`, each `{ value, label }`, as a form's field. */
 export function chips({ legend, name, options, chosen, onChange }) {
   const chip = ({ value, label }) => html`

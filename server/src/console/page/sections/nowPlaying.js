@@ -34,7 +34,7 @@ function playCard(play) {
           detail: item && factsOf(item),
           trailing: html`<span class="badge">${label}</span>`,
         })}
-        <p>${joinFacts(how, quality !== 'original' && quality, pace)}</p>
+        <p>${joinFacts(how, play.method === 'transcode' && quality, pace)}</p>
         ${errorText(play.problem ?? (!play.isKeepingUp && TOO_SLOW))}
       </div>
     </li>

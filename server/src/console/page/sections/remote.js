@@ -1,7 +1,7 @@
 import { api } from '../api.js';
 import { html, when } from '../html.js';
-import { hostOf } from '../pairing/invitation.js';
 import { button, submitTo } from '../parts/controls.js';
+import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading, panel, row } from '../parts/layout.js';
 import { errorText } from '../parts/states.js';

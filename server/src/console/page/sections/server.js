@@ -1,8 +1,8 @@
 import { api } from '../api.js';
 import { html } from '../html.js';
-import { hostOf } from '../pairing/invitation.js';
 import { button, chips, submitTo } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
+import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading, panel, row } from '../parts/layout.js';
 import { errorText } from '../parts/states.js';

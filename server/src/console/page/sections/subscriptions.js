@@ -1,6 +1,7 @@
 import { formatCount, joinFacts } from '/app/utils/formatText';
 import { api } from '../api.js';
 import { html, repeat, when } from '../html.js';
+import { fileButton } from '../parts/controls.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading, panel, row } from '../parts/layout.js';
 import { emptyState, errorText } from '../parts/states.js';
@@ -13,21 +14,6 @@ const NO_SUBSCRIPTIONS = {
   hint: 'Export an OPML file from your podcast app, and import it here.',
 };
 
-const importButton = ({ run, isBusy }) => html`
-  <label class="button filled" aria-busy=${isBusy}>
-    Import an OPML file
-    <input
-      type="file"
-      accept=".opml,.xml,.txt"
-      @change=${({ target }) => {
-        const [file] = target.files;
-        target.value = '';
-        return file && run(file);
-      }}
-    />
-  </label>
-`;
-
 const outcomeNote = ({ added, alreadyThere, skipped }) => html`
   <p role="status">
     ${joinFacts(
@@ -38,12 +24,21 @@ const outcomeNote = ({ added, alreadyThere, skipped }) => html`
   </p>
 `;
 
-const subscriptionRow = ({ title, sourceUrl, isRefreshing, error }) => html`
+function stateOf({ sourceUrl, isRefreshing, error }) {
+  if (isRefreshing) {
+    return 'Refreshing';
+  }
+  return error
+    ? html`<span class="failed">${error}</span>`
+    : html`<span class="one-line">${sourceUrl}</span>`;
+}
+
+const subscriptionRow = subscription => html`
   <li>
     ${row({
-      leading: emblem(error ? 'alert' : 'feed'),
-      name: title,
-      detail: isRefreshing ? 'Refreshing' : error ?? sourceUrl,
+      leading: emblem(subscription.error ? 'alert' : 'feed'),
+      name: subscription.title,
+      detail: stateOf(subscription),
     })}
   </li>
 `;
@@ -72,7 +67,12 @@ function open() {
         overline: server.name,
         title: 'Subscriptions',
         lead: 'Bring your podcasts over from another app. Add and remove single subscriptions on the phone.',
-        actions: importButton(importFile),
+        actions: fileButton({
+          label: 'Import an OPML file',
+          look: 'filled',
+          accept: '.opml,.xml,.txt',
+          task: importFile,
+        }),
       })}
       ${errorText(importFile.error)} ${when(outcome, outcomeNote)}
       ${subscriptions.length > 0

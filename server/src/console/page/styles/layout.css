@@ -51,7 +51,7 @@
   align-items: center;
   gap: 8px;
   min-height: 44px;
-  padding: 0 10px;
+  padding: 0 12px;
   border-radius: 22px;
   font-size: 15px;
   color: var(--text-muted);
@@ -61,9 +61,9 @@
   transition: background 200ms;
 }
 
-/* Beside the logotype there is room for every name, but for only one icon. */
-@media (width > 52rem) {
-  .sections a:not([aria-current]) .icon {
+/* Beside the logotype there is room for every name, but not for the icons. */
+@media (width > 60rem) {
+  .sections .icon {
     display: none;
   }
 }
@@ -90,6 +90,13 @@ main {
 
 .content {
   animation: arrive 420ms var(--settle);
+}
+
+/* Stale content stays on show, so the warning must too. */
+main > .notice {
+  position: sticky;
+  top: 84px;
+  z-index: 1;
 }
 
 /* A live region must exist before it has news, and until then takes no room. */
@@ -164,7 +171,7 @@ main {
 }
 
 /* On a narrow screen the sections become the app's dock. */
-@media (max-width: 52rem) {
+@media (max-width: 60rem) {
   #page {
     padding-bottom: 112px;
   }
@@ -200,5 +207,17 @@ main {
     align-items: start;
     padding-bottom: 8px;
     font-size: 0.8125rem;
+  }
+}
+
+@media (max-width: 34rem) {
+  #page {
+    padding-bottom: 160px;
+  }
+
+  .sections {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    padding: 6px;
   }
 }

@@ -199,6 +199,10 @@
 }
 
 .tile .title {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
   margin-top: 8px;
   font-weight: 500;
   line-height: 1.3;

@@ -27,6 +27,26 @@
   flex: 1 1 7rem;
 }
 
+.row > .button {
+  margin-left: auto;
+}
+
+.row > .button.plain {
+  margin-right: -12px;
+}
+
+.row .one-line {
+  display: block;
+  contain: inline-size;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.row .failed {
+  color: var(--negative);
+}
+
 .emblem {
   display: grid;
   flex: none;
@@ -64,6 +84,7 @@
 
 .empty p {
   max-width: 22rem;
+  text-wrap: balance;
 }
 
 .empty .emblem {
@@ -147,6 +168,8 @@ dialog :is(.body, footer) {
 }
 
 dialog .body {
+  /* Room for the last field's focus ring. */
+  padding-bottom: 4px;
   overscroll-behavior: contain;
   overflow-y: auto;
 }
@@ -179,7 +202,7 @@ dialog footer .actions {
 
 #toast {
   position: fixed;
-  inset: auto 0 96px;
+  inset: auto 0 144px;
   width: fit-content;
   max-width: 82%;
   margin: auto;

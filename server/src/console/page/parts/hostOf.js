@@ -1,0 +1,1 @@
+export const hostOf = address => new URL(address).host;

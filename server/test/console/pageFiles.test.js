@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import difference from 'lodash/difference';
+import { APP_MODULES } from '../../src/console/pageFiles';
+
+function importsOf(name) {
+  const text = fs.readFileSync(require.resolve(`../../../src/${name}`), 'utf8');
+  return [...text.matchAll(/ from '(.+)';$/gm)].map(([, imported]) =>
+    path.posix.join(name, '..', imported),
+  );
+}
+
+test("the app's files that the console's page loads import only each other", () => {
+  const imported = APP_MODULES.flatMap(importsOf);
+  assert.ok(imported.length > 0);
+  assert.deepEqual(difference(imported, APP_MODULES), []);
+});
