@@ -1,4 +1,9 @@
-import { distinctNames, foldName } from './text';
+import { distinctNames, isSameName } from './text';
+
+export const VARIOUS_ARTISTS = 'Various Artists';
+
+export const isVariousArtists = name =>
+  /^(?:various(?: artists?)?|v\.?a\.?)$/i.test(name);
 
 const DIVIDER = /;|\\\\| \/ |[ ([](?:feat\.?|ft\.?|featuring) /i;
 
@@ -24,8 +29,7 @@ export function artistsIn(
   credits,
   { known = [], slashMayDivide = false } = {},
 ) {
-  const isKnown = name =>
-    known.some(other => foldName(other) === foldName(name));
+  const isKnown = name => known.some(other => isSameName(other, name));
   const names = credits
     .flatMap(credit =>
       credit.includes(' / ') && isKnown(credit)

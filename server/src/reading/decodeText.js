@@ -1,31 +1,23 @@
-import { isUtf8 } from 'node:buffer';
-import { analyse } from 'chardet';
+import { decodeBuffer } from 'encoding-sniffer';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 
-// chardet calls Windows' Greek ISO-8859-7, which has "Ά" at this byte instead.
-const ISO_GREEK_ALPHA = 0xb6;
+// The detector also knows mainframe, DOS and old Mac encodings, which would win on short texts.
+export const IN_USE = [
+  ...['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32'],
+  ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256'],
+  ...['cp1257', 'cp874', 'cp866', 'koi8-r', 'koi8-u', 'iso-8859-2'],
+  ...['iso-8859-7', 'cp932', 'euc-jp', 'cp949', 'gb18030', 'big5'],
+];
 
-function guessEncoding(bytes) {
-  const { name = 'utf8' } =
-    analyse(bytes).find(match => iconv.encodingExists(match.name)) ?? {};
-  return name === 'ISO-8859-7' && !bytes.includes(ISO_GREEK_ALPHA)
-    ? 'windows-1253'
-    : name;
+/** The text in bytes of any encoding `among`, without its byte order mark. */
+export function decodeText(bytes, { among = IN_USE } = {}) {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: among,
+    maxBytes: Number.MAX_SAFE_INTEGER,
+  });
+  // iconv reads "UTF-16" in one byte order, whatever its mark says. Binary data has no encoding.
+  return encoding === 'UTF-16'
+    ? decodeBuffer(bytes)
+    : iconv.decode(bytes, encoding ?? 'utf-8');
 }
-
-/**
- * `declared` is a legacy encoding that the file or its sender names. Valid UTF-8
- * comes first: chardet takes it for Latin-1 when it has few accents, and editors
- * leave an old label behind.
- */
-export function encodingOf(bytes, declared) {
-  if (isUtf8(bytes) && !bytes.includes(0)) {
-    return 'utf8';
-  }
-  const isKnown = declared && iconv.encodingExists(declared);
-  return isKnown ? declared : guessEncoding(bytes);
-}
-
-/** The text in a file of any common encoding, without its byte order mark. */
-export const decodeText = (bytes, declared) =>
-  iconv.decode(bytes, encodingOf(bytes, declared));

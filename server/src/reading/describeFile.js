@@ -30,6 +30,7 @@ const DESCRIBERS = {
  * - `artists`: an item for each artist of a track and its album.
  * - `version`: `{ key, label, partNo, durationSec }`. An item's files with one
  *   `key` are the parts of one version.
+ * - `headerFormat`: a track's `{ container, codec }` if its header tells, or null.
  * - `companions`: its subtitle and lyric files.
  * - `watchedAt`: when an NFO file says that it was watched, or null.
  * - `warnings`: `[{ path, message }]` for flaws that did not cost the item.
@@ -46,6 +47,7 @@ export async function describeFile({ sourceType, file, sidecars, open }) {
     item,
     parent = null,
     artists = [],
+    headerFormat = null,
     watchedAt = null,
   } = await DESCRIBERS[name.kind]({ name, file, sidecars, open, warnings });
   return {
@@ -58,6 +60,7 @@ export async function describeFile({ sourceType, file, sidecars, open }) {
       partNo: name.partNo ?? 1,
       durationSec: item.durationSec,
     },
+    headerFormat,
     companions: await describeCompanions(sidecars.companions, open),
     watchedAt,
     warnings: [...new Map(warnings.map(each => [each.path, each])).values()],

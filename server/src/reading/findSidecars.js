@@ -31,8 +31,8 @@ const FINDERS = {
  * `describeFile`, and changes whenever the file should be read again. It is null
  * for a file that only belongs to another's item, such as a camera's proxy.
  *
- * `listFolder(path)` gives `[{ name, size, modifiedMs }]` with no I/O. Work is
- * shared between a folder's files for as long as it gives the same array.
+ * `listFolder(path)` gives a location's `{ files, folders }` with no I/O. Work is
+ * shared between a folder's files for as long as it gives the same object.
  */
 export function findSidecars(sourceType, path, listFolder) {
   const folderAt = folder => indexFolder(folder, listFolder);

@@ -1,3 +1,5 @@
+import { isActorsFolder } from './sidecarFolders';
+
 const SYSTEM_FOLDERS = new Set([
   '#recycle',
   '#snapshot',
@@ -22,13 +24,10 @@ const WORK_FOLDER = /\.(trickplay|lrdata)$|^_(unpack|failed)_/i;
 // "...And Then Some" and ".44 Winters" begin with a dot, and are not hidden.
 const HIDDEN = /^\.(?!\.\.|\d{1,3} )/;
 
-/** Kodi keeps actors' portraits here. It is listed, but holds no items. */
-export const ACTORS_FOLDER = '.actors';
-
 export const isHidden = name => HIDDEN.test(name);
 
 /** Whether a scan stays out of a folder of this name. */
 export const isIgnoredFolder = name =>
-  (isHidden(name) && name !== ACTORS_FOLDER) ||
+  (isHidden(name) && !isActorsFolder(name)) ||
   SYSTEM_FOLDERS.has(name.toLowerCase()) ||
   WORK_FOLDER.test(name);

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { shortHash } from '../core/shortHash';
 
 // A picture is `{ from, path, revision, rank }`: where it can be had, and not its
 // bytes. Where several files offer one for a series or album, the lowest rank wins.
@@ -12,14 +12,10 @@ export const TOO_MANY_PIXELS = `It has more pixels than the limit of ${
 const EMBEDDED_RANK = 1e8;
 const FRAME_RANK = 2e8;
 
-/** Names a picture's content, and is safe as a file name. */
-export const revisionOf = content =>
-  createHash('sha1').update(content).digest('hex').slice(0, 20);
-
 const inFile = (from, { path, size, modifiedMs }, rank) => ({
   from,
   path,
-  revision: revisionOf([from, path, size, modifiedMs].join('\n')),
+  revision: shortHash([from, path, size, modifiedMs].join('\n')),
   rank,
 });
 
@@ -32,11 +28,11 @@ export const framePicture = (file, order = 0) =>
   inFile('frame', file, FRAME_RANK + order);
 
 // An album's tracks come one after another, and comparing beats hashing again.
-let latestCover = { bytes: Buffer.alloc(0), revision: revisionOf('') };
+let latestCover = { bytes: Buffer.alloc(0), revision: shortHash('') };
 
 function revisionOfCover(bytes) {
   if (Buffer.compare(bytes, latestCover.bytes) !== 0) {
-    latestCover = { bytes, revision: revisionOf(bytes) };
+    latestCover = { bytes, revision: shortHash(bytes) };
   }
   return latestCover.revision;
 }

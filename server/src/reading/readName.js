@@ -1,39 +1,24 @@
 import { nameOf } from '../locations/paths';
 import { readSequenceName, readTakeName } from './clips/clipNames';
-import { clockTimeIn } from './clockTimes';
 import { fileTypeOf } from './fileTypes';
-import { ACTORS_FOLDER, isHidden, isIgnoredFolder } from './litter';
+import { isHidden, isIgnoredFolder } from './litter';
 import { readEpisodeName } from './names/episodeName';
 import { isSample } from './names/extras';
 import { readMovieName } from './names/movieName';
+import { readHomeVideoName, readPhotoName } from './names/shotName';
 import { readTrackName } from './names/trackName';
 import { splitPath } from './paths';
-import { yearIn } from './text';
-
-export { isIgnoredFolder };
+import { isActorsFolder } from './sidecarFolders';
 
 const DVD_MENU = /^(?:video_ts|vts_\d\d_0)$/i;
-
-const shotReader =
-  kind =>
-  ({ folders, stem }) => {
-    const takenAt =
-      clockTimeIn(stem) ?? folders.map(clockTimeIn).findLast(Boolean) ?? null;
-    return {
-      kind,
-      title: stem.normalize('NFC'),
-      year: yearIn(takenAt),
-      takenAt,
-    };
-  };
 
 const READERS = {
   movies: { video: readMovieName },
   tv: { video: readEpisodeName },
   music: { audio: readTrackName },
   // A camera puts its clips among its photos.
-  photos: { picture: shotReader('photo'), video: shotReader('homevideo') },
-  homevideos: { video: shotReader('homevideo') },
+  photos: { picture: readPhotoName, video: readHomeVideoName },
+  homevideos: { video: readHomeVideoName },
   studio: {
     video: readTakeName,
     rawVideo: readTakeName,
@@ -49,7 +34,7 @@ export function isMediaPath(sourceType, path) {
   const parts = splitPath(path);
   const isLitter =
     isHidden(parts.stem) ||
-    parts.folders.some(name => name === ACTORS_FOLDER || isIgnoredFolder(name));
+    parts.folders.some(name => isActorsFolder(name) || isIgnoredFolder(name));
   const isRelease = sourceType === 'movies' || sourceType === 'tv';
   return (
     !isLitter && !DVD_MENU.test(parts.stem) && !(isRelease && isSample(parts))
@@ -69,7 +54,9 @@ export function isMediaPath(sourceType, path) {
  *
  * `context` is what the file's neighbours add, from `findSidecars`: `isShared`
  * where its folder holds several movies or series, `isCountedThrough` where
- * episodes there are numbered without seasons, and the `mainTitle` of a disc.
+ * episodes there are numbered without seasons, `isLettered` where seasons go by
+ * letters, `isNumbered` where films' names start with a place or a year,
+ * `hasNamesake` where a film needs its whole name, and the `mainTitle` of a disc.
  */
 export function readName(sourceType, path, context = {}) {
   if (!isMediaPath(sourceType, path)) {

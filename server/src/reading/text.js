@@ -22,7 +22,7 @@ export function cleanLine(value) {
 /** A description as it is stored, with its paragraphs, or null. */
 export function cleanProse(value) {
   const prose = storable(value, MAX_PROSE_CHARS)
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n');
   return prose.trim() || null;
@@ -41,6 +41,9 @@ export function foldName(name) {
     .replace(/[^\p{L}\p{M}\p{N}+]/gu, '');
   return folded || name.normalize('NFC').trim();
 }
+
+export const isSameName = (one, other) =>
+  Boolean(one && other) && foldName(one) === foldName(other);
 
 /** The cleaned names, without empty ones and other spellings of earlier ones. */
 export function distinctNames(names) {

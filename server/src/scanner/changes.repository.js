@@ -2,11 +2,11 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Database } from '../core/database';
 
+const isUnder = topNames => sql`split_part(path, '/', 1) = any(${topNames})`;
+
 /** Whether a walk `within` these top folders covers the row's path. */
 const isCovered = within =>
-  within
-    ? sql`(strpos(path, '/') = 0 or split_part(path, '/', 1) = any(${within}))`
-    : sql`true`;
+  within ? sql`(strpos(path, '/') = 0 or ${isUnder(within)})` : sql`true`;
 
 /** The running scan's list of work, which is too long to keep in memory. */
 @Injectable()
@@ -53,12 +53,11 @@ export class ChangesRepository {
   }
 
   replaceUnreadable(sourceId, unreadable, within) {
+    const wasWalked = within ? isUnder(within) : sql`true`;
     return this.db.transaction(async db => {
       await db.run(sql`
-        delete from unreadable_paths where source_id = ${sourceId}
-        ${
-          within ? sql`and split_part(path, '/', 1) = any(${within})` : empty
-        }`);
+        delete from unreadable_paths
+        where source_id = ${sourceId} and ${wasWalked}`);
       await db.run(sql`
         insert into unreadable_paths (source_id, path, reason)
         select ${sourceId}, path, reason
@@ -74,9 +73,8 @@ export class ChangesRepository {
     return this.db.run(sql`
       with gone as (
         delete from playlist_files
-        where source_id = ${sourceId} and ${isCovered(
-      within,
-    )} and path <> all(${paths})
+        where source_id = ${sourceId} and ${isCovered(within)}
+          and path <> all(${paths})
       )
       insert into playlist_files (source_id, path)
       select ${sourceId}, unnest(${paths}::text[])

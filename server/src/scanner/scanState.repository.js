@@ -44,6 +44,11 @@ export class ScanStateRepository {
     );
   }
 
+  /** Lists plan badly until the statistics know of a large scan's rows. */
+  refreshStatistics() {
+    return this.db.run(sql`analyze (skip_locked) items, versions, files`);
+  }
+
   /** `{ problemCount, offlineCount }` over those sources. */
   countTrouble() {
     return this.db.one(sql`

@@ -9,8 +9,9 @@ import { ScanController } from './scan.controller';
 import { Scanner } from './scanner';
 import { ScanStateRepository } from './scanState.repository';
 import { SourceScanner } from './sourceScanner';
+import { DetailsRepository } from './tidying/details.repository';
+import { LossesRepository } from './tidying/losses.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
-import { TidyRepository } from './tidying/tidy.repository';
 import { Watcher } from './watching/watcher';
 
 @Module({
@@ -18,14 +19,15 @@ import { Watcher } from './watching/watcher';
   controllers: [ScanController],
   providers: [
     ChangesRepository,
+    DetailsRepository,
     DiskPool,
     Indexer,
     IndexRepository,
+    LossesRepository,
     Scanner,
     ScanStateRepository,
     SourceScanner,
     SuccessionRepository,
-    TidyRepository,
     Watcher,
   ],
   exports: [DiskPool, Scanner],

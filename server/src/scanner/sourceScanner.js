@@ -12,8 +12,9 @@ import { indexReadings } from './phases/indexReadings';
 import { readChanges } from './phases/readChanges';
 import { tidyUp } from './phases/tidyUp';
 import { ScanStateRepository } from './scanState.repository';
+import { DetailsRepository } from './tidying/details.repository';
+import { LossesRepository } from './tidying/losses.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
-import { TidyRepository } from './tidying/tidy.repository';
 
 // A scan this large lasts long enough to have to yield to playback.
 const LARGE_SCAN_FILES = 5000;
@@ -21,7 +22,7 @@ const LARGE_SCAN_FILES = 5000;
 function whyOffline(error, location) {
   if (error.code === 'EEMPTY') {
     return location.path
-      ? 'The folder is empty. Check that its drive or share is mounted.'
+      ? 'The folder holds none of its files. Check that its drive or share is mounted.'
       : 'Nothing is at that address any more.';
   }
   return isGone(error)
@@ -39,18 +40,19 @@ function whyOffline(error, location) {
   DiskPool,
   ChangesRepository,
   Indexer,
-  TidyRepository,
+  DetailsRepository,
+  LossesRepository,
   SuccessionRepository,
   Log,
 )
 export class SourceScanner {
   constructor(state, enrichment, clock, locations, ...tools) {
-    const [pool, changes, indexer, tidy, succession, log] = tools;
+    const [pool, changes, indexer, details, losses, succession, log] = tools;
     this.state = state;
     this.enrichment = enrichment;
     this.clock = clock;
     this.locations = locations;
-    this.tools = { pool, changes, indexer, tidy, succession, log };
+    this.tools = { pool, changes, indexer, details, losses, succession, log };
   }
 
   /**
@@ -85,7 +87,7 @@ export class SourceScanner {
   }
 
   async #runPhases(scan) {
-    const { source, progress, changes, tidy } = scan;
+    const { source, progress, changes } = scan;
     const { toRead, gone } = await findChanges(scan);
     await this.state.setState(source.id, 'online', null);
     if (toRead + gone === 0 && !source.needsTidying) {
@@ -101,7 +103,7 @@ export class SourceScanner {
       this.#readAndIndex({ ...scan, isLarge }),
     );
     if (isLarge) {
-      await tidy.refreshStatistics();
+      await this.state.refreshStatistics();
     }
 
     const foldersToReread = await tidyUp(scan);

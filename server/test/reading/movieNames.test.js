@@ -12,7 +12,21 @@ describe('a movie is listed under its title and year', () => {
     ['Copper_Mile_[1994]_XviD.AVI', 'Copper Mile', 1994],
     ['The-Copper-Mile-1994-1080p.mp4', 'The Copper Mile', 1994],
     ['Copper Mile, The (1994).avi', 'The Copper Mile', 1994],
-    ['Spy Films/1994 - Copper Mile.mkv', 'Copper Mile', 1994],
+    ['1994 - Copper Mile/Copper Mile.mkv', 'Copper Mile', 1994],
+    ['2001 - A Tram Voyage.mkv', '2001 - A Tram Voyage', null],
+    ['Regatta 2012 Opening Day.avi', 'Regatta 2012 Opening Day', null],
+    ['Autumn of 1976 Revisited.avi', 'Autumn of 1976 Revisited', null],
+    ['Miles/007 - 03 - Copper Mile (1994).mkv', 'Copper Mile', 1994],
+    ['Copper Mile/04 Copper Mile (1080p HD).m4v', 'Copper Mile', null],
+    ['Tram.Directors.Cut.German.1970.DL.1080p-OWL.mkv', 'Tram', 1970],
+    ['Making of Tram (1970)/Making of Tram.mkv', 'Making of Tram', 1970],
+    ['Interview (1970)/Interview.mkv', 'Interview', 1970],
+    ['Long Trailer [1954].mkv', 'Long Trailer', 1954],
+    ['Copper Mile 2 HD.mp4', 'Copper Mile 2', null],
+    ['Copper Mile (1).mp4', 'Copper Mile', null],
+    ['Copper Mile [aB3dE_gh1jK].webm', 'Copper Mile', null],
+    ['Copper Mile_20181225_1710.ts', 'Copper Mile', null],
+    ['COPPER_MILE_WS/VIDEO_TS/VTS_01_1.VOB', 'COPPER MILE', null],
     ['www.example.org - Copper Mile 1994 720p.mkv', 'Copper Mile', 1994],
     ['[Owl] Copper Mile (1994) [1080p][0A1B2C3D].mkv', 'Copper Mile', 1994],
     ['Copper Mile (1994) (2020 Restoration).mkv', 'Copper Mile', 1994],
@@ -66,6 +80,47 @@ describe('a movie is listed under its title and year', () => {
   }
 });
 
+describe('neighbours settle what one name leaves open', () => {
+  const listed = (...paths) =>
+    namesAmong('movies', paths).map(({ title, year }) => `${title}/${year}`);
+
+  const habits = [
+    'Spy Films/YEAR - TITLE.mkv',
+    'YEAR.TITLE.1080p.mkv',
+    'Spy Films/YEAR TITLE/movie.mkv',
+    'Spy Films/NO. TITLE (YEAR).mkv',
+  ];
+  for (const habit of habits) {
+    test(`a folder of films named ${habit}`, () => {
+      const paths = ['Tram', 'Ferry', 'Barge'].map((title, at) =>
+        habit
+          .replace('NO', at + 1)
+          .replace('YEAR', 1970 + at)
+          .replace('TITLE', title),
+      );
+      assert.deepEqual(listed(...paths), [
+        'Tram/1970',
+        'Ferry/1971',
+        'Barge/1972',
+      ]);
+    });
+  }
+
+  test('a film and its sequel keep the years that begin their titles', () => {
+    assert.deepEqual(listed('2001 - A Voyage.mkv', '2010 - Home Again.mkv'), [
+      '2001 - A Voyage/null',
+      '2010 - Home Again/null',
+    ]);
+  });
+
+  test('a second film of one name keeps its number', () => {
+    assert.deepEqual(listed('Regatta.mkv', 'Regatta (2).mkv'), [
+      'Regatta/null',
+      'Regatta (2)/null',
+    ]);
+  });
+});
+
 describe('an extra goes with its movie', () => {
   const movie = 'Copper Mile (1994)/Copper Mile (1994).mkv';
   const examples = [
@@ -74,6 +129,15 @@ describe('an extra goes with its movie', () => {
     'Copper Mile (1994)/Copper Mile (1994) Trailer 1080p.mp4',
     'Copper Mile (1994)/Reunion 2024-featurette.mkv',
     'Copper Mile (1994)/Deleted Scenes/The Ford.mkv',
+    'Copper Mile (1994)/Disc 2 - Extras/The Ford.mkv',
+    'Copper Mile (1994)/Deleted & Extended Scenes/The Ford.mkv',
+    'Copper Mile (1994)/The Making of Copper Mile.mkv',
+    'Copper Mile (1994)/Alternate Ending.mkv',
+    'Copper Mile (1994)/Specials/The Ford.mkv',
+    'Copper Mile (1994)/Official Trailer #2 [aB3dE_gh1jK].mp4',
+    'Copper Mile (1994)/Gag Reel.mkv',
+    'Copper Mile (1994)/Bonusmaterial/Interview.mkv',
+    'Copper Mile (1994)/Supple\u0301ments/Le Gué.mkv',
     'Copper Mile (1994)-trailer.mp4',
   ];
   for (const path of examples) {
@@ -149,6 +213,9 @@ describe('the pieces of a film play as one version, in order', () => {
     'Tram.1970.DVDRip.CD#-OWL.avi',
     'Tram CD# (1970).avi',
     'Tram cd#.avi',
+    'Tram (1970) #of2.avi',
+    'Tram (1970) Side #.avi',
+    'Трамвай (1970)/Трамвай. # серия.avi',
     'Tram (1970)/CD#/owl-tram#.avi',
     'Tram (1970)/VIDEO_TS/VTS_01_#.VOB',
   ];

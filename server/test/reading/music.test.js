@@ -3,7 +3,6 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { artistsIn } from '../../src/reading/artistCredits';
-import { readName } from '../../src/reading/readName';
 import { makeMedia, makeTrack, writeFile } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 import { countDistinct } from './imaginedFolder';
@@ -57,6 +56,16 @@ for (const extension of ['mp3', 'flac', 'm4a', 'ogg', 'opus', 'wav', 'aiff']) {
     );
   });
 }
+
+test('an ID3v1 tag in Windows text is read', async () => {
+  const file = await makeMedia(
+    at('old.mp3'),
+    '-f lavfi -i sine=d=1 -id3v2_version 0',
+  );
+  await fs.appendFile(file, 'TAGCaf\xe9 Tram'.padEnd(128, '\0'), 'latin1');
+  const { item } = await describeIn(root, 'music', 'old.mp3');
+  assert.equal(item.title, 'Café Tram');
+});
 
 describe('a track that starts in silence has its true length', () => {
   const examples = [
@@ -203,32 +212,4 @@ test('an album and its artist take their NFO files and pictures', async () => {
     [artists[0].description, artists[0].artwork.primary.path],
     ['Sings.', 'Finch/folder.jpg'],
   );
-});
-
-describe('an untagged track goes by its folders and name', () => {
-  const examples = [
-    ['Wren/Eaves/03 Gutter Song.mp3', null, null],
-    ['Folk/Wren/Albums/1999 - Eaves/03. Gutter Song.mp3', 1999, null],
-    ['Wren - Eaves (1999) [FLAC]/03 - Wren - Gutter Song.flac', 1999, null],
-    ['Wren/Eaves/Wren - Eaves - 03 - Gutter Song.mp3', null, null],
-    ['Wren/Eaves/2-03 Gutter Song.m4a', null, 2],
-    ['Wren/Eaves/CD 2/03_Gutter_Song.wav', null, 2],
-    ['Wren/Eaves (Disc 2)/3 Gutter Song.wav', null, 2],
-  ];
-  for (const [file, year, discNo] of examples) {
-    test(file, () => {
-      const name = readName('music', file);
-      assert.deepEqual(
-        [
-          name.artist,
-          name.album,
-          name.trackNo,
-          name.title,
-          name.year,
-          name.discNo,
-        ],
-        ['Wren', 'Eaves', 3, 'Gutter Song', year, discNo],
-      );
-    });
-  }
 });

@@ -28,6 +28,12 @@ describe('the title comes out right however the file was saved', () => {
     assert.equal(read(`\ufeff${declaring('UTF-8', 'Tram')}`).title, 'Tram');
   });
 
+  test('as big-endian UTF-16', () => {
+    const text = declaring('UTF-16', 'Ночной трамвай');
+    const bytes = iconv.encode(text, 'utf16be', { addBOM: true });
+    assert.equal(read(bytes).title, 'Ночной трамвай');
+  });
+
   test('with a web address after the XML', () => {
     const text = `${declaring('UTF-8', 'Tram')}\nhttps://example.org/?a=1&b=2`;
     assert.equal(read(text).title, 'Tram');

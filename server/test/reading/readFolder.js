@@ -9,7 +9,7 @@ export async function describeIn(root, sourceType, path) {
   const listings = new Map();
   const list = folder => {
     const { files, folders } = location.list(folder, () => {});
-    listings.set(folder, files);
+    listings.set(folder, { files, folders });
     folders.forEach(name => list(joinPath(folder, name)));
   };
   list('');
@@ -29,7 +29,7 @@ export async function describeIn(root, sourceType, path) {
     sidecars: findSidecars(
       sourceType,
       path,
-      folder => listings.get(folder) ?? [],
+      folder => listings.get(folder) ?? { files: [], folders: [] },
     ),
     open,
   });

@@ -82,3 +82,9 @@ test("a track in a disc folder takes the album's front cover", () => {
   ]);
   assert.equal(cover.path, 'Wren/Eaves/Eaves - Front.jpg');
 });
+
+test('a subtitle folder is found in any case and Unicode form', () => {
+  const subtitle = 'SUBS/cafe\u0301/English.srt';
+  const { companions } = sidecarsAmong('movies', 'Café.mkv', [subtitle]);
+  assert.deepEqual(pathsOf(companions), [subtitle]);
+});

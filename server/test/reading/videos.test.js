@@ -222,3 +222,33 @@ test('a home video with no date at all is dated by its file', async () => {
   const { item } = await describeIn(root, 'homevideos', 'Carols.mkv');
   assert.equal(item.takenAt, '2008-05-06T07:08:09');
 });
+
+const tapeWith = (name, tags) =>
+  read('homevideos', `${name}.mkv`, {
+    beside: { [`${name}.nfo`]: `<movie>${tags}</movie>` },
+  });
+
+for (const date of ['1994-03-25', '25.03.1994', 'March 25, 1994']) {
+  test(`a tape is dated by "${date}" in its NFO file`, async () => {
+    const { item } = await tapeWith('Tape', `<premiered>${date}</premiered>`);
+    assert.equal(item.takenAt, '1994-03-25T00:00:00');
+  });
+}
+
+test('a tape whose NFO file has only a year is listed in that year', async () => {
+  const { item } = await tapeWith('Copied 2020-01-05', '<year>1994</year>');
+  assert.equal(item.takenAt, '1994-01-01T00:00:00');
+});
+
+test("an NFO file's year leaves a day in that year alone", async () => {
+  const { item } = await tapeWith('Carols 1994-12-24', '<year>1994</year>');
+  assert.equal(item.takenAt, '1994-12-24T00:00:00');
+});
+
+test('a date that could be either of two days is reported', async () => {
+  const { warnings } = await tapeWith(
+    'Tape',
+    '<premiered>3/4/1994</premiered>',
+  );
+  assert.match(warnings[0].message, /"3\/4\/1994" is unclear/);
+});

@@ -40,6 +40,18 @@ describe('a watched folder', () => {
     assert.equal((await home.list('movie')).length, 4);
   });
 
+  it('hears of a film whose title begins with dots', async () => {
+    const shelf = await shelfWith(ORCHARD);
+    await home.add('movies', shelf);
+    await shelf.addClip('Cedar (2003).mp4');
+    await untilListed(home, 'Cedar');
+
+    await shelf.addClip('...And Birch (2002)/movie.mp4');
+
+    await untilListed(home, '...And Birch');
+    assert.equal((await home.list('movie')).length, 3);
+  });
+
   it('lists files written a moment ago by the time indexing ends', async () => {
     const shelf = await shelfWith();
     await writeFile(shelf.pathOf(ORCHARD), await clipBytes());

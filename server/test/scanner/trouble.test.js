@@ -26,6 +26,10 @@ describe('a disk in trouble', () => {
     'is an empty mount point': shelf => fs.mkdir(shelf.root),
     'holds only litter': shelf => shelf.write('.DS_Store', ''),
     'holds only a note': shelf => shelf.write('NOT_MOUNTED.txt', ''),
+    'holds only empty folders': shelf =>
+      fs.mkdir(shelf.pathOf('a/Extras'), { recursive: true }),
+    "holds only another program's poster": shelf =>
+      shelf.write('a/poster.jpg', 'A picture'),
   };
   for (const [how, leaveBehind] of Object.entries(absences)) {
     it(`is offline and loses nothing while its folder ${how}`, async () => {
@@ -45,6 +49,17 @@ describe('a disk in trouble', () => {
       const { state, problem } = await home.source(source);
       assert.deepEqual([state, problem], ['online', null]);
       assert.deepEqual(await identities(), before);
+    });
+
+    it(`tells a player that it is offline while its folder ${how}`, async () => {
+      const shelf = await shelfWith(...MOVIES);
+      await home.add('movies', shelf);
+      const [{ id }] = await home.list('movie');
+
+      await shelf.move('', '../Unplugged');
+      await leaveBehind(shelf);
+
+      await home.owner.post(`/playback/${id}`, {}).expect(503, /is offline/);
     });
   }
 

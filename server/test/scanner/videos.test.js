@@ -84,6 +84,36 @@ describe('movies and series', () => {
     assert.equal((await home.find('series', 'Tides')).description, null);
   });
 
+  it("keeps a series' year out of its title when a loose episode has it there", async () => {
+    const shelf = await shelfWith(
+      'Tides (2011)/S01E01.mp4',
+      'Tides.2011.S01E02.mp4',
+    );
+    await home.add('tv', shelf);
+
+    assert.deepEqual(await home.titles('series'), ['Tides']);
+  });
+
+  it("gives an episode the stricter of its own rating and its series'", async () => {
+    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    const rate = (file, root, rating) =>
+      shelf.write(
+        `Tides/${file}.nfo`,
+        `<${root}><mpaa>${rating}</mpaa></${root}>`,
+      );
+    await rate('tvshow', 'tvshow', 'TV-PG');
+    await rate('S01E01', 'episodedetails', 'TV-G');
+    await rate('S01E02', 'episodedetails', 'TV-MA');
+    await home.add('tv', shelf);
+
+    const { children } = await home.find('series', 'Tides');
+    const episodes = await Promise.all(children.map(home.open));
+    assert.deepEqual(
+      episodes.map(episode => episode.ageRating),
+      ['TV-PG', 'TV-MA'],
+    );
+  });
+
   it('finds a series a new picture when the episode that gave one goes', async () => {
     const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
     await home.add('tv', shelf);

@@ -1,4 +1,5 @@
-import { folderOf, joinPath, nameOf } from '../../locations/paths';
+import { folderOf, nameOf } from '../../locations/paths';
+import { isProxyFolder } from '../sidecarFolders';
 import { keyOf } from '../sidecars/folderIndex';
 import {
   isNamedProxy,
@@ -8,7 +9,6 @@ import {
 } from './clipNames';
 import { groupBy, partsOf, sequencesIn } from './folderTakes';
 
-const PROXY_FOLDERS = 'Proxy proxy PROXY Proxies proxies PROXIES'.split(' ');
 const SONY_PROXY = /(?:^|\/)sub\/[^/]+S0\d\.mp4$/i;
 
 const takesOfType = (type, folder) =>
@@ -36,8 +36,8 @@ const namingOf = ({ stem, extension }) =>
 export function proxiesOf(title, place) {
   const { folder, folderAt } = place;
   const own = new Set(partsOf(place));
-  const inside = PROXY_FOLDERS.map(name =>
-    folderAt(joinPath(folder.path, name)),
+  const inside = folder.remember('proxy folders', () =>
+    folder.foldersNamed(isProxyFolder).map(folderAt),
   );
   const videos = [folder, ...inside]
     .map(each => candidatesIn(each).get(keyOf(title)) ?? [])
@@ -51,7 +51,7 @@ export function proxiesOf(title, place) {
 /** Whether a video only stands in for another file. One copied alone is a clip. */
 export function isProxy({ path, stem, folder, folderAt }) {
   const take = keyOf(proxiedTakeOf(stem));
-  const isSetApart = PROXY_FOLDERS.includes(nameOf(folder.path));
+  const isSetApart = isProxyFolder(nameOf(folder.path));
   const home = isSetApart ? folderAt(folderOf(folder.path)) : folder;
   return (
     SONY_PROXY.test(path) ||

@@ -1,18 +1,14 @@
+import { topBoxesOf } from '../headers/topBoxes';
 import { UnreadableFile } from '../unreadableFile';
 import { readDng } from './readDng';
 
-const MAX_BOXES = 8;
 const INDEX_HEAD_BYTES = 32 * 1024;
 
-async function readIndexHead({ read, size }) {
-  let at = 0;
-  for (let count = 0; count < MAX_BOXES && at + 16 <= size; count += 1) {
-    const box = await read(at, 16);
-    if (box.toString('latin1', 4, 8) === 'moov') {
-      return read(at, INDEX_HEAD_BYTES);
+async function readIndexHead(file) {
+  for await (const { type, start } of topBoxesOf(file)) {
+    if (type === 'moov') {
+      return file.read(start, INDEX_HEAD_BYTES);
     }
-    const length = box.readUInt32BE(0);
-    at += length === 1 ? Number(box.readBigUInt64BE(8)) : length;
   }
   return Buffer.alloc(0);
 }

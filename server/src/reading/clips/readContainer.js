@@ -1,6 +1,6 @@
 import { clockTimeIn } from '../clockTimes';
 import { runFfprobe } from '../headers/ffprobe';
-import { tagReader } from '../headers/videoTags';
+import { tagReader } from '../headers/tagReader';
 import { readProbe } from '../../media/readProbe';
 import { extensionOf } from '../paths';
 import { firstStated } from './cameraMeta';

@@ -1,6 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
 import { clockTimeIn } from '../clockTimes';
-import { decodeText } from '../decodeText';
 import { UnreadableFile } from '../unreadableFile';
 
 const MAX_BYTES = 1024 * 1024;
@@ -12,7 +11,7 @@ const parser = new XMLParser({
 
 function parse(bytes) {
   try {
-    return parser.parse(decodeText(bytes)).NonRealTimeMeta;
+    return parser.parse(bytes.toString()).NonRealTimeMeta;
   } catch {
     return null;
   }

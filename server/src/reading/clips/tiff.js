@@ -3,6 +3,7 @@ import { UnreadableFile } from '../unreadableFile';
 const ENTRY_BYTES = 12;
 const MAX_VALUE_BYTES = 1024;
 const MAX_DIRECTORIES = 8;
+const MAX_ENTRIES = 1000;
 const TEXT = 2;
 const POINTERS = { 330: 'subDirectories', 34665: 'exif' };
 
@@ -55,6 +56,9 @@ async function readValue({ read, isLittle }, entry, entryAt) {
 
 async function* entriesOf(file, start, nameOfTag) {
   const count = (await viewOf(file.read, start, 2)).getUint16(0, file.isLittle);
+  if (count > MAX_ENTRIES) {
+    throw damaged();
+  }
   for (let n = 0; n < count; n += 1) {
     const at = start + 2 + n * ENTRY_BYTES;
     const entry = await viewOf(file.read, at, ENTRY_BYTES);

@@ -1,6 +1,6 @@
-import { isVariousArtists } from '../names/trackName';
+import { isVariousArtists } from '../artistCredits';
 import { filePicture } from '../pictures';
-import { distinctNames, foldName } from '../text';
+import { distinctNames, foldName, isSameName } from '../text';
 import { nfoIn } from './readers';
 import { toItem } from './toItem';
 
@@ -11,7 +11,7 @@ const GUEST_COVER_RANK = 2e9;
 /** The folder above an album is an artist's if it or its NFO bears the name. */
 async function findHome(name, isAlbumArtist, reading) {
   const { inArtistFolder, inAlbumFolder } = reading.sidecars;
-  const isNamed = other => other && foldName(other) === foldName(name);
+  const isNamed = other => isSameName(other, name);
   const homes = [];
   for (const place of [inArtistFolder, inAlbumFolder].filter(Boolean)) {
     const nfo = await nfoIn(place.nfos, 'artist', reading);

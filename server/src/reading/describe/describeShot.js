@@ -1,5 +1,6 @@
 import { folderOf } from '../../locations/paths';
 import { localClockTime } from '../clockTimes';
+import { timeIn } from '../names/dates';
 import { filePicture, framePicture } from '../pictures';
 import { yearIn } from '../text';
 import { nfoIn, photoHeaderOf, videoHeaderOf } from './readers';
@@ -48,18 +49,30 @@ export function timeInTags({ tags, createdMs }, timeInName) {
   return isOtherDay ? tags.shotAt : created;
 }
 
+/** An NFO file's date wins. So does its bare year, over a time in another year. */
+function correctedBy({ premiered, year }, found, { sidecars, warnings }) {
+  const stated = timeIn(premiered ?? '');
+  if (premiered && !stated && premiered !== String(year)) {
+    warnings.push({
+      path: sidecars.nfos[0].path,
+      message: `The day in "${premiered}" is unclear. Write it like 1994-12-31.`,
+    });
+  }
+  const isOtherYear = year && year !== yearIn(found);
+  return stated ?? (isOtherYear ? localClockTime(new Date(year, 0)) : found);
+}
+
 export async function describeHomeVideo(reading) {
   const { name, file, sidecars } = reading;
   const header = await videoHeaderOf(reading);
   const nfo = await nfoIn(sidecars.nfos, 'movie', reading);
   const { make, model } = header.tags;
-  const takenAt =
-    nfo.premieredAt ??
+  const found =
     timeInTags(header, name.takenAt) ??
     name.takenAt ??
     localClockTime(file.modifiedMs);
   const own = {
-    ...shotAt(takenAt, file),
+    ...shotAt(correctedBy(nfo, found, reading), file),
     cameraMeta: make || model ? { make, model } : null,
     artwork: { primary: filePicture(sidecars.thumb) ?? framePicture(file) },
   };

@@ -1,100 +1,14 @@
-import { folderOf, nameOf } from '../../locations/paths';
-import { artistsIn } from '../artistCredits';
-import { isVariousArtists, takeDisc } from '../names/trackName';
+import { folderOf } from '../../locations/paths';
+import { takeDisc } from '../names/musicFolders';
 import { embeddedPicture, filePicture } from '../pictures';
 import { foldName } from '../text';
+import { describeAlbum, isFolderOf } from './describeAlbum';
 import { describeArtists } from './describeArtists';
-import { audioHeaderOf, nfoIn } from './readers';
+import { audioHeaderOf } from './readers';
 import { toItem } from './toItem';
+import { creditTrack } from './trackCredits';
 
-const VARIOUS_ARTISTS = 'Various Artists';
 const TRACKS_A_DISC = 10_000;
-
-const isSameName = (one, other) =>
-  Boolean(one && other) && foldName(one) === foldName(other);
-
-/** `{ artist, artists }`: the credit as shown, and each artist in it. */
-function credit(credits, { tags, name }) {
-  if (credits.length === 1 && isVariousArtists(credits[0])) {
-    return { artist: VARIOUS_ARTISTS, artists: [] };
-  }
-  const known = [...tags.albumCredits, name.folderArtist].filter(Boolean);
-  return {
-    artist: credits.join(', '),
-    artists: artistsIn(credits, { known, slashMayDivide: tags.slashMayDivide }),
-  };
-}
-
-const firstStated = (...lists) =>
-  lists.map(list => list.filter(Boolean)).find(list => list.length > 0) ?? [];
-
-function creditTrack(track) {
-  const { tags, name } = track;
-  const shown = credit(
-    firstStated(tags.credits, tags.albumCredits, [name.artist]),
-    track,
-  );
-  return tags.listedArtists.length > 0
-    ? { ...shown, artists: credit(tags.listedArtists, track).artists }
-    : shown;
-}
-
-/** Where nothing names the album's artist, the scanner has its tracks decide. */
-function creditAlbum(track, nfo) {
-  const { tags, name } = track;
-  const credits = firstStated(
-    tags.albumCredits,
-    [nfo.artist],
-    [tags.isCompilation && VARIOUS_ARTISTS],
-    [tags.credits.length === 0 && name.folderArtist],
-  );
-  return credit(credits, track);
-}
-
-const isFolderOf = (album, name) =>
-  foldName(nameOf(name.albumFolder)).includes(foldName(album));
-
-/**
- * One name in one folder is one album. The album's artist tells namesakes apart
- * in a folder of loose tracks, and gathers an album filed under each guest.
- */
-function albumKeyOf(title, artist, { tags, name }) {
-  const isUnderGuest =
-    artist &&
-    isSameName(name.folderArtist, tags.credits[0]) &&
-    !isSameName(name.folderArtist, artist);
-  const place = isUnderGuest
-    ? name.albumPlace.replace(`${name.folderArtist}/`, () => `${artist}/`)
-    : name.albumPlace;
-  const owner = isFolderOf(title, name) ? '' : foldName(artist);
-  return [foldName(title), place, owner].join('|');
-}
-
-async function describeAlbum(reading, track, artwork) {
-  const { tags, name, albumTitle } = track;
-  const found = await nfoIn(reading.sidecars.nfos, 'album', reading);
-  const isAboutAlbum =
-    !found.title ||
-    isSameName(found.title, albumTitle) ||
-    isFolderOf(albumTitle, name);
-  const nfo = isAboutAlbum ? found : {};
-  const { artist, artists } = creditAlbum(track, nfo);
-  const own = {
-    kind: 'album',
-    matchKey: albumKeyOf(albumTitle, artist, track),
-    artist,
-    artists,
-    folder: name.albumFolder,
-    artwork,
-  };
-  const { genres, moods } = tags;
-  return toItem(own, nfo, {
-    title: albumTitle,
-    year: tags.year ?? name.year,
-    genres,
-    moods,
-  });
-}
 
 async function readTrack(reading) {
   const { name, sidecars } = reading;
@@ -168,6 +82,7 @@ export async function describeTrack(reading) {
   return {
     item,
     parent: album,
+    headerFormat: track.format,
     artists: await describeArtists(reading, item, album),
   };
 }

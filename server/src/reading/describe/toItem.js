@@ -4,6 +4,7 @@ const EMPTY_ITEM = {
   kind: null,
   matchKey: null,
   title: null,
+  originalTitle: null,
   year: null,
   description: null,
   genres: [],

@@ -6,32 +6,22 @@ import { UnreadableFile } from '../unreadableFile';
 
 const TIMEOUT_MS = 30_000;
 const AS_JSON = ['-v', 'error', '-of', 'json'];
-// By default it fetches 5 MB, in search of tracks that a scan has no use for.
-const SHORT_LOOK = ['-probesize', '1000000'];
-// ffprobe asks for the whole rest of a file, and the system's buffers would fetch
-// megabytes ahead of it. So the gateway sends a piece, and ffprobe asks again.
-const PIECE_BYTES = 256 * 1024;
-const ASK_AGAIN = ['-reconnect', '1', '-reconnect_delay_max', '0'];
 const HEADERS = ['-show_format', '-show_streams'];
+// By default it fetches 5 MB, in search of tracks that a scan has no use for.
+const AT_HEADER = '100K';
+const AT_FIRST_FRAMES = ['500K', '1M', '5M'];
+const HEADER_TELLS_ALL = /\.(braw|crm|mov|mp4|mxf)$/i;
 
-const sparingInputArgs = address => [
-  ...SHORT_LOOK,
-  ...ASK_AGAIN,
-  ...inputArgs(`${address}&pieceBytes=${PIECE_BYTES}`),
-];
+/** A recording may start between key frames, and a rate shows only after a few. */
+const isUnseenVideo = stream =>
+  stream.codec_type === 'video' &&
+  (!stream.width || stream.avg_frame_rate === '0/0');
 
-/** ffprobe's report on an open file, or null where it can't read it. */
-export async function runFfprobe(
-  { ffmpegInput, isRemote },
-  sections = HEADERS,
-) {
-  const input = isRemote
-    ? sparingInputArgs(ffmpegInput)
-    : inputArgs(ffmpegInput);
+async function reportOn(args) {
   try {
     const { stdout } = await promisify(execFile)(
       'ffprobe',
-      [...AS_JSON, ...sections, ...input],
+      [...AS_JSON, ...args],
       { timeout: TIMEOUT_MS, killSignal: 'SIGKILL', windowsHide: true },
     );
     return JSON.parse(stdout);
@@ -44,6 +34,26 @@ export async function runFfprobe(
     }
     return null;
   }
+}
+
+/** ffprobe's report on an open file, or null where it can't read it. */
+export async function runFfprobe(
+  { path, ffmpegInput, isRemote },
+  sections = HEADERS,
+) {
+  const args = [...sections, ...inputArgs(ffmpegInput)];
+  if (!isRemote) {
+    return reportOn(args);
+  }
+  const looks = HEADER_TELLS_ALL.test(path) ? [AT_HEADER] : AT_FIRST_FRAMES;
+  let report;
+  for (const size of looks) {
+    report = await reportOn(['-probesize', size, ...args]);
+    if (report && !report.streams?.some(isUnseenVideo)) {
+      break;
+    }
+  }
+  return report;
 }
 
 /**

@@ -10,6 +10,13 @@ import {
   sizeOfMp3,
 } from './wholeness';
 
+// From music-metadata's names for the commonest formats to those of a probe.
+const FORMATS = [
+  [/^MPEG: MPEG [\d.]+ Layer 3$/, { container: 'mp3', codec: 'mp3' }],
+  [/^FLAC: FLAC$/, { container: 'flac', codec: 'flac' }],
+  [/^M4A.*: MPEG-4\/AAC$/, { container: 'mp4', codec: 'aac' }],
+];
+
 class FileTokenizer extends AbstractRandomAccessTokenizer {
   constructor(file, { trustsName }) {
     super();
@@ -63,6 +70,13 @@ async function lengthOf(file, { container, duration }) {
   };
 }
 
+/** `{ container, codec }` of a file that holds sound alone, in one of `FORMATS`. */
+function formatOf({ container, codec, hasVideo, trackInfo }) {
+  const [, format] =
+    FORMATS.find(([names]) => names.test(`${container}: ${codec}`)) ?? [];
+  return hasVideo || trackInfo.length > 1 ? undefined : format;
+}
+
 async function readWithFfprobe(file) {
   const probe = await probeWithFfprobe(file);
   if (!probe?.durationSec || !probe.audio[0]?.channels) {
@@ -74,7 +88,7 @@ async function readWithFfprobe(file) {
   };
 }
 
-/** `{ durationSec, tags, cover, warning }` of an open file. */
+/** `{ durationSec, format, tags, cover, warning }` of an open file. */
 export async function readAudioHeader(file, { skipCovers = false } = {}) {
   await requireWhole(file);
   const parsed = await parse(file, { skipCovers });
@@ -86,6 +100,7 @@ export async function readAudioHeader(file, { skipCovers = false } = {}) {
   const front = pictures.find(({ type }) => type === 'Cover (front)');
   return {
     durationSec: durationSec || (await readWithFfprobe(file)).durationSec,
+    format: formatOf(parsed.format),
     tags: readAudioTags(parsed),
     cover: (front ?? pictures[0])?.data,
     warning,

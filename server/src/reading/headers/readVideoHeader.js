@@ -1,7 +1,8 @@
 import { UnreadableFile } from '../unreadableFile';
 import { VIDEO_FORMATS, withContainer } from './container';
 import { probeWithFfprobe } from './ffprobe';
-import { readVideoTags, tagReader } from './videoTags';
+import { tagReader } from './tagReader';
+import { readVideoTags } from './videoTags';
 import { requireWhole } from './wholeness';
 
 const HDR_TRANSFERS = ['pq', 'hlg'];

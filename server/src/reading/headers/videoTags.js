@@ -3,6 +3,7 @@ import { clockTimeIn } from '../clockTimes';
 import { splitLabels } from '../genres';
 import { hasReleaseTag } from '../names/releaseTags';
 import { cleanLine, cleanProse, distinctNames, yearIn } from '../text';
+import { tagReader } from './tagReader';
 
 // Rippers and release groups leave their own names and a disc's label here.
 const NOT_A_TITLE =
@@ -33,16 +34,6 @@ function peopleInPlist(plist = '') {
       names.map(([, name]) => name.replaceAll('&amp;', '&')),
     );
   });
-}
-
-/** Looks up text tags by any of their names in MP4, Matroska and AVI. */
-export function tagReader(rawTags) {
-  const byName = new Map(
-    Object.entries(rawTags)
-      .filter(([, value]) => typeof value === 'string')
-      .map(([name, value]) => [name.toLowerCase(), value]),
-  );
-  return (...names) => names.map(name => byName.get(name)).find(Boolean);
 }
 
 /** What a video's own tags say, in the fields of an item. */

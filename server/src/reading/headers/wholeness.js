@@ -1,21 +1,18 @@
 import { UnreadableFile } from '../unreadableFile';
+import { topBoxesOf } from './topBoxes';
 
 // A file that lacks only its last moments or its index still plays.
 const TOLERATED_LOSS = 0.02;
-const MAX_BOXES = 16;
 const UNKNOWN_SIZE = 0x7fff0000;
 const XING_HAS_FRAMES_AND_BYTES = 3;
 
-async function sizeOfMp4({ read, size }) {
+async function sizeOfMp4(file) {
   let end = 0;
-  for (let count = 0; count < MAX_BOXES && end + 16 <= size; count += 1) {
-    const box = await read(end, 16);
-    const length = box.readUInt32BE(0);
-    const type = box.toString('latin1', 4, 8);
+  for await (const { type, start, length } of topBoxesOf(file)) {
     if (length === 0 || !/^[a-z]{4}$/.test(type)) {
       return null;
     }
-    end += length === 1 ? Number(box.readBigUInt64BE(8)) : length;
+    end = start + length;
   }
   return end;
 }

@@ -1,15 +1,16 @@
+import { findDate } from './dates';
 import { SEASON_WORDS } from './seasonFolders';
 import { isPlausibleYear } from './titles';
 
 export const EPISODE_WORDS =
-  '[ée]pisode|episodio|episódio|folge|cap[ií]tulo|cap|aflevering|afl|odcinek|avsnitt|jakso|puntata|bölüm|серия|эпизод|ep|e';
+  '[ée]pisode|episodio|episódio|folge|cap[ií]tulo|cap|aflevering|afl|odcinek|avsnitt|jakso|puntata|bölüm|серия|серія|эпизод|επεισόδιο|tập|ตอนที่|الحلقة|قسمت|פרק|ep|e';
 
 const FIRST_BROADCAST_YEAR = 1930;
 const MAX_EPISODES_IN_FILE = 30;
 
 const MARKERS = [
   /s(\d{1,4})e(\d{1,4})(?!\d)/i,
-  /(?<![a-z\d])se?(\d{1,4})[ ._-]{0,3}(?:x?ep?|x|episode)[ ._]?(\d{1,4})(?!\d)(?<![ ._-]x26[45])/i,
+  /(?<![a-z\d])se?(\d{1,4})[ ._-]{0,3}(?:x?ep?|x|f|episode|folge)[ ._]?(\d{1,4})(?!\d)(?<![ ._-]x26[45])/i,
   /(?<![a-z\d])t(\d{1,2})[ ._-]?ep?(\d{1,3})(?!\d)/i,
   /\[cap\.(\d{1,2})(\d\d)\]/i,
   new RegExp(
@@ -27,11 +28,11 @@ const FURTHER_EPISODE =
   /^(?:[ ._+&-]*(?:s\d{1,4}[ ._]?e|\d{1,4}x|ep?)|-?x(?!26[45])|(?:[-+&]| & | and )(?![1-9]\d* [a-z]))(\d{1,4})(?![\dpik]|-?bit|d\b|st|nd|rd|th)/i;
 const NEXT_EPISODE = /^[-+&](\d{2,4})(?= )/;
 const REVISION = /^v\d(?![a-z\d])/i;
+const TOTAL = /^ of \d+(?=$| [-–[(])/;
 // "S01E05a" and "S01E05.5" are episodes of their own beside "S01E05".
 const SUBDIVISION = /^(?:[a-d]|\.5(?=$|[ [(]))(?![a-z\d])/i;
-
-const YEAR_FIRST = /(?<![a-z\d])(\d{4})([ ._-]?)(\d\d)\2(\d\d)(?![a-z\d\]])/i;
-const YEAR_LAST = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d{4})(?!\d)/;
+// A recorder puts the time after the day.
+const TIME_OF_DAY = /^[ _-]+\d\d([ _.-]?)\d\d\1\d\d(?![a-z\d])/i;
 
 function findFurther(last, text) {
   const marked = FURTHER_EPISODE.exec(text);
@@ -43,7 +44,7 @@ function findFurther(last, text) {
 /** Reads on from an episode's number, through a range or a chain of others. */
 export function readRange(episode, following) {
   let last = episode;
-  let after = following.replace(REVISION, '');
+  let after = following.replace(REVISION, '').replace(TOTAL, '');
   for (let match; (match = findFurther(last, after)); ) {
     last = Number(match[1]);
     after = after.slice(match[0].length);
@@ -83,30 +84,19 @@ export const readMarker = name => readFirst(MARKERS, name);
 
 export const readShortMarker = name => readFirst([SHORT_MARKER], name);
 
-function findDate(name) {
-  const yearFirst = YEAR_FIRST.exec(name);
-  if (yearFirst) {
-    const [, year, , month, day] = yearFirst.map(Number);
-    return { match: yearFirst, year, month, day };
-  }
-  const yearLast = YEAR_LAST.exec(name);
-  const [, first, , second, year] = yearLast?.map(Number) ?? [];
-  const [day, month] = second > 12 ? [second, first] : [first, second];
-  return { match: yearLast, year, month, day };
-}
-
 /** A dated episode: its season is the year, and its number month x 100 + day. */
 export function readAirDate(name) {
-  const { match, year, month, day } = findDate(name);
-  const airedOn = new Date(year, month - 1, day);
-  if (!isPlausibleYear(year) || airedOn.getMonth() !== month - 1) {
+  const { date, before, after } = findDate(name) ?? {};
+  if (!date) {
     return null;
   }
+  const [time = ''] = TIME_OF_DAY.exec(after) ?? [];
   return {
-    before: name.slice(0, match.index),
-    season: year,
-    episode: month * 100 + day,
-    after: name.slice(match.index + match[0].length),
-    airedOn,
+    before,
+    season: date.getFullYear(),
+    episode: (date.getMonth() + 1) * 100 + date.getDate(),
+    subdivision: time,
+    after: after.slice(time.length),
+    airedOn: date,
   };
 }

@@ -4,6 +4,7 @@ import { readMarker } from './episodeMarkers';
 import { readEpisodeNumbers } from './episodeNumbers';
 import { findExtrasFolder, readExtraSuffix } from './extras';
 import { discNumberOf, isDiscFolder } from './folderNames';
+import { withPlainDigits } from './numberWords';
 import { beforeTags, describeTags, isAllTags } from './releaseTags';
 import { readSeasonFolder } from './seasonFolders';
 import { chooseSeries, readSeriesFolders } from './seriesName';
@@ -12,6 +13,10 @@ import { takePart } from './versions';
 
 const TRAILING_BRACKETS = /(?:\s*\[[^\]]*\])+$/;
 const RELEASE_GROUP = /-[A-Zi\d]{2,}$/;
+// An anime's opening or ending without its credits.
+const CLEAN_THEME =
+  /(?<![a-z])(?:NC|(?:creditless|textless)[ _])(OP|ED|opening|ending)[ _]?(\d*)(?![a-z])/i;
+const LAST_EPISODE_MARK = /^[ _]END(?=$|[ _][[(])/;
 
 function extraOfSeries(folders, title) {
   const series = chooseSeries(readSeriesFolders(folders), '', {});
@@ -28,7 +33,8 @@ function readExtra(folders, stem) {
   const marker = readMarker(stem);
   const extrasAt = findExtrasFolder(
     folders,
-    above => !marker && above === folders.at(-2),
+    (above, folder) =>
+      !marker && above === folders.at(-2) && !readSeasonFolder(folder),
   );
   const isEpisode =
     extrasAt < 0 ||
@@ -36,6 +42,11 @@ function readExtra(folders, stem) {
     (marker && foldName(marker.before) === foldName(folders[extrasAt]));
   if (!isEpisode) {
     return extraOfSeries(folders.slice(0, extrasAt), toWords(stem));
+  }
+  const [, theme, number] = CLEAN_THEME.exec(stem) ?? [];
+  if (theme && !marker && folders.length > 0) {
+    const title = /op/i.test(theme) ? 'Opening' : 'Ending';
+    return extraOfSeries(folders, toWords(`${title} ${number}`));
   }
   // An episode may well be called "The Interview", so only Kodi's form counts.
   const suffix = readExtraSuffix(stem);
@@ -46,11 +57,11 @@ function readExtra(folders, stem) {
 }
 
 /** A scrambled file takes its numbers from the release folder around it. */
-function findNumbers(stem, layout, { isCountedThrough }) {
+function findNumbers(stem, layout, context) {
   const known = {
+    ...context,
     seriesTitle: (layout.byPack ?? layout.byFolder)?.title ?? '',
     season: layout.season,
-    isCountedThrough,
   };
   const folder = layout.inner.at(-1)?.normalize('NFC') ?? '';
   const release = readMarker(folder);
@@ -65,7 +76,7 @@ function findNumbers(stem, layout, { isCountedThrough }) {
 }
 
 /** What an episode is called when nothing gives it a title. */
-export function numberedTitle({ episode, episodeEnd, airedOn }) {
+function numberedTitle({ episode, episodeEnd, airedOn }) {
   if (airedOn) {
     return dayjs(airedOn).format('MMMM D, YYYY');
   }
@@ -75,7 +86,9 @@ export function numberedTitle({ episode, episodeEnd, airedOn }) {
 }
 
 function readAfterNumbers(after) {
-  const { partNo, remainder } = takePart(after, { isPastTitle: false });
+  const { partNo, remainder } = takePart(after.replace(LAST_EPISODE_MARK, ''), {
+    isPastTitle: false,
+  });
   const head = beforeTags(` ${remainder}`).slice(1);
   const tags = remainder.slice(head.length);
   return {
@@ -94,27 +107,34 @@ function identityOf(numbers, ownTitle, layout) {
   if (episode === null) {
     return [...layout.inner, ownTitle || numbers.after].map(foldName).join('/');
   }
-  // Each disc of a box may count from 1, and a day may have two programmes.
+  // Each disc or story arc may count from 1, and a day may have two programmes.
   const discNo = isPlainCount && layout.inner.map(discNumberOf).find(Boolean);
   return [
     `${episode}${subdivision ?? ''}`,
     episodeEnd,
     discNo && `disc${discNo}`,
+    isPlainCount && layout.storyArc,
     airedOn && foldName(ownTitle),
   ]
     .filter(Boolean)
     .join('-');
 }
 
+/** In "Lock Nine Season 2 S02E07" the series' name ends before "Season". */
+function textOfSeries({ before, season }) {
+  const stated = readSeasonFolder(before);
+  return stated?.before && stated.season === season ? stated.before : before;
+}
+
 function readEpisode({ folders, extension }, stem, context) {
-  const layout = readSeriesFolders(folders, stem);
+  const layout = readSeriesFolders(folders, stem, context);
   const unnumbered = {
     before: folders.length > 0 ? '' : stem,
     episode: null,
     after: stem,
   };
   const numbers = findNumbers(stem, layout, context) ?? unnumbered;
-  const series = chooseSeries(layout, numbers.before, context);
+  const series = chooseSeries(layout, textOfSeries(numbers), context);
   const season = numbers.season ?? layout.season ?? 1;
   const { partNo, remainder, ownTitle, label } = readAfterNumbers(
     numbers.after,
@@ -151,6 +171,6 @@ function readEpisode({ folders, extension }, stem, context) {
 
 /** The episode, or the extra of a series, that a split path names. */
 export function readEpisodeName(parts, context) {
-  const stem = parts.stem.normalize('NFC');
+  const stem = withPlainDigits(parts.stem.normalize('NFC'));
   return readExtra(parts.folders, stem) ?? readEpisode(parts, stem, context);
 }

@@ -6,8 +6,14 @@ import {
   readRange,
   readShortMarker,
 } from './episodeMarkers';
+import {
+  HAN_NUMBER,
+  NUMBER_WORDS,
+  numberOf,
+  numberOfLetter,
+} from './numberWords';
 import { beforeTags } from './releaseTags';
-import { NUMBER_WORDS, numberOf, readSeasonFolder } from './seasonFolders';
+import { readLetteredSeason, readSeasonFolder } from './seasonFolders';
 import { isPlausibleYear } from './titles';
 
 const END = '(?=v\\d|[a-d]?(?![\\p{L}\\d]))';
@@ -26,6 +32,7 @@ const LONE_NUMBERS = [
     find: pattern('[第제]? ?(\\d{1,4})[ ._]*(?:[話话集화회]|серия|bölüm|rész)'),
     isAbsolute: true,
   },
+  { find: pattern(`第(${HAN_NUMBER})[話话集回]`), isAbsolute: true },
   { find: pattern(`(?:[ _][-–][ _]|#)(\\d{1,4})${END}`), isAbsolute: true },
   {
     find: pattern(
@@ -47,6 +54,7 @@ const LONE_NUMBERS = [
 // Behind a title, "01-02" is two episodes and "1.02" is one.
 const SEASON_DASH_EPISODE =
   /^(?:[ ._[(-]+(?=\d\d?\.|\d-))?(\d{1,2})[-._](\d\d)(?!\d|-?bit)/;
+const LETTERED_MARKER = /\b([A-Z])(\d\d)\b/;
 const LEADING_GROUP = /^\[[^\]]*\][ ._]*/;
 const SHORT_DATE = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d\d)(?!\d)/;
 
@@ -85,7 +93,10 @@ function splitNumber(number, { season, isAbsolute }) {
     : { season, episode: number };
 }
 
-function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
+function readLoneNumber(
+  name,
+  { seriesTitle, season, isCountedThrough, isLettered },
+) {
   const group = LEADING_GROUP.exec(name)?.[0] ?? '';
   const start =
     group.length + lengthOfTitleIn(name.slice(group.length), seriesTitle);
@@ -102,7 +113,8 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
     const match = find.exec(text);
     if (match && !(needsSeries && mayBeTitle)) {
       const before = name.slice(0, start + match.index);
-      const stated = readSeasonFolder(before);
+      const stated =
+        readLetteredSeason(before, { isLettered }) ?? readSeasonFolder(before);
       const known = isSpecial ? 0 : stated?.season ?? season;
       const count = numberOf(match[1]);
       const number = isCountedThrough
@@ -111,18 +123,47 @@ function readLoneNumber(name, { seriesTitle, season, isCountedThrough }) {
             season: known,
             isAbsolute: isAbsolute || group,
           });
+      const range = readRange(
+        count,
+        name.slice(before.length + match[0].length),
+      );
       return {
         before: stated?.before ?? before,
-        season: number.season,
-        ...readRange(
-          number.episode,
-          name.slice(before.length + match[0].length),
-        ),
+        ...range,
+        ...number,
+        episodeEnd:
+          range.episodeEnd && number.episode + range.episodeEnd - count,
         isPlainCount: number.episode === count,
       };
     }
   }
   return null;
+}
+
+/** In "Season 1/02 - June 6, 1944" the date is the title. */
+function readLikelyAirDate(name, known) {
+  const dated = readAirDate(name);
+  const isTitle =
+    dated &&
+    known.season !== null &&
+    known.season !== dated.season &&
+    readLoneNumber(dated.before, known);
+  return isTitle ? null : dated;
+}
+
+/** "M04" in the folder "Series M". */
+function readLetteredMarker(name, { season }) {
+  const match = LETTERED_MARKER.exec(name);
+  return match && numberOfLetter(match[1]) === season
+    ? {
+        before: name.slice(0, match.index),
+        season,
+        ...readRange(
+          Number(match[2]),
+          name.slice(match.index + match[0].length),
+        ),
+      }
+    : null;
 }
 
 function readLikelyShortMarker(name, { seriesTitle, season }) {
@@ -148,14 +189,15 @@ function readSeasonDashEpisode(wholeName, { seriesTitle, season }) {
 
 /**
  * An episode's numbers, and the text `before` and `after` them, or null. `known`
- * is what the folders say: `{ seriesTitle, season, isCountedThrough }`.
+ * is what the folders say: `{ seriesTitle, season }`, with `readName`'s context.
  */
 export function readEpisodeNumbers(name, known) {
   return (
     readMarker(name) ??
-    readAirDate(name) ??
+    readLikelyAirDate(name, known) ??
     readLikelyShortMarker(name, known) ??
     readSeasonDashEpisode(name, known) ??
-    readLoneNumber(name, known)
+    readLoneNumber(name, known) ??
+    readLetteredMarker(name, known)
   );
 }

@@ -3,10 +3,22 @@ import { isGroupingFolder } from './folderNames';
 import { beforeTags, hasReleaseTag } from './releaseTags';
 import { toWords } from './titles';
 
-const EXTRAS_FOLDER =
-  /^(?:extras?|featurettes?|trailers?|behind.the.scenes|deleted.scenes|making.of|bloopers|outtakes|special.features|bonus(?:.(?:features|disc|material|content))?)$/i;
+const SURE_WORDS = [
+  'featurettes?|behind.the.scenes|making.of|bloopers|outtakes|gag.reel',
+  '(?:deleted|extended|alternate)(?:.(?:&|and).[a-z]+)?.(?:scenes|endings?)',
+].join('|');
+const FOLDER_WORDS = [
+  SURE_WORDS,
+  '(?:extras?|bonus)(?:.?(?:features|dis[ck]|materi[ae]l|content))?',
+  'trailers?|special.features|nc(?:op|ed)?',
+  'suppl[ée]ments|contenuti.speciali|бонусы|(?:映像)?特典',
+].join('|');
+const EXTRAS_FOLDER = new RegExp(
+  `^(?:(?:dis[ck] ?\\d|dvd|blu-?ray)[ ._-]+)?(?:${FOLDER_WORDS})$`,
+  'i',
+);
 // People also sort whole films into folders with these names.
-const VAGUE_FOLDER = /^(?:interviews?|scenes|shorts|clips|others?)$/i;
+const VAGUE_FOLDER = /^(?:interviews?|scenes|shorts|specials|clips|others?)$/i;
 const IGNORED_FOLDER = /^(?:samples?|backdrops|theme-music)$/i;
 // A release site's advertisement, and the theme that other programs loop.
 const IGNORED_FILE = /^(?:RARBG(?:\.\w+)?|ETRG|theme)$/;
@@ -27,8 +39,13 @@ const TITLE_BY_SUFFIX = {
   teaser: 'Teaser',
   trailer: 'Trailer',
 };
+const PREFIX = new RegExp(
+  `^(?:the.)?(?:${SURE_WORDS})(?:.of)?(?:[ ._-]+|$)(.*)`,
+  'i',
+);
 const SUFFIX =
-  /(^|[ ._-]+)[[(]?(behind.?the.?scenes|deleted(?:.?scenes?)?|making.?of|clip|extra|featurette|interview|other|scene|short|teaser|trailer)[ ._-]?(\d{0,2})[\])]?$/i;
+  /(^|[ ._-]+)[[(]?(behind.?the.?scenes|deleted(?:.?scenes?)?|making.?of|bloopers|outtakes|gag.?reel|clip|extra|featurette|interview|other|scene|short|teaser|trailer)[ ._-]?#?(\d{0,2})[\])]?$/i;
+const CLOSING_NOTE = / \[(?!\d{4}\])[^\]]*\]$/;
 const SAMPLE_NAMES = [
   /^!?sample(?:$|-)|[[(]sample[\])]/i,
   /(?:[._-]sample|-Sample|[._-]SAMPLE)\d?$/,
@@ -54,25 +71,31 @@ export function isSample({ folders, stem }) {
 }
 
 /**
- * The index of the folder that holds extras, or -1. `namesOwner(folder)` says
- * whether the folder above is surely one movie's or one series' own.
+ * The index of the folder that holds extras, or -1. A folder with a vague name
+ * counts where `isBelowOwner(above, folder)` finds it to be one movie's or series'.
  */
-export function findExtrasFolder(folders, namesOwner) {
+export function findExtrasFolder(folders, isBelowOwner) {
   return folders.findIndex(
     (folder, index) =>
       index > 0 &&
       !isGroupingFolder(folders[index - 1]) &&
-      (EXTRAS_FOLDER.test(folder) ||
-        (VAGUE_FOLDER.test(folder) && namesOwner(folders[index - 1]))),
+      (EXTRAS_FOLDER.test(folder.normalize('NFC')) ||
+        (VAGUE_FOLDER.test(folder) &&
+          isBelowOwner(folders[index - 1], folder))),
   );
 }
+
+/** What follows words such as "The Making of". Undefined with no such start. */
+export const subjectOfExtra = stem => PREFIX.exec(stem)?.[1];
 
 /**
  * `{ subject, title, isKodiForm }` of a name that ends like an extra's, or null.
  * Outside Kodi's form, "-trailer", the word may be the end of a title.
  */
 export function readExtraSuffix(stem) {
-  const match = SUFFIX.exec(stem) ?? SUFFIX.exec(beforeTags(stem).trimEnd());
+  const match =
+    SUFFIX.exec(stem) ??
+    SUFFIX.exec(beforeTags(stem).replace(CLOSING_NOTE, '').trimEnd());
   if (!match || ENDS_IN_ARTICLE.test(match.input)) {
     return null;
   }

@@ -13,7 +13,7 @@ const SURE_TAGS = wholeWord([
   '\\d{3,4}x\\d{3,4}',
   '[xh][ .]?26[456]|hevc|avc|av1|xvid|divx|vp9|mpeg-?[24]|(?:8|10)-?bits?',
   'blu-?ray|(?:bd|br|dvd|hd|web|tv|vhs|sat|cam)-?rip|web-?dl|(?:bd)?remux',
-  '[hps]dtv|dvdscr|dvd[59r]|hdcam|uhd|hdr10\\+?|bd(?:720|1080)p?',
+  '[hps]dtv|dvdscr|dvd[59r]|hdcam|uhd|hdr10\\+?|bd(?:720|1080)p?|german[ .]dl',
   'dts(?:-?hd)?|truehd|e?ac-?3|aac(?:\\d\\.\\d)?|dd[p+]?[ .]?[257]\\.[01]',
 ]);
 
@@ -21,7 +21,7 @@ const SURE_TAGS = wholeWord([
 const LIKELY_TAGS = wholeWord([
   'proper|repack|rerip|internal|limited|complete|readnfo|hybrid|custom',
   'extended|unrated|uncut|remaster(?:ed)?|restored|theatrical|imax|criterion',
-  "directors?'?s?|final|special|ultimate|collector'?s|anniversary|redux|dc",
+  "directors?'?s?|final[ ._]cut|special|ultimate|collector'?s|anniversary|redux|dc",
   'web|dvd|bd|hd|sd|4k|3d|hdr|sdr|dv|ts|cam|ws|pal|ntsc|amzn|nf|dsnp|hmax',
   'multi|dual|dubbed|subbed|vostfr|vff?|dl|(?:true)?french|german|italian',
   'spanish|russian|dutch|swedish|danish|nordic|korean|japanese|chinese|hindi',
@@ -35,23 +35,21 @@ const EDITION = wholeWord([
 
 const SURE_TAG = new RegExp(SURE_TAGS, 'i');
 const LEADING_TAG = new RegExp(`^[\\W_]*(?:${SURE_TAGS}|${LIKELY_TAGS})`, 'i');
-const TAG_BLOCK = new RegExp(
-  [
-    SURE_TAGS,
-    `(?<!^the[ ._])${EDITION}`,
-    `[[({]${LIKELY_TAGS}`,
-    '\\[[0-9a-f]{8}\\]',
-    ` - ${LIKELY_TAGS}$`,
-  ].join('|'),
-  'gi',
-);
+const BLOCK_OPENINGS = [
+  SURE_TAGS,
+  `(?<!^the[ ._])${EDITION}`,
+  `[[({]${LIKELY_TAGS}`,
+  '\\[[0-9a-f]{8}\\]',
+  ` - ${LIKELY_TAGS}$`,
+];
+const TAG_BLOCK = new RegExp(`(?<!^)(?:${BLOCK_OPENINGS.join('|')})`, 'i');
 const LAST_WORD_TAG = new RegExp(`[ ._-](${LIKELY_TAGS})[ ._-]*$`, 'i');
 const CLOSING_EDITION = new RegExp(
-  `(?<!^the|^an?|^)[ ._][[(]?${EDITION}[\\])]?[ ._]*$`,
+  `(?<!^the|^an?|^)[ ._][[(]?${EDITION}[\\])]?(?:[._]${LIKELY_TAGS})*[ ._]*$`,
   'i',
 );
 const SHOUTED_EDITION =
-  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK|DVD|VHS)[ ._]*$/;
+  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK|DVD|VHS|HD)[ ._]*$/;
 const ONLY_TAGS = new RegExp(`^(?:[._]${LIKELY_TAGS})*[ ._]*$`, 'i');
 const OPEN_BRACKET = /[[({][^\])}]*$/;
 
@@ -71,7 +69,7 @@ function withoutShoutedTags(text) {
 
 /** The text up to where its release tags begin, which is never its very start. */
 export function beforeTags(text) {
-  const block = [...text.matchAll(TAG_BLOCK)].find(match => match.index > 0);
+  const block = TAG_BLOCK.exec(text);
   if (!block) {
     return text;
   }

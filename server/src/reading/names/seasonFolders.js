@@ -1,19 +1,15 @@
+import {
+  HAN_NUMBER,
+  NUMBER_WORDS,
+  numberOf,
+  numberOfLetter,
+  ORDINALS,
+  withPlainDigits,
+} from './numberWords';
 import { isPlausibleYear } from './titles';
 
 export const SEASON_WORDS =
-  'seasons?|series|staffel|saison|temporada|stagione|seizoen|sezon|sezona|säsong|sæson|sesong|kausi|évad|s[ée]rie|řada|сезон|σεζόν|シーズン|시즌';
-
-const SPELLED = 'one|two|three|four|five|six|seven|eight|nine|ten';
-const ROMAN = 'i|ii|iii|iv|v|vi|vii|viii|ix|x|xi|xii';
-
-// "Series I Love" has no number in it.
-export const NUMBER_WORDS = `${SPELLED}|(?!i[ '][a-z])(?:${ROMAN})`;
-
-/** The number that "4", "four" or "IV" stands for. */
-export const numberOf = text =>
-  [SPELLED, ROMAN]
-    .map(words => words.split('|').indexOf(text.toLowerCase()) + 1)
-    .find(Boolean) ?? Number(text);
+  'seasons?|series|staffel|saison|temporada|stagione|seizoen|sezon|sezona|säsong|sæson|sesong|kausi|évad|s[ée]rie|řada|сезон|σεζόν|シーズン|시즌|musim|mùa|الموسم|فصل|עונה';
 
 const SPECIALS = /^(?:specials?|sp[ée]ciaux|especiales|speciali|ovas?|sp)$/i;
 const START = '(?:^|(?<=[ ._[(-]))';
@@ -21,8 +17,9 @@ const PATTERNS = [
   `${START}(?:${SEASON_WORDS})[ ._#-]*(\\d{1,4}|${NUMBER_WORDS})(?![a-z\\d])`,
   `${START}(\\d{1,2})(?:st|nd|rd|th|[ªºa]|-?й)?[ ._-]*(?:${SEASON_WORDS})(?![a-z])`,
   `${START}s(\\d{1,2}|\\d{4})(?![a-df-z\\d])`,
-  `^(?:book|volume|vol)[ ._]+(\\d{1,2}|${NUMBER_WORDS})(?![a-z\\d])`,
-  '第 ?(\\d{1,2}) ?[季期]',
+  `^(?:book|livre|libro|buch|volume|vol)[ ._]+(\\d{1,2}|${NUMBER_WORDS})(?![a-z\\d])`,
+  `${START}(${ORDINALS})[ ._](?:season|series)(?![a-z])`,
+  `第 ?(\\d{1,2}|${HAN_NUMBER}) ?[季期]`,
 ].map(pattern => new RegExp(pattern, 'i'));
 
 /**
@@ -30,7 +27,7 @@ const PATTERNS = [
  * "Some.Series.S02.1080p", or null. `before` may name the series.
  */
 export function readSeasonFolder(rawName) {
-  const name = rawName.normalize('NFC');
+  const name = withPlainDigits(rawName.normalize('NFC'));
   if (SPECIALS.test(name)) {
     return { season: 0, before: '' };
   }
@@ -42,4 +39,23 @@ export function readSeasonFolder(rawName) {
     }
   }
   return null;
+}
+
+const LETTERED =
+  /(?:^|[ ._])(?:series|season)[ ._]([a-z])(?=[ ._]*(?:$|[-–([])|[ ._]+ep)/i;
+
+/** Whether a name has a season's letter that is no Roman number. */
+export const hasSeasonLetter = name =>
+  /[^ivx]/i.test(LETTERED.exec(name)?.[1] ?? '');
+
+/** "Series C" is the third, and among its like "Series I" is the ninth. */
+export function readLetteredSeason(name, { isLettered }) {
+  const match = LETTERED.exec(name);
+  if (!match || !(isLettered || hasSeasonLetter(name))) {
+    return null;
+  }
+  return {
+    season: numberOfLetter(match[1]),
+    before: name.slice(0, match.index),
+  };
 }

@@ -1,26 +1,42 @@
-import { foldName } from '../text';
+import { foldName, isSameName } from '../text';
 import { readAirDate, readMarker } from './episodeMarkers';
 import { isDiscFolder, isGroupingFolder } from './folderNames';
 import { hasReleaseTag } from './releaseTags';
-import { readSeasonFolder } from './seasonFolders';
+import { readLetteredSeason, readSeasonFolder } from './seasonFolders';
 import { readTitle, toWords } from './titles';
 
 const WHOLE_RUN =
-  /[ ._-]+[[(]?(?:the[ ._])?complete(?:[ ._](?:series|collection)|[ ._-]*$|(?=[ ._]\d))/i;
+  /(?:^|[ ._-]+)[[(]?(?:the[ ._])?complete(?:[ ._](?:series|collection)|[ ._-]*$|(?=[ ._]\d))/i;
 const SEVERAL_SEASONS = /\d ?(?:[-–,+& ]|to) ?s?\d{1,2}(?!\d)/i;
 const EPISODE_RANGE = / [[(]?0+1 ?[-~] ?\d+[\])]?/;
 const BRACKETS_ONLY = /^(?:\[[^\]]*\]|[\W_])*$/;
 const EPISODE_FOLDER = /^(?:episode|ep|e)[ ._]*\d+/i;
+const NUMBERED_FOLDER = /^(\p{L}+ )?(\d{1,2}|(?<! )(?:19|20)\d\d)$/u;
+const KIND_OF_SPECIALS = / specials$/i;
+const STORY_ARC = /\b(?:arc|saga)\b/i;
+const YEARS_ON_AIR = / ((?:19|20)\d\d) ?[-–] ?(?:19|20)\d\d(?!\d)/;
+// "[Group][Title][08][1080p]"
+const TITLE_IN_BRACKETS = /^\[[^\]]*\] ?\[([^\]]+)\][ [-]*$/;
 
 /** The series that the text before a season or an episode names, or null. */
 function readSeriesTitle(text) {
   const name = text
+    .replace(TITLE_IN_BRACKETS, '$1')
+    .replace(YEARS_ON_AIR, ' ($1)')
     .replace(WHOLE_RUN, '')
     .replace(EPISODE_RANGE, '')
     .replace(/[ _[(-]+$/, '');
   const isEmpty =
     !toWords(name) || (BRACKETS_ONLY.test(name) && !/[^\p{ASCII}]/u.test(name));
-  return isEmpty ? null : readTitle(name);
+  if (isEmpty) {
+    return null;
+  }
+  const series = readTitle(name);
+  const beforeYear = name.slice(0, name.lastIndexOf(series.year));
+  return {
+    ...series,
+    mayEndInNumber: series.year !== null && /[^ ,–-][ ._]$/.test(beforeYear),
+  };
 }
 
 function readInnerFolder(name) {
@@ -33,15 +49,42 @@ function readInnerFolder(name) {
   );
 }
 
-/** "2" or "2021" below a series is a season, unless the file names it as the series. */
-function readNumberedSeason(folders, stem) {
-  const name = folders.at(-1);
-  const isSeason =
-    /^(?:\d{1,2}|(?:19|20)\d\d)$/.test(name) &&
-    folders.length > 1 &&
-    !isGroupingFolder(folders.at(-2)) &&
-    toWords(readMarker(stem)?.before ?? '') !== name;
-  return isSeason ? { season: Number(name), before: '' } : null;
+/** "2", "2021" or "Day 2", unless the file names that folder as its series. */
+function readNumberedSeason(name, { above, stem }) {
+  const [, word, number] = NUMBERED_FOLDER.exec(name) ?? [];
+  if (!number) {
+    return null;
+  }
+  const byFile = readSeriesTitle(readMarker(stem)?.before ?? '');
+  const isSeason = word
+    ? isSameName(byFile?.title, readTitle(above).title)
+    : !isSameName(byFile?.title, name);
+  return isSeason ? { season: Number(number), before: '' } : null;
+}
+
+/** "Flood Arc", where that is no season and its files name only the series above. */
+const isStoryArc = (name, { above, stem }) =>
+  STORY_ARC.test(name) &&
+  !readSeasonFolder(name) &&
+  !STORY_ARC.test(stem) &&
+  foldName(stem).includes(foldName(above));
+
+/** A name that is a season's only where it stands just below a series. */
+function readLikelySeason(folders, stem, context) {
+  const [above, name] = folders.slice(-2);
+  if (!name || isGroupingFolder(above)) {
+    return null;
+  }
+  if (KIND_OF_SPECIALS.test(name)) {
+    return { season: 0, before: '' };
+  }
+  if (isStoryArc(name, { above, stem })) {
+    return { season: null, before: '', storyArc: foldName(name) };
+  }
+  return (
+    readLetteredSeason(name, context) ??
+    readNumberedSeason(name, { above, stem })
+  );
 }
 
 /** "5 Seasons" is a series when it holds "Season 1". "Seasons 1-5" is a pack. */
@@ -54,13 +97,14 @@ const holdsAnotherSeason = (name, reading, below) =>
 
 /**
  * Splits an episode's folders where seasons, discs and releases begin:
- * `{ outer, inner, season, byFolder, byPack }`. The last two are the series as
- * the last outer folder and as a season pack name it.
+ * `{ outer, inner, season, storyArc, byFolder, byPack }`. The last two are the
+ * series as the last outer folder and as a season pack name it.
  */
-export function readSeriesFolders(folders, stem = '') {
+export function readSeriesFolders(folders, stem = '', context = {}) {
   const readings = folders.map(readInnerFolder);
-  if (folders.length > 0) {
-    readings[folders.length - 1] ??= readNumberedSeason(folders, stem);
+  const likely = readLikelySeason(folders, stem, context);
+  if (likely) {
+    readings[folders.length - 1] = likely;
   }
   const firstInner = readings.findIndex(
     (reading, index) =>
@@ -76,6 +120,7 @@ export function readSeriesFolders(folders, stem = '') {
     outer: folders.slice(0, depth),
     inner: folders.slice(depth),
     season: inner.findLast(({ season }) => season !== null)?.season ?? null,
+    storyArc: likely?.storyArc,
     byFolder: name ? readSeriesTitle(name) : null,
     byPack: inner.length > 0 ? readSeriesTitle(inner[0].before) : null,
   };
@@ -96,7 +141,7 @@ function areRelated(folderTitle, otherTitle) {
 function isSeriesFolder({ outer, inner, byFolder, byPack }, byFile, isShared) {
   const other = byPack ?? byFile;
   const holdsPlainSeasons = inner.length > 0 && !byPack;
-  if (!other || foldName(other.title) === foldName(byFolder.title)) {
+  if (!other || isSameName(other.title, byFolder.title)) {
     return true;
   }
   if (isGroupingFolder(outer.at(-1))) {
@@ -108,29 +153,29 @@ function isSeriesFolder({ outer, inner, byFolder, byPack }, byFile, isShared) {
   return byPack ? areRelated(byFolder.title, byPack.title) : !isShared;
 }
 
+/**
+ * "Moon 1999" is named so, unless another of its names leaves the number out or
+ * brackets it. Cutting a title short is worse than showing a year in it.
+ */
+function endsInNumber(named, others) {
+  const setsYearApart = other =>
+    isSameName(other?.title, named.title) && !other.mayEndInNumber;
+  return named.mayEndInNumber && !others.some(setsYearApart);
+}
+
 /** With no year to tell namesakes apart, the folders above them do. */
-function toSeries({ title, year, databaseId }, { folder, above }) {
+function toSeries(named, { folder, above = [], others = [] }) {
+  const { title, year, databaseId } = named;
   const distinction = year ?? above.join('/').normalize('NFC');
   return {
-    title,
-    year,
+    ...(endsInNumber(named, others)
+      ? { title: `${title} ${year}`, year: null }
+      : { title, year }),
     folder,
     matchKey: [foldName(title), distinction, databaseId]
       .filter(Boolean)
       .join('|'),
   };
-}
-
-/**
- * A folder "Moon 1999" is named so, unless its files leave the number out or
- * bracket it. Cutting a title short is worse than showing a year in it.
- */
-function endsInNumber(folderName, { title, year }, textBefore) {
-  const whole = `${title} ${year}`;
-  const isYearInFile =
-    foldName(textBefore) === foldName(title) ||
-    textBefore.includes(`(${year})`);
-  return folderName.normalize('NFC') === whole && !isYearInFile;
 }
 
 /**
@@ -144,20 +189,20 @@ export function chooseSeries(layout, textBefore, { isShared }) {
     const above = outer
       .slice(0, -1)
       .filter(name => !isGroupingFolder(name) && !isDiscFolder(name));
-    const series = toSeries(byFolder, { folder: outer.join('/'), above });
-    return endsInNumber(outer.at(-1), series, textBefore)
-      ? { ...series, title: `${series.title} ${series.year}`, year: null }
-      : series;
+    return toSeries(byFolder, {
+      folder: outer.join('/'),
+      above,
+      others: [byPack, byFile],
+    });
   }
   if (byPack) {
     return toSeries(byPack, {
       folder: [...outer, inner[0]].join('/'),
-      above: [],
+      others: [byFile],
     });
   }
   const isWholeSource = outer.length === 0 && (inner.length > 0 || !isShared);
   return toSeries(byFile ?? { title: 'Unknown Series', year: null }, {
     folder: isWholeSource ? '' : null,
-    above: [],
   });
 }

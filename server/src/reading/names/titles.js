@@ -17,7 +17,7 @@ const GROUP =
 const BRACKETED_YEAR =
   /[[({（](?:[^[\]()]*, ?|(?:[A-Z][^\s[\]()]* )+(?!.*\(\d{4}\)))?(\d{4})(?:(?: ?[-–] ?(?:\d{4})?)?[\])}）]|(?=[, ][^[(]*[\])]))/g;
 const BARE_YEAR = /(?<=[ ._,-])(\d{4})(?=$|[ ._,[({-])/g;
-const LEADING_YEAR = /^(?:[[(](\d{4})[\])][ ._-]*|(\d{4}) [-–] )(?=\S)/;
+const LEADING_YEAR = /^[[(](\d{4})[\])][ ._-]*(?=\S)/;
 const LEADS_INTO_YEAR = /(?:^|[ ._])(?:of|in|since|until|the|year)[ _]?$/i;
 const REISSUE =
   /^[ ._](?:19|20)\d\d[ ._](?:remaster|restoration|re-?release)\b/i;
@@ -25,7 +25,7 @@ const REISSUE =
 const KEPT_DOTS =
   /((?<!\p{L})(?:\p{Lu}\.)+\p{Lu}(?:\.|$)|(?<![^.])\d\.\d$|^[\d.]+\d$|[^.]+\.(?:0|com)$)/u;
 // "02 - " orders a collection, where a title and its year follow.
-const PLACE_IN_COLLECTION = /^0\d+(?: [-–]|\.) (?=\d{4} [-–] |\D.*\b\d{4}\b)/;
+const PLACE_IN_COLLECTION = /^(?:0\d+(?: [-–]|\.) )+(?=\D.*\b\d{4}\b)/;
 const FIRST_LETTERS =
   /^[a-z]|(?<= )(?!(?:an?|and|at|for|in|of|on|the|to) )[a-z]/g;
 const EARLIER_EXTENSION = /\.(?:avi|mkv|mp4|m4v|mov|mpe?g|wmv|flv)$/;
@@ -84,11 +84,14 @@ const yearsIn = (name, pattern) =>
       rest: name.slice(match.index + match[0].length),
     }));
 
+/** A number after "Summer of" belongs to the title. */
+const endsInLeadIn = head => LEADS_INTO_YEAR.test(head);
+
 function splitAtBareYear(name) {
   const isRelease = hasReleaseTag(name);
   const candidates = yearsIn(name, BARE_YEAR).filter(
     ({ head }, index, all) =>
-      !LEADS_INTO_YEAR.test(head) || (isRelease && index === all.length - 1),
+      !endsInLeadIn(head) || (isRelease && index === all.length - 1),
   );
   const endsTitle = ({ rest }) =>
     /^\s*(?:$|[[({]|[-–] (?!\d{4}\b))/.test(rest) ||
@@ -101,8 +104,8 @@ function splitAtBareYear(name) {
 }
 
 function splitAtTags(name) {
-  const [prefix, ...years] = LEADING_YEAR.exec(name) ?? [];
-  const year = Number(years.find(Boolean));
+  const [prefix, digits] = LEADING_YEAR.exec(name) ?? [];
+  const year = Number(digits);
   const text = isPlausibleYear(year) ? name.slice(prefix.length) : name;
   const head = beforeTags(text);
   return {

@@ -1,85 +1,42 @@
-import { foldName } from '../text';
-import { isPlausibleYear } from './titles';
+import { isVariousArtists } from '../artistCredits';
+import { foldName, isSameName } from '../text';
+import { DASH, readMusicFolders, spaced } from './musicFolders';
+import { numberOfLetter } from './numberWords';
 
-const DISC =
-  /(?:^|[ ._,-]+|\s*[[(])(?:cd|dis[ck]|disque)[ ._#-]*(\d{1,2})(?!\d)(?: ?(?:of|\/) ?\d+)?(?:[\])]?$|\s*[-:.([].*$)/i;
-const FORMAT_NOTE =
-  /\s*[[({][^[\](){}]*\b(?:flac|mp3|aac|alac|ogg|opus|web|vinyl|lossless|v0|320|\d+ ?kbps|(?:16|24)[ -]?(?:bit|44|48|96))\b[^[\](){}]*[\])}]/gi;
-const YEAR_NOTE =
-  /^[[(](\d{4})[\])][ -]*|^(\d{4})(?: [-–]|\.) |\s*[[(](\d{4})[\])]| [-–] (\d{4})(?= [-–] |$)/;
-const GROUPING =
-  /^(?:my )?(?:music|albums?|singles|eps|live|compilations|soundtracks|downloads|unsorted|misc|flac|mp3s?|lossless)$/i;
-const DISC_AND_TRACK = /^(\d{1,2})[-.](\d{2})(?:[ ._-]+|$)/;
+const DISC_AND_TRACK = /^(?:cd ?)?(\d{1,2})[-.](\d{2})(?:[ ._-]+|$)/i;
 // A number is a track's when padded or set apart: "7 Bridges" is a title.
 const TRACK =
   /^(?:track[ _]?(?=\d))?(?:(0\d{1,2})(?:[ ._)-]+|$)|(\d{1,3})(?: ?[.)_-](?!\d)[ _-]*|$))/i;
+const BRACKETED_TRACK = /^[[(](\d{1,2})[\])][ ._-]*/;
+// A record's sides play in turn, as discs do.
+const SIDE_AND_TRACK = /^([A-F])0?([1-9])[ ._-]+/;
+const DISC_IN_HUNDREDS = /^([1-9])([0-3]\d)[ ._-]+/;
 const LOOSE_TRACK = /^(\d{1,3}) +/;
-const DASH = / [-–] /;
+// Traders of concert tapes end a name with "d2t03".
+const TRADED_TRACK = /^.*\d[ ._-]?d(\d)t(\d\d)(?:[ ._-]+|$)/i;
+// "02-artist-song_name-group"
+const RELEASED_TRACK = /^(\d+)[-_]([^ -]+)-([^ -]+)(?:-[a-z\d]+)?$/i;
+// Bandcamp's "Artist - Album - 02 Song Name"
+const BOUGHT_TRACK = /^(?!\d+ - )(.+?) - (.+) - (\d\d) (?![-–] )(.+)$/;
 
-const spaced = name =>
-  (name.includes(' ') ? name : name.replaceAll('_', ' ')).normalize('NFC');
-
-/** `{ name, discNo }` of an album's name that may end in "(Disc 2)". */
-export function takeDisc(text) {
-  const match = DISC.exec(text);
-  return match
-    ? { name: text.slice(0, match.index), discNo: Number(match[1]) }
-    : { name: text, discNo: null };
-}
-
-function readAlbumFolder(folderName, folderArtist) {
-  const name = takeDisc(spaced(folderName).replace(FORMAT_NOTE, '')).name;
-  const [note, ...years] = YEAR_NOTE.exec(name) ?? [];
-  const year = Number(years.find(Boolean));
-  const hasYear = isPlausibleYear(year) && note !== name;
-  const text = (hasYear ? name.replace(note, '') : name).trim();
-  const [first, ...others] = text.split(DASH);
-  const namesArtist =
-    others.length > 0 &&
-    (!folderArtist || foldName(first) === foldName(folderArtist));
-  return {
-    album: namesArtist ? others.join(' - ') : text,
-    artist: folderArtist ?? (namesArtist ? first : null),
-    year: hasYear ? year : null,
-  };
-}
-
-/**
- * What a track's folders say:
- * `{ album, artist, year, discNo, albumFolder, albumPlace, artistFolder }`.
- * `albumPlace` is the same for every disc of a set.
- */
-export function readMusicFolders(folders) {
-  const disc = takeDisc(folders.at(-1) ?? '');
-  const isDiscFolder =
-    disc.discNo !== null &&
-    (!disc.name ||
-      foldName(folders.at(-2) ?? '').includes(foldName(disc.name)));
-  const albumPath = isDiscFolder ? folders.slice(0, -1) : folders;
-  const above = albumPath.slice(0, -1);
-  const artistAt = above.findLastIndex(name => !GROUPING.test(name));
-  const artist = artistAt < 0 ? null : spaced(above[artistAt]);
-  const albumName = albumPath.at(-1);
-  return {
-    ...(albumName
-      ? readAlbumFolder(albumName, artist)
-      : { album: null, artist: null, year: null }),
-    discNo: disc.discNo,
-    albumFolder: albumPath.join('/'),
-    albumPlace: [...above, takeDisc(albumName ?? '').name]
-      .join('/')
-      .normalize('NFC'),
-    artistFolder: artistAt < 0 ? null : above.slice(0, artistAt + 1).join('/'),
-  };
-}
-
-function takeNumbers(name, isInAlbum) {
-  const both = DISC_AND_TRACK.exec(name);
+function takeNumbers(name, { isInAlbum, hasDiscsInHundreds }) {
+  const both =
+    DISC_AND_TRACK.exec(name) ||
+    TRADED_TRACK.exec(name) ||
+    (hasDiscsInHundreds && DISC_IN_HUNDREDS.exec(name)) ||
+    (isInAlbum && SIDE_AND_TRACK.exec(name));
   if (both) {
-    const [, discNo, trackNo] = both.map(Number);
-    return { discNo, trackNo, rest: name.slice(both[0].length) };
+    const [numbers, disc, track] = both;
+    return {
+      discNo: /\d/.test(disc) ? Number(disc) : numberOfLetter(disc),
+      trackNo: Number(track),
+      rest: name.slice(numbers.length),
+    };
   }
-  const match = TRACK.exec(name) ?? (isInAlbum ? LOOSE_TRACK.exec(name) : null);
+  const match =
+    TRACK.exec(name) ??
+    BRACKETED_TRACK.exec(name) ??
+    (isInAlbum ? LOOSE_TRACK.exec(name) : null);
   return {
     discNo: null,
     trackNo: match ? Number(match[1] ?? match[2]) : null,
@@ -87,7 +44,14 @@ function takeNumbers(name, isInAlbum) {
   };
 }
 
-function readTrackFile(stem, byFolder) {
+function readTrackFile(rawStem, byFolder, context) {
+  const stem = byFolder.isRelease
+    ? spaced(rawStem.replace(RELEASED_TRACK, '$1_$2_-_$3'))
+    : spaced(rawStem);
+  const [, artist, album, number, title] = BOUGHT_TRACK.exec(stem) ?? [];
+  if (isSameName(album, byFolder.album)) {
+    return { artist, trackNo: Number(number), title };
+  }
   const pieces = stem.split(DASH);
   const numberAt = pieces.findIndex(piece => /^\d{1,2}$/.test(piece));
   if (numberAt > 0 && numberAt < pieces.length - 1) {
@@ -97,7 +61,10 @@ function readTrackFile(stem, byFolder) {
       title: pieces.slice(numberAt + 1).join(' - '),
     };
   }
-  const { discNo, trackNo, rest } = takeNumbers(stem, byFolder.album !== null);
+  const { discNo, trackNo, rest } = takeNumbers(stem, {
+    ...context,
+    isInAlbum: byFolder.album !== null,
+  });
   const [first, ...others] = rest.split(DASH);
   const hasOneArtist = byFolder.artist && !isVariousArtists(byFolder.artist);
   const namesArtist =
@@ -111,20 +78,23 @@ function readTrackFile(stem, byFolder) {
   };
 }
 
-export const isVariousArtists = name =>
-  /^(?:various(?: artists?)?|v\.?a\.?)$/i.test(name);
+/** "203" is the third track of disc 2, where a whole folder is numbered so. */
+export const countsDiscsInHundreds = stems =>
+  stems.length > 1 && stems.every(stem => DISC_IN_HUNDREDS.test(stem));
 
 /** The track that a split path names. Its tags, where it has any, come first. */
-export function readTrackName({ folders, stem }) {
+export function readTrackName({ folders, stem }, context) {
   const byFolder = readMusicFolders(folders);
-  const byFile = readTrackFile(spaced(stem), byFolder);
+  const byFile = readTrackFile(stem, byFolder, context);
   return {
     ...byFolder,
     kind: 'track',
     title: byFile.title,
     folderArtist: byFolder.artist,
     folderDiscNo: byFolder.discNo,
-    artist: byFile.artist ?? byFolder.artist,
+    artist: isSameName(byFile.artist, byFolder.artist)
+      ? byFolder.artist
+      : byFile.artist ?? byFolder.artist,
     discNo: byFile.discNo ?? byFolder.discNo,
     trackNo: byFile.trackNo,
   };

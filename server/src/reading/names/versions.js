@@ -1,15 +1,19 @@
+import { numberOfLetter } from './numberWords';
 import { describeTags, hasReleaseTag } from './releaseTags';
 import { toWords } from './titles';
 
 const partPattern = words =>
   new RegExp(
-    `(?:^|[ ._-]+|[ ._-]*[[(])(?:${words})(\\d{1,2}|(?<=[ ._-])[a-d])(?: ?of ?\\d+)?[\\])]?(?![a-z0-9])`,
+    `(?:^|[ ._-]+|[ ._-]*[[(])(?:${words})(\\d{1,2}|(?<=[ ._-])[a-d])(?: ?of ?\\d+| серия)?[\\])]?(?![a-z0-9])`,
     'i',
   );
 
-// "DVD5" and "DVD9" are sizes of disc.
-const DISC_WORDS = '(?:cd|dis[ck]|dvd(?![ ._-]?[59]))[ ._-]?';
-const PART_AFTER_YEAR = partPattern(`${DISC_WORDS}|(?:part|pt)[ ._-]?`);
+// "DVD5" and "DVD9" are sizes of disc. Russian puts its word after the number.
+const DISC_WORDS =
+  '(?:cd|dis[ck]|dvd(?![ ._-]?[59]))[ ._-]?|(?<!^)(?=\\d серия)';
+const PART_AFTER_YEAR = partPattern(
+  `${DISC_WORDS}|(?:part|pt|side)[ ._-]?|(?=\\d ?of ?\\d)`,
+);
 // With no year to end the title, "Part 2" is a sequel and "part2" is a piece.
 const PART_ANYWHERE = partPattern(`${DISC_WORDS}|part|pt`);
 
@@ -20,7 +24,7 @@ export function takePart(text, { isPastTitle }) {
     return { partNo: null, remainder: text };
   }
   return {
-    partNo: Number(match[1]) || 'abcd'.indexOf(match[1].toLowerCase()) + 1,
+    partNo: Number(match[1]) || numberOfLetter(match[1]),
     remainder: text.replace(match[0], ''),
   };
 }

@@ -7,15 +7,13 @@ import { nfoDetails } from './nfoDetails';
 import { parseNfo } from './parseNfo';
 
 const MAX_NFO_MB = 2;
-const LEGACY_ENCODING = /<\?xml[^>]*encoding=["'](?!utf|us-ascii)([\w-]+)/i;
 
 // Every episode asks for its series' file, and every track for its album's.
 const recent = new LRUCache({ max: 16 });
 
 /** What an NFO file's bytes say, or null where they are not meant for us. */
 export function readNfo(bytes, rootName) {
-  const declared = LEGACY_ENCODING.exec(bytes.toString('latin1', 0, 200))?.[1];
-  const elements = parseNfo(decodeText(bytes, declared), rootName);
+  const elements = parseNfo(decodeText(bytes), rootName);
   return elements.length > 0 ? nfoDetails(elements) : null;
 }
 

@@ -101,11 +101,12 @@ function collectionOf(element) {
 
 const detailsOfOne = element => ({
   title: titleOf(element),
+  originalTitle: lineOf(element, 'originaltitle'),
   year:
     textsOf(element, 'year', 'aired', 'premiered', 'releasedate')
       .map(yearIn)
       .find(Boolean) ?? null,
-  premieredAt: clockTimeIn(lineOf(element, 'premiered', 'aired')),
+  premiered: lineOf(element, 'premiered', 'aired'),
   description: descriptionOf(element),
   genres: splitLabels(textsOf(element, 'genre')),
   moods: splitLabels(textsOf(element, 'mood')),

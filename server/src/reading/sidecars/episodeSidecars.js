@@ -1,3 +1,5 @@
+import { folderOf } from '../../locations/paths';
+import { hasSeasonLetter } from '../names/seasonFolders';
 import { readName } from '../readName';
 import { foldName } from '../text';
 import {
@@ -7,7 +9,10 @@ import {
   PICTURE_NAMES,
 } from './videoSidecars';
 
-function surveyFolder(folder) {
+const hasLetteredSeasons = folder =>
+  folder.remember('lettered', () => folder.names.some(hasSeasonLetter));
+
+function surveyFolder({ folder, folderAt }) {
   const episodes = folder
     .all('video')
     .map(({ path }) => readName('tv', path, { isShared: true }))
@@ -18,10 +23,14 @@ function surveyFolder(folder) {
     episodes.some(
       name => name.episode !== null && name.seriesFolder === folder.path,
     );
+  const above = folderOf(folder.path);
   return {
     isShared: titles.size > 1 && !isOneSeries,
     isCountedThrough:
       titles.size === 1 && episodes.some(name => name.isPlainCount),
+    isLettered:
+      hasLetteredSeasons(folder) ||
+      (above !== '' && hasLetteredSeasons(folderAt(above))),
   };
 }
 
@@ -45,7 +54,7 @@ const findSeriesSidecars = (home, folderAt) => ({
 
 export function findEpisodeSidecars(place) {
   const { path, stem, folder, folderAt } = place;
-  const context = folder.remember('episodes', () => surveyFolder(folder));
+  const context = folder.remember('episodes', () => surveyFolder(place));
   const { seriesFolder = null, season } = readName('tv', path, context);
   const own = {
     context,

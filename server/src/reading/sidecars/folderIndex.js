@@ -1,6 +1,6 @@
 import { joinPath } from '../../locations/paths';
 import { fileTypeOf } from '../fileTypes';
-import { isHidden } from '../litter';
+import { isHidden, isIgnoredFolder } from '../litter';
 import { extensionOf, stemOf } from '../paths';
 
 /** Names match whatever their case and Unicode form. */
@@ -12,9 +12,10 @@ class FolderIndex {
   #fileByStem = new Map();
   #remembered = new Map();
 
-  constructor(path, listing) {
+  constructor(path, { files, folders }) {
     this.path = path;
-    const usable = listing.filter(
+    this.folderNames = folders.filter(name => !isIgnoredFolder(name));
+    const usable = files.filter(
       ({ name, size }) => size > 0 && !isHidden(name),
     );
     for (const { name, size, modifiedMs } of usable.sort((a, b) =>
@@ -43,6 +44,19 @@ class FolderIndex {
       this.#fileByStem.get(`${type}/${keyOf(stem)}`),
     );
     return [...new Set(files.filter(Boolean))];
+  }
+
+  /** What its videos and the folders in it are called. */
+  get names() {
+    const stems = this.all('video').map(({ path }) => stemOf(path));
+    return [...stems, ...this.folderNames];
+  }
+
+  /** The paths of the folders in it whose names pass the test. */
+  foldersNamed(isWanted) {
+    return this.folderNames
+      .filter(isWanted)
+      .map(name => joinPath(this.path, name));
   }
 
   picture(stems) {

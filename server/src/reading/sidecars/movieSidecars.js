@@ -1,5 +1,6 @@
 import { folderOf, nameOf } from '../../locations/paths';
-import { RIPPED_TITLE } from '../names/movieName';
+import { hasNamesakeIn, surveyMovieNames } from '../names/movieHabits';
+import { RIPPED_TITLE } from '../names/readMovie';
 import { takePart } from '../names/versions';
 import { readName } from '../readName';
 import {
@@ -46,13 +47,25 @@ function surveyVideos(folder) {
   };
 }
 
-function surveyFolder({ folder, folderAt }) {
+const habitsIn = folder =>
+  folder.remember('habits', () => surveyMovieNames(folder.names));
+
+/** A film's neighbours are beside its file, or beside its folder. */
+function readAmongNeighbours({ path, folder, folderAt }) {
   const above = folderAt(folderOf(folder.path));
-  return {
-    ...surveyVideos(folder),
+  const videos = folder.remember('movies', () => surveyVideos(folder));
+  const habits = habitsIn(videos.isShared ? folder : above);
+  const context = {
+    ...videos,
+    isNumbered: habits.isNumbered,
     isBelowMovie: above.remember('isMovie', () =>
       moviesIn(above).some(({ hasOwnFolder }) => hasOwnFolder),
     ),
+  };
+  const movie = readName('movies', path, context);
+  return {
+    movie,
+    context: { ...context, hasNamesake: hasNamesakeIn(habits, movie) },
   };
 }
 
@@ -67,9 +80,8 @@ function stemsOf(stem, movie, { hasParts }) {
 }
 
 export function findMovieSidecars(place) {
-  const { path, stem, folder, folderAt } = place;
-  const context = folder.remember('movies', () => surveyFolder(place));
-  const movie = readName('movies', path, context);
+  const { stem, folderAt } = place;
+  const { movie, context } = readAmongNeighbours(place);
   if (movie.kind === 'extra') {
     return { context, ...findClipSidecars(place) };
   }

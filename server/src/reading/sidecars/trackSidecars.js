@@ -1,5 +1,6 @@
 import { nameOf } from '../../locations/paths';
-import { readMusicFolders } from '../names/trackName';
+import { readMusicFolders } from '../names/musicFolders';
+import { countsDiscsInHundreds } from '../names/trackName';
 import { splitPath, stemOf } from '../paths';
 import { findPictures, PICTURE_NAMES } from './videoSidecars';
 
@@ -40,7 +41,9 @@ function findAlbumSidecars({ path, folder, folderAt }) {
     splitPath(path).folders,
   );
   const album = folderAt(albumFolder);
+  const stems = folder.all('audio').map(file => stemOf(file.path));
   return {
+    context: { hasDiscsInHundreds: countsDiscsInHundreds(stems) },
     nfos: [...new Set([album, folder])].flatMap(each =>
       each.named('nfo', ['album']),
     ),

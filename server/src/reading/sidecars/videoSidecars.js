@@ -1,9 +1,8 @@
-import { joinPath } from '../../locations/paths';
-import { ACTORS_FOLDER } from '../litter';
+import { nameOf } from '../../locations/paths';
 import { stemOf } from '../paths';
+import { isActorsFolder, isSubtitleFolder } from '../sidecarFolders';
 import { keyOf } from './folderIndex';
 
-const SUBTITLE_FOLDERS = ['Subs', 'subs', 'Subtitles', 'subtitles'];
 const STEM_END = /[._-]| [-[(]|$/g;
 
 export const PICTURE_NAMES = {
@@ -32,7 +31,11 @@ export const findPictures = (folder, stemsFor = names => names) =>
       );
 
 export const findPortraits = (folder, folderAt) =>
-  folderAt(joinPath(folder.path, ACTORS_FOLDER)).all('picture');
+  folder.remember('portraits', () =>
+    folder
+      .foldersNamed(isActorsFolder)
+      .flatMap(path => folderAt(path).all('picture')),
+  );
 
 /** Gives each subtitle to the video whose name is the longest start of its own. */
 function groupByVideo(subtitles, videos) {
@@ -48,25 +51,29 @@ function groupByVideo(subtitles, videos) {
   return { groups, strays };
 }
 
-/** A video's subtitle files. One that `isAlone` also takes those named for none. */
-export function findSubtitles({ stem, folder, folderAt }, { isAlone }) {
-  const subtitlesIn = name =>
-    folderAt(joinPath(folder.path, name)).all('subtitle');
-  const { groups, strays } = groupSubtitles(folder, subtitlesIn);
-  return [
-    ...(groups.get(keyOf(stem)) ?? []),
-    ...(isAlone ? strays : []),
-    ...SUBTITLE_FOLDERS.flatMap(name => subtitlesIn(`${name}/${stem}`)),
-  ];
+/** They lie beside the videos, in a Subs folder, or in a folder there for each. */
+function groupSubtitles({ folder, folderAt }) {
+  const subtitleFolders = folder.foldersNamed(isSubtitleFolder).map(folderAt);
+  const { groups, strays } = groupByVideo(
+    [folder, ...subtitleFolders].flatMap(each => each.all('subtitle')),
+    folder.all('video'),
+  );
+  const namesVideo = name => groups.has(keyOf(name));
+  for (const path of subtitleFolders.flatMap(each =>
+    each.foldersNamed(namesVideo),
+  )) {
+    groups.get(keyOf(nameOf(path))).push(...folderAt(path).all('subtitle'));
+  }
+  return { groups, strays };
 }
 
-const groupSubtitles = (folder, subtitlesIn) =>
-  folder.remember('subtitles', () =>
-    groupByVideo(
-      [...folder.all('subtitle'), ...SUBTITLE_FOLDERS.flatMap(subtitlesIn)],
-      folder.all('video'),
-    ),
+/** A video's subtitle files. One that `isAlone` also takes those named for none. */
+export function findSubtitles(place, { isAlone }) {
+  const { groups, strays } = place.folder.remember('subtitles', () =>
+    groupSubtitles(place),
   );
+  return [...(groups.get(keyOf(place.stem)) ?? []), ...(isAlone ? strays : [])];
+}
 
 /** What any video may have beside it: `{ companions, thumb }`. */
 export const findClipSidecars = place => ({

@@ -1,8 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { isIgnoredFolder } from '../../reading/litter';
 
 const DRIVE_LETTERS = [...'CDEFGHIJKLMNOPQRSTUVWXYZ'];
-const HIDDEN = /^[.$]|^(System Volume Information|lost\+found)$/;
+
+// Windows begins the names of its own folders with "$".
+const isOffered = name => !name.startsWith('$') && !isIgnoredFolder(name);
 
 function isFolder(parent, entry) {
   if (!entry.isSymbolicLink()) {
@@ -19,7 +22,7 @@ function isFolder(parent, entry) {
 export const browseFolder = ({ folder }) =>
   fs
     .readdirSync(folder, { withFileTypes: true })
-    .filter(entry => !HIDDEN.test(entry.name) && isFolder(folder, entry))
+    .filter(entry => isOffered(entry.name) && isFolder(folder, entry))
     .map(entry => entry.name)
     .sort(new Intl.Collator('en', { numeric: true }).compare);
 

@@ -1,4 +1,4 @@
-import crypto from 'node:crypto';
+import { shortHash } from '../../core/shortHash';
 import {
   isAway,
   isGone,
@@ -8,6 +8,7 @@ import {
 } from '../../locations/failures';
 import { describeFile } from '../../reading/describeFile';
 import { statedSize } from '../../reading/headers/wholeness';
+import { isMediaPath } from '../../reading/readName';
 import { wouldDownload } from './wouldDownload';
 
 const HASHED_BYTES = 16 * 1024;
@@ -20,8 +21,6 @@ const STILL_ARRIVING = {
     'It is incomplete. If it is being copied, it appears once it is whole.',
   retry: 'soon',
 };
-
-const hash = content => crypto.hash('sha1', content).slice(0, 20);
 
 // A copy that has paused shows only in being shorter than its header says.
 async function isCutShort(handle, size) {
@@ -45,15 +44,16 @@ async function hashOfEnds(handle, { size }) {
   const length = Math.min(size, HASHED_BYTES);
   const head = await handle.read(0, length);
   const tail = await handle.read(size - length, length);
-  return hash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
+  return shortHash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
 }
 
 // A cloud folder's file must stay the same file as its content comes and goes.
-const hashOfListing = ({ size, modifiedMs }) => hash(`${size} ${modifiedMs}`);
+const hashOfListing = ({ size, modifiedMs }) =>
+  shortHash(`${size} ${modifiedMs}`);
 
 const identityOf = (partialHash, { modifiedMs }) => ({
   partialHash,
-  revision: hash(`${partialHash} ${modifiedMs}`),
+  revision: shortHash(`${partialHash} ${modifiedMs}`),
 });
 
 async function readOpenFile(location, sourceType, found, handle) {
@@ -100,8 +100,12 @@ async function readByName(location, sourceType, found) {
   };
 }
 
-async function explain(error, location) {
-  if ((isGone(error) || isAway(error)) && !(await location.isPresent())) {
+async function explain(error, location, sourceType) {
+  const isMedia = path => isMediaPath(sourceType, path);
+  if (
+    (isGone(error) || isAway(error)) &&
+    !(await location.isPresent(isMedia))
+  ) {
     throw locationError('EEMPTY');
   }
   // Windows locks a file for as long as it is being copied.
@@ -126,7 +130,7 @@ export async function readFile(location, sourceType, found) {
     handle = await location.open(found.path);
     return await readOpenFile(location, sourceType, found, handle);
   } catch (error) {
-    return await explain(error, location);
+    return await explain(error, location, sourceType);
   } finally {
     await handle?.close();
   }

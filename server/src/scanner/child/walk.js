@@ -1,16 +1,16 @@
-import crypto from 'node:crypto';
+import { shortHash } from '../../core/shortHash';
 import { isGone, locationError, reasonFor } from '../../locations/failures';
+import { holdsMedia } from '../../locations/holdsMedia';
 import { joinPath } from '../../locations/paths';
-import { fileTypeOf } from '../../reading/fileTypes';
 import { findSidecars } from '../../reading/findSidecars';
-import { isIgnoredFolder, isMediaPath } from '../../reading/readName';
+import { isIgnoredFolder } from '../../reading/litter';
+import { isMediaPath } from '../../reading/readName';
+import { isSidecarFolder } from '../../reading/sidecarFolders';
 
 const PAGE_ENTRIES = 1000;
-const SIDECAR_FOLDER = /^(\.actors|subs|subtitles)$/i;
-const PROXY_FOLDER = /^prox(y|ies)$/i;
 const LITTER = /^\.|^(desktop\.ini|thumbs\.db)$/i;
 const PLAYLIST_FILE = /^[^.].*\.m3u8?$/i;
-const NO_FILES = [];
+const NOTHING = { files: [], folders: [] };
 
 /** A folder's entries in the order that PostgreSQL gives their whole paths. */
 function inPathOrder({ files, folders }) {
@@ -19,12 +19,6 @@ function inPathOrder({ files, folders }) {
     ...folders.map(name => ({ name, key: Buffer.from(`${name}/`) })),
   ].sort((a, b) => Buffer.compare(a.key, b.key));
 }
-
-const isBare = ({ files, folders, unreadable }) =>
-  folders.every(isIgnoredFolder) &&
-  [...files.filter(({ name }) => fileTypeOf(name)), ...unreadable].every(
-    ({ name }) => LITTER.test(name),
-  );
 
 /**
  * Lists a source's media files in path order, a page at a time, and opens none.
@@ -44,7 +38,7 @@ export class Walk {
 
   /**
    * `{ files, playlists, unreadable, isLast }`. Fails with EEMPTY for a source
-   * with nothing in it, as a mount point is when its drive is away.
+   * with no media in it, as a mount point is when its drive is away.
    */
   async nextPage() {
     const page = { files: [], playlists: [], unreadable: [], isLast: false };
@@ -63,12 +57,12 @@ export class Walk {
   }
 
   async *#visitSource() {
-    if (isBare(await this.#list(''))) {
+    if (!(await holdsMedia(folder => this.#list(folder), this.#isMedia))) {
       throw locationError('EEMPTY');
     }
     yield* this.#visit('');
     // A drive pulled during the walk makes the rest of its files look deleted.
-    if (!(await this.location.isPresent())) {
+    if (!(await this.location.isPresent(this.#isMedia))) {
       throw locationError('EEMPTY');
     }
   }
@@ -88,7 +82,7 @@ export class Walk {
     await this.#listSidecarFolders(folder, listing);
     for (const { file, name = file.name } of inPathOrder(listing)) {
       const path = joinPath(folder, name);
-      if (file && isMediaPath(this.type, path)) {
+      if (file && this.#isMedia(path)) {
         const found = this.#describe(path, file);
         if (found) {
           yield found;
@@ -109,16 +103,18 @@ export class Walk {
 
   #describe(path, { size, modifiedMs }) {
     this.onProgress();
-    const sidecars = findSidecars(this.type, path, this.#filesIn);
+    const sidecars = findSidecars(this.type, path, this.#listed);
     if (!sidecars) {
       return null;
     }
     const facts = JSON.stringify([size, modifiedMs, sidecars]);
-    const fingerprint = crypto.hash('sha1', facts).slice(0, 20);
+    const fingerprint = shortHash(facts);
     return { path, size, modifiedMs, sidecars, fingerprint };
   }
 
-  #filesIn = folder => this.#listings.get(folder)?.files ?? NO_FILES;
+  #isMedia = path => isMediaPath(this.type, path);
+
+  #listed = folder => this.#listings.get(folder) ?? NOTHING;
 
   /** A listing is kept until the walk leaves the folder `keptFor`. */
   async #list(folder, keptFor = folder) {
@@ -142,8 +138,7 @@ export class Walk {
   // fails is reported when the walk gets there.
   async #listSidecarFolders(folder, { folders }) {
     const tryToList = path => this.#list(path, folder).catch(() => null);
-    const wanted = this.type === 'studio' ? PROXY_FOLDER : SIDECAR_FOLDER;
-    for (const name of folders.filter(each => wanted.test(each))) {
+    for (const name of folders.filter(isSidecarFolder)) {
       const path = joinPath(folder, name);
       for (const inner of (await tryToList(path))?.folders ?? []) {
         await tryToList(joinPath(path, inner));

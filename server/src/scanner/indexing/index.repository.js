@@ -79,17 +79,19 @@ class BatchWriter {
     return this.db.run(sql`
       insert into files (source_id, path, version_id, part_no, size, modified_ms,
         partial_hash, fingerprint, revision, duration_sec, companions, pending,
-        warnings)
+        warnings, header_format)
       select ${this.sourceId}, * from ${recordsOf(rows)} as (
         path text, "versionId" uuid, "partNo" integer, size bigint,
         "modifiedMs" bigint, "partialHash" text, fingerprint text, revision text,
-        "durationSec" float8, companions jsonb, pending text[], warnings jsonb)
+        "durationSec" float8, companions jsonb, pending text[], warnings jsonb,
+        "headerFormat" jsonb)
       on conflict (source_id, path) do update set
         version_id = excluded.version_id, part_no = excluded.part_no,
         size = excluded.size, modified_ms = excluded.modified_ms,
         partial_hash = excluded.partial_hash, fingerprint = excluded.fingerprint,
         revision = excluded.revision, duration_sec = excluded.duration_sec,
         companions = excluded.companions, pending = excluded.pending,
+        header_format = excluded.header_format,
         warnings = excluded.warnings, problem = null, missing = false,
         probe = case when files.revision = excluded.revision then files.probe end`);
   }
@@ -105,7 +107,8 @@ class BatchWriter {
       on conflict (source_id, path) do update set
         size = excluded.size, modified_ms = excluded.modified_ms,
         fingerprint = excluded.fingerprint, revision = excluded.revision,
-        problem = excluded.problem, probe = null, pending = '{}',
+        problem = excluded.problem, probe = null, header_format = null,
+        pending = '{}',
         version_id = case when not files.missing then files.version_id end,
         missing = false`);
   }

@@ -1,5 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import keyBy from 'lodash/keyBy';
+import pickBy from 'lodash/pickBy';
 import { Enrichment } from '../../enrich/enrichment';
+import { strictestRating } from '../../reading/ageRatings';
 import { keyOf } from './chooseItems';
 import { findEarlierFiles } from './findEarlierFiles';
 import { IndexRepository } from './index.repository';
@@ -26,16 +29,21 @@ const problemRow = ({ file, problem, retry }) => ({
   fingerprint: retry === 'whenChanged' ? file.fingerprint : null,
 });
 
+function inherit(episode, series) {
+  const { seriesTitle, genres, moods } = series;
+  Object.assign(
+    episode,
+    pickBy({ seriesTitle, genres, moods }, isFilled),
+    strictestRating([series, episode]),
+  );
+}
+
 async function repeatSeriesDetails(writer, rows) {
   const episodes = rows.filter(row => row.kind === 'episode');
   const ids = [...new Set(episodes.map(row => row.parentId))];
   const series = ids.length > 0 ? await writer.seriesDetails(ids) : [];
-  for (const { id, ...details } of series) {
-    const filled = Object.entries(details).filter(([, it]) => isFilled(it));
-    episodes
-      .filter(row => row.parentId === id)
-      .forEach(row => Object.assign(row, Object.fromEntries(filled)));
-  }
+  const seriesById = keyBy(series, 'id');
+  episodes.forEach(row => inherit(row, seriesById[row.parentId]));
 }
 
 /** Turns a batch of readings into rows. */
@@ -129,6 +137,7 @@ export class Indexer {
       partialHash: reading.partialHash,
       revision: reading.revision,
       companions: reading.companions,
+      headerFormat: reading.headerFormat,
       versionId,
       partNo: version.partNo,
       durationSec: version.durationSec,

@@ -6,6 +6,7 @@ const TYPE_OF_FIELD = {
   matchKey: 'text',
   parentId: 'uuid',
   title: 'text',
+  originalTitle: 'text',
   year: 'integer',
   description: 'text',
   genres: 'text[]',

@@ -22,8 +22,9 @@ function mergeArtwork(known, told, ownPaths) {
 
 /**
  * Adds what one file tells of an item to what is known from its other files. A
- * blank erases nothing, and a bare name does not overrule an NFO. `ownPaths` are
- * where that file is and was: pictures taken from it before are out of date.
+ * blank erases nothing, a bare name does not overrule an NFO, and a known year
+ * stays out of the title. `ownPaths` are where that file is and was: pictures
+ * taken from it before are out of date.
  */
 export function mergeDetails(known, told, ownPaths) {
   const [first, second] =
@@ -31,6 +32,9 @@ export function mergeDetails(known, told, ownPaths) {
   const merged = {};
   for (const field of Object.keys(told)) {
     merged[field] = isFilled(first[field]) ? first[field] : second[field];
+  }
+  if (told.title === `${known.title} ${known.year}`) {
+    merged.title = known.title;
   }
   merged.matchKey = told.matchKey;
   merged.artwork = mergeArtwork(known.artwork, told.artwork, ownPaths);

@@ -6,26 +6,27 @@ const OVERLAP_MS = 30 * 24 * 3600_000;
  * alone, so it also finishes a scan that was killed. Resolves to the top folders
  * of the files that have to be read again.
  */
-export async function tidyUp({ source, startedAt, tidy, succession }) {
+export async function tidyUp(scan) {
+  const { source, startedAt, details, losses, succession } = scan;
   const since = new Date(startedAt - OVERLAP_MS);
 
-  await tidy.linkExtras(source.id);
-  await tidy.refreshMissingPlayables(source.id);
+  await details.linkExtras(source.id);
+  await losses.refreshMissingPlayables(source.id);
   await succession.reuniteCopies(source.type, since);
-  await tidy.refreshMissingParents(source.id);
+  await losses.refreshMissingParents(source.id);
   await succession.reuniteParents(since);
 
-  await tidy.repeatSeriesDetails(source.id);
-  await tidy.guessAlbumArtists(source.id);
-  await tidy.refreshMissingArtists(source.id);
-  await tidy.followRenamedFolders(source.id);
+  await details.repeatSeriesDetails(source.id);
+  await details.guessAlbumArtists(source.id);
+  await losses.refreshMissingArtists(source.id);
+  await details.followRenamedFolders(source.id);
   if (!source.scannedAt) {
-    await tidy.dateArtists(source.id);
+    await details.dateArtists(source.id);
   }
 
   const paths = [
-    ...(await tidy.replaceLostPictures(source.id)),
-    ...(await tidy.dropReplacedVersions(source.id)),
+    ...(await losses.replaceLostPictures(source.id)),
+    ...(await losses.dropReplacedVersions(source.id)),
   ];
   return [...new Set(paths.map(path => path.split('/')[0]))];
 }

@@ -4,9 +4,6 @@ const fs = require('node:fs/promises');
 const path = require('node:path');
 const watcher = require('@parcel/watcher');
 
-const isHidden = steps =>
-  steps.some(name => name.startsWith('.') && name !== '.actors');
-
 class SourceWatch {
   #innerWatches = new Map();
 
@@ -18,7 +15,7 @@ class SourceWatch {
   async start() {
     await watcher.subscribe(this.root, this.#hear);
     // A file may have come between the scan and the start of the watch.
-    this.#tell({ within: null });
+    this.#tell({ changed: null });
   }
 
   #hear = (error, events = []) => {
@@ -63,13 +60,7 @@ class SourceWatch {
   }
 
   #report(paths) {
-    const topNames = paths
-      .map(each => path.relative(this.root, each).split(path.sep))
-      .filter(steps => !isHidden(steps))
-      .map(([topName]) => topName);
-    if (topNames.length > 0) {
-      this.#tell({ within: [...new Set(topNames)] });
-    }
+    this.#tell({ changed: paths.map(each => path.relative(this.root, each)) });
   }
 
   #tell(news) {

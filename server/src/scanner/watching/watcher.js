@@ -1,6 +1,14 @@
 import { fork } from 'node:child_process';
+import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Log } from '../../core/log';
+import { isIgnoredFolder } from '../../reading/litter';
+
+const topNamesOf = paths =>
+  paths
+    .map(each => each.split(path.sep))
+    .filter(steps => !steps.some(isIgnoredFolder))
+    .map(([topName]) => topName);
 
 /** Hears of changes in local folders, through one child process for them all. */
 @Injectable()
@@ -67,7 +75,7 @@ export class Watcher {
     this.#child = null;
   }
 
-  #hear({ sourceId, within = null, isBroken, failure }) {
+  #hear({ sourceId, changed = null, isBroken, failure }) {
     if (failure) {
       this.log.warn(
         { sourceId, failure },
@@ -78,6 +86,9 @@ export class Watcher {
     if (isBroken) {
       this.unwatch(sourceId);
     }
-    this.#listener(sourceId, within);
+    const within = changed && topNamesOf(changed);
+    if (within === null || within.length > 0) {
+      this.#listener(sourceId, within);
+    }
   }
 }

@@ -1,20 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
 import { byIndex } from '../byIndex.sql';
 import { uncorrected } from '../indexing/itemColumns.sql';
 
-const VARIOUS_ARTISTS = 'Various Artists';
-
-const presentFilesOf = itemId => sql`
-  select f.id from versions v, lateral (
-    select id from files where version_id = v.id and not missing offset 0
-  ) f
-  where v.item_id = ${itemId} offset 0`;
-
+/** Settles the details that items take from one another. */
 @Injectable()
 @Dependencies(Database)
-export class TidyRepository {
+export class DetailsRepository {
   constructor(db) {
     this.db = byIndex(db);
   }
@@ -45,33 +39,6 @@ export class TidyRepository {
         is distinct from (o.id, o.age_rating, o.min_age)`);
   }
 
-  refreshMissingPlayables(sourceId) {
-    return this.db.run(sql`
-      update items i set missing = not missing
-      where source_id = ${sourceId}
-        and kind not in ('series', 'album', 'artist')
-        and missing = exists (${presentFilesOf(sql`i.id`)})`);
-  }
-
-  refreshMissingParents(sourceId) {
-    return this.db.run(sql`
-      update items i set missing = not missing
-      where source_id = ${sourceId} and kind in ('series', 'album')
-        and missing = exists (
-          select from items child
-          where child.parent_id = i.id and not child.missing
-            and child.kind <> 'extra' offset 0)`);
-  }
-
-  refreshMissingArtists(sourceId) {
-    return this.db.run(sql`
-      update items set missing = not missing
-      where source_id = ${sourceId} and kind = 'artist'
-        and missing = (id in (
-          select distinct unnest(artist_ids) from items
-          where source_id = ${sourceId} and kind = 'track' and not missing))`);
-  }
-
   /** An artist is as old in the collection as their first track. */
   dateArtists(sourceId) {
     return this.db.run(sql`
@@ -88,7 +55,9 @@ export class TidyRepository {
     const repeated = sql`
       s.title, coalesce(nullif(s.genres, '{}'), e.genres),
       coalesce(nullif(s.moods, '{}'), e.moods),
-      coalesce(s.age_rating, e.age_rating), coalesce(s.min_age, e.min_age)`;
+      case when e.min_age > coalesce(s.min_age, -1) then e.age_rating
+        else coalesce(s.age_rating, e.age_rating) end,
+      greatest(s.min_age, e.min_age)`;
     return this.db.run(sql`
       with behind (id, title, genres, moods, age_rating, min_age) as materialized (
         select e.id, ${repeated}
@@ -126,60 +95,6 @@ export class TidyRepository {
   }
 
   /**
-   * A series, album or artist whose picture came out of a file that is gone has
-   * another of its files read again. Resolves to their paths.
-   */
-  replaceLostPictures(sourceId) {
-    return this.#readAgain(sql`
-      lost as (
-        select distinct unnest(i.artist_ids || i.parent_id) as group_id, f.path
-        from files f
-        join versions v on v.id = f.version_id
-        join items i on i.id = v.item_id
-        where f.source_id = ${sourceId} and f.missing
-      ), bare as (
-        update items i set artwork = i.artwork - array(
-          select key from jsonb_each(i.artwork) where value ->> 'path' = lost.path)
-        from lost
-        where i.id = lost.group_id and not i.missing and lost.path in (
-          select value ->> 'path' from jsonb_each(i.artwork))
-        returning i.id, i.kind
-      ), stale as (
-        select case when kind = 'artist'
-          then (select id from items
-            where source_id = ${sourceId} and kind = 'track' and not missing
-              and bare.id = any(artist_ids) limit 1)
-          else (select id from items
-            where parent_id = bare.id and kind <> 'extra' and not missing
-            order by season = 0, season, episode, disc_no, track_no limit 1)
-        end as item_id
-        from bare
-      )`);
-  }
-
-  /**
-   * An item that has lost one version of several forgets it, and is described
-   * afresh by the files that are left. Resolves to their paths.
-   */
-  async dropReplacedVersions(sourceId) {
-    await this.db.run(sql`
-      delete from files part
-      where source_id = ${sourceId} and missing and (version_id is null or exists (
-        select from files where version_id = part.version_id
-          and part_no = part.part_no and not missing offset 0))`);
-    return this.#readAgain(sql`
-      stale as (
-        delete from versions dead
-        where id = any(array(
-            select version_id from files where source_id = ${sourceId} and missing))
-          and not exists (
-            select from files where version_id = dead.id and not missing offset 0)
-          and exists (${presentFilesOf(sql`dead.item_id`)})
-        returning item_id
-      )`);
-  }
-
-  /**
    * A renamed folder takes its corrections along, for the files that come later.
    * It counts as renamed once it is empty and nothing else is under the new name.
    */
@@ -207,22 +122,5 @@ export class TidyRepository {
               where f.source_id = i.source_id and is_within(i.folder, f.folder))`);
       }
     });
-  }
-
-  /** Lists plan badly until the statistics know of a large scan's rows. */
-  refreshStatistics() {
-    return this.db.run(sql`analyze (skip_locked) items, versions, files`);
-  }
-
-  /** `steps` ends in one named `stale`, with the items whose files to read. */
-  async #readAgain(steps) {
-    const files = await this.db.many(sql`
-      with ${steps}
-      update files set fingerprint = null
-      where id = any(array(
-        select present.id
-        from stale, lateral (${presentFilesOf(sql`stale.item_id`)}) present))
-      returning path`);
-    return files.map(file => file.path);
   }
 }

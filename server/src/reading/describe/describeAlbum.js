@@ -1,0 +1,51 @@
+import { nameOf } from '../../locations/paths';
+import { foldName, isSameName } from '../text';
+import { nfoIn } from './readers';
+import { toItem } from './toItem';
+import { creditAlbum } from './trackCredits';
+
+export const isFolderOf = (album, name) =>
+  foldName(nameOf(name.albumFolder)).includes(foldName(album));
+
+/**
+ * One name in one folder is one album. The album's artist tells namesakes apart
+ * in a folder of loose tracks, and gathers an album filed under each guest.
+ */
+function albumKeyOf(title, artist, { tags, name }) {
+  const isUnderGuest =
+    artist &&
+    isSameName(name.folderArtist, tags.credits[0]) &&
+    !isSameName(name.folderArtist, artist);
+  const place = isUnderGuest
+    ? name.albumPlace.replace(`${name.folderArtist}/`, () => `${artist}/`)
+    : name.albumPlace;
+  const owner = isFolderOf(title, name) ? '' : foldName(artist);
+  return [foldName(title), place, owner].join('|');
+}
+
+/** The album that a track's tags, folder and `album.nfo` describe. */
+export async function describeAlbum(reading, track, artwork) {
+  const { tags, name, albumTitle } = track;
+  const found = await nfoIn(reading.sidecars.nfos, 'album', reading);
+  const isAboutAlbum =
+    !found.title ||
+    isSameName(found.title, albumTitle) ||
+    isFolderOf(albumTitle, name);
+  const nfo = isAboutAlbum ? found : {};
+  const { artist, artists } = creditAlbum(track, nfo);
+  const own = {
+    kind: 'album',
+    matchKey: albumKeyOf(albumTitle, artist, track),
+    artist,
+    artists,
+    folder: name.albumFolder,
+    artwork,
+  };
+  const { genres, moods } = tags;
+  return toItem(own, nfo, {
+    title: albumTitle,
+    year: tags.year ?? name.year,
+    genres,
+    moods,
+  });
+}

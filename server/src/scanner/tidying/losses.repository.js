@@ -1,0 +1,112 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+import { byIndex } from '../byIndex.sql';
+
+const presentFilesOf = itemId => sql`
+  select f.id from versions v, lateral (
+    select id from files where version_id = v.id and not missing offset 0
+  ) f
+  where v.item_id = ${itemId} offset 0`;
+
+/** Settles what follows from files having gone, or come back. */
+@Injectable()
+@Dependencies(Database)
+export class LossesRepository {
+  constructor(db) {
+    this.db = byIndex(db);
+  }
+
+  refreshMissingPlayables(sourceId) {
+    return this.db.run(sql`
+      update items i set missing = not missing
+      where source_id = ${sourceId}
+        and kind not in ('series', 'album', 'artist')
+        and missing = exists (${presentFilesOf(sql`i.id`)})`);
+  }
+
+  refreshMissingParents(sourceId) {
+    return this.db.run(sql`
+      update items i set missing = not missing
+      where source_id = ${sourceId} and kind in ('series', 'album')
+        and missing = exists (
+          select from items child
+          where child.parent_id = i.id and not child.missing
+            and child.kind <> 'extra' offset 0)`);
+  }
+
+  refreshMissingArtists(sourceId) {
+    return this.db.run(sql`
+      update items set missing = not missing
+      where source_id = ${sourceId} and kind = 'artist'
+        and missing = (id in (
+          select distinct unnest(artist_ids) from items
+          where source_id = ${sourceId} and kind = 'track' and not missing))`);
+  }
+
+  /**
+   * A series, album or artist whose picture came out of a file that is gone has
+   * another of its files read again. Resolves to their paths.
+   */
+  replaceLostPictures(sourceId) {
+    return this.#readAgain(sql`
+      lost as (
+        select distinct unnest(i.artist_ids || i.parent_id) as group_id, f.path
+        from files f
+        join versions v on v.id = f.version_id
+        join items i on i.id = v.item_id
+        where f.source_id = ${sourceId} and f.missing
+      ), bare as (
+        update items i set artwork = i.artwork - array(
+          select key from jsonb_each(i.artwork) where value ->> 'path' = lost.path)
+        from lost
+        where i.id = lost.group_id and not i.missing and lost.path in (
+          select value ->> 'path' from jsonb_each(i.artwork))
+        returning i.id, i.kind
+      ), stale as (
+        select case when kind = 'artist'
+          then (select id from items
+            where source_id = ${sourceId} and kind = 'track' and not missing
+              and bare.id = any(artist_ids) limit 1)
+          else (select id from items
+            where parent_id = bare.id and kind <> 'extra' and not missing
+            order by season = 0, season, episode, disc_no, track_no limit 1)
+        end as item_id
+        from bare
+      )`);
+  }
+
+  /**
+   * An item that has lost one version of several forgets it, and is described
+   * afresh by the files that are left. Resolves to their paths.
+   */
+  async dropReplacedVersions(sourceId) {
+    await this.db.run(sql`
+      delete from files part
+      where source_id = ${sourceId} and missing and (version_id is null or exists (
+        select from files where version_id = part.version_id
+          and part_no = part.part_no and not missing offset 0))`);
+    return this.#readAgain(sql`
+      stale as (
+        delete from versions dead
+        where id = any(array(
+            select version_id from files where source_id = ${sourceId} and missing))
+          and not exists (
+            select from files where version_id = dead.id and not missing offset 0)
+          and exists (${presentFilesOf(sql`dead.item_id`)})
+        returning item_id
+      )`);
+  }
+
+  /** `steps` ends in one named `stale`, with the items whose files to read. */
+  async #readAgain(steps) {
+    const files = await this.db.many(sql`
+      with ${steps}
+      update files set fingerprint = null
+      where id = any(array(
+        select present.id
+        from stale, lateral (${presentFilesOf(sql`stale.item_id`)}) present))
+      returning path`);
+    return files.map(file => file.path);
+  }
+}
