@@ -19,11 +19,6 @@ export class ArtworkAddresses {
     return this.ofPicture(viewer, id, artwork?.[role]);
   }
 
-  /** The portrait of one of the item's `people`, or null. */
-  ofPerson(viewer, item, person) {
-    return this.ofPicture(viewer, item.id, person.picture);
-  }
-
   ofPicture(viewer, itemId, picture) {
     if (!picture) {
       return null;

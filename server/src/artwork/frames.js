@@ -4,6 +4,7 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import sharp from 'sharp';
+import { shortHash } from '../core/shortHash';
 import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { inputArgs } from '../ffmpeg/inputArgs';
 import { Locations } from '../locations/locations';
@@ -13,7 +14,6 @@ import {
   hasTrueColours,
   pictureFilters,
 } from '../media/pictureFilters';
-import { revisionOf } from '../reading/pictures';
 import { ArtworkRepository } from './artwork.repository';
 
 export const KINDS_WITH_FRAMES = [
@@ -106,7 +106,7 @@ export class Frames {
       const atSec = Number(
         ((durationSec * (index + 0.5)) / CANDIDATES).toFixed(2),
       );
-      return { revision: revisionOf(`${content}@${atSec}`), atSec };
+      return { revision: shortHash(`${content}@${atSec}`), atSec };
     });
   }
 

@@ -1,11 +1,7 @@
-import path from 'node:path';
 import { Injectable } from '@nestjs/common';
 import sharp from 'sharp';
-import workerpool from 'workerpool';
+import { Workers } from '../core/workers';
 
-const TIMEOUT_MS = 120_000;
-// The decoder never gives memory back, so an idle one is ended.
-const IDLE_MS = 20_000;
 const MAX_SEGMENT_BYTES = 0xffff;
 
 /**
@@ -30,40 +26,18 @@ async function withProfile(image, profile) {
 /** Decodes HEIC, which the prebuilt sharp can measure but not read. */
 @Injectable()
 export class HeicDecoder {
-  #pool = null;
-  #idleTimer = null;
+  #workers = new Workers(require.resolve('./heicWorker.cjs'), { count: 2 });
 
   /** An upright sharp image. `profile` is the file's ICC profile, if it has one. */
   async open(bytes, profile) {
-    const { width, height, data } = await this.#decode(bytes);
+    const { width, height, data } = await this.#workers.run('decode', bytes);
     const image = sharp(data, {
       raw: { width, height, channels: 4 },
     }).removeAlpha();
     return profile ? withProfile(image, profile) : image;
   }
 
-  async onModuleDestroy() {
-    const pool = this.#pool;
-    this.#pool = null;
-    clearTimeout(this.#idleTimer);
-    await pool?.terminate(true);
-  }
-
-  async #decode(bytes) {
-    this.#pool ??= workerpool.pool(path.join(__dirname, 'heicWorker.cjs'), {
-      maxWorkers: 2,
-    });
-    try {
-      return await this.#pool.exec('decode', [bytes]).timeout(TIMEOUT_MS);
-    } finally {
-      clearTimeout(this.#idleTimer);
-      this.#idleTimer = setTimeout(() => this.#endIfIdle(), IDLE_MS).unref();
-    }
-  }
-
-  #endIfIdle() {
-    if (this.#pool?.stats().activeTasks === 0) {
-      this.onModuleDestroy().catch(() => {});
-    }
+  onModuleDestroy() {
+    return this.#workers.end();
   }
 }

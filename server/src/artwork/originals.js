@@ -1,10 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import { shortHash } from '../core/shortHash';
 import { Locations } from '../locations/locations';
 import { FileMissingError } from '../locations/sourceLocation';
 import { audioHeaderOf, videoHeaderOf } from '../reading/describe/readers';
 import { fileTypeOf } from '../reading/fileTypes';
-import { MAX_PICTURE_BYTES, revisionOf } from '../reading/pictures';
+import { MAX_PICTURE_BYTES } from '../reading/pictures';
 import { UnreadableFile } from '../reading/unreadableFile';
 import { ArtworkRepository } from './artwork.repository';
 import { Frames, KINDS_WITH_FRAMES } from './frames';
@@ -27,7 +28,7 @@ async function readCover(location, { path, revision }) {
     },
   );
   // Other files share this revision, so another cover must not be kept under it.
-  if (!cover || revisionOf(cover) !== revision) {
+  if (!cover || shortHash(cover) !== revision) {
     throw new NotFoundException('That picture is no longer in the file.');
   }
   return cover;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { Config } from '../core/config';
-import { revisionOf } from '../reading/pictures';
+import { shortHash } from '../core/shortHash';
 import { writeWhole } from './writeWhole';
 
 /** The owner's pictures. Unlike the cache, they can't be made again. */
@@ -15,7 +15,7 @@ export class Uploads {
 
   /** Each is one item's alone, so removing it never touches another's. */
   async add(bytes) {
-    const picture = { from: 'upload', revision: revisionOf(randomUUID()) };
+    const picture = { from: 'upload', revision: shortHash(randomUUID()) };
     await writeWhole(this.#fileOf(picture), bytes, { flush: true });
     return picture;
   }

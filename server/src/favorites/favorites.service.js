@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
-import { pageByTime } from '../items/pageByTime';
+import { BY_TIME, pageByPlace } from '../items/paging';
 import { notAfter } from '../progress/notAfter';
 import { FavoritesRepository } from './favorites.repository';
 
@@ -19,20 +19,13 @@ export class FavoritesService {
   }
 
   async page(viewer, { kind, ...query }) {
-    const [{ rows, nextCursor }, total] = await Promise.all([
-      pageByTime(query, range =>
-        this.repository.page(viewer, { kind, ...range }),
-      ),
-      this.repository.count(viewer, kind),
-    ]);
-    return {
-      items: await this.summaries.byIds(
-        viewer,
-        rows.map(row => row.id),
-      ),
-      total,
-      nextCursor,
-    };
+    const { rows, ...page } = await pageByPlace(query, {
+      ...BY_TIME,
+      read: range => this.repository.page(viewer, { kind, ...range }),
+      count: () => this.repository.count(viewer, kind),
+    });
+    const ids = rows.map(row => row.id);
+    return { items: await this.summaries.byIds(viewer, ids), ...page };
   }
 
   /** `{ groups: [{ kind, total, items }] }`, with the newest few of each kind. */

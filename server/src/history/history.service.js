@@ -3,7 +3,7 @@ import keyBy from 'lodash/keyBy';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
-import { pageByTime } from '../items/pageByTime';
+import { BY_TIME, pageByPlace } from '../items/paging';
 import { notAfter } from '../progress/notAfter';
 import { HistoryRepository } from './history.repository';
 
@@ -22,10 +22,11 @@ export class HistoryService {
 
   /** A page of `{ id, playedAt, item }`, newest first. */
   async page(viewer, query) {
-    const [{ rows, nextCursor }, total] = await Promise.all([
-      pageByTime(query, range => this.repository.page(viewer, range)),
-      this.repository.count(viewer),
-    ]);
+    const { rows, ...page } = await pageByPlace(query, {
+      ...BY_TIME,
+      read: range => this.repository.page(viewer, range),
+      count: () => this.repository.count(viewer),
+    });
     const itemIds = rows.map(row => row.itemId);
     const played = keyBy(await this.summaries.byIds(viewer, itemIds), 'id');
     const items = rows
@@ -35,7 +36,7 @@ export class HistoryService {
         item: played[itemId],
       }))
       .filter(entry => entry.item);
-    return { items, total, nextCursor };
+    return { items, ...page };
   }
 
   /** Notes that the viewer was playing an item that they are known to be allowed. */

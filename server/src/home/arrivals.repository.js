@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
+import { IS_MOVING_HALF } from '../photos/photos.sql';
 
 const SINGLE_KINDS = ['movie', 'album', 'homevideo', 'youtube'];
 const KINDS_BY_PARENT = ['episode', 'podcastEpisode'];
@@ -10,12 +11,13 @@ const KINDS_BY_FOLDER = ['photo', 'rawClip'];
 const GROUPED_WINDOW = 1200;
 const ARRIVED_TOGETHER = '7 days';
 
-const newestOfEach = (viewer, kinds, limit) => sql`
+const newestOfEach = (viewer, kinds, limit, condition = sql`true`) => sql`
   unnest(${kinds}::text[]) wanted,
   lateral (
     select i.id, i.kind, i.added_at, i.parent_id, i.source_id, i.folder,
       row_number() over (order by i.added_at desc, i.id desc) as place
-    from items i where i.kind = wanted and ${visibleTo(viewer)}
+    from items i
+    where i.kind = wanted and ${condition} and ${visibleTo(viewer)}
     order by i.added_at desc, i.id desc limit ${limit}
   ) i`;
 
@@ -28,9 +30,10 @@ export class ArrivalsRepository {
   }
 
   singles(viewer, limit) {
+    const standsAlone = sql`not ${IS_MOVING_HALF}`;
     return this.db.many(sql`
       select i.id, i.kind, i.added_at, 1 as count
-      from ${newestOfEach(viewer, SINGLE_KINDS, limit)}`);
+      from ${newestOfEach(viewer, SINGLE_KINDS, limit, standsAlone)}`);
   }
 
   /** One row a series or podcast, with its `parentId` and the new `seasons`. */

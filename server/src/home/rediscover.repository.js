@@ -4,6 +4,7 @@ import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { playedSince } from '../items/items.sql';
 import { SUGGESTED_KINDS } from '../items/kinds';
+import { IS_MOVING_HALF } from '../photos/photos.sql';
 import { sampleOf } from '../recommendations/sample.sql';
 
 const MEMORIES_PER_YEAR = 2;
@@ -29,7 +30,8 @@ export class RediscoverRepository {
             and date_part('day', taken_at) = ${day} and taken_at is not null
           offset 0
         ) i
-        where i.kind in ('photo', 'homevideo') and ${visibleTo(viewer)}
+        where i.kind in ('photo', 'homevideo') and not ${IS_MOVING_HALF}
+          and ${visibleTo(viewer)}
       ) memories
       where year < ${year} and place <= ${MEMORIES_PER_YEAR}
       order by place, year desc limit ${limit}`);

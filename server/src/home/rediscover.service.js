@@ -60,7 +60,8 @@ export class RediscoverService {
       madeBefore: today.year() - OLD_AFTER_YEARS,
       idleSince: today.subtract(FORGOTTEN_AFTER_DAYS, 'day').toDate(),
     });
-    return inTurns(Object.values(groupBy(works, 'kind'))).map(work => ({
+    const mixed = inTurns(Object.values(groupBy(works, 'kind')));
+    return mixed.slice(0, sample.limit).map(work => ({
       id: work.id,
       caption: captionOf(work, addedBefore),
     }));

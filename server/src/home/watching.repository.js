@@ -45,9 +45,8 @@ export class WatchingRepository {
         select p.item_id, p.dismissed or ${IS_UNDER_WAY} as holds_back,
           case when p.dismissed or ${IS_UNDER_WAY}
             then p.updated_at else p.watched_at end as at
-        from progress p where p.profile_id = ${
-          viewer.profile.id
-        } and ${IS_BEGUN}
+        from progress p
+        where p.profile_id = ${viewer.profile.id} and ${IS_BEGUN}
         order by p.updated_at desc limit ${RECENT_PLAYS}
       ), latest as (
         select distinct on (i.parent_id) plays.*

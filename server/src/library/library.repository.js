@@ -5,6 +5,7 @@ import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { watchedBy } from '../items/items.sql';
 import { CHILD_KIND } from '../items/kinds';
+import { labelsOf } from '../items/labels.sql';
 import { SORTS } from './sorts.sql';
 
 function isUnwatched(viewer, kind) {
@@ -67,27 +68,18 @@ export class LibraryRepository {
     return count;
   }
 
-  /** Each genre once, in its most common spelling. */
   async genres(viewer, kind) {
     const rows = await this.db.many(sql`
-      with spellings as (
-        select name, sum(uses) as uses from (
-          select i.genres, count(*) as uses from items i
-          where ${matching(viewer, { kind })} group by i.genres
-        ) sets, unnest(sets.genres) name
-        group by name
-      )
-      select (array_agg(name order by uses desc, name collate "C"))[1] as name
-      from spellings group by lower_each(array[name])
-      order by min(sort_key(name) collate "C")`);
+      select name from ${labelsOf('genres', matching(viewer, { kind }))}
+      order by sort_key(name) collate "C"`);
     return rows.map(row => row.name);
   }
 
   async years(viewer, kind) {
     const rows = await this.db.many(sql`
-      select distinct i.year from items i
-      where ${matching(viewer, { kind })} and i.year is not null
-      order by i.year desc`);
+      select -i.year_key as year from items i
+      where ${matching(viewer, { kind })} and i.year_key < 0
+      group by i.year_key order by i.year_key`);
     return rows.map(row => row.year);
   }
 

@@ -1,21 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sumBy from 'lodash/sumBy';
-import { z } from 'zod';
-import { readCursor, writeCursor } from '../items/cursors';
+import { writeCursor } from '../items/cursors';
 import { ItemSummaries } from '../items/itemSummaries';
+import { pageByPlace } from '../items/paging';
 import { lettersOf } from './letters';
 import { LibraryRepository } from './library.repository';
 import { SORTS } from './sorts.sql';
 
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-
-// A cursor carries the total, so that only a list's first page has to count.
-const cursorSchema = sort =>
-  z.object({
-    sort: z.literal(sort),
-    after: SORTS[sort].placeSchema,
-    total: z.int(),
-  });
 
 @Injectable()
 @Dependencies(LibraryRepository, ItemSummaries)
@@ -26,27 +18,21 @@ export class LibraryService {
   }
 
   async page(viewer, { sort, cursor, offset, limit, ...filters }) {
-    const start = cursor ? readCursor(cursor, cursorSchema(sort)) : {};
-    const [rows, total, hasSources] = await Promise.all([
-      this.repository.page(viewer, filters, {
-        sort,
-        after: start.after,
-        offset: cursor ? 0 : offset,
-        limit: limit + 1,
-      }),
-      start.total ?? this.repository.count(viewer, filters),
+    const start = { sort, offset: cursor ? 0 : offset };
+    const list = {
+      sort,
+      placeSchema: SORTS[sort].placeSchema,
+      read: range =>
+        this.repository.page(viewer, filters, { ...start, ...range }),
+      count: () => this.repository.count(viewer, filters),
+    };
+    const [{ rows, ...page }, hasSources] = await Promise.all([
+      pageByPlace({ cursor, limit }, list),
       this.hasSources(viewer),
     ]);
-    const shown = rows.slice(0, limit);
-    const items = await this.summaries.byIds(
-      viewer,
-      shown.map(row => row.id),
-    );
-    const nextCursor =
-      rows.length > limit
-        ? writeCursor({ sort, after: shown.at(-1).place, total })
-        : null;
-    return { items, total, nextCursor, hasSources };
+    const ids = rows.map(row => row.id);
+    const items = await this.summaries.byIds(viewer, ids);
+    return { items, ...page, hasSources };
   }
 
   /** Genres and years are the whole kind's; the letters follow the filters. */

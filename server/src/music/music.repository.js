@@ -1,9 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sql, { join, raw } from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { MAX_SELECTION_LENGTH } from '../../../contract/music';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { playingOrder } from '../items/items.sql';
+import { labelsOf } from '../items/labels.sql';
 
 const MAX_LABELS = 100;
 
@@ -34,17 +35,11 @@ export class MusicRepository {
       order by random() limit ${MAX_SELECTION_LENGTH}`);
   }
 
-  /** The commonest values of `column`, each once however it is capitalised. */
+  /** The commonest 'genres' or 'moods'. */
   async labels(viewer, column) {
     const rows = await this.db.many(sql`
-      select (array_agg(name order by uses desc, name))[1] as name
-      from (
-        select name, count(*) as uses
-        from items i, unnest(i.${raw(column)}) name
-        where ${isTrackOf(viewer)} group by name
-      ) spellings
-      group by lower_each(array[name])
-      order by sum(uses) desc, 1 limit ${MAX_LABELS}`);
+      select name from ${labelsOf(column, isTrackOf(viewer))}
+      order by item_count desc, name limit ${MAX_LABELS}`);
     return rows.map(row => row.name);
   }
 
@@ -72,9 +67,8 @@ export class MusicRepository {
     return this.db.many(sql`
       select i.id as item_id, split_part(i.remote ->> 'url', '?', 1) as path
       from items i
-      where i.id = any(${itemIds}) and i.kind = 'podcastEpisode' and ${visibleTo(
-      viewer,
-    )}`);
+      where i.id = any(${itemIds}) and i.kind = 'podcastEpisode'
+        and ${visibleTo(viewer)}`);
   }
 
   /** What is known of each track's file without opening it. */

@@ -24,10 +24,11 @@ export class QueueService {
   }
 
   async addresses(viewer, { itemIds, device }) {
-    const files = [
-      ...(await this.repository.filesOf(viewer, itemIds)),
-      ...(await this.repository.enclosuresOf(viewer, itemIds)),
-    ];
+    const found = await Promise.all([
+      this.repository.filesOf(viewer, itemIds),
+      this.repository.enclosuresOf(viewer, itemIds),
+    ]);
+    const files = found.flat();
     const urls = new Map(
       files.map(file => [file.itemId, this.#urlOf(viewer, file, device)]),
     );
@@ -40,7 +41,17 @@ export class QueueService {
   }
 
   /** The address of the stream that a ticket stands for. */
-  async begin(viewer, { itemId, versionId, support }) {
+  async begin(viewer, ticket) {
+    const { versionId, support } = ticket;
+    // A podcast's episode has no version, and no scan has read it.
+    const url =
+      versionId && support
+        ? await this.playback.startUnprobed(viewer, ticket, support)
+        : null;
+    return url ?? this.#probeAndBegin(viewer, ticket);
+  }
+
+  async #probeAndBegin(viewer, { itemId, versionId, support }) {
     const device = support ?? NO_SUPPORT;
     const request = playbackRequest.parse({ device, versionId });
     const { url, method } = await this.playback.start(viewer, itemId, request);

@@ -1,17 +1,12 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { z } from 'zod';
-import { readCursor, writeCursor } from '../items/cursors';
 import { ItemSummaries } from '../items/itemSummaries';
+import { pageByOffset, pageByPlace } from '../items/paging';
 import { LibraryService } from '../library/library.service';
 import { albumTitle } from './albumTitle';
 import { PhotosRepository } from './photos.repository';
 import { orderOf } from './photos.sql';
-
-const photosCursor = album =>
-  z.object({ after: orderOf(album).placeSchema, total: z.int() });
-const albumsCursor = z.int32().min(0);
 
 function monthsOf(days) {
   const byMonth = groupBy(days, ({ day }) => day.slice(0, 'YYYY-MM'.length));
@@ -31,24 +26,17 @@ export class PhotosService {
   }
 
   async page(viewer, { cursor, from, offset, limit, ...album }) {
-    const start = cursor
-      ? readCursor(cursor, photosCursor(album))
-      : { from, offset };
-    const [rows, total] = await Promise.all([
-      this.repository.page(viewer, album, { ...start, limit: limit + 1 }),
-      start.total ?? this.repository.count(viewer, album),
-    ]);
-    const shown = rows.slice(0, limit);
-    const ids = shown.map(row => row.id);
-    const nextCursor =
-      rows.length > limit
-        ? writeCursor({ after: shown.at(-1).place, total })
-        : null;
-    return {
-      items: await this.summaries.byIds(viewer, ids),
-      total,
-      nextCursor,
+    const start = cursor ? {} : { from, offset };
+    const list = {
+      sort: 'day',
+      placeSchema: orderOf(album).placeSchema,
+      read: range =>
+        this.repository.page(viewer, album, { ...start, ...range }),
+      count: () => this.repository.count(viewer, album),
     };
+    const { rows, ...page } = await pageByPlace({ cursor, limit }, list);
+    const ids = rows.map(row => row.id);
+    return { items: await this.summaries.byIds(viewer, ids), ...page };
   }
 
   /** How many photos each month and each day has, in the order of the list. */
@@ -67,12 +55,12 @@ export class PhotosService {
     };
   }
 
-  async albums(viewer, { cursor, limit }) {
-    const offset = cursor ? readCursor(cursor, albumsCursor) : 0;
-    const rows = await this.repository.albums(viewer, { offset, limit });
+  async albums(viewer, query) {
+    const { rows, ...page } = await pageByOffset(query, range =>
+      this.repository.albums(viewer, range),
+    );
     const coverIds = rows.map(row => row.coverId);
     const covers = await this.summaries.byIds(viewer, coverIds);
-    const total = rows[0]?.total ?? 0;
     const items = rows.map(row => ({
       id: `${row.sourceId}/${row.folder}`,
       sourceId: row.sourceId,
@@ -83,12 +71,7 @@ export class PhotosService {
       lastDay: row.lastDay,
       cover: covers.find(({ id }) => id === row.coverId) ?? null,
     }));
-    const next = offset + limit;
-    return {
-      items,
-      total,
-      nextCursor: next < total ? writeCursor(next) : null,
-    };
+    return { items, ...page };
   }
 
   async #titleOf({ sourceId, folder }, days) {

@@ -13,6 +13,9 @@ export const shotsOf = viewer => sql`(
   and ${visibleTo(viewer)}
 )`;
 
+/** Whether item `i` is the few seconds of video that came with a Live Photo. */
+export const IS_MOVING_HALF = sql`(i.taken_at is not null and i.timeline_day is null)`;
+
 export const inAlbum = ({ sourceId, folder }) =>
   sourceId
     ? sql`i.source_id = ${sourceId} and i.folder = ${folder}`

@@ -4,14 +4,13 @@ import { LocationsModule } from '../locations/locations.module';
 import { ImportController } from './importing/import.controller';
 import { ImportRepository } from './importing/import.repository';
 import { ImportService } from './importing/import.service';
-import { LookupController } from './lookup.controller';
 import { PlaylistsController } from './playlists.controller';
 import { PlaylistsRepository } from './playlists.repository';
 import { PlaylistsService } from './playlists.service';
 
 @Module({
   imports: [ItemsModule, LocationsModule],
-  controllers: [PlaylistsController, LookupController, ImportController],
+  controllers: [PlaylistsController, ImportController],
   providers: [
     PlaylistsRepository,
     PlaylistsService,

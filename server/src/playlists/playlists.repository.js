@@ -7,60 +7,66 @@ import { itemWithId } from '../items/items.sql';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;
-
-// As JSON, since pg reads its own array syntax many times slower.
-const STORED = sql`
-  p.id, p.profile_id, p.name, to_json(p.item_ids) as item_ids, p.updated_at`;
-
-/** The items of playlist `p` that are past the viewer's limits. */
-const hiddenIds = viewer => sql`
-  select id from items i
-  where id = any(p.item_ids) and not ${allowedFor(viewer)}`;
-
-const shownIds = viewer => sql`array(
-  select entry.id from unnest(p.item_ids) with ordinality entry (id, place)
-  where entry.id not in (${hiddenIds(viewer)}) order by entry.place)`;
-
-/** The columns of playlist `p` as the viewer sees it. */
-const asSeenBy = viewer => sql`
-  p.id, p.profile_id, p.name, p.updated_at, ${shownIds(viewer)} as item_ids`;
-
-/** The viewer's own playlist with this id, as `p`. */
-const seenWithId = (viewer, id) => sql`(
-  select ${asSeenBy(viewer)} from playlists p
-  where id = ${id} and profile_id = ${viewer.profile.id} limit 1
-) p`;
+// A playlist comes with the items of this many entries; the rest are looked up.
+const FIRST_ENTRIES = 100;
 
 const ENTRY_ITEM = itemWithId(sql`entry.id`);
 
-/** The first entries of playlist `p`, no two from one album or series. */
+/**
+ * Playlist `p` as the viewer's limits leave it: its length, its running time, its
+ * live items, those that cannot play, and those that are hidden. One that is deleted
+ * has no title. A full join is never run as a nested loop, which the planner would
+ * pick, taking any array for short.
+ */
+const seenBy = viewer => sql`lateral (
+  select count(*) filter (where is_seen) as item_count,
+    coalesce(sum(duration_sec) filter (where is_seen and not missing), 0)
+      as duration_sec,
+    coalesce(
+      jsonb_agg(distinct jsonb_build_object(
+        'id', id, 'title', (select title from items where id = entries.id)
+      )) filter (where is_seen and missing is not false),
+      '[]') as unavailable,
+    coalesce(jsonb_agg(distinct id) filter (where is_seen and is_live), '[]')
+      as live_ids,
+    coalesce(json_agg(id) filter (where not is_seen), '[]') as hidden_ids
+  from (
+    select entry.id, i.missing, i.is_live, i.duration_sec,
+      i.is_allowed is not false as is_seen
+    from unnest(p.item_ids) entry (id)
+    full join (
+      select id, missing, is_live, duration_sec,
+        ${allowedFor(viewer)} as is_allowed
+      from items i where id = any(p.item_ids) offset 0
+    ) i on i.id = entry.id
+  ) entries
+) seen`;
+
+/** The first entries of `p` that are not hidden. No later one is looked up. */
+const firstEntries = (viewer, count) => sql`(
+  select entry.id, entry.place, i.parent_id, ${visibleTo(viewer)} as is_visible
+  from unnest(p.item_ids) with ordinality entry (id, place)
+  left join ${ENTRY_ITEM} on true
+  where ${allowedFor(viewer)} is not false
+  order by entry.place limit ${count}
+) firsts`;
+
+/** The first entries of `p` that are visible, no two from one album or series. */
 const coverIds = viewer => sql`array(
   select id from (
-    select distinct on (coalesce(i.parent_id, i.id)) i.id, entry.place
-    from unnest(p.item_ids[1:${COVERS_FROM_ENTRIES}])
-      with ordinality entry (id, place), ${ENTRY_ITEM}
-    where ${visibleTo(viewer)}
-    order by coalesce(i.parent_id, i.id), entry.place
-  ) firsts order by place limit ${COVER_COUNT})`;
+    select distinct on (coalesce(parent_id, id)) id, place
+    from ${firstEntries(viewer, COVERS_FROM_ENTRIES)}
+    where is_visible
+    order by coalesce(parent_id, id), place
+  ) covers order by place limit ${COVER_COUNT})`;
 
-/**
- * The running time of playlist `p`, and its items that cannot play. One that is
- * deleted has no title. A full join is never run as a nested loop, which the
- * planner would pick, taking any array for short.
- */
-const contents = viewer => sql`lateral (
-  select coalesce(sum(i.duration_sec) filter (where not i.missing), 0) as duration_sec,
-    coalesce(
-      jsonb_agg(distinct jsonb_build_object('id', entry.id, 'title', i.title))
-        filter (where i.missing is not false),
-      '[]') as unavailable
-  from unnest(p.item_ids) entry (id)
-  full join (
-    select id, title, missing, duration_sec from items i
-    where id = any(p.item_ids) and ${allowedFor(viewer)} offset 0
-  ) i on i.id = entry.id
-) contents`;
+/** Whether `p` has this item, and not hidden from the viewer. */
+const hasItem = (viewer, itemId) => sql`(
+  ${itemId} = any(p.item_ids) and not exists (
+    select from items i where i.id = ${itemId} and not ${allowedFor(viewer)}
+  ))`;
 
+/** Entries leave as JSON, since pg reads its own array syntax many times slower. */
 @Injectable()
 @Dependencies(Database)
 export class PlaylistsRepository {
@@ -70,16 +76,16 @@ export class PlaylistsRepository {
 
   page(viewer, { itemId, after, limit }) {
     return this.db.many(sql`
-      select p.id, p.name, p.updated_at, cardinality(p.item_ids) as item_count,
-        contents.duration_sec, ${coverIds(viewer)} as cover_ids,
-        ${itemId ? sql`${itemId} = any(p.item_ids) as has_item,` : empty}
+      select p.id, p.name, p.updated_at, seen.item_count,
+        seen.duration_sec, ${coverIds(viewer)} as cover_ids,
+        ${itemId ? sql`${hasItem(viewer, itemId)} as has_item,` : empty}
         json_build_array(p.updated_at, p.id) as place
       from (
-        select ${asSeenBy(viewer)} from playlists p
+        select * from playlists
         where profile_id = ${viewer.profile.id}
           ${after ? sql`and (updated_at, id) < (${join(after)})` : empty}
         order by updated_at desc, id desc limit ${limit}
-      ) p, ${contents(viewer)}
+      ) p, ${seenBy(viewer)}
       order by p.updated_at desc, p.id desc`);
   }
 
@@ -90,23 +96,39 @@ export class PlaylistsRepository {
     return count;
   }
 
-  /** With every entry in `itemIds`, and those past the viewer's limits in `hiddenIds`. */
-  find(viewer, id) {
+  /** With every entry in `itemIds`, hidden or not. */
+  find(profileId, id) {
     return this.db.one(sql`
-      select ${STORED}, to_json(array(${hiddenIds(viewer)})) as hidden_ids
+      select to_json(item_ids) as item_ids from playlists
+      where id = ${id} and profile_id = ${profileId}`);
+  }
+
+  /** The viewer must be given none of the `itemIds` that are `hiddenIds`. */
+  findWithTotals(viewer, id) {
+    return this.db.one(sql`
+      select p.id, p.profile_id, p.name, p.updated_at,
+        to_json(p.item_ids) as item_ids, seen.hidden_ids,
+        seen.duration_sec, seen.unavailable, seen.live_ids
+      from playlists p, ${seenBy(viewer)}
+      where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
+  }
+
+  /** `{ coverIds, firstIds }`: the items that a playlist shows as it opens. */
+  findOpening(viewer, id) {
+    return this.db.one(sql`
+      select ${coverIds(viewer)} as cover_ids, to_json(array(
+        select id from ${firstEntries(viewer, FIRST_ENTRIES)} order by place
+      )) as first_ids
       from playlists p
       where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
   }
 
-  findAsSeen(viewer, id) {
-    return this.db.one(sql`
-      select ${STORED}, ${coverIds(viewer)} as cover_ids
-      from ${seenWithId(viewer, id)}`);
-  }
-
-  contentsOf(viewer, id) {
-    return this.db.one(sql`
-      select contents.* from ${seenWithId(viewer, id)}, ${contents(viewer)}`);
+  /** Those of `itemIds` that are past the viewer's limits. */
+  async hiddenAmong(viewer, itemIds) {
+    const rows = await this.db.many(sql`
+      select id from items i
+      where id = any(${itemIds}) and not ${allowedFor(viewer)}`);
+    return new Set(rows.map(row => row.id));
   }
 
   /** How many of these items the viewer may put in a playlist. */

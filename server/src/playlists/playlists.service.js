@@ -9,31 +9,22 @@ import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
-import { pageByTime } from '../items/pageByTime';
+import { BY_TIME, pageByPlace } from '../items/paging';
 import { PlaylistsRepository } from './playlists.repository';
 
-// A playlist comes with the items of this many entries; the rest are looked up.
-const FIRST_ENTRIES = 100;
-
 const toEntries = ids => ids.map(id => ({ id }));
+
+// lodash's `difference` takes several times as long over thousands of ids.
+function difference(ids, otherIds) {
+  const others = new Set(otherIds);
+  return ids.filter(id => !others.has(id));
+}
 
 function requireFound(playlist) {
   if (!playlist) {
     throw new NotFoundException('That playlist no longer exists.');
   }
   return playlist;
-}
-
-/** The viewer's new order, with the entries that are hidden from them back in their places. */
-function withHiddenEntries(itemIds, stored) {
-  const hiddenIds = new Set(stored.hiddenIds);
-  const merged = itemIds.filter(id => !hiddenIds.has(id));
-  stored.itemIds.forEach((id, place) => {
-    if (hiddenIds.has(id)) {
-      merged.splice(place, 0, id);
-    }
-  });
-  return merged;
 }
 
 @Injectable()
@@ -47,12 +38,11 @@ export class PlaylistsService {
 
   /** The viewer's playlists without their entries, the last changed first. */
   async page(viewer, { itemId, ...query }) {
-    const [{ rows, nextCursor }, total] = await Promise.all([
-      pageByTime(query, range =>
-        this.repository.page(viewer, { itemId, ...range }),
-      ),
-      this.repository.count(viewer.profile.id),
-    ]);
+    const { rows, ...page } = await pageByPlace(query, {
+      ...BY_TIME,
+      read: range => this.repository.page(viewer, { itemId, ...range }),
+      count: () => this.repository.count(viewer.profile.id),
+    });
     const covers = await this.summaries.describeLists(
       viewer,
       rows.map(row => toEntries(row.coverIds)),
@@ -61,15 +51,16 @@ export class PlaylistsService {
       ...omit(row, 'coverIds', 'place'),
       covers: covers[index],
     }));
-    return { items, total, nextCursor };
+    return { items, ...page };
   }
 
   async get(viewer, id) {
-    const [playlist, contents] = await Promise.all([
-      this.#withFirstItems(viewer, id),
-      this.repository.contentsOf(viewer, id),
+    const [found, opening] = await Promise.all([
+      this.repository.findWithTotals(viewer, id),
+      this.#openingOf(viewer, id),
     ]);
-    return { ...playlist, ...requireFound(contents) };
+    const { itemIds, hiddenIds, ...playlist } = requireFound(found);
+    return { ...playlist, itemIds: difference(itemIds, hiddenIds), ...opening };
   }
 
   async create(viewer, fields) {
@@ -83,21 +74,14 @@ export class PlaylistsService {
   }
 
   async change(viewer, id, fields) {
-    const stored = requireFound(await this.repository.find(viewer, id));
-    // What it already holds may stay, whatever has become of the item since.
-    const heldIds = new Set(stored.itemIds);
-    await this.#requireAddable(
-      viewer,
-      uniq(fields.itemIds?.filter(itemId => !heldIds.has(itemId))),
+    const stored = requireFound(
+      await this.repository.find(viewer.profile.id, id),
     );
-    const itemIds = fields.itemIds && withHiddenEntries(fields.itemIds, stored);
-    if (
-      !(await this.repository.change(
-        id,
-        { ...fields, itemIds },
-        this.clock.now(),
-      ))
-    ) {
+    const itemIds =
+      fields.itemIds &&
+      (await this.#newEntries(viewer, stored.itemIds, fields.itemIds));
+    const now = this.clock.now();
+    if (!(await this.repository.change(id, { ...fields, itemIds }, now))) {
       throw new ConflictException(
         'This playlist was changed on another device. Load it again, then repeat your change.',
       );
@@ -109,16 +93,32 @@ export class PlaylistsService {
     requireFound(await this.repository.remove(viewer.profile.id, id));
   }
 
-  async #withFirstItems(viewer, id) {
-    const { coverIds, ...playlist } = requireFound(
-      await this.repository.findAsSeen(viewer, id),
+  async #openingOf(viewer, id) {
+    const { coverIds, firstIds } = requireFound(
+      await this.repository.findOpening(viewer, id),
     );
-    const firstIds = uniq(playlist.itemIds.slice(0, FIRST_ENTRIES));
     const [covers, firstItems] = await this.summaries.describeLists(
       viewer,
-      [coverIds, firstIds].map(toEntries),
+      [coverIds, uniq(firstIds)].map(toEntries),
     );
-    return { ...playlist, covers, firstItems };
+    return { covers, firstItems };
+  }
+
+  /** The entries that the viewer sent, with those hidden from them back in their places. */
+  async #newEntries(viewer, heldIds, sentIds) {
+    // What it already holds may stay, whatever has become of the item since.
+    await this.#requireAddable(viewer, uniq(difference(sentIds, heldIds)));
+    const hiddenIds = await this.repository.hiddenAmong(
+      viewer,
+      difference(heldIds, sentIds),
+    );
+    const merged = [...sentIds];
+    heldIds.forEach((id, place) => {
+      if (hiddenIds.has(id)) {
+        merged.splice(place, 0, id);
+      }
+    });
+    return merged;
   }
 
   async #requireAddable(viewer, itemIds) {

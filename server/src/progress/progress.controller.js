@@ -7,7 +7,7 @@ import {
   Put,
 } from '@nestjs/common';
 import { progressReport } from '../../../contract/viewing';
-import { ForProfile, Viewer } from '../access/marks';
+import { ForDevice, ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { ProgressService } from './progress.service';
 
@@ -23,6 +23,14 @@ export class ProgressController {
   @Args(Viewer(), Body({ schema: progressReport }))
   report(viewer, report) {
     return this.progress.report(viewer, report);
+  }
+
+  @Put('profiles/:id/progress')
+  @HttpCode(204)
+  @ForDevice()
+  @Args(Viewer(), IdParam(), Body({ schema: progressReport }))
+  handIn(viewer, profileId, report) {
+    return this.progress.handIn(viewer, profileId, report);
   }
 
   @Delete('progress/:itemId')

@@ -45,6 +45,14 @@ export class ProgressService {
     return this.repository.find(viewer.profile.id, itemId);
   }
 
+  /** Takes what was watched offline in a profile that has since closed, and tells nothing back. */
+  async handIn(viewer, profileId, report) {
+    await this.report(
+      await this.access.formerViewer(viewer, profileId),
+      report,
+    );
+  }
+
   async dismiss(viewer, itemId) {
     await this.#requireItem(viewer, itemId);
     await this.repository.dismiss(viewer.profile.id, itemId, this.clock.now());

@@ -1,10 +1,13 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import zip from 'lodash/zip';
-import { likeness } from './likeness';
+import { mostLike } from './likeness';
+import { reasonFrom, reasonToTry } from './reasons';
 
-const DAILY_SWAY = 1.5;
+// The day's luck reorders matches that are about as good, and no others.
+const DAILY_SWAY = 0.3;
 
 /** One from each list in turn, until all are used up. */
 export const inTurns = lists =>
@@ -18,50 +21,33 @@ function luckOf({ id }, pivot) {
   return ((digits(id) * digits(pivot)) % 1009) / 1009;
 }
 
-/** The candidates that are like `work`, the most alike first. */
-export function mostLike(work, candidates, bonusOf = () => 0) {
-  const scored = candidates
-    .map(candidate => ({ candidate, score: likeness(work, candidate) }))
-    .filter(({ score }) => score > 0);
-  return sortBy(
-    scored,
-    ({ candidate, score }) => -(score + bonusOf(candidate)),
-  ).map(({ candidate }) => candidate);
-}
-
-function reasonFrom({ kind, title, wasPlayed }) {
-  if (!wasPlayed) {
-    return `Because you like ${title}`;
-  }
-  return `Because you ${kind === 'album' ? 'played' : 'watched'} ${title}`;
-}
-
-function reasonToTry({ kind, genres: [genre = 'Something'] }) {
-  return `${genre} you haven't ${kind === 'album' ? 'played' : 'watched'} yet`;
-}
-
-/** Works in turns by genre and kind, with video before music. */
-function acrossGenres(works) {
-  const groups = Object.values(
-    groupBy(works, work => `${work.kind} ${work.genreKeys[0]}`),
-  );
-  return sortBy(inTurns(groups), work => work.kind === 'album');
+/** Works in turns by kind and by genre, or else decade, with video before music. */
+function spread(works) {
+  const groups = groupBy(works, ({ kind, traits }) => [
+    kind,
+    traits.genre[0] ?? traits.decade[0],
+  ]);
+  return sortBy(inTurns(Object.values(groups)), work => work.kind === 'album');
 }
 
 /**
  * `[{ id, reason }]`: what is most like each of the `seeds` in turn, so that no
- * one taste fills the row, and then a spread of the rest.
+ * one taste fills the row; then what shares only a decade; then a spread of the rest.
  */
 export function chooseRecommendations({ seeds, candidates, pivot, limit }) {
-  const bonusOf = work => luckOf(work, pivot) * DAILY_SWAY;
+  const favourOf = memoize(work => 1 + luckOf(work, pivot) * DAILY_SWAY);
   const bySeed = seeds.map(seed =>
-    mostLike(seed, candidates, bonusOf)
+    mostLike(seed, candidates, favourOf)
       .slice(0, limit)
-      .map(({ id }) => ({ id, reason: reasonFrom(seed) })),
+      .map(match => ({ ...match, seed })),
   );
-  const others = acrossGenres(sortBy(candidates, bonusOf)).map(work => ({
-    id: work.id,
-    reason: reasonToTry(work),
-  }));
-  return uniqBy([...inTurns(bySeed), ...others], 'id').slice(0, limit);
+  const alike = sortBy(inTurns(bySeed), ({ bond }) => bond.trait === 'decade');
+  const others = spread(sortBy(candidates, favourOf));
+  const offers = [...alike, ...others.map(work => ({ work }))];
+  return uniqBy(offers, ({ work }) => work.id)
+    .slice(0, limit)
+    .map(({ work, seed, bond }) => ({
+      id: work.id,
+      reason: seed ? reasonFrom(seed, bond) : reasonToTry(work),
+    }));
 }

@@ -1,83 +1,61 @@
-import sum from 'lodash/sum';
-import { anyOf, exactly } from '../search/tsquery';
-import { squash, withoutArticle, wordsOf } from '../search/words';
+import sortBy from 'lodash/sortBy';
+import { kindsLike } from './traits';
 
+/** How much each shared value counts, the most telling trait first. */
 const WEIGHTS = {
   collection: 6,
-  maker: 3,
-  lead: 1.25,
+  stem: 4,
+  artist: 3,
+  director: 3,
   genre: 2,
-  firstWord: 1,
+  folder: 1.5,
+  lead: 1.25,
   mood: 0.5,
+  decade: 0.4,
 };
-const LEAD_COUNT = 5;
-const ERA_YEARS = 10;
-const MIN_FIRST_WORD_LENGTH = 4;
+const WEIGHTED_TRAITS = Object.entries(WEIGHTS);
+const LEAST_ACROSS_GENRES = 1;
 
-function namesOf({ people, artists, title }) {
-  const withRole = role =>
-    people.filter(person => person.role === role).map(person => person.name);
-  return {
-    makers: [...withRole('director'), ...artists],
-    leads: withRole('actor').slice(0, LEAD_COUNT),
-    // Sequels share it, which is all that a library with no NFO files tells.
-    firstWords: wordsOf(withoutArticle(title))
-      .slice(0, 1)
-      .filter(word => word.length >= MIN_FIRST_WORD_LENGTH),
-  };
+/** "The Tide" goes with "The Tide Returns", and "Little Oars" not with "Little Wolves". */
+function sharedStem({ stem: one }, { stem: other }) {
+  const start = one.slice(0, other.length);
+  return start.every((word, at) => word === other[at]) ? start.slice(0, 1) : [];
 }
 
-/** A work with its `traits`: a map from what it may share to how much that counts. */
-export function withTraits(work) {
-  const { makers, leads, firstWords } = namesOf(work);
-  const valuesByTrait = {
-    collection: work.collection ? [work.collection] : [],
-    maker: makers,
-    lead: leads,
-    genre: work.genreKeys,
-    firstWord: firstWords,
-    mood: work.moods,
-  };
-  const traits = Object.entries(valuesByTrait).flatMap(([trait, values]) =>
-    values.map(value => [`${trait}:${value}`, WEIGHTS[trait]]),
-  );
-  return { ...work, traits: new Map(traits) };
-}
-
-/** The kinds that can be like a work: music with music, and video with video. */
-export const kindsLike = ({ kind }) =>
-  kind === 'album' ? ['album'] : ['movie', 'series'];
-
-/** How alike two works with traits are; 0 for not at all. */
-export function likeness(one, other) {
-  if (one.id === other.id || !kindsLike(one).includes(other.kind)) {
-    return 0;
+function sharedValues(one, other, trait) {
+  if (trait === 'stem') {
+    return sharedStem(one, other);
   }
-  const shared = sum(
-    [...one.traits.keys()].map(trait => other.traits.get(trait) ?? 0),
-  );
-  const yearsApart =
-    one.year && other.year ? Math.abs(one.year - other.year) : ERA_YEARS;
-  const era = Math.max(0, 1 - yearsApart / ERA_YEARS);
-  const areKnownToDiffer =
-    shared < 1 && one.genres.length > 0 && other.genres.length > 0;
-  return areKnownToDiffer ? 0 : shared + era;
+  const theirs = other.traits[trait];
+  return theirs.length === 0
+    ? theirs
+    : one.traits[trait].filter(value => theirs.includes(value));
 }
 
-/** Tsqueries for what shares a collection, a person or a title with the works. */
-export function linksOf(works) {
-  const tier = (field, namesIn) =>
-    works.flatMap(work =>
-      namesIn({ ...work, ...namesOf(work) }).flatMap(name =>
-        kindsLike(work).map(kind => exactly(kind, field, squash(name))),
-      ),
-    );
-  return [
-    tier('collection', ({ collection }) => (collection ? [collection] : [])),
-    tier('person', ({ makers }) => makers),
-    tier('person', ({ leads }) => leads),
-    tier('title', ({ firstWords }) => firstWords),
-  ]
-    .filter(terms => terms.length > 0)
-    .map(anyOf);
+function matchOf(seed, work) {
+  let score = 0;
+  let bond;
+  for (const [trait, weight] of WEIGHTED_TRAITS) {
+    const values = sharedValues(seed, work, trait);
+    if (values.length > 0) {
+      score += weight * values.length;
+      bond ??= { trait, value: values[0] };
+    }
+  }
+  const haveGenres = seed.genres.length > 0 && work.genres.length > 0;
+  const isAlike = haveGenres ? score >= LEAST_ACROSS_GENRES : score > 0;
+  return isAlike && { work, score, bond };
+}
+
+/**
+ * The works that are like `seed`, as `[{ work, bond }]`, where `bond` is the most
+ * telling `{ trait, value }` that they share. `favourOf(work)` multiplies a score.
+ */
+export function mostLike(seed, works, favourOf) {
+  const kinds = kindsLike(seed);
+  const matches = works
+    .filter(work => work.id !== seed.id && kinds.includes(work.kind))
+    .map(work => matchOf(seed, work))
+    .filter(Boolean);
+  return sortBy(matches, ({ work, score }) => -score * favourOf(work));
 }

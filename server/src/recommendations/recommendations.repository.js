@@ -15,7 +15,7 @@ const TELLING_SHARE = 0.25;
 
 const WORK_COLUMNS = sql`
   i.id, i.kind, i.title, i.year, i.genres, i.genre_keys, i.moods, i.collection,
-  i.artists`;
+  i.artists, i.folder`;
 
 /** Neither begun nor a favorite. */
 const isNewTo = viewer => sql`

@@ -5,13 +5,15 @@ import { AccessService } from '../access/access.service';
 import { ItemSummaries } from '../items/itemSummaries';
 import { SUGGESTED_KINDS } from '../items/kinds';
 import { SearchIndexer } from '../search/searchIndexer';
-import { chooseRecommendations, mostLike } from './chooseRecommendations';
-import { kindsLike, linksOf, withTraits } from './likeness';
+import { chooseRecommendations } from './chooseRecommendations';
+import { mostLike } from './likeness';
 import { RecommendationsRepository } from './recommendations.repository';
+import { kindsLike, linksOf, withTraits } from './traits';
 
 const LINKED_CANDIDATES = 60;
 const SAMPLED_PER_KIND = 30;
 const SIMILAR_COUNT = 12;
+const SAME_KIND_FAVOUR = 1.3;
 
 /** For each kind, the genres of the seeds that it can be like. */
 const shelvesFor = (kinds, seeds) =>
@@ -64,10 +66,10 @@ export class RecommendationsService {
     const scope = { kinds: kindsLike(seed), onlyNew: false, pivot: seed.id };
     const candidates = await this.#candidates(viewer, [seed], scope);
     const ids = mostLike(seed, candidates, other =>
-      other.kind === seed.kind ? 1 : 0,
+      other.kind === seed.kind ? SAME_KIND_FAVOUR : 1,
     )
       .slice(0, SIMILAR_COUNT)
-      .map(({ id }) => id);
+      .map(match => match.work.id);
     return { items: await this.summaries.byIds(viewer, ids) };
   }
 

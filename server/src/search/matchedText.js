@@ -43,8 +43,9 @@ export function matchedText(item, { chunks }, chip) {
   }
   const texts = textsOf(item);
   const names = fieldsUnder(chip)
-    .filter(field => field !== 'title' && field !== 'description')
-    .flatMap(field => texts[field].filter(Boolean))
+    .filter(field => field !== 'description')
+    .flatMap(field => texts[field])
+    .filter(text => text && text !== item.title)
     .map(text => ({ text, count: chunksFoundIn(text, chunks).length }));
   const best = maxBy(names, 'count');
   if (best?.count > 0) {

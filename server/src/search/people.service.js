@@ -40,7 +40,11 @@ export class PeopleService {
       name: credits[0]?.person.name ?? name,
       roles: uniq(credits.map(({ person }) => person.role)),
       pictureUrl: pictured
-        ? this.addresses.ofPerson(viewer, pictured.work, pictured.person)
+        ? this.addresses.ofPicture(
+            viewer,
+            pictured.work.id,
+            pictured.person.picture,
+          )
         : null,
       items: await this.summaries.byIds(
         viewer,

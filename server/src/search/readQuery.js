@@ -1,8 +1,7 @@
-import { chunksOf, squash } from './words';
+import { chunksOf, FILLERS, squash } from './words';
 
 const MAX_QUERY_LENGTH = 120;
 const MAX_CHUNKS = 10;
-const FILLERS = ['the', 'a', 'an', 'and', 'of'];
 
 /**
  * What was typed, as `{ whole, chunks }`. Fillers are dropped, so that "the

@@ -23,19 +23,15 @@ export class SearchRepository {
     return rows.map(row => row.kind);
   }
 
-  /** The best `limit` items for each list of tiers in `searches`. */
-  best(viewer, searches, limit) {
-    const matches = itemsMatching(viewer, sql`search.tiers`, {
+  /** The best `limit` items that match one of `tiers`. */
+  best(viewer, tiers, limit) {
+    const matches = itemsMatching(viewer, JSON.stringify(tiers), {
       limit: limit + RANKED_BEYOND_SHOWN,
     });
     return this.db.many(sql`
-      select found.*
-      from jsonb_array_elements(${JSON.stringify(searches)}) search (tiers),
-      lateral (
-        select i.tier, ${SEARCHED_COLUMNS} from (${matches}) i
-        order by i.tier, i.series_title, i.parent_id, ${playingOrder()}
-        limit ${limit}
-      ) found`);
+      select i.tier, ${SEARCHED_COLUMNS} from (${matches}) i
+      order by i.tier, i.series_title, i.parent_id, ${playingOrder()}
+      limit ${limit}`);
   }
 
   /** What a person is credited in, newest first. A series stands for its episodes. */
@@ -48,6 +44,14 @@ export class SearchRepository {
       select i.id, i.people from credited i
       where not exists (select from credited parent where parent.id = i.parent_id)
       order by i.year desc nulls last, i.sort_title`);
+  }
+
+  /** Those of `words` that stand in some title or name. */
+  async knownAmong(words) {
+    const rows = await this.db.many(
+      sql`select word from search_words where word = any(${words})`,
+    );
+    return rows.map(row => row.word);
   }
 
   async wordsLike({ patterns, start, end }) {

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { LISTED_KINDS } from '../../../contract/library';
@@ -29,41 +30,51 @@ export class SearchService {
 
   /** `isComplete` is false while a big scan's items are still being indexed. */
   async search(viewer, { q, field, kind, limit }) {
-    let query = readQuery(q, field);
-    if (!query.whole) {
+    const typed = readQuery(q, field);
+    if (!typed.whole) {
       return { groups: [], isComplete: true };
     }
     const [isComplete, kinds] = await Promise.all([
       this.indexer.catchUp(),
       this.repository.kindsInUse(kind ? [kind] : LISTED_KINDS),
     ]);
-    const find = wanted =>
-      this.repository.best(
-        viewer,
-        kinds.map(each => tiersOf(each, wanted, field)),
-        limit,
+    for await (const query of this.#readingsOf(typed)) {
+      const searches = kinds.map(each =>
+        this.repository.best(viewer, tiersOf(each, query, field), limit),
       );
-
-    let rows = await find(query);
-    if (rows.length === 0) {
-      query = await this.#loosened(query);
-      rows = await find(query);
+      const rows = (await Promise.all(searches)).flat();
+      if (rows.length > 0) {
+        const matchedIn = row => matchedText(row, query, field);
+        const groups = await this.#present(viewer, rows, matchedIn);
+        return { groups, isComplete };
+      }
     }
-    const groups = await this.#present(viewer, rows, row =>
-      matchedText(row, query, field),
-    );
-    return { groups, isComplete };
+    return { groups: [], isComplete };
   }
 
-  /** The query with every word free to be cut short, or to have one typo. */
-  async #loosened(query) {
-    const chunks = query.chunks.map(async chunk => ({
+  /** The query as typed; then with its unknown words loosened; then with all of them. */
+  async *#readingsOf(query) {
+    yield query;
+    const words = query.chunks.map(chunk => chunk.joined);
+    const unknown = difference(words, await this.repository.knownAmong(words));
+    if (unknown.length > 0 && unknown.length < words.length) {
+      yield this.#loosened(query, unknown);
+    }
+    yield this.#loosened(query, words);
+  }
+
+  /** The query with each of `words` free to be cut short, or to have one typo. */
+  async #loosened(query, words) {
+    const loosen = async chunk => ({
       ...chunk,
       isWhole: false,
       corrections: isSpelled(chunk.joined)
         ? await this.repository.wordsLike(slipsOf(chunk.joined))
         : [],
-    }));
+    });
+    const chunks = query.chunks.map(chunk =>
+      words.includes(chunk.joined) ? loosen(chunk) : chunk,
+    );
     return { ...query, chunks: await Promise.all(chunks) };
   }
 

@@ -3,8 +3,9 @@ import { visibleTo } from '../access/visibility';
 
 /** What the index is made from. The `queue_changed_item` trigger watches these. */
 export const SEARCHED_COLUMNS = sql`
-  i.id, i.kind, i.title, i.year, i.description, i.genres, i.moods, i.people,
-  i.collection, i.series_title, i.artist, i.artists, i.album, i.folder`;
+  i.id, i.kind, i.title, i.original_title, i.year, i.description, i.genres,
+  i.moods, i.people, i.collection, i.series_title, i.artist, i.artists, i.album,
+  i.folder`;
 
 /**
  * Visible items with their `tier`: the position of the first tsquery that they

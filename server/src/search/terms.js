@@ -1,3 +1,5 @@
+import { SUGGESTED_KINDS } from '../items/kinds';
+import { folderOf } from '../locations/paths';
 import { isUnspaced, squash, withoutArticle, wordsOf } from './words';
 
 const MAX_TEXT_LENGTH = 4000;
@@ -19,6 +21,7 @@ const CODES = {
   wholeTitle: 'T',
   person: 'P',
   collection: 'C',
+  folder: 'F',
 };
 
 /**
@@ -29,12 +32,13 @@ export const termOf = (kind, field, word) => `${kind}:${CODES[field]}:${word}`;
 
 const isActor = person => person.role === 'actor';
 const nameOf = person => person.name;
+const titlesOf = item => [item.title, item.originalTitle].filter(Boolean);
 
 /** The texts that an item has in each field. Some may be null. */
 export function textsOf(item) {
   const titleIf = kind => (item.kind === kind ? item.title : null);
   return {
-    title: [item.title],
+    title: titlesOf(item),
     actor: item.people.filter(isActor).map(nameOf),
     artist: [...item.artists, item.artist, titleIf('artist')],
     album: [item.album, titleIf('album')],
@@ -52,9 +56,13 @@ export function textsOf(item) {
 }
 
 const wholeNamesOf = item => ({
-  wholeTitle: [item.title, withoutArticle(item.title)],
+  wholeTitle: titlesOf(item).flatMap(title => [title, withoutArticle(title)]),
   person: [...item.people.map(nameOf), ...item.artists],
   collection: [item.collection],
+  folder:
+    item.folder && SUGGESTED_KINDS.includes(item.kind)
+      ? [item.folder, folderOf(item.folder)]
+      : [],
 });
 
 /** Whether a slip of the finger in this word is worth correcting. */

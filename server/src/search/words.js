@@ -11,6 +11,8 @@ const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
 const MAX_WORD_LENGTH = 60;
 
+export const FILLERS = ['the', 'a', 'an', 'and', 'of'];
+
 const shorten = word =>
   word.length > MAX_WORD_LENGTH
     ? [...word].slice(0, MAX_WORD_LENGTH).join('')

@@ -130,12 +130,18 @@ test('a picture that many ask for at once is made once', async context => {
   assert.equal(open.mock.callCount(), 1);
 });
 
-test('an address stays good, and a phone may keep its picture', async () => {
+test("a picture's address is still good after a month", async () => {
   const { artworkUrl } = await detailOf('movie', 'Tram');
   const monthMs = 30 * 24 * 3_600_000;
   server.clock.advance(monthMs);
   const response = await server.stranger.get(artworkUrl);
   server.clock.advance(-monthMs);
+  assert.equal(response.status, 200);
+});
+
+test('a phone may keep a picture for good', async () => {
+  const { artworkUrl } = await detailOf('movie', 'Tram');
+  const response = await server.stranger.get(artworkUrl);
   assert.match(response.headers['cache-control'], /immutable/);
 });
 

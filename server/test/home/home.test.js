@@ -108,6 +108,22 @@ describe('Home', () => {
     ]);
   });
 
+  for (const row of ['recent', 'rediscover']) {
+    it(`shows a Live Photo once, as its picture, in the row "${row}"`, async () => {
+      const shot = { title: 'Wave', takenAt: '2021-06-30T12:00:00' };
+      const artwork = { primary: { from: 'file', path: 'Wave.heic' } };
+      await home.seed(
+        { ...shot, kind: 'photo' },
+        { ...shot, kind: 'homevideo', durationSec: 3, artwork },
+      );
+      const items = await home.homeRow(row, { today: '2026-06-30' });
+      assert.deepEqual(
+        items.map(item => item.kind),
+        ['photo'],
+      );
+    });
+  }
+
   it('forgets for a child, in every row and reason, what was rated up', async () => {
     const fields = { minAge: 0, genres: ['Drama'], addedAt: daysAgo(90) };
     const series = await home.seedSeries({ title: 'Wolves', ...fields });

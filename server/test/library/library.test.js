@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import range from 'lodash/range';
 import { seededServer } from '../support/seededServer';
@@ -160,6 +161,13 @@ describe('the library', () => {
       'Folk',
       'Rock',
     ]);
+  });
+
+  it('lists every genre of an item that has hundreds', async () => {
+    const genres = range(300).map(() => randomUUID());
+    await home.seed({ title: 'Medley', genres });
+    const facets = await home.read('/library/facets');
+    assert.deepEqual(new Set(facets.genres), new Set(genres));
   });
 
   it('says where each letter starts', async () => {

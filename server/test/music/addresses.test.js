@@ -25,6 +25,7 @@ before(async () => {
       makeTrack(at(`${title}.${title}`), { title }),
     ),
     makeTrack(at('Untouched.mp3')),
+    makeMedia(at('Misnamed.flac'), '-f lavfi -i sine=d=1 -c:a flac -f ogg'),
     makeMedia(at('Lossless.m4a'), '-f lavfi -i anoisesrc=d=1 -c:a alac'),
     makeMedia(at('Hush.m4a'), '-f lavfi -i anullsrc=d=1 -c:a alac'),
   ]);
@@ -63,6 +64,17 @@ for (const format of PLAYED) {
   });
 }
 
+for (const format of PLAYED) {
+  test(`a .${format} file plays without waiting for a probe`, async () => {
+    const response = await fetch(await addressOf(format), { method: 'HEAD' });
+    const file = await server.db.one(
+      sql`select probe from files where path = ${`${format}.${format}`}`,
+    );
+    assert.match(response.headers.get('content-type'), /^audio\//);
+    assert.equal(file.probe, null);
+  });
+}
+
 for (const format of CONVERTED) {
   test(`a .${format} file that the phone can't play is converted`, async () => {
     assert.equal(await codecAt(await addressOf(format)), 'aac');
@@ -76,6 +88,10 @@ test('Apple Lossless is told from AAC by its density', async () => {
 test('a wrong guess is refused, and the next address is right', async () => {
   assert.equal((await fetch(await addressOf('Hush'))).status, 409);
   assert.equal(await codecAt(await addressOf('Hush')), 'aac');
+});
+
+test('a file that is not what its name says is not sent as it is', async () => {
+  assert.equal((await fetch(await addressOf('Misnamed'))).status, 409);
 });
 
 test('the redirect is relative, so that it works through the relay', async () => {

@@ -48,7 +48,13 @@ for (const [spelling, line] of Object.entries(SPELLINGS)) {
   });
 }
 
-const EXTENDED = `#EXTM3U\r\n#EXTINF:215,Zoé Lefèvre - Café crème\r\n../${SONG}\r\n`;
+const EXTENDED = [
+  '#EXTM3U',
+  '#PLAYLIST:Chansons préférées de la rentrée',
+  '#EXTINF:215,Zoé Lefèvre - Café crème',
+  `../${SONG}`,
+  '',
+].join('\r\n');
 
 const SAVINGS = {
   'UTF-8 with a byte order mark': `\uFEFF${EXTENDED}`,

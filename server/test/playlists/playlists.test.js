@@ -106,6 +106,24 @@ test('an entry that becomes hidden is neither listed nor counted', async () => {
   assert.deepEqual([itemIds, items[0].itemCount], [idsOf([a, b]), 2]);
 });
 
+test('the list does not admit to holding a hidden entry', async () => {
+  const { films } = await playlistWithHiddenEntry();
+  const query = { itemId: films[1].id };
+  const { items } = await home.read('/playlists', query, home.child);
+  assert.equal(items[0].hasItem, false);
+});
+
+test('a playlist opens on what follows a long run of hidden entries', async () => {
+  const {
+    films: [a, grim],
+    path,
+  } = await playlistWithHiddenEntry();
+  const itemIds = [...Array(300).fill(grim.id), a.id];
+  await home.db.run(sql`update playlists set item_ids = ${itemIds}`);
+  const { covers, firstItems } = await home.read(path, {}, home.child);
+  assert.deepEqual([covers, firstItems].map(titlesOf), [['A'], ['A']]);
+});
+
 test('a hidden entry outlives a reordering, and returns to its place', async () => {
   const {
     films: [a, grim, b],

@@ -79,15 +79,21 @@ describe('progress', () => {
       .expect(400);
   });
 
-  it('marks and unmarks every episode of a series', async () => {
+  async function marksOf(series) {
+    const { isWatched, children } = await inFull(series);
+    return [isWatched, ...children.map(episode => episode.isWatched)];
+  }
+
+  it('marks every episode when a series is marked', async () => {
     const series = await home.seedSeries({ title: 'Quay', seasons: { 1: 2 } });
-    const marks = async () => {
-      const { isWatched, children } = await inFull(series);
-      return [isWatched, ...children.map(episode => episode.isWatched)];
-    };
     await home.owner.put(`/watched/${series.id}`).expect(204);
-    assert.deepEqual(await marks(), [true, true, true]);
+    assert.deepEqual(await marksOf(series), [true, true, true]);
+  });
+
+  it('unmarks every episode when a series is unmarked', async () => {
+    const series = await home.seedSeries({ title: 'Quay', seasons: { 1: 2 } });
+    await home.owner.put(`/watched/${series.id}`).expect(204);
     await home.owner.delete(`/watched/${series.id}`).expect(204);
-    assert.deepEqual(await marks(), [false, false, false]);
+    assert.deepEqual(await marksOf(series), [false, false, false]);
   });
 });

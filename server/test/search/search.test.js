@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
+import path from 'node:path';
 import { describe, it } from 'node:test';
 import range from 'lodash/range';
 import sql from 'sql-template-tag';
+import { addSource } from '../support/library';
+import { makeClip, writeFile } from '../support/media';
+import { scratchFolder } from '../support/scratch';
 import { seededServer } from '../support/seededServer';
 import { titlesOf } from '../support/seedItems';
 
@@ -77,15 +81,32 @@ describe('search', () => {
     });
   }
 
-  it('finds a year, and a decade under Year', async () => {
-    await home.seed(
-      { title: 'Oars', year: 1994 },
-      { title: '1994', year: 2010 },
+  it("finds a film by its NFO file's original title, and shows that", async t => {
+    const folder = scratchFolder();
+    await makeClip(path.join(folder, 'The Gull (1994).mp4'));
+    await writeFile(
+      path.join(folder, 'The Gull (1994).nfo'),
+      '<movie><originaltitle>Måken</originaltitle></movie>',
     );
-    assert.deepEqual(await found('1994', 'year'), ['Oars']);
-    assert.deepEqual(await found('1990s', 'year'), ['Oars']);
-    assert.deepEqual(await found('1994'), ['1994', 'Oars']);
+    const source = await addSource(home.owner, 'movies', folder);
+    t.after(() => home.owner.delete(`/sources/${source.id}`));
+    const [{ title, matched }] = await results('maken', 'title');
+    assert.deepEqual([title, matched], ['The Gull', 'Måken']);
   });
+
+  for (const [idea, typed, field, titles] of [
+    ['finds a year, and no title, under Year', '1994', 'year', ['Oars']],
+    ['finds a decade under Year', '1990s', 'year', ['Oars']],
+    ['ranks a title over a year under All', '1994', 'all', ['1994', 'Oars']],
+  ]) {
+    it(idea, async () => {
+      await home.seed(
+        { title: 'Oars', year: 1994 },
+        { title: '1994', year: 2010 },
+      );
+      assert.deepEqual(await found(typed, field), titles);
+    });
+  }
 
   it('finds a director under All but not under Actor', async () => {
     await home.seed({
@@ -149,6 +170,16 @@ describe('search', () => {
   it('corrects nothing while the word as typed has a match', async () => {
     await home.seed('Storm', 'Story');
     assert.deepEqual(await found('storm'), ['Storm']);
+  });
+
+  it('corrects the unknown word and leaves the known one alone', async () => {
+    await home.seed('Stone Harbour', 'Store Harbour');
+    assert.deepEqual(await found('stone harbuor'), ['Stone Harbour']);
+  });
+
+  it('corrects a known word too where nothing else finds a match', async () => {
+    await home.seed('Stone Harbour', 'The Store');
+    assert.deepEqual(await found('store harbuor'), ['Stone Harbour']);
   });
 
   it('follows a title that changes', async () => {

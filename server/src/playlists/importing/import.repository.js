@@ -7,9 +7,8 @@ import { Database } from '../../core/database';
 const filesFor = viewer => sql`
   playlist_files f where f.source_id = any(array(
     select s.id from sources s where s.type = 'music' and exists (
-      select from items i where i.source_id = s.id and ${visibleTo(
-        viewer,
-      )} offset 0)))`;
+      select from items i
+      where i.source_id = s.id and ${visibleTo(viewer)} offset 0)))`;
 
 @Injectable()
 @Dependencies(Database)

@@ -6,13 +6,12 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import partition from 'lodash/partition';
-import { z } from 'zod';
 import {
   MAX_PLAYLIST_ENTRIES,
   MAX_PLAYLIST_NAME_LENGTH,
   PLAYLIST_TOO_LONG,
 } from '../../../../contract/playlists';
-import { readCursor, writeCursor } from '../../items/cursors';
+import { pageByOffset } from '../../items/paging';
 import { Locations } from '../../locations/locations';
 import { PlaylistsService } from '../playlists.service';
 import { ImportRepository } from './import.repository';
@@ -22,8 +21,6 @@ import { TrackFinder } from './trackFinder';
 const MAX_FILE_BYTES = 8 * 1024 * 1024;
 const MAX_NAMED_LINES = 50;
 const MAX_QUOTED_CHARACTERS = 300;
-
-const offsetSchema = z.int32().min(0);
 
 const stemOf = path => posix.parse(path).name.normalize();
 
@@ -60,15 +57,16 @@ export class ImportService {
     this.locations = locations;
   }
 
-  async page(viewer, { cursor, limit }) {
-    const offset = cursor ? readCursor(cursor, offsetSchema) : 0;
-    const rows = await this.repository.page(viewer, { offset, limit });
-    const total = rows[0]?.total ?? 0;
-    return {
-      items: rows.map(({ id, path }) => ({ id, name: stemOf(path), path })),
-      total,
-      nextCursor: offset + limit < total ? writeCursor(offset + limit) : null,
-    };
+  async page(viewer, query) {
+    const { rows, ...page } = await pageByOffset(query, range =>
+      this.repository.page(viewer, range),
+    );
+    const items = rows.map(({ id, path }) => ({
+      id,
+      name: stemOf(path),
+      path,
+    }));
+    return { items, ...page };
   }
 
   /** `{ playlist, leftOutCount, leftOut }`, which names the first such lines. */
