@@ -1,5 +1,6 @@
 import { Dependencies, HttpException, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick';
+import pLimit from 'p-limit';
 import { DOWNLOAD_QUALITIES } from '../../../contract/downloads';
 import { device as deviceSchema } from '../../../contract/playback';
 import { markersOf } from '../intros/markersOf';
@@ -22,6 +23,7 @@ import {
   videoSize,
 } from './qualities';
 
+const ITEMS_PROBED_AT_ONCE = 4;
 const ANY_PLAYER = deviceSchema.parse({});
 const WHOLE_FILE = { method: 'direct', quality: 'original', audioNo: 0 };
 const UNKNOWN_SIZE = { bytes: 0, isExact: false };
@@ -50,6 +52,29 @@ const forEachQuality = sizeAt =>
     DOWNLOAD_QUALITIES.map(quality => [quality, sizeAt(quality)]),
   );
 
+const isTrack = item => item.kind === 'track';
+
+/** A playlist has too many tracks to probe while someone waits. */
+function trackSizes(version, device) {
+  if (!version?.files) {
+    return forEachQuality(() => UNKNOWN_SIZE);
+  }
+  const isPlayable = likelySupportFor(version.files[0], device);
+  return forEachQuality(quality =>
+    isPlayable && !shrinksMusic(version, quality)
+      ? ownSize(version, true)
+      : convertedMusicSize(version, quality),
+  );
+}
+
+/** One damaged or withdrawn episode must not keep the rest from being chosen. */
+function unknownIfRefused(error) {
+  if (error instanceof HttpException) {
+    return forEachQuality(() => UNKNOWN_SIZE);
+  }
+  throw error;
+}
+
 /** Which file an item is downloaded as: its own, or a prepared one where that won't do. */
 @Injectable()
 @Dependencies(
@@ -68,19 +93,16 @@ export class DownloadFiles {
     this.prepared = prepared;
   }
 
-  /** `{ bytes, isExact }` by quality. It prepares nothing. */
-  async sizes(item, device = ANY_PLAYER) {
-    try {
-      return item.kind === 'track'
-        ? await this.#trackSizes(item, device)
-        : await this.#probedSizes(item, device);
-    } catch (error) {
-      // One damaged or withdrawn episode must not keep the rest from being chosen.
-      if (error instanceof HttpException) {
-        return forEachQuality(() => UNKNOWN_SIZE);
-      }
-      throw error;
-    }
+  /** `[{ itemId, sizes }]`, with `{ bytes, isExact }` by quality. It prepares nothing. */
+  async sizes(items, device = ANY_PLAYER) {
+    const trackIds = items.filter(isTrack).map(track => track.id);
+    const trackVersions = await this.media.bestVersionsOf(trackIds);
+    return pLimit(ITEMS_PROBED_AT_ONCE).map(items, async item => ({
+      itemId: item.id,
+      sizes: isTrack(item)
+        ? trackSizes(trackVersions[item.id], device)
+        : await this.#probedSizes(item, device).catch(unknownIfRefused),
+    }));
   }
 
   /**
@@ -131,17 +153,6 @@ export class DownloadFiles {
     const [{ sourceId, path }] = (await this.media.find(itemId, versionId))
       .files;
     return { location: await this.locations.of(sourceId), path };
-  }
-
-  /** A playlist has too many tracks to probe while someone waits. */
-  async #trackSizes(item, device) {
-    const version = await this.media.find(item.id);
-    const isPlayable = likelySupportFor(version.files[0], device);
-    return forEachQuality(quality =>
-      isPlayable && !shrinksMusic(version, quality)
-        ? ownSize(version, true)
-        : convertedMusicSize(version, quality),
-    );
   }
 
   async #probedSizes(item, device) {

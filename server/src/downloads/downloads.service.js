@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import pLimit from 'p-limit';
 import { AccessService } from '../access/access.service';
 import { Tickets } from '../access/tickets';
 import { ItemSummaries } from '../items/itemSummaries';
@@ -9,8 +8,6 @@ import { DownloadFiles } from './downloadFiles';
 import { unchangedWhileRead } from './unchangedWhileRead';
 
 export const DOWNLOAD_TICKET = 'download';
-
-const ITEMS_SIZED_AT_ONCE = 4;
 
 @Injectable()
 @Dependencies(
@@ -32,10 +29,7 @@ export class DownloadsService {
   /** `[{ itemId, sizes }]` of the items that the viewer may see. */
   async sizes(viewer, { itemIds, device }) {
     const items = await this.summaries.byIds(viewer, itemIds);
-    return pLimit(ITEMS_SIZED_AT_ONCE).map(items, async item => ({
-      itemId: item.id,
-      sizes: await this.files.sizes(item, device),
-    }));
+    return this.files.sizes(items, device);
   }
 
   async offer(viewer, itemId, request) {

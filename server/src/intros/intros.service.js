@@ -48,10 +48,8 @@ export class IntrosService {
     }
     const own = await this.soundprinter.soundprintOf(version, signal);
     const sharedThemes = [];
-    for (const other of await this.repository.neighboursOf(
-      versionId,
-      NEIGHBOURS,
-    )) {
+    const others = await this.repository.neighboursOf(versionId, NEIGHBOURS);
+    for (const other of others) {
       signal.throwIfAborted();
       const sides = await compareEpisodes(own, other);
       if (sides) {
@@ -69,11 +67,8 @@ export class IntrosService {
   }
 
   async #settleMarkers(versionIds) {
-    for (const {
-      itemId,
-      versionId,
-      comparisons,
-    } of await this.repository.comparisonsOf(versionIds)) {
+    const compared = await this.repository.comparisonsOf(versionIds);
+    for (const { itemId, versionId, comparisons } of compared) {
       const version = await this.media.open(itemId, versionId);
       await this.repository.saveMarkers(
         versionId,

@@ -12,19 +12,25 @@ export class MediaRepository {
 
   /** An item's versions with the files that are there, the best one first. */
   versionsOf(itemId) {
+    return this.versionsOfAll([itemId]);
+  }
+
+  /** The same for several items, in one list. */
+  versionsOfAll(itemIds) {
     return this.db.many(sql`
-      select v.id, v.label, v.intro_start_sec, v.intro_end_sec,
+      select v.id, v.item_id, v.label, v.intro_start_sec, v.intro_end_sec,
         v.credits_start_sec,
         json_agg(json_build_object(
           'id', f.id, 'sourceId', f.source_id, 'path', f.path, 'size', f.size,
           'revision', f.revision, 'companions', f.companions,
           'durationSec', f.duration_sec, 'probe', f.probe,
+          'headerFormat', f.header_format,
           'isRemote', ${isRemote}, 'isOnlineOnly', ${isOnlineOnly}
         ) order by f.part_no, f.path) filter (where not f.missing) as files
       from versions v
       join files f on f.version_id = v.id
       join sources s on s.id = f.source_id
-      where v.item_id = ${itemId}
+      where v.item_id = any(${itemIds})
       group by v.id
       order by bool_and(f.missing), bool_or(s.state = 'offline'),
         bool_or(f.problem is not null), sum(f.size) desc, v.id`);

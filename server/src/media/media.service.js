@@ -5,6 +5,8 @@ import {
   ServiceUnavailableException,
 } from '@nestjs/common';
 import { setTimeout as sleep } from 'node:timers/promises';
+import keyBy from 'lodash/keyBy';
+import uniqBy from 'lodash/uniqBy';
 import { Enrichment } from '../enrich/enrichment';
 import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { Locations } from '../locations/locations';
@@ -78,6 +80,12 @@ export class MediaService {
 
   versionsOf(itemId) {
     return this.repository.versionsOf(itemId);
+  }
+
+  /** By item id, the best version of each item that has one, as stored. */
+  async bestVersionsOf(itemIds) {
+    const versions = await this.repository.versionsOfAll(itemIds);
+    return keyBy(uniqBy(versions, 'itemId'), 'itemId');
   }
 
   /** A version and its files as stored: the best one, unless it is named. */

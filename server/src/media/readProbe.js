@@ -2,7 +2,6 @@ import { readVideo } from './readVideo';
 
 const CONTAINERS = { mov: 'mp4', matroska: 'mkv', mpegts: 'ts' };
 const WEBM_CODECS = ['vp8', 'vp9', 'av1', 'opus', 'vorbis', 'webvtt'];
-const SDH_TITLE = /\b(sdh|cc|hearing.impaired)\b/i;
 
 /** Containers differ in the case of their tags' names. */
 function tagOf({ tags = {} }, name) {
@@ -56,15 +55,11 @@ const readAudio = stream => ({
   bitrate: Number(stream.bit_rate) || null,
 });
 
-function readSubtitle(stream) {
-  const track = readTrack(stream);
-  const title = track.title ?? '';
-  return {
-    ...track,
-    isForced: stream.disposition.forced === 1 || /\bforced\b/i.test(title),
-    isSdh: stream.disposition.hearing_impaired === 1 || SDH_TITLE.test(title),
-  };
-}
+const readSubtitle = stream => ({
+  ...readTrack(stream),
+  isForced: stream.disposition.forced === 1,
+  isSdh: stream.disposition.hearing_impaired === 1,
+});
 
 const readChapter = chapter => ({
   startSec: Math.max(0, Number(chapter.start_time)),

@@ -1,8 +1,8 @@
-import crypto from 'node:crypto';
+import { shortHash } from '../core/shortHash';
 
 /** Changes whenever any of a version's files does. Safe as a file name. */
 export const revisionOf = ({ files }) =>
-  crypto.hash('sha1', files.map(file => file.revision).join()).slice(0, 20);
+  shortHash(files.map(file => file.revision).join());
 
 /** An opened version's `{ startSec, endSec, title }`, by the item's clock. */
 export const chaptersOf = ({ files }) =>

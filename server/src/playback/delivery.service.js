@@ -70,17 +70,26 @@ export class DeliveryService {
   }
 
   /** The signed folder, relative to the API's base, that a play is served from. */
-  admit(viewer, { itemId, version, ...choices }) {
+  folderOf(viewer, { itemId, version, ...choices }) {
     const details = {
       ...choices,
       versionId: version.id,
       revision: revisionOf(version),
     };
-    this.nowPlaying.note(viewer, { ...details, itemId });
-    this.#noteOpened(version.files);
     return `media/${this.tickets.issue(MEDIA_TICKET, viewer, itemId, {
       details,
     })}`;
+  }
+
+  /** Call when a play begins or is used. A prepared one begins with its first use. */
+  notePlaying(viewer, play) {
+    if (!this.nowPlaying.isPlaying(viewer, play.sessionId)) {
+      this.#noteOpened(play.version.files);
+      if (!play.plan.isUnprobed) {
+        this.aids.prepare(play.version);
+      }
+    }
+    this.nowPlaying.note(viewer, play);
   }
 
   /** Wakes the drive, and fails where a file is missing or its source is away. */
@@ -103,16 +112,18 @@ export class DeliveryService {
   async fileToSend(viewer, { itemId, sessionId }, file) {
     this.nowPlaying.note(viewer, { itemId, sessionId, plan: WHOLE_FILE });
     this.#noteOpened([file]);
+    const format = file.probe ?? file.headerFormat;
     return {
       location: await this.locations.of(file.sourceId),
       path: file.path,
-      type: file.probe ? mediaTypeOf(file.probe) : extensionOf(file),
+      type: format ? mediaTypeOf(format) : extensionOf(file),
     };
   }
 
   async original(viewer, ticket) {
     required(ticket.plan.method === 'direct');
     const version = await this.#versionOf(ticket);
+    this.notePlaying(viewer, { ...ticket, version });
     return this.fileToSend(viewer, ticket, version.files[0]);
   }
 
@@ -129,6 +140,7 @@ export class DeliveryService {
   }
 
   async subtitlePlaylist(viewer, ticket, trackNo) {
+    required(!ticket.plan.isUnprobed);
     const version = await this.#versionOf(ticket);
     const tracks = this.aids.textSubtitles(viewer, ticket.itemId, version);
     const { url } = required(tracks[trackNo]);
@@ -173,12 +185,10 @@ export class DeliveryService {
   async #sessionOf(viewer, ticket) {
     const { sessionId: id, plan, startSec } = ticket;
     required(plan.method !== 'direct');
-    this.nowPlaying.note(viewer, ticket);
-    const session = this.sessions.find(id);
-    if (session) {
-      return this.sessions.touch(session);
-    }
-    const stream = await this.openStream(await this.#versionOf(ticket), plan);
+    const stream =
+      this.sessions.find(id)?.stream ??
+      (await this.openStream(await this.#versionOf(ticket), plan));
+    this.notePlaying(viewer, { ...ticket, version: stream.version });
     return this.sessions.resume({
       id,
       deviceId: viewer.deviceId,
@@ -187,8 +197,10 @@ export class DeliveryService {
     });
   }
 
-  async #versionOf({ itemId, versionId, revision }) {
-    const version = await this.media.open(itemId, versionId);
+  async #versionOf({ itemId, versionId, revision, plan }) {
+    const version = plan.isUnprobed
+      ? await this.media.find(itemId, versionId)
+      : await this.media.open(itemId, versionId);
     if (revisionOf(version) !== revision) {
       throw new ConflictException('The file has changed. Play it again.');
     }

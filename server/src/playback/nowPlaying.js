@@ -44,6 +44,10 @@ export class NowPlaying {
     return rows.filter(Boolean);
   }
 
+  isPlaying({ deviceId }, sessionId) {
+    return this.#byDevice.get(deviceId)?.sessionId === sessionId;
+  }
+
   /** Call whenever a viewer asks for any part of what a ticket stands for. */
   note({ deviceId, profile }, { sessionId, itemId, plan }) {
     const play = { deviceId, profileId: profile.id, sessionId, itemId, plan };
@@ -53,15 +57,14 @@ export class NowPlaying {
 
   /** How a viewer's session is doing. Asking shows that they are still there. */
   checkIn({ deviceId }, sessionId) {
-    const play = this.#byDevice.get(deviceId);
-    if (play?.sessionId === sessionId) {
-      this.#keepAlive(play);
+    if (this.isPlaying({ deviceId }, sessionId)) {
+      this.#keepAlive(this.#byDevice.get(deviceId));
     }
     return this.#statusOf({ deviceId, sessionId });
   }
 
   stop({ deviceId }, sessionId) {
-    if (this.#byDevice.get(deviceId)?.sessionId === sessionId) {
+    if (this.isPlaying({ deviceId }, sessionId)) {
       this.#byDevice.delete(deviceId);
     }
     const session = this.#sessionOf({ deviceId, sessionId });

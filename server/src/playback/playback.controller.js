@@ -23,6 +23,12 @@ import { NowPlaying } from './nowPlaying';
 import { PlaybackService } from './playback.service';
 import { sendFile } from './sendFile';
 
+/** Relative, since through the relay the API has a prefix. */
+function redirectTo(response, address) {
+  const toBase = response.req.path.endsWith('/') ? '../../' : '../';
+  response.redirect(toBase + address);
+}
+
 @Controller()
 @Dependencies(PlaybackService, DeliveryService, NowPlaying)
 export class PlaybackController {
@@ -41,11 +47,11 @@ export class PlaybackController {
   }
 
   @Post('playback/:id/prepare')
-  @HttpCode(204)
+  @HttpCode(200)
   @ForProfile()
   @Args(Viewer(), IdParam(), Body({ schema: playbackRequest }))
-  prepare(viewer, id, request) {
-    return this.playback.prepare(viewer, id, request);
+  async prepare(viewer, id, request) {
+    return { stream: await this.playback.prepare(viewer, id, request) };
   }
 
   @Get('playback/sessions/:id')
@@ -70,7 +76,7 @@ export class PlaybackController {
   async stream(viewer, itemId, query, response) {
     const live = await this.playback.startIfLive(viewer, itemId, query);
     if (live) {
-      response.redirect(`../${live.url}`);
+      redirectTo(response, live.url);
       return;
     }
     const file =
@@ -81,7 +87,7 @@ export class PlaybackController {
       await sendFile(response, source);
     } else {
       const address = await this.playback.startPlainHls(viewer, itemId, query);
-      response.redirect(`../${address}`);
+      redirectTo(response, address);
     }
   }
 

@@ -11,11 +11,22 @@ import { Streams } from '../streaming/streams';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
 import { describeChoice } from './describeChoice';
+import { extensionOf } from './mediaTypes';
 import { versionFor } from './versionFor';
 import { ViewingAids } from './viewingAids';
 
 /** What /stream promises: segments of H.264 and AAC, and never a whole file. */
 const PLAIN_HLS_PLAYER = device.parse({ containers: [], audio: ['aac'] });
+
+const UNPROBED = { method: 'direct', quality: 'original', isUnprobed: true };
+
+const newPlay = (itemId, { version, plan, startSec }) => ({
+  sessionId: crypto.randomUUID(),
+  itemId,
+  version,
+  plan,
+  startSec,
+});
 
 /** Decides how an item will be played, and sets that going. */
 @Injectable()
@@ -50,12 +61,9 @@ export class PlaybackService {
       return live;
     }
     const choice = await this.#chooseAmongVersions(viewer, itemId, request);
-    const { sessionId, folder } = await this.#begin(viewer, itemId, choice);
-    return {
-      sessionId,
-      ...describeChoice(choice, folder),
-      ...this.aids.describe(viewer, itemId, choice.version),
-    };
+    const play = newPlay(itemId, choice);
+    await this.#begin(viewer, play);
+    return this.#describe(viewer, play, choice);
   }
 
   /** What `start` gives for a live item, and null for any other. */
@@ -67,27 +75,47 @@ export class PlaybackService {
       : null;
   }
 
+  /**
+   * The address of a track's own file, with no wait for ffprobe. Null unless the
+   * scan found it to be in one of the `containers`, with one of the `audio` codecs.
+   */
+  async startUnprobed(viewer, { itemId, versionId }, { containers, audio }) {
+    const version = await this.media.find(itemId, versionId);
+    const [file] = version.files;
+    const { container, codec } = file.headerFormat ?? {};
+    const isPlayable = containers.includes(container) && audio.includes(codec);
+    if (!isPlayable || !isOneFile(version)) {
+      return null;
+    }
+    await this.delivery.requireReachable(version);
+    const play = newPlay(itemId, { version, plan: UNPROBED });
+    await this.#begin(viewer, play);
+    const folder = this.delivery.folderOf(viewer, play);
+    return `${folder}/original.${extensionOf(file)}`;
+  }
+
   /** The address of HLS for a client that has not said what it can play. */
   async startPlainHls(viewer, itemId, query) {
     const request = { ...query, device: PLAIN_HLS_PLAYER };
-    const choice = await this.choose(viewer, itemId, request);
-    const { folder } = await this.#begin(viewer, itemId, choice);
-    return `${folder}/${MEDIA_PLAYLIST}`;
+    const play = newPlay(itemId, await this.choose(viewer, itemId, request));
+    await this.#begin(viewer, play);
+    return `${this.delivery.folderOf(viewer, play)}/${MEDIA_PLAYLIST}`;
   }
 
+  /**
+   * Makes the first seconds, and gives what `start` would, for a play that
+   * begins when its address is first used. Null where it can't be prepared.
+   */
   async prepare(viewer, itemId, request) {
     if (!(await this.#canBePrepared(viewer, itemId, request))) {
-      return;
+      return null;
     }
-    const { version, plan, startSec } = await this.#chooseAmongVersions(
-      viewer,
-      itemId,
-      request,
-    );
-    if (plan.method !== 'direct') {
-      const stream = await this.delivery.openStream(version, plan);
-      this.sessions.prepare({ deviceId: viewer.deviceId, stream, startSec });
-    }
+    const choice = await this.#chooseAmongVersions(viewer, itemId, request);
+    const play = newPlay(itemId, choice);
+    const isReady =
+      play.plan.method === 'direct' ||
+      this.sessions.prepare(await this.#sessionDetailsOf(viewer, play));
+    return isReady ? this.#describe(viewer, play, choice) : null;
   }
 
   /** The one file that holds a version, or null where it has several. */
@@ -141,14 +169,26 @@ export class PlaybackService {
     return !files.some(file => file.isOnlineOnly);
   }
 
-  async #begin(viewer, itemId, { version, plan, startSec }) {
-    const sessionId = crypto.randomUUID();
-    if (plan.method !== 'direct') {
-      const stream = await this.delivery.openStream(version, plan);
-      const { deviceId } = viewer;
-      this.sessions.begin({ id: sessionId, deviceId, stream, startSec });
+  async #sessionDetailsOf(
+    { deviceId },
+    { sessionId, version, plan, startSec },
+  ) {
+    const stream = await this.delivery.openStream(version, plan);
+    return { id: sessionId, deviceId, stream, startSec };
+  }
+
+  async #begin(viewer, play) {
+    if (play.plan.method !== 'direct') {
+      this.sessions.begin(await this.#sessionDetailsOf(viewer, play));
     }
-    const play = { sessionId, itemId, version, plan, startSec };
-    return { sessionId, folder: this.delivery.admit(viewer, play) };
+    this.delivery.notePlaying(viewer, play);
+  }
+
+  #describe(viewer, play, choice) {
+    return {
+      sessionId: play.sessionId,
+      ...describeChoice(choice, this.delivery.folderOf(viewer, play)),
+      ...this.aids.describe(viewer, play.itemId, play.version),
+    };
   }
 }

@@ -13,9 +13,13 @@ export class ViewingAids {
     this.previews = previews;
   }
 
-  /** Lists them for a playback that is starting, and has them made ready. */
-  describe(viewer, itemId, version) {
+  /** Call as playback begins. It returns at once, and has them made ready. */
+  prepare(version) {
     this.subtitles.prepare(version);
+    this.previews.prepare(version);
+  }
+
+  describe(viewer, itemId, version) {
     return {
       subtitleTracks: this.subtitles.list(viewer, itemId, version),
       chapters: chaptersOf(version),

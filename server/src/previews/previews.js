@@ -48,6 +48,14 @@ export class Previews {
     this.#early.stop();
   }
 
+  prepare(version) {
+    // From another host they would take the line that the video needs.
+    const isRemote = [version, ...version.files].some(one => one.isRemote);
+    if (!isRemote) {
+      this.#early.start(version);
+    }
+  }
+
   /**
    * Null, or `{ everySec, columns, rows, width, height, sheetUrls }`, the size
    * being one picture's. Picture n, counted along the rows of sheet after sheet,
@@ -58,10 +66,6 @@ export class Previews {
     const layout = layoutOf(version);
     if (!layout) {
       return null;
-    }
-    // From another host they would take the line that the video needs.
-    if (!version.files.some(file => file.isRemote)) {
-      this.#early.start(version);
     }
     const { sheetCount, ...grid } = layout;
     const details = { versionId: version.id, revision: revisionOf(version) };

@@ -15,13 +15,15 @@ export class Session {
   /** Why the last segment could not be made, in words for the viewer. */
   problem = null;
   lastSeenMs = 0;
+  /** Whether it works for a viewer who has not pressed Play yet. */
+  isPreparing = false;
   #isClosed = false;
   // Requests for far-apart segments would otherwise fight over the encoder.
   #inTurn = pLimit(1);
 
   /** `claimEncoder(session)` throws where the server has none to spare. */
-  constructor({ id, deviceId, stream, startSec, isPreparing }, claimEncoder) {
-    Object.assign(this, { id, deviceId, stream, isPreparing, claimEncoder });
+  constructor({ id, deviceId, stream, startSec }, claimEncoder) {
+    Object.assign(this, { id, deviceId, stream, claimEncoder });
     this.position = stream.timeline.nearestIndex(startSec);
   }
 

@@ -1,4 +1,3 @@
-import crypto from 'node:crypto';
 import os from 'node:os';
 import {
   Dependencies,
@@ -50,13 +49,9 @@ export class Sessions {
     return this.#byId.get(id) ?? null;
   }
 
-  /** The session `{ id, deviceId, stream, startSec }`, made if it has lapsed. */
+  /** A viewer's session `{ id, deviceId, stream, startSec }`, made if it has lapsed. */
   resume(details) {
-    if (!this.#byId.has(details.id)) {
-      const claimEncoder = session => this.#claimEncoder(isHeavy(session));
-      this.#byId.set(details.id, new Session(details, claimEncoder));
-    }
-    return this.touch(this.#byId.get(details.id));
+    return this.#open(details, { isPreparing: false });
   }
 
   /** Opens a viewer's session and starts its encoder, or refuses with 503. */
@@ -72,42 +67,31 @@ export class Sessions {
     }
   }
 
-  /** Makes a stream's first seconds, if that takes nothing from any viewer. */
-  prepare({ deviceId, stream, startSec }) {
-    const earlier = this.#ofDevice(deviceId).find(one => one.isPreparing);
-    const id = crypto.randomUUID();
-    const session = this.resume({
-      id,
-      deviceId,
-      stream,
-      startSec,
-      isPreparing: true,
-    });
+  /**
+   * Makes a stream's first seconds, if that takes nothing from any viewer, and
+   * says whether it does. The session then ends, unless its viewer has come.
+   */
+  prepare(details) {
+    const earlier = this.#ofDevice(details.deviceId).find(
+      one => one.isPreparing,
+    );
+    const session = this.#open(details, { isPreparing: true });
     if (earlier) {
       this.close(earlier);
     }
-    const rivals = this.#encoding(isHeavy(session));
-    if (
+    const canSpare =
       this.#hasRoom(isHeavy(session)) &&
-      rivals.every(one => one.isKeepingUp)
-    ) {
+      this.#encoding(isHeavy(session)).every(one => one.isKeepingUp);
+    if (canSpare) {
       session.workAhead();
     }
-    session.untilAhead().then(() => this.close(session));
+    session.untilAhead().then(() => session.isPreparing && this.close(session));
+    return canSpare;
   }
 
   /** Makes room for one more picture to be converted live, or refuses with 503. */
   claimLiveEncoder() {
     this.#claimEncoder(true);
-  }
-
-  /** Notes that the session's viewer is still there. */
-  touch(session) {
-    const { stream, isPreparing } = session;
-    session.lastSeenMs = this.clock.now().getTime();
-    stream.keepUntilMs =
-      session.lastSeenMs + (isPreparing ? KEEP_PREPARED_MS : KEEP_PLAYED_MS);
-    return session;
   }
 
   close(session) {
@@ -120,7 +104,7 @@ export class Sessions {
     const nowMs = this.clock.now().getTime();
     for (const session of this.#byId.values()) {
       if (session.isWaiting) {
-        this.touch(session);
+        this.#touch(session);
       } else if (nowMs - session.lastSeenMs > IDLE_MS) {
         this.close(session);
       }
@@ -144,6 +128,25 @@ export class Sessions {
     } else {
       earlier.run?.stop();
     }
+  }
+
+  #open(details, { isPreparing }) {
+    if (!this.#byId.has(details.id)) {
+      const claimEncoder = session => this.#claimEncoder(isHeavy(session));
+      this.#byId.set(details.id, new Session(details, claimEncoder));
+    }
+    const session = this.#byId.get(details.id);
+    session.isPreparing = isPreparing;
+    return this.#touch(session);
+  }
+
+  /** Notes that the session's viewer is still there. */
+  #touch(session) {
+    const { stream, isPreparing } = session;
+    session.lastSeenMs = this.clock.now().getTime();
+    stream.keepUntilMs =
+      session.lastSeenMs + (isPreparing ? KEEP_PREPARED_MS : KEEP_PLAYED_MS);
+    return session;
   }
 
   #ofDevice(deviceId) {

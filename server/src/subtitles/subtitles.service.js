@@ -35,7 +35,7 @@ export class SubtitlesService {
     return this.cuesOf(await this.media.open(itemId, versionId), trackId);
   }
 
-  /** A text track's `[{ startSec, endSec, text, isTop? }]` on the item's clock. */
+  /** A text track's cues, as `readCues` gives them, on the item's clock. */
   async cuesOf(version, trackId) {
     const track = this.tracks.find(version, trackId);
     if (!track) {

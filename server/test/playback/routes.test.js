@@ -105,6 +105,12 @@ describe('GET /stream', () => {
     assert.ok((await hls.segment(0)).length > 0);
   });
 
+  it('works with a slash after the id', async () => {
+    const address = `stream/${await cinema.idOf('Plain')}/?quality=480p`;
+    const response = await get(address, owner.headers);
+    assert.match(await response.text(), /^#EXTM3U/);
+  });
+
   it('refuses a quality that does not exist', async () => {
     await owner
       .get(`/stream/${await cinema.idOf('Plain')}?quality=8k`)

@@ -5,11 +5,14 @@ import { after, afterEach, before, describe, it } from 'node:test';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
 import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
+import { NowPlaying } from '../../src/playback/nowPlaying';
+import { ViewingAids } from '../../src/playback/viewingAids';
 import { Sessions } from '../../src/streaming/sessions';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
 import { CONVERTING, COPYING, startCinema } from './support/cinema';
+import { openHls } from './support/hls';
 import { assertNear, tracksOf } from './support/measure';
 import { h264 } from './support/sources';
 
@@ -43,10 +46,13 @@ describe('a server with one encoder and a small cache', () => {
   const ffmpegCount = () => server.app.get(Ffmpeg).runningCount;
   const stop = ({ sessionId }, phone = server.owner) =>
     phone.delete(`/playback/sessions/${sessionId}`).expect(204);
-  const prepare = async (title, phone = server.owner) =>
-    phone
+
+  async function prepare(title, phone = server.owner) {
+    const { body } = await phone
       .post(`/playback/${await cinema.idOf(title)}/prepare`, CONVERTING)
-      .expect(204);
+      .expect(200);
+    return body.stream;
+  }
 
   async function cachedSizes() {
     const folder = path.join(server.settings.dataDir, 'segments');
@@ -160,6 +166,42 @@ describe('a server with one encoder and a small cache', () => {
       async () => (await cachedSizes()).length > 0 && !ffmpegCount(),
     );
     assert.equal((await cachedSizes()).length, 5);
+  });
+
+  it('plays on past what it prepared, with no other call', async () => {
+    const { url } = await prepare('Long');
+    const hls = await openHls(cinema.addressOf(url));
+    const { video } = await tracksOf(await hls.save(range(10)));
+    assert.equal(video.times.length, 50);
+  });
+
+  it('does not list what is only prepared as playing', async () => {
+    await prepare('Long');
+    assert.deepEqual(await server.app.get(NowPlaying).list(), []);
+  });
+
+  it('reads a prepared file for subtitles and previews only once it plays', async t => {
+    const readying = t.mock.method(server.app.get(ViewingAids), 'prepare');
+    const { url } = await prepare('Long');
+    assert.equal(readying.mock.callCount(), 0);
+
+    await openHls(cinema.addressOf(url));
+    assert.equal(readying.mock.callCount(), 1);
+  });
+
+  it('offers no prepared stream when it has no encoder for it', async () => {
+    await cinema.play('Long', CONVERTING);
+    assert.equal(await prepare('Other', neighbour), null);
+  });
+
+  it('tells why a prepared play stops, where it has since become busy', async () => {
+    const { url, sessionId } = await prepare('Long');
+    await cinema.play('Other', CONVERTING, neighbour);
+    const hls = await openHls(cinema.addressOf(url));
+    await assert.rejects(hls.segment(10), /^Error: 503/);
+
+    const { body } = await server.owner.get(`/playback/sessions/${sessionId}`);
+    assert.match(body.problem, /as much as it can for other viewers/);
   });
 
   it("never prepares at a viewer's expense", async () => {

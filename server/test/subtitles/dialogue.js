@@ -44,6 +44,26 @@ export const ENCODED_DIALOGUE = [
     'Nie wiem, kiedy dzieci wrócą dzisiaj z miasta.',
   ],
   [
+    'hr',
+    'windows-1250',
+    'Ostavi upaljeno svjetlo, još nisu došli.',
+    'Ne znam kada će se djeca vratiti kući, možda večeras.',
+  ],
+  [
+    'lt',
+    'windows-1257',
+    'Palik šviesą įjungtą vaikams.',
+    'Nežinau, kada jie grįš iš miesto į namus.',
+    'Tėtis sakė, kad traukinys vėluoja dvidešimt minučių.',
+    'Ačiū, aš jų palauksiu virtuvėje.',
+  ],
+  [
+    'th',
+    'windows-874',
+    'เปิดไฟหน้าบ้านทิ้งไว้ให้เด็กๆ ด้วย',
+    'ฉันไม่รู้ว่าพวกเขาจะกลับบ้านเมื่อไร',
+  ],
+  [
     'tr',
     'windows-1254',
     'Verandanın ışığını açık bırak lütfen.',

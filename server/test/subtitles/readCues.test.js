@@ -20,6 +20,10 @@ const srtCue = text =>
 const assWith = (...lines) =>
   [
     '[Script Info]',
+    '[V4+ Styles]',
+    'Format: Name, Italic',
+    'Style: Default,0',
+    'Style: Thoughts,-1',
     '[Events]',
     'Format: Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text',
     ...lines.map(
@@ -87,7 +91,7 @@ test("WebVTT's names, notes, styles and voices are not shown", () => {
 
 test('an ASS line keeps its commas and breaks, and loses its overrides', () => {
   assert.deepEqual(
-    readCues(assWith('{\\i1\\fad(9,9)}Well,{a remark} well,\\Nwell\\hthen')),
+    readCues(assWith('{\\b1\\fad(9,9)}Well,{a remark} well,\\Nwell\\hthen')),
     [{ startSec: 1, endSec: 2.5, text: 'Well, well,\nwell then' }],
   );
 });
@@ -110,5 +114,43 @@ test('dialogue cannot become markup or a timing in WebVTT', () => {
   assert.equal(
     writeWebVtt([srtCue('<script>a --> b & c</script>')]),
     'WEBVTT\n\n00:00:01.000 --> 00:00:02.000\n&lt;script&gt;a --&gt; b &amp; c&lt;/script&gt;\n\n',
+  );
+});
+
+const slantedIn = ({ text, italics = [] }) =>
+  italics.map(range => text.slice(...range));
+
+const ITALICS = [
+  ['Not <i>that</i> one', ['that']],
+  ['<I>Far <b>away</b></I> <em>now</em>', ['Far away', 'now']],
+  ['<i>\n  Two\n\nlines </i>', ['Two', 'lines']],
+  ['Never <i>closed', ['closed']],
+  ['Never</i> opened', []],
+  ['{\\an8\\i1}Radio{\\i0} on', ['Radio']],
+  ['<i>😀 &amp; co</i> left', ['😀 & co']],
+  ['&lt;i&gt;spelled out&lt;/i&gt;', []],
+];
+for (const [markup, slanted] of ITALICS) {
+  test(`the italics of ${JSON.stringify(markup)} are found`, () => {
+    assert.deepEqual(slantedIn(srtCue(markup)), slanted);
+  });
+}
+
+test('an ASS override slants words until it is ended or reset', () => {
+  const [cue] = readCues(assWith('{\\i1}So{\\i0} far {\\i1}so{\\r} good'));
+
+  assert.deepEqual(slantedIn(cue), ['So', 'so']);
+});
+
+test('an italic ASS style slants its lines', () => {
+  const [cue] = readCues(assWith('If only').replace(',Default,', ',Thoughts,'));
+
+  assert.deepEqual(slantedIn(cue), ['If only']);
+});
+
+test('WebVTT marks italics, and keeps what is inside them text', () => {
+  assert.match(
+    writeWebVtt([srtCue('A <i>&lt;/i&gt; b</i>')]),
+    /\nA <i>&lt;\/i&gt; b<\/i>\n/,
   );
 });

@@ -8,6 +8,13 @@ import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
 import { ENCODED_DIALOGUE, srtOf } from './dialogue';
 
+const EMBEDDED = [
+  ['Mixed', 'fr'],
+  ['Mixed', 'de'],
+  ['Mixed', 'es'],
+  ['Phone', 'fr'],
+];
+
 const movies = scratchFolder();
 let server;
 
@@ -16,7 +23,7 @@ const put = (name, content) => writeFile(path.join(movies, name), content);
 /** A video of 5 s. Each of its tracks, `{ language: codec }`, says `line` at 1 s. */
 async function makeMovie(
   name,
-  { tracks = {}, line = 'Déjà vu.', options = '' } = {},
+  { tracks = {}, line = '<i>Déjà</i> vu.', options = '' } = {},
 ) {
   const srt = await writeFile(
     path.join(scratchFolder(), 'line.srt'),
@@ -117,14 +124,18 @@ test('a track is served as WebVTT', async () => {
 });
 
 test('embedded SRT, ASS, WebVTT and MP4 text all give their cues', async () => {
-  const cues = await Promise.all([
-    cuesOf('Mixed', 'fr'),
-    cuesOf('Mixed', 'de'),
-    cuesOf('Mixed', 'es'),
-    cuesOf('Phone', 'fr'),
-  ]);
+  const cues = await Promise.all(EMBEDDED.map(track => cuesOf(...track)));
 
   assert.deepEqual(cues, Array(4).fill([[1, 'Déjà vu.']]));
+});
+
+test('embedded SRT, ASS, WebVTT and MP4 text all keep their italics', async () => {
+  for (const [title, lang] of EMBEDDED) {
+    const { cuesUrl } = await trackOf(title, lang);
+    const { body } = await server.stranger.get(cuesUrl).expect(200);
+
+    assert.deepEqual(body[0].italics, [[0, 4]], `${title}, ${lang}`);
+  }
 });
 
 test('a Cast device reads the signed address with no headers, from its own origin', async () => {
@@ -133,7 +144,7 @@ test('a Cast device reads the signed address with no headers, from its own origi
   await server.stranger
     .get(url)
     .expect('Access-Control-Allow-Origin', '*')
-    .expect(200, /Déjà vu/);
+    .expect(200, /<i>Déjà<\/i> vu/);
 });
 
 test("an HLS player is told how the cues lie on the stream's clock", async () => {

@@ -63,6 +63,7 @@ test('embedded tracks are named from their languages, flags and titles', () => {
     { lang: 'eng', title: 'Signs & Songs' },
     { lang: 'fre', title: 'Français forcés' },
     { lang: 'gre', isSdh: true },
+    { lang: 'ita', title: 'Hearing-impaired' },
     { lang: null, title: 'Swedish' },
   ];
 
@@ -72,6 +73,7 @@ test('embedded tracks are named from their languages, flags and titles', () => {
     'English · Signs & Songs',
     'French · Forced',
     'Greek · SDH',
+    'Italian · SDH',
     'Swedish',
   ]);
 });

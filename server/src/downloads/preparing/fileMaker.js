@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { remove } from '../../core/files';
 import { Ffmpeg } from '../../ffmpeg/ffmpeg';
 import { DeliveryService } from '../../playback/delivery.service';
 import { NowPlaying } from '../../playback/nowPlaying';
@@ -64,7 +65,7 @@ export class FileMaker {
       await file.close();
     }
     await packMp4(this.ffmpeg, { input, output, stream, signal });
-    await fs.rm(input);
+    await remove(input);
   }
 
   async #gather(row, { stream, file, signal }) {

@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import { remove } from '../../core/files';
 import { inputArgs } from '../../ffmpeg/inputArgs';
 import { withRightTag } from '../../streaming/codecNames';
 import { copyVideoArgs } from '../../streaming/encode/videoArgs';
@@ -25,7 +26,7 @@ export async function packMp4(ffmpeg, { input, output, stream, signal }) {
     ...['-movflags', '+faststart', '-f', 'mp4', `file:${output}`],
   ];
   // The ffmpeg of a server that was killed may still be writing to the old file.
-  await fs.rm(output, { force: true });
+  await remove(output);
   await ffmpeg.run(args, { signal, isBackground: true });
 
   const file = await fs.open(output, 'r+');

@@ -10,6 +10,7 @@ import {
 import { Clock } from '../../core/clock';
 import { Config } from '../../core/config';
 import { DatabaseAwayError } from '../../core/failures';
+import { remove } from '../../core/files';
 import { Log } from '../../core/log';
 import { Jobs } from '../../jobs/jobs';
 import { FolderLocation } from '../../locations/folderLocation';
@@ -130,9 +131,9 @@ export class PreparedFiles {
 
   /** Windows refuses while the file is still being sent, and then the next sweep does it. */
   #removeFolder(id) {
-    return fs
-      .rm(path.join(this.root, id), { recursive: true, force: true })
-      .catch(err => this.log.warn({ err }, "Can't remove a prepared download"));
+    return remove(path.join(this.root, id)).catch(err =>
+      this.log.warn({ err }, "Can't remove a prepared download"),
+    );
   }
 
   /** One queue for each method, so that a quick copy never waits for a conversion. */

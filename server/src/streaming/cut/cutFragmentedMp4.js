@@ -1,55 +1,18 @@
-const HEADER_BYTES = 8;
-const VIDEO_TRACK_ID = 1;
-const TICKS_PER_SEC = 90_000;
+import { boxesOf, timesOf, typeOf } from './mp4Boxes';
 
-// The flags of a `trun` box. Each one that is set adds a field of four bytes.
-const FIELDS_BEFORE_DELAY = [0x001, 0x004, 0x100, 0x200, 0x400];
-const HAS_DELAY = 0x800;
-
-const typeOf = box => box.toString('latin1', 4, HEADER_BYTES);
-
-async function* boxesOf(output) {
-  let chunks = [];
-  let heldBytes = 0;
-  let neededBytes = HEADER_BYTES;
-  for await (const chunk of output) {
-    chunks.push(chunk);
-    heldBytes += chunk.length;
-    while (heldBytes >= neededBytes) {
-      const bytes = Buffer.concat(chunks);
-      const size = bytes.readUInt32BE(0);
-      const isWhole = size <= bytes.length;
-      if (isWhole) {
-        yield bytes.subarray(0, size);
-      }
-      chunks = [isWhole ? bytes.subarray(size) : bytes];
-      heldBytes = chunks[0].length;
-      neededBytes = isWhole ? HEADER_BYTES : size;
+/** Each fragment's `boxes` and `times`, with the `header` that came before them all. */
+async function* fragmentsOf(output) {
+  let header = null;
+  let boxes = [];
+  for await (const box of boxesOf(output)) {
+    boxes.push(box);
+    if (typeOf(box) === 'moov') {
+      [header, boxes] = [Buffer.concat(boxes), []];
+    } else if (typeOf(box) === 'mdat') {
+      yield { header, boxes, times: timesOf(boxes.at(-2)) };
+      boxes = [];
     }
   }
-}
-
-function childOf(box, type) {
-  let child = box.subarray(HEADER_BYTES);
-  while (typeOf(child) !== type) {
-    child = child.subarray(child.readUInt32BE(0));
-  }
-  return child;
-}
-
-/** When a fragment's first picture is shown, or null if it holds only sound. */
-function timestampOf(moof) {
-  const track = childOf(moof, 'traf');
-  if (childOf(track, 'tfhd').readUInt32BE(12) !== VIDEO_TRACK_ID) {
-    return null;
-  }
-  const decodeTicks = Number(childOf(track, 'tfdt').readBigUInt64BE(12));
-  const samples = childOf(track, 'trun');
-  const flags = samples.readUInt32BE(8);
-  const fieldsBefore = FIELDS_BEFORE_DELAY.filter(flag => flags & flag).length;
-  const delayTicks =
-    flags & HAS_DELAY ? samples.readInt32BE(16 + 4 * fieldsBefore) : 0;
-  return (decodeTicks + delayTicks) / TICKS_PER_SEC;
 }
 
 /**
@@ -57,20 +20,30 @@ function timestampOf(moof) {
  * keyframe. Every segment also has `header`, which a player needs first.
  */
 export async function* cutFragmentedMp4(output, { segmentAt }) {
-  let header = null;
-  let boxes = [];
+  let fragments = [];
   let index = -1;
-  for await (const box of boxesOf(output)) {
-    const timestamp = typeOf(box) === 'moof' ? timestampOf(box) : null;
-    const boxIndex = timestamp === null ? index : segmentAt('video', timestamp);
-    if (boxIndex > index) {
-      yield { index, header, data: Buffer.concat(boxes), isClosed: true };
-      [index, boxes] = [boxIndex, []];
-    }
-    boxes.push(box);
-    if (typeOf(box) === 'moov') {
-      [header, boxes] = [Buffer.concat(boxes), []];
+
+  function* take({ isClosed }) {
+    if (fragments.length > 0) {
+      const data = Buffer.concat(fragments.flatMap(({ boxes }) => boxes));
+      yield { index, header: fragments[0].header, data, isClosed };
+      fragments = [];
     }
   }
-  yield { index, header, data: Buffer.concat(boxes), isClosed: false };
+
+  function* advanceTo(timeSec) {
+    const reached = timeSec === undefined ? index : segmentAt('video', timeSec);
+    if (reached > index) {
+      yield* take({ isClosed: true });
+      index = reached;
+    }
+  }
+
+  for await (const fragment of fragmentsOf(output)) {
+    yield* advanceTo(fragment.times?.startSec);
+    fragments.push(fragment);
+    // ffmpeg writes the next fragment only once it is whole, which is too long to wait.
+    yield* advanceTo(fragment.times?.endSec);
+  }
+  yield* take({ isClosed: false });
 }

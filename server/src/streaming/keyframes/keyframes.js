@@ -69,7 +69,8 @@ export class Keyframes {
 
   /** Seconds from the file's start, or null where it has no usable index. */
   async of(file) {
-    const times = await this.#known.fetch(keyOf(file), { context: file });
+    const indexed = await this.#known.fetch(keyOf(file), { context: file });
+    const times = indexed.filter(time => time < file.durationSec);
     return coversFile(times, file.durationSec) ? times : null;
   }
 

@@ -15,41 +15,47 @@ const withoutLongLines = text =>
 export const isAss = text =>
   /^[ \t]*\[Events\]/im.test(text) && /^[ \t]*Format *:/im.test(text);
 
-/** A drawing lasts until `\p0`, also across the override blocks in between. */
-function wordsOf(fragments) {
+const isItalicStyle = style => Boolean(Number(style?.Italic));
+
+/** An override, such as a drawing's `\p1`, lasts until another one ends it. */
+function runsOf(fragments, ownStyle, styleByName) {
   let isDrawing = false;
-  let words = '';
-  for (const { tags, text } of fragments) {
-    const scale = tags.findLast(tag => 'p' in tag)?.p;
-    isDrawing = scale === undefined ? isDrawing : scale > 0;
-    words += isDrawing ? '' : text;
-  }
-  return words.replaceAll('\\N', '\n').replace(/\\[nh]/g, ' ');
+  let isItalic = isItalicStyle(ownStyle);
+  return fragments.map(({ tags, text }) => {
+    for (const tag of tags) {
+      if ('p' in tag) {
+        isDrawing = tag.p > 0;
+      } else if ('i' in tag) {
+        isItalic = tag.i > 0;
+      } else if ('r' in tag) {
+        isItalic = isItalicStyle(styleByName.get(tag.r) ?? ownStyle);
+      }
+    }
+    const words = text.replaceAll('\\N', '\n').replace(/\\[nh]/g, ' ');
+    return { text: isDrawing ? '' : words, isItalic };
+  });
 }
 
-/** The cues of ASS or SSA, without their styling and drawings. */
+/** The cues of ASS or SSA, without drawings and with no styling but italics. */
 export function readAss(text) {
   const { styles, events } = parse(withoutLongLines(text));
   const topPositions =
     TOP_POSITIONS[/\[V4 Styles\]/i.test(text) ? 'ssa' : 'ass'];
-  const topStyles = new Set(
-    styles.style
-      .filter(style => topPositions.includes(Number(style.Alignment)))
-      .map(style => style.Name),
-  );
+  const styleByName = new Map(styles.style.map(style => [style.Name, style]));
   return events.dialogue
     .filter(line => line.Text)
     .map(({ Start, End, Style, Text }) => {
+      const style = styleByName.get(Style);
       const position = Text.parsed
         .flatMap(fragment => fragment.tags)
         .find(tag => tag.an)?.an;
       return {
         startSec: Start,
         endSec: End,
-        text: wordsOf(Text.parsed),
+        runs: runsOf(Text.parsed, style, styleByName),
         isTop: position
           ? TOP_POSITIONS.ass.includes(position)
-          : topStyles.has(Style),
+          : topPositions.includes(Number(style?.Alignment)),
       };
     });
 }

@@ -6,27 +6,42 @@ import { readTimedBlocks } from './readTimedBlocks';
 
 const LINE_END = /\r{1,2}\n|[\r\u0085\u2028\u2029]/g;
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\uFEFF/gu;
+const TRIMMED_LINE = /\S(?:.*\S)?/g;
 
-const withoutBlankLines = text =>
-  text
-    .split('\n')
-    .map(line => line.trim())
-    .filter(Boolean)
-    .join('\n');
+const rangesIn = (text, pattern) =>
+  Array.from(text.matchAll(pattern), match => [
+    match.index,
+    match.index + match[0].length,
+  ]);
+
+/** Joins a reader's runs, each `{ text, isItalic }`, and drops blank lines. */
+function toCue({ startSec, endSec, runs, isTop }) {
+  const letters = runs.map(run => run.text).join('');
+  // An "i" stands for each italic letter, and is kept or trimmed away with it.
+  const slants = runs
+    .map(run => (run.isItalic ? 'i' : '-').repeat(run.text.length))
+    .join('');
+  const lines = rangesIn(letters, TRIMMED_LINE);
+  const trim = whole => lines.map(line => whole.slice(...line)).join('\n');
+  const italics = rangesIn(trim(slants), /i+/g);
+  return {
+    startSec,
+    endSec,
+    text: trim(letters),
+    ...(italics.length > 0 && { italics }),
+    ...(isTop && { isTop }),
+  };
+}
 
 /**
- * `[{ startSec, endSec, text, isTop? }]` in order of time, from SubRip, WebVTT,
- * ASS or SSA. The content tells which, since files are often misnamed. `text`
- * is plain, with no markup.
+ * `[{ startSec, endSec, text, italics?, isTop? }]` in order of time, from SubRip,
+ * WebVTT, ASS or SSA. The content tells which, since files are often misnamed.
+ * `text` is plain, and `italics` has a `[from, to]` for each slanted part of it.
  */
 export function readCues(fileText) {
   const text = fileText.replace(LINE_END, '\n').replace(UNPRINTABLE, '');
   const cues = (isAss(text) ? readAss(text) : readTimedBlocks(text))
-    .map(({ isTop, ...cue }) => ({
-      ...cue,
-      text: withoutBlankLines(cue.text),
-      ...(isTop && { isTop }),
-    }))
+    .map(toCue)
     .filter(cue => cue.text !== '' && cue.endSec > cue.startSec);
   // Typesetters stack copies of a line to draw its outline and shadow.
   const distinct = uniqBy(

@@ -1,14 +1,23 @@
 import { decodeHTMLStrict } from 'entities';
+import chunk from 'lodash/chunk';
 
 const TIME = String.raw`(?:\d{1,3}:)?\d{1,2}:\d{1,2}(?:[,.:]\d{1,6})?`;
 const TIMING_LINE = new RegExp(
   String.raw`^(?:\d+\s+)?(${TIME})\s*[-–—]{1,3} ?>\s*(${TIME})(.*)$`,
 );
 const SRT_TAG =
-  /<\/?(?:[ibus]|em|strong|ruby|rt|c(?:\.[^<>]*)?|(?:font|span|v)(?:\s[^<>]*)?)\s*>/gi;
+  /<\/?(?:[ibus]|em|strong|ruby|rt|c(?:\.[^<>]*)?|(?:font|span|v)(?:\s[^<>]*)?)\s*>/;
 const VTT_TAG =
-  /<\/?(?:[ibucv]|ruby|rt|lang|font)(?:[.\s][^<>]*)?>|<[\d:.]{9,}>/gi;
-const OVERRIDE = /\{(?:\\|[yY]:)[^{}]*\}|\{\/?[ibu]\}/g;
+  /<\/?(?:[ibucv]|ruby|rt|lang|font)(?:[.\s][^<>]*)?>|<[\d:.]{9,}>/;
+const OVERRIDE = /\{(?:\\|y:)[^{}]*\}|\{\/?[ibu]\}/;
+const ITALICS_ON = /^(?:<(?:i|em)\b|\{i\}|\{y:.*i)|\\i1/i;
+const ITALICS_OFF = /^[<{]\/(?:i|em)\b|\\i0/i;
+
+/** Splits a text into words and marks in turn. */
+const splitterFor = tag =>
+  new RegExp(`(${tag.source}|${OVERRIDE.source})`, 'i');
+const SRT_MARK = splitterFor(SRT_TAG);
+const VTT_MARK = splitterFor(VTT_TAG);
 
 function secondsOf(time) {
   const [clock, fraction = '0'] = time.split(/[,.]|(?<=:\d+:\d+):/);
@@ -49,6 +58,20 @@ function spokenLines(lines, { isVtt, isLast }) {
   return isNextNumber ? lines.slice(0, last) : lines;
 }
 
+function runsOf(markup, { isVtt }) {
+  const pieces = markup
+    .replace(/<br ?\/?>|\\N/g, '\n')
+    .replaceAll('\\h', ' ')
+    .split(isVtt ? VTT_MARK : SRT_MARK);
+  const runs = [];
+  let isItalic = false;
+  for (const [words, mark = ''] of chunk(pieces, 2)) {
+    runs.push({ text: decodeHTMLStrict(words), isItalic });
+    isItalic = isItalic ? !ITALICS_OFF.test(mark) : ITALICS_ON.test(mark);
+  }
+  return runs;
+}
+
 /**
  * The cues of SubRip or WebVTT. Only timing lines are relied on, because real
  * files lack numbers and blank lines. Only known tags go, so "<sighs>" stays.
@@ -59,15 +82,10 @@ export function readTimedBlocks(text) {
     const [, start, end, settings] = timing;
     const isLast = at === blocks.length - 1;
     const markup = spokenLines(lines, { isVtt, isLast }).join('\n');
-    const bare = markup
-      .replace(/<br ?\/?>|\\N/g, '\n')
-      .replaceAll('\\h', ' ')
-      .replace(isVtt ? VTT_TAG : SRT_TAG, '')
-      .replace(OVERRIDE, '');
     return {
       startSec: secondsOf(start),
       endSec: secondsOf(end),
-      text: decodeHTMLStrict(bare),
+      runs: runsOf(markup, { isVtt }),
       isTop:
         /\{\\an[789]/.test(markup) || /\bline:[12]?\d(?!\d)/.test(settings),
     };

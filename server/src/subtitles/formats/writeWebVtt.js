@@ -1,14 +1,17 @@
 import { escapeText } from 'entities';
 import { formatTimestamp } from 'subtitle';
+import { runsOfCue } from '../../../../contract/cues';
 
 const timestamp = sec =>
   formatTimestamp(Math.round(sec * 1000), { format: 'WebVTT' });
 
-function writeCue({ startSec, endSec, text, isTop }) {
-  const settings = isTop ? ' line:0' : '';
-  return `${timestamp(startSec)} --> ${timestamp(
-    endSec,
-  )}${settings}\n${escapeText(text)}`;
+const writeRun = ({ text, isItalic }) =>
+  isItalic ? `<i>${escapeText(text)}</i>` : escapeText(text);
+
+function writeCue(cue) {
+  const timing = `${timestamp(cue.startSec)} --> ${timestamp(cue.endSec)}`;
+  const settings = cue.isTop ? ' line:0' : '';
+  return `${timing}${settings}\n${runsOfCue(cue).map(writeRun).join('')}`;
 }
 
 /** `mpegts` is the 90 kHz timestamp at which an HLS stream's clock is zero. */
