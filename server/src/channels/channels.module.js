@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ItemsModule } from '../items/items.module';
+import { SearchModule } from '../search/search.module';
 import { ChannelsController } from './channels.controller';
 import { ChannelsRepository } from './channels.repository';
 import { ChannelsService } from './channels.service';
@@ -11,7 +12,7 @@ import { Listings } from './listings';
 import { SchedulesRepository } from './schedules.repository';
 
 @Module({
-  imports: [ItemsModule],
+  imports: [ItemsModule, SearchModule],
   controllers: [ChannelsController],
   providers: [
     ChannelsRepository,

@@ -3,9 +3,26 @@ import sql from 'sql-template-tag';
 import { CHANNEL_KINDS } from '../../../contract/channels';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
+import { itemWithId } from '../items/items.sql';
 import { matching } from './rules.sql';
 
 const COLUMNS = sql`id, number, name, rules, play_order as "order", schedule_epoch`;
+const ENTRY_ITEM = itemWithId(sql`entry.id`);
+
+const audienceOf = item => sql`${item}.kind,
+  coalesce(${item}.source_id, ${item}.subscription_id), coalesce(${item}.min_age, -1)`;
+
+const firstByAudience = condition => sql`(
+  select kind, source_id, subscription_id, min_age from items i
+  where ${condition} order by ${audienceOf(sql`i`)} limit 1)`;
+
+// One item of each kind, source and age, by hopping along `items_by_audience`.
+const SAMPLES = sql`recursive samples as (
+  ${firstByAudience(sql`true`)}
+  union all
+  select later.* from samples, lateral ${firstByAudience(
+    sql`(${audienceOf(sql`i`)}) > (${audienceOf(sql`samples`)})`,
+  )} later)`;
 
 /** Methods that take `queries` are for use inside `transaction`. */
 @Injectable()
@@ -49,18 +66,27 @@ export class ChannelsRepository {
   /** The kinds of which the library holds something that the viewer may not see. */
   async forbiddenKinds(viewer) {
     const rows = await this.db.many(sql`
-      select distinct kind from items i
+      with ${SAMPLES}
+      select distinct kind from samples i
       where kind = any(${CHANNEL_KINDS}) and not ${allowedFor(viewer)}`);
     return rows.map(row => row.kind);
   }
 
-  async schedulesForbidden(viewer, id, { fromMs, toMs }) {
-    const found = await this.db.one(sql`
-      select from items i where not ${allowedFor(viewer)} and i.id = any(array(
-        select unnest(item_ids) from channel_runs
-        where channel_id = ${id} and end_ms > ${fromMs} and start_ms <= ${toMs}
-      )) limit 1`);
-    return found !== null;
+  /**
+   * Of the channels in `spans`, each `{ id, fromMs, toMs }`, the ids of those that
+   * then play something that the viewer may not see.
+   */
+  async schedulingForbidden(viewer, spans) {
+    const rows = await this.db.many(sql`
+      select span.id from json_to_recordset(${JSON.stringify(spans)})
+        span (id uuid, "fromMs" bigint, "toMs" bigint)
+      where exists (
+        select from channel_runs, unnest(item_ids) entry (id), ${ENTRY_ITEM}
+        where channel_id = span.id and end_ms > "fromMs" and start_ms <= "toMs"
+          and not ${allowedFor(viewer)}
+        offset 0
+      )`);
+    return rows.map(row => row.id);
   }
 
   // Asked only for one row, PostgreSQL reads the whole table in the hope of it.

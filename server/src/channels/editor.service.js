@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import truncate from 'lodash/truncate';
+import { SearchIndexer } from '../search/searchIndexer';
 import { ChannelsService } from './channels.service';
 import { EditorRepository } from './editor.repository';
 import { Lineup } from './lineup';
@@ -46,13 +47,20 @@ const kindChannel = ({ kind, itemCount }) => ({
 
 /** Helps the owner to make a channel. It changes nothing. */
 @Injectable()
-@Dependencies(EditorRepository, ChannelsService, Lineup, Listings)
+@Dependencies(
+  EditorRepository,
+  ChannelsService,
+  Lineup,
+  Listings,
+  SearchIndexer,
+)
 export class EditorService {
-  constructor(repository, channels, lineup, listings) {
+  constructor(repository, channels, lineup, listings, indexer) {
     this.repository = repository;
     this.channels = channels;
     this.lineup = lineup;
     this.listings = listings;
+    this.indexer = indexer;
   }
 
   /** A channel, with the `names` of the ids in its rules. */
@@ -64,7 +72,8 @@ export class EditorService {
     return { ...channel, names: await this.repository.names(viewer, ids) };
   }
 
-  choices(viewer, query) {
+  async choices(viewer, query) {
+    await this.indexer.catchUp();
     return this.repository.choices(viewer, query);
   }
 

@@ -43,11 +43,10 @@ export class GuideService {
 
   /** What watching a channel needs: its slots at `from`, and its neighbours'. */
   async airing(viewer, id, { from }) {
-    const watched = await this.lineup.require(viewer, id);
-    const neighbours = await this.lineup.neighboursOf(viewer, watched);
+    const channels = await this.lineup.withNeighbours(viewer, id);
     const [channel, up = null, down = null] = await this.#onAir(
       viewer,
-      [watched, ...neighbours].map(identityOf),
+      channels.map(identityOf),
       from ?? this.clock.now(),
     );
     return { now: this.clock.now(), channel, up, down };

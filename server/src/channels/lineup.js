@@ -1,12 +1,21 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import intersection from 'lodash/intersection';
 import pLimit from 'p-limit';
 import { z } from 'zod';
+import { kindsPlayedBy } from '../../../contract/channels';
 import { Clock } from '../core/clock';
 import { readCursor, writeCursor } from '../items/cursors';
 import { ChannelsRepository } from './channels.repository';
 import { NoSuchChannelException } from './noSuchChannel';
 
 const CHECKS_AT_ONCE = 4;
+
+async function requireSeen(channel, maySee) {
+  if (!channel || !(await maySee(channel))) {
+    throw new NoSuchChannelException();
+  }
+  return channel;
+}
 
 async function firstOf(channels, maySee) {
   for (const channel of channels) {
@@ -28,17 +37,14 @@ export class Lineup {
 
   async require(viewer, id) {
     const channel = await this.repository.find(id);
-    const maySee = await this.#judgeFor(viewer);
-    if (!channel || !(await maySee(channel))) {
-      throw new NoSuchChannelException();
-    }
-    return channel;
+    const maySee = await this.#judgeFor(viewer, channel ? [channel] : []);
+    return requireSeen(channel, maySee);
   }
 
   async page(viewer, { cursor, limit }) {
     const afterNumber = cursor ? readCursor(cursor, z.int()) : 0;
     const all = await this.repository.all();
-    const maySee = await this.#judgeFor(viewer);
+    const maySee = await this.#judgeFor(viewer, all);
     const isVisible = await pLimit(CHECKS_AT_ONCE).map(all, maySee);
     const visible = all.filter((_, at) => isVisible[at]);
     const rest = visible.filter(({ number }) => number > afterNumber);
@@ -50,43 +56,53 @@ export class Lineup {
     };
   }
 
-  /** `[up, down]` from a channel, round the dial, or `[]` if it is the only one. */
-  async neighboursOf(viewer, { number }) {
+  /** `[channel, up, down]`, round the dial, or `[channel]` if it is the only one. */
+  async withNeighbours(viewer, id) {
     const all = await this.repository.all();
-    const upwards = [
-      ...all.filter(other => other.number > number),
-      ...all.filter(other => other.number < number),
-    ];
-    const maySee = await this.#judgeFor(viewer);
-    const neighbours = await Promise.all([
-      firstOf(upwards, maySee),
-      firstOf(upwards.toReversed(), maySee),
-    ]);
-    return neighbours.filter(Boolean);
+    const at = all.findIndex(channel => channel.id === id);
+    const upwards = [...all.slice(at + 1), ...all.slice(0, at)];
+    const downwards = upwards.toReversed();
+    const nearest = [all[at], upwards[0], downwards[0]].filter(Boolean);
+    const maySee = await this.#judgeFor(viewer, nearest);
+    const watched = await requireSeen(all[at], maySee);
+    // The rest of the dial is judged only where the next channel is hidden.
+    const neighbourIn = async ([next, ...rest]) =>
+      !next || (await maySee(next))
+        ? next
+        : firstOf(rest, await this.#judgeFor(viewer, rest));
+    const neighbours = await Promise.all([upwards, downwards].map(neighbourIn));
+    return [watched, ...neighbours.filter(Boolean)];
   }
 
-  /** Gives a function that resolves to whether the viewer may see a channel. */
-  async #judgeFor({ profile }) {
+  /** Gives a function that resolves to whether the viewer may see one of `channels`. */
+  async #judgeFor({ profile }, channels) {
     const { repository } = this;
     // What the edition hides is gone for everyone, and its slots get stand-ins.
     const viewer = { profile, hiddenSourceIds: [] };
-    const fromMs = this.clock.now().getTime();
     const forbiddenKinds = await repository.forbiddenKinds(viewer);
-
-    async function holdsForbidden({ id, rules }) {
-      const kinds = forbiddenKinds.filter(
-        kind => rules.kinds.length === 0 || rules.kinds.includes(kind),
-      );
+    if (forbiddenKinds.length === 0) {
+      return () => true;
+    }
+    const riskyKindsOf = rules =>
+      intersection(forbiddenKinds, kindsPlayedBy(rules));
+    const fromMs = this.clock.now().getTime();
+    const spans = channels.map(({ id, rules }) => ({
+      id,
+      fromMs,
       // Where its kinds are all safe, only what is on now can be from older rules.
-      const toMs = kinds.length > 0 ? Number.MAX_SAFE_INTEGER : fromMs;
+      toMs: riskyKindsOf(rules).length > 0 ? Number.MAX_SAFE_INTEGER : fromMs,
+    }));
+    const hiddenIds = await repository.schedulingForbidden(viewer, spans);
+
+    function matchesForbidden(rules) {
+      const kinds = riskyKindsOf(rules);
       return (
-        (await repository.schedulesForbidden(viewer, id, { fromMs, toMs })) ||
-        (kinds.length > 0 &&
-          repository.matchesForbidden(viewer, { ...rules, kinds }))
+        kinds.length > 0 &&
+        repository.matchesForbidden(viewer, { ...rules, kinds })
       );
     }
 
-    return async channel =>
-      forbiddenKinds.length === 0 || !(await holdsForbidden(channel));
+    return async ({ id, rules }) =>
+      !hiddenIds.includes(id) && !(await matchesForbidden(rules));
   }
 }

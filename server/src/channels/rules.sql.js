@@ -1,14 +1,18 @@
 import sql, { join } from 'sql-template-tag';
-import { CHANNEL_KINDS } from '../../../contract/channels';
+import { CHANNEL_KINDS, kindsPlayedBy } from '../../../contract/channels';
+import { visibleTo } from '../access/visibility';
 
 /** The item `i` is one that a channel can play, on this edition. */
 export const SCHEDULABLE = sql`(
   i.kind = any(${CHANNEL_KINDS}) and not i.missing and i.duration_sec >= 0.001
-  and i.source_id <> all(array(
+  and not i.is_live and coalesce(i.source_id, i.subscription_id) <> all(array(
     select s.id from sources s, server_settings
     where s.needs_studio and edition <> 'studio'
   ))
 )`;
+
+export const playableFor = viewer =>
+  sql`${SCHEDULABLE} and ${visibleTo(viewer)}`;
 
 function inFolder({ sourceId, path }) {
   const prefix = path === '' ? '' : `${path}/`;
@@ -28,11 +32,11 @@ const YEAR = sql`coalesce(i.year, (select year from items where id = i.parent_id
 
 /** A channel's rules, as a condition on the item `i`. */
 export function matching(rules) {
-  const { kinds, genres, yearFrom, yearTo } = rules;
+  const { genres, yearFrom, yearTo } = rules;
   const conditions = [
     SCHEDULABLE,
     isChosen(rules),
-    kinds.length > 0 && sql`i.kind = any(${kinds})`,
+    sql`i.kind = any(${kindsPlayedBy(rules)})`,
     genres.length > 0 && sql`i.genre_keys && lower_each(${genres})`,
     yearFrom !== null && sql`${YEAR} >= ${yearFrom}`,
     yearTo !== null && sql`${YEAR} <= ${yearTo}`,

@@ -4,15 +4,16 @@ import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
 import { matching, SCHEDULABLE } from './rules.sql';
 
-// Specials come after the last season.
+// Specials come after the last season. A subscription's items go by their dates.
 const SEQUENCE = sql`
   order by parent.sort_title, i.parent_id, i.kind,
+    case when i.subscription_id is not null then i.added_at end,
     coalesce(i.season = 0, false), i.season, i.episode,
     coalesce(i.disc_no, 1), i.track_no,
     i.year, i.taken_at, i.sort_title, i.id`;
 
-const IS_OFFLINE = sql`i.source_id = any(array(
-  select id from sources where state = 'offline'))`;
+const IS_OFFLINE = sql`(i.source_id = any(array(
+  select id from sources where state = 'offline'))) is true`;
 
 @Injectable()
 @Dependencies(Database)
@@ -25,9 +26,8 @@ export class SchedulesRepository {
     return this.db.many(sql`
       select i.id, i.kind, i.parent_id, round(i.duration_sec * 1000) as length_ms
       from items i left join items parent on parent.id = i.parent_id
-      where ${matching(rules)} ${
-      skipsOffline ? sql`and not ${IS_OFFLINE}` : empty
-    }
+      where ${matching(rules)}
+        ${skipsOffline ? sql`and not ${IS_OFFLINE}` : empty}
       ${order === 'sequential' ? SEQUENCE : empty}`);
   }
 
@@ -65,11 +65,15 @@ export class SchedulesRepository {
       ) from channels c`);
   }
 
-  runsIn(channelIds, { fromMs, toMs }) {
+  /** The runs in a window. Each has a slot, so `limit` of them hold that many slots. */
+  runsIn(channelIds, { fromMs, toMs, limit = null }) {
     return this.db.many(sql`
-      select channel_id, start_ms, end_ms, entries from channel_runs
-      where channel_id = any(${channelIds})
-        and end_ms > ${fromMs} and start_ms < ${toMs}
+      select run.* from channels c, lateral (
+        select channel_id, start_ms, end_ms, entries from channel_runs
+        where channel_id = c.id and end_ms > ${fromMs} and start_ms < ${toMs}
+        order by start_ms limit ${limit}
+      ) run
+      where c.id = any(${channelIds})
       order by channel_id, start_ms`);
   }
 

@@ -135,7 +135,30 @@ test('the editor is offered every folder above an item', async () => {
   ]);
 });
 
-test('the editor finds a title by a part of it, in plain letters', async () => {
+test('the editor finds a title by one of its words, in plain letters', async () => {
   await home.seed(film('Le Café Vert'), film('Birch'));
   assert.deepEqual(await labelsOf('itemIds', 'CAFE'), ['Le Café Vert']);
+});
+
+test('the editor offers the exact title before those that only hold it', async () => {
+  await home.seed(film('Alder Tide'), film('Tide'));
+  assert.deepEqual(await labelsOf('itemIds', 'tide'), ['Tide', 'Alder Tide']);
+});
+
+test('before a search, the editor lists the items of every kind by title', async () => {
+  await home.seed(film('Cedar'), film('Alder'), {
+    kind: 'album',
+    title: 'Birch',
+  });
+  assert.deepEqual(await labelsOf('itemIds'), ['Alder', 'Birch', 'Cedar']);
+});
+
+test('the editor offers a genre in the spelling that the Library shows', async () => {
+  await home.seed(
+    film('Alder', { genres: ['Sci-fi'] }),
+    film('Birch', { genres: ['Sci-fi'] }),
+    film('Cedar', { genres: ['SCI-FI'] }),
+    film('Damson', { genres: ['sci-fi'] }),
+  );
+  assert.deepEqual(await labelsOf('genres'), ['Sci-fi']);
 });

@@ -25,7 +25,10 @@ function shuffled(items, { last, random }) {
     : round;
 }
 
-const strandOf = item => (item.kind === 'episode' ? item.parentId : item.kind);
+const SERIAL_KINDS = ['episode', 'youtube', 'podcastEpisode'];
+
+const strandOf = item =>
+  SERIAL_KINDS.includes(item.kind) ? item.parentId : item.kind;
 
 /** Each series, and each other kind, keeps the pool's order and takes its turn. */
 function inTurns(items, { pool, last }) {

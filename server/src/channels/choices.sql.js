@@ -1,0 +1,67 @@
+import zip from 'lodash/zip';
+import sql from 'sql-template-tag';
+import { CHANNEL_KINDS } from '../../../contract/channels';
+import { visibleTo } from '../access/visibility';
+import { labelsOf } from '../items/labels.sql';
+import { readQuery } from '../search/readQuery';
+import { itemsMatching } from '../search/search.sql';
+import { tiersOf } from '../search/tiers';
+import { anyOf } from '../search/tsquery';
+import { playableFor } from './rules.sql';
+
+const folded = text => sql`lower(unaccent(${text}) collate "und-x-icu")`;
+const holds = (text, q) =>
+  sql`(${q} = '' or strpos(${folded(text)}, ${folded(q)}) > 0)`;
+
+const genres = (viewer, { q, limit }) => sql`
+  select name as value, name as label, null as hint, null as kind
+  from ${labelsOf('genres', playableFor(viewer))}
+  where ${holds(sql`name`, q)} order by sort_key(name), name limit ${limit}`;
+
+// Every folder that holds something, and those above it, the topmost first.
+const folders = (viewer, { q, limit }) => sql`
+  select json_build_object('sourceId', s.id, 'path', path) as value, label,
+    null as hint, null as kind
+  from sources s join (
+    select distinct source_id, depth, array_to_string(names[1:depth], '/') as path
+    from (
+      select distinct source_id, folder from items i
+      where ${playableFor(viewer)}
+    ) used,
+      string_to_array(folder, '/') names,
+      generate_series(0, cardinality(names)) depth
+  ) paths on paths.source_id = s.id,
+    concat_ws('/', s.name, nullif(path, '')) label
+  where ${holds(sql`label`, q)} order by depth, label limit ${limit}`;
+
+const firstByTitle = (viewer, kinds, { limit }) => sql`
+  select 1 as tier, i.* from unnest(${kinds}::text[]) wanted, lateral (
+    select * from items i where i.kind = wanted and ${visibleTo(viewer)}
+    order by i.sort_title limit ${limit}
+  ) i`;
+
+function foundByTitle(viewer, kinds, { q, limit }) {
+  const query = readQuery(q, 'title');
+  const tiers = zip(...kinds.map(kind => tiersOf(kind, query, 'title')));
+  return itemsMatching(viewer, JSON.stringify(tiers.map(anyOf)), { limit });
+}
+
+function titled(viewer, kinds, wanted) {
+  const find = wanted.q ? foundByTitle : firstByTitle;
+  return sql`
+    select i.id as value, i.title as label,
+      coalesce(i.series_title, i.artist, i.year::text) as hint, i.kind
+    from (${find(viewer, kinds, wanted)}) i
+    order by i.tier, i.sort_title, i.title limit ${wanted.limit}`;
+}
+
+const SHOW_KINDS = ['series', 'youtubeChannel', 'podcast'];
+const SINGLE_KINDS = [...CHANNEL_KINDS, 'album'];
+
+/** For each rule, `(viewer, { q, limit })` selects its `(value, label, hint, kind)`. */
+export const CHOICES = {
+  genres,
+  folders,
+  seriesIds: (viewer, wanted) => titled(viewer, SHOW_KINDS, wanted),
+  itemIds: (viewer, wanted) => titled(viewer, SINGLE_KINDS, wanted),
+};
