@@ -1,26 +1,15 @@
-import crypto from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Dependencies, Injectable } from '@nestjs/common';
 import express from 'express';
-import { LRUCache } from 'lru-cache';
+import memoize from 'lodash/memoize';
 import { Fetcher } from '../fetching/fetcher';
+import { IN_PIECES } from '../ffmpeg/inputArgs';
 import { sendFile } from '../playback/sendFile';
-import { relayStream } from './relayStream';
+import { FIRST_PLAYLIST, HlsRelay } from './hlsRelay';
+import { Pieces } from './pieces';
 
 const HOST = '127.0.0.1';
-const REMEMBERED_ADDRESSES = 50_000;
-
-// ffmpeg 7 and later judge an HLS segment by its ending.
-const endingOf = address =>
-  /\.\w{1,5}$/.exec(URL.parse(address)?.pathname)?.[0] ?? '';
-
-/** With `pieceBytes` in the address, a range with no end gets only that much. */
-function limitToPiece({ headers, query }) {
-  const start = /^bytes=(\d+)-$/.exec(headers.range)?.[1];
-  if (start && query.pieceBytes) {
-    headers.range += Number(start) + Number(query.pieceBytes) - 1;
-  }
-}
 
 /**
  * Gives ffmpeg loopback addresses for what lies elsewhere. Passwords stay off
@@ -29,8 +18,9 @@ function limitToPiece({ headers, query }) {
 @Injectable()
 @Dependencies(Fetcher)
 export class Gateway {
-  #secret = crypto.randomBytes(32);
-  #senderByToken = new LRUCache({ max: REMEMBERED_ADDRESSES });
+  #senderByToken = new Map();
+  #tokenOfLocation = memoize(() => randomUUID());
+  #pieces = new Pieces();
   #server;
   #origin;
 
@@ -40,7 +30,7 @@ export class Gateway {
 
   async onModuleInit() {
     const app = express().get('/:token/:name', (request, response) =>
-      this.#answer(request.params.token, response),
+      this.#answer(request, response),
     );
     this.#server = app.listen(0, HOST);
     await once(this.#server, 'listening');
@@ -62,53 +52,43 @@ export class Gateway {
 
   /** The same for all of a location's files: append a path in base64url. */
   addressOfFiles(locationId, location) {
-    const address = this.#admit([locationId], '', async response => {
-      const path = Buffer.from(response.req.query.path, 'base64url').toString();
-      limitToPiece(response.req);
-      await sendFile(response, { location, path, type: 'bin' });
+    const token = this.#tokenOfLocation(locationId);
+    this.#senderByToken.set(token, async (request, response) => {
+      const path = Buffer.from(request.query.path, 'base64url').toString();
+      const file = { location, path, type: 'bin' };
+      await (request.url.endsWith(IN_PIECES)
+        ? this.#pieces.send(response, file)
+        : sendFile(response, file));
     });
-    return `${address}?path=`;
+    return `${this.#origin}/${token}/media?path=`;
   }
 
   /**
-   * An input for the HLS playlist at a Fetcher's target. Every address in it
-   * leads back here. `onFailure(error)` hears why ffmpeg was refused.
+   * An input for the HLS playlist at a Fetcher's target, until `signal` ends it.
+   * `onPlaylist(name, text)` sees each playlist that ffmpeg loads, and
+   * `onFailure(error)` hears why ffmpeg was refused.
    */
-  addressOfStream(target, { onFailure } = {}) {
-    return this.#admitTarget(target, { onFailure, mustBePlaylist: true });
-  }
-
-  #admitTarget(target, { onFailure, mustBePlaylist = false }) {
-    return this.#admit(
-      [target, mustBePlaylist],
-      endingOf(target.url),
-      response =>
-        relayStream(response, {
-          fetcher: this.fetcher,
-          target,
-          mustBePlaylist,
-          addressOf: inner => this.#admitTarget(inner, { onFailure }),
-          onFailure,
-        }),
+  addressOfStream(target, { signal, ...listeners }) {
+    signal.throwIfAborted();
+    const token = randomUUID();
+    const base = `${this.#origin}/${token}`;
+    const relay = new HlsRelay(this.fetcher, target, { base, ...listeners });
+    this.#senderByToken.set(token, (request, response) =>
+      relay.answer(request.params.name, response),
     );
+    signal.addEventListener('abort', () => this.#senderByToken.delete(token), {
+      once: true,
+    });
+    return `${base}/${FIRST_PLAYLIST}`;
   }
 
-  #admit(subject, ending, send) {
-    const token = crypto
-      .createHmac('sha256', this.#secret)
-      .update(JSON.stringify(subject))
-      .digest('hex');
-    this.#senderByToken.set(token, send);
-    return `${this.#origin}/${token}/media${ending}`;
-  }
-
-  async #answer(token, response) {
-    const send = this.#senderByToken.get(token);
+  async #answer(request, response) {
+    const send = this.#senderByToken.get(request.params.token);
     if (!send) {
       response.sendStatus(404);
       return;
     }
-    await send(response).catch(error =>
+    await send(request, response).catch(error =>
       response.headersSent
         ? response.destroy()
         : response.status(error.status ?? 502).end(),

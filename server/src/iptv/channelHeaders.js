@@ -35,7 +35,9 @@ const fromOptions = pairs =>
 
 function fromJson(text) {
   try {
-    return Object.entries(JSON.parse(text));
+    return Object.entries(JSON.parse(text)).filter(
+      ([, value]) => typeof value !== 'object',
+    );
   } catch {
     return [];
   }

@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Workers } from '../core/workers';
 import { Fetcher } from '../fetching/fetcher';
 import { openText } from '../fetching/openText';
 import { targetOf } from '../fetching/targets';
-import { textOf } from '../fetching/textOf';
 import { LiveStreams } from '../live/liveStreams';
 import { countOf } from '../subscriptions/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
@@ -36,6 +36,12 @@ function summaryOf(channels, guideUrl) {
   Fetcher,
 )
 export class IptvPlaylists {
+  // Decoding a long playlist takes seconds, and memory that its guide needs next.
+  #workers = new Workers(require.resolve('./playlistWorker.cjs'), {
+    type: 'process',
+    idleMs: 0,
+  });
+
   constructor(types, items, streams, guides, fetcher) {
     this.types = types;
     this.items = items;
@@ -65,7 +71,8 @@ export class IptvPlaylists {
       summary: summaryOf(channels, source.guideUrl ?? guideUrl),
       samples: channels.map(channel => channel.name),
       save: async (subscription, stopped) => {
-        await this.#saveChannels(subscription.id, channels);
+        // Emptying the list frees it while the guide loads.
+        await this.#saveChannels(subscription.id, channels.splice(0));
         const url = subscription.guideUrl ?? guideUrl;
         return { rest: url && this.guides.load(subscription, url, stopped) };
       },
@@ -73,16 +80,13 @@ export class IptvPlaylists {
   }
 
   async #fetch(source, signal) {
-    const { body, url, headers } = await openText(
-      this.fetcher,
-      targetOf(source),
-      {
-        ...LIMITS,
-        signal,
-        expected: 'an M3U playlist',
-      },
-    );
-    return readPlaylist(textOf({ bytes: await buffer(body), headers }), url);
+    const { body, url } = await openText(this.fetcher, targetOf(source), {
+      ...LIMITS,
+      signal,
+      expected: 'an M3U playlist',
+    });
+    const text = await this.#workers.run('decodeText', await buffer(body));
+    return readPlaylist(text, url);
   }
 
   async #saveChannels(subscriptionId, channels) {

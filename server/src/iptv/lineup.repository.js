@@ -4,11 +4,15 @@ import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 
 // `remote` holds the provider's password, so only the number is taken from it.
-const CHANNEL = sql`i.id, i.title as name,
-  coalesce(i.remote->>'number', i.track_no::text) as number`;
+const NUMBER = sql`coalesce(i.remote->>'number', i.track_no::text)`;
+const CHANNEL = sql`i.id, i.title as name, ${NUMBER} as number`;
 
-const FORWARDS = sql`i.subscription_id, i.track_no`;
-const BACKWARDS = sql`i.subscription_id desc, i.track_no desc`;
+const SORT_KEYS = {
+  playlist: [sql`i.subscription_id`, sql`i.track_no`],
+  // Part by part, so that 5.2 comes before 5.10.
+  number: [sql`string_to_array(${NUMBER}, '.')::int[]`, sql`i.id`],
+  name: [sql`i.sort_title`, sql`i.id`],
+};
 
 function inLineup(viewer, { group, favorites } = {}) {
   const conditions = [
@@ -21,7 +25,7 @@ function inLineup(viewer, { group, favorites } = {}) {
   return join(conditions.filter(Boolean), ' and ');
 }
 
-/** IPTV channels, as `{ id, name, number }`, in their playlists' own order. */
+/** IPTV channels, as `{ id, name, number }`. */
 @Injectable()
 @Dependencies(Database)
 export class LineupRepository {
@@ -32,7 +36,8 @@ export class LineupRepository {
   page(viewer, filters, { offset, limit }) {
     return this.db.many(sql`
       select ${CHANNEL} from items i where ${inLineup(viewer, filters)}
-      order by ${FORWARDS} offset ${offset} limit ${limit}`);
+      order by ${join(SORT_KEYS[filters.sort])}
+      offset ${offset} limit ${limit}`);
   }
 
   async count(viewer, filters) {
@@ -43,28 +48,27 @@ export class LineupRepository {
   }
 
   find(viewer, id) {
-    return this.db.one(
-      sql`select ${CHANNEL} from items i where i.id = ${id} and ${inLineup(
-        viewer,
-      )}`,
-    );
+    return this.db.one(sql`
+      select ${CHANNEL} from items i
+      where i.id = ${id} and ${inLineup(viewer)}`);
   }
 
   /** `[up, down]` from a channel, going round at the ends; null where it is alone. */
   neighboursOf(viewer, id, filters) {
-    const place = sql`(select subscription_id, track_no from items where id = ${id})`;
+    const keys = SORT_KEYS[filters.sort];
+    const forwards = join(keys);
+    const backwards = join(keys.map(key => sql`${key} desc`));
+    const place = sql`(select ${forwards} from items i where i.id = ${id})`;
     const first = (condition, order) =>
       this.db.one(sql`
         select ${CHANNEL} from items i
-        where ${inLineup(
-          viewer,
-          filters,
-        )} and ${condition} order by ${order} limit 1`);
+        where ${inLineup(viewer, filters)} and ${condition}
+        order by ${order} limit 1`);
     const step = async (beyond, order) =>
       (await first(beyond, order)) ?? first(sql`i.id <> ${id}`, order);
     return Promise.all([
-      step(sql`(${FORWARDS}) > ${place}`, FORWARDS),
-      step(sql`(${FORWARDS}) < ${place}`, BACKWARDS),
+      step(sql`(${forwards}) > ${place}`, forwards),
+      step(sql`(${forwards}) < ${place}`, backwards),
     ]);
   }
 

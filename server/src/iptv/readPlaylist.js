@@ -1,8 +1,10 @@
 import { setImmediate as giveWay } from 'node:timers/promises';
-import { unlessAddress, webUrl } from '../fetching/addresses';
+import { unlessAddress } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
+import { webUrl } from '../fetching/webUrl';
 import { isHls, m3uEntries } from '../live/m3u';
 import { cleanLine, distinctNames } from '../reading/text';
+import { countOf } from '../subscriptions/countOf';
 import { channelHeaders } from './channelHeaders';
 
 const MAX_CHANNELS = 100_000;
@@ -70,11 +72,8 @@ function addTo(channels, channel) {
     earlier.groups = distinctNames([...earlier.groups, ...channel.groups]);
   }
   if (channels.size > MAX_CHANNELS) {
-    throw new SourceError(
-      `That playlist has more than the limit of ${MAX_CHANNELS.toLocaleString(
-        'en',
-      )} channels.`,
-    );
+    const limit = countOf(MAX_CHANNELS, 'channel');
+    throw new SourceError(`That playlist has more than the limit of ${limit}.`);
   }
 }
 

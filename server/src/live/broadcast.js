@@ -39,7 +39,7 @@ export class Broadcast {
       CONNECT_WITHIN_MS,
     );
     try {
-      return await this.receiver.receive(await this.findTarget(), {
+      return await this.receiver.receive(await this.findTarget(signal), {
         signal,
         isSoundOnly: this.isSoundOnly,
         onTitle: title => {

@@ -5,9 +5,13 @@ const BYTES_PER_LENGTH_UNIT = 16;
 // A title's own apostrophes are not escaped, so only the next field ends it.
 const STREAM_TITLE = /StreamTitle='(.*?)'(?:;\s*\w+=|;?\s*$)/s;
 
+// ICY names no encoding, and a title is too short to tell many apart.
+const icyText = bytes =>
+  decodeText(bytes, { among: ['ascii', 'utf-8', 'cp1252'] });
+
 function announce(block, onTitle) {
   const unpadded = block.filter(byte => byte !== 0);
-  const match = STREAM_TITLE.exec(decodeText(unpadded, 'windows-1252'));
+  const match = STREAM_TITLE.exec(icyText(unpadded));
   if (match) {
     onTitle(cleanLine(match[1].replace(/^\s*-\s*$/, '')));
   }
@@ -43,6 +47,4 @@ export async function* soundOfIcy(chunks, intervalBytes, onTitle) {
 
 /** A header such as `icy-name`. Node reads headers as Latin-1, whatever was sent. */
 export const icyHeader = (headers, name) =>
-  cleanLine(
-    decodeText(Buffer.from(headers[name] ?? '', 'latin1'), 'windows-1252'),
-  );
+  cleanLine(icyText(Buffer.from(headers[name] ?? '', 'latin1')));

@@ -10,6 +10,8 @@ import { rungOf } from '../streaming/rungs';
 
 export const SEGMENT_SEC = 2;
 
+const TO_AAC = 'aac -aac_coder fast -b:a 192k -ar 48000 -ac 2';
+
 const words = text => text.split(' ');
 
 // With one programme there is no need to listen for five seconds for others.
@@ -29,10 +31,9 @@ export const probeArgs = source => [
   ...RECEIVED,
 ];
 
-function receivedTracks({ isSoundOnly, isMaster }) {
+function receivedTracks({ isSoundOnly, isMaster, mayHaveForeignSound }) {
   if (isSoundOnly) {
-    // Stations also send Vorbis, Opus and FLAC, which HLS can't carry.
-    return words('-vn -c:a aac -aac_coder fast -b:a 192k -ar 48000 -ac 2');
+    return words(`-vn -c:a ${mayHaveForeignSound ? TO_AAC : 'copy'}`);
   }
   // Among a master playlist's tracks, ffmpeg picks the best by itself.
   return words(isMaster ? '-c copy' : '-map 0:V:0? -map 0:a:0? -c copy');
@@ -59,13 +60,13 @@ function videoArgs({ video }, plan, encoder) {
   ];
 }
 
-function audioArgs({ video, audio: [track] }, plan) {
+function audioArgs({ audio: [track] }, plan) {
   if (!track) {
     return [];
   }
-  const isAac = track.codec === 'aac';
-  if (video ? plan.copiesAudio : isAac) {
-    const needsMp4Header = isAac && plan.segmentFormat === 'fmp4';
+  if (plan.copiesAudio) {
+    const needsMp4Header =
+      track.codec === 'aac' && plan.segmentFormat === 'fmp4';
     return [
       ...copyAudioArgs(track),
       ...(needsMp4Header ? words('-bsf:a aac_adtstoasc') : []),

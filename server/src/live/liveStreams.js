@@ -43,8 +43,8 @@ export class LiveStreams {
   }
 
   /**
-   * Takes on the live items of a kind. `findTarget(item)` gives the Fetcher's
-   * target for a subscribed item, and is asked again at each reconnection.
+   * Takes on the live items of a kind. `findTarget(item, signal)` gives the
+   * Fetcher's target for a subscribed item, and is asked again at each reconnection.
    */
   addKind(kind, { findTarget, isSoundOnly }) {
     this.#kinds.set(kind, { findTarget, isSoundOnly });
@@ -103,12 +103,12 @@ export class LiveStreams {
 
   #join({ deviceId }, { sessionId, itemId, kind }) {
     const { findTarget, isSoundOnly } = this.#kinds.get(kind);
-    const findItsTarget = async () => {
+    const findItsTarget = async signal => {
       const item = await this.items.find(itemId);
       if (!item) {
         throw new NotFoundException('Its subscription has been removed.');
       }
-      return findTarget(item);
+      return findTarget(item, signal);
     };
     return this.sessions.join(
       { id: sessionId, deviceId, itemId },

@@ -2,7 +2,7 @@ import { requireWebUrl } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { peek } from '../fetching/streams';
 import { foundTarget } from '../fetching/targets';
-import { textOf } from '../fetching/textOf';
+import { decodeText } from '../reading/decodeText';
 import { bestVariant, isMasterPlaylist } from './bestVariant';
 import { isHls } from './m3u';
 import { readStationList } from './stationList';
@@ -13,6 +13,10 @@ const MAX_NESTING = 3;
 const MAX_MIRRORS = 3;
 const LIST_SIGNS = /#EXT(M3U|INF)|\[playlist\]|file1 ?=|^\W{0,4}https?:\/\//im;
 const PAGE_SIGNS = /^\W*<(!doctype|html|head|body|\?xml)/i;
+// Ogg, FLAC, WAV, WebM and Windows Media hold sound that MPEG-TS can't carry.
+const FOREIGN_SOUND_SIGNS = /^(OggS|fLaC|RIFF|.E\xdf\xa3|0&\xb2u)/;
+// So may HLS whose segments are MP4.
+const FOREIGN_HLS_SIGNS = /CODECS="(flac|alac|opus)|#EXT-X-MAP/i;
 
 /** Enough to tell text by, in any encoding: UTF-16 differs only by its zero bytes. */
 const signatureOf = opening =>
@@ -20,21 +24,26 @@ const signatureOf = opening =>
 
 function hlsSource(target, text) {
   const variant = isMasterPlaylist(text) && bestVariant(text);
-  return variant
-    ? { hls: foundTarget(target, requireWebUrl(variant, target.url).href) }
-    : { hls: target, isMaster: isMasterPlaylist(text) };
+  return {
+    hls: variant
+      ? foundTarget(target, requireWebUrl(variant, target.url).href)
+      : target,
+    isMaster: isMasterPlaylist(text) && !variant,
+    mayHaveForeignSound: FOREIGN_HLS_SIGNS.test(text),
+  };
 }
 
 /** A station's list names the same stream on several servers. */
-async function openFirstMirror(fetcher, target, text, { signal, depth }) {
-  const mirrors = depth < MAX_NESTING ? readStationList(text, target.url) : [];
+async function openFirstMirror(fetcher, target, list, { signal, depth }) {
+  const mirrors =
+    depth < MAX_NESTING ? readStationList(decodeText(list), target.url) : [];
   let failure = new SourceError('That playlist names no stream to play.');
-  for (const { url, ...listed } of mirrors.slice(0, MAX_MIRRORS)) {
+  for (const listed of mirrors.slice(0, MAX_MIRRORS)) {
     try {
       const options = { signal, depth: depth + 1 };
       const source = await openSource(
         fetcher,
-        foundTarget(target, url),
+        foundTarget(target, listed.url),
         options,
       );
       return { ...source, listed };
@@ -48,7 +57,8 @@ async function openFirstMirror(fetcher, target, text, { signal, depth }) {
 /**
  * Follows a Fetcher's target to its media, by what each answer begins with.
  * Gives `{ body, headers }` for a stream, which is then open, or `{ hls,
- * isMaster }` with a playlist's target. `listed` is what a list said of it.
+ * isMaster }` with a playlist's target. Both have `mayHaveForeignSound`, and
+ * `listed` where a list named them.
  */
 export async function openSource(fetcher, target, { signal, depth = 0 }) {
   const answer = await fetcher.open(target, { signal });
@@ -63,13 +73,14 @@ export async function openSource(fetcher, target, { signal, depth = 0 }) {
     );
   }
   if (signature.startsWith('ID3') || !LIST_SIGNS.test(signature)) {
-    return { body, headers: answer.headers };
+    const mayHaveForeignSound = FOREIGN_SOUND_SIGNS.test(signature);
+    return { body, headers: answer.headers, mayHaveForeignSound };
   }
   const list = await peek(body, MAX_LIST_BYTES);
   list.body.destroy();
-  const text = textOf({ bytes: list.opening, headers: answer.headers });
+  const text = list.opening.toString();
   const reached = foundTarget(target, answer.url);
   return isHls(text)
     ? hlsSource(reached, text)
-    : openFirstMirror(fetcher, reached, text, { signal, depth });
+    : openFirstMirror(fetcher, reached, list.opening, { signal, depth });
 }

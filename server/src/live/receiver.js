@@ -1,13 +1,15 @@
 import { text } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../core/clock';
 import { Fetcher } from '../fetching/fetcher';
 import { SourceError } from '../fetching/sourceError';
 import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { hlsInputArgs, inputArgs } from '../ffmpeg/inputArgs';
 import { Gateway } from '../gateway/gateway';
 import { readProbe } from '../media/readProbe';
+import { feed } from './feed';
+import { FreezeWatch } from './freezeWatch';
 import { soundOfIcy } from './icy';
 import { probeArgs, receiveArgs } from './liveArgs';
 import { openSource } from './openSource';
@@ -21,11 +23,6 @@ const unplayable = () =>
     'It sends no sound or picture that can be played. It may be off the air or copy-protected.',
   );
 
-/** Feeds a run of ffmpeg, whose own ending tells how that went. */
-export function feed(source, { child }) {
-  pipeline(source, child.stdin).catch(() => {});
-}
-
 function mediaOf({ body, headers }, onTitle) {
   const intervalBytes = Number.parseInt(headers['icy-metaint'], 10);
   return intervalBytes > 0 ? soundOfIcy(body, intervalBytes, onTitle) : body;
@@ -33,31 +30,43 @@ function mediaOf({ body, headers }, onTitle) {
 
 /** Makes one connection to a live source, and turns what it sends into MPEG-TS. */
 @Injectable()
-@Dependencies(Fetcher, Gateway, Ffmpeg)
+@Dependencies(Fetcher, Gateway, Ffmpeg, Clock)
 export class Receiver {
   #hlsHelp;
 
-  constructor(fetcher, gateway, ffmpeg) {
+  constructor(fetcher, gateway, ffmpeg, clock) {
     this.fetcher = fetcher;
     this.gateway = gateway;
     this.ffmpeg = ffmpeg;
+    this.clock = clock;
   }
 
   /**
-   * Resolves to a reception, `{ probe, splitter, headers, listed }`, once it is
-   * known what the source sends. It lasts until the source or the signal ends it.
+   * Resolves to a reception, `{ probe, splitter, headers, listed, hasFrozen() }`,
+   * once it is known what the source sends. It lasts until the source ends or
+   * freezes, or the signal stops it.
    */
-  async receive(target, { signal: stopped, isSoundOnly, onTitle = () => {} }) {
+  async receive(target, { signal: stopped, isSoundOnly, onTitle }) {
     const ended = new AbortController();
     const signal = AbortSignal.any([stopped, ended.signal]);
+    const watch = new FreezeWatch(this.clock);
+    let hasFrozen = false;
     let refusal = null;
     const onFailure = error => {
       refusal = error instanceof SourceError ? error : refusal;
     };
+    const onPlaylist = (name, playlist) => {
+      if (watch.hasFrozen(name, playlist)) {
+        hasFrozen = true;
+        ended.abort();
+      }
+    };
     try {
       const source = await this.#open(target, signal);
       source.body?.on('error', onFailure);
-      const input = await this.#inputFor(source, onFailure);
+      const input = source.hls
+        ? await this.#hlsInput(source.hls, { signal, onPlaylist, onFailure })
+        : inputArgs('pipe:0');
       const args = receiveArgs(input, { ...source, isSoundOnly });
       const run = this.ffmpeg.start(args, { signal });
       if (source.body) {
@@ -68,7 +77,7 @@ export class Receiver {
       Promise.allSettled([pouring, run.finished]).then(() => ended.abort());
       const { headers = {}, listed = {} } = source;
       const probe = await this.#probe(splitter, { isSoundOnly }, stopped);
-      return { probe, splitter, headers, listed };
+      return { probe, splitter, headers, listed, hasFrozen: () => hasFrozen };
     } catch (error) {
       ended.abort();
       throw refusal ?? (error instanceof FfmpegError ? unplayable() : error);
@@ -87,10 +96,7 @@ export class Receiver {
     });
   }
 
-  async #inputFor({ hls }, onFailure) {
-    if (!hls) {
-      return inputArgs('pipe:0');
-    }
+  async #hlsInput(target, options) {
     // Providers give segments any ending, which later releases of ffmpeg refuse
     // unless told not to. Earlier ones refuse the option.
     this.#hlsHelp ??= String(await this.ffmpeg.run(['-h', 'demuxer=hls']));
@@ -98,7 +104,7 @@ export class Receiver {
     return [
       ...(isPicky ? ['-extension_picky', '0'] : []),
       ...['-http_multiple', '0'],
-      ...hlsInputArgs(this.gateway.addressOfStream(hls, { onFailure })),
+      ...hlsInputArgs(this.gateway.addressOfStream(target, options)),
     ];
   }
 

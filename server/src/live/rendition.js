@@ -3,9 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HttpException } from '@nestjs/common';
 import { SourceError } from '../fetching/sourceError';
 import { cutLive } from './cutLive';
+import { feed } from './feed';
 import { packArgs } from './liveArgs';
 import { LiveWindow } from './liveWindow';
-import { feed } from './receiver';
 
 // Players start three segments from the end of a live playlist.
 const LEAD_SEGMENTS = 3;
@@ -77,7 +77,7 @@ export class Rendition {
   }
 
   async #pack(runNo, signal) {
-    const { probe, splitter } = await this.broadcast.reception();
+    const { probe, splitter, hasFrozen } = await this.broadcast.reception();
     signal.throwIfAborted();
     const args = packArgs(probe, this.plan, this.encoder);
     const run = this.ffmpeg.start(args, { signal });
@@ -88,6 +88,12 @@ export class Rendition {
       run.finished,
       this.#publish(segments, runNo, signal),
     ]);
+    // A new connection would only play its last seconds over and over.
+    if (hasFrozen()) {
+      this.stop(
+        new SourceError('It has stopped sending. It may be off the air.'),
+      );
+    }
     await run.finished;
   }
 

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
-import { unlessAddress, webUrl } from '../fetching/addresses';
+import { unlessAddress } from '../fetching/addresses';
+import { webUrl } from '../fetching/webUrl';
 import { cleanLine } from '../reading/text';
 import { linesOf, m3uEntries } from './m3u';
 

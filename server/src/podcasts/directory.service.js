@@ -3,13 +3,12 @@ import { z } from 'zod';
 import {
   identityOf,
   typedAddress,
-  webUrl,
   withoutSecrets,
 } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
 import { SourceError } from '../fetching/sourceError';
 import { targetOf } from '../fetching/targets';
-import { textOf } from '../fetching/textOf';
+import { webUrl } from '../fetching/webUrl';
 import { cleanLine } from '../reading/text';
 import { RemotePictures } from '../subscriptions/remotePictures';
 import { SubscriptionsRepository } from '../subscriptions/subscriptions.repository';
@@ -36,9 +35,9 @@ const searchAnswer = z.object({
   ),
 });
 
-function resultsIn(answer) {
+function resultsIn({ bytes }) {
   try {
-    return searchAnswer.parse(JSON.parse(textOf(answer))).results;
+    return searchAnswer.parse(JSON.parse(bytes.toString())).results;
   } catch {
     throw new SourceError(
       'That address does not answer as a podcast directory does. Its address usually ends in /search.',

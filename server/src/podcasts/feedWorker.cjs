@@ -1,8 +1,6 @@
-const { parentPort, workerData } = require('node:worker_threads');
-
 // Nothing here has decorators, and Sucrase starts far sooner than Babel.
 require('sucrase/register/js');
 
-const { readFeed } = require('./readFeed');
+const { readDocument } = require('./readDocument');
 
-parentPort.postMessage(readFeed(workerData.text, workerData.feedUrl));
+require('workerpool').worker({ readDocument });

@@ -1,25 +1,30 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Workers } from '../core/workers';
 import { identityOf } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
 import { openText } from '../fetching/openText';
 import { SourceError } from '../fetching/sourceError';
 import { targetOf } from '../fetching/targets';
-import { textOf } from '../fetching/textOf';
-import { feedsOnPage, isWebPage } from './feedsOnPage';
-import { podcastIn } from './podcastIn';
 
 const LIMITS = { maxBytes: 50e6, timeoutMs: 30_000 };
 const FEEDS_TRIED_ON_PAGE = 3;
 
-const hasEpisodes = found => found?.podcast.episodes.length > 0;
+const hasEpisodes = found => found?.podcast?.episodes.length > 0;
 
 /** Finds and fetches a podcast's feed, wherever it has moved to. */
 @Injectable()
 @Dependencies(Fetcher)
 export class Feeds {
+  // Reading a long feed would hold up every other request for a second or more.
+  #workers = new Workers(require.resolve('./feedWorker.cjs'));
+
   constructor(fetcher) {
     this.fetcher = fetcher;
+  }
+
+  onApplicationShutdown() {
+    return this.#workers.end();
   }
 
   /**
@@ -28,16 +33,18 @@ export class Feeds {
    */
   async read(source, signal) {
     const { feedUrl = source.sourceUrl, validators } = source.state;
+    // With no validators a whole feed will come, so its reader loads meanwhile.
+    if (!validators) {
+      this.#workers.warmUp();
+    }
     const document = await this.#fetch(source, feedUrl, { signal, validators });
     if (document.isUnchanged) {
-      const atNewAddress = { ...source, state: { feedUrl: document.movedTo } };
-      return validators && document.movedTo
-        ? this.read(atNewAddress, signal)
-        : null;
+      const moved = { ...source, state: { feedUrl: document.feedUrl } };
+      return document.feedUrl === feedUrl ? null : this.read(moved, signal);
     }
-    const found = isWebPage(document.text)
-      ? await this.#discover(source, document, signal)
-      : await this.#parse(document);
+    const found = document.feedUrls
+      ? await this.#discover(source, document.feedUrls, signal)
+      : document;
     const latest = (await this.#followMove(source, found, signal)) ?? found;
     if (!hasEpisodes(latest)) {
       throw new SourceError('That feed has no episodes to listen to.');
@@ -51,29 +58,32 @@ export class Feeds {
       ...options,
       expected: "a podcast's feed",
     });
-    const text = textOf({ ...answer, bytes: await buffer(answer.body) });
-    return { ...answer, text, feedUrl: answer.movedTo ?? url };
+    const { url: fetchedUrl, validators, isUnchanged } = answer;
+    const feedUrl = answer.movedTo ?? url;
+    const bytes = await buffer(answer.body);
+    if (isUnchanged) {
+      return { isUnchanged, feedUrl };
+    }
+    const { refusal, ...found } = await this.#workers.run(
+      'readDocument',
+      bytes,
+      fetchedUrl,
+    );
+    if (refusal) {
+      throw new SourceError(refusal);
+    }
+    return { ...found, feedUrl, fetchedUrl, validators };
   }
 
-  async #parse({ text, url, feedUrl, validators }) {
-    return {
-      podcast: await podcastIn(text, url),
-      feedUrl,
-      fetchedUrl: url,
-      validators,
-    };
-  }
-
-  async #discover(source, page, signal) {
+  async #discover(source, feedUrls, signal) {
     let failure = new SourceError(
       'That address is a web page, and it names no podcast feed. Look on it for a link called RSS.',
     );
     // A feed that has become a web page must not turn into some other podcast.
-    const urls = source.state.feedUrl ? [] : feedsOnPage(page.text, page.url);
+    const urls = source.state.feedUrl ? [] : feedUrls;
     for (const url of urls.slice(0, FEEDS_TRIED_ON_PAGE)) {
       try {
-        const document = await this.#fetch(source, url, { signal });
-        const found = await this.#parse(document);
+        const found = await this.#fetch(source, url, { signal });
         if (hasEpisodes(found)) {
           return found;
         }
@@ -89,9 +99,9 @@ export class Feeds {
     if (!newFeedUrl || identityOf(newFeedUrl) === identityOf(fetchedUrl)) {
       return null;
     }
-    const moved = await this.#fetch(source, newFeedUrl, { signal })
-      .then(document => this.#parse(document))
-      .catch(() => null);
+    const moved = await this.#fetch(source, newFeedUrl, { signal }).catch(
+      () => null,
+    );
     return hasEpisodes(moved) ? moved : null;
   }
 }

@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { webUrl } from '../fetching/addresses';
+import { webUrl } from '../fetching/webUrl';
 
 const PAGE_START = /<(!doctype html|html|head|body)\b/i;
 const FEED_START = /<(rss|feed|rdf:RDF)\b/i;

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { typedAddress } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
 import { targetOf } from '../fetching/targets';
-import { textOf } from '../fetching/textOf';
+import { decodeText } from '../reading/decodeText';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { readOpml } from './readOpml';
 
@@ -24,12 +24,12 @@ export class OpmlImport {
       return this.#import(opml, null);
     }
     const sourceUrl = typedAddress(opml);
-    const answer = await this.fetcher.read(targetOf({ sourceUrl }), LIMITS);
-    return this.#import(textOf(answer), sourceUrl);
+    const { bytes } = await this.fetcher.read(targetOf({ sourceUrl }), LIMITS);
+    return this.#import(decodeText(bytes), sourceUrl);
   }
 
   fromFile(bytes) {
-    return this.#import(textOf({ bytes }), null);
+    return this.#import(decodeText(bytes), null);
   }
 
   async #import(text, listedAt) {

@@ -3,11 +3,11 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick';
 import { Clock } from '../core/clock';
 import { identityOf, secretHider } from '../fetching/addresses';
+import { targetOf } from '../fetching/targets';
 import { countOf } from '../subscriptions/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { SubscriptionTypes } from '../subscriptions/subscriptionTypes';
 import { OpenFiles } from '../subscriptions/media/openFiles';
-import { targetOf } from '../fetching/targets';
 import { Feeds } from './feeds';
 import { matchEpisodes } from './matchEpisodes';
 
@@ -90,21 +90,22 @@ export class PodcastType {
   }
 
   #entryOf(episode, place, { matchKey = randomUUID(), measuredSec } = {}) {
+    const { guid, url, title, publishedAt, hasVideo } = episode;
     // Undated episodes keep the feed's order, and none is newer than now.
     const latestMs = this.clock.now() - place;
     const addedAt = new Date(
-      Math.min(Date.parse(episode.publishedAt) || latestMs, latestMs),
+      Math.min(Date.parse(publishedAt) || latestMs, latestMs),
     );
     return {
-      ...pick(episode, 'title', 'season', 'episode', 'pictureUrl'),
+      title,
+      season: episode.season,
+      episode: episode.episode,
+      pictureUrl: episode.pictureUrl,
       matchKey,
       addedAt,
-      year: episode.publishedAt && addedAt.getFullYear(),
+      year: publishedAt && addedAt.getFullYear(),
       durationSec: measuredSec ?? episode.durationSec,
-      remote: {
-        ...pick(episode, 'guid', 'url', 'title', 'publishedAt'),
-        measuredSec,
-      },
+      remote: { guid, url, title, publishedAt, hasVideo, measuredSec },
     };
   }
 }

@@ -49,7 +49,6 @@ export class PodcastsController {
   @ForOwner()
   @Args(Viewer(), Body({ schema: directoryListing }))
   async subscribe(viewer, { feedUrl }) {
-    const { id } = await this.directory.subscribe(feedUrl);
-    return this.list.one(viewer, id);
+    return this.list.one(viewer, await this.directory.subscribe(feedUrl));
   }
 }

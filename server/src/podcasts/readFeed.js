@@ -1,7 +1,7 @@
 import { decodeHTMLStrict } from 'entities';
 import { parseFeed } from 'feedsmith';
 import uniqBy from 'lodash/uniqBy';
-import { webUrl } from '../fetching/addresses';
+import { webUrl } from '../fetching/webUrl';
 import { cleanLine, distinctNames } from '../reading/text';
 import { publishedAt } from './publishedAt';
 import { plainText } from './showNotes';
@@ -10,6 +10,7 @@ const MAX_NUMBER = 1_000_000;
 const CDATA_OR_BARE_SIGN = /<!\[CDATA\[.*?(?:\]\]>|$)|<(?=[\s\d<=$-])/gs;
 const MEDIA_TYPE = /^(audio|video)\b|ogg|mpe?g/i;
 const MEDIA_ENDING = /\.(mp3|m4[abv]|mp4|aac|og[ga]|opus|flac|wav|mov)$/i;
+const VIDEO_ENDING = /\.(m4v|mp4|mov)$/i;
 const OTHER_TYPE = /^(image|text)\b|pdf|zip|torrent/i;
 const OTHER_ENDING = /\.(jpe?g|png|gif|webp|pdf|zip|html?)$/i;
 
@@ -40,11 +41,19 @@ function enclosureOf(item, feedUrl) {
     MEDIA_TYPE.test(type) || MEDIA_ENDING.test(url.pathname);
   const mayBeMedia = ({ url, type }) =>
     !OTHER_TYPE.test(type) && !OTHER_ENDING.test(url.pathname);
-  return (offered.find(isMedia) ?? offered.find(mayBeMedia))?.url.href;
+  return offered.find(isMedia) ?? offered.find(mayBeMedia);
 }
+
+const isVideo = ({ url, type }) =>
+  /^video/i.test(type) ||
+  (!/^audio/i.test(type) && VIDEO_ENDING.test(url.pathname));
 
 function readEpisode(item, feedUrl) {
   const { itunes = {}, content, media } = item;
+  const enclosure = enclosureOf(item, feedUrl);
+  if (!enclosure) {
+    return null;
+  }
   const date = publishedAt(
     item.pubDate ?? item.published ?? item.updated ?? item.dc?.dates?.[0],
   );
@@ -56,7 +65,8 @@ function readEpisode(item, feedUrl) {
     itunes.summary;
   return {
     guid: cleanLine(valueOf(item.guid) ?? item.id),
-    url: enclosureOf(item, feedUrl),
+    url: enclosure.url.href,
+    hasVideo: isVideo(enclosure),
     title:
       lineOf(item.title ?? itunes.title) ??
       date?.slice(0, 10) ??
@@ -104,7 +114,7 @@ export function readFeed(text, feedUrl) {
   const items = feed.items ?? feed.entries ?? [];
   const episodes = items
     .map(item => readEpisode(item, feedUrl))
-    .filter(episode => episode.url);
+    .filter(Boolean);
   return {
     title: lineOf(feed.title),
     author: lineOf(itunes.author ?? feed.authors?.[0].name),

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { identityOf, typedAddress, unlessAddress } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { cleanLine } from '../reading/text';
+import { countOf } from '../subscriptions/countOf';
 
 const MAX_FEEDS = 2000;
 
@@ -48,8 +49,9 @@ export function readOpml(text) {
     );
   }
   if (feeds.length > MAX_FEEDS) {
+    const limit = countOf(MAX_FEEDS, 'feed');
     throw new SourceError(
-      `That OPML file lists more than the limit of ${MAX_FEEDS} feeds.`,
+      `That OPML file lists more than the limit of ${limit}.`,
     );
   }
   return {

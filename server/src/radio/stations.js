@@ -1,7 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
-import { webUrl } from '../fetching/addresses';
+import { identityOf } from '../fetching/addresses';
 import { targetOf } from '../fetching/targets';
+import { webUrl } from '../fetching/webUrl';
 import { Broadcast } from '../live/broadcast';
 import { icyHeader } from '../live/icy';
 import { LiveStreams } from '../live/liveStreams';
@@ -18,7 +19,7 @@ const PLACEHOLDER =
 
 const streamOf = source => targetOf(source, source.sourceUrl, ASK_FOR_SONGS);
 
-function describeStation({ headers, listed }) {
+function describeStation(headers, listed) {
   const said = name =>
     icyHeader(headers, name)?.replace(PLACEHOLDER, '') || null;
   return {
@@ -62,9 +63,11 @@ export class Stations {
   }
 
   async #read(source, { signal }) {
-    const station = describeStation(await this.#listenBriefly(source, signal));
+    const { headers, listed } = await this.#listenBriefly(source, signal);
+    const station = describeStation(headers, listed);
     return {
       ...station,
+      identities: listed.url ? [identityOf(listed.url)] : [],
       summary: ['Live radio', ...station.genres].join(' · '),
       save: ({ id, title }) =>
         this.items.save(id, 'radio', [

@@ -1,8 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { EPISODE_TEASER, watchedBy } from '../items/items.sql';
+
+const ORDERS = {
+  newest: { direction: sql`desc`, follows: sql`<` },
+  oldest: { direction: sql`asc`, follows: sql`>` },
+};
 
 const episodesOf = (viewer, showId, { unplayed }) => sql`
   from items i
@@ -17,26 +22,20 @@ export class EpisodesRepository {
   }
 
   async count(viewer, showId, query) {
-    return (
-      await this.db.one(
-        sql`select count(*) ${episodesOf(viewer, showId, query)}`,
-      )
-    ).count;
+    const { count } = await this.db.one(
+      sql`select count(*) ${episodesOf(viewer, showId, query)}`,
+    );
+    return count;
   }
 
   /** The cursor is the id of the episode that the page follows. */
   page(viewer, showId, query) {
     const { order, cursor, limit } = query;
-    const [direction, follows] = (
-      order === 'oldest' ? ['asc', '>'] : ['desc', '<']
-    ).map(word => raw(word));
+    const { direction, follows } = ORDERS[order];
     const afterCursor = sql`(i.added_at, i.id) ${follows} (select added_at, id from items where id = ${cursor})`;
     return this.db.many(sql`
-      select i.id, ${EPISODE_TEASER} as description ${episodesOf(
-      viewer,
-      showId,
-      query,
-    )}
+      select i.id, ${EPISODE_TEASER} as description
+      ${episodesOf(viewer, showId, query)}
         and ${cursor ? afterCursor : sql`true`}
       order by i.added_at ${direction}, i.id ${direction} limit ${limit}`);
   }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import union from 'lodash/union';
 import pLimit from 'p-limit';
@@ -77,7 +78,7 @@ export class Refresher {
   /** A failure is noted on the subscription, whose items stay as they were. */
   async refresh(id) {
     await (this.#runById.get(id)?.answered ??
-      this.#run(id, run => this.#readAgain(id, run)));
+      this.#run(id, signal => this.#readAgain(id, signal)));
   }
 
   /** Stores a reading that has been made already, and throws where that fails. */
@@ -85,8 +86,8 @@ export class Refresher {
     while (this.isRefreshing(subscription.id)) {
       await this.cancel(subscription.id);
     }
-    await this.#run(subscription.id, run =>
-      this.#save(subscription, reading, run),
+    await this.#run(subscription.id, signal =>
+      this.#save(subscription, reading, signal),
     );
   }
 
@@ -104,22 +105,27 @@ export class Refresher {
     return checkedAt === null || this.clock.now() - checkedAt >= waitMs;
   }
 
-  /** Resolves when the work ends, or sooner if it calls `answer` and carries on. */
+  /** Waits for the work, and then a little while for any `{ rest }` that it gives. */
   #run(id, work) {
     const controller = new AbortController();
-    let ended;
-    const result = new Promise((answer, refuse) => {
-      ended = work({ signal: controller.signal, answer })
-        .finally(() => this.#runById.delete(id))
-        .then(answer, refuse);
+    const { signal } = controller;
+    const working = work(signal);
+    const ended = working
+      .then(done => this.#finish(id, done?.rest, signal))
+      .finally(() => this.#runById.delete(id));
+    const answered = Promise.race([
+      ended,
+      working.then(() => sleep(this.waitForRestMs, null, { ref: false })),
+    ]);
+    this.#runById.set(id, {
+      controller,
+      answered: answered.catch(() => {}),
+      ended: ended.catch(() => {}),
     });
-    const answered = result.catch(() => {});
-    this.#runById.set(id, { controller, answered, ended });
-    return result;
+    return answered;
   }
 
-  async #readAgain(id, run) {
-    const { signal } = run;
+  async #readAgain(id, signal) {
     const subscription = await this.repository.find(id);
     if (!subscription) {
       return;
@@ -128,9 +134,10 @@ export class Refresher {
       const reading = await this.types
         .get(subscription.type)
         .read(subscription, { signal });
-      await ((await this.#isImportedTwice(subscription, reading))
-        ? this.repository.remove(id)
-        : this.#save(subscription, reading, run));
+      if (!(await this.#isImportedTwice(subscription, reading))) {
+        return await this.#save(subscription, reading, signal);
+      }
+      await this.repository.remove(id);
     } catch (error) {
       if (!signal.aborted) {
         await this.#noteFailure(id, error);
@@ -146,25 +153,21 @@ export class Refresher {
     return Boolean(twin) && twin.id !== id;
   }
 
-  async #save(stored, reading, run) {
+  async #save(stored, reading, signal) {
     const title = (!stored.isNamedByOwner && reading?.title) || stored.title;
     const identities = union(stored.identities, reading?.identities);
     const subscription = { ...stored, title, identities };
     const { state = stored.state, rest } =
-      (await reading?.save(subscription, run.signal)) ?? {};
+      (await reading?.save(subscription, signal)) ?? {};
     await this.repository.noteRefresh(
       { ...subscription, state },
       this.clock.now(),
     );
-    if (rest) {
-      await this.#finish(stored.id, rest, run);
-    }
+    return { rest };
   }
 
-  async #finish(id, rest, { signal, answer }) {
-    const patience = setTimeout(answer, this.waitForRestMs);
+  async #finish(id, rest, signal) {
     const warning = await rest;
-    clearTimeout(patience);
     if (warning && !signal.aborted) {
       await this.repository.noteFailure(id, warning, this.clock.now());
     }

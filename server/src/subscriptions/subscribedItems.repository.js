@@ -3,9 +3,9 @@ import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../core/database';
-import { revisionOf } from '../reading/pictures';
+import { shortHash } from '../core/shortHash';
 
-const ROWS_AT_ONCE = 1000;
+const ROWS_AT_ONCE = 200;
 const COLUMNS = [
   'parent_id',
   'title',
@@ -27,9 +27,11 @@ const COLUMNS = [
 ];
 
 const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
+const STORED = columns('items.');
+const GIVEN = columns('excluded.');
 
 const remotePicture = url =>
-  url ? { from: 'remote', url, revision: revisionOf(url) } : undefined;
+  url ? { from: 'remote', url, revision: shortHash(url) } : undefined;
 
 const rowOf = entry => ({
   match_key: entry.matchKey,
@@ -78,10 +80,8 @@ export class SubscribedItemsRepository {
             ${columns()}
           from json_populate_recordset(null::items, ${rows})
           on conflict (subscription_id, kind, match_key) where subscription_id is not null
-          do update set (${columns()}) = (${columns('excluded.')})
-          where (${columns('items.')}) is distinct from (${columns(
-          'excluded.',
-        )})`);
+          do update set (${columns()}) = (${GIVEN})
+          where (${STORED}) is distinct from (${GIVEN})`);
       }
     });
   }
@@ -113,7 +113,7 @@ export class SubscribedItemsRepository {
 
   known(subscriptionId, kind) {
     return this.db.many(sql`
-      select id, match_key, title, added_at, duration_sec, remote, is_live from items
+      select match_key, remote, is_live from items
       where subscription_id = ${subscriptionId} and kind = ${kind}`);
   }
 

@@ -34,8 +34,7 @@ export class SubscriptionsController {
   @ForOwner()
   @Args(Viewer(), Body({ schema: newSubscription }))
   async add(viewer, fields) {
-    const { id } = await this.subscriptions.add(fields);
-    return this.list.one(viewer, id);
+    return this.list.one(viewer, await this.subscriptions.add(fields));
   }
 
   @Post('preview')

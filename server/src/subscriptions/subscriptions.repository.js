@@ -31,9 +31,8 @@ export class SubscriptionsRepository {
   seenBy(viewer, id = null) {
     const itemsOf = kinds => sql`
       from items i
-      where i.subscription_id = s.id and i.kind = any(${kinds}) and ${visibleTo(
-      viewer,
-    )}`;
+      where i.subscription_id = s.id and i.kind = any(${kinds})
+        and ${visibleTo(viewer)}`;
     return this.db.many(sql`
       select s.*,
         (select count(*) ${itemsOf(PLAYABLE_KINDS)}) as item_count,

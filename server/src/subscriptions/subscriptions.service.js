@@ -47,9 +47,9 @@ export class SubscriptionsService {
     };
   }
 
-  /** Resolves to `{ id, isNew }`. A source that is there already is refreshed. */
-  async add(fields, { signal } = {}) {
-    const { source, reading } = await this.#read(fields, { signal });
+  /** Resolves to its id. A source that is there already is refreshed. */
+  async add(fields) {
+    const { source, reading } = await this.#read(fields);
     const { subscription, isNew } = await this.#oneAtATime(() =>
       this.#findOrCreate(source),
     );
@@ -61,7 +61,7 @@ export class SubscriptionsService {
       }
       throw error;
     }
-    return { id: subscription.id, isNew };
+    return subscription.id;
   }
 
   /**
@@ -94,7 +94,10 @@ export class SubscriptionsService {
     }
   }
 
-  async #read({ type, sourceUrl, guideUrl, title, listedAt = null }, options) {
+  async #read(
+    { type, sourceUrl, guideUrl, title, listedAt = null },
+    options = {},
+  ) {
     const reader = this.types.get(type);
     const addresses = {
       sourceUrl: reader.addressOf?.(sourceUrl) ?? typedAddress(sourceUrl),

@@ -1,6 +1,7 @@
 import { SourceError } from '../fetching/sourceError';
 
-const UPDATE = "Update yt-dlp on the server's computer, and try again.";
+export const UPDATE = "Update yt-dlp on the server's computer, and try again.";
+const MAX_READ_CHARS = 2000;
 const MAX_QUOTED_CHARS = 200;
 
 // What yt-dlp's last error says, and what the household can do about it.
@@ -41,7 +42,7 @@ function messageFor({ code, killed, stderr = '' }) {
   if (killed) {
     return 'YouTube took too long to answer. Try again.';
   }
-  const lastLine = stderr.trim().split('\n').at(-1);
+  const lastLine = stderr.trim().split('\n').at(-1).slice(0, MAX_READ_CHARS);
   const [, advice] = ADVICE.find(([pattern]) => pattern.test(lastLine)) ?? [];
   if (advice) {
     return advice;

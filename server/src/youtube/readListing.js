@@ -1,5 +1,4 @@
 import maxBy from 'lodash/maxBy';
-import { cleanLine, cleanProse } from '../reading/text';
 
 const CLOSED = ['private', 'premium_only', 'subscriber_only', 'needs_auth'];
 const BANNER_FROM_RATIO = 2;
@@ -8,13 +7,13 @@ const widest = pictures => (maxBy(pictures, 'width') ?? pictures.at(-1))?.url;
 
 /** A channel, from yt-dlp's listing of any of its tabs. */
 export function readChannel(listing) {
-  const pictures = listing.thumbnails ?? [];
+  const pictures = listing.thumbnails;
   const named = id => pictures.find(picture => picture.id === id)?.url;
   return {
     id: listing.channel_id ?? listing.id,
     // `title` has the tab's name on its end.
-    title: cleanLine(listing.channel ?? listing.uploader ?? listing.title),
-    description: cleanProse(listing.description),
+    title: listing.channel ?? listing.uploader ?? listing.title,
+    description: listing.description,
     pictureUrl:
       named('avatar_uncropped') ??
       widest(pictures.filter(({ width, height }) => width === height)),
@@ -29,7 +28,7 @@ export function readChannel(listing) {
 }
 
 const canBeWatched = entry =>
-  Boolean(entry?.id && entry.url) &&
+  entry.id !== null &&
   entry.live_status !== 'is_upcoming' &&
   !CLOSED.includes(entry.availability);
 
@@ -47,12 +46,12 @@ export function readVideos(listing, now) {
     const addedAt = new Date(previousMs);
     return {
       matchKey: entry.id,
-      title: cleanLine(entry.title) ?? 'Untitled video',
-      description: cleanProse(entry.description),
-      durationSec: entry.duration ?? null,
+      title: entry.title ?? 'Untitled video',
+      description: entry.description,
+      durationSec: entry.duration,
       addedAt,
       year: entry.timestamp ? addedAt.getFullYear() : null,
-      pictureUrl: widest(entry.thumbnails ?? []),
+      pictureUrl: widest(entry.thumbnails),
       isLive: entry.live_status === 'is_live',
       remote: { url: entry.url },
     };

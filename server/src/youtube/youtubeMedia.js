@@ -39,19 +39,20 @@ export class YoutubeMedia {
       this.#locateVideo(item, signal),
     );
     this.liveStreams.addKind('youtube', {
-      findTarget: item => this.#locateBroadcast(item),
+      findTarget: (item, signal) => this.#locateBroadcast(item, signal),
     });
   }
 
-  async #locateBroadcast(item) {
+  async #locateBroadcast(item, signal) {
     const details = await this.ytDlp.inspect(item.remote.url, {
       format: FORMATS.live,
+      signal,
     });
     if (details.live_status !== 'is_live') {
       this.refresher.refreshSoon([item.subscriptionId]);
       throw new SourceError('This broadcast has ended.');
     }
-    return targetWhenReady(item, details);
+    return targetWhenReady(item, details, signal);
   }
 
   async #locateVideo(item, signal) {

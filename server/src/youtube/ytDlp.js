@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
 import { explainFailure } from './explainFailure';
+import { DETAILS, LISTING, readReport } from './reports';
 
 const TIMEOUT_MS = 60_000;
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
@@ -31,20 +32,18 @@ export class YtDlp {
   }
 
   /** A page's own details and its first `count` entries, none of which is opened. */
-  list(url, { count, signal }) {
-    return this.#run(
-      url,
-      [
-        ...['--flat-playlist', '--playlist-items', `1:${count}`],
-        ...['--extractor-args', 'youtubetab:approximate_date'],
-      ],
-      signal,
-    );
+  async list(url, { count, signal }) {
+    const options = [
+      ...['--flat-playlist', '--playlist-items', `1:${count}`],
+      ...['--extractor-args', 'youtubetab:approximate_date'],
+    ];
+    return readReport(LISTING, await this.#run(url, options, signal));
   }
 
-  /** A video's details, with `url` or, for separate picture and sound, `requested_formats`. */
-  inspect(url, { format, signal }) {
-    return this.#run(url, ['--no-playlist', '--format', format], signal);
+  /** A video's details, with the addresses of the chosen `format`. */
+  async inspect(url, { format, signal }) {
+    const options = ['--no-playlist', '--format', format];
+    return readReport(DETAILS, await this.#run(url, options, signal));
   }
 
   async #run(url, options, signal) {
@@ -67,7 +66,7 @@ export class YtDlp {
         maxBuffer: MAX_OUTPUT_BYTES,
         windowsHide: true,
       });
-      return JSON.parse(stdout);
+      return stdout;
     } catch (error) {
       throw explainFailure(error);
     }

@@ -8,7 +8,7 @@ import { Fetcher } from '../../src/fetching/fetcher';
 import { targetOf } from '../../src/fetching/targets';
 import { hlsInputArgs } from '../../src/ffmpeg/inputArgs';
 import { Gateway } from '../../src/gateway/gateway';
-import { rewritePlaylist } from '../../src/gateway/relayStream';
+import { rewritePlaylist } from '../../src/gateway/rewritePlaylist';
 import { inspect, makeClip } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 import { startSite } from '../support/site';
@@ -42,7 +42,12 @@ const inputForPlaylistOf = (segmentUrl, options) =>
 
 function inputFor(playlist, options) {
   const sourceUrl = `${site.serve('/list.m3u8', playlist)}?password=hunter2`;
-  return gateway.addressOfStream(targetOf({ sourceUrl }), options);
+  return gateway.addressOfStream(targetOf({ sourceUrl }), {
+    signal: new AbortController().signal,
+    onPlaylist() {},
+    onFailure() {},
+    ...options,
+  });
 }
 
 test('ffmpeg plays HLS through the gateway', async () => {
@@ -99,6 +104,18 @@ test('an address that the gateway did not give out leads nowhere', async () => {
     new URL('/guess/media.ts', inputForPlaylistOf('clip.ts')),
   );
   assert.equal(status, 404);
+});
+
+test("a stream's addresses lead nowhere once it has ended", async () => {
+  const ended = new AbortController();
+  const input = inputForPlaylistOf('clip.ts', { signal: ended.signal });
+  ended.abort();
+  assert.equal((await fetch(input)).status, 404);
+});
+
+test('a playlist with more addresses than can be remembered is refused', async () => {
+  const { status } = await fetch(inputFor(`#EXTM3U${'\na'.repeat(20_001)}`));
+  assert.equal(status, 422);
 });
 
 test('every address in a playlist is replaced, however it is written', () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sql from 'sql-template-tag';
 import { m3uOf, onAir, programme, xmltvOf } from '../live/sources';
 import { subscribingHousehold } from '../subscriptions/support/household';
 import { waitFor } from '../support/waitFor';
@@ -61,6 +62,21 @@ test("a playlist can be removed while its guide waits behind another's", async (
   const { subscription } = await subscribeWithSlowGuide('/second');
   await home.owner.delete(`/subscriptions/${subscription.id}`).expect(204);
   await finish();
+  assert.deepEqual(await titlesOn(), [['News']]);
+});
+
+test('a guide that loses the database while it loads comes with the next refresh', async () => {
+  const { subscription, finish } = await subscribeWithSlowGuide();
+  await waitFor(() =>
+    home.server.db.one(sql`
+      select pg_terminate_backend(pid) from pg_stat_progress_copy
+      where datname = current_database() and relid = 'iptv_programmes'::regclass`),
+  );
+  await finish();
+
+  await home.refresh(subscription);
+  await finish();
+
   assert.deepEqual(await titlesOn(), [['News']]);
 });
 

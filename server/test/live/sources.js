@@ -56,6 +56,10 @@ export const m3uOf = channels =>
     ),
   ].join('\n');
 
+/** A live HLS playlist with these lines, whose segments may last 20 seconds. */
+export const hlsOf = (...lines) =>
+  ['#EXTM3U', '#EXT-X-TARGETDURATION:20', ...lines].join('\n');
+
 const startedMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
 /** So many minutes after the tests began, as the API writes it. */

@@ -37,13 +37,13 @@ test('pasted OPML subscribes to each feed that is new', async () => {
   );
 });
 
-test('a dead feed in it is listed with its cause', async () => {
+test('a dead feed in an OPML file is listed with its cause', async () => {
   await importing(opmlOf(`${home.site.url}/gone`)).expect(200);
   const [{ title, error }] = await onceRead();
   assert.match(`${title}: ${error}`, /^Café: .* has nothing at that address/);
 });
 
-test('an old address in it of a podcast that is here already adds nothing', async () => {
+test('importing an old address of a podcast that is here already adds nothing', async () => {
   const { id } = await home.subscribe('podcast', feedAt('/a'));
   await importing(
     opmlOf(

@@ -5,7 +5,7 @@ import { before, test } from 'node:test';
 import { openHls } from '../streaming/support/hls';
 import { subscribingHousehold } from '../subscriptions/support/household';
 import { episode, rss } from '../subscriptions/support/rss';
-import { inspect, makeTrack } from '../support/media';
+import { inspect, makeClip, makeTrack } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 
 const home = subscribingHousehold();
@@ -43,6 +43,15 @@ test('an episode plays through the server as it is', async () => {
   assert.deepEqual(await home.bytesAt(url), sound);
 });
 
+test('a video episode is listed as one, and plays with its picture', async () => {
+  const clip = await makeClip(path.join(scratchFolder(), 'episode.mp4'));
+  const item = await episodeServedBy(await fs.readFile(clip), {
+    type: 'video/mp4',
+  });
+  assert.equal(item.hasVideo, true);
+  assert.equal((await home.play(item)).contentType, 'video/mp4');
+});
+
 test('an episode in a queue is not fetched until its turn', async () => {
   const { id } = await episodeServedBy(withRanges);
   const { body } = await home.owner.post('/music/addresses', { itemIds: [id] });
@@ -68,7 +77,7 @@ test('a long episode arrives whole, though it is fetched in pieces', async () =>
   assert.ok((await home.bytesAt(url)).equals(await fs.readFile(long)));
 });
 
-test('a listener can skip into the middle of it', async () => {
+test('a listener can skip into the middle of an episode', async () => {
   const { url } = await home.play(await episodeServedBy(withRanges));
   assert.deepEqual(await home.bytesAt(url, MIDDLE), sound.subarray(1000, 2000));
 });
@@ -78,7 +87,7 @@ test('skipping works where the host sends only whole files', async () => {
   assert.deepEqual(await home.bytesAt(url, MIDDLE), sound.subarray(1000, 2000));
 });
 
-test('it plays whole where the host cuts other adverts into every answer', async () => {
+test('an episode plays whole where its host cuts other adverts into every answer', async () => {
   const { url } = await home.play(
     await episodeServedBy(async (request, response) => {
       const withAdvert = path.join(scratchFolder(), 'episode.mp3');
@@ -92,7 +101,7 @@ test('it plays whole where the host cuts other adverts into every answer', async
   assert.deepEqual((await home.bytesAt(url)).subarray(0, sound.length), sound);
 });
 
-test('it plays on when the host hangs up halfway', async () => {
+test('an episode plays on when its host hangs up halfway', async () => {
   const { url } = await home.play(await episodeServedBy(withRanges));
   home.site.serve('/1.mp3', (request, response) => {
     home.site.serve('/1.mp3', withRanges);
@@ -104,7 +113,7 @@ test('it plays on when the host hangs up halfway', async () => {
   assert.deepEqual(await home.bytesAt(url), sound);
 });
 
-test('it plays on when the address that a redirect gave has expired', async () => {
+test('an episode plays on when the address that a redirect gave has expired', async () => {
   const redirectTo = signed => (request, response) =>
     response.redirect(home.site.serve(signed, withRanges));
   const { url } = await home.play(await episodeServedBy(redirectTo('/first')));
@@ -113,7 +122,7 @@ test('it plays on when the address that a redirect gave has expired', async () =
   assert.deepEqual(await home.bytesAt(url), sound);
 });
 
-test('its address still plays after the server restarts', async () => {
+test("an episode's address still plays after the server restarts", async () => {
   const { url } = await home.play(await episodeServedBy(withRanges));
   await home.server.restart();
   await home.owner
@@ -122,7 +131,7 @@ test('its address still plays after the server restarts', async () => {
     .expect('Content-Length', `${sound.length}`);
 });
 
-test('it is converted for a client that takes only HLS', async () => {
+test('an episode is converted for a client that takes only HLS', async () => {
   const { id } = await episodeServedBy(withRanges);
   const hls = await openHls(home.addressOf(`stream/${id}`), {
     headers: home.owner.headers,
@@ -130,7 +139,7 @@ test('it is converted for a client that takes only HLS', async () => {
   assert.equal((await inspect(await hls.save())).streams[0].codec_name, 'aac');
 });
 
-test('it downloads', async () => {
+test('an episode downloads', async () => {
   const { id } = await episodeServedBy(withRanges);
   const { body } = await home.owner.post(`/downloads/${id}`, {
     quality: 'original',
@@ -139,7 +148,7 @@ test('it downloads', async () => {
   assert.deepEqual(await home.bytesAt(body.url), sound);
 });
 
-test('its true length replaces the one in the feed, for good', async () => {
+test("an episode's true length replaces the one in the feed, for good", async () => {
   const fields = { more: '<itunes:duration>1:00:00</itunes:duration>' };
   const item = await episodeServedBy(withRanges, fields);
   await home.play(item);

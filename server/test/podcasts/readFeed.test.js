@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import iconv from 'iconv-lite';
-import { textOf } from '../../src/fetching/textOf';
 import { publishedAt } from '../../src/podcasts/publishedAt';
+import { readDocument } from '../../src/podcasts/readDocument';
 import { readFeed } from '../../src/podcasts/readFeed';
 import { plainText } from '../../src/podcasts/showNotes';
 import { episode, rss } from '../subscriptions/support/rss';
@@ -20,16 +20,19 @@ test('an Atom feed reads as an RSS one does', () => {
   );
 });
 
-test('a feed reads the same in an older encoding', () => {
-  const text = rss(episode(1, { title: 'Café “Noir”' }));
-  for (const encoding of ['windows-1252', 'utf-16']) {
+for (const [encoding, title] of [
+  ['UTF-8', 'Café “Noir”'],
+  ['UTF-16', 'Café “Noir”'],
+  ['windows-1252', 'Café “Noir”'],
+  ['ISO-8859-1', 'Crème brûlée'],
+]) {
+  test(`a long ${encoding} feed keeps accents that come only at its end`, () => {
+    const text = rss('\n'.repeat(1e6), episode(1, { title }));
     const bytes = iconv.encode(text.replace('UTF-8', encoding), encoding);
-    assert.equal(
-      readFeed(textOf({ bytes }), FEED_URL).episodes[0].title,
-      'Café “Noir”',
-    );
-  }
-});
+    const { podcast } = readDocument(bytes, FEED_URL);
+    assert.equal(podcast.episodes[0].title, title);
+  });
+}
 
 test('a title is right whether it was escaped never, once or twice', () => {
   const titles = [
@@ -134,6 +137,18 @@ test('an episode that is listed at its new address and its old one is one', () =
   assert.deepEqual(
     episodes.map(({ url }) => url),
     ['https://example.org/new.mp3'],
+  );
+});
+
+test('an episode is a video by its type, or else by its ending', () => {
+  const episodes = episodesIn(
+    '<item><enclosure url="/play?id=1" type="video/mp4"/></item>',
+    '<item><enclosure url="/2.m4v"/></item>',
+    '<item><enclosure url="/3.mp4" type="audio/mp4"/></item>',
+  );
+  assert.deepEqual(
+    episodes.map(each => each.hasVideo),
+    [true, true, false],
   );
 });
 

@@ -16,6 +16,11 @@ const cover = () =>
     .png()
     .toBuffer();
 
+async function firstOnHome(rowId) {
+  const { rows } = await home.get('/home');
+  return rows.find(row => row.id === rowId).items[0].title;
+}
+
 async function letPass(minutes) {
   home.server.clock.advance(minutes * MINUTE_MS);
   await home.server.app.get(Refresher).refreshDue();
@@ -34,7 +39,7 @@ test('a subscription is answered with its title, and fills its Library segment',
   );
 });
 
-test('its episodes are found by Search', async () => {
+test("a podcast's episodes are found by Search", async () => {
   await subscribeTo(episode(1, { title: 'What the oysters know' }));
   const { kind } = await waitFor(
     async () => (await home.get('/search?q=oysters')).groups[0],
@@ -42,7 +47,12 @@ test('its episodes are found by Search', async () => {
   assert.equal(kind, 'podcastEpisode');
 });
 
-test('it shows on Home, as does an episode that was left halfway', async () => {
+test('several new episodes show on Home as their podcast', async () => {
+  await subscribeTo(episode(1), episode(2));
+  assert.equal(await firstOnHome('recent'), 'Slack Water');
+});
+
+test('an episode that was left halfway can be continued from Home', async () => {
   const subscription = await subscribeTo(
     episode(1),
     episode(2, { more: '<itunes:duration>30:00</itunes:duration>' }),
@@ -51,12 +61,7 @@ test('it shows on Home, as does an episode that was left halfway', async () => {
   await home.owner
     .put('/progress', { itemId, positionSec: 600, updatedAt: new Date() })
     .expect(200);
-  const { rows } = await home.get('/home');
-  const firstOf = rowId => rows.find(row => row.id === rowId).items[0].title;
-  assert.deepEqual(
-    [firstOf('recent'), firstOf('continue')],
-    ['Slack Water', 'Episode 2'],
-  );
+  assert.equal(await firstOnHome('continue'), 'Episode 2');
 });
 
 test('a preview shows the source and adds nothing', async () => {

@@ -224,6 +224,17 @@ test('an address that is not a YouTube channel never reaches yt-dlp', async () =
   assert.deepEqual([...home.site.requests, ...home.neighbour.requests], []);
 });
 
+test("a video that yt-dlp describes oddly costs none of the channel's others", async () => {
+  const subscription = await subscribeTo({
+    videos: [
+      video('odd', { duration: 'long', thumbnails: [null], timestamp: -1e15 }),
+      video('lost', { url: 7 }),
+      video('pass'),
+    ],
+  });
+  assert.deepEqual(await home.titlesIn(subscription), ['odd', 'pass']);
+});
+
 test('when yt-dlp fails, the owner is told why and what to do, and the videos stay', async () => {
   const subscription = await subscribeTo({ videos: [video('pass')] });
   home.site.serve(

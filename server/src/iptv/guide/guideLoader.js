@@ -68,11 +68,10 @@ export class GuideLoader {
     );
     const guideId = await this.repository.begin(subscriptionId);
     const nowMs = this.clock.now().getTime();
-    const { pieces } = await openGuide(this.fetcher, target, signal);
-    for await (const batch of programmesIn(pieces, matcher, nowMs)) {
-      signal.throwIfAborted();
-      await this.repository.add(guideId, batch);
-    }
+    const { pieces, close } = await openGuide(this.fetcher, target, signal);
+    await this.repository
+      .fill(guideId, programmesIn(pieces, matcher, nowMs))
+      .finally(close);
     const links = matcher.links();
     if (links.length === 0) {
       throw new SourceError(

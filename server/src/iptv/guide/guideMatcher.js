@@ -6,9 +6,6 @@ const COUNTRY_PREFIX = /^\|?[A-Z]{2,3} ?[:|]/;
 const MAX_NAMESAKES = 20;
 const NONE = [];
 
-// A piece of a parser's text keeps all of that text in memory, and a copy does not.
-const copyOf = text => Buffer.from(text).toString();
-
 const idSign = id => `id ${id.trim().normalize().toLowerCase()}`;
 const nameSign = name => `name ${foldName(name)}`;
 const looseSign = name =>
@@ -60,7 +57,7 @@ export class GuideMatcher {
       no: this.#listingById.size,
       hasProgrammes: false,
     };
-    this.#listingById.set(copyOf(idSign(id)), listing);
+    this.#listingById.set(idSign(id), listing);
     for (const sign of wanted) {
       this.#listingsBySign.set(
         sign,

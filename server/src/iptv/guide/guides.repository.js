@@ -1,9 +1,28 @@
+import { pipeline } from 'node:stream/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { from as copyFrom } from 'pg-copy-streams';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
 
 // For a channel's last programme, where the guide gives it no end.
 const USUAL_LENGTH = '1 hour';
+
+const COPY_PROGRAMMES = `copy iptv_programmes
+  (guide_id, listing_no, starts_at, ends_at, title, subtitle, description)
+  from stdin (format csv)`;
+
+const quoted = text => text && `"${text.replaceAll('"', '""')}"`;
+
+async function* csvOf(guideId, lists) {
+  const lineOf = ({ listingNo, start, end, title, subtitle, description }) => {
+    const times = [start.toISOString(), end?.toISOString()];
+    const texts = [title, subtitle, description].map(quoted);
+    return `${[guideId, listingNo, ...times, ...texts].join()}\n`;
+  };
+  for await (const programmes of lists) {
+    yield programmes.map(lineOf).join('');
+  }
+}
 
 @Injectable()
 @Dependencies(Database)
@@ -40,16 +59,17 @@ export class GuidesRepository {
     return id;
   }
 
-  add(guideId, programmes) {
-    return this.db.run(sql`
-      insert into iptv_programmes
-        (guide_id, listing_no, starts_at, ends_at, title, subtitle, description)
-      select ${guideId}, "listingNo", to_timestamp("startMs" / 1000),
-        to_timestamp("endMs" / 1000), title, subtitle, description
-      from json_to_recordset(${JSON.stringify(programmes)}) as (
-        "listingNo" integer, "startMs" bigint, "endMs" bigint,
-        title text, subtitle text, description text
-      )`);
+  /**
+   * Stores lists of programmes as they arrive. Batches that waited for an insert
+   * would outlive V8's quick collections, and pile up until a full one.
+   */
+  fill(guideId, lists) {
+    return this.db.transaction(({ connection }) =>
+      pipeline(
+        csvOf(guideId, lists),
+        connection.query(copyFrom(COPY_PROGRAMMES)),
+      ),
+    );
   }
 
   /** Shows a finished guide in place of the one before it. */

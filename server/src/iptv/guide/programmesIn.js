@@ -4,13 +4,13 @@ import { xmltvTime } from './xmltvTime';
 
 const DAY_MS = 24 * 60 * 60_000;
 const DAYS_AHEAD = 3;
+const LONGEST_MS = 7 * DAY_MS;
 const MAX_DESCRIPTION_CHARS = 1000;
-const BATCH_SIZE = 500;
 
 /** `{ startMs, endMs }`, or null for one that is long past or far off. */
 function timesOf({ start, stop }, nowMs) {
   const [startMs, stopMs] = [start, stop].map(text => xmltvTime(text));
-  const endMs = stopMs > startMs ? stopMs : null;
+  const endMs = stopMs > startMs ? Math.min(stopMs, nowMs + LONGEST_MS) : null;
   const isPast = (endMs ?? startMs) < nowMs - DAY_MS;
   return startMs < nowMs + DAYS_AHEAD * DAY_MS && !isPast
     ? { startMs, endMs }
@@ -24,33 +24,31 @@ function programmeOf({ attributes, fields }, matcher, nowMs) {
     return null;
   }
   return {
-    ...times,
     listingNo,
+    start: new Date(times.startMs),
+    end: times.endMs ? new Date(times.endMs) : null,
     title: cleanLine(fields.title?.find(Boolean)) ?? 'Untitled',
     subtitle: cleanLine(fields['sub-title']?.[0]),
     description: cleanProse(fields.desc?.[0].slice(0, MAX_DESCRIPTION_CHARS)),
   };
 }
 
-/** The programmes of a guide that are worth storing, in batches. */
+function declareChannel({ attributes, fields }, matcher) {
+  const names = fields['display-name'] ?? [];
+  matcher.declare(attributes.id ?? '', names.map(cleanLine).filter(Boolean));
+}
+
+/** For each piece of a guide's text, its programmes that are worth storing. */
 export async function* programmesIn(pieces, matcher, nowMs) {
-  let batch = [];
   for await (const entries of readXmltv(pieces)) {
+    const programmes = [];
     for (const entry of entries) {
       if (entry.name === 'channel') {
-        const names = entry.fields['display-name'] ?? [];
-        matcher.declare(
-          entry.attributes.id ?? '',
-          names.map(cleanLine).filter(Boolean),
-        );
+        declareChannel(entry, matcher);
       } else {
-        batch.push(programmeOf(entry, matcher, nowMs));
+        programmes.push(programmeOf(entry, matcher, nowMs));
       }
     }
-    batch = batch.filter(Boolean);
-    if (batch.length >= BATCH_SIZE) {
-      yield batch.splice(0);
-    }
+    yield programmes.filter(Boolean);
   }
-  yield batch;
 }

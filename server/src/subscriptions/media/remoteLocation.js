@@ -5,9 +5,7 @@ import { RemoteFileChanged } from './remoteFile';
 
 export const REMOTE_LOCATION_ID = 'subscriptions';
 
-/**
- * The OpenFiles, as a location like any source's.
- */
+/** The OpenFiles, as a location like any source's. */
 export class RemoteLocation {
   constructor(files, gateway) {
     this.files = files;

@@ -1,12 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { shortHash } from '../../core/shortHash';
 import { Ffmpeg, FfmpegError } from '../../ffmpeg/ffmpeg';
 import { Gateway } from '../../gateway/gateway';
 import { Locations } from '../../locations/locations';
 import { MediaService } from '../../media/media.service';
 import { probeInput } from '../../media/probeInput';
 import { DamagedFileException } from '../../media/unplayable';
-import { revisionOf } from '../../reading/pictures';
 import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { fragmentStarts, INDEX_WITHIN_BYTES } from './fragmentStarts';
 import { OpenFiles, pathOf } from './openFiles';
@@ -74,7 +74,7 @@ export class RemoteVersions {
       sourceId: REMOTE_LOCATION_ID,
       path: pathOf(itemId, 'media', extensionFor(probe)),
       size,
-      revision: revisionOf(`${itemId}:${size}`),
+      revision: shortHash(`${itemId}:${size}`),
       companions: [],
       durationSec: probe.durationSec,
       probe: { ...probe, subtitles: [], chapters: chapters ?? probe.chapters },

@@ -5,6 +5,7 @@ export const episode = (
     guid = `id-${number}`,
     url = `/${number}.mp3`,
     title = `Episode ${number}`,
+    type = 'audio/mpeg',
     more = '',
   } = {},
 ) => `
@@ -12,7 +13,7 @@ export const episode = (
     <title>${title}</title>
     <guid>${guid}</guid>
     <pubDate>${new Date(Date.UTC(2015, 0, number, 12)).toUTCString()}</pubDate>
-    <enclosure url="${url}" type="audio/mpeg"/>
+    <enclosure url="${url}" type="${type}"/>
     ${more}
   </item>`;
 

@@ -1,0 +1,55 @@
+import { buffer } from 'node:stream/consumers';
+import { LRUCache } from 'lru-cache';
+import { etagOf, sendFile } from '../playback/sendFile';
+import { BLOCK_BYTES, blockAt, KeptBlocks } from './keptBlocks';
+
+const GROWTH = 0.5;
+const LARGEST_KEPT_BYTES = 3e6;
+
+/**
+ * Sends ffmpeg a file of another host. It asks for the whole rest at every
+ * seek, and the system's buffers would fetch megabytes that it never reads. So
+ * it gets a piece and asks again, and the pieces grow for as long as it reads on.
+ */
+export class Pieces {
+  #runBytesByPlace = new LRUCache({ max: 500 });
+  #kept = new KeptBlocks();
+  // One seek is dozens of requests.
+  #stats = new LRUCache({
+    max: 500,
+    ttl: 5000,
+    ignoreFetchAbort: true,
+    fetchMethod: (url, stale, { context: { location, path } }) =>
+      location.stat(path),
+  });
+
+  async send(response, file) {
+    const { url } = response.req;
+    const stats = await this.#stats.fetch(url, { context: file });
+    const location = {
+      stat: () => stats,
+      read: (_, range) => this.#read(url + etagOf(stats), file, range),
+    };
+    this.#limitToPiece(response.req);
+    await sendFile(response, { ...file, location });
+  }
+
+  #limitToPiece({ headers, url }) {
+    const start = Number(/^bytes=(\d+)-$/.exec(headers.range)?.[1]);
+    if (start >= 0) {
+      const runBytes = this.#runBytesByPlace.get(`${url}@${start}`) ?? 0;
+      const mostBytes = Math.max(BLOCK_BYTES, runBytes * GROWTH);
+      const next = blockAt(start + mostBytes) * BLOCK_BYTES;
+      this.#runBytesByPlace.set(`${url}@${next}`, runBytes + next - start);
+      headers.range += next - 1;
+    }
+  }
+
+  async #read(key, { location, path }, range) {
+    const open = part => location.read(path, { ...part, isAllWanted: true });
+    const fetch = async part => buffer(await open(part));
+    return range.end - range.start > LARGEST_KEPT_BYTES
+      ? open(range)
+      : [await this.#kept.read(key, range, fetch)];
+  }
+}

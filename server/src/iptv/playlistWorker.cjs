@@ -1,0 +1,5 @@
+require('sucrase/register/js');
+
+const { decodeText } = require('../reading/decodeText');
+
+require('workerpool').worker({ decodeText });
