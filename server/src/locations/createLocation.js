@@ -31,7 +31,7 @@ const CREATE_BY_KIND = {
  * - `read(path, { start, end, isAllWanted })`: a Readable, with `end` included.
  *   `isAllWanted` promises that it will be read to there.
  * - `ffmpegInput(path)`: what `inputArgs` takes
- * - `isPresent()`: whether anything at all is there
+ * - `isPresent(isMedia)`: false where its drive, share or bucket seems to be away
  */
 export const createLocation = settings =>
   CREATE_BY_KIND[settings.kind](settings);

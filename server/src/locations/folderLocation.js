@@ -3,8 +3,8 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
-import { isIgnoredFolder } from '../reading/litter';
 import { isGone, locationError, reasonFor } from './failures';
+import { holdsMedia } from './holdsMedia';
 import { isWithin, joinPath } from './paths';
 
 // A source's streams share one thread, so each turn on it must carry a lot.
@@ -97,10 +97,20 @@ export class FolderLocation {
     return `file:${await this.#real(file)}`;
   }
 
-  /** False for a folder that is absent, or a mount point with only litter in it. */
-  async isPresent() {
-    const names = await this.#onOneThread(fs.promises.readdir, this.root);
-    return names.some(name => !isIgnoredFolder(name));
+  isPresent(isMedia) {
+    return holdsMedia(folder => this.#listNames(folder), isMedia);
+  }
+
+  async #listNames(folder) {
+    const entries = await this.#onOneThread(() =>
+      fs.promises.readdir(this.#absolute(folder), { withFileTypes: true }),
+    );
+    return {
+      files: entries.filter(entry => entry.isFile()),
+      folders: entries
+        .filter(entry => entry.isDirectory())
+        .map(({ name }) => name),
+    };
   }
 
   async *#chunks(handle, start, end) {

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { Config } from '../core/config';
 import { Gateway } from '../gateway/gateway';
+import { isMediaPath } from '../reading/readName';
 import { createLocation } from './createLocation';
 import { LocationsRepository } from './locations.repository';
 import { Logins } from './logins';
@@ -78,9 +79,10 @@ export class Locations {
   }
 
   #create(source) {
-    const { id, name } = source;
+    const { id, type, name } = source;
     return new SourceLocation(createLocation(this.settingsOf(source)), {
       name,
+      isMedia: path => isMediaPath(type, path),
       patienceMs: this.patienceMs,
       onTrouble: () => this.#troubleListeners.forEach(tell => tell(id)),
       onDownload: path => this.#onDownload({ sourceId: id, path }),

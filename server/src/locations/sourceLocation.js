@@ -4,6 +4,7 @@ import {
   ServiceUnavailableException,
   UnprocessableEntityException,
 } from '@nestjs/common';
+import { fileTypeOf } from '../reading/fileTypes';
 import {
   isAway,
   isGone,
@@ -36,9 +37,13 @@ export class SourceLocation {
   #location;
   #overdueCalls = 0;
 
-  constructor(location, { name, patienceMs, onTrouble, onDownload }) {
+  constructor(
+    location,
+    { name, isMedia = fileTypeOf, patienceMs, onTrouble, onDownload },
+  ) {
     this.#location = location;
     this.name = name;
+    this.isMedia = isMedia;
     this.patienceMs = patienceMs;
     this.onTrouble = onTrouble;
     this.onDownload = onDownload;
@@ -122,7 +127,9 @@ export class SourceLocation {
     }
     const isPresent =
       isGone(error) &&
-      (await this.#inTime(() => this.#location.isPresent()).catch(() => false));
+      (await this.#inTime(() => this.#location.isPresent(this.isMedia)).catch(
+        () => false,
+      ));
     return isPresent
       ? new FileMissingError(path)
       : new SourceOfflineError(this.name);

@@ -28,18 +28,26 @@ export class ClipsRepository {
   page(viewer, { camera, format }, { after, limit }) {
     const { place, order, isAfter } = SORTS.taken;
     return this.db.many(sql`
-      select i.id, ${place} as place, ${CAMERA} as camera, ${FORMAT} as format,
-        exists (
-          select from versions v join files f on f.version_id = v.id
-          where v.item_id = i.id and not f.missing
-            and f.companions @> '[{"role": "proxy"}]'
-        ) as has_camera_proxy
+      select i.id, ${place} as place, ${CAMERA} as camera, ${FORMAT} as format
       from items i
       where ${clipsOf(viewer)}
         ${camera ? sql`and ${CAMERA} = ${camera}` : empty}
         ${format ? sql`and ${FORMAT} = ${format}` : empty}
         ${after ? sql`and ${isAfter(after)}` : empty}
       order by ${order} limit ${limit}`);
+  }
+
+  /** Those of `ids` that are in one of `formats` and have no proxy from the camera. */
+  async lackingProxies(ids, formats) {
+    const rows = await this.db.many(sql`
+      select i.id from items i
+      where i.id = any(${ids}) and ${FORMAT} = any(${formats})
+        and not exists (
+          select from versions v join files f on f.version_id = v.id
+          where v.item_id = i.id and not f.missing
+            and f.companions @> '[{"role": "proxy"}]'
+        )`);
+    return rows.map(row => row.id);
   }
 
   /** `[{ camera, format, count }]` */

@@ -7,8 +7,9 @@ import { readCursor, writeCursor } from '../items/cursors';
 import { ItemSummaries } from '../items/itemSummaries';
 import { SORTS } from '../library/sorts.sql';
 import { withRole } from '../reading/clips/sequence';
-import { ClipPlayback } from './clipPlayback';
+import { ClipDeveloping } from './clipDeveloping';
 import { ClipsRepository } from './clips.repository';
+import { Decoders } from './developing/decoders';
 import { filmstripOf } from './filmstrip';
 import { Proxies } from './proxies';
 
@@ -42,32 +43,50 @@ function sizeOf({ files }) {
 @Injectable()
 @Dependencies(
   ClipsRepository,
-  ClipPlayback,
+  ClipDeveloping,
+  Decoders,
   Proxies,
   ItemSummaries,
   AccessService,
   ArtworkAddresses,
 )
 export class ClipsService {
-  constructor(repository, playback, proxies, summaries, access, addresses) {
+  constructor(
+    repository,
+    developing,
+    decoders,
+    proxies,
+    summaries,
+    access,
+    addresses,
+  ) {
     this.repository = repository;
-    this.playback = playback;
+    this.developing = developing;
+    this.decoders = decoders;
     this.proxies = proxies;
     this.summaries = summaries;
     this.access = access;
     this.addresses = addresses;
   }
 
+  onModuleInit() {
+    this.summaries.findUnplayableClipsWith(async ids =>
+      this.repository.lackingProxies(
+        ids,
+        await this.decoders.undecodableFormats(),
+      ),
+    );
+  }
+
   /** A list of clips, with all the `cameras` and `formats` that it can be filtered by. */
   async page(viewer, { cursor, limit, ...filters }) {
     const after = cursor && readCursor(cursor, SORTS.taken.placeSchema);
-    const [found, counts, undecodable] = await Promise.all([
+    const [found, counts] = await Promise.all([
       this.repository.page(viewer, filters, { after, limit: limit + 1 }),
       this.repository.counts(viewer),
-      this.playback.undecodableFormats(),
     ]);
     const rows = found.slice(0, limit);
-    const entries = rows.map(row => this.#entryOf(row, undecodable));
+    const entries = rows.map(row => this.#entryOf(row));
     return {
       items: await this.summaries.describe(viewer, entries),
       total: totalOf(counts, filters),
@@ -82,7 +101,7 @@ export class ClipsService {
   async describe(viewer, itemId) {
     const clip = await this.#require(viewer, itemId);
     const { version, sourceName } = clip;
-    const standing = await this.playback.stateOf(clip);
+    const standing = await this.developing.stateOf(clip);
     const canBePictured =
       standing.state === 'ready' &&
       !version.files.some(file => file.isOnlineOnly);
@@ -100,7 +119,7 @@ export class ClipsService {
   }
 
   async develop(viewer, itemId) {
-    await this.playback.hurry(await this.#require(viewer, itemId));
+    await this.developing.hurry(await this.#require(viewer, itemId));
   }
 
   async #require(viewer, itemId) {
@@ -108,16 +127,15 @@ export class ClipsService {
     if (kind !== 'rawClip') {
       throw new NotFoundException('That item is not a camera clip.');
     }
-    return this.playback.clipOf(itemId);
+    return this.developing.clipOf(itemId);
   }
 
-  #entryOf({ id, camera, format, hasCameraProxy }, undecodable) {
+  #entryOf({ id, camera, format }) {
     const { state, fraction } = this.proxies.progressOf(id);
     return {
       id,
       camera,
       format,
-      isPlayable: hasCameraProxy || !undecodable.includes(format),
       developedFraction: state === 'developing' ? fraction : null,
     };
   }

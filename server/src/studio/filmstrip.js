@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { revisionOf } from '../reading/pictures';
+import { shortHash } from '../core/shortHash';
 import { inPlaceOf } from './proxyFiles';
 
 const PICTURES = 8;
@@ -16,7 +16,7 @@ export function filmstripOf({ files }) {
     n => Math.floor((steps * n) / PICTURES) / STEPS_A_SECOND,
   );
   return uniq(moments).map(atSec => ({
-    revision: revisionOf(`${content}@${atSec}`),
+    revision: shortHash(`${content}@${atSec}`),
     atSec,
   }));
 }

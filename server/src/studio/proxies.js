@@ -1,7 +1,8 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, HttpException, Injectable } from '@nestjs/common';
-import { DerivedFiles, exists } from '../derived/derivedFiles';
+import { exists } from '../core/files';
+import { DerivedFiles } from '../derived/derivedFiles';
 import { FolderLocation } from '../locations/folderLocation';
 import { Locations } from '../locations/locations';
 import { SourceLocation } from '../locations/sourceLocation';
@@ -25,6 +26,7 @@ const asProxied = version => ({
 @Dependencies(Developer, DerivedFiles, Locations)
 export class Proxies {
   #progressByItemId = new Map();
+  #waits = new Set();
 
   constructor(developer, derived, locations) {
     this.developer = developer;
@@ -65,6 +67,17 @@ export class Proxies {
     );
   }
 
+  /** Until `wait()` is over, a viewer is kept waiting for this clip's proxy. */
+  async whileAwaited(itemId, wait) {
+    const entry = { itemId };
+    this.#waits.add(entry);
+    try {
+      return await wait();
+    } finally {
+      this.#waits.delete(entry);
+    }
+  }
+
   /** Resolves to the files of a clip's proxy, developing those that are not there. */
   async make(clip, signal) {
     const proxied = asProxied(clip.version);
@@ -101,6 +114,7 @@ export class Proxies {
         target,
         signal,
         onProgress,
+        isAwaited: () => [...this.#waits].some(({ itemId }) => itemId === id),
       });
     } catch (error) {
       const reason =

@@ -1,5 +1,5 @@
+import { shortHash } from '../core/shortHash';
 import { withRole } from '../reading/clips/sequence';
-import { revisionOf } from '../reading/pictures';
 
 /**
  * What plays in place of a clip's file. A file's own revision knows nothing of
@@ -7,7 +7,7 @@ import { revisionOf } from '../reading/pictures';
  */
 export const inPlaceOf = (file, fields) => ({
   ...file,
-  revision: revisionOf(
+  revision: shortHash(
     JSON.stringify([
       file.revision,
       fields?.path,

@@ -3,14 +3,20 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import { CINEMA_DNG, PRORES_RAW } from '../reading/clips/formats';
+import { cameraProxiesOf } from './proxyFiles';
 
 const NEEDS_NEWER_FFMPEG =
   "The server's ffmpeg can't develop ProRes RAW. Install ffmpeg 8 or later there, then restart the server.";
 
-export const lacksDecoder = format =>
+const lacksDecoder = format =>
   format === PRORES_RAW
     ? NEEDS_NEWER_FFMPEG
     : `Only its maker's software can develop ${format}, and this clip has no proxy. Put a proxy of the same name beside it, or in a Proxy folder there.`;
+
+export const whyUnplayable = ({ format, version }, playsFrom) =>
+  playsFrom === 'cameraProxy' && cameraProxiesOf(version).length === 0
+    ? lacksDecoder(format)
+    : null;
 
 export class UndevelopableException extends UnprocessableEntityException {
   constructor(format, cause) {

@@ -6,6 +6,7 @@ import { ItemsModule } from '../items/items.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { MediaRepository } from '../media/media.repository';
+import { ClipDeveloping } from './clipDeveloping';
 import { ClipPlayback } from './clipPlayback';
 import { ClipsController } from './clips.controller';
 import { ClipsRepository } from './clips.repository';
@@ -25,6 +26,7 @@ import { Proxies } from './proxies';
   ],
   controllers: [ClipsController],
   providers: [
+    ClipDeveloping,
     ClipPlayback,
     ClipsRepository,
     ClipsService,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+import { BLOCK_BYTES } from '../../src/gateway/keptBlocks';
 import { createLocation } from '../../src/locations/createLocation';
 import { shelfWith } from '../scanner/support/shelf';
 import { startSite } from '../support/site';
@@ -203,9 +204,9 @@ describe('reading from another host', () => {
     const url = site.serve('/', listingOf('Harbour.avi', size));
     const sendFilm = (request, response) =>
       response.sendFile('Harbour.avi', { root });
-    // Only ffprobe asks for the whole of it.
+    // Only ffprobe, through the gateway, asks for a whole block.
     site.serve('/Harbour.avi', (request, response) =>
-      request.get('Range') === `bytes=0-${size - 1}`
+      request.get('Range') === `bytes=0-${BLOCK_BYTES - 1}`
         ? response.sendStatus(503)
         : sendFilm(request, response),
     );

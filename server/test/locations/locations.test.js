@@ -45,9 +45,9 @@ describe('a folder location', () => {
   });
 
   it('says that a file is missing while its neighbours are there', async () => {
-    const { location } = folderWith({ a: '' });
+    const { location } = folderWith({ 'a.mkv': '' });
 
-    await assert.rejects(location.stat('b'), {
+    await assert.rejects(location.stat('b.mkv'), {
       status: 404,
       message: /missing/,
     });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { listItems } from '../support/library';
 import { writeFile } from '../support/media';
 import { chartFrame, recordMovie, shootChart } from './support/cards';
 import { assertShowsChart } from './support/chart';
@@ -51,6 +52,12 @@ test("the list marks the clips that can't play", async () => {
     items.map(item => item.isPlayable),
     [true, false, true],
   );
+});
+
+test("the Library's list marks them too", async () => {
+  const clips = await listItems(studio.owner, 'rawClip');
+  const unplayable = clips.filter(clip => !clip.isPlayable);
+  assert.deepEqual(titlesIn({ items: unplayable }), ['C001_C001']);
 });
 
 test("a sequence's size is that of all its frames", async () => {

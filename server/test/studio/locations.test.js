@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
+import round from 'lodash/round';
 import {
   makeOnlineOnly,
   NEEDS_SPARSE_FILES,
 } from '../locations/support/onlineOnly';
-import {
-  NEEDS_RCLONE,
-  serveS3,
-  serveWebdav,
-} from '../locations/support/rclone';
+import { HOSTS, NEEDS_RCLONE } from '../locations/support/rclone';
 import { shareStudio } from '../locations/support/studio';
 import { shelfWith } from '../scanner/support/shelf';
 import { untilEnriched } from '../support/library';
@@ -53,7 +50,17 @@ async function copyCards() {
   );
   await makeMedia(
     shelf.pathOf('Large/Take/B002.mxf'),
-    ['-stream_loop', '149', '-i', shelf.pathOf('Large/B001.mxf')],
+    ['-stream_loop', '49', '-i', shelf.pathOf('Large/B001.mxf')],
+    '-c copy',
+  );
+  const second = await makeMedia(
+    shelf.pathOf('Large/00000.mts'),
+    '-f lavfi -i testsrc2=s=640x360:r=25:d=1,noise=alls=40:allf=t -f lavfi -i sine=d=1',
+    '-c:v libx264 -preset ultrafast -b:v 24M -maxrate 24M -bufsize 12M -pix_fmt yuv420p -c:a ac3',
+  );
+  await makeMedia(
+    shelf.pathOf('Large/Stream/00001.mts'),
+    ['-stream_loop', '14', '-i', second],
     '-c copy',
   );
   return shelf;
@@ -61,10 +68,7 @@ async function copyCards() {
 
 let cards;
 
-for (const [kind, serve] of Object.entries({
-  WebDAV: serveWebdav,
-  S3: serveS3,
-})) {
+for (const [kind, serve] of Object.entries(HOSTS)) {
   describe(`clips on ${kind}`, NEEDS_RCLONE, () => {
     let shelf;
     let host;
@@ -94,15 +98,23 @@ for (const [kind, serve] of Object.entries({
       await assertShowsChart(await frameOf(await addressOf(clip)));
     });
 
-    it('scans a large MXF clip from under 5% of its bytes', async t => {
-      const { size } = await fs.stat(shelf.pathOf('Large/Take/B002.mxf'));
-      host.bytesSent = 0;
-      const { durationSec } = await clipAt(host.sourceAt('Large/Take'));
+    for (const [what, folder, name, lengthSec] of [
+      ['2 s of MXF', 'Large/Take', 'B002.mxf', 2],
+      ['15 s of AVCHD', 'Large/Stream', '00001.mts', 15],
+    ]) {
+      it(`scans ${what} from under 5% of its bytes`, async t => {
+        const { size } = await fs.stat(shelf.pathOf(`${folder}/${name}`));
+        host.bytesSent = 0;
+        const { durationSec, cameraMeta } = await clipAt(host.sourceAt(folder));
 
-      t.diagnostic(`${host.bytesSent} of ${size} bytes`);
-      assert.equal(durationSec, 6);
-      assert.ok(host.bytesSent < size * 0.05);
-    });
+        t.diagnostic(`${host.bytesSent} of ${size} bytes`);
+        assert.deepEqual(
+          [round(durationSec, 1), cameraMeta.frameRate],
+          [lengthSec, 25],
+        );
+        assert.ok(host.bytesSent < size * 0.05);
+      });
+    }
   });
 }
 

@@ -22,7 +22,7 @@ async function copyClipThatStalls(t) {
   const runLibRaw = decoders.runLibRaw.bind(decoders);
   let stretches = 0;
   t.mock.method(decoders, 'runLibRaw', async (args, options) => {
-    stretches += options.isBackground ? 1 : 0;
+    stretches += args.frames.length > 1 ? 1 : 0;
     if (stretches === 2) {
       await waitFor(() => options.signal.aborted);
     }

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { hostError } from '../failures';
 import { Transfer } from './transfer';
 
-// ffmpeg asks for the whole rest of a file, and often leaves after a little of it.
+// A player asks for the whole rest of a file, and often leaves after a little of it.
 const FIRST_REQUEST_BYTES = 256 * 1024;
 const LARGEST_REQUEST_BYTES = 32 * 1024 * 1024;
 const GROWTH = 1.25;

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { IN_PIECES } from '../../ffmpeg/inputArgs';
 import { isAway, locationError } from '../failures';
 import { joinPath } from '../paths';
 import { RangeReader } from './rangeReader';
@@ -109,7 +110,9 @@ export class RemoteLocation {
   }
 
   ffmpegInput(path) {
-    return this.#gatewayAddress + Buffer.from(path).toString('base64url');
+    return (
+      this.#gatewayAddress + Buffer.from(path).toString('base64url') + IN_PIECES
+    );
   }
 
   async isPresent() {

@@ -33,7 +33,8 @@ const parser = new XMLParser({
 function readPage(xml, prefix) {
   const page = parser.parse(xml).ListBucketResult;
   const hasMore = page?.IsTruncated === 'true';
-  if (!page || (hasMore && !page.NextContinuationToken)) {
+  const lacksSizes = page?.Contents?.some(({ Size }) => !/^\d+$/.test(Size));
+  if (!page || lacksSizes || (hasMore && !page.NextContinuationToken)) {
     throw Object.assign(new Error('Not a listing'), { code: NOT_A_LISTING });
   }
   const nameIn = key => decodeXML(key).slice(prefix.length);

@@ -24,16 +24,18 @@ function rollOff(peak) {
  * From linear RGB to what a screen shows, inside 1920 pixels each way. `gain` is
  * the exposure that the camera asks for, and `dimmedBy` undoes an earlier step's.
  */
-export const displayFilters = (gain, dimmedBy = 1) => [
-  "scale='min(1920,iw)':'min(1920,ih)':force_original_aspect_ratio=decrease:force_divisible_by=2:flags=area",
-  'format=gbrp16le',
-  lookUp(
-    () =>
-      `st(0,${gain * dimmedBy}*val/maxval);st(0,${rollOff(
-        gain,
-      )});maxval*${SRGB_CURVE}`,
-  ),
-];
+export function displayFilters(gain, dimmedBy = 1) {
+  const steps = [
+    `st(0,${gain * dimmedBy}*val/maxval)`,
+    `st(0,${rollOff(gain)})`,
+    `maxval*${SRGB_CURVE}`,
+  ];
+  return [
+    "scale='min(1920,iw)':'min(1920,ih)':force_original_aspect_ratio=decrease:force_divisible_by=2:flags=area",
+    'format=gbrp16le',
+    lookUp(() => steps.join(';')),
+  ];
+}
 
 /** Straight lines through the evenly spaced points of a curve, and on to full scale. */
 function along(curve) {
@@ -58,6 +60,7 @@ export function sensorFilters({
   curve,
 }) {
   const level = curve ? along(curve) : 'val';
+  const light = `(${level}-${black})/${white - black}`;
   const least = Math.min(...balance);
   const dimmedBy = Math.max(
     1,
@@ -69,12 +72,7 @@ export function sensorFilters({
   });
   return [
     'format=rgb48le',
-    lookUp(
-      n =>
-        `maxval*clip(${balance[n] / least}*(${level}-${black})/${
-          white - black
-        },0,1)`,
-    ),
+    lookUp(n => `maxval*clip(${balance[n] / least}*${light},0,1)`),
     `colorchannelmixer=${weights.join(':')}`,
     ...displayFilters(gain, dimmedBy),
   ];

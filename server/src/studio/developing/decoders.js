@@ -1,8 +1,15 @@
 import { execFile } from 'node:child_process';
+import os from 'node:os';
 import { promisify } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
+import chunk from 'lodash/chunk';
 import { Config } from '../../core/config';
 import { Ffmpeg, lowerPriority } from '../../ffmpeg/ffmpeg';
+import {
+  CLOSED_FORMATS,
+  isRawFormat,
+  PRORES_RAW,
+} from '../../reading/clips/formats';
 
 const LIBRAW_TIMEOUT_MS = 10 * 60_000;
 
@@ -17,13 +24,39 @@ export class Decoders {
     this.libRawProgram = config.libRawProgram ?? 'dcraw_emu';
   }
 
-  async hasProResRaw() {
+  /** The RAW formats that play only through a proxy that the camera made. */
+  async undecodableFormats() {
     this.#ffmpegDecoders ??= String(await this.ffmpeg.run(['-decoders']));
-    return this.#ffmpegDecoders.includes(' prores_raw ');
+    return this.#ffmpegDecoders.includes(' prores_raw ')
+      ? CLOSED_FORMATS
+      : [...CLOSED_FORMATS, PRORES_RAW];
   }
 
-  /** Resolves to false where LibRaw is not installed. It passes over a bad frame. */
-  async runLibRaw(args, { cwd, signal, isBackground }) {
+  /** 'original', 'developedProxy' or 'cameraProxy' */
+  async playsFrom(format) {
+    if (!isRawFormat(format)) {
+      return 'original';
+    }
+    return (await this.undecodableFormats()).includes(format)
+      ? 'cameraProxy'
+      : 'developedProxy';
+  }
+
+  /**
+   * Shares the `frames` out among the cores, and passes over a bad one. Resolves
+   * to false where LibRaw is not installed.
+   */
+  async runLibRaw({ settings, frames }, options) {
+    const shareSize = Math.ceil(frames.length / os.availableParallelism());
+    const ran = await Promise.all(
+      chunk(frames, shareSize).map(share =>
+        this.#runOnOneCore([...settings, ...share], options),
+      ),
+    );
+    return ran.every(Boolean);
+  }
+
+  async #runOnOneCore(args, { cwd, signal, isBackground }) {
     const run = promisify(execFile)(this.libRawProgram, args, {
       cwd,
       signal,

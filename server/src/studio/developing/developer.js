@@ -6,8 +6,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import range from 'lodash/range';
 import pLimit from 'p-limit';
 import { Config } from '../../core/config';
-import { rename } from '../../core/rename';
-import { exists, remove } from '../../derived/derivedFiles';
+import { exists, remove, rename } from '../../core/files';
 import { Ffmpeg, FfmpegError } from '../../ffmpeg/ffmpeg';
 import { Locations } from '../../locations/locations';
 import { SourceOfflineError } from '../../locations/sourceLocation';
@@ -79,11 +78,16 @@ export class Developer {
   /**
    * Writes a clip's file to `target` as an MP4. Finished stretches stay beside
    * it until then, so after playback or a restart it goes on from where it was.
+   * It yields the processor to playback, except while `isAwaited()`.
    */
-  proxy(format, file, { target, signal, onProgress }) {
-    const options = { signal, isBackground: true, timeoutMs: TIMEOUT_MS };
+  proxy(format, file, { target, signal, onProgress, isAwaited }) {
+    const optionsNow = () => ({
+      signal,
+      isBackground: !isAwaited(),
+      timeoutMs: TIMEOUT_MS,
+    });
     const folder = `${target}.stretches`;
-    return this.#withNegative(format, file, options, async negative => {
+    return this.#withNegative(format, file, { signal }, async negative => {
       await fs.mkdir(folder, { recursive: true });
       const stretches = stretchesOf(negative);
       const files = stretches.map((_, n) => path.join(folder, `${n}.h264`));
@@ -91,11 +95,11 @@ export class Developer {
         if (!(await exists(files[n]))) {
           onProgress(n / stretches.length);
           await this.#inTurn(() =>
-            this.#encode(negative, stretch, files[n], options),
+            this.#encode(negative, stretch, files[n], optionsNow()),
           );
         }
       }
-      await this.#join(negative, files, target, options);
+      await this.#join(negative, files, target, optionsNow());
       await remove(folder);
     });
   }

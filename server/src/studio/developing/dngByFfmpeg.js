@@ -1,9 +1,9 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import { rgbMatrixOf } from '../../reading/clips/cameraColour';
 import { readTiffEntries, readTiffTags } from '../../reading/clips/tiff';
 import { NeedsLibRawException } from '../refusals';
 import { sensorFilters } from './colourFilters';
-
-// Without LibRaw, ffmpeg decodes the sensor's values and its filters colour them.
 
 const COLOUR_TAGS = {
   50721: 'colorMatrix1',
@@ -42,7 +42,7 @@ export async function requireFfmpegReads(frame) {
 }
 
 /** Releases of ffmpeg differ in what they make of these tags, so it sees none. */
-export async function withoutColourTags(frame) {
+async function withoutColourTags(frame) {
   const entries = await readTiffEntries(readerOf(frame), COLOUR_TAGS).catch(
     () => [],
   );
@@ -56,7 +56,7 @@ const cropTo = ([top, left, bottom, right]) => [
   `crop=${right - left}:${bottom - top}:${left}:${top}`,
 ];
 
-export const filtersForFfmpeg = ({ colour, activeArea, orientation }) => [
+const filtersFor = ({ colour, activeArea, orientation }) => [
   ...(activeArea ? cropTo(activeArea) : []),
   ...sensorFilters({
     balance: (colour.neutral ?? [1, 1, 1]).map(level => 1 / level),
@@ -65,3 +65,18 @@ export const filtersForFfmpeg = ({ colour, activeArea, orientation }) => [
   }),
   ...(TURNS[orientation] ?? []),
 ];
+
+/**
+ * Readies the `frames` in `cwd` for ffmpeg to decode the sensor's values itself,
+ * and gives the `{ pattern, filters }` that colour them.
+ */
+export async function prepareWithoutLibRaw(
+  { header, frames, sample },
+  { cwd },
+) {
+  await requireFfmpegReads(sample);
+  for (const file of frames.map(name => path.join(cwd, name))) {
+    await fs.writeFile(file, await withoutColourTags(await fs.readFile(file)));
+  }
+  return { pattern: '%d.dng', filters: filtersFor(header) };
+}

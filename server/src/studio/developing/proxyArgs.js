@@ -28,11 +28,12 @@ export function stretchArgs({ input, filters }, { count, frameRate }, output) {
   ];
 }
 
-/** Writes the first loaded frame to standard output as a PNG. */
+/** Writes the first loaded frame to standard output as a PNG, uncompressed since it is not kept. */
 export const stillArgs = ({ input, filters }) => [
   ...input,
   ...['-map', '0:v:0', '-vf', filters.join(',')],
-  ...options('-frames:v 1 -pix_fmt rgb24 -c:v png -f image2pipe pipe:1'),
+  ...options('-frames:v 1 -pix_fmt rgb24 -c:v png -compression_level 0'),
+  ...options('-f image2pipe pipe:1'),
 ];
 
 const soundArgs = durationSec => [

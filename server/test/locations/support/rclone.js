@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
+import { AwsV4Signer } from 'aws4fetch';
 import which from 'which';
 import { scratchFolder } from '../../support/scratch';
 
@@ -50,7 +51,7 @@ function startRclone(args) {
 }
 
 /** rclone behind a line that counts what it sends, and that a test can cut. */
-async function serve(args, sourceAt) {
+async function serve(args, sourceAt, addressOf) {
   const { child, port } = await startRclone(args);
   const clients = new Set();
   let isCut = false;
@@ -72,6 +73,8 @@ async function serve(args, sourceAt) {
     /** Its part of POST /sources. `sourceAt` gives that of a folder in it. */
     source: sourceAt(url, ''),
     sourceAt: folder => sourceAt(url, folder),
+    /** Resolves to an address of one file, with the login in it. */
+    addressOf: async file => addressOf(url, file),
     cut() {
       isCut = true;
       clients.forEach(client => client.destroy());
@@ -94,6 +97,8 @@ export const serveWebdav = (root, password = SECRET) =>
     (url, folder) => ({
       webdav: { url: `${url}/${folder}`, username: USER, password },
     }),
+    (url, file) =>
+      Object.assign(new URL(file, url), { username: USER, password }).href,
   );
 
 /** The folder is the bucket. */
@@ -115,4 +120,17 @@ export const serveS3 = (root, secretAccessKey = SECRET) =>
         secretAccessKey,
       },
     }),
+    async (url, file) => {
+      const signer = new AwsV4Signer({
+        url: `${url}/${path.basename(root)}/${file}`,
+        service: 's3',
+        region: 'us-east-1',
+        accessKeyId: USER,
+        secretAccessKey,
+        signQuery: true,
+      });
+      return (await signer.sign()).url.href;
+    },
   );
+
+export const HOSTS = { WebDAV: serveWebdav, S3: serveS3 };

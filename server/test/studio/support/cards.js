@@ -31,7 +31,8 @@ export const framePath = (folder, frameNo) =>
     `${path.basename(folder)}_${String(frameNo).padStart(6, '0')}.dng`,
   );
 
-export const chartFrame = shot => encodeDng(CHART, { ...SHOT, ...shot });
+export const chartFrame = (shot, picture = CHART) =>
+  encodeDng(picture, { ...SHOT, ...shot });
 
 /** A CinemaDNG folder of the colour chart. */
 export async function shootChart(folder, { frames = 12, ...shot } = {}) {

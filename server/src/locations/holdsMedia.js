@@ -1,0 +1,26 @@
+import { isIgnoredFolder } from '../reading/litter';
+import { isGone } from './failures';
+import { joinPath } from './paths';
+
+/**
+ * Whether any file passes `isMedia(path)`. A mount point whose drive is away may
+ * hold folders, notes and other programs' leavings, but none of those. It stops
+ * at the first. `list(folder)` resolves to `{ files: [{ name }], folders }`.
+ */
+export async function holdsMedia(list, isMedia, folder = '') {
+  const { files, folders } = await list(folder);
+  if (files.some(({ name }) => isMedia(joinPath(folder, name)))) {
+    return true;
+  }
+  for (const name of folders.filter(each => !isIgnoredFolder(each))) {
+    const mayHold = await holdsMedia(
+      list,
+      isMedia,
+      joinPath(folder, name),
+    ).catch(error => !isGone(error));
+    if (mayHold) {
+      return true;
+    }
+  }
+  return false;
+}
