@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import * as tar from 'tar';
 import { z } from 'zod';
-import { rename } from '../core/rename';
+import { remove, rename } from '../core/files';
 
 const MANIFEST = 'manifest.json';
 
@@ -68,7 +68,7 @@ export async function pack(folder, contents, target, signal) {
     );
     await rename(draft, target);
   } finally {
-    await fs.rm(draft, { force: true });
+    await remove(draft);
   }
 }
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 import dayjs from 'dayjs';
 import difference from 'lodash/difference';
 import uniqBy from 'lodash/uniqBy';
+import { remove } from '../core/files';
 import { DRAFT_ENDING } from './archive';
 
 const KEPT = { newest: 3, days: 7, months: 6 };
@@ -45,10 +46,8 @@ export class BackupFolder {
 
   /** Windows allows no colon in a name. */
   nameFor(madeAt) {
-    return `${this.prefix}${madeAt
-      .toISOString()
-      .slice(0, 19)
-      .replaceAll(':', '-')}Z.tar.gz`;
+    const time = madeAt.toISOString().slice(0, 19).replaceAll(':', '-');
+    return `${this.prefix}${time}Z.tar.gz`;
   }
 
   /** The folders above it are not made: they may be a disk that is unplugged. */
@@ -77,11 +76,9 @@ export class BackupFolder {
     const drafts = (await this.#names()).filter(name =>
       name.endsWith(DRAFT_ENDING),
     );
-    for (const name of [
-      ...surplusOf(past).map(backup => backup.name),
-      ...drafts,
-    ]) {
-      await fs.rm(this.pathOf(name), { force: true });
+    const surplus = surplusOf(past).map(backup => backup.name);
+    for (const name of [...surplus, ...drafts]) {
+      await remove(this.pathOf(name));
     }
   }
 

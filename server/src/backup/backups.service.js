@@ -8,6 +8,7 @@ import {
 import dayjs from 'dayjs';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
+import { isDiskFull } from '../core/failures';
 import { Log } from '../core/log';
 import { BackupFolder } from './backupFolder';
 import { TablesRepository } from './tables.repository';
@@ -16,7 +17,7 @@ import { writeBackup } from './writeBackup';
 const CHECK_EVERY_MS = 60_000;
 
 function explain(error, folder) {
-  if (error.code === 'ENOSPC') {
+  if (isDiskFull(error)) {
     return `There is no room for a backup. Free some space for ${folder} and for the data folder.`;
   }
   return error.path?.startsWith(folder)

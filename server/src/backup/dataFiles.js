@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { writeWhole } from '../artwork/writeWhole';
+import { remove } from '../core/files';
 import { KEY_FILE } from '../core/keys';
 
 const SINGLE_FILES = [KEY_FILE, 'yt-dlp.conf'];
@@ -33,8 +34,7 @@ export async function copyDataFiles(names, { from, to, flush }) {
 
 /** Runs `work(folder)` on an empty folder that only its owner can enter, and removes it. */
 export async function inWorkFolder(folder, work) {
-  const remove = () => fs.rm(folder, { recursive: true, force: true });
-  await remove();
+  await remove(folder);
   await fs.mkdir(folder, { recursive: true, mode: 0o700 });
-  return work(folder).finally(remove);
+  return work(folder).finally(() => remove(folder));
 }

@@ -4,6 +4,8 @@ import path from 'node:path';
 import intersectionBy from 'lodash/intersectionBy';
 import { Config, makeDataFolder } from '../core/config';
 import { Database } from '../core/database';
+import { isDiskFull } from '../core/failures';
+import { rename } from '../core/files';
 import { KEY_FILE } from '../core/keys';
 import { createLog } from '../core/log';
 import { databaseSetupError, listMigrations, migrate } from '../core/migrate';
@@ -24,9 +26,9 @@ async function readBackup(file, folder) {
       `Can't read ${file} (${code}). Check its path, and that this account may read it.`,
     );
   });
-  const manifest = await unpack(file, folder).catch(({ code }) => {
+  const manifest = await unpack(file, folder).catch(error => {
     throw new SetupError(
-      code === 'ENOSPC'
+      isDiskFull(error)
         ? `There is no room to unpack the backup in ${folder}. Free some space there.`
         : `${file} is damaged, or is not a Porchlight backup. Try another one.`,
     );
@@ -49,9 +51,8 @@ async function clearDatabase({ database, repository, log }) {
       'That database is in use. Stop Porchlight, and any other program that has it open.',
     );
   }
-  if (
-    (await repository.list()).some(({ name }) => name === 'server_settings')
-  ) {
+  const tables = await repository.list();
+  if (tables.some(({ name }) => name === 'server_settings')) {
     const household = await repository.household();
     if (household) {
       throw new SetupError(
@@ -72,7 +73,7 @@ async function setOtherKeyAside(config, folder) {
   const present = config.dataPath(KEY_FILE);
   const restored = await fs.readFile(path.join(folder, KEY_FILE));
   if (existsSync(present) && !restored.equals(await fs.readFile(present))) {
-    await fs.rename(present, `${present}.replaced-${Date.now()}`);
+    await rename(present, `${present}.replaced-${Date.now()}`);
   }
 }
 

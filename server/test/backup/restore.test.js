@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { promisify } from 'node:util';
+import { isDeepStrictEqual, promisify } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import omit from 'lodash/omit';
 import sharp from 'sharp';
@@ -43,6 +43,7 @@ const AWKWARD_TEXT = 'Tab\there, \\N, "quotes",\n\\.\nand 映画 🎬';
 let old;
 let film;
 let file;
+let rowsBackedUp;
 
 const environmentOf = ({ databaseUrl, dataDir }) => ({
   DATABASE_URL: databaseUrl,
@@ -52,6 +53,8 @@ const rowsOf = (computer, query) =>
   withDatabase(computer, db => db.many(query));
 const profilesOf = computer =>
   rowsOf(computer, sql`select name from profiles order by name`);
+const keptRowsOf = async db =>
+  omit(await everyRow(db), ['migrations', ...TABLES_LEFT_OUT]);
 const HOUSEHOLD = [{ name: 'Kid' }, { name: 'Owner' }];
 
 async function furnish({ owner }) {
@@ -73,6 +76,13 @@ async function furnish({ owner }) {
   await owner.post('/channels', { name: 'Films' }).expect(201);
 }
 
+/** Gives the rows that were backed up, or false if a scan changed one meanwhile. */
+async function backUpAtRest() {
+  const rows = await keptRowsOf(old.db);
+  await fs.copyFile(await backUp(old), file);
+  return isDeepStrictEqual(rows, await keptRowsOf(old.db)) && rows;
+}
+
 before(async () => {
   old = await startTestServer();
   const movies = scratchFolder();
@@ -86,18 +96,14 @@ before(async () => {
     async () => !(await old.db.one(sql`select 1 from search_queue`)),
   );
   file = path.join(scratchFolder(), 'backup (1).tar.gz');
-  await fs.copyFile(await backUp(old), file);
+  rowsBackedUp = await waitFor(backUpAtRest);
 });
 after(() => old.stop());
 
 test('every row of every table comes back as it was', async t => {
   const computer = await newComputer(t);
   await restoreBackup(file, computer);
-  const kept = rows => omit(rows, ['migrations', ...TABLES_LEFT_OUT]);
-  assert.deepEqual(
-    kept(await withDatabase(computer, everyRow)),
-    kept(await everyRow(old.db)),
-  );
+  assert.deepEqual(await withDatabase(computer, keptRowsOf), rowsBackedUp);
 });
 
 describe('after the restore command, on a new computer whose server was started once,', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { writeCursor } from '../../../src/items/cursors';
 import { sample } from './seed';
@@ -32,26 +33,38 @@ const cursorsAround = id =>
 
 /** Keeps whatever the server would open on the test's own site, or in its folder. */
 function confined(name, value, { siteUrl, folder }) {
-  if (typeof value !== 'string') {
-    return value;
-  }
   if (/url$|endpoint|opml/i.test(name)) {
     return `${siteUrl}/${value}`;
   }
   return name === 'path' ? `${folder}/x${value}` : value;
 }
 
+// A source is in exactly one of these, which its schema has no way to say.
+const PLACES = ['path', 'webdav', 's3'];
+
+const neededKeysOf = ({ properties = {}, required = [] }) => [
+  ...required,
+  ...PLACES.filter(key => key in properties).slice(0, 1),
+];
+
+// The name is one that the library knows.
+const SOUND_TEXTS = { pin: '1234', name: 'Busy Actor' };
+
 function soundValue(name, schema, stuff) {
   const byType = {
     object: () =>
-      mapValues(pick(schema.properties, schema.required), (field, key) =>
+      mapValues(pick(schema.properties, neededKeysOf(schema)), (field, key) =>
         soundValue(key, field, stuff),
       ),
     array: () => [soundValue(name, schema.items, stuff)],
     string: () =>
-      schema.format === 'uuid' ? stuff.id : confined(name, 'feed', stuff),
+      schema.format === 'uuid'
+        ? stuff.id
+        : confined(name, SOUND_TEXTS[name] ?? 'feed', stuff),
   };
-  return schema.enum?.[0] ?? byType[schema.type]?.() ?? 1;
+  return (
+    schema.enum?.[0] ?? byType[schema.type]?.() ?? confined(name, 1, stuff)
+  );
 }
 
 function oddLeaves(name, { type, format, enum: choices }, { id }) {
@@ -75,7 +88,10 @@ function damagedValues(name, schema, stuff) {
       [
         ...damagedValues(key, field, stuff),
         ...WRONG_TYPES.map(value => confined(key, value, stuff)),
-      ].map(value => ({ ...sound, [key]: value })),
+      ].map(value => ({
+        ...(PLACES.includes(key) ? omit(sound, PLACES) : sound),
+        [key]: value,
+      })),
     );
   }
   return schema.items
@@ -93,8 +109,9 @@ const stepsOf = route =>
   [...route.path.matchAll(/\{(\w+)\}/g)].map(([, name]) => name);
 
 /**
- * A call that is well formed but for `damage`. `stuff` is `{ id, siteUrl, folder }`,
- * and its `id` fills the path's first blank, which may be a ticket.
+ * A call that is well formed but for `damage`. `stuff` is `{ id, steps, siteUrl,
+ * folder }`. Its `id`, which may be a ticket, fills the path's first blank, and
+ * its `steps` fill others by name.
  */
 export function callWith(route, stuff, damage = {}) {
   const {
@@ -102,7 +119,7 @@ export function callWith(route, stuff, damage = {}) {
     query = soundValue('', querySchemaOf(route), stuff),
     body = route.body && JSON.stringify(soundValue('', route.body, stuff)),
   } = damage;
-  const filled = { role: 'primary', [stepsOf(route)[0]]: stuff.id, ...steps };
+  const filled = { [stepsOf(route)[0]]: stuff.id, ...stuff.steps, ...steps };
   const path = route.path.replace(/\{(\w+)\}/g, (_, name) => filled[name] ?? 0);
   const address = `${path}?${new URLSearchParams(query)}`;
   return { route, id: stuff.id, address, body };

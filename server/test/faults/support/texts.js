@@ -1,30 +1,15 @@
-import { Readable } from 'node:stream';
-import { readXmltv } from '../../../src/iptv/guide/readXmltv';
-import { xmltvTime } from '../../../src/iptv/guide/xmltvTime';
-import { readPlaylist } from '../../../src/iptv/readPlaylist';
-import { bestVariant } from '../../../src/live/bestVariant';
-import { soundOfIcy } from '../../../src/live/icy';
-import { readStationList } from '../../../src/live/stationList';
 import { parseLyrics } from '../../../src/music/parseLyrics';
 import { readM3u } from '../../../src/playlists/importing/readM3u';
-import { feedsOnPage } from '../../../src/podcasts/feedsOnPage';
-import { readFeed } from '../../../src/podcasts/readFeed';
-import { readOpml } from '../../../src/podcasts/readOpml';
-import { plainText } from '../../../src/podcasts/showNotes';
 import { readNfo } from '../../../src/reading/nfo/loadNfo';
 import { readCues } from '../../../src/subtitles/formats/readCues';
 import { writeWebVtt } from '../../../src/subtitles/formats/writeWebVtt';
-import { m3uOf, programme, stamp, xmltvOf } from '../../live/sources';
-import { episode, rss } from '../../subscriptions/support/rss';
-
-// Parsers only resolve addresses against it. Nothing is fetched.
-const BASE = 'http://127.0.0.1/list';
+import { FEED_FORMATS } from './feedTexts';
 
 const subtitles = bytes => writeWebVtt(readCues(`${bytes}`));
-const drain = pieces => Readable.from(pieces).toArray();
 
 /** For each text format, a `sound` example and the `parse(bytes)` that reads it. */
 export const TEXT_FORMATS = {
+  ...FEED_FORMATS,
   'an NFO file': {
     sound: `<?xml version="1.0"?><movie><title>Harbour &amp; Sea</title>
       <year>2001</year><plot>[B]Fog[/B] <i>lifts</i>.</plot><mpaa>US:R</mpaa>
@@ -56,50 +41,5 @@ export const TEXT_FORMATS = {
   'a music playlist': {
     sound: '#PLAYLIST:Mix\n#1 Fog.mp3\nfile:///a%20b.mp3\n"..\\c.mp3"',
     parse: readM3u,
-  },
-  'a podcast feed': {
-    sound: rss(
-      '<itunes:category text="Arts"/><itunes:image href="/a.jpg"/>',
-      episode(1, { more: '<itunes:duration>1:02:03</itunes:duration>' }),
-    ),
-    parse: bytes => readFeed(`${bytes}`, BASE),
-  },
-  "an episode's notes": {
-    sound: '<p>Fog<br>lifts &amp; <a href="/a">goes</a></p><ul><li>One</ul>',
-    parse: bytes => plainText(`${bytes}`),
-  },
-  "a podcast's web page": {
-    sound: '<html><link rel="alternate" type="application/rss+xml" href="/a">',
-    parse: bytes => feedsOnPage(`${bytes}`, BASE),
-  },
-  'an OPML file': {
-    sound: `<opml><body><outline text="A" xmlUrl="${BASE}"/></body></opml>`,
-    parse: bytes => readOpml(`${bytes}`),
-  },
-  'an IPTV playlist': {
-    sound: m3uOf([
-      ['One', `${BASE}|User-Agent=a%20b`, 'tvg-id="a" tvg-chno=1'],
-    ]),
-    parse: bytes => readPlaylist(`${bytes}`, BASE),
-  },
-  'a programme guide': {
-    sound: xmltvOf(programme('one', 'News', 0, 30)),
-    parse: bytes => drain(readXmltv([`${bytes}`])),
-  },
-  "a programme's time": {
-    sound: stamp(0),
-    parse: bytes => xmltvTime(`${bytes}`),
-  },
-  'a station list': {
-    sound: `[playlist]\nFile1=${BASE}\nTitle1=(#1 - 2/50) Fog FM\n`,
-    parse: bytes => readStationList(`${bytes}`, BASE),
-  },
-  "a station's song titles": {
-    sound: "tone\x02StreamTitle='Ada - Fog lifting';tone\0",
-    parse: bytes => drain(soundOfIcy([bytes], 4, () => {})),
-  },
-  'an HLS master playlist': {
-    sound: '#EXTM3U\n#EXT-X-STREAM-INF:BANDWIDTH=9,RESOLUTION=16x9\na.m3u8\n',
-    parse: bytes => bestVariant(`${bytes}`),
   },
 };
