@@ -14,7 +14,7 @@ const settle = () => act(() => jest.advanceTimersByTime(1000));
 
 function showPlayer(props) {
   const view = render(<VideoView source={FILM} paused={false} {...props} />);
-  const player = { pause: jest.fn(), resume: jest.fn() };
+  const player = { pause: jest.fn(), resume: jest.fn(), setSource: jest.fn() };
   playerProps().ref.current = player;
   return { ...view, player };
 }
@@ -35,13 +35,34 @@ test('a video does not wait for its artwork', () => {
   expect(playerProps().source.metadata).not.toHaveProperty('imageUri');
 });
 
-test('only a new address reloads the player', () => {
-  const { rerender } = showPlayer();
-  const { source } = playerProps();
+test('the same address is not loaded again', () => {
+  const { rerender, player } = showPlayer();
   rerender(<VideoView source={{ ...FILM, startSec: 99 }} />);
+  expect(player.setSource).not.toHaveBeenCalled();
+});
+
+test("a new address needs no new prop, so it loads in Android's picture-in-picture", () => {
+  const { rerender, player } = showPlayer();
+  const { source } = playerProps();
+  rerender(<VideoView source={{ url: 'file:///next.mp4', startSec: 99 }} />);
   expect(playerProps().source).toBe(source);
-  rerender(<VideoView source={{ url: 'file:///film.mp4', startSec: 99 }} />);
-  expect(playerProps().source.startPosition).toBe(99000);
+  expect(player.setSource).toHaveBeenCalledWith(
+    expect.objectContaining({ uri: 'file:///next.mp4', startPosition: 99000 }),
+  );
+});
+
+test('every return from picture-in-picture reaches iOS as a change', () => {
+  const answers = [];
+  const { player } = showPlayer();
+  player.restoreUserInterfaceForPictureInPictureStopCompleted = isReady =>
+    answers.push(isReady);
+  function leaveAndReturn() {
+    raise('onPictureInPictureStatusChanged', { isActive: true });
+    raise('onRestoreUserInterfaceForPictureInPictureStop');
+  }
+  leaveAndReturn();
+  leaveAndReturn();
+  expect(answers).toEqual([false, true, false, true]);
 });
 
 test('the first frame is announced once, however often the viewer seeks', () => {

@@ -1,4 +1,5 @@
 import * as disk from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { files, keepOutOfBackups } from '../../src/platform/files';
 
@@ -10,7 +11,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   mkdir: jest.fn(),
   unlink: jest.fn(),
   moveFile: jest.fn(),
-  getFSInfo: async () => ({ freeSpace: 1e9 }),
+  getFSInfo: jest.fn(async () => ({ freeSpace: 1e9 })),
 }));
 
 const ROOT = '/app/porchlight/files';
@@ -71,4 +72,10 @@ test('an append that silently fell short counts as a full disk', async () => {
   await expect(files.append('piece', 'film')).rejects.toMatchObject({
     code: 'ENOSPC',
   });
+});
+
+test('the room that Android keeps for itself is not free', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  disk.getFSInfo.mockResolvedValueOnce({ freeSpace: 128 * 1024 * 1024 });
+  expect(await files.freeBytes()).toBe(0);
 });

@@ -26,6 +26,18 @@ test('a home whose internet is down is still connected', () => {
   expect(network.current()).toEqual({ isConnected: true, isCellular: false });
 });
 
+test('a network that the library cannot name is tried, but not for downloads', () => {
+  const network = createNetwork();
+  report({ type: 'unknown', isConnected: false });
+  expect(network.current()).toEqual({ isConnected: true, isCellular: true });
+});
+
+test('airplane mode is no connection', () => {
+  const network = createNetwork();
+  report({ type: 'none', isConnected: false });
+  expect(network.current().isConnected).toBe(false);
+});
+
 test('a VPN over mobile data counts as cellular', () => {
   const network = createNetwork();
   report({ type: 'wifi' });

@@ -1,5 +1,5 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createNotifications } from '../../src/platform/notifications';
 
 jest.mock('@notifee/react-native', () => ({
@@ -57,6 +57,18 @@ test('a late update never brings back a hidden notice', async () => {
   const [shownAt] = notifee.displayNotification.mock.invocationCallOrder;
   const [hiddenAt] = notifee.stopForegroundService.mock.invocationCallOrder;
   expect(shownAt).toBeLessThan(hiddenAt);
+});
+
+test.each([
+  ['ends before Android would crash an app in the background', 'background', 1],
+  ['goes on all day while the app is in use', 'active', 0],
+])('the service %s', async (_, appState, stopCount) => {
+  jest.useFakeTimers();
+  const notifications = createNotifications();
+  AppState.currentState = appState;
+  jest.advanceTimersByTime(5.9 * 60 * 60_000);
+  await notifications.showOngoing(NOTICE);
+  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(stopCount);
 });
 
 test('iOS shows no notice while it downloads', async () => {

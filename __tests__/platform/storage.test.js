@@ -1,4 +1,5 @@
 import * as keychain from 'react-native-keychain';
+import { MMKV } from 'react-native-mmkv';
 import { createKeyValue } from '../../src/platform/keyValue';
 import { secrets } from '../../src/platform/secrets';
 
@@ -21,6 +22,28 @@ test('a removed value reads as null', () => {
   values.set('theme', 'peony');
   values.remove('theme');
   expect(values.get('theme')).toBeNull();
+});
+
+describe('a value that a full phone refuses', () => {
+  function setOnFullPhone() {
+    const values = createKeyValue();
+    const write = jest.spyOn(MMKV.prototype, 'set');
+    write.mockImplementationOnce(() => {
+      throw new Error('Failed to set theme!');
+    });
+    values.set('theme', 'peony');
+    return { values, write: write.mockClear() };
+  }
+
+  test('can still be read', () => {
+    expect(setOnFullPhone().values.get('theme')).toBe('peony');
+  });
+
+  test('is stored with the next one', () => {
+    const { values, write } = setOnFullPhone();
+    values.set('sort', 'year');
+    expect(write).toHaveBeenCalledWith('theme', 'peony');
+  });
 });
 
 test('the token is readable on a locked phone, and on no other', async () => {

@@ -10,8 +10,13 @@ const JOB = {
   bytesTotal: FILM.length,
 };
 
+function partOf(range) {
+  const [first, last = FILM.length] = range.match(/\d+/g).map(Number);
+  return FILM.subarray(first, last + 1);
+}
+
 /** A phone whose next request meets what `attempt` is given. */
-function createPhone() {
+function createPhone({ pieceBytes } = {}) {
   const files = createFakeFiles();
   const requests = [];
 
@@ -20,8 +25,8 @@ function createPhone() {
     { status, etag = JOB.etag, hidesHeaders, cutAt, onCut },
   ) {
     const isMatch = request.headers['If-Range'] === etag;
-    const offset = isMatch ? Number(/\d+/.exec(request.headers.Range)) : 0;
-    const body = status ? Buffer.from('Expired') : FILM.subarray(offset);
+    const asked = isMatch ? partOf(request.headers.Range) : FILM;
+    const body = status ? Buffer.from('Expired') : asked;
     request.onResponse({
       status: status ?? (isMatch ? 206 : 200),
       etag: hidesHeaders ? null : etag,
@@ -40,7 +45,7 @@ function createPhone() {
       const finished = Promise.resolve().then(() => answer(request, trouble));
       return { finished, cancel() {} };
     };
-    return createTransfers({ files, fetchToFile }).start(job);
+    return createTransfers({ files, fetchToFile, pieceBytes }).start(job);
   }
 
   return {
@@ -77,6 +82,14 @@ test('a cut-off download resumes from the byte where it stopped', async () => {
     Range: 'bytes=10-',
     'If-Range': JOB.etag,
   });
+  expect(phone.saved()).toEqual(FILM);
+});
+
+test('a resumed download needs room for only one piece more than its file', async () => {
+  const phone = createPhone({ pieceBytes: 8 });
+  await phone.attempt({ cutAt: 1 });
+  phone.files.capacityBytes = FILM.length + 10;
+  await phone.attempt();
   expect(phone.saved()).toEqual(FILM);
 });
 
@@ -166,7 +179,7 @@ test("after any run of mishaps the file equals the server's", async () => {
   );
   await fc.assert(
     fc.asyncProperty(fc.array(mishap), async run => {
-      const phone = createPhone();
+      const phone = createPhone({ pieceBytes: 8 });
       for (const [kind, bytes] of run) {
         await mishaps[kind](phone, bytes);
       }

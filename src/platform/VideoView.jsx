@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import Video from 'react-native-video';
 import { useSystemPause } from './useSystemPause';
@@ -10,7 +10,7 @@ const PROGRESS_EVERY_MS = 250;
 export function VideoView({ ref, ...props }) {
   const player = useRef(null);
   const shownUrl = useRef(null);
-  const source = usePlayerSource(props.source);
+  const firstSource = useSources(player, props.source);
   const systemPause = useSystemPause(player, props);
   const [textTracks, setTextTracks] = useState([]);
 
@@ -18,8 +18,8 @@ export function VideoView({ ref, ...props }) {
 
   // Android says this again after every seek and stall.
   function handleReadyForDisplay() {
-    if (shownUrl.current !== source.uri) {
-      shownUrl.current = source.uri;
+    if (shownUrl.current !== props.source.url) {
+      shownUrl.current = props.source.url;
       props.onFirstFrame?.();
     }
   }
@@ -27,7 +27,7 @@ export function VideoView({ ref, ...props }) {
   return (
     <Video
       ref={player}
-      source={source}
+      source={firstSource}
       style={props.style}
       paused={props.paused}
       rate={props.rate}
@@ -42,24 +42,29 @@ export function VideoView({ ref, ...props }) {
       progressUpdateInterval={PROGRESS_EVERY_MS}
       onReadyForDisplay={handleReadyForDisplay}
       onTextTracks={event => setTextTracks(event.textTracks)}
-      onRestoreUserInterfaceForPictureInPictureStop={() =>
-        player.current.restoreUserInterfaceForPictureInPictureStopCompleted(
-          true,
-        )
-      }
+      {...pictureInPictureHandlers(player, props)}
       {...systemPause.handlers}
       {...eventHandlers(props, systemPause.setStalled)}
     />
   );
 }
 
-/** Any change to its source reloads the player, so only a new address counts. */
-function usePlayerSource(source) {
-  const [loaded, setLoaded] = useState(() => toPlayerSource(source));
-  if (loaded.uri !== source.url) {
-    setLoaded(toPlayerSource(source));
-  }
-  return loaded;
+/**
+ * Gives the first source, and loads each later address through the ref, because
+ * Android applies no props while in picture-in-picture.
+ */
+function useSources(player, source) {
+  const [first] = useState(() => toPlayerSource(source));
+  const loadedUrl = useRef(source.url);
+
+  useEffect(() => {
+    if (loadedUrl.current !== source.url) {
+      loadedUrl.current = source.url;
+      player.current.setSource(toPlayerSource(source));
+    }
+  }, [player, source]);
+
+  return first;
 }
 
 const toPlayerSource = source => ({
@@ -95,6 +100,26 @@ function textTrackOf(track) {
     : { type: 'index', value: track.index };
 }
 
+/**
+ * iOS waits to hear that the app is ready to take the picture back. The library
+ * passes that on only when it changes, so it is unsaid each time the picture leaves.
+ */
+function pictureInPictureHandlers(player, { onPictureInPicture }) {
+  const sayReady = isReady =>
+    player.current.restoreUserInterfaceForPictureInPictureStopCompleted(
+      isReady,
+    );
+  return {
+    onPictureInPictureStatusChanged({ isActive }) {
+      if (isActive) {
+        sayReady(false);
+      }
+      onPictureInPicture?.(isActive);
+    },
+    onRestoreUserInterfaceForPictureInPictureStop: () => sayReady(true),
+  };
+}
+
 const eventHandlers = (props, setStalled) => ({
   onLoadStart: () => setStalled(true),
   onLoad: ({ duration, naturalSize: { width, height } }) =>
@@ -106,8 +131,6 @@ const eventHandlers = (props, setStalled) => ({
     }),
   onSeek: ({ seekTime }) =>
     props.onProgress?.({ positionSec: seekTime, bufferedSec: seekTime }),
-  onPictureInPictureStatusChanged: ({ isActive }) =>
-    props.onPictureInPicture?.(isActive),
   onExternalPlaybackChange: ({ isExternalPlaybackActive }) =>
     props.onAirPlay?.(isExternalPlaybackActive),
   onBuffer({ isBuffering }) {

@@ -5,9 +5,9 @@ import TrackPlayer, {
   RepeatMode,
   TrackType,
 } from 'react-native-track-player';
+import { createEmitter } from '../lib/createEmitter';
+import { createTurns } from '../lib/createTurns';
 import { answerRemoteButtons, forwardPlayerEvents } from './audioEvents';
-import { createEmitter } from './createEmitter';
-import { createTurns } from './createTurns';
 
 const PROGRESS_EVERY_SEC = 0.25;
 

@@ -1,5 +1,5 @@
 import { NativeModules } from 'react-native';
-import { createStore } from '../lib/createStore';
+import { createWatchedStore } from '../lib/createWatchedStore';
 import { playbackOf, toLoadRequest, trackIdsOf } from './castMessages';
 import { DISPLAY_CAPABILITIES, NOT_CASTING } from './castState';
 
@@ -14,8 +14,8 @@ const DISCONNECTED = {
  * wraps it is loaded until a viewer looks for a display.
  */
 export function createCast() {
-  const state = createStore(NOT_CASTING);
-  const update = changes => state.set({ ...state.get(), ...changes });
+  const state = createWatchedStore(NOT_CASTING);
+  const { update } = state;
   const listDisplays = devices => update({ displays: toDisplays(devices) });
   let context = null;
   let client = null;

@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import { AirPlayButton } from './AirPlayButton';
 import { createAudio } from './audio';
+import { onBackButton } from './backButton';
 import { createCast } from './cast';
 import { createTransfers } from './createTransfers';
 import { discovery } from './discovery';
@@ -41,6 +42,7 @@ export function createPhonePlatform() {
     notifications: createNotifications(),
     haptics,
     keepScreenOn,
+    onBackButton,
     screenReader: createScreenReader(),
     links,
   };

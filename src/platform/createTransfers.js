@@ -1,3 +1,6 @@
+// A piece that is appended is on the phone twice for a moment, so it stays small.
+const PIECE_BYTES = 16e6;
+
 /**
  * Resumable downloads. Each request writes to a piece file of its own, which
  * joins the download only if the server answered with the bytes asked for, so
@@ -8,7 +11,11 @@
  * and `finished` rejects if the body is cut short, with `code: 'ENOSPC'` when a
  * full disk is the cause.
  */
-export function createTransfers({ files, fetchToFile }) {
+export function createTransfers({
+  files,
+  fetchToFile,
+  pieceBytes = PIECE_BYTES,
+}) {
   const sizeOf = async path => (await files.size(path)) ?? 0;
 
   async function dropPiece(path) {
@@ -37,6 +44,15 @@ export function createTransfers({ files, fetchToFile }) {
     await files.remove(path);
   }
 
+  // The first piece is only renamed, so it may be the whole file.
+  function headersFor({ etag, bytesTotal }, offset) {
+    const end = offset + pieceBytes;
+    const lastByte = offset > 0 && end < bytesTotal ? end - 1 : '';
+    return etag
+      ? { Range: `bytes=${offset}-${lastByte}`, 'If-Range': etag }
+      : {};
+  }
+
   /** Resolves to what is wrong with the server's answer, or to null. */
   async function fetchPiece(job, offset, control) {
     let objection = null;
@@ -44,9 +60,7 @@ export function createTransfers({ files, fetchToFile }) {
     control.request = fetchToFile({
       url: job.url,
       path: pieceOf(job.path),
-      headers: job.etag
-        ? { Range: `bytes=${offset}-`, 'If-Range': job.etag }
-        : {},
+      headers: headersFor(job, offset),
       allowCellular: job.allowCellular ?? true,
       onProgress: bytes => !objection && job.onProgress?.(offset + bytes),
       onResponse(response) {
@@ -67,15 +81,27 @@ export function createTransfers({ files, fetchToFile }) {
     return objection;
   }
 
-  async function download(job, control) {
-    await (job.etag ? joinPiece(job.path) : discard(job.path));
+  async function fetchRest(job, control) {
     const offset = await sizeOf(job.path);
     if (control.isCancelled) {
       return { outcome: 'cancelled' };
     }
     const isAllHere = offset > 0 && offset >= (job.bytesTotal ?? Infinity);
     const objection = isAllHere ? null : await fetchPiece(job, offset, control);
-    const result = objection ?? judgeSize(await sizeOf(job.path), job);
+    const bytesDone = await sizeOf(job.path);
+    const hasMore =
+      offset > 0 &&
+      bytesDone === offset + pieceBytes &&
+      bytesDone < job.bytesTotal;
+    return (
+      objection ??
+      (hasMore ? fetchRest(job, control) : judgeSize(bytesDone, job))
+    );
+  }
+
+  async function download(job, control) {
+    await (job.etag ? joinPiece(job.path) : discard(job.path));
+    const result = await fetchRest(job, control);
     if (result.outcome === 'changed') {
       await discard(job.path);
     }

@@ -1,4 +1,5 @@
 import * as disk from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { noSpaceError } from './createTransfers';
 
@@ -39,6 +40,15 @@ async function append(from, to) {
   }
 }
 
+// Android keeps about this much for the system, and the library counts it as free.
+const ANDROID_RESERVED_BYTES = 160e6;
+
+async function freeBytes() {
+  const { freeSpace } = await disk.getFSInfo();
+  const reservedBytes = Platform.OS === 'android' ? ANDROID_RESERVED_BYTES : 0;
+  return Math.max(0, freeSpace - reservedBytes);
+}
+
 export const files = {
   urlOf: path =>
     `file://${absolutePathOf(path)
@@ -53,12 +63,12 @@ export const files = {
     disk.writeFile(await makeRoomFor(path), text).catch(blameFullDisk),
   move: async (from, to) =>
     disk.moveFile(absolutePathOf(from), await makeRoomFor(to)),
-  freeBytes: async () => (await disk.getFSInfo()).freeSpace,
+  freeBytes,
 };
 
 const NEARLY_FULL_BYTES = 20e6;
 
 /** Rethrows a failed write. The libraries don't say when a full disk caused it. */
 export async function blameFullDisk(error) {
-  throw (await files.freeBytes()) < NEARLY_FULL_BYTES ? noSpaceError() : error;
+  throw (await freeBytes()) < NEARLY_FULL_BYTES ? noSpaceError() : error;
 }

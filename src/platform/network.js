@@ -8,7 +8,8 @@ export function createNetwork() {
   // Left alone, the library polls an address of Google's on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(report => {
-    const isConnected = report.isConnected !== false;
+    // Its `isConnected` is also false for a network that it can't name, or not yet.
+    const isConnected = report.type !== 'none';
     const isCellular = isMobileData(report);
     const known = state.get();
     if (isConnected !== known.isConnected || isCellular !== known.isCellular) {
@@ -19,6 +20,7 @@ export function createNetwork() {
   return { current: state.get, subscribe: state.subscribe };
 }
 
-// A VPN can hide the network beneath it, but not that it is metered.
+// An unknown network may be metered. A VPN can hide the one beneath it, but not that.
 const isMobileData = ({ type, details }) =>
-  type === 'cellular' || (type === 'vpn' && details.isConnectionExpensive);
+  ['cellular', 'unknown'].includes(type) ||
+  (type === 'vpn' && details.isConnectionExpensive);

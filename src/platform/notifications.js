@@ -3,8 +3,8 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
-import { createTurns } from './createTurns';
+import { AppState, Platform } from 'react-native';
+import { createTurns } from '../lib/createTurns';
 
 const FINISHED = {
   id: 'finished',
@@ -16,6 +16,10 @@ const ONGOING = {
   name: 'Downloads in progress',
   importance: AndroidImportance.LOW,
 };
+
+// Android 15 crashes an app whose data-sync service has run for six hours in the
+// background, and the library doesn't answer the system's warning.
+const LONGEST_UNSEEN_MS = 5.5 * 60 * 60_000;
 
 const isAllowed = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -34,10 +38,20 @@ export function createNotifications() {
     }
   };
 
+  let seenAtMs = Date.now();
+  function showWhileAllowed(notice) {
+    if (AppState.currentState === 'active') {
+      seenAtMs = Date.now();
+    }
+    return Date.now() - seenAtMs < LONGEST_UNSEEN_MS
+      ? showOngoing(notice)
+      : notifee.stopForegroundService();
+  }
+
   return {
     requestPermission: async () => isAllowed(await notifee.requestPermission()),
     show,
-    showOngoing: onAndroid(showOngoing),
+    showOngoing: onAndroid(showWhileAllowed),
     hideOngoing: onAndroid(() => notifee.stopForegroundService()),
   };
 }

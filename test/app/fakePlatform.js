@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { createStore } from '../../src/lib/createStore';
+import { onBackButton } from '../../src/platform/backButton';
 import { createFakeAudio } from './fakes/audio';
 import { createFakeCast } from './fakes/cast';
 import { createFakeDiscovery } from './fakes/discovery';
 import { createFakeFiles } from './fakes/files';
 import { createFakeLinks } from './fakes/links';
-import { createFakeNetwork } from './fakes/network';
+import { createFakeNetworkState } from './fakes/network';
 import { createFakeNotifications } from './fakes/notifications';
 import { createFakeKeyValue, createFakeSecrets } from './fakes/storage';
 import { createFakeTransfers } from './fakes/transfers';
@@ -24,7 +25,7 @@ export function createFakePlatform(overrides = {}) {
     openSystemSettings: jest.fn(),
     keyValue: createFakeKeyValue(),
     secrets: createFakeSecrets(),
-    network: createFakeNetwork(),
+    network: createFakeNetworkState(),
     discovery: createFakeDiscovery(),
     video: createFakeVideo(),
     audio: createFakeAudio(),
@@ -39,6 +40,7 @@ export function createFakePlatform(overrides = {}) {
       error: jest.fn(),
     },
     keepScreenOn: jest.fn(() => jest.fn()),
+    onBackButton,
     screenReader: createStore(false),
     links: createFakeLinks(),
     ...overrides,

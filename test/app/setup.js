@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
@@ -37,11 +38,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 20000 });
 
-// Lists, tabs and sheets update on real timers, which can fire between a test's
-// steps. React would report each as an update that the test forgot to `act`.
-beforeEach(() => {
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
+// The library's own clean-up first lets timers run outside `act`, and React then
+// reports each list, tab and sheet that they update.
+afterEach(cleanupAsync);
 
 // What React and React Native say of the draggable list and the banner library.
 const LIBRARY_NOTICE =

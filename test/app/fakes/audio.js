@@ -1,5 +1,5 @@
 import { createAudioQueue } from '../../../dev/preview/standIns/createAudioQueue';
-import { createEmitter } from '../../../src/platform/createEmitter';
+import { createEmitter } from '../../../src/lib/createEmitter';
 
 /**
  * A silent player. `describe()` gives `{ tracks, index, repeat, state,

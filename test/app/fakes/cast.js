@@ -1,4 +1,4 @@
-import { createStore } from '../../../src/lib/createStore';
+import { createWatchedStore } from '../../../src/lib/createWatchedStore';
 import {
   DISPLAY_CAPABILITIES,
   NOT_CASTING,
@@ -11,8 +11,7 @@ const DISPLAY = { id: 'display-1', name: 'Living room TV' };
  * what was loaded, and `update({ positionSec })` is news from the display.
  */
 export function createFakeCast() {
-  const { get, set, subscribe } = createStore(NOT_CASTING);
-  const update = changes => set({ ...get(), ...changes });
+  const { get, update, subscribe } = createWatchedStore(NOT_CASTING);
 
   const cast = {
     isStarted: false,
