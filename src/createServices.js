@@ -2,6 +2,7 @@ import axios from 'axios';
 import { createDownloads } from './downloads/createDownloads';
 import { createMusic } from './playback/audio/createMusic';
 import { createSoundFocus } from './playback/createSoundFocus';
+import { createStarts } from './playback/video/createStarts';
 import { createVideo } from './playback/video/createVideo';
 import { createPlaylists } from './playlists/createPlaylists';
 import { createConnection } from './session/createConnection';
@@ -41,6 +42,7 @@ export function createServices(platform, { http = axios.create() } = {}) {
     views: createViews({ storage, session }),
     progress: createProgressQueue({ storage, session, client }),
     soundFocus: createSoundFocus(),
+    starts: createStarts({ client, session, transport }),
     video: createVideo({ platform, session }),
   };
   services.favorites = createFavoriteQueue(services);

@@ -20,6 +20,9 @@ const asked = (route = 'POST /playback/:id') =>
   });
 const prepared = () => asked('POST /playback/:id/prepare');
 
+const playing = ({ state, playhead }) =>
+  `${state.get().item.title} at ${Math.round(playhead.get().positionSec)}`;
+
 async function tuneIn(startedSecAgo, change) {
   episodes = airing(
     'Episodes',
@@ -69,22 +72,29 @@ test.each([
 });
 
 test('the next programme is made ready, and starts on time', async () => {
-  const { playFor } = await tuneIn(EPISODE_SEC - 30);
+  const { player, playFor } = await tuneIn(EPISODE_SEC - 30);
   await playFor(29);
   expect(prepared()).toEqual(['Low Tide at 0']);
-  expect(asked()).toHaveLength(1);
+  expect(playing(player)).toBe('Arrival at 1499');
   await playFor(1);
-  expect(asked()).toEqual(['Arrival at 1470', 'Low Tide at 0']);
+  expect(playing(player)).toBe('Low Tide at 0');
+});
+
+test('a programme that was slow to load still plays to its end', async () => {
+  const { player, playFor } = await tuneIn(EPISODE_SEC - 30);
+  await settle(4000);
+  await playFor(29);
+  expect(player.playhead.get().positionSec).toBeCloseTo(EPISODE_SEC - 1);
 });
 
 test('an edit made during a programme decides what follows it', async () => {
-  const { playFor } = await tuneIn(EPISODE_SEC - 30);
+  const { player, playFor } = await tuneIn(EPISODE_SEC - 30);
   episodes.slots[1] = {
     ...episodes.slots[1],
     item: phone.itemNamed('Winter Post'),
   };
   await playFor(30);
-  expect(asked().pop()).toBe('Winter Post at 0');
+  expect(playing(player)).toBe('Winter Post at 0');
 });
 
 test('a stand-in that is shorter than its slot repeats', async () => {
@@ -106,6 +116,23 @@ test('the channels on either side are made ready, once', async () => {
     'Harbour Lights at 102',
     'The Long Orchard at 204',
   ]);
+});
+
+test('refreshed long after tuning, a neighbour is made ready where it now is', async () => {
+  airing('Dramas', ['Harbour Lights'], 100);
+  const { tuner, playFor } = await tuneIn(60);
+  await playFor(200);
+  tuner.refreshNeighbours();
+  await playFor(1);
+  expect(prepared().pop()).toBe('Harbour Lights at 302');
+});
+
+test('a run of touches asks for the neighbours once', async () => {
+  const { tuner, playFor } = await tuneIn(60);
+  await playFor(20);
+  [1, 2, 3].forEach(tuner.refreshNeighbours);
+  await settle();
+  expect(phone.server.requestsTo('GET /channels/:id/airing')).toHaveLength(2);
 });
 
 test('channel up joins the next channel live', async () => {

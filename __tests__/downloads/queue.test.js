@@ -113,11 +113,17 @@ describe('interruptions', () => {
 });
 
 describe('preparing', () => {
-  test('its progress shows, and the server is told when the file is no longer needed', async () => {
+  test('its progress shows', async () => {
     const phone = await createDownloadingPhone();
     phone.itemNamed(MOVIE).preparedFraction = 0.4;
     await phone.download([MOVIE], { quality: '480p' });
     expect(wordsOn(phone)).toBe('Preparing · 40%');
+  });
+
+  test('the server is told when the file is no longer needed', async () => {
+    const phone = await createDownloadingPhone();
+    phone.itemNamed(MOVIE).preparedFraction = 0.4;
+    await phone.download([MOVIE], { quality: '480p' });
     phone.itemNamed(MOVIE).preparedFraction = 1;
     await expectToFinish(phone);
     expect(

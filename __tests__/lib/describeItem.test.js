@@ -1,5 +1,6 @@
 import {
   factsOf,
+  playWordOf,
   spokenPhraseOf,
   tileCaptionOf,
 } from '../../src/lib/describeItem';
@@ -35,4 +36,9 @@ test('facts that nobody knows are left out', () => {
   expect(
     factsOf({ kind: 'movie', title: 'tape 3', year: null, durationSec: null }),
   ).toBe('');
+});
+
+test('what was opened and closed at once offers Play, since it starts over', () => {
+  const progress = { positionSec: 3, finished: false };
+  expect(playWordOf({ ...episode, progress })).toBe('Play');
 });

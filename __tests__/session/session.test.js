@@ -53,7 +53,7 @@ test('signing out revokes the token on the server', async () => {
 
 test('signing out offline still leaves nothing personal on the phone', async () => {
   const { services, server, platform } = await createTestServices();
-  services.views.write('home', { title: 'Harbour Lights' });
+  services.views.write('search:Harbour', { title: 'Harbour Lights' });
   services.profileValues.set('searches', ['Harbour']);
   server.fail('unreachable');
   await services.pairing.signOut();

@@ -6,6 +6,7 @@ import {
 import { settle } from '../../test/app/watch';
 
 const STEP_MS = 400;
+const DAY_MS = 24 * 60 * 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -34,14 +35,18 @@ test('queued progress can be resumed from after an offline restart', async () =>
   expect(restart().progress.queuedFor(itemId).positionSec).toBe(600);
 });
 
-test('a 401 loses no queued progress', async () => {
-  const { server, transport, progress, pairing, profiles, session, sam } =
-    await watchOffline();
+async function signOutByOwner({ server, transport, session }) {
   Object.assign(server.state, { devices: [], isPairingOpen: true });
   server.recover();
   await transport.confirm();
   await settle();
   expect(session.get().server).toBeNull();
+}
+
+test('a 401 loses no queued progress', async () => {
+  const phone = await watchOffline();
+  const { server, progress, pairing, profiles, sam } = phone;
+  await signOutByOwner(phone);
 
   await pairing.pair({ base: HOME_URL });
   await profiles.open(sam);
@@ -49,7 +54,20 @@ test('a 401 loses no queued progress', async () => {
   expect(positionsOn(server)).toEqual([600]);
 });
 
-test('offline progress goes to the profile that made it', async () => {
+test('progress waits for its profile to be opened again, however old it is', async () => {
+  const phone = await watchOffline();
+  const { server, progress, pairing, profiles, sam } = phone;
+  await signOutByOwner(phone);
+  jest.setSystemTime(Date.now() + 60 * DAY_MS);
+  await pairing.pair({ base: HOME_URL });
+  await progress.sync();
+
+  await profiles.open(sam);
+  await progress.sync();
+  expect(positionsOn(server)).toEqual([600]);
+});
+
+test('offline progress goes to the profile that made it, while another is open', async () => {
   const { server, transport, progress, profiles, robin, sam } =
     await watchOffline();
   profiles.close();
@@ -57,10 +75,17 @@ test('offline progress goes to the profile that made it', async () => {
   await transport.confirm();
   await profiles.open(robin, '1234');
   await progress.sync();
-  await profiles.open(sam);
-  await progress.sync();
 
   expect(server.state.progress).toMatchObject([{ profileId: sam.id }]);
+});
+
+test('offline progress syncs from behind the Profile picker', async () => {
+  const { server, profiles, restart } = await watchOffline();
+  profiles.close();
+  server.recover();
+  restart();
+  await settle();
+  expect(positionsOn(server)).toEqual([600]);
 });
 
 test('an item that the server refuses is kept, and holds up no other', async () => {

@@ -47,7 +47,9 @@ test.each([
 });
 
 test('a number stays on one line with its unit', () => {
-  expect(keepUnitsWhole('2 seasons · 42 min')).toBe('2 seasons · 42\u00a0min');
+  expect(keepUnitsWhole('2 seasons · 42 min')).toBe(
+    '2 seasons\u00a0· 42\u00a0min',
+  );
 });
 
 test('an episode that is named by its day reads as that date', () => {

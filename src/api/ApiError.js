@@ -27,6 +27,15 @@ export function noAnswer(reason, serverName = 'your server') {
   return new ApiError(NO_ANSWER[reason](serverName), { reason });
 }
 
+/** Why the server is out of reach. With no network, the phone is what needs looking at. */
+export function outOfReach({ hasNetwork, serverName }) {
+  return hasNetwork
+    ? noAnswer('offline', serverName)
+    : new ApiError("You're offline. Connect to Wi-Fi or mobile data.", {
+        reason: 'offline',
+      });
+}
+
 function describeRefusal({ status, data }, serverName) {
   // A 500 is an accident, so its message was not written for people.
   if (status !== 500 && typeof data?.message === 'string') {

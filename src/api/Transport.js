@@ -1,5 +1,6 @@
 import { createStore } from '../lib/createStore';
 import { baseOfFound } from '../lib/serverAddress';
+import { outOfReach } from './ApiError';
 
 const LAN_TIMEOUT_MS = 3000;
 const RELAY_TIMEOUT_MS = 8000;
@@ -51,6 +52,14 @@ export class Transport {
       await this.#search;
     }
     return this.#provenBase();
+  }
+
+  /** The error of a call that has no route. */
+  offlineError() {
+    return outOfReach({
+      hasNetwork: this.#parts.network.current().isConnected,
+      serverName: this.#server()?.name,
+    });
   }
 
   /** Tells it that the route in use has just answered a call. */

@@ -92,7 +92,7 @@ export function createClient({
   async function deliver(base, call) {
     stopIfUnwanted(call);
     if (!base) {
-      throw noAnswer('offline', serverName());
+      throw transport.offlineError();
     }
     try {
       const body = await sendWatched(base, call);

@@ -1,10 +1,11 @@
 import { ApiError } from '../api/ApiError';
 import { fetchAiring } from '../api/channels';
 import { joinPoint } from '../lib/channelSlots';
-import { createStore } from '../lib/createStore';
+import { createWatchedStore } from '../lib/createWatchedStore';
 import { pictureUrlOf } from '../lib/itemPicture';
 import { serverSource } from '../playback/video/serverSource';
 
+const NEIGHBOURS_FRESH_MS = 5000;
 const OFF_AIR =
   'This channel is off the air, since nothing in the library matches its rules.';
 
@@ -14,8 +15,9 @@ const OFF_AIR =
  * `originMs` is where in the schedule the playing item's own clock starts.
  */
 export function createTuner(services, player) {
-  const store = createStore({ up: null, down: null });
-  const update = changes => store.set(now => ({ ...now, ...changes }));
+  const store = createWatchedStore({ up: null, down: null });
+  const { update } = store;
+  let neighboursAskedAtMs = 0;
   let { clockOffsetMs } = services.session.get();
 
   const serverNow = () => Date.now() + clockOffsetMs;
@@ -35,7 +37,19 @@ export function createTuner(services, player) {
     return airing;
   }
 
+  async function refreshNeighbours() {
+    if (Date.now() - neighboursAskedAtMs < NEIGHBOURS_FRESH_MS) {
+      return;
+    }
+    neighboursAskedAtMs = Date.now();
+    const airing = await ask().catch(() => null);
+    if (airing?.channel.id === store.get().channel.id) {
+      update({ up: airing.up, down: airing.down });
+    }
+  }
+
   async function findLive({ signal }) {
+    neighboursAskedAtMs = Date.now();
     const { channel, up, down } = await ask({ signal });
     const joined = joinPoint(channel.slots, serverNow());
     update({ channel, up, down });
@@ -80,6 +94,7 @@ export function createTuner(services, player) {
     update,
     serverNow,
     ask,
+    refreshNeighbours,
     tune,
     goLive,
     advance,

@@ -1,13 +1,13 @@
 import { isNearlyOver, joinPoint, msLeftOf } from '../lib/channelSlots';
 
-const LIVE_WITHIN_MS = 10_000;
+// Each programme's loading puts a viewer a moment further behind the clock.
+const LIVE_WITHIN_MS = 30_000;
 const RECHECK_FAILURE_MS = 3000;
 
 /**
- * Moves a tuner from slot to slot. A live viewer changes over by the clock, so
- * that the moments spent loading never add up. One who has paused or started
- * over sees each programme to its end. Gives a function to call often, with the
- * place in the schedule that the picture has reached.
+ * Moves a tuner from slot to slot as the picture, not the clock, reaches each
+ * one's end. Gives a function to call often, with the place in the schedule that
+ * the picture has reached.
  */
 export function followSchedule({ player, tuner }) {
   let recheckAtMs = 0;
@@ -26,17 +26,15 @@ export function followSchedule({ player, tuner }) {
   }
 
   function changeOverIfDue(shownMs) {
-    const { phase, isPaused } = player.state.get();
+    const { phase } = player.state.get();
     const { slot, isLive: wasLive } = tuner.get();
-    const nowMs = tuner.serverNow();
-    const isLive = nowMs - shownMs < LIVE_WITHIN_MS;
-    const atMs = isLive && !isPaused ? Math.max(nowMs, shownMs) : shownMs;
+    const isLive = tuner.serverNow() - shownMs < LIVE_WITHIN_MS;
     if (isLive !== wasLive) {
       tuner.update({ isLive });
     }
-    if (phase === 'ended' && !isNearlyOver(slot, atMs)) {
-      tuner.repeatAt(atMs);
-    } else if (phase === 'ended' || msLeftOf(slot, atMs) <= 0) {
+    if (phase === 'ended' && !isNearlyOver(slot, shownMs)) {
+      tuner.repeatAt(shownMs);
+    } else if (phase === 'ended' || msLeftOf(slot, shownMs) <= 0) {
       tuner.advance();
     }
   }

@@ -7,8 +7,8 @@ const TIME_TO_PREPARE_MS = 2000;
 
 /**
  * Has the server make ready what may play soon: the next slot as this one ends,
- * and the neighbouring channels just after tuning, while the viewer may well be
- * flipping through. Gives a function to call as `followSchedule` does.
+ * and the neighbouring channels each time that the tuner learns what is on them.
+ * Gives a function to call as `followSchedule` does.
  */
 export function prepareAhead({ services, player, tuner }) {
   const prepared = new WeakSet();

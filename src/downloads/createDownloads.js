@@ -1,5 +1,5 @@
 import { isUnderWay } from '../lib/describeDownload';
-import { createEmitter } from '../platform/createEmitter';
+import { createEmitter } from '../lib/createEmitter';
 import { createBin } from './createBin';
 import { createNotices } from './createNotices';
 import { createProfileDownloads, folderOf } from './createProfileDownloads';

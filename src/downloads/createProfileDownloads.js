@@ -1,5 +1,5 @@
 import { fetchForbiddenIds } from '../api/downloads';
-import { createTurns } from '../platform/createTurns';
+import { createTurns } from '../lib/createTurns';
 import { clientFor } from './clientFor';
 import { createCommands } from './createCommands';
 import { createQueue } from './createQueue';

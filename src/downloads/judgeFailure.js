@@ -1,7 +1,6 @@
 import { describeError } from '../api/ApiError';
 
-export const NO_SPACE = 'Not enough storage';
-
+const NO_SPACE = 'Not enough storage';
 const TRIES = 3;
 const PASSING_OUTCOMES = ['interrupted', 'cancelled'];
 // No answer, a phone that was signed out, and a profile that is not open.

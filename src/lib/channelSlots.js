@@ -50,6 +50,8 @@ export function describeSlot(slot) {
   return { title, caption };
 }
 
+export const withDescription = slot => ({ ...slot, ...describeSlot(slot) });
+
 /** "8:30 PM to 9:00 PM". */
 export const timesOf = ({ start, end }) =>
   `${formatTimeOfDay(start)} to ${formatTimeOfDay(end)}`;

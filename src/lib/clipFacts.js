@@ -6,6 +6,9 @@ const PROXY_NAMES = {
   developedProxy: "The server's proxy",
 };
 
+/** How often to ask after a proxy that is on its way. */
+export const WHILE_DEVELOPING_MS = 2000;
+
 export const developingLabel = fraction =>
   joinFacts('Developing', `${Math.floor(fraction * 100)}%`);
 

@@ -1,10 +1,12 @@
+import { createEmitter } from './createEmitter';
+
 /**
  * A value that any code can change and components can follow with `useStore`.
  * `set` takes the next value, or a function from the current value to the next.
  */
 export function createStore(initial) {
   let value = initial;
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
 
   return {
     get: () => value,
@@ -12,14 +14,9 @@ export function createStore(initial) {
       const next = typeof change === 'function' ? change(value) : change;
       if (!Object.is(next, value)) {
         value = next;
-        [...listeners].forEach(listener => listener(value));
+        emit(value);
       }
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe,
   };
 }

@@ -1,6 +1,5 @@
 import { formatBytes } from '../utils/formatBytes';
-import { formatCount, joinFacts } from '../utils/formatText';
-import { aboutKind } from './itemKinds';
+import { joinFacts } from '../utils/formatText';
 
 const HOLD_UPS = {
   cellular: 'Waiting for Wi-Fi',
@@ -15,19 +14,16 @@ export const isUnderWay = ({ state }) =>
 export const bytesOf = downloads =>
   downloads.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
 
+/** "13 MB", which a line break must not part. */
+export const sizeOf = downloads =>
+  formatBytes(bytesOf(downloads)).replace(' ', '\u00a0');
+
 /** How far some downloads are, from 0 to 1. Each counts alike, since sizes come late. */
 export function fractionOf(downloads) {
   const shares = downloads.map(
     ({ bytesDone, bytesTotal }) => bytesDone / (bytesTotal || 1),
   );
   return shares.reduce((sum, share) => sum + share, 0) / (shares.length || 1);
-}
-
-/** "8 episodes", or "12 items" for a mix. */
-export function countItems(items) {
-  const isOneKind = items.every(item => item.kind === items[0].kind);
-  const { name, plural } = aboutKind(isOneKind ? items[0]?.kind : undefined);
-  return formatCount(items.length, name, plural);
 }
 
 /** A download's state in words. `holdUp` is 'cellular', 'offline' or null. */

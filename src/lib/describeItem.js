@@ -2,16 +2,17 @@ import { formatDate, formatDay } from '../utils/formatDate';
 import { formatDuration, speakDuration } from '../utils/formatDuration';
 import { formatEpisode, joinFacts, joinSpoken } from '../utils/formatText';
 import { aboutKind } from './itemKinds';
+import { resumeSecOf } from './resume';
 
 /** The seconds left of an item that was started and not finished, else 0. A song is never resumed. */
-export function remainingSecOf({ kind, progress, durationSec }) {
+export function remainingSecOf(item) {
+  const resumeSec = resumeSecOf(item);
   const isUnderWay =
-    kind !== 'track' &&
-    progress?.positionSec > 0 &&
-    !progress.finished &&
-    durationSec > 0;
-  return isUnderWay ? Math.max(0, durationSec - progress.positionSec) : 0;
+    item.kind !== 'track' && resumeSec > 0 && item.durationSec > 0;
+  return isUnderWay ? Math.max(0, item.durationSec - resumeSec) : 0;
 }
+
+export const playWordOf = item => (remainingSecOf(item) ? 'Resume' : 'Play');
 
 /** The name on a tile. Away from its series, a TV episode goes by the series' name. */
 export function tileNameOf(item) {

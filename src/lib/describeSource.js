@@ -1,5 +1,5 @@
 // The server's console loads this file as it is, so it imports no package.
-import { formatCount, joinFacts } from '../utils/formatText';
+import { formatCount, formatNumber, joinFacts } from '../utils/formatText';
 import { aboutKind } from './itemKinds';
 
 export const SOURCE_TYPE_NAMES = {
@@ -64,7 +64,7 @@ function describeScan({ filesFound, filesToRead, filesRead }) {
   }
   const files = formatCount(filesToRead, 'file');
   return {
-    detail: `${filesRead.toLocaleString('en-US')} of ${files} read`,
+    detail: `${formatNumber(filesRead)} of ${files} read`,
     fraction: filesRead / filesToRead,
   };
 }

@@ -1,17 +1,20 @@
 import { formatBytes } from '../utils/formatBytes';
 import { formatDate } from '../utils/formatDate';
 import { formatClock, formatDuration } from '../utils/formatDuration';
-import { formatCount, formatEpisode, joinFacts } from '../utils/formatText';
-import { releaseOf, remainingSecOf } from './describeItem';
+import {
+  capitalised,
+  formatCount,
+  formatEpisode,
+  joinFacts,
+} from '../utils/formatText';
+import { lengthOf, releaseOf } from './describeItem';
 import { aboutKind } from './itemKinds';
-
-export const roleName = role => role.charAt(0).toUpperCase() + role.slice(1);
 
 /** The small line over Detail's title: "Movie", or "S2 E4" for an episode. */
 export const overlineOf = item =>
   formatEpisode(item) || aboutKind(item.kind).name;
 
-function lengthOf({ kind, children, durationSec }) {
+function extentOf({ kind, children, durationSec }) {
   if (kind !== 'series') {
     return formatDuration(durationSec);
   }
@@ -28,7 +31,7 @@ export const detailFactsOf = item =>
   joinFacts(
     item.artist,
     item.takenAt ? formatDate(item.takenAt) : releaseOf(item) || item.year,
-    lengthOf(item),
+    extentOf(item),
     item.ageRating,
     item.hdr && 'HDR',
   );
@@ -61,14 +64,11 @@ function placeInSeasonOf({ episode, episodeEnd, airedAt }) {
 
 /** The line under an episode in its series: "Episode 4 · 18 min left". */
 export function episodeFactsOf(item) {
-  const remainingSec = remainingSecOf(item);
   const place = placeInSeasonOf(item);
   return joinFacts(
     place !== item.title && place,
     releaseOf(item),
-    remainingSec
-      ? `${formatDuration(remainingSec)} left`
-      : formatDuration(item.durationSec),
+    lengthOf(item),
   );
 }
 
@@ -105,7 +105,7 @@ export function personTilesOf(people) {
       artworkUrl: earlier?.artworkUrl ?? person.pictureUrl,
       caption: joinFacts(
         earlier?.caption,
-        person.character || roleName(person.role),
+        person.character || capitalised(person.role),
       ),
     });
   }

@@ -1,12 +1,13 @@
 import dayjs from 'dayjs';
 
-export const ROW_HEIGHT = 64;
-export const COLUMN_WIDTH = 88;
-
-const POINTS_PER_MINUTE = 4;
+export const GUIDE_SIZES = {
+  phone: { rowHeight: 64, columnWidth: 88, pointsPerMinute: 4 },
+  tablet: { rowHeight: 88, columnWidth: 208, pointsPerMinute: 6 },
+};
 const TICK_MINUTES = 30;
 const HOURS_BEHIND = 1;
 const HOURS_AHEAD = 24;
+const MIN_CELL_WIDTH = 44;
 
 // Subtracting the minutes stays right in the hour that a clock change repeats,
 // where `startOf('hour')` would pick the first of the two.
@@ -25,9 +26,9 @@ export function guideSpan(nowMs) {
   };
 }
 
-/** How far along a span a time lies, in points. */
-export const xOf = (time, { fromMs }) =>
-  dayjs(time).diff(fromMs, 'minute', true) * POINTS_PER_MINUTE;
+/** How far along a grid a time lies. A grid is a span with one of `GUIDE_SIZES`. */
+export const xOf = (time, { fromMs, pointsPerMinute }) =>
+  dayjs(time).diff(fromMs, 'minute', true) * pointsPerMinute;
 
 /** The ruler's half hours. They count time that passes, whatever the clocks do. */
 export function ticksOf({ fromMs, toMs }) {
@@ -39,15 +40,26 @@ export function ticksOf({ fromMs, toMs }) {
   );
 }
 
-/** `{ slot, left, width }` of each slot that reaches between `fromX` and `toX`. */
-export function cellsOf(slots, span, { fromX, toX }) {
-  const endX = xOf(span.toMs, span);
-  return slots
-    .map(slot => {
-      const left = Math.max(0, xOf(slot.start, span));
-      return { slot, left, width: Math.min(endX, xOf(slot.end, span)) - left };
-    })
-    .filter(
-      ({ left, width }) => width > 0 && left < toX && left + width > fromX,
-    );
+/**
+ * A row's cells, each `{ slots, left, width }`. One that would be too narrow for
+ * a thumb takes room from the next, and takes in any slots that it then covers.
+ */
+export function cellsOf(slots, grid) {
+  const endX = xOf(grid.toMs, grid);
+  const cells = [];
+  let takenX = 0;
+  for (const slot of slots) {
+    const left = Math.max(takenX, xOf(slot.start, grid));
+    const right = Math.min(endX, xOf(slot.end, grid));
+    if (left + MIN_CELL_WIDTH > endX) {
+      break;
+    }
+    if (right <= takenX) {
+      cells[cells.length - 1]?.slots.push(slot);
+    } else {
+      takenX = Math.max(right, left + MIN_CELL_WIDTH);
+      cells.push({ slots: [slot], left, width: takenX - left });
+    }
+  }
+  return cells;
 }

@@ -53,3 +53,13 @@ const UNKNOWN_KIND = kind('item', 'Other', 'square');
 export function aboutKind(kindId) {
   return KINDS[kindId] ?? UNKNOWN_KIND;
 }
+
+export const canBeWatched = item =>
+  Boolean(aboutKind(item.kind).isWatchable) && !item.isLive;
+
+export const watchedWordOf = item =>
+  item.kind === 'podcastEpisode' ? 'played' : 'watched';
+
+/** A podcast's episode is sound unless its feed says that it has a picture. */
+export const playsAsVideo = item =>
+  Boolean(aboutKind(item.kind).isVideo || item.hasVideo);

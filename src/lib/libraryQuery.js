@@ -4,6 +4,7 @@ const SORTS = [
   { value: 'year', label: 'Year', reason: 'Newest first' },
 ];
 
+const SHOT_KINDS = ['homevideo', 'photo', 'rawClip'];
 const BY_DATE_SHOT = {
   value: 'taken',
   label: 'Date shot',
@@ -12,7 +13,7 @@ const BY_DATE_SHOT = {
 
 /** The orders that a kind of item can be listed in. */
 export const sortsOf = kind =>
-  kind === 'homevideo' ? [BY_DATE_SHOT, ...SORTS] : SORTS;
+  SHOT_KINDS.includes(kind) ? [BY_DATE_SHOT, ...SORTS] : SORTS;
 
 export const NO_FILTERS = {
   genre: undefined,

@@ -1,8 +1,6 @@
-import { joinFacts } from '../utils/formatText';
+import { capitalised, joinFacts } from '../utils/formatText';
 import { factsOf } from './describeItem';
 import { aboutKind } from './itemKinds';
-
-const capitalised = text => text[0].toUpperCase() + text.slice(1);
 
 /** `factsOf` among other kinds, where "Movie" says more than a year does. */
 export function mixedListFactsOf(item) {

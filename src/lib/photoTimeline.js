@@ -35,6 +35,10 @@ export function layOutTimeline(days, columns) {
   return { lines, months };
 }
 
+/** The first line that starts at a position or after it. */
+export const lineOf = (lines, index) =>
+  lines.findIndex(({ start }) => start >= index);
+
 /** A position as `{ from, offset }` within its day, which the server finds at once. */
 export function placeOf(days, index) {
   let offset = index;

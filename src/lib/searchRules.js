@@ -1,5 +1,10 @@
+import { inLinesOf } from './inLinesOf';
+
 const RECENT_SEARCH_COUNT = 10;
+const LINES_BESIDE_OTHERS = 4;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu;
+
+export const FIRST_RESULT_COUNT = 20;
 
 export const SEARCH_FIELDS = [
   { value: 'all', label: 'All', prompt: 'Search your library' },
@@ -45,4 +50,29 @@ export function splitByMatch(text, query) {
   }
   parts.push({ text: text.slice(position), isMatch: false });
   return parts.filter(part => part.text !== '');
+}
+
+/**
+ * Results as the lines of one list: for each `group` a heading, then its best
+ * `items`, `perLine` at a time. A group that is alone or unfolded is shown whole.
+ */
+export function resultLinesOf(groups, perLine) {
+  return groups.flatMap(group => {
+    const { kind, items, isUnfolded } = group;
+    const isWhole = isUnfolded || groups.length === 1;
+    const shown = isWhole
+      ? items
+      : items.slice(0, LINES_BESIDE_OTHERS * perLine);
+    const hasMore =
+      shown.length < items.length || items.length >= FIRST_RESULT_COUNT;
+    return [
+      { type: 'heading', key: kind, group, canUnfold: hasMore && !isUnfolded },
+      ...inLinesOf(perLine, shown).map(line => ({
+        type: 'results',
+        key: `${kind}:${line[0].id}`,
+        group,
+        items: line,
+      })),
+    ];
+  });
 }

@@ -6,7 +6,7 @@ export const MAX_UNATTENDED = 3;
 const PREPARE_AHEAD_SEC = 30;
 
 /** Where the countdown starts: at the credits, or else just before the end. */
-export const closingSecOf = ({ durationSec, creditsStartSec }) =>
+const closingSecOf = ({ durationSec, creditsStartSec }) =>
   Math.min(creditsStartSec || Infinity, durationSec - COUNTDOWN_SEC);
 
 export const isTimeToPrepare = (stream, positionSec) =>

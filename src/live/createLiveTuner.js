@@ -1,5 +1,5 @@
 import { fetchIptvAiring } from '../api/live';
-import { createStore } from '../lib/createStore';
+import { createWatchedStore } from '../lib/createWatchedStore';
 import { serverSource } from '../playback/video/serverSource';
 import { nowAndNext } from './listings';
 
@@ -11,8 +11,8 @@ const ASK_AGAIN_MS = 30_000;
  */
 export function createLiveTuner(services, player, lineup) {
   const { client, session } = services;
-  const store = createStore({ isLive: true, up: null, down: null });
-  const update = changes => store.set(now => ({ ...now, ...changes }));
+  const store = createWatchedStore({ isLive: true, up: null, down: null });
+  const { update } = store;
   let askedAtMs = 0;
 
   function show(channel) {

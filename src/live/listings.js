@@ -22,6 +22,6 @@ export function guideRowOf(channel, { fromMs, toMs }) {
     : { ...channel, slots: [wholeSpan] };
 }
 
-/** A lineup is `{ group }`, `{ favorites: true }`, or `{}` for every channel. */
+/** A lineup is `{ group }`, `{ favorites: true }`, or `{}` for every channel, with any `sort`. */
 export const nameOfLineup = ({ group, favorites }) =>
   group ?? (favorites ? 'Favorites' : 'All channels');

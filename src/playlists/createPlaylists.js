@@ -1,5 +1,6 @@
 import { fetchPlaylist, savePlaylist } from '../api/playlists';
 import { createStore } from '../lib/createStore';
+import { createTurns } from '../lib/createTurns';
 import { createPlaythrough } from './createPlaythrough';
 
 const CONFLICT = 409;
@@ -42,7 +43,7 @@ export function shownPlaylistOf(loaded, draft) {
 export function createPlaylists(services) {
   const { client, session, views } = services;
   const drafts = createStore({});
-  let lastTurn = Promise.resolve();
+  const inTurn = createTurns();
 
   session.onReset(() => drafts.set({}));
 
@@ -78,9 +79,7 @@ export function createPlaylists(services) {
       saved: edits.length > 0 ? saved : views.read(playlistViewKey(id)),
       edits: [...edits, edit],
     });
-    const turn = lastTurn.then(() => send(id, edit, owner));
-    lastTurn = turn.catch(() => {});
-    return turn;
+    return inTurn(() => send(id, edit, owner));
   }
 
   return { drafts, change, playthrough: createPlaythrough(services) };

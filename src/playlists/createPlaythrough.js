@@ -1,15 +1,13 @@
 import { AppState } from 'react-native';
-import { aboutKind } from '../lib/itemKinds';
+import { playsAsVideo } from '../lib/itemKinds';
 import { inRandomOrder } from '../playback/audio/queue';
-
-const isVideo = item => Boolean(aboutKind(item.kind).isVideo);
 
 // What is live never ends, so it is passed over unless it is the entry tapped.
 const isRecorded = item => !item.isLive;
 
 /** Where the songs round `index` start and end, with no video between them. */
 function songsAround(items, index) {
-  const videos = items.map(isVideo);
+  const videos = items.map(playsAsVideo);
   const nextVideo = videos.indexOf(true, index);
   return {
     start: videos.lastIndexOf(true, index) + 1,
@@ -38,7 +36,7 @@ export function createPlaythrough(services) {
   }
 
   function playAt(list, index) {
-    if (isVideo(list.items[index])) {
+    if (playsAsVideo(list.items[index])) {
       playing = { list, index };
       list.playerScreen.open(list.items[index]);
     } else {
@@ -50,7 +48,7 @@ export function createPlaythrough(services) {
   function playOn(list, from) {
     const isAway = AppState.currentState === 'background';
     const index = list.items.findIndex(
-      (item, at) => at >= from && !(isAway && isVideo(item)),
+      (item, at) => at >= from && !(isAway && playsAsVideo(item)),
     );
     if (index !== -1) {
       playAt(list, index);
@@ -70,7 +68,7 @@ export function createPlaythrough(services) {
     const items = list.items.filter(isRecorded);
     if (items.length === 0) {
       list.playAlone(inRandomOrder(list.items)[0]);
-    } else if (items.some(isVideo)) {
+    } else if (items.some(playsAsVideo)) {
       playAt({ ...list, items: inRandomOrder(items) }, 0);
     } else {
       services.music.play(items, { shuffle: true, sourceName: list.name });
@@ -90,7 +88,7 @@ export function createPlaythrough(services) {
       const { list } = playing;
       const index = playing.index + 1;
       playing = { list, index };
-      if (isVideo(list.items[index])) {
+      if (playsAsVideo(list.items[index])) {
         playVideo(list.items[index]);
       } else {
         services.video.stop();

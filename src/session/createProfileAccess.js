@@ -1,6 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { closeProfileSession, openProfileSession } from '../api/profiles';
-import { createTurns } from '../platform/createTurns';
+import { createTurns } from '../lib/createTurns';
 
 // Being able to open offline later is never a reason to fail online now.
 const ignoreKeychainFailure = () => {};

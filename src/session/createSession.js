@@ -1,7 +1,8 @@
 import { ApiError } from '../api/ApiError';
+import { createEmitter } from '../lib/createEmitter';
 import { createStore } from '../lib/createStore';
 import { isStricter } from '../lib/profileLimits';
-import { KEYS, profileFolder, serverFolder } from '../storage/keys';
+import { keyFolderOf, KEYS } from '../storage/keys';
 import { createTokenKeeper } from './createTokenKeeper';
 
 const UNPAIRED = {
@@ -17,12 +18,9 @@ const UNPAIRED = {
   clockOffsetMs: 0,
   // The name of a server that signed this phone out, for Connect to explain.
   revokedBy: null,
+  // `{ serverId, profiles }` of that server, whose things are still on the phone.
+  leftBehind: null,
 };
-
-function listen(listeners, listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 /**
  * Which server this phone is paired with, and who is using it. It is whole on
@@ -31,9 +29,9 @@ function listen(listeners, listener) {
 export function createSession({ storage, secrets }) {
   const store = createStore({ ...UNPAIRED, ...storage.read(KEYS.session) });
   const token = createTokenKeeper(secrets);
-  const resetListeners = new Set();
-  const forgetListeners = new Set();
-  const restrictListeners = new Set();
+  const resets = createEmitter();
+  const forgettings = createEmitter();
+  const restrictions = createEmitter();
 
   function change(changes) {
     const before = store.get();
@@ -41,26 +39,24 @@ export function createSession({ storage, secrets }) {
     storage.write(KEYS.session, after);
     store.set(after);
     if (before.profile?.id !== after.profile?.id) {
-      resetListeners.forEach(listener => listener());
+      resets.emit();
     }
   }
 
-  function owner() {
-    const { server, profile } = store.get();
-    return profile && { serverId: server.id, profileId: profile.id };
-  }
+  const ownerOf = ({ id }) => ({
+    serverId: store.get().server.id,
+    profileId: id,
+  });
+  const owner = () => store.get().profile && ownerOf(store.get().profile);
 
   function forget(scope) {
-    storage.removeFolder(
-      scope.profileId ? profileFolder(scope) : serverFolder(scope.serverId),
-    );
-    forgetListeners.forEach(listener => listener(scope));
+    storage.removeFolder(keyFolderOf(scope));
+    forgettings.emit(scope);
   }
 
   function setProfiles(profiles) {
-    const { server, profile } = store.get();
+    const { profile } = store.get();
     const before = store.get().profiles ?? [];
-    const ownerOf = ({ id }) => ({ serverId: server.id, profileId: id });
     const find = id => profiles.find(candidate => candidate.id === id);
     const deleted = before.filter(old => !find(old.id));
     const restricted = before.filter(
@@ -71,17 +67,16 @@ export function createSession({ storage, secrets }) {
     const mustClose = restricted.some(({ id }) => id === profile?.id);
     change({ profiles, profile: mustClose ? null : find(profile?.id) ?? null });
     deleted.map(ownerOf).forEach(forget);
-    restricted
-      .map(ownerOf)
-      .forEach(scope => restrictListeners.forEach(listener => listener(scope)));
+    restricted.map(ownerOf).forEach(restrictions.emit);
   }
 
   /** Returns to Connect and keeps all else, for when the phone pairs again. */
   async function revoke(refusedToken) {
     const isCurrent = refusedToken === (await token.read());
-    const { server } = store.get();
+    const { server, profiles } = store.get();
     if (isCurrent && server) {
-      change({ ...UNPAIRED, revokedBy: server.name });
+      const leftBehind = { serverId: server.id, profiles };
+      change({ ...UNPAIRED, revokedBy: server.name, leftBehind });
       await token.discard();
     }
   }
@@ -105,6 +100,8 @@ export function createSession({ storage, secrets }) {
 
     /** `{ serverId, profileId }` of the open profile, or null. */
     owner,
+    /** The same of every profile. */
+    owners: () => (store.get().profiles ?? []).map(ownerOf),
     isOpenFor: other =>
       Boolean(other) && other.profileId === owner()?.profileId,
 
@@ -112,16 +109,17 @@ export function createSession({ storage, secrets }) {
     serverNow: () => Date.now() + store.get().clockOffsetMs,
 
     /** The open profile changed or closed: personal stores start afresh. */
-    onReset: listener => listen(resetListeners, listener),
+    onReset: resets.subscribe,
 
     /**
      * What the phone holds for `{ serverId, profileId? }` must go, because the
-     * user signed out or the profile was deleted. A 401 is not such a case.
+     * user signed out or paired elsewhere, or the profile was deleted. A 401 is
+     * not such a case.
      */
-    onForget: listener => listen(forgetListeners, listener),
+    onForget: forgettings.subscribe,
 
     /** `{ serverId, profileId }` has stricter limits, so what is stored for it may be past them. */
-    onRestrict: listener => listen(restrictListeners, listener),
+    onRestrict: restrictions.subscribe,
 
     setProfile: profile => change({ profile }),
     setGrantedProfileId: grantedProfileId => change({ grantedProfileId }),
@@ -131,7 +129,13 @@ export function createSession({ storage, secrets }) {
 
     async begin(server, deviceToken) {
       await token.save(deviceToken);
-      change({ ...UNPAIRED, server });
+      const { serverId, profiles } = store.get().leftBehind ?? {};
+      const isSameServer = serverId === server.id;
+      if (serverId && !isSameServer) {
+        forget({ serverId });
+      }
+      // The old list shows which profiles were deleted or limited meanwhile.
+      change({ ...UNPAIRED, server, profiles: isSameServer ? profiles : null });
     },
 
     async end() {

@@ -1,5 +1,5 @@
 import { saveFavorite } from '../api/marks';
-import { createTurns } from '../platform/createTurns';
+import { createTurns } from '../lib/createTurns';
 
 const VALUE_NAME = 'queuedFavorites';
 

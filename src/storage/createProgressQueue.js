@@ -1,25 +1,29 @@
-import { saveProgress } from '../api/progress';
-import { createEmitter } from '../platform/createEmitter';
+import { handInProgress, saveProgress } from '../api/progress';
+import { createEmitter } from '../lib/createEmitter';
+import { createTurns } from '../lib/createTurns';
 import { KEYS } from './keys';
 
 const RETRY_MS = 30_000;
 // A refusal can pass: the item may be on a drive that is unplugged today.
 const KEEP_REFUSED_MS = 30 * 24 * 60 * 60_000;
 const REFUSALS = [400, 404, 422];
+const PROFILE_NOT_OPENED = 403;
+
+const keyOf = ({ profileId }, { itemId }) => `${profileId}/${itemId}`;
 
 /**
  * Progress is stored first and sent second, so that neither a dead network nor
  * a killed app loses it. Each profile has a queue with one entry for an item.
  */
 export function createProgressQueue({ storage, session, client }) {
-  const refusedItemIds = new Set();
+  const refused = new Set();
   const reports = createEmitter();
-  let syncing = Promise.resolve();
+  const inTurn = createTurns();
   let retryTimer;
   let lastStampMs = 0;
   let isStopped = false;
 
-  session.onReset(() => refusedItemIds.clear());
+  session.onReset(() => refused.clear());
 
   const read = owner => storage.read(KEYS.progressQueue(owner)) ?? {};
 
@@ -31,7 +35,7 @@ export function createProgressQueue({ storage, session, client }) {
   }
 
   function setAside(owner, entry) {
-    refusedItemIds.add(entry.itemId);
+    refused.add(keyOf(owner, entry));
     if (session.serverNow() - Date.parse(entry.updatedAt) > KEEP_REFUSED_MS) {
       remove(owner, entry);
     }
@@ -39,11 +43,15 @@ export function createProgressQueue({ storage, session, client }) {
 
   async function send(owner, entry) {
     try {
-      await saveProgress(client, entry);
+      await (session.isOpenFor(owner)
+        ? saveProgress(client, entry)
+        : handInProgress(client, owner.profileId, entry));
       remove(owner, entry);
     } catch (error) {
       if (REFUSALS.includes(error.status)) {
         setAside(owner, entry);
+      } else if (error.status === PROFILE_NOT_OPENED) {
+        refused.add(keyOf(owner, entry));
       } else if (!error.isOffline && !isStopped) {
         clearTimeout(retryTimer);
         retryTimer = setTimeout(sync, RETRY_MS);
@@ -52,19 +60,17 @@ export function createProgressQueue({ storage, session, client }) {
   }
 
   async function sendAll() {
-    const owner = session.owner();
-    for (const entry of owner ? Object.values(read(owner)) : []) {
-      if (session.isOpenFor(owner) && !refusedItemIds.has(entry.itemId)) {
-        await send(owner, entry);
+    for (const owner of session.owners()) {
+      for (const entry of Object.values(read(owner))) {
+        if (!refused.has(keyOf(owner, entry))) {
+          await send(owner, entry);
+        }
       }
     }
   }
 
-  /** Resolves once the queue has been tried. What failed stays queued. */
-  function sync() {
-    syncing = syncing.then(sendAll, sendAll);
-    return syncing;
-  }
+  /** Resolves once every profile's queue has been tried. What failed stays queued. */
+  const sync = () => inTurn(sendAll);
 
   /** Pass `owner` for a report that may come after its profile has closed. */
   function report({ itemId, positionSec, ...rest }, owner = session.owner()) {
@@ -73,7 +79,7 @@ export function createProgressQueue({ storage, session, client }) {
       lastStampMs = Math.max(session.serverNow(), lastStampMs + 1);
       const updatedAt = new Date(lastStampMs).toISOString();
       const entry = { ...rest, itemId, positionSec, updatedAt };
-      refusedItemIds.delete(itemId);
+      refused.delete(keyOf(owner, entry));
       storage.write(KEYS.progressQueue(owner), {
         ...read(owner),
         [itemId]: entry,

@@ -6,7 +6,6 @@ export function createServerView({ session, views, key, keep, load }) {
   const store = createStore({
     data: keep ? views.read(key) : undefined,
     error: null,
-    isRefreshing: false,
   });
   let request = null;
   let hasLoaded = false;
@@ -14,7 +13,7 @@ export function createServerView({ session, views, key, keep, load }) {
   const change = changes => store.set({ ...store.get(), ...changes });
 
   function show(data, shouldStore) {
-    change({ data, error: null, isRefreshing: false });
+    change({ data, error: null });
     if (shouldStore) {
       views.write(key, data, owner);
     }
@@ -41,7 +40,7 @@ export function createServerView({ session, views, key, keep, load }) {
         if (error.status === 404) {
           show(undefined, keep);
         }
-        change({ error, isRefreshing: false });
+        change({ error });
       }
     }
   }
@@ -72,7 +71,7 @@ export function createServerView({ session, views, key, keep, load }) {
     },
 
     refresh() {
-      change({ isRefreshing: true, error: null });
+      change({ error: null });
       return reload();
     },
 

@@ -1,4 +1,4 @@
-import { KEYS } from './keys';
+import { keyFolderOf, KEYS } from './keys';
 
 const LIMITS = { maxViews: 400, maxCharacters: 6_000_000 };
 
@@ -7,14 +7,20 @@ export function createViewCache(storage, { maxViews, maxCharacters } = LIMITS) {
   // A Map keeps its insertion order, so the first entry is the stalest.
   const sizes = new Map(storage.read(KEYS.viewSizes));
 
+  const saveSizes = () => storage.write(KEYS.viewSizes, [...sizes]);
+
+  function remove(name) {
+    storage.remove({ name });
+    sizes.delete(name);
+  }
+
   function trim() {
     let characters = [...sizes.values()].reduce((sum, size) => sum + size, 0);
     for (const [name, size] of sizes) {
       if (sizes.size <= maxViews && characters <= maxCharacters) {
         return;
       }
-      storage.remove({ name });
-      sizes.delete(name);
+      remove(name);
       characters -= size;
     }
   }
@@ -27,7 +33,15 @@ export function createViewCache(storage, { maxViews, maxCharacters } = LIMITS) {
       sizes.delete(key.name);
       sizes.set(key.name, storage.write(key, data));
       trim();
-      storage.write(KEYS.viewSizes, [...sizes]);
+      saveSizes();
+    },
+
+    /** Removes the views of `{ serverId, profileId? }`, whose names are personal too. */
+    clear(scope) {
+      [...sizes.keys()]
+        .filter(name => name.startsWith(keyFolderOf(scope)))
+        .forEach(remove);
+      saveSizes();
     },
   };
 }

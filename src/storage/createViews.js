@@ -1,23 +1,34 @@
 import { createViewCache } from './createViewCache';
-import { KEYS } from './keys';
+
+const FRESH_MS = 60_000;
 
 /** The open profile's cached views, and the ones that are on screen. */
 export function createViews({ storage, session }) {
   const cache = createViewCache(storage);
   const mounted = new Set();
+  const writtenAtMs = new Map();
 
-  session.onRestrict(owner => storage.removeFolder(KEYS.view(owner, '').name));
+  session.onRestrict(cache.clear);
+  session.onForget(cache.clear);
+  session.onReset(() => writtenAtMs.clear());
+
+  function read(key) {
+    const owner = session.owner();
+    return owner ? cache.read(owner, key) : undefined;
+  }
 
   return {
-    read(key) {
-      const owner = session.owner();
-      return owner ? cache.read(owner, key) : undefined;
-    },
+    read,
+
+    /** An answer of the last minute, if nothing has been changed since. */
+    readFresh: key =>
+      Date.now() - writtenAtMs.get(key) < FRESH_MS ? read(key) : undefined,
 
     /** `owner` is who asked: an answer that outlives its profile is dropped. */
     write(key, data, owner = session.owner()) {
       if (session.isOpenFor(owner)) {
         cache.write(owner, key, data);
+        writtenAtMs.set(key, Date.now());
       }
     },
 
@@ -29,6 +40,7 @@ export function createViews({ storage, session }) {
 
     /** Loads again every mounted view whose key starts with `prefix`. */
     async invalidate(prefix = '') {
+      writtenAtMs.clear();
       const stale = [...mounted].filter(view => view.key.startsWith(prefix));
       await Promise.all(stale.map(view => view.reload()));
     },

@@ -1,12 +1,11 @@
-export const serverFolder = serverId => `servers/${serverId}/`;
-
-export const profileFolder = ({ serverId, profileId }) =>
-  `${serverFolder(serverId)}profiles/${profileId}/`;
+/** What the names of all keys of `{ serverId, profileId? }` start with. */
+export const keyFolderOf = ({ serverId, profileId }) =>
+  `servers/${serverId}/${profileId ? `profiles/${profileId}/` : ''}`;
 
 const onPhone = (name, version) => ({ name, version });
 
 const inProfile = (owner, name, version) => ({
-  name: profileFolder(owner) + name,
+  name: keyFolderOf(owner) + name,
   version,
 });
 

@@ -15,6 +15,10 @@ export function formatClock(totalSec) {
     : `${minutes}:${seconds}`;
 }
 
+/** The clock that counts down, and ticks together with the position's: "−3:05". */
+export const formatClockLeft = (positionSec, durationSec) =>
+  `−${formatClock(Math.floor(durationSec) - Math.floor(positionSec))}`;
+
 function roundedParts(totalSec) {
   if (!(totalSec > 0)) {
     return [];

@@ -1,3 +1,5 @@
+// The server's console loads this file unbundled, so it can import no package.
+
 const AIR_DATE = {
   day: 'numeric',
   month: 'short',
@@ -5,14 +7,22 @@ const AIR_DATE = {
   timeZone: 'UTC',
 };
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+// Unless it is set apart, an Arabic or Hebrew name turns the facts round it about.
+const isolated = fact =>
+  RIGHT_TO_LEFT.test(fact) ? `\u2068${fact}\u2069` : fact;
+
 /** "2019 · 1 h 52 min · HDR", leaving out whatever is unknown. */
 export function joinFacts(...facts) {
-  return facts.filter(Boolean).join(' · ');
+  return facts.filter(Boolean).map(isolated).join(' · ');
 }
 
-/** Keeps a line from breaking inside "42 min". */
+/** Keeps a line from breaking inside "42 min", or before a dot. */
 export function keepUnitsWhole(text) {
-  return text.replace(/(\d) (s|min|h)\b/g, '$1\u00a0$2');
+  return text
+    .replace(/(\d) (s|min|h)\b/g, '$1\u00a0$2')
+    .replaceAll(' ·', '\u00a0·');
 }
 
 /** Parts as one phrase for a screen reader, leaving out whatever is unknown. */
@@ -20,10 +30,15 @@ export function joinSpoken(...parts) {
   return parts.filter(Boolean).join(', ');
 }
 
+/** "12,400". */
+export const formatNumber = number => number.toLocaleString('en-US');
+
 /** "1 movie", "12,400 movies". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** The first letter or digit of a name, which stands in for a picture. */
 export function initialOf(name) {

@@ -37,13 +37,18 @@ test('the credits start a countdown, with the next episode made ready', async ()
   expect(phone.server.requestsTo(route)).toHaveLength(1);
 });
 
-test('after the countdown the next episode plays, and the last is saved in its credits', async () => {
+test('after the countdown the next episode plays', async () => {
   const { playTo, now } = await watchToCredits();
   await playTo(CREDITS_SEC + 10);
   expect(now()).toMatchObject({
     item: { title: 'Low Tide' },
     media: { startSec: 0 },
   });
+});
+
+test('an episode that gives way is saved where it was left', async () => {
+  const { playTo } = await watchToCredits();
+  await playTo(CREDITS_SEC + 10);
   expect(phone.server.state.progress).toMatchObject([
     { itemId: phone.itemNamed('Arrival').id, positionSec: CREDITS_SEC + 10 },
   ]);

@@ -1,4 +1,4 @@
-import { createTurns } from '../../platform/createTurns';
+import { createTurns } from '../../lib/createTurns';
 import { creditOf, isLive, isSpeech } from './musicState';
 import { currentItemOf } from './queue';
 

@@ -1,7 +1,8 @@
 import { createStore } from '../../lib/createStore';
 import { createWatchedStore } from '../../lib/createWatchedStore';
-import { createEmitter } from '../../platform/createEmitter';
+import { createEmitter } from '../../lib/createEmitter';
 import { formatCount } from '../../utils/formatText';
+import { holdWhilePlaying } from '../holdWhilePlaying';
 import { createAddresses } from './createAddresses';
 import { createControls } from './createControls';
 import { createDeck } from './createDeck';
@@ -14,20 +15,6 @@ import { followPlayer } from './followPlayer';
 import { SILENCE } from './musicState';
 import { currentItemOf } from './queue';
 import { rememberQueue } from './rememberQueue';
-
-/** While it plays, its profile stays open and video stays quiet. */
-function holdWhilePlaying({ services, state, controls }) {
-  const { idleLock, soundFocus } = services;
-  let releaseProfile = null;
-  state.watch(
-    now => now.isPlaying,
-    isPlaying => {
-      releaseProfile?.();
-      releaseProfile = isPlaying ? idleLock.hold() : null;
-      (isPlaying ? soundFocus.take : soundFocus.release)(controls.pause);
-    },
-  );
-}
 
 function cueEachItem({ state, playhead }, reports) {
   state.watch(
@@ -84,7 +71,7 @@ export function createMusic(services) {
   const reports = createListeningReports(parts);
 
   cueEachItem(parts, reports);
-  holdWhilePlaying(parts);
+  holdWhilePlaying(parts, { isPlaying: now => now.isPlaying });
   const stops = [
     rememberQueue(parts),
     followPlayer(parts, [reports, sleepTimer, parts.recovery]),

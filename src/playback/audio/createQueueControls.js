@@ -1,5 +1,4 @@
 import { MAX_QUEUE_LENGTH } from '../../../contract/music';
-import { noAnswer } from '../../api/ApiError';
 import { clamp } from '../../lib/clamp';
 import { formatCount } from '../../utils/formatText';
 import { isLive } from './musicState';
@@ -10,7 +9,7 @@ const FULL = `The queue holds up to ${formatCount(MAX_QUEUE_LENGTH, 'track')}`;
 /** Everything that changes what is queued. */
 export function createQueueControls(parts) {
   const { state, playhead, deck, controls, notify } = parts;
-  const { downloads, session } = parts.services;
+  const { downloads, transport } = parts.services;
 
   function edit(rule) {
     state.set(rule);
@@ -37,7 +36,7 @@ export function createQueueControls(parts) {
       return;
     }
     if (!items.slice(index).some(downloads.isInReach)) {
-      notify(noAnswer('offline', session.get().server?.name).message);
+      notify(transport.offlineError().message);
       return;
     }
     const surplus = Math.max(0, items.length - MAX_QUEUE_LENGTH);

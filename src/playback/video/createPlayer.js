@@ -1,3 +1,4 @@
+import { holdWhilePlaying } from '../holdWhilePlaying';
 import { checkRegularly } from './checkRegularly';
 import { createCasting } from './createCasting';
 import { createControls } from './createControls';
@@ -7,12 +8,13 @@ import { createQuality } from './createQuality';
 import { createRecovery } from './createRecovery';
 import { createStreams } from './createStreams';
 import { createTracks } from './createTracks';
-import { holdWhilePlaying } from './holdWhilePlaying';
-import { createPlayerState } from './playerState';
+import { createPlayerState, isRunning } from './playerState';
+
+const isAudible = now => isRunning(now) && !now.isCasting;
 
 /**
  * Plays one programme after another. It saves no progress and does not choose
- * what follows: watchItem.js adds those, and a channel would add its own.
+ * what follows: watchItem.js adds those, and a channel adds its own.
  */
 export function createPlayer(services) {
   const state = createPlayerState(services);
@@ -26,7 +28,7 @@ export function createPlayer(services) {
   const events = createPictureEvents({ ...core, controls, recovery });
   const casting = createCasting({ ...core, recovery, events });
   const stopChecking = checkRegularly({ ...core, recovery, quality });
-  holdWhilePlaying({ ...core, controls });
+  holdWhilePlaying({ ...core, controls }, { isPlaying: isRunning, isAudible });
 
   return {
     state,

@@ -1,4 +1,4 @@
-import { createStore } from '../../lib/createStore';
+import { createWatchedStore } from '../../lib/createWatchedStore';
 
 const NEAR_SEC = 3;
 const MAX_STALE_REPORTS = 4;
@@ -8,8 +8,12 @@ const MAX_STALE_REPORTS = 4;
  * `scrubSec` is where a finger is dragging to, or null.
  */
 export function createPlayhead() {
-  const store = createStore({ positionSec: 0, bufferedSec: 0, scrubSec: null });
-  const update = changes => store.set(now => ({ ...now, ...changes }));
+  const store = createWatchedStore({
+    positionSec: 0,
+    bufferedSec: 0,
+    scrubSec: null,
+  });
+  const { update } = store;
   let staleReportsLeft = 0;
 
   return {

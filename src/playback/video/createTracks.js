@@ -54,7 +54,7 @@ export function createTracks({ services, state, recovery }) {
   }
 
   // Outside the app only the system draws subtitles, and only from HLS. Android
-  // takes no new stream while in picture-in-picture.
+  // takes no choice of track while in picture-in-picture.
   const lacksSystemSubtitles = now =>
     services.platform.os === 'ios' &&
     (now.isAirPlay || now.isPictureInPicture) &&

@@ -1,5 +1,5 @@
 import { createStore } from '../../lib/createStore';
-import { aboutKind } from '../../lib/itemKinds';
+import { playsAsVideo } from '../../lib/itemKinds';
 import {
   handoverSecOf,
   isTimeToPrepare,
@@ -54,7 +54,7 @@ export function createUpNext(services, { state, playhead }, playItem) {
       return;
     }
     if (
-      aboutKind(now.item.next.kind).isVideo &&
+      playsAsVideo(now.item.next) &&
       isTimeToPrepare(now.stream, positionSec)
     ) {
       prepareOnce(now);

@@ -1,8 +1,6 @@
 import {
   fetchCues,
   fetchPlaybackStatus,
-  prepareStart,
-  startPlayback,
   stopPlayback,
 } from '../../api/playback';
 import { measureThroughput } from './measureThroughput';
@@ -25,7 +23,7 @@ const ignoreFailure = () => {};
  * - `measure(bytes)` ⇒ the link's bits a second, or null.
  */
 export function serverSource(
-  { client, transport, session },
+  { client, transport, session, starts },
   itemId,
   versionId,
 ) {
@@ -40,14 +38,12 @@ export function serverSource(
   }
 
   return {
-    open: request => startPlayback(client, itemId, { ...request, versionId }),
+    open: request => starts.start(itemId, { ...request, versionId }),
     addressOf: client.addressOf,
     displayAddressOf,
     cuesOf: (track, options) => fetchCues(client, track.cuesUrl, options),
     prepare: request =>
-      prepareStart(client, itemId, { ...request, versionId }).catch(
-        ignoreFailure,
-      ),
+      starts.prepare(itemId, { ...request, versionId }).catch(ignoreFailure),
     close: stream =>
       stopPlayback(client, stream.sessionId).catch(ignoreFailure),
     statusOf: stream => fetchPlaybackStatus(client, stream.sessionId),

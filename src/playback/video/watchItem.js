@@ -19,10 +19,11 @@ async function findProgramme(
 ) {
   const isDownloaded = isOnPhone(services, itemId, versionId);
   const server = serverSource(services, itemId, versionId);
-  // Asked afresh, since the viewer may have watched on from another phone.
+  // An older answer won't do, since the viewer may have watched on from another phone.
   const item = await (isDownloaded
     ? downloadedItem(services, itemId, options)
-    : fetchItem(services.client, itemId, options));
+    : services.views.readFresh(`item:${itemId}`) ??
+      fetchItem(services.client, itemId, options));
   return {
     item: isInPlaylist
       ? { ...item, next: services.playlists.playthrough.upcoming() }

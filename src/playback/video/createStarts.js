@@ -1,0 +1,30 @@
+import { prepareStart, startPlayback } from '../../api/playback';
+
+// The server keeps what it has prepared for twice as long.
+const FRESH_MS = 5 * 60_000;
+
+/**
+ * `services.starts`: gets streams from the server. Preparing one brings it
+ * already, so a Play that asks for the very same waits on no call.
+ */
+export function createStarts({ client, session, transport }) {
+  let prepared = null;
+
+  const keyOf = (itemId, request) =>
+    JSON.stringify([session.owner(), transport.get().link, itemId, request]);
+
+  async function prepare(itemId, request) {
+    const latest = { key: keyOf(itemId, request), atMs: Date.now() };
+    prepared = latest;
+    latest.stream = (await prepareStart(client, itemId, request)).stream;
+  }
+
+  async function start(itemId, request) {
+    const { key, atMs, stream } = prepared ?? {};
+    prepared = null;
+    const fits = key === keyOf(itemId, request) && Date.now() - atMs < FRESH_MS;
+    return fits && stream ? stream : startPlayback(client, itemId, request);
+  }
+
+  return { prepare, start };
+}
