@@ -3,7 +3,7 @@ import { createDownloadingPhone } from '../../test/app/downloading';
 import { settle } from '../../test/app/watch';
 
 const ALBUM = ['Morning', 'Noon', 'Dusk'];
-const CANNOT_REACH = expect.stringMatching(/^Can't reach/);
+const CANNOT_REACH = expect.stringMatching(/^You're offline/);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { tap } from '../../test/app/gestures';
 import { makeTracks, settle } from '../../test/app/listen';
 import { renderApp } from '../../test/app/renderApp';
 
+const WINDOW = Dimensions.get('window');
 const LYRICS = {
   isTimed: true,
   lines: [
@@ -57,6 +59,11 @@ async function openNowPlayingOf(fields) {
   return phone;
 }
 
+const setWindow = (width, height) =>
+  Dimensions.set({ window: { ...WINDOW, width, height } });
+
+beforeEach(() => setWindow(390, 844));
+
 test('an album lists its tracks by disc', async () => {
   await openMusic();
   await tap(/^Two Halves/);
@@ -71,12 +78,18 @@ test('an album lists its tracks by disc', async () => {
   ]);
 });
 
-test('a tap on a track plays its album from there, and marks it', async () => {
+test('a tap on a track plays its album from there', async () => {
   const { held } = await openMusic();
   await tap(/^Two Halves/);
   await tap(/^Noon/);
   expect(await held()).toMatchObject({ index: 1, state: 'playing' });
-  expect(screen.getByLabelText(/^Noon.*now playing/)).toBeOnTheScreen();
+});
+
+test('the track that is playing is marked in its album', async () => {
+  await openMusic();
+  await tap(/^Two Halves/);
+  await tap(/^Noon/);
+  expect(await screen.findByLabelText(/^Noon.*now playing/)).toBeOnTheScreen();
 });
 
 test('a track that is tapped outside its album plays on into it', async () => {
@@ -126,6 +139,20 @@ test('the queue is reordered without dragging', async () => {
   await tap('Move or remove Dusk');
   await tap('Move up');
   expect((await held()).titles).toEqual(['Morning', 'Dusk', 'Noon']);
+});
+
+test('the first track of the queue is not offered a move up', async () => {
+  await openNowPlaying();
+  await tap(/^Queue/);
+  await tap('Move or remove Morning');
+  await screen.findByText('Move down');
+  expect(screen.queryByText('Move up')).toBeNull();
+});
+
+test('a tablet shows the queue beside the controls', async () => {
+  setWindow(1180, 820);
+  await openNowPlaying();
+  expect(await screen.findByText(/^2 tracks to come/)).toBeOnTheScreen();
 });
 
 test('a cleared queue comes back with Undo', async () => {

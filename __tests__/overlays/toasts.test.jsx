@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { ToastHost } from '../../src/overlays/ToastHost';
 import { showToast } from '../../src/overlays/toasts';
 
@@ -14,6 +15,18 @@ test('a toast leaves by itself', () => {
   act(() => showToast({ message: 'Saved' }));
   wait(2500);
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a toast shows above the keyboard', async () => {
+  const stage = screen.getByTestId('toasts');
+  const layout = { y: 0, height: 800 };
+  await act(async () => {
+    await stage.props.onLayout({ persist() {}, nativeEvent: { layout } });
+    DeviceEventEmitter.emit('keyboardWillShow', {
+      endCoordinates: { screenY: 500 },
+    });
+  });
+  expect(stage).toHaveStyle({ paddingBottom: 300 });
 });
 
 test('a newer toast replaces a plain one', () => {

@@ -10,6 +10,7 @@ const photo = (title, takenAt, folder = 'Sea') =>
     kind: 'photo',
     title,
     takenAt,
+    year: Number(takenAt.slice(0, 4)),
     folder,
     file: `${folder}/${title}.jpg`,
     artworkUrl: `artwork/${title}`,
@@ -52,6 +53,15 @@ test('the timeline has a heading for each day', async () => {
   await expectHeading('2 May 2018 · Wednesday');
 });
 
+test('a timeline of 2,000 photos mounts only those near the screen', async () => {
+  const photos = Array.from({ length: 2000 }, (_, number) =>
+    photo(`Shot ${number}`, '2019-06-30T12:00:00'),
+  );
+  await openSegment('Photos', photos);
+  const tiles = await screen.findAllByLabelText(/, photo$/);
+  expect(tiles.length).toBeLessThan(100);
+});
+
 test('a library with no photos says so', async () => {
   await openSegment('Photos', [makeItem({ title: 'Heron' })]);
   await expectHeading('No photos yet');
@@ -65,6 +75,27 @@ test('the viewer pages through an album alone, from its first photo', async () =
   await tap('Next');
   await expectText('2 of 2');
   await expectHeading('30 Jun 2019');
+});
+
+test('All photos can be narrowed to a year', async () => {
+  await openSegment('Photos');
+  await tap('All photos', 'tab');
+  await tap('Filter');
+  await tap(/^Year/);
+  await tap('2018');
+  await tap('Done');
+  await expectText('1 photo');
+});
+
+test('a photo in All photos pages on in the order that was chosen', async () => {
+  await openSegment('Photos', [...PHOTOS].reverse());
+  await tap('All photos', 'tab');
+  await tap('Sort');
+  await tap(/^Title/, 'radio');
+  await tap('Beach picnic, photo');
+  await tap('Next');
+  await expectText('3 of 3');
+  await expectHeading('2 May 2018');
 });
 
 test('a photo on Home pages through its row', async () => {

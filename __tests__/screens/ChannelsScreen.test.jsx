@@ -129,3 +129,35 @@ test('deleting a channel asks once, even with unsaved edits', async () => {
   await tap('Delete');
   await expectText('No channels yet');
 });
+
+test('in the guide, short programmes that share a cell are picked from a list', async () => {
+  const channel = addFilms();
+  const songs = server.state.items.filter(item => item.kind === 'track');
+  channel.slots = [
+    channel.slots[0],
+    ...slotsPlaying(songs, Date.parse(channel.slots[0].end)).slice(0, 2),
+  ];
+  await openChannels();
+  await tap('Guide', 'radio');
+  await tap(/, and 1 more, /);
+  await expectText(songs[1].title);
+});
+
+test('a schedule that has run out is not taken for a silent channel', async () => {
+  const channel = addFilms();
+  const items = [
+    { ...channel, slots: slotsPlaying([channel.slots[0].item], 0) },
+  ];
+  server.route('GET /channels', () => ({ items, total: 1 }));
+  await openChannels();
+  await expectText('Waiting for the schedule.');
+});
+
+test('music on a channel has no buttons for a picture', async () => {
+  addFilms();
+  server.route('POST /playback/:id', () => ({ url: 'song.mp3', width: null }));
+  await openChannels();
+  await tap(/^Films, Channel 1/);
+  await screen.findByTestId('video');
+  expect(screen.queryByRole('button', { name: 'Fill screen' })).toBeNull();
+});

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { makeItem } from '../../dev/fake/seed';
+import { createFakeServer } from '../../dev/fakeServer';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { renderDetail } from '../../test/app/renderDetail';
@@ -107,6 +108,17 @@ test('a genre opens the Library at that genre', async () => {
   expect(
     await screen.findByRole('button', { name: 'Remove Comedy' }),
   ).toBeOnTheScreen();
+});
+
+test("a podcast's genre opens the shows, whichever shelf was in view", async () => {
+  const show = makeItem({ kind: 'podcast', title: 'Halves', genres: ['Folk'] });
+  const { services } = await renderApp({
+    server: createFakeServer({ items: [{ ...show, children: [] }] }),
+  });
+  services.profileValues.set('podcastShelf', 'podcastEpisode');
+  await tap('Halves, podcast');
+  await tap('Folk');
+  expect(await screen.findByRole('tab', { name: 'Shows' })).toBeSelected();
 });
 
 test('More like this leads to a similar movie', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentItemOf } from '../../src/playback/audio/queue';
 import { serveFiles } from '../../test/app/downloading';
 import { createFakePlatform } from '../../test/app/fakePlatform';
+import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 
 const PATIENTLY = { timeout: 20_000 };
@@ -71,6 +72,15 @@ test('an iPhone says to keep the app open while a file is being prepared', async
   expect(screen.getByText(/^Keep Porchlight open/)).toBeOnTheScreen();
 });
 
+test("Detail's button says that a file is being prepared", async () => {
+  await openDownloadsOf([MOVIE], {
+    prepare: ({ items }) => (items[0].preparedFraction = 0.25),
+  });
+  await press('Back');
+  await press(`${MOVIE}, movie`);
+  expect(await findButton('Preparing')).toBeOnTheScreen();
+});
+
 test('the Detail of a download opens offline, though it was never visited', async () => {
   const { platform } = await openDownloadsOf([MOVIE]);
   const row = await findButton(`${MOVIE}, movie, downloaded`);
@@ -90,6 +100,18 @@ test('the viewer sees the size of each quality, and gets the one that they choos
   fireEvent.press(screen.getByRole('radio', { name: '480p, About 12 KB' }));
   await press('Download');
   expect(services.downloads.all()).toMatchObject([{ quality: '480p' }]);
+});
+
+test('Download on an album that is all here says so', async () => {
+  const { server, platform, services } = await renderApp();
+  const items = server.state.items.filter(item => item.kind === 'track');
+  platform.transfers.fetch = serveFiles(server).fetch;
+  await act(async () => services.downloads.add({ items, quality: 'original' }));
+  await tap('Library', 'tab');
+  await tap('Music', 'tab');
+  fireEvent(await findButton(/, album/), 'longPress');
+  await press('Download');
+  expect(await findText('All of it is already in Downloads')).toBeOnTheScreen();
 });
 
 test('a song that has left its downloaded playlist still plays when tapped', async () => {

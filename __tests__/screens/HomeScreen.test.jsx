@@ -5,9 +5,11 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { HOME_URL } from '../../test/app/createTestServices';
+import { serveFiles } from '../../test/app/downloading';
 import { BLACK_HOLE } from '../../test/app/fakeNetwork';
 import { renderApp } from '../../test/app/renderApp';
 import { tap } from '../../test/app/gestures';
@@ -91,6 +93,19 @@ test('coming back to Home shows what has arrived since', async () => {
   ).toBeOnTheScreen();
 });
 
+test('coming back to the app shows what has arrived since', async () => {
+  AppState.addEventListener.mockClear();
+  const { server } = await renderApp();
+  await screen.findByLabelText('Recently added');
+  server.state.items.unshift(makeItem({ title: 'First Frost' }));
+  for (const [, onChange] of AppState.addEventListener.mock.calls) {
+    onChange('active');
+  }
+  expect(
+    await tileIn('Recently added', 'First Frost, movie'),
+  ).toBeOnTheScreen();
+});
+
 test('a failed refresh keeps the rows under a retry row', async () => {
   const { server, services } = await renderApp();
   await screen.findByLabelText('Recently added');
@@ -127,6 +142,18 @@ test('offline, a banner shows over the rows that were loaded', async () => {
   ).toBeOnTheScreen();
 });
 
+test('offline, Home leads with what is on the phone', async () => {
+  const { server, services, platform } = await renderApp();
+  const movie = Object.assign(server.state.items[0], { sizeBytes: 4000 });
+  platform.transfers.fetch = serveFiles(server).fetch;
+  const selection = { items: [movie], quality: 'original', title: movie.title };
+  await act(async () => services.downloads.add(selection));
+  await tileIn('Recently added', /downloaded$/);
+  server.fail('unreachable');
+  await refresh(services);
+  expect(await tileIn('On this phone', /^Harbour Lights/)).toBeOnTheScreen();
+});
+
 test("the avatar's menu leads back to the profiles", async () => {
   const { services } = await renderApp();
   await tap('Menu');
@@ -151,6 +178,23 @@ describe('holding a tile', () => {
       await tileIn('Recently added', 'Winter Post, movie, watched'),
     ).toBeOnTheScreen();
     await act(async () => server.recover());
+  });
+
+  test('asks before it marks a whole series', async () => {
+    const { server } = await renderApp();
+    await hold('Recently added', /^Signal Hill, series/);
+    await tap('Mark as watched');
+    await screen.findByText('Mark every episode as watched?');
+    expect(server.requestsTo('PUT /watched/:id')).toHaveLength(0);
+  });
+
+  test('offline, offers no Play for what is not on the phone', async () => {
+    const { server, services } = await renderApp();
+    await hold('Recently added', 'Winter Post, movie');
+    await screen.findByRole('button', { name: 'Play' });
+    server.fail('unreachable');
+    await act(() => services.views.invalidate());
+    expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
   });
 
   test('takes a refused favorite back, and says why', async () => {

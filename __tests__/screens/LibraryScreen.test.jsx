@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { useLibraryItems } from '../../src/hooks/useLibraryItems';
@@ -51,6 +51,15 @@ function createHugeServer() {
   return server;
 }
 
+async function jumpToNextLetter() {
+  const scrubber = await screen.findByRole('adjustable', {
+    name: 'Jump to letter',
+  });
+  fireEvent(scrubber, 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+}
+
 const offsetsAskedOf = server =>
   server.requestsTo('GET /library').map(({ query }) => Number(query.offset));
 
@@ -82,11 +91,30 @@ test('a genre narrows the list until its chip is removed', async () => {
   expect(await screen.findByText('3 movies')).toBeOnTheScreen();
 });
 
+test('a year narrows the list', async () => {
+  await openLibrary();
+  await filterBy('Year, Any', '1994');
+  await expectMovies(['The Long Orchard']);
+});
+
+test('as a list, each movie is a row with its own menu', async () => {
+  await openLibrary();
+  await tap('Show as list');
+  expect(await screen.findAllByLabelText(/^More for /)).toHaveLength(3);
+});
+
 test('filters that match nothing can be cleared', async () => {
   await openLibrary();
   await filterBy('Comedy', 'Year, Any', '2022');
   await tap('Clear filters');
   expect(await screen.findByText('3 movies')).toBeOnTheScreen();
+});
+
+test('Filter says when there are no genres or years to choose from', async () => {
+  const items = [makeItem({ title: 'Rip', year: null })];
+  await openLibrary({ server: createFakeServer({ items }) });
+  await tap('Filter');
+  expect(await screen.findByText(/no genres or years/)).toBeOnTheScreen();
 });
 
 test('a movie marked watched leaves the unwatched list', async () => {
@@ -124,6 +152,21 @@ test('with no folders, it says to add some', async () => {
   ).toBeOnTheScreen();
 });
 
+test('with no network, it blames the connection and not the server', async () => {
+  const { platform } = await openLibrary();
+  await act(async () => platform.network.change('none'));
+  await tap('TV', 'tab');
+  expect(await screen.findByText(/Connect to Wi-Fi/)).toBeOnTheScreen();
+});
+
+test('offline, a segment that was never opened leads to Downloads', async () => {
+  const { server } = await openLibrary();
+  server.fail('unreachable');
+  await tap('TV', 'tab');
+  await tap('Open Downloads');
+  expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
+});
+
 test('the grid keeps its place while a player turns the phone on its side', async () => {
   const turnTo = (width, height) =>
     act(async () =>
@@ -145,15 +188,30 @@ describe('in a library of 100,000 movies', () => {
 
   test('the scrubber loads a letter without the pages before it', async () => {
     const { server } = await openLibrary({ server: createHugeServer() });
-    fireEvent(
-      await screen.findByRole('adjustable', { name: 'Jump to letter' }),
-      'accessibilityAction',
-      {
-        nativeEvent: { actionName: 'increment' },
-      },
-    );
+    await jumpToNextLetter();
     await waitFor(() => expect(offsetsAskedOf(server)).toContain(60000));
     expect(offsetsAskedOf(server)).not.toContain(240);
+  });
+
+  test('the scrubber stays below the tools, however tall they grow', async () => {
+    await openLibrary({ server: createHugeServer() });
+    const scrubber = await screen.findByLabelText('Jump to letter');
+    const nativeEvent = { layout: { y: 0, height: 900 } };
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Sort'), 'layout', { nativeEvent }),
+    );
+    expect(StyleSheet.flatten(scrubber.props.style).top).toBeGreaterThan(900);
+  });
+
+  test('a later page that fails can be tried again', async () => {
+    const { server } = await openLibrary({ server: createHugeServer() });
+    await screen.findByLabelText('Jump to letter');
+    server.fail(422, { only: 'GET /library', message: 'Not now.' });
+    await jumpToNextLetter();
+    await screen.findByText('Not now.');
+    server.recover();
+    await tap('Retry');
+    await waitFor(() => expect(screen.queryByText('Not now.')).toBeNull());
   });
 
   test('scrolling on by a page asks for only the next one', async () => {

@@ -151,7 +151,7 @@ test('a screen reader moves the seek bar in 10 s steps', async () => {
   });
 });
 
-test("the playhead's tick moves the seek bar without redrawing the picture", async () => {
+test("the playhead's tick does not redraw the picture", async () => {
   await watch();
   const propsBefore = platform.video.props;
   await reach(2);
@@ -168,11 +168,19 @@ test('Skip Intro stays when the controls have faded', async () => {
   expect(button('Skip Intro')).toBeNull();
 });
 
-test("the quality menu names Auto's rung, and greys Original with its reason", async () => {
+async function openQualityOfHevc() {
   episode.originalBlockedBy = "This device can't play HEVC.";
   await watch();
   await tap('Quality, Auto');
+}
+
+test("the quality menu names Auto's rung", async () => {
+  await openQualityOfHevc();
   expect(screen.getByRole('radio', { name: /^Auto.*Now 1080p/ })).toBeChecked();
+});
+
+test('an Original that cannot play is greyed, with the reason', async () => {
+  await openQualityOfHevc();
   expect(
     screen.getByRole('radio', {
       name: "Original, This device can't play HEVC.",
@@ -180,12 +188,17 @@ test("the quality menu names Auto's rung, and greys Original with its reason", a
   ).toBeDisabled();
 });
 
-test('speed and fill reach the picture', async () => {
+test('Fill screen crops the picture', async () => {
   await watch();
   await tap('Fill screen');
+  expect(platform.video.props.fit).toBe('cover');
+});
+
+test('a chosen speed reaches the picture', async () => {
+  await watch();
   await tap('Speed, 1×');
   await tap('1.5×', 'radio');
-  expect(platform.video.props).toMatchObject({ fit: 'cover', rate: 1.5 });
+  expect(platform.video.props.rate).toBe(1.5);
 });
 
 test('subtitles can be nudged later', async () => {
@@ -196,6 +209,14 @@ test('subtitles can be nudged later', async () => {
   expect(screen.queryByText('A line in French')).toBeNull();
   await reach(10.25);
   expect(screen.getByText('A line in French')).toBeOnTheScreen();
+});
+
+test('a word in italics is slanted', async () => {
+  episode.subtitleTracks[0].cues[0].italics = [[2, 6]];
+  await watch();
+  await chooseFrench();
+  await tap('Dismiss');
+  expect(screen.getByText('line')).toHaveStyle({ fontStyle: 'italic' });
 });
 
 test('subtitles take the style chosen in Settings', async () => {

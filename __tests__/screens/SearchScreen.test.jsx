@@ -75,11 +75,24 @@ test('a failed search can be retried', async () => {
   expect(await result('Winter Post, movie')).toBeOnTheScreen();
 });
 
-test('Show more reaches past the first results', async () => {
-  server.state.items = Array.from({ length: 22 }, (_, index) =>
+async function showMoreOfManyReels() {
+  server.state.items = Array.from({ length: 60 }, (_, index) =>
     makeItem({ title: `Reel ${index + 1}` }),
   );
   await type('reel');
   await tap('Show more');
+  await waitFor(() => expect(screen.queryByText('Show more')).toBeNull());
+}
+
+test('Show more reaches past the first results', async () => {
+  await showMoreOfManyReels();
+  fireEvent.scroll(screen.getByLabelText('Reel 1, movie'), {
+    nativeEvent: { contentOffset: { y: 2000 } },
+  });
   expect(await screen.findByLabelText('Reel 22, movie')).toBeOnTheScreen();
+});
+
+test('results far below the screen are not drawn', async () => {
+  await showMoreOfManyReels();
+  expect(screen.getAllByLabelText(/^Reel \d+, movie/).length).toBeLessThan(30);
 });

@@ -28,6 +28,14 @@ test('a theme applies at once', async () => {
   });
 });
 
+test('a chosen default quality is kept for the player', async () => {
+  const { services } = await openSettings();
+  await tap('Default quality, Auto');
+  await tap('720p', 'radio');
+  await screen.findByRole('button', { name: 'Default quality, 720p' });
+  expect(services.settings.get().defaultQuality).toBe('720p');
+});
+
 test("a viewer sees none of the owner's panels", async () => {
   await openSettings({ profile: 'Sam' });
   expect(screen.queryByRole('button', { name: /^Add/ })).toBeNull();
@@ -63,7 +71,7 @@ test('declining to sign out changes nothing', async () => {
 
 test("a library's licence can be read", async () => {
   await openSettings();
-  await tap('Licences');
+  await tap('Licenses');
   await tap('axios, MIT');
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pageOf } from '../../dev/fake/library';
+import { pageOf } from '../../dev/fake/present';
 import { makeItem } from '../../dev/fake/seed';
 import { tap } from '../../test/app/gestures';
 import { renderDetail } from '../../test/app/renderDetail';
@@ -28,6 +28,14 @@ test('an episode plays from its row, which then offers Pause', async () => {
   expect(
     await screen.findByRole('button', { name: 'Pause Eleven minutes across' }),
   ).toBeOnTheScreen();
+});
+
+test('a video episode opens in the Player', async () => {
+  const { onPlay } = await openShow(podcast, { ...episode, hasVideo: true });
+  await tap('Play Eleven minutes across');
+  expect(onPlay).toHaveBeenCalledWith(
+    expect.objectContaining({ itemId: episode.id }),
+  );
 });
 
 test('a tap on an episode opens all of its show notes', async () => {

@@ -56,6 +56,22 @@ test('clips stand under the day that they were shot', async () => {
   ]);
 });
 
+test('All clips lists them by name, whatever their day', async () => {
+  await openStudio();
+  await tap('All clips', 'tab');
+  await screen.findByRole('button', { name: 'Sort' });
+  const shown = await screen.findAllByText(/^[AB]001$/);
+  expect(shown.map(text => text.props.children)).toEqual(['A001', 'B001']);
+});
+
+test('in All clips, only a clip that can play has a play disc', async () => {
+  await openStudio({ state: 'unplayable' });
+  await tap('All clips', 'tab');
+  await screen.findByRole('button', { name: 'Sort' });
+  await screen.findByRole('button', { name: 'Play B001' });
+  expect(screen.queryByRole('button', { name: 'Play A001' })).toBeNull();
+});
+
 test("choosing a camera leaves that camera's clips", async () => {
   await openStudio();
   await filterBy('Camera', 'Field 6K');

@@ -1,21 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { useServices } from './useServices';
 
 /** While `isActive`, Android's Back calls `onBack` and does nothing else. */
 export function useBackButton(isActive, onBack) {
+  const { onBackButton } = useServices().platform;
   // Back goes to the newest listener, so this one must not renew each render.
   const goBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!isActive) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        goBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isActive]);
+  useEffect(
+    () => (isActive ? onBackButton(() => goBack()) : undefined),
+    [isActive, onBackButton],
+  );
 }

@@ -65,9 +65,13 @@ export function useForm({
       return;
     }
     const result = schema.safeParse(latest.values);
-    setErrors(result.success ? {} : firstErrorOfEachField(result.error.issues));
+    const found = firstErrorOfEachField(result.error?.issues ?? []);
+    setErrors(found);
     if (result.success) {
       await send(latest.values, result.data);
+    } else {
+      // In a long form the field may be out of view, and Save would seem dead.
+      inputs[names.find(name => found[name])]?.focus();
     }
   }
 
@@ -81,6 +85,8 @@ export function useForm({
       error: errors[name],
       onChangeText: text => setValue(name, text),
       returnKeyType: laterNames.length > 0 ? 'next' : 'done',
+      // The keyboard stays up on the way to the next field.
+      submitBehavior: laterNames.length > 0 ? 'submit' : 'blurAndSubmit',
       onSubmitEditing() {
         const next = laterNames.map(later => inputs[later]).find(Boolean);
         return next ? next.focus() : submit();

@@ -1,5 +1,6 @@
 import { deleteProgress, saveWatched } from '../api/marks';
 import { createStore } from '../lib/createStore';
+import { confirm } from '../overlays/confirm';
 import { isSaved } from '../overlays/isSaved';
 import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 import { useServices } from './useServices';
@@ -13,6 +14,15 @@ function showChange(item, change) {
   changeStore.set(({ byItem }) => ({
     byItem: byItem.set(item, { ...byItem.get(item), ...change }),
   }));
+}
+
+function confirmWholeSeries(series, isWatched) {
+  const state = isWatched ? 'unwatched' : 'watched';
+  return confirm({
+    title: `Mark every episode as ${state}?`,
+    message: `This replaces your place in ${series.title}.`,
+    confirmLabel: `Mark all as ${state}`,
+  });
 }
 
 /**
@@ -51,12 +61,21 @@ export function useItemMarks(item) {
     return wasSaved;
   }
 
+  async function toggleWatched() {
+    if (
+      item.kind === 'series' &&
+      !(await confirmWholeSeries(item, marks.isWatched))
+    ) {
+      return false;
+    }
+    return toggle('isWatched', isSet => saveWatched(client, item.id, isSet));
+  }
+
   return {
     ...marks,
     toggleFavorite: () =>
       toggle('isFavorite', isSet => favorites.save(item.id, isSet)),
-    toggleWatched: () =>
-      toggle('isWatched', isSet => saveWatched(client, item.id, isSet)),
+    toggleWatched,
     stopContinuing: () => trySaving(deleteProgress(client, item.id)),
   };
 }

@@ -1,5 +1,12 @@
 import { useProfileValue } from './useProfileValue';
 
+/** `[kind, choose]` for the Library's segment in view. */
+export const useChosenSegment = () => useProfileValue('librarySegment');
+
+/** The same for the shelf within a segment. */
+export const useChosenShelf = segmentKind =>
+  useProfileValue(`${segmentKind}Shelf`);
+
 /**
  * How the open profile last left a Library segment. `selection` is what the
  * server is asked for: `{ kind, genre, year, unwatched }`.

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind, playsAsVideo } from '../lib/itemKinds';
 import { pictureUrlOf } from '../lib/itemPicture';
 import { viewableAmong } from '../lib/photoTimeline';
 import { usePlayMusic } from './usePlayMusic';
@@ -42,7 +42,7 @@ export function useOpenItem() {
     }
 
     const playItem = (item, choices) =>
-      aboutKind(item.kind).isAudio
+      aboutKind(item.kind).isAudio && !playsAsVideo(item)
         ? music.play(item, choices)
         : playVideo(item, choices);
 

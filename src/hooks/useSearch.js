@@ -1,45 +1,55 @@
 import { useState } from 'react';
 import { fetchSearch } from '../api/search';
+import { FIRST_RESULT_COUNT } from '../lib/searchRules';
 import { useServerView } from './useServerView';
 import { useSettled } from './useSettled';
 
 const TYPING_PAUSE_MS = 300;
 const MORE_RESULT_COUNT = 100;
 
-export const FIRST_RESULT_COUNT = 20;
+async function loadResults(client, { query, field, unfoldedKinds }, signal) {
+  const search = params =>
+    fetchSearch(client, { query, field, ...params }, { signal });
+
+  async function loadMoreOf(kind) {
+    const { groups } = await search({ kind, limit: MORE_RESULT_COUNT });
+    return {
+      kind,
+      items: groups.flatMap(group => group.items),
+      isUnfolded: true,
+    };
+  }
+
+  const found = await search({ limit: FIRST_RESULT_COUNT });
+  const groups = await Promise.all(
+    found.groups.map(group =>
+      unfoldedKinds.includes(group.kind) ? loadMoreOf(group.kind) : group,
+    ),
+  );
+  return { ...found, groups, query, field };
+}
 
 /**
  * A server view of `{ groups, isComplete, query, field }` that follows typing
  * after a pause. Earlier results stay until newer ones land or fail.
+ * `unfold(kind)` asks for a longer list of that kind.
  */
 export function useSearch(typed, field) {
   const query = useSettled(typed, TYPING_PAUSE_MS);
-  const search = { query, field, limit: FIRST_RESULT_COUNT };
+  const searchKey = `search:${field}:${query}`;
+  const [unfolded, setUnfolded] = useState({});
+  const unfoldedKinds = unfolded[searchKey] ?? [];
   const view = useServerView(
-    `search:${field}:${query}`,
-    async (client, signal) => {
-      const found = await fetchSearch(client, search, { signal });
-      return { ...found, query, field };
-    },
+    `${searchKey}:${unfoldedKinds}`,
+    (client, signal) =>
+      loadResults(client, { query, field, unfoldedKinds }, signal),
     { enabled: query !== '', keep: false },
   );
+  const unfold = kind => setUnfolded({ [searchKey]: [...unfoldedKinds, kind] });
 
   const [shown, setShown] = useState(view.data);
   if (!view.isLoading && shown !== view.data) {
     setShown(view.data);
   }
-  return { ...view, data: shown };
-}
-
-/** A server view of a longer list of one kind's results. */
-export function useMoreResults({ query, field, kind }, enabled) {
-  const search = { query, field, kind, limit: MORE_RESULT_COUNT };
-  return useServerView(
-    `search:more:${kind}:${field}:${query}`,
-    async (client, signal) => {
-      const { groups } = await fetchSearch(client, search, { signal });
-      return groups.flatMap(group => group.items);
-    },
-    { enabled, keep: false },
-  );
+  return { ...view, data: shown, unfold };
 }

@@ -8,9 +8,9 @@ import { useStore } from './useStore';
  * with `load(client, signal)`. A failed load keeps the data and sets `error`.
  * `key` must name everything that `load` depends on.
  *
- * `isLoading` means that there is nothing to show yet. `isRefreshing` is true
- * only during `refresh()`. `setData(next)` changes what is shown, for an
- * optimistic write, and takes a value or a function of the current one.
+ * `isLoading` means that there is nothing to show yet. `setData(next)` changes
+ * what is shown, for an optimistic write, and takes a value or a function of
+ * the current one.
  */
 export function useServerView(key, load, { enabled = true, keep = true } = {}) {
   const { client, session, views } = useServices();
@@ -32,12 +32,11 @@ export function useServerView(key, load, { enabled = true, keep = true } = {}) {
   );
   useEffect(() => (enabled ? view.start() : undefined), [view, enabled]);
 
-  const { data, error, isRefreshing } = useStore(view);
+  const { data, error } = useStore(view);
   return {
     data,
     error,
     isLoading: enabled && data === undefined && !error,
-    isRefreshing,
     refresh: view.refresh,
     setData: view.setData,
     extend: view.extend,

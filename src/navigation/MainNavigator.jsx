@@ -1,9 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { HasDock } from '../components/nav/HasDock';
-import { layout } from '../theme/tokens';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { routes } from './routes';
 import { screenKindOf } from './screenKinds';
 import { StackChrome } from './StackChrome';
@@ -14,20 +12,13 @@ const Tab = createBottomTabNavigator();
 
 const noTabBar = () => null;
 const withChrome = props => <StackChrome {...props} />;
-const onceLoaded = ({ children }) => <Suspense>{children}</Suspense>;
 const asStackScreen = ({ route, children }) => (
-  <HasDock value={screenKindOf(route).hasDock}>
-    <Suspense>{children}</Suspense>
-  </HasDock>
+  <HasDock value={screenKindOf(route).hasDock}>{children}</HasDock>
 );
 
 function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={noTabBar}
-      screenLayout={onceLoaded}
-      screenOptions={{ headerShown: false }}
-    >
+    <Tab.Navigator tabBar={noTabBar} screenOptions={{ headerShown: false }}>
       {tabs.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
@@ -37,8 +28,7 @@ function Tabs() {
 
 /** The app as an open profile sees it: the tabs, and the screens pushed over them. */
 export function MainNavigator() {
-  const { width, height } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= layout.tabletFromWidth;
+  const isTablet = useIsTablet();
 
   return (
     <Stack.Navigator

@@ -3,104 +3,79 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Rss from 'lucide-react-native/icons/rss';
 import Settings from 'lucide-react-native/icons/settings';
-import { lazy } from 'react';
+import ChannelEditorScreen from '../screens/ChannelEditorScreen';
+import DetailScreen from '../screens/DetailScreen';
+import DownloadsScreen from '../screens/DownloadsScreen';
+import EditItemScreen from '../screens/EditItemScreen';
+import FavoritesOfKindScreen from '../screens/FavoritesOfKindScreen';
+import FavoritesScreen from '../screens/FavoritesScreen';
+import HistoryScreen from '../screens/HistoryScreen';
+import ImportPlaylistScreen from '../screens/ImportPlaylistScreen';
+import PersonScreen from '../screens/PersonScreen';
+import PhotoAlbumScreen from '../screens/PhotoAlbumScreen';
 import PhotoViewerScreen from '../screens/PhotoViewerScreen';
 import PlayerScreen from '../screens/PlayerScreen';
+import PlaylistScreen from '../screens/PlaylistScreen';
+import PlaylistsScreen from '../screens/PlaylistsScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import SourcesScreen from '../screens/SourcesScreen';
+import SubscriptionsScreen from '../screens/SubscriptionsScreen';
 import WatchChannelScreen from '../screens/WatchChannelScreen';
 
 /**
- * The screens that are pushed over the tabs, each loaded on its first visit.
+ * The screens that are pushed over the tabs.
  * `kind` is 'browser', 'editor' or 'viewer' (see screenKinds.js), and a
  * `menuIcon` lists the screen in the avatar's menu.
+ *
+ * None is `lazy`: React would hold it back for 300 ms, and Metro already loads
+ * a screen's parts only when they are first drawn.
  */
 export const routes = [
-  {
-    name: 'Detail',
-    kind: 'browser',
-    component: lazy(() => import('../screens/DetailScreen')),
-  },
-  {
-    name: 'Person',
-    kind: 'browser',
-    component: lazy(() => import('../screens/PersonScreen')),
-  },
-  {
-    name: 'EditItem',
-    kind: 'editor',
-    component: lazy(() => import('../screens/EditItemScreen')),
-  },
-  {
-    name: 'Player',
-    kind: 'viewer',
-    // Not lazy: React holds a suspended screen back for 300 ms, and Play must
-    // be instant.
-    component: PlayerScreen,
-  },
+  { name: 'Detail', kind: 'browser', component: DetailScreen },
+  { name: 'Person', kind: 'browser', component: PersonScreen },
+  { name: 'EditItem', kind: 'editor', component: EditItemScreen },
+  { name: 'Player', kind: 'viewer', component: PlayerScreen },
   { name: 'WatchChannel', kind: 'viewer', component: WatchChannelScreen },
   { name: 'PhotoViewer', kind: 'viewer', component: PhotoViewerScreen },
-  {
-    name: 'PhotoAlbum',
-    kind: 'browser',
-    component: lazy(() => import('../screens/PhotoAlbumScreen')),
-  },
-  {
-    name: 'ChannelEditor',
-    kind: 'editor',
-    component: lazy(() => import('../screens/ChannelEditorScreen')),
-  },
+  { name: 'PhotoAlbum', kind: 'browser', component: PhotoAlbumScreen },
+  { name: 'ChannelEditor', kind: 'editor', component: ChannelEditorScreen },
   {
     name: 'Playlists',
     kind: 'browser',
     menuIcon: ListMusic,
-    component: lazy(() => import('../screens/PlaylistsScreen')),
+    component: PlaylistsScreen,
   },
-  {
-    name: 'Playlist',
-    kind: 'browser',
-    component: lazy(() => import('../screens/PlaylistScreen')),
-  },
-  {
-    name: 'ImportPlaylist',
-    kind: 'browser',
-    component: lazy(() => import('../screens/ImportPlaylistScreen')),
-  },
+  { name: 'Playlist', kind: 'browser', component: PlaylistScreen },
+  { name: 'ImportPlaylist', kind: 'browser', component: ImportPlaylistScreen },
   {
     name: 'Favorites',
     kind: 'browser',
     menuIcon: Heart,
-    component: lazy(() => import('../screens/FavoritesScreen')),
+    component: FavoritesScreen,
   },
   {
     name: 'FavoritesOfKind',
     kind: 'browser',
-    component: lazy(() => import('../screens/FavoritesOfKindScreen')),
+    component: FavoritesOfKindScreen,
   },
   {
     name: 'History',
     kind: 'browser',
     menuIcon: Clock,
-    component: lazy(() => import('../screens/HistoryScreen')),
+    component: HistoryScreen,
   },
-  {
-    name: 'Downloads',
-    kind: 'browser',
-    component: lazy(() => import('../screens/DownloadsScreen')),
-  },
+  { name: 'Downloads', kind: 'browser', component: DownloadsScreen },
   {
     name: 'Subscriptions',
     kind: 'browser',
     menuIcon: Rss,
-    component: lazy(() => import('../screens/SubscriptionsScreen')),
+    component: SubscriptionsScreen,
   },
   {
     name: 'Settings',
     kind: 'browser',
     menuIcon: Settings,
-    component: lazy(() => import('../screens/SettingsScreen')),
+    component: SettingsScreen,
   },
-  {
-    name: 'Sources',
-    kind: 'browser',
-    component: lazy(() => import('../screens/SourcesScreen')),
-  },
+  { name: 'Sources', kind: 'browser', component: SourcesScreen },
 ];

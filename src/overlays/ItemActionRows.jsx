@@ -9,7 +9,8 @@ import { PhotoDetailsSheet } from '../components/photos/PhotoDetailsSheet';
 import { useItemMarks } from '../hooks/useItemMarks';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { useServices } from '../hooks/useServices';
-import { remainingSecOf } from '../lib/describeItem';
+import { playWordOf } from '../lib/describeItem';
+import { watchedWordOf } from '../lib/itemKinds';
 import { MenuRow } from './MenuRow';
 import { openSheet } from './sheets';
 import { showToast } from './toasts';
@@ -22,12 +23,11 @@ async function toastOnceSaved(saving, toast) {
 
 export function PlayRow({ item }) {
   const { playItem } = useOpenItem();
-  const label = remainingSecOf(item) ? 'Resume' : 'Play';
   return (
     <MenuRow
       icon={Play}
       iconFilled
-      label={label}
+      label={playWordOf(item)}
       onPress={() => playItem(item)}
     />
   );
@@ -48,7 +48,7 @@ export function FavoriteRow({ item }) {
 
 export function WatchedRow({ item }) {
   const { isWatched, toggleWatched } = useItemMarks(item);
-  const done = item.kind === 'podcastEpisode' ? 'played' : 'watched';
+  const done = watchedWordOf(item);
   const state = isWatched ? `un${done}` : done;
   return (
     <MenuRow

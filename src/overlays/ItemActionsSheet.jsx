@@ -8,8 +8,9 @@ import {
 } from '../components/music/MusicActionRows';
 import { AddToPlaylistRow } from '../components/playlists/AddToPlaylistRow';
 import { Sheet } from '../components/ui/Sheet';
+import { useCanPlay } from '../hooks/useCanPlay';
 import { factsOf } from '../lib/describeItem';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind, canBeWatched } from '../lib/itemKinds';
 import {
   DetailsRow,
   FavoriteRow,
@@ -24,10 +25,9 @@ import {
  * was listed, and children are rows that belong to that list.
  */
 export function ItemActionsSheet({ item, place, children }) {
-  const { shape, isVideo, isAudio, isWatchable, playsOnOpening } = aboutKind(
-    item.kind,
-  );
+  const { shape, isAudio, playsOnOpening } = aboutKind(item.kind);
   const isPlaying = place === 'playing';
+  const canStart = useCanPlay(item) && !isPlaying;
   return (
     <Sheet
       title={item.title}
@@ -35,14 +35,14 @@ export function ItemActionsSheet({ item, place, children }) {
       leading={<Artwork item={item} width={shapes[shape].rowWidth} />}
     >
       {children}
-      {(isVideo || isAudio) && !isPlaying && <PlayRow item={item} />}
-      {isAudio && !isPlaying && item.kind !== 'radio' && (
+      {canStart && <PlayRow item={item} />}
+      {canStart && isAudio && item.kind !== 'radio' && (
         <QueueRows item={item} />
       )}
       <FavoriteRow item={item} />
       <AddToPlaylistRow item={item} />
       <DownloadMenuRow item={item} />
-      {isWatchable && <WatchedRow item={item} />}
+      {canBeWatched(item) && <WatchedRow item={item} />}
       {place === 'continue' && <StopContinuingRow item={item} />}
       {item.kind === 'episode' && place !== 'series' && (
         <SeriesRow item={item} />

@@ -5,6 +5,7 @@ import { ChipGroup } from '../components/ui/ChipGroup';
 import { FoldingPanel } from '../components/ui/FoldingPanel';
 import { Panel } from '../components/ui/Panel';
 import { Sheet } from '../components/ui/Sheet';
+import { SheetNote } from '../components/ui/SheetNote';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useLibraryChoices } from '../hooks/useLibraryChoices';
@@ -58,7 +59,14 @@ export function LibraryFilterSheet({ segment }) {
             />
           </Panel>
         )}
-        <ViewStates view={facets} padded>
+        <ViewStates
+          view={facets}
+          padded
+          isEmpty={({ genres, years }) => genres.length + years.length === 0}
+          empty={
+            <SheetNote>{`These ${plural} have no genres or years to filter by.`}</SheetNote>
+          }
+        >
           {({ genres, years }) => (
             <>
               <FacetPanel

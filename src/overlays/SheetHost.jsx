@@ -17,7 +17,7 @@ function HostedSheet({ sheet, isOnTop }) {
   }, [id, isClosing]);
 
   const framed = (
-    <SheetFrame isClosing={isClosing} isOnTop={isOnTop}>
+    <SheetFrame isClosing={isClosing} isOnTop={isOnTop} overMedia={overMedia}>
       <Component {...props} />
     </SheetFrame>
   );

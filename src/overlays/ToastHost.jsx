@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../components/form/AboveKeyboard';
 import { Arrive } from '../components/ui/Arrive';
 import { Button } from '../components/ui/Button';
 import { Frosted } from '../components/ui/Frosted';
 import { Txt } from '../components/ui/Txt';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useStore } from '../hooks/useStore';
 import { timings } from '../theme/motion';
 import { layout, radius, space } from '../theme/tokens';
@@ -15,7 +17,8 @@ const PLAIN_STAY_MS = 2500;
 const UNDO_STAY_MS = 5000;
 
 function Toast({ id, message, undo }) {
-  const bottom = useSafeAreaInsets().bottom + layout.toastBottom;
+  const overDock = useSafeAreaInsets().bottom + layout.toastBottom;
+  const marginBottom = useIsKeyboardOpen() ? space.lg : overDock;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -35,7 +38,7 @@ function Toast({ id, message, undo }) {
     <Arrive
       timing={timings.toast}
       rise={16}
-      style={[styles.place, { bottom }, !undo && styles.untouchable]}
+      style={[styles.place, { marginBottom }, !undo && styles.untouchable]}
     >
       <Frosted radius={radius.sheet} style={styles.pill}>
         <Txt role="alert" variant="itemName" style={styles.message}>
@@ -57,11 +60,19 @@ function Toast({ id, message, undo }) {
 export function ToastHost() {
   const toast = useStore(toastStore, toasts => toasts[0]);
   useEffect(() => clearToasts, []);
-  return toast ? <Toast key={toast.id} {...toast} /> : null;
+  return (
+    <AboveKeyboard
+      testID="toasts"
+      style={[StyleSheet.absoluteFill, styles.stage]}
+    >
+      {toast && <Toast key={toast.id} {...toast} />}
+    </AboveKeyboard>
+  );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', alignSelf: 'center', maxWidth: '82%' },
+  stage: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  place: { alignSelf: 'center', maxWidth: '82%' },
   untouchable: { pointerEvents: 'none' },
   pill: {
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { describeError } from '../api/ApiError';
 import { showToast } from './toasts';
 
 /** Resolves to whether a change was saved, and shows why if it was not. */
@@ -6,7 +7,7 @@ export async function isSaved(saving) {
     await saving;
     return true;
   } catch (error) {
-    showToast({ message: error.message });
+    showToast({ message: describeError(error) });
     return false;
   }
 }

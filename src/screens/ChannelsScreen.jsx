@@ -2,35 +2,31 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { ChannelGuide } from '../components/channels/ChannelGuide';
 import { OnNowList } from '../components/channels/OnNowList';
-import { Button } from '../components/ui/Button';
+import { CHANNEL_VIEWS } from '../components/guide/channelViews';
+import { ToolButton } from '../components/library/ToolRow';
 import { TwoPartPill } from '../components/ui/TwoPartPill';
 import { useProfileValue } from '../hooks/useProfileValue';
 import { useSession } from '../hooks/useSession';
 import { layout, space } from '../theme/tokens';
 
-const VIEWS = [
-  { value: 'now', label: 'On now' },
-  { value: 'guide', label: 'Guide' },
-];
-
 export default function ChannelsScreen({ navigation }) {
-  const { profile } = useSession();
+  const { profile, link } = useSession();
   const [view, setView] = useProfileValue('channelsView', 'now');
   const tools = (
     <View style={styles.tools}>
       <TwoPartPill
         label="View"
-        options={VIEWS}
+        options={CHANNEL_VIEWS}
         value={view}
         onChange={setView}
         style={styles.views}
       />
       {profile?.isOwner && (
-        <Button
-          variant="plain"
+        <ToolButton
           icon={Plus}
           label="Create"
           aria-label="Create channel"
+          disabled={link === 'offline'}
           onPress={() => navigation.navigate('ChannelEditor')}
         />
       )}
@@ -49,9 +45,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.sm,
     paddingHorizontal: layout.pageEdge,
     paddingVertical: space.md,
   },
-  views: { flexGrow: 1, flexBasis: 160 },
+  views: { flexGrow: 1, flexBasis: 160, maxWidth: layout.formMaxWidth },
 });

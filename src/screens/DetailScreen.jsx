@@ -6,7 +6,8 @@ import { ArtistDetail } from '../components/music/ArtistDetail';
 import { Page } from '../components/nav/Page';
 import { ShowDetail } from '../components/shows/ShowDetail';
 import { ClipDetail } from '../components/studio/ClipDetail';
-import { RetryRow } from '../components/ui/RetryRow';
+import { ViewError } from '../components/ui/ViewError';
+import { useRefreshOnWake } from '../hooks/useRefreshOnWake';
 import { useServerView } from '../hooks/useServerView';
 import { useServices } from '../hooks/useServices';
 
@@ -21,14 +22,16 @@ const DETAIL_OF_KIND = {
 export default function DetailScreen({ route }) {
   const { itemId } = route.params;
   const { downloads } = useServices();
-  const view = useServerView(`item:${itemId}`, (_, signal) =>
+  const key = `item:${itemId}`;
+  const view = useServerView(key, (_, signal) =>
     downloads.fetchItem(itemId, { signal }),
   );
+  useRefreshOnWake(key);
 
   if (view.error && !view.data) {
     return (
-      <Page title="Can't open this">
-        <RetryRow message={view.error.message} onRetry={view.refresh} />
+      <Page title="Can't open this" bleed>
+        <ViewError view={view} />
       </Page>
     );
   }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { FinishedRow } from '../components/downloads/FinishedRow';
 import { GroupRow } from '../components/downloads/GroupRow';
 import { QueueHeading } from '../components/downloads/QueueHeading';
-import { QueueRow } from '../components/downloads/QueueRow';
 import { StorageCard } from '../components/downloads/StorageCard';
+import { UnfinishedRow } from '../components/downloads/UnfinishedRow';
 import { useDownloadLines } from '../components/downloads/useDownloadLines';
 import { ListPage } from '../components/nav/ListPage';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -32,7 +32,7 @@ export default function DownloadsScreen() {
           />
         );
       case 'unfinished':
-        return <QueueRow download={line.download} holdUp={holdUp} />;
+        return <UnfinishedRow download={line.download} holdUp={holdUp} />;
       case 'finishedHeading':
         return <SectionHeading title="Ready to play" style={styles.heading} />;
       case 'group':

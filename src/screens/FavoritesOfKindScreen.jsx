@@ -30,9 +30,7 @@ export default function FavoritesOfKindScreen({ route }) {
         <ViewStates
           view={view}
           skeleton={<ItemRowSkeleton shape={shape} count={6} />}
-        >
-          {() => null}
-        </ViewStates>
+        />
       }
       data={view.items}
       keyExtractor={idOf}

@@ -1,6 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { fetchFavoriteGroups } from '../api/favorites';
 import { Rail } from '../components/media/Rail';
+import { RailSkeleton } from '../components/media/RailSkeleton';
 import { Page } from '../components/nav/Page';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ViewStates } from '../components/ui/ViewStates';
@@ -33,10 +34,12 @@ export default function FavoritesScreen({ navigation }) {
       overline={profile?.name}
       title="Favorites"
       bleed
+      wide
       onRefresh={view.refresh}
     >
       <ViewStates
         view={view}
+        skeleton={<RailSkeleton shape="poster" />}
         isEmpty={({ groups }) => groups.length === 0}
         empty={
           <EmptyState

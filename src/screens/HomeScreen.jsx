@@ -1,4 +1,5 @@
 import { fetchHome } from '../api/home';
+import { DownloadsRail } from '../components/home/DownloadsRail';
 import { Greeting } from '../components/home/Greeting';
 import { HomeRows } from '../components/home/HomeRows';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
@@ -7,9 +8,11 @@ import { TabPage } from '../components/nav/TabPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useServerView } from '../hooks/useServerView';
+import { useSession } from '../hooks/useSession';
 import { isHomeEmpty } from '../lib/homeRules';
 
 export default function HomeScreen() {
+  const { link } = useSession();
   const home = useServerView('home', (client, signal) =>
     fetchHome(client, { signal }),
   );
@@ -18,6 +21,7 @@ export default function HomeScreen() {
   return (
     <TabPage onRefresh={home.refresh}>
       <Greeting />
+      {link === 'offline' && <DownloadsRail />}
       <ViewStates
         view={home}
         skeleton={<HomeSkeleton />}

@@ -1,5 +1,7 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeError } from '../api/ApiError';
 import { fetchPlaylistFiles, importPlaylistFile } from '../api/playlists';
 import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
 import { ListPage } from '../components/nav/ListPage';
@@ -7,11 +9,12 @@ import { LeftOutSheet } from '../components/playlists/LeftOutSheet';
 import { MosaicRow } from '../components/playlists/MosaicRow';
 import { Dots } from '../components/ui/Dots';
 import { EmptyState } from '../components/ui/EmptyState';
-import { ViewError } from '../components/ui/ViewError';
+import { RetryRow } from '../components/ui/RetryRow';
 import { ViewStates } from '../components/ui/ViewStates';
 import { usePagedView } from '../hooks/usePagedView';
 import { useServices } from '../hooks/useServices';
 import { openSheet } from '../overlays/sheets';
+import { layout, space } from '../theme/tokens';
 
 const idOf = file => file.id;
 
@@ -51,8 +54,12 @@ export default function ImportPlaylistScreen({ navigation }) {
         >
           {isTried && isImporting && <Dots />}
         </MosaicRow>
-        {isTried && (
-          <ViewError view={{ error: attempt.error, refresh: start }} />
+        {isTried && attempt.error && (
+          <RetryRow
+            message={describeError(attempt.error)}
+            onRetry={start}
+            style={styles.failure}
+          />
         )}
       </>
     );
@@ -87,3 +94,7 @@ export default function ImportPlaylistScreen({ navigation }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { marginHorizontal: layout.pageEdge, marginVertical: space.sm },
+});

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { LibrarySegment } from '../components/library/LibrarySegment';
 import { segments } from '../components/library/segments';
 import { ChipRow } from '../components/ui/ChipRow';
-import { useProfileValue } from '../hooks/useProfileValue';
+import { useChosenSegment } from '../hooks/useLibraryChoices';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useSession } from '../hooks/useSession';
 import { space } from '../theme/tokens';
 
 export default function LibraryScreen() {
   useRefreshOnReturn('library:');
-  const [chosenKind, chooseKind] = useProfileValue('librarySegment');
+  const [chosenKind, chooseKind] = useChosenSegment();
   const { server } = useSession();
   const offered = segments.filter(
     ({ edition }) => !edition || edition === server?.edition,

@@ -1,24 +1,12 @@
-import { StyleSheet, View } from 'react-native';
 import { fetchPerson } from '../api/related';
 import { PersonSummary } from '../components/detail/PersonSummary';
-import { TileGrid } from '../components/media/TileGrid';
-import { TileSkeleton } from '../components/media/TileSkeleton';
+import { Tile } from '../components/media/Tile';
+import { GridSkeleton, TileLine } from '../components/media/TileLine';
 import { useGrid } from '../components/media/useGrid';
 import { ListPage } from '../components/nav/ListPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
-import { layout, space } from '../theme/tokens';
-
-const inLines = (items, columns) =>
-  Array.from({ length: Math.ceil(items.length / columns) }, (_, line) =>
-    items.slice(line * columns, (line + 1) * columns),
-  );
-
-const renderLine = ({ item: items }) => (
-  <View style={styles.line}>
-    <TileGrid items={items} />
-  </View>
-);
+import { inLinesOf } from '../lib/inLinesOf';
 
 export default function PersonScreen({ route }) {
   const { name } = route.params;
@@ -26,35 +14,28 @@ export default function PersonScreen({ route }) {
   const view = useServerView(`person:${name}`, (client, signal) =>
     fetchPerson(client, name, { signal }),
   );
-  const skeleton = (
-    <View style={styles.skeleton}>
-      {Array.from({ length: columns }, (_, column) => (
-        <TileSkeleton key={column} shape="poster" width={tileWidth} />
+
+  const renderLine = ({ item: items }) => (
+    <TileLine>
+      {items.map((item, column) => (
+        <Tile key={column} item={item} shape="poster" width={tileWidth} />
       ))}
-    </View>
+    </TileLine>
   );
 
   return (
     <ListPage
       overline="Cast and crew"
       title={name}
+      wide
       onRefresh={view.refresh}
       header={
-        <ViewStates view={view} skeleton={skeleton}>
+        <ViewStates view={view} skeleton={<GridSkeleton shape="poster" />}>
           {person => <PersonSummary person={person} />}
         </ViewStates>
       }
-      data={inLines(view.data?.items ?? [], columns)}
+      data={inLinesOf(columns, view.data?.items ?? [])}
       renderItem={renderLine}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { marginBottom: space.xl },
-  skeleton: {
-    flexDirection: 'row',
-    gap: layout.tileGap,
-    paddingHorizontal: layout.pageEdge,
-  },
-});

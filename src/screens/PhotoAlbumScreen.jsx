@@ -11,6 +11,7 @@ export default function PhotoAlbumScreen({ route }) {
     <Timeline
       timeline={timeline}
       Page={ListPage}
+      wide
       clearance={useContentInsets().banner}
       overline="Album"
       title={timeline.calendar.data?.title ?? title}

@@ -1,9 +1,18 @@
 import { useState } from 'react';
-import { useTimelinePhotos } from '../components/photos/viewer/useTimelinePhotos';
+import { useTimeline } from '../components/photos/useTimeline';
+import { usePagedPhotos } from '../components/photos/viewer/usePagedPhotos';
 import { Viewer } from '../components/photos/viewer/Viewer';
+import { useLibraryItems } from '../hooks/useLibraryItems';
 
 function OfTimeline({ opened, ...viewerProps }) {
-  const photos = useTimelinePhotos(opened, viewerProps.index);
+  const pages = useTimeline(opened.album, opened.index);
+  const photos = usePagedPhotos(pages, opened, viewerProps.index);
+  return <Viewer photos={photos} {...viewerProps} />;
+}
+
+function OfLibrary({ opened, ...viewerProps }) {
+  const pages = useLibraryItems(opened.libraryQuery, opened.index);
+  const photos = usePagedPhotos(pages, opened, viewerProps.index);
   return <Viewer photos={photos} {...viewerProps} />;
 }
 
@@ -12,13 +21,20 @@ function OfList({ opened: { items }, ...viewerProps }) {
   return <Viewer photos={photos} {...viewerProps} />;
 }
 
+function sourceOf({ items, libraryQuery }) {
+  if (items) {
+    return OfList;
+  }
+  return libraryQuery ? OfLibrary : OfTimeline;
+}
+
 /**
- * Opens at `index`, either of `items` or of the timeline (of `album`, if given),
- * where `item` is the photo that was tapped. `isSlideshow` starts it playing.
+ * Opens at `index` of `items`, of a `libraryQuery` or of the timeline (of `album`,
+ * if given). `item` is the photo that was tapped, and `isSlideshow` starts it playing.
  */
 export default function PhotoViewerScreen({ route: { params } }) {
   const [index, setIndex] = useState(params.index);
-  const Source = params.items ? OfList : OfTimeline;
+  const Source = sourceOf(params);
   return (
     <Source
       opened={params}

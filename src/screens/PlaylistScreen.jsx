@@ -1,7 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
 import { Ground } from '../components/nav/Ground';
-import { PageBar, useTitleScroll } from '../components/nav/PageBar';
+import { PageBar } from '../components/nav/PageBar';
+import { useTitleScroll } from '../components/nav/useTitleScroll';
 import { PlaylistEditor } from '../components/playlists/PlaylistEditor';
 import { PlaylistMenuSheet } from '../components/playlists/PlaylistMenuSheet';
 import { usePlaylist } from '../components/playlists/usePlaylist';

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   content: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: layout.formMaxWidth,
+    maxWidth: layout.columnMaxWidth,
     gap: space.xl,
   },
   heading: { gap: space.xs },

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { TabPage } from '../components/nav/TabPage';
+import { useRowColumns } from '../components/media/useRowColumns';
+import { TabListPage } from '../components/nav/TabListPage';
 import { RecentSearches } from '../components/search/RecentSearches';
+import { ResultLine } from '../components/search/ResultLine';
 import { SearchBar } from '../components/search/SearchBar';
-import { SearchResults } from '../components/search/SearchResults';
+import { SearchStates } from '../components/search/SearchStates';
 import { ChipRow } from '../components/ui/ChipRow';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { useRecentSearches } from '../hooks/useRecentSearches';
 import { useSearch } from '../hooks/useSearch';
-import { SEARCH_FIELDS } from '../lib/searchRules';
+import { resultLinesOf, SEARCH_FIELDS } from '../lib/searchRules';
 import { space } from '../theme/tokens';
 
 export default function SearchScreen() {
@@ -16,6 +18,7 @@ export default function SearchScreen() {
   const [field, setField] = useState('all');
   const query = text.trim();
   const results = useSearch(query, field);
+  const lines = resultLinesOf(results.data?.groups ?? [], useRowColumns());
   const recent = useRecentSearches();
   const { openItem } = useOpenItem();
 
@@ -35,8 +38,8 @@ export default function SearchScreen() {
     />
   );
 
-  return (
-    <TabPage bar={bar}>
+  const header = (
+    <>
       <ChipRow
         label="Look in"
         options={SEARCH_FIELDS}
@@ -45,11 +48,7 @@ export default function SearchScreen() {
         style={styles.fields}
       />
       {query ? (
-        <SearchResults
-          view={results}
-          onOpen={openResult}
-          onWiden={() => setField('all')}
-        />
+        <SearchStates view={results} onWiden={() => setField('all')} />
       ) : (
         <RecentSearches
           searches={recent.searches}
@@ -57,10 +56,30 @@ export default function SearchScreen() {
           onClear={recent.clear}
         />
       )}
-    </TabPage>
+    </>
+  );
+
+  return (
+    <TabListPage
+      bar={bar}
+      header={header}
+      data={query ? lines : []}
+      keyExtractor={line => line.key}
+      getItemType={line => line.type}
+      renderItem={({ item: line }) => (
+        <ResultLine
+          line={line}
+          query={results.data.query}
+          onOpen={openResult}
+          onUnfold={results.unfold}
+        />
+      )}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { marginTop: space.sm, marginBottom: space.lg },
+  fields: { marginVertical: space.sm },
 });

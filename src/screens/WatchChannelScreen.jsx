@@ -2,6 +2,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TouchWatcher } from '../components/app/TouchWatcher';
 import { ChannelRocker } from '../components/channels/watch/ChannelRocker';
 import { NowAndNext } from '../components/channels/watch/NowAndNext';
 import { useChannelViewing } from '../components/channels/watch/useChannelViewing';
@@ -62,8 +63,9 @@ function Menus({ player, tuner }) {
 function Viewing({ viewing: { player, tuner }, onClose }) {
   const slot = useStore(tuner, now => now.slot);
   const title = useStore(tuner, now => now.channel.title);
+  // A viewer who touches the screen may be about to change channel.
   return (
-    <>
+    <TouchWatcher onTouch={() => tuner.refreshNeighbours?.()}>
       <PlayerFrame
         player={player}
         onClose={onClose}
@@ -88,7 +90,7 @@ function Viewing({ viewing: { player, tuner }, onClose }) {
         }
       />
       <WayPastFailure player={player} tuner={tuner} />
-    </>
+    </TouchWatcher>
   );
 }
 

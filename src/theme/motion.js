@@ -13,7 +13,6 @@ export const timings = {
   sheetOut: { duration: 200, easing: Easing.bezier(0.4, 0, 0.2, 1) },
   toast: { duration: 320, easing: settle },
   miniPlayer: { duration: 380, easing: settle },
-  page: { duration: 420, easing: settle },
   row: { duration: 380, easing: settle },
   pulse: { duration: 900 },
 };

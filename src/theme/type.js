@@ -12,6 +12,9 @@ export const fonts = {
  */
 export const maxFontScale = { content: 2, title: 1.4, compact: 1.3 };
 
+/** From this scale on, what stood side by side is stacked, and grids lose a column. */
+export const LARGE_TEXT_FROM_SCALE = 1.4;
+
 function face(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily, fontSize, lineHeight, letterSpacing };
 }
@@ -30,3 +33,21 @@ export const textStyles = {
   overline: { ...face(fonts.medium, 11, 14, 0.9), textTransform: 'uppercase' },
   badge: { ...face(fonts.bold, 11, 14, 0.6), textTransform: 'uppercase' },
 };
+
+// Arabic, the Indic scripts, Thai and their neighbours.
+const JOINED_OR_TALL = /[\u0600-\u109f]/;
+const TALL_LINE_SHARE = 1.4;
+
+/** A variant's style for `text`. Tracking would part joined letters, and a title's tight lines clip tall ones. */
+export function textStyleOf(variant, text) {
+  const style = textStyles[variant];
+  if (typeof text !== 'string' || !JOINED_OR_TALL.test(text)) {
+    return style;
+  }
+  const tallLine = Math.round(style.fontSize * TALL_LINE_SHARE);
+  return {
+    ...style,
+    letterSpacing: 0,
+    lineHeight: Math.max(style.lineHeight, tallLine),
+  };
+}

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { z } from 'zod';
 import { CodeField } from '../../../src/components/form/CodeField';
 import { ErrorText } from '../../../src/components/form/ErrorText';
@@ -56,6 +57,13 @@ describe('a form on a pushed screen', () => {
     await tap('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('Give it a name.');
     expect(save).not.toHaveBeenCalled();
+  });
+
+  test('moves to the field that is wrong', async () => {
+    TextInput.prototype.focus.mockClear();
+    await tap('Save');
+    const [focused] = TextInput.prototype.focus.mock.contexts;
+    expect(focused.props['aria-label']).toBe('Name');
   });
 
   test('keeps what was typed when the save is refused', async () => {

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { Artwork } from '../../../src/components/media/Artwork';
-import { gridOf } from '../../../src/components/media/shapes';
 import { HOME_URL } from '../../../test/app/createTestServices';
 import { renderWithServices } from '../../../test/app/renderWithServices';
 
@@ -43,15 +42,3 @@ test("a picture that fails gives way to the title's initial", async () => {
     screen.getByText('H', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
 });
-
-test.each([
-  [390, 1, 3],
-  [390, 2, 2],
-  [320, 1, 2],
-  [1024, 1, 6],
-])(
-  'a screen %p wide with text at %p× has %p columns of posters',
-  (width, fontScale, columns) => {
-    expect(gridOf('poster', { width, fontScale }).columns).toBe(columns);
-  },
-);

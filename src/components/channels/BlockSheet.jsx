@@ -1,25 +1,12 @@
 import { fetchChannelGuide } from '../../api/channels';
 import { useServerView } from '../../hooks/useServerView';
-import { describeSlot, timesOf } from '../../lib/channelSlots';
-import { MenuRow } from '../../overlays/MenuRow';
-import { formatTimeOfDay } from '../../utils/formatDate';
-import { joinFacts } from '../../utils/formatText';
+import { timesOf, withDescription } from '../../lib/channelSlots';
+import { SlotRows } from '../guide/SlotsSheet';
 import { Sheet } from '../ui/Sheet';
-import { Txt } from '../ui/Txt';
+import { SheetNote } from '../ui/SheetNote';
 import { ViewStates } from '../ui/ViewStates';
 
 const MAX_ROWS = 60;
-
-function SlotRow({ slot, onOpen }) {
-  const { title, caption } = describeSlot(slot);
-  return (
-    <MenuRow
-      label={title}
-      reason={joinFacts(formatTimeOfDay(slot.start), caption)}
-      onPress={() => onOpen(slot)}
-    />
-  );
-}
 
 /** The short items that the guide shows as one block. */
 export function BlockSheet({ channel, block, onOpen }) {
@@ -34,18 +21,15 @@ export function BlockSheet({ channel, block, onOpen }) {
   return (
     <Sheet title={channel.name} subtitle={timesOf(block)}>
       <ViewStates view={guide} padded>
-        {({ slots }) =>
-          slots
-            .slice(0, MAX_ROWS)
-            .map(slot => (
-              <SlotRow key={slot.start} slot={slot} onOpen={onOpen} />
-            ))
-        }
+        {({ slots }) => (
+          <SlotRows
+            slots={slots.slice(0, MAX_ROWS).map(withDescription)}
+            onOpen={onOpen}
+          />
+        )}
       </ViewStates>
       {guide.data && count > MAX_ROWS && (
-        <Txt variant="supporting" color="textMuted">
-          {`and ${count - MAX_ROWS} more`}
-        </Txt>
+        <SheetNote>{`And ${count - MAX_ROWS} more.`}</SheetNote>
       )}
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import {
   describeNext,
   describeSlot,
@@ -9,10 +10,12 @@ import {
   msLeftOf,
   slotsFrom,
 } from '../../lib/channelSlots';
-import { layout, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
 import { joinFacts, joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
+import { usePageWidth } from '../media/usePageWidth';
+import { useRowColumns } from '../media/useRowColumns';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
@@ -20,20 +23,20 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';
 import { ChannelLogo } from './ChannelLogo';
 
-const OFF_AIR = 'Nothing is on right now.';
-const MAX_STILL_WIDTH = 192;
-
 function OnNow({ slot, nowMs }) {
-  const { width } = useWindowDimensions();
+  const cardWidth = usePageWidth() / useRowColumns();
+  const hasLargeText = useHasLargeText();
   const { title, caption } = describeSlot(slot);
-  const timeLeft = formatDuration(msLeftOf(slot, nowMs) / 1000);
+  const timeLeft = formatDuration(Math.max(60, msLeftOf(slot, nowMs) / 1000));
   return (
     <View style={styles.row}>
-      <Artwork
-        item={slot.item}
-        shape="still"
-        width={Math.min(MAX_STILL_WIDTH, Math.round(width / 3))}
-      />
+      {!hasLargeText && (
+        <Artwork
+          item={slot.item}
+          shape="still"
+          width={Math.round(cardWidth / 3)}
+        />
+      )}
       <View style={styles.words}>
         <Txt variant="overline" color="brand">
           {joinFacts('Now', `${timeLeft} left`)}
@@ -52,13 +55,24 @@ function OnNow({ slot, nowMs }) {
   );
 }
 
+function footnoteOf({ slots }, nowMs) {
+  const [current, next] = slotsFrom(slots, nowMs);
+  if (current) {
+    return next && describeNext(next);
+  }
+  // Slots that are all over come from a stored answer, not from a silent channel.
+  return slots.length > 0
+    ? 'Waiting for the schedule.'
+    : 'Nothing is on right now.';
+}
+
 /** A channel with what is on now and next. A tap joins it. */
 export function ChannelCard({ channel, nowMs }) {
   const { navigate } = useNavigation();
   const { profile, link } = useSession();
-  const [current, next] = slotsFrom(channel.slots, nowMs);
+  const [current] = slotsFrom(channel.slots, nowMs);
   const number = `Channel ${channel.number}`;
-  const footnote = current ? next && describeNext(next) : OFF_AIR;
+  const footnote = footnoteOf(channel, nowMs);
   const spokenNow = current && `now ${describeSlot(current).title}`;
 
   return (
@@ -94,6 +108,7 @@ export function ChannelCard({ channel, nowMs }) {
             icon={Pencil}
             color="textMuted"
             label={`Edit ${channel.name}`}
+            disabled={link === 'offline'}
             onPress={() => navigate('ChannelEditor', { channelId: channel.id })}
           />
         </View>
@@ -103,7 +118,7 @@ export function ChannelCard({ channel, nowMs }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: layout.pageEdge, marginBottom: layout.tileGap },
+  card: { flexGrow: 1 },
   body: { gap: space.md, padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.hair },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { fetchGuide } from '../../api/channels';
 import { useGuide } from '../../hooks/useGuide';
-import { describeSlot, isOnAir } from '../../lib/channelSlots';
+import { isOnAir, withDescription } from '../../lib/channelSlots';
 import { openSheet } from '../../overlays/sheets';
 import { GuidePage } from '../guide/GuidePage';
 import { BlockSheet } from './BlockSheet';
@@ -10,7 +10,7 @@ import { NoChannels } from './NoChannels';
 
 const rowOf = channel => ({
   ...channel,
-  slots: channel.slots.map(slot => ({ ...slot, ...describeSlot(slot) })),
+  slots: channel.slots.map(withDescription),
 });
 
 /** The next 24 hours of every channel, under the tab's `tools`. */

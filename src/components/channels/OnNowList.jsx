@@ -1,10 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fetchChannels } from '../../api/channels';
 import { usePagedView } from '../../hooks/usePagedView';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
 import { slotsFrom } from '../../lib/channelSlots';
+import { inLinesOf } from '../../lib/inLinesOf';
 import { layout, radius } from '../../theme/tokens';
+import { useRowColumns } from '../media/useRowColumns';
 import { TabListPage } from '../nav/TabListPage';
 import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { ViewStates } from '../ui/ViewStates';
@@ -17,11 +19,28 @@ const VIEW_KEY = 'channels:now';
 const TICK_MS = 1000;
 const OFFER_UNDER_CHANNELS = 4;
 
-function CardsSkeleton() {
+/** One line of `columns` equal places, each filled by `renderCard(column)`. */
+function CardLine({ columns, renderCard }) {
   return (
-    <SkeletonGroup style={styles.skeleton}>
-      {[1, 2, 3].map(no => (
-        <SkeletonBlock key={no} height={190} radius={radius.panel} />
+    <View style={styles.line}>
+      {Array.from({ length: columns }, (_, column) => (
+        <View key={column} style={styles.place}>
+          {renderCard(column)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const renderBlankCard = () => (
+  <SkeletonBlock height={190} radius={radius.panel} />
+);
+
+function CardsSkeleton({ columns }) {
+  return (
+    <SkeletonGroup>
+      {[1, 2, 3].map(lineNo => (
+        <CardLine key={lineNo} columns={columns} renderCard={renderBlankCard} />
       ))}
     </SkeletonGroup>
   );
@@ -30,6 +49,7 @@ function CardsSkeleton() {
 /** Every channel as a card, under the tab's `tools`. */
 export function OnNowList({ tools }) {
   const channels = usePagedView(VIEW_KEY, fetchChannels);
+  const columns = useRowColumns();
   const { profile } = useSession();
   const hasOffers =
     profile?.isOwner && channels.data?.total < OFFER_UNDER_CHANNELS;
@@ -39,17 +59,28 @@ export function OnNowList({ tools }) {
   );
   useKeptCurrent(VIEW_KEY, { isStale, nowMs });
 
+  const renderChannel = channel =>
+    channel && <ChannelCard channel={channel} nowMs={nowMs} />;
+
   return (
     <TabListPage
-      data={channels.items}
-      keyExtractor={channel => channel.id}
-      renderItem={({ item }) => <ChannelCard channel={item} nowMs={nowMs} />}
+      data={inLinesOf(columns, channels.items)}
+      keyExtractor={([first]) => first.id}
+      renderItem={({ item: line }) => (
+        <CardLine
+          columns={columns}
+          renderCard={column => renderChannel(line[column])}
+        />
+      )}
       onRefresh={channels.refresh}
       onEndReached={channels.loadMore}
-      ListHeaderComponent={
+      header={
         <>
           {channels.data?.total !== 0 && tools}
-          <ViewStates view={channels} skeleton={<CardsSkeleton />}>
+          <ViewStates
+            view={channels}
+            skeleton={<CardsSkeleton columns={columns} />}
+          >
             {({ total }) => total === 0 && <NoChannels />}
           </ViewStates>
         </>
@@ -60,5 +91,11 @@ export function OnNowList({ tools }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: layout.tileGap, paddingHorizontal: layout.pageEdge },
+  line: {
+    flexDirection: 'row',
+    gap: layout.tileGap,
+    paddingHorizontal: layout.pageEdge,
+    paddingBottom: layout.tileGap,
+  },
+  place: { flex: 1 },
 });

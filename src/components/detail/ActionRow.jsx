@@ -7,9 +7,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { useItemMarks } from '../../hooks/useItemMarks';
 import { useSession } from '../../hooks/useSession';
-import { aboutKind } from '../../lib/itemKinds';
-import { confirm } from '../../overlays/confirm';
+import { canBeWatched, watchedWordOf } from '../../lib/itemKinds';
 import { space } from '../../theme/tokens';
+import { capitalised } from '../../utils/formatText';
 import { DownloadAction } from '../downloads/DownloadAction';
 import { addToPlaylist, fitsPlaylist } from '../playlists/addToPlaylist';
 import { DetailAction } from './DetailAction';
@@ -38,12 +38,12 @@ export function ActionRow({ item }) {
           onPress={() => addToPlaylist(item)}
         />
       )}
-      {aboutKind(item.kind).isWatchable && !item.isLive && (
+      {canBeWatched(item) && (
         <DetailAction
           icon={isWatched ? CircleCheckBig : Check}
-          label={item.kind === 'podcastEpisode' ? 'Played' : 'Watched'}
+          label={capitalised(watchedWordOf(item))}
           isOn={isWatched}
-          onPress={() => changeWatched(item, isWatched, toggleWatched)}
+          onPress={toggleWatched}
         />
       )}
       <DownloadAction item={item} />
@@ -56,19 +56,6 @@ export function ActionRow({ item }) {
       )}
     </View>
   );
-}
-
-/** A series asks first, since one tap replaces the marks of all its episodes. */
-async function changeWatched(item, isWatched, toggleWatched) {
-  const state = isWatched ? 'unwatched' : 'watched';
-  const question = {
-    title: `Mark every episode as ${state}?`,
-    message: `This replaces your place in ${item.title}.`,
-    confirmLabel: `Mark all as ${state}`,
-  };
-  if (item.kind !== 'series' || (await confirm(question))) {
-    await toggleWatched();
-  }
 }
 
 const styles = StyleSheet.create({

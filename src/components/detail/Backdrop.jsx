@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { aboutKind } from '../../lib/itemKinds';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Artwork } from '../media/Artwork';
 import { heightOf } from '../media/shapes';
+import { usePageWidth } from '../media/usePageWidth';
 import { Gradient } from '../ui/Gradient';
 
 const MAX_SCREEN_SHARE = 0.42;
@@ -21,7 +22,7 @@ export function useBackdropHeight() {
 /** The wide picture at the top of Detail. A softened poster stands in for none. */
 export function Backdrop({ item }) {
   const { ground } = useTheme().colors;
-  const { width } = useWindowDimensions();
+  const width = usePageWidth();
   const { top } = useSafeAreaInsets();
   const height = useBackdropHeight();
   const isWide = aboutKind(item.kind).shape === 'still';
@@ -36,7 +37,7 @@ export function Backdrop({ item }) {
   ];
 
   return (
-    <View style={styles.clip}>
+    <View>
       <Artwork
         item={item}
         shape="still"
@@ -45,15 +46,8 @@ export function Backdrop({ item }) {
         radius={0}
         fit="cover"
         blur={isSharp ? undefined : POSTER_BLUR}
-        style={!isSharp && styles.enlarged}
       />
       <Gradient stops={fade} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  clip: { overflow: 'hidden' },
-  // A blurred picture thins out at its edges.
-  enlarged: { transform: [{ scale: 1.2 }] },
-});

@@ -27,6 +27,7 @@ export function Description({ text }) {
           {text}
         </Txt>
         <Txt
+          align="auto"
           numberOfLines={isOpen ? undefined : FOLDED_LINES}
           onLayout={event => setShownHeight(heightIn(event))}
         >

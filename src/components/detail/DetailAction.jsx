@@ -32,7 +32,7 @@ export function DetailAction({
       {glyph ?? (
         <Icon icon={icon} size={iconSize.dock} color={color} filled={filled} />
       )}
-      <Txt variant="caption" color={color} align="center">
+      <Txt variant="caption" color={color} align="center" compact>
         {caption}
       </Txt>
     </Press>

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { detailFactsOf, overlineOf } from '../../lib/detailFacts';
 import { aboutKind } from '../../lib/itemKinds';
@@ -7,6 +8,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { heightOf } from '../media/shapes';
+import { usePageWidth } from '../media/usePageWidth';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Title } from '../ui/Title';
@@ -14,18 +16,19 @@ import { Txt } from '../ui/Txt';
 import { Backdrop } from './Backdrop';
 
 const POSTER_SCREEN_SHARE = 0.24;
-const POSTER_MAX_WIDTH = 140;
-const POSTER_OVERLAP_SHARE = 0.85;
+const POSTER_MAX_WIDTH = 220;
+const POSTER_OVERLAP_SHARE = { above: 0.85, beside: 0.35 };
 
-function Poster({ item, shape }) {
+function Poster({ item, shape, place }) {
   const { colors } = useTheme();
-  const screen = useWindowDimensions();
   const width = Math.min(
-    Math.round(screen.width * POSTER_SCREEN_SHARE),
+    Math.round(usePageWidth() * POSTER_SCREEN_SHARE),
     POSTER_MAX_WIDTH,
   );
   const overlap = {
-    marginTop: -Math.round(heightOf(shape, width) * POSTER_OVERLAP_SHARE),
+    marginTop: -Math.round(
+      heightOf(shape, width) * POSTER_OVERLAP_SHARE[place],
+    ),
     borderColor: colors.divider,
   };
   return (
@@ -47,7 +50,12 @@ function SeriesLink({ item }) {
       onPress={() => openItem({ id: item.seriesId, kind: 'series' })}
       style={styles.link}
     >
-      <Txt variant="itemName" color="brand" style={styles.shrinking}>
+      <Txt
+        variant="itemName"
+        color="brand"
+        numberOfLines={1}
+        style={styles.shrinking}
+      >
         {item.seriesTitle}
       </Txt>
       <Icon icon={ChevronRight} size={iconSize.small} color="brand" />
@@ -55,30 +63,51 @@ function SeriesLink({ item }) {
   );
 }
 
-/** The backdrop, the poster over its lower edge, the title and the facts. */
-export function DetailHeading({ item }) {
+/**
+ * The backdrop, the poster over its lower edge, the title and the facts, then
+ * children. On a tablet the poster stands beside all the words.
+ */
+export function DetailHeading({ item, children }) {
   const { shape } = aboutKind(item.kind);
+  const isTablet = useIsTablet();
   return (
     <View>
       <Backdrop item={item} />
-      <View style={styles.words}>
-        {shape !== 'still' && <Poster item={item} shape={shape} />}
-        {Boolean(item.seriesId) && <SeriesLink item={item} />}
-        <Txt variant="overline" color="textHint">
-          {overlineOf(item)}
-        </Txt>
-        <Title text={item.title} />
-        <Txt variant="supporting" color="textMuted">
-          {detailFactsOf(item)}
-        </Txt>
+      <View style={isTablet && styles.sideBySide}>
+        {shape !== 'still' && (
+          <Poster
+            item={item}
+            shape={shape}
+            place={isTablet ? 'beside' : 'above'}
+          />
+        )}
+        <View style={isTablet && styles.rest}>
+          <View style={styles.words}>
+            {Boolean(item.seriesId) && <SeriesLink item={item} />}
+            <Txt variant="overline" color="textHint">
+              {overlineOf(item)}
+            </Txt>
+            <Title text={item.title} />
+            <Txt variant="supporting" color="textMuted">
+              {detailFactsOf(item)}
+            </Txt>
+          </View>
+          {children}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  rest: { flex: 1 },
   words: { gap: space.xxs, paddingHorizontal: layout.pageEdge },
-  poster: { marginBottom: space.md, borderWidth: 1 },
+  poster: {
+    marginLeft: layout.pageEdge,
+    marginBottom: space.lg,
+    borderWidth: 1,
+  },
   link: {
     minHeight: layout.minTarget,
     flexDirection: 'row',

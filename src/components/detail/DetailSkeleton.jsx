@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, radius, space } from '../../theme/tokens';
+import { Loading } from '../ui/Loading';
 import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { useBackdropHeight } from './Backdrop';
 
 export function DetailSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <Loading>
       <SkeletonGroup>
         <SkeletonBlock width="100%" height={useBackdropHeight()} radius={0} />
         <View style={styles.lines}>
@@ -19,7 +20,7 @@ export function DetailSkeleton() {
           <SkeletonBlock width="100%" height={120} />
         </View>
       </SkeletonGroup>
-    </View>
+    </Loading>
   );
 }
 

@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLibraryChoices } from '../../hooks/useLibraryChoices';
-import { useProfileValue } from '../../hooks/useProfileValue';
-import { segments } from '../library/segments';
+import {
+  useChosenSegment,
+  useChosenShelf,
+  useLibraryChoices,
+} from '../../hooks/useLibraryChoices';
+import { NO_FILTERS } from '../../lib/libraryQuery';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 
-/** An item's genres. A tap shows that genre in the Library, where the kind has a segment. */
+const LISTED_BY_GENRE = ['movie', 'series', 'homevideo', 'podcast', 'youtube'];
+
+/** An item's genres. A tap shows that genre in the Library, for the kinds that it can. */
 export function GenreChips({ item }) {
   const navigation = useNavigation();
   const kind = item.kind === 'episode' ? 'series' : item.kind;
-  const hasSegment = segments.some(segment => segment.kind === kind);
-  const [, chooseSegment] = useProfileValue('librarySegment');
+  const [, chooseSegment] = useChosenSegment();
+  const [, chooseShelf] = useChosenShelf(kind);
   const choices = useLibraryChoices({ kind });
 
   function browse(genre) {
-    choices.change({ genre, year: undefined, unwatched: undefined });
+    choices.change({ ...NO_FILTERS, genre });
     chooseSegment(kind);
+    chooseShelf(kind);
     navigation.popTo('Tabs', { screen: 'Library' });
   }
 
@@ -25,7 +31,9 @@ export function GenreChips({ item }) {
         <Chip
           key={genre}
           label={genre}
-          onPress={hasSegment ? () => browse(genre) : undefined}
+          onPress={
+            LISTED_BY_GENRE.includes(kind) ? () => browse(genre) : undefined
+          }
         />
       ))}
     </ChipGroup>

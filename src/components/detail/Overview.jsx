@@ -6,31 +6,46 @@ import { Description } from './Description';
 import { GenreChips } from './GenreChips';
 import { PlayActions } from './PlayActions';
 
-/** What follows the title: Play, the other actions, the description and the genres. */
+/**
+ * What follows the title: Play and the other actions, then the description and
+ * the genres. The two parts stand side by side where both fit.
+ */
 export function Overview({ item, playable }) {
   return (
-    <View style={styles.stack}>
-      <View style={styles.actions}>
+    <View style={styles.parts}>
+      <View style={[styles.part, styles.actions]}>
         {playable && <PlayActions item={item} playable={playable} />}
         <ActionRow item={item} />
       </View>
-      {Boolean(item.description) &&
-        (item.kind === 'podcastEpisode' ? (
-          // Show notes are what the page is for, and hold addresses to copy.
-          <Txt selectable>{item.description}</Txt>
-        ) : (
-          <Description text={item.description} />
-        ))}
-      {item.genres.length > 0 && <GenreChips item={item} />}
+      <View style={[styles.part, styles.about]}>
+        {Boolean(item.description) &&
+          (item.kind === 'podcastEpisode' ? (
+            // Show notes are what the page is for, and hold addresses to copy.
+            <Txt selectable>{item.description}</Txt>
+          ) : (
+            <Description text={item.description} />
+          ))}
+        {item.genres.length > 0 && <GenreChips item={item} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {
-    gap: space.md,
+  parts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.md,
+    columnGap: space.huge,
     paddingTop: space.lg,
     paddingHorizontal: layout.pageEdge,
   },
-  actions: { gap: space.md, maxWidth: layout.formMaxWidth },
+  part: {
+    flexBasis: layout.rowMinWidth,
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space.md,
+  },
+  actions: { maxWidth: layout.formMaxWidth },
+  about: { maxWidth: layout.columnMaxWidth },
 });

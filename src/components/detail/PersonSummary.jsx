@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { roleName } from '../../lib/detailFacts';
 import { layout, space } from '../../theme/tokens';
-import { formatCount, joinFacts } from '../../utils/formatText';
+import { capitalised, formatCount, joinFacts } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
 import { shapes } from '../media/shapes';
 import { Txt } from '../ui/Txt';
@@ -17,7 +16,9 @@ export function PersonSummary({ person }) {
       />
       <View style={styles.words}>
         {roles.length > 0 && (
-          <Txt variant="headingSmall">{joinFacts(...roles.map(roleName))}</Txt>
+          <Txt variant="headingSmall">
+            {joinFacts(...roles.map(capitalised))}
+          </Txt>
         )}
         <Txt variant="supporting" color="textMuted">
           {formatCount(items.length, 'title')} in your library

@@ -1,13 +1,14 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
+import { DownloadSeason } from '../downloads/DownloadSeason';
 import { addAllToPlaylist } from '../playlists/addToPlaylist';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { SectionHeading } from '../ui/SectionHeading';
 
 /** The heading over a series' episodes, with a chip for each group if there are several. */
-export function SeasonPicker({ groups, shown, onChoose }) {
+export function SeasonPicker({ series, groups, shown, onChoose }) {
   const hasChoice = groups.length > 1;
   return (
     <View style={styles.block}>
@@ -24,21 +25,26 @@ export function SeasonPicker({ groups, shown, onChoose }) {
           style={styles.spaced}
         />
       )}
-      {hasChoice && (
-        <Button
-          variant="plain"
-          icon={ListPlus}
-          label="Add season to playlist"
-          onPress={() => addAllToPlaylist(shown.label, shown.episodes)}
-          style={styles.add}
-        />
-      )}
+      <View style={styles.actions}>
+        <DownloadSeason series={series} group={shown} />
+        {hasChoice && (
+          <Button
+            variant="plain"
+            icon={ListPlus}
+            label="Add to playlist"
+            aria-label="Add season to playlist"
+            onPress={() => addAllToPlaylist(shown.label, shown.episodes)}
+            style={styles.add}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   block: { marginTop: layout.sectionGap },
-  add: { alignSelf: 'flex-start', marginLeft: layout.pageEdge - space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  add: { marginLeft: layout.pageEdge - space.md },
   spaced: { marginBottom: space.sm },
 });

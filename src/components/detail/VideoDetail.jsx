@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { groupEpisodes, shownGroup } from '../../lib/episodeGroups';
 import { aboutKind } from '../../lib/itemKinds';
-import { DownloadSeason } from '../downloads/DownloadSeason';
+import { useRowColumns } from '../media/useRowColumns';
 import { ViewError } from '../ui/ViewError';
 import { DetailFrame } from './DetailFrame';
 import { DetailHeading } from './DetailHeading';
@@ -29,6 +29,7 @@ export function VideoDetail({ view }) {
     () => groupEpisodes(item.kind === 'series' ? item.children : []),
     [item],
   );
+  const columns = useRowColumns();
   const [chosenGroup, setChosenGroup] = useState(null);
   const group = shownGroup(groups, chosenGroup, playable?.id);
 
@@ -38,20 +39,22 @@ export function VideoDetail({ view }) {
       onRefresh={view.refresh}
       header={
         <>
-          <DetailHeading item={item} />
-          <ViewError view={view} />
-          <Overview item={item} playable={playable} />
+          <DetailHeading item={item}>
+            <ViewError view={view} />
+            <Overview item={item} playable={playable} />
+          </DetailHeading>
           {group && (
             <SeasonPicker
+              series={item}
               groups={groups}
               shown={group}
               onChoose={setChosenGroup}
             />
           )}
-          {group && <DownloadSeason series={item} group={group} />}
         </>
       }
       data={group?.episodes}
+      numColumns={columns}
       renderItem={renderEpisode}
       keyExtractor={idOf}
       footer={<Related item={item} />}

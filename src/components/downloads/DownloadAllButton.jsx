@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../hooks/useServices';
 import { layout, space } from '../../theme/tokens';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
@@ -12,14 +10,6 @@ export function DownloadAllButton({ target, label }) {
   const control = useDownloadControl(target);
   const { standing, fraction } = control;
   const wording = standing === 'none' ? label : control.label;
-  const { notePlaylist } = useServices().downloads;
-  const { id, name, itemIds } = target.playlist ?? {};
-
-  useEffect(() => {
-    if (id) {
-      notePlaylist({ id, name, itemIds });
-    }
-  }, [notePlaylist, id, name, itemIds]);
 
   return (
     <Press

@@ -1,11 +1,11 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Pause from 'lucide-react-native/icons/pause';
 import { iconSize } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 
 const AT_REST = {
   none: { icon: ArrowDownToLine },

@@ -1,21 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { fetchDownloadSizes } from '../../api/downloads';
 import { useDownloads } from '../../hooks/useDownloads';
 import { useProfileValue } from '../../hooks/useProfileValue';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
-import { countItems } from '../../lib/describeDownload';
-import { aboutKind } from '../../lib/itemKinds';
+import { countItems } from '../../lib/countItems';
+import { playsAsVideo } from '../../lib/itemKinds';
 import { closeSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
-import { space } from '../../theme/tokens';
 import { formatBytes } from '../../utils/formatBytes';
 import { joinFacts } from '../../utils/formatText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { SheetNote } from '../ui/SheetNote';
 import { SheetRow } from '../ui/SheetRow';
-import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
 import { nearestChoice, qualityChoicesOf } from './qualityChoices';
 import { useFreeBytes } from './useFreeBytes';
@@ -43,21 +41,11 @@ function useChoices(items, medium) {
   );
 }
 
-function Note({ children }) {
-  return (
-    <Txt variant="supporting" color="textMuted" style={styles.note}>
-      {children}
-    </Txt>
-  );
-}
-
 /** Shows what a selection of `{ title, items, playlist? }` takes at each quality, and queues it. */
 export function DownloadSheet({ selection }) {
   const { title, items } = selection;
   const { downloads } = useServices();
-  const medium = items.some(item => aboutKind(item.kind).isVideo)
-    ? 'video'
-    : 'music';
+  const medium = items.some(playsAsVideo) ? 'video' : 'music';
   const [usual, setUsual] = useProfileValue(
     'downloadQualities',
     USUAL_QUALITIES,
@@ -105,13 +93,13 @@ export function DownloadSheet({ selection }) {
         }
       </ViewStates>
       {view.data?.length === 1 && (
-        <Note>A lower quality would be no smaller.</Note>
+        <SheetNote>A lower quality would be no smaller.</SheetNote>
       )}
       {waitsForWifi && (
-        <Note>You're on mobile data, so this will wait for Wi-Fi.</Note>
+        <SheetNote>
+          You're on mobile data, so this will wait for Wi-Fi.
+        </SheetNote>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingTop: space.sm } });

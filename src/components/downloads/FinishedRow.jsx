@@ -1,20 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
+import { sizeOf } from '../../lib/describeDownload';
 import { factsOf } from '../../lib/describeItem';
 import { space } from '../../theme/tokens';
-import { formatBytes } from '../../utils/formatBytes';
 import { joinFacts } from '../../utils/formatText';
 import { ItemRow } from '../media/ItemRow';
 import { usePlayPlaylist } from '../playlists/usePlayPlaylist';
 import { DeleteButton } from './DeleteButton';
 import { PICTURE_WIDTH } from './DownloadRow';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 function PlayableRow({ download, group, onPress }) {
-  const { item, bytesTotal } = download;
+  const { item } = download;
   const isAlone = group.kind === 'single';
-  const size = formatBytes(bytesTotal).replace(' ', NO_BREAK_SPACE);
   const facts = factsOf(
     group.kind === 'series' ? { ...item, seriesTitle: null } : item,
   );
@@ -24,7 +21,7 @@ function PlayableRow({ download, group, onPress }) {
       shape={group.playlist && 'square'}
       artworkWidth={isAlone ? PICTURE_WIDTH : undefined}
       style={!isAlone && styles.member}
-      caption={joinFacts(facts, item.kind !== 'track' && size)}
+      caption={joinFacts(facts, item.kind !== 'track' && sizeOf([download]))}
       place="downloads"
       onPress={onPress}
       trailing={<DeleteButton title={item.title} downloads={[download]} />}

@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { bytesOf, countItems } from '../../lib/describeDownload';
-import { formatBytes } from '../../utils/formatBytes';
+import { countItems } from '../../lib/countItems';
+import { sizeOf } from '../../lib/describeDownload';
 import { joinFacts, joinSpoken } from '../../utils/formatText';
 import { Icon } from '../ui/Icon';
 import { DeleteButton } from './DeleteButton';
@@ -20,7 +20,7 @@ export function GroupRow({ group, isOpen, onToggle }) {
   const facts = [
     group.playlist && 'Playlist',
     countItems(items),
-    formatBytes(bytesOf(group.downloads)),
+    sizeOf(group.downloads),
   ];
 
   return (

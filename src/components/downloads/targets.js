@@ -25,12 +25,8 @@ export function itemTarget(item) {
 }
 
 /** It leaves out the entries that are missing, and those such as stations that are no file. */
-export function playlistTarget({ id, name, itemIds, firstItems, unavailable }) {
-  const leftOut = [
-    ...unavailable,
-    ...firstItems.filter(item => !isDownloadable(item)),
-  ];
-  const leftOutIds = new Set(leftOut.map(item => item.id));
+export function playlistTarget({ id, name, itemIds, liveIds, unavailable }) {
+  const leftOutIds = new Set([...unavailable.map(item => item.id), ...liveIds]);
   const wantedIds = [...new Set(itemIds)].filter(
     itemId => !leftOutIds.has(itemId),
   );

@@ -31,11 +31,20 @@ export function useDownloadControl(target) {
     .map(services.downloads.find)
     .filter(one => one && (!playlist || one.keptFor.includes(playlist.id)));
   const standing = standingOf(downloads, itemIds.length);
+  const isPreparing =
+    standing === 'queued' &&
+    downloads.some(one => one.preparedFraction !== null);
 
   async function choose() {
     try {
       const items = await target.findItems(services);
-      openSheet(DownloadSheet, { selection: { title, items, playlist } });
+      const selection = { title, items, playlist };
+      if (items.every(item => services.downloads.find(item.id))) {
+        services.downloads.add(selection);
+        showToast({ message: 'All of it is already in Downloads' });
+      } else {
+        openSheet(DownloadSheet, { selection });
+      }
     } catch (error) {
       showToast({ message: describeError(error) });
     }
@@ -57,7 +66,7 @@ export function useDownloadControl(target) {
 
   return {
     standing,
-    label: LABELS[standing],
+    label: isPreparing ? 'Preparing' : LABELS[standing],
     fraction: fractionOf(downloads),
     press,
   };

@@ -6,6 +6,7 @@ const LIST = { autoCapitalize: 'words', hint: 'Put a comma between them.' };
 const LINES = {
   multiline: true,
   returnKeyType: 'default',
+  submitBehavior: 'newline',
   onSubmitEditing: undefined,
 };
 const NAMES = {

@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { describeError } from '../../api/ApiError';
 import { chooseFrame, fetchFrames, undoArtworkChoice } from '../../api/edits';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { closeSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
-import { space } from '../../theme/tokens';
+import { layout, space } from '../../theme/tokens';
 import { formatClock } from '../../utils/formatDuration';
 import { ErrorText } from '../form/ErrorText';
 import { Artwork } from '../media/Artwork';
-import { useGrid } from '../media/useGrid';
+import { gridOf } from '../media/shapes';
 import { Button } from '../ui/Button';
 import { Dots } from '../ui/Dots';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,7 +20,9 @@ import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
 
 function Frame({ item, shape, frame, ...pressProps }) {
-  const { tileWidth } = useGrid(shape);
+  const width = Math.min(useWindowDimensions().width, layout.sheetMaxWidth);
+  // A time fits under a frame at any size of text.
+  const { tileWidth } = gridOf(shape, { width, fontScale: 1 });
   const time = formatClock(frame.atSec);
   return (
     <Press label={`Frame at ${time}`} style={styles.frame} {...pressProps}>
@@ -49,7 +52,7 @@ export function FrameSheet({ item, role, shape }) {
       showToast({ message: 'Picture changed' });
       views.invalidate();
     } catch (refusal) {
-      setOutcome({ error: refusal.message });
+      setOutcome({ error: describeError(refusal) });
     }
   }
 

@@ -10,7 +10,7 @@ import { FolderSheet } from './FolderSheet';
 function hintOf({ folder, edits: { genres = [], moods = [], ageRating } }) {
   return (
     joinFacts(...genres, ...moods, ageRating) ||
-    (folder ? 'Folder' : 'The whole source')
+    (folder ? 'Folder' : 'Top folder')
   );
 }
 

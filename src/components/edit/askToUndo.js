@@ -1,4 +1,5 @@
 import { confirm } from '../../overlays/confirm';
+import { isSaved } from '../../overlays/isSaved';
 import { showToast } from '../../overlays/toasts';
 
 /** Asks whether to drop the corrections to `name`, and runs `undo` if so. */
@@ -9,13 +10,7 @@ export async function askToUndo(name, undo) {
     confirmLabel: 'Undo corrections',
     destructive: true,
   });
-  if (!isAgreed) {
-    return;
-  }
-  try {
-    await undo();
+  if (isAgreed && (await isSaved(undo()))) {
     showToast({ message: 'Corrections undone' });
-  } catch (error) {
-    showToast({ message: error.message });
   }
 }

@@ -1,24 +1,24 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTextScale } from '../../hooks/useTextScale';
 import { iconSize, space } from '../../theme/tokens';
+import { textStyles } from '../../theme/type';
 import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
 
 /** A field's or a form's error, spoken when it appears. Nothing without a `message`. */
 export function ErrorText({ message, style }) {
+  const lineHeight = textStyles.supporting.lineHeight * useTextScale();
   useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <View style={[styles.row, style]}>
-      <Icon
-        icon={CircleAlert}
-        size={iconSize.small}
-        color="negative"
-        style={styles.icon}
-      />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon icon={CircleAlert} size={iconSize.small} color="negative" />
+      </View>
       <Txt
         role="alert"
         variant="supporting"
@@ -33,6 +33,6 @@ export function ErrorText({ message, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
-  icon: { marginTop: space.hair },
+  icon: { justifyContent: 'center' },
   message: { flexShrink: 1 },
 });

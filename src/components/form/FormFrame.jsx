@@ -21,7 +21,7 @@ export function FormFrame({
 }) {
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-  const start = { paddingTop: header ? 0 : insets.top + space.lg };
+  const start = { paddingTop: header ? 0 : space.lg };
   const clearance = useContext(HasDock) ? layout.dockClearance : space.lg;
   const end = {
     paddingBottom: useIsKeyboardOpen() ? space.lg : insets.bottom + clearance,
@@ -29,7 +29,7 @@ export function FormFrame({
 
   return (
     <AboveKeyboard style={[styles.frame, sides, style]}>
-      {header}
+      {header ?? <View style={{ height: insets.top }} />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -58,6 +58,9 @@ const styles = StyleSheet.create({
   },
   centered: { justifyContent: 'center' },
   footer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: layout.columnMaxWidth,
     gap: space.sm,
     paddingHorizontal: layout.pageEdge,
     paddingTop: space.md,

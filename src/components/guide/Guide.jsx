@@ -9,7 +9,6 @@ import { GuideList } from './GuideList';
  *
  * - `rows`: `[{ id, number, name, slots: [{ start, end, title, caption? }] }]`.
  * - `span`: from `guideSpan`. `nowMs`: where the now line stands.
- * - `Logo`: a component that takes a row as its `channel`, and a `size`.
  * - `onPressRow(row)`, `onPressSlot(row, slot)`, and `onEndReached()`, which
  *   should add the next page to `rows`.
  */

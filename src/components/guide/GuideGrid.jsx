@@ -1,37 +1,28 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { COLUMN_WIDTH, ROW_HEIGHT, xOf } from '../../lib/guideGeometry';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { GUIDE_SIZES, xOf } from '../../lib/guideGeometry';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 import { useScrollToTopRequest } from '../nav/scrollToTop';
 import { useContentInsets } from '../nav/useContentInsets';
-import { Press } from '../ui/Press';
-import { Txt } from '../ui/Txt';
 import { GuideRow } from './GuideRow';
 import { GuideRuler } from './GuideRuler';
+import { RowHeader } from './RowHeader';
 import { useScrollWindow } from './useScrollWindow';
 
 const NOW_SHARE_OF_WIDTH = 0.25;
-const LOGO_SIZE = 30;
 
-function RowHeader({ row, Logo, onPressRow }) {
-  return (
-    <Press
-      label={`Watch ${row.name}`}
-      onPress={() => onPressRow(row)}
-      style={styles.header}
-    >
-      <View style={styles.marks}>
-        <Txt variant="badge" color="textHint" compact>
-          {row.number}
-        </Txt>
-        <Logo channel={row} size={LOGO_SIZE} />
-      </View>
-      <Txt variant="caption" numberOfLines={1} compact>
-        {row.name}
-      </Txt>
-    </Press>
+function useGridOf(span) {
+  const isTablet = useIsTablet();
+  return useMemo(
+    () => ({
+      ...span,
+      ...GUIDE_SIZES[isTablet ? 'tablet' : 'phone'],
+      isTablet,
+    }),
+    [span, isTablet],
   );
 }
 
@@ -40,7 +31,6 @@ export function GuideGrid({
   rows,
   span,
   nowMs,
-  Logo,
   onPressRow,
   onPressSlot,
   onEndReached,
@@ -48,6 +38,8 @@ export function GuideGrid({
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const { bottom } = useContentInsets();
+  const grid = useGridOf(span);
+  const { rowHeight, columnWidth } = grid;
   const across = useScrollWindow('x', width);
   const down = useScrollWindow('y', height);
   const timeScroller = useRef(null);
@@ -55,12 +47,12 @@ export function GuideGrid({
   const hasOpened = useRef(false);
   useScrollToTopRequest(() => rowScroller.current.scrollTo({ y: 0 }));
 
-  const firstRowNo = Math.floor(down.from / ROW_HEIGHT);
-  const endRowNo = Math.ceil(down.to / ROW_HEIGHT);
+  const firstRowNo = Math.floor(down.from / rowHeight);
+  const endRowNo = Math.ceil(down.to / rowHeight);
   const nearRows = rows.slice(firstRowNo, endRowNo);
-  const rowsAbove = { paddingTop: firstRowNo * ROW_HEIGHT };
-  const rowsHeight = rows.length * ROW_HEIGHT;
-  const nowX = xOf(nowMs, span);
+  const rowsAbove = { paddingTop: firstRowNo * rowHeight };
+  const rowsHeight = rows.length * rowHeight;
+  const nowX = xOf(nowMs, grid);
 
   const reachEnd = useEffectEvent(onEndReached);
   useEffect(() => {
@@ -70,7 +62,7 @@ export function GuideGrid({
   }, [endRowNo, rows.length]);
 
   function showNow() {
-    const x = nowX - (width - COLUMN_WIDTH) * NOW_SHARE_OF_WIDTH;
+    const x = nowX - (width - columnWidth) * NOW_SHARE_OF_WIDTH;
     timeScroller.current.scrollTo({ x, animated: hasOpened.current });
     hasOpened.current = true;
   }
@@ -78,7 +70,7 @@ export function GuideGrid({
   return (
     <>
       <GuideRuler
-        span={span}
+        grid={grid}
         nowMs={nowMs}
         across={across}
         onPressNow={showNow}
@@ -90,12 +82,12 @@ export function GuideGrid({
         contentContainerStyle={[styles.body, { height: rowsHeight + bottom }]}
         {...down.scrollProps}
       >
-        <View style={[styles.column, rowsAbove]}>
+        <View style={[rowsAbove, { width: columnWidth }]}>
           {nearRows.map(row => (
             <RowHeader
               key={row.id}
               row={row}
-              Logo={Logo}
+              grid={grid}
               onPressRow={onPressRow}
             />
           ))}
@@ -108,12 +100,12 @@ export function GuideGrid({
           style={styles.fill}
           {...across.scrollProps}
         >
-          <View style={[rowsAbove, { width: xOf(span.toMs, span) }]}>
+          <View style={[rowsAbove, { width: xOf(grid.toMs, grid) }]}>
             {nearRows.map(row => (
               <GuideRow
                 key={row.id}
                 row={row}
-                span={span}
+                grid={grid}
                 fromX={across.from}
                 toX={across.to}
                 nowMs={nowMs}
@@ -141,14 +133,12 @@ export function GuideGrid({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flexDirection: 'row', paddingTop: space.hair },
-  column: { width: COLUMN_WIDTH },
-  header: {
-    height: ROW_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.hair,
-    paddingHorizontal: space.xs,
+  // The titles that it crosses show through it.
+  nowLine: {
+    position: 'absolute',
+    top: 0,
+    width: 2,
+    opacity: 0.45,
+    pointerEvents: 'none',
   },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  nowLine: { position: 'absolute', top: 0, width: 2, pointerEvents: 'none' },
 });

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { ChannelLogo } from '../channels/ChannelLogo';
 import { FloatingHeader } from '../nav/FloatingHeader';
 import { Ground } from '../nav/Ground';
 import { useContentInsets } from '../nav/useContentInsets';
 import { ViewStates } from '../ui/ViewStates';
 import { Guide } from './Guide';
+import { GuideSkeleton } from './GuideSkeleton';
 
 /**
  * A tab that a guide fills, under a `header`. `view` and `span` come from
@@ -18,6 +18,7 @@ export function GuidePage({ header, view, span, empty, ...guideProps }) {
       <View style={{ paddingTop: top }}>{header}</View>
       <ViewStates
         view={view}
+        skeleton={<GuideSkeleton />}
         isEmpty={({ total }) => total === 0}
         empty={empty}
       >
@@ -25,7 +26,6 @@ export function GuidePage({ header, view, span, empty, ...guideProps }) {
           <Guide
             key={span.fromMs}
             span={span}
-            Logo={ChannelLogo}
             onEndReached={view.loadMore}
             {...guideProps}
           />

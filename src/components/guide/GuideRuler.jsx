@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { COLUMN_WIDTH, ticksOf, xOf } from '../../lib/guideGeometry';
+import { ticksOf, xOf } from '../../lib/guideGeometry';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
 import { Chip } from '../ui/Chip';
+import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';
+
+const NOW_DOT_SIZE = 8;
 
 /** A half hour. It hides as it reaches the left edge, so that no half of a time shows. */
 function Tick({ atMs, nowMs, left, scrollX }) {
@@ -33,28 +36,34 @@ function Tick({ atMs, nowMs, left, scrollX }) {
 }
 
 /** The Now pill, and the half hours that move with the grid beneath. */
-export function GuideRuler({ span, nowMs, across, onPressNow }) {
+export function GuideRuler({ grid, nowMs, across, onPressNow }) {
+  const { colors } = useTheme();
   const { offset, from, to } = across;
   const follow = useAnimatedStyle(
     () => ({ transform: [{ translateX: -offset.value }] }),
     [offset],
   );
-  const ticks = ticksOf(span)
-    .map(atMs => ({ atMs, left: xOf(atMs, span) }))
+  const ticks = ticksOf(grid)
+    .map(atMs => ({ atMs, left: xOf(atMs, grid) }))
     .filter(({ left }) => left >= from && left < to);
 
   return (
     <View style={styles.ruler}>
-      <View style={styles.corner}>
+      <View style={[styles.corner, { width: grid.columnWidth }]}>
         <Chip label="Now" onPress={onPressNow} />
       </View>
       <View style={styles.opening}>
         <Animated.View
-          style={[styles.strip, { width: xOf(span.toMs, span) }, follow]}
+          style={[styles.strip, { width: xOf(grid.toMs, grid) }, follow]}
         >
           {ticks.map(tick => (
             <Tick key={tick.atMs} nowMs={nowMs} scrollX={offset} {...tick} />
           ))}
+          <Disc
+            size={NOW_DOT_SIZE}
+            fill={colors.brand}
+            style={[styles.nowDot, { left: xOf(nowMs, grid) }]}
+          />
         </Animated.View>
       </View>
     </View>
@@ -62,13 +71,14 @@ export function GuideRuler({ span, nowMs, across, onPressNow }) {
 }
 
 const styles = StyleSheet.create({
-  ruler: { flexDirection: 'row', paddingBottom: space.xxs },
-  corner: { width: COLUMN_WIDTH, alignItems: 'center' },
+  ruler: { flexDirection: 'row' },
+  corner: { alignItems: 'center', paddingBottom: space.xxs },
   opening: { flex: 1, overflow: 'hidden' },
   strip: { flex: 1 },
+  nowDot: { position: 'absolute', bottom: 0, marginLeft: 1 - NOW_DOT_SIZE / 2 },
   tick: {
     position: 'absolute',
-    bottom: space.hair,
+    bottom: NOW_DOT_SIZE,
     paddingLeft: space.xs,
     borderLeftWidth: 1,
   },

@@ -1,6 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsOutOfReach } from '../../hooks/useDownloads';
-import { factsOf, remainingSecOf } from '../../lib/describeItem';
+import { StyleSheet, View } from 'react-native';
+import { useCanPlay } from '../../hooks/useCanPlay';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useHasLargeText } from '../../hooks/useTextScale';
+import { factsOf, playWordOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { BLACK, scrimOpacity } from '../../theme/themes';
@@ -8,34 +10,61 @@ import { layout, radius, space } from '../../theme/tokens';
 import { joinFacts, joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
 import { useItemPress } from '../media/useItemPress';
+import { usePageWidth } from '../media/usePageWidth';
 import { Gradient } from '../ui/Gradient';
 import { PlayButton } from '../ui/PlayButton';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
+export const FEATURE_HEIGHT = { phone: 200, tablet: 340 };
+
 const POSTER_SHARE = 0.31;
-const POSTER_MAX_WIDTH = 160;
-const SCRIM = [
-  { color: BLACK, opacity: 0.1, at: 0 },
-  { color: BLACK, opacity: scrimOpacity.media, at: 0.4 },
-];
+const POSTER_MAX_WIDTH = 184;
+
+const shade = (at, opacity = scrimOpacity.media) => ({
+  color: BLACK,
+  opacity,
+  at,
+});
+
+/** The scrim for each place that the words may take. */
+const SCRIMS = {
+  right: [shade(0, 0.1), shade(0.4)],
+  left: [shade(0, 0.8), shade(0.45), shade(0.65, 0.2), shade(0.85, 0)],
+  across: [shade(0), shade(1)],
+};
+
+function Poster({ item }) {
+  const { shape } = aboutKind(item.kind);
+  const width = Math.round(usePageWidth() * POSTER_SHARE);
+  return (
+    <Artwork
+      item={item}
+      shape={shape === 'poster' ? shape : 'square'}
+      width={Math.min(width, POSTER_MAX_WIDTH)}
+      radius={radius.cover}
+    />
+  );
+}
 
 /**
- * Home's one suggestion: a sharp poster on its own softened backdrop, and why
- * it is here. To a screen reader it is one button, with Play among its actions.
+ * Home's one suggestion, and why it is here: a poster on its softened backdrop
+ * or, on a tablet, the backdrop itself. To a screen reader it is one button.
  */
 export function FeatureCard({ item }) {
-  const { width } = useWindowDimensions();
+  const width = usePageWidth();
+  const isTablet = useIsTablet();
+  const side = isTablet ? 'left' : 'right';
+  const wordsAt = useHasLargeText() ? 'across' : side;
+  const isSharp = isTablet && Boolean(item.backdropUrl);
   const { play, pressProps } = useItemPress(item, {});
-  const { shape, isVideo, isAudio } = aboutKind(item.kind);
-  const isOutOfReach = useIsOutOfReach(item);
-  const playLabel = remainingSecOf(item) ? 'Resume' : 'Play';
+  const canPlay = useCanPlay(item);
 
   return (
     <OverMedia>
       <Press
         feedback="card"
-        style={styles.card}
+        style={[styles.card, isTablet && styles.wideCard]}
         {...pressProps}
         label={joinSpoken(item.reason, pressProps.label)}
       >
@@ -43,31 +72,29 @@ export function FeatureCard({ item }) {
           item={item}
           shape="still"
           width={width}
-          blur={10}
+          blur={isSharp ? undefined : 10}
           radius={0}
           style={styles.backdrop}
         />
-        <Gradient direction="right" stops={SCRIM} />
-        <Artwork
-          item={item}
-          shape={shape === 'poster' ? shape : 'square'}
-          width={Math.min(Math.round(width * POSTER_SHARE), POSTER_MAX_WIDTH)}
-          radius={radius.cover}
-        />
-        <View style={styles.words}>
+        <Gradient direction="right" stops={SCRIMS[wordsAt]} />
+        {!isSharp && wordsAt !== 'across' && <Poster item={item} />}
+        <View style={[styles.words, wordsAt === 'left' && styles.atLeft]}>
           <Txt variant="overline" numberOfLines={3}>
             {item.reason}
           </Txt>
-          <Txt variant="headingLarge" numberOfLines={3}>
+          <Txt
+            variant={isTablet ? 'displaySmall' : 'headingLarge'}
+            numberOfLines={3}
+          >
             {item.title}
           </Txt>
           <Txt variant="supporting" numberOfLines={2}>
             {joinFacts(factsOf(item), item.genres?.[0])}
           </Txt>
-          {(isVideo || isAudio) && !isOutOfReach && (
+          {canPlay && (
             <PlayButton
               role="none"
-              label={playLabel}
+              label={playWordOf(item)}
               onPress={play}
               style={styles.play}
             />
@@ -80,7 +107,7 @@ export function FeatureCard({ item }) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 180,
+    minHeight: FEATURE_HEIGHT.phone,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
@@ -89,13 +116,17 @@ const styles = StyleSheet.create({
     borderRadius: radius.feature,
     overflow: 'hidden',
   },
-  // Enlarged, since a blurred picture thins out at its edges.
+  wideCard: {
+    minHeight: FEATURE_HEIGHT.tablet,
+    flexDirection: 'row-reverse',
+    padding: space.huge,
+  },
   backdrop: {
     ...StyleSheet.absoluteFillObject,
     width: 'auto',
     height: 'auto',
-    transform: [{ scale: 1.2 }],
   },
   words: { flex: 1, gap: space.xs },
+  atLeft: { maxWidth: '44%', marginRight: 'auto', gap: space.sm },
   play: { alignSelf: 'flex-start', marginTop: space.xs },
 });

@@ -14,7 +14,7 @@ export function Greeting() {
         {now.format('dddd D MMMM')}
       </Txt>
       <Txt role="heading" variant="headingLarge">
-        {greetingAt(now.hour())}, {profile?.name}
+        {`${greetingAt(now.hour())}, ${profile?.name}`}
       </Txt>
     </View>
   );

@@ -8,7 +8,7 @@ import { space } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatText';
 import { Field } from '../form/Field';
 import { Sheet } from '../ui/Sheet';
-import { Txt } from '../ui/Txt';
+import { SheetNote } from '../ui/SheetNote';
 import { ViewStates } from '../ui/ViewStates';
 
 const SEARCH_FROM_GROUPS = 10;
@@ -69,11 +69,7 @@ export function GroupSheet({ lineup, onChoose }) {
             .map(({ name, count }) => rowOf({ group: name }, count))
         }
       </ViewStates>
-      {note && (
-        <Txt variant="supporting" color="textMuted" style={styles.spaced}>
-          {note}
-        </Txt>
-      )}
+      {note && <SheetNote>{note}</SheetNote>}
     </Sheet>
   );
 }

@@ -3,17 +3,27 @@ import { useOpenItem } from '../../hooks/useOpenItem';
 import { usePagedView } from '../../hooks/usePagedView';
 import { useServerNow } from '../../hooks/useServerNow';
 import { slotsFrom } from '../../lib/channelSlots';
+import { inLinesOf } from '../../lib/inLinesOf';
 import { useKeptCurrent } from '../channels/useKeptCurrent';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
+import { RowGrid } from '../media/RowGrid';
+import { GridSkeleton, TileLine } from '../media/TileLine';
+import { useGrid } from '../media/useGrid';
+import { useRowColumns } from '../media/useRowColumns';
 import { TabListPage } from '../nav/TabListPage';
 import { ViewStates } from '../ui/ViewStates';
 import { IptvRow } from './IptvRow';
+import { IptvTile } from './IptvTile';
+import { IptvTools } from './IptvTools';
 
 const TICK_MS = 15_000;
 
-/** Channels with what is on now and next. */
-export function IptvList({ viewKey, lineup, header, empty }) {
+/** Channels with what is on now, as a list or a grid. */
+export function IptvList({ viewKey, lineup, choices, header, empty }) {
   const { playItem } = useOpenItem();
+  const { isList } = choices;
+  const rowColumns = useRowColumns();
+  const { columns, tileWidth } = useGrid('square');
   const channels = usePagedView(viewKey, (client, page) =>
     fetchIptvChannels(client, { ...lineup, ...page }),
   );
@@ -24,25 +34,43 @@ export function IptvList({ viewKey, lineup, header, empty }) {
   );
   useKeptCurrent(viewKey, { isStale, nowMs });
 
+  function renderLine({ item: line }) {
+    const [Line, Channel] = isList ? [RowGrid, IptvRow] : [TileLine, IptvTile];
+    return (
+      <Line>
+        {line.map((channel, column) => (
+          <Channel
+            key={column}
+            channel={channel}
+            nowMs={nowMs}
+            width={tileWidth}
+            onPress={() => playItem({ ...channel, lineup })}
+          />
+        ))}
+      </Line>
+    );
+  }
+
   return (
     <TabListPage
-      data={channels.items}
-      keyExtractor={channel => channel.id}
-      renderItem={({ item }) => (
-        <IptvRow
-          channel={item}
-          nowMs={nowMs}
-          onPress={() => playItem({ ...item, lineup })}
-        />
-      )}
+      data={inLinesOf(isList ? rowColumns : columns, channels.items)}
+      keyExtractor={([first]) => first.id}
+      renderItem={renderLine}
       onRefresh={channels.refresh}
       onEndReached={channels.loadMore}
       header={
         <>
           {header}
+          <IptvTools total={channels.data?.total} choices={choices} />
           <ViewStates
             view={channels}
-            skeleton={<ItemRowSkeleton shape="square" count={8} />}
+            skeleton={
+              isList ? (
+                <ItemRowSkeleton shape="square" count={8} />
+              ) : (
+                <GridSkeleton shape="square" />
+              )
+            }
           >
             {({ total }) => total === 0 && empty}
           </ViewStates>

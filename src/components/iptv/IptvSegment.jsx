@@ -1,28 +1,49 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { StyleSheet, View } from 'react-native';
+import { useLibraryChoices } from '../../hooks/useLibraryChoices';
 import { useProfileValue } from '../../hooks/useProfileValue';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { nameOfLineup } from '../../live/listings';
 import { openSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
+import { CHANNEL_VIEWS } from '../guide/channelViews';
 import { ShelfTabs } from '../library/ShelfTabs';
 import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { GroupSheet } from './GroupSheet';
 import { IptvGuide } from './IptvGuide';
 import { IptvList } from './IptvList';
 import { NoIptvChannels } from './NoIptvChannels';
 
-const VIEWS = [
-  { value: 'now', label: 'On now' },
-  { value: 'guide', label: 'Guide' },
-];
 const EVERY_CHANNEL = {};
 
-/** The IPTV channels of one group or of all, as a list or as the guide. */
-export function IptvSegment({ header }) {
-  const [view, setView] = useProfileValue('iptvView', 'now');
-  const [lineup, setLineup] = useProfileValue('iptvLineup', EVERY_CHANNEL);
-  const Shelf = view === 'guide' ? IptvGuide : IptvList;
+/** With large text it is only its icon, which is filled while it narrows the list. */
+function GroupButton({ lineup, onChoose }) {
   const name = nameOfLineup(lineup);
+  const buttonProps = {
+    icon: ListFilter,
+    'aria-label': `Group, ${name}`,
+    onPress: () => openSheet(GroupSheet, { lineup, onChoose }),
+  };
+  return useHasLargeText() ? (
+    <IconButton
+      variant={lineup.group || lineup.favorites ? 'filled' : 'frosted'}
+      {...buttonProps}
+    />
+  ) : (
+    <View style={styles.group}>
+      <Chip label={name} {...buttonProps} />
+    </View>
+  );
+}
+
+/** The IPTV channels of one group or of all, as they are now or as the guide. */
+export function IptvSegment({ segment, header }) {
+  const choices = useLibraryChoices(segment);
+  const [view, setView] = useProfileValue('iptvView', 'now');
+  const [filter, setFilter] = useProfileValue('iptvLineup', EVERY_CHANNEL);
+  const lineup = { ...filter, sort: choices.sort };
+  const Shelf = view === 'guide' ? IptvGuide : IptvList;
   const viewKey = `library:iptv:${view}:${JSON.stringify(lineup)}`;
 
   return (
@@ -30,31 +51,23 @@ export function IptvSegment({ header }) {
       key={viewKey}
       viewKey={viewKey}
       lineup={lineup}
+      choices={choices}
       empty={
         <NoIptvChannels
           lineup={lineup}
-          onShowAll={() => setLineup(EVERY_CHANNEL)}
+          onShowAll={() => setFilter(EVERY_CHANNEL)}
         />
       }
       header={
-        <View style={styles.header}>
+        <View style={view === 'guide' && styles.aboveGuide}>
           {header}
           <ShelfTabs
             label="View"
-            options={VIEWS}
+            options={CHANNEL_VIEWS}
             value={view}
             onChange={setView}
           >
-            <View style={styles.group}>
-              <Chip
-                icon={ListFilter}
-                label={name}
-                aria-label={`Group, ${name}`}
-                onPress={() =>
-                  openSheet(GroupSheet, { lineup, onChoose: setLineup })
-                }
-              />
-            </View>
+            <GroupButton lineup={lineup} onChoose={setFilter} />
           </ShelfTabs>
         </View>
       }
@@ -63,6 +76,6 @@ export function IptvSegment({ header }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.sm },
+  aboveGuide: { paddingBottom: space.sm },
   group: { maxWidth: '52%' },
 });

@@ -1,39 +1,35 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { clamp } from '../../lib/clamp';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout } from '../../theme/tokens';
-import { useContentInsets } from '../nav/useContentInsets';
 import { adjustableProps } from '../ui/adjustableProps';
 import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';
+import { FINGER_REST_MS, useScrubberRoom } from './useScrubberRoom';
 
-const TOOLS_HEIGHT = 104;
 const ROOMY_STEP = 20;
 const LETTER_HEIGHT = 14;
 const BUBBLE_SIZE = 64;
-// A jump redraws the whole list, so letters that a finger only passes get none.
-const FINGER_REST_MS = 90;
 
 /** The strip of `letters` (`{ letter, offset }`) that a tap or a slide jumps by. */
 export function LetterScrubber({ letters, onJump }) {
   const { colors } = useTheme();
   const { platform } = useServices();
-  const insets = useContentInsets();
+  const room = useScrubberRoom();
   const [place, setPlace] = useState(0);
   const [isHeld, setIsHeld] = useState(false);
   const jumpTimer = useRef(null);
   useEffect(() => () => clearTimeout(jumpTimer.current), []);
 
-  const ceiling = insets.top + TOOLS_HEIGHT;
-  const room = useWindowDimensions().height - ceiling - insets.bottom;
-  const step = Math.min(ROOMY_STEP, room / letters.length);
-  const top = ceiling + (room - step * letters.length) / 2;
+  const step = Math.min(ROOMY_STEP, room.height / letters.length);
+  const top = room.top + (room.height - step * letters.length) / 2;
   const drawEvery = Math.ceil(LETTER_HEIGHT / step);
   const bubbleTop = top + (place + 0.5) * step - BUBBLE_SIZE / 2;
 
   function moveTo(wanted) {
-    const next = Math.min(Math.max(wanted, 0), letters.length - 1);
+    const next = clamp(wanted, 0, letters.length - 1);
     if (next !== place || !isHeld) {
       setPlace(next);
       platform.haptics.select();
@@ -74,7 +70,7 @@ export function LetterScrubber({ letters, onJump }) {
         onResponderMove={followFinger}
         onResponderRelease={() => setIsHeld(false)}
         onResponderTerminate={() => setIsHeld(false)}
-        style={[styles.strip, { top, right: insets.right }]}
+        style={[styles.strip, { top, right: room.right }]}
       >
         {letters.map(({ letter, offset }, index) => (
           <View key={offset} style={[styles.notch, { height: step }]}>

@@ -1,10 +1,9 @@
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import { aboutKind } from '../../lib/itemKinds';
 import { activeFiltersOf, NO_FILTERS } from '../../lib/libraryQuery';
 import { typeOfKind } from '../../lib/subscriptionTypes';
 import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
-import { EmptyState } from '../ui/EmptyState';
 import { ViewStates } from '../ui/ViewStates';
+import { NoMatches } from './NoMatches';
 import { NoMedia } from './NoMedia';
 
 /** Why a segment has nothing in it: its filters, or the server's folders or subscriptions. */
@@ -13,14 +12,7 @@ export function LibraryEmpty({ choices: { selection, change }, facets }) {
   const subscriptionType = typeOfKind(selection.kind);
 
   if (activeFiltersOf(selection).length > 0) {
-    return (
-      <EmptyState
-        icon={ListFilter}
-        title={`No ${plural} match`}
-        hint="Take a filter away to see more."
-        action={{ label: 'Clear filters', onPress: () => change(NO_FILTERS) }}
-      />
-    );
+    return <NoMatches plural={plural} onClear={() => change(NO_FILTERS)} />;
   }
   if (subscriptionType) {
     return <NoSubscriptions type={subscriptionType} />;

@@ -1,66 +1,67 @@
-import {
-  PixelRatio,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import { layout, space } from '../../theme/tokens';
-import { maxFontScale } from '../../theme/type';
 import { ItemRow } from '../media/ItemRow';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
+import { RowGrid } from '../media/RowGrid';
 import { heightOf } from '../media/shapes';
 import { Tile } from '../media/Tile';
+import { TileLine } from '../media/TileLine';
 import { TileSkeleton } from '../media/TileSkeleton';
 
 const TILE_WORDS_HEIGHT = 60;
 const ROW_WORDS_HEIGHT = 80;
 
 function useLineHeight({ fixed, words }) {
-  const { fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), maxFontScale.content);
-  return PixelRatio.roundToNearestPixel(fixed + words * scale);
+  return PixelRatio.roundToNearestPixel(fixed + words * useTextScale());
 }
 
 /** One line of the Library's grid. An item that has not arrived is undefined. */
-export function GridLine({ items, shape, tileWidth }) {
+export function GridLine({ items, shape, tileWidth, onOpen }) {
   const height = useLineHeight({
     fixed: heightOf(shape, tileWidth) + space.md,
     words: TILE_WORDS_HEIGHT,
   });
   return (
-    <View style={[styles.tiles, { height }]}>
+    <TileLine style={[styles.tiles, { height }]}>
       {items.map((item, column) =>
         item ? (
-          <Tile key={column} item={item} shape={shape} width={tileWidth} />
+          <Tile
+            key={column}
+            item={item}
+            shape={shape}
+            width={tileWidth}
+            onPress={onOpen}
+          />
         ) : (
           <TileSkeleton key={column} shape={shape} width={tileWidth} />
         ),
       )}
-    </View>
+    </TileLine>
   );
 }
 
 /** One line of the Library's list, which keeps its button clear of the scrubber. */
-export function ListLine({ items: [item], shape, hasScrubber }) {
+export function ListLine({ items, shape, hasScrubber, onOpen }) {
   const height = useLineHeight({ fixed: space.xxs, words: ROW_WORDS_HEIGHT });
+  const style = hasScrubber && styles.besideScrubber;
   return (
     <View style={[styles.row, { height }]}>
-      {item ? (
-        <ItemRow item={item} style={hasScrubber && styles.besideScrubber} />
-      ) : (
-        <ItemRowSkeleton shape={shape} />
-      )}
+      <RowGrid>
+        {items.map((item, column) =>
+          item ? (
+            <ItemRow key={column} item={item} style={style} onPress={onOpen} />
+          ) : (
+            <ItemRowSkeleton key={column} shape={shape} />
+          ),
+        )}
+      </RowGrid>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexDirection: 'row',
-    gap: layout.tileGap,
-    paddingHorizontal: layout.pageEdge,
-    overflow: 'hidden',
-  },
+  tiles: { paddingBottom: 0, overflow: 'hidden' },
   row: { justifyContent: 'center' },
   besideScrubber: { paddingRight: layout.minTarget },
 });

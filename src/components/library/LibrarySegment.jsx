@@ -1,12 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLibraryChoices } from '../../hooks/useLibraryChoices';
 import { useLibraryFacets } from '../../hooks/useLibraryFacets';
 import { useLibraryItems } from '../../hooks/useLibraryItems';
 import { useServices } from '../../hooks/useServices';
 import { aboutKind } from '../../lib/itemKinds';
 import { useGrid } from '../media/useGrid';
-import { useContentInsets } from '../nav/useContentInsets';
+import { useRowColumns } from '../media/useRowColumns';
 import { ViewError } from '../ui/ViewError';
 import { EvenLineList } from './EvenLineList';
 import { LetterScrubber } from './LetterScrubber';
@@ -22,20 +22,21 @@ const SCRUBBER_FROM_COUNT = 16;
  * library from the start, and its lines fill in as their pages arrive.
  */
 export function LibrarySegment({ segment, header }) {
+  const navigation = useNavigation();
   const { views } = useServices();
-  const { top } = useContentInsets();
   const list = useRef(null);
+  const firstInView = useRef(0);
   const choices = useLibraryChoices(segment);
   const { sort, isList, selection } = choices;
   const facets = useLibraryFacets(selection);
-  const { total, firstPage, pageInView, itemAt, lookAt } = useLibraryItems({
-    ...selection,
-    sort,
-  });
+  const libraryQuery = { ...selection, sort };
+  const { total, firstPage, pageInView, itemAt, lookAt } =
+    useLibraryItems(libraryQuery);
 
   const { shape } = aboutKind(segment.kind);
   const { columns, tileWidth } = useGrid(shape);
-  const perLine = isList ? 1 : columns;
+  const rowColumns = useRowColumns();
+  const perLine = isList ? rowColumns : columns;
   const count = firstPage.isLoading ? SKELETON_COUNT : total;
   const letters = facets.data?.letters ?? [];
   const hasScrubber =
@@ -46,18 +47,28 @@ export function LibrarySegment({ segment, header }) {
     const start = line * perLine;
     const length = Math.min(perLine, count - start);
     const items = Array.from({ length }, (_, column) => itemAt(start + column));
+    const openPhoto = item =>
+      navigation.navigate('PhotoViewer', {
+        libraryQuery,
+        item,
+        index: start + items.indexOf(item),
+      });
     return (
       <Line
         items={items}
         shape={shape}
         tileWidth={tileWidth}
         hasScrubber={hasScrubber}
+        onOpen={segment.kind === 'photo' ? openPhoto : undefined}
       />
     );
   }
 
   const followScroll = useCallback(
-    line => lookAt(line * perLine),
+    line => {
+      firstInView.current = line * perLine;
+      lookAt(firstInView.current);
+    },
     [lookAt, perLine],
   );
 
@@ -68,19 +79,21 @@ export function LibrarySegment({ segment, header }) {
 
   return (
     <EvenLineList
-      key={isList ? 'list' : `grid of ${columns} × ${tileWidth}`}
+      key={isList ? `list of ${perLine}` : `grid of ${columns} × ${tileWidth}`}
       ref={list}
       lineCount={Math.ceil(count / perLine)}
+      findStartLine={() => Math.floor(firstInView.current / perLine)}
       renderLine={renderLine}
       onLineInView={followScroll}
+      laterPage={pageInView === firstPage ? null : pageInView}
       onRefresh={() => views.invalidate('library:')}
-      ListHeaderComponent={
+      header={
         <>
           {header}
           <LibraryTools
             segment={segment}
             choices={choices}
-            total={firstPage.data?.total}
+            firstPage={firstPage}
           />
           <ViewError view={firstPage} />
         </>
@@ -90,13 +103,6 @@ export function LibrarySegment({ segment, header }) {
       }
     >
       {hasScrubber && <LetterScrubber letters={letters} onJump={jumpTo} />}
-      {pageInView !== firstPage && (
-        <ViewError view={pageInView} style={[styles.floating, { top }]} />
-      )}
     </EvenLineList>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { position: 'absolute', left: 0, right: 0 },
-});

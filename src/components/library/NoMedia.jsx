@@ -1,32 +1,17 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useCallback } from 'react';
-import { useServices } from '../../hooks/useServices';
+import { useRefreshEvery } from '../../hooks/useRefreshEvery';
 import { useSession } from '../../hooks/useSession';
 import { EmptyState } from '../ui/EmptyState';
+import { useAddFolderAction } from './useAddFolderAction';
 
+// Folders are often added at the computer, with the phone lying beside it.
 const LOOK_AGAIN_MS = 5000;
-
-/** Folders are often added at the computer, with the phone lying beside it. */
-function useLookAgain() {
-  const { views } = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(() => views.invalidate(), LOOK_AGAIN_MS);
-      return () => clearInterval(timer);
-    }, [views]),
-  );
-}
 
 /** Explains an empty library, or the empty part that `title` names. The owner can add a folder. */
 export function NoMedia({ hasSources, title }) {
-  const navigation = useNavigation();
-  const { server, profile } = useSession();
-  useLookAgain();
-  const addFolder = {
-    label: 'Add a folder',
-    onPress: () => navigation.navigate('Sources'),
-  };
+  const { server } = useSession();
+  useRefreshEvery(LOOK_AGAIN_MS);
+  const addFolder = useAddFolderAction();
   const words = hasSources
     ? {
         title,
@@ -37,11 +22,5 @@ export function NoMedia({ hasSources, title }) {
         hint: `Once ${server?.name} knows where your movies, TV, music and photos are, they appear here.`,
       };
 
-  return (
-    <EmptyState
-      icon={FolderOpen}
-      action={profile?.isOwner ? addFolder : undefined}
-      {...words}
-    />
-  );
+  return <EmptyState icon={FolderOpen} action={addFolder} {...words} />;
 }

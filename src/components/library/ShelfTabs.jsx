@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
 import { Press } from '../ui/Press';
@@ -35,8 +35,15 @@ function ShelfTab({ label, isChosen, onPress }) {
 /** The ways to look at one segment, as `options` (`{ value, label }`). Children end the row. */
 export function ShelfTabs({ label, options, value, onChange, children }) {
   return (
-    <View style={styles.row}>
-      <View role="tablist" aria-label={label} style={styles.tabs}>
+    <View style={[styles.row, children && styles.ended]}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={styles.tabs}
+      >
         {options.map(option => (
           <ShelfTab
             key={option.value}
@@ -45,7 +52,7 @@ export function ShelfTabs({ label, options, value, onChange, children }) {
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </ScrollView>
       {children}
     </View>
   );
@@ -56,16 +63,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: space.sm,
-    paddingHorizontal: layout.pageEdge,
   },
-  tabs: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.xl,
-  },
+  ended: { paddingRight: layout.pageEdge },
+  tabs: { gap: space.xl, paddingHorizontal: layout.pageEdge },
   tab: {
     minHeight: layout.minTarget,
+    minWidth: layout.minTarget,
     justifyContent: 'center',
     gap: space.xxs,
   },

@@ -1,28 +1,26 @@
-import { useProfileValue } from '../../hooks/useProfileValue';
+import { useChosenShelf } from '../../hooks/useLibraryChoices';
 import { LibrarySegment } from './LibrarySegment';
 import { ShelfTabs } from './ShelfTabs';
 
+const idOf = shelf => shelf.id ?? shelf.kind;
+
 /**
  * A segment with a tab for each of its `shelves`, which are segments themselves.
- * The profile's choice is kept under `choiceName`. Children end the row of tabs.
+ * The first is of the segment's own kind, and shelves that share a kind differ
+ * by `id`. Children end the row of tabs.
  */
-export function ShelvedSegment({
-  label,
-  shelves,
-  choiceName,
-  header,
-  children,
-}) {
-  const [chosenKind, chooseKind] = useProfileValue(choiceName);
-  const shelf = shelves.find(({ kind }) => kind === chosenKind) ?? shelves[0];
+export function ShelvedSegment({ label, shelves, header, children }) {
+  const [chosenId, choose] = useChosenShelf(shelves[0].kind);
+  const shelf = shelves.find(each => idOf(each) === chosenId) ?? shelves[0];
+  const Shelf = shelf.Component ?? LibrarySegment;
   const options = shelves.map(each => ({
-    value: each.kind,
+    value: idOf(each),
     label: each.label,
   }));
 
   return (
-    <LibrarySegment
-      key={shelf.kind}
+    <Shelf
+      key={idOf(shelf)}
       segment={shelf}
       header={
         <>
@@ -30,8 +28,8 @@ export function ShelvedSegment({
           <ShelfTabs
             label={label}
             options={options}
-            value={shelf.kind}
-            onChange={chooseKind}
+            value={idOf(shelf)}
+            onChange={choose}
           >
             {children}
           </ShelfTabs>

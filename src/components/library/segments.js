@@ -18,7 +18,13 @@ export const segments = [
   { label: 'Podcasts', kind: 'podcast', Component: ShowSegment },
   { label: 'Radio', kind: 'radio', defaultSort: 'title' },
   { label: 'YouTube', kind: 'youtube', Component: ShowSegment },
-  { label: 'IPTV', kind: 'iptv', Component: IptvSegment },
+  {
+    label: 'IPTV',
+    kind: 'iptv',
+    Component: IptvSegment,
+    defaultSort: 'playlist',
+    startsAsList: true,
+  },
   {
     label: 'Studio',
     kind: 'rawClip',

@@ -58,7 +58,7 @@ export function Artwork({
           blurRadius={blur}
           accessibilityIgnoresInvertColors
           onError={() => setFailedAddress(address)}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, blur && styles.enlarged]}
         />
       ) : (
         <Txt
@@ -78,4 +78,6 @@ export function Artwork({
 
 const styles = StyleSheet.create({
   well: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // A blurred picture thins out at its edges.
+  enlarged: { transform: [{ scale: 1.2 }] },
 });

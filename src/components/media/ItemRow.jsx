@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { factsOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { radius, space } from '../../theme/tokens';
@@ -11,6 +12,8 @@ import { MarkedArtwork } from './MarkedArtwork';
 import { RowFrame } from './RowFrame';
 import { shapes } from './shapes';
 import { useItemPress } from './useItemPress';
+
+const WIDEST_BESIDE_LARGE_TEXT = 72;
 
 /**
  * An item in a list that spans the page: artwork, `name` and `caption` (text or
@@ -35,6 +38,7 @@ export const ItemRow = memo(function ListedItem({
     menuRows,
   });
   const ink = useIsCurrentAudio(item) ? 'brand' : 'textMain';
+  const widest = useHasLargeText() ? WIDEST_BESIDE_LARGE_TEXT : Infinity;
 
   return (
     <RowFrame
@@ -47,7 +51,7 @@ export const ItemRow = memo(function ListedItem({
         <MarkedArtwork
           item={item}
           shape={shape}
-          width={artworkWidth}
+          width={Math.min(artworkWidth, widest)}
           radius={shape === 'circle' ? radius.pill : radius.thumbnail}
           isWatched={isWatched}
           showsArrow={place !== 'downloads'}

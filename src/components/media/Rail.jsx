@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout } from '../../theme/tokens';
 import { SectionHeading } from '../ui/SectionHeading';
-import { heightOf, railWidthOf, shapes } from './shapes';
+import { railHeightOf, shapes } from './shapes';
 import { Tile } from './Tile';
+import { usePageSize } from './usePageSize';
 
 /**
  * A titled row of tiles that scrolls sideways. Without a `shape`, each item
@@ -23,12 +24,11 @@ export function Rail({
   onPressItem,
   style,
 }) {
-  const screen = useWindowDimensions();
+  const page = usePageSize();
   const { openItem } = useOpenItem();
   const open = useCallback(item => openItem(item, items), [items, openItem]);
-  const railHeightOf = own => heightOf(own, railWidthOf(own, screen.width));
   const shapeOf = item => shape ?? aboutKind(item.kind).shape;
-  const height = Math.max(...items.map(item => railHeightOf(shapeOf(item))));
+  const height = railHeightOf(items.map(shapeOf), page);
 
   const renderTile = ({ item }) => (
     <Tile
@@ -50,7 +50,9 @@ export function Rail({
         aria-label={title}
         data={items}
         renderItem={renderTile}
-        initialNumToRender={5}
+        initialNumToRender={Math.ceil(
+          page.width / (height * shapes.poster.ratio),
+        )}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}

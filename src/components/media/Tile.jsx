@@ -1,8 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOutOfReach } from '../../hooks/useDownloads';
+import { useCanPlay } from '../../hooks/useCanPlay';
 import {
+  playWordOf,
   remainingSecOf,
   tileCaptionOf,
   tileNameOf,
@@ -35,7 +36,7 @@ export const Tile = memo(function ItemTile({
     onPress,
     place,
   });
-  const canPlay = !useIsOutOfReach(item) && item.isPlayable !== false;
+  const canPlay = useCanPlay(item);
   const isStill = shape === 'still';
   const isStarted = remainingSecOf(item) > 0;
   const align = shape === 'circle' ? 'center' : undefined;
@@ -73,7 +74,7 @@ export const Tile = memo(function ItemTile({
           variant="scrim"
           icon={Play}
           filled
-          label={`${isStarted ? 'Resume' : 'Play'} ${item.title}`}
+          label={`${playWordOf(item)} ${item.title}`}
           onPress={play}
           style={[styles.playDisc, { top: playDiscTop }]}
         />

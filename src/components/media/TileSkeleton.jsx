@@ -4,7 +4,7 @@ import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { heightOf, shapes } from './shapes';
 
 /** Holds a tile's place while its item loads. */
-export function TileSkeleton({ shape, width = shapes[shape].railWidth }) {
+export function TileSkeleton({ shape, width }) {
   return (
     <SkeletonGroup style={styles.stack}>
       <SkeletonBlock

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout } from '../../theme/tokens';
+import { useIsTablet } from '../../hooks/useIsTablet';
 
 /**
  * The width that a grid fills. It holds while a player or photo above turns on
@@ -12,9 +12,9 @@ export function usePageWidth() {
   const screen = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const shortSide = Math.min(screen.width, screen.height);
-  const isPhone = shortSide < layout.tabletFromWidth;
-  const wanted = isPhone ? shortSide : screen.width - left - right;
+  const wanted = useIsTablet()
+    ? screen.width - left - right
+    : Math.min(screen.width, screen.height);
   const [width, setWidth] = useState(wanted);
   if (isFocused && width !== wanted) {
     setWidth(wanted);

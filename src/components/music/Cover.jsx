@@ -16,7 +16,7 @@ import { BLACK, withOpacity } from '../../theme/themes';
 import { radius, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 
-const MAX_SIZE = 360;
+const MAX_SIZE = 476;
 const SIDE_ROOM = 72;
 const SWIPE_START_DISTANCE = 12;
 const SWIPE_DISTANCE = 64;

@@ -86,8 +86,8 @@ function useFollowing() {
 }
 
 /** A track's words. Timed lines follow the song, and a tap on one goes there. */
-export function Lyrics({ item }) {
-  const { ground } = useTheme().colors;
+export function Lyrics({ item, surface = 'ground' }) {
+  const color = useTheme().colors[surface];
   const { scrollProps, setSungTop } = useFollowing();
   const view = useServerView(`lyrics:${item.id}`, (client, signal) =>
     fetchLyrics(client, item.id, { signal }),
@@ -125,7 +125,7 @@ export function Lyrics({ item }) {
         </ViewStates>
       </ScrollView>
       <Gradient
-        stops={[{ color: ground, opacity: 0 }, { color: ground }]}
+        stops={[{ color, opacity: 0 }, { color }]}
         style={styles.fade}
       />
     </>
@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     paddingBottom: space.huge,
-    paddingHorizontal: layout.pageEdge,
+    paddingHorizontal: layout.pageEdge + space.xs,
   },
   timedLine: { paddingVertical: space.sm },
   marker: { position: 'absolute', left: -14, top: space.xl },

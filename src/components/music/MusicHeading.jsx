@@ -2,6 +2,7 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout, radius, space } from '../../theme/tokens';
 import { ActionRow } from '../detail/ActionRow';
@@ -15,74 +16,111 @@ import { CoverGlow } from './CoverGlow';
 const COVER_SCREEN_SHARE = 0.52;
 const COVER_MAX_WIDTH = 260;
 const SHORT_TITLE_CHARS = 14;
+const TABLET_GLOW_HEIGHT = 128;
+
+function Words({ item, facts, align }) {
+  const isShort = item.title.length <= SHORT_TITLE_CHARS;
+  return (
+    <View style={styles.words}>
+      <Txt variant="overline" color="textHint" align={align}>
+        {aboutKind(item.kind).name}
+      </Txt>
+      <Title
+        text={item.title}
+        variant={isShort ? 'displayLarge' : 'displaySmall'}
+        align={align}
+      />
+      {Boolean(item.artist) && (
+        <Txt variant="itemName" align={align}>
+          {item.artist}
+        </Txt>
+      )}
+      <Txt variant="supporting" color="textMuted" align={align}>
+        {facts}
+      </Txt>
+    </View>
+  );
+}
+
+function Actions({ item, onPlay, onShuffle, style }) {
+  const isOutOfReach = useIsOutOfReach(item);
+  return (
+    <View style={[styles.actions, style]}>
+      <View style={styles.pills}>
+        <PlayButton
+          disabled={isOutOfReach}
+          onPress={onPlay}
+          style={styles.pill}
+        />
+        <Button
+          variant="outlined"
+          icon={Shuffle}
+          label="Shuffle"
+          disabled={isOutOfReach}
+          onPress={onShuffle}
+          style={styles.pill}
+        />
+      </View>
+      <ActionRow item={item} />
+    </View>
+  );
+}
+
+function Picture({ item }) {
+  const { width } = useWindowDimensions();
+  const isRound = aboutKind(item.kind).shape === 'circle';
+  return (
+    <Artwork
+      item={item}
+      width={Math.min(Math.round(width * COVER_SCREEN_SHARE), COVER_MAX_WIDTH)}
+      radius={isRound ? radius.pill : radius.cover}
+    />
+  );
+}
 
 /** The top of an album or an artist: picture, name, `facts`, Play and Shuffle. */
-export function MusicHeading({ item, facts, onPlay, onShuffle }) {
-  const { name, shape } = aboutKind(item.kind);
-  const screen = useWindowDimensions();
-  const width = Math.min(
-    Math.round(screen.width * COVER_SCREEN_SHARE),
-    COVER_MAX_WIDTH,
-  );
-  const paddingTop = useSafeAreaInsets().top + space.huge;
-  const isOutOfReach = useIsOutOfReach(item);
-  const isShort = item.title.length <= SHORT_TITLE_CHARS;
+export function MusicHeading({ item, facts, ...actionProps }) {
+  const { top } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
 
+  if (isTablet) {
+    return (
+      <>
+        <View style={{ height: top + TABLET_GLOW_HEIGHT }}>
+          <CoverGlow item={item} />
+        </View>
+        <View style={styles.sideBySide}>
+          <View style={styles.raised}>
+            <Picture item={item} />
+          </View>
+          <View style={styles.beside}>
+            <Words item={item} facts={facts} />
+            <Actions item={item} {...actionProps} />
+          </View>
+        </View>
+      </>
+    );
+  }
   return (
     <>
-      <View style={[styles.stage, { paddingTop }]}>
+      <View style={[styles.stage, { paddingTop: top + space.huge }]}>
         <CoverGlow item={item} />
-        <Artwork
-          item={item}
-          width={width}
-          radius={shape === 'circle' ? radius.pill : radius.cover}
-        />
+        <Picture item={item} />
       </View>
-      <View style={styles.words}>
-        <Txt variant="overline" color="textHint" align="center">
-          {name}
-        </Txt>
-        <Title
-          text={item.title}
-          variant={isShort ? 'displayLarge' : 'displaySmall'}
-          align="center"
-        />
-        {Boolean(item.artist) && (
-          <Txt variant="itemName" align="center">
-            {item.artist}
-          </Txt>
-        )}
-        <Txt variant="supporting" color="textMuted" align="center">
-          {facts}
-        </Txt>
-      </View>
-      <View style={styles.actions}>
-        <View style={styles.pills}>
-          <PlayButton
-            disabled={isOutOfReach}
-            onPress={onPlay}
-            style={styles.pill}
-          />
-          <Button
-            variant="outlined"
-            icon={Shuffle}
-            label="Shuffle"
-            disabled={isOutOfReach}
-            onPress={onShuffle}
-            style={styles.pill}
-          />
-        </View>
-        <ActionRow item={item} />
-      </View>
+      <Words item={item} facts={facts} align="center" />
+      <Actions item={item} style={styles.centered} {...actionProps} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { alignItems: 'center', paddingBottom: space.xl },
+  sideBySide: { flexDirection: 'row', paddingLeft: layout.pageEdge },
+  raised: { marginTop: -space.huge, marginRight: space.sm },
+  beside: { flex: 1 },
+  centered: { alignSelf: 'center' },
   words: { gap: space.xxs, paddingHorizontal: layout.pageEdge },
   actions: {
-    alignSelf: 'center',
     width: '100%',
     maxWidth: layout.formMaxWidth,
     gap: space.md,

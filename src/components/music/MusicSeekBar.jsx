@@ -7,7 +7,7 @@ import { useStore } from '../../hooks/useStore';
 import { clamp } from '../../lib/clamp';
 import { createStore } from '../../lib/createStore';
 import { space } from '../../theme/tokens';
-import { formatClock } from '../../utils/formatDuration';
+import { formatClock, formatClockLeft } from '../../utils/formatDuration';
 import { SeekTrack } from '../player/SeekTrack';
 import { PositionSlider } from '../ui/PositionSlider';
 import { Txt } from '../ui/Txt';
@@ -31,6 +31,10 @@ function createScrubber(music) {
   };
 }
 
+const Caption = props => (
+  <Txt variant="caption" color="textMuted" compact {...props} />
+);
+
 /** The bar over its two clocks. Nothing else redraws as the playhead ticks. */
 export function MusicSeekBar() {
   const { music } = useServices();
@@ -40,7 +44,6 @@ export function MusicSeekBar() {
   const isWaiting = useMusic(now => now.isPlaying && now.isWaiting);
   const isSlow = useSettled(isWaiting, WAIT_SHOWN_AFTER_MS) && isWaiting;
   const shownSec = heldSec ?? positionSec;
-  const leftSec = Math.floor(durationSec) - Math.floor(shownSec);
 
   return (
     <View>
@@ -59,17 +62,9 @@ export function MusicSeekBar() {
         )}
       </PositionSlider>
       <View aria-hidden style={styles.clocks}>
-        <Txt variant="caption" color="textMuted">
-          {formatClock(shownSec)}
-        </Txt>
-        {isSlow && (
-          <Txt variant="caption" color="textMuted">
-            Loading…
-          </Txt>
-        )}
-        <Txt variant="caption" color="textMuted">
-          {`−${formatClock(leftSec)}`}
-        </Txt>
+        <Caption>{formatClock(shownSec)}</Caption>
+        {isSlow && <Caption>Loading…</Caption>}
+        <Caption>{formatClockLeft(shownSec, durationSec)}</Caption>
       </View>
     </View>
   );

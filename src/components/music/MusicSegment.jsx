@@ -13,12 +13,7 @@ const SHELVES = [
 /** The Library's music, by album, artist or track. */
 export function MusicSegment({ header }) {
   return (
-    <ShelvedSegment
-      label="Music"
-      shelves={SHELVES}
-      choiceName="musicShelf"
-      header={header}
-    >
+    <ShelvedSegment label="Music" shelves={SHELVES} header={header}>
       <IconButton
         icon={Shuffle}
         variant="filled"

@@ -10,26 +10,24 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fetchItem } from '../../api/items';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useMusic } from '../../hooks/useMusic';
 import { useServerView } from '../../hooks/useServerView';
-import { isLive } from '../../playback/audio/musicState';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useTheme } from '../../theme/ThemeProvider';
-import { layout, space } from '../../theme/tokens';
-import { Badge } from '../ui/Badge';
 import { Cover } from './Cover';
 import { CoverGlow } from './CoverGlow';
 import { Lyrics } from './Lyrics';
-import { ModeButtons } from './ModeButtons';
-import { MusicSeekBar } from './MusicSeekBar';
-import { MusicTransport } from './MusicTransport';
 import { NowPlayingBar } from './NowPlayingBar';
+import { NowPlayingControls } from './NowPlayingControls';
+import { NowPlayingPane } from './NowPlayingPane';
 import { closeNowPlaying } from './nowPlayingStore';
-import { NowPlayingTitle } from './NowPlayingTitle';
 import { UpNextPill } from './UpNextPill';
 import { useLayerMotion } from './useLayerMotion';
 
-const BAR_HEIGHT = 64;
-const STAGE_MIN_HEIGHT = 112;
-const SHORT_BELOW_HEIGHT = 700;
+const BAR_AREA = { top: 0, height: 64 };
+const COVER_MIN_HEIGHT = 112;
+const LYRICS_MIN_HEIGHT = 120;
 
 /** A queued item may be days old, so its marks are asked for again. */
 function useFresh(item) {
@@ -45,22 +43,22 @@ function useFresh(item) {
 export function NowPlaying({ item, isOpen }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_BELOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const hasQueue = useMusic(now => now.entries.length > 1);
+  const hasPane = useIsTablet() && (hasQueue || item.kind === 'track');
+  const isPaneBeside = hasPane && width > height;
   const freshItem = useFresh(item);
   const [wantsLyrics, setWantsLyrics] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [stageHeight, setStageHeight] = useState(0);
   const showsLyrics = wantsLyrics && item.kind === 'track';
+  const hidesCover = showsLyrics && !hasPane;
+  const lyricsMinHeight = LYRICS_MIN_HEIGHT * useTextScale();
   const { drag, slideStyle } = useLayerMotion(isOpen, closeNowPlaying);
   useBackButton(isOpen, closeNowPlaying);
 
   // Where something scrolls the same way, only the bar drags.
-  const barArea = { top: 0, height: insets.top + BAR_HEIGHT };
-  drag.hitSlop(showsLyrics || isScrolled ? barArea : 0);
-  const spacing = {
-    gap: isShort ? space.xxs : space.md,
-    paddingBottom: insets.bottom + space.lg,
-  };
-
+  drag.hitSlop(hidesCover || isScrolled ? BAR_AREA : 0);
   return (
     <Animated.View
       role="dialog"
@@ -69,58 +67,70 @@ export function NowPlaying({ item, isOpen }) {
       style={[
         StyleSheet.absoluteFill,
         { backgroundColor: colors.ground },
+        isPaneBeside && styles.sideBySide,
         slideStyle,
       ]}
     >
+      <View style={[styles.glow, { height: insets.top + stageHeight }]}>
+        <CoverGlow item={item} isFaint={hidesCover || isScrolled} />
+      </View>
       <ScrollView
         bounces={false}
         scrollEventThrottle={100}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-        contentContainerStyle={styles.growing}
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={[
+          styles.growing,
+          { paddingBottom: insets.bottom },
+        ]}
       >
         <GestureDetector gesture={drag} touchAction="pan-y">
           <View collapsable={false} style={styles.growing}>
-            <View style={[styles.growing, { paddingTop: insets.top }]}>
-              <CoverGlow item={item} isFaint={showsLyrics} />
+            <View
+              onLayout={event =>
+                setStageHeight(event.nativeEvent.layout.height)
+              }
+              style={styles.growing}
+            >
               <NowPlayingBar item={freshItem} />
-              <View style={styles.stage}>
-                {showsLyrics ? (
+              <View
+                style={[
+                  styles.growing,
+                  {
+                    minHeight: hidesCover ? lyricsMinHeight : COVER_MIN_HEIGHT,
+                  },
+                ]}
+              >
+                {hidesCover ? (
                   <Lyrics key={item.id} item={item} />
                 ) : (
                   <Cover item={item} />
                 )}
               </View>
             </View>
-            <View style={[styles.controls, spacing]}>
-              <NowPlayingTitle item={freshItem} />
-              {isLive(item) ? (
-                <Badge label="Live" tone="negative" style={styles.live} />
-              ) : (
-                <MusicSeekBar />
-              )}
-              <MusicTransport item={item} />
-              <ModeButtons
-                item={item}
-                showsLyrics={showsLyrics}
-                onToggleLyrics={() => setWantsLyrics(!showsLyrics)}
-              />
-              <UpNextPill item={item} />
-            </View>
+            <NowPlayingControls
+              item={freshItem}
+              showsLyrics={showsLyrics}
+              onToggleLyrics={() => setWantsLyrics(!showsLyrics)}
+            >
+              {!hasPane && !showsLyrics && <UpNextPill item={item} />}
+            </NowPlayingControls>
           </View>
         </GestureDetector>
       </ScrollView>
+      {hasPane && (
+        <NowPlayingPane
+          item={item}
+          showsLyrics={showsLyrics}
+          isBeside={isPaneBeside}
+        />
+      )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  glow: { position: 'absolute', top: 0, left: 0, right: 0 },
   growing: { flexGrow: 1 },
-  stage: { flexGrow: 1, minHeight: STAGE_MIN_HEIGHT },
-  controls: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 480,
-    paddingHorizontal: layout.pageEdge,
-  },
-  live: { alignSelf: 'center', marginVertical: space.lg },
 });

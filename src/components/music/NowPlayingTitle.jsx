@@ -6,16 +6,19 @@ import { useMusic } from '../../hooks/useMusic';
 import { creditOf, isLive } from '../../playback/audio/musicState';
 import { layout, space } from '../../theme/tokens';
 import { addToPlaylist } from '../playlists/addToPlaylist';
-import { useSong } from '../radio/useSong';
 import { IconButton } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
 import { ToggleButton } from './ToggleButton';
+import { useSong } from './useSong';
+
+const LONG_FROM_CHARS = 18;
 
 /** The title and who it is by, between Favorite and Add to playlist, over any problem. */
-export function NowPlayingTitle({ item }) {
+export function NowPlayingTitle({ item, isCramped }) {
   const songTitle = useSong(item);
   const problem = useMusic(now => now.problem);
   const { isFavorite, toggleFavorite } = useItemMarks(item);
+  const isLong = item.title.length >= LONG_FROM_CHARS;
   const credit = isLive(item) ? songTitle : creditOf(item);
 
   return (
@@ -31,14 +34,18 @@ export function NowPlayingTitle({ item }) {
         <View style={styles.words}>
           <Txt
             role="heading"
-            variant="headingLarge"
+            variant={isLong || isCramped ? 'headingMedium' : 'headingLarge'}
             align="center"
             numberOfLines={2}
           >
             {item.title}
           </Txt>
           {Boolean(credit) && (
-            <Txt color="textMuted" align="center" numberOfLines={2}>
+            <Txt
+              color="textMuted"
+              align="center"
+              numberOfLines={isLive(item) ? 2 : 1}
+            >
               {credit}
             </Txt>
           )}

@@ -1,35 +1,30 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Equal from 'lucide-react-native/icons/equal';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
-import { clamp } from '../../lib/clamp';
+import { useHasLargeText, useTextScale } from '../../hooks/useTextScale';
 import { openSheet } from '../../overlays/sheets';
 import { creditOf } from '../../playback/audio/musicState';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, opacity, radius, space } from '../../theme/tokens';
-import { maxFontScale } from '../../theme/type';
 import { joinFacts, joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
+import { DragHandle } from '../ui/DragHandle';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
+import { spokenActionProps } from '../ui/reorderActions';
 import { SwipeToRemove } from '../ui/SwipeToRemove';
 import { Txt } from '../ui/Txt';
-import { ENTRY_ACTIONS, QueueEntrySheet, removeEntry } from './QueueEntrySheet';
+import { QueueEntrySheet } from './QueueEntrySheet';
+import { useQueueEntryActions } from './useQueueEntryActions';
 
 const WORDS_HEIGHT = 42;
-const SPOKEN_ACTIONS = ENTRY_ACTIONS.map(({ label }) => ({
-  name: label,
-  label,
-}));
 
 /** Rows share one height, so that a long queue can open in its middle. */
 export function useQueueRowHeight() {
-  const { fontScale } = useWindowDimensions();
-  const scale = clamp(fontScale, 1, maxFontScale.content);
-  return Math.round(space.lg + WORDS_HEIGHT * scale);
+  return Math.round(space.lg + WORDS_HEIGHT * useTextScale());
 }
 
 export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
@@ -38,23 +33,17 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
   const { colors } = useTheme();
   const isCurrent = useMusic(now => now.currentKey === key);
   const isOutOfReach = useIsOutOfReach(item);
+  const hasLargeText = useHasLargeText();
+  const { actions, remove } = useQueueEntryActions(entry);
   const surface = {
     height: useQueueRowHeight(),
     backgroundColor: isLifted ? colors.brandWash : colors.raised,
   };
   const showActions = () =>
     openSheet(QueueEntrySheet, { entry }, { stacked: true });
-  const act = ({ nativeEvent }) =>
-    ENTRY_ACTIONS.find(({ label }) => label === nativeEvent.actionName).run(
-      music,
-      entry,
-    );
 
   return (
-    <SwipeToRemove
-      enabled={!isLifted}
-      onRemove={() => removeEntry(music, entry)}
-    >
+    <SwipeToRemove enabled={!isLifted} onRemove={remove}>
       <View style={[styles.row, surface]}>
         <Press
           feedback="row"
@@ -65,16 +54,17 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
             isOutOfReach && 'not downloaded',
           )}
           onPress={() => music.jumpTo(key)}
-          accessibilityActions={SPOKEN_ACTIONS}
-          onAccessibilityAction={act}
+          {...spokenActionProps(actions)}
           style={styles.main}
         >
-          <Artwork
-            item={item}
-            width={44}
-            radius={radius.thumbnail}
-            style={isOutOfReach && styles.dimmed}
-          />
+          {!hasLargeText && (
+            <Artwork
+              item={item}
+              width={44}
+              radius={radius.thumbnail}
+              style={isOutOfReach && styles.dimmed}
+            />
+          )}
           <View style={styles.words}>
             <Txt
               variant="itemName"
@@ -98,14 +88,11 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
           label={`Move or remove ${item.title}`}
           onPress={showActions}
         />
-        <IconButton
-          icon={Equal}
-          color={isLifted ? 'brand' : 'textHint'}
-          label={`${isLifted ? 'Moving' : 'Reorder'} ${item.title}`}
-          onPressIn={onDrag}
-          // A screen reader can't drag, and has the row's own actions instead.
-          accessible={false}
-          importantForAccessibility="no"
+        <DragHandle
+          title={item.title}
+          isLifted={isLifted}
+          onLift={onDrag}
+          onShowMoves={showActions}
         />
       </View>
     </SwipeToRemove>

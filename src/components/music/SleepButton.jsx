@@ -19,11 +19,13 @@ function optionsFor(item) {
   ];
 }
 
+/** Rounded as it is shown, so that the chip is redrawn only when it changes. */
 function secLeftOf(sleep, { positionSec, durationSec }) {
   const leftSec = sleep.endsAtMs
     ? (sleep.endsAtMs - Date.now()) / 1000
     : durationSec - positionSec;
-  return Math.max(1, Math.round(leftSec));
+  const stepSec = leftSec > 60 ? 60 : 1;
+  return Math.max(1, Math.round(leftSec / stepSec) * stepSec);
 }
 
 /** Sets the sleep timer, and counts down while it runs. */

@@ -3,14 +3,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { IconButton } from '../ui/IconButton';
 
 /** Leaves a pushed screen. Over artwork, use the 'frosted' variant. */
-export function BackButton({ onPress, ...buttonProps }) {
+export function BackButton(buttonProps) {
   const navigation = useNavigation();
   return (
     <IconButton
       icon={ChevronLeft}
       glyphSize={24}
       label="Back"
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={navigation.goBack}
       {...buttonProps}
     />
   );

@@ -9,6 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
+// Larger names would not fit, so iOS shows one enlarged while it is held.
 function DockTab({ name, icon, isActive, onPress }) {
   const { colors } = useTheme();
   const ink = isActive ? 'brand' : 'textHint';
@@ -17,6 +18,8 @@ function DockTab({ name, icon, isActive, onPress }) {
       role="tab"
       label={name}
       aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
       onPress={onPress}
       style={styles.tab}
     >
@@ -24,9 +27,8 @@ function DockTab({ name, icon, isActive, onPress }) {
       <Txt
         variant="overline"
         color={ink}
-        compact
+        allowFontScaling={false}
         numberOfLines={1}
-        adjustsFontSizeToFit
       >
         {name}
       </Txt>

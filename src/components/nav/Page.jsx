@@ -2,14 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
 import { FormFrame } from '../form/FormFrame';
-import { PageBar, useTitleScroll } from './PageBar';
+import { PageBar } from './PageBar';
 import { PageTitle } from './PageTitle';
+import { useColumn } from './useColumn';
 import { usePullToRefresh } from './usePullToRefresh';
+import { useTitleScroll } from './useTitleScroll';
 
 /**
  * A pushed screen that scrolls and stays clear of the keyboard. `action` is an
  * element beside Back, and `footer` is pinned to the bottom. Children are spaced
  * and padded; set `bleed` for rails, grids and item rows, which pad themselves.
+ * On a tablet it is a column, unless `wide`.
  */
 export function Page({
   overline,
@@ -17,28 +20,24 @@ export function Page({
   action,
   footer,
   bleed = false,
-  onBack,
+  wide = false,
   onRefresh,
   children,
 }) {
   const { colors } = useTheme();
+  const column = useColumn();
   const { isTitleGone, scrollProps } = useTitleScroll();
   const refreshControl = usePullToRefresh(onRefresh);
 
   return (
     <FormFrame
       header={
-        <PageBar
-          title={title}
-          showsTitle={isTitleGone}
-          action={action}
-          onBack={onBack}
-        />
+        <PageBar title={title} showsTitle={isTitleGone} action={action} />
       }
       footer={footer}
       refreshControl={refreshControl}
       style={{ backgroundColor: colors.ground }}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, !wide && column]}
       {...scrollProps}
     >
       <PageTitle overline={overline} title={title} />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { timings } from '../../theme/motion';
@@ -8,22 +7,8 @@ import { Arrive } from '../ui/Arrive';
 import { Txt } from '../ui/Txt';
 import { BackButton } from './BackButton';
 
-const TITLE_GONE_AT_OFFSET = 56;
-
-/** Tells, through a page's `scrollProps` or `noteOffset`, when its large title has scrolled away. */
-export function useTitleScroll() {
-  const [isTitleGone, setIsTitleGone] = useState(false);
-  const noteOffset = offset => setIsTitleGone(offset > TITLE_GONE_AT_OFFSET);
-  const onScroll = event => noteOffset(event.nativeEvent.contentOffset.y);
-  return {
-    isTitleGone,
-    noteOffset,
-    scrollProps: { onScroll, scrollEventThrottle: 16 },
-  };
-}
-
 /** The top of a pushed screen: Back, the title once `showsTitle`, and an `action`. */
-export function PageBar({ title, showsTitle, action, onBack }) {
+export function PageBar({ title, showsTitle, action }) {
   const { colors } = useTheme();
   const bar = {
     paddingTop: useSafeAreaInsets().top + layout.headerTop,
@@ -32,7 +17,7 @@ export function PageBar({ title, showsTitle, action, onBack }) {
 
   return (
     <View style={[styles.bar, bar]}>
-      <BackButton onPress={onBack} />
+      <BackButton />
       <View style={styles.middle}>
         {showsTitle && (
           <Arrive aria-hidden timing={timings.select} rise={6}>
@@ -56,5 +41,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
     borderBottomWidth: 1,
   },
-  middle: { flex: 1 },
+  middle: { flex: 1, paddingRight: space.sm },
 });

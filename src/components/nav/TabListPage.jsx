@@ -8,10 +8,12 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 /**
  * A tab that is one long list, under `header`. Children float over it, `listRef`
- * receives the FlashList, and the remaining props are that list's.
+ * receives the FlashList, a `bar` replaces the floating header, and the remaining
+ * props are the list's.
  */
 export function TabListPage({
   listRef,
+  bar = <FloatingHeader />,
   header,
   onRefresh,
   children,
@@ -27,10 +29,11 @@ export function TabListPage({
 
   return (
     <Ground>
-      <FloatingHeader />
+      {bar}
       <FlashList
         ref={list}
         showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}
         ListHeaderComponent={header}

@@ -6,8 +6,8 @@ import { useScrollToTopRequest } from './scrollToTop';
 import { useContentInsets } from './useContentInsets';
 import { usePullToRefresh } from './usePullToRefresh';
 
-/** A tab that scrolls from edge to edge, under the floating header (or its own `bar`) and the dock. */
-export function TabPage({ bar = <FloatingHeader />, onRefresh, children }) {
+/** A tab that scrolls from edge to edge, under the floating header and the dock. */
+export function TabPage({ onRefresh, children }) {
   const { top, bottom } = useContentInsets();
   const refreshControl = usePullToRefresh(onRefresh, top);
   const scroller = useRef(null);
@@ -15,11 +15,9 @@ export function TabPage({ bar = <FloatingHeader />, onRefresh, children }) {
 
   return (
     <Ground>
-      {bar}
+      <FloatingHeader />
       <ScrollView
         ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}

@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fetchPhotoAlbums } from '../../api/photos';
 import { usePagedView } from '../../hooks/usePagedView';
+import { inLinesOf } from '../../lib/inLinesOf';
 import { spanOf } from '../../lib/photoFacts';
-import { layout, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { formatCount, joinFacts, joinSpoken } from '../../utils/formatText';
-import { GridLine } from '../library/LibraryLine';
+import { ToolRow } from '../library/ToolRow';
 import { Artwork } from '../media/Artwork';
+import { GridSkeleton, TileLine } from '../media/TileLine';
 import { useGrid } from '../media/useGrid';
 import { TabListPage } from '../nav/TabListPage';
 import { EmptyState } from '../ui/EmptyState';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
-import { PhotoTools } from './PhotoTools';
 import { PHOTO_VIEWS } from './useTimeline';
-
-const inRowsOf = (columns, items) =>
-  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
-  );
 
 function AlbumTile({ album, width }) {
   const navigation = useNavigation();
@@ -52,31 +48,30 @@ export function Albums({ header }) {
   const view = usePagedView(`${PHOTO_VIEWS}:albums`, fetchPhotoAlbums);
 
   const renderRow = ({ item: albums }) => (
-    <View style={styles.row}>
+    <TileLine>
       {albums.map((album, column) => (
         <AlbumTile key={column} album={album} width={tileWidth} />
       ))}
-    </View>
+    </TileLine>
   );
 
   return (
     <TabListPage
-      data={inRowsOf(columns, view.items)}
+      data={inLinesOf(columns, view.items)}
       keyExtractor={([album]) => album.id}
       renderItem={renderRow}
       onEndReached={view.loadMore}
       onRefresh={view.refresh}
-      ListHeaderComponent={
+      header={
         <>
           {header}
           <ViewStates
             view={view}
             skeleton={
-              <GridLine
-                items={Array.from({ length: columns })}
-                shape="square"
-                tileWidth={tileWidth}
-              />
+              <>
+                <ToolRow />
+                <GridSkeleton shape="square" />
+              </>
             }
             isEmpty={({ total }) => total === 0}
             empty={
@@ -87,7 +82,7 @@ export function Albums({ header }) {
               />
             }
           >
-            {({ total }) => <PhotoTools count={formatCount(total, 'album')} />}
+            {({ total }) => <ToolRow count={formatCount(total, 'album')} />}
           </ViewStates>
         </>
       }
@@ -96,11 +91,5 @@ export function Albums({ header }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: layout.tileGap,
-    paddingHorizontal: layout.pageEdge,
-    paddingBottom: space.xl,
-  },
   name: { marginTop: space.sm, marginBottom: space.hair },
 });

@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useServices } from '../../hooks/useServices';
@@ -10,7 +10,7 @@ import { monthInView, yearMarksOf } from '../../lib/photoTimeline';
 import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
 import { formatMonth } from '../../utils/formatDate';
-import { useContentInsets } from '../nav/useContentInsets';
+import { useScrubberRoom } from '../library/useScrubberRoom';
 import { adjustableProps } from '../ui/adjustableProps';
 import { Badge } from '../ui/Badge';
 import { Frosted } from '../ui/Frosted';
@@ -18,7 +18,6 @@ import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
 import { useScrubberDrag } from './useScrubberDrag';
 
-const HEADER_HEIGHT = 156;
 const THUMB_HEIGHT = layout.controlHeight;
 const YEAR_GAP = 24;
 
@@ -26,10 +25,8 @@ const YEAR_GAP = 24;
 export function MonthScrubber({ months, lineInView, onJump, onTap }) {
   const { colors } = useTheme();
   const { haptics } = useServices().platform;
-  const insets = useContentInsets();
-  const top = insets.top + HEADER_HEIGHT;
-  const length =
-    useWindowDimensions().height - top - insets.bottom - THUMB_HEIGHT;
+  const { top, right, height } = useScrubberRoom();
+  const length = height - THUMB_HEIGHT;
   const step = length / (months.length - 1);
 
   const monthAt = notch => months[clamp(notch, 0, months.length - 1)].month;
@@ -53,7 +50,7 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
   }, [haptics, heldNotch]);
 
   return (
-    <View style={[styles.track, { top, right: insets.right }]}>
+    <View style={[styles.track, { top, right }]}>
       {years.map(({ year, y }) => (
         <View key={year} aria-hidden style={[styles.year, { top: y }]}>
           <Badge tone="scrim" label={year} />

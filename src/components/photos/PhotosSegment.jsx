@@ -1,35 +1,19 @@
-import { useProfileValue } from '../../hooks/useProfileValue';
-import { ShelfTabs } from '../library/ShelfTabs';
+import { ShelvedSegment } from '../library/ShelvedSegment';
 import { Albums } from './Albums';
 import { Timeline } from './Timeline';
 import { useTimeline } from './useTimeline';
 
-const SHELVES = [
-  { value: 'timeline', label: 'Timeline' },
-  { value: 'albums', label: 'Albums' },
-];
-
-function AllPhotos({ header }) {
+function WholeTimeline({ header }) {
   return <Timeline timeline={useTimeline()} header={header} />;
 }
 
-/** The Library's photos, by day or by folder. */
+const SHELVES = [
+  { label: 'Timeline', kind: 'photo', id: 'days', Component: WholeTimeline },
+  { label: 'Albums', kind: 'photo', id: 'albums', Component: Albums },
+  { label: 'All photos', kind: 'photo', defaultSort: 'added' },
+];
+
+/** The Library's photos: by day, by folder, or in an order of the viewer's. */
 export function PhotosSegment({ header }) {
-  const [shelf, chooseShelf] = useProfileValue('photoShelf', 'timeline');
-  const Shelf = shelf === 'albums' ? Albums : AllPhotos;
-  return (
-    <Shelf
-      header={
-        <>
-          {header}
-          <ShelfTabs
-            label="Photos"
-            options={SHELVES}
-            value={shelf}
-            onChange={chooseShelf}
-          />
-        </>
-      }
-    />
-  );
+  return <ShelvedSegment label="Photos" shelves={SHELVES} header={header} />;
 }

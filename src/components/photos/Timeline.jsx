@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Play from 'lucide-react-native/icons/play';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { createStore } from '../../lib/createStore';
 import {
   layOutTimeline,
+  lineOf,
   monthInView,
   photoGridOf,
   yearOf,
@@ -13,13 +15,12 @@ import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../utils/formatText';
 import { EvenLineList } from '../library/EvenLineList';
 import { NoMedia } from '../library/NoMedia';
+import { ToolButton, ToolRow } from '../library/ToolRow';
 import { usePageWidth } from '../media/usePageWidth';
-import { useContentInsets } from '../nav/useContentInsets';
 import { ViewError } from '../ui/ViewError';
 import { MonthScrubber } from './MonthScrubber';
 import { MonthSheet } from './MonthSheet';
 import { DayHeading, PhotoRow, TimelineSkeleton } from './TimelineLines';
-import { PhotoTools } from './PhotoTools';
 import { PHOTO_VIEWS } from './useTimeline';
 
 const SCRUBBER_FROM_LINES = 16;
@@ -33,13 +34,13 @@ export function Timeline({ timeline, header, ...pageProps }) {
   const { album, calendar, days, pageInView, itemAt, lookAt } = timeline;
   const navigation = useNavigation();
   const { views } = useServices();
-  const { top } = useContentInsets();
   const { columns, tileSize } = photoGridOf(usePageWidth());
   const { lines, months } = useMemo(
     () => layOutTimeline(days, columns),
     [columns, days],
   );
   const list = useRef(null);
+  const firstInView = useRef(0);
   // A store, so that scrolling redraws the scrubber and not the list.
   const [lineInView] = useState(() => createStore(0));
   const canJump = months.length > 1 && lines.length >= SCRUBBER_FROM_LINES;
@@ -47,7 +48,8 @@ export function Timeline({ timeline, header, ...pageProps }) {
   const followScroll = useCallback(
     line => {
       lineInView.set(line);
-      lookAt(lines[line]?.start ?? 0);
+      firstInView.current = lines[line]?.start ?? 0;
+      lookAt(firstInView.current);
     },
     [lineInView, lines, lookAt],
   );
@@ -84,12 +86,19 @@ export function Timeline({ timeline, header, ...pageProps }) {
     );
 
   const total = calendar.data?.total;
-  const tools = (
-    <PhotoTools
-      count={total > 0 && formatCount(total, 'photo')}
-      onChooseMonth={canJump && chooseMonth}
-      onSlideshow={total > 1 && (() => openPhoto(itemAt(0), 0, true))}
-    />
+  const tools = (total > 0 || calendar.isLoading) && (
+    <ToolRow count={total > 0 && formatCount(total, 'photo')}>
+      {canJump && (
+        <ToolButton icon={CalendarDays} label="Months" onPress={chooseMonth} />
+      )}
+      {total > 1 && (
+        <ToolButton
+          icon={Play}
+          label="Slideshow"
+          onPress={() => openPhoto(itemAt(0), 0, true)}
+        />
+      )}
+    </ToolRow>
   );
   const whenEmpty = calendar.data ? (
     <NoMedia hasSources={calendar.data.hasSources} title="No photos yet" />
@@ -104,9 +113,11 @@ export function Timeline({ timeline, header, ...pageProps }) {
       key={`${columns} × ${tileSize}`}
       ref={list}
       lineCount={lines.length}
+      findStartLine={() => lineOf(lines, firstInView.current)}
       renderLine={renderLine}
       getItemType={number => (lines[number]?.day ? 'heading' : 'row')}
       onLineInView={followScroll}
+      laterPage={calendar.data && pageInView}
       onRefresh={() => views.invalidate(PHOTO_VIEWS)}
       header={
         <>
@@ -126,13 +137,6 @@ export function Timeline({ timeline, header, ...pageProps }) {
           onTap={chooseMonth}
         />
       )}
-      {calendar.data && !pageInView.data && (
-        <ViewError view={pageInView} style={[styles.floating, { top }]} />
-      )}
     </EvenLineList>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { position: 'absolute', left: 0, right: 0 },
-});

@@ -1,8 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { clamp } from '../../lib/clamp';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import { PHOTO_GAP } from '../../lib/photoTimeline';
 import { layout, space } from '../../theme/tokens';
-import { maxFontScale, textStyles } from '../../theme/type';
+import { textStyles } from '../../theme/type';
 import { formatDay, formatWeekday } from '../../utils/formatDate';
 import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { Txt } from '../ui/Txt';
@@ -11,14 +11,14 @@ import { PhotoTile } from './PhotoTile';
 const SKELETON_ROWS = [0, 1, 2, 3];
 
 export function DayHeading({ day }) {
-  const scale = clamp(useWindowDimensions().fontScale, 1, maxFontScale.content);
+  const scale = useTextScale();
   const height =
     space.xxl + Math.ceil(textStyles.headingSmall.lineHeight * scale);
   return (
     <View style={[styles.heading, { height }]}>
-      <Txt role="heading" variant="headingSmall" numberOfLines={1}>
+      <Txt role="heading" variant="headingSmall" numberOfLines={1} compact>
         {formatDay(day)}
-        <Txt color="textMuted"> · {formatWeekday(day)}</Txt>
+        <Txt color="textMuted" compact>{` · ${formatWeekday(day)}`}</Txt>
       </Txt>
     </View>
   );

@@ -8,11 +8,10 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '../../lib/clamp';
 import { timings } from '../../theme/motion';
+import { FINGER_REST_MS } from '../library/useScrubberRoom';
 
 const DRAG_SLOP = 4;
 const TOUCHED_SCALE = 1.15;
-// A jump redraws the whole list, so notches that a finger only passes get none.
-const FINGER_REST_MS = 90;
 
 /**
  * A thumb on a track of `length` with a notch every `step`. It follows a finger

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from '../../hooks/useStore';
 import { OverMedia } from '../../theme/ThemeProvider';
-import { BLACK } from '../../theme/themes';
+import { BLACK, withOpacity } from '../../theme/themes';
 import { space } from '../../theme/tokens';
 import { TouchWatcher } from '../app/TouchWatcher';
 import { EdgeBar } from './EdgeBar';
@@ -16,6 +16,14 @@ import { usePlayerWindow } from './usePlayerWindow';
 import { WaitNotice } from './WaitNotice';
 
 const NO_CLEARANCE = { top: 0, bottom: 0 };
+const CENTER_HEIGHT = 80;
+
+/** In the middle of the screen or, where the bottom bar reaches that far, just above it. */
+function Center({ bottomHeight, children }) {
+  const roomBelow = (useWindowDimensions().height - CENTER_HEIGHT) / 2;
+  const bottom = Math.max(0, bottomHeight - roomBelow);
+  return <View style={[styles.center, { bottom }]}>{children}</View>;
+}
 
 /**
  * What every video screen shares: the picture, its gestures, subtitles, waits
@@ -63,6 +71,7 @@ export function PlayerFrame({
           ) : (
             <>
               <Fade isShown={controls.isShown}>
+                <View style={[StyleSheet.absoluteFill, styles.dimming]} />
                 <EdgeBar side="top" height={topHeight} onHeight={setTopHeight}>
                   {top}
                 </EdgeBar>
@@ -74,7 +83,7 @@ export function PlayerFrame({
                   {bottom}
                 </EdgeBar>
                 {!controls.isScrubbing && (
-                  <View style={styles.center}>{center}</View>
+                  <Center bottomHeight={bottomHeight}>{center}</Center>
                 )}
               </Fade>
               {!controls.isScrubbing && (
@@ -94,6 +103,7 @@ export function PlayerFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: BLACK, overflow: 'hidden' },
+  dimming: { backgroundColor: withOpacity(BLACK, 0.3), pointerEvents: 'none' },
   center: { margin: 'auto' },
   corner: { position: 'absolute', alignItems: 'flex-end', gap: space.sm },
 });

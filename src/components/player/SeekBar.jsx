@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useStore';
 import { space } from '../../theme/tokens';
-import { formatClock } from '../../utils/formatDuration';
+import { formatClock, formatClockLeft } from '../../utils/formatDuration';
 import { PositionSlider } from '../ui/PositionSlider';
 import { Txt } from '../ui/Txt';
 import { ScrubBubble } from './ScrubBubble';
@@ -55,8 +55,7 @@ export function SeekBar({ player }) {
         )}
       </PositionSlider>
       <Txt {...clock} align="right">
-        {stream &&
-          `−${formatClock(Math.floor(durationSec) - Math.floor(shownSec))}`}
+        {stream && formatClockLeft(shownSec, durationSec)}
       </Txt>
     </View>
   );

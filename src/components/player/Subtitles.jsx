@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from '../../hooks/useStore';
 import { clamp } from '../../lib/clamp';
-import { cueTextAt } from '../../lib/cues';
+import { cueRunsAt, lastChangeSec } from '../../lib/cues';
 import { isOnTelevision } from '../../playback/video/playerState';
 import { space } from '../../theme/tokens';
 import { CueText } from './CueText';
@@ -12,10 +12,13 @@ const SIDEWAYS_PHONE_WIDTH = 844;
 const LEAD_SEC = 0.125;
 
 function Cue({ player, cues, delaySec, isTop, scale }) {
-  const text = useStore(player.playhead, ({ positionSec }) =>
-    cueTextAt(cues, positionSec + LEAD_SEC - delaySec, { isTop }),
+  const changedSec = useStore(player.playhead, ({ positionSec }) =>
+    lastChangeSec(cues, positionSec + LEAD_SEC - delaySec),
   );
-  return <View>{text !== '' && <CueText scale={scale}>{text}</CueText>}</View>;
+  const runs = cueRunsAt(cues, changedSec, { isTop });
+  return (
+    <View>{runs.length > 0 && <CueText scale={scale} runs={runs} />}</View>
+  );
 }
 
 /** The height of the black band over and under a picture that is fitted. */

@@ -2,9 +2,10 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
+import { isOnTelevision, isSoundOnly } from '../../playback/video/playerState';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
 import { joinFacts } from '../../utils/formatText';
@@ -14,16 +15,11 @@ import { CastButton } from './CastButton';
 import { useCast } from './useCast';
 import { useIsNarrow } from './useIsNarrow';
 
-function PhoneButtons({ player }) {
-  const { AirPlayButton } = useServices().platform.video;
-  const { colors } = useTheme();
+function PictureButtons({ player }) {
   const isFilling = useStore(player.state, ({ fit }) => fit === 'cover');
   const hasStarted = useStore(player.state, now => now.hasStarted);
   return (
     <>
-      {AirPlayButton && (
-        <AirPlayButton color={colors.textMain} style={styles.airPlay} />
-      )}
       <IconButton
         icon={PictureInPicture}
         label="Picture in picture"
@@ -41,7 +37,14 @@ function PhoneButtons({ player }) {
 
 /** Close, the `title` over its `caption`, and the places where the picture can go. */
 export function TopBar({ player, title, caption, onClose }) {
-  const isNarrow = useIsNarrow();
+  const { AirPlayButton } = useServices().platform.video;
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const areTitlesBelow = useIsNarrow() && height > width;
+  const hasPictureHere = useStore(
+    player.state,
+    now => !isOnTelevision(now) && !isSoundOnly(now),
+  );
   const isCasting = useStore(player.state, now => now.isCasting);
   const displayName = useCast(now => now.displayName);
   const facts = joinFacts(
@@ -56,7 +59,11 @@ export function TopBar({ player, title, caption, onClose }) {
         </Txt>
       )}
       {facts !== '' && (
-        <Txt variant="supporting" numberOfLines={isNarrow ? 2 : 1} compact>
+        <Txt
+          variant="supporting"
+          numberOfLines={areTitlesBelow ? 2 : 1}
+          compact
+        >
           {facts}
         </Txt>
       )}
@@ -67,11 +74,14 @@ export function TopBar({ player, title, caption, onClose }) {
     <>
       <View style={styles.row}>
         <IconButton icon={X} label="Close" glyphSize={24} onPress={onClose} />
-        <View style={styles.middle}>{!isNarrow && titles}</View>
+        <View style={styles.middle}>{!areTitlesBelow && titles}</View>
         <CastButton isOverPlayer />
-        {!isCasting && <PhoneButtons player={player} />}
+        {AirPlayButton && !isCasting && (
+          <AirPlayButton color={colors.textMain} style={styles.airPlay} />
+        )}
+        {hasPictureHere && <PictureButtons player={player} />}
       </View>
-      {isNarrow && titles}
+      {areTitlesBelow && titles}
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { useLayoutEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
+import { useCallback } from 'react';
+import { useViewing } from '../../hooks/useViewing';
 import { watchItem } from '../../playback/video/watchItem';
 
 /** Plays what the Player route names, or rejoins it where it is being cast. */
@@ -10,25 +10,18 @@ export function useItemViewing({
   stillUrl,
   isInPlaylist,
 }) {
-  const services = useServices();
-  const [viewing, setViewing] = useState(null);
-
-  useLayoutEffect(() => {
-    const underWay = services.video.get();
-    const isRejoining =
-      underWay?.route().params.itemId === itemId && startSec === undefined;
-    const wanted = isRejoining
-      ? underWay
-      : watchItem(services, {
-          itemId,
-          startSec,
-          versionId,
-          stillUrl,
-          isInPlaylist,
-        });
-    setViewing(wanted);
-    return services.video.show(wanted);
-  }, [services, itemId, startSec, versionId, stillUrl, isInPlaylist]);
-
-  return viewing;
+  const choose = useCallback(
+    (services, underWay) =>
+      underWay?.route().params.itemId === itemId && startSec === undefined
+        ? underWay
+        : watchItem(services, {
+            itemId,
+            startSec,
+            versionId,
+            stillUrl,
+            isInPlaylist,
+          }),
+    [itemId, startSec, versionId, stillUrl, isInPlaylist],
+  );
+  return useViewing(choose);
 }

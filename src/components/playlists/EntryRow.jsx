@@ -1,30 +1,26 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Equal from 'lucide-react-native/icons/equal';
 import FileX from 'lucide-react-native/icons/file-x';
+import ListMinus from 'lucide-react-native/icons/list-minus';
 import { memo } from 'react';
-import {
-  PixelRatio,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
-import { clamp } from '../../lib/clamp';
+import { useHasLargeText, useTextScale } from '../../hooks/useTextScale';
 import { spokenPhraseOf } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { mixedListFactsOf } from '../../lib/mixedListFacts';
 import { openSheet } from '../../overlays/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
-import { maxFontScale } from '../../theme/type';
 import { joinSpoken } from '../../utils/formatText';
 import { MarkedArtwork } from '../media/MarkedArtwork';
 import { shapes } from '../media/shapes';
+import { DragHandle } from '../ui/DragHandle';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
+import { reorderActionsOf, spokenActionProps } from '../ui/reorderActions';
 import { SwipeToRemove } from '../ui/SwipeToRemove';
 import { Txt } from '../ui/Txt';
-import { EntryActionsSheet, entryActionsOf } from './EntryActionsSheet';
+import { EntryActionsSheet } from './EntryActionsSheet';
 import { Mosaic } from './Mosaic';
 
 const PICTURE_SIZE = shapes.square.rowWidth;
@@ -33,14 +29,29 @@ const WORDS_HEIGHT = 62;
 
 /** Rows share one height, so that a list of thousands need not measure them. */
 export function useEntryHeight() {
-  const scale = clamp(useWindowDimensions().fontScale, 1, maxFontScale.content);
+  const scale = useTextScale();
   return PixelRatio.roundToNearestPixel(WORDS_HEIGHT * scale + space.sm);
+}
+
+function Picture({ item, isWatched }) {
+  return item.whyUnavailable ? (
+    <Mosaic icon={FileX} size={PICTURE_SIZE} />
+  ) : (
+    <MarkedArtwork
+      item={item}
+      shape="square"
+      width={PICTURE_SIZE}
+      radius={radius.thumbnail}
+      isWatched={isWatched}
+    />
+  );
 }
 
 function Summary({ item, ...pressProps }) {
   const { whyUnavailable } = item;
   const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
   const isCurrent = useIsCurrentAudio(item);
+  const hasLargeText = useHasLargeText();
   const ink = isCurrent ? 'brand' : 'textMain';
   const label = whyUnavailable
     ? joinSpoken(item.title, whyUnavailable)
@@ -51,17 +62,7 @@ function Summary({ item, ...pressProps }) {
 
   return (
     <Press feedback="row" label={label} style={styles.summary} {...pressProps}>
-      {whyUnavailable ? (
-        <Mosaic icon={FileX} size={PICTURE_SIZE} />
-      ) : (
-        <MarkedArtwork
-          item={item}
-          shape="square"
-          width={PICTURE_SIZE}
-          radius={radius.thumbnail}
-          isWatched={isWatched}
-        />
-      )}
+      {!hasLargeText && <Picture item={item} isWatched={isWatched} />}
       <View style={styles.words}>
         <Txt
           variant="itemName"
@@ -91,12 +92,10 @@ export const EntryRow = memo(function Entry({
   const { colors } = useTheme();
   const height = useEntryHeight();
   const onRemove = () => edits.remove(index, item.title);
-  const actions = entryActionsOf({
-    index,
-    count,
-    onMove: edits.move,
-    onRemove,
-  });
+  const actions = [
+    ...reorderActionsOf({ index, count, onMove: to => edits.move(index, to) }),
+    { label: 'Remove from playlist', icon: ListMinus, onPress: onRemove },
+  ];
   const showActions = () => openSheet(EntryActionsSheet, { item, actions });
 
   return (
@@ -112,15 +111,7 @@ export const EntryRow = memo(function Entry({
           item={item}
           onPress={item.whyUnavailable ? showActions : () => onPlay(index)}
           onLongPress={showActions}
-          accessibilityActions={actions.map(({ label }) => ({
-            name: label,
-            label,
-          }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions
-              .find(({ label }) => label === nativeEvent.actionName)
-              ?.onPress()
-          }
+          {...spokenActionProps(actions)}
         />
         <IconButton
           icon={EllipsisVertical}
@@ -128,16 +119,11 @@ export const EntryRow = memo(function Entry({
           label={`More for ${item.title}`}
           onPress={showActions}
         />
-        <IconButton
-          icon={Equal}
-          color={isLifted ? 'brand' : 'textHint'}
-          label={`Reorder ${item.title}`}
-          aria-selected={isLifted}
-          onPressIn={onLift}
-          // A screen reader cannot drag, so its double tap offers the moves.
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={showActions}
-          onAccessibilityTap={showActions}
+        <DragHandle
+          title={item.title}
+          isLifted={isLifted}
+          onLift={onLift}
+          onShowMoves={showActions}
         />
       </View>
     </SwipeToRemove>

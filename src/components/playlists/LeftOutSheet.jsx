@@ -5,7 +5,7 @@ import { formatCount, joinFacts } from '../../utils/formatText';
 import { Button } from '../ui/Button';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';
-import { Txt } from '../ui/Txt';
+import { SheetNote } from '../ui/SheetNote';
 
 /** The lines of an imported file that gave no track, and why. */
 export function LeftOutSheet({ playlist, leftOut, leftOutCount }) {
@@ -31,9 +31,7 @@ export function LeftOutSheet({ playlist, leftOut, leftOutCount }) {
         />
       ))}
       {unnamedCount > 0 && (
-        <Txt variant="supporting" color="textMuted">
-          And {formatCount(unnamedCount, 'more line')}.
-        </Txt>
+        <SheetNote>And {formatCount(unnamedCount, 'more line')}.</SheetNote>
       )}
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/tokens';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
+import { useColumn } from '../nav/useColumn';
 import { useContentInsets } from '../nav/useContentInsets';
 import { DraggableList } from '../ui/DraggableList';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,6 +29,7 @@ const empty = (
 export function PlaylistEditor({ view, onScrollOffsetChange }) {
   const playlist = view.data;
   const { bottom } = useContentInsets();
+  const column = useColumn();
   const height = useEntryHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
   const edits = useEntryEdits(playlist);
@@ -73,7 +75,10 @@ export function PlaylistEditor({ view, onScrollOffsetChange }) {
       onScrollOffsetChange={onScrollOffsetChange}
       autoscrollThreshold={layout.dockClearance}
       onDragEnd={onDragEnd}
-      containerStyle={styles.list}
+      containerStyle={[
+        styles.list,
+        { marginHorizontal: column.paddingHorizontal },
+      ]}
       contentContainerStyle={{ paddingBottom: bottom }}
       ListEmptyComponent={empty}
       ListHeaderComponent={

@@ -1,28 +1,59 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useServices } from '../../hooks/useServices';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { layout, space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
 import { playlistTarget } from '../downloads/targets';
 import { PageTitle } from '../nav/PageTitle';
+import { useContentInsets } from '../nav/useContentInsets';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 import { sizeOf } from './describePlaylist';
+import { Mosaic } from './Mosaic';
 
-/** A playlist's name and size, with the buttons of `usePlayPlaylist`'s `playing`. */
+/** Downloads shows a playlist's name and order offline, so it hears of each change. */
+function useNotedForOffline({ id, name, itemIds }) {
+  const { notePlaylist } = useServices().downloads;
+  useEffect(() => {
+    notePlaylist({ id, name, itemIds });
+  }, [notePlaylist, id, name, itemIds]);
+}
+
+function CoverAndName({ playlist: { name, covers, itemIds, durationSec } }) {
+  const { banner } = useContentInsets();
+  const hasLargeText = useHasLargeText();
+  const size = useIsTablet() ? 132 : 88;
+  const hasEntries = itemIds.length > 0;
+  return (
+    <View style={styles.row}>
+      {hasEntries && !hasLargeText && (
+        <View style={[styles.cover, { marginTop: banner }]}>
+          <Mosaic covers={covers} size={size} />
+        </View>
+      )}
+      <View style={styles.name}>
+        <PageTitle
+          overline={
+            hasEntries ? sizeOf(itemIds.length, durationSec) : 'Playlist'
+          }
+          title={name}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A playlist's cover, name and size, with the buttons of `usePlayPlaylist`'s `playing`. */
 export function PlaylistHeading({ playlist, playing }) {
   const count = playlist.itemIds.length;
   const download = useMemo(() => playlistTarget(playlist), [playlist]);
+  useNotedForOffline(playlist);
   return (
     <>
-      <PageTitle
-        overline={joinFacts(
-          'Playlist',
-          count && sizeOf(count, playlist.durationSec),
-        )}
-        title={playlist.name}
-      />
+      <CoverAndName playlist={playlist} />
       {count > 0 && (
         <View style={styles.buttons}>
           <PlayButton
@@ -48,6 +79,13 @@ export function PlaylistHeading({ playlist, playing }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  cover: {
+    marginLeft: layout.pageEdge,
+    marginRight: -space.xs,
+    marginBottom: space.xl,
+  },
+  name: { flex: 1 },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,8 +1,7 @@
-import { describeError } from '../../api/ApiError';
 import { useServices } from '../../hooks/useServices';
 import { confirm } from '../../overlays/confirm';
+import { isSaved } from '../../overlays/isSaved';
 import { closeAllSheets } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
 import { Button } from '../ui/Button';
 
 export function DeleteProfileButton({ profile }) {
@@ -16,12 +15,8 @@ export function DeleteProfileButton({ profile }) {
       confirmLabel: `Delete ${profile.name}`,
       destructive: true,
     });
-    if (isAgreed) {
-      await profiles
-        .remove(profile.id)
-        .then(closeAllSheets, error =>
-          showToast({ message: describeError(error) }),
-        );
+    if (isAgreed && (await isSaved(profiles.remove(profile.id)))) {
+      closeAllSheets();
     }
   }
 

@@ -9,11 +9,14 @@ import { Avatar } from '../ui/Avatar';
 import { Disc } from '../ui/Disc';
 import { Dots } from '../ui/Dots';
 import { Icon } from '../ui/Icon';
+import { Loading } from '../ui/Loading';
 import { Press } from '../ui/Press';
 import { Skeleton } from '../ui/Skeleton';
 import { Txt } from '../ui/Txt';
 
 const CIRCLE = 96;
+// Two to a line on a phone, and four on a tablet.
+const TILE_MAX_WIDTH = 164;
 
 function Tile({ name, children, ...pressProps }) {
   return (
@@ -23,6 +26,7 @@ function Tile({ name, children, ...pressProps }) {
         variant="headingSmall"
         align="center"
         numberOfLines={2}
+        compact
         style={styles.name}
       >
         {name}
@@ -102,15 +106,10 @@ export function ProfileGridSkeleton() {
     </View>
   );
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.grid}
-    >
+    <Loading style={styles.grid}>
       {tile}
       {tile}
-    </View>
+    </Loading>
   );
 }
 
@@ -122,7 +121,12 @@ const styles = StyleSheet.create({
     rowGap: layout.sectionGap,
     paddingVertical: space.xl,
   },
-  tile: { width: '50%', alignItems: 'center', gap: space.md },
+  tile: {
+    width: '50%',
+    maxWidth: TILE_MAX_WIDTH,
+    alignItems: 'center',
+    gap: space.md,
+  },
   name: { width: '90%' },
   mark: { position: 'absolute', right: -4, bottom: -4, borderWidth: 3 },
   outline: { borderWidth: 1.5, borderStyle: 'dashed' },

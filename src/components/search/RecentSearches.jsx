@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet } from 'react-native';
-import { layout } from '../../theme/tokens';
+import { layout, space } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { Press } from '../ui/Press';
 import { RowLayout } from '../ui/RowLayout';
@@ -41,6 +41,6 @@ export function RecentSearches({ searches, onChoose, onClear }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginBottom: 0 },
+  heading: { marginTop: space.lg, marginBottom: 0 },
   row: { minHeight: layout.controlHeight, paddingHorizontal: layout.pageEdge },
 });

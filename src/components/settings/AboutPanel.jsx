@@ -13,7 +13,7 @@ export function AboutPanel() {
       {server.version && (
         <ValueRow label="Server version" value={server.version} />
       )}
-      <ValueRow label="Licences" onPress={() => openSheet(LicencesSheet)} />
+      <ValueRow label="Licenses" onPress={() => openSheet(LicencesSheet)} />
     </Panel>
   );
 }

@@ -10,9 +10,9 @@ import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dots } from '../ui/Dots';
 import { QrCode } from '../ui/QrCode';
-import { RetryRow } from '../ui/RetryRow';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
+import { ViewStates } from '../ui/ViewStates';
 
 const QR_CODE_SIZE = 196;
 // On a short phone the QR code shrinks, to keep the six characters in view.
@@ -49,7 +49,7 @@ function Invitation({ link, code, whereToType }) {
 export function InviteSheet() {
   const { pairing } = useServices();
   const { server } = useSession();
-  const { data, error, isLoading, refresh } = useServerView(
+  const view = useServerView(
     'invitation',
     client => pairing.refreshServer().then(() => inviteDevice(client)),
     { keep: false },
@@ -57,7 +57,7 @@ export function InviteSheet() {
   const [address, whereToType] = isReachableFromAway(server)
     ? [server.remoteUrl, `From anywhere: ${typedFormOf(server.relayUrl)}`]
     : [server.homeUrl, `At home only: ${typedFormOf(server.homeUrl)}`];
-  const link = data && pairingLink({ address, code: data.code });
+  const link = view.data && pairingLink({ address, code: view.data.code });
 
   return (
     <Sheet
@@ -67,11 +67,15 @@ export function InviteSheet() {
         link && <Button label="Share as a link" onPress={() => share(link)} />
       }
     >
-      {isLoading && <Dots style={styles.wait} />}
-      {error && <RetryRow message={error.message} onRetry={refresh} />}
-      {data && (
-        <Invitation link={link} code={data.code} whereToType={whereToType} />
-      )}
+      <ViewStates
+        view={view}
+        skeleton={<Dots decorative style={styles.wait} />}
+        padded
+      >
+        {({ code }) => (
+          <Invitation link={link} code={code} whereToType={whereToType} />
+        )}
+      </ViewStates>
     </Sheet>
   );
 }

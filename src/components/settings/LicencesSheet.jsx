@@ -18,7 +18,7 @@ function LicenceSheet({ name, licence, text }) {
 export function LicencesSheet() {
   return (
     <Sheet
-      title="Licences"
+      title="Licenses"
       subtitle="The open-source work that Porchlight is built on"
     >
       {licences.map(entry => (

@@ -25,7 +25,10 @@ export function SubtitlesPanel() {
     <Panel title="Subtitle style">
       <View style={styles.sample}>
         <Gradient stops={SCENE} direction="diagonal" />
-        <CueText scale={0.9}>I left the light on for you.</CueText>
+        <CueText
+          scale={0.9}
+          runs={[{ text: 'I left the light on for you.' }]}
+        />
       </View>
       {Object.entries(SUBTITLE_STYLE_PARTS).map(
         ([part, { title, options }]) => {

@@ -79,6 +79,8 @@ export const PodcastEpisodeRow = memo(function ListedEpisode({ episode }) {
 
 const styles = StyleSheet.create({
   block: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
     marginHorizontal: layout.pageEdge,
     paddingBottom: space.xs,
     borderTopWidth: 1,

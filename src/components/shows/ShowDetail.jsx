@@ -6,6 +6,7 @@ import { DetailHeading } from '../detail/DetailHeading';
 import { EpisodeRow } from '../detail/EpisodeRow';
 import { Overview } from '../detail/Overview';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
+import { useRowColumns } from '../media/useRowColumns';
 import { EmptyState } from '../ui/EmptyState';
 import { ViewError } from '../ui/ViewError';
 import { EpisodeTools } from './EpisodeTools';
@@ -25,6 +26,7 @@ const renderEpisode = ({ item }) =>
 /** Detail for a podcast or a YouTube channel, from its loaded `view`. */
 export function ShowDetail({ view }) {
   const show = view.data;
+  const columns = useRowColumns();
   const [choices, setChoices] = useProfileValue(
     `episodes:${show.id}`,
     ALL_NEWEST_FIRST,
@@ -44,8 +46,9 @@ export function ShowDetail({ view }) {
       onRefresh={() => Promise.all([view.refresh(), episodes.refresh()])}
       header={
         <>
-          <DetailHeading item={show} />
-          <Overview item={show} playable={show.children[0]} />
+          <DetailHeading item={show}>
+            <Overview item={show} playable={show.children[0]} />
+          </DetailHeading>
           <EpisodeTools
             show={show}
             total={episodes.total}
@@ -55,6 +58,7 @@ export function ShowDetail({ view }) {
         </>
       }
       data={rows}
+      numColumns={columns}
       renderItem={renderEpisode}
       keyExtractor={idOf}
       onEndReached={episodes.loadMore}

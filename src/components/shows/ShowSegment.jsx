@@ -22,7 +22,6 @@ export function ShowSegment({ segment, header }) {
     <ShelvedSegment
       label={segment.label}
       shelves={SHELVES_OF_SEGMENT[segment.kind]}
-      choiceName={`${segment.kind}Shelf`}
       header={header}
     />
   );

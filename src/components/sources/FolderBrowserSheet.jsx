@@ -58,7 +58,7 @@ export function FolderBrowserSheet({
     >
       <Field
         label="Folder on the server"
-        placeholder="Choose below, or type a path"
+        placeholder="Choose or type"
         autoCapitalize="none"
         autoCorrect={false}
         {...form.field('path')}

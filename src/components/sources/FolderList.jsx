@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fetchFolders } from '../../api/sources';
 import { useServerView } from '../../hooks/useServerView';
-import { layout, space } from '../../theme/tokens';
+import { layout } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import { SheetNote } from '../ui/SheetNote';
 import { SheetRow } from '../ui/SheetRow';
-import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
 
 // A movie collection has a folder for each film, and a sheet draws every row.
@@ -36,11 +36,7 @@ export function FolderList({ path, onOpen }) {
         view={view}
         padded
         isEmpty={({ folders }) => folders.length === 0}
-        empty={
-          <Txt variant="supporting" color="textMuted" style={styles.note}>
-            No folders inside this one.
-          </Txt>
-        }
+        empty={<SheetNote>No folders inside this one.</SheetNote>}
       >
         {({ folders }) =>
           folders
@@ -69,5 +65,4 @@ export function FolderList({ path, onOpen }) {
 const styles = StyleSheet.create({
   // Keeps the sheet from jumping between one folder and the next.
   list: { minHeight: 6 * layout.controlHeight },
-  note: { paddingVertical: space.md },
 });

@@ -28,14 +28,9 @@ function SourceHeading({ source }) {
       <Disc size={layout.minTarget} fill={colors.brandWash}>
         <Icon icon={SOURCE_ICONS[source.type]} color="brand" />
       </Disc>
-      <View style={styles.words}>
-        <Txt role="heading" variant="headingSmall">
-          {source.name}
-        </Txt>
-        <Txt variant="supporting" color="textMuted" selectable>
-          {describePlace(source)}
-        </Txt>
-      </View>
+      <Txt role="heading" variant="headingSmall" style={styles.name}>
+        {source.name}
+      </Txt>
       <IconButton
         icon={Ellipsis}
         label={`More for ${source.name}`}
@@ -51,6 +46,9 @@ function SourceCard({ source }) {
     <Panel>
       <View style={styles.body}>
         <SourceHeading source={source} />
+        <Txt variant="supporting" color="textMuted" selectable>
+          {describePlace(source)}
+        </Txt>
         {source.scan.isIndexing && (
           <ProgressBar
             fraction={fraction}
@@ -88,13 +86,13 @@ export function SourceCards({ sources }) {
 
 const styles = StyleSheet.create({
   cards: { gap: layout.tileGap },
-  body: { padding: space.lg, gap: space.md },
+  body: { padding: space.lg, gap: space.sm },
   heading: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     marginRight: -space.sm,
   },
-  words: { flex: 1, marginLeft: space.md },
+  name: { flex: 1, marginLeft: space.md },
   bar: { borderRadius: radius.pill },
   state: {
     flexDirection: 'row',

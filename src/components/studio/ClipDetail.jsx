@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { fetchClip } from '../../api/studio';
+import { useRefreshEvery } from '../../hooks/useRefreshEvery';
 import { useServerView } from '../../hooks/useServerView';
-import { clipPanelsOf } from '../../lib/clipFacts';
+import { clipPanelsOf, WHILE_DEVELOPING_MS } from '../../lib/clipFacts';
 import { layout, space } from '../../theme/tokens';
 import { formatCameraTime, formatDate } from '../../utils/formatDate';
 import { formatClock } from '../../utils/formatDuration';
@@ -15,7 +16,6 @@ import { ViewError } from '../ui/ViewError';
 import { ClipNotice } from './ClipNotice';
 import { ClipStill } from './ClipStill';
 import { Filmstrip } from './Filmstrip';
-import { useFollowDeveloping } from './useFollowDeveloping';
 
 const UNDER_WAY = ['waiting', 'developing'];
 
@@ -45,7 +45,7 @@ function ClipPanels({ item, clip }) {
   return (
     <View style={styles.panels}>
       {clipPanelsOf(item, clip).map(({ title, facts }) => (
-        <Panel key={title} title={title}>
+        <Panel key={title} title={title} style={styles.panel}>
           {facts.map(([label, value]) => (
             <ValueRow key={label} label={label} value={value} />
           ))}
@@ -63,7 +63,10 @@ export function ClipDetail({ view }) {
     fetchClip(client, item.id, { signal }),
   );
   const clip = clipView.data;
-  useFollowDeveloping(key, !clipView.error && UNDER_WAY.includes(clip?.state));
+  useRefreshEvery(WHILE_DEVELOPING_MS, {
+    prefix: key,
+    isWanted: !clipView.error && UNDER_WAY.includes(clip?.state),
+  });
   // With no word from the server, a download of it may still play.
   const canPlay = clip ? clip.state === 'ready' : Boolean(clipView.error);
 
@@ -98,7 +101,10 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingHorizontal: layout.pageEdge,
   },
+  panel: { flexBasis: layout.rowMinWidth, flexGrow: 1, flexShrink: 1 },
   panels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.xl,
     paddingTop: space.xxl,
     paddingHorizontal: layout.pageEdge,

@@ -10,13 +10,14 @@ const FILTERS = [
   { name: 'format', title: 'Format', icon: Film, choices: 'formats' },
 ];
 
-/** The count of a loaded `list` of clips, and its filters by camera and format. */
-export function ClipFilters({ list, filters, onChange }) {
+/** The count of a `view` of clips, and its filters by camera and format. */
+export function ClipFilters({ view, filters, onChange }) {
+  const list = view.data;
   const chosen = FILTERS.map(({ name }) => ({
     name,
     label: filters[name],
   })).filter(({ label }) => label);
-  if (list?.total === 0 && chosen.length === 0) {
+  if (!list?.total && !view.isLoading && chosen.length === 0) {
     return null;
   }
 

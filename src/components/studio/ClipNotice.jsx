@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { developClip } from '../../api/studio';
 import { useServices } from '../../hooks/useServices';
 import { developingLabel } from '../../lib/clipFacts';
-import { showToast } from '../../overlays/toasts';
+import { isSaved } from '../../overlays/isSaved';
 import { layout, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -34,11 +34,8 @@ export function ClipNotice({ item, clipView }) {
 
   async function develop() {
     setIsAsking(true);
-    try {
-      await developClip(client, item.id);
+    if (await isSaved(developClip(client, item.id))) {
       clipView.setData({ ...clip, state: 'developing' });
-    } catch (error) {
-      showToast({ message: error.message });
     }
     setIsAsking(false);
   }
@@ -66,6 +63,7 @@ export function ClipNotice({ item, clipView }) {
 
 const styles = StyleSheet.create({
   card: {
+    maxWidth: layout.columnMaxWidth,
     gap: space.sm,
     padding: space.lg,
     marginTop: space.lg,

@@ -97,6 +97,7 @@ export function AddFromDirectory(sheetProps) {
   if (!directory.data) {
     return (
       <Sheet title="Add a podcast">
+        {sheetProps.header(false)}
         <ViewStates view={directory} padded />
       </Sheet>
     );

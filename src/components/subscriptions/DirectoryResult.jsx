@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/ApiError';
 import { subscribeFromDirectory } from '../../api/subscriptions';
 import { useServices } from '../../hooks/useServices';
 import { layout, space } from '../../theme/tokens';
@@ -25,8 +26,8 @@ export function DirectoryResult({ result }) {
       await subscribeFromDirectory(client, feedUrl);
       setStanding({ isSubscribed: true });
       views.invalidate();
-    } catch ({ message }) {
-      setStanding({ error: message });
+    } catch (refusal) {
+      setStanding({ error: describeError(refusal) });
     }
   }
 

@@ -55,6 +55,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     minHeight: layout.controlHeight,
     flexDirection: 'row',
     alignItems: 'center',

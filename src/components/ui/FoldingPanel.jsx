@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { timings } from '../../theme/motion';
 import { space } from '../../theme/tokens';
@@ -12,7 +12,7 @@ import { Press } from './Press';
 import { Txt } from './Txt';
 import { useEasedSwitch } from './useEasedSwitch';
 
-/** A panel that opens on a tap, with a `summary` of its content beside the title. */
+/** A panel that opens on a tap, with a `summary` of its content beside or under the title. */
 export function FoldingPanel({
   title,
   summary,
@@ -36,18 +36,12 @@ export function FoldingPanel({
         onPress={() => setIsOpen(!isOpen)}
         style={styles.head}
       >
-        <Txt variant="headingSmall" style={styles.title}>
-          {title}
-        </Txt>
-        <Txt
-          variant="supporting"
-          color="textMuted"
-          align="right"
-          numberOfLines={2}
-          style={styles.summary}
-        >
-          {summary}
-        </Txt>
+        <View style={styles.words}>
+          <Txt variant="headingSmall">{title}</Txt>
+          <Txt variant="supporting" color="textMuted" numberOfLines={2}>
+            {summary}
+          </Txt>
+        </View>
         <Animated.View style={turn}>
           <Icon icon={ChevronDown} color="textHint" />
         </Animated.View>
@@ -68,7 +62,13 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
-  title: { flexShrink: 1 },
-  summary: { flex: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -3,11 +3,12 @@ import { space } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
 
-/** What rows in panels and sheets share: an icon, a label over a hint, then children. */
+/** What rows in panels and sheets share: an icon, a label over `below` and a hint, then children. */
 export function RowLayout({
   icon,
   iconFilled,
   label,
+  below,
   hint,
   color,
   style,
@@ -22,6 +23,7 @@ export function RowLayout({
         <Txt variant="itemName" color={color}>
           {label}
         </Txt>
+        {below}
         {Boolean(hint) && (
           <Txt variant="supporting" color="textMuted">
             {hint}

@@ -28,25 +28,29 @@ export function Sheet({
   useEffect(() => slot.setIsScrollable(isScrollable), [isScrollable, slot]);
   useEffect(() => borrowFocus(heading.current), []);
 
+  const subtitleText = Boolean(subtitle) && (
+    <Txt variant="supporting" color="textMuted" style={!leading && styles.lead}>
+      {subtitle}
+    </Txt>
+  );
+
   return (
     <>
       {Boolean(title) && (
-        <View style={styles.head}>
+        <View
+          style={[styles.head, subtitleText && !leading && styles.overLead]}
+        >
           {leading}
           <View style={styles.titles}>
             <Txt
               ref={heading}
               role="heading"
               variant="headingSmall"
-              numberOfLines={3}
+              numberOfLines={leading ? 2 : 3}
             >
               {title}
             </Txt>
-            {Boolean(subtitle) && (
-              <Txt variant="supporting" color="textMuted">
-                {subtitle}
-              </Txt>
-            )}
+            {leading && subtitleText}
           </View>
         </View>
       )}
@@ -57,6 +61,8 @@ export function Sheet({
         onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={styles.section}
       >
+        {/* It scrolls, to leave room for a field above a small phone's keyboard. */}
+        {!leading && subtitleText}
         {children}
       </ScrollView>
       {footer && (
@@ -79,6 +85,8 @@ const styles = StyleSheet.create({
     paddingTop: space.xxs,
     paddingBottom: space.md,
   },
+  overLead: { paddingBottom: space.hair },
+  lead: { marginBottom: space.md },
   titles: { flex: 1, gap: space.hair },
   section: { paddingHorizontal: layout.sheetEdge, paddingBottom: space.lg },
   footer: { gap: space.sm },

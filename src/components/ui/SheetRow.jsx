@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { joinSpoken } from '../../utils/formatText';
@@ -16,6 +18,13 @@ function inkOf({ disabled, destructive, selected }) {
   return selected ? 'brand' : undefined;
 }
 
+function markOf({ role, selected }) {
+  if (role === 'checkbox') {
+    return selected ? SquareCheck : Square;
+  }
+  return selected && Check;
+}
+
 /**
  * An action in a sheet or, when `selected` is true or false, a choice with a
  * tick. A `disabled` row is greyed and keeps its `reason` readable.
@@ -31,6 +40,7 @@ export function SheetRow({
   role = selected === undefined ? 'button' : 'radio',
   onPress,
 }) {
+  const mark = markOf({ role, selected });
   const spoken = {
     role,
     'aria-label': joinSpoken(label, reason),
@@ -45,7 +55,7 @@ export function SheetRow({
       color={inkOf({ disabled, destructive, selected })}
       style={styles.row}
     >
-      {selected && <Icon icon={Check} color="brand" />}
+      {mark && <Icon icon={mark} color={selected ? 'brand' : 'textHint'} />}
     </RowLayout>
   );
 

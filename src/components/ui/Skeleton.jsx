@@ -10,7 +10,7 @@ function useBlockStyle({ width, height, radius = radii.tile }) {
     width,
     height,
     borderRadius: radius,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.divider,
   };
 }
 

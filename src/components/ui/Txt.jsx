@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { maxFontScale, textStyles } from '../../theme/type';
+import { maxFontScale, textStyleOf } from '../../theme/type';
 
 const TITLES = [
   'displayLarge',
@@ -16,7 +16,7 @@ const TITLES = [
 export function Txt({
   variant = 'reading',
   color = 'textMain',
-  align,
+  align = 'left',
   compact = false,
   style,
   ...textProps
@@ -27,7 +27,7 @@ export function Txt({
     <Text
       maxFontSizeMultiplier={maxFontScale[compact ? 'compact' : growth]}
       style={[
-        textStyles[variant],
+        textStyleOf(variant, textProps.children),
         { color: colors[color], textAlign: align },
         style,
       ]}

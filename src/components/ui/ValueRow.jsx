@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useTextScale';
 import { iconSize } from '../../theme/tokens';
 import { joinSpoken } from '../../utils/formatText';
 import { Icon } from './Icon';
@@ -18,23 +19,25 @@ export function ValueRow({
   disabled,
 }) {
   const shownValue = String(value ?? '');
+  const isStacked = useHasLargeText();
+  const valueText = shownValue !== '' && (
+    <Txt
+      color="textMuted"
+      selectable={!onPress}
+      style={!isStacked && styles.beside}
+    >
+      {shownValue}
+    </Txt>
+  );
   const row = (
     <RowLayout
       icon={icon}
       label={label}
+      below={isStacked && valueText}
       hint={hint}
       color={destructive ? 'negative' : undefined}
     >
-      {shownValue !== '' && (
-        <Txt
-          color="textMuted"
-          align="right"
-          selectable={!onPress}
-          style={styles.value}
-        >
-          {shownValue}
-        </Txt>
-      )}
+      {!isStacked && valueText}
       {onPress && !destructive && (
         <Icon icon={ChevronRight} size={iconSize.small} color="textHint" />
       )}
@@ -58,5 +61,5 @@ export function ValueRow({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '58%' },
+  beside: { maxWidth: '58%', textAlign: 'right' },
 });

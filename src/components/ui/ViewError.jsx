@@ -1,20 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { describeError } from '../../api/ApiError';
 import { useSession } from '../../hooks/useSession';
 import { layout, space } from '../../theme/tokens';
+import { HasDock } from '../nav/HasDock';
+import { EmptyState } from './EmptyState';
 import { RetryRow } from './RetryRow';
+
+// It needs no Retry, since a view loads by itself once the server is back.
+function NothingStored({ reason }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title="Not available offline"
+      hint={reason}
+      action={{
+        label: 'Open Downloads',
+        onPress: () => navigation.navigate('Downloads'),
+      }}
+    />
+  );
+}
 
 /**
  * The retry row of a server view that failed. Offline it leaves cached content
- * alone, since the banner already says why that is not fresh.
+ * alone, since the banner already says why that is not fresh, and a browsing
+ * screen with none leads to Downloads.
  */
 export function ViewError({ view, style }) {
-  const { link } = useSession();
-  if (!view.error || (link === 'offline' && view.data)) {
+  const isOffline = useSession().link === 'offline';
+  const isBrowsing = useContext(HasDock);
+  if (!view.error || (isOffline && view.data)) {
     return null;
   }
-  return (
+  const message = describeError(view.error);
+  return isOffline && isBrowsing ? (
+    <NothingStored reason={message} />
+  ) : (
     <RetryRow
-      message={view.error.message}
+      message={message}
       onRetry={view.refresh}
       style={[styles.row, style]}
     />

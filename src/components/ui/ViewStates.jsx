@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme/tokens';
 import { Dots } from './Dots';
+import { Loading } from './Loading';
 import { ViewError } from './ViewError';
 
 /**
@@ -21,11 +22,9 @@ export function ViewStates({
     <>
       <ViewError view={view} style={padded && styles.flush} />
       {!data && !error && (
-        <View accessible role="progressbar" aria-label="Loading">
-          {skeleton ?? <Dots decorative style={styles.dots} />}
-        </View>
+        <Loading>{skeleton ?? <Dots decorative style={styles.dots} />}</Loading>
       )}
-      {data && (isEmpty?.(data) ? empty : children(data))}
+      {data && (isEmpty?.(data) ? empty : children?.(data))}
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { clamp } from '../../lib/clamp';
+
 /** A fraction as a whole percentage from 0 to 100; 0 when it is unknown. */
 export function toPercent(fraction) {
-  return Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
+  return Math.round(clamp(fraction || 0, 0, 1) * 100);
 }
 
 /** Makes a progress mark speak its `label` and value, or hides one without a label. */

@@ -11,19 +11,11 @@ import { joinFacts } from '../../../utils/formatText';
 import { Field } from '../../form/Field';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { SheetNote } from '../../ui/SheetNote';
 import { SheetRow } from '../../ui/SheetRow';
-import { Txt } from '../../ui/Txt';
 import { ViewStates } from '../../ui/ViewStates';
 
 const TYPING_PAUSE_MS = 300;
-
-function Note({ children }) {
-  return (
-    <Txt variant="supporting" color="textMuted" style={styles.spaced}>
-      {children}
-    </Txt>
-  );
-}
 
 /** Searches what a `rule` can name. Each tick calls `onChange(chosen, choice)`. */
 export function ChoicesSheet({ title, rule, initiallyChosen, onChange }) {
@@ -56,7 +48,7 @@ export function ChoicesSheet({ title, rule, initiallyChosen, onChange }) {
         view={found}
         padded
         isEmpty={({ choices }) => choices.length === 0}
-        empty={<Note>Nothing found. Try a shorter search.</Note>}
+        empty={<SheetNote>Nothing found. Try a shorter search.</SheetNote>}
       >
         {({ choices }) =>
           choices.map(choice => (
@@ -74,7 +66,7 @@ export function ChoicesSheet({ title, rule, initiallyChosen, onChange }) {
           ))
         }
       </ViewStates>
-      {found.data?.hasMore && <Note>Search to find more.</Note>}
+      {found.data?.hasMore && <SheetNote>Search to find more.</SheetNote>}
     </Sheet>
   );
 }

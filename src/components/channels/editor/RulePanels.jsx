@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHANNEL_KINDS } from '../../../../contract/channels';
+import { CHANNEL_KINDS, kindsPlayedBy } from '../../../../contract/channels';
 import {
   choiceKeyOf,
   describeYears,
@@ -29,10 +29,13 @@ const headingOf = kind =>
 
 function KindsPanel({ form }) {
   const { kinds } = form.values;
+  const whenNone = kindsPlayedBy(form.values).includes('youtube')
+    ? 'All'
+    : 'All but subscriptions';
   return (
     <FoldingPanel
       title="Media kinds"
-      summary={kinds.map(headingOf).join(', ') || 'All'}
+      summary={kinds.map(headingOf).join(', ') || whenNone}
     >
       <ChipGroup>
         {CHANNEL_KINDS.map(kind => (

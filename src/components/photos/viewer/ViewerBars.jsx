@@ -10,12 +10,11 @@ import { useItemMarks } from '../../../hooks/useItemMarks';
 import { openSheet } from '../../../overlays/sheets';
 import { layout, space } from '../../../theme/tokens';
 import { formatCameraTime, formatDay } from '../../../utils/formatDate';
+import { formatNumber } from '../../../utils/formatText';
 import { EdgeBar } from '../../player/EdgeBar';
 import { IconButton } from '../../ui/IconButton';
 import { Txt } from '../../ui/Txt';
 import { PhotoDetailsSheet } from '../PhotoDetailsSheet';
-
-const withCommas = number => number.toLocaleString('en-US');
 
 function Bar({ side, style, children }) {
   const [height, setHeight] = useState(0);
@@ -74,7 +73,7 @@ export function ViewerBars({
           )}
         </View>
         <Txt variant="supporting" aria-live="polite" compact>
-          {`${withCommas(index + 1)} of ${withCommas(total)}`}
+          {`${formatNumber(index + 1)} of ${formatNumber(total)}`}
         </Txt>
       </Bar>
       <Bar side="bottom" style={styles.bottom}>

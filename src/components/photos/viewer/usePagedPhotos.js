@@ -1,15 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTimeline } from '../useTimeline';
 
 /**
- * A timeline as the viewer's `photos`, loaded round `index`. The open photo
+ * A `usePageWindow` as the viewer's `photos`, loaded round `index`. The open photo
  * shows before its page has loaded, and stays when a reload shifts the list.
  */
-export function useTimelinePhotos(opened, index) {
-  const { total, itemAt, lookAt, pageInView } = useTimeline(
-    opened.album,
-    opened.index,
-  );
+export function usePagedPhotos(pages, opened, index) {
+  const { total, itemAt, lookAt, pageInView } = pages;
   const [held, hold] = useState({ index: opened.index, item: opened.item });
   const listed = itemAt(index);
   if (listed && (held.index !== index || !held.item)) {

@@ -2,7 +2,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 import { ViewStates } from '../ui/ViewStates';
-import { ResultGroup } from './ResultGroup';
 
 function hintFor({ field, isComplete = true }) {
   if (!isComplete) {
@@ -27,28 +26,14 @@ function NoResults({ query, field, isComplete, onWiden }) {
   );
 }
 
-/** A `useSearch` view, grouped by kind. `onWiden` searches every field. */
-export function SearchResults({ view, onOpen, onWiden }) {
+/** A `useSearch` view that is loading, has failed or found nothing. `onWiden` searches every field. */
+export function SearchStates({ view, onWiden }) {
   return (
     <ViewStates
       view={view}
       skeleton={<ItemRowSkeleton count={5} />}
       isEmpty={({ groups }) => groups.length === 0}
       empty={<NoResults {...view.data} onWiden={onWiden} />}
-    >
-      {({ groups, query, field }) =>
-        groups.map(({ kind, items }) => (
-          <ResultGroup
-            key={`${kind}:${field}:${query}`}
-            field={field}
-            kind={kind}
-            items={items}
-            query={query}
-            isAlone={groups.length === 1}
-            onOpen={onOpen}
-          />
-        ))
-      }
-    </ViewStates>
+    />
   );
 }

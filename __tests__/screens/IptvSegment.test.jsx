@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakeServer } from '../../dev/fakeServer';
+import { tap } from '../../test/app/gestures';
+import { renderApp } from '../../test/app/renderApp';
+
+const hoursOn = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
+const COAST = {
+  id: 'coast',
+  kind: 'iptv',
+  title: 'Coast',
+  name: 'Coast',
+  number: '1',
+  slots: [
+    { title: 'Tides', start: hoursOn(-1), end: hoursOn(1) },
+    { title: 'Boats', start: hoursOn(1), end: hoursOn(2) },
+  ],
+};
+
+let server;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  server.route('GET /iptv/channels', () => ({ items: [COAST], total: 1 }));
+  await renderApp({ server });
+  await tap('Library', 'tab');
+  await tap('IPTV', 'tab');
+});
+
+test('the grid shows each channel with what is on now', async () => {
+  await tap('Show as grid');
+  expect(
+    await screen.findByLabelText('Coast, TV channel, now Tides'),
+  ).toHaveTextContent(/1 · Coast.*Tides/);
+});
+
+test('the server is asked for the chosen order', async () => {
+  await tap('Sort');
+  await tap(/^Name/, 'radio');
+  const sortsSent = () =>
+    server.requestsTo('GET /iptv/channels').map(({ query }) => query.sort);
+  await waitFor(() => expect(sortsSent()).toEqual(['playlist', 'name']));
+});

@@ -1,0 +1,46 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useServices } from '../../hooks/useServices';
+import { isDone } from '../../lib/describeDownload';
+import { factsOf } from '../../lib/describeItem';
+import { MenuRow } from '../../overlays/MenuRow';
+import { formatCount } from '../../utils/formatText';
+import { Sheet } from '../ui/Sheet';
+import { askToDelete } from './askToDelete';
+import { usePauseOrResume } from './usePauseOrResume';
+
+function DeleteRow({ label, title, downloads }) {
+  const services = useServices();
+  return (
+    <MenuRow
+      icon={Trash}
+      label={label}
+      destructive
+      onPress={() => askToDelete(services.downloads, { title, downloads })}
+    />
+  );
+}
+
+export function UnfinishedSheet({ download }) {
+  const { downloads } = useServices();
+  const { item } = download;
+  const pauseOrResume = usePauseOrResume(download);
+  const unfinished = downloads.all().filter(other => !isDone(other));
+
+  return (
+    <Sheet title={item.title} subtitle={factsOf(item)}>
+      <MenuRow {...pauseOrResume} />
+      <DeleteRow
+        label="Delete download"
+        title={item.title}
+        downloads={[download]}
+      />
+      {unfinished.length > 1 && (
+        <DeleteRow
+          label="Delete all in progress"
+          title={formatCount(unfinished.length, 'download')}
+          downloads={unfinished}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,138 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { isOnAir, timesOf } from '../../lib/channelSlots';
+import { openSheet } from '../../overlays/sheets';
+import { useTheme } from '../../theme/ThemeProvider';
+import { withOpacity } from '../../theme/themes';
+import { layout, radius, space } from '../../theme/tokens';
+import { formatTimeOfDay } from '../../utils/formatDate';
+import { joinSpoken } from '../../utils/formatText';
+import { Press } from '../ui/Press';
+import { Txt } from '../ui/Txt';
+import { SlotsSheet } from './SlotsSheet';
+
+const FACTS_FROM_WIDTH = 80;
+const BOTH_TIMES_FROM_WIDTH = 180;
+
+/** A cell's surface. Its words cling to the left edge of what is in view, until only a sliver is. */
+function Face({ fill, edge, left, width, scrollX, children }) {
+  const { colors } = useTheme();
+  const furthest = Math.max(0, width - layout.minTarget);
+  const cling = useAnimatedStyle(() => {
+    const translateX = Math.max(0, scrollX.value - left);
+    return {
+      opacity: translateX > furthest ? 0 : 1,
+      transform: [{ translateX }],
+    };
+  }, [furthest, left, scrollX]);
+  const surface = {
+    backgroundColor: fill,
+    borderColor: edge ?? colors.divider,
+  };
+
+  return (
+    <View style={[styles.face, surface]}>
+      <Animated.View
+        style={[styles.words, width < FACTS_FROM_WIDTH && styles.narrow, cling]}
+      >
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+const Line = textProps => (
+  <Txt variant="caption" numberOfLines={1} compact {...textProps} />
+);
+
+/** As much of a programme as its cell's `width` has room for. */
+function Words({ title, caption, times, width, isTablet }) {
+  if (width < FACTS_FROM_WIDTH) {
+    return <Line numberOfLines={2}>{title}</Line>;
+  }
+  return (
+    <>
+      <Line variant={isTablet ? 'itemName' : 'tileName'}>{title}</Line>
+      {Boolean(caption) && <Line color="textMuted">{caption}</Line>}
+      {(isTablet || !caption) && (
+        <Line color="textHint">
+          {width < BOTH_TIMES_FROM_WIDTH
+            ? formatTimeOfDay(times.start)
+            : timesOf(times)}
+        </Line>
+      )}
+    </>
+  );
+}
+
+/** The time before a channel's first programme. */
+export function OffAirCell({ width, scrollX }) {
+  return (
+    <View style={[styles.cell, { width }]}>
+      <Face left={0} width={width} scrollX={scrollX}>
+        <Line color="textHint">Off air</Line>
+      </Face>
+    </View>
+  );
+}
+
+/** One of `cellsOf`. Where it holds several slots, a tap asks which, unless one is on. */
+export function GuideCell({ cell, row, grid, nowMs, scrollX, onPressSlot }) {
+  const { colors } = useTheme();
+  const { slots, left, width } = cell;
+  const onAir = slots.find(slot => isOnAir(slot, nowMs));
+  const lead = onAir ?? slots[0];
+  const isShared = slots.length > 1;
+  const caption = isShared ? `and ${slots.length - 1} more` : lead.caption;
+  const times = { start: slots[0].start, end: slots[slots.length - 1].end };
+
+  const onOpen = slot => onPressSlot(row, slot);
+  const press = () =>
+    isShared && !onAir
+      ? openSheet(SlotsSheet, {
+          title: row.name,
+          subtitle: timesOf(times),
+          slots,
+          onOpen,
+        })
+      : onOpen(lead);
+
+  return (
+    <Press
+      feedback="row"
+      label={joinSpoken(lead.title, caption, timesOf(times))}
+      onPress={press}
+      style={[styles.cell, { left, width }]}
+    >
+      <Face
+        fill={onAir ? colors.brandWash : colors.raised}
+        edge={onAir && withOpacity(colors.brand, 0.4)}
+        left={left}
+        width={width}
+        scrollX={scrollX}
+      >
+        <Words
+          title={lead.title}
+          caption={caption}
+          times={times}
+          width={width}
+          isTablet={grid.isTablet}
+        />
+      </Face>
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { position: 'absolute', top: 0, bottom: 0 },
+  face: {
+    flex: 1,
+    margin: 1,
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  words: { gap: space.hair, paddingHorizontal: space.sm },
+  narrow: { paddingHorizontal: space.xxs },
+});

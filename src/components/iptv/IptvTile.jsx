@@ -1,0 +1,16 @@
+import { NO_LISTING, nowAndNext } from '../../live/listings';
+import { joinFacts } from '../../utils/formatText';
+import { Tile } from '../media/Tile';
+
+export function IptvTile({ channel, nowMs, width, onPress }) {
+  const { slot } = nowAndNext(channel.slots, nowMs);
+  return (
+    <Tile
+      item={{ ...channel, caption: slot && `now ${slot.title}` }}
+      width={width}
+      name={joinFacts(channel.number, channel.name)}
+      caption={slot?.title ?? NO_LISTING}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { aboutKind } from '../lib/itemKinds';
+import { useIsOutOfReach } from './useDownloads';
+
+/** Whether to offer Play for an item just now. */
+export function useCanPlay(item) {
+  const { isVideo, isAudio } = aboutKind(item.kind);
+  const { isPlayable = true } = item;
+  const isOutOfReach = useIsOutOfReach(item);
+  return Boolean(isVideo || isAudio) && isPlayable && !isOutOfReach;
+}
