@@ -1,9 +1,7 @@
 import crypto from 'node:crypto';
-import net from 'node:net';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { readSettings } from '../server/src/core/config';
-import { listen } from '../server/src/core/setupError';
+import { requireFreePort } from '../server/src/core/setupError';
 import { databaseUrlFor } from './databases';
 import { DEV_DIR } from './sampleHousehold';
 
@@ -12,12 +10,8 @@ const DEV_DATABASE = `porchlight_dev_${crypto
   .hash('sha1', DEV_DIR)
   .slice(0, 6)}`;
 
-async function freePort(host, port, setting) {
-  const probe = net.createServer();
-  const free = await listen(probe, { host, port: Number(port), setting });
-  await promisify(probe.close).call(probe);
-  return free;
-}
+const freePort = (host, port, setting) =>
+  requireFreePort({ host, port: Number(port), setting });
 
 /** The server's settings with dev's defaults, and ports known to be free. */
 export async function readDevSettings(env) {

@@ -134,5 +134,5 @@ export function createFakeServer(overrides) {
     requests.filter(({ line }) => toPattern(name).test(line));
 
   RESOURCES.forEach(addRoutes => addRoutes({ route, state }));
-  return { state, requests, requestsTo, route, fail, recover, handle };
+  return { state, requests, requestsTo, routes, route, fail, recover, handle };
 }

@@ -1,10 +1,13 @@
 import path from 'node:path';
-import { globSync } from 'tinyglobby';
 import { IdentityService } from '../server/src/identity/identity.service';
 import { ProfilesService } from '../server/src/profiles/profiles.service';
 import { Scanner } from '../server/src/scanner/scanner';
 import { SourcesService } from '../server/src/sources/sources.service';
 import { waitFor } from '../server/test/support/waitFor';
+import { addChannels } from './household/channels';
+import { addLists } from './household/lists';
+import { addSubscriptions } from './household/subscriptions';
+import { addViewing } from './household/viewing';
 
 /** Where `npm run dev` keeps what it makes. */
 export const DEV_DIR = path.join(__dirname, '..', '.dev');
@@ -29,17 +32,16 @@ async function scanSampleFolders(app, sampleSources) {
   });
 }
 
-/** Each file in household/ adds what the family has made of one feature. */
 async function furnish(app, feedsUrl) {
   const profiles = await app.get(ProfilesService).list();
-  const viewerOf = name => ({
+  const owner = {
     hiddenSourceIds: [],
-    profile: profiles.find(profile => profile.name === name),
-  });
-  const parts = globSync('household/*.js', { cwd: __dirname, absolute: true });
-  for (const part of parts.sort()) {
-    await require(part).default({ app, viewerOf, feedsUrl });
-  }
+    profile: profiles.find(profile => profile.isOwner),
+  };
+  await addChannels(app);
+  await addLists(app, owner);
+  await addSubscriptions(app, feedsUrl);
+  await addViewing(app, owner);
 }
 
 /** Gives a server with no profiles yet the test logins and their things. */

@@ -3,92 +3,100 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { exitWith } from '../server/src/core/setupError';
-import { startNewServer } from '../server/test/support/testServer';
-import { startStage } from '../test/e2e/support/stage';
-import { startFeeds } from './feeds/startFeeds';
-import {
-  FEEDS_DIR,
-  moveSampleHouseholdIn,
-  SAMPLE_LIBRARY_DIR,
-  TEST_LOGINS,
-} from './sampleHousehold';
-import { makeSampleLibrary } from './samples/makeSampleLibrary';
+import { waitFor } from '../server/test/support/waitFor';
+import { button, openDetail, openSegment, tab } from '../test/e2e/support/app';
+import { untilHeardPast } from '../test/e2e/support/preview';
+import { startSampleStage } from '../test/e2e/support/sampleStage';
+import { TEST_LOGINS } from './sampleHousehold';
 
 const OUT_DIR = path.join(__dirname, '..', 'docs', 'screenshots');
-const SETTLE_MS = 3000;
 
-const tap = (page, role, name) =>
-  page.getByRole(role, { name }).first().click();
-
-/** Each picture's colour scheme, and the way to it from Home. */
+/** The way to each picture from Home, and a button that it shows once loaded. */
 const PICTURES = {
-  home: ['light', async () => {}],
-  detail: ['dark', page => tap(page, 'button', /^The Keeper of Skerry Point/)],
-  library: ['dark', page => tap(page, 'tab', 'Library')],
-  channels: ['light', page => tap(page, 'tab', 'Channels')],
-  guide: [
-    'light',
-    async page => {
-      await tap(page, 'tab', 'Channels');
-      await tap(page, 'radio', 'Guide');
+  home: {
+    colorScheme: 'light',
+    open: page => tab(page, 'Home').click(),
+    shows: /^The Keeper of Skerry Point/,
+  },
+  detail: {
+    colorScheme: 'dark',
+    open: page => openDetail(page, 'The Keeper of Skerry Point'),
+    shows: /, person/,
+  },
+  library: {
+    colorScheme: 'dark',
+    open: page => openSegment(page, 'Movies'),
+    shows: /^Above the Snow Line/,
+  },
+  channels: {
+    colorScheme: 'light',
+    open: page => tab(page, 'Channels').click(),
+    shows: /^Movie night/,
+  },
+  guide: {
+    colorScheme: 'light',
+    async open(page) {
+      await tab(page, 'Channels').click();
+      await page.getByRole('radio', { name: 'Guide' }).click();
     },
-  ],
-  photos: [
-    'dark',
-    async page => {
-      await tap(page, 'tab', 'Library');
-      await tap(page, 'tab', 'Photos');
+    shows: 'Watch Movie night',
+  },
+  photos: {
+    colorScheme: 'dark',
+    open: page => openSegment(page, 'Photos'),
+    shows: /, photo$/,
+  },
+  search: {
+    colorScheme: 'light',
+    async open(page) {
+      await tab(page, 'Search').click();
+      await page.getByRole('searchbox').fill('water');
     },
-  ],
-  search: [
-    'light',
-    async page => {
-      await tap(page, 'tab', 'Search');
-      await page.getByPlaceholder('Search your library').fill('water');
+    shows: /^Low Water Letters/,
+  },
+  music: {
+    colorScheme: 'dark',
+    async open(page) {
+      await openDetail(page, 'Low Water Letters', 'Music');
+      await button(page, 'Play').click();
+      await button(page, /^Now playing/).click();
+      await untilHeardPast(page, 5);
     },
-  ],
-  music: [
-    'dark',
-    async page => {
-      await tap(page, 'tab', 'Library');
-      await tap(page, 'tab', 'Music');
-      await tap(page, 'button', 'Low Water Letters, album');
-      await tap(page, 'button', /^Play$/);
-      await tap(page, 'button', /^Now playing/);
-    },
-  ],
+    shows: 'Pause',
+  },
 };
 
-async function takePictures(stage) {
-  await fs.mkdir(OUT_DIR, { recursive: true });
-  for (const [name, [colorScheme, goThere]] of Object.entries(PICTURES)) {
-    const [login] = TEST_LOGINS;
-    const page = await stage.openApp({
-      login,
-      colorScheme,
-      deviceScaleFactor: 2,
-    });
-    await goThere(page);
-    await page.waitForTimeout(SETTLE_MS);
-    await sharp(await page.screenshot())
-      .png({ palette: true })
-      .toFile(path.join(OUT_DIR, `${name}.png`));
-    await stage.closeApps();
-  }
+const hasEveryImage = page =>
+  page
+    .locator('img')
+    .evaluateAll(images => images.every(image => image.complete));
+
+async function takePicture(stage, { colorScheme, open, shows }) {
+  const [login] = TEST_LOGINS;
+  const page = await stage.openApp({
+    login,
+    colorScheme,
+    deviceScaleFactor: 2,
+  });
+  await open(page);
+  await button(page, shows).first().waitFor();
+  await waitFor(() => hasEveryImage(page));
+  const picture = await page.screenshot({ animations: 'disabled' });
+  await stage.closeApps();
+  return picture;
 }
 
 async function main() {
-  const sampleSources = await makeSampleLibrary(SAMPLE_LIBRARY_DIR);
-  const feeds = await startFeeds({ port: 0, dataDir: FEEDS_DIR });
-  const stage = await startStage({
-    start: settings => startNewServer({ ...settings, ...feeds.settings }),
-  });
+  await fs.mkdir(OUT_DIR, { recursive: true });
+  const { stage, stop } = await startSampleStage();
   try {
-    await moveSampleHouseholdIn(stage.server.app, sampleSources, feeds.url);
-    await takePictures(stage);
+    for (const [name, picture] of Object.entries(PICTURES)) {
+      await sharp(await takePicture(stage, picture))
+        .png({ palette: true })
+        .toFile(path.join(OUT_DIR, `${name}.png`));
+    }
   } finally {
-    await stage.stop();
-    await feeds.close();
+    await stop();
   }
 }
 

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import {
   CHANNEL_KINDS,
   channelFields,
   NO_MATCHES,
 } from '../../contract/channels';
-import { refuse } from './refuse';
+import { pageOf, presentItem } from './present';
+import { parseOrRefuse, refuse } from './refuse';
 
 const TABLE_MS = 26 * 60 * 60_000;
+const SLOTS_ON_AIR = 3;
 
 /** A table of slots that plays `items` in turn from `fromMs`, for a good day. */
 export function slotsPlaying(items, fromMs) {
@@ -37,12 +42,19 @@ export function addChannel(state, fields, slots) {
   const channel = {
     id: randomUUID(),
     number,
-    ...channelFields.parse(fields),
+    ...parseOrRefuse(channelFields, fields),
     slots,
   };
   state.channels.push(channel);
   return channel;
 }
+
+const identityOf = channel => pick(channel, 'id', 'number', 'name');
+
+const slotsFrom = ({ slots }, from) =>
+  slots.filter(({ end }) => new Date(end) > new Date(from));
+
+const asListed = ({ item, ...slot }) => ({ ...slot, kind: item?.kind });
 
 /** Of the rules, only kinds and genres count here, and nothing is shuffled or grouped. */
 export function channelRoutes({ route, state }) {
@@ -64,32 +76,48 @@ export function channelRoutes({ route, state }) {
       ? slotsPlaying(matches(rules), now)
       : refuse(422, NO_MATCHES);
 
-  const onAir = (channel, from) => ({
-    ...channel,
-    slots: channel.slots
-      .filter(({ end }) => new Date(end) > new Date(from))
-      .slice(0, 3),
-  });
-
-  const pageOf = items => ({ items, total: items.length, nextCursor: null });
+  const onAir = (profile, channel, from) =>
+    slotsFrom(channel, from)
+      .slice(0, SLOTS_ON_AIR)
+      .map(slot => ({
+        ...asListed(slot),
+        item: presentItem(state, profile, slot.item),
+      }));
 
   route('GET /channels/:id', ({ params }) => ({
-    ...find(params.id),
+    ...omit(find(params.id), 'slots'),
     names: {},
   }));
-  route('GET /channels', ({ now }) =>
-    pageOf(state.channels.map(channel => onAir(channel, now))),
-  );
-  route('GET /channels/guide', () => pageOf(state.channels));
 
-  route('GET /channels/:id/airing', ({ params, query, now }) => {
+  route('GET /channels', ({ profile, query, now }) => {
+    const channels = state.channels.map(channel => ({
+      ...channel,
+      slots: onAir(profile, channel, now),
+    }));
+    return pageOf(channels, query);
+  });
+
+  route('GET /channels/guide', ({ query, now }) => {
+    const { from = now, to = now + TABLE_MS } = query;
+    const rows = state.channels.map(channel => ({
+      ...identityOf(channel),
+      slots: slotsFrom(channel, from)
+        .filter(({ start }) => new Date(start) < new Date(to))
+        .map(asListed),
+    }));
+    return pageOf(rows, query);
+  });
+
+  route('GET /channels/:id/airing', ({ profile, params, query, now }) => {
     const { channels } = state;
     const at = channels.indexOf(find(params.id));
-    const [channel, up = null, down = null] = (
-      channels.length > 1 ? [0, 1, -1] : [0]
-    ).map(step =>
-      onAir(channels.at((at + step) % channels.length), query.from ?? now),
-    );
+    const steps = channels.length > 1 ? [0, 1, -1] : [0];
+    const [channel, up = null, down = null] = steps
+      .map(step => channels.at((at + step) % channels.length))
+      .map(one => ({
+        ...identityOf(one),
+        slots: onAir(profile, one, query.from ?? now),
+      }));
     return { now: new Date(now).toISOString(), channel, up, down };
   });
 
@@ -112,7 +140,7 @@ export function channelRoutes({ route, state }) {
     return {
       itemCount: items.length,
       durationSec: items.reduce((sum, item) => sum + item.durationSec, 0),
-      slots: slotsPlaying(items, now).slice(0, 5),
+      slots: slotsPlaying(items, now).slice(0, 5).map(asListed),
     };
   });
 
@@ -120,9 +148,14 @@ export function channelRoutes({ route, state }) {
     addChannel(state, body, scheduleFor(body, now)),
   );
 
-  route('PUT /channels/:id', 'owner', ({ params, body, now }) =>
-    Object.assign(find(params.id), body, { slots: scheduleFor(body, now) }),
-  );
+  route('PUT /channels/:id', 'owner', ({ params, body, now }) => {
+    const channel = find(params.id);
+    const fields = parseOrRefuse(channelFields, body);
+    const slots = isEqual(fields.rules, channel.rules)
+      ? channel.slots
+      : scheduleFor(fields, now);
+    return Object.assign(channel, fields, { slots });
+  });
 
   route('DELETE /channels/:id', 'owner', ({ params }) => {
     state.channels.splice(state.channels.indexOf(find(params.id)), 1);

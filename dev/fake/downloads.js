@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DOWNLOAD_QUALITIES } from '../../contract/downloads';
-import { findItem, presentItem } from './library';
+import { findItem, presentItem } from './present';
 import { tracksOf } from './playback';
 
 const ORIGINAL_BYTES = 48_000;
@@ -31,6 +31,7 @@ export function downloadRoutes({ route, state }) {
       preparedFraction = 1,
     } = item;
     const { bytes, etag } = downloadFileOf(item, body.quality);
+    const isPrepared = body.quality !== 'original' || preparedFraction < 1;
     const file =
       preparedFraction < 1
         ? { state: 'preparing', url: null, bytesTotal: null, etag: null }
@@ -43,9 +44,11 @@ export function downloadRoutes({ route, state }) {
     return {
       ...file,
       ...tracksOf(item, body),
-      ...(body.quality !== 'original' && { preparedId: item.id }),
-      preparedFraction,
-      estimatedBytes: bytes.length,
+      ...(isPrepared && {
+        preparedId: item.id,
+        preparedFraction,
+        estimatedBytes: bytes.length,
+      }),
       durationSec,
       introStartSec,
       introEndSec,

@@ -1,4 +1,6 @@
-import { findItem } from './library';
+import { itemEdits } from '../../contract/edits';
+import { findItem } from './present';
+import { parseOrRefuse } from './refuse';
 
 /** Corrections, for a library that lies in one folder of one source. */
 export function editRoutes({ route, state }) {
@@ -12,11 +14,12 @@ export function editRoutes({ route, state }) {
 
   route('PATCH /items/:id', 'owner', ({ params, body }) => {
     const item = findItem(state, params.id);
+    const edits = parseOrRefuse(itemEdits, body);
     const replaced = Object.fromEntries(
-      Object.keys(body).map(field => [field, item[field]]),
+      Object.keys(edits).map(field => [field, item[field]]),
     );
     scannedById.set(item.id, { ...replaced, ...scannedById.get(item.id) });
-    Object.assign(item, body);
+    Object.assign(item, edits);
   });
 
   route('DELETE /items/:id/edits', 'owner', ({ params }) => {
@@ -35,7 +38,7 @@ export function editRoutes({ route, state }) {
     [600, 1200].map(atSec => ({ atSec, url: `frames/${atSec}` })),
   );
 
-  route('PUT /items/:id/artwork/primary', 'owner', ({ params, body }) => {
+  route('PUT /items/:id/artwork/:role', 'owner', ({ params, body }) => {
     findItem(state, params.id).artworkUrl = `frames/${body.frameAtSec}`;
   });
 }

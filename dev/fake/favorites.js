@@ -1,5 +1,5 @@
 import { LISTED_KINDS } from '../../contract/library';
-import { pageOf, presentItem } from './library';
+import { pageOf, presentItem } from './present';
 
 const GROUP_SIZE = 12;
 

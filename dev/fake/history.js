@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { findItem, pageOf, presentItem } from './library';
+import { findItem, pageOf, presentItem } from './present';
 
 /** `state.history` holds `{ id, profileId, itemId, playedAt }`. */
 export function historyRoutes({ route, state }) {

@@ -1,4 +1,4 @@
-import { findItem, presentItem } from './library';
+import { findItem, presentItem } from './present';
 import { refuse } from './refuse';
 
 export function itemRoutes({ route, state }) {
@@ -21,7 +21,8 @@ export function itemRoutes({ route, state }) {
   }
 
   route('GET /items/:id', ({ profile, params }) => {
-    const item = presentItem(state, profile, findItem(state, params.id));
+    const stored = findItem(state, params.id);
+    const item = { ...stored, ...presentItem(state, profile, stored) };
     const children = itemsWhere(profile, child =>
       [child.seriesId, child.albumId].includes(item.id),
     );
@@ -30,6 +31,7 @@ export function itemRoutes({ route, state }) {
       extras: itemsWhere(profile, extra => extra.parentId === item.id),
       next: nextOf(profile, item),
       ...item,
+      subtitleTracks: item.subtitleTracks.map(({ cues, ...track }) => track),
     };
   });
 
@@ -44,7 +46,9 @@ export function itemRoutes({ route, state }) {
     const creditsIn = item =>
       item.people.filter(person => person.name === name);
     const items = itemsWhere(profile, item => creditsIn(item).length > 0);
-    const roles = new Set(items.flatMap(creditsIn).map(person => person.role));
+    const roles = new Set(
+      state.items.flatMap(creditsIn).map(person => person.role),
+    );
     return items.length > 0
       ? { name, roles: [...roles], pictureUrl: null, items }
       : refuse(404, 'Nobody in the library has that name.');

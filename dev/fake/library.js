@@ -1,44 +1,6 @@
-import { refuse } from './refuse';
+import { pageOf, presentItem } from './present';
 
-const PAGE_SIZE = 60;
 const CONTINUE_AFTER_SEC = 30;
-
-export function findItem(state, itemId) {
-  return (
-    state.items.find(item => item.id === itemId) ??
-    refuse(404, 'That item is no longer in the library.')
-  );
-}
-
-/** An item as one profile sees it. */
-export function presentItem(state, profile, item) {
-  const row = state.progress.find(
-    ({ profileId, itemId }) => profileId === profile.id && itemId === item.id,
-  );
-  const progress = row && {
-    positionSec: row.positionSec,
-    finished: row.finished,
-  };
-  const marks = state.marks[`${profile.id}/${item.id}`];
-  return {
-    ...item,
-    isFavorite: marks?.isFavorite ?? false,
-    isWatched: marks?.isWatched ?? row?.finished ?? false,
-    ...(progress && { progress }),
-  };
-}
-
-export function pageOf(
-  items,
-  { offset = 0, cursor = offset, limit = PAGE_SIZE },
-) {
-  const end = Number(cursor) + Number(limit);
-  return {
-    items: items.slice(Number(cursor), end),
-    total: items.length,
-    nextCursor: end < items.length ? String(end) : null,
-  };
-}
 
 const ORDERS = {
   title: (a, b) => a.title.localeCompare(b.title),

@@ -1,4 +1,4 @@
-import { findItem } from './library';
+import { findItem } from './present';
 
 export function markRoutes({ route, state }) {
   const marking =

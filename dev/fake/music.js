@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { findItem, presentItem } from './library';
-
-const distinct = values => [...new Set(values)];
+import uniq from 'lodash/uniq';
+import { findItem, presentItem } from './present';
 
 /** A test may give a track `lyrics`. An artist's tracks are those credited to its title. */
 export function musicRoutes({ route, state }) {
@@ -18,7 +17,7 @@ export function musicRoutes({ route, state }) {
     );
 
   route('POST /music/addresses', ({ body }) => ({
-    addresses: distinct(body.itemIds).map(itemId => ({
+    addresses: uniq(body.itemIds).map(itemId => ({
       itemId,
       url: state.items.some(item => item.id === itemId)
         ? `music/play/${randomUUID()}/original.mp3`
@@ -31,12 +30,12 @@ export function musicRoutes({ route, state }) {
   );
 
   route('GET /music/labels', () => ({
-    genres: distinct(tracks().flatMap(track => track.genres)),
-    moods: distinct(tracks().flatMap(track => track.moods)),
+    genres: uniq(tracks().flatMap(track => track.genres)),
+    moods: uniq(tracks().flatMap(track => track.moods)),
   }));
 
-  route('GET /music/artists/:artistId/tracks', ({ profile, params }) =>
-    listOf(profile, matching(params)),
+  route('GET /music/artists/:id/tracks', ({ profile, params }) =>
+    listOf(profile, matching({ artistId: params.id })),
   );
 
   route('GET /items/:id/artists', ({ profile, params }) => {

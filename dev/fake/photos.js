@@ -1,4 +1,4 @@
-import { pageOf, presentItem } from './library';
+import { pageOf, presentItem } from './present';
 import { refuse } from './refuse';
 
 const dayOf = photo => photo.takenAt.slice(0, 'YYYY-MM-DD'.length);
@@ -19,10 +19,9 @@ const countsOf = (photos, name, keyOf) =>
 
 /** The timeline holds every item with a `takenAt` and a `folder`. */
 export function photoRoutes({ route, state }) {
-  function select(profile, { folder }) {
+  function select({ folder }) {
     const oldestFirst = state.items
       .filter(item => item.takenAt && item.folder !== undefined)
-      .map(item => presentItem(state, profile, item))
       .sort((a, b) => a.takenAt.localeCompare(b.takenAt));
     return folder === undefined
       ? oldestFirst.reverse()
@@ -31,7 +30,9 @@ export function photoRoutes({ route, state }) {
 
   route('GET /photos', ({ profile, query }) => {
     const { from = '', offset = 0 } = query;
-    const photos = select(profile, query);
+    const photos = select(query).map(photo =>
+      presentItem(state, profile, photo),
+    );
     const start = photos.findIndex(photo => photo.takenAt.startsWith(from));
     return pageOf(photos, {
       ...query,
@@ -39,8 +40,8 @@ export function photoRoutes({ route, state }) {
     });
   });
 
-  route('GET /photos/calendar', ({ profile, query }) => {
-    const photos = select(profile, query);
+  route('GET /photos/calendar', ({ query }) => {
+    const photos = select(query);
     const isAlbum = query.folder !== undefined;
     if (isAlbum && photos.length === 0) {
       refuse(404, 'That album is no longer in the library.');
@@ -56,7 +57,7 @@ export function photoRoutes({ route, state }) {
   });
 
   route('GET /photos/albums', ({ profile, query }) => {
-    const folders = groupsOf(select(profile, {}), photo => photo.folder);
+    const folders = groupsOf(select({}), photo => photo.folder);
     const albums = folders.map(([folder, photos]) => ({
       id: folder,
       sourceId: photos[0].sourceId,
@@ -65,7 +66,7 @@ export function photoRoutes({ route, state }) {
       count: photos.length,
       firstDay: dayOf(photos.at(-1)),
       lastDay: dayOf(photos[0]),
-      cover: photos.at(-1),
+      cover: presentItem(state, profile, photos.at(-1)),
     }));
     return pageOf(albums, query);
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { findItem } from './library';
+import { findItem } from './present';
 
 const RUNGS = [
   { quality: 'original', bitrate: 20_000_000, height: 1080 },
@@ -13,12 +13,13 @@ const AUDIO_TRACKS = [
 ];
 
 function chooseRung(item, { device, quality, burnSubtitleId }) {
-  const isBlocked =
-    item.originalBlockedBy || burnSubtitleId || device?.video.length === 0;
-  const rungs = RUNGS.slice(isBlocked ? 1 : 0);
+  const isBeyondPhone = burnSubtitleId || device?.video.length === 0;
+  const originalBlockedBy =
+    item.originalBlockedBy ?? (isBeyondPhone ? 'It has to be converted' : null);
+  const rungs = RUNGS.slice(originalBlockedBy ? 1 : 0);
   const rung = rungs.find(one => one.quality === quality) ?? rungs[0];
   const method = rung.quality === 'original' ? 'direct' : 'transcode';
-  return { rungs, quality: rung.quality, method };
+  return { rungs, quality: rung.quality, method, originalBlockedBy };
 }
 
 export function tracksOf(item, request) {
@@ -40,7 +41,7 @@ export function tracksOf(item, request) {
  * `originalBlockedBy`, `audioTracks`, `chapters`, and `cues` on its subtitles.
  */
 export function playbackRoutes({ route, state }) {
-  route('POST /playback/:id', ({ params, body = {} }) => {
+  function streamFor({ params, body = {} }) {
     const item = findItem(state, params.id);
     const { durationSec, introStartSec, introEndSec, creditsStartSec } = item;
     const rung = chooseRung(item, body);
@@ -49,7 +50,6 @@ export function playbackRoutes({ route, state }) {
     return {
       sessionId,
       url: `media/${sessionId}/${name}`,
-      originalBlockedBy: item.originalBlockedBy ?? null,
       width: 1920,
       height: 1080,
       durationSec,
@@ -61,9 +61,10 @@ export function playbackRoutes({ route, state }) {
       ...rung,
       ...tracksOf(item, body),
     };
-  });
+  }
 
-  route('POST /playback/:id/prepare', () => {});
+  route('POST /playback/:id', streamFor);
+  route('POST /playback/:id/prepare', call => ({ stream: streamFor(call) }));
   route('DELETE /playback/sessions/:id', () => {});
   route('GET /playback/sessions/:id', () => ({
     isKeepingUp: true,

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { pageOf, presentItem } from './library';
+import pick from 'lodash/pick';
+import { pageOf, presentItem } from './present';
 import { refuse } from './refuse';
+
+const LIST_FIELDS = ['id', 'name', 'updatedAt', 'durationSec', 'covers'];
 
 /** A stored playlist, for `state.playlists`. */
 export const makePlaylist = fields => ({
@@ -36,6 +39,9 @@ export function playlistRoutes({ route, state }) {
       unavailable: itemsOf(playlist.itemIds)
         .filter(item => item.missing)
         .map(({ id, title }) => ({ id, title })),
+      liveIds: [
+        ...new Set(items.filter(item => item.isLive).map(item => item.id)),
+      ],
       covers: items.slice(0, 4),
       firstItems: items.slice(0, 100),
     };
@@ -44,9 +50,9 @@ export function playlistRoutes({ route, state }) {
   route('GET /playlists', ({ profile, query }) =>
     pageOf(
       ownOf(profile).map(playlist => ({
-        ...present(profile, playlist),
+        ...pick(present(profile, playlist), LIST_FIELDS),
         itemCount: playlist.itemIds.length,
-        hasItem: playlist.itemIds.includes(query.itemId),
+        hasItem: query.itemId && playlist.itemIds.includes(query.itemId),
       })),
       query,
     ),

@@ -68,6 +68,7 @@ export function profileRoutes({ route, state }) {
     const profile = find(params.id);
     checkPin(profile, body?.pin);
     device.profileId = profile.id;
+    device.openedProfileIds = [...(device.openedProfileIds ?? []), profile.id];
     return present(profile);
   });
 

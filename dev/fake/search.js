@@ -1,4 +1,4 @@
-import { presentItem } from './library';
+import { presentItem } from './present';
 
 function textsOf(item, field = 'all') {
   const byField = {

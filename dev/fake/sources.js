@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
-import { pageQuery } from '../../contract/fields';
 import { newSource, sourceChanges } from '../../contract/sources';
+import { pageOf } from './present';
 import { parseOrRefuse, refuse } from './refuse';
 
 const AT_REST = {
@@ -66,16 +66,9 @@ export function sourceRoutes({ route, state }) {
     describe(Object.assign(find(params), { scan: BEGUN })),
   );
 
-  route('GET /sources/:id/problems', 'owner', ({ params, query }) => {
-    const { problems } = find(params);
-    const { cursor = 0, limit } = parseOrRefuse(pageQuery, query);
-    const end = Number(cursor) + limit;
-    return {
-      items: problems.slice(Number(cursor), end),
-      total: problems.length,
-      nextCursor: end < problems.length ? String(end) : null,
-    };
-  });
+  route('GET /sources/:id/problems', 'owner', ({ params, query }) =>
+    pageOf(find(params).problems, query),
+  );
 
   route('GET /folders', 'owner', ({ query: { path } }) => {
     if (!path) {

@@ -1,4 +1,4 @@
-import { findItem, pageOf, presentItem } from './library';
+import { findItem, pageOf, presentItem } from './present';
 
 const READY = {
   state: 'ready',
@@ -21,7 +21,6 @@ export function studioRoutes({ route, state }) {
       ...presentItem(state, profile, item),
       camera: item.cameraMeta.camera,
       format: item.cameraMeta.format,
-      isPlayable: clip.state !== 'unplayable',
       developedFraction: clip.state === 'developing' ? clip.fraction : null,
     };
   }

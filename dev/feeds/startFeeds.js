@@ -1,8 +1,11 @@
 import http from 'node:http';
 import path from 'node:path';
 import express from 'express';
-import { globSync } from 'tinyglobby';
 import { listen } from '../../server/src/core/setupError';
+import { serveIptv } from './sites/iptv';
+import { servePodcasts } from './sites/podcasts';
+import { serveRadio } from './sites/radio';
+import { serveYoutube } from './sites/youtube';
 
 const HOST = '127.0.0.1';
 
@@ -14,34 +17,25 @@ export const standInYoutube = youtubeUrl => ({
 
 /**
  * One site on loopback that stands in for everything a household subscribes to.
- * Each file in sites/ adds its routes, and keeps what it makes in `dataDir`.
+ * It keeps what it makes in `dataDir`.
  * Resolves to `{ url, settings, close }`, with `settings` for the server.
  */
 export async function startFeeds({ port, dataDir }) {
   const router = express();
   const server = http.createServer(router);
   const setting = 'PORCHLIGHT_FEEDS_PORT';
-  const url = `http://${HOST}:${await listen(server, {
-    host: HOST,
-    port,
-    setting,
-  })}`;
-  const closers = [];
-  const onClose = close => closers.push(close);
-  for (const site of globSync('sites/*.js', {
-    cwd: __dirname,
-    absolute: true,
-  })) {
-    await require(site).default({ router, url, dataDir, onClose });
+  const portInUse = await listen(server, { host: HOST, port, setting });
+  const url = `http://${HOST}:${portInUse}`;
+  for (const serve of [serveIptv, servePodcasts, serveRadio, serveYoutube]) {
+    serve({ router, url, dataDir });
   }
   return {
     url,
     // Media is made when it is first asked for, which can take a while.
     settings: { ...standInYoutube(`${url}/youtube`), fetchPatienceMs: 60_000 },
-    async close() {
+    close() {
       server.close();
       server.closeAllConnections();
-      await Promise.all(closers.map(close => close()));
     },
   };
 }

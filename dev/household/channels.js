@@ -14,7 +14,7 @@ const CHANNELS = [
   },
 ];
 
-export default async function addChannels({ app }) {
+export async function addChannels(app) {
   for (const channel of CHANNELS) {
     await app.get(ChannelsService).create(channelFields.parse(channel));
   }

@@ -1,19 +1,14 @@
-import { libraryQuery } from '../../contract/library';
 import { FavoritesService } from '../../server/src/favorites/favorites.service';
 import { HistoryService } from '../../server/src/history/history.service';
-import { LibraryService } from '../../server/src/library/library.service';
 import { PlaylistsService } from '../../server/src/playlists/playlists.service';
+import { itemsOf } from './itemsOf';
 
 const HOUR_MS = 3600_000;
 const HOURS_BETWEEN_SITTINGS = 7.3;
 
-export default async function addLists({ app, viewerOf }) {
-  const robin = viewerOf('Robin');
+export async function addLists(app, owner) {
   const [tracks, movies, homeVideos] = await Promise.all(
-    ['track', 'movie', 'homevideo'].map(async kind => {
-      const page = libraryQuery.parse({ kind, limit: 200 });
-      return (await app.get(LibraryService).page(robin, page)).items;
-    }),
+    ['track', 'movie', 'homevideo'].map(kind => itemsOf(app, owner, kind)),
   );
   const openers = tracks.filter(track => track.trackNo === 1);
 
@@ -29,7 +24,7 @@ export default async function addLists({ app, viewerOf }) {
   };
   for (const [name, items] of Object.entries(playlists)) {
     const itemIds = items.map(item => item.id);
-    await app.get(PlaylistsService).create(robin, { name, itemIds });
+    await app.get(PlaylistsService).create(owner, { name, itemIds });
   }
 
   const played = [...playlists['Family evening'], ...openers.slice(2, 6)];
@@ -37,10 +32,10 @@ export default async function addLists({ app, viewerOf }) {
     const agoMs = (index + 1) * HOURS_BETWEEN_SITTINGS * HOUR_MS;
     await app
       .get(HistoryService)
-      .record(robin, id, new Date(Date.now() - agoMs));
+      .record(owner, id, new Date(Date.now() - agoMs));
   }
 
   for (const { id } of openers.slice(0, 4)) {
-    await app.get(FavoritesService).add(robin, id);
+    await app.get(FavoritesService).add(owner, id);
   }
 }

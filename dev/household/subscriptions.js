@@ -1,24 +1,26 @@
 import { DirectoryRepository } from '../../server/src/podcasts/directory.repository';
-import { Config } from '../../server/src/core/config';
 import { SubscriptionsService } from '../../server/src/subscriptions/subscriptions.service';
+import { STATIONS } from '../feeds/live/lineup';
 
 const PODCASTS = ['slack-water', 'small-hours', 'second-helpings'];
 const YOUTUBE_CHANNELS = ['@slowroads', '@harbourwatch'];
 
-export default async function addSubscriptions({ app, feedsUrl }) {
-  if (!feedsUrl) {
-    return;
-  }
-  const add = (type, sourceUrl) =>
-    app.get(SubscriptionsService).add({ type, sourceUrl });
-  const hasStandInYoutube = Boolean(app.get(Config).youtubeUrl);
+export async function addSubscriptions(app, feedsUrl) {
+  const add = (type, sourceUrl, guideUrl) =>
+    app.get(SubscriptionsService).add({ type, sourceUrl, guideUrl });
   await Promise.all([
     app.get(DirectoryRepository).saveAddress(`${feedsUrl}/directory/search`),
+    add(
+      'iptv',
+      `${feedsUrl}/iptv/playlist.m3u`,
+      `${feedsUrl}/iptv/guide.xml.gz`,
+    ),
+    ...STATIONS.map(({ slug }) =>
+      add('radio', `${feedsUrl}/radio/${slug}/listen.pls`),
+    ),
     ...PODCASTS.map(name =>
       add('podcast', `${feedsUrl}/podcasts/${name}/feed.xml`),
     ),
-    ...(hasStandInYoutube ? YOUTUBE_CHANNELS : []).map(handle =>
-      add('youtube', handle),
-    ),
+    ...YOUTUBE_CHANNELS.map(handle => add('youtube', handle)),
   ]);
 }

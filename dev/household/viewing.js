@@ -1,7 +1,6 @@
-import { libraryQuery } from '../../contract/library';
 import { FavoritesService } from '../../server/src/favorites/favorites.service';
-import { LibraryService } from '../../server/src/library/library.service';
 import { ProgressService } from '../../server/src/progress/progress.service';
+import { itemsOf } from './itemsOf';
 
 const HALF_WATCHED = [
   ['episode', 'Slack Water', 70],
@@ -15,12 +14,9 @@ const FAVORITES = [
   ['movie', 'Afterglow District'],
 ];
 
-export default async function addViewing({ app, viewerOf }) {
-  const robin = viewerOf('Robin');
-
+export async function addViewing(app, owner) {
   async function idOf(kind, title) {
-    const page = libraryQuery.parse({ kind, limit: 200 });
-    const { items } = await app.get(LibraryService).page(robin, page);
+    const items = await itemsOf(app, owner, kind);
     return items.find(item => item.title === title).id;
   }
 
@@ -28,9 +24,9 @@ export default async function addViewing({ app, viewerOf }) {
     const itemId = await idOf(kind, title);
     await app
       .get(ProgressService)
-      .report(robin, { itemId, positionSec, updatedAt: new Date() });
+      .report(owner, { itemId, positionSec, updatedAt: new Date() });
   }
   for (const [kind, title] of FAVORITES) {
-    await app.get(FavoritesService).add(robin, await idOf(kind, title));
+    await app.get(FavoritesService).add(owner, await idOf(kind, title));
   }
 }

@@ -1,5 +1,5 @@
 import { createStore } from '../../src/lib/createStore';
-import { createEmitter } from '../../src/platform/createEmitter';
+import { createEmitter } from '../../src/lib/createEmitter';
 import { createTransfers } from '../../src/platform/createTransfers';
 import { createAudio } from './standIns/audio';
 import { browserCapabilities } from './standIns/capabilities';
@@ -60,6 +60,7 @@ export async function createPreviewPlatform({ serverUrl }) {
     notifications,
     haptics: STILL_HAPTICS,
     keepScreenOn: () => () => {},
+    onBackButton: () => () => {},
     // A page can't tell whether a screen reader is on.
     screenReader: createStore(false),
     links: {

@@ -11,7 +11,9 @@ function showPhoneFrame() {
   });
 }
 
-if (window.matchMedia(LARGER_THAN_A_PHONE).matches) {
+const isTablet = new URLSearchParams(location.search).has('tablet');
+
+if (!isTablet && window.matchMedia(LARGER_THAN_A_PHONE).matches) {
   showPhoneFrame();
 } else {
   endSlidesWithoutClick();

@@ -77,7 +77,7 @@ textarea:focus {
   background: #80776e99;
 }
 
-@media (orientation: landscape) and (min-width: 560px) {
+@media (orientation: landscape) and (min-width: 560px) and (max-height: 599px) {
   [style*='safe-area-inset'] {
     padding: 0 44px 20px !important;
   }

@@ -19,12 +19,11 @@ const SOURCES = [
 
 /**
  * Makes whatever `dir` lacks of the sample library, and resolves to its source
- * folders, `[{ type, path }]`. `onProgress` gets `{ done, total, name }` after
- * each new file, so it is never called for a library that is complete.
+ * folders, `[{ type, path }]`.
  */
-export async function makeSampleLibrary(dir, { onProgress } = {}) {
+export async function makeSampleLibrary(dir) {
   const files = SOURCES.flatMap(({ folder, plan }) => inFolder(folder, plan()));
-  await writeMissingFiles(dir, files, onProgress);
+  await writeMissingFiles(dir, files);
   return SOURCES.map(({ type, folder }) => ({
     type,
     path: path.resolve(dir, folder),

@@ -19,20 +19,14 @@ async function writeWhole(planned, dir, draftsDir) {
 }
 
 /** Writes those files of a plan (see plans/files.js) that `dir` lacks. */
-export async function writeMissingFiles(dir, plan, onProgress) {
+export async function writeMissingFiles(dir, plan) {
   const missing = plan.filter(({ name }) => !existsSync(path.join(dir, name)));
   const draftsDir = path.resolve(dir, '.drafts');
   await mkdir(draftsDir, { recursive: true });
 
   const limit = pLimit(availableParallelism());
-  let done = 0;
-  async function write(planned) {
-    await writeWhole(planned, dir, draftsDir);
-    done += 1;
-    onProgress?.({ done, total: missing.length, name: planned.name });
-  }
   const results = await Promise.allSettled(
-    missing.map(planned => limit(write, planned)),
+    missing.map(planned => limit(writeWhole, planned, dir, draftsDir)),
   );
 
   await rm(draftsDir, { recursive: true, force: true });

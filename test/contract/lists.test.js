@@ -18,6 +18,13 @@ onBothServers(home => {
     assert.deepEqual(unavailable[0], { id, title: 'Heron' });
   });
 
+  test('a playlist names its live entries, also those past its first items', async () => {
+    const film = await addFilm();
+    const station = await addFilm({ kind: 'radio', isLive: true });
+    const { liveIds } = await create([...Array(100).fill(film.id), station.id]);
+    assert.deepEqual(liveIds, [station.id]);
+  });
+
   test('a second change to one version of a playlist gets 409', async () => {
     const playlist = await create([]);
     const line = `PUT /playlists/${playlist.id}`;

@@ -1,44 +1,7 @@
 import { after, before, describe } from 'node:test';
-import { makeItem } from '../../dev/fake/seed';
-import { createFakeServer } from '../../dev/fakeServer';
-import { seedItems } from '../../server/test/support/seedItems';
-import { startNewServer } from '../../server/test/support/testServer';
+import { startFake, startReal } from './starters';
 
-export const OWNER_PIN = '2468';
-
-async function startFake() {
-  const fake = createFakeServer({ profiles: [], items: [] });
-  return {
-    async send({ address, ...request }) {
-      const [path, search] = address.split('?');
-      const query = Object.fromEntries(new URLSearchParams(search));
-      return structuredClone(await fake.handle({ ...request, path, query }));
-    },
-    async addItems(rows) {
-      const items = rows.map(makeItem);
-      fake.state.items.push(...items);
-      return items;
-    },
-    stop() {},
-  };
-}
-
-async function startReal() {
-  const real = await startNewServer();
-  return {
-    async send({ method, address, headers, body }) {
-      const response = await fetch(new URL(address, real.url), {
-        method,
-        headers: { ...headers, 'content-type': 'application/json' },
-        body: JSON.stringify(body),
-      });
-      const text = await response.text();
-      return { status: response.status, body: text && JSON.parse(text) };
-    },
-    addItems: rows => seedItems(real.db, rows),
-    stop: () => real.stop(),
-  };
-}
+const OWNER_PIN = '2468';
 
 /** One phone. `ask('GET /home', body?)` gives the body of a call that must succeed. */
 function createCaller(server, { token, profile } = {}) {
@@ -76,7 +39,7 @@ async function open(phone, profile, pin) {
 }
 
 /** Sets a new server up as its first user would, through the API alone. */
-async function moveIn(server) {
+export async function moveIn(server) {
   const stranger = createCaller(server);
   const pair = code =>
     stranger.ask('POST /pair', { deviceName: 'Phone', code });
@@ -98,7 +61,27 @@ async function moveIn(server) {
     return open(await pairPhone(), await owner.ask('POST /profiles', { name }));
   }
 
-  return { stranger, owner, firstPairing, pairPhone, addViewer };
+  /** The film "Heron" with English subtitles, and the folk song "Noon" with lyrics and its artist. */
+  async function addFiles() {
+    await server.addFiles(owner);
+    const firstOf = async kind =>
+      (await owner.ask(`GET /library?kind=${kind}`)).items[0];
+    return {
+      film: await firstOf('movie'),
+      song: await firstOf('track'),
+      artist: await firstOf('artist'),
+    };
+  }
+
+  return {
+    server,
+    stranger,
+    owner,
+    firstPairing,
+    pairPhone,
+    addViewer,
+    addFiles,
+  };
 }
 
 /** Runs the tests that `defineTests(home)` declares on the fake and the real server. */
@@ -110,10 +93,7 @@ export function onBothServers(defineTests) {
   for (const [name, start] of Object.entries(starters)) {
     describe(name, () => {
       const home = {};
-      before(async () => {
-        home.server = await start();
-        Object.assign(home, await moveIn(home.server));
-      });
+      before(async () => Object.assign(home, await moveIn(await start())));
       after(() => home.server.stop());
       defineTests(home);
     });

@@ -24,7 +24,7 @@ test("the preview hands out none of the project's other files", async () => {
   assert.equal(response.status, 403);
 });
 
-test('a port that is taken is reported as such', async () => {
+test('the preview refuses a port that is taken', async () => {
   const port = Number(new URL(preview.url).port);
   await assert.rejects(startPreview({ port }), { code: 'EADDRINUSE' });
 });

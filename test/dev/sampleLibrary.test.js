@@ -1,29 +1,23 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { afterEach, beforeEach, test } from 'node:test';
+import { beforeEach, test } from 'node:test';
 import ExifReader from 'exifreader';
 import { textFile, videoFiles } from '../../dev/samples/plans/files';
 import { planMusic } from '../../dev/samples/plans/planMusic';
 import { planPhotos } from '../../dev/samples/plans/planPhotos';
 import { writeMissingFiles } from '../../dev/samples/writeMissingFiles';
+import { inspect } from '../../server/test/support/media';
+import { scratchFolder } from '../../server/test/support/scratch';
 
 let dir;
-beforeEach(async () => {
-  dir = await mkdtemp(path.join(tmpdir(), 'porchlight-samples-'));
+beforeEach(() => {
+  dir = scratchFolder();
 });
-afterEach(() => rm(dir, { recursive: true }));
 
 async function writeOne(planned) {
   await writeMissingFiles(dir, [planned]);
   return path.join(dir, planned.name);
-}
-
-function probe(file) {
-  const args = ['-v', 'error', '-of', 'json', '-show_format', '-show_streams'];
-  return JSON.parse(execFileSync('ffprobe', [...args, file]));
 }
 
 test('a later run makes only what is new', async () => {
@@ -58,13 +52,13 @@ test('a sample video lasts as long as its entry says', async () => {
     durationSec: 32,
   });
 
-  const { format } = probe(await writeOne(video));
+  const { format } = await inspect(await writeOne(video));
 
   assert.equal(Math.round(format.duration), 32);
 });
 
 test('a sample track carries its tags and its cover', async () => {
-  const { format, streams } = probe(await writeOne(planMusic()[0]));
+  const { format, streams } = await inspect(await writeOne(planMusic()[0]));
 
   assert.equal(format.tags.title, 'Leave the Lamp');
   assert.equal(streams[1].disposition.attached_pic, 1);

@@ -11,9 +11,8 @@ function* programmesOf({ name, programmes }, no) {
   for (let turn = 0; programmes.length > 0 && start < end; turn += 1) {
     const [title, minutes] = programmes[turn % programmes.length];
     const stop = start.add(minutes, 'minute');
-    yield `<programme channel="${no}" start="${stamp(start)}" stop="${stamp(
-      stop,
-    )}">
+    const times = `start="${stamp(start)}" stop="${stamp(stop)}"`;
+    yield `<programme channel="${no}" ${times}>
       <title>${title}</title><desc>${minutes} unhurried minutes, made for ${name}.</desc>
     </programme>`;
     start = stop;
@@ -21,7 +20,9 @@ function* programmesOf({ name, programmes }, no) {
 }
 
 /** The XMLTV guide of the stand-in provider, from yesterday on. */
-export const guideXml = () =>
-  `<tv>${CHANNELS.flatMap((channel, no) => [...programmesOf(channel, no)]).join(
-    '\n',
-  )}</tv>`;
+export function guideXml() {
+  const programmes = CHANNELS.flatMap((channel, no) => [
+    ...programmesOf(channel, no),
+  ]);
+  return `<tv>${programmes.join('\n')}</tv>`;
+}

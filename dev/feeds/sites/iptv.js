@@ -6,7 +6,7 @@ import { ffmpeg, options } from '../../samples/media/ffmpeg';
 import { tuneInput } from '../../samples/media/tune';
 import { guideXml } from '../live/guide';
 import { CHANNELS } from '../live/lineup';
-import { madeOnDemand } from '../shows/madeOnDemand';
+import { madeOnDemand } from '../madeOnDemand';
 
 const LOOP_SEC = 16;
 const SWAY = `crop=852:480:54+54*sin(2*PI*t/${LOOP_SEC}):30`;
@@ -41,7 +41,7 @@ function broadcast(loopUrl, response) {
 }
 
 /** A provider at /iptv/playlist.m3u and /iptv/guide.xml.gz, which is idle until watched. */
-export default function serveIptv({ router, url, dataDir }) {
+export function serveIptv({ router, url, dataDir }) {
   const send = madeOnDemand(dataDir);
   const entries = CHANNELS.map(
     ({ name, group }, no) =>

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { generateOpml, generateRssFeed } from 'feedsmith';
 import { paint, SIZES } from '../../samples/art/pictures';
 import { encodeTrack } from '../../samples/media/encodeTrack';
-import { madeOnDemand } from '../shows/madeOnDemand';
+import { madeOnDemand } from '../madeOnDemand';
 import { PODCASTS } from '../shows/podcasts';
 
 const lengthSecOf = number => 128 + 32 * (number % 3);
@@ -39,7 +39,7 @@ function feedOf(
 }
 
 /** Podcasts at /podcasts/<name>, a directory of them at /directory/search, and /podcasts.opml. */
-export default function servePodcasts({ router, url, dataDir }) {
+export function servePodcasts({ router, url, dataDir }) {
   const send = madeOnDemand(dataDir);
   const shows = Object.entries(PODCASTS).map(([slug, podcast]) => ({
     ...podcast,

@@ -5,7 +5,7 @@ import { paint, SIZES } from '../../samples/art/pictures';
 import { encodeTrack } from '../../samples/media/encodeTrack';
 import { icyBlock } from '../live/icyBlock';
 import { STATIONS } from '../live/lineup';
-import { madeOnDemand } from '../shows/madeOnDemand';
+import { madeOnDemand } from '../madeOnDemand';
 
 const SONG_SEC = 45;
 const BYTES_PER_SEC = 96_000 / 8;
@@ -29,7 +29,7 @@ async function* broadcast({ artist, songs }, home) {
 }
 
 /** Stations at /radio/<name>/listen.pls, which make their music only when asked for it. */
-export default function serveRadio({ router, url, dataDir }) {
+export function serveRadio({ router, url, dataDir }) {
   const send = madeOnDemand(dataDir);
 
   function routesOf(station) {

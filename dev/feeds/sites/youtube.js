@@ -2,11 +2,12 @@ import path from 'node:path';
 import dayjs from 'dayjs';
 import { Router } from 'express';
 import kebabCase from 'lodash/kebabCase';
+import range from 'lodash/range';
 import { paint, SIZES } from '../../samples/art/pictures';
 import { encodeVideo } from '../../samples/media/encodeVideo';
 import { ffmpeg, options } from '../../samples/media/ffmpeg';
 import { FORMATS } from '../../samples/media/formats';
-import { madeOnDemand } from '../shows/madeOnDemand';
+import { madeOnDemand } from '../madeOnDemand';
 import { YOUTUBE_CHANNELS } from '../shows/youtubeChannels';
 
 const VIDEO_SEC = 192;
@@ -40,20 +41,22 @@ async function filmSegment(file, subject) {
 /** One segment over and over, in a window that moves with the clock. */
 export function livePlaylist() {
   const first = Math.floor(Date.now() / 1000 / SEGMENT_SEC);
-  const segments = Array.from(
-    { length: SEGMENTS_LISTED },
-    (_, place) =>
-      `#EXT-X-DISCONTINUITY\n#EXTINF:${SEGMENT_SEC},\nsegment.ts?no=${
-        first + place
-      }\n`,
-  );
-  return `#EXTM3U\n#EXT-X-TARGETDURATION:${SEGMENT_SEC}\n#EXT-X-MEDIA-SEQUENCE:${first}\n${segments.join(
+  const segments = range(first, first + SEGMENTS_LISTED).flatMap(no => [
+    '#EXT-X-DISCONTINUITY',
+    `#EXTINF:${SEGMENT_SEC},`,
+    `segment.ts?no=${no}`,
+  ]);
+  return [
+    '#EXTM3U',
+    `#EXT-X-TARGETDURATION:${SEGMENT_SEC}`,
+    `#EXT-X-MEDIA-SEQUENCE:${first}`,
+    ...segments,
     '',
-  )}`;
+  ].join('\n');
 }
 
 /** What the stand-in yt-dlp prints for each address under /youtube, and the media. */
-export default function serveYoutube({ router, url, dataDir }) {
+export function serveYoutube({ router, url, dataDir }) {
   const send = madeOnDemand(dataDir);
   const routes = Router();
 

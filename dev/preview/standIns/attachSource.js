@@ -1,6 +1,4 @@
 import Hls from 'hls.js';
-// The module build has no worker inside, and would repack video on the page's thread.
-import workerPath from 'hls.js/dist/hls.worker.js?url';
 
 /**
  * Loads a file or an HLS stream into a media element, and returns the function
@@ -20,7 +18,7 @@ export function attachSource(element, source, onError) {
 }
 
 function attachHls(element, { url, startSec }, onError) {
-  const hls = new Hls({ startPosition: startSec || -1, workerPath });
+  const hls = new Hls({ startPosition: startSec || -1 });
   hls.on(Hls.Events.ERROR, (_, { fatal, type, details }) => {
     if (fatal) {
       const kind = type === Hls.ErrorTypes.NETWORK_ERROR ? 'network' : 'format';

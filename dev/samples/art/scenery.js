@@ -97,7 +97,7 @@ export const hill = (skyline, from, to = from) =>
 const PINE =
   'M0-100L9-72H5L16-48H10L22-26H14L28-6H3V8H-3V-6H-28L-14-26H-22L-10-48H-16L-5-72H-9Z';
 
-export const pine = (x, y, height, colour) =>
+const pine = (x, y, height, colour) =>
   place({ x, y, scale: height / 100 }, shape(PINE, colour));
 
 /** Pines along a skyline, leaving `clearing` free on each side of the middle. */
@@ -123,26 +123,15 @@ export const walker = (x, y, height, colour, coat = colour) =>
 
 /** Water from `y` down, with the light's broken reflection at `lightX`. */
 export function water(ink, dice, y, lightX) {
-  const ripple = () =>
-    line(
-      `M${dice.between(-EDGE, EDGE)} ${dice.between(
-        y + 6,
-        1000,
-      )}h${dice.between(20, 110)}`,
-      ink.horizon,
-      1.6,
-      0.25,
-    );
+  const ripple = () => {
+    const start = `${dice.between(-EDGE, EDGE)} ${dice.between(y + 6, 1000)}`;
+    return line(`M${start}h${dice.between(20, 110)}`, ink.horizon, 1.6, 0.25);
+  };
   const glint = i => {
     const half = dice.between(18, 85) + i;
-    return line(
-      `M${lightX - half + dice.between(-18, 18)} ${
-        y + 5 + i * (6 + i * 0.25)
-      }h${half * 2}`,
-      ink.light,
-      3,
-      0.85 - i / 26,
-    );
+    const left = lightX - half + dice.between(-18, 18);
+    const top = y + 5 + i * (6 + i * 0.25);
+    return line(`M${left} ${top}h${half * 2}`, ink.light, 3, 0.85 - i / 26);
   };
   return [
     ground(y, mix(ink.far, ink.middle, 0.4), ink.near),

@@ -27,10 +27,11 @@ export const shape = (outline, fill, opacity = 1) =>
 export const line = (outline, colour, width, opacity = 1) =>
   `<path d="${outline}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-opacity="${opacity}" stroke-linecap="round" stroke-linejoin="round"/>`;
 
+export const transformed = (transform, shapes) =>
+  `<g transform="${transform}">${join(shapes)}</g>`;
+
 export const place = ({ x = 0, y = 0, scale = 1, turn = 0 }, ...shapes) =>
-  `<g transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})">${join(
-    shapes,
-  )}</g>`;
+  transformed(`translate(${x} ${y}) rotate(${turn}) scale(${scale})`, shapes);
 
 let lastId = 0;
 const newId = () => `id${++lastId}`;

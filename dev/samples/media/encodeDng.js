@@ -67,35 +67,35 @@ export function encodeDng(picture, shot) {
   const { camera, takenAt, timecode, reel, frameRate } = shot;
   const { neutral = DAYLIGHT, stopsUnder = 0 } = shot;
   const fields = {
-    254: longs(0),
-    256: longs(picture.width),
-    257: longs(picture.height),
-    258: shorts(16),
-    259: shorts(1),
-    262: shorts(32803),
-    271: text(camera.make),
-    272: text(camera.model),
-    277: shorts(1),
-    278: longs(picture.height),
-    33421: shorts(2, 2),
-    33422: bytes(0, 1, 1, 2),
-    50706: bytes(1, 4, 0, 0),
-    50714: shorts(BLACK),
-    50717: shorts(WHITE),
-    50721: signedRatios(...XYZ_TO_SENSOR.flat()),
-    50728: ratios(...neutral),
-    50730: signedRatios(stopsUnder),
-    50778: shorts(21),
-    51043: timecodeBytes(timecode),
-    51044: signedRatios(frameRate),
-    51081: text(reel),
+    254: longs(0), // NewSubfileType
+    256: longs(picture.width), // ImageWidth
+    257: longs(picture.height), // ImageLength
+    258: shorts(16), // BitsPerSample
+    259: shorts(1), // Compression: none
+    262: shorts(32803), // PhotometricInterpretation: a colour filter array
+    271: text(camera.make), // Make
+    272: text(camera.model), // Model
+    277: shorts(1), // SamplesPerPixel
+    278: longs(picture.height), // RowsPerStrip
+    33421: shorts(2, 2), // CFARepeatPatternDim
+    33422: bytes(0, 1, 1, 2), // CFAPattern
+    50706: bytes(1, 4, 0, 0), // DNGVersion
+    50714: shorts(BLACK), // BlackLevel
+    50717: shorts(WHITE), // WhiteLevel
+    50721: signedRatios(...XYZ_TO_SENSOR.flat()), // ColorMatrix1
+    50728: ratios(...neutral), // AsShotNeutral
+    50730: signedRatios(stopsUnder), // BaselineExposure
+    50778: shorts(21), // CalibrationIlluminant1: D65
+    51043: timecodeBytes(timecode), // TimeCodes
+    51044: signedRatios(frameRate), // FrameRate
+    51081: text(reel), // ReelName
   };
   return encodeTiff(mosaicOf(picture, neutral, 2 ** -stopsUnder), fields, {
-    33434: ratios(1 / (2 * frameRate)),
-    33437: ratios(camera.aperture),
-    34855: shorts(camera.iso),
-    36867: text(takenAt.format('YYYY:MM:DD HH:mm:ss')),
-    37386: ratios(camera.focalLengthMm),
-    42036: text(camera.lens),
+    33434: ratios(1 / (2 * frameRate)), // ExposureTime
+    33437: ratios(camera.aperture), // FNumber
+    34855: shorts(camera.iso), // ISOSpeedRatings
+    36867: text(takenAt.format('YYYY:MM:DD HH:mm:ss')), // DateTimeOriginal
+    37386: ratios(camera.focalLengthMm), // FocalLength
+    42036: text(camera.lens), // LensModel
   });
 }

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { ffmpeg, options } from './ffmpeg';
+import { ffmpeg, options, tagOptions } from './ffmpeg';
 import { tuneInput } from './tune';
 
 const CODECS = {
@@ -23,10 +23,7 @@ export async function encodeTrack(file, { tune, tags, cover }) {
     cover ? EMBED_COVER : [],
     CODECS[path.extname(file)],
     options('-af volume=1.4 -ac 2'),
-    Object.entries(tags).map(([name, value]) => [
-      '-metadata',
-      `${name}=${value}`,
-    ]),
+    tagOptions(tags),
     file,
   );
 }

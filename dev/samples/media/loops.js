@@ -24,10 +24,11 @@ async function encodePicture(workDir, name, { subject, format, durationSec }) {
     .toFile(path.join(workDir, 'scene.png'));
 
   const turn = `2*PI*t/${Math.min(durationSec, SLOWEST_DRIFT_SEC)}`;
+  const left = `${DRIFT_PX}*(1+sin(${turn}))`;
+  const top = `${DRIFT_PX / 2}*(1+cos(${turn}))`;
   // ffmpeg 5 garbles the colour of a 10-bit picture cropped at an odd pixel.
-  const drift = `crop=${width}:${height}:${DRIFT_PX}*(1+sin(${turn})):${
-    DRIFT_PX / 2
-  }*(1+cos(${turn})):exact=${!format.isTenBit}`;
+  const exact = !format.isTenBit;
+  const drift = `crop=${width}:${height}:${left}:${top}:exact=${exact}`;
   const overlay = format.hasClock ? await clockOverlay(workDir) : NO_OVERLAY;
   await ffmpeg(
     workDir,

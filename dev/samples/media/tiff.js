@@ -60,9 +60,9 @@ export function encodeTiff(strip, fields, exifFields) {
   const header = Buffer.from('II*\0\0\0\0\0');
   header.writeUInt32LE(exifAt + exif.length, 4);
   const pointers = {
-    273: longs(HEADER_BYTES),
-    279: longs(strip.length),
-    34665: longs(exifAt),
+    273: longs(HEADER_BYTES), // StripOffsets
+    279: longs(strip.length), // StripByteCounts
+    34665: longs(exifAt), // ExifIFD
   };
   return Buffer.concat([
     header,

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { paint } from '../art/pictures';
 import { SHOOTING_DAYS } from '../catalogue/clips';
 import { encodeDng } from '../media/encodeDng';
-import { ffmpeg, options } from '../media/ffmpeg';
+import { ffmpeg, options, tagOptions } from '../media/ffmpeg';
 import { inFolder } from './files';
 
 // Each clip pans across a scene that is a little wider than its frame.
@@ -16,6 +16,7 @@ const SCENE = { width: 704, height: 288 };
 const FRAME_RATE = 24;
 const RAW_FRAMES = 48;
 const MOVIE_SEC = 8;
+const WIND = '-f lavfi -i anoisesrc=c=brown:a=0.1';
 
 const paintScene = async shot =>
   (await paint({ ...shot, title: shot.name }, SCENE, { grain: false }))
@@ -35,9 +36,7 @@ function sequenceFiles(shot) {
       await writeFile(file, encodeDng({ ...FRAME, pixels }, shot));
     },
   }));
-  const wind = `-f lavfi -i anoisesrc=c=brown:a=0.1:d=${
-    RAW_FRAMES / FRAME_RATE
-  }`;
+  const wind = `${WIND} -t ${RAW_FRAMES / FRAME_RATE}`;
   const sound = {
     name: `${shot.name}.wav`,
     write: file => ffmpeg(path.dirname(file), options(wind), file),
@@ -62,12 +61,12 @@ async function encodeMovie(file, shot) {
   await writeFile(path.join(workDir, 'scene.png'), await paintScene(shot));
   await ffmpeg(
     workDir,
-    options(`-framerate ${FRAME_RATE} -i scene.png -f lavfi -i anoisesrc=c=brown:a=0.1
+    options(`-framerate ${FRAME_RATE} -i scene.png ${WIND}
       -vf loop=-1:1,crop=${FRAME.width}:${FRAME.height}:n:0 -t ${MOVIE_SEC}
       -c:v prores -profile:v 0 -pix_fmt yuv422p10le
       -c:a pcm_s16le -timecode ${timecode}
       -movflags use_metadata_tags -f mov`),
-    Object.entries(tags).map(tag => ['-metadata', tag.join('=')]),
+    tagOptions(tags),
     file,
   );
 }

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { paint, SIZES } from '../art/pictures';
 import { ALBUMS, ARTISTS, LYRICS } from '../catalogue/music';
 import { encodeTrack } from '../media/encodeTrack';
@@ -6,6 +7,10 @@ import { seededRandom } from '../random';
 import { lyricsText } from '../timedText';
 import { dateAdded } from './dates';
 import { inFolder, pictureFile, textFile, twoDigits } from './files';
+
+const folderOf = album => `${album.artist}/${album.title} (${album.year})`;
+
+const stemOf = track => `${twoDigits(track.number)} ${track.title}`;
 
 const coverOf = album => ({ ...album, credit: album.artist });
 
@@ -35,7 +40,7 @@ async function writeTrack(file, album, track) {
 }
 
 function planTrack(album, track) {
-  const stem = `${twoDigits(track.number)} ${track.title}`;
+  const stem = stemOf(track);
   const audio = {
     name: `${stem}.${album.extension}`,
     write: file => writeTrack(file, album, track),
@@ -61,11 +66,7 @@ function planAlbum(album) {
   if (album.cover === 'folder') {
     files.push(pictureFile('cover.jpg', coverOf(album), SIZES.cover));
   }
-  return inFolder(
-    `${album.artist}/${album.title} (${album.year})`,
-    files,
-    dateAdded(album),
-  );
+  return inFolder(folderOf(album), files, dateAdded(album));
 }
 
 const planArtist = artist =>
@@ -78,15 +79,12 @@ const planArtist = artist =>
 function planPlaylistFile() {
   const lines = ALBUMS.filter(album => album.discs.length === 1).map(album => {
     const [titles] = album.discs;
-    const name = `${twoDigits(titles.length)} ${titles.at(-1)}.${
-      album.extension
-    }`;
-    return [
-      'D:\\Music',
-      album.artist,
-      `${album.title} (${album.year})`,
-      name,
-    ].join('\\');
+    const stem = stemOf({ number: titles.length, title: titles.at(-1) });
+    return path.win32.join(
+      'D:/Music',
+      folderOf(album),
+      `${stem}.${album.extension}`,
+    );
   });
   return textFile('Closing tracks.m3u8', ['#EXTM3U', ...lines].join('\r\n'));
 }

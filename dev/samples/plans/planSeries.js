@@ -44,9 +44,8 @@ function withIntroAndCredits(episode, series) {
 function planEpisode(entry, series) {
   const episode = { scene: series.scene, palette: series.palette, ...entry };
   const season = twoDigits(episode.season);
-  const stem = `${series.title} - S${season}E${twoDigits(episode.episode)} - ${
-    episode.title
-  }`;
+  const marker = `S${season}E${twoDigits(episode.episode)}`;
+  const stem = `${series.title} - ${marker} - ${episode.title}`;
   return inFolder(episode.season ? `Season ${season}` : 'Specials', [
     ...videoFiles(
       stem,

@@ -73,13 +73,11 @@ export function highway(ink, dice) {
 }
 
 export function viaduct(ink, dice) {
-  const arch = i =>
-    shape(
-      `M${i * 150 - EDGE - 75} 620h151V1000h-22L${
-        i * 150 - EDGE + 59
-      } 712a59 59 0 0 0-118 0L${i * 150 - EDGE - 54} 1000h-21Z`,
-      tone(ink, 0.8),
-    );
+  const arch = i => {
+    const x = i * 150 - EDGE;
+    const opening = `L${x + 59} 712a59 59 0 0 0-118 0L${x - 54} 1000`;
+    return shape(`M${x - 75} 620h151V1000h-22${opening}h-21Z`, tone(ink, 0.8));
+  };
   const carriage = i =>
     place(
       { x: -90 - i * 122, y: 618 },
@@ -124,13 +122,13 @@ export function viaduct(ink, dice) {
 }
 
 export function balloons(ink, dice) {
-  const gore = (half, colour) =>
-    shape(
-      `M0-130C${half * 1.45}-130 ${half * 1.2} 30 ${half * 0.2} 110H${
-        -half * 0.2
-      }C${-half * 1.2} 30 ${-half * 1.45}-130 0-130Z`,
+  const gore = (half, colour) => {
+    const [crown, waist, neck] = [1.45, 1.2, 0.2].map(share => half * share);
+    return shape(
+      `M0-130C${crown}-130 ${waist} 30 ${neck} 110H-${neck}C-${waist} 30 -${crown}-130 0-130Z`,
       colour,
     );
+  };
   const balloon = (x, y, scale, colour) =>
     place(
       { x, y, scale },

@@ -33,9 +33,8 @@ function mountain(ink, dice, x, y, depth) {
       9,
       i => `${lean * (i + 1) * 50 + dice.between(-22, 22)} ${(i + 1) * 56}`,
     );
-  const outline = `M${slope(-1).reverse().join('L')}L0 0L${slope(1).join(
-    'L',
-  )}Z`;
+  const corners = [...slope(-1).reverse(), '0 0', ...slope(1)];
+  const outline = `M${corners.join('L')}Z`;
   const snowline = times(
     15,
     i => `${i * 30 - 210} ${(i % 2 ? 165 : 115) + dice.between(-22, 22)}`,
@@ -162,13 +161,9 @@ const house = (ink, wall, lamp) => [
 export function fields(ink, dice) {
   const furrow = i => {
     const x = (i - 30) * 190;
-    return shaded(
-      `M${x / 9} 690Q${x / 3 + 60} 790 ${x} 1000h105Q${x / 3 + 95} 790 ${
-        x / 9 + 9
-      } 690Z`,
-      tone(ink, 0.15),
-      tone(ink, 0.9),
-    );
+    const down = `M${x / 9} 690Q${x / 3 + 60} 790 ${x} 1000`;
+    const up = `Q${x / 3 + 95} 790 ${x / 9 + 9} 690`;
+    return shaded(`${down}h105${up}Z`, tone(ink, 0.15), tone(ink, 0.9));
   };
   const poplar = x => {
     const height = dice.between(48, 80);

@@ -112,19 +112,15 @@ export function deep(ink, dice) {
       shape('M-9 0C-40-90 24-140-4-260C50-150-10-90 12 0Z', ink.near),
     );
   };
+  const ray = i => {
+    const top = `M${i * 110 - 660} 0h${dice.between(15, 60)}`;
+    return beam(`${top}L${i * 220 - 1260} 900h-100Z`, ink.horizon, 0.2);
+  };
   const body = shape(WHALE, tone(ink, 0.85));
   return [
     ground(0, ink.middle, ink.near),
     glow(0, 470, 620, ink.horizon, 0.8),
-    times(13, i =>
-      beam(
-        `M${i * 110 - 660} 0h${dice.between(15, 60)}L${
-          i * 220 - 1260
-        } 900h-100Z`,
-        ink.horizon,
-        0.2,
-      ),
-    ),
+    times(13, ray),
     place(
       { x: -10, y: 540, turn: -10, scale: 0.94 },
       body,

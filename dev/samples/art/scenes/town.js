@@ -25,6 +25,7 @@ import {
   shaded,
   shape,
   times,
+  transformed,
 } from '../svg';
 
 function tower(ink, dice, { x, top, width, depth }) {
@@ -148,12 +149,10 @@ export const doorway = ink => [
   shaded('M-30 540V275a100 100 0 0 1 200 0V540Z', ink.light, ink.horizon),
   beam('M-30 540H170L180 820H-440Z', ink.horizon, 0.95),
   walker(70, 542, 230, ink.near),
-  `<g transform="translate(70 540) skewX(-32) scale(1.15 -1)">${walker(
-    0,
-    0,
-    175,
-    ink.near,
-  )}</g>`,
+  transformed(
+    'translate(70 540) skewX(-32) scale(1.15 -1)',
+    walker(0, 0, 175, ink.near),
+  ),
 ];
 
 export function windowsill(ink, dice) {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { SharedWork } from '../../../server/src/derived/sharedWork';
+import { SharedWork } from '../../server/src/derived/sharedWork';
 
 /** Gives `send(response, name, write)`, which calls `write(file)` only the first time. */
 export function madeOnDemand(dataDir) {

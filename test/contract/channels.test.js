@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { before, test } from 'node:test';
+import { NO_MATCHES } from '../../contract/channels';
+import { titlesOf } from '../../server/test/support/seedItems';
+import { onBothServers } from './servers';
+
+onBothServers(home => {
+  const plan = genre => ({
+    name: genre,
+    rules: { genres: [genre] },
+    order: 'sequential',
+  });
+  const create = genre => home.owner.ask('POST /channels', plan(genre));
+  const airingOf = ({ id }, query = '') =>
+    home.owner.ask(`GET /channels/${id}/airing${query}`);
+
+  let drama;
+  before(async () => {
+    await home.server.addItems([
+      { title: 'Amber Road', genres: ['Drama'], durationSec: 3000 },
+      { title: 'Blue Hour', genres: ['Drama'], durationSec: 6000 },
+      { title: 'Cold Feet', genres: ['Comedy'], durationSec: 6000 },
+    ]);
+    drama = await create('Drama');
+  });
+
+  test('rules that match nothing are refused', async () => {
+    const { status, body } = await home.owner.send(
+      'POST /channels',
+      plan('Western'),
+    );
+    assert.deepEqual([status, body.message], [422, NO_MATCHES]);
+  });
+
+  test('a channel needs a name', async () => {
+    const unnamed = { ...plan('Drama'), name: '' };
+    assert.equal(await home.owner.statusOf('POST /channels', unnamed), 400);
+  });
+
+  test('a preview adds up what the rules match', async () => {
+    const { itemCount, durationSec } = await home.owner.ask(
+      'POST /channels/preview',
+      plan('Drama'),
+    );
+    assert.deepEqual([itemCount, durationSec], [2, 9000]);
+  });
+
+  test('the first slot of an airing is the one that is on now', async () => {
+    const { now, channel } = await airingOf(drama);
+    const [{ start, end }] = channel.slots;
+    assert.ok(start <= now && now < end);
+  });
+
+  test('each slot starts as the one before it ends', async () => {
+    const [first, second] = (await airingOf(drama)).channel.slots;
+    assert.equal(second.start, first.end);
+  });
+
+  test('an airing from the end of a slot begins with the next', async () => {
+    const [first, second] = (await airingOf(drama)).channel.slots;
+    const { channel } = await airingOf(drama, `?from=${first.end}`);
+    assert.equal(channel.slots[0].itemId, second.itemId);
+  });
+
+  test('the guide holds only the slots in its window', async () => {
+    const [{ start, end, title }] = (await airingOf(drama)).channel.slots;
+    const { items } = await home.owner.ask(
+      `GET /channels/guide?from=${start}&to=${end}`,
+    );
+    assert.deepEqual(titlesOf(items[0].slots), [title]);
+  });
+
+  test('the first channel is one up from the last', async () => {
+    const { up } = await airingOf(await create('Comedy'));
+    assert.equal(up.id, drama.id);
+  });
+
+  test('a new name leaves the schedule as it is', async () => {
+    const channel = await create('Comedy');
+    const startOf = async () =>
+      (await airingOf(channel)).channel.slots[0].start;
+    const start = await startOf();
+    await home.owner.ask(`PUT /channels/${channel.id}`, {
+      ...plan('Comedy'),
+      name: 'Laughs',
+    });
+    assert.equal(await startOf(), start);
+  });
+
+  test('a deleted channel is a 404', async () => {
+    const { id } = await create('Comedy');
+    await home.owner.ask(`DELETE /channels/${id}`);
+    assert.equal(await home.owner.statusOf(`GET /channels/${id}/airing`), 404);
+  });
+});

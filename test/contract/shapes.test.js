@@ -1,0 +1,138 @@
+// A test that passes on the fake must not lean on what the real server lacks.
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { moveIn } from './servers';
+import { startFake, startReal } from './starters';
+
+/** What each route is asked. `:id` is the film's, unless `id` says otherwise. */
+const callsAbout = ({
+  film,
+  song,
+  artist,
+  channel,
+  playlist,
+  source,
+  stream,
+}) => ({
+  'GET /library': { query: 'kind=movie' },
+  'GET /library/facets': { query: 'kind=movie' },
+  'GET /search': { query: 'q=heron' },
+  'GET /people': { query: 'name=Ada' },
+  'GET /items/:id/lyrics': { id: song.id },
+  'GET /items/:id/artists': { id: song.id },
+  'GET /music/artists/:id/tracks': { id: artist.id },
+  'GET /channels/:id': { id: channel.id },
+  'GET /channels/:id/airing': { id: channel.id },
+  'GET /channels/choices': { query: 'rule=genres' },
+  'GET /playlists/:id': { id: playlist.id },
+  'GET /sources/:id/problems': { id: source.id },
+  'GET /playback/sessions/:id': { id: stream.sessionId },
+  'POST /playback/:id': { body: {} },
+  'POST /downloads/:id': { body: { quality: 'original' } },
+  'POST /downloads/sizes': { body: { itemIds: [film.id] } },
+  'POST /downloads/review': { body: { itemIds: [film.id] } },
+  'POST /items/lookup': { body: { itemIds: [film.id] } },
+  'POST /music/addresses': { body: { itemIds: [song.id] } },
+  'POST /channels/preview': { body: {} },
+});
+
+// These two are not JSON at a plain address, and clips need a Studio server.
+const LEFT_OUT = /^GET \/(throughput|subtitles|clips)/;
+
+async function furnish(start) {
+  const home = await moveIn(await start());
+  const { ask } = home.owner;
+  const { film, song, artist } = await home.addFiles();
+  const [source] = await ask('GET /sources');
+  const [drama] = await home.server.addItems([
+    {
+      title: 'Oars',
+      genres: ['Drama'],
+      durationSec: 6000,
+      people: [{ name: 'Ada', role: 'actor' }],
+    },
+    {
+      title: 'Sea',
+      kind: 'photo',
+      folder: 'Sea',
+      takenAt: '2019-05-02T12:00:00',
+    },
+  ]);
+  const now = new Date().toISOString();
+  await ask('PUT /progress', {
+    itemId: drama.id,
+    positionSec: 600,
+    updatedAt: now,
+  });
+  await ask('POST /history', { itemId: drama.id, playedAt: now });
+  await ask(`PUT /favorites/${drama.id}`);
+  const calls = callsAbout({
+    film,
+    song,
+    artist,
+    source,
+    channel: await ask('POST /channels', {
+      name: 'Drama',
+      rules: { genres: ['Drama'] },
+    }),
+    playlist: await ask('POST /playlists', {
+      name: 'Evening',
+      itemIds: [film.id],
+    }),
+    stream: await ask(`POST /playback/${film.id}`, { device: { video: [] } }),
+  });
+
+  function answerTo(name) {
+    const { id = film.id, query = '', body } = calls[name] ?? {};
+    return ask(`${name.replace(':id', id)}?${query}`, body);
+  }
+  return { ...home.server, calls, answerTo };
+}
+
+/** Each value that is there, as a path and a type such as `items[].title: string`. */
+function fieldsOf(value, path = '') {
+  if (Array.isArray(value)) {
+    return value.flatMap(entry => fieldsOf(entry, `${path}[]`));
+  }
+  if (typeof value === 'object' || value === undefined) {
+    return Object.entries(value ?? {}).flatMap(([key, entry]) =>
+      fieldsOf(entry, `${path}.${key}`),
+    );
+  }
+  return [`${path}: ${typeof value}`];
+}
+
+const onlyIn = (some, others) =>
+  [...new Set(some)].filter(one => !others.includes(one));
+
+let fake;
+let real;
+before(async () => {
+  [fake, real] = await Promise.all([startFake, startReal].map(furnish));
+});
+after(() => real.stop());
+
+// The fake checks no signed address, so there such a route is public.
+function describeRoute({ name, access }) {
+  const callers = access === 'ticket' ? 'public' : access;
+  return `${name.replace(/:\w+|\{\w+\}/g, '*')} ${callers}`;
+}
+
+test('every route of the fake is a real one, for the same callers', async () => {
+  const routesOf = async server =>
+    (await server.listRoutes()).map(describeRoute);
+  assert.deepEqual(onlyIn(await routesOf(fake), await routesOf(real)), []);
+});
+
+test('the fake answers with no field that the real server leaves out', async () => {
+  const reads = (await fake.listRoutes())
+    .map(({ name }) => name)
+    .filter(name => name.startsWith('GET') && !LEFT_OUT.test(name));
+  const invented = [];
+  for (const name of new Set([...reads, ...Object.keys(fake.calls)])) {
+    const fieldsOn = async server =>
+      fieldsOf(await server.answerTo(name), `${name} `);
+    invented.push(...onlyIn(await fieldsOn(fake), await fieldsOn(real)));
+  }
+  assert.deepEqual(invented, []);
+});
