@@ -5,8 +5,8 @@ import sql from 'sql-template-tag';
 import { addSource, findItem } from '../../server/test/support/library';
 import { makeClip, makeMedia } from '../../server/test/support/media';
 import { scratchFolder } from '../../server/test/support/scratch';
-import { waitFor } from '../../server/test/support/waitFor';
-import { button, pause, untilDecoding } from './support/player';
+import { button, tab } from './support/app';
+import { pause, untilDecoding, untilPictureHeight } from './support/player';
 import { startStage } from './support/stage';
 
 const MINUTE_MS = 60_000;
@@ -51,36 +51,35 @@ async function addChannel(titles, startedMsAgo = 0) {
   return body;
 }
 
-const openChannels = page =>
-  page.getByRole('tab', { name: 'Channels' }).click();
-
 async function tuneIn(page) {
-  await openChannels(page);
+  await tab(page, 'Channels').click();
   await button(page, /^Porch TV, Channel 1/).click();
 }
 
-for (const [how, wrongByMs] of [
-  ['', 0],
-  [", with the phone's clock ten minutes wrong", 10 * MINUTE_MS],
-]) {
-  test(`Acceptance check 4: a slot that began 12 minutes ago is joined 12 minutes in${how}`, async () => {
-    const page = await stage.openApp();
-    await page.clock.setSystemTime(Date.now() + wrongByMs);
-    const { scheduleEpoch } = await addChannel(['Epic'], 12 * MINUTE_MS);
-    await tuneIn(page);
-    const joinedSec = await untilDecoding(page);
-    const liveSec = (server.clock.now() - Date.parse(scheduleEpoch)) / 1000;
-    assert.ok(
-      joinedSec >= 720 && joinedSec <= liveSec,
-      `Joined at ${joinedSec} s`,
-    );
-    assert.deepEqual(page.errors, []);
-  });
+async function assertJoinsTwelveMinutesIn(page) {
+  const { scheduleEpoch } = await addChannel(['Epic'], 12 * MINUTE_MS);
+  await tuneIn(page);
+  const joinedSec = await untilDecoding(page);
+  const liveSec = (server.clock.now() - Date.parse(scheduleEpoch)) / 1000;
+  assert.ok(
+    joinedSec >= 12 * 60 && joinedSec <= liveSec,
+    `Joined at ${joinedSec} s`,
+  );
 }
+
+test('Acceptance check 4: a slot that began 12 minutes ago is joined 12 minutes in', async () => {
+  await assertJoinsTwelveMinutesIn(await stage.openApp());
+});
+
+test('a phone whose clock is ten minutes wrong joins at the same point', async () => {
+  const page = await stage.openApp();
+  await page.clock.setSystemTime(Date.now() + 10 * MINUTE_MS);
+  await assertJoinsTwelveMinutesIn(page);
+});
 
 test('Acceptance check 5: a channel whose rules match nothing is refused', async () => {
   const page = await stage.openApp();
-  await openChannels(page);
+  await tab(page, 'Channels').click();
   await page.getByText('No channels yet').waitFor();
   await button(page, 'Create channel').click();
   await page.getByLabel('Name', { exact: true }).fill('Music hall');
@@ -113,18 +112,10 @@ test('the next programme starts by itself, with another codec, size and no sound
   const page = await stage.openApp();
   await addChannel(['Chatter', 'Hush']);
   await tuneIn(page);
-  const isShowing = height =>
-    page
-      .locator('video')
-      .evaluate(
-        (video, wanted) =>
-          video.videoHeight === wanted && video.currentTime > 0.2,
-        height,
-      );
   for (const height of [180, 240, 180]) {
-    await waitFor(() => isShowing(height));
+    await untilPictureHeight(page, height);
+    await untilDecoding(page);
   }
-  assert.deepEqual(page.errors, []);
 });
 
 test("the guide's ruler is in the phone's zone, and repeats the hour when the clocks go back", async () => {
@@ -134,7 +125,7 @@ test("the guide's ruler is in the phone's zone, and repeats the hour when the cl
     timezoneId: 'America/New_York',
     locale: 'en-US',
   });
-  await openChannels(page);
+  await tab(page, 'Channels').click();
   await page.getByRole('radio', { name: 'Guide' }).click();
   await button(page, 'Watch Porch TV').waitFor();
   const ticks = await page.getByText(/^\d+:\d\d\sAM$/).allTextContents();

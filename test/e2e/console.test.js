@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import fs from 'node:fs/promises';
-import http from 'node:http';
 import path from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
 import {
@@ -15,8 +13,9 @@ import {
   writeFile,
 } from '../../server/test/support/media';
 import { scratchFolder } from '../../server/test/support/scratch';
+import { startSite } from '../../server/test/support/site';
 import { startTestServer } from '../../server/test/support/testServer';
-import { launchBrowser, openPage } from './support/browser';
+import { closePages, launchBrowser, openPage } from './support/browser';
 
 const root = scratchFolder();
 const at = name => path.join(root, name);
@@ -37,10 +36,7 @@ before(async () => {
   await addSource(server.owner, 'movies', at('Films'));
   browser = await launchBrowser();
 });
-afterEach(async () => {
-  await page.context().close();
-  assert.deepEqual(page.errors, []);
-});
+afterEach(() => closePages(browser));
 after(() => Promise.all([browser.close(), server.stop()]));
 
 async function openSection(id, options) {
@@ -175,14 +171,11 @@ test('the page says when the server is away, and recovers by itself', async () =
 
 test('every section fits a narrow phone', async () => {
   await openSection('folders', { viewport: { width: 320, height: 640 } });
-  for (const name of [
-    'Folders',
-    'Devices',
-    'Now playing',
-    'Artwork',
-    'Server',
-  ]) {
-    await page.getByRole('link', { name }).click();
+  const sections = page.getByRole('navigation', { name: 'Sections' });
+  await sections.waitFor();
+  for (const link of await sections.getByRole('link').all()) {
+    const name = await link.innerText();
+    await link.click();
     await page.getByRole('heading', { name, level: 1 }).waitFor();
     assert.ok(
       await page.evaluate(() => document.documentElement.scrollWidth <= 320),
@@ -191,17 +184,14 @@ test('every section fits a narrow phone', async () => {
   }
 });
 
-test("a link on another site's page does not open the console", async t => {
-  const site = http
-    .createServer((request, response) => {
-      response.setHeader('Content-Type', 'text/html');
-      response.end(`<a href="${server.consoleUrl}/#setup-phone">Console</a>`);
-    })
-    .listen(0, '127.0.0.1');
-  t.after(() => site.close());
-  await once(site, 'listening');
+test("a link on another site's page does not open the console", async context => {
+  const site = await startSite();
+  context.after(site.stop);
+  const address = site.serve('/', (request, response) =>
+    response.send(`<a href="${server.consoleUrl}/#setup-phone">Console</a>`),
+  );
 
-  page = await openPage(browser, `http://127.0.0.1:${site.address().port}`);
+  page = await openPage(browser, address);
   await page.getByRole('link').click();
   await see('cannot open the console');
 });

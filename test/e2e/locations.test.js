@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { after, afterEach, before, describe, it } from 'node:test';
 import {
   NEEDS_RCLONE,
   SECRET,
@@ -9,7 +9,7 @@ import {
 } from '../../server/test/locations/support/rclone';
 import { shareStudio } from '../../server/test/locations/support/studio';
 import { shelfWith } from '../../server/test/scanner/support/shelf';
-import { launchBrowser, openPage } from './support/browser';
+import { closePages, launchBrowser, openPage } from './support/browser';
 
 const home = shareStudio();
 
@@ -28,12 +28,8 @@ describe("Studio's console", () => {
     }
   }
 
-  async function openFolders() {
-    page = await openPage(browser, `${home.server.consoleUrl}/#folders`);
-  }
-
   async function startAdding(kind) {
-    await openFolders();
+    page = await openPage(browser, `${home.server.consoleUrl}/#folders`);
     await press('Add a folder');
     await choose('Movies');
     await choose(kind);
@@ -43,6 +39,7 @@ describe("Studio's console", () => {
     shelf = await shelfWith('Films/Harbour (2001).mp4');
     browser = await launchBrowser();
   });
+  afterEach(() => closePages(browser));
   after(() => browser.close());
 
   it('adds a WebDAV folder once its test has passed', NEEDS_RCLONE, async t => {

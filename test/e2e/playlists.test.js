@@ -4,12 +4,12 @@ import { Shelf } from '../../server/test/scanner/support/shelf';
 import { addSource, listItems } from '../../server/test/support/library';
 import { makeTrack } from '../../server/test/support/media';
 import { waitFor } from '../../server/test/support/waitFor';
-import { button } from './support/player';
+import { button, openFromMenu } from './support/app';
+import { middleOf, swipe, touch } from './support/fingers';
 import { startStage } from './support/stage';
 
 const SONGS = ['Alder', 'Birch', 'Cedar', 'Damson'];
 const FILM = 'Heron';
-const FINGER_STEPS = 20;
 
 let stage;
 let owner;
@@ -41,8 +41,7 @@ const idsOf = titles =>
   titles.map(title => items.find(item => item.title === title).id);
 
 async function goToPlaylist(page, name) {
-  await button(page, 'Menu').click();
-  await button(page, 'Playlists').click();
+  await openFromMenu(page, 'Playlists');
   await button(page, new RegExp(`^${name},`)).click();
   await button(page, /^Reorder /)
     .first()
@@ -70,27 +69,6 @@ const shownTitles = page =>
     handles.map(handle => handle.ariaLabel.replace('Reorder ', '')),
   );
 
-/** Puts a finger on a control, and gives the ways to slide and lift it. */
-async function touch(page, control) {
-  const box = await control.boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  const input = await page.context().newCDPSession(page);
-  const send = (type, ...touchPoints) =>
-    input.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await send('touchStart', { x, y });
-
-  return {
-    lift: () => send('touchEnd'),
-    async slide(byX, byY) {
-      for (let step = 1; step <= FINGER_STEPS; step++) {
-        const share = step / FINGER_STEPS;
-        await send('touchMove', { x: x + byX * share, y: y + byY * share });
-        await page.evaluate(() => new Promise(requestAnimationFrame));
-      }
-    },
-  };
-}
-
 test('Acceptance check 6: item 3 dragged to the top is still there after a restart', async () => {
   const dragged = ['Cedar', 'Alder', 'Birch', 'Damson'];
   const { page, untilStored } = await openNewPlaylist('Trees', SONGS);
@@ -98,9 +76,9 @@ test('Acceptance check 6: item 3 dragged to the top is still there after a resta
   const top = await button(page, 'Reorder Alder').boundingBox();
   const distance = (await handle.boundingBox()).y - top.y + top.height / 2;
 
-  const finger = await touch(page, handle);
+  const finger = await touch(page, await middleOf(handle));
   await handle.and(page.locator('[aria-selected=true]')).waitFor();
-  await finger.slide(0, -distance);
+  await finger.slide({ byY: -distance });
   await finger.lift();
   await untilStored(dragged);
 
@@ -112,9 +90,8 @@ test('Acceptance check 6: item 3 dragged to the top is still there after a resta
 
 test('a swipe removes an entry, and Undo puts it back in its place', async () => {
   const { page, untilStored } = await openNewPlaylist('Wood', SONGS);
-  const finger = await touch(page, button(page, 'More for Birch'));
-  await finger.slide(-220, 0);
-  await finger.lift();
+  const row = await middleOf(button(page, 'More for Birch'));
+  await swipe(page, row, { byX: -220 });
   await untilStored(['Alder', 'Cedar', 'Damson']);
 
   await button(page, 'Undo').click();

@@ -6,16 +6,16 @@ import { makeMedia } from '../../server/test/support/media';
 import { createPhone } from '../../server/test/support/phone';
 import { goAway, startRelayProcess } from '../../server/test/support/relay';
 import { scratchFolder } from '../../server/test/support/scratch';
+import { button, openDetail, openFromMenu } from './support/app';
 import { openPage } from './support/browser';
 import {
-  button,
-  openDetail,
   pause,
   pressPlay,
   resume,
   seekTo,
   untilDecoding,
 } from './support/player';
+import { openLink, setConditions } from './support/preview';
 import { chooseProfile, startStage } from './support/stage';
 
 // Further in than a player buffers.
@@ -39,24 +39,17 @@ afterEach(async () => {
     remoteAccess: false,
     relayUrl: null,
   });
-  assert.deepEqual(page.errors, []);
 });
 after(() => Promise.all([stage.stop(), relay.switchOff()]));
 
-const joinNetwork = network =>
-  page.evaluate(
-    kind => window.porchlightPreview.set({ network: kind }),
-    network,
-  );
-
 async function leaveHome() {
   await page.route(`${stage.server.url}/**`, route => route.abort());
-  await joinNetwork('cellular');
+  await setConditions(page, { network: 'cellular' });
 }
 
 async function comeHome() {
   await page.unrouteAll();
-  await joinNetwork('wifi');
+  await setConditions(page, { network: 'wifi' });
 }
 
 async function installAway() {
@@ -73,14 +66,9 @@ const segmentFrom = origin =>
       response.url().endsWith('.ts'),
   );
 
-async function openSettings() {
-  await button(page, 'Menu').click();
-  await button(page, 'Settings').click();
-}
-
 async function untilInThroughRelay() {
   await chooseProfile(page);
-  await openSettings();
+  await openFromMenu(page, 'Settings');
   await page.getByText('Connected through your relay').waitFor();
 }
 
@@ -107,7 +95,7 @@ test('a film plays through the relay, plays on after it restarts, and moves back
 
 test('the owner turns remote access on in Settings, and then leaves home', async () => {
   page = await stage.openApp();
-  await openSettings();
+  await openFromMenu(page, 'Settings');
   await page.getByRole('switch', { name: 'Remote access' }).click();
   await page.getByLabel('Relay address').fill(relay.url);
   await button(page, 'Test and turn on').click();
@@ -134,10 +122,7 @@ test("a phone that is away pairs with the console's link", async () => {
     '/api/invitations',
   );
   await installAway();
-  await page.evaluate(
-    link => window.porchlightPreview.openLink(link),
-    body.link,
-  );
+  await openLink(page, body.link);
   await button(page, 'Connect to server').click();
   await untilInThroughRelay();
 });

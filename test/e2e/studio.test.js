@@ -5,7 +5,8 @@ import { shootChart } from '../../server/test/studio/support/cards';
 import { assertShowsChart } from '../../server/test/studio/support/chart';
 import { addSource, untilEnriched } from '../../server/test/support/library';
 import { scratchFolder } from '../../server/test/support/scratch';
-import { openDetail, pause, pressPlay } from './support/player';
+import { openDetail, openSegment, tab } from './support/app';
+import { pause, pressPlay } from './support/player';
 import { startStage } from './support/stage';
 
 let stage;
@@ -30,9 +31,8 @@ after(() => stage.stop());
 
 async function countStudioSegments() {
   const page = await stage.openApp();
-  await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('tab', { name: 'Movies' }).waitFor();
-  return page.getByRole('tab', { name: 'Studio' }).count();
+  await openSegment(page, 'Movies');
+  return tab(page, 'Studio').count();
 }
 
 async function pictureInPlayer(page) {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { chromium } from 'playwright-core';
 import which from 'which';
 
@@ -45,4 +46,12 @@ export async function openPage(browser, url, contextOptions) {
   page.on('pageerror', error => page.errors.push(error));
   await page.goto(url);
   return page;
+}
+
+/** Closes every page, and fails if any of them threw an error. */
+export async function closePages(browser) {
+  const pages = browser.contexts().flatMap(context => context.pages());
+  const errors = pages.flatMap(page => page.errors ?? []);
+  await Promise.all(browser.contexts().map(context => context.close()));
+  assert.deepEqual(errors, []);
 }

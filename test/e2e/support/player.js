@@ -1,14 +1,5 @@
 import { waitFor } from '../../../server/test/support/waitFor';
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-/** Opens a title's Detail from a segment of the Library. */
-export async function openDetail(page, title, segment = 'Movies') {
-  await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByText(segment, { exact: true }).click();
-  await button(page, new RegExp(`^${title},`)).click();
-}
+import { button } from './app';
 
 /** Taps Detail's main button, and resolves to where the picture starts. */
 export async function pressPlay(page, name = /^Play/) {
@@ -39,6 +30,16 @@ export async function untilDecoding(page, fromSec = 0) {
 
 export const positionSecOf = page =>
   page.locator('video').evaluate(video => video.currentTime);
+
+/** Waits until the player has a picture this many pixels high. */
+export const untilPictureHeight = (page, heightPx) =>
+  page.waitForFunction(wanted => {
+    const video = document.querySelector('video');
+    return (
+      video?.videoHeight === wanted &&
+      video.readyState >= video.HAVE_CURRENT_DATA
+    );
+  }, heightPx);
 
 /** Pauses as a headset would, which brings the controls up and keeps them there. */
 export async function pause(page) {

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { chaptersText } from '../../../dev/samples/timedText';
 import {
   makeClip,
   makeMedia,
@@ -41,17 +42,27 @@ const SOUND = '-f lavfi -i sine=d=120:r=32000';
 
 const subRip = text => `1\n00:00:00,000 --> 00:02:00,000\n${text}\n`;
 
-async function makeSubtitledMovie(stem) {
-  const french = await writeFile(
-    path.join(scratchFolder(), 'fr.srt'),
-    subRip('Bonsoir.'),
-  );
+const scratchFile = (name, text) =>
+  writeFile(path.join(scratchFolder(), name), text);
+
+/**
+ * An MKV that says "Bonsoir." in French subtitles inside it, and "Good evening."
+ * in English ones beside it. `chapters` maps titles to start seconds.
+ */
+export async function makeSubtitledVideo(
+  stem,
+  { durationSec = 120, chapters = {}, codec = H264 } = {},
+) {
   await writeFile(`${stem}.en.srt`, subRip('Good evening.'));
   await makeMedia(
     `${stem}.mkv`,
-    picture(),
-    ['-i', french],
-    H264,
+    picture({ durationSec }),
+    ['-i', await scratchFile('fr.srt', subRip('Bonsoir.'))],
+    [
+      '-i',
+      await scratchFile('chapters.txt', chaptersText(chapters, durationSec)),
+    ],
+    codec,
     '-c:s srt -metadata:s:s language=fra',
   );
 }
@@ -76,28 +87,13 @@ export function makeMovies(folder) {
     makeMedia(at('Big Screen.mp4'), picture(), H264),
     makeMedia(at('Short Visit.mp4'), picture(), H264),
     makeClip(at('Spoilt Reel.mp4')),
-    makeSubtitledMovie(at('Two Tongues')),
+    makeSubtitledVideo(at('Two Tongues')),
   ]);
 }
 
 /** One episode, whose chapters name its intro. */
-export async function makeSeries(folder) {
-  const chapters = [
-    ['Cold open', 0, INTRO.startSec],
-    ['Intro', INTRO.startSec, INTRO.endSec],
-    ['Part one', INTRO.endSec, 300],
-  ].map(
-    ([title, startSec, endSec]) =>
-      `[CHAPTER]\nTIMEBASE=1/1\nSTART=${startSec}\nEND=${endSec}\ntitle=${title}\n`,
-  );
-  const metadata = await writeFile(
-    path.join(scratchFolder(), 'chapters.txt'),
-    `;FFMETADATA1\n${chapters.join('')}`,
-  );
-  await makeMedia(
-    path.join(folder, 'Night Ferry', 'Night Ferry S01E01.mkv'),
-    picture({ durationSec: 300 }),
-    ['-i', metadata],
-    H264,
-  );
-}
+export const makeSeries = folder =>
+  makeSubtitledVideo(path.join(folder, 'Night Ferry', 'Night Ferry S01E01'), {
+    durationSec: 300,
+    chapters: { 'Cold open': 0, Intro: INTRO.startSec, Story: INTRO.endSec },
+  });

@@ -5,7 +5,7 @@ import {
   OWNER_PIN,
   startTestServer,
 } from '../../../server/test/support/testServer';
-import { launchBrowser, openPage, PHONE } from './browser';
+import { closePages, launchBrowser, openPage, PHONE } from './browser';
 
 const OWNER = { name: 'Owner', pin: OWNER_PIN };
 
@@ -37,7 +37,7 @@ class Stage {
 
   /** Closes every page, so that none plays on into the next test. */
   closeApps() {
-    return Promise.all(this.browser.contexts().map(context => context.close()));
+    return closePages(this.browser);
   }
 
   async stop() {
