@@ -109,22 +109,17 @@ export class DeliveryService {
   }
 
   /** What `sendFile` needs in order to send a file of the library as it is. */
-  async fileToSend(viewer, { itemId, sessionId }, file) {
-    this.nowPlaying.note(viewer, { itemId, sessionId, plan: WHOLE_FILE });
+  wholeFile(viewer, itemId, file) {
+    this.nowPlaying.note(viewer, { itemId, plan: WHOLE_FILE });
     this.#noteOpened([file]);
-    const format = file.probe ?? file.headerFormat;
-    return {
-      location: await this.locations.of(file.sourceId),
-      path: file.path,
-      type: format ? mediaTypeOf(format) : extensionOf(file),
-    };
+    return this.#fileToSend(file);
   }
 
   async original(viewer, ticket) {
     required(ticket.plan.method === 'direct');
     const version = await this.#versionOf(ticket);
     this.notePlaying(viewer, { ...ticket, version });
-    return this.fileToSend(viewer, ticket, version.files[0]);
+    return this.#fileToSend(version.files[0]);
   }
 
   async masterPlaylist(viewer, ticket) {
@@ -140,8 +135,7 @@ export class DeliveryService {
   }
 
   async subtitlePlaylist(viewer, ticket, trackNo) {
-    required(!ticket.plan.isUnprobed);
-    const version = await this.#versionOf(ticket);
+    const { version } = (await this.#sessionOf(viewer, ticket)).stream;
     const tracks = this.aids.textSubtitles(viewer, ticket.itemId, version);
     const { url } = required(tracks[trackNo]);
     return subtitlePlaylist(`../../../${url}`, version.durationSec);
@@ -159,6 +153,15 @@ export class DeliveryService {
     return this.#fromSession(viewer, ticket, session =>
       session.header(required(session.stream.timeline.parts[partNo]), signal),
     );
+  }
+
+  async #fileToSend(file) {
+    const format = file.probe ?? file.headerFormat;
+    return {
+      location: await this.locations.of(file.sourceId),
+      path: file.path,
+      type: format ? mediaTypeOf(format) : extensionOf(file),
+    };
   }
 
   #noteOpened(files) {

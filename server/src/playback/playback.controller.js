@@ -83,7 +83,7 @@ export class PlaybackController {
       query.quality === 'original' &&
       (await this.playback.wholeFile(viewer, itemId, query.versionId));
     if (file) {
-      const source = await this.delivery.fileToSend(viewer, { itemId }, file);
+      const source = await this.delivery.wholeFile(viewer, itemId, file);
       await sendFile(response, source);
     } else {
       const address = await this.playback.startPlainHls(viewer, itemId, query);
