@@ -6,6 +6,8 @@ import { Database } from '../../src/core/database';
 import { createPhone } from '../support/phone';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
 
+export const RESTORE = require.resolve('../../restore');
+
 export const consoleOf = server => createPhone(`${server.consoleUrl}/api`);
 
 export const statusOf = async server =>
@@ -32,6 +34,17 @@ export function withDatabase({ databaseUrl }, work) {
   const db = new Database(databaseUrl, console);
   return work(db).finally(() => db.close());
 }
+
+export const environmentOf = ({ databaseUrl, dataDir }) => ({
+  DATABASE_URL: databaseUrl,
+  PORCHLIGHT_DATA_DIR: dataDir,
+});
+
+export const rowsOf = (computer, query) =>
+  withDatabase(computer, db => db.many(query));
+
+export const profilesOf = computer =>
+  rowsOf(computer, sql`select name from profiles order by name`);
 
 /** Every row of every table, by the table's name. */
 export async function everyRow(db) {
