@@ -1,4 +1,4 @@
-import { timecodeAt } from '../../src/lib/timecode';
+import { timecodeAt } from '../../contract/timecode';
 
 const NTSC = 30000 / 1001;
 

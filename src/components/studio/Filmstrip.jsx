@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { timecodeAt } from '../../../contract/timecode';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { timecodeAt } from '../../lib/timecode';
 import { layout, radius, space } from '../../theme/tokens';
 import { formatClock } from '../../utils/formatDuration';
 import { Artwork } from '../media/Artwork';

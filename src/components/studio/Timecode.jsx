@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { timecodeAt } from '../../../contract/timecode';
 import { useStore } from '../../hooks/useStore';
-import { timecodeAt } from '../../lib/timecode';
 import { space } from '../../theme/tokens';
 import { Txt } from '../ui/Txt';
 

@@ -1,3 +1,5 @@
+import { boxesAt } from './movieBoxes';
+
 export const FRAME_HEADER_BYTES = 1024;
 
 const PRORES_RAW_BLACK = 256;
@@ -41,19 +43,10 @@ export function readBlackmagicFrame(bytes) {
   if (frame.toString('latin1', 4, 8) !== 'bmdf') {
     return null;
   }
-  const boxes = new Map();
-  const end = Math.min(frame.readUInt32BE(0), frame.length);
-  for (let at = 8; at + 12 <= end && frame.readUInt32BE(at) >= 8; ) {
-    const next = at + frame.readUInt32BE(at);
-    boxes.set(
-      frame.toString('latin1', at + 4, at + 8),
-      frame.subarray(at + 8, next),
-    );
-    at = next;
-  }
-  const text = name => boxes.get(name)?.toString().split('\0')[0];
+  const box = name => [...boxesAt(frame, 'bmdf', name)][0];
+  const text = name => box(name)?.toString().split('\0')[0];
   const number = name =>
-    boxes.get(name)?.length === 4 ? boxes.get(name).readUInt32BE(0) : undefined;
+    box(name)?.length === 4 ? box(name).readUInt32BE(0) : undefined;
   return {
     iso: number('isoe'),
     kelvin: number('wkel'),

@@ -1,17 +1,8 @@
-import { topBoxesOf } from '../headers/topBoxes';
 import { UnreadableFile } from '../unreadableFile';
+import { readIndex } from './movieBoxes';
 import { readDng } from './readDng';
 
 const INDEX_HEAD_BYTES = 32 * 1024;
-
-async function readIndexHead(file) {
-  for await (const { type, start } of topBoxesOf(file)) {
-    if (type === 'moov') {
-      return file.read(start, INDEX_HEAD_BYTES);
-    }
-  }
-  return Buffer.alloc(0);
-}
 
 async function exifIn(index, boxName) {
   const at = index.indexOf(`${boxName}II*`);
@@ -27,6 +18,6 @@ async function exifIn(index, boxName) {
 
 /** Canon keeps two blocks of Exif at the start of a .CRM or .MP4 file's index. */
 export async function readCanonExif(file) {
-  const index = await readIndexHead(file);
+  const index = await readIndex(file, INDEX_HEAD_BYTES);
   return [await exifIn(index, 'CMT2'), await exifIn(index, 'CMT1')];
 }

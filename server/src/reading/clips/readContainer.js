@@ -12,6 +12,7 @@ import {
   readProResRawFrame,
 } from './frameHeaders';
 import { readCanonExif } from './readCanonExif';
+import { readMovieHeader } from './readMovieHeader';
 
 const FIRST_FRAME =
   '-select_streams v:0 -show_entries packet=pos -read_intervals %+#1'.split(
@@ -21,8 +22,8 @@ const FIRST_FRAME =
 // Makers agree on a tag's last word more than on what comes before it, as in
 // "com.arri.camera.LensType" and "lens_type".
 const TAG_WORDS = {
-  make: 'manufacturer make companyname',
-  model: 'cameramodel cameratype modelname model cameraname',
+  make: 'manufacturer make ©mak manu companyname',
+  model: 'cameramodel cameratype modelname model ©mod modl cameraname',
   lens: 'lensmodel lenstype lens',
   focalLengthMm: 'focallength',
   iso: 'iso exposureindexasa exposureindex isosensitivity',
@@ -57,10 +58,19 @@ function detailsIn(tag) {
   };
 }
 
-function pictureIn(report) {
+async function readWithFfprobe(file) {
+  const report = await runFfprobe(file);
+  if (!report) {
+    return null;
+  }
+  const { format, streams } = report;
   const { durationSec, video } = readProbe(report);
   const { width, height, frameRate, hdr } = video ?? {};
-  return { durationSec, width, height, frameRate, hdr: Boolean(hdr) };
+  return {
+    picture: { durationSec, width, height, frameRate, hdr: Boolean(hdr) },
+    streams,
+    tags: Object.assign({}, ...streams.map(({ tags }) => tags), format.tags),
+  };
 }
 
 async function readFirstFrame(file) {
@@ -81,21 +91,19 @@ async function readMakersNotes(file, format) {
   return ['crm', 'mp4'].includes(extension) ? readCanonExif(file) : [];
 }
 
-/** The header of a QuickTime, MP4 or MXF file; empty where ffprobe can't read it. */
+/** The header of a QuickTime, MP4 or MXF file; empty where it can't be read. */
 export async function readContainer(file) {
-  const report = await runFfprobe(file);
-  if (!report) {
+  const header = (await readMovieHeader(file)) ?? (await readWithFfprobe(file));
+  if (!header) {
     return {};
   }
-  const { format, streams } = report;
-  const allTags = [...streams, format].map(({ tags = {} }) => byLastWord(tags));
-  const tag = tagReader(Object.assign({}, ...allTags));
-  const codec = codecOf(streams, {
+  const tag = tagReader(byLastWord(header.tags));
+  const codec = codecOf(header.streams, {
     company: tag('companyname'),
     brand: tag('majorbrand'),
   });
   return firstStated(
-    pictureIn(report),
+    header.picture,
     codec,
     detailsIn(tag),
     ...(await readMakersNotes(file, codec.format)),

@@ -3,6 +3,8 @@ import {
   CustomSource,
   FLAC,
   Input,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP3,
   MP4,
@@ -11,11 +13,15 @@ import {
   WEBM,
 } from 'mediabunny';
 
-export const VIDEO_FORMATS = [MP4, QTFF, MATROSKA, WEBM];
+export const MOVIE_FORMATS = [MP4, QTFF];
+export const VIDEO_FORMATS = [...MOVIE_FORMATS, MATROSKA, WEBM];
 const AUDIO_FORMATS = [...VIDEO_FORMATS, OGG, FLAC, MP3, ADTS];
 
 // Far above the index of the longest film, and far below the memory there is.
 const MAX_HEADER_BYTES = 128 * 1024 * 1024;
+
+// It warns of each codec that it doesn't know, which ffmpeg then reads.
+Logging.level = LogLevel.Errors;
 
 /** Runs `work` on the file as a mediabunny Input. Null where it can't be read. */
 export async function withContainer(file, formats, work) {

@@ -7,15 +7,10 @@ import { requireWhole } from './wholeness';
 
 const HDR_TRANSFERS = ['pq', 'hlg'];
 
-async function readInProcess(input) {
+/** `{ durationSec, width, height, hdr }` of a mediabunny Input. */
+export async function readPicture(input) {
   const [track] = await input.getVideoTracks();
   const { transfer } = await track.getColorSpace();
-  const {
-    raw,
-    title,
-    images = [],
-    creationTime,
-  } = await input.getMetadataTags();
   return {
     durationSec:
       (await input.getDurationFromMetadata()) ||
@@ -23,6 +18,18 @@ async function readInProcess(input) {
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
     hdr: HDR_TRANSFERS.includes(transfer),
+  };
+}
+
+async function readInProcess(input) {
+  const {
+    raw,
+    title,
+    images = [],
+    creationTime,
+  } = await input.getMetadataTags();
+  return {
+    ...(await readPicture(input)),
     tags: readVideoTags({ ...raw, title }),
     createdMs: creationTime?.getTime(),
     cover: (images.find(({ kind }) => kind === 'coverFront') ?? images[0])
