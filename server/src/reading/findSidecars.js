@@ -6,14 +6,17 @@ import { indexFolder } from './sidecars/folderIndex';
 import { findMovieSidecars } from './sidecars/movieSidecars';
 import { findTrackSidecars } from './sidecars/trackSidecars';
 import { findClipSidecars } from './sidecars/videoSidecars';
+import { findTakeoutFile } from './takeout';
 
-const findShotSidecars = place =>
-  fileTypeOf(place.path) === 'video'
+const findShotSidecars = place => ({
+  takeout: findTakeoutFile(place),
+  ...(fileTypeOf(place.path) === 'video'
     ? {
         ...findClipSidecars(place),
         nfos: place.folder.named('nfo', [place.stem]),
       }
-    : { companions: [] };
+    : { companions: [] }),
+});
 
 const FINDERS = {
   movies: findMovieSidecars,

@@ -18,8 +18,9 @@ const SYSTEM_FOLDERS = new Set([
   'temporary items',
 ]);
 
-// Previews that other programs made, and downloads that are being unpacked.
-const WORK_FOLDER = /\.(trickplay|lrdata)$|^_(unpack|failed)_/i;
+// What other programs keep for themselves, and downloads that are being unpacked.
+const WORK_FOLDER =
+  /\.(trickplay|lrdata|ite|itlp|photoslibrary)$|^_(unpack|failed)_/i;
 
 // "...And Then Some" and ".44 Winters" begin with a dot, and are not hidden.
 const HIDDEN = /^\.(?!\.\.|\d{1,3} )/;

@@ -26,6 +26,9 @@ const READERS = {
   },
 };
 
+/** Which of `fileTypeOf`'s types are items in a source of this type. */
+export const mediaTypesOf = sourceType => Object.keys(READERS[sourceType]);
+
 /** Whether the file is an item in a source of this type, by its path alone. */
 export function isMediaPath(sourceType, path) {
   if (!READERS[sourceType]?.[fileTypeOf(path)]) {
@@ -44,7 +47,7 @@ export function isMediaPath(sourceType, path) {
 /**
  * What a path says: null where the file is no item, else `{ kind, title, year }`
  * and, by kind,
- * - movie: `matchKey, folder, versionKey, partNo, label`
+ * - movie: `matchKey, folder, versionKey, partNo, label, discTitle`
  * - episode: `matchKey, versionKey, partNo, label, season, episode, episodeEnd,
  *   series, seriesYear, seriesKey, seriesFolder`, and its air date as `takenAt`
  * - extra: `extraOf` (a title) and `owner: { kind, matchKey, folder }`
@@ -56,7 +59,9 @@ export function isMediaPath(sourceType, path) {
  * where its folder holds several movies or series, `isCountedThrough` where
  * episodes there are numbered without seasons, `isLettered` where seasons go by
  * letters, `isNumbered` where films' names start with a place or a year,
- * `hasNamesake` where a film needs its whole name, and the `mainTitle` of a disc.
+ * `hasNamesake` where a film needs its whole name, `isInParts` where a video
+ * is one of several parts, `isTitledByYear` where a year begins an album's title,
+ * and `mainTitle`, which is the `discTitle` of a disc's film.
  */
 export function readName(sourceType, path, context = {}) {
   if (!isMediaPath(sourceType, path)) {

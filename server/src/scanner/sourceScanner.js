@@ -82,7 +82,9 @@ export class SourceScanner {
       if (!isLocationError(error)) {
         throw error;
       }
-      return { source, isOnline: await this.#noteAbsence(source, error) };
+      const problem = whyOffline(error, source.location);
+      await this.state.setState(sourceId, 'offline', problem);
+      return { source, isOnline: false };
     }
   }
 
@@ -119,21 +121,5 @@ export class SourceScanner {
       scan.progress.filesRead += readings.length;
       scan.progress.filesArriving += arriving.length;
     }
-  }
-
-  /** A folder that has never held a file is not offline, only new. */
-  async #noteAbsence(source, error) {
-    const isOnline = error.code === 'EEMPTY' && !source.hasFiles;
-    if (isOnline) {
-      await this.state.setState(source.id, 'online', null);
-      await this.state.setScannedAt(source.id, this.clock.now());
-    } else {
-      await this.state.setState(
-        source.id,
-        'offline',
-        whyOffline(error, source.location),
-      );
-    }
-    return isOnline;
   }
 }

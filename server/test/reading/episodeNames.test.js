@@ -74,6 +74,12 @@ describe('an episode finds its place in its series', () => {
     ['Suimon/Season 2 - Flood Saga/Suimon - 07.mkv', 'Suimon 2:7'],
     ['Spätpost/Spätpost vom 5.3.2019.mp4', 'Spätpost 2019:305'],
     ['48/Season 1/48 - 05.mkv', '48 1:5'],
+    ['Irish/48/S01E05.mkv', '48 1:5'],
+    ['Lock Nine/12/S11E24.mkv', 'Lock Nine 11:24'],
+    ['Lock Nine/2012/S02E07.mkv', 'Lock Nine 2:7'],
+    ['Moon1999.S02E07.mkv', 'Moon 1999 2:7'],
+    ['Lock.Nine.S03.Special.720p.mkv', 'Lock Nine 0:null'],
+    ['Suimon/Suimon S2 - Special Duty - 07.mkv', 'Suimon 2:7'],
     ['Irish/1921/1921.S01E05.mkv', '1921 1:5'],
     ['Irish/1921/1921.2019.S01E05.1080p.mkv', '1921 1:5'],
     ['Irish/48/48 (2001) - S01E05 - Fog.mkv', '48 1:5'],
@@ -101,6 +107,10 @@ describe('an episode takes its title from its name', () => {
     ['lock.nine.s01e02.proper.web.h264-owl.mkv', 'Episode 2'],
     ['Lock Nine/Episode 02 of 13 - High Water.mkv', 'High Water'],
     ['Schleuse.S01E02.Hochwasser.German.DL.720p.mkv', 'Hochwasser'],
+    ['Suimon - S02E01 - 014 - High Water [HDTV-720p].mkv', 'High Water'],
+    ['Lock Nine - S01E02 - High Water DVD.mkv', 'High Water'],
+    ['Lock Nine - S01E02 - The DVD.mkv', 'The DVD'],
+    ['Lock.Nine.S03.Winter.Special.720p.mkv', 'Season 3 Winter Special'],
     ['[Owl] Suimon - 12 END [720p].mkv', 'Episode 12'],
     ['Late Post - 2019-12-05 19 30 00 - Floods.ts', 'Floods'],
     ['Late.Post.2019.12.05.720p.mkv', 'December 5, 2019'],
@@ -184,6 +194,22 @@ for (const name of ['NCOP2', 'Creditless Opening 2']) {
     assert.deepEqual([kind, title], ['extra', 'Opening 2']);
   });
 }
+
+test('two parts of one episode play as one version, in order', () => {
+  const names = namesAmong('tv', [
+    'Lock Nine/S02E07 Part 1.mkv',
+    'Lock Nine/S02E07 Part 2.mkv',
+  ]);
+  assert.equal(countDistinct(names, 'versionKey'), 1);
+  assert.deepEqual(
+    names.map(({ partNo }) => partNo),
+    [1, 2],
+  );
+});
+
+test('a trailer with no number is an extra, not an episode', () => {
+  assert.equal(read('Lock Nine/Season 2 Trailer.mkv').kind, 'extra');
+});
 
 test('an extra goes with its series', () => {
   const [episode, extra] = namesAmong('tv', [

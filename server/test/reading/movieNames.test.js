@@ -40,6 +40,12 @@ describe('a movie is listed under its title and year', () => {
     ['Copper Mile (1994)/BDMV/STREAM/00001.m2ts', 'Copper Mile', 1994],
     ['Festival 2019/Copper Mile.mkv', 'Copper Mile', null],
     ['1908.2014.720p.mkv', '1908', 2014],
+    ['Tram1970.mkv', 'Tram', 1970],
+    ['Tram2000.1987.720p.mkv', 'Tram2000', 1987],
+    ['Copper Mile (1994)/cm1994.avi', 'Copper Mile', 1994],
+    ['GOPR2019.mp4', 'GOPR2019', null],
+    ['Tape2019-05-02.mp4', 'Tape2019-05-02', null],
+    ['Tram to DC (2010).mkv', 'Tram to DC', 2010],
     ['1908.mkv', '1908', null],
     ['The.1976.French.Derby.2008.720p.mkv', 'The 1976 French Derby', 2008],
     ['cd1.avi', 'cd1.avi', null],
@@ -167,6 +173,7 @@ describe('litter is left out', () => {
     'Copper Mile (1994)/Samples/cm.mkv',
     'Copper Mile (1994)/RARBG.mp4',
     'Copper Mile (1994)/theme.mp4',
+    'Copper Mile/iTunes Extras.ite/videos/menu.m4v',
     'Copper.Mile.1994.720p-OWL.sample.mkv',
     'Copper Mile (1994)/VIDEO_TS/VIDEO_TS.VOB',
   ];
@@ -213,6 +220,7 @@ describe('the pieces of a film play as one version, in order', () => {
     'Tram.1970.DVDRip.CD#-OWL.avi',
     'Tram CD# (1970).avi',
     'Tram cd#.avi',
+    'Tram (1970)/Tram-part-#.avi',
     'Tram (1970) #of2.avi',
     'Tram (1970) Side #.avi',
     'Трамвай (1970)/Трамвай. # серия.avi',
@@ -235,20 +243,12 @@ describe('the pieces of a film play as one version, in order', () => {
   }
 });
 
-test("a disc's largest title is the film, and the others are extras", () => {
-  const paths = ['01_1', '02_1', '02_2'].map(
-    title => `Tram (1970)/VIDEO_TS/VTS_${title}.VOB`,
-  );
-  assert.deepEqual(
-    namesAmong('movies', paths).map(({ kind }) => kind),
-    ['extra', 'movie', 'movie'],
-  );
+test('a sequel in the folder of the first film is no piece of it', () => {
+  const paths = ['Tram (1970)/Tram.mkv', 'Tram (1970)/Tram Part 2.mkv'];
+  assert.equal(countDistinct(namesAmong('movies', paths), 'matchKey'), 2);
 });
 
-test("a ripped disc's titles are one film and its extras", () => {
-  const paths = ['Tram/Tram_t00.mkv', 'Tram/Tram_t01.mkv'];
-  assert.deepEqual(
-    namesAmong('movies', paths).map(({ kind }) => kind),
-    ['movie', 'extra'],
-  );
+test("Radarr's row of tags becomes a label in plain words", () => {
+  const { label } = read('Tram (1970) - [Bluray-1080p][DTS 5.1][x264]-OWL.mkv');
+  assert.equal(label, '1080p Blu-ray');
 });

@@ -81,3 +81,27 @@ test('an album whose title ends like a side keeps it', () => {
   const { album } = readName('music', 'Wren/Eaves Side B/03 Drip.mp3');
   assert.equal(album, 'Eaves Side B');
 });
+
+const albumsAmong = (...folders) =>
+  namesAmong(
+    'music',
+    folders.map(folder => `Wren/${folder}/03 Drip.mp3`),
+  ).map(({ album }) => album);
+
+test("a year begins an album's title where no other album starts with one", () => {
+  assert.deepEqual(albumsAmong('2014 Mill Lane', 'Eaves'), [
+    '2014 Mill Lane',
+    'Eaves',
+  ]);
+});
+
+test('albums that all start with a year are named without it', () => {
+  assert.deepEqual(albumsAmong('1999 Eaves', '2001 Gutters'), [
+    'Eaves',
+    'Gutters',
+  ]);
+});
+
+test("a year begins an album's title where another follows in brackets", () => {
+  assert.deepEqual(albumsAmong('2014 Mill Lane (2015)'), ['2014 Mill Lane']);
+});

@@ -2,6 +2,7 @@ import { folderOf } from '../../locations/paths';
 import { localClockTime } from '../clockTimes';
 import { timeIn } from '../names/dates';
 import { filePicture, framePicture } from '../pictures';
+import { loadTakenMs } from '../takeout';
 import { yearIn } from '../text';
 import { nfoIn, photoHeaderOf, videoHeaderOf } from './readers';
 import { toItem } from './toItem';
@@ -13,6 +14,27 @@ const EARLIEST_SET_CLOCK_MS = Date.UTC(1971, 0);
 
 const hasTimeOfDay = clockTime => clockTime && !clockTime.endsWith('T00:00:00');
 
+/**
+ * A moment says nothing of where the camera was. A time that agrees with it, give
+ * or take a zone, is the camera's clock.
+ */
+function clockTimeAt(momentMs, likelyTime) {
+  const agrees =
+    hasTimeOfDay(likelyTime) &&
+    Math.abs(Date.parse(`${likelyTime}Z`) - momentMs) < WIDEST_ZONE_MS;
+  return agrees ? likelyTime : localClockTime(momentMs);
+}
+
+/** Google's time wins over the file's own, since the owner may have corrected it. */
+async function timeTaken(ownTime, reading) {
+  const { file, sidecars } = reading;
+  const takenMs =
+    sidecars.takeout && (await loadTakenMs(sidecars.takeout, reading));
+  return takenMs
+    ? clockTimeAt(takenMs, ownTime)
+    : ownTime ?? localClockTime(file.modifiedMs);
+}
+
 const shotAt = (takenAt, { path }) => ({
   matchKey: path.normalize('NFC'),
   folder: folderOf(path),
@@ -23,27 +45,18 @@ const shotAt = (takenAt, { path }) => ({
 export async function describePhoto(reading) {
   const { name, file } = reading;
   const header = await photoHeaderOf(reading);
-  const takenAt =
-    header.takenAt ??
-    name.takenAt ??
-    header.savedAt ??
-    localClockTime(file.modifiedMs);
+  const ownTime = header.takenAt ?? name.takenAt ?? header.savedAt;
+  const takenAt = await timeTaken(ownTime, reading);
   const artwork = { primary: filePicture(file) };
   return { item: toItem(shotAt(takenAt, file), { artwork }, name, header) };
 }
 
-/**
- * A container's creation time is in UTC and says nothing of where the camera
- * was. A name that agrees with it, give or take a zone, is the camera's clock.
- */
+/** A container's creation time is in UTC, so a name may know the clock better. */
 export function timeInTags({ tags, createdMs }, timeInName) {
   if (hasTimeOfDay(tags.shotAt) || !(createdMs > EARLIEST_SET_CLOCK_MS)) {
     return tags.shotAt;
   }
-  const agrees =
-    hasTimeOfDay(timeInName) &&
-    Math.abs(Date.parse(`${timeInName}Z`) - createdMs) < WIDEST_ZONE_MS;
-  const created = agrees ? timeInName : localClockTime(createdMs);
+  const created = clockTimeAt(createdMs, timeInName);
   const isOtherDay =
     tags.shotAt && tags.shotAt.slice(0, 10) !== created.slice(0, 10);
   return isOtherDay ? tags.shotAt : created;
@@ -67,10 +80,8 @@ export async function describeHomeVideo(reading) {
   const header = await videoHeaderOf(reading);
   const nfo = await nfoIn(sidecars.nfos, 'movie', reading);
   const { make, model } = header.tags;
-  const found =
-    timeInTags(header, name.takenAt) ??
-    name.takenAt ??
-    localClockTime(file.modifiedMs);
+  const ownTime = timeInTags(header, name.takenAt) ?? name.takenAt;
+  const found = await timeTaken(ownTime, reading);
   const own = {
     ...shotAt(correctedBy(nfo, found, reading), file),
     cameraMeta: make || model ? { make, model } : null,

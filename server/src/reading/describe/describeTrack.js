@@ -9,6 +9,8 @@ import { toItem } from './toItem';
 import { creditTrack } from './trackCredits';
 
 const TRACKS_A_DISC = 10_000;
+const CUE_SHEET_UNREAD =
+  'Cue sheets are not read, so its album plays as one long track. To list each track, split the audio file with a program such as CUETools or Flacon.';
 
 async function readTrack(reading) {
   const { name, sidecars } = reading;
@@ -17,6 +19,10 @@ async function readTrack(reading) {
   });
   if (header.warning) {
     reading.warnings.push({ path: reading.file.path, message: header.warning });
+  }
+  if (sidecars.cueSheet) {
+    const { path } = sidecars.cueSheet;
+    reading.warnings.push({ path, message: CUE_SHEET_UNREAD });
   }
   const tagged = takeDisc(header.tags.album ?? '');
   const albumTitle = tagged.name || name.album || header.tags.album;
@@ -52,7 +58,8 @@ export async function describeTrack(reading) {
   const album = track.albumTitle
     ? await describeAlbum(reading, track, artwork)
     : null;
-  const title = tags.title ?? name.title;
+  const discTitle = sidecars.cueSheet?.isWholeDisc ? album?.title : null;
+  const title = tags.title ?? discTitle ?? name.title;
   const { artist, artists } = creditTrack(track);
   // With no number, two tracks of one title may be two recordings.
   const place = trackNo

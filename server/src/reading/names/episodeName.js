@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { foldName } from '../text';
+import { readDiscTitle } from './discTitles';
 import { readMarker } from './episodeMarkers';
 import { readEpisodeNumbers } from './episodeNumbers';
 import { findExtrasFolder, readExtraSuffix } from './extras';
@@ -17,6 +18,9 @@ const RELEASE_GROUP = /-[A-Zi\d]{2,}$/;
 const CLEAN_THEME =
   /(?<![a-z])(?:NC|(?:creditless|textless)[ _])(OP|ED|opening|ending)[ _]?(\d*)(?![a-z])/i;
 const LAST_EPISODE_MARK = /^[ _]END(?=$|[ _][[(])/;
+// Sonarr puts an anime's running number before the title, and the quality after.
+const RUNNING_NUMBER = /^ - (?:\d{3}|1[0-4]\d\d)(?:-\d+)*(?= - )/;
+const DVD_QUALITY = /(?<!\bThe|\bA) DVD(?: Proper)?$/;
 
 function extraOfSeries(folders, title) {
   const series = chooseSeries(readSeriesFolders(folders), '', {});
@@ -28,6 +32,9 @@ function extraOfSeries(folders, title) {
     owner: { kind: 'series', matchKey: series.matchKey, folder: series.folder },
   };
 }
+
+const isUnnumbered = stem =>
+  !readEpisodeNumbers(stem, { seriesTitle: '', season: null });
 
 function readExtra(folders, stem) {
   const marker = readMarker(stem);
@@ -48,11 +55,16 @@ function readExtra(folders, stem) {
     const title = /op/i.test(theme) ? 'Opening' : 'Ending';
     return extraOfSeries(folders, toWords(`${title} ${number}`));
   }
-  // An episode may well be called "The Interview", so only Kodi's form counts.
+  // An episode may well be called "The Interview", so the word is not enough.
   const suffix = readExtraSuffix(stem);
-  const isExtra = suffix && (!suffix.subject || suffix.isKodiForm);
-  return isExtra && folders.length > 0
-    ? extraOfSeries(folders, toWords(suffix.subject) || suffix.title)
+  if (!suffix || folders.length === 0) {
+    return null;
+  }
+  if (!suffix.subject || suffix.isKodiForm) {
+    return extraOfSeries(folders, toWords(suffix.subject) || suffix.title);
+  }
+  return suffix.title.startsWith('Trailer') && isUnnumbered(stem)
+    ? extraOfSeries(folders, toWords(stem))
     : null;
 }
 
@@ -85,18 +97,20 @@ function numberedTitle({ episode, episodeEnd, airedOn }) {
     : `Episode ${episode}`;
 }
 
-function readAfterNumbers(after) {
+function readAfterNumbers(after, { isInParts }) {
   const { partNo, remainder } = takePart(after.replace(LAST_EPISODE_MARK, ''), {
-    isPastTitle: false,
+    isPastTitle: isInParts,
   });
   const head = beforeTags(` ${remainder}`).slice(1);
   const tags = remainder.slice(head.length);
+  const title = head
+    .replace(RUNNING_NUMBER, '')
+    .replace(TRAILING_BRACKETS, '')
+    .replace(DVD_QUALITY, '');
   return {
     partNo: partNo ?? 1,
     remainder,
-    ownTitle: isAllTags(head.replace(RELEASE_GROUP, ''))
-      ? ''
-      : toWords(head.replace(TRAILING_BRACKETS, '')),
+    ownTitle: isAllTags(head.replace(RELEASE_GROUP, '')) ? '' : toWords(title),
     label: (tags && describeTags(tags)) || null,
   };
 }
@@ -138,6 +152,7 @@ function readEpisode({ folders, extension }, stem, context) {
   const season = numbers.season ?? layout.season ?? 1;
   const { partNo, remainder, ownTitle, label } = readAfterNumbers(
     numbers.after,
+    context,
   );
   return {
     kind: 'episode',
@@ -169,8 +184,31 @@ function readEpisode({ folders, extension }, stem, context) {
   };
 }
 
+/** A disc's files do not say which episodes they hold. Only its folder may. */
+function readTitleOfDisc(parts, { discName, titleNo, pieceNo = 1 }, context) {
+  const folders = parts.folders.filter(name => !/^video_ts$/i.test(name));
+  const folder = folders.at(-1)?.normalize('NFC') ?? '';
+  const stem = readMarker(folder) ? folder : '';
+  const name = readEpisode({ ...parts, folders }, stem, context);
+  const title = `${toWords(discName || folder || 'Disc')}, Title ${titleNo}`;
+  return {
+    ...name,
+    title: name.episode === null ? title : name.title,
+    hasOwnTitle: true,
+    matchKey: `${name.matchKey}|${foldName(title)}`,
+    partNo: pieceNo,
+  };
+}
+
 /** The episode, or the extra of a series, that a split path names. */
 export function readEpisodeName(parts, context) {
   const stem = withPlainDigits(parts.stem.normalize('NFC'));
-  return readExtra(parts.folders, stem) ?? readEpisode(parts, stem, context);
+  const extra = readExtra(parts.folders, stem);
+  if (extra) {
+    return extra;
+  }
+  const discTitle = readDiscTitle(stem);
+  return discTitle && (!discTitle.discName || isUnnumbered(stem))
+    ? readTitleOfDisc(parts, discTitle, context)
+    : readEpisode(parts, stem, context);
 }

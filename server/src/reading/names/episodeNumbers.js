@@ -14,7 +14,7 @@ import {
 } from './numberWords';
 import { beforeTags } from './releaseTags';
 import { readLetteredSeason, readSeasonFolder } from './seasonFolders';
-import { isPlausibleYear } from './titles';
+import { isPlausibleYear, toWords } from './titles';
 
 const END = '(?=v\\d|[a-d]?(?![\\p{L}\\d]))';
 const pattern = source => new RegExp(source, 'iu');
@@ -55,6 +55,8 @@ const LONE_NUMBERS = [
 const SEASON_DASH_EPISODE =
   /^(?:[ ._[(-]+(?=\d\d?\.|\d-))?(\d{1,2})[-._](\d\d)(?!\d|-?bit)/;
 const LETTERED_MARKER = /\b([A-Z])(\d\d)\b/;
+const SPECIAL_OF_SEASON =
+  /(?<![a-z\d])s(?:eason[ ._])?(\d{1,2})[ ._-]+(?=(?:[a-z]+[ ._])?special(?![a-z]|.edition|.* - \d))/i;
 const LEADING_GROUP = /^\[[^\]]*\][ ._]*/;
 const SHORT_DATE = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d\d)(?!\d)/;
 
@@ -166,6 +168,21 @@ function readLetteredMarker(name, { season }) {
     : null;
 }
 
+/** "S03 Winter Special" has no number, so its title keeps the season. */
+function readSpecialOfSeason(name) {
+  const match = SPECIAL_OF_SEASON.exec(name);
+  if (!match) {
+    return null;
+  }
+  const rest = name.slice(match.index + match[0].length);
+  return {
+    before: name.slice(0, match.index),
+    season: 0,
+    episode: null,
+    after: `Season ${Number(match[1])} ${toWords(rest)}`,
+  };
+}
+
 function readLikelyShortMarker(name, { seriesTitle, season }) {
   const marker = readShortMarker(seriesTitle) ? null : readShortMarker(name);
   return season === null || marker?.season === season ? marker : null;
@@ -195,6 +212,7 @@ export function readEpisodeNumbers(name, known) {
   return (
     readMarker(name) ??
     readLikelyAirDate(name, known) ??
+    readSpecialOfSeason(name) ??
     readLikelyShortMarker(name, known) ??
     readSeasonDashEpisode(name, known) ??
     readLoneNumber(name, known) ??

@@ -85,6 +85,6 @@ export function readMovieName(parts, context) {
   const isSideTitle =
     context.mainTitle &&
     name.kind === 'movie' &&
-    name.versionKey !== context.mainTitle;
+    name.discTitle !== context.mainTitle;
   return isSideTitle ? extraOfMovie(name, parts.stem) : name;
 }

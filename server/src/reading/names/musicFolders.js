@@ -13,7 +13,9 @@ const CATALOGUE_NOTE = / \{[^{}]*\}/g;
 const FORMAT_NOTE =
   /\s*[[({][^[\](){}]*\b(?:flac|mp3|aac|alac|ogg|opus|web|vinyl|lossless|v0|320|\d+ ?kbps|(?:16|24)[ -]?(?:bit|44|48|96))\b[^[\](){}]*[\])}]/gi;
 const YEAR_NOTE =
-  /^[[(](\d{4})(?:[.-]\d\d){0,2}[\])][ -]*|^(\d{4})(?: [-–] |\. |[ -](?=\p{L}))|\s*[[(](\d{4})[\])]| [-–] (\d{4})(?= [-–] |$)/u;
+  /^[[(](\d{4})(?:[.-]\d\d){0,2}[\])][ -]*|^(\d{4})(?: [-–] |\. |-(?=\p{L}))|\s*[[(](\d{4})[\])]| [-–] (\d{4})(?= [-–] |$)/u;
+// With only a space behind it, a year may begin the title.
+const BARE_YEAR = /^(\d{4}) (?=\p{L})/u;
 const FORMAT_FOLDER = /^(?:flac|mp3s?|lossless)$/i;
 const KIND_FOLDER =
   /^(?:my |studio |live )?(?:music|albums?|singles|eps|live|compilations|soundtracks|downloads|unsorted|misc|alben|альбомы|синглы|сборники)$/i;
@@ -43,7 +45,14 @@ function takeFolderDisc(folderName) {
     : takeDisc(folderName);
 }
 
-function readAlbumFolder(folderName, folderArtist) {
+/** The one album among several whose name starts with a year, if there is one. */
+export function findAlbumTitledByYear(folderNames) {
+  const albums = folderNames.filter(name => !isGrouping(name));
+  const dated = albums.filter(name => /^\W?\d{4}/.test(name));
+  return albums.length > 1 && dated.length === 1 ? dated[0] : undefined;
+}
+
+function readAlbumFolder(folderName, folderArtist, { isTitledByYear }) {
   const release = RELEASE.exec(folderName);
   if (release) {
     const [, artist, album, year] = release.map(spaced);
@@ -52,7 +61,10 @@ function readAlbumFolder(folderName, folderArtist) {
   const { name } = takeDisc(
     spaced(folderName).replace(FORMAT_NOTE, '').replace(CATALOGUE_NOTE, ''),
   );
-  const [note, ...years] = YEAR_NOTE.exec(name) ?? [];
+  const [note, ...years] =
+    YEAR_NOTE.exec(name) ??
+    (isTitledByYear ? null : BARE_YEAR.exec(name)) ??
+    [];
   const year = Number(years.find(Boolean));
   const hasYear = isPlausibleYear(year) && note !== name;
   const text = (hasYear ? name.replace(note, '') : name).trim();
@@ -71,7 +83,7 @@ function readAlbumFolder(folderName, folderArtist) {
  * `{ album, artist, year, discNo, albumFolder, albumPlace, artistFolder }`.
  * `albumPlace` is the same for every disc of a set.
  */
-export function readMusicFolders(folders) {
+export function readMusicFolders(folders, context = {}) {
   const disc = takeFolderDisc(folders.at(-1) ?? '');
   const isDiscFolder =
     disc.discNo !== null &&
@@ -89,7 +101,7 @@ export function readMusicFolders(folders) {
   const isAlbum = albumName && (artist || !isGrouping(albumName));
   return {
     ...(isAlbum
-      ? readAlbumFolder(albumName, artist)
+      ? readAlbumFolder(albumName, artist, context)
       : { album: null, artist: null, year: null }),
     discNo: disc.discNo,
     albumFolder: albumPath.join('/'),

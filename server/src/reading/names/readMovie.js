@@ -1,4 +1,5 @@
 import { foldName, isSameName } from '../text';
+import { MOST_DVD_PIECES, readDvdPiece, readRippedTitle } from './discTitles';
 import { discNumberOf, isDiscFolder, isGroupingFolder } from './folderNames';
 import { listedTitleOf, readMovieTitle } from './movieHabits';
 import { labelOf, takePart } from './versions';
@@ -9,9 +10,6 @@ const SEVERAL_FILMS =
 const NAMELESS =
   /^(?:|movie|film|video|main|feature|\d{3,4}[pi]|(?:title|[a-z]\d)?[ _]?t?\d\d(?<=\D\d\d)|\d{5}|vts_\d\d_\d|(?=(?:[a-z]*\d+[a-z]){3})[a-z\d]{16,})$/i;
 const GROUP_PREFIXED = /^[a-z\d]+-[a-z\d._-]+$/;
-const DVD_PIECE = /^(vts_\d\d)_(\d)$/i;
-// A ripper numbers each of a disc's titles so.
-export const RIPPED_TITLE = /_t\d\d(?=$|\.mkv$)/;
 
 /** With no year to tell namesakes apart, only files in one folder are one film. */
 function matchKeyOf({ title, year, databaseId }, folder) {
@@ -21,6 +19,8 @@ function matchKeyOf({ title, year, databaseId }, folder) {
 
 export const haveOneTitle = (named, other) =>
   isSameName(named.title, other?.title);
+
+const discNumberIn = folders => folders.map(discNumberOf).findLast(Boolean);
 
 /** As the folder "1994 - Copper Mile" does to the file "Copper Mile". */
 const addsOnlyANumber = (name = '', { title }) =>
@@ -38,20 +38,34 @@ export function readMovieFolder(folders, context) {
   };
 }
 
+/** In the folder "Tram (1970)", "Tram Part 1" and "Tram Part 2" are one film. */
+function isPartOfFolder(stem, folders, context) {
+  const { remainder } = takePart(stem, { isPastTitle: true });
+  const { byFolder } = readMovieFolder(folders, context);
+  return Boolean(byFolder?.isFormal) && isSameName(remainder, byFolder.title);
+}
+
 /** `whole` is the name without its part number, which a film's parts share. */
-function readMovieFile(rawStem, context) {
+function readMovieFile(rawStem, folders, context) {
   const stem = rawStem.normalize('NFC');
-  const named = readMovieTitle(stem.replace(RIPPED_TITLE, ''), context);
-  const dvd = DVD_PIECE.exec(stem);
+  const named = readMovieTitle(
+    readRippedTitle(stem)?.discName || stem,
+    context,
+  );
+  const dvd = readDvdPiece(stem);
   if (dvd) {
-    return { ...named, partNo: Number(dvd[2]), whole: dvd[1] };
+    const discsBefore = (discNumberIn(folders) ?? 1) - 1;
+    const partNo = discsBefore * MOST_DVD_PIECES + dvd.pieceNo;
+    return { ...named, partNo, whole: `VTS ${dvd.titleNo}` };
   }
   const late = takePart(named.year ? named.rest : '', { isPastTitle: true });
   if (late.partNo) {
     const whole = [named.title, named.edition, late.remainder].join('|');
     return { ...named, rest: late.remainder, partNo: late.partNo, whole };
   }
-  const { partNo, remainder } = takePart(stem, { isPastTitle: false });
+  const { partNo, remainder } = takePart(stem, {
+    isPastTitle: context.isInParts && isPartOfFolder(stem, folders, context),
+  });
   return {
     ...(partNo ? readMovieTitle(remainder, context) : named),
     partNo,
@@ -66,7 +80,7 @@ function isNamedByFolder({ byFile, byFolder, stem, isShared }) {
     return true;
   }
   const isAbbreviated = GROUP_PREFIXED.test(stem) && !isShared;
-  if (!byFile.year) {
+  if (!byFile.year || (byFile.isYearJoined && byFolder.isFormal && !isShared)) {
     const isBetterNamed = byFolder.isFormal || (byFolder.year && isAbbreviated);
     // iTunes puts a track number before a film's name.
     const bareTitle = isShared ? fileTitle : fileTitle.replace(/^0\d/, '');
@@ -83,7 +97,7 @@ function isNamedByFolder({ byFile, byFolder, stem, isShared }) {
 /** A split path as a film's own file, named by it or by its folder. */
 export function readMovie({ folders, stem, extension }, context) {
   const { isShared } = context;
-  const byFile = readMovieFile(stem, context);
+  const byFile = readMovieFile(stem, folders, context);
   const { folder, byFolder } = readMovieFolder(folders, {
     isNumbered: context.isNumbered || addsOnlyANumber(folders.at(-1), byFile),
   });
@@ -91,7 +105,7 @@ export function readMovie({ folders, stem, extension }, context) {
     byFolder && isNamedByFolder({ byFile, byFolder, stem, isShared })
       ? byFolder
       : byFile;
-  const discNo = folders.map(discNumberOf).findLast(Boolean);
+  const discNo = discNumberIn(folders);
   const isDiscOfFilm = discNo && named === byFolder;
   return {
     kind: 'movie',
@@ -103,9 +117,9 @@ export function readMovie({ folders, stem, extension }, context) {
       named === byFolder || (!isShared && haveOneTitle(named, byFolder)),
     partNo: byFile.partNo ?? (isDiscOfFilm ? discNo : 1),
     label: labelOf(byFile.rest || named.rest, byFile.edition ?? named.edition),
-    versionKey:
-      isDiscOfFilm && !DVD_PIECE.test(stem)
-        ? `${folder}/.${extension}`
-        : `${folders.join('/')}/${byFile.whole}.${extension}`,
+    discTitle: byFile.whole,
+    versionKey: isDiscOfFilm
+      ? `${folder}/.${extension}`
+      : `${folders.join('/')}/${byFile.whole}.${extension}`,
   };
 }

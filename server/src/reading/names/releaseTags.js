@@ -13,7 +13,7 @@ const SURE_TAGS = wholeWord([
   '\\d{3,4}x\\d{3,4}',
   '[xh][ .]?26[456]|hevc|avc|av1|xvid|divx|vp9|mpeg-?[24]|(?:8|10)-?bits?',
   'blu-?ray|(?:bd|br|dvd|hd|web|tv|vhs|sat|cam)-?rip|web-?dl|(?:bd)?remux',
-  '[hps]dtv|dvdscr|dvd[59r]|hdcam|uhd|hdr10\\+?|bd(?:720|1080)p?|german[ .]dl',
+  '[hps]dtv|raw-hd|dvdscr|dvd[59r]|hdcam|uhd|hdr10\\+?|bd(?:720|1080)p?|german[ .]dl',
   'dts(?:-?hd)?|truehd|e?ac-?3|aac(?:\\d\\.\\d)?|dd[p+]?[ .]?[257]\\.[01]',
 ]);
 
@@ -49,7 +49,7 @@ const CLOSING_EDITION = new RegExp(
   'i',
 );
 const SHOUTED_EDITION =
-  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK|DVD|VHS|HD)[ ._]*$/;
+  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|PROPER|REPACK|DVD|VHS|HD)[ ._]*$/;
 const ONLY_TAGS = new RegExp(`^(?:[._]${LIKELY_TAGS})*[ ._]*$`, 'i');
 const OPEN_BRACKET = /[[({][^\])}]*$/;
 

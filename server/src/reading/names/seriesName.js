@@ -15,6 +15,7 @@ const NUMBERED_FOLDER = /^(\p{L}+ )?(\d{1,2}|(?<! )(?:19|20)\d\d)$/u;
 const KIND_OF_SPECIALS = / specials$/i;
 const STORY_ARC = /\b(?:arc|saga)\b/i;
 const YEARS_ON_AIR = / ((?:19|20)\d\d) ?[-–] ?(?:19|20)\d\d(?!\d)/;
+const RUNS_INTO_YEAR = /[^ ,–-][ ._]$|\p{L}$/u;
 // "[Group][Title][08][1080p]"
 const TITLE_IN_BRACKETS = /^\[[^\]]*\] ?\[([^\]]+)\][ [-]*$/;
 
@@ -35,7 +36,7 @@ function readSeriesTitle(text) {
   const beforeYear = name.slice(0, name.lastIndexOf(series.year));
   return {
     ...series,
-    mayEndInNumber: series.year !== null && /[^ ,–-][ ._]$/.test(beforeYear),
+    mayEndInNumber: series.year !== null && RUNS_INTO_YEAR.test(beforeYear),
   };
 }
 
@@ -49,13 +50,24 @@ function readInnerFolder(name) {
   );
 }
 
-/** "2", "2021" or "Day 2", unless the file names that folder as its series. */
+/** "24" is no season where it holds "S01E01". Few series have a one-digit name. */
+const rulesOutSeason = (marker, season) =>
+  season >= 10 &&
+  season < 100 &&
+  marker?.season > 0 &&
+  Math.abs(marker.season - season) > 1;
+
+/** "2", "2021" or "Day 2", unless the file shows that folder to be its series. */
 function readNumberedSeason(name, { above, stem }) {
   const [, word, number] = NUMBERED_FOLDER.exec(name) ?? [];
   if (!number) {
     return null;
   }
-  const byFile = readSeriesTitle(readMarker(stem)?.before ?? '');
+  const marker = readMarker(stem);
+  const byFile = readSeriesTitle(marker?.before ?? '');
+  if (!byFile && rulesOutSeason(marker, Number(number))) {
+    return null;
+  }
   const isSeason = word
     ? isSameName(byFile?.title, readTitle(above).title)
     : !isSameName(byFile?.title, name);

@@ -17,6 +17,9 @@ const GROUP =
 const BRACKETED_YEAR =
   /[[({（](?:[^[\]()]*, ?|(?:[A-Z][^\s[\]()]* )+(?!.*\(\d{4}\)))?(\d{4})(?:(?: ?[-–] ?(?:\d{4})?)?[\])}）]|(?=[, ][^[(]*[\])]))/g;
 const BARE_YEAR = /(?<=[ ._,-])(\d{4})(?=$|[ ._,[({-])/g;
+// As in "Tram1970", but not a camera's "GOPR2019" or the date in "Tape2019-05-02".
+const JOINED_YEAR =
+  /^([\p{L} ._']+\p{Ll})(\d{4})(?=$|[ ._,[({-](?!\d\d(?!\d)))/u;
 const LEADING_YEAR = /^[[(](\d{4})[\])][ ._-]*(?=\S)/;
 const LEADS_INTO_YEAR = /(?:^|[ ._])(?:of|in|since|until|the|year)[ _]?$/i;
 const REISSUE =
@@ -28,7 +31,7 @@ const KEPT_DOTS =
 const PLACE_IN_COLLECTION = /^(?:0\d+(?: [-–]|\.) )+(?=\D.*\b\d{4}\b)/;
 const FIRST_LETTERS =
   /^[a-z]|(?<= )(?!(?:an?|and|at|for|in|of|on|the|to) )[a-z]/g;
-const EARLIER_EXTENSION = /\.(?:avi|mkv|mp4|m4v|mov|mpe?g|wmv|flv)$/;
+const EARLIER_EXTENSION = /\.(?:avi|mkv|mp4|m4v|mov|mpe?g|wmv|flv|dvdmedia)$/;
 
 export const isPlausibleYear = year =>
   year >= FIRST_FILM_YEAR && year <= new Date().getFullYear() + 2;
@@ -103,6 +106,18 @@ function splitAtBareYear(name) {
   );
 }
 
+function splitAtJoinedYear(name) {
+  const [both, head, year] = JOINED_YEAR.exec(name) ?? [];
+  return isPlausibleYear(year)
+    ? {
+        head,
+        year: Number(year),
+        rest: name.slice(both.length),
+        isYearJoined: true,
+      }
+    : undefined;
+}
+
 function splitAtTags(name) {
   const [prefix, digits] = LEADING_YEAR.exec(name) ?? [];
   const year = Number(digits);
@@ -123,9 +138,9 @@ function unescaped(name) {
 
 /**
  * What the name of a file or folder says:
- * `{ title, year, rest, edition, databaseId, isFormal }`. `rest` is what follows
- * the title and year. A formal name has its year in brackets or before release
- * tags, as "Films 2020" has not.
+ * `{ title, year, isYearJoined, rest, edition, databaseId, isFormal }`. `rest` is
+ * what follows the title and year. A formal name has its year in brackets or before
+ * release tags, as "Films 2020" has not.
  */
 export function readTitle(rawName) {
   const given = unescaped(rawName).normalize('NFC');
@@ -139,12 +154,20 @@ export function readTitle(rawName) {
     .replace(GROUP, '');
 
   const [bracketed] = yearsIn(name, BRACKETED_YEAR);
-  const { head, year, rest } =
-    bracketed ?? splitAtBareYear(name) ?? splitAtTags(name);
+  const {
+    head,
+    year,
+    rest,
+    isYearJoined = false,
+  } = bracketed ??
+  splitAtBareYear(name) ??
+  splitAtJoinedYear(name) ??
+  splitAtTags(name);
   const untagged = hasReleaseTag(head) ? beforeTags(head) : beforeEdition(head);
   return {
     title: toTitle(untagged, name) || toWords(given) || given,
     year,
+    isYearJoined,
     rest: head.slice(untagged.length) + rest,
     edition: EDITION.exec(given)?.[1] ?? null,
     databaseId: id ? `${id[1]}-${id[2]}`.toLowerCase() : null,

@@ -18,6 +18,13 @@ const TRADED_TRACK = /^.*\d[ ._-]?d(\d)t(\d\d)(?:[ ._-]+|$)/i;
 const RELEASED_TRACK = /^(\d+)[-_]([^ -]+)-([^ -]+)(?:-[a-z\d]+)?$/i;
 // Bandcamp's "Artist - Album - 02 Song Name"
 const BOUGHT_TRACK = /^(?!\d+ - )(.+?) - (.+) - (\d\d) (?![-–] )(.+)$/;
+// Lidarr's "Artist_Album_02_Song Name", which may also have dashes
+const MANAGED_TRACK = /^(.+?(?: - |_).+?)(?: - |_)([A-F]?[\d-]+(?: - |_).+)$/;
+
+function withoutFolderNames(stem, { artist, album }) {
+  const [, names, rest] = MANAGED_TRACK.exec(stem) ?? [];
+  return isSameName(names, [artist, album].join(' ')) ? rest : stem;
+}
 
 function takeNumbers(name, { isInAlbum, hasDiscsInHundreds }) {
   const both =
@@ -47,7 +54,7 @@ function takeNumbers(name, { isInAlbum, hasDiscsInHundreds }) {
 function readTrackFile(rawStem, byFolder, context) {
   const stem = byFolder.isRelease
     ? spaced(rawStem.replace(RELEASED_TRACK, '$1_$2_-_$3'))
-    : spaced(rawStem);
+    : spaced(withoutFolderNames(rawStem, byFolder));
   const [, artist, album, number, title] = BOUGHT_TRACK.exec(stem) ?? [];
   if (isSameName(album, byFolder.album)) {
     return { artist, trackNo: Number(number), title };
@@ -84,7 +91,7 @@ export const countsDiscsInHundreds = stems =>
 
 /** The track that a split path names. Its tags, where it has any, come first. */
 export function readTrackName({ folders, stem }, context) {
-  const byFolder = readMusicFolders(folders);
+  const byFolder = readMusicFolders(folders, context);
   const byFile = readTrackFile(stem, byFolder, context);
   return {
     ...byFolder,

@@ -31,7 +31,9 @@ export function takePart(text, { isPastTitle }) {
 
 /** What tells this version from others: the owner's own words, or its tags. */
 export function labelOf(rest, edition) {
-  const isOwnLabel = /^\s+[-–] /.test(rest) || !hasReleaseTag(rest);
+  // Radarr puts its row of tags after a dash too, as in " - [Bluray-1080p][x264]".
+  const isSetApart = /^\s+[-–] /.test(rest) && !rest.includes('][');
+  const isOwnLabel = isSetApart || !hasReleaseTag(rest);
   const words = isOwnLabel
     ? toWords(rest.replace(/[[\](){}]/g, ' '))
     : describeTags(rest);

@@ -1,12 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { isAway, isLocationError, reasonFor } from '../../locations/failures';
+import { reasonFor } from '../../locations/failures';
 import { decodeText } from '../decodeText';
-import { withFile } from '../headers/openFile';
-import { UnreadableFile } from '../unreadableFile';
+import { isFaultOfFile, readSidecar } from '../readSidecar';
 import { nfoDetails } from './nfoDetails';
 import { parseNfo } from './parseNfo';
-
-const MAX_NFO_MB = 2;
 
 // Every episode asks for its series' file, and every track for its album's.
 const recent = new LRUCache({ max: 16 });
@@ -18,10 +15,7 @@ export function readNfo(bytes, rootName) {
 }
 
 async function loadOne(file, rootName, open) {
-  if (file.size > MAX_NFO_MB * 1024 * 1024) {
-    throw new UnreadableFile(`It is larger than ${MAX_NFO_MB} MB.`);
-  }
-  const bytes = await withFile(open, file, ({ read }) => read(0, file.size));
+  const bytes = await readSidecar(file, open);
   const key = `${rootName}:${file.path}`;
   if (!recent.get(key)?.bytes.equals(bytes)) {
     recent.set(key, { bytes, details: readNfo(bytes, rootName) });
@@ -38,10 +32,7 @@ export async function loadNfo(files, rootName, { open, warnings }) {
         return details;
       }
     } catch (error) {
-      const isOwnFault =
-        error instanceof UnreadableFile ||
-        (isLocationError(error) && !isAway(error));
-      if (!isOwnFault) {
+      if (!isFaultOfFile(error)) {
         throw error;
       }
       const message = `This NFO file was skipped. ${reasonFor(error)}`;

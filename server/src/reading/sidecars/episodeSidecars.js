@@ -1,4 +1,5 @@
 import { folderOf } from '../../locations/paths';
+import { readMarker } from '../names/episodeMarkers';
 import { hasSeasonLetter } from '../names/seasonFolders';
 import { readName } from '../readName';
 import { foldName } from '../text';
@@ -6,6 +7,7 @@ import {
   findClipSidecars,
   findPictures,
   findPortraits,
+  isOneOfParts,
   PICTURE_NAMES,
 } from './videoSidecars';
 
@@ -54,7 +56,11 @@ const findSeriesSidecars = (home, folderAt) => ({
 
 export function findEpisodeSidecars(place) {
   const { path, stem, folder, folderAt } = place;
-  const context = folder.remember('episodes', () => surveyFolder(place));
+  const context = {
+    ...folder.remember('episodes', () => surveyFolder(place)),
+    // With no other number, "Part 2" is the second episode.
+    isInParts: isOneOfParts(path, folder) && readMarker(stem) !== null,
+  };
   const { seriesFolder = null, season } = readName('tv', path, context);
   const own = {
     context,

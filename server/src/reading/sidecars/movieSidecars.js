@@ -1,13 +1,15 @@
 import { folderOf, nameOf } from '../../locations/paths';
+import { readDiscTitle } from '../names/discTitles';
 import { hasNamesakeIn, surveyMovieNames } from '../names/movieHabits';
-import { RIPPED_TITLE } from '../names/readMovie';
 import { takePart } from '../names/versions';
+import { stemOf } from '../paths';
 import { readName } from '../readName';
 import {
   findClipSidecars,
   findPictures,
   findPortraits,
   findSubtitles,
+  isOneOfParts,
 } from './videoSidecars';
 
 const DISC_FILES = /(?:^|\/)(?:video_ts|bdmv\/stream)$/i;
@@ -15,8 +17,8 @@ const DISC_FILES = /(?:^|\/)(?:video_ts|bdmv\/stream)$/i;
 /** Of a disc's titles, the largest is the film. */
 function mainTitleOf(movies) {
   const sizes = new Map();
-  for (const { versionKey, size } of movies) {
-    sizes.set(versionKey, (sizes.get(versionKey) ?? 0) + size);
+  for (const { discTitle, size } of movies) {
+    sizes.set(discTitle, (sizes.get(discTitle) ?? 0) + size);
   }
   return [...sizes].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
@@ -25,7 +27,10 @@ const moviesIn = folder =>
   folder
     .all('video')
     .map(({ path, size }) => ({
-      ...readName('movies', path, { isShared: true }),
+      ...readName('movies', path, {
+        isShared: true,
+        isInParts: isOneOfParts(path, folder),
+      }),
       path,
       size,
     }))
@@ -39,7 +44,7 @@ function surveyVideos(folder) {
   const isShared = new Set(movies.map(({ matchKey }) => matchKey)).size > 1;
   const isOneDisc =
     DISC_FILES.test(folder.path) ||
-    (!isShared && movies.every(({ path }) => RIPPED_TITLE.test(path)));
+    (!isShared && movies.every(({ path }) => readDiscTitle(stemOf(path))));
   return {
     isShared,
     hasParts: movies.some(({ partNo }) => partNo > 1),
@@ -57,6 +62,7 @@ function readAmongNeighbours({ path, folder, folderAt }) {
   const habits = habitsIn(videos.isShared ? folder : above);
   const context = {
     ...videos,
+    isInParts: isOneOfParts(path, folder),
     isNumbered: habits.isNumbered,
     isBelowMovie: above.remember('isMovie', () =>
       moviesIn(above).some(({ hasOwnFolder }) => hasOwnFolder),
@@ -79,6 +85,14 @@ function stemsOf(stem, movie, { hasParts }) {
   ].filter(Boolean);
 }
 
+/** Kodi writes VIDEO_TS/VIDEO_TS.nfo for a DVD, and BDMV/index.nfo for a Blu-ray. */
+const findDiscNfos = ({ folder, folderAt }) => [
+  ...folder.named('nfo', ['VIDEO_TS']),
+  ...(DISC_FILES.test(folder.path)
+    ? folderAt(folderOf(folder.path)).named('nfo', ['index'])
+    : []),
+];
+
 export function findMovieSidecars(place) {
   const { stem, folderAt } = place;
   const { movie, context } = readAmongNeighbours(place);
@@ -93,7 +107,10 @@ export function findMovieSidecars(place) {
   return {
     context,
     companions: findSubtitles(place, { isAlone }),
-    nfos: home.named('nfo', ownsHome ? [...stems, 'movie'] : stems),
+    nfos: [
+      ...home.named('nfo', ownsHome ? [...stems, 'movie'] : stems),
+      ...findDiscNfos(place),
+    ],
     pictures: findPictures(home, (names, role) => [
       ...stems.flatMap(own => names.map(name => `${own}-${name}`)),
       ...(ownsHome ? names : []),

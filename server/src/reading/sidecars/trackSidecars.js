@@ -1,5 +1,5 @@
-import { nameOf } from '../../locations/paths';
-import { readMusicFolders } from '../names/musicFolders';
+import { folderOf, nameOf } from '../../locations/paths';
+import { findAlbumTitledByYear, readMusicFolders } from '../names/musicFolders';
 import { countsDiscsInHundreds } from '../names/trackName';
 import { splitPath, stemOf } from '../paths';
 import { findPictures, PICTURE_NAMES } from './videoSidecars';
@@ -42,8 +42,15 @@ function findAlbumSidecars({ path, folder, folderAt }) {
   );
   const album = folderAt(albumFolder);
   const stems = folder.all('audio').map(file => stemOf(file.path));
+  const above = folderAt(folderOf(albumFolder));
+  const titledByYear = above.remember('titledByYear', () =>
+    findAlbumTitledByYear(above.folderNames),
+  );
   return {
-    context: { hasDiscsInHundreds: countsDiscsInHundreds(stems) },
+    context: {
+      hasDiscsInHundreds: countsDiscsInHundreds(stems),
+      isTitledByYear: titledByYear === nameOf(albumFolder),
+    },
     nfos: [...new Set([album, folder])].flatMap(each =>
       each.named('nfo', ['album']),
     ),
@@ -59,10 +66,20 @@ function findAlbumSidecars({ path, folder, folderAt }) {
   };
 }
 
+/** `{ path, isWholeDisc }` of the cue sheet that divides a file into tracks. */
+function findCueSheet({ path, stem, folder }) {
+  const isWholeDisc = folder.all('audio').length === 1;
+  const [sheet] = isWholeDisc
+    ? folder.all('cue')
+    : folder.named('cue', [stem, nameOf(path)]);
+  return sheet && { path: sheet.path, isWholeDisc };
+}
+
 export function findTrackSidecars(place) {
   const { stem, folder } = place;
   return {
     ...folder.remember('album', () => findAlbumSidecars(place)),
     companions: folder.named('lyrics', [stem]),
+    cueSheet: findCueSheet(place),
   };
 }

@@ -1,4 +1,5 @@
 import { nameOf } from '../../locations/paths';
+import { takePart } from '../names/versions';
 import { stemOf } from '../paths';
 import { isActorsFolder, isSubtitleFolder } from '../sidecarFolders';
 import { keyOf } from './folderIndex';
@@ -74,6 +75,23 @@ export function findSubtitles(place, { isAlone }) {
   );
   return [...(groups.get(keyOf(place.stem)) ?? []), ...(isAlone ? strays : [])];
 }
+
+function findStemsOfParts(folder) {
+  const stemsByWhole = new Map();
+  for (const stem of folder.all('video').map(({ path }) => stemOf(path))) {
+    const { partNo, remainder } = takePart(stem, { isPastTitle: true });
+    if (partNo) {
+      const stems = stemsByWhole.get(remainder) ?? new Set();
+      stemsByWhole.set(remainder, stems.add(stem));
+    }
+  }
+  const sets = [...stemsByWhole.values()].filter(stems => stems.size > 1);
+  return new Set(sets.flatMap(stems => [...stems]));
+}
+
+/** Whether a video beside this one differs only in a number such as "Part 2". */
+export const isOneOfParts = (path, folder) =>
+  folder.remember('parts', () => findStemsOfParts(folder)).has(stemOf(path));
 
 /** What any video may have beside it: `{ companions, thumb }`. */
 export const findClipSidecars = place => ({

@@ -12,7 +12,8 @@ let walk;
 
 export function startWalk({ source, within }, onProgress) {
   const location = createLocation(source.location);
-  walk = new Walk(location, { type: source.type, within, onProgress });
+  const { type, hasFiles } = source;
+  walk = new Walk(location, { type, hasFiles, within, onProgress });
   return walk.nextPage();
 }
 

@@ -6,6 +6,8 @@ import { findSidecars } from '../../reading/findSidecars';
 import { isIgnoredFolder } from '../../reading/litter';
 import { isMediaPath } from '../../reading/readName';
 import { isSidecarFolder } from '../../reading/sidecarFolders';
+import { whyUnsupported } from '../../reading/unsupported';
+import { applyIgnoreFiles, isIgnoreFile } from './ignoreFiles';
 
 const PAGE_ENTRIES = 1000;
 const LITTER = /^\.|^(desktop\.ini|thumbs\.db)$/i;
@@ -21,24 +23,25 @@ function inPathOrder({ files, folders }) {
 }
 
 /**
- * Lists a source's media files in path order, a page at a time, and opens none.
- * It keeps only the listings on the way to the current folder. `within` limits
- * it to the files at the top and to those top folders.
+ * Lists a source's media files in path order, a page at a time, and opens none of
+ * them. It keeps only the listings on the way to the current folder. `within`
+ * limits it to the files at the top and to those top folders.
  */
 export class Walk {
   #listings = new Map();
   #entries = this.#visitSource();
 
-  constructor(location, { type, within, onProgress }) {
+  constructor(location, { type, hasFiles, within, onProgress }) {
     this.location = location;
     this.type = type;
+    this.hasFiles = hasFiles;
     this.within = within;
     this.onProgress = onProgress;
   }
 
   /**
    * `{ files, playlists, unreadable, isLast }`. Fails with EEMPTY for a source
-   * with no media in it, as a mount point is when its drive is away.
+   * that `hasFiles` on record and now holds no media, as when its drive is away.
    */
   async nextPage() {
     const page = { files: [], playlists: [], unreadable: [], isLast: false };
@@ -57,25 +60,34 @@ export class Walk {
   }
 
   async *#visitSource() {
-    if (!(await holdsMedia(folder => this.#list(folder), this.#isMedia))) {
+    const hasMedia = await holdsMedia(
+      folder => this.#list(folder),
+      this.#isMedia,
+    );
+    if (this.hasFiles && !hasMedia) {
       throw locationError('EEMPTY');
     }
-    yield* this.#visit('');
+    yield* this.#visit('', []);
     // A drive pulled during the walk makes the rest of its files look deleted.
-    if (!(await this.location.isPresent(this.#isMedia))) {
+    if (this.hasFiles && !(await this.location.isPresent(this.#isMedia))) {
       throw locationError('EEMPTY');
     }
   }
 
-  async *#visit(folder) {
-    const listing = await this.#list(folder).catch(error => ({ error }));
-    if (listing.error) {
-      const reason = isGone(listing.error) ? null : reasonFor(listing.error);
+  async *#visit(folder, outerRules) {
+    const all = await this.#list(folder).catch(error => ({ error }));
+    if (all.error) {
+      const reason = isGone(all.error) ? null : reasonFor(all.error);
       yield { path: folder, reason };
       return;
     }
+    const { listing, rules } = await applyIgnoreFiles(all, outerRules, {
+      folder,
+      open: path => this.location.open(path),
+    });
+    this.#listings.set(folder, listing);
     for (const { name, reason } of listing.unreadable) {
-      if (!LITTER.test(name)) {
+      if (isIgnoreFile(name) || !LITTER.test(name)) {
         yield { path: joinPath(folder, name), reason };
       }
     }
@@ -89,16 +101,21 @@ export class Walk {
         }
       } else if (file && this.type === 'music' && PLAYLIST_FILE.test(name)) {
         yield { path, isPlaylist: true };
-      } else if (!file && this.#enters(folder, name)) {
-        yield* this.#visit(path);
+      } else if (!file && !isIgnoredFolder(name)) {
+        if (this.#isAskedFor(folder, name)) {
+          yield* this.#visit(path, rules);
+        }
+      } else {
+        const reason = whyUnsupported(this.type, path, this.#listed);
+        if (reason) {
+          yield { path, reason };
+        }
       }
     }
-    this.#forget(folder);
   }
 
-  #enters(folder, name) {
-    const isAskedFor = folder || !this.within || this.within.includes(name);
-    return isAskedFor && !isIgnoredFolder(name);
+  #isAskedFor(folder, name) {
+    return folder || !this.within || this.within.includes(name);
   }
 
   #describe(path, { size, modifiedMs }) {

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { startDiskTrouble } from './support/diskTrouble';
+import { shareHousehold, shelfWith } from './support/shelf';
+
+const FILMS = ['Tram (1970).mp4', 'Privé/Old/Ferry (1971).mp4'];
+
+describe('ignore files', () => {
+  const disk = startDiskTrouble();
+  const home = shareHousehold();
+  after(() => disk.stop());
+
+  async function titlesWith(file, content) {
+    const shelf = await shelfWith(...FILMS);
+    await shelf.write(file, content);
+    await home.add('movies', shelf);
+    return home.titles('movie');
+  }
+
+  const ways = {
+    'a .nomedia file': ['Privé/.nomedia', 'Any text'],
+    'an empty .ignore file': ['Privé/.ignore', '\n'],
+    "a folder's name in .ignore": ['.ignore', 'Old/'],
+    'a pattern with an exception': ['.ignore', '*.mp4\n!Tram*'],
+    "a path from the ignore file's folder": ['Privé/.plexignore', 'Old/*'],
+    'a .plexignore file from Notepad': [
+      '.plexignore',
+      Buffer.from('\ufeff# Mine\r\nPrivé/*\r\n', 'utf16le'),
+    ],
+  };
+  for (const [way, [file, content]] of Object.entries(ways)) {
+    it(`leaves a film out for ${way}`, async () => {
+      assert.deepEqual(await titlesWith(file, content), ['Tram']);
+    });
+  }
+
+  it('lists a marked folder that is itself the source', async () => {
+    assert.deepEqual(await titlesWith('.nomedia', ''), ['Ferry', 'Tram']);
+  });
+
+  it('leaves nothing out for an empty .plexignore file', async () => {
+    const titles = await titlesWith('Privé/.plexignore', '');
+    assert.deepEqual(titles, ['Ferry', 'Tram']);
+  });
+
+  it('takes a listed film away once its folder is marked', async () => {
+    const shelf = await shelfWith(...FILMS);
+    await home.add('movies', shelf);
+
+    await shelf.write('Privé/.ignore', '');
+    await home.rescan();
+
+    assert.deepEqual(await home.titles('movie'), ['Tram']);
+  });
+
+  async function sourceWithDeniedIgnoreFile() {
+    const shelf = await shelfWith(...FILMS);
+    await shelf.write('.ignore', 'Ferry*');
+    const source = await home.add('movies', shelf);
+    disk.set({ [shelf.pathOf('.ignore')]: 'deny' });
+    await home.rescan();
+    return source;
+  }
+
+  it('changes nothing while an ignore file cannot be read', async () => {
+    await sourceWithDeniedIgnoreFile();
+
+    assert.deepEqual(await home.titles('movie'), ['Tram']);
+  });
+
+  it('names an ignore file that cannot be read', async () => {
+    const [problem] = await home.problems(await sourceWithDeniedIgnoreFile());
+
+    assert.equal(problem.path, '.ignore');
+    assert.match(problem.reason, /no permission/);
+  });
+});
