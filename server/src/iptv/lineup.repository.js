@@ -25,6 +25,9 @@ function inLineup(viewer, { group, favorites } = {}) {
   return join(conditions.filter(Boolean), ' and ');
 }
 
+const countIn = (viewer, filters) =>
+  sql`select count(*) from items i where ${inLineup(viewer, filters)}`;
+
 /** IPTV channels, as `{ id, name, number }`. */
 @Injectable()
 @Dependencies(Database)
@@ -35,15 +38,14 @@ export class LineupRepository {
 
   page(viewer, filters, { offset, limit }) {
     return this.db.many(sql`
-      select ${CHANNEL} from items i where ${inLineup(viewer, filters)}
+      select ${CHANNEL}, (${countIn(viewer, filters)}) as total
+      from items i where ${inLineup(viewer, filters)}
       order by ${join(SORT_KEYS[filters.sort])}
       offset ${offset} limit ${limit}`);
   }
 
-  async count(viewer, filters) {
-    const { count } = await this.db.one(
-      sql`select count(*) from items i where ${inLineup(viewer, filters)}`,
-    );
+  async count(viewer) {
+    const { count } = await this.db.one(countIn(viewer));
     return count;
   }
 

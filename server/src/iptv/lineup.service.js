@@ -1,18 +1,16 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import dayjs from 'dayjs';
 import groupBy from 'lodash/groupBy';
-import { z } from 'zod';
+import omit from 'lodash/omit';
 import { Clock } from '../core/clock';
-import { readCursor, writeCursor } from '../items/cursors';
 import { ItemSummaries } from '../items/itemSummaries';
+import { pageByOffset } from '../items/paging';
 import { GuidesRepository } from './guide/guides.repository';
 import { LineupRepository } from './lineup.repository';
 
 const GUIDE_HOURS = 24;
 const SLOTS_ON_AIR = 3;
 const MAX_SLOTS_OF_ONE = 500;
-
-const offsetSchema = z.int32().min(0);
 
 const windowOf = (now, { from = now, to }) => ({
   from,
@@ -78,18 +76,13 @@ export class LineupService {
     return channel;
   }
 
-  async #page(viewer, { cursor, limit, ...filters }, window) {
-    const offset = cursor ? readCursor(cursor, offsetSchema) : 0;
-    const [channels, total] = await Promise.all([
-      this.repository.page(viewer, filters, { offset, limit }),
-      this.repository.count(viewer, filters),
-    ]);
-    return {
-      now: this.clock.now(),
-      items: await this.#withSlots(viewer, channels, window),
-      total,
-      nextCursor: offset + limit < total ? writeCursor(offset + limit) : null,
-    };
+  async #page(viewer, query, window) {
+    const { rows, ...page } = await pageByOffset(query, range =>
+      this.repository.page(viewer, query, range),
+    );
+    const channels = rows.map(row => omit(row, 'total'));
+    const items = await this.#withSlots(viewer, channels, window);
+    return { now: this.clock.now(), items, ...page };
   }
 
   async #withSlots(viewer, channels, window) {
