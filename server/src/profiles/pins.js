@@ -1,22 +1,25 @@
 import crypto from 'node:crypto';
 import { promisify } from 'node:util';
 
-const scrypt = promisify(crypto.scrypt);
-
 const KEY_BYTES = 32;
+// This takes 32 MB, which glibc hands back at once. It would keep the default's
+// 16 MB for good, in every thread that had checked a PIN.
+const EFFORT = { cost: 2 ** 15, maxmem: 64e6 };
 const FAILURES_BEFORE_LOCKOUT = 5;
 const FIRST_LOCKOUT_MS = 60_000;
 const LONGEST_LOCKOUT_MS = 8 * 60 * 60_000;
 
+const scrypt = promisify(crypto.scrypt);
+
 export async function hashPin(pin) {
   const salt = crypto.randomBytes(16).toString('hex');
-  const key = await scrypt(pin, salt, KEY_BYTES);
+  const key = await scrypt(pin, salt, KEY_BYTES, EFFORT);
   return `scrypt:${salt}:${key.toString('hex')}`;
 }
 
 export async function pinMatches(pin, pinHash) {
   const [, salt, expected] = pinHash.split(':');
-  const key = await scrypt(pin, salt, KEY_BYTES);
+  const key = await scrypt(pin, salt, KEY_BYTES, EFFORT);
   return crypto.timingSafeEqual(key, Buffer.from(expected, 'hex'));
 }
 
