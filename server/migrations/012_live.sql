@@ -14,7 +14,9 @@ create unlogged table iptv_guides (
 );
 
 create unlogged table iptv_programmes (
-  guide_id integer not null references iptv_guides on delete cascade,
+  -- Checking a foreign key would take longer than storing the row. A guide's
+  -- programmes are committed with its links, whose key stands for them all.
+  guide_id integer not null,
   -- Stands for one of the guide's channels.
   listing_no integer not null,
   starts_at timestamptz not null,
@@ -27,6 +29,16 @@ create unlogged table iptv_programmes (
 
 create index iptv_programmes_by_listing on iptv_programmes (guide_id, listing_no);
 
+create function delete_programmes_of_guide() returns trigger
+language plpgsql set search_path from current as $$
+begin
+  delete from iptv_programmes where guide_id = old.id;
+  return null;
+end $$;
+
+create trigger delete_programmes after delete on iptv_guides
+for each row execute function delete_programmes_of_guide();
+
 create unlogged table iptv_guide_links (
   item_id uuid primary key references items on delete cascade,
   guide_id integer not null references iptv_guides on delete cascade,
@@ -38,4 +50,5 @@ create unlogged table iptv_guide_links (
 -- Down Migration
 
 drop table iptv_guide_links, iptv_programmes, iptv_guides;
+drop function delete_programmes_of_guide;
 drop index items_in_lineup;

@@ -6,6 +6,8 @@ import { peek, readableOf } from './streams';
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 // A gzipped file may be gzipped once more on its way.
 const MAX_GZIP_LAYERS = 2;
+// Each chunk is a trip to a thread of zlib's and back.
+const IN_LARGE_CHUNKS = { chunkSize: 60_000 };
 const UNPACKER_BY_ENCODING = new Map([
   ['br', createBrotliDecompress],
   ['deflate', createUnzip],
@@ -61,7 +63,7 @@ async function plainBodyOf(answer, limits) {
     if (sent.opening.indexOf(GZIP_SIGNATURE) !== 0) {
       return sent.body;
     }
-    body = unpacked(sent.body, createUnzip(), limits);
+    body = unpacked(sent.body, createUnzip(IN_LARGE_CHUNKS), limits);
   }
   return body;
 }

@@ -1,4 +1,5 @@
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]|\ufeff/gu;
+const WORDS_AND_SINGLE_SPACES = /^[^\s\p{Cc}\p{Cs}]+(?: [^\s\p{Cc}\p{Cs}]+)*$/u;
 const MAX_LINE_CHARS = 300;
 const MAX_PROSE_CHARS = 10_000;
 
@@ -21,6 +22,10 @@ export function cleanLine(value) {
 
 /** A description as it is stored, with its paragraphs, or null. */
 export function cleanProse(value) {
+  // Most need no tidying, and a guide has a million of them.
+  if (value?.length <= MAX_PROSE_CHARS && WORDS_AND_SINGLE_SPACES.test(value)) {
+    return String(value).normalize('NFC');
+  }
   const prose = storable(value, MAX_PROSE_CHARS)
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/ ?\n ?/g, '\n')

@@ -117,6 +117,15 @@ test('a programme with no stop time runs until the next, or for an hour', async 
   ]);
 });
 
+test('a programme whose start is no time is left out', async () => {
+  const undated = programme('one.test', 'A', 0, 9).replace(
+    /start="\d+/,
+    'start="soon',
+  );
+  await subscribe([ONE], xmltvOf(undated, programme('one.test', 'B', 9, 60)));
+  assert.deepEqual(await titlesOn(), [['B']]);
+});
+
 test('programmes that overlap or come twice never cover each other', async () => {
   const first = programme('one.test', 'A', 0, 70);
   await subscribe(
@@ -146,6 +155,22 @@ test('a guide that was lost in a power cut is fetched again after the restart', 
 });
 
 const CHANGED = xmltvOf(programme('one.test', 'Changed', -10, 60));
+
+const storedProgrammes = () =>
+  home.server.db.many(sql`select title from iptv_programmes`);
+
+test('a new guide leaves no programmes of the one before', async () => {
+  const subscription = await subscribe([ONE], NEWS);
+  home.site.serve('/guide', CHANGED);
+  await refresh(subscription);
+  assert.deepEqual(await storedProgrammes(), [{ title: 'Changed' }]);
+});
+
+test('a playlist that is removed leaves no programmes', async () => {
+  const { id } = await subscribe([ONE], NEWS);
+  await home.owner.delete(`/subscriptions/${id}`).expect(204);
+  assert.deepEqual(await storedProgrammes(), []);
+});
 
 for (const [what, path, body] of [
   ['a guide that is cut short', '/guide', CHANGED.replace('</tv>', '')],

@@ -16,6 +16,16 @@ const FOREIGN_KEY_VIOLATION = '23503';
 
 const guideFailure = cause => `${GUIDE_REFUSED} ${cause}`;
 
+function requireLinks(matcher) {
+  const links = matcher.links();
+  if (links.length === 0) {
+    throw new SourceError(
+      'It has no current programmes for any of these channels.',
+    );
+  }
+  return links;
+}
+
 /** Loads playlists' guides, one at a time, and never holds one in memory. */
 @Injectable()
 @Dependencies(GuidesRepository, Fetcher, Clock, Log)
@@ -70,15 +80,11 @@ export class GuideLoader {
     const nowMs = this.clock.now().getTime();
     const { pieces, close } = await openGuide(this.fetcher, target, signal);
     await this.repository
-      .fill(guideId, programmesIn(pieces, matcher, nowMs))
+      .fill(subscriptionId, guideId, {
+        csv: programmesIn(pieces, { guideId, matcher, nowMs }),
+        findLinks: () => requireLinks(matcher),
+      })
       .finally(close);
-    const links = matcher.links();
-    if (links.length === 0) {
-      throw new SourceError(
-        'It has no current programmes for any of these channels.',
-      );
-    }
-    await this.repository.publish(subscriptionId, guideId, links);
   }
 
   #explain(err, signal) {

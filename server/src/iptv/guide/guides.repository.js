@@ -3,26 +3,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { from as copyFrom } from 'pg-copy-streams';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { COPY_PROGRAMMES } from './programmeCsv';
 
 // For a channel's last programme, where the guide gives it no end.
 const USUAL_LENGTH = '1 hour';
-
-const COPY_PROGRAMMES = `copy iptv_programmes
-  (guide_id, listing_no, starts_at, ends_at, title, subtitle, description)
-  from stdin (format csv)`;
-
-const quoted = text => text && `"${text.replaceAll('"', '""')}"`;
-
-async function* csvOf(guideId, lists) {
-  const lineOf = ({ listingNo, start, end, title, subtitle, description }) => {
-    const times = [start.toISOString(), end?.toISOString()];
-    const texts = [title, subtitle, description].map(quoted);
-    return `${[guideId, listingNo, ...times, ...texts].join()}\n`;
-  };
-  for await (const programmes of lists) {
-    yield programmes.map(lineOf).join('');
-  }
-}
 
 @Injectable()
 @Dependencies(Database)
@@ -60,21 +44,13 @@ export class GuidesRepository {
   }
 
   /**
-   * Stores lists of programmes as they arrive. Batches that waited for an insert
-   * would outlive V8's quick collections, and pile up until a full one.
+   * Stores programmes as their `csv` arrives, and then shows them through
+   * `findLinks()` in place of the guide before, all or nothing.
    */
-  fill(guideId, lists) {
-    return this.db.transaction(({ connection }) =>
-      pipeline(
-        csvOf(guideId, lists),
-        connection.query(copyFrom(COPY_PROGRAMMES)),
-      ),
-    );
-  }
-
-  /** Shows a finished guide in place of the one before it. */
-  publish(subscriptionId, guideId, links) {
+  fill(subscriptionId, guideId, { csv, findLinks }) {
     return this.db.transaction(async queries => {
+      await pipeline(csv, queries.connection.query(copyFrom(COPY_PROGRAMMES)));
+      const links = findLinks();
       await queries.run(sql`
         delete from iptv_guides where subscription_id = ${subscriptionId} and id <> ${guideId}`);
       await queries.run(sql`

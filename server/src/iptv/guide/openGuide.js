@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream';
 import { setImmediate as giveWay } from 'node:timers/promises';
-import { decodeBuffer, DecodeStream } from 'encoding-sniffer';
+import { getEncoding } from 'encoding-sniffer';
+import iconv from 'iconv-lite';
 import { openText } from '../../fetching/openText';
 import { SourceError } from '../../fetching/sourceError';
 
@@ -8,12 +9,9 @@ const LIMITS = { maxBytes: 2000e6, timeoutMs: 30 * 60_000 };
 // A guide is never held whole, as `decodeText` would need, so XML's own rule applies.
 const AS_XML = { defaultEncoding: 'utf-8' };
 
-async function* piecesOf(body, signal) {
-  for await (const piece of pipeline(
-    body,
-    new DecodeStream(AS_XML),
-    () => {},
-  )) {
+async function* piecesOf(body, encoding, signal) {
+  const text = pipeline(body, iconv.decodeStream(encoding), () => {});
+  for await (const piece of text) {
     yield piece;
     await giveWay();
     signal?.throwIfAborted();
@@ -28,9 +26,10 @@ export async function openGuide(fetcher, target, signal) {
     expected: 'an XMLTV guide',
   });
   const close = () => body.destroy();
-  if (!/<tv[\s/>]/.test(decodeBuffer(opening, AS_XML))) {
+  const encoding = getEncoding(opening, AS_XML);
+  if (!/<tv[\s/>]/.test(iconv.decode(opening, encoding))) {
     close();
     throw new SourceError('That address is not an XMLTV guide.');
   }
-  return { pieces: piecesOf(body, signal), close };
+  return { pieces: piecesOf(body, encoding, signal), close };
 }

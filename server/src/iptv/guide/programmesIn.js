@@ -1,4 +1,5 @@
 import { cleanLine, cleanProse } from '../../reading/text';
+import { csvLineOf } from './programmeCsv';
 import { readXmltv } from './readXmltv';
 import { xmltvTime } from './xmltvTime';
 
@@ -7,14 +8,17 @@ const DAYS_AHEAD = 3;
 const LONGEST_MS = 7 * DAY_MS;
 const MAX_DESCRIPTION_CHARS = 1000;
 
-/** `{ startMs, endMs }`, or null for one that is long past or far off. */
-function timesOf({ start, stop }, nowMs) {
-  const [startMs, stopMs] = [start, stop].map(text => xmltvTime(text));
-  const endMs = stopMs > startMs ? Math.min(stopMs, nowMs + LONGEST_MS) : null;
-  const isPast = (endMs ?? startMs) < nowMs - DAY_MS;
-  return startMs < nowMs + DAYS_AHEAD * DAY_MS && !isPast
-    ? { startMs, endMs }
-    : null;
+/** `{ start, end }` in ISO form, or null for one that is long past or far off. */
+function timesOf(attributes, nowMs) {
+  const start = xmltvTime(attributes.start);
+  const stop = xmltvTime(attributes.stop);
+  const hasEnd = stop.ms > start.ms;
+  const isCurrent =
+    start.ms < nowMs + DAYS_AHEAD * DAY_MS &&
+    (hasEnd ? stop : start).ms >= nowMs - DAY_MS;
+  const latestMs = nowMs + LONGEST_MS;
+  const end = stop.ms > latestMs ? new Date(latestMs).toJSON() : stop.iso;
+  return isCurrent ? { start: start.iso, end: hasEnd ? end : null } : null;
 }
 
 function programmeOf({ attributes, fields }, matcher, nowMs) {
@@ -25,8 +29,8 @@ function programmeOf({ attributes, fields }, matcher, nowMs) {
   }
   return {
     listingNo,
-    start: new Date(times.startMs),
-    end: times.endMs ? new Date(times.endMs) : null,
+    start: times.start,
+    end: times.end,
     title: cleanLine(fields.title?.find(Boolean)) ?? 'Untitled',
     subtitle: cleanLine(fields['sub-title']?.[0]),
     description: cleanProse(fields.desc?.[0].slice(0, MAX_DESCRIPTION_CHARS)),
@@ -38,17 +42,13 @@ function declareChannel({ attributes, fields }, matcher) {
   matcher.declare(attributes.id ?? '', names.map(cleanLine).filter(Boolean));
 }
 
-/** For each piece of a guide's text, its programmes that are worth storing. */
-export async function* programmesIn(pieces, matcher, nowMs) {
-  for await (const entries of readXmltv(pieces)) {
-    const programmes = [];
-    for (const entry of entries) {
-      if (entry.name === 'channel') {
-        declareChannel(entry, matcher);
-      } else {
-        programmes.push(programmeOf(entry, matcher, nowMs));
-      }
+/** For each piece of a guide's text, its programmes that are worth storing, as CSV. */
+export const programmesIn = (pieces, { guideId, matcher, nowMs }) =>
+  readXmltv(pieces, entry => {
+    if (entry.name === 'channel') {
+      declareChannel(entry, matcher);
+      return '';
     }
-    yield programmes.filter(Boolean);
-  }
-}
+    const programme = programmeOf(entry, matcher, nowMs);
+    return programme ? csvLineOf(guideId, programme) : '';
+  });

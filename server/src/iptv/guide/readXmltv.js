@@ -12,12 +12,16 @@ const damaged = () => new SourceError('Its XML is damaged or cut short.');
 
 /** Gathers the `<channel>` and `<programme>` elements that a parser meets. */
 class EntryCollector {
-  finished = [];
+  lines = [];
   isComplete = false;
   #depth = 0;
   #entry = null;
   #field = null;
   #text = '';
+
+  constructor(lineOf) {
+    this.lineOf = lineOf;
+  }
 
   onopentag(name, attributes) {
     this.#depth += 1;
@@ -44,28 +48,31 @@ class EntryCollector {
       (this.#entry.fields[name] ??= []).push(this.#text);
       this.#field = null;
     } else if (name === this.#entry?.name) {
-      this.finished.push(this.#entry);
+      // Were entries kept for a while, V8 would start to make them all in its
+      // old space, where they pile up until a full collection.
+      this.lines.push(this.lineOf(this.#entry));
       [this.#entry, this.#field] = [null, null];
     }
   }
 }
 
 /**
- * Reads a guide from pieces of its text, and gives a list of entries for each.
- * An entry is `{ name, attributes, fields }`, with a list of texts for each field.
+ * Turns each piece of a guide's text into the lines that `lineOf` writes for its
+ * entries. An entry is `{ name, attributes, fields }`, with a list of texts for
+ * each field.
  */
-export async function* readXmltv(pieces) {
-  const collector = new EntryCollector();
+export async function* readXmltv(pieces, lineOf) {
+  const collector = new EntryCollector(lineOf);
   const parser = new Parser(collector, { xmlMode: true });
   let charsSinceEntry = 0;
   for await (const piece of pieces) {
     parser.write(piece);
-    const entries = collector.finished.splice(0);
-    charsSinceEntry = entries.length > 0 ? 0 : charsSinceEntry + piece.length;
+    const lines = collector.lines.splice(0);
+    charsSinceEntry = lines.length > 0 ? 0 : charsSinceEntry + piece.length;
     if (charsSinceEntry > MAX_ENTRY_CHARS) {
       throw damaged();
     }
-    yield entries;
+    yield lines.join('');
   }
   if (!collector.isComplete) {
     throw damaged();

@@ -35,7 +35,8 @@ const drain = pieces => Readable.from(pieces).toArray();
 
 function readGuide(bytes) {
   const matcher = new GuideMatcher([{ name: 'One' }]);
-  return drain(programmesIn([`${bytes}`], matcher, Date.now()));
+  const guide = { guideId: 1, matcher, nowMs: Date.now() };
+  return drain(programmesIn([`${bytes}`], guide));
 }
 
 function readTab(bytes) {
