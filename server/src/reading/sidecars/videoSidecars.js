@@ -91,6 +91,7 @@ function findStemsOfParts(folder) {
 
 /** Whether a video beside this one differs only in a number such as "Part 2". */
 export const isOneOfParts = (path, folder) =>
+  folder.all('video').length > 1 &&
   folder.remember('parts', () => findStemsOfParts(folder)).has(stemOf(path));
 
 /** What any video may have beside it: `{ companions, thumb }`. */

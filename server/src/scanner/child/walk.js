@@ -108,7 +108,7 @@ export class Walk {
       } else {
         const reason = whyUnsupported(this.type, path, this.#listed);
         if (reason) {
-          yield { path, reason };
+          yield { path, reason, isUnsupported: true };
         }
       }
     }

@@ -35,7 +35,7 @@ export async function findChanges(scan) {
   );
   await changes.spare(
     source.id,
-    unreadable.map(({ path }) => path),
+    unreadable.filter(entry => !entry.isUnsupported).map(({ path }) => path),
   );
   await changes.replaceUnreadable(source.id, unreadable, within);
   await changes.replacePlaylistFiles(source.id, playlists, within);
