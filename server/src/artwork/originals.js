@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { shortHash } from '../core/shortHash';
 import { Locations } from '../locations/locations';
@@ -14,13 +13,7 @@ import { Uploads } from './uploads';
 
 async function readCover(location, { path, revision }) {
   const { size } = await location.stat(path);
-  const open = async () => ({
-    isRemote: location.isRemote,
-    ffmpegInput: await location.ffmpegInput(path),
-    read: async (start, length) =>
-      buffer(await location.read(path, { start, end: start + length - 1 })),
-    close() {},
-  });
+  const open = name => location.open(name);
   const headerOf = fileTypeOf(path) === 'audio' ? audioHeaderOf : videoHeaderOf;
   const { cover } = await headerOf({ open, file: { path, size } }).catch(
     error => {
@@ -48,7 +41,7 @@ export class Originals {
     this.addOrigin('upload', (item, picture) => uploads.read(picture));
   }
 
-  /** `read(item, picture)` resolves to the bytes of a picture with this `from`. */
+  /** `read(item, picture, { width })` resolves to the bytes of a picture with this `from`. */
   addOrigin(from, read) {
     this.#readerByOrigin.set(from, read);
   }
@@ -66,7 +59,9 @@ export class Originals {
     }
     try {
       return {
-        image: await this.images.open(await this.#bytesOf(item, picture)),
+        image: await this.images.open(
+          await this.#bytesOf(item, picture, options),
+        ),
       };
     } catch (error) {
       const isGone = error instanceof FileMissingError;
@@ -81,10 +76,10 @@ export class Originals {
     }
   }
 
-  async #bytesOf(item, picture) {
+  async #bytesOf(item, picture, options) {
     const read = this.#readerByOrigin.get(picture.from);
     if (read) {
-      return read(item, picture);
+      return read(item, picture, options);
     }
     const location = await this.locations.of(item.sourceId);
     return picture.from === 'embedded'

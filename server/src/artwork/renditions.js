@@ -98,11 +98,10 @@ export class Renditions {
     }
     return this.#queueBySource.get(sourceId)(async () => {
       options.signal.throwIfAborted();
-      const { image, isStandIn } = await this.originals.open(
-        item,
-        picture,
-        options,
-      );
+      const { image, isStandIn } = await this.originals.open(item, picture, {
+        ...options,
+        width: rung,
+      });
       return { bytes: await this.images.encode(image, rung), isStandIn };
     });
   }

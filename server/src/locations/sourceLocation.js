@@ -76,13 +76,24 @@ export class SourceLocation {
       throw new UnprocessableEntityException('The file is too large to read.');
     }
     const stream = await this.read(path, { end: size - 1, isAllWanted: true });
-    const bytes = await this.#call(path, () => buffer(stream)).finally(() =>
+    const chunks = await this.#call(path, () => stream.toArray()).finally(() =>
       stream.destroy(),
     );
     if (this.#location.isCloud) {
       this.onDownload(path);
     }
-    return bytes;
+    return Buffer.concat(chunks);
+  }
+
+  /** The file as `withFile` takes it, for reading its header by range. */
+  async open(path) {
+    return {
+      isRemote: this.isRemote,
+      ffmpegInput: await this.ffmpegInput(path),
+      read: async (start, length) =>
+        buffer(await this.read(path, { start, end: start + length - 1 })),
+      close() {},
+    };
   }
 
   /** What `inputArgs` takes. */

@@ -51,7 +51,9 @@ export class ClipDeveloping {
   }
 
   onModuleInit() {
-    this.originals.addOrigin('developed', item => this.#stillOf(item));
+    this.originals.addOrigin('developed', (item, picture, { width }) =>
+      this.#stillOf(item, width),
+    );
     this.enrichment.addStep({
       name: 'proxy',
       order: 30,
@@ -120,10 +122,10 @@ export class ClipDeveloping {
     return (await this.decoders.playsFrom(clip.format)) === 'developedProxy';
   }
 
-  async #stillOf(item) {
+  async #stillOf(item, width) {
     const clip = await this.clipOf(item.id);
     if (await this.#canDevelop(clip)) {
-      return this.developer.still(clip.format, clip.version.files[0]);
+      return this.developer.still(clip.format, clip.version.files[0], width);
     }
     const { image } = await this.originals.open(item, {
       from: 'moment',

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
+import sharp from 'sharp';
 import which from 'which';
 import { inspect, makeMedia, writeFile } from '../support/media';
-import { framePath, shootChart } from './support/cards';
-import { assertShowsChart, frameOf } from './support/chart';
+import { chartFrame, framePath, shootChart } from './support/cards';
+import { assertShowsChart, chartOfSize, frameOf } from './support/chart';
 import { openStudio } from './support/studio';
 
 const hasLibRaw = which.sync('dcraw_emu', { nothrow: true });
@@ -46,6 +47,27 @@ for (const [decoder, settings, options] of DECODERS) {
         shootChart(at('A001_C003'), { stopsUnder: 2 }),
       );
       await assertShowsChart(await frameOf(await studio.play(clip)));
+    });
+
+    it('gives its tile the same exposure', async () => {
+      const [clip] = await studio.copyCard(at =>
+        shootChart(at('A001_C009'), { stopsUnder: 2 }),
+      );
+      await assertShowsChart(await studio.pictureAt(clip.artworkUrl));
+    });
+
+    it('fills a wide picture, though a tile needs only half of the frame', async () => {
+      const frame = chartFrame({}, await chartOfSize(1600, 900));
+      const [{ artworkUrl }] = await studio.copyCard(at =>
+        Promise.all(
+          [0, 1].map(no => writeFile(framePath(at('A001_C010'), no), frame)),
+        ),
+      );
+      for (const width of [780, 1280]) {
+        const picture = await studio.pictureAt(`${artworkUrl}?width=${width}`);
+        assert.equal((await sharp(picture).metadata()).width, width);
+        await assertShowsChart(picture);
+      }
     });
 
     it('plays every frame at its own rate, with its sound', async () => {

@@ -22,7 +22,8 @@ async function copyClipThatStalls(t) {
   const runLibRaw = decoders.runLibRaw.bind(decoders);
   let stretches = 0;
   t.mock.method(decoders, 'runLibRaw', async (args, options) => {
-    stretches += args.frames.length > 1 ? 1 : 0;
+    // Each stretch has one second frame, and a thumbnail has none.
+    stretches += args.includes('1.dng') ? 1 : 0;
     if (stretches === 2) {
       await waitFor(() => options.signal.aborted);
     }

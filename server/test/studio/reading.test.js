@@ -108,8 +108,8 @@ test("a Canon clip's index gives its camera and ISO", async () => {
   assert.deepEqual([model, iso], ['Canon EOS C70', 640]);
 });
 
-test('8-bit frames ask for LibRaw, since ffmpeg would show them black', () =>
-  assert.rejects(
-    requireFfmpegReads(encodeTiff(Buffer.alloc(2), { 258: shorts(8) }, {})),
-    /needs LibRaw/,
-  ));
+test('8-bit frames ask for LibRaw, since ffmpeg would show them black', async () => {
+  const frame = encodeTiff(Buffer.alloc(2), { 258: shorts(8) }, {});
+  const read = (start, length) => frame.subarray(start, start + length);
+  await assert.rejects(requireFfmpegReads({ read }), /needs LibRaw/);
+});

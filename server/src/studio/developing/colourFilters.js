@@ -1,39 +1,31 @@
 // ffmpeg filters that take a sensor's values to a picture, in two steps.
 
-const FULL_SCALE = 65535;
+import range from 'lodash/range';
+import { shownLevel } from './toneCurve';
+
+export const FULL_SCALE = 65535;
+export const MAX_SIDE_PX = 1920;
 // colorchannelmixer takes weights from -2 to 2.
 const MAX_WEIGHT = 2;
-const KNEE = 0.6;
+const CURVE_STEPS = 100;
 const CHANNELS = ['r', 'g', 'b'];
-const SRGB_CURVE =
-  'if(lt(ld(0),0.0031308),12.92*ld(0),1.055*pow(ld(0),1/2.4)-0.055)';
 
 const lookUp = formulaFor =>
   `lutrgb=${CHANNELS.map((name, n) => `${name}='${formulaFor(n)}'`).join(':')}`;
 
-/** Squeezes the light from the knee to `peak` into the room below white. */
-function rollOff(peak) {
-  const room = 1 - KNEE;
-  const over = `(ld(0)-${KNEE})/${room}`;
-  const most = (Math.max(1, peak) - KNEE) / room;
-  const squeezed = `${over}*(1+${over}/${most ** 2})/(1+${over})`;
-  return `if(lt(ld(0),${KNEE}),ld(0),min(1,${KNEE}+${room}*${squeezed}))`;
-}
-
 /**
- * From linear RGB to what a screen shows, inside 1920 pixels each way. `gain` is
+ * From linear RGB to what a screen shows, at the size of a proxy. `gain` is
  * the exposure that the camera asks for, and `dimmedBy` undoes an earlier step's.
  */
 export function displayFilters(gain, dimmedBy = 1) {
-  const steps = [
-    `st(0,${gain * dimmedBy}*val/maxval)`,
-    `st(0,${rollOff(gain)})`,
-    `maxval*${SRGB_CURVE}`,
-  ];
+  // The points lie closest in the shadows, where the curve bends most.
+  const points = range(CURVE_STEPS + 1)
+    .map(step => (step / CURVE_STEPS) ** 2)
+    .map(light => `${light / dimmedBy}/${shownLevel(light, gain)}`);
   return [
-    "scale='min(1920,iw)':'min(1920,ih)':force_original_aspect_ratio=decrease:force_divisible_by=2:flags=area",
+    `scale='min(${MAX_SIDE_PX},iw)':'min(${MAX_SIDE_PX},ih)':force_original_aspect_ratio=decrease:force_divisible_by=2:flags=area`,
     'format=gbrp16le',
-    lookUp(() => steps.join(';')),
+    `curves=all='${points.join(' ')}'`,
   ];
 }
 

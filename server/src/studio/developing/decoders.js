@@ -1,8 +1,6 @@
 import { execFile } from 'node:child_process';
-import os from 'node:os';
 import { promisify } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
-import chunk from 'lodash/chunk';
 import { Config } from '../../core/config';
 import { Ffmpeg, lowerPriority } from '../../ffmpeg/ffmpeg';
 import {
@@ -42,24 +40,12 @@ export class Decoders {
       : 'developedProxy';
   }
 
-  /**
-   * Shares the `frames` out among the cores, and passes over a bad one. Resolves
-   * to false where LibRaw is not installed.
-   */
-  async runLibRaw({ settings, frames }, options) {
-    const shareSize = Math.ceil(frames.length / os.availableParallelism());
-    const ran = await Promise.all(
-      chunk(frames, shareSize).map(share =>
-        this.#runOnOneCore([...settings, ...share], options),
-      ),
-    );
-    return ran.every(Boolean);
-  }
-
-  async #runOnOneCore(args, { cwd, signal, isBackground }) {
+  /** Runs on one core, and passes over a bad frame. False where LibRaw is not installed. */
+  async runLibRaw(args, { cwd, signal, isBackground }) {
     const run = promisify(execFile)(this.libRawProgram, args, {
       cwd,
-      signal,
+      // Node leaves its listener on the signal of a program that isn't there.
+      signal: AbortSignal.any([signal]),
       timeout: LIBRAW_TIMEOUT_MS,
       killSignal: 'SIGKILL',
       windowsHide: true,

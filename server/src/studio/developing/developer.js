@@ -42,8 +42,9 @@ async function* bytesOf(files) {
 
 /**
  * Turns sensor data into pictures. It works on a negative, `{ frameRate,
- * frameCount, soundPath, load({ firstFrame, count }, options) }`, whose `load`
- * gives ffmpeg's `{ input, filters }` for those frames.
+ * frameCount, soundPath, load({ firstFrame, count, width? }, options) }`, whose
+ * `load` gives ffmpeg's `{ input, filters }` for those frames, and may give a
+ * `toStill(width)` that needs no ffmpeg.
  */
 @Injectable()
 @Dependencies(Locations, Ffmpeg, Decoders, Config)
@@ -61,17 +62,15 @@ export class Developer {
     return remove(this.scratch);
   }
 
-  /** One frame of a clip's file, as a PNG. */
-  still(format, file) {
+  /** One frame of a clip's file, as a PNG to be shown `width` wide. */
+  still(format, file, width) {
     const options = { signal: AbortSignal.timeout(TIMEOUT_MS) };
     return this.#withNegative(format, file, options, negative => {
       const firstFrame = Math.floor(negative.frameCount * STILL_SHARE);
-      return this.#inScratch(options, async run =>
-        this.ffmpeg.run(
-          stillArgs(await negative.load({ firstFrame, count: 1 }, run)),
-          run,
-        ),
-      );
+      return this.#inScratch(options, async run => {
+        const frame = await negative.load({ firstFrame, count: 1, width }, run);
+        return frame.toStill?.(width) ?? this.ffmpeg.run(stillArgs(frame), run);
+      });
     });
   }
 

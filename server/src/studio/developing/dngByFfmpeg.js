@@ -25,16 +25,13 @@ const TURNS = {
   8: ['transpose=cclock'],
 };
 
-export const readerOf = bytes => (start, length) =>
+const readerOf = bytes => (start, length) =>
   bytes.subarray(start, start + length);
 
 /** ffmpeg takes 8-bit frames and plain big-endian ones, and gets them wrong. */
-export async function requireFfmpegReads(frame) {
-  const { bits, compression } = await readTiffTags(
-    readerOf(frame),
-    CODING_TAGS,
-  );
-  const isBigEndian = frame.toString('latin1', 0, 2) === 'MM';
+export async function requireFfmpegReads({ read }) {
+  const { bits, compression } = await readTiffTags(read, CODING_TAGS);
+  const isBigEndian = String(await read(0, 2)) === 'MM';
   const hasPlainWords = bits?.[0] === 16 && compression?.[0] === UNCOMPRESSED;
   if (bits?.[0] === 8 || (isBigEndian && hasPlainWords)) {
     throw new NeedsLibRawException();
@@ -70,11 +67,7 @@ const filtersFor = ({ colour, activeArea, orientation }) => [
  * Readies the `frames` in `cwd` for ffmpeg to decode the sensor's values itself,
  * and gives the `{ pattern, filters }` that colour them.
  */
-export async function prepareWithoutLibRaw(
-  { header, frames, sample },
-  { cwd },
-) {
-  await requireFfmpegReads(sample);
+export async function prepareWithoutLibRaw({ header, frames }, { cwd }) {
   for (const file of frames.map(name => path.join(cwd, name))) {
     await fs.writeFile(file, await withoutColourTags(await fs.readFile(file)));
   }

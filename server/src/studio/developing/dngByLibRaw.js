@@ -1,11 +1,19 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { displayFilters } from './colourFilters';
+import { stillOf } from './linearStill';
 
 // The camera's white balance and matrix, in linear light, and no guess at the
 // white level, which would differ from frame to frame.
 const COLOUR_SETTINGS = '-w +M -o 1 -4 -c 0'.split(' ');
-const HALF_SIZE_FROM_PX = 2560;
+const SHARP_ENOUGH_PX = 1280;
+
+/** Develops each frame into a TIFF beside it, at half size where that fills `width`. */
+export function libRawArgs(frames, header, width = Infinity) {
+  const isHalfEnough = header.width / 2 >= Math.min(width, SHARP_ENOUGH_PX);
+  const quality = isHalfEnough ? ['-h'] : ['-q', '2'];
+  return [...COLOUR_SETTINGS, ...quality, '-T', ...frames];
+}
 
 /** Gives each frame that LibRaw could not read the picture before it. */
 async function holdOverBadFrames(folder, names) {
@@ -21,18 +29,16 @@ async function holdOverBadFrames(folder, names) {
 }
 
 /**
- * Develops the `frames` in `options.cwd`, and gives the `{ pattern, filters }` that
- * ffmpeg finishes them with. Null where LibRaw is not installed.
+ * For the `frames` that LibRaw has developed in `cwd`: the `{ pattern, filters }`
+ * that ffmpeg finishes them with, and `toStill(width)`, a PNG of the first.
  */
-export async function prepareWithLibRaw(decoders, { header, frames }, options) {
-  const quality = header.width >= HALF_SIZE_FROM_PX ? ['-h'] : ['-q', '2'];
-  const settings = [...COLOUR_SETTINGS, ...quality];
-  if (!(await decoders.runLibRaw({ settings, frames }, options))) {
-    return null;
-  }
-  await holdOverBadFrames(
-    options.cwd,
-    frames.map(name => `${name}.ppm`),
-  );
-  return { pattern: '%d.dng.ppm', filters: displayFilters(header.colour.gain) };
+export async function finishAfterLibRaw({ header, frames }, { cwd }) {
+  const { gain } = header.colour;
+  const pictures = frames.map(name => `${name}.tiff`);
+  await holdOverBadFrames(cwd, pictures);
+  return {
+    pattern: '%d.dng.tiff',
+    filters: displayFilters(gain),
+    toStill: width => stillOf(path.join(cwd, pictures[0]), gain, width),
+  };
 }

@@ -1,5 +1,9 @@
 import fs from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
 import { inputArgs } from '../../ffmpeg/inputArgs';
 import { pictureOf } from '../../reading/clips/cameraMeta';
 import { readDng } from '../../reading/clips/readDng';
@@ -8,9 +12,16 @@ import {
   framePathsOf,
   withRole,
 } from '../../reading/clips/sequence';
+import { withFile } from '../../reading/headers/openFile';
 import { MAX_PICTURE_BYTES } from '../../reading/pictures';
-import { prepareWithoutLibRaw, readerOf } from './dngByFfmpeg';
-import { prepareWithLibRaw } from './dngByLibRaw';
+import { prepareWithoutLibRaw, requireFfmpegReads } from './dngByFfmpeg';
+import { finishAfterLibRaw, libRawArgs } from './dngByLibRaw';
+
+const CORES = os.availableParallelism();
+// With two shares a core, some frames are fetched while others are developed.
+const SHARES = 2 * CORES;
+
+const nameOf = n => `${n}.dng`;
 
 const picturesCalled = (pattern, frameRate) => [
   ...['-f', 'image2', '-framerate', String(frameRate)],
@@ -21,22 +32,37 @@ const picturesCalled = (pattern, frameRate) => [
 export async function openDngNegative(file, { location, decoders }) {
   const readFrame = name =>
     location.readAll(name, { maxBytes: MAX_PICTURE_BYTES });
-  const sample = await readFrame(file.path);
-  const header = await readDng({ read: readerOf(sample) });
+  const open = name => location.open(name);
+  const header = await withFile(open, file, readDng);
   const frameRate = pictureOf(header).frameRate ?? DEFAULT_FRAME_RATE;
   const framePaths = framePathsOf(file.companions);
 
-  async function load({ firstFrame, count }, options) {
-    const frames = Array.from({ length: count }, (_, n) => `${n}.dng`);
-    for (const [n, name] of frames.entries()) {
-      options.signal.throwIfAborted();
-      const frame = await readFrame(framePaths[firstFrame + n]);
-      await fs.writeFile(path.join(options.cwd, name), frame);
+  async function prepare({ firstFrame, count, width }, options) {
+    async function develop(share) {
+      for (const n of share) {
+        options.signal.throwIfAborted();
+        const frame = await readFrame(framePaths[firstFrame + n]);
+        await fs.writeFile(path.join(options.cwd, nameOf(n)), frame);
+      }
+      const args = libRawArgs(share.map(nameOf), header, width);
+      return decoders.runLibRaw(args, options);
     }
-    const { pattern, filters } =
-      (await prepareWithLibRaw(decoders, { header, frames }, options)) ??
-      (await prepareWithoutLibRaw({ header, frames, sample }, options));
-    return { input: picturesCalled(pattern, frameRate), filters };
+
+    const shares = chunk(range(count), Math.ceil(count / SHARES));
+    const [hasLibRaw] = await Readable.from(shares)
+      .map(develop, { concurrency: CORES })
+      .toArray();
+    const frames = range(count).map(nameOf);
+    if (hasLibRaw) {
+      return finishAfterLibRaw({ header, frames }, options);
+    }
+    await withFile(open, file, requireFfmpegReads);
+    return prepareWithoutLibRaw({ header, frames }, options);
+  }
+
+  async function load(stretch, options) {
+    const { pattern, ...finish } = await prepare(stretch, options);
+    return { input: picturesCalled(pattern, frameRate), ...finish };
   }
 
   return {

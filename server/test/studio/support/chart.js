@@ -41,6 +41,16 @@ export const CHART = {
   ),
 };
 
+export async function chartOfSize(across, down) {
+  const pixels = await sharp(CHART.pixels, {
+    raw: { width, height, channels: 3 },
+  })
+    .resize(across, down, { fit: 'fill' })
+    .raw()
+    .toBuffer();
+  return { width: across, height: down, pixels };
+}
+
 /** Checks the middle of each patch, in a picture file or its bytes. */
 export async function assertShowsChart(picture) {
   const pixels = await sharp(picture)
