@@ -37,7 +37,7 @@ export class WatchingRepository {
 
   /**
    * For each series, the first unwatched episode after the one last played,
-   * unless that one is still under way or was taken off Home.
+   * unless either is still under way or the series was taken off Home.
    */
   nextUp(viewer, limit) {
     return this.db.many(sql`
@@ -63,6 +63,12 @@ export class WatchingRepository {
             and not ${watchedBy(viewer)}
           order by ${playingOrder()} limit 1
         ) following
+      where not exists (
+        select from progress p
+        where p.profile_id = ${viewer.profile.id} and p.item_id = following.id
+          and ${IS_UNDER_WAY}
+        offset 0
+      )
       order by latest.at desc limit ${limit}`);
   }
 }

@@ -68,6 +68,13 @@ describe('Continue watching and Next up', () => {
     );
   });
 
+  it('does not offer an episode under way after an earlier one is seen again', async () => {
+    const episodes = await seedEpisodes({ 1: 3 });
+    await home.playTo(episodes[1], 600, daysAgo(1));
+    await home.playTo(episodes[0], 1800);
+    assert.deepEqual(await row('nextUp'), []);
+  });
+
   it('is not thrown by an episode that was opened by mistake', async () => {
     const episodes = await seedEpisodes({ 1: 4 });
     await home.playTo(episodes[0], 1800, daysAgo(1));
