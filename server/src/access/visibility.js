@@ -10,11 +10,13 @@ const KINDS_WITHOUT_RATINGS = [
   'rawClip',
 ];
 
+/** In two parts, since the planner drops the second where an index settles the kind. */
 function withinAge({ ageLimit, allowUnrated }, item) {
   const whenUnrated = allowUnrated
     ? sql`true`
     : sql`${item}.kind = any(${KINDS_WITHOUT_RATINGS})`;
-  return sql`coalesce(${item}.min_age <= ${ageLimit}, ${whenUnrated})`;
+  return sql`(${item}.min_age > ${ageLimit}) is not true
+    and (${item}.min_age is not null or ${whenUnrated})`;
 }
 
 /**
