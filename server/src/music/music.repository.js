@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { MAX_SELECTION_LENGTH } from '../../../contract/music';
@@ -26,13 +27,24 @@ export class MusicRepository {
     this.db = db;
   }
 
-  /** Tracks on a drive that is away would only be skipped, so none is drawn. */
+  /**
+   * Ids are random, so those from any id onwards, and round to it again, are a
+   * fair draw. Tracks on a drive that is away would only be skipped, so none is drawn.
+   */
   shuffle(viewer, filter) {
-    return this.db.many(sql`
+    const pivot = randomUUID();
+    const run = range => sql`(
       select i.id from items i
-      where ${isTrackOf(viewer, filter)}
+      where ${range} and ${isTrackOf(viewer, filter)}
         and i.source_id not in (select id from sources where state = 'offline')
-      order by random() limit ${MAX_SELECTION_LENGTH}`);
+      order by i.id limit ${MAX_SELECTION_LENGTH}
+    )`;
+    return this.db.many(sql`
+      select id from (
+        ${run(sql`i.id >= ${pivot}`)} union all ${run(sql`i.id < ${pivot}`)}
+        limit ${MAX_SELECTION_LENGTH}
+      ) drawn
+      order by random()`);
   }
 
   /** The commonest 'genres' or 'moods'. */

@@ -74,6 +74,11 @@ test('each shuffle has an order of its own', async () => {
   assert.notDeepEqual(await shuffle(), await shuffle());
 });
 
+test('a shuffle of a small library holds every track once', async () => {
+  const { items } = await read('/library', { kind: 'track' });
+  assert.deepEqual((await shuffle()).sort(), titlesOf(items).sort());
+});
+
 test('genres are offered once each, commonest first', async () => {
   const { genres } = await read('/music/labels');
   assert.deepEqual(genres, ['Ambient', 'Folk', 'Jazz']);
