@@ -20,8 +20,8 @@ const AUDIO_FORMATS = [...VIDEO_FORMATS, OGG, FLAC, MP3, ADTS];
 // Far above the index of the longest film, and far below the memory there is.
 const MAX_HEADER_BYTES = 128 * 1024 * 1024;
 
-// It warns of each codec that it doesn't know, which ffmpeg then reads.
-Logging.level = LogLevel.Errors;
+// It prints each unknown codec and damaged header, which the scan deals with.
+Logging.level = LogLevel.Silent;
 
 /** Runs `work` on the file as a mediabunny Input. Null where it can't be read. */
 export async function withContainer(file, formats, work) {
