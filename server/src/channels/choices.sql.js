@@ -18,21 +18,26 @@ const genres = (viewer, { q, limit }) => sql`
   from ${labelsOf('genres', playableFor(viewer))}
   where ${holds(sql`name`, q)} order by sort_key(name), name limit ${limit}`;
 
+const ABOVE_PATH = sql`left(path, -strpos(reverse('/' || path), '/'))`;
+
 // Every folder that holds something, and those above it, the topmost first.
 const folders = (viewer, { q, limit }) => sql`
-  select json_build_object('sourceId', s.id, 'path', path) as value, label,
+  with recursive paths (source_id, path) as (
+    select source_id, folder from items i
+    where ${playableFor(viewer)} and folder is not null
+    union
+    select source_id, ${ABOVE_PATH} from paths
+  ), labelled as (
+    select source_id, path, concat_ws('/', s.name, nullif(path, '')) as label,
+      cardinality(string_to_array(path, '/')) as depth
+    from paths join sources s on s.id = source_id
+  ), offered as (
+    select * from labelled
+    where ${holds(sql`label`, q)} order by depth, label limit ${limit}
+  )
+  select json_build_object('sourceId', source_id, 'path', path) as value, label,
     null as hint, null as kind
-  from sources s join (
-    select distinct source_id, depth, array_to_string(names[1:depth], '/') as path
-    from (
-      select distinct source_id, folder from items i
-      where ${playableFor(viewer)}
-    ) used,
-      string_to_array(folder, '/') names,
-      generate_series(0, cardinality(names)) depth
-  ) paths on paths.source_id = s.id,
-    concat_ws('/', s.name, nullif(path, '')) label
-  where ${holds(sql`label`, q)} order by depth, label limit ${limit}`;
+  from offered order by depth, label`;
 
 const firstByTitle = (viewer, kinds, { limit }) => sql`
   select 1 as tier, i.* from unnest(${kinds}::text[]) wanted, lateral (

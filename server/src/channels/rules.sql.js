@@ -2,17 +2,20 @@ import sql, { join } from 'sql-template-tag';
 import { CHANNEL_KINDS, kindsPlayedBy } from '../../../contract/channels';
 import { visibleTo } from '../access/visibility';
 
+const FILLS_A_SLOT = sql`
+  i.kind = any(${CHANNEL_KINDS}) and i.duration_sec >= 0.001 and not i.is_live`;
+
 /** The item `i` is one that a channel can play, on this edition. */
 export const SCHEDULABLE = sql`(
-  i.kind = any(${CHANNEL_KINDS}) and not i.missing and i.duration_sec >= 0.001
-  and not i.is_live and coalesce(i.source_id, i.subscription_id) <> all(array(
+  ${FILLS_A_SLOT} and not i.missing
+  and coalesce(i.source_id, i.subscription_id) <> all(array(
     select s.id from sources s, server_settings
     where s.needs_studio and edition <> 'studio'
   ))
 )`;
 
 export const playableFor = viewer =>
-  sql`${SCHEDULABLE} and ${visibleTo(viewer)}`;
+  sql`${FILLS_A_SLOT} and ${visibleTo(viewer)}`;
 
 function inFolder({ sourceId, path }) {
   const prefix = path === '' ? '' : `${path}/`;

@@ -12,9 +12,11 @@ function listsOf(column, condition) {
       select ${names} from items
       where kind = i.kind and ${hash} = i.${hash} and ${names} <> '{}'
       order by missing limit 1
-    ) as names, count(*) as uses
-    from items i
-    where i.${names} <> '{}' and ${condition} group by i.kind, i.${hash}`;
+    ) as names, uses
+    from (
+      select i.kind, i.${hash}, count(*) as uses from items i
+      where i.${names} <> '{}' and ${condition} group by 1, 2
+    ) i`;
 }
 
 /**
