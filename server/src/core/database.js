@@ -32,8 +32,10 @@ class Queries {
       .query(query)
       .catch(rethrowDatabaseError);
     const keys = fields.map(field => camelCase(field.name));
+    // V8 turns an object that gets many keys one by one into a slow hash table.
+    const blankRow = Object.fromEntries(keys.map(key => [key, null]));
     return rows.map(cells => {
-      const row = {};
+      const row = { ...blankRow };
       keys.forEach((key, column) => (row[key] = cells[column]));
       return row;
     });

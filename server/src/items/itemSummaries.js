@@ -1,7 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import { ArtworkAddresses } from '../artwork/artworkAddresses';
 import { SummariesRepository } from './summaries.repository';
+
+// A query runs on one core, so a long list is read in several at once.
+const IDS_PER_QUERY = 250;
 
 const isClip = item => item.kind === 'rawClip';
 
@@ -95,10 +99,15 @@ export class ItemSummaries {
     return items;
   }
 
-  /** Like `describe`, for several lists in one query. */
+  /** Like `describe`, for several lists together. */
   async describeLists(viewer, lists) {
     const ids = lists.flat().map(entry => entry.id);
-    const rows = ids.length > 0 ? await this.repository.byIds(viewer, ids) : [];
+    const batches = await Promise.all(
+      chunk(ids, IDS_PER_QUERY).map(some =>
+        this.repository.byIds(viewer, some),
+      ),
+    );
+    const rows = batches.flat();
     const unplayableIds = await this.#unplayableAmong(rows);
     const pictures = {
       primary: this.#pictureFinder(viewer, 'primary'),

@@ -37,9 +37,7 @@ function spread(works) {
 export function chooseRecommendations({ seeds, candidates, pivot, limit }) {
   const favourOf = memoize(work => 1 + luckOf(work, pivot) * DAILY_SWAY);
   const bySeed = seeds.map(seed =>
-    mostLike(seed, candidates, favourOf)
-      .slice(0, limit)
-      .map(match => ({ ...match, seed })),
+    mostLike(seed, candidates, favourOf).slice(0, limit),
   );
   const alike = sortBy(inTurns(bySeed), ({ bond }) => bond.trait === 'decade');
   const others = spread(sortBy(candidates, favourOf));

@@ -44,12 +44,12 @@ function matchOf(seed, work) {
   }
   const haveGenres = seed.genres.length > 0 && work.genres.length > 0;
   const isAlike = haveGenres ? score >= LEAST_ACROSS_GENRES : score > 0;
-  return isAlike && { work, score, bond };
+  return isAlike && { seed, work, score, bond };
 }
 
 /**
- * The works that are like `seed`, as `[{ work, bond }]`, where `bond` is the most
- * telling `{ trait, value }` that they share. `favourOf(work)` multiplies a score.
+ * The works that are like `seed`, as `[{ seed, work, bond }]`, where `bond` is the
+ * most telling `{ trait, value }` that they share. `favourOf(work)` multiplies a score.
  */
 export function mostLike(seed, works, favourOf) {
   const kinds = kindsLike(seed);
