@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
+import { ProgressRing } from '../../src/components/ui/ProgressRing';
 import { tap } from '../../test/app/gestures';
 import { makeTracks, settle } from '../../test/app/listen';
 import { renderApp } from '../../test/app/renderApp';
@@ -180,4 +181,17 @@ test('radio shows Live and its song, with no seek bar', async () => {
   expect(screen.getByText('Live')).toBeOnTheScreen();
   expect(await screen.findByText('Ada - Yew')).toBeOnTheScreen();
   expect(screen.queryByRole('adjustable')).toBeNull();
+});
+
+test("radio's disc shows no progress, whatever length its stream reports", async () => {
+  const { audio } = await openNowPlayingOf({ kind: 'radio' });
+  act(() =>
+    audio.emit({
+      type: 'progress',
+      index: 0,
+      positionSec: 15,
+      durationSec: 30,
+    }),
+  );
+  expect(screen.UNSAFE_getByType(ProgressRing).props.fraction).toBe(0);
 });

@@ -21,6 +21,10 @@ export function tileNameOf(item) {
     : item.seriesTitle ?? item.title;
 }
 
+/** "S2 E4 · Slack Water", or only the title of what is no episode. */
+export const numberedTitleOf = item =>
+  joinFacts(formatEpisode(item), item.title);
+
 const dateOf = item => (item.takenAt ? formatDate(item.takenAt) : item.year);
 
 /** The day that a podcast episode or YouTube video came out, or that it is on now. */

@@ -6,19 +6,34 @@ import { MiniPlayer } from '../components/music/MiniPlayer';
 import { NowPlayingHost } from '../components/music/NowPlayingHost';
 import { Dock } from '../components/nav/Dock';
 import { requestScrollToTop } from '../components/nav/scrollToTop';
+import { CastDisc } from '../components/player/CastDisc';
+import { useCast } from '../components/player/useCast';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useMusic } from '../hooks/useMusic';
+import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
+import { useStore } from '../hooks/useStore';
 import { OfflineBanner } from '../overlays/OfflineBanner';
 import { currentItemOf } from '../playback/audio/queue';
 import { screenKindOf } from './screenKinds';
 import { tabs } from './tabs';
 
+/** The dock has room for one disc, so a cast video takes the place of paused music. */
+function PlayingDisc() {
+  const viewing = useStore(useServices().video);
+  const isCasting = useCast(({ connection }) => connection === 'connected');
+  const audioItem = useMusic(currentItemOf);
+  const isMusicPlaying = useMusic(now => now.isPlaying);
+  if (viewing && isCasting && !isMusicPlaying) {
+    return <CastDisc viewing={viewing} />;
+  }
+  return audioItem && <MiniPlayer item={audioItem} />;
+}
+
 /** Floats the dock, now playing and the offline banner over the stack, so that they stay as screens come and go. */
 export function StackChrome({ state, navigation, children }) {
   const isOffline = useSession().link === 'offline';
   const isKeyboardOpen = useIsKeyboardOpen();
-  const audioItem = useMusic(currentItemOf);
   const route = state.routes[state.index];
   const { hasDock, hasBanner } = screenKindOf(route);
   const activeTab =
@@ -41,7 +56,7 @@ export function StackChrome({ state, navigation, children }) {
           tabs={tabs}
           activeName={activeTab}
           onPressTab={showTab}
-          leading={audioItem && <MiniPlayer item={audioItem} />}
+          leading={<PlayingDisc />}
         />
       )}
     </NowPlayingHost>

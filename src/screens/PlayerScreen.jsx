@@ -7,6 +7,7 @@ import { QualityButton } from '../components/player/QualityButton';
 import { SeekBar } from '../components/player/SeekBar';
 import { SkipIntroButton } from '../components/player/SkipIntroButton';
 import { SpeedButton } from '../components/player/SpeedButton';
+import { StillWatching } from '../components/player/StillWatching';
 import { TopBar } from '../components/player/TopBar';
 import { TracksButton } from '../components/player/TracksButton';
 import { TransportButtons } from '../components/player/TransportButtons';
@@ -22,6 +23,7 @@ const isAllWatched = ({ phase, item }) => phase === 'ended' && !item.next;
 function Viewing({ viewing: { player, upNext }, onClose }) {
   const item = useStore(player.state, now => now.item);
   const isOver = useStore(player.state, isAllWatched);
+  const isAsking = useStore(upNext, now => now.prompt === 'stillWatching');
 
   useEffect(() => {
     if (isOver) {
@@ -64,6 +66,11 @@ function Viewing({ viewing: { player, upNext }, onClose }) {
               )}
             </MenuButtonRow>
           </>
+        }
+        interruption={
+          isAsking && (
+            <StillWatching upNext={upNext} next={item.next} onClose={onClose} />
+          )
         }
         corner={
           <>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import X from 'lucide-react-native/icons/x';
@@ -8,14 +7,11 @@ import { useStore } from '../../hooks/useStore';
 import { MenuRow } from '../../overlays/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { DisplayList } from './DisplayList';
+import { useOpenControls } from './useOpenControls';
 
 function BackToControls({ viewing }) {
-  const navigation = useNavigation();
   const title = useStore(viewing.player.state, ({ item }) => item?.title);
-  function openControls() {
-    const { name, params } = viewing.route();
-    navigation.navigate(name, params);
-  }
+  const openControls = useOpenControls(viewing);
   return (
     <MenuRow
       icon={Play}
@@ -45,6 +41,7 @@ function Connected({ displayName, isOverPlayer }) {
       <MenuRow
         icon={X}
         label="Stop casting"
+        reason={isOverPlayer ? 'The video waits here, paused.' : undefined}
         onPress={platform.cast.disconnect}
       />
     </Sheet>

@@ -18,18 +18,22 @@ import { WaitNotice } from './WaitNotice';
 const NO_CLEARANCE = { top: 0, bottom: 0 };
 const CENTER_HEIGHT = 80;
 
-/** In the middle of the screen or, where the bottom bar reaches that far, just above it. */
+/** In the middle of the screen or, where what is below reaches that far, just above it. */
 function Center({ bottomHeight, children }) {
   const roomBelow = (useWindowDimensions().height - CENTER_HEIGHT) / 2;
   const bottom = Math.max(0, bottomHeight - roomBelow);
-  return <View style={[styles.center, { bottom }]}>{children}</View>;
+  return (
+    <View testID="center" style={[styles.center, { bottom }]}>
+      {children}
+    </View>
+  );
 }
 
 /**
  * What every video screen shares: the picture, its gestures, subtitles, waits
  * and failures. The screen brings controls for the `top`, `center` and `bottom`,
  * which fade, and for the lower right `corner`, which stay. Without `canSeek`,
- * no gesture moves the playhead.
+ * no gesture moves the playhead. An `interruption` takes the controls' place.
  */
 export function PlayerFrame({
   player,
@@ -39,12 +43,14 @@ export function PlayerFrame({
   center,
   bottom,
   corner,
+  interruption,
 }) {
   const insets = useSafeAreaInsets();
   const controls = useControlsVisibility(player);
   const hasFailed = useStore(player.state, ({ phase }) => phase === 'failed');
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
+  const [cornerHeight, setCornerHeight] = useState(0);
   usePlayerWindow(player);
 
   const clearance = controls.isShown
@@ -54,6 +60,11 @@ export function PlayerFrame({
     right: Math.max(insets.left, insets.right) + space.xl,
     bottom: Math.max(clearance.bottom, insets.bottom + space.xl),
   };
+  const cover = hasFailed ? (
+    <Problem player={player} onClose={onClose} />
+  ) : (
+    interruption
+  );
 
   return (
     <OverMedia>
@@ -66,9 +77,7 @@ export function PlayerFrame({
             onTap={controls.toggle}
             onClose={onClose}
           />
-          {hasFailed ? (
-            <Problem player={player} onClose={onClose} />
-          ) : (
+          {cover || (
             <>
               <Fade isShown={controls.isShown}>
                 <View style={[StyleSheet.absoluteFill, styles.dimming]} />
@@ -83,14 +92,23 @@ export function PlayerFrame({
                   {bottom}
                 </EdgeBar>
                 {!controls.isScrubbing && (
-                  <Center bottomHeight={bottomHeight}>{center}</Center>
+                  <Center bottomHeight={bottomHeight + cornerHeight}>
+                    {center}
+                  </Center>
                 )}
               </Fade>
               {!controls.isScrubbing && (
                 <>
                   <Subtitles player={player} clearance={clearance} />
                   <WaitNotice player={player} isRaised={controls.isShown} />
-                  <View style={[styles.corner, cornerPlace]}>{corner}</View>
+                  <View
+                    onLayout={event =>
+                      setCornerHeight(event.nativeEvent.layout.height)
+                    }
+                    style={[styles.corner, cornerPlace]}
+                  >
+                    {corner}
+                  </View>
                 </>
               )}
             </>

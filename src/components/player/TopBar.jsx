@@ -48,8 +48,8 @@ export function TopBar({ player, title, caption, onClose }) {
   const isCasting = useStore(player.state, now => now.isCasting);
   const displayName = useCast(now => now.displayName);
   const facts = joinFacts(
-    caption,
     isCasting && `Playing on ${displayName ?? 'the display'}`,
+    caption,
   );
   const titles = (
     <View style={styles.titles}>

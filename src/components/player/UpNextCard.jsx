@@ -3,10 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStore } from '../../hooks/useStore';
+import { numberedTitleOf } from '../../lib/describeItem';
 import { COUNTDOWN_SEC } from '../../lib/upNext';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
-import { formatEpisode, joinFacts, joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../utils/formatText';
 import { Artwork } from '../media/Artwork';
 import { Disc } from '../ui/Disc';
 import { Frosted } from '../ui/Frosted';
@@ -16,12 +17,7 @@ import { Press } from '../ui/Press';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Txt } from '../ui/Txt';
 
-const CARD_WIDTH = 290;
-const HEADINGS = {
-  countdown: 'Up next',
-  offer: 'Up next',
-  stillWatching: 'Still watching?',
-};
+const CARD_WIDTH = 340;
 
 function Card({ upNext, prompt, next }) {
   const secondsLeft = useStore(upNext, now => now.secondsLeft);
@@ -31,7 +27,7 @@ function Card({ upNext, prompt, next }) {
   );
   const isCounting = prompt === 'countdown';
   const glyph = <Icon icon={Play} size={iconSize.small} filled />;
-  useAnnouncement(joinSpoken(HEADINGS[prompt], next.title));
+  useAnnouncement(joinSpoken('Up next', next.title));
 
   return (
     <Frosted radius={radius.card} style={[styles.card, { width }]}>
@@ -57,10 +53,10 @@ function Card({ upNext, prompt, next }) {
         </Artwork>
         <View style={styles.words}>
           <Txt variant="tileName" color="brand" compact>
-            {isCounting ? `Up next in ${secondsLeft} s` : HEADINGS[prompt]}
+            {isCounting ? `Up next in ${secondsLeft} s` : 'Up next'}
           </Txt>
           <Txt variant="itemName" numberOfLines={1} compact>
-            {joinFacts(formatEpisode(next), next.title)}
+            {numberedTitleOf(next)}
           </Txt>
         </View>
       </Press>
@@ -90,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingRight: space.sm },
 });

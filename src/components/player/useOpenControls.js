@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** What leads back to the screen of a viewing that is being cast. */
+export function useOpenControls(viewing) {
+  const navigation = useNavigation();
+  return () => {
+    const { name, params } = viewing.route();
+    navigation.navigate(name, params);
+  };
+}
