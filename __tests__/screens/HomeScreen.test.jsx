@@ -142,6 +142,26 @@ test('offline, a banner shows over the rows that were loaded', async () => {
   ).toBeOnTheScreen();
 });
 
+test('offline, Home does not suggest what cannot play', async () => {
+  const { server, services } = await renderApp();
+  await screen.findByText('Just added');
+  server.fail('unreachable');
+  await refresh(services);
+  expect(screen.queryByText('Just added')).toBeNull();
+});
+
+test('a rediscovered photo goes by its day, not its file name', async () => {
+  const server = createFakeServer();
+  const caption = 'On this day in 2022';
+  const items = [makeItem({ kind: 'photo', title: 'IMG_8501', caption })];
+  server.route('GET /home', () => ({
+    rows: [{ id: 'rediscover', title: 'Rediscover', items }],
+  }));
+  await renderApp({ server });
+  await screen.findByText(caption);
+  expect(screen.queryByText('IMG_8501')).toBeNull();
+});
+
 test('offline, Home leads with what is on the phone', async () => {
   const { server, services, platform } = await renderApp();
   const movie = Object.assign(server.state.items[0], { sizeBytes: 4000 });

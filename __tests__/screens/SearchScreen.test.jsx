@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { makeItem } from '../../dev/fake/seed';
+import { serveFiles } from '../../test/app/downloading';
 import { renderApp } from '../../test/app/renderApp';
 import { tap } from '../../test/app/gestures';
 
 let server;
+let platform;
+let services;
 
 const type = async text =>
   fireEvent.changeText(await screen.findByRole('searchbox'), text);
@@ -12,7 +15,7 @@ const queriesSent = () =>
   server.requestsTo('GET /search').map(({ query }) => query.q);
 
 beforeEach(async () => {
-  ({ server } = await renderApp());
+  ({ server, platform, services } = await renderApp());
   await tap('Search', 'tab');
 });
 
@@ -73,6 +76,33 @@ test('a failed search can be retried', async () => {
   server.recover();
   await tap('Retry');
   expect(await result('Winter Post, movie')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  beforeEach(async () => {
+    const items = server.state.items.filter(item => item.title === 'Arrival');
+    const { downloads } = services;
+    platform.transfers.fetch = serveFiles(server).fetch;
+    await act(async () => downloads.add({ items, quality: 'original' }));
+    await waitFor(() => expect(downloads.canPlay(items[0].id)).toBe(true));
+    await act(async () => platform.network.change('none'));
+  });
+
+  test("a downloaded episode is found by its series' name", async () => {
+    await type('signal');
+    expect(await result(/^Arrival,.*downloaded$/)).toBeOnTheScreen();
+  });
+
+  test('a search that no download matches says that the server is needed', async () => {
+    await type('winter');
+    expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
+  });
+
+  test('a search by artist passes over titles', async () => {
+    await tap('Artist', 'tab');
+    await type('arrival');
+    expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
+  });
 });
 
 async function showMoreOfManyReels() {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { fetchSearch } from '../api/search';
-import { FIRST_RESULT_COUNT } from '../lib/searchRules';
+import { isDone } from '../lib/describeDownload';
+import { FIRST_RESULT_COUNT, searchAmong } from '../lib/searchRules';
 import { useServerView } from './useServerView';
+import { useServices } from './useServices';
 import { useSettled } from './useSettled';
 
 const TYPING_PAUSE_MS = 300;
@@ -29,12 +31,26 @@ async function loadResults(client, { query, field, unfoldedKinds }, signal) {
   return { ...found, groups, query, field };
 }
 
+/** Offline, downloads that match take the place of the `error`. */
+function resultsOnPhone(downloads, search, error) {
+  const items = downloads
+    .all()
+    .filter(isDone)
+    .map(({ item }) => item);
+  const groups = error.isOffline ? searchAmong(items, search) : [];
+  if (groups.length === 0) {
+    throw error;
+  }
+  return { ...search, groups };
+}
+
 /**
  * A server view of `{ groups, isComplete, query, field }` that follows typing
  * after a pause. Earlier results stay until newer ones land or fail.
  * `unfold(kind)` asks for a longer list of that kind.
  */
 export function useSearch(typed, field) {
+  const { downloads } = useServices();
   const query = useSettled(typed, TYPING_PAUSE_MS);
   const searchKey = `search:${field}:${query}`;
   const [unfolded, setUnfolded] = useState({});
@@ -42,7 +58,9 @@ export function useSearch(typed, field) {
   const view = useServerView(
     `${searchKey}:${unfoldedKinds}`,
     (client, signal) =>
-      loadResults(client, { query, field, unfoldedKinds }, signal),
+      loadResults(client, { query, field, unfoldedKinds }, signal).catch(
+        error => resultsOnPhone(downloads, { query, field }, error),
+      ),
     { enabled: query !== '', keep: false },
   );
   const unfold = kind => setUnfolded({ [searchKey]: [...unfoldedKinds, kind] });

@@ -17,11 +17,40 @@ export const SEARCH_FIELDS = [
   { value: 'mood', label: 'Mood', prompt: 'Search by mood' },
 ];
 
+// A list item has no cast or moods.
+const TEXTS_OF_FIELD = {
+  all: ['title', 'seriesTitle', 'artist', 'album', 'genres', 'year'],
+  title: ['title', 'seriesTitle'],
+  artist: ['artist'],
+  album: ['album'],
+  genre: ['genres'],
+  year: ['year'],
+};
+
 function fold(text) {
   return text
     .normalize('NFD')
     .replace(/[\p{M}'’]/gu, '')
     .toLowerCase();
+}
+
+const wordsOf = text => fold(text).match(WORD) ?? [];
+
+/** The groups that a search finds among list `items`, with no server to ask. */
+export function searchAmong(items, { query, field }) {
+  const queryWords = wordsOf(query);
+  const names = TEXTS_OF_FIELD[field] ?? [];
+  const found = items.filter(item => {
+    const text = fold(names.map(name => item[name]).join(' '));
+    return (
+      queryWords.length > 0 && queryWords.every(word => text.includes(word))
+    );
+  });
+  return [...new Set(found.map(item => item.kind))].map(kind => ({
+    kind,
+    items: found.filter(item => item.kind === kind),
+    isUnfolded: true,
+  }));
 }
 
 /** The latest searches with `query` put first, and no search listed twice. */
@@ -35,7 +64,7 @@ export function withRecentSearch(searches, query) {
  * with one of the query's, whatever its case, accents and apostrophes.
  */
 export function splitByMatch(text, query) {
-  const queryWords = fold(query).match(WORD) ?? [];
+  const queryWords = wordsOf(query);
   const parts = [];
   let position = 0;
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useDownloads } from '../../hooks/useDownloads';
 import { layout } from '../../theme/tokens';
 import { Rail } from '../media/Rail';
 import { Arrive } from '../ui/Arrive';
@@ -6,10 +7,17 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { Txt } from '../ui/Txt';
 import { FeatureCard } from './FeatureCard';
 
+const isPhoto = item => item.kind === 'photo';
+
 const RAIL_PROPS = {
   continue: { shape: 'still' },
   nextUp: { shape: 'still' },
   recommended: { captionOf: item => item.reason },
+  // "On this day in 2022" says more of a photo than "IMG_8501" does.
+  rediscover: {
+    nameOf: item => (isPhoto(item) ? item.caption : undefined),
+    captionOf: item => (isPhoto(item) ? '' : undefined),
+  },
 };
 
 function HomeRow({ id, title, items }) {
@@ -26,15 +34,18 @@ function HomeRow({ id, title, items }) {
   );
 }
 
-/** The feature card and the server's rows. Of the empty rows, only Favorites stays. */
+/** The feature card, if it can play, and the server's rows. Of the empty rows, only Favorites stays. */
 export function HomeRows({ featured, rows }) {
+  const hasFeature = useDownloads(
+    downloads => Boolean(featured) && downloads.isInReach(featured),
+  );
   const shownRows = rows.filter(
     row => row.items.length > 0 || row.id === 'favorites',
   );
 
   return (
     <View style={styles.sections}>
-      {featured && (
+      {hasFeature && (
         <Arrive>
           <FeatureCard item={featured} />
         </Arrive>
