@@ -120,6 +120,15 @@ test('a renamed channel shows its new name in the list', async () => {
   await expectText('Matinee');
 });
 
+test('saving a new channel says where to find it', async () => {
+  addFilms();
+  await openChannels();
+  await tap(/^Create/);
+  await fill('Name', 'Matinee');
+  await tap('Save');
+  await expectText('Matinee is on channel 2');
+});
+
 test('deleting a channel asks once, even with unsaved edits', async () => {
   addFilms();
   await openChannels();

@@ -50,6 +50,12 @@ test('a new playlist opens with a hint on how to fill it', async () => {
   expect(await screen.findByText(/^Choose Add to playlist/)).toBeOnTheScreen();
 });
 
+test('an empty playlist leads to the Library', async () => {
+  await openEditor(serverWithPlaylist());
+  await tap('Browse the library');
+  expect(await screen.findByText('3 movies')).toBeOnTheScreen();
+});
+
 test('an entry moves without dragging', async () => {
   const home = await openEditor();
   await chooseFor('Noon', 'Move up');

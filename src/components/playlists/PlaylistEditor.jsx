@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,13 +18,20 @@ import { usePlayPlaylist } from './usePlayPlaylist';
 
 const keyOf = entry => entry.key;
 
-const empty = (
-  <EmptyState
-    icon={ListPlus}
-    title="Nothing here yet"
-    hint="Choose Add to playlist on a song or video."
-  />
-);
+function NoEntries() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={ListPlus}
+      title="Nothing here yet"
+      hint="Choose Add to playlist on a song or video."
+      action={{
+        label: 'Browse the library',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
+      }}
+    />
+  );
+}
 
 /** The entries of a loaded `usePlaylist` view, to play, drag and swipe away. */
 export function PlaylistEditor({ view, onScrollOffsetChange }) {
@@ -80,7 +88,7 @@ export function PlaylistEditor({ view, onScrollOffsetChange }) {
         { marginHorizontal: column.paddingHorizontal },
       ]}
       contentContainerStyle={{ paddingBottom: bottom }}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={NoEntries}
       ListHeaderComponent={
         <View
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}

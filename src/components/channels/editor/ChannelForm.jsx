@@ -78,12 +78,12 @@ export function ChannelForm({ channel }) {
     schema: channelFormSchema,
     initialValues: formValuesOf(channel),
     async onSubmit(fields) {
-      await (isNew
+      const { name, number } = await (isNew
         ? createChannel(client, fields)
         : changeChannel(client, channel.id, fields));
       views.invalidate('channels:');
       goBack();
-      showToast({ message: `${fields.name} is on the air` });
+      showToast({ message: `${name} is on channel ${number}` });
     },
   });
   const preview = usePreview(channelOf(form.values));
