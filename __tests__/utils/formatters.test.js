@@ -46,6 +46,10 @@ test.each([
   expect(formatEpisode({ season, episode })).toBe(text);
 });
 
+test('a count of episodes stays on one line', () => {
+  expect(keepUnitsWhole('3 episodes')).toBe('3\u00a0episodes');
+});
+
 test('a number stays on one line with its unit', () => {
   expect(keepUnitsWhole('2 seasons · 42 min')).toBe(
     '2 seasons\u00a0· 42\u00a0min',

@@ -18,10 +18,10 @@ export function joinFacts(...facts) {
   return facts.filter(Boolean).map(isolated).join(' · ');
 }
 
-/** Keeps a line from breaking inside "42 min", or before a dot. */
+/** Keeps a line from breaking inside "42 min" or "3 episodes", or before a dot. */
 export function keepUnitsWhole(text) {
   return text
-    .replace(/(\d) (s|min|h)\b/g, '$1\u00a0$2')
+    .replace(/(\d) (s|min|h|episodes)\b/g, '$1\u00a0$2')
     .replaceAll(' ·', '\u00a0·');
 }
 

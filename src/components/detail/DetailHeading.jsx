@@ -35,7 +35,7 @@ function Poster({ item, shape, place }) {
     <Artwork
       item={item}
       width={width}
-      radius={radius.cover}
+      radius={shape === 'circle' ? radius.pill : radius.cover}
       style={[styles.poster, overlap]}
     />
   );
@@ -70,6 +70,7 @@ function SeriesLink({ item }) {
 export function DetailHeading({ item, children }) {
   const { shape } = aboutKind(item.kind);
   const isTablet = useIsTablet();
+  const facts = detailFactsOf(item);
   return (
     <View>
       <Backdrop item={item} />
@@ -88,9 +89,11 @@ export function DetailHeading({ item, children }) {
               {overlineOf(item)}
             </Txt>
             <Title text={item.title} />
-            <Txt variant="supporting" color="textMuted">
-              {detailFactsOf(item)}
-            </Txt>
+            {Boolean(facts) && (
+              <Txt variant="supporting" color="textMuted">
+                {facts}
+              </Txt>
+            )}
           </View>
           {children}
         </View>

@@ -48,7 +48,7 @@ const Line = textProps => (
 /** As much of a programme as its cell's `width` has room for. */
 function Words({ title, caption, times, width, isTablet }) {
   if (width < FACTS_FROM_WIDTH) {
-    return <Line numberOfLines={2}>{title}</Line>;
+    return <Line>{title}</Line>;
   }
   return (
     <>

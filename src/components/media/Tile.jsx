@@ -10,6 +10,7 @@ import {
 } from '../../lib/describeItem';
 import { aboutKind } from '../../lib/itemKinds';
 import { layout, space } from '../../theme/tokens';
+import { keepUnitsWhole } from '../../utils/formatText';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
@@ -64,7 +65,7 @@ export const Tile = memo(function ItemTile({
               align={align}
               numberOfLines={shape === 'circle' ? 2 : 3}
             >
-              {caption}
+              {keepUnitsWhole(caption)}
             </Txt>
           )}
         </View>

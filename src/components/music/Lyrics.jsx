@@ -5,10 +5,11 @@ import { fetchLyrics } from '../../api/music';
 import { useMusicPlayhead } from '../../hooks/useMusic';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
+import { useTextScale } from '../../hooks/useTextScale';
 import { sungFromSec } from '../../lib/lyrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
-import { fonts } from '../../theme/type';
+import { fonts, textStyles } from '../../theme/type';
 import { Disc } from '../ui/Disc';
 import { EmptyState } from '../ui/EmptyState';
 import { Gradient } from '../ui/Gradient';
@@ -19,10 +20,24 @@ import { ViewStates } from '../ui/ViewStates';
 // Someone who scrolls away to read is left in peace for this long.
 const READING_MS = 4000;
 const SUNG_LINE_SHARE = 0.35;
+const MARKER_SIZE = 6;
+
+/** A dot beside the first row of the sung line, so that colour is not its only sign. */
+function Marker() {
+  const { colors } = useTheme();
+  const rowHeight = textStyles.headingMedium.lineHeight * useTextScale('title');
+  const top = space.sm + (rowHeight - MARKER_SIZE) / 2;
+  return (
+    <Disc
+      size={MARKER_SIZE}
+      fill={colors.brand}
+      style={[styles.marker, { top }]}
+    />
+  );
+}
 
 function TimedLine({ line, isSung, onSung }) {
   const { music } = useServices();
-  const { colors } = useTheme();
   const [top, setTop] = useState(null);
 
   useEffect(() => {
@@ -40,7 +55,7 @@ function TimedLine({ line, isSung, onSung }) {
       onLayout={event => setTop(event.nativeEvent.layout.y)}
       style={styles.timedLine}
     >
-      {isSung && <Disc size={6} fill={colors.brand} style={styles.marker} />}
+      {isSung && <Marker />}
       <Txt variant="headingMedium" color={isSung ? 'brand' : 'textHint'}>
         {line.text || '· · ·'}
       </Txt>
@@ -144,7 +159,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.pageEdge + space.xs,
   },
   timedLine: { paddingVertical: space.sm },
-  marker: { position: 'absolute', left: -14, top: space.xl },
+  marker: { position: 'absolute', left: -14 },
   plain: { fontFamily: fonts.regular, lineHeight: 34 },
-  fade: { top: 'auto', bottom: space.sm, height: 48 },
+  fade: { top: 'auto', bottom: space.sm, height: space.huge },
 });

@@ -53,7 +53,7 @@ export function NowPlaying({ item, isOpen }) {
   const [stageHeight, setStageHeight] = useState(0);
   const showsLyrics = wantsLyrics && item.kind === 'track';
   const hidesCover = showsLyrics && !hasPane;
-  const lyricsMinHeight = LYRICS_MIN_HEIGHT * useTextScale();
+  const lyricsMinHeight = LYRICS_MIN_HEIGHT * useTextScale('title');
   const { drag, slideStyle } = useLayerMotion(isOpen, closeNowPlaying);
   useBackButton(isOpen, closeNowPlaying);
 
