@@ -103,14 +103,21 @@ export class PlaylistsRepository {
       where id = ${id} and profile_id = ${profileId}`);
   }
 
-  /** The viewer must be given none of the `itemIds` that are `hiddenIds`. */
-  findWithTotals(viewer, id) {
+  /**
+   * With `sentIds`, if given, in place of its entries. The viewer must be given
+   * none of the `itemIds` that are `hiddenIds`.
+   */
+  findWithTotals(viewer, id, sentIds) {
     return this.db.one(sql`
       select p.id, p.profile_id, p.name, p.updated_at,
         to_json(p.item_ids) as item_ids, seen.hidden_ids,
         seen.duration_sec, seen.unavailable, seen.live_ids
-      from playlists p, ${seenBy(viewer)}
-      where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
+      from (
+        select id, profile_id, name, updated_at,
+          coalesce(${sentIds}, item_ids) as item_ids
+        from playlists where id = ${id} and profile_id = ${viewer.profile.id}
+        offset 0
+      ) p, ${seenBy(viewer)}`);
   }
 
   /** `{ coverIds, firstIds }`: the items that a playlist shows as it opens. */
@@ -145,17 +152,17 @@ export class PlaylistsRepository {
       values (${profileId}, ${name}, ${itemIds}, ${now}) returning id`);
   }
 
-  /** Resolves to false where `updatedAt` is given and is not the stored one. */
-  async change(id, { name, itemIds, updatedAt }, now) {
+  /** Resolves to null where `updatedAt` is given and is not the stored one. */
+  change(id, { name, itemIds, updatedAt }, now) {
     // The stamp always moves on, even within a millisecond or if the clock is set back.
-    const changed = await this.db.run(sql`
+    return this.db.one(sql`
       update playlists set
         name = coalesce(${name}, name),
         item_ids = coalesce(${itemIds}, item_ids),
         updated_at = greatest(${now}, updated_at + interval '1 millisecond')
       where id = ${id}
-        ${updatedAt ? sql`and updated_at = ${new Date(updatedAt)}` : empty}`);
-    return changed > 0;
+        ${updatedAt ? sql`and updated_at = ${new Date(updatedAt)}` : empty}
+      returning name, updated_at`);
   }
 
   remove(profileId, id) {

@@ -56,11 +56,10 @@ export class PlaylistsService {
 
   async get(viewer, id) {
     const [found, opening] = await Promise.all([
-      this.repository.findWithTotals(viewer, id),
+      this.#withTotals(viewer, id),
       this.#openingOf(viewer, id),
     ]);
-    const { itemIds, hiddenIds, ...playlist } = requireFound(found);
-    return { ...playlist, itemIds: difference(itemIds, hiddenIds), ...opening };
+    return { ...found, ...opening };
   }
 
   async create(viewer, fields) {
@@ -74,6 +73,25 @@ export class PlaylistsService {
   }
 
   async change(viewer, id, fields) {
+    const saving = this.#save(viewer, id, fields);
+    if (!fields.itemIds) {
+      await saving;
+      return this.get(viewer, id);
+    }
+    // Adding up thousands of entries takes as long as saving them.
+    const [sent, saved, opening] = await Promise.all([
+      this.#withTotals(viewer, id, fields.itemIds),
+      saving,
+      saving.then(() => this.#openingOf(viewer, id)),
+    ]);
+    return { ...sent, ...saved, ...opening };
+  }
+
+  async remove(viewer, id) {
+    requireFound(await this.repository.remove(viewer.profile.id, id));
+  }
+
+  async #save(viewer, id, fields) {
     const stored = requireFound(
       await this.repository.find(viewer.profile.id, id),
     );
@@ -81,16 +99,20 @@ export class PlaylistsService {
       fields.itemIds &&
       (await this.#newEntries(viewer, stored.itemIds, fields.itemIds));
     const now = this.clock.now();
-    if (!(await this.repository.change(id, { ...fields, itemIds }, now))) {
+    const saved = await this.repository.change(id, { ...fields, itemIds }, now);
+    if (!saved) {
       throw new ConflictException(
         'This playlist was changed on another device. Load it again, then repeat your change.',
       );
     }
-    return this.get(viewer, id);
+    return saved;
   }
 
-  async remove(viewer, id) {
-    requireFound(await this.repository.remove(viewer.profile.id, id));
+  async #withTotals(viewer, id, sentIds) {
+    const { itemIds, hiddenIds, ...playlist } = requireFound(
+      await this.repository.findWithTotals(viewer, id, sentIds),
+    );
+    return { ...playlist, itemIds: difference(itemIds, hiddenIds) };
   }
 
   async #openingOf(viewer, id) {

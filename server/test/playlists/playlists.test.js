@@ -135,6 +135,13 @@ test('a hidden entry outlives a reordering, and returns to its place', async () 
   assert.deepEqual(itemIds, idsOf([b, grim, a]));
 });
 
+test('a change of entries is answered with the playlist as it now reads', async () => {
+  const { films, path } = await playlistWithHiddenEntry();
+  const change = { name: 'Short', itemIds: [films[2].id] };
+  const { body } = await home.child.put(path, change).expect(200);
+  assert.deepEqual(body, await home.read(path, {}, home.child));
+});
+
 test('a playlist can still be reordered after one of its sources is removed', async () => {
   const [[gone], [kept]] = [await home.seed('Gone'), await home.seed('Kept')];
   const playlist = await create([gone, kept]);
