@@ -40,8 +40,11 @@ export class ItemMedia {
 
   /** The versions, best first, and the best one's file, subtitles and markers. */
   async describe(viewer, item) {
-    const opened = await this.#open(item);
-    const versions = (await this.#versionsOf(item)).flatMap(presentVersion);
+    const stored = await this.#versionsOf(item);
+    const opened = await this.#open(item, stored[0]);
+    const isFirstOpening = opened && stored[0].files.some(file => !file.probe);
+    const probed = isFirstOpening ? await this.#versionsOf(item) : stored;
+    const versions = probed.flatMap(presentVersion);
     return {
       file: versions[0]?.file ?? null,
       versions,
@@ -54,20 +57,20 @@ export class ItemMedia {
 
   /** `{ durationSec, creditsStartSec }` of the version that was played. */
   async endingOf(item, versionId) {
-    const opened = await this.#open(item, versionId);
+    const versions = await this.#versionsOf(item);
+    const played = versions.find(({ id }) => id === versionId) ?? versions[0];
+    const opened = await this.#open(item, played);
     return {
       durationSec: opened?.durationSec || item.durationSec,
       creditsStartSec: opened && markersOf(opened).creditsStartSec,
     };
   }
 
-  /** The named version or else the best, probed if that is quick; or null. */
-  async #open(item, versionId) {
+  /** The version, probed if that is quick; or null. */
+  #open(item, version) {
     if (!KINDS_WITH_TRACKS.includes(item.kind)) {
       return null;
     }
-    const versions = await this.#versionsOf(item);
-    const version = versions.find(({ id }) => id === versionId) ?? versions[0];
     // Looking at an item must not make a sync client download it.
     return version && !version.files.some(file => file.isOnlineOnly)
       ? this.media.open(item.id, version.id, { waitMs: PROBE_WAIT_MS })

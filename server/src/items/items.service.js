@@ -36,18 +36,14 @@ export class ItemsService {
 
   async inFull(viewer, id, { maxEpisodes } = {}) {
     const item = await this.access.requireItem(viewer, id);
-    const [[summary], details, family] = await Promise.all([
-      this.summaries.byIds(viewer, [id]),
-      this.#detailsWithMedia(viewer, item),
-      this.#family(viewer, item, maxEpisodes),
-    ]);
-    return { ...UNSET_FIELDS, ...summary, ...details, ...family };
-  }
-
-  async #detailsWithMedia(viewer, item) {
     // This comes before the details, because a first opening settles `hdr`.
     const media = await this.media.describe(viewer, item);
-    return { ...(await this.#details(viewer, item)), ...media };
+    const [[summary], details, family] = await Promise.all([
+      this.summaries.byIds(viewer, [id]),
+      this.#details(viewer, item),
+      this.#family(viewer, item, maxEpisodes),
+    ]);
+    return { ...UNSET_FIELDS, ...summary, ...details, ...media, ...family };
   }
 
   /** An episode's own people come first, and then its series'. */
