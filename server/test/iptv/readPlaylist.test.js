@@ -73,6 +73,6 @@ for (const written of [
   '2027-01-07T20:00:00Z',
 ]) {
   test(`in a guide, ${written} is 20:00 in UTC`, () => {
-    assert.equal(xmltvTime(written), Date.parse('2027-01-07T20:00:00Z'));
+    assert.equal(xmltvTime(written).ms, Date.parse('2027-01-07T20:00:00Z'));
   });
 }
