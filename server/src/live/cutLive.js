@@ -9,6 +9,7 @@ const SLACK_SEC = 0.1;
 /** Cuts an endless output at its keyframes, into `{ data, header, durationSec }`. */
 export async function* cutLive(output, { video, audio }, segmentFormat) {
   const kinds = [video && 'video', audio.length > 0 && 'audio'].filter(Boolean);
+  const fullSec = SEGMENT_SEC - (video ? SLACK_SEC : 0);
   const spans = new Map();
   let newest = -1;
 
@@ -17,7 +18,7 @@ export async function* cutLive(output, { video, audio }, segmentFormat) {
     if (span) {
       span.endSec = timestamp;
     }
-    const isFull = !span || timestamp - span.startSec > SEGMENT_SEC - SLACK_SEC;
+    const isFull = !span || timestamp - span.startSec > fullSec;
     if (kind === kinds[0] && isFull) {
       newest += 1;
       spans.set(newest, { startSec: timestamp, endSec: timestamp });

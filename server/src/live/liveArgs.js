@@ -8,17 +8,17 @@ import { MUXER_ARGS } from '../streaming/encode/runArgs';
 import { copyVideoArgs, encodeVideoArgs } from '../streaming/encode/videoArgs';
 import { rungOf } from '../streaming/rungs';
 
-export const SEGMENT_SEC = 2;
+export const SEGMENT_SEC = 1;
 
 const TO_AAC = 'aac -aac_coder fast -b:a 192k -ar 48000 -ac 2';
+// This puts 0.15 s of sound in a packet. Given one frame, ffprobe takes MP2 for MP3.
+const TO_TS = '-f mpegts -muxdelay 0.3';
 
 const words = text => text.split(' ');
 
 // With one programme there is no need to listen for five seconds for others.
-const RECEIVED = [
-  ...words('-f mpegts -scan_all_pmts 0'),
-  ...inputArgs('pipe:0'),
-];
+const ONE_PROGRAMME = words('-f mpegts -scan_all_pmts 0');
+const RECEIVED = [...ONE_PROGRAMME, ...inputArgs('pipe:0')];
 
 // ffmpeg would otherwise spend seconds making sure of sound that begins in the
 // middle of a frame, and waiting for a picture that never comes.
@@ -39,12 +39,13 @@ function receivedTracks({ isSoundOnly, isMaster, mayHaveForeignSound }) {
   return words(isMaster ? '-c copy' : '-map 0:V:0? -map 0:a:0? -c copy');
 }
 
-/** The run that writes a source's picture and sound to standard output as MPEG-TS. */
+/** The run that writes a source's picture and sound to standard output as MPEG-TS, ready to be cut. */
 export const receiveArgs = (input, source) => [
   ...patienceFor(source),
+  ...(source.isTransportStream ? ONE_PROGRAMME : []),
   ...input,
   ...receivedTracks(source),
-  ...words('-sn -dn -map_metadata -1 -f mpegts pipe:1'),
+  ...words(`-sn -dn -map_metadata -1 ${TO_TS} pipe:1`),
 ];
 
 function videoArgs({ video }, plan, encoder) {
@@ -77,6 +78,13 @@ function audioArgs({ audio: [track] }, plan) {
     rungOf(plan.quality)?.audioBitrate,
   );
 }
+
+/** A track that is announced but never sent must go, or players would wait for it. */
+export const isSentAsReceived = ({ video, audio, announcedTracks }, plan) =>
+  plan.method === 'copy' &&
+  plan.segmentFormat === 'ts' &&
+  plan.copiesAudio &&
+  announcedTracks === (video ? 1 : 0) + audio.length;
 
 /** The run that turns what was received into what a plan sends, ready to be cut. */
 export const packArgs = (probe, plan, encoder) => [

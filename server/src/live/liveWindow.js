@@ -1,7 +1,13 @@
 import sumBy from 'lodash/sumBy';
 import { SEGMENT_SEC } from './liveArgs';
 
+// Players need three segments before the end of a live playlist to start from.
+const LEAD_SEGMENTS = 3;
+const SLACK_SEC = 0.5;
+const EVEN_WITHIN_SEC = 0.2;
 const KEPT_SEGMENTS = 15;
+const KEPT_SEC = 30;
+const AMPLE_LEAD_SEC = 6;
 const DEFAULT_MAX_BYTES = 64e6;
 
 /** The newest segments of a live stream, held in memory, and their playlist. */
@@ -14,6 +20,20 @@ export class LiveWindow {
     this.maxBytes = maxBytes;
   }
 
+  /** How far players stay behind a source that sends enough ahead. */
+  get leadSec() {
+    return Math.max(LEAD_SEGMENTS * this.targetSec, AMPLE_LEAD_SEC);
+  }
+
+  /** How much a player needs to start with. After uneven segments, a long one may come. */
+  get enoughSec() {
+    const areEven = this.#segments.every(
+      ({ durationSec }) =>
+        Math.abs(durationSec - SEGMENT_SEC) < EVEN_WITHIN_SEC,
+    );
+    return (areEven ? LEAD_SEGMENTS * SEGMENT_SEC : AMPLE_LEAD_SEC) - SLACK_SEC;
+  }
+
   /** Takes `{ data, header, durationSec, runNo }`. Each run has timestamps of its own. */
   add(segment) {
     const segments = this.#segments;
@@ -21,7 +41,8 @@ export class LiveWindow {
     this.#nextNo += 1;
     this.targetSec = Math.max(this.targetSec, Math.round(segment.durationSec));
     const isTooLarge = () =>
-      segments.length > KEPT_SEGMENTS ||
+      (segments.length > KEPT_SEGMENTS &&
+        sumBy(segments, 'durationSec') > KEPT_SEC) ||
       sumBy(segments, 'data.length') > this.maxBytes;
     while (segments.length > 1 && isTooLarge()) {
       segments.shift();
@@ -51,6 +72,7 @@ export class LiveWindow {
       '#EXTM3U',
       '#EXT-X-VERSION:6',
       `#EXT-X-TARGETDURATION:${this.targetSec}`,
+      `#EXT-X-START:TIME-OFFSET=-${this.leadSec}`,
       `#EXT-X-MEDIA-SEQUENCE:${first.no}`,
       `#EXT-X-DISCONTINUITY-SEQUENCE:${first.runNo}`,
       ...this.#segments.flatMap(linesOf).filter(Boolean),

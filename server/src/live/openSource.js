@@ -13,6 +13,9 @@ const MAX_NESTING = 3;
 const MAX_MIRRORS = 3;
 const LIST_SIGNS = /#EXT(M3U|INF)|\[playlist\]|file1 ?=|^\W{0,4}https?:\/\//im;
 const PAGE_SIGNS = /^\W*<(!doctype|html|head|body|\?xml)/i;
+// Each packet of MPEG-TS begins with the same byte.
+const PACKET_STARTS = [0, 188, 376];
+const SYNC_BYTE = 0x47;
 // Ogg, FLAC, WAV, WebM and Windows Media hold sound that MPEG-TS can't carry.
 const FOREIGN_SOUND_SIGNS = /^(OggS|fLaC|RIFF|.E\xdf\xa3|0&\xb2u)/;
 // So may HLS whose segments are MP4.
@@ -56,9 +59,9 @@ async function openFirstMirror(fetcher, target, list, { signal, depth }) {
 
 /**
  * Follows a Fetcher's target to its media, by what each answer begins with.
- * Gives `{ body, headers }` for a stream, which is then open, or `{ hls,
- * isMaster }` with a playlist's target. Both have `mayHaveForeignSound`, and
- * `listed` where a list named them.
+ * Gives `{ body, headers, isTransportStream }` for a stream, which is then open,
+ * or `{ hls, isMaster }` with a playlist's target. Both have
+ * `mayHaveForeignSound`, and `listed` where a list named them.
  */
 export async function openSource(fetcher, target, { signal, depth = 0 }) {
   const answer = await fetcher.open(target, { signal });
@@ -73,8 +76,12 @@ export async function openSource(fetcher, target, { signal, depth = 0 }) {
     );
   }
   if (signature.startsWith('ID3') || !LIST_SIGNS.test(signature)) {
-    const mayHaveForeignSound = FOREIGN_SOUND_SIGNS.test(signature);
-    return { body, headers: answer.headers, mayHaveForeignSound };
+    return {
+      body,
+      headers: answer.headers,
+      isTransportStream: PACKET_STARTS.every(at => opening[at] === SYNC_BYTE),
+      mayHaveForeignSound: FOREIGN_SOUND_SIGNS.test(signature),
+    };
   }
   const list = await peek(body, MAX_LIST_BYTES);
   list.body.destroy();

@@ -8,6 +8,7 @@ import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { hlsInputArgs, inputArgs } from '../ffmpeg/inputArgs';
 import { Gateway } from '../gateway/gateway';
 import { readProbe } from '../media/readProbe';
+import { wholePackets } from '../streaming/cut/cutTransportStream';
 import { feed } from './feed';
 import { FreezeWatch } from './freezeWatch';
 import { soundOfIcy } from './icy';
@@ -73,7 +74,7 @@ export class Receiver {
         feed(mediaOf(source, onTitle), run);
       }
       const splitter = new Splitter();
-      const pouring = splitter.pour(run.child.stdout, signal);
+      const pouring = splitter.pour(wholePackets(run.child.stdout), signal);
       Promise.allSettled([pouring, run.finished]).then(() => ended.abort());
       const { headers = {}, listed = {} } = source;
       const probe = await this.#probe(splitter, { isSoundOnly }, stopped);
@@ -114,11 +115,12 @@ export class Receiver {
       signal,
     });
     feed(splitter.tap(), run);
-    const [report] = await Promise.all([text(run.child.stdout), run.finished]);
-    const probe = readProbe(JSON.parse(report));
+    const [json] = await Promise.all([text(run.child.stdout), run.finished]);
+    const report = JSON.parse(json);
+    const probe = readProbe(report);
     if (!probe.video && probe.audio.length === 0) {
       throw unplayable();
     }
-    return probe;
+    return { ...probe, announcedTracks: report.streams.length };
   }
 }

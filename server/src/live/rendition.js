@@ -1,15 +1,13 @@
 import { EventEmitter, once } from 'node:events';
+import { addAbortSignal } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HttpException } from '@nestjs/common';
 import { SourceError } from '../fetching/sourceError';
 import { cutLive } from './cutLive';
 import { feed } from './feed';
-import { packArgs } from './liveArgs';
+import { isSentAsReceived, packArgs } from './liveArgs';
 import { LiveWindow } from './liveWindow';
 
-// Players start three segments from the end of a live playlist.
-const LEAD_SEGMENTS = 3;
-const READY_AFTER_SEC = 5.5;
 const START_WITHIN_MS = 25_000;
 const RETURN_WITHIN_MS = 50_000;
 const RETRY_STEP_MS = 1000;
@@ -22,6 +20,7 @@ export class Rendition {
   #stopper = new AbortController();
   #changes = new EventEmitter().setMaxListeners(0);
   #madeSec = 0;
+  #isReady = false;
   #playedOutAtMs = 0;
   #deadline;
   #lastError;
@@ -46,7 +45,7 @@ export class Rendition {
   }
 
   async untilReady() {
-    while (!this.failure && this.#madeSec < READY_AFTER_SEC) {
+    while (!this.failure && !this.#isReady) {
       await once(this.#changes, 'change');
     }
     if (this.failure) {
@@ -79,13 +78,11 @@ export class Rendition {
   async #pack(runNo, signal) {
     const { probe, splitter, hasFrozen } = await this.broadcast.reception();
     signal.throwIfAborted();
-    const args = packArgs(probe, this.plan, this.encoder);
-    const run = this.ffmpeg.start(args, { signal });
-    this.#tap = splitter.tap();
-    feed(this.#tap, run);
-    const segments = cutLive(run.child.stdout, probe, this.plan.segmentFormat);
+    const { tap, output, finished } = this.#convert(probe, splitter, signal);
+    this.#tap = tap;
+    const segments = cutLive(output, probe, this.plan.segmentFormat);
     await Promise.allSettled([
-      run.finished,
+      finished,
       this.#publish(segments, runNo, signal),
     ]);
     // A new connection would only play its last seconds over and over.
@@ -94,17 +91,31 @@ export class Rendition {
         new SourceError('It has stopped sending. It may be off the air.'),
       );
     }
-    await run.finished;
+    await finished;
+  }
+
+  /** The `output` that the plan sends, with ffmpeg's `finished` if that takes a run. */
+  #convert(probe, splitter, signal) {
+    if (isSentAsReceived(probe, this.plan)) {
+      const tap = addAbortSignal(signal, splitter.tap());
+      return { tap, output: tap };
+    }
+    const args = packArgs(probe, this.plan, this.encoder);
+    const run = this.ffmpeg.start(args, { signal });
+    const tap = splitter.tap();
+    feed(tap, run);
+    return { tap, output: run.child.stdout, finished: run.finished };
   }
 
   /** Sources send in bursts, and a file all at once, so segments wait their turn. */
   async #publish(segments, runNo, signal) {
     for await (const segment of segments) {
-      const leadMs = LEAD_SEGMENTS * this.window.targetSec * 1000;
+      const leadMs = this.window.leadSec * 1000;
       const earlyMs = this.#playedOutAtMs - leadMs - performance.now();
       await sleep(Math.max(0, earlyMs), null, { signal });
       this.window.add({ ...segment, runNo });
       this.#madeSec += segment.durationSec;
+      this.#isReady ||= this.#madeSec >= this.window.enoughSec;
       this.#playedOutAtMs =
         Math.max(this.#playedOutAtMs, performance.now()) +
         segment.durationSec * 1000;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import crypto from 'node:crypto';
 import { before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
+import chunk from 'lodash/chunk';
 import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
 import {
   H264_AAC,
@@ -19,6 +20,7 @@ import { waitFor } from '../support/waitFor';
 
 const home = subscribingHousehold(() => ({ fetchPatienceMs: 300_000 }));
 const COPIED = ['copy', 'h264', 'aac'];
+const PACKET_BYTES = 188;
 let broadcast;
 
 before(async () => {
@@ -55,6 +57,36 @@ test('an MPEG-TS channel is copied, not converted', async () => {
   assert.deepEqual(await whatPlays(stream), COPIED);
 });
 
+test('a copied channel takes one run of ffmpeg', async t => {
+  const channel = await channelAt(home.site.serve('/run.ts', onAir(broadcast)));
+  const { mock } = t.mock.method(home.server.app.get(Ffmpeg), 'start');
+  await watch(channel);
+  const programs = mock.calls.map(call => call.result.child.spawnfile);
+  assert.deepEqual(programs, ['ffmpeg', 'ffprobe']);
+});
+
+test('a channel that has sent only four seconds plays', async () => {
+  const opening = await recording('4.ts', PICTURE_AND_TONE, H264_AAC, '-t 4');
+  const channel = await channelAt(home.site.serve('/4.ts', onAir(opening)));
+  assert.deepEqual(await whatPlays(await watch(channel)), COPIED);
+});
+
+test('a channel that is joined between keyframes plays', async () => {
+  const source = onAir(broadcast.subarray(50 * PACKET_BYTES));
+  const channel = await channelAt(home.site.serve('/midway.ts', source));
+  assert.deepEqual(await whatPlays(await watch(channel)), COPIED);
+});
+
+test('a picture that a channel announces and never sends is left out', async () => {
+  const packets = chunk(broadcast, PACKET_BYTES).map(bytes =>
+    Buffer.from(bytes),
+  );
+  const isPicture = packet => (packet.readUInt16BE(1) & 0x1fff) === 0x100;
+  const source = onAir(Buffer.concat(packets.filter(one => !isPicture(one))));
+  const channel = await channelAt(home.site.serve('/blind.ts', source));
+  assert.deepEqual(await whatPlays(await watch(channel)), ['copy', 'aac']);
+});
+
 for (const [what, options, device, expected] of [
   [
     'MPEG-2 is converted',
@@ -63,6 +95,7 @@ for (const [what, options, device, expected] of [
     ['transcode', 'h264', 'aac'],
   ],
   ['Dolby sound alone is converted', `${H264_AAC} -c:a ac3 -ac 6`, {}, COPIED],
+  ['MP2 sound alone is converted', `${H264_AAC} -c:a mp2`, {}, COPIED],
   ['a silent picture plays', `${H264_AAC} -an`, {}, ['copy', 'h264']],
   ['sound alone plays', '-vn -c:a mp2', {}, ['transcode', 'aac']],
   [

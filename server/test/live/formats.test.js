@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { icyBlock } from '../../../dev/feeds/live/icyBlock';
@@ -6,6 +7,7 @@ import { bestVariant } from '../../src/live/bestVariant';
 import { soundOfIcy } from '../../src/live/icy';
 import { LiveWindow } from '../../src/live/liveWindow';
 import { readStationList } from '../../src/live/stationList';
+import { wholePackets } from '../../src/streaming/cut/cutTransportStream';
 
 test('song titles are taken out of the sound, however the stream is chopped up', async () => {
   const stream = Buffer.concat([
@@ -69,4 +71,36 @@ test('a stream that runs for ever keeps only its newest segments, under a cap', 
     '99.ts',
   ]);
   assert.equal(window.segment(96), undefined);
+});
+
+function windowOf(durationsSec) {
+  const window = new LiveWindow();
+  for (const durationSec of durationsSec) {
+    window.add({ data: Buffer.alloc(1), durationSec, runNo: 0 });
+  }
+  return window;
+}
+
+test('half a minute of short segments is kept', () => {
+  const playlist = windowOf(Array(100).fill(1)).playlist();
+  assert.equal(playlist.match(/#EXTINF/g).length, 30);
+});
+
+test('a stream with uneven segments needs more of them to start', () => {
+  assert.equal(windowOf([1, 0.96, 1.1]).enoughSec, 2.5);
+  assert.equal(windowOf([1, 1.4, 1]).enoughSec, 5.5);
+});
+
+test('MPEG-TS is passed on in whole packets, so a late viewer can start at any chunk', async () => {
+  const chunks = [200, 364].map(length => Buffer.alloc(length));
+  const passed = await Readable.from(wholePackets(chunks)).toArray();
+  assert.deepEqual(
+    passed.map(chunk => chunk.length),
+    [188, 376],
+  );
+});
+
+test('players are asked to start six seconds back, or three long segments', () => {
+  assert.match(windowOf([1]).playlist(), /^#EXT-X-START:TIME-OFFSET=-6$/m);
+  assert.match(windowOf([4]).playlist(), /^#EXT-X-START:TIME-OFFSET=-12$/m);
 });

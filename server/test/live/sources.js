@@ -5,6 +5,7 @@ import { makeMedia } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 
 const ICY_INTERVAL_BYTES = 4000;
+const SEND_EVERY_MS = 20;
 const MINUTE_MS = 60_000;
 
 export const TONE = '-f lavfi -i sine=d=20';
@@ -26,6 +27,19 @@ export function onAir(bytes, headers = {}) {
   };
   return Object.assign(answer, { open });
 }
+
+/** A site's handler that sends a second of a recording at once, and the rest as it plays. */
+export const inRealTime = (bytes, durationSec) => (request, response) => {
+  const beganMs = performance.now();
+  let sentBytes = 0;
+  const timer = setInterval(() => {
+    const dueSec = 1 + (performance.now() - beganMs) / 1000;
+    const dueBytes = Math.round((bytes.length * dueSec) / durationSec);
+    response.write(bytes.subarray(sentBytes, dueBytes));
+    sentBytes = dueBytes;
+  }, SEND_EVERY_MS);
+  response.once('close', () => clearInterval(timer));
+};
 
 /** `onAir` for a station that names itself and its song, as Icecast does. */
 export function icyStation(sound, { name, song }) {

@@ -49,6 +49,12 @@ test('a station is added under its own name, listed and played', async () => {
   );
 });
 
+test('a station that has sent only four seconds plays', async () => {
+  const opening = await recording('opening.mp3', TONE, '-t 4');
+  const { address } = await listenTo('/opening', onAir(opening));
+  assert.equal(await codecAt(address), 'mp3');
+});
+
 test('an AAC station reaches the phone as it was sent', async () => {
   const aac = await recording('tone.aac', TONE, '-ar 32000');
   const sound = await soundAt((await listenTo('/aac', onAir(aac))).address);

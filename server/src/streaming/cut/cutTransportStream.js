@@ -93,6 +93,17 @@ class PacketSorter {
   }
 }
 
+/** MPEG-TS in chunks that each begin and end with a packet. */
+export async function* wholePackets(output) {
+  let rest = Buffer.alloc(0);
+  for await (const chunk of output) {
+    const bytes = Buffer.concat([rest, chunk]);
+    const wholeBytes = bytes.length - (bytes.length % PACKET_BYTES);
+    rest = bytes.subarray(wholeBytes);
+    yield bytes.subarray(0, wholeBytes);
+  }
+}
+
 /**
  * Cuts ffmpeg's MPEG-TS `output` into `{ index, data, isClosed }`, where a
  * segment that is not closed was ended only by the end of the output. `kinds`
@@ -101,14 +112,10 @@ class PacketSorter {
  */
 export async function* cutTransportStream(output, options) {
   const sorter = new PacketSorter(options);
-  let rest = Buffer.alloc(0);
-  for await (const chunk of output) {
-    const bytes = Buffer.concat([rest, chunk]);
-    const wholeBytes = bytes.length - (bytes.length % PACKET_BYTES);
-    for (let at = 0; at < wholeBytes; at += PACKET_BYTES) {
+  for await (const bytes of wholePackets(output)) {
+    for (let at = 0; at < bytes.length; at += PACKET_BYTES) {
       sorter.add(bytes.subarray(at, at + PACKET_BYTES));
     }
-    rest = bytes.subarray(wholeBytes);
     yield* sorter.takeFinished();
   }
   yield* sorter.takeBefore(Infinity);
