@@ -11,6 +11,8 @@ import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { SlotsSheet } from './SlotsSheet';
 
+// In a narrower cell, a second line would start in the middle of a word.
+const TWO_LINES_FROM_WIDTH = 56;
 const FACTS_FROM_WIDTH = 80;
 const BOTH_TIMES_FROM_WIDTH = 180;
 
@@ -48,7 +50,9 @@ const Line = textProps => (
 /** As much of a programme as its cell's `width` has room for. */
 function Words({ title, caption, times, width, isTablet }) {
   if (width < FACTS_FROM_WIDTH) {
-    return <Line>{title}</Line>;
+    return (
+      <Line numberOfLines={width < TWO_LINES_FROM_WIDTH ? 1 : 2}>{title}</Line>
+    );
   }
   return (
     <>
