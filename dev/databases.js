@@ -27,9 +27,9 @@ const administer = query =>
 
 const quoted = name => raw(pg.escapeIdentifier(name));
 
-export const createDatabase = name =>
+export const createDatabase = (name, options = sql`encoding 'UTF8'`) =>
   administer(
-    sql`create database ${quoted(name)} template template0 encoding 'UTF8'`,
+    sql`create database ${quoted(name)} template template0 ${options}`,
   );
 
 export const dropDatabase = name =>

@@ -1,7 +1,9 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
+import sql, { raw } from 'sql-template-tag';
 import { SetupError } from './setupError';
+import { requireSuitableDatabase } from './suitableDatabase';
 
 const MIGRATIONS_DIR = path.join(__dirname, '..', '..', 'migrations');
 
@@ -27,6 +29,18 @@ export async function listMigrations() {
     .sort();
 }
 
+/** Older code would misread a newer version's tables, and might spoil them. */
+async function requireKnownMigrations(database) {
+  const unknown = await database.one(sql`
+    select name from ${raw(MIGRATIONS_TABLE)}
+    where name <> all(${await listMigrations()})`);
+  if (unknown) {
+    throw new SetupError(
+      'A newer Porchlight has used that database. Update this one, or restore an earlier backup into an empty database.',
+    );
+  }
+}
+
 /** Applies the next `count` migrations, or with the direction 'down' undoes them. */
 export async function migrate(
   database,
@@ -37,6 +51,7 @@ export async function migrate(
     throw databaseSetupError(error);
   });
   try {
+    await requireSuitableDatabase(database);
     await runner({
       dbClient,
       dir: MIGRATIONS_DIR,
@@ -46,6 +61,7 @@ export async function migrate(
       singleTransaction: true,
       log: message => log.debug(message),
     });
+    await requireKnownMigrations(database);
   } finally {
     dbClient.release(true);
   }

@@ -24,8 +24,8 @@ export function scratchFolder() {
 }
 
 /** A new empty database, on the PostgreSQL of DATABASE_URL or the local one. */
-export async function scratchDatabase() {
+export async function scratchDatabase(options) {
   const name = `porchlight_test_${crypto.randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
+  await createDatabase(name, options);
   return { url: databaseUrlFor(name), drop: () => dropDatabase(name) };
 }
