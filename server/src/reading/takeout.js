@@ -27,7 +27,8 @@ export function findTakeoutFile({ path, folder }) {
 /** When a Takeout file says its shot was taken, or null. A bad one is a warning. */
 export async function loadTakenMs(file, { open, warnings }) {
   try {
-    const details = JSON.parse(await readSidecar(file, open));
+    const text = new TextDecoder().decode(await readSidecar(file, open));
+    const details = JSON.parse(text);
     const takenMs = Number(details?.photoTakenTime?.timestamp) * 1000;
     return isPlausibleYear(new Date(takenMs).getFullYear()) ? takenMs : null;
   } catch (error) {

@@ -45,11 +45,13 @@ export class ChangesRepository {
 
   /** Files in a place that could not be listed do not count as gone. */
   spare(sourceId, paths) {
+    const isSpared = paths.includes('')
+      ? sql`spared = ''`
+      : sql`c.path >= spared and c.path < spared || '0'
+          and starts_with(c.path || '/', spared || '/')`;
     return this.db.run(sql`
       delete from scan_changes c using unnest(${paths}::text[]) spared
-      where c.source_id = ${sourceId} and c.found is null
-        and c.path >= spared and c.path < spared || '0'
-        and starts_with(c.path || '/', spared || '/')`);
+      where c.source_id = ${sourceId} and c.found is null and ${isSpared}`);
   }
 
   replaceUnreadable(sourceId, unreadable, within) {

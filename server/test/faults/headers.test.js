@@ -11,6 +11,7 @@ import {
 import { readArri } from '../../src/reading/clips/readArri';
 import { readCanonExif } from '../../src/reading/clips/readCanonExif';
 import { readDng } from '../../src/reading/clips/readDng';
+import { readMovieHeader } from '../../src/reading/clips/readMovieHeader';
 import { readSonyNotes } from '../../src/reading/clips/readSonyNotes';
 import { describeCompanions } from '../../src/reading/describe/describeCompanions';
 import { UnreadableFile } from '../../src/reading/unreadableFile';
@@ -20,15 +21,10 @@ import { recording } from '../live/sources';
 import { chartFrame } from '../studio/support/cards';
 import { startSite } from '../support/site';
 import { damagedCopies, stretchedCopies } from './support/damage';
+import { opened } from './support/opened';
 
 const COPIES = 200;
 const RUN_CHARS = 300_000;
-
-const opened = bytes => ({
-  size: bytes.length,
-  read: async (start, length) => bytes.subarray(start, start + length),
-  close() {},
-});
 
 function box(type, ...contents) {
   const bytes = Buffer.concat(
@@ -90,6 +86,24 @@ test("a Sony camera's XML file with a very long run in it is read or refused", (
   assertDetailsOrRefusal(stretchedCopies(SONY_NOTES, RUN_CHARS), bytes =>
     readSonyNotes(opened(bytes)),
   ));
+
+for (const track of ['tmcd', 'rtmd']) {
+  test(`a clip with a damaged ${track} track gives details, or is left to ffprobe`, async () => {
+    const sound = await recording(
+      'clip.mov',
+      '-f lavfi -i color=s=32x32:d=0.2 -preset ultrafast -timecode 01:00:00:00',
+      '-metadata:s:v reel_name=A001',
+    );
+    sound.write(track, sound.lastIndexOf('tmcd'));
+    async function read(bytes) {
+      const header = await readMovieHeader(opened(bytes));
+      return { ...header?.picture, ...header?.tags };
+    }
+    assert.ok((await read(sound)).timecode);
+
+    await assertDetailsOrRefusal(damagedCopies(sound, COPIES), read);
+  });
+}
 
 test('a DNG frame that claims thousands of tags is refused', () => {
   const head = Buffer.from('II*\0\x08\0\0\0\xff\xff', 'latin1');

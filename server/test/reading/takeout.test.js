@@ -57,6 +57,11 @@ test("a date that was corrected in Google Photos wins over the camera's", async 
   assert.equal(item.takenAt, '2019-05-02T12:00:00');
 });
 
+test('a JSON file that was saved with a byte order mark is read', async () => {
+  const { item } = await readPhoto({ json: `\ufeff${NOON}` });
+  assert.equal(item.takenAt, '2019-05-02T12:00:00');
+});
+
 test("another program's JSON file is passed over", async () => {
   const { warnings } = await readPhoto({ json: '{ "likes": 3 }' });
   assert.deepEqual(warnings, []);

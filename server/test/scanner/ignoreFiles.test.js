@@ -23,6 +23,10 @@ describe('ignore files', () => {
     "a folder's name in .ignore": ['.ignore', 'Old/'],
     'a pattern with an exception': ['.ignore', '*.mp4\n!Tram*'],
     "a path from the ignore file's folder": ['Privé/.plexignore', 'Old/*'],
+    'an indented line of .plexignore': ['.plexignore', '# Mine\n  *ferry*'],
+    "a deep folder's name in the top .plexignore": ['.plexignore', '*Old/*'],
+    'a lone star in .plexignore': ['Privé/.plexignore', '*'],
+    'an .ignore file with a byte order mark': ['.ignore', '\ufeffPrivé/\r\n'],
     'a .plexignore file from Notepad': [
       '.plexignore',
       Buffer.from('\ufeff# Mine\r\nPrivé/*\r\n', 'utf16le'),
@@ -43,6 +47,16 @@ describe('ignore files', () => {
     assert.deepEqual(titles, ['Ferry', 'Tram']);
   });
 
+  it("matches no folder with a file's pattern in .plexignore", async () => {
+    const titles = await titlesWith('.plexignore', '*old*');
+    assert.deepEqual(titles, ['Ferry', 'Tram']);
+  });
+
+  it("keeps a file's pattern in an inner .plexignore to that folder", async () => {
+    const titles = await titlesWith('Privé/.plexignore', '*.mp4');
+    assert.deepEqual(titles, ['Ferry', 'Tram']);
+  });
+
   it('takes a listed film away once its folder is marked', async () => {
     const shelf = await shelfWith(...FILMS);
     await home.add('movies', shelf);
@@ -53,8 +67,37 @@ describe('ignore files', () => {
     assert.deepEqual(await home.titles('movie'), ['Tram']);
   });
 
-  async function sourceWithDeniedIgnoreFile() {
+  it('keeps a source online when all of it is left out', async () => {
     const shelf = await shelfWith(...FILMS);
+    const source = await home.add('movies', shelf);
+
+    await shelf.write('.ignore', '*');
+    await home.rescan();
+
+    assert.equal((await home.source(source)).state, 'online');
+  });
+
+  it('brings a film back with its progress, favorite and playlist place', async () => {
+    const shelf = await shelfWith(...FILMS);
+    await home.add('movies', shelf);
+    const { id } = await home.find('movie', 'Ferry');
+    const progress = { itemId: id, positionSec: 1, updatedAt: new Date() };
+    await home.owner.put('/progress', progress).expect(200);
+    await home.owner.put(`/favorites/${id}`);
+    const playlist = { name: 'Boats', itemIds: [id] };
+    const { body } = await home.owner.post('/playlists', playlist);
+
+    await shelf.write('Privé/.nomedia', '');
+    await home.rescan();
+    await shelf.remove('Privé/.nomedia');
+    await home.rescan();
+
+    const [film] = (await home.ask(`/playlists/${body.id}`)).firstItems;
+    assert.deepEqual([film.progress.positionSec, film.isFavorite], [1, true]);
+  });
+
+  async function sourceWithDeniedIgnoreFile() {
+    const shelf = await shelfWith(...FILMS, '...And Back (1972).mp4');
     await shelf.write('.ignore', 'Ferry*');
     const source = await home.add('movies', shelf);
     disk.set({ [shelf.pathOf('.ignore')]: 'deny' });
@@ -65,7 +108,7 @@ describe('ignore files', () => {
   it('changes nothing while an ignore file cannot be read', async () => {
     await sourceWithDeniedIgnoreFile();
 
-    assert.deepEqual(await home.titles('movie'), ['Tram']);
+    assert.deepEqual(await home.titles('movie'), ['...And Back', 'Tram']);
   });
 
   it('names an ignore file that cannot be read', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import range from 'lodash/range';
 import { shareHousehold, shelfWith } from './support/shelf';
 
 describe('files that cannot be listed', () => {
@@ -37,6 +38,17 @@ describe('files that cannot be listed', () => {
 
     const problems = await problemsWith('movies', volumes);
     assert.deepEqual(pathsOf(problems), ['tram.part1.rar']);
+  });
+
+  it('names many files of one kind once, with their number', async () => {
+    const files = range(30).map(no => `2019/Day ${no % 3}/DSC_${no}.NEF`);
+
+    const problems = await problemsWith('photos', [...files, '2019/all.zip']);
+    assert.deepEqual(pathsOf(problems), [
+      '2019/Day 0/DSC_0.NEF',
+      '2019/all.zip',
+    ]);
+    assert.match(problems[0].reason, /29 more in "2019"/);
   });
 
   it('names an Apple Photos library, and nothing inside it', async () => {

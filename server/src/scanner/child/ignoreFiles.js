@@ -1,7 +1,7 @@
-import ignore from 'ignore';
 import { reasonFor } from '../../locations/failures';
 import { joinPath } from '../../locations/paths';
 import { isFaultOfFile, readSidecar } from '../../reading/readSidecar';
+import { readGitPatterns, readPlexPatterns } from './ignorePatterns';
 
 // Kodi's and Android's, Jellyfin's, and Plex's.
 const NAMES = ['.nomedia', '.ignore', '.plexignore'];
@@ -21,14 +21,17 @@ async function patternsIn({ name, size }, { folder, open }) {
 /** A rule tells whether a path is left out. A folder's path ends in a slash. */
 async function readRule(file, place) {
   const patterns = await patternsIn(file, place);
-  if (!patterns) {
+  const isAtTop = place.folder === '';
+  const isForPlex = file.name === '.plexignore';
+  if (!patterns && !isForPlex) {
     // It marks its whole folder, unless the owner chose that as the source.
-    return () => file.name !== '.plexignore' && place.folder !== '';
+    return () => !isAtTop;
   }
-  // Without the option, it would refuse a name that is only dots.
-  const matcher = ignore({ allowRelativePaths: true }).add(patterns);
+  const matches = isForPlex
+    ? readPlexPatterns(patterns, { isAtTop })
+    : readGitPatterns(patterns);
   const start = joinPath(place.folder, '').length;
-  return path => matcher.ignores(path.slice(start).normalize('NFC'));
+  return path => matches(path.slice(start).normalize('NFC'));
 }
 
 function withoutIgnored(listing, folder, rules) {
@@ -41,21 +44,10 @@ function withoutIgnored(listing, folder, rules) {
   };
 }
 
-/** Nothing that is unreadable is added or taken for gone. One entry says why. */
-function asUnreadable(listing, ignoreFile, error) {
-  const cause = reasonFor(error);
-  const reason = `Its folder is not scanned until it can be read. ${cause}`;
-  const names = [...listing.files.map(({ name }) => name), ...listing.folders];
-  const unreadable = names.map(name => ({
-    name,
-    reason: name === ignoreFile.name ? reason : null,
-  }));
-  return { ...listing, files: [], folders: [], unreadable };
-}
-
 /**
  * `{ listing, rules }`: a folder's listing without what its own ignore files and
- * those above leave out, and the rules for the folders in it.
+ * those above leave out, and the rules for the folders in it. Where one of its
+ * own cannot be read, it is `{ problem: { path, reason } }`.
  */
 export async function applyIgnoreFiles(listing, outerRules, place) {
   const rules = [...outerRules];
@@ -66,7 +58,9 @@ export async function applyIgnoreFiles(listing, outerRules, place) {
       if (!isFaultOfFile(error)) {
         throw error;
       }
-      return { listing: asUnreadable(listing, file, error), rules };
+      const cause = reasonFor(error);
+      const reason = `Its folder is not scanned until it can be read. ${cause}`;
+      return { problem: { path: joinPath(place.folder, file.name), reason } };
     }
   }
   return { listing: withoutIgnored(listing, place.folder, rules), rules };

@@ -81,10 +81,16 @@ export class Walk {
       yield { path: folder, reason };
       return;
     }
-    const { listing, rules } = await applyIgnoreFiles(all, outerRules, {
-      folder,
-      open: path => this.location.open(path),
-    });
+    const place = { folder, open: path => this.location.open(path) };
+    const { listing, rules, problem } = await applyIgnoreFiles(
+      all,
+      outerRules,
+      place,
+    );
+    if (problem) {
+      yield* [problem, { path: folder, reason: null }];
+      return;
+    }
     this.#listings.set(folder, listing);
     for (const { name, reason } of listing.unreadable) {
       if (isIgnoreFile(name) || !LITTER.test(name)) {
@@ -112,6 +118,7 @@ export class Walk {
         }
       }
     }
+    this.#forget(folder);
   }
 
   #isAskedFor(folder, name) {

@@ -1,3 +1,31 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import { folderOf } from '../../locations/paths';
+
+const MOST_NAMED_ALIKE = 10;
+
+const topFolderOf = path => folderOf(path).split('/')[0];
+
+/** Thousands of RAW photos would bury the problems that the owner can mend. */
+function summarize(unsupported) {
+  const groups = groupBy(
+    unsupported,
+    ({ path, reason }) => `${topFolderOf(path)}/${reason}`,
+  );
+  return Object.values(groups).flatMap(alike => {
+    if (alike.length <= MOST_NAMED_ALIKE) {
+      return alike;
+    }
+    const [{ path, reason }] = alike;
+    const more = (alike.length - 1).toLocaleString('en-US');
+    const place = topFolderOf(path) ? `in "${topFolderOf(path)}"` : 'beside it';
+    return {
+      path,
+      reason: `${reason} The same goes for ${more} more ${place}.`,
+    };
+  });
+}
+
 async function compareEveryPage(scan, child) {
   const { source, within, changes, progress } = scan;
   const unreadable = [];
@@ -33,11 +61,13 @@ export async function findChanges(scan) {
   const { unreadable, playlists } = await pool.lend(borrower, child =>
     compareEveryPage(scan, child),
   );
+  const [unsupported, closed] = partition(unreadable, 'isUnsupported');
   await changes.spare(
     source.id,
-    unreadable.filter(entry => !entry.isUnsupported).map(({ path }) => path),
+    closed.map(({ path }) => path),
   );
-  await changes.replaceUnreadable(source.id, unreadable, within);
+  const problems = [...closed, ...summarize(unsupported)];
+  await changes.replaceUnreadable(source.id, problems, within);
   await changes.replacePlaylistFiles(source.id, playlists, within);
   return changes.count(source.id);
 }

@@ -1,11 +1,25 @@
 import { parseLyrics } from '../../../src/music/parseLyrics';
 import { readM3u } from '../../../src/playlists/importing/readM3u';
 import { readNfo } from '../../../src/reading/nfo/loadNfo';
+import { loadTakenMs } from '../../../src/reading/takeout';
+import { applyIgnoreFiles } from '../../../src/scanner/child/ignoreFiles';
 import { readCues } from '../../../src/subtitles/formats/readCues';
 import { writeWebVtt } from '../../../src/subtitles/formats/writeWebVtt';
 import { FEED_FORMATS } from './feedTexts';
+import { opened } from './opened';
 
 const subtitles = bytes => writeWebVtt(readCues(`${bytes}`));
+
+const ignoreFileCalled = name => ({
+  sound: '# Mine\n*trailer*\n!Fog \\[2001\\]/\n**/Old/*.[a-z]?i\n',
+  parse(bytes) {
+    const files = [{ name, size: bytes.length }, { name: 'Fog.avi' }];
+    return applyIgnoreFiles({ files, folders: ['Old'], unreadable: [] }, [], {
+      folder: '',
+      open: () => opened(bytes),
+    });
+  },
+});
 
 /** For each text format, a `sound` example and the `parse(bytes)` that reads it. */
 export const TEXT_FORMATS = {
@@ -42,4 +56,12 @@ export const TEXT_FORMATS = {
     sound: '#PLAYLIST:Mix\n#1 Fog.mp3\nfile:///a%20b.mp3\n"..\\c.mp3"',
     parse: readM3u,
   },
+  "Google Takeout's JSON": {
+    sound:
+      '{ "title": "a.jpg", "photoTakenTime": { "timestamp": "1556798400" } }',
+    parse: bytes =>
+      loadTakenMs(opened(bytes), { open: () => opened(bytes), warnings: [] }),
+  },
+  'an .ignore file': ignoreFileCalled('.ignore'),
+  'a .plexignore file': ignoreFileCalled('.plexignore'),
 };
