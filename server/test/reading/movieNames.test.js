@@ -46,6 +46,9 @@ describe('a movie is listed under its title and year', () => {
     ['GOPR2019.mp4', 'GOPR2019', null],
     ['Tape2019-05-02.mp4', 'Tape2019-05-02', null],
     ['Tram to DC (2010).mkv', 'Tram to DC', 2010],
+    ['Washington.DC.2010.720p.mkv', 'Washington DC', 2010],
+    ['Tram.DC.1970.720p.mkv', 'Tram', 1970],
+    ['Tram of1970.mkv', 'Tram of1970', null],
     ['1908.mkv', '1908', null],
     ['The.1976.French.Derby.2008.720p.mkv', 'The 1976 French Derby', 2008],
     ['cd1.avi', 'cd1.avi', null],
@@ -245,6 +248,11 @@ describe('the pieces of a film play as one version, in order', () => {
 
 test('a sequel in the folder of the first film is no piece of it', () => {
   const paths = ['Tram (1970)/Tram.mkv', 'Tram (1970)/Tram Part 2.mkv'];
+  assert.equal(countDistinct(namesAmong('movies', paths), 'matchKey'), 2);
+});
+
+test('sequels with no Part 1 beside them are films of their own', () => {
+  const paths = [2, 3].map(no => `Tram (1970)/Tram Part ${no}.mkv`);
   assert.equal(countDistinct(namesAmong('movies', paths), 'matchKey'), 2);
 });
 

@@ -6,7 +6,12 @@ import { readEpisodeNumbers } from './episodeNumbers';
 import { findExtrasFolder, readExtraSuffix } from './extras';
 import { discNumberOf, isDiscFolder } from './folderNames';
 import { withPlainDigits } from './numberWords';
-import { beforeTags, describeTags, isAllTags } from './releaseTags';
+import {
+  AFTER_WHOLE_TITLE,
+  beforeTags,
+  describeTags,
+  isAllTags,
+} from './releaseTags';
 import { readSeasonFolder } from './seasonFolders';
 import { chooseSeries, readSeriesFolders } from './seriesName';
 import { toWords } from './titles';
@@ -19,8 +24,9 @@ const CLEAN_THEME =
   /(?<![a-z])(?:NC|(?:creditless|textless)[ _])(OP|ED|opening|ending)[ _]?(\d*)(?![a-z])/i;
 const LAST_EPISODE_MARK = /^[ _]END(?=$|[ _][[(])/;
 // Sonarr puts an anime's running number before the title, and the quality after.
-const RUNNING_NUMBER = /^ - (?:\d{3}|1[0-4]\d\d)(?:-\d+)*(?= - )/;
-const DVD_QUALITY = /(?<!\bThe|\bA) DVD(?: Proper)?$/;
+const RUNNING_NUMBER = /^ - (\d{3}|1[0-4]\d\d)(?:-\d+)*(?= - )/;
+const DVD_QUALITY = new RegExp(`${AFTER_WHOLE_TITLE} DVD(?: Proper)?$`);
+const LONGEST_SEASON = 100;
 
 function extraOfSeries(folders, title) {
   const series = chooseSeries(readSeriesFolders(folders), '', {});
@@ -97,14 +103,21 @@ function numberedTitle({ episode, episodeEnd, airedOn }) {
     : `Episode ${episode}`;
 }
 
-function readAfterNumbers(after, { isInParts }) {
+/** "911" begins the title of an episode that cannot be its series' 911th. */
+function withoutRunningNumber(text, { season, episode }) {
+  const [note, number] = RUNNING_NUMBER.exec(text) ?? [];
+  const earlier = number - episode;
+  const isCount = earlier >= 0 && earlier <= (season - 1) * LONGEST_SEASON;
+  return isCount ? text.slice(note.length) : text;
+}
+
+function readAfterNumbers({ after, ...place }, { isInParts }) {
   const { partNo, remainder } = takePart(after.replace(LAST_EPISODE_MARK, ''), {
     isPastTitle: isInParts,
   });
   const head = beforeTags(` ${remainder}`).slice(1);
   const tags = remainder.slice(head.length);
-  const title = head
-    .replace(RUNNING_NUMBER, '')
+  const title = withoutRunningNumber(head, place)
     .replace(TRAILING_BRACKETS, '')
     .replace(DVD_QUALITY, '');
   return {
@@ -151,7 +164,7 @@ function readEpisode({ folders, extension }, stem, context) {
   const series = chooseSeries(layout, textOfSeries(numbers), context);
   const season = numbers.season ?? layout.season ?? 1;
   const { partNo, remainder, ownTitle, label } = readAfterNumbers(
-    numbers.after,
+    { ...numbers, season },
     context,
   );
   return {

@@ -56,7 +56,7 @@ const SEASON_DASH_EPISODE =
   /^(?:[ ._[(-]+(?=\d\d?\.|\d-))?(\d{1,2})[-._](\d\d)(?!\d|-?bit)/;
 const LETTERED_MARKER = /\b([A-Z])(\d\d)\b/;
 const SPECIAL_OF_SEASON =
-  /(?<![a-z\d])s(?:eason[ ._])?(\d{1,2})[ ._-]+(?=(?:[a-z]+[ ._])?special(?![a-z]|.edition|.* - \d))/i;
+  /(?<![a-z\d])s(?:eason[ ._])?(\d{1,2})[ ._-]+(?=(?:[a-z]+[ ._])?special(?![a-z]|.edition|.* - (?:(?:ep?|episode)\.? ?)?\d))/i;
 const LEADING_GROUP = /^\[[^\]]*\][ ._]*/;
 const SHORT_DATE = /(?<!\d)(\d\d)([._-])(\d\d)\2(\d\d)(?!\d)/;
 

@@ -48,8 +48,12 @@ const CLOSING_EDITION = new RegExp(
   `(?<!^the|^an?|^)[ ._][[(]?${EDITION}[\\])]?(?:[._]${LIKELY_TAGS})*[ ._]*$`,
   'i',
 );
-const SHOUTED_EDITION =
-  /(?<=[a-z\d])[ ._](?:EXTENDED|UNCUT|IMAX|PROPER|REPACK|DVD|VHS|HD)[ ._]*$/;
+// In "Straight to DVD" and "Washington DC" the last word is the title's own.
+export const AFTER_WHOLE_TITLE =
+  '(?<!(?:^|[ ._])(?:[Tt]he|[Aa]|[Tt]o|[Oo]f|in|and|vs\\.?|Washington))';
+const SHOUTED_EDITION = new RegExp(
+  `(?<=[a-z\\d])${AFTER_WHOLE_TITLE}[ ._](?:EXTENDED|UNCUT|IMAX|DC|PROPER|REPACK|DVD|VHS|HD)[ ._]*$`,
+);
 const ONLY_TAGS = new RegExp(`^(?:[._]${LIKELY_TAGS})*[ ._]*$`, 'i');
 const OPEN_BRACKET = /[[({][^\])}]*$/;
 

@@ -108,7 +108,7 @@ function splitAtBareYear(name) {
 
 function splitAtJoinedYear(name) {
   const [both, head, year] = JOINED_YEAR.exec(name) ?? [];
-  return isPlausibleYear(year)
+  return isPlausibleYear(year) && !endsInLeadIn(head)
     ? {
         head,
         year: Number(year),

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { nameOf } from '../../locations/paths';
 import { takePart } from '../names/versions';
 import { stemOf } from '../paths';
@@ -77,19 +78,18 @@ export function findSubtitles(place, { isAlone }) {
 }
 
 function findStemsOfParts(folder) {
-  const stemsByWhole = new Map();
-  for (const stem of folder.all('video').map(({ path }) => stemOf(path))) {
-    const { partNo, remainder } = takePart(stem, { isPastTitle: true });
-    if (partNo) {
-      const stems = stemsByWhole.get(remainder) ?? new Set();
-      stemsByWhole.set(remainder, stems.add(stem));
-    }
-  }
-  const sets = [...stemsByWhole.values()].filter(stems => stems.size > 1);
-  return new Set(sets.flatMap(stems => [...stems]));
+  const parts = folder
+    .all('video')
+    .map(({ path }) => stemOf(path))
+    .map(stem => ({ stem, ...takePart(stem, { isPastTitle: true }) }))
+    .filter(({ partNo }) => partNo);
+  const sets = Object.values(groupBy(parts, 'remainder')).filter(set =>
+    [1, 2].every(no => set.some(({ partNo }) => partNo === no)),
+  );
+  return new Set(sets.flat().map(({ stem }) => stem));
 }
 
-/** Whether a video beside this one differs only in a number such as "Part 2". */
+/** Whether a video is one of a set that differ only in "Part 1", "Part 2" and so on. */
 export const isOneOfParts = (path, folder) =>
   folder.all('video').length > 1 &&
   folder.remember('parts', () => findStemsOfParts(folder)).has(stemOf(path));
