@@ -18,6 +18,7 @@ import { UnreadableFile } from '../../src/reading/unreadableFile';
 import { Keyframes } from '../../src/streaming/keyframes/keyframes';
 import { tracksOf } from '../../src/subtitles/tracksOf';
 import { recording } from '../live/sources';
+import { box } from '../studio/support/box';
 import { chartFrame } from '../studio/support/cards';
 import { startSite } from '../support/site';
 import { damagedCopies, stretchedCopies } from './support/damage';
@@ -25,14 +26,6 @@ import { opened } from './support/opened';
 
 const COPIES = 200;
 const RUN_CHARS = 300_000;
-
-function box(type, ...contents) {
-  const bytes = Buffer.concat(
-    [`\0\0\0\0${type}`, ...contents].map(each => Buffer.from(each, 'latin1')),
-  );
-  bytes.writeUInt32BE(bytes.length);
-  return bytes;
-}
 
 const SONY_NOTES = `<?xml version="1.0" encoding="UTF-8"?><NonRealTimeMeta>
   <CreationDate value="2026-06-12T09:30:00+02:00"/><Lens modelName="FE 35"/>

@@ -6,6 +6,7 @@ import pick from 'lodash/pick';
 import { describeFile } from '../../src/reading/describeFile';
 import { inspect } from '../support/media';
 import { scratchFolder } from '../support/scratch';
+import { box } from './support/box';
 import { recordMovie } from './support/cards';
 
 const H264 = '-c:v libx264 -preset ultrafast -pix_fmt yuv420p -c:a aac';
@@ -99,6 +100,21 @@ test("QuickTime's older tags name the camera", async () => {
   const file = await record('-metadata make=Orrery -metadata model=Pocket');
   assert.equal((await metaOf(file)).camera, 'Orrery Pocket');
 });
+
+for (const [form, tag] of [
+  ['in four letters', box('manu', 'ORRY')],
+  ['with no length', box('©mak', 'ORRY')],
+  ['behind a version', box('manu', '\0\0\0\0\x15\xc7ORRY\0')],
+]) {
+  test(`a maker's name ${form} is read as text`, async () => {
+    const file = await record();
+    const bytes = await fs.readFile(file);
+    const indexAt = bytes.lastIndexOf('moov');
+    const index = box('moov', bytes.subarray(indexAt + 4), box('udta', tag));
+    await fs.writeFile(file, [bytes.subarray(0, indexAt - 4), index]);
+    assert.equal((await metaOf(file)).camera, 'ORRY');
+  });
+}
 
 test("a clip's shooting day is the one in its header, not the day it was copied", async () => {
   const noon = new Date(2026, 5, 12, 12).toISOString();

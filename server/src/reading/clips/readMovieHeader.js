@@ -2,9 +2,24 @@ import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import { MOVIE_FORMATS, withContainer } from '../headers/container';
 import { readPicture } from '../headers/readVideoHeader';
+import { boxesAt, readIndex } from './movieBoxes';
 import { readTimecodeTrack } from './readTimecodeTrack';
 
 const FFPROBE_CODEC_NAMES = { avc: 'h264', hevc: 'hevc', prores: 'prores' };
+const NAMING_BOXES = ['©mak', '©mod', 'manu', 'modl', 'reel'];
+// Before a text stands its language, after a version or its length; or nothing.
+const TEXT_IN_BOX = /^(?:\0{4}..|\0...)?([^\0]*)/s;
+
+/** mediabunny gives these as bytes, or reads past one that states no length. */
+function namesIn(index) {
+  const entries = NAMING_BOXES.flatMap(type =>
+    Array.from(boxesAt(index, 'moov', 'udta', type), box => {
+      const [, text] = TEXT_IN_BOX.exec(box.toString('latin1'));
+      return [type, Buffer.from(text, 'latin1').toString()];
+    }),
+  );
+  return Object.fromEntries(entries);
+}
 
 /**
  * mediabunny gives a number as its bytes, without their type. A camera's whole
@@ -38,11 +53,13 @@ export const readMovieHeader = file =>
       return null;
     }
     const { raw, creationTime } = await input.getMetadataTags();
+    const index = await readIndex(file);
     const tags = {
-      ...pickBy(await readTimecodeTrack(file)),
+      ...pickBy(await readTimecodeTrack(file, index)),
       major_brand: (await file.read(8, 4)).toString(),
       creation_time: creationTime?.toISOString(),
       ...mapValues(raw, withNumberAsText),
+      ...namesIn(index),
     };
     const picture = {
       ...(await readPicture(input)),

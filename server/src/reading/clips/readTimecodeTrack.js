@@ -1,5 +1,5 @@
 import { timecodeAt } from '../../../../contract/timecode';
-import { boxesAt, readIndex } from './movieBoxes';
+import { boxesAt } from './movieBoxes';
 
 const SAMPLE_TABLES = ['moov', 'trak', 'mdia', 'minf', 'stbl'];
 // A table opens with its version and the number of its entries.
@@ -41,8 +41,8 @@ function fromSony(sample) {
 }
 
 /** `{ timecode, reel }` of an MP4 or QuickTime file, where it has a track for them. */
-export async function readTimecodeTrack(file) {
-  for (const tables of boxesAt(await readIndex(file), ...SAMPLE_TABLES)) {
+export async function readTimecodeTrack(file, index) {
+  for (const tables of boxesAt(index, ...SAMPLE_TABLES)) {
     const [descriptions] = boxesAt(tables, 'stsd');
     const [quickTime] = boxesAt(descriptions.subarray(FIRST_ENTRY), 'tmcd');
     const [sony] = boxesAt(descriptions.subarray(FIRST_ENTRY), 'rtmd');
