@@ -65,7 +65,7 @@ function timecodeBytes(timecode) {
  */
 export function encodeDng(picture, shot) {
   const { camera, takenAt, timecode, reel, frameRate } = shot;
-  const { neutral = DAYLIGHT, stopsUnder = 0 } = shot;
+  const { neutral = DAYLIGHT, stopsUnder = 0, orientation = 1 } = shot;
   const fields = {
     254: longs(0), // NewSubfileType
     256: longs(picture.width), // ImageWidth
@@ -75,6 +75,7 @@ export function encodeDng(picture, shot) {
     262: shorts(32803), // PhotometricInterpretation: a colour filter array
     271: text(camera.make), // Make
     272: text(camera.model), // Model
+    274: shorts(orientation), // Orientation
     277: shorts(1), // SamplesPerPixel
     278: longs(picture.height), // RowsPerStrip
     33421: shorts(2, 2), // CFARepeatPatternDim

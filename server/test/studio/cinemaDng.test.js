@@ -56,13 +56,25 @@ for (const [decoder, settings, options] of DECODERS) {
       await assertShowsChart(await studio.pictureAt(clip.artworkUrl));
     });
 
-    it('fills a wide picture, though a tile needs only half of the frame', async () => {
-      const frame = chartFrame({}, await chartOfSize(1600, 900));
-      const [{ artworkUrl }] = await studio.copyCard(at =>
+    async function largeClip(name, shot) {
+      const frame = chartFrame(shot, await chartOfSize(1600, 900));
+      const [clip] = await studio.copyCard(at =>
         Promise.all(
-          [0, 1].map(no => writeFile(framePath(at('A001_C010'), no), frame)),
+          [0, 1].map(no => writeFile(framePath(at(name), no), frame)),
         ),
       );
+      return clip;
+    }
+
+    it('fills the tile of a clip that was shot upright', async () => {
+      const { artworkUrl } = await largeClip('A001_C011', { orientation: 6 });
+      const picture = await studio.pictureAt(`${artworkUrl}?width=780`);
+      const { width, height } = await sharp(picture).metadata();
+      assert.deepEqual([width, height], [780, 1387]);
+    });
+
+    it('fills a wide picture, though a tile needs only half of the frame', async () => {
+      const { artworkUrl } = await largeClip('A001_C010');
       for (const width of [780, 1280]) {
         const picture = await studio.pictureAt(`${artworkUrl}?width=${width}`);
         assert.equal((await sharp(picture).metadata()).width, width);

@@ -7,10 +7,14 @@ import { stillOf } from './linearStill';
 // white level, which would differ from frame to frame.
 const COLOUR_SETTINGS = '-w +M -o 1 -4 -c 0'.split(' ');
 const SHARP_ENOUGH_PX = 1280;
+const QUARTER_TURNS = [5, 6, 7, 8];
 
 /** Develops each frame into a TIFF beside it, at half size where that fills `width`. */
 export function libRawArgs(frames, header, width = Infinity) {
-  const isHalfEnough = header.width / 2 >= Math.min(width, SHARP_ENOUGH_PX);
+  const isUpright = QUARTER_TURNS.includes(header.orientation);
+  const shownWidth = isUpright ? header.height : header.width;
+  const isHalfEnough =
+    shownWidth / 2 >= width || header.width / 2 >= SHARP_ENOUGH_PX;
   const quality = isHalfEnough ? ['-h'] : ['-q', '2'];
   return [...COLOUR_SETTINGS, ...quality, '-T', ...frames];
 }
