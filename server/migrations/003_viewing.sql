@@ -19,10 +19,6 @@ create table progress (
 create index progress_by_item on progress (item_id);
 create index progress_by_time on progress (profile_id, updated_at);
 
--- The planner would expect no rows for a profile that is newer than the statistics,
--- and read all of that profile's progress each time it looks for one item.
-alter table progress alter column profile_id set statistics 0;
-
 create table favorites (
   profile_id uuid not null references profiles on delete cascade,
   item_id uuid not null references items on delete cascade,

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { playedSince } from '../items/items.sql';
+import { isProgressIn, playedSince } from '../items/items.sql';
 import { SUGGESTED_KINDS } from '../items/kinds';
 import { IS_MOVING_HALF } from '../photos/photos.sql';
 import { sampleOf } from '../recommendations/sample.sql';
@@ -46,7 +46,7 @@ export class RediscoverRepository {
     return this.db.many(sql`
       select i.id, i.kind, i.year, i.added_at, (
         select p.watched_at from progress p
-        where p.profile_id = ${viewer.profile.id} and p.item_id = i.id
+        where ${isProgressIn(viewer, sql`i.id`)}
       )
       from unnest(${SUGGESTED_KINDS}::text[]) wanted,
         ${sampleOf(sql`wanted`, condition, { pivot, limit })} i`);

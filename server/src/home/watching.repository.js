@@ -5,6 +5,7 @@ import { Database } from '../core/database';
 import {
   followsEpisode,
   IS_BEGUN,
+  isProgressIn,
   itemWithId,
   playingOrder,
   watchedBy,
@@ -65,8 +66,7 @@ export class WatchingRepository {
         ) following
       where not exists (
         select from progress p
-        where p.profile_id = ${viewer.profile.id} and p.item_id = following.id
-          and ${IS_UNDER_WAY}
+        where ${isProgressIn(viewer, sql`following.id`)} and ${IS_UNDER_WAY}
         offset 0
       )
       order by latest.at desc limit ${limit}`);

@@ -47,11 +47,19 @@ export const itemWithId = (id, alias = 'i') =>
 export const IS_BEGUN = sql`
   (p.watched_at is not null or p.dismissed or p.position_sec > ${BEGUN_AFTER_SEC})`;
 
+/**
+ * Whether `p` is the viewer's progress in an item. The subquery hides the profile
+ * from the planner, which expects no rows for one that is newer than the statistics,
+ * and would read all of its progress for each item.
+ */
+export const isProgressIn = (viewer, itemId) => sql`
+  p.profile_id = (select ${viewer.profile.id}::uuid) and p.item_id = ${itemId}`;
+
 /** Whether the viewer has played item `i`, or any part of it, since `moment`. */
 export function playedSince(viewer, moment) {
   const played = id => sql`exists (
     select from progress p
-    where p.profile_id = ${viewer.profile.id} and p.item_id = ${id}
+    where ${isProgressIn(viewer, id)}
       and ${IS_BEGUN} and p.updated_at > ${moment}
     offset 0
   )`;
