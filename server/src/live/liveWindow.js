@@ -4,7 +4,9 @@ import { SEGMENT_SEC } from './liveArgs';
 // Players need three segments before the end of a live playlist to start from.
 const LEAD_SEGMENTS = 3;
 const SLACK_SEC = 0.5;
-const EVEN_WITHIN_SEC = 0.2;
+// An iPhone stops if the target duration changes, and a copied picture's next
+// keyframe may come later than those before it.
+const COPIED_TARGET_SEC = 2;
 const KEPT_SEGMENTS = 15;
 const KEPT_SEC = 30;
 const AMPLE_LEAD_SEC = 6;
@@ -12,26 +14,19 @@ const DEFAULT_MAX_BYTES = 64e6;
 
 /** The newest segments of a live stream, held in memory, and their playlist. */
 export class LiveWindow {
-  targetSec = SEGMENT_SEC;
   #segments = [];
   #nextNo = 0;
 
-  constructor(maxBytes = DEFAULT_MAX_BYTES) {
+  constructor({ hasCopiedPicture, maxBytes = DEFAULT_MAX_BYTES } = {}) {
     this.maxBytes = maxBytes;
+    this.targetSec = hasCopiedPicture ? COPIED_TARGET_SEC : SEGMENT_SEC;
+    /** How much a player needs to start with. */
+    this.enoughSec = LEAD_SEGMENTS * this.targetSec - SLACK_SEC;
   }
 
   /** How far players stay behind a source that sends enough ahead. */
   get leadSec() {
     return Math.max(LEAD_SEGMENTS * this.targetSec, AMPLE_LEAD_SEC);
-  }
-
-  /** How much a player needs to start with. After uneven segments, a long one may come. */
-  get enoughSec() {
-    const areEven = this.#segments.every(
-      ({ durationSec }) =>
-        Math.abs(durationSec - SEGMENT_SEC) < EVEN_WITHIN_SEC,
-    );
-    return (areEven ? LEAD_SEGMENTS * SEGMENT_SEC : AMPLE_LEAD_SEC) - SLACK_SEC;
   }
 
   /** Takes `{ data, header, durationSec, runNo }`. Each run has timestamps of its own. */

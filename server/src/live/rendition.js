@@ -32,7 +32,9 @@ export class Rendition {
     this.ffmpeg = ffmpeg;
     this.encoder = encoder;
     this.log = log;
-    this.window = new LiveWindow();
+    this.window = new LiveWindow({
+      hasCopiedPicture: plan.method === 'copy' && !broadcast.isSoundOnly,
+    });
     this.#expectSegmentWithin(START_WITHIN_MS);
     this.#keepPacking().catch(() => this.#giveUp());
   }
