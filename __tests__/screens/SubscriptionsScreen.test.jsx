@@ -12,7 +12,7 @@ const SLACK_WATER = {
   type: 'podcast',
   title: 'Slack Water',
   itemCount: 212,
-  refreshedAt: '2024-06-04T12:00:00Z',
+  refreshedAt: new Date(2024, 5, 4, 12).toISOString(),
 };
 
 function serverWith(...items) {
