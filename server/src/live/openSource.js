@@ -3,6 +3,7 @@ import { SourceError } from '../fetching/sourceError';
 import { peek } from '../fetching/streams';
 import { foundTarget } from '../fetching/targets';
 import { decodeText } from '../reading/decodeText';
+import { PACKET_BYTES } from '../streaming/cut/cutTransportStream';
 import { bestVariant, isMasterPlaylist } from './bestVariant';
 import { isHls } from './m3u';
 import { readStationList } from './stationList';
@@ -14,7 +15,7 @@ const MAX_MIRRORS = 3;
 const LIST_SIGNS = /#EXT(M3U|INF)|\[playlist\]|file1 ?=|^\W{0,4}https?:\/\//im;
 const PAGE_SIGNS = /^\W*<(!doctype|html|head|body|\?xml)/i;
 // Each packet of MPEG-TS begins with the same byte.
-const PACKET_STARTS = [0, 188, 376];
+const PACKET_STARTS = [0, PACKET_BYTES, 2 * PACKET_BYTES];
 const SYNC_BYTE = 0x47;
 // Ogg, FLAC, WAV, WebM and Windows Media hold sound that MPEG-TS can't carry.
 const FOREIGN_SOUND_SIGNS = /^(OggS|fLaC|RIFF|.E\xdf\xa3|0&\xb2u)/;

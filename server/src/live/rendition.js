@@ -20,7 +20,6 @@ export class Rendition {
   #stopper = new AbortController();
   #changes = new EventEmitter().setMaxListeners(0);
   #madeSec = 0;
-  #isReady = false;
   #playedOutAtMs = 0;
   #deadline;
   #lastError;
@@ -47,7 +46,7 @@ export class Rendition {
   }
 
   async untilReady() {
-    while (!this.failure && !this.#isReady) {
+    while (!this.failure && this.#madeSec < this.window.enoughSec) {
       await once(this.#changes, 'change');
     }
     if (this.failure) {
@@ -117,7 +116,6 @@ export class Rendition {
       await sleep(Math.max(0, earlyMs), null, { signal });
       this.window.add({ ...segment, runNo });
       this.#madeSec += segment.durationSec;
-      this.#isReady ||= this.#madeSec >= this.window.enoughSec;
       this.#playedOutAtMs =
         Math.max(this.#playedOutAtMs, performance.now()) +
         segment.durationSec * 1000;

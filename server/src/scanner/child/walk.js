@@ -60,6 +60,7 @@ export class Walk {
   }
 
   async *#visitSource() {
+    // A new source is asked too, since this fails where its folder is away.
     const hasMedia = await holdsMedia(
       folder => this.#list(folder),
       this.#isMedia,

@@ -1,4 +1,4 @@
-const PACKET_BYTES = 188;
+export const PACKET_BYTES = 188;
 const TICKS_PER_SEC = 90_000;
 const WRAP_SEC = 2 ** 33 / TICKS_PER_SEC;
 
