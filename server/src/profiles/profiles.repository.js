@@ -57,6 +57,7 @@ export class ProfilesRepository {
   setOpenProfile(deviceId, profileId) {
     return this.db.run(sql`
       update devices set profile_id = ${profileId},
+        last_profile_id = coalesce(${profileId}, last_profile_id),
         opened_profile_ids = array(
           select id from profiles where id = any(opened_profile_ids) or id = ${profileId})
       where id = ${deviceId}`);
