@@ -1,6 +1,7 @@
 import 'reflect-metadata';
 import { corsOptions } from './access/crossOrigin';
 import { AppModule } from './app.module';
+import { readConsoleSecret } from './console/consoleSecret';
 import { createConsole } from './console/createConsole';
 import { Clock } from './core/clock';
 import { Config, makeDataFolder } from './core/config';
@@ -47,9 +48,10 @@ export async function startServer(settings, { clock = new Clock() } = {}) {
   const database = new Database(config.databaseUrl, log);
   await migrate(database, log);
   await makeDataFolder(config);
+  const secret = readConsoleSecret(config);
 
   const app = await createApi({ config, clock, database, log });
-  const consoleApp = await createConsole(app);
+  const consoleApp = await createConsole(app, secret);
   const port = await listen(app.getHttpServer(), apiPlace);
   const consolePort = await listen(consoleApp.getHttpServer(), consolePlace);
   await app.get(Jobs).start();
@@ -63,10 +65,11 @@ export async function startServer(settings, { clock = new Clock() } = {}) {
     await database.close();
   }
 
+  const secretQuery = new URLSearchParams({ secret });
   return {
     app,
     url: httpUrl(reachableHosts(config.host)[0], port),
-    consoleUrl: httpUrl(CONSOLE_HOST, consolePort),
+    consoleUrl: `${httpUrl(CONSOLE_HOST, consolePort)}/?${secretQuery}`,
     stop,
   };
 }

@@ -40,7 +40,7 @@ afterEach(() => closePages(browser));
 after(() => Promise.all([browser.close(), server.stop()]));
 
 async function openSection(id, options) {
-  page = await openPage(browser, `${server.consoleUrl}/#${id}`, options);
+  page = await openPage(browser, `${server.consoleLink}#${id}`, options);
 }
 
 const press = name => page.getByRole('button', { name }).click();
@@ -194,4 +194,23 @@ test("a link on another site's page does not open the console", async context =>
   page = await openPage(browser, address);
   await page.getByRole('link').click();
   await see('cannot open the console');
+});
+
+test('a browser without the secret is asked for it', async () => {
+  page = await openPage(browser, server.consoleUrl);
+  const field = page.getByLabel('Secret, or the whole address');
+  await field.fill('a guess');
+  await press('Unlock');
+  await see("That is not this server's secret.");
+
+  await field.fill(server.consoleLink);
+  await press('Unlock');
+  await page.getByRole('heading', { name: 'Folders', exact: true }).waitFor();
+});
+
+test('the secret leaves the address bar, and the page still opens later', async () => {
+  await openSection('server');
+  await page.waitForURL(`${server.consoleUrl}/#server`);
+  await page.reload();
+  await see('Data folder');
 });

@@ -18,7 +18,7 @@ before(async () => {
 });
 beforeEach(async () => {
   server = await startNewServer();
-  page = await openPage(browser, server.consoleUrl);
+  page = await openPage(browser, server.consoleLink);
 });
 afterEach(() => closePages(browser).finally(() => server.stop()));
 after(() => browser.close());

@@ -29,7 +29,7 @@ describe("Studio's console", () => {
   }
 
   async function startAdding(kind) {
-    page = await openPage(browser, `${home.server.consoleUrl}/#folders`);
+    page = await openPage(browser, `${home.server.consoleLink}#folders`);
     await press('Add a folder');
     await choose('Movies');
     await choose(kind);

@@ -3,7 +3,6 @@ import path from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
 import { addSource } from '../../server/test/support/library';
 import { makeMedia } from '../../server/test/support/media';
-import { createPhone } from '../../server/test/support/phone';
 import { goAway, startRelayProcess } from '../../server/test/support/relay';
 import { scratchFolder } from '../../server/test/support/scratch';
 import { button, openDetail, openFromMenu } from './support/app';
@@ -118,9 +117,7 @@ test("a phone that is away pairs with the relay's address and a code, and later 
 
 test("a phone that is away pairs with the console's link", async () => {
   await goAway(stage.server, relay.url);
-  const { body } = await createPhone(stage.server.consoleUrl).post(
-    '/api/invitations',
-  );
+  const { body } = await stage.server.desk.post('/invitations');
   await installAway();
   await openLink(page, body.link);
   await button(page, 'Connect to server').click();
@@ -128,7 +125,7 @@ test("a phone that is away pairs with the console's link", async () => {
 });
 
 test('the console turns remote access on and off', async () => {
-  page = await openPage(stage.browser, stage.server.consoleUrl);
+  page = await openPage(stage.browser, stage.server.consoleLink);
   await page.getByRole('link', { name: 'Remote access' }).click();
   await page.getByLabel('Relay address').fill(relay.url);
   await button(page, 'Test and turn on').click();

@@ -8,6 +8,7 @@ import { Reflector } from '@nestjs/core';
 import { AccessService, requireOwner } from './access.service';
 import { ACCESS } from './marks';
 import { OpenAnswers } from './openAnswers';
+import { bearerTokenOf } from './secrets';
 
 /** Refuses every request, unless its route's mark lets the caller in. */
 @Injectable()
@@ -41,7 +42,7 @@ export class AccessGuard {
   }
 
   async #admitCaller(request, who) {
-    const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+    const token = bearerTokenOf(request);
     const viewer = token
       ? await this.access.identify(token, request.get('X-Profile-Id'))
       : null;

@@ -1,8 +1,14 @@
 import crypto from 'node:crypto';
 import fs from 'node:fs';
+import { ensureSecretFile } from './secretFile';
 import { SetupError } from './setupError';
 
 export const KEY_FILE = 'server-key.pem';
+
+const newKey = () =>
+  crypto
+    .generateKeyPairSync('ed25519')
+    .privateKey.export({ type: 'pkcs8', format: 'pem' });
 
 function readKey(file) {
   try {
@@ -14,18 +20,13 @@ function readKey(file) {
   }
 }
 
-/** The server's one secret, an Ed25519 key in its data folder. */
+/** The server's Ed25519 key, which lies in its data folder. */
 export class Keys {
   #privateKey;
 
   constructor(config) {
     const file = config.dataPath(KEY_FILE);
-    if (!fs.existsSync(file)) {
-      const { privateKey } = crypto.generateKeyPairSync('ed25519');
-      const pem = privateKey.export({ type: 'pkcs8', format: 'pem' });
-      fs.writeFileSync(`${file}.new`, pem, { mode: 0o600, flush: true });
-      fs.renameSync(`${file}.new`, file);
-    }
+    ensureSecretFile(file, newKey);
     this.#privateKey = readKey(file);
   }
 

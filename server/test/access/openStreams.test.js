@@ -7,7 +7,6 @@ import { finished } from 'node:stream/promises';
 import { after, before, test } from 'node:test';
 import { addSource, findItem } from '../support/library';
 import { makeClip } from '../support/media';
-import { createPhone } from '../support/phone';
 import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
 
@@ -132,9 +131,7 @@ test("leaving Studio on the console cuts a clip's download, and not a film's", a
   const clip = await addLongVideo('studio', 'rawClip');
   const readClip = await startDownload(server.owner, clip);
   const readFilm = await startDownload(server.owner);
-  await createPhone(server.consoleUrl)
-    .patch('/api/server', { edition: 'standard' })
-    .expect(200);
+  await server.desk.patch('/server', { edition: 'standard' }).expect(200);
   assert.deepEqual([await readClip(), await readFilm()], ['cut', 'whole']);
 });
 

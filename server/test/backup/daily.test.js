@@ -159,6 +159,7 @@ test('the console downloads a backup, also from a hidden folder', async () => {
   const file = await backUp(server);
   const answer = await fetch(
     `${server.consoleUrl}/api/backups/${path.basename(file)}`,
+    { headers: server.desk.headers },
   );
   assert.deepEqual(
     Buffer.from(await answer.arrayBuffer()),

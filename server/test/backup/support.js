@@ -3,12 +3,11 @@ import path from 'node:path';
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../../src/core/database';
-import { createPhone } from '../support/phone';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
 
 export const RESTORE = require.resolve('../../restore');
 
-export const consoleOf = server => createPhone(`${server.consoleUrl}/api`);
+export const consoleOf = server => server.desk;
 
 export const statusOf = async server =>
   (await consoleOf(server).get('/backups').expect(200)).body;

@@ -11,7 +11,7 @@ describe('who may use the console', () => {
     server = await startTestServer({
       trustedOrigins: ['http://localhost:5173'],
     });
-    desk = createPhone(server.consoleUrl);
+    desk = createPhone(server.consoleUrl, { token: server.desk.token });
   });
   after(() => server.stop());
 

@@ -6,7 +6,6 @@ import sharp from 'sharp';
 import { pairingLink } from '../../../contract/pairing';
 import { findItem, untilIndexed } from '../support/library';
 import { makeClip } from '../support/media';
-import { createPhone } from '../support/phone';
 import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
 
@@ -23,7 +22,7 @@ describe("the console's routes", () => {
     await makeClip(path.join(folder, 'Café (2001)/Café (2001).mp4'));
     await poster('blue').toFile(path.join(folder, 'Café (2001)/poster.png'));
     server = await startTestServer();
-    desk = createPhone(`${server.consoleUrl}/api`);
+    desk = server.desk;
     await desk.post('/sources', { type: 'movies', path: folder }).expect(201);
     await untilIndexed(desk);
     movie = await findItem(server.owner, 'movie', 'Café');
@@ -43,7 +42,7 @@ describe("the console's routes", () => {
   async function shownPoster() {
     const { url, isChosen } = (await ask(`/items/${movie.id}`)).pictures
       .primary;
-    const { body } = await createPhone(server.consoleUrl).get(url).expect(200);
+    const { body } = await desk.get(url.replace('/api', '')).expect(200);
     const { dominant } = await sharp(body).stats();
     return { color: dominant.r > dominant.b ? 'red' : 'blue', isChosen };
   }

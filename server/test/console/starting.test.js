@@ -39,7 +39,7 @@ describe('starting the console', () => {
     const { stdout } = await running.catch(ended => ended);
     assert.match(
       stdout,
-      /^Porchlight is at \S+\nIts console.* http:\/\/127\.0\.0\.1:\d+$/m,
+      /^Porchlight is at \S+\nIts console.* http:\/\/127\.0\.0\.1:\d+\/\?secret=[\w-]{43}$/m,
     );
   });
 

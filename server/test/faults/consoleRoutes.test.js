@@ -8,7 +8,6 @@ import { FOR_ALL } from '../access/support/household';
 import { namesOf, routesIn, servedRouteNames } from '../access/support/routes';
 import { send } from '../access/support/walk';
 import { findItem } from '../support/library';
-import { createPhone } from '../support/phone';
 import { startSite } from '../support/site';
 import { damagedCalls } from './support/damagedCalls';
 import {
@@ -44,11 +43,11 @@ before(async () => {
     SwaggerModule.createDocument(twin, {}, { ignoreGlobalPrefix: true }),
   );
   routes = documented.filter(({ access = 'owner' }) => access === 'owner');
-  const url = `${server.consoleUrl}/api`;
   answers = await tryRoutes(routes, {
-    url,
+    url: `${server.consoleUrl}/api`,
+    headers: server.desk.headers,
     siteUrl: site.url,
-    ...(await realThings(createPhone(url))),
+    ...(await realThings(server.desk)),
   });
 });
 after(async () => {

@@ -77,7 +77,10 @@ test('the console imports a file as Windows saved it', async () => {
     new URL('/api/podcasts/import/file', home.server.consoleUrl),
     {
       method: 'POST',
-      headers: { 'Content-Type': 'application/octet-stream' },
+      headers: {
+        ...home.server.desk.headers,
+        'Content-Type': 'application/octet-stream',
+      },
       body: iconv.encode(opmlOf(feedAt('/a')), 'utf-16'),
     },
   );

@@ -54,9 +54,7 @@ test('the relay finds no home for a code that has run out', async () => {
 });
 
 test("the console's link pairs a phone that is away", async () => {
-  const { body } = await createPhone(server.consoleUrl).post(
-    '/api/invitations',
-  );
+  const { body } = await server.desk.post('/invitations');
   const { searchParams } = new URL(body.link);
   assert.equal(searchParams.get('address'), away.remoteUrl);
   await pair(searchParams.get('code')).expect(201);

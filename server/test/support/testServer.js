@@ -43,7 +43,13 @@ class TestServer {
     this.#running = await startServer(this.settings, { clock: this.clock });
     this.app = this.#running.app;
     this.url = this.#running.url;
-    this.consoleUrl = this.#running.consoleUrl;
+    // `consoleLink` is as the server prints it, and `desk` calls the console's routes.
+    this.consoleLink = this.#running.consoleUrl;
+    const { origin, searchParams } = new URL(this.consoleLink);
+    this.consoleUrl = origin;
+    this.desk = createPhone(`${origin}/api`, {
+      token: searchParams.get('secret'),
+    });
     this.db = this.app.get(Database);
     this.stranger = createPhone(this.url);
     this.settings.port = Number(new URL(this.url).port);

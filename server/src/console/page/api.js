@@ -1,3 +1,5 @@
+import { withSecret } from './secret.js';
+
 const UNREACHABLE = "Can't reach the server. Check that Porchlight is running.";
 
 function contentOf(body) {
@@ -10,24 +12,25 @@ function contentOf(body) {
   };
 }
 
-async function call(method, path, body) {
+async function call(method, path, { params, body } = {}) {
   const request = { method, ...(body && contentOf(body)) };
-  const response = await fetch(`/api/${path}`, request).catch(() => {
+  const address = withSecret(`/api/${path}`, params);
+  const response = await fetch(address, request).catch(() => {
     throw new Error(UNREACHABLE);
   });
   const answer = response.status === 204 ? null : await response.json();
   if (!response.ok) {
-    throw new Error(answer.message);
+    const needsSecret = answer.code === 'secretNeeded';
+    throw Object.assign(new Error(answer.message), { needsSecret });
   }
   return answer;
 }
 
 /** Each call resolves to the answer, or throws an error that is fit to show. */
 export const api = {
-  get: (path, params) =>
-    call('GET', params ? `${path}?${new URLSearchParams(params)}` : path),
-  post: (path, body) => call('POST', path, body),
-  put: (path, body) => call('PUT', path, body),
-  patch: (path, body) => call('PATCH', path, body),
+  get: (path, params) => call('GET', path, { params }),
+  post: (path, body) => call('POST', path, { body }),
+  put: (path, body) => call('PUT', path, { body }),
+  patch: (path, body) => call('PATCH', path, { body }),
   delete: path => call('DELETE', path),
 };

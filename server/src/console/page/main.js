@@ -2,11 +2,14 @@ import { api } from './api.js';
 import { mount } from './drawing.js';
 import { frame } from './frame.js';
 import { closeDialogs } from './parts/dialog.js';
+import { takeSecretFromAddress } from './secret.js';
 import { sections } from './sections/sections.js';
 import { steps } from './setup/steps.js';
+import { unlockPage } from './unlock.js';
 import { keepFresh, show, shown } from './view.js';
 
 async function start() {
+  takeSecretFromAddress();
   const overview = await api.get('overview').catch(() => null);
   const isFirstRun = overview?.hasEverPaired === false;
   const places = isFirstRun ? [...steps, ...sections] : sections;
@@ -24,7 +27,9 @@ async function start() {
     document.querySelector('main').focus({ preventScroll: true });
   });
   showNamedPlace();
-  mount(document.getElementById('page'), () => frame(shown));
+  mount(document.getElementById('page'), () =>
+    shown.needsSecret ? unlockPage() : frame(shown),
+  );
   keepFresh();
 }
 

@@ -11,9 +11,9 @@ let latestLoad = null;
 async function load(view) {
   try {
     const answers = await Promise.all([api.get('overview'), view.load?.()]);
-    return { data: Object.assign(...answers), error: null };
+    return { data: Object.assign(...answers), error: null, needsSecret: false };
   } catch (error) {
-    return { error: error.message };
+    return { error: error.message, needsSecret: error.needsSecret };
   }
 }
 

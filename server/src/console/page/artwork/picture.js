@@ -1,6 +1,7 @@
 import { aboutKind } from '/app/lib/itemKinds';
 import { formatEpisode, initialOf, joinFacts } from '/app/utils/formatText';
 import { html, keyed, when } from '../html.js';
+import { withSecret } from '../secret.js';
 
 const WIDTH_PX = 480;
 
@@ -12,7 +13,7 @@ const image = ({ url }) =>
   keyed(
     url,
     html`<img
-      src="${url}?width=${WIDTH_PX}"
+      src=${withSecret(url, { width: WIDTH_PX })}
       alt=""
       loading="lazy"
       @error=${event => (event.target.hidden = true)}

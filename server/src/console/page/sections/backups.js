@@ -8,6 +8,7 @@ import { pageHeading, panel, row } from '../parts/layout.js';
 import { emptyState, notice } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { showToast } from '../parts/toast.js';
+import { withSecret } from '../secret.js';
 import { refresh } from '../view.js';
 
 const NO_BACKUPS = {
@@ -27,7 +28,7 @@ const backupRow = ({ name, madeAt, sizeBytes }) => html`
       detail: formatBytes(sizeBytes),
       trailing: html`<a
         class="button plain"
-        href="/api/backups/${name}"
+        href=${withSecret(`/api/backups/${name}`)}
         download
         aria-label="Download: ${formatMoment(madeAt)}"
         >Download</a

@@ -1,0 +1,53 @@
+import { api } from './api.js';
+import { html } from './html.js';
+import { button, submitTo } from './parts/controls.js';
+import { pageHeading } from './parts/layout.js';
+import { errorText } from './parts/states.js';
+import { createTask } from './parts/task.js';
+import { keepSecret } from './secret.js';
+
+const WRONG_SECRET = "That is not this server's secret. Copy it again.";
+
+const unlocking = createTask(async ({ secret }) => {
+  keepSecret(secret.trim().replace(/^.*secret=/, ''));
+  await api.get('overview').catch(error => {
+    throw error.needsSecret ? new Error(WRONG_SECRET) : error;
+  });
+  location.reload();
+});
+
+/** The whole page, for a browser that lacks the secret. */
+export const unlockPage = () => html`
+  <header class="bar"><span class="logotype">Porchlight</span></header>
+  <main tabindex="-1" aria-label="Unlock">
+    <div class="content">
+      ${pageHeading({
+        overline: 'For the owner',
+        title: 'The console is locked',
+        lead: "Open the address that the server printed when it started. Or paste the secret from the file console-secret, in the server's data folder.",
+      })}
+      <div class="card">
+        <form class="stack" @submit=${submitTo(unlocking)}>
+          <label class="field">
+            <span class="label">Secret, or the whole address</span>
+            <input
+              name="secret"
+              type="password"
+              required
+              autocomplete="off"
+              aria-invalid=${Boolean(unlocking.error)}
+            />
+          </label>
+          ${errorText(unlocking.error)}
+          <div class="actions onward">
+            ${button({
+              label: 'Unlock',
+              look: 'filled',
+              isBusy: unlocking.isBusy,
+            })}
+          </div>
+        </form>
+      </div>
+    </div>
+  </main>
+`;
