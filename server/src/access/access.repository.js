@@ -8,7 +8,7 @@ const EDITION_LIMITS = sql`
   array(select id from sources where needs_studio and s.edition <> 'studio') as hidden_source_ids`;
 
 const selectViewer = (isDevice, isProfile) => sql`
-  select d.id as device_id, ${EDITION_LIMITS},
+  select d.id as device_id, d.is_waiting, ${EDITION_LIMITS},
     d.last_seen_at < now() - interval '1 minute' as was_away,
     (
       select json_build_object(

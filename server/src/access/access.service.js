@@ -3,6 +3,7 @@ import {
   ForbiddenException,
   Injectable,
   NotFoundException,
+  ServiceUnavailableException,
 } from '@nestjs/common';
 import { AccessRepository } from './access.repository';
 import { digestOf } from './secrets';
@@ -11,6 +12,17 @@ import { Tickets } from './tickets';
 export function requireOwner(viewer) {
   if (!viewer.profile?.isOwner) {
     throw new ForbiddenException("Only the household's owner can do that.");
+  }
+}
+
+/** An app gives up its token after a 401, and a stored PIN after a 403. After a 503 it tries again. */
+export function requireConfirmed(viewer) {
+  if (viewer?.isWaiting) {
+    throw new ServiceUnavailableException({
+      message:
+        "The server was restored from a backup. Ask the owner to confirm this phone, under Devices on the server's console or on their own phone.",
+      code: 'deviceWaiting',
+    });
   }
 }
 
@@ -74,6 +86,7 @@ export class AccessService {
         'This address belongs to a device or profile that was signed out.',
       );
     }
+    requireConfirmed(viewer);
     await this.requireItem(viewer, itemId);
     return { viewer, ticket: { ...details, itemId } };
   }

@@ -18,8 +18,10 @@ const mark = (rule, ...more) =>
 const WITH_PROFILE = { device: [], profile: [] };
 
 // Every route carries one of these marks. The guard refuses a route with none.
-export const ForAnyone = () => mark({ who: 'public' });
-export const ForDevice = () => mark({ who: 'device' }, ApiSecurity('device'));
+export const ForAnyone = () => mark({ who: 'public', mayBeWaiting: true });
+/** With `mayBeWaiting`, also for a device that has yet to be confirmed after a restore. */
+export const ForDevice = ({ mayBeWaiting } = {}) =>
+  mark({ who: 'device', mayBeWaiting }, ApiSecurity('device'));
 export const ForProfile = () =>
   mark({ who: 'profile' }, ApiSecurity(WITH_PROFILE));
 /** Limits, ratings, sources, devices and the edition are all the owner's to change. */

@@ -22,7 +22,7 @@ export async function runRestore() {
       `Restored "${serverName}" as it was on ${madeAt.toLocaleString()}. Start it with npm run server.`,
     );
     console.log(
-      'A device that was signed out after that is paired again, so look at Devices on the console.',
+      'Every phone waits until you confirm it, under Devices on the console or with npm run confirm.',
     );
   } catch (error) {
     exitWith(error);

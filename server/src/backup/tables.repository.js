@@ -77,7 +77,10 @@ export class TablesRepository {
     });
   }
 
-  /** Fills `[{ name, columns, file }]` with exactly what was saved: all of them, or none. */
+  /**
+   * Fills `[{ name, columns, file }]` with what was saved: all of them, or none.
+   * Every device then waits, since it may have been signed out after the backup.
+   */
   async load(tables) {
     await this.db.transaction(queries => {
       const loading = new TablesRepository(queries);
@@ -86,8 +89,17 @@ export class TablesRepository {
           await loading.#fill(table);
           await loading.#catchUpCounters(table);
         }
+        await loading.#makeDevicesWait();
       });
     });
+  }
+
+  // An older backup lacks the column. Leaving this until its migration has run
+  // would let the devices in if the restore were cut short in between.
+  #makeDevicesWait() {
+    return this.db.run(sql`
+      alter table devices add column if not exists is_waiting boolean not null default false;
+      update devices set is_waiting = true`);
   }
 
   // Putting the keys back checks every row, and the tables' order no longer matters.

@@ -7,6 +7,8 @@ import { ArtworkService } from '../artwork/artwork.service';
 import { ArtworkChoices } from '../artwork/artworkChoices';
 import { BackupsController } from '../backup/backups.controller';
 import { BackupsService } from '../backup/backups.service';
+import { WaitingDevicesController } from '../backup/waitingDevices.controller';
+import { WaitingDevicesRepository } from '../backup/waitingDevices.repository';
 import { Config } from '../core/config';
 import { Database } from '../core/database';
 import { Log } from '../core/log';
@@ -44,6 +46,7 @@ const BORROWED_CONTROLLERS = [
   ProfilesController,
   ScanController,
   SourcesController,
+  WaitingDevicesController,
 ];
 
 const BORROWED_SERVICES = [
@@ -66,6 +69,7 @@ const BORROWED_SERVICES = [
   SessionsService,
   SourcesService,
   SubscriptionList,
+  WaitingDevicesRepository,
 ];
 
 @Module({

@@ -24,7 +24,10 @@ export class IdentityController {
   @Get()
   @ForAnyone()
   @Args(Viewer())
-  describe(viewer) {
+  async describe(viewer) {
+    if (viewer?.isWaiting) {
+      return { ...(await this.identity.describeToAnyone()), isWaiting: true };
+    }
     return viewer
       ? this.identity.describeToPaired()
       : this.identity.describeToAnyone();

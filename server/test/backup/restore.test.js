@@ -49,6 +49,7 @@ let rowsBackedUp;
 
 const keptRowsOf = async db =>
   omit(await everyRow(db), ['migrations', ...TABLES_LEFT_OUT]);
+const CONFIRM_ALL = sql`update devices set is_waiting = false`;
 const HOUSEHOLD = [{ name: 'Kid' }, { name: 'Owner' }];
 
 async function furnish({ owner }) {
@@ -94,9 +95,10 @@ before(async () => {
 });
 after(() => old.stop());
 
-test('every row of every table comes back as it was', async t => {
+test('every row of every table comes back as it was, once the phones are confirmed', async t => {
   const computer = await newComputer(t);
   await restoreBackup(file, computer);
+  await rowsOf(computer, CONFIRM_ALL);
   assert.deepEqual(await withDatabase(computer, keptRowsOf), rowsBackedUp);
 });
 
@@ -120,6 +122,7 @@ describe('after the restore command, on a new computer whose server was started 
       },
     );
     await server.switchOn();
+    await server.db.run(CONFIRM_ALL);
     owner = createPhone(server.url, old.owner);
   });
   after(() => server.stop());

@@ -1,0 +1,2 @@
+require('./register');
+require('./src/backup/runConfirm').runConfirm();
