@@ -27,6 +27,6 @@ export const newProfile = z.object({
 /** A field left out stays as it is; null clears a PIN or a limit. */
 export const profileChanges = newProfile.partial();
 
-export const sessionRequest = z
+export const pinRequest = z
   .object({ pin: z.string().max(100).nullish() })
   .prefault({});

@@ -6,6 +6,7 @@ import { favoriteRoutes } from './fake/favorites';
 import { historyRoutes } from './fake/history';
 import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
+import { lockRoutes } from './fake/locks';
 import { markRoutes } from './fake/marks';
 import { musicRoutes } from './fake/music';
 import { pairingRoutes } from './fake/pairing';
@@ -25,6 +26,7 @@ const RESOURCES = [
   serverRoutes,
   pairingRoutes,
   profileRoutes,
+  lockRoutes,
   libraryRoutes,
   itemRoutes,
   editRoutes,

@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LENGTH, pairRequest } from '../../contract/pairing';
+import { needsOwnersPinToSignOut } from '../../contract/profileLimits';
+import { checkOwnersPin, lastProfileOn } from './locks';
 import { parseOrRefuse, refuse } from './refuse';
 import { describeServer } from './server';
 
@@ -38,7 +40,11 @@ export function pairingRoutes({ route, state }) {
     };
   });
 
-  route('DELETE /pair', 'device', ({ device }) => {
+  route('DELETE /pair', 'device', request => {
+    const { device } = request;
+    if (needsOwnersPinToSignOut(lastProfileOn(state, device))) {
+      checkOwnersPin(state, request);
+    }
     state.devices = state.devices.filter(other => other !== device);
   });
 

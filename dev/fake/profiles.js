@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { needsOwnersPinToOpen } from '../../contract/profileLimits';
 import { newProfile, NO_LIMITS, profileChanges } from '../../contract/profiles';
+import { checkOwnersPin, checkPin, describeLock, lastProfileOn } from './locks';
 import { parseOrRefuse, refuse } from './refuse';
-
-const WRONG_PINS_BEFORE_LOCKOUT = 5;
 
 function present(profile) {
   const { id, name, avatar, pin, isOwner } = profile;
@@ -12,22 +12,12 @@ function present(profile) {
     name,
     avatar,
     hasPin: Boolean(pin),
+    ...describeLock(profile),
     isOwner,
     ageLimit,
     allowUnrated,
     sourceIds,
   };
-}
-
-function checkPin(profile, pin) {
-  if (profile.wrongPins >= WRONG_PINS_BEFORE_LOCKOUT) {
-    refuse(429, 'Too many wrong PINs. Try again in 1 minute.');
-  }
-  if (profile.pin && profile.pin !== pin) {
-    profile.wrongPins = (profile.wrongPins ?? 0) + 1;
-    refuse(403, "That PIN isn't right.");
-  }
-  profile.wrongPins = 0;
 }
 
 export function profileRoutes({ route, state }) {
@@ -51,11 +41,17 @@ export function profileRoutes({ route, state }) {
     return present(added);
   });
 
-  route('PATCH /profiles/:id', 'owner', ({ params, body }) =>
-    present(
-      Object.assign(find(params.id), parseOrRefuse(profileChanges, body)),
-    ),
-  );
+  route('PATCH /profiles/:id', 'owner', ({ params, body, device }) => {
+    const changes = parseOrRefuse(profileChanges, body);
+    for (const other of state.devices) {
+      if (changes.pin && other !== device) {
+        other.openedProfileIds = other.openedProfileIds?.filter(
+          id => id !== params.id,
+        );
+      }
+    }
+    return present(Object.assign(find(params.id), changes));
+  });
 
   route('DELETE /profiles/:id', 'owner', ({ params }) => {
     if (find(params.id).isOwner) {
@@ -64,10 +60,17 @@ export function profileRoutes({ route, state }) {
     state.profiles = state.profiles.filter(({ id }) => id !== params.id);
   });
 
-  route('POST /profiles/:id/session', 'device', ({ params, body, device }) => {
+  route('POST /profiles/:id/session', 'device', request => {
+    const { params, device } = request;
     const profile = find(params.id);
-    checkPin(profile, body?.pin);
+    const lastProfile = lastProfileOn(state, device);
+    if (profile.pin) {
+      checkPin(profile, request);
+    } else if (needsOwnersPinToOpen(present(profile), lastProfile)) {
+      checkOwnersPin(state, request);
+    }
     device.profileId = profile.id;
+    device.lastProfileId = profile.id;
     device.openedProfileIds = [...(device.openedProfileIds ?? []), profile.id];
     return present(profile);
   });

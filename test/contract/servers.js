@@ -1,7 +1,7 @@
 import { after, before, describe } from 'node:test';
 import { startFake, startReal } from './starters';
 
-const OWNER_PIN = '2468';
+export const OWNER_PIN = '2468';
 
 /** One phone. `ask('GET /home', body?)` gives the body of a call that must succeed. */
 function createCaller(server, { token, profile } = {}) {

@@ -5,6 +5,7 @@ const KEY_BYTES = 32;
 // This takes 32 MB, which glibc hands back at once. It would keep the default's
 // 16 MB for good, in every thread that had checked a PIN.
 const EFFORT = { cost: 2 ** 15, maxmem: 64e6 };
+const LOCK_ID_LENGTH = 12;
 const FAILURES_BEFORE_LOCKOUT = 5;
 const FIRST_LOCKOUT_MS = 60_000;
 const LONGEST_LOCKOUT_MS = 8 * 60 * 60_000;
@@ -21,6 +22,15 @@ export async function pinMatches(pin, pinHash) {
   const [, salt, expected] = pinHash.split(':');
   const key = await scrypt(pin, salt, KEY_BYTES, EFFORT);
   return crypto.timingSafeEqual(key, Buffer.from(expected, 'hex'));
+}
+
+/**
+ * Tells one setting of a PIN from the next. It comes from the random salt
+ * alone, so it is no help in guessing the PIN.
+ */
+export function lockIdOf(pinHash) {
+  const [, salt] = pinHash.split(':');
+  return crypto.hash('sha256', salt, 'base64url').slice(0, LOCK_ID_LENGTH);
 }
 
 /** When a profile opens again after so many wrong PINs in a row, or null. */

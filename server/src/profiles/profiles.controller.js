@@ -10,8 +10,8 @@ import {
 } from '@nestjs/common';
 import {
   newProfile,
+  pinRequest,
   profileChanges,
-  sessionRequest,
 } from '../../../contract/profiles';
 import { ForDevice, ForOwner, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
@@ -57,7 +57,7 @@ export class ProfilesController {
   @Post('profiles/:id/session')
   @HttpCode(200)
   @ForDevice()
-  @Args(Viewer(), IdParam(), Body({ schema: sessionRequest }))
+  @Args(Viewer(), IdParam(), Body({ schema: pinRequest }))
   open(viewer, id, { pin }) {
     return this.sessions.open(viewer.deviceId, id, pin);
   }
@@ -68,5 +68,20 @@ export class ProfilesController {
   @Args(Viewer())
   close(viewer) {
     return this.sessions.close(viewer.deviceId);
+  }
+
+  @Get('locks')
+  @ForDevice()
+  @Args(Viewer())
+  describeLocks(viewer) {
+    return this.sessions.describeLocks(viewer.deviceId);
+  }
+
+  @Post('locks/owners-pin')
+  @HttpCode(200)
+  @ForDevice()
+  @Args(Body({ schema: pinRequest }))
+  checkOwnersPin({ pin }) {
+    return this.sessions.checkOwnersPin(pin);
   }
 }

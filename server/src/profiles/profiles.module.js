@@ -7,6 +7,6 @@ import { SessionsService } from './sessions.service';
 @Module({
   controllers: [ProfilesController],
   providers: [ProfilesRepository, ProfilesService, SessionsService],
-  exports: [ProfilesService],
+  exports: [ProfilesService, SessionsService],
 })
 export class ProfilesModule {}

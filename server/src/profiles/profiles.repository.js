@@ -17,6 +17,24 @@ export class ProfilesRepository {
     return this.db.one(sql`select * from profiles where id = ${id}`);
   }
 
+  owners() {
+    return this.db.many(
+      sql`select * from profiles where is_owner order by created_at`,
+    );
+  }
+
+  lastOpenOn(deviceId) {
+    return this.db.one(sql`
+      select p.* from devices d join profiles p on p.id = d.last_profile_id
+      where d.id = ${deviceId}`);
+  }
+
+  async idsOpenedOn(deviceId) {
+    const rows = await this.db.many(sql`
+      select unnest(opened_profile_ids) as id from devices where id = ${deviceId}`);
+    return rows.map(row => row.id);
+  }
+
   add({ name, avatar, isOwner, pinHash, ageLimit, allowUnrated, sourceIds }) {
     return this.db.one(sql`
       insert into profiles

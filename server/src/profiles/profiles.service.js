@@ -9,16 +9,23 @@ import pLimit from 'p-limit';
 import { AVATARS } from '../../../contract/avatars';
 import { NO_LIMITS } from '../../../contract/profiles';
 import { requireOwner } from '../access/access.service';
-import { hashPin } from './pins';
+import { hashPin, lockIdOf } from './pins';
 import { ProfilesRepository } from './profiles.repository';
 
 const MAX_PROFILES = 100;
+
+/** What a phone needs to know of a PIN to check it with no server. */
+export const describeLock = ({ pinHash, pinLockedUntil }) => ({
+  lockId: pinHash && lockIdOf(pinHash),
+  lockedUntil: pinHash && pinLockedUntil,
+});
 
 export const describeProfile = profile => ({
   id: profile.id,
   name: profile.name,
   avatar: profile.avatar,
   hasPin: profile.pinHash !== null,
+  ...describeLock(profile),
   isOwner: profile.isOwner,
   ageLimit: profile.ageLimit,
   allowUnrated: profile.allowUnrated,

@@ -1,12 +1,30 @@
 import { Dependencies, ForbiddenException, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
+import {
+  needsOwnersPinToOpen,
+  needsOwnersPinToSignOut,
+  OWNERS_PIN_NEEDED,
+} from '../../../contract/profileLimits';
 import { Clock } from '../core/clock';
 import { TooManyTriesException } from '../http/tooManyTries';
-import { lockoutEnd, pinMatches } from './pins';
+import { lockIdOf, lockoutEnd, pinMatches } from './pins';
 import { ProfilesRepository } from './profiles.repository';
-import { describeProfile, ProfilesService } from './profiles.service';
+import {
+  describeLock,
+  describeProfile,
+  ProfilesService,
+} from './profiles.service';
 
-/** Opens and closes profiles on devices. */
+async function findByPin(profiles, pin) {
+  for (const profile of profiles) {
+    if (await pinMatches(pin, profile.pinHash)) {
+      return profile;
+    }
+  }
+  return null;
+}
+
+/** Opens and closes profiles on devices, and checks every PIN. */
 @Injectable()
 @Dependencies(ProfilesService, ProfilesRepository, Clock)
 export class SessionsService {
@@ -22,8 +40,11 @@ export class SessionsService {
   open(deviceId, profileId, pin) {
     return this.#oneAtATime(async () => {
       const profile = await this.profiles.require(profileId);
+      const lastProfile = await this.repository.lastOpenOn(deviceId);
       if (profile.pinHash) {
-        await this.#checkPin(profile, pin);
+        await this.#checkPin([profile], pin, 'This profile needs its PIN.');
+      } else if (needsOwnersPinToOpen(describeProfile(profile), lastProfile)) {
+        await this.#checkOwnersPin(pin);
       }
       await this.repository.setOpenProfile(deviceId, profileId);
       return describeProfile(profile);
@@ -34,22 +55,58 @@ export class SessionsService {
     await this.repository.setOpenProfile(deviceId, null);
   }
 
-  async #checkPin({ id, pinHash, pinFailures, pinLockedUntil }, pin) {
+  /** It names no owner, since a device may be tied to other profiles. */
+  async describeLocks(deviceId) {
+    const [owners, openedProfileIds] = await Promise.all([
+      this.repository.owners(),
+      this.repository.idsOpenedOn(deviceId),
+    ]);
+    return { ownerLocks: owners.map(describeLock), openedProfileIds };
+  }
+
+  /** For a phone that knows more than the server: it may have opened a limited profile offline. */
+  async checkOwnersPin(pin) {
+    const owner = await this.#oneAtATime(() => this.#checkOwnersPin(pin));
+    return { lockId: lockIdOf(owner.pinHash) };
+  }
+
+  async checkSignOut(deviceId, pin) {
+    if (needsOwnersPinToSignOut(await this.repository.lastOpenOn(deviceId))) {
+      await this.checkOwnersPin(pin);
+    }
+  }
+
+  async #checkOwnersPin(pin) {
+    return this.#checkPin(await this.repository.owners(), pin, {
+      message:
+        "A profile with limits was last open on this device, so this needs an owner's PIN.",
+      code: OWNERS_PIN_NEEDED,
+    });
+  }
+
+  /** The one of `profiles` whose PIN it is. A wrong one counts against each that it was tried on. */
+  async #checkPin(profiles, pin, refusalWithoutPin) {
     const now = this.clock.now();
-    if (pinLockedUntil > now) {
-      throw new TooManyTriesException('PINs', pinLockedUntil - now);
+    const tried = profiles.filter(profile => !(profile.pinLockedUntil > now));
+    if (profiles.length > 0 && tried.length === 0) {
+      const waitsMs = profiles.map(profile => profile.pinLockedUntil - now);
+      throw new TooManyTriesException('PINs', Math.min(...waitsMs));
     }
     if (!pin) {
-      throw new ForbiddenException('This profile needs its PIN.');
+      throw new ForbiddenException(refusalWithoutPin);
     }
-    const failures = (await pinMatches(pin, pinHash)) ? 0 : pinFailures + 1;
-    await this.repository.setPinFailures(
-      id,
-      failures,
-      lockoutEnd(failures, now),
-    );
-    if (failures > 0) {
+    const found = await findByPin(tried, pin);
+    for (const { id, pinFailures } of tried) {
+      const failures = found ? 0 : pinFailures + 1;
+      await this.repository.setPinFailures(
+        id,
+        failures,
+        lockoutEnd(failures, now),
+      );
+    }
+    if (!found) {
       throw new ForbiddenException('That PIN is not right. Try again.');
     }
+    return found;
   }
 }

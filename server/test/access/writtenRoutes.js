@@ -13,6 +13,8 @@ export const DEVICE_ROUTES = [
   'POST /profiles',
   'POST /profiles/{id}/session',
   'DELETE /session',
+  'GET /locks',
+  'POST /locks/owners-pin',
   'PUT /profiles/{id}/progress',
   'POST /downloads/forbidden',
 ];

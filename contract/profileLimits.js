@@ -1,0 +1,30 @@
+import { NO_LIMITS } from './profiles';
+
+const seesUnrated = ({ ageLimit, allowUnrated }) =>
+  ageLimit === null || allowUnrated;
+
+/** Whether `limits` hide anything that the `others` let through. */
+export function isStricter(limits, others) {
+  const isYounger =
+    (limits.ageLimit ?? Infinity) < (others.ageLimit ?? Infinity);
+  const lacksSource =
+    limits.sourceIds !== null &&
+    !others.sourceIds?.every(id => limits.sourceIds.includes(id));
+  return (
+    isYounger || lacksSource || (seesUnrated(others) && !seesUnrated(limits))
+  );
+}
+
+export const isLimited = profile => isStricter(profile, NO_LIMITS);
+
+/** The `code` of a refusal that an owner's PIN would lift. */
+export const OWNERS_PIN_NEEDED = 'ownersPinNeeded';
+
+// In both rules, `lastProfile` is the one that the device last had open, if any.
+
+/** A less limited profile never opens with a tap. One with a PIN takes its own. */
+export const needsOwnersPinToOpen = (profile, lastProfile) =>
+  Boolean(lastProfile) && !profile.hasPin && isStricter(lastProfile, profile);
+
+export const needsOwnersPinToSignOut = lastProfile =>
+  Boolean(lastProfile) && isLimited(lastProfile);
