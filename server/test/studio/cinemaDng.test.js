@@ -2,16 +2,13 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
 import sharp from 'sharp';
-import which from 'which';
 import { inspect, makeMedia, writeFile } from '../support/media';
+import { needs, whyAbsent } from '../support/programs';
 import { chartFrame, framePath, shootChart } from './support/cards';
 import { assertShowsChart, chartOfSize, frameOf } from './support/chart';
 import { openStudio } from './support/studio';
 
-const hasLibRaw = which.sync('dcraw_emu', { nothrow: true });
-const NEEDS_LIBRAW = {
-  skip: !hasLibRaw && !process.env.CI && 'LibRaw (dcraw_emu) is not installed',
-};
+const NEEDS_LIBRAW = needs('LibRaw');
 
 const DECODERS = [
   ['LibRaw', {}, NEEDS_LIBRAW],
@@ -19,7 +16,9 @@ const DECODERS = [
 ];
 
 // Without it the server uses ffmpeg, and the LibRaw tests would pass unearned.
-it('has LibRaw to test with', NEEDS_LIBRAW, () => assert.ok(hasLibRaw));
+it('has LibRaw to test with', NEEDS_LIBRAW, () =>
+  assert.equal(whyAbsent('LibRaw'), null),
+);
 
 for (const [decoder, settings, options] of DECODERS) {
   describe(`CinemaDNG, developed with ${decoder}`, options, () => {

@@ -1,18 +1,15 @@
 // The real yt-dlp, on pages of a site on loopback. Nothing here reaches YouTube.
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { after, before, test } from 'node:test';
 import { Config } from '../../src/core/config';
 import { FORMATS, YtDlp } from '../../src/youtube/ytDlp';
 import { episode, rss } from '../subscriptions/support/rss';
 import { writeFile } from '../support/media';
+import { needs } from '../support/programs';
 import { scratchFolder } from '../support/scratch';
 import { startSite } from '../support/site';
 
-const isMissing = Boolean(spawnSync('yt-dlp', ['--version']).error);
-const WITH_YT_DLP = {
-  skip: isMissing && !process.env.CI && 'yt-dlp is not on the PATH',
-};
+const WITH_YT_DLP = needs('yt-dlp');
 let site;
 
 before(async () => {

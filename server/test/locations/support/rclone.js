@@ -4,25 +4,15 @@ import net from 'node:net';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
 import { AwsV4Signer } from 'aws4fetch';
-import which from 'which';
+import { needs } from '../../support/programs';
 import { scratchFolder } from '../../support/scratch';
-
-const MISSING =
-  'rclone 1.65 or later is not on the PATH, so WebDAV and S3 are not tested.';
-const isInstalled = Boolean(which.sync('rclone', { nothrow: true }));
 
 export const USER = 'gaffer-7f3a';
 export const SECRET = 'Kl1eg+light/9c';
 
-/** Options for a test or suite: skipped without rclone, except in CI, where it fails. */
-export const NEEDS_RCLONE = {
-  skip: !isInstalled && !process.env.CI && MISSING,
-};
+export const NEEDS_RCLONE = needs('rclone');
 
 function startRclone(args) {
-  if (!isInstalled) {
-    throw new Error(MISSING);
-  }
   const config = path.join(scratchFolder(), 'rclone.conf');
   const child = spawn(
     'rclone',
@@ -46,7 +36,8 @@ function startRclone(args) {
         resolve({ child, port });
       }
     });
-    child.once('close', () => reject(new Error(`${MISSING}\n${log}`)));
+    child.once('error', reject);
+    child.once('close', () => reject(new Error(`rclone ended.\n${log}`)));
   });
 }
 
