@@ -45,11 +45,11 @@ class Homes {
   }
 
   #refusalOf(remoteId, origin, localUrl) {
-    const { publicUrl, listedHomes, maxHomes } = this.#settings;
+    const { publicUrl, listedHomes = [], maxHomes } = this.#settings;
     if (!isOwnOrigin(origin, { publicUrl, localUrl })) {
       return REFUSALS.otherAddress;
     }
-    if (listedHomes && !listedHomes.includes(remoteId)) {
+    if (!listedHomes.includes(remoteId)) {
       return REFUSALS.notListed;
     }
     const hasRoom =

@@ -2,6 +2,7 @@
 const { startRelay } = require('./startRelay');
 
 const DEFAULT_PORT = 7350;
+const REMOTE_ID = /^[\da-f]{32}$/;
 
 function readSettings(env) {
   const publicUrl = env.RELAY_URL || undefined;
@@ -14,8 +15,22 @@ function readSettings(env) {
     host: env.RELAY_HOST || '127.0.0.1',
     port: Number(env.RELAY_PORT || DEFAULT_PORT),
     publicUrl,
-    listedHomes: env.RELAY_HOMES?.match(/[^\s,]+/g),
+    listedHomes: env.RELAY_HOMES?.toLowerCase().match(/[^\s,]+/g) ?? [],
   };
+}
+
+function warnAboutHomes(listedHomes) {
+  const mistyped = listedHomes.filter(id => !REMOTE_ID.test(id));
+  for (const id of mistyped) {
+    console.log(
+      `"${id}" in RELAY_HOMES is not a remote ID, which has 32 characters.`,
+    );
+  }
+  if (mistyped.length === listedHomes.length) {
+    console.log(
+      "RELAY_HOMES lists no home, so every server is turned away. A server's remote ID is under Remote access on its console.",
+    );
+  }
 }
 
 async function main() {
@@ -29,6 +44,7 @@ async function main() {
     process.once(signal, relay.stop);
   }
   console.log(`The relay is at ${relay.url}`);
+  warnAboutHomes(settings.listedHomes);
 }
 
 main().catch(error => {

@@ -44,10 +44,14 @@ function createRouter(homes) {
 /**
  * Starts a relay, and gives `{ url, stop }`. `publicUrl` is the address that
  * homes dial, if not the one it listens on; `listedHomes` are the only
- * remoteIds that it takes, if given.
+ * remoteIds that it takes.
  */
 async function startRelay({ host, port, heartbeatMs, ...admission }) {
-  const homes = new Homes({ maxHomes: MAX_HOMES, ...admission });
+  const homes = new Homes({
+    maxHomes: MAX_HOMES,
+    listedHomes: [],
+    ...admission,
+  });
   const route = createRouter(homes);
   const server = http.createServer(
     { highWaterMark: WRITE_BYTES },

@@ -40,6 +40,14 @@ test('the first time, the switch asks for a relay, and the phone learns its way 
   expect(services.session.get().server.remoteUrl).toBe(RELAY_URL);
 });
 
+test('before the first try, the owner can copy the id that the relay must list', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await openSettings();
+  await tap('Remote access', 'switch');
+  await tap('Copy or share the remote ID');
+  expect(share).toHaveBeenLastCalledWith({ message: 'den' });
+});
+
 test('a failed test says what is wrong and leaves the switch off', async () => {
   const { server } = await openSettings({ relayUrl: ON.relayUrl });
   server.route('PATCH /server', () => refuse(422, PROBLEM));

@@ -6,7 +6,11 @@ import { parseOrRefuse, refuse } from './refuse';
 const REMOTE_ID = 'den';
 
 export function describeServer(state, now) {
-  return { ...state.server, now: new Date(now).toISOString() };
+  return {
+    ...state.server,
+    ownRemoteId: REMOTE_ID,
+    now: new Date(now).toISOString(),
+  };
 }
 
 export function serverRoutes({ route, state }) {

@@ -8,12 +8,52 @@ import {
   startRelayProcess,
   startTestRelay,
 } from '../../server/test/support/relay';
+import { waitFor } from '../../server/test/support/waitFor';
 import { dependencies } from '../package.json';
-import { connectHome } from './standInHome';
+import { remoteIdOf } from '../protocol';
+import { connectHome, newKeys } from './standInHome';
+
+const keys = newKeys();
+const remoteId = remoteIdOf(keys.publicKey);
+
+async function startWith(t, settings) {
+  const relay = await startRelayProcess(settings);
+  t.after(() => relay.switchOff());
+  return relay;
+}
+
+const untilSaid = (relay, pattern) =>
+  waitFor(() => relay.said.some(line => pattern.test(line)), {
+    timeoutMs: 5000,
+  });
+
+for (const RELAY_HOMES of [undefined, '', ' , ']) {
+  test(`with RELAY_HOMES ${JSON.stringify(
+    RELAY_HOMES,
+  )}, the relay takes no home`, async t => {
+    const { problem } = await connectHome(await startWith(t, { RELAY_HOMES }));
+    assert.match(String(problem), /takes only the homes that it lists/);
+  });
+}
+
+test('a relay that lists no home says so when it starts', async t => {
+  await untilSaid(await startWith(t), /RELAY_HOMES lists no home/);
+});
+
+test('a listed home is taken, however its id is spaced or capitalised', async t => {
+  const RELAY_HOMES = `${'0'.repeat(32)}, ${remoteId.toUpperCase()} `;
+  const home = await connectHome(await startWith(t, { RELAY_HOMES }), { keys });
+  assert.equal(home.problem, undefined);
+});
+
+test('an id that was cut short in pasting is named at the start', async t => {
+  const relay = await startWith(t, { RELAY_HOMES: `${remoteId},3f9a` });
+  await untilSaid(relay, /"3f9a" in RELAY_HOMES is not a remote ID/);
+});
 
 test('the relay stops cleanly on SIGTERM with a home connected', async () => {
-  const relay = await startRelayProcess();
-  await connectHome(relay);
+  const relay = await startRelayProcess({ RELAY_HOMES: remoteId });
+  await connectHome(relay, { keys });
   assert.equal(await relay.switchOff(), 0);
 });
 

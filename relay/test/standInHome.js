@@ -4,6 +4,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { Keys } from '../../server/src/core/keys';
 import { openTunnel } from '../../server/src/remote/openTunnel';
+import { listedHomes } from '../../server/test/support/relay';
 import { scratchFolder } from '../../server/test/support/scratch';
 import { answerAboutCodes } from '../blindMatch';
 import { claimText, remoteIdOf, TOPICS } from '../protocol';
@@ -38,6 +39,7 @@ export function connectHome(relay, behaviour = {}) {
   };
   const remoteId = remoteIdOf(keys.publicKey);
   const home = { remoteId, url: `${relay.url}/h/${remoteId}/`, heard: [] };
+  listedHomes.push(remoteId);
 
   function answer(stream, headers) {
     home.heard.push(headers);

@@ -3,7 +3,11 @@ import path from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
 import { addSource } from '../../server/test/support/library';
 import { makeMedia } from '../../server/test/support/media';
-import { goAway, startRelayProcess } from '../../server/test/support/relay';
+import {
+  goAway,
+  remoteIdOfServer,
+  startRelayProcess,
+} from '../../server/test/support/relay';
 import { scratchFolder } from '../../server/test/support/scratch';
 import { button, openDetail, openFromMenu } from './support/app';
 import { openPage } from './support/browser';
@@ -29,7 +33,10 @@ before(async () => {
     path.join(scratchFolder(), 'Far Shore.avi'),
     '-f lavfi -i testsrc2=s=160x90:r=2:d=1800 -c:v mpeg4',
   );
-  [stage, relay] = await Promise.all([startStage(), startRelayProcess()]);
+  stage = await startStage();
+  relay = await startRelayProcess({
+    RELAY_HOMES: await remoteIdOfServer(stage.server),
+  });
   await addSource(stage.server.owner, 'movies', path.dirname(film));
 });
 afterEach(async () => {

@@ -28,7 +28,7 @@ export function describeClosing(closeCode, { relayUrl, remoteId }) {
   const reasons = {
     [REFUSALS.badClaim]: `${host} didn't accept this server's key. Check that the relay is up to date.`,
     [REFUSALS.otherAddress]: `The relay doesn't know itself by this address. Start it with RELAY_URL=${origin}`,
-    [REFUSALS.notListed]: `${host} takes only the homes that it lists. Add ${remoteId} to its RELAY_HOMES.`,
+    [REFUSALS.notListed]: `${host} takes only the homes that it lists. Add ${remoteId} to its RELAY_HOMES, and restart it.`,
     [REFUSALS.full]: `${host} has no room for another home.`,
     [REFUSALS.replaced]: `Another server with this one's key has connected to ${host}. Switch one of them off.`,
   };

@@ -69,6 +69,8 @@ export class RemoteService {
       remoteAccess,
       relayUrl,
       relayProblem: this.#link?.problem ?? null,
+      // The relay must list this before remote access can be turned on.
+      ownRemoteId: this.remoteId,
       remoteId: remoteAccess ? this.remoteId : null,
       remoteUrl: remoteAccess ? this.#remoteUrlAt(relayUrl) : null,
     };

@@ -6,10 +6,9 @@ import http from 'node:http';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, before, beforeEach, test } from 'node:test';
-import { startRelay } from '../../../relay/startRelay';
 import { addSource, findItem } from '../support/library';
 import { inspect, makeClip, makeMedia } from '../support/media';
-import { goAway } from '../support/relay';
+import { goAway, startLocalRelay } from '../support/relay';
 import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
 
@@ -24,7 +23,7 @@ before(async () => {
   // Padded past all that the sockets on the way can hold.
   await fs.appendFile(film, Array(40).fill(randomBytes(1e6)));
   server = await startTestServer();
-  relay = await startRelay({ host: '127.0.0.1', port: 0 });
+  relay = await startLocalRelay();
   await addSource(server.owner, 'movies', path.dirname(film));
   item = await findItem(server.owner, 'movie', 'Far Shore');
 });

@@ -6,10 +6,9 @@ import { pipeline } from 'node:stream';
 import { after, before, test } from 'node:test';
 import axios from 'axios';
 import countBy from 'lodash/countBy';
-import { startRelay } from '../../../relay/startRelay';
 import { createKeyCheck } from '../../../src/api/proof';
 import { createPhone } from '../support/phone';
-import { goAway } from '../support/relay';
+import { goAway, startLocalRelay } from '../support/relay';
 import { startTestServer } from '../support/testServer';
 
 const deviceName = 'Far phone';
@@ -19,7 +18,7 @@ let away;
 
 before(async () => {
   server = await startTestServer();
-  relay = await startRelay({ host: '127.0.0.1', port: 0 });
+  relay = await startLocalRelay();
   away = await goAway(server, relay.url);
 });
 after(() => Promise.all([server.stop(), relay.stop()]));

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import http from 'node:http';
 import { after, before, beforeEach, test } from 'node:test';
-import { goAway, startRelayProcess, startTestRelay } from '../support/relay';
+import {
+  goAway,
+  remoteIdOfServer,
+  startRelayProcess,
+  startTestRelay,
+} from '../support/relay';
 import { startTestServer } from '../support/testServer';
 import { waitFor } from '../support/waitFor';
 import { startCable } from './cable';
@@ -49,6 +54,21 @@ test('paired phones learn the remote address, and strangers do not', async t => 
   assert.equal(remoteUrl, `${relay.url}/h/${remoteId}/`);
   const { body } = await away.stranger.get('/server').expect(200);
   assert.deepEqual(Object.keys(body), ['id', 'name', 'edition', 'now']);
+});
+
+test('the id that the owner reads before the first try is the one to list', async t => {
+  const { ownRemoteId } = await described();
+  const relay = await startTestRelay(t, { listedHomes: [ownRemoteId] });
+  await change({ remoteAccess: true, relayUrl: relay.url }).expect(200);
+});
+
+test('a server that is turned away says what to add to the relay', async t => {
+  const { ownRemoteId } = await described();
+  const relay = await startTestRelay(t, { listedHomes: undefined });
+  assert.match(
+    await refusalOf(relay.url),
+    new RegExp(`Add ${ownRemoteId} to its RELAY_HOMES`),
+  );
 });
 
 test('turning it on with no relay says that one is needed', async () => {
@@ -104,7 +124,8 @@ test('HTTPS to a port without TLS is named', async t => {
 });
 
 test("a relay that takes the server but not phones' calls fails the test", async t => {
-  const relay = await startTestRelay(t);
+  const listedHomes = [await remoteIdOfServer(server)];
+  const relay = await startTestRelay(t, { listedHomes });
   const cable = await startCable(t, relay, { maxConnections: 1 });
   assert.match(await refusalOf(cable.url), /test call through it didn't come/);
 });
@@ -142,7 +163,9 @@ test('off and on again keeps the address that phones know', async t => {
 });
 
 test('the server says that its relay has died, and returns when it does', async t => {
-  const relay = await startRelayProcess();
+  const relay = await startRelayProcess({
+    RELAY_HOMES: await remoteIdOfServer(server),
+  });
   t.after(() => relay.switchOff());
   const away = await goAway(server, relay.url);
   await relay.switchOff('SIGKILL');

@@ -6,9 +6,15 @@ import { createPhone } from './phone';
 
 export const RELAY_MAIN = require.resolve('../../../relay/main');
 
+/** The homes that the relays in this process take. `goAway` adds its own. */
+export const listedHomes = [];
+
+export const startLocalRelay = settings =>
+  startRelay({ host: '127.0.0.1', port: 0, listedHomes, ...settings });
+
 /** A relay in this process, which stops when `test` ends. */
 export async function startTestRelay(test, settings) {
-  const relay = await startRelay({ host: '127.0.0.1', port: 0, ...settings });
+  const relay = await startLocalRelay(settings);
   test.after(relay.stop);
   return relay;
 }
@@ -18,6 +24,13 @@ class RelayProcess {
   #child;
   #exited;
   #port = 0;
+  #settings;
+  /** The lines that it has printed. */
+  said = [];
+
+  constructor(settings) {
+    this.#settings = settings;
+  }
 
   get pid() {
     return this.#child.pid;
@@ -26,10 +39,15 @@ class RelayProcess {
   async switchOn() {
     this.#child = spawn(process.execPath, [RELAY_MAIN], {
       stdio: ['ignore', 'pipe', 'inherit'],
-      env: { RELAY_HOST: '127.0.0.1', RELAY_PORT: this.#port },
+      env: {
+        RELAY_HOST: '127.0.0.1',
+        RELAY_PORT: this.#port,
+        ...this.#settings,
+      },
     });
     this.#exited = once(this.#child, 'exit');
     const lines = readline.createInterface(this.#child.stdout);
+    lines.on('line', line => this.said.push(line));
     const [announcement] = await once(lines, 'line');
     this.url = announcement.split(' ').at(-1);
     this.#port = new URL(this.url).port;
@@ -43,14 +61,18 @@ class RelayProcess {
   }
 }
 
-export async function startRelayProcess() {
-  const relay = new RelayProcess();
+export async function startRelayProcess(settings) {
+  const relay = new RelayProcess(settings);
   await relay.switchOn();
   return relay;
 }
 
+export const remoteIdOfServer = async ({ owner }) =>
+  (await owner.get('/server').expect(200)).body.ownRemoteId;
+
 /** Turns remote access on, and gives the owner's phone as it calls from away. */
 export async function goAway({ owner }, relayUrl) {
+  listedHomes.push(await remoteIdOfServer({ owner }));
   const { body } = await owner
     .patch('/server', { remoteAccess: true, relayUrl })
     .expect(200);

@@ -5,7 +5,7 @@ import express from 'express';
  * A web site on loopback. `serve(path, answer)` takes a body or an Express
  * handler, replaces what was there, and gives the whole address.
  */
-export async function startSite() {
+export async function startSite(host = '127.0.0.1') {
   const answerByPath = new Map();
   const requests = [];
   const app = express().use((request, response) => {
@@ -22,9 +22,9 @@ export async function startSite() {
       ? response.sendStatus(404)
       : response.type('bin').send(Buffer.from(answer));
   });
-  const server = app.listen(0, '127.0.0.1');
+  const server = app.listen(0, host);
   await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}`;
+  const url = `http://${host}:${server.address().port}`;
   return {
     url,
     requests,

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { relayAddress } from '../../../contract/server';
 import { useForm } from '../../hooks/useForm';
@@ -5,9 +6,11 @@ import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { closeAllSheets } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
+import { space } from '../../theme/tokens';
 import { ADDRESS_INPUT, Field } from '../form/Field';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { RemoteId } from './RemoteId';
 
 const schema = z.object({ relayUrl: relayAddress });
 
@@ -39,14 +42,18 @@ export function RelaySheet() {
         />
       }
     >
-      <Field
-        label="Relay address"
-        placeholder="relay.example.org"
-        hint="It can see what passes through, so use one that you trust."
-        autoFocus
-        {...ADDRESS_INPUT}
-        {...form.field('relayUrl')}
-      />
+      <View style={styles.steps}>
+        {server.ownRemoteId && <RemoteId remoteId={server.ownRemoteId} />}
+        <Field
+          label="Relay address"
+          placeholder="relay.example.org"
+          hint="It can see what passes through, so use one that you trust."
+          {...ADDRESS_INPUT}
+          {...form.field('relayUrl')}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ steps: { gap: space.lg } });

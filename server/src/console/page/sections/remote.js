@@ -46,6 +46,24 @@ function stateCard(server, turningOff) {
   `;
 }
 
+const copy = remoteId =>
+  navigator.clipboard.writeText(remoteId).then(
+    () => showToast('Remote ID copied'),
+    () => showToast("Couldn't copy it. Select it and copy it yourself."),
+  );
+
+const remoteIdRow = ({ ownRemoteId }) =>
+  row({
+    name: ownRemoteId,
+    detail:
+      'A relay takes only the servers that it lists. Add this to its RELAY_HOMES first.',
+    trailing: button({
+      label: 'Copy',
+      about: 'remote ID',
+      onClick: () => copy(ownRemoteId),
+    }),
+  });
+
 const relayForm = (server, turningOn) => html`
   <form class="stack" @submit=${submitTo(turningOn)}>
     <label class="field">
@@ -98,6 +116,7 @@ function open() {
         lead: 'Lets paired phones play the library away from home, with no port forwarding.',
       })}
       ${stateCard(server, turningOff)}
+      ${panel('Remote ID', remoteIdRow(server))}
       ${panel('Relay', relayForm(server, turningOn))}
     `,
   };
