@@ -103,9 +103,13 @@ class TestServer {
   }
 }
 
+/** A server with an empty database, which has yet to be switched on. */
+export const prepareServer = async settings =>
+  new TestServer(await scratchDatabase(), settings);
+
 /** A server that nothing has paired with yet. */
 export async function startNewServer(settings) {
-  const server = new TestServer(await scratchDatabase(), settings);
+  const server = await prepareServer(settings);
   await server.switchOn();
   return server;
 }
