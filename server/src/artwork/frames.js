@@ -143,11 +143,12 @@ export class Frames {
 
   /** RGB pixels, or null where ffmpeg finds no frame. */
   async #grab({ input, video }, { atSec, isExact }, options) {
+    const filters = pictureFilters(video, BOX, this.ffmpeg);
     const args = [
       ...(isExact ? [] : NEAREST_KEYFRAME),
       ...(atSec > 0 ? ['-ss', atSec.toFixed(3)] : []),
       ...inputArgs(input),
-      ...['-map', `0:${video.index}`, '-vf', pictureFilters(video, BOX)],
+      ...['-map', `0:${video.index}`, '-vf', filters],
       ...ONE_RGB_FRAME,
     ];
     try {

@@ -43,7 +43,13 @@ export function lowerPriority(child) {
 /** Starts every ffmpeg and ffprobe, so that none outlives the server. */
 @Injectable()
 export class Ffmpeg {
+  /** Whether this build has the zscale filter, the quickest way out of HDR. */
+  hasZscale = false;
   #running = new Set();
+
+  async onModuleInit() {
+    this.hasZscale = (await this.run(['-filters'])).includes(' zscale ');
+  }
 
   /**
    * Gives the child process, and `finished`, which rejects with an FfmpegError

@@ -48,7 +48,7 @@ export const receiveArgs = (input, source) => [
   ...words(`-sn -dn -map_metadata -1 ${TO_TS} pipe:1`),
 ];
 
-function videoArgs({ video }, plan, encoder) {
+function videoArgs({ video }, plan, { encoder, hasZscale }) {
   if (!video) {
     return [];
   }
@@ -56,7 +56,12 @@ function videoArgs({ video }, plan, encoder) {
     return copyVideoArgs({ video, keepsDolbyVision: plan.keepsDolbyVision });
   }
   return [
-    ...encodeVideoArgs({ video, encoder, rung: rungOf(plan.quality) }),
+    ...encodeVideoArgs({
+      video,
+      encoder,
+      hasZscale,
+      rung: rungOf(plan.quality),
+    }),
     ...['-force_key_frames', `expr:gte(t,n_forced*${SEGMENT_SEC})`],
   ];
 }
@@ -87,9 +92,9 @@ export const isSentAsReceived = ({ video, audio, announcedTracks }, plan) =>
   announcedTracks === (video ? 1 : 0) + audio.length;
 
 /** The run that turns what was received into what a plan sends, ready to be cut. */
-export const packArgs = (probe, plan, encoder) => [
+export const packArgs = (probe, plan, tools) => [
   ...RECEIVED,
-  ...videoArgs(probe, plan, encoder),
+  ...videoArgs(probe, plan, tools),
   ...audioArgs(probe, plan),
   ...words(MUXER_ARGS[plan.segmentFormat]),
   'pipe:1',

@@ -101,7 +101,10 @@ export class Rendition {
       const tap = addAbortSignal(signal, splitter.tap());
       return { tap, output: tap };
     }
-    const args = packArgs(probe, this.plan, this.encoder);
+    const args = packArgs(probe, this.plan, {
+      encoder: this.encoder,
+      hasZscale: this.ffmpeg.hasZscale,
+    });
     const run = this.ffmpeg.start(args, { signal });
     const tap = splitter.tap();
     feed(tap, run);

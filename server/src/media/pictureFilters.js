@@ -20,19 +20,27 @@ export function fitPicture(video, box = {}) {
  */
 export const hasTrueColours = video => video.dolbyVision?.hasFallback !== false;
 
+/** HDR that names no matrix is in BT.2020's, which ffmpeg would not assume. */
+const stateMatrix = ({ matrix }) =>
+  `setparams=colorspace=${matrix === 'bt709' ? matrix : 'bt2020nc'}`;
+
 /**
  * The ffmpeg filter chain that turns `probe.video` into progressive 8-bit SDR
  * frames with square pixels, of the size that `fitPicture` gives for the box
  * `{ maxWidth, maxHeight }`. ffmpeg has turned them upright before it.
  */
-export function pictureFilters(video, box) {
+export function pictureFilters(video, box, { hasZscale }) {
   const { width, height } = fitPicture(video, box);
   const scale = `scale=${width}:${height}`;
   return [
     ...(video.mayHaveFields ? ['yadif=deint=interlaced'] : []),
     // Scaling comes first because tone mapping is paid for by the pixel.
     ...(video.hdr
-      ? [`${scale}:in_color_matrix=bt2020`, ...toneMap(video.hdr)]
+      ? [
+          stateMatrix(video),
+          scale,
+          ...toneMap(video, { format: 'yuv420p', hasZscale }),
+        ]
       : [`${scale}:out_range=tv`, 'format=yuv420p']),
     'setsar=1',
   ].join(',');

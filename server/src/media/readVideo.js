@@ -53,6 +53,8 @@ function readRange(stream) {
       HDR_BY_TRANSFER[stream.color_transfer] ??
       HDR_BY_DOLBY_FALLBACK[fallback] ??
       null,
+    primaries: stream.color_primaries ?? null,
+    matrix: stream.color_space ?? null,
     dolbyVision: dolby
       ? {
           profile: dolby.dv_profile,

@@ -1,58 +1,94 @@
-// Built from lookup tables, since many builds of ffmpeg lack the zscale filter.
-// In these expressions light is 1 at 100 nits, the white of an ordinary screen.
+// ITU-R BT.2408 puts paper white here. Below, light is counted in such whites.
+const WHITE_NITS = 203;
 
-/** ffmpeg expressions for the light that the signal in `ld(0)` stands for. */
-const LIGHT = {
+/**
+ * For each kind of HDR: ffmpeg's name for its transfer, its brightest light, and
+ * an expression for the share of that light that the signal in `ld(0)` stands for.
+ */
+const RANGES = {
   // SMPTE ST 2084
-  hdr10:
-    'st(0,pow(ld(0),1/78.84375));100*pow(max(ld(0)-0.8359375,0)/(18.8515625-18.6875*ld(0)),6.2773946)',
+  hdr10: {
+    transfer: 'smpte2084',
+    peak: 10_000 / WHITE_NITS,
+    light:
+      'st(0,pow(ld(0),1/78.84375));pow(max(ld(0)-0.8359375,0)/(18.8515625-18.6875*ld(0)),6.2773946)',
+  },
   // ITU-R BT.2100, on a screen of 1,000 nits
-  hlg: '10*pow(if(lt(ld(0),0.5),ld(0)*ld(0)/3,(exp((ld(0)-0.55991073)/0.17883277)+0.28466892)/12),1.2)',
+  hlg: {
+    transfer: 'arib-std-b67',
+    peak: 1000 / WHITE_NITS,
+    light:
+      'pow(if(lt(ld(0),0.5),ld(0)*ld(0)/3,(exp((ld(0)-0.55991073)/0.17883277)+0.28466892)/12),1.2)',
+  },
 };
 
-// Light under a curve's knee stays as it is, and all above is squeezed into the
-// room that is left, so that no highlight is cut off.
-const SCREEN = { knee: 0.3, ceiling: 1 };
-// Squeezing light before its primaries change would turn blue to purple. Until
-// then it is only packed into 16 bits, by a curve that spares all but highlights.
-const PACKED = { knee: 2.5, ceiling: 4 };
+/** How light in each set of primaries, by ffmpeg's name, is mixed into BT.709. */
+const MIXES = {
+  // ITU-R BT.2407
+  bt2020: [
+    'rr=1.6605:rg=-0.5876:rb=-0.0728',
+    'gr=-0.1246:gg=1.1329:gb=-0.0083',
+    'br=-0.0182:bg=-0.1006:bb=1.1187',
+  ],
+  // Display P3
+  smpte432: [
+    'rr=1.2249:rg=-0.2249',
+    'gr=-0.0421:gg=1.0421',
+    'br=-0.0196:bg=-0.0786:bb=1.0982',
+  ],
+  bt709: ['rr=1', 'gg=1', 'bb=1'],
+};
 
-/** The light in `ld(1)` on a curve, as a share of its ceiling. */
-function squeeze({ knee, ceiling }) {
-  const room = ceiling - knee;
-  const above = `${ceiling}-${room ** 2}/(ld(1)-${knee}+${room})`;
-  return `if(lt(ld(1),${knee}),ld(1),${above})/${ceiling}`;
-}
+/**
+ * ffmpeg dims a pixel's three channels by one factor, so its hue holds. This
+ * curve leaves shadows and faces as they are, and cuts off no highlight.
+ */
+const squeeze = ({ peak }) => `tonemap=mobius:desat=0:peak=${peak}`;
 
-/** The light that `squeeze` turned into the share in `ld(0)`. */
-function unsqueeze({ knee, ceiling }) {
-  const room = ceiling - knee;
-  const above = `${room ** 2}/(${ceiling}-ld(0))+${knee}-${room}`;
-  return `st(0,${ceiling}*ld(0));if(lt(ld(0),${knee}),ld(0),${above})`;
-}
-
-// ITU-R BT.2407
-const BT2020_TO_BT709 = [
-  'rr=1.6605:rg=-0.5876:rb=-0.0728',
-  'gr=-0.1246:gg=1.1329:gb=-0.0083',
-  'br=-0.0182:bg=-0.1006:bb=1.1187',
-].join(':');
-
-const eachChannel = formula =>
-  `lutrgb=r='${formula}':g='${formula}':b='${formula}'`;
-
-/** Filters from HDR ('hdr10' or 'hlg') to BT.709. They follow a `scale`. */
-export const toneMap = hdr => [
-  'format=gbrp16le',
-  eachChannel(
-    `st(0,val/maxval);st(1,(${LIGHT[hdr]}));maxval*${squeeze(PACKED)}`,
-  ),
-  `colorchannelmixer=${BT2020_TO_BT709}`,
-  eachChannel(
-    `st(0,clipval/(maxval+1));st(1,(${unsqueeze(PACKED)}));` +
-      `maxval*pow(${squeeze(SCREEN)},1/2.4)`,
-  ),
-  'scale=out_color_matrix=bt709:out_range=tv',
-  'format=yuv420p',
-  'setparams=color_primaries=bt709:color_trc=bt709:colorspace=bt709',
+const byZscale = range => [
+  `zscale=transfer=linear:primaries=bt709:npl=${WHITE_NITS}`,
+  'format=gbrpf32le',
+  squeeze(range),
+  'zscale=transfer=bt709:matrix=bt709:range=tv',
 ];
+
+function eachChannel(formula) {
+  const options = [...'rgb'].map(c => `${c}='st(0,${c}(X,Y));${formula}'`);
+  return `geq=interpolation=nearest:${options.join(':')}`;
+}
+
+/** Formulas are slow, so they map one table of colours, and frames look theirs up. */
+function byTable(range, primaries) {
+  const table = [
+    'haldclutsrc=level=6',
+    'trim=end_frame=1',
+    // Frames that are dated before the table go unmapped, and a seek gives some below 0.
+    'setpts=-1e6/TB',
+    'format=rgb48le',
+    'format=gbrpf32le',
+    eachChannel(`${range.peak}*(${range.light})`),
+    `colorchannelmixer=${MIXES[primaries].join(':')}`,
+    squeeze(range),
+    eachChannel('pow(clip(ld(0),0,1),1/2.4)'),
+  ];
+  return [
+    // In a planar format, haldclut mixes up the channels.
+    `format=rgb48le[hdr];${table.join(',')}[table];[hdr][table]haldclut`,
+    'scale=out_color_matrix=bt709:out_range=tv',
+  ];
+}
+
+/**
+ * Filters from a picture in `hdr`, 'hdr10' or 'hlg', to BT.709 in the pixel
+ * `format`. Many builds of ffmpeg lack zscale, and they give the same colours.
+ */
+export function toneMap({ hdr, primaries: stated }, { format, hasZscale }) {
+  const range = RANGES[hdr];
+  const primaries = stated in MIXES ? stated : 'bt2020';
+  return [
+    `setparams=color_primaries=${primaries}:color_trc=${range.transfer}`,
+    ...(hasZscale ? byZscale(range) : byTable(range, primaries)),
+    `format=${format}`,
+    'setparams=color_primaries=bt709:color_trc=bt709:colorspace=bt709',
+  ];
+}

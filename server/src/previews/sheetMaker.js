@@ -15,13 +15,14 @@ function keyframeArgs(
   input,
   { file, startSec, count },
   { everySec, width, height },
+  { hasZscale },
 ) {
   const { video } = file.probe;
   const filters = [
     // The last keyframe stands for all that follows it.
     'tpad=stop=-1:stop_mode=clone',
     `fps=1/${everySec}:start_time=0`,
-    pictureFilters(video, PICTURE_BOX),
+    pictureFilters(video, PICTURE_BOX, { hasZscale }),
     // A later part may have another shape than the first.
     `scale=${width}:${height}`,
   ];
@@ -84,7 +85,7 @@ export class SheetMaker {
     const location = await this.locations.of(stretch.file.sourceId);
     const input = await location.ffmpegInput(stretch.file.path);
     const pixels = await this.ffmpeg
-      .run(keyframeArgs(input, stretch, layout), {
+      .run(keyframeArgs(input, stretch, layout, this.ffmpeg), {
         ...options,
         timeoutMs: TIMEOUT_MS,
       })

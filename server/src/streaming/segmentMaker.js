@@ -128,6 +128,7 @@ export class SegmentMaker {
       soundInput,
       seekSec,
       encoder,
+      hasZscale: this.ffmpeg.hasZscale,
       subtitle,
     };
   }

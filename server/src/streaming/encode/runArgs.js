@@ -98,7 +98,7 @@ function inputsOf(run) {
 }
 
 function convertedVideo(run) {
-  const { plan, file, fromSec, encoder, subtitle } = run;
+  const { plan, file, fromSec, encoder, hasZscale, subtitle } = run;
   const { video } = file.probe;
   const { rate, firstFrameSec, framesPerSegment } = frameGrid(file.probe);
   const span = spanOf(run, video, Math.max(fromSec, firstFrameSec));
@@ -106,6 +106,7 @@ function convertedVideo(run) {
     ...encodeVideoArgs({
       video,
       encoder,
+      hasZscale,
       rung: rungOf(plan.quality),
       timing: videoTiming(span, rate),
       subtitle: subtitle && `${subtitle.input ? 1 : 0}:${subtitle.streamIndex}`,
@@ -157,8 +158,8 @@ function muxerArgs({ plan: { segmentFormat }, file: { probe } }) {
 /**
  * The arguments of one run of ffmpeg, which writes `file` from `fromSec` to its
  * end to standard output, as `plan` says. A run also has the file's `input`,
- * the `seekSec` to open it at, an `encoder`, and perhaps a `subtitle` to burn
- * in, `{ streamIndex, input? }`, or a `soundInput` of its own.
+ * the `seekSec` to open it at, an `encoder`, `hasZscale`, and perhaps a
+ * `subtitle` to burn in, `{ streamIndex, input? }`, or a `soundInput` of its own.
  */
 export function runArgs(run) {
   const offsetSec = TIMESTAMP_OFFSET_SEC + clockOf(run).zeroInItemSec;

@@ -4,9 +4,10 @@ import { boxOf } from '../rungs';
 // The rest of a rung's bitrate is left for the container and for bursts.
 const MEDIA_SHARE = 0.88;
 
-function filterGraph({ video, rung, encoder, subtitle, timing = [] }) {
+function filterGraph(options) {
+  const { video, rung, encoder, hasZscale, subtitle, timing = [] } = options;
   const box = boxOf(rung, video);
-  const filters = [...timing, pictureFilters(video, box)];
+  const filters = [...timing, pictureFilters(video, box, { hasZscale })];
   const picture = `[0:${video.index}]${filters.join(',')}`;
   const ending = encoder.upload ? `,${encoder.upload}[video]` : '[video]';
   if (!subtitle) {
@@ -23,7 +24,8 @@ function filterGraph({ video, rung, encoder, subtitle, timing = [] }) {
 /**
  * The output arguments that convert the first input's `video` to H.264 at a
  * `rung`, in any container. `subtitle` names a picture stream to burn in, such
- * as '0:3', and `timing` is filters that run before the rest.
+ * as '0:3', and `timing` is filters that run before the rest. `hasZscale` is
+ * what `Ffmpeg` says.
  */
 export function encodeVideoArgs(options) {
   const { rung, encoder } = options;

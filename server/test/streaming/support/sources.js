@@ -57,10 +57,10 @@ export function markAsDolbyVision(file, profile) {
 
 export const BRICK = [150, 70, 40];
 
-// That colour as 10-bit Y:Cb:Cr under each transfer, as the zimg library has it.
+// That colour as 10-bit Y:Cb:Cr under each transfer, with white at 203 nits.
 const BRICK_IN_HDR = {
-  smpte2084: '310:466:556',
-  'arib-std-b67': '270:461:571',
+  smpte2084: '360:461:560',
+  'arib-std-b67': '341:443:592',
 };
 
 const hdrColour = (transfer, colour) => file =>
