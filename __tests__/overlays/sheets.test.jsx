@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { Button } from '../../src/components/ui/Button';
 import { Sheet } from '../../src/components/ui/Sheet';
@@ -76,6 +76,25 @@ test.each([
   const answer = askToDelete();
   await tap(button);
   expect(answer).toHaveBeenCalledWith(isAgreed);
+});
+
+/** Asks the views round a control, as React Native does when a finger comes down. */
+function isTouchable(control) {
+  return (
+    !control ||
+    (!control.props.onStartShouldSetResponderCapture?.() &&
+      isTouchable(control.parent))
+  );
+}
+
+test('a row that has closed its sheet takes no second touch, even before a redraw', async () => {
+  askToDelete();
+  const row = screen.getByRole('button', { name: 'Delete' });
+  await waitFor(() => expect(isTouchable(row)).toBe(true));
+  await act(async () => {
+    fireEvent.press(row);
+    expect(isTouchable(row)).toBe(false);
+  });
 });
 
 describe('dismissing a sheet with unsaved edits', () => {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../hooks/useStore';
 import { SheetHost } from './SheetHost';
 import { sheetStore, topSheetOf } from './sheets';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -13,13 +14,13 @@ export function OverlayHosts({ children }) {
     Boolean(topSheetOf(sheets)),
   );
   return (
-    <View style={styles.fill}>
+    <TapShield>
       <View aria-hidden={isSheetOpen} collapsable={false} style={styles.fill}>
         {children}
       </View>
       <SheetHost />
       <ToastHost />
-    </View>
+    </TapShield>
   );
 }
 

@@ -11,6 +11,7 @@ import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useStore } from '../hooks/useStore';
 import { timings } from '../theme/motion';
 import { layout, radius, space } from '../theme/tokens';
+import { pauseTaps } from './tapPause';
 import { clearToasts, dismissToast, toastStore } from './toasts';
 
 const PLAIN_STAY_MS = 2500;
@@ -30,6 +31,7 @@ function Toast({ id, message, undo }) {
   }, [id, undo]);
 
   function takeBack() {
+    pauseTaps();
     dismissToast(id);
     undo();
   }

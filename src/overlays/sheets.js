@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 import { createStore } from '../lib/createStore';
+import { pauseTaps } from './tapPause';
 
 /** The sheets on screen, lowest first, with those still sliding out. */
 export const sheetStore = createStore([]);
@@ -14,6 +15,7 @@ export function topSheetOf(sheets) {
 export function closeSheet() {
   const top = topSheetOf(sheetStore.get());
   if (top) {
+    pauseTaps();
     Keyboard.dismiss();
     sheetStore.set(sheets =>
       sheets.map(sheet =>
@@ -40,7 +42,9 @@ export function openSheet(
   props = {},
   { stacked = false, overMedia = false, onClose } = {},
 ) {
-  if (!stacked) {
+  if (stacked) {
+    pauseTaps();
+  } else {
     closeAllSheets();
   }
   Keyboard.dismiss();

@@ -1,8 +1,14 @@
 import { createStore } from '../../lib/createStore';
+import { pauseTaps } from '../../overlays/tapPause';
 
 /** Whether the now-playing layer is over the app. */
 export const nowPlayingStore = createStore(false);
 
 export const openNowPlaying = () => nowPlayingStore.set(true);
 
-export const closeNowPlaying = () => nowPlayingStore.set(false);
+export function closeNowPlaying() {
+  if (nowPlayingStore.get()) {
+    pauseTaps();
+    nowPlayingStore.set(false);
+  }
+}
