@@ -5,7 +5,11 @@ import {
   UnauthorizedException,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { AccessService, requireOwner } from './access.service';
+import {
+  AccessService,
+  requireConfirmed,
+  requireOwner,
+} from './access.service';
 import { ACCESS } from './marks';
 import { OpenAnswers } from './openAnswers';
 import { bearerTokenOf } from './secrets';
@@ -33,7 +37,7 @@ export class AccessGuard {
     const admit = () =>
       rule.who === 'ticket'
         ? this.access.redeem(rule.purpose, request.params.ticket)
-        : this.#admitCaller(request, rule.who);
+        : this.#admitCaller(request, rule);
     if (request.method === 'GET') {
       this.openAnswers.watch(request.res, admit);
     }
@@ -41,7 +45,7 @@ export class AccessGuard {
     return true;
   }
 
-  async #admitCaller(request, who) {
+  async #admitCaller(request, { who, mayBeWaiting }) {
     const token = bearerTokenOf(request);
     const viewer = token
       ? await this.access.identify(token, request.get('X-Profile-Id'))
@@ -51,6 +55,9 @@ export class AccessGuard {
       throw new UnauthorizedException(
         'This device is not paired with the server.',
       );
+    }
+    if (!mayBeWaiting) {
+      requireConfirmed(viewer);
     }
     if (['profile', 'owner'].includes(who) && !viewer.profile) {
       // The code tells the app to return to the Profile picker.
