@@ -6,9 +6,11 @@ import { createConsole } from './console/createConsole';
 import { Clock } from './core/clock';
 import { Config, makeDataFolder } from './core/config';
 import { Database } from './core/database';
+import { lockDatabase } from './core/databaseLock';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
-import { listen, requireFreePort } from './core/setupError';
+import { Restarter } from './core/restarter';
+import { exitWith, listen, requireFreePort } from './core/setupError';
 import { DiscoveryService } from './discovery/discovery.service';
 import { httpUrl, reachableHosts } from './discovery/homeNetwork';
 import { createHttpApp } from './http/createHttpApp';
@@ -27,49 +29,78 @@ async function createApi(core) {
   return app.init();
 }
 
-/** Starts the whole server from a Config's values: `{ app, url, consoleUrl, stop }`. */
-export async function startServer(settings, { clock = new Clock() } = {}) {
-  const config = new Config(settings);
-  const apiPlace = {
-    host: config.host,
-    port: config.port,
-    setting: 'PORCHLIGHT_PORT',
-  };
-  const consolePlace = {
-    host: CONSOLE_HOST,
-    port: config.consolePort,
-    setting: 'PORCHLIGHT_CONSOLE_PORT',
-  };
-  // Starting clears away unfinished work, which may be a running server's.
-  await requireFreePort(apiPlace);
-  await requireFreePort(consolePlace);
+const apiPlaceOf = config => ({
+  host: config.host,
+  port: config.port,
+  setting: 'PORCHLIGHT_PORT',
+});
 
-  const log = createLog(config);
-  const database = new Database(config.databaseUrl, log);
+const consolePlaceOf = config => ({
+  host: CONSOLE_HOST,
+  port: config.consolePort,
+  setting: 'PORCHLIGHT_CONSOLE_PORT',
+});
+
+async function startParts(core) {
+  const { config, database, log } = core;
+  // Starting clears away unfinished work, which may be a running server's.
+  await requireFreePort(apiPlaceOf(config));
+  await requireFreePort(consolePlaceOf(config));
+
   await migrate(database, log);
   await makeDataFolder(config);
   const secret = readConsoleSecret(config);
 
-  const app = await createApi({ config, clock, database, log });
+  const app = await createApi(core);
   const consoleApp = await createConsole(app, secret);
-  const port = await listen(app.getHttpServer(), apiPlace);
-  const consolePort = await listen(consoleApp.getHttpServer(), consolePlace);
+  // A restart keeps these ports, also where the system chose them.
+  config.port = await listen(app.getHttpServer(), apiPlaceOf(config));
+  config.consolePort = await listen(
+    consoleApp.getHttpServer(),
+    consolePlaceOf(config),
+  );
   await app.get(Jobs).start();
-  await app.get(DiscoveryService).advertise(port);
+  await app.get(DiscoveryService).advertise(config.port);
 
   async function stop() {
     // Jobs first: Ctrl-C ends their ffmpeg too, and that is no fault of a file's.
     await app.get(Jobs).stop();
     await consoleApp.close();
     await app.close();
-    await database.close();
   }
 
-  const secretQuery = new URLSearchParams({ secret });
+  return { app, secret, stop };
+}
+
+/**
+ * Starts the whole server from a Config's values: `{ app, url, consoleUrl, stop }`.
+ * `onFailure(error)` is called if it later cannot go on.
+ */
+export async function startServer(
+  settings,
+  { clock = new Clock(), onFailure = exitWith } = {},
+) {
+  const config = new Config(settings);
+  const log = createLog(config);
+  const unlock = await lockDatabase(config.databaseUrl, onFailure);
+  const database = new Database(config.databaseUrl, log);
+  const leaveDatabase = () => database.close().finally(unlock);
+  const restarter = new Restarter(
+    () => startParts({ config, clock, database, log, restarter }),
+    onFailure,
+  );
+  await restarter.start().catch(async error => {
+    await unlock();
+    throw error;
+  });
+
+  const secretQuery = new URLSearchParams({ secret: restarter.running.secret });
   return {
-    app,
-    url: httpUrl(reachableHosts(config.host)[0], port),
-    consoleUrl: `${httpUrl(CONSOLE_HOST, consolePort)}/?${secretQuery}`,
-    stop,
+    get app() {
+      return restarter.running.app;
+    },
+    url: httpUrl(reachableHosts(config.host)[0], config.port),
+    consoleUrl: `${httpUrl(CONSOLE_HOST, config.consolePort)}/?${secretQuery}`,
+    stop: () => restarter.stop().finally(leaveDatabase),
   };
 }

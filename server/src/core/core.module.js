@@ -7,17 +7,19 @@ import { Config } from './config';
 import { Database } from './database';
 import { Keys } from './keys';
 import { Log } from './log';
+import { Restarter } from './restarter';
 
 /** What every feature may inject without importing a module. */
 @Module({})
 export class CoreModule {
-  static with({ config, clock, database, log }) {
+  static with({ config, clock, database, log, restarter }) {
     const shared = [
       { provide: Config, useValue: config },
       { provide: Clock, useValue: clock },
       { provide: Database, useValue: database },
       { provide: Keys, useValue: new Keys(config) },
       { provide: Log, useValue: log },
+      { provide: Restarter, useValue: restarter },
       Ffmpeg,
       Jobs,
     ];
