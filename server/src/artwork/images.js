@@ -5,7 +5,11 @@ import {
 } from '@nestjs/common';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
+import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
+import { Ffmpeg } from '../ffmpeg/ffmpeg';
+import { readPhotoRange } from '../reading/headers/readPhotoRange';
 import { MAX_PICTURE_PIXELS, TOO_MANY_PIXELS } from '../reading/pictures';
+import { deepPixelsOf, mapHdrPhoto } from './hdrPhotos';
 import { HeicDecoder } from './heicDecoder';
 
 // Content decides the decoder, and these are the ones that hold plain pixels.
@@ -31,34 +35,40 @@ function refuse() {
   throw new BadPictureException();
 }
 
+const fit = (image, width) =>
+  image.resize({
+    width,
+    height: Math.min(width * MAX_HEIGHT_IN_WIDTHS, MAX_HEIGHT_PX),
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
+
 export const contentTypeOf = bytes =>
   bytes.toString('latin1', 0, 4) === 'RIFF' ? 'image/webp' : 'image/jpeg';
 
 /** Decodes and encodes pictures. */
 @Injectable()
-@Dependencies(HeicDecoder)
+@Dependencies(HeicDecoder, Ffmpeg)
 export class Images {
-  constructor(heic) {
+  constructor(heic, ffmpeg) {
     this.heic = heic;
+    this.ffmpeg = ffmpeg;
   }
 
-  /** A picture file's bytes as an upright sharp image. */
-  async open(bytes) {
-    const { format, width, height, compression, icc } = await sharp(bytes, {
-      limitInputPixels: false,
-    })
-      .metadata()
-      .catch(refuse);
-    if (!FORMATS.includes(format)) {
-      refuse();
+  /**
+   * A picture file's bytes as an upright sharp image in SDR. Tone mapping is paid
+   * for by the pixel, so an HDR one is first made to fit `width`.
+   */
+  async open(bytes, { width = ARTWORK_WIDTHS_PX.at(-1), signal } = {}) {
+    const range = readPhotoRange(
+      Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    );
+    const image = await this.#decode(bytes, { ignoreIcc: Boolean(range) });
+    if (!range) {
+      return image;
     }
-    if (width * height > MAX_PICTURE_PIXELS) {
-      throw new BadPictureException(TOO_MANY_PIXELS);
-    }
-    // Old cameras wrote flawed files, and half a photo is better than none.
-    return compression === 'hevc'
-      ? this.heic.open(bytes, icc).catch(refuse)
-      : sharp(bytes, { autoOrient: true, failOn: 'none' });
+    const pixels = await deepPixelsOf(fit(image, width)).catch(refuse);
+    return mapHdrPhoto(pixels, range, { ffmpeg: this.ffmpeg, signal });
   }
 
   /**
@@ -67,13 +77,7 @@ export class Images {
    */
   async encode(image, width) {
     const { hasAlpha } = await image.metadata();
-    const height = Math.min(width * MAX_HEIGHT_IN_WIDTHS, MAX_HEIGHT_PX);
-    const fitted = image.resize({
-      width,
-      height,
-      fit: 'inside',
-      withoutEnlargement: true,
-    });
+    const fitted = fit(image, width);
     const encoded = hasAlpha
       ? fitted.webp({ quality: 88, effort: 2 })
       : fitted.jpeg({ quality: 84 });
@@ -90,5 +94,23 @@ export class Images {
     return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString(
       'base64',
     );
+  }
+
+  async #decode(bytes, { ignoreIcc }) {
+    const { format, width, height, compression, icc } = await sharp(bytes, {
+      limitInputPixels: false,
+    })
+      .metadata()
+      .catch(refuse);
+    if (!FORMATS.includes(format)) {
+      refuse();
+    }
+    if (width * height > MAX_PICTURE_PIXELS) {
+      throw new BadPictureException(TOO_MANY_PIXELS);
+    }
+    // Old cameras wrote flawed files, and half a photo is better than none.
+    return compression === 'hevc'
+      ? this.heic.open(bytes, ignoreIcc ? null : icc).catch(refuse)
+      : sharp(bytes, { autoOrient: true, failOn: 'none', ignoreIcc });
   }
 }

@@ -13,17 +13,26 @@ export async function readIndex(file, maxBytes = Infinity) {
   return Buffer.alloc(0);
 }
 
-/** The contents of each box that a path of types leads to in `bytes`. */
-export function* boxesAt(bytes, type, ...innerTypes) {
+/** The boxes that lie side by side in `bytes`, each `{ type, content }`. */
+export function* boxesIn(bytes) {
   let start = 0;
   while (start + HEADER_BYTES <= bytes.length) {
     const end = start + Math.max(HEADER_BYTES, bytes.readUInt32BE(start));
-    if (bytes.toString('latin1', start + 4, start + HEADER_BYTES) === type) {
-      const content = bytes.subarray(start + HEADER_BYTES, end);
+    yield {
+      type: bytes.toString('latin1', start + 4, start + HEADER_BYTES),
+      content: bytes.subarray(start + HEADER_BYTES, end),
+    };
+    start = end;
+  }
+}
+
+/** The contents of each box that a path of types leads to in `bytes`. */
+export function* boxesAt(bytes, outerType, ...innerTypes) {
+  for (const { type, content } of boxesIn(bytes)) {
+    if (type === outerType) {
       yield* innerTypes.length > 0
         ? boxesAt(content, ...innerTypes)
         : [content];
     }
-    start = end;
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '../pictures';
 import { cleanLine } from '../text';
 import { UnreadableFile } from '../unreadableFile';
+import { readPhotoRange } from './readPhotoRange';
 
 const FIRST_READ_BYTES = 128 * 1024;
 const LARGEST_REMOTE_READ_BYTES = 16 * 1024 * 1024;
@@ -36,9 +37,9 @@ const isTooDear = ({ isRemote, size }) =>
   isRemote && size > LARGEST_REMOTE_READ_BYTES;
 
 /** A JPEG's details are at its start. In other formats they may be anywhere. */
-async function loadTags(file) {
+async function loadTags(file, head) {
   const { read, size } = file;
-  const tags = parseTags(await read(0, FIRST_READ_BYTES));
+  const tags = parseTags(head);
   const isComplete = tags.metadataRange?.complete || size <= FIRST_READ_BYTES;
   return isComplete || isTooDear(file) ? tags : parseTags(await read(0, size));
 }
@@ -87,8 +88,8 @@ const firstTime = (...tags) =>
   tags.map(tag => clockTimeIn(tag?.description)).find(Boolean) ?? null;
 
 /**
- * `{ width, height, takenAt, savedAt, cameraMeta }` of an open file. The size is
- * as shown, and `savedAt` is when a program last wrote the file.
+ * `{ width, height, hdr, takenAt, savedAt, cameraMeta }` of an open file. The size
+ * is as shown, and `savedAt` is when a program last wrote the file.
  */
 export async function readPhotoHeader(file) {
   if (file.size > MAX_PICTURE_BYTES) {
@@ -98,7 +99,8 @@ export async function readPhotoHeader(file) {
       } MB for a picture.`,
     );
   }
-  const tags = await loadTags(file);
+  const head = await file.read(0, FIRST_READ_BYTES);
+  const tags = await loadTags(file, head);
   const { exif, xmp, pngText } = tags;
   const stated = /^(?:jpeg|png)$/.test(tags.file?.FileType?.value)
     ? sizeInTags(tags)
@@ -113,6 +115,7 @@ export async function readPhotoHeader(file) {
   return {
     width,
     height,
+    hdr: Boolean(readPhotoRange(head)),
     takenAt: firstTime(
       exif?.DateTimeOriginal,
       xmp?.DateTimeOriginal,

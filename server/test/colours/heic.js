@@ -1,0 +1,53 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { boxesAt } from '../../src/reading/clips/movieBoxes';
+import { box } from '../studio/support/box';
+import { inspect, makeMedia } from '../support/media';
+import { scratchFolder } from '../support/scratch';
+
+const hex = text => Buffer.from(text.replaceAll(' ', ''), 'hex');
+const uint32 = number => hex(number.toString(16).padStart(8, '0'));
+const NO_FLAGS = uint32(0);
+
+/** What a HEIC file may say of an image's primaries, transfer and matrix. */
+export const COLOUR_BOXES = {
+  pq: box('colr', 'nclx', hex('0009 0010 0009 00')),
+  hlg: box('colr', 'nclx', hex('0009 0012 0009 00')),
+  srgb: box('colr', 'nclx', hex('0001 000d 0006 00')),
+};
+
+/**
+ * The first frame of an HEVC video as the bytes of a HEIC photo, which ffmpeg and
+ * sharp can't write. `otherColour` is in the file too, but is not the photo's.
+ */
+export async function heicOf(video, colour, otherColour = COLOUR_BOXES.srgb) {
+  const still = path.join(scratchFolder(), 'still.mp4');
+  await makeMedia(still, ['-i', video], '-frames:v 1 -c copy');
+  const [{ width, height }] = (await inspect(still)).streams;
+  const bytes = await fs.readFile(still);
+  const [frame] = boxesAt(bytes, 'mdat');
+  const [setup] = boxesAt(bytes.subarray(bytes.indexOf('hvcC') - 4), 'hvcC');
+  const properties = box(
+    'ipco',
+    otherColour,
+    box('hvcC', setup),
+    box('ispe', NO_FLAGS, uint32(width), uint32(height)),
+    colour,
+  );
+  const oneItem = box('infe', hex('02000000 0001 0000'), 'hvc1\0');
+  const inIdat = hex('01000000 4400 0001 0001 0001 0000 0001 00000000');
+  const hasAllButTheFirst = hex('00000001 0001 03 82 03 04');
+  return Buffer.concat([
+    box('ftyp', 'heix', NO_FLAGS, 'mif1heix'),
+    box(
+      'meta',
+      NO_FLAGS,
+      box('hdlr', Buffer.alloc(8), 'pict', Buffer.alloc(13)),
+      box('pitm', NO_FLAGS, hex('0001')),
+      box('iinf', NO_FLAGS, hex('0001'), oneItem),
+      box('iloc', inIdat, uint32(frame.length)),
+      box('iprp', properties, box('ipma', NO_FLAGS, hasAllButTheFirst)),
+      box('idat', frame),
+    ),
+  ]);
+}
