@@ -17,6 +17,12 @@ export function isStricter(limits, others) {
 
 export const isLimited = profile => isStricter(profile, NO_LIMITS);
 
+/**
+ * A header on every answer to a paired device. Its value changes when a PIN, a
+ * lockout, a limit or a rating may have, and means nothing else.
+ */
+export const LIMITS_STAMP = 'x-limits-stamp';
+
 /** The `code` of a refusal that an owner's PIN would lift. */
 export const OWNERS_PIN_NEEDED = 'ownersPinNeeded';
 

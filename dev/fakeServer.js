@@ -1,3 +1,4 @@
+import { LIMITS_STAMP } from '../contract/profileLimits';
 import { admit } from './fake/access';
 import { channelRoutes } from './fake/channels';
 import { downloadRoutes } from './fake/downloads';
@@ -6,7 +7,7 @@ import { favoriteRoutes } from './fake/favorites';
 import { historyRoutes } from './fake/history';
 import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
-import { lockRoutes } from './fake/locks';
+import { limitsStampOf, lockRoutes } from './fake/locks';
 import { markRoutes } from './fake/marks';
 import { musicRoutes } from './fake/music';
 import { pairingRoutes } from './fake/pairing';
@@ -108,7 +109,7 @@ export function createFakeServer(overrides) {
     });
   }
 
-  /** Resolves to `{ status, body }`, or to null while unreachable. */
+  /** Resolves to `{ status, body, headers }`, or to null while unreachable. */
   async function handle({ method, path, query = {}, headers = {}, ...rest }) {
     const request = { line: `${method} ${path}`, query, headers, ...rest };
     const { how, message } = failureFor(request.line) ?? {};
@@ -122,7 +123,11 @@ export function createFakeServer(overrides) {
     try {
       const body =
         typeof how === 'number' ? refuse(how, message) : await answer(request);
-      return { status: body === undefined ? 204 : 200, body };
+      return {
+        status: body === undefined ? 204 : 200,
+        body,
+        headers: { [LIMITS_STAMP]: limitsStampOf(state) },
+      };
     } catch (error) {
       if (error instanceof Refusal) {
         return { status: error.body.statusCode, body: error.body };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { OWNER_PIN } from '../../dev/fake/seed';
 import { makeSource } from '../../dev/fake/sources';
 import { createFakeServer } from '../../dev/fakeServer';
@@ -66,12 +66,12 @@ test('a profile that is made an owner loses its limits', async () => {
   expect(sam).toMatchObject({ isOwner: true, ageLimit: null });
 });
 
-test('the owner is warned of a profile that a child could open instead', async () => {
-  await editSam();
+test('a new name keeps the PIN and the limit that another phone gave meanwhile', async () => {
+  const { sam } = await editSam();
+  Object.assign(sam, { pin: '7777', ageLimit: 7 });
+  await fill('Name', 'Sammy');
   await tap('Save profile');
-  await tap('Add profile');
-  await chooseAge(/^Up to age 7/);
-  expect(await screen.findByText(/by opening Sam\./)).toBeOnTheScreen();
+  expect(sam).toMatchObject({ name: 'Sammy', pin: '7777', ageLimit: 7 });
 });
 
 test("Done takes the owner's rights away from the phone", async () => {

@@ -1,6 +1,6 @@
+import { isStricter } from '../../contract/profileLimits';
 import { NO_LIMITS } from '../../contract/profiles';
 import { OWNER_PIN } from '../../dev/fake/seed';
-import { isStricter } from '../../src/lib/profileLimits';
 import { createTestServices } from '../../test/app/createTestServices';
 import { AMPLE_MS, createDownloadingPhone } from '../../test/app/downloading';
 import { settle } from '../../test/app/watch';

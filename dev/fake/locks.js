@@ -6,11 +6,21 @@ import { refuse } from './refuse';
 const WRONG_PINS_BEFORE_LOCKOUT = 5;
 const LOCKOUT_MS = 60_000;
 
+const digestOf = value =>
+  createHash('md5').update(JSON.stringify(value)).digest('hex');
+
 /** Its id follows the PIN, so that a test can change a PIN in place. */
 export const describeLock = ({ id, pin, lockedUntil = null }) => ({
-  lockId: pin ? createHash('md5').update(`${id}${pin}`).digest('hex') : null,
+  lockId: pin ? digestOf([id, pin]) : null,
   lockedUntil,
 });
+
+/** It too follows whatever a test changes in place. */
+export const limitsStampOf = ({ profiles, items }) =>
+  digestOf([
+    profiles.map(profile => ({ ...profile, wrongPins: undefined })),
+    items.filter(item => item.isForbidden).map(item => item.id),
+  ]);
 
 export function lastProfileOn(state, device) {
   const profile = state.profiles.find(({ id }) => id === device.lastProfileId);

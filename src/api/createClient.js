@@ -1,3 +1,4 @@
+import { LIMITS_STAMP } from '../../contract/profileLimits';
 import { noAnswer, toApiError } from './ApiError';
 
 // Long enough for a sleeping NAS to spin its disks up.
@@ -27,6 +28,7 @@ async function send(http, base, call) {
     responseType: call.responseType,
     timeout: call.timeoutMs ?? DEFAULT_TIMEOUT_MS,
   });
+  call.onLimitsStamp?.(response.headers[LIMITS_STAMP]);
   return response.data;
 }
 
@@ -55,6 +57,7 @@ export function createPublicClient({ http, base, name }) {
  *
  * `identify` resolves to the id of the profile that a call is made for, and
  * `onRefusal(error, profileId)` hears of every call that the server refuses.
+ * `onLimitsStamp(stamp)` hears that header of every other answer.
  */
 export function createClient({
   http,
@@ -62,6 +65,7 @@ export function createClient({
   transport,
   identify,
   onRefusal,
+  onLimitsStamp,
 }) {
   const serverName = () => session.get().server?.name ?? 'Your server';
 
@@ -127,6 +131,7 @@ export function createClient({
       isRepeatable: REPEATABLE_METHODS.includes(options.method),
       ...options,
       serverId,
+      onLimitsStamp,
       headers: {
         ...options.headers,
         Authorization: `Bearer ${token}`,

@@ -13,3 +13,10 @@ export const openProfileSession = (client, profileId, pin) =>
   client.post(`profiles/${profileId}/session`, { body: { pin } });
 
 export const closeProfileSession = client => client.delete('session');
+
+/** `{ ownerLocks: [{ lockId, lockedUntil }], openedProfileIds }` */
+export const fetchLocks = client => client.get('locks');
+
+/** The `{ lockId }` of the owner whose PIN it is. It opens no profile. */
+export const verifyOwnersPin = (client, pin) =>
+  client.post('locks/owners-pin', { body: { pin } });

@@ -41,30 +41,3 @@ export const describeLimits = ({ ageLimit, sourceIds }) =>
     ageLimit !== null && describeAgeLimit(ageLimit),
     sourceIds && formatCount(sourceIds.length, 'source'),
   );
-
-const seesUnrated = ({ ageLimit, allowUnrated }) =>
-  ageLimit === null || allowUnrated;
-
-/** Whether `limits` hide anything that the `others` let through. */
-export function isStricter(limits, others) {
-  const isYounger =
-    (limits.ageLimit ?? Infinity) < (others.ageLimit ?? Infinity);
-  const lacksSource =
-    limits.sourceIds !== null &&
-    !others.sourceIds?.every(id => limits.sourceIds.includes(id));
-  return (
-    isYounger || lacksSource || (seesUnrated(others) && !seesUnrated(limits))
-  );
-}
-
-/** Warns of profiles that show more than `limits` do and open with a tap. */
-export function describeWayRound(limits, otherProfiles) {
-  const names = otherProfiles
-    .filter(other => !other.hasPin && isStricter(limits, other))
-    .map(other => other.name);
-  return names.length > 0
-    ? `A child can get round these limits by opening ${names.join(
-        ' or ',
-      )}. A PIN there stops that.`
-    : undefined;
-}

@@ -26,7 +26,7 @@ export default function ProfilePickerScreen() {
   const { server, link } = useSession();
   const { profiles, error, refresh } = useProfileList();
   const { isEditing, startEditing, stopEditing } = useOwnerEditing();
-  const { openProfile, busyId } = useOpenProfile();
+  const { openProfile, isLocked, busyId } = useOpenProfile();
   const isOffline = link === 'offline';
 
   if (profiles?.length === 0) {
@@ -54,6 +54,7 @@ export default function ProfilePickerScreen() {
         <ProfileGrid
           profiles={profiles}
           isEditing={isEditing}
+          isLocked={isLocked}
           busyId={busyId}
           onChoose={isEditing ? editProfile : openProfile}
           onAdd={editProfile}

@@ -1,6 +1,8 @@
 import { createClient } from '../api/createClient';
 import { createKeyCheck } from '../api/proof';
 import { Transport } from '../api/Transport';
+import { createStore } from '../lib/createStore';
+import { createLocks } from './createLocks';
 import { createOfflinePins } from './createOfflinePins';
 import { createPairing } from './createPairing';
 import { createProfileAccess } from './createProfileAccess';
@@ -11,8 +13,10 @@ export function createConnection({ platform, session, http }) {
   const { network, discovery, randomBytes, deviceName } = platform;
   const holdsKey = createKeyCheck({ http, randomBytes });
   const transport = new Transport({ session, network, discovery, holdsKey });
+  const limitsStamp = createStore(null);
+  const onLimitsStamp = stamp => stamp && limitsStamp.set(stamp);
   const clientWith = hooks =>
-    createClient({ http, session, transport, ...hooks });
+    createClient({ http, session, transport, onLimitsStamp, ...hooks });
 
   const deviceClient = clientWith();
   // The Profile picker acts for the owner without entering that profile.
@@ -21,7 +25,8 @@ export function createConnection({ platform, session, http }) {
       access.identify().then(id => id ?? session.get().grantedProfileId),
   });
   const offlinePins = createOfflinePins(platform);
-  const access = createProfileAccess({ session, deviceClient, offlinePins });
+  const locks = createLocks({ session, deviceClient, offlinePins });
+  const access = createProfileAccess({ session, deviceClient, locks });
   const client = clientWith({
     identify: access.identify,
     onRefusal: access.onRefusal,
@@ -30,13 +35,21 @@ export function createConnection({ platform, session, http }) {
   return {
     transport,
     client,
+    limitsStamp,
     pairing: createPairing({
       http,
       session,
       deviceClient,
       profileClient: client,
+      locks,
       deviceName,
     }),
-    profiles: createProfiles({ session, access, deviceClient, ownerClient }),
+    profiles: createProfiles({
+      session,
+      access,
+      locks,
+      deviceClient,
+      ownerClient,
+    }),
   };
 }

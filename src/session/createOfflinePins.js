@@ -1,7 +1,7 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { ApiError } from '../api/ApiError';
+import { createTurns } from '../lib/createTurns';
 import { SECRETS } from '../storage/keys';
 
 const SALT_BYTES = 16;
@@ -22,56 +22,82 @@ function lockoutMsAfter(failures) {
   return extra < 0 ? 0 : Math.min(MINUTE_MS * 2 ** extra, LONGEST_LOCKOUT_MS);
 }
 
-function refuseIfLockedOut({ failures, failedAtMs }) {
+/** How long the wrong PINs that were typed with no server keep a verifier shut. */
+function waitMsOf({ failures, failedAtMs }) {
   const lockoutMs = lockoutMsAfter(failures);
-  const leftMs = failedAtMs + lockoutMs - Date.now();
-  if (lockoutMs > 0 && leftMs > 0) {
-    const minutes = Math.ceil(leftMs / MINUTE_MS);
-    throw new ApiError(`Too many wrong PINs. Try again in ${minutes} min.`, {
-      status: 429,
-    });
-  }
+  return lockoutMs > 0 ? failedAtMs + lockoutMs - Date.now() : 0;
 }
 
-/** Checks a PIN with no server, against one that the server once accepted. */
+/**
+ * Checks a PIN with no server, against one that the server once accepted. A
+ * verifier is stored under its `lockId`, so a changed PIN finds none. Version
+ * 0.1 stored them under profile ids, where they count until `upgrade` has run.
+ */
 export function createOfflinePins({ secrets, randomBytes }) {
-  const readAll = async () =>
-    JSON.parse((await secrets.get(SECRETS.pinVerifiers)) ?? '{}');
+  const inTurn = createTurns();
 
-  async function save(profileId, verifier) {
-    const all = { ...(await readAll()), [profileId]: verifier };
-    await secrets.set(SECRETS.pinVerifiers, JSON.stringify(all));
-  }
+  /** `edit` changes the verifiers in place, and its result is passed on. */
+  const editVerifiers = edit =>
+    inTurn(async () => {
+      const stored = (await secrets.get(SECRETS.pinVerifiers)) ?? '{}';
+      const verifiers = JSON.parse(stored);
+      const result = edit(verifiers);
+      if (JSON.stringify(verifiers) !== stored) {
+        await secrets.set(SECRETS.pinVerifiers, JSON.stringify(verifiers));
+      }
+      return result;
+    });
 
-  return {
-    async remember(profileId, pin) {
+  const remember = (lockId, pin) =>
+    editVerifiers(verifiers => {
       const salt = bytesToHex(randomBytes(SALT_BYTES));
-      await save(profileId, { salt, digest: digestOf(pin, salt), failures: 0 });
-    },
+      verifiers[lockId] = { salt, digest: digestOf(pin, salt), failures: 0 };
+    });
 
-    /** For a PIN that the server refused: it has been changed since. */
-    async forgetIfMatching(profileId, pin) {
-      const verifier = (await readAll())[profileId];
-      if (verifier && matches(verifier, pin)) {
-        await save(profileId, undefined);
+  /** `openedProfileIds` are those that this phone has opened with their present PIN. */
+  const upgrade = (profiles, openedProfileIds) =>
+    editVerifiers(verifiers => {
+      for (const { id, lockId } of profiles) {
+        if (lockId && openedProfileIds.includes(id)) {
+          verifiers[lockId] ??= verifiers[id];
+        }
+        delete verifiers[id];
       }
-    },
+    });
 
-    /** Throws as the server would: 403 when wrong, 429 when locked out. */
-    async check(profileId, pin) {
-      const verifier = (await readAll())[profileId];
-      if (!verifier) {
-        throw new ApiError(
-          'Open this profile once while your server is in reach. After that it opens offline too.',
-          { reason: 'offline' },
+  /**
+   * Tries `pin` on `locks`, each `{ lockId, lockedUntil }`. The `verdict` is
+   * 'right', 'wrong', 'lockedOut' for `waitMs`, or 'unknown' where it may be a
+   * PIN that this phone has never seen.
+   */
+  const check = (locks, pin, serverNowMs) =>
+    editVerifiers(verifiers => {
+      const all = locks.map(({ id, lockId, lockedUntil }) => {
+        const verifier = verifiers[lockId] ?? verifiers[id];
+        const waitMs = Math.max(
+          lockedUntil ? Date.parse(lockedUntil) - serverNowMs : 0,
+          verifier ? waitMsOf(verifier) : 0,
         );
+        return { verifier, waitMs };
+      });
+      const free = all.filter(({ waitMs }) => waitMs <= 0);
+      if (all.length > 0 && free.length === 0) {
+        const waitMs = Math.min(...all.map(one => one.waitMs));
+        return { verdict: 'lockedOut', waitMs };
       }
-      refuseIfLockedOut(verifier);
-      const failures = matches(verifier, pin) ? 0 : verifier.failures + 1;
-      await save(profileId, { ...verifier, failures, failedAtMs: Date.now() });
-      if (failures > 0) {
-        throw new ApiError("That PIN isn't right. Try again.", { status: 403 });
+
+      const tried = free.map(({ verifier }) => verifier).filter(Boolean);
+      const isRight = tried.some(verifier => matches(verifier, pin));
+      for (const verifier of tried) {
+        verifier.failures = isRight ? 0 : verifier.failures + 1;
+        verifier.failedAtMs = Date.now();
       }
-    },
-  };
+      if (isRight) {
+        return { verdict: 'right' };
+      }
+      const triedAll = tried.length > 0 && tried.length === all.length;
+      return { verdict: triedAll ? 'wrong' : 'unknown' };
+    });
+
+  return { remember, upgrade, check };
 }

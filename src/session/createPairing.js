@@ -1,3 +1,4 @@
+import { needsOwnersPinToSignOut } from '../../contract/profileLimits';
 import { ApiError } from '../api/ApiError';
 import { createPublicClient } from '../api/createClient';
 import { findHome, pairDevice, unpairDevice } from '../api/pairing';
@@ -8,6 +9,7 @@ import {
   hostOf,
   isRelayBase,
 } from '../lib/serverAddress';
+import { isPinRefusal } from './createLocks';
 
 const BRIEF = { timeoutMs: 8000 };
 
@@ -17,6 +19,7 @@ export function createPairing({
   session,
   deviceClient,
   profileClient,
+  locks,
   deviceName,
 }) {
   async function identify(base) {
@@ -102,8 +105,15 @@ export function createPairing({
     updateServer(profileClient, changes).then(learn);
 
   /** Works offline too; the server then lists the device until it is removed. */
-  async function signOut() {
-    await Promise.allSettled([unpairDevice(deviceClient, BRIEF)]);
+  async function signOut(ownersPin) {
+    if (needsOwnersPinToSignOut(session.lastProfile())) {
+      await locks.checkOwnersPin(ownersPin);
+    }
+    await unpairDevice(deviceClient, ownersPin, BRIEF).catch(error => {
+      if (isPinRefusal(error)) {
+        throw error;
+      }
+    });
     await session.end();
   }
 

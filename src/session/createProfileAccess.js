@@ -1,15 +1,14 @@
+import { needsOwnersPinToOpen } from '../../contract/profileLimits';
 import { ApiError } from '../api/ApiError';
 import { closeProfileSession, openProfileSession } from '../api/profiles';
 import { createTurns } from '../lib/createTurns';
-
-// Being able to open offline later is never a reason to fail online now.
-const ignoreKeychainFailure = () => {};
+import { isUnanswered } from './createLocks';
 
 /**
  * Opens and closes profiles, with the server or without it. A profile that was
  * opened offline gets its session before its first call to the server.
  */
-export function createProfileAccess({ session, deviceClient, offlinePins }) {
+export function createProfileAccess({ session, deviceClient, locks }) {
   // Held in memory only, until the server has seen it.
   let offlinePin;
   let claim = null;
@@ -23,17 +22,11 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
   });
 
   async function requestGrant(profile, pin) {
-    try {
-      await openProfileSession(deviceClient, profile.id, pin);
-    } catch (error) {
-      if (pin && error.status === 403) {
-        await offlinePins
-          .forgetIfMatching(profile.id, pin)
-          .catch(ignoreKeychainFailure);
-      }
-      throw error;
-    }
-    await rememberPin(profile.id, pin);
+    const opened = await locks.heed(
+      openProfileSession(deviceClient, profile.id, pin),
+    );
+    session.updateProfile(opened);
+    await locks.remember(opened, pin);
   }
 
   /** Has the server check the PIN, without entering the profile. It holds until `close`. */
@@ -58,26 +51,27 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
       }
     });
 
-  async function rememberPin(profileId, pin) {
-    if (pin) {
-      await offlinePins.remember(profileId, pin).catch(ignoreKeychainFailure);
-    }
-  }
+  // A PIN sheet may have stood open while the profile changed.
+  const latest = profile => session.findProfile(profile.id) ?? profile;
 
+  /** `pin` is the profile's own, or an owner's where that is needed. */
   async function open(profile, pin) {
+    // The server may not know who was last here, so it is asked to check in any case.
+    if (needsOwnersPinToOpen(latest(profile), session.lastProfile())) {
+      await locks.checkOwnersPin(pin);
+    }
     try {
       await authorize(profile, pin);
     } catch (error) {
-      const isVerdict = error.status >= 400 && error.status < 500;
-      if (isVerdict || error.isCancelled) {
+      if (!isUnanswered(error)) {
         throw error;
       }
-      if (profile.hasPin) {
-        await offlinePins.check(profile.id, pin);
+      if (latest(profile).hasPin) {
+        await locks.checkOwnPinOffline(latest(profile), pin);
       }
       offlinePin = pin;
     }
-    session.setProfile(profile);
+    session.setProfile(latest(profile));
   }
 
   function close() {
@@ -139,7 +133,6 @@ export function createProfileAccess({ session, deviceClient, offlinePins }) {
     authorize,
     isGrantUnused,
     releaseGrant,
-    rememberPin,
     identify,
     onRefusal,
   };

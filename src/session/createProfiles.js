@@ -1,9 +1,5 @@
-import {
-  createProfile,
-  deleteProfile,
-  fetchProfiles,
-  updateProfile,
-} from '../api/profiles';
+import { fetchForbiddenIds } from '../api/downloads';
+import { createProfile, deleteProfile, updateProfile } from '../api/profiles';
 import { fetchSources } from '../api/sources';
 import { fetchSubscriptions } from '../api/subscriptions';
 
@@ -11,16 +7,14 @@ import { fetchSubscriptions } from '../api/subscriptions';
  * The household's profiles, which are listed in the session. The server takes
  * `add`, `update` and `remove` once the owner is open or has been authorized.
  */
-export function createProfiles({ session, access, deviceClient, ownerClient }) {
+export function createProfiles({
+  session,
+  access,
+  locks,
+  deviceClient,
+  ownerClient,
+}) {
   const listed = () => session.get().profiles ?? [];
-
-  async function refresh() {
-    const serverId = session.get().server?.id;
-    const profiles = await fetchProfiles(deviceClient);
-    if (serverId === session.get().server?.id) {
-      session.setProfiles(profiles);
-    }
-  }
 
   return {
     open: access.open,
@@ -29,7 +23,11 @@ export function createProfiles({ session, access, deviceClient, ownerClient }) {
     authorize: access.authorize,
     isGrantUnused: access.isGrantUnused,
     releaseGrant: access.releaseGrant,
-    refresh,
+    refresh: locks.refresh,
+
+    /** Those of `itemIds` that are past a profile's limits. It need not be open. */
+    forbiddenAmong: (profileId, itemIds) =>
+      fetchForbiddenIds(deviceClient, { profileId, itemIds }),
 
     /** What a profile's sources are chosen from. */
     async listSources() {
@@ -49,7 +47,7 @@ export function createProfiles({ session, access, deviceClient, ownerClient }) {
         session.setProfile(owner);
       } catch (error) {
         // Another phone may have been first; its owner then shows in the picker.
-        await Promise.allSettled([refresh()]);
+        await Promise.allSettled([locks.refresh()]);
         throw error;
       }
     },
@@ -63,10 +61,8 @@ export function createProfiles({ session, access, deviceClient, ownerClient }) {
 
     async update(profileId, changes) {
       const updated = await updateProfile(ownerClient, profileId, changes);
-      await access.rememberPin(profileId, changes.pin);
-      session.setProfiles(
-        listed().map(profile => (profile.id === profileId ? updated : profile)),
-      );
+      session.updateProfile(updated);
+      await locks.remember(updated, changes.pin);
     },
 
     async remove(profileId) {

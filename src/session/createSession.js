@@ -1,7 +1,7 @@
+import { isStricter } from '../../contract/profileLimits';
 import { ApiError } from '../api/ApiError';
 import { createEmitter } from '../lib/createEmitter';
 import { createStore } from '../lib/createStore';
-import { isStricter } from '../lib/profileLimits';
 import { keyFolderOf, KEYS } from '../storage/keys';
 import { createTokenKeeper } from './createTokenKeeper';
 
@@ -15,6 +15,8 @@ const UNPAIRED = {
   // The profile that the server holds open for this phone. It lags behind
   // `profile` when that was opened offline.
   grantedProfileId: null,
+  // `{ lockId, lockedUntil }` of each owner, whether or not it is listed here.
+  ownerLocks: [],
   clockOffsetMs: 0,
   // The name of a server that signed this phone out, for Connect to explain.
   revokedBy: null,
@@ -35,7 +37,9 @@ export function createSession({ storage, secrets }) {
 
   function change(changes) {
     const before = store.get();
-    const after = { ...before, ...changes };
+    const lastProfileId =
+      (changes.profile ?? before.profile)?.id ?? before.lastProfileId;
+    const after = { ...before, lastProfileId, ...changes };
     storage.write(KEYS.session, after);
     store.set(after);
     if (before.profile?.id !== after.profile?.id) {
@@ -48,6 +52,9 @@ export function createSession({ storage, secrets }) {
     profileId: id,
   });
   const owner = () => store.get().profile && ownerOf(store.get().profile);
+
+  const findProfile = profileId =>
+    store.get().profiles?.find(({ id }) => id === profileId);
 
   function forget(scope) {
     storage.removeFolder(keyFolderOf(scope));
@@ -68,6 +75,13 @@ export function createSession({ storage, secrets }) {
     change({ profiles, profile: mustClose ? null : find(profile?.id) ?? null });
     deleted.map(ownerOf).forEach(forget);
     restricted.map(ownerOf).forEach(restrictions.emit);
+  }
+
+  function updateProfile(updated) {
+    if (findProfile(updated.id)) {
+      const { profiles } = store.get();
+      setProfiles(profiles.map(old => (old.id === updated.id ? updated : old)));
+    }
   }
 
   /** Returns to Connect and keeps all else, for when the phone pairs again. */
@@ -97,6 +111,12 @@ export function createSession({ storage, secrets }) {
     readToken,
     revoke,
     setProfiles,
+    updateProfile,
+    findProfile,
+
+    /** The profile that is open, or else the last one that was. */
+    lastProfile: () =>
+      store.get().profile ?? findProfile(store.get().lastProfileId),
 
     /** `{ serverId, profileId }` of the open profile, or null. */
     owner,
@@ -123,6 +143,7 @@ export function createSession({ storage, secrets }) {
 
     setProfile: profile => change({ profile }),
     setGrantedProfileId: grantedProfileId => change({ grantedProfileId }),
+    setOwnerLocks: ownerLocks => change({ ownerLocks }),
     setClockOffset: clockOffsetMs => change({ clockOffsetMs }),
     updateServer: changes =>
       change({ server: { ...store.get().server, ...changes } }),
@@ -140,7 +161,7 @@ export function createSession({ storage, secrets }) {
 
     async end() {
       const { server } = store.get();
-      change(UNPAIRED);
+      change({ ...UNPAIRED, lastProfileId: null });
       if (server) {
         forget({ serverId: server.id });
       }

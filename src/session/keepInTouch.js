@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { createLimitsCheck } from './createLimitsCheck';
 
 // Well past the time that Transport trusts a quiet address, which it would renew.
 const REFRESH_SERVER_MS = 5 * 60_000;
@@ -9,7 +10,8 @@ const REFRESH_SERVER_MS = 5 * 60_000;
  */
 export function keepInTouch(services) {
   const { platform, session, transport, views, progress } = services;
-  const { pairing, profiles, idleLock, favorites } = services;
+  const { pairing, limitsStamp, idleLock, favorites } = services;
+  const checkLimits = createLimitsCheck(services);
   let serverId = session.get().server?.id;
   let { link } = transport.get();
 
@@ -19,11 +21,8 @@ export function keepInTouch(services) {
   // Nobody waits for these, and the next reconnect tries them again.
   function catchUp() {
     if (serverId) {
-      Promise.allSettled([
-        pairing.refreshServer(),
-        profiles.refresh(),
-        sendQueued(),
-      ]);
+      checkLimits();
+      Promise.allSettled([pairing.refreshServer(), sendQueued()]);
     }
   }
 
@@ -63,6 +62,7 @@ export function keepInTouch(services) {
     session.subscribe(onSessionChange),
     session.onReset(sendQueued),
     transport.subscribe(onRouteChange),
+    limitsStamp.subscribe(checkLimits),
     platform.network.subscribe(() => transport.recheck()),
   ];
   catchUp();

@@ -1,4 +1,5 @@
 import { createStore } from '../lib/createStore';
+import { namesAnyOf } from '../lib/idsIn';
 
 /** The state of one view on screen; see `useServerView`. */
 export function createServerView({ session, views, key, keep, load }) {
@@ -57,15 +58,22 @@ export function createServerView({ session, views, key, keep, load }) {
   const reload = () =>
     run(signal => load(signal, hasLoaded ? store.get().data : undefined), keep);
 
+  function onWithdraw(itemIds) {
+    if (namesAnyOf(store.get().data, itemIds)) {
+      change({ data: undefined });
+      reload();
+    }
+  }
+
   return {
     get: store.get,
     subscribe: store.subscribe,
 
     start() {
-      const unwatch = views.watch(key, reload);
+      const stops = [views.watch(key, reload), views.onWithdraw(onWithdraw)];
       reload();
       return () => {
-        unwatch();
+        stops.forEach(stop => stop());
         cancel();
       };
     },

@@ -1,3 +1,4 @@
+import { idsIn, namesAnyOf } from '../lib/idsIn';
 import { keyFolderOf, KEYS } from './keys';
 
 const LIMITS = { maxViews: 400, maxCharacters: 6_000_000 };
@@ -25,6 +26,12 @@ export function createViewCache(storage, { maxViews, maxCharacters } = LIMITS) {
     }
   }
 
+  const namesOf = scope =>
+    [...sizes.keys()].filter(name => name.startsWith(keyFolderOf(scope)));
+
+  const readNamed = (owner, name) =>
+    storage.read({ ...KEYS.view(owner, ''), name });
+
   return {
     read: (owner, viewKey) => storage.read(KEYS.view(owner, viewKey)),
 
@@ -38,8 +45,17 @@ export function createViewCache(storage, { maxViews, maxCharacters } = LIMITS) {
 
     /** Removes the views of `{ serverId, profileId? }`, whose names are personal too. */
     clear(scope) {
-      [...sizes.keys()]
-        .filter(name => name.startsWith(keyFolderOf(scope)))
+      namesOf(scope).forEach(remove);
+      saveSizes();
+    },
+
+    itemIdsOf: owner =>
+      namesOf(owner).flatMap(name => idsIn(readNamed(owner, name))),
+
+    /** Removes the views that show any of a Set of items. */
+    withdraw(owner, itemIds) {
+      namesOf(owner)
+        .filter(name => namesAnyOf(readNamed(owner, name), itemIds))
         .forEach(remove);
       saveSizes();
     },

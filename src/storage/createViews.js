@@ -1,3 +1,4 @@
+import { createEmitter } from '../lib/createEmitter';
 import { createViewCache } from './createViewCache';
 
 const FRESH_MS = 60_000;
@@ -7,6 +8,7 @@ export function createViews({ storage, session }) {
   const cache = createViewCache(storage);
   const mounted = new Set();
   const writtenAtMs = new Map();
+  const withdrawals = createEmitter();
 
   session.onRestrict(cache.clear);
   session.onForget(cache.clear);
@@ -37,6 +39,18 @@ export function createViews({ storage, session }) {
       mounted.add(view);
       return () => mounted.delete(view);
     },
+
+    itemIdsOf: cache.itemIdsOf,
+
+    withdraw(owner, itemIds) {
+      cache.withdraw(owner, itemIds);
+      if (session.isOpenFor(owner)) {
+        withdrawals.emit(itemIds);
+      }
+    },
+
+    /** A Set of items has gone past the open profile's limits. */
+    onWithdraw: withdrawals.subscribe,
 
     /** Loads again every mounted view whose key starts with `prefix`. */
     async invalidate(prefix = '') {

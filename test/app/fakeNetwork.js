@@ -50,9 +50,9 @@ export function createFakeNetwork(serversByBase = {}) {
     if (!answer) {
       throw new AxiosError('Network Error', 'ERR_NETWORK', config);
     }
-    const { status, body } = answer;
+    const { status, body, headers = {} } = answer;
     const data = typeof body === 'string' ? body : JSON.stringify(body);
-    const response = { status, data, headers: {}, config };
+    const response = { status, data, headers, config };
     if (status >= 400) {
       throw new AxiosError('Refused', 'ERR_BAD_RESPONSE', config, {}, response);
     }

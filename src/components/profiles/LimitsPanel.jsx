@@ -1,8 +1,5 @@
-import {
-  ageLimitOptions,
-  describeAgeLimit,
-  describeWayRound,
-} from '../../lib/profileLimits';
+import { isLimited } from '../../../contract/profileLimits';
+import { ageLimitOptions, describeAgeLimit } from '../../lib/profileLimits';
 import { ChoiceSheet } from '../../overlays/ChoiceSheet';
 import { openSheet } from '../../overlays/sheets';
 import { Panel } from '../ui/Panel';
@@ -11,9 +8,11 @@ import { ValueRow } from '../ui/ValueRow';
 import { AllowedSourcesSheet } from './AllowedSourcesSheet';
 
 const OVER_THE_FORM = { stacked: true };
+const HOW_LIMITS_HOLD =
+  'Going from this profile to a less limited one takes a PIN, and so does signing out.';
 
 /** The rows for a form's `ageLimit`, `allowUnrated` and `sourceIds`. */
-export function LimitsPanel({ form, otherProfiles }) {
+export function LimitsPanel({ form }) {
   const { ageLimit, allowUnrated, sourceIds } = form.values;
 
   function chooseAge() {
@@ -37,7 +36,10 @@ export function LimitsPanel({ form, otherProfiles }) {
   }
 
   return (
-    <Panel title="Limits" footer={describeWayRound(form.values, otherProfiles)}>
+    <Panel
+      title="Limits"
+      footer={isLimited(form.values) ? HOW_LIMITS_HOLD : undefined}
+    >
       <ValueRow
         label="Age limit"
         value={describeAgeLimit(ageLimit)}

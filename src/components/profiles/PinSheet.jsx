@@ -1,16 +1,21 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { useRef } from 'react';
 import { z } from 'zod';
 import { pin as pinRule } from '../../../contract/profiles';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { Avatar } from '../ui/Avatar';
+import { Disc } from '../ui/Disc';
+import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { PinField } from './PinField';
 
 const schema = z.object({ pin: pinRule });
+const PICTURE_SIZE = 48;
+const OWNERS_REMEDY = "Forgotten it? Reset it on the server's console.";
 
 /** Hands the PIN to `onEnter` on its last digit, and shows what that throws. */
-export function PinSheet({ profile, purpose = 'Enter your PIN', onEnter }) {
+function PinForm({ remedy, onEnter, ...sheetProps }) {
   const { haptics } = useServices().platform;
   const cells = useRef(null);
   const form = useForm({
@@ -24,16 +29,9 @@ export function PinSheet({ profile, purpose = 'Enter your PIN', onEnter }) {
         throw error;
       }),
   });
-  const remedy = profile.isOwner
-    ? "Forgotten it? Reset it on the server's console."
-    : 'Forgotten it? The owner can set a new one.';
 
   return (
-    <Sheet
-      title={profile.name}
-      subtitle={purpose}
-      leading={<Avatar profile={profile} size={48} />}
-    >
+    <Sheet {...sheetProps}>
       <PinField
         ref={cells}
         form={form}
@@ -43,5 +41,38 @@ export function PinSheet({ profile, purpose = 'Enter your PIN', onEnter }) {
         onFilled={form.submit}
       />
     </Sheet>
+  );
+}
+
+export function PinSheet({ profile, purpose = 'Enter your PIN', onEnter }) {
+  return (
+    <PinForm
+      title={profile.name}
+      subtitle={purpose}
+      leading={<Avatar profile={profile} size={PICTURE_SIZE} />}
+      remedy={
+        profile.isOwner
+          ? OWNERS_REMEDY
+          : 'Forgotten it? The owner can set a new one.'
+      }
+      onEnter={onEnter}
+    />
+  );
+}
+
+/** Takes any owner's PIN, and names none, since this device may list none. */
+export function OwnersPinSheet({ purpose, onEnter }) {
+  return (
+    <PinForm
+      title="Enter an owner's PIN"
+      subtitle={purpose}
+      leading={
+        <Disc size={PICTURE_SIZE}>
+          <Icon icon={Lock} color="brand" />
+        </Disc>
+      }
+      remedy={OWNERS_REMEDY}
+      onEnter={onEnter}
+    />
   );
 }

@@ -35,12 +35,12 @@ function Tile({ name, children, ...pressProps }) {
   );
 }
 
-function ProfileTile({ profile, isEditing, isBusy, onPress }) {
+function ProfileTile({ profile, isEditing, isLocked, isBusy, onPress }) {
   const { colors } = useTheme();
-  const mark = isEditing ? Pencil : profile.hasPin && Lock;
+  const mark = isEditing ? Pencil : isLocked && Lock;
   const label = isEditing
     ? `Edit ${profile.name}`
-    : joinSpoken(profile.name, profile.hasPin && 'locked');
+    : joinSpoken(profile.name, isLocked && 'locked');
 
   return (
     <Tile
@@ -81,7 +81,14 @@ function AddTile({ onPress }) {
   );
 }
 
-export function ProfileGrid({ profiles, isEditing, busyId, onChoose, onAdd }) {
+export function ProfileGrid({
+  profiles,
+  isEditing,
+  isLocked,
+  busyId,
+  onChoose,
+  onAdd,
+}) {
   return (
     <View style={styles.grid}>
       {profiles.map(profile => (
@@ -89,6 +96,7 @@ export function ProfileGrid({ profiles, isEditing, busyId, onChoose, onAdd }) {
           key={profile.id}
           profile={profile}
           isEditing={isEditing}
+          isLocked={isLocked(profile)}
           isBusy={profile.id === busyId}
           onPress={busyId ? undefined : () => onChoose(profile)}
         />

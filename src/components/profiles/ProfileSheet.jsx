@@ -34,6 +34,7 @@ export function ProfileSheet({ profile }) {
       hasPin,
       pin: '',
     },
+    isEditing: Boolean(profile),
     async onSubmit(fields) {
       await (profile
         ? profiles.update(profile.id, fields)
@@ -100,12 +101,7 @@ export function ProfileSheet({ profile }) {
             }
           />
         )}
-        {!values.isOwner && (
-          <LimitsPanel
-            form={form}
-            otherProfiles={household.filter(({ id }) => id !== profile?.id)}
-          />
-        )}
+        {!values.isOwner && <LimitsPanel form={form} />}
         {profile && !mustStay && <DeleteProfileButton profile={profile} />}
       </View>
     </Sheet>

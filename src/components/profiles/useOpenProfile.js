@@ -1,12 +1,16 @@
 import { useState } from 'react';
+import {
+  needsOwnersPinToOpen,
+  OWNERS_PIN_NEEDED,
+} from '../../../contract/profileLimits';
 import { describeError } from '../../api/ApiError';
 import { useServices } from '../../hooks/useServices';
 import { openSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
-import { PinSheet } from './PinSheet';
+import { OwnersPinSheet, PinSheet } from './PinSheet';
 
 export function useOpenProfile() {
-  const { profiles } = useServices();
+  const { profiles, session } = useServices();
   const [busyId, setBusyId] = useState(null);
 
   function askForPin(profile) {
@@ -16,12 +20,21 @@ export function useOpenProfile() {
     });
   }
 
+  function askForOwnersPin(profile) {
+    openSheet(OwnersPinSheet, {
+      purpose: `${profile.name} can see more than the last profile here`,
+      onEnter: pin => profiles.open(profile, pin),
+    });
+  }
+
   async function openUnlocked(profile) {
     setBusyId(profile.id);
     try {
       await profiles.open(profile);
     } catch (error) {
-      if (error.status === 403) {
+      if (error.body?.code === OWNERS_PIN_NEEDED) {
+        askForOwnersPin(profile);
+      } else if (error.status === 403) {
         // It was given a PIN after the list was loaded.
         askForPin({ ...profile, hasPin: true });
       } else {
@@ -33,5 +46,7 @@ export function useOpenProfile() {
 
   const openProfile = profile =>
     profile.hasPin ? askForPin(profile) : openUnlocked(profile);
-  return { openProfile, busyId };
+  const isLocked = profile =>
+    profile.hasPin || needsOwnersPinToOpen(profile, session.lastProfile());
+  return { openProfile, isLocked, busyId };
 }

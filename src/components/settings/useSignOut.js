@@ -1,11 +1,38 @@
 import { useState } from 'react';
+import { OWNERS_PIN_NEEDED } from '../../../contract/profileLimits';
+import { ApiError, describeError } from '../../api/ApiError';
 import { useServices } from '../../hooks/useServices';
 import { confirm } from '../../overlays/confirm';
+import { openSheet } from '../../overlays/sheets';
+import { showToast } from '../../overlays/toasts';
+import { OwnersPinSheet } from '../profiles/PinSheet';
+
+const NO_WAY_TO_CHECK =
+  "This phone can't check that PIN without your server. If the server is gone for good, remove this app and install it again.";
 
 /** Says what signing out removes, asks, and then does it. */
 export function useSignOut() {
   const { pairing, progress, session } = useServices();
   const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function leave(ownersPin) {
+    await progress.sync();
+    await pairing.signOut(ownersPin);
+  }
+
+  function onRefusal(refusal) {
+    if (refusal.body?.code !== OWNERS_PIN_NEEDED) {
+      showToast({ message: describeError(refusal) });
+      return;
+    }
+    openSheet(OwnersPinSheet, {
+      purpose: 'A profile with limits was last open here',
+      onEnter: pin =>
+        leave(pin).catch(error => {
+          throw error.isOffline ? new ApiError(NO_WAY_TO_CHECK) : error;
+        }),
+    });
+  }
 
   async function signOut() {
     const isAgreed = await confirm({
@@ -17,8 +44,8 @@ export function useSignOut() {
     });
     if (isAgreed) {
       setIsSigningOut(true);
-      await progress.sync();
-      await pairing.signOut();
+      await leave().catch(onRefusal);
+      setIsSigningOut(false);
     }
   }
 

@@ -14,6 +14,7 @@ import { createSleepTimer } from './createSleepTimer';
 import { followPlayer } from './followPlayer';
 import { SILENCE } from './musicState';
 import { currentItemOf } from './queue';
+import { queuesWithinLimits } from './queuesWithinLimits';
 import { rememberQueue } from './rememberQueue';
 
 function cueEachItem({ state, playhead }, reports) {
@@ -84,6 +85,7 @@ export function createMusic(services) {
     onNotice: notices.subscribe,
     ...parts.controls,
     ...queueControls,
+    ...queuesWithinLimits(services, drop),
     sleepAfter: sleepTimer.sleepAfter,
     stop: () => stops.forEach(stop => stop()),
   };

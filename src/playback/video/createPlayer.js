@@ -50,6 +50,15 @@ export function createPlayer(services) {
       return recovery.retry();
     },
 
+    /** For a programme that has gone past the profile's limits. */
+    withdraw() {
+      streams.dropProgramme();
+      recovery.fail("It isn't available in this profile any more.");
+      if (state.get().isCasting) {
+        services.platform.cast.disconnect();
+      }
+    },
+
     stop() {
       stopChecking();
       casting.stop();

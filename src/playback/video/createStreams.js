@@ -23,6 +23,12 @@ export function createStreams({ services, state, playhead }) {
     state.update({ ...NO_PROGRAMME, stillUrl, isPrepared });
   }
 
+  /** Unloads the picture. Trying again then looks for the programme afresh. */
+  function dropProgramme() {
+    setProgramme(findProgramme, {});
+    state.update({ media: null, isPictureInPicture: false, isAirPlay: false });
+  }
+
   function begin({ item, source, startSec }) {
     const trackChoices = recallTracks(services.profileValues, item);
     playhead.moveTo(startSec);
@@ -87,5 +93,5 @@ export function createStreams({ services, state, playhead }) {
     }
   }
 
-  return { setProgramme, open, close };
+  return { setProgramme, dropProgramme, open, close };
 }

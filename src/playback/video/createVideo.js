@@ -40,10 +40,29 @@ export function createVideo({ platform, session }) {
     };
   }
 
+  function itemIdsOf(owner) {
+    const item =
+      session.isOpenFor(owner) && store.get()?.player.state.get().item;
+    return item ? [item.id] : [];
+  }
+
+  function withdraw(owner, itemIds) {
+    if (itemIdsOf(owner).some(id => itemIds.has(id))) {
+      store.get().player.withdraw();
+    }
+  }
+
   session.onReset(() => {
     stop();
     platform.cast.disconnect();
   });
 
-  return { get: store.get, subscribe: store.subscribe, show, stop };
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    show,
+    stop,
+    itemIdsOf,
+    withdraw,
+  };
 }

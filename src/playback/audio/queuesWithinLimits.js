@@ -1,0 +1,38 @@
+import { KEYS } from '../../storage/keys';
+import { without } from './queue';
+
+/**
+ * Takes items out of any profile's queue: with `drop` from the one that is
+ * playing, and otherwise from what rememberQueue.js has stored.
+ */
+export function queuesWithinLimits({ storage, session }, drop) {
+  const storedEntriesOf = owner =>
+    storage.read(KEYS.musicQueue(owner))?.entries ?? [];
+
+  function dropStored(owner, isUnwanted) {
+    const queue = storage.read(KEYS.musicQueue(owner));
+    const place = storage.read(KEYS.musicPlace(owner));
+    const { entries, currentKey } = without({ ...queue, ...place }, isUnwanted);
+    storage.write(KEYS.musicQueue(owner), { ...queue, entries });
+    if (currentKey !== place?.currentKey) {
+      const movedOn = { ...place, currentKey, positionSec: 0 };
+      storage.write(KEYS.musicPlace(owner), movedOn);
+    }
+  }
+
+  return {
+    itemIdsOf: owner => storedEntriesOf(owner).map(({ item }) => item.id),
+
+    withdraw(owner, itemIds) {
+      const isUnwanted = ({ item }) => itemIds.has(item.id);
+      if (!storedEntriesOf(owner).some(isUnwanted)) {
+        return;
+      }
+      if (session.isOpenFor(owner)) {
+        drop(isUnwanted);
+      } else {
+        dropStored(owner, isUnwanted);
+      }
+    },
+  };
+}
