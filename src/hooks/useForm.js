@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { changesBetween } from '../lib/changesBetween';
 
 const WHOLE_FORM = '';
 
@@ -14,6 +15,9 @@ function firstErrorOfEachField(issues) {
 /**
  * A form checked by a zod `schema`. `onSubmit` gets the parsed values; what it
  * throws shows as `formError`, or under `refusalField` if one is named.
+ * A form that `isEditing` something saved gives it only those that were changed,
+ * so that it never undoes what another phone has changed meanwhile.
+ *
  * Spread `field(name)` on a Field: Return then moves to the next field, in the
  * order of `initialValues`, and submits from the last.
  */
@@ -21,6 +25,7 @@ export function useForm({
   schema,
   initialValues,
   onSubmit,
+  isEditing = false,
   refusalField = WHOLE_FORM,
 }) {
   const [values, setValues] = useState(initialValues);
@@ -50,7 +55,8 @@ export function useForm({
     latest.isSubmitting = true;
     setIsSubmitting(true);
     try {
-      await onSubmit(parsed);
+      const saved = isEditing && schema.safeParse(savedValues).data;
+      await onSubmit(saved ? changesBetween(saved, parsed) : parsed);
       setSavedValues(entered);
     } catch (error) {
       setError(refusalField, error.message);
