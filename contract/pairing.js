@@ -1,19 +1,54 @@
 import { z } from 'zod';
-import { typedName } from './fields';
+import { id, typedName } from './fields';
 
 export const DEFAULT_PORT = 7340;
 export const CODE_LENGTH = 6;
+/** A link that lasts a week carries a code that is too long to guess. */
+export const AWAY_CODE_LENGTH = 32;
 
-export const pairingCode = z
-  .string('Enter the pairing code.')
-  .trim()
-  .toUpperCase()
-  .length(CODE_LENGTH, `A pairing code has ${CODE_LENGTH} characters.`);
+const CODE_RULE = `A pairing code has ${CODE_LENGTH} characters.`;
+const MAX_LABEL_LENGTH = 40;
+
+const anyCode = z.string('Enter the pairing code.').trim().toUpperCase();
+
+/** A code as a person types it. */
+export const pairingCode = anyCode.length(CODE_LENGTH, CODE_RULE);
+
+const deviceName = typedName(100);
 
 export const pairRequest = z.object({
-  deviceName: typedName(100),
-  code: pairingCode.nullish(),
+  deviceName,
+  code: anyCode
+    .refine(
+      code => [CODE_LENGTH, AWAY_CODE_LENGTH].includes(code.length),
+      `${CODE_RULE} If you were sent a link, use the whole of it.`,
+    )
+    .nullish(),
 });
+
+/** The only profiles that a device may see. Null stands for all of them. */
+const tiedProfileIds = z
+  .array(id, 'Choose the profiles.')
+  .min(1, 'Choose at least one profile.')
+  .max(100)
+  .nullable();
+
+export const newInvitation = z.object({
+  profileIds: tiedProfileIds.optional(),
+  isForAway: z.boolean().optional(),
+  label: z
+    .string()
+    .trim()
+    .max(MAX_LABEL_LENGTH, `Keep the name to ${MAX_LABEL_LENGTH} characters.`)
+    .nullish(),
+});
+
+export const invitationChanges = z.object({ profileIds: tiedProfileIds });
+
+/** A field left out stays as it is. */
+export const deviceChanges = z
+  .object({ name: deviceName, profileIds: tiedProfileIds })
+  .partial();
 
 export const proofRequest = z.object({ nonce: z.string().min(1).max(256) });
 

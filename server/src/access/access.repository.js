@@ -8,14 +8,16 @@ const EDITION_LIMITS = sql`
   array(select id from sources where needs_studio and s.edition <> 'studio') as hidden_source_ids`;
 
 const selectViewer = (isDevice, isProfile) => sql`
-  select d.id as device_id, d.is_waiting, ${EDITION_LIMITS},
+  select d.id as device_id, d.is_waiting, d.tied_profile_ids, ${EDITION_LIMITS},
     d.last_seen_at < now() - interval '1 minute' as was_away,
     (
       select json_build_object(
         'id', p.id, 'isOwner', p.is_owner, 'ageLimit', p.age_limit,
         'allowUnrated', p.allow_unrated, 'sourceIds', p.source_ids
       )
-      from profiles p where ${isProfile}
+      from profiles p
+      where ${isProfile}
+        and (d.tied_profile_ids is null or p.id = any(d.tied_profile_ids))
     ) as profile
   from devices d, server_settings s
   where ${isDevice}`;

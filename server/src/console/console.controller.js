@@ -1,4 +1,5 @@
 import {
+  Body,
   Controller,
   Dependencies,
   Get,
@@ -10,6 +11,7 @@ import {
 import { z } from 'zod';
 import { artworkQuery } from '../../../contract/artwork';
 import { searchQuery } from '../../../contract/library';
+import { newInvitation } from '../../../contract/pairing';
 import { Viewer } from '../access/marks';
 import { sendPicture } from '../artwork/pictureHttp';
 import { Args, IdParam } from '../http/args';
@@ -38,8 +40,9 @@ export class ConsoleController {
   }
 
   @Post('invitations')
-  invite() {
-    return this.service.invite();
+  @Args(Body({ schema: newInvitation.prefault({}) }))
+  invite(choices) {
+    return this.service.invite(choices);
   }
 
   @Get('now-playing')

@@ -9,12 +9,15 @@ import { BackupsController } from '../backup/backups.controller';
 import { BackupsService } from '../backup/backups.service';
 import { WaitingDevicesController } from '../backup/waitingDevices.controller';
 import { WaitingDevicesRepository } from '../backup/waitingDevices.repository';
+import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { Database } from '../core/database';
 import { Log } from '../core/log';
 import { IdentityController } from '../identity/identity.controller';
 import { IdentityService } from '../identity/identity.service';
-import { PairingController } from '../pairing/pairing.controller';
+import { DevicesController } from '../pairing/devices.controller';
+import { DevicesService } from '../pairing/devices.service';
+import { InvitationsController } from '../pairing/invitations.controller';
 import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
 import { NowPlaying } from '../playback/nowPlaying';
@@ -36,13 +39,17 @@ import { ConsoleGuard } from './console.guard';
 import { ConsoleRepository } from './console.repository';
 import { API_SERVER, ConsoleService } from './console.service';
 import { PicturedItems } from './picturedItems';
+import { StartOverController } from './startOver.controller';
+import { StartOverRepository } from './startOver.repository';
+import { StartOverService } from './startOver.service';
 
 /** The console serves the routes that these mark as the owner's. */
 const BORROWED_CONTROLLERS = [
   ArtworkController,
+  DevicesController,
   IdentityController,
+  InvitationsController,
   OpmlController,
-  PairingController,
   ProfilesController,
   ScanController,
   SourcesController,
@@ -54,8 +61,10 @@ const BORROWED_SERVICES = [
   ArtworkChoices,
   ArtworkService,
   BackupsService,
+  Clock,
   Config,
   Database,
+  DevicesService,
   FoldersService,
   IdentityService,
   NowPlaying,
@@ -76,6 +85,7 @@ const BORROWED_SERVICES = [
   controllers: [
     BackupsController,
     ConsoleController,
+    StartOverController,
     SubscriptionsConsoleController,
     ...BORROWED_CONTROLLERS,
   ],
@@ -83,6 +93,8 @@ const BORROWED_SERVICES = [
     ConsoleRepository,
     ConsoleService,
     PicturedItems,
+    StartOverRepository,
+    StartOverService,
     { provide: APP_GUARD, useClass: ConsoleGuard, scope: Scope.REQUEST },
   ],
 })

@@ -45,21 +45,25 @@ export class ConsoleService {
       isOnNetwork: !reachableHosts(this.config.host).every(isLoopback),
       dataDir: this.config.dataPath(),
       hasEverPaired: await this.devices.hasEverPaired(),
+      firstArrival: await this.devices.firstArrival(),
+      profiles,
       owners: profiles.filter(profile => profile.isOwner),
     };
   }
 
-  /** Opens one-tap pairing, and gives a code. With `relayUrl`, that works from away too. */
-  async invite() {
-    const { code, expiresAt } = await this.pairing.createCode();
-    this.pairing.allowOneTap();
+  /** An invitation with its link. With `relayUrl`, that works from away too. */
+  async invite(choices) {
+    const invitation = await this.pairing.createCode(choices);
+    if (!invitation.isForAway) {
+      this.pairing.allowOneTap();
+    }
     const server = await this.identity.describeToPaired();
     const [address, relayUrl] = isReachableFromAway(server)
       ? [server.remoteUrl, server.relayUrl]
       : [this.#addresses()[0], null];
-    const link = pairingLink({ address, code });
+    const link = pairingLink({ address, code: invitation.code });
     const qrCodeUrl = await QRCode.toDataURL(link, { scale: 10 });
-    return { code, expiresAt, link, qrCodeUrl, relayUrl };
+    return { ...invitation, link, qrCodeUrl, relayUrl };
   }
 
   async nowPlaying(viewer) {

@@ -9,6 +9,7 @@ const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 
 /** The app's wording, which the page imports from /app/. These import only each other. */
 export const APP_MODULES = [
+  'lib/describeDevice',
   'lib/describeSource',
   'lib/itemKinds',
   'utils/formatBytes',

@@ -10,6 +10,7 @@ import {
 import { proofRequest } from '../../../contract/pairing';
 import { serverChanges } from '../../../contract/server';
 import { ForAnyone, ForOwner, Viewer } from '../access/marks';
+import { isTied } from '../access/ties';
 import { Args } from '../http/args';
 import { Caller } from '../pairing/caller';
 import { IdentityService } from './identity.service';
@@ -29,7 +30,7 @@ export class IdentityController {
       return { ...(await this.identity.describeToAnyone()), isWaiting: true };
     }
     return viewer
-      ? this.identity.describeToPaired()
+      ? { ...(await this.identity.describeToPaired()), isTied: isTied(viewer) }
       : this.identity.describeToAnyone();
   }
 

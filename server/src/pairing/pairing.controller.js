@@ -3,64 +3,38 @@ import {
   Controller,
   Delete,
   Dependencies,
-  Get,
   HttpCode,
   Post,
 } from '@nestjs/common';
 import { pairRequest } from '../../../contract/pairing';
 import { CutsRefusedAnswers } from '../access/cutsRefusedAnswers';
-import { ForAnyone, ForDevice, ForOwner, Viewer } from '../access/marks';
-import { Args, IdParam } from '../http/args';
+import { ForAnyone, ForDevice, Viewer } from '../access/marks';
+import { Args } from '../http/args';
 import { Caller } from './caller';
+import { DevicesService } from './devices.service';
 import { PairingService } from './pairing.service';
 
-@Controller()
-@Dependencies(PairingService)
+@Controller('pair')
+@Dependencies(PairingService, DevicesService)
 export class PairingController {
-  constructor(pairing) {
+  constructor(pairing, devices) {
     this.pairing = pairing;
+    this.devices = devices;
   }
 
-  @Post('pair')
+  @Post()
   @ForAnyone()
   @Args(Caller(), Body({ schema: pairRequest }))
   pair(caller, request) {
     return this.pairing.pair(caller, request);
   }
 
-  @Delete('pair')
+  @Delete()
   @HttpCode(204)
-  @ForDevice()
+  @ForDevice({ mayBeWaiting: true })
   @CutsRefusedAnswers()
   @Args(Viewer())
   signOut(viewer) {
-    return this.pairing.signOut(viewer.deviceId);
-  }
-
-  @Post('pairing-codes')
-  @ForOwner()
-  createCode() {
-    return this.pairing.createCode();
-  }
-
-  @Post('pairing-window')
-  @ForOwner()
-  allowOneTap() {
-    return this.pairing.allowOneTap();
-  }
-
-  @Get('devices')
-  @ForOwner()
-  @Args(Viewer())
-  listDevices(viewer) {
-    return this.pairing.listDevices(viewer.deviceId);
-  }
-
-  @Delete('devices/:id')
-  @HttpCode(204)
-  @ForOwner()
-  @Args(IdParam())
-  signOutDevice(id) {
-    return this.pairing.signOut(id);
+    return this.devices.signOut(viewer.deviceId);
   }
 }

@@ -1,14 +1,26 @@
 import { Module } from '@nestjs/common';
 import { IdentityModule } from '../identity/identity.module';
+import { ProfilesModule } from '../profiles/profiles.module';
 import { RemoteModule } from '../remote/remote.module';
+import { DevicesController } from './devices.controller';
+import { DevicesRepository } from './devices.repository';
+import { DevicesService } from './devices.service';
+import { InvitationsController } from './invitations.controller';
+import { InvitationsRepository } from './invitations.repository';
 import { PairingController } from './pairing.controller';
 import { PairingRepository } from './pairing.repository';
 import { PairingService } from './pairing.service';
 
 @Module({
-  imports: [IdentityModule, RemoteModule],
-  controllers: [PairingController],
-  providers: [PairingRepository, PairingService],
+  imports: [IdentityModule, ProfilesModule, RemoteModule],
+  controllers: [DevicesController, InvitationsController, PairingController],
+  providers: [
+    DevicesRepository,
+    DevicesService,
+    InvitationsRepository,
+    PairingRepository,
+    PairingService,
+  ],
   exports: [PairingService],
 })
 export class PairingModule {}

@@ -16,43 +16,34 @@ export class PairingRepository {
     return hasPaired;
   }
 
-  addCode(codeHash, { now, expiresAt }) {
-    return this.db.run(sql`
-      with expired as (
-        delete from pairing_codes where expires_at <= ${now} and code_hash <> ${codeHash}
-      )
-      insert into pairing_codes (code_hash, expires_at) values (${codeHash}, ${expiresAt})
-      on conflict (code_hash) do update set expires_at = excluded.expires_at`);
+  /** `{ deviceName, at }` of a first phone that the console has not vouched for, or null. */
+  firstArrival() {
+    return this.db.one(sql`
+      select first_arrival_name as device_name, first_arrival_at as at
+      from server_settings where first_arrival_name is not null`);
   }
 
-  async newestCodeHashes(now, limit) {
-    const codes = await this.db.many(sql`
-      select code_hash from pairing_codes where expires_at > ${now}
-      order by expires_at desc limit ${limit}`);
-    return codes.map(code => code.codeHash);
+  /** True only the first time that it is asked of a new server. */
+  async takeFirstStart() {
+    const changed = await this.db.run(sql`
+      update server_settings set has_started = true
+      where not has_started and not has_paired`);
+    return changed === 1;
   }
 
-  /** True for the one caller who gets to use the code. */
-  async takeCode(codeHash, now) {
-    const taken = await this.db.run(sql`
-      delete from pairing_codes where code_hash = ${codeHash} and expires_at > ${now}`);
-    return taken === 1;
-  }
-
-  addDevice(name, tokenHash) {
-    return this.db.run(sql`
-      with paired as (update server_settings set has_paired = true)
-      insert into devices (name, token_hash) values (${name}, ${tokenHash})`);
-  }
-
-  listDevices() {
-    return this.db.many(sql`
-      select d.id, d.name, d.created_at, d.last_seen_at, p.name as profile_name
-      from devices d left join profiles p on p.id = d.profile_id
-      order by d.last_seen_at desc`);
-  }
-
-  removeDevice(id) {
-    return this.db.run(sql`delete from devices where id = ${id}`);
+  /** Adds the device and uses up its invitation, if it has one, in one step. */
+  addDevice({ name, tokenHash, profileIds, invitationId, isByTap }) {
+    return this.db.transaction(async queries => {
+      const { id } = await queries.one(sql`
+        insert into devices (name, token_hash, tied_profile_ids)
+        values (${name}, ${tokenHash}, ${profileIds})
+        returning id`);
+      await queries.run(sql`
+        update pairing_codes set joined_device_id = ${id} where id = ${invitationId}`);
+      await queries.run(sql`
+        update server_settings set first_arrival_name = ${name}, first_arrival_at = now()
+        where ${isByTap} and not has_paired`);
+      await queries.run(sql`update server_settings set has_paired = true`);
+    });
   }
 }

@@ -1,42 +1,65 @@
-import crypto from 'node:crypto';
 import {
+  ConflictException,
   Dependencies,
   ForbiddenException,
   Injectable,
   NotFoundException,
 } from '@nestjs/common';
-import dayjs from 'dayjs';
+import pLimit from 'p-limit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { CODE_LENGTH } from '../../../contract/pairing';
+import { AWAY_CODE_LENGTH } from '../../../contract/pairing';
 import { digestOf, newToken } from '../access/secrets';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { TooManyTriesException } from '../http/tooManyTries';
 import { IdentityService } from '../identity/identity.service';
+import { ProfilesService } from '../profiles/profiles.service';
 import { RelayRequests } from '../remote/relayRequests';
+import {
+  describeInvitation,
+  isRunning,
+  randomCode,
+  termFrom,
+} from './invitationRules';
+import { InvitationsRepository } from './invitations.repository';
 import { PairingRepository } from './pairing.repository';
 
-const INVITATION_MINUTES = 10;
 const WRONG_CODES = { points: 10, duration: 5 * 60 };
 // Everyone outside shares one allowance, since addresses are cheap there.
 const AWAY = 'away';
-// Without 0, 1, I, L and O, which people mistake for each other.
-const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-const randomCode = () =>
-  Array.from(
-    { length: CODE_LENGTH },
-    () => CODE_ALPHABET[crypto.randomInt(CODE_ALPHABET.length)],
-  ).join('');
-
+/**
+ * Invites devices and lets them in. The tap window and the newest ten-minute
+ * code are one invitation: a tap gets that code's profiles, and uses it up.
+ */
 @Injectable()
-@Dependencies(PairingRepository, IdentityService, Config, Clock, RelayRequests)
+@Dependencies(
+  PairingRepository,
+  InvitationsRepository,
+  ProfilesService,
+  IdentityService,
+  Config,
+  Clock,
+  RelayRequests,
+)
 export class PairingService {
-  #tapOpenUntil = null;
+  #tapWindow = null;
   #wrongCodes = new RateLimiterMemory(WRONG_CODES);
+  // A tap and a code that race must not both find their invitation unused.
+  #oneAtATime = pLimit(1);
 
-  constructor(repository, identity, config, clock, relayRequests) {
+  constructor(
+    repository,
+    invitations,
+    profiles,
+    identity,
+    config,
+    clock,
+    relayRequests,
+  ) {
     this.repository = repository;
+    this.invitations = invitations;
+    this.profiles = profiles;
     this.identity = identity;
     this.config = config;
     this.clock = clock;
@@ -48,62 +71,171 @@ export class PairingService {
   }
 
   async onApplicationBootstrap() {
-    if (!(await this.repository.hasEverPaired())) {
+    if (await this.repository.takeFirstStart()) {
       this.allowOneTap();
     }
   }
 
   /** Lets one phone at home pair with no code, within the next ten minutes. */
-  allowOneTap() {
-    this.#tapOpenUntil = this.#invitationEnd();
-    return { expiresAt: this.#tapOpenUntil };
+  allowOneTap(invitingDeviceId) {
+    this.#tapWindow = { ...termFrom(this.clock.now()), invitingDeviceId };
+    return { expiresAt: this.#tapWindow.expiresAt };
   }
 
-  async createCode() {
-    const code = randomCode();
-    const expiresAt = this.#invitationEnd();
-    await this.repository.addCode(digestOf(code), {
-      now: this.clock.now(),
-      expiresAt,
+  /** A new invitation. Its `code` is given only here, since only a digest is kept. */
+  async createCode(
+    { profileIds, label, isForAway = false } = {},
+    invitingDeviceId,
+  ) {
+    await this.requireProfiles(profileIds);
+    const code = randomCode({ isForAway });
+    const id = await this.invitations.add({
+      ...termFrom(this.clock.now(), { isForAway }),
+      codeHash: digestOf(code),
+      label: label || null,
+      isForAway,
+      profileIds,
+      invitingDeviceId,
     });
-    return { code, expiresAt };
+    return { ...(await this.findInvitation(id)), code };
+  }
+
+  async listInvitations() {
+    const unused = await this.invitations.listUnused();
+    return unused
+      .map(invitation => describeInvitation(invitation, this.clock.now()))
+      .filter(invitation => invitation.state === 'open');
+  }
+
+  async findInvitation(id) {
+    const invitation = await this.invitations.find(id);
+    if (!invitation) {
+      throw new NotFoundException('That invitation has ended.');
+    }
+    return describeInvitation(invitation, this.clock.now());
+  }
+
+  tieInvitation(id, profileIds) {
+    return this.#oneAtATime(async () => {
+      await this.requireProfiles(profileIds);
+      await this.#requireUnused(id);
+      await this.invitations.tie(id, profileIds);
+      return this.findInvitation(id);
+    });
+  }
+
+  withdraw(id) {
+    return this.#oneAtATime(async () => {
+      await this.#requireUnused(id);
+      await this.#withdrawWhere(invitation => invitation.id === id);
+    });
+  }
+
+  withdrawAllFrom(deviceId) {
+    return this.#oneAtATime(() =>
+      this.#withdrawWhere(
+        ({ invitingDeviceId }) => invitingDeviceId === deviceId,
+      ),
+    );
+  }
+
+  withdrawAll() {
+    return this.#oneAtATime(() => this.#withdrawWhere(() => true));
   }
 
   async pair(caller, { deviceName, code }) {
     if (caller.origin && !this.config.trustedOrigins.includes(caller.origin)) {
       throw new ForbiddenException('A web page cannot pair with this server.');
     }
-    if (code) {
-      await this.#takeCode(caller, code);
-    } else if (!caller.isAtHome || !(this.clock.now() < this.#tapOpenUntil)) {
+    const token = newToken();
+    const isTied = await this.#oneAtATime(async () => {
+      const invitation = await (code
+        ? this.#takeCode(caller, code)
+        : this.#takeTap(caller));
+      await this.repository.addDevice({
+        name: deviceName,
+        tokenHash: digestOf(token),
+        profileIds: invitation?.profileIds,
+        invitationId: invitation?.id,
+        isByTap: !code,
+      });
+      return Boolean(invitation?.profileIds);
+    });
+    const server = { ...(await this.identity.describeToPaired()), isTied };
+    return { token, server, reachedAt: caller.reachedAt };
+  }
+
+  async requireProfiles(profileIds) {
+    await Promise.all((profileIds ?? []).map(id => this.profiles.require(id)));
+  }
+
+  async #requireUnused(id) {
+    const { state, deviceName } = await this.findInvitation(id);
+    if (state === 'used') {
+      throw new ConflictException(
+        `${deviceName} has already joined with this invitation. Change it or sign it out in the list of devices.`,
+      );
+    }
+  }
+
+  async #withdrawWhere(isMeant) {
+    const tapParts = [this.#tapWindow, await this.#codeOf(this.#tapWindow)];
+    if (tapParts.filter(Boolean).some(isMeant)) {
+      this.#tapWindow = null;
+    }
+    const unused = await this.invitations.listUnused();
+    await this.invitations.remove(unused.filter(isMeant).map(({ id }) => id));
+  }
+
+  /** The newest first. */
+  async #tenMinuteCodes() {
+    const unused = await this.invitations.listUnused();
+    return unused.filter(invitation => !invitation.isForAway);
+  }
+
+  // A window may outlast its code, and a tap must get the code's profiles even then.
+  async #codeOf(tapWindow) {
+    const moments = tapWindow ? [tapWindow.createdAt, this.clock.now()] : [];
+    const codes = await this.#tenMinuteCodes();
+    return codes.find(code => moments.some(moment => isRunning(code, moment)));
+  }
+
+  #takeTap({ isAtHome }) {
+    const tapWindow = this.#tapWindow;
+    if (!isAtHome || !tapWindow || !isRunning(tapWindow, this.clock.now())) {
       throw new ForbiddenException(
         "This server needs a pairing code. Get one from its console or the owner's phone.",
       );
     }
-    this.#tapOpenUntil = null;
-
-    const token = newToken();
-    await this.repository.addDevice(deviceName, digestOf(token));
-    const server = await this.identity.describeToPaired();
-    return { token, server, reachedAt: caller.reachedAt };
+    this.#tapWindow = null;
+    return this.#codeOf(tapWindow);
   }
 
-  async listDevices(currentDeviceId) {
-    const devices = await this.repository.listDevices();
-    return devices.map(device => ({
-      ...device,
-      isCurrent: device.id === currentDeviceId,
-    }));
-  }
-
-  async signOut(deviceId) {
-    if (!(await this.repository.removeDevice(deviceId))) {
-      throw new NotFoundException('That device is already signed out.');
+  async #takeCode(caller, code) {
+    // A long code cannot be guessed, so strangers' tries need not lock it out.
+    if (code.length === AWAY_CODE_LENGTH) {
+      return this.#requireOpen(
+        code,
+        'That link is used, withdrawn or too old. Ask for a new one.',
+      );
     }
+    const key = caller.isAtHome ? caller.address : AWAY;
+    await this.#countTry(key);
+    const invitation = await this.#requireOpen(
+      code,
+      'That code is wrong, used or too old. Ask for a new one.',
+    );
+    await this.#wrongCodes.reward(key);
+    this.#tapWindow = null;
+    return invitation;
   }
 
-  #invitationEnd() {
-    return dayjs(this.clock.now()).add(INVITATION_MINUTES, 'minute').toDate();
+  async #requireOpen(code, refusal) {
+    const invitation = await this.invitations.findUnused(digestOf(code));
+    if (!invitation || !isRunning(invitation, this.clock.now())) {
+      throw new ForbiddenException(refusal);
+    }
+    return invitation;
   }
 
   // A try is counted before it is judged, so that parallel guesses gain nothing.
@@ -115,24 +247,11 @@ export class PairingService {
 
   // Asking the relay whose a code is tests that code, so it costs a try too.
   async #spendRelayGuess(limit) {
-    const digests = await this.repository.newestCodeHashes(
-      this.clock.now(),
-      limit,
-    );
-    if (digests.length > 0) {
+    const codes = await this.#tenMinuteCodes();
+    const open = codes.filter(code => isRunning(code, this.clock.now()));
+    if (open.length > 0) {
       await this.#countTry(AWAY);
     }
-    return digests;
-  }
-
-  async #takeCode(caller, code) {
-    const key = caller.isAtHome ? caller.address : AWAY;
-    await this.#countTry(key);
-    if (!(await this.repository.takeCode(digestOf(code), this.clock.now()))) {
-      throw new ForbiddenException(
-        'That code is wrong, used or too old. Ask for a new one.',
-      );
-    }
-    await this.#wrongCodes.reward(key);
+    return open.slice(0, limit).map(code => code.codeHash);
   }
 }

@@ -20,8 +20,9 @@ async function call(method, path, { params, body } = {}) {
   });
   const answer = response.status === 204 ? null : await response.json();
   if (!response.ok) {
+    const { status } = response;
     const needsSecret = answer.code === 'secretNeeded';
-    throw Object.assign(new Error(answer.message), { needsSecret });
+    throw Object.assign(new Error(answer.message), { status, needsSecret });
   }
   return answer;
 }

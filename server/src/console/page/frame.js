@@ -1,4 +1,5 @@
 import { html, keyed, nothing, when } from './html.js';
+import { firstArrivalCard } from './pairing/startOver.js';
 import { icon } from './parts/icon.js';
 import { emptyState, loading, notice } from './parts/states.js';
 import { sections } from './sections/sections.js';
@@ -45,6 +46,7 @@ export function frame({ place, view, data, error }) {
   >`;
   const content = () => [
     when(error, notice),
+    when(data.firstArrival, () => firstArrivalCard(data)),
     keyed(view, html`<div class="content">${view.draw(data)}</div>`),
   ];
   const lack = () => (error ? notLoaded(place, error) : loading());

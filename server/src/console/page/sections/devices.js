@@ -1,7 +1,15 @@
+import {
+  describeLastUser,
+  describeTies,
+  NARROWING_NOTE,
+} from '/app/lib/describeDevice';
 import { joinFacts } from '/app/utils/formatText';
 import { api } from '../api.js';
-import { html, repeat } from '../html.js';
+import { html, repeat, when } from '../html.js';
 import { createInvitation } from '../pairing/invitation.js';
+import { openInvitations } from '../pairing/openInvitations.js';
+import { createProfileChoice } from '../pairing/profileChoice.js';
+import { startOverPanel } from '../pairing/startOver.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
@@ -25,53 +33,135 @@ function askToSignOut(device) {
   });
 }
 
-const deviceRow = device => html`
+const nameField = ({ label, name, value }) => html`
+  <label class="field">
+    <span class="label">${label}</span>
+    <input name=${name} autocomplete="off" value=${value} />
+  </label>
+`;
+
+function editDevice(device, profiles) {
+  const choice = createProfileChoice(profiles, device.profileIds);
+  const note = () => html`<p class="supporting">${NARROWING_NOTE}</p>`;
+
+  function saveChanges({ name }) {
+    const profileIds = choice.chosenIds();
+    return api.patch(`devices/${device.id}`, {
+      ...(name !== device.name && { name }),
+      ...(profileIds !== device.profileIds && { profileIds }),
+    });
+  }
+
+  openDialog({
+    title: 'Edit device',
+    draw: () => [
+      nameField({ label: 'Name', name: 'name', value: device.name }),
+      choice.draw(),
+      when(choice.chosenIds(), note),
+    ],
+    confirmLabel: 'Save device',
+    onConfirm: saveChanges,
+  });
+}
+
+function askAboutAwayLink(invitation, profiles) {
+  const choice = createProfileChoice(profiles);
+  openDialog({
+    title: 'Invite someone away',
+    message: 'The link lasts a week, and lets one device in.',
+    draw: () => [
+      nameField({ label: 'Who it is for (optional)', name: 'label' }),
+      when(profiles.length, choice.draw),
+    ],
+    confirmLabel: 'Make link',
+    onConfirm: ({ label }) =>
+      invitation.make({
+        isForAway: true,
+        label,
+        profileIds: choice.chosenIds(),
+      }),
+  });
+}
+
+const deviceRow = (device, profiles) => html`
   <li>
     ${row({
       leading: emblem('phone'),
       name: device.name,
       detail: joinFacts(
-        device.profileName,
-        `Last seen ${formatMoment(device.lastSeenAt)}`,
+        device.profileIds && describeTies(device, profiles),
+        describeLastUser(device),
+        `Seen ${formatMoment(device.lastSeenAt)}`,
       ),
-      trailing: button({
-        label: 'Sign out',
-        about: device.name,
-        look: 'plain destructive',
-        onClick: () => askToSignOut(device),
-      }),
+      trailing: [
+        button({
+          label: 'Edit',
+          about: device.name,
+          look: 'plain',
+          onClick: () => editDevice(device, profiles),
+        }),
+        button({
+          label: 'Sign out',
+          about: device.name,
+          look: 'plain destructive',
+          onClick: () => askToSignOut(device),
+        }),
+      ],
     })}
   </li>
 `;
 
-const deviceList = devices =>
+const deviceList = ({ devices, profiles }) =>
   panel(
     'Paired devices',
     html`<ul class="divided">
-      ${repeat(devices, device => device.id, deviceRow)}
+      ${repeat(
+        devices,
+        device => device.id,
+        device => deviceRow(device, profiles),
+      )}
     </ul>`,
   );
 
 function open() {
   const invitation = createInvitation();
+
+  async function load() {
+    const [devices, invitations, startOver] = await Promise.all([
+      api.get('devices'),
+      api.get('pairing-codes'),
+      api.get('start-over'),
+      invitation.check(),
+    ]);
+    return { devices, invitations, startOver };
+  }
+
   return {
-    load: async () => ({ devices: await api.get('devices') }),
+    load,
     draw: data => html`
       ${pageHeading({
         overline: data.server.name,
         title: 'Devices',
         lead: 'Only the phones and tablets that you pair can see the library.',
-        actions: button({
-          label: 'Pair a phone',
-          look: 'filled',
-          iconName: 'plus',
-          onClick: invitation.start,
-        }),
+        actions: [
+          button({
+            label: 'Invite someone away',
+            onClick: () => askAboutAwayLink(invitation, data.profiles),
+          }),
+          button({
+            label: 'Pair a phone',
+            look: 'filled',
+            iconName: 'plus',
+            onClick: () => invitation.start(),
+          }),
+        ],
       })}
       ${invitation.draw(data)}
-      ${data.devices.length > 0
-        ? deviceList(data.devices)
-        : emptyState(NO_DEVICES)}
+      ${data.devices.length > 0 ? deviceList(data) : emptyState(NO_DEVICES)}
+      ${when(data.invitations.length, () => openInvitations(data))}
+      ${when(data.hasEverPaired && data.startOver.isPossible, () =>
+        startOverPanel(data),
+      )}
     `,
   };
 }

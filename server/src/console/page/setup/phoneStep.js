@@ -14,6 +14,7 @@ function open() {
       hasInvited = true;
       await invitation.start();
     }
+    await invitation.check();
     return { devices };
   }
 
@@ -27,7 +28,7 @@ function open() {
           ? html`<a class="button filled" href="#folders">Finish setup</a>`
           : html`<a class="button outlined" href="#setup-scan">Back</a>`,
       })}
-      ${invitation.draw(data, phone)}
+      ${invitation.draw(data, phone?.name)}
     `;
   }
 

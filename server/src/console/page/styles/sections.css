@@ -118,6 +118,11 @@
   letter-spacing: 0.18em;
 }
 
+.invitation .link {
+  word-break: break-all;
+  user-select: all;
+}
+
 .invitation figure {
   display: grid;
   justify-items: center;

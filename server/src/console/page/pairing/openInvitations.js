@@ -1,0 +1,46 @@
+import { describeTies, nameInvitation } from '/app/lib/describeDevice';
+import { joinFacts } from '/app/utils/formatText';
+import { api } from '../api.js';
+import { html, repeat } from '../html.js';
+import { button } from '../parts/controls.js';
+import { openDialog } from '../parts/dialog.js';
+import { formatMoment } from '../parts/formatMoment.js';
+import { emblem } from '../parts/icon.js';
+import { panel, row } from '../parts/layout.js';
+
+function askToWithdraw(invitation) {
+  openDialog({
+    title: 'Withdraw this invitation?',
+    message: 'Nobody can join with it after that.',
+    confirmLabel: 'Withdraw invitation',
+    destructive: true,
+    onConfirm: () => api.delete(`pairing-codes/${invitation.id}`),
+  });
+}
+
+export function openInvitations({ invitations, profiles }) {
+  const invitationRow = invitation => html`
+    <li>
+      ${row({
+        leading: emblem(invitation.isForAway ? 'globe' : 'plus'),
+        name: nameInvitation(invitation),
+        detail: joinFacts(
+          describeTies(invitation, profiles),
+          `Until ${formatMoment(invitation.expiresAt)}`,
+        ),
+        trailing: button({
+          label: 'Withdraw',
+          about: nameInvitation(invitation),
+          look: 'plain destructive',
+          onClick: () => askToWithdraw(invitation),
+        }),
+      })}
+    </li>
+  `;
+  return panel(
+    'Open invitations',
+    html`<ul class="divided">
+      ${repeat(invitations, invitation => invitation.id, invitationRow)}
+    </ul>`,
+  );
+}

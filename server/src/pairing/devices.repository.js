@@ -1,0 +1,47 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql, { raw } from 'sql-template-tag';
+import { Database } from '../core/database';
+
+/** The `tied_profile_ids` of the row named `alias`, without profiles that were deleted. */
+export function livingTies(alias) {
+  const ties = raw(`${alias}.tied_profile_ids`);
+  return sql`case when ${ties} is not null then
+    array(select id from profiles where id = any(${ties}) order by created_at) end`;
+}
+
+@Injectable()
+@Dependencies(Database)
+export class DevicesRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  list() {
+    return this.db.many(sql`
+      select d.id, d.name, d.created_at, d.last_seen_at, d.is_waiting,
+        ${livingTies('d')} as profile_ids,
+        (select name from profiles where id = d.profile_id) as profile_name,
+        (select name from profiles where id = d.last_profile_id) as last_profile_name
+      from devices d
+      order by d.last_seen_at desc`);
+  }
+
+  rename(id, name) {
+    return this.db.run(sql`update devices set name = ${name} where id = ${id}`);
+  }
+
+  /** Every other profile closes on the device, as if it had never been opened there. */
+  tie(id, profileIds) {
+    const isKept = sql`coalesce(p.id = any(${profileIds}), true)`;
+    return this.db.run(sql`
+      update devices d set tied_profile_ids = ${profileIds},
+        profile_id = (select p.id from profiles p where p.id = d.profile_id and ${isKept}),
+        opened_profile_ids = array(
+          select p.id from profiles p where p.id = any(d.opened_profile_ids) and ${isKept})
+      where d.id = ${id}`);
+  }
+
+  remove(id) {
+    return this.db.run(sql`delete from devices where id = ${id}`);
+  }
+}
