@@ -29,7 +29,9 @@ export class EditsRepository {
   }
 
   hasSource(id) {
-    return this.db.one(sql`select from sources where id = ${id}`);
+    return this.db.one(
+      sql`select from sources where id = ${id} and removed_at is null`,
+    );
   }
 
   foldersAround(sourceId, folder) {

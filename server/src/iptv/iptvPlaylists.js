@@ -70,6 +70,7 @@ export class IptvPlaylists {
       title,
       summary: summaryOf(channels, source.guideUrl ?? guideUrl),
       samples: channels.map(channel => channel.name),
+      entries: channels,
       save: async (subscription, stopped) => {
         // Emptying the list frees it while the guide loads.
         await this.#saveChannels(subscription.id, channels.splice(0));

@@ -92,7 +92,8 @@ export class LibraryRepository {
 
   async hasSources({ hiddenSourceIds }) {
     const { exists } = await this.db.one(
-      sql`select exists (select from sources where id <> all(${hiddenSourceIds}))`,
+      sql`select exists (
+        select from sources where id <> all(${hiddenSourceIds}) and removed_at is null)`,
     );
     return exists;
   }

@@ -54,6 +54,7 @@ export class PodcastType {
         .join(' · '),
       samples: podcast.episodes.map(episode => episode.title),
       identities: [identityOf(feedUrl)],
+      entries: podcast.episodes,
       save: async subscription => {
         await this.#save(subscription, found);
         return { state: { feedUrl, validators } };

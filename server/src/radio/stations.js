@@ -69,6 +69,7 @@ export class Stations {
       ...station,
       identities: listed.url ? [identityOf(listed.url)] : [],
       summary: ['Live radio', ...station.genres].join(' · '),
+      entries: [station],
       save: ({ id, title }) =>
         this.items.save(id, 'radio', [
           { ...station, title, matchKey: 'station', isLive: true },

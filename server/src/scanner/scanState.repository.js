@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isInEdition } from '../sources/sources.sql';
+import { isInUse } from '../sources/removed.sql';
 
 /** What scans read and note on a source's own row. */
 @Injectable()
@@ -11,10 +11,10 @@ export class ScanStateRepository {
     this.db = db;
   }
 
-  /** Of the sources that the server's edition has. */
+  /** Of the sources that are in use. */
   async sourceIds() {
     const rows = await this.db.many(
-      sql`select id from sources s where ${isInEdition} order by created_at`,
+      sql`select id from sources s where ${isInUse} order by created_at`,
     );
     return rows.map(row => row.id);
   }
@@ -52,7 +52,7 @@ export class ScanStateRepository {
   /** `{ problemCount, offlineCount }` over those sources. */
   countTrouble() {
     return this.db.one(sql`
-      with shown as (select id, state from sources s where ${isInEdition})
+      with shown as (select id, state from sources s where ${isInUse})
       select (select count(*) from shown where state = 'offline') as offline_count,
         (select count(*) from source_problems
           where source_id in (select id from shown)) as problem_count`);

@@ -5,6 +5,7 @@ import { ChangesRepository } from './changes.repository';
 import { DiskPool } from './diskPool';
 import { IndexRepository } from './indexing/index.repository';
 import { Indexer } from './indexing/indexer';
+import { ReturnsRepository } from './returning/returns.repository';
 import { ScanController } from './scan.controller';
 import { Scanner } from './scanner';
 import { ScanStateRepository } from './scanState.repository';
@@ -24,6 +25,7 @@ import { Watcher } from './watching/watcher';
     Indexer,
     IndexRepository,
     LossesRepository,
+    ReturnsRepository,
     Scanner,
     ScanStateRepository,
     SourceScanner,

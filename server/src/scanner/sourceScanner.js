@@ -11,6 +11,7 @@ import { findChanges } from './phases/findChanges';
 import { indexReadings } from './phases/indexReadings';
 import { readChanges } from './phases/readChanges';
 import { tidyUp } from './phases/tidyUp';
+import { ReturnsRepository } from './returning/returns.repository';
 import { ScanStateRepository } from './scanState.repository';
 import { DetailsRepository } from './tidying/details.repository';
 import { LossesRepository } from './tidying/losses.repository';
@@ -43,16 +44,27 @@ function whyOffline(error, location) {
   DetailsRepository,
   LossesRepository,
   SuccessionRepository,
+  ReturnsRepository,
   Log,
 )
 export class SourceScanner {
   constructor(state, enrichment, clock, locations, ...tools) {
-    const [pool, changes, indexer, details, losses, succession, log] = tools;
+    const [pool, changes, indexer, details, losses, succession, returns, log] =
+      tools;
     this.state = state;
     this.enrichment = enrichment;
     this.clock = clock;
     this.locations = locations;
-    this.tools = { pool, changes, indexer, details, losses, succession, log };
+    this.tools = {
+      pool,
+      changes,
+      indexer,
+      details,
+      losses,
+      succession,
+      returns,
+      log,
+    };
   }
 
   /**

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
+import isEqual from 'lodash/isEqual';
 import { Config } from '../core/config';
 import { Logins } from '../locations/logins';
 import { isWithin } from '../locations/paths';
@@ -41,7 +42,7 @@ export class Overlaps {
       .filter(({ id }) => id !== ownId)
       .map(source => ({
         ...this.#folderOf(source.location),
-        name: source.isInEdition
+        name: source.isInUse
           ? `the source "${source.name}"`
           : 'a source of the Studio edition',
       }));
@@ -57,6 +58,10 @@ export class Overlaps {
     }
   }
 
+  isSameFolder(location, other) {
+    return isEqual(this.#folderOf(location), this.#folderOf(other));
+  }
+
   #folderOf(location) {
     if (!isRemoteKind(location.kind)) {
       return {
@@ -66,7 +71,9 @@ export class Overlaps {
     }
     const { origin, steps } = placeOf(location);
     // One WebDAV address can show each account its own files.
-    const { username = '' } = this.logins.unseal(location.sealedLogin);
+    const { username = '' } = location.sealedLogin
+      ? this.logins.unseal(location.sealedLogin)
+      : {};
     return { host: `${username} ${origin}`, folder: `/${steps.join('/')}` };
   }
 }

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isInEdition } from './sources.sql';
+import { isInUse } from './removed.sql';
 
 const withCounts = sql`
   select s.id, s.type, s.name, s.location, s.state, s.problem, s.scanned_at,
@@ -10,7 +10,7 @@ const withCounts = sql`
       where source_id = s.id and not missing group by kind
     ) kinds) as counts,
     (select count(*) from source_problems where source_id = s.id) as problem_count
-  from sources s where ${isInEdition}`;
+  from sources s where ${isInUse}`;
 
 @Injectable()
 @Dependencies(Database)
@@ -29,7 +29,8 @@ export class SourcesRepository {
 
   locationsOfEveryEdition() {
     return this.db.many(sql`
-      select id, name, location, ${isInEdition} as is_in_edition from sources s`);
+      select id, name, location, ${isInUse} as is_in_use from sources s
+      where removed_at is null`);
   }
 
   add({ type, name, location, needsStudio }) {
@@ -39,20 +40,12 @@ export class SourcesRepository {
       returning id`);
   }
 
+  /** Saving a removed source brings it back. */
   save({ id, name, location, needsStudio }) {
     return this.db.run(sql`
       update sources set name = ${name}, location = ${JSON.stringify(location)},
-        needs_studio = ${needsStudio}
+        needs_studio = ${needsStudio}, removed_at = null
       where id = ${id}`);
-  }
-
-  /** Resolves to the pictures that the owner chose for its items, each `{ picture }`. */
-  remove(id) {
-    return this.db.many(sql`
-      with unfinished as (delete from scan_changes where source_id = ${id}),
-        removed as (delete from sources where id = ${id})
-      select value as picture from items, jsonb_each(chosen_artwork)
-      where source_id = ${id}`);
   }
 
   /** The problems after the place `[path, reason]`, by path. */

@@ -6,7 +6,6 @@ import {
 } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { Uploads } from '../artwork/uploads';
 import { Log } from '../core/log';
 import { IdentityService } from '../identity/identity.service';
 import { readCursor, writeCursor } from '../items/cursors';
@@ -17,6 +16,7 @@ import { FoldersService } from './folders.service';
 import { Overlaps } from './overlaps';
 import { isRemoteKind, REMOTE_KINDS } from './remoteKinds';
 import { RemotesService } from './remotes.service';
+import { RemovedSourcesRepository } from './removed.repository';
 import { SourcesRepository } from './sources.repository';
 
 const problemPlace = z.tuple([z.string(), z.string()]);
@@ -35,12 +35,12 @@ function kindIn(fields, earlier) {
 @Injectable()
 @Dependencies(
   SourcesRepository,
+  RemovedSourcesRepository,
   FoldersService,
   RemotesService,
   Overlaps,
   Scanner,
   Locations,
-  Uploads,
   IdentityService,
   Log,
 )
@@ -50,22 +50,22 @@ export class SourcesService {
 
   constructor(
     repository,
+    removed,
     folders,
     remotes,
     overlaps,
     scanner,
     locations,
-    uploads,
     identity,
     log,
   ) {
     this.repository = repository;
+    this.removed = removed;
     this.folders = folders;
     this.remotes = remotes;
     this.overlaps = overlaps;
     this.scanner = scanner;
     this.locations = locations;
-    this.uploads = uploads;
     this.identity = identity;
     identity.events.on('changed', () =>
       this.#oneAtATime(() => scanner.followEdition()).catch(err =>
@@ -83,17 +83,31 @@ export class SourcesService {
     return this.#describe(await this.#require(id));
   }
 
-  /** Resolves to the source once its first scan has begun. */
   async add({ type, name, ...fields }) {
     const location = await this.#locate(fields, { type });
+    return this.addAt({ type, name, location });
+  }
+
+  /**
+   * Resolves to the source once its first scan has begun. One of this type that
+   * was removed from this location comes back as itself.
+   */
+  addAt({ type, name, location }) {
     return this.#oneAtATime(async () => {
       await this.#requireRoomFor({ type, location });
-      const { id } = await this.repository.add({
+      const earlier = (await this.removed.ofType(type)).find(other =>
+        this.overlaps.isSameFolder(location, other.location),
+      );
+      const source = {
         type,
-        name: name ?? nameOfLocation(location),
+        name: name ?? earlier?.name ?? nameOfLocation(location),
         location,
         needsStudio: needsStudio(type, location.kind),
-      });
+      };
+      if (earlier) {
+        await this.repository.save({ ...source, id: earlier.id });
+      }
+      const { id } = earlier ?? (await this.repository.add(source));
       this.scanner.start(id);
       return this.get(id);
     });
@@ -139,19 +153,21 @@ export class SourcesService {
     return { isEmpty };
   }
 
-  /** Forgets the source's items and their history. No file is touched. */
+  /**
+   * Takes the source's items out of the lists, and keeps all that is known of
+   * them. Where its files were copied to another source, they live on there.
+   */
   remove(id) {
     return this.#oneAtATime(async () => {
       await this.#require(id);
-      await this.scanner.stop(id);
-      const chosen = await this.repository.remove(id).catch(error => {
-        this.scanner.start(id);
-        throw error;
-      });
-      this.locations.forget(id);
-      await Promise.all(
-        chosen.map(({ picture }) => this.uploads.remove(picture)),
-      );
+      const copyIds = await this.removed.copiesOf(id);
+      try {
+        await Promise.all([id, ...copyIds].map(one => this.scanner.stop(one)));
+        await this.removed.remove(id, copyIds);
+        this.locations.forget(id);
+      } finally {
+        await this.scanner.followEdition();
+      }
     });
   }
 

@@ -82,19 +82,32 @@ export class Refresher {
   }
 
   /** Stores a reading that has been made already, and throws where that fails. */
-  async store(subscription, reading) {
-    while (this.isRefreshing(subscription.id)) {
-      await this.cancel(subscription.id);
-    }
-    await this.#run(subscription.id, signal =>
+  store(subscription, reading) {
+    return this.#runInstead(subscription.id, signal =>
       this.#save(subscription, reading, signal),
     );
+  }
+
+  /** Runs `work` with no refresh of the subscription beside it. */
+  async whileHeld(id, work) {
+    const wasRefreshing = this.isRefreshing(id);
+    await this.#runInstead(id, work);
+    if (wasRefreshing) {
+      this.refreshSoon([id]);
+    }
   }
 
   async cancel(id) {
     const run = this.#runById.get(id);
     run?.controller.abort();
     await run?.ended;
+  }
+
+  async #runInstead(id, work) {
+    while (this.isRefreshing(id)) {
+      await this.cancel(id);
+    }
+    await this.#run(id, work);
   }
 
   #isDue({ type, checkedAt, error }) {
@@ -137,7 +150,7 @@ export class Refresher {
       if (!(await this.#isImportedTwice(subscription, reading))) {
         return await this.#save(subscription, reading, signal);
       }
-      await this.repository.remove(id);
+      await this.repository.discard(id);
     } catch (error) {
       if (!signal.aborted) {
         await this.#noteFailure(id, error);

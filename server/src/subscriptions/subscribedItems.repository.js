@@ -114,7 +114,8 @@ export class SubscribedItemsRepository {
   known(subscriptionId, kind) {
     return this.db.many(sql`
       select match_key, remote, is_live from items
-      where subscription_id = ${subscriptionId} and kind = ${kind}`);
+      where subscription_id = ${subscriptionId} and kind = ${kind}
+        and match_key is not null`);
   }
 
   /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */

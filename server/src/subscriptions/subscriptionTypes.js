@@ -11,6 +11,7 @@ import { Injectable } from '@nestjs/common';
  * - `title`, and for the preview `summary`, `description`, `pictureUrl` and
  *   `samples`, the titles of a few things in it
  * - `identities`: other names by which the same source may be added
+ * - `entries`: what `removed/twins.js` knows it by when its address has changed
  * - `save(subscription, signal)`, which stores its items and may resolve to
  *   `{ state, rest }`. The next `read` gets that state. `rest` is a promise for
  *   long work that carries on, and gives a warning for the owner or null.

@@ -1,7 +1,6 @@
 import {
   Body,
   Controller,
-  Delete,
   Dependencies,
   Get,
   HttpCode,
@@ -52,13 +51,5 @@ export class SubscriptionsController {
   async refresh(viewer, id) {
     await this.refresher.refresh(id);
     return this.list.one(viewer, id);
-  }
-
-  @Delete(':id')
-  @HttpCode(204)
-  @ForOwner()
-  @Args(IdParam())
-  remove(id) {
-    return this.subscriptions.remove(id);
   }
 }

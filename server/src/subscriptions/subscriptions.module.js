@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
+import { Uploads } from '../artwork/uploads';
 import { FetchingModule } from '../fetching/fetching.module';
 import { GatewayModule } from '../gateway/gateway.module';
 import { ItemsModule } from '../items/items.module';
@@ -12,6 +13,9 @@ import { OpenFiles } from './media/openFiles';
 import { RemoteVersions } from './media/remoteVersions';
 import { Refresher } from './refresher';
 import { RemotePictures } from './remotePictures';
+import { RemovedSubscriptionsController } from './removed/removed.controller';
+import { RemovedSubscriptionsRepository } from './removed/removed.repository';
+import { RemovedSubscriptions } from './removed/removed.service';
 import { SubscribedItemsRepository } from './subscribedItems.repository';
 import { SubscriptionList } from './subscriptionList';
 import { SubscriptionsController } from './subscriptions.controller';
@@ -24,6 +28,7 @@ const shared = [
   SubscriptionList,
   Refresher,
   RemotePictures,
+  RemovedSubscriptions,
   SubscribedItemsRepository,
   SubscriptionsRepository,
   SubscriptionsService,
@@ -39,8 +44,19 @@ const shared = [
     LocationsModule,
     MediaModule,
   ],
-  controllers: [EpisodesController, SubscriptionsController],
-  providers: [...shared, EpisodesRepository, EpisodesService, RemoteVersions],
+  controllers: [
+    EpisodesController,
+    RemovedSubscriptionsController,
+    SubscriptionsController,
+  ],
+  providers: [
+    ...shared,
+    EpisodesRepository,
+    EpisodesService,
+    RemoteVersions,
+    RemovedSubscriptionsRepository,
+    Uploads,
+  ],
   exports: [...shared, FetchingModule, GatewayModule],
 })
 export class SubscriptionsModule {}

@@ -14,17 +14,26 @@ export class SubscriptionsRepository {
   }
 
   all() {
-    return this.db.many(sql`select * from subscriptions order by checked_at`);
+    return this.db.many(sql`
+      select * from subscriptions where removed_at is null order by checked_at`);
+  }
+
+  /** No other method gives these. The latest comes first. */
+  removed() {
+    return this.db.many(sql`
+      select * from subscriptions where removed_at is not null order by removed_at desc`);
   }
 
   find(id) {
-    return this.db.one(sql`select * from subscriptions where id = ${id}`);
+    return this.db.one(sql`
+      select * from subscriptions where id = ${id} and removed_at is null`);
   }
 
   findKnownAs(type, identities) {
     return this.db.one(sql`
       select * from subscriptions
-      where type = ${type} and identities && ${identities} order by created_at`);
+      where type = ${type} and identities && ${identities} and removed_at is null
+      order by created_at`);
   }
 
   /** All of them or the one with `id`, each with what the viewer may see of it. */
@@ -37,7 +46,7 @@ export class SubscriptionsRepository {
       select s.*,
         (select count(*) ${itemsOf(PLAYABLE_KINDS)}) as item_count,
         (select i.id ${itemsOf(KINDS_THAT_STAND_FOR_ONE)} limit 1) as item_id
-      from subscriptions s where s.id = coalesce(${id}, s.id)
+      from subscriptions s where s.id = coalesce(${id}, s.id) and removed_at is null
       order by sort_key(s.title), s.id`);
   }
 
@@ -84,7 +93,8 @@ export class SubscriptionsRepository {
       update subscriptions set error = ${error}, checked_at = ${at} where id = ${id}`);
   }
 
-  remove(id) {
+  /** For one that has yet to get any items. */
+  discard(id) {
     return this.db.run(sql`delete from subscriptions where id = ${id}`);
   }
 }

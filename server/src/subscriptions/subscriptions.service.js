@@ -1,9 +1,11 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import union from 'lodash/union';
 import pLimit from 'p-limit';
+import { Log } from '../core/log';
 import { identityOf, typedAddress } from '../fetching/addresses';
 import { Refresher } from './refresher';
 import { RemotePictures } from './remotePictures';
+import { RemovedSubscriptions } from './removed/removed.service';
 import { SubscriptionsRepository } from './subscriptions.repository';
 import { SubscriptionTypes } from './subscriptionTypes';
 
@@ -18,15 +20,19 @@ export const noSuchSubscription = () =>
   SubscriptionTypes,
   Refresher,
   RemotePictures,
+  RemovedSubscriptions,
+  Log,
 )
 export class SubscriptionsService {
   #oneAtATime = pLimit(1);
 
-  constructor(repository, types, refresher, pictures) {
+  constructor(repository, types, refresher, pictures, removed, log) {
     this.repository = repository;
     this.types = types;
     this.refresher = refresher;
     this.pictures = pictures;
+    this.removed = removed;
+    this.log = log;
   }
 
   /** What adding would bring. It stores nothing. */
@@ -47,17 +53,17 @@ export class SubscriptionsService {
     };
   }
 
-  /** Resolves to its id. A source that is there already is refreshed. */
+  /** Resolves to its id. A source that is there already, or was removed, is refreshed. */
   async add(fields) {
     const { source, reading } = await this.#read(fields);
     const { subscription, isNew } = await this.#oneAtATime(() =>
-      this.#findOrCreate(source),
+      this.#findOrCreate(source, reading.entries),
     );
     try {
       await this.refresher.store(subscription, reading);
     } catch (error) {
       if (isNew) {
-        await this.repository.remove(subscription.id);
+        await this.repository.discard(subscription.id);
       }
       throw error;
     }
@@ -79,19 +85,31 @@ export class SubscriptionsService {
           identities: [identityOf(source.sourceUrl)],
         }),
       );
-      if (isNew) {
+      if (isNew || subscription.removedAt) {
         ids.push(subscription.id);
       }
     }
-    this.refresher.refreshSoon(ids);
+    this.#readInBackground(ids);
     return ids.length;
   }
 
   async remove(id) {
-    await this.refresher.cancel(id);
-    if ((await this.repository.remove(id)) === 0) {
+    const subscription = await this.repository.find(id);
+    if (!subscription) {
       throw noSuchSubscription();
     }
+    await this.#oneAtATime(() => this.removed.remove(subscription));
+  }
+
+  /** Only its entries show that a changed address leads to a removed subscription. */
+  async #readInBackground(ids) {
+    await this.refresher.refreshSoon(ids);
+    await this.#oneAtATime(async () => {
+      const all = await this.repository.all();
+      await this.removed.handOverTo(all.filter(({ id }) => ids.includes(id)));
+    }).catch(err =>
+      this.log.warn({ err }, 'Could not compare with removed subscriptions'),
+    );
   }
 
   async #read(
@@ -116,11 +134,10 @@ export class SubscriptionsService {
   }
 
   /** Adding again is how the owner gives a new password, guide or name. */
-  async #findOrCreate(source) {
-    const known = await this.repository.findKnownAs(
-      source.type,
-      source.identities,
-    );
+  async #findOrCreate(source, entries) {
+    const known =
+      (await this.repository.findKnownAs(source.type, source.identities)) ??
+      (await this.removed.restoreAs(source, entries));
     if (!known) {
       return { subscription: await this.repository.add(source), isNew: true };
     }

@@ -70,7 +70,7 @@ test('a poster that is replaced leaves no file behind', async () => {
   assert.equal((await keptPictures()).length, 1);
 });
 
-test('a source that is removed takes its posters along, and no others', async () => {
+test('a source that is erased takes its posters along, and no others', async () => {
   const other = scratchFolder();
   await fs.copyFile(path.join(folder, 'Tram.mkv'), path.join(other, 'Bus.mkv'));
   const source = await addSource(server.owner, 'movies', other);
@@ -82,6 +82,7 @@ test('a source that is removed takes its posters along, and no others', async ()
     .expect(204);
 
   await server.owner.delete(`/sources/${source.id}`).expect(204);
+  await server.owner.delete(`/removed-sources/${source.id}`).expect(204);
   assert.deepEqual(await keptPictures(), earlier);
 });
 

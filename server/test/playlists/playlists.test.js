@@ -149,7 +149,7 @@ test('a playlist can still be reordered after one of its sources is removed', as
   const { body } = await home.owner
     .put(pathOf(playlist), { itemIds: [kept.id, gone.id] })
     .expect(200);
-  assert.deepEqual(body.unavailable, [{ id: gone.id, title: null }]);
+  assert.deepEqual(body.unavailable, [{ id: gone.id, title: 'Gone' }]);
 });
 
 test('what cannot be played is refused', async () => {

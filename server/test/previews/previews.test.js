@@ -117,7 +117,7 @@ test('a replaced file gets new pictures, and the old ones are removed', async ()
   assert.equal((await keptFor(versionId)).length, 1);
 });
 
-test('the pictures of a removed source are swept away, and no others', async () => {
+test('the pictures of an erased source are swept away, and no others', async () => {
   const others = await keptFor();
   const borrowed = scratchFolder();
   await makeMovie(path.join(borrowed, 'Borrowed.mkv'), ['lime']);
@@ -125,6 +125,7 @@ test('the pictures of a removed source are swept away, and no others', async () 
   assert.deepEqual(await coloursAt('Borrowed', [0]), ['lime']);
 
   await server.owner.delete(`/sources/${source.id}`).expect(204);
+  await server.owner.delete(`/removed-sources/${source.id}`).expect(204);
   await server.app.get(DerivedFiles).sweep();
 
   assert.deepEqual(await keptFor(), others);

@@ -1,3 +1,5 @@
+import { takeBackRemoved } from '../returning/takeBackRemoved';
+
 // How long an old copy and its replacement may stand side by side.
 const OVERLAP_MS = 30 * 24 * 3600_000;
 
@@ -10,11 +12,18 @@ export async function tidyUp(scan) {
   const { source, startedAt, details, losses, succession } = scan;
   const since = new Date(startedAt - OVERLAP_MS);
 
-  await details.linkExtras(source.id);
+  await takeBackRemoved(scan);
   await losses.refreshMissingPlayables(source.id);
+  await losses.refreshMissingParents(source.id);
+  // An extra is shown only once it has found its owner, whose age rating it takes.
+  await details.linkExtras(source.id);
+  await losses.refreshMissingExtras(source.id);
+
   await succession.reuniteCopies(source.type, since);
+  await succession.mergeCopies(source.id);
   await losses.refreshMissingParents(source.id);
   await succession.reuniteParents(since);
+  await succession.mergeParents();
 
   await details.repeatSeriesDetails(source.id);
   await details.guessAlbumArtists(source.id);

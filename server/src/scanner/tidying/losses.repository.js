@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
 import { byIndex } from '../byIndex.sql';
 
-const presentFilesOf = itemId => sql`
+export const presentFilesOf = itemId => sql`
   select f.id from versions v, lateral (
     select id from files where version_id = v.id and not missing offset 0
   ) f
@@ -18,11 +18,14 @@ export class LossesRepository {
   }
 
   refreshMissingPlayables(sourceId) {
-    return this.db.run(sql`
-      update items i set missing = not missing
-      where source_id = ${sourceId}
-        and kind not in ('series', 'album', 'artist')
-        and missing = exists (${presentFilesOf(sql`i.id`)})`);
+    return this.#followFiles(
+      sourceId,
+      sql`kind not in ('series', 'album', 'artist', 'extra')`,
+    );
+  }
+
+  refreshMissingExtras(sourceId) {
+    return this.#followFiles(sourceId, sql`kind = 'extra'`);
   }
 
   refreshMissingParents(sourceId) {
@@ -96,6 +99,13 @@ export class LossesRepository {
           and exists (${presentFilesOf(sql`dead.item_id`)})
         returning item_id
       )`);
+  }
+
+  #followFiles(sourceId, isOfKind) {
+    return this.db.run(sql`
+      update items i set missing = not missing
+      where source_id = ${sourceId} and ${isOfKind}
+        and missing = exists (${presentFilesOf(sql`i.id`)})`);
   }
 
   /** `steps` ends in one named `stale`, with the items whose files to read. */

@@ -2,12 +2,20 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
 import { byIndex } from '../byIndex.sql';
-import {
-  itemColumns,
-  itemColumnsOf,
-  uncorrected,
-} from '../indexing/itemColumns.sql';
-import { possibleSuccessors } from './successors.sql';
+import { presentFilesOf } from './losses.repository';
+import { giveWay, lockMerges, takeOver } from './merges.sql';
+import { possibleSuccessors, withItsOnlyCopy } from './successors.sql';
+
+const IS_GONE = sql`old.missing and old.match_key is not null`;
+
+// The items of a source that was removed are missing while their files are not.
+const HAS_LOST_ITS_FILES = sql`
+  old.kind not in ('series', 'album', 'artist')
+  and not exists (${presentFilesOf(sql`old.id`)})`;
+
+const HAS_LOST_ITS_CHILDREN = sql`
+  old.successor_id is not null and not exists (
+    select from items where parent_id = old.id and kind <> 'extra' offset 0)`;
 
 /**
  * A copy that arrives while the original is still there, or in another source,
@@ -24,9 +32,8 @@ export class SuccessionRepository {
   reuniteCopies(sourceType, since) {
     return this.#reunite(
       since,
-      sql`
-        old.kind not in ('series', 'album', 'artist')
-        and old.source_id in (select id from sources where type = ${sourceType})`,
+      sql`${HAS_LOST_ITS_FILES} and old.source_id = any(array(
+        select id from sources where type = ${sourceType} and removed_at is null))`,
       possibleSuccessors,
     );
   }
@@ -35,17 +42,46 @@ export class SuccessionRepository {
   reuniteParents(since) {
     return this.#reunite(
       since,
-      sql`old.successor_id is not null and not exists (
-        select from items where parent_id = old.id and kind <> 'extra' offset 0)`,
+      HAS_LOST_ITS_CHILDREN,
       sql`select old.successor_id as id`,
     );
   }
 
+  /** For a copy that is deleted again, and a file that became a version of another item. */
+  mergeCopies(sourceId) {
+    return this.#merge(
+      giveWay,
+      sql`
+        select old.id as old_id, kept.id as new_id
+        from items old, lateral (${withItsOnlyCopy}) copy, lateral (
+          select id from items i
+          where id = copy.id and (source_id, kind) = (old.source_id, old.kind)
+            and not missing and (found_at < old.found_at
+              or (select count(*) from (${presentFilesOf(
+                sql`i.id`,
+              )}) files) > 1)
+          offset 0
+        ) kept
+        where old.source_id = ${sourceId} and ${IS_GONE} and ${HAS_LOST_ITS_FILES}`,
+    );
+  }
+
+  /** For a series or an album whose children have all joined one that was there. */
+  mergeParents() {
+    return this.#merge(
+      giveWay,
+      sql`
+        select old.id as old_id, kept.id as new_id
+        from items old join items kept on kept.id = old.successor_id
+        where ${IS_GONE} and ${HAS_LOST_ITS_CHILDREN}
+          and kept.kind = old.kind and not kept.missing`,
+    );
+  }
+
   #reunite(since, isEligible, candidates) {
-    return this.db.transaction(async db => {
-      // The scans of two sources could otherwise both act on one pair.
-      await db.run(sql`select pg_advisory_xact_lock(hashtext('succession'))`);
-      const found = await db.many(sql`
+    return this.#merge(
+      takeOver,
+      sql`
         select old_id, new_id from (
           select old.id as old_id, new.id as new_id,
             count(*) over (partition by old.id) as newcomers,
@@ -55,76 +91,19 @@ export class SuccessionRepository {
             where id = candidate.id and kind = old.kind and not missing
               and found_at > greatest(old.found_at, ${since}) offset 0
           ) new
-          where old.missing and old.match_key is not null and ${isEligible}
+          where ${IS_GONE} and ${isEligible}
         ) pairs
-        where newcomers = 1 and originals = 1`);
+        where newcomers = 1 and originals = 1`,
+    );
+  }
+
+  #merge(makeOne, pairs) {
+    return this.db.transaction(async db => {
+      await lockMerges(db);
+      const found = await db.many(pairs);
       if (found.length > 0) {
-        const pairs = sql`unnest(
-          ${found.map(pair => pair.oldId)}::uuid[],
-          ${found.map(pair => pair.newId)}::uuid[]) pair (old_id, new_id)`;
-        await takeOverItems(db, pairs);
-        await takeOverHistory(db, pairs);
-        await takeOverLists(db, pairs);
+        await makeOne(db, found);
       }
     });
   }
-}
-
-async function takeOverItems(db, pairs) {
-  await db.run(sql`
-    update items parent set successor_id = new.parent_id
-    from ${pairs}, items old, items new
-    where old.id = old_id and new.id = new_id and old.kind <> 'extra'
-      and parent.id = old.parent_id and parent.id <> new.parent_id`);
-  await db.run(sql`
-    update items i set (source_id, missing, successor_id, thumbhash, ${itemColumns})
-      = (new.source_id, false, null, new.thumbhash, ${itemColumnsOf('new')}),
-      edits = i.edits || new.edits,
-      chosen_artwork = i.chosen_artwork || new.chosen_artwork
-    from ${pairs}, items stored, ${uncorrected('stored')} new
-    where i.id = old_id and stored.id = new_id`);
-  await db.run(sql`
-    update items
-    set missing = true, match_key = null, parent_id = null, chosen_artwork = '{}'
-    from ${pairs} where id = new_id`);
-  await db.run(sql`
-    update items set parent_id = old_id from ${pairs} where parent_id = new_id`);
-  await db.run(sql`delete from versions using ${pairs} where item_id = old_id`);
-  await db.run(sql`
-    update versions set item_id = old_id from ${pairs} where item_id = new_id`);
-}
-
-/** The newcomer's places in playlists and in the lists of what was played. */
-async function takeOverLists(db, pairs) {
-  await db.run(sql`
-    update history set item_id = old_id from ${pairs} where item_id = new_id`);
-  await db.run(sql`
-    update playlists set updated_at = updated_at + interval '1 millisecond',
-      item_ids = array(
-        select coalesce((swap.old_ids ->> entry.id::text)::uuid, entry.id)
-        from unnest(item_ids) with ordinality entry (id, place) order by place)
-    from (
-      select array_agg(new_id) as new_ids, jsonb_object_agg(new_id, old_id) as old_ids
-      from ${pairs}
-    ) swap
-    where item_ids && swap.new_ids`);
-}
-
-/** What viewers did with the newcomer while both were listed. */
-async function takeOverHistory(db, pairs) {
-  await db.run(sql`
-    insert into favorites (profile_id, item_id, created_at)
-    select profile_id, old_id, created_at
-    from favorites, ${pairs} where item_id = new_id
-    on conflict do nothing`);
-  await db.run(sql`
-    insert into progress as kept
-      (profile_id, item_id, position_sec, finished, watched_at, updated_at)
-    select profile_id, old_id, position_sec, finished, watched_at, updated_at
-    from progress, ${pairs} where item_id = new_id
-    on conflict (profile_id, item_id) do update set
-      position_sec = excluded.position_sec, finished = excluded.finished,
-      watched_at = greatest(kept.watched_at, excluded.watched_at),
-      updated_at = excluded.updated_at
-    where kept.updated_at < excluded.updated_at`);
 }

@@ -4,14 +4,16 @@ const yearIn = key => sql`substring(${raw(key)} from '[|]([0-9]{4})(?:[|]|$)')`;
 
 // A third copy would leave it open which one took over. In another source, only
 // a file that kept its name counts.
-const withItsOnlyCopy = sql`
+export const withItsOnlyCopy = sql`
   select (select item_id from versions where id = other.version_id) as id
   from versions v
   join files own on own.version_id = v.id,
   lateral (
     select *, count(*) over () as copies from (
       select version_id, source_id, path from files
-      where partial_hash = own.partial_hash and id <> own.id limit 2
+      where partial_hash = own.partial_hash and id <> own.id
+        and source_id <> all(array(select id from sources where removed_at is not null))
+      limit 2
     ) others
   ) other
   where v.item_id = old.id and other.copies = 1

@@ -5,6 +5,7 @@ import { after, afterEach, before } from 'node:test';
 import { addSource, findItem, listItems, rescan } from '../../support/library';
 import { makeClip, makeTrack, writeFile } from '../../support/media';
 import { scratchFolder } from '../../support/scratch';
+import { clearLibrary } from '../../support/seedItems';
 import { startTestServer } from '../../support/testServer';
 
 const clips = new Map();
@@ -92,6 +93,7 @@ export function shareHousehold(settings) {
     for (const { id } of await ask('/sources')) {
       await home.owner.delete(`/sources/${id}`).expect(204);
     }
+    await clearLibrary(home.server.db);
   });
   after(() => home.server.stop());
   return home;

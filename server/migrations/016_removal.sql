@@ -1,0 +1,23 @@
+-- Up Migration
+
+-- A removed source or subscription keeps its rows, with every item missing, until
+-- it is added again or erased.
+alter table sources add column removed_at timestamptz;
+alter table subscriptions add column removed_at timestamptz;
+
+create index items_by_successor on items (successor_id) where successor_id is not null;
+
+-- Down Migration
+
+drop index items_by_successor;
+
+-- They come back, since the earlier schema can keep them in no other way.
+update sources set needs_tidying = true where removed_at is not null;
+delete from sources s
+where removed_at is not null and not exists (select from files where source_id = s.id);
+update items set missing = false
+where not is_live
+  and subscription_id in (select id from subscriptions where removed_at is not null);
+
+alter table subscriptions drop column removed_at;
+alter table sources drop column removed_at;

@@ -1,0 +1,27 @@
+import sql from 'sql-template-tag';
+
+/**
+ * What erasing a source or a subscription would lose, as counts. `isOwn` is the
+ * condition for its item `i`.
+ */
+export function keptWith(isOwn, folderCorrections = 0) {
+  const ownIds = sql`(select id from items i where ${isOwn})`;
+  return sql`(
+    select json_build_object(
+      'items', count(*) filter (where
+        kind not in ('series', 'album', 'artist', 'extra', 'podcast', 'youtubeChannel')),
+      'played', (
+        select count(*) from (select item_id from progress union select item_id from history) played
+        where item_id in ${ownIds}),
+      'favorites', (select count(*) from favorites where item_id in ${ownIds}),
+      'playlistEntries', (
+        select count(*) from playlists, unnest(item_ids) item_id where item_id in ${ownIds}),
+      'corrections', count(*) filter (where edits <> '{}') + ${folderCorrections},
+      'pictures', count(*) filter (where chosen_artwork <> '{}'))
+    from items i where ${isOwn} and match_key is not null)`;
+}
+
+/** The pictures that the owner chose for those items, as a list. */
+export const chosenPictures = isOwn => sql`(
+  select coalesce(jsonb_agg(value), '[]') from items i, jsonb_each(chosen_artwork)
+  where ${isOwn})`;

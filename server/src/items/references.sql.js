@@ -1,0 +1,122 @@
+import sql, { raw } from 'sql-template-tag';
+
+// These have one row an item, or one for each profile. Of two, the first stays.
+const SINGLE_ROWS = {
+  progress: 'partition by to_id, profile_id order by updated_at desc',
+  favorites: 'partition by to_id, profile_id order by created_at',
+  imported_marks: 'partition by to_id order by watched_at desc',
+  iptv_guide_links: 'partition by to_id order by guide_id desc',
+};
+
+const TABLES_WITH_ITEM_ID = [
+  ...Object.keys(SINGLE_ROWS),
+  'history',
+  'prepared_downloads',
+  'versions',
+];
+
+const RULES_WITH_ITEM_IDS = ['seriesIds', 'itemIds'];
+
+/**
+ * Makes everything that names an item name another, for each `{ fromId, toId }`.
+ * The first one's row stays, unlisted, and names its successor, since a phone may
+ * still hold its id. Call it inside a transaction, whose queries `db` runs.
+ */
+export async function retireItems(db, moves) {
+  const pairs = sql`unnest(
+    ${moves.map(move => move.fromId)}::uuid[],
+    ${moves.map(move => move.toId)}::uuid[]) move (from_id, to_id)`;
+  const swaps = sql`(select jsonb_object_agg(from_id, to_id) as swap from ${pairs}) swaps`;
+  await db.run(sql`
+    update items set missing = true, match_key = null, parent_id = null,
+      artist_ids = '{}', extra_of = null, chosen_artwork = '{}', successor_id = to_id
+    from ${pairs} where id = from_id`);
+  await moveRows(db, pairs);
+  await moveWithinItems(db, pairs, swaps);
+  await moveWithinPlaylists(db, swaps);
+  await moveWithinChannels(db, swaps);
+}
+
+const swapped = id => sql`coalesce(swap ->> (${id})::text, (${id})::text)`;
+
+const eachSwapped = ids => sql`array(
+  select ${swapped(sql`entry.id`)}::uuid
+  from unnest(${ids}) with ordinality entry (id, place) order by place)`;
+
+async function moveRows(db, pairs) {
+  const bothSides = sql`(
+    select from_id as item_id, to_id from ${pairs}
+    union select to_id, to_id from ${pairs}) side`;
+  await db.run(sql`
+    update progress p set watched_at = either.watched_at
+    from (
+      select profile_id, item_id,
+        max(watched_at) over (partition by to_id, profile_id) as watched_at
+      from progress join ${bothSides} using (item_id)
+    ) either
+    where (p.profile_id, p.item_id) = (either.profile_id, either.item_id)
+      and either.watched_at > greatest(p.watched_at, p.unwatched_at, '-infinity')`);
+  for (const [table, ranking] of Object.entries(SINGLE_ROWS)) {
+    await db.run(sql`
+      delete from ${raw(table)} where ctid = any(array(
+        select ctid from (
+          select t.ctid, row_number() over (${raw(ranking)}) as rank
+          from ${raw(table)} t join ${bothSides} using (item_id)
+        ) ranked where rank > 1))`);
+  }
+  for (const table of TABLES_WITH_ITEM_ID) {
+    await db.run(sql`
+      update ${raw(
+        table,
+      )} set item_id = to_id from ${pairs} where item_id = from_id`);
+  }
+}
+
+async function moveWithinItems(db, pairs, swaps) {
+  await db.run(sql`
+    update items set parent_id = to_id from ${pairs} where parent_id = from_id`);
+  await db.run(sql`
+    update items set successor_id = to_id from ${pairs} where successor_id = from_id`);
+  await db.run(sql`
+    update items set artist_ids = ${eachSwapped(sql`artist_ids`)} from ${swaps}
+    where id = any(array(
+      select track.id from ${pairs}
+      join items artist on artist.id = from_id and artist.kind = 'artist', lateral (
+        select id from items
+        where kind = 'track' and artist_ids @> array[artist.id] offset 0
+      ) track))`);
+}
+
+function moveWithinPlaylists(db, swaps) {
+  return db.run(sql`
+    update playlists set item_ids = ${eachSwapped(sql`item_ids`)},
+      updated_at = updated_at + interval '1 millisecond'
+    from ${swaps} where swap ?| item_ids::text[]`);
+}
+
+async function moveWithinChannels(db, swaps) {
+  for (const rule of RULES_WITH_ITEM_IDS) {
+    const named = sql`jsonb_array_elements_text(rules -> ${rule}::text)`;
+    await db.run(sql`
+      update channels set rules = rules || jsonb_build_object(${rule}::text, array(
+        select ${swapped(sql`entry.id`)}
+        from ${named} with ordinality entry (id, place)
+        group by 1 order by min(place)))
+      from ${swaps} where swap ?| array(select ${named})`);
+  }
+  await db.run(sql`
+    update channels set played_ids = ${eachSwapped(sql`played_ids`)}
+    from ${swaps} where swap ?| played_ids::text[]`);
+  await db.run(sql`
+    update channel_runs set
+      item_ids = array(select distinct unnest(${eachSwapped(sql`item_ids`)})),
+      entries = (
+        select json_agg(entry || jsonb_strip_nulls(jsonb_build_object(
+          'itemId', swap -> (entry ->> 'itemId'),
+          'inPlaceOf', swap -> (entry ->> 'inPlaceOf')
+        )) order by place)
+        from jsonb_array_elements(entries::jsonb) with ordinality slot (entry, place))
+    from ${swaps}
+    where swap ?| item_ids::text[] or (entries::text like '%inPlaceOf%' and swap ?| array(
+      select json_array_elements(entries) ->> 'inPlaceOf'))`);
+}

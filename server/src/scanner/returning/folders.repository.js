@@ -1,0 +1,78 @@
+import sql, { empty } from 'sql-template-tag';
+import { FORGET_SPENT_LOGINS } from '../../sources/removed.sql';
+
+// Stands for the children's limits in a household that has set none yet.
+const OLDEST_CHILD_AGE = 12;
+
+/** What names a source or its folders: corrections, channels and profiles. */
+export class FolderRows {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** Of those with a file in the folder or below it. */
+  async countItems(sourceId, folder) {
+    const isInside = sql`and path > ${`${folder}/`} and path < ${`${folder}0`}`;
+    const { count } = await this.db.one(sql`
+      select count(distinct (select item_id from versions where id = f.version_id))
+      from files f
+      where source_id = ${sourceId} and not missing ${
+      folder ? isInside : empty
+    }`);
+    return count;
+  }
+
+  /** From the top down, which is the order in which they apply. */
+  folderEdits(sourceId) {
+    return this.db.many(sql`
+      select folder, edits, (edits ->> 'min_age')::integer > (
+        select coalesce(max(age_limit), ${OLDEST_CHILD_AGE}) from profiles
+      ) as is_past_every_limit
+      from folder_edits where source_id = ${sourceId} order by length(folder)`);
+  }
+
+  /** What the folder was already given wins. Writing an item lays the result over it. */
+  async addFolderEdits(sourceId, folder, edits) {
+    await this.db.run(sql`
+      insert into folder_edits as f (source_id, folder, edits)
+      select ${sourceId}, ${folder}, ${edits} where ${edits}::jsonb <> '{}'
+      on conflict (source_id, folder) do update set edits = excluded.edits || f.edits`);
+    await this.db.run(sql`
+      update items set edits = edits
+      where source_id = ${sourceId} and is_within(folder, ${folder})`);
+  }
+
+  dropFolderEdits(sourceId, folders) {
+    return this.db.run(sql`
+      delete from folder_edits where source_id = ${sourceId} and folder = any(${folders})`);
+  }
+
+  channelsNaming(sourceId) {
+    return this.db.many(sql`
+      select id, rules -> 'folders' as folders from channels
+      where rules @> ${{ folders: [{ sourceId }] }} for update`);
+  }
+
+  saveChannelFolders(id, folders) {
+    return this.db.run(
+      sql`update channels set rules = rules || ${{ folders }} where id = ${id}`,
+    );
+  }
+
+  /** The profiles that see only chosen sources, and not this one. */
+  profilesWithout(sourceId) {
+    return this.db.many(
+      sql`select id, source_ids from profiles where ${sourceId} <> all(source_ids)`,
+    );
+  }
+
+  tick(profileId, sourceId) {
+    return this.db.run(sql`
+      update profiles set source_ids = source_ids || ${sourceId}::uuid
+      where id = ${profileId} and source_ids is not null`);
+  }
+
+  forgetSpentLogins() {
+    return this.db.run(FORGET_SPENT_LOGINS);
+  }
+}

@@ -1,0 +1,83 @@
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import uniqWith from 'lodash/uniqWith';
+import { nameOf } from '../../locations/paths';
+import { findFolder, fullPathOf, isUnder } from './findFolder';
+
+// Each function here takes a move: `{ rows, removed, source, pairs }`, where the
+// pairs are the files that went from the source `removed` to `source`.
+
+/**
+ * Where a folder went: `{ place, isEmptied, isMixed }`, or null where it did not
+ * return or most of what is there never was in it. `isMixed` says that it holds
+ * other files too, and that neither its name nor its place shows it to be the same.
+ */
+async function follow(folder, move) {
+  const { rows, removed, source } = move;
+  const pairs = move.pairs.filter(({ old }) => isUnder(folder, old.path));
+  const place = findFolder(folder, pairs, move);
+  if (place === null) {
+    return null;
+  }
+  const otherCount = (await rows.countItems(source.id, place)) - pairs.length;
+  const isUnmoved = isUnder(
+    fullPathOf(removed, folder),
+    fullPathOf(source, place),
+  );
+  const hasItsName = folder !== '' && nameOf(folder) === nameOf(place);
+  if (!isUnmoved && otherCount > pairs.length) {
+    return null;
+  }
+  return {
+    place,
+    isEmptied: (await rows.countItems(removed.id, folder)) <= pairs.length,
+    isMixed: otherCount > 0 && !isUnmoved && !hasItsName,
+  };
+}
+
+/**
+ * A rating that a child may watch never spreads to files that it was not given
+ * for. Resolves to the old folders that have no more use for their corrections.
+ */
+export async function followCorrections(move) {
+  const { rows, removed, source } = move;
+  const editsByPlace = new Map();
+  const spentFolders = [];
+  for (const row of await rows.folderEdits(removed.id)) {
+    const found = await follow(row.folder, move);
+    if (found) {
+      const { place, isMixed } = found;
+      const edits =
+        isMixed && !row.isPastEveryLimit
+          ? omit(row.edits, 'age_rating', 'min_age')
+          : row.edits;
+      editsByPlace.set(place, { ...editsByPlace.get(place), ...edits });
+    }
+    if (found?.isEmptied) {
+      spentFolders.push(row.folder);
+    }
+  }
+  for (const [place, edits] of editsByPlace) {
+    await rows.addFolderEdits(source.id, place, edits);
+  }
+  return spentFolders;
+}
+
+/** A rule also keeps the old folder while some of its files are still to return. */
+export async function followChannels(move) {
+  const { rows, removed, source } = move;
+  for (const channel of await rows.channelsNaming(removed.id)) {
+    const folders = [];
+    for (const named of channel.folders) {
+      const found =
+        named.sourceId === removed.id && (await follow(named.path, move));
+      if (!found?.isEmptied) {
+        folders.push(named);
+      }
+      if (found) {
+        folders.push({ sourceId: source.id, path: found.place });
+      }
+    }
+    await rows.saveChannelFolders(channel.id, uniqWith(folders, isEqual));
+  }
+}

@@ -1,0 +1,118 @@
+import sql from 'sql-template-tag';
+import { nameOf } from '../../locations/paths';
+import { takeOver } from '../tidying/merges.sql';
+
+// A film or an episode is the same work under its name, whatever its file holds.
+const WORK_KEY = sql`
+  case when i.kind in ('movie', 'episode') then i.kind || i.match_key end`;
+
+const FILES = sql`
+  select f.source_id, f.path, f.size, f.modified_ms, f.partial_hash, i.id as item_id,
+    case when i.kind <> 'extra' then i.parent_id end as parent_id,
+    least(i.found_at, s.removed_at) as found_at, ${WORK_KEY} as work_key
+  from files f join sources s on s.id = f.source_id, lateral (
+    select i.id, kind, match_key, parent_id, found_at
+    from versions v join items i on i.id = v.item_id where v.id = f.version_id offset 0
+  ) i`;
+
+const ratingOf = row =>
+  sql`jsonb_build_object('age_rating', ${row}.age_rating, 'min_age', ${row}.min_age)`;
+
+/** The items of removed sources, and the files that may be theirs. */
+export class ReturningItems {
+  constructor(db, removedIds) {
+    this.db = db;
+    this.removedIds = removedIds;
+  }
+
+  /** With null, all of the source's files. */
+  filesFoundSince(sourceId, since) {
+    return this.db.many(sql`
+      ${FILES} where f.source_id = ${sourceId} and not f.missing
+        and (i.found_at >= ${since}) is not false`);
+  }
+
+  /** The files of removed sources that share a content or a name with one of these. */
+  filesLike(files) {
+    const anyOf = valueOf => sql`any(${files.map(valueOf)}::text[])`;
+    return this.db.many(sql`
+      ${FILES} where f.source_id = any(${this.removedIds}) and (
+        f.partial_hash = ${anyOf(file => file.partialHash)}
+        or split_part(f.path, '/', -1) = ${anyOf(file => nameOf(file.path))}
+        or ${WORK_KEY} = ${anyOf(file => file.workKey)})`);
+  }
+
+  /** `{ oldId, newId }` of these tracks' artists and their namesakes in the source. */
+  pairArtists(trackIds, sourceId) {
+    return this.db.many(sql`
+      select distinct on (new.id) old.id as old_id, new.id as new_id
+      from items old, lateral (
+        select id from items
+        where source_id = ${sourceId} and kind = 'artist' and match_key = old.match_key
+        limit 1
+      ) new
+      where old.source_id = any(${this.removedIds}) and old.id in (
+        select unnest(artist_ids) from items where id = any(${trackIds}))`);
+  }
+
+  /** An item that only this scan made is known to no phone, so its row can go. */
+  async takeOver(found, scanStartedAt) {
+    await takeOver(this.db, found);
+    await this.db.run(sql`
+      delete from items
+      where id = any(${found.map(
+        pair => pair.newId,
+      )}) and found_at = ${scanStartedAt}`);
+  }
+
+  /** An extra is left out, since it takes its owner's. */
+  ratingsOf(ids) {
+    return this.db.many(sql`
+      select id, age_rating, min_age from items
+      where id = any(${ids}) and min_age is not null and kind <> 'extra'`);
+  }
+
+  /** The same for each series or album, going by its children. */
+  lowestRatingsIn(parentIds) {
+    return this.db.many(sql`
+      select distinct on (parent_id) parent_id as id, age_rating, min_age from items
+      where parent_id = any(${parentIds}) and kind <> 'extra'
+      order by parent_id, min_age nulls first`);
+  }
+
+  rateAtLeast(ratings) {
+    return this.db.run(sql`
+      update items i set carried_edits = carried_edits || ${ratingOf(
+        sql`floor`,
+      )}
+      from unnest(
+        ${ratings.map(rating => rating.id)}::uuid[],
+        ${ratings.map(rating => rating.ageRating)}::text[],
+        ${ratings.map(rating => rating.minAge)}::integer[]
+      ) floor (id, age_rating, min_age)
+      where i.id = floor.id and coalesce(i.min_age, -1) < floor.min_age`);
+  }
+
+  /**
+   * Parts what is still in a removed source from these series, albums and artists.
+   * It keeps its rating, and is read again if the source returns.
+   */
+  releaseLeftBehind(groupIds) {
+    const groups = sql`(select unnest(${groupIds}::uuid[]))`;
+    return this.db.run(sql`
+      with released as (
+        update items i set parent_id = null, artist_ids = '{}',
+          carried_edits = carried_edits || jsonb_strip_nulls(${ratingOf(
+            sql`i`,
+          )})
+        where source_id = any(${this.removedIds}) and parent_id in ${groups}
+        returning id
+      ), stale as (
+        select id from released
+        union select id from items, unnest(artist_ids) artist_id
+        where source_id = any(${this.removedIds}) and artist_id in ${groups}
+      )
+      update files f set fingerprint = null from versions v, stale
+      where f.version_id = v.id and v.item_id = stale.id`);
+  }
+}

@@ -1,0 +1,35 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+import { isAwaitingReturn } from '../../sources/removed.sql';
+import { lockMerges } from '../tidying/merges.sql';
+import { FolderRows } from './folders.repository';
+import { ReturningItems } from './items.repository';
+
+@Injectable()
+@Dependencies(Database)
+export class ReturnsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /**
+   * Runs `work(sources, { items, folders })` in one transaction, if any source is
+   * removed. None of them can be added again or erased meanwhile.
+   */
+  withRemovedSources(work) {
+    return this.db.transaction(async db => {
+      await lockMerges(db);
+      const sources = await db.many(sql`
+        select id, location from sources s where ${isAwaitingReturn}
+        order by removed_at desc for update`);
+      if (sources.length > 0) {
+        const ids = sources.map(source => source.id);
+        await work(sources, {
+          items: new ReturningItems(db, ids),
+          folders: new FolderRows(db),
+        });
+      }
+    });
+  }
+}

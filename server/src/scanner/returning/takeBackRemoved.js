@@ -1,0 +1,112 @@
+import difference from 'lodash/difference';
+import min from 'lodash/min';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import { describeLocation } from '../../sources/describeLocation';
+import { fullPathOf, isUnder } from './findFolder';
+import { followChannels, followCorrections } from './followFolders';
+import { pairFiles, pairParents } from './pairFiles';
+
+function withRoot({ id, location }) {
+  const root = location.realPath ?? describeLocation(location).path;
+  return { id, root: root.replaceAll('\\', '/').replace(/\/$/, '') };
+}
+
+const overlap = (one, other) =>
+  isUnder(one.root, other.root) || isUnder(other.root, one.root);
+
+async function findPairs(items, source, removedSources, since) {
+  const byId = new Map([source, ...removedSources].map(one => [one.id, one]));
+  const arrivals = await items.filesFoundSince(source.id, since);
+  const oldFiles = arrivals.length > 0 ? await items.filesLike(arrivals) : [];
+  for (const file of [...arrivals, ...oldFiles]) {
+    file.fullPath = fullPathOf(byId.get(file.sourceId), file.path);
+  }
+  return pairFiles(oldFiles, arrivals);
+}
+
+/** A new source is ticked only where that shows the profile nothing more. */
+async function followTicks(rows, source, moves) {
+  const itemCount = await rows.countItems(source.id, '');
+  for (const { id, sourceIds } of await rows.profilesWithout(source.id)) {
+    const ticked = moves.filter(move => sourceIds.includes(move.removed.id));
+    const seenCount = sumBy(ticked, move => move.pairs.length);
+    const isInside = ticked.some(
+      ({ removed, pairs }) =>
+        pairs.length > 0 && isUnder(removed.root, source.root),
+    );
+    if (isInside || (seenCount > 0 && seenCount >= itemCount)) {
+      await rows.tick(id, source.id);
+    }
+  }
+}
+
+/** No item comes back with a lower rating, even if its NFO file stayed behind. */
+async function returnItems(items, source, pairs, startedAt) {
+  const oldIds = pairs.map(({ old }) => old.itemId);
+  const groups = [
+    ...pairParents(pairs),
+    ...(await items.pairArtists(oldIds, source.id)),
+  ];
+  const found = [
+    ...pairs.map(({ old, arrival }) => ({
+      oldId: old.itemId,
+      newId: arrival.itemId,
+    })),
+    ...groups,
+  ];
+  const newParentIds = difference(
+    uniq(pairs.flatMap(({ arrival }) => arrival.parentId ?? [])),
+    groups.map(group => group.newId),
+  );
+
+  const ratings = await items.ratingsOf(found.map(pair => pair.oldId));
+  await items.takeOver(found, startedAt);
+  await items.rateAtLeast(ratings);
+  await items.rateAtLeast(await items.lowestRatingsIn(newParentIds));
+  await items.releaseLeftBehind(groups.map(group => group.oldId));
+}
+
+/**
+ * Gives the items of removed sources the files that this source has newly found,
+ * where they are the same files. What names their folders and sources follows.
+ */
+export function takeBackRemoved({ source: scanned, startedAt, returns }) {
+  const isFirstScan = !scanned.scannedAt;
+  const since = isFirstScan ? null : min([scanned.scannedAt, startedAt]);
+  const source = withRoot(scanned);
+
+  return returns.withRemovedSources(async (stored, { items, folders }) => {
+    const removedSources = stored.map(withRoot);
+    const pairs = await findPairs(items, source, removedSources, since);
+    const moves = removedSources
+      .map(removed => ({
+        rows: folders,
+        removed,
+        source,
+        pairs: pairs.filter(({ old }) => old.sourceId === removed.id),
+      }))
+      .filter(
+        move =>
+          move.pairs.length > 0 ||
+          (isFirstScan && overlap(move.removed, source)),
+      );
+    const spentFoldersOf = new Map();
+    for (const move of moves) {
+      spentFoldersOf.set(move.removed.id, await followCorrections(move));
+      await followChannels(move);
+    }
+    if (pairs.length === 0) {
+      return;
+    }
+    if (isFirstScan) {
+      await followTicks(folders, source, moves);
+    }
+    // An item takes its old folders' corrections along, so they go only afterwards.
+    await returnItems(items, source, pairs, startedAt);
+    for (const [removedId, spentFolders] of spentFoldersOf) {
+      await folders.dropFolderEdits(removedId, spentFolders);
+    }
+    await folders.forgetSpentLogins();
+  });
+}

@@ -1,0 +1,27 @@
+import sql from 'sql-template-tag';
+import { isInEdition } from './sources.sql';
+
+/** Whether the source `s` is listed, scanned and worked on. */
+export const isInUse = sql`(s.removed_at is null and ${isInEdition})`;
+
+/**
+ * Whether the source `s` is removed and still has items. One whose items have all
+ * returned elsewhere stays unlisted, so that its folder can get its id back.
+ */
+export const isAwaitingReturn = sql`(s.removed_at is not null and exists (
+  select from items where source_id = s.id and match_key is not null offset 0))`;
+
+/** Only Add again needs a removed source's login, so an unlisted one keeps none. */
+export const FORGET_SPENT_LOGINS = sql`
+  update sources s set location = location - 'sealedLogin'
+  where removed_at is not null and not ${isAwaitingReturn}`;
+
+/**
+ * Whether a source's new items stay out of the lists until their scan's last phase.
+ * They may be a removed source's, whose corrected ratings keep them from a child.
+ */
+export const holdsBackNewItems = sourceId => sql`(
+  exists (select from profiles where age_limit is not null) and exists (
+    select from sources s, sources own
+    where own.id = ${sourceId} and (s.type = 'music') = (own.type = 'music')
+      and ${isAwaitingReturn}))`;

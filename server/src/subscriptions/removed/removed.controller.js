@@ -1,0 +1,54 @@
+import {
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Post,
+} from '@nestjs/common';
+import { ForOwner, Viewer } from '../../access/marks';
+import { Args, IdParam } from '../../http/args';
+import { SubscriptionList } from '../subscriptionList';
+import { SubscriptionsService } from '../subscriptions.service';
+import { RemovedSubscriptions } from './removed.service';
+
+@Controller()
+@Dependencies(RemovedSubscriptions, SubscriptionsService, SubscriptionList)
+export class RemovedSubscriptionsController {
+  constructor(removed, subscriptions, list) {
+    this.removed = removed;
+    this.subscriptions = subscriptions;
+    this.list = list;
+  }
+
+  @Delete('subscriptions/:id')
+  @HttpCode(204)
+  @ForOwner()
+  @Args(IdParam())
+  remove(id) {
+    return this.subscriptions.remove(id);
+  }
+
+  @Get('removed-subscriptions')
+  @ForOwner()
+  all() {
+    return this.removed.list();
+  }
+
+  @Post('removed-subscriptions/:id/restore')
+  @HttpCode(200)
+  @ForOwner()
+  @Args(Viewer(), IdParam())
+  async restore(viewer, id) {
+    await this.removed.restore(id);
+    return this.list.one(viewer, id);
+  }
+
+  @Delete('removed-subscriptions/:id')
+  @HttpCode(204)
+  @ForOwner()
+  @Args(IdParam())
+  erase(id) {
+    return this.removed.erase(id);
+  }
+}

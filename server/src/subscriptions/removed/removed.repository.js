@@ -1,0 +1,83 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../core/database';
+import { chosenPictures, keptWith } from '../../items/kept.sql';
+import { retireItems } from '../../items/references.sql';
+
+// A channel or a broadcast may have ended, so only a refresh lists it again.
+const RETURNS_AT_ONCE = sql`
+  match_key is not null and (kind = 'radio' or not is_live)`;
+
+@Injectable()
+@Dependencies(Database)
+export class RemovedSubscriptionsRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  async keptWith(id) {
+    const { kept } = await this.db.one(
+      sql`select ${keptWith(sql`i.subscription_id = ${id}`)} as kept`,
+    );
+    return kept;
+  }
+
+  /** A guide is large and can be fetched again, so it goes. */
+  remove(id) {
+    return this.db.run(sql`
+      with removed as (update subscriptions set removed_at = now() where id = ${id}),
+        guides as (delete from iptv_guides where subscription_id = ${id})
+      update items set missing = true where subscription_id = ${id} and not missing`);
+  }
+
+  restore(id) {
+    return this.db.run(sql`
+      with restored as (
+        update subscriptions set removed_at = null, checked_at = null where id = ${id})
+      update items set missing = false
+      where subscription_id = ${id} and ${RETURNS_AT_ONCE}`);
+  }
+
+  untick(id) {
+    return this.db.run(sql`
+      update profiles set source_ids = array_remove(source_ids, ${id})
+      where ${id} = any(source_ids)`);
+  }
+
+  /**
+   * Moves the items of a removed subscription into its twin, where each takes the
+   * place of the item that has its key in `newKeys`, or else its own key.
+   */
+  handOver(removedId, twinId, { newKeys, passesTicks }) {
+    return this.db.transaction(async db => {
+      const moves = await db.many(sql`
+        update items old
+        set (remote, missing, track_no, artwork)
+          = (new.remote, new.missing, new.track_no, new.artwork),
+          edits = old.edits || new.edits,
+          chosen_artwork = old.chosen_artwork || new.chosen_artwork
+        from items new
+        where old.subscription_id = ${removedId} and new.subscription_id = ${twinId}
+          and new.kind = old.kind
+          and new.match_key = coalesce(${newKeys}::jsonb ->> old.match_key, old.match_key)
+        returning new.id as from_id, old.id as to_id`);
+      await retireItems(db, moves);
+      await db.run(sql`
+        update items set subscription_id = ${twinId},
+          missing = missing and not (${RETURNS_AT_ONCE})
+        where subscription_id = ${removedId}`);
+      await db.run(sql`
+        update profiles set source_ids = source_ids || ${twinId}::uuid
+        where ${passesTicks} and ${removedId} = any(source_ids)
+          and ${twinId} <> all(source_ids)`);
+      await db.run(sql`delete from subscriptions where id = ${removedId}`);
+    });
+  }
+
+  /** `{ pictures }` that the owner chose for its items, or null where it is not removed. */
+  erase(id) {
+    return this.db.one(sql`
+      delete from subscriptions s where id = ${id} and removed_at is not null
+      returning ${chosenPictures(sql`i.subscription_id = s.id`)} as pictures`);
+  }
+}

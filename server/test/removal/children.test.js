@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { Indexer } from '../../src/scanner/indexing/indexer';
+import { shelfWith } from '../scanner/support/shelf';
+import { busyHousehold, moveShelf } from './support';
+
+const KITTENS = 'Kids/Kittens (2002).mp4';
+const SHARKS = 'Late/Sharks (2003).mp4';
+const SEASONS = [
+  'Quay/Season 1/Quay S01E01.mp4',
+  'Quay/Season 2/Quay S02E01.mp4',
+];
+
+const rated = (tag, rating) => `<${tag}><mpaa>${rating}</mpaa></${tag}>`;
+
+describe('adding a source again shows a child nothing new', () => {
+  const home = busyHousehold();
+  const addChild = () =>
+    home.server.addViewer({ ageLimit: 7, allowUnrated: true });
+
+  it('where the folder above their ticked source holds more', async () => {
+    const shelf = await shelfWith(KITTENS, SHARKS);
+    const kids = await home.addAt('movies', shelf.pathOf('Kids'));
+    const child = await home.server.addViewer({ sourceIds: [kids.id] });
+    await home.remove(kids);
+    await home.add('movies', shelf);
+
+    assert.ok(!(await home.seenBy(child, 'movie')).includes('Sharks'));
+  });
+
+  it('while the scan is still under way', async t => {
+    const shelf = await shelfWith(SHARKS);
+    const source = await home.add('movies', shelf);
+    await home.rateFolder(source, 'Late', 'R');
+    const child = await addChild();
+    await home.remove(source);
+    await moveShelf(shelf);
+
+    const seen = [];
+    const indexer = home.server.app.get(Indexer);
+    const index = indexer.index.bind(indexer);
+    t.mock.method(indexer, 'index', async (...batch) => {
+      await index(...batch);
+      seen.push(await home.seenBy(child, 'movie'));
+    });
+    await home.add('movies', shelf);
+
+    assert.deepEqual(seen, [[]]);
+  });
+
+  it('where a rated folder gained a file meanwhile', async () => {
+    const shelf = await shelfWith(KITTENS, SHARKS);
+    const source = await home.add('movies', shelf);
+    await home.rateFolder(source, 'Late', 'R');
+    const child = await addChild();
+    await home.remove(source);
+    await moveShelf(shelf);
+    await shelf.addClip('Late/Wolves (2001).mp4');
+    await home.add('movies', shelf);
+
+    assert.deepEqual(await home.seenBy(child, 'movie'), ['Kittens']);
+  });
+
+  it("where a children's folder was mixed with other films", async () => {
+    const shelf = await shelfWith(KITTENS);
+    const source = await home.add('movies', shelf);
+    await home.rateFolder(source, 'Kids', 'G');
+    const child = await home.server.addViewer({ ageLimit: 7 });
+    await home.remove(source);
+    await moveShelf(shelf);
+    await shelf.move('Kids', 'Mixed');
+    await shelf.addClip('Mixed/Sharks (2003).mp4');
+    await home.add('movies', shelf);
+
+    assert.deepEqual(await home.seenBy(child, 'movie'), ['Kittens']);
+  });
+
+  it("where a season is added without its series' NFO file", async () => {
+    const shelf = await shelfWith(...SEASONS);
+    await shelf.write('Quay/tvshow.nfo', rated('tvshow', 'TV-MA'));
+    const child = await addChild();
+    await home.remove(await home.add('tv', shelf));
+    await home.addAt('tv', shelf.pathOf('Quay/Season 1'));
+
+    assert.deepEqual(
+      [await home.seenBy(child, 'series'), await home.seenBy(child, 'episode')],
+      [[], []],
+    );
+  });
+
+  it('where the seasons of a corrected series return as two sources', async () => {
+    const shelf = await shelfWith(...SEASONS);
+    const source = await home.add('tv', shelf);
+    await home.correct(await home.find('series', 'Quay'), { ageRating: 'R' });
+    const child = await addChild();
+    await home.remove(source);
+    await home.addAt('tv', shelf.pathOf('Quay/Season 1'));
+    await home.addAt('tv', shelf.pathOf('Quay/Season 2'));
+
+    assert.equal((await home.list('episode')).length, 2);
+    assert.deepEqual(await home.seenBy(child, 'episode'), []);
+  });
+
+  it('where films return as home videos', async () => {
+    const shelf = await shelfWith(SHARKS);
+    const source = await home.add('movies', shelf);
+    await home.correct(await home.find('movie', 'Sharks'), { ageRating: 'R' });
+    const child = await addChild();
+    await home.remove(source);
+    await home.add('homevideos', shelf);
+
+    assert.deepEqual(await home.seenBy(child, 'homevideo'), []);
+  });
+
+  it("where a trailer has only its film's rating", async () => {
+    const folder = 'Sharks (2003)';
+    const shelf = await shelfWith(
+      `${folder}/Deep Water.mp4`,
+      `${folder}/Trailers/Teaser.mp4`,
+    );
+    await shelf.write(`${folder}/movie.nfo`, rated('movie', 'R'));
+    const child = await addChild();
+    await home.remove(await home.add('movies', shelf));
+    await home.add('movies', shelf);
+
+    const { extras } = await home.open((await home.list('movie'))[0]);
+    await child.get(`/items/${extras[0].id}`).expect(404);
+  });
+});

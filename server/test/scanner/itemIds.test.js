@@ -1,0 +1,223 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import difference from 'lodash/difference';
+import sql, { raw } from 'sql-template-tag';
+import { channelPlan } from '../../../contract/channels';
+import { busyHousehold } from '../removal/support';
+import { shelfWith } from './support/shelf';
+
+// Each column that could hold an id has to be in one of these lists, unless a
+// foreign key says that it names something else. One that holds an item's id
+// belongs in `retireItems`, and gets a value in `nameEverywhere` below.
+const FOLLOWING = [
+  'channel_runs.entries',
+  'channel_runs.item_ids',
+  'channels.played_ids',
+  'channels.rules',
+  'favorites.item_id',
+  'history.item_id',
+  'imported_marks.item_id',
+  'iptv_guide_links.item_id',
+  'items.artist_ids',
+  'items.parent_id',
+  'items.successor_id',
+  'playlists.item_ids',
+  'prepared_downloads.item_id',
+  'progress.item_id',
+  'versions.item_id',
+];
+
+const OF_THE_ROW_ITSELF = [
+  'items.id',
+  'search_entries.item_id',
+  'search_queue.item_id',
+];
+
+const WITHOUT_ITEM_IDS = [
+  'devices.opened_profile_ids',
+  'devices.tied_profile_ids',
+  'files.companions',
+  'files.header_format',
+  'files.probe',
+  'files.warnings',
+  'folder_edits.edits',
+  'items.artwork',
+  'items.camera_meta',
+  'items.carried_edits',
+  'items.chosen_artwork',
+  'items.edits',
+  'items.extra_of',
+  'items.people',
+  'items.remote',
+  'items.scanned',
+  'prepared_downloads.plan',
+  'prepared_downloads.problem',
+  'prepared_downloads.version_id',
+  'profiles.source_ids',
+  'scan_changes.found',
+  'scan_changes.source_id',
+  'shared_themes.credits',
+  'shared_themes.intro',
+  'sources.location',
+  'subscriptions.state',
+];
+
+const RULES_WITH_ITEM_IDS = ['itemIds', 'seriesIds'];
+const OTHER_RULES = ['folders', 'genres', 'kinds', 'yearFrom', 'yearTo'];
+
+const ORIGINAL = 'rip01.mp4';
+const COPY = 'Harbour (2001).mp4';
+
+const home = busyHousehold();
+
+const columnsWhere = async condition =>
+  (
+    await home.server.db.many(sql`
+      select c.relname || '.' || a.attname as name
+      from pg_class c join pg_attribute a on a.attrelid = c.oid
+      where c.relnamespace = current_schema()::regnamespace and c.relkind = 'r'
+        and a.attnum > 0 and not a.attisdropped and ${condition}`)
+  )
+    .map(row => row.name)
+    .sort();
+
+/** The columns, of any type, in which some row has this id. */
+async function placesHolding(id) {
+  const places = [];
+  for (const name of await columnsWhere(sql`true`)) {
+    const [table, column] = name.split('.').map(part => raw(`"${part}"`));
+    const row = await home.server.db.one(sql`
+      select from ${table} where strpos(${column}::text, ${id}) > 0`);
+    if (row && !OF_THE_ROW_ITSELF.includes(name)) {
+      places.push(name);
+    }
+  }
+  return places;
+}
+
+/** Through the API where a film can get there, and otherwise by hand. */
+async function nameEverywhere(film, bystander) {
+  const { id } = film;
+  const { db } = home.server;
+  await home.watch(film);
+  await home.like(film);
+  await home.addPlaylist([film]);
+  await home.addChannel(
+    Object.fromEntries(RULES_WITH_ITEM_IDS.map(rule => [rule, [id]])),
+  );
+  await db.run(sql`update channels set played_ids = ${[id]}`);
+  await db.run(sql`
+    update items set parent_id = ${id}, successor_id = ${id}, artist_ids = ${[
+    id,
+  ]},
+      kind = 'track'
+    where id = ${bystander.id}`);
+  await db.run(sql`
+    insert into prepared_downloads (fingerprint, item_id, version_id, plan, is_ready)
+    select 'made', item_id, id, '{}', true from versions where item_id = ${id}`);
+  await db.run(sql`
+    with subscription as (
+      insert into subscriptions (type, title, source_url, identities, checked_at)
+      values ('iptv', 'TV', 'http://127.0.0.1:9/', '{}', now()) returning id
+    ), guide as (
+      insert into iptv_guides (subscription_id) select id from subscription returning id
+    )
+    insert into iptv_guide_links select ${id}, id, 1, '0' from guide`);
+  // With an owner there, a mark would be handed over at once.
+  await db.run(sql`alter table imported_marks disable trigger user`);
+  await db.run(sql`insert into imported_marks values (${id}, now())`);
+}
+
+describe("the places that hold an item's id", () => {
+  it('are all known', async () => {
+    const suspects = await columnsWhere(sql`
+      (a.atttypid = any('{uuid,uuid[],json,jsonb,json[],jsonb[]}'::regtype[])
+        or a.attname ~ 'item')
+      and not exists (
+        select from pg_constraint k
+        where k.conrelid = c.oid and k.conkey = array[a.attnum]
+          and k.contype = 'f' and k.confrelid <> 'items'::regclass)
+      and (a.attname <> 'id' or c.relname = 'items')`);
+
+    assert.deepEqual(
+      difference(suspects, FOLLOWING, OF_THE_ROW_ITSELF, WITHOUT_ITEM_IDS),
+      [],
+    );
+  });
+
+  it("are all known among a channel's rules", () => {
+    assert.deepEqual(
+      Object.keys(channelPlan.parse({}).rules).sort(),
+      [...RULES_WITH_ITEM_IDS, ...OTHER_RULES].sort(),
+    );
+  });
+
+  it('all follow when the original takes the place of its copy', async () => {
+    const shelf = await shelfWith(ORIGINAL, 'Orchard (2002).mp4');
+    await home.add('movies', shelf);
+    await shelf.copy(ORIGINAL, COPY);
+    await home.rescan();
+    const copy = await home.find('movie', 'Harbour');
+    await nameEverywhere(copy, await home.find('movie', 'Orchard'));
+    assert.deepEqual(await placesHolding(copy.id), FOLLOWING);
+
+    await shelf.remove(ORIGINAL);
+    await home.rescan();
+
+    const { id } = await home.find('movie', 'Harbour');
+    assert.deepEqual(await placesHolding(copy.id), []);
+    assert.deepEqual(await placesHolding(id), FOLLOWING);
+  });
+});
+
+describe('a channel keeps', () => {
+  async function channelOfCopy() {
+    const shelf = await shelfWith('Orchard (2002).mp4');
+    await home.add('movies', shelf);
+    await shelf.copy('Orchard (2002).mp4', COPY);
+    await home.rescan();
+    const { id } = await home.find('movie', 'Harbour');
+    return { shelf, channel: await home.addChannel({ itemIds: [id] }) };
+  }
+
+  it('the copy that it names when the original is deleted', async () => {
+    const { shelf, channel } = await channelOfCopy();
+    await shelf.remove('Orchard (2002).mp4');
+    await home.rescan();
+
+    assert.deepEqual(await home.titlesOn(channel), ['Harbour']);
+  });
+
+  it('the film when the copy that it names is deleted', async () => {
+    const { shelf, channel } = await channelOfCopy();
+    await shelf.remove(COPY);
+    await home.rescan();
+
+    assert.deepEqual(await home.titlesOn(channel), ['Orchard']);
+  });
+
+  it('a film that is renamed into a version of another', async () => {
+    const shelf = await shelfWith('Orchard (2002).mp4', COPY);
+    await home.add('movies', shelf);
+    const { id } = await home.find('movie', 'Orchard');
+    const channel = await home.addChannel({ itemIds: [id] });
+    await shelf.move('Orchard (2002).mp4', 'Harbour (2001) - 720p.mp4');
+    await home.rescan();
+
+    assert.deepEqual(await home.titlesOn(channel), ['Harbour']);
+  });
+
+  it('a series whose episodes join another that was there', async () => {
+    const shelf = await shelfWith(
+      'Tides/Tides S01E01.mp4',
+      'Tydes/Tydes S01E02.mp4',
+    );
+    await home.add('tv', shelf);
+    const { id } = await home.find('series', 'Tydes');
+    const channel = await home.addChannel({ seriesIds: [id] });
+    await shelf.move('Tydes/Tydes S01E02.mp4', 'Tides/Tides S01E02.mp4');
+    await home.rescan();
+
+    assert.deepEqual(await home.titlesOn(channel), ['Episode 1', 'Episode 2']);
+  });
+});
