@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { needsOwnersPinToOpen } from '../../contract/profileLimits';
 import { newProfile, NO_LIMITS, profileChanges } from '../../contract/profiles';
+import { requireUntied, seesProfile } from './devices';
 import { checkOwnersPin, checkPin, describeLock, lastProfileOn } from './locks';
 import { parseOrRefuse, refuse } from './refuse';
 
@@ -21,13 +22,16 @@ function present(profile) {
 }
 
 export function profileRoutes({ route, state }) {
-  const find = id =>
-    state.profiles.find(profile => profile.id === id) ??
+  const seenBy = device =>
+    state.profiles.filter(({ id }) => seesProfile(device, id));
+  const find = (id, device) =>
+    seenBy(device).find(profile => profile.id === id) ??
     refuse(404, 'That profile no longer exists.');
 
-  route('GET /profiles', 'device', () => state.profiles.map(present));
+  route('GET /profiles', 'device', ({ device }) => seenBy(device).map(present));
 
-  route('POST /profiles', 'device', ({ body, profile }) => {
+  route('POST /profiles', 'device', ({ body, device, profile }) => {
+    requireUntied(device);
     const isOwner = state.profiles.length === 0;
     if (!isOwner && !profile?.isOwner) {
       refuse(403, 'Only the owner can do that.');
@@ -50,11 +54,11 @@ export function profileRoutes({ route, state }) {
         );
       }
     }
-    return present(Object.assign(find(params.id), changes));
+    return present(Object.assign(find(params.id, device), changes));
   });
 
-  route('DELETE /profiles/:id', 'owner', ({ params }) => {
-    if (find(params.id).isOwner) {
+  route('DELETE /profiles/:id', 'owner', ({ params, device }) => {
+    if (find(params.id, device).isOwner) {
       refuse(409, "The owner's profile can't be deleted.");
     }
     state.profiles = state.profiles.filter(({ id }) => id !== params.id);
@@ -62,7 +66,7 @@ export function profileRoutes({ route, state }) {
 
   route('POST /profiles/:id/session', 'device', request => {
     const { params, device } = request;
-    const profile = find(params.id);
+    const profile = find(params.id, device);
     const lastProfile = lastProfileOn(state, device);
     if (profile.pin) {
       checkPin(profile, request);

@@ -99,6 +99,7 @@ export function seedState() {
     clockOffsetMs: 0,
     isPairingOpen: true,
     pairingCodes: [],
+    invitations: [],
     devices: [],
     profiles: [
       profile({ name: 'Robin', isOwner: true, pin: OWNER_PIN }),

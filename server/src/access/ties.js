@@ -1,24 +1,37 @@
-import { ForbiddenException, UseGuards } from '@nestjs/common';
+import {
+  ForbiddenException,
+  NotFoundException,
+  UseGuards,
+} from '@nestjs/common';
 
 /** Whether the viewer's device sees only the profiles that were chosen for it. */
 export const isTied = viewer => Boolean(viewer.tiedProfileIds);
 
 export const seesProfile = (viewer, profileId) =>
-  !isTied(viewer) || viewer.tiedProfileIds.includes(profileId);
+  !isTied(viewer) || viewer.tiedProfileIds.includes(profileId.toLowerCase());
 
-export function requireUntied(viewer) {
-  if (isTied(viewer)) {
-    throw new ForbiddenException(
-      'This device is tied to chosen profiles. Do that on one that sees them all.',
-    );
-  }
-}
-
-/** For an owner's routes by which a tied device could see or reach other profiles. */
-export const NotForTiedDevices = () =>
+const guardWith = check =>
   UseGuards({
     canActivate(context) {
-      requireUntied(context.switchToHttp().getRequest().viewer);
+      check(context.switchToHttp().getRequest());
       return true;
     },
+  });
+
+/** For routes by which a tied device could see or reach other profiles, even as an owner. */
+export const NotForTiedDevices = () =>
+  guardWith(({ viewer }) => {
+    if (isTied(viewer)) {
+      throw new ForbiddenException(
+        'This device is tied to chosen profiles. Do that on one that sees them all.',
+      );
+    }
+  });
+
+/** Where a route's `:id` is a profile's, a hidden one gets the answer of one that never was. */
+export const HidesOtherProfiles = () =>
+  guardWith(({ viewer, params }) => {
+    if (params.id && !seesProfile(viewer, params.id)) {
+      throw new NotFoundException('That profile no longer exists.');
+    }
   });

@@ -6,10 +6,12 @@ import {
   Post,
 } from '@nestjs/common';
 import { ForOwner } from '../access/marks';
+import { NotForTiedDevices } from '../access/ties';
 import { Args, IdParam } from '../http/args';
 import { WaitingDevicesRepository } from './waitingDevices.repository';
 
 @Controller('devices')
+@NotForTiedDevices()
 @Dependencies(WaitingDevicesRepository)
 export class WaitingDevicesController {
   constructor(devices) {

@@ -14,11 +14,17 @@ import {
   profileChanges,
 } from '../../../contract/profiles';
 import { ForDevice, ForOwner, Viewer } from '../access/marks';
+import {
+  HidesOtherProfiles,
+  NotForTiedDevices,
+  seesProfile,
+} from '../access/ties';
 import { Args, IdParam } from '../http/args';
 import { ProfilesService } from './profiles.service';
 import { SessionsService } from './sessions.service';
 
 @Controller()
+@HidesOtherProfiles()
 @Dependencies(ProfilesService, SessionsService)
 export class ProfilesController {
   constructor(profiles, sessions) {
@@ -28,12 +34,15 @@ export class ProfilesController {
 
   @Get('profiles')
   @ForDevice()
-  list() {
-    return this.profiles.list();
+  @Args(Viewer())
+  async list(viewer) {
+    const profiles = await this.profiles.list();
+    return profiles.filter(profile => seesProfile(viewer, profile.id));
   }
 
   @Post('profiles')
   @ForDevice()
+  @NotForTiedDevices()
   @Args(Viewer(), Body({ schema: newProfile }))
   create(viewer, fields) {
     return this.profiles.create(viewer, fields);
