@@ -82,6 +82,10 @@ export class Originals {
       return read(item, picture, options);
     }
     const location = await this.locations.of(item.sourceId);
+    // A picture is downloaded for someone who looks at it, and a song or film never.
+    if (options?.isBackground || picture.from === 'embedded') {
+      await location.requireOnDisk([picture.path]);
+    }
     return picture.from === 'embedded'
       ? readCover(location, picture)
       : location.readAll(picture.path, { maxBytes: MAX_PICTURE_BYTES });
@@ -94,6 +98,8 @@ export class Originals {
     if (!file) {
       throw new FileMissingError(path);
     }
+    const location = await this.locations.of(file.sourceId);
+    await location.requireOnDisk([file.path]);
     return this.frames.best(file, options);
   }
 }

@@ -1,7 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isInEdition, isOnlineOnly, isRemote } from '../sources/sources.sql';
+import {
+  isInEdition,
+  isOnlineOnly,
+  isRemote,
+  isUnreadInCloud,
+} from '../sources/sources.sql';
 
 const waitsToBeOpened = sql`(${isOnlineOnly} or (${isRemote} and not f.is_opened))`;
 
@@ -25,7 +30,9 @@ export class EnrichRepository {
       : empty;
     return this.db.many(sql`
       select f.id, f.source_id, f.path, f.size, f.revision, f.version_id,
-        f.duration_sec, v.item_id, i.kind
+        f.duration_sec, v.item_id, i.kind, array(
+          select path from files where version_id = v.id and not missing
+        ) as part_paths
       from (
         select * from files f where ${waitsFor([stepName])} ${isLater}
         order by f.source_id, f.path limit ${limit}
@@ -42,18 +49,25 @@ export class EnrichRepository {
       where id = ${id} and revision = ${revision}`);
   }
 
+  /** Its steps wait until a scan finds it on the disk again. */
+  markOnlineOnly({ id }) {
+    return this.db.run(sql`
+      update files set awaited_paths = coalesce(awaited_paths, '[]') || to_jsonb(path)
+      where id = ${id}`);
+  }
+
   /**
-   * `{ isUnread }` if the file was waiting for this, or else nothing. One that
-   * was known only by its name loses its fingerprint, so that a scan reads it.
+   * `{ isUnread }` if the file was waiting for this, or else nothing. A cloud
+   * folder's unread file loses its fingerprint, so that a scan reads it.
    */
   markOpened({ sourceId, path }) {
     return this.db.one(sql`
       update files f set is_opened = true,
-        fingerprint = case when not ${isOnlineOnly} then fingerprint end
+        fingerprint = case when not ${isUnreadInCloud} then fingerprint end
       from sources s
       where s.id = f.source_id and f.source_id = ${sourceId} and f.path = ${path}
         and ${waitsToBeOpened}
-      returning fingerprint is null as is_unread`);
+      returning fingerprint is null or ${isOnlineOnly} as is_unread`);
   }
 
   async countWaiting(stepNames) {

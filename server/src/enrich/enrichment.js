@@ -3,8 +3,10 @@ import pLimit from 'p-limit';
 import { isPassingTrouble } from '../core/failures';
 import { Log } from '../core/log';
 import { Jobs } from '../jobs/jobs';
+import { Locations } from '../locations/locations';
 import {
   FileMissingError,
+  OnlineOnlyError,
   SourceOfflineError,
 } from '../locations/sourceLocation';
 import { EnrichRepository } from './enrich.repository';
@@ -27,7 +29,7 @@ const isOutOfReach = (error, file) =>
  * its row, and each job drains one batch of the earliest step that has any.
  */
 @Injectable()
-@Dependencies(EnrichRepository, Jobs, Log)
+@Dependencies(EnrichRepository, Locations, Jobs, Log)
 export class Enrichment {
   #steps = [];
   #place = { stepIndex: 0, after: null };
@@ -36,8 +38,9 @@ export class Enrichment {
   #heavyBatch = null;
   #onUnreadOpened = () => {};
 
-  constructor(repository, jobs, log) {
+  constructor(repository, locations, jobs, log) {
     this.repository = repository;
+    this.locations = locations;
     this.jobs = jobs;
     this.log = log;
   }
@@ -56,7 +59,8 @@ export class Enrichment {
    * revision, versionId, itemId, kind, durationSec }`. A failure is logged and
    * not tried again, unless the file was out of reach, the signal aborted, the
    * disk was full or the database was away.
-   * A file on another host, or only online, waits for `noteOpened`.
+   * A file on another host waits for `noteOpened`, and one that is only online
+   * until it is on the disk, as the other parts of its version must be.
    * From `order` 30 on a step is heavy: it runs alone, and playback aborts it.
    */
   addStep(step) {
@@ -173,8 +177,14 @@ export class Enrichment {
 
   async #runStep(step, file, signal) {
     try {
+      const location = await this.locations.of(file.sourceId);
+      await location.requireOnDisk(file.partPaths);
       await step.run(file, signal);
     } catch (err) {
+      if (err instanceof OnlineOnlyError) {
+        await this.#putOff(step, file, err.path);
+        return;
+      }
       if (signal.aborted || isOutOfReach(err, file)) {
         return;
       }
@@ -184,5 +194,12 @@ export class Enrichment {
       this.log.warn({ err, step: step.name, path: file.path }, 'A step failed');
     }
     await this.repository.markDone(step.name, file);
+  }
+
+  /** The scan that finds `awaitedPath` on the disk asks for the steps afresh. */
+  #putOff(step, file, awaitedPath) {
+    return awaitedPath === file.path
+      ? this.repository.markOnlineOnly(file)
+      : this.repository.markDone(step.name, file);
   }
 }

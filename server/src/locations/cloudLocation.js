@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { FolderLocation } from './folderLocation';
+import { BLOCK_BYTES } from './onlineOnly';
 
-const BLOCK_BYTES = 512;
 // A disk that compresses its files stores a little less than their size.
 const STORED_SHARE = 0.75;
 const LINUX_FUSE = 0x65735546;
@@ -16,13 +16,13 @@ function mayBeVirtual(folder) {
     : fs.statSync(folder).dev !== fs.statSync(os.homedir()).dev;
 }
 
-/** A folder that a sync client or rclone keeps, where reading a file may download it. */
+/** A folder whose owner says that reading may download a file which looks stored. */
 export class CloudLocation extends FolderLocation {
   isCloud = true;
   #mayBeVirtual;
 
   /** Opens nothing. It blocks, so only the scanner's child processes call it. */
-  isOnlineOnly(file) {
+  mayBeOnlineOnly(file) {
     this.#mayBeVirtual ??= mayBeVirtual(this.root);
     if (this.#mayBeVirtual) {
       return true;

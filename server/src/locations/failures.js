@@ -14,6 +14,7 @@ const REASON_BY_CODE = {
   EOUTSIDE:
     'It is a link to a place outside this source. Add that place as a source of its own.',
   EEMPTY: 'It is empty.',
+  EONLINE: 'It is only online. Have its sync client keep it on this computer.',
   EIO: 'The drive reported a read error.',
   ECONNRESET: AWAY,
   EHOST: AWAY,
@@ -29,6 +30,11 @@ const REASON_BY_CODE = {
   UNKNOWN: AWAY,
 };
 
+// macOS refuses a background program an online-only file with EDEADLK, for which
+// Node has no code. Linux gives that number to EAGAIN.
+const codeOf = ({ code, errno }) =>
+  errno === -11 && code !== 'EAGAIN' ? 'EONLINE' : code;
+
 /** Every kind of location fails with one of the codes above. */
 export const locationError = code =>
   Object.assign(new Error(REASON_BY_CODE[code]), { code });
@@ -40,14 +46,16 @@ export const hostError = reason =>
 export const isHostError = error => error.code === 'EHOST';
 
 /** Whether the location failed, rather than the content of a file. */
-export const isLocationError = error => error.code in REASON_BY_CODE;
+export const isLocationError = error => codeOf(error) in REASON_BY_CODE;
 
 /** A sentence for the owner, with no absolute path in it. */
 export const reasonFor = error =>
   isHostError(error)
     ? error.message
-    : REASON_BY_CODE[error.code] ?? error.message;
+    : REASON_BY_CODE[codeOf(error)] ?? error.message;
 
-export const isGone = error => REASON_BY_CODE[error.code] === GONE;
+export const isGone = error => REASON_BY_CODE[codeOf(error)] === GONE;
 
-export const isAway = error => REASON_BY_CODE[error.code] === AWAY;
+export const isAway = error => REASON_BY_CODE[codeOf(error)] === AWAY;
+
+export const isOnlyOnline = error => codeOf(error) === 'EONLINE';

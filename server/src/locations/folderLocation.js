@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { isGone, locationError, reasonFor } from './failures';
 import { holdsMedia } from './holdsMedia';
+import { countsBlocks, takesNoRoom } from './onlineOnly';
 import { isWithin, joinPath } from './paths';
 
 // A source's streams share one thread, so each turn on it must carry a lot.
@@ -22,6 +23,7 @@ const describeStats = stats => ({
 export class FolderLocation {
   // A call to a hung share never returns its thread, and Node has only a few.
   #onOneThread = pLimit(1);
+  #countsBlocksByDrive = new Map();
 
   constructor(settings) {
     this.root = settings.path;
@@ -30,7 +32,7 @@ export class FolderLocation {
   // `list` and `open` block, which is fastest, so only the scanner's child
   // processes call them.
 
-  list(folder, onProgress) {
+  async list(folder, onProgress) {
     const listing = { folders: [], files: [], unreadable: [] };
     const absolute = this.#absolute(folder);
     for (const entry of fs.readdirSync(absolute, { withFileTypes: true })) {
@@ -41,12 +43,17 @@ export class FolderLocation {
         continue;
       }
       try {
-        const stats = entry.isSymbolicLink()
-          ? this.#followLink(joinPath(folder, name))
-          : fs.statSync(path.join(absolute, name));
+        // Windows lists all that a sync client keeps as links, so lstat decides.
+        const own = fs.lstatSync(path.join(absolute, name));
+        const file = joinPath(folder, name);
+        const stats = own.isSymbolicLink() ? this.#followLink(file) : own;
         // A linked folder is left out: it is listed where it really is.
-        if (stats.isFile()) {
-          listing.files.push({ name, ...describeStats(stats) });
+        if (own.isDirectory()) {
+          listing.folders.push(name);
+        } else if (stats.isFile()) {
+          const isOnlineOnly =
+            takesNoRoom(stats) && (await this.#countsBlocks(file, stats));
+          listing.files.push({ name, ...describeStats(stats), isOnlineOnly });
         }
       } catch (error) {
         const reason = whyUnreadable(entry, error);
@@ -56,8 +63,13 @@ export class FolderLocation {
     return listing;
   }
 
-  open(file) {
+  /** Fails with EONLINE rather than have a file downloaded. */
+  async open(file) {
     const absolute = this.#absolute(file);
+    const found = fs.statSync(absolute);
+    if (takesNoRoom(found) && (await this.#countsBlocks(file, found))) {
+      throw locationError('EONLINE');
+    }
     const descriptor = fs.openSync(absolute, 'r');
     return {
       ffmpegInput: `file:${absolute}`,
@@ -83,6 +95,13 @@ export class FolderLocation {
     return describeStats(stats);
   }
 
+  isOnlineOnly(file) {
+    return this.#onOneThread(async () => {
+      const stats = await fs.promises.stat(this.#absolute(file));
+      return takesNoRoom(stats) && this.#countsBlocks(file, stats);
+    });
+  }
+
   async read(file, { start = 0, end = Infinity } = {}) {
     const real = await this.#real(file);
     const handle = await this.#onOneThread(fs.promises.open, real);
@@ -101,16 +120,16 @@ export class FolderLocation {
     return holdsMedia(folder => this.#listNames(folder), isMedia);
   }
 
-  async #listNames(folder) {
-    const entries = await this.#onOneThread(() =>
-      fs.promises.readdir(this.#absolute(folder), { withFileTypes: true }),
-    );
-    return {
-      files: entries.filter(entry => entry.isFile()),
-      folders: entries
-        .filter(entry => entry.isDirectory())
-        .map(({ name }) => name),
-    };
+  #countsBlocks(file, { dev }) {
+    if (!this.#countsBlocksByDrive.has(dev)) {
+      const place = { root: this.root, file: this.#absolute(file), dev };
+      this.#countsBlocksByDrive.set(dev, countsBlocks(place));
+    }
+    return this.#countsBlocksByDrive.get(dev);
+  }
+
+  #listNames(folder) {
+    return this.#onOneThread(listNames, this.#absolute(folder));
   }
 
   async *#chunks(handle, start, end) {
@@ -144,6 +163,23 @@ export class FolderLocation {
       ),
     );
   }
+}
+
+async function listNames(folder) {
+  const listing = { files: [], folders: [] };
+  const entries = await fs.promises.readdir(folder, { withFileTypes: true });
+  for (const entry of entries) {
+    const { name } = entry;
+    const type = entry.isSymbolicLink()
+      ? await fs.promises.lstat(path.join(folder, name)).catch(() => entry)
+      : entry;
+    if (type.isDirectory()) {
+      listing.folders.push(name);
+    } else if (type.isFile()) {
+      listing.files.push({ name });
+    }
+  }
+  return listing;
 }
 
 function requireWithin(root, target) {

@@ -23,6 +23,13 @@ export class FileMissingError extends NotFoundException {
   }
 }
 
+export class OnlineOnlyError extends NotFoundException {
+  constructor(path) {
+    super('The file is only online. Playing it brings it to the computer.');
+    this.path = path;
+  }
+}
+
 export class SourceOfflineError extends ServiceUnavailableException {
   constructor(
     sourceName,
@@ -64,6 +71,23 @@ export class SourceLocation {
     return this.#call(path, () => this.#location.stat(path));
   }
 
+  /** Whether reading it would download it. Any other trouble shows in the read. */
+  async isOnlineOnly(path) {
+    return (
+      !this.isRemote &&
+      this.#inTime(() => this.#location.isOnlineOnly(path)).catch(() => false)
+    );
+  }
+
+  /** Call before reading files that nobody has asked for. */
+  async requireOnDisk(paths) {
+    for (const path of paths) {
+      if (await this.isOnlineOnly(path)) {
+        throw new OnlineOnlyError(path);
+      }
+    }
+  }
+
   /** A Readable of the file, or of `start` to `end`, both included. */
   read(path, range = {}) {
     return this.#call(path, () => this.#location.read(path, range));
@@ -75,11 +99,13 @@ export class SourceLocation {
     if (size > maxBytes) {
       throw new UnprocessableEntityException('The file is too large to read.');
     }
+    const isDownload =
+      this.#location.isCloud || (await this.isOnlineOnly(path));
     const stream = await this.read(path, { end: size - 1, isAllWanted: true });
     const chunks = await this.#call(path, () => stream.toArray()).finally(() =>
       stream.destroy(),
     );
-    if (this.#location.isCloud) {
+    if (isDownload) {
       this.onDownload(path);
     }
     return Buffer.concat(chunks);

@@ -10,6 +10,8 @@ import uniqBy from 'lodash/uniqBy';
 import { Enrichment } from '../enrich/enrichment';
 import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { Locations } from '../locations/locations';
+import { OnlineOnlyError } from '../locations/sourceLocation';
+import { playsFromProxy } from '../reading/clips/formats';
 import { MediaRepository } from './media.repository';
 import { probeInput } from './probeInput';
 import { DamagedFileException, NothingToPlayException } from './unplayable';
@@ -100,7 +102,7 @@ export class MediaService {
 
   /**
    * The same, with each file probed and given its place on one timeline.
-   * With `waitMs`, a file that is slow or unreadable has a null `probe`.
+   * With `waitMs`, a file that is slow, unreadable or only online has a null `probe`.
    */
   async open(itemId, versionId, { waitMs } = {}) {
     const version = await this.find(itemId, versionId, { isOpening: true });
@@ -124,9 +126,34 @@ export class MediaService {
     return this.#probing.get(key);
   }
 
+  /** Whether opening any of these stored files would make a sync client download it. */
+  async wouldDownload(files) {
+    for (const file of files) {
+      const { sourceId, path, companions, durationSec } = file;
+      const location = await this.locations.of(sourceId);
+      const isPassedOver = playsFromProxy(path) && durationSec > 0;
+      // A clip's frames, sound and proxy have a role, and subtitles have none.
+      const played = companions.filter(companion => companion.role);
+      for (const each of isPassedOver ? played : [file, ...played]) {
+        if (each.isOnlineOnly || (await location.isOnlineOnly(each.path))) {
+          return true;
+        }
+      }
+    }
+    return false;
+  }
+
+  async requireOnDisk(files) {
+    if (await this.wouldDownload(files)) {
+      throw new OnlineOnlyError();
+    }
+  }
+
   #probeWithin(file, waitMs) {
+    const probeIfOnDisk = async () =>
+      (await this.wouldDownload([file])) ? null : this.probeFile(file);
     return Promise.race([
-      this.probeFile(file).catch(() => null),
+      probeIfOnDisk().catch(() => null),
       sleep(waitMs, null, { ref: false }),
     ]);
   }

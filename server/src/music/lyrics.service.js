@@ -19,6 +19,9 @@ async function fromSidecar(location, { companions }) {
 }
 
 async function fromTags(location, file) {
+  if (await location.isOnlineOnly(file.path)) {
+    return [];
+  }
   const stream = await location.read(file.path);
   // A file can play although its tags are beyond reading.
   return readTaggedLyrics(stream, file)

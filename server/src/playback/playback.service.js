@@ -165,8 +165,10 @@ export class PlaybackService {
     if (isLive) {
       return false;
     }
-    const { files } = await this.media.find(itemId, versionId);
-    return !files.some(file => file.isOnlineOnly);
+    const files = (await this.media.versionsOf(itemId))
+      .filter(({ id }) => !versionId || id === versionId)
+      .flatMap(version => version.files ?? []);
+    return !(await this.media.wouldDownload(files));
   }
 
   async #sessionDetailsOf(

@@ -3,6 +3,9 @@ import { cleanLine } from './text';
 const ADULT = 18;
 const OLDEST_LIMIT = 21;
 
+/** Above every limit, for a video whose NFO file can't be read yet. */
+export const AGE_UNTIL_READ = 99;
+
 // Most boards put the age in the rating, as in "FSK 12". These do not.
 const AGE_BY_RATING = {
   G: 0,
@@ -91,7 +94,7 @@ export function readAgeRating(text) {
 /** The rating of whichever is for the oldest viewers. */
 export function strictestRating(rated) {
   const [{ ageRating = null, minAge = null } = {}] = rated
-    .filter(entry => entry.ageRating)
+    .filter(entry => entry.ageRating || entry.minAge === AGE_UNTIL_READ)
     .sort((a, b) => (b.minAge ?? -1) - (a.minAge ?? -1));
   return { ageRating, minAge };
 }

@@ -12,6 +12,13 @@ export async function readSidecar(file, open) {
   return withFile(open, file, ({ read }) => read(0, file.size));
 }
 
+/** The warning for a skipped sidecar. One that would not open is tried again. */
+export const warningFor = ({ path }, message, error) => ({
+  path,
+  message,
+  ...(isLocationError(error) && { mayPass: true }),
+});
+
 /** Whether one file is to blame for an error, and not its drive or share. */
 export const isFaultOfFile = error =>
   error instanceof UnreadableFile || (isLocationError(error) && !isAway(error));

@@ -1,7 +1,7 @@
 import { reasonFor } from '../locations/failures';
 import { nameOf } from '../locations/paths';
 import { isPlausibleYear } from './names/titles';
-import { isFaultOfFile, readSidecar } from './readSidecar';
+import { isFaultOfFile, readSidecar, warningFor } from './readSidecar';
 
 // Google Takeout dates its files by the export, and puts the time at which each
 // was taken in a JSON file beside it.
@@ -38,7 +38,7 @@ export async function loadTakenMs(file, { open, warnings }) {
     }
     const reason = isBroken ? 'It is not valid JSON.' : reasonFor(error);
     const message = `The date in this file was skipped. ${reason}`;
-    warnings.push({ path: file.path, message });
+    warnings.push(warningFor(file, message, error));
     return null;
   }
 }

@@ -8,6 +8,28 @@ const isUnder = topNames => sql`split_part(path, '/', 1) = any(${topNames})`;
 const isCovered = within =>
   within ? sql`(strpos(path, '/') = 0 or ${isUnder(within)})` : sql`true`;
 
+const MOST_LOOKALIKES = 20;
+
+const nameIn = path => sql`substring(${path} from '[^/]*$')`;
+
+// The known file with the size and date of the change `c`: the one at its path,
+// else a missing one, which may have moved there.
+const lastSeen = sql`
+  select json_build_object('partialHash', f.partial_hash,
+    'fingerprint', f.fingerprint, 'durationSec', f.duration_sec,
+    'headerFormat', f.header_format)
+  from json_to_record(c.found) seen (size bigint, "modifiedMs" bigint), lateral (
+    select * from files where (source_id, path, size, modified_ms)
+      = (c.source_id, c.path, seen.size, seen."modifiedMs")
+    union all (
+      select * from files where missing and (source_id, size, modified_ms)
+        = (c.source_id, seen.size, seen."modifiedMs")
+      limit ${MOST_LOOKALIKES})
+  ) f
+  where f.problem is null
+  order by f.path <> c.path, ${nameIn(sql`f.path`)} <> ${nameIn(sql`c.path`)}
+  limit 1`;
+
 /** The running scan's list of work, which is too long to keep in memory. */
 @Injectable()
 @Dependencies(Database)
@@ -24,7 +46,7 @@ export class ChangesRepository {
 
   /**
    * Notes how `files` differ from the known files with a path after `after`, up
-   * to `through` or else to the end.
+   * to `through` or else to the end. One that has got what it awaited differs too.
    */
   compare(sourceId, files, { after, through, within }) {
     return this.db.run(sql`
@@ -33,14 +55,34 @@ export class ChangesRepository {
       from unnest(
         ${files.map(file => file.path)}::text[],
         ${files.map(file => file.fingerprint)}::text[],
+        ${files.map(file => JSON.stringify(file.awaitedPaths ?? []))}::jsonb[],
         ${files.map(file => JSON.stringify(file))}::text[]
-      ) seen (path, fingerprint, found)
+      ) seen (path, fingerprint, awaited_paths, found)
       full join (
-        select path, fingerprint from files
+        select path, fingerprint, awaited_paths from files
         where source_id = ${sourceId} and not missing and ${isCovered(within)}
           and path > ${after} ${through ? sql`and path <= ${through}` : empty}
       ) known using (path)
-      where (seen.fingerprint = known.fingerprint) is not true`);
+      where (seen.fingerprint = known.fingerprint) is not true
+        or not known.awaited_paths <@ seen.awaited_paths`);
+  }
+
+  /** What has left the disk is not read again, so it keeps all of its details. */
+  async noteOnlineOnly(sourceId, files) {
+    const rows = files
+      .filter(file => file.awaitedPaths)
+      .map(({ path, awaitedPaths }) => ({ path, awaited: awaitedPaths }));
+    if (rows.length === 0) {
+      return;
+    }
+    await this.db.run(sql`
+      update files f set awaited_paths = seen.awaited
+      from json_to_recordset(${JSON.stringify(rows)})
+        as seen (path text, awaited jsonb)
+      where f.source_id = ${sourceId} and f.path = seen.path
+        and f.path between ${rows[0].path} and ${rows.at(-1).path}
+        and coalesce(f.awaited_paths, '[]') <@ seen.awaited
+        and f.awaited_paths is distinct from seen.awaited`);
   }
 
   /** Files in a place that could not be listed do not count as gone. */
@@ -101,15 +143,15 @@ export class ChangesRepository {
       where source_id = ${sourceId} and path = any(array(select path from gone))`);
   }
 
-  /** What the walk found, for the next files to read, with `isOpened`. */
+  /** What the walk found, for the next files to read, with `isOpened` and `lastSeen`. */
   async nextToRead(sourceId, after, limit) {
     const rows = await this.db.many(sql`
       select found, (
         select is_opened from files f where (f.source_id, f.path) = (c.source_id, c.path)
-      ) as is_opened
+      ) as is_opened, (${lastSeen}) as last_seen
       from scan_changes c
       where source_id = ${sourceId} and path > ${after}
       order by path limit ${limit}`);
-    return rows.map(({ found, isOpened }) => ({ ...found, isOpened }));
+    return rows.map(({ found, ...known }) => ({ ...found, ...known }));
   }
 }

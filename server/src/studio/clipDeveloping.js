@@ -4,7 +4,7 @@ import { Originals } from '../artwork/originals';
 import { Log } from '../core/log';
 import { Enrichment } from '../enrich/enrichment';
 import { FileMissingError } from '../locations/sourceLocation';
-import { MediaRepository } from '../media/media.repository';
+import { MediaService } from '../media/media.service';
 import { ClipsRepository } from './clips.repository';
 import { Decoders } from './developing/decoders';
 import { Developer } from './developing/developer';
@@ -21,7 +21,7 @@ const PLAY_WAITS_MS = 15_000;
 @Injectable()
 @Dependencies(
   ClipsRepository,
-  MediaRepository,
+  MediaService,
   Proxies,
   Developer,
   Decoders,
@@ -32,7 +32,7 @@ const PLAY_WAITS_MS = 15_000;
 export class ClipDeveloping {
   constructor(
     repository,
-    versions,
+    media,
     proxies,
     developer,
     decoders,
@@ -41,7 +41,7 @@ export class ClipDeveloping {
     log,
   ) {
     this.repository = repository;
-    this.versions = versions;
+    this.media = media;
     this.proxies = proxies;
     this.developer = developer;
     this.decoders = decoders;
@@ -61,6 +61,7 @@ export class ClipDeveloping {
       run: async ({ itemId }, signal) => {
         const clip = await this.clipOf(itemId);
         if (await this.#canDevelop(clip)) {
+          await this.media.requireOnDisk(clip.version.files);
           await this.proxies.make(clip, signal);
         }
       },
@@ -69,7 +70,7 @@ export class ClipDeveloping {
 
   async clipOf(itemId) {
     const clip = await this.repository.find(itemId);
-    const [version] = await this.versions.versionsOf(itemId);
+    const [version] = await this.media.versionsOf(itemId);
     if (!clip || !version?.files) {
       throw new FileMissingError();
     }
@@ -124,6 +125,7 @@ export class ClipDeveloping {
 
   async #stillOf(item, width) {
     const clip = await this.clipOf(item.id);
+    await this.media.requireOnDisk(clip.version.files);
     if (await this.#canDevelop(clip)) {
       return this.developer.still(clip.format, clip.version.files[0], width);
     }

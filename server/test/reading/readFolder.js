@@ -7,16 +7,16 @@ import { findSidecars } from '../../src/reading/findSidecars';
 export async function describeIn(root, sourceType, path) {
   const location = new FolderLocation({ path: root });
   const listings = new Map();
-  const list = folder => {
-    const { files, folders } = location.list(folder, () => {});
+  const list = async folder => {
+    const { files, folders } = await location.list(folder, () => {});
     listings.set(folder, { files, folders });
-    folders.forEach(name => list(joinPath(folder, name)));
+    await Promise.all(folders.map(name => list(joinPath(folder, name))));
   };
-  list('');
+  await list('');
 
   let bytesRead = 0;
-  const open = file => {
-    const handle = location.open(file);
+  const open = async file => {
+    const handle = await location.open(file);
     const read = (offset, length) => {
       bytesRead += length;
       return handle.read(offset, length);

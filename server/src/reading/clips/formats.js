@@ -1,3 +1,5 @@
+import { extensionOf } from '../paths';
+
 export const CINEMA_DNG = 'CinemaDNG';
 export const PRORES_RAW = 'ProRes RAW';
 
@@ -23,6 +25,10 @@ export const FORMAT_BY_EXTENSION = {
   nev: 'N-RAW',
   r3d: 'REDCODE',
 };
+
+/** Whether a file's name shows that only its camera's proxy is ever played. */
+export const playsFromProxy = path =>
+  CLOSED_FORMATS.includes(FORMAT_BY_EXTENSION[extensionOf(path)]);
 
 export const isRawFormat = format =>
   DEVELOPED_FORMATS.includes(format) || CLOSED_FORMATS.includes(format);

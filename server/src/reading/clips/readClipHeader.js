@@ -1,6 +1,8 @@
+import { isOnlyOnline, reasonFor } from '../../locations/failures';
 import { withFile } from '../headers/openFile';
 import { requireWhole } from '../headers/wholeness';
 import { extensionOf } from '../paths';
+import { warningFor } from '../readSidecar';
 import { UnreadableFile } from '../unreadableFile';
 import { firstStated, pictureOf } from './cameraMeta';
 import { CLOSED_FORMATS, FORMAT_BY_EXTENSION } from './formats';
@@ -35,10 +37,10 @@ async function readOwnHeader(file) {
 /** A sidecar that can't be read costs the clip only what it would have added. */
 const readSidecar = ({ open, warnings }, file, read) =>
   withFile(open, file, read).catch(error => {
-    if (!(error instanceof UnreadableFile)) {
+    if (!(error instanceof UnreadableFile || isOnlyOnline(error))) {
       throw error;
     }
-    warnings.push({ path: file.path, message: error.message });
+    warnings.push(warningFor(file, reasonFor(error), error));
     return null;
   });
 
@@ -67,12 +69,12 @@ function lengthOfSequence({ companions }, header) {
   return { durationSec: framePathsOf(companions).length / frameRate };
 }
 
-/** Opening an online-only file would download it, but its played proxy has arrived. */
+/** Opening an online-only file would download it, but its proxy may be here. */
 async function readOnlineOnly(reading) {
-  const { path, isOpened } = reading.file;
+  const { path, mayOpenProxy } = reading.file;
   return firstStated(
     { format: FORMAT_BY_EXTENSION[extensionOf(path)] },
-    isOpened && (await readProxies(reading)),
+    mayOpenProxy && (await readProxies(reading)),
   );
 }
 

@@ -1,9 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { reasonFor } from '../../locations/failures';
+import { isLocationError, reasonFor } from '../../locations/failures';
+import { AGE_UNTIL_READ } from '../ageRatings';
 import { decodeText } from '../decodeText';
-import { isFaultOfFile, readSidecar } from '../readSidecar';
+import { isFaultOfFile, readSidecar, warningFor } from '../readSidecar';
 import { nfoDetails } from './nfoDetails';
 import { parseNfo } from './parseNfo';
+
+const ROOTS_WITH_RATINGS = ['movie', 'tvshow', 'episodedetails'];
 
 // Every episode asks for its series' file, and every track for its album's.
 const recent = new LRUCache({ max: 16 });
@@ -23,21 +26,28 @@ async function loadOne(file, rootName, open) {
   return recent.get(key).details;
 }
 
-/** The details in the first of these files that has any. A bad one is a warning. */
+/**
+ * The details in the first of these files that has any. A bad one is a warning, and
+ * one that would not open may hold any age rating.
+ */
 export async function loadNfo(files, rootName, { open, warnings }) {
+  let untilRead = {};
   for (const file of files) {
     try {
       const details = await loadOne(file, rootName, open);
       if (details) {
-        return details;
+        return { ...details, ...untilRead };
       }
     } catch (error) {
       if (!isFaultOfFile(error)) {
         throw error;
       }
       const message = `This NFO file was skipped. ${reasonFor(error)}`;
-      warnings.push({ path: file.path, message });
+      warnings.push(warningFor(file, message, error));
+      if (isLocationError(error) && ROOTS_WITH_RATINGS.includes(rootName)) {
+        untilRead = { minAge: AGE_UNTIL_READ };
+      }
     }
   }
-  return {};
+  return untilRead;
 }

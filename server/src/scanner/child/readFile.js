@@ -3,6 +3,7 @@ import {
   isAway,
   isGone,
   isLocationError,
+  isOnlyOnline,
   locationError,
   reasonFor,
 } from '../../locations/failures';
@@ -47,7 +48,8 @@ async function hashOfEnds(handle, { size }) {
   return shortHash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
 }
 
-// A cloud folder's file must stay the same file as its content comes and goes.
+// A file must stay the same file as its content comes and goes, so one that was
+// first seen without it goes on being known by its size and date.
 const hashOfListing = ({ size, modifiedMs }) =>
   shortHash(`${size} ${modifiedMs}`);
 
@@ -55,6 +57,16 @@ const identityOf = (partialHash, { modifiedMs }) => ({
   partialHash,
   revision: shortHash(`${partialHash} ${modifiedMs}`),
 });
+
+/** A file awaits what the walk found online, and the sidecars that would not open. */
+function gapsIn({ warnings }, { awaitedPaths = [] }) {
+  const unread = warnings.filter(each => each.mayPass).map(each => each.path);
+  const awaited = [...new Set([...awaitedPaths, ...unread])];
+  return {
+    isPartial: unread.length > 0,
+    awaitedPaths: awaited.length > 0 ? awaited : null,
+  };
+}
 
 async function readOpenFile(location, sourceType, found, handle) {
   const { path, size, modifiedMs, sidecars } = found;
@@ -68,10 +80,17 @@ async function readOpenFile(location, sourceType, found, handle) {
     open: async other =>
       other === path ? { ...handle, close() {} } : location.open(other),
   });
-  const partialHash = location.isCloud
+  const isKnownByListing =
+    location.isCloud ||
+    (found.lastSeen && found.lastSeen.partialHash === hashOfListing(found));
+  const partialHash = isKnownByListing
     ? hashOfListing(found)
     : await hashOfEnds(handle, found);
-  return { ...description, ...identityOf(partialHash, found) };
+  return {
+    ...description,
+    ...gapsIn(description, found),
+    ...identityOf(partialHash, found),
+  };
 }
 
 /** Showing a frame of a video would download it. */
@@ -85,10 +104,12 @@ function withoutFrames(item) {
 }
 
 async function readByName(location, sourceType, found) {
-  const { path, size, modifiedMs, sidecars, isOpened } = found;
+  const { path, size, modifiedMs, sidecars, isOpened, lastSeen } = found;
+  // In a cloud folder, a proxy may look stored before it has been played.
+  const mayOpenProxy = isOpened || !location.isCloud;
   const { item, parent, ...description } = await describeFile({
     sourceType,
-    file: { path, size, modifiedMs, isOpened, isOnlineOnly: true },
+    file: { path, size, modifiedMs, mayOpenProxy, isOnlineOnly: true },
     sidecars,
     open: async other => location.open(other),
   });
@@ -96,8 +117,33 @@ async function readByName(location, sourceType, found) {
     ...description,
     item: withoutFrames(item),
     parent: parent && withoutFrames(parent),
-    ...identityOf(hashOfListing(found), found),
+    ...gapsIn(description, found),
+    isPartial: true,
+    ...identityOf(lastSeen?.partialHash ?? hashOfListing(found), found),
   };
+}
+
+async function readWhatIsThere(location, sourceType, found) {
+  if (wouldDownload(location, found)) {
+    return readByName(location, sourceType, found);
+  }
+  let handle;
+  try {
+    handle = await location.open(found.path);
+    return await readOpenFile(location, sourceType, found, handle);
+  } catch (error) {
+    if (!isOnlyOnline(error)) {
+      throw error;
+    }
+    // It has left the disk since the walk.
+    const awaitedPaths = [found.path, ...(found.awaitedPaths ?? [])];
+    return await readWhatIsThere(location, sourceType, {
+      ...found,
+      awaitedPaths,
+    });
+  } finally {
+    await handle?.close();
+  }
 }
 
 async function explain(error, location, sourceType) {
@@ -119,19 +165,13 @@ async function explain(error, location, sourceType) {
 
 /**
  * A reading of a file that the walk found: what `describeFile` says, with its
- * `partialHash` and `revision`, or else `{ problem, retry }`.
+ * `partialHash`, `revision`, `isPartial` and `awaitedPaths`, or else
+ * `{ problem, retry }`.
  */
 export async function readFile(location, sourceType, found) {
-  let handle;
   try {
-    if (wouldDownload(location, found)) {
-      return await readByName(location, sourceType, found);
-    }
-    handle = await location.open(found.path);
-    return await readOpenFile(location, sourceType, found, handle);
+    return await readWhatIsThere(location, sourceType, found);
   } catch (error) {
-    return await explain(error, location, sourceType);
-  } finally {
-    await handle?.close();
+    return explain(error, location, sourceType);
   }
 }

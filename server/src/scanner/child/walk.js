@@ -1,12 +1,13 @@
 import { shortHash } from '../../core/shortHash';
 import { isGone, locationError, reasonFor } from '../../locations/failures';
 import { holdsMedia } from '../../locations/holdsMedia';
-import { joinPath } from '../../locations/paths';
+import { folderOf, joinPath, nameOf } from '../../locations/paths';
 import { findSidecars } from '../../reading/findSidecars';
 import { isIgnoredFolder } from '../../reading/litter';
 import { isMediaPath } from '../../reading/readName';
 import { isSidecarFolder } from '../../reading/sidecarFolders';
 import { whyUnsupported } from '../../reading/unsupported';
+import { awaitedPathsOf } from './awaitedPaths';
 import { applyIgnoreFiles, isIgnoreFile } from './ignoreFiles';
 
 const PAGE_ENTRIES = 1000;
@@ -29,6 +30,7 @@ function inPathOrder({ files, folders }) {
  */
 export class Walk {
   #listings = new Map();
+  #hasMetOnlineOnly = false;
   #entries = this.#visitSource();
 
   constructor(location, { type, hasFiles, within, onProgress }) {
@@ -134,8 +136,14 @@ export class Walk {
     }
     const facts = JSON.stringify([size, modifiedMs, sidecars]);
     const fingerprint = shortHash(facts);
-    return { path, size, modifiedMs, sidecars, fingerprint };
+    const awaitedPaths = this.#hasMetOnlineOnly
+      ? awaitedPathsOf(path, sidecars, this.#isOnlineOnly)
+      : undefined;
+    return { path, size, modifiedMs, sidecars, fingerprint, awaitedPaths };
   }
+
+  #isOnlineOnly = path =>
+    this.#listings.get(folderOf(path))?.onlineOnly.has(nameOf(path));
 
   #isMedia = path => isMediaPath(this.type, path);
 
@@ -145,7 +153,11 @@ export class Walk {
   async #list(folder, keptFor = folder) {
     if (!this.#listings.has(folder)) {
       const listing = await this.location.list(folder, this.onProgress);
-      this.#listings.set(folder, { ...listing, keptFor });
+      const onlineOnly = new Set(
+        listing.files.filter(file => file.isOnlineOnly).map(file => file.name),
+      );
+      this.#hasMetOnlineOnly ||= onlineOnly.size > 0;
+      this.#listings.set(folder, { ...listing, onlineOnly, keptFor });
       this.onProgress();
     }
     return this.#listings.get(folder);

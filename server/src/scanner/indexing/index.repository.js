@@ -79,18 +79,22 @@ class BatchWriter {
     return this.db.run(sql`
       insert into files (source_id, path, version_id, part_no, size, modified_ms,
         partial_hash, fingerprint, revision, duration_sec, companions, pending,
-        warnings, header_format)
+        warnings, header_format, awaited_paths)
       select ${this.sourceId}, * from ${recordsOf(rows)} as (
         path text, "versionId" uuid, "partNo" integer, size bigint,
         "modifiedMs" bigint, "partialHash" text, fingerprint text, revision text,
         "durationSec" float8, companions jsonb, pending text[], warnings jsonb,
-        "headerFormat" jsonb)
+        "headerFormat" jsonb, "awaitedPaths" jsonb)
       on conflict (source_id, path) do update set
         version_id = excluded.version_id, part_no = excluded.part_no,
         size = excluded.size, modified_ms = excluded.modified_ms,
         partial_hash = excluded.partial_hash, fingerprint = excluded.fingerprint,
         revision = excluded.revision, duration_sec = excluded.duration_sec,
-        companions = excluded.companions, pending = excluded.pending,
+        companions = excluded.companions, awaited_paths = excluded.awaited_paths,
+        -- A sidecar that is tried again in vain is no reason to repeat the steps.
+        pending = case when (files.fingerprint, files.awaited_paths)
+            = (excluded.fingerprint, excluded.awaited_paths)
+          then files.pending else excluded.pending end,
         header_format = excluded.header_format,
         warnings = excluded.warnings, problem = null, missing = false,
         probe = case when files.revision = excluded.revision then files.probe end`);
@@ -108,7 +112,7 @@ class BatchWriter {
         size = excluded.size, modified_ms = excluded.modified_ms,
         fingerprint = excluded.fingerprint, revision = excluded.revision,
         problem = excluded.problem, probe = null, header_format = null,
-        pending = '{}',
+        pending = '{}', awaited_paths = null,
         version_id = case when not files.missing then files.version_id end,
         missing = false`);
   }

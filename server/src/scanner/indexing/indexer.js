@@ -6,6 +6,7 @@ import { strictestRating } from '../../reading/ageRatings';
 import { keyOf } from './chooseItems';
 import { findEarlierFiles } from './findEarlierFiles';
 import { IndexRepository } from './index.repository';
+import { keepUnreadDetails } from './keepUnreadDetails';
 import { isFilled } from './mergeDetails';
 import { planItems } from './planItems';
 import { planVersions } from './planVersions';
@@ -82,7 +83,10 @@ export class Indexer {
       keysIn(readings),
       [...earlierOf.values()].map(file => file.itemId),
     );
-    const items = planItems(readings, knownItems);
+    const items = planItems(
+      keepUnreadDetails(readings, knownItems),
+      knownItems,
+    );
 
     const knownIds = items.placed
       .filter(({ item }) => !item.isNew)
@@ -137,6 +141,7 @@ export class Indexer {
       partialHash: reading.partialHash,
       revision: reading.revision,
       companions: reading.companions,
+      awaitedPaths: reading.awaitedPaths,
       headerFormat: reading.headerFormat,
       versionId,
       partNo: version.partNo,

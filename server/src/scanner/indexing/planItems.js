@@ -106,7 +106,7 @@ export function planItems(readings, knownItems) {
     const reading = readings[n];
     const row = drafts.describe(item, reading.item, reading);
     row.artists = artists.respell(row.artists);
-    row.artistIds = artists.idsOf(reading);
+    row.artistIds = reading.artistIds ?? artists.idsOf(reading);
     row.extraOf = row.kind === 'extra' ? reading.parent : null;
     // A probe sees HDR that a header does not state.
     row.hdr ||= reading.earlier?.revision === reading.revision && item.hdr;

@@ -42,6 +42,7 @@ async function compareEveryPage(scan, child) {
       !isLast && child.call('continueWalk'),
       (isLast || through) &&
         changes.compare(source.id, files, { after, through, within }),
+      changes.noteOnlineOnly(source.id, files),
     ]);
     if (isLast) {
       return { unreadable, playlists };

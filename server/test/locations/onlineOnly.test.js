@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import { describe, it } from 'node:test';
+import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { untilEnriched } from '../support/library';
+import { makeMedia } from '../support/media';
+import { waitFor } from '../support/waitFor';
+import {
+  makeOnlineOnly,
+  NEEDS_SPARSE_FILES,
+  wasFetched,
+} from './support/onlineOnly';
+
+const FILM = 'Harbour (2001)/Harbour (2001).mp4';
+
+const home = shareHousehold();
+
+async function addAndEnrich(type, shelf) {
+  const source = await home.add(type, shelf);
+  await untilEnriched(home.owner);
+  return source;
+}
+
+async function onlineFilm() {
+  const shelf = await shelfWith(FILM);
+  const file = shelf.pathOf(FILM);
+  const download = await makeOnlineOnly(file);
+  const source = await addAndEnrich('movies', shelf);
+  const [movie] = await home.list('movie');
+  return { shelf, file, download, source, movie };
+}
+
+describe('an online-only file in a plain folder', NEEDS_SPARSE_FILES, () => {
+  it('is listed by its name, as no problem', async () => {
+    const { source, movie } = await onlineFilm();
+    assert.deepEqual([movie.title, movie.year], ['Harbour', 2001]);
+    assert.deepEqual(await home.problems(source), []);
+  });
+
+  it('is fetched by no scan, and by nothing that follows one', async () => {
+    const { file } = await onlineFilm();
+    assert.equal(await wasFetched(file), false);
+  });
+
+  it('is not read again by the next scan', async () => {
+    await onlineFilm();
+    await home.rescan();
+    assert.equal((await home.ask('/scan')).filesToRead, 0);
+  });
+
+  it('is not fetched by opening its page or preparing it for a channel', async () => {
+    const { file, movie } = await onlineFilm();
+    await home.open(movie);
+    await home.owner.post(`/playback/${movie.id}/prepare`, {}).expect(200);
+    assert.equal(await wasFetched(file), false);
+  });
+
+  it('gains its length and picture once it is on the disk', async () => {
+    const { download, movie } = await onlineFilm();
+    await download();
+    await home.rescan();
+    await waitFor(async () => (await home.open(movie)).thumbhash);
+    assert.equal(Math.round((await home.open(movie)).durationSec), 2);
+  });
+
+  it('goes on playing while its details are read', async () => {
+    const { download, movie } = await onlineFilm();
+    await download();
+    const { body } = await home.owner.post(`/playback/${movie.id}`, {});
+    await home.rescan();
+    await home.owner.get(body.url).expect(200);
+  });
+
+  it('is not fetched for the other part of its film', async () => {
+    const shelf = await shelfWith('Tide (1999) cd1.mp4', 'Tide (1999) cd2.mp4');
+    await makeOnlineOnly(shelf.pathOf('Tide (1999) cd2.mp4'));
+    await addAndEnrich('movies', shelf);
+    assert.equal(await wasFetched(shelf.pathOf('Tide (1999) cd2.mp4')), false);
+  });
+
+  it('is not fetched for its lyrics', async () => {
+    const shelf = await shelfWith();
+    await shelf.addTrack('Gulls/Shore/01 one.mp3');
+    await makeOnlineOnly(shelf.pathOf('Gulls/Shore/01 one.mp3'));
+    await addAndEnrich('music', shelf);
+    const [{ id }] = await home.list('track');
+    await home.ask(`/items/${id}/lyrics`);
+    assert.equal(
+      await wasFetched(shelf.pathOf('Gulls/Shore/01 one.mp3')),
+      false,
+    );
+  });
+
+  it('is not fetched for its thumbnail if it is a photo', async () => {
+    const shelf = await shelfWith();
+    const file = await makeMedia(
+      shelf.pathOf('a.jpg'),
+      '-f lavfi -i testsrc2 -frames:v 1',
+    );
+    await makeOnlineOnly(file);
+    await addAndEnrich('photos', shelf);
+    assert.equal(await wasFetched(file), false);
+  });
+});
+
+it('a film that is mostly a hole is read like any other', async () => {
+  const shelf = await shelfWith(FILM);
+  await fs.truncate(shelf.pathOf(FILM), 10e6);
+  await home.add('movies', shelf);
+  assert.equal(Math.round((await home.list('movie'))[0].durationSec), 2);
+});
