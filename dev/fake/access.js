@@ -10,6 +10,11 @@ export function admit(state, access, headers) {
   if (access !== 'public' && !device) {
     refuse(401, 'This device is signed out. Connect to the server again.');
   }
+  if (access !== 'public' && device.isWaiting) {
+    refuse(503, 'The owner has yet to confirm this phone.', {
+      code: 'deviceWaiting',
+    });
+  }
   if (['profile', 'owner'].includes(access) && !profile) {
     refuse(403, 'Choose a profile first.', { code: 'profileNotOpen' });
   }

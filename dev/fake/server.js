@@ -17,7 +17,9 @@ export function serverRoutes({ route, state }) {
   route('GET /server', 'public', ({ device, now }) => {
     const full = describeServer(state, now);
     const { id, name, edition } = full;
-    return device ? full : { id, name, edition, now: full.now };
+    return device && !device.isWaiting
+      ? full
+      : { id, name, edition, now: full.now };
   });
 
   route('POST /server/proof', 'public', ({ body, ...caller }) => {

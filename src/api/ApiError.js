@@ -1,3 +1,5 @@
+import { OBSTACLES } from '../lib/obstacles';
+
 /**
  * A failed call, with a `message` fit to show. `status` is 0 where no answer
  * came; `reason` then is 'offline', 'slow', 'dropped', 'cancelled' or
@@ -28,7 +30,12 @@ export function noAnswer(reason, serverName = 'your server') {
 }
 
 /** Why the server is out of reach. With no network, the phone is what needs looking at. */
-export function outOfReach({ hasNetwork, serverName }) {
+export function outOfReach({ hasNetwork, serverName, obstacle }) {
+  if (obstacle) {
+    return new ApiError(OBSTACLES[obstacle].advice(serverName), {
+      reason: 'offline',
+    });
+  }
   return hasNetwork
     ? noAnswer('offline', serverName)
     : new ApiError("You're offline. Connect to Wi-Fi or mobile data.", {

@@ -15,6 +15,10 @@ const TRUST_MS = 60_000;
  * then none. An address counts only once it has proved that it holds the key
  * pinned at pairing. `get` and `subscribe` give `{ link, base }`; offline,
  * `base` stays as it was, so that cached artwork keeps its address.
+ *
+ * A server that answers but does not serve this phone counts as offline too,
+ * with an `obstacle`: 'waiting' until the owner confirms the phone after a
+ * restore, or 'replaced' while the key's holder runs on another database.
  */
 export class Transport {
   #parts;
@@ -25,9 +29,10 @@ export class Transport {
   #retryTimer;
   #stopBrowsing = null;
   #isStopped = false;
+  #wasToldToWait = false;
 
-  constructor({ session, network, discovery, holdsKey }) {
-    this.#parts = { session, network, discovery, holdsKey };
+  constructor({ session, network, discovery, keyHolderAt, stillWaits }) {
+    this.#parts = { session, network, discovery, keyHolderAt, stillWaits };
     this.#store = createStore(this.#firstGuess());
     this.get = this.#store.get;
     this.subscribe = this.#store.subscribe;
@@ -59,6 +64,7 @@ export class Transport {
     return outOfReach({
       hasNetwork: this.#parts.network.current().isConnected,
       serverName: this.#server()?.name,
+      obstacle: this.get().obstacle,
     });
   }
 
@@ -67,6 +73,12 @@ export class Transport {
     if (base === this.#provenBase() && Date.now() <= this.#trustedUntilMs) {
       this.#trustedUntilMs = Date.now() + TRUST_MS;
     }
+  }
+
+  /** Tells it that the server has refused a call until this phone is confirmed. */
+  noteWaiting() {
+    this.#wasToldToWait = true;
+    this.#settle(this.#offline('waiting'));
   }
 
   /** For when the phone may have moved: calls wait until a route is proven. */
@@ -78,6 +90,7 @@ export class Transport {
   /** For when the paired server is another one, or none. */
   reset() {
     this.#forget();
+    this.#wasToldToWait = false;
     this.#store.set(this.#firstGuess());
   }
 
@@ -117,37 +130,56 @@ export class Transport {
     return { link, base };
   }
 
-  #proves(route) {
-    return this.#parts.holdsKey(route, {
-      publicKey: this.#server()?.publicKey,
-      timeoutMs: route.link === 'home' ? LAN_TIMEOUT_MS : RELAY_TIMEOUT_MS,
-    });
+  #offline(obstacle) {
+    return { link: 'offline', base: this.get().base, obstacle };
+  }
+
+  /** The route itself if it leads to a server that serves this phone. */
+  async #tryRoute(route) {
+    const { keyHolderAt, stillWaits } = this.#parts;
+    const { id, publicKey } = this.#server() ?? {};
+    const timeoutMs = route.link === 'home' ? LAN_TIMEOUT_MS : RELAY_TIMEOUT_MS;
+    const holderId = await keyHolderAt(route, { publicKey, timeoutMs });
+    if (holderId !== id) {
+      return holderId ? this.#offline('replaced') : this.#offline();
+    }
+    return this.#wasToldToWait && (await stillWaits(route.base, timeoutMs))
+      ? this.#offline('waiting')
+      : route;
   }
 
   async #findRoute(firstLink) {
     if (!this.#parts.network.current().isConnected) {
-      return null;
+      return this.#offline();
     }
     const routes = this.#routes();
+    let obstacle;
     for (const route of firstLink === 'remote' ? routes.reverse() : routes) {
-      if (await this.#proves(route)) {
+      const outcome = await this.#tryRoute(route);
+      if (outcome === route) {
         return route;
       }
+      obstacle ??= outcome.obstacle;
     }
-    return null;
+    return this.#offline(obstacle);
   }
 
   #startSearch(firstLink) {
     const search = this.#findRoute(firstLink).then(route => {
       if (this.#search === search) {
-        this.#settle(route ?? { link: 'offline', base: this.get().base });
+        this.#settle(route);
       }
     });
     return search;
   }
 
-  #settle({ link, base }) {
-    const hasChanged = link !== this.get().link || base !== this.get().base;
+  #settle({ link, base, obstacle }) {
+    const before = this.get();
+    const hasChanged =
+      link !== before.link ||
+      base !== before.base ||
+      obstacle !== before.obstacle;
+    this.#wasToldToWait &&= link === 'offline';
     this.#search = null;
     this.#trustedUntilMs = Date.now() + TRUST_MS;
     clearTimeout(this.#retryTimer);
@@ -161,7 +193,7 @@ export class Transport {
       this.#browse();
     }
     if (hasChanged) {
-      this.#store.set({ link, base });
+      this.#store.set({ link, base, obstacle });
     }
   }
 
@@ -195,12 +227,16 @@ export class Transport {
   async #tryFound(found) {
     const route = { link: 'home', base: baseOfFound(found), isDirect: true };
     const isOurs = () => found.id === this.#server()?.id;
-    if (isOurs() && (await this.#proves(route)) && isOurs()) {
+    if (!isOurs()) {
+      return;
+    }
+    const outcome = await this.#tryRoute(route);
+    if (isOurs() && (outcome === route || outcome.obstacle === 'waiting')) {
       this.#parts.session.updateServer({
         homeUrl: route.base,
         isHomeDirect: true,
       });
-      this.#settle(route);
+      this.#settle(outcome);
     }
   }
 }

@@ -1,5 +1,6 @@
 import { LIMITS_STAMP } from '../../contract/profileLimits';
 import { noAnswer, toApiError } from './ApiError';
+import { isWaitingRefusal } from './waiting';
 
 // Long enough for a sleeping NAS to spin its disks up.
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -109,6 +110,10 @@ export function createClient({
   }
 
   async function recover(error, base, call) {
+    if (isWaitingRefusal(error)) {
+      transport.noteWaiting();
+      throw transport.offlineError();
+    }
     const nextBase = castsDoubtOnRoute(error)
       ? await transport.confirm()
       : base;

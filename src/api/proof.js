@@ -5,13 +5,13 @@ import { homeNonce, proofText } from '../../contract/pairing';
 const NONCE_BYTES = 16;
 
 /**
- * Gives `holdsKey({ link, base, isDirect }, { publicKey, timeoutMs })`, which asks
- * a route to sign a fresh nonce. On a direct route, the server itself has to be
- * at `base`. It sends nothing secret, and resolves to false for silence, a
- * stranger or a wrong signature alike.
+ * Gives `keyHolderAt({ link, base, isDirect }, { publicKey, timeoutMs })`, which
+ * asks a route to sign a fresh nonce. On a direct route, the server itself has to
+ * be at `base`. It sends nothing secret, and resolves to the server's id, or to
+ * null for silence, a stranger or a wrong signature alike.
  */
 export function createKeyCheck({ http, randomBytes }) {
-  return async function holdsKey(route, { publicKey, timeoutMs }) {
+  return async function keyHolderAt(route, { publicKey, timeoutMs }) {
     const { link, base, isDirect } = route;
     const random = bytesToHex(randomBytes(NONCE_BYTES));
     const nonce =
@@ -22,13 +22,14 @@ export function createKeyCheck({ http, randomBytes }) {
         { nonce },
         { timeout: timeoutMs },
       );
-      return ed25519.verify(
+      const holdsKey = ed25519.verify(
         hexToBytes(data.signature),
         utf8ToBytes(proofText(nonce)),
         hexToBytes(publicKey),
       );
+      return holdsKey ? data.serverId : null;
     } catch {
-      return false;
+      return null;
     }
   };
 }

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { describeError } from '../api/ApiError';
+import { joinServer } from '../components/connect/joinServer';
 import { hostOf, readPairingLink } from '../lib/serverAddress';
 import { confirm } from '../overlays/confirm';
 import { showToast } from '../overlays/toasts';
 
 // Anyone can send a link, so its address hears nothing until the user agrees.
-async function followInvitation({ session, pairing }, { base, code }) {
+async function followInvitation(services, { base, code }) {
+  const { session, pairing } = services;
   const { server } = session.get();
   if (server) {
     showToast({
@@ -21,7 +23,7 @@ async function followInvitation({ session, pairing }, { base, code }) {
   });
   try {
     if (isAgreed) {
-      await pairing.pair(await pairing.lookUp([base]), code);
+      await joinServer(services, await pairing.lookUp([base]), code);
     }
   } catch (error) {
     showToast({ message: describeError(error) });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { Txt } from '../components/ui/Txt';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useObstacle } from '../hooks/useObstacle';
 import { timings } from '../theme/motion';
 import { useTheme } from '../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../theme/tokens';
@@ -14,7 +15,9 @@ import { iconSize, layout, radius, space } from '../theme/tokens';
 const MESSAGE = 'Offline — showing downloads';
 const UNTIL_REMOVED = 0;
 
-function BannerPill({ title }) {
+function BannerPill() {
+  const title = useObstacle()?.title ?? MESSAGE;
+  useAnnouncement(title);
   const { colors } = useTheme();
   const marginTop = useSafeAreaInsets().top + layout.headerClearance;
   return (
@@ -33,8 +36,7 @@ function BannerPill({ title }) {
 export function OfflineBanner() {
   const notifier = useRef(null);
   const animationDuration = useReducedMotion() ? 0 : timings.toast.duration;
-  useAnnouncement(MESSAGE);
-  useEffect(() => notifier.current.showNotification({ title: MESSAGE }), []);
+  useEffect(() => notifier.current.showNotification({}), []);
 
   return (
     <NotifierRoot

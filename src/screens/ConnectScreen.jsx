@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AddressStep } from '../components/connect/AddressStep';
 import { CodeStep } from '../components/connect/CodeStep';
+import { joinServer } from '../components/connect/joinServer';
 import { OtherWays } from '../components/connect/OtherWays';
 import { SearchStep } from '../components/connect/SearchStep';
 import { useDiscovery } from '../components/connect/useDiscovery';
@@ -12,8 +13,8 @@ import { useStore } from '../hooks/useStore';
 import { hostOf } from '../lib/serverAddress';
 
 export default function ConnectScreen() {
-  const { pairing, session } = useServices();
-  const { revokedBy } = useStore(session);
+  const services = useServices();
+  const { revokedBy } = useStore(services.session);
   const discovery = useDiscovery();
   const { servers, isDenied } = discovery;
   const [chosen, setChosen] = useState({ step: 'search' });
@@ -23,7 +24,7 @@ export default function ConnectScreen() {
 
   async function pairOrAskForCode(server, code) {
     try {
-      await pairing.pair(server, code);
+      await joinServer(services, server, code);
     } catch (error) {
       if (error.status !== 403 || code) {
         throw error;
@@ -37,7 +38,7 @@ export default function ConnectScreen() {
       <ErrorText
         message={
           revokedBy &&
-          `This phone was signed out of ${revokedBy}. Connect again, and your downloads and progress will be there.`
+          `This phone was signed out of ${revokedBy}. Its downloads and progress are kept for when it connects to that same server.`
         }
       />
       {step === 'search' && (

@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { fetchHome } from '../api/home';
+import { ObstacleCard } from '../components/connect/ObstacleCard';
 import { DownloadsRail } from '../components/home/DownloadsRail';
 import { Greeting } from '../components/home/Greeting';
 import { HomeRows } from '../components/home/HomeRows';
@@ -10,6 +12,7 @@ import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useServerView } from '../hooks/useServerView';
 import { useSession } from '../hooks/useSession';
 import { isHomeEmpty } from '../lib/homeRules';
+import { layout, space } from '../theme/tokens';
 
 export default function HomeScreen() {
   const { link } = useSession();
@@ -21,6 +24,7 @@ export default function HomeScreen() {
   return (
     <TabPage onRefresh={home.refresh}>
       <Greeting />
+      <ObstacleCard style={styles.obstacle} />
       {link === 'offline' && <DownloadsRail />}
       <ViewStates
         view={home}
@@ -38,3 +42,7 @@ export default function HomeScreen() {
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({
+  obstacle: { marginHorizontal: layout.pageEdge, marginBottom: space.xl },
+});

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { ObstacleCard } from '../components/connect/ObstacleCard';
 import { FormFrame } from '../components/form/FormFrame';
 import { CreateOwner } from '../components/profiles/CreateOwner';
 import { LeaveServerButton } from '../components/profiles/LeaveServerButton';
@@ -46,6 +47,7 @@ export default function ProfilePickerScreen() {
           {isEditing ? 'Your household' : "Who's home?"}
         </Txt>
       </View>
+      {profiles && <ObstacleCard />}
       {error && !(profiles && isOffline) && (
         <RetryRow message={error.message} onRetry={refresh} />
       )}

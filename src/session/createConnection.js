@@ -1,6 +1,7 @@
 import { createClient } from '../api/createClient';
 import { createKeyCheck } from '../api/proof';
 import { Transport } from '../api/Transport';
+import { createWaitCheck } from '../api/waiting';
 import { createStore } from '../lib/createStore';
 import { createLocks } from './createLocks';
 import { createOfflinePins } from './createOfflinePins';
@@ -11,8 +12,13 @@ import { createProfiles } from './createProfiles';
 /** Wires the parts that reach the server and say who is calling. */
 export function createConnection({ platform, session, http }) {
   const { network, discovery, randomBytes, deviceName } = platform;
-  const holdsKey = createKeyCheck({ http, randomBytes });
-  const transport = new Transport({ session, network, discovery, holdsKey });
+  const transport = new Transport({
+    session,
+    network,
+    discovery,
+    keyHolderAt: createKeyCheck({ http, randomBytes }),
+    stillWaits: createWaitCheck({ http, session }),
+  });
   const limitsStamp = createStore(null);
   const onLimitsStamp = stamp => stamp && limitsStamp.set(stamp);
   const clientWith = hooks =>

@@ -22,6 +22,9 @@ export function createPairing({
   locks,
   deviceName,
 }) {
+  // The server for whose sake the user has agreed to lose another's things.
+  let agreedServerId = null;
+
   async function identify(base) {
     const host = hostOf(base);
     const client = createPublicClient({ http, base, name: host });
@@ -66,14 +69,39 @@ export function createPairing({
     return baseThroughRelay(base, remoteId);
   }
 
-  /** Throws a 403 where the server wants a code, or another code. */
-  async function pair(found, code) {
+  async function mayJoin({ id, name }, askToDiscard) {
+    const { leftBehind } = session.get();
+    if (!leftBehind || [leftBehind.serverId, agreedServerId].includes(id)) {
+      return true;
+    }
+    agreedServerId = (await askToDiscard?.(name)) ? id : null;
+    return agreedServerId !== null;
+  }
+
+  /**
+   * Throws a 403 where the server wants a code, or another code. A phone that
+   * holds another server's things pairs only if `askToDiscard(serverName)`
+   * resolves to true.
+   */
+  async function pair(found, code, askToDiscard) {
     const base = found.isRelay ? await baseOfInviter(found, code) : found.base;
+    // This comes first, so that declining spends no invitation.
+    if (
+      session.get().leftBehind &&
+      !(await mayJoin(await identify(base), askToDiscard))
+    ) {
+      return;
+    }
     const client = createPublicClient({ http, base, name: found.name });
     const { token, server, reachedAt } = await pairDevice(client, {
       deviceName,
       code,
     });
+    // It may not be the server that answered a moment ago.
+    if (!(await mayJoin(server, askToDiscard))) {
+      return;
+    }
+    agreedServerId = null;
     const { lanHost: host, port } = server;
     const routes = isRelayBase(base)
       ? {

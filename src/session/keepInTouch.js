@@ -33,6 +33,14 @@ export function keepInTouch(services) {
     }
   }
 
+  // The backup may be from before this profile was opened, so it is opened anew.
+  function distrustGrant() {
+    const { profile } = session.get();
+    if (transport.get().obstacle === 'waiting' && profile && !profile.hasPin) {
+      session.setGrantedProfileId(null);
+    }
+  }
+
   function onRouteChange() {
     const wasOffline = link === 'offline';
     link = transport.get().link;
@@ -61,6 +69,7 @@ export function keepInTouch(services) {
     () => appState.remove(),
     session.subscribe(onSessionChange),
     session.onReset(sendQueued),
+    transport.subscribe(distrustGrant),
     transport.subscribe(onRouteChange),
     limitsStamp.subscribe(checkLimits),
     platform.network.subscribe(() => transport.recheck()),

@@ -26,10 +26,7 @@ export class IdentityController {
   @ForAnyone()
   @Args(Viewer())
   async describe(viewer) {
-    if (viewer?.isWaiting) {
-      return { ...(await this.identity.describeToAnyone()), isWaiting: true };
-    }
-    return viewer
+    return viewer && !viewer.isWaiting
       ? { ...(await this.identity.describeToPaired()), isTied: isTied(viewer) }
       : this.identity.describeToAnyone();
   }

@@ -62,7 +62,8 @@ test("the console's link pairs a phone that is away", async () => {
 async function proves(route) {
   const http = axios.create({ proxy: false });
   const { publicKey } = (await server.owner.get('/server')).body;
-  return createKeyCheck({ http, randomBytes })(route, { publicKey });
+  const keyHolderAt = createKeyCheck({ http, randomBytes });
+  return (await keyHolderAt(route, { publicKey })) !== null;
 }
 
 test('a proof fetched through the relay cannot vouch for a home address', async () => {

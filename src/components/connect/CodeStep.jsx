@@ -7,13 +7,14 @@ import { CodeField } from '../form/CodeField';
 import { ADDRESS_INPUT, Field } from '../form/Field';
 import { Button } from '../ui/Button';
 import { addressInput } from './addressInput';
+import { joinServer } from './joinServer';
 import { StepHeading } from './StepHeading';
 
 const schema = z.object({ address: addressInput, code: pairingCode });
 
 /** Takes a code for `server` or, with none chosen yet, an address and a code. */
 export function CodeStep({ server, suggestedAddress = '' }) {
-  const { pairing } = useServices();
+  const services = useServices();
   const codeField = useRef(null);
   const form = useForm({
     schema,
@@ -23,11 +24,11 @@ export function CodeStep({ server, suggestedAddress = '' }) {
   });
 
   async function pair({ address, code }) {
-    const found = await pairing
+    const found = await services.pairing
       .lookUp(address.bases)
       .catch(error => form.setError('address', error.message));
     if (found) {
-      await pairing.pair(found, code);
+      await joinServer(services, found, code);
     }
   }
 

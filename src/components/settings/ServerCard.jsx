@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Globe from 'lucide-react-native/icons/globe';
 import House from 'lucide-react-native/icons/house';
 import { StyleSheet, View } from 'react-native';
+import { useObstacle } from '../../hooks/useObstacle';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useStore } from '../../hooks/useStore';
@@ -30,6 +31,7 @@ export function ServerCard() {
   const { server } = useSession();
   const { link, base } = useStore(useServices().transport);
   const { icon, words, color } = LINKS[link];
+  const obstacle = useObstacle();
 
   return (
     <Panel>
@@ -40,7 +42,7 @@ export function ServerCard() {
         <View style={styles.words}>
           <Txt variant="headingMedium">{server.name}</Txt>
           <Txt variant="supporting" color={color}>
-            {words}
+            {obstacle?.title ?? words}
           </Txt>
         </View>
       </View>
