@@ -1,9 +1,37 @@
 const FINISHED_PERCENT = 95;
 
+/** An item counts as begun once its position is past this. */
+export const BEGUN_AFTER_SEC = 30;
+
+/** A longer break than this makes a new sitting, and a new entry in History. */
+export const SITTING_GAP_MS = 60 * 60_000;
+
+/** For this long, a second tap on Watched or Favorite takes the first one back. */
+export const SECOND_TAP_MS = 10 * 60_000;
+
+/** Readings of one clock that are further apart than this mean that it was set. */
+export const CLOCK_SLACK_MS = 60_000;
+
+export const isUnderWay = progress =>
+  progress?.positionSec > BEGUN_AFTER_SEC && !progress.finished;
+
 /** Whether a position counts as having reached the end of an item. */
 export function isFinished(positionSec, { durationSec, creditsStartSec }) {
   const isNearEnd =
     durationSec > 0 && positionSec * 100 >= durationSec * FINISHED_PERCENT;
   const isInCredits = creditsStartSec > 0 && positionSec >= creditsStartSec;
   return isNearEnd || isInCredits;
+}
+
+/**
+ * When something was done on a phone, which is never in the future. `updatedAt`
+ * is by the server's clock as the phone last saw it. `ageMs`, by the phone's
+ * own clock, overrules it where the server's has been set since.
+ */
+export function dateOfAct({ updatedAt, ageMs }, nowMs) {
+  const claimedMs = updatedAt ? Date.parse(updatedAt) : nowMs;
+  const agedMs = ageMs === undefined ? claimedMs : nowMs - ageMs;
+  const atMs =
+    Math.abs(claimedMs - agedMs) > CLOCK_SLACK_MS ? agedMs : claimedMs;
+  return new Date(Math.max(0, Math.min(nowMs, atMs)));
 }

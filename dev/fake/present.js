@@ -19,16 +19,31 @@ export function findItem(state, itemId) {
   );
 }
 
+export const findProgress = (state, profileId, itemId) =>
+  state.progress.find(
+    row => row.profileId === profileId && row.itemId === itemId,
+  );
+
+/** The item itself, or the parts of a series, a podcast or an album. */
+export function playablesOf(state, item) {
+  const parts = item.durationSec
+    ? []
+    : state.items.filter(part => (part.seriesId ?? part.albumId) === item.id);
+  return parts.length > 0 ? parts : [item];
+}
+
 /** An item as one profile sees it in a list. */
 export function presentItem(state, profile, item) {
-  const row = state.progress.find(
-    ({ profileId, itemId }) => profileId === profile.id && itemId === item.id,
-  );
-  const marks = state.marks[`${profile.id}/${item.id}`];
+  const row = findProgress(state, profile.id, item.id);
+  const key = `${profile.id}/${item.id}`;
+  const isFavorite = state.marks[key]?.isFavorite ?? false;
   return {
     ...pick(item, LIST_FIELDS),
-    isFavorite: marks?.isFavorite ?? false,
-    isWatched: marks?.isWatched ?? row?.finished ?? false,
+    isFavorite,
+    isWatched: playablesOf(state, item)
+      .map(({ id }) => findProgress(state, profile.id, id))
+      .every(progress => Boolean(progress?.watchedAt ?? progress?.finished)),
+    ...(isFavorite && { favoritedAt: state.favoritedAt[key] }),
     ...(item.kind === 'rawClip' && {
       isPlayable: item.clip?.state !== 'unplayable',
     }),

@@ -1,35 +1,54 @@
-import { isFinished } from '../../contract/progressRules';
-import { findItem } from './present';
+import { randomUUID } from 'node:crypto';
+import pick from 'lodash/pick';
+import { NO_PROGRESS, progressAfter } from '../../contract/progressAfter';
+import { dateOfAct, isFinished } from '../../contract/progressRules';
+import { findItem, findProgress, playablesOf } from './present';
 import { refuse } from './refuse';
 
 export function progressRoutes({ route, state }) {
-  function report(profileId, { body, now }) {
-    const item = findItem(state, body.itemId);
-    const stampMs = Math.min(Date.parse(body.updatedAt), now);
-    const standing = state.progress.find(
-      row => row.profileId === profileId && row.itemId === item.id,
-    );
-    if (standing && Date.parse(standing.updatedAt) > stampMs) {
-      return standing;
+  function apply(profileId, sent, now) {
+    for (const item of playablesOf(state, findItem(state, sent.itemId))) {
+      const act = {
+        type: 'played',
+        markId: randomUUID(),
+        ...sent,
+        finished: isFinished(sent.positionSec, item),
+        updatedAt: dateOfAct(sent, now).toISOString(),
+      };
+      const row = findProgress(state, profileId, item.id);
+      const before = row ? { ...NO_PROGRESS, ...row } : null;
+      const after = progressAfter(before, act, now);
+      state.progress = state.progress
+        .filter(other => other !== row)
+        .concat(after ? { ...after, profileId, itemId: item.id } : []);
     }
-    const row = {
-      profileId,
-      itemId: item.id,
-      positionSec: body.positionSec,
-      finished: isFinished(body.positionSec, item),
-      updatedAt: new Date(stampMs).toISOString(),
-    };
-    state.progress = [...state.progress.filter(old => old !== standing), row];
-    return row;
   }
 
-  route('PUT /progress', request => report(request.profile.id, request));
+  route('PUT /progress', ({ profile, body, now }) => {
+    apply(profile.id, body, now);
+    const row = findProgress(state, profile.id, body.itemId);
+    return {
+      ...pick(row, 'profileId', 'itemId', 'positionSec', 'finished'),
+      updatedAt: row.updatedAt,
+      isWatched: row.watchedAt !== null,
+    };
+  });
 
   route('PUT /profiles/:id/progress', 'device', request => {
-    const { device, params } = request;
+    const { device, params, body, now } = request;
     if (!device.openedProfileIds?.includes(params.id)) {
       refuse(403, 'Open that profile on this device first.');
     }
-    report(params.id, request);
+    apply(params.id, body, now);
   });
+
+  const marking =
+    type =>
+    ({ profile, params: { id, ...named }, query, now }) =>
+      apply(profile.id, { ...query, ...named, itemId: id, type }, now);
+
+  route('PUT /watched/:id', marking('watched'));
+  route('DELETE /watched/:id', marking('unwatched'));
+  route('DELETE /progress/:id', marking('dismissed'));
+  route('DELETE /progress/:id/marks/:markId', marking('undone'));
 }

@@ -65,9 +65,7 @@ export function createDownloads(services) {
     ),
     session.onForget(forget),
     session.onRestrict(owner => load(owner).removeForbidden()),
-    progress.onReport(({ entry, owner }) =>
-      ofOwner(owner)?.noteProgress(entry),
-    ),
+    progress.onAct(({ act, owner }) => ofOwner(owner)?.noteAct(act)),
   ];
   adjust();
 

@@ -1,5 +1,5 @@
-import { isFinished } from '../../contract/progressRules';
 import { reviewDownloads } from '../api/downloads';
+import { isActOn, itemAfter } from '../lib/viewingActs';
 import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 
 const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
@@ -8,11 +8,20 @@ const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
 export function keepCurrent(parts, commands) {
   const { platform, session, shelf, client, progress: progressQueue } = parts;
 
-  const hasUnsentMarks = itemId =>
-    progressQueue.queuedFor(itemId) ||
-    queuedFavoriteOf(parts.profileValues.get(), itemId) !== undefined;
+  function idsWithUnsentMarks() {
+    const acts = progressQueue.unsentOf(parts.owner);
+    const hasAny = ({ item }) =>
+      acts.some(act => isActOn(item, act)) ||
+      queuedFavoriteOf(parts.profileValues.get(), item.id) !== undefined;
+    return new Set(
+      shelf
+        .all()
+        .filter(hasAny)
+        .map(({ itemId }) => itemId),
+    );
+  }
 
-  /** Takes in any of `{ isFavorite, isWatched, progress }`. */
+  /** Takes in `{ isFavorite }`. */
   function noteMarks(itemId, marks) {
     const download = shelf.get(itemId);
     const details = !download && shelf.details.read(itemId);
@@ -23,24 +32,26 @@ export function keepCurrent(parts, commands) {
     }
   }
 
-  function noteProgress({ itemId, positionSec, updatedAt }) {
-    const item = shelf.get(itemId)?.item;
-    if (item) {
-      const finished = isFinished(
-        positionSec,
-        shelf.details.read(itemId)?.stream ?? item,
-      );
-      noteMarks(itemId, {
-        progress: { positionSec, finished, updatedAt },
-        isWatched: item.isWatched || finished,
-      });
+  /** Takes in what the viewer has played or marked on this phone. */
+  function noteAct(act) {
+    const nowMs = session.serverNow();
+    const details = shelf.details.read(act.itemId);
+    const playedAt = act.type === 'played' ? act.updatedAt : null;
+    const after = item =>
+      itemAfter(item, act, { nowMs, ending: details?.stream });
+    shelf
+      .all()
+      .filter(({ item }) => isActOn(item, act))
+      .forEach(one => shelf.update(one, { item: after(one.item), playedAt }));
+    if (details && !shelf.get(act.itemId)) {
+      shelf.details.write(act.itemId, { item: after(details.item) });
     }
   }
 
   /** A download with the server's marks, unless this phone has watched on since. */
   function withMarksOf({ id, isFavorite, isWatched, progress }) {
     const download = shelf.get(id);
-    const keptAtMs = Date.parse(download.item.progress?.updatedAt);
+    const keptAtMs = Date.parse(download.playedAt);
     // A stamp from the future was made by a wrong clock, and must not win for ever.
     const isAhead =
       keptAtMs > Date.parse(progress?.updatedAt) &&
@@ -82,7 +93,7 @@ export function keepCurrent(parts, commands) {
   async function review() {
     const itemIds = shelf.all().map(({ itemId }) => itemId);
     // The answer may not yet know of what was done offline.
-    const unsentIds = new Set(itemIds.filter(hasUnsentMarks));
+    const unsentIds = idsWithUnsentMarks();
     const { items, forbiddenIds } = await reviewDownloads(client, itemIds);
     noteListItems(items.filter(({ id }) => !unsentIds.has(id)));
     if (forbiddenIds.length > 0) {
@@ -110,7 +121,7 @@ export function keepCurrent(parts, commands) {
 
   return {
     noteMarks,
-    noteProgress,
+    noteAct,
     noteItem,
     notePlaylist,
     review,

@@ -1,8 +1,10 @@
-import { deleteProgress, saveWatched } from '../api/marks';
 import { createStore } from '../lib/createStore';
-import { confirm } from '../overlays/confirm';
+import { watchedWordOf } from '../lib/itemKinds';
+import { askToMarkSeries } from '../overlays/askToMarkSeries';
 import { isSaved } from '../overlays/isSaved';
+import { dismissToastsOn, showToast } from '../overlays/toasts';
 import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
+import { useCurrentItem } from './useCurrentItem';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
 
@@ -16,66 +18,81 @@ function showChange(item, change) {
   }));
 }
 
-function confirmWholeSeries(series, isWatched) {
-  const state = isWatched ? 'unwatched' : 'watched';
-  return confirm({
-    title: `Mark every episode as ${state}?`,
-    message: `This replaces your place in ${series.title}.`,
-    confirmLabel: `Mark all as ${state}`,
-  });
-}
-
 /**
- * The open profile's marks on an item. A toggle shows at once, and is taken
- * back with a toast if the server refuses it. Each resolves to whether it saved.
+ * The open profile's marks on an item, and the `item` as `useCurrentItem` gives
+ * it. A toggle shows at once, and is taken back with a toast if the server
+ * refuses it.
  */
-export function useItemMarks(item) {
-  const { client, views, favorites, downloads, profileValues } = useServices();
+export function useItemMarks(listed) {
+  const { views, favorites, downloads, progress, profileValues } =
+    useServices();
+  const item = useCurrentItem(listed);
   const queuedFavorite = useStore(profileValues, values =>
     queuedFavoriteOf(values, item.id),
   );
   const changes = useStore(changeStore, ({ byItem }) => byItem.get(item));
-  const marks = {
-    isFavorite:
-      queuedFavorite ?? changes?.isFavorite ?? Boolean(item.isFavorite),
-    isWatched: changes?.isWatched ?? Boolean(item.isWatched),
-  };
+  const isFavorite =
+    queuedFavorite ?? changes?.isFavorite ?? Boolean(item.isFavorite);
+  const isWatched = changes?.isWatched ?? Boolean(item.isWatched);
 
-  async function trySaving(saving) {
-    const wasSaved = await isSaved(saving);
+  /** Resolves to whether it was saved. */
+  async function setFavorite(isSet) {
+    showChange(item, { isFavorite: isSet });
+    const wasSaved = await isSaved(
+      favorites.save(item.id, isSet, item.favoritedAt),
+    );
     if (wasSaved) {
+      downloads.noteMarks(item.id, { isFavorite: isSet });
       views.invalidate();
-    }
-    return wasSaved;
-  }
-
-  async function toggle(mark, save) {
-    const wasSet = marks[mark];
-    showChange(item, { [mark]: !wasSet });
-    const wasSaved = await trySaving(save(!wasSet));
-    if (wasSaved) {
-      downloads.noteMarks(item.id, { [mark]: !wasSet });
     } else {
-      showChange(item, { [mark]: wasSet });
+      showChange(item, { isFavorite: !isSet });
     }
     return wasSaved;
   }
 
-  async function toggleWatched() {
-    if (
-      item.kind === 'series' &&
-      !(await confirmWholeSeries(item, marks.isWatched))
-    ) {
-      return false;
+  async function undo(mark, wasWatched) {
+    dismissToastsOn(item.id);
+    showChange(item, { isWatched: wasWatched });
+    await progress.undo(mark);
+    views.invalidate();
+  }
+
+  async function markWithUndo(type, message) {
+    const mark = await progress.mark(item.id, type);
+    views.invalidate();
+    dismissToastsOn(item.id);
+    showToast({ message, topic: item.id, undo: () => undo(mark, isWatched) });
+  }
+
+  const nextMark = isWatched ? 'unwatched' : 'watched';
+
+  async function flipWatched() {
+    const message = `Marked as ${isWatched ? 'un' : ''}${watchedWordOf(item)}`;
+    showChange(item, { isWatched: !isWatched });
+    if (!(await isSaved(markWithUndo(nextMark, message)))) {
+      showChange(item, { isWatched });
     }
-    return toggle('isWatched', isSet => saveWatched(client, item.id, isSet));
+  }
+
+  function askToFlipSeries() {
+    const recent = progress.recentMarkOn(item.id);
+    return askToMarkSeries({
+      series: item,
+      type: nextMark,
+      onMark: flipWatched,
+      onUndo:
+        recent && recent.type !== nextMark && (() => undo(recent, !isWatched)),
+    });
   }
 
   return {
-    ...marks,
-    toggleFavorite: () =>
-      toggle('isFavorite', isSet => favorites.save(item.id, isSet)),
-    toggleWatched,
-    stopContinuing: () => trySaving(deleteProgress(client, item.id)),
+    item,
+    isFavorite,
+    isWatched,
+    setFavorite,
+    toggleFavorite: () => setFavorite(!isFavorite),
+    toggleWatched: item.kind === 'series' ? askToFlipSeries : flipWatched,
+    stopContinuing: () =>
+      isSaved(markWithUndo('dismissed', 'Removed from Continue watching')),
   };
 }

@@ -10,7 +10,7 @@ export function usePreparePlayback(item, { versionId } = {}) {
   const services = useServices();
   const isWanted = useIsFocused() && aboutKind(item?.kind).isVideo;
   const { id, seriesId } = item ?? {};
-  const startSec = item && resumeSecOf(item, services.progress.queuedFor(id));
+  const startSec = item && resumeSecOf(services.progress.withUnsent(item));
 
   useEffect(() => {
     if (isWanted) {

@@ -13,7 +13,7 @@ function latestProgressOf(item, queued) {
 
 /**
  * Where Play starts an item: where it was left, or 0 once it is finished.
- * `queued` is `progress.queuedFor(item.id)`, which the server has yet to hear.
+ * `queued` is a report that may be later than the item's own progress.
  */
 export function resumeSecOf(item, queued) {
   const { positionSec, finished } = latestProgressOf(item, queued) ?? {};

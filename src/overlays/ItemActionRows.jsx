@@ -8,18 +8,11 @@ import Tv from 'lucide-react-native/icons/tv';
 import { PhotoDetailsSheet } from '../components/photos/PhotoDetailsSheet';
 import { useItemMarks } from '../hooks/useItemMarks';
 import { useOpenItem } from '../hooks/useOpenItem';
-import { useServices } from '../hooks/useServices';
 import { playWordOf } from '../lib/describeItem';
 import { watchedWordOf } from '../lib/itemKinds';
 import { MenuRow } from './MenuRow';
 import { openSheet } from './sheets';
 import { showToast } from './toasts';
-
-async function toastOnceSaved(saving, toast) {
-  if (await saving) {
-    showToast(toast);
-  }
-}
 
 export function PlayRow({ item }) {
   const { playItem } = useOpenItem();
@@ -34,14 +27,23 @@ export function PlayRow({ item }) {
 }
 
 export function FavoriteRow({ item }) {
-  const { isFavorite, toggleFavorite } = useItemMarks(item);
-  const message = isFavorite ? 'Removed from Favorites' : 'Added to Favorites';
+  const { isFavorite, setFavorite } = useItemMarks(item);
+  const toast = isFavorite
+    ? { message: 'Removed from Favorites', undo: () => setFavorite(true) }
+    : { message: 'Added to Favorites' };
+
+  async function toggle() {
+    if (await setFavorite(!isFavorite)) {
+      showToast(toast);
+    }
+  }
+
   return (
     <MenuRow
       icon={Heart}
       iconFilled={isFavorite}
       label={isFavorite ? 'Remove from Favorites' : 'Add to Favorites'}
-      onPress={() => toastOnceSaved(toggleFavorite(), { message })}
+      onPress={toggle}
     />
   );
 }
@@ -54,31 +56,18 @@ export function WatchedRow({ item }) {
     <MenuRow
       icon={isWatched ? EyeOff : Eye}
       label={`Mark as ${state}`}
-      onPress={() =>
-        toastOnceSaved(toggleWatched(), { message: `Marked as ${state}` })
-      }
+      onPress={toggleWatched}
     />
   );
 }
 
 export function StopContinuingRow({ item }) {
-  const { progress, views } = useServices();
   const { stopContinuing } = useItemMarks(item);
-
-  async function undo() {
-    await progress.report({
-      itemId: item.id,
-      positionSec: item.progress.positionSec,
-    });
-    views.invalidate();
-  }
-
-  const toast = { message: 'Removed from Continue watching', undo };
   return (
     <MenuRow
       icon={ListX}
       label="Remove from Continue watching"
-      onPress={() => toastOnceSaved(stopContinuing(), toast)}
+      onPress={stopContinuing}
     />
   );
 }

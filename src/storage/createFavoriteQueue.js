@@ -1,4 +1,5 @@
-import { saveFavorite } from '../api/marks';
+import { SECOND_TAP_MS } from '../../contract/progressRules';
+import { saveFavorite } from '../api/favorites';
 import { createTurns } from '../lib/createTurns';
 
 const VALUE_NAME = 'queuedFavorites';
@@ -11,6 +12,17 @@ export const queuedFavoriteOf = (profileValues, itemId) =>
 export function createFavoriteQueue({ session, client, profileValues }) {
   const inTurn = createTurns();
   const read = () => profileValues.get()[VALUE_NAME] ?? {};
+  const removals = new Map();
+
+  session.onReset(() => removals.clear());
+
+  /** A favorite that was removed a moment ago gets its date back, and so its place. */
+  function dateFor(itemId) {
+    const { favoritedAt, atMs } = removals.get(itemId) ?? {};
+    return favoritedAt && Date.now() - atMs < SECOND_TAP_MS
+      ? favoritedAt
+      : new Date(session.serverNow()).toISOString();
+  }
 
   function drop(itemId, entry) {
     const { [itemId]: queued, ...others } = read();
@@ -29,11 +41,11 @@ export function createFavoriteQueue({ session, client, profileValues }) {
     });
 
   /** Rejects only if the server refuses. With no answer, the change is sent later. */
-  async function save(itemId, isFavorite) {
-    const entry = {
-      isFavorite,
-      createdAt: new Date(session.serverNow()).toISOString(),
-    };
+  async function save(itemId, isFavorite, favoritedAt) {
+    if (!isFavorite && favoritedAt) {
+      removals.set(itemId, { favoritedAt, atMs: Date.now() });
+    }
+    const entry = { isFavorite, createdAt: dateFor(itemId) };
     profileValues.set(VALUE_NAME, { ...read(), [itemId]: entry });
     try {
       await send(itemId, entry);

@@ -1,108 +1,87 @@
-import { handInProgress, saveProgress } from '../api/progress';
+import { CLOCK_SLACK_MS, SECOND_TAP_MS } from '../../contract/progressRules';
 import { createEmitter } from '../lib/createEmitter';
-import { createTurns } from '../lib/createTurns';
-import { KEYS } from './keys';
+import { uniqueId } from '../lib/uniqueId';
+import { isActOn, itemAfter } from '../lib/viewingActs';
+import { createActQueue } from './createActQueue';
 
-const RETRY_MS = 30_000;
-// A refusal can pass: the item may be on a drive that is unplugged today.
-const KEEP_REFUSED_MS = 30 * 24 * 60 * 60_000;
-const REFUSALS = [400, 404, 422];
-const PROFILE_NOT_OPENED = 403;
-
-const keyOf = ({ profileId }, { itemId }) => `${profileId}/${itemId}`;
-
-/**
- * Progress is stored first and sent second, so that neither a dead network nor
- * a killed app loses it. Each profile has a queue with one entry for an item.
- */
+/** `services.progress`: what a viewer plays and marks, online or not. */
 export function createProgressQueue({ storage, session, client }) {
-  const refused = new Set();
-  const reports = createEmitter();
-  const inTurn = createTurns();
-  let retryTimer;
+  const queue = createActQueue({ storage, session, client });
+  const acts = createEmitter();
   let lastStampMs = 0;
-  let isStopped = false;
+  let lastMark = null;
 
-  session.onReset(() => refused.clear());
+  session.onReset(() => {
+    lastMark = null;
+  });
 
-  const read = owner => storage.read(KEYS.progressQueue(owner)) ?? {};
-
-  function remove(owner, { itemId, updatedAt }) {
-    const { [itemId]: queued, ...others } = read(owner);
-    if (queued?.updatedAt === updatedAt) {
-      storage.write(KEYS.progressQueue(owner), others);
-    }
+  /** The latest stamp wins, so stamps only rise, unless the server's clock was set back. */
+  function stamped(fields) {
+    const nowMs = session.serverNow();
+    const wasSetBack = lastStampMs - nowMs > CLOCK_SLACK_MS;
+    lastStampMs = wasSetBack ? nowMs : Math.max(nowMs, lastStampMs + 1);
+    return { ...fields, updatedAt: new Date(lastStampMs).toISOString() };
   }
 
-  function setAside(owner, entry) {
-    refused.add(keyOf(owner, entry));
-    if (session.serverNow() - Date.parse(entry.updatedAt) > KEEP_REFUSED_MS) {
-      remove(owner, entry);
-    }
-  }
-
-  async function send(owner, entry) {
-    try {
-      await (session.isOpenFor(owner)
-        ? saveProgress(client, entry)
-        : handInProgress(client, owner.profileId, entry));
-      remove(owner, entry);
-    } catch (error) {
-      if (REFUSALS.includes(error.status)) {
-        setAside(owner, entry);
-      } else if (error.status === PROFILE_NOT_OPENED) {
-        refused.add(keyOf(owner, entry));
-      } else if (!error.isOffline && !isStopped) {
-        clearTimeout(retryTimer);
-        retryTimer = setTimeout(sync, RETRY_MS);
-      }
-    }
-  }
-
-  async function sendAll() {
-    for (const owner of session.owners()) {
-      for (const entry of Object.values(read(owner))) {
-        if (!refused.has(keyOf(owner, entry))) {
-          await send(owner, entry);
-        }
-      }
-    }
-  }
-
-  /** Resolves once every profile's queue has been tried. What failed stays queued. */
-  const sync = () => inTurn(sendAll);
-
-  /** Pass `owner` for a report that may come after its profile has closed. */
-  function report({ itemId, positionSec, ...rest }, owner = session.owner()) {
+  function perform(act, owner = session.owner()) {
     if (owner) {
-      // The latest stamp wins on the server, so two reports never share one.
-      lastStampMs = Math.max(session.serverNow(), lastStampMs + 1);
-      const updatedAt = new Date(lastStampMs).toISOString();
-      const entry = { ...rest, itemId, positionSec, updatedAt };
-      refused.delete(keyOf(owner, entry));
-      storage.write(KEYS.progressQueue(owner), {
-        ...read(owner),
-        [itemId]: entry,
-      });
-      reports.emit({ entry, owner });
+      queue.add(owner, act);
+      acts.emit({ act, owner });
     }
-    return sync();
+    return queue.sync();
   }
 
-  /** `{ positionSec, updatedAt }` that the server has yet to hear, if any. */
-  function queuedFor(itemId) {
+  /**
+   * `type` is 'watched', 'unwatched' or 'dismissed'. Resolves to the mark, for
+   * `undo`, and rejects only if the server refuses it.
+   */
+  async function mark(itemId, type) {
     const owner = session.owner();
-    return owner ? read(owner)[itemId] : undefined;
+    const made = stamped({ type, itemId, markId: uniqueId() });
+    await perform(made, owner);
+    queue.dropIfRefused(owner, made);
+    lastMark = made;
+    return made;
+  }
+
+  function undo({ itemId, markId }) {
+    lastMark = null;
+    return perform(stamped({ type: 'undone', itemId, markId }));
+  }
+
+  /** The mark that a second tap on this item's button would take back, if any. */
+  function recentMarkOn(itemId) {
+    const sinceMs = session.serverNow() - Date.parse(lastMark?.updatedAt);
+    return lastMark?.itemId === itemId && sinceMs < SECOND_TAP_MS
+      ? lastMark
+      : null;
+  }
+
+  /** An item as it stands after the acts that the server has yet to hear of. */
+  function withUnsent(item) {
+    const nowMs = session.serverNow();
+    return queue
+      .read()
+      .filter(act => isActOn(item, act))
+      .reduce((shown, act) => itemAfter(shown, act, { nowMs }), item);
   }
 
   return {
-    report,
-    sync,
-    queuedFor,
-    onReport: reports.subscribe,
-    stop() {
-      isStopped = true;
-      clearTimeout(retryTimer);
-    },
+    /** Pass `owner` for a report that may come after its profile has closed. */
+    report: (report, owner) =>
+      perform(stamped({ ...report, type: 'played' }), owner),
+    mark,
+    undo,
+    recentMarkOn,
+    withUnsent,
+
+    /** The last act on an item that the server has yet to hear of, if any. */
+    queuedFor: itemId => queue.read().findLast(act => act.itemId === itemId),
+
+    unsentOf: queue.read,
+    onAct: acts.subscribe,
+    waiting: queue.waiting,
+    sync: queue.sync,
+    stop: queue.stop,
   };
 }

@@ -4,3 +4,6 @@ export class Clock {
     return new Date();
   }
 }
+
+/** The time between two readings of the clock. Setting it back counts as time gone by. */
+export const msBetween = (one, other) => Math.abs(one - other);

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { dateOfAct } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
 import { BY_TIME, pageByPlace } from '../items/paging';
-import { notAfter } from '../progress/notAfter';
 import { FavoritesRepository } from './favorites.repository';
 
 const GROUP_SIZE = 12;
@@ -55,7 +55,7 @@ export class FavoritesService {
     await this.repository.add(
       viewer.profile.id,
       itemId,
-      notAfter(this.clock.now(), createdAt),
+      dateOfAct({ updatedAt: createdAt }, this.clock.now().getTime()),
     );
   }
 

@@ -1,14 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import keyBy from 'lodash/keyBy';
+import { dateOfAct, SITTING_GAP_MS } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { ItemSummaries } from '../items/itemSummaries';
 import { BY_TIME, pageByPlace } from '../items/paging';
-import { notAfter } from '../progress/notAfter';
 import { HistoryRepository } from './history.repository';
-
-// A longer break than this makes a new sitting.
-const SITTING_GAP_MS = 60 * 60_000;
 
 @Injectable()
 @Dependencies(HistoryRepository, ItemSummaries, AccessService, Clock)
@@ -45,9 +42,12 @@ export class HistoryService {
     return this.repository.record(entry, SITTING_GAP_MS);
   }
 
-  async add(viewer, { itemId, playedAt }) {
+  /** Puts an entry back as a sitting of its own, however near another one is. */
+  async add(viewer, { itemId, playedAt: updatedAt }) {
     await this.access.requireItem(viewer, itemId, { mayBeMissing: true });
-    await this.record(viewer, itemId, notAfter(this.clock.now(), playedAt));
+    const playedAt = dateOfAct({ updatedAt }, this.clock.now().getTime());
+    const entry = { profileId: viewer.profile.id, itemId, playedAt };
+    await this.repository.record(entry, 0);
   }
 
   async remove(viewer, id) {

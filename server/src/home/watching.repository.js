@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { BEGUN_AFTER_SEC } from '../../../contract/progressRules';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import {
@@ -11,7 +12,6 @@ import {
   watchedBy,
 } from '../items/items.sql';
 import { RESUMABLE_KINDS } from '../items/kinds';
-import { BEGUN_AFTER_SEC } from '../progress/progressRules';
 
 const RECENT_PLAYS = 1500;
 

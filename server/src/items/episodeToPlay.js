@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { isUnderWay } from '../progress/progressRules';
+import { isUnderWay } from '../../../contract/progressRules';
 
 const isUnwatched = episode => !episode.isWatched;
 

@@ -45,8 +45,15 @@ const FIELDS_OF_KIND = {
   rawClip: cameraFields,
 };
 
+const progressOf = ({ positionSec, finished, updatedAt, setAsideSec }) => ({
+  positionSec,
+  finished,
+  updatedAt,
+  ...(setAsideSec > 0 && { setAsideSec }),
+});
+
 function present(row, pictures, unplayableIds) {
-  const { positionSec, finished, updatedAt, subscriptionId } = row;
+  const { favoritedAt, subscriptionId } = row;
   return {
     id: row.id,
     kind: row.kind,
@@ -58,10 +65,11 @@ function present(row, pictures, unplayableIds) {
     thumbhash: row.thumbhash,
     durationSec: row.durationSec,
     addedAt: row.addedAt,
-    isFavorite: row.isFavorite,
+    isFavorite: favoritedAt !== null,
     isWatched: row.isWatched,
     ...FIELDS_OF_KIND[row.kind]?.(row),
-    ...(updatedAt && { progress: { positionSec, finished, updatedAt } }),
+    ...(favoritedAt && { favoritedAt }),
+    ...(row.updatedAt && { progress: progressOf(row) }),
     ...(subscriptionId && { subscriptionId }),
     ...(row.isLive && { isLive: true }),
     ...(row.hasVideo && { hasVideo: true }),

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import { BEGUN_AFTER_SEC } from '../progress/progressRules';
+import { BEGUN_AFTER_SEC } from '../../../contract/progressRules';
 
 /**
  * The columns that put episodes and tracks in playing order. What has no number

@@ -41,10 +41,11 @@ export class SummariesRepository {
           select parent.artwork || parent.chosen_artwork from items parent
           where parent.id = i.parent_id and ${visibleTo(viewer, 'parent')}
         ) as parent_artwork,
-        p.position_sec, p.finished, p.updated_at,
-        exists (
-          select from favorites where profile_id = ${profileId} and item_id = i.id
-        ) as is_favorite,
+        p.position_sec, p.finished, p.updated_at, p.set_aside_sec,
+        (
+          select created_at from favorites
+          where profile_id = ${profileId} and item_id = i.id
+        ) as favorited_at,
         case when i.kind = any(${Object.keys(CHILD_KIND)})
           then ${allChildrenWatched(viewer)}
           else p.watched_at is not null

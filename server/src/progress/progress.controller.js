@@ -4,9 +4,16 @@ import {
   Delete,
   Dependencies,
   HttpCode,
+  Param,
   Put,
+  Query,
 } from '@nestjs/common';
-import { progressReport } from '../../../contract/viewing';
+import {
+  handedInAct,
+  markId,
+  markQuery,
+  progressReport,
+} from '../../../contract/viewing';
 import { ForDevice, ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { ProgressService } from './progress.service';
@@ -28,32 +35,40 @@ export class ProgressController {
   @Put('profiles/:id/progress')
   @HttpCode(204)
   @ForDevice()
-  @Args(Viewer(), IdParam(), Body({ schema: progressReport }))
-  handIn(viewer, profileId, report) {
-    return this.progress.handIn(viewer, profileId, report);
+  @Args(Viewer(), IdParam(), Body({ schema: handedInAct }))
+  handIn(viewer, profileId, act) {
+    return this.progress.handIn(viewer, profileId, act);
   }
 
   @Delete('progress/:itemId')
   @HttpCode(204)
   @ForProfile()
-  @Args(Viewer(), IdParam('itemId'))
-  dismiss(viewer, itemId) {
-    return this.progress.dismiss(viewer, itemId);
+  @Args(Viewer(), IdParam('itemId'), Query({ schema: markQuery }))
+  dismiss(viewer, itemId, query) {
+    return this.progress.mark(viewer, { ...query, itemId, type: 'dismissed' });
   }
 
   @Put('watched/:itemId')
   @HttpCode(204)
   @ForProfile()
-  @Args(Viewer(), IdParam('itemId'))
-  markWatched(viewer, itemId) {
-    return this.progress.markWatched(viewer, itemId);
+  @Args(Viewer(), IdParam('itemId'), Query({ schema: markQuery }))
+  markWatched(viewer, itemId, query) {
+    return this.progress.mark(viewer, { ...query, itemId, type: 'watched' });
   }
 
   @Delete('watched/:itemId')
   @HttpCode(204)
   @ForProfile()
-  @Args(Viewer(), IdParam('itemId'))
-  markUnwatched(viewer, itemId) {
-    return this.progress.markUnwatched(viewer, itemId);
+  @Args(Viewer(), IdParam('itemId'), Query({ schema: markQuery }))
+  markUnwatched(viewer, itemId, query) {
+    return this.progress.mark(viewer, { ...query, itemId, type: 'unwatched' });
+  }
+
+  @Delete('progress/:itemId/marks/:markId')
+  @HttpCode(204)
+  @ForProfile()
+  @Args(Viewer(), IdParam('itemId'), Param('markId', { schema: markId }))
+  undoMark(viewer, itemId, id) {
+    return this.progress.mark(viewer, { markId: id, itemId, type: 'undone' });
   }
 }

@@ -1,17 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import partition from 'lodash/partition';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { CHILD_KIND } from '../items/kinds';
 
-/** The item itself or, for a series, an album or a podcast, its children. */
-function playablesOf(viewer, { id, kind }) {
-  const isPart =
-    kind in CHILD_KIND
-      ? sql`i.parent_id = ${id} and i.kind = ${CHILD_KIND[kind]}`
-      : sql`i.id = ${id}`;
-  return sql`items i where ${isPart} and ${visibleTo(viewer)}`;
-}
+const COLUMNS = sql`position_sec, finished, watched_at, unwatched_at, dismissed,
+  set_aside_sec, last_mark, updated_at`;
 
 @Injectable()
 @Dependencies(Database)
@@ -27,57 +22,57 @@ export class ProgressRepository {
       from progress where profile_id = ${profileId} and item_id = ${itemId}`);
   }
 
-  saveIfLatest({ profileId, itemId, positionSec, finished, updatedAt }) {
-    return this.db.run(sql`
-      insert into progress as p
-        (profile_id, item_id, position_sec, finished, watched_at, updated_at)
-      values (
-        ${profileId}, ${itemId}, ${positionSec}, ${finished},
-        ${finished ? updatedAt : null}, ${updatedAt}
-      )
-      on conflict (profile_id, item_id) do update set
-        position_sec = excluded.position_sec,
-        finished = excluded.finished,
-        watched_at = coalesce(excluded.watched_at, p.watched_at),
-        dismissed = false,
-        updated_at = excluded.updated_at
-      where excluded.updated_at >= p.updated_at`);
+  /** The item's own id or, for a series, an album or a podcast, its children's. */
+  async playableIdsOf(viewer, { id, kind }) {
+    if (!(kind in CHILD_KIND)) {
+      return [id];
+    }
+    const children = await this.db.many(sql`
+      select i.id from items i
+      where i.parent_id = ${id} and i.kind = ${CHILD_KIND[kind]}
+        and ${visibleTo(viewer)}`);
+    return children.map(child => child.id);
   }
 
-  /** Counts a viewing that arrived late, unless it was marked unwatched since. */
-  addLateViewing({ profileId, itemId, updatedAt }) {
-    return this.db.run(sql`
-      update progress set watched_at = ${updatedAt}
-      where profile_id = ${profileId} and item_id = ${itemId}
-        and watched_at is null
-        and coalesce(unwatched_at < ${updatedAt}, true)`);
+  /** Stores `rule(progress)` for each item. Null stands for no progress, both ways. */
+  change(profileId, itemIds, rule) {
+    return this.db.transaction(async db => {
+      // A row that does not exist yet cannot be locked by itself.
+      await db.run(sql`select pg_advisory_xact_lock(hashtext(${profileId}))`);
+      const stored = await readProgress(db, profileId, itemIds);
+      const [kept, cleared] = partition(
+        itemIds.map(itemId => ({
+          itemId,
+          ...rule(stored.get(itemId) ?? null),
+        })),
+        row => row.updatedAt,
+      );
+      await writeProgress(db, profileId, kept);
+      if (cleared.length > 0) {
+        await db.run(sql`
+          delete from progress where profile_id = ${profileId}
+            and item_id = any(${cleared.map(row => row.itemId)})`);
+      }
+    });
   }
+}
 
-  markWatched(viewer, item, now) {
-    return this.db.run(sql`
-      insert into progress (profile_id, item_id, finished, watched_at, updated_at)
-      select ${viewer.profile.id}, i.id, true, ${now}, ${now}
-      from ${playablesOf(viewer, item)}
-      on conflict (profile_id, item_id) do update set
-        position_sec = 0, finished = true, dismissed = false,
-        watched_at = excluded.watched_at, updated_at = excluded.updated_at`);
-  }
+async function readProgress(db, profileId, itemIds) {
+  const rows = await db.many(sql`
+    select item_id, ${COLUMNS} from progress
+    where profile_id = ${profileId} and item_id = any(${itemIds})`);
+  return new Map(rows.map(({ itemId, ...progress }) => [itemId, progress]));
+}
 
-  /** The rows stay, so that an older report from another phone still loses. */
-  markUnwatched(viewer, item, now) {
-    return this.db.run(sql`
-      update progress set
-        position_sec = 0, finished = false, watched_at = null,
-        unwatched_at = ${now}, updated_at = ${now}
-      where profile_id = ${viewer.profile.id}
-        and item_id in (select i.id from ${playablesOf(viewer, item)})`);
-  }
-
-  dismiss(profileId, itemId, now) {
-    return this.db.run(sql`
-      insert into progress (profile_id, item_id, dismissed, updated_at)
-      values (${profileId}, ${itemId}, true, ${now})
-      on conflict (profile_id, item_id) do update set
-        position_sec = 0, dismissed = true, updated_at = excluded.updated_at`);
-  }
+function writeProgress(db, profileId, rows) {
+  return db.run(sql`
+    insert into progress (profile_id, item_id, ${COLUMNS})
+    select ${profileId}, * from json_to_recordset(${JSON.stringify(rows)}) as (
+      "itemId" uuid, "positionSec" double precision, finished boolean,
+      "watchedAt" timestamptz, "unwatchedAt" timestamptz, dismissed boolean,
+      "setAsideSec" double precision, "lastMark" jsonb, "updatedAt" timestamptz)
+    on conflict (profile_id, item_id) do update set (${COLUMNS}) = (
+      excluded.position_sec, excluded.finished, excluded.watched_at,
+      excluded.unwatched_at, excluded.dismissed, excluded.set_aside_sec,
+      excluded.last_mark, excluded.updated_at)`);
 }

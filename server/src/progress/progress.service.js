@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isFinished } from '../../../contract/progressRules';
+import { progressAfter } from '../../../contract/progressAfter';
+import { dateOfAct, isFinished } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { HistoryService } from '../history/history.service';
 import { ItemMedia } from '../items/itemMedia';
-import { notAfter } from './notAfter';
 import { ProgressRepository } from './progress.repository';
 
 @Injectable()
@@ -25,47 +26,46 @@ export class ProgressService {
   }
 
   /** Resolves to the progress that now stands, which may be a later one. */
-  async report(viewer, { itemId, versionId, positionSec, updatedAt }) {
+  async report(viewer, { itemId, versionId, positionSec, ...dating }) {
     const item = await this.#requireItem(viewer, itemId);
     const ending = await this.media.endingOf(item, versionId);
-    const progress = {
-      profileId: viewer.profile.id,
-      itemId,
+    const updatedAt = dateOfAct(dating, this.#nowMs());
+    await this.#apply(viewer, [item.id], {
+      type: 'played',
       positionSec,
       finished: isFinished(positionSec, ending),
-      updatedAt: notAfter(this.clock.now(), updatedAt),
-    };
-    const wasLatest = await this.repository.saveIfLatest(progress);
-    if (!wasLatest && progress.finished) {
-      await this.repository.addLateViewing(progress);
-    }
+      updatedAt,
+    });
     if (positionSec > 0) {
-      await this.history.record(viewer, itemId, progress.updatedAt);
+      await this.history.record(viewer, item.id, updatedAt);
     }
-    return this.repository.find(viewer.profile.id, itemId);
+    return this.repository.find(viewer.profile.id, item.id);
   }
 
-  /** Takes what was watched offline in a profile that has since closed, and tells nothing back. */
-  async handIn(viewer, profileId, report) {
-    await this.report(
-      await this.access.formerViewer(viewer, profileId),
-      report,
+  /** Makes or undoes a mark on an item, or on each part of a series, an album or a podcast. */
+  async mark(viewer, { type, itemId, markId = randomUUID(), ...dating }) {
+    const item = await this.#requireItem(viewer, itemId);
+    const itemIds = await this.repository.playableIdsOf(viewer, item);
+    const updatedAt = dateOfAct(dating, this.#nowMs());
+    await this.#apply(viewer, itemIds, { type, markId, updatedAt });
+  }
+
+  /** Takes what was done offline in a profile that has since closed, and tells nothing back. */
+  async handIn(viewer, profileId, act) {
+    const former = await this.access.formerViewer(viewer, profileId);
+    await (act.type === 'played'
+      ? this.report(former, act)
+      : this.mark(former, act));
+  }
+
+  #apply(viewer, itemIds, act) {
+    return this.repository.change(viewer.profile.id, itemIds, progress =>
+      progressAfter(progress, act, this.#nowMs()),
     );
   }
 
-  async dismiss(viewer, itemId) {
-    await this.#requireItem(viewer, itemId);
-    await this.repository.dismiss(viewer.profile.id, itemId, this.clock.now());
-  }
-
-  async markWatched(viewer, itemId) {
-    const item = await this.access.requireItem(viewer, itemId);
-    await this.repository.markWatched(viewer, item, this.clock.now());
-  }
-
-  async markUnwatched(viewer, itemId) {
-    const item = await this.access.requireItem(viewer, itemId);
-    await this.repository.markUnwatched(viewer, item, this.clock.now());
+  #nowMs() {
+    return this.clock.now().getTime();
   }
 
   // A download is watched whether or not its drive is plugged in at home.

@@ -52,6 +52,17 @@ test('a removed entry can be put back at its time', async () => {
   assert.deepEqual(await titles(), ['B', 'A']);
 });
 
+test('an entry that is put back does not merge with one near it', async () => {
+  const [a] = await home.seed(film('A'));
+  for (const time of ['10:00', '11:30', '10:45']) {
+    await home.playTo(a, 60, `2020-05-01T${time}:00Z`);
+  }
+  const [, { id, playedAt }] = await entries();
+  await home.owner.delete(`/history/${id}`).expect(204);
+  await home.owner.post('/history', { itemId: a.id, playedAt }).expect(204);
+  assert.deepEqual(await titles(), ['A', 'A']);
+});
+
 test('clearing the history keeps the place in a film', async () => {
   const [a] = await home.seed(film('A'));
   await home.playTo(a, 600);

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentItem } from '../../hooks/useCurrentItem';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { episodeFactsOf } from '../../lib/detailFacts';
 import { layout, space } from '../../theme/tokens';
@@ -11,13 +12,14 @@ const STILL_WIDTH = 128;
 /** An episode in its series. A tap plays it. */
 export const EpisodeRow = memo(function ListedEpisode({ episode }) {
   const { playItem } = useOpenItem();
+  const facts = episodeFactsOf(useCurrentItem(episode));
   return (
     <View style={styles.block}>
       <ItemRow
         item={episode}
         place="series"
         artworkWidth={STILL_WIDTH}
-        caption={episodeFactsOf(episode)}
+        caption={facts}
         onPress={playItem}
       />
       {Boolean(episode.description) && (

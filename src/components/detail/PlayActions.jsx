@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useCurrentItem } from '../../hooks/useCurrentItem';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { usePreparePlayback } from '../../hooks/usePreparePlayback';
-import { useServices } from '../../hooks/useServices';
 import { playLabelOf } from '../../lib/detailFacts';
 import { resumeSecOf } from '../../lib/resume';
 import { space } from '../../theme/tokens';
@@ -12,8 +12,7 @@ import { PlayButton } from '../ui/PlayButton';
 /** Play, or Resume beside Start over. `playable` is the item, or a series' next episode. */
 export function PlayActions({ item, playable }) {
   const { playItem } = useOpenItem();
-  const { progress } = useServices();
-  const resumeSec = resumeSecOf(playable, progress.queuedFor(playable.id));
+  const resumeSec = resumeSecOf(useCurrentItem(playable));
   const isOutOfReach = useIsOutOfReach(playable);
   usePreparePlayback(playable);
 

@@ -1,5 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { isUnderWay } from '../../../contract/progressRules';
 import { useDownloads } from '../../hooks/useDownloads';
+import { useServices } from '../../hooks/useServices';
+import { useStore } from '../../hooks/useStore';
+import { isActOn } from '../../lib/viewingActs';
 import { layout } from '../../theme/tokens';
 import { Rail } from '../media/Rail';
 import { Arrive } from '../ui/Arrive';
@@ -34,12 +38,31 @@ function HomeRow({ id, title, items }) {
   );
 }
 
+/** Takes what was finished, marked or removed offline out of Continue watching. */
+function useCurrentRows(rows) {
+  const { progress } = useServices();
+  const continuing = rows.find(row => row.id === 'continue');
+  // As text, so that Home is drawn again only when the answer changes.
+  const endedIds = useStore(progress.waiting, acts =>
+    continuing?.items
+      .filter(item => acts.some(act => isActOn(item, act)))
+      .filter(item => !isUnderWay(progress.withUnsent(item).progress))
+      .map(item => item.id)
+      .join(),
+  );
+  return rows.map(row =>
+    row === continuing && endedIds
+      ? { ...row, items: row.items.filter(({ id }) => !endedIds.includes(id)) }
+      : row,
+  );
+}
+
 /** The feature card, if it can play, and the server's rows. Of the empty rows, only Favorites stays. */
 export function HomeRows({ featured, rows }) {
   const hasFeature = useDownloads(
     downloads => Boolean(featured) && downloads.isInReach(featured),
   );
-  const shownRows = rows.filter(
+  const shownRows = useCurrentRows(rows).filter(
     row => row.items.length > 0 || row.id === 'favorites',
   );
 

@@ -20,11 +20,11 @@ const WIDEST_BESIDE_LARGE_TEXT = 72;
  * nested Txt), any children under them, and a "more" button or `trailing`.
  */
 export const ItemRow = memo(function ListedItem({
-  item,
-  shape = aboutKind(item.kind).shape,
+  item: listed,
+  shape = aboutKind(listed.kind).shape,
   artworkWidth = shapes[shape].rowWidth,
-  name = item.title,
-  caption = factsOf(item),
+  name = listed.title,
+  caption: givenCaption,
   place,
   menuRows,
   onPress,
@@ -32,11 +32,12 @@ export const ItemRow = memo(function ListedItem({
   style,
   children,
 }) {
-  const { isWatched, showActions, pressProps } = useItemPress(item, {
+  const { item, isWatched, showActions, pressProps } = useItemPress(listed, {
     onPress,
     place,
     menuRows,
   });
+  const caption = givenCaption ?? factsOf(item);
   const ink = useIsCurrentAudio(item) ? 'brand' : 'textMain';
   const widest = useHasLargeText() ? WIDEST_BESIDE_LARGE_TEXT : Infinity;
 

@@ -25,20 +25,21 @@ const PLAY_DISC_INSET = 10;
  * opens it unless `onPress(item)` is given, and a video's still has a play disc.
  */
 export const Tile = memo(function ItemTile({
-  item,
-  shape = aboutKind(item.kind).shape,
+  item: listed,
+  shape = aboutKind(listed.kind).shape,
   width = shapes[shape].railWidth,
-  name = tileNameOf(item),
-  caption = tileCaptionOf(item, { isWide: shape === 'still' }),
+  name = tileNameOf(listed),
+  caption: givenCaption,
   place,
   onPress,
 }) {
-  const { isWatched, play, pressProps } = useItemPress(item, {
+  const { item, isWatched, play, pressProps } = useItemPress(listed, {
     onPress,
     place,
   });
   const canPlay = useCanPlay(item);
   const isStill = shape === 'still';
+  const caption = givenCaption ?? tileCaptionOf(item, { isWide: isStill });
   const isStarted = remainingSecOf(item) > 0;
   const align = shape === 'circle' ? 'center' : undefined;
   const playDiscTop =

@@ -13,17 +13,19 @@ const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
  * actions. `place` names where it is listed, for actions that belong there,
  * and `menuRows` are that list's own.
  */
-export function useItemPress(item, { onPress, place, menuRows }) {
+export function useItemPress(listed, { onPress, place, menuRows }) {
   const { openItem, playItem } = useOpenItem();
-  const isWatched =
-    useItemMarks(item).isWatched && !aboutKind(item.kind).isMusic;
+  const { item, ...marks } = useItemMarks(listed);
+  const isWatched = marks.isWatched && !aboutKind(item.kind).isMusic;
   const isDownloaded = useIsDownloaded(item);
   const hasActions = item.kind !== 'person';
   const showActions = hasActions
-    ? () => openSheet(ItemActionsSheet, { item, place, children: menuRows })
+    ? () =>
+        openSheet(ItemActionsSheet, { item: listed, place, children: menuRows })
     : undefined;
 
   return {
+    item,
     isWatched,
     showActions,
     play: () => playItem(item),

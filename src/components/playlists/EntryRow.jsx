@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import { memo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useCurrentItem } from '../../hooks/useCurrentItem';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { useHasLargeText, useTextScale } from '../../hooks/useTextScale';
 import { spokenPhraseOf } from '../../lib/describeItem';
@@ -47,7 +48,8 @@ function Picture({ item, isWatched }) {
   );
 }
 
-function Summary({ item, ...pressProps }) {
+function Summary({ item: listed, ...pressProps }) {
+  const item = useCurrentItem(listed);
   const { whyUnavailable } = item;
   const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
   const isCurrent = useIsCurrentAudio(item);

@@ -35,7 +35,7 @@ function DownloadButton({ episode }) {
 /** An episode in its podcast. A tap opens its notes, and the chip plays it. */
 export const PodcastEpisodeRow = memo(function ListedEpisode({ episode }) {
   const { colors } = useTheme();
-  const { isWatched, showActions, pressProps } = useItemPress(episode, {
+  const { item, isWatched, showActions, pressProps } = useItemPress(episode, {
     place: 'series',
   });
 
@@ -63,7 +63,7 @@ export const PodcastEpisodeRow = memo(function ListedEpisode({ episode }) {
       </Press>
       <View style={styles.controls}>
         <View style={styles.listen}>
-          <ListenChip episode={episode} isPlayed={isWatched} />
+          <ListenChip episode={item} isPlayed={isWatched} />
         </View>
         <DownloadButton episode={episode} />
         <IconButton

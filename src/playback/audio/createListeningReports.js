@@ -59,10 +59,7 @@ export function createListeningReports({ services, state }) {
     /** A podcast starts where it was left, and all else from the top. */
     startSecOf: item =>
       isSpeech(item)
-        ? resumeSecOf(
-            item,
-            reported.get(item.id) ?? progress.queuedFor(item.id),
-          )
+        ? resumeSecOf(progress.withUnsent(item), reported.get(item.id))
         : 0,
   };
 }

@@ -12,7 +12,7 @@ export async function preparePlayback(
   services,
   item,
   {
-    startSec = resumeSecOf(item, services.progress.queuedFor(item.id)),
+    startSec = resumeSecOf(services.progress.withUnsent(item)),
     versionId,
     qualities = firstQualities(services),
   } = {},

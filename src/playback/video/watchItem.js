@@ -29,8 +29,7 @@ async function findProgramme(
       ? { ...item, next: services.playlists.playthrough.upcoming() }
       : item,
     source: isDownloaded ? downloadedSource(services, itemId, server) : server,
-    startSec:
-      startSec ?? resumeSecOf(item, services.progress.queuedFor(itemId)),
+    startSec: startSec ?? resumeSecOf(services.progress.withUnsent(item)),
   };
 }
 

@@ -1,0 +1,129 @@
+import { handInAct, saveAct } from '../api/progress';
+import { createStore } from '../lib/createStore';
+import { createTurns } from '../lib/createTurns';
+import { carriesOn } from '../lib/viewingActs';
+import { KEYS } from './keys';
+
+const RETRY_MS = 30_000;
+// A refusal can pass: the item may be on a drive that is unplugged today.
+const KEEP_REFUSED_MS = 30 * 24 * 60 * 60_000;
+const REFUSALS = [400, 404, 422];
+const PROFILE_NOT_OPENED = 403;
+
+const keyOf = ({ profileId }, { itemId }) => `${profileId}/${itemId}`;
+
+const withAge = ({ madeAtMs, ...act }) =>
+  madeAtMs <= Date.now() ? { ...act, ageMs: Date.now() - madeAtMs } : act;
+
+/**
+ * Each profile's acts (see contract/progressAfter.js), in the order that they
+ * were done. They are stored first and sent second, so that neither a dead
+ * network nor a killed app loses one.
+ */
+export function createActQueue({ storage, session, client }) {
+  const refusals = new Map();
+  const inTurn = createTurns();
+  let retryTimer;
+  let isStopped = false;
+
+  // Version 0.1 stored an object by item id, which held only reports.
+  function read(owner = session.owner()) {
+    const stored = owner && storage.read(KEYS.progressQueue(owner));
+    return Object.values(stored ?? []).map(act => ({ type: 'played', ...act }));
+  }
+
+  const write = (owner, acts) => storage.write(KEYS.progressQueue(owner), acts);
+
+  const waiting = createStore(read());
+  session.onReset(() => {
+    refusals.clear();
+    waiting.set(read());
+  });
+
+  function add(owner, act) {
+    const acts = read(owner);
+    const kept = carriesOn(acts.at(-1), act) ? acts.slice(0, -1) : acts;
+    write(owner, [...kept, { ...act, madeAtMs: Date.now() }]);
+    refusals.delete(keyOf(owner, act));
+  }
+
+  function remove(owner, { itemId, updatedAt }) {
+    const isOther = act => act.itemId !== itemId || act.updatedAt !== updatedAt;
+    const acts = read(owner);
+    if (!acts.every(isOther)) {
+      write(owner, acts.filter(isOther));
+    }
+  }
+
+  // Either clock may be wrong, so both have to say so.
+  const isTooOld = ({ updatedAt, madeAtMs = 0 }) =>
+    session.serverNow() - Date.parse(updatedAt) > KEEP_REFUSED_MS &&
+    Date.now() - madeAtMs > KEEP_REFUSED_MS;
+
+  function noteFailure(owner, act, error) {
+    if (REFUSALS.includes(error.status) && isTooOld(act)) {
+      remove(owner, act);
+    } else if ([...REFUSALS, PROFILE_NOT_OPENED].includes(error.status)) {
+      refusals.set(keyOf(owner, act), error);
+    } else if (!error.isOffline && !isStopped) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(sync, RETRY_MS);
+    }
+  }
+
+  /** Resolves to whether the server took it. */
+  async function send(owner, act) {
+    try {
+      await (session.isOpenFor(owner)
+        ? saveAct(client, withAge(act))
+        : handInAct(client, owner.profileId, withAge(act)));
+      remove(owner, act);
+      return true;
+    } catch (error) {
+      noteFailure(owner, act, error);
+      return false;
+    }
+  }
+
+  /** An act that fails holds back the later ones on its item, and no others. */
+  async function sendAll() {
+    const heldBack = new Set(refusals.keys());
+    for (const owner of session.owners()) {
+      for (const act of read(owner)) {
+        const key = keyOf(owner, act);
+        if (!heldBack.has(key) && !(await send(owner, act))) {
+          heldBack.add(key);
+        }
+      }
+    }
+    waiting.set(read());
+  }
+
+  /** Resolves once every profile's queue has been tried. What failed stays queued. */
+  const sync = () => inTurn(sendAll);
+
+  /** Gives up on an act that the server has refused, and throws the refusal. */
+  function dropIfRefused(owner, act) {
+    const refusal = refusals.get(keyOf(owner, act));
+    if (REFUSALS.includes(refusal?.status)) {
+      remove(owner, act);
+      waiting.set(read());
+      throw refusal;
+    }
+  }
+
+  return {
+    read,
+    add,
+    sync,
+    dropIfRefused,
+
+    /** A store of the open profile's acts that the last try could not send. */
+    waiting,
+
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}
