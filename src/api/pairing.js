@@ -11,11 +11,8 @@ export const unpairDevice = (client, pin, options) =>
 export const fetchDevices = (client, { signal }) =>
   client.get('devices', { signal });
 
+export const updateDevice = (client, deviceId, changes) =>
+  client.patch(`devices/${deviceId}`, { body: changes });
+
 export const removeDevice = (client, deviceId) =>
   client.delete(`devices/${deviceId}`);
-
-/** Lets one phone in, by a tap at home or by the `code` that this gives. */
-export async function inviteDevice(client) {
-  await client.post('pairing-window');
-  return client.post('pairing-codes');
-}

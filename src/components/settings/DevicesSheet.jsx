@@ -1,17 +1,26 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
 import { fetchDevices, removeDevice } from '../../api/pairing';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { describeLastUser, describeTies } from '../../lib/describeDevice';
 import { confirm } from '../../overlays/confirm';
 import { isSaved } from '../../overlays/isSaved';
+import { openSheet } from '../../overlays/sheets';
 import { formatDate } from '../../utils/formatDate';
+import { joinFacts } from '../../utils/formatText';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';
 import { ViewStates } from '../ui/ViewStates';
+import { DeviceSheet } from './DeviceSheet';
+import { OpenInvitations } from './OpenInvitations';
 
 export function DevicesSheet() {
   const { client } = useServices();
+  const { profiles } = useSession();
   const view = useServerView('devices', (_client, signal) =>
     fetchDevices(client, { signal }),
   );
@@ -28,15 +37,27 @@ export function DevicesSheet() {
     }
   }
 
+  const edit = device =>
+    openSheet(
+      DeviceSheet,
+      { device, onSaved: view.refresh },
+      { stacked: true },
+    );
+
+  const describe = device =>
+    device.isCurrent
+      ? 'This phone'
+      : joinFacts(
+          device.profileIds && describeTies(device, profiles),
+          describeLastUser(device),
+          `Seen ${formatDate(device.lastSeenAt)}`,
+        );
+
   const renderDevice = device => (
     <RowLayout
       key={device.id}
       label={device.name}
-      hint={
-        device.isCurrent
-          ? 'This phone'
-          : `Last seen ${formatDate(device.lastSeenAt)}`
-      }
+      hint={describe(device)}
       style={styles.row}
     >
       {!device.isCurrent && (
@@ -48,6 +69,11 @@ export function DevicesSheet() {
           onPress={() => askAndSignOut(device)}
         />
       )}
+      <IconButton
+        icon={Pencil}
+        label={`Edit ${device.name}`}
+        onPress={() => edit(device)}
+      />
     </RowLayout>
   );
 
@@ -56,6 +82,7 @@ export function DevicesSheet() {
       <ViewStates view={view} padded>
         {devices => devices.map(renderDevice)}
       </ViewStates>
+      <OpenInvitations />
     </Sheet>
   );
 }

@@ -1,87 +1,148 @@
-import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import { Share, StyleSheet } from 'react-native';
 import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
-import { inviteDevice } from '../../api/pairing';
-import { useServerView } from '../../hooks/useServerView';
-import { useServices } from '../../hooks/useServices';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSession } from '../../hooks/useSession';
+import { describeTies, nameInvitation } from '../../lib/describeDevice';
 import { typedFormOf } from '../../lib/serverAddress';
+import { closeSheet, openSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dots } from '../ui/Dots';
-import { QrCode } from '../ui/QrCode';
+import { EmptyState } from '../ui/EmptyState';
+import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
-import { Txt } from '../ui/Txt';
+import { ValueRow } from '../ui/ValueRow';
 import { ViewStates } from '../ui/ViewStates';
+import { DevicesSheet } from './DevicesSheet';
+import { InvitationCode } from './InvitationCode';
+import { InvitedProfilesSheet } from './InvitedProfilesSheet';
+import { useInvitation } from './useInvitation';
 
-const QR_CODE_SIZE = 196;
-// On a short phone the QR code shrinks, to keep the six characters in view.
-const QR_SHARE_OF_HEIGHT = 0.21;
+const HOME_TERMS =
+  'For ten minutes, one phone can scan this, type the code, or tap in on your Wi-Fi.';
+const AWAY_TERMS =
+  'For a week, it lets one device in. Send it now, as it is shown only once.';
 
 const share = link =>
   Share.share({ message: link }).catch(() =>
-    showToast({ message: "Couldn't share the link. Use the code instead." }),
+    showToast({ message: "Couldn't share the link. Use the QR code instead." }),
   );
 
-function Invitation({ link, code, whereToType }) {
-  const { height } = useWindowDimensions();
-  const size = Math.min(QR_CODE_SIZE, height * QR_SHARE_OF_HEIGHT);
+function linkTo(server, { code }) {
+  const address = isReachableFromAway(server)
+    ? server.remoteUrl
+    : server.homeUrl;
+  return pairingLink({ address, code });
+}
+
+function describeReach(server, { isForAway }) {
+  if (isReachableFromAway(server)) {
+    return `From anywhere: ${typedFormOf(server.relayUrl)}`;
+  }
+  return isForAway
+    ? 'This link works only on your Wi-Fi. For one that works from anywhere, connect Remote access first.'
+    : `At home only: ${typedFormOf(server.homeUrl)}`;
+}
+
+function Waiting({ invitation, onTie }) {
+  const { server, profiles } = useSession();
+  const chooseProfiles = () =>
+    openSheet(
+      InvitedProfilesSheet,
+      { initialIds: invitation.profileIds, onChoose: onTie },
+      { stacked: true },
+    );
   return (
-    <View style={styles.middle}>
-      <QrCode text={link} label="QR code for pairing" size={size} />
-      <Txt
-        variant="displayLarge"
-        color="brand"
-        selectable
-        compact
-        aria-label={[...code].join(' ')}
-        style={styles.code}
-      >
-        {code}
-      </Txt>
-      <Txt variant="supporting" color="textMuted" align="center" selectable>
-        {whereToType}
-      </Txt>
-    </View>
+    <>
+      <Panel>
+        <ValueRow
+          label="It sees"
+          value={describeTies(invitation, profiles)}
+          onPress={chooseProfiles}
+        />
+      </Panel>
+      <InvitationCode
+        link={linkTo(server, invitation)}
+        code={invitation.isForAway ? null : invitation.code}
+        caption={describeReach(server, invitation)}
+      />
+    </>
   );
 }
 
-export function InviteSheet() {
-  const { pairing } = useServices();
-  const { server } = useSession();
-  const view = useServerView(
-    'invitation',
-    client => pairing.refreshServer().then(() => inviteDevice(client)),
-    { keep: false },
+function Joined({ invitation }) {
+  const { profiles } = useSession();
+  const title = `${invitation.deviceName} has joined`;
+  useAnnouncement(title);
+  return (
+    <EmptyState
+      icon={Check}
+      title={title}
+      hint={describeTies(invitation, profiles)}
+      action={{ label: 'Show devices', onPress: () => openSheet(DevicesSheet) }}
+      style={styles.outcome}
+    />
   );
-  const [address, whereToType] = isReachableFromAway(server)
-    ? [server.remoteUrl, `From anywhere: ${typedFormOf(server.relayUrl)}`]
-    : [server.homeUrl, `At home only: ${typedFormOf(server.homeUrl)}`];
-  const link = view.data && pairingLink({ address, code: view.data.code });
+}
+
+function Ended({ invitation: { isForAway, label, profileIds } }) {
+  const choices = { isForAway, label, profileIds };
+  return (
+    <EmptyState
+      icon={Lock}
+      title="This invitation has ended"
+      hint="It ran out or was withdrawn before a device used it."
+      action={{
+        label: 'Invite again',
+        onPress: () => openSheet(InviteSheet, { choices }),
+      }}
+      style={styles.outcome}
+    />
+  );
+}
+
+const STATES = { open: Waiting, used: Joined, ended: Ended };
+
+/** Makes an invitation with `choices`, and shows it until a device has joined. */
+export function InviteSheet({ choices = {} }) {
+  const { server } = useSession();
+  const { view, tie } = useInvitation(choices);
+  const state = view.data?.state ?? 'open';
+  const Content = STATES[state];
+  const [title, terms] = choices.isForAway
+    ? [nameInvitation(choices), AWAY_TERMS]
+    : ['Add a device', HOME_TERMS];
+  const action =
+    state === 'open' ? (
+      <Button
+        label="Share as a link"
+        onPress={() => share(linkTo(server, view.data))}
+      />
+    ) : (
+      <Button label="Done" onPress={closeSheet} />
+    );
 
   return (
     <Sheet
-      title="Add a device"
-      subtitle="For ten minutes, a phone can scan this, type the code, or tap in on your Wi-Fi."
-      footer={
-        link && <Button label="Share as a link" onPress={() => share(link)} />
-      }
+      title={title}
+      subtitle={state === 'open' && terms}
+      footer={view.data && action}
     >
       <ViewStates
         view={view}
         skeleton={<Dots decorative style={styles.wait} />}
         padded
       >
-        {({ code }) => (
-          <Invitation link={link} code={code} whereToType={whereToType} />
-        )}
+        {invitation => <Content invitation={invitation} onTie={tie} />}
       </ViewStates>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  wait: { minHeight: QR_CODE_SIZE },
-  middle: { alignItems: 'center', gap: space.xxs, paddingVertical: space.md },
-  code: { marginTop: space.md, letterSpacing: space.xs },
+  wait: { minHeight: 240 },
+  outcome: { paddingVertical: space.xl },
 });

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
+import { useSession } from '../../hooks/useSession';
 import { describeLimits } from '../../lib/profileLimits';
 import { openSheet } from '../../overlays/sheets';
 import { iconSize, space } from '../../theme/tokens';
@@ -52,12 +53,13 @@ function ProfileRow({ profile }) {
 
 export function ProfilesPanel() {
   const { profiles } = useProfileList();
+  const { server } = useSession();
   return (
     <Panel title="Profiles">
       {profiles.map(profile => (
         <ProfileRow key={profile.id} profile={profile} />
       ))}
-      <ProfileRow />
+      {!server.isTied && <ProfileRow />}
     </Panel>
   );
 }
