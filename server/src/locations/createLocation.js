@@ -21,8 +21,9 @@ const CREATE_BY_KIND = {
  *
  * For the scanner's child processes:
  * - `list(folder, onProgress)`: `{ folders: [name], files: [{ name, size,
- *   modifiedMs }], unreadable: [{ name, reason }] }`. A long listing calls
- *   `onProgress` now and then, so that it is not taken for a hang.
+ *   modifiedMs, isOnlineOnly? }], unreadable: [{ name, reason }] }`. A long one
+ *   calls `onProgress` now and then, so that it is not taken for a hang.
+ * - `listAhead(onProgress)`, if it has it, is called before a walk.
  * - `open(path)`: `{ read(offset, length), ffmpegInput, close() }`, and, where a
  *   file can be seen half written, `stat()`: `{ size, modifiedMs, touchedMs }`
  *

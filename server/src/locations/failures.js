@@ -15,6 +15,7 @@ const REASON_BY_CODE = {
     'It is a link to a place outside this source. Add that place as a source of its own.',
   EEMPTY: 'It is empty.',
   EONLINE: 'It is only online. Have its sync client keep it on this computer.',
+  EARCHIVED: 'Its bucket keeps it in an archive. Restore it first.',
   EIO: 'The drive reported a read error.',
   ECONNRESET: AWAY,
   EHOST: AWAY,

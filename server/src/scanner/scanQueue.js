@@ -6,6 +6,8 @@ const noProgress = () => ({
   filesRead: 0,
   filesGone: 0,
   filesArriving: 0,
+  filesToRetry: 0,
+  billedRequests: 0,
 });
 
 /** Top folders from two requests. Null stands for the whole source. */

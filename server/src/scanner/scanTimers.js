@@ -2,6 +2,10 @@ const GATHER_EVENTS_MS = 1000;
 const AFTER_TROUBLE_MS = 5000;
 const STILL_ARRIVING_MS = 15_000;
 const WHILE_OFFLINE_MS = 30_000;
+const LONGEST_RETRY_MS = 15 * 60_000;
+const DAY_MS = 24 * 3600_000;
+// Amazon asks for one listing what it asks for this many reads.
+const READS_A_LISTING = 12.5;
 const DEFAULT_RESCAN_MINUTES = 5;
 // Timed scans leave the disks alone for many times as long as a walk takes.
 const REST_FOR_EACH_WALK = 20;
@@ -13,6 +17,10 @@ export class ScanTimers {
   #wholeTimer = null;
   #wholeDueMs = Infinity;
   #restMs = 0;
+  #failuresInARow = 0;
+  // How long another host is left alone, for its bill or its patience.
+  #pauseMs = 0;
+  #heedsTroubleFromMs = 0;
 
   constructor(queue, { rescanMinutes = DEFAULT_RESCAN_MINUTES }) {
     this.queue = queue;
@@ -35,26 +43,51 @@ export class ScanTimers {
 
   /** Someone asked for a file that was not there. */
   noteTrouble() {
-    this.#scanWholeWithin(Math.max(AFTER_TROUBLE_MS, this.#restMs));
+    if (performance.now() >= this.#heedsTroubleFromMs) {
+      this.#heedsTroubleFromMs = performance.now() + this.#pauseMs;
+      this.#scanWholeWithin(Math.max(AFTER_TROUBLE_MS, this.#restMs));
+    }
   }
 
-  noteScan({ within, progress, isOnline, tookMs }) {
+  noteScan({ within, progress, isOnline, isRemote, tookMs }) {
     if (!isOnline) {
-      this.#scanWholeWithin(Math.min(WHILE_OFFLINE_MS, this.rescanMs));
+      this.#retry({ progress, isRemote });
       return;
     }
+    const { billedRequests, filesToRetry } = progress;
+    this.#failuresInARow = 0;
+    this.#pauseMs =
+      billedRequests &&
+      this.#pauseAfter(billedRequests + filesToRetry / READS_A_LISTING);
     if (!within && progress.filesToRead === progress.filesArriving) {
       this.#restMs = tookMs * REST_FOR_EACH_WALK;
     }
     if (progress.filesArriving > 0) {
       this.#scanWholeWithin(Math.max(STILL_ARRIVING_MS, this.#restMs));
     }
-    this.#scanWholeWithin(Math.max(this.rescanMs, this.#restMs));
+    this.#scanWholeWithin(Math.max(this.rescanMs, this.#restMs, this.#pauseMs));
   }
 
   stop() {
     clearTimeout(this.#changeTimer);
     clearTimeout(this.#wholeTimer);
+  }
+
+  /** A host may bill a refusal, or block an address for many, so each wait doubles. */
+  #retry({ progress, isRemote }) {
+    const firstWaitMs = Math.min(WHILE_OFFLINE_MS, this.rescanMs);
+    const waitMs = firstWaitMs * 2 ** this.#failuresInARow++;
+    this.#pauseMs = Math.max(
+      isRemote ? Math.min(waitMs, LONGEST_RETRY_MS) : 0,
+      // These are the requests that were answered before one failed.
+      this.#pauseAfter(progress.billedRequests - 1),
+    );
+    this.#scanWholeWithin(Math.max(firstWaitMs, this.#pauseMs));
+  }
+
+  /** With one rest for each request, a large bucket costs what a small one does. */
+  #pauseAfter(requests) {
+    return Math.min(requests * this.rescanMs, DAY_MS);
   }
 
   #scanWholeWithin(delayMs) {

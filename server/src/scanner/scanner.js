@@ -123,15 +123,15 @@ export class Scanner {
 
   async #scan(sourceId, run, timers) {
     const startedMs = performance.now();
-    const isOnline = await this.#scanAndWatch(sourceId, run).catch(err =>
-      run.signal.aborted ? false : this.#noteFailure(sourceId, err),
+    const outcome = await this.#scanAndWatch(sourceId, run).catch(err =>
+      run.signal.aborted ? null : this.#noteFailure(sourceId, err),
     );
     if (run.signal.aborted) {
       return;
     }
     timers.noteScan({
       ...run,
-      isOnline,
+      ...outcome,
       tookMs: performance.now() - startedMs,
     });
     await this.enrichment
@@ -146,14 +146,14 @@ export class Scanner {
     } else {
       this.watcher.unwatch(sourceId);
     }
-    return isOnline;
+    return { isOnline, isRemote: !source.location.path };
   }
 
   async #noteFailure(sourceId, err) {
     this.log.error({ err, sourceId }, 'A scan failed');
     // The database itself may be what failed.
     await this.state.setState(sourceId, null, FAILED).catch(() => {});
-    return false;
+    return { isOnline: false };
   }
 }
 

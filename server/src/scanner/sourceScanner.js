@@ -20,6 +20,9 @@ import { SuccessionRepository } from './tidying/succession.repository';
 // A scan this large lasts long enough to have to yield to playback.
 const LARGE_SCAN_FILES = 5000;
 
+const isTriedAgain = ({ retry, isPartial }) =>
+  retry === 'nextScan' || isPartial;
+
 function whyOffline(error, location) {
   if (error.code === 'EEMPTY') {
     return location.path
@@ -94,6 +97,7 @@ export class SourceScanner {
       if (!isLocationError(error)) {
         throw error;
       }
+      progress.billedRequests ||= error.billedRequests ?? 0;
       const problem = whyOffline(error, source.location);
       await this.state.setState(sourceId, 'offline', problem);
       return { source, isOnline: false };
@@ -132,6 +136,7 @@ export class SourceScanner {
       const arriving = readings.filter(reading => reading.retry === 'soon');
       scan.progress.filesRead += readings.length;
       scan.progress.filesArriving += arriving.length;
+      scan.progress.filesToRetry += readings.filter(isTriedAgain).length;
     }
   }
 }

@@ -23,6 +23,9 @@ export function explainFailure(error, store, { isTop }) {
   if (isHostError(error)) {
     return error;
   }
+  if (error.code === 'InvalidObjectState') {
+    return locationError('EARCHIVED');
+  }
   const reason = store.reasonFor(error, { isTop });
   if (reason) {
     return hostError(`${store.url.host} ${reason}.`);

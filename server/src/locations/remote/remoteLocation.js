@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { IN_PIECES } from '../../ffmpeg/inputArgs';
 import { isAway, locationError } from '../failures';
 import { joinPath } from '../paths';
+import { FolderTree, isReachable, isStep } from './folderTree';
 import { RangeReader } from './rangeReader';
 import { explainFailure } from './remoteFailures';
 import { Transfer } from './transfer';
@@ -11,15 +12,13 @@ import { Transfer } from './transfer';
 const LISTING_MS = 35_000;
 const DEEPEST_SAMPLE = 4;
 
-// An address resolves these, so they could lead out of the source.
-const isStep = name => ['', '.', '..'].includes(name);
-const isReachable = ({ name }) => !isStep(name) && !/[/\0]/.test(name);
-
 /**
  * A location on another host. Its store speaks the protocol, and has:
  * - `url`, whose host is named in messages
  * - `listPage(folder, { cursor, signal })`: `{ cursor, entries: [{ name,
  *   isFolder, size, modifiedMs }] }`
+ * - `isBucket`, if it may bill each listing. Its `listPage` then takes `isDeep`, to
+ *   name all that is below the folder by its path.
  * - `get(path, { start, end, signal })`: a Response, or an error with `status`
  * - `reasonFor(error, { isTop })`: the protocol's own cause of a failure, or null
  */
@@ -27,6 +26,8 @@ export class RemoteLocation {
   isRemote = true;
   /** How often the host has been out of reach. */
   outageCount = 0;
+  billedRequests = 0;
+  #wholeTree;
   #store;
   #gatewayAddress;
 
@@ -35,31 +36,17 @@ export class RemoteLocation {
     this.#gatewayAddress = gatewayAddress;
   }
 
+  /** Has `list` answer from one listing of the whole source, where the host gives one. */
+  async listAhead(onProgress) {
+    if (this.#store.isBucket) {
+      this.#wholeTree = await this.#fetchTree('', { isDeep: true }, onProgress);
+    }
+  }
+
   async list(folder, onProgress) {
-    const folders = new Set();
-    const files = new Map();
-    let cursor = null;
-    do {
-      const page = await this.#listPage(
-        folder,
-        cursor,
-        new Transfer(LISTING_MS),
-      );
-      for (const { name, isFolder, size, modifiedMs } of page.entries) {
-        if (isFolder) {
-          folders.add(name);
-        } else {
-          files.set(name, { name, size, modifiedMs });
-        }
-      }
-      onProgress?.();
-      cursor = page.cursor;
-    } while (cursor);
-    return {
-      folders: [...folders],
-      files: [...files.values()],
-      unreadable: [],
-    };
+    const tree =
+      this.#wholeTree ?? (await this.#fetchTree(folder, {}, onProgress));
+    return tree.list(folder);
   }
 
   open(path) {
@@ -116,17 +103,13 @@ export class RemoteLocation {
   }
 
   async isPresent() {
-    const { entries } = await this.#listPage(
-      '',
-      null,
-      new Transfer(LISTING_MS),
-    );
+    const { entries } = await this.#listPage('', {}, new Transfer(LISTING_MS));
     return entries.length > 0;
   }
 
   /** Lists the top and reads a byte of some file. Resolves to `{ isEmpty }`. */
   async test(folder = '', depth = 0) {
-    const { entries } = await this.#listPage(folder, null, new Transfer());
+    const { entries } = await this.#listPage(folder, {}, new Transfer());
     const shown = entries.filter(({ name }) => !/^[.@#$]/.test(name));
     const file = shown.find(({ isFolder, size }) => !isFolder && size > 1);
     const inner = shown.find(({ isFolder }) => isFolder);
@@ -145,12 +128,29 @@ export class RemoteLocation {
     return { isEmpty: entries.length === 0 };
   }
 
-  async #listPage(folder, cursor, transfer) {
+  async #fetchTree(folder, { isDeep }, onProgress) {
+    const tree = new FolderTree();
+    let cursor = null;
+    do {
+      const transfer = new Transfer(LISTING_MS);
+      const page = await this.#listPage(folder, { cursor, isDeep }, transfer);
+      page.entries.forEach(entry => tree.add(folder, entry));
+      onProgress?.();
+      cursor = page.cursor;
+    } while (cursor);
+    return tree;
+  }
+
+  async #listPage(folder, { cursor, isDeep }, transfer) {
+    this.billedRequests += this.#store.isBucket ? 1 : 0;
     try {
       const page = await transfer.ask(signal =>
-        this.#store.listPage(folder, { cursor, signal }),
+        this.#store.listPage(folder, { cursor, isDeep, signal }),
       );
-      return { ...page, entries: page.entries.filter(isReachable) };
+      const entries = page.entries.filter(
+        ({ name }) => isDeep || isReachable(name),
+      );
+      return { ...page, entries };
     } catch (error) {
       transfer.stop();
       throw this.#explain(error, folder);

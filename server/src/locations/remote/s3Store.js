@@ -18,7 +18,6 @@ const REASON_BY_CODE = {
   IllegalLocationConstraintException: WRONG_REGION,
   PermanentRedirect: WRONG_REGION,
   RequestTimeTooSkewed: "disagrees about the time. Set the server's clock",
-  InvalidObjectState: 'keeps this file in an archive. Restore it first',
   [NOT_A_LISTING]: 'answers, but not as an S3 bucket. Check the endpoint',
 };
 
@@ -65,6 +64,7 @@ function bucketUrl(endpoint, bucket) {
 
 /** The keys under a prefix of an S3 bucket, as a RemoteLocation's store. */
 export class S3Store {
+  isBucket = true;
   #signer;
   #root;
 
@@ -78,12 +78,12 @@ export class S3Store {
     this.#root = prefix ? `${prefix}/` : '';
   }
 
-  async listPage(folder, { cursor, signal }) {
+  async listPage(folder, { cursor, isDeep, signal }) {
     const prefix = this.#root + (folder ? `${folder}/` : '');
     const query = querystring.stringify({
       'list-type': 2,
       'max-keys': PAGE_KEYS,
-      delimiter: '/',
+      ...(!isDeep && { delimiter: '/' }),
       ...(prefix && { prefix }),
       ...(cursor && { 'continuation-token': cursor }),
     });

@@ -15,8 +15,8 @@ async function answer({ task, input }) {
   process.send({ isProgress: true });
   try {
     process.send({ result: await tasks[task](input, onProgress) });
-  } catch ({ code, message, stack }) {
-    process.send({ error: { code, message, stack } });
+  } catch ({ code, message, stack, billedRequests }) {
+    process.send({ error: { code, message, stack, billedRequests } });
   }
 }
 

@@ -10,14 +10,26 @@ const REMOTE_FILES_AT_ONCE = 4;
 
 let walk;
 
+/** Adds the walk's `billedRequests` so far to its page, or to its failure. */
+function withBill(getPage) {
+  const billed = outcome =>
+    Object.assign(outcome, {
+      billedRequests: walk.location.billedRequests ?? 0,
+    });
+  return getPage().then(billed, error => Promise.reject(billed(error)));
+}
+
 export function startWalk({ source, within }, onProgress) {
   const location = createLocation(source.location);
   const { type, hasFiles } = source;
   walk = new Walk(location, { type, hasFiles, within, onProgress });
-  return walk.nextPage();
+  return withBill(async () => {
+    await location.listAhead?.(onProgress);
+    return walk.nextPage();
+  });
 }
 
-export const continueWalk = () => walk.nextPage();
+export const continueWalk = () => withBill(() => walk.nextPage());
 
 export async function checkSource({ source }, onProgress) {
   await createLocation(source.location).list('', onProgress);

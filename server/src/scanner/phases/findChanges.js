@@ -38,6 +38,7 @@ async function compareEveryPage(scan, child) {
     unreadable.push(...page.unreadable);
     playlists.push(...page.playlists);
     progress.filesFound += files.length;
+    progress.billedRequests = page.billedRequests;
     [page] = await Promise.all([
       !isLast && child.call('continueWalk'),
       (isLast || through) &&

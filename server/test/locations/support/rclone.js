@@ -41,7 +41,7 @@ function startRclone(args) {
   });
 }
 
-/** rclone behind a line that counts what it sends, and that a test can cut. */
+/** rclone behind a line that counts what passes, and that a test can cut. */
 async function serve(args, sourceAt, addressOf) {
   const { child, port } = await startRclone(args);
   const clients = new Set();
@@ -55,12 +55,16 @@ async function serve(args, sourceAt, addressOf) {
     clients.add(client);
     pipeline(client, upstream, client, () => clients.delete(client));
     upstream.on('data', bytes => (host.bytesSent += bytes.length));
+    client.on('data', bytes => {
+      host.requestCount += `${bytes}`.startsWith('GET ') ? 1 : 0;
+    });
   });
   await once(line.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${line.address().port}`;
   const host = {
     url,
     bytesSent: 0,
+    requestCount: 0,
     /** Its part of POST /sources. `sourceAt` gives that of a folder in it. */
     source: sourceAt(url, ''),
     sourceAt: folder => sourceAt(url, folder),
