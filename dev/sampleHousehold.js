@@ -1,11 +1,14 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
+import differenceBy from 'lodash/differenceBy';
+import { Config } from '../server/src/core/config';
 import { IdentityService } from '../server/src/identity/identity.service';
 import { ProfilesService } from '../server/src/profiles/profiles.service';
-import { Scanner } from '../server/src/scanner/scanner';
 import { SourcesService } from '../server/src/sources/sources.service';
 import { waitFor } from '../server/test/support/waitFor';
 import { addChannels } from './household/channels';
 import { addLists } from './household/lists';
+import { stepsNotedIn } from './household/steps';
 import { addSubscriptions } from './household/subscriptions';
 import { addViewing } from './household/viewing';
 
@@ -20,40 +23,60 @@ export const TEST_LOGINS = [
   { name: 'Pip', avatar: 'rocket', ageLimit: 7 },
 ];
 
+const SCAN_TIMEOUT_MS = 20 * 60_000;
 const AS_OWNER = { profile: { isOwner: true } };
 
-async function scanSampleFolders(app, sampleSources) {
-  for (const source of sampleSources) {
-    await app.get(SourcesService).add(source);
+async function addTestLogins(app) {
+  const profiles = app.get(ProfilesService);
+  for (const login of differenceBy(
+    TEST_LOGINS,
+    await profiles.list(),
+    'name',
+  )) {
+    await profiles.create(AS_OWNER, login);
   }
-  await waitFor(async () => {
-    const { state } = await app.get(Scanner).status();
-    return state !== 'indexing';
-  });
 }
 
-async function furnish(app, feedsUrl) {
+async function scanSampleFolders(app, sampleSources) {
+  const sources = app.get(SourcesService);
+  for (const source of differenceBy(
+    sampleSources,
+    await sources.list(),
+    'type',
+  )) {
+    await sources.add(source);
+  }
+  const areScanned = async () =>
+    (await sources.list()).every(({ scannedAt }) => scannedAt);
+  await waitFor(areScanned, { timeoutMs: SCAN_TIMEOUT_MS, everyMs: 250 });
+}
+
+async function ownerOf(app) {
   const profiles = await app.get(ProfilesService).list();
-  const owner = {
+  return {
     hiddenSourceIds: [],
     profile: profiles.find(profile => profile.isOwner),
   };
-  await addChannels(app);
-  await addLists(app, owner);
-  await addSubscriptions(app, feedsUrl);
-  await addViewing(app, owner);
 }
 
-/** Gives a server with no profiles yet the test logins and their things. */
+/** Gives a server the test logins and their things, or what an earlier start left undone. */
 export async function moveSampleHouseholdIn(app, sampleSources, feedsUrl) {
-  const profiles = app.get(ProfilesService);
-  if ((await profiles.list()).length > 0) {
+  const identity = app.get(IdentityService);
+  const { id } = await identity.describeToAnyone();
+  const notes = app.get(Config).dataPath('sample-household', id);
+  // DATABASE_URL may name a database that has a household of its own.
+  if (!existsSync(notes) && (await ownerOf(app)).profile) {
     return;
   }
-  await app.get(IdentityService).change({ name: 'Den PC', edition: 'studio' });
-  for (const login of TEST_LOGINS) {
-    await profiles.create(AS_OWNER, login);
-  }
-  await scanSampleFolders(app, sampleSources);
-  await furnish(app, feedsUrl);
+  const once = stepsNotedIn(notes);
+  await once('server', () =>
+    identity.change({ name: 'Den PC', edition: 'studio' }),
+  );
+  await once('logins', () => addTestLogins(app));
+  await once('folders', () => scanSampleFolders(app, sampleSources));
+  const owner = await ownerOf(app);
+  await once('channels', () => addChannels(app));
+  await once('lists', () => addLists(app, owner));
+  await addSubscriptions(app, feedsUrl, once);
+  await once('viewing', () => addViewing(app, owner));
 }

@@ -1,4 +1,6 @@
+import differenceBy from 'lodash/differenceBy';
 import { channelFields } from '../../contract/channels';
+import { ChannelsRepository } from '../../server/src/channels/channels.repository';
 import { ChannelsService } from '../../server/src/channels/channels.service';
 
 const CHANNELS = [
@@ -15,7 +17,8 @@ const CHANNELS = [
 ];
 
 export async function addChannels(app) {
-  for (const channel of CHANNELS) {
+  const present = await app.get(ChannelsRepository).all();
+  for (const channel of differenceBy(CHANNELS, present, 'name')) {
     await app.get(ChannelsService).create(channelFields.parse(channel));
   }
 }

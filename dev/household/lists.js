@@ -1,3 +1,4 @@
+import { pageQuery } from '../../contract/fields';
 import { FavoritesService } from '../../server/src/favorites/favorites.service';
 import { HistoryService } from '../../server/src/history/history.service';
 import { PlaylistsService } from '../../server/src/playlists/playlists.service';
@@ -22,9 +23,14 @@ export async function addLists(app, owner) {
     ],
     'Sunday morning': tracks.filter(track => track.trackNo <= 2),
   };
+  const present = await app
+    .get(PlaylistsService)
+    .page(owner, pageQuery.parse({}));
   for (const [name, items] of Object.entries(playlists)) {
-    const itemIds = items.map(item => item.id);
-    await app.get(PlaylistsService).create(owner, { name, itemIds });
+    if (!present.items.some(playlist => playlist.name === name)) {
+      const itemIds = items.map(item => item.id);
+      await app.get(PlaylistsService).create(owner, { name, itemIds });
+    }
   }
 
   const played = [...playlists['Family evening'], ...openers.slice(2, 6)];
