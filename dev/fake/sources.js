@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
+import pick from 'lodash/pick';
+import remove from 'lodash/remove';
 import { newSource, sourceChanges } from '../../contract/sources';
 import { pageOf } from './present';
 import { parseOrRefuse, refuse } from './refuse';
@@ -11,6 +13,14 @@ const AT_REST = {
   filesRead: 0,
 };
 const BEGUN = { ...AT_REST, isIndexing: true };
+const NOTHING_KEPT = {
+  items: 0,
+  played: 0,
+  favorites: 0,
+  playlistEntries: 0,
+  corrections: 0,
+  pictures: 0,
+};
 
 /** A row of `state.sources`. A scan stands still until a test moves it on. */
 export const makeSource = fields => ({
@@ -32,9 +42,15 @@ const describe = ({ problems, ...source }) => ({
 });
 
 export function sourceRoutes({ route, state }) {
+  state.removedSources ??= [];
+
   const find = ({ id }) =>
     state.sources.find(source => source.id === id) ??
     refuse(404, 'That source no longer exists.');
+
+  const takeRemoved = ({ id }) =>
+    remove(state.removedSources, { id })[0] ??
+    refuse(404, 'That source is not among the removed ones.');
 
   function requireFolder(path) {
     if (!state.folders.includes(path)) {
@@ -59,7 +75,24 @@ export function sourceRoutes({ route, state }) {
   });
 
   route('DELETE /sources/:id', 'owner', ({ params }) => {
-    state.sources.splice(state.sources.indexOf(find(params)), 1);
+    const [source] = remove(state.sources, { id: find(params).id });
+    state.removedSources.unshift({ ...source, removedAt: new Date() });
+  });
+
+  route('GET /removed-sources', 'owner', () =>
+    state.removedSources.map(source => ({
+      ...pick(source, 'id', 'type', 'name', 'kind', 'path', 'removedAt'),
+      kept: { ...NOTHING_KEPT, ...source.kept },
+    })),
+  );
+
+  route('POST /removed-sources/:id/restore', 'owner', ({ params }) => {
+    state.sources.push({ ...takeRemoved(params), scan: BEGUN });
+    return describe(state.sources.at(-1));
+  });
+
+  route('DELETE /removed-sources/:id', 'owner', ({ params }) => {
+    takeRemoved(params);
   });
 
   route('POST /sources/:id/scan', 'owner', ({ params }) =>

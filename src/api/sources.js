@@ -1,4 +1,4 @@
-// A sleeping drive has 40 s to answer, and a large source takes a while to forget.
+// A sleeping drive has 40 s to answer, and a large source takes a while to remove.
 const SLOW_TIMEOUT_MS = 120_000;
 
 export function fetchSources(client, { signal }) {

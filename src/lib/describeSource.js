@@ -103,14 +103,3 @@ export function moveQuestion({ name, kind, path, state }) {
     startPath: isRemote || state === 'offline' ? '' : path,
   };
 }
-
-/** What to ask before a source is removed. */
-export function removalQuestion({ name }) {
-  return {
-    title: `Remove ${name}?`,
-    message:
-      "Its items leave the library, with everyone's progress and favorites. No file is deleted. If the folder has only moved, change its path instead.",
-    confirmLabel: 'Remove folder',
-    destructive: true,
-  };
-}

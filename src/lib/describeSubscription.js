@@ -29,18 +29,6 @@ export function subscriptionFactsOf(subscription) {
 export const refreshOutcomeOf = ({ title, error, isRefreshing }) =>
   error ?? `${title} is ${isRefreshing ? 'still refreshing' : 'up to date'}`;
 
-export function removalQuestion({ type, title }) {
-  const { name, holds } = ABOUT_TYPE[type];
-  return {
-    title: `Remove ${title}?`,
-    message: holds
-      ? `Its ${holds}s leave the library, along with everyone's favorites and progress in them.`
-      : "It leaves the library and everyone's favorites.",
-    confirmLabel: `Remove ${name}`,
-    destructive: true,
-  };
-}
-
 /** "12 podcasts added · 3 already here". */
 export const importSummaryOf = ({ added, alreadyThere, skipped }) =>
   joinFacts(

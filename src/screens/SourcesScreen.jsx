@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Page } from '../components/nav/Page';
+import { RemovedPanel } from '../components/removed/RemovedPanel';
 import { FirstSource, NewSourceSheet } from '../components/sources/NewSource';
 import { SourceCards } from '../components/sources/SourceCards';
+import { SOURCE_ICONS } from '../components/sources/sourceIcons';
 import { useSources } from '../components/sources/useSources';
 import { Button } from '../components/ui/Button';
 import { Skeleton } from '../components/ui/Skeleton';
@@ -34,6 +36,7 @@ export default function SourcesScreen() {
           </>
         )}
       </ViewStates>
+      <RemovedPanel what="sources" icons={SOURCE_ICONS} />
     </Page>
   );
 }

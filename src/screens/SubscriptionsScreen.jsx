@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { SUBSCRIPTION_TYPES } from '../../contract/subscriptions';
 import { Page } from '../components/nav/Page';
+import { RemovedPanel } from '../components/removed/RemovedPanel';
 import { openAddSheet } from '../components/subscriptions/openAddSheet';
+import { TYPE_ICONS } from '../components/subscriptions/typeIcons';
 import { TypePanel } from '../components/subscriptions/TypePanel';
 import { useSubscriptions } from '../components/subscriptions/useSubscriptions';
 import { Skeleton } from '../components/ui/Skeleton';
@@ -12,7 +14,7 @@ import { radius } from '../theme/tokens';
 /** With a `type` among its params, it opens on that type's form. */
 export default function SubscriptionsScreen({ route }) {
   const typeToAdd = route.params?.type;
-  const { server } = useSession();
+  const { server, profile } = useSession();
   const view = useSubscriptions();
 
   useEffect(() => {
@@ -42,6 +44,9 @@ export default function SubscriptionsScreen({ route }) {
           ))
         }
       </ViewStates>
+      {profile?.isOwner && (
+        <RemovedPanel what="subscriptions" icons={TYPE_ICONS} />
+      )}
     </Page>
   );
 }

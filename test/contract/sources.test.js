@@ -1,10 +1,20 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { onBothServers } from './servers';
 
 onBothServers(home => {
   test('a new server has no sources', async () => {
     assert.deepEqual(await home.owner.ask('GET /sources'), []);
+  });
+
+  test('a new server has no removed sources', async () => {
+    assert.deepEqual(await home.owner.ask('GET /removed-sources'), []);
+  });
+
+  test('a source that was never removed cannot be erased', async () => {
+    const route = `DELETE /removed-sources/${randomUUID()}`;
+    assert.equal(await home.owner.statusOf(route), 404);
   });
 
   test('the folder browser starts from places that it can open', async () => {

@@ -30,9 +30,14 @@ import { ScanController } from '../scanner/scan.controller';
 import { Scanner } from '../scanner/scanner';
 import { SearchService } from '../search/search.service';
 import { FoldersService } from '../sources/folders.service';
+import { RemovedSourcesController } from '../sources/removed.controller';
+import { RemovedSourcesService } from '../sources/removed.service';
 import { SourcesController } from '../sources/sources.controller';
 import { SourcesService } from '../sources/sources.service';
+import { RemovedSubscriptionsController } from '../subscriptions/removed/removed.controller';
+import { RemovedSubscriptions } from '../subscriptions/removed/removed.service';
 import { SubscriptionList } from '../subscriptions/subscriptionList';
+import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { SubscriptionsConsoleController } from '../subscriptions/subscriptionsConsole.controller';
 import { ConsoleController } from './console.controller';
 import { ConsoleGuard } from './console.guard';
@@ -51,6 +56,8 @@ const BORROWED_CONTROLLERS = [
   InvitationsController,
   OpmlController,
   ProfilesController,
+  RemovedSourcesController,
+  RemovedSubscriptionsController,
   ScanController,
   SourcesController,
   WaitingDevicesController,
@@ -73,11 +80,14 @@ const BORROWED_SERVICES = [
   PairingRepository,
   PairingService,
   ProfilesService,
+  RemovedSourcesService,
+  RemovedSubscriptions,
   Scanner,
   SearchService,
   SessionsService,
   SourcesService,
   SubscriptionList,
+  SubscriptionsService,
   WaitingDevicesRepository,
 ];
 

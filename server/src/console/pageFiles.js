@@ -10,8 +10,10 @@ const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 /** The app's wording, which the page imports from /app/. These import only each other. */
 export const APP_MODULES = [
   'lib/describeDevice',
+  'lib/describeRemoval',
   'lib/describeSource',
   'lib/itemKinds',
+  'lib/subscriptionTypes',
   'utils/formatBytes',
   'utils/formatText',
 ];

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Database } from '../core/database';
 import {
-  isInEdition,
+  isInUse,
   isOnlineOnly,
   isRemote,
   isUnreadInCloud,
@@ -14,7 +14,7 @@ const waitsFor = stepNames => sql`
   f.pending <> '{}' and not f.missing and f.pending && ${stepNames}::text[]
   and exists (
     select from sources s where s.id = f.source_id and s.state = 'online'
-      and ${isInEdition} and not ${waitsToBeOpened})`;
+      and ${isInUse} and not ${waitsToBeOpened})`;
 
 @Injectable()
 @Dependencies(Database)

@@ -79,12 +79,9 @@ async function moveWithinItems(db, pairs, swaps) {
     update items set successor_id = to_id from ${pairs} where successor_id = from_id`);
   await db.run(sql`
     update items set artist_ids = ${eachSwapped(sql`artist_ids`)} from ${swaps}
-    where id = any(array(
-      select track.id from ${pairs}
-      join items artist on artist.id = from_id and artist.kind = 'artist', lateral (
-        select id from items
-        where kind = 'track' and artist_ids @> array[artist.id] offset 0
-      ) track))`);
+    where kind = 'track' and swap ?| artist_ids::text[]
+      and source_id = any(array(
+        select distinct source_id from ${pairs} join items on id = from_id))`);
 }
 
 function moveWithinPlaylists(db, swaps) {

@@ -1,8 +1,4 @@
 import sql from 'sql-template-tag';
-import { isInEdition } from './sources.sql';
-
-/** Whether the source `s` is listed, scanned and worked on. */
-export const isInUse = sql`(s.removed_at is null and ${isInEdition})`;
 
 /**
  * Whether the source `s` is removed and still has items. One whose items have all

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 
-/** Whether the server's edition has the source `s`. */
-export const isInEdition = sql`
-  (not s.needs_studio or (select edition from server_settings) = 'studio')`;
+/** Whether the source `s` is in the server's edition, and not removed. */
+export const isInUse = sql`(s.removed_at is null
+  and (not s.needs_studio or (select edition from server_settings) = 'studio'))`;
 
 /** Whether the source `s` is on a WebDAV or S3 host. */
 export const isRemote = sql`(s.location ->> 'kind' in ('webdav', 's3'))`;

@@ -36,6 +36,7 @@ const OF_THE_ROW_ITSELF = [
 const WITHOUT_ITEM_IDS = [
   'devices.opened_profile_ids',
   'devices.tied_profile_ids',
+  'files.awaited_paths',
   'files.companions',
   'files.header_format',
   'files.probe',
@@ -50,6 +51,7 @@ const WITHOUT_ITEM_IDS = [
   'items.people',
   'items.remote',
   'items.scanned',
+  'pairing_codes.tied_profile_ids',
   'prepared_downloads.plan',
   'prepared_downloads.problem',
   'prepared_downloads.version_id',

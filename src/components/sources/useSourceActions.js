@@ -6,11 +6,8 @@ import {
   scanSource,
 } from '../../api/sources';
 import { useServices } from '../../hooks/useServices';
-import {
-  moveQuestion,
-  removalQuestion,
-  SOURCE_TYPE_NAMES,
-} from '../../lib/describeSource';
+import { removalQuestion } from '../../lib/describeRemoval';
+import { moveQuestion, SOURCE_TYPE_NAMES } from '../../lib/describeSource';
 import { confirm } from '../../overlays/confirm';
 import { openSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
@@ -25,7 +22,7 @@ export function useSourceActions() {
   async function report(change, doneMessage) {
     const message = await change.then(() => doneMessage, describeError);
     showToast({ message });
-    await refreshList();
+    await views.invalidate();
   }
 
   return {
@@ -50,7 +47,7 @@ export function useSourceActions() {
       ),
 
     async remove(source) {
-      if (await confirm(removalQuestion(source))) {
+      if (await confirm(removalQuestion(source.name, 'folder'))) {
         await report(removeSource(client, source.id), `${source.name} removed`);
       }
     },

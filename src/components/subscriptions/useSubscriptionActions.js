@@ -4,10 +4,9 @@ import {
   removeSubscription,
 } from '../../api/subscriptions';
 import { useServices } from '../../hooks/useServices';
-import {
-  refreshOutcomeOf,
-  removalQuestion,
-} from '../../lib/describeSubscription';
+import { removalQuestion } from '../../lib/describeRemoval';
+import { refreshOutcomeOf } from '../../lib/describeSubscription';
+import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
 import { confirm } from '../../overlays/confirm';
 import { showToast } from '../../overlays/toasts';
 
@@ -28,10 +27,10 @@ export function useSubscriptionActions() {
         .then(refreshOutcomeOf, describeError)
         .then(announce),
 
-    async remove(subscription) {
-      if (await confirm(removalQuestion(subscription))) {
-        await removeSubscription(client, subscription.id)
-          .then(() => `${subscription.title} removed`, describeError)
+    async remove({ id, type, title }) {
+      if (await confirm(removalQuestion(title, ABOUT_TYPE[type].name))) {
+        await removeSubscription(client, id)
+          .then(() => `${title} removed`, describeError)
           .then(announce);
       }
     },

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { holdsBackNewItems } from '../../sources/removed.sql';
 import { byIndex } from '../byIndex.sql';
 import {
   itemColumns,
@@ -13,6 +14,8 @@ import { KnownRows } from './known.repository';
 import { storableJson } from './storableJson';
 
 const recordsOf = rows => sql`json_to_recordset(${storableJson(rows)})`;
+
+const STAYS_UNLISTED = sql`excluded.missing and (i.missing or excluded.kind = 'extra')`;
 
 /** Writes one batch of a source's files, a statement for each table. */
 class BatchWriter {
@@ -28,13 +31,16 @@ class BatchWriter {
         (id, source_id, added_at, found_at, missing, ${itemColumns})
       select id, ${this.sourceId}, least("addedAt", ${foundAt}), ${foundAt},
         -- An extra is not shown until it has its owner's age rating.
-        kind = 'extra', ${itemRecordValues}
+        kind = 'extra' or (kind <> 'artist' and ${holdsBackNewItems(
+          this.sourceId,
+        )}),
+        ${itemRecordValues}
       from ${recordsOf(rows)} as (id uuid, "addedAt" timestamptz, ${itemRecord})
       on conflict (id) do update
       set (missing, ${itemColumns})
-        = (excluded.missing, ${itemColumnsOf('excluded')})
+        = (${STAYS_UNLISTED}, ${itemColumnsOf('excluded')})
       where (i.missing, ${itemColumnsOf('i')})
-        is distinct from (excluded.missing, ${itemColumnsOf('excluded')})`);
+        is distinct from (${STAYS_UNLISTED}, ${itemColumnsOf('excluded')})`);
   }
 
   /** What episodes repeat of these series. A trigger adds the owner's edits. */

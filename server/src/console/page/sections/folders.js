@@ -1,6 +1,7 @@
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { pageHeading } from '../parts/layout.js';
+import { loadRemoved, removedList } from '../parts/removedList.js';
 import { emptyState } from '../parts/states.js';
 import { describeScanState } from '../sources/describeScanState.js';
 import { loadSources, sourceCards, startScan } from '../sources/sourceCards.js';
@@ -18,7 +19,12 @@ const scanAllButton = () =>
     onClick: () => startScan('scan', 'every folder'),
   });
 
-function draw({ server, sources, scan }) {
+const load = async () => ({
+  ...(await loadSources()),
+  removed: await loadRemoved('sources'),
+});
+
+function draw({ server, sources, scan, removed }) {
   const hasSources = sources.length > 0;
   const addButton = button({
     label: 'Add a folder',
@@ -34,6 +40,7 @@ function draw({ server, sources, scan }) {
       actions: [when(hasSources, scanAllButton), addButton],
     })}
     ${hasSources ? sourceCards(server, sources) : emptyState(NO_FOLDERS)}
+    ${removedList(removed)}
   `;
 }
 
@@ -41,5 +48,5 @@ export const foldersSection = {
   id: 'folders',
   title: 'Folders',
   icon: 'folder',
-  open: () => ({ load: loadSources, draw }),
+  open: () => ({ load, draw }),
 };

@@ -1,9 +1,13 @@
+import { removalQuestion } from '/app/lib/describeRemoval';
+import { ABOUT_TYPE } from '/app/lib/subscriptionTypes';
 import { formatCount, joinFacts } from '/app/utils/formatText';
 import { api } from '../api.js';
 import { html, repeat, when } from '../html.js';
-import { fileButton } from '../parts/controls.js';
+import { button, fileButton } from '../parts/controls.js';
+import { openDialog } from '../parts/dialog.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading, panel, row } from '../parts/layout.js';
+import { loadRemoved, removedList } from '../parts/removedList.js';
 import { emptyState, errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { refresh } from '../view.js';
@@ -33,12 +37,24 @@ function stateOf({ sourceUrl, isRefreshing, error }) {
     : html`<span class="one-line">${sourceUrl}</span>`;
 }
 
+const askToRemove = ({ id, type, title }) =>
+  openDialog({
+    ...removalQuestion(title, ABOUT_TYPE[type].name),
+    onConfirm: () => api.delete(`subscriptions/${id}`),
+  });
+
 const subscriptionRow = subscription => html`
   <li>
     ${row({
       leading: emblem(subscription.error ? 'alert' : 'feed'),
       name: subscription.title,
       detail: stateOf(subscription),
+      trailing: button({
+        label: 'Remove',
+        about: subscription.title,
+        look: 'plain destructive',
+        onClick: () => askToRemove(subscription),
+      }),
     })}
   </li>
 `;
@@ -61,12 +77,13 @@ function open() {
   return {
     load: async () => ({
       subscriptions: (await api.get('subscriptions')).items,
+      removed: await loadRemoved('subscriptions'),
     }),
-    draw: ({ server, subscriptions }) => html`
+    draw: ({ server, subscriptions, removed }) => html`
       ${pageHeading({
         overline: server.name,
         title: 'Subscriptions',
-        lead: 'Bring your podcasts over from another app. Add and remove single subscriptions on the phone.',
+        lead: 'Bring your podcasts over from another app. Add single subscriptions on the phone.',
         actions: fileButton({
           label: 'Import an OPML file',
           look: 'filled',
@@ -78,6 +95,7 @@ function open() {
       ${subscriptions.length > 0
         ? subscriptionList(subscriptions)
         : emptyState(NO_SUBSCRIPTIONS)}
+      ${removedList(removed)}
     `,
   };
 }

@@ -1,6 +1,6 @@
+import { removalQuestion } from '/app/lib/describeRemoval';
 import {
   moveQuestion,
-  removalQuestion,
   SOURCE_TYPE_NAMES,
   sourceTypesOf,
 } from '/app/lib/describeSource';
@@ -47,7 +47,7 @@ export function askForNewLocation({ edition }, source) {
 
 export function askToRemove(source) {
   openDialog({
-    ...removalQuestion(source),
+    ...removalQuestion(source.name, 'folder'),
     onConfirm: () => api.delete(`sources/${source.id}`),
   });
 }
