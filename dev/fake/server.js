@@ -18,7 +18,7 @@ export function serverRoutes({ route, state }) {
     const full = describeServer(state, now);
     const { id, name, edition } = full;
     return device && !device.isWaiting
-      ? full
+      ? { ...full, isTied: Boolean(device.profileIds) }
       : { id, name, edition, now: full.now };
   });
 

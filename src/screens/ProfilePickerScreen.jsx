@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { ObstacleCard } from '../components/connect/ObstacleCard';
 import { FormFrame } from '../components/form/FormFrame';
@@ -12,6 +13,7 @@ import { useOpenProfile } from '../components/profiles/useOpenProfile';
 import { useOwnerEditing } from '../components/profiles/useOwnerEditing';
 import { useProfileList } from '../components/profiles/useProfileList';
 import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
 import { RetryRow } from '../components/ui/RetryRow';
 import { Txt } from '../components/ui/Txt';
 import { useSession } from '../hooks/useSession';
@@ -29,8 +31,10 @@ export default function ProfilePickerScreen() {
   const { isEditing, startEditing, stopEditing } = useOwnerEditing();
   const { openProfile, isLocked, busyId } = useOpenProfile();
   const isOffline = link === 'offline';
+  const hasNone = profiles?.length === 0;
+  const hasOwner = profiles?.some(profile => profile.isOwner);
 
-  if (profiles?.length === 0) {
+  if (hasNone && !server.isTied) {
     return <CreateOwner serverName={server.name} />;
   }
   return (
@@ -52,20 +56,28 @@ export default function ProfilePickerScreen() {
         <RetryRow message={error.message} onRetry={refresh} />
       )}
       {!profiles && !error && <ProfileGridSkeleton />}
-      {profiles && (
+      {hasNone && (
+        <EmptyState
+          icon={Users}
+          title="No profiles on this device"
+          hint="Ask the owner to choose its profiles, under Connected devices in their Settings."
+          action={{ label: 'Check again', onPress: refresh }}
+        />
+      )}
+      {profiles?.length > 0 && (
         <ProfileGrid
           profiles={profiles}
           isEditing={isEditing}
           isLocked={isLocked}
           busyId={busyId}
           onChoose={isEditing ? editProfile : openProfile}
-          onAdd={editProfile}
+          onAdd={server.isTied ? null : editProfile}
         />
       )}
       {isEditing && (
         <Button label="Done" onPress={stopEditing} style={styles.action} />
       )}
-      {profiles && !isEditing && !isOffline && (
+      {hasOwner && !isEditing && !isOffline && (
         <Button
           variant="outlined"
           label="Edit profiles"

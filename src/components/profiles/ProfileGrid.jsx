@@ -101,7 +101,7 @@ export function ProfileGrid({
           onPress={busyId ? undefined : () => onChoose(profile)}
         />
       ))}
-      {isEditing && <AddTile onPress={onAdd} />}
+      {isEditing && onAdd && <AddTile onPress={onAdd} />}
     </View>
   );
 }

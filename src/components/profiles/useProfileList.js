@@ -14,5 +14,13 @@ export function useProfileList() {
   }, [services]);
   useEffect(refresh, [refresh, link]);
 
+  // Only the server can say whether it is new, or this device is tied to no profile.
+  const hasNone = profiles?.length === 0;
+  useEffect(() => {
+    if (hasNone) {
+      services.pairing.refreshServer().catch(setError);
+    }
+  }, [hasNone, services]);
+
   return { profiles, error, refresh };
 }
