@@ -7,6 +7,7 @@ import {
   CHUNK_MS,
   createDownloadingPhone,
 } from '../../test/app/downloading';
+import { openFromMenu, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { settle } from '../../test/app/watch';
 
@@ -104,4 +105,15 @@ describe.each([
     await act(() => Promise.allSettled([phone.services.profiles.refresh()]));
     expect(await screen.findByText(advice)).toBeOnTheScreen();
   });
+});
+
+test('an owner confirms a waiting device in Settings', async () => {
+  const { server } = await renderApp();
+  const tablet = { id: 'tablet', name: "Kit's tablet", isWaiting: true };
+  server.state.devices.push({ ...tablet, token: 'secret' });
+  await openFromMenu('Settings');
+  await tap('Connected devices');
+  await tap("Confirm Kit's tablet");
+  await tap('Confirm device');
+  expect(server.state.devices.at(-1).isWaiting).toBe(false);
 });

@@ -50,6 +50,13 @@ export function deviceRoutes({ route, state }) {
     return present(changed, request);
   });
 
+  ownersRoute('POST /devices/:id/confirmation', ({ params }) => {
+    const confirmed =
+      state.devices.find(({ id }) => id === params.id) ??
+      refuse(404, 'That device is already signed out.');
+    confirmed.isWaiting = false;
+  });
+
   ownersRoute('DELETE /devices/:id', ({ params }) => {
     state.devices = state.devices.filter(({ id }) => id !== params.id);
   });

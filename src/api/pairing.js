@@ -14,5 +14,8 @@ export const fetchDevices = (client, { signal }) =>
 export const updateDevice = (client, deviceId, changes) =>
   client.patch(`devices/${deviceId}`, { body: changes });
 
+export const confirmDevice = (client, deviceId) =>
+  client.post(`devices/${deviceId}/confirmation`, { isRepeatable: true });
+
 export const removeDevice = (client, deviceId) =>
   client.delete(`devices/${deviceId}`);

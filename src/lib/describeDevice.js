@@ -35,3 +35,11 @@ export function nameInvitation({ isForAway, label }) {
 /** What the owner is told before a device loses any of its profiles. */
 export const NARROWING_NOTE =
   'The other profiles leave this device, and so do their downloads.';
+
+/** What the owner is asked about a device that has waited since a restore. */
+export const confirmationQuestion = ({ name }) => ({
+  title: `Confirm ${name}?`,
+  message:
+    'It gets the library again. If it was lost or signed out after the backup was made, sign it out instead.',
+  confirmLabel: 'Confirm device',
+});

@@ -1,10 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
-import { fetchDevices, removeDevice } from '../../api/pairing';
+import { confirmDevice, fetchDevices, removeDevice } from '../../api/pairing';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { describeLastUser, describeTies } from '../../lib/describeDevice';
+import {
+  confirmationQuestion,
+  describeLastUser,
+  describeTies,
+} from '../../lib/describeDevice';
 import { confirm } from '../../overlays/confirm';
 import { isSaved } from '../../overlays/isSaved';
 import { openSheet } from '../../overlays/sheets';
@@ -17,6 +21,7 @@ import { Sheet } from '../ui/Sheet';
 import { ViewStates } from '../ui/ViewStates';
 import { DeviceSheet } from './DeviceSheet';
 import { OpenInvitations } from './OpenInvitations';
+import { WaitingDevice } from './WaitingDevice';
 
 export function DevicesSheet() {
   const { client } = useServices();
@@ -37,6 +42,13 @@ export function DevicesSheet() {
     }
   }
 
+  async function askAndConfirm(device) {
+    const isAgreed = await confirm(confirmationQuestion(device));
+    if (isAgreed && (await isSaved(confirmDevice(client, device.id)))) {
+      await view.refresh();
+    }
+  }
+
   const edit = device =>
     openSheet(
       DeviceSheet,
@@ -52,6 +64,16 @@ export function DevicesSheet() {
           describeLastUser(device),
           `Seen ${formatDate(device.lastSeenAt)}`,
         );
+
+  const renderWaiting = device => (
+    <WaitingDevice
+      key={device.id}
+      name={device.name}
+      hint={describe(device)}
+      onConfirm={() => askAndConfirm(device)}
+      onSignOut={() => askAndSignOut(device)}
+    />
+  );
 
   const renderDevice = device => (
     <RowLayout
@@ -80,7 +102,10 @@ export function DevicesSheet() {
   return (
     <Sheet title="Connected devices">
       <ViewStates view={view} padded>
-        {devices => devices.map(renderDevice)}
+        {devices => [
+          ...devices.filter(device => device.isWaiting).map(renderWaiting),
+          ...devices.filter(device => !device.isWaiting).map(renderDevice),
+        ]}
       </ViewStates>
       <OpenInvitations />
     </Sheet>
