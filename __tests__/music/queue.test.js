@@ -44,6 +44,19 @@ test('Undo puts a removed track back in its place', async () => {
   expect(heldTitles()).toEqual(['A', 'B', 'C']);
 });
 
+test('Undo goes back to the removed track that was playing, where it was', async () => {
+  const { music, audio, keyOf, heard } = await listenTo();
+  audio.playTo(42);
+  const undo = music.remove(keyOf('A'));
+  await settle();
+  await undo();
+  expect(heard()).toMatchObject({
+    title: 'A',
+    positionSec: 42,
+    state: 'playing',
+  });
+});
+
 test('removing the playing track moves on to the next', async () => {
   const { music, audio, keyOf, heard } = await listenTo();
   audio.playTo(42);

@@ -69,6 +69,21 @@ test('a submitted search can be run again from the recent ones', async () => {
   expect(await result('Winter Post, movie')).toBeOnTheScreen();
 });
 
+test('undoing the clearing of recent searches keeps one made since', async () => {
+  async function search(query) {
+    await type(query);
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+    await tap('Clear search');
+  }
+  await search('winter');
+  await tap(/^Clear/);
+  await search('harbour');
+  await tap('Undo');
+  expect(
+    screen.getAllByRole('button', { name: /^(winter|harbour)$/ }),
+  ).toHaveLength(2);
+});
+
 test('a failed search can be retried', async () => {
   server.fail(500, { only: 'GET /search' });
   await type('winter');

@@ -1,10 +1,20 @@
 import { withRecentSearch } from '../lib/searchRules';
 import { showToast } from '../overlays/toasts';
 import { useProfileValue } from './useProfileValue';
+import { useServices } from './useServices';
+
+const VALUE_NAME = 'recentSearches';
 
 /** The open profile's latest searches, newest first. */
 export function useRecentSearches() {
-  const [searches, store] = useProfileValue('recentSearches', []);
+  const { profileValues } = useServices();
+  const [searches, store] = useProfileValue(VALUE_NAME, []);
+
+  function bringBack() {
+    const madeSince = profileValues.get()[VALUE_NAME];
+    store(madeSince.reduceRight(withRecentSearch, searches));
+  }
+
   return {
     searches,
     remember(query) {
@@ -14,10 +24,7 @@ export function useRecentSearches() {
     },
     clear() {
       store([]);
-      showToast({
-        message: 'Recent searches cleared',
-        undo: () => store(searches),
-      });
+      showToast({ message: 'Recent searches cleared', undo: bringBack });
     },
   };
 }

@@ -88,10 +88,26 @@ export function createQueueControls(parts) {
   }
 
   function remove(key) {
-    const index = queue.indexOfKey(state.get(), key);
-    const removed = state.get().entries[index];
+    const before = state.get();
+    const { positionSec } = playhead.get();
+    const index = queue.indexOfKey(before, key);
+    const removed = before.entries[index];
+    const putBack = now => queue.withEntry(now, removed, index);
+
+    function goBack() {
+      deck.unload();
+      state.set(now => ({ ...putBack(now), currentKey: key }));
+      controls.seek(positionSec);
+      return before.isPlaying ? controls.resume() : deck.sync();
+    }
+
     drop(entry => entry === removed);
-    return () => removed && edit(now => queue.withEntry(now, removed, index));
+    return () => {
+      const isSameQueue = state.get().keysUsed === before.keysUsed;
+      return key === before.currentKey && isSameQueue
+        ? goBack()
+        : removed && edit(putBack);
+    };
   }
 
   function move(key, toIndex) {
