@@ -17,6 +17,7 @@ import { playlistRoutes } from './fake/playlists';
 import { profileRoutes } from './fake/profiles';
 import { progressRoutes } from './fake/progress';
 import { Refusal, refuse } from './fake/refuse';
+import { answerOnce } from './fake/repeats';
 import { searchRoutes } from './fake/search';
 import { seedState } from './fake/seed';
 import { serverRoutes } from './fake/server';
@@ -101,12 +102,13 @@ export function createFakeServer(overrides) {
     const { name, access, handler } =
       routes.find(candidate => toPattern(candidate.name).test(request.line)) ??
       refuse(404, `The fake server has no route for ${request.line}.`);
-    return handler({
+    const admitted = {
       ...request,
       ...admit(state, access, request.headers),
       params: paramsOf(name, request.line),
       now: Date.now() + state.clockOffsetMs,
-    });
+    };
+    return answerOnce(state, request, () => handler(admitted));
   }
 
   /** Resolves to `{ status, body, headers }`, or to null while unreachable. */

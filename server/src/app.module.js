@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessModule } from './access/access.module';
 import { ArtworkModule } from './artwork/artwork.module';
 import { BackupModule } from './backup/backup.module';
@@ -10,6 +11,7 @@ import { EditsModule } from './edits/edits.module';
 import { FavoritesModule } from './favorites/favorites.module';
 import { HistoryModule } from './history/history.module';
 import { HomeModule } from './home/home.module';
+import { AnswersRepeats } from './http/answersRepeats';
 import { IdentityModule } from './identity/identity.module';
 import { IntrosModule } from './intros/intros.module';
 import { IptvModule } from './iptv/iptv.module';
@@ -66,6 +68,7 @@ import { YoutubeModule } from './youtube/youtube.module';
     StudioModule,
     BackupModule,
   ],
+  providers: [{ provide: APP_INTERCEPTOR, useClass: AnswersRepeats }],
 })
 export class AppModule {
   static with(core) {

@@ -69,6 +69,9 @@ export function toApiError(error, serverName) {
   return noAnswer(isTimeout ? 'slow' : 'dropped', serverName);
 }
 
+/** Whether a call that failed may have been carried out all the same. */
+export const mayHaveArrived = ({ status }) => status === 0 || status >= 500;
+
 /** A sentence for any error, also one that did not come from a request. */
 export function describeError(error) {
   return error instanceof ApiError

@@ -1,5 +1,6 @@
 import { LIMITS_STAMP } from '../../contract/profileLimits';
 import { noAnswer, toApiError } from './ApiError';
+import { createCallKeys } from './createCallKeys';
 import { isWaitingRefusal } from './waiting';
 
 // Long enough for a sleeping NAS to spin its disks up.
@@ -54,7 +55,9 @@ export function createPublicClient({ http, base, name }) {
  * `(path, { params, body, headers, signal, timeoutMs, responseType,
  * isRepeatable })`, resolve to the body and throw an `ApiError`. When a route
  * dies under a call, the call is sent again by the next route, unless it is a
- * POST or PATCH that is not marked `isRepeatable`.
+ * POST or PATCH that is not marked `isRepeatable`. Every change without that
+ * mark carries an `Idempotency-Key`, since a phone's own HTTP library or a proxy
+ * may repeat it too.
  *
  * `identify` resolves to the id of the profile that a call is made for, and
  * `onRefusal(error, profileId)` hears of every call that the server refuses.
@@ -69,6 +72,7 @@ export function createClient({
   onLimitsStamp,
 }) {
   const serverName = () => session.get().server?.name ?? 'Your server';
+  const withKey = createCallKeys();
 
   // A slow answer is waited for, as long as its address still proves itself.
   async function sendWatched(base, call) {
@@ -126,6 +130,16 @@ export function createClient({
     return deliver(nextBase, { ...call, isRepeatable: false });
   }
 
+  function deliverOnce(base, call) {
+    const { method, path, params, body, headers } = call;
+    return withKey([method, path, params, body], key =>
+      deliver(base, {
+        ...call,
+        headers: { ...headers, 'Idempotency-Key': key },
+      }),
+    );
+  }
+
   async function request(options) {
     const serverId = session.get().server?.id;
     const [profileId, token] = await Promise.all([
@@ -143,8 +157,10 @@ export function createClient({
         ...(profileId && { 'X-Profile-Id': profileId }),
       },
     };
+    const needsKey = options.method !== 'get' && !options.isRepeatable;
     try {
-      return await deliver(await transport.resolve(), call);
+      const base = await transport.resolve();
+      return await (needsKey ? deliverOnce(base, call) : deliver(base, call));
     } catch (error) {
       if (error.status === 401) {
         await session.revoke(token);

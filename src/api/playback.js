@@ -5,10 +5,10 @@ export const startPlayback = (client, itemId, body) =>
   client.post(`playback/${itemId}`, { body, isRepeatable: true });
 
 export const prepareStart = (client, itemId, body) =>
-  client.post(`playback/${itemId}/prepare`, { body });
+  client.post(`playback/${itemId}/prepare`, { body, isRepeatable: true });
 
 export const stopPlayback = (client, sessionId) =>
-  client.delete(`playback/sessions/${sessionId}`);
+  client.delete(`playback/sessions/${sessionId}`, { isRepeatable: true });
 
 export const fetchPlaybackStatus = (client, sessionId) =>
   client.get(`playback/sessions/${sessionId}`);

@@ -16,10 +16,8 @@ export function createPlaylist(client, { name, itemIds }) {
 
 /** Fails with 409 if the playlist has changed since its `updatedAt`. */
 export function savePlaylist(client, { id, name, itemIds, updatedAt }) {
-  // A save that arrived twice would look like another phone's change.
   return client.put(`playlists/${id}`, {
     body: { name, itemIds, updatedAt },
-    isRepeatable: false,
   });
 }
 

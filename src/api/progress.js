@@ -1,5 +1,6 @@
 const CALLS = {
-  played: (client, body) => client.put('progress', { body }),
+  played: (client, body) =>
+    client.put('progress', { body, isRepeatable: true }),
   watched: (client, { itemId, ...params }) =>
     client.put(`watched/${itemId}`, { params }),
   unwatched: (client, { itemId, ...params }) =>
@@ -15,4 +16,7 @@ export const saveAct = (client, { type, ...act }) => CALLS[type](client, act);
 
 /** For a profile that this phone has opened before, and need not have open now. */
 export const handInAct = (client, profileId, act) =>
-  client.put(`profiles/${profileId}/progress`, { body: act });
+  client.put(`profiles/${profileId}/progress`, {
+    body: act,
+    isRepeatable: true,
+  });

@@ -1,3 +1,4 @@
+import { mayHaveArrived } from '../api/ApiError';
 import { fetchPlaylist, savePlaylist } from '../api/playlists';
 import { createStore } from '../lib/createStore';
 import { createTurns } from '../lib/createTurns';
@@ -11,25 +12,15 @@ export const PLAYLIST_VIEWS = 'playlist';
 
 export const playlistViewKey = id => `${PLAYLIST_VIEWS}:${id}`;
 
-/** Saves an edit. If another phone got there first, it is made again on that phone's list. */
-async function saveEdit(client, playlist, edit, replaysLeft = MAX_REPLAYS) {
-  try {
-    return await savePlaylist(client, edit(playlist));
-  } catch (error) {
-    if (error.status !== CONFLICT || replaysLeft === 0) {
-      throw error;
-    }
-    const fresh = await fetchPlaylist(client, playlist.id);
-    return saveEdit(client, fresh, edit, replaysLeft - 1);
-  }
-}
+const isSame = (one, other) =>
+  one.name === other.name && one.itemIds.join() === other.itemIds.join();
 
 /** What to show of a playlist, from the last one `loaded` and this phone's `draft`. */
 export function shownPlaylistOf(loaded, draft) {
   const isAhead =
     loaded &&
     draft?.saved &&
-    (draft.edits.length > 0 || draft.saved.updatedAt > loaded.updatedAt);
+    (draft.edits.length > 0 || draft.outdated.includes(loaded.updatedAt));
   return isAhead
     ? draft.edits.reduce((playlist, edit) => edit(playlist), draft.saved)
     : loaded;
@@ -37,44 +28,84 @@ export function shownPlaylistOf(loaded, draft) {
 
 /**
  * `services.playlists`. Edits are saved one after another. `drafts` holds
- * `{ saved, edits }` by playlist id: the playlist as the server last gave it,
- * and the edits that are still on their way.
+ * `{ saved, edits, outdated }` by playlist id: the playlist as the server last
+ * gave it, the edits that are still on their way, and the `updatedAt` of each
+ * version that this phone has replaced.
  */
 export function createPlaylists(services) {
   const { client, session, views } = services;
   const drafts = createStore({});
   const inTurn = createTurns();
+  // By playlist id, the `{ base, sent }` of a save that got no answer.
+  const unanswered = new Map();
 
-  session.onReset(() => drafts.set({}));
+  session.onReset(() => {
+    drafts.set({});
+    unanswered.clear();
+  });
 
-  const draftOf = id => drafts.get()[id] ?? { edits: [] };
+  const draftOf = id => drafts.get()[id] ?? { edits: [], outdated: [] };
 
   function updateDraft(id, fields) {
     drafts.set(all => ({ ...all, [id]: { ...draftOf(id), ...fields } }));
   }
 
-  async function send(id, edit, owner) {
-    let { saved } = draftOf(id);
+  /**
+   * Saves an edit. If another phone got there first, it is made again on that
+   * phone's list. On a second try, it may be the first try that got there.
+   */
+  async function save(base, edit, { isSecondTry, replaysLeft = MAX_REPLAYS }) {
+    const sent = edit(base);
     try {
-      saved = await saveEdit(
-        client,
-        saved ?? (await fetchPlaylist(client, id)),
-        edit,
-      );
+      return await savePlaylist(client, sent);
+    } catch (error) {
+      if (mayHaveArrived(error)) {
+        unanswered.set(base.id, { base, sent });
+      }
+      if (error.status !== CONFLICT || replaysLeft === 0) {
+        throw error;
+      }
+      const fresh = await fetchPlaylist(client, base.id);
+      return isSecondTry && isSame(fresh, sent)
+        ? fresh
+        : save(fresh, edit, { replaysLeft: replaysLeft - 1 });
+    }
+  }
+
+  /** Where an edit repeats one that got no answer, the playlist which that one was made on. */
+  function takeBaseOfFirstTry(id, edit) {
+    const { base, sent } = unanswered.get(id) ?? {};
+    unanswered.delete(id);
+    return base && isSame(edit(base), sent) ? base : null;
+  }
+
+  async function send(id, edit, owner) {
+    let { saved, outdated } = draftOf(id);
+    try {
+      const firstBase = takeBaseOfFirstTry(id, edit);
+      const base = firstBase ?? saved ?? (await fetchPlaylist(client, id));
+      saved = await save(base, edit, { isSecondTry: Boolean(firstBase) });
+      outdated = [...outdated, base.updatedAt];
       views.write(playlistViewKey(id), saved, owner);
     } finally {
       const edits = draftOf(id).edits.filter(other => other !== edit);
-      updateDraft(id, { saved, edits });
+      updateDraft(id, { saved, edits, outdated });
       if (edits.length === 0) {
         views.invalidate(PLAYLIST_VIEWS);
       }
     }
   }
 
-  /** Shows an edit of lib/playlistEdits.js at once. If saving fails, it is taken back and this rejects. */
-  function change(id, edit) {
+  /**
+   * Shows an edit of lib/playlistEdits.js at once. If saving fails, it is taken
+   * back and this rejects. One that `isOnPurpose` never counts as a second try.
+   */
+  function change(id, edit, { isOnPurpose = false } = {}) {
     const { saved, edits } = draftOf(id);
     const owner = session.owner();
+    if (isOnPurpose) {
+      unanswered.delete(id);
+    }
     updateDraft(id, {
       saved: edits.length > 0 ? saved : views.read(playlistViewKey(id)),
       edits: [...edits, edit],

@@ -33,7 +33,9 @@ export function AddToPlaylistSheet({ title, itemId, findItemIds }) {
 
   async function addTo(playlist) {
     const itemIds = await findItemIds(client);
-    await playlists.change(playlist.id, adding(itemIds));
+    await playlists.change(playlist.id, adding(itemIds), {
+      isOnPurpose: playlist.hasItem,
+    });
     showToast({
       message: describeAdded(itemIds.length, playlist),
       undo: () => isSaved(playlists.change(playlist.id, takingBack(itemIds))),
