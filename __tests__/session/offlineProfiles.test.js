@@ -67,6 +67,15 @@ test('another wrong PIN after the lockout doubles it', async () => {
   );
 });
 
+test("a lockout from when the phone's clock was a month ahead does not last a month", async () => {
+  jest.useFakeTimers();
+  const phone = await startOffline();
+  await guessWrong(phone, 5);
+  jest.setSystemTime(Date.now() - 30 * 24 * 60 * 60_000);
+  await phone.profiles.open(phone.robin, OWNER_PIN);
+  expect(phone.session.get().profile.name).toBe('Robin');
+});
+
 test('a profile opened offline gets its session when the server is back', async () => {
   const phone = await startOffline();
   await phone.profiles.open(phone.robin, OWNER_PIN);

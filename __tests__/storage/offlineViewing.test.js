@@ -174,7 +174,9 @@ describe("after the server's clock has been a month out", () => {
 
   test('what was watched offline by the wrong date still counts', async () => {
     const phone = await createPhone();
-    await phone.play(100);
+    const updatedAt = new Date().toISOString();
+    const body = { itemId: phone.itemId, positionSec: 100, updatedAt };
+    await phone.services.client.put('progress', { body });
     await settle(1000);
     await setServerClock(phone, -MONTH_MS);
     await phone.goOffline();

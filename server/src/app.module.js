@@ -4,6 +4,7 @@ import { AccessModule } from './access/access.module';
 import { ArtworkModule } from './artwork/artwork.module';
 import { BackupModule } from './backup/backup.module';
 import { ChannelsModule } from './channels/channels.module';
+import { ClockModule } from './clock/clock.module';
 import { CoreModule } from './core/core.module';
 import { DiscoveryModule } from './discovery/discovery.module';
 import { DownloadsModule } from './downloads/downloads.module';
@@ -37,6 +38,7 @@ import { YoutubeModule } from './youtube/youtube.module';
 @Module({
   imports: [
     AccessModule,
+    ClockModule,
     IdentityModule,
     DiscoveryModule,
     PairingModule,

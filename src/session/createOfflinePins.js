@@ -1,6 +1,7 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { isLockoutRunning } from '../../contract/lockouts';
 import { createTurns } from '../lib/createTurns';
 import { SECRETS } from '../storage/keys';
 
@@ -80,7 +81,7 @@ export function createOfflinePins({ secrets, randomBytes }) {
         );
         return { verifier, waitMs };
       });
-      const free = all.filter(({ waitMs }) => waitMs <= 0);
+      const free = all.filter(({ waitMs }) => !isLockoutRunning(waitMs));
       if (all.length > 0 && free.length === 0) {
         const waitMs = Math.min(...all.map(one => one.waitMs));
         return { verdict: 'lockedOut', waitMs };

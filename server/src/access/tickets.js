@@ -6,6 +6,9 @@ import { Keys } from '../core/keys';
 const LIFETIME_SEC = 24 * 60 * 60;
 const SIGNATURE_CHARS = 27;
 
+/** One with far more than its lifetime left was issued while the clock was ahead. */
+const isInDate = leftSec => leftSec >= 0 && leftSec < 2 * LIFETIME_SEC;
+
 /**
  * The signed part of a media or artwork address. Players and Cast devices send
  * no headers, so a ticket names the device, the profile and the item itself.
@@ -52,7 +55,7 @@ export class Tickets {
     const [deviceId, profileId, itemId, expiresAtSec, details] = JSON.parse(
       Buffer.from(body, 'base64url'),
     );
-    if (expiresAtSec !== null && expiresAtSec < this.#nowSec()) {
+    if (expiresAtSec !== null && !isInDate(expiresAtSec - this.#nowSec())) {
       throw new ForbiddenException(
         'This address has expired. Ask for a new one.',
       );

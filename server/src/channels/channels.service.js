@@ -18,13 +18,12 @@ import {
   isRunningShort,
   mendSchedule,
   replanSchedule,
+  spanOf,
 } from './schedule/schedule';
 import { SchedulesRepository } from './schedules.repository';
 
 const MAX_CHANNELS = 200;
 const EXTEND_JOB = 'extendChannels';
-// Each schedule is due once a day, but the computer may be asleep at any hour.
-const HOURLY = '7 * * * *';
 
 const isOnlyRenamed = (before, { name, rules, order }) =>
   name !== before.name &&
@@ -45,8 +44,9 @@ export class ChannelsService {
   }
 
   async onModuleInit() {
+    // Each schedule is due once a day, but the computer may be asleep at any hour.
     this.jobs.define(EXTEND_JOB, (_, signal) => this.extendDue({ signal }), {
-      cron: HOURLY,
+      isHourly: true,
     });
     await this.jobs.add(EXTEND_JOB, {}, { jobKey: EXTEND_JOB });
   }
@@ -91,9 +91,9 @@ export class ChannelsService {
   /** Extends the schedules, of `ids` or of all, that no longer cover a week. */
   async extendDue({ ids, signal }) {
     const nowMs = this.clock.now().getTime();
-    for (const { id, endMs } of await this.schedules.ends()) {
+    for (const { id, ...span } of await this.schedules.spans()) {
       const isWanted = (ids?.includes(id) ?? true) && !signal?.aborted;
-      if (isWanted && isRunningShort(endMs, nowMs)) {
+      if (isWanted && isRunningShort(span, nowMs)) {
         await this.refresh(id);
       }
     }
@@ -133,7 +133,7 @@ export class ChannelsService {
     const goneIds = await this.schedules.goneAmong(
       comingItemIds(stored, nowMs),
     );
-    const isDue = isRunningShort(stored.runs.at(-1)?.endMs, nowMs);
+    const isDue = isRunningShort(spanOf(stored), nowMs);
     const plan = (isDue || goneIds.size > 0) && (await this.planFor(channel));
     if (!plan || plan.pool.length === 0) {
       return null;

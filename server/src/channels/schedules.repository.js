@@ -56,13 +56,16 @@ export class SchedulesRepository {
       from items i where i.id = any(${ids}) and ${allowedFor(viewer)}`);
   }
 
-  /** `{ id, endMs }` of every channel's schedule. */
-  ends() {
+  /** `{ id, startMs, endMs }` of every channel's schedule. */
+  spans() {
     return this.db.many(sql`
-      select id, (
-        select end_ms from channel_runs where channel_id = c.id
-        order by start_ms desc limit 1
-      ) from channels c`);
+      select id,
+        (select min(start_ms) from channel_runs where channel_id = c.id) as start_ms,
+        (
+          select end_ms from channel_runs where channel_id = c.id
+          order by start_ms desc limit 1
+        )
+      from channels c`);
   }
 
   /** The runs in a window. Each has a slot, so `limit` of them hold that many slots. */

@@ -132,7 +132,9 @@ export class Enrichment {
     if (!batch) {
       return;
     }
-    if (isHeavy(batch.step) && Date.now() < this.#heavyResumesMs) {
+    // More than the whole pause is left where the clock has been set back.
+    const leftMs = this.#heavyResumesMs - Date.now();
+    if (isHeavy(batch.step) && leftMs > 0 && leftMs <= GIVE_WAY_MS) {
       const wasWoken = place !== this.#place;
       await this.#queueJob(wasWoken ? null : new Date(this.#heavyResumesMs));
       return;

@@ -1,39 +1,45 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import dayjs from 'dayjs';
+import { Logger, run, runMigrations } from 'graphile-worker';
+import { Clock } from '../core/clock';
 import { Database } from '../core/database';
 import { Log } from '../core/log';
+import { repeatEvery } from '../library/repeatEvery';
 import { JobsRepository } from './jobs.repository';
 
 const CONCURRENCY = 4;
 const RECONNECT_MS = 1000;
+const KEEP_TIME_EVERY_MS = 60_000;
 
 /** Background work that outlives a restart, on graphile-worker. */
 @Injectable()
-@Dependencies(Database, JobsRepository, Log)
+@Dependencies(Database, JobsRepository, Clock, Log)
 export class Jobs {
   #tasks = {};
-  #schedule = [];
+  #hourlyNames = [];
+  #lastTickAt;
+  #stopKeepingTime;
   #stopping = new AbortController();
   #interrupt = new AbortController();
   #running;
 
-  constructor(db, repository, log) {
+  constructor(db, repository, clock, log) {
     this.db = db;
     this.repository = repository;
+    this.clock = clock;
     this.log = log;
   }
 
   /**
    * Call from `onModuleInit`. `handler(payload, signal)` must end soon after
    * the signal aborts, and is then run again later.
-   * `cron` is a crontab pattern in UTC.
    */
-  define(name, handler, { cron } = {}) {
+  define(name, handler, { isHourly = false } = {}) {
     this.#tasks[name] = payload => this.#runJob(handler, payload);
-    if (cron) {
-      this.#schedule.push({ task: name, match: cron });
+    if (isHourly) {
+      this.#hourlyNames.push(name);
     }
   }
 
@@ -49,13 +55,34 @@ export class Jobs {
     return runMigrations(this.#options());
   }
 
+  /**
+   * Queues the hourly jobs when the hour has changed, forwards or back. The
+   * library's own cron waits for a clock that was set back to catch up.
+   */
+  async keepTime() {
+    const now = dayjs(this.clock.now());
+    await this.repository.bringForward();
+    if (!now.isSame(this.#lastTickAt ?? now, 'hour')) {
+      for (const name of this.#hourlyNames) {
+        await this.add(name, {}, { jobKey: name });
+      }
+    }
+    this.#lastTickAt = now;
+  }
+
   async start() {
+    await this.keepTime();
+    this.#stopKeepingTime = repeatEvery(
+      KEEP_TIME_EVERY_MS,
+      () => this.keepTime(),
+      err => this.log.warn({ err }, 'Could not queue the hourly jobs'),
+    );
     this.#running = this.#keepRunning(await this.#startRunner());
   }
 
   async stop() {
     this.#stopping.abort();
-    await this.#running;
+    await Promise.all([this.#running, this.#stopKeepingTime?.()]);
   }
 
   async #startRunner() {
@@ -66,7 +93,7 @@ export class Jobs {
       concurrency: CONCURRENCY,
       noHandleSignals: true,
       taskList: this.#tasks,
-      parsedCronItems: parseCronItems(this.#schedule),
+      parsedCronItems: [],
     });
   }
 

@@ -22,6 +22,14 @@ export class JobsRepository {
       )`);
   }
 
+  /** No job waits for more than 7 hours, unless it was queued while the clock was ahead. */
+  bringForward() {
+    return this.db.run(sql`
+      select graphile_worker.reschedule_jobs(array(
+        select id from graphile_worker.jobs where run_at > now() + interval '7 hours'
+      ), run_at => now())`);
+  }
+
   /** A killed worker would otherwise keep its jobs for four hours. */
   freeLocks() {
     return this.db.run(sql`

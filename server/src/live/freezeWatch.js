@@ -1,3 +1,5 @@
+import { msBetween } from '../core/clock';
+
 // RFC 8216 has a new segment due within 1.5 times the target duration.
 const PATIENCE_IN_SEGMENTS = 3;
 const MIN_PATIENCE_SEC = 12;
@@ -24,6 +26,7 @@ export class FreezeWatch {
       MIN_PATIENCE_SEC,
       PATIENCE_IN_SEGMENTS * numberAfter(/#EXT-X-TARGETDURATION: ?(\d+)/),
     );
-    return now - this.#seenByName.get(name).since > patienceSec * 1000;
+    const { since } = this.#seenByName.get(name);
+    return msBetween(now, since) > patienceSec * 1000;
   }
 }

@@ -6,7 +6,7 @@ import {
   ServiceUnavailableException,
 } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
-import { Clock } from '../core/clock';
+import { Clock, msBetween } from '../core/clock';
 import { Log } from '../core/log';
 import { Ffmpeg } from '../ffmpeg/ffmpeg';
 import { EncoderChoice } from '../streaming/encode/encoderChoice';
@@ -167,9 +167,9 @@ export class LiveSessions {
   #sweep() {
     const now = this.clock.now();
     for (const session of this.#all()) {
-      if (now - session.askedAt > VANISHED_AFTER_MS) {
+      if (msBetween(now, session.askedAt) > VANISHED_AFTER_MS) {
         this.#drop(session);
-      } else if (now - session.playedAt > PAUSED_AFTER_MS) {
+      } else if (msBetween(now, session.playedAt) > PAUSED_AFTER_MS) {
         this.close(session);
       }
     }

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../core/clock';
+import { Clock, msBetween } from '../core/clock';
 import { Enrichment } from '../enrich/enrichment';
 import { EncoderChoice } from '../streaming/encode/encoderChoice';
 import { Sessions } from '../streaming/sessions';
@@ -38,7 +38,7 @@ export class NowPlaying {
    */
   async list() {
     const recent = [...this.#byDevice.values()].filter(
-      play => this.clock.now() - play.lastSeenAt < GONE_AFTER_MS,
+      play => msBetween(this.clock.now(), play.lastSeenAt) < GONE_AFTER_MS,
     );
     const rows = await Promise.all(recent.map(play => this.#describe(play)));
     return rows.filter(Boolean);

@@ -1,5 +1,6 @@
 import crypto from 'node:crypto';
 import { promisify } from 'node:util';
+import { LONGEST_LOCKOUT_MS } from '../../../contract/lockouts';
 
 const KEY_BYTES = 32;
 // This takes 32 MB, which glibc hands back at once. It would keep the default's
@@ -8,7 +9,6 @@ const EFFORT = { cost: 2 ** 15, maxmem: 64e6 };
 const LOCK_ID_LENGTH = 12;
 const FAILURES_BEFORE_LOCKOUT = 5;
 const FIRST_LOCKOUT_MS = 60_000;
-const LONGEST_LOCKOUT_MS = 8 * 60 * 60_000;
 
 const scrypt = promisify(crypto.scrypt);
 

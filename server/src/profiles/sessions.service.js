@@ -1,5 +1,6 @@
 import { Dependencies, ForbiddenException, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
+import { isLockoutRunning } from '../../../contract/lockouts';
 import {
   needsOwnersPinToOpen,
   needsOwnersPinToSignOut,
@@ -87,7 +88,9 @@ export class SessionsService {
   /** The one of `profiles` whose PIN it is. A wrong one counts against each that it was tried on. */
   async #checkPin(profiles, pin, refusalWithoutPin) {
     const now = this.clock.now();
-    const tried = profiles.filter(profile => !(profile.pinLockedUntil > now));
+    const tried = profiles.filter(
+      profile => !isLockoutRunning(profile.pinLockedUntil - now),
+    );
     if (profiles.length > 0 && tried.length === 0) {
       const waitsMs = profiles.map(profile => profile.pinLockedUntil - now);
       throw new TooManyTriesException('PINs', Math.min(...waitsMs));

@@ -4,7 +4,7 @@ import {
   Injectable,
   ServiceUnavailableException,
 } from '@nestjs/common';
-import { Clock } from '../core/clock';
+import { Clock, msBetween } from '../core/clock';
 import { Config } from '../core/config';
 import { Session } from './session';
 import { Streams } from './streams';
@@ -105,7 +105,7 @@ export class Sessions {
     for (const session of this.#byId.values()) {
       if (session.isWaiting) {
         this.#touch(session);
-      } else if (nowMs - session.lastSeenMs > IDLE_MS) {
+      } else if (msBetween(nowMs, session.lastSeenMs) > IDLE_MS) {
         this.close(session);
       }
     }

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import union from 'lodash/union';
 import pLimit from 'p-limit';
-import { Clock } from '../core/clock';
+import { Clock, msBetween } from '../core/clock';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { SourceError } from '../fetching/sourceError';
@@ -115,7 +115,9 @@ export class Refresher {
     const waitMs = error
       ? Math.min(RETRY_AFTER_MS, refreshEveryMs)
       : refreshEveryMs;
-    return checkedAt === null || this.clock.now() - checkedAt >= waitMs;
+    return (
+      checkedAt === null || msBetween(this.clock.now(), checkedAt) >= waitMs
+    );
   }
 
   /** Waits for the work, and then a little while for any `{ rest }` that it gives. */

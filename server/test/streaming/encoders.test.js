@@ -108,6 +108,14 @@ describe('a server with one encoder and a small cache', () => {
     assertNear(video.times[0], 1, 0.01);
   });
 
+  it('ends the encoder of a viewer who vanished before the clock was set back', async () => {
+    const run = await untilResting(await cinema.play('Long', CONVERTING));
+    server.clock.advance(-30 * 24 * HOUR_MS);
+    server.app.get(Sessions).sweep();
+    server.clock.advance(30 * 24 * HOUR_MS);
+    assert.equal(run.isRunning, false);
+  });
+
   it('ends the encoder when its viewer says stop', async () => {
     const playback = await cinema.play('Long', CONVERTING);
     const run = await untilResting(playback);

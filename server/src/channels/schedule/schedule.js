@@ -23,13 +23,20 @@ const addDays = (atMs, days) =>
 const lastIdOf = runs =>
   runs.length > 0 ? slotAt(runs, runs.at(-1).endMs - 1).itemId : null;
 
-/** Whether a schedule that ends at `endMs`, if at all, no longer covers a week. */
-export const isRunningShort = (endMs, nowMs) =>
-  (endMs ?? 0) < addDays(nowMs, DAYS_PROMISED);
+export const spanOf = ({ runs }) => ({
+  startMs: runs[0]?.startMs,
+  endMs: runs.at(-1)?.endMs,
+});
 
+/** Whether a schedule's span, if it has one, fails to cover the coming week. */
+export const isRunningShort = ({ startMs, endMs }, nowMs) =>
+  startMs > nowMs || (endMs ?? 0) < addDays(nowMs, DAYS_PROMISED);
+
+/** A schedule that has yet to begin is from before the clock was set back, so all of it is old. */
 function forgetOldRuns({ runs, playedIds }, nowMs) {
   const sinceMs = addDays(nowMs, -DAYS_REMEMBERED);
-  const old = runs.filter(run => run.endMs <= sinceMs);
+  const old =
+    runs[0]?.startMs > nowMs ? runs : runs.filter(run => run.endMs <= sinceMs);
   return {
     runs: runs.slice(old.length),
     playedIds: [...playedAfter(playedIds, old)],

@@ -54,7 +54,7 @@ export class PreparedFiles {
     this.jobs.define(PREPARE_JOB, ({ id }, stopping) =>
       this.#run(id, stopping),
     );
-    this.jobs.define(SWEEP_JOB, () => this.sweep(), { cron: '23 * * * *' });
+    this.jobs.define(SWEEP_JOB, () => this.sweep(), { isHourly: true });
   }
 
   async onApplicationBootstrap() {
