@@ -56,6 +56,7 @@ const WITHOUT_ITEM_IDS = [
   'prepared_downloads.problem',
   'prepared_downloads.version_id',
   'profiles.source_ids',
+  'progress.last_mark',
   'scan_changes.found',
   'scan_changes.source_id',
   'shared_themes.credits',
