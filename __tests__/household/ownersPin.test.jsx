@@ -125,7 +125,8 @@ describe('leaving the server', () => {
   test("erases nothing from the child's own Settings", async () => {
     const tablet = await afterKit();
     await tap('Kit');
-    await tap(/settings/i);
+    await tap('Menu');
+    await tap(/^Settings/);
     await tap('Sign out of this server');
     await tap('Sign out');
     expect(tablet.isPaired()).toBe(true);

@@ -64,7 +64,6 @@ export function createDownloads(services) {
       store.subscribe(adjust),
     ),
     session.onForget(forget),
-    session.onRestrict(owner => load(owner).removeForbidden()),
     progress.onAct(({ act, owner }) => ofOwner(owner)?.noteAct(act)),
   ];
   adjust();
@@ -88,6 +87,14 @@ export function createDownloads(services) {
     /** Also retries those that failed. */
     resume: downloads => open()?.resume(downloads),
     remove: (downloads, keeper) => open()?.remove(downloads, keeper),
+
+    // These two serve createLimitsCheck.js, for profiles that are closed too.
+    itemIdsOf: owner =>
+      load(owner)
+        .all()
+        .map(({ itemId }) => itemId),
+    withdraw: (owner, itemIds) =>
+      load(owner).remove([...itemIds].map(itemId => ({ itemId }))),
 
     // These are described in createShelf.js, offlineLibrary.js and keepCurrent.js.
     canPlay,

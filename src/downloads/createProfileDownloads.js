@@ -1,4 +1,3 @@
-import { fetchForbiddenIds } from '../api/downloads';
 import { createTurns } from '../lib/createTurns';
 import { clientFor } from './clientFor';
 import { createCommands } from './createCommands';
@@ -44,15 +43,6 @@ export function createProfileDownloads(
     return review().catch(leaveForLater);
   }
 
-  async function removeForbidden() {
-    const itemIds = shelf.all().map(({ itemId }) => itemId);
-    const forbiddenIds = await fetchForbiddenIds(services.client, {
-      itemIds,
-      profileId: owner.profileId,
-    });
-    await commands.remove(forbiddenIds.map(itemId => ({ itemId })));
-  }
-
   checkFiles().catch(leaveForLater);
 
   return {
@@ -63,7 +53,6 @@ export function createProfileDownloads(
     find: shelf.get,
     canPlay: shelf.canPlay,
     review: reviewNow,
-    removeForbidden: () => removeForbidden().catch(leaveForLater),
     stop: queue.stop,
 
     /** All its downloads while the queue is free to work, and otherwise those still running. */

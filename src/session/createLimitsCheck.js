@@ -8,9 +8,16 @@ const leaveForLater = () => {};
  * Gives a function that learns of changed PINs, lockouts, limits and ratings,
  * and takes from every profile on the phone what it may not have.
  */
-export function createLimitsCheck({ session, profiles, views, music, video }) {
+export function createLimitsCheck({
+  session,
+  profiles,
+  downloads,
+  views,
+  music,
+  video,
+}) {
   // Each has `itemIdsOf(owner)` and `withdraw(owner, itemIds)`. Playing stops before its file goes.
-  const holders = [video, music, views];
+  const holders = [video, music, downloads, views];
   const inTurn = createTurns();
   let isWaiting = false;
 
