@@ -14,11 +14,15 @@ export function describeServer(state, now) {
 }
 
 export function serverRoutes({ route, state }) {
-  route('GET /server', 'public', ({ device, now }) => {
+  route('GET /server', 'public', ({ device, now, isRelayed }) => {
     const full = describeServer(state, now);
     const { id, name, edition } = full;
     return device && !device.isWaiting
-      ? { ...full, isTied: Boolean(device.profileIds) }
+      ? {
+          ...full,
+          isTied: Boolean(device.profileIds),
+          isAway: Boolean(isRelayed),
+        }
       : { id, name, edition, now: full.now };
   });
 

@@ -30,7 +30,7 @@ const subscriptionsAt = feedsUrl => [
 /** A sample stream is made when it is first asked for, which can take longer than the server waits. */
 async function subscribe(app, fields, triesLeft = TRIES) {
   try {
-    await app.get(SubscriptionsService).add(fields);
+    await app.get(SubscriptionsService).add({ isAtHome: true }, fields);
   } catch (error) {
     if (triesLeft === 1) {
       throw error;
@@ -42,7 +42,9 @@ async function subscribe(app, fields, triesLeft = TRIES) {
 /** One at a time, to go easy on a busy computer. One that fails waits for the next start. */
 export async function addSubscriptions(app, feedsUrl, once) {
   await once('podcast directory', () =>
-    app.get(DirectoryRepository).saveAddress(`${feedsUrl}/directory/search`),
+    app
+      .get(DirectoryRepository)
+      .save({ url: `${feedsUrl}/directory/search`, isFromHome: true }),
   );
   for (const { name, ...fields } of subscriptionsAt(feedsUrl)) {
     try {

@@ -5,6 +5,7 @@ import {
   UnauthorizedException,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { describeCaller } from '../pairing/caller';
 import {
   AccessService,
   requireConfirmed,
@@ -69,6 +70,7 @@ export class AccessGuard {
     if (who === 'owner') {
       requireOwner(viewer);
     }
-    return { viewer };
+    const isAway = !describeCaller(request).isAtHome;
+    return { viewer: viewer && { ...viewer, isAway } };
   }
 }

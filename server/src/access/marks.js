@@ -35,7 +35,7 @@ export const ForTicket = purpose =>
 const requestOf = context => context.switchToHttp().getRequest();
 
 /**
- * Who is asking: `{ deviceId, tiedProfileIds, edition, hiddenSourceIds, profile }`. The profile,
+ * Who is asking: `{ deviceId, tiedProfileIds, edition, hiddenSourceIds, isAway, profile }`. The profile,
  * `{ id, isOwner, ageLimit, allowUnrated, sourceIds }`, is null until one is open.
  */
 export const Viewer = createParamDecorator(

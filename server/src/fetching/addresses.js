@@ -1,9 +1,13 @@
+import crypto from 'node:crypto';
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
+import { isHomeAddress } from '../discovery/homeNetwork';
 import { SourceError } from './sourceError';
 import { webUrl } from './webUrl';
 
-const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
+const GLOBAL_IPV6 = '2000::/3';
+// A few milliseconds, since an OPML file can list thousands of addresses.
+const HASH_COST = { N: 1024 };
 const KEY_CHARS = 12;
 const QUERY_KEY_CHARS = 8;
 const SECRET_NAME = /pass|pwd|key|token|auth/i;
@@ -31,13 +35,23 @@ export function typedAddress(text) {
 }
 
 /** What stays the same however an address is spelled, and when its password changes. */
-export function identityOf(address) {
+export function commonSpellingOf(address) {
   const url = new URL(address);
   url.searchParams.delete('password');
   url.searchParams.sort();
   const { host, pathname, search } = url;
   return host.replace(/^www\./, '') + pathname.replace(/\/$/, '') + search;
 }
+
+/**
+ * A name can hold a key, so it is stored only as a slow hash. The server's key
+ * has no part in it, so that a source is still known after that key is lost.
+ */
+export const hashOfName = name =>
+  crypto.scryptSync(name, 'source name', 16, HASH_COST).toString('base64url');
+
+/** What a source is known by when its address is added again. */
+export const identityOf = address => hashOfName(commonSpellingOf(address));
 
 /** Players save a stream that has no name under its address, password and all. */
 export const unlessAddress = name => (/:\/\//.test(name) ? null : name);
@@ -62,17 +76,35 @@ const ownNetworks = () =>
     .flat()
     .flatMap(({ cidr }) => cidr ?? []);
 
+function isWithin(ip, cidr) {
+  const range = ipaddr.parseCIDR(cidr);
+  return range[0].kind() === ip.kind() && ip.match(range);
+}
+
 /**
  * Whether an IP address is on the public internet. With IPv6, devices at home
  * have global addresses too, so this computer's own networks never count.
  */
 export function isPublicAddress(address, networks = ownNetworks()) {
   const ip = ipaddr.process(address);
-  const isWithin = range => range[0].kind() === ip.kind() && ip.match(range);
   return (
     ip.range() === 'unicast' &&
-    (ip.kind() === 'ipv4' || isWithin(GLOBAL_IPV6)) &&
-    !networks.some(cidr => isWithin(ipaddr.parseCIDR(cidr)))
+    (ip.kind() === 'ipv4' || isWithin(ip, GLOBAL_IPV6)) &&
+    !networks.some(cidr => isWithin(ip, cidr))
+  );
+}
+
+/**
+ * Whether what is sent to an IP address stays in the home, or in a private VPN
+ * such as Tailscale, which uses the carriers' range. Some addresses, such as
+ * those of IPv6 tunnels, are neither this nor public.
+ */
+export function isInsideHome(address, networks = ownNetworks()) {
+  const ip = ipaddr.process(address);
+  return (
+    isHomeAddress(address) ||
+    ip.range() === 'carrierGradeNat' ||
+    (ip.kind() === 'ipv6' && networks.some(cidr => isWithin(ip, cidr)))
   );
 }
 

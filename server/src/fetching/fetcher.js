@@ -33,9 +33,9 @@ export class Fetcher {
   }
 
   /**
-   * Opens a target, `{ url, typedUrls, headers?, isRaw? }`. It may reach the
-   * hosts and ports of `typedUrls`, and otherwise only the public internet. The
-   * body of a raw one stays compressed.
+   * Opens a target, `{ url, typedUrls, homeOrigins, headers?, isRaw? }`. It may
+   * reach the hosts and ports that are in both lists, and otherwise only the
+   * public internet. The body of a raw one stays compressed.
    *
    * Gives `{ url, movedTo, status, headers, validators, isUnchanged, body }`.
    * Read the body to its end or destroy it. Every failure, the body's too, is a

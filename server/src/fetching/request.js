@@ -6,36 +6,56 @@ import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from 'request-filtering-agent';
+import { isHomeHost } from '../discovery/homeNetwork';
 import { acceptingIcy } from './acceptingIcy';
 import { isPublicAddress, typedTwinOf } from './addresses';
-import { SourceError } from './sourceError';
+import { NotAtHomeError, SourceError } from './sourceError';
 
-// The agents call this with every DNS answer, just before they connect to it.
-function requirePublic(address) {
-  if (!isPublicAddress(address)) {
-    throw new SourceError(
-      'It points to another device on the home network. Only an address that you enter yourself may do that.',
-    );
-  }
-  return true;
+function onlyPublicAgents(refusal) {
+  const options = {
+    keepAlive: true,
+    allowPrivateIPAddress: true,
+    allowMetaIPAddress: true,
+    // The agents call this with every DNS answer, just before they connect to it.
+    filter(address) {
+      if (!isPublicAddress(address)) {
+        throw refusal();
+      }
+      return true;
+    },
+  };
+  return {
+    httpAgent: new (acceptingIcy(RequestFilteringHttpAgent))(options),
+    httpsAgent: new RequestFilteringHttpsAgent(options),
+  };
 }
 
-const ONLY_PUBLIC = {
-  keepAlive: true,
-  allowPrivateIPAddress: true,
-  allowMetaIPAddress: true,
-  filter: requirePublic,
-};
+const FOR_FOUND_HOSTS = onlyPublicAgents(
+  () =>
+    new SourceError(
+      'It points to another device on the home network. Only an address that you enter yourself may do that.',
+    ),
+);
 
-const FOR_FOUND_HOSTS = {
-  httpAgent: new (acceptingIcy(RequestFilteringHttpAgent))(ONLY_PUBLIC),
-  httpsAgent: new RequestFilteringHttpsAgent(ONLY_PUBLIC),
-};
+const FOR_HOSTS_TYPED_AWAY = onlyPublicAgents(() => new NotAtHomeError());
 
-const FOR_TYPED_HOSTS = {
+const FOR_HOSTS_TYPED_AT_HOME = {
   httpAgent: new (acceptingIcy(http.Agent))(),
   httpsAgent: new https.Agent(),
 };
+
+function agentsFor(url, typedTwin, homeOrigins) {
+  if (homeOrigins.length > 0) {
+    return typedTwin && typedTwinOf(url, homeOrigins)
+      ? FOR_HOSTS_TYPED_AT_HOME
+      : FOR_FOUND_HOSTS;
+  }
+  // Looking such a name up would tell whether the home has that device.
+  if (isHomeHost(url.hostname)) {
+    throw new NotAtHomeError();
+  }
+  return FOR_HOSTS_TYPED_AWAY;
+}
 
 /** A private feed's episodes need the name and password that the feed did. */
 function loginFor(url, typedTwin) {
@@ -51,10 +71,13 @@ function loginFor(url, typedTwin) {
 }
 
 /** One GET under the address rule. It follows no redirect. */
-export function request(url, { typedUrls, headers, isRaw, signal }) {
+export function request(
+  url,
+  { typedUrls, homeOrigins, headers, isRaw, signal },
+) {
   const typedTwin = typedTwinOf(url, typedUrls);
   return axios.get(url.origin + url.pathname + url.search, {
-    ...(typedTwin ? FOR_TYPED_HOSTS : FOR_FOUND_HOSTS),
+    ...agentsFor(url, typedTwin, homeOrigins),
     adapter: 'http',
     auth: loginFor(url, typedTwin),
     decompress: !isRaw,

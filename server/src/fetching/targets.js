@@ -2,14 +2,25 @@ import omitBy from 'lodash/omitBy';
 
 const isLogin = (_, name) => /^(authorization|cookie|host)$/i.test(name);
 
+const typedUrlsOf = ({ sourceUrl, guideUrl, listedAt }) =>
+  [listedAt ?? sourceUrl, guideUrl].filter(Boolean);
+
+/**
+ * A source with its `homeOrigins`, the sites that may be on the home network.
+ * One that is typed from away has none.
+ */
+export const typedBy = ({ isAtHome }, source) => ({
+  ...source,
+  homeOrigins: isAtHome
+    ? typedUrlsOf(source).map(url => new URL(url).origin)
+    : [],
+});
+
 /** What the Fetcher opens for an address of a subscription, by default its own. */
-export const targetOf = (
-  { sourceUrl, guideUrl, listedAt },
-  url = sourceUrl,
-  headers = {},
-) => ({
+export const targetOf = (source, url = source.sourceUrl, headers = {}) => ({
   url,
-  typedUrls: [listedAt ?? sourceUrl, guideUrl].filter(Boolean),
+  typedUrls: typedUrlsOf(source),
+  homeOrigins: source.homeOrigins ?? [],
   headers,
 });
 

@@ -10,6 +10,7 @@ import {
 import { proofRequest } from '../../../contract/pairing';
 import { serverChanges } from '../../../contract/server';
 import { ForAnyone, ForOwner, Viewer } from '../access/marks';
+import { NeedsHome } from '../access/needsHome';
 import { isTied } from '../access/ties';
 import { Args } from '../http/args';
 import { Caller } from '../pairing/caller';
@@ -27,7 +28,11 @@ export class IdentityController {
   @Args(Viewer())
   async describe(viewer) {
     return viewer && !viewer.isWaiting
-      ? { ...(await this.identity.describeToPaired()), isTied: isTied(viewer) }
+      ? {
+          ...(await this.identity.describeToPaired()),
+          isTied: isTied(viewer),
+          isAway: viewer.isAway,
+        }
       : this.identity.describeToAnyone();
   }
 
@@ -41,6 +46,7 @@ export class IdentityController {
 
   @Patch()
   @ForOwner()
+  @NeedsHome('relayUrl')
   @Args(Body({ schema: serverChanges }))
   change(changes) {
     return this.identity.change(changes);

@@ -4,6 +4,7 @@ import { Tickets } from '../access/tickets';
 import { describeChoice } from '../playback/describeChoice';
 import { NowPlaying } from '../playback/nowPlaying';
 import { PlaybackService } from '../playback/playback.service';
+import { requireAddress } from '../subscriptions/sealing/sealedAddresses';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { decideLive } from './decideLive';
 import { LiveSessions } from './liveSessions';
@@ -108,6 +109,7 @@ export class LiveStreams {
       if (!item) {
         throw new NotFoundException('Its subscription has been removed.');
       }
+      requireAddress(item);
       return findTarget(item, signal);
     };
     return this.sessions.join(

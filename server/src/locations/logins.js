@@ -6,33 +6,41 @@ const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
 const OPTIONS = { authTagLength: 16 };
 
-/** Encrypts sources' credentials, so that the database alone gives none away. */
+/**
+ * Encrypts sources' credentials, and subscriptions' addresses, which can hold
+ * some in any part. So the database alone gives none away.
+ */
 @Injectable()
 @Dependencies(Keys)
 export class Logins {
   #key;
+  #ivKey;
 
   constructor(keys) {
     this.#key = keys.derive('source logins');
+    this.#ivKey = keys.derive('source login IVs');
   }
 
-  seal(login) {
-    const iv = crypto.randomBytes(IV_BYTES);
+  /** The IV follows from the value, so a row that is saved again unchanged is not rewritten. */
+  seal(value) {
+    const text = JSON.stringify(value);
+    const iv = crypto
+      .createHmac('sha256', this.#ivKey)
+      .update(text)
+      .digest()
+      .subarray(0, IV_BYTES);
     const cipher = crypto.createCipheriv(CIPHER, this.#key, iv, OPTIONS);
-    const body = Buffer.concat([
-      cipher.update(JSON.stringify(login)),
-      cipher.final(),
-    ]);
+    const body = Buffer.concat([cipher.update(text), cipher.final()]);
     return [iv, cipher.getAuthTag(), body]
       .map(part => part.toString('base64url'))
       .join('.');
   }
 
   /**
-   * One that was sealed under a lost server key is empty. Its host then refuses
-   * it, and the source is offline until the owner enters it again.
+   * Gives `whenLost` for what was sealed under a lost server key. A host refuses
+   * an empty login, so its source is offline until the owner enters it again.
    */
-  unseal(sealed) {
+  unseal(sealed, whenLost = {}) {
     const [iv, tag, body] = sealed
       .split('.')
       .map(part => Buffer.from(part, 'base64url'));
@@ -44,7 +52,7 @@ export class Logins {
         Buffer.concat([decipher.update(body), decipher.final()]),
       );
     } catch {
-      return {};
+      return whenLost;
     }
   }
 }

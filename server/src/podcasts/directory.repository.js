@@ -1,24 +1,27 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { SealedAddresses } from '../subscriptions/sealing/sealedAddresses';
 
 @Injectable()
-@Dependencies(Database)
+@Dependencies(Database, SealedAddresses)
 export class DirectoryRepository {
-  constructor(db) {
+  constructor(db, addresses) {
     this.db = db;
+    this.addresses = addresses;
   }
 
-  async address() {
-    const row = await this.db.one(
-      sql`select podcast_directory_url from server_settings`,
-    );
-    return row.podcastDirectoryUrl;
+  /** `{ url, isFromHome }`: its address or null, and whether that was typed at home. */
+  async read() {
+    const { url, isFromHome } = await this.db.one(sql`
+      select podcast_directory_url as url, is_directory_from_home as is_from_home
+      from server_settings`);
+    return { url: this.addresses.openUrl(url), isFromHome };
   }
 
-  saveAddress(url) {
-    return this.db.run(
-      sql`update server_settings set podcast_directory_url = ${url}`,
-    );
+  save({ url, isFromHome }) {
+    return this.db.run(sql`
+      update server_settings set is_directory_from_home = ${isFromHome},
+        podcast_directory_url = ${this.addresses.sealUrl(url)}`);
   }
 }

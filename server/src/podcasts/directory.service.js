@@ -7,7 +7,7 @@ import {
 } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
 import { SourceError } from '../fetching/sourceError';
-import { targetOf } from '../fetching/targets';
+import { targetOf, typedBy } from '../fetching/targets';
 import { webUrl } from '../fetching/webUrl';
 import { cleanLine } from '../reading/text';
 import { RemotePictures } from '../subscriptions/remotePictures';
@@ -45,6 +45,9 @@ function resultsIn({ bytes }) {
   }
 }
 
+const sourceOf = ({ url, isFromHome }) =>
+  typedBy({ isAtHome: isFromHome }, { sourceUrl: url });
+
 /** Searches the podcast directory that the owner chose. None is built in. */
 @Injectable()
 @Dependencies(
@@ -64,60 +67,65 @@ export class DirectoryService {
   }
 
   async describe() {
-    const url = await this.repository.address();
+    const { url } = await this.repository.read();
     return { url: url && withoutSecrets(url) };
   }
 
   /** Keeps an address once a search of it has worked. */
-  async choose(typed) {
-    const url = typedAddress(typed);
-    await this.#ask(url, TRIAL_TERM);
-    await this.repository.saveAddress(url);
+  async choose(caller, typed) {
+    const directory = { url: typedAddress(typed), isFromHome: caller.isAtHome };
+    await this.#ask(sourceOf(directory), TRIAL_TERM);
+    await this.repository.save(directory);
     return this.describe();
   }
 
   async search(term) {
-    const url = await this.#requireAddress();
-    const results = (await this.#ask(url, term)).filter(result =>
+    const source = sourceOf(await this.#require());
+    const results = (await this.#ask(source, term)).filter(result =>
       webUrl(result.feedUrl),
     );
     const items = await Promise.all(
-      results.slice(0, MAX_RESULTS).map(result => this.#present(url, result)),
+      results
+        .slice(0, MAX_RESULTS)
+        .map(result => this.#present(source, result)),
     );
     return { items, total: items.length, nextCursor: null };
   }
 
   /** The owner did not type this address, so it may reach no more than the directory's own. */
-  async subscribe(feedUrl) {
-    const listedAt = await this.#requireAddress();
-    return this.subscriptions.add({
-      type: 'podcast',
-      sourceUrl: feedUrl,
-      listedAt,
-    });
+  async subscribe(caller, feedUrl) {
+    const { url: listedAt, isFromHome } = await this.#require();
+    return this.subscriptions.add(
+      { isAtHome: caller.isAtHome && isFromHome },
+      {
+        type: 'podcast',
+        sourceUrl: feedUrl,
+        listedAt,
+      },
+    );
   }
 
-  async #requireAddress() {
-    const url = await this.repository.address();
-    if (!url) {
+  async #require() {
+    const directory = await this.repository.read();
+    if (!directory.url) {
       throw new ConflictException(
         'Choose a podcast directory before searching.',
       );
     }
-    return url;
+    return directory;
   }
 
-  async #ask(sourceUrl, term) {
-    const url = new URL(sourceUrl);
+  async #ask(source, term) {
+    const url = new URL(source.sourceUrl);
     url.searchParams.set('term', term);
     url.searchParams.set('media', 'podcast');
     url.searchParams.set('limit', MAX_RESULTS);
     return resultsIn(
-      await this.fetcher.read(targetOf({ sourceUrl }, url.href), LIMITS),
+      await this.fetcher.read(targetOf(source, url.href), LIMITS),
     );
   }
 
-  async #present(sourceUrl, result) {
+  async #present(source, result) {
     const feedUrl = webUrl(result.feedUrl);
     const known = await this.stored.findKnownAs('podcast', [
       identityOf(feedUrl),
@@ -128,7 +136,7 @@ export class DirectoryService {
         cleanLine(result.collectionName ?? result.trackName) ?? feedUrl.host,
       author: cleanLine(result.artistName),
       artworkUrl: await this.pictures.inline(
-        { sourceUrl },
+        source,
         result.artworkUrl600 ?? result.artworkUrl100,
       ),
       isSubscribed: known !== null,

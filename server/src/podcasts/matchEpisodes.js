@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-const withoutQuery = url => url.split('?')[0];
+const withoutQuery = url => url && url.split('?')[0];
 
 // From the surest sign that two are one episode to the least sure. An address
 // never counts alone: a daily bulletin has the same one every day.

@@ -12,6 +12,7 @@ import express from 'express';
 import { opmlImport } from '../../../contract/subscriptions';
 import { ForOwner } from '../access/marks';
 import { Args } from '../http/args';
+import { Caller } from '../pairing/caller';
 import { MAX_OPML_BYTES, OpmlImport } from './opmlImport';
 
 const parseBytes = promisify(
@@ -28,17 +29,17 @@ export class OpmlController {
   @Post()
   @HttpCode(200)
   @ForOwner()
-  @Args(Body({ schema: opmlImport }))
-  fromTextOrAddress({ opml }) {
-    return this.opml.fromTextOrAddress(opml);
+  @Args(Caller(), Body({ schema: opmlImport }))
+  fromTextOrAddress(caller, { opml }) {
+    return this.opml.fromTextOrAddress(caller, opml);
   }
 
   /** The body is the file itself, in whatever encoding it was saved. */
   @Post('file')
   @HttpCode(200)
   @ForOwner()
-  @Args(Req())
-  async fromFile(request) {
+  @Args(Caller(), Req())
+  async fromFile(caller, request) {
     await parseBytes(request, request.res).catch(error => {
       throw error.type === 'entity.too.large'
         ? new PayloadTooLargeException(
@@ -47,6 +48,7 @@ export class OpmlController {
         : error;
     });
     return this.opml.fromFile(
+      caller,
       Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
     );
   }

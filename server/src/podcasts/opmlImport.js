@@ -1,7 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { isHomeHost } from '../discovery/homeNetwork';
 import { typedAddress } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
-import { targetOf } from '../fetching/targets';
+import { NotAtHomeError } from '../fetching/sourceError';
+import { targetOf, typedBy } from '../fetching/targets';
 import { decodeText } from '../reading/decodeText';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { readOpml } from './readOpml';
@@ -9,6 +11,9 @@ import { readOpml } from './readOpml';
 export const MAX_OPML_BYTES = 5e6;
 
 const LIMITS = { maxBytes: MAX_OPML_BYTES, timeoutMs: 20_000 };
+
+const isOnHomeNetwork = ({ sourceUrl }) =>
+  isHomeHost(new URL(sourceUrl).hostname);
 
 /** Subscribes to every feed in an OPML file. Each gives `{ added, alreadyThere, skipped }`. */
 @Injectable()
@@ -19,22 +24,32 @@ export class OpmlImport {
     this.fetcher = fetcher;
   }
 
-  async fromTextOrAddress(opml) {
+  async fromTextOrAddress(caller, opml) {
     if (/[<\s]/.test(opml)) {
-      return this.#import(opml, null);
+      return this.#import(caller, opml, null);
     }
     const sourceUrl = typedAddress(opml);
-    const { bytes } = await this.fetcher.read(targetOf({ sourceUrl }), LIMITS);
-    return this.#import(decodeText(bytes), sourceUrl);
+    const { bytes } = await this.fetcher.read(
+      targetOf(typedBy(caller, { sourceUrl })),
+      LIMITS,
+    );
+    return this.#import(caller, decodeText(bytes), sourceUrl);
   }
 
-  fromFile(bytes) {
-    return this.#import(decodeText(bytes), null);
+  fromFile(caller, bytes) {
+    return this.#import(caller, decodeText(bytes), null);
   }
 
-  async #import(text, listedAt) {
+  async #import(caller, text, listedAt) {
     const { feeds, skipped } = readOpml(text);
+    // The feeds are read later, so refuse now what is sure to fail then.
+    if (!caller.isAtHome && feeds.some(isOnHomeNetwork)) {
+      throw new NotAtHomeError(
+        'That list names a feed on the home network. Import it while this phone is at home.',
+      );
+    }
     const added = await this.subscriptions.addUnread(
+      caller,
       feeds.map(feed => ({ ...feed, type: 'podcast', listedAt })),
     );
     return { added, alreadyThere: feeds.length - added, skipped };

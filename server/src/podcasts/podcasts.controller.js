@@ -14,6 +14,7 @@ import {
 } from '../../../contract/subscriptions';
 import { ForOwner, Viewer } from '../access/marks';
 import { Args } from '../http/args';
+import { Caller } from '../pairing/caller';
 import { SubscriptionList } from '../subscriptions/subscriptionList';
 import { DirectoryService } from './directory.service';
 
@@ -33,9 +34,9 @@ export class PodcastsController {
 
   @Put('directory')
   @ForOwner()
-  @Args(Body({ schema: podcastDirectory }))
-  chooseDirectory({ url }) {
-    return this.directory.choose(url);
+  @Args(Caller(), Body({ schema: podcastDirectory }))
+  chooseDirectory(caller, { url }) {
+    return this.directory.choose(caller, url);
   }
 
   @Get('directory/search')
@@ -47,8 +48,11 @@ export class PodcastsController {
 
   @Post('directory/subscriptions')
   @ForOwner()
-  @Args(Viewer(), Body({ schema: directoryListing }))
-  async subscribe(viewer, { feedUrl }) {
-    return this.list.one(viewer, await this.directory.subscribe(feedUrl));
+  @Args(Viewer(), Caller(), Body({ schema: directoryListing }))
+  async subscribe(viewer, caller, { feedUrl }) {
+    return this.list.one(
+      viewer,
+      await this.directory.subscribe(caller, feedUrl),
+    );
   }
 }

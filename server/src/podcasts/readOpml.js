@@ -1,6 +1,10 @@
 import { parseOpml } from 'feedsmith';
 import uniqBy from 'lodash/uniqBy';
-import { identityOf, typedAddress, unlessAddress } from '../fetching/addresses';
+import {
+  commonSpellingOf,
+  typedAddress,
+  unlessAddress,
+} from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { cleanLine } from '../reading/text';
 import { countOf } from '../subscriptions/countOf';
@@ -38,7 +42,7 @@ export function readOpml(text) {
     }));
   const feeds = uniqBy(
     listed.filter(feed => feed.sourceUrl),
-    feed => identityOf(feed.sourceUrl),
+    feed => commonSpellingOf(feed.sourceUrl),
   );
   if (feeds.length === 0) {
     throw new SourceError('That OPML file lists no podcast feeds.');

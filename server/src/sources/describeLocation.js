@@ -16,6 +16,10 @@ export function describeLocation(location) {
   };
 }
 
+/** A caller that is away is not told where a source is. */
+export const asToldTo = (caller, source) =>
+  caller.isAtHome ? source : { ...omit(source, source.kind), path: '' };
+
 /** The name of a source whose owner gave none. */
 export function nameOfLocation(location) {
   if (!isRemoteKind(location.kind)) {

@@ -7,7 +7,10 @@ import {
   Post,
 } from '@nestjs/common';
 import { ForOwner } from '../access/marks';
+import { NeedsHome } from '../access/needsHome';
 import { Args, IdParam } from '../http/args';
+import { Caller } from '../pairing/caller';
+import { asToldTo } from './describeLocation';
 import { RemovedSourcesService } from './removed.service';
 
 @Controller('removed-sources')
@@ -19,13 +22,16 @@ export class RemovedSourcesController {
 
   @Get()
   @ForOwner()
-  list() {
-    return this.removed.list();
+  @Args(Caller())
+  async list(caller) {
+    const sources = await this.removed.list();
+    return sources.map(source => asToldTo(caller, source));
   }
 
   @Post(':id/restore')
   @HttpCode(200)
   @ForOwner()
+  @NeedsHome()
   @Args(IdParam())
   restore(id) {
     return this.removed.restore(id);

@@ -17,7 +17,10 @@ import {
   sourceChanges,
 } from '../../../contract/sources';
 import { ForOwner } from '../access/marks';
+import { NeedsHome } from '../access/needsHome';
 import { Args, IdParam } from '../http/args';
+import { Caller } from '../pairing/caller';
+import { asToldTo } from './describeLocation';
 import { FoldersService } from './folders.service';
 import { SourcesService } from './sources.service';
 
@@ -31,12 +34,15 @@ export class SourcesController {
 
   @Get('sources')
   @ForOwner()
-  list() {
-    return this.sources.list();
+  @Args(Caller())
+  async list(caller) {
+    const sources = await this.sources.list();
+    return sources.map(source => asToldTo(caller, source));
   }
 
   @Post('sources')
   @ForOwner()
+  @NeedsHome()
   @Args(Body({ schema: newSource }))
   add(fields) {
     return this.sources.add(fields);
@@ -45,6 +51,7 @@ export class SourcesController {
   @Post('sources/connection-test')
   @HttpCode(200)
   @ForOwner()
+  @NeedsHome()
   @Args(Body({ schema: connectionTest }))
   testConnection(fields) {
     return this.sources.testConnection(fields);
@@ -52,13 +59,14 @@ export class SourcesController {
 
   @Get('sources/:id')
   @ForOwner()
-  @Args(IdParam())
-  get(id) {
-    return this.sources.get(id);
+  @Args(Caller(), IdParam())
+  async get(caller, id) {
+    return asToldTo(caller, await this.sources.get(id));
   }
 
   @Patch('sources/:id')
   @ForOwner()
+  @NeedsHome()
   @Args(IdParam(), Body({ schema: sourceChanges }))
   change(id, changes) {
     return this.sources.change(id, changes);
@@ -75,9 +83,9 @@ export class SourcesController {
   @Post('sources/:id/scan')
   @HttpCode(200)
   @ForOwner()
-  @Args(IdParam())
-  scan(id) {
-    return this.sources.scan(id);
+  @Args(Caller(), IdParam())
+  async scan(caller, id) {
+    return asToldTo(caller, await this.sources.scan(id));
   }
 
   @Get('sources/:id/problems')
@@ -89,6 +97,7 @@ export class SourcesController {
 
   @Get('folders')
   @ForOwner()
+  @NeedsHome()
   @Args(Query({ schema: folderQuery }))
   browse({ path }) {
     return this.folders.browse(path);

@@ -7,6 +7,7 @@ import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { SourceError } from '../fetching/sourceError';
 import { repeatEvery } from '../library/repeatEvery';
+import { requireAddress } from './sealing/sealedAddresses';
 import { SubscriptionsRepository } from './subscriptions.repository';
 import { SubscriptionTypes } from './subscriptionTypes';
 
@@ -146,6 +147,7 @@ export class Refresher {
       return;
     }
     try {
+      requireAddress(subscription);
       const reading = await this.types
         .get(subscription.type)
         .read(subscription, { signal });

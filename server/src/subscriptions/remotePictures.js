@@ -4,6 +4,7 @@ import { Images } from '../artwork/images';
 import { Originals } from '../artwork/originals';
 import { Fetcher } from '../fetching/fetcher';
 import { targetOf } from '../fetching/targets';
+import { SealedAddresses } from './sealing/sealedAddresses';
 import { SubscriptionsRepository } from './subscriptions.repository';
 
 const LIMITS = { maxBytes: 25e6, timeoutMs: 20_000 };
@@ -13,13 +14,20 @@ const RETRY_AFTER_MS = 5 * 60_000;
 
 /** Fetches the pictures that feeds name, so that no phone has to. */
 @Injectable()
-@Dependencies(SubscriptionsRepository, Fetcher, Originals, Images)
+@Dependencies(
+  SubscriptionsRepository,
+  SealedAddresses,
+  Fetcher,
+  Originals,
+  Images,
+)
 export class RemotePictures {
   // Playlists are full of dead logos, and each would hold up the living ones.
   #recentFailures = new LRUCache({ max: 20_000, ttl: RETRY_AFTER_MS });
 
-  constructor(repository, fetcher, originals, images) {
+  constructor(repository, addresses, fetcher, originals, images) {
     this.repository = repository;
+    this.addresses = addresses;
     this.fetcher = fetcher;
     this.originals = originals;
     this.images = images;
@@ -52,9 +60,10 @@ export class RemotePictures {
     }
   }
 
-  async #read({ subscriptionId }, { url, revision }) {
+  async #read({ subscriptionId }, { sealedUrl, revision }) {
+    const url = this.addresses.openUrl(sealedUrl);
     const subscription = await this.repository.find(subscriptionId);
-    if (subscription && !this.#recentFailures.has(revision)) {
+    if (url && subscription && !this.#recentFailures.has(revision)) {
       try {
         return (await this.fetcher.read(targetOf(subscription, url), LIMITS))
           .bytes;

@@ -1,9 +1,10 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../core/database';
-import { shortHash } from '../core/shortHash';
+import { SealedAddresses } from './sealing/sealedAddresses';
 
 const ROWS_AT_ONCE = 200;
 const COLUMNS = [
@@ -30,10 +31,7 @@ const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
 const STORED = columns('items.');
 const GIVEN = columns('excluded.');
 
-const remotePicture = url =>
-  url ? { from: 'remote', url, revision: shortHash(url) } : undefined;
-
-const rowOf = entry => ({
+const rowOf = (entry, addresses) => ({
   match_key: entry.matchKey,
   parent_id: entry.parentId,
   title: entry.title,
@@ -49,10 +47,10 @@ const rowOf = entry => ({
   age_rating: entry.ageRating,
   min_age: entry.minAge,
   artwork: {
-    primary: remotePicture(entry.pictureUrl),
-    backdrop: remotePicture(entry.backdropUrl),
+    primary: addresses.sealPicture(entry.pictureUrl),
+    backdrop: addresses.sealPicture(entry.backdropUrl),
   },
-  remote: entry.remote,
+  remote: entry.remote && addresses.sealRemote(entry.remote),
   is_live: entry.isLive ?? false,
   missing: false,
   added_at: entry.addedAt,
@@ -60,10 +58,11 @@ const rowOf = entry => ({
 
 /** The rows in `items` that come from subscriptions. */
 @Injectable()
-@Dependencies(Database)
+@Dependencies(Database, SealedAddresses)
 export class SubscribedItemsRepository {
-  constructor(db) {
+  constructor(db, addresses) {
     this.db = db;
+    this.addresses = addresses;
   }
 
   /**
@@ -73,7 +72,9 @@ export class SubscribedItemsRepository {
   save(subscriptionId, kind, entries) {
     return this.db.transaction(async queries => {
       for (const batch of chunk(uniqBy(entries, 'matchKey'), ROWS_AT_ONCE)) {
-        const rows = JSON.stringify(batch.map(rowOf));
+        const rows = JSON.stringify(
+          batch.map(entry => rowOf(entry, this.addresses)),
+        );
         await queries.run(sql`
           insert into items (subscription_id, kind, match_key, added_at, ${columns()})
           select ${subscriptionId}, ${kind}, match_key, coalesce(added_at, now()),
@@ -111,19 +112,32 @@ export class SubscribedItemsRepository {
       where id = ${itemId}`);
   }
 
-  known(subscriptionId, kind) {
-    return this.db.many(sql`
+  async known(subscriptionId, kind) {
+    const items = await this.db.many(sql`
       select match_key, remote, is_live from items
       where subscription_id = ${subscriptionId} and kind = ${kind}
         and match_key is not null`);
+    for (const batch of chunk(items, ROWS_AT_ONCE)) {
+      batch.forEach(
+        item => (item.remote = this.addresses.openRemote(item.remote)),
+      );
+      await giveWay();
+    }
+    return items;
   }
 
   /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */
-  find(itemId) {
-    return this.db.one(sql`
+  async find(itemId) {
+    const item = await this.db.one(sql`
       select i.id, i.kind, i.title, i.duration_sec, i.remote, i.is_live,
-        i.subscription_id, s.source_url, s.guide_url, s.listed_at
+        i.subscription_id, s.source_url, s.guide_url, s.listed_at, s.home_origins
       from items i join subscriptions s on s.id = i.subscription_id
       where i.id = ${itemId}`);
+    return (
+      item && {
+        ...this.addresses.openSubscription(item),
+        remote: this.addresses.openRemote(item.remote),
+      }
+    );
   }
 }

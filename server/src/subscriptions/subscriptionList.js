@@ -1,14 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { withoutSecrets } from '../fetching/addresses';
 import { ItemSummaries } from '../items/itemSummaries';
+import { addressFor } from './addressFor';
 import { Refresher } from './refresher';
 import { SubscriptionsRepository } from './subscriptions.repository';
 import { noSuchSubscription } from './subscriptions.service';
-
-/** A private feed's key can be any part of its path, so viewers get only the site. */
-const addressFor = ({ profile }, address) =>
-  address &&
-  (profile.isOwner ? withoutSecrets(address) : new URL(address).origin);
 
 /** Subscriptions as a phone is told them. */
 @Injectable()

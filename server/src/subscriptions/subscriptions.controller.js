@@ -9,6 +9,7 @@ import {
 import { newSubscription } from '../../../contract/subscriptions';
 import { ForOwner, ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
+import { Caller } from '../pairing/caller';
 import { Refresher } from './refresher';
 import { SubscriptionList } from './subscriptionList';
 import { SubscriptionsService } from './subscriptions.service';
@@ -31,17 +32,17 @@ export class SubscriptionsController {
 
   @Post()
   @ForOwner()
-  @Args(Viewer(), Body({ schema: newSubscription }))
-  async add(viewer, fields) {
-    return this.list.one(viewer, await this.subscriptions.add(fields));
+  @Args(Viewer(), Caller(), Body({ schema: newSubscription }))
+  async add(viewer, caller, fields) {
+    return this.list.one(viewer, await this.subscriptions.add(caller, fields));
   }
 
   @Post('preview')
   @HttpCode(200)
   @ForOwner()
-  @Args(Body({ schema: newSubscription }))
-  preview(fields) {
-    return this.subscriptions.preview(fields);
+  @Args(Caller(), Body({ schema: newSubscription }))
+  preview(caller, fields) {
+    return this.subscriptions.preview(caller, fields);
   }
 
   @Post(':id/refresh')

@@ -16,6 +16,8 @@ import { RemotePictures } from './remotePictures';
 import { RemovedSubscriptionsController } from './removed/removed.controller';
 import { RemovedSubscriptionsRepository } from './removed/removed.repository';
 import { RemovedSubscriptions } from './removed/removed.service';
+import { PlainRowsRepository } from './sealing/plainRows.repository';
+import { SealedAddresses } from './sealing/sealedAddresses';
 import { SubscribedItemsRepository } from './subscribedItems.repository';
 import { SubscriptionList } from './subscriptionList';
 import { SubscriptionsController } from './subscriptions.controller';
@@ -28,6 +30,7 @@ const shared = [
   SubscriptionList,
   Refresher,
   RemotePictures,
+  SealedAddresses,
   RemovedSubscriptions,
   SubscribedItemsRepository,
   SubscriptionsRepository,
@@ -53,6 +56,7 @@ const shared = [
     ...shared,
     EpisodesRepository,
     EpisodesService,
+    PlainRowsRepository,
     RemoteVersions,
     RemovedSubscriptionsRepository,
     Uploads,

@@ -2,35 +2,37 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
+import { SealedAddresses } from './sealing/sealedAddresses';
 
 const PLAYABLE_KINDS = ['podcastEpisode', 'radio', 'iptv', 'youtube'];
 const KINDS_THAT_STAND_FOR_ONE = ['podcast', 'radio', 'youtubeChannel'];
 
 @Injectable()
-@Dependencies(Database)
+@Dependencies(Database, SealedAddresses)
 export class SubscriptionsRepository {
-  constructor(db) {
+  constructor(db, addresses) {
     this.db = db;
+    this.addresses = addresses;
   }
 
   all() {
-    return this.db.many(sql`
+    return this.#many(sql`
       select * from subscriptions where removed_at is null order by checked_at`);
   }
 
   /** No other method gives these. The latest comes first. */
   removed() {
-    return this.db.many(sql`
+    return this.#many(sql`
       select * from subscriptions where removed_at is not null order by removed_at desc`);
   }
 
   find(id) {
-    return this.db.one(sql`
+    return this.#one(sql`
       select * from subscriptions where id = ${id} and removed_at is null`);
   }
 
   findKnownAs(type, identities) {
-    return this.db.one(sql`
+    return this.#one(sql`
       select * from subscriptions
       where type = ${type} and identities && ${identities} and removed_at is null
       order by created_at`);
@@ -42,7 +44,7 @@ export class SubscriptionsRepository {
       from items i
       where i.subscription_id = s.id and i.kind = any(${kinds})
         and ${visibleTo(viewer)}`;
-    return this.db.many(sql`
+    return this.#many(sql`
       select s.*,
         (select count(*) ${itemsOf(PLAYABLE_KINDS)}) as item_count,
         (select i.id ${itemsOf(KINDS_THAT_STAND_FOR_ONE)} limit 1) as item_id
@@ -50,40 +52,30 @@ export class SubscriptionsRepository {
       order by sort_key(s.title), s.id`);
   }
 
-  add({
-    type,
-    title,
-    isNamedByOwner,
-    sourceUrl,
-    guideUrl,
-    listedAt,
-    identities,
-  }) {
-    return this.db.one(sql`
+  add(source) {
+    const { type, title, isNamedByOwner, identities, homeOrigins } = source;
+    const { sourceUrl, guideUrl, listedAt } =
+      this.addresses.sealSubscription(source);
+    return this.#one(sql`
       insert into subscriptions
-        (type, title, is_named_by_owner, source_url, guide_url, listed_at, identities)
+        (type, title, is_named_by_owner, source_url, guide_url, listed_at,
+          identities, home_origins)
       values (
         ${type}, ${title}, ${isNamedByOwner}, ${sourceUrl}, ${guideUrl},
-        ${listedAt}, ${identities}
+        ${listedAt}, ${identities}, ${homeOrigins}
       )
       returning *`);
   }
 
   noteRefresh(subscription, at) {
-    const {
-      id,
-      title,
-      isNamedByOwner,
-      sourceUrl,
-      guideUrl,
-      listedAt,
-      identities,
-      state,
-    } = subscription;
+    const { id, title, isNamedByOwner, identities, homeOrigins } = subscription;
+    const { sourceUrl, guideUrl, listedAt, state } =
+      this.addresses.sealSubscription(subscription);
     return this.db.run(sql`
       update subscriptions set title = ${title}, is_named_by_owner = ${isNamedByOwner},
         source_url = ${sourceUrl}, guide_url = ${guideUrl}, listed_at = ${listedAt},
-        identities = ${identities}, state = ${JSON.stringify(state)},
+        identities = ${identities}, home_origins = ${homeOrigins},
+        state = ${JSON.stringify(state)},
         error = null, refreshed_at = ${at}, checked_at = ${at}
       where id = ${id}`);
   }
@@ -96,5 +88,15 @@ export class SubscriptionsRepository {
   /** For one that has yet to get any items. */
   discard(id) {
     return this.db.run(sql`delete from subscriptions where id = ${id}`);
+  }
+
+  async #many(query) {
+    const rows = await this.db.many(query);
+    return rows.map(row => this.addresses.openSubscription(row));
+  }
+
+  async #one(query) {
+    const [subscription = null] = await this.#many(query);
+    return subscription;
   }
 }

@@ -3,6 +3,7 @@ import union from 'lodash/union';
 import pLimit from 'p-limit';
 import { Log } from '../core/log';
 import { identityOf, typedAddress } from '../fetching/addresses';
+import { typedBy } from '../fetching/targets';
 import { Refresher } from './refresher';
 import { RemotePictures } from './remotePictures';
 import { RemovedSubscriptions } from './removed/removed.service';
@@ -36,8 +37,10 @@ export class SubscriptionsService {
   }
 
   /** What adding would bring. It stores nothing. */
-  async preview(fields) {
-    const { source, reading } = await this.#read(fields, { isPreview: true });
+  async preview(caller, fields) {
+    const { source, reading } = await this.#read(caller, fields, {
+      isPreview: true,
+    });
     const known = await this.repository.findKnownAs(
       source.type,
       source.identities,
@@ -54,8 +57,8 @@ export class SubscriptionsService {
   }
 
   /** Resolves to its id. A source that is there already, or was removed, is refreshed. */
-  async add(fields) {
-    const { source, reading } = await this.#read(fields);
+  async add(caller, fields) {
+    const { source, reading } = await this.#read(caller, fields);
     const { subscription, isNew } = await this.#oneAtATime(() =>
       this.#findOrCreate(source, reading.entries),
     );
@@ -74,18 +77,18 @@ export class SubscriptionsService {
    * Lists many `{ type, sourceUrl, title, listedAt }` at once, and reads them in
    * the background. Resolves to the number that were new.
    */
-  async addUnread(sources) {
+  async addUnread(caller, sources) {
     const ids = [];
     for (const { title, ...source } of sources) {
-      const { subscription, isNew } = await this.#oneAtATime(() =>
+      const { subscription, isNew, wasLost } = await this.#oneAtATime(() =>
         this.#findOrCreate({
-          ...source,
+          ...typedBy(caller, source),
           title: title ?? new URL(source.sourceUrl).hostname,
           isNamedByOwner: false,
           identities: [identityOf(source.sourceUrl)],
         }),
       );
-      if (isNew || subscription.removedAt) {
+      if (isNew || wasLost || subscription.removedAt) {
         ids.push(subscription.id);
       }
     }
@@ -113,15 +116,16 @@ export class SubscriptionsService {
   }
 
   async #read(
+    caller,
     { type, sourceUrl, guideUrl, title, listedAt = null },
     options = {},
   ) {
     const reader = this.types.get(type);
-    const addresses = {
+    const addresses = typedBy(caller, {
       sourceUrl: reader.addressOf?.(sourceUrl) ?? typedAddress(sourceUrl),
       guideUrl: type === 'iptv' && guideUrl ? typedAddress(guideUrl) : null,
       listedAt,
-    };
+    });
     const reading = await reader.read({ ...addresses, state: {} }, options);
     const source = {
       ...addresses,
@@ -147,10 +151,18 @@ export class SubscriptionsService {
         title: source.title,
         isNamedByOwner: true,
       }),
-      ...(!source.listedAt && { sourceUrl: source.sourceUrl, listedAt: null }),
+      ...((!source.listedAt || !known.sourceUrl) && {
+        sourceUrl: source.sourceUrl,
+        listedAt: source.listedAt,
+      }),
       guideUrl: source.guideUrl ?? known.guideUrl,
       identities: union(known.identities, source.identities),
+      homeOrigins: union(known.homeOrigins, source.homeOrigins),
     };
-    return { subscription, isNew: false };
+    const wasLost = known.sourceUrl === null;
+    if (wasLost) {
+      await this.repository.noteRefresh(subscription, known.refreshedAt);
+    }
+    return { subscription, isNew: false, wasLost };
   }
 }

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
+import { hashOfName } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { countOf } from '../subscriptions/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
@@ -76,7 +77,7 @@ export class YoutubeType {
       ...pick(channel, 'title', 'description', 'pictureUrl'),
       summary: summaryOf(videos),
       samples: videos.map(video => video.title),
-      identities: [channel.id].filter(Boolean),
+      identities: channel.id ? [hashOfName(channel.id)] : [],
       save: subscription => this.#save(subscription, channel, videos),
     };
   }

@@ -85,3 +85,13 @@ export const OWNER_ROUTES = [
   'POST /subscriptions/{id}/refresh',
   'DELETE /subscriptions/{id}',
 ];
+
+/** These must keep their `@NeedsHome`. The walk also finds any other route that names a place. */
+export const HOME_ROUTES = [
+  'PATCH /server',
+  'GET /folders',
+  'POST /sources',
+  'POST /sources/connection-test',
+  'PATCH /sources/{id}',
+  'POST /removed-sources/{id}/restore',
+];

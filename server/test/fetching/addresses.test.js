@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   identityOf,
+  isInsideHome,
   isPublicAddress,
   typedAddress,
   withoutSecrets,
@@ -62,6 +63,18 @@ test('an address that is not on the web is refused', () => {
     'ftp://example.org/feed',
   ]) {
     assert.throws(() => typedAddress(address), /start with http/);
+  }
+});
+
+test("the home's own IPv6 network and a private VPN are inside the home", () => {
+  for (const address of ['192.168.1.9', 'fd12::1', '2a02:1::9', '100.64.3.3']) {
+    assert.ok(isInsideHome(address, ['2a02:1::5/64']), address);
+  }
+});
+
+test("tunnels and a rented host's neighbours are outside the home", () => {
+  for (const address of ['64:ff9b::b00:2', '2002:b00:2::1', '11.0.0.2']) {
+    assert.ok(!isInsideHome(address, ['11.0.0.1/24']), address);
   }
 });
 

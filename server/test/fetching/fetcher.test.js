@@ -4,7 +4,7 @@ import { afterEach, beforeEach, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { Fetcher } from '../../src/fetching/fetcher';
 import { targetOf } from '../../src/fetching/targets';
-import { startSite } from '../support/site';
+import { startSite, typedAtHome } from '../support/site';
 
 const fetcher = new Fetcher({ fetchPatienceMs: 120_000 });
 const AT_HOME = /another device on the home network/;
@@ -17,7 +17,7 @@ beforeEach(async () => {
 afterEach(() => [site, neighbour].forEach(each => each.stop()));
 
 const read = (sourceUrl, limits) =>
-  fetcher.read(targetOf({ sourceUrl }), limits);
+  fetcher.read(targetOf(typedAtHome({ sourceUrl })), limits);
 const redirectTo =
   (url, status = 302) =>
   (request, response) =>
@@ -64,7 +64,9 @@ test('only permanent redirects count as a move', async () => {
 
 test("a password goes to its own site's other addresses", async () => {
   const sourceUrl = site.url.replace('//', '//me:p%40ss@');
-  await fetcher.read(targetOf({ sourceUrl }, site.serve('/a', 'hello')));
+  await fetcher.read(
+    targetOf(typedAtHome({ sourceUrl }), site.serve('/a', 'hello')),
+  );
   assert.equal(
     site.requests[0].headers.authorization,
     `Basic ${btoa('me:p@ss')}`,
@@ -76,7 +78,7 @@ test('a login does not follow a redirect to another site', async () => {
     .serve('/a', redirectTo(neighbour.serve('/b', 'hello')))
     .replace('//', '//me:pw@');
   await fetcher.read(
-    targetOf({ sourceUrl, guideUrl: neighbour.url }, sourceUrl, {
+    targetOf(typedAtHome({ sourceUrl, guideUrl: neighbour.url }), sourceUrl, {
       Cookie: 'key=1',
     }),
   );
@@ -105,7 +107,9 @@ test("an old Shoutcast station's answer is understood", async () => {
 test('a host that never answers is given up on', async () => {
   const sourceUrl = site.serve('/a', () => {});
   await assert.rejects(
-    new Fetcher({ fetchPatienceMs: 50 }).read(targetOf({ sourceUrl })),
+    new Fetcher({ fetchPatienceMs: 50 }).read(
+      targetOf(typedAtHome({ sourceUrl })),
+    ),
     /took too long/,
   );
 });
@@ -124,7 +128,7 @@ test('an answer that breaks off is a failure, and not a short answer', async () 
     sending = response.set('Content-Length', 100);
     response.write('half');
   });
-  const { body } = await fetcher.open(targetOf({ sourceUrl }));
+  const { body } = await fetcher.open(targetOf(typedAtHome({ sourceUrl })));
   sending.destroy();
   await assert.rejects(buffer(body), /broke off/);
 });

@@ -5,7 +5,7 @@ import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
 import { Fetcher } from '../../src/fetching/fetcher';
 import { openText } from '../../src/fetching/openText';
 import { targetOf } from '../../src/fetching/targets';
-import { startSite } from '../support/site';
+import { startSite, typedAtHome } from '../support/site';
 
 const XML = '<tv></tv>';
 let site;
@@ -19,9 +19,13 @@ async function read(bytes, encoding) {
   const sourceUrl = site.serve('/file', (request, response) =>
     response.set('Content-Encoding', encoding).end(bytes),
   );
-  const { body } = await openText(new Fetcher({}), targetOf({ sourceUrl }), {
-    maxBytes: 1e6,
-  });
+  const { body } = await openText(
+    new Fetcher({}),
+    targetOf(typedAtHome({ sourceUrl })),
+    {
+      maxBytes: 1e6,
+    },
+  );
   return text(body);
 }
 

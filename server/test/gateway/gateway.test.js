@@ -11,7 +11,7 @@ import { Gateway } from '../../src/gateway/gateway';
 import { rewritePlaylist } from '../../src/gateway/rewritePlaylist';
 import { inspect, makeClip } from '../support/media';
 import { scratchFolder } from '../support/scratch';
-import { startSite } from '../support/site';
+import { startSite, typedAtHome } from '../support/site';
 
 const gateway = new Gateway(new Fetcher({}));
 let site;
@@ -42,7 +42,7 @@ const inputForPlaylistOf = (segmentUrl, options) =>
 
 function inputFor(playlist, options) {
   const sourceUrl = `${site.serve('/list.m3u8', playlist)}?password=hunter2`;
-  return gateway.addressOfStream(targetOf({ sourceUrl }), {
+  return gateway.addressOfStream(targetOf(typedAtHome({ sourceUrl })), {
     signal: new AbortController().signal,
     onPlaylist() {},
     onFailure() {},

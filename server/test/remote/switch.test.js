@@ -138,7 +138,7 @@ test('a new relay that fails the test leaves the old one in use', async t => {
 
 test('moving to another relay closes the way through the old one', async t => {
   const old = await goAway(server, (await startTestRelay(t)).url);
-  const next = await goAway(old, (await startTestRelay(t)).url);
+  const next = await goAway(server, (await startTestRelay(t)).url);
   await next.owner.get('/home').expect(200);
   await old.owner.get('/home').expect(503);
 });

@@ -1,5 +1,9 @@
 import { once } from 'node:events';
 import express from 'express';
+import { typedBy } from '../../src/fetching/targets';
+
+/** A source that may reach a site on loopback. */
+export const typedAtHome = source => typedBy({ isAtHome: true }, source);
 
 /**
  * A web site on loopback. `serve(path, answer)` takes a body or an Express

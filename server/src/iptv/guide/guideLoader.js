@@ -53,7 +53,7 @@ export class GuideLoader {
   async check(target, signal) {
     const guide = await openGuide(this.fetcher, target, signal).catch(error => {
       throw error instanceof SourceError
-        ? new SourceError(guideFailure(error.message))
+        ? Object.assign(error, { message: guideFailure(error.message) })
         : error;
     });
     guide.close();

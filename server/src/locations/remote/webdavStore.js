@@ -1,7 +1,11 @@
 import minBy from 'lodash/minBy';
 import { AuthType, createClient } from 'webdav';
 import { hostError } from '../failures';
-import { guardedAgents, REDIRECT_REFUSED } from './guardedAgents';
+import {
+  guardedAgents,
+  LOGIN_IN_THE_CLEAR,
+  REDIRECT_REFUSED,
+} from './guardedAgents';
 
 const NO_SUCH_METHOD = [400, 405, 501];
 const NOT_A_LISTING = /No root multistatus|Failed parsing directory/;
@@ -62,6 +66,9 @@ export class WebdavStore {
     }
     if (code === REDIRECT_REFUSED) {
       return 'redirects to another address on the home network. Enter that address instead';
+    }
+    if (code === LOGIN_IN_THE_CLEAR) {
+      return 'leads outside the home, where anyone on the way could read a password that is sent over http://. Use its https:// address';
     }
     const isOtherService =
       NO_SUCH_METHOD.includes(status) || NOT_A_LISTING.test(message);

@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { Config } from '../../core/config';
 import { Fetcher } from '../../fetching/fetcher';
 import { NothingToPlayException } from '../../media/unplayable';
+import { requireAddress } from '../sealing/sealedAddresses';
 import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { copyRemoteFile, openHostedFile } from './remoteFile';
 
@@ -101,6 +102,7 @@ export class OpenFiles {
     if (!locate) {
       throw new NothingToPlayException();
     }
+    requireAddress(item);
     const located = await locate(item, signal);
     const [media, sound] = await Promise.all(
       [located.media, located.sound].map(

@@ -31,8 +31,9 @@ export class RemovedSubscriptionsController {
 
   @Get('removed-subscriptions')
   @ForOwner()
-  all() {
-    return this.removed.list();
+  @Args(Viewer())
+  all(viewer) {
+    return this.removed.list(viewer);
   }
 
   @Post('removed-subscriptions/:id/restore')

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import intersection from 'lodash/intersection';
 import { Uploads } from '../../artwork/uploads';
-import { withoutSecrets } from '../../fetching/addresses';
+import { addressFor } from '../addressFor';
 import { Refresher } from '../refresher';
 import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { SubscriptionsRepository } from '../subscriptions.repository';
@@ -36,12 +36,12 @@ export class RemovedSubscriptions {
     this.uploads = uploads;
   }
 
-  async list() {
+  async list(viewer) {
     const describe = async ({ id, type, title, sourceUrl, removedAt }) => ({
       id,
       type,
       title,
-      sourceUrl: withoutSecrets(sourceUrl),
+      sourceUrl: addressFor(viewer, sourceUrl),
       removedAt,
       kept: await this.repository.keptWith(id),
     });

@@ -14,8 +14,8 @@ function withoutKeys(address) {
 // A YouTube channel needs none, since it is known by its id.
 const SIGN_OF_TYPE = {
   podcast: ({ guid, title, publishedAt }) => [guid, title, publishedAt],
-  iptv: ({ name, guideId, url }) => [name, guideId, new URL(url).host],
-  radio: (station, { sourceUrl }) => withoutKeys(sourceUrl),
+  iptv: ({ name, guideId, url }) => [name, guideId, URL.parse(url)?.host],
+  radio: (station, { sourceUrl }) => sourceUrl && withoutKeys(sourceUrl),
 };
 
 function bySign(subscription) {

@@ -1,4 +1,4 @@
-/** Every route of an OpenAPI document: `{ name, method, path, access, query, body }`, the last two being schemas. */
+/** Every route of an OpenAPI document: `{ name, method, path, access, needsHome, query, body }`, the last two being schemas. */
 export function routesIn({ paths }) {
   return Object.entries(paths).flatMap(([path, operations]) =>
     Object.entries(operations).map(([method, operation]) => ({
@@ -6,6 +6,7 @@ export function routesIn({ paths }) {
       method: method.toUpperCase(),
       path,
       access: operation['x-access'],
+      needsHome: Boolean(operation['x-needs-home']),
       query: operation.parameters.filter(parameter => parameter.in === 'query'),
       body: operation.requestBody?.content['application/json']?.schema,
     })),

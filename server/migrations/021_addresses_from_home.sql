@@ -1,0 +1,13 @@
+-- Up Migration
+
+-- Only an address that was typed at home may be on the home network. The server
+-- fills these in for older rows when it seals their addresses, at its next start.
+alter table subscriptions add column home_origins text[] not null default '{}';
+
+alter table server_settings
+  add column is_directory_from_home boolean not null default false;
+
+-- Down Migration
+
+alter table server_settings drop column is_directory_from_home;
+alter table subscriptions drop column home_origins;
