@@ -1,3 +1,5 @@
+import { BackupsService } from './backup/backups.service';
+import { describeOffer } from './backup/describeOffer';
 import { readSettings } from './core/config';
 import { Log } from './core/log';
 import { exitWith } from './core/setupError';
@@ -5,6 +7,13 @@ import { stopOnSignals } from './core/stopOnSignals';
 import { surviveStrayErrors } from './core/surviveStrayErrors';
 import { requireFfmpeg } from './ffmpeg/ffmpeg';
 import { startServer } from './startServer';
+
+async function offerBackup(backups) {
+  const offered = await backups.offer();
+  if (offered) {
+    console.log(describeOffer(offered));
+  }
+}
 
 /** `npm run server`: the server in the foreground, set up by the environment. */
 export async function runServer() {
@@ -18,6 +27,7 @@ export async function runServer() {
     console.log(
       `Its console, for this computer only, is at ${server.consoleUrl}`,
     );
+    offerBackup(server.app.get(BackupsService));
   } catch (error) {
     exitWith(error);
   }

@@ -43,6 +43,10 @@ test('the first run leads from a folder to a paired phone', async () => {
   await see('1 movie');
 
   await follow('Continue');
+  await see('Where should backups go?');
+  await press(`Use this: ${path.join(server.settings.dataDir, 'backups')}`);
+
+  await follow('Continue');
   await see(new URL(server.url).host);
   await page.getByAltText('QR code').evaluate(image => image.decode());
   await pair(await shownCode()).expect(201);

@@ -72,6 +72,21 @@ export async function pack(folder, contents, target, signal) {
   }
 }
 
+/** Reads no further than the manifest, which is an archive's first file. */
+export async function readManifest(archive) {
+  const bytes = createReadStream(archive, { highWaterMark: 4096 });
+  const text = await new Promise((resolve, reject) => {
+    const parser = new tar.Parser({
+      strict: true,
+      onReadEntry: entry => entry.concat().then(resolve, reject),
+    });
+    parser.on('error', reject);
+    parser.on('end', () => setImmediate(reject, new Error('No manifest')));
+    bytes.on('error', reject).pipe(parser);
+  }).finally(() => bytes.destroy());
+  return manifestSchema.parse(JSON.parse(text));
+}
+
 /** Unpacks into `folder` and gives the manifest. Rejects unless every file is as it was packed. */
 export async function unpack(archive, folder) {
   await tar.extract({

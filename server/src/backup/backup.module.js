@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
+import { SourcesModule } from '../sources/sources.module';
 import { BackupsService } from './backups.service';
+import { FolderChoice } from './folderChoice';
+import { Restorer } from './restorer';
 import { TablesRepository } from './tables.repository';
-import { WaitingDevicesController } from './waitingDevices.controller';
-import { WaitingDevicesRepository } from './waitingDevices.repository';
 
 @Module({
-  controllers: [WaitingDevicesController],
-  providers: [BackupsService, TablesRepository, WaitingDevicesRepository],
+  imports: [SourcesModule],
+  providers: [BackupsService, FolderChoice, Restorer, TablesRepository],
 })
 export class BackupModule {}

@@ -2,11 +2,13 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import dayjs from 'dayjs';
 import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { remove } from '../core/files';
 import { DRAFT_ENDING } from './archive';
 
 const KEPT = { newest: 3, days: 7, months: 6 };
+const NAME_START = 'porchlight-';
 const NAME_ENDING = /(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)Z\.tar\.gz$/;
 
 const ifAbsent = fallback => error => {
@@ -30,6 +32,38 @@ function surplusOf(newestFirst) {
   );
 }
 
+async function namesIn(folder, prefix) {
+  const names = await fs.readdir(folder).catch(ifAbsent([]));
+  return names.filter(name => name.startsWith(prefix));
+}
+
+async function describe(folder, name) {
+  const [, dayAndHour, minute, second] = name.match(NAME_ENDING);
+  const file = path.join(folder, name);
+  return {
+    name,
+    file,
+    madeAt: new Date(`${dayAndHour}:${minute}:${second}Z`),
+    sizeBytes: (await fs.stat(file)).size,
+  };
+}
+
+export const byNewest = backups => sortBy(backups, ({ madeAt }) => -madeAt);
+
+/** `[{ name, file, madeAt, sizeBytes }]`, newest first, by default of every server. */
+export async function listBackups(folder, prefix = NAME_START) {
+  const backups = await Promise.all(
+    (await namesIn(folder, prefix))
+      .filter(name => NAME_ENDING.test(name))
+      .map(name => describe(folder, name).catch(ifAbsent(null))),
+  );
+  return byNewest(backups.filter(Boolean));
+}
+
+/** The folders above it are not made: they may be a disk that is unplugged. */
+export const makeFolder = folder =>
+  fs.access(folder).catch(() => fs.mkdir(folder, { mode: 0o700 }));
+
 /**
  * One server's backups in a folder. Their names hold the server's id, so a new
  * server that is given the same folder never removes those of the old one.
@@ -37,7 +71,7 @@ function surplusOf(newestFirst) {
 export class BackupFolder {
   constructor(folder, serverId) {
     this.path = folder;
-    this.prefix = `porchlight-${serverId.slice(0, 8)}-`;
+    this.prefix = `${NAME_START}${serverId.slice(0, 8)}-`;
   }
 
   pathOf(name) {
@@ -50,55 +84,20 @@ export class BackupFolder {
     return `${this.prefix}${time}Z.tar.gz`;
   }
 
-  /** The folders above it are not made: they may be a disk that is unplugged. */
-  make() {
-    return fs
-      .access(this.path)
-      .catch(() => fs.mkdir(this.path, { mode: 0o700 }));
-  }
-
-  /** `[{ name, madeAt, sizeBytes }]`, newest first. */
-  async list() {
-    const names = (await this.#names()).filter(name => NAME_ENDING.test(name));
-    const backups = await Promise.all(
-      names
-        .sort()
-        .reverse()
-        .map(name => this.#describe(name).catch(ifAbsent(null))),
-    );
-    return backups.filter(Boolean);
+  list() {
+    return listBackups(this.path, this.prefix);
   }
 
   /** Removes the backups that are no longer kept, and any that a crash left half written. */
   async tidy(now) {
     // Those from a clock that was once set ahead must not push out today's.
     const past = (await this.list()).filter(({ madeAt }) => madeAt <= now);
-    const drafts = (await this.#names()).filter(name =>
+    const drafts = (await namesIn(this.path, this.prefix)).filter(name =>
       name.endsWith(DRAFT_ENDING),
     );
     const surplus = surplusOf(past).map(backup => backup.name);
     for (const name of [...surplus, ...drafts]) {
       await remove(this.pathOf(name));
     }
-  }
-
-  async isOnDiskOf(otherFolder) {
-    const own = await fs.stat(this.path).catch(() => null);
-    return own?.dev === (await fs.stat(otherFolder)).dev;
-  }
-
-  async #names() {
-    const names = await fs.readdir(this.path).catch(ifAbsent([]));
-    return names.filter(name => name.startsWith(this.prefix));
-  }
-
-  async #describe(name) {
-    const [, dayAndHour, minute, second] = name.match(NAME_ENDING);
-    const { size } = await fs.stat(this.pathOf(name));
-    return {
-      name,
-      madeAt: new Date(`${dayAndHour}:${minute}:${second}Z`),
-      sizeBytes: size,
-    };
   }
 }

@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import {
   Dependencies,
   ConflictException,
@@ -6,11 +7,18 @@ import {
   ServiceUnavailableException,
 } from '@nestjs/common';
 import dayjs from 'dayjs';
+import partition from 'lodash/partition';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { isDiskFull } from '../core/failures';
 import { Log } from '../core/log';
-import { BackupFolder } from './backupFolder';
+import { BackupFolder, makeFolder } from './backupFolder';
+import {
+  backupFoldersOf,
+  isBackupFolderChosen,
+  usualBackupFolder,
+} from './backupFolders';
+import { findBackups, withServerName } from './foundBackups';
 import { TablesRepository } from './tables.repository';
 import { writeBackup } from './writeBackup';
 
@@ -25,6 +33,11 @@ function explain(error, folder) {
     : `The backup failed (${error.message}).`;
 }
 
+async function areOnOneDisk(folder, dataFolder) {
+  const stats = await fs.stat(folder).catch(() => null);
+  return stats?.dev === (await fs.stat(dataFolder)).dev;
+}
+
 /** Makes a backup on each day that the server runs, whichever hours those are. */
 @Injectable()
 @Dependencies(TablesRepository, Config, Clock, Log)
@@ -32,8 +45,9 @@ export class BackupsService {
   #stopping = new AbortController();
   #timer;
   #underWay = null;
-  #checkedAt = null;
-  #problem = null;
+  // `{ folder, at }` of the last look, and `{ folder, message }` of the last failure.
+  #check = null;
+  #failure = null;
 
   constructor(repository, config, clock, log) {
     this.repository = repository;
@@ -62,21 +76,19 @@ export class BackupsService {
   /** Looks at the folder once a day, so that its disk can sleep, and hourly after a failure. */
   async backUpIfDue() {
     const now = dayjs(this.clock.now());
-    const hasLooked = now.isSame(
-      this.#checkedAt,
-      this.#problem ? 'hour' : 'day',
-    );
-    const folder = !hasLooked && (await this.#folder());
+    const [present] = await backupFoldersOf(this.config);
+    const hasFailed = this.#failure?.folder === present;
+    const hasLooked =
+      this.#check?.folder === present &&
+      now.isSame(this.#check.at, hasFailed ? 'hour' : 'day');
+    const folder = !hasLooked && (await this.#ownFolder());
     if (!folder) {
       return;
     }
-    this.#checkedAt = now;
+    this.#check = { folder: folder.path, at: now };
     // A folder that cannot be read fails the backup too, which then says why.
     const backups = await folder.list().catch(() => []);
-    if (
-      !backups.some(({ madeAt }) => now.isSame(madeAt, 'day')) ||
-      this.#problem
-    ) {
+    if (hasFailed || !backups.some(({ madeAt }) => now.isSame(madeAt, 'day'))) {
       await this.backUp();
     }
   }
@@ -89,60 +101,119 @@ export class BackupsService {
     return this.#underWay;
   }
 
+  /** For a server that has stopped. It removes no older backup, since one is about to be restored. */
+  async backUpBeforeRestore() {
+    const folder = await this.#ownFolder();
+    if (folder) {
+      await this.#write(folder, this.clock.now());
+    }
+  }
+
+  /** `backups` are this server's, and `otherBackups` lie beside them. */
   async status() {
-    const folder = await this.#folder();
-    const listing = await folder?.list().then(
-      backups => ({ backups }),
-      error => ({ problem: explain(error, folder.path) }),
+    const folders = await backupFoldersOf(this.config);
+    const [folder] = folders;
+    const own = await this.#ownFolder();
+    const [backups, others] = partition(
+      await findBackups(folders),
+      ({ name }) => own && name.startsWith(own.prefix),
     );
     return {
-      folder: this.config.backupPath(),
-      isOnDataDisk: (await folder?.isOnDiskOf(this.config.dataPath())) ?? false,
+      folder,
+      usualFolder: usualBackupFolder(this.config),
+      isFolderChosen: await isBackupFolderChosen(this.config),
+      isFolderFixed: Boolean(this.config.backupDir),
+      isOnDataDisk:
+        folder === usualBackupFolder(this.config) ||
+        (await areOnOneDisk(folder, this.config.dataPath())),
       isUnderWay: this.#underWay !== null,
-      problem: this.#problem,
-      backups: [],
-      ...listing,
+      problem: await this.#problemWith(folder),
+      backups,
+      otherBackups: await Promise.all(others.map(withServerName)),
+      hasHousehold: own !== null,
     };
   }
 
-  /** The folder that holds the backup of this name. */
-  async folderOf(name) {
-    const { folder, backups } = await this.status();
-    if (!backups.some(backup => backup.name === name)) {
-      throw new NotFoundException('That backup is no longer kept.');
+  /** The newest backup that can be read, for a server on which nothing is set up. Otherwise null. */
+  async offer() {
+    if (await this.repository.household()) {
+      return null;
     }
-    return folder;
+    const { otherBackups } = await this.status();
+    return otherBackups.find(backup => backup.serverName) ?? null;
   }
 
-  async #folder() {
-    const household = await this.repository.household();
-    return (
-      household && new BackupFolder(this.config.backupPath(), household.id)
+  /** For every page of the console. It leaves a household's backup disk asleep. */
+  async reminders() {
+    return {
+      offeredBackup: await this.offer(),
+      isFolderChosen: await isBackupFolderChosen(this.config),
+      waitingCount: await this.repository.countWaitingDevices(),
+    };
+  }
+
+  /** The backup of this name, whichever server's it is. */
+  async find(name) {
+    const backups = await findBackups(await backupFoldersOf(this.config));
+    const backup = backups.find(found => found.name === name);
+    if (!backup) {
+      throw new NotFoundException('That backup is no longer kept.');
+    }
+    return backup;
+  }
+
+  async #problemWith(folder) {
+    const error = await fs.readdir(folder).then(
+      () => null,
+      thrown => thrown,
     );
+    if (error && !(error.code === 'ENOENT' && this.#mayMake(folder))) {
+      return explain(error, folder);
+    }
+    return this.#failure?.folder === folder ? this.#failure.message : null;
+  }
+
+  // A folder that was chosen on the console was made then. If it is gone, so is its disk.
+  #mayMake(folder) {
+    return this.config.backupDir || folder === usualBackupFolder(this.config);
+  }
+
+  async #ownFolder() {
+    const household = await this.repository.household();
+    const [folder] = await backupFoldersOf(this.config);
+    return household && new BackupFolder(folder, household.id);
+  }
+
+  async #write(folder, madeAt, signal) {
+    const { repository, config } = this;
+    const name = folder.nameFor(madeAt);
+    if (this.#mayMake(folder.path)) {
+      await makeFolder(folder.path);
+    }
+    await writeBackup(
+      { repository, config },
+      { target: folder.pathOf(name), madeAt, signal },
+    );
+    return name;
   }
 
   async #make() {
-    const folder = await this.#folder();
+    const folder = await this.#ownFolder();
     if (!folder) {
       throw new ConflictException(
         'There is nothing to back up yet. Add a folder or pair a phone first.',
       );
     }
-    const { repository, config } = this;
     const madeAt = this.clock.now();
-    const name = folder.nameFor(madeAt);
     try {
-      await folder.make();
-      await writeBackup(
-        { repository, config },
-        { target: folder.pathOf(name), madeAt, signal: this.#stopping.signal },
-      );
+      const name = await this.#write(folder, madeAt, this.#stopping.signal);
       await folder.tidy(madeAt);
-      this.#problem = null;
+      this.#failure = null;
       return { name };
     } catch (error) {
-      this.#problem = explain(error, folder.path);
-      throw new ServiceUnavailableException(this.#problem);
+      const message = explain(error, folder.path);
+      this.#failure = { folder: folder.path, message };
+      throw new ServiceUnavailableException(message);
     }
   }
 }

@@ -1,15 +1,17 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
 import { Config, makeDataFolder } from '../core/config';
 import { Database } from '../core/database';
+import { lockDatabase } from '../core/databaseLock';
 import { isDiskFull } from '../core/failures';
 import { rename } from '../core/files';
 import { KEY_FILE } from '../core/keys';
 import { createLog } from '../core/log';
 import { databaseSetupError, listMigrations, migrate } from '../core/migrate';
-import { SetupError } from '../core/setupError';
+import { exitWith, SetupError } from '../core/setupError';
 import { unpack } from './archive';
 import { copyDataFiles, inWorkFolder } from './dataFiles';
 import { TablesRepository } from './tables.repository';
@@ -41,8 +43,16 @@ async function readBackup(file, folder) {
   return manifest;
 }
 
-/** A server that was only started and stopped has left tables with nothing in them. */
-async function clearDatabase({ database, repository, log }) {
+/** Runs `work(manifest, folder)` on a backup that has been unpacked and checked. */
+export const withUnpacked = (file, config, work) =>
+  inWorkFolder(config.dataPath('restoring'), async folder =>
+    work(await readBackup(file, folder), folder),
+  );
+
+const hasOurTables = async repository =>
+  (await repository.list()).some(({ name }) => name === 'server_settings');
+
+async function requireUnused(repository) {
   const isInUse = await repository.hasOtherConnections().catch(error => {
     throw databaseSetupError(error);
   });
@@ -51,19 +61,17 @@ async function clearDatabase({ database, repository, log }) {
       'That database is in use. Stop Porchlight, and any other program that has it open.',
     );
   }
-  const tables = await repository.list();
-  if (tables.some(({ name }) => name === 'server_settings')) {
-    const household = await repository.household();
-    if (household) {
-      throw new SetupError(
-        `That database already holds the server "${household.name}". ${USE_A_NEW_DATABASE}`,
-      );
-    }
-    await migrate(database, log, { direction: 'down' });
-  }
-  if ((await repository.list()).length > 0) {
+  const isOurs = await hasOurTables(repository);
+  if (!isOurs && (await repository.list()).length > 0) {
     throw new SetupError(
       `That database holds another program's tables. ${USE_A_NEW_DATABASE}`,
+    );
+  }
+  // A server that was only started and stopped has left tables with nothing in them.
+  const household = isOurs && (await repository.household());
+  if (household) {
+    throw new SetupError(
+      `That database already holds the server "${household.name}". ${USE_A_NEW_DATABASE}`,
     );
   }
 }
@@ -78,9 +86,12 @@ async function setOtherKeyAside(config, folder) {
 }
 
 // The rows go in last and all at once, so a restore that is cut short can be run again.
-async function restoreInto(parts, manifest, folder) {
+export async function restoreInto(parts, manifest, folder) {
   const { config, database, repository, log } = parts;
-  await clearDatabase(parts);
+  if (await hasOurTables(repository)) {
+    await migrate(database, log, { direction: 'down' });
+  }
+  const foreignTables = await repository.list();
   await migrate(database, log, { count: manifest.migrations.length });
   await setOtherKeyAside(config, folder);
   await copyDataFiles(manifest.dataFiles, {
@@ -88,12 +99,13 @@ async function restoreInto(parts, manifest, folder) {
     to: config.dataPath(),
     flush: true,
   });
-  // The old database may have had tables that are not Porchlight's.
-  const tables = intersectionBy(
-    manifest.tables,
+  // Either database may have tables that are not Porchlight's.
+  const ownTables = differenceBy(
     await repository.list(),
+    foreignTables,
     'name',
   );
+  const tables = intersectionBy(manifest.tables, ownTables, 'name');
   await repository.load(
     tables.map(table => ({ ...table, file: path.join(folder, table.file) })),
   );
@@ -112,9 +124,10 @@ export async function restoreBackup(file, settings) {
     repository: new TablesRepository(database),
     log,
   };
-  return inWorkFolder(config.dataPath('restoring'), async folder => {
-    const manifest = await readBackup(file, folder);
-    await restoreInto(parts, manifest, folder);
+  return withUnpacked(file, config, async (manifest, folder) => {
+    await requireUnused(parts.repository);
+    const unlock = await lockDatabase(config.databaseUrl, exitWith);
+    await restoreInto(parts, manifest, folder).finally(unlock);
     return manifest;
   }).finally(() => database.close());
 }

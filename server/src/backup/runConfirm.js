@@ -2,7 +2,7 @@ import { readSettings } from '../core/config';
 import { Database } from '../core/database';
 import { databaseSetupError } from '../core/migrate';
 import { exitWith, SetupError } from '../core/setupError';
-import { WaitingDevicesRepository } from './waitingDevices.repository';
+import { DevicesRepository } from '../pairing/devices.repository';
 
 function printList(waiting) {
   console.log(
@@ -21,9 +21,10 @@ function printList(waiting) {
 }
 
 async function listOrConfirm(devices, ids) {
-  const waiting = await devices.list().catch(error => {
+  const all = await devices.list().catch(error => {
     throw databaseSetupError(error);
   });
+  const waiting = all.filter(device => device.isWaiting);
   if (ids.length === 0) {
     printList(waiting);
     return;
@@ -46,10 +47,7 @@ export async function runConfirm() {
   try {
     const { databaseUrl } = readSettings(process.env);
     const database = new Database(databaseUrl, console);
-    await listOrConfirm(
-      new WaitingDevicesRepository(database),
-      process.argv.slice(2),
-    );
+    await listOrConfirm(new DevicesRepository(database), process.argv.slice(2));
     await database.close();
   } catch (error) {
     exitWith(error);

@@ -47,6 +47,13 @@ export class TablesRepository {
         or exists (select from sources) or exists (select from items)`);
   }
 
+  async countWaitingDevices() {
+    const { count } = await this.db.one(
+      sql`select count(*) from devices where is_waiting`,
+    );
+    return count;
+  }
+
   async hasOtherConnections() {
     const other = await this.db.one(sql`
       select pid from pg_stat_activity

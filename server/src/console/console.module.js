@@ -7,8 +7,8 @@ import { ArtworkService } from '../artwork/artwork.service';
 import { ArtworkChoices } from '../artwork/artworkChoices';
 import { BackupsController } from '../backup/backups.controller';
 import { BackupsService } from '../backup/backups.service';
-import { WaitingDevicesController } from '../backup/waitingDevices.controller';
-import { WaitingDevicesRepository } from '../backup/waitingDevices.repository';
+import { FolderChoice } from '../backup/folderChoice';
+import { Restorer } from '../backup/restorer';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { Database } from '../core/database';
@@ -60,7 +60,6 @@ const BORROWED_CONTROLLERS = [
   RemovedSubscriptionsController,
   ScanController,
   SourcesController,
-  WaitingDevicesController,
 ];
 
 const BORROWED_SERVICES = [
@@ -72,6 +71,7 @@ const BORROWED_SERVICES = [
   Config,
   Database,
   DevicesService,
+  FolderChoice,
   FoldersService,
   IdentityService,
   NowPlaying,
@@ -82,13 +82,13 @@ const BORROWED_SERVICES = [
   ProfilesService,
   RemovedSourcesService,
   RemovedSubscriptions,
+  Restorer,
   Scanner,
   SearchService,
   SessionsService,
   SourcesService,
   SubscriptionList,
   SubscriptionsService,
-  WaitingDevicesRepository,
 ];
 
 @Module({

@@ -56,10 +56,6 @@ export class Config {
   dataPath(...parts) {
     return path.resolve(this.dataDir, ...parts);
   }
-
-  backupPath() {
-    return path.resolve(this.backupDir ?? this.dataPath('backups'));
-  }
 }
 
 export async function makeDataFolder({ dataDir }) {

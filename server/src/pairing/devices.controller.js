@@ -6,6 +6,7 @@ import {
   Get,
   HttpCode,
   Patch,
+  Post,
 } from '@nestjs/common';
 import { deviceChanges } from '../../../contract/pairing';
 import { ForOwner, Viewer } from '../access/marks';
@@ -33,6 +34,14 @@ export class DevicesController {
   @Args(Viewer(), IdParam(), Body({ schema: deviceChanges }))
   change(viewer, id, changes) {
     return this.devices.change(viewer, id, changes);
+  }
+
+  @Post(':id/confirmation')
+  @HttpCode(204)
+  @ForOwner()
+  @Args(IdParam())
+  confirm(id) {
+    return this.devices.confirm(id);
   }
 
   @Delete(':id')

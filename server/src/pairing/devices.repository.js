@@ -41,6 +41,12 @@ export class DevicesRepository {
       where d.id = ${id}`);
   }
 
+  confirm(id) {
+    return this.db.run(
+      sql`update devices set is_waiting = false where id = ${id}`,
+    );
+  }
+
   remove(id) {
     return this.db.run(sql`delete from devices where id = ${id}`);
   }

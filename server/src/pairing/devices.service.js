@@ -46,6 +46,13 @@ export class DevicesService {
     return changed;
   }
 
+  /** Lets in a device that has waited since a restore. */
+  async confirm(id) {
+    if (!(await this.repository.confirm(id))) {
+      throw new NotFoundException(SIGNED_OUT);
+    }
+  }
+
   /** Whoever holds a lost phone must not come back by an invitation that it made. */
   async signOutLost(id) {
     await this.pairing.withdrawAllFrom(id);

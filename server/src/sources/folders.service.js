@@ -70,6 +70,13 @@ export class FoldersService {
     return { path: folder, realPath };
   }
 
+  /** `[{ path, freeBytes }]` of the writable disks besides `folder`'s. A share that hangs leaves none. */
+  otherDisks(folder) {
+    return this.pool
+      .run({ user: 'drives' }, 'listOtherDisks', { folder })
+      .catch(() => []);
+  }
+
   async #startingPlaces() {
     const drives = await this.pool.run({ user: 'drives' }, 'listDrives', {});
     return [

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
 import isEqual from 'lodash/isEqual';
+import { backupFoldersOf } from '../backup/backupFolders';
 import { Config } from '../core/config';
 import { Logins } from '../locations/logins';
 import { isWithin } from '../locations/paths';
@@ -56,10 +57,29 @@ export class Overlaps {
     if (refusal) {
       throw new ConflictException(refusal);
     }
+    if (own.host === THIS_COMPUTER && (await this.#holdsBackups(own.folder))) {
+      throw new ConflictException(
+        "That folder holds Porchlight's backups. Choose one beside them, or first send them elsewhere under Backups on the console.",
+      );
+    }
+  }
+
+  /** The source that a folder of this computer lies in, if any. */
+  async sourceAround(realPath) {
+    const sources = await this.repository.locationsOfEveryEdition();
+    return sources.find(({ location }) => {
+      const { host, folder } = this.#folderOf(location);
+      return host === THIS_COMPUTER && isWithin(folder, realPath);
+    });
   }
 
   isSameFolder(location, other) {
     return isEqual(this.#folderOf(location), this.#folderOf(other));
+  }
+
+  async #holdsBackups(folder) {
+    const [backups] = await backupFoldersOf(this.config);
+    return isWithin(folder, await fs.realpath(backups).catch(() => backups));
   }
 
   #folderOf(location) {

@@ -26,6 +26,6 @@ import { SourcesService } from './sources.service';
     SourcesService,
     Uploads,
   ],
-  exports: [FoldersService, RemovedSourcesService, SourcesService],
+  exports: [FoldersService, Overlaps, RemovedSourcesService, SourcesService],
 })
 export class SourcesModule {}

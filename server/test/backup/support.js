@@ -18,6 +18,14 @@ export async function backUp(server) {
   return path.join((await statusOf(server)).folder, body.name);
 }
 
+/** Starts a test server again on an empty database, with its data folder as it was. */
+export async function loseDatabase(server) {
+  await server.stop();
+  server.database = await scratchDatabase();
+  server.settings.databaseUrl = server.database.url;
+  await server.switchOn();
+}
+
 /** The settings of a computer with an empty database and no data folder yet. */
 export async function newComputer(test) {
   const database = await scratchDatabase();

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { after, before, mock, test } from 'node:test';
 import { SwaggerModule } from '@nestjs/swagger';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 import { createConsole } from '../../src/console/createConsole';
+import { Restarter } from '../../src/core/restarter';
 import { FOR_ALL } from '../access/support/household';
 import { namesOf, routesIn, servedRouteNames } from '../access/support/routes';
 import { send } from '../access/support/walk';
@@ -37,6 +38,8 @@ async function realThings(desk) {
 before(async () => {
   site = await startSite();
   server = await startServerToTry(site);
+  // A restore would stop the server under the calls that follow it.
+  mock.method(Restarter.prototype, 'restartAround', () => {});
   // The console publishes no description, so one is made of a twin that never listens.
   twin = await createConsole(server.app);
   documented = routesIn(

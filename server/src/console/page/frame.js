@@ -1,3 +1,4 @@
+import { backupReminders } from './backups/reminders.js';
 import { html, keyed, nothing, when } from './html.js';
 import { firstArrivalCard } from './pairing/startOver.js';
 import { icon } from './parts/icon.js';
@@ -47,6 +48,7 @@ export function frame({ place, view, data, error }) {
   const content = () => [
     when(error, notice),
     when(data.firstArrival, () => firstArrivalCard(data)),
+    backupReminders(data, place),
     keyed(view, html`<div class="content">${view.draw(data)}</div>`),
   ];
   const lack = () => (error ? notLoaded(place, error) : loading());

@@ -7,10 +7,15 @@ const REFRESH_EVERY_MS = 1500;
 export const shown = { place: null, view: null, data: null, error: null };
 
 let latestLoad = null;
+let isPaused = false;
 
 async function load(view) {
   try {
-    const answers = await Promise.all([api.get('overview'), view.load?.()]);
+    const answers = await Promise.all([
+      api.get('overview'),
+      api.get('backups/reminders'),
+      view.load?.(),
+    ]);
     return { data: Object.assign(...answers), error: null, needsSecret: false };
   } catch (error) {
     return { error: error.message, needsSecret: error.needsSecret };
@@ -34,10 +39,19 @@ export function show(place) {
   return refresh();
 }
 
+/** For `work` that stops the server on purpose, which the page must not show as trouble. */
+export function withoutRefreshing(work) {
+  isPaused = true;
+  latestLoad = null;
+  return work().finally(() => {
+    isPaused = false;
+  });
+}
+
 /** Refreshes for as long as the page is open and someone can see it. */
 export function keepFresh() {
   setTimeout(async () => {
-    if (!document.hidden && (!shown.view.isStill || shown.error)) {
+    if (!document.hidden && !isPaused && (!shown.view.isStill || shown.error)) {
       await refresh();
     }
     keepFresh();

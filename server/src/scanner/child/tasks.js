@@ -4,6 +4,7 @@ import { createLocation } from '../../locations/createLocation';
 import { Walk } from './walk';
 
 export { browseFolder, listDrives, resolveFolder } from './browse';
+export { listOtherDisks } from './otherDisks';
 
 // Reading from another host is mostly waiting.
 const REMOTE_FILES_AT_ONCE = 4;

@@ -1,5 +1,8 @@
 import { formatBytes } from '/app/utils/formatBytes';
+import { joinFacts } from '/app/utils/formatText';
 import { api } from '../api.js';
+import { createBackupPlaces } from '../backups/places.js';
+import { restoreButton } from '../backups/restore.js';
 import { html, repeat, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { formatMoment } from '../parts/formatMoment.js';
@@ -17,43 +20,59 @@ const NO_BACKUPS = {
   hint: 'One is made on each day that the server runs. You can also make one now.',
 };
 
-const SAME_DISK =
-  'This is the disk that the server itself is on. Download a backup to another one, or set PORCHLIGHT_BACKUP_DIR to a folder there.';
+const downloadLink = ({ name, madeAt }) => html`<a
+  class="button plain"
+  href=${withSecret(`/api/backups/${encodeURIComponent(name)}`)}
+  download
+  aria-label="Download: ${formatMoment(madeAt)}"
+  >Download</a
+>`;
 
-const backupRow = ({ name, madeAt, sizeBytes }) => html`
+const backupRow = (backup, isReplacing) => html`
   <li>
     ${row({
       leading: emblem('archive'),
-      name: formatMoment(madeAt),
-      detail: formatBytes(sizeBytes),
-      trailing: html`<a
-        class="button plain"
-        href=${withSecret(`/api/backups/${name}`)}
-        download
-        aria-label="Download: ${formatMoment(madeAt)}"
-        >Download</a
-      >`,
+      name: formatMoment(backup.madeAt),
+      detail: joinFacts(
+        backup.serverName ?? "Can't be read",
+        formatBytes(backup.sizeBytes),
+      ),
+      trailing: html`<div class="actions">
+        ${downloadLink(backup)}
+        ${when(backup.serverName, () =>
+          restoreButton(backup, { look: 'outlined', isReplacing }),
+        )}
+      </div>`,
     })}
   </li>
 `;
 
-const backupList = backups =>
-  panel(
-    'Kept backups',
-    html`<ul class="divided">
-      ${repeat(backups, ({ name }) => name, backupRow)}
-    </ul>`,
+const backupList = (title, backups, isReplacing) =>
+  when(backups.length, () =>
+    panel(
+      title,
+      html`<ul class="divided">
+        ${repeat(
+          backups,
+          backup => backup.name,
+          backup => backupRow(backup, isReplacing),
+        )}
+      </ul>`,
+    ),
   );
 
-const about = ({ folder, isOnDataDisk }) => html`
+function backupLists({ server, backups, otherBackups, hasHousehold }) {
+  const own = backups.map(backup => ({ ...backup, serverName: server.name }));
+  return own.length + otherBackups.length > 0
+    ? [
+        backupList('Kept backups', own, hasHousehold),
+        backupList("Another server's backups", otherBackups, hasHousehold),
+      ]
+    : emptyState(NO_BACKUPS);
+}
+
+const ABOUT = html`
   <ul class="divided">
-    <li>
-      ${row({
-        leading: emblem('folder'),
-        name: folder,
-        detail: isOnDataDisk ? SAME_DISK : 'Backups are saved in this folder.',
-      })}
-    </li>
     <li>
       ${row({
         leading: emblem('lock'),
@@ -65,15 +84,16 @@ const about = ({ folder, isOnDataDisk }) => html`
     <li>
       ${row({
         leading: emblem('server'),
-        name: 'To restore one',
+        name: 'On a new computer',
         detail:
-          'Stop the server, set DATABASE_URL to an empty database, and run: npm run restore -- FILE',
+          'Choose the folder that holds your backups, and they are listed here to restore.',
       })}
     </li>
   </ul>
 `;
 
 function open() {
+  const drawPlaces = createBackupPlaces();
   const backingUp = createTask(async () => {
     await api.post('backups');
     await refresh();
@@ -81,25 +101,26 @@ function open() {
   });
   return {
     load: () => api.get('backups'),
-    draw: ({ server, backups, problem, isUnderWay, ...place }) => html`
+    draw: data => html`
       ${pageHeading({
-        overline: server.name,
+        overline: data.server.name,
         title: 'Backups',
         lead:
-          backups.length > 0 &&
+          data.backups.length > 0 &&
           `Last backup: ${formatMoment(
-            backups[0].madeAt,
+            data.backups[0].madeAt,
           )}. One is made on each day that the server runs.`,
-        actions: button({
-          label: 'Back up now',
-          look: 'filled',
-          isBusy: isUnderWay || backingUp.isBusy,
-          onClick: backingUp.run,
-        }),
+        actions:
+          !data.offeredBackup &&
+          button({
+            label: 'Back up now',
+            look: 'filled',
+            isBusy: data.isUnderWay || backingUp.isBusy,
+            onClick: backingUp.run,
+          }),
       })}
-      ${when(problem ?? backingUp.error, notice)}
-      ${backups.length > 0 ? backupList(backups) : emptyState(NO_BACKUPS)}
-      ${panel('Good to know', about(place))}
+      ${when(data.problem ?? backingUp.error ?? data.restoreProblem, notice)}
+      ${backupLists(data)} ${drawPlaces(data)} ${panel('Good to know', ABOUT)}
     `,
   };
 }

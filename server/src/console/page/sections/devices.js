@@ -1,4 +1,5 @@
 import {
+  confirmationQuestion,
   describeLastUser,
   describeTies,
   NARROWING_NOTE,
@@ -22,6 +23,9 @@ const NO_DEVICES = {
   title: 'No phones yet',
   hint: 'Pair a phone to let it play your library.',
 };
+
+const AFTER_RESTORE =
+  'A backup brought these phones back, with the PINs and limits of its day. Confirm those that your household still has, and sign out the rest.';
 
 function askToSignOut(device) {
   openDialog({
@@ -83,6 +87,17 @@ function askAboutAwayLink(invitation, profiles) {
   });
 }
 
+const confirmButton = device =>
+  button({
+    label: 'Confirm',
+    about: device.name,
+    onClick: () =>
+      openDialog({
+        ...confirmationQuestion(device),
+        onConfirm: () => api.post(`devices/${device.id}/confirmation`),
+      }),
+  });
+
 const deviceRow = (device, profiles) => html`
   <li>
     ${row({
@@ -94,6 +109,7 @@ const deviceRow = (device, profiles) => html`
         `Seen ${formatMoment(device.lastSeenAt)}`,
       ),
       trailing: [
+        when(device.isWaiting, () => confirmButton(device)),
         button({
           label: 'Edit',
           about: device.name,
@@ -111,17 +127,28 @@ const deviceRow = (device, profiles) => html`
   </li>
 `;
 
-const deviceList = ({ devices, profiles }) =>
-  panel(
-    'Paired devices',
-    html`<ul class="divided">
-      ${repeat(
-        devices,
-        device => device.id,
-        device => deviceRow(device, profiles),
-      )}
-    </ul>`,
+const deviceList = (title, devices, profiles) =>
+  when(devices.length, () =>
+    panel(
+      title,
+      html`<ul class="divided">
+        ${repeat(
+          devices,
+          device => device.id,
+          device => deviceRow(device, profiles),
+        )}
+      </ul>`,
+    ),
   );
+
+function deviceLists({ devices, profiles }) {
+  const waiting = devices.filter(device => device.isWaiting);
+  const paired = devices.filter(device => !device.isWaiting);
+  return [
+    deviceList('Waiting to be confirmed', waiting, profiles),
+    deviceList('Paired devices', paired, profiles),
+  ];
+}
 
 function open() {
   const invitation = createInvitation();
@@ -142,7 +169,10 @@ function open() {
       ${pageHeading({
         overline: data.server.name,
         title: 'Devices',
-        lead: 'Only the phones and tablets that you pair can see the library.',
+        lead:
+          data.waitingCount > 0
+            ? AFTER_RESTORE
+            : 'Only the phones and tablets that you pair can see the library.',
         actions: [
           button({
             label: 'Invite someone away',
@@ -157,7 +187,7 @@ function open() {
         ],
       })}
       ${invitation.draw(data)}
-      ${data.devices.length > 0 ? deviceList(data) : emptyState(NO_DEVICES)}
+      ${data.devices.length > 0 ? deviceLists(data) : emptyState(NO_DEVICES)}
       ${when(data.invitations.length, () => openInvitations(data))}
       ${when(data.hasEverPaired && data.startOver.isPossible, () =>
         startOverPanel(data),

@@ -25,7 +25,7 @@ const draw = ({ server, sources }) => html`
     actions:
       sources.length > 0
         ? html`<a class="button filled" href="#setup-scan">Continue</a>`
-        : html`<a class="button outlined" href="#setup-phone"
+        : html`<a class="button outlined" href="#setup-backups"
             >Add folders later</a
           >`,
   })}

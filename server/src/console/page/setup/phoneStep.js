@@ -26,7 +26,7 @@ function open() {
         title: phone ? "You're all set" : 'Pair your phone',
         actions: phone
           ? html`<a class="button filled" href="#folders">Finish setup</a>`
-          : html`<a class="button outlined" href="#setup-scan">Back</a>`,
+          : html`<a class="button outlined" href="#setup-backups">Back</a>`,
       })}
       ${invitation.draw(data, phone?.name)}
     `;

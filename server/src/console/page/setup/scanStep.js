@@ -21,7 +21,7 @@ function wordsFor({ sources, scan }) {
 
 const ONWARD = html`
   <a class="button outlined" href="#setup-folders">Back</a>
-  <a class="button filled" href="#setup-phone">Continue</a>
+  <a class="button filled" href="#setup-backups">Continue</a>
 `;
 
 const draw = data => html`

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { BackupsService } from '../../src/backup/backups.service';
+import { describeOffer } from '../../src/backup/describeOffer';
+import { TablesRepository } from '../../src/backup/tables.repository';
+import { furnish } from '../access/support/household';
+import { scratchFolder } from '../support/scratch';
+import { startSite } from '../support/site';
+import { startTestServer } from '../support/testServer';
+import { waitFor } from '../support/waitFor';
+import { backUp, loseDatabase, statusOf } from './support';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+async function household(t) {
+  const server = await startTestServer();
+  t.after(() => server.stop());
+  await server.owner.patch('/server', { name: 'Attic' }).expect(200);
+  return server;
+}
+
+/** A server on an empty database, and the `files` of two backups, newest first. */
+async function afterLoss(t) {
+  const server = await household(t);
+  const older = await backUp(server);
+  server.clock.advance(DAY_MS);
+  const files = [await backUp(server), older];
+  await loseDatabase(server);
+  return { server, files };
+}
+
+const askToRestore = (server, file) =>
+  server.desk.post(`/backups/${path.basename(file)}/restore`);
+
+async function restore(server, file) {
+  await askToRestore(server, file).expect(202);
+  await waitFor(() =>
+    statusOf(server).then(
+      ({ isRestoring }) => !isRestoring,
+      () => false,
+    ),
+  );
+}
+
+const offerOf = async server =>
+  (await server.desk.get('/backups/reminders')).body.offeredBackup;
+
+const nameOf = async server => (await server.stranger.get('/server')).body.name;
+
+describe('a server that starts on an empty database', () => {
+  test("offers the backups that are there, with their server's name", async t => {
+    const { server, files } = await afterLoss(t);
+    const { otherBackups } = await statusOf(server);
+    assert.deepEqual(
+      otherBackups.map(({ name, serverName }) => [name, serverName]),
+      files.map(file => [path.basename(file), 'Attic']),
+    );
+    assert.deepEqual(await offerOf(server), otherBackups[0]);
+  });
+
+  test('names the newest backup as it starts, with the way to restore it', async t => {
+    const { server, files } = await afterLoss(t);
+    const offered = await server.app.get(BackupsService).offer();
+    const message = describeOffer(offered);
+    assert.match(message, /"Attic"/);
+    assert.ok(message.includes(offered.madeAt.toLocaleString()));
+    assert.ok(message.includes(`npm run restore -- "${files[0]}"`));
+  });
+
+  test('passes over a newest backup that cannot be read', async t => {
+    const { server, files } = await afterLoss(t);
+    await fs.writeFile(files[0], 'Milk, eggs, lamp oil');
+    assert.equal((await offerOf(server)).file, files[1]);
+  });
+
+  test('finds the folder that was chosen for backups', async t => {
+    const server = await household(t);
+    await server.desk.put('/backups/folder', { path: scratchFolder() });
+    const file = await backUp(server);
+    await loseDatabase(server);
+    assert.ok(!file.startsWith(server.settings.dataDir));
+    assert.equal((await offerOf(server)).file, file);
+  });
+
+  test('still offers them after another folder is chosen', async t => {
+    const { server, files } = await afterLoss(t);
+    await server.desk.put('/backups/folder', { path: scratchFolder() });
+    assert.equal((await offerOf(server)).file, files[0]);
+  });
+
+  test('never pushes them out with backups of its own', async t => {
+    const { server, files } = await afterLoss(t);
+    await server.addOwner();
+    for (let month = 0; month < 8; month++) {
+      server.clock.advance(31 * DAY_MS);
+      await backUp(server);
+    }
+    assert.deepEqual(files.filter(existsSync), files);
+  });
+});
+
+describe("the console's Restore", () => {
+  test('brings the household back at the same address, with its phones waiting', async t => {
+    const { server, files } = await afterLoss(t);
+    await restore(server, files[0]);
+    await server.owner.get('/home').expect(503);
+    const [phone] = (await server.desk.get('/devices')).body;
+    await server.desk.post(`/devices/${phone.id}/confirmation`);
+    await server.owner.get('/home').expect(200);
+  });
+
+  test("ends the empty server's invitations", async t => {
+    const { server, files } = await afterLoss(t);
+    const { code } = (await server.desk.post('/pairing-codes')).body;
+    await restore(server, files[0]);
+    const deviceName = 'Guest';
+    await server.stranger.post('/pair', { deviceName }).expect(403);
+    await server.stranger.post('/pair', { deviceName, code }).expect(403);
+  });
+
+  test('first backs up the household that it replaces, so it can be undone', async t => {
+    const { server, files } = await afterLoss(t);
+    const site = await startSite();
+    t.after(() => site.stop());
+    await server.addOwner();
+    await furnish(server, site);
+    await server.owner.patch('/server', { name: 'Cellar' });
+    await restore(server, files[0]);
+    assert.equal(await nameOf(server), 'Attic');
+    await restore(server, (await statusOf(server)).otherBackups[0].file);
+    assert.equal(await nameOf(server), 'Cellar');
+  });
+
+  test('replaces nothing, and says why, if that first backup fails', async t => {
+    const server = await household(t);
+    const file = await backUp(server);
+    t.mock.method(TablesRepository.prototype, 'save', () => {
+      throw new Error('Disk trouble');
+    });
+    await restore(server, file);
+    assert.match((await statusOf(server)).restoreProblem, /Disk trouble/);
+    await server.owner.get('/home').expect(200);
+  });
+
+  test('refuses a damaged backup without stopping the server', async t => {
+    const server = await household(t);
+    const file = await backUp(server);
+    await fs.truncate(file, 2000);
+    const { body } = await askToRestore(server, file).expect(422);
+    assert.match(body.message, /is damaged/);
+  });
+});
