@@ -1,5 +1,11 @@
 import { refuse } from './refuse';
 
+export function requireHome({ isRelayed }) {
+  if (isRelayed) {
+    refuse(403, 'That needs this phone to be at home.', { code: 'notAtHome' });
+  }
+}
+
 /** Who is calling, as `{ device, profile }`, if a route's `access` lets them. */
 export function admit(state, access, headers) {
   const token = headers.authorization?.replace('Bearer ', '');

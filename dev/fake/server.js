@@ -1,6 +1,7 @@
 import { sign } from 'node:crypto';
 import { proofText, wasPassedOn } from '../../contract/pairing';
 import { serverChanges } from '../../contract/server';
+import { requireHome } from './access';
 import { parseOrRefuse, refuse } from './refuse';
 
 const REMOTE_ID = 'den';
@@ -37,7 +38,10 @@ export function serverRoutes({ route, state }) {
     };
   });
 
-  route('PATCH /server', 'owner', ({ body, now }) => {
+  route('PATCH /server', 'owner', ({ body, now, ...caller }) => {
+    if (body?.relayUrl) {
+      requireHome(caller);
+    }
     const next = { ...state.server, ...parseOrRefuse(serverChanges, body) };
     if (next.remoteAccess && !next.relayUrl) {
       refuse(422, "Remote access needs a relay. Enter your relay's address.");

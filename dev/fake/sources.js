@@ -3,6 +3,7 @@ import { posix } from 'node:path';
 import pick from 'lodash/pick';
 import remove from 'lodash/remove';
 import { newSource, sourceChanges } from '../../contract/sources';
+import { requireHome } from './access';
 import { pageOf } from './present';
 import { parseOrRefuse, refuse } from './refuse';
 
@@ -41,8 +42,17 @@ const describe = ({ problems, ...source }) => ({
   problemCount: problems.length,
 });
 
+const asToldTo = ({ isRelayed }, source) =>
+  isRelayed ? { ...source, path: '' } : source;
+
 export function sourceRoutes({ route, state }) {
   state.removedSources ??= [];
+
+  const homeRoute = (name, handler) =>
+    route(name, 'owner', request => {
+      requireHome(request);
+      return handler(request);
+    });
 
   const find = ({ id }) =>
     state.sources.find(source => source.id === id) ??
@@ -58,16 +68,18 @@ export function sourceRoutes({ route, state }) {
     }
   }
 
-  route('GET /sources', 'owner', () => state.sources.map(describe));
+  route('GET /sources', 'owner', caller =>
+    state.sources.map(source => asToldTo(caller, describe(source))),
+  );
 
-  route('POST /sources', 'owner', ({ body }) => {
+  homeRoute('POST /sources', ({ body }) => {
     const fields = parseOrRefuse(newSource, body);
     requireFolder(fields.path);
     state.sources.push(makeSource({ ...fields, scan: BEGUN }));
     return describe(state.sources.at(-1));
   });
 
-  route('PATCH /sources/:id', 'owner', ({ params, body }) => {
+  homeRoute('PATCH /sources/:id', ({ params, body }) => {
     const source = find(params);
     const changes = parseOrRefuse(sourceChanges, body);
     requireFolder(changes.path ?? source.path);
@@ -79,14 +91,22 @@ export function sourceRoutes({ route, state }) {
     state.removedSources.unshift({ ...source, removedAt: new Date() });
   });
 
-  route('GET /removed-sources', 'owner', () =>
+  route('GET /removed-sources', 'owner', caller =>
     state.removedSources.map(source => ({
-      ...pick(source, 'id', 'type', 'name', 'kind', 'path', 'removedAt'),
+      ...pick(
+        asToldTo(caller, source),
+        'id',
+        'type',
+        'name',
+        'kind',
+        'path',
+        'removedAt',
+      ),
       kept: { ...NOTHING_KEPT, ...source.kept },
     })),
   );
 
-  route('POST /removed-sources/:id/restore', 'owner', ({ params }) => {
+  homeRoute('POST /removed-sources/:id/restore', ({ params }) => {
     state.sources.push({ ...takeRemoved(params), scan: BEGUN });
     return describe(state.sources.at(-1));
   });
@@ -103,7 +123,7 @@ export function sourceRoutes({ route, state }) {
     pageOf(find(params).problems, query),
   );
 
-  route('GET /folders', 'owner', ({ query: { path } }) => {
+  homeRoute('GET /folders', ({ query: { path } }) => {
     if (!path) {
       return { path: null, parent: null, folders: [{ name: '/', path: '/' }] };
     }

@@ -16,7 +16,7 @@ export const REMOVED = {
     ...subscription,
     route: `removed-subscriptions/${subscription.id}`,
     name: subscription.title,
-    place: subscription.sourceUrl.replace(/^https?:\/\//, ''),
+    place: subscription.sourceUrl?.replace(/^https?:\/\//, ''),
   }),
 };
 

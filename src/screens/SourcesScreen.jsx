@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Page } from '../components/nav/Page';
 import { RemovedPanel } from '../components/removed/RemovedPanel';
+import { AwayNotice } from '../components/sources/AwayNotice';
 import { FirstSource, NewSourceSheet } from '../components/sources/NewSource';
 import { SourceCards } from '../components/sources/SourceCards';
 import { SOURCE_ICONS } from '../components/sources/sourceIcons';
@@ -8,12 +9,14 @@ import { useSources } from '../components/sources/useSources';
 import { Button } from '../components/ui/Button';
 import { Skeleton } from '../components/ui/Skeleton';
 import { ViewStates } from '../components/ui/ViewStates';
+import { useIsAway } from '../hooks/useIsAway';
 import { useSession } from '../hooks/useSession';
 import { openSheet } from '../overlays/sheets';
 import { radius } from '../theme/tokens';
 
 export default function SourcesScreen() {
   const { server } = useSession();
+  const isAway = useIsAway();
   const view = useSources();
 
   return (
@@ -23,15 +26,19 @@ export default function SourcesScreen() {
         padded
         skeleton={<Skeleton height={120} radius={radius.panel} />}
         isEmpty={sources => sources.length === 0}
-        empty={<FirstSource />}
+        empty={isAway ? <AwayNotice /> : <FirstSource />}
       >
         {sources => (
           <>
-            <Button
-              label="Add a folder"
-              icon={Plus}
-              onPress={() => openSheet(NewSourceSheet)}
-            />
+            {isAway ? (
+              <AwayNotice />
+            ) : (
+              <Button
+                label="Add a folder"
+                icon={Plus}
+                onPress={() => openSheet(NewSourceSheet)}
+              />
+            )}
             <SourceCards sources={sources} />
           </>
         )}

@@ -43,7 +43,11 @@ export function keepInTouch(services) {
 
   function onRouteChange() {
     const wasOffline = link === 'offline';
+    const wasRelayed = link === 'remote';
     link = transport.get().link;
+    if (wasRelayed && link === 'home') {
+      catchUp();
+    }
     if (wasOffline && link !== 'offline') {
       catchUp();
       // Views that loaded any sooner would lack what was done offline.

@@ -44,10 +44,10 @@ export class Logins {
     const [iv, tag, body] = sealed
       .split('.')
       .map(part => Buffer.from(part, 'base64url'));
-    const decipher = crypto
-      .createDecipheriv(CIPHER, this.#key, iv, OPTIONS)
-      .setAuthTag(tag);
     try {
+      const decipher = crypto
+        .createDecipheriv(CIPHER, this.#key, iv, OPTIONS)
+        .setAuthTag(tag);
       return JSON.parse(
         Buffer.concat([decipher.update(body), decipher.final()]),
       );

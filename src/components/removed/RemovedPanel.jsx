@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/ApiError';
 import { addAgain, erase, fetchRemoved } from '../../api/removed';
+import { useIsAway } from '../../hooks/useIsAway';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -18,7 +19,7 @@ import { Panel } from '../ui/Panel';
 import { RowLayout } from '../ui/RowLayout';
 import { Txt } from '../ui/Txt';
 
-function RemovedRow({ removed, icon }) {
+function RemovedRow({ removed, icon, mayAddAgain }) {
   const { name, place } = removed;
   const { client, views } = useServices();
   const [busyWith, setBusyWith] = useState(null);
@@ -46,9 +47,11 @@ function RemovedRow({ removed, icon }) {
         icon={icon}
         label={name}
         below={
-          <Txt variant="supporting" color="textMuted" selectable>
-            {place}
-          </Txt>
+          Boolean(place) && (
+            <Txt variant="supporting" color="textMuted" selectable>
+              {place}
+            </Txt>
+          )
         }
         hint={describeRemoved(removed)}
       />
@@ -61,13 +64,15 @@ function RemovedRow({ removed, icon }) {
           busy={busyWith === 'erasing'}
           onPress={askToErase}
         />
-        <Button
-          variant="outlined"
-          label="Add again"
-          aria-label={`Add again: ${name}`}
-          busy={busyWith === 'adding'}
-          onPress={() => run('adding', addAgain, `${name} added again`)}
-        />
+        {mayAddAgain && (
+          <Button
+            variant="outlined"
+            label="Add again"
+            aria-label={`Add again: ${name}`}
+            busy={busyWith === 'adding'}
+            onPress={() => run('adding', addAgain, `${name} added again`)}
+          />
+        )}
       </View>
     </View>
   );
@@ -75,6 +80,7 @@ function RemovedRow({ removed, icon }) {
 
 /** The removed 'sources' or 'subscriptions', if any, with an icon for each type. */
 export function RemovedPanel({ what, icons }) {
+  const isAway = useIsAway();
   const { data = [] } = useServerView(`${what}/removed`, (client, signal) =>
     fetchRemoved(client, what, { signal }),
   );
@@ -87,6 +93,7 @@ export function RemovedPanel({ what, icons }) {
         <RemovedRow
           key={removed.id}
           removed={removed}
+          mayAddAgain={what !== 'sources' || !isAway}
           icon={icons[removed.type]}
         />
       ))}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsAway } from '../../hooks/useIsAway';
 import { useSession } from '../../hooks/useSession';
 import { hostOf } from '../../lib/serverAddress';
 import { openSheet } from '../../overlays/sheets';
@@ -25,6 +26,7 @@ function hintFor({ isOn, isChanging, problem }) {
 export function RemoteAccessPanel() {
   const { relayUrl } = useSession().server;
   const remote = useRemoteAccess();
+  const isAway = useIsAway();
   const askForRelay = () => openSheet(RelaySheet);
 
   return (
@@ -33,7 +35,7 @@ export function RemoteAccessPanel() {
         label="Remote access"
         hint={hintFor(remote)}
         value={remote.isOn}
-        disabled={remote.isChanging}
+        disabled={remote.isChanging || (isAway && !relayUrl)}
         onChange={relayUrl ? remote.turn : askForRelay}
       />
       {Boolean(remote.problem) && (
@@ -44,7 +46,8 @@ export function RemoteAccessPanel() {
       <ValueRow
         label="Relay"
         value={relayUrl ? hostOf(relayUrl) : 'Not set'}
-        onPress={askForRelay}
+        hint={isAway ? 'Change it at home.' : undefined}
+        onPress={isAway ? undefined : askForRelay}
       />
     </Panel>
   );

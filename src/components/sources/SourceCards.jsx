@@ -42,13 +42,16 @@ function SourceHeading({ source }) {
 
 function SourceCard({ source }) {
   const { label, detail, isTrouble, fraction } = describeSource(source);
+  const place = describePlace(source);
   return (
     <Panel>
       <View style={styles.body}>
         <SourceHeading source={source} />
-        <Txt variant="supporting" color="textMuted" selectable>
-          {describePlace(source)}
-        </Txt>
+        {Boolean(place) && (
+          <Txt variant="supporting" color="textMuted" selectable>
+            {place}
+          </Txt>
+        )}
         {source.scan.isIndexing && (
           <ProgressBar
             fraction={fraction}

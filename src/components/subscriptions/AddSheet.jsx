@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsAway } from '../../hooks/useIsAway';
 import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+
+const WHILE_AWAY =
+  'Away from home, only an address on the internet can be added.';
 
 /** The frame of each way to add. `header(isDirty)` goes above the form's fields. */
 export function AddSheet({
@@ -13,9 +17,11 @@ export function AddSheet({
   isDirty = form.isDirty,
   children,
 }) {
+  const isLimited = useIsAway() && type !== 'youtube';
   return (
     <Sheet
       title={`Add a ${ABOUT_TYPE[type].name}`}
+      subtitle={isLimited ? WHILE_AWAY : undefined}
       isDirty={isDirty && !form.isSubmitting}
       footer={
         <Button label={label} busy={form.isSubmitting} onPress={form.submit} />
