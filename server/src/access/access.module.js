@@ -1,8 +1,9 @@
 import { Global, Module } from '@nestjs/common';
-import { APP_GUARD } from '@nestjs/core';
+import { APP_GUARD, APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
 import { AccessRepository } from './access.repository';
 import { AccessService } from './access.service';
+import { LimitsStamp } from './limitsStamp';
 import { OpenAnswers } from './openAnswers';
 import { Tickets } from './tickets';
 
@@ -11,10 +12,12 @@ import { Tickets } from './tickets';
   providers: [
     AccessRepository,
     AccessService,
+    LimitsStamp,
     OpenAnswers,
     Tickets,
     { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_INTERCEPTOR, useExisting: LimitsStamp },
   ],
-  exports: [AccessService, OpenAnswers, Tickets],
+  exports: [AccessService, LimitsStamp, OpenAnswers, Tickets],
 })
 export class AccessModule {}

@@ -1,9 +1,12 @@
+import { LIMITS_STAMP } from '../../../contract/profileLimits';
+
 const EXPOSED_HEADERS = [
   'Accept-Ranges',
   'Content-Length',
   'Content-Range',
   'Date',
   'ETag',
+  LIMITS_STAMP,
 ];
 
 /**

@@ -1,19 +1,23 @@
 import { Dependencies, Injectable, UseInterceptors } from '@nestjs/common';
 import { concatMap } from 'rxjs';
+import { LimitsStamp } from './limitsStamp';
 import { OpenAnswers } from './openAnswers';
 
 @Injectable()
-@Dependencies(OpenAnswers)
+@Dependencies(OpenAnswers, LimitsStamp)
 class CutAfterChange {
-  constructor(openAnswers) {
+  constructor(openAnswers, limitsStamp) {
     this.openAnswers = openAnswers;
+    this.limitsStamp = limitsStamp;
   }
 
   intercept(context, handler) {
-    const isChange = context.switchToHttp().getRequest().method !== 'GET';
+    const request = context.switchToHttp().getRequest();
     return handler.handle().pipe(
       concatMap(async result => {
-        if (isChange) {
+        if (request.method !== 'GET') {
+          this.limitsStamp.renew();
+          this.limitsStamp.putOn(request);
           await this.openAnswers.cutRefused();
         }
         return result;
@@ -22,5 +26,8 @@ class CutAfterChange {
   }
 }
 
-/** For a change that may take a right away. The transfers that lose it end before it answers. */
+/**
+ * For a change that may take a right away. The transfers that lose it end before
+ * it answers, and each phone hears of it at its next call.
+ */
 export const CutsRefusedAnswers = () => UseInterceptors(CutAfterChange);

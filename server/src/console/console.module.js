@@ -1,6 +1,7 @@
 import { Module, Scope } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessService } from '../access/access.service';
+import { LimitsStamp } from '../access/limitsStamp';
 import { OpenAnswers } from '../access/openAnswers';
 import { ArtworkController } from '../artwork/artwork.controller';
 import { ArtworkService } from '../artwork/artwork.service';
@@ -74,6 +75,7 @@ const BORROWED_SERVICES = [
   FolderChoice,
   FoldersService,
   IdentityService,
+  LimitsStamp,
   NowPlaying,
   OpenAnswers,
   OpmlImport,

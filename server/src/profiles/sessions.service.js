@@ -6,6 +6,7 @@ import {
   needsOwnersPinToSignOut,
   OWNERS_PIN_NEEDED,
 } from '../../../contract/profileLimits';
+import { LimitsStamp } from '../access/limitsStamp';
 import { Clock } from '../core/clock';
 import { TooManyTriesException } from '../http/tooManyTries';
 import { lockIdOf, lockoutEnd, pinMatches } from './pins';
@@ -27,15 +28,16 @@ async function findByPin(profiles, pin) {
 
 /** Opens and closes profiles on devices, and checks every PIN. */
 @Injectable()
-@Dependencies(ProfilesService, ProfilesRepository, Clock)
+@Dependencies(ProfilesService, ProfilesRepository, Clock, LimitsStamp)
 export class SessionsService {
   // Each guess sees the count left by the last, so parallel ones gain nothing.
   #oneAtATime = pLimit(1);
 
-  constructor(profiles, repository, clock) {
+  constructor(profiles, repository, clock, limitsStamp) {
     this.profiles = profiles;
     this.repository = repository;
     this.clock = clock;
+    this.limitsStamp = limitsStamp;
   }
 
   open(deviceId, profileId, pin) {
@@ -108,6 +110,7 @@ export class SessionsService {
       );
     }
     if (!found) {
+      this.limitsStamp.renew();
       throw new ForbiddenException('That PIN is not right. Try again.');
     }
     return found;

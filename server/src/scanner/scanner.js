@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import difference from 'lodash/difference';
+import { LimitsStamp } from '../access/limitsStamp';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { Enrichment } from '../enrich/enrichment';
@@ -24,12 +25,22 @@ const COUNTS = ['filesFound', 'filesToRead', 'filesRead'];
   Enrichment,
   Config,
   Log,
+  LimitsStamp,
 )
 export class Scanner {
   #bySourceId = new Map();
   #isDestroyed = false;
 
-  constructor(scanner, state, watcher, locations, enrichment, config, log) {
+  constructor(
+    scanner,
+    state,
+    watcher,
+    locations,
+    enrichment,
+    config,
+    log,
+    limitsStamp,
+  ) {
     this.sourceScanner = scanner;
     this.state = state;
     this.watcher = watcher;
@@ -37,6 +48,7 @@ export class Scanner {
     this.enrichment = enrichment;
     this.config = config;
     this.log = log;
+    this.limitsStamp = limitsStamp;
   }
 
   async onApplicationBootstrap() {
@@ -126,6 +138,8 @@ export class Scanner {
     const outcome = await this.#scanAndWatch(sourceId, run).catch(err =>
       run.signal.aborted ? null : this.#noteFailure(sourceId, err),
     );
+    // It may have found new ratings.
+    this.limitsStamp.renew();
     if (run.signal.aborted) {
       return;
     }
