@@ -10,7 +10,9 @@ export class DownloadsRepository {
     this.db = db;
   }
 
-  async forbiddenAmong(viewer, itemIds) {
+  /** Only the profile's own limits count: a source that is hidden from everyone may return. */
+  async forbiddenAmong({ profile }, itemIds) {
+    const viewer = { profile, hiddenSourceIds: [] };
     const rows = await this.db.many(sql`
       select i.id from items i
       where i.id = any(${itemIds}) and not ${allowedFor(viewer)}`);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { seededServer } from '../support/seededServer';
+import { seedSource } from '../support/seedItems';
 
 const home = seededServer();
 
@@ -18,4 +19,25 @@ test("a phone with no profile open learns which of a child's downloads must go",
     })
     .expect(200);
   assert.deepEqual(body, { forbiddenIds: [grim.id] });
+});
+
+async function forbiddenAmong(items) {
+  const { body } = await home.child
+    .post('/downloads/forbidden', {
+      profileId: home.child.profile.id,
+      itemIds: items.map(item => item.id),
+    })
+    .expect(200);
+  return body.forbiddenIds;
+}
+
+test('a download whose file is missing is not forbidden', async () => {
+  const items = await home.seed({ title: 'Gone', minAge: 0, missing: true });
+  assert.deepEqual(await forbiddenAmong(items), []);
+});
+
+test('a download from a source that only the edition hides is not forbidden', async () => {
+  const sourceId = await seedSource(home.db, { needsStudio: true });
+  const items = await home.seed({ title: 'Gentle', minAge: 0, sourceId });
+  assert.deepEqual(await forbiddenAmong(items), []);
 });
