@@ -57,6 +57,30 @@ describe('after a PIN was changed elsewhere, and another profile browsed', () =>
   });
 });
 
+test('an open profile closes when the phone hears that its PIN has changed', async () => {
+  const { server, services } = await createTestServices();
+  server.state.profiles[0].pin = NEW_PIN;
+  await services.profiles.refresh();
+  expect(services.session.get().profile).toBeNull();
+});
+
+test('an owner who changes their own PIN stays in their profile', async () => {
+  const { profiles, session } = (await createTestServices()).services;
+  await settle();
+  await profiles.update(session.get().profile.id, { pin: NEW_PIN });
+  await settle();
+  expect(session.get().profile.name).toBe('Robin');
+});
+
+test("setting the phone's clock ahead buys twenty guesses at most", async () => {
+  const phone = await sharedPhone();
+  for (const pin of Array(20).fill('0000')) {
+    await Promise.allSettled([phone.openRobinOffline(pin)]);
+    jest.setSystemTime(Date.now() + 24 * 60 * 60_000);
+  }
+  await expect(phone.openRobinOffline(OWNER_PIN)).rejects.toThrow(OPEN_IT_ONCE);
+});
+
 test('a PIN that was set on this phone works offline', async () => {
   const phone = await sharedPhone();
   await phone.services.profiles.open(phone.robin, OWNER_PIN);

@@ -16,15 +16,28 @@ export const isPinRefusal = ({ status }) => [403, 429].includes(status);
 export const isUnanswered = ({ status, isCancelled }) =>
   !isCancelled && !(status >= 400 && status < 500);
 
+/** A profile that version 0.1 stored has no `lockId` to compare. */
+function hasNewPin(profile, freshProfiles) {
+  const { lockId } = freshProfiles.find(({ id }) => id === profile?.id) ?? {};
+  return Boolean(lockId) && 'lockId' in profile && lockId !== profile.lockId;
+}
+
 /** What this phone knows of the household's PINs and lockouts. */
 export function createLocks({ session, deviceClient, offlinePins }) {
   /** Learns of the profiles with their limits, and of changed PINs and lockouts. */
   async function refresh() {
     const serverId = session.get().server?.id;
     const isSameServer = () => serverId === session.get().server?.id;
+    const askedIn = session.get().profile;
     const profiles = await fetchProfiles(deviceClient);
     if (!isSameServer()) {
       return;
+    }
+    // Both are compared, since a slow answer may be older than a PIN just entered here.
+    if (
+      [askedIn, session.get().profile].every(one => hasNewPin(one, profiles))
+    ) {
+      session.setProfile(null);
     }
     session.setProfiles(profiles);
     const { ownerLocks, openedProfileIds } = await fetchLocks(deviceClient);

@@ -7,6 +7,8 @@ import { SECRETS } from '../storage/keys';
 
 const SALT_BYTES = 16;
 const TRIES_BEFORE_LOCKOUT = 5;
+// Lockouts follow the phone's clock, which a guesser can set ahead.
+const TRIES_BEFORE_SERVER_IS_NEEDED = 20;
 const MINUTE_MS = 60_000;
 const LONGEST_LOCKOUT_MS = 60 * MINUTE_MS;
 
@@ -87,7 +89,9 @@ export function createOfflinePins({ secrets, randomBytes }) {
         return { verdict: 'lockedOut', waitMs };
       }
 
-      const tried = free.map(({ verifier }) => verifier).filter(Boolean);
+      const tried = free
+        .map(({ verifier }) => verifier)
+        .filter(verifier => verifier?.failures < TRIES_BEFORE_SERVER_IS_NEEDED);
       const isRight = tried.some(verifier => matches(verifier, pin));
       for (const verifier of tried) {
         verifier.failures = isRight ? 0 : verifier.failures + 1;
