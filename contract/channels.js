@@ -27,35 +27,58 @@ const listOf = choice =>
   z
     .array(choice)
     .max(MAX_CHOICES, `Choose at most ${MAX_CHOICES} of each.`)
-    .nullish()
+    .nullable()
     .transform(list => list ?? []);
 
-const year = z
-  .int(YEAR_HINT)
-  .min(0, YEAR_HINT)
-  .max(9999, YEAR_HINT)
-  .nullable()
-  .default(null);
+const year = z.int(YEAR_HINT).min(0, YEAR_HINT).max(9999, YEAR_HINT).nullable();
 
 const folder = z.object({ sourceId: id, path: folderInSource });
 
 /** Series, folders and items (albums too) add up. The other rules narrow that. */
-const channelRules = z.object({
-  kinds: listOf(z.enum([...CHANNEL_KINDS, ...OTHER_KINDS])),
-  genres: listOf(z.string().trim().max(200)),
-  seriesIds: listOf(id),
-  folders: listOf(folder),
-  itemIds: listOf(id),
-  yearFrom: year,
-  yearTo: year,
-});
+const someRules = z
+  .object({
+    kinds: listOf(z.enum([...CHANNEL_KINDS, ...OTHER_KINDS])),
+    genres: listOf(z.string().trim().max(200)),
+    seriesIds: listOf(id),
+    folders: listOf(folder),
+    itemIds: listOf(id),
+    yearFrom: year,
+    yearTo: year,
+  })
+  .partial();
+
+const MATCHING_ALL = {
+  kinds: [],
+  genres: [],
+  seriesIds: [],
+  folders: [],
+  itemIds: [],
+  yearFrom: null,
+  yearTo: null,
+};
+
+const name = typedName(80);
+const order = z.enum(['shuffle', 'sequential']);
 
 export const channelPlan = z.object({
-  rules: channelRules.prefault({}),
-  order: z.enum(['shuffle', 'sequential']).default('shuffle'),
+  rules: someRules
+    .transform(rules => ({ ...MATCHING_ALL, ...rules }))
+    .prefault({}),
+  order: order.default('shuffle'),
 });
 
-export const channelFields = channelPlan.extend({ name: typedName(80) });
+export const channelFields = channelPlan.extend({ name });
+
+/** A field or a rule that is left out stays as it is. */
+export const channelChanges = z
+  .object({ name, order, rules: someRules })
+  .partial();
+
+export const fieldsAfter = (channel, changes) => ({
+  name: changes.name ?? channel.name,
+  order: changes.order ?? channel.order,
+  rules: { ...channel.rules, ...changes.rules },
+});
 
 export const airingQuery = z.object({ from: moment }).partial();
 export const guideWindow = z.object({ from: moment, to: moment }).partial();

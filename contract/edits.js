@@ -58,3 +58,11 @@ export const itemEdits = z
 export const folderChoice = z.object({ folder: folderInSource });
 
 export const folderEdits = folderChoice.extend(sharedEdits.shape);
+
+/** A correction that is left out stays as it is, and null leaves that field to the files. */
+export const sharedChanges = sharedEdits.extend({
+  genres: labels.nullish(),
+  moods: labels.nullish(),
+});
+
+export const folderChanges = folderChoice.extend(sharedChanges.shape);

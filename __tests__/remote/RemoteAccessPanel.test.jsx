@@ -48,6 +48,14 @@ test('before the first try, the owner can copy the id that the relay must list',
   expect(share).toHaveBeenLastCalledWith({ message: 'den' });
 });
 
+test('testing an untouched address keeps the one that the console saved meanwhile', async () => {
+  const { server } = await openSettings(ON);
+  await tap(/^Relay/);
+  server.state.server.relayUrl = 'https://new.test';
+  await tap('Test and save');
+  expect(server.state.server.relayUrl).toBe('https://new.test');
+});
+
 test('a failed test says what is wrong and leaves the switch off', async () => {
   const { server } = await openSettings({ relayUrl: ON.relayUrl });
   server.route('PATCH /server', () => refuse(422, PROBLEM));

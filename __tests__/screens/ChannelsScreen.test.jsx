@@ -120,6 +120,19 @@ test('a renamed channel shows its new name in the list', async () => {
   await expectText('Matinee');
 });
 
+test('a new name keeps the rules that another phone changed meanwhile', async () => {
+  const channel = addFilms();
+  await openChannels();
+  await tap('Edit Films');
+  await fill('Name', 'Matinee');
+  channel.rules = { ...channel.rules, genres: ['Family'] };
+  await tap('Save');
+  expect(channel).toMatchObject({
+    name: 'Matinee',
+    rules: { genres: ['Family'] },
+  });
+});
+
 test('saving a new channel says where to find it', async () => {
   addFilms();
   await openChannels();

@@ -71,9 +71,22 @@ test('a rating for the folder leaves its empty fields to the files', async () =>
   await fill('Age rating', 'PG');
   await tap('Apply to folder');
   expect(await screen.findByText('Changed 1 item')).toBeOnTheScreen();
-  expect(bodiesSentTo(server, 'PUT /sources/:id/edits')).toEqual([
+  expect(bodiesSentTo(server, 'PATCH /sources/:id/edits')).toEqual([
     { folder: '', ageRating: 'PG' },
   ]);
+});
+
+test('a folder form sends a field that was emptied, and none that was left alone', async () => {
+  const { server } = await openEditor();
+  await tap('Films');
+  await fill('Moods', 'Calm');
+  await fill('Age rating', 'PG');
+  await tap('Apply to folder');
+  await tap(/^Films/);
+  await fill('Moods', '');
+  await tap('Apply to folder');
+  const saves = server.requests.filter(({ body }) => body?.folder === '');
+  expect(saves.pop().body).toEqual({ folder: '', moods: null });
 });
 
 test('a chosen frame becomes the poster', async () => {

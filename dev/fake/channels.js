@@ -4,7 +4,9 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import {
   CHANNEL_KINDS,
+  channelChanges,
   channelFields,
+  fieldsAfter,
   NO_MATCHES,
 } from '../../contract/channels';
 import { pageOf, presentItem } from './present';
@@ -148,14 +150,18 @@ export function channelRoutes({ route, state }) {
     addChannel(state, body, scheduleFor(body, now)),
   );
 
-  route('PUT /channels/:id', 'owner', ({ params, body, now }) => {
-    const channel = find(params.id);
-    const fields = parseOrRefuse(channelFields, body);
-    const slots = isEqual(fields.rules, channel.rules)
-      ? channel.slots
-      : scheduleFor(fields, now);
-    return Object.assign(channel, fields, { slots });
-  });
+  const changeWith =
+    schema =>
+    ({ params, body, now }) => {
+      const channel = find(params.id);
+      const fields = fieldsAfter(channel, parseOrRefuse(schema, body));
+      const slots = isEqual(fields.rules, channel.rules)
+        ? channel.slots
+        : scheduleFor(fields, now);
+      return Object.assign(channel, fields, { slots });
+    };
+  route('PUT /channels/:id', 'owner', changeWith(channelFields));
+  route('PATCH /channels/:id', 'owner', changeWith(channelChanges));
 
   route('DELETE /channels/:id', 'owner', ({ params }) => {
     state.channels.splice(state.channels.indexOf(find(params.id)), 1);

@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import { itemEdits } from '../../contract/edits';
 import { findItem } from './present';
 import { parseOrRefuse } from './refuse';
@@ -27,12 +28,17 @@ export function editRoutes({ route, state }) {
     scannedById.delete(params.id);
   });
 
-  route('PUT /sources/:id/edits', 'owner', ({ body }) => {
-    const { folder: path, ...edits } = body;
+  function editFolder({ folder: path, ...edits }) {
     Object.assign(folder, { folder: path, edits });
     state.items.forEach(item => Object.assign(item, edits));
     return { itemCount: state.items.length };
-  });
+  }
+
+  route('PUT /sources/:id/edits', 'owner', ({ body }) => editFolder(body));
+
+  route('PATCH /sources/:id/edits', 'owner', ({ body }) =>
+    editFolder(pickBy({ ...folder.edits, ...body }, value => value !== null)),
+  );
 
   route('GET /items/:id/frames', 'owner', () =>
     [600, 1200].map(atSec => ({ atSec, url: `frames/${atSec}` })),

@@ -26,6 +26,6 @@ export const createChannel = (client, body) =>
   client.post('channels', { body });
 
 export const changeChannel = (client, id, body) =>
-  client.put(`channels/${id}`, { body });
+  client.patch(`channels/${id}`, { body });
 
 export const deleteChannel = (client, id) => client.delete(`channels/${id}`);

@@ -15,9 +15,9 @@ export function undoItemEdits(client, itemId) {
 const FOLDER_TIMEOUT_MS = 120_000;
 
 /** Resolves to `{ itemCount }`. */
-export function editFolder(client, { sourceId, folder }, fields) {
-  return client.put(`sources/${sourceId}/edits`, {
-    body: { folder, ...fields },
+export function editFolder(client, { sourceId, folder }, changes) {
+  return client.patch(`sources/${sourceId}/edits`, {
+    body: { folder, ...changes },
     timeoutMs: FOLDER_TIMEOUT_MS,
   });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemEdits, sharedEdits } from '../../contract/edits';
+import { itemEdits, sharedChanges, sharedEdits } from '../../contract/edits';
 
 export const SHARED_FIELDS = Object.keys(sharedEdits.shape);
 
@@ -98,15 +98,17 @@ export function itemForm(item) {
   return { initialValues, schema: z.preprocess(changesIn, itemEdits) };
 }
 
-/** The same for a folder's corrections. An empty field is left to the files. */
+/** `{ initialValues, schema }` of a folder's form. An empty field is left to the files. */
 export function folderForm(edits) {
-  const filledIn = texts =>
-    valuesOf(
-      texts,
-      SHARED_FIELDS.filter(field => texts[field].trim()),
+  const nullWhereEmpty = texts =>
+    Object.fromEntries(
+      SHARED_FIELDS.map(field => [
+        field,
+        texts[field].trim() ? valueOf(texts[field], field) : null,
+      ]),
     );
   return {
     initialValues: textsOf(edits, SHARED_FIELDS),
-    schema: z.preprocess(filledIn, sharedEdits),
+    schema: z.preprocess(nullWhereEmpty, sharedChanges),
   };
 }

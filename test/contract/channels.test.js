@@ -87,6 +87,17 @@ onBothServers(home => {
     assert.equal(await startOf(), start);
   });
 
+  test('a change to one rule leaves the name, the order and the other rules', async () => {
+    const { id, rules } = await create('Comedy');
+    const changed = await home.owner.ask(`PATCH /channels/${id}`, {
+      rules: { kinds: ['movie'] },
+    });
+    assert.deepEqual(
+      [changed.name, changed.order, changed.rules],
+      ['Comedy', 'sequential', { ...rules, kinds: ['movie'] }],
+    );
+  });
+
   test('a deleted channel is a 404', async () => {
     const { id } = await create('Comedy');
     await home.owner.ask(`DELETE /channels/${id}`);

@@ -47,6 +47,17 @@ onBothServers(home => {
     assert.deepEqual((await inFull()).moods, ['Calm']);
   });
 
+  test("a change to a folder's corrections keeps those left out, and drops those that are null", async () => {
+    const [{ sourceId, folder }] = (await edits()).folders;
+    const line = `PATCH /sources/${sourceId}/edits`;
+    await home.owner.ask(line, { folder, ageRating: 'R', moods: ['Calm'] });
+    await home.owner.ask(line, { folder, genres: ['Drama'], moods: null });
+    assert.deepEqual((await edits()).folders[0].edits, {
+      ageRating: 'R',
+      genres: ['Drama'],
+    });
+  });
+
   test('a chosen frame becomes the artwork', async () => {
     const { artworkUrl } = await inFull();
     const [{ atSec }] = await home.owner.ask(`GET ${path}/frames`);

@@ -146,6 +146,20 @@ test("the server's name and edition reach the phones", async () => {
   assert.deepEqual([body.name, body.edition], ['Den PC', 'studio']);
 });
 
+test('saving the settings again keeps the edition that a phone chose meanwhile', async () => {
+  await server.owner.patch('/server', { edition: 'standard' }).expect(200);
+  await openSection('server');
+  await page.getByRole('radio', { name: 'Studio' }).check();
+  await press('Save settings');
+  await see('Settings saved');
+  await server.owner.patch('/server', { edition: 'standard' }).expect(200);
+  await page.getByLabel('Name').fill('Attic PC');
+  await press('Save settings');
+  await page.getByText('Attic PC').first().waitFor();
+  const { body } = await server.stranger.get('/server');
+  assert.equal(body.edition, 'standard');
+});
+
 test('an owner who forgot their PIN sets a new one', async () => {
   const phone = await server.addViewer({
     name: 'Alex',

@@ -5,12 +5,14 @@ import {
   Dependencies,
   Get,
   HttpCode,
+  Patch,
   Post,
   Put,
   Query,
 } from '@nestjs/common';
 import {
   airingQuery,
+  channelChanges,
   channelFields,
   channelPlan,
   choicesQuery,
@@ -87,8 +89,15 @@ export class ChannelsController {
   @Put(':id')
   @ForOwner()
   @Args(IdParam(), Body({ schema: channelFields }))
-  change(id, fields) {
+  replace(id, fields) {
     return this.channels.change(id, fields);
+  }
+
+  @Patch(':id')
+  @ForOwner()
+  @Args(IdParam(), Body({ schema: channelChanges }))
+  change(id, changes) {
+    return this.channels.change(id, changes);
   }
 
   @Delete(':id')

@@ -5,7 +5,7 @@ import {
 } from '@nestjs/common';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
-import { NO_MATCHES } from '../../../contract/channels';
+import { fieldsAfter, NO_MATCHES } from '../../../contract/channels';
 import { Clock } from '../core/clock';
 import { Jobs } from '../jobs/jobs';
 import { ChannelsRepository } from './channels.repository';
@@ -66,12 +66,13 @@ export class ChannelsService {
   }
 
   /** A new name alone leaves the schedule as it is. */
-  change(id, fields) {
+  change(id, changes) {
     return this.#inTurn(async () => {
       const before = await this.channels.find(id);
       if (!before) {
         throw new NoSuchChannelException();
       }
+      const fields = fieldsAfter(before, changes);
       const stored = await this.schedules.load(id);
       const schedule = isOnlyRenamed(before, fields)
         ? stored

@@ -9,7 +9,12 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
-import { folderChoice, folderEdits, itemEdits } from '../../../contract/edits';
+import {
+  folderChanges,
+  folderChoice,
+  folderEdits,
+  itemEdits,
+} from '../../../contract/edits';
 import { ForOwner, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { EditsService } from './edits.service';
@@ -49,6 +54,13 @@ export class EditsController {
   @Args(IdParam(), Body({ schema: folderEdits }))
   editFolder(sourceId, fields) {
     return this.edits.editFolder(sourceId, fields);
+  }
+
+  @Patch('sources/:id/edits')
+  @ForOwner()
+  @Args(IdParam(), Body({ schema: folderChanges }))
+  changeFolder(sourceId, changes) {
+    return this.edits.changeFolder(sourceId, changes);
   }
 
   @Delete('sources/:id/edits')

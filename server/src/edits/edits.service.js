@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import snakeCase from 'lodash/snakeCase';
+import pLimit from 'p-limit';
 import { itemEdits, sharedEdits } from '../../../contract/edits';
 import { AccessService } from '../access/access.service';
 import { columnsOf, fieldsOf } from './editedColumns';
@@ -23,6 +24,9 @@ const editsOf = (folder, rows) =>
 @Injectable()
 @Dependencies(EditsRepository, AccessService)
 export class EditsService {
+  // Each change to a folder builds on the one before it.
+  #inTurn = pLimit(1);
+
   constructor(repository, access) {
     this.repository = repository;
     this.access = access;
@@ -67,10 +71,7 @@ export class EditsService {
     if (!(await this.repository.hasSource(sourceId))) {
       throw new NotFoundException('There is no such source.');
     }
-    const earlier = editsOf(
-      folder,
-      await this.repository.foldersAround(sourceId, folder),
-    );
+    const earlier = await this.#editsOfFolder(sourceId, folder);
     const edits = columnsOf(fields);
     const changed = pickBy(
       fields,
@@ -85,8 +86,24 @@ export class EditsService {
     return { itemCount };
   }
 
+  changeFolder(sourceId, { folder, ...changes }) {
+    return this.#inTurn(async () => {
+      const earlier = await this.#editsOfFolder(sourceId, folder);
+      const fields = pickBy(
+        { ...fieldsOf(earlier, sharedEdits), ...changes },
+        (_, field) => changes[field] !== null,
+      );
+      return this.editFolder(sourceId, { folder, ...fields });
+    });
+  }
+
   async undoFolder(sourceId, folder) {
     await this.editFolder(sourceId, { folder });
+  }
+
+  async #editsOfFolder(sourceId, folder) {
+    const rows = await this.repository.foldersAround(sourceId, folder);
+    return editsOf(folder, rows);
   }
 
   async #requireItem(viewer, itemId) {

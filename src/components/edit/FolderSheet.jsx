@@ -18,8 +18,9 @@ export function FolderSheet({ folder }) {
   const { client, views } = useServices();
   const form = useForm({
     ...folderForm(folder.edits),
-    async onSubmit(fields) {
-      const { itemCount } = await editFolder(client, folder, fields);
+    isEditing: true,
+    async onSubmit(changes) {
+      const { itemCount } = await editFolder(client, folder, changes);
       await finish();
       showToast({ message: `Changed ${formatCount(itemCount, 'item')}` });
     },

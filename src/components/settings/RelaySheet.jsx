@@ -22,8 +22,9 @@ export function RelaySheet() {
     schema,
     initialValues: { relayUrl: server.relayUrl ?? '' },
     refusalField: 'relayUrl',
-    async onSubmit({ relayUrl }) {
-      await pairing.changeServer({ relayUrl, remoteAccess: true });
+    isEditing: true,
+    async onSubmit(changes) {
+      await pairing.changeServer({ ...changes, remoteAccess: true });
       closeAllSheets();
       showToast({ message: 'Remote access is on' });
     },

@@ -77,6 +77,7 @@ export function ChannelForm({ channel }) {
   const form = useForm({
     schema: channelFormSchema,
     initialValues: formValuesOf(channel),
+    isEditing: !isNew,
     async onSubmit(fields) {
       const { name, number } = await (isNew
         ? createChannel(client, fields)

@@ -77,3 +77,25 @@ export const submitTo = task => event => {
   event.preventDefault();
   task.run(Object.fromEntries(new FormData(event.target)));
 };
+
+const isEdited = input =>
+  input.type === 'radio'
+    ? input.checked && !input.defaultChecked
+    : input.value !== input.defaultValue;
+
+/**
+ * The same for a form whose defaults are what is saved. It gives only what was
+ * edited, so that it never undoes what a phone has changed meanwhile.
+ */
+export const submitChangesTo = task => async event => {
+  event.preventDefault();
+  const form = event.target;
+  const edited = [...form.querySelectorAll('input')].filter(isEdited);
+  await task.run(
+    Object.fromEntries(edited.map(({ name, value }) => [name, value])),
+  );
+  if (!task.isBusy && !task.error) {
+    // An input that was once edited follows its default again only after this.
+    form.reset();
+  }
+};

@@ -1,6 +1,6 @@
 import { api } from '../api.js';
 import { html, when } from '../html.js';
-import { button, submitTo } from '../parts/controls.js';
+import { button, submitChangesTo } from '../parts/controls.js';
 import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading, panel, row } from '../parts/layout.js';
@@ -65,7 +65,7 @@ const remoteIdRow = ({ ownRemoteId }) =>
   });
 
 const relayForm = (server, turningOn) => html`
-  <form class="stack" @submit=${submitTo(turningOn)}>
+  <form class="stack" @submit=${submitChangesTo(turningOn)}>
     <label class="field">
       <span class="label">Relay address</span>
       <input
@@ -102,8 +102,8 @@ async function change(settings, outcome) {
 }
 
 function open() {
-  const turningOn = createTask(({ relayUrl }) =>
-    change({ remoteAccess: true, relayUrl }, 'The test call came through'),
+  const turningOn = createTask(edited =>
+    change({ ...edited, remoteAccess: true }, 'The test call came through'),
   );
   const turningOff = createTask(() =>
     change({ remoteAccess: false }, 'Closed to phones that are away'),

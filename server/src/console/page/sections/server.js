@@ -1,6 +1,6 @@
 import { api } from '../api.js';
 import { html } from '../html.js';
-import { button, chips, submitTo } from '../parts/controls.js';
+import { button, chips, submitChangesTo } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
@@ -11,7 +11,7 @@ import { showToast } from '../parts/toast.js';
 import { refresh } from '../view.js';
 
 const settingsForm = (server, saving) => html`
-  <form class="stack" @submit=${submitTo(saving)}>
+  <form class="stack" @submit=${submitChangesTo(saving)}>
     <label class="field">
       <span class="label">Name, as phones show it</span>
       <input
