@@ -28,7 +28,7 @@ const KINDS = {
   folder: onThisComputer(false),
   cloud: {
     ...onThisComputer(true),
-    hint: 'For a folder that Dropbox, iCloud Drive, OneDrive or rclone keeps. Online-only files are listed by name until someone opens them.',
+    hint: 'For rclone mounts and other virtual drives, where online-only files look stored. They are listed by name until someone opens them.',
   },
   webdav: onAnotherHost('webdav', WEBDAV_FIELDS),
   s3: onAnotherHost('s3', S3_FIELDS),
