@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { refuse } from '../../dev/fake/refuse';
 import { fetchItem } from '../../src/api/items';
 import { resumeSecOf } from '../../src/lib/resume';
 import { KEYS } from '../../src/storage/keys';
@@ -98,6 +99,16 @@ test('a mark that the server refuses is reported, and not sent again', async () 
   const { progress } = (await createPhone()).services;
   await expect(progress.mark('gone', 'watched')).rejects.toThrow('no longer');
   expect(progress.queuedFor('gone')).toBeUndefined();
+});
+
+test('a report that the server cannot read holds back no later one', async () => {
+  const phone = await createPhone();
+  phone.server.route('PUT /progress', ({ body }) =>
+    body.positionSec === END_SEC ? refuse(400, 'Unreadable.') : {},
+  );
+  await phone.play(END_SEC);
+  await phone.play(8);
+  expect(phone.bodiesOf('PUT /progress').pop().positionSec).toBe(8);
 });
 
 test('a download follows a mark that is undone after the server has confirmed it', async () => {

@@ -12,6 +12,9 @@ const PROFILE_NOT_OPENED = 403;
 
 const keyOf = ({ profileId }, { itemId }) => `${profileId}/${itemId}`;
 
+const isRefusal = ({ status }) =>
+  [...REFUSALS, PROFILE_NOT_OPENED].includes(status);
+
 const withAge = ({ madeAtMs, ...act }) =>
   madeAtMs <= Date.now() ? { ...act, ageMs: Date.now() - madeAtMs } : act;
 
@@ -47,12 +50,15 @@ export function createActQueue({ storage, session, client }) {
     refusals.delete(keyOf(owner, act));
   }
 
+  /** Returns whether the act was still queued. */
   function remove(owner, { itemId, updatedAt }) {
     const isOther = act => act.itemId !== itemId || act.updatedAt !== updatedAt;
     const acts = read(owner);
-    if (!acts.every(isOther)) {
+    const wasQueued = !acts.every(isOther);
+    if (wasQueued) {
       write(owner, acts.filter(isOther));
     }
+    return wasQueued;
   }
 
   // Either clock may be wrong, so both have to say so.
@@ -63,7 +69,7 @@ export function createActQueue({ storage, session, client }) {
   function noteFailure(owner, act, error) {
     if (REFUSALS.includes(error.status) && isTooOld(act)) {
       remove(owner, act);
-    } else if ([...REFUSALS, PROFILE_NOT_OPENED].includes(error.status)) {
+    } else if (isRefusal(error)) {
       refusals.set(keyOf(owner, act), error);
     } else if (!error.isOffline && !isStopped) {
       clearTimeout(retryTimer);
@@ -71,7 +77,7 @@ export function createActQueue({ storage, session, client }) {
     }
   }
 
-  /** Resolves to whether the server took it. */
+  /** Resolves to whether the server has dealt with it, by taking or refusing it. */
   async function send(owner, act) {
     try {
       await (session.isOpenFor(owner)
@@ -81,11 +87,11 @@ export function createActQueue({ storage, session, client }) {
       return true;
     } catch (error) {
       noteFailure(owner, act, error);
-      return false;
+      return isRefusal(error);
     }
   }
 
-  /** An act that fails holds back the later ones on its item, and no others. */
+  /** An act that does not get through holds back the later ones on its item, and no others. */
   async function sendAll() {
     const heldBack = new Set(refusals.keys());
     for (const owner of session.owners()) {
@@ -105,8 +111,7 @@ export function createActQueue({ storage, session, client }) {
   /** Gives up on an act that the server has refused, and throws the refusal. */
   function dropIfRefused(owner, act) {
     const refusal = refusals.get(keyOf(owner, act));
-    if (REFUSALS.includes(refusal?.status)) {
-      remove(owner, act);
+    if (REFUSALS.includes(refusal?.status) && remove(owner, act)) {
       waiting.set(read());
       throw refusal;
     }

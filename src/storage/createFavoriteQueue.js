@@ -40,7 +40,10 @@ export function createFavoriteQueue({ session, client, profileValues }) {
       }
     });
 
-  /** Rejects only if the server refuses. With no answer, the change is sent later. */
+  /**
+   * Rejects only if the server refuses. With no answer, the change is sent later.
+   * `favoritedAt` is the item's field of that name, as it was before the change.
+   */
   async function save(itemId, isFavorite, favoritedAt) {
     if (!isFavorite && favoritedAt) {
       removals.set(itemId, { favoritedAt, atMs: Date.now() });
