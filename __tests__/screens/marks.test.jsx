@@ -97,6 +97,15 @@ describe('Watched, tapped by mistake', () => {
     expect(server.state.progress).toMatchObject(before);
   });
 
+  test('leaves no toast over the next sheet', async () => {
+    await openHalfWatchedSeries();
+    await markSeriesWatched();
+    await tapWatched();
+    expect(
+      screen.queryByText('Marked as watched', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
   test('on a series, still lets every episode be unmarked', async () => {
     const { server } = await openHalfWatchedSeries();
     await markSeriesWatched();

@@ -2,7 +2,7 @@ import { createStore } from '../lib/createStore';
 import { watchedWordOf } from '../lib/itemKinds';
 import { askToMarkSeries } from '../overlays/askToMarkSeries';
 import { isSaved } from '../overlays/isSaved';
-import { dismissToastsOn, showToast } from '../overlays/toasts';
+import { makeToastsGiveWay, showToast } from '../overlays/toasts';
 import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 import { useCurrentItem } from './useCurrentItem';
 import { useServices } from './useServices';
@@ -51,17 +51,16 @@ export function useItemMarks(listed) {
   }
 
   async function undo(mark, wasWatched) {
-    dismissToastsOn(item.id);
+    makeToastsGiveWay();
     showChange(item, { isWatched: wasWatched });
     await progress.undo(mark);
     views.invalidate();
   }
 
-  async function markWithUndo(type, message) {
+  async function markWithUndo(type, toast) {
     const mark = await progress.mark(item.id, type);
     views.invalidate();
-    dismissToastsOn(item.id);
-    showToast({ message, topic: item.id, undo: () => undo(mark, isWatched) });
+    showToast({ ...toast, undo: () => undo(mark, isWatched) });
   }
 
   const nextMark = isWatched ? 'unwatched' : 'watched';
@@ -69,7 +68,7 @@ export function useItemMarks(listed) {
   async function flipWatched() {
     const message = `Marked as ${isWatched ? 'un' : ''}${watchedWordOf(item)}`;
     showChange(item, { isWatched: !isWatched });
-    if (!(await isSaved(markWithUndo(nextMark, message)))) {
+    if (!(await isSaved(markWithUndo(nextMark, { message, givesWay: true })))) {
       showChange(item, { isWatched });
     }
   }
@@ -93,6 +92,10 @@ export function useItemMarks(listed) {
     toggleFavorite: () => setFavorite(!isFavorite),
     toggleWatched: item.kind === 'series' ? askToFlipSeries : flipWatched,
     stopContinuing: () =>
-      isSaved(markWithUndo('dismissed', 'Removed from Continue watching')),
+      isSaved(
+        markWithUndo('dismissed', {
+          message: 'Removed from Continue watching',
+        }),
+      ),
   };
 }

@@ -29,7 +29,11 @@ export function PlayRow({ item }) {
 export function FavoriteRow({ item }) {
   const { isFavorite, setFavorite } = useItemMarks(item);
   const toast = isFavorite
-    ? { message: 'Removed from Favorites', undo: () => setFavorite(true) }
+    ? {
+        message: 'Removed from Favorites',
+        undo: () => setFavorite(true),
+        givesWay: true,
+      }
     : { message: 'Added to Favorites' };
 
   async function toggle() {

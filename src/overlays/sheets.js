@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { createStore } from '../lib/createStore';
 import { pauseTaps } from './tapPause';
+import { makeToastsGiveWay } from './toasts';
 
 /** The sheets on screen, lowest first, with those still sliding out. */
 export const sheetStore = createStore([]);
@@ -48,6 +49,7 @@ export function openSheet(
     closeAllSheets();
   }
   Keyboard.dismiss();
+  makeToastsGiveWay();
   lastId += 1;
   const sheet = {
     id: lastId,

@@ -7,21 +7,24 @@ let lastId = 0;
 
 /**
  * Shows a short message, with an Undo button if `undo` is a function. It
- * replaces a plain toast, but waits for one that still offers Undo. `topic`
- * names what it is about, for `dismissToastsOn`.
+ * replaces a plain toast, but waits for one that still offers Undo. Where a
+ * second tap undoes as well, a toast `givesWay` to the next toast or sheet.
  */
-export function showToast({ message, undo, topic }) {
+export function showToast({ message, undo, givesWay = false }) {
   lastId += 1;
-  const toast = { id: lastId, message, undo, topic };
-  toastStore.set(toasts => [...toasts.filter(other => other.undo), toast]);
+  const toast = { id: lastId, message, undo, givesWay };
+  toastStore.set(toasts => [
+    ...toasts.filter(other => other.undo && !other.givesWay),
+    toast,
+  ]);
 }
 
 export function dismissToast(id) {
   toastStore.set(toasts => toasts.filter(toast => toast.id !== id));
 }
 
-export function dismissToastsOn(topic) {
-  toastStore.set(toasts => toasts.filter(toast => toast.topic !== topic));
+export function makeToastsGiveWay() {
+  toastStore.set(toasts => toasts.filter(toast => !toast.givesWay));
 }
 
 export function clearToasts() {
