@@ -37,8 +37,11 @@ export class Renditions {
   /** `{ bytes, isStandIn }` of one of an item's pictures. */
   make(item, picture, width, { isBackground = false } = {}) {
     const rung = rungFor(width);
-    return this.#making.join(`${picture.revision}-${rung}`, signal =>
-      this.#find(item, picture, rung, { signal, isBackground }),
+    return this.#making.join(
+      `${picture.revision}-${rung}`,
+      (signal, how) => this.#find(item, picture, rung, { signal, ...how }),
+      undefined,
+      { isBackground },
     );
   }
 

@@ -32,15 +32,16 @@ export class DerivedFiles {
 
   /**
    * Resolves to the path of the file or folder `name`. Where it is not there
-   * yet, `make(path, signal)` writes it, once for all who are waiting.
+   * yet, `make(path, signal, { isBackground })` writes it, as `SharedWork`.
    */
-  async get(version, name, { make, signal }) {
+  async get(version, name, { make, signal, isBackground }) {
     const target = this.pathOf(version, name);
     if (!(await exists(target))) {
       await this.#making.join(
         target,
-        stop => this.#make(target, make, stop),
+        (...how) => this.#make(target, draft => make(draft, ...how)),
         signal,
+        { isBackground },
       );
     }
     return target;
@@ -60,7 +61,7 @@ export class DerivedFiles {
     }
   }
 
-  async #make(target, make, signal) {
+  async #make(target, make) {
     // Another caller may have finished it since this one looked.
     if (await exists(target)) {
       return;
@@ -69,7 +70,7 @@ export class DerivedFiles {
     const draft = `${target}.draft`;
     await remove(draft);
     try {
-      await make(draft, signal);
+      await make(draft);
       await rename(draft, target);
     } finally {
       await remove(draft);

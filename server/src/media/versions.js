@@ -1,8 +1,13 @@
 import { shortHash } from '../core/shortHash';
+import { markedAsHdr } from '../reading/pictures';
 
 /** Changes whenever any of a version's files does. Safe as a file name. */
 export const revisionOf = ({ files }) =>
   shortHash(files.map(file => file.revision).join());
+
+/** The name or revision under which a picture made from a version is kept. */
+export const pictureNameIn = ({ files }, name) =>
+  files.some(file => file.probe?.video?.hdr) ? markedAsHdr(name) : name;
 
 /** An opened version's `{ startSec, endSec, title }`, by the item's clock. */
 export const chaptersOf = ({ files }) =>

@@ -7,7 +7,7 @@ import { DerivedFiles } from '../derived/derivedFiles';
 import { EarlyWork } from '../derived/earlyWork';
 import { Enrichment } from '../enrich/enrichment';
 import { MediaService } from '../media/media.service';
-import { revisionOf } from '../media/versions';
+import { pictureNameIn, revisionOf } from '../media/versions';
 import { layoutOf } from './layout';
 import { SheetMaker } from './sheetMaker';
 
@@ -99,12 +99,14 @@ export class Previews {
   }
 
   #sheet(version, sheetNo, { signal, isBackground } = {}) {
-    const draw = stop =>
-      this.maker.draw(version, sheetNo, { signal: stop, isBackground });
-    return this.derived.get(version, `preview-${sheetNo}.jpg`, {
+    const name = pictureNameIn(version, `preview-${sheetNo}`);
+    const draw = (stop, how) =>
+      this.maker.draw(version, sheetNo, { signal: stop, ...how });
+    return this.derived.get(version, `${name}.jpg`, {
       signal,
-      make: async (target, stop) =>
-        fs.writeFile(target, await this.#inTurn(draw, stop)),
+      isBackground,
+      make: async (target, stop, how) =>
+        fs.writeFile(target, await this.#inTurn(draw, stop, how)),
     });
   }
 }

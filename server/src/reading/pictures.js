@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { shortHash } from '../core/shortHash';
 
 // A picture is `{ from, path, revision, rank }`: where it can be had, and not its
@@ -26,6 +27,18 @@ export const filePicture = (file, order = 0) =>
 /** A good frame of a video. */
 export const framePicture = (file, order = 0) =>
   inFile('frame', file, FRAME_RANK + order);
+
+/** Keeps a tone-mapped picture apart from one that an earlier release left in a cache. */
+export const markedAsHdr = name =>
+  name.endsWith('-hdr') ? name : `${name}-hdr`;
+
+/** An item's artwork, with that mark on what is made from the HDR file at `path`. */
+export const withHdrMarks = (artwork, { path }) =>
+  mapValues(artwork, picture =>
+    picture.path === path && picture.from !== 'embedded'
+      ? { ...picture, revision: markedAsHdr(picture.revision) }
+      : picture,
+  );
 
 // An album's tracks come one after another, and comparing beats hashing again.
 let latestCover = { bytes: Buffer.alloc(0), revision: shortHash('') };

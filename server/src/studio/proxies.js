@@ -27,6 +27,7 @@ const asProxied = version => ({
 export class Proxies {
   #progressByItemId = new Map();
   #waits = new Set();
+  #awaitedByItemId = new Map();
 
   constructor(developer, derived, locations) {
     this.developer = developer;
@@ -71,6 +72,7 @@ export class Proxies {
   async whileAwaited(itemId, wait) {
     const entry = { itemId };
     this.#waits.add(entry);
+    this.#awaitedByItemId.get(itemId)?.abort();
     try {
       return await wait();
     } finally {
@@ -114,13 +116,25 @@ export class Proxies {
         target,
         signal,
         onProgress,
-        isAwaited: () => [...this.#waits].some(({ itemId }) => itemId === id),
+        awaitedSignal: () => this.#awaitedSignalOf(id),
       });
     } catch (error) {
       const reason =
         error instanceof HttpException ? error.message : UNEXPLAINED;
       note(signal.aborted ? { state: 'waiting' } : { state: 'failed', reason });
       throw error;
+    } finally {
+      this.#awaitedByItemId.delete(id);
     }
+  }
+
+  /** Aborts when a viewer waits for the clip, or at once if one is waiting. */
+  #awaitedSignalOf(id) {
+    if ([...this.#waits].some(({ itemId }) => itemId === id)) {
+      return AbortSignal.abort();
+    }
+    const awaited = new AbortController();
+    this.#awaitedByItemId.set(id, awaited);
+    return awaited.signal;
   }
 }

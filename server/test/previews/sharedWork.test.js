@@ -9,7 +9,7 @@ test('what a viewer waits for is made once, and goes on when enriching gives way
   const shared = new SharedWork();
   const counted = context.mock.fn(work);
   const enriching = new AbortController();
-  shared.join('film', counted, enriching.signal);
+  shared.join('film', counted, enriching.signal).catch(() => {});
   const viewing = shared.join('film', counted);
 
   enriching.abort();
@@ -28,4 +28,15 @@ test('work that nobody waits for stops, and starts afresh for the next viewer', 
 
   await assert.rejects(abandoned, { name: 'AbortError' });
   assert.equal(await viewing, 'made');
+});
+
+test('enriching that gives way is not kept waiting for what a viewer still wants', async () => {
+  const shared = new SharedWork();
+  const enriching = new AbortController();
+  const left = shared.join('film', work, enriching.signal);
+  shared.join('film', work);
+
+  enriching.abort();
+
+  await assert.rejects(left, { name: 'AbortError' });
 });

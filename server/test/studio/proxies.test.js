@@ -20,11 +20,14 @@ after(() => studio.server.stop());
 async function copyClipThatStalls(t) {
   const { decoders } = studio.server.app.get(Developer);
   const runLibRaw = decoders.runLibRaw.bind(decoders);
-  let stretches = 0;
+  // Each run of a stretch has a folder, and its frames arrive in any order.
+  const folders = new Set();
   t.mock.method(decoders, 'runLibRaw', async (args, options) => {
-    // Each stretch has one second frame, and a thumbnail has none.
-    stretches += args.includes('1.dng') ? 1 : 0;
-    if (stretches === 2) {
+    // A thumbnail is not told its priority, and a stretch always is.
+    if ('isBackground' in options) {
+      folders.add(options.cwd);
+    }
+    if (options.cwd === [...folders][1]) {
       await waitFor(() => options.signal.aborted);
     }
     return runLibRaw(args, options);
@@ -32,8 +35,8 @@ async function copyClipThatStalls(t) {
   const [clip] = await studio.copyCard(at =>
     shootChart(at('A001_C001'), { frames: 48 }),
   );
-  await waitFor(() => stretches === 2);
-  return { clip, countStretches: () => stretches };
+  await waitFor(() => folders.size === 2);
+  return { clip, countStretches: () => folders.size };
 }
 
 async function progressOf(clip) {

@@ -7,6 +7,7 @@ import range from 'lodash/range';
 import pLimit from 'p-limit';
 import { Config } from '../../core/config';
 import { exists, remove, rename } from '../../core/files';
+import { inBackgroundUntil } from '../../derived/inBackgroundUntil';
 import { Ffmpeg, FfmpegError } from '../../ffmpeg/ffmpeg';
 import { Locations } from '../../locations/locations';
 import { SourceOfflineError } from '../../locations/sourceLocation';
@@ -49,7 +50,8 @@ async function* bytesOf(files) {
 @Injectable()
 @Dependencies(Locations, Ffmpeg, Decoders, Config)
 export class Developer {
-  #inTurn = pLimit(STRETCHES_AT_ONCE);
+  #backgroundQueue = pLimit(STRETCHES_AT_ONCE);
+  #viewersQueue = pLimit(STRETCHES_AT_ONCE);
 
   constructor(locations, ffmpeg, decoders, config) {
     this.locations = locations;
@@ -77,14 +79,9 @@ export class Developer {
   /**
    * Writes a clip's file to `target` as an MP4. Finished stretches stay beside
    * it until then, so after playback or a restart it goes on from where it was.
-   * It yields the processor to playback, except while `isAwaited()`.
+   * Each stretch yields the processor to playback, until its `awaitedSignal()` aborts.
    */
-  proxy(format, file, { target, signal, onProgress, isAwaited }) {
-    const optionsNow = () => ({
-      signal,
-      isBackground: !isAwaited(),
-      timeoutMs: TIMEOUT_MS,
-    });
+  proxy(format, file, { target, signal, onProgress, awaitedSignal }) {
     const folder = `${target}.stretches`;
     return this.#withNegative(format, file, { signal }, async negative => {
       await fs.mkdir(folder, { recursive: true });
@@ -93,12 +90,14 @@ export class Developer {
       for (const [n, stretch] of stretches.entries()) {
         if (!(await exists(files[n]))) {
           onProgress(n / stretches.length);
-          await this.#inTurn(() =>
-            this.#encode(negative, stretch, files[n], optionsNow()),
-          );
+          const encode = (stop, how) =>
+            this.#inTurn({ signal: stop, ...how }, options =>
+              this.#encode(negative, stretch, files[n], options),
+            );
+          await inBackgroundUntil(awaitedSignal(), encode, signal);
         }
       }
-      await this.#join(negative, files, target, optionsNow());
+      await this.#join(negative, files, target, signal);
       await remove(folder);
     });
   }
@@ -121,6 +120,20 @@ export class Developer {
     }
   }
 
+  /** Work that is stopped while it waits does not wait on. */
+  #inTurn({ signal, isBackground }, work) {
+    const queue = isBackground ? this.#backgroundQueue : this.#viewersQueue;
+    return new Promise((resolve, reject) => {
+      const leave = () => reject(signal.reason);
+      signal.throwIfAborted();
+      signal.addEventListener('abort', leave);
+      queue(() => {
+        signal.removeEventListener('abort', leave);
+        return work({ signal, isBackground, timeoutMs: TIMEOUT_MS });
+      }).then(resolve, reject);
+    });
+  }
+
   #encode(negative, stretch, target, options) {
     const { location, frameRate } = negative;
     const { outageCount } = location;
@@ -140,9 +153,13 @@ export class Developer {
     });
   }
 
-  async #join(negative, files, target, options) {
+  /** Copying needs little of the processor, so it does not yield it. */
+  async #join(negative, files, target, signal) {
     const args = joinArgs(negative, await this.#soundOf(negative), target);
-    const { child, finished } = this.ffmpeg.start(args, options);
+    const { child, finished } = this.ffmpeg.start(args, {
+      signal,
+      timeoutMs: TIMEOUT_MS,
+    });
     await Promise.all([pipeline(bytesOf(files), child.stdin), finished]);
   }
 
