@@ -14,6 +14,7 @@ import {
   hasTrueColours,
   pictureFilters,
 } from '../media/pictureFilters';
+import { pictureNameIn } from '../media/versions';
 import { ArtworkRepository } from './artwork.repository';
 
 export const KINDS_WITH_FRAMES = [
@@ -106,7 +107,8 @@ export class Frames {
       const atSec = Number(
         ((durationSec * (index + 0.5)) / CANDIDATES).toFixed(2),
       );
-      return { revision: shortHash(`${content}@${atSec}`), atSec };
+      const moment = shortHash(`${content}@${atSec}`);
+      return { revision: pictureNameIn({ files }, moment), atSec };
     });
   }
 

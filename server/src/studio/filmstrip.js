@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { shortHash } from '../core/shortHash';
+import { pictureNameIn } from '../media/versions';
 import { inPlaceOf } from './proxyFiles';
 
 const PICTURES = 8;
@@ -16,7 +17,7 @@ export function filmstripOf({ files }) {
     n => Math.floor((steps * n) / PICTURES) / STEPS_A_SECOND,
   );
   return uniq(moments).map(atSec => ({
-    revision: shortHash(`${content}@${atSec}`),
+    revision: pictureNameIn({ files }, shortHash(`${content}@${atSec}`)),
     atSec,
   }));
 }

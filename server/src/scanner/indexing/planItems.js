@@ -1,3 +1,4 @@
+import { withHdrMarks } from '../../reading/pictures';
 import { chooseItems } from './chooseItems';
 import { mergeDetails } from './mergeDetails';
 
@@ -73,7 +74,10 @@ function planParents(placed, knownItems, artists) {
     const { reading, item, row } = children[n];
     const names = artists.respell(reading.parent.artists);
     const details = { ...reading.parent, artists: names };
-    drafts.describe(withoutGuess(parent), details, reading);
+    const draft = drafts.describe(withoutGuess(parent), details, reading);
+    if (row.hdr) {
+      draft.artwork = withHdrMarks(draft.artwork, reading.file);
+    }
     row.parentId = parent.id;
     if (item.parentId && item.parentId !== parent.id) {
       successorOf.set(item.parentId, parent.id);
@@ -110,6 +114,9 @@ export function planItems(readings, knownItems) {
     row.extraOf = row.kind === 'extra' ? reading.parent : null;
     // A probe sees HDR that a header does not state.
     row.hdr ||= reading.earlier?.revision === reading.revision && item.hdr;
+    if (row.hdr) {
+      row.artwork = withHdrMarks(row.artwork, reading.file);
+    }
     return { reading, item, row };
   });
   const parents = planParents(placed, knownItems, artists);
