@@ -49,6 +49,16 @@ test('the owner chooses among folders and subscriptions', async () => {
   expect(sam.sourceIds).toEqual([CARTOONS.id, STORIES.id]);
 });
 
+test('ticking a source keeps the tick of one that is removed', async () => {
+  const removedId = randomUUID();
+  const { sam } = await editSam({ sourceIds: [removedId] });
+  await tap(/^Sources/);
+  await tap(/^Cartoons/, 'checkbox');
+  await tap('Use these sources');
+  await tap('Save profile');
+  expect(sam.sourceIds).toEqual([removedId, CARTOONS.id]);
+});
+
 test('renaming a child keeps their limits', async () => {
   const limits = { ageLimit: 9, allowUnrated: true, sourceIds: [CARTOONS.id] };
   const { sam } = await editSam(limits);

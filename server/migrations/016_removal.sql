@@ -5,6 +5,13 @@
 alter table sources add column removed_at timestamptz;
 alter table subscriptions add column removed_at timestamptz;
 
+-- A tick for a source that is not listed counts from here on, so deleted ones go.
+update profiles set source_ids = array(
+  select id from unnest(source_ids) with ordinality ticked (id, place)
+  where id in (select id from sources union all select id from subscriptions)
+  order by place)
+where source_ids is not null;
+
 create index items_by_successor on items (successor_id) where successor_id is not null;
 
 -- Down Migration

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { currentIdOf } from '../items/references.sql';
 import { allowedFor } from './visibility';
 
 const EDITION_LIMITS = sql`
@@ -64,10 +65,11 @@ export class AccessRepository {
     );
   }
 
-  allowedItem(viewer, itemId) {
+  allowedItem(viewer, itemId, { followsMerge }) {
+    const id = followsMerge ? currentIdOf(itemId) : itemId;
     return this.db.one(sql`
       select i.id, i.kind, i.title, i.parent_id, i.duration_sec, i.missing,
         i.is_live
-      from items i where i.id = ${itemId} and ${allowedFor(viewer)}`);
+      from items i where i.id = ${id} and ${allowedFor(viewer)}`);
   }
 }

@@ -94,9 +94,12 @@ export class AccessService {
   /**
    * `{ id, kind, title, parentId, durationSec, missing }` of an item that the
    * viewer may see. A hidden item gets the same answer as one that never was.
+   * With `mayBeMissing`, an item that was merged into another gives that other.
    */
   async requireItem(viewer, itemId, { mayBeMissing = false } = {}) {
-    const item = await this.repository.allowedItem(viewer, itemId);
+    const item = await this.repository.allowedItem(viewer, itemId, {
+      followsMerge: mayBeMissing,
+    });
     if (!item) {
       throw new NotFoundException('That item is not in the library.');
     }

@@ -51,10 +51,12 @@ export class FavoritesService {
   }
 
   async add(viewer, itemId, createdAt) {
-    await this.access.requireItem(viewer, itemId, { mayBeMissing: true });
+    const item = await this.access.requireItem(viewer, itemId, {
+      mayBeMissing: true,
+    });
     await this.repository.add(
       viewer.profile.id,
-      itemId,
+      item.id,
       dateOfAct({ updatedAt: createdAt }, this.clock.now().getTime()),
     );
   }

@@ -62,6 +62,14 @@ export function withoutSecrets(address) {
   return origin + pathname.replace(LOGIN_IN_PATH, '$1/…') + (search && '?…');
 }
 
+/** The same, with the settings in its query. One that has no value is a key too. */
+export function withoutKeys(address) {
+  const settings = [...new URL(address).searchParams].filter(
+    ([name, value]) => value && !SECRET_NAME.test(name),
+  );
+  return `${withoutSecrets(address)} ${new URLSearchParams(settings.sort())}`;
+}
+
 const hostAndPort = ({ hostname, port, protocol }) =>
   `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`;
 

@@ -44,9 +44,11 @@ export class HistoryService {
 
   /** Puts an entry back as a sitting of its own, however near another one is. */
   async add(viewer, { itemId, playedAt: updatedAt }) {
-    await this.access.requireItem(viewer, itemId, { mayBeMissing: true });
+    const item = await this.access.requireItem(viewer, itemId, {
+      mayBeMissing: true,
+    });
     const playedAt = dateOfAct({ updatedAt }, this.clock.now().getTime());
-    const entry = { profileId: viewer.profile.id, itemId, playedAt };
+    const entry = { profileId: viewer.profile.id, itemId: item.id, playedAt };
     await this.repository.record(entry, 0);
   }
 

@@ -37,6 +37,10 @@ export async function retireItems(db, moves) {
   await moveWithinChannels(db, swaps);
 }
 
+/** The id itself, or that of the item in whose favour it was retired. */
+export const currentIdOf = id => sql`coalesce(
+  (select successor_id from items where id = ${id} and match_key is null), ${id})`;
+
 const swapped = id => sql`coalesce(swap ->> (${id})::text, (${id})::text)`;
 
 const eachSwapped = ids => sql`array(

@@ -11,7 +11,9 @@ export class LocationsRepository {
 
   find(sourceId) {
     return this.db.one(
-      sql`select id, type, name, location from sources where id = ${sourceId}`,
+      sql`
+      select id, type, name, location from sources
+      where id = ${sourceId} and removed_at is null`,
     );
   }
 }

@@ -1,7 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { chosenPictures, keptWith } from '../items/kept.sql';
+import {
+  chosenPictures,
+  dropPreparedDownloads,
+  keptWith,
+  untickEverywhere,
+} from '../items/removal.sql';
 import { lockMerges } from '../scanner/tidying/merges.sql';
 import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
 
@@ -66,6 +71,7 @@ export class RemovedSourcesRepository {
         update sources set removed_at = now(), needs_tidying = true where id = ${id}`);
       await db.run(sql`
         update items set missing = true where source_id = ${id} and not missing`);
+      await db.run(dropPreparedDownloads(sql`i.source_id = ${id}`));
       await db.run(sql`delete from scan_changes where source_id = ${id}`);
       await db.run(sql`
         update sources set scanned_at = null, needs_tidying = true
@@ -80,7 +86,10 @@ export class RemovedSourcesRepository {
    */
   erase(id) {
     return this.db.one(sql`
-      delete from sources s where id = ${id} and removed_at is not null
-      returning ${chosenPictures(sql`i.source_id = s.id`)} as pictures`);
+      with erased as (
+        delete from sources s where id = ${id} and removed_at is not null
+        returning id, ${chosenPictures(sql`i.source_id = s.id`)} as pictures
+      ), unticked as (${untickEverywhere(sql`(select id from erased)`)})
+      select pictures from erased`);
   }
 }

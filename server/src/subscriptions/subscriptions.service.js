@@ -107,11 +107,9 @@ export class SubscriptionsService {
   /** Only its entries show that a changed address leads to a removed subscription. */
   async #readInBackground(ids) {
     await this.refresher.refreshSoon(ids);
-    await this.#oneAtATime(async () => {
-      const all = await this.repository.all();
-      await this.removed.handOverTo(all.filter(({ id }) => ids.includes(id)));
-    }).catch(err =>
-      this.log.warn({ err }, 'Could not compare with removed subscriptions'),
+    await this.#oneAtATime(() => this.removed.handOverToTwins('podcast')).catch(
+      err =>
+        this.log.warn({ err }, 'Could not compare with removed subscriptions'),
     );
   }
 

@@ -109,6 +109,15 @@ describe('a removed source', () => {
     assert.equal((await home.open(film)).isFavorite, true);
   });
 
+  it('shows no path, and is not added again, for a phone that is away', async () => {
+    const viaProxy = request => request.set('X-Forwarded-For', '203.0.113.7');
+    await home.remove(source);
+
+    const { body } = await viaProxy(home.owner.get('/removed-sources'));
+    assert.equal(body[0].path, '');
+    await viaProxy(addAgain()).expect(403);
+  });
+
   it('is refused by Add again while another source has its folder', async () => {
     await home.remove(source);
     await home.addAt('movies', shelf.pathOf('Kids'));

@@ -224,3 +224,39 @@ describe('a channel keeps', () => {
     assert.deepEqual(await home.titlesOn(channel), ['Episode 1', 'Episode 2']);
   });
 });
+
+describe("a phone that still holds a merged copy's id", () => {
+  async function mergedCopy() {
+    const shelf = await shelfWith(ORIGINAL);
+    await home.add('movies', shelf);
+    await shelf.copy(ORIGINAL, COPY);
+    await home.rescan();
+    const copy = await home.find('movie', 'Harbour');
+    await shelf.remove(ORIGINAL);
+    await home.rescan();
+    return copy;
+  }
+
+  it('has its progress and its favorite counted for the film', async () => {
+    const copy = await mergedCopy();
+    await home.watch(copy);
+    await home.like(copy);
+
+    const { progress, isFavorite } = await home.find('movie', 'Harbour');
+    assert.deepEqual([progress?.positionSec, isFavorite], [1, true]);
+  });
+
+  it("is told when the film is rated past a child's limit", async () => {
+    const copy = await mergedCopy();
+    const child = await home.server.addViewer({
+      ageLimit: 7,
+      allowUnrated: true,
+    });
+    await home.correct(await home.find('movie', 'Harbour'), { ageRating: 'R' });
+
+    const { body } = await child
+      .post('/downloads/review', { itemIds: [copy.id] })
+      .expect(200);
+    assert.deepEqual(body.forbiddenIds, [copy.id]);
+  });
+});

@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { closeSheet } from '../../overlays/sheets';
@@ -26,15 +27,8 @@ export function AllowedSourcesSheet({ initialIds, onChange }) {
     onChange(next.isAll ? null : next.ids);
   }
 
-  // Built from what is listed, so that sources removed since then drop out.
-  function toggle(toggledId) {
-    const listedIds = view.data.map(({ id }) => id);
-    change({
-      ids: listedIds.filter(id =>
-        id === toggledId ? !ids.includes(id) : ids.includes(id),
-      ),
-    });
-  }
+  // A removed source is not listed, and keeps its tick for when it returns.
+  const toggle = id => change({ ids: xor(ids, [id]) });
 
   const sourceRow = ({ id, name, detail }) => (
     <SheetRow

@@ -1,5 +1,9 @@
 import sql, { empty } from 'sql-template-tag';
-import { FORGET_SPENT_LOGINS } from '../../sources/removed.sql';
+import { untickEverywhere } from '../../items/removal.sql';
+import {
+  FORGET_SPENT_LOGINS,
+  isAwaitingReturn,
+} from '../../sources/removed.sql';
 
 // Stands for the children's limits in a household that has set none yet.
 const OLDEST_CHILD_AGE = 12;
@@ -70,6 +74,15 @@ export class FolderRows {
     return this.db.run(sql`
       update profiles set source_ids = source_ids || ${sourceId}::uuid
       where id = ${profileId} and source_ids is not null`);
+  }
+
+  /** A source that is ticked in place of a spent one counts once among a profile's. */
+  untickSpent(removedId, sourceId) {
+    return this.db.run(sql`
+      ${untickEverywhere(
+        removedId,
+      )} and ${sourceId} = any(source_ids) and not exists (
+        select from sources s where id = ${removedId} and ${isAwaitingReturn})`);
   }
 
   forgetSpentLogins() {

@@ -106,6 +106,7 @@ export function takeBackRemoved({ source: scanned, startedAt, returns }) {
     await returnItems(items, source, pairs, startedAt);
     for (const [removedId, spentFolders] of spentFoldersOf) {
       await folders.dropFolderEdits(removedId, spentFolders);
+      await folders.untickSpent(removedId, source.id);
     }
     await folders.forgetSpentLogins();
   });

@@ -1,7 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
-import { chosenPictures, keptWith } from '../../items/kept.sql';
+import {
+  chosenPictures,
+  dropPreparedDownloads,
+  keptWith,
+  untickEverywhere,
+} from '../../items/removal.sql';
 import { retireItems } from '../../items/references.sql';
 
 // A channel or a broadcast may have ended, so only a refresh lists it again.
@@ -26,7 +31,8 @@ export class RemovedSubscriptionsRepository {
   remove(id) {
     return this.db.run(sql`
       with removed as (update subscriptions set removed_at = now() where id = ${id}),
-        guides as (delete from iptv_guides where subscription_id = ${id})
+        guides as (delete from iptv_guides where subscription_id = ${id}),
+        downloads as (${dropPreparedDownloads(sql`i.subscription_id = ${id}`)})
       update items set missing = true where subscription_id = ${id} and not missing`);
   }
 
@@ -39,9 +45,7 @@ export class RemovedSubscriptionsRepository {
   }
 
   untick(id) {
-    return this.db.run(sql`
-      update profiles set source_ids = array_remove(source_ids, ${id})
-      where ${id} = any(source_ids)`);
+    return this.db.run(untickEverywhere(id));
   }
 
   /**
@@ -70,6 +74,7 @@ export class RemovedSubscriptionsRepository {
         update profiles set source_ids = source_ids || ${twinId}::uuid
         where ${passesTicks} and ${removedId} = any(source_ids)
           and ${twinId} <> all(source_ids)`);
+      await db.run(untickEverywhere(removedId));
       await db.run(sql`delete from subscriptions where id = ${removedId}`);
     });
   }
@@ -77,7 +82,12 @@ export class RemovedSubscriptionsRepository {
   /** `{ pictures }` that the owner chose for its items, or null where it is not removed. */
   erase(id) {
     return this.db.one(sql`
-      delete from subscriptions s where id = ${id} and removed_at is not null
-      returning ${chosenPictures(sql`i.subscription_id = s.id`)} as pictures`);
+      with erased as (
+        delete from subscriptions s where id = ${id} and removed_at is not null
+        returning id, ${chosenPictures(
+          sql`i.subscription_id = s.id`,
+        )} as pictures
+      ), unticked as (${untickEverywhere(sql`(select id from erased)`)})
+      select pictures from erased`);
   }
 }

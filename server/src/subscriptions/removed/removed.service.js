@@ -1,12 +1,15 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import filter from 'lodash/filter';
 import intersection from 'lodash/intersection';
+import pull from 'lodash/pull';
+import pLimit from 'p-limit';
 import { Uploads } from '../../artwork/uploads';
 import { addressFor } from '../addressFor';
 import { Refresher } from '../refresher';
 import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { SubscriptionsRepository } from '../subscriptions.repository';
 import { RemovedSubscriptionsRepository } from './removed.repository';
-import { compareAsTwins } from './twins';
+import { findTwin } from './twins';
 
 const ENTRY_KINDS = {
   podcast: 'podcastEpisode',
@@ -54,8 +57,7 @@ export class RemovedSubscriptions {
       await this.refresher.cancel(id);
       await this.repository.remove(id);
     } while (this.refresher.isRefreshing(id));
-    const others = await this.subscriptions.all();
-    await this.handOverTo(others.filter(other => other.type === type));
+    await this.handOverToTwins(type);
   }
 
   /** It comes back even where its source can't be read, and then says why. */
@@ -72,42 +74,37 @@ export class RemovedSubscriptions {
    * Brings back the removed subscription that a source is, going by its names or
    * else by the `entries` that were read from it. Resolves to it, or to null.
    */
-  async restoreAs(source, entries = []) {
-    const candidates = await this.#ofType(source.type);
+  async restoreAs(source, entries) {
+    const removed = await this.subscriptions.removed();
+    const candidates = removed.filter(each => each.type === source.type);
     const namesake = candidates.find(
       each => intersection(each.identities, source.identities).length > 0,
     );
-    const { removed, isWider } = namesake
-      ? { removed: namesake }
-      : await this.#findTwin(candidates, { ...source, entries });
-    if (!removed) {
+    const twin = namesake
+      ? { earlier: namesake }
+      : entries &&
+        findTwin(await this.#withEntries(candidates), { ...source, entries });
+    if (!twin) {
       return null;
     }
-    if (isWider) {
-      await this.repository.untick(removed.id);
+    if (twin.isWider) {
+      await this.repository.untick(twin.earlier.id);
     }
-    await this.repository.restore(removed.id);
-    return removed;
+    await this.repository.restore(twin.earlier.id);
+    // Its guide's address would still have the old password.
+    return { ...twin.earlier, guideUrl: null };
   }
 
-  /** Each of these takes over the earlier, removed subscription whose twin it is. */
-  async handOverTo(subscriptions) {
-    for (const later of subscriptions) {
-      const candidates = (await this.#ofType(later.type)).filter(
+  /** Each removed subscription of the type moves into a twin that was added after it. */
+  async handOverToTwins(type) {
+    const removed = await this.subscriptions.removed();
+    const waiting = await this.#withEntries(filter(removed, { type }));
+    for (const later of filter(await this.subscriptions.all(), { type })) {
+      const candidates = waiting.filter(
         each => each.createdAt < later.createdAt,
       );
-      const { removed, shared, isWider } =
-        candidates.length > 0
-          ? await this.#findTwin(candidates, await this.#withEntries(later))
-          : {};
-      if (removed) {
-        const keys = shared.map(pair => pair.map(entry => entry.matchKey));
-        await this.refresher.whileHeld(later.id, () =>
-          this.repository.handOver(removed.id, later.id, {
-            newKeys: Object.fromEntries(keys),
-            passesTicks: !isWider,
-          }),
-        );
+      if (candidates.length > 0) {
+        pull(waiting, await this.#handOver(candidates, later));
       }
     }
   }
@@ -121,27 +118,31 @@ export class RemovedSubscriptions {
     await Promise.all(erased.pictures.map(each => this.uploads.remove(each)));
   }
 
-  async #ofType(type) {
-    const removed = await this.subscriptions.removed();
-    return removed.filter(each => each.type === type);
-  }
-
-  async #findTwin(candidates, later) {
-    for (const removed of later.entries.length > 0 ? candidates : []) {
-      const likeness = compareAsTwins(await this.#withEntries(removed), later);
-      if (likeness) {
-        return { removed, ...likeness };
-      }
+  /** Resolves to the candidate that `later` has taken over, if any. */
+  async #handOver(candidates, later) {
+    const [withEntries] = await this.#withEntries([later]);
+    const twin = findTwin(candidates, withEntries);
+    if (twin) {
+      const keys = twin.shared.map(pair => pair.map(entry => entry.matchKey));
+      await this.refresher.whileHeld(later.id, () =>
+        this.repository.handOver(twin.earlier.id, later.id, {
+          newKeys: Object.fromEntries(keys),
+          passesTicks: !twin.isWider,
+        }),
+      );
     }
-    return {};
+    return twin?.earlier;
   }
 
-  async #withEntries(subscription) {
-    const { id, type } = subscription;
-    const known = await this.items.known(id, ENTRY_KINDS[type]);
-    return {
-      ...subscription,
-      entries: known.map(({ matchKey, remote }) => ({ ...remote, matchKey })),
+  #withEntries(subscriptions) {
+    const addEntries = async subscription => {
+      const { id, type } = subscription;
+      const known = await this.items.known(id, ENTRY_KINDS[type]);
+      return {
+        ...subscription,
+        entries: known.map(({ matchKey, remote }) => ({ ...remote, matchKey })),
+      };
     };
+    return pLimit(1).map(subscriptions, addEntries);
   }
 }

@@ -1,14 +1,4 @@
-import { withoutSecrets } from '../../fetching/addresses';
-
-const SECRET_NAME = /pass|pwd|key|token|auth/i;
-
-/** A key can also be the whole query, with no name. */
-function withoutKeys(address) {
-  const settings = [...new URL(address).searchParams].filter(
-    ([name, value]) => value && !SECRET_NAME.test(name),
-  );
-  return [withoutSecrets(address), settings.sort()];
-}
+import { withoutKeys } from '../../fetching/addresses';
 
 // What stays the same about an entry when the key in its source's address changes.
 // A YouTube channel needs none, since it is known by its id.
@@ -27,19 +17,23 @@ function bySign(subscription) {
 }
 
 /**
- * Compares two subscriptions of a type, each with its `entries`. They are twins
- * where half of either is in the other, and the answer is otherwise null. `shared`
- * pairs their entries, and `isWider` says that the later one offers more than the
- * earlier would have come to.
+ * Finds the candidate that is the subscription `later` at another address, which
+ * is so where half of the `entries` of either are in the other. `shared` pairs
+ * those. `isWider` says that `later` offers more than `earlier` would have come to.
  */
-export function compareAsTwins(earlier, later) {
-  const [before, after] = [bySign(earlier), bySign(later)];
-  const shared = [...before]
-    .filter(([sign]) => after.has(sign))
-    .map(([sign, entry]) => [entry, after.get(sign)]);
-  if (shared.length * 2 < Math.max(1, Math.min(before.size, after.size))) {
-    return null;
+export function findTwin(candidates, later) {
+  const after = candidates.length > 0 && bySign(later);
+  for (const earlier of candidates) {
+    const before = bySign(earlier);
+    const shared = [...before]
+      .filter(([sign]) => after.has(sign))
+      .map(([sign, entry]) => [entry, after.get(sign)]);
+    if (shared.length * 2 >= Math.max(1, Math.min(before.size, after.size))) {
+      const isSameShow =
+        later.type === 'podcast' && later.title === earlier.title;
+      const isWider = after.size > shared.length && !isSameShow;
+      return { earlier, shared, isWider };
+    }
   }
-  const isSameShow = later.type === 'podcast' && later.title === earlier.title;
-  return { shared, isWider: after.size > shared.length && !isSameShow };
+  return null;
 }

@@ -1,9 +1,17 @@
 import sql from 'sql-template-tag';
 
-/**
- * What erasing a source or a subscription would lose, as counts. `isOwn` is the
- * condition for its item `i`.
- */
+// What removed sources and subscriptions share. `isOwn` is the condition for an
+// item `i` of theirs.
+
+/** A conversion that is under way for a download stops once its row is gone. */
+export const dropPreparedDownloads = isOwn => sql`
+  delete from prepared_downloads using items i where i.id = item_id and ${isOwn}`;
+
+export const untickEverywhere = id => sql`
+  update profiles set source_ids = array_remove(source_ids, ${id})
+  where ${id} = any(source_ids)`;
+
+/** What erasing would lose, as counts. */
 export function keptWith(isOwn, folderCorrections = 0) {
   const ownIds = sql`(select id from items i where ${isOwn})`;
   return sql`(
