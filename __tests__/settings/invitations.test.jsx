@@ -27,10 +27,10 @@ async function tickOnlySam() {
 }
 
 async function tieToSam() {
-  await tap('It sees, All profiles');
+  await tap('The device sees, All profiles');
   await tickOnlySam();
   await tap('Use these profiles');
-  await screen.findByRole('button', { name: 'It sees, Only Sam' });
+  await screen.findByRole('button', { name: 'The device sees, Only Sam' });
 }
 
 test('the sheet says when a phone has joined, and puts its code away', async () => {

@@ -6,12 +6,22 @@ import { exitWith } from './core/setupError';
 import { stopOnSignals } from './core/stopOnSignals';
 import { surviveStrayErrors } from './core/surviveStrayErrors';
 import { requireFfmpeg } from './ffmpeg/ffmpeg';
+import { PairingRepository } from './pairing/pairing.repository';
+import { PairingService } from './pairing/pairing.service';
 import { startServer } from './startServer';
 
 async function offerBackup(backups) {
   const offered = await backups.offer();
   if (offered) {
     console.log(describeOffer(offered));
+  }
+}
+
+async function explainFirstPairing(app) {
+  if (app.get(PairingService).isTapOpen()) {
+    console.log('For ten minutes, one phone at home can pair with a tap.');
+  } else if (!(await app.get(PairingRepository).hasEverPaired())) {
+    console.log('No phone has paired yet. Open the console to let one in.');
   }
 }
 
@@ -27,6 +37,7 @@ export async function runServer() {
     console.log(
       `Its console, for this computer only, is at ${server.consoleUrl}`,
     );
+    await explainFirstPairing(server.app);
     offerBackup(server.app.get(BackupsService));
   } catch (error) {
     exitWith(error);

@@ -19,6 +19,7 @@ import { IdentityService } from '../identity/identity.service';
 import { DevicesController } from '../pairing/devices.controller';
 import { DevicesService } from '../pairing/devices.service';
 import { InvitationsController } from '../pairing/invitations.controller';
+import { PairingController } from '../pairing/pairing.controller';
 import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
 import { NowPlaying } from '../playback/nowPlaying';
@@ -56,6 +57,7 @@ const BORROWED_CONTROLLERS = [
   IdentityController,
   InvitationsController,
   OpmlController,
+  PairingController,
   ProfilesController,
   RemovedSourcesController,
   RemovedSubscriptionsController,

@@ -82,6 +82,12 @@ export class PairingService {
     return { expiresAt: this.#tapWindow.expiresAt };
   }
 
+  isTapOpen() {
+    return (
+      Boolean(this.#tapWindow) && isRunning(this.#tapWindow, this.clock.now())
+    );
+  }
+
   /** A new invitation. Its `code` is given only here, since only a digest is kept. */
   async createCode(
     { profileIds, label, isForAway = false } = {},
@@ -202,7 +208,7 @@ export class PairingService {
 
   #takeTap({ isAtHome }) {
     const tapWindow = this.#tapWindow;
-    if (!isAtHome || !tapWindow || !isRunning(tapWindow, this.clock.now())) {
+    if (!isAtHome || !this.isTapOpen()) {
       throw new ForbiddenException(
         "This server needs a pairing code. Get one from its console or the owner's phone.",
       );

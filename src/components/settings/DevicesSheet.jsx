@@ -13,7 +13,6 @@ import { confirm } from '../../overlays/confirm';
 import { isSaved } from '../../overlays/isSaved';
 import { openSheet } from '../../overlays/sheets';
 import { formatDate } from '../../utils/formatDate';
-import { joinFacts } from '../../utils/formatText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { RowLayout } from '../ui/RowLayout';
@@ -56,14 +55,14 @@ export function DevicesSheet() {
       { stacked: true },
     );
 
-  const describe = device =>
-    device.isCurrent
-      ? 'This phone'
-      : joinFacts(
-          device.profileIds && describeTies(device, profiles),
-          describeLastUser(device),
-          `Seen ${formatDate(device.lastSeenAt)}`,
-        );
+  function describe(device) {
+    const lines = [
+      device.profileIds && describeTies(device, profiles),
+      describeLastUser(device),
+      `Seen ${formatDate(device.lastSeenAt)}`,
+    ];
+    return device.isCurrent ? 'This phone' : lines.filter(Boolean).join('\n');
+  }
 
   const renderWaiting = device => (
     <WaitingDevice

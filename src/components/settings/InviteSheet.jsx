@@ -59,7 +59,7 @@ function Waiting({ invitation, onTie }) {
     <>
       <Panel>
         <ValueRow
-          label="It sees"
+          label="The device sees"
           value={describeTies(invitation, profiles)}
           onPress={chooseProfiles}
         />

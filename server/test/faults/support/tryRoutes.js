@@ -42,6 +42,7 @@ export async function startServerToTry(site) {
     await server.pairPhone(SPARE),
     profile,
   );
+  await server.owner.post('/pairing-codes', { isForAway: true }).expect(201);
   return server;
 }
 
@@ -55,6 +56,7 @@ export async function realIds({ db }) {
     union all select id from playlists
     union all select id from playlist_files
     union all select id from profiles where not is_owner
+    union all select id from pairing_codes where is_for_away
     union all select id from devices where name = ${SPARE}`);
   return rows.map(row => row.id);
 }
