@@ -4,6 +4,7 @@ import {
   ForbiddenException,
   Injectable,
   NotFoundException,
+  UnprocessableEntityException,
 } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
@@ -172,7 +173,12 @@ export class PairingService {
   }
 
   async requireProfiles(profileIds) {
-    await Promise.all((profileIds ?? []).map(id => this.profiles.require(id)));
+    const knownIds = (await this.profiles.list()).map(({ id }) => id);
+    if (profileIds?.some(id => !knownIds.includes(id.toLowerCase()))) {
+      throw new UnprocessableEntityException(
+        'One of the chosen profiles no longer exists. Choose again.',
+      );
+    }
   }
 
   async #requireUnused(id) {

@@ -45,8 +45,13 @@ export const LASTING_ROUTES = ['GET /artwork/{ticket}'];
 export const OWNER_ROUTES = [
   'PATCH /server',
   'POST /pairing-codes',
+  'GET /pairing-codes',
+  'GET /pairing-codes/{id}',
+  'PATCH /pairing-codes/{id}',
+  'DELETE /pairing-codes/{id}',
   'POST /pairing-window',
   'GET /devices',
+  'PATCH /devices/{id}',
   'DELETE /devices/{id}',
   'PATCH /profiles/{id}',
   'DELETE /profiles/{id}',

@@ -86,7 +86,7 @@ describe('a tied invitation', () => {
     await owner.post('/pairing-codes', tiedTo()).expect(400);
     await owner
       .post('/pairing-codes', tiedTo({ id: randomUUID() }))
-      .expect(404);
+      .expect(422);
   });
 });
 
