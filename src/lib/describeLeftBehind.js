@@ -9,7 +9,7 @@ function listLosses({ downloads, progressCount, favoriteCount }) {
       `unsent progress in ${formatCount(progressCount, 'title')}`,
     favoriteCount > 0 && formatCount(favoriteCount, 'unsent favorite'),
   ].filter(Boolean);
-  const last = losses.pop() ?? 'its stored lists, searches and music queues';
+  const last = losses.pop() ?? 'the stored lists, searches and music queues';
   return losses.length > 0 ? `${losses.join(', ')} and ${last}` : last;
 }
 
@@ -22,9 +22,7 @@ export function discardQuestion({ oldName, newName, things }) {
   return {
     title: `Delete what this phone holds from ${oldName}?`,
     message: [
-      `${difference} Connecting to it deletes from this phone ${listLosses(
-        things,
-      )}.`,
+      `${difference} Connecting to it deletes ${listLosses(things)}.`,
       `If ${oldName} has lost its data, restore a backup on its console first. Then connect, and this phone keeps everything.`,
     ].join('\n\n'),
     confirmLabel: 'Delete and connect',

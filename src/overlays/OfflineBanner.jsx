@@ -1,3 +1,4 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,8 @@ const MESSAGE = 'Offline — showing downloads';
 const UNTIL_REMOVED = 0;
 
 function BannerPill() {
-  const title = useObstacle()?.title ?? MESSAGE;
+  const obstacle = useObstacle();
+  const title = obstacle?.title ?? MESSAGE;
   useAnnouncement(title);
   const { colors } = useTheme();
   const marginTop = useSafeAreaInsets().top + layout.headerClearance;
@@ -24,7 +26,11 @@ function BannerPill() {
     <View
       style={[styles.pill, { marginTop, backgroundColor: colors.textMain }]}
     >
-      <Icon icon={WifiOff} size={iconSize.small} color="ground" />
+      <Icon
+        icon={obstacle ? Hourglass : WifiOff}
+        size={iconSize.small}
+        color="ground"
+      />
       <Txt role="alert" variant="tileName" color="ground" compact>
         {title}
       </Txt>

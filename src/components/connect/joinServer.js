@@ -8,16 +8,15 @@ function thingsOf(storage, { serverId, profiles }) {
     serverId,
     profileId: id,
   }));
-  const countIn = queueOf =>
-    owners.flatMap(owner => Object.keys(queueOf(owner) ?? {})).length;
+  const downloadsOf = owner => storage.readFolder(KEYS.download(owner, ''));
+  const actsOf = owner =>
+    Object.values(storage.read(KEYS.progressQueue(owner)) ?? []);
+  const favoritesOf = owner =>
+    Object.keys(storage.read(KEYS.profileValues(owner))?.queuedFavorites ?? {});
   return {
-    downloads: owners.flatMap(owner =>
-      storage.readFolder(KEYS.download(owner, '')),
-    ),
-    progressCount: countIn(owner => storage.read(KEYS.progressQueue(owner))),
-    favoriteCount: countIn(
-      owner => storage.read(KEYS.profileValues(owner))?.queuedFavorites,
-    ),
+    downloads: owners.flatMap(downloadsOf),
+    progressCount: new Set(owners.flatMap(actsOf).map(act => act.itemId)).size,
+    favoriteCount: owners.flatMap(favoritesOf).length,
   };
 }
 

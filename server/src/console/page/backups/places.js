@@ -6,7 +6,7 @@ import { html } from '../html.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { emblem } from '../parts/icon.js';
-import { panel, row } from '../parts/layout.js';
+import { panel, row, rowActions } from '../parts/layout.js';
 import { errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { createFolderPicker } from '../sources/folderPicker.js';
@@ -35,7 +35,7 @@ const presentRow = ({ folder, isFolderFixed, isOnDataDisk }) =>
       isFolderFixed ? 'Set by PORCHLIGHT_BACKUP_DIR. ' : '',
       isOnDataDisk ? SAME_DISK : 'New backups are saved here.',
     ],
-    trailing: IN_USE,
+    trailing: rowActions(IN_USE),
   });
 
 const otherFolderRow = () =>
@@ -65,12 +65,14 @@ export function createBackupPlaces() {
       leading: emblem(iconName),
       name: path,
       detail,
-      trailing: button({
-        label: 'Use this',
-        about: path,
-        look,
-        onClick: () => choosing.run({ path }),
-      }),
+      trailing: rowActions(
+        button({
+          label: 'Use this',
+          about: path,
+          look,
+          onClick: () => choosing.run({ path }),
+        }),
+      ),
     });
 
   function rowsOf(status) {

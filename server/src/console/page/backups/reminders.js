@@ -2,10 +2,13 @@ import { formatCount } from '/app/utils/formatText';
 import { html, when } from '../html.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
-import { row } from '../parts/layout.js';
+import { row, rowActions } from '../parts/layout.js';
 import { restoreButton } from './restore.js';
 
-const card = content => html`<div class="card">${row(content)}</div>`;
+const card = ({ action, ...content }) =>
+  html`<div class="card">
+    ${row({ ...content, trailing: rowActions(action) })}
+  </div>`;
 
 const offerCard = backup =>
   card({
@@ -14,7 +17,7 @@ const offerCard = backup =>
     detail: `This database is empty, but there is a backup from ${formatMoment(
       backup.madeAt,
     )}.`,
-    trailing: restoreButton(backup, { look: 'filled', isReplacing: false }),
+    action: restoreButton(backup, { look: 'filled', isReplacing: false }),
   });
 
 const waitingCard = count =>
@@ -22,7 +25,7 @@ const waitingCard = count =>
     leading: emblem('phone'),
     name: `${formatCount(count, 'phone is', 'phones are')} waiting`,
     detail: 'After a restore, a phone gets nothing until you confirm it.',
-    trailing: html`<a class="button outlined" href="#devices">Review</a>`,
+    action: html`<a class="button outlined" href="#devices">Review</a>`,
   });
 
 const placeCard = () =>
@@ -30,7 +33,7 @@ const placeCard = () =>
     leading: emblem('archive'),
     name: 'Where should backups go?',
     detail: "Until you choose, they are kept on the server's own disk.",
-    trailing: html`<a class="button outlined" href="#backups">Choose</a>`,
+    action: html`<a class="button outlined" href="#backups">Choose</a>`,
   });
 
 /** What the owner has yet to do about backups, above the place that is on show. */

@@ -31,3 +31,7 @@ export const row = ({ leading, name, detail, trailing }) => html`
     ${trailing}
   </div>
 `;
+
+/** Buttons that trail a row, and stay together when it wraps. */
+export const rowActions = (...buttons) =>
+  html`<div class="actions">${buttons}</div>`;

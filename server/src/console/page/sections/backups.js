@@ -7,7 +7,7 @@ import { html, repeat, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading, panel, row } from '../parts/layout.js';
+import { pageHeading, panel, row, rowActions } from '../parts/layout.js';
 import { emptyState, notice } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { showToast } from '../parts/toast.js';
@@ -37,12 +37,12 @@ const backupRow = (backup, isReplacing) => html`
         backup.serverName ?? "Can't be read",
         formatBytes(backup.sizeBytes),
       ),
-      trailing: html`<div class="actions">
-        ${downloadLink(backup)}
-        ${when(backup.serverName, () =>
+      trailing: rowActions(
+        downloadLink(backup),
+        when(backup.serverName, () =>
           restoreButton(backup, { look: 'outlined', isReplacing }),
-        )}
-      </div>`,
+        ),
+      ),
     })}
   </li>
 `;
@@ -66,7 +66,7 @@ function backupLists({ server, backups, otherBackups, hasHousehold }) {
   return own.length + otherBackups.length > 0
     ? [
         backupList('Kept backups', own, hasHousehold),
-        backupList("Another server's backups", otherBackups, hasHousehold),
+        backupList('Other backups found here', otherBackups, hasHousehold),
       ]
     : emptyState(NO_BACKUPS);
 }

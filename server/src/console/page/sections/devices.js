@@ -15,7 +15,7 @@ import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading, panel, row } from '../parts/layout.js';
+import { pageHeading, panel, row, rowActions } from '../parts/layout.js';
 import { emptyState } from '../parts/states.js';
 
 const NO_DEVICES = {
@@ -108,8 +108,7 @@ const deviceRow = (device, profiles) => html`
         describeLastUser(device),
         `Seen ${formatMoment(device.lastSeenAt)}`,
       ),
-      trailing: [
-        when(device.isWaiting, () => confirmButton(device)),
+      trailing: rowActions(
         button({
           label: 'Edit',
           about: device.name,
@@ -122,7 +121,8 @@ const deviceRow = (device, profiles) => html`
           look: 'plain destructive',
           onClick: () => askToSignOut(device),
         }),
-      ],
+        when(device.isWaiting, () => confirmButton(device)),
+      ),
     })}
   </li>
 `;

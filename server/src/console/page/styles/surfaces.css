@@ -27,7 +27,12 @@
   flex: 1 1 7rem;
 }
 
-.row > .button {
+/* On a narrow screen the actions go under the words, and do not squeeze them. */
+.row:has(> .actions) .words {
+  flex-basis: 12rem;
+}
+
+.row > :is(.button, .actions) {
   margin-left: auto;
 }
 
