@@ -4,6 +4,7 @@ import { ArtworkRepository } from './artwork.repository';
 import { ArtworkPreparer } from './artworkPreparer';
 import { Frames, KINDS_WITH_FRAMES } from './frames';
 import { Images } from './images';
+import { Originals } from './originals';
 import { Renditions } from './renditions';
 import { Uploads } from './uploads';
 
@@ -21,15 +22,25 @@ const picturesOf = ({ artwork, people }) => [
   Images,
   Frames,
   Uploads,
+  Originals,
 )
 export class ArtworkService {
-  constructor(repository, renditions, preparer, images, frames, uploads) {
+  constructor(
+    repository,
+    renditions,
+    preparer,
+    images,
+    frames,
+    uploads,
+    originals,
+  ) {
     this.repository = repository;
     this.renditions = renditions;
     this.preparer = preparer;
     this.images = images;
     this.frames = frames;
     this.uploads = uploads;
+    this.originals = originals;
   }
 
   /** `{ bytes, isStandIn }`. A stand-in is the best there is for the moment. */
@@ -55,9 +66,10 @@ export class ArtworkService {
   /** Frames that `chooseFrame` would take, each `{ revision, atSec }`. */
   async candidateFrames(itemId) {
     const { kind } = await this.#require(itemId);
-    return KINDS_WITH_FRAMES.includes(kind)
-      ? this.frames.candidates(itemId)
-      : [];
+    const hasFrames =
+      KINDS_WITH_FRAMES.includes(kind) &&
+      !(await this.originals.areFramesOnline(itemId));
+    return hasFrames ? this.frames.candidates(itemId) : [];
   }
 
   async chooseUpload(itemId, role, bytes) {

@@ -1,7 +1,8 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { shortHash } from '../core/shortHash';
 import { Locations } from '../locations/locations';
-import { FileMissingError } from '../locations/sourceLocation';
+import { FileMissingError, OnlineOnlyError } from '../locations/sourceLocation';
+import { MediaService } from '../media/media.service';
 import { audioHeaderOf, videoHeaderOf } from '../reading/describe/readers';
 import { fileTypeOf } from '../reading/fileTypes';
 import { MAX_PICTURE_BYTES } from '../reading/pictures';
@@ -29,13 +30,21 @@ async function readCover(location, { path, revision }) {
 
 /** Opens a picture at its full size, from wherever it is. */
 @Injectable()
-@Dependencies(ArtworkRepository, Locations, Frames, Images, Uploads)
+@Dependencies(
+  ArtworkRepository,
+  Locations,
+  MediaService,
+  Frames,
+  Images,
+  Uploads,
+)
 export class Originals {
   #readerByOrigin = new Map();
 
-  constructor(repository, locations, frames, images, uploads) {
+  constructor(repository, locations, media, frames, images, uploads) {
     this.repository = repository;
     this.locations = locations;
+    this.media = media;
     this.frames = frames;
     this.images = images;
     this.addOrigin('upload', (item, picture) => uploads.read(picture));
@@ -52,6 +61,9 @@ export class Originals {
    */
   async open(item, picture, options) {
     if (picture.from === 'moment') {
+      if (await this.areFramesOnline(item.id)) {
+        throw new OnlineOnlyError();
+      }
       return { image: await this.frames.at(item.id, picture.atSec, options) };
     }
     if (picture.from === 'frame') {
@@ -74,6 +86,13 @@ export class Originals {
         isStandIn: isGone,
       };
     }
+  }
+
+  /** Whether a frame of the item, or of a series' first episode, would download it. */
+  async areFramesOnline(itemId) {
+    const first = await this.repository.firstFileOf(itemId);
+    const [version] = await this.media.versionsOf(first?.itemId ?? itemId);
+    return this.media.wouldDownload(version?.files ?? []);
   }
 
   async #bytesOf(item, picture, options) {

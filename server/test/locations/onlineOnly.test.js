@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { framePath, shootChart } from '../studio/support/cards';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
@@ -52,6 +53,12 @@ describe('an online-only file in a plain folder', NEEDS_SPARSE_FILES, () => {
     const { file, movie } = await onlineFilm();
     await home.open(movie);
     await home.owner.post(`/playback/${movie.id}/prepare`, {}).expect(200);
+    assert.equal(await wasFetched(file), false);
+  });
+
+  it('offers the owner no frames to choose a poster from', async () => {
+    const { file, movie } = await onlineFilm();
+    assert.deepEqual(await home.ask(`/items/${movie.id}/frames`), []);
     assert.equal(await wasFetched(file), false);
   });
 
@@ -109,3 +116,20 @@ it('a film that is mostly a hole is read like any other', async () => {
   await home.add('movies', shelf);
   assert.equal(Math.round((await home.list('movie'))[0].durationSec), 2);
 });
+
+it(
+  'a camera clip is not developed while one frame is only online',
+  NEEDS_SPARSE_FILES,
+  async () => {
+    await home.owner.patch('/server', { edition: 'studio' }).expect(200);
+    const shelf = await shelfWith();
+    await shootChart(shelf.pathOf('A001_C001'));
+    const frame = framePath(shelf.pathOf('A001_C001'), 7);
+    await makeOnlineOnly(frame);
+    await addAndEnrich('studio', shelf);
+    assert.deepEqual(
+      [await home.titles('rawClip'), await wasFetched(frame)],
+      [['A001_C001'], false],
+    );
+  },
+);

@@ -66,7 +66,7 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
       await home.add('movies', shelf),
     );
     assert.equal(path, NFO);
-    assert.match(reason, /only online.*keep it on this computer/);
+    assert.match(reason, /only online.*keep it on this computer.*age limit/);
   });
 
   it('keeps its film from a child who may see what is unrated', async () => {
@@ -103,6 +103,27 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
       [await home.titles('movie'), await childSees('movie')],
       [['Port'], 1],
     );
+  });
+
+  it("gives way to the owner's own rating", async () => {
+    const shelf = await shelfWithNfo(FILM, NFO, rated('G'));
+    await makeOnlineOnly(shelf.pathOf(NFO));
+    await home.add('movies', shelf);
+    const [{ id }] = await home.list('movie');
+    await home.owner.patch(`/items/${id}`, { ageRating: 'G' }).expect(204);
+    assert.equal(await childSees('movie'), 1);
+  });
+
+  it('gives its film to the child also after its source was added anew', async () => {
+    const shelf = await shelfWithNfo(`Old/${FILM}`, `Old/${NFO}`, rated('G'));
+    const download = await makeOnlineOnly(shelf.pathOf(`Old/${NFO}`));
+    const { id } = await home.add('movies', { root: shelf.pathOf('Old') });
+    await home.owner.delete(`/sources/${id}`).expect(204);
+
+    await download();
+    await shelf.move('Old', 'New');
+    await home.add('movies', { root: shelf.pathOf('New') });
+    assert.equal(await childSees('movie'), 1);
   });
 
   it('keeps the details that it gave when its film is read again', async () => {

@@ -95,6 +95,17 @@ describe('a disk in trouble', () => {
     assert.deepEqual(await home.problems(source), []);
   });
 
+  it('reads an NFO file once it is allowed to', async () => {
+    const shelf = await shelfWith(MOVIES[0]);
+    await shelf.write('a/movie.nfo', '<movie><title>Ash</title></movie>');
+    disk.set({ [shelf.pathOf('a/movie.nfo')]: 'deny' });
+    await home.add('movies', shelf);
+
+    disk.set({});
+    await home.rescan();
+    assert.deepEqual(await home.titles('movie'), ['Ash']);
+  });
+
   it('reports a corrupt file and carries on', async () => {
     const shelf = await shelfWith(...MOVIES);
     await shelf.write(MOVIES[1], 'This is not a video.');

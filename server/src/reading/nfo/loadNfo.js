@@ -42,11 +42,12 @@ export async function loadNfo(files, rootName, { open, warnings }) {
       if (!isFaultOfFile(error)) {
         throw error;
       }
-      const message = `This NFO file was skipped. ${reasonFor(error)}`;
-      warnings.push(warningFor(file, message, error));
+      let message = `This NFO file was skipped. ${reasonFor(error)}`;
       if (isLocationError(error) && ROOTS_WITH_RATINGS.includes(rootName)) {
         untilRead = { minAge: AGE_UNTIL_READ };
+        message += ' Its video may be hidden from profiles with an age limit.';
       }
+      warnings.push(warningFor(file, message, error));
     }
   }
   return untilRead;

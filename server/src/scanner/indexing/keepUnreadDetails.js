@@ -53,6 +53,7 @@ function keep(known, told, reading, { isKnownFirst = false } = {}) {
     ...combine(known, told, {
       isKnownFirst: lacksNfo(told) ? !neverHadNfo(known) : isKnownFirst,
     }),
+    ...(known.isArtistGuessed && pick(told, ['artist', 'artists'])),
     ...ratingOf(known, told, { isSameNfo }),
     artwork: artworkOf(known, told, reading),
   };

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { nameOf } from '../../locations/paths';
+import { AGE_UNTIL_READ } from '../../reading/ageRatings';
 import { takeOver } from '../tidying/merges.sql';
 
 // A film or an episode is the same work under its name, whatever its file holds.
@@ -15,8 +16,10 @@ const FILES = sql`
     from versions v join items i on i.id = v.item_id where v.id = f.version_id offset 0
   ) i`;
 
+// Waiting for an NFO file is no rating, and must not outlast the wait.
 const ratingOf = row =>
-  sql`jsonb_build_object('age_rating', ${row}.age_rating, 'min_age', ${row}.min_age)`;
+  sql`jsonb_build_object('age_rating', ${row}.age_rating,
+    'min_age', nullif(${row}.min_age, ${AGE_UNTIL_READ}))`;
 
 /** The items of removed sources, and the files that may be theirs. */
 export class ReturningItems {
@@ -90,7 +93,8 @@ export class ReturningItems {
         ${ratings.map(rating => rating.ageRating)}::text[],
         ${ratings.map(rating => rating.minAge)}::integer[]
       ) floor (id, age_rating, min_age)
-      where i.id = floor.id and coalesce(i.min_age, -1) < floor.min_age`);
+      where i.id = floor.id and coalesce(i.min_age, -1) < floor.min_age
+        and floor.min_age <> ${AGE_UNTIL_READ}`);
   }
 
   /**
