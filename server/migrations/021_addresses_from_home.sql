@@ -7,7 +7,11 @@ alter table subscriptions add column home_origins text[] not null default '{}';
 alter table server_settings
   add column is_directory_from_home boolean not null default false;
 
+-- Of what a subscription last said of the item, so that only a change is sealed again.
+alter table items add column entry_digest text;
+
 -- Down Migration
 
+alter table items drop column entry_digest;
 alter table server_settings drop column is_directory_from_home;
 alter table subscriptions drop column home_origins;

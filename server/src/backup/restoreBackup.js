@@ -8,10 +8,13 @@ import { Database } from '../core/database';
 import { lockDatabase } from '../core/databaseLock';
 import { isDiskFull } from '../core/failures';
 import { rename } from '../core/files';
-import { KEY_FILE } from '../core/keys';
+import { KEY_FILE, Keys } from '../core/keys';
 import { createLog } from '../core/log';
 import { databaseSetupError, listMigrations, migrate } from '../core/migrate';
 import { exitWith, SetupError } from '../core/setupError';
+import { Logins } from '../locations/logins';
+import { PlainRowsRepository } from '../subscriptions/sealing/plainRows.repository';
+import { SealedAddresses } from '../subscriptions/sealing/sealedAddresses';
 import { unpack } from './archive';
 import { copyDataFiles, inWorkFolder } from './dataFiles';
 import { TablesRepository } from './tables.repository';
@@ -110,6 +113,8 @@ export async function restoreInto(parts, manifest, folder) {
     tables.map(table => ({ ...table, file: path.join(folder, table.file) })),
   );
   await migrate(database, log);
+  const addresses = new SealedAddresses(new Logins(new Keys(config)));
+  await new PlainRowsRepository(database, addresses).sealAll();
 }
 
 /** Restores `file` into the database and data folder of `settings`: `{ serverName, madeAt }`. */

@@ -14,23 +14,29 @@ const OPTIONS = { authTagLength: 16 };
 @Dependencies(Keys)
 export class Logins {
   #key;
-  #ivKey;
+  #digestKey;
 
   constructor(keys) {
-    this.#key = keys.derive('source logins');
-    this.#ivKey = keys.derive('source login IVs');
+    this.#key = crypto.createSecretKey(keys.derive('source logins'));
+    this.#digestKey = keys.derive('source digests').toString('hex');
   }
 
-  /** The IV follows from the value, so a row that is saved again unchanged is not rewritten. */
+  /** Tells cheaply whether a value has changed. Without the key, no guess can be held against it. */
+  digestOf(value) {
+    return crypto.hash(
+      'sha256',
+      this.#digestKey + JSON.stringify(value),
+      'base64url',
+    );
+  }
+
   seal(value) {
-    const text = JSON.stringify(value);
-    const iv = crypto
-      .createHmac('sha256', this.#ivKey)
-      .update(text)
-      .digest()
-      .subarray(0, IV_BYTES);
+    const iv = crypto.randomBytes(IV_BYTES);
     const cipher = crypto.createCipheriv(CIPHER, this.#key, iv, OPTIONS);
-    const body = Buffer.concat([cipher.update(text), cipher.final()]);
+    const body = Buffer.concat([
+      cipher.update(JSON.stringify(value)),
+      cipher.final(),
+    ]);
     return [iv, cipher.getAuthTag(), body]
       .map(part => part.toString('base64url'))
       .join('.');

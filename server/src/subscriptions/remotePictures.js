@@ -4,8 +4,8 @@ import { Images } from '../artwork/images';
 import { Originals } from '../artwork/originals';
 import { Fetcher } from '../fetching/fetcher';
 import { targetOf } from '../fetching/targets';
-import { SealedAddresses } from './sealing/sealedAddresses';
-import { SubscriptionsRepository } from './subscriptions.repository';
+import { pictureUrlOf } from './sealing/sealedAddresses';
+import { SubscribedItemsRepository } from './subscribedItems.repository';
 
 const LIMITS = { maxBytes: 25e6, timeoutMs: 20_000 };
 const INLINE_LIMITS = { ...LIMITS, timeoutMs: 4000 };
@@ -14,20 +14,13 @@ const RETRY_AFTER_MS = 5 * 60_000;
 
 /** Fetches the pictures that feeds name, so that no phone has to. */
 @Injectable()
-@Dependencies(
-  SubscriptionsRepository,
-  SealedAddresses,
-  Fetcher,
-  Originals,
-  Images,
-)
+@Dependencies(SubscribedItemsRepository, Fetcher, Originals, Images)
 export class RemotePictures {
   // Playlists are full of dead logos, and each would hold up the living ones.
   #recentFailures = new LRUCache({ max: 20_000, ttl: RETRY_AFTER_MS });
 
-  constructor(repository, addresses, fetcher, originals, images) {
-    this.repository = repository;
-    this.addresses = addresses;
+  constructor(items, fetcher, originals, images) {
+    this.items = items;
     this.fetcher = fetcher;
     this.originals = originals;
     this.images = images;
@@ -60,13 +53,12 @@ export class RemotePictures {
     }
   }
 
-  async #read({ subscriptionId }, { sealedUrl, revision }) {
-    const url = this.addresses.openUrl(sealedUrl);
-    const subscription = await this.repository.find(subscriptionId);
-    if (url && subscription && !this.#recentFailures.has(revision)) {
+  async #read({ id }, { revision }) {
+    const item = await this.items.find(id);
+    const url = item && pictureUrlOf(item, revision);
+    if (url && !this.#recentFailures.has(revision)) {
       try {
-        return (await this.fetcher.read(targetOf(subscription, url), LIMITS))
-          .bytes;
+        return (await this.fetcher.read(targetOf(item, url), LIMITS)).bytes;
       } catch {
         this.#recentFailures.set(revision, true);
       }

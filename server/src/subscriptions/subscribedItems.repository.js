@@ -25,10 +25,10 @@ const COLUMNS = [
   'remote',
   'is_live',
   'missing',
+  'entry_digest',
 ];
 
 const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
-const STORED = columns('items.');
 const GIVEN = columns('excluded.');
 
 const rowOf = (entry, addresses) => ({
@@ -46,11 +46,11 @@ const rowOf = (entry, addresses) => ({
   duration_sec: entry.durationSec,
   age_rating: entry.ageRating,
   min_age: entry.minAge,
-  artwork: {
-    primary: addresses.sealPicture(entry.pictureUrl),
-    backdrop: addresses.sealPicture(entry.backdropUrl),
-  },
-  remote: entry.remote && addresses.sealRemote(entry.remote),
+  ...addresses.sealItem(entry.remote, {
+    primary: entry.pictureUrl,
+    backdrop: entry.backdropUrl,
+  }),
+  entry_digest: addresses.digestOf(entry),
   is_live: entry.isLive ?? false,
   missing: false,
   added_at: entry.addedAt,
@@ -71,9 +71,16 @@ export class SubscribedItemsRepository {
    */
   save(subscriptionId, kind, entries) {
     return this.db.transaction(async queries => {
+      const stored = await queries.many(sql`
+        select entry_digest as digest from items
+        where subscription_id = ${subscriptionId} and kind = ${kind}
+          and match_key is not null and not missing`);
+      const digests = new Set(stored.map(({ digest }) => digest));
       for (const batch of chunk(uniqBy(entries, 'matchKey'), ROWS_AT_ONCE)) {
         const rows = JSON.stringify(
-          batch.map(entry => rowOf(entry, this.addresses)),
+          batch
+            .filter(entry => !digests.has(this.addresses.digestOf(entry)))
+            .map(entry => rowOf(entry, this.addresses)),
         );
         await queries.run(sql`
           insert into items (subscription_id, kind, match_key, added_at, ${columns()})
@@ -81,8 +88,7 @@ export class SubscribedItemsRepository {
             ${columns()}
           from json_populate_recordset(null::items, ${rows})
           on conflict (subscription_id, kind, match_key) where subscription_id is not null
-          do update set (${columns()}) = (${GIVEN})
-          where (${STORED}) is distinct from (${GIVEN})`);
+          do update set (${columns()}) = (${GIVEN})`);
       }
     });
   }

@@ -58,6 +58,7 @@ export class RemovedSubscriptionsRepository {
         update items old
         set (remote, missing, track_no, artwork)
           = (new.remote, new.missing, new.track_no, new.artwork),
+          entry_digest = null,
           edits = old.edits || new.edits,
           chosen_artwork = old.chosen_artwork || new.chosen_artwork
         from items new

@@ -61,10 +61,7 @@ export class PlainRowsRepository {
       const rows = JSON.stringify(
         batch.map(({ id, remote, artwork }) => ({
           id,
-          remote: remote && this.addresses.sealRemote(remote),
-          artwork: mapValues(artwork, ({ url }) =>
-            this.addresses.sealPicture(url),
-          ),
+          ...this.addresses.sealItem(remote, mapValues(artwork, 'url')),
         })),
       );
       await queries.run(sql`

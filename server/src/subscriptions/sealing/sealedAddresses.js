@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import mapValues from 'lodash/mapValues';
 import { shortHash } from '../../core/shortHash';
 import { unlessAddress } from '../../fetching/addresses';
 import { SourceError } from '../../fetching/sourceError';
@@ -7,6 +8,13 @@ import { Logins } from '../../locations/logins';
 const KEY_IS_LOST =
   "The server's key has changed, so this subscription's address can't be read. Add it again, and everyone's progress and favorites will still be there.";
 const EXTENSION = /^[^?]*(\.\w{3,4})(\?|$)/;
+
+const pictureAt = url =>
+  url ? { from: 'remote', revision: shortHash(url) } : undefined;
+
+/** The address of one of an opened item's pictures. */
+export const pictureUrlOf = ({ remote }, revision) =>
+  remote.pictureUrls?.find(url => shortHash(url) === revision);
 
 /** Throws for a subscription, or one of its items, that was sealed under a lost key. */
 export function requireAddress({ sourceUrl, remote }) {
@@ -56,16 +64,27 @@ export class SealedAddresses {
     };
   }
 
-  /** Queries read what stays open. The logo's address is kept with the item's artwork. */
-  sealRemote({ url, headers, guid, guideId, guideName, ...open }) {
+  /** An item's columns. Queries read what stays open in `remote`. */
+  sealItem(remote, pictureUrlByRole) {
+    const { url, headers, guid, guideId, guideName, ...open } = remote ?? {};
+    const pictureUrls = Object.values(pictureUrlByRole).filter(Boolean);
     return {
-      ...open,
-      logoUrl: undefined,
-      guideId: unlessAddress(guideId),
-      guideName: unlessAddress(guideName),
-      extension: EXTENSION.exec(url)?.[1],
-      sealed: this.logins.seal({ url, headers, guid }),
+      artwork: mapValues(pictureUrlByRole, pictureAt),
+      remote: {
+        ...open,
+        // A channel's logo is among its pictures.
+        logoUrl: undefined,
+        guideId: unlessAddress(guideId),
+        guideName: unlessAddress(guideName),
+        extension: url?.match(EXTENSION)?.[1],
+        sealed: this.logins.seal({ url, headers, guid, pictureUrls }),
+      },
     };
+  }
+
+  /** Equal for entries that would give the same row. An item keeps its first `addedAt`. */
+  digestOf(entry) {
+    return this.logins.digestOf({ ...entry, addedAt: null });
   }
 
   openRemote(remote) {
@@ -75,16 +94,5 @@ export class SealedAddresses {
           ...this.logins.unseal(remote.sealed, { url: null, guid: null }),
         }
       : remote;
-  }
-
-  /** The picture at `url`, as `items.artwork` holds it. */
-  sealPicture(url) {
-    return url
-      ? {
-          from: 'remote',
-          sealedUrl: this.sealUrl(url),
-          revision: shortHash(url),
-        }
-      : undefined;
   }
 }
