@@ -2,6 +2,8 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
+import { itemWithId } from '../items/items.sql';
+import { currentIdOf } from '../items/references.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -14,8 +16,9 @@ export class DownloadsRepository {
   async forbiddenAmong({ profile }, itemIds) {
     const viewer = { profile, hiddenSourceIds: [] };
     const rows = await this.db.many(sql`
-      select i.id from items i
-      where i.id = any(${itemIds}) and not ${allowedFor(viewer)}`);
+      select held.id from unnest(${itemIds}::uuid[]) held (id),
+        ${itemWithId(currentIdOf(sql`held.id`))}
+      where not ${allowedFor(viewer)}`);
     return rows.map(row => row.id);
   }
 }

@@ -67,7 +67,7 @@ export class Scanner {
     await Promise.all([...this.#bySourceId.keys()].map(id => this.#halt(id)));
   }
 
-  /** Starts the sources that the server's edition has, and stops the others. */
+  /** Starts the sources that are in the edition and not removed, and stops the others. */
   async followEdition() {
     const wanted = await this.state.sourceIds();
     const running = [...this.#bySourceId.keys()];

@@ -60,6 +60,9 @@ export const OWNER_ROUTES = [
   'GET /sources/{id}',
   'PATCH /sources/{id}',
   'DELETE /sources/{id}',
+  'GET /removed-sources',
+  'POST /removed-sources/{id}/restore',
+  'DELETE /removed-sources/{id}',
   'POST /sources/{id}/scan',
   'GET /sources/{id}/problems',
   'GET /folders',
@@ -91,6 +94,9 @@ export const OWNER_ROUTES = [
   'POST /subscriptions/preview',
   'POST /subscriptions/{id}/refresh',
   'DELETE /subscriptions/{id}',
+  'GET /removed-subscriptions',
+  'POST /removed-subscriptions/{id}/restore',
+  'DELETE /removed-subscriptions/{id}',
 ];
 
 /** These must keep their `@NeedsHome`. The walk also finds any other route that names a place. */

@@ -101,6 +101,19 @@ describe('adding a source again shows a child nothing new', () => {
     assert.deepEqual(await home.seenBy(child, 'episode'), []);
   });
 
+  it('where its films already live on in a copy of it', async () => {
+    const shelf = await shelfWith(SHARKS);
+    await shelf.copy('Late', 'Copy');
+    const source = await home.addAt('movies', shelf.pathOf('Late'));
+    await home.correct(await home.find('movie', 'Sharks'), { ageRating: 'R' });
+    const child = await addChild();
+    await home.remove(source);
+    await home.addAt('movies', shelf.pathOf('Copy'));
+    await home.addAt('movies', shelf.pathOf('Late'));
+
+    assert.deepEqual(await home.seenBy(child, 'movie'), []);
+  });
+
   it('where films return as home videos', async () => {
     const shelf = await shelfWith(SHARKS);
     const source = await home.add('movies', shelf);

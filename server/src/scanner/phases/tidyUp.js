@@ -13,6 +13,7 @@ export async function tidyUp(scan) {
   const since = new Date(startedAt - OVERLAP_MS);
 
   await takeBackRemoved(scan);
+  await details.rateCopies(source.id, startedAt);
   await losses.refreshMissingPlayables(source.id);
   await losses.refreshMissingParents(source.id);
   // An extra is shown only once it has found its owner, whose age rating it takes.
@@ -20,7 +21,7 @@ export async function tidyUp(scan) {
   await losses.refreshMissingExtras(source.id);
 
   await succession.reuniteCopies(source.type, since);
-  await succession.mergeCopies(source.id);
+  await succession.mergeCopies(source.id, since);
   await losses.refreshMissingParents(source.id);
   await succession.reuniteParents(since);
   await succession.mergeParents();

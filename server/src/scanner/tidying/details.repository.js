@@ -5,6 +5,8 @@ import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
 import { byIndex } from '../byIndex.sql';
 import { uncorrected } from '../indexing/itemColumns.sql';
 
+const MOST_COPIES = 10;
+
 /** Settles the details that items take from one another. */
 @Injectable()
 @Dependencies(Database)
@@ -37,6 +39,27 @@ export class DetailsRepository {
       left join ${uncorrected('stored')} o on true
       where i.id = links.id and (i.parent_id, i.age_rating, i.min_age)
         is distinct from (o.id, o.age_rating, o.min_age)`);
+  }
+
+  /** A new, unrated copy of a file takes the rating that the owner gave that file. */
+  rateCopies(sourceId, foundAt) {
+    return this.db.run(sql`
+      update items i set carried_edits = carried_edits || original.rating
+      from versions v join files own on own.version_id = v.id, lateral (
+        select jsonb_build_object('age_rating', age_rating, 'min_age', min_age) as rating
+        from (
+          select version_id, path from files
+          where partial_hash = own.partial_hash and id <> own.id limit ${MOST_COPIES}
+        ) f
+        join items o on o.id = (select item_id from versions where id = f.version_id)
+        where split_part(f.path, '/', -1) = split_part(own.path, '/', -1)
+          and o.scanned ? 'min_age' and o.min_age is not null
+        order by o.min_age desc limit 1
+      ) original
+      where exists (select from profiles where age_limit is not null)
+        and i.id = v.item_id and v.item_id = any(array(
+          select id from items where source_id = ${sourceId} and found_at = ${foundAt}
+            and min_age is null and kind <> 'extra'))`);
   }
 
   /** An artist is as old in the collection as their first track. */

@@ -48,7 +48,7 @@ export class SuccessionRepository {
   }
 
   /** For a copy that is deleted again, and a file that became a version of another item. */
-  mergeCopies(sourceId) {
+  mergeCopies(sourceId, since) {
     return this.#merge(
       giveWay,
       sql`
@@ -56,7 +56,7 @@ export class SuccessionRepository {
         from items old, lateral (${withItsOnlyCopy}) copy, lateral (
           select id from items i
           where id = copy.id and (source_id, kind) = (old.source_id, old.kind)
-            and not missing and (found_at < old.found_at
+            and not missing and (old.found_at > greatest(found_at, ${since})
               or (select count(*) from (${presentFilesOf(
                 sql`i.id`,
               )}) files) > 1)

@@ -4,7 +4,6 @@ import {
   REMOVED,
   REMOVED_HINT,
 } from '/app/lib/describeRemoval';
-import { joinFacts } from '/app/utils/formatText';
 import { api } from '../api.js';
 import { html, repeat, when } from '../html.js';
 import { refresh } from '../view.js';
@@ -42,7 +41,7 @@ function removedRow(removed) {
       ${row({
         leading: emblem('archive'),
         name: removed.name,
-        detail: joinFacts(removed.place, describeRemoved(removed)),
+        detail: html`${removed.place}<br />${describeRemoved(removed)}`,
         trailing: html`<div class="actions">
           ${action('Add again', 'plain', addAgain)}
           ${action('Erase', 'plain destructive', askToErase)}
