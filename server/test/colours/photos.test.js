@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, it } from 'node:test';
+import { readPhotoRange } from '../../src/reading/headers/readPhotoRange';
 import { shows } from '../artwork/pictures';
 import { hevc } from '../streaming/support/sources';
 import { addSource, findItem } from '../support/library';
@@ -12,7 +13,7 @@ import { onEachBuild } from './builds';
 import { assertTrueColours, hdrChart, HLG, PQ } from './chart';
 import { COLOUR_BOXES, heicOf } from './heic';
 
-const { pq, hlg, srgb } = COLOUR_BOXES;
+const { pq, pqProfile, hlg, srgb } = COLOUR_BOXES;
 const ORANGE = [255, 140, 40];
 
 const plainOrange = file =>
@@ -38,6 +39,14 @@ const HDR_PHOTOS = {
   'HEIC in PQ.heic': [PQ, asHeic(hdrChart(PQ), pq)],
   'HEIC in HLG.hif': [HLG, asHeic(hdrChart(HLG), hlg)],
 };
+
+it('knows an HDR photo by its colour profile alone', async () => {
+  const video = await plainOrange(path.join(scratchFolder(), 'video.mp4'));
+  assert.deepEqual(readPhotoRange(await heicOf(video, pqProfile)), {
+    hdr: 'hdr10',
+    primaries: 'bt2020',
+  });
+});
 
 onEachBuild('a photo keeps its colours', () => {
   let server;

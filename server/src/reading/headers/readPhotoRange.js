@@ -26,6 +26,20 @@ function placesOf(imageId, ipma) {
   return [];
 }
 
+/** The first of the images that an image is put together from, if there are any. */
+function firstTileOf(imageId, meta) {
+  for (const iref of boxesAt(meta, 'iref')) {
+    const idBytes = idBytesOf(iref);
+    const links = iref.subarray(VERSION_AND_FLAGS_BYTES);
+    for (const link of boxesAt(links, 'dimg')) {
+      if (link.readUIntBE(0, idBytes) === imageId) {
+        return link.readUIntBE(idBytes + 2, idBytes);
+      }
+    }
+  }
+  return null;
+}
+
 /** Only the main image counts, since a gain map beside it has colours of its own. */
 function colourBoxesOf(bytes) {
   const [whole] = boxesAt(bytes, 'meta');
@@ -34,10 +48,13 @@ function colourBoxesOf(bytes) {
   const [ipma] = boxesAt(meta, 'iprp', 'ipma');
   const [ipco] = boxesAt(meta, 'iprp', 'ipco');
   const mainId = pitm.readUIntBE(VERSION_AND_FLAGS_BYTES, idBytesOf(pitm));
-  const places = placesOf(mainId, ipma);
-  return [...boxesIn(ipco)].filter(
-    ({ type }, n) => type === 'colr' && places.includes(n + 1),
-  );
+  const properties = [...boxesIn(ipco)];
+  const coloursOf = id =>
+    placesOf(id, ipma)
+      .map(place => properties[place - 1])
+      .filter(property => property?.type === 'colr');
+  const own = coloursOf(mainId);
+  return own.length > 0 ? own : coloursOf(firstTileOf(mainId, meta));
 }
 
 /** `[primaries, transfer]`, which a box states by itself or in an ICC profile. */
