@@ -122,17 +122,22 @@ export function createFakeServer(overrides) {
     if (how === 'slow') {
       await new Promise(release => slowAnswers.push(release));
     }
+    const stamped = () => ({ [LIMITS_STAMP]: limitsStampOf(state) });
     try {
       const body =
         typeof how === 'number' ? refuse(how, message) : await answer(request);
       return {
         status: body === undefined ? 204 : 200,
         body,
-        headers: { [LIMITS_STAMP]: limitsStampOf(state) },
+        headers: stamped(),
       };
     } catch (error) {
       if (error instanceof Refusal) {
-        return { status: error.body.statusCode, body: error.body };
+        return {
+          status: error.body.statusCode,
+          body: error.body,
+          headers: stamped(),
+        };
       }
       throw error;
     }

@@ -61,6 +61,7 @@ describe("with the child's profile open", () => {
     const tablet = await samsTablet();
     const viewing = await tablet.watch('Harbour Lights');
     tablet.rateR('Harbour Lights');
+    tablet.server.fail(404, { only: 'PUT /progress' });
     await viewing.playTo(10);
     expect(viewing.now()).toMatchObject({ phase: 'failed', media: null });
   });

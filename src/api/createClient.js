@@ -20,17 +20,23 @@ function withMethods(request) {
 }
 
 async function send(http, base, call) {
-  const response = await http.request({
-    method: call.method,
-    url: base + call.path,
-    params: call.params,
-    data: call.body,
-    headers: call.headers,
-    signal: call.signal,
-    responseType: call.responseType,
-    timeout: call.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-  });
-  call.onLimitsStamp?.(response.headers[LIMITS_STAMP]);
+  const hear = answer => call.onLimitsStamp?.(answer?.headers?.[LIMITS_STAMP]);
+  const response = await http
+    .request({
+      method: call.method,
+      url: base + call.path,
+      params: call.params,
+      data: call.body,
+      headers: call.headers,
+      signal: call.signal,
+      responseType: call.responseType,
+      timeout: call.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    })
+    .catch(error => {
+      hear(error.response);
+      throw error;
+    });
+  hear(response);
   return response.data;
 }
 
@@ -61,7 +67,7 @@ export function createPublicClient({ http, base, name }) {
  *
  * `identify` resolves to the id of the profile that a call is made for, and
  * `onRefusal(error, profileId)` hears of every call that the server refuses.
- * `onLimitsStamp(stamp)` hears that header of every other answer.
+ * `onLimitsStamp(stamp)` hears that header of every answer, a refusal's too.
  */
 export function createClient({
   http,
