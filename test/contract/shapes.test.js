@@ -13,6 +13,7 @@ const callsAbout = ({
   playlist,
   source,
   stream,
+  invitation,
 }) => ({
   'GET /library': { query: 'kind=movie' },
   'GET /library/facets': { query: 'kind=movie' },
@@ -24,6 +25,7 @@ const callsAbout = ({
   'GET /channels/:id': { id: channel.id },
   'GET /channels/:id/airing': { id: channel.id },
   'GET /channels/choices': { query: 'rule=genres' },
+  'GET /pairing-codes/:id': { id: invitation.id },
   'GET /playlists/:id': { id: playlist.id },
   'GET /sources/:id/problems': { id: source.id },
   'GET /playback/sessions/:id': { id: stream.sessionId },
@@ -79,6 +81,7 @@ async function furnish(start) {
       name: 'Evening',
       itemIds: [film.id],
     }),
+    invitation: await ask('POST /pairing-codes', { label: 'Grandma' }),
     stream: await ask(`POST /playback/${film.id}`, { device: { video: [] } }),
   });
 
