@@ -69,6 +69,12 @@ export class EditsRepository {
         insert into folder_edits values (${sourceId}, ${folder}, ${edits})
         on conflict (source_id, folder) do update set edits = excluded.edits`);
       await queries.run(sql`delete from folder_edits where edits = '{}'`);
+      // A series or album must lose its own before its children inherit again.
+      await relayEdits(
+        queries,
+        sql`${inFolder(sourceId, folder)} and edits ?| ${overruled}::text[]`,
+        overruled,
+      );
       return relayEdits(queries, inFolder(sourceId, folder), overruled);
     });
   }

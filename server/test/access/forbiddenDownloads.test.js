@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import sql from 'sql-template-tag';
 import { seededServer } from '../support/seededServer';
 import { seedSource } from '../support/seedItems';
 
@@ -40,4 +41,15 @@ test('a download from a source that only the edition hides is not forbidden', as
   const sourceId = await seedSource(home.db, { needsStudio: true });
   const items = await home.seed({ title: 'Gentle', minAge: 0, sourceId });
   assert.deepEqual(await forbiddenAmong(items), []);
+});
+
+test("a folder's new rating reaches the episodes of a series that was rated by itself", async () => {
+  const series = await home.seedSeries({ title: 'Night Ferry' });
+  await home.owner.patch(`/items/${series.id}`, { ageRating: 'G' }).expect(204);
+  // A scan that writes to the series leaves its row behind those of its episodes.
+  await home.db.run(sql`update items set year = 2001 where kind = 'series'`);
+  await home.owner
+    .put(`/sources/${series.sourceId}/edits`, { folder: '', ageRating: 'R' })
+    .expect(200);
+  assert.equal((await forbiddenAmong(series.episodes)).length, 3);
 });
