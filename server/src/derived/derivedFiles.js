@@ -21,9 +21,7 @@ export class DerivedFiles {
   }
 
   onModuleInit() {
-    this.jobs.define('sweep-derived', () => this.sweep(), {
-      cron: '17 * * * *',
-    });
+    this.jobs.define('sweep-derived', () => this.sweep(), { isHourly: true });
   }
 
   onModuleDestroy() {
