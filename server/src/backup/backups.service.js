@@ -88,7 +88,8 @@ export class BackupsService {
     this.#check = { folder: folder.path, at: now };
     // A folder that cannot be read fails the backup too, which then says why.
     const backups = await folder.list().catch(() => []);
-    if (hasFailed || !backups.some(({ madeAt }) => now.isSame(madeAt, 'day'))) {
+    const isTodays = ({ madeAt }) => now.isSame(madeAt, 'day') && madeAt <= now;
+    if (hasFailed || !backups.some(isTodays)) {
       await this.backUp();
     }
   }
@@ -140,7 +141,10 @@ export class BackupsService {
       return null;
     }
     const { otherBackups } = await this.status();
-    return otherBackups.find(backup => backup.serverName) ?? null;
+    const readable = otherBackups.filter(backup => backup.serverName);
+    // One that is dated in the future was made by a wrong clock, maybe long ago.
+    const isPast = ({ madeAt }) => madeAt <= this.clock.now();
+    return readable.find(isPast) ?? readable[0] ?? null;
   }
 
   /** For every page of the console. It leaves a household's backup disk asleep. */

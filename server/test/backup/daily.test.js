@@ -115,6 +115,12 @@ test("backups dated in the future neither prevent nor push out today's", async (
   assert.ok(dayjs(server.clock.now()).isSame(backups.at(-1).madeAt, 'day'));
 });
 
+test("a backup that a clock once ahead dated this evening is not today's", async () => {
+  await leave([folder.nameFor(dayjs(server.clock.now()).hour(20).toDate())]);
+  await check();
+  assert.equal((await keptNames()).length, 2);
+});
+
 test("other files in the folder, another server's backups too, are left alone", async () => {
   const others = [
     'notes.txt',

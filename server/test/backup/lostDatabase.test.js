@@ -70,6 +70,16 @@ describe('a server that starts on an empty database', () => {
     assert.ok(message.includes(`npm run restore -- "${files[0]}"`));
   });
 
+  test('passes over an earlier backup from a clock that was ahead', async t => {
+    const server = await household(t);
+    server.clock.advance(30 * DAY_MS);
+    await backUp(server);
+    server.clock.advance(-29 * DAY_MS);
+    const latest = await backUp(server);
+    await loseDatabase(server);
+    assert.equal((await offerOf(server)).name, path.basename(latest));
+  });
+
   test('passes over a newest backup that cannot be read', async t => {
     const { server, files } = await afterLoss(t);
     await fs.writeFile(files[0], 'Milk, eggs, lamp oil');
