@@ -51,6 +51,7 @@ export const OWNER_ROUTES = [
   'DELETE /pairing-codes/{id}',
   'POST /pairing-window',
   'GET /devices',
+  'POST /devices/{id}/confirmation',
   'PATCH /devices/{id}',
   'DELETE /devices/{id}',
   'PATCH /profiles/{id}',
