@@ -78,7 +78,7 @@ test('away from home, a removed folder is not offered again', async () => {
 test('away from home, the form for a subscription says first what it takes', async () => {
   await openFromAway(<SubscriptionsScreen route={{}} />);
   await tap('Add a playlist');
-  expect(screen.getByText(/only an address on the internet/)).toBeOnTheScreen();
+  expect(screen.getByText(/must be on the internet/)).toBeOnTheScreen();
 });
 
 test('away from home, the relay cannot be changed', async () => {

@@ -69,18 +69,16 @@ export class SubscribedItemsRepository {
    * Adds entries, or updates those whose `matchKey` is known, all or none. An
    * entry needs `matchKey` and `title`; `rowOf` lists what else it may have.
    */
-  save(subscriptionId, kind, entries) {
-    return this.db.transaction(async queries => {
-      const stored = await queries.many(sql`
-        select entry_digest as digest from items
-        where subscription_id = ${subscriptionId} and kind = ${kind}
-          and match_key is not null and not missing`);
-      const digests = new Set(stored.map(({ digest }) => digest));
-      for (const batch of chunk(uniqBy(entries, 'matchKey'), ROWS_AT_ONCE)) {
+  async save(subscriptionId, kind, entries) {
+    const changed = await this.#changedAmong(
+      subscriptionId,
+      kind,
+      uniqBy(entries, 'matchKey'),
+    );
+    await this.db.transaction(async queries => {
+      for (const batch of chunk(changed, ROWS_AT_ONCE)) {
         const rows = JSON.stringify(
-          batch
-            .filter(entry => !digests.has(this.addresses.digestOf(entry)))
-            .map(entry => rowOf(entry, this.addresses)),
+          batch.map(entry => rowOf(entry, this.addresses)),
         );
         await queries.run(sql`
           insert into items (subscription_id, kind, match_key, added_at, ${columns()})
@@ -144,6 +142,17 @@ export class SubscribedItemsRepository {
         ...this.addresses.openSubscription(item),
         remote: this.addresses.openRemote(item.remote),
       }
+    );
+  }
+
+  async #changedAmong(subscriptionId, kind, entries) {
+    const stored = await this.db.many(sql`
+      select entry_digest from items
+      where subscription_id = ${subscriptionId} and kind = ${kind}
+        and match_key is not null and not missing`);
+    const digests = new Set(stored.map(item => item.entryDigest));
+    return entries.filter(
+      entry => !digests.has(this.addresses.digestOf(entry)),
     );
   }
 }

@@ -28,7 +28,7 @@ async function assertRefused(call) {
 }
 
 for (const type of ['podcast', 'radio', 'iptv']) {
-  test(`a ${type} address at home is refused from away`, () =>
+  test(`for ${type}, an address at home is refused from away`, () =>
     assertRefused(addFromAway(type, home.neighbour.url)));
 }
 

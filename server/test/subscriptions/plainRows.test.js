@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import sql from 'sql-template-tag';
+import { releasedFile } from '../../../test/released/readReleased';
+import { restoreBackup } from '../../src/backup/restoreBackup';
 import { migrate } from '../../src/core/migrate';
-import { withDatabase } from '../backup/support';
+import { newComputer, withDatabase } from '../backup/support';
 import { startSite } from '../support/site';
 import { prepareServer } from '../support/testServer';
 import { tablesHolding } from './support/holding';
@@ -78,4 +80,15 @@ test('after an upgrade, the same address is the same subscription with the same 
     .post('/subscriptions', { type: 'podcast', sourceUrl: addressOf('/feed') })
     .expect(201);
   assert.deepEqual([body.id, body.itemCount], [subscriptionId, 1]);
+});
+
+test("restoring the first release's backup leaves no password in any table", async t => {
+  const computer = await newComputer(t);
+  await restoreBackup(releasedFile('backup.tar.gz'), computer);
+  for (const password of ['feed-password', 'iptv-password']) {
+    assert.deepEqual(
+      await withDatabase(computer, db => tablesHolding(db, password)),
+      [],
+    );
+  }
 });

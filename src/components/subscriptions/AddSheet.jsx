@@ -5,8 +5,7 @@ import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
-const WHILE_AWAY =
-  'Away from home, only an address on the internet can be added.';
+const WHILE_AWAY = 'Away from home, the address must be on the internet.';
 
 /** The frame of each way to add. `header(isDirty)` goes above the form's fields. */
 export function AddSheet({
