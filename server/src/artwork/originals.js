@@ -73,6 +73,7 @@ export class Originals {
       return {
         image: await this.images.open(
           await this.#bytesOf(item, picture, options),
+          options,
         ),
       };
     } catch (error) {
