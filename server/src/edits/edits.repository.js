@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { handDownRatings, takeBackRatings } from './seasonRatings.sql';
 
 // Any write to an item has the `lay_edits_over_item` trigger work its
 // corrections out again, also one that takes nothing from `edits`.
@@ -61,7 +62,9 @@ export class EditsRepository {
 
   /** `overruled` columns lose their earlier corrections anywhere in the folder. */
   editFolder({ sourceId, folder }, edits, overruled) {
+    const isThisFolder = sql`f.source_id = ${sourceId} and f.folder = ${folder}`;
     return this.db.transaction(async queries => {
+      await queries.run(takeBackRatings(isThisFolder));
       await queries.run(sql`
         update folder_edits set edits = edits - ${overruled}::text[]
         where ${inFolder(sourceId, folder)}`);
@@ -75,7 +78,13 @@ export class EditsRepository {
         sql`${inFolder(sourceId, folder)} and edits ?| ${overruled}::text[]`,
         overruled,
       );
-      return relayEdits(queries, inFolder(sourceId, folder), overruled);
+      const itemCount = await relayEdits(
+        queries,
+        inFolder(sourceId, folder),
+        overruled,
+      );
+      await queries.run(handDownRatings(isThisFolder));
+      return itemCount;
     });
   }
 }

@@ -53,3 +53,40 @@ test("a folder's new rating reaches the episodes of a series that was rated by i
     .expect(200);
   assert.equal((await forbiddenAmong(series.episodes)).length, 3);
 });
+
+/** Its series is rated G, and then its season's folder R. */
+async function episodeInRatedSeason() {
+  const [series] = await home.seed({
+    title: 'Ferry',
+    kind: 'series',
+    folder: 'Ferry',
+  });
+  const { id: parentId, sourceId } = series;
+  const folder = 'Ferry/Season 2';
+  const [episode] = await home.seed({
+    title: 'Storm',
+    kind: 'episode',
+    parentId,
+    sourceId,
+    folder,
+  });
+  await home.owner.patch(`/items/${parentId}`, { ageRating: 'G' }).expect(204);
+  await home.owner
+    .put(`/sources/${sourceId}/edits`, { folder, ageRating: 'R' })
+    .expect(200);
+  return episode;
+}
+
+test("a season's folder can be rated stricter than its series", async () => {
+  const episode = await episodeInRatedSeason();
+  assert.deepEqual(await forbiddenAmong([episode]), [episode.id]);
+});
+
+test("undoing that gives the episodes their series' rating again", async () => {
+  const { id, sourceId, folder } = await episodeInRatedSeason();
+  await home.owner
+    .delete(`/sources/${sourceId}/edits`)
+    .query({ folder })
+    .expect(204);
+  assert.equal((await home.read(`/items/${id}`)).ageRating, 'G');
+});

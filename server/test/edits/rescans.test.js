@@ -52,6 +52,19 @@ describe('corrections and later scans', () => {
     assert.equal((await inFull(movie)).title, 'Theirs');
   });
 
+  it("gives a later episode its season's rating, where that is stricter than its series'", async () => {
+    const folder = 'Storms/Season 2';
+    const source = await sourceWith('tv', `${folder}/Storms S02E01 Swell.mp4`);
+    const series = await findItem(owner, 'series', 'Storms');
+    await owner.patch(`/items/${series.id}`, { ageRating: 'G' }).expect(204);
+    await owner
+      .put(`/sources/${source.id}/edits`, { folder, ageRating: 'R' })
+      .expect(200);
+    await source.add(`${folder}/Storms S02E02 Gale.mp4`);
+    const later = await findItem(owner, 'episode', 'Gale');
+    assert.equal((await inFull(later)).ageRating, 'R');
+  });
+
   it("gives a file that arrives later its folder's rating", async () => {
     const source = await sourceWith('movies', 'Kids/Kittens (2001).mp4');
     await owner

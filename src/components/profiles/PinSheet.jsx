@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { pin as pinRule } from '../../../contract/profiles';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Avatar } from '../ui/Avatar';
 import { Disc } from '../ui/Disc';
 import { Icon } from '../ui/Icon';
@@ -62,12 +63,13 @@ export function PinSheet({ profile, purpose = 'Enter your PIN', onEnter }) {
 
 /** Takes any owner's PIN, and names none, since this device may list none. */
 export function OwnersPinSheet({ purpose, onEnter }) {
+  const { colors } = useTheme();
   return (
     <PinForm
       title="Enter an owner's PIN"
       subtitle={purpose}
       leading={
-        <Disc size={PICTURE_SIZE}>
+        <Disc size={PICTURE_SIZE} fill={colors.brandWash}>
           <Icon icon={Lock} color="brand" />
         </Disc>
       }

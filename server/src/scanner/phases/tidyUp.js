@@ -14,6 +14,7 @@ export async function tidyUp(scan) {
 
   await takeBackRemoved(scan);
   await details.rateCopies(source.id, startedAt);
+  await details.rateArrivalsInSeasons(source.id, startedAt);
   await losses.refreshMissingPlayables(source.id);
   await losses.refreshMissingParents(source.id);
   // An extra is shown only once it has found its owner, whose age rating it takes.

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { handDownRatings } from '../../edits/seasonRatings.sql';
 import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
 import { byIndex } from '../byIndex.sql';
 import { uncorrected } from '../indexing/itemColumns.sql';
@@ -60,6 +61,14 @@ export class DetailsRepository {
         and i.id = v.item_id and v.item_id = any(array(
           select id from items where source_id = ${sourceId} and found_at = ${foundAt}
             and min_age is null and kind <> 'extra'))`);
+  }
+
+  rateArrivalsInSeasons(sourceId, foundAt) {
+    return this.db.run(
+      handDownRatings(
+        sql`f.source_id = ${sourceId} and i.found_at = ${foundAt}`,
+      ),
+    );
   }
 
   /** An artist is as old in the collection as their first track. */
