@@ -73,7 +73,7 @@ export class Locations {
     this.#troubleListeners.push(listener);
   }
 
-  /** `listener({ sourceId, path })` hears of each cloud folder's file that is read whole. */
+  /** `listener({ sourceId, path })` hears of each online-only file that is read whole. */
   onDownload(listener) {
     this.#onDownload = listener;
   }
