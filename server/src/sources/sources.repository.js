@@ -27,6 +27,12 @@ export class SourcesRepository {
     return this.db.one(sql`${withCounts} and s.id = ${id}`);
   }
 
+  inUseAmong(ids) {
+    return this.db.many(
+      sql`select id from sources s where id = any(${ids}) and ${isInUse}`,
+    );
+  }
+
   locationsOfEveryEdition() {
     return this.db.many(sql`
       select id, name, location, ${isInUse} as is_in_use from sources s

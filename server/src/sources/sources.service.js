@@ -161,12 +161,14 @@ export class SourcesService {
     return this.#oneAtATime(async () => {
       await this.#require(id);
       const copyIds = await this.removed.copiesOf(id);
+      const ids = [id, ...copyIds];
       try {
-        await Promise.all([id, ...copyIds].map(one => this.scanner.stop(one)));
+        await Promise.all(ids.map(one => this.scanner.stop(one)));
         await this.removed.remove(id, copyIds);
         this.locations.forget(id);
       } finally {
-        await this.scanner.followEdition();
+        const inUse = await this.repository.inUseAmong(ids);
+        inUse.forEach(source => this.scanner.start(source.id));
       }
     });
   }
