@@ -11,9 +11,12 @@ import { PairingService } from './pairing/pairing.service';
 import { startServer } from './startServer';
 
 async function offerBackup(backups) {
-  const offered = await backups.offer();
-  if (offered) {
-    console.log(describeOffer(offered));
+  const { offeredBackup, offerProblem } = await backups.offer();
+  if (offerProblem) {
+    console.log(offerProblem);
+  }
+  if (offeredBackup) {
+    console.log(describeOffer(offeredBackup));
   }
 }
 

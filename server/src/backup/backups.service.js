@@ -135,22 +135,29 @@ export class BackupsService {
     };
   }
 
-  /** The newest backup that can be read, for a server on which nothing is set up. Otherwise null. */
+  /**
+   * For a server on which nothing is set up: the newest backup that can be read,
+   * and any problem with the folder, which may hold a newer one.
+   */
   async offer() {
     if (await this.repository.household()) {
-      return null;
+      return { offeredBackup: null, offerProblem: null };
     }
-    const { otherBackups } = await this.status();
+    const { otherBackups, problem } = await this.status();
     const readable = otherBackups.filter(backup => backup.serverName);
     // One that is dated in the future was made by a wrong clock, maybe long ago.
     const isPast = ({ madeAt }) => madeAt <= this.clock.now();
-    return readable.find(isPast) ?? readable[0] ?? null;
+    return {
+      offeredBackup: readable.find(isPast) ?? readable[0] ?? null,
+      offerProblem:
+        problem && `Your latest backups are out of reach. ${problem}`,
+    };
   }
 
   /** For every page of the console. It leaves a household's backup disk asleep. */
   async reminders() {
     return {
-      offeredBackup: await this.offer(),
+      ...(await this.offer()),
       isFolderChosen: await isBackupFolderChosen(this.config),
       waitingCount: await this.repository.countWaitingDevices(),
     };

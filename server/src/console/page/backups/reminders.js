@@ -3,6 +3,7 @@ import { html, when } from '../html.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
 import { row, rowActions } from '../parts/layout.js';
+import { notice } from '../parts/states.js';
 import { restoreButton } from './restore.js';
 
 const card = ({ action, ...content }) =>
@@ -38,9 +39,12 @@ const placeCard = () =>
 
 /** What the owner has yet to do about backups, above the place that is on show. */
 export function backupReminders(data, place) {
-  const { offeredBackup, waitingCount, isFolderChosen } = data;
-  if (offeredBackup) {
-    return offerCard(offeredBackup);
+  const { offeredBackup, offerProblem, waitingCount, isFolderChosen } = data;
+  if (offeredBackup || offerProblem) {
+    return [
+      when(place.id !== 'backups' && offerProblem, notice),
+      when(offeredBackup, offerCard),
+    ];
   }
   return [
     when(place.id !== 'devices' && waitingCount, waitingCard),
