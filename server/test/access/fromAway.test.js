@@ -11,7 +11,6 @@ import {
   routes,
   server,
 } from './support/furnishedServer';
-import { idsNamed } from './support/household';
 import { namesOf } from './support/routes';
 import { callsAbout, callTo, send } from './support/walk';
 import { HOME_ROUTES } from './writtenRoutes';
@@ -42,7 +41,8 @@ function callNaming(route, place) {
 
 async function routesThatShowAPath(ask) {
   const { body: sources } = await server.owner.get('/sources');
-  const ids = [...(await idsNamed(server)), ...sources.map(({ id }) => id)];
+  const { body: films } = await server.owner.get('/library?kind=movie');
+  const ids = [films.items[0], ...sources].map(({ id }) => id);
   const calls = marked('owner')
     .filter(({ method, path }) => method === 'GET' || path.endsWith('/scan'))
     .flatMap(route => callsAbout(route, { ids, words: ['Anything'] }));
@@ -67,6 +67,8 @@ describe("the owner's phone", () => {
   before(async () => {
     [relay, neighbour] = await Promise.all([startLocalRelay(), startSite()]);
     ({ remoteUrl } = await goAway(server, relay.url));
+    const { body: sources } = await server.owner.get('/sources');
+    await server.owner.delete(`/sources/${sources[0].id}`).expect(204);
     const url = neighbour.serve('/search', '{ "results": [] }');
     await server.owner.put('/podcasts/directory', { url }).expect(200);
   });
@@ -83,6 +85,7 @@ describe("the owner's phone", () => {
       send(server, server.owner, calls),
     );
     assert.ok(showing.includes('GET /sources gave 200'));
+    assert.ok(showing.includes('GET /removed-sources gave 200'));
   });
 
   for (const [way, ask] of Object.entries(WAYS_IN)) {
