@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
+import { createPhone } from '../support/phone';
 import { OWNER_PIN, startTestServer } from '../support/testServer';
 
 let server;
@@ -64,6 +65,24 @@ test("a second owner's PIN does as well as the first's", async () => {
   const partner = await addProfile({ isOwner: true, pin: '9753' });
   await open(await childsTablet(), await addProfile(), '9753').expect(200);
   await server.owner.delete(`/profiles/${partner.id}`).expect(204);
+});
+
+test("an owner's PIN works on a tablet that lists no owner", async () => {
+  const [young, older] = [
+    await addProfile({ ageLimit: 7 }),
+    await addProfile({ ageLimit: 12 }),
+  ];
+  const invitation = await server.owner.post('/pairing-codes', {
+    profileIds: [young.id, older.id],
+  });
+  const { body } = await server.stranger.post('/pair', {
+    deviceName: 'Tablet',
+    code: invitation.body.code,
+  });
+  const tablet = await server.openProfile(createPhone(server.url, body), young);
+  await open(tablet, server.owner.profile, OWNER_PIN).expect(404);
+  await open(tablet, older).expect(403);
+  await open(tablet, older, OWNER_PIN).expect(200);
 });
 
 test("every way of trying an owner's PIN counts toward one lockout", async () => {
