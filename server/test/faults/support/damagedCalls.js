@@ -4,6 +4,7 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { writeCursor } from '../../../src/items/cursors';
 import { sample } from './seed';
+import { OWNER_PIN } from '../../support/testServer';
 
 const NUMBERS = [-1, 0, 0.5, 2 ** 15, 2 ** 31, 2 ** 53 - 1, 1e-320, 1e308];
 const DAYS = ['0000-01-01', '0001-01-01', '2026-02-30', '9999-12-31'];
@@ -45,10 +46,12 @@ const PLACES = ['path', 'webdav', 's3'];
 const neededKeysOf = ({ properties = {}, required = [] }) => [
   ...required,
   ...PLACES.filter(key => key in properties).slice(0, 1),
+  // A route that takes only a PIN may refuse a call without it.
+  ...(Object.keys(properties).join() === 'pin' ? ['pin'] : []),
 ];
 
 // The name is one that the library knows.
-const SOUND_TEXTS = { pin: '1234', name: 'Busy Actor' };
+const SOUND_TEXTS = { pin: OWNER_PIN, name: 'Busy Actor' };
 
 function soundValue(name, schema, stuff) {
   const byType = {

@@ -8,14 +8,24 @@ import sql from 'sql-template-tag';
 import { databaseUrlFor } from '../../../../dev/databases';
 import { furnish } from '../../access/support/household';
 import { send } from '../../access/support/walk';
+import { episode, rss } from '../../subscriptions/support/rss';
+import { addSource } from '../../support/library';
+import { makeClip } from '../../support/media';
 import { scratchFolder } from '../../support/scratch';
 import { startTestServer } from '../../support/testServer';
 import { callWith, damagedCalls } from './damagedCalls';
 
 const SPARE = 'Spare';
 
-// Each of these takes away something that the calls before it need.
-const LAST_ROUTES = ['PATCH /server', 'DELETE /session', 'DELETE /pair'];
+const LAST_ROUTES = [
+  // These bring back what the DELETE routes have removed.
+  'POST /removed-sources/{id}/restore',
+  'POST /removed-subscriptions/{id}/restore',
+  // Each of these takes away something that the calls before it need.
+  'PATCH /server',
+  'DELETE /session',
+  'DELETE /pair',
+];
 
 /** Should a new field hold an address, its damaged text still goes nowhere. */
 function refuseNameLookups() {
@@ -29,11 +39,24 @@ function refuseNameLookups() {
   mock.method(dns.promises, 'lookup', host => assert.fail(`Looked up ${host}`));
 }
 
+async function addRemovedThings({ owner }, site) {
+  const folder = scratchFolder();
+  await makeClip(`${folder}/Removed.mp4`, { durationSec: 1 });
+  const source = await addSource(owner, 'movies', folder);
+  await owner.delete(`/sources/${source.id}`).expect(204);
+  const sourceUrl = site.serve('/removed', rss(episode(2)));
+  const { body } = await owner
+    .post('/subscriptions', { type: 'podcast', sourceUrl })
+    .expect(201);
+  await owner.delete(`/subscriptions/${body.id}`).expect(204);
+}
+
 /** A server that has something of every sort and a `sparePhone`, and can reach only `site`. */
 export async function startServerToTry(site) {
   refuseNameLookups();
   const server = await startTestServer({ ytDlpCommand: ['no-such-program'] });
   await furnish(server, site);
+  await addRemovedThings(server, site);
   await server.owner.post('/playlists', { name: SPARE }).expect(201);
   const { body: profile } = await server.owner
     .post('/profiles', { name: SPARE })
@@ -51,8 +74,8 @@ export async function realIds({ db }) {
   const rows = await db.many(sql`
     (select distinct on (kind) id from items order by kind, added_at desc)
     union all (select id from channels limit 1)
-    union all (select id from sources limit 1)
-    union all (select id from subscriptions limit 1)
+    union all (select distinct on (removed_at) id from sources order by removed_at, created_at)
+    union all (select distinct on (removed_at) id from subscriptions order by removed_at, created_at)
     union all select id from playlists
     union all select id from playlist_files
     union all select id from profiles where not is_owner
