@@ -31,7 +31,7 @@ const COLUMNS = [
 const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
 const GIVEN = columns('excluded.');
 
-const rowOf = (entry, addresses) => ({
+const rowOf = (entry, digest, { artwork, remote }) => ({
   match_key: entry.matchKey,
   parent_id: entry.parentId,
   title: entry.title,
@@ -46,11 +46,9 @@ const rowOf = (entry, addresses) => ({
   duration_sec: entry.durationSec,
   age_rating: entry.ageRating,
   min_age: entry.minAge,
-  ...addresses.sealItem(entry.remote, {
-    primary: entry.pictureUrl,
-    backdrop: entry.backdropUrl,
-  }),
-  entry_digest: addresses.digestOf(entry),
+  artwork,
+  remote,
+  entry_digest: digest,
   is_live: entry.isLive ?? false,
   missing: false,
   added_at: entry.addedAt,
@@ -78,7 +76,9 @@ export class SubscribedItemsRepository {
     await this.db.transaction(async queries => {
       for (const batch of chunk(changed, ROWS_AT_ONCE)) {
         const rows = JSON.stringify(
-          batch.map(entry => rowOf(entry, this.addresses)),
+          batch.map(({ entry, digest }) =>
+            rowOf(entry, digest, this.#seal(entry)),
+          ),
         );
         await queries.run(sql`
           insert into items (subscription_id, kind, match_key, added_at, ${columns()})
@@ -145,14 +145,18 @@ export class SubscribedItemsRepository {
     );
   }
 
+  #seal({ remote, pictureUrl: primary, backdropUrl: backdrop }) {
+    return this.addresses.sealItem(remote, { primary, backdrop });
+  }
+
   async #changedAmong(subscriptionId, kind, entries) {
     const stored = await this.db.many(sql`
       select entry_digest from items
       where subscription_id = ${subscriptionId} and kind = ${kind}
         and match_key is not null and not missing`);
     const digests = new Set(stored.map(item => item.entryDigest));
-    return entries.filter(
-      entry => !digests.has(this.addresses.digestOf(entry)),
-    );
+    return entries
+      .map(entry => ({ entry, digest: this.addresses.digestOf(entry) }))
+      .filter(({ digest }) => !digests.has(digest));
   }
 }
