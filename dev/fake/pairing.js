@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pairRequest } from '../../contract/pairing';
-import { needsOwnersPinToSignOut } from '../../contract/profileLimits';
 import { deviceRoutes } from './devices';
 import { codeOfTap, endCode, invitationRoutes } from './invitations';
-import { checkOwnersPin, lastProfileOn } from './locks';
 import { parseOrRefuse, refuse } from './refuse';
 import { describeServer } from './server';
 
@@ -47,11 +45,7 @@ export function pairingRoutes({ route, state }) {
     };
   });
 
-  route('DELETE /pair', 'device', request => {
-    const { device } = request;
-    if (needsOwnersPinToSignOut(lastProfileOn(state, device))) {
-      checkOwnersPin(state, request);
-    }
+  route('DELETE /pair', 'device', ({ device }) => {
     state.devices = state.devices.filter(other => other !== device);
   });
 

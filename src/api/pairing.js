@@ -5,8 +5,7 @@ export const pairDevice = (client, { deviceName, code }) =>
 export const findHome = (relayClient, code) =>
   relayClient.post('find-home', { body: { code } });
 
-export const unpairDevice = (client, pin, options) =>
-  client.delete('pair', { ...options, body: pin && { pin } });
+export const unpairDevice = (client, options) => client.delete('pair', options);
 
 export const fetchDevices = (client, { signal }) =>
   client.get('devices', { signal });

@@ -9,7 +9,6 @@ import {
   hostOf,
   isRelayBase,
 } from '../lib/serverAddress';
-import { isPinRefusal } from './createLocks';
 
 const BRIEF = { timeoutMs: 8000 };
 
@@ -137,11 +136,7 @@ export function createPairing({
     if (needsOwnersPinToSignOut(session.lastProfile())) {
       await locks.checkOwnersPin(ownersPin);
     }
-    await unpairDevice(deviceClient, ownersPin, BRIEF).catch(error => {
-      if (isPinRefusal(error)) {
-        throw error;
-      }
-    });
+    await Promise.allSettled([unpairDevice(deviceClient, BRIEF)]);
     await session.end();
   }
 

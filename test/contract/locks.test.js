@@ -27,16 +27,9 @@ onBothServers(home => {
     assert.equal(await tablet.statusOf(line, { pin: OWNER_PIN }), 200);
   });
 
-  test("a child's tablet signs out only with an owner's PIN", async () => {
+  test("a child's tablet can end its own token, which erases nothing", async () => {
     const tablet = await childsTablet();
-    assert.deepEqual(
-      [
-        await tablet.statusOf('DELETE /pair'),
-        await tablet.statusOf('DELETE /pair', { pin: '0000' }),
-        await tablet.statusOf('DELETE /pair', { pin: OWNER_PIN }),
-      ],
-      [403, 403, 204],
-    );
+    assert.equal(await tablet.statusOf('DELETE /pair'), 204);
   });
 
   test("an owner's PIN is answered with the lock that it fits", async () => {

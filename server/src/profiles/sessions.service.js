@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import { isLockoutRunning } from '../../../contract/lockouts';
 import {
   needsOwnersPinToOpen,
-  needsOwnersPinToSignOut,
   OWNERS_PIN_NEEDED,
 } from '../../../contract/profileLimits';
 import { LimitsStamp } from '../access/limitsStamp';
@@ -67,16 +66,10 @@ export class SessionsService {
     return { ownerLocks: owners.map(describeLock), openedProfileIds };
   }
 
-  /** For a phone that knows more than the server: it may have opened a limited profile offline. */
+  /** For what a phone guards itself: Sign out, and leaving a limited profile that it opened offline. */
   async checkOwnersPin(pin) {
     const owner = await this.#oneAtATime(() => this.#checkOwnersPin(pin));
     return { lockId: lockIdOf(owner.pinHash) };
-  }
-
-  async checkSignOut(deviceId, pin) {
-    if (needsOwnersPinToSignOut(await this.repository.lastOpenOn(deviceId))) {
-      await this.checkOwnersPin(pin);
-    }
   }
 
   async #checkOwnersPin(pin) {

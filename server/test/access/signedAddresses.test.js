@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import difference from 'lodash/difference';
-import { OWNER_PIN } from '../support/testServer';
 import { described, ticketsIn } from './support/answers';
 import {
   assertAllGive,
@@ -96,7 +95,7 @@ describe('every signed address', () => {
   });
 
   test('is refused once its phone has signed out', async () => {
-    await viewer.delete('/pair', { pin: OWNER_PIN }).expect(204);
+    await viewer.delete('/pair').expect(204);
     await assertVoid(signedCalls());
   });
 });

@@ -91,7 +91,7 @@ test("every way of trying an owner's PIN counts toward one lockout", async () =>
   await open(tablet, guest, '0000').expect(403);
   await open(tablet, await addProfile(), '0001').expect(403);
   await open(tablet, server.owner.profile, '0002').expect(403);
-  await tablet.delete('/pair', { pin: '0003' }).expect(403);
+  await tablet.post('/locks/owners-pin', { pin: '0003' }).expect(403);
   await tablet.post('/locks/owners-pin', { pin: '0004' }).expect(403);
   await open(tablet, guest, OWNER_PIN).expect(429);
 });
