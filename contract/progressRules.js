@@ -12,6 +12,9 @@ export const SECOND_TAP_MS = 10 * 60_000;
 /** Readings of one clock that are further apart than this mean that it was set. */
 export const CLOCK_SLACK_MS = 60_000;
 
+/** The header in which a phone gives the time by its own clock, in milliseconds since 1970. */
+export const PHONE_TIME = 'X-Phone-Time';
+
 export const isUnderWay = progress =>
   progress?.positionSec > BEGUN_AFTER_SEC && !progress.finished;
 

@@ -32,6 +32,14 @@ test('a call carries the token and the profile in its headers', async () => {
   });
 });
 
+test("a call gives the time by the phone's own clock", async () => {
+  const home = answering(200, {});
+  const startedMs = Date.now();
+  await setUp(home).client.get('home');
+  const { headers } = home.handle.mock.calls[0][0];
+  expect(Number(headers['x-phone-time'])).toBeGreaterThanOrEqual(startedMs);
+});
+
 test.each([
   [
     422,

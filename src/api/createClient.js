@@ -1,4 +1,5 @@
 import { LIMITS_STAMP } from '../../contract/profileLimits';
+import { PHONE_TIME } from '../../contract/progressRules';
 import { noAnswer, toApiError } from './ApiError';
 import { createCallKeys } from './createCallKeys';
 import { isWaitingRefusal } from './waiting';
@@ -160,6 +161,7 @@ export function createClient({
       headers: {
         ...options.headers,
         Authorization: `Bearer ${token}`,
+        [PHONE_TIME]: String(Date.now()),
         ...(profileId && { 'X-Profile-Id': profileId }),
       },
     };

@@ -22,15 +22,18 @@ export class ClockRepository {
     this.db = db;
   }
 
-  /** The last span that began by `now`, and all later ones as one. Either may be null. */
-  async spansRound(now) {
-    const before = await this.db.one(sql`
+  /** The last span that began by `now`, or null. */
+  lastSpanBy(now) {
+    return this.db.one(sql`
       select * from clock_spans where started_at <= ${now}
       order by started_at desc limit 1`);
-    const ahead = await this.db.one(sql`
+  }
+
+  /** All spans that began at `from` or later as one, or null. */
+  spansFrom(from) {
+    return this.db.one(sql`
       select min(started_at) as started_at, max(ended_at) as ended_at
-      from clock_spans where started_at > ${now} having count(*) > 0`);
-    return { before, ahead };
+      from clock_spans where started_at >= ${from} having count(*) > 0`);
   }
 
   saveSpan(startedAt, endedAt) {
@@ -52,18 +55,22 @@ export class ClockRepository {
     return at;
   }
 
-  /** Moves back every date from `from` to `until`, and forgets the spans ahead. */
-  moveDatesBack({ from, until, shiftMs }, now) {
+  /**
+   * Moves every date from `from` on back by `shiftMs`, to between `earliest` and
+   * `latest`, and forgets the spans of that time.
+   */
+  moveDatesBack({ from, shiftMs, earliest, latest }) {
+    const shift = sql`${shiftMs} * interval '1 millisecond'`;
     return this.db.transaction(async db => {
       for (const [table, names] of Object.entries(DATES)) {
         for (const column of names.map(name => raw(name))) {
           await db.run(sql`
             update ${raw(table)} set ${column} =
-              least(${now}, ${column} - ${shiftMs} * interval '1 millisecond')
-            where ${column} between ${from} and ${until}`);
+              least(${latest}, greatest(${earliest}, ${column} - ${shift}))
+            where ${column} >= ${from}`);
         }
       }
-      await db.run(sql`delete from clock_spans where started_at > ${now}`);
+      await db.run(sql`delete from clock_spans where started_at >= ${from}`);
     });
   }
 }

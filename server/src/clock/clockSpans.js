@@ -5,17 +5,13 @@ import { CLOCK_SLACK_MS } from '../../../contract/progressRules';
 /** The clock is read at least hourly. A longer gap is a sleep, a stop or a leap. */
 export const SPAN_GAP_MS = 2 * 60 * 60_000;
 
-/**
- * Whether a clock that has gone back was wrong before, rather than now. It was
- * if the server has never run at `now`, and the span `ahead` fits in the gap
- * since the span `before`.
- */
-export const wasAhead = ({ before, ahead }, now) =>
-  Boolean(before) &&
-  before.endedAt <= now &&
-  ahead.endedAt - ahead.startedAt <= now - before.endedAt + SPAN_GAP_MS;
+/** Two clocks agree when they are this close. No date nearer than this is corrected. */
+export const AGREEMENT_MS = 15 * 60_000;
 
-/** How far back the span `ahead` goes, to follow `lastRightAt` and be over by `now`. */
+/**
+ * How far back to move the dates of the span `ahead`. They go just after
+ * `lastRightAt`, or earlier if they would otherwise still reach past `now`.
+ */
 export function shiftMsOf(ahead, lastRightAt, now) {
   const toFollowMs = ahead.startedAt - lastRightAt - 1;
   const toEndMs = ahead.endedAt - now;

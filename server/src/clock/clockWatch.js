@@ -1,22 +1,32 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { CLOCK_SLACK_MS } from '../../../contract/progressRules';
-import { Clock } from '../core/clock';
+import { CLOCK_SLACK_MS, PHONE_TIME } from '../../../contract/progressRules';
+import { Clock, msBetween } from '../core/clock';
 import { Log } from '../core/log';
 import { Jobs } from '../jobs/jobs';
 import { ClockRepository } from './clock.repository';
-import { shiftMsOf, SPAN_GAP_MS, wasAhead } from './clockSpans';
+import { AGREEMENT_MS, shiftMsOf, SPAN_GAP_MS } from './clockSpans';
+
+const isConfirmedBy = (request, now) =>
+  Boolean(request.viewer) &&
+  msBetween(Number(request.get(PHONE_TIME)), now) < AGREEMENT_MS;
+
+/** From here on, a date is in the future by every clock that agrees with `now`. */
+const futureOf = now => new Date(now.getTime() + AGREEMENT_MS);
 
 /**
- * Notes when the server runs. When the clock comes back from a time ahead, it
- * corrects what was dated then, which would otherwise head every list.
+ * Notes when the server runs, and corrects what was dated while its clock was
+ * ahead, which would otherwise head every list. The server alone cannot tell a
+ * clock that was ahead from one that is behind, so it changes nothing until a
+ * paired phone's clock agrees with its own.
  */
 @Injectable()
 @Dependencies(ClockRepository, Clock, Jobs, Log)
 export class ClockWatch {
   #inTurn = pLimit(1);
   #checkedAt = null;
-  #correcting;
+  #checkingSetBack;
+  #hasRunAhead = false;
 
   constructor(repository, clock, jobs, log) {
     this.repository = repository;
@@ -34,47 +44,57 @@ export class ClockWatch {
     return this.#inTurn(() => {});
   }
 
-  /** A request waits for the check only where the clock has gone back. */
+  /** A request waits only where the clock has gone back. */
   async intercept(context, handler) {
-    const sinceMs = this.clock.now() - this.#checkedAt;
-    if (sinceMs < 0) {
-      this.#correcting = this.#check();
-    } else if (sinceMs > CLOCK_SLACK_MS) {
+    const request = context.switchToHttp().getRequest();
+    const now = this.clock.now();
+    if (now < this.#checkedAt) {
+      this.#checkingSetBack = this.#check();
+    } else if (now - this.#checkedAt > CLOCK_SLACK_MS) {
       this.#check();
     }
-    await this.#correcting;
+    await this.#checkingSetBack;
+    if (this.#hasRunAhead && isConfirmedBy(request, now)) {
+      await this.#tryInTurn(() => this.#correctDates(now));
+    }
     return handler.handle();
+  }
+
+  #tryInTurn(work) {
+    return this.#inTurn(work).catch(err =>
+      this.log.warn({ err }, "Could not check the server's clock"),
+    );
   }
 
   #check() {
     const now = this.clock.now();
     this.#checkedAt = now;
-    return this.#inTurn(() => this.#note(now)).catch(err =>
-      this.log.warn({ err }, "Could not check the server's clock"),
-    );
+    return this.#tryInTurn(() => this.#note(now));
   }
 
   async #note(now) {
-    const { before, ahead } = await this.repository.spansRound(now);
-    if (ahead && !wasAhead({ before, ahead }, now)) {
-      // The clock is behind, and the dates will be right again when it returns.
-      return;
+    const before = await this.repository.lastSpanBy(now);
+    const ahead = await this.repository.spansFrom(futureOf(now));
+    this.#hasRunAhead = ahead !== null;
+    // The end of `before` is where those dates belong, so it stays until they have moved.
+    if (!ahead) {
+      const goesOn = before && now - before.endedAt <= SPAN_GAP_MS;
+      await this.repository.saveSpan(goesOn ? before.startedAt : now, now);
     }
-    if (ahead) {
-      await this.#correctDates({ before, ahead }, now);
-    }
-    const goesOn = before && now - before.endedAt <= SPAN_GAP_MS;
-    await this.repository.saveSpan(goesOn ? before.startedAt : now, now);
   }
 
-  async #correctDates({ before, ahead }, now) {
-    const lastRightAt = await this.repository.lastActAt(before.endedAt, now);
-    const wrongDates = {
-      from: new Date(Math.max(ahead.startedAt - SPAN_GAP_MS, now)),
-      until: new Date(ahead.endedAt.getTime() + SPAN_GAP_MS),
-      shiftMs: shiftMsOf(ahead, lastRightAt, now),
-    };
-    await this.repository.moveDatesBack(wrongDates, now);
-    this.log.info(wrongDates, 'Corrected the dates of a clock that was ahead');
+  async #correctDates(now) {
+    const from = futureOf(now);
+    const ahead = await this.repository.spansFrom(from);
+    if (ahead) {
+      const before = await this.repository.lastSpanBy(now);
+      const earliest = before?.endedAt;
+      const lastRightAt = await this.repository.lastActAt(earliest, now);
+      const shiftMs = shiftMsOf(ahead, lastRightAt ?? now, now);
+      const move = { from, shiftMs, earliest, latest: now };
+      await this.repository.moveDatesBack(move);
+      this.log.info(move, 'Corrected the dates of a clock that was ahead');
+    }
+    await this.#note(now);
   }
 }
