@@ -4,6 +4,7 @@ import { CHANNEL_KINDS } from '../../../contract/channels';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId } from '../items/items.sql';
+import { currentIdsOf } from '../items/references.sql';
 import { matching } from './rules.sql';
 
 const COLUMNS = sql`id, number, name, rules, play_order as "order", schedule_epoch`;
@@ -61,6 +62,10 @@ export class ChannelsRepository {
 
   remove(id) {
     return this.db.run(sql`delete from channels where id = ${id}`);
+  }
+
+  currentIdsOf(itemIds) {
+    return currentIdsOf(this.db, itemIds);
   }
 
   /** The kinds of which the library holds something that the viewer may not see. */

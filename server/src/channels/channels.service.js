@@ -4,6 +4,7 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
 import pLimit from 'p-limit';
 import { fieldsAfter, NO_MATCHES } from '../../../contract/channels';
 import { Clock } from '../core/clock';
@@ -51,13 +52,14 @@ export class ChannelsService {
     await this.jobs.add(EXTEND_JOB, {}, { jobKey: EXTEND_JOB });
   }
 
-  create(fields) {
+  create(given) {
     return this.#inTurn(async () => {
       if ((await this.channels.all()).length >= MAX_CHANNELS) {
         throw new UnprocessableEntityException(
           `A server has room for ${MAX_CHANNELS} channels. Delete one first.`,
         );
       }
+      const fields = await this.withCurrentIds(given);
       const plan = await this.#requirePlan(fields);
       return this.#save(extendSchedule(EMPTY_SCHEDULE, plan), queries =>
         this.channels.insert(queries, fields, new Date(plan.nowMs)),
@@ -72,7 +74,7 @@ export class ChannelsService {
       if (!before) {
         throw new NoSuchChannelException();
       }
-      const fields = fieldsAfter(before, changes);
+      const fields = await this.withCurrentIds(fieldsAfter(before, changes));
       const stored = await this.schedules.load(id);
       const schedule = isOnlyRenamed(before, fields)
         ? stored
@@ -141,6 +143,13 @@ export class ChannelsService {
     }
     const mended = mendSchedule(stored, goneIds, plan);
     return isDue ? extendSchedule(mended, plan) : mended;
+  }
+
+  /** A phone's rules may name an item that has since been merged into another. */
+  async withCurrentIds({ rules, ...fields }) {
+    const seriesIds = uniq(await this.channels.currentIdsOf(rules.seriesIds));
+    const itemIds = uniq(await this.channels.currentIdsOf(rules.itemIds));
+    return { ...fields, rules: { ...rules, seriesIds, itemIds } };
   }
 
   /** What the functions in schedule/schedule.js take. */

@@ -77,7 +77,8 @@ export class EditorService {
     return this.repository.choices(viewer, query);
   }
 
-  async preview(viewer, fields) {
+  async preview(viewer, given) {
+    const fields = await this.channels.withCurrentIds(given);
     const plan = await this.channels.planFor(fields);
     const { runs } = extendSchedule(EMPTY_SCHEDULE, plan);
     const first = slotsOf(runs, { limit: PREVIEW_SLOTS });

@@ -3,6 +3,7 @@ import sql, { empty, join } from 'sql-template-tag';
 import { LISTED_KINDS } from '../../../contract/library';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
+import { currentIdOf } from '../items/references.sql';
 
 const favoritesOf = (viewer, kind) => sql`
   favorites f join items i on i.id = f.item_id
@@ -50,6 +51,7 @@ export class FavoritesRepository {
 
   remove(profileId, itemId) {
     return this.db.run(sql`
-      delete from favorites where profile_id = ${profileId} and item_id = ${itemId}`);
+      delete from favorites
+      where profile_id = ${profileId} and item_id = ${currentIdOf(itemId)}`);
   }
 }

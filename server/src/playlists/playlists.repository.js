@@ -4,6 +4,7 @@ import { PLAYLIST_KINDS } from '../../../contract/playlists';
 import { allowedFor, visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId } from '../items/items.sql';
+import { currentIdOf, currentIdsOf } from '../items/references.sql';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;
@@ -61,10 +62,11 @@ const coverIds = viewer => sql`array(
   ) covers order by place limit ${COVER_COUNT})`;
 
 /** Whether `p` has this item, and not hidden from the viewer. */
-const hasItem = (viewer, itemId) => sql`(
-  ${itemId} = any(p.item_ids) and not exists (
-    select from items i where i.id = ${itemId} and not ${allowedFor(viewer)}
-  ))`;
+function hasItem(viewer, itemId) {
+  const id = currentIdOf(itemId);
+  return sql`(${id} = any(p.item_ids) and not exists (
+    select from items i where i.id = ${id} and not ${allowedFor(viewer)}))`;
+}
 
 /** Entries leave as JSON, since pg reads its own array syntax many times slower. */
 @Injectable()
@@ -128,6 +130,10 @@ export class PlaylistsRepository {
       )) as first_ids
       from playlists p
       where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
+  }
+
+  currentIdsOf(itemIds) {
+    return currentIdsOf(this.db, itemIds);
   }
 
   /** Those of `itemIds` that are past the viewer's limits. */

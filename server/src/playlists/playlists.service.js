@@ -62,7 +62,8 @@ export class PlaylistsService {
     return { ...found, ...opening };
   }
 
-  async create(viewer, fields) {
+  async create(viewer, given) {
+    const fields = await this.#withCurrentIds(given);
     await this.#requireAddable(viewer, uniq(fields.itemIds));
     const { id } = await this.repository.add(
       viewer.profile.id,
@@ -72,7 +73,8 @@ export class PlaylistsService {
     return this.get(viewer, id);
   }
 
-  async change(viewer, id, fields) {
+  async change(viewer, id, given) {
+    const fields = await this.#withCurrentIds(given);
     const saving = this.#save(viewer, id, fields);
     if (!fields.itemIds) {
       await saving;
@@ -89,6 +91,13 @@ export class PlaylistsService {
 
   async remove(viewer, id) {
     requireFound(await this.repository.remove(viewer.profile.id, id));
+  }
+
+  /** A phone may name an item that has since been merged into another. */
+  async #withCurrentIds({ itemIds, ...fields }) {
+    return itemIds
+      ? { ...fields, itemIds: await this.repository.currentIdsOf(itemIds) }
+      : fields;
   }
 
   async #save(viewer, id, fields) {

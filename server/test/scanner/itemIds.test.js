@@ -246,6 +246,65 @@ describe("a phone that still holds a merged copy's id", () => {
     assert.deepEqual([progress?.positionSec, isFavorite], [1, true]);
   });
 
+  it('can take the film out of its favorites', async () => {
+    const copy = await mergedCopy();
+    await home.like(copy);
+    await home.owner.delete(`/favorites/${copy.id}`);
+
+    assert.equal((await home.find('movie', 'Harbour')).isFavorite, false);
+  });
+
+  it('gets the film in a playlist that it makes', async () => {
+    const { itemIds } = await home.addPlaylist([await mergedCopy()]);
+
+    assert.deepEqual(itemIds, [(await home.find('movie', 'Harbour')).id]);
+  });
+
+  it('gets the film in a playlist that it saves', async () => {
+    const copy = await mergedCopy();
+    const playlist = await home.addPlaylist([]);
+    const { body } = await home.owner
+      .put(`/playlists/${playlist.id}`, { name: 'Late', itemIds: [copy.id] })
+      .expect(200);
+
+    const { id } = await home.find('movie', 'Harbour');
+    const stored = await home.ask(`/playlists/${playlist.id}`);
+    assert.deepEqual([body.itemIds, stored.itemIds], [[id], [id]]);
+  });
+
+  it('is told which playlists have the film already', async () => {
+    const copy = await mergedCopy();
+    await home.addPlaylist([await home.find('movie', 'Harbour')]);
+
+    const { items } = await home.ask(`/playlists?itemId=${copy.id}`);
+    assert.equal(items[0].hasItem, true);
+  });
+
+  it("gets the film in a channel's preview", async () => {
+    const rules = { itemIds: [(await mergedCopy()).id] };
+    const { body } = await home.owner.post('/channels/preview', { rules });
+
+    assert.equal(body.itemCount, 1);
+  });
+
+  it('gets the film in a channel that it makes', async () => {
+    const copy = await mergedCopy();
+    const { rules } = await home.addChannel({ itemIds: [copy.id] });
+
+    assert.deepEqual(rules.itemIds, [(await home.find('movie', 'Harbour')).id]);
+  });
+
+  it('gets the film once in a channel that it saves', async () => {
+    const copy = await mergedCopy();
+    const { id } = await home.find('movie', 'Harbour');
+    const channel = await home.addChannel({ itemIds: [id] });
+    const { body } = await home.owner
+      .patch(`/channels/${channel.id}`, { rules: { itemIds: [id, copy.id] } })
+      .expect(200);
+
+    assert.deepEqual(body.rules.itemIds, [id]);
+  });
+
   it("is told when the film is rated past a child's limit", async () => {
     const copy = await mergedCopy();
     const child = await home.server.addViewer({
