@@ -39,6 +39,12 @@ export async function fetchForbiddenIds(client, body) {
   return answers.flatMap(answer => answer.forbiddenIds);
 }
 
+/** Tells an item that is past a profile's limits from one that is gone. Both get a 404. */
+export async function isHiddenFrom(client, profileId, itemId) {
+  const body = { profileId, itemIds: [itemId] };
+  return (await fetchForbiddenIds(client, body)).length > 0;
+}
+
 /** Fresh list `items`, and the `forbiddenIds` that are now past the profile's limits. */
 export async function reviewDownloads(client, itemIds) {
   const answers = await postInBatches(client, 'downloads/review', { itemIds });

@@ -26,6 +26,12 @@ export function keepInTouch(services) {
     }
   }
 
+  function onLimitsChange() {
+    checkLimits();
+    progress.retryRefused();
+    favorites.sync();
+  }
+
   function onSessionChange() {
     if (session.get().server?.id !== serverId) {
       serverId = session.get().server?.id;
@@ -75,7 +81,7 @@ export function keepInTouch(services) {
     session.onReset(sendQueued),
     transport.subscribe(distrustGrant),
     transport.subscribe(onRouteChange),
-    limitsStamp.subscribe(checkLimits),
+    limitsStamp.subscribe(onLimitsChange),
     platform.network.subscribe(() => transport.recheck()),
   ];
   catchUp();

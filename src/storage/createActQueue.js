@@ -1,3 +1,4 @@
+import { isHiddenFrom } from '../api/downloads';
 import { handInAct, saveAct } from '../api/progress';
 import { createStore } from '../lib/createStore';
 import { createTurns } from '../lib/createTurns';
@@ -5,7 +6,7 @@ import { carriesOn } from '../lib/viewingActs';
 import { KEYS } from './keys';
 
 const RETRY_MS = 30_000;
-// A refusal can pass: the item may be on a drive that is unplugged today.
+// A refusal can pass: a restored backup may bring the item back.
 const KEEP_REFUSED_MS = 30 * 24 * 60 * 60_000;
 const REFUSALS = [400, 404, 422];
 const PROFILE_NOT_OPENED = 403;
@@ -66,8 +67,15 @@ export function createActQueue({ storage, session, client }) {
     session.serverNow() - Date.parse(updatedAt) > KEEP_REFUSED_MS &&
     Date.now() - madeAtMs > KEEP_REFUSED_MS;
 
-  function noteFailure(owner, act, error) {
-    if (REFUSALS.includes(error.status) && isTooOld(act)) {
+  /** An act on a hidden item waits for as long as it takes the owner to show it again. */
+  async function isHopeless({ profileId }, act, { status }) {
+    const mayBeHidden = () =>
+      isHiddenFrom(client, profileId, act.itemId).catch(() => true);
+    return REFUSALS.includes(status) && isTooOld(act) && !(await mayBeHidden());
+  }
+
+  async function noteFailure(owner, act, error) {
+    if (await isHopeless(owner, act, error)) {
       remove(owner, act);
     } else if (isRefusal(error)) {
       refusals.set(keyOf(owner, act), error);
@@ -86,7 +94,7 @@ export function createActQueue({ storage, session, client }) {
       remove(owner, act);
       return true;
     } catch (error) {
-      noteFailure(owner, act, error);
+      await noteFailure(owner, act, error);
       return isRefusal(error);
     }
   }
@@ -108,6 +116,16 @@ export function createActQueue({ storage, session, client }) {
   /** Resolves once every profile's queue has been tried. What failed stays queued. */
   const sync = () => inTurn(sendAll);
 
+  /** Call when limits have changed, which may have brought an item back. */
+  function retryRefused() {
+    if (refusals.size > 0) {
+      inTurn(() => {
+        refusals.clear();
+        return sendAll();
+      });
+    }
+  }
+
   /** Gives up on an act that the server has refused, and throws the refusal. */
   function dropIfRefused(owner, act) {
     const refusal = refusals.get(keyOf(owner, act));
@@ -121,6 +139,7 @@ export function createActQueue({ storage, session, client }) {
     read,
     add,
     sync,
+    retryRefused,
     dropIfRefused,
 
     /** A store of the open profile's acts that the last try could not send. */

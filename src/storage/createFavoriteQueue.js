@@ -1,4 +1,5 @@
 import { SECOND_TAP_MS } from '../../contract/progressRules';
+import { isHiddenFrom } from '../api/downloads';
 import { saveFavorite } from '../api/favorites';
 import { createTurns } from '../lib/createTurns';
 
@@ -60,11 +61,18 @@ export function createFavoriteQueue({ session, client, profileValues }) {
     }
   }
 
+  /** A change to an item that is only hidden from the profile stays queued. */
+  async function dropIfGone(itemId, entry) {
+    if (!(await isHiddenFrom(client, session.owner().profileId, itemId))) {
+      drop(itemId, entry);
+    }
+  }
+
   const sync = () =>
-    Promise.all(
+    Promise.allSettled(
       Object.entries(read()).map(([itemId, entry]) =>
         send(itemId, entry).catch(
-          error => error.status === 404 && drop(itemId, entry),
+          error => error.status === 404 && dropIfGone(itemId, entry),
         ),
       ),
     );

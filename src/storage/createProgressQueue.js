@@ -82,6 +82,7 @@ export function createProgressQueue({ storage, session, client }) {
     onAct: acts.subscribe,
     waiting: queue.waiting,
     sync: queue.sync,
+    retryRefused: queue.retryRefused,
     stop: queue.stop,
   };
 }
