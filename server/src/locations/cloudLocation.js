@@ -2,11 +2,10 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { FolderLocation } from './folderLocation';
-import { BLOCK_BYTES } from './onlineOnly';
+import { BLOCK_BYTES, LINUX_FUSE } from './onlineOnly';
 
 // A disk that compresses its files stores a little less than their size.
 const STORED_SHARE = 0.75;
-const LINUX_FUSE = 0x65735546;
 const LINUX_NFS = 0x6969;
 
 /** rclone's mounts and other virtual drives call every file fully stored. */

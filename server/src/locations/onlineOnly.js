@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 export const BLOCK_BYTES = 512;
+export const LINUX_FUSE = 0x65735546;
 const MOST_ENTRIES_SEARCHED = 500;
 
 /**
@@ -37,20 +38,26 @@ async function holdsFileWithBlocks(root, dev) {
   return false;
 }
 
-// The temporary folder stands for the computer's own disk.
-async function isLikeOwnDisk(file) {
-  const [drive, own] = await Promise.all(
-    [file, os.tmpdir()].map(each => fs.promises.statfs(each).catch(() => null)),
+const kindOfDrive = file =>
+  fs.promises.statfs(file).then(
+    ({ type }) => type,
+    () => null,
   );
-  return drive !== null && drive.type === own?.type;
+
+/** Some FUSE drivers report no blocks for any file. */
+async function mayBeFuse(file) {
+  const kind = await kindOfDrive(file);
+  // macOS gives FUSE no fixed number, so any drive unlike its own disk may be one.
+  return process.platform === 'linux'
+    ? kind === LINUX_FUSE
+    : kind !== (await kindOfDrive(os.tmpdir()));
 }
 
 /**
- * Whether the drive `dev` of a source's file counts blocks at all. Some FUSE drivers
- * and shares report none for any file, so a drive of an unfamiliar kind has to show
- * one file that has some. Windows' drivers work them out from the size.
+ * Whether the drive `dev` of a source's file counts blocks at all. One that may be
+ * FUSE has to show a file that has some. Windows works them out from the size.
  */
 export const countsBlocks = async ({ root, file, dev }) =>
   process.platform === 'win32' ||
-  (await isLikeOwnDisk(file)) ||
+  !(await mayBeFuse(file)) ||
   holdsFileWithBlocks(root, dev);

@@ -11,6 +11,9 @@ import { scratchFolder } from '../support/scratch';
 import { makeOnlineOnly, NEEDS_SPARSE_FILES } from './support/onlineOnly';
 
 const FUSE = 0x65735546;
+const XFS = 0x58465342;
+const TMPFS = 0x01021994;
+const ON_LINUX = { skip: process.platform !== 'linux' };
 const LARGE = 'x'.repeat(100_000);
 
 async function folderWith(files) {
@@ -89,6 +92,19 @@ describe('a file with no blocks', NEEDS_SPARSE_FILES, () => {
     reportNoBlocks(t);
     assert.deepEqual(await awaitedIn(location), []);
   });
+
+  it(
+    'is online-only on a second disk that holds nothing else',
+    ON_LINUX,
+    async t => {
+      const location = await folderWith({ 'a.mp4': LARGE });
+      await makeOnlineOnly(path.join(location.root, 'a.mp4'));
+      alter(t, 'statfs', (_, file) => ({
+        type: file.startsWith(location.root) ? XFS : TMPFS,
+      }));
+      assert.deepEqual(await awaitedIn(location), ['a.mp4']);
+    },
+  );
 
   it('is online-only on a drive that reports some for another file', async t => {
     const location = await folderWith({ 'a.mp4': LARGE, 'Old/b.mp4': LARGE });
