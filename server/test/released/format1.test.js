@@ -4,9 +4,14 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import sharp from 'sharp';
+import sql from 'sql-template-tag';
 import { releasedFile } from '../../../test/released/readReleased';
 import { restoreBackup } from '../../src/backup/restoreBackup';
-import { findItem, rescan } from '../support/library';
+import { Locations } from '../../src/locations/locations';
+import { SubscribedItemsRepository } from '../../src/subscriptions/subscribedItems.repository';
+import { SubscriptionsRepository } from '../../src/subscriptions/subscriptions.repository';
+import { tablesHolding } from '../subscriptions/support/holding';
+import { findItem, listItems, rescan } from '../support/library';
 import { createPhone } from '../support/phone';
 import { OWNER_PIN } from '../support/testServer';
 import {
@@ -17,6 +22,7 @@ import {
 } from './support';
 
 const MIGRATIONS = path.join(__dirname, '../../migrations');
+const SITE_THEN = '127.0.0.1:36329';
 
 async function startFromBackup() {
   const server = await startUpgradedServer(settings =>
@@ -101,6 +107,43 @@ for (const [what, start] of Object.entries(WAYS_TO_UPGRADE)) {
       const { id } = await findItem(owner, 'movie', 'Orchard');
       const { body } = await owner.post(`/playback/${id}`).expect(200);
       await server.stranger.get(body.url).expect(200);
+    });
+
+    for (const password of ['feed-password', 'iptv-password']) {
+      test(`${password} stands nowhere in the database`, async () => {
+        assert.deepEqual(await tablesHolding(server.db, password), []);
+      });
+    }
+
+    test('the WebDAV and S3 logins open to what they were', async () => {
+      const sources = await server.db.many(
+        sql`select * from sources where location ? 'sealedLogin' order by name`,
+      );
+      const [bucket, share] = sources.map(
+        source => server.app.get(Locations).settingsOf(source).login,
+      );
+      assert.deepEqual(
+        [bucket.secretAccessKey, share.password],
+        ['bucket-password', 'dav-password'],
+      );
+    });
+
+    test("the subscriptions' addresses open to what they were", async () => {
+      const all = await server.app.get(SubscriptionsRepository).all();
+      const addresses = all.flatMap(each => [each.sourceUrl, each.guideUrl]);
+      assert.deepEqual(addresses.filter(Boolean).sort(), [
+        `http://${SITE_THEN}/get.php?username=viewer&password=iptv-password`,
+        `http://${SITE_THEN}/radio`,
+        `http://${SITE_THEN}/xmltv.php?username=viewer&password=iptv-password`,
+        'http://127.0.0.1:7396/youtube/@slowroads',
+        `http://listener:feed-password@${SITE_THEN}/feed`,
+      ]);
+    });
+
+    test("an IPTV channel's address opens with its password", async () => {
+      const [{ id }] = await listItems(owner, 'iptv');
+      const item = await server.app.get(SubscribedItemsRepository).find(id);
+      assert.match(item.remote.url, /iptv-password/);
     });
 
     test("yt-dlp's settings are in the data folder", async () => {

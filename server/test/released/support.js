@@ -19,7 +19,11 @@ const unpack = (name, cwd) => extract({ file: releasedFile(name), cwd });
 
 /** Puts a released database and the data folder where a server's `settings` say. */
 export const releasedDatabase = name => async settings => {
-  await withDatabase(settings, db => db.run(raw(releasedText(name))));
+  await withDatabase(settings, async db => {
+    await db.run(raw(releasedText(name)));
+    // A database that has been in use has statistics, which a dump leaves out.
+    await db.run(sql`analyze public.items, public.subscriptions`);
+  });
   await unpack('data-folder.tar.gz', settings.dataDir);
 };
 

@@ -36,6 +36,10 @@ export class PlainRowsRepository {
         await this.#sealSubscription(queries, subscription);
         await this.#sealItems(queries, subscription.id);
       }
+      if (subscriptions.length > 0) {
+        // PostgreSQL's statistics hold samples of the plain addresses.
+        await queries.run(sql`analyze subscriptions, items`);
+      }
       await this.#sealDirectory(queries);
     });
   }
@@ -43,14 +47,13 @@ export class PlainRowsRepository {
   /** Where it was typed is not known, and a feed at home must go on working. */
   #sealSubscription(queries, plain) {
     const { homeOrigins } = typedBy({ isAtHome: true }, plain);
-    const { id, sourceUrl, guideUrl, listedAt, state, identities } =
+    const identities = plain.identities.map(hashOfName);
+    const { id, sourceUrl, guideUrl, listedAt, state } =
       this.addresses.sealSubscription(plain);
     return queries.run(sql`
       update subscriptions set source_url = ${sourceUrl}, guide_url = ${guideUrl},
         listed_at = ${listedAt}, state = ${JSON.stringify(state)},
-        identities = ${identities.map(
-          hashOfName,
-        )}, home_origins = ${homeOrigins}
+        identities = ${identities}, home_origins = ${homeOrigins}
       where id = ${id}`);
   }
 

@@ -2,11 +2,15 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import sql, { raw } from 'sql-template-tag';
 
-/** The tables, the job queue's too, in which some row holds `text`. */
+/**
+ * The tables in which some row holds `text`. The job queue's count too, and so do
+ * the sample values that PostgreSQL keeps for planning queries.
+ */
 export async function tablesHolding(db, text) {
   const tables = await db.many(sql`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')`);
+    where schemaname not in ('pg_catalog', 'information_schema')
+    union all select 'pg_stats'`);
   const found = [];
   for (const { name } of tables) {
     if (
