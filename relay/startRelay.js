@@ -47,11 +47,7 @@ function createRouter(homes) {
  * remoteIds that it takes.
  */
 async function startRelay({ host, port, heartbeatMs, ...admission }) {
-  const homes = new Homes({
-    maxHomes: MAX_HOMES,
-    listedHomes: [],
-    ...admission,
-  });
+  const homes = new Homes({ maxHomes: MAX_HOMES, ...admission });
   const route = createRouter(homes);
   const server = http.createServer(
     { highWaterMark: WRITE_BYTES },
