@@ -1,7 +1,7 @@
 import crypto from 'node:crypto';
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
-import { isHomeAddress } from '../discovery/homeNetwork';
+import { isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
 import { SourceError } from './sourceError';
 import { webUrl } from './webUrl';
 
@@ -78,6 +78,9 @@ export const typedTwinOf = (url, typedUrls) =>
   typedUrls
     .map(typed => new URL(typed))
     .find(typed => hostAndPort(typed) === hostAndPort(url));
+
+/** Whether an address is on the home network by its form alone, with no look-up. */
+export const namesHomeHost = address => isHomeHost(new URL(address).hostname);
 
 const ownNetworks = () =>
   Object.values(os.networkInterfaces())

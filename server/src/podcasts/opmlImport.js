@@ -1,6 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isHomeHost } from '../discovery/homeNetwork';
-import { typedAddress } from '../fetching/addresses';
+import { namesHomeHost, typedAddress } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
 import { NotAtHomeError } from '../fetching/sourceError';
 import { targetOf, typedBy } from '../fetching/targets';
@@ -11,9 +10,6 @@ import { readOpml } from './readOpml';
 export const MAX_OPML_BYTES = 5e6;
 
 const LIMITS = { maxBytes: MAX_OPML_BYTES, timeoutMs: 20_000 };
-
-const isOnHomeNetwork = ({ sourceUrl }) =>
-  isHomeHost(new URL(sourceUrl).hostname);
 
 /** Subscribes to every feed in an OPML file. Each gives `{ added, alreadyThere, skipped }`. */
 @Injectable()
@@ -43,7 +39,7 @@ export class OpmlImport {
   async #import(caller, text, listedAt) {
     const { feeds, skipped } = readOpml(text);
     // The feeds are read later, so refuse now what is sure to fail then.
-    if (!caller.isAtHome && feeds.some(isOnHomeNetwork)) {
+    if (!caller.isAtHome && feeds.some(feed => namesHomeHost(feed.sourceUrl))) {
       throw new NotAtHomeError(
         'That list names a feed on the home network. Import it while this phone is at home.',
       );

@@ -15,6 +15,22 @@ const PREVIEW_SAMPLES = 3;
 export const noSuchSubscription = () =>
   new NotFoundException('That subscription has been removed.');
 
+/** The `state` goes too, since it holds the address at which a feed was last found. */
+const freshAddresses = ({ sourceUrl, guideUrl, listedAt, homeOrigins }) => ({
+  sourceUrl,
+  guideUrl,
+  listedAt,
+  homeOrigins,
+  state: {},
+});
+
+/** An address from a directory or a fetched list does not replace the known one. */
+const mergedAddresses = (known, source) => ({
+  ...(!source.listedAt && { sourceUrl: source.sourceUrl, listedAt: null }),
+  guideUrl: source.guideUrl ?? known.guideUrl,
+  homeOrigins: union(known.homeOrigins, source.homeOrigins),
+});
+
 @Injectable()
 @Dependencies(
   SubscriptionsRepository,
@@ -80,7 +96,7 @@ export class SubscriptionsService {
   async addUnread(caller, sources) {
     const ids = [];
     for (const { title, ...source } of sources) {
-      const { subscription, isNew, wasLost } = await this.#oneAtATime(() =>
+      const { subscription, isNew, isBack } = await this.#oneAtATime(() =>
         this.#findOrCreate({
           ...typedBy(caller, source),
           title: title ?? new URL(source.sourceUrl).hostname,
@@ -88,7 +104,7 @@ export class SubscriptionsService {
           identities: [identityOf(source.sourceUrl)],
         }),
       );
-      if (isNew || wasLost || subscription.removedAt) {
+      if (isNew || isBack) {
         ids.push(subscription.id);
       }
     }
@@ -143,24 +159,20 @@ export class SubscriptionsService {
     if (!known) {
       return { subscription: await this.repository.add(source), isNew: true };
     }
+    // One that was removed, or sealed under a lost key, keeps no old address.
+    const isBack = Boolean(known.removedAt) || known.sourceUrl === null;
     const subscription = {
       ...known,
       ...(source.isNamedByOwner && {
         title: source.title,
         isNamedByOwner: true,
       }),
-      ...((!source.listedAt || !known.sourceUrl) && {
-        sourceUrl: source.sourceUrl,
-        listedAt: source.listedAt,
-      }),
-      guideUrl: source.guideUrl ?? known.guideUrl,
+      ...(isBack ? freshAddresses(source) : mergedAddresses(known, source)),
       identities: union(known.identities, source.identities),
-      homeOrigins: union(known.homeOrigins, source.homeOrigins),
     };
-    const wasLost = known.sourceUrl === null;
-    if (wasLost) {
+    if (isBack) {
       await this.repository.noteRefresh(subscription, known.refreshedAt);
     }
-    return { subscription, isNew: false, wasLost };
+    return { subscription, isNew: false, isBack };
   }
 }

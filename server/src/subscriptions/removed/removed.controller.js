@@ -41,7 +41,7 @@ export class RemovedSubscriptionsController {
   @ForOwner()
   @Args(Viewer(), IdParam())
   async restore(viewer, id) {
-    await this.removed.restore(id);
+    await this.removed.restore(viewer, id);
     return this.list.one(viewer, id);
   }
 

@@ -1,9 +1,12 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import filter from 'lodash/filter';
+import find from 'lodash/find';
 import intersection from 'lodash/intersection';
 import pull from 'lodash/pull';
 import pLimit from 'p-limit';
 import { Uploads } from '../../artwork/uploads';
+import { namesHomeHost } from '../../fetching/addresses';
+import { NotAtHomeError } from '../../fetching/sourceError';
 import { addressFor } from '../addressFor';
 import { Refresher } from '../refresher';
 import { SubscribedItemsRepository } from '../subscribedItems.repository';
@@ -61,10 +64,15 @@ export class RemovedSubscriptions {
   }
 
   /** It comes back even where its source can't be read, and then says why. */
-  async restore(id) {
-    const removed = await this.subscriptions.removed();
-    if (!removed.some(each => each.id === id)) {
+  async restore({ isAway }, id) {
+    const removed = find(await this.subscriptions.removed(), { id });
+    if (!removed) {
       throw notRemoved();
+    }
+    if (isAway && removed.homeOrigins.some(namesHomeHost)) {
+      throw new NotAtHomeError(
+        'Its address is on the home network. Add it again while this phone is at home.',
+      );
     }
     await this.repository.restore(id);
     await this.refresher.refresh(id);
@@ -91,8 +99,7 @@ export class RemovedSubscriptions {
       await this.repository.untick(twin.earlier.id);
     }
     await this.repository.restore(twin.earlier.id);
-    // Its guide's address would still have the old password.
-    return { ...twin.earlier, guideUrl: null };
+    return twin.earlier;
   }
 
   /** Each removed subscription of the type moves into a twin that was added after it. */
