@@ -7,7 +7,7 @@ alter table subscriptions add column home_origins text[] not null default '{}';
 alter table server_settings
   add column is_directory_from_home boolean not null default false;
 
--- Of what a subscription last said of the item, so that only a change is sealed again.
+-- A digest of the item's entry in its feed or playlist. A refresh skips unchanged entries.
 alter table items add column entry_digest text;
 
 -- Down Migration

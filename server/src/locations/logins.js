@@ -21,7 +21,7 @@ export class Logins {
     this.#digestKey = keys.derive('source digests').toString('hex');
   }
 
-  /** Tells cheaply whether a value has changed. Without the key, no guess can be held against it. */
+  /** Shows whether a value has changed. It is keyed, so it is no help in guessing a password. */
   digestOf(value) {
     return crypto.hash(
       'sha256',

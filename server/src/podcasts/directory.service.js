@@ -97,11 +97,7 @@ export class DirectoryService {
     const { url: listedAt, isFromHome } = await this.#require();
     return this.subscriptions.add(
       { isAtHome: caller.isAtHome && isFromHome },
-      {
-        type: 'podcast',
-        sourceUrl: feedUrl,
-        listedAt,
-      },
+      { type: 'podcast', sourceUrl: feedUrl, listedAt },
     );
   }
 

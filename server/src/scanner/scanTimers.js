@@ -4,7 +4,7 @@ const STILL_ARRIVING_MS = 15_000;
 const WHILE_OFFLINE_MS = 30_000;
 const LONGEST_RETRY_MS = 15 * 60_000;
 const DAY_MS = 24 * 3600_000;
-// Amazon asks for one listing what it asks for this many reads.
+// On Amazon S3, one listing costs as much as this many reads.
 const READS_A_LISTING = 12.5;
 const DEFAULT_RESCAN_MINUTES = 5;
 // Timed scans leave the disks alone for many times as long as a walk takes.
@@ -18,7 +18,7 @@ export class ScanTimers {
   #wholeDueMs = Infinity;
   #restMs = 0;
   #failuresInARow = 0;
-  // How long another host is left alone, for its bill or its patience.
+  // The least wait before a scan of a host that bills requests or is refusing them.
   #pauseMs = 0;
   #heedsTroubleFromMs = 0;
 
@@ -79,13 +79,13 @@ export class ScanTimers {
     const waitMs = firstWaitMs * 2 ** this.#failuresInARow++;
     this.#pauseMs = Math.max(
       isRemote ? Math.min(waitMs, LONGEST_RETRY_MS) : 0,
-      // These are the requests that were answered before one failed.
+      // The request that failed is left out of the count.
       this.#pauseAfter(progress.billedRequests - 1),
     );
     this.#scanWholeWithin(Math.max(firstWaitMs, this.#pauseMs));
   }
 
-  /** With one rest for each request, a large bucket costs what a small one does. */
+  /** Waits one rescan period for each request, so a large bucket costs what a small one does. */
   #pauseAfter(requests) {
     return Math.min(requests * this.rescanMs, DAY_MS);
   }

@@ -32,7 +32,7 @@ function guardedAgent(Agent, FilteringAgent, isTyped) {
   }
 
   class GuardedAgent extends Agent {
-    // A login must not take a connection that was judged without one.
+    // Only new connections are checked, so requests with a login get a pool of their own.
     getName(options) {
       return `${super.getName(options)}:${hasLoginInTheClear(options)}`;
     }

@@ -120,7 +120,7 @@ export class Developer {
     }
   }
 
-  /** Work that is stopped while it waits does not wait on. */
+  /** Queues the work. If it is stopped before its turn, this rejects at once. */
   #inTurn({ signal, isBackground }, work) {
     const queue = isBackground ? this.#backgroundQueue : this.#viewersQueue;
     return new Promise((resolve, reject) => {

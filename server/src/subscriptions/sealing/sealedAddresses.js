@@ -64,7 +64,7 @@ export class SealedAddresses {
     };
   }
 
-  /** An item's columns. Queries read what stays open in `remote`. */
+  /** An item's `artwork` and `remote` columns. The fields that queries need stay unsealed. */
   sealItem(remote, pictureUrlByRole) {
     const { url, headers, guid, guideId, guideName, ...open } = remote ?? {};
     const pictureUrls = Object.values(pictureUrlByRole).filter(Boolean);
