@@ -91,18 +91,24 @@ for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
       ]);
     });
 
-    it('is seen by the profile that had it ticked, and by no other', async () => {
-      const { source, addAgain } = await addFilms();
-      const ticked = await home.server.addViewer({ sourceIds: [source.id] });
-      const other = await home.server.addViewer({ sourceIds: [] });
+    // A tick does not follow to the folder above. See children.test.js.
+    if (way !== 'as part of the folder above') {
+      it('is seen by the profile that had it ticked, and by no other', async () => {
+        const { source, addAgain } = await addFilms();
+        const ticked = await home.server.addViewer({ sourceIds: [source.id] });
+        const other = await home.server.addViewer({ sourceIds: [] });
 
-      await addAgain();
+        await addAgain();
 
-      assert.deepEqual(
-        [await home.seenBy(ticked, 'movie'), await home.seenBy(other, 'movie')],
-        [['Kittens', 'Sharks'], []],
-      );
-    });
+        assert.deepEqual(
+          [
+            await home.seenBy(ticked, 'movie'),
+            await home.seenBy(other, 'movie'),
+          ],
+          [['Kittens', 'Sharks'], []],
+        );
+      });
+    }
 
     it('has its tracks in their places in a playlist, and the same album and artist', async () => {
       const shelf = new Shelf();

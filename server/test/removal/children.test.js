@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { Indexer } from '../../src/scanner/indexing/indexer';
+import { BLUE, plain } from '../artwork/pictures';
 import { shelfWith } from '../scanner/support/shelf';
 import { busyHousehold, moveShelf } from './support';
 
@@ -26,6 +27,29 @@ describe('adding a source again shows a child nothing new', () => {
     await home.add('movies', shelf);
 
     assert.ok(!(await home.seenBy(child, 'movie')).includes('Sharks'));
+  });
+
+  it('where the folder above their ticked source is filled later', async () => {
+    const shelf = await shelfWith(KITTENS);
+    const kids = await home.addAt('movies', shelf.pathOf('Kids'));
+    const child = await home.server.addViewer({ sourceIds: [kids.id] });
+    await home.remove(kids);
+    await home.add('movies', shelf);
+    await shelf.addClip(SHARKS);
+    await home.rescan();
+
+    assert.ok(!(await home.seenBy(child, 'movie')).includes('Sharks'));
+  });
+
+  it('where their ticked folder returns as a type that lists more of it', async () => {
+    const shelf = await shelfWith(KITTENS);
+    await shelf.write('Private/Party.jpg', await plain(BLUE).jpeg().toBuffer());
+    const films = await home.add('movies', shelf);
+    const child = await home.server.addViewer({ sourceIds: [films.id] });
+    await home.remove(films);
+    await home.add('photos', shelf);
+
+    assert.deepEqual(await home.seenBy(child, 'photo'), []);
   });
 
   it('while the scan is still under way', async t => {
@@ -138,5 +162,27 @@ describe('adding a source again shows a child nothing new', () => {
 
     const { extras } = await home.open((await home.list('movie'))[0]);
     await child.get(`/items/${extras[0].id}`).expect(404);
+  });
+});
+
+describe("a child's progress from while the folder above was not ticked", () => {
+  const home = busyHousehold();
+
+  it('is refused as hidden, and is taken once the owner ticks it', async () => {
+    const shelf = await shelfWith(KITTENS, SHARKS);
+    const kids = await home.addAt('movies', shelf.pathOf('Kids'));
+    const child = await home.server.addViewer({ sourceIds: [kids.id] });
+    const { id: itemId } = await home.find('movie', 'Kittens');
+    const profileId = child.profile.id;
+    const report = () => child.put('/progress', { itemId, positionSec: 1 });
+    await home.remove(kids);
+    const above = await home.add('movies', shelf);
+
+    await report().expect(404);
+    await child
+      .post('/downloads/forbidden', { profileId, itemIds: [itemId] })
+      .expect(200, { forbiddenIds: [itemId] });
+    await home.owner.patch(`/profiles/${profileId}`, { sourceIds: [above.id] });
+    await report().expect(200);
   });
 });

@@ -21,7 +21,7 @@ export class ReturnsRepository {
     return this.db.transaction(async db => {
       await lockMerges(db);
       const sources = await db.many(sql`
-        select id, location from sources s where ${isAwaitingReturn}
+        select id, type, location from sources s where ${isAwaitingReturn}
         order by removed_at desc for update`);
       if (sources.length > 0) {
         const ids = sources.map(source => source.id);

@@ -3,13 +3,13 @@ import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { describeLocation } from '../../sources/describeLocation';
-import { fullPathOf, isUnder } from './findFolder';
+import { findFolder, fullPathOf, isUnder } from './findFolder';
 import { followChannels, followCorrections } from './followFolders';
 import { pairFiles, pairParents } from './pairFiles';
 
-function withRoot({ id, location }) {
+function withRoot({ id, type, location }) {
   const root = location.realPath ?? describeLocation(location).path;
-  return { id, root: root.replaceAll('\\', '/').replace(/\/$/, '') };
+  return { id, type, root: root.replaceAll('\\', '/').replace(/\/$/, '') };
 }
 
 const overlap = (one, other) =>
@@ -25,17 +25,26 @@ async function findPairs(items, source, removedSources, since) {
   return pairFiles(oldFiles, arrivals);
 }
 
-/** A new source is ticked only where that shows the profile nothing more. */
+const isPartOfRemoved = ({ removed, source }) =>
+  source.type === removed.type && isUnder(removed.root, source.root);
+
+const isFolderAbove = move => findFolder('', move.pairs, move) !== '';
+
+/**
+ * A new source is ticked only where that shows the profile nothing more. The
+ * folder above a ticked one never is, since anything may be put there later.
+ */
 async function followTicks(rows, source, moves) {
   const itemCount = await rows.countItems(source.id, '');
   for (const { id, sourceIds } of await rows.profilesWithout(source.id)) {
-    const ticked = moves.filter(move => sourceIds.includes(move.removed.id));
-    const seenCount = sumBy(ticked, move => move.pairs.length);
-    const isInside = ticked.some(
+    const ticked = moves.filter(
       ({ removed, pairs }) =>
-        pairs.length > 0 && isUnder(removed.root, source.root),
+        pairs.length > 0 && sourceIds.includes(removed.id),
     );
-    if (isInside || (seenCount > 0 && seenCount >= itemCount)) {
+    const seenCount = sumBy(ticked, move => move.pairs.length);
+    const holdsNothingElse =
+      seenCount > 0 && seenCount >= itemCount && !ticked.some(isFolderAbove);
+    if (ticked.some(isPartOfRemoved) || holdsNothingElse) {
       await rows.tick(id, source.id);
     }
   }
