@@ -6,10 +6,13 @@ import SubscriptionsScreen from '../../src/screens/SubscriptionsScreen';
 import { tap } from '../../test/app/gestures';
 import { renderWithServices } from '../../test/app/renderWithServices';
 
-async function removeMovies(kept) {
+async function removeMovies(kept, { isSlow = false } = {}) {
   const server = createFakeServer({
     sources: [makeSource({ path: '/media/Films', kept })],
   });
+  if (isSlow) {
+    server.fail('slow', { only: 'DELETE /sources/:id' });
+  }
   await renderWithServices(<SourcesScreen />, { server });
   for (const name of ['More for Films', 'Remove', 'Remove folder']) {
     await tap(name);
@@ -41,6 +44,13 @@ async function openWithRemovedPodcast(options) {
     ...options,
   });
 }
+
+test('a large folder says that it is being removed', async () => {
+  const server = await removeMovies({}, { isSlow: true });
+  expect(await screen.findByText('Removing Films…')).toBeOnTheScreen();
+  server.recover();
+  expect(await screen.findByText('Films removed')).toBeOnTheScreen();
+});
 
 test('a removed folder is added again with one tap', async () => {
   await removeMovies();

@@ -1,5 +1,8 @@
-// A subscription is read as it returns, and a large source takes a while to erase.
+// A subscription is read as it returns, and a large source takes a while to remove or erase.
 const SLOW = { timeoutMs: 15 * 60_000 };
+
+export const removeSource = (client, sourceId) =>
+  client.delete(`sources/${sourceId}`, SLOW);
 
 /** `what` is 'sources' or 'subscriptions'. */
 export const fetchRemoved = (client, what, { signal }) =>

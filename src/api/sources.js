@@ -1,4 +1,4 @@
-// A sleeping drive has 40 s to answer, and a large source takes a while to remove.
+// A sleeping drive has 40 s to answer.
 const SLOW_TIMEOUT_MS = 120_000;
 
 export function fetchSources(client, { signal }) {
@@ -17,10 +17,6 @@ export function moveSource(client, sourceId, path) {
     body: { path },
     timeoutMs: SLOW_TIMEOUT_MS,
   });
-}
-
-export function removeSource(client, sourceId) {
-  return client.delete(`sources/${sourceId}`, { timeoutMs: SLOW_TIMEOUT_MS });
 }
 
 export function scanSource(client, sourceId) {

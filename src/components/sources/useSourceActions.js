@@ -1,10 +1,6 @@
 import { describeError } from '../../api/ApiError';
-import {
-  addSource,
-  moveSource,
-  removeSource,
-  scanSource,
-} from '../../api/sources';
+import { removeSource } from '../../api/removed';
+import { addSource, moveSource, scanSource } from '../../api/sources';
 import { useServices } from '../../hooks/useServices';
 import { removalQuestion } from '../../lib/describeRemoval';
 import { moveQuestion, SOURCE_TYPE_NAMES } from '../../lib/describeSource';
@@ -48,6 +44,7 @@ export function useSourceActions() {
 
     async remove(source) {
       if (await confirm(removalQuestion(source.name, 'folder'))) {
+        showToast({ message: `Removing ${source.name}…` });
         await report(removeSource(client, source.id), `${source.name} removed`);
       }
     },
