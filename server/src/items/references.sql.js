@@ -1,6 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 
-// These have one row an item, or one for each profile. Of two, the first stays.
+// These tables allow one row for an item, or one for each profile. Where both
+// items have a row, the first in this order stays.
 const SINGLE_ROWS = {
   progress: 'partition by to_id, profile_id order by updated_at desc',
   favorites: 'partition by to_id, profile_id order by created_at',
@@ -77,11 +78,9 @@ async function moveRows(db, pairs) {
           from ${raw(table)} t join ${bothSides} using (item_id)
         ) ranked where rank > 1))`);
   }
-  for (const table of TABLES_WITH_ITEM_ID) {
+  for (const table of TABLES_WITH_ITEM_ID.map(name => raw(name))) {
     await db.run(sql`
-      update ${raw(
-        table,
-      )} set item_id = to_id from ${pairs} where item_id = from_id`);
+      update ${table} set item_id = to_id from ${pairs} where item_id = from_id`);
   }
 }
 

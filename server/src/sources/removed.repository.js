@@ -39,15 +39,20 @@ export class RemovedSourcesRepository {
       where id = ${id} and ${isAwaitingReturn}`);
   }
 
-  /** Listed or not, the latest first. */
+  /** Removed sources, the latest first, including those whose items have all returned. */
   ofType(type) {
     return this.db.many(sql`
       select id, name, location from sources
       where type = ${type} and removed_at is not null order by removed_at desc`);
   }
 
-  /** The sources that it was copied to: those where later copies are most of either. */
+  /**
+   * The ids of the sources that this one was copied to. A source counts if the
+   * copies, which were found later, make up over half of the smaller of the two.
+   */
   async copiesOf(id) {
+    const ownCount = fileCountOf(id);
+    const otherCount = fileCountOf(sql`f.source_id`);
     const rows = await this.db.many(sql`
       select f.source_id from ${FOUND_FILES}
       join (
@@ -57,9 +62,7 @@ export class RemovedSourcesRepository {
       where not f.missing and f.source_id in (
         select id from sources where id <> ${id} and removed_at is null)
       group by f.source_id
-      having count(*) * 2 > least(${fileCountOf(id)}, ${fileCountOf(
-      sql`f.source_id`,
-    )})`);
+      having count(*) * 2 > least(${ownCount}, ${otherCount})`);
     return rows.map(row => row.sourceId);
   }
 

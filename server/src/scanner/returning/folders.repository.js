@@ -14,15 +14,15 @@ export class FolderRows {
     this.db = db;
   }
 
-  /** Of those with a file in the folder or below it. */
+  /** Counts the items that have a file in the folder or below it. */
   async countItems(sourceId, folder) {
-    const isInside = sql`and path > ${`${folder}/`} and path < ${`${folder}0`}`;
+    // '0' is the character after '/', so this range is every path below the folder.
+    const isInside = folder
+      ? sql`and path > ${`${folder}/`} and path < ${`${folder}0`}`
+      : empty;
     const { count } = await this.db.one(sql`
       select count(distinct (select item_id from versions where id = f.version_id))
-      from files f
-      where source_id = ${sourceId} and not missing ${
-      folder ? isInside : empty
-    }`);
+      from files f where source_id = ${sourceId} and not missing ${isInside}`);
     return count;
   }
 
@@ -76,12 +76,11 @@ export class FolderRows {
       where id = ${profileId} and source_ids is not null`);
   }
 
-  /** A source that is ticked in place of a spent one counts once among a profile's. */
+  /** Once all of a removed source's items have returned, a tick for `sourceId` replaces its own. */
   untickSpent(removedId, sourceId) {
+    const untick = untickEverywhere(removedId);
     return this.db.run(sql`
-      ${untickEverywhere(
-        removedId,
-      )} and ${sourceId} = any(source_ids) and not exists (
+      ${untick} and ${sourceId} = any(source_ids) and not exists (
         select from sources s where id = ${removedId} and ${isAwaitingReturn})`);
   }
 

@@ -16,7 +16,7 @@ const FILES = sql`
     from versions v join items i on i.id = v.item_id where v.id = f.version_id offset 0
   ) i`;
 
-// Waiting for an NFO file is no rating, and must not outlast the wait.
+// AGE_UNTIL_READ only hides an item until its NFO file is read, so it is not carried along.
 const ratingOf = row =>
   sql`jsonb_build_object('age_rating', ${row}.age_rating,
     'min_age', nullif(${row}.min_age, ${AGE_UNTIL_READ}))`;
@@ -28,7 +28,7 @@ export class ReturningItems {
     this.removedIds = removedIds;
   }
 
-  /** With null, all of the source's files. */
+  /** Gives all of the source's files where `since` is null. */
   filesFoundSince(sourceId, since) {
     return this.db.many(sql`
       ${FILES} where f.source_id = ${sourceId} and not f.missing
@@ -61,21 +61,19 @@ export class ReturningItems {
   /** An item that only this scan made is known to no phone, so its row can go. */
   async takeOver(found, scanStartedAt) {
     await takeOver(this.db, found);
+    const newIds = found.map(pair => pair.newId);
     await this.db.run(sql`
-      delete from items
-      where id = any(${found.map(
-        pair => pair.newId,
-      )}) and found_at = ${scanStartedAt}`);
+      delete from items where id = any(${newIds}) and found_at = ${scanStartedAt}`);
   }
 
-  /** An extra is left out, since it takes its owner's. */
+  /** Leaves out extras, since each takes the rating of its film or series. */
   ratingsOf(ids) {
     return this.db.many(sql`
       select id, age_rating, min_age from items
       where id = any(${ids}) and min_age is not null and kind <> 'extra'`);
   }
 
-  /** The same for each series or album, going by its children. */
+  /** The lowest rating among the children of each series or album. */
   lowestRatingsIn(parentIds) {
     return this.db.many(sql`
       select distinct on (parent_id) parent_id as id, age_rating, min_age from items
@@ -84,10 +82,9 @@ export class ReturningItems {
   }
 
   rateAtLeast(ratings) {
+    const floorRating = ratingOf(sql`floor`);
     return this.db.run(sql`
-      update items i set carried_edits = carried_edits || ${ratingOf(
-        sql`floor`,
-      )}
+      update items i set carried_edits = carried_edits || ${floorRating}
       from unnest(
         ${ratings.map(rating => rating.id)}::uuid[],
         ${ratings.map(rating => rating.ageRating)}::text[],
@@ -103,12 +100,11 @@ export class ReturningItems {
    */
   releaseLeftBehind(groupIds) {
     const groups = sql`(select unnest(${groupIds}::uuid[]))`;
+    const ownRating = ratingOf(sql`i`);
     return this.db.run(sql`
       with released as (
         update items i set parent_id = null, artist_ids = '{}',
-          carried_edits = carried_edits || jsonb_strip_nulls(${ratingOf(
-            sql`i`,
-          )})
+          carried_edits = carried_edits || jsonb_strip_nulls(${ownRating})
         where source_id = any(${this.removedIds}) and parent_id in ${groups}
         returning id
       ), stale as (

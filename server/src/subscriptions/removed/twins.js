@@ -19,7 +19,8 @@ function bySign(subscription) {
 /**
  * Finds the candidate that is the subscription `later` at another address, which
  * is so where half of the `entries` of either are in the other. `shared` pairs
- * those. `isWider` says that `later` offers more than `earlier` would have come to.
+ * those. `isWider` says that `later` has other entries too, and that they are not
+ * just the same podcast's newer episodes.
  */
 export function findTwin(candidates, later) {
   const after = candidates.length > 0 && bySign(later);
