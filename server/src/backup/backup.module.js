@@ -8,5 +8,6 @@ import { TablesRepository } from './tables.repository';
 @Module({
   imports: [SourcesModule],
   providers: [BackupsService, FolderChoice, Restorer, TablesRepository],
+  exports: [BackupsService],
 })
 export class BackupModule {}

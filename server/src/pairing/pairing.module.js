@@ -1,10 +1,12 @@
 import { Module } from '@nestjs/common';
+import { BackupModule } from '../backup/backup.module';
 import { IdentityModule } from '../identity/identity.module';
 import { ProfilesModule } from '../profiles/profiles.module';
 import { RemoteModule } from '../remote/remote.module';
 import { DevicesController } from './devices.controller';
 import { DevicesRepository } from './devices.repository';
 import { DevicesService } from './devices.service';
+import { FirstStart } from './firstStart';
 import { InvitationsController } from './invitations.controller';
 import { InvitationsRepository } from './invitations.repository';
 import { PairingController } from './pairing.controller';
@@ -12,11 +14,12 @@ import { PairingRepository } from './pairing.repository';
 import { PairingService } from './pairing.service';
 
 @Module({
-  imports: [IdentityModule, ProfilesModule, RemoteModule],
+  imports: [BackupModule, IdentityModule, ProfilesModule, RemoteModule],
   controllers: [DevicesController, InvitationsController, PairingController],
   providers: [
     DevicesRepository,
     DevicesService,
+    FirstStart,
     InvitationsRepository,
     PairingRepository,
     PairingService,

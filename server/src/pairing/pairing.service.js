@@ -71,12 +71,6 @@ export class PairingService {
     this.relayRequests.findCodesWith(limit => this.#spendRelayGuess(limit));
   }
 
-  async onApplicationBootstrap() {
-    if (await this.repository.takeFirstStart()) {
-      this.allowOneTap();
-    }
-  }
-
   /** Lets one phone at home pair with no code, within the next ten minutes. */
   allowOneTap(invitingDeviceId) {
     this.#tapWindow = { ...termFrom(this.clock.now()), invitingDeviceId };

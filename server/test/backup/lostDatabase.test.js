@@ -7,6 +7,7 @@ import path from 'node:path';
 import { describe, test } from 'node:test';
 import { TablesRepository } from '../../src/backup/tables.repository';
 import { furnish } from '../access/support/household';
+import { pair } from '../pairing/support';
 import { addSource, untilEnriched } from '../support/library';
 import { makeClip } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -96,6 +97,17 @@ describe('a server that starts on an empty database', () => {
     assert.ok(message.includes(`npm run restore -- "${files[0]}"`));
   });
 
+  test('is not open to a tap, as a new server would be', async t => {
+    const { server } = await afterLoss(t);
+    await pair(server).expect(403);
+  });
+
+  test('lets in the phone that its console invites', async t => {
+    const { server } = await afterLoss(t);
+    await server.desk.post('/invitations').expect(201);
+    await pair(server).expect(201);
+  });
+
   test('passes over an earlier backup from a clock that was ahead', async t => {
     const server = await household(t);
     server.clock.advance(30 * DAY_MS);
@@ -121,12 +133,21 @@ describe('a server that starts on an empty database', () => {
     assert.equal((await offerOf(server)).file, file);
   });
 
-  test("says so when the backups' disk is unplugged", async t => {
+  async function withDiskUnplugged(t) {
     const server = await household(t);
     const folder = path.join(scratchFolder(), 'Backups');
     await server.desk.put('/backups/folder', { path: folder });
     await fs.rmdir(folder);
     await loseDatabase(server);
+    return server;
+  }
+
+  test("is not open to a tap while the backups' disk is unplugged", async t => {
+    await pair(await withDiskUnplugged(t)).expect(403);
+  });
+
+  test("says so when the backups' disk is unplugged", async t => {
+    const server = await withDiskUnplugged(t);
     const { body } = await server.desk.get('/backups/reminders');
     assert.match(body.offerProblem, /Check that its disk is connected/);
   });
@@ -173,11 +194,10 @@ describe("the console's Restore", () => {
 
   test("ends the empty server's invitations", async t => {
     const { server, files } = await afterLoss(t);
-    const { code } = (await server.desk.post('/pairing-codes')).body;
+    const { code } = (await server.desk.post('/invitations')).body;
     await restore(server, files[0]);
-    const deviceName = 'Guest';
-    await server.stranger.post('/pair', { deviceName }).expect(403);
-    await server.stranger.post('/pair', { deviceName, code }).expect(403);
+    await pair(server).expect(403);
+    await pair(server, code).expect(403);
   });
 
   test('first backs up the household that it replaces, so it can be undone', async t => {
