@@ -107,12 +107,35 @@ describe.each([
   });
 });
 
-test('an owner confirms a waiting device in Settings', async () => {
+async function listWaitingTablet() {
   const { server } = await renderApp();
   const tablet = { id: 'tablet', name: "Kit's tablet", isWaiting: true };
   server.state.devices.push({ ...tablet, token: 'secret' });
   await openFromMenu('Settings');
   await tap('Connected devices');
+  return server;
+}
+
+test('whoever confirms a device is told what it will see', async () => {
+  await listWaitingTablet();
+  await tap("Confirm Kit's tablet");
+  expect(
+    screen.getByText(/all profiles, with the PINs and limits of the backup/),
+  ).toBeOnTheScreen();
+});
+
+test('an owner can tie a device again while it waits', async () => {
+  const server = await listWaitingTablet();
+  await tap("Edit Kit's tablet");
+  await tap('All profiles', 'switch');
+  await tap('Sam', 'checkbox');
+  await tap('Save device');
+  expect(await screen.findByText(/Only Sam/)).toBeOnTheScreen();
+  expect(server.state.devices.at(-1).isWaiting).toBe(true);
+});
+
+test('an owner confirms a waiting device in Settings', async () => {
+  const server = await listWaitingTablet();
   await tap("Confirm Kit's tablet");
   await tap('Confirm device');
   expect(server.state.devices.at(-1).isWaiting).toBe(false);

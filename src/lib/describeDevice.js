@@ -37,9 +37,12 @@ export const NARROWING_NOTE =
   'The other profiles leave this device, and so do their downloads.';
 
 /** What the owner is asked about a device that has waited since a restore. */
-export const confirmationQuestion = ({ name }) => ({
-  title: `Confirm ${name}?`,
-  message:
-    'It gets the library again. If it was lost or signed out after the backup was made, sign it out instead.',
-  confirmLabel: 'Confirm device',
-});
+export function confirmationQuestion(device, profiles) {
+  const ties = describeTies(device, profiles);
+  const seen = ties[0].toLowerCase() + ties.slice(1);
+  return {
+    title: `Confirm ${device.name}?`,
+    message: `It will see ${seen}, with the PINs and limits of the backup's day. For a child's device, set any later ones again first. If it has been lost since, sign it out instead.`,
+    confirmLabel: 'Confirm device',
+  };
+}

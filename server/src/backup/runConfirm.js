@@ -4,12 +4,13 @@ import { databaseSetupError } from '../core/migrate';
 import { exitWith, SetupError } from '../core/setupError';
 import { DevicesRepository } from '../pairing/devices.repository';
 
+const ADVICE = [
+  'These phones wait. Confirm only those that the household still has.',
+  "PINs and limits are those of the backup's day, so set any later ones again before you confirm a child's device.",
+].join('\n');
+
 function printList(waiting) {
-  console.log(
-    waiting.length > 0
-      ? 'These phones wait. Confirm only those that the household still has.'
-      : 'No phone is waiting.',
-  );
+  console.log(waiting.length > 0 ? ADVICE : 'No phone is waiting.');
   for (const { id, name, createdAt, lastSeenAt } of waiting) {
     // The quoting keeps a phone's name from steering the terminal.
     const quotedName = JSON.stringify(name);

@@ -127,14 +127,21 @@ describe('a waiting phone', () => {
     await here(tablet).get('/profiles').expect(200);
   });
 
+  const runConfirm = (server, ...args) =>
+    promisify(execFile)(process.execPath, [CONFIRM, ...args], {
+      env: { ...process.env, ...environmentOf(server.settings) },
+    });
+
+  test('is listed in a shell with a word about its PINs and limits', async t => {
+    const { stdout } = await runConfirm((await restored(t)).server);
+    assert.match(stdout, /PINs and limits are those of the backup's day/);
+  });
+
   test('is let in from a shell, by the command that the list gives', async t => {
     const { server, here } = await restored(t);
-    const confirm = (...args) =>
-      promisify(execFile)(process.execPath, [CONFIRM, ...args], {
-        env: { ...process.env, ...environmentOf(server.settings) },
-      });
-    const { stdout } = await confirm();
-    await confirm(stdout.match(/"Tablet".*\n +npm run confirm -- (\S+)/)[1]);
+    const { stdout } = await runConfirm(server);
+    const [, id] = stdout.match(/"Tablet".*\n +npm run confirm -- (\S+)/);
+    await runConfirm(server, id);
     await here(tablet).get('/profiles').expect(200);
     await here(lostPhone).get('/profiles').expect(503);
   });

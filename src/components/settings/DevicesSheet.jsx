@@ -42,7 +42,7 @@ export function DevicesSheet() {
   }
 
   async function askAndConfirm(device) {
-    const isAgreed = await confirm(confirmationQuestion(device));
+    const isAgreed = await confirm(confirmationQuestion(device, profiles));
     if (isAgreed && (await isSaved(confirmDevice(client, device.id)))) {
       await view.refresh();
     }
@@ -64,11 +64,20 @@ export function DevicesSheet() {
     return device.isCurrent ? 'This phone' : lines.filter(Boolean).join('\n');
   }
 
+  const renderEditButton = device => (
+    <IconButton
+      icon={Pencil}
+      label={`Edit ${device.name}`}
+      onPress={() => edit(device)}
+    />
+  );
+
   const renderWaiting = device => (
     <WaitingDevice
       key={device.id}
       name={device.name}
       hint={describe(device)}
+      editButton={renderEditButton(device)}
       onConfirm={() => askAndConfirm(device)}
       onSignOut={() => askAndSignOut(device)}
     />
@@ -90,11 +99,7 @@ export function DevicesSheet() {
           onPress={() => askAndSignOut(device)}
         />
       )}
-      <IconButton
-        icon={Pencil}
-        label={`Edit ${device.name}`}
-        onPress={() => edit(device)}
-      />
+      {renderEditButton(device)}
     </RowLayout>
   );
 

@@ -6,13 +6,21 @@ import { RowLayout } from '../ui/RowLayout';
 import { Txt } from '../ui/Txt';
 
 /** A device that a restore brought back, with the owner's two answers. */
-export function WaitingDevice({ name, hint, onConfirm, onSignOut }) {
+export function WaitingDevice({
+  name,
+  hint,
+  editButton,
+  onConfirm,
+  onSignOut,
+}) {
   return (
     <Card style={styles.card}>
       <Txt variant="overline" color="brand">
         Waiting since a restore
       </Txt>
-      <RowLayout label={name} hint={hint} style={styles.row} />
+      <RowLayout label={name} hint={hint} style={styles.row}>
+        {editButton}
+      </RowLayout>
       <View style={styles.answers}>
         <Button
           variant="plain"

@@ -87,13 +87,13 @@ function askAboutAwayLink(invitation, profiles) {
   });
 }
 
-const confirmButton = device =>
+const confirmButton = (device, profiles) =>
   button({
     label: 'Confirm',
     about: device.name,
     onClick: () =>
       openDialog({
-        ...confirmationQuestion(device),
+        ...confirmationQuestion(device, profiles),
         onConfirm: () => api.post(`devices/${device.id}/confirmation`),
       }),
   });
@@ -121,7 +121,7 @@ const deviceRow = (device, profiles) => html`
           look: 'plain destructive',
           onClick: () => askToSignOut(device),
         }),
-        when(device.isWaiting, () => confirmButton(device)),
+        when(device.isWaiting, () => confirmButton(device, profiles)),
       ),
     })}
   </li>
