@@ -105,6 +105,14 @@ describe('a less limited profile with no PIN', () => {
     await expectAlert("That PIN isn't right.");
   });
 
+  test("stays locked once the child's profile is gone, as after a restore", async () => {
+    const tablet = await afterKit();
+    tablet.server.state.profiles.pop();
+    await act(tablet.services.profiles.refresh);
+    await tap(/^Sam/);
+    expect(tablet.openName()).toBeUndefined();
+  });
+
   test("asks for an owner's PIN where only the server knows who was last", async () => {
     const { server } = await renderApp({ profile: null });
     const kit = makeKit();

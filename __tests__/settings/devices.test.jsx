@@ -5,6 +5,8 @@ import { fill, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { renderWithServices } from '../../test/app/renderWithServices';
 
+const DAY_MS = 24 * 60 * 60_000;
+
 const idOf = ({ state }, name) =>
   state.profiles.find(profile => profile.name === name).id;
 const button = name => screen.queryByRole('button', { name });
@@ -61,6 +63,35 @@ describe('a tied device', () => {
     await tieTo(await renderApp({ profile: null }), 'deleted');
     await screen.findByText('No profiles on this device');
     expect(screen.queryByText('Make your profile')).toBeNull();
+  });
+
+  /** A phone that Sam was taken off while it held progress of Sam's. */
+  async function afterSamLeft() {
+    const phone = await createTestServices({ profile: 'Sam' });
+    const { server, services } = phone;
+    const [{ id: itemId }] = server.state.items;
+    server.fail(500, { only: 'PUT /progress' });
+    await services.progress.report({ itemId, positionSec: 600 });
+    await tieTo(phone, idOf(server, 'Robin'));
+    return { ...phone, itemId, profileId: idOf(server, 'Sam') };
+  }
+
+  test('hands in the unsent progress of a profile that was taken off it', async () => {
+    const { server, services, itemId, profileId } = await afterSamLeft();
+    await services.progress.sync();
+    expect(server.state.progress).toContainEqual(
+      expect.objectContaining({ profileId, itemId, positionSec: 600 }),
+    );
+  });
+
+  test('gives that progress up once it has been refused for a month', async () => {
+    const { server, services, platform, profileId } = await afterSamLeft();
+    server.fail(403, { only: 'PUT /profiles/:id/progress' });
+    const now = jest
+      .spyOn(Date, 'now')
+      .mockReturnValue(Date.now() + 31 * DAY_MS);
+    await services.progress.sync().finally(() => now.mockRestore());
+    expect(platform.keyValue.keys().join()).not.toContain(profileId);
   });
 
   test('offers its owner no way to add a device or a profile', async () => {

@@ -44,9 +44,9 @@ export function deviceRoutes({ route, state }) {
       refuse(409, "Choose this device's profiles on another device.");
     }
     Object.assign(changed, changes);
-    const isKept = id => seesProfile(changed, id);
-    changed.profileId = isKept(changed.profileId) ? changed.profileId : null;
-    changed.openedProfileIds = changed.openedProfileIds?.filter(isKept);
+    if (!seesProfile(changed, changed.profileId)) {
+      changed.profileId = null;
+    }
     return present(changed, request);
   });
 

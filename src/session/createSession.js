@@ -15,12 +15,14 @@ const UNPAIRED = {
   // The profile that the server holds open for this phone. It lags behind
   // `profile` when that was opened offline.
   grantedProfileId: null,
+  // Those that have left `profiles`. Their unsent progress is still handed in.
+  formerProfileIds: [],
   // `{ lockId, lockedUntil }` of each owner, whether or not it is listed here.
   ownerLocks: [],
   clockOffsetMs: 0,
   // The name of a server that signed this phone out, for Connect to explain.
   revokedBy: null,
-  // `{ serverId, profiles }` of that server, whose things are still on the phone.
+  // `{ serverId, profiles, formerProfileIds }` of that server, whose things are still on the phone.
   leftBehind: null,
 };
 
@@ -35,11 +37,23 @@ export function createSession({ storage, secrets }) {
   const forgettings = createEmitter();
   const restrictions = createEmitter();
 
+  const findProfile = profileId =>
+    store.get().profiles?.find(({ id }) => id === profileId);
+
+  /** The profile that is open, or else the last one that was. */
+  function lastProfile() {
+    const { profile, lastProfile: last } = store.get();
+    return profile ?? findProfile(last?.id) ?? last;
+  }
+
   function change(changes) {
     const before = store.get();
-    const lastProfileId =
-      (changes.profile ?? before.profile)?.id ?? before.lastProfileId;
-    const after = { ...before, lastProfileId, ...changes };
+    // It is kept whole, so that its limits hold even once it has left the list.
+    const after = {
+      ...before,
+      lastProfile: changes.profile ?? lastProfile(),
+      ...changes,
+    };
     storage.write(KEYS.session, after);
     store.set(after);
     if (before.profile?.id !== after.profile?.id) {
@@ -53,27 +67,31 @@ export function createSession({ storage, secrets }) {
   });
   const owner = () => store.get().profile && ownerOf(store.get().profile);
 
-  const findProfile = profileId =>
-    store.get().profiles?.find(({ id }) => id === profileId);
-
-  function forget(scope) {
-    storage.removeFolder(keyFolderOf(scope));
+  function forget(scope, keptKey) {
+    storage.removeFolder(keyFolderOf(scope), keptKey);
     forgettings.emit(scope);
   }
 
   function setProfiles(profiles) {
-    const { profile } = store.get();
+    const { profile, formerProfileIds } = store.get();
     const before = store.get().profiles ?? [];
     const find = id => profiles.find(candidate => candidate.id === id);
-    const deleted = before.filter(old => !find(old.id));
+    const gone = before.filter(old => !find(old.id));
     const restricted = before.filter(
       old => find(old.id) && isStricter(find(old.id), old),
     );
 
     // Closing takes away whatever is on screen or playing past the new limits.
     const mustClose = restricted.some(({ id }) => id === profile?.id);
-    change({ profiles, profile: mustClose ? null : find(profile?.id) ?? null });
-    deleted.map(ownerOf).forEach(forget);
+    change({
+      profiles,
+      profile: mustClose ? null : find(profile?.id) ?? null,
+      formerProfileIds: [
+        ...formerProfileIds.filter(id => !find(id)),
+        ...gone.map(({ id }) => id),
+      ],
+    });
+    gone.map(ownerOf).forEach(one => forget(one, KEYS.progressQueue(one)));
     restricted.map(ownerOf).forEach(restrictions.emit);
   }
 
@@ -87,9 +105,9 @@ export function createSession({ storage, secrets }) {
   /** Returns to Connect and keeps all else, for when the phone pairs again. */
   async function revoke(refusedToken) {
     const isCurrent = refusedToken === (await token.read());
-    const { server, profiles } = store.get();
+    const { server, profiles, formerProfileIds } = store.get();
     if (isCurrent && server) {
-      const leftBehind = { serverId: server.id, profiles };
+      const leftBehind = { serverId: server.id, profiles, formerProfileIds };
       change({ ...UNPAIRED, revokedBy: server.name, leftBehind });
       await token.discard();
     }
@@ -113,15 +131,14 @@ export function createSession({ storage, secrets }) {
     setProfiles,
     updateProfile,
     findProfile,
-
-    /** The profile that is open, or else the last one that was. */
-    lastProfile: () =>
-      store.get().profile ?? findProfile(store.get().lastProfileId),
+    lastProfile,
 
     /** `{ serverId, profileId }` of the open profile, or null. */
     owner,
     /** The same of every profile. */
     owners: () => (store.get().profiles ?? []).map(ownerOf),
+    /** The same of those that were deleted, or taken off this device. */
+    formerOwners: () => store.get().formerProfileIds.map(id => ownerOf({ id })),
     isOpenFor: other =>
       Boolean(other) && other.profileId === owner()?.profileId,
 
@@ -150,18 +167,19 @@ export function createSession({ storage, secrets }) {
 
     async begin(server, deviceToken) {
       await token.save(deviceToken);
-      const { serverId, profiles } = store.get().leftBehind ?? {};
+      const { serverId, ...oldLists } = store.get().leftBehind ?? {};
       const isSameServer = serverId === server.id;
       if (serverId && !isSameServer) {
         forget({ serverId });
       }
-      // The old list shows which profiles were deleted or limited meanwhile.
-      change({ ...UNPAIRED, server, profiles: isSameServer ? profiles : null });
+      // The old lists show which profiles were deleted or limited meanwhile.
+      const known = isSameServer ? oldLists : { lastProfile: null };
+      change({ ...UNPAIRED, ...known, server });
     },
 
     async end() {
       const { server } = store.get();
-      change({ ...UNPAIRED, lastProfileId: null });
+      change({ ...UNPAIRED, lastProfile: null });
       if (server) {
         forget({ serverId: server.id });
       }

@@ -36,7 +36,10 @@ export function createActQueue({ storage, session, client }) {
     return Object.values(stored ?? []).map(act => ({ type: 'played', ...act }));
   }
 
-  const write = (owner, acts) => storage.write(KEYS.progressQueue(owner), acts);
+  const write = (owner, acts) =>
+    acts.length > 0
+      ? storage.write(KEYS.progressQueue(owner), acts)
+      : storage.remove(KEYS.progressQueue(owner));
 
   const waiting = createStore(read());
   session.onReset(() => {
@@ -69,6 +72,9 @@ export function createActQueue({ storage, session, client }) {
 
   /** An act on a hidden item waits for as long as it takes the owner to show it again. */
   async function isHopeless({ profileId }, act, { status }) {
+    if (!session.findProfile(profileId)) {
+      return isRefusal({ status }) && isTooOld(act);
+    }
     const mayBeHidden = () =>
       isHiddenFrom(client, profileId, act.itemId).catch(() => true);
     return REFUSALS.includes(status) && isTooOld(act) && !(await mayBeHidden());
@@ -102,7 +108,7 @@ export function createActQueue({ storage, session, client }) {
   /** An act that does not get through holds back the later ones on its item, and no others. */
   async function sendAll() {
     const heldBack = new Set(refusals.keys());
-    for (const owner of session.owners()) {
+    for (const owner of [...session.owners(), ...session.formerOwners()]) {
       for (const act of read(owner)) {
         const key = keyOf(owner, act);
         if (!heldBack.has(key) && !(await send(owner, act))) {

@@ -36,8 +36,10 @@ export function createStorage(keyValue) {
       keyValue.remove(name);
     },
 
-    removeFolder(folder) {
-      namesIn(folder).forEach(name => keyValue.remove(name));
+    removeFolder(folder, keptKey) {
+      namesIn(folder)
+        .filter(name => name !== keptKey?.name)
+        .forEach(name => keyValue.remove(name));
     },
   };
 }

@@ -8,7 +8,10 @@ const EDITION_LIMITS = sql`
   s.edition,
   array(select id from sources where needs_studio and s.edition <> 'studio') as hidden_source_ids`;
 
-const selectViewer = (isDevice, isProfile) => sql`
+const IS_WITHIN_TIE = sql`(d.tied_profile_ids is null or p.id = any(d.tied_profile_ids))`;
+const WAS_OPENED = sql`p.id = any(d.opened_profile_ids)`;
+
+const selectViewer = (isDevice, isProfile, isAllowed = IS_WITHIN_TIE) => sql`
   select d.id as device_id, d.is_waiting, d.tied_profile_ids, ${EDITION_LIMITS},
     d.last_seen_at < now() - interval '1 minute' as was_away,
     (
@@ -16,9 +19,7 @@ const selectViewer = (isDevice, isProfile) => sql`
         'id', p.id, 'isOwner', p.is_owner, 'ageLimit', p.age_limit,
         'allowUnrated', p.allow_unrated, 'sourceIds', p.source_ids
       )
-      from profiles p
-      where ${isProfile}
-        and (d.tied_profile_ids is null or p.id = any(d.tied_profile_ids))
+      from profiles p where ${isProfile} and ${isAllowed}
     ) as profile
   from devices d, server_settings s
   where ${isDevice}`;
@@ -50,7 +51,18 @@ export class AccessRepository {
     return this.db.one(
       selectViewer(
         sql`d.id = ${deviceId}`,
-        sql`p.id = ${profileId} and p.id = any(d.opened_profile_ids)`,
+        sql`p.id = ${profileId} and ${WAS_OPENED}`,
+      ),
+    );
+  }
+
+  /** The same, also where the profile has since been taken off the device. */
+  formerViewer(deviceId, profileId) {
+    return this.db.one(
+      selectViewer(
+        sql`d.id = ${deviceId}`,
+        sql`p.id = ${profileId}`,
+        WAS_OPENED,
       ),
     );
   }

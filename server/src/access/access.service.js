@@ -60,12 +60,12 @@ export class AccessService {
     return viewer;
   }
 
-  /** The viewer that a device was when it had this profile open. */
+  /**
+   * The viewer that a device was when it had this profile open. Show it
+   * nothing, since the profile may have been taken off the device.
+   */
   async formerViewer({ deviceId }, profileId) {
-    const viewer = await this.repository.viewerIfOnceOpened(
-      deviceId,
-      profileId,
-    );
+    const viewer = await this.repository.formerViewer(deviceId, profileId);
     if (!viewer?.profile) {
       throw new ForbiddenException('Open that profile on this device first.');
     }

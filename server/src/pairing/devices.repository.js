@@ -30,15 +30,12 @@ export class DevicesRepository {
     return this.db.run(sql`update devices set name = ${name} where id = ${id}`);
   }
 
-  /** Every other profile closes on the device, as if it had never been opened there. */
+  /** Closes the open profile if it is not among `profileIds`. Null stands for all. */
   tie(id, profileIds) {
-    const isKept = sql`coalesce(p.id = any(${profileIds}), true)`;
     return this.db.run(sql`
-      update devices d set tied_profile_ids = ${profileIds},
-        profile_id = (select p.id from profiles p where p.id = d.profile_id and ${isKept}),
-        opened_profile_ids = array(
-          select p.id from profiles p where p.id = any(d.opened_profile_ids) and ${isKept})
-      where d.id = ${id}`);
+      update devices set tied_profile_ids = ${profileIds},
+        profile_id = case when profile_id <> all(${profileIds}) then null else profile_id end
+      where id = ${id}`);
   }
 
   confirm(id) {

@@ -194,9 +194,22 @@ describe('a device that is tied later', () => {
     await server.stranger.get(filmUrl).expect(403);
   });
 
-  test("cannot hand in that profile's progress", async () => {
-    const report = { itemId: film.id, positionSec: 1, updatedAt: new Date() };
-    await sam.put(`/profiles/${sam.profile.id}/progress`, report).expect(403);
+  const handIn = ({ id }) =>
+    sam.put(`/profiles/${id}/progress`, {
+      type: 'watched',
+      itemId: film.id,
+      updatedAt: new Date(),
+    });
+
+  test('still hands in the progress that it had not sent', async () => {
+    await handIn(sam.profile).expect(204);
+    const phone = await server.openProfile(await joinWith(), sam.profile);
+    const { progress } = await bodyOf(phone.get(`/items/${film.id}`));
+    assert.equal(progress.finished, true);
+  });
+
+  test('hands in nothing for a profile that it never opened', async () => {
+    await handIn(owner.profile).expect(403);
   });
 
   test('stays tied when it is renamed', async () => {
