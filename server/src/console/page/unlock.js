@@ -6,7 +6,7 @@ import { errorText } from './parts/states.js';
 import { createTask } from './parts/task.js';
 import { keepSecret } from './secret.js';
 
-const WRONG_SECRET = "That is not this server's secret. Copy it again.";
+const WRONG_SECRET = "That is not this server's secret.";
 
 const unlocking = createTask(async ({ secret }) => {
   keepSecret(secret.trim().replace(/^.*secret=/, ''));
@@ -19,12 +19,12 @@ const unlocking = createTask(async ({ secret }) => {
 /** The whole page, for a browser that lacks the secret. */
 export const unlockPage = () => html`
   <header class="bar"><span class="logotype">Porchlight</span></header>
-  <main tabindex="-1" aria-label="Unlock">
+  <main class="locked" tabindex="-1" aria-label="Unlock">
     <div class="content">
       ${pageHeading({
         overline: 'For the owner',
         title: 'The console is locked',
-        lead: "Open the address that the server printed when it started. Or paste the secret from the file console-secret, in the server's data folder.",
+        lead: 'Open the address that the server printed when it started, or paste it here. This browser then stays unlocked.',
       })}
       <div class="card">
         <form class="stack" @submit=${submitTo(unlocking)}>
@@ -34,11 +34,17 @@ export const unlockPage = () => html`
               name="secret"
               type="password"
               required
+              autofocus
               autocomplete="off"
               aria-invalid=${Boolean(unlocking.error)}
             />
           </label>
           ${errorText(unlocking.error)}
+          <p class="supporting">
+            The secret is also in the file
+            <span class="path">console-secret</span>, in the server's data
+            folder.
+          </p>
           <div class="actions onward">
             ${button({
               label: 'Unlock',

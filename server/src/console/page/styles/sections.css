@@ -85,6 +85,16 @@
   font-weight: 500;
 }
 
+/* The locked page */
+.locked .card {
+  max-width: 35rem;
+}
+
+.locked .path {
+  color: var(--text-main);
+  white-space: nowrap;
+}
+
 /* Pairing */
 .invitation {
   display: flex;
