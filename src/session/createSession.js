@@ -48,9 +48,9 @@ export function createSession({ storage, secrets }) {
 
   function change(changes) {
     const before = store.get();
-    // It is kept whole, so that its limits hold even once it has left the list.
     const after = {
       ...before,
+      // The whole profile is stored, so that its limits outlast its deletion.
       lastProfile: changes.profile ?? lastProfile(),
       ...changes,
     };
@@ -150,8 +150,8 @@ export function createSession({ storage, secrets }) {
 
     /**
      * What the phone holds for `{ serverId, profileId? }` must go, because the
-     * user signed out or paired elsewhere, or the profile was deleted. A 401 is
-     * not such a case.
+     * user signed out or paired elsewhere, or the profile was deleted or taken
+     * off this device. A 401 is not such a case.
      */
     onForget: forgettings.subscribe,
 
