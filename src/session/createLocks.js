@@ -10,7 +10,7 @@ const OWNERS_PIN_UNKNOWN =
 // Being able to open offline later is never a reason to fail online now.
 const ignoreKeychainFailure = () => {};
 
-export const isPinRefusal = ({ status }) => [403, 429].includes(status);
+const isPinRefusal = ({ status }) => [403, 429].includes(status);
 
 /** Whether a call failed in a way that leaves the phone to judge the PIN. */
 export const isUnanswered = ({ status, isCancelled }) =>

@@ -1,6 +1,6 @@
 const NAME = 'secret';
 
-export const readSecret = () => localStorage.getItem(NAME) ?? '';
+const readSecret = () => localStorage.getItem(NAME) ?? '';
 
 export const keepSecret = secret => localStorage.setItem(NAME, secret);
 
