@@ -1,7 +1,7 @@
 // `npm run dev`: the real server with a sample library, Metro, and the preview.
 import { exitWith } from '../server/src/core/setupError';
 import { stopOnSignals } from '../server/src/core/stopOnSignals';
-import { httpUrl, reachableHosts } from '../server/src/discovery/homeNetwork';
+import { httpUrl, reachableHosts } from '../server/src/http/homeNetwork';
 import { requireFfmpeg } from '../server/src/ffmpeg/ffmpeg';
 import { PairingService } from '../server/src/pairing/pairing.service';
 import { startServer } from '../server/src/startServer';

@@ -1,5 +1,5 @@
 import { startRelay } from '../relay/startRelay';
-import { isLoopback } from '../server/src/discovery/homeNetwork';
+import { isLoopback } from '../server/src/http/homeNetwork';
 import { RemoteService } from '../server/src/remote/remote.service';
 
 /** A relay on loopback, with its address filled in so that the switch just works. */

@@ -5,7 +5,7 @@ import { ArtworkModule } from './artwork/artwork.module';
 import { BackupModule } from './backup/backup.module';
 import { ChannelsModule } from './channels/channels.module';
 import { ClockModule } from './clock/clock.module';
-import { CoreModule } from './core/core.module';
+import { CoreModule } from './core.module';
 import { DiscoveryModule } from './discovery/discovery.module';
 import { DownloadsModule } from './downloads/downloads.module';
 import { EditsModule } from './edits/edits.module';

@@ -12,7 +12,7 @@ import { migrate } from './core/migrate';
 import { Restarter } from './core/restarter';
 import { exitWith, listen, requireFreePort } from './core/setupError';
 import { DiscoveryService } from './discovery/discovery.service';
-import { httpUrl, reachableHosts } from './discovery/homeNetwork';
+import { httpUrl, reachableHosts } from './http/homeNetwork';
 import { createHttpApp } from './http/createHttpApp';
 import { publishOpenApi } from './http/openApi';
 import { Jobs } from './jobs/jobs';

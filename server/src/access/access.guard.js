@@ -5,7 +5,7 @@ import {
   UnauthorizedException,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { describeCaller } from '../pairing/caller';
+import { describeCaller } from '../http/caller';
 import {
   AccessService,
   requireConfirmed,

@@ -1,6 +1,6 @@
 import { applyDecorators, ForbiddenException, UseGuards } from '@nestjs/common';
 import { ApiExtension } from '@nestjs/swagger';
-import { describeCaller } from '../pairing/caller';
+import { describeCaller } from '../http/caller';
 
 function requireHome(request, fields) {
   const applies =

@@ -4,7 +4,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
-import { writeWhole } from './writeWhole';
+import { writeWhole } from '../core/writeWhole';
 
 const DEFAULT_LIMIT_BYTES = 8 * 1024 ** 3;
 // Revisions are hashes, so their first two digits spread them evenly.

@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { Config } from '../core/config';
 import { shortHash } from '../core/shortHash';
-import { writeWhole } from './writeWhole';
+import { writeWhole } from '../core/writeWhole';
 
 /** The owner's pictures. Unlike the cache, they can't be made again. */
 @Injectable()

@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
-import { writeWhole } from '../artwork/writeWhole';
+import { writeWhole } from '../core/writeWhole';
 import { exists } from '../core/files';
 
 // One folder a line, the latest choice first. It lies in the data folder, since

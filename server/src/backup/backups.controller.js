@@ -12,7 +12,7 @@ import {
   Res,
 } from '@nestjs/common';
 import { z } from 'zod';
-import { ForConsole } from '../console/console.guard';
+import { ForConsole } from '../access/console.guard';
 import { Args } from '../http/args';
 import { BackupsService } from './backups.service';
 import { FolderChoice } from './folderChoice';

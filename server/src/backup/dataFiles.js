@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { writeWhole } from '../artwork/writeWhole';
+import { writeWhole } from '../core/writeWhole';
 import { remove } from '../core/files';
 import { KEY_FILE } from '../core/keys';
 

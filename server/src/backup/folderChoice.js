@@ -10,7 +10,7 @@ import {
 import sortBy from 'lodash/sortBy';
 import { Config } from '../core/config';
 import { remove } from '../core/files';
-import { isWithin } from '../locations/paths';
+import { isWithin } from '../core/paths';
 import { FoldersService } from '../sources/folders.service';
 import { Overlaps } from '../sources/overlaps';
 import { makeFolder } from './backupFolder';

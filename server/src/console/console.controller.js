@@ -15,7 +15,7 @@ import { newInvitation } from '../../../contract/pairing';
 import { Viewer } from '../access/marks';
 import { sendPicture } from '../artwork/pictureHttp';
 import { Args, IdParam } from '../http/args';
-import { ForConsole } from './console.guard';
+import { ForConsole } from '../access/console.guard';
 import { ConsoleService } from './console.service';
 import { PicturedItems } from './picturedItems';
 

@@ -42,7 +42,7 @@ import { SubscriptionList } from '../subscriptions/subscriptionList';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { SubscriptionsConsoleController } from '../subscriptions/subscriptionsConsole.controller';
 import { ConsoleController } from './console.controller';
-import { ConsoleGuard } from './console.guard';
+import { ConsoleGuard } from '../access/console.guard';
 import { ConsoleRepository } from './console.repository';
 import { API_SERVER, ConsoleService } from './console.service';
 import { PicturedItems } from './picturedItems';

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import QRCode from 'qrcode';
 import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
 import { Config } from '../core/config';
-import { httpUrl, isLoopback, reachableHosts } from '../discovery/homeNetwork';
+import { httpUrl, isLoopback, reachableHosts } from '../http/homeNetwork';
 import { IdentityService } from '../identity/identity.service';
 import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';

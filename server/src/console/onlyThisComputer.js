@@ -1,5 +1,5 @@
-import { isLoopback } from '../discovery/homeNetwork';
-import { describeCaller } from '../pairing/caller';
+import { isLoopback } from '../http/homeNetwork';
+import { describeCaller } from '../http/caller';
 
 const PAGE_HEADERS = {
   'Cache-Control': 'no-cache',

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 import { CutsRefusedAnswers } from '../access/cutsRefusedAnswers';
 import { Args } from '../http/args';
-import { ForConsole } from './console.guard';
+import { ForConsole } from '../access/console.guard';
 import { StartOverService } from './startOver.service';
 
 const startOverRequest = z

@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { IdentityService } from '../identity/identity.service';
-import { isHomeAddress, isLoopback } from './homeNetwork';
+import { isHomeAddress, isLoopback } from '../http/homeNetwork';
 
 /** Announces the server over mDNS, so that phones at home find it. */
 @Injectable()

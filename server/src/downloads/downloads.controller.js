@@ -23,7 +23,7 @@ import {
   Viewer,
 } from '../access/marks';
 import { Args, IdParam } from '../http/args';
-import { sendFile } from '../playback/sendFile';
+import { sendFile } from '../http/sendFile';
 import { DOWNLOAD_TICKET, DownloadsService } from './downloads.service';
 import { PreparedFiles } from './preparing/preparedFiles';
 

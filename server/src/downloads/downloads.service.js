@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
 import { Tickets } from '../access/tickets';
 import { ItemSummaries } from '../items/itemSummaries';
-import { etagOf } from '../playback/sendFile';
+import { etagOf } from '../http/sendFile';
 import { DownloadsRepository } from './downloads.repository';
 import { DownloadFiles } from './downloadFiles';
 import { unchangedWhileRead } from './unchangedWhileRead';

@@ -1,5 +1,5 @@
 import { ConflictException } from '@nestjs/common';
-import { etagOf } from '../playback/sendFile';
+import { etagOf } from '../http/sendFile';
 
 async function* checkedAtEnd(body, length, check) {
   let bytesLeft = length;

@@ -6,7 +6,7 @@ import {
   isOnlineOnly,
   isRemote,
   isUnreadInCloud,
-} from '../sources/sources.sql';
+} from '../access/sources.sql';
 
 const waitsToBeOpened = sql`(${isOnlineOnly} or (${isRemote} and not f.is_opened))`;
 

@@ -1,7 +1,7 @@
 import crypto from 'node:crypto';
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
-import { isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
+import { isHomeAddress, isHomeHost } from '../http/homeNetwork';
 import { SourceError } from './sourceError';
 import { webUrl } from './webUrl';
 

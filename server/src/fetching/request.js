@@ -6,7 +6,7 @@ import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from 'request-filtering-agent';
-import { isHomeHost } from '../discovery/homeNetwork';
+import { isHomeHost } from '../http/homeNetwork';
 import { acceptingIcy } from './acceptingIcy';
 import { isPublicAddress, typedTwinOf } from './addresses';
 import { NotAtHomeError, SourceError } from './sourceError';

@@ -5,7 +5,7 @@ import express from 'express';
 import memoize from 'lodash/memoize';
 import { Fetcher } from '../fetching/fetcher';
 import { IN_PIECES } from '../ffmpeg/inputArgs';
-import { sendFile } from '../playback/sendFile';
+import { sendFile } from '../http/sendFile';
 import { FIRST_PLAYLIST, HlsRelay } from './hlsRelay';
 import { Pieces } from './pieces';
 

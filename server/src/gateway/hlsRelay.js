@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { SourceError } from '../fetching/sourceError';
 import { peek } from '../fetching/streams';
 import { foundTarget } from '../fetching/targets';
-import { PLAYLIST_TYPE } from '../playback/mediaTypes';
+import { PLAYLIST_TYPE } from '../http/mediaTypes';
 import { rewritePlaylist } from './rewritePlaylist';
 
 export const FIRST_PLAYLIST = 'first.m3u8';

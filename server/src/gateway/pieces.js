@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
-import { etagOf, sendFile } from '../playback/sendFile';
+import { etagOf, sendFile } from '../http/sendFile';
 import { BLOCK_BYTES, blockAt, KeptBlocks } from './keptBlocks';
 
 const GROWTH = 0.5;

@@ -13,7 +13,7 @@ import { ForAnyone, ForOwner, Viewer } from '../access/marks';
 import { NeedsHome } from '../access/needsHome';
 import { isTied } from '../access/ties';
 import { Args } from '../http/args';
-import { Caller } from '../pairing/caller';
+import { Caller } from '../http/caller';
 import { IdentityService } from './identity.service';
 
 @Controller('server')

@@ -9,7 +9,7 @@ import { version } from '../../package.json';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { Keys } from '../core/keys';
-import { reachableHosts } from '../discovery/homeNetwork';
+import { reachableHosts } from '../http/homeNetwork';
 import { RemoteService } from '../remote/remote.service';
 import { IdentityRepository } from './identity.repository';
 

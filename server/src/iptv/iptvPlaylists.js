@@ -5,7 +5,7 @@ import { Fetcher } from '../fetching/fetcher';
 import { openText } from '../fetching/openText';
 import { targetOf } from '../fetching/targets';
 import { LiveStreams } from '../live/liveStreams';
-import { countOf } from '../subscriptions/countOf';
+import { countOf } from '../core/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { SubscriptionTypes } from '../subscriptions/subscriptionTypes';
 import { GuideLoader } from './guide/guideLoader';

@@ -1,5 +1,5 @@
 require('sucrase/register/js');
 
-const { decodeText } = require('../reading/decodeText');
+const { decodeText } = require('../core/decodeText');
 
 require('workerpool').worker({ decodeText });

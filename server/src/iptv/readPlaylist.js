@@ -4,7 +4,7 @@ import { SourceError } from '../fetching/sourceError';
 import { webUrl } from '../fetching/webUrl';
 import { isHls, m3uEntries } from '../live/m3u';
 import { cleanLine, distinctNames } from '../reading/text';
-import { countOf } from '../subscriptions/countOf';
+import { countOf } from '../core/countOf';
 import { channelHeaders } from './channelHeaders';
 
 const MAX_CHANNELS = 100_000;

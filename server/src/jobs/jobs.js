@@ -6,7 +6,7 @@ import { Logger, run, runMigrations } from 'graphile-worker';
 import { Clock } from '../core/clock';
 import { Database } from '../core/database';
 import { Log } from '../core/log';
-import { repeatEvery } from '../library/repeatEvery';
+import { repeatEvery } from '../core/repeatEvery';
 import { JobsRepository } from './jobs.repository';
 
 const CONCURRENCY = 4;

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Log } from '../core/log';
-import { repeatEvery } from './repeatEvery';
+import { repeatEvery } from '../core/repeatEvery';
 import { StatisticsRepository } from './statistics.repository';
 
 const CHECK_EVERY_MS = 2000;

@@ -1,4 +1,4 @@
-import { decodeText } from '../reading/decodeText';
+import { decodeText } from '../core/decodeText';
 import { cleanLine } from '../reading/text';
 
 const BYTES_PER_LENGTH_UNIT = 16;

@@ -2,7 +2,7 @@ import { Controller, Dependencies, Get, Res } from '@nestjs/common';
 import { ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { AnyExtension, NumberParam, send } from '../playback/hlsHttp';
-import { PLAYLIST_TYPE, SEGMENT_TYPES } from '../playback/mediaTypes';
+import { PLAYLIST_TYPE, SEGMENT_TYPES } from '../http/mediaTypes';
 import { LIVE_PLAYLIST, LIVE_TICKET, LiveStreams } from './liveStreams';
 
 @Controller('live/:ticket')

@@ -2,7 +2,7 @@ import { requireWebUrl } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { peek } from '../fetching/streams';
 import { foundTarget } from '../fetching/targets';
-import { decodeText } from '../reading/decodeText';
+import { decodeText } from '../core/decodeText';
 import { PACKET_BYTES } from '../streaming/cut/cutTransportStream';
 import { bestVariant, isMasterPlaylist } from './bestVariant';
 import { isHls } from './m3u';

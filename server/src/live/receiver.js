@@ -7,7 +7,7 @@ import { SourceError } from '../fetching/sourceError';
 import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
 import { hlsInputArgs, inputArgs } from '../ffmpeg/inputArgs';
 import { Gateway } from '../gateway/gateway';
-import { readProbe } from '../media/readProbe';
+import { readProbe } from '../ffmpeg/readProbe';
 import { wholePackets } from '../streaming/cut/cutTransportStream';
 import { feed } from './feed';
 import { FreezeWatch } from './freezeWatch';

@@ -3,10 +3,10 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
-import { isGone, locationError, reasonFor } from './failures';
+import { isGone, locationError, reasonFor } from '../core/locationErrors';
 import { holdsMedia } from './holdsMedia';
 import { countsBlocks, takesNoRoom } from './onlineOnly';
-import { isWithin, joinPath } from './paths';
+import { isWithin, joinPath } from '../core/paths';
 
 // A source's streams share one thread, so each turn on it must carry a lot.
 const CHUNK_BYTES = 1024 * 1024;

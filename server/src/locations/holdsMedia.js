@@ -1,6 +1,6 @@
 import { isIgnoredFolder } from '../reading/litter';
-import { isGone } from './failures';
-import { joinPath } from './paths';
+import { isGone } from '../core/locationErrors';
+import { joinPath } from '../core/paths';
 
 /**
  * Whether any file passes `isMedia(path)`. A mount point whose drive is away may

@@ -12,7 +12,7 @@ import {
   isLocationError,
   locationError,
   reasonFor,
-} from './failures';
+} from '../core/locationErrors';
 
 const DEFAULT_MAX_BYTES = 64 * 1024 * 1024;
 

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isOnlineOnly, isRemote } from '../sources/sources.sql';
+import { isOnlineOnly, isRemote } from '../access/sources.sql';
 
 @Injectable()
 @Dependencies(Database)

@@ -1,5 +1,5 @@
 import { inputArgs } from '../ffmpeg/inputArgs';
-import { readProbe } from './readProbe';
+import { readProbe } from '../ffmpeg/readProbe';
 
 const TIMEOUT_MS = 45_000;
 const REPORT = [

@@ -1,4 +1,4 @@
-import { extensionOf } from '../playback/mediaTypes';
+import { extensionOf } from '../http/mediaTypes';
 
 // Lossy music stops at about 320 kbit/s, so a denser .m4a is Apple Lossless.
 export const LOSSLESS_FROM_BITS_PER_SEC = 420_000;

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
 import { Locations } from '../locations/locations';
 import { MediaService } from '../media/media.service';
-import { decodeText } from '../reading/decodeText';
+import { decodeText } from '../core/decodeText';
 import { extensionOf } from '../reading/paths';
 import { NO_LYRICS, parseLyrics } from './parseLyrics';
 import { readTaggedLyrics } from './taggedLyrics';

@@ -1,7 +1,7 @@
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
 import { playbackRequest } from '../../../contract/playback';
 import { Tickets } from '../access/tickets';
-import { extensionOf } from '../playback/mediaTypes';
+import { extensionOf } from '../http/mediaTypes';
 import { PlaybackService } from '../playback/playback.service';
 import { likelySupportFor } from './likelyFormat';
 import { MusicRepository } from './music.repository';

@@ -10,7 +10,7 @@ import { pairRequest } from '../../../contract/pairing';
 import { CutsRefusedAnswers } from '../access/cutsRefusedAnswers';
 import { ForAnyone, ForDevice, Viewer } from '../access/marks';
 import { Args } from '../http/args';
-import { Caller } from './caller';
+import { Caller } from '../http/caller';
 import { DevicesService } from './devices.service';
 import { PairingService } from './pairing.service';
 

@@ -5,8 +5,8 @@ import { Args } from '../http/args';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
 import { DeliveryService, MEDIA_TICKET } from './delivery.service';
 import { AnyExtension, NumberParam, send } from './hlsHttp';
-import { PLAYLIST_TYPE, SEGMENT_TYPES } from './mediaTypes';
-import { sendFile } from './sendFile';
+import { PLAYLIST_TYPE, SEGMENT_TYPES } from '../http/mediaTypes';
+import { sendFile } from '../http/sendFile';
 
 const WORTH_COMPRESSING_CHARS = 16_000;
 

@@ -18,7 +18,7 @@ import {
 import { Sessions } from '../streaming/sessions';
 import { Streams } from '../streaming/streams';
 import { whatIsSent } from './ladder';
-import { extensionOf, mediaTypeOf } from './mediaTypes';
+import { extensionOf, mediaTypeOf } from '../http/mediaTypes';
 import { NowPlaying } from './nowPlaying';
 import { ViewingAids } from './viewingAids';
 

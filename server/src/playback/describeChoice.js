@@ -4,7 +4,7 @@ import {
   UNKNOWN_LANGUAGE,
 } from '../subtitles/languages';
 import { whatIsSent } from './ladder';
-import { extensionOf, mediaTypeOf, PLAYLIST_TYPE } from './mediaTypes';
+import { extensionOf, mediaTypeOf, PLAYLIST_TYPE } from '../http/mediaTypes';
 
 function describeAudio(track) {
   const { index, title, codec, channels, isDefault } = track;

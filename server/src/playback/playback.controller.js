@@ -21,7 +21,7 @@ import { Args, IdParam } from '../http/args';
 import { DeliveryService } from './delivery.service';
 import { NowPlaying } from './nowPlaying';
 import { PlaybackService } from './playback.service';
-import { sendFile } from './sendFile';
+import { sendFile } from '../http/sendFile';
 
 /** Relative, since through the relay the API has a prefix. */
 function redirectTo(response, address) {

@@ -11,7 +11,7 @@ import { Streams } from '../streaming/streams';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
 import { describeChoice } from './describeChoice';
-import { extensionOf } from './mediaTypes';
+import { extensionOf } from '../http/mediaTypes';
 import { versionFor } from './versionFor';
 import { ViewingAids } from './viewingAids';
 

@@ -12,7 +12,7 @@ import express from 'express';
 import { opmlImport } from '../../../contract/subscriptions';
 import { ForOwner } from '../access/marks';
 import { Args } from '../http/args';
-import { Caller } from '../pairing/caller';
+import { Caller } from '../http/caller';
 import { MAX_OPML_BYTES, OpmlImport } from './opmlImport';
 
 const parseBytes = promisify(

@@ -3,7 +3,7 @@ import { namesHomeHost, typedAddress } from '../fetching/addresses';
 import { Fetcher } from '../fetching/fetcher';
 import { NotAtHomeError } from '../fetching/sourceError';
 import { targetOf, typedBy } from '../fetching/targets';
-import { decodeText } from '../reading/decodeText';
+import { decodeText } from '../core/decodeText';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { readOpml } from './readOpml';
 

@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 import { Clock } from '../core/clock';
 import { identityOf, secretHider } from '../fetching/addresses';
 import { targetOf } from '../fetching/targets';
-import { countOf } from '../subscriptions/countOf';
+import { countOf } from '../core/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { SubscriptionTypes } from '../subscriptions/subscriptionTypes';
 import { OpenFiles } from '../subscriptions/media/openFiles';

@@ -14,7 +14,7 @@ import {
 } from '../../../contract/subscriptions';
 import { ForOwner, Viewer } from '../access/marks';
 import { Args } from '../http/args';
-import { Caller } from '../pairing/caller';
+import { Caller } from '../http/caller';
 import { SubscriptionList } from '../subscriptions/subscriptionList';
 import { DirectoryService } from './directory.service';
 

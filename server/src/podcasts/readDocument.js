@@ -1,5 +1,5 @@
-import { decodeText, IN_USE } from '../reading/decodeText';
-import { countOf } from '../subscriptions/countOf';
+import { decodeText, IN_USE } from '../core/decodeText';
+import { countOf } from '../core/countOf';
 import { feedsOnPage, isWebPage } from './feedsOnPage';
 import { readFeed } from './readFeed';
 

@@ -7,7 +7,7 @@ import {
 } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { cleanLine } from '../reading/text';
-import { countOf } from '../subscriptions/countOf';
+import { countOf } from '../core/countOf';
 
 const MAX_FEEDS = 2000;
 

@@ -1,4 +1,4 @@
-import { nameOf } from '../locations/paths';
+import { nameOf } from '../core/paths';
 
 /** In lower case, without its dot; '' where there is none. */
 export function extensionOf(path) {

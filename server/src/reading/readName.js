@@ -1,4 +1,4 @@
-import { nameOf } from '../locations/paths';
+import { nameOf } from '../core/paths';
 import { readSequenceName, readTakeName } from './clips/clipNames';
 import { fileTypeOf } from './fileTypes';
 import { isHidden, isIgnoredFolder } from './litter';

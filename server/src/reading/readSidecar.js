@@ -1,4 +1,4 @@
-import { isAway, isLocationError } from '../locations/failures';
+import { isAway, isLocationError } from '../core/locationErrors';
 import { withFile } from './headers/openFile';
 import { UnreadableFile } from './unreadableFile';
 

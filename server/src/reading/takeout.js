@@ -1,5 +1,5 @@
-import { reasonFor } from '../locations/failures';
-import { nameOf } from '../locations/paths';
+import { reasonFor } from '../core/locationErrors';
+import { nameOf } from '../core/paths';
 import { isPlausibleYear } from './names/titles';
 import { isFaultOfFile, readSidecar, warningFor } from './readSidecar';
 

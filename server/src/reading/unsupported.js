@@ -1,4 +1,4 @@
-import { folderOf } from '../locations/paths';
+import { folderOf } from '../core/paths';
 import { isHidden } from './litter';
 import { extensionOf, splitPath } from './paths';
 import { mediaTypesOf } from './readName';

@@ -1,4 +1,4 @@
-import { nameOf } from '../locations/paths';
+import { nameOf } from '../core/paths';
 
 const verbFor = ({ kind }) => (kind === 'album' ? 'played' : 'watched');
 

@@ -1,4 +1,4 @@
-import { folderOf, nameOf } from '../locations/paths';
+import { folderOf, nameOf } from '../core/paths';
 import { isVariousArtists } from '../reading/artistCredits';
 import { anyOf, exactly, startingWith } from '../search/tsquery';
 import { chunksOf, FILLERS, squash, withoutArticle } from '../search/words';

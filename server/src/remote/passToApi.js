@@ -1,7 +1,7 @@
 import http from 'node:http';
 import omit from 'lodash/omit';
 import { endToEnd } from '../../../relay/protocol';
-import { RELAY_MARK } from '../pairing/caller';
+import { RELAY_MARK } from '../http/caller';
 
 const LOOPBACK_OF = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 

@@ -12,7 +12,7 @@ import { remoteIdOf } from '../../../relay/protocol';
 import { Config } from '../core/config';
 import { Keys } from '../core/keys';
 import { Log } from '../core/log';
-import { isHomeHost } from '../discovery/homeNetwork';
+import { isHomeHost } from '../http/homeNetwork';
 import { RelayLink } from './relayLink';
 import { RelayRequests } from './relayRequests';
 import { RemoteRepository } from './remote.repository';

@@ -1,4 +1,4 @@
-import { locationError } from '../locations/failures';
+import { locationError } from '../core/locationErrors';
 import { takeChild } from './childProcesses';
 
 const START_PATIENCE_MS = 120_000;

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isInUse } from '../sources/sources.sql';
+import { isInUse } from '../access/sources.sql';
 
 /** What scans read and note on a source's own row. */
 @Injectable()

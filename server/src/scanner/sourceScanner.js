@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../core/clock';
 import { Log } from '../core/log';
 import { Enrichment } from '../enrich/enrichment';
-import { isGone, isLocationError, reasonFor } from '../locations/failures';
+import { isGone, isLocationError, reasonFor } from '../core/locationErrors';
 import { Locations } from '../locations/locations';
 import { ChangesRepository } from './changes.repository';
 import { DiskPool } from './diskPool';

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { Log } from '../core/log';
-import { repeatEvery } from '../library/repeatEvery';
+import { repeatEvery } from '../core/repeatEvery';
 import { IndexRepository } from './index.repository';
 import { entryOf } from './terms';
 

@@ -1,5 +1,5 @@
 import { SUGGESTED_KINDS } from '../items/kinds';
-import { folderOf } from '../locations/paths';
+import { folderOf } from '../core/paths';
 import { isUnspaced, squash, withoutArticle, wordsOf } from './words';
 
 const MAX_TEXT_LENGTH = 4000;

@@ -6,7 +6,7 @@ import {
   Injectable,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import { isLocationError, reasonFor } from '../locations/failures';
+import { isLocationError, reasonFor } from '../core/locationErrors';
 import { DiskPool } from '../scanner/diskPool';
 
 const EXAMPLE = process.platform === 'win32' ? 'D:\\Movies' : '/media/movies';

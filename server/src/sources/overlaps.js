@@ -5,7 +5,7 @@ import isEqual from 'lodash/isEqual';
 import { backupFoldersOf } from '../backup/backupFolders';
 import { Config } from '../core/config';
 import { Logins } from '../locations/logins';
-import { isWithin } from '../locations/paths';
+import { isWithin } from '../core/paths';
 import { isRemoteKind, placeOf } from './remoteKinds';
 import { SourcesRepository } from './sources.repository';
 

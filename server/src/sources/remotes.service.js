@@ -6,7 +6,7 @@ import {
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
 import { createLocation } from '../locations/createLocation';
-import { isLocationError, reasonFor } from '../locations/failures';
+import { isLocationError, reasonFor } from '../core/locationErrors';
 import { Logins } from '../locations/logins';
 import { placeOf, REMOTE_KINDS } from './remoteKinds';
 

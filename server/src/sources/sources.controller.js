@@ -19,7 +19,7 @@ import {
 import { ForOwner } from '../access/marks';
 import { NeedsHome } from '../access/needsHome';
 import { Args, IdParam } from '../http/args';
-import { Caller } from '../pairing/caller';
+import { Caller } from '../http/caller';
 import { asToldTo } from './describeLocation';
 import { FoldersService } from './folders.service';
 import { SourcesService } from './sources.service';

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isInUse } from './sources.sql';
+import { isInUse } from '../access/sources.sql';
 
 const withCounts = sql`
   select s.id, s.type, s.name, s.location, s.state, s.problem, s.scanned_at,

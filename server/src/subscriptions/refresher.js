@@ -6,7 +6,7 @@ import { Clock, msBetween } from '../core/clock';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { SourceError } from '../fetching/sourceError';
-import { repeatEvery } from '../library/repeatEvery';
+import { repeatEvery } from '../core/repeatEvery';
 import { requireAddress } from './sealing/sealedAddresses';
 import { SubscriptionsRepository } from './subscriptions.repository';
 import { SubscriptionTypes } from './subscriptionTypes';

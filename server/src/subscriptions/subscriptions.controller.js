@@ -9,7 +9,7 @@ import {
 import { newSubscription } from '../../../contract/subscriptions';
 import { ForOwner, ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
-import { Caller } from '../pairing/caller';
+import { Caller } from '../http/caller';
 import { Refresher } from './refresher';
 import { SubscriptionList } from './subscriptionList';
 import { SubscriptionsService } from './subscriptions.service';

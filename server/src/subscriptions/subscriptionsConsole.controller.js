@@ -1,6 +1,6 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
 import { Viewer } from '../access/marks';
-import { ForConsole } from '../console/console.guard';
+import { ForConsole } from '../access/console.guard';
 import { Args } from '../http/args';
 import { SubscriptionList } from './subscriptionList';
 

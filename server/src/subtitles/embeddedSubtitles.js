@@ -9,7 +9,7 @@ import { Ffmpeg } from '../ffmpeg/ffmpeg';
 import { inputArgs } from '../ffmpeg/inputArgs';
 import { Locations } from '../locations/locations';
 import { MediaService } from '../media/media.service';
-import { decodeText } from '../reading/decodeText';
+import { decodeText } from '../core/decodeText';
 import { readCues, shiftCues } from './formats/readCues';
 import { textStreamsOf } from './tracksOf';
 

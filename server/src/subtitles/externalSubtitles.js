@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Ffmpeg } from '../ffmpeg/ffmpeg';
 import { inputArgs } from '../ffmpeg/inputArgs';
 import { Locations } from '../locations/locations';
-import { decodeText } from '../reading/decodeText';
+import { decodeText } from '../core/decodeText';
 import { readCues } from './formats/readCues';
 
 const MAX_BYTES = 32 * 1024 * 1024;

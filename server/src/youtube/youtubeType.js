@@ -4,7 +4,7 @@ import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { hashOfName } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
-import { countOf } from '../subscriptions/countOf';
+import { countOf } from '../core/countOf';
 import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
 import { SubscriptionTypes } from '../subscriptions/subscriptionTypes';
 import { channelPath } from './channelAddress';

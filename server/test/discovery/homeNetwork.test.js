@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import os from 'node:os';
 import { test } from 'node:test';
-import { reachableHosts } from '../../src/discovery/homeNetwork';
+import { reachableHosts } from '../../src/http/homeNetwork';
 
 test("the home network's address comes before those of a VPN and of WSL", t => {
   const at = address => [{ address, family: 'IPv4', internal: false }];

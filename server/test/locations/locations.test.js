@@ -5,7 +5,7 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
 import { createLocation } from '../../src/locations/createLocation';
-import { isWithin } from '../../src/locations/paths';
+import { isWithin } from '../../src/core/paths';
 import { SourceLocation } from '../../src/locations/sourceLocation';
 import { scratchFolder } from '../support/scratch';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { proofText } from '../../../contract/pairing';
-import { describeCaller } from '../../src/pairing/caller';
+import { describeCaller } from '../../src/http/caller';
 import { startNewServer, startTestServer } from '../support/testServer';
 
 const ELEVEN_MINUTES_MS = 11 * 60_000;

@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { folderOf, nameOf } from '../../src/locations/paths';
+import { folderOf, nameOf } from '../../src/core/paths';
 import { findSidecars } from '../../src/reading/findSidecars';
 import { readName } from '../../src/reading/readName';
 

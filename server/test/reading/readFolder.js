@@ -1,5 +1,5 @@
 import { FolderLocation } from '../../src/locations/folderLocation';
-import { joinPath } from '../../src/locations/paths';
+import { joinPath } from '../../src/core/paths';
 import { describeFile } from '../../src/reading/describeFile';
 import { findSidecars } from '../../src/reading/findSidecars';
 

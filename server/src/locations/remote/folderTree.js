@@ -1,4 +1,4 @@
-import { joinPath } from '../paths';
+import { joinPath } from '../../core/paths';
 
 // An address resolves these, so they could lead out of the source.
 export const isStep = name => ['', '.', '..'].includes(name);

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { hostError } from '../failures';
+import { hostError } from '../../core/locationErrors';
 import { Transfer } from './transfer';
 
 // A player asks for the whole rest of a file, and often leaves after a little of it.

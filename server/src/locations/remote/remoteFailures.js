@@ -1,5 +1,9 @@
 import { connectionError, statusError } from '../../fetching/sourceError';
-import { hostError, isHostError, locationError } from '../failures';
+import {
+  hostError,
+  isHostError,
+  locationError,
+} from '../../core/locationErrors';
 
 const PASSING_STATUSES = [429, 500, 502, 503, 504];
 // A kept-alive connection may be closed by the host just as it is used again.

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { IN_PIECES } from '../../ffmpeg/inputArgs';
-import { isAway, locationError } from '../failures';
-import { joinPath } from '../paths';
+import { isAway, locationError } from '../../core/locationErrors';
+import { joinPath } from '../../core/paths';
 import { FolderTree, isReachable, isStep } from './folderTree';
 import { RangeReader } from './rangeReader';
 import { explainFailure } from './remoteFailures';

@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 import { AuthType, createClient } from 'webdav';
-import { hostError } from '../failures';
+import { hostError } from '../../core/locationErrors';
 import {
   guardedAgents,
   LOGIN_IN_THE_CLEAR,

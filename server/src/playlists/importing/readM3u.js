@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { decodeText } from '../../reading/decodeText';
+import { decodeText } from '../../core/decodeText';
 
 const NAME_LINE = /^#PLAYLIST:/i;
 // "#1 Crush.mp3" is a song, and no directive begins with a digit.

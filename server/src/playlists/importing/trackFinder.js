@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 
 // Artist, album and name. Fewer, such as "Disc 1/01", could be any record's.
 const TELLING_STEPS = 3;

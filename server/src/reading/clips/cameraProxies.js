@@ -1,4 +1,4 @@
-import { folderOf, nameOf } from '../../locations/paths';
+import { folderOf, nameOf } from '../../core/paths';
 import { isProxyFolder } from '../sidecarFolders';
 import { keyOf } from '../sidecars/folderIndex';
 import {

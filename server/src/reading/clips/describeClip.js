@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { localClockTime } from '../clockTimes';
 import { timeInTags } from '../describe/describeShot';
 import { toItem } from '../describe/toItem';

@@ -1,4 +1,4 @@
-import { isOnlyOnline, reasonFor } from '../../locations/failures';
+import { isOnlyOnline, reasonFor } from '../../core/locationErrors';
 import { withFile } from '../headers/openFile';
 import { requireWhole } from '../headers/wholeness';
 import { extensionOf } from '../paths';

@@ -1,7 +1,7 @@
 import { clockTimeIn } from '../clockTimes';
 import { runFfprobe } from '../headers/ffprobe';
 import { tagReader } from '../headers/tagReader';
-import { readProbe } from '../../media/readProbe';
+import { readProbe } from '../../ffmpeg/readProbe';
 import { extensionOf } from '../paths';
 import { firstStated } from './cameraMeta';
 import { codecOf } from './codecs';

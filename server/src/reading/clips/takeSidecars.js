@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { fileTypeOf } from '../fileTypes';
 import { splitPath } from '../paths';
 import { isProxy, proxiesOf } from './cameraProxies';

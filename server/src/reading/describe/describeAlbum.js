@@ -1,4 +1,4 @@
-import { nameOf } from '../../locations/paths';
+import { nameOf } from '../../core/paths';
 import { foldName, isSameName } from '../text';
 import { nfoIn } from './readers';
 import { toItem } from './toItem';

@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { strictestRating } from '../ageRatings';
 import { readMarker } from '../names/episodeMarkers';
 import { embeddedPicture, filePicture, framePicture } from '../pictures';

@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { embeddedPicture, filePicture, framePicture } from '../pictures';
 import { castOf } from './people';
 import { nfoIn, videoHeaderOf } from './readers';

@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { localClockTime } from '../clockTimes';
 import { timeIn } from '../names/dates';
 import { filePicture, framePicture } from '../pictures';

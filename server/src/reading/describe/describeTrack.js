@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { takeDisc } from '../names/musicFolders';
 import { embeddedPicture, filePicture } from '../pictures';
 import { foldName } from '../text';

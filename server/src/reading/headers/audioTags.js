@@ -58,7 +58,7 @@ function detailsIn({ common, native }) {
 function withDecodedText(common) {
   const decode = tag =>
     tag &&
-    require('../decodeText').decodeText(Buffer.from(tag, 'latin1'), {
+    require('../../core/decodeText').decodeText(Buffer.from(tag, 'latin1'), {
       among: ['ascii', 'utf-8', 'cp1252'],
     });
   return {

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { inputArgs } from '../../ffmpeg/inputArgs';
-import { readProbe } from '../../media/readProbe';
+import { readProbe } from '../../ffmpeg/readProbe';
 import { UnreadableFile } from '../unreadableFile';
 
 const TIMEOUT_MS = 30_000;

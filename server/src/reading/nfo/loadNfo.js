@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { isLocationError, reasonFor } from '../../locations/failures';
+import { isLocationError, reasonFor } from '../../core/locationErrors';
 import { AGE_UNTIL_READ } from '../ageRatings';
-import { decodeText } from '../decodeText';
+import { decodeText } from '../../core/decodeText';
 import { isFaultOfFile, readSidecar, warningFor } from '../readSidecar';
 import { nfoDetails } from './nfoDetails';
 import { parseNfo } from './parseNfo';

@@ -1,4 +1,4 @@
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 import { readMarker } from '../names/episodeMarkers';
 import { hasSeasonLetter } from '../names/seasonFolders';
 import { readName } from '../readName';

@@ -1,4 +1,4 @@
-import { joinPath } from '../../locations/paths';
+import { joinPath } from '../../core/paths';
 import { fileTypeOf } from '../fileTypes';
 import { isHidden, isIgnoredFolder } from '../litter';
 import { extensionOf, stemOf } from '../paths';

@@ -1,4 +1,4 @@
-import { folderOf, nameOf } from '../../locations/paths';
+import { folderOf, nameOf } from '../../core/paths';
 import { readDiscTitle } from '../names/discTitles';
 import { hasNamesakeIn, surveyMovieNames } from '../names/movieHabits';
 import { takePart } from '../names/versions';

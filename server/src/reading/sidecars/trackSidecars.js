@@ -1,4 +1,4 @@
-import { folderOf, nameOf } from '../../locations/paths';
+import { folderOf, nameOf } from '../../core/paths';
 import { findAlbumTitledByYear, readMusicFolders } from '../names/musicFolders';
 import { countsDiscsInHundreds } from '../names/trackName';
 import { splitPath, stemOf } from '../paths';

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { nameOf } from '../../locations/paths';
+import { nameOf } from '../../core/paths';
 import { takePart } from '../names/versions';
 import { stemOf } from '../paths';
 import { isActorsFolder, isSubtitleFolder } from '../sidecarFolders';

@@ -1,5 +1,5 @@
-import { reasonFor } from '../../locations/failures';
-import { joinPath } from '../../locations/paths';
+import { reasonFor } from '../../core/locationErrors';
+import { joinPath } from '../../core/paths';
 import { isFaultOfFile, readSidecar } from '../../reading/readSidecar';
 import { readGitPatterns, readPlexPatterns } from './ignorePatterns';
 
@@ -14,7 +14,7 @@ async function patternsIn({ name, size }, { folder, open }) {
   }
   const bytes = await readSidecar({ path: joinPath(folder, name), size }, open);
   // Loaded here, since it is large and few walks need it.
-  const { decodeText } = require('../../reading/decodeText');
+  const { decodeText } = require('../../core/decodeText');
   return decodeText(bytes).normalize('NFC').trim();
 }
 

@@ -1,6 +1,6 @@
 import ignore from 'ignore';
 import partition from 'lodash/partition';
-import { folderOf, nameOf } from '../../locations/paths';
+import { folderOf, nameOf } from '../../core/paths';
 
 // Each reader gives a test of whether a path is left out. The path starts at the
 // ignore file's folder, and a folder's ends in a slash.

@@ -6,7 +6,7 @@ import {
   isOnlyOnline,
   locationError,
   reasonFor,
-} from '../../locations/failures';
+} from '../../core/locationErrors';
 import { describeFile } from '../../reading/describeFile';
 import { statedSize } from '../../reading/headers/wholeness';
 import { isMediaPath } from '../../reading/readName';

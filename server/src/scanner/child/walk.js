@@ -1,7 +1,7 @@
 import { shortHash } from '../../core/shortHash';
-import { isGone, locationError, reasonFor } from '../../locations/failures';
+import { isGone, locationError, reasonFor } from '../../core/locationErrors';
 import { holdsMedia } from '../../locations/holdsMedia';
-import { folderOf, joinPath, nameOf } from '../../locations/paths';
+import { folderOf, joinPath, nameOf } from '../../core/paths';
 import { findSidecars } from '../../reading/findSidecars';
 import { isIgnoredFolder } from '../../reading/litter';
 import { isMediaPath } from '../../reading/readName';

@@ -1,4 +1,4 @@
-import { nameOf } from '../../locations/paths';
+import { nameOf } from '../../core/paths';
 
 // Where several vanished files had the same content, the surest sign decides.
 const SIGNS_OF_A_MOVE = [

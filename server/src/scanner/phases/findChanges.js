@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 
 const MOST_NAMED_ALIKE = 10;
 

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isAway, locationError } from '../../locations/failures';
+import { isAway, locationError } from '../../core/locationErrors';
 import { isLostCall } from '../diskProcess';
 
 const FILES_A_TASK = 40;

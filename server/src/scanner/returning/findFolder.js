@@ -1,6 +1,6 @@
 import path from 'node:path';
 import takeWhile from 'lodash/takeWhile';
-import { folderOf } from '../../locations/paths';
+import { folderOf } from '../../core/paths';
 
 const stepsOf = folder => (folder ? folder.split('/') : []);
 

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import uniqWith from 'lodash/uniqWith';
-import { nameOf } from '../../locations/paths';
+import { nameOf } from '../../core/paths';
 import { findFolder, fullPathOf, isUnder } from './findFolder';
 
 // Each function here takes a move: `{ rows, removed, source, pairs }`, where the

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { nameOf } from '../../locations/paths';
+import { nameOf } from '../../core/paths';
 import { AGE_UNTIL_READ } from '../../reading/ageRatings';
 import { takeOver } from '../tidying/merges.sql';
 

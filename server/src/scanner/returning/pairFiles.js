@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
-import { nameOf } from '../../locations/paths';
+import { nameOf } from '../../core/paths';
 
 const lastSteps = (path, count) => path.split('/').slice(-count);
 

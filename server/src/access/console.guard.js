@@ -5,8 +5,8 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { AccessService } from '../access/access.service';
-import { ACCESS } from '../access/marks';
+import { AccessService } from './access.service';
+import { ACCESS } from './marks';
 
 const FOR_CONSOLE = 'porchlight:console';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { rename } from '../core/files';
+import { rename } from './files';
 
 /** Writes a file so that no reader ever finds half of it. */
 export async function writeWhole(file, bytes, { flush = false, mode } = {}) {

@@ -1,5 +1,5 @@
 import { createParamDecorator } from '@nestjs/common';
-import { httpUrl, isHomeAddress, isHomeHost } from '../discovery/homeNetwork';
+import { httpUrl, isHomeAddress, isHomeHost } from './homeNetwork';
 
 /** The Via header of every call that comes through the relay. */
 export const RELAY_MARK = '2 porchlight-relay';

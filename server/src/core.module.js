@@ -1,13 +1,13 @@
 import { Module } from '@nestjs/common';
-import { Ffmpeg } from '../ffmpeg/ffmpeg';
-import { Jobs } from '../jobs/jobs';
-import { JobsRepository } from '../jobs/jobs.repository';
-import { Clock } from './clock';
-import { Config } from './config';
-import { Database } from './database';
-import { Keys } from './keys';
-import { Log } from './log';
-import { Restarter } from './restarter';
+import { Ffmpeg } from './ffmpeg/ffmpeg';
+import { Jobs } from './jobs/jobs';
+import { JobsRepository } from './jobs/jobs.repository';
+import { Clock } from './core/clock';
+import { Config } from './core/config';
+import { Database } from './core/database';
+import { Keys } from './core/keys';
+import { Log } from './core/log';
+import { Restarter } from './core/restarter';
 
 /** What every feature may inject without importing a module. */
 @Module({})
