@@ -56,7 +56,7 @@ const s3Location = z.object({
     .nullish(),
 });
 
-const remotePlaces = {
+const hostedPlaces = {
   webdav: webdavLocation.optional(),
   s3: s3Location.optional(),
 };
@@ -66,7 +66,7 @@ const sourceFields = {
   path: folderPath.optional(),
   /** With `path`: a sync client or rclone keeps the folder. */
   isCloud: z.boolean().optional(),
-  ...remotePlaces,
+  ...hostedPlaces,
 };
 
 const countPlaces = ({ path, webdav, s3 }) =>
@@ -89,7 +89,7 @@ export const sourceChanges = z
   .refine(({ isCloud, path }) => isCloud === undefined || path, PATH_RULE);
 
 export const connectionTest = z
-  .object({ sourceId: id.optional(), ...remotePlaces })
+  .object({ sourceId: id.optional(), ...hostedPlaces })
   .refine(fields => countPlaces(fields) === 1, 'Give one of webdav and s3.');
 
 /** Without a path, the folder browser gives the places to start from. */

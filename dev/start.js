@@ -2,7 +2,7 @@
 import { exitWith } from '../server/src/core/setupError';
 import { stopOnSignals } from '../server/src/core/stopOnSignals';
 import { httpUrl, reachableHosts } from '../server/src/http/homeNetwork';
-import { requireFfmpeg } from '../server/src/ffmpeg/ffmpeg';
+import { requireFfmpeg } from '../server/src/ffmpeg/ffmpeg.service';
 import { PairingService } from '../server/src/pairing/pairing.service';
 import { startServer } from '../server/src/startServer';
 import { ensureDatabase } from './databases';

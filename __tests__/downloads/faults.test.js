@@ -122,7 +122,7 @@ async function createWorld(seed) {
 /** The titles of the downloads that say "done" and have all that the server has. */
 function soundTitles({ app, phone, items }) {
   const { contents } = phone.files;
-  const isSound = item => {
+  const isIntact = item => {
     const { state, localPath, pictures } = app.downloads.find(item.id);
     return (
       state === 'done' &&
@@ -135,7 +135,7 @@ function soundTitles({ app, phone, items }) {
       ) === JSON.stringify(item.subtitleTracks[0].cues)
     );
   };
-  return items.filter(isSound).map(item => item.title);
+  return items.filter(isIntact).map(item => item.title);
 }
 
 const doneTitles = ({ app }) =>

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { pairingLink } from '../../contract/pairing';
 import { createFakeServer } from '../../dev/fakeServer';
-import { PATIENCE_MS } from '../../src/components/connect/useDiscovery';
+import { TIMEOUT_MS } from '../../src/components/connect/useDiscovery';
 import { RELAY_URL } from '../../test/app/createTestServices';
 import { createFakePlatform } from '../../test/app/fakePlatform';
 import { renderApp } from '../../test/app/renderApp';
@@ -76,7 +76,7 @@ test('an empty search shows set-up steps, until a server turns up', async () => 
     doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate', 'clearImmediate'],
   });
   const { announce } = await install();
-  act(() => jest.advanceTimersByTime(PATIENCE_MS));
+  act(() => jest.advanceTimersByTime(TIMEOUT_MS));
   expect(screen.getByText('No server found')).toBeOnTheScreen();
 
   announce();

@@ -5,12 +5,12 @@ import { createFakePlatform } from '../../test/app/fakePlatform';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 
-const PATIENTLY = { timeout: 20_000 };
+const LONG_TIMEOUT = { timeout: 20_000 };
 const MOVIE = 'Harbour Lights';
 
 const findButton = async name =>
-  (await screen.findAllByRole('button', { name }, PATIENTLY)).pop();
-const findText = text => screen.findByText(text, {}, PATIENTLY);
+  (await screen.findAllByRole('button', { name }, LONG_TIMEOUT)).pop();
+const findText = text => screen.findByText(text, {}, LONG_TIMEOUT);
 
 async function press(name) {
   const button = await findButton(name);
@@ -96,7 +96,7 @@ test('the viewer sees the size of each quality, and gets the one that they choos
   platform.transfers.fetch = serveFiles(server).fetch;
   fireEvent(await findButton(`${MOVIE}, movie`), 'longPress');
   await press('Download');
-  await screen.findByRole('radio', { name: 'Original, 48 KB' }, PATIENTLY);
+  await screen.findByRole('radio', { name: 'Original, 48 KB' }, LONG_TIMEOUT);
   fireEvent.press(screen.getByRole('radio', { name: '480p, About 12 KB' }));
   await press('Download');
   expect(services.downloads.all()).toMatchObject([{ quality: '480p' }]);

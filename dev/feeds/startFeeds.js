@@ -32,7 +32,7 @@ export async function startFeeds({ port, dataDir }) {
   return {
     url,
     // Media is made when it is first asked for, which can take a while.
-    settings: { ...standInYoutube(`${url}/youtube`), fetchPatienceMs: 60_000 },
+    settings: { ...standInYoutube(`${url}/youtube`), fetchTimeoutMs: 60_000 },
     close() {
       server.close();
       server.closeAllConnections();

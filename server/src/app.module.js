@@ -12,7 +12,7 @@ import { EditsModule } from './edits/edits.module';
 import { FavoritesModule } from './favorites/favorites.module';
 import { HistoryModule } from './history/history.module';
 import { HomeModule } from './home/home.module';
-import { AnswersRepeats } from './http/answersRepeats';
+import { RepeatedCallsInterceptor } from './http/repeatedCalls.interceptor';
 import { IdentityModule } from './identity/identity.module';
 import { IntrosModule } from './intros/intros.module';
 import { IptvModule } from './iptv/iptv.module';
@@ -70,7 +70,7 @@ import { YoutubeModule } from './youtube/youtube.module';
     StudioModule,
     BackupModule,
   ],
-  providers: [{ provide: APP_INTERCEPTOR, useClass: AnswersRepeats }],
+  providers: [{ provide: APP_INTERCEPTOR, useClass: RepeatedCallsInterceptor }],
 })
 export class AppModule {
   static with(core) {

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { Ffmpeg } from './ffmpeg/ffmpeg';
-import { Jobs } from './jobs/jobs';
+import { FfmpegService } from './ffmpeg/ffmpeg.service';
+import { JobsService } from './jobs/jobs.service';
 import { JobsRepository } from './jobs/jobs.repository';
 import { Clock } from './core/clock';
 import { Config } from './core/config';
@@ -20,8 +20,8 @@ export class CoreModule {
       { provide: Keys, useValue: new Keys(config) },
       { provide: Log, useValue: log },
       { provide: Restarter, useValue: restarter },
-      Ffmpeg,
-      Jobs,
+      FfmpegService,
+      JobsService,
     ];
     return {
       module: CoreModule,

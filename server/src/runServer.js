@@ -5,7 +5,7 @@ import { Log } from './core/log';
 import { exitWith } from './core/setupError';
 import { stopOnSignals } from './core/stopOnSignals';
 import { surviveStrayErrors } from './core/surviveStrayErrors';
-import { requireFfmpeg } from './ffmpeg/ffmpeg';
+import { requireFfmpeg } from './ffmpeg/ffmpeg.service';
 import { PairingRepository } from './pairing/pairing.repository';
 import { PairingService } from './pairing/pairing.service';
 import { startServer } from './startServer';

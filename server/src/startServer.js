@@ -15,7 +15,7 @@ import { DiscoveryService } from './discovery/discovery.service';
 import { httpUrl, reachableHosts } from './http/homeNetwork';
 import { createHttpApp } from './http/createHttpApp';
 import { publishOpenApi } from './http/openApi';
-import { Jobs } from './jobs/jobs';
+import { JobsService } from './jobs/jobs.service';
 
 const CONSOLE_HOST = '127.0.0.1';
 
@@ -25,7 +25,7 @@ async function createApi(core) {
     answer(null, corsOptions(request, core.config.trustedOrigins)),
   );
   publishOpenApi(app);
-  await app.get(Jobs).migrate();
+  await app.get(JobsService).migrate();
   return app.init();
 }
 
@@ -59,12 +59,12 @@ async function startParts(core) {
     consoleApp.getHttpServer(),
     consolePlaceOf(config),
   );
-  await app.get(Jobs).start();
+  await app.get(JobsService).start();
   await app.get(DiscoveryService).advertise(config.port);
 
   async function stop() {
     // Jobs first: Ctrl-C ends their ffmpeg too, and that is no fault of a file's.
-    await app.get(Jobs).stop();
+    await app.get(JobsService).stop();
     await consoleApp.close();
     await app.close();
   }

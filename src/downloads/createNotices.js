@@ -16,7 +16,7 @@ const ignoreRefusal = () => {};
 /** The system's notifications: one alert a batch, and the notice that keeps Android awake. */
 export function createNotices({ platform: { notifications }, session }) {
   let shown = null;
-  let patience;
+  let hideTimer;
 
   function show(body, fraction) {
     if (body !== shown?.body || Date.now() - shown.atMs >= UPDATE_EVERY_MS) {
@@ -28,8 +28,8 @@ export function createNotices({ platform: { notifications }, session }) {
   }
 
   function stopWaiting() {
-    clearTimeout(patience);
-    patience = null;
+    clearTimeout(hideTimer);
+    hideTimer = null;
   }
 
   function hide() {
@@ -67,7 +67,7 @@ export function createNotices({ platform: { notifications }, session }) {
           fractionOf(withTheirBatches(left, all)),
         );
       } else if (shown && all.some(isUnderWay)) {
-        patience ??= setTimeout(hide, WAIT_AWAKE_MS);
+        hideTimer ??= setTimeout(hide, WAIT_AWAKE_MS);
         show('Waiting to carry on', shown.fraction);
       } else {
         hide();

@@ -10,10 +10,10 @@ export function isOnPhone({ downloads }, itemId, versionId) {
 /** A downloaded item, with its latest progress if the server is quick to tell. */
 export async function downloadedItem({ downloads }, itemId, options) {
   let timer;
-  const patience = new Promise(resolve => {
+  const timeout = new Promise(resolve => {
     timer = setTimeout(resolve, ANSWER_WITHIN_MS, downloads.itemOf(itemId));
   });
-  return Promise.race([downloads.fetchItem(itemId, options), patience]).finally(
+  return Promise.race([downloads.fetchItem(itemId, options), timeout]).finally(
     () => clearTimeout(timer),
   );
 }

@@ -95,11 +95,11 @@ export const describeProblemCount = count =>
 
 /** What to ask when a source has moved. An offline folder is no place to browse from. */
 export function moveQuestion({ name, kind, path, state }) {
-  const isRemote = isOnAnotherHost({ kind });
+  const isHosted = isOnAnotherHost({ kind });
   return {
     title: `Where is ${name} now?`,
     message: `It was at ${path}. Its items keep their progress and favorites.`,
-    confirmLabel: isRemote ? 'Save' : 'Use this folder',
-    startPath: isRemote || state === 'offline' ? '' : path,
+    confirmLabel: isHosted ? 'Save' : 'Use this folder',
+    startPath: isHosted || state === 'offline' ? '' : path,
   };
 }

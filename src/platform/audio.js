@@ -7,7 +7,7 @@ import TrackPlayer, {
 } from 'react-native-track-player';
 import { createEmitter } from '../lib/createEmitter';
 import { createTurns } from '../lib/createTurns';
-import { answerRemoteButtons, forwardPlayerEvents } from './audioEvents';
+import { answerMediaButtons, forwardPlayerEvents } from './audioEvents';
 
 const PROGRESS_EVERY_SEC = 0.25;
 
@@ -33,7 +33,7 @@ export function createAudio() {
 
   // Some Android phones never start the service, so it can't own the listeners.
   TrackPlayer.registerPlaybackService(() => async () => {});
-  answerRemoteButtons();
+  answerMediaButtons();
   forwardPlayerEvents(emit);
 
   // Calls take turns: on Android a reset lands late, and would wipe a new queue.

@@ -16,7 +16,7 @@ const STATES = {
 const on = TrackPlayer.addEventListener;
 
 /** The lock screen's and headphones' buttons only raise events. */
-export function answerRemoteButtons() {
+export function answerMediaButtons() {
   on(Event.RemotePlay, () => TrackPlayer.play());
   on(Event.RemotePause, () => TrackPlayer.pause());
   on(Event.RemoteStop, () => TrackPlayer.pause());

@@ -12,12 +12,12 @@ import {
   requireOwner,
 } from './access.service';
 import { ACCESS } from './marks';
-import { OpenAnswers } from './openAnswers';
+import { OpenAnswersService } from './openAnswers.service';
 import { bearerTokenOf } from './secrets';
 
 /** Refuses every request, unless its route's mark lets the caller in. */
 @Injectable()
-@Dependencies(Reflector, AccessService, OpenAnswers)
+@Dependencies(Reflector, AccessService, OpenAnswersService)
 export class AccessGuard {
   constructor(reflector, access, openAnswers) {
     this.reflector = reflector;

@@ -3,21 +3,26 @@ import { APP_GUARD, APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
 import { AccessRepository } from './access.repository';
 import { AccessService } from './access.service';
-import { LimitsStamp } from './limitsStamp';
-import { OpenAnswers } from './openAnswers';
-import { Tickets } from './tickets';
+import { LimitsStampInterceptor } from './limitsStamp.interceptor';
+import { OpenAnswersService } from './openAnswers.service';
+import { TicketsService } from './tickets.service';
 
 @Global()
 @Module({
   providers: [
     AccessRepository,
     AccessService,
-    LimitsStamp,
-    OpenAnswers,
-    Tickets,
+    LimitsStampInterceptor,
+    OpenAnswersService,
+    TicketsService,
     { provide: APP_GUARD, useClass: AccessGuard },
-    { provide: APP_INTERCEPTOR, useExisting: LimitsStamp },
+    { provide: APP_INTERCEPTOR, useExisting: LimitsStampInterceptor },
   ],
-  exports: [AccessService, LimitsStamp, OpenAnswers, Tickets],
+  exports: [
+    AccessService,
+    LimitsStampInterceptor,
+    OpenAnswersService,
+    TicketsService,
+  ],
 })
 export class AccessModule {}

@@ -7,7 +7,7 @@ import {
 } from '@nestjs/common';
 import { AccessRepository } from './access.repository';
 import { digestOf } from './secrets';
-import { Tickets } from './tickets';
+import { TicketsService } from './tickets.service';
 
 export function requireOwner(viewer) {
   if (!viewer.profile?.isOwner) {
@@ -27,7 +27,7 @@ export function requireConfirmed(viewer) {
 }
 
 @Injectable()
-@Dependencies(AccessRepository, Tickets)
+@Dependencies(AccessRepository, TicketsService)
 export class AccessService {
   constructor(repository, tickets) {
     this.repository = repository;

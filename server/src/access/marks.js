@@ -4,7 +4,7 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { ApiExtension, ApiParam, ApiSecurity } from '@nestjs/swagger';
-import { CutsRefusedAnswers } from './cutsRefusedAnswers';
+import { CutsRefusedAnswers } from './cutRefusedAnswers.interceptor';
 
 export const ACCESS = 'porchlight:access';
 

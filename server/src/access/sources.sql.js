@@ -5,7 +5,7 @@ export const isInUse = sql`(s.removed_at is null
   and (not s.needs_studio or (select edition from server_settings) = 'studio'))`;
 
 /** Whether the source `s` is on a WebDAV or S3 host. */
-export const isRemote = sql`(s.location ->> 'kind' in ('webdav', 's3'))`;
+export const isHosted = sql`(s.location ->> 'kind' in ('webdav', 's3'))`;
 
 /** Whether the file `f` is in a cloud folder `s`, and is known only by its name. */
 export const isUnreadInCloud = sql`

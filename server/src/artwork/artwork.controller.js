@@ -20,8 +20,8 @@ import {
 import { ForOwner, ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { ArtworkService } from './artwork.service';
-import { ARTWORK_TICKET } from './artworkAddresses';
-import { ArtworkChoices } from './artworkChoices';
+import { ARTWORK_TICKET } from './artworkAddresses.service';
+import { ArtworkChoicesService } from './artworkChoices.service';
 import { readUpload, sendPicture } from './pictureHttp';
 
 const RoleParam = () => Param('role', { schema: artworkRole });
@@ -34,7 +34,7 @@ const CHOICE_SCHEMA = {
 };
 
 @Controller()
-@Dependencies(ArtworkService, ArtworkChoices)
+@Dependencies(ArtworkService, ArtworkChoicesService)
 export class ArtworkController {
   constructor(artwork, choices) {
     this.artwork = artwork;

@@ -5,34 +5,39 @@ import { MediaModule } from '../media/media.module';
 import { ArtworkController } from './artwork.controller';
 import { ArtworkRepository } from './artwork.repository';
 import { ArtworkService } from './artwork.service';
-import { ArtworkAddresses } from './artworkAddresses';
-import { ArtworkCache } from './artworkCache';
-import { ArtworkChoices } from './artworkChoices';
-import { ArtworkPreparer } from './artworkPreparer';
-import { Frames } from './frames';
-import { HeicDecoder } from './heicDecoder';
-import { Images } from './images';
-import { Originals } from './originals';
-import { Renditions } from './renditions';
-import { Uploads } from './uploads';
+import { ArtworkAddressesService } from './artworkAddresses.service';
+import { ArtworkCacheService } from './artworkCache.service';
+import { ArtworkChoicesService } from './artworkChoices.service';
+import { ArtworkPreparerService } from './artworkPreparer.service';
+import { FramesService } from './frames.service';
+import { HeicDecoderService } from './heicDecoder.service';
+import { ImagesService } from './images.service';
+import { OriginalsService } from './originals.service';
+import { RenditionsService } from './renditions.service';
+import { UploadsService } from './uploads.service';
 
 @Module({
   imports: [EnrichModule, LocationsModule, MediaModule],
   controllers: [ArtworkController],
   providers: [
-    ArtworkAddresses,
-    ArtworkCache,
-    ArtworkChoices,
-    ArtworkPreparer,
+    ArtworkAddressesService,
+    ArtworkCacheService,
+    ArtworkChoicesService,
+    ArtworkPreparerService,
     ArtworkRepository,
     ArtworkService,
-    Frames,
-    HeicDecoder,
-    Images,
-    Originals,
-    Renditions,
-    Uploads,
+    FramesService,
+    HeicDecoderService,
+    ImagesService,
+    OriginalsService,
+    RenditionsService,
+    UploadsService,
   ],
-  exports: [ArtworkAddresses, ArtworkService, Images, Originals],
+  exports: [
+    ArtworkAddressesService,
+    ArtworkService,
+    ImagesService,
+    OriginalsService,
+  ],
 })
 export class ArtworkModule {}

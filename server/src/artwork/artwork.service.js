@@ -1,12 +1,12 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
 import { ArtworkRepository } from './artwork.repository';
-import { ArtworkPreparer } from './artworkPreparer';
-import { Frames, KINDS_WITH_FRAMES } from './frames';
-import { Images } from './images';
-import { Originals } from './originals';
-import { Renditions } from './renditions';
-import { Uploads } from './uploads';
+import { ArtworkPreparerService } from './artworkPreparer.service';
+import { FramesService, KINDS_WITH_FRAMES } from './frames.service';
+import { ImagesService } from './images.service';
+import { OriginalsService } from './originals.service';
+import { RenditionsService } from './renditions.service';
+import { UploadsService } from './uploads.service';
 
 const picturesOf = ({ artwork, people }) => [
   ...Object.values(artwork),
@@ -17,12 +17,12 @@ const picturesOf = ({ artwork, people }) => [
 @Injectable()
 @Dependencies(
   ArtworkRepository,
-  Renditions,
-  ArtworkPreparer,
-  Images,
-  Frames,
-  Uploads,
-  Originals,
+  RenditionsService,
+  ArtworkPreparerService,
+  ImagesService,
+  FramesService,
+  UploadsService,
+  OriginalsService,
 )
 export class ArtworkService {
   constructor(

@@ -1,13 +1,18 @@
 import { Module } from '@nestjs/common';
 import { SourcesModule } from '../sources/sources.module';
 import { BackupsService } from './backups.service';
-import { FolderChoice } from './folderChoice';
-import { Restorer } from './restorer';
+import { FolderChoiceService } from './folderChoice.service';
+import { RestorerService } from './restorer.service';
 import { TablesRepository } from './tables.repository';
 
 @Module({
   imports: [SourcesModule],
-  providers: [BackupsService, FolderChoice, Restorer, TablesRepository],
+  providers: [
+    BackupsService,
+    FolderChoiceService,
+    RestorerService,
+    TablesRepository,
+  ],
   exports: [BackupsService],
 })
 export class BackupModule {}

@@ -15,8 +15,8 @@ import { z } from 'zod';
 import { ForConsole } from '../access/console.guard';
 import { Args } from '../http/args';
 import { BackupsService } from './backups.service';
-import { FolderChoice } from './folderChoice';
-import { Restorer } from './restorer';
+import { FolderChoiceService } from './folderChoice.service';
+import { RestorerService } from './restorer.service';
 
 const PATH_RULE = "Enter the folder's path, on one line.";
 
@@ -27,7 +27,7 @@ const chosenFolder = z.object({
 /** A backup holds the server's key, so no phone gets one, not even an owner's. */
 @Controller('backups')
 @ForConsole()
-@Dependencies(BackupsService, FolderChoice, Restorer)
+@Dependencies(BackupsService, FolderChoiceService, RestorerService)
 export class BackupsController {
   constructor(backups, folderChoice, restorer) {
     this.backups = backups;

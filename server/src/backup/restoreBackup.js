@@ -12,9 +12,9 @@ import { KEY_FILE, Keys } from '../core/keys';
 import { createLog } from '../core/log';
 import { databaseSetupError, listMigrations, migrate } from '../core/migrate';
 import { exitWith, SetupError } from '../core/setupError';
-import { Logins } from '../locations/logins';
+import { LoginsService } from '../locations/logins.service';
 import { PlainRowsRepository } from '../subscriptions/sealing/plainRows.repository';
-import { SealedAddresses } from '../subscriptions/sealing/sealedAddresses';
+import { SealedAddressesService } from '../subscriptions/sealing/sealedAddresses.service';
 import { unpack } from './archive';
 import { copyDataFiles, inWorkFolder } from './dataFiles';
 import { TablesRepository } from './tables.repository';
@@ -113,7 +113,9 @@ export async function restoreInto(parts, manifest, folder) {
     tables.map(table => ({ ...table, file: path.join(folder, table.file) })),
   );
   await migrate(database, log);
-  const addresses = new SealedAddresses(new Logins(new Keys(config)));
+  const addresses = new SealedAddressesService(
+    new LoginsService(new Keys(config)),
+  );
   await new PlainRowsRepository(database, addresses).sealAll();
 }
 

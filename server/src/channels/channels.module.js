@@ -7,8 +7,8 @@ import { ChannelsService } from './channels.service';
 import { EditorRepository } from './editor.repository';
 import { EditorService } from './editor.service';
 import { GuideService } from './guide.service';
-import { Lineup } from './lineup';
-import { Listings } from './listings';
+import { LineupService } from './lineup.service';
+import { ListingsService } from './listings.service';
 import { SchedulesRepository } from './schedules.repository';
 
 @Module({
@@ -20,8 +20,8 @@ import { SchedulesRepository } from './schedules.repository';
     EditorRepository,
     EditorService,
     GuideService,
-    Lineup,
-    Listings,
+    LineupService,
+    ListingsService,
     SchedulesRepository,
   ],
 })

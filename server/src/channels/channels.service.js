@@ -8,7 +8,7 @@ import uniq from 'lodash/uniq';
 import pLimit from 'p-limit';
 import { fieldsAfter, NO_MATCHES } from '../../../contract/channels';
 import { Clock } from '../core/clock';
-import { Jobs } from '../jobs/jobs';
+import { JobsService } from '../jobs/jobs.service';
 import { ChannelsRepository } from './channels.repository';
 import { NoSuchChannelException } from './noSuchChannel';
 import {
@@ -33,7 +33,7 @@ const isOnlyRenamed = (before, { name, rules, order }) =>
 
 /** Makes every change to channels and their schedules, one at a time. */
 @Injectable()
-@Dependencies(ChannelsRepository, SchedulesRepository, Clock, Jobs)
+@Dependencies(ChannelsRepository, SchedulesRepository, Clock, JobsService)
 export class ChannelsService {
   #inTurn = pLimit(1);
 

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import truncate from 'lodash/truncate';
-import { SearchIndexer } from '../search/searchIndexer';
+import { SearchIndexerService } from '../search/searchIndexer.service';
 import { ChannelsService } from './channels.service';
 import { EditorRepository } from './editor.repository';
-import { Lineup } from './lineup';
-import { Listings } from './listings';
+import { LineupService } from './lineup.service';
+import { ListingsService } from './listings.service';
 import { lengthMsOf, slotsOf } from './schedule/runs';
 import { EMPTY_SCHEDULE, extendSchedule } from './schedule/schedule';
 
@@ -50,9 +50,9 @@ const kindChannel = ({ kind, itemCount }) => ({
 @Dependencies(
   EditorRepository,
   ChannelsService,
-  Lineup,
-  Listings,
-  SearchIndexer,
+  LineupService,
+  ListingsService,
+  SearchIndexerService,
 )
 export class EditorService {
   constructor(repository, channels, lineup, listings, indexer) {

@@ -2,9 +2,9 @@ import { BadRequestException, Dependencies, Injectable } from '@nestjs/common';
 import dayjs from 'dayjs';
 import keyBy from 'lodash/keyBy';
 import { Clock } from '../core/clock';
-import { ItemSummaries } from '../items/itemSummaries';
-import { Lineup } from './lineup';
-import { Listings } from './listings';
+import { ItemSummariesService } from '../items/itemSummaries.service';
+import { LineupService } from './lineup.service';
+import { ListingsService } from './listings.service';
 
 const GUIDE_HOURS = 24;
 const MAX_GRID_HOURS = 72;
@@ -25,7 +25,7 @@ function windowOf(now, { from = now, to }) {
 
 /** What is on. Every answer has the server's `now`, by which a channel is joined. */
 @Injectable()
-@Dependencies(Lineup, Listings, ItemSummaries, Clock)
+@Dependencies(LineupService, ListingsService, ItemSummariesService, Clock)
 export class GuideService {
   constructor(lineup, listings, summaries, clock) {
     this.lineup = lineup;

@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
 import { APP_INTERCEPTOR } from '@nestjs/core';
 import { ClockRepository } from './clock.repository';
-import { ClockWatch } from './clockWatch';
+import { ClockWatchInterceptor } from './clockWatch.interceptor';
 
 @Module({
   providers: [
     ClockRepository,
-    { provide: APP_INTERCEPTOR, useClass: ClockWatch },
+    { provide: APP_INTERCEPTOR, useClass: ClockWatchInterceptor },
   ],
 })
 export class ClockModule {}

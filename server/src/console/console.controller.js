@@ -17,7 +17,7 @@ import { sendPicture } from '../artwork/pictureHttp';
 import { Args, IdParam } from '../http/args';
 import { ForConsole } from '../access/console.guard';
 import { ConsoleService } from './console.service';
-import { PicturedItems } from './picturedItems';
+import { PicturedItemsService } from './picturedItems.service';
 
 const RevisionParam = () =>
   Param('revision', {
@@ -27,7 +27,7 @@ const RevisionParam = () =>
 /** What only the console asks for. The rest of its routes are the API's. */
 @Controller()
 @ForConsole()
-@Dependencies(ConsoleService, PicturedItems)
+@Dependencies(ConsoleService, PicturedItemsService)
 export class ConsoleController {
   constructor(service, items) {
     this.service = service;

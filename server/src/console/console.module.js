@@ -1,15 +1,15 @@
 import { Module, Scope } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessService } from '../access/access.service';
-import { LimitsStamp } from '../access/limitsStamp';
-import { OpenAnswers } from '../access/openAnswers';
+import { LimitsStampInterceptor } from '../access/limitsStamp.interceptor';
+import { OpenAnswersService } from '../access/openAnswers.service';
 import { ArtworkController } from '../artwork/artwork.controller';
 import { ArtworkService } from '../artwork/artwork.service';
-import { ArtworkChoices } from '../artwork/artworkChoices';
+import { ArtworkChoicesService } from '../artwork/artworkChoices.service';
 import { BackupsController } from '../backup/backups.controller';
 import { BackupsService } from '../backup/backups.service';
-import { FolderChoice } from '../backup/folderChoice';
-import { Restorer } from '../backup/restorer';
+import { FolderChoiceService } from '../backup/folderChoice.service';
+import { RestorerService } from '../backup/restorer.service';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { Database } from '../core/database';
@@ -22,14 +22,14 @@ import { InvitationsController } from '../pairing/invitations.controller';
 import { PairingController } from '../pairing/pairing.controller';
 import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
-import { NowPlaying } from '../playback/nowPlaying';
+import { NowPlayingService } from '../playback/nowPlaying.service';
 import { OpmlController } from '../podcasts/opml.controller';
-import { OpmlImport } from '../podcasts/opmlImport';
+import { OpmlImportService } from '../podcasts/opmlImport.service';
 import { ProfilesController } from '../profiles/profiles.controller';
 import { ProfilesService } from '../profiles/profiles.service';
-import { SessionsService } from '../profiles/sessions.service';
+import { ProfileSessionsService } from '../profiles/profileSessions.service';
 import { ScanController } from '../scanner/scan.controller';
-import { Scanner } from '../scanner/scanner';
+import { ScannerService } from '../scanner/scanner.service';
 import { SearchService } from '../search/search.service';
 import { FoldersService } from '../sources/folders.service';
 import { RemovedSourcesController } from '../sources/removed.controller';
@@ -37,15 +37,15 @@ import { RemovedSourcesService } from '../sources/removed.service';
 import { SourcesController } from '../sources/sources.controller';
 import { SourcesService } from '../sources/sources.service';
 import { RemovedSubscriptionsController } from '../subscriptions/removed/removed.controller';
-import { RemovedSubscriptions } from '../subscriptions/removed/removed.service';
-import { SubscriptionList } from '../subscriptions/subscriptionList';
+import { RemovedSubscriptionsService } from '../subscriptions/removed/removed.service';
+import { SubscriptionListService } from '../subscriptions/subscriptionList.service';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { SubscriptionsConsoleController } from '../subscriptions/subscriptionsConsole.controller';
 import { ConsoleController } from './console.controller';
 import { ConsoleGuard } from '../access/console.guard';
 import { ConsoleRepository } from './console.repository';
 import { API_SERVER, ConsoleService } from './console.service';
-import { PicturedItems } from './picturedItems';
+import { PicturedItemsService } from './picturedItems.service';
 import { StartOverController } from './startOver.controller';
 import { StartOverRepository } from './startOver.repository';
 import { StartOverService } from './startOver.service';
@@ -67,31 +67,31 @@ const BORROWED_CONTROLLERS = [
 
 const BORROWED_SERVICES = [
   AccessService,
-  ArtworkChoices,
+  ArtworkChoicesService,
   ArtworkService,
   BackupsService,
   Clock,
   Config,
   Database,
   DevicesService,
-  FolderChoice,
+  FolderChoiceService,
   FoldersService,
   IdentityService,
-  LimitsStamp,
-  NowPlaying,
-  OpenAnswers,
-  OpmlImport,
+  LimitsStampInterceptor,
+  NowPlayingService,
+  OpenAnswersService,
+  OpmlImportService,
   PairingRepository,
   PairingService,
   ProfilesService,
   RemovedSourcesService,
-  RemovedSubscriptions,
-  Restorer,
-  Scanner,
+  RemovedSubscriptionsService,
+  RestorerService,
+  ScannerService,
   SearchService,
-  SessionsService,
+  ProfileSessionsService,
   SourcesService,
-  SubscriptionList,
+  SubscriptionListService,
   SubscriptionsService,
 ];
 
@@ -106,7 +106,7 @@ const BORROWED_SERVICES = [
   providers: [
     ConsoleRepository,
     ConsoleService,
-    PicturedItems,
+    PicturedItemsService,
     StartOverRepository,
     StartOverService,
     { provide: APP_GUARD, useClass: ConsoleGuard, scope: Scope.REQUEST },

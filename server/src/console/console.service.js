@@ -6,9 +6,9 @@ import { httpUrl, isLoopback, reachableHosts } from '../http/homeNetwork';
 import { IdentityService } from '../identity/identity.service';
 import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
-import { NowPlaying } from '../playback/nowPlaying';
+import { NowPlayingService } from '../playback/nowPlaying.service';
 import { ProfilesService } from '../profiles/profiles.service';
-import { PicturedItems } from './picturedItems';
+import { PicturedItemsService } from './picturedItems.service';
 
 /** The HTTP server that phones talk to. */
 export const API_SERVER = Symbol('API server');
@@ -21,8 +21,8 @@ export const API_SERVER = Symbol('API server');
   PairingService,
   PairingRepository,
   ProfilesService,
-  NowPlaying,
-  PicturedItems,
+  NowPlayingService,
+  PicturedItemsService,
 )
 export class ConsoleService {
   constructor(api, config, identity, pairing, devices, profiles, plays, items) {

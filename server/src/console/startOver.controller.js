@@ -8,7 +8,7 @@ import {
   Post,
 } from '@nestjs/common';
 import { z } from 'zod';
-import { CutsRefusedAnswers } from '../access/cutsRefusedAnswers';
+import { CutsRefusedAnswers } from '../access/cutRefusedAnswers.interceptor';
 import { Args } from '../http/args';
 import { ForConsole } from '../access/console.guard';
 import { StartOverService } from './startOver.service';

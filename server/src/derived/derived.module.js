@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
 import { DerivedRepository } from './derived.repository';
-import { DerivedFiles } from './derivedFiles';
+import { DerivedFilesService } from './derivedFiles.service';
 
 @Module({
-  providers: [DerivedFiles, DerivedRepository],
-  exports: [DerivedFiles],
+  providers: [DerivedFilesService, DerivedRepository],
+  exports: [DerivedFilesService],
 })
 export class DerivedModule {}

@@ -25,10 +25,10 @@ import {
 import { Args, IdParam } from '../http/args';
 import { sendFile } from '../http/sendFile';
 import { DOWNLOAD_TICKET, DownloadsService } from './downloads.service';
-import { PreparedFiles } from './preparing/preparedFiles';
+import { PreparedFilesService } from './preparing/preparedFiles.service';
 
 @Controller('downloads')
-@Dependencies(DownloadsService, PreparedFiles)
+@Dependencies(DownloadsService, PreparedFilesService)
 export class DownloadsController {
   constructor(downloads, prepared) {
     this.downloads = downloads;

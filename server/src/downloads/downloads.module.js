@@ -8,10 +8,10 @@ import { SubtitlesModule } from '../subtitles/subtitles.module';
 import { DownloadsController } from './downloads.controller';
 import { DownloadsRepository } from './downloads.repository';
 import { DownloadsService } from './downloads.service';
-import { DownloadFiles } from './downloadFiles';
-import { FileMaker } from './preparing/fileMaker';
+import { DownloadFilesService } from './downloadFiles.service';
+import { FileMakerService } from './preparing/fileMaker.service';
 import { PreparedRepository } from './preparing/prepared.repository';
-import { PreparedFiles } from './preparing/preparedFiles';
+import { PreparedFilesService } from './preparing/preparedFiles.service';
 
 @Module({
   imports: [
@@ -26,9 +26,9 @@ import { PreparedFiles } from './preparing/preparedFiles';
   providers: [
     DownloadsRepository,
     DownloadsService,
-    FileMaker,
-    DownloadFiles,
-    PreparedFiles,
+    FileMakerService,
+    DownloadFilesService,
+    PreparedFilesService,
     PreparedRepository,
   ],
   exports: [DownloadsService],

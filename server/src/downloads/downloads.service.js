@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
-import { Tickets } from '../access/tickets';
-import { ItemSummaries } from '../items/itemSummaries';
+import { TicketsService } from '../access/tickets.service';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { etagOf } from '../http/sendFile';
 import { DownloadsRepository } from './downloads.repository';
-import { DownloadFiles } from './downloadFiles';
+import { DownloadFilesService } from './downloadFiles.service';
 import { unchangedWhileRead } from './unchangedWhileRead';
 
 export const DOWNLOAD_TICKET = 'download';
@@ -13,9 +13,9 @@ export const DOWNLOAD_TICKET = 'download';
 @Dependencies(
   DownloadsRepository,
   AccessService,
-  Tickets,
-  ItemSummaries,
-  DownloadFiles,
+  TicketsService,
+  ItemSummariesService,
+  DownloadFilesService,
 )
 export class DownloadsService {
   constructor(repository, access, tickets, summaries, files) {

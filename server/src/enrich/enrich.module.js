@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
 import { LocationsModule } from '../locations/locations.module';
 import { EnrichRepository } from './enrich.repository';
-import { Enrichment } from './enrichment';
+import { EnrichmentService } from './enrichment.service';
 
 @Module({
   imports: [LocationsModule],
-  providers: [Enrichment, EnrichRepository],
-  exports: [Enrichment],
+  providers: [EnrichmentService, EnrichRepository],
+  exports: [EnrichmentService],
 })
 export class EnrichModule {}

@@ -4,11 +4,11 @@ import { Database } from '../core/database';
 import {
   isInUse,
   isOnlineOnly,
-  isRemote,
+  isHosted,
   isUnreadInCloud,
 } from '../access/sources.sql';
 
-const waitsToBeOpened = sql`(${isOnlineOnly} or (${isRemote} and not f.is_opened))`;
+const waitsToBeOpened = sql`(${isOnlineOnly} or (${isHosted} and not f.is_opened))`;
 
 const waitsFor = stepNames => sql`
   f.pending <> '{}' and not f.missing and f.pending && ${stepNames}::text[]

@@ -2,14 +2,14 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { dateOfAct } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { BY_TIME, pageByPlace } from '../items/paging';
 import { FavoritesRepository } from './favorites.repository';
 
 const GROUP_SIZE = 12;
 
 @Injectable()
-@Dependencies(FavoritesRepository, ItemSummaries, AccessService, Clock)
+@Dependencies(FavoritesRepository, ItemSummariesService, AccessService, Clock)
 export class FavoritesService {
   constructor(repository, summaries, access, clock) {
     this.repository = repository;

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { Fetcher } from './fetcher';
+import { FetcherService } from './fetcher.service';
 
-@Module({ providers: [Fetcher], exports: [Fetcher] })
+@Module({ providers: [FetcherService], exports: [FetcherService] })
 export class FetchingModule {}

@@ -1,6 +1,10 @@
 import { Module } from '@nestjs/common';
 import { FetchingModule } from '../fetching/fetching.module';
-import { Gateway } from './gateway';
+import { GatewayService } from './gateway.service';
 
-@Module({ imports: [FetchingModule], providers: [Gateway], exports: [Gateway] })
+@Module({
+  imports: [FetchingModule],
+  providers: [GatewayService],
+  exports: [GatewayService],
+})
 export class GatewayModule {}

@@ -3,12 +3,12 @@ import keyBy from 'lodash/keyBy';
 import { dateOfAct, SITTING_GAP_MS } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { BY_TIME, pageByPlace } from '../items/paging';
 import { HistoryRepository } from './history.repository';
 
 @Injectable()
-@Dependencies(HistoryRepository, ItemSummaries, AccessService, Clock)
+@Dependencies(HistoryRepository, ItemSummariesService, AccessService, Clock)
 export class HistoryService {
   constructor(repository, summaries, access, clock) {
     this.repository = repository;

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import sortBy from 'lodash/sortBy';
 import { Clock } from '../core/clock';
 import { FavoritesService } from '../favorites/favorites.service';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { LibraryService } from '../library/library.service';
 import { dailyPivot } from '../recommendations/dailyPivot';
 import { RecommendationsService } from '../recommendations/recommendations.service';
@@ -51,7 +51,7 @@ function featuredIn(rows) {
   FavoritesService,
   RediscoverService,
   LibraryService,
-  ItemSummaries,
+  ItemSummariesService,
   Clock,
 )
 export class HomeService {

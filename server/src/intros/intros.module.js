@@ -4,10 +4,10 @@ import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { IntrosRepository } from './intros.repository';
 import { IntrosService } from './intros.service';
-import { Soundprinter } from './soundprinter';
+import { SoundprinterService } from './soundprinter.service';
 
 @Module({
   imports: [EnrichModule, LocationsModule, MediaModule],
-  providers: [IntrosRepository, IntrosService, Soundprinter],
+  providers: [IntrosRepository, IntrosService, SoundprinterService],
 })
 export class IntrosModule {}

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Enrichment } from '../enrich/enrichment';
+import { EnrichmentService } from '../enrich/enrichment.service';
 import { MediaService } from '../media/media.service';
 import { agreedMarkers } from './agreedMarkers';
 import { compareEpisodes } from './compareEpisodes';
 import { IntrosRepository } from './intros.repository';
 import { markersOf } from './markersOf';
-import { Soundprinter } from './soundprinter';
+import { SoundprinterService } from './soundprinter.service';
 
 // A fixed number keeps the work linear in the length of a season.
 const NEIGHBOURS = 6;
@@ -17,7 +17,12 @@ const hasSound = version =>
 
 /** Finds intros and credits in the background, and stores them on versions. */
 @Injectable()
-@Dependencies(IntrosRepository, Soundprinter, MediaService, Enrichment)
+@Dependencies(
+  IntrosRepository,
+  SoundprinterService,
+  MediaService,
+  EnrichmentService,
+)
 export class IntrosService {
   constructor(repository, soundprinter, media, enrichment) {
     this.repository = repository;

@@ -7,10 +7,10 @@ import {
 } from '../../../contract/iptv';
 import { ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
-import { LineupService } from './lineup.service';
+import { IptvLineupService } from './iptvLineup.service';
 
 @Controller('iptv')
-@Dependencies(LineupService)
+@Dependencies(IptvLineupService)
 export class IptvController {
   constructor(lineup) {
     this.lineup = lineup;

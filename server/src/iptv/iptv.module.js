@@ -2,22 +2,22 @@ import { Module } from '@nestjs/common';
 import { ItemsModule } from '../items/items.module';
 import { LiveModule } from '../live/live.module';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module';
-import { GuideLoader } from './guide/guideLoader';
+import { GuideLoaderService } from './guide/guideLoader.service';
 import { GuidesRepository } from './guide/guides.repository';
 import { IptvController } from './iptv.controller';
-import { IptvPlaylists } from './iptvPlaylists';
-import { LineupRepository } from './lineup.repository';
-import { LineupService } from './lineup.service';
+import { IptvPlaylistsService } from './iptvPlaylists.service';
+import { IptvLineupRepository } from './iptvLineup.repository';
+import { IptvLineupService } from './iptvLineup.service';
 
 @Module({
   imports: [ItemsModule, LiveModule, SubscriptionsModule],
   controllers: [IptvController],
   providers: [
-    GuideLoader,
+    GuideLoaderService,
     GuidesRepository,
-    IptvPlaylists,
-    LineupRepository,
-    LineupService,
+    IptvPlaylistsService,
+    IptvLineupRepository,
+    IptvLineupService,
   ],
 })
 export class IptvModule {}

@@ -12,10 +12,10 @@ import { itemQuery } from '../../../contract/subscriptions';
 import { ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { ItemsService } from './items.service';
-import { ItemSummaries } from './itemSummaries';
+import { ItemSummariesService } from './itemSummaries.service';
 
 @Controller()
-@Dependencies(ItemsService, ItemSummaries)
+@Dependencies(ItemsService, ItemSummariesService)
 export class ItemsController {
   constructor(items, summaries) {
     this.items = items;

@@ -3,11 +3,11 @@ import { ArtworkModule } from '../artwork/artwork.module';
 import { MediaModule } from '../media/media.module';
 import { MediaRepository } from '../media/media.repository';
 import { SubtitlesModule } from '../subtitles/subtitles.module';
-import { ItemMedia } from './itemMedia';
+import { ItemMediaService } from './itemMedia.service';
 import { ItemsController } from './items.controller';
 import { ItemsRepository } from './items.repository';
 import { ItemsService } from './items.service';
-import { ItemSummaries } from './itemSummaries';
+import { ItemSummariesService } from './itemSummaries.service';
 import { SummariesRepository } from './summaries.repository';
 
 @Module({
@@ -17,10 +17,10 @@ import { SummariesRepository } from './summaries.repository';
     MediaRepository,
     ItemsRepository,
     SummariesRepository,
-    ItemMedia,
-    ItemSummaries,
+    ItemMediaService,
+    ItemSummariesService,
     ItemsService,
   ],
-  exports: [ItemMedia, ItemSummaries, ItemsService],
+  exports: [ItemMediaService, ItemSummariesService, ItemsService],
 })
 export class ItemsModule {}

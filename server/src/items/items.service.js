@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import unionBy from 'lodash/unionBy';
 import { AccessService } from '../access/access.service';
-import { ArtworkAddresses } from '../artwork/artworkAddresses';
+import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
 import { episodeToPlay } from './episodeToPlay';
-import { ItemMedia } from './itemMedia';
+import { ItemMediaService } from './itemMedia.service';
 import { ItemsRepository } from './items.repository';
-import { ItemSummaries } from './itemSummaries';
+import { ItemSummariesService } from './itemSummaries.service';
 import { CHILD_KIND, SUBSCRIBED_SHOW_KINDS } from './kinds';
 
 // An item in full has every field of a MediaItem, whatever its kind.
@@ -20,10 +20,10 @@ const UNSET_FIELDS = {
 @Injectable()
 @Dependencies(
   ItemsRepository,
-  ItemSummaries,
-  ItemMedia,
+  ItemSummariesService,
+  ItemMediaService,
   AccessService,
-  ArtworkAddresses,
+  ArtworkAddressesService,
 )
 export class ItemsService {
   constructor(repository, summaries, media, access, addresses) {

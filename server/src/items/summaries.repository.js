@@ -35,7 +35,7 @@ export class SummariesRepository {
         ${ADDED_AT_AS_JSON} as added_at,
         i.parent_id, i.subscription_id, i.series_title, i.season, i.episode,
         i.episode_end, i.artist, i.album, i.disc_no, i.track_no, i.taken_at,
-        i.width, i.height, i.thumbhash, i.is_live, i.remote->'hasVideo' as has_video,
+        i.width, i.height, i.thumbhash, i.is_live, i.feed_entry->'hasVideo' as has_video,
         i.artwork || i.chosen_artwork as artwork,
         (
           select parent.artwork || parent.chosen_artwork from items parent

@@ -4,7 +4,7 @@ import { LibraryController } from './library.controller';
 import { LibraryRepository } from './library.repository';
 import { LibraryService } from './library.service';
 import { StatisticsRepository } from './statistics.repository';
-import { StatisticsKeeper } from './statisticsKeeper';
+import { StatisticsKeeperService } from './statisticsKeeper.service';
 
 @Module({
   imports: [ItemsModule],
@@ -13,7 +13,7 @@ import { StatisticsKeeper } from './statisticsKeeper';
     LibraryRepository,
     LibraryService,
     StatisticsRepository,
-    StatisticsKeeper,
+    StatisticsKeeperService,
   ],
   exports: [LibraryService],
 })

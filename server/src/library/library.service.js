@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sumBy from 'lodash/sumBy';
 import { writeCursor } from '../items/cursors';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { pageByPlace } from '../items/paging';
 import { lettersOf } from './letters';
 import { LibraryRepository } from './library.repository';
@@ -10,7 +10,7 @@ import { SORTS } from './sorts.sql';
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 @Injectable()
-@Dependencies(LibraryRepository, ItemSummaries)
+@Dependencies(LibraryRepository, ItemSummariesService)
 export class LibraryService {
   constructor(repository, summaries) {
     this.repository = repository;

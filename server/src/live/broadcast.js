@@ -32,10 +32,10 @@ export class Broadcast {
   }
 
   async #connect() {
-    const patience = new AbortController();
-    const signal = AbortSignal.any([this.#stopper.signal, patience.signal]);
+    const timeout = new AbortController();
+    const signal = AbortSignal.any([this.#stopper.signal, timeout.signal]);
     const deadline = setTimeout(
-      () => patience.abort(new SourceError('It took too long to start.')),
+      () => timeout.abort(new SourceError('It took too long to start.')),
       CONNECT_WITHIN_MS,
     );
     try {

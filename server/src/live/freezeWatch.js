@@ -1,8 +1,8 @@
 import { msBetween } from '../core/clock';
 
 // RFC 8216 has a new segment due within 1.5 times the target duration.
-const PATIENCE_IN_SEGMENTS = 3;
-const MIN_PATIENCE_SEC = 12;
+const TIMEOUT_IN_SEGMENTS = 3;
+const MIN_TIMEOUT_SEC = 12;
 
 /** Notices a live HLS playlist that goes on answering, but with nothing new. */
 export class FreezeWatch {
@@ -22,11 +22,11 @@ export class FreezeWatch {
     if (this.#seenByName.get(name)?.endNo !== endNo) {
       this.#seenByName.set(name, { endNo, since: now });
     }
-    const patienceSec = Math.max(
-      MIN_PATIENCE_SEC,
-      PATIENCE_IN_SEGMENTS * numberAfter(/#EXT-X-TARGETDURATION: ?(\d+)/),
+    const timeoutSec = Math.max(
+      MIN_TIMEOUT_SEC,
+      TIMEOUT_IN_SEGMENTS * numberAfter(/#EXT-X-TARGETDURATION: ?(\d+)/),
     );
     const { since } = this.#seenByName.get(name);
-    return msBetween(now, since) > patienceSec * 1000;
+    return msBetween(now, since) > timeoutSec * 1000;
   }
 }

@@ -3,10 +3,14 @@ import { ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { AnyExtension, NumberParam, send } from '../playback/hlsHttp';
 import { PLAYLIST_TYPE, SEGMENT_TYPES } from '../http/mediaTypes';
-import { LIVE_PLAYLIST, LIVE_TICKET, LiveStreams } from './liveStreams';
+import {
+  LIVE_PLAYLIST,
+  LIVE_TICKET,
+  LiveStreamsService,
+} from './liveStreams.service';
 
 @Controller('live/:ticket')
-@Dependencies(LiveStreams)
+@Dependencies(LiveStreamsService)
 export class LiveController {
   constructor(streams) {
     this.streams = streams;

@@ -3,14 +3,14 @@ import { PlaybackModule } from '../playback/playback.module';
 import { StreamingModule } from '../streaming/streaming.module';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module';
 import { LiveController } from './live.controller';
-import { LiveSessions } from './liveSessions';
-import { LiveStreams } from './liveStreams';
-import { Receiver } from './receiver';
+import { LiveSessionsService } from './liveSessions.service';
+import { LiveStreamsService } from './liveStreams.service';
+import { ReceiverService } from './receiver.service';
 
 @Module({
   imports: [PlaybackModule, StreamingModule, SubscriptionsModule],
   controllers: [LiveController],
-  providers: [LiveSessions, LiveStreams, Receiver],
-  exports: [LiveStreams, Receiver],
+  providers: [LiveSessionsService, LiveStreamsService, ReceiverService],
+  exports: [LiveStreamsService, ReceiverService],
 })
 export class LiveModule {}

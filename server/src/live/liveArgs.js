@@ -22,11 +22,11 @@ const RECEIVED = [...ONE_PROGRAMME, ...inputArgs('pipe:0')];
 
 // ffmpeg would otherwise spend seconds making sure of sound that begins in the
 // middle of a frame, and waiting for a picture that never comes.
-const patienceFor = ({ isSoundOnly }) =>
+const probeLimitsFor = ({ isSoundOnly }) =>
   isSoundOnly ? words('-formatprobesize 16384 -analyzeduration 300000') : [];
 
 export const probeArgs = source => [
-  ...patienceFor(source),
+  ...probeLimitsFor(source),
   ...words('-of json -show_format -show_streams'),
   ...RECEIVED,
 ];
@@ -41,7 +41,7 @@ function receivedTracks({ isSoundOnly, isMaster, mayHaveForeignSound }) {
 
 /** The run that writes a source's picture and sound to standard output as MPEG-TS, ready to be cut. */
 export const receiveArgs = (input, source) => [
-  ...patienceFor(source),
+  ...probeLimitsFor(source),
   ...(source.isTransportStream ? ONE_PROGRAMME : []),
   ...input,
   ...receivedTracks(source),

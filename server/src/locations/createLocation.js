@@ -1,18 +1,18 @@
 import { CloudLocation } from './cloudLocation';
 import { FolderLocation } from './folderLocation';
 
-// The remote kinds load when first used, so that a local scan never waits for them.
-function remote(Store, settings) {
-  const { RemoteLocation } = require('./remote/remoteLocation');
-  return new RemoteLocation(new Store(settings), settings);
+// The hosted kinds load when first used, so that a local scan never waits for them.
+function hosted(Store, settings) {
+  const { HostedLocation } = require('./hosted/hostedLocation');
+  return new HostedLocation(new Store(settings), settings);
 }
 
 const CREATE_BY_KIND = {
   folder: settings => new FolderLocation(settings),
   cloud: settings => new CloudLocation(settings),
   webdav: settings =>
-    remote(require('./remote/webdavStore').WebdavStore, settings),
-  s3: settings => remote(require('./remote/s3Store').S3Store, settings),
+    hosted(require('./hosted/webdavStore').WebdavStore, settings),
+  s3: settings => hosted(require('./hosted/s3Store').S3Store, settings),
 };
 
 /**

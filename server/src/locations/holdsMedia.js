@@ -1,4 +1,4 @@
-import { isIgnoredFolder } from '../reading/litter';
+import { isIgnoredFolder } from '../reading/junkFiles';
 import { isGone } from '../core/locationErrors';
 import { joinPath } from '../core/paths';
 

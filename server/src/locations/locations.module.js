@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
 import { GatewayModule } from '../gateway/gateway.module';
-import { Locations } from './locations';
+import { LocationsService } from './locations.service';
 import { LocationsRepository } from './locations.repository';
-import { Logins } from './logins';
+import { LoginsService } from './logins.service';
 
 @Module({
   imports: [GatewayModule],
-  providers: [Locations, LocationsRepository, Logins],
-  exports: [Locations, Logins],
+  providers: [LocationsService, LocationsRepository, LoginsService],
+  exports: [LocationsService, LoginsService],
 })
 export class LocationsModule {}

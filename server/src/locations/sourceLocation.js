@@ -46,19 +46,19 @@ export class SourceLocation {
 
   constructor(
     location,
-    { name, isMedia = fileTypeOf, patienceMs, onTrouble, onDownload },
+    { name, isMedia = fileTypeOf, timeoutMs, onTrouble, onDownload },
   ) {
     this.#location = location;
     this.name = name;
     this.isMedia = isMedia;
-    this.patienceMs = patienceMs;
+    this.timeoutMs = timeoutMs;
     this.onTrouble = onTrouble;
     this.onDownload = onDownload;
   }
 
   /** Whether every read is a request to another host. */
-  get isRemote() {
-    return Boolean(this.#location.isRemote);
+  get isHosted() {
+    return Boolean(this.#location.isHosted);
   }
 
   /** How often that host has been out of reach. */
@@ -74,7 +74,7 @@ export class SourceLocation {
   /** Whether reading it would download it. Any other trouble shows in the read. */
   async isOnlineOnly(path) {
     return (
-      !this.isRemote &&
+      !this.isHosted &&
       this.#inTime(() => this.#location.isOnlineOnly(path)).catch(() => false)
     );
   }
@@ -114,7 +114,7 @@ export class SourceLocation {
   /** The file as `withFile` takes it, for reading its header by range. */
   async open(path) {
     return {
-      isRemote: this.isRemote,
+      isHosted: this.isHosted,
       ffmpegInput: await this.ffmpegInput(path),
       read: async (start, length) =>
         buffer(await this.read(path, { start, end: start + length - 1 })),
@@ -147,7 +147,7 @@ export class SourceLocation {
         const late = await answer.catch(() => null);
         this.#overdueCalls -= 1;
         late?.destroy?.();
-      }, this.patienceMs).unref();
+      }, this.timeoutMs).unref();
       answer.then(resolve, reject).finally(() => clearTimeout(deadline));
     });
   }

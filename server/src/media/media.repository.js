@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { isOnlineOnly, isRemote } from '../access/sources.sql';
+import { isOnlineOnly, isHosted } from '../access/sources.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -25,7 +25,7 @@ export class MediaRepository {
           'revision', f.revision, 'companions', f.companions,
           'durationSec', f.duration_sec, 'probe', f.probe,
           'headerFormat', f.header_format,
-          'isRemote', ${isRemote}, 'isOnlineOnly', ${isOnlineOnly}
+          'isHosted', ${isHosted}, 'isOnlineOnly', ${isOnlineOnly}
         ) order by f.part_no, f.path) filter (where not f.missing) as files
       from versions v
       join files f on f.version_id = v.id

@@ -7,9 +7,9 @@ import {
 import { setTimeout as sleep } from 'node:timers/promises';
 import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
-import { Enrichment } from '../enrich/enrichment';
-import { Ffmpeg, FfmpegError } from '../ffmpeg/ffmpeg';
-import { Locations } from '../locations/locations';
+import { EnrichmentService } from '../enrich/enrichment.service';
+import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
+import { LocationsService } from '../locations/locations.service';
 import { OnlineOnlyError } from '../locations/sourceLocation';
 import { playsFromProxy } from '../reading/clips/formats';
 import { MediaRepository } from './media.repository';
@@ -44,7 +44,12 @@ function onOneTimeline(version, probes) {
 
 /** What is inside an item's files: their tracks, chapters and timeline. */
 @Injectable()
-@Dependencies(MediaRepository, Locations, Ffmpeg, Enrichment)
+@Dependencies(
+  MediaRepository,
+  LocationsService,
+  FfmpegService,
+  EnrichmentService,
+)
 export class MediaService {
   #probing = new Map();
   #findElsewhere;

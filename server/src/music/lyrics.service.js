@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
-import { Locations } from '../locations/locations';
+import { LocationsService } from '../locations/locations.service';
 import { MediaService } from '../media/media.service';
 import { decodeText } from '../core/decodeText';
 import { extensionOf } from '../reading/paths';
@@ -30,7 +30,7 @@ async function fromTags(location, file) {
 }
 
 @Injectable()
-@Dependencies(AccessService, MediaService, Locations)
+@Dependencies(AccessService, MediaService, LocationsService)
 export class LyricsService {
   constructor(access, media, locations) {
     this.access = access;

@@ -77,7 +77,7 @@ export class MusicRepository {
   /** What a podcast episode's address says of its file. */
   enclosuresOf(viewer, itemIds) {
     return this.db.many(sql`
-      select i.id as item_id, concat('episode', i.remote ->> 'extension') as path
+      select i.id as item_id, concat('episode', i.feed_entry ->> 'extension') as path
       from items i
       where i.id = any(${itemIds}) and i.kind = 'podcastEpisode'
         and ${visibleTo(viewer)}`);

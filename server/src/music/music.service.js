@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { MusicRepository } from './music.repository';
 
 /** Ways through the music other than by album. */
 @Injectable()
-@Dependencies(MusicRepository, ItemSummaries, AccessService)
+@Dependencies(MusicRepository, ItemSummariesService, AccessService)
 export class MusicService {
   constructor(repository, summaries, access) {
     this.repository = repository;

@@ -1,6 +1,6 @@
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
 import { playbackRequest } from '../../../contract/playback';
-import { Tickets } from '../access/tickets';
+import { TicketsService } from '../access/tickets.service';
 import { extensionOf } from '../http/mediaTypes';
 import { PlaybackService } from '../playback/playback.service';
 import { likelySupportFor } from './likelyFormat';
@@ -15,7 +15,7 @@ const NO_SUPPORT = { containers: [], audio: [] };
  * track's stream, which is begun only when a player gets that far.
  */
 @Injectable()
-@Dependencies(MusicRepository, PlaybackService, Tickets)
+@Dependencies(MusicRepository, PlaybackService, TicketsService)
 export class QueueService {
   constructor(repository, playback, tickets) {
     this.repository = repository;

@@ -7,7 +7,7 @@ import {
   Post,
 } from '@nestjs/common';
 import { pairRequest } from '../../../contract/pairing';
-import { CutsRefusedAnswers } from '../access/cutsRefusedAnswers';
+import { CutsRefusedAnswers } from '../access/cutRefusedAnswers.interceptor';
 import { ForAnyone, ForDevice, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { Caller } from '../http/caller';

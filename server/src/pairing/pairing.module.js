@@ -6,7 +6,7 @@ import { RemoteModule } from '../remote/remote.module';
 import { DevicesController } from './devices.controller';
 import { DevicesRepository } from './devices.repository';
 import { DevicesService } from './devices.service';
-import { FirstStart } from './firstStart';
+import { FirstStartService } from './firstStart.service';
 import { InvitationsController } from './invitations.controller';
 import { InvitationsRepository } from './invitations.repository';
 import { PairingController } from './pairing.controller';
@@ -19,7 +19,7 @@ import { PairingService } from './pairing.service';
   providers: [
     DevicesRepository,
     DevicesService,
-    FirstStart,
+    FirstStartService,
     InvitationsRepository,
     PairingRepository,
     PairingService,

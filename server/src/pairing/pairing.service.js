@@ -15,7 +15,7 @@ import { Config } from '../core/config';
 import { TooManyTriesException } from '../http/tooManyTries';
 import { IdentityService } from '../identity/identity.service';
 import { ProfilesService } from '../profiles/profiles.service';
-import { RelayRequests } from '../remote/relayRequests';
+import { RelayRequestsService } from '../remote/relayRequests.service';
 import {
   describeInvitation,
   isRunning,
@@ -41,7 +41,7 @@ const AWAY = 'away';
   IdentityService,
   Config,
   Clock,
-  RelayRequests,
+  RelayRequestsService,
 )
 export class PairingService {
   #tapWindow = null;

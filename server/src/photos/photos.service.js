@@ -1,7 +1,7 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { pageByOffset, pageByPlace } from '../items/paging';
 import { LibraryService } from '../library/library.service';
 import { albumTitle } from './albumTitle';
@@ -17,7 +17,7 @@ function monthsOf(days) {
 }
 
 @Injectable()
-@Dependencies(PhotosRepository, ItemSummaries, LibraryService)
+@Dependencies(PhotosRepository, ItemSummariesService, LibraryService)
 export class PhotosService {
   constructor(repository, summaries, library) {
     this.repository = repository;

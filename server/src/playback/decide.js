@@ -12,7 +12,7 @@ const BURNING_IN = {
     'These subtitles are pictures, which have to be drawn into the video.',
 };
 
-/** Another episode's choice of track may not exist here, so it is a wish. */
+/** Another episode's choice of track may not exist here. The default then plays. */
 function chooseAudioNo({ audio }, audioTrackId) {
   const asked = audio.findIndex(track => `${track.index}` === audioTrackId);
   const marked = audio.findIndex(track => track.isDefault);
@@ -21,31 +21,31 @@ function chooseAudioNo({ audio }, audioTrackId) {
 
 function requireWhole({ files }) {
   const hasVideo = file => file.probe.video !== null;
-  const isSound = file =>
+  const isIntact = file =>
     file.durationSec > 0 && hasVideo(file) === hasVideo(files[0]);
-  if (!files.every(isSound)) {
+  if (!files.every(isIntact)) {
     throw new DamagedFileException();
   }
 }
 
 /** A rung keeps video that is within it already, but never surround sound. */
-function planRung(version, rung, wishes) {
-  const track = version.files[0].probe.audio[wishes.audioNo];
-  const audio = track?.channels > 2 ? [] : wishes.device.audio;
-  const mayKeep = !wishes.burnSubtitleId && isWithinRung(version, rung);
-  const device = { ...wishes.device, audio };
-  const kept = mayKeep && keepSource(version, { ...wishes, device }).plan;
+function planRung(version, rung, options) {
+  const track = version.files[0].probe.audio[options.audioNo];
+  const audio = track?.channels > 2 ? [] : options.device.audio;
+  const mayKeep = !options.burnSubtitleId && isWithinRung(version, rung);
+  const device = { ...options.device, audio };
+  const kept = mayKeep && keepSource(version, { ...options, device }).plan;
   return { ...(kept || TRANSCODE), quality: rung.quality };
 }
 
 /** A plan for each quality that can be offered, best first. */
-function planLadder(version, original, wishes) {
+function planLadder(version, original, options) {
   const { video } = version.files[0].probe;
   const top = original.plan ?? (video ? null : TRANSCODE);
   const rungs = video && hasTrueColours(video) ? rungsFor(version) : [];
   return [
     ...(top ? [{ ...top, quality: 'original' }] : []),
-    ...rungs.map(rung => planRung(version, rung, wishes)),
+    ...rungs.map(rung => planRung(version, rung, options)),
   ];
 }
 
@@ -62,9 +62,9 @@ export function decide(version, request, { hasIndex = true } = {}) {
   const { device, quality, audioTrackId, burnSubtitleId, prefersFmp4 } =
     request;
   const audioNo = chooseAudioNo(version.files[0].probe, audioTrackId);
-  const wishes = { device, audioNo, burnSubtitleId, prefersFmp4, hasIndex };
-  const original = burnSubtitleId ? BURNING_IN : keepSource(version, wishes);
-  const ladder = planLadder(version, original, wishes);
+  const options = { device, audioNo, burnSubtitleId, prefersFmp4, hasIndex };
+  const original = burnSubtitleId ? BURNING_IN : keepSource(version, options);
+  const ladder = planLadder(version, original, options);
   if (ladder.length === 0) {
     throw new UnprocessableEntityException(
       `${original.reason} This file is Dolby Vision only, so converting it would give the wrong colours.`,

@@ -5,9 +5,9 @@ import {
   Injectable,
   NotFoundException,
 } from '@nestjs/common';
-import { Tickets } from '../access/tickets';
-import { Enrichment } from '../enrich/enrichment';
-import { Locations } from '../locations/locations';
+import { TicketsService } from '../access/tickets.service';
+import { EnrichmentService } from '../enrich/enrichment.service';
+import { LocationsService } from '../locations/locations.service';
 import { MediaService } from '../media/media.service';
 import { revisionOf } from '../media/versions';
 import {
@@ -15,12 +15,12 @@ import {
   mediaPlaylist,
   subtitlePlaylist,
 } from '../streaming/playlists';
-import { Sessions } from '../streaming/sessions';
-import { Streams } from '../streaming/streams';
+import { StreamSessionsService } from '../streaming/streamSessions.service';
+import { StreamsService } from '../streaming/streams.service';
 import { whatIsSent } from './ladder';
 import { extensionOf, mediaTypeOf } from '../http/mediaTypes';
-import { NowPlaying } from './nowPlaying';
-import { ViewingAids } from './viewingAids';
+import { NowPlayingService } from './nowPlaying.service';
+import { ViewingAidsService } from './viewingAids.service';
 
 export const MEDIA_TICKET = 'media';
 
@@ -39,14 +39,14 @@ function required(value) {
  */
 @Injectable()
 @Dependencies(
-  Tickets,
+  TicketsService,
   MediaService,
-  Locations,
-  Streams,
-  Sessions,
-  NowPlaying,
-  ViewingAids,
-  Enrichment,
+  LocationsService,
+  StreamsService,
+  StreamSessionsService,
+  NowPlayingService,
+  ViewingAidsService,
+  EnrichmentService,
 )
 export class DeliveryService {
   constructor(
@@ -167,7 +167,7 @@ export class DeliveryService {
   #noteOpened(files) {
     this.enrichment.noteOpened(
       files
-        .filter(file => file.isRemote || file.isOnlineOnly)
+        .filter(file => file.isHosted || file.isOnlineOnly)
         .map(file => file.proxyOf ?? file),
     );
   }

@@ -51,17 +51,17 @@ function whyAudioIsConverted({ video, audio }, { device, audioNo }) {
   return audioLimit(track, device) ?? (canBeCopied ? null : otherwise);
 }
 
-function copyVideo(probes, wishes) {
+function copyVideo(probes, options) {
   const { video } = probes[0];
-  const reasons = probes.map(probe => whyAudioIsConverted(probe, wishes));
+  const reasons = probes.map(probe => whyAudioIsConverted(probe, options));
   const reason = reasons.find(Boolean) ?? null;
   const plan = {
     method: 'copy',
     segmentFormat:
-      video.codec === 'h264' && !wishes.prefersFmp4 ? 'ts' : 'fmp4',
+      video.codec === 'h264' && !options.prefersFmp4 ? 'ts' : 'fmp4',
     copiesAudio: reason === null,
     keepsDolbyVision: probes.every(probe =>
-      showsDolbyVision(probe.video, wishes.device),
+      showsDolbyVision(probe.video, options.device),
     ),
   };
   return { plan, reason };
@@ -71,8 +71,8 @@ function copyVideo(probes, wishes) {
  * How the source's own video, or a track's own sound, can reach the device.
  * `plan` is null where it can't, and `reason` is null where nothing is changed.
  */
-export function keepSource(version, wishes) {
-  const { device, audioNo, hasIndex } = wishes;
+export function keepSource(version, options) {
+  const { device, audioNo, hasIndex } = options;
   const probes = version.files.map(file => file.probe);
   const [{ container, video, audio }] = probes;
   const limit = video
@@ -81,13 +81,13 @@ export function keepSource(version, wishes) {
   if (limit) {
     return blocked(limit);
   }
-  if (playsAsFile(version, wishes)) {
+  if (playsAsFile(version, options)) {
     return { plan: { method: 'direct' }, reason: null };
   }
   const canBeCopied = probe =>
     probe.video.codec === video.codec && survivesCopying(probe.video);
   return video && hasIndex && probes.every(canBeCopied)
-    ? copyVideo(probes, wishes)
+    ? copyVideo(probes, options)
     : blocked(
         `This device can't play this ${container.toUpperCase()} file as it is.`,
       );

@@ -19,7 +19,7 @@ import {
 import { ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { DeliveryService } from './delivery.service';
-import { NowPlaying } from './nowPlaying';
+import { NowPlayingService } from './nowPlaying.service';
 import { PlaybackService } from './playback.service';
 import { sendFile } from '../http/sendFile';
 
@@ -30,7 +30,7 @@ function redirectTo(response, address) {
 }
 
 @Controller()
-@Dependencies(PlaybackService, DeliveryService, NowPlaying)
+@Dependencies(PlaybackService, DeliveryService, NowPlayingService)
 export class PlaybackController {
   constructor(playback, delivery, nowPlaying) {
     this.playback = playback;

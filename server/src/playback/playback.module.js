@@ -8,11 +8,11 @@ import { StreamingModule } from '../streaming/streaming.module';
 import { SubtitlesModule } from '../subtitles/subtitles.module';
 import { DeliveryController } from './delivery.controller';
 import { DeliveryService } from './delivery.service';
-import { NowPlaying } from './nowPlaying';
+import { NowPlayingService } from './nowPlaying.service';
 import { NowPlayingRepository } from './nowPlaying.repository';
 import { PlaybackController } from './playback.controller';
 import { PlaybackService } from './playback.service';
-import { ViewingAids } from './viewingAids';
+import { ViewingAidsService } from './viewingAids.service';
 
 @Module({
   imports: [
@@ -27,11 +27,11 @@ import { ViewingAids } from './viewingAids';
   controllers: [PlaybackController, DeliveryController],
   providers: [
     DeliveryService,
-    NowPlaying,
+    NowPlayingService,
     NowPlayingRepository,
     PlaybackService,
-    ViewingAids,
+    ViewingAidsService,
   ],
-  exports: [DeliveryService, NowPlaying, PlaybackService],
+  exports: [DeliveryService, NowPlayingService, PlaybackService],
 })
 export class PlaybackModule {}

@@ -6,14 +6,14 @@ import { MediaService } from '../media/media.service';
 import { NothingToPlayException } from '../media/unplayable';
 import { isOneFile } from '../media/versions';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
-import { Sessions } from '../streaming/sessions';
-import { Streams } from '../streaming/streams';
+import { StreamSessionsService } from '../streaming/streamSessions.service';
+import { StreamsService } from '../streaming/streams.service';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
 import { describeChoice } from './describeChoice';
 import { extensionOf } from '../http/mediaTypes';
 import { versionFor } from './versionFor';
-import { ViewingAids } from './viewingAids';
+import { ViewingAidsService } from './viewingAids.service';
 
 /** What /stream promises: segments of H.264 and AAC, and never a whole file. */
 const PLAIN_HLS_PLAYER = device.parse({ containers: [], audio: ['aac'] });
@@ -33,10 +33,10 @@ const newPlay = (itemId, { version, plan, startSec }) => ({
 @Dependencies(
   AccessService,
   MediaService,
-  Streams,
-  Sessions,
+  StreamsService,
+  StreamSessionsService,
   DeliveryService,
-  ViewingAids,
+  ViewingAidsService,
 )
 export class PlaybackService {
   #livePlayerByKind = new Map();
@@ -138,10 +138,10 @@ export class PlaybackService {
       version,
       request.burnSubtitleId,
     );
-    const wishes = isPicture ? request : { ...request, burnSubtitleId: null };
-    let decision = decide(version, wishes);
+    const options = isPicture ? request : { ...request, burnSubtitleId: null };
+    let decision = decide(version, options);
     if (decision.needsIndex && !(await this.streams.keyframesOf(version))) {
-      decision = decide(version, wishes, { hasIndex: false });
+      decision = decide(version, options, { hasIndex: false });
     }
     return { ...decision, version, startSec: request.startSec };
   }

@@ -8,7 +8,7 @@ import {
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import { Clock } from '../core/clock';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { BY_TIME, pageByPlace } from '../items/paging';
 import { PlaylistsRepository } from './playlists.repository';
 
@@ -28,7 +28,7 @@ function requireFound(playlist) {
 }
 
 @Injectable()
-@Dependencies(PlaylistsRepository, ItemSummaries, Clock)
+@Dependencies(PlaylistsRepository, ItemSummariesService, Clock)
 export class PlaylistsService {
   constructor(repository, summaries, clock) {
     this.repository = repository;

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { SealedAddresses } from '../subscriptions/sealing/sealedAddresses';
+import { SealedAddressesService } from '../subscriptions/sealing/sealedAddresses.service';
 
 @Injectable()
-@Dependencies(Database, SealedAddresses)
+@Dependencies(Database, SealedAddressesService)
 export class DirectoryRepository {
   constructor(db, addresses) {
     this.db = db;

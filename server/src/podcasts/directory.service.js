@@ -5,12 +5,12 @@ import {
   typedAddress,
   withoutSecrets,
 } from '../fetching/addresses';
-import { Fetcher } from '../fetching/fetcher';
+import { FetcherService } from '../fetching/fetcher.service';
 import { SourceError } from '../fetching/sourceError';
 import { targetOf, typedBy } from '../fetching/targets';
 import { webUrl } from '../fetching/webUrl';
 import { cleanLine } from '../reading/text';
-import { RemotePictures } from '../subscriptions/remotePictures';
+import { WebPicturesService } from '../subscriptions/webPictures.service';
 import { SubscriptionsRepository } from '../subscriptions/subscriptions.repository';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { DirectoryRepository } from './directory.repository';
@@ -54,8 +54,8 @@ const sourceOf = ({ url, isFromHome }) =>
   DirectoryRepository,
   SubscriptionsRepository,
   SubscriptionsService,
-  Fetcher,
-  RemotePictures,
+  FetcherService,
+  WebPicturesService,
 )
 export class DirectoryService {
   constructor(repository, stored, subscriptions, fetcher, pictures) {

@@ -13,14 +13,14 @@ import { opmlImport } from '../../../contract/subscriptions';
 import { ForOwner } from '../access/marks';
 import { Args } from '../http/args';
 import { Caller } from '../http/caller';
-import { MAX_OPML_BYTES, OpmlImport } from './opmlImport';
+import { MAX_OPML_BYTES, OpmlImportService } from './opmlImport.service';
 
 const parseBytes = promisify(
   express.raw({ type: () => true, limit: MAX_OPML_BYTES }),
 );
 
 @Controller('podcasts/import')
-@Dependencies(OpmlImport)
+@Dependencies(OpmlImportService)
 export class OpmlController {
   constructor(opml) {
     this.opml = opml;

@@ -15,11 +15,11 @@ import {
 import { ForOwner, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { Caller } from '../http/caller';
-import { SubscriptionList } from '../subscriptions/subscriptionList';
+import { SubscriptionListService } from '../subscriptions/subscriptionList.service';
 import { DirectoryService } from './directory.service';
 
 @Controller('podcasts')
-@Dependencies(DirectoryService, SubscriptionList)
+@Dependencies(DirectoryService, SubscriptionListService)
 export class PodcastsController {
   constructor(directory, list) {
     this.directory = directory;

@@ -2,11 +2,11 @@ import { Module } from '@nestjs/common';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module';
 import { DirectoryRepository } from './directory.repository';
 import { DirectoryService } from './directory.service';
-import { Feeds } from './feeds';
+import { FeedsService } from './feeds.service';
 import { OpmlController } from './opml.controller';
-import { OpmlImport } from './opmlImport';
+import { OpmlImportService } from './opmlImport.service';
 import { PodcastsController } from './podcasts.controller';
-import { PodcastType } from './podcastType';
+import { PodcastTypeService } from './podcastType.service';
 
 @Module({
   imports: [SubscriptionsModule],
@@ -14,9 +14,9 @@ import { PodcastType } from './podcastType';
   providers: [
     DirectoryRepository,
     DirectoryService,
-    Feeds,
-    OpmlImport,
-    PodcastType,
+    FeedsService,
+    OpmlImportService,
+    PodcastTypeService,
   ],
 })
 export class PodcastsModule {}

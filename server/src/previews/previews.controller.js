@@ -9,10 +9,10 @@ import {
 import { z } from 'zod';
 import { ForTicket, Ticket } from '../access/marks';
 import { Args } from '../http/args';
-import { Previews, PREVIEWS_TICKET } from './previews';
+import { PreviewsService, PREVIEWS_TICKET } from './previews.service';
 
 @Controller()
-@Dependencies(Previews)
+@Dependencies(PreviewsService)
 export class PreviewsController {
   constructor(previews) {
     this.previews = previews;

@@ -3,14 +3,14 @@ import { DerivedModule } from '../derived/derived.module';
 import { EnrichModule } from '../enrich/enrich.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
-import { Previews } from './previews';
+import { PreviewsService } from './previews.service';
 import { PreviewsController } from './previews.controller';
-import { SheetMaker } from './sheetMaker';
+import { SheetMakerService } from './sheetMaker.service';
 
 @Module({
   imports: [DerivedModule, EnrichModule, LocationsModule, MediaModule],
   controllers: [PreviewsController],
-  providers: [Previews, SheetMaker],
-  exports: [Previews],
+  providers: [PreviewsService, SheetMakerService],
+  exports: [PreviewsService],
 })
 export class PreviewsModule {}

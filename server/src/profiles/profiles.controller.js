@@ -21,11 +21,11 @@ import {
 } from '../access/ties';
 import { Args, IdParam } from '../http/args';
 import { ProfilesService } from './profiles.service';
-import { SessionsService } from './sessions.service';
+import { ProfileSessionsService } from './profileSessions.service';
 
 @Controller()
 @HidesOtherProfiles()
-@Dependencies(ProfilesService, SessionsService)
+@Dependencies(ProfilesService, ProfileSessionsService)
 export class ProfilesController {
   constructor(profiles, sessions) {
     this.profiles = profiles;

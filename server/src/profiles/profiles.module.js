@@ -2,11 +2,11 @@ import { Module } from '@nestjs/common';
 import { ProfilesController } from './profiles.controller';
 import { ProfilesRepository } from './profiles.repository';
 import { ProfilesService } from './profiles.service';
-import { SessionsService } from './sessions.service';
+import { ProfileSessionsService } from './profileSessions.service';
 
 @Module({
   controllers: [ProfilesController],
-  providers: [ProfilesRepository, ProfilesService, SessionsService],
-  exports: [ProfilesService, SessionsService],
+  providers: [ProfilesRepository, ProfilesService, ProfileSessionsService],
+  exports: [ProfilesService, ProfileSessionsService],
 })
 export class ProfilesModule {}

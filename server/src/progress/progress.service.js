@@ -5,14 +5,14 @@ import { dateOfAct, isFinished } from '../../../contract/progressRules';
 import { AccessService } from '../access/access.service';
 import { Clock } from '../core/clock';
 import { HistoryService } from '../history/history.service';
-import { ItemMedia } from '../items/itemMedia';
+import { ItemMediaService } from '../items/itemMedia.service';
 import { ProgressRepository } from './progress.repository';
 
 @Injectable()
 @Dependencies(
   ProgressRepository,
   AccessService,
-  ItemMedia,
+  ItemMediaService,
   HistoryService,
   Clock,
 )

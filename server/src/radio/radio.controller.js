@@ -1,10 +1,10 @@
 import { Controller, Dependencies, Get, Header } from '@nestjs/common';
 import { ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
-import { Stations } from './stations';
+import { StationsService } from './stations.service';
 
 @Controller('radio')
-@Dependencies(Stations)
+@Dependencies(StationsService)
 export class RadioController {
   constructor(stations) {
     this.stations = stations;

@@ -2,11 +2,11 @@ import { Module } from '@nestjs/common';
 import { LiveModule } from '../live/live.module';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module';
 import { RadioController } from './radio.controller';
-import { Stations } from './stations';
+import { StationsService } from './stations.service';
 
 @Module({
   imports: [LiveModule, SubscriptionsModule],
   controllers: [RadioController],
-  providers: [Stations],
+  providers: [StationsService],
 })
 export class RadioModule {}

@@ -1,7 +1,7 @@
 import { nameOf } from '../core/paths';
 import { readSequenceName, readTakeName } from './clips/clipNames';
 import { fileTypeOf } from './fileTypes';
-import { isHidden, isIgnoredFolder } from './litter';
+import { isHidden, isIgnoredFolder } from './junkFiles';
 import { readEpisodeName } from './names/episodeName';
 import { isSample } from './names/extras';
 import { readMovieName } from './names/movieName';
@@ -35,12 +35,12 @@ export function isMediaPath(sourceType, path) {
     return false;
   }
   const parts = splitPath(path);
-  const isLitter =
+  const isJunk =
     isHidden(parts.stem) ||
     parts.folders.some(name => isActorsFolder(name) || isIgnoredFolder(name));
   const isRelease = sourceType === 'movies' || sourceType === 'tv';
   return (
-    !isLitter && !DVD_MENU.test(parts.stem) && !(isRelease && isSample(parts))
+    !isJunk && !DVD_MENU.test(parts.stem) && !(isRelease && isSample(parts))
   );
 }
 

@@ -1,5 +1,5 @@
 import { folderOf } from '../core/paths';
-import { isHidden } from './litter';
+import { isHidden } from './junkFiles';
 import { extensionOf, splitPath } from './paths';
 import { mediaTypesOf } from './readName';
 import { isSidecarFolder } from './sidecarFolders';
@@ -75,7 +75,7 @@ export function whyUnsupported(sourceType, path, listFolder) {
   const hasListedTwin = mediaTypesOf(sourceType).some(
     type => folder.named(type, [stem.replace(FIRST_VOLUME, '')]).length > 0,
   );
-  const isLitter =
+  const isJunk =
     isHidden(stem) || folders.some(isPartOfOneVideo) || LATER_VOLUME.test(path);
-  return hasListedTwin || isLitter ? null : format.reason;
+  return hasListedTwin || isJunk ? null : format.reason;
 }

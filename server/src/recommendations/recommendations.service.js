@@ -2,9 +2,9 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import unionBy from 'lodash/unionBy';
 import uniq from 'lodash/uniq';
 import { AccessService } from '../access/access.service';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { SUGGESTED_KINDS } from '../items/kinds';
-import { SearchIndexer } from '../search/searchIndexer';
+import { SearchIndexerService } from '../search/searchIndexer.service';
 import { chooseRecommendations } from './chooseRecommendations';
 import { mostLike } from './likeness';
 import { RecommendationsRepository } from './recommendations.repository';
@@ -29,8 +29,8 @@ const shelvesFor = (kinds, seeds) =>
 @Injectable()
 @Dependencies(
   RecommendationsRepository,
-  SearchIndexer,
-  ItemSummaries,
+  SearchIndexerService,
+  ItemSummariesService,
   AccessService,
 )
 export class RecommendationsService {

@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
-import { RelayRequests } from './relayRequests';
+import { RelayRequestsService } from './relayRequests.service';
 import { RemoteRepository } from './remote.repository';
 import { RemoteService } from './remote.service';
 
 @Module({
-  providers: [RelayRequests, RemoteRepository, RemoteService],
-  exports: [RelayRequests, RemoteService],
+  providers: [RelayRequestsService, RemoteRepository, RemoteService],
+  exports: [RelayRequestsService, RemoteService],
 })
 export class RemoteModule {}

@@ -14,7 +14,7 @@ import { Keys } from '../core/keys';
 import { Log } from '../core/log';
 import { isHomeHost } from '../http/homeNetwork';
 import { RelayLink } from './relayLink';
-import { RelayRequests } from './relayRequests';
+import { RelayRequestsService } from './relayRequests.service';
 import { RemoteRepository } from './remote.repository';
 
 const TEST_CALL_DEADLINE_MS = 12_000;
@@ -36,7 +36,7 @@ function requireSafeAddress(relayUrl) {
 
 /** Whether this server can be reached through a relay, and through which. */
 @Injectable()
-@Dependencies(RemoteRepository, RelayRequests, Keys, Config, Log)
+@Dependencies(RemoteRepository, RelayRequestsService, Keys, Config, Log)
 export class RemoteService {
   #link = null;
   #inTurn = pLimit(1);

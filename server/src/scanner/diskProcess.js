@@ -1,7 +1,7 @@
 import { locationError } from '../core/locationErrors';
 import { takeChild } from './childProcesses';
 
-const START_PATIENCE_MS = 120_000;
+const START_TIMEOUT_MS = 120_000;
 
 /** A call whose process died, or said nothing for too long. */
 export const isLostCall = error => error.isLost === true;
@@ -16,8 +16,8 @@ export class DiskProcess {
   #call = null;
   #deadline;
 
-  constructor(patienceMs) {
-    this.patienceMs = patienceMs;
+  constructor(timeoutMs) {
+    this.timeoutMs = timeoutMs;
     this.#child = takeChild();
     this.#child.on('message', message => this.#hear(message));
     this.#child.on('error', error => this.stop(lost(error)));
@@ -66,7 +66,7 @@ export class DiskProcess {
     clearTimeout(this.#deadline);
     this.#deadline = setTimeout(
       () => this.stop(lost(locationError('ETIMEDOUT'))),
-      this.#hasSpoken ? this.patienceMs : START_PATIENCE_MS,
+      this.#hasSpoken ? this.timeoutMs : START_TIMEOUT_MS,
     );
   }
 

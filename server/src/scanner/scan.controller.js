@@ -1,9 +1,9 @@
 import { Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { ForOwner } from '../access/marks';
-import { Scanner } from './scanner';
+import { ScannerService } from './scanner.service';
 
 @Controller('scan')
-@Dependencies(Scanner)
+@Dependencies(ScannerService)
 export class ScanController {
   constructor(scanner) {
     this.scanner = scanner;

@@ -49,9 +49,9 @@ export class ScanTimers {
     }
   }
 
-  noteScan({ within, progress, isOnline, isRemote, tookMs }) {
+  noteScan({ within, progress, isOnline, isHosted, tookMs }) {
     if (!isOnline) {
-      this.#retry({ progress, isRemote });
+      this.#retry({ progress, isHosted });
       return;
     }
     const { billedRequests, filesToRetry } = progress;
@@ -74,11 +74,11 @@ export class ScanTimers {
   }
 
   /** A host may bill a refusal, or block an address for many, so each wait doubles. */
-  #retry({ progress, isRemote }) {
+  #retry({ progress, isHosted }) {
     const firstWaitMs = Math.min(WHILE_OFFLINE_MS, this.rescanMs);
     const waitMs = firstWaitMs * 2 ** this.#failuresInARow++;
     this.#pauseMs = Math.max(
-      isRemote ? Math.min(waitMs, LONGEST_RETRY_MS) : 0,
+      isHosted ? Math.min(waitMs, LONGEST_RETRY_MS) : 0,
       // The request that failed is left out of the count.
       this.#pauseAfter(progress.billedRequests - 1),
     );

@@ -2,18 +2,18 @@ import { Module } from '@nestjs/common';
 import { EnrichModule } from '../enrich/enrich.module';
 import { LocationsModule } from '../locations/locations.module';
 import { ChangesRepository } from './changes.repository';
-import { DiskPool } from './diskPool';
+import { DiskPoolService } from './diskPool.service';
 import { IndexRepository } from './indexing/index.repository';
-import { Indexer } from './indexing/indexer';
+import { IndexerService } from './indexing/indexer.service';
 import { ReturnsRepository } from './returning/returns.repository';
 import { ScanController } from './scan.controller';
-import { Scanner } from './scanner';
+import { ScannerService } from './scanner.service';
 import { ScanStateRepository } from './scanState.repository';
-import { SourceScanner } from './sourceScanner';
+import { SourceScannerService } from './sourceScanner.service';
 import { DetailsRepository } from './tidying/details.repository';
 import { LossesRepository } from './tidying/losses.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
-import { Watcher } from './watching/watcher';
+import { WatcherService } from './watching/watcher.service';
 
 @Module({
   imports: [EnrichModule, LocationsModule],
@@ -21,17 +21,17 @@ import { Watcher } from './watching/watcher';
   providers: [
     ChangesRepository,
     DetailsRepository,
-    DiskPool,
-    Indexer,
+    DiskPoolService,
+    IndexerService,
     IndexRepository,
     LossesRepository,
     ReturnsRepository,
-    Scanner,
+    ScannerService,
     ScanStateRepository,
-    SourceScanner,
+    SourceScannerService,
     SuccessionRepository,
-    Watcher,
+    WatcherService,
   ],
-  exports: [DiskPool, Scanner],
+  exports: [DiskPoolService, ScannerService],
 })
 export class ScannerModule {}

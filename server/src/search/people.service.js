@@ -1,9 +1,9 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import uniq from 'lodash/uniq';
-import { ArtworkAddresses } from '../artwork/artworkAddresses';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { SearchRepository } from './search.repository';
-import { SearchIndexer } from './searchIndexer';
+import { SearchIndexerService } from './searchIndexer.service';
 import { exactly } from './tsquery';
 import { squash } from './words';
 
@@ -11,7 +11,12 @@ const CREDITED_KINDS = ['movie', 'series', 'album', 'homevideo', 'episode'];
 const MAX_CREDITS = 2000;
 
 @Injectable()
-@Dependencies(SearchRepository, SearchIndexer, ItemSummaries, ArtworkAddresses)
+@Dependencies(
+  SearchRepository,
+  SearchIndexerService,
+  ItemSummariesService,
+  ArtworkAddressesService,
+)
 export class PeopleService {
   constructor(repository, indexer, summaries, addresses) {
     this.repository = repository;

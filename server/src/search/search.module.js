@@ -1,23 +1,23 @@
 import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
 import { ItemsModule } from '../items/items.module';
-import { IndexRepository } from './index.repository';
+import { SearchIndexRepository } from './searchIndex.repository';
 import { PeopleService } from './people.service';
 import { SearchController } from './search.controller';
 import { SearchRepository } from './search.repository';
 import { SearchService } from './search.service';
-import { SearchIndexer } from './searchIndexer';
+import { SearchIndexerService } from './searchIndexer.service';
 
 @Module({
   imports: [ArtworkModule, ItemsModule],
   controllers: [SearchController],
   providers: [
-    IndexRepository,
+    SearchIndexRepository,
     SearchRepository,
-    SearchIndexer,
+    SearchIndexerService,
     SearchService,
     PeopleService,
   ],
-  exports: [SearchIndexer],
+  exports: [SearchIndexerService],
 })
 export class SearchModule {}

@@ -3,14 +3,14 @@ import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { LISTED_KINDS } from '../../../contract/library';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { matchedText } from './matchedText';
 import { readQuery } from './readQuery';
 import { SearchRepository } from './search.repository';
-import { SearchIndexer } from './searchIndexer';
+import { SearchIndexerService } from './searchIndexer.service';
 import { isSpelled } from './terms';
 import { tiersOf } from './tiers';
-import { slipsOf } from './typos';
+import { typosOf } from './typos';
 
 /** Rows by kind, the kind with the best match first. */
 const inGroups = rows =>
@@ -20,7 +20,7 @@ const inGroups = rows =>
   ]);
 
 @Injectable()
-@Dependencies(SearchRepository, SearchIndexer, ItemSummaries)
+@Dependencies(SearchRepository, SearchIndexerService, ItemSummariesService)
 export class SearchService {
   constructor(repository, indexer, summaries) {
     this.repository = repository;
@@ -69,7 +69,7 @@ export class SearchService {
       ...chunk,
       isWhole: false,
       corrections: isSpelled(chunk.joined)
-        ? await this.repository.wordsLike(slipsOf(chunk.joined))
+        ? await this.repository.wordsLike(typosOf(chunk.joined))
         : [],
     });
     const chunks = query.chunks.map(chunk =>

@@ -65,7 +65,7 @@ const wholeNamesOf = item => ({
       : [],
 });
 
-/** Whether a slip of the finger in this word is worth correcting. */
+/** Whether a typo in this word is worth correcting. */
 export const isSpelled = word => /^\D{4,}$/.test(word) && !isUnspaced(word);
 
 /** An item's `terms` for the index, and the `spellings` that correct typos. */

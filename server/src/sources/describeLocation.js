@@ -1,11 +1,11 @@
 import path from 'node:path';
 import omit from 'lodash/omit';
-import { isRemoteKind, placeOf } from './remoteKinds';
+import { isHostedKind, placeOf } from './hostedKinds';
 
 /** `{ kind, path }`, and `webdav` or `s3` with that kind's settings but no login. */
 export function describeLocation(location) {
   const { kind } = location;
-  if (!isRemoteKind(kind)) {
+  if (!isHostedKind(kind)) {
     return { kind, path: location.path };
   }
   const { origin, steps } = placeOf(location);
@@ -22,7 +22,7 @@ export const asToldTo = (caller, source) =>
 
 /** The name of a source whose owner gave none. */
 export function nameOfLocation(location) {
-  if (!isRemoteKind(location.kind)) {
+  if (!isHostedKind(location.kind)) {
     return path.basename(location.path) || location.path;
   }
   const { origin, steps } = placeOf(location);

@@ -7,7 +7,7 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import { isLocationError, reasonFor } from '../core/locationErrors';
-import { DiskPool } from '../scanner/diskPool';
+import { DiskPoolService } from '../scanner/diskPool.service';
 
 const EXAMPLE = process.platform === 'win32' ? 'D:\\Movies' : '/media/movies';
 
@@ -35,7 +35,7 @@ function whyNot(folder, error) {
 
 /** The server's own folders, for an owner who is choosing one. */
 @Injectable()
-@Dependencies(DiskPool)
+@Dependencies(DiskPoolService)
 export class FoldersService {
   constructor(pool) {
     this.pool = pool;

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
-import { Uploads } from '../artwork/uploads';
+import { UploadsService } from '../artwork/uploads.service';
 import { describeLocation } from './describeLocation';
 import { RemovedSourcesRepository } from './removed.repository';
 import { SourcesService } from './sources.service';
@@ -9,7 +9,7 @@ const notRemoved = () =>
 
 /** The sources that wait to be added again or erased. */
 @Injectable()
-@Dependencies(RemovedSourcesRepository, SourcesService, Uploads)
+@Dependencies(RemovedSourcesRepository, SourcesService, UploadsService)
 export class RemovedSourcesService {
   constructor(repository, sources, uploads) {
     this.repository = repository;

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { Uploads } from '../artwork/uploads';
+import { UploadsService } from '../artwork/uploads.service';
 import { IdentityModule } from '../identity/identity.module';
 import { LocationsModule } from '../locations/locations.module';
 import { ScannerModule } from '../scanner/scanner.module';
 import { FoldersService } from './folders.service';
-import { Overlaps } from './overlaps';
-import { RemotesService } from './remotes.service';
+import { OverlapsService } from './overlaps.service';
+import { HostsService } from './hosts.service';
 import { RemovedSourcesController } from './removed.controller';
 import { RemovedSourcesRepository } from './removed.repository';
 import { RemovedSourcesService } from './removed.service';
@@ -18,14 +18,19 @@ import { SourcesService } from './sources.service';
   controllers: [RemovedSourcesController, SourcesController],
   providers: [
     FoldersService,
-    Overlaps,
-    RemotesService,
+    OverlapsService,
+    HostsService,
     RemovedSourcesRepository,
     RemovedSourcesService,
     SourcesRepository,
     SourcesService,
-    Uploads,
+    UploadsService,
   ],
-  exports: [FoldersService, Overlaps, RemovedSourcesService, SourcesService],
+  exports: [
+    FoldersService,
+    OverlapsService,
+    RemovedSourcesService,
+    SourcesService,
+  ],
 })
 export class SourcesModule {}

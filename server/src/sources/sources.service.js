@@ -9,13 +9,13 @@ import { z } from 'zod';
 import { Log } from '../core/log';
 import { IdentityService } from '../identity/identity.service';
 import { readCursor, writeCursor } from '../items/cursors';
-import { Locations } from '../locations/locations';
-import { Scanner } from '../scanner/scanner';
+import { LocationsService } from '../locations/locations.service';
+import { ScannerService } from '../scanner/scanner.service';
 import { describeLocation, nameOfLocation } from './describeLocation';
 import { FoldersService } from './folders.service';
-import { Overlaps } from './overlaps';
-import { isRemoteKind, REMOTE_KINDS } from './remoteKinds';
-import { RemotesService } from './remotes.service';
+import { OverlapsService } from './overlaps.service';
+import { isHostedKind, HOSTED_KINDS } from './hostedKinds';
+import { HostsService } from './hosts.service';
 import { RemovedSourcesRepository } from './removed.repository';
 import { SourcesRepository } from './sources.repository';
 
@@ -29,7 +29,7 @@ function kindIn(fields, earlier) {
     const isCloud = fields.isCloud ?? earlier?.kind === 'cloud';
     return isCloud ? 'cloud' : 'folder';
   }
-  return Object.keys(REMOTE_KINDS).find(kind => fields[kind]);
+  return Object.keys(HOSTED_KINDS).find(kind => fields[kind]);
 }
 
 @Injectable()
@@ -37,10 +37,10 @@ function kindIn(fields, earlier) {
   SourcesRepository,
   RemovedSourcesRepository,
   FoldersService,
-  RemotesService,
-  Overlaps,
-  Scanner,
-  Locations,
+  HostsService,
+  OverlapsService,
+  ScannerService,
+  LocationsService,
   IdentityService,
   Log,
 )
@@ -52,7 +52,7 @@ export class SourcesService {
     repository,
     removed,
     folders,
-    remotes,
+    hosts,
     overlaps,
     scanner,
     locations,
@@ -62,7 +62,7 @@ export class SourcesService {
     this.repository = repository;
     this.removed = removed;
     this.folders = folders;
-    this.remotes = remotes;
+    this.hosts = hosts;
     this.overlaps = overlaps;
     this.scanner = scanner;
     this.locations = locations;
@@ -145,7 +145,7 @@ export class SourcesService {
     await this.#requireStudio();
     const kind = kindIn(fields);
     const source = sourceId && (await this.#require(sourceId));
-    const { isEmpty } = await this.remotes.locate(
+    const { isEmpty } = await this.hosts.locate(
       kind,
       fields[kind],
       source?.location,
@@ -206,8 +206,8 @@ export class SourcesService {
     if (needsStudio(type, kind)) {
       await this.#requireStudio();
     }
-    return isRemoteKind(kind)
-      ? (await this.remotes.locate(kind, fields[kind], earlier)).location
+    return isHostedKind(kind)
+      ? (await this.hosts.locate(kind, fields[kind], earlier)).location
       : { kind, ...(await this.folders.locate(fields.path)) };
   }
 

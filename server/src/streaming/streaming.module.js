@@ -1,22 +1,27 @@
 import { Module } from '@nestjs/common';
 import { LocationsModule } from '../locations/locations.module';
-import { EncoderChoice } from './encode/encoderChoice';
-import { Keyframes } from './keyframes/keyframes';
-import { SegmentCache } from './segmentCache';
-import { SegmentMaker } from './segmentMaker';
-import { Sessions } from './sessions';
-import { Streams } from './streams';
+import { EncoderChoiceService } from './encode/encoderChoice.service';
+import { KeyframesService } from './keyframes/keyframes.service';
+import { SegmentCacheService } from './segmentCache.service';
+import { SegmentMakerService } from './segmentMaker.service';
+import { StreamSessionsService } from './streamSessions.service';
+import { StreamsService } from './streams.service';
 
 @Module({
   imports: [LocationsModule],
   providers: [
-    EncoderChoice,
-    Keyframes,
-    SegmentCache,
-    SegmentMaker,
-    Sessions,
-    Streams,
+    EncoderChoiceService,
+    KeyframesService,
+    SegmentCacheService,
+    SegmentMakerService,
+    StreamSessionsService,
+    StreamsService,
   ],
-  exports: [EncoderChoice, SegmentMaker, Sessions, Streams],
+  exports: [
+    EncoderChoiceService,
+    SegmentMakerService,
+    StreamSessionsService,
+    StreamsService,
+  ],
 })
 export class StreamingModule {}

@@ -2,16 +2,16 @@ import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { AccessService } from '../access/access.service';
-import { ArtworkAddresses } from '../artwork/artworkAddresses';
+import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
 import { readCursor, writeCursor } from '../items/cursors';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { SORTS } from '../library/sorts.sql';
 import { withRole } from '../reading/clips/sequence';
-import { ClipDeveloping } from './clipDeveloping';
+import { ClipDevelopingService } from './clipDeveloping.service';
 import { ClipsRepository } from './clips.repository';
-import { Decoders } from './developing/decoders';
+import { DecodersService } from './developing/decoders.service';
 import { filmstripOf } from './filmstrip';
-import { Proxies } from './proxies';
+import { ProxiesService } from './proxies.service';
 
 const namesOf = (counts, field) =>
   uniq(counts.map(row => row[field]).filter(Boolean)).sort((a, b) =>
@@ -43,12 +43,12 @@ function sizeOf({ files }) {
 @Injectable()
 @Dependencies(
   ClipsRepository,
-  ClipDeveloping,
-  Decoders,
-  Proxies,
-  ItemSummaries,
+  ClipDevelopingService,
+  DecodersService,
+  ProxiesService,
+  ItemSummariesService,
   AccessService,
-  ArtworkAddresses,
+  ArtworkAddressesService,
 )
 export class ClipsService {
   constructor(

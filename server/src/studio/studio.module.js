@@ -6,14 +6,14 @@ import { ItemsModule } from '../items/items.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { MediaRepository } from '../media/media.repository';
-import { ClipDeveloping } from './clipDeveloping';
-import { ClipPlayback } from './clipPlayback';
+import { ClipDevelopingService } from './clipDeveloping.service';
+import { ClipPlaybackService } from './clipPlayback.service';
 import { ClipsController } from './clips.controller';
 import { ClipsRepository } from './clips.repository';
 import { ClipsService } from './clips.service';
-import { Decoders } from './developing/decoders';
-import { Developer } from './developing/developer';
-import { Proxies } from './proxies';
+import { DecodersService } from './developing/decoders.service';
+import { DeveloperService } from './developing/developer.service';
+import { ProxiesService } from './proxies.service';
 
 @Module({
   imports: [
@@ -26,14 +26,14 @@ import { Proxies } from './proxies';
   ],
   controllers: [ClipsController],
   providers: [
-    ClipDeveloping,
-    ClipPlayback,
+    ClipDevelopingService,
+    ClipPlaybackService,
     ClipsRepository,
     ClipsService,
-    Decoders,
-    Developer,
+    DecodersService,
+    DeveloperService,
     MediaRepository,
-    Proxies,
+    ProxiesService,
   ],
 })
 export class StudioModule {}

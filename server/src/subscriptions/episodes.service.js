@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service';
-import { ItemSummaries } from '../items/itemSummaries';
+import { ItemSummariesService } from '../items/itemSummaries.service';
 import { EpisodesRepository } from './episodes.repository';
 
 /** A podcast's episodes or a YouTube channel's videos, a page at a time. */
 @Injectable()
-@Dependencies(EpisodesRepository, AccessService, ItemSummaries)
+@Dependencies(EpisodesRepository, AccessService, ItemSummariesService)
 export class EpisodesService {
   constructor(repository, access, summaries) {
     this.repository = repository;

@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../core/database';
-import { SealedAddresses } from './sealing/sealedAddresses';
+import { SealedAddressesService } from './sealing/sealedAddresses.service';
 
 const ROWS_AT_ONCE = 200;
 const COLUMNS = [
@@ -22,7 +22,7 @@ const COLUMNS = [
   'age_rating',
   'min_age',
   'artwork',
-  'remote',
+  'feed_entry',
   'is_live',
   'missing',
   'entry_digest',
@@ -31,7 +31,7 @@ const COLUMNS = [
 const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
 const GIVEN = columns('excluded.');
 
-const rowOf = (entry, digest, { artwork, remote }) => ({
+const rowOf = (entry, digest, { artwork, feedEntry }) => ({
   match_key: entry.matchKey,
   parent_id: entry.parentId,
   title: entry.title,
@@ -47,7 +47,7 @@ const rowOf = (entry, digest, { artwork, remote }) => ({
   age_rating: entry.ageRating,
   min_age: entry.minAge,
   artwork,
-  remote,
+  feed_entry: feedEntry,
   entry_digest: digest,
   is_live: entry.isLive ?? false,
   missing: false,
@@ -56,7 +56,7 @@ const rowOf = (entry, digest, { artwork, remote }) => ({
 
 /** The rows in `items` that come from subscriptions. */
 @Injectable()
-@Dependencies(Database, SealedAddresses)
+@Dependencies(Database, SealedAddressesService)
 export class SubscribedItemsRepository {
   constructor(db, addresses) {
     this.db = db;
@@ -112,18 +112,18 @@ export class SubscribedItemsRepository {
   noteDuration(itemId, measuredSec) {
     return this.db.run(sql`
       update items set duration_sec = ${measuredSec},
-        remote = remote || ${JSON.stringify({ measuredSec })}
+        feed_entry = feed_entry || ${JSON.stringify({ measuredSec })}
       where id = ${itemId}`);
   }
 
   async known(subscriptionId, kind) {
     const items = await this.db.many(sql`
-      select match_key, remote, is_live from items
+      select match_key, feed_entry, is_live from items
       where subscription_id = ${subscriptionId} and kind = ${kind}
         and match_key is not null`);
     for (const batch of chunk(items, ROWS_AT_ONCE)) {
       batch.forEach(
-        item => (item.remote = this.addresses.openRemote(item.remote)),
+        item => (item.feedEntry = this.addresses.openFeedEntry(item.feedEntry)),
       );
       await giveWay();
     }
@@ -133,20 +133,20 @@ export class SubscribedItemsRepository {
   /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */
   async find(itemId) {
     const item = await this.db.one(sql`
-      select i.id, i.kind, i.title, i.duration_sec, i.remote, i.is_live,
+      select i.id, i.kind, i.title, i.duration_sec, i.feed_entry, i.is_live,
         i.subscription_id, s.source_url, s.guide_url, s.listed_at, s.home_origins
       from items i join subscriptions s on s.id = i.subscription_id
       where i.id = ${itemId}`);
     return (
       item && {
         ...this.addresses.openSubscription(item),
-        remote: this.addresses.openRemote(item.remote),
+        feedEntry: this.addresses.openFeedEntry(item.feedEntry),
       }
     );
   }
 
-  #seal({ remote, pictureUrl: primary, backdropUrl: backdrop }) {
-    return this.addresses.sealItem(remote, { primary, backdrop });
+  #seal({ feedEntry, pictureUrl: primary, backdropUrl: backdrop }) {
+    return this.addresses.sealItem(feedEntry, { primary, backdrop });
   }
 
   async #changedAmong(subscriptionId, kind, entries) {

@@ -10,12 +10,12 @@ import { newSubscription } from '../../../contract/subscriptions';
 import { ForOwner, ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { Caller } from '../http/caller';
-import { Refresher } from './refresher';
-import { SubscriptionList } from './subscriptionList';
+import { RefresherService } from './refresher.service';
+import { SubscriptionListService } from './subscriptionList.service';
 import { SubscriptionsService } from './subscriptions.service';
 
 @Controller('subscriptions')
-@Dependencies(SubscriptionsService, SubscriptionList, Refresher)
+@Dependencies(SubscriptionsService, SubscriptionListService, RefresherService)
 export class SubscriptionsController {
   constructor(subscriptions, list, refresher) {
     this.subscriptions = subscriptions;

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
-import { Uploads } from '../artwork/uploads';
+import { UploadsService } from '../artwork/uploads.service';
 import { FetchingModule } from '../fetching/fetching.module';
 import { GatewayModule } from '../gateway/gateway.module';
 import { ItemsModule } from '../items/items.module';
@@ -9,33 +9,33 @@ import { MediaModule } from '../media/media.module';
 import { EpisodesController } from './episodes.controller';
 import { EpisodesRepository } from './episodes.repository';
 import { EpisodesService } from './episodes.service';
-import { OpenFiles } from './media/openFiles';
-import { RemoteVersions } from './media/remoteVersions';
-import { Refresher } from './refresher';
-import { RemotePictures } from './remotePictures';
+import { OpenFilesService } from './media/openFiles.service';
+import { WebVersionsService } from './media/webVersions.service';
+import { RefresherService } from './refresher.service';
+import { WebPicturesService } from './webPictures.service';
 import { RemovedSubscriptionsController } from './removed/removed.controller';
 import { RemovedSubscriptionsRepository } from './removed/removed.repository';
-import { RemovedSubscriptions } from './removed/removed.service';
+import { RemovedSubscriptionsService } from './removed/removed.service';
 import { PlainRowsRepository } from './sealing/plainRows.repository';
-import { SealedAddresses } from './sealing/sealedAddresses';
+import { SealedAddressesService } from './sealing/sealedAddresses.service';
 import { SubscribedItemsRepository } from './subscribedItems.repository';
-import { SubscriptionList } from './subscriptionList';
+import { SubscriptionListService } from './subscriptionList.service';
 import { SubscriptionsController } from './subscriptions.controller';
 import { SubscriptionsRepository } from './subscriptions.repository';
 import { SubscriptionsService } from './subscriptions.service';
-import { SubscriptionTypes } from './subscriptionTypes';
+import { SubscriptionTypesService } from './subscriptionTypes.service';
 
 const shared = [
-  OpenFiles,
-  SubscriptionList,
-  Refresher,
-  RemotePictures,
-  SealedAddresses,
-  RemovedSubscriptions,
+  OpenFilesService,
+  SubscriptionListService,
+  RefresherService,
+  WebPicturesService,
+  SealedAddressesService,
+  RemovedSubscriptionsService,
   SubscribedItemsRepository,
   SubscriptionsRepository,
   SubscriptionsService,
-  SubscriptionTypes,
+  SubscriptionTypesService,
 ];
 
 @Module({
@@ -57,9 +57,9 @@ const shared = [
     EpisodesRepository,
     EpisodesService,
     PlainRowsRepository,
-    RemoteVersions,
+    WebVersionsService,
     RemovedSubscriptionsRepository,
-    Uploads,
+    UploadsService,
   ],
   exports: [...shared, FetchingModule, GatewayModule],
 })

@@ -2,13 +2,13 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { SealedAddresses } from './sealing/sealedAddresses';
+import { SealedAddressesService } from './sealing/sealedAddresses.service';
 
 const PLAYABLE_KINDS = ['podcastEpisode', 'radio', 'iptv', 'youtube'];
 const KINDS_THAT_STAND_FOR_ONE = ['podcast', 'radio', 'youtubeChannel'];
 
 @Injectable()
-@Dependencies(Database, SealedAddresses)
+@Dependencies(Database, SealedAddressesService)
 export class SubscriptionsRepository {
   constructor(db, addresses) {
     this.db = db;

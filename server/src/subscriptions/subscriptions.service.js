@@ -4,11 +4,11 @@ import pLimit from 'p-limit';
 import { Log } from '../core/log';
 import { identityOf, typedAddress } from '../fetching/addresses';
 import { typedBy } from '../fetching/targets';
-import { Refresher } from './refresher';
-import { RemotePictures } from './remotePictures';
-import { RemovedSubscriptions } from './removed/removed.service';
+import { RefresherService } from './refresher.service';
+import { WebPicturesService } from './webPictures.service';
+import { RemovedSubscriptionsService } from './removed/removed.service';
 import { SubscriptionsRepository } from './subscriptions.repository';
-import { SubscriptionTypes } from './subscriptionTypes';
+import { SubscriptionTypesService } from './subscriptionTypes.service';
 
 const PREVIEW_SAMPLES = 3;
 
@@ -34,10 +34,10 @@ const mergedAddresses = (known, source) => ({
 @Injectable()
 @Dependencies(
   SubscriptionsRepository,
-  SubscriptionTypes,
-  Refresher,
-  RemotePictures,
-  RemovedSubscriptions,
+  SubscriptionTypesService,
+  RefresherService,
+  WebPicturesService,
+  RemovedSubscriptionsService,
   Log,
 )
 export class SubscriptionsService {

@@ -2,11 +2,11 @@ import { Controller, Dependencies, Get } from '@nestjs/common';
 import { Viewer } from '../access/marks';
 import { ForConsole } from '../access/console.guard';
 import { Args } from '../http/args';
-import { SubscriptionList } from './subscriptionList';
+import { SubscriptionListService } from './subscriptionList.service';
 
 @Controller('subscriptions')
 @ForConsole()
-@Dependencies(SubscriptionList)
+@Dependencies(SubscriptionListService)
 export class SubscriptionsConsoleController {
   constructor(list) {
     this.list = list;

@@ -12,7 +12,7 @@ import { ForProfile, ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { writeWebVtt } from './formats/writeWebVtt';
 import { SubtitlesService } from './subtitles.service';
-import { SUBTITLES_TICKET } from './subtitleTracks';
+import { SUBTITLES_TICKET } from './subtitleTracks.service';
 
 const versionQuery = z.object({ versionId: id.optional() });
 const clockQuery = z.object({

@@ -3,21 +3,21 @@ import { DerivedModule } from '../derived/derived.module';
 import { EnrichModule } from '../enrich/enrich.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
-import { EmbeddedSubtitles } from './embeddedSubtitles';
-import { ExternalSubtitles } from './externalSubtitles';
+import { EmbeddedSubtitlesService } from './embeddedSubtitles.service';
+import { ExternalSubtitlesService } from './externalSubtitles.service';
 import { SubtitlesController } from './subtitles.controller';
 import { SubtitlesService } from './subtitles.service';
-import { SubtitleTracks } from './subtitleTracks';
+import { SubtitleTracksService } from './subtitleTracks.service';
 
 @Module({
   imports: [DerivedModule, EnrichModule, LocationsModule, MediaModule],
   controllers: [SubtitlesController],
   providers: [
-    EmbeddedSubtitles,
-    ExternalSubtitles,
+    EmbeddedSubtitlesService,
+    ExternalSubtitlesService,
     SubtitlesService,
-    SubtitleTracks,
+    SubtitleTracksService,
   ],
-  exports: [SubtitlesService, SubtitleTracks],
+  exports: [SubtitlesService, SubtitleTracksService],
 })
 export class SubtitlesModule {}

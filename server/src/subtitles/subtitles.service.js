@@ -6,20 +6,20 @@ import {
 } from '@nestjs/common';
 import sortBy from 'lodash/sortBy';
 import { AccessService } from '../access/access.service';
-import { FfmpegError } from '../ffmpeg/ffmpeg';
+import { FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { MediaService } from '../media/media.service';
-import { EmbeddedSubtitles } from './embeddedSubtitles';
-import { ExternalSubtitles } from './externalSubtitles';
+import { EmbeddedSubtitlesService } from './embeddedSubtitles.service';
+import { ExternalSubtitlesService } from './externalSubtitles.service';
 import { shiftCues } from './formats/readCues';
-import { SubtitleTracks } from './subtitleTracks';
+import { SubtitleTracksService } from './subtitleTracks.service';
 
 @Injectable()
 @Dependencies(
   AccessService,
   MediaService,
-  SubtitleTracks,
-  EmbeddedSubtitles,
-  ExternalSubtitles,
+  SubtitleTracksService,
+  EmbeddedSubtitlesService,
+  ExternalSubtitlesService,
 )
 export class SubtitlesService {
   constructor(access, media, tracks, embedded, external) {

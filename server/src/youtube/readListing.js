@@ -53,7 +53,7 @@ export function readVideos(listing, now) {
       year: entry.timestamp ? addedAt.getFullYear() : null,
       pictureUrl: widest(entry.thumbnails),
       isLive: entry.live_status === 'is_live',
-      remote: { url: entry.url },
+      feedEntry: { url: entry.url },
     };
   });
 }

@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
 import { LiveModule } from '../live/live.module';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module';
-import { YoutubeMedia } from './youtubeMedia';
-import { YoutubeType } from './youtubeType';
-import { YtDlp } from './ytDlp';
+import { YoutubeMediaService } from './youtubeMedia.service';
+import { YoutubeTypeService } from './youtubeType.service';
+import { YtDlpService } from './ytDlp.service';
 
 @Module({
   imports: [LiveModule, SubscriptionsModule],
-  providers: [YoutubeMedia, YoutubeType, YtDlp],
+  providers: [YoutubeMediaService, YoutubeTypeService, YtDlpService],
 })
 export class YoutubeModule {}

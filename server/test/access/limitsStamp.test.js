@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { LIMITS_STAMP } from '../../../contract/profileLimits';
-import { Scanner } from '../../src/scanner/scanner';
+import { ScannerService } from '../../src/scanner/scanner.service';
 import { addSource, findItem } from '../support/library';
 import { makeClip, writeFile } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -58,7 +58,7 @@ test('a rating that a scan finds changes the stamp', async () => {
       path.join(root, 'Harbour (2001).nfo'),
       '<movie><mpaa>R</mpaa></movie>',
     );
-    const scanner = server.app.get(Scanner);
+    const scanner = server.app.get(ScannerService);
     await scanner.scanAll();
     await waitFor(async () => (await scanner.status()).state !== 'indexing');
   }

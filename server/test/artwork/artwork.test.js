@@ -4,7 +4,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
-import { Originals } from '../../src/artwork/originals';
+import { OriginalsService } from '../../src/artwork/originals.service';
 import { addSource, findItem, rescan, untilEnriched } from '../support/library';
 import { makeClip, makeMedia, writeFile } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -122,7 +122,7 @@ test('a width that is no number is refused', async () => {
 });
 
 test('a picture that many ask for at once is made once', async context => {
-  const open = context.mock.method(server.app.get(Originals), 'open');
+  const open = context.mock.method(server.app.get(OriginalsService), 'open');
   const { backdropUrl } = await detailOf('movie', 'Tram');
   await Promise.all(
     Array.from({ length: 8 }, () => fetchPicture(`${backdropUrl}?width=1280`)),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ArtworkCache } from '../../src/artwork/artworkCache';
+import { ArtworkCacheService } from '../../src/artwork/artworkCache.service';
 import { Config } from '../../src/core/config';
 import { scratchFolder } from '../support/scratch';
 
@@ -14,7 +14,7 @@ test('a full cache drops the picture that was used longest ago', async () => {
     dataDir: scratchFolder(),
     artworkCacheBytes: roomForTwoInEachShard,
   });
-  const cache = new ArtworkCache(config, console);
+  const cache = new ArtworkCacheService(config, console);
   const put = revision => cache.put(revision, 240, Buffer.alloc(1000));
   const has = async revision => (await cache.get(revision, 240)) !== null;
 

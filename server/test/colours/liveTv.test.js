@@ -9,7 +9,7 @@ import { onEachBuild } from './builds';
 import { assertTrueColours, frameOf, hdrChart, HLG } from './chart';
 
 onEachBuild('live TV', () => {
-  const home = subscribingHousehold(() => ({ fetchPatienceMs: 300_000 }));
+  const home = subscribingHousehold(() => ({ fetchTimeoutMs: 300_000 }));
 
   it('keeps the colours of a converted HDR channel', async () => {
     const chart = await hdrChart(HLG)(path.join(scratchFolder(), 'chart.mp4'));

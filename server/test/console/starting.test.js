@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { after, before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
-import { Scanner } from '../../src/scanner/scanner';
+import { ScannerService } from '../../src/scanner/scanner.service';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
 import { startNewServer } from '../support/testServer';
 
@@ -53,7 +53,7 @@ describe('starting the console', () => {
 
   it('does not start or stop a borrowed service a second time', async t => {
     const hooks = ['onApplicationBootstrap', 'onModuleDestroy'].map(name =>
-      t.mock.method(Scanner.prototype, name),
+      t.mock.method(ScannerService.prototype, name),
     );
     await server.restart();
     assert.deepEqual(

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { PreparedFiles } from '../../src/downloads/preparing/preparedFiles';
-import { NowPlaying } from '../../src/playback/nowPlaying';
-import { SegmentMaker } from '../../src/streaming/segmentMaker';
+import { PreparedFilesService } from '../../src/downloads/preparing/preparedFiles.service';
+import { NowPlayingService } from '../../src/playback/nowPlaying.service';
+import { SegmentMakerService } from '../../src/streaming/segmentMaker.service';
 import { assertNear, seamsIn, tracksOf } from '../streaming/support/measure';
 import { clapper } from '../streaming/support/sources';
 import { makeClip } from '../support/media';
@@ -36,7 +36,7 @@ after(() => depot.server.stop());
 /** Has a viewer's stream fall behind, and resolves once the download stands still for it. */
 async function heldUp(t, title) {
   const { mock } = t.mock.method(
-    depot.server.app.get(NowPlaying),
+    depot.server.app.get(NowPlayingService),
     'list',
     async () => [{ isKeepingUp: false }],
   );
@@ -64,7 +64,7 @@ test("preparing shows its progress, and waits while a viewer's stream is behind"
 
 test('after a restart, preparing goes on from where it was, with no seam', async t => {
   await heldUp(t, 'Restarted');
-  const { mock } = t.mock.method(SegmentMaker.prototype, 'segments');
+  const { mock } = t.mock.method(SegmentMakerService.prototype, 'segments');
   await depot.server.restart();
   const { video, audio } = await tracksOf(
     await depot.save(await depot.ready('Restarted', SMALL)),
@@ -97,7 +97,7 @@ test('two phones share one file, which goes when both are done with it', async (
 test('a file that nobody asks for in a week is removed', async () => {
   const offer = await depot.ready('Forgotten', SMALL);
   depot.server.clock.advance(WEEK_MS + 1000);
-  await depot.server.app.get(PreparedFiles).sweep();
+  await depot.server.app.get(PreparedFilesService).sweep();
   assert.equal(await isKept(offer), false);
 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { before, beforeEach, describe, it } from 'node:test';
-import { Enrichment } from '../../src/enrich/enrichment';
+import { EnrichmentService } from '../../src/enrich/enrichment.service';
 import { shareHousehold, shelfWith } from '../scanner/support/shelf';
 import { untilEnriched } from '../support/library';
 import { waitFor } from '../support/waitFor';
@@ -13,7 +13,7 @@ describe('enriching', () => {
   let behaviours;
 
   before(() => {
-    enrichment = home.server.app.get(Enrichment);
+    enrichment = home.server.app.get(EnrichmentService);
     for (const [name, order] of Object.entries({ heavy: 99, light: 1 })) {
       enrichment.addStep({
         name,

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { PHONE_TIME } from '../../../contract/progressRules';
-import { Tickets } from '../../src/access/tickets';
-import { Jobs } from '../../src/jobs/jobs';
-import { Refresher } from '../../src/subscriptions/refresher';
+import { TicketsService } from '../../src/access/tickets.service';
+import { JobsService } from '../../src/jobs/jobs.service';
+import { RefresherService } from '../../src/subscriptions/refresher.service';
 import { channelServer, DAY_MS, film } from '../channels/channelServer';
 import { episode, rss } from '../subscriptions/support/rss';
 import { startSite } from '../support/site';
@@ -131,7 +131,7 @@ describe('after the clock was 30 days ahead', () => {
   });
 
   test('a signed address from that time does not last a month', async () => {
-    const tickets = home.server.app.get(Tickets);
+    const tickets = home.server.app.get(TicketsService);
     const ticket = await whileAhead(() =>
       tickets.issue('media', home.owner, oars.id),
     );
@@ -142,7 +142,7 @@ describe('after the clock was 30 days ahead', () => {
   test('subscriptions are refreshed', async t => {
     const site = await startSite();
     t.after(() => site.stop());
-    const refreshDue = () => home.server.app.get(Refresher).refreshDue();
+    const refreshDue = () => home.server.app.get(RefresherService).refreshDue();
     const sourceUrl = site.serve('/feed', rss(episode(1)));
     await home.owner
       .post('/subscriptions', { type: 'podcast', sourceUrl })
@@ -167,7 +167,7 @@ describe('after the clock was 30 days ahead', () => {
   });
 
   test('hourly jobs go on', async t => {
-    const jobs = home.server.app.get(Jobs);
+    const jobs = home.server.app.get(JobsService);
     await whileAhead(() => jobs.keepTime());
     const add = t.mock.method(jobs, 'add');
     await jobs.keepTime();

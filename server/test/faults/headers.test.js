@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
-import { RemoteLocation } from '../../src/locations/remote/remoteLocation';
-import { S3Store } from '../../src/locations/remote/s3Store';
+import { HostedLocation } from '../../src/locations/hosted/hostedLocation';
+import { S3Store } from '../../src/locations/hosted/s3Store';
 import { cameraMetaOf, firstStated } from '../../src/reading/clips/cameraMeta';
 import {
   readBlackmagicFrame,
@@ -15,7 +15,7 @@ import { readMovieHeader } from '../../src/reading/clips/readMovieHeader';
 import { readSonyNotes } from '../../src/reading/clips/readSonyNotes';
 import { describeCompanions } from '../../src/reading/describe/describeCompanions';
 import { UnreadableFile } from '../../src/reading/unreadableFile';
-import { Keyframes } from '../../src/streaming/keyframes/keyframes';
+import { KeyframesService } from '../../src/streaming/keyframes/keyframes.service';
 import { tracksOf } from '../../src/subtitles/tracksOf';
 import { recording } from '../live/sources';
 import { box } from '../studio/support/box';
@@ -106,7 +106,7 @@ test('a DNG frame that claims thousands of tags is refused', () => {
 async function keyframesOf(bytes, container) {
   const read = (path, { start, end }) =>
     Readable.from([bytes.subarray(start, end + 1)]);
-  return new Keyframes({ of: () => ({ read }) }).of({
+  return new KeyframesService({ of: () => ({ read }) }).of({
     size: bytes.length,
     durationSec: 4,
     probe: { container, startSec: 0, video: { codec: 'h264' } },
@@ -163,7 +163,7 @@ test('a damaged S3 listing gives files with sizes, or counts as an outage', asyn
 
   for (const bytes of damagedCopies(listing, COPIES)) {
     site.serve('/reels/', bytes);
-    await new RemoteLocation(store, {}).list('').then(
+    await new HostedLocation(store, {}).list('').then(
       ({ files }) =>
         assert.ok(
           files.every(({ size }) => size >= 0),

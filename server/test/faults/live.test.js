@@ -15,7 +15,7 @@ import { subscribingHousehold } from '../subscriptions/support/household';
 import { damagedCopies } from './support/damage';
 
 const home = subscribingHousehold(() => ({
-  fetchPatienceMs: 300_000,
+  fetchTimeoutMs: 300_000,
   guideWaitMs: 300_000,
 }));
 let mp3;

@@ -9,7 +9,7 @@ import { startTestServer } from '../support/testServer';
 import { addFilms } from './support/films';
 
 // Far sooner than an idle connection is closed anyway.
-const PATIENCE_MS = 60_000;
+const TIMEOUT_MS = 60_000;
 
 const spare = scratchFolder();
 let server, films;
@@ -37,7 +37,7 @@ async function plugDriveIn() {
 const playLarge = () =>
   fetch(`${server.url}/stream/${films.large.id}?quality=original`, {
     headers: server.owner.headers,
-    signal: AbortSignal.timeout(PATIENCE_MS),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
   });
 
 before(async () => {

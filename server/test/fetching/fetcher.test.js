@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { afterEach, beforeEach, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { Fetcher } from '../../src/fetching/fetcher';
+import { FetcherService } from '../../src/fetching/fetcher.service';
 import { targetOf } from '../../src/fetching/targets';
 import { startSite, typedAtHome } from '../support/site';
 
-const fetcher = new Fetcher({ fetchPatienceMs: 120_000 });
+const fetcher = new FetcherService({ fetchTimeoutMs: 120_000 });
 const AT_HOME = /another device on the home network/;
 let site;
 let neighbour;
@@ -107,7 +107,7 @@ test("an old Shoutcast station's answer is understood", async () => {
 test('a host that never answers is given up on', async () => {
   const sourceUrl = site.serve('/a', () => {});
   await assert.rejects(
-    new Fetcher({ fetchPatienceMs: 50 }).read(
+    new FetcherService({ fetchTimeoutMs: 50 }).read(
       targetOf(typedAtHome({ sourceUrl })),
     ),
     /took too long/,

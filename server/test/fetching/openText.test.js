@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
 import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
-import { Fetcher } from '../../src/fetching/fetcher';
+import { FetcherService } from '../../src/fetching/fetcher.service';
 import { openText } from '../../src/fetching/openText';
 import { targetOf } from '../../src/fetching/targets';
 import { startSite, typedAtHome } from '../support/site';
@@ -20,7 +20,7 @@ async function read(bytes, encoding) {
     response.set('Content-Encoding', encoding).end(bytes),
   );
   const { body } = await openText(
-    new Fetcher({}),
+    new FetcherService({}),
     targetOf(typedAtHome({ sourceUrl })),
     {
       maxBytes: 1e6,

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
+import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
 import { compareEpisodes } from '../../src/intros/compareEpisodes';
-import { Soundprinter } from '../../src/intros/soundprinter';
+import { SoundprinterService } from '../../src/intros/soundprinter.service';
 import { makeMedia } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 
@@ -19,7 +19,7 @@ async function soundprintWithCreditsAt(startSec) {
   );
   const durationSec = startSec + 20;
   const probe = { audio: [{ index: 0 }] };
-  return new Soundprinter(locations, new Ffmpeg()).soundprintOf({
+  return new SoundprinterService(locations, new FfmpegService()).soundprintOf({
     durationSec,
     files: [{ path: file, offsetSec: 0, durationSec, probe }],
   });

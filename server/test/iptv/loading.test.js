@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import iconv from 'iconv-lite';
 import sql from 'sql-template-tag';
-import { Refresher } from '../../src/subscriptions/refresher';
+import { RefresherService } from '../../src/subscriptions/refresher.service';
 import { m3uOf, minute, programme, xmltvOf } from '../live/sources';
 import { iptvHousehold } from './iptvHousehold';
 
@@ -150,7 +150,7 @@ test('a guide that was lost in a power cut is fetched again after the restart', 
   await subscribe([ONE], NEWS);
   await home.server.db.run(sql`delete from iptv_guides`);
   await home.server.restart();
-  await home.server.app.get(Refresher).refreshDue();
+  await home.server.app.get(RefresherService).refreshDue();
   assert.deepEqual(await titlesOn(), [['News']]);
 });
 

@@ -6,7 +6,7 @@ import { subscribingHousehold } from '../subscriptions/support/household';
 import { waitFor } from '../support/waitFor';
 
 const home = subscribingHousehold(() => ({
-  fetchPatienceMs: 300_000,
+  fetchTimeoutMs: 300_000,
   guideWaitMs: 0,
 }));
 

@@ -3,7 +3,7 @@ import crypto from 'node:crypto';
 import { before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import chunk from 'lodash/chunk';
-import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
+import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
 import {
   H264_AAC,
   hlsOf,
@@ -18,7 +18,7 @@ import { inspect, writeFile } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 import { waitFor } from '../support/waitFor';
 
-const home = subscribingHousehold(() => ({ fetchPatienceMs: 300_000 }));
+const home = subscribingHousehold(() => ({ fetchTimeoutMs: 300_000 }));
 const COPIED = ['copy', 'h264', 'aac'];
 const PACKET_BYTES = 188;
 let broadcast;
@@ -59,7 +59,7 @@ test('an MPEG-TS channel is copied, not converted', async () => {
 
 test('a copied channel takes one run of ffmpeg', async t => {
   const channel = await channelAt(home.site.serve('/run.ts', onAir(broadcast)));
-  const { mock } = t.mock.method(home.server.app.get(Ffmpeg), 'start');
+  const { mock } = t.mock.method(home.server.app.get(FfmpegService), 'start');
   await watch(channel);
   const programs = mock.calls.map(call => call.result.child.spawnfile);
   assert.deepEqual(programs, ['ffmpeg', 'ffprobe']);
@@ -174,7 +174,8 @@ test('viewers at different qualities share one connection, which ends with the l
   await leave(small, viewer);
   await waitFor(
     () =>
-      source.open.size === 0 && home.server.app.get(Ffmpeg).runningCount === 0,
+      source.open.size === 0 &&
+      home.server.app.get(FfmpegService).runningCount === 0,
   );
 });
 
@@ -236,7 +237,7 @@ test('a dead channel says why, without its password', async () => {
 });
 
 test("a provider's password reaches no phone and no command line", async t => {
-  const { mock } = t.mock.method(home.server.app.get(Ffmpeg), 'start');
+  const { mock } = t.mock.method(home.server.app.get(FfmpegService), 'start');
   home.site.serve('/live/ada/hunter2/1.ts', broadcast);
   const url = home.site.serve(
     '/live/ada/hunter2/1.m3u8',

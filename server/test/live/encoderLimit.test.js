@@ -5,7 +5,7 @@ import { m3uOf, onAir, PICTURE_AND_TONE, recording } from './sources';
 
 const home = subscribingHousehold(() => ({
   maxEncoders: 1,
-  fetchPatienceMs: 300_000,
+  fetchTimeoutMs: 300_000,
 }));
 let mpeg2;
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import pick from 'lodash/pick';
-import { Enrichment } from '../../src/enrich/enrichment';
+import { EnrichmentService } from '../../src/enrich/enrichment.service';
 import { shareHousehold, shelfWith } from '../scanner/support/shelf';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
@@ -24,7 +24,7 @@ const factsOf = async (item, ...fields) => pick(await home.open(item), fields);
 /** A film that leaves the disk after it is indexed, and before any slow step. */
 async function evictedEarly() {
   const shelf = await shelfWith(FILM);
-  const enrichment = home.server.app.get(Enrichment);
+  const enrichment = home.server.app.get(EnrichmentService);
   const download = await enrichment.holdDuring(async () => {
     await home.add('movies', shelf);
     return makeOnlineOnly(shelf.pathOf(FILM));

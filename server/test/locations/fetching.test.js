@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
-import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
+import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
 import { inputArgs } from '../../src/ffmpeg/inputArgs';
-import { Locations } from '../../src/locations/locations';
+import { LocationsService } from '../../src/locations/locations.service';
 import { shelfWith } from '../scanner/support/shelf';
 import { openHls } from '../streaming/support/hls';
 import { assertNear } from '../streaming/support/measure';
@@ -113,7 +113,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
     async function probeAt(input, atSec) {
       host.bytesSent = 0;
       await home.server.app
-        .get(Ffmpeg)
+        .get(FfmpegService)
         .run(
           [
             '-read_intervals',
@@ -128,7 +128,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
 
     it('seeks in a file with no index from a few small reads', async () => {
       const { id } = await connect('movies', 'Large/ts');
-      const location = await home.server.app.get(Locations).of(id);
+      const location = await home.server.app.get(LocationsService).of(id);
       const input = await location.ffmpegInput('Storm (2020).ts');
       await probeAt(input, 15);
 

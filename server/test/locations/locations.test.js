@@ -11,14 +11,14 @@ import { scratchFolder } from '../support/scratch';
 
 const NOT_ON_WINDOWS = { skip: process.platform === 'win32' };
 
-function folderWith(files, { patienceMs = 60_000 } = {}) {
+function folderWith(files, { timeoutMs = 60_000 } = {}) {
   const root = scratchFolder();
   for (const [name, content] of Object.entries(files)) {
     fs.writeFileSync(path.join(root, name), content);
   }
   const location = new SourceLocation(
     createLocation({ kind: 'folder', path: root }),
-    { name: 'Films', patienceMs, onTrouble() {} },
+    { name: 'Films', timeoutMs, onTrouble() {} },
   );
   return { root, location };
 }
@@ -62,7 +62,7 @@ describe('a folder location', () => {
     });
   });
 
-  it('says that the source is offline when only litter is there', async () => {
+  it('says that the source is offline when only junk files are there', async () => {
     const { location } = folderWith({ '.DS_Store': 'x' });
 
     await assert.rejects(location.stat('a'), /is offline/);
@@ -88,7 +88,7 @@ describe('a folder location', () => {
     'leaves other folders readable while it hangs',
     NOT_ON_WINDOWS,
     async t => {
-      const { root, location: hung } = folderWith({}, { patienceMs: 2000 });
+      const { root, location: hung } = folderWith({}, { timeoutMs: 2000 });
       const { location: healthy } = folderWith({ a: 'fine' });
       // Opening a pipe with no writer blocks its thread, as a hung share does.
       const pipe = path.join(root, 'a');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { Locations } from '../../src/locations/locations';
-import { Logins } from '../../src/locations/logins';
+import { LocationsService } from '../../src/locations/locations.service';
+import { LoginsService } from '../../src/locations/logins.service';
 import { SourcesRepository } from '../../src/sources/sources.repository';
 import {
   PUBLIC_HOST,
@@ -85,10 +85,10 @@ describe('over plain HTTP', WITH_PUBLIC_SITE, () => {
       location: {
         kind: 'webdav',
         url: serveFolder(site),
-        sealedLogin: server.app.get(Logins).seal(LOGIN),
+        sealedLogin: server.app.get(LoginsService).seal(LOGIN),
       },
     });
-    const location = await server.app.get(Locations).of(id);
+    const location = await server.app.get(LocationsService).of(id);
     await assert.rejects(location.stat('Far Shore.mp4'), USE_HTTPS);
     assert.deepEqual(site.requests, []);
   });

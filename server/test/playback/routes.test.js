@@ -5,7 +5,7 @@ import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import express from 'express';
-import { NowPlaying } from '../../src/playback/nowPlaying';
+import { NowPlayingService } from '../../src/playback/nowPlaying.service';
 import { IPHONE, startCinema } from '../streaming/support/cinema';
 import { openHls } from '../streaming/support/hls';
 import { tracksOf } from '../streaming/support/measure';
@@ -186,7 +186,7 @@ describe('an HDR film', () => {
 
 describe('the list of who is playing', () => {
   const playsOf = async name =>
-    (await server.app.get(NowPlaying).list())
+    (await server.app.get(NowPlayingService).list())
       .filter(play => play.profileName === name)
       .map(({ title, method, quality }) => [title, method, quality]);
 

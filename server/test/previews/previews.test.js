@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
-import { DerivedFiles } from '../../src/derived/derivedFiles';
+import { DerivedFilesService } from '../../src/derived/derivedFiles.service';
 import { addSource, findItem, rescan, untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -126,7 +126,7 @@ test('the pictures of an erased source are swept away, and no others', async () 
 
   await server.owner.delete(`/sources/${source.id}`).expect(204);
   await server.owner.delete(`/removed-sources/${source.id}`).expect(204);
-  await server.app.get(DerivedFiles).sweep();
+  await server.app.get(DerivedFilesService).sweep();
 
   assert.deepEqual(await keptFor(), others);
 });

@@ -1,5 +1,5 @@
 import { test } from 'node:test';
-import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
+import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
 import { plain, RED } from '../artwork/pictures';
 import { starveBackgroundRuns } from '../support/busyProcessor';
 import { addSource, findItem } from '../support/library';
@@ -8,14 +8,18 @@ import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
 import { waitFor } from '../support/waitFor';
 
-const PATIENCE_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 
 /** A movie on a busy computer, once the background has begun a run of ffmpeg for it. */
 async function addMovieWhileBusy(t, folder = scratchFolder()) {
   const server = await startTestServer();
   t.after(() => server.stop());
   const { owner } = server;
-  const countStarving = starveBackgroundRuns(t, server.app.get(Ffmpeg), 'run');
+  const countStarving = starveBackgroundRuns(
+    t,
+    server.app.get(FfmpegService),
+    'run',
+  );
   await makeClip(`${folder}/Signals.mp4`);
   await addSource(owner, 'movies', folder);
   await waitFor(countStarving);
@@ -27,7 +31,7 @@ async function addMovieWhileBusy(t, folder = scratchFolder()) {
 }
 
 const assertSendsPicture = ({ stranger }, url) =>
-  stranger.get(url).timeout(PATIENCE_MS).expect('Content-Type', 'image/jpeg');
+  stranger.get(url).timeout(TIMEOUT_MS).expect('Content-Type', 'image/jpeg');
 
 test('a viewer takes over a thumbnail that is starving in the background', async t => {
   const { server, movie } = await addMovieWhileBusy(t);

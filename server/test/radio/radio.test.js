@@ -6,7 +6,7 @@ import { subscribingHousehold } from '../subscriptions/support/household';
 import { inspect } from '../support/media';
 import { waitFor } from '../support/waitFor';
 
-const home = subscribingHousehold(() => ({ fetchPatienceMs: 300_000 }));
+const home = subscribingHousehold(() => ({ fetchTimeoutMs: 300_000 }));
 const sessionIds = [];
 let mp3;
 

@@ -165,7 +165,7 @@ describe('an extra goes with its movie', () => {
   });
 });
 
-describe('litter is left out', () => {
+describe('junk files are left out', () => {
   const examples = [
     '._Copper Mile (1994).mkv',
     '@Recycle/Copper Mile (1994).mkv',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import times from 'lodash/times';
-import { SearchIndexer } from '../../src/search/searchIndexer';
+import { SearchIndexerService } from '../../src/search/searchIndexer.service';
 import { seededServer } from '../support/seededServer';
 
 describe('recommendations with no NFO files', () => {
@@ -19,7 +19,7 @@ describe('recommendations with no NFO files', () => {
   const crowd = year => times(200, no => film(`Filler${no}`, year));
 
   async function recommended() {
-    await home.server.app.get(SearchIndexer).catchUp();
+    await home.server.app.get(SearchIndexerService).catchUp();
     const items = await home.homeRow('recommended');
     return items.map(({ title, reason }) => `${title}: ${reason}`);
   }

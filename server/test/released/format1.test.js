@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { releasedFile } from '../../../test/released/readReleased';
 import { restoreBackup } from '../../src/backup/restoreBackup';
-import { Locations } from '../../src/locations/locations';
+import { LocationsService } from '../../src/locations/locations.service';
 import { SubscribedItemsRepository } from '../../src/subscriptions/subscribedItems.repository';
 import { SubscriptionsRepository } from '../../src/subscriptions/subscriptions.repository';
 import { tablesHolding } from '../subscriptions/support/holding';
@@ -120,7 +120,7 @@ for (const [what, start] of Object.entries(WAYS_TO_UPGRADE)) {
         sql`select * from sources where location ? 'sealedLogin' order by name`,
       );
       const [bucket, share] = sources.map(
-        source => server.app.get(Locations).settingsOf(source).login,
+        source => server.app.get(LocationsService).settingsOf(source).login,
       );
       assert.deepEqual(
         [bucket.secretAccessKey, share.password],
@@ -143,7 +143,7 @@ for (const [what, start] of Object.entries(WAYS_TO_UPGRADE)) {
     test("an IPTV channel's address opens with its password", async () => {
       const [{ id }] = await listItems(owner, 'iptv');
       const item = await server.app.get(SubscribedItemsRepository).find(id);
-      assert.match(item.remote.url, /iptv-password/);
+      assert.match(item.feedEntry.url, /iptv-password/);
     });
 
     test("yt-dlp's settings are in the data folder", async () => {

@@ -7,7 +7,7 @@ import { isSigned } from '../../../relay/claims';
 import { claimText, TOPICS } from '../../../relay/protocol';
 import { Tunnel } from '../../../relay/tunnel';
 import { openTunnel } from '../../src/remote/openTunnel';
-import { RelayRequests } from '../../src/remote/relayRequests';
+import { RelayRequestsService } from '../../src/remote/relayRequests.service';
 import { startTestServer } from '../support/testServer';
 
 // The tests hold the relay's end of a tunnel to the real server.
@@ -22,7 +22,7 @@ before(async () => {
   await once(listener, 'listening');
   relayUrl = `http://127.0.0.1:${listener.address().port}`;
   openTunnel(
-    { relayUrl, requests: server.app.get(RelayRequests) },
+    { relayUrl, requests: server.app.get(RelayRequestsService) },
     { onWelcome() {}, onEnd() {} },
   );
   tunnel = new Tunnel((await once(listener, 'connection'))[0]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { Indexer } from '../../src/scanner/indexing/indexer';
+import { IndexerService } from '../../src/scanner/indexing/indexer.service';
 import { BLUE, plain } from '../artwork/pictures';
 import { shelfWith } from '../scanner/support/shelf';
 import { busyHousehold, moveShelf } from './support';
@@ -61,7 +61,7 @@ describe('adding a source again shows a child nothing new', () => {
     await moveShelf(shelf);
 
     const seen = [];
-    const indexer = home.server.app.get(Indexer);
+    const indexer = home.server.app.get(IndexerService);
     const index = indexer.index.bind(indexer);
     t.mock.method(indexer, 'index', async (...batch) => {
       await index(...batch);

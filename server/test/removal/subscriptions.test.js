@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it, test } from 'node:test';
 import { standInYoutube } from '../../../dev/feeds/startFeeds';
-import { Refresher } from '../../src/subscriptions/refresher';
+import { RefresherService } from '../../src/subscriptions/refresher.service';
 import { icyStation, m3uOf, recording, TONE } from '../live/sources';
 import { subscribingHousehold } from '../subscriptions/support/household';
 import { episode, rss } from '../subscriptions/support/rss';
@@ -74,7 +74,7 @@ for (const [type, { kind, publish }] of Object.entries(TYPES)) {
       await remove(subscription);
       home.site.requests.splice(0);
       home.server.clock.advance(2 * 24 * 3600_000);
-      await home.server.app.get(Refresher).refreshDue();
+      await home.server.app.get(RefresherService).refreshDue();
       await home.owner.post(`/subscriptions/${subscription.id}/refresh`);
 
       assert.deepEqual(home.site.requests, []);

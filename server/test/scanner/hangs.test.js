@@ -15,7 +15,7 @@ const beginScan = (owner, type, shelf) =>
   owner.post('/sources', { type, path: shelf.root }).expect(201);
 
 describe('a share that hangs for good', () => {
-  const home = shareHousehold({ sourcePatienceMs: 8000 });
+  const home = shareHousehold({ sourceTimeoutMs: 8000 });
 
   it('is marked offline, and keeps its items', async () => {
     const shelf = await shelfWith('Harbour (2001).mp4');
@@ -42,7 +42,7 @@ describe('a share that hangs for good', () => {
 });
 
 describe('a share that hangs in the middle of a scan', () => {
-  const home = shareHousehold({ sourcePatienceMs: 600_000 });
+  const home = shareHousehold({ sourceTimeoutMs: 600_000 });
 
   it('does not hold up another source', async () => {
     const hung = await shelfWith(...clipNames(400));

@@ -49,7 +49,7 @@ const WITHOUT_ITEM_IDS = [
   'items.edits',
   'items.extra_of',
   'items.people',
-  'items.remote',
+  'items.feed_entry',
   'items.scanned',
   'pairing_codes.tied_profile_ids',
   'prepared_downloads.plan',

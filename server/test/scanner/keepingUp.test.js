@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
-import { Watcher } from '../../src/scanner/watching/watcher';
+import { WatcherService } from '../../src/scanner/watching/watcher.service';
 import { writeFile } from '../support/media';
 import { waitFor } from '../support/waitFor';
 import { clipBytes, shareHousehold, shelfWith } from './support/shelf';
@@ -107,7 +107,7 @@ describe('a share that sends no events', () => {
   const home = shareHousehold({ rescanMinutes: 0.01 });
 
   it('shows a new file after the timed scan', async t => {
-    t.mock.method(home.server.app.get(Watcher), 'watch', () => {});
+    t.mock.method(home.server.app.get(WatcherService), 'watch', () => {});
     const shelf = await shelfWith(ORCHARD);
     await home.add('movies', shelf);
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { Scanner } from '../../src/scanner/scanner';
+import { ScannerService } from '../../src/scanner/scanner.service';
 import { SourcesService } from '../../src/sources/sources.service';
 import { findItem } from '../support/library';
 import { startNewServer } from '../support/testServer';
@@ -61,7 +61,9 @@ describe("a collection's past", () => {
     t.after(() => server.stop());
     const sources = server.app.get(SourcesService);
     const { id } = await sources.add({ type: 'movies', path: shelf.root });
-    await waitFor(() => !server.app.get(Scanner).progressOf(id).isIndexing);
+    await waitFor(
+      () => !server.app.get(ScannerService).progressOf(id).isIndexing,
+    );
 
     await server.addOwner();
 

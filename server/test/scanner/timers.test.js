@@ -14,7 +14,7 @@ function countScans(t, forMs, outcomeOf, { isTroubled } = {}) {
   t.mock.timers.enable({ apis: ['setTimeout'] });
   t.mock.method(performance, 'now', () => nowMs);
   function request() {
-    const { isOnline = true, isRemote = true, ...counts } = outcomeOf(count++);
+    const { isOnline = true, isHosted = true, ...counts } = outcomeOf(count++);
     const progress = {
       filesToRead: 0,
       filesArriving: 0,
@@ -22,7 +22,7 @@ function countScans(t, forMs, outcomeOf, { isTroubled } = {}) {
       billedRequests: 0,
       ...counts,
     };
-    timers.noteScan({ progress, isOnline, isRemote, tookMs: 50 });
+    timers.noteScan({ progress, isOnline, isHosted, tookMs: 50 });
     if (isTroubled) {
       timers.noteTrouble();
     }
@@ -84,7 +84,7 @@ test('a host that has come back is tried soon after its next failure', t => {
 });
 
 test('a drive that is away is looked for every 30 seconds', t => {
-  const outcome = { isOnline: false, isRemote: false };
+  const outcome = { isOnline: false, isHosted: false };
   assert.equal(
     countScans(t, 30 * MINUTE_MS, () => outcome),
     60,

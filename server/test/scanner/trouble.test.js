@@ -24,7 +24,7 @@ describe('a disk in trouble', () => {
   const absences = {
     'is absent': () => {},
     'is an empty mount point': shelf => fs.mkdir(shelf.root),
-    'holds only litter': shelf => shelf.write('.DS_Store', ''),
+    'holds only junk files': shelf => shelf.write('.DS_Store', ''),
     'holds only a note': shelf => shelf.write('NOT_MOUNTED.txt', ''),
     'holds only empty folders': shelf =>
       fs.mkdir(shelf.pathOf('a/Extras'), { recursive: true }),

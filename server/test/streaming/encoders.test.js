@@ -4,10 +4,10 @@ import path from 'node:path';
 import { after, afterEach, before, describe, it } from 'node:test';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
-import { Ffmpeg } from '../../src/ffmpeg/ffmpeg';
-import { NowPlaying } from '../../src/playback/nowPlaying';
-import { ViewingAids } from '../../src/playback/viewingAids';
-import { Sessions } from '../../src/streaming/sessions';
+import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
+import { NowPlayingService } from '../../src/playback/nowPlaying.service';
+import { ViewingAidsService } from '../../src/playback/viewingAids.service';
+import { StreamSessionsService } from '../../src/streaming/streamSessions.service';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
@@ -38,12 +38,12 @@ describe('a server with one encoder and a small cache', () => {
   });
   afterEach(() => {
     const cleared = leaveForHours();
-    server.app.get(Sessions).sweep();
+    server.app.get(StreamSessionsService).sweep();
     return cleared;
   });
   after(() => server.stop());
 
-  const ffmpegCount = () => server.app.get(Ffmpeg).runningCount;
+  const ffmpegCount = () => server.app.get(FfmpegService).runningCount;
   const stop = ({ sessionId }, phone = server.owner) =>
     phone.delete(`/playback/sessions/${sessionId}`).expect(204);
 
@@ -69,7 +69,7 @@ describe('a server with one encoder and a small cache', () => {
   }
 
   async function untilResting({ sessionId }) {
-    const { run } = server.app.get(Sessions).find(sessionId);
+    const { run } = server.app.get(StreamSessionsService).find(sessionId);
     await waitFor(() => run.next > run.lastWanted);
     return run;
   }
@@ -111,7 +111,7 @@ describe('a server with one encoder and a small cache', () => {
   it('ends the encoder of a viewer who vanished before the clock was set back', async () => {
     const run = await untilResting(await cinema.play('Long', CONVERTING));
     server.clock.advance(-30 * 24 * HOUR_MS);
-    server.app.get(Sessions).sweep();
+    server.app.get(StreamSessionsService).sweep();
     server.clock.advance(30 * 24 * HOUR_MS);
     assert.equal(run.isRunning, false);
   });
@@ -185,11 +185,14 @@ describe('a server with one encoder and a small cache', () => {
 
   it('does not list what is only prepared as playing', async () => {
     await prepare('Long');
-    assert.deepEqual(await server.app.get(NowPlaying).list(), []);
+    assert.deepEqual(await server.app.get(NowPlayingService).list(), []);
   });
 
   it('reads a prepared file for subtitles and previews only once it plays', async t => {
-    const readying = t.mock.method(server.app.get(ViewingAids), 'prepare');
+    const readying = t.mock.method(
+      server.app.get(ViewingAidsService),
+      'prepare',
+    );
     const { url } = await prepare('Long');
     assert.equal(readying.mock.callCount(), 0);
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { EncoderChoice } from '../../src/streaming/encode/encoderChoice';
+import { EncoderChoiceService } from '../../src/streaming/encode/encoderChoice.service';
 import { makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
 import { startCinema } from './support/cinema';
@@ -22,7 +22,7 @@ const clip = size => file =>
 async function startWith(hardwareEncoders) {
   const files = { 'Wide.avi': clip('320x180'), 'Narrow.avi': clip('160x90') };
   const cinema = await startCinema(files, { hardwareEncoders });
-  await cinema.server.app.get(EncoderChoice).trials;
+  await cinema.server.app.get(EncoderChoiceService).trials;
   return cinema;
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { Developer } from '../../src/studio/developing/developer';
+import { DeveloperService } from '../../src/studio/developing/developer.service';
 import { NEEDS_RCLONE, serveWebdav } from '../locations/support/rclone';
 import { untilEnriched } from '../support/library';
 import { inspect } from '../support/media';
@@ -18,7 +18,7 @@ after(() => studio.server.stop());
 
 /** A clip whose developing hangs halfway, until it is told to stop. */
 async function copyClipThatStalls(t) {
-  const { decoders } = studio.server.app.get(Developer);
+  const { decoders } = studio.server.app.get(DeveloperService);
   const runLibRaw = decoders.runLibRaw.bind(decoders);
   // Each run of a stretch has a folder, and its frames arrive in any order.
   const folders = new Set();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Decoders } from '../../src/studio/developing/decoders';
+import { DecodersService } from '../../src/studio/developing/decoders.service';
 import { starveBackgroundRuns } from '../support/busyProcessor';
 import { waitFor } from '../support/waitFor';
 import { shootChart } from './support/cards';
@@ -10,7 +10,7 @@ import { openStudio } from './support/studio';
 async function openBusyStudio(t) {
   const studio = await openStudio();
   t.after(() => studio.server.stop());
-  const decoders = studio.server.app.get(Decoders);
+  const decoders = studio.server.app.get(DecodersService);
   const countStarving = starveBackgroundRuns(t, decoders, 'runLibRaw');
   const clips = await studio.copyCard(async at => {
     for (const name of ['A001_C001', 'A001_C002', 'A001_C003']) {

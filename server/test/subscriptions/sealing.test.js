@@ -114,7 +114,7 @@ test('no file in a backup holds a password', async () => {
 test('a refresh rewrites no channel that is as it was', async () => {
   const subscription = await subscribeToPlaylist();
   const versions = () =>
-    home.server.db.many(sql`select remote, artwork from items`);
+    home.server.db.many(sql`select feed_entry, artwork from items`);
   const before = await versions();
   await home.refresh(subscription);
   assert.deepEqual(await versions(), before);

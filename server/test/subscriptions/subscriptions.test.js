@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { Refresher } from '../../src/subscriptions/refresher';
+import { RefresherService } from '../../src/subscriptions/refresher.service';
 import { waitFor } from '../support/waitFor';
 import { subscribingHousehold } from './support/household';
 import { episode, rss } from './support/rss';
@@ -23,7 +23,7 @@ async function firstOnHome(rowId) {
 
 async function letPass(minutes) {
   home.server.clock.advance(minutes * MINUTE_MS);
-  await home.server.app.get(Refresher).refreshDue();
+  await home.server.app.get(RefresherService).refreshDue();
 }
 
 test('a subscription is answered with its title, and fills its Library segment', async () => {

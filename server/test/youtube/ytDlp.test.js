@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { Config } from '../../src/core/config';
-import { FORMATS, YtDlp } from '../../src/youtube/ytDlp';
+import { FORMATS, YtDlpService } from '../../src/youtube/ytDlp.service';
 import { episode, rss } from '../subscriptions/support/rss';
 import { writeFile } from '../support/media';
 import { needs } from '../support/programs';
@@ -18,7 +18,7 @@ before(async () => {
 after(() => site.stop());
 
 const ytDlp = settings =>
-  new YtDlp(new Config({ dataDir: scratchFolder(), ...settings }));
+  new YtDlpService(new Config({ dataDir: scratchFolder(), ...settings }));
 const serveAs = (type, path, text) =>
   site.serve(path, (request, response) => response.type(type).send(text));
 const pageWithVideo = () =>

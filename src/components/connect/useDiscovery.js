@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { baseOfFound } from '../../lib/serverAddress';
 
-export const PATIENCE_MS = 6000;
+export const TIMEOUT_MS = 6000;
 
 /**
  * The servers on the local network, as `{ id, name, base }`. `isOverdue` turns
@@ -21,7 +21,7 @@ export function useDiscovery() {
     const without = (list, id) => list.filter(server => server.id !== id);
     setServers([]);
     setIsOverdue(false);
-    const timer = setTimeout(() => setIsOverdue(true), PATIENCE_MS);
+    const timer = setTimeout(() => setIsOverdue(true), TIMEOUT_MS);
     const stopBrowsing = discovery.browse({
       onFound({ id, name, ...address }) {
         const found = { id, name, base: baseOfFound(address) };

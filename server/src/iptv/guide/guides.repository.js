@@ -17,8 +17,8 @@ export class GuidesRepository {
 
   channelsOf(subscriptionId) {
     return this.db.many(sql`
-      select id, remote->>'guideId' as guide_id, remote->>'guideName' as guide_name,
-        remote->>'name' as name, remote->'shiftHours' as shift_hours
+      select id, feed_entry->>'guideId' as guide_id, feed_entry->>'guideName' as guide_name,
+        feed_entry->>'name' as name, feed_entry->'shiftHours' as shift_hours
       from items where subscription_id = ${subscriptionId} and kind = 'iptv' and not missing`);
   }
 

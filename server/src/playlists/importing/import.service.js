@@ -12,7 +12,7 @@ import {
   PLAYLIST_TOO_LONG,
 } from '../../../../contract/playlists';
 import { pageByOffset } from '../../items/paging';
-import { Locations } from '../../locations/locations';
+import { LocationsService } from '../../locations/locations.service';
 import { PlaylistsService } from '../playlists.service';
 import { ImportRepository } from './import.repository';
 import { readM3u } from './readM3u';
@@ -49,7 +49,7 @@ function nothingToImport(first) {
 
 /** Copies the .m3u files in music folders into a profile's playlists. */
 @Injectable()
-@Dependencies(ImportRepository, PlaylistsService, Locations)
+@Dependencies(ImportRepository, PlaylistsService, LocationsService)
 export class ImportService {
   constructor(repository, playlists, locations) {
     this.repository = repository;

@@ -38,11 +38,11 @@ async function reportOn(args) {
 
 /** ffprobe's report on an open file, or null where it can't read it. */
 export async function runFfprobe(
-  { path, ffmpegInput, isRemote },
+  { path, ffmpegInput, isHosted },
   sections = HEADERS,
 ) {
   const args = [...sections, ...inputArgs(ffmpegInput)];
-  if (!isRemote) {
+  if (!isHosted) {
     return reportOn(args);
   }
   const looks = HEADER_TELLS_ALL.test(path) ? [AT_HEADER] : AT_FIRST_FRAMES;

@@ -26,7 +26,7 @@ function withWindows(handle, size) {
 }
 
 /**
- * Runs `work({ path, size, read, ffmpegInput, isRemote })` on an open file. Parsers
+ * Runs `work({ path, size, read, ffmpegInput, isHosted })` on an open file. Parsers
  * hide a failed read or take it for damage, so it is thrown here whatever they do.
  */
 export async function withFile(open, { path, size }, work) {
@@ -49,7 +49,7 @@ export async function withFile(open, { path, size }, work) {
       size,
       read,
       ffmpegInput: handle.ffmpegInput,
-      isRemote: handle.isRemote,
+      isHosted: handle.isHosted,
     });
     if (failure) {
       throw failure;

@@ -62,9 +62,9 @@ async function lengthOf(file, { container, duration }) {
     Number.isFinite(duration) &&
     (!isMp3 || isAboutAsLong(file.size, statedSize));
   // These have no index, so measuring one fetches all of it.
-  const isTooDear = file.isRemote && /^(MPEG|ADTS)/.test(container);
+  const isTooCostly = file.isHosted && /^(MPEG|ADTS)/.test(container);
   return {
-    durationSec: isSure || isTooDear ? duration : await measureSound(file),
+    durationSec: isSure || isTooCostly ? duration : await measureSound(file),
     // Programs that split MP3s leave the old frame in, so this only warns.
     warning: shortfallOf(file, statedSize),
   };

@@ -10,7 +10,7 @@ import { UnreadableFile } from '../unreadableFile';
 import { readPhotoRange } from './readPhotoRange';
 
 const FIRST_READ_BYTES = 128 * 1024;
-const LARGEST_REMOTE_READ_BYTES = 16 * 1024 * 1024;
+const LARGEST_HOSTED_READ_BYTES = 16 * 1024 * 1024;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
 const OPTIONS = {
   expanded: true,
@@ -33,15 +33,17 @@ function parseTags(bytes) {
   }
 }
 
-const isTooDear = ({ isRemote, size }) =>
-  isRemote && size > LARGEST_REMOTE_READ_BYTES;
+const isTooCostly = ({ isHosted, size }) =>
+  isHosted && size > LARGEST_HOSTED_READ_BYTES;
 
 /** A JPEG's details are at its start. In other formats they may be anywhere. */
 async function loadTags(file, head) {
   const { read, size } = file;
   const tags = parseTags(head);
   const isComplete = tags.metadataRange?.complete || size <= FIRST_READ_BYTES;
-  return isComplete || isTooDear(file) ? tags : parseTags(await read(0, size));
+  return isComplete || isTooCostly(file)
+    ? tags
+    : parseTags(await read(0, size));
 }
 
 function sizeInTags({ file, pngFile, exif }) {
@@ -106,7 +108,7 @@ export async function readPhotoHeader(file) {
     ? sizeInTags(tags)
     : {};
   const { width, height } =
-    (stated.width && stated.height) || isTooDear(file)
+    (stated.width && stated.height) || isTooCostly(file)
       ? stated
       : await sizeByDecoder(file);
   if (width * height > MAX_PICTURE_PIXELS) {

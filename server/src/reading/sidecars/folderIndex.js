@@ -1,6 +1,6 @@
 import { joinPath } from '../../core/paths';
 import { fileTypeOf } from '../fileTypes';
-import { isHidden, isIgnoredFolder } from '../litter';
+import { isHidden, isIgnoredFolder } from '../junkFiles';
 import { extensionOf, stemOf } from '../paths';
 
 /** Names match whatever their case and Unicode form. */

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { isIgnoredFolder } from '../../reading/litter';
+import { isIgnoredFolder } from '../../reading/junkFiles';
 
 const DRIVE_LETTERS = [...'CDEFGHIJKLMNOPQRSTUVWXYZ'];
 

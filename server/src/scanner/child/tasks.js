@@ -7,7 +7,7 @@ export { browseFolder, listDrives, resolveFolder } from './browse';
 export { listOtherDisks } from './otherDisks';
 
 // Reading from another host is mostly waiting.
-const REMOTE_FILES_AT_ONCE = 4;
+const HOSTED_FILES_AT_ONCE = 4;
 
 let walk;
 
@@ -48,6 +48,6 @@ export async function readFiles({ source, files, isBackground }, onProgress) {
     onProgress();
     return reading;
   };
-  const concurrency = location.isRemote ? REMOTE_FILES_AT_ONCE : 1;
+  const concurrency = location.isHosted ? HOSTED_FILES_AT_ONCE : 1;
   return Readable.from(files).map(readOne, { concurrency }).toArray();
 }

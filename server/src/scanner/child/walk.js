@@ -3,7 +3,7 @@ import { isGone, locationError, reasonFor } from '../../core/locationErrors';
 import { holdsMedia } from '../../locations/holdsMedia';
 import { folderOf, joinPath, nameOf } from '../../core/paths';
 import { findSidecars } from '../../reading/findSidecars';
-import { isIgnoredFolder } from '../../reading/litter';
+import { isIgnoredFolder } from '../../reading/junkFiles';
 import { isMediaPath } from '../../reading/readName';
 import { isSidecarFolder } from '../../reading/sidecarFolders';
 import { whyUnsupported } from '../../reading/unsupported';
@@ -11,7 +11,7 @@ import { awaitedPathsOf } from './awaitedPaths';
 import { applyIgnoreFiles, isIgnoreFile } from './ignoreFiles';
 
 const PAGE_ENTRIES = 1000;
-const LITTER = /^\.|^(desktop\.ini|thumbs\.db)$/i;
+const JUNK = /^\.|^(desktop\.ini|thumbs\.db)$/i;
 const PLAYLIST_FILE = /^[^.].*\.m3u8?$/i;
 const NOTHING = { files: [], folders: [] };
 
@@ -96,7 +96,7 @@ export class Walk {
     }
     this.#listings.set(folder, listing);
     for (const { name, reason } of listing.unreadable) {
-      if (isIgnoreFile(name) || !LITTER.test(name)) {
+      if (isIgnoreFile(name) || !JUNK.test(name)) {
         yield { path: joinPath(folder, name), reason };
       }
     }

@@ -3,13 +3,15 @@ import { randomUUID } from 'node:crypto';
 export const keyOf = ({ kind, matchKey }) => `${kind} ${matchKey}`;
 
 /** When episodes are renumbered, each item follows its file, not its number. */
-function freeKeysOfRenamed(wishes, byKey, byId) {
+function freeKeysOfRenamed(requests, byKey, byId) {
   const staying = new Set(
-    wishes
-      .filter(wish => byKey.get(keyOf(wish.details))?.id === wish.earlierId)
-      .map(wish => wish.earlierId),
+    requests
+      .filter(
+        request => byKey.get(keyOf(request.details))?.id === request.earlierId,
+      )
+      .map(request => request.earlierId),
   );
-  for (const { earlierId, isRenamed } of wishes) {
+  for (const { earlierId, isRenamed } of requests) {
     const earlier = byId.get(earlierId);
     if (isRenamed && !earlier.isHeld && !staying.has(earlierId)) {
       byKey.delete(keyOf(earlier));
@@ -18,17 +20,19 @@ function freeKeysOfRenamed(wishes, byKey, byId) {
 }
 
 /**
- * Gives each wish, `{ details, earlierId, isRenamed }`, its item: the one with
+ * Gives each request, `{ details, earlierId, isRenamed }`, its item: the one with
  * its key, else the one that its file had, else a new one. An item that other
  * files still hold, or that another key has taken, is not given a new key.
  */
-export function chooseItems(wishes, knownItems) {
+export function chooseItems(requests, knownItems) {
   const byId = new Map(knownItems.map(item => [item.id, item]));
   const byKey = new Map(knownItems.map(item => [keyOf(item), item]));
-  freeKeysOfRenamed(wishes, byKey, byId);
-  const taken = new Set(wishes.map(wish => byKey.get(keyOf(wish.details))));
+  freeKeysOfRenamed(requests, byKey, byId);
+  const taken = new Set(
+    requests.map(request => byKey.get(keyOf(request.details))),
+  );
 
-  return wishes.map(({ details, earlierId }) => {
+  return requests.map(({ details, earlierId }) => {
     const key = keyOf(details);
     if (!byKey.has(key)) {
       const earlier = byId.get(earlierId);

@@ -66,11 +66,11 @@ function planParents(placed, knownItems, artists) {
   const drafts = new Drafts();
   const successorOf = new Map();
   const children = placed.filter(({ reading }) => hasParent(reading));
-  const wishes = children.map(({ reading, item }) => ({
+  const requests = children.map(({ reading, item }) => ({
     details: reading.parent,
     earlierId: item.parentId,
   }));
-  chooseItems(wishes, knownItems).forEach((parent, n) => {
+  chooseItems(requests, knownItems).forEach((parent, n) => {
     const { reading, item, row } = children[n];
     const names = artists.respell(reading.parent.artists);
     const details = { ...reading.parent, artists: names };
@@ -100,13 +100,13 @@ function planParents(placed, knownItems, artists) {
 export function planItems(readings, knownItems) {
   const drafts = new Drafts();
   const artists = planArtists(readings, knownItems);
-  const wishes = readings.map(({ item, file, earlier }) => ({
+  const requests = readings.map(({ item, file, earlier }) => ({
     details: item,
     earlierId: earlier?.itemId,
     isRenamed:
       earlier?.modifiedMs === file.modifiedMs && earlier.path !== file.path,
   }));
-  const placed = chooseItems(wishes, knownItems).map((item, n) => {
+  const placed = chooseItems(requests, knownItems).map((item, n) => {
     const reading = readings[n];
     const row = drafts.describe(item, reading.item, reading);
     row.artists = artists.respell(row.artists);

@@ -38,7 +38,7 @@ async function untilQuiet(files, walkedMs, signal) {
   }
 }
 
-// ffprobe reads a remote file through this process, and takes an outage for damage.
+// ffprobe reads a hosted file through this process, and takes an outage for damage.
 const inDoubt = reading =>
   reading.retry === 'whenChanged' ? { ...reading, retry: 'nextScan' } : reading;
 

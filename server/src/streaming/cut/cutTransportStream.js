@@ -7,7 +7,7 @@ const TABLE_IDS = [0x0000, 0x1000];
 const FIRST_TRACK_ID = 0x100;
 
 // Audio that is this many segments behind the video has ended.
-const AUDIO_PATIENCE = 2;
+const MAX_AUDIO_LAG = 2;
 
 const idOf = packet => packet.readUInt16BE(1) & 0x1fff;
 const beginsFrame = packet => (packet[1] & 0x40) !== 0;
@@ -52,7 +52,7 @@ class PacketSorter {
   /** Hands over the segments that every track has left behind. */
   takeFinished() {
     const [main, audio = main] = this.tracks;
-    const audioIndex = Math.max(audio.index, main.index - AUDIO_PATIENCE);
+    const audioIndex = Math.max(audio.index, main.index - MAX_AUDIO_LAG);
     return this.takeBefore(Math.min(main.index, audioIndex));
   }
 

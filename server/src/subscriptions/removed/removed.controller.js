@@ -8,12 +8,16 @@ import {
 } from '@nestjs/common';
 import { ForOwner, Viewer } from '../../access/marks';
 import { Args, IdParam } from '../../http/args';
-import { SubscriptionList } from '../subscriptionList';
+import { SubscriptionListService } from '../subscriptionList.service';
 import { SubscriptionsService } from '../subscriptions.service';
-import { RemovedSubscriptions } from './removed.service';
+import { RemovedSubscriptionsService } from './removed.service';
 
 @Controller()
-@Dependencies(RemovedSubscriptions, SubscriptionsService, SubscriptionList)
+@Dependencies(
+  RemovedSubscriptionsService,
+  SubscriptionsService,
+  SubscriptionListService,
+)
 export class RemovedSubscriptionsController {
   constructor(removed, subscriptions, list) {
     this.removed = removed;

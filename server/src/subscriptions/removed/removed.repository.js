@@ -56,8 +56,8 @@ export class RemovedSubscriptionsRepository {
     return this.db.transaction(async db => {
       const moves = await db.many(sql`
         update items old
-        set (remote, missing, track_no, artwork)
-          = (new.remote, new.missing, new.track_no, new.artwork),
+        set (feed_entry, missing, track_no, artwork)
+          = (new.feed_entry, new.missing, new.track_no, new.artwork),
           entry_digest = null,
           edits = old.edits || new.edits,
           chosen_artwork = old.chosen_artwork || new.chosen_artwork

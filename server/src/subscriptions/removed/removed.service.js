@@ -4,11 +4,11 @@ import find from 'lodash/find';
 import intersection from 'lodash/intersection';
 import pull from 'lodash/pull';
 import pLimit from 'p-limit';
-import { Uploads } from '../../artwork/uploads';
+import { UploadsService } from '../../artwork/uploads.service';
 import { namesHomeHost } from '../../fetching/addresses';
 import { NotAtHomeError } from '../../fetching/sourceError';
 import { addressFor } from '../addressFor';
-import { Refresher } from '../refresher';
+import { RefresherService } from '../refresher.service';
 import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { SubscriptionsRepository } from '../subscriptions.repository';
 import { RemovedSubscriptionsRepository } from './removed.repository';
@@ -30,10 +30,10 @@ const notRemoved = () =>
   RemovedSubscriptionsRepository,
   SubscriptionsRepository,
   SubscribedItemsRepository,
-  Refresher,
-  Uploads,
+  RefresherService,
+  UploadsService,
 )
-export class RemovedSubscriptions {
+export class RemovedSubscriptionsService {
   constructor(repository, subscriptions, items, refresher, uploads) {
     this.repository = repository;
     this.subscriptions = subscriptions;
@@ -147,7 +147,10 @@ export class RemovedSubscriptions {
       const known = await this.items.known(id, ENTRY_KINDS[type]);
       return {
         ...subscription,
-        entries: known.map(({ matchKey, remote }) => ({ ...remote, matchKey })),
+        entries: known.map(({ matchKey, feedEntry }) => ({
+          ...feedEntry,
+          matchKey,
+        })),
       };
     };
     return pLimit(1).map(subscriptions, addEntries);

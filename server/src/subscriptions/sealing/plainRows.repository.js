@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
 import { hashOfName } from '../../fetching/addresses';
 import { typedBy } from '../../fetching/targets';
-import { SealedAddresses } from './sealedAddresses';
+import { SealedAddressesService } from './sealedAddresses.service';
 
 const ROWS_AT_ONCE = 1000;
 // What is sealed has no colon in it.
@@ -16,7 +16,7 @@ const PLAIN_ADDRESS = '%://%';
  * since the key is not in the database.
  */
 @Injectable()
-@Dependencies(Database, SealedAddresses)
+@Dependencies(Database, SealedAddressesService)
 export class PlainRowsRepository {
   constructor(db, addresses) {
     this.db = db;
@@ -59,17 +59,17 @@ export class PlainRowsRepository {
 
   async #sealItems(queries, subscriptionId) {
     const items = await queries.many(sql`
-      select id, remote, artwork from items where subscription_id = ${subscriptionId}`);
+      select id, feed_entry, artwork from items where subscription_id = ${subscriptionId}`);
     for (const batch of chunk(items, ROWS_AT_ONCE)) {
       const rows = JSON.stringify(
-        batch.map(({ id, remote, artwork }) => ({
+        batch.map(({ id, feedEntry, artwork }) => ({
           id,
-          ...this.addresses.sealItem(remote, mapValues(artwork, 'url')),
+          ...this.addresses.sealItem(feedEntry, mapValues(artwork, 'url')),
         })),
       );
       await queries.run(sql`
-        update items set remote = sealed.remote, artwork = sealed.artwork
-        from json_to_recordset(${rows}) as sealed (id uuid, remote jsonb, artwork jsonb)
+        update items set feed_entry = sealed."feedEntry", artwork = sealed.artwork
+        from json_to_recordset(${rows}) as sealed (id uuid, "feedEntry" jsonb, artwork jsonb)
         where items.id = sealed.id`);
     }
   }

@@ -19,7 +19,7 @@ let site;
 export function furnishedServer() {
   before(async () => {
     [server, site] = await Promise.all([
-      startTestServer({ fetchPatienceMs: 300_000, guideWaitMs: 300_000 }),
+      startTestServer({ fetchTimeoutMs: 300_000, guideWaitMs: 300_000 }),
       startSite(),
     ]);
     await furnish(server, site);

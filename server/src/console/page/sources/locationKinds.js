@@ -4,11 +4,11 @@ import { html, keyed, when } from '../html.js';
 import { chips } from '../parts/controls.js';
 import { createFolderPicker } from './folderPicker.js';
 import {
-  createRemoteFields,
+  createHostFields,
   filledIn,
   S3_FIELDS,
   WEBDAV_FIELDS,
-} from './remoteFields.js';
+} from './hostFields.js';
 
 const onThisComputer = isCloud => ({
   createFields: ({ startPath }) => createFolderPicker(startPath),
@@ -16,7 +16,7 @@ const onThisComputer = isCloud => ({
 });
 
 const onAnotherHost = (kind, fields) => ({
-  createFields: ({ source }) => createRemoteFields(kind, fields, source),
+  createFields: ({ source }) => createHostFields(kind, fields, source),
   toSource: values => ({ [kind]: filledIn(fields, values) }),
 });
 

@@ -1,0 +1,207 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
+import { isPassingTrouble } from '../core/failures';
+import { Log } from '../core/log';
+import { JobsService } from '../jobs/jobs.service';
+import { LocationsService } from '../locations/locations.service';
+import {
+  FileMissingError,
+  OnlineOnlyError,
+  SourceOfflineError,
+} from '../locations/sourceLocation';
+import { EnrichRepository } from './enrich.repository';
+
+const JOB = 'enrich';
+const JOB_OPTIONS = { jobKey: JOB, queueName: JOB, priority: 10 };
+const BATCH_FILES = 32;
+const LIGHT_FILES_AT_ONCE = 2;
+const FIRST_HEAVY_ORDER = 30;
+const GIVE_WAY_MS = 15_000;
+
+const isHeavy = step => step.order >= FIRST_HEAVY_ORDER;
+
+const isOutOfReach = (error, file) =>
+  error instanceof SourceOfflineError ||
+  (error instanceof FileMissingError && error.path === file.path);
+
+/**
+ * Runs the slow work that follows indexing. What a file still needs stands on
+ * its row, and each job drains one batch of the earliest step that has any.
+ */
+@Injectable()
+@Dependencies(EnrichRepository, LocationsService, JobsService, Log)
+export class EnrichmentService {
+  #steps = [];
+  #place = { stepIndex: 0, after: null };
+  #holds = 0;
+  #heavyResumesMs = 0;
+  #heavyBatch = null;
+  #onUnreadOpened = () => {};
+
+  constructor(repository, locations, jobs, log) {
+    this.repository = repository;
+    this.locations = locations;
+    this.jobs = jobs;
+    this.log = log;
+  }
+
+  onModuleInit() {
+    this.jobs.define(JOB, (_, signal) => this.#drainBatch(signal));
+  }
+
+  onApplicationBootstrap() {
+    return this.wake();
+  }
+
+  /**
+   * Call from `onModuleInit`. `run(file, signal)` is called once for each new
+   * or changed file of these item `kinds`, with `{ id, sourceId, path, size,
+   * revision, versionId, itemId, kind, durationSec }`. A failure is logged and
+   * not tried again, unless the file was out of reach, the signal aborted, the
+   * disk was full or the database was away.
+   * A file on another host waits for `noteOpened`, and one that is only online
+   * until it is on the disk, as the other parts of its version must be.
+   * From `order` 30 on a step is heavy: it runs alone, and playback aborts it.
+   */
+  addStep(step) {
+    this.#steps.push(step);
+    this.#steps.sort((a, b) => a.order - b.order);
+  }
+
+  /** The names of the steps that a file of this item kind needs. */
+  stepsFor(kind) {
+    return this.#steps
+      .filter(step => step.kinds.includes(kind))
+      .map(step => step.name);
+  }
+
+  /** Call on playback activity. Heavy steps stop for a short while. */
+  giveWay() {
+    this.#heavyResumesMs = Date.now() + GIVE_WAY_MS;
+    this.#heavyBatch?.abort();
+  }
+
+  /** Someone has played or viewed these `{ sourceId, path }`. It never rejects. */
+  async noteOpened(files) {
+    try {
+      for (const file of files) {
+        const waited = await this.repository.markOpened(file);
+        if (waited?.isUnread) {
+          this.#onUnreadOpened(file);
+        } else if (waited) {
+          await this.wake();
+        }
+      }
+    } catch (err) {
+      this.log.warn({ err }, 'Could not note that a file was opened');
+    }
+  }
+
+  /** `listener({ sourceId, path })` hears of an online-only file's first opening. */
+  onUnreadOpened(listener) {
+    this.#onUnreadOpened = listener;
+  }
+
+  /** Starts no batch until `work` has ended, since indexing comes first. */
+  async holdDuring(work) {
+    this.#holds += 1;
+    try {
+      return await work();
+    } finally {
+      this.#holds -= 1;
+    }
+  }
+
+  /** Looks for waiting files, from the first step on. */
+  wake() {
+    this.#place = { stepIndex: 0, after: null };
+    return this.#queueJob();
+  }
+
+  countWaiting() {
+    return this.repository.countWaiting(this.#steps.map(step => step.name));
+  }
+
+  #queueJob(runAt) {
+    return this.jobs.add(JOB, {}, { ...JOB_OPTIONS, runAt });
+  }
+
+  async #drainBatch(signal) {
+    const place = this.#place;
+    const batch = this.#holds === 0 && (await this.#nextBatch(place));
+    if (!batch) {
+      return;
+    }
+    // More than the whole pause is left where the clock has been set back.
+    const leftMs = this.#heavyResumesMs - Date.now();
+    if (isHeavy(batch.step) && leftMs > 0 && leftMs <= GIVE_WAY_MS) {
+      const wasWoken = place !== this.#place;
+      await this.#queueJob(wasWoken ? null : new Date(this.#heavyResumesMs));
+      return;
+    }
+    if (await this.#runBatch(batch, signal)) {
+      place.after = batch.files.at(-1);
+    }
+    await this.#queueJob();
+  }
+
+  async #nextBatch(place) {
+    for (const step of this.#steps.slice(place.stepIndex)) {
+      const files = await this.repository.nextBatch(
+        step.name,
+        place.after,
+        isHeavy(step) ? 1 : BATCH_FILES,
+      );
+      if (files.length > 0) {
+        return { step, files };
+      }
+      place.stepIndex += 1;
+      place.after = null;
+    }
+    return null;
+  }
+
+  /** Resolves to whether it ran to its end. */
+  async #runBatch({ step, files }, stopping) {
+    const batch = new AbortController();
+    const abort = () => batch.abort();
+    stopping.addEventListener('abort', abort);
+    this.#heavyBatch = isHeavy(step) ? batch : null;
+    try {
+      await pLimit(LIGHT_FILES_AT_ONCE).map(files, file =>
+        stopping.aborted ? null : this.#runStep(step, file, batch.signal),
+      );
+      return !batch.signal.aborted;
+    } finally {
+      stopping.removeEventListener('abort', abort);
+    }
+  }
+
+  async #runStep(step, file, signal) {
+    try {
+      const location = await this.locations.of(file.sourceId);
+      await location.requireOnDisk(file.partPaths);
+      await step.run(file, signal);
+    } catch (err) {
+      if (err instanceof OnlineOnlyError) {
+        await this.#putOff(step, file, err.path);
+        return;
+      }
+      if (signal.aborted || isOutOfReach(err, file)) {
+        return;
+      }
+      if (isPassingTrouble(err)) {
+        throw err;
+      }
+      this.log.warn({ err, step: step.name, path: file.path }, 'A step failed');
+    }
+    await this.repository.markDone(step.name, file);
+  }
+
+  /** The scan that finds `awaitedPath` on the disk asks for the steps afresh. */
+  #putOff(step, file, awaitedPath) {
+    return awaitedPath === file.path
+      ? this.repository.markOnlineOnly(file)
+      : this.repository.markDone(step.name, file);
+  }
+}

@@ -1,0 +1,91 @@
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import { Config } from '../core/config';
+import { GatewayService } from '../gateway/gateway.service';
+import { isMediaPath } from '../reading/readName';
+import { createLocation } from './createLocation';
+import { LocationsRepository } from './locations.repository';
+import { LoginsService } from './logins.service';
+import { SourceLocation } from './sourceLocation';
+
+// A sleeping NAS needs about 15 s to wake its disks.
+const TIMEOUT_MS = 40_000;
+
+/** The only way from the server's own process to a media file. */
+@Injectable()
+@Dependencies(LocationsRepository, LoginsService, GatewayService, Config)
+export class LocationsService {
+  #bySourceId = new Map();
+  #troubleListeners = [];
+  #onDownload = () => {};
+
+  constructor(repository, logins, gateway, config) {
+    this.repository = repository;
+    this.logins = logins;
+    this.gateway = gateway;
+    /** How long a source may stay silent before it counts as offline. */
+    this.timeoutMs = config.sourceTimeoutMs ?? TIMEOUT_MS;
+  }
+
+  /** Resolves to the source's SourceLocation. */
+  async of(sourceId) {
+    const source =
+      this.#bySourceId.has(sourceId) || (await this.repository.find(sourceId));
+    if (!source) {
+      throw new NotFoundException('That source no longer exists.');
+    }
+    if (!this.#bySourceId.has(sourceId)) {
+      this.#bySourceId.set(sourceId, this.#create(source));
+    }
+    return this.#bySourceId.get(sourceId);
+  }
+
+  /** Makes `of(id)` give a location that is no source's, with the same methods. */
+  add(id, location) {
+    this.#bySourceId.set(id, location);
+  }
+
+  /**
+   * What `createLocation` takes for a source. It holds the login in the clear,
+   * so it may go to a child process only as a message.
+   */
+  settingsOf({ id, location }) {
+    if (!location.sealedLogin) {
+      return location;
+    }
+    const current = {
+      stat: async path => (await this.of(id)).stat(path),
+      read: async (path, range) => (await this.of(id)).read(path, range),
+    };
+    return {
+      ...location,
+      login: this.logins.unseal(location.sealedLogin),
+      gatewayAddress: this.gateway.addressOfFiles(id, current),
+    };
+  }
+
+  /** Call when a source is changed or removed. */
+  forget(sourceId) {
+    this.#bySourceId.delete(sourceId);
+  }
+
+  /** `listener(sourceId)` hears of each file that is gone or out of reach. */
+  onTrouble(listener) {
+    this.#troubleListeners.push(listener);
+  }
+
+  /** `listener({ sourceId, path })` hears of each online-only file that is read whole. */
+  onDownload(listener) {
+    this.#onDownload = listener;
+  }
+
+  #create(source) {
+    const { id, type, name } = source;
+    return new SourceLocation(createLocation(this.settingsOf(source)), {
+      name,
+      isMedia: path => isMediaPath(type, path),
+      timeoutMs: this.timeoutMs,
+      onTrouble: () => this.#troubleListeners.forEach(tell => tell(id)),
+      onDownload: path => this.#onDownload({ sourceId: id, path }),
+    });
+  }
+}

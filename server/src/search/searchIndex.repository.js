@@ -1,0 +1,59 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../core/database';
+import { SEARCHED_COLUMNS } from './search.sql';
+
+async function takeQueued(queries, limit) {
+  const rows = await queries.many(sql`
+    delete from search_queue where position = any(array(
+      select position from search_queue order by position limit ${limit}
+    ))
+    returning item_id`);
+  return rows.map(row => row.itemId);
+}
+
+async function replaceEntries(queries, itemIds, entries) {
+  const spellings = new Set(entries.flatMap(entry => entry.spellings));
+  await queries.run(
+    sql`delete from search_entries where item_id = any(${itemIds})`,
+  );
+  await queries.run(sql`
+    insert into search_entries (item_id, terms)
+    select id, array_to_tsvector(string_to_array(terms, ' '))
+    from unnest(
+      ${entries.map(entry => entry.id)}::uuid[],
+      ${entries.map(entry => entry.terms.join(' '))}::text[]
+    ) entry (id, terms)`);
+  await queries.run(sql`
+    insert into search_words select unnest(${[...spellings]}::text[])
+    on conflict do nothing`);
+}
+
+@Injectable()
+@Dependencies(Database)
+export class SearchIndexRepository {
+  constructor(db) {
+    this.db = db;
+  }
+
+  /** How many changes wait to be indexed, counting no further than `limit`. */
+  async backlog(limit) {
+    const { count } = await this.db.one(sql`
+      select count(*) from (
+        select from search_queue order by position limit ${limit}
+      ) waiting`);
+    return count;
+  }
+
+  /** Indexes the oldest changes with `entriesOf`, and resolves to their number. */
+  indexQueued(limit, entriesOf) {
+    return this.db.transaction(async queries => {
+      const itemIds = await takeQueued(queries, limit);
+      const items = await queries.many(
+        sql`select ${SEARCHED_COLUMNS} from items i where i.id = any(${itemIds})`,
+      );
+      await replaceEntries(queries, itemIds, await entriesOf(items));
+      return itemIds.length;
+    });
+  }
+}

@@ -1,0 +1,181 @@
+import os from 'node:os';
+import {
+  Dependencies,
+  Injectable,
+  ServiceUnavailableException,
+} from '@nestjs/common';
+import { Clock, msBetween } from '../core/clock';
+import { Config } from '../core/config';
+import { StreamSession } from './streamSession';
+import { StreamsService } from './streams.service';
+
+const SWEEP_EVERY_MS = 1000;
+const IDLE_MS = 30_000;
+const KEEP_PLAYED_MS = 90_000;
+const KEEP_PREPARED_MS = 10 * 60_000;
+// Copying video or converting sound alone costs a small part of one core.
+const LIGHT_RUNS_PER_ENCODER = 4;
+
+const isHeavy = ({ stream }) =>
+  stream.plan.method === 'transcode' &&
+  stream.version.files[0].probe.video !== null;
+
+/** Everyone who is being sent segments, and the bound on their encoders. */
+@Injectable()
+@Dependencies(Config, Clock, StreamsService)
+export class StreamSessionsService {
+  /** How many pictures are being converted for live streams, which share the limit. */
+  countLiveEncoders = () => 0;
+  #byId = new Map();
+  #sweeper;
+
+  constructor(config, clock, streams) {
+    this.clock = clock;
+    this.streams = streams;
+    this.maxEncoders =
+      config.maxEncoders ?? Math.min(8, Math.max(3, os.availableParallelism()));
+  }
+
+  onModuleInit() {
+    this.#sweeper = setInterval(() => this.sweep(), SWEEP_EVERY_MS).unref();
+  }
+
+  onModuleDestroy() {
+    clearInterval(this.#sweeper);
+    this.#byId.forEach(session => this.close(session));
+  }
+
+  find(id) {
+    return this.#byId.get(id) ?? null;
+  }
+
+  /** A viewer's session `{ id, deviceId, stream, startSec }`, made if it has lapsed. */
+  resume(details) {
+    return this.#open(details, { isPreparing: false });
+  }
+
+  /** Opens a viewer's session and starts its encoder, or refuses with 503. */
+  begin(details) {
+    const earlier = this.#ofDevice(details.deviceId);
+    const session = this.resume(details);
+    earlier.forEach(other => this.#handOver(other, session));
+    try {
+      session.workAhead();
+    } catch (error) {
+      this.close(session);
+      throw error;
+    }
+  }
+
+  /**
+   * Makes a stream's first seconds, if that takes nothing from any viewer, and
+   * says whether it does. The session then ends, unless its viewer has come.
+   */
+  prepare(details) {
+    const earlier = this.#ofDevice(details.deviceId).find(
+      one => one.isPreparing,
+    );
+    const session = this.#open(details, { isPreparing: true });
+    if (earlier) {
+      this.close(earlier);
+    }
+    const canSpare =
+      this.#hasRoom(isHeavy(session)) &&
+      this.#encoding(isHeavy(session)).every(one => one.isKeepingUp);
+    if (canSpare) {
+      session.workAhead();
+    }
+    session.untilAhead().then(() => session.isPreparing && this.close(session));
+    return canSpare;
+  }
+
+  /** Makes room for one more picture to be converted live, or refuses with 503. */
+  claimLiveEncoder() {
+    this.#claimEncoder(true);
+  }
+
+  close(session) {
+    this.#byId.delete(session.id);
+    session.close();
+  }
+
+  /** Ends what viewers have left behind. */
+  sweep() {
+    const nowMs = this.clock.now().getTime();
+    for (const session of this.#byId.values()) {
+      if (session.isWaiting) {
+        this.#touch(session);
+      } else if (msBetween(nowMs, session.lastSeenMs) > IDLE_MS) {
+        this.close(session);
+      }
+    }
+    this.streams.discardExpired(nowMs);
+  }
+
+  /**
+   * A device that starts something new has most likely left what it played,
+   * though not every client says so. If it has not, it gets an encoder again.
+   */
+  #handOver(earlier, session) {
+    const isSameItem = earlier.stream.version.id === session.stream.version.id;
+    if (earlier.isWaiting) {
+      // A change of quality must work on a full server too.
+      if (isSameItem && !this.#hasRoom(isHeavy(session))) {
+        this.close(earlier);
+      }
+    } else if (earlier.isEncoding && earlier.stream === session.stream) {
+      session.takeOver(earlier);
+    } else {
+      earlier.run?.stop();
+    }
+  }
+
+  #open(details, { isPreparing }) {
+    if (!this.#byId.has(details.id)) {
+      const claimEncoder = session => this.#claimEncoder(isHeavy(session));
+      this.#byId.set(details.id, new StreamSession(details, claimEncoder));
+    }
+    const session = this.#byId.get(details.id);
+    session.isPreparing = isPreparing;
+    return this.#touch(session);
+  }
+
+  /** Notes that the session's viewer is still there. */
+  #touch(session) {
+    const { stream, isPreparing } = session;
+    session.lastSeenMs = this.clock.now().getTime();
+    stream.keepUntilMs =
+      session.lastSeenMs + (isPreparing ? KEEP_PREPARED_MS : KEEP_PLAYED_MS);
+    return session;
+  }
+
+  #ofDevice(deviceId) {
+    return [...this.#byId.values()].filter(one => one.deviceId === deviceId);
+  }
+
+  #encoding(isHeavyRun) {
+    return [...this.#byId.values()].filter(
+      other => other.isEncoding && isHeavy(other) === isHeavyRun,
+    );
+  }
+
+  #hasRoom(isHeavyRun) {
+    const room = isHeavyRun
+      ? this.maxEncoders - this.countLiveEncoders()
+      : this.maxEncoders * LIGHT_RUNS_PER_ENCODER;
+    return this.#encoding(isHeavyRun).length < room;
+  }
+
+  #claimEncoder(isHeavyRun) {
+    if (this.#hasRoom(isHeavyRun)) {
+      return;
+    }
+    const preparing = this.#encoding(isHeavyRun).find(one => one.isPreparing);
+    if (!preparing) {
+      throw new ServiceUnavailableException(
+        'The server is converting as much as it can for other viewers. Try again when one of them stops.',
+      );
+    }
+    this.close(preparing);
+  }
+}
