@@ -17,7 +17,7 @@ const PHONE_LIBRARIES = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['.dev/', 'android/', 'ios/', 'coverage/'],
+  ignorePatterns: ['.dev/', 'android/', 'ios/', 'coverage/', 'server/build/'],
   env: { es2022: true },
   globals: { AbortController: 'readonly', AbortSignal: 'readonly' },
   rules: { curly: ['error', 'all'] },

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import differenceBy from 'lodash/differenceBy';
 import { Config } from '../server/src/core/config';
+import { projectPath } from '../server/src/core/projectPath';
 import { IdentityService } from '../server/src/identity/identity.service';
 import { ProfilesService } from '../server/src/profiles/profiles.service';
 import { SourcesService } from '../server/src/sources/sources.service';
@@ -13,7 +14,7 @@ import { addSubscriptions } from './household/subscriptions';
 import { addViewing } from './household/viewing';
 
 /** Where `npm run dev` keeps what it makes. */
-export const DEV_DIR = path.join(__dirname, '..', '.dev');
+export const DEV_DIR = projectPath('.dev');
 export const SAMPLE_LIBRARY_DIR = path.join(DEV_DIR, 'library');
 export const FEEDS_DIR = path.join(DEV_DIR, 'feeds');
 

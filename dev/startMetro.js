@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { projectPath } from '../server/src/core/projectPath';
 
 /** Starts React Native's bundler, which serves the app to a phone. */
 export function startMetro({ host, port }) {
-  const root = path.join(__dirname, '..');
+  const root = projectPath();
   const cli = path.join(root, 'node_modules', 'react-native', 'cli.js');
   const metro = spawn(
     process.execPath,

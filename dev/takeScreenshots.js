@@ -2,6 +2,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { projectPath } from '../server/src/core/projectPath';
 import { exitWith } from '../server/src/core/setupError';
 import { waitFor } from '../server/test/support/waitFor';
 import { button, openDetail, openSegment, tab } from '../test/e2e/support/app';
@@ -9,7 +10,7 @@ import { untilHeardPast } from '../test/e2e/support/preview';
 import { startSampleStage } from '../test/e2e/support/sampleStage';
 import { TEST_LOGINS } from './sampleHousehold';
 
-const OUT_DIR = path.join(__dirname, '..', 'docs', 'screenshots');
+const OUT_DIR = projectPath('docs/screenshots');
 
 /** The way to each picture from Home, and a button that it shows once loaded. */
 const PICTURES = {

@@ -1,9 +1,10 @@
 // Writes the list behind Settings > Licences. After changing the app's
-// dependencies, run: node -r ./server/register.js dev/writeLicences.js
+// dependencies, run: node dev/run.js dev/writeLicences.js
 import fs from 'node:fs';
 import path from 'node:path';
+import { projectPath } from '../server/src/core/projectPath';
 
-const ROOT = path.join(__dirname, '..');
+const ROOT = projectPath();
 const OUTPUT = path.join(ROOT, 'src/components/settings/licences.json');
 
 const read = (...parts) => fs.readFileSync(path.join(ROOT, ...parts), 'utf8');

@@ -1,2 +1,2 @@
-require('./register');
-require('./src/backup/runConfirm').runConfirm();
+require('./compiler/build').updateBuild();
+require('./build/confirm').runConfirm();

@@ -1,2 +1,2 @@
-require('./register');
-require('./src/backup/runRestore').runRestore();
+require('./compiler/build').updateBuild();
+require('./build/restore').runRestore();

@@ -3,6 +3,7 @@
 const { spawnSync } = require('node:child_process');
 const os = require('node:os');
 const { globSync } = require('tinyglobby');
+const { compileScripts } = require('../dev/compileScripts');
 
 const FILE_DEADLINE_MS = 10 * 60_000;
 
@@ -18,16 +19,18 @@ if (files.length === 0) {
 // Each file starts a server, and many start ffmpeg or a browser as well.
 const filesAtOnce = Math.min(4, Math.ceil(os.availableParallelism() / 2));
 
-const { status } = spawnSync(
-  process.execPath,
-  [
-    `--require=${require.resolve('../server/register')}`,
-    '--test',
-    '--test-reporter=spec',
-    `--test-concurrency=${filesAtOnce}`,
-    `--test-timeout=${FILE_DEADLINE_MS}`,
-    ...files,
-  ],
-  { stdio: 'inherit' },
-);
-process.exit(status ?? 1);
+compileScripts(files).then(compiled => {
+  const { status } = spawnSync(
+    process.execPath,
+    [
+      '--enable-source-maps',
+      '--test',
+      '--test-reporter=spec',
+      `--test-concurrency=${filesAtOnce}`,
+      `--test-timeout=${FILE_DEADLINE_MS}`,
+      ...compiled,
+    ],
+    { stdio: 'inherit' },
+  );
+  process.exit(status ?? 1);
+});

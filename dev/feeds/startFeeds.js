@@ -1,6 +1,6 @@
 import http from 'node:http';
-import path from 'node:path';
 import express from 'express';
+import { projectPath } from '../../server/src/core/projectPath';
 import { listen } from '../../server/src/core/setupError';
 import { serveIptv } from './sites/iptv';
 import { servePodcasts } from './sites/podcasts';
@@ -12,7 +12,7 @@ const HOST = '127.0.0.1';
 /** The server settings that put a stand-in YouTube, at `youtubeUrl`, in place of the real one. */
 export const standInYoutube = youtubeUrl => ({
   youtubeUrl,
-  ytDlpCommand: [process.execPath, path.join(__dirname, 'standInYtDlp.cjs')],
+  ytDlpCommand: [process.execPath, projectPath('dev/feeds/standInYtDlp.cjs')],
 });
 
 /**

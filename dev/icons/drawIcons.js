@@ -1,8 +1,9 @@
 // Draws every icon and launch picture into android/ and ios/:
-//   node -r ./server/register.js dev/icons/drawIcons.js
+//   node dev/run.js dev/icons/drawIcons.js
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { projectPath } from '../../server/src/core/projectPath';
 import { LIT, NIGHT, NIGHT_DISC, SILHOUETTE, toSvg } from './lantern';
 
 const MIPMAPS = 'android/app/src/main/res/mipmap-xxxhdpi';
@@ -35,7 +36,7 @@ const PICTURES = {
 };
 
 async function draw([file, picture]) {
-  const target = path.join(__dirname, '../..', file);
+  const target = projectPath(file);
   await mkdir(path.dirname(target), { recursive: true });
   await sharp(Buffer.from(toSvg(picture)))
     .flatten(Boolean(picture.isOpaque))

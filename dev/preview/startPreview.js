@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import path from 'node:path';
 import { build, createServer, preview } from 'vite';
+import { projectPath } from '../../server/src/core/projectPath';
 import { createViteConfig } from './viteConfig';
 
 const LOOPBACK = '127.0.0.1';
@@ -9,7 +9,7 @@ const LOOPBACK = '127.0.0.1';
 // These and whatever the app imports. By default Vite would serve the whole
 // project, the development server's keys included.
 const SERVED_FOLDERS = ['dev/preview', 'assets', 'node_modules'].map(folder =>
-  path.join(__dirname, '../..', folder),
+  projectPath(folder),
 );
 
 /** Serves the app from its sources, reloading as they change. */

@@ -1,6 +1,6 @@
-import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
+import { projectPath } from '../../server/src/core/projectPath';
 
 // Libraries keep their browser halves in `.web.js` files.
 const EXTENSIONS = ['.web.js', '.web.mjs', '.mjs', '.js', '.jsx', '.json'];
@@ -8,8 +8,8 @@ const EXTENSIONS = ['.web.js', '.web.mjs', '.mjs', '.js', '.jsx', '.json'];
 export function createViteConfig({ serverUrl } = {}) {
   return {
     configFile: false,
-    root: __dirname,
-    cacheDir: path.join(__dirname, '../../node_modules/.vite'),
+    root: projectPath('dev/preview'),
+    cacheDir: projectPath('node_modules/.vite'),
     logLevel: 'error',
     plugins: [worklets(), react(), serverAddress(serverUrl)],
     resolve: {
@@ -48,7 +48,7 @@ function worklets() {
           parserOpts: { plugins: ['jsx'] },
           plugins: [
             [
-              require.resolve('react-native-worklets/plugin'),
+              'react-native-worklets/plugin',
               { omitNativeOnlyData: true, disableSourceMaps: true },
             ],
           ],

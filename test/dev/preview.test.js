@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { startPreview } from '../../dev/preview/startPreview';
+import { projectPath } from '../../server/src/core/projectPath';
 
 const SERVER_URL = 'http://127.0.0.1:7340';
 
@@ -19,7 +19,7 @@ test('the preview tells its page where the server is', async () => {
 });
 
 test("the preview hands out none of the project's other files", async () => {
-  const file = pathToFileURL(path.join(__dirname, '../../server/package.json'));
+  const file = pathToFileURL(projectPath('server/package.json'));
   const response = await fetch(`${preview.url}/@fs${file.pathname}`);
   assert.equal(response.status, 403);
 });

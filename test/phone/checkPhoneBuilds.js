@@ -6,8 +6,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { globSync } from 'tinyglobby';
 import { dependencies } from '../../package.json';
+import { projectPath } from '../../server/src/core/projectPath';
 
-const ROOT = path.join(__dirname, '../..');
+const ROOT = projectPath();
 const MODULES = path.join(ROOT, 'node_modules');
 const SYSTEMS = ['android', 'ios'];
 

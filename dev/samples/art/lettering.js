@@ -1,8 +1,9 @@
 import path from 'node:path';
 import sharp from 'sharp';
+import { projectPath } from '../../../server/src/core/projectPath';
 import { isDark, PALETTES } from './palettes';
 
-const FONTS_DIR = path.join(__dirname, '../../../assets/fonts');
+const FONTS_DIR = projectPath('assets/fonts');
 
 // `size` is a share of the picture's width, and `tracking` a share of `size`.
 const STYLES = {

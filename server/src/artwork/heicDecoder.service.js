@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import sharp from 'sharp';
+import { programPath } from '../core/projectPath';
 import { Workers } from '../core/workers';
 
 const MAX_SEGMENT_BYTES = 0xffff;
@@ -26,7 +27,7 @@ async function withProfile(image, profile) {
 /** Decodes HEIC, which the prebuilt sharp can measure but not read. */
 @Injectable()
 export class HeicDecoderService {
-  #workers = new Workers(require.resolve('./heicWorker.cjs'), { count: 2 });
+  #workers = new Workers(programPath('heicWorker'), { count: 2 });
 
   /** An upright sharp image. `profile` is the file's ICC profile, if it has one. */
   async open(bytes, profile) {

@@ -2,8 +2,8 @@ import path from 'node:path';
 import express from 'express';
 import kebabCase from 'lodash/kebabCase';
 import { themes } from '../../../src/theme/themes';
+import { projectPath } from '../core/projectPath';
 
-const PROJECT = path.resolve(__dirname, '../../..');
 // Node resolves to the package's node/ folder; the browser's files are above it.
 const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 
@@ -37,11 +37,11 @@ export function pageFiles() {
   );
   for (const name of APP_MODULES) {
     router.get(`/app/${name}`, (request, response) =>
-      response.sendFile(`src/${name}.js`, { root: PROJECT }),
+      response.sendFile(`src/${name}.js`, { root: projectPath() }),
     );
   }
-  router.use('/fonts', express.static(path.join(PROJECT, 'assets/fonts')));
+  router.use('/fonts', express.static(projectPath('assets/fonts')));
   router.use('/lit-html', express.static(LIT_HTML));
-  router.use(express.static(path.join(__dirname, 'page')));
+  router.use(express.static(projectPath('server/src/console/page')));
   return router;
 }

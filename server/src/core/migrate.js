@@ -2,10 +2,11 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import sql, { raw } from 'sql-template-tag';
+import { projectPath } from './projectPath';
 import { SetupError } from './setupError';
 import { requireSuitableDatabase } from './suitableDatabase';
 
-const MIGRATIONS_DIR = path.join(__dirname, '..', '..', 'migrations');
+const MIGRATIONS_DIR = projectPath('server/migrations');
 
 export const MIGRATIONS_TABLE = 'migrations';
 export const NO_SUCH_DATABASE = '3D000';

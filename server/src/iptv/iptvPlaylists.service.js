@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { programPath } from '../core/projectPath';
 import { Workers } from '../core/workers';
 import { FetcherService } from '../fetching/fetcher.service';
 import { openText } from '../fetching/openText';
@@ -37,7 +38,7 @@ function summaryOf(channels, guideUrl) {
 )
 export class IptvPlaylistsService {
   // Decoding a long playlist takes seconds, and memory that its guide needs next.
-  #workers = new Workers(require.resolve('./playlistWorker.cjs'), {
+  #workers = new Workers(programPath('playlistWorker'), {
     type: 'process',
     idleMs: 0,
   });

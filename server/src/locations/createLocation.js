@@ -1,23 +1,19 @@
 import { CloudLocation } from './cloudLocation';
 import { FolderLocation } from './folderLocation';
-
-// The hosted kinds load when first used, so that a local scan never waits for them.
-function hosted(Store, settings) {
-  const { HostedLocation } = require('./hosted/hostedLocation');
-  return new HostedLocation(new Store(settings), settings);
-}
+import { HostedLocation } from './hosted/hostedLocation';
+import { S3Store } from './hosted/s3Store';
+import { WebdavStore } from './hosted/webdavStore';
 
 const CREATE_BY_KIND = {
   folder: settings => new FolderLocation(settings),
   cloud: settings => new CloudLocation(settings),
-  webdav: settings =>
-    hosted(require('./hosted/webdavStore').WebdavStore, settings),
-  s3: settings => hosted(require('./hosted/s3Store').S3Store, settings),
+  webdav: settings => new HostedLocation(new WebdavStore(settings), settings),
+  s3: settings => new HostedLocation(new S3Store(settings), settings),
 };
 
 /**
- * A location from a source's settings. Each kind is a class with no
- * decorators, whose methods may be async and fail as failures.js says.
+ * A location from a source's settings. Each kind is a class whose methods may
+ * be async, and fail with the errors of core/locationErrors.js.
  *
  * For the scanner's child processes:
  * - `list(folder, onProgress)`: `{ folders: [name], files: [{ name, size,

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { programPath } from '../core/projectPath';
 import { Workers } from '../core/workers';
 import { identityOf } from '../fetching/addresses';
 import { FetcherService } from '../fetching/fetcher.service';
@@ -17,7 +18,7 @@ const hasEpisodes = found => found?.podcast?.episodes.length > 0;
 @Dependencies(FetcherService)
 export class FeedsService {
   // Reading a long feed would hold up every other request for a second or more.
-  #workers = new Workers(require.resolve('./feedWorker.cjs'));
+  #workers = new Workers(programPath('feedWorker'));
 
   constructor(fetcher) {
     this.fetcher = fetcher;

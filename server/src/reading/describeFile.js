@@ -1,3 +1,4 @@
+import { describeClip } from './clips/describeClip';
 import { describeCompanions } from './describe/describeCompanions';
 import { describeEpisode } from './describe/describeEpisode';
 import { describeExtra, describeMovie } from './describe/describeMovie';
@@ -13,8 +14,7 @@ const DESCRIBERS = {
   track: describeTrack,
   photo: describePhoto,
   homevideo: describeHomeVideo,
-  // Loaded when first needed, so that other scans never wait for it.
-  rawClip: reading => require('./clips/describeClip').describeClip(reading),
+  rawClip: describeClip,
 };
 
 /**

@@ -1,4 +1,5 @@
 import { folderOf } from '../core/paths';
+import { findTakeSidecars } from './clips/takeSidecars';
 import { fileTypeOf } from './fileTypes';
 import { stemOf } from './paths';
 import { findEpisodeSidecars } from './sidecars/episodeSidecars';
@@ -24,8 +25,7 @@ const FINDERS = {
   music: findTrackSidecars,
   photos: findShotSidecars,
   homevideos: findShotSidecars,
-  // Loaded when first needed, so that other scans never wait for it.
-  studio: place => require('./clips/takeSidecars').findTakeSidecars(place),
+  studio: findTakeSidecars,
 };
 
 /**

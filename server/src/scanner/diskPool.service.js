@@ -1,8 +1,9 @@
+import os from 'node:os';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LocationsService } from '../locations/locations.service';
-import { PROCESS_COUNT, stopSpares } from './childProcesses';
 import { DiskProcess } from './diskProcess';
 
+const MAX_PROCESSES = 8;
 const LONGEST_WAIT_MS = 1500;
 const IDLE_MS = 20_000;
 
@@ -14,7 +15,7 @@ const IDLE_MS = 20_000;
 @Injectable()
 @Dependencies(LocationsService)
 export class DiskPoolService {
-  size = PROCESS_COUNT;
+  size = Math.min(MAX_PROCESSES, os.availableParallelism());
   #waiting = [];
   #userOfBusy = new Map();
   #timerOfIdle = new Map();
@@ -47,7 +48,6 @@ export class DiskPoolService {
   }
 
   onApplicationShutdown() {
-    stopSpares();
     this.#timerOfIdle.forEach((_, child) => this.#retire(child));
     this.#userOfBusy.forEach((_, child) => child.stop());
   }
@@ -96,11 +96,9 @@ export class DiskPoolService {
     this.#admit(user);
   }
 
-  // With one process too many, the spare ones are not needed either.
   #retire(child) {
     this.#endIdling(child);
     child.stop();
-    stopSpares();
   }
 
   #endIdling(child) {

@@ -1,5 +1,6 @@
+import { fork } from 'node:child_process';
 import { locationError } from '../core/locationErrors';
-import { takeChild } from './childProcesses';
+import { programPath } from '../core/projectPath';
 
 const START_TIMEOUT_MS = 120_000;
 
@@ -18,7 +19,11 @@ export class DiskProcess {
 
   constructor(timeoutMs) {
     this.timeoutMs = timeoutMs;
-    this.#child = takeChild();
+    this.#child = fork(programPath('scanWorker'), {
+      execArgv: [],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      windowsHide: true,
+    });
     this.#child.on('message', message => this.#hear(message));
     this.#child.on('error', error => this.stop(lost(error)));
     this.#child.on('exit', () =>

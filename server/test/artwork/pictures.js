@@ -1,6 +1,6 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import sharp from 'sharp';
+import { projectPath } from '../../src/core/projectPath';
 
 export const RED = [240, 32, 16];
 export const BLUE = [32, 64, 224];
@@ -11,7 +11,7 @@ export const BLUE = [32, 64, 224];
  * above BLUE. ffmpeg and sharp can't write HEIC, so libheif's heif-enc made it.
  */
 export const SIDEWAYS_HEIC = fs.readFileSync(
-  path.join(__dirname, 'sidewaysP3.heic'),
+  projectPath('server/test/artwork/sidewaysP3.heic'),
 );
 
 export const plain = ([r, g, b], width = 600, height = 900) =>

@@ -6,6 +6,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { TablesRepository } from '../../src/backup/tables.repository';
+import { projectPath } from '../../src/core/projectPath';
 import { furnish } from '../access/support/household';
 import { pair } from '../pairing/support';
 import { addSource, untilEnriched } from '../support/library';
@@ -37,7 +38,7 @@ async function afterLoss(t) {
 }
 
 async function startUpMessageOf(settings) {
-  const child = spawn(process.execPath, [require.resolve('../../main')], {
+  const child = spawn(process.execPath, [projectPath('server/main.js')], {
     env: {
       ...process.env,
       ...environmentOf(settings),

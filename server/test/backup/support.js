@@ -3,9 +3,10 @@ import path from 'node:path';
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../../src/core/database';
+import { projectPath } from '../../src/core/projectPath';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
 
-export const RESTORE = require.resolve('../../restore');
+export const RESTORE = projectPath('server/restore.js');
 
 export const consoleOf = server => server.desk;
 

@@ -11,6 +11,7 @@ import { Config, makeDataFolder } from '../../src/core/config';
 import { Keys } from '../../src/core/keys';
 import { createLog } from '../../src/core/log';
 import { migrate } from '../../src/core/migrate';
+import { projectPath } from '../../src/core/projectPath';
 import { documentedRoutes } from '../access/support/routes';
 import { callTo, send } from '../access/support/walk';
 import { failedStart } from '../support/failedStart';
@@ -27,7 +28,7 @@ import {
   withDatabase,
 } from './support';
 
-const CONFIRM = require.resolve('../../confirm');
+const CONFIRM = projectPath('server/confirm.js');
 const RELEASED_MIGRATIONS = 15;
 
 let old, file, lostPhone, tablet, filmUrl, unusedCode;

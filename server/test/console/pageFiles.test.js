@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import difference from 'lodash/difference';
 import { APP_MODULES } from '../../src/console/pageFiles';
+import { projectPath } from '../../src/core/projectPath';
 
 function importsOf(name) {
-  const text = fs.readFileSync(require.resolve(`../../../src/${name}`), 'utf8');
+  const text = fs.readFileSync(projectPath(`src/${name}.js`), 'utf8');
   return [...text.matchAll(/ from '(.+)';$/gm)].map(([, imported]) =>
     path.posix.join(name, '..', imported),
   );

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { after, before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
+import { projectPath } from '../../src/core/projectPath';
 import { ScannerService } from '../../src/scanner/scanner.service';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
 import { startNewServer } from '../support/testServer';
@@ -17,7 +18,7 @@ describe('starting the console', () => {
   after(() => Promise.all([server.stop(), database.drop()]));
 
   const runServer = consolePort =>
-    promisify(execFile)(process.execPath, [require.resolve('../../main')], {
+    promisify(execFile)(process.execPath, [projectPath('server/main.js')], {
       timeout: 90_000,
       env: {
         ...process.env,

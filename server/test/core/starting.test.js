@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { Config } from '../../src/core/config';
 import { KEY_FILE, Keys } from '../../src/core/keys';
+import { projectPath } from '../../src/core/projectPath';
 import { startServer } from '../../src/startServer';
 import { failedStart, takenPort } from '../support/failedStart';
 import { writeFile } from '../support/media';
@@ -12,11 +13,8 @@ import { startServerProcess } from '../support/serverProcess';
 import { startNewServer } from '../support/testServer';
 
 const COMMANDS = {
-  'npm run server': [require.resolve('../../main')],
-  'npm run dev': [
-    `--require=${require.resolve('../../register')}`,
-    require.resolve('../../../dev/start'),
-  ],
+  'npm run server': [projectPath('server/main.js')],
+  'npm run dev': [projectPath('dev/run.js'), projectPath('dev/start.js')],
 };
 
 for (const [command, args] of Object.entries(COMMANDS)) {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { it } from 'node:test';
+import { projectPath } from '../../src/core/projectPath';
 
 const OWN_NETWORK = ['--net', '--map-root-user'];
 
@@ -24,8 +25,8 @@ it(
       [
         ...OWN_NETWORK,
         ...['sh', '-ec', WIRE_UP, 'sh', process.execPath],
-        `--require=${require.resolve('../../register')}`,
-        require.resolve('./browseInNamespace'),
+        projectPath('dev/run.js'),
+        projectPath('server/test/discovery/browseInNamespace.js'),
         ...['0f8c2d11', 'Küche PC', '7340'],
       ],
       { timeout: 120_000 },

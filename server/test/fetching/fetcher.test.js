@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { afterEach, beforeEach, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { projectPath } from '../../src/core/projectPath';
 import { FetcherService } from '../../src/fetching/fetcher.service';
 import { targetOf } from '../../src/fetching/targets';
 import { startSite, typedAtHome } from '../support/site';
@@ -43,7 +44,7 @@ test('a name that turns out to be at home is refused', async () => {
 
 test('a redirect may not lead to a file', async () => {
   await assert.rejects(
-    read(site.serve('/a', redirectTo(`file://${__filename}`))),
+    read(site.serve('/a', redirectTo(`file://${projectPath('package.json')}`))),
     /start with http/,
   );
 });

@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { releasedFile } from '../../../test/released/readReleased';
 import { restoreBackup } from '../../src/backup/restoreBackup';
+import { projectPath } from '../../src/core/projectPath';
 import { LocationsService } from '../../src/locations/locations.service';
 import { SubscribedItemsRepository } from '../../src/subscriptions/subscribedItems.repository';
 import { SubscriptionsRepository } from '../../src/subscriptions/subscriptions.repository';
@@ -21,7 +22,7 @@ import {
   withoutNewFields,
 } from './support';
 
-const MIGRATIONS = path.join(__dirname, '../../migrations');
+const MIGRATIONS = projectPath('server/migrations');
 const SITE_THEN = '127.0.0.1:36329';
 
 async function startFromBackup() {

@@ -2,9 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import readline from 'node:readline';
 import { startRelay } from '../../../relay/startRelay';
+import { projectPath } from '../../src/core/projectPath';
 import { createPhone } from './phone';
 
-export const RELAY_MAIN = require.resolve('../../../relay/main');
+export const RELAY_MAIN = projectPath('relay/main.js');
 
 /** The homes that the relays in this process take. `goAway` adds its own. */
 export const listedHomes = [];

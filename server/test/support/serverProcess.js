@@ -2,6 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import readline from 'node:readline';
 import { Database } from '../../src/core/database';
+import { projectPath } from '../../src/core/projectPath';
 import { createPhone } from './phone';
 import { scratchDatabase, scratchFolder } from './scratch';
 
@@ -27,7 +28,7 @@ class ServerProcess {
   }
 
   async switchOn() {
-    this.#child = spawn(process.execPath, [require.resolve('../../main')], {
+    this.#child = spawn(process.execPath, [projectPath('server/main.js')], {
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,

@@ -1,3 +1,4 @@
+import { decodeText } from '../../core/decodeText';
 import { splitLabels } from '../genres';
 import { cleanLine, distinctNames, yearIn } from '../text';
 import { tagReader } from './tagReader';
@@ -58,7 +59,7 @@ function detailsIn({ common, native }) {
 function withDecodedText(common) {
   const decode = tag =>
     tag &&
-    require('../../core/decodeText').decodeText(Buffer.from(tag, 'latin1'), {
+    decodeText(Buffer.from(tag, 'latin1'), {
       among: ['ascii', 'utf-8', 'cp1252'],
     });
   return {

@@ -2,6 +2,7 @@ import { parseFromTokenizer } from 'music-metadata';
 import { AbstractRandomAccessTokenizer, EndOfStreamError } from 'strtok3';
 import { UnreadableFile } from '../unreadableFile';
 import { readAudioTags, readPlainAudioTags } from './audioTags';
+import { measureSound } from './container';
 import { probeWithFfprobe } from './ffprobe';
 import {
   isAboutAsLong,
@@ -49,9 +50,6 @@ async function parse(file, { skipCovers }) {
     .catch(() => attempt(false))
     .catch(() => null);
 }
-
-// Loaded on demand, since most music needs no second library.
-const measureSound = file => require('./container').measureSound(file);
 
 /** An MP3's length is a guess, unless a Xing frame that fits the file states it. */
 async function lengthOf(file, { container, duration }) {

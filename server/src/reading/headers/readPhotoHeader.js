@@ -1,4 +1,5 @@
 import ExifReader from 'exifreader';
+import sharp from 'sharp';
 import { clockTimeIn } from '../clockTimes';
 import {
   MAX_PICTURE_BYTES,
@@ -56,7 +57,6 @@ function sizeInTags({ file, pngFile, exif }) {
 
 /** HEIC is turned and cropped by its container, which only its decoder knows. */
 async function sizeByDecoder({ read, size }) {
-  const sharp = require('sharp');
   const measure = async length =>
     sharp(await read(0, length), { limitInputPixels: false }).metadata();
   const { autoOrient } = await measure(FIRST_READ_BYTES)

@@ -1,3 +1,4 @@
+import { decodeText } from '../../core/decodeText';
 import { reasonFor } from '../../core/locationErrors';
 import { joinPath } from '../../core/paths';
 import { isFaultOfFile, readSidecar } from '../../reading/readSidecar';
@@ -13,8 +14,6 @@ async function patternsIn({ name, size }, { folder, open }) {
     return '';
   }
   const bytes = await readSidecar({ path: joinPath(folder, name), size }, open);
-  // Loaded here, since it is large and few walks need it.
-  const { decodeText } = require('../../core/decodeText');
   return decodeText(bytes).normalize('NFC').trim();
 }
 

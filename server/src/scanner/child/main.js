@@ -1,13 +1,27 @@
-// Nothing in a child has decorators, and Sucrase starts far sooner than Babel.
-process.env.SUCRASE_OPTIONS = JSON.stringify({
-  transforms: ['imports'],
-  disableESTransforms: true,
-});
-require('sucrase/register/js');
-require('./serveTasks').serveTasks();
+// The child's half of DiskProcess.
+import * as tasks from './tasks';
 
-if (process.argv.includes('--load-readers')) {
-  require('./readFile');
-  require('../../reading/headers/readAudioHeader');
-  require('../../reading/headers/readVideoHeader');
+const HEARTBEAT_MS = 250;
+
+let lastBeatMs = 0;
+
+function onProgress() {
+  if (performance.now() - lastBeatMs > HEARTBEAT_MS) {
+    lastBeatMs = performance.now();
+    process.send({ isProgress: true });
+  }
 }
+
+async function answer({ task, input }) {
+  process.send({ isProgress: true });
+  try {
+    process.send({ result: await tasks[task](input, onProgress) });
+  } catch ({ code, message, stack, billedRequests }) {
+    process.send({ error: { code, message, stack, billedRequests } });
+  }
+}
+
+process.on('message', answer);
+process.on('disconnect', () => process.exit());
+// A send fails only when the server has gone.
+process.on('error', () => process.exit());

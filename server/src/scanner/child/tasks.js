@@ -1,6 +1,7 @@
 import os from 'node:os';
 import { Readable } from 'node:stream';
 import { createLocation } from '../../locations/createLocation';
+import { readFile } from './readFile';
 import { Walk } from './walk';
 
 export { browseFolder, listDrives, resolveFolder } from './browse';
@@ -40,8 +41,6 @@ export async function readFiles({ source, files, isBackground }, onProgress) {
   if (isBackground) {
     os.setPriority(os.constants.priority.PRIORITY_LOW);
   }
-  // Loaded here, since most scans find nothing to read.
-  const { readFile } = require('./readFile');
   const location = createLocation(source.location);
   const readOne = async file => {
     const reading = await readFile(location, source.type, file);

@@ -1,8 +1,7 @@
-// Runs in a process of its own, since watching a share can hang. It is plain
-// CommonJS so that it loads no compiler and stays small.
-const fs = require('node:fs/promises');
-const path = require('node:path');
-const watcher = require('@parcel/watcher');
+// Runs in a process of its own, since watching a share can hang.
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import watcher from '@parcel/watcher';
 
 class SourceWatch {
   #innerWatches = new Map();

@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Log } from '../../core/log';
+import { programPath } from '../../core/projectPath';
 import { isIgnoredFolder } from '../../reading/junkFiles';
 
 const topNamesOf = paths =>
@@ -52,7 +53,7 @@ export class WatcherService {
   }
 
   #startChild() {
-    const child = fork(require.resolve('./main'), {
+    const child = fork(programPath('folderWatcher'), {
       execArgv: [],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       windowsHide: true,

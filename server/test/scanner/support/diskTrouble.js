@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { projectPath } from '../../../src/core/projectPath';
 import { scratchFolder } from '../../support/scratch';
 
 /**
@@ -10,7 +11,9 @@ export function startDiskTrouble() {
   const folder = scratchFolder();
   const inFolder = name => path.join(folder, name);
   const { NODE_OPTIONS = '' } = process.env;
-  const preload = JSON.stringify(require.resolve('./troubledDisk'));
+  const preload = JSON.stringify(
+    projectPath('server/test/scanner/support/troubledDisk.js'),
+  );
   const disk = {
     /** `{ [path]: 'hang' | 'hangOnFiles' | 'crash' | 'deny' }`, from there down. */
     set(rules) {

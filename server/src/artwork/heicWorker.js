@@ -1,6 +1,6 @@
 // Decoding takes a second or two of solid work, so it has a thread of its own.
-const decode = require('heic-decode');
-const workerpool = require('workerpool');
+import decode from 'heic-decode';
+import workerpool from 'workerpool';
 
 workerpool.worker({
   async decode(buffer) {

@@ -1,0 +1,51 @@
+const path = require('node:path');
+const { build } = require('rolldown');
+
+// These bring native code or look for files beside their own, so Node loads
+// them from node_modules.
+const UNBUNDLED = [
+  '@parcel/watcher',
+  'graphile-worker',
+  'heic-decode',
+  'node-pg-migrate',
+  'pg',
+  'sharp',
+  'workerpool',
+];
+
+// Nest asks for these only for features that Porchlight does not use.
+const NOT_INSTALLED = [
+  '@fastify/static',
+  /^@nestjs\/(microservices|websockets)/,
+  'class-transformer',
+  'class-validator',
+];
+
+/**
+ * Compiles `programs`, `{ name: source file }`, into `dir`. Node can't run
+ * decorators, and it is slow to load thousands of small files, so each program
+ * is joined with its libraries into a few large ones. What an `import()` names
+ * gets a file of its own. Resolves to the full paths of all the sources.
+ */
+async function bundle(programs, dir, { unbundled = [], sourcemap } = {}) {
+  const { output } = await build({
+    cwd: path.resolve(__dirname, '../..'),
+    input: programs,
+    platform: 'node',
+    external: [...UNBUNDLED, ...NOT_INSTALLED, ...unbundled],
+    transform: { target: 'node20', decorator: { legacy: true } },
+    // How evenly the code is shared among the files matters only on the web.
+    checks: { ineffectiveChunkOptimization: false },
+    output: {
+      dir,
+      cleanDir: true,
+      format: 'cjs',
+      strictExecutionOrder: true,
+      sourcemap,
+      sourcemapExcludeSources: true,
+    },
+  });
+  return output.flatMap(file => file.moduleIds ?? []).filter(path.isAbsolute);
+}
+
+module.exports = { bundle };

@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { decodeText } from '../core/decodeText';
+
+workerpool.worker({ decodeText });

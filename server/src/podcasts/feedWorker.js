@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { readDocument } from './readDocument';
+
+workerpool.worker({ readDocument });
