@@ -1,5 +1,8 @@
 import { SOURCE_TYPES } from '../../contract/sources';
-import { describeSource, sourceTypesOf } from '../../src/lib/describeSource';
+import {
+  describeSource,
+  sourceTypesOf,
+} from '../../contract/wording/describeSource';
 
 const describeWith = fields =>
   describeSource({

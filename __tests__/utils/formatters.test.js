@@ -1,4 +1,4 @@
-import { formatBytes } from '../../src/utils/formatBytes';
+import { formatBytes } from '../../contract/wording/formatBytes';
 import { formatDay } from '../../src/utils/formatDate';
 import { formatClock, formatDuration } from '../../src/utils/formatDuration';
 import {
@@ -6,7 +6,7 @@ import {
   formatEpisode,
   initialOf,
   keepUnitsWhole,
-} from '../../src/utils/formatText';
+} from '../../contract/wording/formatText';
 
 test.each([
   [7.9, '0:07'],

@@ -3,7 +3,7 @@ import {
   isUnderWay,
   withTheirBatches,
 } from '../lib/describeDownload';
-import { formatCount } from '../utils/formatText';
+import { formatCount } from '../../contract/wording/formatText';
 
 const UPDATE_EVERY_MS = 1000;
 // Android lets no app bring its notice back from the background, so it outlasts

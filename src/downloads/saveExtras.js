@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { fetchItem } from '../api/items';
 import { fetchCues } from '../api/playback';
 import { parentIdOf } from '../lib/downloadGroups';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind } from '../../contract/kinds';
 import { transferFile } from './transferFile';
 
 const PICTURE_WIDTH_PX = 780;

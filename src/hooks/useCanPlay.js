@@ -1,4 +1,4 @@
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind } from '../../contract/kinds';
 import { useIsOutOfReach } from './useDownloads';
 
 /** Whether to offer Play for an item just now. */

@@ -1,5 +1,5 @@
 import { createStore } from '../lib/createStore';
-import { watchedWordOf } from '../lib/itemKinds';
+import { watchedWordOf } from '../../contract/kinds';
 import { askToMarkSeries } from '../overlays/askToMarkSeries';
 import { isSaved } from '../overlays/isSaved';
 import { makeToastsGiveWay, showToast } from '../overlays/toasts';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { aboutKind, playsAsVideo } from '../lib/itemKinds';
+import { aboutKind, playsAsVideo } from '../../contract/kinds';
 import { pictureUrlOf } from '../lib/itemPicture';
 import { viewableAmong } from '../lib/photoTimeline';
 import { usePlayMusic } from './usePlayMusic';

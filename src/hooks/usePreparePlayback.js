@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind } from '../../contract/kinds';
 import { resumeSecOf } from '../lib/resume';
 import { preparePlayback } from '../playback/video/preparePlayback';
 import { useServices } from './useServices';

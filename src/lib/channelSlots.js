@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { JOIN_NEXT_UNDER_MS } from '../../contract/channels';
 import { formatTimeOfDay } from '../utils/formatDate';
-import { formatEpisode, joinFacts } from '../utils/formatText';
+import { formatEpisode, joinFacts } from '../../contract/wording/formatText';
 import { clamp } from './clamp';
 
 export const msLeftOf = (slot, atMs) => dayjs(slot.end).diff(atMs);

@@ -1,5 +1,5 @@
-import { formatBytes } from '../utils/formatBytes';
-import { formatCount, joinFacts } from '../utils/formatText';
+import { formatBytes } from '../../contract/wording/formatBytes';
+import { formatCount, joinFacts } from '../../contract/wording/formatText';
 
 const PROXY_NAMES = {
   cameraProxy: "The camera's proxy",

@@ -1,5 +1,5 @@
-import { formatCount } from '../utils/formatText';
-import { aboutKind } from './itemKinds';
+import { formatCount } from '../../contract/wording/formatText';
+import { aboutKind } from '../../contract/kinds';
 
 /** "8 episodes", or "12 items" for a mix. */
 export function countItems(items) {

@@ -1,5 +1,5 @@
-import { formatBytes } from '../utils/formatBytes';
-import { joinFacts } from '../utils/formatText';
+import { formatBytes } from '../../contract/wording/formatBytes';
+import { joinFacts } from '../../contract/wording/formatText';
 
 const HOLD_UPS = {
   cellular: 'Waiting for Wi-Fi',

@@ -1,4 +1,4 @@
-import { formatCount } from '../utils/formatText';
+import { formatCount } from '../../contract/wording/formatText';
 import { sizeOf } from './describeDownload';
 
 function listLosses({ downloads, progressCount, favoriteCount }) {

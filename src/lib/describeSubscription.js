@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { formatDate, formatTimeOfDay } from '../utils/formatDate';
-import { formatCount, joinFacts } from '../utils/formatText';
-import { ABOUT_TYPE } from './subscriptionTypes';
+import { formatCount, joinFacts } from '../../contract/wording/formatText';
+import { ABOUT_TYPE } from '../../contract/wording/subscriptionTypes';
 
 function freshnessOf({ isRefreshing, refreshedAt }) {
   if (isRefreshing) {

@@ -1,4 +1,4 @@
-import { formatBytes } from '../utils/formatBytes';
+import { formatBytes } from '../../contract/wording/formatBytes';
 import { formatDate } from '../utils/formatDate';
 import { formatClock, formatDuration } from '../utils/formatDuration';
 import {
@@ -6,9 +6,9 @@ import {
   formatCount,
   formatEpisode,
   joinFacts,
-} from '../utils/formatText';
+} from '../../contract/wording/formatText';
 import { lengthOf, releaseOf } from './describeItem';
-import { aboutKind } from './itemKinds';
+import { aboutKind } from '../../contract/kinds';
 
 /** The small line over Detail's title: "Movie", or "S2 E4" for an episode. */
 export const overlineOf = item =>

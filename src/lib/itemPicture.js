@@ -1,4 +1,4 @@
-import { aboutKind } from './itemKinds';
+import { aboutKind } from '../../contract/kinds';
 
 /** The picture of an item that suits a shape: a movie's backdrop serves as its still. */
 export function pictureUrlOf(item, shape) {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { formatBytes } from '../utils/formatBytes';
+import { formatBytes } from '../../contract/wording/formatBytes';
 import { formatClock } from '../utils/formatDuration';
-import { joinFacts } from '../utils/formatText';
+import { joinFacts } from '../../contract/wording/formatText';
 
 const FRACTIONS_BELOW_SEC = 0.3;
 

@@ -1,4 +1,4 @@
-import { formatCount, joinFacts } from '../utils/formatText';
+import { formatCount, joinFacts } from '../../contract/wording/formatText';
 
 // The familiar ratings that each age lets in, as the server reads them.
 const RATINGS_BY_AGE = {

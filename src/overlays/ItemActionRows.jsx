@@ -9,7 +9,7 @@ import { PhotoDetailsSheet } from '../components/photos/PhotoDetailsSheet';
 import { useItemMarks } from '../hooks/useItemMarks';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { playWordOf } from '../lib/describeItem';
-import { watchedWordOf } from '../lib/itemKinds';
+import { watchedWordOf } from '../../contract/kinds';
 import { MenuRow } from './MenuRow';
 import { openSheet } from './sheets';
 import { showToast } from './toasts';

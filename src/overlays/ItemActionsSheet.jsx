@@ -10,7 +10,7 @@ import { AddToPlaylistRow } from '../components/playlists/AddToPlaylistRow';
 import { Sheet } from '../components/ui/Sheet';
 import { useCanPlay } from '../hooks/useCanPlay';
 import { factsOf } from '../lib/describeItem';
-import { aboutKind, canBeWatched } from '../lib/itemKinds';
+import { aboutKind, canBeWatched } from '../../contract/kinds';
 import {
   DetailsRow,
   FavoriteRow,

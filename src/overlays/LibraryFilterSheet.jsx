@@ -10,7 +10,7 @@ import { SwitchRow } from '../components/ui/SwitchRow';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useLibraryChoices } from '../hooks/useLibraryChoices';
 import { useLibraryFacets } from '../hooks/useLibraryFacets';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind } from '../../contract/kinds';
 import { space } from '../theme/tokens';
 import { closeSheet } from './sheets';
 

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { playsAsVideo } from '../lib/itemKinds';
+import { playsAsVideo } from '../../contract/kinds';
 import { inRandomOrder } from '../playback/audio/queue';
 
 // What is live never ends, so it is passed over unless it is the entry tapped.

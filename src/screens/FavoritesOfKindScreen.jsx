@@ -5,8 +5,8 @@ import { ListPage } from '../components/nav/ListPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { usePagedView } from '../hooks/usePagedView';
-import { aboutKind } from '../lib/itemKinds';
-import { formatCount } from '../utils/formatText';
+import { aboutKind } from '../../contract/kinds';
+import { formatCount } from '../../contract/wording/formatText';
 
 const idOf = item => item.id;
 

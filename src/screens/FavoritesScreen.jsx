@@ -7,7 +7,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
 import { useSession } from '../hooks/useSession';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind } from '../../contract/kinds';
 
 export default function FavoritesScreen({ navigation }) {
   const { profile } = useSession();

@@ -15,7 +15,7 @@ import { UpNextCard } from '../components/player/UpNextCard';
 import { useItemViewing } from '../components/player/useItemViewing';
 import { Timecode } from '../components/studio/Timecode';
 import { useStore } from '../hooks/useStore';
-import { aboutKind } from '../lib/itemKinds';
+import { aboutKind } from '../../contract/kinds';
 import { originOf } from '../playback/video/mediaOf';
 
 const isAllWatched = ({ phase, item }) => phase === 'ended' && !item.next;

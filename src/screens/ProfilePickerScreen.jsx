@@ -20,7 +20,7 @@ import { useSession } from '../hooks/useSession';
 import { openSheet } from '../overlays/sheets';
 import { useTheme } from '../theme/ThemeProvider';
 import { layout, space } from '../theme/tokens';
-import { joinFacts } from '../utils/formatText';
+import { joinFacts } from '../../contract/wording/formatText';
 
 const editProfile = profile => openSheet(ProfileSheet, { profile });
 

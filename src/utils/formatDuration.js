@@ -1,4 +1,4 @@
-import { formatCount } from './formatText';
+import { formatCount } from '../../contract/wording/formatText';
 
 const twoDigits = number => String(number).padStart(2, '0');
 

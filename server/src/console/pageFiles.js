@@ -1,43 +1,43 @@
 import path from 'node:path';
 import express from 'express';
 import kebabCase from 'lodash/kebabCase';
-import { themes } from '../../../src/theme/themes';
+import { COLORS } from '../../../contract/colors';
 import { projectPath } from '../core/projectPath';
 
 // Node resolves to the package's node/ folder; the browser's files are above it.
 const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 
-/** The app's wording, which the page imports from /app/. These import only each other. */
-export const APP_MODULES = [
-  'lib/describeDevice',
-  'lib/describeRemoval',
-  'lib/describeSource',
-  'lib/itemKinds',
-  'lib/subscriptionTypes',
-  'utils/formatBytes',
-  'utils/formatText',
+/** What the page imports from /contract/. Unbundled, these can import only each other. */
+export const CONTRACT_MODULES = [
+  'kinds',
+  'wording/describeDevice',
+  'wording/describeRemoval',
+  'wording/describeSource',
+  'wording/formatBytes',
+  'wording/formatText',
+  'wording/subscriptionTypes',
 ];
 
-const colorsOf = ({ colors }) =>
+const cssOf = colors =>
   Object.entries(colors)
     .map(([name, color]) => `--${kebabCase(name)}: ${color};`)
     .join(' ');
 
 const COLORS_CSS = `
-  :root { ${colorsOf(themes.linen)} }
+  :root { ${cssOf(COLORS.linen)} }
   @media (prefers-color-scheme: dark) {
-    :root { ${colorsOf(themes.lamplight)} }
+    :root { ${cssOf(COLORS.lamplight)} }
   }`;
 
-/** Serves the page, with the app's own colours, font and wording. */
+/** Serves the page, with the colours, font and wording that it shares with the app. */
 export function pageFiles() {
   const router = express.Router();
   router.get('/styles/colors.css', (request, response) =>
     response.type('css').send(COLORS_CSS),
   );
-  for (const name of APP_MODULES) {
-    router.get(`/app/${name}`, (request, response) =>
-      response.sendFile(`src/${name}.js`, { root: projectPath() }),
+  for (const name of CONTRACT_MODULES) {
+    router.get(`/contract/${name}`, (request, response) =>
+      response.sendFile(`contract/${name}.js`, { root: projectPath() }),
     );
   }
   router.use('/fonts', express.static(projectPath('assets/fonts')));

@@ -1,19 +1,20 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import difference from 'lodash/difference';
-import { APP_MODULES } from '../../src/console/pageFiles';
+import { CONTRACT_MODULES } from '../../src/console/pageFiles';
 import { projectPath } from '../../src/core/projectPath';
 
 function importsOf(name) {
-  const text = fs.readFileSync(projectPath(`src/${name}.js`), 'utf8');
+  const text = fs.readFileSync(projectPath(`contract/${name}.js`), 'utf8');
   return [...text.matchAll(/ from '(.+)';$/gm)].map(([, imported]) =>
     path.posix.join(name, '..', imported),
   );
 }
 
-test("the app's files that the console's page loads import only each other", () => {
-  const imported = APP_MODULES.flatMap(importsOf);
+test("the shared files that the console's page loads import only each other", () => {
+  const imported = CONTRACT_MODULES.flatMap(importsOf);
   assert.ok(imported.length > 0);
-  assert.deepEqual(difference(imported, APP_MODULES), []);
+  assert.deepEqual(difference(imported, CONTRACT_MODULES), []);
 });

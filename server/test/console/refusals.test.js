@@ -89,6 +89,7 @@ describe('who may use the console', () => {
   it('serves none of the project beyond its page', async () => {
     for (const route of [
       '/app/createServices',
+      '/contract/pairing',
       '/fonts/..%2f..%2fpackage.json',
     ]) {
       await desk.get(route).expect(404);

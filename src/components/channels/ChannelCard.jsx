@@ -12,7 +12,7 @@ import {
 } from '../../lib/channelSlots';
 import { space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
-import { joinFacts, joinSpoken } from '../../utils/formatText';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { usePageWidth } from '../media/usePageWidth';
 import { useRowColumns } from '../media/useRowColumns';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { avatarFills } from '../../theme/avatarFills';
 import { OverMedia } from '../../theme/ThemeProvider';
-import { initialOf } from '../../utils/formatText';
+import { initialOf } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { Txt } from '../ui/Txt';
 

@@ -5,10 +5,14 @@ import { describeError } from '../../api/ApiError';
 import { createChannel, fetchSuggestions } from '../../api/channels';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { showToast } from '../../overlays/toasts';
 import { layout, space } from '../../theme/tokens';
-import { formatCount, joinFacts, joinSpoken } from '../../utils/formatText';
+import {
+  formatCount,
+  joinFacts,
+  joinSpoken,
+} from '../../../contract/wording/formatText';
 import { Dots } from '../ui/Dots';
 import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { hostOf } from '../../lib/serverAddress';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Dots } from '../ui/Dots';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Artwork } from '../media/Artwork';
 import { heightOf } from '../media/shapes';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { detailFactsOf, overlineOf } from '../../lib/detailFacts';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { groupEpisodes, shownGroup } from '../../lib/episodeGroups';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { useRowColumns } from '../media/useRowColumns';
 import { ViewError } from '../ui/ViewError';
 import { DetailFrame } from './DetailFrame';

@@ -1,4 +1,4 @@
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { DownloadAllButton } from './DownloadAllButton';
 import { itemsTarget } from './targets';
 

@@ -7,7 +7,7 @@ import {
   withTheirBatches,
 } from '../../lib/describeDownload';
 import { iconSize, layout } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Disc } from '../ui/Disc';
 import { Press } from '../ui/Press';
 import { DownloadGlyph } from './DownloadGlyph';

@@ -3,7 +3,7 @@ import { useOpenItem } from '../../hooks/useOpenItem';
 import { sizeOf } from '../../lib/describeDownload';
 import { factsOf } from '../../lib/describeItem';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { ItemRow } from '../media/ItemRow';
 import { usePlayPlaylist } from '../playlists/usePlayPlaylist';
 import { DeleteButton } from './DeleteButton';

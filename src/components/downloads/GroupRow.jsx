@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { countItems } from '../../lib/countItems';
 import { sizeOf } from '../../lib/describeDownload';
-import { joinFacts, joinSpoken } from '../../utils/formatText';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { Icon } from '../ui/Icon';
 import { DeleteButton } from './DeleteButton';
 import { DownloadRow } from './DownloadRow';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
-import { formatBytes } from '../../utils/formatBytes';
+import { formatBytes } from '../../../contract/wording/formatBytes';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';

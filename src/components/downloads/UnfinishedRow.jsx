@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 import { describeDownload, fractionOf } from '../../lib/describeDownload';
 import { openSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
-import { formatEpisode, joinFacts, joinSpoken } from '../../utils/formatText';
+import {
+  formatEpisode,
+  joinFacts,
+  joinSpoken,
+} from '../../../contract/wording/formatText';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { DownloadRow } from './DownloadRow';

@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices';
 import { isDone } from '../../lib/describeDownload';
 import { factsOf } from '../../lib/describeItem';
 import { MenuRow } from '../../overlays/MenuRow';
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { Sheet } from '../ui/Sheet';
 import { askToDelete } from './askToDelete';
 import { usePauseOrResume } from './usePauseOrResume';

@@ -1,6 +1,6 @@
 import { bytesOf } from '../../lib/describeDownload';
 import { confirm } from '../../overlays/confirm';
-import { formatBytes } from '../../utils/formatBytes';
+import { formatBytes } from '../../../contract/wording/formatBytes';
 
 /** Says what deleting `{ title, downloads, keeper? }` frees, asks, and then does it. */
 export async function askToDelete(service, { title, downloads, keeper }) {

@@ -1,5 +1,5 @@
 import { DOWNLOAD_QUALITIES } from '../../../contract/downloads';
-import { formatBytes } from '../../utils/formatBytes';
+import { formatBytes } from '../../../contract/wording/formatBytes';
 
 const LABELS = {
   video: {

@@ -5,7 +5,7 @@ import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { itemForm } from '../../lib/editForm';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { showToast } from '../../overlays/toasts';
 import { ErrorText } from '../form/ErrorText';
 import { Page } from '../nav/Page';

@@ -6,7 +6,7 @@ import { folderForm } from '../../lib/editForm';
 import { closeSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
 import { space } from '../../theme/tokens';
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { ErrorText } from '../form/ErrorText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

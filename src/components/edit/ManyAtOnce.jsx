@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Folder from 'lucide-react-native/icons/folder';
 import Tv from 'lucide-react-native/icons/tv';
 import { openSheet } from '../../overlays/sheets';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { FolderSheet } from './FolderSheet';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { openSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';

@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { withOpacity } from '../../theme/themes';
 import { layout, radius, space } from '../../theme/tokens';
 import { formatTimeOfDay } from '../../utils/formatDate';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { SlotsSheet } from './SlotsSheet';

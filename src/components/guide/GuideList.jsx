@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { slotsFrom, timesOf } from '../../lib/channelSlots';
 import { layout, space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { useContentInsets } from '../nav/useContentInsets';
 import { FoldingPanel } from '../ui/FoldingPanel';
 import { SheetRow } from '../ui/SheetRow';

@@ -2,7 +2,7 @@ import ListX from 'lucide-react-native/icons/list-x';
 import { mixedListFactsOf } from '../../lib/mixedListFacts';
 import { MenuRow } from '../../overlays/MenuRow';
 import { formatTimeOfDay } from '../../utils/formatDate';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { ItemRow } from '../media/ItemRow';
 import { SwipeToRemove } from '../ui/SwipeToRemove';
 

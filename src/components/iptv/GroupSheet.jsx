@@ -5,7 +5,7 @@ import { useServerView } from '../../hooks/useServerView';
 import { nameOfLineup } from '../../live/listings';
 import { MenuRow } from '../../overlays/MenuRow';
 import { space } from '../../theme/tokens';
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { Field } from '../form/Field';
 import { Sheet } from '../ui/Sheet';
 import { SheetNote } from '../ui/SheetNote';

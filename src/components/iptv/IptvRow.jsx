@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { describeNext, fractionAired } from '../../lib/channelSlots';
 import { NO_LISTING, nowAndNext } from '../../live/listings';
 import { space } from '../../theme/tokens';
-import { joinFacts, joinSpoken } from '../../utils/formatText';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { ItemRow } from '../media/ItemRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';

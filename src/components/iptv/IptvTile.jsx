@@ -1,5 +1,5 @@
 import { NO_LISTING, nowAndNext } from '../../live/listings';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { Tile } from '../media/Tile';
 
 export function IptvTile({ channel, nowMs, width, onPress }) {

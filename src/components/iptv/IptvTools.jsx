@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { LayoutSwitch, SortButton, ToolRow } from '../library/ToolRow';
 
 const SORTS = [

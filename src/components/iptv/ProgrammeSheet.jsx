@@ -3,7 +3,7 @@ import { fetchProgrammes } from '../../api/live';
 import { useServerView } from '../../hooks/useServerView';
 import { timesOf } from '../../lib/channelSlots';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { ChannelLogo } from '../channels/ChannelLogo';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';

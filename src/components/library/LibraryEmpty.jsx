@@ -1,6 +1,6 @@
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { activeFiltersOf, NO_FILTERS } from '../../lib/libraryQuery';
-import { typeOfKind } from '../../lib/subscriptionTypes';
+import { typeOfKind } from '../../../contract/wording/subscriptionTypes';
 import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
 import { ViewStates } from '../ui/ViewStates';
 import { NoMatches } from './NoMatches';

@@ -4,7 +4,7 @@ import { useLibraryChoices } from '../../hooks/useLibraryChoices';
 import { useLibraryFacets } from '../../hooks/useLibraryFacets';
 import { useLibraryItems } from '../../hooks/useLibraryItems';
 import { useServices } from '../../hooks/useServices';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { useGrid } from '../media/useGrid';
 import { useRowColumns } from '../media/useRowColumns';
 import { ViewError } from '../ui/ViewError';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useArtworkAddress } from '../../hooks/useArtworkAddress';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { useTheme } from '../../theme/ThemeProvider';
-import { initialOf } from '../../utils/formatText';
+import { initialOf } from '../../../contract/wording/formatText';
 import { Txt } from '../ui/Txt';
 import { ArtworkStandIn } from './ArtworkStandIn';
 import { heightOf, shapes } from './shapes';

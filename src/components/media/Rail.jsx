@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { layout } from '../../theme/tokens';
 import { SectionHeading } from '../ui/SectionHeading';
 import { railHeightOf, shapes } from './shapes';

@@ -8,9 +8,9 @@ import {
   tileCaptionOf,
   tileNameOf,
 } from '../../lib/describeItem';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { layout, space } from '../../theme/tokens';
-import { keepUnitsWhole } from '../../utils/formatText';
+import { keepUnitsWhole } from '../../../contract/wording/formatText';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';

@@ -2,7 +2,7 @@ import { useIsDownloaded } from '../../hooks/useDownloads';
 import { useItemMarks } from '../../hooks/useItemMarks';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { spokenPhraseOf } from '../../lib/describeItem';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { ItemActionsSheet } from '../../overlays/ItemActionsSheet';
 import { openSheet } from '../../overlays/sheets';
 

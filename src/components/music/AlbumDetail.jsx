@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { albumRowsOf } from '../../lib/albumRows';
 import { layout, space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
-import { formatCount, joinFacts } from '../../utils/formatText';
+import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { DetailFrame } from '../detail/DetailFrame';
 import { Related } from '../detail/Related';
 import { Rail } from '../media/Rail';

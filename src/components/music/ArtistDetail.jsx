@@ -4,7 +4,7 @@ import { usePlayMusic } from '../../hooks/usePlayMusic';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/tokens';
-import { formatCount, joinFacts } from '../../utils/formatText';
+import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { DetailFrame } from '../detail/DetailFrame';
 import { Rail } from '../media/Rail';
 import { SectionHeading } from '../ui/SectionHeading';

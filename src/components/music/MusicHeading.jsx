@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { layout, radius, space } from '../../theme/tokens';
 import { ActionRow } from '../detail/ActionRow';
 import { Artwork } from '../media/Artwork';

@@ -6,7 +6,7 @@ import { countItems } from '../../lib/countItems';
 import { currentIndexOf } from '../../playback/audio/queue';
 import { layout, space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { DraggableList } from '../ui/DraggableList';
 import { Txt } from '../ui/Txt';
 import { QueueRow, useQueueRowHeight } from './QueueRow';

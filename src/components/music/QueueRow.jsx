@@ -9,7 +9,7 @@ import { openSheet } from '../../overlays/sheets';
 import { creditOf } from '../../playback/audio/musicState';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, opacity, radius, space } from '../../theme/tokens';
-import { joinFacts, joinSpoken } from '../../utils/formatText';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { DragHandle } from '../ui/DragHandle';
 import { IconButton } from '../ui/IconButton';

@@ -5,7 +5,7 @@ import { useIsDownloaded, useIsOutOfReach } from '../../hooks/useDownloads';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { iconSize, opacity, radius, space } from '../../theme/tokens';
 import { formatClock, speakDuration } from '../../utils/formatDuration';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { MarkedArtwork } from '../media/MarkedArtwork';
 import { RowFrame } from '../media/RowFrame';
 import { useItemPress } from '../media/useItemPress';

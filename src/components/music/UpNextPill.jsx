@@ -4,7 +4,7 @@ import { useNextAudio } from '../../hooks/useMusic';
 import { openSheet } from '../../overlays/sheets';
 import { isLive } from '../../playback/audio/musicState';
 import { layout, space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { Frosted } from '../ui/Frosted';
 import { Icon } from '../ui/Icon';

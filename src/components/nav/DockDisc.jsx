@@ -12,7 +12,7 @@ import { timings } from '../../theme/motion';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { iconSize, layout } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { Disc } from '../ui/Disc';
 import { Frosted } from '../ui/Frosted';

@@ -6,7 +6,11 @@ import { usePagedView } from '../../hooks/usePagedView';
 import { inLinesOf } from '../../lib/inLinesOf';
 import { spanOf } from '../../lib/photoFacts';
 import { space } from '../../theme/tokens';
-import { formatCount, joinFacts, joinSpoken } from '../../utils/formatText';
+import {
+  formatCount,
+  joinFacts,
+  joinSpoken,
+} from '../../../contract/wording/formatText';
 import { ToolRow } from '../library/ToolRow';
 import { Artwork } from '../media/Artwork';
 import { GridSkeleton, TileLine } from '../media/TileLine';

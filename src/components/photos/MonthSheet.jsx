@@ -6,7 +6,7 @@ import { closeSheet } from '../../overlays/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 import { formatMonth } from '../../utils/formatDate';
-import { formatCount, joinSpoken } from '../../utils/formatText';
+import { formatCount, joinSpoken } from '../../../contract/wording/formatText';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Press } from '../ui/Press';

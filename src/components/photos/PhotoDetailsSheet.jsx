@@ -11,7 +11,7 @@ import {
   formatDate,
   formatWeekday,
 } from '../../utils/formatDate';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
 import { ValueRow } from '../ui/ValueRow';

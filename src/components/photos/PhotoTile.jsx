@@ -6,7 +6,7 @@ import { OverMedia } from '../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { space } from '../../theme/tokens';
 import { formatClock } from '../../utils/formatDuration';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { useItemPress } from '../media/useItemPress';
 import { Badge } from '../ui/Badge';

@@ -12,7 +12,7 @@ import {
   yearOf,
 } from '../../lib/photoTimeline';
 import { openSheet } from '../../overlays/sheets';
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { EvenLineList } from '../library/EvenLineList';
 import { NoMedia } from '../library/NoMedia';
 import { ToolButton, ToolRow } from '../library/ToolRow';

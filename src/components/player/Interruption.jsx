@@ -3,7 +3,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { BLACK, withOpacity } from '../../theme/themes';
 import { space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 

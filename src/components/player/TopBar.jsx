@@ -8,7 +8,7 @@ import { useStore } from '../../hooks/useStore';
 import { isOnTelevision, isSoundOnly } from '../../playback/video/playerState';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { IconButton } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
 import { CastButton } from './CastButton';

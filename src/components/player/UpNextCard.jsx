@@ -7,7 +7,7 @@ import { numberedTitleOf } from '../../lib/describeItem';
 import { COUNTDOWN_SEC } from '../../lib/upNext';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { Disc } from '../ui/Disc';
 import { Frosted } from '../ui/Frosted';

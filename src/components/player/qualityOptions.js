@@ -1,6 +1,6 @@
 import { QUALITIES } from '../../../contract/playback';
-import { formatBytes } from '../../utils/formatBytes';
-import { joinFacts } from '../../utils/formatText';
+import { formatBytes } from '../../../contract/wording/formatBytes';
+import { joinFacts } from '../../../contract/wording/formatText';
 
 const NAMES = { auto: 'Auto', original: 'Original' };
 const HINTS = {

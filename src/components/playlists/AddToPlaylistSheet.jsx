@@ -8,7 +8,7 @@ import { confirm } from '../../overlays/confirm';
 import { isSaved } from '../../overlays/isSaved';
 import { closeAllSheets, openSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';
-import { formatCount, joinFacts } from '../../utils/formatText';
+import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { Mosaic } from './Mosaic';

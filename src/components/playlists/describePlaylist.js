@@ -1,5 +1,5 @@
 import { formatDuration } from '../../utils/formatDuration';
-import { formatCount, joinFacts } from '../../utils/formatText';
+import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 
 /** "12 items · 48 min" */
 export const sizeOf = (itemCount, durationSec) =>

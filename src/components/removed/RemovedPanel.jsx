@@ -10,7 +10,7 @@ import {
   erasureQuestion,
   REMOVED,
   REMOVED_HINT,
-} from '../../lib/describeRemoval';
+} from '../../../contract/wording/describeRemoval';
 import { confirm } from '../../overlays/confirm';
 import { showToast } from '../../overlays/toasts';
 import { space } from '../../theme/tokens';

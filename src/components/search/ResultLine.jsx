@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { aboutKind } from '../../lib/itemKinds';
+import { aboutKind } from '../../../contract/kinds';
 import { space } from '../../theme/tokens';
 import { RowGrid } from '../media/RowGrid';
 import { SectionHeading } from '../ui/SectionHeading';

@@ -1,6 +1,9 @@
 import { factsOf } from '../../lib/describeItem';
 import { splitByMatch } from '../../lib/searchRules';
-import { joinFacts, keepUnitsWhole } from '../../utils/formatText';
+import {
+  joinFacts,
+  keepUnitsWhole,
+} from '../../../contract/wording/formatText';
 import { ItemRow } from '../media/ItemRow';
 import { Txt } from '../ui/Txt';
 

@@ -3,7 +3,7 @@ import { deviceChanges } from '../../../contract/pairing';
 import { updateDevice } from '../../api/pairing';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { NARROWING_NOTE } from '../../lib/describeDevice';
+import { NARROWING_NOTE } from '../../../contract/wording/describeDevice';
 import { closeSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';

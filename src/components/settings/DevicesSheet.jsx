@@ -8,7 +8,7 @@ import {
   confirmationQuestion,
   describeLastUser,
   describeTies,
-} from '../../lib/describeDevice';
+} from '../../../contract/wording/describeDevice';
 import { confirm } from '../../overlays/confirm';
 import { isSaved } from '../../overlays/isSaved';
 import { openSheet } from '../../overlays/sheets';

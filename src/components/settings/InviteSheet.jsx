@@ -4,7 +4,10 @@ import { Share, StyleSheet } from 'react-native';
 import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSession } from '../../hooks/useSession';
-import { describeTies, nameInvitation } from '../../lib/describeDevice';
+import {
+  describeTies,
+  nameInvitation,
+} from '../../../contract/wording/describeDevice';
 import { typedFormOf } from '../../lib/serverAddress';
 import { closeSheet, openSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';

@@ -3,12 +3,15 @@ import { fetchInvitations, withdrawInvitation } from '../../api/invitations';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { describeTies, nameInvitation } from '../../lib/describeDevice';
+import {
+  describeTies,
+  nameInvitation,
+} from '../../../contract/wording/describeDevice';
 import { confirm } from '../../overlays/confirm';
 import { isSaved } from '../../overlays/isSaved';
 import { space } from '../../theme/tokens';
 import { formatDate, formatTimeOfDay } from '../../utils/formatDate';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { Button } from '../ui/Button';
 import { RowLayout } from '../ui/RowLayout';
 import { Txt } from '../ui/Txt';

@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import { describeLimits } from '../../lib/profileLimits';
 import { openSheet } from '../../overlays/sheets';
 import { iconSize, space } from '../../theme/tokens';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { ProfileSheet } from '../profiles/ProfileSheet';
 import { useProfileList } from '../profiles/useProfileList';
 import { Avatar } from '../ui/Avatar';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
 import { formatDay } from '../../utils/formatDate';
-import { formatEpisode, joinFacts } from '../../utils/formatText';
+import { formatEpisode, joinFacts } from '../../../contract/wording/formatText';
 import { DownloadGlyph } from '../downloads/DownloadGlyph';
 import { itemTarget } from '../downloads/targets';
 import { useDownloadControl } from '../downloads/useDownloadControl';

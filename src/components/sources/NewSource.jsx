@@ -1,5 +1,8 @@
 import { useSession } from '../../hooks/useSession';
-import { SOURCE_TYPE_NAMES, sourceTypesOf } from '../../lib/describeSource';
+import {
+  SOURCE_TYPE_NAMES,
+  sourceTypesOf,
+} from '../../../contract/wording/describeSource';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';

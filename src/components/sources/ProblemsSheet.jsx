@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { fetchProblems } from '../../api/sources';
 import { usePagedView } from '../../hooks/usePagedView';
-import { describeProblemCount } from '../../lib/describeSource';
+import { describeProblemCount } from '../../../contract/wording/describeSource';
 import { Button } from '../ui/Button';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';

@@ -3,7 +3,10 @@ import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useIsAway } from '../../hooks/useIsAway';
-import { describePlace, isOnAnotherHost } from '../../lib/describeSource';
+import {
+  describePlace,
+  isOnAnotherHost,
+} from '../../../contract/wording/describeSource';
 import { MenuRow } from '../../overlays/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';

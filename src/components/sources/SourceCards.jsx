@@ -5,7 +5,7 @@ import {
   describePlace,
   describeProblemCount,
   describeSource,
-} from '../../lib/describeSource';
+} from '../../../contract/wording/describeSource';
 import { openSheet } from '../../overlays/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';

@@ -2,8 +2,11 @@ import { describeError } from '../../api/ApiError';
 import { removeSource } from '../../api/removed';
 import { addSource, moveSource, scanSource } from '../../api/sources';
 import { useServices } from '../../hooks/useServices';
-import { removalQuestion } from '../../lib/describeRemoval';
-import { moveQuestion, SOURCE_TYPE_NAMES } from '../../lib/describeSource';
+import { removalQuestion } from '../../../contract/wording/describeRemoval';
+import {
+  moveQuestion,
+  SOURCE_TYPE_NAMES,
+} from '../../../contract/wording/describeSource';
 import { confirm } from '../../overlays/confirm';
 import { openSheet } from '../../overlays/sheets';
 import { showToast } from '../../overlays/toasts';

@@ -6,7 +6,7 @@ import { clipPanelsOf, WHILE_DEVELOPING_MS } from '../../lib/clipFacts';
 import { layout, space } from '../../theme/tokens';
 import { formatCameraTime, formatDate } from '../../utils/formatDate';
 import { formatClock } from '../../utils/formatDuration';
-import { joinFacts } from '../../utils/formatText';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { DetailFrame } from '../detail/DetailFrame';
 import { Overview } from '../detail/Overview';
 import { Panel } from '../ui/Panel';

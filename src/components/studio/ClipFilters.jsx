@@ -2,7 +2,7 @@ import Film from 'lucide-react-native/icons/film';
 import Video from 'lucide-react-native/icons/video';
 import { ChoiceSheet } from '../../overlays/ChoiceSheet';
 import { openSheet } from '../../overlays/sheets';
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { ToolButton, ToolRow } from '../library/ToolRow';
 
 const FILTERS = [

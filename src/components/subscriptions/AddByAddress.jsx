@@ -7,7 +7,7 @@ import {
 import { addSubscription, previewSubscription } from '../../api/subscriptions';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
+import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { ADDRESS_INPUT, Field } from '../form/Field';
 import { AddSheet } from './AddSheet';
 import { SourcePreview } from './SourcePreview';

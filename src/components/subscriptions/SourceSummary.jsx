@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
+import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { Txt } from '../ui/Txt';

@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import { subscriptionFactsOf } from '../../lib/describeSubscription';
 import { openSheet } from '../../overlays/sheets';
 import { space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { ErrorText } from '../form/ErrorText';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';

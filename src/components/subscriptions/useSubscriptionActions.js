@@ -4,9 +4,9 @@ import {
   removeSubscription,
 } from '../../api/subscriptions';
 import { useServices } from '../../hooks/useServices';
-import { removalQuestion } from '../../lib/describeRemoval';
+import { removalQuestion } from '../../../contract/wording/describeRemoval';
 import { refreshOutcomeOf } from '../../lib/describeSubscription';
-import { ABOUT_TYPE } from '../../lib/subscriptionTypes';
+import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { confirm } from '../../overlays/confirm';
 import { showToast } from '../../overlays/toasts';
 

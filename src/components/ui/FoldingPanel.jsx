@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { timings } from '../../theme/motion';
 import { space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Arrive } from './Arrive';
 import { Card } from './Card';
 import { Icon } from './Icon';

@@ -3,7 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Icon } from './Icon';
 import { Press } from './Press';
 import { RowLayout } from './RowLayout';

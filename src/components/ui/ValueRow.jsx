@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { iconSize } from '../../theme/tokens';
-import { joinSpoken } from '../../utils/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { Icon } from './Icon';
 import { Press } from './Press';
 import { RowLayout } from './RowLayout';

@@ -1,7 +1,7 @@
 import { createStore } from '../../lib/createStore';
 import { createWatchedStore } from '../../lib/createWatchedStore';
 import { createEmitter } from '../../lib/createEmitter';
-import { formatCount } from '../../utils/formatText';
+import { formatCount } from '../../../contract/wording/formatText';
 import { holdWhilePlaying } from '../holdWhilePlaying';
 import { createAddresses } from './createAddresses';
 import { createControls } from './createControls';

@@ -1,5 +1,5 @@
 import { createStore } from '../../lib/createStore';
-import { playsAsVideo } from '../../lib/itemKinds';
+import { playsAsVideo } from '../../../contract/kinds';
 import {
   handoverSecOf,
   isTimeToPrepare,

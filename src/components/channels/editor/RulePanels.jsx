@@ -8,7 +8,7 @@ import {
   labelsOf,
   toggled,
 } from '../../../lib/channelForm';
-import { aboutKind } from '../../../lib/itemKinds';
+import { aboutKind } from '../../../../contract/kinds';
 import { openSheet } from '../../../overlays/sheets';
 import { space } from '../../../theme/tokens';
 import { Field } from '../../form/Field';

@@ -4,7 +4,10 @@ import { useSettled } from '../../../hooks/useSettled';
 import { describeSlot } from '../../../lib/channelSlots';
 import { formatTimeOfDay } from '../../../utils/formatDate';
 import { formatDuration } from '../../../utils/formatDuration';
-import { formatCount, joinFacts } from '../../../utils/formatText';
+import {
+  formatCount,
+  joinFacts,
+} from '../../../../contract/wording/formatText';
 import { Panel } from '../../ui/Panel';
 import { Txt } from '../../ui/Txt';
 import { ValueRow } from '../../ui/ValueRow';

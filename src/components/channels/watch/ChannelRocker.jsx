@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../../hooks/useStore';
 import { MEDIA_SCRIM } from '../../../theme/themes';
 import { iconSize, space } from '../../../theme/tokens';
-import { joinSpoken } from '../../../utils/formatText';
+import { joinSpoken } from '../../../../contract/wording/formatText';
 import { Disc } from '../../ui/Disc';
 import { Icon } from '../../ui/Icon';
 import { Press } from '../../ui/Press';

@@ -3,7 +3,7 @@ import { useStore } from '../../../hooks/useStore';
 import { describeNext, fractionAired } from '../../../lib/channelSlots';
 import { space } from '../../../theme/tokens';
 import { formatTimeOfDay } from '../../../utils/formatDate';
-import { joinFacts } from '../../../utils/formatText';
+import { joinFacts } from '../../../../contract/wording/formatText';
 import { Badge } from '../../ui/Badge';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Txt } from '../../ui/Txt';

@@ -10,7 +10,7 @@ import { useItemMarks } from '../../../hooks/useItemMarks';
 import { openSheet } from '../../../overlays/sheets';
 import { layout, space } from '../../../theme/tokens';
 import { formatCameraTime, formatDay } from '../../../utils/formatDate';
-import { formatNumber } from '../../../utils/formatText';
+import { formatNumber } from '../../../../contract/wording/formatText';
 import { EdgeBar } from '../../player/EdgeBar';
 import { IconButton } from '../../ui/IconButton';
 import { Txt } from '../../ui/Txt';

@@ -1,4 +1,4 @@
-import { aboutKind } from '/app/lib/itemKinds';
+import { aboutKind } from '/contract/kinds';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
 import { button, fileButton } from '../parts/controls.js';

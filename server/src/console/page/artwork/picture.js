@@ -1,5 +1,9 @@
-import { aboutKind } from '/app/lib/itemKinds';
-import { formatEpisode, initialOf, joinFacts } from '/app/utils/formatText';
+import { aboutKind } from '/contract/kinds';
+import {
+  formatEpisode,
+  initialOf,
+  joinFacts,
+} from '/contract/wording/formatText';
 import { html, keyed, when } from '../html.js';
 import { withSecret } from '../secret.js';
 

@@ -1,5 +1,5 @@
-import { formatBytes } from '/app/utils/formatBytes';
-import { joinFacts } from '/app/utils/formatText';
+import { formatBytes } from '/contract/wording/formatBytes';
+import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { redraw } from '../drawing.js';
 import { html } from '../html.js';

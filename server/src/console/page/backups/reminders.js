@@ -1,4 +1,4 @@
-import { formatCount } from '/app/utils/formatText';
+import { formatCount } from '/contract/wording/formatText';
 import { html, when } from '../html.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';

@@ -1,5 +1,5 @@
-import { describeTies, nameInvitation } from '/app/lib/describeDevice';
-import { formatCount } from '/app/utils/formatText';
+import { describeTies, nameInvitation } from '/contract/wording/describeDevice';
+import { formatCount } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';

@@ -1,5 +1,5 @@
-import { describeTies, nameInvitation } from '/app/lib/describeDevice';
-import { joinFacts } from '/app/utils/formatText';
+import { describeTies, nameInvitation } from '/contract/wording/describeDevice';
+import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, repeat } from '../html.js';
 import { button } from '../parts/controls.js';

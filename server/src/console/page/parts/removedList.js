@@ -3,7 +3,7 @@ import {
   erasureQuestion,
   REMOVED,
   REMOVED_HINT,
-} from '/app/lib/describeRemoval';
+} from '/contract/wording/describeRemoval';
 import { api } from '../api.js';
 import { html, repeat, when } from '../html.js';
 import { refresh } from '../view.js';

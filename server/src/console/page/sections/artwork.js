@@ -1,4 +1,4 @@
-import { aboutKind } from '/app/lib/itemKinds';
+import { aboutKind } from '/contract/kinds';
 import { api } from '../api.js';
 import { editPictures } from '../artwork/editPictures.js';
 import { factsOf, picture } from '../artwork/picture.js';

@@ -1,5 +1,5 @@
-import { formatBytes } from '/app/utils/formatBytes';
-import { joinFacts } from '/app/utils/formatText';
+import { formatBytes } from '/contract/wording/formatBytes';
+import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { createBackupPlaces } from '../backups/places.js';
 import { restoreButton } from '../backups/restore.js';

@@ -3,8 +3,8 @@ import {
   describeLastUser,
   describeTies,
   NARROWING_NOTE,
-} from '/app/lib/describeDevice';
-import { joinFacts } from '/app/utils/formatText';
+} from '/contract/wording/describeDevice';
+import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, repeat, when } from '../html.js';
 import { createInvitation } from '../pairing/invitation.js';

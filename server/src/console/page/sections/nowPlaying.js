@@ -1,4 +1,4 @@
-import { joinFacts } from '/app/utils/formatText';
+import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { factsOf, picture } from '../artwork/picture.js';
 import { html, when } from '../html.js';

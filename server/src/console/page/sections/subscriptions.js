@@ -1,6 +1,6 @@
-import { removalQuestion } from '/app/lib/describeRemoval';
-import { ABOUT_TYPE } from '/app/lib/subscriptionTypes';
-import { formatCount, joinFacts } from '/app/utils/formatText';
+import { removalQuestion } from '/contract/wording/describeRemoval';
+import { ABOUT_TYPE } from '/contract/wording/subscriptionTypes';
+import { formatCount, joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, repeat, when } from '../html.js';
 import { button, fileButton } from '../parts/controls.js';

@@ -1,4 +1,7 @@
-import { SOURCE_TYPE_NAMES, sourceTypesOf } from '/app/lib/describeSource';
+import {
+  SOURCE_TYPE_NAMES,
+  sourceTypesOf,
+} from '/contract/wording/describeSource';
 import { html, when } from '../html.js';
 import { emblem } from '../parts/icon.js';
 import { pageHeading } from '../parts/layout.js';

@@ -1,4 +1,4 @@
-import { formatCount } from '/app/utils/formatText';
+import { formatCount } from '/contract/wording/formatText';
 
 /** A sentence on how far the server is with all of its sources. */
 export function describeScanState({ state, filesToEnrich, offlineCount }) {

@@ -1,4 +1,4 @@
-import { LOCATION_KIND_NAMES } from '/app/lib/describeSource';
+import { LOCATION_KIND_NAMES } from '/contract/wording/describeSource';
 import { redraw } from '../drawing.js';
 import { html, keyed, when } from '../html.js';
 import { chips } from '../parts/controls.js';

@@ -1,4 +1,4 @@
-import { describeProblemCount } from '/app/lib/describeSource';
+import { describeProblemCount } from '/contract/wording/describeSource';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';

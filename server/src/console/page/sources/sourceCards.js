@@ -4,8 +4,8 @@ import {
   describeSource,
   isOnAnotherHost,
   SOURCE_TYPE_NAMES,
-} from '/app/lib/describeSource';
-import { joinFacts } from '/app/utils/formatText';
+} from '/contract/wording/describeSource';
+import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, nothing, repeat, when } from '../html.js';
 import { button } from '../parts/controls.js';

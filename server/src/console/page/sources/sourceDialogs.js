@@ -1,9 +1,9 @@
-import { removalQuestion } from '/app/lib/describeRemoval';
+import { removalQuestion } from '/contract/wording/describeRemoval';
 import {
   moveQuestion,
   SOURCE_TYPE_NAMES,
   sourceTypesOf,
-} from '/app/lib/describeSource';
+} from '/contract/wording/describeSource';
 import { api } from '../api.js';
 import { html } from '../html.js';
 import { chips } from '../parts/controls.js';

@@ -1,5 +1,5 @@
 // The server's console loads this file as it is, so it imports no package.
-import { formatCount, joinFacts } from '../utils/formatText';
+import { formatCount, joinFacts } from './formatText';
 import { describePlace } from './describeSource';
 
 export const REMOVED_HINT =

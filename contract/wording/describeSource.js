@@ -1,6 +1,6 @@
 // The server's console loads this file as it is, so it imports no package.
-import { formatCount, formatNumber, joinFacts } from '../utils/formatText';
-import { aboutKind } from './itemKinds';
+import { formatCount, formatNumber, joinFacts } from './formatText';
+import { aboutKind } from '../kinds';
 
 export const SOURCE_TYPE_NAMES = {
   movies: 'Movies',
