@@ -1,15 +1,5 @@
 import { CloudLocation } from './cloudLocation';
 import { FolderLocation } from './folderLocation';
-import { HostedLocation } from './hosted/hostedLocation';
-import { S3Store } from './hosted/s3Store';
-import { WebdavStore } from './hosted/webdavStore';
-
-const CREATE_BY_KIND = {
-  folder: settings => new FolderLocation(settings),
-  cloud: settings => new CloudLocation(settings),
-  webdav: settings => new HostedLocation(new WebdavStore(settings), settings),
-  s3: settings => new HostedLocation(new S3Store(settings), settings),
-};
 
 /**
  * A location from a source's settings. Each kind is a class whose methods may
@@ -30,5 +20,14 @@ const CREATE_BY_KIND = {
  * - `ffmpegInput(path)`: what `inputArgs` takes
  * - `isPresent(isMedia)`: false where its drive, share or bucket seems to be away
  */
-export const createLocation = settings =>
-  CREATE_BY_KIND[settings.kind](settings);
+export async function createLocation(settings) {
+  if (settings.kind === 'folder') {
+    return new FolderLocation(settings);
+  }
+  if (settings.kind === 'cloud') {
+    return new CloudLocation(settings);
+  }
+  // Most households have no such source, and its libraries are slow to load.
+  const hosted = await import('./hosted/createHostedLocation');
+  return hosted.createHostedLocation(settings);
+}

@@ -78,9 +78,10 @@ export class LocationsService {
     this.#onDownload = listener;
   }
 
-  #create(source) {
+  async #create(source) {
     const { id, type, name } = source;
-    return new SourceLocation(createLocation(this.settingsOf(source)), {
+    const location = await createLocation(this.settingsOf(source));
+    return new SourceLocation(location, {
       name,
       isMedia: path => isMediaPath(type, path),
       timeoutMs: this.timeoutMs,

@@ -30,7 +30,8 @@ export class HostsService {
       ...omitBy(typedLogin, isNil),
     };
     try {
-      const { isEmpty } = await createLocation({ ...place, login }).test();
+      const location = await createLocation({ ...place, login });
+      const { isEmpty } = await location.test();
       return {
         location: { ...place, sealedLogin: this.logins.seal(login) },
         isEmpty,

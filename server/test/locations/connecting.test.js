@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { BLOCK_BYTES } from '../../src/gateway/keptBlocks';
-import { createLocation } from '../../src/locations/createLocation';
+import { createHostedLocation } from '../../src/locations/hosted/createHostedLocation';
 import { shelfWith } from '../scanner/support/shelf';
 import { startSite } from '../support/site';
 import {
@@ -176,7 +176,7 @@ describe('connecting to the wrong kind of host', () => {
 
 describe('reading from another host', () => {
   const locationOf = ({ url }) =>
-    createLocation({ kind: 'webdav', url, login: {} });
+    createHostedLocation({ kind: 'webdav', url, login: {} });
 
   it('goes on where a dropped connection ended', async t => {
     const site = await siteFor(t);

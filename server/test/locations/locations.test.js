@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
-import { createLocation } from '../../src/locations/createLocation';
+import { FolderLocation } from '../../src/locations/folderLocation';
 import { isWithin } from '../../src/core/paths';
 import { SourceLocation } from '../../src/locations/sourceLocation';
 import { scratchFolder } from '../support/scratch';
@@ -16,10 +16,11 @@ function folderWith(files, { timeoutMs = 60_000 } = {}) {
   for (const [name, content] of Object.entries(files)) {
     fs.writeFileSync(path.join(root, name), content);
   }
-  const location = new SourceLocation(
-    createLocation({ kind: 'folder', path: root }),
-    { name: 'Films', timeoutMs, onTrouble() {} },
-  );
+  const location = new SourceLocation(new FolderLocation({ path: root }), {
+    name: 'Films',
+    timeoutMs,
+    onTrouble() {},
+  });
   return { root, location };
 }
 

@@ -1,12 +1,12 @@
 import { folderOf } from '../../core/paths';
 import { localClockTime } from '../clockTimes';
 import { timeInTags } from '../describe/describeShot';
+import { clipHeaderOf } from '../describe/readers';
 import { toItem } from '../describe/toItem';
 import { framePicture } from '../pictures';
 import { yearIn } from '../text';
 import { cameraMetaOf, pictureOf } from './cameraMeta';
 import { CLOSED_FORMATS, DEVELOPED_FORMATS } from './formats';
-import { readClipHeader } from './readClipHeader';
 import { STILL_SHARE, withRole } from './sequence';
 
 function stillOf({ format, proxySec }, { file, sidecars }) {
@@ -33,7 +33,7 @@ const takenAtOf = ({ takenAt, createdMs }, { name, file }) =>
 export async function describeClip(reading) {
   const { name, file, sidecars } = reading;
   const { kind, title, matchKey } = name;
-  const header = await readClipHeader(reading);
+  const header = await clipHeaderOf(reading);
   const { durationSec, hdr } = header;
   const own = {
     kind,

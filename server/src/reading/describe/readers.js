@@ -1,25 +1,38 @@
-import { readPlainAudioTags } from '../headers/audioTags';
+// The libraries behind these readers are slow to load and large in memory, and
+// most processes meet one kind of file or none, so each is loaded on first use.
 import { withFile } from '../headers/openFile';
-import { readAudioHeader } from '../headers/readAudioHeader';
-import { readPhotoHeader } from '../headers/readPhotoHeader';
-import { readVideoHeader } from '../headers/readVideoHeader';
 import { readVideoTags } from '../headers/videoTags';
-import { loadNfo } from '../nfo/loadNfo';
 
 // Opening an online-only file would download it, so its header counts as blank.
 
-export const videoHeaderOf = async ({ open, file }) =>
-  file.isOnlineOnly
+export async function videoHeaderOf({ open, file }) {
+  const { readVideoHeader } = await import('../headers/readVideoHeader');
+  return file.isOnlineOnly
     ? { tags: readVideoTags({}) }
     : withFile(open, file, readVideoHeader);
+}
 
-export const photoHeaderOf = async ({ open, file }) =>
-  file.isOnlineOnly ? {} : withFile(open, file, readPhotoHeader);
+export async function photoHeaderOf({ open, file }) {
+  const { readPhotoHeader } = await import('../headers/readPhotoHeader');
+  return file.isOnlineOnly ? {} : withFile(open, file, readPhotoHeader);
+}
 
-export const audioHeaderOf = async ({ open, file }, options) =>
-  file.isOnlineOnly
-    ? { tags: readPlainAudioTags({}) }
-    : withFile(open, file, opened => readAudioHeader(opened, options));
+export async function audioHeaderOf({ open, file }, options) {
+  const audio = await import('../headers/readAudioHeader');
+  return file.isOnlineOnly
+    ? audio.blankAudioHeader()
+    : withFile(open, file, opened => audio.readAudioHeader(opened, options));
+}
 
-export const nfoIn = (files, rootName, reading) =>
-  files.length > 0 ? loadNfo(files, rootName, reading) : {};
+export async function clipHeaderOf(reading) {
+  const { readClipHeader } = await import('../clips/readClipHeader');
+  return readClipHeader(reading);
+}
+
+export async function nfoIn(files, rootName, reading) {
+  if (files.length === 0) {
+    return {};
+  }
+  const { loadNfo } = await import('../nfo/loadNfo');
+  return loadNfo(files, rootName, reading);
+}

@@ -86,6 +86,8 @@ async function readWithFfprobe(file) {
   };
 }
 
+export const blankAudioHeader = () => ({ tags: readPlainAudioTags({}) });
+
 /** `{ durationSec, format, tags, cover, warning }` of an open file. */
 export async function readAudioHeader(file, { skipCovers = false } = {}) {
   await requireWhole(file);

@@ -1,4 +1,3 @@
-import { decodeText } from '../../core/decodeText';
 import { reasonFor } from '../../core/locationErrors';
 import { joinPath } from '../../core/paths';
 import { isFaultOfFile, readSidecar } from '../../reading/readSidecar';
@@ -14,6 +13,8 @@ async function patternsIn({ name, size }, { folder, open }) {
     return '';
   }
   const bytes = await readSidecar({ path: joinPath(folder, name), size }, open);
+  // Few sources have such a file, and the decoder is slow to load.
+  const { decodeText } = await import('../../core/decodeText');
   return decodeText(bytes).normalize('NFC').trim();
 }
 

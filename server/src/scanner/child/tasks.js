@@ -21,8 +21,8 @@ function withBill(getPage) {
   return getPage().then(billed, error => Promise.reject(billed(error)));
 }
 
-export function startWalk({ source, within }, onProgress) {
-  const location = createLocation(source.location);
+export async function startWalk({ source, within }, onProgress) {
+  const location = await createLocation(source.location);
   const { type, hasFiles } = source;
   walk = new Walk(location, { type, hasFiles, within, onProgress });
   return withBill(async () => {
@@ -34,14 +34,15 @@ export function startWalk({ source, within }, onProgress) {
 export const continueWalk = () => withBill(() => walk.nextPage());
 
 export async function checkSource({ source }, onProgress) {
-  await createLocation(source.location).list('', onProgress);
+  const location = await createLocation(source.location);
+  await location.list('', onProgress);
 }
 
 export async function readFiles({ source, files, isBackground }, onProgress) {
   if (isBackground) {
     os.setPriority(os.constants.priority.PRIORITY_LOW);
   }
-  const location = createLocation(source.location);
+  const location = await createLocation(source.location);
   const readOne = async file => {
     const reading = await readFile(location, source.type, file);
     onProgress();
