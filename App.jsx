@@ -1,5 +1,5 @@
-import { AppProviders } from './src/components/app/AppProviders';
-import { usePairingLinks } from './src/hooks/usePairingLinks';
+import { AppProviders } from './src/AppProviders';
+import { usePairingLinks } from './src/components/connect/usePairingLinks';
 import { useStore } from './src/hooks/useStore';
 import { MainNavigator } from './src/navigation/MainNavigator';
 import ConnectScreen from './src/screens/ConnectScreen';

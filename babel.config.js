@@ -7,7 +7,7 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   env: {
-    // Screens load with `import()`, which Jest can only run as `require`.
+    // Google Cast loads with `import()`, which Jest can only run as `require`.
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
 };

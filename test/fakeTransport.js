@@ -1,4 +1,4 @@
-import { createStore } from '../src/lib/createStore';
+import { createStore } from '../src/utils/createStore';
 
 /**
  * A `Transport` that takes a test's word for the route. `moveTo(route)` changes

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
+import { joinFacts } from '../../contract/wording/formatText';
 import { Title } from '../../src/components/ui/Title';
 import { textStyles } from '../../src/theme/type';
-import { joinFacts } from '../../contract/wording/formatText';
 
 const ARABIC = 'باب الحارة';
 

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { Button } from '../../src/components/ui/Button';
+import { ChoiceSheet } from '../../src/components/ui/ChoiceSheet';
+import { confirm } from '../../src/components/ui/confirm';
 import { Sheet } from '../../src/components/ui/Sheet';
-import { ChoiceSheet } from '../../src/overlays/ChoiceSheet';
-import { confirm } from '../../src/overlays/confirm';
-import { openSheet } from '../../src/overlays/sheets';
-import { renderWithServices } from '../../test/app/renderWithServices';
+import { openSheet } from '../../src/stores/sheets';
 import { tap } from '../../test/app/gestures';
+import { renderWithServices } from '../../test/app/renderWithServices';
 
 const QUALITIES = [
   {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { ToastHost } from '../../src/overlays/ToastHost';
-import { showToast } from '../../src/overlays/toasts';
+import { showToast } from '../../src/stores/toasts';
 
 const wait = ms => act(() => jest.advanceTimersByTime(ms));
 

@@ -1,17 +1,17 @@
-import { photoFactsOf, spanOf } from '../../src/lib/photoFacts';
 import {
   layOutTimeline,
   placeOf,
-  viewableAmong,
   yearMarksOf,
-} from '../../src/lib/photoTimeline';
+} from '../../src/components/photos/photoTimeline';
 import {
   keepInFrame,
   pageAfterSwipe,
   UNZOOMED,
   zoomAbout,
   zoomAtRest,
-} from '../../src/lib/photoZoom';
+} from '../../src/components/photos/viewer/photoZoom';
+import { photoFactsOf, spanOf } from '../../src/lib/photoFacts';
+import { viewableAmong } from '../../src/lib/viewableAmong';
 
 describe('the timeline', () => {
   const days = [

@@ -1,6 +1,6 @@
 import { makeItem } from '../../dev/fake/seed';
 import { fetchPlaylist } from '../../src/api/playlists';
-import { playlistTarget } from '../../src/components/downloads/targets';
+import { playlistTarget } from '../../src/components/downloadControls/targets';
 import { createTestServices } from '../../test/app/createTestServices';
 import { serverWithPlaylist } from '../../test/app/withPlaylist';
 

@@ -3,11 +3,11 @@ import {
   deletePlaylist,
   fetchPlaylist,
 } from '../../src/api/playlists';
-import { adding } from '../../src/lib/playlistEdits';
 import {
   playlistViewKey,
   shownPlaylistOf,
 } from '../../src/playlists/createPlaylists';
+import { adding } from '../../src/playlists/playlistEdits';
 import {
   createTestServices,
   HOME_URL,

@@ -1,6 +1,6 @@
 import { fetchPlaylist } from '../../src/api/playlists';
-import { adding, moving, renaming } from '../../src/lib/playlistEdits';
 import { playlistViewKey } from '../../src/playlists/createPlaylists';
+import { adding, moving, renaming } from '../../src/playlists/playlistEdits';
 import { createTestServices } from '../../test/app/createTestServices';
 import { serverWithPlaylist } from '../../test/app/withPlaylist';
 

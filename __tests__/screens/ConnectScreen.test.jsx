@@ -4,8 +4,8 @@ import { createFakeServer } from '../../dev/fakeServer';
 import { TIMEOUT_MS } from '../../src/components/connect/useDiscovery';
 import { RELAY_URL } from '../../test/app/createTestServices';
 import { createFakePlatform } from '../../test/app/fakePlatform';
-import { renderApp } from '../../test/app/renderApp';
 import { fill, tap } from '../../test/app/gestures';
+import { renderApp } from '../../test/app/renderApp';
 
 const CODE = 'K7M2QX';
 const LOCAL_URL = 'http://den.local:7340/';

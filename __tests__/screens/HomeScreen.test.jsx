@@ -11,8 +11,8 @@ import { createFakeServer } from '../../dev/fakeServer';
 import { HOME_URL } from '../../test/app/createTestServices';
 import { serveFiles } from '../../test/app/downloading';
 import { BLACK_HOLE } from '../../test/app/fakeNetwork';
-import { renderApp } from '../../test/app/renderApp';
 import { tap } from '../../test/app/gestures';
+import { renderApp } from '../../test/app/renderApp';
 
 const tileIn = async (row, name) =>
   within(await screen.findByLabelText(row)).findByRole('button', { name });

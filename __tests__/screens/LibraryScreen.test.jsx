@@ -4,9 +4,9 @@ import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { useLibraryItems } from '../../src/hooks/useLibraryItems';
 import { createTestServices } from '../../test/app/createTestServices';
+import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { renderHookWithServices } from '../../test/app/renderHookWithServices';
-import { tap } from '../../test/app/gestures';
 
 const WINDOW = Dimensions.get('window');
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { makeItem } from '../../dev/fake/seed';
 import { serveFiles } from '../../test/app/downloading';
-import { renderApp } from '../../test/app/renderApp';
 import { tap } from '../../test/app/gestures';
+import { renderApp } from '../../test/app/renderApp';
 
 let server;
 let platform;

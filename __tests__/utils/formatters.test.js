@@ -1,12 +1,12 @@
 import { formatBytes } from '../../contract/wording/formatBytes';
-import { formatDay } from '../../src/utils/formatDate';
-import { formatClock, formatDuration } from '../../src/utils/formatDuration';
 import {
   formatCount,
   formatEpisode,
   initialOf,
   keepUnitsWhole,
 } from '../../contract/wording/formatText';
+import { formatDay } from '../../src/utils/formatDate';
+import { formatClock, formatDuration } from '../../src/utils/formatDuration';
 
 test.each([
   [7.9, '0:07'],

@@ -1,5 +1,5 @@
-import { createStore } from '../../src/lib/createStore';
-import { createEmitter } from '../../src/lib/createEmitter';
+import { createStore } from '../../src/utils/createStore';
+import { createEmitter } from '../../src/utils/createEmitter';
 import { createTransfers } from '../../src/platform/createTransfers';
 import { createAudio } from './standIns/audio';
 import { browserCapabilities } from './standIns/capabilities';

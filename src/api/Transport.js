@@ -1,5 +1,5 @@
-import { createStore } from '../lib/createStore';
 import { baseOfFound } from '../lib/serverAddress';
+import { createStore } from '../utils/createStore';
 import { outOfReach } from './ApiError';
 
 const LAN_TIMEOUT_MS = 3000;

@@ -1,4 +1,4 @@
-import { uniqueId } from '../lib/uniqueId';
+import { uniqueId } from '../utils/uniqueId';
 import { mayHaveArrived } from './ApiError';
 
 /**

@@ -1,9 +1,9 @@
 import { ApiError } from '../api/ApiError';
 import { fetchAiring } from '../api/channels';
 import { joinPoint } from '../lib/channelSlots';
-import { createWatchedStore } from '../lib/createWatchedStore';
 import { pictureUrlOf } from '../lib/itemPicture';
 import { serverSource } from '../playback/video/serverSource';
+import { createWatchedStore } from '../utils/createWatchedStore';
 
 const NEIGHBOURS_FRESH_MS = 5000;
 const OFF_AIR =

@@ -46,9 +46,9 @@ async function ask({ client, platform, download, signal, update }) {
   return offer;
 }
 
-async function requireRoom({ platform, shelf }, bytes) {
+async function requireRoom({ platform, store }, bytes) {
   const freeBytes = await platform.files.freeBytes();
-  const promisedBytes = shelf
+  const promisedBytes = store
     .all()
     .filter(({ state }) => state === 'downloading')
     .reduce((sum, other) => sum + other.bytesTotal - other.bytesDone, 0);

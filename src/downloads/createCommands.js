@@ -13,7 +13,7 @@ const picturePathsOf = ({ pictures }) => Object.values(pictures);
 
 /** What the viewer can do to one profile's downloads. */
 export function createCommands(parts, queue) {
-  const { platform, profileValues, owner, profileFolder, shelf, client, bin } =
+  const { platform, profileValues, owner, profileFolder, store, client, bin } =
     parts;
   const randomName = () => bytesToHex(platform.randomBytes(8));
 
@@ -43,10 +43,10 @@ export function createCommands(parts, queue) {
 
   function changeState(downloads, fromStates, state) {
     const changed = downloads
-      .map(({ itemId }) => shelf.get(itemId))
+      .map(({ itemId }) => store.get(itemId))
       .filter(download => fromStates.includes(download?.state));
     changed.forEach(queue.end);
-    shelf.put(changed.map(download => ({ ...download, state, error: null })));
+    store.put(changed.map(download => ({ ...download, state, error: null })));
     queue.advance();
   }
 
@@ -56,24 +56,24 @@ export function createCommands(parts, queue) {
   /** Queues list `items`. What is here already stays as it is. `title` is for the alert. */
   function add({ items, quality, title, playlist }) {
     const batch = { id: randomName(), title };
-    const firstPlace = (shelf.all().pop()?.placeInLine ?? 0) + 1;
+    const firstPlace = (store.all().pop()?.placeInLine ?? 0) + 1;
     if (playlist) {
-      shelf.details.write(playlist.id, { item: playlist });
+      store.details.write(playlist.id, { item: playlist });
     }
     const downloads = items.map((item, index) => {
       const download =
-        shelf.get(item.id) ??
+        store.get(item.id) ??
         newDownload(item, { quality, batch, placeInLine: firstPlace + index });
       const keptFor = new Set([...download.keptFor, playlist?.id ?? ITSELF]);
       return { ...download, keptFor: [...keptFor] };
     });
-    shelf.put(downloads);
+    store.put(downloads);
     resume(downloads);
   }
 
   /** What `of` gives for the deleted downloads and for none of the rest. */
   function leftOver(deleted, of) {
-    const stillUsed = new Set(shelf.all().flatMap(of));
+    const stillUsed = new Set(store.all().flatMap(of));
     return [...new Set(deleted.flatMap(of))].filter(
       one => one && !stillUsed.has(one),
     );
@@ -82,7 +82,7 @@ export function createCommands(parts, queue) {
   /** Deletes downloads. With a `keeper`, those that are also kept for another stay. */
   function remove(asked, keeper) {
     const downloads = asked
-      .map(({ itemId }) => shelf.get(itemId))
+      .map(({ itemId }) => store.get(itemId))
       .filter(Boolean);
     const othersOf = ({ keptFor }) =>
       keptFor.filter(one => keeper && one !== keeper);
@@ -92,11 +92,11 @@ export function createCommands(parts, queue) {
     const spared = downloads.filter(download => othersOf(download).length > 0);
     const ending = Promise.all(deleted.map(queue.end));
 
-    shelf.put(
+    store.put(
       spared.map(download => ({ ...download, keptFor: othersOf(download) })),
     );
-    shelf.remove(deleted);
-    leftOver(downloads, detailIdsOf).forEach(shelf.details.remove);
+    store.remove(deleted);
+    leftOver(downloads, detailIdsOf).forEach(store.details.remove);
     deleted.forEach(download => release(client, download));
     const folders = deleted.map(({ folder }) => folder);
     return bin.discard(

@@ -1,5 +1,5 @@
 import { isUnderWay } from '../lib/describeDownload';
-import { createEmitter } from '../lib/createEmitter';
+import { createEmitter } from '../utils/createEmitter';
 import { createBin } from './createBin';
 import { createNotices } from './createNotices';
 import { createProfileDownloads, folderOf } from './createProfileDownloads';
@@ -96,7 +96,7 @@ export function createDownloads(services) {
     withdraw: (owner, itemIds) =>
       load(owner).remove([...itemIds].map(itemId => ({ itemId }))),
 
-    // These are described in createShelf.js, offlineLibrary.js and keepCurrent.js.
+    // These are described in createDownloadStore.js, offlineLibrary.js and keepCurrent.js.
     canPlay,
     itemOf: itemId => open()?.itemOf(itemId),
     itemsOf: itemIds => open()?.itemsOf(itemIds) ?? [],

@@ -1,9 +1,9 @@
+import { formatCount } from '../../contract/wording/formatText';
 import {
   fractionOf,
   isUnderWay,
   withTheirBatches,
 } from '../lib/describeDownload';
-import { formatCount } from '../../contract/wording/formatText';
 
 const UPDATE_EVERY_MS = 1000;
 // Android lets no app bring its notice back from the background, so it outlasts

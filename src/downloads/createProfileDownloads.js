@@ -1,8 +1,8 @@
-import { createTurns } from '../lib/createTurns';
+import { createTurns } from '../utils/createTurns';
 import { clientFor } from './clientFor';
 import { createCommands } from './createCommands';
+import { createDownloadStore } from './createDownloadStore';
 import { createQueue } from './createQueue';
-import { createShelf } from './createShelf';
 import { keepCurrent } from './keepCurrent';
 import { holdUpOf } from './networkRules';
 import { offlineLibrary } from './offlineLibrary';
@@ -21,17 +21,21 @@ export function createProfileDownloads(
   services,
   { owner, bin, notices, onChange },
 ) {
-  const shelf = createShelf({ storage: services.storage, owner, onChange });
+  const store = createDownloadStore({
+    storage: services.storage,
+    owner,
+    onChange,
+  });
   const client = clientFor(owner, services);
   const parts = {
     ...services,
     owner,
     bin,
-    shelf,
+    store,
     client,
     profileFolder: folderOf(owner),
     inTurn: createTurns(),
-    onDone: download => notices.announce(download, shelf.all()),
+    onDone: download => notices.announce(download, store.all()),
   };
   const queue = createQueue(parts);
   const commands = createCommands(parts, queue);
@@ -49,16 +53,16 @@ export function createProfileDownloads(
     ...commands,
     ...notes,
     ...offlineLibrary(parts),
-    all: shelf.all,
-    find: shelf.get,
-    canPlay: shelf.canPlay,
+    all: store.all,
+    find: store.get,
+    canPlay: store.canPlay,
     review: reviewNow,
     stop: queue.stop,
 
     /** All its downloads while the queue is free to work, and otherwise those still running. */
     atWork() {
       const isFree = client.canCall() && !holdUpOf(services);
-      return shelf
+      return store
         .all()
         .filter(({ state }) => isFree || state === 'downloading');
     },

@@ -11,9 +11,9 @@ const LONGEST_WAIT_MS = 15_000;
 
 const NO_HISTORY = { notBeforeMs: 0, idleCount: 0, failureCount: 0 };
 
-/** Works through the queued downloads of one shelf, in the order they were asked for. */
+/** Works through the queued downloads of one store, in the order they were asked for. */
 export function createQueue(parts) {
-  const { platform, settings, shelf, client, onDone } = parts;
+  const { platform, settings, store, client, onDone } = parts;
   const running = new Map();
   const histories = new Map();
   let timer;
@@ -30,7 +30,7 @@ export function createQueue(parts) {
 
   /** Queues a download again, after a wait that grows while it gets nowhere, or fails it. */
   function setBack(before, failure) {
-    const after = shelf.get(before.itemId);
+    const after = store.get(before.itemId);
     const hasAdvanced =
       after.bytesDone > before.bytesDone ||
       after.preparedFraction > before.preparedFraction;
@@ -42,7 +42,7 @@ export function createQueue(parts) {
     );
     if (failureCount >= failure?.tries) {
       histories.delete(before.folder);
-      shelf.update(before, {
+      store.update(before, {
         state: 'failed',
         error: failure.message,
         preparedFraction: null,
@@ -53,12 +53,12 @@ export function createQueue(parts) {
         idleCount: history.idleCount + 1,
         notBeforeMs: Date.now() + waitMs,
       });
-      shelf.update(before, { state: 'queued' });
+      store.update(before, { state: 'queued' });
     }
   }
 
   async function savedBytesOf({ itemId }) {
-    const { etag, localPath, bytesDone } = shelf.get(itemId) ?? {};
+    const { etag, localPath, bytesDone } = store.get(itemId) ?? {};
     return etag
       ? (await platform.files.size(localPath).catch(() => bytesDone)) ?? 0
       : 0;
@@ -71,7 +71,7 @@ export function createQueue(parts) {
       download,
       signal,
       allowCellular: run.allowCellular,
-      update: changes => !signal.aborted && shelf.update(download, changes),
+      update: changes => !signal.aborted && store.update(download, changes),
       onTransferring() {
         run.isTransferring = true;
         advance();
@@ -81,8 +81,8 @@ export function createQueue(parts) {
     if (isStopped) {
       return;
     }
-    shelf.update(download, { bytesDone });
-    if (isDone(shelf.get(download.itemId))) {
+    store.update(download, { bytesDone });
+    if (isDone(store.get(download.itemId))) {
       onDone(download);
     } else if (!signal.aborted) {
       setBack(download, error && judgeFailure(error));
@@ -112,11 +112,11 @@ export function createQueue(parts) {
     running.forEach((run, itemId) => {
       if (
         !run.controller.signal.aborted &&
-        !isDone(shelf.get(itemId)) &&
+        !isDone(store.get(itemId)) &&
         mustEnd(parts, run)
       ) {
         end({ itemId });
-        shelf.update(shelf.get(itemId), { state: 'queued' });
+        store.update(store.get(itemId), { state: 'queued' });
       }
     });
   }
@@ -129,7 +129,7 @@ export function createQueue(parts) {
       return;
     }
     let soonestMs = Infinity;
-    for (const download of shelf.all()) {
+    for (const download of store.all()) {
       if (
         download.state === 'queued' &&
         !running.has(download.itemId) &&
@@ -149,10 +149,10 @@ export function createQueue(parts) {
   }
 
   // These were running when the app was killed.
-  shelf
+  store
     .all()
     .filter(({ state }) => state === 'downloading')
-    .forEach(download => shelf.update(download, { state: 'queued' }));
+    .forEach(download => store.update(download, { state: 'queued' }));
 
   return {
     advance,

@@ -4,9 +4,9 @@ import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 
 const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
 
-/** Keeps what a shelf knows of its items in step, so that it is right once offline. */
+/** Keeps what a store knows of its items in step, so that it is right once offline. */
 export function keepCurrent(parts, commands) {
-  const { platform, session, shelf, client, progress: progressQueue } = parts;
+  const { platform, session, store, client, progress: progressQueue } = parts;
 
   function idsWithUnsentMarks() {
     const acts = progressQueue.unsentOf(parts.owner);
@@ -14,7 +14,7 @@ export function keepCurrent(parts, commands) {
       acts.some(act => isActOn(item, act)) ||
       queuedFavoriteOf(parts.profileValues.get(), item.id) !== undefined;
     return new Set(
-      shelf
+      store
         .all()
         .filter(hasAny)
         .map(({ itemId }) => itemId),
@@ -23,34 +23,34 @@ export function keepCurrent(parts, commands) {
 
   /** Takes in `{ isFavorite }`. */
   function noteMarks(itemId, marks) {
-    const download = shelf.get(itemId);
-    const details = !download && shelf.details.read(itemId);
+    const download = store.get(itemId);
+    const details = !download && store.details.read(itemId);
     if (download) {
-      shelf.update(download, { item: { ...download.item, ...marks } });
+      store.update(download, { item: { ...download.item, ...marks } });
     } else if (details) {
-      shelf.details.write(itemId, { item: { ...details.item, ...marks } });
+      store.details.write(itemId, { item: { ...details.item, ...marks } });
     }
   }
 
   /** Takes in what the viewer has played or marked on this phone. */
   function noteAct(act) {
     const nowMs = session.serverNow();
-    const details = shelf.details.read(act.itemId);
+    const details = store.details.read(act.itemId);
     const playedAt = act.type === 'played' ? act.updatedAt : null;
     const after = item =>
       itemAfter(item, act, { nowMs, ending: details?.stream });
-    shelf
+    store
       .all()
       .filter(({ item }) => isActOn(item, act))
-      .forEach(one => shelf.update(one, { item: after(one.item), playedAt }));
-    if (details && !shelf.get(act.itemId)) {
-      shelf.details.write(act.itemId, { item: after(details.item) });
+      .forEach(one => store.update(one, { item: after(one.item), playedAt }));
+    if (details && !store.get(act.itemId)) {
+      store.details.write(act.itemId, { item: after(details.item) });
     }
   }
 
   /** A download with the server's marks, unless this phone has watched on since. */
   function withMarksOf({ id, isFavorite, isWatched, progress }) {
-    const download = shelf.get(id);
+    const download = store.get(id);
     const keptAtMs = Date.parse(download.playedAt);
     // A stamp from the future was made by a wrong clock, and must not win for ever.
     const isAhead =
@@ -63,18 +63,18 @@ export function keepCurrent(parts, commands) {
   }
 
   const noteListItems = items =>
-    shelf.put(items.filter(({ id }) => shelf.get(id)).map(withMarksOf));
+    store.put(items.filter(({ id }) => store.get(id)).map(withMarksOf));
 
   /** An intro may have been found after its episode was downloaded. */
   function noteItem(item) {
-    const details = shelf.get(item.id) && shelf.details.read(item.id);
+    const details = store.get(item.id) && store.details.read(item.id);
     if (details) {
       const isSameCut = details.stream.versionId === item.versions[0]?.id;
       const markers = MARKERS.map(name => [
         name,
         details.stream[name] ?? (isSameCut ? item[name] : null),
       ]);
-      shelf.details.write(item.id, {
+      store.details.write(item.id, {
         item: { ...details.item, next: item.next },
         stream: { ...details.stream, ...Object.fromEntries(markers) },
       });
@@ -84,14 +84,14 @@ export function keepCurrent(parts, commands) {
 
   /** A downloaded playlist takes on its latest name and order. */
   function notePlaylist(playlist) {
-    if (shelf.details.read(playlist.id)) {
-      shelf.details.write(playlist.id, { item: playlist });
+    if (store.details.read(playlist.id)) {
+      store.details.write(playlist.id, { item: playlist });
     }
   }
 
   /** Also deletes what the owner has since put past this profile's limits. */
   async function review() {
-    const itemIds = shelf.all().map(({ itemId }) => itemId);
+    const itemIds = store.all().map(({ itemId }) => itemId);
     // The answer may not yet know of what was done offline.
     const unsentIds = idsWithUnsentMarks();
     const { items, forbiddenIds } = await reviewDownloads(client, itemIds);
@@ -102,14 +102,14 @@ export function keepCurrent(parts, commands) {
   }
 
   async function checkFiles() {
-    for (const download of shelf
+    for (const download of store
       .all()
       .filter(({ state }) => state === 'done')) {
       if (
         (await platform.files.size(download.localPath)) !== download.bytesTotal
       ) {
         const error = 'Its file is no longer on this phone';
-        shelf.update(download, {
+        store.update(download, {
           state: 'failed',
           error,
           etag: null,

@@ -1,16 +1,16 @@
 import { inPlayingOrder, parentIdOf } from '../lib/downloadGroups';
 
 /** Answers from one profile's finished downloads, in the shapes that the server gives. */
-export function offlineLibrary({ platform: { files }, shelf }) {
+export function offlineLibrary({ platform: { files }, store }) {
   const finished = itemId =>
-    shelf.get(itemId)?.state === 'done' ? shelf.get(itemId) : null;
+    store.get(itemId)?.state === 'done' ? store.get(itemId) : null;
 
   /** The list items of those that are here, in the order of `itemIds`. */
   const itemsOf = itemIds =>
     itemIds.map(itemId => finished(itemId)?.item).filter(Boolean);
 
   function withChildren(parent) {
-    const siblings = shelf
+    const siblings = store
       .all()
       .filter(({ item }) => parentIdOf(item) === parent.id);
     const children = itemsOf(
@@ -26,7 +26,7 @@ export function offlineLibrary({ platform: { files }, shelf }) {
 
   /** An item in full, or null. A series or an album lists only what is here. */
   function itemOf(itemId) {
-    const details = shelf.canPlay(itemId) && shelf.details.read(itemId);
+    const details = store.canPlay(itemId) && store.details.read(itemId);
     if (!details) {
       return null;
     }
@@ -49,18 +49,18 @@ export function offlineLibrary({ platform: { files }, shelf }) {
     /** What `POST /playback` would give, for the file on the phone. */
     streamOf: itemId =>
       finished(itemId) && {
-        ...shelf.details.read(itemId).stream,
+        ...store.details.read(itemId).stream,
         url: mediaUrlOf(itemId),
         method: 'download',
       },
 
     /** The phone's copy of one of the server's pictures, or null. */
     pictureUrlOf(url) {
-      const path = shelf.picturePathOf(url);
+      const path = store.picturePathOf(url);
       return path ? files.urlOf(path) : null;
     },
 
     /** A playlist as it was when last downloaded, or null. */
-    playlistOf: playlistId => shelf.details.read(playlistId)?.item ?? null,
+    playlistOf: playlistId => store.details.read(playlistId)?.item ?? null,
   };
 }

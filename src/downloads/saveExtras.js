@@ -1,9 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { aboutKind } from '../../contract/kinds';
 import { fetchItem } from '../api/items';
 import { fetchCues } from '../api/playback';
 import { parentIdOf } from '../lib/downloadGroups';
-import { aboutKind } from '../../contract/kinds';
 import { transferFile } from './transferFile';
 
 const PICTURE_WIDTH_PX = 780;
@@ -92,20 +92,20 @@ async function savePictures(attempt, items) {
   }
 }
 
-async function fetchParent({ client, shelf, signal }, item) {
+async function fetchParent({ client, store, signal }, item) {
   const parentId = parentIdOf(item);
   if (!parentId) {
     return null;
   }
   const parent =
-    shelf.details.read(parentId)?.item ??
+    store.details.read(parentId)?.item ??
     (await fetchItem(client, parentId, { signal }));
   return { ...parent, children: [] };
 }
 
 /** Saves what plays and shows beside the media: details, markers, artwork and subtitles. */
 export async function saveExtras(attempt, offer) {
-  const { client, shelf, download, signal } = attempt;
+  const { client, store, download, signal } = attempt;
   const item = await fetchItem(client, download.itemId, { signal });
   const parent = await fetchParent(attempt, item);
   await savePictures(attempt, parent ? [item, parent] : [item]);
@@ -120,12 +120,12 @@ export async function saveExtras(attempt, offer) {
     return;
   }
   if (parent) {
-    shelf.details.write(parent.id, { item: parent });
+    store.details.write(parent.id, { item: parent });
   }
-  shelf.details.write(item.id, { item, stream });
+  store.details.write(item.id, { item, stream });
   const { artworkUrl, backdropUrl } = item;
   attempt.update({
     hasExtras: true,
-    item: { ...shelf.get(item.id).item, artworkUrl, backdropUrl },
+    item: { ...store.get(item.id).item, artworkUrl, backdropUrl },
   });
 }

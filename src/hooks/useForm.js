@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { changesBetween } from '../lib/changesBetween';
+import { changesBetween } from '../utils/changesBetween';
 
 const WHOLE_FORM = '';
 

@@ -3,8 +3,8 @@ import { useProfileValue } from './useProfileValue';
 /** `[kind, choose]` for the Library's segment in view. */
 export const useChosenSegment = () => useProfileValue('librarySegment');
 
-/** The same for the shelf within a segment. */
-export const useChosenShelf = segmentKind =>
+/** The same for the tab within a segment. Phones already store it as "Shelf". */
+export const useChosenTab = segmentKind =>
   useProfileValue(`${segmentKind}Shelf`);
 
 /**

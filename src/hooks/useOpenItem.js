@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { aboutKind, playsAsVideo } from '../../contract/kinds';
 import { pictureUrlOf } from '../lib/itemPicture';
-import { viewableAmong } from '../lib/photoTimeline';
+import { viewableAmong } from '../lib/viewableAmong';
 import { usePlayMusic } from './usePlayMusic';
 
 /**

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { describeError } from '../api/ApiError';
-import { showToast } from '../overlays/toasts';
 import { selectionOf, shuffleOf, tracksOf } from '../playback/audio/selections';
+import { showToast } from '../stores/toasts';
 import { useServices } from './useServices';
 
 let latestSelecting = null;

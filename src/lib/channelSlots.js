@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { JOIN_NEXT_UNDER_MS } from '../../contract/channels';
-import { formatTimeOfDay } from '../utils/formatDate';
 import { formatEpisode, joinFacts } from '../../contract/wording/formatText';
-import { clamp } from './clamp';
+import { clamp } from '../utils/clamp';
+import { formatTimeOfDay } from '../utils/formatDate';
 
 export const msLeftOf = (slot, atMs) => dayjs(slot.end).diff(atMs);
 

@@ -1,5 +1,5 @@
-import { formatCount } from '../../contract/wording/formatText';
 import { aboutKind } from '../../contract/kinds';
+import { formatCount } from '../../contract/wording/formatText';
 
 /** "8 episodes", or "12 items" for a mix. */
 export function countItems(items) {

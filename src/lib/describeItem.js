@@ -1,11 +1,11 @@
-import { formatDate, formatDay } from '../utils/formatDate';
-import { formatDuration, speakDuration } from '../utils/formatDuration';
+import { aboutKind } from '../../contract/kinds';
 import {
   formatEpisode,
   joinFacts,
   joinSpoken,
 } from '../../contract/wording/formatText';
-import { aboutKind } from '../../contract/kinds';
+import { formatDate, formatDay } from '../utils/formatDate';
+import { formatDuration, speakDuration } from '../utils/formatDuration';
 import { resumeSecOf } from './resume';
 
 /** The seconds left of an item that was started and not finished, else 0. A song is never resumed. */

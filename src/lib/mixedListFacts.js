@@ -1,6 +1,6 @@
+import { aboutKind } from '../../contract/kinds';
 import { capitalised, joinFacts } from '../../contract/wording/formatText';
 import { factsOf } from './describeItem';
-import { aboutKind } from '../../contract/kinds';
 
 /** `factsOf` among other kinds, where "Movie" says more than a year does. */
 export function mixedListFactsOf(item) {

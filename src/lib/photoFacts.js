@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { formatBytes } from '../../contract/wording/formatBytes';
-import { formatClock } from '../utils/formatDuration';
 import { joinFacts } from '../../contract/wording/formatText';
+import { formatClock } from '../utils/formatDuration';
 
 const FRACTIONS_BELOW_SEC = 0.3;
 

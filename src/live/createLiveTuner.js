@@ -1,6 +1,6 @@
 import { fetchIptvAiring } from '../api/live';
-import { createWatchedStore } from '../lib/createWatchedStore';
 import { serverSource } from '../playback/video/serverSource';
+import { createWatchedStore } from '../utils/createWatchedStore';
 import { nowAndNext } from './listings';
 
 const ASK_AGAIN_MS = 30_000;

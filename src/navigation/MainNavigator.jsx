@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { HasDock } from '../components/nav/HasDock';
+import { HasDock } from '../components/ui/HasDock';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { routes } from './routes';
 import { screenKindOf } from './screenKinds';

@@ -2,12 +2,12 @@ import {
   getFocusedRouteNameFromRoute,
   StackActions,
 } from '@react-navigation/native';
+import { CastDisc } from '../components/cast/CastDisc';
+import { useCast } from '../components/cast/useCast';
 import { MiniPlayer } from '../components/music/MiniPlayer';
 import { NowPlayingHost } from '../components/music/NowPlayingHost';
 import { Dock } from '../components/nav/Dock';
 import { requestScrollToTop } from '../components/nav/scrollToTop';
-import { CastDisc } from '../components/player/CastDisc';
-import { useCast } from '../components/player/useCast';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useMusic } from '../hooks/useMusic';
 import { useServices } from '../hooks/useServices';

@@ -1,8 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Heart from 'lucide-react-native/icons/heart';
-import ListMusic from 'lucide-react-native/icons/list-music';
-import Rss from 'lucide-react-native/icons/rss';
-import Settings from 'lucide-react-native/icons/settings';
 import ChannelEditorScreen from '../screens/ChannelEditorScreen';
 import DetailScreen from '../screens/DetailScreen';
 import DownloadsScreen from '../screens/DownloadsScreen';
@@ -24,8 +19,7 @@ import WatchChannelScreen from '../screens/WatchChannelScreen';
 
 /**
  * The screens that are pushed over the tabs.
- * `kind` is 'browser', 'editor' or 'viewer' (see screenKinds.js), and a
- * `menuIcon` lists the screen in the avatar's menu.
+ * `kind` is 'browser', 'editor' or 'viewer' (see screenKinds.js).
  *
  * None is `lazy`: React would hold it back for 300 ms, and Metro already loads
  * a screen's parts only when they are first drawn.
@@ -39,43 +33,18 @@ export const routes = [
   { name: 'PhotoViewer', kind: 'viewer', component: PhotoViewerScreen },
   { name: 'PhotoAlbum', kind: 'browser', component: PhotoAlbumScreen },
   { name: 'ChannelEditor', kind: 'editor', component: ChannelEditorScreen },
-  {
-    name: 'Playlists',
-    kind: 'browser',
-    menuIcon: ListMusic,
-    component: PlaylistsScreen,
-  },
+  { name: 'Playlists', kind: 'browser', component: PlaylistsScreen },
   { name: 'Playlist', kind: 'browser', component: PlaylistScreen },
   { name: 'ImportPlaylist', kind: 'browser', component: ImportPlaylistScreen },
-  {
-    name: 'Favorites',
-    kind: 'browser',
-    menuIcon: Heart,
-    component: FavoritesScreen,
-  },
+  { name: 'Favorites', kind: 'browser', component: FavoritesScreen },
   {
     name: 'FavoritesOfKind',
     kind: 'browser',
     component: FavoritesOfKindScreen,
   },
-  {
-    name: 'History',
-    kind: 'browser',
-    menuIcon: Clock,
-    component: HistoryScreen,
-  },
+  { name: 'History', kind: 'browser', component: HistoryScreen },
   { name: 'Downloads', kind: 'browser', component: DownloadsScreen },
-  {
-    name: 'Subscriptions',
-    kind: 'browser',
-    menuIcon: Rss,
-    component: SubscriptionsScreen,
-  },
-  {
-    name: 'Settings',
-    kind: 'browser',
-    menuIcon: Settings,
-    component: SettingsScreen,
-  },
+  { name: 'Subscriptions', kind: 'browser', component: SubscriptionsScreen },
+  { name: 'Settings', kind: 'browser', component: SettingsScreen },
   { name: 'Sources', kind: 'browser', component: SourcesScreen },
 ];

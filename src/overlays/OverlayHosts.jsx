@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../hooks/useStore';
+import { sheetStore, topSheetOf } from '../stores/sheets';
 import { SheetHost } from './SheetHost';
-import { sheetStore, topSheetOf } from './sheets';
 import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 

@@ -4,13 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../components/form/AboveKeyboard';
+import { SheetSlot } from '../components/ui/SheetSlot';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { useTheme } from '../theme/ThemeProvider';
 import { BLACK, scrimOpacity, withOpacity } from '../theme/themes';
 import { radius, space } from '../theme/tokens';
 import { placeSheet } from './placeSheet';
-import { SheetSlot } from './SheetSlot';
 import { useSheetDismissal } from './useSheetDismissal';
 import { useSheetMotion } from './useSheetMotion';
 

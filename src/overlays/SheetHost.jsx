@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
 import { useStore } from '../hooks/useStore';
+import {
+  clearSheets,
+  removeSheet,
+  sheetStore,
+  topSheetOf,
+} from '../stores/sheets';
 import { timings } from '../theme/motion';
 import { OverMedia } from '../theme/ThemeProvider';
 import { SheetFrame } from './SheetFrame';
-import { clearSheets, removeSheet, sheetStore, topSheetOf } from './sheets';
 
 function HostedSheet({ sheet, isOnTop }) {
   const { id, Component, props, overMedia, isClosing } = sheet;

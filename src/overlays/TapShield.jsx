@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../hooks/useStore';
-import { resumeTaps, tapPauseStore } from './tapPause';
+import { resumeTaps, tapPauseStore } from '../stores/tapPause';
 
 // Android counts two taps within 300 ms as a double tap.
 const PAUSE_MS = 400;

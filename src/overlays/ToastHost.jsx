@@ -9,10 +9,10 @@ import { Txt } from '../components/ui/Txt';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useStore } from '../hooks/useStore';
+import { pauseTaps } from '../stores/tapPause';
+import { clearToasts, dismissToast, toastStore } from '../stores/toasts';
 import { timings } from '../theme/motion';
 import { layout, radius, space } from '../theme/tokens';
-import { pauseTaps } from './tapPause';
-import { clearToasts, dismissToast, toastStore } from './toasts';
 
 const PLAIN_STAY_MS = 2500;
 const UNDO_STAY_MS = 5000;

@@ -1,6 +1,6 @@
+import { confirmDiscard } from '../components/ui/confirm';
 import { useBackButton } from '../hooks/useBackButton';
-import { confirmDiscard } from './confirm';
-import { closeSheet } from './sheets';
+import { closeSheet } from '../stores/sheets';
 
 /**
  * Returns the function behind the scrim, a drag and Android's Back. It asks

@@ -5,8 +5,8 @@ import TrackPlayer, {
   RepeatMode,
   TrackType,
 } from 'react-native-track-player';
-import { createEmitter } from '../lib/createEmitter';
-import { createTurns } from '../lib/createTurns';
+import { createEmitter } from '../utils/createEmitter';
+import { createTurns } from '../utils/createTurns';
 import { answerMediaButtons, forwardPlayerEvents } from './audioEvents';
 
 const PROGRESS_EVERY_SEC = 0.25;

@@ -1,5 +1,5 @@
 import { NativeModules } from 'react-native';
-import { createWatchedStore } from '../lib/createWatchedStore';
+import { createWatchedStore } from '../utils/createWatchedStore';
 import { playbackOf, toLoadRequest, trackIdsOf } from './castMessages';
 import { DISPLAY_CAPABILITIES, NOT_CASTING } from './castState';
 

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createStore } from '../lib/createStore';
+import { createStore } from '../utils/createStore';
 
 export function createNetwork() {
   // Cellular until known, so that no download slips past the guard at launch.

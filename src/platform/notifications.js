@@ -4,7 +4,7 @@ import notifee, {
   AuthorizationStatus,
 } from '@notifee/react-native';
 import { AppState, Platform } from 'react-native';
-import { createTurns } from '../lib/createTurns';
+import { createTurns } from '../utils/createTurns';
 
 const FINISHED = {
   id: 'finished',

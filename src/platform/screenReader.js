@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { createStore } from '../lib/createStore';
+import { createStore } from '../utils/createStore';
 
 /** A store of whether VoiceOver or TalkBack is on. */
 export function createScreenReader() {

@@ -1,7 +1,7 @@
 import { mayHaveArrived } from '../api/ApiError';
 import { fetchPlaylist, savePlaylist } from '../api/playlists';
-import { createStore } from '../lib/createStore';
-import { createTurns } from '../lib/createTurns';
+import { createStore } from '../utils/createStore';
+import { createTurns } from '../utils/createTurns';
 import { createPlaythrough } from './createPlaythrough';
 
 const CONFLICT = 409;

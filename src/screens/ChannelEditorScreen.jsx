@@ -1,9 +1,9 @@
 import { fetchChannel } from '../api/channels';
 import { ChannelForm } from '../components/channels/editor/ChannelForm';
+import { NEW_CHANNEL } from '../components/channels/editor/channelForm';
 import { Page } from '../components/nav/Page';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
-import { NEW_CHANNEL } from '../lib/channelForm';
 
 export default function ChannelEditorScreen({ route }) {
   const channelId = route.params?.channelId;

@@ -1,12 +1,12 @@
+import { aboutKind } from '../../contract/kinds';
+import { formatCount } from '../../contract/wording/formatText';
 import { fetchFavorites } from '../api/favorites';
-import { ItemRow } from '../components/media/ItemRow';
+import { ItemRow } from '../components/items/ItemRow';
 import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
 import { ListPage } from '../components/nav/ListPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { usePagedView } from '../hooks/usePagedView';
-import { aboutKind } from '../../contract/kinds';
-import { formatCount } from '../../contract/wording/formatText';
 
 const idOf = item => item.id;
 

@@ -1,13 +1,13 @@
 import Heart from 'lucide-react-native/icons/heart';
+import { aboutKind } from '../../contract/kinds';
 import { fetchFavoriteGroups } from '../api/favorites';
-import { Rail } from '../components/media/Rail';
+import { Rail } from '../components/items/Rail';
 import { RailSkeleton } from '../components/media/RailSkeleton';
 import { Page } from '../components/nav/Page';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
 import { useSession } from '../hooks/useSession';
-import { aboutKind } from '../../contract/kinds';
 
 export default function FavoritesScreen({ navigation }) {
   const { profile } = useSession();

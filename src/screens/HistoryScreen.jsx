@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
+import { withDayHeadings } from '../components/history/historyDays';
 import { HistoryRow } from '../components/history/HistoryRow';
 import { useHistory } from '../components/history/useHistory';
 import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
@@ -10,7 +11,6 @@ import { SectionHeading } from '../components/ui/SectionHeading';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
-import { withDayHeadings } from '../lib/historyDays';
 import { space } from '../theme/tokens';
 
 const keyOf = line => line.id;

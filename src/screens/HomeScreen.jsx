@@ -4,14 +4,14 @@ import { ObstacleCard } from '../components/connect/ObstacleCard';
 import { DownloadsRail } from '../components/home/DownloadsRail';
 import { Greeting } from '../components/home/Greeting';
 import { HomeRows } from '../components/home/HomeRows';
+import { isHomeEmpty } from '../components/home/homeRules';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { NoMedia } from '../components/library/NoMedia';
-import { TabPage } from '../components/nav/TabPage';
+import { TabPage } from '../components/tabs/TabPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useServerView } from '../hooks/useServerView';
 import { useSession } from '../hooks/useSession';
-import { isHomeEmpty } from '../lib/homeRules';
 import { layout, space } from '../theme/tokens';
 
 export default function HomeScreen() {

@@ -5,15 +5,15 @@ import { describeError } from '../api/ApiError';
 import { fetchPlaylistFiles, importPlaylistFile } from '../api/playlists';
 import { ItemRowSkeleton } from '../components/media/ItemRowSkeleton';
 import { ListPage } from '../components/nav/ListPage';
+import { MosaicRow } from '../components/playlistPicker/MosaicRow';
 import { LeftOutSheet } from '../components/playlists/LeftOutSheet';
-import { MosaicRow } from '../components/playlists/MosaicRow';
 import { Dots } from '../components/ui/Dots';
 import { EmptyState } from '../components/ui/EmptyState';
 import { RetryRow } from '../components/ui/RetryRow';
 import { ViewStates } from '../components/ui/ViewStates';
 import { usePagedView } from '../hooks/usePagedView';
 import { useServices } from '../hooks/useServices';
-import { openSheet } from '../overlays/sheets';
+import { openSheet } from '../stores/sheets';
 import { layout, space } from '../theme/tokens';
 
 const idOf = file => file.id;

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { LibrarySegment } from '../components/library/LibrarySegment';
-import { segments } from '../components/library/segments';
 import { ChipRow } from '../components/ui/ChipRow';
 import { useChosenSegment } from '../hooks/useLibraryChoices';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
 import { useSession } from '../hooks/useSession';
 import { space } from '../theme/tokens';
+import { segments } from './librarySegments';
 
 export default function LibraryScreen() {
   useRefreshOnReturn('library:');

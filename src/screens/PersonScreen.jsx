@@ -1,12 +1,12 @@
 import { fetchPerson } from '../api/related';
 import { PersonSummary } from '../components/detail/PersonSummary';
-import { Tile } from '../components/media/Tile';
+import { Tile } from '../components/items/Tile';
 import { GridSkeleton, TileLine } from '../components/media/TileLine';
 import { useGrid } from '../components/media/useGrid';
 import { ListPage } from '../components/nav/ListPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
-import { inLinesOf } from '../lib/inLinesOf';
+import { inLinesOf } from '../utils/inLinesOf';
 
 export default function PersonScreen({ route }) {
   const { name } = route.params;

@@ -1,6 +1,6 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useEffect } from 'react';
-import { TouchWatcher } from '../components/app/TouchWatcher';
+import { aboutKind } from '../../contract/kinds';
 import { MenuButton, MenuButtonRow } from '../components/player/MenuButton';
 import { PlayerFrame } from '../components/player/PlayerFrame';
 import { QualityButton } from '../components/player/QualityButton';
@@ -14,8 +14,8 @@ import { TransportButtons } from '../components/player/TransportButtons';
 import { UpNextCard } from '../components/player/UpNextCard';
 import { useItemViewing } from '../components/player/useItemViewing';
 import { Timecode } from '../components/studio/Timecode';
+import { TouchWatcher } from '../components/ui/TouchWatcher';
 import { useStore } from '../hooks/useStore';
-import { aboutKind } from '../../contract/kinds';
 import { originOf } from '../playback/video/mediaOf';
 
 const isAllWatched = ({ phase, item }) => phase === 'ended' && !item.next;

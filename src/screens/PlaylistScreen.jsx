@@ -8,7 +8,7 @@ import { PlaylistMenuSheet } from '../components/playlists/PlaylistMenuSheet';
 import { usePlaylist } from '../components/playlists/usePlaylist';
 import { IconButton } from '../components/ui/IconButton';
 import { ViewStates } from '../components/ui/ViewStates';
-import { openSheet } from '../overlays/sheets';
+import { openSheet } from '../stores/sheets';
 
 export default function PlaylistScreen({ route, navigation }) {
   const view = usePlaylist(route.params.playlistId);

@@ -1,5 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../contract/wording/formatText';
 import { ObstacleCard } from '../components/connect/ObstacleCard';
 import { FormFrame } from '../components/form/FormFrame';
 import { CreateOwner } from '../components/profiles/CreateOwner';
@@ -17,10 +18,9 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { RetryRow } from '../components/ui/RetryRow';
 import { Txt } from '../components/ui/Txt';
 import { useSession } from '../hooks/useSession';
-import { openSheet } from '../overlays/sheets';
+import { openSheet } from '../stores/sheets';
 import { useTheme } from '../theme/ThemeProvider';
 import { layout, space } from '../theme/tokens';
-import { joinFacts } from '../../contract/wording/formatText';
 
 const editProfile = profile => openSheet(ProfileSheet, { profile });
 

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useRowColumns } from '../components/media/useRowColumns';
-import { TabListPage } from '../components/nav/TabListPage';
 import { RecentSearches } from '../components/search/RecentSearches';
 import { ResultLine } from '../components/search/ResultLine';
 import { SearchBar } from '../components/search/SearchBar';
+import { resultLinesOf, SEARCH_FIELDS } from '../components/search/searchRules';
 import { SearchStates } from '../components/search/SearchStates';
+import { useRecentSearches } from '../components/search/useRecentSearches';
+import { useSearch } from '../components/search/useSearch';
+import { TabListPage } from '../components/tabs/TabListPage';
 import { ChipRow } from '../components/ui/ChipRow';
 import { useOpenItem } from '../hooks/useOpenItem';
-import { useRecentSearches } from '../hooks/useRecentSearches';
-import { useSearch } from '../hooks/useSearch';
-import { resultLinesOf, SEARCH_FIELDS } from '../lib/searchRules';
 import { space } from '../theme/tokens';
 
 export default function SearchScreen() {

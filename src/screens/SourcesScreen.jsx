@@ -11,7 +11,7 @@ import { Skeleton } from '../components/ui/Skeleton';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useIsAway } from '../hooks/useIsAway';
 import { useSession } from '../hooks/useSession';
-import { openSheet } from '../overlays/sheets';
+import { openSheet } from '../stores/sheets';
 import { radius } from '../theme/tokens';
 
 export default function SourcesScreen() {

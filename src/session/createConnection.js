@@ -2,7 +2,7 @@ import { createClient } from '../api/createClient';
 import { createKeyCheck } from '../api/proof';
 import { Transport } from '../api/Transport';
 import { createWaitCheck } from '../api/waiting';
-import { createStore } from '../lib/createStore';
+import { createStore } from '../utils/createStore';
 import { createLocks } from './createLocks';
 import { createOfflinePins } from './createOfflinePins';
 import { createPairing } from './createPairing';

@@ -1,5 +1,5 @@
 import { isLimited } from '../../contract/profileLimits';
-import { createTurns } from '../lib/createTurns';
+import { createTurns } from '../utils/createTurns';
 
 // The next reconnect, or the timer in keepInTouch.js, tries again.
 const leaveForLater = () => {};

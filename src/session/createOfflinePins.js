@@ -2,8 +2,8 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { isLockoutRunning } from '../../contract/lockouts';
-import { createTurns } from '../lib/createTurns';
 import { SECRETS } from '../storage/keys';
+import { createTurns } from '../utils/createTurns';
 
 const SALT_BYTES = 16;
 const TRIES_BEFORE_LOCKOUT = 5;

@@ -1,7 +1,7 @@
 import { needsOwnersPinToOpen } from '../../contract/profileLimits';
 import { ApiError } from '../api/ApiError';
 import { closeProfileSession, openProfileSession } from '../api/profiles';
-import { createTurns } from '../lib/createTurns';
+import { createTurns } from '../utils/createTurns';
 import { isUnanswered } from './createLocks';
 
 /**

@@ -1,8 +1,8 @@
 import { isStricter } from '../../contract/profileLimits';
 import { ApiError } from '../api/ApiError';
-import { createEmitter } from '../lib/createEmitter';
-import { createStore } from '../lib/createStore';
 import { keyFolderOf, KEYS } from '../storage/keys';
+import { createEmitter } from '../utils/createEmitter';
+import { createStore } from '../utils/createStore';
 import { createTokenKeeper } from './createTokenKeeper';
 
 const UNPAIRED = {

@@ -1,8 +1,8 @@
 import { isHiddenFrom } from '../api/downloads';
 import { handInAct, saveAct } from '../api/progress';
-import { createStore } from '../lib/createStore';
-import { createTurns } from '../lib/createTurns';
 import { carriesOn } from '../lib/viewingActs';
+import { createStore } from '../utils/createStore';
+import { createTurns } from '../utils/createTurns';
 import { KEYS } from './keys';
 
 const RETRY_MS = 30_000;

@@ -1,7 +1,7 @@
 import { SECOND_TAP_MS } from '../../contract/progressRules';
 import { isHiddenFrom } from '../api/downloads';
 import { saveFavorite } from '../api/favorites';
-import { createTurns } from '../lib/createTurns';
+import { createTurns } from '../utils/createTurns';
 
 const VALUE_NAME = 'queuedFavorites';
 

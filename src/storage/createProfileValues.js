@@ -1,4 +1,4 @@
-import { createStore } from '../lib/createStore';
+import { createStore } from '../utils/createStore';
 import { KEYS } from './keys';
 
 /** Small choices that belong to the open profile, such as recent searches. */

@@ -1,7 +1,7 @@
 import { CLOCK_SLACK_MS, SECOND_TAP_MS } from '../../contract/progressRules';
-import { createEmitter } from '../lib/createEmitter';
-import { uniqueId } from '../lib/uniqueId';
 import { isActOn, itemAfter } from '../lib/viewingActs';
+import { createEmitter } from '../utils/createEmitter';
+import { uniqueId } from '../utils/uniqueId';
 import { createActQueue } from './createActQueue';
 
 /** `services.progress`: what a viewer plays and marks, online or not. */

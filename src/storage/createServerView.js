@@ -1,5 +1,5 @@
-import { createStore } from '../lib/createStore';
-import { namesAnyOf } from '../lib/idsIn';
+import { createStore } from '../utils/createStore';
+import { namesAnyOf } from './idsIn';
 
 /** The state of one view on screen; see `useServerView`. */
 export function createServerView({ session, views, key, keep, load }) {

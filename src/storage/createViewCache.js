@@ -1,4 +1,4 @@
-import { idsIn, namesAnyOf } from '../lib/idsIn';
+import { idsIn, namesAnyOf } from './idsIn';
 import { keyFolderOf, KEYS } from './keys';
 
 const LIMITS = { maxViews: 400, maxCharacters: 6_000_000 };

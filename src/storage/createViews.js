@@ -1,4 +1,4 @@
-import { createEmitter } from '../lib/createEmitter';
+import { createEmitter } from '../utils/createEmitter';
 import { createViewCache } from './createViewCache';
 
 const FRESH_MS = 60_000;

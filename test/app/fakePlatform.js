@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createStore } from '../../src/lib/createStore';
+import { createStore } from '../../src/utils/createStore';
 import { onBackButton } from '../../src/platform/backButton';
 import { createFakeAudio } from './fakes/audio';
 import { createFakeCast } from './fakes/cast';

@@ -1,5 +1,5 @@
 import { act, render } from '@testing-library/react-native';
-import { AppProviders } from '../../src/components/app/AppProviders';
+import { AppProviders } from '../../src/AppProviders';
 import { createTestServices } from './createTestServices';
 
 /**

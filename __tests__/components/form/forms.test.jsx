@@ -5,12 +5,12 @@ import { z } from 'zod';
 import { CodeField } from '../../../src/components/form/CodeField';
 import { ErrorText } from '../../../src/components/form/ErrorText';
 import { Field } from '../../../src/components/form/Field';
+import { useLeaveGuard } from '../../../src/components/form/useLeaveGuard';
 import { Page } from '../../../src/components/nav/Page';
 import { Button } from '../../../src/components/ui/Button';
 import { useForm } from '../../../src/hooks/useForm';
-import { useLeaveGuard } from '../../../src/hooks/useLeaveGuard';
-import { renderWithServices } from '../../../test/app/renderWithServices';
 import { tap } from '../../../test/app/gestures';
+import { renderWithServices } from '../../../test/app/renderWithServices';
 
 const Stack = createNativeStackNavigator();
 const schema = z.object({ name: z.string().trim().min(1, 'Give it a name.') });

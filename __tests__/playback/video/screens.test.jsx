@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { MAX_UNATTENDED } from '../../../src/lib/upNext';
+import { MAX_UNATTENDED } from '../../../src/playback/video/upNext';
 import { tap } from '../../../test/app/gestures';
 import { renderApp } from '../../../test/app/renderApp';
 import { settle } from '../../../test/app/watch';

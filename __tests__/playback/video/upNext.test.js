@@ -1,4 +1,4 @@
-import { MAX_UNATTENDED } from '../../../src/lib/upNext';
+import { MAX_UNATTENDED } from '../../../src/playback/video/upNext';
 import { createWatchingPhone } from '../../../test/app/watch';
 
 const CREDITS_SEC = 1400;

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../../src/lib/createEmitter';
+import { createEmitter } from '../../../src/utils/createEmitter';
 import { attachSource, durationOf, playElement } from './attachSource';
 import { createAudioQueue } from './createAudioQueue';
 

@@ -1,4 +1,4 @@
-import { createStore } from '../../../src/lib/createStore';
+import { createStore } from '../../../src/utils/createStore';
 
 export const NETWORKS = {
   wifi: { isConnected: true, isCellular: false },

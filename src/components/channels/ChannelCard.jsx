@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { useSession } from '../../hooks/useSession';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import {
@@ -12,7 +13,7 @@ import {
 } from '../../lib/channelSlots';
 import { space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
-import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
+import { ChannelLogo } from '../guide/ChannelLogo';
 import { Artwork } from '../media/Artwork';
 import { usePageWidth } from '../media/usePageWidth';
 import { useRowColumns } from '../media/useRowColumns';
@@ -21,7 +22,6 @@ import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';
-import { ChannelLogo } from './ChannelLogo';
 
 function OnNow({ slot, nowMs }) {
   const cardWidth = usePageWidth() / useRowColumns();

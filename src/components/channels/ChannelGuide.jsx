@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { fetchGuide } from '../../api/channels';
-import { useGuide } from '../../hooks/useGuide';
 import { isOnAir, withDescription } from '../../lib/channelSlots';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { GuidePage } from '../guide/GuidePage';
+import { useGuide } from '../guide/useGuide';
 import { BlockSheet } from './BlockSheet';
 import { NoChannels } from './NoChannels';
 

@@ -1,24 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/ApiError';
-import { createChannel, fetchSuggestions } from '../../api/channels';
-import { useServerView } from '../../hooks/useServerView';
-import { useServices } from '../../hooks/useServices';
 import { aboutKind } from '../../../contract/kinds';
-import { showToast } from '../../overlays/toasts';
-import { layout, space } from '../../theme/tokens';
 import {
   formatCount,
   joinFacts,
   joinSpoken,
 } from '../../../contract/wording/formatText';
+import { describeError } from '../../api/ApiError';
+import { createChannel, fetchSuggestions } from '../../api/channels';
+import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
+import { showToast } from '../../stores/toasts';
+import { layout, space } from '../../theme/tokens';
+import { ChannelLogo } from '../guide/ChannelLogo';
 import { Dots } from '../ui/Dots';
 import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
-import { ChannelLogo } from './ChannelLogo';
 
 function factsOf({ rules: { kinds }, order, itemCount }) {
   const noun = kinds.length === 1 ? aboutKind(kinds[0]).name : 'programme';

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import House from 'lucide-react-native/icons/house';
 import { StyleSheet } from 'react-native';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { hostOf } from '../../lib/serverAddress';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius } from '../../theme/tokens';
-import { joinSpoken } from '../../../contract/wording/formatText';
 import { Dots } from '../ui/Dots';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';

@@ -1,6 +1,6 @@
-import { discardQuestion } from '../../lib/describeLeftBehind';
-import { confirm } from '../../overlays/confirm';
 import { KEYS } from '../../storage/keys';
+import { confirm } from '../ui/confirm';
+import { discardQuestion } from './describeLeftBehind';
 
 /** What every profile of a server has on this phone, and nowhere else. */
 function thingsOf(storage, { serverId, profiles }) {

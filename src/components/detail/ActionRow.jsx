@@ -5,14 +5,14 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
-import { useItemMarks } from '../../hooks/useItemMarks';
-import { useSession } from '../../hooks/useSession';
 import { canBeWatched, watchedWordOf } from '../../../contract/kinds';
-import { space } from '../../theme/tokens';
 import { capitalised } from '../../../contract/wording/formatText';
-import { DownloadAction } from '../downloads/DownloadAction';
-import { addToPlaylist, fitsPlaylist } from '../playlists/addToPlaylist';
+import { useSession } from '../../hooks/useSession';
+import { space } from '../../theme/tokens';
+import { useItemMarks } from '../items/useItemMarks';
+import { addToPlaylist, fitsPlaylist } from '../playlistPicker/addToPlaylist';
 import { DetailAction } from './DetailAction';
+import { DownloadAction } from './DownloadAction';
 
 /** What can be done with the item besides playing it, one `DetailAction` each. */
 export function ActionRow({ item }) {

@@ -1,9 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { aboutKind } from '../../../contract/kinds';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { detailFactsOf, overlineOf } from '../../lib/detailFacts';
-import { aboutKind } from '../../../contract/kinds';
 import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
@@ -14,6 +13,7 @@ import { Press } from '../ui/Press';
 import { Title } from '../ui/Title';
 import { Txt } from '../ui/Txt';
 import { Backdrop } from './Backdrop';
+import { detailFactsOf, overlineOf } from './detailFacts';
 
 const POSTER_SCREEN_SHARE = 0.24;
 const POSTER_MAX_WIDTH = 220;

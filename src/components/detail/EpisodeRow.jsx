@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentItem } from '../../hooks/useCurrentItem';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { episodeFactsOf } from '../../lib/detailFacts';
 import { layout, space } from '../../theme/tokens';
-import { ItemRow } from '../media/ItemRow';
+import { ItemRow } from '../items/ItemRow';
 import { Txt } from '../ui/Txt';
+import { episodeFactsOf } from './detailFacts';
 
 const STILL_WIDTH = 128;
 

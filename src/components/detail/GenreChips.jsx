@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   useChosenSegment,
-  useChosenShelf,
+  useChosenTab,
   useLibraryChoices,
 } from '../../hooks/useLibraryChoices';
 import { NO_FILTERS } from '../../lib/libraryQuery';
@@ -15,13 +15,13 @@ export function GenreChips({ item }) {
   const navigation = useNavigation();
   const kind = item.kind === 'episode' ? 'series' : item.kind;
   const [, chooseSegment] = useChosenSegment();
-  const [, chooseShelf] = useChosenShelf(kind);
+  const [, chooseTab] = useChosenTab(kind);
   const choices = useLibraryChoices({ kind });
 
   function browse(genre) {
     choices.change({ ...NO_FILTERS, genre });
     chooseSegment(kind);
-    chooseShelf(kind);
+    chooseTab(kind);
     navigation.popTo('Tabs', { screen: 'Library' });
   }
 

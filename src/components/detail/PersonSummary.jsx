@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../theme/tokens';
 import {
   capitalised,
   formatCount,
   joinFacts,
 } from '../../../contract/wording/formatText';
+import { layout, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { shapes } from '../media/shapes';
 import { Txt } from '../ui/Txt';

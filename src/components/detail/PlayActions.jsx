@@ -3,11 +3,11 @@ import { useCurrentItem } from '../../hooks/useCurrentItem';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { usePreparePlayback } from '../../hooks/usePreparePlayback';
-import { playLabelOf } from '../../lib/detailFacts';
 import { resumeSecOf } from '../../lib/resume';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
+import { playLabelOf } from './detailFacts';
 
 /** Play, or Resume beside Start over. `playable` is the item, or a series' next episode. */
 export function PlayActions({ item, playable }) {

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { fetchSimilar } from '../../api/related';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { useServerView } from '../../hooks/useServerView';
-import { personTilesOf } from '../../lib/detailFacts';
 import { layout } from '../../theme/tokens';
-import { Rail } from '../media/Rail';
+import { Rail } from '../items/Rail';
+import { personTilesOf } from './detailFacts';
 import { Versions } from './Versions';
 
 const titleOf = item => item.title;

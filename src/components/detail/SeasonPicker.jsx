@@ -1,8 +1,8 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
-import { DownloadSeason } from '../downloads/DownloadSeason';
-import { addAllToPlaylist } from '../playlists/addToPlaylist';
+import { DownloadSeason } from '../downloadControls/DownloadSeason';
+import { addAllToPlaylist } from '../playlistPicker/addToPlaylist';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { SectionHeading } from '../ui/SectionHeading';

@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { describeVersion } from '../../lib/detailFacts';
 import { layout } from '../../theme/tokens';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
 import { ValueRow } from '../ui/ValueRow';
+import { describeVersion } from './detailFacts';
 
 /** The cuts and copies of one movie or episode. A tap plays that one. */
 export function Versions({ item }) {

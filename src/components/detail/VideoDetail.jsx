@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { groupEpisodes, shownGroup } from '../../lib/episodeGroups';
 import { aboutKind } from '../../../contract/kinds';
 import { useRowColumns } from '../media/useRowColumns';
 import { ViewError } from '../ui/ViewError';
 import { DetailFrame } from './DetailFrame';
 import { DetailHeading } from './DetailHeading';
+import { groupEpisodes, shownGroup } from './episodeGroups';
 import { EpisodeRow } from './EpisodeRow';
 import { Overview } from './Overview';
 import { Related } from './Related';

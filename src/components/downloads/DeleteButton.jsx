@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useServices } from '../../hooks/useServices';
+import { askToDelete } from '../downloadControls/askToDelete';
 import { IconButton } from '../ui/IconButton';
-import { askToDelete } from './askToDelete';
 
 export function DeleteButton({ title, downloads, keeper }) {
   const services = useServices();

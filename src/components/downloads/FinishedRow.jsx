@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { sizeOf } from '../../lib/describeDownload';
 import { factsOf } from '../../lib/describeItem';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../../../contract/wording/formatText';
-import { ItemRow } from '../media/ItemRow';
+import { ItemRow } from '../items/ItemRow';
 import { usePlayPlaylist } from '../playlists/usePlayPlaylist';
 import { DeleteButton } from './DeleteButton';
 import { PICTURE_WIDTH } from './DownloadRow';

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo } from 'react';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { useServices } from '../../hooks/useServices';
 import { countItems } from '../../lib/countItems';
 import { sizeOf } from '../../lib/describeDownload';
-import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { Icon } from '../ui/Icon';
 import { DeleteButton } from './DeleteButton';
 import { DownloadRow } from './DownloadRow';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../theme/tokens';
 import { formatBytes } from '../../../contract/wording/formatBytes';
+import { layout, space } from '../../theme/tokens';
+import { useFreeBytes } from '../downloadControls/useFreeBytes';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';
-import { useFreeBytes } from './useFreeBytes';
 
 const SMALLEST_SEEN_SHARE = 0.02;
 

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeDownload, fractionOf } from '../../lib/describeDownload';
-import { openSheet } from '../../overlays/sheets';
-import { space } from '../../theme/tokens';
 import {
   formatEpisode,
   joinFacts,
   joinSpoken,
 } from '../../../contract/wording/formatText';
+import { describeDownload, fractionOf } from '../../lib/describeDownload';
+import { openSheet } from '../../stores/sheets';
+import { space } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { DownloadRow } from './DownloadRow';

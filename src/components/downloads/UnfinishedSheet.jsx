@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { formatCount } from '../../../contract/wording/formatText';
 import { useServices } from '../../hooks/useServices';
 import { isDone } from '../../lib/describeDownload';
 import { factsOf } from '../../lib/describeItem';
-import { MenuRow } from '../../overlays/MenuRow';
-import { formatCount } from '../../../contract/wording/formatText';
+import { askToDelete } from '../downloadControls/askToDelete';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
-import { askToDelete } from './askToDelete';
 import { usePauseOrResume } from './usePauseOrResume';
 
 function DeleteRow({ label, title, downloads }) {

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { aboutKind } from '../../../contract/kinds';
 import { editItem, undoItemEdits } from '../../api/edits';
 import { useForm } from '../../hooks/useForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
-import { itemForm } from '../../lib/editForm';
-import { aboutKind } from '../../../contract/kinds';
-import { showToast } from '../../overlays/toasts';
+import { showToast } from '../../stores/toasts';
 import { ErrorText } from '../form/ErrorText';
+import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Page } from '../nav/Page';
 import { Button } from '../ui/Button';
 import { Txt } from '../ui/Txt';
 import { askToUndo } from './askToUndo';
 import { EditFields } from './EditFields';
+import { itemForm } from './editForm';
 import { ManyAtOnce } from './ManyAtOnce';
 import { Pictures } from './Pictures';
 

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../contract/wording/formatText';
 import { editFolder, undoFolderEdits } from '../../api/edits';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { folderForm } from '../../lib/editForm';
-import { closeSheet } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
+import { closeSheet } from '../../stores/sheets';
+import { showToast } from '../../stores/toasts';
 import { space } from '../../theme/tokens';
-import { formatCount } from '../../../contract/wording/formatText';
 import { ErrorText } from '../form/ErrorText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { askToUndo } from './askToUndo';
 import { EditFields } from './EditFields';
+import { folderForm } from './editForm';
 
 /** Sets genres, moods or a rating for everything in a folder. */
 export function FolderSheet({ folder }) {

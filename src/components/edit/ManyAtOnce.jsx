@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Folder from 'lucide-react-native/icons/folder';
 import Tv from 'lucide-react-native/icons/tv';
-import { openSheet } from '../../overlays/sheets';
 import { joinFacts } from '../../../contract/wording/formatText';
+import { openSheet } from '../../stores/sheets';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { FolderSheet } from './FolderSheet';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { aboutKind } from '../../../contract/kinds';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { shapes } from '../media/shapes';

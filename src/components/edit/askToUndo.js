@@ -1,6 +1,6 @@
-import { confirm } from '../../overlays/confirm';
-import { isSaved } from '../../overlays/isSaved';
-import { showToast } from '../../overlays/toasts';
+import { toastOnFailure } from '../../stores/toastOnFailure';
+import { showToast } from '../../stores/toasts';
+import { confirm } from '../ui/confirm';
 
 /** Asks whether to drop the corrections to `name`, and runs `undo` if so. */
 export async function askToUndo(name, undo) {
@@ -10,7 +10,7 @@ export async function askToUndo(name, undo) {
     confirmLabel: 'Undo corrections',
     destructive: true,
   });
-  if (isAgreed && (await isSaved(undo()))) {
+  if (isAgreed && (await toastOnFailure(undo()))) {
     showToast({ message: 'Corrections undone' });
   }
 }

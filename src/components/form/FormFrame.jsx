@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { layout, space } from '../../theme/tokens';
-import { HasDock } from '../nav/HasDock';
+import { HasDock } from '../ui/HasDock';
 import { AboveKeyboard } from './AboveKeyboard';
 
 /**

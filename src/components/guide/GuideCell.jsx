@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { isOnAir, timesOf } from '../../lib/channelSlots';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { withOpacity } from '../../theme/themes';
 import { layout, radius, space } from '../../theme/tokens';
 import { formatTimeOfDay } from '../../utils/formatDate';
-import { joinSpoken } from '../../../contract/wording/formatText';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { SlotsSheet } from './SlotsSheet';

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { slotsFrom, timesOf } from '../../lib/channelSlots';
 import { layout, space } from '../../theme/tokens';
-import { joinFacts } from '../../../contract/wording/formatText';
 import { useContentInsets } from '../nav/useContentInsets';
 import { FoldingPanel } from '../ui/FoldingPanel';
 import { SheetRow } from '../ui/SheetRow';

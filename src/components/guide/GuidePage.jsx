@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { FloatingHeader } from '../nav/FloatingHeader';
 import { Ground } from '../nav/Ground';
 import { useContentInsets } from '../nav/useContentInsets';
+import { FloatingHeader } from '../tabs/FloatingHeader';
 import { ViewStates } from '../ui/ViewStates';
 import { Guide } from './Guide';
 import { GuideSkeleton } from './GuideSkeleton';

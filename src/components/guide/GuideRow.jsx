@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { cellsOf, xOf } from '../../lib/guideGeometry';
 import { layout } from '../../theme/tokens';
 import { GuideCell, OffAirCell } from './GuideCell';
+import { cellsOf, xOf } from './guideGeometry';
 
 /** The cells of one row that lie between `fromX` and `toX`. */
 export const GuideRow = memo(function Cells({ fromX, toX, ...cellProps }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { ticksOf, xOf } from '../../lib/guideGeometry';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
 import { Chip } from '../ui/Chip';
 import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';
+import { ticksOf, xOf } from './guideGeometry';
 
 const NOW_DOT_SIZE = 8;
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
-import { ChannelLogo } from '../channels/ChannelLogo';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
+import { ChannelLogo } from './ChannelLogo';
 
 function Stacked({ row }) {
   return (

@@ -1,6 +1,6 @@
-import { MenuRow } from '../../overlays/MenuRow';
-import { formatTimeOfDay } from '../../utils/formatDate';
 import { joinFacts } from '../../../contract/wording/formatText';
+import { formatTimeOfDay } from '../../utils/formatDate';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 
 /** A sheet's rows for slots that have a `title` and a `caption`. */

@@ -1,9 +1,9 @@
 import ListX from 'lucide-react-native/icons/list-x';
-import { mixedListFactsOf } from '../../lib/mixedListFacts';
-import { MenuRow } from '../../overlays/MenuRow';
-import { formatTimeOfDay } from '../../utils/formatDate';
 import { joinFacts } from '../../../contract/wording/formatText';
-import { ItemRow } from '../media/ItemRow';
+import { mixedListFactsOf } from '../../lib/mixedListFacts';
+import { formatTimeOfDay } from '../../utils/formatDate';
+import { ItemRow } from '../items/ItemRow';
+import { MenuRow } from '../ui/MenuRow';
 import { SwipeToRemove } from '../ui/SwipeToRemove';
 
 export function HistoryRow({ entry, onRemove }) {

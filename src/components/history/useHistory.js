@@ -8,9 +8,9 @@ import {
 import { usePagedView } from '../../hooks/usePagedView';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useServices } from '../../hooks/useServices';
-import { confirm } from '../../overlays/confirm';
-import { isSaved } from '../../overlays/isSaved';
-import { showRemovalToast } from '../../overlays/removalToast';
+import { showRemovalToast } from '../../stores/removalToast';
+import { toastOnFailure } from '../../stores/toastOnFailure';
+import { confirm } from '../ui/confirm';
 
 const VIEW_KEY = 'history';
 
@@ -30,7 +30,7 @@ export function useHistory() {
   useRefreshOnReturn(VIEW_KEY);
 
   async function save(saving) {
-    const wasSaved = await isSaved(saving);
+    const wasSaved = await toastOnFailure(saving);
     views.invalidate(VIEW_KEY);
     return wasSaved;
   }

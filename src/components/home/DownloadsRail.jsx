@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { isDone } from '../../lib/describeDownload';
 import { groupDownloads } from '../../lib/downloadGroups';
 import { layout } from '../../theme/tokens';
-import { Rail } from '../media/Rail';
+import { Rail } from '../items/Rail';
 
 const nextOf = ({ downloads }) =>
   downloads.find(({ item }) => !item.isWatched) ?? downloads[0];

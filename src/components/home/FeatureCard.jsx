@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { aboutKind } from '../../../contract/kinds';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { useCanPlay } from '../../hooks/useCanPlay';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { factsOf, playWordOf } from '../../lib/describeItem';
-import { aboutKind } from '../../../contract/kinds';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { BLACK, scrimOpacity } from '../../theme/themes';
 import { layout, radius, space } from '../../theme/tokens';
-import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
+import { useItemPress } from '../items/useItemPress';
 import { Artwork } from '../media/Artwork';
-import { useItemPress } from '../media/useItemPress';
 import { usePageWidth } from '../media/usePageWidth';
 import { Gradient } from '../ui/Gradient';
 import { PlayButton } from '../ui/PlayButton';

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
-import { greetingAt } from '../../lib/homeRules';
 import { layout, space } from '../../theme/tokens';
 import { Txt } from '../ui/Txt';
+import { greetingAt } from './homeRules';
 
 export function Greeting() {
   const { profile } = useSession();

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { isActOn } from '../../lib/viewingActs';
 import { layout } from '../../theme/tokens';
-import { Rail } from '../media/Rail';
+import { Rail } from '../items/Rail';
 import { Arrive } from '../ui/Arrive';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Txt } from '../ui/Txt';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatCount } from '../../../contract/wording/formatText';
 import { fetchIptvGroups } from '../../api/live';
 import { useServerView } from '../../hooks/useServerView';
 import { nameOfLineup } from '../../live/listings';
-import { MenuRow } from '../../overlays/MenuRow';
 import { space } from '../../theme/tokens';
-import { formatCount } from '../../../contract/wording/formatText';
 import { Field } from '../form/Field';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { SheetNote } from '../ui/SheetNote';
 import { ViewStates } from '../ui/ViewStates';

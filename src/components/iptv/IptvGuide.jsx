@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { fetchIptvGuide } from '../../api/live';
-import { useGuide } from '../../hooks/useGuide';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { isOnAir } from '../../lib/channelSlots';
 import { guideRowOf } from '../../live/listings';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { GuidePage } from '../guide/GuidePage';
+import { useGuide } from '../guide/useGuide';
 import { ProgrammeSheet } from './ProgrammeSheet';
 
 /** The next 24 hours of a lineup. */

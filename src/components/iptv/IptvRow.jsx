@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { describeNext, fractionAired } from '../../lib/channelSlots';
 import { NO_LISTING, nowAndNext } from '../../live/listings';
 import { space } from '../../theme/tokens';
-import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
-import { ItemRow } from '../media/ItemRow';
+import { ItemRow } from '../items/ItemRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';
 

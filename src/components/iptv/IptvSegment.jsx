@@ -4,10 +4,10 @@ import { useLibraryChoices } from '../../hooks/useLibraryChoices';
 import { useProfileValue } from '../../hooks/useProfileValue';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { nameOfLineup } from '../../live/listings';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { CHANNEL_VIEWS } from '../guide/channelViews';
-import { ShelfTabs } from '../library/ShelfTabs';
+import { SegmentTabs } from '../library/SegmentTabs';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { GroupSheet } from './GroupSheet';
@@ -43,11 +43,11 @@ export function IptvSegment({ segment, header }) {
   const [view, setView] = useProfileValue('iptvView', 'now');
   const [filter, setFilter] = useProfileValue('iptvLineup', EVERY_CHANNEL);
   const lineup = { ...filter, sort: choices.sort };
-  const Shelf = view === 'guide' ? IptvGuide : IptvList;
+  const Content = view === 'guide' ? IptvGuide : IptvList;
   const viewKey = `library:iptv:${view}:${JSON.stringify(lineup)}`;
 
   return (
-    <Shelf
+    <Content
       key={viewKey}
       viewKey={viewKey}
       lineup={lineup}
@@ -61,14 +61,14 @@ export function IptvSegment({ segment, header }) {
       header={
         <View style={view === 'guide' && styles.aboveGuide}>
           {header}
-          <ShelfTabs
+          <SegmentTabs
             label="View"
             options={CHANNEL_VIEWS}
             value={view}
             onChange={setView}
           >
             <GroupButton lineup={lineup} onChoose={setFilter} />
-          </ShelfTabs>
+          </SegmentTabs>
         </View>
       }
     />

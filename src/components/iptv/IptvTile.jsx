@@ -1,6 +1,6 @@
-import { NO_LISTING, nowAndNext } from '../../live/listings';
 import { joinFacts } from '../../../contract/wording/formatText';
-import { Tile } from '../media/Tile';
+import { NO_LISTING, nowAndNext } from '../../live/listings';
+import { Tile } from '../items/Tile';
 
 export function IptvTile({ channel, nowMs, width, onPress }) {
   const { slot } = nowAndNext(channel.slots, nowMs);

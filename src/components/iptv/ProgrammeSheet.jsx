@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { fetchProgrammes } from '../../api/live';
 import { useServerView } from '../../hooks/useServerView';
 import { timesOf } from '../../lib/channelSlots';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../../../contract/wording/formatText';
-import { ChannelLogo } from '../channels/ChannelLogo';
+import { ChannelLogo } from '../guide/ChannelLogo';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';

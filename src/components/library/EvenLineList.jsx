@@ -10,8 +10,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/ApiError';
 import { layout, space } from '../../theme/tokens';
-import { TabListPage } from '../nav/TabListPage';
 import { useContentInsets } from '../nav/useContentInsets';
+import { TabListPage } from '../tabs/TabListPage';
 import { RetryRow } from '../ui/RetryRow';
 import { HeaderEnd } from './useScrubberRoom';
 

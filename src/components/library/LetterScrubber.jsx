@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { clamp } from '../../lib/clamp';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout } from '../../theme/tokens';
+import { clamp } from '../../utils/clamp';
 import { adjustableProps } from '../ui/adjustableProps';
 import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';

@@ -1,6 +1,6 @@
 import { aboutKind } from '../../../contract/kinds';
-import { activeFiltersOf, NO_FILTERS } from '../../lib/libraryQuery';
 import { typeOfKind } from '../../../contract/wording/subscriptionTypes';
+import { activeFiltersOf, NO_FILTERS } from '../../lib/libraryQuery';
 import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
 import { ViewStates } from '../ui/ViewStates';
 import { NoMatches } from './NoMatches';

@@ -1,11 +1,11 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
 import { layout, space } from '../../theme/tokens';
-import { ItemRow } from '../media/ItemRow';
+import { ItemRow } from '../items/ItemRow';
+import { Tile } from '../items/Tile';
 import { ItemRowSkeleton } from '../media/ItemRowSkeleton';
 import { RowGrid } from '../media/RowGrid';
 import { heightOf } from '../media/shapes';
-import { Tile } from '../media/Tile';
 import { TileLine } from '../media/TileLine';
 import { TileSkeleton } from '../media/TileSkeleton';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import { aboutKind } from '../../../contract/kinds';
 import { useLibraryChoices } from '../../hooks/useLibraryChoices';
 import { useLibraryFacets } from '../../hooks/useLibraryFacets';
 import { useLibraryItems } from '../../hooks/useLibraryItems';
 import { useServices } from '../../hooks/useServices';
-import { aboutKind } from '../../../contract/kinds';
 import { useGrid } from '../media/useGrid';
 import { useRowColumns } from '../media/useRowColumns';
 import { ViewError } from '../ui/ViewError';

@@ -1,9 +1,9 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { aboutKind } from '../../../contract/kinds';
-import { activeFiltersOf, sortsOf } from '../../lib/libraryQuery';
-import { LibraryFilterSheet } from '../../overlays/LibraryFilterSheet';
-import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../../contract/wording/formatText';
+import { activeFiltersOf, sortsOf } from '../../lib/libraryQuery';
+import { openSheet } from '../../stores/sheets';
+import { LibraryFilterSheet } from './LibraryFilterSheet';
 import { LayoutSwitch, SortButton, ToolButton, ToolRow } from './ToolRow';
 
 /** A segment's count, Sort, Filter and grid or list switch, over the filters that are on. */

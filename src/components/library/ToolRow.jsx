@@ -3,12 +3,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useTextScale';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { layout, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { IconButton } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useArtworkAddress } from '../../hooks/useArtworkAddress';
 import { aboutKind } from '../../../contract/kinds';
+import { initialOf } from '../../../contract/wording/formatText';
+import { useArtworkAddress } from '../../hooks/useArtworkAddress';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { useTheme } from '../../theme/ThemeProvider';
-import { initialOf } from '../../../contract/wording/formatText';
 import { Txt } from '../ui/Txt';
 import { ArtworkStandIn } from './ArtworkStandIn';
 import { heightOf, shapes } from './shapes';

@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { useServices } from '../../hooks/useServices';
-import { albumRowsOf } from '../../lib/albumRows';
 import { layout, space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
-import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { DetailFrame } from '../detail/DetailFrame';
 import { Related } from '../detail/Related';
-import { Rail } from '../media/Rail';
+import { Rail } from '../items/Rail';
+import { useArtistsOf } from '../items/useArtistsOf';
 import { Txt } from '../ui/Txt';
 import { ViewError } from '../ui/ViewError';
+import { albumRowsOf } from './albumRows';
 import { MusicHeading } from './MusicHeading';
 import { MusicNotes } from './MusicNotes';
 import { TrackRow } from './TrackRow';
-import { useArtistsOf } from './useArtistsOf';
 
 const factsOf = ({ year, children }) =>
   joinFacts(

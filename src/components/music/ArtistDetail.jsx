@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { fetchArtistTracks } from '../../api/music';
 import { usePlayMusic } from '../../hooks/usePlayMusic';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/tokens';
-import { formatCount, joinFacts } from '../../../contract/wording/formatText';
 import { DetailFrame } from '../detail/DetailFrame';
-import { Rail } from '../media/Rail';
+import { Rail } from '../items/Rail';
 import { SectionHeading } from '../ui/SectionHeading';
 import { ViewError } from '../ui/ViewError';
 import { ViewStates } from '../ui/ViewStates';

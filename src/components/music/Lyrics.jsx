@@ -6,7 +6,6 @@ import { useMusicPlayhead } from '../../hooks/useMusic';
 import { useServerView } from '../../hooks/useServerView';
 import { useServices } from '../../hooks/useServices';
 import { useTextScale } from '../../hooks/useTextScale';
-import { sungFromSec } from '../../lib/lyrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
 import { fonts, textStyles } from '../../theme/type';
@@ -16,6 +15,7 @@ import { Gradient } from '../ui/Gradient';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
+import { sungFromSec } from './lyrics';
 
 // Someone who scrolls away to read is left in peace for this long.
 const READING_MS = 4000;

@@ -1,9 +1,9 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { aboutKind } from '../../../contract/kinds';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { aboutKind } from '../../../contract/kinds';
 import { layout, radius, space } from '../../theme/tokens';
 import { ActionRow } from '../detail/ActionRow';
 import { Artwork } from '../media/Artwork';

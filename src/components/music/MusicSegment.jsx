@@ -1,10 +1,10 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { openSheet } from '../../overlays/sheets';
-import { ShelvedSegment } from '../library/ShelvedSegment';
+import { openSheet } from '../../stores/sheets';
+import { TabbedSegment } from '../library/TabbedSegment';
 import { IconButton } from '../ui/IconButton';
 import { ShuffleSheet } from './ShuffleSheet';
 
-const SHELVES = [
+const TABS = [
   { label: 'Albums', kind: 'album', defaultSort: 'title' },
   { label: 'Artists', kind: 'artist', defaultSort: 'title' },
   { label: 'Tracks', kind: 'track', defaultSort: 'title', startsAsList: true },
@@ -13,13 +13,13 @@ const SHELVES = [
 /** The Library's music, by album, artist or track. */
 export function MusicSegment({ header }) {
   return (
-    <ShelvedSegment label="Music" shelves={SHELVES} header={header}>
+    <TabbedSegment label="Music" tabs={TABS} header={header}>
       <IconButton
         icon={Shuffle}
         variant="filled"
         label="Shuffle"
         onPress={() => openSheet(ShuffleSheet)}
       />
-    </ShelvedSegment>
+    </TabbedSegment>
   );
 }

@@ -1,11 +1,11 @@
 import Heart from 'lucide-react-native/icons/heart';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { StyleSheet, View } from 'react-native';
-import { useItemMarks } from '../../hooks/useItemMarks';
 import { useMusic } from '../../hooks/useMusic';
 import { creditOf, isLive } from '../../playback/audio/musicState';
 import { layout, space } from '../../theme/tokens';
-import { addToPlaylist } from '../playlists/addToPlaylist';
+import { useItemMarks } from '../items/useItemMarks';
+import { addToPlaylist } from '../playlistPicker/addToPlaylist';
 import { IconButton } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
 import { ToggleButton } from './ToggleButton';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
 import { countItems } from '../../lib/countItems';
 import { currentIndexOf } from '../../playback/audio/queue';
 import { layout, space } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatDuration';
-import { joinFacts } from '../../../contract/wording/formatText';
 import { DraggableList } from '../ui/DraggableList';
 import { Txt } from '../ui/Txt';
 import { QueueRow, useQueueRowHeight } from './QueueRow';

@@ -1,5 +1,5 @@
-import { MenuRow } from '../../overlays/MenuRow';
 import { creditOf } from '../../playback/audio/musicState';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { useQueueEntryActions } from './useQueueEntryActions';
 

@@ -1,15 +1,15 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { useIsOutOfReach } from '../../hooks/useDownloads';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
 import { useHasLargeText, useTextScale } from '../../hooks/useTextScale';
-import { openSheet } from '../../overlays/sheets';
 import { creditOf } from '../../playback/audio/musicState';
+import { openSheet } from '../../stores/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, opacity, radius, space } from '../../theme/tokens';
-import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { DragHandle } from '../ui/DragHandle';
 import { IconButton } from '../ui/IconButton';

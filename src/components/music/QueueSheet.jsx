@@ -1,8 +1,8 @@
 import { useContext, useEffect, useRef } from 'react';
 import { useMusic } from '../../hooks/useMusic';
-import { closeAllSheets } from '../../overlays/sheets';
-import { SheetSlot } from '../../overlays/SheetSlot';
+import { closeAllSheets } from '../../stores/sheets';
 import { borrowFocus } from '../ui/screenReaderFocus';
+import { SheetSlot } from '../ui/SheetSlot';
 import { Queue } from './Queue';
 
 export function QueueSheet() {

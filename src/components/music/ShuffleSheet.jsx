@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { fetchMusicLabels } from '../../api/music';
 import { usePlayMusic } from '../../hooks/usePlayMusic';
 import { useServerView } from '../../hooks/useServerView';
-import { closeSheet } from '../../overlays/sheets';
+import { closeSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

@@ -1,11 +1,11 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { useMusic, useMusicPlayhead } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
 import { isLive, isSpeech } from '../../playback/audio/musicState';
+import { openSheet } from '../../stores/sheets';
 import { formatDuration, speakDuration } from '../../utils/formatDuration';
 import { Chip } from '../ui/Chip';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { IconButton } from '../ui/IconButton';
 
 const MINUTES = [5, 15, 30, 45, 60, 90];

@@ -1,14 +1,14 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { StyleSheet, View } from 'react-native';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { useIsDownloaded, useIsOutOfReach } from '../../hooks/useDownloads';
 import { useIsCurrentAudio } from '../../hooks/useMusic';
 import { iconSize, opacity, radius, space } from '../../theme/tokens';
 import { formatClock, speakDuration } from '../../utils/formatDuration';
-import { joinSpoken } from '../../../contract/wording/formatText';
+import { useItemPress } from '../items/useItemPress';
 import { MarkedArtwork } from '../media/MarkedArtwork';
 import { RowFrame } from '../media/RowFrame';
-import { useItemPress } from '../media/useItemPress';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';

@@ -1,10 +1,10 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { StyleSheet, View } from 'react-native';
-import { useNextAudio } from '../../hooks/useMusic';
-import { openSheet } from '../../overlays/sheets';
-import { isLive } from '../../playback/audio/musicState';
-import { layout, space } from '../../theme/tokens';
 import { joinSpoken } from '../../../contract/wording/formatText';
+import { useNextAudio } from '../../hooks/useMusic';
+import { isLive } from '../../playback/audio/musicState';
+import { openSheet } from '../../stores/sheets';
+import { layout, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { Frosted } from '../ui/Frosted';
 import { Icon } from '../ui/Icon';

@@ -1,5 +1,5 @@
-import { createStore } from '../../lib/createStore';
-import { pauseTaps } from '../../overlays/tapPause';
+import { pauseTaps } from '../../stores/tapPause';
+import { createStore } from '../../utils/createStore';
 
 /** Whether the now-playing layer is over the app. */
 export const nowPlayingStore = createStore(false);

@@ -2,8 +2,8 @@ import ListStart from 'lucide-react-native/icons/list-start';
 import ListX from 'lucide-react-native/icons/list-x';
 import { useMusic } from '../../hooks/useMusic';
 import { useServices } from '../../hooks/useServices';
-import { showRemovalToast } from '../../overlays/removalToast';
 import { currentIndexOf, indexOfKey } from '../../playback/audio/queue';
+import { showRemovalToast } from '../../stores/removalToast';
 import { reorderActionsOf } from '../ui/reorderActions';
 
 /** `remove()`, and the `actions` that an entry of the queue offers with no gesture. */

@@ -43,7 +43,7 @@ export function Dock({ tabs, activeName, onPressTab, leading }) {
   const bottom = useSafeAreaInsets().bottom + layout.dockBottom;
 
   return (
-    <View style={[styles.shelf, { paddingBottom: bottom }]}>
+    <View style={[styles.dock, { paddingBottom: bottom }]}>
       <Gradient
         stops={[
           { color: colors.ground, opacity: 0 },
@@ -67,7 +67,7 @@ export function Dock({ tabs, activeName, onPressTab, leading }) {
 }
 
 const styles = StyleSheet.create({
-  shelf: {
+  dock: {
     position: 'absolute',
     left: 0,
     right: 0,

@@ -6,13 +6,13 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { timings } from '../../theme/motion';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { iconSize, layout } from '../../theme/tokens';
-import { joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { Disc } from '../ui/Disc';
 import { Frosted } from '../ui/Frosted';

@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { createStore } from '../../lib/createStore';
+import { createStore } from '../../utils/createStore';
 
 // The dock floats over the whole stack, out of reach of the tab navigator's events.
 const requests = createStore(null);

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
-import { fetchPhotoAlbums } from '../../api/photos';
-import { usePagedView } from '../../hooks/usePagedView';
-import { inLinesOf } from '../../lib/inLinesOf';
-import { spanOf } from '../../lib/photoFacts';
-import { space } from '../../theme/tokens';
 import {
   formatCount,
   joinFacts,
   joinSpoken,
 } from '../../../contract/wording/formatText';
+import { fetchPhotoAlbums } from '../../api/photos';
+import { usePagedView } from '../../hooks/usePagedView';
+import { spanOf } from '../../lib/photoFacts';
+import { space } from '../../theme/tokens';
+import { inLinesOf } from '../../utils/inLinesOf';
 import { ToolRow } from '../library/ToolRow';
 import { Artwork } from '../media/Artwork';
 import { GridSkeleton, TileLine } from '../media/TileLine';
 import { useGrid } from '../media/useGrid';
-import { TabListPage } from '../nav/TabListPage';
+import { TabListPage } from '../tabs/TabListPage';
 import { EmptyState } from '../ui/EmptyState';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';

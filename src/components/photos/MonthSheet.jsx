@@ -1,17 +1,17 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { yearOf } from '../../lib/photoTimeline';
-import { closeSheet } from '../../overlays/sheets';
+import { formatCount, joinSpoken } from '../../../contract/wording/formatText';
+import { closeSheet } from '../../stores/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 import { formatMonth } from '../../utils/formatDate';
-import { formatCount, joinSpoken } from '../../../contract/wording/formatText';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Press } from '../ui/Press';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
+import { yearOf } from './photoTimeline';
 
 const monthsOf = year =>
   Array.from(

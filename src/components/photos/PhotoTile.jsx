@@ -1,14 +1,14 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useItemMarks } from '../../hooks/useItemMarks';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { space } from '../../theme/tokens';
 import { formatClock } from '../../utils/formatDuration';
-import { joinSpoken } from '../../../contract/wording/formatText';
+import { useItemMarks } from '../items/useItemMarks';
+import { useItemPress } from '../items/useItemPress';
 import { Artwork } from '../media/Artwork';
-import { useItemPress } from '../media/useItemPress';
 import { Badge } from '../ui/Badge';
 import { Disc } from '../ui/Disc';
 import { Icon } from '../ui/Icon';

@@ -1,4 +1,4 @@
-import { ShelvedSegment } from '../library/ShelvedSegment';
+import { TabbedSegment } from '../library/TabbedSegment';
 import { Albums } from './Albums';
 import { Timeline } from './Timeline';
 import { useTimeline } from './useTimeline';
@@ -7,7 +7,7 @@ function WholeTimeline({ header }) {
   return <Timeline timeline={useTimeline()} header={header} />;
 }
 
-const SHELVES = [
+const TABS = [
   { label: 'Timeline', kind: 'photo', id: 'days', Component: WholeTimeline },
   { label: 'Albums', kind: 'photo', id: 'albums', Component: Albums },
   { label: 'All photos', kind: 'photo', defaultSort: 'added' },
@@ -15,5 +15,5 @@ const SHELVES = [
 
 /** The Library's photos: by day, by folder, or in an order of the viewer's. */
 export function PhotosSegment({ header }) {
-  return <ShelvedSegment label="Photos" shelves={SHELVES} header={header} />;
+  return <TabbedSegment label="Photos" tabs={TABS} header={header} />;
 }

@@ -2,17 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { createStore } from '../../lib/createStore';
-import {
-  layOutTimeline,
-  lineOf,
-  monthInView,
-  photoGridOf,
-  yearOf,
-} from '../../lib/photoTimeline';
-import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../../contract/wording/formatText';
+import { useServices } from '../../hooks/useServices';
+import { openSheet } from '../../stores/sheets';
+import { createStore } from '../../utils/createStore';
 import { EvenLineList } from '../library/EvenLineList';
 import { NoMedia } from '../library/NoMedia';
 import { ToolButton, ToolRow } from '../library/ToolRow';
@@ -20,6 +13,13 @@ import { usePageWidth } from '../media/usePageWidth';
 import { ViewError } from '../ui/ViewError';
 import { MonthScrubber } from './MonthScrubber';
 import { MonthSheet } from './MonthSheet';
+import {
+  layOutTimeline,
+  lineOf,
+  monthInView,
+  photoGridOf,
+  yearOf,
+} from './photoTimeline';
 import { DayHeading, PhotoRow, TimelineSkeleton } from './TimelineLines';
 import { PHOTO_VIEWS } from './useTimeline';
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
-import { PHOTO_GAP } from '../../lib/photoTimeline';
 import { layout, space } from '../../theme/tokens';
 import { textStyles } from '../../theme/type';
 import { formatDay, formatWeekday } from '../../utils/formatDate';
 import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { Txt } from '../ui/Txt';
 import { PhotoTile } from './PhotoTile';
+import { PHOTO_GAP } from './photoTimeline';
 
 const SKELETON_ROWS = [0, 1, 2, 3];
 

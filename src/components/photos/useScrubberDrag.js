@@ -6,8 +6,8 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp } from '../../lib/clamp';
 import { timings } from '../../theme/motion';
+import { clamp } from '../../utils/clamp';
 import { FINGER_REST_MS } from '../library/useScrubberRoom';
 
 const DRAG_SLOP = 4;

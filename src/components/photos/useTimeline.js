@@ -1,7 +1,7 @@
 import { fetchPhotoCalendar, fetchPhotos } from '../../api/photos';
 import { usePageWindow } from '../../hooks/usePageWindow';
 import { useServerView } from '../../hooks/useServerView';
-import { placeOf } from '../../lib/photoTimeline';
+import { placeOf } from './photoTimeline';
 
 /** What the key of every view of photos starts with. */
 export const PHOTO_VIEWS = 'library:photos';

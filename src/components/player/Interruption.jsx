@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { BLACK, withOpacity } from '../../theme/themes';
 import { space } from '../../theme/tokens';
-import { joinSpoken } from '../../../contract/wording/formatText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space } from '../../theme/tokens';
 import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
+import { layout, radius, space } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';

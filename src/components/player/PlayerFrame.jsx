@@ -5,7 +5,7 @@ import { useStore } from '../../hooks/useStore';
 import { OverMedia } from '../../theme/ThemeProvider';
 import { BLACK, withOpacity } from '../../theme/themes';
 import { space } from '../../theme/tokens';
-import { TouchWatcher } from '../app/TouchWatcher';
+import { TouchWatcher } from '../ui/TouchWatcher';
 import { EdgeBar } from './EdgeBar';
 import { Fade } from './Fade';
 import { Problem } from './Problem';

@@ -1,7 +1,7 @@
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { useStore } from '../../hooks/useStore';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { MenuButton } from './MenuButton';
 import { qualityNameOf, qualityOptionsOf } from './qualityOptions';
 

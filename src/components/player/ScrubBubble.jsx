@@ -1,11 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { chapterAt } from '../../lib/chapters';
-import { clamp } from '../../lib/clamp';
-import { previewPictureAt } from '../../lib/previewPicture';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
+import { clamp } from '../../utils/clamp';
 import { formatClock } from '../../utils/formatDuration';
 import { Txt } from '../ui/Txt';
+import { chapterAt } from './chapters';
+import { previewPictureAt } from './previewPicture';
 
 const BUBBLE_WIDTH = 168;
 const MAX_PICTURE_HEIGHT = 126;

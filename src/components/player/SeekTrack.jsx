@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from '../../lib/clamp';
 import { useTheme } from '../../theme/ThemeProvider';
 import { BLACK, withOpacity } from '../../theme/themes';
 import { radius } from '../../theme/tokens';
+import { clamp } from '../../utils/clamp';
 import { Disc } from '../ui/Disc';
 
 const percentOf = (atSec, durationSec) =>

@@ -1,9 +1,9 @@
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import { StyleSheet } from 'react-native';
 import { useStore } from '../../hooks/useStore';
-import { isInIntro } from '../../lib/skipIntro';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { Button } from '../ui/Button';
+import { isInIntro } from './skipIntro';
 
 export function SkipIntroButton({ player }) {
   const stream = useStore(player.state, now => now.stream);

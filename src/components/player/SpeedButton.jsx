@@ -1,7 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useStore } from '../../hooks/useStore';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { SPEED_OPTIONS } from '../ui/speedOptions';
 import { MenuButton } from './MenuButton';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from '../../hooks/useStore';
-import { clamp } from '../../lib/clamp';
-import { cueRunsAt, lastChangeSec } from '../../lib/cues';
 import { isOnTelevision } from '../../playback/video/playerState';
 import { space } from '../../theme/tokens';
+import { clamp } from '../../utils/clamp';
+import { cueRunsAt, lastChangeSec } from './cues';
 import { CueText } from './CueText';
 
 const SIDEWAYS_PHONE_WIDTH = 844;

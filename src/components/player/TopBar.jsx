@@ -3,16 +3,16 @@ import Minimize from 'lucide-react-native/icons/minimize-2';
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { isOnTelevision, isSoundOnly } from '../../playback/video/playerState';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, space } from '../../theme/tokens';
-import { joinFacts } from '../../../contract/wording/formatText';
+import { CastButton } from '../cast/CastButton';
+import { useCast } from '../cast/useCast';
 import { IconButton } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
-import { CastButton } from './CastButton';
-import { useCast } from './useCast';
 import { useIsNarrow } from './useIsNarrow';
 
 function PictureButtons({ player }) {

@@ -1,6 +1,6 @@
 import Captions from 'lucide-react-native/icons/captions';
 import { useStore } from '../../hooks/useStore';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { MenuButton } from './MenuButton';
 import { TracksSheet } from './TracksSheet';
 

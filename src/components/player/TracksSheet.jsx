@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { useStore } from '../../hooks/useStore';
 import { textSubtitleIdOf } from '../../playback/video/createTracks';
 import { isOnTelevision } from '../../playback/video/playerState';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../../../contract/wording/formatText';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
 import { TwoPartPill } from '../ui/TwoPartPill';

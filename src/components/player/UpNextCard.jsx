@@ -1,13 +1,13 @@
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStore } from '../../hooks/useStore';
 import { numberedTitleOf } from '../../lib/describeItem';
-import { COUNTDOWN_SEC } from '../../lib/upNext';
+import { COUNTDOWN_SEC } from '../../playback/video/upNext';
 import { MEDIA_SCRIM } from '../../theme/themes';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
-import { joinSpoken } from '../../../contract/wording/formatText';
 import { Artwork } from '../media/Artwork';
 import { Disc } from '../ui/Disc';
 import { Frosted } from '../ui/Frosted';

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
-import { sheetStore } from '../../overlays/sheets';
 import { isOnTelevision } from '../../playback/video/playerState';
+import { sheetStore } from '../../stores/sheets';
 
 const FADE_AFTER_MS = 3000;
 

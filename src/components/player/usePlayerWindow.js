@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from '../../hooks/useStore';
-import { closeAllSheets } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
 import { isSoundOnly } from '../../playback/video/playerState';
+import { closeAllSheets } from '../../stores/sheets';
+import { showToast } from '../../stores/toasts';
 
 /** Null while the video's shape is unknown, so that the phone turns only once. */
 function orientationOf({ stream, isCasting }) {

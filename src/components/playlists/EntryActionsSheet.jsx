@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { ItemActionsSheet } from '../../overlays/ItemActionsSheet';
-import { MenuRow } from '../../overlays/MenuRow';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
+import { ItemActionsSheet } from '../items/ItemActionsSheet';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 
 /** An entry's `actions`, above its item's own where that can play. */

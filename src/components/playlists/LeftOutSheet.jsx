@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { closeSheet } from '../../overlays/sheets';
-import { space } from '../../theme/tokens';
 import { formatCount, joinFacts } from '../../../contract/wording/formatText';
+import { closeSheet } from '../../stores/sheets';
+import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';

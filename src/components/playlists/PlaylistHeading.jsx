@@ -5,14 +5,14 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useServices } from '../../hooks/useServices';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { layout, space } from '../../theme/tokens';
-import { DownloadAllButton } from '../downloads/DownloadAllButton';
-import { playlistTarget } from '../downloads/targets';
+import { DownloadAllButton } from '../downloadControls/DownloadAllButton';
+import { playlistTarget } from '../downloadControls/targets';
 import { PageTitle } from '../nav/PageTitle';
 import { useContentInsets } from '../nav/useContentInsets';
+import { sizeOf } from '../playlistPicker/describePlaylist';
+import { Mosaic } from '../playlistPicker/Mosaic';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
-import { sizeOf } from './describePlaylist';
-import { Mosaic } from './Mosaic';
 
 /** Downloads shows a playlist's name and order offline, so it hears of each change. */
 function useNotedForOffline({ id, name, itemIds }) {

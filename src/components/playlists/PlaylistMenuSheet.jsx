@@ -2,15 +2,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { deletePlaylist } from '../../api/playlists';
 import { useServices } from '../../hooks/useServices';
-import { confirm } from '../../overlays/confirm';
-import { isSaved } from '../../overlays/isSaved';
-import { MenuRow } from '../../overlays/MenuRow';
-import { openSheet } from '../../overlays/sheets';
 import { PLAYLIST_VIEWS } from '../../playlists/createPlaylists';
+import { openSheet } from '../../stores/sheets';
+import { toastOnFailure } from '../../stores/toastOnFailure';
+import { sizeOf } from '../playlistPicker/describePlaylist';
+import { Mosaic } from '../playlistPicker/Mosaic';
+import { RenamePlaylistSheet } from '../playlistPicker/NameSheet';
+import { confirm } from '../ui/confirm';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
-import { sizeOf } from './describePlaylist';
-import { Mosaic } from './Mosaic';
-import { RenamePlaylistSheet } from './NameSheet';
 
 export function PlaylistMenuSheet({ playlist, onDeleted }) {
   const { client, views } = useServices();
@@ -22,7 +22,10 @@ export function PlaylistMenuSheet({ playlist, onDeleted }) {
       confirmLabel: 'Delete playlist',
       destructive: true,
     });
-    if (isAgreed && (await isSaved(deletePlaylist(client, playlist.id)))) {
+    if (
+      isAgreed &&
+      (await toastOnFailure(deletePlaylist(client, playlist.id)))
+    ) {
       onDeleted();
       views.invalidate(PLAYLIST_VIEWS);
     }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { entryKeysOf } from '../../lib/playlistEdits';
+import { entryKeysOf } from '../../playlists/playlistEdits';
 
 const isInOrder = (entries, itemIds) =>
   entries.length === itemIds.length &&

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { moving, removing, restoring } from '../../lib/playlistEdits';
-import { isSaved } from '../../overlays/isSaved';
-import { showRemovalToast } from '../../overlays/removalToast';
+import { moving, removing, restoring } from '../../playlists/playlistEdits';
+import { showRemovalToast } from '../../stores/removalToast';
+import { toastOnFailure } from '../../stores/toastOnFailure';
 
 /** `move(from, to)` and `remove(index, title)` for the playlist as it is shown. */
 export function useEntryEdits({ id, itemIds }) {
   const { playlists } = useServices();
 
   return useMemo(() => {
-    const save = edit => isSaved(playlists.change(id, edit));
+    const save = edit => toastOnFailure(playlists.change(id, edit));
     return {
       move: (from, to) => save(moving(itemIds, from, to)),
 

@@ -4,8 +4,8 @@ import { describeError } from '../../api/ApiError';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { useServices } from '../../hooks/useServices';
 import { pictureUrlOf } from '../../lib/itemPicture';
-import { closeAllSheets } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
+import { closeAllSheets } from '../../stores/sheets';
+import { showToast } from '../../stores/toasts';
 
 const playerScreenOn = navigation => ({
   open(item) {

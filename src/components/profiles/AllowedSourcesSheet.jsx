@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { closeSheet } from '../../overlays/sheets';
+import { closeSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';

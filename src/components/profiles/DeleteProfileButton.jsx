@@ -1,8 +1,8 @@
 import { useServices } from '../../hooks/useServices';
-import { confirm } from '../../overlays/confirm';
-import { isSaved } from '../../overlays/isSaved';
-import { closeAllSheets } from '../../overlays/sheets';
+import { closeAllSheets } from '../../stores/sheets';
+import { toastOnFailure } from '../../stores/toastOnFailure';
 import { Button } from '../ui/Button';
+import { confirm } from '../ui/confirm';
 
 export function DeleteProfileButton({ profile }) {
   const { profiles } = useServices();
@@ -15,7 +15,7 @@ export function DeleteProfileButton({ profile }) {
       confirmLabel: `Delete ${profile.name}`,
       destructive: true,
     });
-    if (isAgreed && (await isSaved(profiles.remove(profile.id)))) {
+    if (isAgreed && (await toastOnFailure(profiles.remove(profile.id)))) {
       closeAllSheets();
     }
   }

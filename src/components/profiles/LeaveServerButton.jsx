@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/tokens';
-import { useSignOut } from '../settings/useSignOut';
 import { Button } from '../ui/Button';
+import { useSignOut } from './useSignOut';
 
 /** The way back to Connect for someone who can open no profile. */
 export function LeaveServerButton() {

@@ -1,7 +1,7 @@
 import { isLimited } from '../../../contract/profileLimits';
 import { ageLimitOptions, describeAgeLimit } from '../../lib/profileLimits';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { Panel } from '../ui/Panel';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ValueRow } from '../ui/ValueRow';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { closeAllSheets } from '../../overlays/sheets';
+import { closeAllSheets } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';
 import { Field } from '../form/Field';

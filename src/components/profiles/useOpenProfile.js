@@ -5,8 +5,8 @@ import {
 } from '../../../contract/profileLimits';
 import { describeError } from '../../api/ApiError';
 import { useServices } from '../../hooks/useServices';
-import { openSheet } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
+import { openSheet } from '../../stores/sheets';
+import { showToast } from '../../stores/toasts';
 import { OwnersPinSheet, PinSheet } from './PinSheet';
 
 export function useOpenProfile() {

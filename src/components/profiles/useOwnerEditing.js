@@ -2,8 +2,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { closeAllSheets, openSheet, sheetStore } from '../../overlays/sheets';
+import { closeAllSheets, openSheet, sheetStore } from '../../stores/sheets';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { PinSheet } from './PinSheet';
 
 // A tablet left on the sofa must not stay in the owner's hands.

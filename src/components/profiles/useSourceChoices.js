@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
 import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
+import { useServices } from '../../hooks/useServices';
 
 const choicesOf = ({ folders, subscriptions }) => [
   ...folders.map(({ id, name, path }) => ({ id, name, detail: path })),

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/ApiError';
-import { addAgain, erase, fetchRemoved } from '../../api/removed';
-import { useIsAway } from '../../hooks/useIsAway';
-import { useServerView } from '../../hooks/useServerView';
-import { useServices } from '../../hooks/useServices';
 import {
   describeRemoved,
   erasureQuestion,
   REMOVED,
   REMOVED_HINT,
 } from '../../../contract/wording/describeRemoval';
-import { confirm } from '../../overlays/confirm';
-import { showToast } from '../../overlays/toasts';
+import { describeError } from '../../api/ApiError';
+import { addAgain, erase, fetchRemoved } from '../../api/removed';
+import { useIsAway } from '../../hooks/useIsAway';
+import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
+import { showToast } from '../../stores/toasts';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import { confirm } from '../ui/confirm';
 import { Panel } from '../ui/Panel';
 import { RowLayout } from '../ui/RowLayout';
 import { Txt } from '../ui/Txt';

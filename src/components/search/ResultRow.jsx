@@ -1,11 +1,11 @@
-import { factsOf } from '../../lib/describeItem';
-import { splitByMatch } from '../../lib/searchRules';
 import {
   joinFacts,
   keepUnitsWhole,
 } from '../../../contract/wording/formatText';
-import { ItemRow } from '../media/ItemRow';
+import { factsOf } from '../../lib/describeItem';
+import { ItemRow } from '../items/ItemRow';
 import { Txt } from '../ui/Txt';
+import { splitByMatch } from './searchRules';
 
 function Highlighted({ text, query, variant }) {
   return splitByMatch(text, query).map((part, index) =>

@@ -1,6 +1,6 @@
 import { version } from '../../../package.json';
 import { useSession } from '../../hooks/useSession';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { LicencesSheet } from './LicencesSheet';

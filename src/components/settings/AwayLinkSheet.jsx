@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { newInvitation } from '../../../contract/pairing';
 import { useForm } from '../../hooks/useForm';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';
 import { Field } from '../form/Field';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { deviceChanges } from '../../../contract/pairing';
+import { NARROWING_NOTE } from '../../../contract/wording/describeDevice';
 import { updateDevice } from '../../api/pairing';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { NARROWING_NOTE } from '../../../contract/wording/describeDevice';
-import { closeSheet } from '../../overlays/sheets';
+import { closeSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';
 import { Field } from '../form/Field';

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useSession } from '../../hooks/useSession';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { AwayLinkSheet } from './AwayLinkSheet';

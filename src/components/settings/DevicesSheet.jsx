@@ -1,19 +1,19 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
-import { confirmDevice, fetchDevices, removeDevice } from '../../api/pairing';
-import { useServerView } from '../../hooks/useServerView';
-import { useServices } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
 import {
   confirmationQuestion,
   describeLastUser,
   describeTies,
 } from '../../../contract/wording/describeDevice';
-import { confirm } from '../../overlays/confirm';
-import { isSaved } from '../../overlays/isSaved';
-import { openSheet } from '../../overlays/sheets';
+import { confirmDevice, fetchDevices, removeDevice } from '../../api/pairing';
+import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { openSheet } from '../../stores/sheets';
+import { toastOnFailure } from '../../stores/toastOnFailure';
 import { formatDate } from '../../utils/formatDate';
 import { Button } from '../ui/Button';
+import { confirm } from '../ui/confirm';
 import { IconButton } from '../ui/IconButton';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';
@@ -36,14 +36,14 @@ export function DevicesSheet() {
       confirmLabel: 'Sign out device',
       destructive: true,
     });
-    if (isAgreed && (await isSaved(removeDevice(client, device.id)))) {
+    if (isAgreed && (await toastOnFailure(removeDevice(client, device.id)))) {
       await view.refresh();
     }
   }
 
   async function askAndConfirm(device) {
     const isAgreed = await confirm(confirmationQuestion(device, profiles));
-    if (isAgreed && (await isSaved(confirmDevice(client, device.id)))) {
+    if (isAgreed && (await toastOnFailure(confirmDevice(client, device.id)))) {
       await view.refresh();
     }
   }

@@ -2,15 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { Share, StyleSheet } from 'react-native';
 import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSession } from '../../hooks/useSession';
 import {
   describeTies,
   nameInvitation,
 } from '../../../contract/wording/describeDevice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSession } from '../../hooks/useSession';
 import { typedFormOf } from '../../lib/serverAddress';
-import { closeSheet, openSheet } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
+import { closeSheet, openSheet } from '../../stores/sheets';
+import { showToast } from '../../stores/toasts';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Dots } from '../ui/Dots';

@@ -1,6 +1,6 @@
 import { invitationChanges } from '../../../contract/pairing';
 import { useForm } from '../../hooks/useForm';
-import { closeSheet } from '../../overlays/sheets';
+import { closeSheet } from '../../stores/sheets';
 import { ErrorText } from '../form/ErrorText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

@@ -1,4 +1,4 @@
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
 import { Txt } from '../ui/Txt';

@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { fetchInvitations, withdrawInvitation } from '../../api/invitations';
-import { useServerView } from '../../hooks/useServerView';
-import { useServices } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
 import {
   describeTies,
   nameInvitation,
 } from '../../../contract/wording/describeDevice';
-import { confirm } from '../../overlays/confirm';
-import { isSaved } from '../../overlays/isSaved';
+import { joinFacts } from '../../../contract/wording/formatText';
+import { fetchInvitations, withdrawInvitation } from '../../api/invitations';
+import { useServerView } from '../../hooks/useServerView';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { toastOnFailure } from '../../stores/toastOnFailure';
 import { space } from '../../theme/tokens';
 import { formatDate, formatTimeOfDay } from '../../utils/formatDate';
-import { joinFacts } from '../../../contract/wording/formatText';
 import { Button } from '../ui/Button';
+import { confirm } from '../ui/confirm';
 import { RowLayout } from '../ui/RowLayout';
 import { Txt } from '../ui/Txt';
 
@@ -36,7 +36,7 @@ export function OpenInvitations() {
       destructive: true,
     });
     if (isAgreed) {
-      await isSaved(withdrawInvitation(client, invitation.id));
+      await toastOnFailure(withdrawInvitation(client, invitation.id));
       // If it came too late, the device that joined shows up.
       await views.invalidate('devices');
     }

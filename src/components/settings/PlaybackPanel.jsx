@@ -1,7 +1,7 @@
 import { useSetting } from '../../hooks/useSetting';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { QUALITY_OPTIONS, qualityNameOf } from '../player/qualityOptions';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../../contract/wording/formatText';
 import { useSession } from '../../hooks/useSession';
 import { describeLimits } from '../../lib/profileLimits';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { iconSize, space } from '../../theme/tokens';
-import { joinFacts } from '../../../contract/wording/formatText';
 import { ProfileSheet } from '../profiles/ProfileSheet';
 import { useProfileList } from '../profiles/useProfileList';
 import { Avatar } from '../ui/Avatar';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsAway } from '../../hooks/useIsAway';
 import { useSession } from '../../hooks/useSession';
 import { hostOf } from '../../lib/serverAddress';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';
 import { Panel } from '../ui/Panel';

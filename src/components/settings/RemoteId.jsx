@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { Share, StyleSheet, View } from 'react-native';
-import { showToast } from '../../overlays/toasts';
+import { showToast } from '../../stores/toasts';
 import { space } from '../../theme/tokens';
 import { Labelled } from '../form/Labelled';
 import { IconButton } from '../ui/IconButton';

@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import { useSignOut } from '../profiles/useSignOut';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
-import { useSignOut } from './useSignOut';
 
 export function SignOutPanel() {
   const { signOut, isSigningOut } = useSignOut();

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSetting } from '../../hooks/useSetting';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { CueText } from '../player/CueText';
 import {
   SUBTITLE_STYLE_PARTS,
   subtitleOptionOf,
 } from '../player/subtitleStyles';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { Gradient } from '../ui/Gradient';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { describeError } from '../../api/ApiError';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { confirm } from '../../overlays/confirm';
+import { confirm } from '../ui/confirm';
 
 const REFRESH_EVERY_MS = 5000;
 

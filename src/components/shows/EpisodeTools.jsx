@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../theme/tokens';
 import { formatCount } from '../../../contract/wording/formatText';
+import { layout, space } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Txt } from '../ui/Txt';

@@ -1,6 +1,6 @@
-import { ShelvedSegment } from '../library/ShelvedSegment';
+import { TabbedSegment } from '../library/TabbedSegment';
 
-const SHELVES_OF_SEGMENT = {
+const TABS_OF_SEGMENT = {
   podcast: [
     { label: 'Shows', kind: 'podcast', defaultSort: 'title' },
     {
@@ -19,9 +19,9 @@ const SHELVES_OF_SEGMENT = {
 /** The Library's podcasts or YouTube: the shows themselves, or all that they have put out. */
 export function ShowSegment({ segment, header }) {
   return (
-    <ShelvedSegment
+    <TabbedSegment
       label={segment.label}
-      shelves={SHELVES_OF_SEGMENT[segment.kind]}
+      tabs={TABS_OF_SEGMENT[segment.kind]}
       header={header}
     />
   );

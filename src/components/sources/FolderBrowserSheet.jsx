@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { folderChoice } from '../../../contract/sources';
 import { useForm } from '../../hooks/useForm';
-import { closeSheet } from '../../overlays/sheets';
+import { closeSheet } from '../../stores/sheets';
 import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';
 import { Field } from '../form/Field';

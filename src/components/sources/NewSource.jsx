@@ -1,8 +1,8 @@
-import { useSession } from '../../hooks/useSession';
 import {
   SOURCE_TYPE_NAMES,
   sourceTypesOf,
 } from '../../../contract/wording/describeSource';
+import { useSession } from '../../hooks/useSession';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';

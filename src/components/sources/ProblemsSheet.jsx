@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { describeProblemCount } from '../../../contract/wording/describeSource';
 import { fetchProblems } from '../../api/sources';
 import { usePagedView } from '../../hooks/usePagedView';
-import { describeProblemCount } from '../../../contract/wording/describeSource';
 import { Button } from '../ui/Button';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';

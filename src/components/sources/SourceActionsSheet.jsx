@@ -2,12 +2,12 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useIsAway } from '../../hooks/useIsAway';
 import {
   describePlace,
   isOnAnotherHost,
 } from '../../../contract/wording/describeSource';
-import { MenuRow } from '../../overlays/MenuRow';
+import { useIsAway } from '../../hooks/useIsAway';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { SheetRow } from '../ui/SheetRow';
 import { useSourceActions } from './useSourceActions';

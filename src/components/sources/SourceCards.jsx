@@ -6,7 +6,7 @@ import {
   describeProblemCount,
   describeSource,
 } from '../../../contract/wording/describeSource';
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';

@@ -1,15 +1,15 @@
-import { describeError } from '../../api/ApiError';
-import { removeSource } from '../../api/removed';
-import { addSource, moveSource, scanSource } from '../../api/sources';
-import { useServices } from '../../hooks/useServices';
 import { removalQuestion } from '../../../contract/wording/describeRemoval';
 import {
   moveQuestion,
   SOURCE_TYPE_NAMES,
 } from '../../../contract/wording/describeSource';
-import { confirm } from '../../overlays/confirm';
-import { openSheet } from '../../overlays/sheets';
-import { showToast } from '../../overlays/toasts';
+import { describeError } from '../../api/ApiError';
+import { removeSource } from '../../api/removed';
+import { addSource, moveSource, scanSource } from '../../api/sources';
+import { useServices } from '../../hooks/useServices';
+import { openSheet } from '../../stores/sheets';
+import { showToast } from '../../stores/toasts';
+import { confirm } from '../ui/confirm';
 import { FolderBrowserSheet } from './FolderBrowserSheet';
 import { SOURCES_KEY } from './useSources';
 

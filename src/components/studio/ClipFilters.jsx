@@ -1,9 +1,9 @@
 import Film from 'lucide-react-native/icons/film';
 import Video from 'lucide-react-native/icons/video';
-import { ChoiceSheet } from '../../overlays/ChoiceSheet';
-import { openSheet } from '../../overlays/sheets';
 import { formatCount } from '../../../contract/wording/formatText';
+import { openSheet } from '../../stores/sheets';
 import { ToolButton, ToolRow } from '../library/ToolRow';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
 
 const FILTERS = [
   { name: 'camera', title: 'Camera', icon: Video, choices: 'cameras' },

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { developClip } from '../../api/studio';
 import { useServices } from '../../hooks/useServices';
-import { developingLabel } from '../../lib/clipFacts';
-import { isSaved } from '../../overlays/isSaved';
+import { toastOnFailure } from '../../stores/toastOnFailure';
 import { layout, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';
+import { developingLabel } from './clipFacts';
 
 const wordsOf = ({ state, fraction, reason }) =>
   ({
@@ -34,7 +34,7 @@ export function ClipNotice({ item, clipView }) {
 
   async function develop() {
     setIsAsking(true);
-    if (await isSaved(developClip(client, item.id))) {
+    if (await toastOnFailure(developClip(client, item.id))) {
       clipView.setData({ ...clip, state: 'developing' });
     }
     setIsAsking(false);

@@ -5,20 +5,20 @@ import { fetchClips } from '../../api/studio';
 import { usePagedView } from '../../hooks/usePagedView';
 import { useProfileValue } from '../../hooks/useProfileValue';
 import { useRefreshEvery } from '../../hooks/useRefreshEvery';
-import { clipCaptionOf, WHILE_DEVELOPING_MS } from '../../lib/clipFacts';
-import { linesByDay } from '../../lib/shootingDays';
 import { layout, space } from '../../theme/tokens';
 import { formatDay, formatWeekday } from '../../utils/formatDate';
+import { Tile } from '../items/Tile';
 import { NoMatches } from '../library/NoMatches';
 import { useAddFolderAction } from '../library/useAddFolderAction';
-import { Tile } from '../media/Tile';
 import { GridSkeleton, TileLine } from '../media/TileLine';
 import { useGrid } from '../media/useGrid';
-import { TabListPage } from '../nav/TabListPage';
+import { TabListPage } from '../tabs/TabListPage';
 import { EmptyState } from '../ui/EmptyState';
 import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
+import { clipCaptionOf, WHILE_DEVELOPING_MS } from './clipFacts';
 import { ClipFilters } from './ClipFilters';
+import { linesByDay } from './shootingDays';
 
 const NO_FILTERS = {};
 

@@ -4,10 +4,10 @@ import {
   GUIDE_REFUSED,
   newSubscription,
 } from '../../../contract/subscriptions';
+import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { addSubscription, previewSubscription } from '../../api/subscriptions';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { ADDRESS_INPUT, Field } from '../form/Field';
 import { AddSheet } from './AddSheet';
 import { SourcePreview } from './SourcePreview';

@@ -2,9 +2,9 @@ import { opmlImport } from '../../../contract/subscriptions';
 import { importOpml } from '../../api/subscriptions';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { importSummaryOf } from '../../lib/describeSubscription';
 import { ADDRESS_INPUT, Field } from '../form/Field';
 import { AddSheet } from './AddSheet';
+import { importSummaryOf } from './describeSubscription';
 import { useCloseOwnSheet } from './useCloseOwnSheet';
 import { useSubscriptionActions } from './useSubscriptionActions';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { confirmDiscard } from '../../overlays/confirm';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
+import { confirmDiscard } from '../ui/confirm';
 import { AddByAddress } from './AddByAddress';
 import { AddFromDirectory } from './AddFromDirectory';
 import { AddFromOpml } from './AddFromOpml';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsAway } from '../../hooks/useIsAway';
 import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
+import { useIsAway } from '../../hooks/useIsAway';
 import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSession } from '../../hooks/useSession';
 import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
+import { useSession } from '../../hooks/useSession';
 import { EmptyState } from '../ui/EmptyState';
 import { TYPE_ICONS } from './typeIcons';
 

@@ -1,14 +1,14 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../hooks/useSession';
-import { subscriptionFactsOf } from '../../lib/describeSubscription';
-import { openSheet } from '../../overlays/sheets';
-import { space } from '../../theme/tokens';
 import { joinSpoken } from '../../../contract/wording/formatText';
+import { useSession } from '../../hooks/useSession';
+import { openSheet } from '../../stores/sheets';
+import { space } from '../../theme/tokens';
 import { ErrorText } from '../form/ErrorText';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
+import { subscriptionFactsOf } from './describeSubscription';
 import { SourceSummary } from './SourceSummary';
 import { SubscriptionSheet } from './SubscriptionSheet';
 import { useOpenSubscription } from './useOpenSubscription';

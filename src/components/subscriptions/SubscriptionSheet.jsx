@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { MenuRow } from '../../overlays/MenuRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 
 export function SubscriptionSheet({ subscription, onRefresh, onRemove }) {

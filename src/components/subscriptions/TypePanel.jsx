@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../hooks/useSession';
-import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
-import { space } from '../../theme/tokens';
 import { formatCount, joinFacts } from '../../../contract/wording/formatText';
+import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
+import { useSession } from '../../hooks/useSession';
+import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { FoldingPanel } from '../ui/FoldingPanel';
 import { Txt } from '../ui/Txt';

@@ -1,4 +1,4 @@
-import { openSheet } from '../../overlays/sheets';
+import { openSheet } from '../../stores/sheets';
 import { AddByAddress } from './AddByAddress';
 import { AddPodcastSheet } from './AddPodcastSheet';
 

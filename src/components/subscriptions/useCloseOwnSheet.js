@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { closeSheet, sheetStore, topSheetOf } from '../../overlays/sheets';
+import { closeSheet, sheetStore, topSheetOf } from '../../stores/sheets';
 
 const topSheetId = () => topSheetOf(sheetStore.get())?.id;
 

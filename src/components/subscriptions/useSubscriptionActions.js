@@ -1,14 +1,14 @@
+import { removalQuestion } from '../../../contract/wording/describeRemoval';
+import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { describeError } from '../../api/ApiError';
 import {
   refreshSubscription,
   removeSubscription,
 } from '../../api/subscriptions';
 import { useServices } from '../../hooks/useServices';
-import { removalQuestion } from '../../../contract/wording/describeRemoval';
-import { refreshOutcomeOf } from '../../lib/describeSubscription';
-import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
-import { confirm } from '../../overlays/confirm';
-import { showToast } from '../../overlays/toasts';
+import { showToast } from '../../stores/toasts';
+import { confirm } from '../ui/confirm';
+import { refreshOutcomeOf } from './describeSubscription';
 
 /** What the owner can do with a subscription, and `announce(message)` for any change. */
 export function useSubscriptionActions() {

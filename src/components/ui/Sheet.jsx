@@ -1,8 +1,8 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SheetSlot } from '../../overlays/SheetSlot';
 import { layout, space } from '../../theme/tokens';
 import { borrowFocus } from './screenReaderFocus';
+import { SheetSlot } from './SheetSlot';
 import { Txt } from './Txt';
 
 /**

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { useHasLargeText } from '../../hooks/useTextScale';
 import { iconSize } from '../../theme/tokens';
-import { joinSpoken } from '../../../contract/wording/formatText';
 import { Icon } from './Icon';
 import { Press } from './Press';
 import { RowLayout } from './RowLayout';

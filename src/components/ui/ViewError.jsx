@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/ApiError';
 import { useSession } from '../../hooks/useSession';
 import { layout, space } from '../../theme/tokens';
-import { HasDock } from '../nav/HasDock';
 import { EmptyState } from './EmptyState';
+import { HasDock } from './HasDock';
 import { RetryRow } from './RetryRow';
 
 // It needs no Retry, since a view loads by itself once the server is back.

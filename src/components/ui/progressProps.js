@@ -1,4 +1,4 @@
-import { clamp } from '../../lib/clamp';
+import { clamp } from '../../utils/clamp';
 
 /** A fraction as a whole percentage from 0 to 100; 0 when it is unknown. */
 export function toPercent(fraction) {

@@ -1,4 +1,4 @@
-import { clamp } from '../../lib/clamp';
+import { clamp } from '../../utils/clamp';
 import { isLive } from './musicState';
 import { currentItemOf, neighbourOf } from './queue';
 

@@ -1,4 +1,4 @@
-import { createTurns } from '../../lib/createTurns';
+import { createTurns } from '../../utils/createTurns';
 import { creditOf, isLive, isSpeech } from './musicState';
 import { currentItemOf } from './queue';
 

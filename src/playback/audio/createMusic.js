@@ -1,7 +1,7 @@
-import { createStore } from '../../lib/createStore';
-import { createWatchedStore } from '../../lib/createWatchedStore';
-import { createEmitter } from '../../lib/createEmitter';
 import { formatCount } from '../../../contract/wording/formatText';
+import { createEmitter } from '../../utils/createEmitter';
+import { createStore } from '../../utils/createStore';
+import { createWatchedStore } from '../../utils/createWatchedStore';
 import { holdWhilePlaying } from '../holdWhilePlaying';
 import { createAddresses } from './createAddresses';
 import { createControls } from './createControls';

@@ -1,6 +1,6 @@
 import { MAX_QUEUE_LENGTH } from '../../../contract/music';
-import { clamp } from '../../lib/clamp';
 import { formatCount } from '../../../contract/wording/formatText';
+import { clamp } from '../../utils/clamp';
 import { isLive } from './musicState';
 import * as queue from './queue';
 

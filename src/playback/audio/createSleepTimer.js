@@ -1,4 +1,4 @@
-import { clamp } from '../../lib/clamp';
+import { clamp } from '../../utils/clamp';
 
 const FADE_MS = 10_000;
 // Progress comes every quarter of a second, which at double speed is half.

@@ -1,4 +1,4 @@
-import { clamp } from '../../lib/clamp';
+import { clamp } from '../../utils/clamp';
 import { isLoaded } from './playerState';
 
 /** How far the skip buttons, a double tap and a screen reader's step go. */

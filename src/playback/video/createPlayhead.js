@@ -1,4 +1,4 @@
-import { createWatchedStore } from '../../lib/createWatchedStore';
+import { createWatchedStore } from '../../utils/createWatchedStore';
 
 const NEAR_SEC = 3;
 const MAX_STALE_REPORTS = 4;

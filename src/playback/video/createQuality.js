@@ -3,7 +3,7 @@ import {
   nextQuality,
   rungBelow,
   sampleBytesFor,
-} from '../../lib/autoQuality';
+} from './autoQuality';
 import { isWaiting } from './playerState';
 import { streamRequest } from './streamRequest';
 

@@ -1,5 +1,5 @@
 import { describeError } from '../../api/ApiError';
-import { firstAutoQuality } from '../../lib/autoQuality';
+import { firstAutoQuality } from './autoQuality';
 import { isLoaded } from './playerState';
 
 const RETRY_MS = 5000;

@@ -1,11 +1,7 @@
-import { createStore } from '../../lib/createStore';
 import { playsAsVideo } from '../../../contract/kinds';
-import {
-  handoverSecOf,
-  isTimeToPrepare,
-  MAX_UNATTENDED,
-} from '../../lib/upNext';
+import { createStore } from '../../utils/createStore';
 import { preparePlayback } from './preparePlayback';
+import { handoverSecOf, isTimeToPrepare, MAX_UNATTENDED } from './upNext';
 
 /**
  * Follows an episode with the next. Its store is `{ prompt, secondsLeft }`, and

@@ -1,4 +1,4 @@
-import { createStore } from '../../lib/createStore';
+import { createStore } from '../../utils/createStore';
 
 /**
  * `services.video`: a store of the one viewing that is under way, or null. A

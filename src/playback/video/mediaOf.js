@@ -1,5 +1,5 @@
-import { pictureUrlOf } from '../../lib/itemPicture';
 import { formatEpisode, joinFacts } from '../../../contract/wording/formatText';
+import { pictureUrlOf } from '../../lib/itemPicture';
 
 /** The line that goes with a playing item's title: "Night Ferry · S2 E4". */
 export const originOf = item =>

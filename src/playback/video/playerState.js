@@ -1,4 +1,4 @@
-import { createWatchedStore } from '../../lib/createWatchedStore';
+import { createWatchedStore } from '../../utils/createWatchedStore';
 import { firstQualities } from './streamRequest';
 
 /**

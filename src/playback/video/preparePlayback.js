@@ -1,5 +1,5 @@
-import { isOnPhone } from '../../downloads/downloadedProgramme';
 import { resumeSecOf } from '../../lib/resume';
+import { isOnPhone } from './downloadedProgramme';
 import { serverSource } from './serverSource';
 import { firstQualities, streamRequest } from './streamRequest';
 import { recallTracks } from './trackMemory';

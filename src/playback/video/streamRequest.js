@@ -1,5 +1,5 @@
-import { firstAutoQuality } from '../../lib/autoQuality';
 import { burnedIdOf } from '../../lib/trackChoice';
+import { firstAutoQuality } from './autoQuality';
 
 /** The `quality` that the viewer wants and the rung that Auto would start on. */
 export const firstQualities = ({ settings, transport }) => ({

@@ -1,13 +1,13 @@
 import { fetchItem } from '../../api/items';
-import {
-  downloadedItem,
-  downloadedSource,
-  isOnPhone,
-} from '../../downloads/downloadedProgramme';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { resumeSecOf } from '../../lib/resume';
 import { createPlayer } from './createPlayer';
 import { createUpNext } from './createUpNext';
+import {
+  downloadedItem,
+  downloadedSource,
+  isOnPhone,
+} from './downloadedProgramme';
 import { reportProgress } from './reportProgress';
 import { serverSource } from './serverSource';
 

@@ -1,5 +1,5 @@
 import { createAudioQueue } from '../../../dev/preview/standIns/createAudioQueue';
-import { createEmitter } from '../../../src/lib/createEmitter';
+import { createEmitter } from '../../../src/utils/createEmitter';
 
 /**
  * A silent player. `describe()` gives `{ tracks, index, repeat, state,

@@ -1,4 +1,4 @@
-import { createWatchedStore } from '../../../src/lib/createWatchedStore';
+import { createWatchedStore } from '../../../src/utils/createWatchedStore';
 import {
   DISPLAY_CAPABILITIES,
   NOT_CASTING,

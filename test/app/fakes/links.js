@@ -1,4 +1,4 @@
-import { createEmitter } from '../../../src/lib/createEmitter';
+import { createEmitter } from '../../../src/utils/createEmitter';
 
 /** Set `initialUrl` before the app starts, or `open(url)` while it runs. */
 export function createFakeLinks() {

@@ -1,5 +1,5 @@
 import { NETWORKS } from '../../../dev/preview/standIns/network';
-import { createStore } from '../../../src/lib/createStore';
+import { createStore } from '../../../src/utils/createStore';
 
 /** Starts on Wi-Fi. `change('wifi' | 'cellular' | 'none')` moves it. */
 export function createFakeNetworkState() {

@@ -7,20 +7,16 @@ import {
   deleteChannel,
 } from '../../../api/channels';
 import { useForm } from '../../../hooks/useForm';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
-import {
-  channelFormSchema,
-  channelOf,
-  formValuesOf,
-} from '../../../lib/channelForm';
-import { confirm } from '../../../overlays/confirm';
-import { showToast } from '../../../overlays/toasts';
+import { showToast } from '../../../stores/toasts';
 import { ErrorText } from '../../form/ErrorText';
 import { Field } from '../../form/Field';
+import { useLeaveGuard } from '../../form/useLeaveGuard';
 import { Page } from '../../nav/Page';
 import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
 import { TwoPartPill } from '../../ui/TwoPartPill';
+import { channelFormSchema, channelOf, formValuesOf } from './channelForm';
 import { RulePanels } from './RulePanels';
 import { FirstSlots, MatchCount, usePreview } from './SchedulePreview';
 

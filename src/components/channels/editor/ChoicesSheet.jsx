@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { aboutKind } from '../../../../contract/kinds';
+import { joinFacts } from '../../../../contract/wording/formatText';
 import { fetchChoices } from '../../../api/channels';
 import { useServerView } from '../../../hooks/useServerView';
 import { useSettled } from '../../../hooks/useSettled';
-import { choiceKeyOf, isAmong, toggled } from '../../../lib/channelForm';
-import { aboutKind } from '../../../../contract/kinds';
-import { closeSheet } from '../../../overlays/sheets';
+import { closeSheet } from '../../../stores/sheets';
 import { space } from '../../../theme/tokens';
-import { joinFacts } from '../../../../contract/wording/formatText';
 import { Field } from '../../form/Field';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { SheetNote } from '../../ui/SheetNote';
 import { SheetRow } from '../../ui/SheetRow';
 import { ViewStates } from '../../ui/ViewStates';
+import { choiceKeyOf, isAmong, toggled } from './channelForm';
 
 const TYPING_PAUSE_MS = 300;
 

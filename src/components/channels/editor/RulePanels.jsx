@@ -2,19 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CHANNEL_KINDS, kindsPlayedBy } from '../../../../contract/channels';
-import {
-  choiceKeyOf,
-  describeYears,
-  labelsOf,
-  toggled,
-} from '../../../lib/channelForm';
 import { aboutKind } from '../../../../contract/kinds';
-import { openSheet } from '../../../overlays/sheets';
+import { openSheet } from '../../../stores/sheets';
 import { space } from '../../../theme/tokens';
 import { Field } from '../../form/Field';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { FoldingPanel } from '../../ui/FoldingPanel';
+import { choiceKeyOf, describeYears, labelsOf, toggled } from './channelForm';
 import { ChoicesSheet } from './ChoicesSheet';
 
 const SOURCE_RULES = {

@@ -1,13 +1,13 @@
+import {
+  formatCount,
+  joinFacts,
+} from '../../../../contract/wording/formatText';
 import { previewChannel } from '../../../api/channels';
 import { useServerView } from '../../../hooks/useServerView';
 import { useSettled } from '../../../hooks/useSettled';
 import { describeSlot } from '../../../lib/channelSlots';
 import { formatTimeOfDay } from '../../../utils/formatDate';
 import { formatDuration } from '../../../utils/formatDuration';
-import {
-  formatCount,
-  joinFacts,
-} from '../../../../contract/wording/formatText';
 import { Panel } from '../../ui/Panel';
 import { Txt } from '../../ui/Txt';
 import { ValueRow } from '../../ui/ValueRow';

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
+import { joinSpoken } from '../../../../contract/wording/formatText';
 import { useStore } from '../../../hooks/useStore';
 import { MEDIA_SCRIM } from '../../../theme/themes';
 import { iconSize, space } from '../../../theme/tokens';
-import { joinSpoken } from '../../../../contract/wording/formatText';
 import { Disc } from '../../ui/Disc';
 import { Icon } from '../../ui/Icon';
 import { Press } from '../../ui/Press';

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../../contract/wording/formatText';
 import { useStore } from '../../../hooks/useStore';
 import { describeNext, fractionAired } from '../../../lib/channelSlots';
 import { space } from '../../../theme/tokens';
 import { formatTimeOfDay } from '../../../utils/formatDate';
-import { joinFacts } from '../../../../contract/wording/formatText';
+import { ChannelLogo } from '../../guide/ChannelLogo';
 import { Badge } from '../../ui/Badge';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Txt } from '../../ui/Txt';
-import { ChannelLogo } from '../ChannelLogo';
 
 function SlotProgress({ player, slot, originMs }) {
   const positionSec = useStore(player.playhead, now =>

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { fitInside, UNZOOMED } from '../../../lib/photoZoom';
 import { Dots } from '../../ui/Dots';
 import { Photo } from './Photo';
+import { fitInside, UNZOOMED } from './photoZoom';
 import { usePagerMotion } from './usePagerMotion';
 import { viewerGestures } from './viewerGestures';
 

@@ -7,9 +7,9 @@ import {
   View,
 } from 'react-native';
 import { useArtworkAddress } from '../../../hooks/useArtworkAddress';
-import { photoGridOf } from '../../../lib/photoTimeline';
-import { MAX_SCALE } from '../../../lib/photoZoom';
 import { ArtworkStandIn } from '../../media/ArtworkStandIn';
+import { photoGridOf } from '../photoTimeline';
+import { MAX_SCALE } from './photoZoom';
 
 // Android refuses to draw a bitmap over 100 MB, which a wider upright one can be.
 const MAX_WIDTH_PX = { upright: 2560, level: 3840 };

@@ -6,15 +6,15 @@ import SquarePlay from 'lucide-react-native/icons/square-play';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useItemMarks } from '../../../hooks/useItemMarks';
-import { openSheet } from '../../../overlays/sheets';
+import { formatNumber } from '../../../../contract/wording/formatText';
+import { openSheet } from '../../../stores/sheets';
 import { layout, space } from '../../../theme/tokens';
 import { formatCameraTime, formatDay } from '../../../utils/formatDate';
-import { formatNumber } from '../../../../contract/wording/formatText';
+import { PhotoDetailsSheet } from '../../items/PhotoDetailsSheet';
+import { useItemMarks } from '../../items/useItemMarks';
 import { EdgeBar } from '../../player/EdgeBar';
 import { IconButton } from '../../ui/IconButton';
 import { Txt } from '../../ui/Txt';
-import { PhotoDetailsSheet } from '../PhotoDetailsSheet';
 
 function Bar({ side, style, children }) {
   const [height, setHeight] = useState(0);

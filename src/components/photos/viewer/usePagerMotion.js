@@ -5,8 +5,8 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { UNZOOMED } from '../../../lib/photoZoom';
 import { timings } from '../../../theme/motion';
+import { UNZOOMED } from './photoZoom';
 
 /**
  * The viewer's shared values, which follow `index`:

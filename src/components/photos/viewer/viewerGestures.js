@@ -1,13 +1,13 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { springs, timings } from '../../../theme/motion';
 import {
   keepInFrame,
   pageAfterSwipe,
   zoomAbout,
   zoomAtRest,
-} from '../../../lib/photoZoom';
-import { springs, timings } from '../../../theme/motion';
+} from './photoZoom';
 
 // Every callback here is a worklet. Each copies what it names to the UI thread,
 // so it names only shared values, plain data, other worklets, and functions

@@ -1,8 +1,0 @@
-import { formatDuration } from '../../utils/formatDuration';
-import { formatCount, joinFacts } from '../../../contract/wording/formatText';
-
-/** "12 items · 48 min" */
-export const sizeOf = (itemCount, durationSec) =>
-  itemCount === 0
-    ? 'Empty'
-    : joinFacts(formatCount(itemCount, 'item'), formatDuration(durationSec));

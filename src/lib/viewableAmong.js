@@ -1,0 +1,8 @@
+/** What the viewer pages through when `photo` is opened from a mixed list. */
+export function viewableAmong(list, photo) {
+  const items = list.filter(
+    ({ kind, photoAlbum }) =>
+      ['photo', 'homevideo'].includes(kind) && !photoAlbum,
+  );
+  return { items, index: items.findIndex(({ id }) => id === photo.id) };
+}
