@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { folderInSource, id, moment, pageQuery, typedName } from './fields';
+import { kindsWhere } from './kinds';
 
 export const NO_MATCHES = 'No items match these rules';
 
 /** With less than this left of a slot, a viewer joins the next. */
 export const JOIN_NEXT_UNDER_MS = 5000;
 
-const FILE_KINDS = ['movie', 'episode', 'track', 'homevideo'];
+export const CHANNEL_KINDS = kindsWhere(kind => kind.playsInChannels);
+const FILE_KINDS = kindsWhere(kind => kind.playsInChannels && kind.hasFiles);
 
-/** What a channel can play. A rule may name the other kinds, and matches none. */
-export const CHANNEL_KINDS = [...FILE_KINDS, 'youtube', 'podcastEpisode'];
-const OTHER_KINDS = ['photo', 'rawClip'];
+// A rule may also name photos or RAW clips, and then matches none.
+const RULE_KINDS = kindsWhere(kind => kind.playsInChannels || kind.isShot);
 
 /** Subscriptions need the internet, so they play only where a rule names them. */
 export function kindsPlayedBy({ kinds, seriesIds, itemIds }) {
@@ -37,7 +38,7 @@ const folder = z.object({ sourceId: id, path: folderInSource });
 /** Series, folders and items (albums too) add up. The other rules narrow that. */
 const someRules = z
   .object({
-    kinds: listOf(z.enum([...CHANNEL_KINDS, ...OTHER_KINDS])),
+    kinds: listOf(z.enum(RULE_KINDS)),
     genres: listOf(z.string().trim().max(200)),
     seriesIds: listOf(id),
     folders: listOf(folder),

@@ -1,24 +1,6 @@
 import { z } from 'zod';
 import { pageQuery } from './fields';
-
-/** Every kind that lists show, in the order in which Search groups them. */
-export const LISTED_KINDS = [
-  'movie',
-  'series',
-  'episode',
-  'artist',
-  'album',
-  'track',
-  'homevideo',
-  'photo',
-  'podcast',
-  'podcastEpisode',
-  'radio',
-  'youtubeChannel',
-  'youtube',
-  'iptv',
-  'rawClip',
-];
+import { LISTED_KINDS } from './kinds';
 
 export const SEARCH_FIELDS = [
   'all',

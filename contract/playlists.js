@@ -1,23 +1,13 @@
 import { z } from 'zod';
 import { id, moment, pageQuery, typedName } from './fields';
+import { kindsWhere } from './kinds';
 
 export const MAX_PLAYLIST_ENTRIES = 20_000;
 export const MAX_PLAYLIST_NAME_LENGTH = 100;
 export const MAX_LOOKUP_IDS = 500;
 
 /** What can be an entry. An album or a series is added as its children. */
-export const PLAYLIST_KINDS = [
-  'movie',
-  'episode',
-  'extra',
-  'homevideo',
-  'rawClip',
-  'youtube',
-  'iptv',
-  'track',
-  'podcastEpisode',
-  'radio',
-];
+export const PLAYLIST_KINDS = kindsWhere(kind => kind.plays);
 
 export const PLAYLIST_TOO_LONG = `A playlist holds up to ${MAX_PLAYLIST_ENTRIES.toLocaleString(
   'en-US',

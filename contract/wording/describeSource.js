@@ -1,6 +1,6 @@
 // The server's console loads this file as it is, so it imports no package.
 import { formatCount, formatNumber, joinFacts } from './formatText';
-import { aboutKind } from '../kinds';
+import { aboutKind, kindsWhere } from '../kinds';
 
 export const SOURCE_TYPE_NAMES = {
   movies: 'Movies',
@@ -18,15 +18,12 @@ export const LOCATION_KIND_NAMES = {
   s3: 'S3',
 };
 
+const isCounted = kind => kind.isListed && (kind.holds || kind.hasFiles);
+
+// What plays comes last: "120 photos · 2 home videos".
 const COUNTED_KINDS = [
-  'movie',
-  'series',
-  'episode',
-  'album',
-  'track',
-  'photo',
-  'homevideo',
-  'rawClip',
+  ...kindsWhere(kind => isCounted(kind) && !kind.plays),
+  ...kindsWhere(kind => isCounted(kind) && kind.plays),
 ];
 
 /** What a folder may hold on a server of this edition. */

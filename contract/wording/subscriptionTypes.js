@@ -11,7 +11,6 @@ export const ABOUT_TYPE = {
     heading: 'Podcasts',
     name: 'podcast',
     holds: 'episode',
-    kinds: ['podcast', 'podcastEpisode'],
     emptyTitle: 'No podcasts yet',
     promise:
       'New episodes arrive by themselves, and everyone keeps their own place.',
@@ -26,7 +25,6 @@ export const ABOUT_TYPE = {
   radio: {
     heading: 'Radio',
     name: 'station',
-    kinds: ['radio'],
     emptyTitle: 'No radio stations yet',
     promise: 'Stations play in the background, and show the song that is on.',
     fields: [
@@ -42,7 +40,6 @@ export const ABOUT_TYPE = {
     heading: 'IPTV',
     name: 'playlist',
     holds: 'channel',
-    kinds: ['iptv'],
     emptyTitle: 'No TV channels yet',
     promise: "Your provider's channels play here, with their programme guide.",
     fields: [
@@ -63,7 +60,6 @@ export const ABOUT_TYPE = {
     heading: 'YouTube',
     name: 'channel',
     holds: 'video',
-    kinds: ['youtubeChannel', 'youtube'],
     emptyTitle: 'No YouTube channels yet',
     promise: "A channel's videos and live broadcasts play through your server.",
     fields: [
@@ -71,7 +67,3 @@ export const ABOUT_TYPE = {
     ],
   },
 };
-
-/** The type of subscription that a kind of item comes from, if any. */
-export const typeOfKind = kind =>
-  Object.keys(ABOUT_TYPE).find(type => ABOUT_TYPE[type].kinds.includes(kind));

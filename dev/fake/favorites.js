@@ -1,4 +1,4 @@
-import { LISTED_KINDS } from '../../contract/library';
+import { LISTED_KINDS } from '../../contract/kinds';
 import { pageOf, presentItem } from './present';
 
 const GROUP_SIZE = 12;

@@ -1,20 +1,15 @@
+import { kindsWhere } from '../../contract/kinds';
+
 /**
  * A download's `keptFor` lists why it is on the phone: the ids of playlists, and
  * this where it was asked for by itself or with its season or album.
  */
 export const ITSELF = 'itself';
 
-const DOWNLOADABLE_KINDS = [
-  'movie',
-  'episode',
-  'extra',
-  'homevideo',
-  'rawClip',
-  'album',
-  'track',
-  'podcastEpisode',
-  'youtube',
-];
+// A show is downloaded episode by episode, and an album whole.
+const DOWNLOADABLE_KINDS = kindsWhere(kind =>
+  kind.holds ? !kind.isShow : kind.plays && !kind.isStation,
+);
 const UNNUMBERED = Number.MAX_SAFE_INTEGER;
 
 export const isDownloadable = ({ kind, isLive, isPlayable = true }) =>

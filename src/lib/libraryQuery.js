@@ -1,10 +1,11 @@
+import { aboutKind } from '../../contract/kinds';
+
 const SORTS = [
   { value: 'title', label: 'Title', reason: 'A to Z' },
   { value: 'added', label: 'Date added', reason: 'Latest first' },
   { value: 'year', label: 'Year', reason: 'Newest first' },
 ];
 
-const SHOT_KINDS = ['homevideo', 'photo', 'rawClip'];
 const BY_DATE_SHOT = {
   value: 'taken',
   label: 'Date shot',
@@ -13,7 +14,7 @@ const BY_DATE_SHOT = {
 
 /** The orders that a kind of item can be listed in. */
 export const sortsOf = kind =>
-  SHOT_KINDS.includes(kind) ? [BY_DATE_SHOT, ...SORTS] : SORTS;
+  aboutKind(kind).isShot ? [BY_DATE_SHOT, ...SORTS] : SORTS;
 
 export const NO_FILTERS = {
   genre: undefined,

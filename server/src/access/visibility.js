@@ -1,14 +1,8 @@
 import sql, { join, raw } from 'sql-template-tag';
+import { kindsWhere } from '../../../contract/kinds';
 
 // These never carry a rating, so lacking one is no reason to hide them.
-const KINDS_WITHOUT_RATINGS = [
-  'album',
-  'artist',
-  'track',
-  'photo',
-  'homevideo',
-  'rawClip',
-];
+const KINDS_WITHOUT_RATINGS = kindsWhere(kind => !kind.needsRating);
 
 /** In two parts, since the planner drops the second where an index settles the kind. */
 function withinAge({ ageLimit, allowUnrated }, item) {

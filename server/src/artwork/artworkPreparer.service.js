@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
+import { kindsWhere } from '../../../contract/kinds';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { foldName } from '../reading/text';
 import { ArtworkRepository } from './artwork.repository';
@@ -33,15 +34,7 @@ export class ArtworkPreparerService {
     this.enrichment.addStep({
       name: 'artwork',
       order: 20,
-      kinds: [
-        'movie',
-        'episode',
-        'extra',
-        'track',
-        'photo',
-        'homevideo',
-        'rawClip',
-      ],
+      kinds: kindsWhere(kind => kind.hasFiles),
       run: file => this.#prepareAround(file),
     });
   }

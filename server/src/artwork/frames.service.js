@@ -4,6 +4,7 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import sharp from 'sharp';
+import { aboutKind, kindsWhere } from '../../../contract/kinds';
 import { shortHash } from '../core/shortHash';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { inputArgs } from '../ffmpeg/inputArgs';
@@ -17,13 +18,10 @@ import {
 import { pictureNameIn } from '../media/versions';
 import { ArtworkRepository } from './artwork.repository';
 
-export const KINDS_WITH_FRAMES = [
-  'movie',
-  'series',
-  'episode',
-  'extra',
-  'homevideo',
-];
+/** A series takes a frame from one of its episodes. */
+export const KINDS_WITH_FRAMES = kindsWhere(
+  kind => kind.isVideoFile || aboutKind(kind.holds).isVideoFile,
+);
 
 const BOX = { maxWidth: 1920, maxHeight: 1920 };
 const TIMEOUT_MS = 90_000;

@@ -1,6 +1,6 @@
 import zip from 'lodash/zip';
 import sql from 'sql-template-tag';
-import { CHANNEL_KINDS } from '../../../contract/channels';
+import { aboutKind, kindsWhere } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { labelsOf } from '../items/labels.sql';
 import { readQuery } from '../search/readQuery';
@@ -60,8 +60,10 @@ function titled(viewer, kinds, wanted) {
     order by i.tier, i.sort_title, i.title limit ${wanted.limit}`;
 }
 
-const SHOW_KINDS = ['series', 'youtubeChannel', 'podcast'];
-const SINGLE_KINDS = [...CHANNEL_KINDS, 'album'];
+const fitsChannel = kind =>
+  kind.playsInChannels || aboutKind(kind.holds).playsInChannels;
+const SHOW_KINDS = kindsWhere(kind => fitsChannel(kind) && kind.isShow);
+const SINGLE_KINDS = kindsWhere(kind => fitsChannel(kind) && !kind.isShow);
 
 /** For each rule, `(viewer, { q, limit })` selects its `(value, label, hint, kind)`. */
 export const CHOICES = {

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { FILM_AND_TV_VIDEOS, FILM_AND_TV_WORKS } from '../../../contract/kinds';
 import { allowedFor, visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { labelsOf } from '../items/labels.sql';
@@ -36,11 +37,13 @@ export class EditorRepository {
 
   /** A series counts once, so that one long show does not decide the ranking. */
   topGenres(viewer, limit) {
-    const isWork = sql`i.kind in ('movie', 'series') and ${visibleTo(viewer)}`;
+    const isWork = sql`i.kind = any(${FILM_AND_TV_WORKS}) and ${visibleTo(
+      viewer,
+    )}`;
     return this.db.many(sql`
       select name, (
         select count(*) from items i
-        where ${playableFor(viewer)} and i.kind in ('movie', 'episode')
+        where ${playableFor(viewer)} and i.kind = any(${FILM_AND_TV_VIDEOS})
           and i.genre_keys @> top.keys
       ) as item_count
       from (

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import truncate from 'lodash/truncate';
+import { FILM_AND_TV_VIDEOS } from '../../../contract/kinds';
 import { SearchIndexerService } from '../search/searchIndexer.service';
 import { ChannelsService } from './channels.service';
 import { EditorRepository } from './editor.repository';
@@ -19,7 +20,7 @@ const KIND_CHANNELS = {
 
 const genreChannel = ({ name, itemCount }) => ({
   name: `${truncate(name, { length: 60 })} all day`,
-  rules: { kinds: ['movie', 'episode'], genres: [name] },
+  rules: { kinds: FILM_AND_TV_VIDEOS, genres: [name] },
   order: 'shuffle',
   itemCount,
 });

@@ -1,12 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
+import { WORK_KINDS } from '../../../contract/kinds';
 import { AccessService } from '../access/access.service';
 import { ArtworkService } from '../artwork/artwork.service';
 import { SearchService } from '../search/search.service';
 import { ConsoleRepository } from './console.repository';
 
-const NEWEST = { kinds: ['movie', 'series', 'album'], limit: 24 };
+const NEWEST = { kinds: WORK_KINDS, limit: 24 };
 
 function present({ artwork, chosenArtwork, ...item }) {
   const describe = ({ revision }, role) => ({

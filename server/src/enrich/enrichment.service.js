@@ -15,10 +15,7 @@ const JOB = 'enrich';
 const JOB_OPTIONS = { jobKey: JOB, queueName: JOB, priority: 10 };
 const BATCH_FILES = 32;
 const LIGHT_FILES_AT_ONCE = 2;
-const FIRST_HEAVY_ORDER = 30;
 const GIVE_WAY_MS = 15_000;
-
-const isHeavy = step => step.order >= FIRST_HEAVY_ORDER;
 
 const isOutOfReach = (error, file) =>
   error instanceof SourceOfflineError ||
@@ -61,7 +58,7 @@ export class EnrichmentService {
    * disk was full or the database was away.
    * A file on another host waits for `noteOpened`, and one that is only online
    * until it is on the disk, as the other parts of its version must be.
-   * From `order` 30 on a step is heavy: it runs alone, and playback aborts it.
+   * Steps run by `order`. One that `isHeavy` runs alone, and playback aborts it.
    */
   addStep(step) {
     this.#steps.push(step);
@@ -134,7 +131,7 @@ export class EnrichmentService {
     }
     // More than the whole pause is left where the clock has been set back.
     const leftMs = this.#heavyResumesMs - Date.now();
-    if (isHeavy(batch.step) && leftMs > 0 && leftMs <= GIVE_WAY_MS) {
+    if (batch.step.isHeavy && leftMs > 0 && leftMs <= GIVE_WAY_MS) {
       const wasWoken = place !== this.#place;
       await this.#queueJob(wasWoken ? null : new Date(this.#heavyResumesMs));
       return;
@@ -150,7 +147,7 @@ export class EnrichmentService {
       const files = await this.repository.nextBatch(
         step.name,
         place.after,
-        isHeavy(step) ? 1 : BATCH_FILES,
+        step.isHeavy ? 1 : BATCH_FILES,
       );
       if (files.length > 0) {
         return { step, files };
@@ -166,7 +163,7 @@ export class EnrichmentService {
     const batch = new AbortController();
     const abort = () => batch.abort();
     stopping.addEventListener('abort', abort);
-    this.#heavyBatch = isHeavy(step) ? batch : null;
+    this.#heavyBatch = step.isHeavy ? batch : null;
     try {
       await pLimit(LIGHT_FILES_AT_ONCE).map(files, file =>
         stopping.aborted ? null : this.#runStep(step, file, batch.signal),

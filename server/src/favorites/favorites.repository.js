@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
-import { LISTED_KINDS } from '../../../contract/library';
+import { LISTED_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { currentIdOf } from '../items/references.sql';

@@ -1,12 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { kindsWhere } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { IS_MOVING_HALF } from '../photos/photos.sql';
 
-const SINGLE_KINDS = ['movie', 'album', 'homevideo', 'youtube'];
-const KINDS_BY_PARENT = ['episode', 'podcastEpisode'];
-const KINDS_BY_FOLDER = ['photo', 'rawClip'];
+const SINGLE_KINDS = kindsWhere(kind => kind.arrives === 'alone');
+const KINDS_BY_PARENT = kindsWhere(kind => kind.arrives === 'byParent');
+const KINDS_BY_FOLDER = kindsWhere(kind => kind.arrives === 'byFolder');
 // The newest so many of a grouped kind are looked through for their groups.
 const GROUPED_WINDOW = 1200;
 const ARRIVED_TOGETHER = '7 days';

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { TIMELINE_KINDS, WORK_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { isProgressIn, playedSince } from '../items/items.sql';
-import { SUGGESTED_KINDS } from '../items/kinds';
 import { IS_MOVING_HALF } from '../photos/photos.sql';
 import { sampleOf } from '../recommendations/sample.sql';
 
@@ -30,7 +30,7 @@ export class RediscoverRepository {
             and date_part('day', taken_at) = ${day} and taken_at is not null
           offset 0
         ) i
-        where i.kind in ('photo', 'homevideo') and not ${IS_MOVING_HALF}
+        where i.kind = any(${TIMELINE_KINDS}) and not ${IS_MOVING_HALF}
           and ${visibleTo(viewer)}
       ) memories
       where year < ${year} and place <= ${MEMORIES_PER_YEAR}
@@ -48,7 +48,7 @@ export class RediscoverRepository {
         select p.watched_at from progress p
         where ${isProgressIn(viewer, sql`i.id`)}
       )
-      from unnest(${SUGGESTED_KINDS}::text[]) wanted,
+      from unnest(${WORK_KINDS}::text[]) wanted,
         ${sampleOf(sql`wanted`, condition, { pivot, limit })} i`);
   }
 }

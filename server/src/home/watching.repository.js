@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { kindsWhere } from '../../../contract/kinds';
 import { BEGUN_AFTER_SEC } from '../../../contract/progressRules';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
@@ -11,7 +12,11 @@ import {
   playingOrder,
   watchedBy,
 } from '../items/items.sql';
-import { RESUMABLE_KINDS } from '../items/kinds';
+
+// A song or a live stream is not worth coming back to in the middle.
+const RESUMABLE_KINDS = kindsWhere(
+  kind => kind.plays && !kind.isMusic && !kind.isStation,
+);
 
 const RECENT_PLAYS = 1500;
 

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { FILM_AND_TV_VIDEOS } from '../../../contract/kinds';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { MediaService } from '../media/media.service';
 import { agreedMarkers } from './agreedMarkers';
@@ -35,12 +36,13 @@ export class IntrosService {
     this.enrichment.addStep({
       name: 'chapters',
       order: 25,
-      kinds: ['movie', 'episode'],
+      kinds: FILM_AND_TV_VIDEOS,
       run: file => this.#settleMarkers([file.versionId]),
     });
     this.enrichment.addStep({
       name: 'intros',
       order: 40,
+      isHeavy: true,
       kinds: ['episode'],
       run: (file, signal) => this.#matchWithSeason(file, signal),
     });

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sumBy from 'lodash/sumBy';
+import { aboutKind } from '../../../contract/kinds';
 import { markersOf } from '../intros/markersOf';
 import { MediaRepository } from '../media/media.repository';
 import { MediaService } from '../media/media.service';
@@ -7,7 +8,6 @@ import { SubtitleTracksService } from '../subtitles/subtitleTracks.service';
 
 // Enough for a disk that is awake. One that is asleep must not hold up browsing.
 const PROBE_WAIT_MS = 1200;
-const KINDS_WITH_TRACKS = ['movie', 'episode', 'extra', 'homevideo'];
 
 const NO_MARKERS = {
   introStartSec: null,
@@ -68,7 +68,7 @@ export class ItemMediaService {
 
   /** The version, probed if that is quick; or null. */
   #open(item, version) {
-    if (!KINDS_WITH_TRACKS.includes(item.kind)) {
+    if (!aboutKind(item.kind).isVideoFile) {
       return null;
     }
     // Looking at an item must not make a sync client download it.

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import unionBy from 'lodash/unionBy';
+import { aboutKind } from '../../../contract/kinds';
 import { AccessService } from '../access/access.service';
 import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
 import { episodeToPlay } from './episodeToPlay';
 import { ItemMediaService } from './itemMedia.service';
 import { ItemsRepository } from './items.repository';
 import { ItemSummariesService } from './itemSummaries.service';
-import { CHILD_KIND, SUBSCRIBED_SHOW_KINDS } from './kinds';
 
 // An item in full has every field of a MediaItem, whatever its kind.
 const UNSET_FIELDS = {
@@ -80,7 +80,7 @@ export class ItemsService {
     ]);
     const [children, extras, [follower = null]] =
       await this.summaries.describeLists(viewer, lists);
-    const isContainer = item.kind in CHILD_KIND || item.kind === 'artist';
+    const isContainer = aboutKind(item.kind).holds || item.kind === 'artist';
     return {
       ...(isContainer && { children }),
       extras,
@@ -89,14 +89,14 @@ export class ItemsService {
   }
 
   #childrenOf(viewer, item, maxEpisodes) {
-    if (SUBSCRIBED_SHOW_KINDS.includes(item.kind)) {
+    const { holds, subscription } = aboutKind(item.kind);
+    if (holds && subscription) {
       return this.repository.newestChildren(viewer, item.id, maxEpisodes);
     }
     if (item.kind === 'artist') {
       return this.repository.albumsOf(viewer, item.id);
     }
-    const kind = CHILD_KIND[item.kind];
-    return kind ? this.repository.children(viewer, item.id, kind) : [];
+    return holds ? this.repository.children(viewer, item.id, holds) : [];
   }
 
   async #followersOf(viewer, { id, kind }) {

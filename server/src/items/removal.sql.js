@@ -1,7 +1,10 @@
 import sql from 'sql-template-tag';
+import { kindsWhere } from '../../../contract/kinds';
 
 // What removed sources and subscriptions share. `isOwn` is the condition for an
 // item `i` of theirs.
+
+const COUNTED_KINDS = kindsWhere(kind => kind.media && kind.isListed);
 
 /** A conversion that is under way for a download stops once its row is gone. */
 export const dropPreparedDownloads = isOwn => sql`
@@ -16,8 +19,7 @@ export function keptWith(isOwn, folderCorrections = 0) {
   const ownIds = sql`(select id from items i where ${isOwn})`;
   return sql`(
     select json_build_object(
-      'items', count(*) filter (where
-        kind not in ('series', 'album', 'artist', 'extra', 'podcast', 'youtubeChannel')),
+      'items', count(*) filter (where kind = any(${COUNTED_KINDS})),
       'played', (
         select count(*) from (select item_id from progress union select item_id from history) played
         where item_id in ${ownIds}),

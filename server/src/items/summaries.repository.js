@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { watchedBy } from './items.sql';
-import { CHILD_KIND } from './kinds';
 
 // Making a Date for each item, only to write it out again, slows a long list.
 const ADDED_AT_AS_JSON = sql`
@@ -46,7 +46,7 @@ export class SummariesRepository {
           select created_at from favorites
           where profile_id = ${profileId} and item_id = i.id
         ) as favorited_at,
-        case when i.kind = any(${Object.keys(CHILD_KIND)})
+        case when i.kind = any(${PARENT_KINDS})
           then ${allChildrenWatched(viewer)}
           else p.watched_at is not null
         end as is_watched

@@ -1,10 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
-import { LISTED_KINDS } from '../../../contract/library';
+import { aboutKind, LISTED_KINDS, PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { watchedBy } from '../items/items.sql';
-import { CHILD_KIND } from '../items/kinds';
 import { labelsOf } from '../items/labels.sql';
 import { SORTS } from './sorts.sql';
 
@@ -17,9 +16,9 @@ function isUnwatched(viewer, kind) {
     offset 0
   )`;
   if (kind) {
-    return kind in CHILD_KIND ? anyChild : itself;
+    return aboutKind(kind).holds ? anyChild : itself;
   }
-  return sql`case when i.kind = any(${Object.keys(CHILD_KIND)})
+  return sql`case when i.kind = any(${PARENT_KINDS})
     then ${anyChild} else ${itself} end`;
 }
 

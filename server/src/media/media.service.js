@@ -7,6 +7,7 @@ import {
 import { setTimeout as sleep } from 'node:timers/promises';
 import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
+import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { LocationsService } from '../locations/locations.service';
@@ -67,7 +68,7 @@ export class MediaService {
     this.enrichment.addStep({
       name: 'probe',
       order: 10,
-      kinds: ['movie', 'episode', 'extra', 'homevideo'],
+      kinds: VIDEO_FILE_KINDS,
       run: file => this.probeFile(file),
     });
   }

@@ -1,11 +1,12 @@
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { TIMELINE_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { sortOn } from '../library/sorts.sql';
 
 /** The photos that the viewer may see, with the clips that lie among them. */
 export const shotsOf = viewer => sql`(
-  i.kind in ('photo', 'homevideo') and i.timeline_day is not null
+  i.kind = any(${TIMELINE_KINDS}) and i.timeline_day is not null
   and (
     i.kind = 'photo'
     or i.source_id = any(array(select id from sources where type = 'photos'))

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import range from 'lodash/range';
 import pLimit from 'p-limit';
+import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
 import { TicketsService } from '../access/tickets.service';
 import { DerivedFilesService } from '../derived/derivedFiles.service';
 import { EarlyWork } from '../derived/earlyWork';
@@ -44,7 +45,8 @@ export class PreviewsService {
     this.enrichment.addStep({
       name: 'previews',
       order: 50,
-      kinds: ['movie', 'episode', 'extra', 'homevideo'],
+      isHeavy: true,
+      kinds: VIDEO_FILE_KINDS,
       run: async ({ itemId, versionId }, signal) =>
         this.#makeAll(await this.media.open(itemId, versionId), signal),
     });

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import partition from 'lodash/partition';
 import sql from 'sql-template-tag';
+import { aboutKind } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { CHILD_KIND } from '../items/kinds';
 
 const COLUMNS = sql`position_sec, finished, watched_at, unwatched_at, dismissed,
   set_aside_sec, last_mark, updated_at`;
@@ -24,12 +24,13 @@ export class ProgressRepository {
 
   /** The item's own id or, for a series, an album or a podcast, its children's. */
   async playableIdsOf(viewer, { id, kind }) {
-    if (!(kind in CHILD_KIND)) {
+    const { holds } = aboutKind(kind);
+    if (!holds) {
       return [id];
     }
     const children = await this.db.many(sql`
       select i.id from items i
-      where i.parent_id = ${id} and i.kind = ${CHILD_KIND[kind]}
+      where i.parent_id = ${id} and i.kind = ${holds}
         and ${visibleTo(viewer)}`);
     return children.map(child => child.id);
   }

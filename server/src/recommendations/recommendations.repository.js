@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { WORK_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId, playedSince } from '../items/items.sql';
-import { SUGGESTED_KINDS } from '../items/kinds';
 import { itemsMatching } from '../search/search.sql';
 import { sampleOf } from './sample.sql';
 
@@ -35,7 +35,7 @@ export class RecommendationsRepository {
   workOf(viewer, { id, parentId }) {
     return this.db.one(sql`
       select ${WORK_COLUMNS}, i.people from items i
-      where i.id = ${parentId ?? id} and i.kind = any(${SUGGESTED_KINDS})
+      where i.id = ${parentId ?? id} and i.kind = any(${WORK_KINDS})
         and ${visibleTo(viewer)}`);
   }
 
@@ -66,7 +66,7 @@ export class RecommendationsRepository {
         select ${WORK_COLUMNS}, i.people, works.at, works.was_played,
           row_number() over (partition by i.kind order by works.at desc, i.id) as place
         from works, ${itemWithId(sql`works.id`)}
-        where i.kind = any(${SUGGESTED_KINDS}) and ${visibleTo(viewer)}
+        where i.kind = any(${WORK_KINDS}) and ${visibleTo(viewer)}
       ) seeds
       where place <= ${SEEDS_PER_KIND} order by kind = 'album', at desc, id`);
   }

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import unionBy from 'lodash/unionBy';
 import uniq from 'lodash/uniq';
+import { WORK_KINDS } from '../../../contract/kinds';
 import { AccessService } from '../access/access.service';
 import { ItemSummariesService } from '../items/itemSummaries.service';
-import { SUGGESTED_KINDS } from '../items/kinds';
 import { SearchIndexerService } from '../search/searchIndexer.service';
 import { chooseRecommendations } from './chooseRecommendations';
 import { mostLike } from './likeness';
@@ -44,7 +44,7 @@ export class RecommendationsService {
   /** `[{ id, reason }]` from the profile's own history and favorites. */
   async forViewer(viewer, { pivot, limit }) {
     const seeds = (await this.repository.seeds(viewer)).map(withTraits);
-    const scope = { kinds: SUGGESTED_KINDS, onlyNew: true, pivot };
+    const scope = { kinds: WORK_KINDS, onlyNew: true, pivot };
     let candidates = await this.#candidates(viewer, seeds, scope);
     const isNarrow = seeds.length > 0 && candidates.length < limit * 2;
     if (isNarrow) {

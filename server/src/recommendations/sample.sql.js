@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
+import { WORK_KINDS } from '../../../contract/kinds';
 import { itemWithId } from '../items/items.sql';
-import { SUGGESTED_KINDS } from '../items/kinds';
 
 /**
  * Up to `limit` items `i` of a kind that meet `condition`, reading on from the id
@@ -11,7 +11,7 @@ export function sampleOf(kind, condition, { pivot, limit }) {
   // Only the list of kinds tells the planner that it may use `items_to_sample`.
   const run = range => sql`(
     select id from items
-    where kind = ${kind} and kind = any(${SUGGESTED_KINDS}) and ${range}
+    where kind = ${kind} and kind = any(${WORK_KINDS}) and ${range}
     order by id
   )`;
   return sql`lateral (

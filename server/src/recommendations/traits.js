@@ -1,3 +1,4 @@
+import { aboutKind, kindsWhere } from '../../../contract/kinds';
 import { folderOf, nameOf } from '../core/paths';
 import { isVariousArtists } from '../reading/artistCredits';
 import { anyOf, exactly, startingWith } from '../search/tsquery';
@@ -12,8 +13,10 @@ const PLAIN_FOLDER =
   /^(?:\P{L}*|.|.-.|movies?|films?|tv|(?:tv )?(?:shows|series)|music|albums|videos?)$/iu;
 
 /** The kinds that can be like a work: music with music, and video with video. */
-export const kindsLike = ({ kind }) =>
-  kind === 'album' ? ['album'] : ['movie', 'series'];
+export const kindsLike = work =>
+  kindsWhere(
+    kind => kind.isWork && kind.isMusic === aboutKind(work.kind).isMusic,
+  );
 
 /** The words that a title shares with its sequels: "Tide II: Ebb" gives ['tide']. */
 function stemOf(title) {

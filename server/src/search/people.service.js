@@ -1,5 +1,6 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import uniq from 'lodash/uniq';
+import { kindsWhere } from '../../../contract/kinds';
 import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
 import { ItemSummariesService } from '../items/itemSummaries.service';
 import { SearchRepository } from './search.repository';
@@ -7,7 +8,11 @@ import { SearchIndexerService } from './searchIndexer.service';
 import { exactly } from './tsquery';
 import { squash } from './words';
 
-const CREDITED_KINDS = ['movie', 'series', 'album', 'homevideo', 'episode'];
+// Episodes come last, since there may be hundreds.
+const CREDITED_KINDS = [
+  ...kindsWhere(kind => kind.hasCredits && !kind.isEpisode),
+  ...kindsWhere(kind => kind.hasCredits && kind.isEpisode),
+];
 const MAX_CREDITS = 2000;
 
 @Injectable()

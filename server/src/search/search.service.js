@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { LISTED_KINDS } from '../../../contract/library';
+import { LISTED_KINDS } from '../../../contract/kinds';
 import { ItemSummariesService } from '../items/itemSummaries.service';
 import { matchedText } from './matchedText';
 import { readQuery } from './readQuery';

@@ -1,11 +1,10 @@
-import { SUGGESTED_KINDS } from '../items/kinds';
+import { aboutKind, WORK_KINDS } from '../../../contract/kinds';
 import { folderOf } from '../core/paths';
 import { isUnspaced, squash, withoutArticle, wordsOf } from './words';
 
 const MAX_TEXT_LENGTH = 4000;
 // A tsvector holds 1 MB at most.
 const MAX_TERMS = 3000;
-const KINDS_NAMED_BY_FOLDER = ['photo', 'homevideo', 'rawClip'];
 
 /** Each field's letter in the index. The capitals hold whole names, not words. */
 const CODES = {
@@ -49,7 +48,7 @@ export function textsOf(item) {
       ...item.people.filter(person => !isActor(person)).map(nameOf),
       item.seriesTitle,
       item.collection,
-      KINDS_NAMED_BY_FOLDER.includes(item.kind) ? item.folder : null,
+      aboutKind(item.kind).isShot ? item.folder : null,
     ],
     description: [item.description],
   };
@@ -60,7 +59,7 @@ const wholeNamesOf = item => ({
   person: [...item.people.map(nameOf), ...item.artists],
   collection: [item.collection],
   folder:
-    item.folder && SUGGESTED_KINDS.includes(item.kind)
+    item.folder && WORK_KINDS.includes(item.kind)
       ? [item.folder, folderOf(item.folder)]
       : [],
 });

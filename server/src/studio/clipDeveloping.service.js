@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { kindsWhere } from '../../../contract/kinds';
 import { OriginalsService } from '../artwork/originals.service';
 import { Log } from '../core/log';
 import { EnrichmentService } from '../enrich/enrichment.service';
@@ -57,7 +58,8 @@ export class ClipDevelopingService {
     this.enrichment.addStep({
       name: 'proxy',
       order: 30,
-      kinds: ['rawClip'],
+      isHeavy: true,
+      kinds: kindsWhere(kind => kind.isRaw),
       run: async ({ itemId }, signal) => {
         const clip = await this.clipOf(itemId);
         if (await this.#canDevelop(clip)) {

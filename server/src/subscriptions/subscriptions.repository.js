@@ -1,11 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { kindsWhere } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { SealedAddressesService } from './sealing/sealedAddresses.service';
 
-const PLAYABLE_KINDS = ['podcastEpisode', 'radio', 'iptv', 'youtube'];
-const KINDS_THAT_STAND_FOR_ONE = ['podcast', 'radio', 'youtubeChannel'];
+const PLAYABLE_KINDS = kindsWhere(kind => kind.subscription && kind.plays);
+const KINDS_THAT_STAND_FOR_ONE = kindsWhere(kind => kind.isWholeSubscription);
 
 @Injectable()
 @Dependencies(Database, SealedAddressesService)

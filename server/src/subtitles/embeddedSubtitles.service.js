@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
+import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
 import { DerivedFilesService } from '../derived/derivedFiles.service';
 import { EarlyWork } from '../derived/earlyWork';
 import { EnrichmentService } from '../enrich/enrichment.service';
@@ -59,7 +60,8 @@ export class EmbeddedSubtitlesService {
     this.enrichment.addStep({
       name: 'subtitles',
       order: 45,
-      kinds: ['movie', 'episode', 'extra', 'homevideo'],
+      isHeavy: true,
+      kinds: VIDEO_FILE_KINDS,
       run: async ({ itemId, versionId }, signal) =>
         this.#extractAll(await this.media.open(itemId, versionId), signal),
     });

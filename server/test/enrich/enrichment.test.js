@@ -18,6 +18,7 @@ describe('enriching', () => {
       enrichment.addStep({
         name,
         order,
+        isHeavy: name === 'heavy',
         kinds: ['homevideo'],
         run(file, signal) {
           runs.push(`${name} ${file.path}`);

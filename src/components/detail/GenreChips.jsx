@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { aboutKind } from '../../../contract/kinds';
 import {
   useChosenSegment,
   useChosenTab,
@@ -7,8 +8,6 @@ import {
 import { NO_FILTERS } from '../../lib/libraryQuery';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
-
-const LISTED_BY_GENRE = ['movie', 'series', 'homevideo', 'podcast', 'youtube'];
 
 /** An item's genres. A tap shows that genre in the Library, for the kinds that it can. */
 export function GenreChips({ item }) {
@@ -32,7 +31,7 @@ export function GenreChips({ item }) {
           key={genre}
           label={genre}
           onPress={
-            LISTED_BY_GENRE.includes(kind) ? () => browse(genre) : undefined
+            aboutKind(kind).isBrowsedByGenre ? () => browse(genre) : undefined
           }
         />
       ))}

@@ -1,5 +1,4 @@
 import { aboutKind } from '../../../contract/kinds';
-import { typeOfKind } from '../../../contract/wording/subscriptionTypes';
 import { activeFiltersOf, NO_FILTERS } from '../../lib/libraryQuery';
 import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
 import { ViewStates } from '../ui/ViewStates';
@@ -9,7 +8,7 @@ import { NoMedia } from './NoMedia';
 /** Why a segment has nothing in it: its filters, or the server's folders or subscriptions. */
 export function LibraryEmpty({ choices: { selection, change }, facets }) {
   const { plural } = aboutKind(selection.kind);
-  const subscriptionType = typeOfKind(selection.kind);
+  const subscriptionType = aboutKind(selection.kind).subscription;
 
   if (activeFiltersOf(selection).length > 0) {
     return <NoMatches plural={plural} onClear={() => change(NO_FILTERS)} />;

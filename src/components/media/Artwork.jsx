@@ -21,7 +21,7 @@ export function Artwork({
   height = heightOf(shape, width),
   radius = shapes[shape].radius,
   url = pictureUrlOf(item, shape),
-  fit = aboutKind(item.kind).hasLogo ? 'contain' : 'cover',
+  fit = aboutKind(item.kind).isStation ? 'contain' : 'cover',
   blur,
   style,
   children,

@@ -1,9 +1,10 @@
+import { kindsWhere } from '../../../contract/kinds';
 import { PLAYLIST_KINDS } from '../../../contract/playlists';
 import { fetchItem } from '../../api/items';
 import { openSheet } from '../../stores/sheets';
 import { AddToPlaylistSheet } from './AddToPlaylistSheet';
 
-const ADDED_AS_CHILDREN = ['album', 'series'];
+const ADDED_AS_CHILDREN = kindsWhere(kind => kind.holds && !kind.subscription);
 
 const idsOf = items => items.map(item => item.id);
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
+import { kindsWhere } from '../../../contract/kinds';
 import { space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { Txt } from '../ui/Txt';
@@ -16,7 +16,7 @@ export function SourceSummary({
   isLarge = false,
   style,
 }) {
-  const [kind] = ABOUT_TYPE[type].kinds;
+  const [kind] = kindsWhere(({ subscription }) => subscription === type);
   return (
     <View style={[styles.row, style]}>
       <Artwork

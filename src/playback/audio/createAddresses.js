@@ -1,10 +1,14 @@
+import { aboutKind } from '../../../contract/kinds';
 import { fetchTrackAddresses } from '../../api/music';
 import { startPlayback } from '../../api/playback';
 
 // Addresses last 24 hours. Half of that leaves time for the longest track.
 const RENEW_AFTER_MS = 12 * 60 * 60_000;
 
-const isRecording = item => ['track', 'podcastEpisode'].includes(item.kind);
+function isRecording(item) {
+  const { media, isStation } = aboutKind(item.kind);
+  return media === 'audio' && !isStation;
+}
 
 /** The one part of the audio player that knows where an item's sound comes from. */
 export function createAddresses({ platform, client, session, downloads }) {

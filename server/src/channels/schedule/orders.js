@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import { aboutKind } from '../../../../contract/kinds';
 
 /** Weaves groups into one list, by `placeOf(group)(index)` of each item. */
 function weave(groups, placeOf) {
@@ -25,10 +26,8 @@ function shuffled(items, { last, random }) {
     : round;
 }
 
-const SERIAL_KINDS = ['episode', 'youtube', 'podcastEpisode'];
-
 const strandOf = item =>
-  SERIAL_KINDS.includes(item.kind) ? item.parentId : item.kind;
+  aboutKind(item.kind).isEpisode ? item.parentId : item.kind;
 
 /** Each series, and each other kind, keeps the pool's order and takes its turn. */
 function inTurns(items, { pool, last }) {

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { PARENT_KINDS } from '../../../../contract/kinds';
 import { itemColumnsOf, uncorrected } from './itemColumns.sql';
 import { storableJson } from './storableJson';
 
@@ -70,7 +71,7 @@ export class KnownRows {
       )
       select i.id, ${itemColumnsOf('i')},
         case when i.kind = 'artist' then not i.missing
-          when i.kind in ('series', 'album') then exists (
+          when i.kind = any(${PARENT_KINDS}) then exists (
             select from items child
             where child.parent_id = i.id and child.kind <> 'extra'
               and ${hasSettledFile(sql`child.id`)} offset 0)

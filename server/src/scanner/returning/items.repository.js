@@ -1,11 +1,12 @@
 import sql from 'sql-template-tag';
+import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
 import { nameOf } from '../../core/paths';
 import { AGE_UNTIL_READ } from '../../reading/ageRatings';
 import { takeOver } from '../tidying/merges.sql';
 
 // A film or an episode is the same work under its name, whatever its file holds.
 const WORK_KEY = sql`
-  case when i.kind in ('movie', 'episode') then i.kind || i.match_key end`;
+  case when i.kind = any(${FILM_AND_TV_VIDEOS}) then i.kind || i.match_key end`;
 
 const FILES = sql`
   select f.source_id, f.path, f.size, f.modified_ms, f.partial_hash, i.id as item_id,

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { FILM_AND_TV_WORKS } from '../../../../contract/kinds';
 import { Database } from '../../core/database';
 import { handDownRatings } from '../../edits/seasonRatings.sql';
 import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
@@ -21,7 +22,7 @@ export class DetailsRepository {
       with by_folder as materialized (
         select jsonb_object_agg(folder, id) as ids from (
           select folder, (array_agg(id))[1] as id from items
-          where source_id = ${sourceId} and kind in ('movie', 'series')
+          where source_id = ${sourceId} and kind = any(${FILM_AND_TV_WORKS})
             and not missing and folder is not null
           group by folder having count(*) = 1
         ) alone

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { kindsWhere, PARENT_KINDS } from '../../../../contract/kinds';
 import { Database } from '../../core/database';
 import { byIndex } from '../byIndex.sql';
 
@@ -20,7 +21,7 @@ export class LossesRepository {
   refreshMissingPlayables(sourceId) {
     return this.#followFiles(
       sourceId,
-      sql`kind not in ('series', 'album', 'artist', 'extra')`,
+      sql`kind = any(${kindsWhere(kind => kind.hasFiles && kind.isListed)})`,
     );
   }
 
@@ -31,7 +32,7 @@ export class LossesRepository {
   refreshMissingParents(sourceId) {
     return this.db.run(sql`
       update items i set missing = not missing
-      where source_id = ${sourceId} and kind in ('series', 'album')
+      where source_id = ${sourceId} and kind = any(${PARENT_KINDS})
         and missing = exists (
           select from items child
           where child.parent_id = i.id and not child.missing

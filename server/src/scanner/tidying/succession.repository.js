@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { kindsWhere } from '../../../../contract/kinds';
 import { Database } from '../../core/database';
 import { byIndex } from '../byIndex.sql';
 import { presentFilesOf } from './losses.repository';
@@ -10,7 +11,7 @@ const IS_GONE = sql`old.missing and old.match_key is not null`;
 
 // The items of a source that was removed are missing while their files are not.
 const HAS_LOST_ITS_FILES = sql`
-  old.kind not in ('series', 'album', 'artist')
+  old.kind = any(${kindsWhere(kind => kind.hasFiles)})
   and not exists (${presentFilesOf(sql`old.id`)})`;
 
 const HAS_LOST_ITS_CHILDREN = sql`

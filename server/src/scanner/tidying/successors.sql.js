@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
 
 const yearIn = key => sql`substring(${raw(key)} from '[|]([0-9]{4})(?:[|]|$)')`;
 
@@ -26,7 +27,7 @@ const withItsNameElsewhere = sql`
     where source_id = s.id and kind = old.kind and match_key = old.match_key
     offset 0
   ) i
-  where old.kind in ('movie', 'episode')`;
+  where old.kind = any(${FILM_AND_TV_VIDEOS})`;
 
 // A better copy's name often gains a year or a database id, which changes its
 // key. The length tells it from a remake, with room for PAL's 4% of speed.
@@ -46,7 +47,7 @@ const withAFullerName = sql`
         when 'episode' then substring(old.match_key from '[|][^|]*$') else '' end
     offset 0
   ) i
-  where old.kind in ('movie', 'episode')
+  where old.kind = any(${FILM_AND_TV_VIDEOS})
     and abs(i.duration_sec - old.duration_sec) <= old.duration_sec * 0.05`;
 
 const withItsPlaceOnTheAlbum = sql`

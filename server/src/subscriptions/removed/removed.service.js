@@ -4,6 +4,7 @@ import find from 'lodash/find';
 import intersection from 'lodash/intersection';
 import pull from 'lodash/pull';
 import pLimit from 'p-limit';
+import { kindsWhere } from '../../../../contract/kinds';
 import { UploadsService } from '../../artwork/uploads.service';
 import { namesHomeHost } from '../../fetching/addresses';
 import { NotAtHomeError } from '../../fetching/sourceError';
@@ -13,13 +14,6 @@ import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { SubscriptionsRepository } from '../subscriptions.repository';
 import { RemovedSubscriptionsRepository } from './removed.repository';
 import { findTwin } from './twins';
-
-const ENTRY_KINDS = {
-  podcast: 'podcastEpisode',
-  radio: 'radio',
-  iptv: 'iptv',
-  youtube: 'youtube',
-};
 
 const notRemoved = () =>
   new NotFoundException('That subscription is not among the removed ones.');
@@ -144,7 +138,10 @@ export class RemovedSubscriptionsService {
   #withEntries(subscriptions) {
     const addEntries = async subscription => {
       const { id, type } = subscription;
-      const known = await this.items.known(id, ENTRY_KINDS[type]);
+      const [entryKind] = kindsWhere(
+        kind => kind.subscription === type && kind.plays,
+      );
+      const known = await this.items.known(id, entryKind);
       return {
         ...subscription,
         entries: known.map(({ matchKey, feedEntry }) => ({
