@@ -5,7 +5,7 @@ const { bundle } = require('./bundle');
 const PROGRAMS = {
   server: 'server/src/runServer.js',
   restore: 'server/src/backup/runRestore.js',
-  confirm: 'server/src/backup/runConfirm.js',
+  confirm: 'server/src/pairing/runConfirm.js',
   scanWorker: 'server/src/scanner/child/main.js',
   folderWatcher: 'server/src/scanner/watching/main.js',
   heicWorker: 'server/src/artwork/heicWorker.js',

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { currentIdOf } from '../items/references.sql';
+import { currentIdOf } from './currentIds.sql';
 import { allowedFor } from './visibility';
 
 const EDITION_LIMITS = sql`

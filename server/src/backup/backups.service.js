@@ -17,7 +17,7 @@ import {
   backupFoldersOf,
   isBackupFolderChosen,
   usualBackupFolder,
-} from './backupFolders';
+} from '../core/backupFolders';
 import { findBackups, withServerName } from './foundBackups';
 import { TablesRepository } from './tables.repository';
 import { writeBackup } from './writeBackup';

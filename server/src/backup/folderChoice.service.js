@@ -14,7 +14,7 @@ import { isWithin } from '../core/paths';
 import { FoldersService } from '../sources/folders.service';
 import { OverlapsService } from '../sources/overlaps.service';
 import { makeFolder } from './backupFolder';
-import { saveChosenFolder, usualBackupFolder } from './backupFolders';
+import { saveChosenFolder, usualBackupFolder } from '../core/backupFolders';
 
 const SUGGESTED_NAME = 'Porchlight backups';
 

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { CHANNEL_KINDS } from '../../../contract/channels';
+import { currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId } from '../items/items.sql';
-import { currentIdsOf } from '../items/references.sql';
 import { matching } from './rules.sql';
 
 const COLUMNS = sql`id, number, name, rules, play_order as "order", schedule_epoch`;

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { currentIdOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId } from '../items/items.sql';
-import { currentIdOf } from '../items/references.sql';
 
 @Injectable()
 @Dependencies(Database)

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { LISTED_KINDS } from '../../../contract/kinds';
+import { currentIdOf } from '../access/currentIds.sql';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { currentIdOf } from '../items/references.sql';
 
 const favoritesOf = (viewer, kind) => sql`
   favorites f join items i on i.id = f.item_id

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { PLAYLIST_KINDS } from '../../../contract/playlists';
+import { currentIdOf, currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor, visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { itemWithId } from '../items/items.sql';
-import { currentIdOf, currentIdsOf } from '../items/references.sql';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;

@@ -8,7 +8,7 @@ import omitBy from 'lodash/omitBy';
 import { createLocation } from '../locations/createLocation';
 import { isLocationError, reasonFor } from '../core/locationErrors';
 import { LoginsService } from '../locations/logins.service';
-import { placeOf, HOSTED_KINDS } from './hostedKinds';
+import { placeOf, HOSTED_KINDS } from '../locations/hostedKinds';
 
 /** WebDAV folders and S3 buckets, for an owner who is entering one. */
 @Injectable()

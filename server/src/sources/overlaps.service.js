@@ -2,11 +2,11 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
 import isEqual from 'lodash/isEqual';
-import { backupFoldersOf } from '../backup/backupFolders';
+import { backupFoldersOf } from '../core/backupFolders';
 import { Config } from '../core/config';
 import { LoginsService } from '../locations/logins.service';
 import { isWithin } from '../core/paths';
-import { isHostedKind, placeOf } from './hostedKinds';
+import { isHostedKind, placeOf } from '../locations/hostedKinds';
 import { SourcesRepository } from './sources.repository';
 
 const THIS_COMPUTER = 'this computer';

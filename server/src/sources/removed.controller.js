@@ -10,7 +10,7 @@ import { ForOwner } from '../access/marks';
 import { NeedsHome } from '../access/needsHome';
 import { Args, IdParam } from '../http/args';
 import { Caller } from '../http/caller';
-import { asToldTo } from './describeLocation';
+import { asToldTo } from '../locations/describeLocation';
 import { RemovedSourcesService } from './removed.service';
 
 @Controller('removed-sources')

@@ -8,7 +8,10 @@ import {
   untickEverywhere,
 } from '../items/removal.sql';
 import { lockMerges } from '../scanner/tidying/merges.sql';
-import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
+import {
+  FORGET_SPENT_LOGINS,
+  isAwaitingReturn,
+} from '../scanner/returning/removed.sql';
 
 const fileCountOf = sourceId =>
   sql`(select count(*) from files where source_id = ${sourceId} and not missing)`;

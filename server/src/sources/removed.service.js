@@ -1,6 +1,6 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { UploadsService } from '../artwork/uploads.service';
-import { describeLocation } from './describeLocation';
+import { describeLocation } from '../locations/describeLocation';
 import { RemovedSourcesRepository } from './removed.repository';
 import { SourcesService } from './sources.service';
 

@@ -20,7 +20,7 @@ import { ForOwner } from '../access/marks';
 import { NeedsHome } from '../access/needsHome';
 import { Args, IdParam } from '../http/args';
 import { Caller } from '../http/caller';
-import { asToldTo } from './describeLocation';
+import { asToldTo } from '../locations/describeLocation';
 import { FoldersService } from './folders.service';
 import { SourcesService } from './sources.service';
 

@@ -11,10 +11,13 @@ import { IdentityService } from '../identity/identity.service';
 import { readCursor, writeCursor } from '../items/cursors';
 import { LocationsService } from '../locations/locations.service';
 import { ScannerService } from '../scanner/scanner.service';
-import { describeLocation, nameOfLocation } from './describeLocation';
+import {
+  describeLocation,
+  nameOfLocation,
+} from '../locations/describeLocation';
 import { FoldersService } from './folders.service';
 import { OverlapsService } from './overlaps.service';
-import { isHostedKind, HOSTED_KINDS } from './hostedKinds';
+import { isHostedKind, HOSTED_KINDS } from '../locations/hostedKinds';
 import { HostsService } from './hosts.service';
 import { RemovedSourcesRepository } from './removed.repository';
 import { SourcesRepository } from './sources.repository';

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
-import { holdsBackNewItems } from '../../sources/removed.sql';
+import { holdsBackNewItems } from '../returning/removed.sql';
 import { byIndex } from '../byIndex.sql';
 import {
   itemColumns,

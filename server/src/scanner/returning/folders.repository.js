@@ -1,9 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { untickEverywhere } from '../../items/removal.sql';
-import {
-  FORGET_SPENT_LOGINS,
-  isAwaitingReturn,
-} from '../../sources/removed.sql';
+import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
 
 // Stands for the children's limits in a household that has set none yet.
 const OLDEST_CHILD_AGE = 12;

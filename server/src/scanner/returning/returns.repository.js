@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
-import { isAwaitingReturn } from '../../sources/removed.sql';
+import { isAwaitingReturn } from './removed.sql';
 import { lockMerges } from '../tidying/merges.sql';
 import { FolderRows } from './folders.repository';
 import { ReturningItems } from './items.repository';

@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { describeLocation } from '../../sources/describeLocation';
+import { describeLocation } from '../../locations/describeLocation';
 import { findFolder, fullPathOf, isUnder } from './findFolder';
 import { followChannels, followCorrections } from './followFolders';
 import { pairFiles, pairParents } from './pairFiles';

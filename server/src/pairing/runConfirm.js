@@ -2,7 +2,7 @@ import { readSettings } from '../core/config';
 import { Database } from '../core/database';
 import { databaseSetupError } from '../core/migrate';
 import { exitWith, SetupError } from '../core/setupError';
-import { DevicesRepository } from '../pairing/devices.repository';
+import { DevicesRepository } from './devices.repository';
 
 const ADVICE = [
   'These phones wait. Confirm only those that the household still has.',

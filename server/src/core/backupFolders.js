@@ -2,8 +2,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
-import { writeWhole } from '../core/writeWhole';
-import { exists } from '../core/files';
+import { writeWhole } from './writeWhole';
+import { exists } from './files';
 
 // One folder a line, the latest choice first. It lies in the data folder, since
 // it is needed most when the database is gone.
