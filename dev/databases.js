@@ -15,9 +15,9 @@ export function databaseUrlFor(name) {
   return url.href;
 }
 
-async function runOnce(databaseUrl, query) {
+function runOnce(databaseUrl, query) {
   const db = new Database(databaseUrl, console);
-  await db.run(query).finally(() => db.close());
+  return db.many(query).finally(() => db.close());
 }
 
 const administer = query =>
@@ -31,6 +31,16 @@ export const createDatabase = (name, options = sql`encoding 'UTF8'`) =>
   administer(
     sql`create database ${quoted(name)} template template0 ${options}`,
   );
+
+export const copyDatabase = (template, name) =>
+  administer(sql`create database ${quoted(name)} template ${quoted(template)}`);
+
+export async function listDatabases({ prefix }) {
+  const rows = await administer(
+    sql`select datname from pg_database where starts_with(datname, ${prefix})`,
+  );
+  return rows.map(row => row.datname);
+}
 
 export const dropDatabase = name =>
   administer(sql`drop database if exists ${quoted(name)} with (force)`);

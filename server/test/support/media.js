@@ -2,16 +2,34 @@ import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { madeOnce } from './madeOnce';
 
 const run = promisify(execFile);
 
-/** Runs ffmpeg to make `file`. A string of options is split at its spaces. */
+const runFfmpeg = (args, file) =>
+  run('ffmpeg', ['-v', 'error', '-y', ...args, `file:${file}`]);
+
+const isFileOrAddress = arg => path.isAbsolute(arg) || arg.includes('://');
+
+/**
+ * Runs ffmpeg to make `file`, or copies what the same options have made before.
+ * A string of options is split at its spaces.
+ */
 export async function makeMedia(file, ...options) {
   const args = options.flatMap(option =>
     Array.isArray(option) ? option : option.split(/\s+/).filter(Boolean),
   );
   await fs.mkdir(path.dirname(file), { recursive: true });
-  await run('ffmpeg', ['-v', 'error', '-y', ...args, `file:${file}`]);
+  // What a file or an address holds may differ from one call to the next.
+  if (args.map(String).some(isFileOrAddress)) {
+    await runFfmpeg(args, file);
+    return file;
+  }
+  const name = `media${path.extname(file)}`;
+  const folder = await madeOnce([name, args], into =>
+    runFfmpeg(args, path.join(into, name)),
+  );
+  await fs.copyFile(path.join(folder, name), file);
   return file;
 }
 

@@ -3,10 +3,14 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {
+  copyDatabase,
   createDatabase,
   databaseUrlFor,
   dropDatabase,
 } from '../../../dev/databases';
+
+// testRun.js sets these. Benchmarks and tools run without them.
+const { TEST_RUN_FOLDER, TEST_RUN_TEMPLATE } = process.env;
 
 let root;
 
@@ -14,7 +18,7 @@ let root;
 export function scratchFolder() {
   if (!root) {
     root = fs.realpathSync(
-      fs.mkdtempSync(path.join(os.tmpdir(), 'porchlight-')),
+      fs.mkdtempSync(path.join(TEST_RUN_FOLDER ?? os.tmpdir(), 'porchlight-')),
     );
     process.once('exit', () =>
       fs.rmSync(root, { recursive: true, force: true, maxRetries: 3 }),
@@ -23,9 +27,26 @@ export function scratchFolder() {
   return fs.mkdtempSync(root + path.sep);
 }
 
-/** A new empty database, on the PostgreSQL of DATABASE_URL or the local one. */
-export async function scratchDatabase(options) {
-  const name = `porchlight_test_${crypto.randomBytes(6).toString('hex')}`;
-  await createDatabase(name, options);
-  return { url: databaseUrlFor(name), drop: () => dropDatabase(name) };
+async function newDatabase(create) {
+  const prefix = TEST_RUN_TEMPLATE ?? 'porchlight_test';
+  const name = `${prefix}_${crypto.randomBytes(6).toString('hex')}`;
+  await create(name);
+  return {
+    url: databaseUrlFor(name),
+    // PostgreSQL first writes every other database to disk, which can take
+    // seconds. The process waits for that before it ends, so a test need not.
+    drop() {
+      dropDatabase(name);
+    },
+  };
 }
+
+/** A new empty database, on the PostgreSQL of DATABASE_URL or the local one. */
+export const scratchDatabase = options =>
+  newDatabase(name => createDatabase(name, options));
+
+/** A new database that no server has used. In a test run, it has its tables already. */
+export const databaseForServer = () =>
+  TEST_RUN_TEMPLATE
+    ? newDatabase(name => copyDatabase(TEST_RUN_TEMPLATE, name))
+    : scratchDatabase();

@@ -4,7 +4,7 @@ import readline from 'node:readline';
 import { Database } from '../../src/core/database';
 import { projectPath } from '../../src/core/projectPath';
 import { createPhone } from './phone';
-import { scratchDatabase, scratchFolder } from './scratch';
+import { databaseForServer, scratchFolder } from './scratch';
 
 const OWNER = { name: 'Owner', pin: '4821' };
 
@@ -89,7 +89,7 @@ class ServerProcess {
 
 /** Like `startTestServer`, with `url`, `owner` and `db`, but out of process. */
 export async function startServerProcess(options = {}) {
-  const server = new ServerProcess(await scratchDatabase(), options);
+  const server = new ServerProcess(await databaseForServer(), options);
   await server.switchOn();
   await server.addOwner();
   return server;

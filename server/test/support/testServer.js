@@ -3,7 +3,7 @@ import { Database } from '../../src/core/database';
 import { PairingService } from '../../src/pairing/pairing.service';
 import { startServer } from '../../src/startServer';
 import { createPhone } from './phone';
-import { scratchDatabase, scratchFolder } from './scratch';
+import { databaseForServer, scratchDatabase, scratchFolder } from './scratch';
 
 export const OWNER_PIN = '4821';
 
@@ -109,7 +109,7 @@ export const prepareServer = async settings =>
 
 /** A server that nothing has paired with yet. */
 export async function startNewServer(settings) {
-  const server = await prepareServer(settings);
+  const server = new TestServer(await databaseForServer(), settings);
   await server.switchOn();
   return server;
 }
