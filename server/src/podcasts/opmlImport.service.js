@@ -3,7 +3,7 @@ import { namesHomeHost, typedAddress } from '../fetching/addresses';
 import { FetcherService } from '../fetching/fetcher.service';
 import { NotAtHomeError } from '../fetching/sourceError';
 import { targetOf, typedBy } from '../fetching/targets';
-import { decodeText } from '../core/decodeText';
+import { decodeXml } from '../core/decodeText';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { readOpml } from './readOpml';
 
@@ -29,11 +29,11 @@ export class OpmlImportService {
       targetOf(typedBy(caller, { sourceUrl })),
       LIMITS,
     );
-    return this.#import(caller, decodeText(bytes), sourceUrl);
+    return this.#import(caller, decodeXml(bytes), sourceUrl);
   }
 
   fromFile(caller, bytes) {
-    return this.#import(caller, decodeText(bytes), null);
+    return this.#import(caller, decodeXml(bytes), null);
   }
 
   async #import(caller, text, listedAt) {

@@ -1,18 +1,16 @@
-import { decodeText, IN_USE } from '../core/decodeText';
+import { decodeXml } from '../core/decodeText';
 import { countOf } from '../core/countOf';
 import { feedsOnPage, isWebPage } from './feedsOnPage';
 import { readFeed } from './readFeed';
 
 const MAX_EPISODES = 25_000;
-// A feed's declaration is heeded only if it names one of these.
-const ENCODINGS = [...IN_USE, 'iso-8859-1', 'iso-8859-9', 'iso-8859-15'];
 
 /**
  * What was fetched from a podcast's address: `{ podcast }` for a feed,
  * `{ feedUrls }` for a web page, or else `{ refusal }` with the cause.
  */
 export function readDocument(bytes, url) {
-  const text = decodeText(bytes, { among: ENCODINGS });
+  const text = decodeXml(bytes);
   if (isWebPage(text)) {
     return { feedUrls: feedsOnPage(text, url) };
   }

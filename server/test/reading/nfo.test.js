@@ -15,6 +15,7 @@ describe('the title comes out right however the file was saved', () => {
     ['UTF-16', 'UTF-16', 'utf16', 'Café Tram'],
     ['Windows text that claims to be UTF-8', 'UTF-8', 'cp1252', 'Café Tram'],
     ['UTF-8 that claims to be Latin-1', 'ISO-8859-1', 'utf8', 'Café Tram'],
+    ['Windows text that claims to be Latin-1', 'latin1', 'cp1252', 'It’s 5 €'],
     ['declared Cyrillic', 'windows-1251', 'cp1251', 'Ночной трамвай'],
   ];
   for (const [how, declared, actual, title] of examples) {
@@ -53,6 +54,21 @@ describe('the title comes out right however the file was saved', () => {
   test('where it looks like a number', () => {
     assert.equal(movie('<title>007</title>').title, '007');
   });
+});
+
+describe('a file of a few words is read in the encoding that it declares', () => {
+  const examples = [
+    ['ISO-8859-1', 'El Niño'],
+    ['ISO-8859-3', 'Ħamrun'],
+    ['ISO-8859-15', 'La vita è bella'],
+    ['macintosh', 'Amélie'],
+  ];
+  for (const [encoding, title] of examples) {
+    test(encoding, () => {
+      const text = `<?xml version="1.0" encoding="${encoding}"?><movie><title>${title}</title></movie>`;
+      assert.equal(read(iconv.encode(text, encoding)).title, title);
+    });
+  }
 });
 
 test('a web address in place of the XML says nothing', () => {

@@ -1,16 +1,16 @@
 import { pipeline } from 'node:stream';
 import { setImmediate as giveWay } from 'node:timers/promises';
-import { getEncoding } from 'encoding-sniffer';
-import iconv from 'iconv-lite';
+import { decodeBuffer, DecodeStream } from 'encoding-sniffer';
 import { openText } from '../../fetching/openText';
 import { SourceError } from '../../fetching/sourceError';
 
 const LIMITS = { maxBytes: 2000e6, timeoutMs: 30 * 60_000 };
-// A guide is never held whole, as `decodeText` would need, so XML's own rule applies.
+// A guide is too large for `decodeXml` to check whole, so its decoder is used
+// alone. It goes by the byte order mark or the declaration.
 const AS_XML = { defaultEncoding: 'utf-8' };
 
-async function* piecesOf(body, encoding, signal) {
-  const text = pipeline(body, iconv.decodeStream(encoding), () => {});
+async function* piecesOf(body, signal) {
+  const text = pipeline(body, new DecodeStream(AS_XML), () => {});
   for await (const piece of text) {
     yield piece;
     await giveWay();
@@ -26,10 +26,9 @@ export async function openGuide(fetcher, target, signal) {
     expected: 'an XMLTV guide',
   });
   const close = () => body.destroy();
-  const encoding = getEncoding(opening, AS_XML);
-  if (!/<tv[\s/>]/.test(iconv.decode(opening, encoding))) {
+  if (!/<tv[\s/>]/.test(decodeBuffer(opening, AS_XML))) {
     close();
     throw new SourceError('That address is not an XMLTV guide.');
   }
-  return { pieces: piecesOf(body, encoding, signal), close };
+  return { pieces: piecesOf(body, signal), close };
 }

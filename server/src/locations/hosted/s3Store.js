@@ -1,7 +1,8 @@
 import querystring from 'node:querystring';
 import { AwsClient } from 'aws4fetch';
-import { decodeXML } from 'entities';
+import { decodeXML as unescapeXml } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
+import { decodeXml } from '../../core/decodeText';
 
 const PAGE_KEYS = 1000;
 const NOT_A_LISTING = 'NotAListing';
@@ -36,7 +37,7 @@ function readPage(xml, prefix) {
   if (!page || lacksSizes || (hasMore && !page.NextContinuationToken)) {
     throw Object.assign(new Error('Not a listing'), { code: NOT_A_LISTING });
   }
-  const nameIn = key => decodeXML(key).slice(prefix.length);
+  const nameIn = key => unescapeXml(key).slice(prefix.length);
   const folders = (page.CommonPrefixes ?? []).map(({ Prefix }) => ({
     name: nameIn(Prefix).replace(/\/$/, ''),
     isFolder: true,
@@ -48,7 +49,7 @@ function readPage(xml, prefix) {
   }));
   return {
     entries: [...folders, ...files],
-    cursor: hasMore ? decodeXML(page.NextContinuationToken) : null,
+    cursor: hasMore ? unescapeXml(page.NextContinuationToken) : null,
   };
 }
 
@@ -88,7 +89,7 @@ export class S3Store {
       ...(cursor && { 'continuation-token': cursor }),
     });
     const response = await this.#request(`?${query}`, { signal });
-    return readPage(await response.text(), prefix);
+    return readPage(decodeXml(await response.bytes()), prefix);
   }
 
   get(path, { start, end, signal }) {

@@ -1,4 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
+import { decodeXml } from '../../core/decodeText';
 import { clockTimeIn } from '../clockTimes';
 import { UnreadableFile } from '../unreadableFile';
 
@@ -11,7 +12,7 @@ const parser = new XMLParser({
 
 function parse(bytes) {
   try {
-    return parser.parse(bytes.toString()).NonRealTimeMeta;
+    return parser.parse(decodeXml(bytes)).NonRealTimeMeta;
   } catch {
     return null;
   }

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { isLocationError, reasonFor } from '../../core/locationErrors';
 import { AGE_UNTIL_READ } from '../ageRatings';
-import { decodeText } from '../../core/decodeText';
+import { decodeXml } from '../../core/decodeText';
 import { isFaultOfFile, readSidecar, warningFor } from '../readSidecar';
 import { nfoDetails } from './nfoDetails';
 import { parseNfo } from './parseNfo';
@@ -13,7 +13,7 @@ const recent = new LRUCache({ max: 16 });
 
 /** What an NFO file's bytes say, or null where they are not meant for us. */
 export function readNfo(bytes, rootName) {
-  const elements = parseNfo(decodeText(bytes), rootName);
+  const elements = parseNfo(decodeXml(bytes), rootName);
   return elements.length > 0 ? nfoDetails(elements) : null;
 }
 

@@ -1,4 +1,5 @@
-import sax from 'sax';
+import { decodeHTMLStrict } from 'entities';
+import { Parser } from 'htmlparser2';
 import { UnreadableFile } from '../unreadableFile';
 
 const MAX_DEPTH = 64;
@@ -7,44 +8,47 @@ const KODI_ROOT =
   /<(movie|tvshow|episodedetails|album|artist|musicvideo|season)[\s>]/i;
 // A "<" that opens no tag is text, as in "3 < 4". CDATA is left as it is.
 const STRAY_BRACKET = /(<!\[CDATA\[[^]*?(?:\]\]>|$))|<(?![a-z_/!?])/gi;
+// Hand-written files have HTML's entities, which the parser's XML mode lacks.
+const AS_NFO = { xmlMode: true, lowerCaseTags: true, decodeEntities: false };
 
 function parseElements(xml) {
   const top = { children: [], text: '' };
   const open = [top];
-  // Lenient, since hand-written files have bare ampersands and HTML entities.
-  const parser = sax.parser(false, { lowercase: true, position: false });
+  let isInCdata = false;
   const addText = text => (open.at(-1).text += text);
-  parser.ontext = addText;
-  parser.oncdata = addText;
-  parser.onerror = () => parser.resume();
-  parser.onopentag = ({ name, attributes }) => {
-    if (LINE_BREAKS.has(name)) {
-      addText('\n');
-      return;
-    }
-    if (open.length > MAX_DEPTH) {
-      throw new UnreadableFile(`Its tags nest more than ${MAX_DEPTH} deep.`);
-    }
-    const element = { name, attributes, children: [], text: '' };
-    open.at(-1).children.push(element);
-    open.push(element);
-  };
-  parser.onclosetag = name => {
-    if (!LINE_BREAKS.has(name)) {
-      const element = open.pop();
-      element.isClosed = true;
-      addText(element.text);
-    }
+  const handlers = {
+    ontext: text => addText(isInCdata ? text : decodeHTMLStrict(text)),
+    oncdatastart: () => (isInCdata = true),
+    oncdataend: () => (isInCdata = false),
+    onopentag(name) {
+      if (LINE_BREAKS.has(name)) {
+        addText('\n');
+        return;
+      }
+      if (open.length > MAX_DEPTH) {
+        throw new UnreadableFile(`Its tags nest more than ${MAX_DEPTH} deep.`);
+      }
+      const element = { name, children: [], text: '' };
+      open.at(-1).children.push(element);
+      open.push(element);
+    },
+    onclosetag(name) {
+      if (!LINE_BREAKS.has(name)) {
+        const element = open.pop();
+        element.isClosed = true;
+        addText(element.text);
+      }
+    },
   };
   const escaped = xml.replace(STRAY_BRACKET, (_, cdata) => cdata ?? '&lt;');
-  // sax reads a single root, and a file of several episodes has one for each.
-  parser.write(`<nfo>${escaped}`);
-  return top.children[0].children;
+  // Ending the parser would close the elements of a file that is cut short.
+  new Parser(handlers, AS_NFO).write(escaped);
+  return top.children;
 }
 
 /**
- * The `rootName` elements of an NFO file, each `{ name, attributes, children,
- * text }`. A release group's notes and a lone web address have none.
+ * The `rootName` elements of an NFO file, each `{ name, children, text }`.
+ * A release group's notes and a lone web address have none.
  */
 export function parseNfo(text, rootName) {
   const root = KODI_ROOT.exec(text);

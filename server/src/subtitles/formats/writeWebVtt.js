@@ -1,9 +1,15 @@
 import { escapeText } from 'entities';
-import { formatTimestamp } from 'subtitle';
 import { runsOfCue } from '../../../../contract/cues';
 
-const timestamp = sec =>
-  formatTimestamp(Math.round(sec * 1000), { format: 'WebVTT' });
+const HOUR_MS = 60 * 60_000;
+
+/** As in "01:02:03.400". */
+function timestamp(sec) {
+  const ms = Math.round(sec * 1000);
+  const hours = String(Math.floor(ms / HOUR_MS)).padStart(2, '0');
+  const withinHour = new Date(ms % HOUR_MS).toISOString().slice(14, 23);
+  return `${hours}:${withinHour}`;
+}
 
 const writeRun = ({ text, isItalic }) =>
   isItalic ? `<i>${escapeText(text)}</i>` : escapeText(text);
