@@ -26,7 +26,7 @@ async function phonePartWay(options) {
 }
 
 const wordsOn = ({ services, downloadOf }) =>
-  describeDownload(downloadOf(MOVIE), services.downloads.holdUp());
+  describeDownload(downloadOf(MOVIE), services.downloads.waitReason());
 
 async function expectToFinish(phone) {
   await settle(AMPLE_MS);

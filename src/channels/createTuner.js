@@ -2,7 +2,6 @@ import { ApiError } from '../api/ApiError';
 import { fetchAiring } from '../api/channels';
 import { joinPoint } from '../lib/channelSlots';
 import { pictureUrlOf } from '../lib/itemPicture';
-import { serverSource } from '../playback/video/serverSource';
 import { createWatchedStore } from '../utils/createWatchedStore';
 
 const NEIGHBOURS_FRESH_MS = 5000;
@@ -10,29 +9,30 @@ const OFF_AIR =
   'This channel is off the air, since nothing in the library matches its rules.';
 
 /**
- * Puts a channel's slots on a player. Its store holds the `channel`, those `up`
- * and `down` from it, the `slot` that plays, those `coming`, and `isLive`.
- * `originMs` is where in the schedule the playing item's own clock starts.
+ * Plays a channel's slots on a player. A slot is an item with its times in the
+ * schedule. The store holds the `channel`, the channels `up` and `down` from it,
+ * the `slot` that plays, the slots that are `coming`, and `isLive`. `originMs`
+ * is the time in the schedule at which the playing item is at position 0.
  */
-export function createTuner(services, player) {
+export function createTuner({ client, session, serverSourceOf, player }) {
   const store = createWatchedStore({ up: null, down: null });
   const { update } = store;
   let neighboursAskedAtMs = 0;
-  let { clockOffsetMs } = services.session.get();
+  let { clockOffsetMs } = session.get();
 
   const serverNow = () => Date.now() + clockOffsetMs;
   const stillOf = slot => slot && pictureUrlOf(slot.item, 'still');
 
   const programmeOf = ({ item }, startSec) => ({
     item,
-    source: serverSource(services, item.id),
+    source: serverSourceOf(item.id),
     startSec,
   });
 
   /** What is on this channel and its neighbours, now or at `from`. */
   async function ask(options = {}) {
     const { id } = store.get().channel;
-    const airing = await fetchAiring(services.client, id, options);
+    const airing = await fetchAiring(client, id, options);
     clockOffsetMs = Date.parse(airing.now) - Date.now();
     return airing;
   }
@@ -63,7 +63,7 @@ export function createTuner(services, player) {
     return programmeOf(slot, offsetSec);
   }
 
-  /** Joins what is on. Any `slots` that come with the channel give a still at once. */
+  /** Joins what is on. If the channel comes with `slots`, its picture shows at once. */
   function tune(channel) {
     const likely = joinPoint(channel.slots ?? [], serverNow());
     update({ channel, slot: null, coming: [], isLive: true });

@@ -5,14 +5,15 @@ const LIVE_WITHIN_MS = 30_000;
 const RECHECK_FAILURE_MS = 3000;
 
 /**
- * Moves a tuner from slot to slot as the picture, not the clock, reaches each
- * one's end. Gives a function to call often, with the place in the schedule that
- * the picture has reached.
+ * Moves a tuner to the next slot when the video, and not the clock, reaches the
+ * end of the current one. Returns a function to call often, with the time in the
+ * schedule that the video has reached.
  */
 export function followSchedule({ player, tuner }) {
   let recheckAtMs = 0;
 
-  // A broken file gives way to its stand-in, or else to the next programme.
+  // After a failure, this joins whatever the server schedules in place of the
+  // broken item, or else the next programme.
   async function recheck() {
     recheckAtMs = tuner.serverNow() + RECHECK_FAILURE_MS;
     const failed = tuner.get();

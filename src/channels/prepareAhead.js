@@ -1,5 +1,4 @@
 import { joinPoint, msLeftOf } from '../lib/channelSlots';
-import { preparePlayback } from '../playback/video/preparePlayback';
 
 const PREPARE_NEXT_WITHIN_MS = 20_000;
 // The server prepares one thing at a time for a phone, and drops the one before.
@@ -8,9 +7,9 @@ const TIME_TO_PREPARE_MS = 2000;
 /**
  * Has the server make ready what may play soon: the next slot as this one ends,
  * and the neighbouring channels each time that the tuner learns what is on them.
- * Gives a function to call as `followSchedule` does.
+ * Returns a function to call often, like that of `followSchedule`.
  */
-export function prepareAhead({ services, player, tuner }) {
+export function prepareAhead({ preparePlayback, player, tuner }) {
   const prepared = new WeakSet();
   let freeAtMs = 0;
 
@@ -19,7 +18,7 @@ export function prepareAhead({ services, player, tuner }) {
     freeAtMs = tuner.serverNow() + TIME_TO_PREPARE_MS;
     if (phase !== 'stopped') {
       const qualities = { quality, autoQuality };
-      preparePlayback(services, item, { startSec, qualities });
+      preparePlayback(item, { startSec, qualities });
     }
   }
 

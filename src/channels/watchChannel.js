@@ -1,15 +1,17 @@
-import { createPlayer } from '../playback/video/createPlayer';
 import { createTuner } from './createTuner';
 import { followSchedule } from './followSchedule';
 import { prepareAhead } from './prepareAhead';
 
 const REVIEW_EVERY_MS = 1000;
 
-/** Joins a channel, and gives a viewing for `services.video.show`. It saves no progress. */
-export function watchChannel(services, channel) {
-  const player = createPlayer(services);
-  const tuner = createTuner(services, player);
-  const prepare = prepareAhead({ services, player, tuner });
+/** Joins a channel, and returns a viewing (see createVideo.js). It saves no progress. */
+export function watchChannel(
+  { client, session, newVideoPlayer, serverSourceOf, preparePlayback },
+  channel,
+) {
+  const player = newVideoPlayer();
+  const tuner = createTuner({ client, session, serverSourceOf, player });
+  const prepare = prepareAhead({ preparePlayback, player, tuner });
   const follow = followSchedule({ player, tuner });
 
   function review() {

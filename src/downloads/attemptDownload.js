@@ -17,8 +17,12 @@ export function release(client, { preparedId }) {
   }
 }
 
-/** Asks for the file in the viewer's languages, and keeps the ids that those turn out to have. */
-async function ask({ client, platform, download, signal, update }) {
+/**
+ * Asks the server for the file in the viewer's languages, and stores the ids of
+ * those tracks. The answer, an offer, says where the file is or how far it is
+ * from being ready.
+ */
+async function fetchOffer({ client, platform, download, signal, update }) {
   const { itemId, quality, trackChoices, trackIds } = download;
   const source = {
     open: body => askForDownload(client, itemId, body, { signal }),
@@ -46,8 +50,8 @@ async function ask({ client, platform, download, signal, update }) {
   return offer;
 }
 
-async function requireRoom({ platform, store }, bytes) {
-  const freeBytes = await platform.files.freeBytes();
+async function requireRoom({ files, store }, bytes) {
+  const freeBytes = await files.freeBytes();
   const promisedBytes = store
     .all()
     .filter(({ state }) => state === 'downloading')
@@ -58,15 +62,17 @@ async function requireRoom({ platform, store }, bytes) {
 }
 
 /** Drops the bytes of any earlier file, and only then takes on the new one's ETag. */
-async function startAfresh(attempt, { etag, bytesTotal }) {
-  const { platform, download, update } = attempt;
+async function startAfresh(
+  { files, store, download, update },
+  { etag, bytesTotal },
+) {
   update({ etag: null, bytesDone: 0, bytesTotal, hasExtras: false });
-  await platform.files.remove(download.folder);
-  await requireRoom(attempt, bytesTotal);
+  await files.remove(download.folder);
+  await requireRoom({ files, store }, bytesTotal);
   update({ etag, state: 'downloading' });
 }
 
-function progressReporter({ update }) {
+function progressReporter(update) {
   let reportedAtMs = 0;
   return bytesDone => {
     if (Math.abs(Date.now() - reportedAtMs) >= PROGRESS_EVERY_MS) {
@@ -80,36 +86,70 @@ function progressReporter({ update }) {
  * Takes a download to its end, unless the server is still preparing it. It
  * rejects with an ApiError, a TransferError or the disk's own error.
  */
-export async function attemptDownload(attempt) {
-  const { client, download, update } = attempt;
-  const offer = await ask(attempt);
+export async function attemptDownload({
+  platform,
+  client,
+  store,
+  pictureFolder,
+  download,
+  signal,
+  allowCellular,
+  update,
+  onTransferring,
+}) {
+  const { files } = platform;
+  const transfer = job =>
+    transferFile({ platform, client, signal, allowCellular }, job);
+
+  const offer = await fetchOffer({
+    client,
+    platform,
+    download,
+    signal,
+    update,
+  });
   if (offer.state === 'preparing') {
-    await requireRoom(attempt, offer.estimatedBytes * LEAST_SHARE_OF_ESTIMATE);
+    await requireRoom(
+      { files, store },
+      offer.estimatedBytes * LEAST_SHARE_OF_ESTIMATE,
+    );
     return;
   }
   const { url, etag, bytesTotal } = offer;
   const isSameFile = etag === download.etag;
   if (!isSameFile) {
-    await startAfresh(attempt, offer);
+    await startAfresh({ files, store, download, update }, offer);
   }
   const localPath = `${download.folder}/${url.split('/').pop()}`;
   update({ state: 'downloading', localPath });
 
-  const onProgress = progressReporter(attempt);
-  const parts = [
-    transferFile(attempt, {
-      url,
-      etag,
-      bytesTotal,
-      path: localPath,
-      onProgress,
-    }),
-    isSameFile && download.hasExtras ? null : saveExtras(attempt, offer),
-  ];
-  attempt.onTransferring();
-  // Neither may still be writing when the next attempt begins.
-  await Promise.allSettled(parts);
-  await Promise.all(parts);
+  const savingMedia = transfer({
+    url,
+    etag,
+    bytesTotal,
+    path: localPath,
+    onProgress: progressReporter(update),
+  });
+  const needsExtras = !isSameFile || !download.hasExtras;
+  const savingExtras =
+    needsExtras &&
+    saveExtras(
+      {
+        files,
+        client,
+        store,
+        pictureFolder,
+        download,
+        signal,
+        transfer,
+        update,
+      },
+      offer,
+    );
+  onTransferring();
+  // If one fails, the other must end before the next attempt writes here.
+  await Promise.allSettled([savingMedia, savingExtras]);
+  await Promise.all([savingMedia, savingExtras]);
   update({ state: 'done', bytesDone: bytesTotal, preparedId: null });
   release(client, offer);
 }

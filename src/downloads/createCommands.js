@@ -12,9 +12,16 @@ const detailIdsOf = ({ item, keptFor }) => [
 const picturePathsOf = ({ pictures }) => Object.values(pictures);
 
 /** What the viewer can do to one profile's downloads. */
-export function createCommands(parts, queue) {
-  const { platform, profileValues, owner, profileFolder, store, client, bin } =
-    parts;
+export function createCommands({
+  platform,
+  profileValues,
+  client,
+  owner,
+  profileFolder,
+  store,
+  queue,
+  bin,
+}) {
   const randomName = () => bytesToHex(platform.randomBytes(8));
 
   function newDownload(item, fields) {
@@ -71,15 +78,18 @@ export function createCommands(parts, queue) {
     resume(downloads);
   }
 
-  /** What `of` gives for the deleted downloads and for none of the rest. */
-  function leftOver(deleted, of) {
-    const stillUsed = new Set(store.all().flatMap(of));
-    return [...new Set(deleted.flatMap(of))].filter(
+  /** The ids or paths that `deleted` downloads use, and no other download does. */
+  function usedOnlyBy(deleted, usedBy) {
+    const stillUsed = new Set(store.all().flatMap(usedBy));
+    return [...new Set(deleted.flatMap(usedBy))].filter(
       one => one && !stillUsed.has(one),
     );
   }
 
-  /** Deletes downloads. With a `keeper`, those that are also kept for another stay. */
+  /**
+   * Deletes downloads. A `keeper` is one of the reasons in their `keptFor`. If it
+   * is given, a download that has other reasons only loses that one.
+   */
   function remove(asked, keeper) {
     const downloads = asked
       .map(({ itemId }) => store.get(itemId))
@@ -96,11 +106,11 @@ export function createCommands(parts, queue) {
       spared.map(download => ({ ...download, keptFor: othersOf(download) })),
     );
     store.remove(deleted);
-    leftOver(downloads, detailIdsOf).forEach(store.details.remove);
+    usedOnlyBy(downloads, detailIdsOf).forEach(store.details.remove);
     deleted.forEach(download => release(client, download));
     const folders = deleted.map(({ folder }) => folder);
     return bin.discard(
-      [...folders, ...leftOver(deleted, picturePathsOf)],
+      [...folders, ...usedOnlyBy(deleted, picturePathsOf)],
       ending,
     );
   }

@@ -1,27 +1,35 @@
 import { isUnderWay } from '../lib/describeDownload';
 import { createEmitter } from '../utils/createEmitter';
+import { clientFor } from './clientFor';
 import { createBin } from './createBin';
 import { createNotices } from './createNotices';
 import { createProfileDownloads, folderOf } from './createProfileDownloads';
-import { holdUpOf } from './networkRules';
+import { waitReasonOf } from './networkRules';
 import { fetchItemOrDownload, lookUpItemsOrDownloads } from './serverOrPhone';
 
 /**
  * `services.downloads`. It shows and changes only the open profile's downloads,
  * though a transfer that another profile began runs on to its end.
  */
-export function createDownloads(services) {
-  const { platform, storage, session, settings, transport, client, progress } =
-    services;
+export function createDownloads({
+  platform,
+  storage,
+  session,
+  transport,
+  client,
+  settings,
+  profileValues,
+  progress,
+}) {
   const changes = createEmitter();
-  const notices = createNotices(services);
+  const notices = createNotices({ platform, session });
   const bin = createBin({ storage, files: platform.files });
   const byFolder = new Map();
   let list = null;
 
   const ofOwner = owner => (owner ? byFolder.get(folderOf(owner)) : undefined);
-  const open = () => ofOwner(session.owner());
-  const canPlay = itemId => open()?.canPlay(itemId) ?? false;
+  const ofOpenProfile = () => ofOwner(session.owner());
+  const canPlay = itemId => ofOpenProfile()?.canPlay(itemId) ?? false;
 
   function onChange() {
     list = null;
@@ -37,7 +45,20 @@ export function createDownloads(services) {
     if (owner && !ofOwner(owner)) {
       byFolder.set(
         folderOf(owner),
-        createProfileDownloads(services, { owner, bin, notices, onChange }),
+        createProfileDownloads({
+          platform,
+          storage,
+          session,
+          transport,
+          settings,
+          profileValues,
+          progress,
+          client: clientFor(owner, { client, session, transport }),
+          owner,
+          bin,
+          notices,
+          onChange,
+        }),
       );
     }
     return ofOwner(owner);
@@ -70,9 +91,9 @@ export function createDownloads(services) {
 
   return {
     subscribe: changes.subscribe,
-    all: () => (list ??= open()?.all() ?? []),
-    find: itemId => open()?.find(itemId),
-    holdUp: () => holdUpOf(services),
+    all: () => (list ??= ofOpenProfile()?.all() ?? []),
+    find: itemId => ofOpenProfile()?.find(itemId),
+    waitReason: () => waitReasonOf({ platform, settings, transport }),
     hasUnfinished: owner => (ofOwner(owner)?.all() ?? []).some(isUnderWay),
 
     /** Whether an item can play just now, from the server or from the phone. */
@@ -81,12 +102,12 @@ export function createDownloads(services) {
     /** Queues `{ items, quality, title, playlist? }`. */
     add(selection) {
       notices.askPermission();
-      open()?.add(selection);
+      ofOpenProfile()?.add(selection);
     },
-    pause: downloads => open()?.pause(downloads),
+    pause: downloads => ofOpenProfile()?.pause(downloads),
     /** Also retries those that failed. */
-    resume: downloads => open()?.resume(downloads),
-    remove: (downloads, keeper) => open()?.remove(downloads, keeper),
+    resume: downloads => ofOpenProfile()?.resume(downloads),
+    remove: (downloads, keeper) => ofOpenProfile()?.remove(downloads, keeper),
 
     // These two serve createLimitsCheck.js, for profiles that are closed too.
     itemIdsOf: owner =>
@@ -98,19 +119,27 @@ export function createDownloads(services) {
 
     // These are described in createDownloadStore.js, offlineLibrary.js and keepCurrent.js.
     canPlay,
-    itemOf: itemId => open()?.itemOf(itemId),
-    itemsOf: itemIds => open()?.itemsOf(itemIds) ?? [],
-    playlistOf: playlistId => open()?.playlistOf(playlistId),
-    streamOf: itemId => open()?.streamOf(itemId),
-    mediaUrlOf: itemId => open()?.mediaUrlOf(itemId),
-    pictureUrlOf: url => open()?.pictureUrlOf(url),
-    noteMarks: (itemId, marks) => open()?.noteMarks(itemId, marks),
-    notePlaylist: playlist => open()?.notePlaylist(playlist),
+    itemOf: itemId => ofOpenProfile()?.itemOf(itemId),
+    itemsOf: itemIds => ofOpenProfile()?.itemsOf(itemIds) ?? [],
+    playlistOf: playlistId => ofOpenProfile()?.playlistOf(playlistId),
+    streamOf: itemId => ofOpenProfile()?.streamOf(itemId),
+    mediaUrlOf: itemId => ofOpenProfile()?.mediaUrlOf(itemId),
+    pictureUrlOf: url => ofOpenProfile()?.pictureUrlOf(url),
+    noteMarks: (itemId, marks) => ofOpenProfile()?.noteMarks(itemId, marks),
+    notePlaylist: playlist => ofOpenProfile()?.notePlaylist(playlist),
 
     fetchItem: (itemId, options) =>
-      fetchItemOrDownload({ client, downloads: open() }, itemId, options),
+      fetchItemOrDownload(
+        { client, downloads: ofOpenProfile() },
+        itemId,
+        options,
+      ),
     lookUpItems: (itemIds, options) =>
-      lookUpItemsOrDownloads({ client, downloads: open() }, itemIds, options),
+      lookUpItemsOrDownloads(
+        { client, downloads: ofOpenProfile() },
+        itemIds,
+        options,
+      ),
 
     stop() {
       stops.forEach(stop => stop());

@@ -1,10 +1,9 @@
-import { createTurns } from '../utils/createTurns';
-import { clientFor } from './clientFor';
 import { createCommands } from './createCommands';
 import { createDownloadStore } from './createDownloadStore';
+import { createPictureFolder } from './createPictureFolder';
 import { createQueue } from './createQueue';
 import { keepCurrent } from './keepCurrent';
-import { holdUpOf } from './networkRules';
+import { waitReasonOf } from './networkRules';
 import { offlineLibrary } from './offlineLibrary';
 
 /** Where the files of `{ serverId, profileId? }` lie. */
@@ -13,33 +12,56 @@ export const folderOf = ({ serverId, profileId }) =>
 
 const REVIEW_EVERY_MS = 10 * 60_000;
 
-// Both are tried again: the review on reconnecting, the check at the next start.
+// A failed review runs again on reconnecting, and a failed check at the next start.
 const leaveForLater = () => {};
 
 /** One profile's downloads, with the queue that works on them. */
-export function createProfileDownloads(
-  services,
-  { owner, bin, notices, onChange },
-) {
-  const store = createDownloadStore({
-    storage: services.storage,
-    owner,
-    onChange,
-  });
-  const client = clientFor(owner, services);
-  const parts = {
-    ...services,
-    owner,
-    bin,
-    store,
+export function createProfileDownloads({
+  platform,
+  storage,
+  session,
+  transport,
+  settings,
+  profileValues,
+  progress,
+  client,
+  owner,
+  bin,
+  notices,
+  onChange,
+}) {
+  const { files } = platform;
+  const profileFolder = folderOf(owner);
+  const store = createDownloadStore({ storage, owner, onChange });
+  const queue = createQueue({
+    platform,
+    transport,
+    settings,
     client,
-    profileFolder: folderOf(owner),
-    inTurn: createTurns(),
+    store,
+    pictureFolder: createPictureFolder({ files, profileFolder }),
     onDone: download => notices.announce(download, store.all()),
-  };
-  const queue = createQueue(parts);
-  const commands = createCommands(parts, queue);
-  const { review, checkFiles, ...notes } = keepCurrent(parts, commands);
+  });
+  const commands = createCommands({
+    platform,
+    profileValues,
+    client,
+    owner,
+    profileFolder,
+    store,
+    queue,
+    bin,
+  });
+  const { review, checkFiles, ...notes } = keepCurrent({
+    files,
+    session,
+    profileValues,
+    progressQueue: progress,
+    client,
+    owner,
+    store,
+    commands,
+  });
   let reviewedAtMs = 0;
 
   function reviewNow() {
@@ -52,7 +74,7 @@ export function createProfileDownloads(
   return {
     ...commands,
     ...notes,
-    ...offlineLibrary(parts),
+    ...offlineLibrary({ files, store }),
     all: store.all,
     find: store.get,
     canPlay: store.canPlay,
@@ -61,7 +83,8 @@ export function createProfileDownloads(
 
     /** All its downloads while the queue is free to work, and otherwise those still running. */
     atWork() {
-      const isFree = client.canCall() && !holdUpOf(services);
+      const isFree =
+        client.canCall() && !waitReasonOf({ platform, settings, transport });
       return store
         .all()
         .filter(({ state }) => isFree || state === 'downloading');

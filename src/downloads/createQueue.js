@@ -1,7 +1,7 @@
 import { isDone } from '../lib/describeDownload';
 import { attemptDownload } from './attemptDownload';
 import { judgeFailure } from './judgeFailure';
-import { holdUpOf, mustEnd } from './networkRules';
+import { waitReasonOf, mustEnd } from './networkRules';
 
 const AT_ONCE = 3;
 // While the app sleeps, iOS continues only the transfers that have started.
@@ -11,9 +11,16 @@ const LONGEST_WAIT_MS = 15_000;
 
 const NO_HISTORY = { notBeforeMs: 0, idleCount: 0, failureCount: 0 };
 
-/** Works through the queued downloads of one store, in the order they were asked for. */
-export function createQueue(parts) {
-  const { platform, settings, store, client, onDone } = parts;
+/** Works through one profile's queued downloads, in the order they were asked for. */
+export function createQueue({
+  platform,
+  transport,
+  settings,
+  client,
+  store,
+  pictureFolder,
+  onDone,
+}) {
   const running = new Map();
   const histories = new Map();
   let timer;
@@ -28,8 +35,8 @@ export function createQueue(parts) {
       : running.size < AT_ONCE;
   }
 
-  /** Queues a download again, after a wait that grows while it gets nowhere, or fails it. */
-  function setBack(before, failure) {
+  /** The wait before the next try doubles each time that a download makes no progress. */
+  function retryOrFail(before, failure) {
     const after = store.get(before.itemId);
     const hasAdvanced =
       after.bytesDone > before.bytesDone ||
@@ -67,7 +74,10 @@ export function createQueue(parts) {
   async function work(download, run) {
     const { signal } = run.controller;
     const error = await attemptDownload({
-      ...parts,
+      platform,
+      client,
+      store,
+      pictureFolder,
       download,
       signal,
       allowCellular: run.allowCellular,
@@ -85,7 +95,7 @@ export function createQueue(parts) {
     if (isDone(store.get(download.itemId))) {
       onDone(download);
     } else if (!signal.aborted) {
-      setBack(download, error && judgeFailure(error));
+      retryOrFail(download, error && judgeFailure(error));
     }
   }
 
@@ -113,7 +123,7 @@ export function createQueue(parts) {
       if (
         !run.controller.signal.aborted &&
         !isDone(store.get(itemId)) &&
-        mustEnd(parts, run)
+        mustEnd({ platform, settings }, run)
       ) {
         end({ itemId });
         store.update(store.get(itemId), { state: 'queued' });
@@ -125,7 +135,11 @@ export function createQueue(parts) {
   function advance() {
     clearTimeout(timer);
     obeyNetwork();
-    if (isStopped || holdUpOf(parts) || !client.canCall()) {
+    if (
+      isStopped ||
+      waitReasonOf({ platform, settings, transport }) ||
+      !client.canCall()
+    ) {
       return;
     }
     let soonestMs = Infinity;

@@ -2,9 +2,9 @@ import { describeError } from '../api/ApiError';
 
 const NO_SPACE = 'Not enough storage';
 const TRIES = 3;
-const PASSING_OUTCOMES = ['interrupted', 'cancelled'];
+const TEMPORARY_OUTCOMES = ['interrupted', 'cancelled'];
 // No answer, a phone that was signed out, and a profile that is not open.
-const PASSING_STATUSES = [0, 401, 403];
+const TEMPORARY_STATUSES = [0, 401, 403];
 
 const TRANSFER_PROBLEMS = {
   changed: 'The file keeps changing on the server. Try again later.',
@@ -12,8 +12,8 @@ const TRANSFER_PROBLEMS = {
 };
 
 /**
- * `{ message, tries }`: a download fails with the message once this has
- * happened that many times. Null where it should wait for as long as it takes.
+ * Returns `{ message, tries }`: a download fails with that message after that
+ * many such errors. Returns null for an error that never fails a download.
  */
 export function judgeFailure(error) {
   const { outcome, status, code } = error;
@@ -21,11 +21,11 @@ export function judgeFailure(error) {
     return { message: NO_SPACE, tries: 1 };
   }
   if (outcome) {
-    return PASSING_OUTCOMES.includes(outcome)
+    return TEMPORARY_OUTCOMES.includes(outcome)
       ? null
       : { message: TRANSFER_PROBLEMS[outcome], tries: TRIES };
   }
-  if (PASSING_STATUSES.includes(status)) {
+  if (TEMPORARY_STATUSES.includes(status)) {
     return null;
   }
   return { message: describeError(error), tries: status < 500 ? 1 : TRIES };

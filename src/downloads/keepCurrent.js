@@ -4,15 +4,22 @@ import { queuedFavoriteOf } from '../storage/createFavoriteQueue';
 
 const MARKERS = ['introStartSec', 'introEndSec', 'creditsStartSec'];
 
-/** Keeps what a store knows of its items in step, so that it is right once offline. */
-export function keepCurrent(parts, commands) {
-  const { platform, session, store, client, progress: progressQueue } = parts;
-
+/** Keeps the stored details of downloads up to date, so that they are right offline. */
+export function keepCurrent({
+  files,
+  session,
+  profileValues,
+  progressQueue,
+  client,
+  owner,
+  store,
+  commands,
+}) {
   function idsWithUnsentMarks() {
-    const acts = progressQueue.unsentOf(parts.owner);
+    const acts = progressQueue.unsentOf(owner);
     const hasAny = ({ item }) =>
       acts.some(act => isActOn(item, act)) ||
-      queuedFavoriteOf(parts.profileValues.get(), item.id) !== undefined;
+      queuedFavoriteOf(profileValues.get(), item.id) !== undefined;
     return new Set(
       store
         .all()
@@ -21,7 +28,7 @@ export function keepCurrent(parts, commands) {
     );
   }
 
-  /** Takes in `{ isFavorite }`. */
+  /** Stores `marks`, which is `{ isFavorite }`. */
   function noteMarks(itemId, marks) {
     const download = store.get(itemId);
     const details = !download && store.details.read(itemId);
@@ -32,7 +39,7 @@ export function keepCurrent(parts, commands) {
     }
   }
 
-  /** Takes in what the viewer has played or marked on this phone. */
+  /** Stores what the viewer has played or marked on this phone. */
   function noteAct(act) {
     const nowMs = session.serverNow();
     const details = store.details.read(act.itemId);
@@ -52,7 +59,7 @@ export function keepCurrent(parts, commands) {
   function withMarksOf({ id, isFavorite, isWatched, progress }) {
     const download = store.get(id);
     const keptAtMs = Date.parse(download.playedAt);
-    // A stamp from the future was made by a wrong clock, and must not win for ever.
+    // A date from the future was made by a wrong clock, and must not win for ever.
     const isAhead =
       keptAtMs > Date.parse(progress?.updatedAt) &&
       keptAtMs <= session.serverNow();
@@ -89,7 +96,7 @@ export function keepCurrent(parts, commands) {
     }
   }
 
-  /** Also deletes what the owner has since put past this profile's limits. */
+  /** Updates the items from the server, and deletes any that the profile may no longer see. */
   async function review() {
     const itemIds = store.all().map(({ itemId }) => itemId);
     // The answer may not yet know of what was done offline.
@@ -105,9 +112,7 @@ export function keepCurrent(parts, commands) {
     for (const download of store
       .all()
       .filter(({ state }) => state === 'done')) {
-      if (
-        (await platform.files.size(download.localPath)) !== download.bytesTotal
-      ) {
+      if ((await files.size(download.localPath)) !== download.bytesTotal) {
         const error = 'Its file is no longer on this phone';
         store.update(download, {
           state: 'failed',

@@ -1,5 +1,5 @@
 /** Why nothing may be downloaded just now: 'cellular', 'offline' or null. */
-export function holdUpOf({ platform, settings, transport }) {
+export function waitReasonOf({ platform, settings, transport }) {
   const { isConnected, isCellular } = platform.network.current();
   if (isConnected && isCellular && !settings.get().cellularDownloads) {
     return 'cellular';

@@ -1,7 +1,7 @@
 import { inPlayingOrder, parentIdOf } from '../lib/downloadGroups';
 
 /** Answers from one profile's finished downloads, in the shapes that the server gives. */
-export function offlineLibrary({ platform: { files }, store }) {
+export function offlineLibrary({ files, store }) {
   const finished = itemId =>
     store.get(itemId)?.state === 'done' ? store.get(itemId) : null;
 

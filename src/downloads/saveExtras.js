@@ -1,10 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { aboutKind } from '../../contract/kinds';
 import { fetchItem } from '../api/items';
 import { fetchCues } from '../api/playback';
 import { parentIdOf } from '../lib/downloadGroups';
-import { transferFile } from './transferFile';
 
 const PICTURE_WIDTH_PX = 780;
 const WIDE_PICTURE_WIDTH_PX = 1280;
@@ -20,55 +17,42 @@ const STREAM_FIELDS = [
   'creditsStartSec',
 ];
 
-/** A missing or damaged picture or subtitle track is left out. Other failures may pass. */
-function unlessHopeless(error) {
+/** A missing or damaged picture or subtitle track is left out. Other failures are tried again. */
+function skipIfUnavailable(error) {
   if (![404, 422].includes(error.status)) {
     throw error;
   }
   return null;
 }
 
-async function saveSubtitles(
-  { client, platform, download, signal },
-  tracks = [],
-) {
+async function saveSubtitles({ files, client, download, signal }, tracks = []) {
   const saved = [];
   for (const { cuesUrl, ...track } of tracks.filter(one => !one.isPicture)) {
     const cues = await fetchCues(client, cuesUrl, { signal }).catch(
-      unlessHopeless,
+      skipIfUnavailable,
     );
     if (cues) {
       const cuesPath = `${download.folder}/cues-${saved.length}.json`;
-      await platform.files.writeText(cuesPath, JSON.stringify(cues));
+      await files.writeText(cuesPath, JSON.stringify(cues));
       saved.push({ ...track, url: null, cuesPath });
     }
   }
   return saved;
 }
 
-/** Episodes and tracks share pictures, so those lie in one folder, named by address. */
-async function savePicture(attempt, url, widthPx) {
-  const { platform, download, profileFolder, inTurn } = attempt;
-  const { files } = platform;
-  const path = `${profileFolder}/pictures/${bytesToHex(
-    sha256(utf8ToBytes(url)),
-  )}.jpg`;
-  if (!(await files.size(path))) {
-    const arriving = `${download.folder}/picture`;
-    await transferFile(attempt, {
-      url: `${url}?width=${widthPx}`,
-      path: arriving,
-    });
-    await inTurn(async () =>
-      (await files.size(path))
-        ? files.remove(arriving)
-        : files.move(arriving, path),
-    );
+async function savePictures(
+  { pictureFolder, download, transfer, update },
+  items,
+) {
+  async function save(url, widthPx) {
+    if (!(await pictureFolder.has(url))) {
+      const fetchedPath = `${download.folder}/picture`;
+      await transfer({ url: `${url}?width=${widthPx}`, path: fetchedPath });
+      await pictureFolder.add(url, fetchedPath);
+    }
+    return pictureFolder.pathOf(url);
   }
-  return path;
-}
 
-async function savePictures(attempt, items) {
   const widthByUrl = new Map(
     items.flatMap(({ kind, artworkUrl, backdropUrl, logoUrl }) => [
       [
@@ -81,13 +65,12 @@ async function savePictures(attempt, items) {
       [logoUrl, PICTURE_WIDTH_PX],
     ]),
   );
-  let { pictures } = attempt.download;
+  let { pictures } = download;
   for (const [url, widthPx] of widthByUrl) {
-    const path =
-      url && (await savePicture(attempt, url, widthPx).catch(unlessHopeless));
+    const path = url && (await save(url, widthPx).catch(skipIfUnavailable));
     if (path) {
       pictures = { ...pictures, [url]: path };
-      attempt.update({ pictures });
+      update({ pictures });
     }
   }
 }
@@ -104,17 +87,25 @@ async function fetchParent({ client, store, signal }, item) {
 }
 
 /** Saves what plays and shows beside the media: details, markers, artwork and subtitles. */
-export async function saveExtras(attempt, offer) {
-  const { client, store, download, signal } = attempt;
+export async function saveExtras(
+  { files, client, store, pictureFolder, download, signal, transfer, update },
+  offer,
+) {
   const item = await fetchItem(client, download.itemId, { signal });
-  const parent = await fetchParent(attempt, item);
-  await savePictures(attempt, parent ? [item, parent] : [item]);
+  const parent = await fetchParent({ client, store, signal }, item);
+  await savePictures(
+    { pictureFolder, download, transfer, update },
+    parent ? [item, parent] : [item],
+  );
   const stream = {
     ...Object.fromEntries(STREAM_FIELDS.map(name => [name, offer[name]])),
     audioTracks: offer.audioTracks.filter(
       ({ id }) => id === offer.audioTrackId,
     ),
-    subtitleTracks: await saveSubtitles(attempt, offer.subtitleTracks),
+    subtitleTracks: await saveSubtitles(
+      { files, client, download, signal },
+      offer.subtitleTracks,
+    ),
   };
   if (signal.aborted) {
     return;
@@ -124,7 +115,7 @@ export async function saveExtras(attempt, offer) {
   }
   store.details.write(item.id, { item, stream });
   const { artworkUrl, backdropUrl } = item;
-  attempt.update({
+  update({
     hasExtras: true,
     item: { ...store.get(item.id).item, artworkUrl, backdropUrl },
   });

@@ -1,7 +1,7 @@
 import { formatBytes } from '../../contract/wording/formatBytes';
 import { joinFacts } from '../../contract/wording/formatText';
 
-const HOLD_UPS = {
+const WAIT_REASONS = {
   cellular: 'Waiting for Wi-Fi',
   offline: 'Waiting for your server',
 };
@@ -26,8 +26,8 @@ export function fractionOf(downloads) {
   return shares.reduce((sum, share) => sum + share, 0) / (shares.length || 1);
 }
 
-/** A download's state in words. `holdUp` is 'cellular', 'offline' or null. */
-export function describeDownload(download, holdUp) {
+/** A download's state in words. `waitReason` is 'cellular', 'offline' or null. */
+export function describeDownload(download, waitReason) {
   const { state, bytesDone, bytesTotal, preparedFraction, error } = download;
   const amount = `${formatBytes(bytesDone)} of ${formatBytes(bytesTotal)}`;
   const soFar = bytesDone > 0 && amount;
@@ -37,8 +37,11 @@ export function describeDownload(download, holdUp) {
   if (state === 'failed') {
     return error;
   }
-  if (state === 'paused' || holdUp) {
-    return joinFacts(state === 'paused' ? 'Paused' : HOLD_UPS[holdUp], soFar);
+  if (state === 'paused' || waitReason) {
+    return joinFacts(
+      state === 'paused' ? 'Paused' : WAIT_REASONS[waitReason],
+      soFar,
+    );
   }
   if (state === 'downloading') {
     return amount;
@@ -49,12 +52,12 @@ export function describeDownload(download, holdUp) {
 }
 
 /** One state for the downloads of `wantedCount` items, or 'none' while some have yet to be asked for. */
-export function standingOf(downloads, wantedCount = downloads.length) {
+export function overallStatusOf(downloads, wantedCount = downloads.length) {
   const isAny = state => downloads.some(download => download.state === state);
-  const standing = ['downloading', 'queued', 'failed', 'paused', 'done'].find(
+  const status = ['downloading', 'queued', 'failed', 'paused', 'done'].find(
     isAny,
   );
-  return standing && downloads.length === wantedCount ? standing : 'none';
+  return status && downloads.length === wantedCount ? status : 'none';
 }
 
 /** Those of `all` that were asked for together with any of `some`. */

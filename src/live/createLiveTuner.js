@@ -1,5 +1,4 @@
 import { fetchIptvAiring } from '../api/live';
-import { serverSource } from '../playback/video/serverSource';
 import { createWatchedStore } from '../utils/createWatchedStore';
 import { nowAndNext } from './listings';
 
@@ -9,8 +8,13 @@ const ASK_AGAIN_MS = 30_000;
  * A tuner, as in createTuner.js, for items that are live streams. Only an IPTV
  * channel has slots and neighbours, which come from its `lineup`.
  */
-export function createLiveTuner(services, player, lineup) {
-  const { client, session } = services;
+export function createLiveTuner({
+  client,
+  session,
+  serverSourceOf,
+  player,
+  lineup,
+}) {
   const store = createWatchedStore({ isLive: true, up: null, down: null });
   const { update } = store;
   let askedAtMs = 0;
@@ -37,7 +41,7 @@ export function createLiveTuner(services, player, lineup) {
   function tune(item) {
     show({ name: item.seriesTitle ?? item.title, slots: [], ...item });
     askGuide();
-    const source = serverSource(services, item.id);
+    const source = serverSourceOf(item.id);
     return player.load(async () => ({ item, source, startSec: 0 }), {
       stillUrl: item.kind === 'iptv' ? null : item.artworkUrl,
     });

@@ -1,8 +1,8 @@
-import { createPlayer } from '../playback/video/createPlayer';
 import { createLiveTuner } from './createLiveTuner';
 
 const REVIEW_EVERY_MS = 1000;
-// The server keeps half a minute of a stream, and a player is some way into that.
+// The server keeps only the last half minute of a live stream, and the player
+// runs behind its newest part. After a longer pause, the player joins again.
 const LONGEST_PAUSE_MS = 10_000;
 
 function rejoinAfterPauses(player) {
@@ -24,9 +24,18 @@ function rejoinAfterPauses(player) {
  * Joins an IPTV channel or a broadcast, and gives a viewing as `watchChannel`
  * does. It takes a list item, with the `lineup` that it was picked from, if any.
  */
-export function watchLive(services, { lineup, ...item }) {
-  const player = createPlayer(services);
-  const tuner = createLiveTuner(services, player, lineup);
+export function watchLive(
+  { client, session, newVideoPlayer, serverSourceOf },
+  { lineup, ...item },
+) {
+  const player = newVideoPlayer();
+  const tuner = createLiveTuner({
+    client,
+    session,
+    serverSourceOf,
+    player,
+    lineup,
+  });
   const timer = setInterval(tuner.review, REVIEW_EVERY_MS);
   player.state.watch(
     ({ phase }) => phase === 'stopped',

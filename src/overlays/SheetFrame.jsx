@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../components/form/AboveKeyboard';
-import { SheetSlot } from '../components/ui/SheetSlot';
+import { SheetFrameContext } from '../components/ui/SheetFrameContext';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { useTheme } from '../theme/ThemeProvider';
@@ -73,7 +73,7 @@ export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
                 style={[styles.handle, { backgroundColor: colors.fieldEdge }]}
               />
             )}
-            <SheetSlot value={slot}>{children}</SheetSlot>
+            <SheetFrameContext value={slot}>{children}</SheetFrameContext>
           </Animated.View>
         </GestureDetector>
       </AboveKeyboard>

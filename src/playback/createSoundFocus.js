@@ -1,20 +1,20 @@
 /** Lets one thing make sound at a time, so that video and music never overlap. */
 export function createSoundFocus() {
-  let silenceHolder = null;
+  let pauseHolder = null;
 
   return {
-    /** Call on starting to play. `silence` is called when something else does. */
-    take(silence) {
-      const silenceEarlier = silenceHolder;
-      silenceHolder = silence;
-      if (silenceEarlier !== silence) {
-        silenceEarlier?.();
+    /** Call this as sound starts. `pause` is called when other sound starts. */
+    take(pause) {
+      const pausePrevious = pauseHolder;
+      pauseHolder = pause;
+      if (pausePrevious !== pause) {
+        pausePrevious?.();
       }
     },
 
-    release(silence) {
-      if (silenceHolder === silence) {
-        silenceHolder = null;
+    release(pause) {
+      if (pauseHolder === pause) {
+        pauseHolder = null;
       }
     },
   };

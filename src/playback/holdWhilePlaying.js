@@ -1,11 +1,15 @@
 /**
- * While a player's state `isPlaying`, its profile stays open. While it
- * `isAudible`, the other player stays quiet.
+ * While `isPlaying(state)`, keeps the idle lock from closing the profile. While
+ * `isAudible(state)`, holds the sound focus, and calls `pause` on losing it.
  */
-export function holdWhilePlaying(
-  { services: { idleLock, soundFocus }, state, controls },
-  { isPlaying, isAudible = isPlaying },
-) {
+export function holdWhilePlaying({
+  idleLock,
+  soundFocus,
+  state,
+  pause,
+  isPlaying,
+  isAudible = isPlaying,
+}) {
   let releaseProfile = null;
 
   state.watch(isPlaying, isOn => {
@@ -13,6 +17,6 @@ export function holdWhilePlaying(
     releaseProfile = isOn ? idleLock.hold() : null;
   });
   state.watch(isAudible, isOn =>
-    isOn ? soundFocus.take(controls.pause) : soundFocus.release(controls.pause),
+    isOn ? soundFocus.take(pause) : soundFocus.release(pause),
   );
 }

@@ -32,8 +32,7 @@ export function shownPlaylistOf(loaded, draft) {
  * gave it, the edits that are still on their way, and the `updatedAt` of each
  * version that this phone has replaced.
  */
-export function createPlaylists(services) {
-  const { client, session, views } = services;
+export function createPlaylists({ session, client, views, music, video }) {
   const drafts = createStore({});
   const inTurn = createTurns();
   // By playlist id, the `{ base, sent }` of a save that got no answer.
@@ -97,7 +96,7 @@ export function createPlaylists(services) {
   }
 
   /**
-   * Shows an edit of lib/playlistEdits.js at once. If saving fails, it is taken
+   * Shows an edit of playlistEdits.js at once. If saving fails, it is taken
    * back and this rejects. One that `isOnPurpose` never counts as a second try.
    */
   function change(id, edit, { isOnPurpose = false } = {}) {
@@ -113,5 +112,6 @@ export function createPlaylists(services) {
     return inTurn(() => send(id, edit, owner));
   }
 
-  return { drafts, change, playthrough: createPlaythrough(services) };
+  const playthrough = createPlaythrough({ session, music, video });
+  return { drafts, change, playthrough };
 }

@@ -19,16 +19,16 @@ function songsAround(items, index) {
  * Plays a playlist of any mix of kinds. Each run of songs becomes the music's
  * queue, and videos go to the Player, which asks here what follows.
  */
-export function createPlaythrough(services) {
+export function createPlaythrough({ session, music, video }) {
   let playing = null;
 
-  services.session.onReset(() => {
+  session.onReset(() => {
     playing = null;
   });
 
   function playSongs(list, index) {
     const { start, end } = songsAround(list.items, index);
-    services.music.play(list.items.slice(start, end), {
+    music.play(list.items.slice(start, end), {
       index: index - start,
       sourceName: list.name,
       onFinished: end < list.items.length ? () => playOn(list, end) : undefined,
@@ -71,7 +71,7 @@ export function createPlaythrough(services) {
     } else if (items.some(playsAsVideo)) {
       playAt({ ...list, items: inRandomOrder(items) }, 0);
     } else {
-      services.music.play(items, { shuffle: true, sourceName: list.name });
+      music.play(items, { shuffle: true, sourceName: list.name });
     }
   }
 
@@ -91,7 +91,7 @@ export function createPlaythrough(services) {
       if (playsAsVideo(list.items[index])) {
         playVideo(list.items[index]);
       } else {
-        services.video.stop();
+        video.stop();
         list.playerScreen.close();
         playSongs(list, index);
       }

@@ -1,3 +1,4 @@
+import { itemViewKey } from '../api/items';
 import { DetailFrame } from '../components/detail/DetailFrame';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
 import { VideoDetail } from '../components/detail/VideoDetail';
@@ -22,7 +23,7 @@ const DETAIL_OF_KIND = {
 export default function DetailScreen({ route }) {
   const { itemId } = route.params;
   const { downloads } = useServices();
-  const key = `item:${itemId}`;
+  const key = itemViewKey(itemId);
   const view = useServerView(key, (_, signal) =>
     downloads.fetchItem(itemId, { signal }),
   );

@@ -18,7 +18,7 @@ const typeOf = line => line.type;
 
 export default function DownloadsScreen() {
   const all = useDownloads(downloads => downloads.all());
-  const holdUp = useDownloads(downloads => downloads.holdUp());
+  const waitReason = useDownloads(downloads => downloads.waitReason());
   const { lines, toggle } = useDownloadLines(all);
 
   function renderLine({ item: line }) {
@@ -27,12 +27,14 @@ export default function DownloadsScreen() {
         return (
           <QueueHeading
             unfinished={line.unfinished}
-            holdUp={holdUp}
+            waitReason={waitReason}
             style={styles.heading}
           />
         );
       case 'unfinished':
-        return <UnfinishedRow download={line.download} holdUp={holdUp} />;
+        return (
+          <UnfinishedRow download={line.download} waitReason={waitReason} />
+        );
       case 'finishedHeading':
         return <SectionHeading title="Ready to play" style={styles.heading} />;
       case 'group':

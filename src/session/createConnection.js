@@ -11,7 +11,7 @@ import { createProfiles } from './createProfiles';
 
 /** Wires the parts that reach the server and say who is calling. */
 export function createConnection({ platform, session, http }) {
-  const { network, discovery, randomBytes, deviceName } = platform;
+  const { network, discovery, secrets, randomBytes, deviceName } = platform;
   const transport = new Transport({
     session,
     network,
@@ -25,14 +25,14 @@ export function createConnection({ platform, session, http }) {
     createClient({ http, session, transport, onLimitsStamp, ...hooks });
 
   const deviceClient = clientWith();
+  const offlinePins = createOfflinePins({ secrets, randomBytes });
+  const locks = createLocks({ session, deviceClient, offlinePins });
+  const access = createProfileAccess({ session, deviceClient, locks });
   // The Profile picker acts for the owner without entering that profile.
   const ownerClient = clientWith({
     identify: () =>
       access.identify().then(id => id ?? session.get().grantedProfileId),
   });
-  const offlinePins = createOfflinePins(platform);
-  const locks = createLocks({ session, deviceClient, offlinePins });
-  const access = createProfileAccess({ session, deviceClient, locks });
   const client = clientWith({
     identify: access.identify,
     onRefusal: access.onRefusal,

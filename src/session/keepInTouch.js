@@ -1,5 +1,4 @@
 import { AppState } from 'react-native';
-import { createLimitsCheck } from './createLimitsCheck';
 
 // Well past the time that Transport trusts a quiet address, which it would renew.
 const REFRESH_SERVER_MS = 5 * 60_000;
@@ -8,10 +7,18 @@ const REFRESH_SERVER_MS = 5 * 60_000;
  * Looks for the server whenever the phone may have moved, and catches up with
  * it whenever it is back. Returns a function that stops all of that.
  */
-export function keepInTouch(services) {
-  const { platform, session, transport, views, progress } = services;
-  const { pairing, limitsStamp, idleLock, favorites } = services;
-  const checkLimits = createLimitsCheck(services);
+export function keepInTouch({
+  platform,
+  session,
+  transport,
+  pairing,
+  limitsStamp,
+  idleLock,
+  views,
+  progress,
+  favorites,
+  checkLimits,
+}) {
   let serverId = session.get().server?.id;
   let { link } = transport.get();
 

@@ -1,4 +1,3 @@
-import { createPlayer } from '../../../src/playback/video/createPlayer';
 import { IDLE_LIMIT_MS } from '../../../src/session/createIdleLock';
 import { createWatchingPhone, settle } from '../../../test/app/watch';
 
@@ -47,7 +46,7 @@ test('a live address plays from a source that has only `open` and `addressOf`', 
     open: async () => ({ url: 'live.m3u8' }),
     addressOf: url => url,
   };
-  const player = createPlayer(phone.services);
+  const player = phone.services.newVideoPlayer();
   await player.load(async () => ({
     item: { id: 'news', title: 'News' },
     source,

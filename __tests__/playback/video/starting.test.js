@@ -1,5 +1,4 @@
 import { fetchItem } from '../../../src/api/items';
-import { preparePlayback } from '../../../src/playback/video/preparePlayback';
 import { createWatchingPhone, settle } from '../../../test/app/watch';
 
 const TITLE = 'Harbour Lights';
@@ -13,7 +12,7 @@ beforeEach(async () => {
 });
 
 describe('a prepared video', () => {
-  beforeEach(() => preparePlayback(phone.services, phone.itemNamed(TITLE)));
+  beforeEach(() => phone.services.preparePlayback(phone.itemNamed(TITLE)));
 
   test('starts with no call for its stream', async () => {
     const { now } = await phone.watch(TITLE);

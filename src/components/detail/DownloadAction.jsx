@@ -6,7 +6,7 @@ import { DetailAction } from './DetailAction';
 
 /** Download in Detail's action row, for the kinds that have it. */
 export function DownloadAction({ item }) {
-  const { standing, fraction, label, press } = useDownloadControl(
+  const { status, fraction, label, press } = useDownloadControl(
     itemTarget(item),
   );
   return (
@@ -14,7 +14,7 @@ export function DownloadAction({ item }) {
       <DetailAction
         glyph={
           <DownloadGlyph
-            standing={standing}
+            status={status}
             fraction={fraction}
             color="textMuted"
           />

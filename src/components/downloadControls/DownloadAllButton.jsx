@@ -8,8 +8,8 @@ import { useDownloadControl } from './useDownloadControl';
 /** Downloads a whole season or playlist, from the top of its list. `label` is its first wording. */
 export function DownloadAllButton({ target, label }) {
   const control = useDownloadControl(target);
-  const { standing, fraction } = control;
-  const wording = standing === 'none' ? label : control.label;
+  const { status, fraction } = control;
+  const wording = status === 'none' ? label : control.label;
 
   return (
     <Press
@@ -18,7 +18,7 @@ export function DownloadAllButton({ target, label }) {
       onPress={control.press}
       style={styles.button}
     >
-      <DownloadGlyph standing={standing} fraction={fraction} color="brand" />
+      <DownloadGlyph status={status} fraction={fraction} color="brand" />
       <Txt variant="itemName" color="brand">
         {wording}
       </Txt>

@@ -13,20 +13,20 @@ const AT_REST = {
   done: { icon: CircleArrowDown, color: 'brand' },
 };
 
-/** The icon of a `standing`, which is a ring while there is more to come. */
+/** The icon of a `status`, which is a ring while there is more to come. */
 export function DownloadGlyph({
-  standing,
+  status,
   fraction,
   color,
   size = iconSize.dock,
 }) {
-  if (standing in AT_REST) {
-    return <Icon size={size} color={color} {...AT_REST[standing]} />;
+  if (status in AT_REST) {
+    return <Icon size={size} color={color} {...AT_REST[status]} />;
   }
   return (
     <ProgressRing fraction={fraction} size={iconSize.dock} thickness={2}>
       <Icon
-        icon={standing === 'paused' ? Pause : ArrowDown}
+        icon={status === 'paused' ? Pause : ArrowDown}
         size={12}
         color="brand"
         strokeWidth={2.6}

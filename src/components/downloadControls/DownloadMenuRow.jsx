@@ -13,10 +13,10 @@ const UNFINISHED = { icon: ArrowDownToLine, label: 'Show in Downloads' };
 
 /** Download in an item's action sheet, for the kinds that have it. */
 export function DownloadMenuRow({ item }) {
-  const { standing, press } = useDownloadControl(itemTarget(item));
+  const { status, press } = useDownloadControl(itemTarget(item));
   return (
     isDownloadable(item) && (
-      <MenuRow {...(ROWS[standing] ?? UNFINISHED)} onPress={press} />
+      <MenuRow {...(ROWS[status] ?? UNFINISHED)} onPress={press} />
     )
   );
 }

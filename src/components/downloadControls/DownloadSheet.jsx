@@ -53,7 +53,9 @@ export function DownloadSheet({ selection }) {
   const [quality, setQuality] = useState(usual[medium]);
   const view = useChoices(items, medium);
   const freeBytes = useFreeBytes();
-  const waitsForWifi = useDownloads(({ holdUp }) => holdUp() === 'cellular');
+  const waitsForWifi = useDownloads(
+    ({ waitReason }) => waitReason() === 'cellular',
+  );
   const chosen = view.data && nearestChoice(view.data, quality);
 
   function start() {

@@ -4,7 +4,7 @@ import { useDownloads } from '../../hooks/useDownloads';
 import {
   fractionOf,
   isDone,
-  standingOf,
+  overallStatusOf,
   withTheirBatches,
 } from '../../lib/describeDownload';
 import { iconSize, layout } from '../../theme/tokens';
@@ -17,16 +17,16 @@ export function DownloadsButton() {
   const navigation = useNavigation();
   const downloads = useDownloads(({ all }) => all());
   const unfinished = downloads.filter(download => !isDone(download));
-  const standing = standingOf(unfinished);
+  const status = overallStatusOf(unfinished);
 
   return (
     <Press
-      label={joinSpoken('Downloads', standing !== 'none' && standing)}
+      label={joinSpoken('Downloads', status !== 'none' && status)}
       onPress={() => navigation.navigate('Downloads')}
     >
       <Disc size={layout.minTarget}>
         <DownloadGlyph
-          standing={standing}
+          status={status}
           fraction={fractionOf(withTheirBatches(unfinished, downloads))}
           size={iconSize.regular}
         />

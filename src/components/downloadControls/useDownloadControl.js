@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { describeError } from '../../api/ApiError';
 import { useDownloads } from '../../hooks/useDownloads';
 import { useServices } from '../../hooks/useServices';
-import { fractionOf, standingOf } from '../../lib/describeDownload';
+import { fractionOf, overallStatusOf } from '../../lib/describeDownload';
 import { openSheet } from '../../stores/sheets';
 import { showToast } from '../../stores/toasts';
 import { askToDelete } from './askToDelete';
@@ -19,7 +19,7 @@ const LABELS = {
 
 /**
  * What a Download button shows and does, for a target of targets.js:
- * `{ standing, label, fraction, press }`.
+ * `{ status, label, fraction, press }`.
  */
 export function useDownloadControl(target) {
   const services = useServices();
@@ -30,10 +30,9 @@ export function useDownloadControl(target) {
   const downloads = itemIds
     .map(services.downloads.find)
     .filter(one => one && (!playlist || one.keptFor.includes(playlist.id)));
-  const standing = standingOf(downloads, itemIds.length);
+  const status = overallStatusOf(downloads, itemIds.length);
   const isPreparing =
-    standing === 'queued' &&
-    downloads.some(one => one.preparedFraction !== null);
+    status === 'queued' && downloads.some(one => one.preparedFraction !== null);
 
   async function choose() {
     try {
@@ -51,9 +50,9 @@ export function useDownloadControl(target) {
   }
 
   function press() {
-    if (standing === 'none') {
+    if (status === 'none') {
       choose();
-    } else if (standing === 'done') {
+    } else if (status === 'done') {
       askToDelete(services.downloads, {
         title,
         downloads,
@@ -65,8 +64,8 @@ export function useDownloadControl(target) {
   }
 
   return {
-    standing,
-    label: isPreparing ? 'Preparing' : LABELS[standing],
+    status,
+    label: isPreparing ? 'Preparing' : LABELS[status],
     fraction: fractionOf(downloads),
     press,
   };

@@ -5,12 +5,12 @@ import { layout, space } from '../../theme/tokens';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Txt } from '../ui/Txt';
 
-function hintOf({ unfinished, holdUp, os }) {
+function hintOf({ unfinished, waitReason, os }) {
   if (!unfinished.some(isUnderWay)) {
     return null;
   }
-  if (holdUp) {
-    return holdUp === 'cellular'
+  if (waitReason) {
+    return waitReason === 'cellular'
       ? 'Cellular downloads are off. You can turn them on in Settings.'
       : 'These carry on when your server is back.';
   }
@@ -22,9 +22,9 @@ function hintOf({ unfinished, holdUp, os }) {
 }
 
 /** The heading over the unfinished downloads, with what they are waiting for. */
-export function QueueHeading({ unfinished, holdUp, style }) {
+export function QueueHeading({ unfinished, waitReason, style }) {
   const { downloads, platform } = useServices();
-  const hint = hintOf({ unfinished, holdUp, os: platform.os });
+  const hint = hintOf({ unfinished, waitReason, os: platform.os });
   const action = unfinished.some(isUnderWay)
     ? { label: 'Pause all', onPress: () => downloads.pause(unfinished) }
     : { label: 'Resume all', onPress: () => downloads.resume(unfinished) };

@@ -17,11 +17,11 @@ import { usePauseOrResume } from './usePauseOrResume';
 /** An unfinished download: its state in words, a bar, and pause, resume or retry. */
 export const UnfinishedRow = memo(function UnfinishedDownload({
   download,
-  holdUp,
+  waitReason,
 }) {
   const { item, state, preparedFraction } = download;
   const { icon, label, onPress } = usePauseOrResume(download);
-  const words = describeDownload(download, holdUp);
+  const words = describeDownload(download, waitReason);
 
   return (
     <DownloadRow

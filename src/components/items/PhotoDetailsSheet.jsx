@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
 import { joinFacts } from '../../../contract/wording/formatText';
-import { fetchItem } from '../../api/items';
+import { fetchItem, itemViewKey } from '../../api/items';
 import { useServerView } from '../../hooks/useServerView';
 import { albumOf, photoFactsOf } from '../../lib/photoFacts';
 import { space } from '../../theme/tokens';
@@ -38,7 +38,7 @@ function Facts({ item }) {
 /** When and how a photo or a clip was shot, and its file. */
 export function PhotoDetailsSheet({ item: { id, takenAt } }) {
   const view = useServerView(
-    `item:${id}`,
+    itemViewKey(id),
     (client, signal) => fetchItem(client, id, { signal }),
     { keep: false },
   );

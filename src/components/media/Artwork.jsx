@@ -6,7 +6,7 @@ import { useArtworkAddress } from '../../hooks/useArtworkAddress';
 import { pictureUrlOf } from '../../lib/itemPicture';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Txt } from '../ui/Txt';
-import { ArtworkStandIn } from './ArtworkStandIn';
+import { ArtworkPlaceholder } from './ArtworkPlaceholder';
 import { heightOf, shapes } from './shapes';
 
 /**
@@ -48,7 +48,7 @@ export function Artwork({
 
   return (
     <View style={[styles.well, well, style]}>
-      {hasStandIn && <ArtworkStandIn thumbhash={item.thumbhash} />}
+      {hasStandIn && <ArtworkPlaceholder thumbhash={item.thumbhash} />}
       {hasPicture ? (
         // The key keeps a recycled tile from showing its last item's picture.
         <Image

@@ -2,11 +2,11 @@ import { useContext, useEffect, useRef } from 'react';
 import { useMusic } from '../../hooks/useMusic';
 import { closeAllSheets } from '../../stores/sheets';
 import { borrowFocus } from '../ui/screenReaderFocus';
-import { SheetSlot } from '../ui/SheetSlot';
+import { SheetFrameContext } from '../ui/SheetFrameContext';
 import { Queue } from './Queue';
 
 export function QueueSheet() {
-  const slot = useContext(SheetSlot);
+  const slot = useContext(SheetFrameContext);
   const heading = useRef(null);
   const isEmpty = useMusic(now => now.entries.length === 0);
 

@@ -16,17 +16,13 @@ import { Txt } from '../ui/Txt';
 import { ListenChip } from './ListenChip';
 
 function DownloadButton({ episode }) {
-  const { standing, fraction, label, press } = useDownloadControl(
+  const { status, fraction, label, press } = useDownloadControl(
     itemTarget(episode),
   );
   return (
     <Press label={`${label}: ${episode.title}`} onPress={press}>
       <Disc size={layout.minTarget}>
-        <DownloadGlyph
-          standing={standing}
-          fraction={fraction}
-          color="textHint"
-        />
+        <DownloadGlyph status={status} fraction={fraction} color="textHint" />
       </Disc>
     </Press>
   );

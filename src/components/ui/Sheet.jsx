@@ -2,7 +2,7 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme/tokens';
 import { borrowFocus } from './screenReaderFocus';
-import { SheetSlot } from './SheetSlot';
+import { SheetFrameContext } from './SheetFrameContext';
 import { Txt } from './Txt';
 
 /**
@@ -18,7 +18,7 @@ export function Sheet({
   isDirty = false,
   children,
 }) {
-  const slot = useContext(SheetSlot);
+  const slot = useContext(SheetFrameContext);
   const heading = useRef(null);
   const [frameHeight, setFrameHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);

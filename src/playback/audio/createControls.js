@@ -2,26 +2,31 @@ import { clamp } from '../../utils/clamp';
 import { isLive } from './musicState';
 import { currentItemOf, neighbourOf } from './queue';
 
-// Later than this, Previous means "from the top".
+// This far into a track, Previous restarts the track.
 const RESTART_AFTER_SEC = 3;
 
 /** The buttons of the audio player. */
-export function createControls({ services, state, playhead, native, deck }) {
-  const { audio } = services.platform;
-
-  /** Where Next (`step` 1) or Previous (-1) leads. Offline, a download comes first. */
+export function createControls({
+  audio,
+  downloads,
+  state,
+  playhead,
+  nativeQueue,
+  nativePlayer,
+}) {
+  /** Where Next (`step` 1) or Previous (-1) leads. Offline, it prefers a downloaded entry. */
   const neighbour = step =>
-    neighbourOf(state.get(), step, services.downloads.isInReach) ??
+    neighbourOf(state.get(), step, downloads.isInReach) ??
     neighbourOf(state.get(), step);
 
   function resume() {
     // What a paused station has buffered is no longer live.
     if (isLive(currentItemOf(state.get()))) {
-      native.release();
+      nativeQueue.release();
     }
     const isWaiting = !state.get().isPlaying || state.get().isWaiting;
     state.update({ isPlaying: true, isWaiting, problem: null });
-    return deck.sync();
+    return nativePlayer.sync();
   }
 
   function pause() {
@@ -33,7 +38,7 @@ export function createControls({ services, state, playhead, native, deck }) {
     const { durationSec } = playhead.get();
     const positionSec = clamp(toSec, 0, durationSec || Infinity);
     playhead.set({ positionSec, durationSec });
-    if (native.isLoaded()) {
+    if (nativeQueue.isLoaded()) {
       await audio.seek(positionSec);
     }
   }
@@ -53,7 +58,7 @@ export function createControls({ services, state, playhead, native, deck }) {
     seek(0);
     state.update({ currentKey: entries[0]?.key ?? null, onFinished: null });
     onFinished?.();
-    return deck.sync();
+    return nativePlayer.sync();
   }
 
   function next() {
@@ -81,12 +86,12 @@ export function createControls({ services, state, playhead, native, deck }) {
 
     setRepeat(repeat) {
       state.update({ repeat });
-      return deck.sync();
+      return nativePlayer.sync();
     },
 
     setSpeechRate(speechRate) {
       state.update({ speechRate });
-      return deck.sync();
+      return nativePlayer.sync();
     },
   };
 }

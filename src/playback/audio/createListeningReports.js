@@ -9,9 +9,9 @@ const LISTENED_FROM_SEC = 5;
 const END_SEC = 1;
 
 /** Tells the server what was heard: every ten seconds, on a pause and on leaving an item. */
-export function createListeningReports({ services, state }) {
-  const { session, progress } = services;
-  // A queued item's own `progress` dates from when it was queued.
+export function createListeningReports({ session, progress, state }) {
+  // The last report on each item. The `progress` that an item came with is only
+  // as new as the moment that it was queued.
   const reported = new Map();
   let unsent = null;
   let sentSec = 0;
@@ -56,7 +56,7 @@ export function createListeningReports({ services, state }) {
       }
     },
 
-    /** A podcast starts where it was left, and all else from the top. */
+    /** A podcast starts where it was left, and anything else at its beginning. */
     startSecOf: item =>
       isSpeech(item)
         ? resumeSecOf(progress.withUnsent(item), reported.get(item.id))

@@ -5,19 +5,20 @@ import { createWatchedStore } from '../../utils/createWatchedStore';
 import { holdWhilePlaying } from '../holdWhilePlaying';
 import { createAddresses } from './createAddresses';
 import { createControls } from './createControls';
-import { createDeck } from './createDeck';
 import { createListeningReports } from './createListeningReports';
+import { createNativePlayer } from './createNativePlayer';
 import { createNativeQueue } from './createNativeQueue';
 import { createQueueControls } from './createQueueControls';
+import { createQueueWithdrawal } from './createQueueWithdrawal';
 import { createRecovery } from './createRecovery';
 import { createSleepTimer } from './createSleepTimer';
-import { followPlayer } from './followPlayer';
-import { SILENCE } from './musicState';
+import { followNativePlayer } from './followNativePlayer';
+import { INITIAL_STATE } from './musicState';
 import { currentItemOf } from './queue';
-import { queuesWithinLimits } from './queuesWithinLimits';
 import { rememberQueue } from './rememberQueue';
 
-function cueEachItem({ state, playhead }, reports) {
+/** Moves the playhead to where each item starts, as it becomes the current one. */
+function resetPlayheadForEachItem({ state, playhead, reports }) {
   state.watch(
     now => now.currentKey,
     () => {
@@ -36,10 +37,10 @@ const describeGone = items =>
     : `Skipped ${formatCount(items.length, 'track')} not in the library now`;
 
 /**
- * The player of tracks, podcast episodes and radio. It takes list items.
+ * The player of tracks, podcast episodes and radio.
  *
  * - Stores: `state` (see musicState.js and queue.js) and `playhead`
- *   (`{ positionSec, durationSec }`). `onNotice(listener)` hears sentences to show.
+ *   (`{ positionSec, durationSec }`). `onNotice(listener)` gives messages to show.
  * - Queue: `play(items, { index, startSec, shuffle, sourceName, onFinished })`,
  *   `playNext(items)`, `add(items)`, `move(key, toIndex)`, `toggleShuffle()`,
  *   `setRepeat(mode)`. `remove(key)` and `clear()` return their undo.
@@ -47,45 +48,102 @@ const describeGone = items =>
  *   `jumpTo(key)`, `seek(toSec)`, `skip(bySec)`, `setSpeechRate(rate)`.
  * - Sleep: `sleepAfter(minutes | 'end' | 'off')`.
  */
-export function createMusic(services) {
-  const notices = createEmitter();
-  const parts = {
-    services,
-    notify: notices.emit,
-    state: createWatchedStore(SILENCE),
-    playhead: createStore({ positionSec: 0, durationSec: 0 }),
-    addresses: createAddresses(services),
-    native: createNativeQueue(services.platform.audio),
-  };
-  parts.deck = createDeck(parts, {
-    onFailure: error => parts.recovery.onFailure(error),
-    onGone(items) {
-      const gone = new Set(items);
-      notices.emit(describeGone(items));
-      drop(entry => gone.has(entry.item));
-    },
-  });
-  parts.controls = createControls(parts);
-  parts.recovery = createRecovery(parts);
-  const { drop, ...queueControls } = createQueueControls(parts);
-  const sleepTimer = createSleepTimer(parts);
-  const reports = createListeningReports(parts);
+export function createMusic({
+  platform,
+  storage,
+  session,
+  transport,
+  client,
+  progress,
+  downloads,
+  idleLock,
+  soundFocus,
+}) {
+  const { audio } = platform;
+  const { emit: notify, subscribe: onNotice } = createEmitter();
+  const state = createWatchedStore(INITIAL_STATE);
+  const playhead = createStore({ positionSec: 0, durationSec: 0 });
 
-  cueEachItem(parts, reports);
-  holdWhilePlaying(parts, { isPlaying: now => now.isPlaying });
+  const addresses = createAddresses({ platform, client, session, downloads });
+  const nativeQueue = createNativeQueue(audio);
+  const nativePlayer = createNativePlayer({
+    audio,
+    client,
+    downloads,
+    state,
+    playhead,
+    addresses,
+    nativeQueue,
+  });
+  const controls = createControls({
+    audio,
+    downloads,
+    state,
+    playhead,
+    nativeQueue,
+    nativePlayer,
+  });
+  const recovery = createRecovery({
+    downloads,
+    soundFocus,
+    state,
+    playhead,
+    addresses,
+    nativeQueue,
+    nativePlayer,
+    controls,
+    notify,
+  });
+  const { drop, ...queueControls } = createQueueControls({
+    transport,
+    downloads,
+    state,
+    playhead,
+    nativePlayer,
+    controls,
+    notify,
+  });
+  const sleepTimer = createSleepTimer({ audio, state, controls });
+  const reports = createListeningReports({ session, progress, state });
+
+  function dropGoneItems(items) {
+    const gone = new Set(items);
+    notify(describeGone(items));
+    drop(entry => gone.has(entry.item));
+  }
+
+  resetPlayheadForEachItem({ state, playhead, reports });
+  holdWhilePlaying({
+    idleLock,
+    soundFocus,
+    state,
+    pause: controls.pause,
+    isPlaying: now => now.isPlaying,
+  });
   const stops = [
-    rememberQueue(parts),
-    followPlayer(parts, [reports, sleepTimer, parts.recovery]),
-    services.transport.subscribe(parts.recovery.onRouteChange),
+    nativePlayer.onFailure(recovery.onFailure),
+    nativePlayer.onItemsGone(dropGoneItems),
+    rememberQueue({ storage, session, state, playhead, nativePlayer }),
+    followNativePlayer({
+      state,
+      playhead,
+      nativeQueue,
+      nativePlayer,
+      controls,
+      recovery,
+      reports,
+      sleepTimer,
+    }),
+    transport.subscribe(recovery.onRouteChange),
   ];
 
   return {
-    state: parts.state,
-    playhead: parts.playhead,
-    onNotice: notices.subscribe,
-    ...parts.controls,
+    state,
+    playhead,
+    onNotice,
+    ...controls,
     ...queueControls,
-    ...queuesWithinLimits(services, drop),
+    ...createQueueWithdrawal({ storage, session, drop }),
     sleepAfter: sleepTimer.sleepAfter,
     stop: () => stops.forEach(stop => stop()),
   };

@@ -24,23 +24,25 @@ function differenceOf(held, wanted) {
 }
 
 /**
- * Knows what `platform.audio` holds. Its `subscribe` leaves out the events
- * that a change of queue or of track stirs up on its way.
+ * Keeps a record of the tracks that `platform.audio` holds. While it loads a
+ * queue or skips, the native player sends events about tracks that it only
+ * passes. `subscribe` leaves those out.
  */
 export function createNativeQueue(audio) {
   let held = [];
   let activeId = null;
+  // False from a load or a skip until the player reports on the expected track.
   let hasArrived = true;
   let releases = 0;
 
   const indexIn = (tracks, id) => tracks.findIndex(track => track.id === id);
 
-  function headFor(id) {
+  function expectTrack(id) {
     activeId = id;
     hasArrived = false;
   }
 
-  /** Holds `tracks` once `work` is done, unless it was released meanwhile. */
+  /** Records `tracks` once `work` is done, unless `release` was called meanwhile. */
   async function holdAfter(work, tracks) {
     const releasesBefore = releases;
     await work();
@@ -49,7 +51,7 @@ export function createNativeQueue(audio) {
 
   function load(tracks, id, startSec) {
     held = [];
-    headFor(id);
+    expectTrack(id);
     const start = { index: indexIn(tracks, id), startSec };
     return holdAfter(() => audio.setQueue(tracks, start), tracks);
   }
@@ -79,11 +81,11 @@ export function createNativeQueue(audio) {
     }, [...earlier, old[from], ...later]);
   }
 
-  function isNews(event) {
+  function shouldPassOn(event) {
     if (event.type === 'track') {
-      const isOnItsWay = !hasArrived;
+      const wasSkipping = !hasArrived;
       hasArrived ||= event.id === activeId;
-      if (isOnItsWay || event.id === activeId) {
+      if (wasSkipping || event.id === activeId) {
         return false;
       }
       activeId = event.id;
@@ -93,8 +95,9 @@ export function createNativeQueue(audio) {
       hasArrived ||= isOfActive;
       return isOfActive;
     }
-    const isEcho = !hasArrived && ['paused', 'ended'].includes(event.state);
-    return held.length > 0 && !isEcho;
+    const isCausedBySkip =
+      !hasArrived && ['paused', 'ended'].includes(event.state);
+    return held.length > 0 && !isCausedBySkip;
   }
 
   return {
@@ -104,14 +107,14 @@ export function createNativeQueue(audio) {
     isActive: id => id === activeId,
     isLoaded: () => held.length > 0,
     subscribe: listener =>
-      audio.subscribe(event => isNews(event) && listener(event)),
+      audio.subscribe(event => shouldPassOn(event) && listener(event)),
 
     skipTo(id, startSec) {
-      headFor(id);
+      expectTrack(id);
       return audio.skipTo(indexIn(held, id), startSec);
     },
 
-    /** Stops trusting what the player holds, so that it is loaded afresh. */
+    /** Forgets what the player holds, so that the next sync loads the queue again. */
     release() {
       held = [];
       releases += 1;

@@ -7,13 +7,18 @@ import * as queue from './queue';
 const FULL = `The queue holds up to ${formatCount(MAX_QUEUE_LENGTH, 'track')}`;
 
 /** Everything that changes what is queued. */
-export function createQueueControls(parts) {
-  const { state, playhead, deck, controls, notify } = parts;
-  const { downloads, transport } = parts.services;
-
+export function createQueueControls({
+  transport,
+  downloads,
+  state,
+  playhead,
+  nativePlayer,
+  controls,
+  notify,
+}) {
   function edit(rule) {
     state.set(rule);
-    return deck.sync();
+    return nativePlayer.sync();
   }
 
   function clear() {
@@ -21,7 +26,7 @@ export function createQueueControls(parts) {
     const place = playhead.get();
     const stopped = { isPlaying: false, problem: null, sleep: null };
     state.set({ ...queue.emptied(before), ...stopped });
-    deck.unload();
+    nativePlayer.unload();
     return () => {
       if (state.get().keysUsed === before.keysUsed) {
         state.set({ ...before, ...stopped });
@@ -45,13 +50,13 @@ export function createQueueControls(parts) {
     if (surplus > 0) {
       notify(FULL);
     }
-    deck.unload();
+    nativePlayer.unload();
     state.set(now => ({
       ...queue.replaced(now, taken, { index: index && index - from, shuffle }),
       sourceName,
       onFinished,
-      // Podcasts and radio have no Repeat button to turn it off with, and
-      // what waits for this queue to finish would wait for ever.
+      // Repeat is turned off for podcasts and radio, which have no button for it,
+      // and for a queue with `onFinished`, which would then never be called.
       repeat: taken[0].kind === 'track' && !onFinished ? now.repeat : 'off',
     }));
     if (startSec !== undefined) {
@@ -60,7 +65,10 @@ export function createQueueControls(parts) {
     await controls.resume();
   }
 
-  /** Resolves to whether they fitted. Nothing would ever follow a station, so it gives way. */
+  /**
+   * Resolves to whether the items fitted in the queue. A radio station never
+   * ends, so the items replace it.
+   */
   async function enqueue(rule, items) {
     const current = queue.currentItemOf(state.get());
     if (!current || isLive(current)) {
@@ -95,10 +103,10 @@ export function createQueueControls(parts) {
     const putBack = now => queue.withEntry(now, removed, index);
 
     function goBack() {
-      deck.unload();
+      nativePlayer.unload();
       state.set(now => ({ ...putBack(now), currentKey: key }));
       controls.seek(positionSec);
-      return before.isPlaying ? controls.resume() : deck.sync();
+      return before.isPlaying ? controls.resume() : nativePlayer.sync();
     }
 
     drop(entry => entry === removed);

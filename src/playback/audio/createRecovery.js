@@ -6,23 +6,32 @@ const FILE_FAULT = { maxRetries: 1, reason: "This phone couldn't read it." };
 const STREAM_FAULT = { maxRetries: 5, reason: "It isn't answering." };
 // The item is missing, damaged or on a drive that is away.
 const REFUSALS = [404, 422, 503];
-// More than this, and the fault is the drive's or the server's.
+// If more items than this fail in a row, the drive or the server is at fault.
 const MAX_SKIPS_IN_A_ROW = 4;
 const HEALTHY_AFTER_SEC = 5;
-// Music that came back any later would startle.
+// Music that resumed by itself any later than this would startle the listener.
 const RESUME_WITHIN_MS = 5 * 60_000;
 
 /**
- * What happens when an item fails. It gets a new address and carries on from
- * where it was. Failing that it is skipped, unless the server is out of reach
- * and no download follows: then it waits.
+ * Handles an item that fails. First it gets a new address, and carries on from
+ * where it was. If that fails too, it is skipped. When the server is out of
+ * reach and no download follows in the queue, the music waits for the server.
  */
-export function createRecovery(parts) {
-  const { state, playhead, addresses, native, deck, controls, notify } = parts;
-  const { downloads, soundFocus } = parts.services;
+export function createRecovery({
+  downloads,
+  soundFocus,
+  state,
+  playhead,
+  addresses,
+  nativeQueue,
+  nativePlayer,
+  controls,
+  notify,
+}) {
   let retries = 0;
   let skips = 0;
   let failedAtSec = 0;
+  // When the music stopped for lack of a connection, if it may resume by itself.
   let cutOffAtMs = null;
 
   const isDownloaded = item => downloads.canPlay(item.id);
@@ -35,11 +44,11 @@ export function createRecovery(parts) {
     },
   );
 
-  function halt(problem, { isCutOff = false } = {}) {
+  function stopWithProblem(problem, { isCutOff = false } = {}) {
     retries = 0;
     skips = 0;
     controls.pause();
-    // Whatever plays next, a video too, takes away the wish to carry on.
+    // If anything else starts playing meanwhile, the music must not resume by itself.
     soundFocus.take(() => {
       cutOffAtMs = null;
     });
@@ -52,7 +61,7 @@ export function createRecovery(parts) {
     const { title } = currentItemOf(state.get());
     const next = controls.neighbour(1);
     if (!next || skips >= MAX_SKIPS_IN_A_ROW) {
-      return halt(`Couldn't play “${title}”. ${reason}`);
+      return stopWithProblem(`Couldn't play “${title}”. ${reason}`);
     }
     skips += 1;
     notify(`Skipped “${title}”. ${reason}`);
@@ -60,14 +69,14 @@ export function createRecovery(parts) {
   }
 
   function onFailure(error) {
-    native.release();
+    nativeQueue.release();
     if (!state.get().isPlaying) {
       return;
     }
     if (error.isOffline && neighbourOf(state.get(), 1, isDownloaded)) {
       skip("It isn't downloaded.");
     } else {
-      halt(describeError(error), { isCutOff: error.status === 0 });
+      stopWithProblem(describeError(error), { isCutOff: error.status === 0 });
     }
   }
 
@@ -80,7 +89,7 @@ export function createRecovery(parts) {
       ? null
       : await addresses.renew(item).catch(thrown => thrown);
     if (!error || currentKey !== state.get().currentKey) {
-      deck.sync();
+      nativePlayer.sync();
     } else if (REFUSALS.includes(error.status) && state.get().isPlaying) {
       skip(error.message);
     } else {
@@ -91,7 +100,7 @@ export function createRecovery(parts) {
   function onPlayerError() {
     const item = currentItemOf(state.get());
     const { maxRetries, reason } = isLive(item) ? STREAM_FAULT : FILE_FAULT;
-    native.release();
+    nativeQueue.release();
     if (!state.get().isPlaying) {
       return;
     }
@@ -119,7 +128,7 @@ export function createRecovery(parts) {
         cutOffAtMs &&
         Date.now() - cutOffAtMs < RESUME_WITHIN_MS;
       if (link !== 'offline') {
-        (wasJustCutOff ? controls.resume : deck.sync)();
+        (wasJustCutOff ? controls.resume : nativePlayer.sync)();
       }
     },
   };

@@ -1,17 +1,17 @@
 import { clamp } from '../../utils/clamp';
 
 const FADE_MS = 10_000;
-// Progress comes every quarter of a second, which at double speed is half.
+// At double speed, progress events are half a second of sound apart.
 const TRACK_END_SEC = 0.6;
 
 /** Pauses after a while. Progress events drive it, as Android stops timers in the background. */
-export function createSleepTimer({ services, state, controls }) {
+export function createSleepTimer({ audio, state, controls }) {
   let volume = 1;
 
   function setVolume(wanted) {
     if (wanted !== volume) {
       volume = wanted;
-      services.platform.audio.setVolume(volume);
+      audio.setVolume(volume);
     }
   }
 

@@ -1,6 +1,6 @@
 import { EMPTY_QUEUE } from './queue';
 
-export const SILENCE = {
+export const INITIAL_STATE = {
   ...EMPTY_QUEUE,
   // What the queue was started from, such as an album's or a playlist's name.
   sourceName: null,

@@ -1,15 +1,20 @@
 import { KEYS } from '../../storage/keys';
-import { SILENCE } from './musicState';
+import { INITIAL_STATE } from './musicState';
 import { currentItemOf } from './queue';
 
 const SAVE_EVERY_SEC = 5;
 
 /**
- * Keeps each profile's queue across restarts, and brings it back paused. The
- * entries can be thousands, so the place in them is stored apart.
+ * Keeps each profile's queue across restarts, and brings it back paused. A
+ * queue can have thousands of entries, so the position is stored separately.
  */
-export function rememberQueue({ services, state, playhead, deck }) {
-  const { storage, session } = services;
+export function rememberQueue({
+  storage,
+  session,
+  state,
+  playhead,
+  nativePlayer,
+}) {
   let owner = null;
   let savedSec = 0;
 
@@ -30,8 +35,9 @@ export function rememberQueue({ services, state, playhead, deck }) {
     const opened = session.owner();
     const read = key => (opened && storage.read(key(opened))) ?? {};
     const { positionSec = 0, ...place } = read(KEYS.musicPlace);
+    // With no owner, the changes below are not saved again.
     owner = null;
-    state.set({ ...SILENCE, ...read(KEYS.musicQueue), ...place });
+    state.set({ ...INITIAL_STATE, ...read(KEYS.musicQueue), ...place });
     const durationSec = currentItemOf(state.get())?.durationSec ?? 0;
     playhead.set({ positionSec, durationSec });
     savedSec = positionSec;
@@ -54,7 +60,7 @@ export function rememberQueue({ services, state, playhead, deck }) {
     storage.remove(KEYS.musicPlace(restricted));
   });
   return session.onReset(() => {
-    deck.unload();
+    nativePlayer.unload();
     restore();
   });
 }

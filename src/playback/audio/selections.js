@@ -11,10 +11,10 @@ export async function tracksOf({ client, downloads }, item) {
   return [item];
 }
 
-/** A track plays on into the rest of its album, where that can be had. */
-async function withinAlbum(services, track) {
+/** A track plays on into the rest of its album, if the album can be loaded. */
+async function withinAlbum({ client, downloads }, track) {
   const album = { id: track.albumId, kind: 'album' };
-  const items = await tracksOf(services, album).catch(() => []);
+  const items = await tracksOf({ client, downloads }, album).catch(() => []);
   const index = items.findIndex(({ id }) => id === track.id);
   return index === -1
     ? { items: [track] }
@@ -22,12 +22,12 @@ async function withinAlbum(services, track) {
 }
 
 /** The `{ items, index, sourceName }` that playing an item starts. */
-export async function selectionOf(services, item) {
+export async function selectionOf({ client, downloads }, item) {
   if (item.albumId) {
-    return withinAlbum(services, item);
+    return withinAlbum({ client, downloads }, item);
   }
   const sourceName = item.seriesTitle ?? item.title;
-  return { items: await tracksOf(services, item), sourceName };
+  return { items: await tracksOf({ client, downloads }, item), sourceName };
 }
 
 /** The same for a shuffle of `{ artistId, genre, mood }`. */

@@ -19,8 +19,7 @@ function displayMediaOf(now) {
 }
 
 /** Moves a player to a Cast display while one is connected, and back again. */
-export function createCasting({ services, state, recovery, events }) {
-  const { cast } = services.platform;
+export function createCasting({ cast, state, recovery, events }) {
   let lastPlayback = cast.current().playback;
   let isHandingBack = false;
 
@@ -31,8 +30,8 @@ export function createCasting({ services, state, recovery, events }) {
       .catch(() => events.onError({ kind: 'network' }));
   }
 
-  // A display that was switched off must not set the phone playing in a pocket.
   function move(isCasting) {
+    // When a display is switched off, the video pauses. The phone may be in a pocket.
     const isLost = !isCasting && !isHandingBack;
     isHandingBack = false;
     state.update({

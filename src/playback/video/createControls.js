@@ -8,11 +8,10 @@ export const SKIP_SEC = 10;
 const END_MARGIN_SEC = 0.5;
 
 /** What a viewer can do to the picture, on the phone or on a Cast display. */
-export function createControls({ services, state, playhead, recovery }) {
+export function createControls({ cast, state, playhead, recovery }) {
   // In the background on Android, only the ref reaches the view; props don't.
   const viewRef = { current: null };
-  const output = () =>
-    state.get().isCasting ? services.platform.cast : viewRef.current;
+  const output = () => (state.get().isCasting ? cast : viewRef.current);
 
   const withinStream = positionSec =>
     clamp(positionSec, 0, state.get().stream.durationSec - END_MARGIN_SEC);

@@ -1,5 +1,4 @@
 import { holdWhilePlaying } from '../holdWhilePlaying';
-import { checkRegularly } from './checkRegularly';
 import { createCasting } from './createCasting';
 import { createControls } from './createControls';
 import { createPictureEvents } from './createPictureEvents';
@@ -8,59 +7,85 @@ import { createQuality } from './createQuality';
 import { createRecovery } from './createRecovery';
 import { createStreams } from './createStreams';
 import { createTracks } from './createTracks';
+import { monitorStream } from './monitorStream';
 import { createPlayerState, isRunning } from './playerState';
 
 const isAudible = now => isRunning(now) && !now.isCasting;
 
 /**
- * Plays one programme after another. It saves no progress and does not choose
- * what follows: watchItem.js adds those, and a channel adds its own.
+ * A video player. It plays a programme, which is `{ item, source, startSec }`:
+ * what to show, where its stream comes from, and where to start.
+ *
+ * It saves no progress and does not choose what plays next. watchItem.js does
+ * both for a library item, and a channel follows its schedule.
  */
-export function createPlayer(services) {
-  const state = createPlayerState(services);
+export function createPlayer({
+  platform,
+  session,
+  transport,
+  settings,
+  profileValues,
+  idleLock,
+  soundFocus,
+}) {
+  const { cast } = platform;
+  const state = createPlayerState({ cast, settings, transport });
   const playhead = createPlayhead();
-  const core = { services, state, playhead };
 
-  const streams = createStreams(core);
-  const recovery = createRecovery({ ...core, streams });
-  const controls = createControls({ ...core, recovery });
-  const quality = createQuality({ ...core, recovery });
-  const events = createPictureEvents({ ...core, controls, recovery });
-  const casting = createCasting({ ...core, recovery, events });
-  const stopChecking = checkRegularly({ ...core, recovery, quality });
-  holdWhilePlaying({ ...core, controls }, { isPlaying: isRunning, isAudible });
+  const streams = createStreams({ platform, profileValues, state, playhead });
+  const recovery = createRecovery({ transport, state, playhead, streams });
+  const controls = createControls({ cast, state, playhead, recovery });
+  const quality = createQuality({
+    platform,
+    session,
+    state,
+    playhead,
+    recovery,
+  });
+  const events = createPictureEvents({ state, playhead, controls, recovery });
+  const casting = createCasting({ cast, state, recovery, events });
+  const stopMonitoring = monitorStream({ state, recovery, quality });
+  holdWhilePlaying({
+    idleLock,
+    soundFocus,
+    state,
+    pause: controls.pause,
+    isPlaying: isRunning,
+    isAudible,
+  });
+  const tracks = createTracks({ platform, profileValues, state, recovery });
 
   return {
     state,
     playhead,
     events,
     ...controls,
-    ...createTracks({ ...core, recovery }),
+    ...tracks,
     chooseQuality: quality.choose,
     handBack: casting.handBack,
-    retry: recovery.retry,
+    retry: recovery.start,
 
     /**
-     * `findProgramme({ signal })` resolves to `{ item, source, startSec }`; see
-     * serverSource.js for what a source is. The still shows until the first frame.
-     * One that `isPrepared` rolls in without raising the controls or the dots.
+     * Plays the programme that `findProgramme({ signal })` resolves to. The
+     * picture at `stillUrl` shows until the first frame. A programme that
+     * `isPrepared` starts without showing the controls or the loading dots.
      */
     load(findProgramme, { stillUrl, isPrepared } = {}) {
       streams.setProgramme(findProgramme, { stillUrl, isPrepared });
-      return recovery.retry();
+      return recovery.start();
     },
 
-    /** For a programme that has gone past the profile's limits. */
+    /** Stops a programme that the profile's limits no longer allow. */
     withdraw() {
       streams.dropProgramme();
       recovery.fail("It isn't available in this profile any more.");
       if (state.get().isCasting) {
-        services.platform.cast.disconnect();
+        cast.disconnect();
       }
     },
 
     stop() {
-      stopChecking();
+      stopMonitoring();
       casting.stop();
       recovery.stop();
       streams.close();

@@ -9,39 +9,48 @@ import { streamRequest } from './streamRequest';
 
 const HEAD_START_SEC = 3;
 
-/** The viewer's choice of quality, and Auto's choice of rung. */
-export function createQuality({ services, state, playhead, recovery }) {
+/**
+ * The viewer's choice of quality, and Auto's choice of rung. A rung is one of
+ * the qualities that the server offers for a stream, with its bitrate.
+ */
+export function createQuality({
+  platform,
+  session,
+  state,
+  playhead,
+  recovery,
+}) {
   const tooSlowToConvert = new Set();
 
   function choose(quality) {
     const playing = state.get().stream.quality;
     if (quality === 'auto') {
       state.update({ quality, autoQuality: playing });
-      return followLink();
+      return adaptToConnection();
     }
     return quality === playing
       ? state.update({ quality })
       : recovery.change({ quality });
   }
 
-  async function easeServer() {
+  async function adaptToSlowServer() {
     const { quality, stream } = state.get();
     const lower = rungBelow(stream.rungs, stream.quality);
-    const { name } = services.session.get().server;
+    const { name } = session.get().server;
     const cause = `${name} can't convert this video fast enough`;
-    const isNews = !tooSlowToConvert.has(stream.quality);
+    const isFirstTime = !tooSlowToConvert.has(stream.quality);
     tooSlowToConvert.add(stream.quality);
     if (quality === 'auto' && lower) {
       state.notify(`${cause}, so it now plays at ${lower.quality}.`);
       await recovery.change({ autoQuality: lower.quality });
-    } else if (isNews) {
+    } else if (isFirstTime) {
       state.notify(
         lower ? `${cause}. Try a lower quality.` : `${cause}, so it may pause.`,
       );
     }
   }
 
-  // A Cast display has a link of its own, which the phone can't measure.
+  // A Cast display has its own connection, which the phone can't measure.
   const isAutoOn = stream => {
     const now = state.get();
     return now.stream === stream && now.quality === 'auto' && !now.isCasting;
@@ -51,11 +60,11 @@ export function createQuality({ services, state, playhead, recovery }) {
   async function giveHeadStart(autoQuality) {
     const now = { ...state.get(), autoQuality };
     const startSec = playhead.get().positionSec + HEAD_START_SEC * now.rate;
-    now.source.prepare?.(await streamRequest(services, now, startSec));
+    now.source.prepare?.(await streamRequest(platform, now, startSec));
     await new Promise(resolve => setTimeout(resolve, HEAD_START_SEC * 1000));
   }
 
-  async function followLink() {
+  async function adaptToConnection() {
     const { source, stream } = state.get();
     const { quality } = stream;
     const rungs = stream.rungs.filter(
@@ -85,12 +94,12 @@ export function createQuality({ services, state, playhead, recovery }) {
     }
   }
 
-  /** Looks again at the rung, given the source's `status` if it has one. */
+  /** Changes the rung if need be. `status` is the source's, if it gives one. */
   function review(status) {
     const isConverting = state.get().stream.method === 'transcode';
     return isConverting && status?.isKeepingUp === false
-      ? easeServer()
-      : followLink();
+      ? adaptToSlowServer()
+      : adaptToConnection();
   }
 
   return { choose, review };

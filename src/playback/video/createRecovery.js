@@ -11,8 +11,11 @@ const PROBLEMS = {
   network: 'It keeps stopping. Check the connection, or try a lower quality.',
 };
 
-/** Keeps a player going at the same position, or says plainly why it can't. */
-export function createRecovery({ services, state, playhead, streams }) {
+/**
+ * Opens a player's stream, and opens it again at the same position after a
+ * failure or a change. Where that can't help, it says why.
+ */
+export function createRecovery({ transport, state, playhead, streams }) {
   let retryTimer;
   let failure = null;
 
@@ -57,7 +60,7 @@ export function createRecovery({ services, state, playhead, streams }) {
     return failure.count;
   }
 
-  /** The phone or the display gave up on the stream. */
+  /** Handles a stream that the phone or the display has failed to play. */
   async function onError({ kind }) {
     const { source, stream, needsConverting, isPaused } = state.get();
     // The server lets a paused live stream go, and Play joins it again.
@@ -69,10 +72,11 @@ export function createRecovery({ services, state, playhead, streams }) {
     if (state.get().stream !== stream || state.get().phase !== 'opening') {
       return;
     }
-    const isHopeless = kind === 'format' && stream.method === 'transcode';
+    const isAlreadyConverted =
+      kind === 'format' && stream.method === 'transcode';
     if (
       status?.problem ||
-      isHopeless ||
+      isAlreadyConverted ||
       countFailure() > MAX_TRIES_AT_ONE_PLACE
     ) {
       fail(status?.problem ?? PROBLEMS[kind]);
@@ -95,14 +99,15 @@ export function createRecovery({ services, state, playhead, streams }) {
     }
   }
 
-  const stopFollowing = services.transport.subscribe(onRouteChange);
+  const stopFollowing = transport.subscribe(onRouteChange);
 
   return {
     reopen,
     change,
     fail,
     onError,
-    retry() {
+    /** Opens the stream, and forgets any earlier failures. */
+    start() {
       failure = null;
       return reopen();
     },

@@ -5,7 +5,7 @@ import { streamRequest } from './streamRequest';
 import { recallTracks } from './trackMemory';
 
 /** Opens and closes a player's streams. Only the latest `open` counts. */
-export function createStreams({ services, state, playhead }) {
+export function createStreams({ platform, profileValues, state, playhead }) {
   let attempt = new AbortController();
   let findProgramme = null;
 
@@ -30,12 +30,13 @@ export function createStreams({ services, state, playhead }) {
   }
 
   function begin({ item, source, startSec }) {
-    const trackChoices = recallTracks(services.profileValues, item);
+    const trackChoices = recallTracks(profileValues, item);
     playhead.moveTo(startSec);
     state.update({ item, source, trackChoices });
   }
 
-  // Saved progress may come from a longer version, and live streams have no length.
+  // The playhead can be past the end: saved progress may come from a longer
+  // version, and a live stream has no length. Such a video starts at 0.
   function startSecIn({ durationSec }) {
     const { positionSec } = playhead.get();
     const isPastEnd = positionSec >= durationSec && !state.get().hasStarted;
@@ -60,7 +61,7 @@ export function createStreams({ services, state, playhead }) {
     });
   }
 
-  async function openUnless(signal) {
+  async function openUnlessAborted(signal) {
     const programme = !state.get().source && (await findProgramme({ signal }));
     if (signal.aborted) {
       return;
@@ -70,7 +71,7 @@ export function createStreams({ services, state, playhead }) {
     }
     const { source, trackChoices } = state.get();
     const { positionSec } = playhead.get();
-    const request = await streamRequest(services, state.get(), positionSec);
+    const request = await streamRequest(platform, state.get(), positionSec);
     const opened = await openStream(source, request, trackChoices);
     if (signal.aborted || state.get().phase === 'ended') {
       source.close?.(opened.stream);
@@ -79,13 +80,16 @@ export function createStreams({ services, state, playhead }) {
     }
   }
 
-  /** Opens what the state calls for at the playhead. The old stream plays until then. */
+  /**
+   * Opens a stream at the playhead, in the chosen quality and tracks. The old
+   * stream plays until the new one is ready.
+   */
   async function open() {
     attempt.abort();
     attempt = new AbortController();
     const { signal } = attempt;
     try {
-      await openUnless(signal);
+      await openUnlessAborted(signal);
     } catch (error) {
       if (!signal.aborted) {
         throw error;

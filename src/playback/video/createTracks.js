@@ -10,12 +10,12 @@ export const textSubtitlesOf = stream =>
   stream.subtitleTracks.filter(track => !track.isPicture);
 
 /** A player's audio and subtitles. The picture never waits for subtitles. */
-export function createTracks({ services, state, recovery }) {
+export function createTracks({ platform, profileValues, state, recovery }) {
   let cueLoading = new AbortController();
 
   function remember(choice) {
     const trackChoices = { ...state.get().trackChoices, ...choice };
-    rememberTracks(services.profileValues, state.get().item, trackChoices);
+    rememberTracks(profileValues, state.get().item, trackChoices);
     return trackChoices;
   }
 
@@ -56,7 +56,7 @@ export function createTracks({ services, state, recovery }) {
   // Outside the app only the system draws subtitles, and only from HLS. Android
   // takes no choice of track while in picture-in-picture.
   const lacksSystemSubtitles = now =>
-    services.platform.os === 'ios' &&
+    platform.os === 'ios' &&
     (now.isAirPlay || now.isPictureInPicture) &&
     now.stream?.method === 'direct' &&
     textSubtitleIdOf(now) !== null;

@@ -1,6 +1,5 @@
 import { playsAsVideo } from '../../../contract/kinds';
 import { createStore } from '../../utils/createStore';
-import { preparePlayback } from './preparePlayback';
 import { handoverSecOf, isTimeToPrepare, MAX_UNATTENDED } from './upNext';
 
 /**
@@ -9,7 +8,7 @@ import { handoverSecOf, isTimeToPrepare, MAX_UNATTENDED } from './upNext';
  * episode has ended) or 'stillWatching'. The countdown runs on the playhead, so
  * it pauses with the picture and needs no timer.
  */
-export function createUpNext(services, { state, playhead }, playItem) {
+export function createUpNext({ state, playhead, preparePlayback, playItem }) {
   const store = createStore({ prompt: null });
   let unattendedCount = 0;
   let episode = {};
@@ -20,7 +19,7 @@ export function createUpNext(services, { state, playhead }, playItem) {
   }
 
   function prepareOnce({ item, quality, autoQuality }) {
-    episode.preparing ??= preparePlayback(services, item.next, {
+    episode.preparing ??= preparePlayback(item.next, {
       qualities: { quality, autoQuality },
     });
   }

@@ -1,9 +1,9 @@
 import { createStore } from '../../utils/createStore';
 
 /**
- * `services.video`: a store of the one viewing that is under way, or null. A
- * viewing is `{ player, route() }`, and its route leads back to its screen. It
- * ends with that screen, unless it is playing on a Cast display.
+ * A store of the viewing that is under way, or null. A viewing is one spell of
+ * watching: `{ player, route() }`, where `route()` leads back to its screen.
+ * It ends when that screen closes, unless it is playing on a Cast display.
  */
 export function createVideo({ platform, session }) {
   const store = createStore(null);

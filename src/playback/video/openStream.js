@@ -4,7 +4,7 @@ import {
   subtitleTrackFor,
 } from '../../lib/trackChoice';
 
-const PLAIN_STREAM = {
+const STREAM_DEFAULTS = {
   durationSec: 0,
   rungs: [],
   audioTracks: [],
@@ -15,12 +15,13 @@ const PLAIN_STREAM = {
 };
 
 /**
- * `{ stream, subtitle }` in the viewer's languages. A request can only guess at
- * their tracks from an earlier episode, so a wrong guess is asked again.
+ * Opens a stream in the viewer's languages, and resolves to `{ stream, subtitle }`.
+ * The track ids in `request` are remembered from an earlier episode. If this one
+ * numbers its tracks differently, it is opened again with the right ids.
  */
 export async function openStream(source, request, trackChoices) {
   const open = async body => ({
-    ...PLAIN_STREAM,
+    ...STREAM_DEFAULTS,
     ...(await source.open(body)),
   });
   const stream = await open(request);

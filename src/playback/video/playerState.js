@@ -2,7 +2,7 @@ import { createWatchedStore } from '../../utils/createWatchedStore';
 import { firstQualities } from './streamRequest';
 
 /**
- * What starts afresh with each programme. `phase` is one of:
+ * The state that each programme starts with. `phase` is one of:
  *
  * - 'opening': a stream has been asked for.
  * - 'loading': the phone or the display has it, and shows no picture yet.
@@ -34,7 +34,7 @@ export const isLoaded = ({ phase }) => ['loading', 'playing'].includes(phase);
 
 export const isRunning = state => isLoaded(state) && !state.isPaused;
 
-/** Music on a channel: the server gives no size for sound. */
+/** Whether the stream has no picture, as when a channel plays music. */
 export const isSoundOnly = ({ stream }) => stream?.width === null;
 
 export const isOnTelevision = state => state.isCasting || state.isAirPlay;
@@ -45,16 +45,16 @@ export const isWaiting = ({ phase, isBuffering, isPaused }) =>
   (phase === 'playing' && isBuffering && !isPaused);
 
 /** A player's store. The position is kept apart, in its playhead. */
-export function createPlayerState(services) {
+export function createPlayerState({ cast, settings, transport }) {
   const store = createWatchedStore({
     ...NO_PROGRAMME,
-    ...firstQualities(services),
+    ...firstQualities({ settings, transport }),
     media: null,
     notice: null,
     rate: 1,
     fit: 'contain',
     needsHls: false,
-    isCasting: services.platform.cast.current().connection === 'connected',
+    isCasting: cast.current().connection === 'connected',
     isAirPlay: false,
     isPictureInPicture: false,
   });

@@ -5,13 +5,10 @@ const REPORT_EVERY_SEC = 10;
 
 /**
  * Saves a player's position every ten seconds, and whenever it pauses, ends,
- * stops or goes to the background. The playhead sets the pace, because Android
- * stops timers in the background.
+ * stops or goes to the background. It follows the playhead and uses no timer,
+ * because Android stops timers in the background.
  */
-export function reportProgress(
-  { session, progress, views },
-  { state, playhead },
-) {
+export function reportProgress({ session, progress, views, state, playhead }) {
   // The last report may come after the profile has closed.
   const owner = session.owner();
   let unsaved = null;

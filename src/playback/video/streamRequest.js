@@ -7,8 +7,8 @@ export const firstQualities = ({ settings, transport }) => ({
   autoQuality: firstAutoQuality(transport.get().link),
 });
 
-/** Asks a source for what a player's state calls for, from `startSec`. */
-export async function streamRequest({ platform }, state, startSec) {
+/** The request for a stream from `startSec`, in the quality and tracks of a player's `state`. */
+export async function streamRequest(platform, state, startSec) {
   const { quality, autoQuality, trackChoices } = state;
   const output = state.isCasting ? platform.cast : platform.video;
   return {

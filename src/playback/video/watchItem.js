@@ -1,70 +1,62 @@
-import { fetchItem } from '../../api/items';
 import { pictureUrlOf } from '../../lib/itemPicture';
-import { resumeSecOf } from '../../lib/resume';
-import { createPlayer } from './createPlayer';
 import { createUpNext } from './createUpNext';
-import {
-  downloadedItem,
-  downloadedSource,
-  isOnPhone,
-} from './downloadedProgramme';
 import { reportProgress } from './reportProgress';
-import { serverSource } from './serverSource';
-
-/** The one place that decides where a library item is played from. */
-async function findProgramme(
-  services,
-  { itemId, startSec, versionId, isInPlaylist },
-  options,
-) {
-  const isDownloaded = isOnPhone(services, itemId, versionId);
-  const server = serverSource(services, itemId, versionId);
-  // An older answer won't do, since the viewer may have watched on from another phone.
-  const item = await (isDownloaded
-    ? downloadedItem(services, itemId, options)
-    : services.views.readFresh(`item:${itemId}`) ??
-      fetchItem(services.client, itemId, options));
-  return {
-    item: isInPlaylist
-      ? { ...item, next: services.playlists.playthrough.upcoming() }
-      : item,
-    source: isDownloaded ? downloadedSource(services, itemId, server) : server,
-    startSec: startSec ?? resumeSecOf(services.progress.withUnsent(item)),
-  };
-}
 
 /**
- * Starts `{ itemId, startSec?, versionId?, stillUrl?, isInPlaylist? }` with its
- * progress saved, and the playlist's next entry or else the next episode to
- * follow. Gives a viewing for `services.video.show`.
+ * Plays `wanted`, which is `{ itemId, startSec?, versionId?, stillUrl?,
+ * isInPlaylist? }`, and saves its progress. The next episode follows it or, in
+ * a playlist, the next entry. Returns a viewing (see createVideo.js).
  */
-export function watchItem(services, wanted) {
-  const player = createPlayer(services);
+export function watchItem(
+  {
+    session,
+    views,
+    progress,
+    playlists,
+    newVideoPlayer,
+    findProgramme,
+    preparePlayback,
+  },
+  wanted,
+) {
+  const { playthrough } = playlists;
   const { isInPlaylist } = wanted;
-  let { itemId } = wanted;
+  const player = newVideoPlayer();
+  const { state, playhead } = player;
+  let itemId;
 
-  function play(choice) {
-    ({ itemId } = choice);
-    return player.load(
-      options => findProgramme(services, choice, options),
-      choice,
-    );
+  async function programmeOf(choice, options) {
+    const programme = await findProgramme(choice, options);
+    if (!isInPlaylist) {
+      return programme;
+    }
+    const item = { ...programme.item, next: playthrough.upcoming() };
+    return { ...programme, item };
   }
 
-  const rollOn = next =>
+  function play(choice) {
+    const { stillUrl, isPrepared } = choice;
+    itemId = choice.itemId;
+    return player.load(options => programmeOf(choice, options), {
+      stillUrl,
+      isPrepared,
+    });
+  }
+
+  const playNext = next =>
     play({
       itemId: next.id,
       stillUrl: pictureUrlOf(next, 'still'),
       isPrepared: true,
-      isInPlaylist,
     });
 
-  reportProgress(services, player);
-  const upNext = createUpNext(services, player, next =>
-    isInPlaylist
-      ? services.playlists.playthrough.advance(rollOn)
-      : rollOn(next),
-  );
+  reportProgress({ session, progress, views, state, playhead });
+  const upNext = createUpNext({
+    state,
+    playhead,
+    preparePlayback,
+    playItem: isInPlaylist ? () => playthrough.advance(playNext) : playNext,
+  });
   play(wanted);
 
   return {

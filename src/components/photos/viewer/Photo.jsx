@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useArtworkAddress } from '../../../hooks/useArtworkAddress';
-import { ArtworkStandIn } from '../../media/ArtworkStandIn';
+import { ArtworkPlaceholder } from '../../media/ArtworkPlaceholder';
 import { photoGridOf } from '../photoTimeline';
 import { MAX_SCALE } from './photoZoom';
 
@@ -66,7 +66,7 @@ export function Photo({ item, size, isZoomed, onOutcome }) {
 
   return (
     <View accessible role="img" aria-label={title} style={[styles.photo, size]}>
-      {Boolean(thumbhash) && <ArtworkStandIn thumbhash={thumbhash} />}
+      {Boolean(thumbhash) && <ArtworkPlaceholder thumbhash={thumbhash} />}
       <Copy url={artworkUrl} width={tileSize} />
       <Copy
         url={artworkUrl}

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 /** How a sheet's content tells the frame round it about itself. */
-export const SheetSlot = createContext({
+export const SheetFrameContext = createContext({
   setIsDirty() {},
   setIsScrollable() {},
 });

@@ -10,7 +10,7 @@ const isStalled = now => isRunning(now) && isWaiting(now);
  * Asks how the stream is doing every ten seconds, and soon after it stalls.
  * Returns a function that stops.
  */
-export function checkRegularly({ state, recovery, quality }) {
+export function monitorStream({ state, recovery, quality }) {
   let timer;
   let stalledSinceMs = null;
 

@@ -4,10 +4,10 @@ import { prepareStart, startPlayback } from '../../api/playback';
 const FRESH_MS = 5 * 60_000;
 
 /**
- * `services.starts`: gets streams from the server. Preparing one brings it
- * already, so a Play that asks for the very same waits on no call.
+ * Gets streams from the server. The answer to `prepare` already holds the
+ * stream, so a `start` with the same request needs no second call.
  */
-export function createStarts({ client, session, transport }) {
+export function createStreamStarter({ client, session, transport }) {
   let prepared = null;
 
   const keyOf = (itemId, request) =>
@@ -22,8 +22,11 @@ export function createStarts({ client, session, transport }) {
   async function start(itemId, request) {
     const { key, atMs, stream } = prepared ?? {};
     prepared = null;
-    const fits = key === keyOf(itemId, request) && Date.now() - atMs < FRESH_MS;
-    return fits && stream ? stream : startPlayback(client, itemId, request);
+    const isPrepared =
+      key === keyOf(itemId, request) && Date.now() - atMs < FRESH_MS;
+    return isPrepared && stream
+      ? stream
+      : startPlayback(client, itemId, request);
   }
 
   return { prepare, start };

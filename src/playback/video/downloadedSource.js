@@ -1,26 +1,12 @@
-// A download must start at once on a link that is poor, or has died unnoticed.
-const ANSWER_WITHIN_MS = 700;
-
 /** Whether an item can play from the phone, in the version asked for if any. */
-export function isOnPhone({ downloads }, itemId, versionId) {
+export function isOnPhone(downloads, itemId, versionId) {
   const stream = downloads.streamOf(itemId);
   return Boolean(stream) && (!versionId || versionId === stream.versionId);
 }
 
-/** A downloaded item, with its latest progress if the server is quick to tell. */
-export async function downloadedItem({ downloads }, itemId, options) {
-  let timer;
-  const timeout = new Promise(resolve => {
-    timer = setTimeout(resolve, ANSWER_WITHIN_MS, downloads.itemOf(itemId));
-  });
-  return Promise.race([downloads.fetchItem(itemId, options), timeout]).finally(
-    () => clearTimeout(timer),
-  );
-}
-
 /**
- * A player's source (see serverSource.js) that plays a download. It turns to the
- * `server` source for a Cast display, and for a file that the phone fails to decode.
+ * A source (see createServerSources.js) that plays a download. It uses the
+ * `server` source for a Cast display, and for a file that the phone can't decode.
  */
 export function downloadedSource({ downloads, platform }, itemId, server) {
   const isFromPhone = stream => stream.method === 'download';

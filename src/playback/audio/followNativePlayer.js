@@ -3,11 +3,18 @@ import { currentItemOf, indexOfKey } from './queue';
 
 /**
  * Brings the state up to date with what the native player does by itself, or
- * is told by the lock screen. `listeners` each have an `onProgress(playhead)`.
+ * is told by the lock screen.
  */
-export function followPlayer(parts, listeners) {
-  const { state, playhead, native, deck, controls, recovery } = parts;
-
+export function followNativePlayer({
+  state,
+  playhead,
+  nativeQueue,
+  nativePlayer,
+  controls,
+  recovery,
+  reports,
+  sleepTimer,
+}) {
   const onState = {
     playing: () =>
       state.update({ isPlaying: true, isWaiting: false, problem: null }),
@@ -19,7 +26,7 @@ export function followPlayer(parts, listeners) {
         : controls.finish(),
     buffering() {
       state.update({ isWaiting: true });
-      deck.sync();
+      nativePlayer.sync();
     },
   };
 
@@ -35,19 +42,21 @@ export function followPlayer(parts, listeners) {
           controls.seek(resumeSec);
         }
       }
-      deck.sync();
+      nativePlayer.sync();
     },
 
     progress({ positionSec, durationSec }) {
-      if (native.isActive(state.get().currentKey)) {
+      if (nativeQueue.isActive(state.get().currentKey)) {
         playhead.set(now => ({
           positionSec,
           durationSec: durationSec > 0 ? durationSec : now.durationSec,
         }));
-        listeners.forEach(listener => listener.onProgress(playhead.get()));
+        reports.onProgress(playhead.get());
+        sleepTimer.onProgress(playhead.get());
+        recovery.onProgress(playhead.get());
       }
     },
   };
 
-  return native.subscribe(event => onEvent[event.type](event));
+  return nativeQueue.subscribe(event => onEvent[event.type](event));
 }

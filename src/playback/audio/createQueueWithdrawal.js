@@ -2,10 +2,10 @@ import { KEYS } from '../../storage/keys';
 import { without } from './queue';
 
 /**
- * Takes items out of any profile's queue: with `drop` from the one that is
- * playing, and otherwise from what rememberQueue.js has stored.
+ * Lets createLimitsCheck.js take items out of any profile's queue. The open
+ * profile's go through `drop`. Another's leave what rememberQueue.js has stored.
  */
-export function queuesWithinLimits({ storage, session }, drop) {
+export function createQueueWithdrawal({ storage, session, drop }) {
   const storedEntriesOf = owner =>
     storage.read(KEYS.musicQueue(owner))?.entries ?? [];
 
