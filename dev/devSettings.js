@@ -13,7 +13,7 @@ const DEV_DATABASE = `porchlight_dev_${crypto
 const freePort = (host, port, setting) =>
   requireFreePort({ host, port: Number(port), setting });
 
-/** The server's settings with dev's defaults, and ports known to be free. */
+/** The server's settings with dev's defaults, and a free port for each other program. */
 export async function readDevSettings(env) {
   const settings = readSettings({
     ...env,
@@ -24,10 +24,16 @@ export async function readDevSettings(env) {
   const portOf = (setting, usual) =>
     freePort(settings.host, env[setting] || usual, setting);
   return {
-    ...settings,
-    logLevel: 'warn',
-    port: await portOf('PORCHLIGHT_PORT', settings.port),
-    consolePort: await portOf('PORCHLIGHT_CONSOLE_PORT', settings.consolePort),
+    host: settings.host,
+    serverSettings: {
+      ...settings,
+      logLevel: 'warn',
+      port: await portOf('PORCHLIGHT_PORT', settings.port),
+      consolePort: await portOf(
+        'PORCHLIGHT_CONSOLE_PORT',
+        settings.consolePort,
+      ),
+    },
     previewPort: await portOf('PORCHLIGHT_PREVIEW_PORT', 7342),
     feedsPort: await portOf('PORCHLIGHT_FEEDS_PORT', 7345),
     relayPort: await portOf('RELAY_PORT', 7350),

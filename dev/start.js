@@ -3,11 +3,11 @@ import { exitWith } from '../server/src/core/setupError';
 import { stopOnSignals } from '../server/src/core/stopOnSignals';
 import { httpUrl, reachableHosts } from '../server/src/http/homeNetwork';
 import { requireFfmpeg } from '../server/src/ffmpeg/ffmpeg.service';
-import { PairingService } from '../server/src/pairing/pairing.service';
 import { startServer } from '../server/src/startServer';
 import { ensureDatabase } from './databases';
 import { readDevSettings } from './devSettings';
 import { startFeeds } from './feeds/startFeeds';
+import { letEveryPhoneIn } from './letEveryPhoneIn';
 import { startPreview } from './preview/startPreview';
 import {
   FEEDS_DIR,
@@ -19,21 +19,13 @@ import { makeSampleLibrary } from './samples/makeSampleLibrary';
 import { startDevRelay } from './startDevRelay';
 import { startMetro } from './startMetro';
 
-async function startDevServer(settings, sampleSources, feeds) {
-  const hosts = [...reachableHosts(settings.host), '127.0.0.1', 'localhost'];
-  const server = await startServer({
-    ...settings,
-    ...feeds.settings,
-    trustedOrigins: hosts.map(host => httpUrl(host, settings.previewPort)),
-  });
-  await moveSampleHouseholdIn(server.app, sampleSources, feeds.url);
-
-  // Every fresh browser is a new phone, and each should get in with one tap.
-  const pairing = server.app.get(PairingService);
-  server.app
-    .getHttpServer()
-    .prependListener('request', () => pairing.allowOneTap());
-  return server;
+function startDevServer({ host, previewPort, serverSettings }, feeds) {
+  const hosts = [...reachableHosts(host), '127.0.0.1', 'localhost'];
+  const trustedOrigins = hosts.map(each => httpUrl(each, previewPort));
+  return startServer(
+    { ...serverSettings, ...feeds.settings, trustedOrigins },
+    { onStart: letEveryPhoneIn },
+  );
 }
 
 function describeLogin({ name, pin, ageLimit }) {
@@ -45,8 +37,9 @@ function describeLogin({ name, pin, ageLimit }) {
 
 async function main() {
   const settings = await readDevSettings(process.env);
+  const { databaseUrl } = settings.serverSettings;
   await requireFfmpeg();
-  await ensureDatabase(settings.databaseUrl);
+  await ensureDatabase(databaseUrl);
 
   console.log(
     'Making the sample library, which takes about a minute the first time…',
@@ -58,7 +51,8 @@ async function main() {
     port: settings.feedsPort,
     dataDir: FEEDS_DIR,
   });
-  const server = await startDevServer(settings, sampleSources, feeds);
+  const server = await startDevServer(settings, feeds);
+  await moveSampleHouseholdIn(server.app, sampleSources, feeds.url);
   const relay = await startDevRelay(server.app, settings.relayPort);
   const preview = await startPreview({
     host,
@@ -83,7 +77,7 @@ async function main() {
   Server       ${server.url}
   Relay        ${relay.url}
   Metro        ${httpUrl(shownHost, metroPort)}
-  Database     ${new URL(settings.databaseUrl).pathname.slice(1)}
+  Database     ${new URL(databaseUrl).pathname.slice(1)}
 
   Test logins  ${TEST_LOGINS.map(describeLogin).join(', ')}
 

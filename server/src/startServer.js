@@ -41,7 +41,7 @@ const consolePlaceOf = config => ({
   setting: 'PORCHLIGHT_CONSOLE_PORT',
 });
 
-async function startParts(core) {
+async function startParts(core, onStart) {
   const { config, database, log } = core;
   // Starting clears away unfinished work, which may be a running server's.
   await requireFreePort(apiPlaceOf(config));
@@ -53,6 +53,7 @@ async function startParts(core) {
 
   const app = await createApi(core);
   const consoleApp = await createConsole(app, secret);
+  onStart?.(app);
   // A restart keeps these ports, also where the system chose them.
   config.port = await listen(app.getHttpServer(), apiPlaceOf(config));
   config.consolePort = await listen(
@@ -74,11 +75,12 @@ async function startParts(core) {
 
 /**
  * Starts the whole server from a Config's values: `{ app, url, consoleUrl, stop }`.
+ * `onStart(app)` is called before it listens, and again after each restore.
  * `onFailure(error)` is called if it later cannot go on.
  */
 export async function startServer(
   settings,
-  { clock = new Clock(), onFailure = exitWith } = {},
+  { clock = new Clock(), onStart, onFailure = exitWith } = {},
 ) {
   const config = new Config(settings);
   const log = createLog(config);
@@ -86,7 +88,7 @@ export async function startServer(
   const database = new Database(config.databaseUrl, log);
   const leaveDatabase = () => database.close().finally(unlock);
   const restarter = new Restarter(
-    () => startParts({ config, clock, database, log, restarter }),
+    () => startParts({ config, clock, database, log, restarter }, onStart),
     onFailure,
   );
   await restarter.start().catch(async error => {

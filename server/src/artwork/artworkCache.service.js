@@ -6,7 +6,6 @@ import { Config } from '../core/config';
 import { Log } from '../core/log';
 import { writeWhole } from '../core/writeWhole';
 
-const DEFAULT_LIMIT_BYTES = 8 * 1024 ** 3;
 // Revisions are hashes, so their first two digits spread them evenly.
 const SHARDS = 256;
 const FULLNESS_AFTER_PRUNING = 0.9;
@@ -24,8 +23,7 @@ export class ArtworkCacheService {
 
   constructor(config, log) {
     this.folder = config.dataPath('artwork');
-    this.shardLimitBytes =
-      (config.artworkCacheBytes ?? DEFAULT_LIMIT_BYTES) / SHARDS;
+    this.shardLimitBytes = config.artworkCacheBytes / SHARDS;
     this.log = log;
   }
 

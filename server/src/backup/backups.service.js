@@ -22,8 +22,6 @@ import { findBackups, withServerName } from './foundBackups';
 import { TablesRepository } from './tables.repository';
 import { writeBackup } from './writeBackup';
 
-const CHECK_EVERY_MS = 60_000;
-
 function explain(error, folder) {
   if (isDiskFull(error)) {
     return `There is no room for a backup. Free some space for ${folder} and for the data folder.`;
@@ -61,10 +59,7 @@ export class BackupsService {
       this.backUpIfDue().catch(err =>
         this.log.warn({ err }, "Can't make today's backup"),
       );
-    this.#timer = setInterval(
-      check,
-      this.config.backupCheckMs ?? CHECK_EVERY_MS,
-    );
+    this.#timer = setInterval(check, this.config.backupCheckMs);
   }
 
   async onModuleDestroy() {

@@ -7,7 +7,6 @@ import { connectionError, SourceError, statusError } from './sourceError';
 import { readableOf } from './streams';
 import { foundTarget } from './targets';
 
-const TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 12;
 const PERMANENT_REDIRECTS = [301, 308];
 const REDIRECTS = [...PERMANENT_REDIRECTS, 302, 303, 307];
@@ -29,7 +28,7 @@ const tooSlow = () => new DOMException('Too slow', 'TimeoutError');
 export class FetcherService {
   constructor(config) {
     /** How long a host may stay silent. */
-    this.timeoutMs = config.fetchTimeoutMs ?? TIMEOUT_MS;
+    this.timeoutMs = config.fetchTimeoutMs;
   }
 
   /**

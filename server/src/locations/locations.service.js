@@ -7,9 +7,6 @@ import { LocationsRepository } from './locations.repository';
 import { LoginsService } from './logins.service';
 import { SourceLocation } from './sourceLocation';
 
-// A sleeping NAS needs about 15 s to wake its disks.
-const TIMEOUT_MS = 40_000;
-
 /** The only way from the server's own process to a media file. */
 @Injectable()
 @Dependencies(LocationsRepository, LoginsService, GatewayService, Config)
@@ -23,7 +20,7 @@ export class LocationsService {
     this.logins = logins;
     this.gateway = gateway;
     /** How long a source may stay silent before it counts as offline. */
-    this.timeoutMs = config.sourceTimeoutMs ?? TIMEOUT_MS;
+    this.timeoutMs = config.sourceTimeoutMs;
   }
 
   /** Resolves to the source's SourceLocation. */

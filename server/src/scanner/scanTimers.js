@@ -6,7 +6,6 @@ const LONGEST_RETRY_MS = 15 * 60_000;
 const DAY_MS = 24 * 3600_000;
 // On Amazon S3, one listing costs as much as this many reads.
 const READS_A_LISTING = 12.5;
-const DEFAULT_RESCAN_MINUTES = 5;
 // Timed scans leave the disks alone for many times as long as a walk takes.
 const REST_FOR_EACH_WALK = 20;
 
@@ -22,7 +21,7 @@ export class ScanTimers {
   #pauseMs = 0;
   #heedsTroubleFromMs = 0;
 
-  constructor(queue, { rescanMinutes = DEFAULT_RESCAN_MINUTES }) {
+  constructor(queue, { rescanMinutes }) {
     this.queue = queue;
     this.rescanMs = rescanMinutes * 60_000;
   }

@@ -5,8 +5,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { Config } from '../core/config';
 
-const DEFAULT_MAX_BYTES = 2 * 1024 ** 3;
-
 // Windows refuses to remove a file while a reader or a virus scanner has it.
 const remove = target =>
   fs
@@ -24,7 +22,7 @@ export class SegmentCacheService {
   constructor(config) {
     this.folder = config.dataPath('segments');
     this.#entries = new LRUCache({
-      maxSize: config.segmentCacheBytes ?? DEFAULT_MAX_BYTES,
+      maxSize: config.segmentCacheBytes,
       dispose: entry => remove(entry.file),
     });
   }

@@ -1,4 +1,3 @@
-import os from 'node:os';
 import {
   Dependencies,
   Injectable,
@@ -32,8 +31,7 @@ export class StreamSessionsService {
   constructor(config, clock, streams) {
     this.clock = clock;
     this.streams = streams;
-    this.maxEncoders =
-      config.maxEncoders ?? Math.min(8, Math.max(3, os.availableParallelism()));
+    this.maxEncoders = config.maxEncoders;
   }
 
   onModuleInit() {

@@ -13,7 +13,6 @@ import { SubscriptionTypesService } from './subscriptionTypes.service';
 
 const LOOK_EVERY_MS = 60_000;
 const RETRY_AFTER_MS = 30 * 60_000;
-const WAIT_FOR_REST_MS = 10_000;
 const REFRESHES_AT_ONCE = 3;
 const UNEXPECTED =
   'Something went wrong on the server. Its log has the details.';
@@ -37,7 +36,7 @@ export class RefresherService {
   constructor(repository, types, config, clock, log) {
     this.repository = repository;
     this.types = types;
-    this.waitForRestMs = config.guideWaitMs ?? WAIT_FOR_REST_MS;
+    this.waitForRestMs = config.guideWaitMs;
     this.clock = clock;
     this.log = log;
   }

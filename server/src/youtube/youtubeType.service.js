@@ -11,7 +11,6 @@ import { channelPath } from './channelAddress';
 import { readChannel, readVideos } from './readListing';
 import { FORMATS, YtDlpService } from './ytDlp.service';
 
-const YOUTUBE_URL = 'https://www.youtube.com';
 const VIDEO = 'youtube';
 // YouTube lists 30 at a request.
 const VIDEOS_LISTED = { preview: 30, first: 210, refresh: 60 };
@@ -44,7 +43,7 @@ export class YoutubeTypeService {
     this.types = types;
     this.items = items;
     this.ytDlp = ytDlp;
-    this.youtubeUrl = config.youtubeUrl ?? YOUTUBE_URL;
+    this.youtubeUrl = config.youtubeUrl;
     this.clock = clock;
   }
 

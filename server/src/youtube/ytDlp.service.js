@@ -26,7 +26,7 @@ export const FORMATS = {
 @Dependencies(Config)
 export class YtDlpService {
   constructor(config) {
-    this.command = config.ytDlpCommand ?? ['yt-dlp'];
+    this.command = config.ytDlpCommand;
     this.optionsFile = config.dataPath('yt-dlp.conf');
     this.cacheFolder = config.dataPath('yt-dlp');
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Config } from '../../src/core/config';
 import { ScanTimers } from '../../src/scanner/scanTimers';
 
 const MINUTE_MS = 60_000;
@@ -27,7 +28,7 @@ function countScans(t, forMs, outcomeOf, { isTroubled } = {}) {
       timers.noteTrouble();
     }
   }
-  const timers = new ScanTimers({ request }, {});
+  const timers = new ScanTimers({ request }, new Config({}));
   request();
   for (nowMs = TICK_MS; nowMs < forMs; nowMs += TICK_MS) {
     t.mock.timers.tick(TICK_MS);

@@ -19,7 +19,7 @@ export class DecodersService {
 
   constructor(ffmpeg, config) {
     this.ffmpeg = ffmpeg;
-    this.libRawProgram = config.libRawProgram ?? 'dcraw_emu';
+    this.libRawProgram = config.libRawProgram;
   }
 
   /** The RAW formats that play only through a proxy that the camera made. */
