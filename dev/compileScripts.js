@@ -9,16 +9,6 @@ const BUILDS_DIR = path.join(PROJECT, '.dev/builds');
 // These look for files beside their own, so Node loads them from node_modules.
 const UNBUNDLED = ['@babel/core', /^@vitejs\//, 'playwright-core', 'vite'];
 
-// A process reads the whole source map for its first stack trace, and supertest
-// takes one for every request. The libraries' part would add a second to that.
-const leaveLibrariesUnmapped = {
-  name: 'leave-libraries-unmapped',
-  transform: {
-    filter: { id: /node_modules.*\.[cm]?js$/ },
-    handler: code => ({ code, map: { mappings: '' } }),
-  },
-};
-
 const nameOf = script => path.relative(PROJECT, script).replace(/\.js$/, '');
 
 /**
@@ -36,11 +26,7 @@ async function compileScripts(scripts) {
   const programs = Object.fromEntries(
     scripts.map(script => [nameOf(script), path.resolve(script)]),
   );
-  await bundle(programs, dir, {
-    unbundled: UNBUNDLED,
-    sourcemap: true,
-    plugins: [leaveLibrariesUnmapped],
-  });
+  await bundle(programs, dir, { unbundled: UNBUNDLED, sourcemap: true });
   return Object.keys(programs).map(name => path.join(dir, `${name}.js`));
 }
 

@@ -1,11 +1,11 @@
 // Runs node:test on the given files, and on every *.test.js in the given
 // folders. Node 20 takes no patterns, and would run support files as tests.
 const os = require('node:os');
-const { pipeline } = require('node:stream/promises');
 const { run } = require('node:test');
 const { spec: SpecReporter } = require('node:test/reporters');
 const { globSync } = require('tinyglobby');
 const { compileScripts } = require('../dev/compileScripts');
+const { withSourcePlaces } = require('./withSourcePlaces');
 
 const FILE_DEADLINE_MS = 10 * 60_000;
 
@@ -23,9 +23,7 @@ function findTests(targets) {
   return files;
 }
 
-function runTests(files, signal) {
-  // Each test file's process gets the options of this one.
-  process.execArgv.push('--enable-source-maps');
+async function runTests(files, signal) {
   const results = run({
     files,
     signal,
@@ -33,14 +31,17 @@ function runTests(files, signal) {
     timeout: FILE_DEADLINE_MS,
   });
   results.on('test:fail', () => (process.exitCode = 1));
-  return pipeline(results, new SpecReporter(), process.stdout, { end: false });
+  for await (const text of results.compose(new SpecReporter())) {
+    process.stdout.write(withSourcePlaces(String(text)));
+  }
 }
 
 async function main(targets) {
-  // Ctrl-C stops the tests, and leaves this process to clear up after them.
+  // Ctrl-C or a closed pipe stops the tests, and this process clears up after them.
   const interruption = new AbortController();
-  process.on('SIGINT', () => interruption.abort());
-  process.on('SIGTERM', () => interruption.abort());
+  const interrupt = () => interruption.abort();
+  process.on('SIGINT', interrupt).on('SIGTERM', interrupt);
+  process.stdout.on('error', interrupt);
 
   const [testRun, ...files] = await compileScripts([
     require.resolve('../server/test/support/testRun'),

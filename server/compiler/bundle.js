@@ -27,17 +27,12 @@ const NOT_INSTALLED = [
  * is joined with its libraries into a few large ones. What an `import()` names
  * gets a file of its own. Resolves to the full paths of all the sources.
  */
-async function bundle(
-  programs,
-  dir,
-  { unbundled = [], sourcemap, plugins } = {},
-) {
+async function bundle(programs, dir, { unbundled = [], sourcemap } = {}) {
   const { output } = await build({
     cwd: path.resolve(__dirname, '../..'),
     input: programs,
     platform: 'node',
     external: [...UNBUNDLED, ...NOT_INSTALLED, ...unbundled],
-    plugins,
     transform: { target: 'node20', decorator: { legacy: true } },
     // How evenly the code is shared among the files matters only on the web.
     checks: { ineffectiveChunkOptimization: false },

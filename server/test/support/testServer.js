@@ -5,6 +5,10 @@ import { startServer } from '../../src/startServer';
 import { createPhone } from './phone';
 import { databaseForServer, scratchDatabase, scratchFolder } from './scratch';
 
+// The mDNS library replaces Node's way of writing stack traces with one that takes
+// seconds to read the tests' source maps, and supertest takes a trace for each request.
+delete Error.prepareStackTrace;
+
 export const OWNER_PIN = '4821';
 
 /** A clock that runs, and that a test can move. */
