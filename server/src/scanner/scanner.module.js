@@ -10,7 +10,7 @@ import { ScanController } from './scan.controller';
 import { ScannerService } from './scanner.service';
 import { ScanStateRepository } from './scanState.repository';
 import { SourceScannerService } from './sourceScanner.service';
-import { DetailsRepository } from './tidying/details.repository';
+import { RelationsRepository } from './tidying/relations.repository';
 import { LossesRepository } from './tidying/losses.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
 import { WatcherService } from './watching/watcher.service';
@@ -20,7 +20,7 @@ import { WatcherService } from './watching/watcher.service';
   controllers: [ScanController],
   providers: [
     ChangesRepository,
-    DetailsRepository,
+    RelationsRepository,
     DiskPoolService,
     IndexerService,
     IndexRepository,

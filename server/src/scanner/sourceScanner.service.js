@@ -13,7 +13,7 @@ import { readChanges } from './phases/readChanges';
 import { tidyUp } from './phases/tidyUp';
 import { ReturnsRepository } from './returning/returns.repository';
 import { ScanStateRepository } from './scanState.repository';
-import { DetailsRepository } from './tidying/details.repository';
+import { RelationsRepository } from './tidying/relations.repository';
 import { LossesRepository } from './tidying/losses.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
 
@@ -44,7 +44,7 @@ function whyOffline(error, location) {
   DiskPoolService,
   ChangesRepository,
   IndexerService,
-  DetailsRepository,
+  RelationsRepository,
   LossesRepository,
   SuccessionRepository,
   ReturnsRepository,
@@ -52,8 +52,16 @@ function whyOffline(error, location) {
 )
 export class SourceScannerService {
   constructor(state, enrichment, clock, locations, ...tools) {
-    const [pool, changes, indexer, details, losses, succession, returns, log] =
-      tools;
+    const [
+      pool,
+      changes,
+      indexer,
+      relations,
+      losses,
+      succession,
+      returns,
+      log,
+    ] = tools;
     this.state = state;
     this.enrichment = enrichment;
     this.clock = clock;
@@ -62,7 +70,7 @@ export class SourceScannerService {
       pool,
       changes,
       indexer,
-      details,
+      relations,
       losses,
       succession,
       returns,

@@ -10,7 +10,7 @@ import {
   itemRecordValues,
   uncorrected,
 } from './itemColumns.sql';
-import { KnownRows } from './known.repository';
+import { KnownRowsRepository } from './knownRows.repository';
 import { storableJson } from './storableJson';
 
 const recordsOf = rows => sql`json_to_recordset(${storableJson(rows)})`;
@@ -150,7 +150,7 @@ export class IndexRepository {
     return this.db.transaction(async db => {
       // A batch that a power cut loses is read again, so none waits for the disk.
       await db.run(sql`set local synchronous_commit = off`);
-      await work(new KnownRows(db), new BatchWriter(db, sourceId));
+      await work(new KnownRowsRepository(db), new BatchWriter(db, sourceId));
     });
   }
 }

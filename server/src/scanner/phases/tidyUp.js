@@ -9,30 +9,29 @@ const OVERLAP_MS = 30 * 24 * 3600_000;
  * of the files that have to be read again.
  */
 export async function tidyUp(scan) {
-  const { source, startedAt, details, losses, succession } = scan;
+  const { source, startedAt, relations, losses, succession } = scan;
   const since = new Date(startedAt - OVERLAP_MS);
 
   await takeBackRemoved(scan);
-  await details.rateCopies(source.id, startedAt);
-  await details.rateArrivalsInSeasons(source.id, startedAt);
+  await relations.rateCopies(source.id, startedAt);
+  await relations.rateArrivalsInSeasons(source.id, startedAt);
   await losses.refreshMissingPlayables(source.id);
   await losses.refreshMissingParents(source.id);
   // An extra is shown only once it has found its owner, whose age rating it takes.
-  await details.linkExtras(source.id);
+  await relations.linkExtras(source.id);
   await losses.refreshMissingExtras(source.id);
 
   await succession.reuniteCopies(source.type, since);
   await succession.mergeCopies(source.id, since);
-  await losses.refreshMissingParents(source.id);
   await succession.reuniteParents(since);
   await succession.mergeParents();
 
-  await details.repeatSeriesDetails(source.id);
-  await details.guessAlbumArtists(source.id);
+  await relations.repeatSeriesDetails(source.id);
+  await relations.guessAlbumArtists(source.id);
   await losses.refreshMissingArtists(source.id);
-  await details.followRenamedFolders(source.id);
+  await relations.followRenamedFolders(source.id);
   if (!source.scannedAt) {
-    await details.dateArtists(source.id);
+    await relations.dateArtists(source.id);
   }
 
   const paths = [

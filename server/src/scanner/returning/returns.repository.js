@@ -3,8 +3,8 @@ import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
 import { isAwaitingReturn } from './removed.sql';
 import { lockMerges } from '../tidying/merges.sql';
-import { FolderRows } from './folders.repository';
-import { ReturningItems } from './items.repository';
+import { ReturningFoldersRepository } from './returningFolders.repository';
+import { ReturningItemsRepository } from './returningItems.repository';
 
 @Injectable()
 @Dependencies(Database)
@@ -26,8 +26,8 @@ export class ReturnsRepository {
       if (sources.length > 0) {
         const ids = sources.map(source => source.id);
         await work(sources, {
-          items: new ReturningItems(db, ids),
-          folders: new FolderRows(db),
+          items: new ReturningItemsRepository(db, ids),
+          folders: new ReturningFoldersRepository(db),
         });
       }
     });

@@ -10,6 +10,8 @@ export const presentFilesOf = itemId => sql`
   ) f
   where v.item_id = ${itemId} offset 0`;
 
+const HAS_PRESENT_FILE = sql`exists (${presentFilesOf(sql`i.id`)})`;
+
 /** Settles what follows from files having gone, or come back. */
 @Injectable()
 @Dependencies(Database)
@@ -19,33 +21,27 @@ export class LossesRepository {
   }
 
   refreshMissingPlayables(sourceId) {
-    return this.#followFiles(
-      sourceId,
-      sql`kind = any(${kindsWhere(kind => kind.hasFiles && kind.isListed)})`,
-    );
+    const kinds = kindsWhere(kind => kind.hasFiles && kind.isListed);
+    return this.#refreshMissing(sourceId, kinds, HAS_PRESENT_FILE);
   }
 
   refreshMissingExtras(sourceId) {
-    return this.#followFiles(sourceId, sql`kind = 'extra'`);
+    return this.#refreshMissing(sourceId, ['extra'], HAS_PRESENT_FILE);
   }
 
   refreshMissingParents(sourceId) {
-    return this.db.run(sql`
-      update items i set missing = not missing
-      where source_id = ${sourceId} and kind = any(${PARENT_KINDS})
-        and missing = exists (
-          select from items child
-          where child.parent_id = i.id and not child.missing
-            and child.kind <> 'extra' offset 0)`);
+    const hasPresentChild = sql`exists (
+      select from items child
+      where child.parent_id = i.id and not child.missing
+        and child.kind <> 'extra' offset 0)`;
+    return this.#refreshMissing(sourceId, PARENT_KINDS, hasPresentChild);
   }
 
   refreshMissingArtists(sourceId) {
-    return this.db.run(sql`
-      update items set missing = not missing
-      where source_id = ${sourceId} and kind = 'artist'
-        and missing = (id in (
-          select distinct unnest(artist_ids) from items
-          where source_id = ${sourceId} and kind = 'track' and not missing))`);
+    const hasPresentTrack = sql`i.id in (
+      select distinct unnest(artist_ids) from items
+      where source_id = ${sourceId} and kind = 'track' and not missing)`;
+    return this.#refreshMissing(sourceId, ['artist'], hasPresentTrack);
   }
 
   /**
@@ -102,11 +98,12 @@ export class LossesRepository {
       )`);
   }
 
-  #followFiles(sourceId, isOfKind) {
+  #refreshMissing(sourceId, kinds, isPresent) {
+    const isMissing = sql`(not ${isPresent})`;
     return this.db.run(sql`
-      update items i set missing = not missing
-      where source_id = ${sourceId} and ${isOfKind}
-        and missing = exists (${presentFilesOf(sql`i.id`)})`);
+      update items i set missing = ${isMissing}
+      where source_id = ${sourceId} and kind = any(${kinds})
+        and missing <> ${isMissing}`);
   }
 
   /** `steps` ends in one named `stale`, with the items whose files to read. */

@@ -6,7 +6,7 @@ import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
 const OLDEST_CHILD_AGE = 12;
 
 /** What names a source or its folders: corrections, channels and profiles. */
-export class FolderRows {
+export class ReturningFoldersRepository {
   constructor(db) {
     this.db = db;
   }

@@ -12,7 +12,7 @@ const MOST_COPIES = 10;
 /** Settles the details that items take from one another. */
 @Injectable()
 @Dependencies(Database)
-export class DetailsRepository {
+export class RelationsRepository {
   constructor(db) {
     this.db = byIndex(db);
   }

@@ -23,7 +23,7 @@ const ratingOf = row =>
     'min_age', nullif(${row}.min_age, ${AGE_UNTIL_READ}))`;
 
 /** The items of removed sources, and the files that may be theirs. */
-export class ReturningItems {
+export class ReturningItemsRepository {
   constructor(db, removedIds) {
     this.db = db;
     this.removedIds = removedIds;

@@ -16,7 +16,7 @@ const hasSettledFile = itemId => sql`exists (
   where v.item_id = ${itemId} offset 0)`;
 
 /** What the library already holds that bears on a batch of readings. */
-export class KnownRows {
+export class KnownRowsRepository {
   constructor(db) {
     this.db = db;
   }
