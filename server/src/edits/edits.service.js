@@ -6,7 +6,7 @@ import snakeCase from 'lodash/snakeCase';
 import pLimit from 'p-limit';
 import { itemEdits, sharedEdits } from '../../../contract/edits';
 import { AccessService } from '../access/access.service';
-import { columnsOf, fieldsOf } from './editedColumns';
+import { columnsOf, fieldsOf } from './storedEdits';
 import { EditsRepository } from './edits.repository';
 
 /** "a/b" gives "a/b", "a" and "". */

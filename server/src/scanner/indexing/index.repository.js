@@ -11,7 +11,7 @@ import {
   uncorrected,
 } from './itemColumns.sql';
 import { KnownRowsRepository } from './knownRows.repository';
-import { storableJson } from './storableJson';
+import { storableJson } from '../../core/storableJson';
 
 const recordsOf = rows => sql`json_to_recordset(${storableJson(rows)})`;
 

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { PARENT_KINDS } from '../../../../contract/kinds';
 import { itemColumnsOf, uncorrected } from './itemColumns.sql';
-import { storableJson } from './storableJson';
+import { storableJson } from '../../core/storableJson';
 
 const MOST_LOST_COPIES = 1000;
 
