@@ -21,7 +21,7 @@ import {
   isRunning,
   randomCode,
   termFrom,
-} from './invitationRules';
+} from '../access/invitationRules';
 import { InvitationsRepository } from './invitations.repository';
 import { PairingRepository } from './pairing.repository';
 
