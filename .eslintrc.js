@@ -14,6 +14,37 @@ const PHONE_LIBRARIES = [
   'react-native-zeroconf',
 ].map(name => ({ name, message: 'Reach it through `platform`.' }));
 
+const ROLES = [
+  'Service',
+  'Repository',
+  'Controller',
+  'Module',
+  'Guard',
+  'Interceptor',
+  'Filter',
+];
+
+const NEST_CLASS =
+  'ClassDeclaration:has(Decorator[expression.callee.name=/^(Injectable|Controller|Module|Catch)$/])';
+
+const refuseClass = selector => ({
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector,
+      message: 'Name it for its role, as in PinsService in pins.service.js.',
+    },
+  ],
+});
+
+const NAMED_FOR_ROLE = [
+  { files: ['server/src/**'], rules: refuseClass(NEST_CLASS) },
+  ...ROLES.map(role => ({
+    files: [`server/src/**/*.${role.toLowerCase()}.js`],
+    rules: refuseClass(`${NEST_CLASS}[id.name!=/${role}$/]`),
+  })),
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -49,5 +80,6 @@ module.exports = {
       files: ['dev/preview/**', 'server/src/console/page/**', 'test/e2e/**'],
       env: { browser: true },
     },
+    ...NAMED_FOR_ROLE,
   ],
 };
