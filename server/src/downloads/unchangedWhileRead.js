@@ -16,15 +16,15 @@ async function* checkedAtEnd(body, length, check) {
 }
 
 /**
- * A location whose reads break off before their last bytes if the file was
+ * A location whose streams break off before their last bytes if the file was
  * written to meanwhile, so that a mix of two files never arrives whole.
  */
 export const unchangedWhileRead = location => ({
   stat: path => location.stat(path),
 
-  async read(path, range) {
+  async openStream(path, range) {
     const etag = etagOf(await location.stat(path));
-    const body = await location.read(path, range);
+    const body = await location.openStream(path, range);
     return checkedAtEnd(body, range.end - range.start + 1, async () => {
       if (etagOf(await location.stat(path)) !== etag) {
         throw new ConflictException(

@@ -16,16 +16,14 @@ export class KeptBlocks {
     ttlAutopurge: true,
   });
 
-  /** A range of the file that `key` names. `fetch(range)` is asked once at most. */
-  async read(key, { start, end }, fetch) {
-    const numbers = range(blockAt(start), blockAt(end) + 1);
+  /** Bytes of the file that `key` names. Its own `read` is called once at most. */
+  async read({ key, read }, start, length) {
+    const numbers = range(blockAt(start), blockAt(start + length - 1) + 1);
     const blocks = numbers.map(no => this.#blocks.get(`${key}@${no}`));
     const missing = numbers.filter((_, at) => !blocks[at]);
     if (missing.length > 0) {
-      const fetched = await fetch({
-        start: missing[0] * BLOCK_BYTES,
-        end: (missing.at(-1) + 1) * BLOCK_BYTES - 1,
-      });
+      const count = missing.at(-1) - missing[0] + 1;
+      const fetched = await read(missing[0] * BLOCK_BYTES, count * BLOCK_BYTES);
       for (const no of missing) {
         const offset = (no - missing[0]) * BLOCK_BYTES;
         // A copy, or each block would hold on to all that was fetched with it.
@@ -37,6 +35,6 @@ export class KeptBlocks {
       }
     }
     const skipped = start % BLOCK_BYTES;
-    return Buffer.concat(blocks).subarray(skipped, skipped + end - start + 1);
+    return Buffer.concat(blocks).subarray(skipped, skipped + length);
   }
 }

@@ -28,28 +28,34 @@ export class Pieces {
     const stats = await this.#stats.fetch(url, { context: file });
     const location = {
       stat: () => stats,
-      read: (_, range) => this.#read(url + etagOf(stats), file, range),
+      openStream: (_, range) => this.#open(url + etagOf(stats), file, range),
     };
-    this.#limitToPiece(response.req);
-    await sendFile(response, { ...file, location });
+    const lastByte = this.#lastByteOfPiece(response.req);
+    await sendFile(response, { ...file, location }, { lastByte });
   }
 
-  #limitToPiece({ headers, url }) {
-    const start = Number(/^bytes=(\d+)-$/.exec(headers.range)?.[1]);
-    if (start >= 0) {
-      const runBytes = this.#runBytesByPlace.get(`${url}@${start}`) ?? 0;
-      const mostBytes = Math.max(BLOCK_BYTES, runBytes * GROWTH);
-      const next = blockAt(start + mostBytes) * BLOCK_BYTES;
-      this.#runBytesByPlace.set(`${url}@${next}`, runBytes + next - start);
-      headers.range += next - 1;
+  /** Only a request for the whole rest of the file is cut short. */
+  #lastByteOfPiece({ headers, url }) {
+    const match = /^bytes=(\d+)-$/.exec(headers.range);
+    if (!match) {
+      return Infinity;
     }
+    const start = Number(match[1]);
+    const runBytes = this.#runBytesByPlace.get(`${url}@${start}`) ?? 0;
+    const mostBytes = Math.max(BLOCK_BYTES, runBytes * GROWTH);
+    const next = blockAt(start + mostBytes) * BLOCK_BYTES;
+    this.#runBytesByPlace.set(`${url}@${next}`, runBytes + next - start);
+    return next - 1;
   }
 
-  async #read(key, { location, path }, range) {
-    const open = part => location.read(path, { ...part, isAllWanted: true });
-    const fetch = async part => buffer(await open(part));
-    return range.end - range.start > LARGEST_KEPT_BYTES
+  async #open(key, { location, path }, range) {
+    const open = part =>
+      location.openStream(path, { ...part, isAllWanted: true });
+    const read = async (start, length) =>
+      buffer(await open({ start, end: start + length - 1 }));
+    const length = range.end - range.start + 1;
+    return length > LARGEST_KEPT_BYTES
       ? open(range)
-      : [await this.#kept.read(key, range, fetch)];
+      : [await this.#kept.read({ key, read }, range.start, length)];
   }
 }

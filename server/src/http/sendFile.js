@@ -36,8 +36,12 @@ const requireLength = length =>
     }
   };
 
-/** Answers with a file from a location, or the range of it that was asked for. */
-export async function sendFile(response, { location, path, type }) {
+/**
+ * Answers with a file from a location, or the range of it that was asked for.
+ * A range is cut off at `lastByte`.
+ */
+export async function sendFile(response, file, { lastByte = Infinity } = {}) {
+  const { location, path, type } = file;
   const request = response.req;
   const { size, modifiedMs } = await location.stat(path);
   response.set({
@@ -47,10 +51,11 @@ export async function sendFile(response, { location, path, type }) {
     'Last-Modified': new Date(modifiedMs).toUTCString(),
   });
   const range = rangeOf(request, response, size);
-  const { start, end } = range ?? { start: 0, end: size - 1 };
+  const start = range?.start ?? 0;
+  const end = range ? Math.min(range.end, lastByte) : size - 1;
   const length = end - start + 1;
   const isHead = request.method === 'HEAD';
-  const body = isHead ? [] : await location.read(path, { start, end });
+  const body = isHead ? [] : await location.openStream(path, { start, end });
   if (range) {
     response.status(206).set('Content-Range', `bytes ${start}-${end}/${size}`);
   }

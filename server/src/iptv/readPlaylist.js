@@ -2,7 +2,7 @@ import { setImmediate as giveWay } from 'node:timers/promises';
 import { unlessAddress } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { webUrl } from '../fetching/webUrl';
-import { isHls, m3uEntries } from '../live/m3u';
+import { isHls, m3uEntries } from '../formats/m3u';
 import { cleanLine, distinctNames } from '../reading/text';
 import { countOf } from '../core/countOf';
 import { channelHeaders } from './channelHeaders';

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import { m3uEntries } from './m3u';
+import { m3uEntries } from '../formats/m3u';
 
 const MAX_LINES = 1080;
 

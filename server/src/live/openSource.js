@@ -5,7 +5,7 @@ import { foundTarget } from '../fetching/targets';
 import { decodeText } from '../core/decodeText';
 import { PACKET_BYTES } from '../streaming/cut/cutTransportStream';
 import { bestVariant, isMasterPlaylist } from './bestVariant';
-import { isHls } from './m3u';
+import { isHls } from '../formats/m3u';
 import { readStationList } from './stationList';
 
 const SIGNATURE_BYTES = 512;

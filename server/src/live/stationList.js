@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { unlessAddress } from '../fetching/addresses';
 import { webUrl } from '../fetching/webUrl';
 import { cleanLine } from '../reading/text';
-import { linesOf, m3uEntries } from './m3u';
+import { linesOfStreamList, m3uEntries } from '../formats/m3u';
 
 const PLS_FIELD = /^(file|title)(\d+)\s*=\s*(.*)$/is;
 // Shoutcast's directory puts a server's load before its name: "(#1 - 12/500)".
@@ -10,7 +10,7 @@ const SERVER_LOAD = /^\(#\d[^)]*\)/;
 
 function plsEntries(text) {
   const byNumber = new Map();
-  for (const line of linesOf(text)) {
+  for (const { text: line } of linesOfStreamList(text)) {
     const [, field, number, value] = PLS_FIELD.exec(line) ?? [];
     if (field) {
       const no = Number(number);

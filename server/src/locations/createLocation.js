@@ -10,13 +10,13 @@ import { FolderLocation } from './folderLocation';
  *   modifiedMs, isOnlineOnly? }], unreadable: [{ name, reason }] }`. A long one
  *   calls `onProgress` now and then, so that it is not taken for a hang.
  * - `listAhead(onProgress)`, if it has it, is called before a walk.
- * - `open(path)`: `{ read(offset, length), ffmpegInput, close() }`, and, where a
+ * - `open(path)`: `{ read(start, length), ffmpegInput, close() }`, and, where a
  *   file can be seen half written, `stat()`: `{ size, modifiedMs, touchedMs }`
  *
  * For the server:
  * - `stat(path)`: `{ size, modifiedMs }`
- * - `read(path, { start, end, isAllWanted })`: a Readable, with `end` included.
- *   `isAllWanted` promises that it will be read to there.
+ * - `openStream(path, { start, end, isAllWanted })`: a Readable, with `end`
+ *   included. `isAllWanted` promises that it will be read to there.
  * - `ffmpegInput(path)`: what `inputArgs` takes
  * - `isPresent(isMedia)`: false where its drive, share or bucket seems to be away
  */

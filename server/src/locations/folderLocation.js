@@ -77,9 +77,9 @@ export class FolderLocation {
         const stats = fs.fstatSync(descriptor);
         return { ...describeStats(stats), touchedMs: stats.ctimeMs };
       },
-      async read(offset, length) {
+      async read(start, length) {
         const buffer = Buffer.allocUnsafe(length);
-        const count = fs.readSync(descriptor, buffer, 0, length, offset);
+        const count = fs.readSync(descriptor, buffer, 0, length, start);
         return buffer.subarray(0, count);
       },
       close: () => fs.closeSync(descriptor),
@@ -102,7 +102,7 @@ export class FolderLocation {
     });
   }
 
-  async read(file, { start = 0, end = Infinity } = {}) {
+  async openStream(file, { start = 0, end = Infinity } = {}) {
     const real = await this.#real(file);
     const handle = await this.#onOneThread(fs.promises.open, real);
     const stream = Readable.from(this.#chunks(handle, start, end), {

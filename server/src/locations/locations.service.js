@@ -51,7 +51,8 @@ export class LocationsService {
     }
     const current = {
       stat: async path => (await this.of(id)).stat(path),
-      read: async (path, range) => (await this.of(id)).read(path, range),
+      openStream: async (path, range) =>
+        (await this.of(id)).openStream(path, range),
     };
     return {
       ...location,

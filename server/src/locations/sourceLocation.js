@@ -89,8 +89,8 @@ export class SourceLocation {
   }
 
   /** A Readable of the file, or of `start` to `end`, both included. */
-  read(path, range = {}) {
-    return this.#call(path, () => this.#location.read(path, range));
+  openStream(path, range = {}) {
+    return this.#call(path, () => this.#location.openStream(path, range));
   }
 
   /** The whole file as a Buffer. One over `maxBytes` is refused with 422. */
@@ -101,7 +101,10 @@ export class SourceLocation {
     }
     const isDownload =
       this.#location.isCloud || (await this.isOnlineOnly(path));
-    const stream = await this.read(path, { end: size - 1, isAllWanted: true });
+    const stream = await this.openStream(path, {
+      end: size - 1,
+      isAllWanted: true,
+    });
     const chunks = await this.#call(path, () => stream.toArray()).finally(() =>
       stream.destroy(),
     );
@@ -117,7 +120,7 @@ export class SourceLocation {
       isHosted: this.isHosted,
       ffmpegInput: await this.ffmpegInput(path),
       read: async (start, length) =>
-        buffer(await this.read(path, { start, end: start + length - 1 })),
+        buffer(await this.openStream(path, { start, end: start + length - 1 })),
       close() {},
     };
   }

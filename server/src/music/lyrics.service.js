@@ -22,7 +22,7 @@ async function fromTags(location, file) {
   if (await location.isOnlineOnly(file.path)) {
     return [];
   }
-  const stream = await location.read(file.path);
+  const stream = await location.openStream(file.path);
   // A file can play although its tags are beyond reading.
   return readTaggedLyrics(stream, file)
     .catch(() => [])

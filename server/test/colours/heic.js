@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { boxesAt } from '../../src/reading/clips/movieBoxes';
+import { boxesAt } from '../../src/formats/mp4Boxes';
 import { box } from '../studio/support/box';
 import { inspect, makeMedia } from '../support/media';
 import { scratchFolder } from '../support/scratch';

@@ -104,9 +104,9 @@ test('a DNG frame that claims thousands of tags is refused', () => {
 });
 
 async function keyframesOf(bytes, container) {
-  const read = (path, { start, end }) =>
+  const openStream = (path, { start, end }) =>
     Readable.from([bytes.subarray(start, end + 1)]);
-  return new KeyframesService({ of: () => ({ read }) }).of({
+  return new KeyframesService({ of: () => ({ openStream }) }).of({
     size: bytes.length,
     durationSec: 4,
     probe: { container, startSec: 0, video: { codec: 'h264' } },

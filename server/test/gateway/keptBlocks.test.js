@@ -7,7 +7,7 @@ import { sample } from '../faults/support/seed';
 
 const FILE = randomBytes(20 * BLOCK_BYTES + 7);
 
-const partOfFile = ({ start, end }) => FILE.subarray(start, end + 1);
+const read = (start, length) => FILE.subarray(start, start + length);
 
 test("any range gives the file's own bytes, whatever was read before", async () => {
   const span = fc.noBias(
@@ -15,20 +15,20 @@ test("any range gives the file's own bytes, whatever was read before", async () 
   );
   for (const spans of sample(fc.array(span, { minLength: 6 }), 50)) {
     const kept = new KeptBlocks();
-    for (const [start, length] of spans) {
-      const range = { start, end: Math.min(start + length, FILE.length - 1) };
-      const bytes = await kept.read('film', range, partOfFile);
-      assert.ok(bytes.equals(partOfFile(range)), JSON.stringify(range));
+    for (const [start, more] of spans) {
+      const length = Math.min(1 + more, FILE.length - start);
+      const bytes = await kept.read({ key: 'film', read }, start, length);
+      assert.ok(bytes.equals(read(start, length)), `${length} at ${start}`);
     }
   }
 });
 
 test('a range within what was read is not fetched again', async t => {
   const kept = new KeptBlocks();
-  const fetch = t.mock.fn(partOfFile);
+  const file = { key: 'film', read: t.mock.fn(read) };
 
-  await kept.read('film', { start: 1000, end: 200_000 }, fetch);
-  await kept.read('film', { start: 1234, end: 150_000 }, fetch);
+  await kept.read(file, 1000, 200_000);
+  await kept.read(file, 1234, 150_000);
 
-  assert.equal(fetch.mock.callCount(), 1);
+  assert.equal(file.read.mock.callCount(), 1);
 });

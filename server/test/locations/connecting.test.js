@@ -190,7 +190,7 @@ describe('reading from another host', () => {
     let dropConnection;
     let content = '';
 
-    for await (const chunk of await locationOf(site).read('a')) {
+    for await (const chunk of await locationOf(site).openStream('a')) {
       content += chunk;
       dropConnection();
     }
@@ -220,6 +220,8 @@ describe('reading from another host', () => {
 
   it('never leaves its folder', async t => {
     const location = locationOf(await siteFor(t));
-    await assert.rejects(location.read('../secret'), { code: 'EOUTSIDE' });
+    await assert.rejects(location.openStream('../secret'), {
+      code: 'EOUTSIDE',
+    });
   });
 });

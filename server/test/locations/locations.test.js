@@ -28,7 +28,7 @@ describe('a folder location', () => {
   it('reads a range with both of its ends', async () => {
     const { location } = folderWith({ a: '0123456789' });
 
-    const stream = await location.read('a', { start: 2, end: 5 });
+    const stream = await location.openStream('a', { start: 2, end: 5 });
     assert.equal(await text(stream), '2345');
   });
 
@@ -96,7 +96,7 @@ describe('a folder location', () => {
       execFileSync('mkfifo', [pipe]);
       t.after(() => fs.openSync(pipe, 'r+'));
 
-      const reads = Array.from({ length: 40 }, () => hung.read('a'));
+      const reads = Array.from({ length: 40 }, () => hung.openStream('a'));
       await Promise.all(
         reads.map(read => assert.rejects(read, { status: 503 })),
       );

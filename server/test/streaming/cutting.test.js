@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { boxesOfStream } from '../../src/formats/mp4Boxes';
 import { cutFragmentedMp4 } from '../../src/streaming/cut/cutFragmentedMp4';
-import { boxesOf, typeOf } from '../../src/streaming/cut/mp4Boxes';
 import { MUXER_ARGS } from '../../src/streaming/encode/runArgs';
 import { makeMedia } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -16,9 +16,9 @@ test('a segment of fragmented MP4 is ready before the next has been read', async
   );
   const typesRead = [];
   async function* output() {
-    for await (const box of boxesOf(fs.createReadStream(file))) {
-      typesRead.push(typeOf(box));
-      yield box;
+    for await (const box of boxesOfStream(fs.createReadStream(file))) {
+      typesRead.push(box.type);
+      yield box.bytes;
     }
   }
   const segmentAt = (kind, timeSec) => Math.floor(timeSec);

@@ -57,7 +57,7 @@ export class HostedLocation {
         return head.subarray(start, start + length);
       }
       const bytes = await buffer(
-        await this.read(path, {
+        await this.openStream(path, {
           start,
           end: start + length - 1,
           isAllWanted: true,
@@ -75,12 +75,12 @@ export class HostedLocation {
   }
 
   async stat(path) {
-    const firstByte = await this.read(path, { end: 0 });
+    const firstByte = await this.openStream(path, { end: 0 });
     await buffer(firstByte);
     return firstByte.stats ?? { size: 0, modifiedMs: 0 };
   }
 
-  async read(path, { start = 0, end = Infinity, isAllWanted } = {}) {
+  async openStream(path, { start = 0, end = Infinity, isAllWanted } = {}) {
     if (path.split('/').some(isStep) || path.split(/[/\\]/).includes('..')) {
       throw locationError('EOUTSIDE');
     }

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { hostError } from '../../core/locationErrors';
+import { readContentRange } from '../../fetching/byteRanges';
 import { Transfer } from './transfer';
 
 // A player asks for the whole rest of a file, and often leaves after a little of it.
@@ -10,12 +11,11 @@ const PAST_THE_END = 416;
 
 /** `{ size, modifiedMs }` of the file that a range was asked of. */
 function statsIn({ headers }, { start, end }) {
-  const [, from, total] =
-    /^bytes (\d+)-\d+\/(\d+)/.exec(headers.get('content-range')) ?? [];
-  const size = Number(total ?? headers.get('content-length') ?? Infinity);
+  const sent = readContentRange(headers.get('content-range'));
+  const size = sent?.size ?? Number(headers.get('content-length') ?? Infinity);
   // The status is no guide: rclone's S3 server sends a range with 200.
-  const isAsAsked = total
-    ? Number(from) === start
+  const isAsAsked = sent
+    ? sent.start === start
     : start === 0 && size <= end + 1;
   if (!isAsAsked) {
     throw hostError(

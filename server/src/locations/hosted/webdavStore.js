@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 import { AuthType, createClient } from 'webdav';
 import { hostError } from '../../core/locationErrors';
+import { rangeHeaders } from '../../fetching/byteRanges';
 import {
   guardedAgents,
   LOGIN_IN_THE_CLEAR,
@@ -52,10 +53,7 @@ export class WebdavStore {
   get(path, { start, end, signal }) {
     return this.#client.customRequest(`/${path}`, {
       method: 'GET',
-      headers: {
-        Range: `bytes=${start}-${end}`,
-        'Accept-Encoding': 'identity',
-      },
+      headers: rangeHeaders({ start, end }),
       signal,
     });
   }

@@ -1,13 +1,12 @@
 import { unescape } from 'node:querystring';
 import { decodeText } from '../../core/decodeText';
+import { linesOf } from '../../formats/m3u';
 
 const NAME_LINE = /^#PLAYLIST:/i;
 // "#1 Crush.mp3" is a song, and no directive begins with a digit.
 const COMMENT = /^#(?!\d.*\.\w{2,4}$)/;
 const FILE_URL = /^file:/i;
 const WEB_ADDRESS = /^(https?|mms|rtsp):\/\//i;
-// DOS ends a file with Ctrl-Z, and some players pad theirs with zero bytes.
-const CONTROL_CHARACTERS = /\p{Cc}/gu;
 
 /** What a line may mean as a path. VLC escapes relative paths as it does URLs. */
 function pathsOf(text) {
@@ -24,18 +23,12 @@ function pathsOf(text) {
  * `{ lineNo, text, paths }`, and a web address has no paths.
  */
 export function readM3u(bytes) {
-  const lines = decodeText(bytes)
-    .split(/\r\n|\r|\n/)
-    .map(line => line.replace(CONTROL_CHARACTERS, '').trim());
+  const lines = [...linesOf(decodeText(bytes))];
+  const nameLine = lines.find(({ text }) => NAME_LINE.test(text));
   return {
-    name: lines
-      .find(line => NAME_LINE.test(line))
-      ?.replace(NAME_LINE, '')
-      .trim(),
-    entries: lines.flatMap((text, index) =>
-      text && !COMMENT.test(text)
-        ? [{ lineNo: index + 1, text, paths: pathsOf(text) }]
-        : [],
-    ),
+    name: nameLine?.text.replace(NAME_LINE, '').trim(),
+    entries: lines
+      .filter(({ text }) => !COMMENT.test(text))
+      .map(line => ({ ...line, paths: pathsOf(line.text) })),
   };
 }

@@ -1,4 +1,4 @@
-import { boxesAt } from './movieBoxes';
+import { boxesAt } from '../../formats/mp4Boxes';
 
 export const FRAME_HEADER_BYTES = 1024;
 

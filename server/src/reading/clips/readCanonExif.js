@@ -1,5 +1,5 @@
 import { UnreadableFile } from '../unreadableFile';
-import { readIndex } from './movieBoxes';
+import { readIndex } from '../../formats/mp4Boxes';
 import { readDng } from './readDng';
 
 const INDEX_HEAD_BYTES = 32 * 1024;

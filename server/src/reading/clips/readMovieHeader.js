@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import { MOVIE_FORMATS, withContainer } from '../headers/container';
 import { readPicture } from '../headers/readVideoHeader';
-import { boxesAt, readIndex } from './movieBoxes';
+import { boxesAt, readIndex } from '../../formats/mp4Boxes';
 import { readTimecodeTrack } from './readTimecodeTrack';
 
 const FFPROBE_CODEC_NAMES = { avc: 'h264', hevc: 'hevc', prores: 'prores' };

@@ -1,5 +1,5 @@
 import { timecodeAt } from '../../../../contract/timecode';
-import { boxesAt } from './movieBoxes';
+import { boxesAt } from '../../formats/mp4Boxes';
 
 const SAMPLE_TABLES = ['moov', 'trak', 'mdia', 'minf', 'stbl'];
 // A table opens with its version and the number of its entries.

@@ -1,4 +1,4 @@
-import { boxesAt, boxesIn } from '../clips/movieBoxes';
+import { boxesAt, boxesIn } from '../../formats/mp4Boxes';
 
 // The codes of ITU-T H.273, under the names that a video's probe uses.
 const HDR_BY_TRANSFER = { 16: 'hdr10', 18: 'hlg' };

@@ -1,5 +1,6 @@
+import { segmentOf } from '../../formats/ebml';
+import { topBoxesOf } from '../../formats/mp4Boxes';
 import { UnreadableFile } from '../unreadableFile';
-import { topBoxesOf } from './topBoxes';
 
 // A file that lacks only its last moments or its index still plays.
 const TOLERATED_LOSS = 0.02;
@@ -8,8 +9,8 @@ const XING_HAS_FRAMES_AND_BYTES = 3;
 
 async function sizeOfMp4(file) {
   let end = 0;
-  for await (const { type, start, length } of topBoxesOf(file)) {
-    if (length === 0 || !/^[a-z]{4}$/.test(type)) {
+  for await (const { type, start, length, isOpenEnded } of topBoxesOf(file)) {
+    if (isOpenEnded || !/^[a-z]{4}$/.test(type)) {
       return null;
     }
     end = start + length;
@@ -17,24 +18,10 @@ async function sizeOfMp4(file) {
   return end;
 }
 
-/** Matroska's numbers give their own length by their leading zeros. */
-function readVint(bytes, at) {
-  const length = Math.clz32(bytes[at]) - 23;
-  const digits = [
-    bytes[at] & (0xff >> length),
-    ...bytes.subarray(at + 1, at + length),
-  ];
-  const isUnknown =
-    digits.slice(1).every(digit => digit === 0xff) &&
-    digits[0] === 0xff >> length;
-  const value = digits.reduce((sum, digit) => sum * 256 + digit);
-  return { end: at + length, value: isUnknown ? null : value };
-}
-
-function sizeOfMatroska(head) {
-  const header = readVint(head, 4);
-  const segment = readVint(head, header.end + header.value + 4);
-  return segment.value && segment.end + segment.value;
+async function sizeOfMatroska(head) {
+  const read = (start, length) => head.subarray(start, start + length);
+  const segment = await segmentOf({ read });
+  return segment.isOpenEnded ? null : segment.end;
 }
 
 const sizeOfChunk = length => (length < UNKNOWN_SIZE ? length + 8 : null);

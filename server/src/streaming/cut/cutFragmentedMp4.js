@@ -1,14 +1,17 @@
-import { boxesOf, timesOf, typeOf } from './mp4Boxes';
+import { boxesOfStream } from '../../formats/mp4Boxes';
+import { timesOf } from './fragmentTimes';
+
+const join = boxes => Buffer.concat(boxes.map(box => box.bytes));
 
 /** Each fragment's `boxes` and `times`, with the `header` that came before them all. */
 async function* fragmentsOf(output) {
   let header = null;
   let boxes = [];
-  for await (const box of boxesOf(output)) {
+  for await (const box of boxesOfStream(output)) {
     boxes.push(box);
-    if (typeOf(box) === 'moov') {
-      [header, boxes] = [Buffer.concat(boxes), []];
-    } else if (typeOf(box) === 'mdat') {
+    if (box.type === 'moov') {
+      [header, boxes] = [join(boxes), []];
+    } else if (box.type === 'mdat') {
       yield { header, boxes, times: timesOf(boxes.at(-2)) };
       boxes = [];
     }
@@ -25,7 +28,7 @@ export async function* cutFragmentedMp4(output, { segmentAt }) {
 
   function* take({ isClosed }) {
     if (fragments.length > 0) {
-      const data = Buffer.concat(fragments.flatMap(({ boxes }) => boxes));
+      const data = join(fragments.flatMap(({ boxes }) => boxes));
       yield { index, header: fragments[0].header, data, isClosed };
       fragments = [];
     }

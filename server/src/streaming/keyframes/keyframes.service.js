@@ -28,25 +28,26 @@ function coversFile(times, durationSec) {
   );
 }
 
-/** `read(start, end)`, which gives up before it has read a whole film. */
+/** `read(start, length)`, which gives up before it has read a whole film. */
 function indexReader(location, path) {
   let bytesLeft = MAX_INDEX_BYTES;
-  return async (start, end) => {
-    bytesLeft -= end - start;
+  return async (start, length) => {
+    bytesLeft -= length;
     if (!(bytesLeft >= 0)) {
       throw new RangeError('The index is too large');
     }
-    return buffer(await location.read(path, { start, end: end - 1 }));
+    const end = start + length - 1;
+    return buffer(await location.openStream(path, { start, end }));
   };
 }
 
-async function readCuts(bytes, { container, video, startSec }) {
-  const timestamps = (await READERS[container]?.(bytes)) ?? [];
+async function readCuts(file, { container, video, startSec }) {
+  const timestamps = (await READERS[container]?.(file)) ?? [];
   const sample = timestamps[Math.floor(timestamps.length / 2)];
   const hasOpenGops =
     video.codec === 'h264' &&
     timestamps.length > 1 &&
-    !(await standsAlone(bytes, sample));
+    !(await standsAlone(file, sample));
   return hasOpenGops
     ? []
     : timestamps.map(time => time - startSec).sort((a, b) => a - b);

@@ -1,3 +1,5 @@
+import { childrenOf, elementAt, numberIn, segmentOf } from '../../formats/ebml';
+
 // The demuxing libraries keep a Matroska file's cues to themselves and read
 // every cluster to list its keyframes, so the cues are read here.
 
@@ -22,53 +24,19 @@ const ID = {
 };
 const VIDEO_TYPE = 1;
 const DEFAULT_TICK_NS = 1e6;
-const MAX_HEADER_BYTES = 12;
 const MAX_LEADING_ELEMENTS = 32;
 
-const toNumber = bytes => bytes.reduce((value, byte) => value * 256 + byte, 0);
-
-/** An id or a size is one byte longer for each zero bit that it starts with. */
-const lengthFrom = firstByte => Math.clz32(firstByte) - 23;
-
-function readHeader(bytes) {
-  const idLength = lengthFrom(bytes[0]);
-  const sizeLength = lengthFrom(bytes[idLength]);
-  const length = idLength + sizeLength;
-  const [first, ...others] = bytes.subarray(idLength, length);
-  return {
-    id: toNumber(bytes.subarray(0, idLength)),
-    size: toNumber([first & (0xff >> sizeLength), ...others]),
-    length,
-  };
-}
-
-function childrenOf(body, wantedId) {
-  const children = [];
-  for (let at = 0; at < body.length; ) {
-    const { id, size, length } = readHeader(body.subarray(at));
-    if (id === wantedId) {
-      children.push(body.subarray(at + length, at + length + size));
-    }
-    at += length + size;
-  }
-  return children;
-}
-
-const numberIn = (body, id) => childrenOf(body, id).map(toNumber)[0];
-
-async function elementAt(read, position) {
-  const header = readHeader(await read(position, position + MAX_HEADER_BYTES));
-  const start = position + header.length;
-  return { id: header.id, start, end: start + header.size };
+async function bodyAt(file, position) {
+  const { start, length } = await elementAt(file, position);
+  return file.read(start, length);
 }
 
 /** Where the top-level elements are: before the media, or in the seek head. */
-async function findElements(read) {
-  const segment = await elementAt(read, (await elementAt(read, 0)).end);
+async function findElements(file) {
+  const segment = await segmentOf(file);
   const positions = new Map();
   const followSeekHead = async position => {
-    const { start, end } = await elementAt(read, position);
-    for (const seek of childrenOf(await read(start, end), ID.seek)) {
+    for (const seek of childrenOf(await bodyAt(file, position), ID.seek)) {
       const target = segment.start + numberIn(seek, ID.seekPosition);
       positions.set(numberIn(seek, ID.seekId), target);
     }
@@ -76,7 +44,7 @@ async function findElements(read) {
 
   let position = segment.start;
   for (let count = 0; count < MAX_LEADING_ELEMENTS; count++) {
-    const { id, end } = await elementAt(read, position);
+    const { id, end } = await elementAt(file, position);
     if (id === ID.cluster) {
       break;
     } else if (id === ID.seekHead) {
@@ -93,16 +61,13 @@ async function findElements(read) {
   return positions;
 }
 
-/** The timestamps of the video's indexed keyframes, by `read(start, end)`. */
-export async function matroskaKeyframes({ read }) {
-  const positions = await findElements(read);
+/** The timestamps of the video's indexed keyframes. */
+export async function matroskaKeyframes(file) {
+  const positions = await findElements(file);
   if (!positions.has(ID.cues)) {
     return [];
   }
-  const bodyOf = async id => {
-    const { start, end } = await elementAt(read, positions.get(id));
-    return read(start, end);
-  };
+  const bodyOf = id => bodyAt(file, positions.get(id));
   const tickNs =
     numberIn(await bodyOf(ID.info), ID.timestampScale) ?? DEFAULT_TICK_NS;
   const video = childrenOf(await bodyOf(ID.tracks), ID.track).find(

@@ -13,7 +13,10 @@ const IDR_UNIT = 5;
 const ROUNDING_SEC = 0.001;
 
 async function withPackets({ read, size }, work) {
-  const source = new CustomSource({ read, getSize: () => size });
+  const source = new CustomSource({
+    read: (start, end) => read(start, end - start),
+    getSize: () => size,
+  });
   const input = new Input({ source, formats: [MP4, QTFF, MATROSKA] });
   try {
     const [video] = await input.getVideoTracks();
@@ -23,9 +26,9 @@ async function withPackets({ read, size }, work) {
   }
 }
 
-/** The timestamps of an MP4's keyframes. `bytes` is `{ read(start, end), size }`. */
-export const mp4Keyframes = bytes =>
-  withPackets(bytes, async packets => {
+/** The timestamps of an MP4's keyframes. */
+export const mp4Keyframes = file =>
+  withPackets(file, async packets => {
     const timestamps = [];
     let packet = await packets.getFirstKeyPacket(FROM_INDEX);
     while (packet) {
@@ -51,7 +54,7 @@ function isIdrFrame({ data }) {
  * Whether the H.264 keyframe at a timestamp needs nothing from before it. One
  * in an open GOP does, and some players fail when a segment starts with it.
  */
-export const standsAlone = (bytes, timestamp) =>
-  withPackets(bytes, async packets =>
+export const standsAlone = (file, timestamp) =>
+  withPackets(file, async packets =>
     isIdrFrame(await packets.getKeyPacket(timestamp + ROUNDING_SEC)),
   );

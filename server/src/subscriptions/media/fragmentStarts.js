@@ -1,22 +1,14 @@
-const BOX_HEADER_BYTES = 8;
+import { boxesIn } from '../../formats/mp4Boxes';
+
 const REFERENCE_BYTES = 12;
 const SHORTEST_INDEX_BYTES = 24;
 
 /** The index of a ten-hour video ends well within this. */
 export const INDEX_WITHIN_BYTES = 256 * 1024;
 
-function findBox(bytes, name) {
-  let at = 0;
-  while (at + BOX_HEADER_BYTES <= bytes.length) {
-    const size = Math.max(bytes.readUInt32BE(at), BOX_HEADER_BYTES);
-    if (bytes.toString('latin1', at + 4, at + 8) === name) {
-      return at + size <= bytes.length
-        ? bytes.subarray(at + BOX_HEADER_BYTES, at + size)
-        : null;
-    }
-    at += size;
-  }
-  return null;
+function findIndex(opening) {
+  const box = [...boxesIn(opening)].find(({ type }) => type === 'sidx');
+  return box && box.end <= opening.length ? box.content : null;
 }
 
 /**
@@ -25,7 +17,7 @@ function findBox(bytes, name) {
  * fragments themselves would take a request for every few seconds of video.
  */
 export function fragmentStarts(opening) {
-  const index = findBox(opening, 'sidx');
+  const index = findIndex(opening);
   if (!index || index.length < SHORTEST_INDEX_BYTES) {
     return [];
   }

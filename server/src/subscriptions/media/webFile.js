@@ -2,12 +2,12 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { ConflictException } from '@nestjs/common';
+import { rangeHeaders, readContentRange } from '../../fetching/byteRanges';
 import { foundTarget } from '../../fetching/targets';
 
 // YouTube slows down any request for more than 10 MiB.
 const PIECE_BYTES = 8 * 1024 * 1024;
 const COPY_LIMITS = { maxBytes: 2e9, timeoutMs: 10 * 60_000 };
-const CONTENT_RANGE = /^bytes[ =](\d+)-\d+\/(\d+)$/;
 
 export class WebFileChanged extends ConflictException {
   constructor() {
@@ -16,16 +16,10 @@ export class WebFileChanged extends ConflictException {
 }
 
 /** An answer to a request for a range, with the `start` and `size` that it states, if any. */
-async function openRange(fetcher, target, { start, end }, limits) {
-  const headers = {
-    ...target.headers,
-    'Accept-Encoding': 'identity',
-    Range: `bytes=${start}-${end}`,
-  };
+async function openRange(fetcher, target, range, limits) {
+  const headers = { ...target.headers, ...rangeHeaders(range) };
   const answer = await fetcher.open({ ...target, headers }, limits);
-  const [, first, size] =
-    CONTENT_RANGE.exec(answer.headers['content-range']) ?? [];
-  return { ...answer, start: Number(first), size: Number(size) };
+  return { ...answer, ...readContentRange(answer.headers['content-range']) };
 }
 
 /** A file on a host that serves ranges. Nothing of it is kept. */
@@ -39,7 +33,7 @@ class HostedFile {
   }
 
   /** A stream of the bytes from `start`, which may end before `end`. */
-  async readSome({ start, end }) {
+  async openPiece({ start, end }) {
     const piece = { start, end: Math.min(end, start + PIECE_BYTES - 1) };
     const answer = await openRange(this.fetcher, this.target, piece);
     if (answer.start !== start || answer.size !== this.size) {
@@ -60,7 +54,7 @@ class CopiedFile {
     this.copiedBytes = size;
   }
 
-  async readSome(range) {
+  async openPiece(range) {
     return createReadStream(this.path, range);
   }
 

@@ -17,7 +17,7 @@ export class WebLocation {
     return { size, modifiedMs: 0 };
   }
 
-  async read(path, range = {}) {
+  async openStream(path, range = {}) {
     const file = await this.files.at(path);
     const { start = 0, end = Infinity } = range;
     const chunks = this.#chunks(path, file, {
@@ -39,7 +39,7 @@ export class WebLocation {
     while (next <= end) {
       try {
         const from = next;
-        for await (const chunk of await file.readSome({ start: next, end })) {
+        for await (const chunk of await file.openPiece({ start: next, end })) {
           const wanted = chunk.subarray(0, end - next + 1);
           next += wanted.length;
           failuresInRow = 0;

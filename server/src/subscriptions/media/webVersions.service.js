@@ -99,7 +99,7 @@ export class WebVersionsService {
     const [picture, sound, opening] = await Promise.all([
       this.#probe(path),
       this.#probe(soundPath),
-      this.location.read(path, { end: INDEX_WITHIN_BYTES }).then(buffer),
+      this.location.openStream(path, { end: INDEX_WITHIN_BYTES }).then(buffer),
     ]);
     const probe = {
       ...picture,

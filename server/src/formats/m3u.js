@@ -1,20 +1,28 @@
-const LINE = /[^\r\n\0]+/g;
+// Some players pad their lists with zero bytes.
+const LINE = /([^\r\n\0]*)\0*\r?\n?/g;
 const MAX_LINE_CHARS = 100_000;
 const TAG = /^#\s*(EXT[\w-]+|KODIPROP|PLAYLIST)\s*:?(.*)$/is;
 const ATTRIBUTE =
   /(?<![\w-])([\w-]+) ?= ?(?:"([^"]*)"|“([^“”]*)”|'([^']*)'|([^\s,]*))|,/g;
-// DOS ends a file with Ctrl-Z, and text from a web page brings invisible spaces.
-const INVISIBLE = /[^\P{Cc}\t]|[\u200b\ufeff]/gu;
+// DOS ends a file with Ctrl-Z.
+const CONTROL_CHARACTERS = /[^\P{Cc}\t]/gu;
+const INVISIBLE_SPACES = /[\u200b\ufeff]/g;
 
-/** The lines of a list that have something on them, trimmed. */
-export function* linesOf(text) {
-  for (const [found] of text.matchAll(LINE)) {
-    const line = found.slice(0, MAX_LINE_CHARS).replace(INVISIBLE, '').trim();
-    if (line) {
-      yield line;
+/** `{ lineNo, text }` for each line of a list that has something on it, trimmed. */
+export function* linesOf(list) {
+  let lineNo = 0;
+  for (const [, line] of list.matchAll(LINE)) {
+    lineNo += 1;
+    const text = line.replace(CONTROL_CHARACTERS, '').trim();
+    if (text) {
+      yield { lineNo, text: text.slice(0, MAX_LINE_CHARS) };
     }
   }
 }
+
+/** Addresses that were copied from a web page bring invisible spaces with them. */
+export const linesOfStreamList = list =>
+  linesOf(list.replace(INVISIBLE_SPACES, ''));
 
 /** The name begins after the first comma that is not inside an attribute. */
 function readAttributes(text) {
@@ -38,7 +46,7 @@ export function* m3uEntries(text) {
   let shared = {};
   let described = null;
   let tags = [];
-  for (const line of linesOf(text)) {
+  for (const { text: line } of linesOfStreamList(text)) {
     const [, tag, value] = TAG.exec(line) ?? [];
     const tagName = tag?.toUpperCase();
     if (tagName === 'EXTM3U') {
