@@ -17,6 +17,7 @@ import { IdentityModule } from './identity/identity.module';
 import { IntrosModule } from './intros/intros.module';
 import { IptvModule } from './iptv/iptv.module';
 import { ItemsModule } from './items/items.module';
+import { JobsModule } from './jobs/jobs.module';
 import { LibraryModule } from './library/library.module';
 import { MusicModule } from './music/music.module';
 import { PairingModule } from './pairing/pairing.module';
@@ -38,6 +39,7 @@ import { YoutubeModule } from './youtube/youtube.module';
 @Module({
   imports: [
     AccessModule,
+    JobsModule,
     ClockModule,
     IdentityModule,
     DiscoveryModule,

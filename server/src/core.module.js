@@ -1,7 +1,5 @@
 import { Module } from '@nestjs/common';
 import { FfmpegService } from './ffmpeg/ffmpeg.service';
-import { JobsService } from './jobs/jobs.service';
-import { JobsRepository } from './jobs/jobs.repository';
 import { Clock } from './core/clock';
 import { Config } from './core/config';
 import { Database } from './core/database';
@@ -21,12 +19,11 @@ export class CoreModule {
       { provide: Log, useValue: log },
       { provide: Restarter, useValue: restarter },
       FfmpegService,
-      JobsService,
     ];
     return {
       module: CoreModule,
       global: true,
-      providers: [...shared, JobsRepository],
+      providers: shared,
       exports: shared,
     };
   }

@@ -6,7 +6,6 @@ import { exitWith } from './core/setupError';
 import { stopOnSignals } from './core/stopOnSignals';
 import { surviveStrayErrors } from './core/surviveStrayErrors';
 import { requireFfmpeg } from './ffmpeg/ffmpeg.service';
-import { PairingRepository } from './pairing/pairing.repository';
 import { PairingService } from './pairing/pairing.service';
 import { startServer } from './startServer';
 
@@ -20,10 +19,11 @@ async function offerBackup(backups) {
   }
 }
 
-async function explainFirstPairing(app) {
-  if (app.get(PairingService).isTapOpen()) {
+async function explainFirstPairing(pairing) {
+  const { hasEverPaired } = await pairing.describeFirstPairing();
+  if (pairing.isTapOpen()) {
     console.log('For ten minutes, one phone at home can pair with a tap.');
-  } else if (!(await app.get(PairingRepository).hasEverPaired())) {
+  } else if (!hasEverPaired) {
     console.log('No phone has paired yet. Open the console to let one in.');
   }
 }
@@ -40,7 +40,7 @@ export async function runServer() {
     console.log(
       `Its console, for this computer only, is at ${server.consoleUrl}`,
     );
-    await explainFirstPairing(server.app);
+    await explainFirstPairing(server.app.get(PairingService));
     offerBackup(server.app.get(BackupsService));
   } catch (error) {
     exitWith(error);

@@ -3,6 +3,7 @@ import { APP_GUARD, APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
 import { AccessRepository } from './access.repository';
 import { AccessService } from './access.service';
+import { CodeGuessesService } from './codeGuesses.service';
 import { LimitsStampInterceptor } from './limitsStamp.interceptor';
 import { OpenAnswersService } from './openAnswers.service';
 import { TicketsService } from './tickets.service';
@@ -12,6 +13,7 @@ import { TicketsService } from './tickets.service';
   providers: [
     AccessRepository,
     AccessService,
+    CodeGuessesService,
     LimitsStampInterceptor,
     OpenAnswersService,
     TicketsService,
@@ -20,6 +22,7 @@ import { TicketsService } from './tickets.service';
   ],
   exports: [
     AccessService,
+    CodeGuessesService,
     LimitsStampInterceptor,
     OpenAnswersService,
     TicketsService,

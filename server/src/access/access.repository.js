@@ -77,6 +77,13 @@ export class AccessRepository {
     );
   }
 
+  /** The newest first. */
+  unusedTenMinuteCodes() {
+    return this.db.many(sql`
+      select code_hash, created_at, expires_at from pairing_codes
+      where joined_device_id is null and not is_for_away order by expires_at desc`);
+  }
+
   allowedItem(viewer, itemId, { followsMerge }) {
     const id = followsMerge ? currentIdOf(itemId) : itemId;
     return this.db.one(sql`

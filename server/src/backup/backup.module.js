@@ -1,4 +1,4 @@
-import { Module } from '@nestjs/common';
+import { Dependencies, Module } from '@nestjs/common';
 import { SourcesModule } from '../sources/sources.module';
 import { BackupsService } from './backups.service';
 import { FolderChoiceService } from './folderChoice.service';
@@ -15,4 +15,17 @@ import { TablesRepository } from './tables.repository';
   ],
   exports: [BackupsService],
 })
-export class BackupModule {}
+@Dependencies(BackupsService)
+export class BackupModule {
+  constructor(backups) {
+    this.backups = backups;
+  }
+
+  onApplicationBootstrap() {
+    return this.backups.startUp();
+  }
+
+  onModuleDestroy() {
+    return this.backups.shutDown();
+  }
+}

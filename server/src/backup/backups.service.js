@@ -54,7 +54,7 @@ export class BackupsService {
     this.log = log;
   }
 
-  onApplicationBootstrap() {
+  startUp() {
     const check = () =>
       this.backUpIfDue().catch(err =>
         this.log.warn({ err }, "Can't make today's backup"),
@@ -62,7 +62,7 @@ export class BackupsService {
     this.#timer = setInterval(check, this.config.backupCheckMs);
   }
 
-  async onModuleDestroy() {
+  async shutDown() {
     clearInterval(this.#timer);
     this.#stopping.abort();
     await Promise.allSettled([this.#underWay]);

@@ -1,4 +1,4 @@
-import { Module, Scope } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessService } from '../access/access.service';
 import { LimitsStampInterceptor } from '../access/limitsStamp.interceptor';
@@ -20,7 +20,6 @@ import { DevicesController } from '../pairing/devices.controller';
 import { DevicesService } from '../pairing/devices.service';
 import { InvitationsController } from '../pairing/invitations.controller';
 import { PairingController } from '../pairing/pairing.controller';
-import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
 import { NowPlayingService } from '../playback/nowPlaying.service';
 import { OpmlController } from '../podcasts/opml.controller';
@@ -65,7 +64,11 @@ const BORROWED_CONTROLLERS = [
   SourcesController,
 ];
 
-const BORROWED_SERVICES = [
+/**
+ * The console uses the API's own instances of these. Both apps would call a
+ * lifecycle hook of theirs, so their modules start and stop them instead.
+ */
+export const BORROWED_SERVICES = [
   AccessService,
   ArtworkChoicesService,
   ArtworkService,
@@ -78,10 +81,10 @@ const BORROWED_SERVICES = [
   FoldersService,
   IdentityService,
   LimitsStampInterceptor,
+  Log,
   NowPlayingService,
   OpenAnswersService,
   OpmlImportService,
-  PairingRepository,
   PairingService,
   ProfilesService,
   RemovedSourcesService,
@@ -109,22 +112,15 @@ const BORROWED_SERVICES = [
     PicturedItemsService,
     StartOverRepository,
     StartOverService,
-    { provide: APP_GUARD, useClass: ConsoleGuard, scope: Scope.REQUEST },
+    { provide: APP_GUARD, useClass: ConsoleGuard },
   ],
 })
 export class ConsoleModule {
   static beside(api) {
-    // Nest calls no lifecycle hook on what is request-scoped, so the API stays
-    // the only one to start and stop these services.
-    const borrow = service => ({
-      provide: service,
-      useFactory: () => api.get(service),
-      scope: Scope.REQUEST,
-    });
+    const borrow = token => ({ provide: token, useValue: api.get(token) });
     return {
       module: ConsoleModule,
       providers: [
-        { provide: Log, useValue: api.get(Log) },
         { provide: API_SERVER, useValue: api.getHttpServer() },
         ...BORROWED_SERVICES.map(borrow),
       ],

@@ -4,7 +4,6 @@ import { isReachableFromAway, pairingLink } from '../../../contract/pairing';
 import { Config } from '../core/config';
 import { httpUrl, isLoopback, reachableHosts } from '../http/homeNetwork';
 import { IdentityService } from '../identity/identity.service';
-import { PairingRepository } from '../pairing/pairing.repository';
 import { PairingService } from '../pairing/pairing.service';
 import { NowPlayingService } from '../playback/nowPlaying.service';
 import { ProfilesService } from '../profiles/profiles.service';
@@ -19,18 +18,16 @@ export const API_SERVER = Symbol('API server');
   Config,
   IdentityService,
   PairingService,
-  PairingRepository,
   ProfilesService,
   NowPlayingService,
   PicturedItemsService,
 )
 export class ConsoleService {
-  constructor(api, config, identity, pairing, devices, profiles, plays, items) {
+  constructor(api, config, identity, pairing, profiles, plays, items) {
     this.api = api;
     this.config = config;
     this.identity = identity;
     this.pairing = pairing;
-    this.devices = devices;
     this.profiles = profiles;
     this.plays = plays;
     this.items = items;
@@ -44,8 +41,7 @@ export class ConsoleService {
       addresses: this.#addresses(),
       isOnNetwork: !reachableHosts(this.config.host).every(isLoopback),
       dataDir: this.config.dataPath(),
-      hasEverPaired: await this.devices.hasEverPaired(),
-      firstArrival: await this.devices.firstArrival(),
+      ...(await this.pairing.describeFirstPairing()),
       profiles,
       owners: profiles.filter(profile => profile.isOwner),
     };

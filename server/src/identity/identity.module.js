@@ -1,4 +1,4 @@
-import { Module } from '@nestjs/common';
+import { Dependencies, Module } from '@nestjs/common';
 import { RemoteModule } from '../remote/remote.module';
 import { IdentityController } from './identity.controller';
 import { IdentityRepository } from './identity.repository';
@@ -10,4 +10,13 @@ import { IdentityService } from './identity.service';
   providers: [IdentityRepository, IdentityService],
   exports: [IdentityService],
 })
-export class IdentityModule {}
+@Dependencies(IdentityService)
+export class IdentityModule {
+  constructor(identity) {
+    this.identity = identity;
+  }
+
+  onModuleInit() {
+    return this.identity.startUp();
+  }
+}

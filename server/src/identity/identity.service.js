@@ -36,7 +36,7 @@ export class IdentityService {
     this.adapterHost = adapterHost;
   }
 
-  async onModuleInit() {
+  async startUp() {
     await this.repository.createOnce(os.hostname().split('.')[0]);
   }
 

@@ -57,8 +57,6 @@ export class LiveSessionsService {
   }
 
   onModuleInit() {
-    this.recorded.countLiveEncoders = () =>
-      this.#running().filter(one => convertsVideo(one.plan)).length;
     this.#sweeper = setInterval(() => this.#sweep(), SWEEP_EVERY_MS).unref();
   }
 
@@ -164,11 +162,12 @@ export class LiveSessionsService {
         'The server is carrying as many live streams as it can. Try again when someone stops.',
       );
     }
+    const stopper = new AbortController();
     if (convertsVideo(plan)) {
-      this.recorded.claimLiveEncoder();
+      this.recorded.claimLiveEncoder(stopper.signal);
     }
     const encoder = this.encoders.current;
-    return new Rendition(broadcast, plan, { ...this.tools, encoder });
+    return new Rendition(broadcast, plan, { ...this.tools, encoder, stopper });
   }
 
   #sweep() {

@@ -17,7 +17,7 @@ const BACKLOG_BYTES = 1e6;
 export class Rendition {
   /** Why it has stopped, as an error fit to show. */
   failure = null;
-  #stopper = new AbortController();
+  #stopper;
   #changes = new EventEmitter().setMaxListeners(0);
   #madeSec = 0;
   #playedOutAtMs = 0;
@@ -25,7 +25,9 @@ export class Rendition {
   #lastError;
   #tap;
 
-  constructor(broadcast, plan, { ffmpeg, encoder, log }) {
+  /** It aborts `stopper`, an AbortController, when it stops for any reason. */
+  constructor(broadcast, plan, { ffmpeg, encoder, log, stopper }) {
+    this.#stopper = stopper;
     this.broadcast = broadcast;
     this.plan = plan;
     this.ffmpeg = ffmpeg;

@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { BackupModule } from '../backup/backup.module';
 import { IdentityModule } from '../identity/identity.module';
 import { ProfilesModule } from '../profiles/profiles.module';
-import { RemoteModule } from '../remote/remote.module';
 import { DevicesController } from './devices.controller';
 import { DevicesRepository } from './devices.repository';
 import { DevicesService } from './devices.service';
@@ -14,7 +13,7 @@ import { PairingRepository } from './pairing.repository';
 import { PairingService } from './pairing.service';
 
 @Module({
-  imports: [BackupModule, IdentityModule, ProfilesModule, RemoteModule],
+  imports: [BackupModule, IdentityModule, ProfilesModule],
   controllers: [DevicesController, InvitationsController, PairingController],
   providers: [
     DevicesRepository,

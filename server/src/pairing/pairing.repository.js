@@ -9,18 +9,13 @@ export class PairingRepository {
     this.db = db;
   }
 
-  async hasEverPaired() {
-    const { hasPaired } = await this.db.one(
-      sql`select has_paired from server_settings`,
-    );
-    return hasPaired;
-  }
-
-  /** `{ deviceName, at }` of a first phone that the console has not vouched for, or null. */
-  firstArrival() {
-    return this.db.one(sql`
-      select first_arrival_name as device_name, first_arrival_at as at
-      from server_settings where first_arrival_name is not null`);
+  /** `firstArrival` is a first phone that the console has not vouched for, or null. */
+  async firstPairing() {
+    const { hasEverPaired, ...arrival } = await this.db.one(sql`
+      select has_paired as has_ever_paired,
+        first_arrival_name as device_name, first_arrival_at as at
+      from server_settings`);
+    return { hasEverPaired, firstArrival: arrival.deviceName ? arrival : null };
   }
 
   /** True only the first time that it is asked of a new server. */

@@ -7,15 +7,13 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { AWAY_CODE_LENGTH } from '../../../contract/pairing';
+import { CodeGuessesService } from '../access/codeGuesses.service';
 import { digestOf, newToken } from '../access/secrets';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
-import { TooManyTriesException } from '../http/tooManyTries';
 import { IdentityService } from '../identity/identity.service';
 import { ProfilesService } from '../profiles/profiles.service';
-import { RelayRequestsService } from '../remote/relayRequests.service';
 import {
   describeInvitation,
   isRunning,
@@ -24,10 +22,6 @@ import {
 } from '../access/invitationRules';
 import { InvitationsRepository } from './invitations.repository';
 import { PairingRepository } from './pairing.repository';
-
-const WRONG_CODES = { points: 10, duration: 5 * 60 };
-// Everyone outside shares one allowance, since addresses are cheap there.
-const AWAY = 'away';
 
 /**
  * Invites devices and lets them in. The tap window and the newest ten-minute
@@ -41,11 +35,10 @@ const AWAY = 'away';
   IdentityService,
   Config,
   Clock,
-  RelayRequestsService,
+  CodeGuessesService,
 )
 export class PairingService {
   #tapWindow = null;
-  #wrongCodes = new RateLimiterMemory(WRONG_CODES);
   // A tap and a code that race must not both find their invitation unused.
   #oneAtATime = pLimit(1);
 
@@ -56,7 +49,7 @@ export class PairingService {
     identity,
     config,
     clock,
-    relayRequests,
+    guesses,
   ) {
     this.repository = repository;
     this.invitations = invitations;
@@ -64,11 +57,12 @@ export class PairingService {
     this.identity = identity;
     this.config = config;
     this.clock = clock;
-    this.relayRequests = relayRequests;
+    this.guesses = guesses;
   }
 
-  onModuleInit() {
-    this.relayRequests.findCodesWith(limit => this.#spendRelayGuess(limit));
+  /** `{ hasEverPaired, firstArrival }` */
+  describeFirstPairing() {
+    return this.repository.firstPairing();
   }
 
   /** Lets one phone at home pair with no code, within the next ten minutes. */
@@ -225,13 +219,12 @@ export class PairingService {
         'That link is used, withdrawn or too old. Ask for a new one.',
       );
     }
-    const key = caller.isAtHome ? caller.address : AWAY;
-    await this.#countTry(key);
+    await this.guesses.count(caller);
     const invitation = await this.#requireOpen(
       code,
       'That code is wrong, used or too old. Ask for a new one.',
     );
-    await this.#wrongCodes.reward(key);
+    await this.guesses.forgive(caller);
     this.#tapWindow = null;
     return invitation;
   }
@@ -242,22 +235,5 @@ export class PairingService {
       throw new ForbiddenException(refusal);
     }
     return invitation;
-  }
-
-  // A try is counted before it is judged, so that parallel guesses gain nothing.
-  #countTry(key) {
-    return this.#wrongCodes.consume(key).catch(({ msBeforeNext }) => {
-      throw new TooManyTriesException('codes', msBeforeNext);
-    });
-  }
-
-  // Asking the relay whose a code is tests that code, so it costs a try too.
-  async #spendRelayGuess(limit) {
-    const codes = await this.#tenMinuteCodes();
-    const open = codes.filter(code => isRunning(code, this.clock.now()));
-    if (open.length > 0) {
-      await this.#countTry(AWAY);
-    }
-    return open.slice(0, limit).map(code => code.codeHash);
   }
 }

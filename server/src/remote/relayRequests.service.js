@@ -3,32 +3,25 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { answerAboutCodes, MAX_OPEN_CODES } from '../../../relay/blindMatch';
 import { claimText, TOPICS } from '../../../relay/protocol';
+import { CodeGuessesService } from '../access/codeGuesses.service';
 import { Keys } from '../core/keys';
 import { TooManyTriesException } from '../http/tooManyTries';
 import { passToApi } from './passToApi';
 
 /** Answers what comes down a tunnel: phones' calls, and the relay's questions. */
 @Injectable()
-@Dependencies(Keys, HttpAdapterHost)
+@Dependencies(Keys, CodeGuessesService, HttpAdapterHost)
 export class RelayRequestsService {
   #agent = new http.Agent({ keepAlive: true, timeout: 60_000 });
-  #spendGuess;
 
-  constructor(keys, adapterHost) {
+  constructor(keys, guesses, adapterHost) {
     this.keys = keys;
+    this.guesses = guesses;
     this.adapterHost = adapterHost;
   }
 
   onModuleDestroy() {
     this.#agent.destroy();
-  }
-
-  /**
-   * `spendGuess(limit)` counts one guess from away, and gives the digests of up
-   * to `limit` open pairing codes for it to be held against.
-   */
-  findCodesWith(spendGuess) {
-    this.#spendGuess = spendGuess;
   }
 
   async answer(stream, headers, relayUrl) {
@@ -63,7 +56,7 @@ export class RelayRequestsService {
 
   async #aboutCodes(question) {
     try {
-      const digests = await this.#spendGuess(MAX_OPEN_CODES);
+      const digests = await this.guesses.digestsForRelay(MAX_OPEN_CODES);
       return digests.length > 0
         ? answerAboutCodes(question, digests)
         : { ':status': 204 };

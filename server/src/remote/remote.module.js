@@ -5,6 +5,6 @@ import { RemoteService } from './remote.service';
 
 @Module({
   providers: [RelayRequestsService, RemoteRepository, RemoteService],
-  exports: [RelayRequestsService, RemoteService],
+  exports: [RemoteService],
 })
 export class RemoteModule {}

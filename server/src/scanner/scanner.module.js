@@ -1,4 +1,4 @@
-import { Module } from '@nestjs/common';
+import { Dependencies, Module } from '@nestjs/common';
 import { EnrichModule } from '../enrich/enrich.module';
 import { LocationsModule } from '../locations/locations.module';
 import { ChangesRepository } from './changes.repository';
@@ -34,4 +34,17 @@ import { WatcherService } from './watching/watcher.service';
   ],
   exports: [DiskPoolService, ScannerService],
 })
-export class ScannerModule {}
+@Dependencies(ScannerService)
+export class ScannerModule {
+  constructor(scanner) {
+    this.scanner = scanner;
+  }
+
+  onApplicationBootstrap() {
+    return this.scanner.startUp();
+  }
+
+  onModuleDestroy() {
+    return this.scanner.shutDown();
+  }
+}

@@ -29,7 +29,7 @@ const COUNTS = ['filesFound', 'filesToRead', 'filesRead'];
 )
 export class ScannerService {
   #bySourceId = new Map();
-  #isDestroyed = false;
+  #isShutDown = false;
 
   constructor(
     scanner,
@@ -51,7 +51,7 @@ export class ScannerService {
     this.limitsStamp = limitsStamp;
   }
 
-  async onApplicationBootstrap() {
+  async startUp() {
     const timersOf = id => this.#bySourceId.get(id)?.timers;
     this.watcher.onChange((id, within) => timersOf(id)?.noteChange(within));
     this.locations.onTrouble(id => timersOf(id)?.noteTrouble());
@@ -62,8 +62,8 @@ export class ScannerService {
     await this.followEdition();
   }
 
-  async onModuleDestroy() {
-    this.#isDestroyed = true;
+  async shutDown() {
+    this.#isShutDown = true;
     await Promise.all([...this.#bySourceId.keys()].map(id => this.#halt(id)));
   }
 
@@ -77,7 +77,7 @@ export class ScannerService {
 
   /** Scans a source now, and keeps up with it from then on. */
   start(sourceId) {
-    if (this.#isDestroyed) {
+    if (this.#isShutDown) {
       return;
     }
     const queue = new ScanQueue(run => this.#scan(sourceId, run, timers));

@@ -23,8 +23,8 @@ const isHeavy = ({ stream }) =>
 @Injectable()
 @Dependencies(Config, Clock, StreamsService)
 export class StreamSessionsService {
-  /** How many pictures are being converted for live streams, which share the limit. */
-  countLiveEncoders = () => 0;
+  // Live streams share the limit.
+  #liveEncoders = 0;
   #byId = new Map();
   #sweeper;
 
@@ -87,9 +87,11 @@ export class StreamSessionsService {
     return canSpare;
   }
 
-  /** Makes room for one more picture to be converted live, or refuses with 503. */
-  claimLiveEncoder() {
+  /** Takes an encoder for a live stream until `signal` aborts, or refuses with 503. */
+  claimLiveEncoder(signal) {
     this.#claimEncoder(true);
+    this.#liveEncoders += 1;
+    signal.addEventListener('abort', () => (this.#liveEncoders -= 1));
   }
 
   close(session) {
@@ -159,7 +161,7 @@ export class StreamSessionsService {
 
   #hasRoom(isHeavyRun) {
     const room = isHeavyRun
-      ? this.maxEncoders - this.countLiveEncoders()
+      ? this.maxEncoders - this.#liveEncoders
       : this.maxEncoders * LIGHT_RUNS_PER_ENCODER;
     return this.#encoding(isHeavyRun).length < room;
   }
