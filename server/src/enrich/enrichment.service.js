@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { isPassingTrouble } from '../core/failures';
@@ -28,12 +29,13 @@ const isOutOfReach = (error, file) =>
 @Injectable()
 @Dependencies(EnrichRepository, LocationsService, JobsService, Log)
 export class EnrichmentService {
+  /** Emits 'firstOpened' with the `{ sourceId, path }` of an online-only file. */
+  events = new EventEmitter();
   #steps = [];
   #place = { stepIndex: 0, after: null };
   #holds = 0;
   #heavyResumesMs = 0;
   #heavyBatch = null;
-  #onUnreadOpened = () => {};
 
   constructor(repository, locations, jobs, log) {
     this.repository = repository;
@@ -44,6 +46,7 @@ export class EnrichmentService {
 
   onModuleInit() {
     this.jobs.define(JOB, (_, signal) => this.#drainBatch(signal));
+    this.locations.events.on('download', file => this.noteOpened([file]));
   }
 
   onApplicationBootstrap() {
@@ -84,7 +87,7 @@ export class EnrichmentService {
       for (const file of files) {
         const waited = await this.repository.markOpened(file);
         if (waited?.isUnread) {
-          this.#onUnreadOpened(file);
+          this.events.emit('firstOpened', file);
         } else if (waited) {
           await this.wake();
         }
@@ -92,11 +95,6 @@ export class EnrichmentService {
     } catch (err) {
       this.log.warn({ err }, 'Could not note that a file was opened');
     }
-  }
-
-  /** `listener({ sourceId, path })` hears of an online-only file's first opening. */
-  onUnreadOpened(listener) {
-    this.#onUnreadOpened = listener;
   }
 
   /** Starts no batch until `work` has ended, since indexing comes first. */

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { Config } from '../core/config';
 import { GatewayService } from '../gateway/gateway.service';
@@ -11,9 +12,12 @@ import { SourceLocation } from './sourceLocation';
 @Injectable()
 @Dependencies(LocationsRepository, LoginsService, GatewayService, Config)
 export class LocationsService {
+  /**
+   * Emits 'trouble' with a source's id when one of its files is gone or out of reach,
+   * and 'download' with `{ sourceId, path }` when an online-only file is read whole.
+   */
+  events = new EventEmitter();
   #bySourceId = new Map();
-  #troubleListeners = [];
-  #onDownload = () => {};
 
   constructor(repository, logins, gateway, config) {
     this.repository = repository;
@@ -66,16 +70,6 @@ export class LocationsService {
     this.#bySourceId.delete(sourceId);
   }
 
-  /** `listener(sourceId)` hears of each file that is gone or out of reach. */
-  onTrouble(listener) {
-    this.#troubleListeners.push(listener);
-  }
-
-  /** `listener({ sourceId, path })` hears of each online-only file that is read whole. */
-  onDownload(listener) {
-    this.#onDownload = listener;
-  }
-
   async #create(source) {
     const { id, type, name } = source;
     const location = await createLocation(this.settingsOf(source));
@@ -83,8 +77,8 @@ export class LocationsService {
       name,
       isMedia: path => isMediaPath(type, path),
       timeoutMs: this.timeoutMs,
-      onTrouble: () => this.#troubleListeners.forEach(tell => tell(id)),
-      onDownload: path => this.#onDownload({ sourceId: id, path }),
+      onTrouble: () => this.events.emit('trouble', id),
+      onDownload: path => this.events.emit('download', { sourceId: id, path }),
     });
   }
 }

@@ -53,10 +53,11 @@ export class ScannerService {
 
   async startUp() {
     const timersOf = id => this.#bySourceId.get(id)?.timers;
-    this.watcher.onChange((id, within) => timersOf(id)?.noteChange(within));
-    this.locations.onTrouble(id => timersOf(id)?.noteTrouble());
-    this.locations.onDownload(file => this.enrichment.noteOpened([file]));
-    this.enrichment.onUnreadOpened(({ sourceId, path }) =>
+    this.watcher.events.on('change', (id, within) =>
+      timersOf(id)?.noteChange(within),
+    );
+    this.locations.events.on('trouble', id => timersOf(id)?.noteTrouble());
+    this.enrichment.events.on('firstOpened', ({ sourceId, path }) =>
       timersOf(sourceId)?.noteChange(path.split('/', 1)),
     );
     await this.followEdition();

@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { EventEmitter } from 'node:events';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Log } from '../../core/log';
@@ -15,17 +16,13 @@ const topNamesOf = paths =>
 @Injectable()
 @Dependencies(Log)
 export class WatcherService {
+  /** Emits 'change' with a source's id and the top names that changed, or null for any. */
+  events = new EventEmitter();
   #folderOfSource = new Map();
   #child = null;
-  #listener;
 
   constructor(log) {
     this.log = log;
-  }
-
-  /** `listener(sourceId, within)` gets the top names that changed, or null. */
-  onChange(listener) {
-    this.#listener = listener;
   }
 
   watch({ id: sourceId, location }) {
@@ -89,7 +86,7 @@ export class WatcherService {
     }
     const within = changed && topNamesOf(changed);
     if (within === null || within.length > 0) {
-      this.#listener(sourceId, within);
+      this.events.emit('change', sourceId, within);
     }
   }
 }
