@@ -28,6 +28,7 @@ class ServerProcess {
   }
 
   async switchOn() {
+    this.switchedOnMs = performance.now();
     this.#child = spawn(process.execPath, [projectPath('server/main.js')], {
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
