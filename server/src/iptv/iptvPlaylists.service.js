@@ -52,7 +52,7 @@ export class IptvPlaylistsService {
   }
 
   onModuleInit() {
-    this.types.add('iptv', {
+    this.types.set('iptv', {
       refreshEveryMs: REFRESH_EVERY_MS,
       read: (source, options) => this.#read(source, options),
     });

@@ -2,7 +2,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sumBy from 'lodash/sumBy';
 import { aboutKind } from '../../../contract/kinds';
 import { markersOf } from '../intros/markersOf';
-import { MediaRepository } from '../media/media.repository';
 import { MediaService } from '../media/media.service';
 import { SubtitleTracksService } from '../subtitles/subtitleTracks.service';
 
@@ -30,10 +29,9 @@ const presentVersion = ({ id, label, files }) =>
 
 /** What an item's files tell about it. */
 @Injectable()
-@Dependencies(MediaRepository, MediaService, SubtitleTracksService)
+@Dependencies(MediaService, SubtitleTracksService)
 export class ItemMediaService {
-  constructor(repository, media, subtitles) {
-    this.repository = repository;
+  constructor(media, subtitles) {
     this.media = media;
     this.subtitles = subtitles;
   }
@@ -78,7 +76,7 @@ export class ItemMediaService {
   }
 
   async #versionsOf(item) {
-    const versions = await this.repository.versionsOf(item.id);
+    const versions = await this.media.versionsOf(item.id);
     return versions.filter(version => version.files);
   }
 }

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
+import { MediaService } from '../media/media.service';
 import { SummariesRepository } from './summaries.repository';
 
 // A query runs on one core, so a long list is read in several at once.
@@ -79,18 +80,12 @@ function present(row, pictures, unplayableIds) {
 
 /** Items in the shape that every list gives them. */
 @Injectable()
-@Dependencies(SummariesRepository, ArtworkAddressesService)
+@Dependencies(SummariesRepository, ArtworkAddressesService, MediaService)
 export class ItemSummariesService {
-  #findUnplayableClips;
-
-  constructor(repository, addresses) {
+  constructor(repository, addresses, media) {
     this.repository = repository;
     this.addresses = addresses;
-  }
-
-  /** Studio knows which clips cannot play: `find(ids)` gives their ids. */
-  findUnplayableClipsWith(find) {
-    this.#findUnplayableClips = find;
+    this.media = media;
   }
 
   /** In the order of `ids`, without those that the viewer may not see. */
@@ -134,7 +129,7 @@ export class ItemSummariesService {
 
   #unplayableAmong(rows) {
     const ids = rows.filter(isClip).map(clip => clip.id);
-    return ids.length > 0 ? this.#findUnplayableClips(ids) : [];
+    return ids.length > 0 ? this.media.unplayableClips(ids) : [];
   }
 
   /**

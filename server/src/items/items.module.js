@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
 import { MediaModule } from '../media/media.module';
-import { MediaRepository } from '../media/media.repository';
 import { SubtitlesModule } from '../subtitles/subtitles.module';
 import { ItemMediaService } from './itemMedia.service';
 import { ItemsController } from './items.controller';
@@ -14,7 +13,6 @@ import { SummariesRepository } from './summaries.repository';
   imports: [ArtworkModule, MediaModule, SubtitlesModule],
   controllers: [ItemsController],
   providers: [
-    MediaRepository,
     ItemsRepository,
     SummariesRepository,
     ItemMediaService,

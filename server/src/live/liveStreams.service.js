@@ -1,6 +1,7 @@
 import crypto from 'node:crypto';
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { TicketsService } from '../access/tickets.service';
+import { Registry } from '../core/registry';
 import { describeChoice } from '../playback/describeChoice';
 import { NowPlayingService } from '../playback/nowPlaying.service';
 import { PlaybackService } from '../playback/playback.service';
@@ -29,7 +30,7 @@ function requirePart(data) {
   TicketsService,
 )
 export class LiveStreamsService {
-  #kinds = new Map();
+  #kinds = new Registry();
 
   constructor(sessions, playback, nowPlaying, items, tickets) {
     this.sessions = sessions;

@@ -10,6 +10,12 @@ export class MediaRepository {
     this.db = db;
   }
 
+  async kindOf(itemId) {
+    const item = await this.db.one(sql`
+      select kind from items where id = ${itemId}`);
+    return item?.kind;
+  }
+
   /** An item's versions with the files that are there, the best one first. */
   versionsOf(itemId) {
     return this.versionsOfAll([itemId]);
@@ -62,5 +68,18 @@ export class MediaRepository {
         group by v.item_id
       ) found
       where i.id = found.item_id and i.hdr <> found.hdr`);
+  }
+
+  /** Those of `ids` that are in one of `formats` and have no proxy from the camera. */
+  async clipsLackingProxies(ids, formats) {
+    const rows = await this.db.many(sql`
+      select i.id from items i
+      where i.id = any(${ids}) and i.camera_meta ->> 'format' = any(${formats})
+        and not exists (
+          select from versions v join files f on f.version_id = v.id
+          where v.item_id = i.id and not f.missing
+            and f.companions @> '[{"role": "proxy"}]'
+        )`);
+    return rows.map(row => row.id);
   }
 }

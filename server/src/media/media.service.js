@@ -8,11 +8,16 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
 import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
+import { Registry } from '../core/registry';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { LocationsService } from '../locations/locations.service';
 import { OnlineOnlyError } from '../locations/sourceLocation';
-import { playsFromProxy } from '../reading/clips/formats';
+import {
+  CLOSED_FORMATS,
+  playsFromProxy,
+  PRORES_RAW,
+} from '../reading/clips/formats';
 import { MediaRepository } from './media.repository';
 import { probeInput } from './probeInput';
 import { DamagedFileException, NothingToPlayException } from './unplayable';
@@ -53,8 +58,8 @@ function onOneTimeline(version, probes) {
 )
 export class MediaService {
   #probing = new Map();
-  #findElsewhere;
-  #toPlayable = version => version;
+  #finderByKind = new Registry();
+  #ffmpegDecoders;
 
   constructor(repository, locations, ffmpeg, enrichment) {
     this.repository = repository;
@@ -73,17 +78,9 @@ export class MediaService {
     });
   }
 
-  /** `find(itemId)` gives the probed version of an item that has no files. */
-  lookElsewhere(find) {
-    this.#findElsewhere = find;
-  }
-
-  /**
-   * `toPlayable(version, itemId, { isOpening })` may give other files to play,
-   * such as a RAW clip's proxy. With `isOpening`, they are about to be read.
-   */
-  playThrough(toPlayable) {
-    this.#toPlayable = toPlayable;
+  /** `find` stands in for `findStored` where a kind plays other files than its own. */
+  addKind(kind, find) {
+    this.#finderByKind.set(kind, find);
   }
 
   versionsOf(itemId) {
@@ -97,13 +94,16 @@ export class MediaService {
   }
 
   /** A version and its files as stored: the best one, unless it is named. */
+  async findStored(itemId, versionId) {
+    return chooseVersion(await this.versionsOf(itemId), versionId);
+  }
+
+  /** The version to play. With `isOpening`, its files are about to be read. */
   async find(itemId, versionId, { isOpening = false } = {}) {
-    const versions = await this.versionsOf(itemId);
-    return versions.length === 0 && this.#findElsewhere
-      ? this.#findElsewhere(itemId)
-      : this.#toPlayable(chooseVersion(versions, versionId), itemId, {
-          isOpening,
-        });
+    const find = this.#finderByKind.get(await this.repository.kindOf(itemId));
+    return find
+      ? find(itemId, versionId, { isOpening })
+      : this.findStored(itemId, versionId);
   }
 
   /**
@@ -153,6 +153,20 @@ export class MediaService {
     if (await this.wouldDownload(files)) {
       throw new OnlineOnlyError();
     }
+  }
+
+  /** The RAW formats that play only through a proxy that the camera made. */
+  async undecodableFormats() {
+    this.#ffmpegDecoders ??= String(await this.ffmpeg.run(['-decoders']));
+    return this.#ffmpegDecoders.includes(' prores_raw ')
+      ? CLOSED_FORMATS
+      : [...CLOSED_FORMATS, PRORES_RAW];
+  }
+
+  /** Those of these clips that can be neither developed nor played from a proxy. */
+  async unplayableClips(ids) {
+    const formats = await this.undecodableFormats();
+    return this.repository.clipsLackingProxies(ids, formats);
   }
 
   #probeWithin(file, waitMs) {

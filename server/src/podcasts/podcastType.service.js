@@ -35,7 +35,7 @@ export class PodcastTypeService {
   }
 
   onModuleInit() {
-    this.types.add('podcast', this);
+    this.types.set('podcast', this);
     this.files.addKind(EPISODE, item => ({
       media: targetOf(item, item.feedEntry.url),
     }));

@@ -49,7 +49,7 @@ export class StationsService {
   }
 
   onModuleInit() {
-    this.types.add('radio', {
+    this.types.set('radio', {
       refreshEveryMs: REFRESH_EVERY_MS,
       read: (source, options) => this.#read(source, options),
     });

@@ -39,12 +39,11 @@ export class ClipPlaybackService {
   }
 
   onModuleInit() {
-    this.media.playThrough((version, itemId, options) =>
-      this.#toPlayable(version, itemId, options),
-    );
+    this.media.addKind('rawClip', (...request) => this.#find(...request));
   }
 
-  async #toPlayable(version, itemId, { isOpening }) {
+  async #find(itemId, versionId, { isOpening }) {
+    const version = await this.media.findStored(itemId, versionId);
     const clip = { ...(await this.repository.find(itemId)), version };
     if (isOpening && clip.id && !clip.format) {
       await this.#requirePlainVideo(version);

@@ -37,19 +37,6 @@ export class ClipsRepository {
       order by ${order} limit ${limit}`);
   }
 
-  /** Those of `ids` that are in one of `formats` and have no proxy from the camera. */
-  async lackingProxies(ids, formats) {
-    const rows = await this.db.many(sql`
-      select i.id from items i
-      where i.id = any(${ids}) and ${FORMAT} = any(${formats})
-        and not exists (
-          select from versions v join files f on f.version_id = v.id
-          where v.item_id = i.id and not f.missing
-            and f.companions @> '[{"role": "proxy"}]'
-        )`);
-    return rows.map(row => row.id);
-  }
-
   /** `[{ camera, format, count }]` */
   counts(viewer) {
     return this.db.many(sql`

@@ -9,7 +9,6 @@ import { SORTS } from '../library/sorts.sql';
 import { withRole } from '../reading/clips/sequence';
 import { ClipDevelopingService } from './clipDeveloping.service';
 import { ClipsRepository } from './clips.repository';
-import { DecodersService } from './developing/decoders.service';
 import { filmstripOf } from './filmstrip';
 import { ProxiesService } from './proxies.service';
 
@@ -44,38 +43,19 @@ function sizeOf({ files }) {
 @Dependencies(
   ClipsRepository,
   ClipDevelopingService,
-  DecodersService,
   ProxiesService,
   ItemSummariesService,
   AccessService,
   ArtworkAddressesService,
 )
 export class ClipsService {
-  constructor(
-    repository,
-    developing,
-    decoders,
-    proxies,
-    summaries,
-    access,
-    addresses,
-  ) {
+  constructor(repository, developing, proxies, summaries, access, addresses) {
     this.repository = repository;
     this.developing = developing;
-    this.decoders = decoders;
     this.proxies = proxies;
     this.summaries = summaries;
     this.access = access;
     this.addresses = addresses;
-  }
-
-  onModuleInit() {
-    this.summaries.findUnplayableClipsWith(async ids =>
-      this.repository.lackingProxies(
-        ids,
-        await this.decoders.undecodableFormats(),
-      ),
-    );
   }
 
   /** A list of clips, with all the `cameras` and `formats` that it can be filtered by. */

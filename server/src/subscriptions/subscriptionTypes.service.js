@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { Registry } from '../core/registry';
 
 /**
- * Each type of subscription adds itself here, from `onModuleInit`, as
+ * Each type of subscription sets its name here, from `onModuleInit`, to
  * `{ refreshEveryMs, addressOf?(typed), read(source, { signal, isPreview }) }`.
  *
  * `source` is `{ sourceUrl, guideUrl, state }`, with `id` once it is stored.
@@ -17,14 +18,4 @@ import { Injectable } from '@nestjs/common';
  *   long work that carries on, and gives a warning for the owner or null.
  */
 @Injectable()
-export class SubscriptionTypesService {
-  #byName = new Map();
-
-  add(name, type) {
-    this.#byName.set(name, type);
-  }
-
-  get(name) {
-    return this.#byName.get(name);
-  }
-}
+export class SubscriptionTypesService extends Registry {}

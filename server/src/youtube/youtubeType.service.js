@@ -48,7 +48,7 @@ export class YoutubeTypeService {
   }
 
   onModuleInit() {
-    this.types.add('youtube', this);
+    this.types.set('youtube', this);
   }
 
   addressOf(typed) {

@@ -2,32 +2,19 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../../core/config';
-import { FfmpegService, lowerPriority } from '../../ffmpeg/ffmpeg.service';
-import {
-  CLOSED_FORMATS,
-  isRawFormat,
-  PRORES_RAW,
-} from '../../reading/clips/formats';
+import { lowerPriority } from '../../ffmpeg/ffmpeg.service';
+import { MediaService } from '../../media/media.service';
+import { isRawFormat } from '../../reading/clips/formats';
 
 const LIBRAW_TIMEOUT_MS = 10 * 60_000;
 
 /** The open decoders of sensor data that this computer has. */
 @Injectable()
-@Dependencies(FfmpegService, Config)
+@Dependencies(MediaService, Config)
 export class DecodersService {
-  #ffmpegDecoders;
-
-  constructor(ffmpeg, config) {
-    this.ffmpeg = ffmpeg;
+  constructor(media, config) {
+    this.media = media;
     this.libRawProgram = config.libRawProgram;
-  }
-
-  /** The RAW formats that play only through a proxy that the camera made. */
-  async undecodableFormats() {
-    this.#ffmpegDecoders ??= String(await this.ffmpeg.run(['-decoders']));
-    return this.#ffmpegDecoders.includes(' prores_raw ')
-      ? CLOSED_FORMATS
-      : [...CLOSED_FORMATS, PRORES_RAW];
   }
 
   /** 'original', 'developedProxy' or 'cameraProxy' */
@@ -35,7 +22,7 @@ export class DecodersService {
     if (!isRawFormat(format)) {
       return 'original';
     }
-    return (await this.undecodableFormats()).includes(format)
+    return (await this.media.undecodableFormats()).includes(format)
       ? 'cameraProxy'
       : 'developedProxy';
   }

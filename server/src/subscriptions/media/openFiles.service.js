@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { Config } from '../../core/config';
+import { Registry } from '../../core/registry';
 import { FetcherService } from '../../fetching/fetcher.service';
 import { NothingToPlayException } from '../../media/unplayable';
 import { requireAddress } from '../sealing/sealedAddresses.service';
@@ -24,7 +25,7 @@ const partsOf = path => path.split(/[/.]/);
 @Injectable()
 @Dependencies(SubscribedItemsRepository, FetcherService, Config)
 export class OpenFilesService {
-  #locatorByKind = new Map();
+  #locatorByKind = new Registry();
   #unsteadyIds = new LRUCache({ max: MAX_OPEN_ITEMS });
   #byItemId = new LRUCache({
     max: MAX_OPEN_ITEMS,

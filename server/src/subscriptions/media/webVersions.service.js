@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { kindsWhere } from '../../../../contract/kinds';
 import { shortHash } from '../../core/shortHash';
 import { FfmpegService, FfmpegError } from '../../ffmpeg/ffmpeg.service';
 import { GatewayService } from '../../gateway/gateway.service';
@@ -11,6 +12,8 @@ import { SubscribedItemsRepository } from '../subscribedItems.repository';
 import { fragmentStarts, INDEX_WITHIN_BYTES } from './fragmentStarts';
 import { OpenFilesService, pathOf } from './openFiles.service';
 import { WEB_LOCATION_ID, WebLocation } from './webLocation';
+
+const WEB_KINDS = kindsWhere(kind => kind.subscription && kind.isEpisode);
 
 const extensionFor = ({ container, video }) =>
   container === 'mp4' && !video ? 'm4a' : container;
@@ -42,7 +45,9 @@ export class WebVersionsService {
 
   onModuleInit() {
     this.locations.add(WEB_LOCATION_ID, this.location);
-    this.media.lookElsewhere(itemId => this.#find(itemId));
+    for (const kind of WEB_KINDS) {
+      this.media.addKind(kind, itemId => this.#find(itemId));
+    }
   }
 
   /** A file that fails or changes while it is probed is opened once more. */
