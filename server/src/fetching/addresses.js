@@ -1,11 +1,8 @@
 import crypto from 'node:crypto';
-import os from 'node:os';
-import ipaddr from 'ipaddr.js';
-import { isHomeAddress, isHomeHost } from '../http/homeNetwork';
+import { isHomeHost } from '../http/homeNetwork';
 import { SourceError } from './sourceError';
 import { webUrl } from './webUrl';
 
-const GLOBAL_IPV6 = '2000::/3';
 // A few milliseconds, since an OPML file can list thousands of addresses.
 const HASH_COST = { N: 1024 };
 const KEY_CHARS = 12;
@@ -70,54 +67,8 @@ export function withoutKeys(address) {
   return `${withoutSecrets(address)} ${new URLSearchParams(settings.sort())}`;
 }
 
-const hostAndPort = ({ hostname, port, protocol }) =>
-  `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`;
-
-/** The typed address that has the same host and port as `url`, if any. */
-export const typedTwinOf = (url, typedUrls) =>
-  typedUrls
-    .map(typed => new URL(typed))
-    .find(typed => hostAndPort(typed) === hostAndPort(url));
-
 /** Whether an address is on the home network by its form alone, with no look-up. */
 export const namesHomeHost = address => isHomeHost(new URL(address).hostname);
-
-const ownNetworks = () =>
-  Object.values(os.networkInterfaces())
-    .flat()
-    .flatMap(({ cidr }) => cidr ?? []);
-
-function isWithin(ip, cidr) {
-  const range = ipaddr.parseCIDR(cidr);
-  return range[0].kind() === ip.kind() && ip.match(range);
-}
-
-/**
- * Whether an IP address is on the public internet. With IPv6, devices at home
- * have global addresses too, so this computer's own networks never count.
- */
-export function isPublicAddress(address, networks = ownNetworks()) {
-  const ip = ipaddr.process(address);
-  return (
-    ip.range() === 'unicast' &&
-    (ip.kind() === 'ipv4' || isWithin(ip, GLOBAL_IPV6)) &&
-    !networks.some(cidr => isWithin(ip, cidr))
-  );
-}
-
-/**
- * Whether what is sent to an IP address stays in the home, or in a private VPN
- * such as Tailscale, which uses the carriers' range. Some addresses, such as
- * those of IPv6 tunnels, are neither this nor public.
- */
-export function isInsideHome(address, networks = ownNetworks()) {
-  const ip = ipaddr.process(address);
-  return (
-    isHomeAddress(address) ||
-    ip.range() === 'carrierGradeNat' ||
-    (ip.kind() === 'ipv6' && networks.some(cidr => isWithin(ip, cidr)))
-  );
-}
 
 function secretsIn(address) {
   const { password, pathname, search } = new URL(address);

@@ -2,8 +2,9 @@ import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
 import { requireWebUrl } from './addresses';
+import { connectionMessage, statusMessage } from './failureMessages';
 import { request } from './request';
-import { connectionError, SourceError, statusError } from './sourceError';
+import { SourceError } from './sourceError';
 import { readableOf } from './streams';
 import { foundTarget } from './targets';
 
@@ -98,7 +99,8 @@ export class FetcherService {
       }
       response.data.destroy();
       if (!REDIRECTS.includes(status)) {
-        throw statusError(status, url);
+        const error = new SourceError(statusMessage(status, url));
+        throw Object.assign(error, { sourceStatus: status });
       }
       target = foundTarget(
         target,
@@ -136,7 +138,10 @@ export class FetcherService {
     try {
       return await answer;
     } catch (error) {
-      throw connectionError(transfer.signal.reason ?? error, url);
+      const cause = transfer.signal.reason ?? error;
+      throw cause instanceof SourceError
+        ? cause
+        : new SourceError(connectionMessage(cause, url));
     } finally {
       clearTimeout(silence);
     }

@@ -1,61 +1,18 @@
-import http from 'node:http';
-import https from 'node:https';
 import { unescape } from 'node:querystring';
 import axios from 'axios';
-import {
-  RequestFilteringHttpAgent,
-  RequestFilteringHttpsAgent,
-} from 'request-filtering-agent';
 import { isHomeHost } from '../http/homeNetwork';
-import { acceptingIcy } from './acceptingIcy';
-import { isPublicAddress, typedTwinOf } from './addresses';
+import { acceptIcy } from './acceptIcy';
+import { guardedAgents, LEADS_INTO_HOME, typedTwinOf } from './homeGuard';
 import { NotAtHomeError, SourceError } from './sourceError';
 
-function onlyPublicAgents(refusal) {
-  const options = {
-    keepAlive: true,
-    allowPrivateIPAddress: true,
-    allowMetaIPAddress: true,
-    // The agents call this with every DNS answer, just before they connect to it.
-    filter(address) {
-      if (!isPublicAddress(address)) {
-        throw refusal();
-      }
-      return true;
-    },
-  };
-  return {
-    httpAgent: new (acceptingIcy(RequestFilteringHttpAgent))(options),
-    httpsAgent: new RequestFilteringHttpsAgent(options),
-  };
-}
+const ONLY_PUBLIC = guardedAgents([], { keepAlive: true, onSocket: acceptIcy });
 
-const FOR_FOUND_HOSTS = onlyPublicAgents(
-  () =>
-    new SourceError(
-      'It points to another device on the home network. Only an address that you enter yourself may do that.',
-    ),
-);
-
-const FOR_HOSTS_TYPED_AWAY = onlyPublicAgents(() => new NotAtHomeError());
-
-const FOR_HOSTS_TYPED_AT_HOME = {
-  httpAgent: new (acceptingIcy(http.Agent))(),
-  httpsAgent: new https.Agent(),
-};
-
-function agentsFor(url, typedTwin, homeOrigins) {
-  if (homeOrigins.length > 0) {
-    return typedTwin && typedTwinOf(url, homeOrigins)
-      ? FOR_HOSTS_TYPED_AT_HOME
-      : FOR_FOUND_HOSTS;
-  }
-  // Looking such a name up would tell whether the home has that device.
-  if (isHomeHost(url.hostname)) {
-    throw new NotAtHomeError();
-  }
-  return FOR_HOSTS_TYPED_AWAY;
-}
+const refusalFor = isTypedAway =>
+  isTypedAway
+    ? new NotAtHomeError()
+    : new SourceError(
+        'It points to another device on the home network. Only an address that you enter yourself may do that.',
+      );
 
 /** A private feed's episodes need the name and password that the feed did. */
 function loginFor(url, typedTwin) {
@@ -75,9 +32,18 @@ export function request(
   url,
   { typedUrls, homeOrigins, headers, isRaw, signal },
 ) {
+  const isTypedAway = homeOrigins.length === 0;
+  // Looking such a name up would tell whether the home has that device.
+  if (isTypedAway && isHomeHost(url.hostname)) {
+    throw new NotAtHomeError();
+  }
   const typedTwin = typedTwinOf(url, typedUrls);
-  return axios.get(url.origin + url.pathname + url.search, {
-    ...agentsFor(url, typedTwin, homeOrigins),
+  const agents =
+    typedTwin && !isTypedAway
+      ? guardedAgents(homeOrigins, { onSocket: acceptIcy })
+      : ONLY_PUBLIC;
+  const answer = axios.get(url.origin + url.pathname + url.search, {
+    ...agents,
     adapter: 'http',
     auth: loginFor(url, typedTwin),
     decompress: !isRaw,
@@ -88,5 +54,8 @@ export function request(
     responseType: 'stream',
     signal,
     validateStatus: null,
+  });
+  return answer.catch(error => {
+    throw error.code === LEADS_INTO_HOME ? refusalFor(isTypedAway) : error;
   });
 }

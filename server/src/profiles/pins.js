@@ -3,8 +3,7 @@ import { promisify } from 'node:util';
 import { LONGEST_LOCKOUT_MS } from '../../../contract/lockouts';
 
 const KEY_BYTES = 32;
-// This takes 32 MB, which glibc hands back at once. It would keep the default's
-// 16 MB for good, in every thread that had checked a PIN.
+// Twice Node's default cost. The stored PINs were hashed with it, so it can't change.
 const EFFORT = { cost: 2 ** 15, maxmem: 64e6 };
 const LOCK_ID_LENGTH = 12;
 const FAILURES_BEFORE_LOCKOUT = 5;

@@ -2,11 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   identityOf,
-  isInsideHome,
-  isPublicAddress,
   typedAddress,
   withoutSecrets,
 } from '../../src/fetching/addresses';
+import { isInsideHome, isPublicAddress } from '../../src/http/homeNetwork';
 
 // Only the check is called here. Nothing connects to any of these.
 const NOT_PUBLIC = {

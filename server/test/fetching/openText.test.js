@@ -20,7 +20,7 @@ async function read(bytes, encoding) {
     response.set('Content-Encoding', encoding).end(bytes),
   );
   const { body } = await openText(
-    new FetcherService({}),
+    new FetcherService({ fetchTimeoutMs: 10_000 }),
     targetOf(typedAtHome({ sourceUrl })),
     {
       maxBytes: 1e6,

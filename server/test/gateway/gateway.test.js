@@ -13,7 +13,9 @@ import { inspect, makeClip } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 import { startSite, typedAtHome } from '../support/site';
 
-const gateway = new GatewayService(new FetcherService({}));
+const gateway = new GatewayService(
+  new FetcherService({ fetchTimeoutMs: 10_000 }),
+);
 let site;
 let neighbour;
 let clip;

@@ -1,4 +1,7 @@
-import { connectionError, statusError } from '../../fetching/sourceError';
+import {
+  connectionMessage,
+  statusMessage,
+} from '../../fetching/failureMessages';
 import {
   hostError,
   isHostError,
@@ -38,8 +41,8 @@ export function explainFailure(error, store, { isTop }) {
   if (!isTop && status in FILE_CODE_BY_STATUS) {
     return locationError(FILE_CODE_BY_STATUS[status]);
   }
-  const { message } = status
-    ? statusError(status, store.url)
-    : connectionError(unwrapped(error), store.url);
+  const message = status
+    ? statusMessage(status, store.url)
+    : connectionMessage(unwrapped(error), store.url);
   return hostError(message);
 }

@@ -4,10 +4,11 @@ import { hostError } from '../../core/locationErrors';
 import { rangeHeaders } from '../../fetching/byteRanges';
 import {
   guardedAgents,
+  LEADS_INTO_HOME,
   LOGIN_IN_THE_CLEAR,
-  REDIRECT_REFUSED,
-} from './guardedAgents';
+} from '../../fetching/homeGuard';
 
+const IDLE_CONNECTION_MS = 5000;
 const NO_SUCH_METHOD = [400, 405, 501];
 const NOT_A_LISTING = /No root multistatus|Failed parsing directory/;
 
@@ -32,7 +33,11 @@ export class WebdavStore {
       authType: username && password ? AuthType.Auto : null,
       username: asBytes(username),
       password: asBytes(password),
-      ...guardedAgents(this.url),
+      ...guardedAgents([url], {
+        guardsLogin: true,
+        keepAlive: true,
+        timeout: IDLE_CONNECTION_MS,
+      }),
     });
   }
 
@@ -62,7 +67,7 @@ export class WebdavStore {
     if (status === 401) {
       return 'refused the name or password';
     }
-    if (code === REDIRECT_REFUSED) {
+    if (code === LEADS_INTO_HOME) {
       return 'redirects to another address on the home network. Enter that address instead';
     }
     if (code === LOGIN_IN_THE_CLEAR) {
