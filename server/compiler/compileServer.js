@@ -8,7 +8,7 @@ const PROGRAMS = {
   confirm: 'server/src/pairing/runConfirm.js',
   scanWorker: 'server/src/scanner/child/main.js',
   folderWatcher: 'server/src/scanner/watching/main.js',
-  heicWorker: 'server/src/artwork/heicWorker.js',
+  imageWorker: 'server/src/images/worker/main.js',
   feedWorker: 'server/src/podcasts/feedWorker.js',
   playlistWorker: 'server/src/iptv/playlistWorker.js',
 };

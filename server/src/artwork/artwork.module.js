@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { EnrichModule } from '../enrich/enrich.module';
+import { ImagesModule } from '../images/images.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { ArtworkController } from './artwork.controller';
@@ -10,14 +11,12 @@ import { ArtworkCacheService } from './artworkCache.service';
 import { ArtworkChoicesService } from './artworkChoices.service';
 import { ArtworkPreparerService } from './artworkPreparer.service';
 import { FramesService } from './frames.service';
-import { HeicDecoderService } from './heicDecoder.service';
-import { ImagesService } from './images.service';
 import { OriginalsService } from './originals.service';
 import { RenditionsService } from './renditions.service';
 import { UploadsService } from './uploads.service';
 
 @Module({
-  imports: [EnrichModule, LocationsModule, MediaModule],
+  imports: [EnrichModule, ImagesModule, LocationsModule, MediaModule],
   controllers: [ArtworkController],
   providers: [
     ArtworkAddressesService,
@@ -27,17 +26,10 @@ import { UploadsService } from './uploads.service';
     ArtworkRepository,
     ArtworkService,
     FramesService,
-    HeicDecoderService,
-    ImagesService,
     OriginalsService,
     RenditionsService,
     UploadsService,
   ],
-  exports: [
-    ArtworkAddressesService,
-    ArtworkService,
-    ImagesService,
-    OriginalsService,
-  ],
+  exports: [ArtworkAddressesService, ArtworkService, OriginalsService],
 })
 export class ArtworkModule {}

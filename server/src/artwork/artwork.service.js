@@ -3,7 +3,7 @@ import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
 import { ArtworkRepository } from './artwork.repository';
 import { ArtworkPreparerService } from './artworkPreparer.service';
 import { FramesService, KINDS_WITH_FRAMES } from './frames.service';
-import { ImagesService } from './images.service';
+import { ImagesService } from '../images/images.service';
 import { OriginalsService } from './originals.service';
 import { RenditionsService } from './renditions.service';
 import { UploadsService } from './uploads.service';

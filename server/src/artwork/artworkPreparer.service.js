@@ -4,7 +4,7 @@ import { kindsWhere } from '../../../contract/kinds';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { foldName } from '../reading/text';
 import { ArtworkRepository } from './artwork.repository';
-import { ImagesService } from './images.service';
+import { ImagesService } from '../images/images.service';
 import { RenditionsService } from './renditions.service';
 
 // Wide enough for every tile, so that browsing never has to wake a drive.

@@ -3,7 +3,6 @@ import {
   Injectable,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import sharp from 'sharp';
 import { aboutKind, kindsWhere } from '../../../contract/kinds';
 import { shortHash } from '../core/shortHash';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
@@ -67,10 +66,10 @@ function toImage(pixels, video) {
       'No frame could be taken from there.',
     );
   }
-  return sharp(pixels, { raw: { ...fitPicture(video, BOX), channels: 3 } });
+  return { input: pixels, raw: { ...fitPicture(video, BOX), channels: 3 } };
 }
 
-/** Frames of a video as sharp images: upright, in their true shape and in SDR. */
+/** Frames of a video as images: upright, in their true shape and in SDR. */
 @Injectable()
 @Dependencies(ArtworkRepository, MediaService, LocationsService, FfmpegService)
 export class FramesService {

@@ -9,7 +9,7 @@ import { MAX_PICTURE_BYTES } from '../reading/pictures';
 import { UnreadableFile } from '../reading/unreadableFile';
 import { ArtworkRepository } from './artwork.repository';
 import { FramesService, KINDS_WITH_FRAMES } from './frames.service';
-import { BadPictureException, ImagesService } from './images.service';
+import { BadPictureException, ImagesService } from '../images/images.service';
 import { UploadsService } from './uploads.service';
 
 async function readCover(location, { path, revision }) {
@@ -56,7 +56,7 @@ export class OriginalsService {
   }
 
   /**
-   * `{ image, isStandIn }`, with a sharp image. A video whose poster is damaged
+   * `{ image, isStandIn }`, with an image of ImagesService's. A video whose poster is damaged
    * shows a frame. So does one whose poster is gone, but only as a stand-in.
    */
   async open(item, picture, options) {

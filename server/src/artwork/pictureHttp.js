@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { PayloadTooLargeException } from '@nestjs/common';
 import express from 'express';
-import { contentTypeOf } from './images.service';
+import { contentTypeOf } from '../images/images.service';
 
 const MAX_UPLOAD_MB = 40;
 

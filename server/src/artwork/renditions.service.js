@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
 import { SharedWork } from '../derived/sharedWork';
 import { ArtworkCacheService } from './artworkCache.service';
-import { ImagesService } from './images.service';
+import { ImagesService } from '../images/images.service';
 import { OriginalsService } from './originals.service';
 
 const ORIGINALS_AT_ONCE = Math.min(4, Math.max(3, os.availableParallelism()));

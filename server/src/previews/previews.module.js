@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { DerivedModule } from '../derived/derived.module';
 import { EnrichModule } from '../enrich/enrich.module';
+import { ImagesModule } from '../images/images.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { PreviewsService } from './previews.service';
@@ -8,7 +9,13 @@ import { PreviewsController } from './previews.controller';
 import { SheetMakerService } from './sheetMaker.service';
 
 @Module({
-  imports: [DerivedModule, EnrichModule, LocationsModule, MediaModule],
+  imports: [
+    DerivedModule,
+    EnrichModule,
+    ImagesModule,
+    LocationsModule,
+    MediaModule,
+  ],
   controllers: [PreviewsController],
   providers: [PreviewsService, SheetMakerService],
   exports: [PreviewsService],

@@ -1,14 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sharp from 'sharp';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { inputArgs } from '../ffmpeg/inputArgs';
+import { ImagesService } from '../images/images.service';
 import { LocationsService } from '../locations/locations.service';
 import { pictureFilters } from '../media/pictureFilters';
 import { DamagedFileException } from '../media/unplayable';
 import { layoutOf, PICTURE_BOX, stretchesOf } from './layout';
 
 const CHANNELS = 3;
-const JPEG_QUALITY = 65;
 const TIMEOUT_MS = 5 * 60_000;
 
 function keyframeArgs(
@@ -44,30 +43,14 @@ function keyframeArgs(
   ];
 }
 
-function layOut(pictures, { columns, rows, width, height }) {
-  const create = {
-    width: columns * width,
-    height: rows * height,
-    channels: CHANNELS,
-    background: 'black',
-  };
-  return sharp({ create }).composite(
-    pictures.map((input, at) => ({
-      input,
-      raw: { width, height, channels: CHANNELS },
-      left: (at % columns) * width,
-      top: Math.floor(at / columns) * height,
-    })),
-  );
-}
-
 /** Draws one sheet of preview pictures, decoding nothing but keyframes. */
 @Injectable()
-@Dependencies(LocationsService, FfmpegService)
+@Dependencies(LocationsService, FfmpegService, ImagesService)
 export class SheetMakerService {
-  constructor(locations, ffmpeg) {
+  constructor(locations, ffmpeg, images) {
     this.locations = locations;
     this.ffmpeg = ffmpeg;
+    this.images = images;
   }
 
   /** Resolves to the bytes of a JPEG. `options` is `{ signal, isBackground }`. */
@@ -78,7 +61,7 @@ export class SheetMakerService {
     for (const stretch of stretchesOf(version, layout, sheetNo)) {
       pictures.push(...(await this.#picturesOf(stretch, layout, options)));
     }
-    return layOut(pictures, layout).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+    return this.images.sheetOf(pictures, layout);
   }
 
   async #picturesOf(stretch, layout, options) {

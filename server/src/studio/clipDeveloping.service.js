@@ -4,6 +4,7 @@ import { kindsWhere } from '../../../contract/kinds';
 import { OriginalsService } from '../artwork/originals.service';
 import { Log } from '../core/log';
 import { EnrichmentService } from '../enrich/enrichment.service';
+import { ImagesService } from '../images/images.service';
 import { FileMissingError } from '../locations/sourceLocation';
 import { MediaService } from '../media/media.service';
 import { ClipsRepository } from './clips.repository';
@@ -27,6 +28,7 @@ const PLAY_WAITS_MS = 15_000;
   DeveloperService,
   DecodersService,
   OriginalsService,
+  ImagesService,
   EnrichmentService,
   Log,
 )
@@ -38,6 +40,7 @@ export class ClipDevelopingService {
     developer,
     decoders,
     originals,
+    images,
     enrichment,
     log,
   ) {
@@ -47,6 +50,7 @@ export class ClipDevelopingService {
     this.developer = developer;
     this.decoders = decoders;
     this.originals = originals;
+    this.images = images;
     this.enrichment = enrichment;
     this.log = log;
   }
@@ -135,7 +139,7 @@ export class ClipDevelopingService {
       from: 'moment',
       atSec: 0,
     });
-    return image.png().toBuffer();
+    return this.images.toPng(image);
   }
 
   #developNow(clip) {

@@ -3,6 +3,7 @@ import { ArtworkModule } from '../artwork/artwork.module';
 import { UploadsService } from '../artwork/uploads.service';
 import { FetchingModule } from '../fetching/fetching.module';
 import { GatewayModule } from '../gateway/gateway.module';
+import { ImagesModule } from '../images/images.module';
 import { ItemsModule } from '../items/items.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
@@ -44,6 +45,7 @@ const shared = [
     FetchingModule,
     GatewayModule,
     ItemsModule,
+    ImagesModule,
     LocationsModule,
     MediaModule,
   ],

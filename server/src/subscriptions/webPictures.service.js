@@ -1,6 +1,6 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
-import { ImagesService } from '../artwork/images.service';
+import { ImagesService } from '../images/images.service';
 import { OriginalsService } from '../artwork/originals.service';
 import { FetcherService } from '../fetching/fetcher.service';
 import { targetOf } from '../fetching/targets';
@@ -9,7 +9,7 @@ import { SubscribedItemsRepository } from './subscribedItems.repository';
 
 const LIMITS = { maxBytes: 25e6, timeoutMs: 20_000 };
 const INLINE_LIMITS = { ...LIMITS, timeoutMs: 4000 };
-const INLINE_WIDTH_PX = 240;
+const INLINE_BOX = { width: 240, height: 240 };
 const RETRY_AFTER_MS = 5 * 60_000;
 
 /** Fetches the pictures that feeds name, so that no phone has to. */
@@ -48,10 +48,7 @@ export class WebPicturesService {
         INLINE_LIMITS,
       );
       const image = await this.images.open(bytes);
-      const small = await image
-        .resize(INLINE_WIDTH_PX, INLINE_WIDTH_PX, { fit: 'inside' })
-        .webp()
-        .toBuffer();
+      const small = await this.images.toWebp(image, INLINE_BOX);
       return `data:image/webp;base64,${small.toString('base64')}`;
     } catch {
       return null;

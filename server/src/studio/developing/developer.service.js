@@ -9,6 +9,7 @@ import { Config } from '../../core/config';
 import { exists, remove, rename } from '../../core/files';
 import { inBackgroundUntil } from '../../derived/inBackgroundUntil';
 import { FfmpegService, FfmpegError } from '../../ffmpeg/ffmpeg.service';
+import { ImagesService } from '../../images/images.service';
 import { LocationsService } from '../../locations/locations.service';
 import { SourceOfflineError } from '../../locations/sourceLocation';
 import { probeInput } from '../../media/probeInput';
@@ -18,6 +19,7 @@ import { UnreadableFile } from '../../reading/unreadableFile';
 import { UndevelopableException } from '../refusals';
 import { DecodersService } from './decoders.service';
 import { openDngNegative } from './dngNegative';
+import { stillOf } from './linearStill';
 import { openProResRawNegative } from './proResRawNegative';
 import { joinArgs, stillArgs, stretchArgs } from './proxyArgs';
 
@@ -44,19 +46,26 @@ async function* bytesOf(files) {
 /**
  * Turns sensor data into pictures. It works on a negative, `{ frameRate,
  * frameCount, soundPath, load({ firstFrame, count, width? }, options) }`, whose
- * `load` gives ffmpeg's `{ input, filters }` for those frames, and may give a
- * `toStill(width)` that needs no ffmpeg.
+ * `load` gives ffmpeg's `{ input, filters }` for those frames, and may give the
+ * first as `linear`, from which a still is made without ffmpeg.
  */
 @Injectable()
-@Dependencies(LocationsService, FfmpegService, DecodersService, Config)
+@Dependencies(
+  LocationsService,
+  FfmpegService,
+  DecodersService,
+  ImagesService,
+  Config,
+)
 export class DeveloperService {
   #backgroundQueue = pLimit(STRETCHES_AT_ONCE);
   #viewersQueue = pLimit(STRETCHES_AT_ONCE);
 
-  constructor(locations, ffmpeg, decoders, config) {
+  constructor(locations, ffmpeg, decoders, images, config) {
     this.locations = locations;
     this.ffmpeg = ffmpeg;
     this.decoders = decoders;
+    this.images = images;
     this.scratch = config.dataPath('developing');
   }
 
@@ -71,7 +80,9 @@ export class DeveloperService {
       const firstFrame = Math.floor(negative.frameCount * STILL_SHARE);
       return this.#inScratch(options, async run => {
         const frame = await negative.load({ firstFrame, count: 1, width }, run);
-        return frame.toStill?.(width) ?? this.ffmpeg.run(stillArgs(frame), run);
+        return frame.linear
+          ? stillOf(frame.linear, width, this.images)
+          : this.ffmpeg.run(stillArgs(frame), run);
       });
     });
   }

@@ -1,7 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { displayFilters } from './colourFilters';
-import { stillOf } from './linearStill';
 
 // The camera's white balance and matrix, in linear light, and no guess at the
 // white level, which would differ from frame to frame.
@@ -34,7 +33,7 @@ async function holdOverBadFrames(folder, names) {
 
 /**
  * For the `frames` that LibRaw has developed in `cwd`: the `{ pattern, filters }`
- * that ffmpeg finishes them with, and `toStill(width)`, a PNG of the first.
+ * that ffmpeg finishes them with, and `linear`, the first one's TIFF and gain.
  */
 export async function finishAfterLibRaw({ header, frames }, { cwd }) {
   const { gain } = header.colour;
@@ -43,6 +42,6 @@ export async function finishAfterLibRaw({ header, frames }, { cwd }) {
   return {
     pattern: '%d.dng.tiff',
     filters: displayFilters(gain),
-    toStill: width => stillOf(path.join(cwd, pictures[0]), gain, width),
+    linear: { tiff: path.join(cwd, pictures[0]), gain },
   };
 }

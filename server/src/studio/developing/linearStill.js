@@ -1,10 +1,10 @@
-import sharp from 'sharp';
 import { UnreadableFile } from '../../reading/unreadableFile';
 import { FULL_SCALE, MAX_SIDE_PX } from './colourFilters';
 import { shownLevel } from './toneCurve';
 
-function toShown({ buffer, byteOffset, length }, gain) {
-  const lights = new Uint16Array(buffer, byteOffset, length / 2);
+function toShown(bytes, gain) {
+  // The copy begins at an even address, as 16-bit numbers must.
+  const lights = new Uint16Array(new Uint8Array(bytes).buffer);
   const levels = new Uint8ClampedArray(FULL_SCALE + 1).map(
     (_, light) => 255 * shownLevel(light / FULL_SCALE, gain),
   );
@@ -19,19 +19,12 @@ function toShown({ buffer, byteOffset, length }, gain) {
  * What `displayFilters` makes of a TIFF in linear light, as a PNG at most `width`
  * wide. ffmpeg would take longer to start than this takes to finish.
  */
-export async function stillOf(tiff, gain, width) {
-  const { data, info } = await sharp(tiff, { ignoreIcc: true })
-    .resize(Math.min(width, MAX_SIDE_PX), MAX_SIDE_PX, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .toColourspace('rgb16')
-    .raw({ depth: 'ushort' })
-    .toBuffer({ resolveWithObject: true })
+export async function stillOf({ tiff, gain }, width, images) {
+  const box = { width: Math.min(width, MAX_SIDE_PX), height: MAX_SIDE_PX };
+  const { input, raw } = await images
+    .decodeTo16Bits({ input: tiff, ignoreIcc: true }, box)
     .catch(cause => {
       throw new UnreadableFile('LibRaw could not read the frame.', { cause });
     });
-  return sharp(toShown(data, gain), { raw: info })
-    .png({ compressionLevel: 0 })
-    .toBuffer();
+  return images.toPng({ input: toShown(input, gain), raw });
 }

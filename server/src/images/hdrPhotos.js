@@ -1,25 +1,15 @@
 import { buffer } from 'node:stream/consumers';
-import sharp from 'sharp';
 import { inputArgs } from '../ffmpeg/inputArgs';
 import { toneMap } from '../media/toneMap';
 
 const TIMEOUT_MS = 90_000;
 
-/** A sharp image's `{ data, info }` in RGB of 16 bits, which HDR needs. */
-export const deepPixelsOf = image =>
-  image
-    .removeAlpha()
-    .pipelineColourspace('rgb16')
-    .toColourspace('rgb16')
-    .raw({ depth: 'ushort' })
-    .toBuffer({ resolveWithObject: true });
-
 /**
- * Deep pixels in the `range`, `{ hdr, primaries }`, as a sharp image for an
- * ordinary screen. sharp knows no PQ or HLG, so ffmpeg maps them as it does video.
+ * Turns 16-bit pixels in an HDR `range`, `{ hdr, primaries }`, into an image for
+ * an ordinary screen. sharp knows no PQ or HLG, so ffmpeg maps them as it does video.
  */
-export async function mapHdrPhoto({ data, info }, range, { ffmpeg, signal }) {
-  const { width, height } = info;
+export async function mapHdrPhoto({ input, raw }, range, { ffmpeg, signal }) {
+  const { width, height } = raw;
   const { hasZscale } = ffmpeg;
   const filters = toneMap(range, { format: 'yuv444p10le', hasZscale });
   const { child, finished } = ffmpeg.start(
@@ -31,7 +21,7 @@ export async function mapHdrPhoto({ data, info }, range, { ffmpeg, signal }) {
     ],
     { signal, timeoutMs: TIMEOUT_MS },
   );
-  child.stdin.end(data);
+  child.stdin.end(input);
   const [pixels] = await Promise.all([buffer(child.stdout), finished]);
-  return sharp(pixels, { raw: { width, height, channels: 3 } });
+  return { input: pixels, raw };
 }
