@@ -4,13 +4,11 @@ import { kindsWhere } from '../../../contract/kinds';
 // These never carry a rating, so lacking one is no reason to hide them.
 const KINDS_WITHOUT_RATINGS = kindsWhere(kind => !kind.needsRating);
 
-/** In two parts, since the planner drops the second where an index settles the kind. */
 function withinAge({ ageLimit, allowUnrated }, item) {
   const whenUnrated = allowUnrated
     ? sql`true`
     : sql`${item}.kind = any(${KINDS_WITHOUT_RATINGS})`;
-  return sql`(${item}.min_age > ${ageLimit}) is not true
-    and (${item}.min_age is not null or ${whenUnrated})`;
+  return sql`coalesce(${item}.min_age <= ${ageLimit}, ${whenUnrated})`;
 }
 
 /**

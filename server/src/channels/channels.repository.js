@@ -4,26 +4,9 @@ import { CHANNEL_KINDS } from '../../../contract/channels';
 import { currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
-import { itemWithId } from '../items/items.sql';
 import { matching } from './rules.sql';
 
 const COLUMNS = sql`id, number, name, rules, play_order as "order", schedule_epoch`;
-const ENTRY_ITEM = itemWithId(sql`entry.id`);
-
-const audienceOf = item => sql`${item}.kind,
-  coalesce(${item}.source_id, ${item}.subscription_id), coalesce(${item}.min_age, -1)`;
-
-const firstByAudience = condition => sql`(
-  select kind, source_id, subscription_id, min_age from items i
-  where ${condition} order by ${audienceOf(sql`i`)} limit 1)`;
-
-// One item of each kind, source and age, by hopping along `items_by_audience`.
-const SAMPLES = sql`recursive samples as (
-  ${firstByAudience(sql`true`)}
-  union all
-  select later.* from samples, lateral ${firstByAudience(
-    sql`(${audienceOf(sql`i`)}) > (${audienceOf(sql`samples`)})`,
-  )} later)`;
 
 /** Methods that take `queries` are for use inside `transaction`. */
 @Injectable()
@@ -71,8 +54,7 @@ export class ChannelsRepository {
   /** The kinds of which the library holds something that the viewer may not see. */
   async forbiddenKinds(viewer) {
     const rows = await this.db.many(sql`
-      with ${SAMPLES}
-      select distinct kind from samples i
+      select distinct kind from items i
       where kind = any(${CHANNEL_KINDS}) and not ${allowedFor(viewer)}`);
     return rows.map(row => row.kind);
   }
@@ -83,22 +65,21 @@ export class ChannelsRepository {
    */
   async schedulingForbidden(viewer, spans) {
     const rows = await this.db.many(sql`
-      select span.id from json_to_recordset(${JSON.stringify(spans)})
-        span (id uuid, "fromMs" bigint, "toMs" bigint)
-      where exists (
-        select from channel_runs, unnest(item_ids) entry (id), ${ENTRY_ITEM}
+      select span.id, exists (
+        select from channel_runs, unnest(item_ids) entry (id)
+        join items i on i.id = entry.id
         where channel_id = span.id and end_ms > "fromMs" and start_ms <= "toMs"
           and not ${allowedFor(viewer)}
-        offset 0
-      )`);
-    return rows.map(row => row.id);
+      ) as is_forbidden
+      from json_to_recordset(${JSON.stringify(spans)})
+        span (id uuid, "fromMs" bigint, "toMs" bigint)`);
+    return rows.filter(row => row.isForbidden).map(row => row.id);
   }
 
-  // Asked only for one row, PostgreSQL reads the whole table in the hope of it.
   async matchesForbidden(viewer, rules) {
-    const { count } = await this.db.one(sql`
-      select count(*) from items i
-      where not ${allowedFor(viewer)} and ${matching(rules)}`);
-    return count > 0;
+    const { exists } = await this.db.one(sql`select exists (
+      select from items i
+      where not ${allowedFor(viewer)} and ${matching(rules)})`);
+    return exists;
   }
 }

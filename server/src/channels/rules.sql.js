@@ -8,10 +8,10 @@ const FILLS_A_SLOT = sql`
 /** The item `i` is one that a channel can play, on this edition. */
 export const SCHEDULABLE = sql`(
   ${FILLS_A_SLOT} and not i.missing
-  and coalesce(i.source_id, i.subscription_id) <> all(array(
-    select s.id from sources s, server_settings
-    where s.needs_studio and edition <> 'studio'
-  ))
+  and not exists (
+    select from sources s, server_settings
+    where s.id = i.source_id and s.needs_studio and edition <> 'studio'
+  )
 )`;
 
 export const playableFor = viewer =>

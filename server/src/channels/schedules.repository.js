@@ -12,8 +12,8 @@ const SEQUENCE = sql`
     coalesce(i.disc_no, 1), i.track_no,
     i.year, i.taken_at, i.sort_title, i.id`;
 
-const IS_OFFLINE = sql`(i.source_id = any(array(
-  select id from sources where state = 'offline'))) is true`;
+const IS_OFFLINE = sql`exists (
+  select from sources s where s.id = i.source_id and s.state = 'offline')`;
 
 @Injectable()
 @Dependencies(Database)

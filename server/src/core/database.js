@@ -1,4 +1,5 @@
 import os from 'node:os';
+import zipObject from 'lodash/zipObject';
 import pg from 'pg';
 import { rethrowDatabaseError } from './failures';
 
@@ -32,13 +33,7 @@ class Queries {
       .query(query)
       .catch(rethrowDatabaseError);
     const keys = fields.map(field => camelCase(field.name));
-    // V8 turns an object that gets many keys one by one into a slow hash table.
-    const blankRow = Object.fromEntries(keys.map(key => [key, null]));
-    return rows.map(cells => {
-      const row = { ...blankRow };
-      keys.forEach((key, column) => (row[key] = cells[column]));
-      return row;
-    });
+    return rows.map(cells => zipObject(keys, cells));
   }
 
   /** The first row, or null. */

@@ -3,7 +3,6 @@ import sql from 'sql-template-tag';
 import { currentIdOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
 import { Database } from '../core/database';
-import { itemWithId } from '../items/items.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -16,8 +15,8 @@ export class DownloadsRepository {
   async forbiddenAmong({ profile }, itemIds) {
     const viewer = { profile, hiddenSourceIds: [] };
     const rows = await this.db.many(sql`
-      select held.id from unnest(${itemIds}::uuid[]) held (id),
-        ${itemWithId(currentIdOf(sql`held.id`))}
+      select held.id from unnest(${itemIds}::uuid[]) held (id)
+      join items i on i.id = ${currentIdOf(sql`held.id`)}
       where not ${allowedFor(viewer)}`);
     return rows.map(row => row.id);
   }

@@ -2,7 +2,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { itemWithId } from '../items/items.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -11,17 +10,13 @@ export class HistoryRepository {
     this.db = db;
   }
 
-  /** The entries are put in order first, so that only the page's items are looked up. */
   page(viewer, { after, limit }) {
     return this.db.many(sql`
       select h.id, h.item_id, h.played_at,
         json_build_array(h.played_at, h.id) as place
-      from (
-        select * from history where profile_id = ${viewer.profile.id}
-          ${after ? sql`and (played_at, id) < (${join(after)})` : empty}
-        order by played_at desc, id desc
-      ) h, ${itemWithId(sql`h.item_id`)}
-      where ${visibleTo(viewer)}
+      from history h join items i on i.id = h.item_id
+      where h.profile_id = ${viewer.profile.id} and ${visibleTo(viewer)}
+        ${after ? sql`and (h.played_at, h.id) < (${join(after)})` : empty}
       order by h.played_at desc, h.id desc limit ${limit}`);
   }
 

@@ -48,8 +48,9 @@ export class ArrivalsRepository {
       lateral (
         select (array_agg(i.id))[1] as id, count(*),
           array_remove(array_agg(distinct i.season), null) as seasons
-        from (select * from items where parent_id = newest.parent_id offset 0) i
-        where i.kind = newest.kind and ${visibleTo(viewer)}
+        from items i
+        where i.parent_id = newest.parent_id and i.kind = newest.kind
+          and ${visibleTo(viewer)}
           and i.added_at > newest.added_at - ${ARRIVED_TOGETHER}::interval
       ) arrived`);
   }

@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import { TIMELINE_KINDS, WORK_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { isProgressIn, playedSince } from '../items/items.sql';
+import { worksPlayedSince } from '../items/items.sql';
+import { sampleOf } from '../items/sample.sql';
 import { IS_MOVING_HALF } from '../photos/photos.sql';
-import { sampleOf } from '../recommendations/sample.sql';
 
 const MEMORIES_PER_YEAR = 2;
 
@@ -24,13 +24,10 @@ export class RediscoverRepository {
           row_number() over (
             partition by date_part('year', i.taken_at) order by i.kind, i.id
           ) as place
-        from (
-          select * from items
-          where date_part('month', taken_at) = ${month}
-            and date_part('day', taken_at) = ${day} and taken_at is not null
-          offset 0
-        ) i
-        where i.kind = any(${TIMELINE_KINDS}) and not ${IS_MOVING_HALF}
+        from items i
+        where date_part('month', i.taken_at) = ${month}
+          and date_part('day', i.taken_at) = ${day}
+          and i.kind = any(${TIMELINE_KINDS}) and not ${IS_MOVING_HALF}
           and ${visibleTo(viewer)}
       ) memories
       where year < ${year} and place <= ${MEMORIES_PER_YEAR}
@@ -40,15 +37,14 @@ export class RediscoverRepository {
   /** A sample of the older works that the viewer has not played lately. */
   forgotten(viewer, { addedBefore, madeBefore, idleSince, pivot, limit }) {
     const condition = sql`
-      ${visibleTo(viewer)}
+      i.kind = wanted and ${visibleTo(viewer)}
       and (i.added_at < ${addedBefore} or i.year < ${madeBefore})
-      and not ${playedSince(viewer, idleSince)}`;
+      and i.id not in (${worksPlayedSince(viewer, idleSince)})`;
     return this.db.many(sql`
-      select i.id, i.kind, i.year, i.added_at, (
-        select p.watched_at from progress p
-        where ${isProgressIn(viewer, sql`i.id`)}
-      )
-      from unnest(${WORK_KINDS}::text[]) wanted,
-        ${sampleOf(sql`wanted`, condition, { pivot, limit })} i`);
+      select i.id, i.kind, i.year, i.added_at, p.watched_at
+      from unnest(${WORK_KINDS}::text[]) wanted
+      cross join lateral ${sampleOf(condition, { pivot, limit })} i
+      left join progress p
+        on p.profile_id = ${viewer.profile.id} and p.item_id = i.id`);
   }
 }

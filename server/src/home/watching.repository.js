@@ -7,8 +7,6 @@ import { Database } from '../core/database';
 import {
   followsEpisode,
   IS_BEGUN,
-  isProgressIn,
-  itemWithId,
   playingOrder,
   watchedBy,
 } from '../items/items.sql';
@@ -32,12 +30,9 @@ export class WatchingRepository {
 
   underWay(viewer, limit) {
     return this.db.many(sql`
-      select i.id from (
-        select p.item_id, p.updated_at from progress p
-        where p.profile_id = ${viewer.profile.id} and ${IS_UNDER_WAY}
-        order by p.updated_at desc
-      ) p, ${itemWithId(sql`p.item_id`)}
-      where i.kind = any(${RESUMABLE_KINDS}) and ${visibleTo(viewer)}
+      select i.id from progress p join items i on i.id = p.item_id
+      where p.profile_id = ${viewer.profile.id} and ${IS_UNDER_WAY}
+        and i.kind = any(${RESUMABLE_KINDS}) and ${visibleTo(viewer)}
       order by p.updated_at desc limit ${limit}`);
   }
 
@@ -56,23 +51,22 @@ export class WatchingRepository {
         order by p.updated_at desc limit ${RECENT_PLAYS}
       ), latest as (
         select distinct on (i.parent_id) plays.*
-        from plays, ${itemWithId(sql`plays.item_id`)}
+        from plays join items i on i.id = plays.item_id
         where i.kind = 'episode' and (i.season is distinct from 0 or plays.holds_back)
         order by i.parent_id, plays.at desc, i.season desc, i.episode desc
       )
       select following.id
-      from (select * from latest where not holds_back order by at desc) latest,
-        ${itemWithId(sql`latest.item_id`, 'played')},
+      from latest join items played on played.id = latest.item_id,
         lateral (
           select i.id from items i
           where ${followsEpisode('played')} and ${visibleTo(viewer)}
             and not ${watchedBy(viewer)}
           order by ${playingOrder()} limit 1
         ) following
-      where not exists (
+      where not latest.holds_back and not exists (
         select from progress p
-        where ${isProgressIn(viewer, sql`following.id`)} and ${IS_UNDER_WAY}
-        offset 0
+        where p.profile_id = ${viewer.profile.id} and p.item_id = following.id
+          and ${IS_UNDER_WAY}
       )
       order by latest.at desc limit ${limit}`);
   }

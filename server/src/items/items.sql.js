@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { BEGUN_AFTER_SEC } from '../../../contract/progressRules';
+import { visibleTo } from '../access/visibility';
 
 /**
  * The columns that put episodes and tracks in playing order. What has no number
@@ -14,16 +15,19 @@ export function playingOrder(alias = 'i') {
     ${item}.id`;
 }
 
-/**
- * Whether the viewer has ever seen the item named `alias` to its end. "is true"
- * keeps it from becoming a join, which stale statistics can make quadratic.
- */
+/** Whether the viewer has ever seen the item named `alias` to its end. */
 export const watchedBy = (viewer, alias = 'i') => sql`(
-  exists (
-    select from progress seen
-    where seen.profile_id = ${viewer.profile.id}
-      and seen.item_id = ${raw(alias)}.id and seen.watched_at is not null
-  ) is true
+  ${raw(alias)}.id in (
+    select item_id from progress
+    where profile_id = ${viewer.profile.id} and watched_at is not null
+  )
+)`;
+
+/** Whether the viewer has watched all of item `i`'s children. Null if it has none. */
+export const allChildrenWatchedBy = viewer => sql`(
+  select bool_and(${watchedBy(viewer, 'child')}) from items child
+  where child.parent_id = i.id and child.kind <> 'extra'
+    and ${visibleTo(viewer, 'child')}
 )`;
 
 /** Whether episode `i` comes after `alias`. Seasons and specials never mix. */
@@ -36,40 +40,16 @@ export function followsEpisode(alias) {
   )`;
 }
 
-/**
- * Joins an item by its key, row by row. "offset 0" keeps the planner from
- * reading the whole table instead, as it would with stale statistics.
- */
-export const itemWithId = (id, alias = 'i') =>
-  sql`lateral (select * from items where id = ${id} offset 0) ${raw(alias)}`;
-
 /** Whether progress `p` says more than that the item was opened. */
 export const IS_BEGUN = sql`
   (p.watched_at is not null or p.dismissed or p.position_sec > ${BEGUN_AFTER_SEC})`;
 
-/**
- * Whether `p` is the viewer's progress in an item. The subquery hides the profile
- * from the planner, which expects no rows for one that is newer than the statistics,
- * and would read all of its progress for each item.
- */
-export const isProgressIn = (viewer, itemId) => sql`
-  p.profile_id = (select ${viewer.profile.id}::uuid) and p.item_id = ${itemId}`;
-
-/** Whether the viewer has played item `i`, or any part of it, since `moment`. */
-export function playedSince(viewer, moment) {
-  const played = id => sql`exists (
-    select from progress p
-    where ${isProgressIn(viewer, id)}
-      and ${IS_BEGUN} and p.updated_at > ${moment}
-    offset 0
-  )`;
-  return sql`(${played(sql`i.id`)} or exists (
-    select from items part
-    where part.parent_id = i.id and part.kind <> 'extra'
-      and ${played(sql`part.id`)}
-    offset 0
-  ))`;
-}
+/** The ids of the movies, series and albums that the viewer has played since `moment`. */
+export const worksPlayedSince = (viewer, moment) => sql`
+  select coalesce(played.parent_id, played.id) as id
+  from progress p join items played on played.id = p.item_id
+  where p.profile_id = ${viewer.profile.id} and played.kind <> 'extra'
+    and ${IS_BEGUN} and p.updated_at > ${moment}`;
 
 /** As much of an episode's show notes as its row in a list can show. */
 export const EPISODE_TEASER = sql`left(i.description, 240)`;

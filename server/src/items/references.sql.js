@@ -59,11 +59,11 @@ async function moveRows(db, pairs) {
       and either.watched_at > greatest(p.watched_at, p.unwatched_at, '-infinity')`);
   for (const [table, ranking] of Object.entries(SINGLE_ROWS)) {
     await db.run(sql`
-      delete from ${raw(table)} where ctid = any(array(
+      delete from ${raw(table)} where ctid in (
         select ctid from (
           select t.ctid, row_number() over (${raw(ranking)}) as rank
           from ${raw(table)} t join ${bothSides} using (item_id)
-        ) ranked where rank > 1))`);
+        ) ranked where rank > 1)`);
   }
   for (const table of TABLES_WITH_ITEM_ID.map(name => raw(name))) {
     await db.run(sql`
@@ -79,8 +79,7 @@ async function moveWithinItems(db, pairs, swaps) {
   await db.run(sql`
     update items set artist_ids = ${eachSwapped(sql`artist_ids`)} from ${swaps}
     where kind = 'track' and swap ?| artist_ids::text[]
-      and source_id = any(array(
-        select distinct source_id from ${pairs} join items on id = from_id))`);
+      and source_id in (select source_id from ${pairs} join items on id = from_id)`);
 }
 
 function moveWithinPlaylists(db, swaps) {

@@ -3,23 +3,11 @@ import sql from 'sql-template-tag';
 import { PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { watchedBy } from './items.sql';
+import { allChildrenWatchedBy } from './items.sql';
 
 // Making a Date for each item, only to write it out again, slows a long list.
 const ADDED_AT_AS_JSON = sql`
   to_char(i.added_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-function allChildrenWatched(viewer) {
-  const children = sql`
-    select from items child
-    where child.parent_id = i.id and child.kind <> 'extra'
-      and ${visibleTo(viewer, 'child')}`;
-  // "offset 0" keeps these as lookups by parent, never a pass over all items.
-  return sql`(
-    not exists (${children} and not ${watchedBy(viewer, 'child')} offset 0)
-    and exists (${children} offset 0)
-  )`;
-}
 
 @Injectable()
 @Dependencies(Database)
@@ -47,7 +35,7 @@ export class SummariesRepository {
           where profile_id = ${profileId} and item_id = i.id
         ) as favorited_at,
         case when i.kind = any(${PARENT_KINDS})
-          then ${allChildrenWatched(viewer)}
+          then coalesce(${allChildrenWatchedBy(viewer)}, false)
           else p.watched_at is not null
         end as is_watched
       from items i

@@ -3,18 +3,11 @@ import { ItemsModule } from '../items/items.module';
 import { LibraryController } from './library.controller';
 import { LibraryRepository } from './library.repository';
 import { LibraryService } from './library.service';
-import { StatisticsRepository } from './statistics.repository';
-import { StatisticsKeeperService } from './statisticsKeeper.service';
 
 @Module({
   imports: [ItemsModule],
   controllers: [LibraryController],
-  providers: [
-    LibraryRepository,
-    LibraryService,
-    StatisticsRepository,
-    StatisticsKeeperService,
-  ],
+  providers: [LibraryRepository, LibraryService],
   exports: [LibraryService],
 })
 export class LibraryModule {}

@@ -3,18 +3,13 @@ import sql, { join } from 'sql-template-tag';
 import { aboutKind, LISTED_KINDS, PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { watchedBy } from '../items/items.sql';
+import { allChildrenWatchedBy, watchedBy } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
 import { SORTS } from './sorts.sql';
 
 function isUnwatched(viewer, kind) {
   const itself = sql`not ${watchedBy(viewer)}`;
-  const anyChild = sql`exists (
-    select from items child
-    where child.parent_id = i.id and child.kind <> 'extra'
-      and ${visibleTo(viewer, 'child')} and not ${watchedBy(viewer, 'child')}
-    offset 0
-  )`;
+  const anyChild = sql`not ${allChildrenWatchedBy(viewer)}`;
   if (kind) {
     return aboutKind(kind).holds ? anyChild : itself;
   }

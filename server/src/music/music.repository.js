@@ -6,6 +6,7 @@ import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
 import { playingOrder } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
+import { sampleOf } from '../items/sample.sql';
 
 const MAX_LABELS = 100;
 
@@ -27,24 +28,15 @@ export class MusicRepository {
     this.db = db;
   }
 
-  /**
-   * Ids are random, so those from any id onwards, and round to it again, are a
-   * fair draw. Tracks on a drive that is away would only be skipped, so none is drawn.
-   */
+  /** Tracks on a drive that is away would only be skipped, so none is drawn. */
   shuffle(viewer, filter) {
-    const pivot = randomUUID();
-    const run = range => sql`(
-      select i.id from items i
-      where ${range} and ${isTrackOf(viewer, filter)}
-        and i.source_id not in (select id from sources where state = 'offline')
-      order by i.id limit ${MAX_SELECTION_LENGTH}
-    )`;
-    return this.db.many(sql`
-      select id from (
-        ${run(sql`i.id >= ${pivot}`)} union all ${run(sql`i.id < ${pivot}`)}
-        limit ${MAX_SELECTION_LENGTH}
-      ) drawn
-      order by random()`);
+    const condition = sql`${isTrackOf(viewer, filter)}
+      and i.source_id not in (select id from sources where state = 'offline')`;
+    const drawn = sampleOf(condition, {
+      pivot: randomUUID(),
+      limit: MAX_SELECTION_LENGTH,
+    });
+    return this.db.many(sql`select id from ${drawn} i order by random()`);
   }
 
   /** The commonest 'genres' or 'moods'. */

@@ -9,7 +9,7 @@ export const shotsOf = viewer => sql`(
   i.kind = any(${TIMELINE_KINDS}) and i.timeline_day is not null
   and (
     i.kind = 'photo'
-    or i.source_id = any(array(select id from sources where type = 'photos'))
+    or i.source_id in (select id from sources where type = 'photos')
   )
   and ${visibleTo(viewer)}
 )`;

@@ -4,20 +4,16 @@ import { PLAYLIST_KINDS } from '../../../contract/playlists';
 import { currentIdOf, currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor, visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { itemWithId } from '../items/items.sql';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;
 // A playlist comes with the items of this many entries; the rest are looked up.
 const FIRST_ENTRIES = 100;
 
-const ENTRY_ITEM = itemWithId(sql`entry.id`);
-
 /**
  * Playlist `p` as the viewer's limits leave it: its length, its running time, its
  * live items, those that cannot play, and those that are hidden. One that is deleted
- * has no title. A full join is never run as a nested loop, which the planner would
- * pick, taking any array for short.
+ * has no title.
  */
 const seenBy = viewer => sql`lateral (
   select count(*) filter (where is_seen) as item_count,
@@ -33,21 +29,16 @@ const seenBy = viewer => sql`lateral (
     coalesce(json_agg(id) filter (where not is_seen), '[]') as hidden_ids
   from (
     select entry.id, i.missing, i.is_live, i.duration_sec,
-      i.is_allowed is not false as is_seen
-    from unnest(p.item_ids) entry (id)
-    full join (
-      select id, missing, is_live, duration_sec,
-        ${allowedFor(viewer)} as is_allowed
-      from items i where id = any(p.item_ids) offset 0
-    ) i on i.id = entry.id
+      ${allowedFor(viewer)} is not false as is_seen
+    from unnest(p.item_ids) entry (id) left join items i on i.id = entry.id
   ) entries
 ) seen`;
 
-/** The first entries of `p` that are not hidden. No later one is looked up. */
+/** The first entries of `p` that are not hidden. */
 const firstEntries = (viewer, count) => sql`(
   select entry.id, entry.place, i.parent_id, ${visibleTo(viewer)} as is_visible
   from unnest(p.item_ids) with ordinality entry (id, place)
-  left join ${ENTRY_ITEM} on true
+  left join items i on i.id = entry.id
   where ${allowedFor(viewer)} is not false
   order by entry.place limit ${count}
 ) firsts`;
@@ -118,7 +109,6 @@ export class PlaylistsRepository {
         select id, profile_id, name, updated_at,
           coalesce(${sentIds}, item_ids) as item_ids
         from playlists where id = ${id} and profile_id = ${viewer.profile.id}
-        offset 0
       ) p, ${seenBy(viewer)}`);
   }
 
@@ -147,7 +137,8 @@ export class PlaylistsRepository {
   /** How many of these items the viewer may put in a playlist. */
   async countAddable(viewer, itemIds) {
     const { count } = await this.db.one(sql`
-      select count(*) from unnest(${itemIds}::uuid[]) entry (id), ${ENTRY_ITEM}
+      select count(*) from unnest(${itemIds}::uuid[]) entry (id)
+      join items i on i.id = entry.id
       where i.kind = any(${PLAYLIST_KINDS}) and ${allowedFor(viewer)}`);
     return count;
   }

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { aboutKind } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
+import { analyzeAfter } from '../core/statistics';
 
 const COLUMNS = sql`position_sec, finished, watched_at, unwatched_at, dismissed,
   set_aside_sec, last_mark, updated_at`;
@@ -36,8 +37,8 @@ export class ProgressRepository {
   }
 
   /** Stores `rule(progress)` for each item. Null stands for no progress, both ways. */
-  change(profileId, itemIds, rule) {
-    return this.db.transaction(async db => {
+  async change(profileId, itemIds, rule) {
+    await this.db.transaction(async db => {
       // A row that does not exist yet cannot be locked by itself.
       await db.run(sql`select pg_advisory_xact_lock(hashtext(${profileId}))`);
       const stored = await readProgress(db, profileId, itemIds);
@@ -55,6 +56,7 @@ export class ProgressRepository {
             and item_id = any(${cleared.map(row => row.itemId)})`);
       }
     });
+    await analyzeAfter(this.db, ['progress'], itemIds.length);
   }
 }
 

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { empty, join } from 'sql-template-tag';
 import { WORK_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../core/database';
-import { itemWithId, playedSince } from '../items/items.sql';
+import { worksPlayedSince } from '../items/items.sql';
+import { sampleOf } from '../items/sample.sql';
 import { itemsMatching } from '../search/search.sql';
-import { sampleOf } from './sample.sql';
 
 const RECENT_PLAYS = 300;
 const RECENT_FAVORITES = 50;
@@ -16,13 +16,6 @@ const TELLING_SHARE = 0.25;
 const WORK_COLUMNS = sql`
   i.id, i.kind, i.title, i.year, i.genres, i.genre_keys, i.moods, i.collection,
   i.artists, i.folder`;
-
-/** Neither begun nor a favorite. */
-const isNewTo = viewer => sql`
-  not ${playedSince(viewer, '-infinity')} and not exists (
-    select from favorites f
-    where f.profile_id = ${viewer.profile.id} and f.item_id = i.id offset 0
-  )`;
 
 @Injectable()
 @Dependencies(Database)
@@ -57,7 +50,7 @@ export class RecommendationsRepository {
       ), works as (
         select coalesce(i.parent_id, i.id) as id, max(marks.at) as at,
           bool_or(marks.was_played) as was_played
-        from marks, ${itemWithId(sql`marks.item_id`)}
+        from marks join items i on i.id = marks.item_id
         where i.kind <> 'extra'
           and coalesce(marks.stopped_at_sec > i.duration_sec * ${TELLING_SHARE}, true)
         group by 1
@@ -65,33 +58,43 @@ export class RecommendationsRepository {
       select * from (
         select ${WORK_COLUMNS}, i.people, works.at, works.was_played,
           row_number() over (partition by i.kind order by works.at desc, i.id) as place
-        from works, ${itemWithId(sql`works.id`)}
+        from works join items i on i.id = works.id
         where i.kind = any(${WORK_KINDS}) and ${visibleTo(viewer)}
       ) seeds
       where place <= ${SEEDS_PER_KIND} order by kind = 'album', at desc, id`);
   }
 
+  /** The works that the viewer has begun, and the viewer's favorites. */
+  async familiarIds(viewer) {
+    const rows = await this.db.many(sql`
+      ${worksPlayedSince(viewer, '-infinity')}
+      union select item_id from favorites where profile_id = ${
+        viewer.profile.id
+      }`);
+    return rows.map(row => row.id);
+  }
+
   /** Works that match the tsqueries in `links`, the earlier ones first. */
-  linked(viewer, links, { onlyNew, limit }) {
+  linked(viewer, links, { skippedIds, limit }) {
     return this.db.many(sql`
       select ${WORK_COLUMNS}, i.people
       from (${itemsMatching(viewer, JSON.stringify(links), { limit })}) i
-      where ${onlyNew ? isNewTo(viewer) : sql`true`}`);
+      where i.id <> all(${skippedIds})`);
   }
 
   /**
    * A sample for each `{ kind, genreKeys }`, in any genre where none is given.
    * It leaves out the people, since `linked` finds all who share one.
    */
-  sampled(viewer, shelves, { onlyNew, pivot, limit }) {
-    const condition = sql`
-      ${visibleTo(viewer)}
-      and (shelf."genreKeys" = '{}' or i.genre_keys && shelf."genreKeys")
-      and ${onlyNew ? isNewTo(viewer) : sql`true`}`;
+  sampled(viewer, interests, { skippedIds, pivot, limit }) {
+    const conditionFor = ({ kind, genreKeys }) => sql`
+      i.kind = ${kind} and ${visibleTo(viewer)} and i.id <> all(${skippedIds})
+      ${genreKeys.length > 0 ? sql`and i.genre_keys && ${genreKeys}` : empty}`;
+    const samples = interests.map(interest =>
+      sampleOf(conditionFor(interest), { pivot, limit }),
+    );
     return this.db.many(sql`
       select ${WORK_COLUMNS}, '[]'::jsonb as people
-      from json_to_recordset(${JSON.stringify(shelves)})
-          shelf (kind text, "genreKeys" text[]),
-        ${sampleOf(sql`shelf.kind`, condition, { pivot, limit })} i`);
+      from (${join(samples, ' union all ')}) i`);
   }
 }

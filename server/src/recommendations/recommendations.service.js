@@ -16,7 +16,7 @@ const SIMILAR_COUNT = 12;
 const SAME_KIND_FAVOUR = 1.3;
 
 /** For each kind, the genres of the seeds that it can be like. */
-const shelvesFor = (kinds, seeds) =>
+const interestsFor = (kinds, seeds) =>
   kinds.map(kind => ({
     kind,
     genreKeys: uniq(
@@ -43,8 +43,12 @@ export class RecommendationsService {
 
   /** `[{ id, reason }]` from the profile's own history and favorites. */
   async forViewer(viewer, { pivot, limit }) {
-    const seeds = (await this.repository.seeds(viewer)).map(withTraits);
-    const scope = { kinds: WORK_KINDS, onlyNew: true, pivot };
+    const [works, skippedIds] = await Promise.all([
+      this.repository.seeds(viewer),
+      this.repository.familiarIds(viewer),
+    ]);
+    const seeds = works.map(withTraits);
+    const scope = { kinds: WORK_KINDS, skippedIds, pivot };
     let candidates = await this.#candidates(viewer, seeds, scope);
     const isNarrow = seeds.length > 0 && candidates.length < limit * 2;
     if (isNarrow) {
@@ -63,7 +67,7 @@ export class RecommendationsService {
     }
     await this.indexer.catchUp();
     const seed = withTraits(work);
-    const scope = { kinds: kindsLike(seed), onlyNew: false, pivot: seed.id };
+    const scope = { kinds: kindsLike(seed), skippedIds: [], pivot: seed.id };
     const candidates = await this.#candidates(viewer, [seed], scope);
     const ids = mostLike(seed, candidates, other =>
       other.kind === seed.kind ? SAME_KIND_FAVOUR : 1,
@@ -73,14 +77,14 @@ export class RecommendationsService {
     return { items: await this.summaries.byIds(viewer, ids) };
   }
 
-  async #candidates(viewer, seeds, { kinds, onlyNew, pivot }) {
+  async #candidates(viewer, seeds, { kinds, skippedIds, pivot }) {
     const found = await Promise.all([
       this.repository.linked(viewer, linksOf(seeds), {
-        onlyNew,
+        skippedIds,
         limit: LINKED_CANDIDATES,
       }),
-      this.repository.sampled(viewer, shelvesFor(kinds, seeds), {
-        onlyNew,
+      this.repository.sampled(viewer, interestsFor(kinds, seeds), {
+        skippedIds,
         pivot,
         limit: SAMPLED_PER_KIND,
       }),

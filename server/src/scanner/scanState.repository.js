@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { analyzeAfter } from '../core/statistics';
 import { isInUse } from '../access/sources.sql';
 
 /** What scans read and note on a source's own row. */
@@ -44,9 +45,10 @@ export class ScanStateRepository {
     );
   }
 
-  /** Lists plan badly until the statistics know of a large scan's rows. */
-  refreshStatistics() {
-    return this.db.run(sql`analyze (skip_locked) items, versions, files`);
+  /** Call it as a scan's count of changed files rises from `earlierCount` to `count`. */
+  refreshStatistics(count, earlierCount) {
+    const tables = ['items', 'versions', 'files', 'scan_changes'];
+    return analyzeAfter(this.db, tables, count, earlierCount);
   }
 
   /** `{ problemCount, offlineCount }` over those sources. */

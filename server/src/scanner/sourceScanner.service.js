@@ -128,9 +128,7 @@ export class SourceScannerService {
     await this.enrichment.holdDuring(() =>
       this.#readAndIndex({ ...scan, isLarge }),
     );
-    if (isLarge) {
-      await this.state.refreshStatistics();
-    }
+    await this.state.refreshStatistics(toRead + gone);
 
     const foldersToReread = await tidyUp(scan);
     await this.state.setNeedsTidying(source.id, false);
@@ -142,9 +140,11 @@ export class SourceScannerService {
       scan.borrower.signal.throwIfAborted();
       await indexReadings(scan, readings);
       const arriving = readings.filter(reading => reading.retry === 'soon');
+      const readBefore = scan.progress.filesRead;
       scan.progress.filesRead += readings.length;
       scan.progress.filesArriving += arriving.length;
       scan.progress.filesToRetry += readings.filter(isTriedAgain).length;
+      await this.state.refreshStatistics(scan.progress.filesRead, readBefore);
     }
   }
 }

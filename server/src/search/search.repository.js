@@ -19,7 +19,7 @@ export class SearchRepository {
   async kindsInUse(kinds) {
     const rows = await this.db.many(sql`
       select wanted as kind from unnest(${kinds}::text[]) wanted
-      where (select min(i.added_at) from items i where i.kind = wanted) is not null`);
+      where exists (select from items i where i.kind = wanted)`);
     return rows.map(row => row.kind);
   }
 

@@ -10,8 +10,7 @@ export const SEARCHED_COLUMNS = sql`
 /**
  * Visible items with their `tier`: the position of the first tsquery that they
  * match in `tiers`, a JSON array. Once `limit` is reached, the later tiers are
- * never looked up. Each "offset 0" holds the planner to this order of work, so
- * that it stays fast while a scan outdates the statistics.
+ * never looked up.
  */
 export const itemsMatching = (viewer, tiers, { limit }) => sql`
   select tier.position as tier, i.*
@@ -23,12 +22,9 @@ export const itemsMatching = (viewer, tiers, { limit }) => sql`
     from jsonb_array_elements_text(${tiers}) with ordinality tiers (query, position)
   ) tier,
   lateral (
-    select e.item_id from search_entries e
+    select i.* from search_entries e join items i on i.id = e.item_id
     where e.terms @@ tier.query and (e.terms @@ any(tier.earlier)) is not true
-    offset 0
-  ) entry,
-  lateral (
-    select * from items i where i.id = entry.item_id and ${visibleTo(viewer)}
-    offset 0
+      and ${visibleTo(viewer)}
+    limit ${limit}
   ) i
   order by tier.position limit ${limit}`;

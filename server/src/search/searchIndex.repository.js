@@ -1,13 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { analyzeAfter } from '../core/statistics';
 import { SEARCHED_COLUMNS } from './search.sql';
 
 async function takeQueued(queries, limit) {
   const rows = await queries.many(sql`
-    delete from search_queue where position = any(array(
+    delete from search_queue where position in (
       select position from search_queue order by position limit ${limit}
-    ))
+    )
     returning item_id`);
   return rows.map(row => row.itemId);
 }
@@ -40,7 +41,7 @@ export class SearchIndexRepository {
   async backlog(limit) {
     const { count } = await this.db.one(sql`
       select count(*) from (
-        select from search_queue order by position limit ${limit}
+        select from search_queue limit ${limit}
       ) waiting`);
     return count;
   }
@@ -55,5 +56,11 @@ export class SearchIndexRepository {
       await replaceEntries(queries, itemIds, await entriesOf(items));
       return itemIds.length;
     });
+  }
+
+  /** Call it as the count of indexed changes rises from `earlierCount` to `count`. */
+  refreshStatistics(count, earlierCount) {
+    const tables = ['search_entries', 'search_words'];
+    return analyzeAfter(this.db, tables, count, earlierCount);
   }
 }

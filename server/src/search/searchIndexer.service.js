@@ -24,6 +24,7 @@ async function entriesOf(items) {
 @Dependencies(SearchIndexRepository, Log)
 export class SearchIndexerService {
   #inTurn = pLimit(1);
+  #indexedCount = 0;
   #stop;
 
   constructor(repository, log) {
@@ -65,8 +66,11 @@ export class SearchIndexerService {
   }
 
   #indexBatch() {
-    return this.#inTurn(() =>
-      this.repository.indexQueued(BATCH_SIZE, entriesOf),
-    );
+    return this.#inTurn(async () => {
+      const before = this.#indexedCount;
+      const count = await this.repository.indexQueued(BATCH_SIZE, entriesOf);
+      this.#indexedCount += count;
+      await this.repository.refreshStatistics(this.#indexedCount, before);
+    });
   }
 }

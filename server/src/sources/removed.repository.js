@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { analyzeAfter } from '../core/statistics';
 import {
   chosenPictures,
   dropPreparedDownloads,
@@ -75,7 +76,7 @@ export class RemovedSourcesRepository {
       await lockMerges(db);
       await db.run(sql`
         update sources set removed_at = now(), needs_tidying = true where id = ${id}`);
-      await db.run(sql`
+      const itemCount = await db.run(sql`
         update items set missing = true where source_id = ${id} and not missing`);
       await db.run(dropPreparedDownloads(sql`i.source_id = ${id}`));
       await db.run(sql`delete from scan_changes where source_id = ${id}`);
@@ -83,6 +84,7 @@ export class RemovedSourcesRepository {
         update sources set scanned_at = null, needs_tidying = true
         where id = any(${copyIds})`);
       await db.run(FORGET_SPENT_LOGINS);
+      await analyzeAfter(db, ['items'], itemCount);
     });
   }
 
@@ -90,12 +92,15 @@ export class RemovedSourcesRepository {
    * Resolves to `{ pictures }` with those that the owner chose for its items, or to
    * null where no such source is removed.
    */
-  erase(id) {
-    return this.db.one(sql`
+  async erase(id) {
+    const erased = await this.db.one(sql`
       with erased as (
         delete from sources s where id = ${id} and removed_at is not null
         returning id, ${chosenPictures(sql`i.source_id = s.id`)} as pictures
       ), unticked as (${untickEverywhere(sql`(select id from erased)`)})
-      select pictures from erased`);
+      select pictures, (select count(*) from items where source_id = ${id})
+      from erased`);
+    await analyzeAfter(this.db, ['items', 'versions', 'files'], erased?.count);
+    return erased;
   }
 }

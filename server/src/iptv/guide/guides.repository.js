@@ -3,6 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { from as copyFrom } from 'pg-copy-streams';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { analyzeAfter } from '../../core/statistics';
 import { COPY_PROGRAMMES } from './programmeCsv';
 
 // For a channel's last programme, where the guide gives it no end.
@@ -49,7 +50,8 @@ export class GuidesRepository {
    */
   fill(subscriptionId, guideId, { csv, findLinks }) {
     return this.db.transaction(async queries => {
-      await pipeline(csv, queries.connection.query(copyFrom(COPY_PROGRAMMES)));
+      const copy = queries.connection.query(copyFrom(COPY_PROGRAMMES));
+      await pipeline(csv, copy);
       const links = findLinks();
       await queries.run(sql`
         delete from iptv_guides where subscription_id = ${subscriptionId} and id <> ${guideId}`);
@@ -58,6 +60,8 @@ export class GuidesRepository {
         select "itemId", ${guideId}, "listingNo", "shiftHours" * interval '1 hour'
         from json_to_recordset(${JSON.stringify(links)})
           as ("itemId" uuid, "listingNo" integer, "shiftHours" real)`);
+      const tables = ['iptv_programmes', 'iptv_guide_links'];
+      await analyzeAfter(queries, tables, copy.rowCount);
     });
   }
 

@@ -5,10 +5,9 @@ import { Database } from '../../core/database';
 
 /** The playlist files in the sources of which the viewer may see something. */
 const filesFor = viewer => sql`
-  playlist_files f where f.source_id = any(array(
-    select s.id from sources s where s.type = 'music' and exists (
-      select from items i
-      where i.source_id = s.id and ${visibleTo(viewer)} offset 0)))`;
+  playlist_files f join sources s on s.id = f.source_id
+  where s.type = 'music' and exists (
+    select from items i where i.source_id = s.id and ${visibleTo(viewer)})`;
 
 @Injectable()
 @Dependencies(Database)

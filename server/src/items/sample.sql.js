@@ -1,0 +1,16 @@
+import sql from 'sql-template-tag';
+
+/**
+ * Up to `limit` items `i` that meet `condition`, reading on from the id `pivot`
+ * and round to it again. Ids are random, so this is a fair sample.
+ */
+export function sampleOf(condition, { pivot, limit }) {
+  const run = range => sql`(
+    select * from items i where ${range} and ${condition}
+    order by i.id limit ${limit}
+  )`;
+  return sql`(
+    ${run(sql`i.id >= ${pivot}`)} union all ${run(sql`i.id < ${pivot}`)}
+    limit ${limit}
+  )`;
+}
