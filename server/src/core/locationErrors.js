@@ -59,4 +59,4 @@ export const isGone = error => REASON_BY_CODE[codeOf(error)] === GONE;
 
 export const isAway = error => REASON_BY_CODE[codeOf(error)] === AWAY;
 
-export const isOnlyOnline = error => codeOf(error) === 'EONLINE';
+export const isNotDownloaded = error => codeOf(error) === 'EONLINE';

@@ -7,6 +7,8 @@ export const joinPath = (folder, name) => (folder ? `${folder}/${name}` : name);
 export const folderOf = file =>
   file.slice(0, Math.max(0, file.lastIndexOf('/')));
 
+export const topNameOf = file => file.split('/')[0];
+
 export const nameOf = file => file.slice(file.lastIndexOf('/') + 1);
 
 /** Whether an absolute path on this computer is `root` or lies below it. */

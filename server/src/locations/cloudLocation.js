@@ -21,7 +21,7 @@ export class CloudLocation extends FolderLocation {
   #mayBeVirtual;
 
   /** Opens nothing. It blocks, so only the scanner's child processes call it. */
-  mayBeOnlineOnly(file) {
+  mayNeedDownload(file) {
     this.#mayBeVirtual ??= mayBeVirtual(this.root);
     if (this.#mayBeVirtual) {
       return true;

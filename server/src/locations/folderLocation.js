@@ -51,8 +51,7 @@ export class FolderLocation {
         if (own.isDirectory()) {
           listing.folders.push(name);
         } else if (stats.isFile()) {
-          const isOnlineOnly =
-            takesNoRoom(stats) && (await this.#countsBlocks(file, stats));
+          const isOnlineOnly = await this.#isPlaceholder(file, stats);
           listing.files.push({ name, ...describeStats(stats), isOnlineOnly });
         }
       } catch (error) {
@@ -66,8 +65,7 @@ export class FolderLocation {
   /** Fails with EONLINE rather than have a file downloaded. */
   async open(file) {
     const absolute = this.#absolute(file);
-    const found = fs.statSync(absolute);
-    if (takesNoRoom(found) && (await this.#countsBlocks(file, found))) {
+    if (await this.#isPlaceholder(file, fs.statSync(absolute))) {
       throw locationError('EONLINE');
     }
     const descriptor = fs.openSync(absolute, 'r');
@@ -98,7 +96,7 @@ export class FolderLocation {
   isOnlineOnly(file) {
     return this.#onOneThread(async () => {
       const stats = await fs.promises.stat(this.#absolute(file));
-      return takesNoRoom(stats) && this.#countsBlocks(file, stats);
+      return this.#isPlaceholder(file, stats);
     });
   }
 
@@ -120,7 +118,11 @@ export class FolderLocation {
     return holdsMedia(folder => this.#listNames(folder), isMedia);
   }
 
-  #countsBlocks(file, { dev }) {
+  /** Whether a sync client has left only the file's name and size on the disk. */
+  #isPlaceholder(file, { blocks, size, dev }) {
+    if (!takesNoRoom({ blocks, size })) {
+      return false;
+    }
     if (!this.#countsBlocksByDrive.has(dev)) {
       const place = { root: this.root, file: this.#absolute(file), dev };
       this.#countsBlocksByDrive.set(dev, countsBlocks(place));

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { Database } from '../core/database';
 
 const isUnder = topNames => sql`split_part(path, '/', 1) = any(${topNames})`;
@@ -61,7 +61,7 @@ export class ChangesRepository {
       full join (
         select path, fingerprint, awaited_paths from files
         where source_id = ${sourceId} and not missing and ${isCovered(within)}
-          and path > ${after} ${through ? sql`and path <= ${through}` : empty}
+          and path > ${after} and (path <= ${through} or ${through === null})
       ) known using (path)
       where (seen.fingerprint = known.fingerprint) is not true
         or not known.awaited_paths <@ seen.awaited_paths`);

@@ -8,28 +8,28 @@ const LONGEST_WAIT_MS = 1500;
 const IDLE_MS = 20_000;
 
 /**
- * The child processes that touch the disks for the scanner. There is one for
- * each core, but a user with none gets one anyway after a short wait, so a slow
- * or hung share keeps nobody else from theirs.
+ * Lends out the child processes that touch the disks, one for each core. A
+ * borrower that has none goes first, and gets an extra one after a short wait,
+ * so a slow or hung share cannot hold up the other sources.
  */
 @Injectable()
 @Dependencies(LocationsService)
 export class DiskPoolService {
   size = Math.min(MAX_PROCESSES, os.availableParallelism());
-  #waiting = [];
-  #userOfBusy = new Map();
+  #requests = [];
+  #borrowerOfLent = new Map();
   #timerOfIdle = new Map();
-  #overflowTimer = null;
+  #extraTimer = null;
 
   constructor(locations) {
     this.timeoutMs = locations.timeoutMs;
   }
 
-  /** Lends `work` a DiskProcess. `user` names whom it is for, such as a source. */
-  async lend({ user, signal }, work) {
-    const child = await new Promise(grant => {
-      this.#waiting.push({ user, grant });
-      this.#admit();
+  /** Lends `work` a DiskProcess. `borrower` names whom it is for, such as a source. */
+  async lend({ borrower, signal }, work) {
+    const child = await new Promise(resolve => {
+      this.#requests.push({ borrower, resolve });
+      this.#serveRequests();
     });
     const abort = () => child.stop(signal.reason);
     signal?.addEventListener('abort', abort);
@@ -39,70 +39,71 @@ export class DiskPoolService {
     } finally {
       signal?.removeEventListener('abort', abort);
       this.#takeBack(child);
+      // The process has warmed up the readers that this borrower's files need.
+      this.#serveRequests({ preferred: borrower });
     }
   }
 
-  /** Runs one task of child/tasks.js. */
-  run(borrower, task, input) {
-    return this.lend(borrower, child => child.call(task, input));
+  /** Borrows a process for one task of child/tasks.js. */
+  run(loan, task, input) {
+    return this.lend(loan, child => child.call(task, input));
   }
 
   onApplicationShutdown() {
-    this.#timerOfIdle.forEach((_, child) => this.#retire(child));
-    this.#userOfBusy.forEach((_, child) => child.stop());
+    this.#timerOfIdle.forEach((_, child) => this.#endIdle(child));
+    this.#borrowerOfLent.forEach((_, child) => child.stop());
   }
 
-  // A process stays with its last user where it can, since it has loaded and
-  // warmed up the parsers for that source's files.
-  #admit(lastUser) {
-    while (this.#waiting.length > 0 && this.#userOfBusy.size < this.size) {
-      const again = this.#waiting.find(({ user }) => user === lastUser);
-      this.#serve(this.#firstWithNone() ?? again ?? this.#waiting[0]);
+  #serveRequests({ preferred } = {}) {
+    while (this.#requests.length > 0 && this.#borrowerOfLent.size < this.size) {
+      this.#serve(
+        this.#firstWithNoProcess() ??
+          this.#requests.find(({ borrower }) => borrower === preferred) ??
+          this.#requests[0],
+      );
     }
-    if (this.#firstWithNone()) {
-      this.#overflowTimer ??= setTimeout(this.#overflow, LONGEST_WAIT_MS);
+    if (this.#firstWithNoProcess()) {
+      this.#extraTimer ??= setTimeout(() => this.#lendExtra(), LONGEST_WAIT_MS);
     }
   }
 
-  #overflow = () => {
-    const request = this.#firstWithNone();
+  #lendExtra() {
+    const request = this.#firstWithNoProcess();
     if (request) {
       this.#serve(request);
     }
-    this.#overflowTimer = null;
-    this.#admit();
-  };
+    this.#extraTimer = null;
+    this.#serveRequests();
+  }
 
-  #firstWithNone() {
-    const served = new Set(this.#userOfBusy.values());
-    return this.#waiting.find(({ user }) => !served.has(user));
+  #firstWithNoProcess() {
+    const served = new Set(this.#borrowerOfLent.values());
+    return this.#requests.find(({ borrower }) => !served.has(borrower));
   }
 
   #serve(request) {
-    this.#waiting.splice(this.#waiting.indexOf(request), 1);
+    this.#requests = this.#requests.filter(other => other !== request);
     const child =
       [...this.#timerOfIdle.keys()].findLast(idle => idle.isAlive) ??
       new DiskProcess(this.timeoutMs);
-    this.#endIdling(child);
-    this.#userOfBusy.set(child, request.user);
-    request.grant(child);
+    clearTimeout(this.#timerOfIdle.get(child));
+    this.#timerOfIdle.delete(child);
+    this.#borrowerOfLent.set(child, request.borrower);
+    request.resolve(child);
   }
 
   #takeBack(child) {
-    const user = this.#userOfBusy.get(child);
-    this.#userOfBusy.delete(child);
-    const timer = setTimeout(() => this.#retire(child), IDLE_MS).unref();
+    // The answer to an abandoned task must not go to the next borrower.
+    if (child.isBusy) {
+      child.stop();
+    }
+    this.#borrowerOfLent.delete(child);
+    const timer = setTimeout(() => this.#endIdle(child), IDLE_MS).unref();
     this.#timerOfIdle.set(child, timer);
-    this.#admit(user);
   }
 
-  #retire(child) {
-    this.#endIdling(child);
-    child.stop();
-  }
-
-  #endIdling(child) {
-    clearTimeout(this.#timerOfIdle.get(child));
+  #endIdle(child) {
     this.#timerOfIdle.delete(child);
+    child.stop();
   }
 }

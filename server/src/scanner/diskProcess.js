@@ -4,16 +4,16 @@ import { programPath } from '../core/projectPath';
 
 const START_TIMEOUT_MS = 120_000;
 
-/** A call whose process died, or said nothing for too long. */
-export const isLostCall = error => error.isLost === true;
+const asLost = error => Object.assign(error, { isProcessLost: true });
 
-const lost = error => Object.assign(error, { isLost: true });
-
-/** A child process that runs the tasks of child/tasks.js, one at a time. */
+/**
+ * A child process that runs the tasks of child/tasks.js, one at a time. If it
+ * dies, or is silent for `timeoutMs`, its call fails with `isProcessLost` set.
+ */
 export class DiskProcess {
   isAlive = true;
   #child;
-  #hasSpoken = false;
+  #hasStarted = false;
   #call = null;
   #deadline;
 
@@ -24,17 +24,21 @@ export class DiskProcess {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       windowsHide: true,
     });
-    this.#child.on('message', message => this.#hear(message));
-    this.#child.on('error', error => this.stop(lost(error)));
+    this.#child.on('message', message => this.#onMessage(message));
+    this.#child.on('error', error => this.stop(asLost(error)));
     this.#child.on('exit', () =>
-      this.stop(lost(new Error('A scanning process ended early'))),
+      this.stop(asLost(new Error('A scanning process ended early'))),
     );
+  }
+
+  get isBusy() {
+    return this.#call !== null;
   }
 
   call(task, input) {
     return new Promise((resolve, reject) => {
       if (!this.isAlive) {
-        throw lost(new Error('The scanning process has ended'));
+        throw asLost(new Error('The scanning process has ended'));
       }
       this.#call = { resolve, reject };
       this.#renewDeadline();
@@ -53,12 +57,12 @@ export class DiskProcess {
     }
   }
 
-  #hear({ isProgress, result, error }) {
-    this.#hasSpoken = true;
+  #onMessage({ isHeartbeat, result, error }) {
+    this.#hasStarted = true;
     if (!this.#call) {
       return;
     }
-    if (isProgress) {
+    if (isHeartbeat) {
       this.#renewDeadline();
     } else if (error) {
       this.#endCall().reject(Object.assign(new Error(), error));
@@ -70,8 +74,8 @@ export class DiskProcess {
   #renewDeadline() {
     clearTimeout(this.#deadline);
     this.#deadline = setTimeout(
-      () => this.stop(lost(locationError('ETIMEDOUT'))),
-      this.#hasSpoken ? this.timeoutMs : START_TIMEOUT_MS,
+      () => this.stop(asLost(locationError('ETIMEDOUT'))),
+      this.#hasStarted ? this.timeoutMs : START_TIMEOUT_MS,
     );
   }
 

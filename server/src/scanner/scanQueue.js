@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import union from 'lodash/union';
 
 const noProgress = () => ({
   filesFound: 0,
@@ -10,16 +11,18 @@ const noProgress = () => ({
   billedRequests: 0,
 });
 
-/** Top folders from two requests. Null stands for the whole source. */
-const both = (some, others) =>
-  some && others && [...new Set([...some, ...others])];
+/** One request that does the work of two. */
+const merge = (one, other) => ({
+  within: one.within && other.within && union(one.within, other.within),
+  isAsked: one.isAsked || other.isAsked,
+});
 
-/** One source's scans: one at a time, with the requests that wait made into one. */
+/** Runs one source's scans, one at a time. The requests that wait are merged. */
 export class ScanQueue {
-  progress = noProgress();
-  #next = null;
-  #current = null;
-  #loop = null;
+  #waiting = null;
+  #running = null;
+  #whenIdle = null;
+  #lastAskedProgress = noProgress();
   #isStopped = false;
 
   /** `scan({ within, progress, signal })` must not reject. */
@@ -27,51 +30,50 @@ export class ScanQueue {
     this.scan = scan;
   }
 
-  /** A routine look that nobody asked for counts only once it finds a change. */
+  /** A routine scan that nobody asked for counts only once it finds a change. */
   get isIndexing() {
-    const { isAsked, progress } = this.#current ?? {};
-    const hasChanges =
-      progress && progress.filesToRead + progress.filesGone > 0;
-    return Boolean(this.#next?.isAsked || isAsked || hasChanges);
-  }
-
-  /** The counts of the scan that is indexing, or else of the last one asked for. */
-  get shownProgress() {
-    return this.isIndexing ? this.#current.progress : this.progress;
-  }
-
-  request({ within = null, isAsked = false } = {}) {
-    if (this.#isStopped) {
-      return;
+    if (!this.#running) {
+      return false;
     }
-    this.#next = {
-      within: this.#next ? both(this.#next.within, within) : within,
-      isAsked: isAsked || this.#next?.isAsked,
-    };
-    this.#loop ??= this.#runAll();
+    const { isAsked, progress } = this.#running;
+    const hasChanges = progress.filesToRead + progress.filesGone > 0;
+    return this.#waiting?.isAsked || isAsked || hasChanges;
+  }
+
+  get progress() {
+    return this.isIndexing ? this.#running.progress : this.#lastAskedProgress;
+  }
+
+  /** `within` names the top folders to scan, or is null for the whole source. */
+  request({ within = null, isAsked = false } = {}) {
+    if (!this.#isStopped) {
+      const request = { within, isAsked };
+      this.#waiting = this.#waiting ? merge(this.#waiting, request) : request;
+      this.#whenIdle ??= this.#runAll();
+    }
   }
 
   async stop() {
     this.#isStopped = true;
-    this.#next = null;
-    this.#current?.controller.abort();
-    await this.#loop;
+    this.#waiting = null;
+    this.#running?.controller.abort();
+    await this.#whenIdle;
   }
 
   async #runAll() {
-    while (this.#next) {
-      const { within, isAsked } = this.#next;
+    while (this.#waiting) {
+      const { within, isAsked } = this.#waiting;
       const progress = noProgress();
       const controller = new AbortController();
       setMaxListeners(Infinity, controller.signal);
-      this.#next = null;
-      this.#current = { isAsked, progress, controller };
+      this.#waiting = null;
+      this.#running = { isAsked, progress, controller };
       await this.scan({ within, progress, signal: controller.signal });
-      // Ends the reads that a failed scan left running.
+      // This ends the reads that a failed scan left running.
       controller.abort();
-      this.progress = isAsked ? progress : this.progress;
+      this.#lastAskedProgress = isAsked ? progress : this.#lastAskedProgress;
     }
-    this.#current = null;
-    this.#loop = null;
+    this.#running = null;
+    this.#whenIdle = null;
   }
 }

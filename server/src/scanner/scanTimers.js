@@ -6,20 +6,20 @@ const LONGEST_RETRY_MS = 15 * 60_000;
 const DAY_MS = 24 * 3600_000;
 // On Amazon S3, one listing costs as much as this many reads.
 const READS_A_LISTING = 12.5;
-// Timed scans leave the disks alone for many times as long as a walk takes.
+// Between timed scans, the disks rest for this many times as long as a walk takes.
 const REST_FOR_EACH_WALK = 20;
 
-/** Asks for the scans of one source that no person asks for. */
+/** Requests a source's routine scans: after a change or trouble, and by the clock. */
 export class ScanTimers {
   #changedNames = new Set();
   #changeTimer = null;
-  #wholeTimer = null;
-  #wholeDueMs = Infinity;
+  #fullScanTimer = null;
+  #fullScanDueMs = Infinity;
   #restMs = 0;
   #failuresInARow = 0;
   // The least wait before a scan of a host that bills requests or is refusing them.
-  #pauseMs = 0;
-  #heedsTroubleFromMs = 0;
+  #hostPauseMs = 0;
+  #ignoreTroubleUntilMs = 0;
 
   constructor(queue, { rescanMinutes }) {
     this.queue = queue;
@@ -29,7 +29,7 @@ export class ScanTimers {
   /** The watcher saw something under these top names, or anywhere for null. */
   noteChange(names) {
     if (!names) {
-      this.#scanWholeWithin(GATHER_EVENTS_MS);
+      this.#scheduleFullScan(GATHER_EVENTS_MS);
       return;
     }
     names.forEach(name => this.#changedNames.add(name));
@@ -42,9 +42,9 @@ export class ScanTimers {
 
   /** Someone asked for a file that was not there. */
   noteTrouble() {
-    if (performance.now() >= this.#heedsTroubleFromMs) {
-      this.#heedsTroubleFromMs = performance.now() + this.#pauseMs;
-      this.#scanWholeWithin(Math.max(AFTER_TROUBLE_MS, this.#restMs));
+    if (performance.now() >= this.#ignoreTroubleUntilMs) {
+      this.#ignoreTroubleUntilMs = performance.now() + this.#hostPauseMs;
+      this.#scheduleFullScan(Math.max(AFTER_TROUBLE_MS, this.#restMs));
     }
   }
 
@@ -53,49 +53,51 @@ export class ScanTimers {
       this.#retry({ progress, isHosted });
       return;
     }
-    const { billedRequests, filesToRetry } = progress;
+    const { billedRequests, filesToRead, filesArriving } = progress;
+    // The files that are tried again add to the next scan's bill.
+    const nextBill = billedRequests + progress.filesToRetry / READS_A_LISTING;
+    this.#hostPauseMs = billedRequests > 0 ? this.#pauseForBill(nextBill) : 0;
     this.#failuresInARow = 0;
-    this.#pauseMs =
-      billedRequests &&
-      this.#pauseAfter(billedRequests + filesToRetry / READS_A_LISTING);
-    if (!within && progress.filesToRead === progress.filesArriving) {
+    const wasOnlyFullWalk = !within && filesToRead === filesArriving;
+    if (wasOnlyFullWalk) {
       this.#restMs = tookMs * REST_FOR_EACH_WALK;
     }
-    if (progress.filesArriving > 0) {
-      this.#scanWholeWithin(Math.max(STILL_ARRIVING_MS, this.#restMs));
-    }
-    this.#scanWholeWithin(Math.max(this.rescanMs, this.#restMs, this.#pauseMs));
+    const usualMs = Math.max(this.rescanMs, this.#hostPauseMs);
+    const waitMs =
+      filesArriving > 0 ? Math.min(STILL_ARRIVING_MS, usualMs) : usualMs;
+    this.#scheduleFullScan(Math.max(waitMs, this.#restMs));
   }
 
   stop() {
     clearTimeout(this.#changeTimer);
-    clearTimeout(this.#wholeTimer);
+    clearTimeout(this.#fullScanTimer);
   }
 
   /** A host may bill a refusal, or block an address for many, so each wait doubles. */
   #retry({ progress, isHosted }) {
     const firstWaitMs = Math.min(WHILE_OFFLINE_MS, this.rescanMs);
     const waitMs = firstWaitMs * 2 ** this.#failuresInARow++;
-    this.#pauseMs = Math.max(
+    this.#hostPauseMs = Math.max(
       isHosted ? Math.min(waitMs, LONGEST_RETRY_MS) : 0,
       // The request that failed is left out of the count.
-      this.#pauseAfter(progress.billedRequests - 1),
+      this.#pauseForBill(progress.billedRequests - 1),
     );
-    this.#scanWholeWithin(Math.max(firstWaitMs, this.#pauseMs));
+    this.#scheduleFullScan(Math.max(firstWaitMs, this.#hostPauseMs));
   }
 
   /** Waits one rescan period for each request, so a large bucket costs what a small one does. */
-  #pauseAfter(requests) {
+  #pauseForBill(requests) {
     return Math.min(requests * this.rescanMs, DAY_MS);
   }
 
-  #scanWholeWithin(delayMs) {
+  /** A scan that is already due sooner stays as it is. */
+  #scheduleFullScan(delayMs) {
     const dueMs = performance.now() + delayMs;
-    if (dueMs < this.#wholeDueMs) {
-      clearTimeout(this.#wholeTimer);
-      this.#wholeDueMs = dueMs;
-      this.#wholeTimer = setTimeout(() => {
-        this.#wholeDueMs = Infinity;
+    if (dueMs < this.#fullScanDueMs) {
+      clearTimeout(this.#fullScanTimer);
+      this.#fullScanDueMs = dueMs;
+      this.#fullScanTimer = setTimeout(() => {
+        this.#fullScanDueMs = Infinity;
         this.queue.request();
       }, delayMs);
     }

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import difference from 'lodash/difference';
+import sumBy from 'lodash/sumBy';
 import { LimitsStampInterceptor } from '../access/limitsStamp.interceptor';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
@@ -13,7 +14,13 @@ import { WatcherService } from './watching/watcher.service';
 
 const FAILED =
   "The last scan failed and will be tried again. The server's log says why.";
-const COUNTS = ['filesFound', 'filesToRead', 'filesRead'];
+
+const totalProgress = queues => ({
+  isIndexing: queues.some(queue => queue.isIndexing),
+  filesFound: sumBy(queues, queue => queue.progress.filesFound),
+  filesToRead: sumBy(queues, queue => queue.progress.filesToRead),
+  filesRead: sumBy(queues, queue => queue.progress.filesRead),
+});
 
 /** Decides when each source is scanned, and says how far the scans are. */
 @Injectable()
@@ -81,7 +88,7 @@ export class ScannerService {
     if (this.#isShutDown) {
       return;
     }
-    const queue = new ScanQueue(run => this.#scan(sourceId, run, timers));
+    const queue = new ScanQueue(run => this.#runScan(sourceId, run));
     const timers = new ScanTimers(queue, this.config);
     this.#bySourceId.set(sourceId, { queue, timers });
     queue.request({ isAsked: true });
@@ -106,7 +113,7 @@ export class ScannerService {
   /** `{ isIndexing, filesFound, filesToRead, filesRead }` */
   progressOf(sourceId) {
     const queue = this.#bySourceId.get(sourceId)?.queue;
-    return sumUp(queue ? [queue] : []);
+    return totalProgress(queue ? [queue] : []);
   }
 
   /**
@@ -116,7 +123,7 @@ export class ScannerService {
    */
   async status() {
     const queues = [...this.#bySourceId.values()].map(({ queue }) => queue);
-    const { isIndexing, ...counts } = sumUp(queues);
+    const { isIndexing, ...counts } = totalProgress(queues);
     const filesToEnrich = isIndexing ? 0 : await this.enrichment.countWaiting();
     const afterwards = filesToEnrich > 0 ? 'enriching' : 'idle';
     return {
@@ -134,48 +141,38 @@ export class ScannerService {
     await queue?.stop();
   }
 
-  async #scan(sourceId, run, timers) {
+  async #runScan(sourceId, run) {
     const startedMs = performance.now();
-    const outcome = await this.#scanAndWatch(sourceId, run).catch(err =>
-      run.signal.aborted ? null : this.#noteFailure(sourceId, err),
-    );
-    // It may have found new ratings.
+    const outcome = await this.#scanAndWatch(sourceId, run);
+    // The scan may have found new age ratings, which phones must hear of.
     this.limitsStamp.renew();
     if (run.signal.aborted) {
       return;
     }
-    timers.noteScan({
-      ...run,
-      ...outcome,
-      tookMs: performance.now() - startedMs,
-    });
+    const { timers } = this.#bySourceId.get(sourceId);
+    const tookMs = performance.now() - startedMs;
+    timers.noteScan({ ...run, ...outcome, tookMs });
     await this.enrichment
       .wake()
       .catch(err => this.log.warn({ err }, 'Could not start enriching'));
   }
 
   async #scanAndWatch(sourceId, run) {
-    const { source, isOnline } = await this.sourceScanner.scan(sourceId, run);
-    if (isOnline) {
-      this.watcher.watch(source);
-    } else {
-      this.watcher.unwatch(sourceId);
+    try {
+      const { source, isOnline } = await this.sourceScanner.scan(sourceId, run);
+      if (isOnline) {
+        this.watcher.watch(source);
+      } else {
+        this.watcher.unwatch(sourceId);
+      }
+      return { isOnline, isHosted: !source.location.path };
+    } catch (err) {
+      if (!run.signal.aborted) {
+        this.log.error({ err, sourceId }, 'A scan failed');
+        // The database itself may be what failed.
+        await this.state.setState(sourceId, null, FAILED).catch(() => {});
+      }
+      return { isOnline: false };
     }
-    return { isOnline, isHosted: !source.location.path };
   }
-
-  async #noteFailure(sourceId, err) {
-    this.log.error({ err, sourceId }, 'A scan failed');
-    // The database itself may be what failed.
-    await this.state.setState(sourceId, null, FAILED).catch(() => {});
-    return { isOnline: false };
-  }
-}
-
-function sumUp(queues) {
-  const totals = { isIndexing: queues.some(queue => queue.isIndexing) };
-  for (const name of COUNTS) {
-    totals[name] = queues.reduce((sum, it) => sum + it.shownProgress[name], 0);
-  }
-  return totals;
 }

@@ -91,7 +91,7 @@ export class SourceScannerService {
       location: await this.locations.of(sourceId),
       within,
       progress,
-      borrower: { user: sourceId, signal },
+      signal,
       startedAt: this.clock.now(),
     };
     try {
@@ -137,7 +137,7 @@ export class SourceScannerService {
 
   async #readAndIndex(scan) {
     for await (const readings of readChanges(scan)) {
-      scan.borrower.signal.throwIfAborted();
+      scan.signal.throwIfAborted();
       await indexReadings(scan, readings);
       const arriving = readings.filter(reading => reading.retry === 'soon');
       const readBefore = scan.progress.filesRead;

@@ -73,12 +73,12 @@ export class FoldersService {
   /** `[{ path, freeBytes }]` of the writable disks besides `folder`'s. A share that hangs leaves none. */
   otherDisks(folder) {
     return this.pool
-      .run({ user: 'drives' }, 'listOtherDisks', { folder })
+      .run({ borrower: 'drives' }, 'listOtherDisks', { folder })
       .catch(() => []);
   }
 
   async #startingPlaces() {
-    const drives = await this.pool.run({ user: 'drives' }, 'listDrives', {});
+    const drives = await this.pool.run({ borrower: 'drives' }, 'listDrives');
     return [
       { name: 'Home folder', path: os.homedir() },
       ...drives.map(drive => ({ name: drive, path: drive })),
@@ -87,7 +87,7 @@ export class FoldersService {
 
   async #look(task, folder) {
     try {
-      return await this.pool.run({ user: folder }, task, { folder });
+      return await this.pool.run({ borrower: folder }, task, { folder });
     } catch (error) {
       throw isLocationError(error)
         ? new UnprocessableEntityException(whyNot(folder, error))

@@ -50,21 +50,9 @@ export class HostedLocation {
   }
 
   open(path) {
-    // A file's start is read for its header, and again for its hash.
-    let head = Buffer.alloc(0);
     const read = async (start, length) => {
-      if (start + length <= head.length) {
-        return head.subarray(start, start + length);
-      }
-      const bytes = await buffer(
-        await this.openStream(path, {
-          start,
-          end: start + length - 1,
-          isAllWanted: true,
-        }),
-      );
-      head = start === 0 ? bytes : head;
-      return bytes;
+      const range = { start, end: start + length - 1, isAllWanted: true };
+      return buffer(await this.openStream(path, range));
     };
     return {
       isHosted: true,

@@ -1,4 +1,4 @@
-import { isOnlyOnline, reasonFor } from '../../core/locationErrors';
+import { isNotDownloaded, reasonFor } from '../../core/locationErrors';
 import { withFile } from '../headers/openFile';
 import { requireWhole } from '../headers/wholeness';
 import { extensionOf } from '../paths';
@@ -37,7 +37,7 @@ async function readOwnHeader(file) {
 /** A sidecar that can't be read costs the clip only what it would have added. */
 const readSidecar = ({ open, warnings }, file, read) =>
   withFile(open, file, read).catch(error => {
-    if (!(error instanceof UnreadableFile || isOnlyOnline(error))) {
+    if (!(error instanceof UnreadableFile || isNotDownloaded(error))) {
       throw error;
     }
     warnings.push(warningFor(file, reasonFor(error), error));

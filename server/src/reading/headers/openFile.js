@@ -1,7 +1,8 @@
 // Parsers ask for a few bytes at a time, and on a share each read is a round trip.
 const WINDOW_BYTES = 32 * 1024;
 
-function withWindows(handle, size) {
+/** A `read` that fetches whole windows, and keeps the first and the latest. */
+export function readInWindows(readBytes, size) {
   let head = null;
   let latest = null;
   const holds = (window, start, end) =>
@@ -17,7 +18,7 @@ function withWindows(handle, size) {
     let window = holds(head, start, end) ? head : latest;
     if (!holds(window, start, end)) {
       const wanted = Math.min(Math.max(length, WINDOW_BYTES), size - start);
-      window = { start, bytes: await handle.read(start, wanted) };
+      window = { start, bytes: await readBytes(start, wanted) };
       head = start === 0 ? window : head;
       latest = window;
     }
@@ -31,26 +32,19 @@ function withWindows(handle, size) {
  */
 export async function withFile(open, { path, size }, work) {
   const handle = await open(path);
+  const { ffmpegInput, isHosted } = handle;
   let failure;
-  const watched = {
-    async read(start, length) {
-      try {
-        return await handle.read(start, length);
-      } catch (error) {
-        failure = error;
-        throw error;
-      }
-    },
-  };
+  async function readBytes(start, length) {
+    try {
+      return await handle.read(start, length);
+    } catch (error) {
+      failure = error;
+      throw error;
+    }
+  }
   try {
-    const read = withWindows(watched, size);
-    const result = await work({
-      path,
-      size,
-      read,
-      ffmpegInput: handle.ffmpegInput,
-      isHosted: handle.isHosted,
-    });
+    const read = readInWindows(readBytes, size);
+    const result = await work({ path, size, read, ffmpegInput, isHosted });
     if (failure) {
       throw failure;
     }

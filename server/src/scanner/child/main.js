@@ -1,19 +1,15 @@
-// The child's half of DiskProcess.
+// A scanning process. It runs the tasks that its DiskProcess in the server sends.
+import throttle from 'lodash/throttle';
 import * as tasks from './tasks';
 
 const HEARTBEAT_MS = 250;
 
-let lastBeatMs = 0;
-
-function onProgress() {
-  if (performance.now() - lastBeatMs > HEARTBEAT_MS) {
-    lastBeatMs = performance.now();
-    process.send({ isProgress: true });
-  }
-}
+// Without these, the server would take a long task for a hung share.
+const sendHeartbeat = () => process.send({ isHeartbeat: true });
+const onProgress = throttle(sendHeartbeat, HEARTBEAT_MS, { trailing: false });
 
 async function answer({ task, input }) {
-  process.send({ isProgress: true });
+  sendHeartbeat();
   try {
     process.send({ result: await tasks[task](input, onProgress) });
   } catch ({ code, message, stack, billedRequests }) {

@@ -3,11 +3,12 @@ import {
   isAway,
   isGone,
   isLocationError,
-  isOnlyOnline,
+  isNotDownloaded,
   locationError,
   reasonFor,
 } from '../../core/locationErrors';
 import { describeFile } from '../../reading/describeFile';
+import { readInWindows } from '../../reading/headers/openFile';
 import { statedSize } from '../../reading/headers/wholeness';
 import { isMediaPath } from '../../reading/readName';
 import { wouldDownload } from './wouldDownload';
@@ -24,10 +25,8 @@ const STILL_ARRIVING = {
 };
 
 // A copy that has paused shows only in being shorter than its header says.
-async function isCutShort(handle, size) {
-  const read = (offset, length) => handle.read(offset, length);
-  return (await statedSize({ read, size })) > size + MISCOUNTED_BYTES;
-}
+const isCutShort = async ({ read }, size) =>
+  (await statedSize({ read, size })) > size + MISCOUNTED_BYTES;
 
 async function isStillArriving(handle, file) {
   const now = await handle.stat?.();
@@ -48,8 +47,8 @@ async function hashOfEnds(handle, { size }) {
   return shortHash(Buffer.concat([Buffer.from(`${size}`), head, tail]));
 }
 
-// A file must stay the same file as its content comes and goes, so one that was
-// first seen without it goes on being known by its size and date.
+// An online-only file has no content to hash, so it is known by its size and date.
+// It keeps that hash once it is downloaded, or it would count as another file.
 const hashOfListing = ({ size, modifiedMs }) =>
   shortHash(`${size} ${modifiedMs}`);
 
@@ -58,7 +57,7 @@ const identityOf = (partialHash, { modifiedMs }) => ({
   revision: shortHash(`${partialHash} ${modifiedMs}`),
 });
 
-/** A file awaits what the walk found online, and the sidecars that would not open. */
+/** What a reading lacks: the files that are only online, and sidecars that would not open. */
 function gapsIn({ warnings }, { awaitedPaths = [] }) {
   const unread = warnings.filter(each => each.mayPass).map(each => each.path);
   const awaited = [...new Set([...awaitedPaths, ...unread])];
@@ -77,14 +76,15 @@ async function readOpenFile(location, sourceType, found, handle) {
     sourceType,
     file: { path, size, modifiedMs },
     sidecars,
+    // The readers share the open file, and must not close it.
     open: async other =>
       other === path ? { ...handle, close() {} } : location.open(other),
   });
+  const listingHash = hashOfListing(found);
   const isKnownByListing =
-    location.isCloud ||
-    (found.lastSeen && found.lastSeen.partialHash === hashOfListing(found));
+    location.isCloud || found.lastSeen?.partialHash === listingHash;
   const partialHash = isKnownByListing
-    ? hashOfListing(found)
+    ? listingHash
     : await hashOfEnds(handle, found);
   return {
     ...description,
@@ -123,35 +123,32 @@ async function readByName(location, sourceType, found) {
   };
 }
 
-async function readWhatIsThere(location, sourceType, found) {
+async function readWithoutDownloading(location, sourceType, found) {
   if (wouldDownload(location, found)) {
     return readByName(location, sourceType, found);
   }
   let handle;
   try {
     handle = await location.open(found.path);
-    return await readOpenFile(location, sourceType, found, handle);
+    // The same first and last bytes are wanted for the header and for the hash.
+    const read = readInWindows(handle.read, found.size);
+    return await readOpenFile(location, sourceType, found, { ...handle, read });
   } catch (error) {
-    if (!isOnlyOnline(error)) {
+    if (!isNotDownloaded(error)) {
       throw error;
     }
     // It has left the disk since the walk.
     const awaitedPaths = [found.path, ...(found.awaitedPaths ?? [])];
-    return await readWhatIsThere(location, sourceType, {
-      ...found,
-      awaitedPaths,
-    });
+    return await readByName(location, sourceType, { ...found, awaitedPaths });
   } finally {
     await handle?.close();
   }
 }
 
-async function explain(error, location, sourceType) {
+async function problemFor(error, location, sourceType) {
   const isMedia = path => isMediaPath(sourceType, path);
-  if (
-    (isGone(error) || isAway(error)) &&
-    !(await location.isPresent(isMedia))
-  ) {
+  const mayBeOffline = isGone(error) || isAway(error);
+  if (mayBeOffline && !(await location.isPresent(isMedia))) {
     throw locationError('EEMPTY');
   }
   // Windows locks a file for as long as it is being copied.
@@ -165,13 +162,10 @@ async function explain(error, location, sourceType) {
 
 /**
  * A reading of a file that the walk found: what `describeFile` says, with its
- * `partialHash`, `revision`, `isPartial` and `awaitedPaths`, or else
- * `{ problem, retry }`.
+ * `partialHash`, `revision`, `isPartial` and `awaitedPaths`. Otherwise it is a
+ * `problem`, with when to `retry`: 'soon', 'nextScan' or 'whenChanged'.
  */
-export async function readFile(location, sourceType, found) {
-  try {
-    return await readWhatIsThere(location, sourceType, found);
-  } catch (error) {
-    return explain(error, location, sourceType);
-  }
-}
+export const readFile = (location, sourceType, found) =>
+  readWithoutDownloading(location, sourceType, found).catch(error =>
+    problemFor(error, location, sourceType),
+  );

@@ -10,28 +10,24 @@ export { listOtherDisks } from './otherDisks';
 // Reading from another host is mostly waiting.
 const HOSTED_FILES_AT_ONCE = 4;
 
+// A walk takes several calls, all to the same process.
 let walk;
-
-/** Adds the walk's `billedRequests` so far to its page, or to its failure. */
-function withBill(getPage) {
-  const billed = outcome =>
-    Object.assign(outcome, {
-      billedRequests: walk.location.billedRequests ?? 0,
-    });
-  return getPage().then(billed, error => Promise.reject(billed(error)));
-}
 
 export async function startWalk({ source, within }, onProgress) {
   const location = await createLocation(source.location);
   const { type, hasFiles } = source;
   walk = new Walk(location, { type, hasFiles, within, onProgress });
-  return withBill(async () => {
-    await location.listAhead?.(onProgress);
-    return walk.nextPage();
-  });
 }
 
-export const continueWalk = () => withBill(() => walk.nextPage());
+/** The page, or else the error, says how many requests the walk has been billed. */
+export async function nextPage() {
+  const bill = () => ({ billedRequests: walk.location.billedRequests ?? 0 });
+  try {
+    return { ...(await walk.nextPage()), ...bill() };
+  } catch (error) {
+    throw Object.assign(error, bill());
+  }
+}
 
 export async function checkSource({ source }, onProgress) {
   const location = await createLocation(source.location);

@@ -1,7 +1,7 @@
 import { shortHash } from '../../core/shortHash';
 import { isGone, locationError, reasonFor } from '../../core/locationErrors';
 import { holdsMedia } from '../../locations/holdsMedia';
-import { folderOf, joinPath, nameOf } from '../../core/paths';
+import { folderOf, joinPath, nameOf, topNameOf } from '../../core/paths';
 import { findSidecars } from '../../reading/findSidecars';
 import { isIgnoredFolder } from '../../reading/junkFiles';
 import { isMediaPath } from '../../reading/readName';
@@ -17,11 +17,15 @@ const NOTHING = { files: [], folders: [] };
 
 /** A folder's entries in the order that PostgreSQL gives their whole paths. */
 function inPathOrder({ files, folders }) {
+  const entry = (name, key, file) => ({ name, key: Buffer.from(key), file });
   return [
-    ...files.map(file => ({ file, key: Buffer.from(file.name) })),
-    ...folders.map(name => ({ name, key: Buffer.from(`${name}/`) })),
+    ...files.map(file => entry(file.name, file.name, file)),
+    ...folders.map(name => entry(name, `${name}/`)),
   ].sort((a, b) => Buffer.compare(a.key, b.key));
 }
+
+const isFull = ({ files, unreadable, unsupported }) =>
+  files.length + unreadable.length + unsupported.length >= PAGE_ENTRIES;
 
 /**
  * Lists a source's media files in path order, a page at a time, and opens none of
@@ -31,7 +35,9 @@ function inPathOrder({ files, folders }) {
 export class Walk {
   #listings = new Map();
   #hasMetOnlineOnly = false;
-  #entries = this.#visitSource();
+  #page;
+  // The visits add to the page, and pause with `yield` whenever it is full.
+  #visits = this.#visitSource();
 
   constructor(location, { type, hasFiles, within, onProgress }) {
     this.location = location;
@@ -41,47 +47,33 @@ export class Walk {
     this.onProgress = onProgress;
   }
 
-  /**
-   * `{ files, playlists, unreadable, isLast }`. Fails with EEMPTY for a source
-   * that `hasFiles` on record and now holds no media, as when its drive is away.
-   */
+  /** Fails with EEMPTY if a source that `hasFiles` on record now holds no media. */
   async nextPage() {
-    const page = { files: [], playlists: [], unreadable: [], isLast: false };
-    while (page.files.length + page.unreadable.length < PAGE_ENTRIES) {
-      const { value: entry, done } = await this.#entries.next();
-      if (done) {
-        return { ...page, isLast: true };
-      }
-      if (entry.isPlaylist) {
-        page.playlists.push(entry.path);
-      } else {
-        (entry.fingerprint ? page.files : page.unreadable).push(entry);
-      }
-    }
-    return page;
+    this.#page = { files: [], playlists: [], unreadable: [], unsupported: [] };
+    const { done } = await this.#visits.next();
+    return { ...this.#page, isLast: done };
   }
 
   async *#visitSource() {
-    // A new source is asked too, since this fails where its folder is away.
-    const hasMedia = await holdsMedia(
-      folder => this.#list(folder),
-      this.#isMedia,
-    );
+    await this.location.listAhead?.(this.onProgress);
+    // This fails if the source's own folder can't be listed, which ends the scan.
+    const hasMedia = await holdsMedia(path => this.#list(path), this.#isMedia);
     if (this.hasFiles && !hasMedia) {
       throw locationError('EEMPTY');
     }
-    yield* this.#visit('', []);
+    yield* this.#visitFolder('', []);
     // A drive pulled during the walk makes the rest of its files look deleted.
     if (this.hasFiles && !(await this.location.isPresent(this.#isMedia))) {
       throw locationError('EEMPTY');
     }
   }
 
-  async *#visit(folder, outerRules) {
+  // An unreadable place with no reason keeps its files, and is not reported.
+  async *#visitFolder(folder, outerRules) {
     const all = await this.#list(folder).catch(error => ({ error }));
     if (all.error) {
       const reason = isGone(all.error) ? null : reasonFor(all.error);
-      yield { path: folder, reason };
+      this.#page.unreadable.push({ path: folder, reason });
       return;
     }
     const place = { folder, open: path => this.location.open(path) };
@@ -91,55 +83,54 @@ export class Walk {
       place,
     );
     if (problem) {
-      yield* [problem, { path: folder, reason: null }];
+      this.#page.unreadable.push(problem, { path: folder, reason: null });
       return;
     }
     this.#listings.set(folder, listing);
     for (const { name, reason } of listing.unreadable) {
       if (isIgnoreFile(name) || !JUNK.test(name)) {
-        yield { path: joinPath(folder, name), reason };
+        this.#page.unreadable.push({ path: joinPath(folder, name), reason });
       }
     }
     await this.#listSidecarFolders(folder, listing);
-    for (const { file, name = file.name } of inPathOrder(listing)) {
+    for (const { name, file } of inPathOrder(listing)) {
       const path = joinPath(folder, name);
       if (file && this.#isMedia(path)) {
-        const found = this.#describe(path, file);
-        if (found) {
-          yield found;
-        }
+        this.#addMedia(path, file);
       } else if (file && this.type === 'music' && PLAYLIST_FILE.test(name)) {
-        yield { path, isPlaylist: true };
-      } else if (!file && !isIgnoredFolder(name)) {
-        if (this.#isAskedFor(folder, name)) {
-          yield* this.#visit(path, rules);
-        }
-      } else {
-        const reason = whyUnsupported(this.type, path, this.#listed);
-        if (reason) {
-          yield { path, reason, isUnsupported: true };
-        }
+        this.#page.playlists.push(path);
+      } else if (file || isIgnoredFolder(name)) {
+        this.#addIfUnsupported(path);
+      } else if (!this.within || this.within.includes(topNameOf(path))) {
+        yield* this.#visitFolder(path, rules);
+      }
+      if (isFull(this.#page)) {
+        yield;
       }
     }
     this.#forget(folder);
   }
 
-  #isAskedFor(folder, name) {
-    return folder || !this.within || this.within.includes(name);
-  }
-
-  #describe(path, { size, modifiedMs }) {
+  #addMedia(path, { size, modifiedMs }) {
     this.onProgress();
     const sidecars = findSidecars(this.type, path, this.#listed);
+    // It only belongs to another file's item, as a camera's proxy does.
     if (!sidecars) {
-      return null;
+      return;
     }
-    const facts = JSON.stringify([size, modifiedMs, sidecars]);
-    const fingerprint = shortHash(facts);
-    const awaitedPaths = this.#hasMetOnlineOnly
-      ? awaitedPathsOf(path, sidecars, this.#isOnlineOnly)
-      : undefined;
-    return { path, size, modifiedMs, sidecars, fingerprint, awaitedPaths };
+    const fingerprint = shortHash(JSON.stringify([size, modifiedMs, sidecars]));
+    const found = { path, size, modifiedMs, sidecars, fingerprint };
+    if (this.#hasMetOnlineOnly) {
+      found.awaitedPaths = awaitedPathsOf(path, sidecars, this.#isOnlineOnly);
+    }
+    this.#page.files.push(found);
+  }
+
+  #addIfUnsupported(path) {
+    const reason = whyUnsupported(this.type, path, this.#listed);
+    if (reason) {
+      this.#page.unsupported.push({ path, reason });
+    }
   }
 
   #isOnlineOnly = path =>

@@ -11,6 +11,6 @@ export function wouldDownload(location, found) {
     return false;
   }
   return [path, ...framePathsOf(sidecars.companions ?? [])].some(file =>
-    location.mayBeOnlineOnly(file),
+    location.mayNeedDownload(file),
   );
 }

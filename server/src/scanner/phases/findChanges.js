@@ -1,10 +1,10 @@
+import { Readable } from 'node:stream';
 import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
-import { folderOf } from '../../core/paths';
+import { folderOf, topNameOf } from '../../core/paths';
 
 const MOST_NAMED_ALIKE = 10;
 
-const topFolderOf = path => folderOf(path).split('/')[0];
+const topFolderOf = path => topNameOf(folderOf(path));
 
 /** Thousands of RAW photos would bury the problems that the owner can mend. */
 function summarize(unsupported) {
@@ -26,30 +26,33 @@ function summarize(unsupported) {
   });
 }
 
+async function* walk(child, { source, within }) {
+  await child.call('startWalk', { source, within });
+  let page;
+  do {
+    page = await child.call('nextPage');
+    yield page;
+  } while (!page.isLast);
+}
+
+/** Resolves to all that the walk found besides media files. */
 async function compareEveryPage(scan, child) {
   const { source, within, changes, progress } = scan;
-  const unreadable = [];
-  const playlists = [];
+  const others = { playlists: [], unreadable: [], unsupported: [] };
   let after = '';
-  let page = await child.call('startWalk', { source, within });
-  for (;;) {
-    const { files, isLast } = page;
-    const through = isLast ? null : files.at(-1)?.path;
-    unreadable.push(...page.unreadable);
-    playlists.push(...page.playlists);
+  // As a stream, the walk lists its next page while this one is compared.
+  for await (const { files, ...page } of Readable.from(walk(child, scan))) {
+    others.playlists.push(...page.playlists);
+    others.unreadable.push(...page.unreadable);
+    others.unsupported.push(...page.unsupported);
     progress.filesFound += files.length;
     progress.billedRequests = page.billedRequests;
-    [page] = await Promise.all([
-      !isLast && child.call('continueWalk'),
-      (isLast || through) &&
-        changes.compare(source.id, files, { after, through, within }),
-      changes.noteOnlineOnly(source.id, files),
-    ]);
-    if (isLast) {
-      return { unreadable, playlists };
-    }
-    after = through ?? after;
+    const through = page.isLast ? null : files.at(-1)?.path ?? after;
+    await changes.compare(source.id, files, { after, through, within });
+    await changes.noteOnlineOnly(source.id, files);
+    after = through;
   }
+  return others;
 }
 
 /**
@@ -58,17 +61,15 @@ async function compareEveryPage(scan, child) {
  * Resolves to `{ toRead, gone }`.
  */
 export async function findChanges(scan) {
-  const { source, within, changes, pool, borrower } = scan;
+  const { source, within, changes, pool, signal } = scan;
   await changes.clear(source.id);
-  const { unreadable, playlists } = await pool.lend(borrower, child =>
-    compareEveryPage(scan, child),
+  const { playlists, unreadable, unsupported } = await pool.lend(
+    { borrower: source.id, signal },
+    child => compareEveryPage(scan, child),
   );
-  const [unsupported, closed] = partition(unreadable, 'isUnsupported');
-  await changes.spare(
-    source.id,
-    closed.map(({ path }) => path),
-  );
-  const problems = [...closed, ...summarize(unsupported)];
+  const unreadablePaths = unreadable.map(({ path }) => path);
+  await changes.spare(source.id, unreadablePaths);
+  const problems = [...unreadable, ...summarize(unsupported)];
   await changes.replaceUnreadable(source.id, problems, within);
   await changes.replacePlaylistFiles(source.id, playlists, within);
   return changes.count(source.id);

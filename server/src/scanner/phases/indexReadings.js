@@ -6,8 +6,8 @@ const UNSTORABLE = {
   retry: 'whenChanged',
 };
 
-/** Only a first scan keeps the collection's past; later arrivals are new today. */
-function dated(reading, { source, startedAt }) {
+/** A first scan dates an item by its NFO or file. What a later one finds is new today. */
+function withDates(reading, { source, startedAt }) {
   if (reading.problem) {
     return reading;
   }
@@ -24,10 +24,15 @@ function dated(reading, { source, startedAt }) {
   };
 }
 
-async function index(scan, readings) {
+/**
+ * Phase 3. Writes a batch of readings, after which its items can be played. A
+ * batch that the database refuses is halved until the file to blame stands alone.
+ */
+export async function indexReadings(scan, readings) {
   const { source, indexer, startedAt, log } = scan;
+  const dated = readings.map(reading => withDates(reading, scan));
   try {
-    await indexer.index(source.id, readings, startedAt);
+    await indexer.index(source.id, dated, startedAt);
   } catch (err) {
     if (!isBadData(err)) {
       throw err;
@@ -37,19 +42,9 @@ async function index(scan, readings) {
       log.warn({ err, path: file.path }, 'Could not index a file');
       await indexer.index(source.id, [{ ...UNSTORABLE, file }], startedAt);
     } else {
-      await index(scan, readings.slice(0, readings.length >> 1));
-      await index(scan, readings.slice(readings.length >> 1));
+      const half = Math.floor(readings.length / 2);
+      await indexReadings(scan, readings.slice(0, half));
+      await indexReadings(scan, readings.slice(half));
     }
   }
-}
-
-/**
- * Phase 3. Writes a batch of readings, after which its items can be played. A
- * batch that the database refuses is halved until the file to blame stands alone.
- */
-export function indexReadings(scan, readings) {
-  return index(
-    scan,
-    readings.map(reading => dated(reading, scan)),
-  );
 }

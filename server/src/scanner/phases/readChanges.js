@@ -1,11 +1,14 @@
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import chunk from 'lodash/chunk';
 import { isAway, locationError } from '../../core/locationErrors';
-import { isLostCall } from '../diskProcess';
 
 const FILES_A_TASK = 40;
-const TASKS_A_QUERY = 25;
-const MOST_FILES_A_BATCH = 400;
+const FILES_A_BATCH = 400;
+const FILES_A_QUERY = 1000;
+const BATCH_EVERY_MS = 250;
+// The next batch is read while one is being written.
+const TASKS_READ_AHEAD = FILES_A_BATCH / FILES_A_TASK;
 // A file must stand still this long before it is taken to be whole.
 const QUIET_MS = 2000;
 
@@ -17,43 +20,41 @@ const CRASHED = {
   retry: 'whenChanged',
 };
 
+/** Yields the files that have to be read, a task's worth at a time. */
 async function* tasksOf({ source, changes }) {
-  let after = '';
-  while (after !== undefined) {
-    const limit = FILES_A_TASK * TASKS_A_QUERY;
-    const files = await changes.nextToRead(source.id, after, limit);
-    after = files.at(-1)?.path;
-    while (files.length > 0) {
-      yield files.splice(0, FILES_A_TASK);
-    }
+  let files = await changes.nextToRead(source.id, '', FILES_A_QUERY);
+  while (files.length > 0) {
+    yield* chunk(files, FILES_A_TASK);
+    const after = files.at(-1).path;
+    files = await changes.nextToRead(source.id, after, FILES_A_QUERY);
   }
 }
 
-// A share's clock can be ahead of ours, so no wait runs from later than the walk.
 async function untilQuiet(files, walkedMs, signal) {
   const newestMs = Math.max(...files.map(file => file.modifiedMs));
+  // A share's clock can be ahead of ours, which dates its files after the walk.
   const waitMs = Math.min(newestMs, walkedMs) + QUIET_MS - Date.now();
   if (waitMs > 0) {
     await sleep(Math.min(waitMs, QUIET_MS), null, { signal });
   }
 }
 
-// ffprobe reads a hosted file through this process, and takes an outage for damage.
-const inDoubt = reading =>
+const withRetry = reading =>
   reading.retry === 'whenChanged' ? { ...reading, retry: 'nextScan' } : reading;
 
-/** When a process is lost, either the source is away or one file is to blame. */
 async function read(scan, files) {
-  const { source, pool, borrower, isLarge: isBackground } = scan;
+  const { source, pool, signal, isLarge } = scan;
+  const loan = { borrower: source.id, signal };
   try {
-    const input = { source, files, isBackground };
-    const readings = await pool.run(borrower, 'readFiles', input);
+    const input = { source, files, isBackground: isLarge };
+    const readings = await pool.run(loan, 'readFiles', input);
     return readings.map((reading, n) => ({ ...reading, file: files[n] }));
   } catch (error) {
-    if (!isLostCall(error)) {
+    if (!error.isProcessLost) {
       throw error;
     }
-    await pool.run(borrower, 'checkSource', { source });
+    // This fails if the source is away. Otherwise one of the files is to blame.
+    await pool.run(loan, 'checkSource', { source });
     return files.length > 1
       ? readOneByOne(scan, files)
       : [{ ...(isAway(error) ? HUNG : CRASHED), file: files[0] }];
@@ -75,29 +76,37 @@ async function readOneByOne(scan, files) {
   return readings;
 }
 
+async function readTask(scan, files, walkedMs) {
+  await untilQuiet(files, walkedMs, scan.signal);
+  const { outageCount } = scan.location;
+  const readings = await read(scan, files);
+  // If its host was away meanwhile, ffprobe may have taken a good file for damaged.
+  const hadOutage = scan.location.outageCount > outageCount;
+  return hadOutage ? readings.map(withRetry) : readings;
+}
+
 /**
  * Phase 2. Reads the new and changed files on every core, and yields their
- * readings in path order. A batch holds whatever is ready by then, so a slow
- * share shows its first items at once and a fast disk needs few transactions.
+ * readings in path order. A batch ends when it is full or due, so a fast disk
+ * needs few transactions and a slow share shows its items as they come.
  */
 export async function* readChanges(scan) {
   const walkedMs = Date.now();
-  const readTask = async files => {
-    await untilQuiet(files, walkedMs, scan.borrower.signal);
-    const { outageCount } = scan.location;
-    const readings = await read(scan, files);
-    return scan.location.outageCount > outageCount
-      ? readings.map(inDoubt)
-      : readings;
-  };
-  const ready = Readable.from(
-    Readable.from(tasksOf(scan)).map(readTask, { concurrency: scan.pool.size }),
-    { highWaterMark: MOST_FILES_A_BATCH / FILES_A_TASK },
+  const results = Readable.from(tasksOf(scan)).map(
+    files => readTask(scan, files, walkedMs),
+    { concurrency: scan.pool.size, highWaterMark: TASKS_READ_AHEAD },
   );
-  for await (const batch of ready) {
-    while (ready.readableLength > 0 && !ready.destroyed) {
-      batch.push(...ready.read());
+  let batch = [];
+  let dueMs = 0;
+  for await (const readings of results) {
+    batch.push(...readings);
+    if (batch.length >= FILES_A_BATCH || performance.now() >= dueMs) {
+      yield batch;
+      batch = [];
+      dueMs = performance.now() + BATCH_EVERY_MS;
     }
+  }
+  if (batch.length > 0) {
     yield batch;
   }
 }
