@@ -7,6 +7,7 @@ import { favoriteRoutes } from './fake/favorites';
 import { historyRoutes } from './fake/history';
 import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
+import { liveRoutes } from './fake/live';
 import { limitsStampOf, lockRoutes } from './fake/locks';
 import { markRoutes } from './fake/marks';
 import { musicRoutes } from './fake/music';
@@ -23,6 +24,7 @@ import { seedState } from './fake/seed';
 import { serverRoutes } from './fake/server';
 import { sourceRoutes } from './fake/sources';
 import { studioRoutes } from './fake/studio';
+import { subscriptionRoutes } from './fake/subscriptions';
 
 const RESOURCES = [
   serverRoutes,
@@ -45,6 +47,8 @@ const RESOURCES = [
   playbackRoutes,
   sourceRoutes,
   channelRoutes,
+  subscriptionRoutes,
+  liveRoutes,
 ];
 
 const toPattern = name => new RegExp(`^${name.replace(/:\w+/g, '([^/]+)')}$`);

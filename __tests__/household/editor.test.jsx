@@ -2,19 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
 import { OWNER_PIN } from '../../dev/fake/seed';
 import { makeSource } from '../../dev/fake/sources';
+import { makeSubscription } from '../../dev/fake/subscriptions';
 import { createFakeServer } from '../../dev/fakeServer';
 import { fill, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 
 const CARTOONS = makeSource({ path: '/media/Cartoons' });
-const STORIES = { id: randomUUID(), type: 'podcast', title: 'Bedtime Stories' };
+const STORIES = makeSubscription({ title: 'Bedtime Stories' });
 
 async function editSam(limits) {
   const server = createFakeServer({
     sources: [makeSource({ path: '/media/Thrillers' }), CARTOONS],
+    subscriptions: [STORIES],
   });
   const sam = Object.assign(server.state.profiles[1], limits);
-  server.route('GET /subscriptions', () => ({ items: [STORIES] }));
   await renderApp({ server, profile: null });
   await tap('Edit profiles');
   await fill('PIN', OWNER_PIN);

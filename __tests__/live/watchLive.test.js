@@ -11,12 +11,8 @@ const slotOf = (title, fromMinute, toMinute) => ({
   end: new Date(Date.now() + toMinute * MINUTE_MS).toISOString(),
 });
 
-const channelOf = (name, slots = []) => ({
-  ...makeItem({ kind: 'iptv', title: name }),
-  isLive: true,
-  name,
-  slots,
-});
+const channelOf = (title, slots) =>
+  makeItem({ kind: 'iptv', title, isLive: true, slots });
 
 const joinings = () => phone.server.requestsTo('POST /playback/:id');
 
@@ -25,14 +21,7 @@ async function tuneIn(prepare) {
     slotOf('News', -5, 1),
     slotOf('Film', 1, 90),
   ]);
-  const up = channelOf('Two');
-  phone.server.route('GET /iptv/channels/:id/airing', ({ params }) =>
-    params.id === up.id ? { channel: up, down: channel } : { channel, up },
-  );
-  phone.server.route('POST /playback/:id', () => {
-    const sessionId = `${joinings().length}`;
-    return { sessionId, url: `live/${sessionId}/live.m3u8`, isLive: true };
-  });
+  phone.server.state.items.push(channel, channelOf('Two'));
   prepare?.();
   const viewing = watchLive(phone.services, {
     ...channel,
@@ -69,13 +58,14 @@ test('a channel plays when its guide does not load', async () => {
 });
 
 test('channel up leaves one stream and joins the next of the same group', async () => {
-  const { tuner } = await tuneIn();
+  const { player, tuner } = await tuneIn();
+  const { sessionId } = player.state.get().stream;
   const { up } = tuner.get();
   tuner.tune(up);
   await settle();
-  expect(phone.server.requestsTo('DELETE /playback/sessions/1')).toHaveLength(
-    1,
-  );
+  expect(
+    phone.server.requestsTo(`DELETE /playback/sessions/${sessionId}`),
+  ).toHaveLength(1);
   expect(joinings()[1].line).toBe(`POST /playback/${up.id}`);
   const [asked] = phone.server.requestsTo(`GET /iptv/channels/${up.id}/airing`);
   expect(asked.query).toEqual({ group: 'News' });

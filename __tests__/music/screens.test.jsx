@@ -54,7 +54,6 @@ async function openNowPlaying() {
 async function openNowPlayingOf(fields) {
   const item = makeItem({ title: 'Harbour', ...fields });
   const phone = await openMusic([item]);
-  phone.server.route('GET /radio/:id/song', () => ({ title: 'Ada - Yew' }));
   await act(() => phone.services.music.play([item]));
   await tap(/^Now playing/);
   return phone;
@@ -177,7 +176,7 @@ test('a podcast skips by time', async () => {
 });
 
 test('radio shows Live and its song, with no seek bar', async () => {
-  await openNowPlayingOf({ kind: 'radio' });
+  await openNowPlayingOf({ kind: 'radio', song: 'Ada - Yew' });
   expect(screen.getByText('Live')).toBeOnTheScreen();
   expect(await screen.findByText('Ada - Yew')).toBeOnTheScreen();
   expect(screen.queryByRole('adjustable')).toBeNull();

@@ -18,7 +18,6 @@ async function openFromAway(element, state) {
     sources: [makeSource({ path: '/media/Movies' })],
     ...state,
   });
-  server.route('GET /subscriptions', () => ({ items: [] }));
   Object.assign(server.state.server, {
     remoteAccess: true,
     relayUrl: 'https://relay.test',

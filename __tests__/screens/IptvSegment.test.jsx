@@ -1,26 +1,24 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 
 const hoursOn = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
-const COAST = {
-  id: 'coast',
+const COAST = makeItem({
   kind: 'iptv',
   title: 'Coast',
-  name: 'Coast',
-  number: '1',
   slots: [
     { title: 'Tides', start: hoursOn(-1), end: hoursOn(1) },
     { title: 'Boats', start: hoursOn(1), end: hoursOn(2) },
   ],
-};
+});
 
 let server;
 
 beforeEach(async () => {
   server = createFakeServer();
-  server.route('GET /iptv/channels', () => ({ items: [COAST], total: 1 }));
+  server.state.items.push(COAST);
   await renderApp({ server });
   await tap('Library', 'tab');
   await tap('IPTV', 'tab');

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { pageOf } from '../../dev/fake/present';
 import { makeItem } from '../../dev/fake/seed';
 import { tap } from '../../test/app/gestures';
 import { renderDetail } from '../../test/app/renderDetail';
@@ -14,13 +13,7 @@ const episode = makeItem({
   durationSec: 1800,
 });
 
-const openShow = (show, child) =>
-  renderDetail([show, child], {
-    prepare: server =>
-      server.route('GET /items/:id/episodes', ({ query }) =>
-        pageOf(String(query.unplayed) === 'true' ? [] : [child], query),
-      ),
-  });
+const openShow = (show, child) => renderDetail([show, child]);
 
 test('an episode plays from its row, which then offers Pause', async () => {
   await openShow(podcast, episode);
@@ -45,7 +38,15 @@ test('a tap on an episode opens all of its show notes', async () => {
 });
 
 test('a listener with nothing unplayed is told so', async () => {
-  await openShow(podcast, episode);
+  await renderDetail([podcast, episode], {
+    prepare: ({ state }) =>
+      state.progress.push({
+        profileId: state.profiles[0].id,
+        itemId: episode.id,
+        positionSec: episode.durationSec,
+        finished: true,
+      }),
+  });
   await tap('Unplayed');
   expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
 });

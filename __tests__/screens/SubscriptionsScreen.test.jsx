@@ -1,35 +1,28 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { GUIDE_REFUSED } from '../../contract/subscriptions';
 import { refuse } from '../../dev/fake/refuse';
+import { makeSubscription } from '../../dev/fake/subscriptions';
 import { createFakeServer } from '../../dev/fakeServer';
 import SubscriptionsScreen from '../../src/screens/SubscriptionsScreen';
 import { fill, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { renderWithServices } from '../../test/app/renderWithServices';
 
-const SLACK_WATER = {
-  id: 'slack-water',
-  type: 'podcast',
+const SLACK_WATER = makeSubscription({
   title: 'Slack Water',
   itemCount: 212,
   refreshedAt: new Date(2024, 5, 4, 12).toISOString(),
+});
+
+const COAST_TV = {
+  type: 'iptv',
+  sourceUrl: 'example.org/list',
+  title: 'Coast TV',
+  samples: ['Harbour News'],
 };
 
-function serverWith(...items) {
-  const server = createFakeServer();
-  server.route('GET /subscriptions', () => ({ items: [...items] }));
-  server.route('DELETE /subscriptions/:id', () => items.pop());
-  server.route('POST /subscriptions/preview', ({ body }) => ({
-    ...body,
-    title: 'Coast TV',
-    samples: ['Harbour News'],
-  }));
-  server.route('POST /subscriptions', ({ body }) => {
-    items.push({ ...body, id: 'coast', title: 'Coast TV' });
-    return items.at(-1);
-  });
-  return server;
-}
+const serverWith = (...subscriptions) =>
+  createFakeServer({ subscriptions, feeds: [COAST_TV] });
 
 async function open(server = serverWith(), options) {
   await renderWithServices(<SubscriptionsScreen route={{}} />, {
@@ -99,10 +92,7 @@ test("a guide's refusal belongs to the guide's field", async () => {
 });
 
 test("the first search asks for the directory's address", async () => {
-  const server = await open();
-  let directory = { url: null };
-  server.route('GET /podcasts/directory', () => directory);
-  server.route('PUT /podcasts/directory', ({ body }) => (directory = body));
+  await open();
   await tap('Add a podcast');
   await fill('Directory address', 'example.org/search');
   await tap('Use this directory');

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { makeSource } from '../../dev/fake/sources';
+import { makeSubscription } from '../../dev/fake/subscriptions';
 import { createFakeServer } from '../../dev/fakeServer';
 import SourcesScreen from '../../src/screens/SourcesScreen';
 import SubscriptionsScreen from '../../src/screens/SubscriptionsScreen';
@@ -21,24 +22,12 @@ async function removeMovies(kept, { isSlow = false } = {}) {
 }
 
 async function openWithRemovedPodcast(options) {
-  const listed = [];
-  const removed = [
-    {
-      id: 'slack-water',
-      type: 'podcast',
-      title: 'Slack Water',
-      sourceUrl: 'https://example.org/feed',
-      itemCount: 212,
-      removedAt: new Date(),
-      kept: { items: 212 },
-    },
-  ];
-  const server = createFakeServer();
-  server.route('GET /subscriptions', () => ({ items: [...listed] }));
-  server.route('GET /removed-subscriptions', () => [...removed]);
-  server.route('POST /removed-subscriptions/:id/restore', () => {
-    listed.push(removed.pop());
+  const removed = makeSubscription({
+    title: 'Slack Water',
+    itemCount: 212,
+    removedAt: new Date().toISOString(),
   });
+  const server = createFakeServer({ removedSubscriptions: [removed] });
   await renderWithServices(<SubscriptionsScreen route={{}} />, {
     server,
     ...options,

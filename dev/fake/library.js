@@ -51,7 +51,9 @@ export function libraryRoutes({ route, state }) {
 
   route('GET /home', ({ profile }) => {
     const items = itemsFor(profile);
-    const recent = items.filter(item => !item.seriesId && !item.albumId);
+    const recent = items.filter(
+      item => !item.seriesId && !item.albumId && !item.isLive,
+    );
     return {
       hasSources: items.length > 0,
       featured: recent[0] ? { ...recent[0], reason: 'Just added' } : null,

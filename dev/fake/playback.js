@@ -36,6 +36,15 @@ export function tracksOf(item, request) {
   };
 }
 
+const liveStream = sessionId => ({
+  sessionId,
+  url: `live/${sessionId}/live.m3u8`,
+  isLive: true,
+  durationSec: 0,
+  audioTracks: [],
+  subtitleTracks: [],
+});
+
 /**
  * Every video is 1080p and plays as it is. A test may give an item
  * `originalBlockedBy`, `audioTracks`, `chapters`, and `cues` on its subtitles.
@@ -46,6 +55,9 @@ export function playbackRoutes({ route, state }) {
     const { durationSec, introStartSec, introEndSec, creditsStartSec } = item;
     const rung = chooseRung(item, body);
     const sessionId = randomUUID();
+    if (item.isLive) {
+      return { ...rung, ...liveStream(sessionId) };
+    }
     const name = rung.method === 'direct' ? 'original.mp4' : 'master.m3u8';
     return {
       sessionId,

@@ -108,6 +108,10 @@ export function seedState() {
     items: [...makeMovies(), ...makeSeries(), ...makeAlbum()],
     folders: ['/', '/media', '/media/Movies', '/media/TV', '/backup'],
     sources: [],
+    feeds: [],
+    subscriptions: [],
+    removedSubscriptions: [],
+    podcastDirectory: { url: null },
     progress: [],
     marks: {},
   };

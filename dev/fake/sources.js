@@ -14,7 +14,7 @@ const AT_REST = {
   filesRead: 0,
 };
 const BEGUN = { ...AT_REST, isIndexing: true };
-const NOTHING_KEPT = {
+export const NOTHING_KEPT = {
   items: 0,
   played: 0,
   favorites: 0,

@@ -1,4 +1,5 @@
 import { after, before, describe } from 'node:test';
+import { waitFor } from '../../server/test/support/waitFor';
 import { startFake, startReal } from './starters';
 
 export const OWNER_PIN = '2468';
@@ -73,6 +74,21 @@ export async function moveIn(server) {
     };
   }
 
+  /** Resolves to the first TV channel. The real server reads a guide in the background. */
+  const untilGuideIsRead = () =>
+    waitFor(async () => {
+      const [channel] = (await owner.ask('GET /iptv/channels')).items;
+      return channel.slots.length > 0 && channel;
+    });
+
+  /** Plays a station, since only then is its song known, and resolves to the title. */
+  async function untilSongIsNamed({ id }) {
+    await owner.ask(`POST /playback/${id}`, {});
+    return waitFor(
+      async () => (await owner.ask(`GET /radio/${id}/song`)).title,
+    );
+  }
+
   return {
     server,
     stranger,
@@ -81,6 +97,8 @@ export async function moveIn(server) {
     pairPhone,
     addViewer,
     addFiles,
+    untilGuideIsRead,
+    untilSongIsNamed,
   };
 }
 

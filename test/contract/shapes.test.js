@@ -38,6 +38,43 @@ const callsAbout = ({
   'POST /channels/preview': { body: {} },
 });
 
+/** Subscribes to every feed, and gives what their routes are asked. */
+async function callsAboutFeeds(home) {
+  const { ask } = home.owner;
+  const { podcast, radio, iptv, directoryUrl } =
+    await home.server.publishFeeds();
+  const firstOf = async kind =>
+    (await ask(`GET /library?kind=${kind}`)).items[0];
+
+  await ask('PUT /podcasts/directory', { url: directoryUrl });
+  const { id } = await ask('POST /subscriptions', podcast);
+  await ask('POST /subscriptions', radio);
+  await ask('POST /subscriptions', iptv);
+  const show = await firstOf('podcast');
+  const channel = await home.untilGuideIsRead();
+  const station = await firstOf('radio');
+  await home.untilSongIsNamed(station);
+
+  return {
+    'GET /items/:id/episodes': { id: show.id },
+    'GET /iptv/channels/:id/airing': { id: channel.id },
+    'GET /iptv/channels/:id/guide': { id: channel.id },
+    'GET /radio/:id/song': { id: station.id },
+    'POST /playback/:liveId': { id: channel.id, body: {} },
+    'POST /subscriptions/preview': { body: podcast },
+    'POST /subscriptions/:id/refresh': { id },
+    // These three are asked in this order, so that the list has an entry.
+    'DELETE /subscriptions/:id': { id },
+    'GET /removed-subscriptions': {},
+    'POST /removed-subscriptions/:id/restore': { id },
+    'POST /subscriptions': { body: podcast },
+    'POST /podcasts/directory/subscriptions': {
+      body: { feedUrl: podcast.sourceUrl },
+    },
+    'GET /podcasts/directory/search': { query: 'q=slack' },
+  };
+}
+
 // These two are not JSON at a plain address, and clips need a Studio server.
 const LEFT_OUT = /^GET \/(throughput|subtitles|clips)/;
 
@@ -68,7 +105,7 @@ async function furnish(start) {
   });
   await ask('POST /history', { itemId: drama.id, playedAt: now });
   await ask(`PUT /favorites/${drama.id}`);
-  const calls = callsAbout({
+  const libraryCalls = callsAbout({
     film,
     song,
     artist,
@@ -84,10 +121,11 @@ async function furnish(start) {
     invitation: await ask('POST /pairing-codes', { label: 'Grandma' }),
     stream: await ask(`POST /playback/${film.id}`, { device: { video: [] } }),
   });
+  const calls = { ...libraryCalls, ...(await callsAboutFeeds(home)) };
 
   function answerTo(name) {
     const { id = film.id, query = '', body } = calls[name] ?? {};
-    return ask(`${name.replace(':id', id)}?${query}`, body);
+    return ask(`${name.replace(/:\w+/, id)}?${query}`, body);
   }
   return { ...home.server, calls, answerTo };
 }
@@ -128,11 +166,12 @@ test('every route of the fake is a real one, for the same callers', async () => 
 });
 
 test('the fake answers with no field that the real server leaves out', async () => {
-  const reads = (await fake.listRoutes())
+  const plainReads = (await fake.listRoutes())
     .map(({ name }) => name)
-    .filter(name => name.startsWith('GET') && !LEFT_OUT.test(name));
+    .filter(name => name.startsWith('GET') && !LEFT_OUT.test(name))
+    .filter(name => !fake.calls[name]);
   const invented = [];
-  for (const name of new Set([...reads, ...Object.keys(fake.calls)])) {
+  for (const name of [...plainReads, ...Object.keys(fake.calls)]) {
     const fieldsOn = async server =>
       fieldsOf(await server.answerTo(name), `${name} `);
     invented.push(...onlyIn(await fieldsOn(fake), await fieldsOn(real)));

@@ -1,5 +1,6 @@
-// Each gives `{ send, addItems, addFiles, listRoutes, stop }`. `addItems` makes rows
-// that stand for no file, and `addFiles` one film and one song that really play.
+// Each gives `{ send, addItems, addFiles, publishFeeds, listRoutes, stop }`.
+// `addItems` makes rows that stand for no file, and `addFiles` one film and one
+// song that really play. `publishFeeds` is described in feeds.js.
 import { join } from 'node:path';
 import { makeItem } from '../../dev/fake/seed';
 import { makeSource } from '../../dev/fake/sources';
@@ -12,8 +13,10 @@ import {
 } from '../../server/test/support/media';
 import { scratchFolder } from '../../server/test/support/scratch';
 import { seedItems } from '../../server/test/support/seedItems';
+import { startSite } from '../../server/test/support/site';
 import { startNewServer } from '../../server/test/support/testServer';
 import { waitFor } from '../../server/test/support/waitFor';
+import { publishFakeFeeds, publishRealFeeds } from './feeds';
 
 function fakeFiles() {
   const artist = 'The Eaves';
@@ -78,6 +81,7 @@ export async function startFake() {
       fake.state.items.push(...fakeFiles());
       fake.state.sources.push(makeSource({ path: '/media/Movies' }));
     },
+    publishFeeds: async () => publishFakeFeeds(fake.state),
     listRoutes: async () => fake.routes,
     stop() {},
   };
@@ -85,6 +89,7 @@ export async function startFake() {
 
 export async function startReal() {
   const real = await startNewServer();
+  const site = await startSite();
   return {
     async send({ method, address, headers, body }) {
       const response = await fetch(new URL(address, real.url), {
@@ -104,8 +109,9 @@ export async function startReal() {
         async () => (await owner.ask('GET /scan')).state === 'idle',
       );
     },
+    publishFeeds: () => publishRealFeeds(site),
     listRoutes: () => documentedRoutes(real),
     url: real.url,
-    stop: () => real.stop(),
+    stop: () => real.stop().finally(site.stop),
   };
 }
