@@ -23,21 +23,26 @@ import { chooseProfile, startStage } from './support/stage';
 
 // Further in than a player buffers.
 const LATER_SEC = 1200;
+// A film for each test, so that none finds another's progress.
+const FILMS = ['Far Shore', 'Long Crossing', 'Way Back'];
 
 let stage;
 let relay;
 let page;
 
 before(async () => {
-  const film = await makeMedia(
-    path.join(scratchFolder(), 'Far Shore.avi'),
-    '-f lavfi -i testsrc2=s=160x90:r=2:d=1800 -c:v mpeg4',
-  );
+  const movies = scratchFolder();
+  for (const title of FILMS) {
+    await makeMedia(
+      path.join(movies, `${title}.avi`),
+      '-f lavfi -i testsrc2=s=160x90:r=2:d=1800 -c:v mpeg4',
+    );
+  }
   stage = await startStage();
   relay = await startRelayProcess({
     RELAY_HOMES: await remoteIdOfServer(stage.server),
   });
-  await addSource(stage.server.owner, 'movies', path.dirname(film));
+  await addSource(stage.server.owner, 'movies', movies);
 });
 afterEach(async () => {
   await stage.closeApps();
@@ -78,25 +83,42 @@ async function untilInThroughRelay() {
   await page.getByText('Connected through your relay').waitFor();
 }
 
-test('a film plays through the relay, plays on after it restarts, and moves back home', async () => {
+/** Resolves once the picture moves, and a piece of it has come through the relay. */
+async function playFromAway(title) {
   await goAway(stage.server, relay.url);
   page = await stage.openApp();
   await leaveHome();
-  await openDetail(page, 'Far Shore');
+  await openDetail(page, title);
   await Promise.all([segmentFrom(relay.url), pressPlay(page)]);
+}
 
+test('a film plays through the relay', async () => {
+  await playFromAway('Far Shore');
+});
+
+test('a film plays on from its place after the relay restarts', async () => {
+  await playFromAway('Long Crossing');
   await pause(page);
   await relay.switchOff('SIGKILL');
   await seekTo(page, LATER_SEC);
   await resume(page);
   await page.getByText(/Reconnecting/).waitFor();
   await relay.switchOn();
+
   const resumedSec = await untilDecoding(page, LATER_SEC - 30);
   assert.ok(resumedSec < LATER_SEC + 30, `It resumed at ${resumedSec} s`);
+});
+
+test('a film moves from the relay to the home network, and keeps its place', async () => {
+  await playFromAway('Way Back');
+  await pause(page);
+  await seekTo(page, LATER_SEC);
+  await resume(page);
+  const awaySec = await untilDecoding(page, LATER_SEC - 30);
 
   await Promise.all([segmentFrom(stage.server.url), comeHome()]);
-  const homeSec = await untilDecoding(page, resumedSec);
-  assert.ok(homeSec < resumedSec + 120, `It went on at ${homeSec} s`);
+  const homeSec = await untilDecoding(page, awaySec);
+  assert.ok(homeSec < awaySec + 120, `It went on at ${homeSec} s`);
 });
 
 test('the owner turns remote access on in Settings, and then leaves home', async () => {
@@ -110,13 +132,22 @@ test('the owner turns remote access on in Settings, and then leaves home', async
   await page.getByText('Connected through your relay').waitFor();
 });
 
-test("a phone that is away pairs with the relay's address and a code, and later finds home", async () => {
+async function pairFromAwayWithCode() {
   await goAway(stage.server, relay.url);
   const { body } = await stage.server.owner.post('/pairing-codes');
   await installAway();
   await button(page, 'Use a pairing code').click();
   await page.getByLabel('Server address').fill(new URL(relay.url).host);
   await page.locator('input').last().fill(body.code);
+}
+
+test("a phone that is away pairs with the relay's address and a code", async () => {
+  await pairFromAwayWithCode();
+  await untilInThroughRelay();
+});
+
+test('a phone that paired from away finds the server once it is home', async () => {
+  await pairFromAwayWithCode();
   await untilInThroughRelay();
   await comeHome();
   await page.getByText('Connected at home').waitFor();
