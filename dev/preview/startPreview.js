@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import { build, createServer, preview } from 'vite';
+import { createServer } from 'vite';
 import { projectPath } from '../../server/src/core/projectPath';
 import { createViteConfig } from './viteConfig';
 
@@ -34,32 +34,5 @@ export async function startPreview({ host = LOOPBACK, port, serverUrl }) {
       server.close();
       server.closeAllConnections();
     },
-  };
-}
-
-/** Bundles the app into `outDir`. One build serves any server. */
-export async function buildPreview({ outDir }) {
-  await build({
-    ...createViteConfig(),
-    build: {
-      outDir,
-      emptyOutDir: true,
-      target: 'esnext',
-      minify: false,
-      reportCompressedSize: false,
-    },
-  });
-}
-
-/** Serves a build on loopback, for the server at `serverUrl`. */
-export async function servePreview({ outDir, port = 0, serverUrl }) {
-  const server = await preview({
-    ...createViteConfig({ serverUrl }),
-    build: { outDir },
-    preview: { host: LOOPBACK, port, strictPort: true },
-  });
-  return {
-    url: `http://${LOOPBACK}:${server.httpServer.address().port}`,
-    close: () => server.close(),
   };
 }

@@ -70,6 +70,5 @@ function serverAddress(serverUrl = null) {
   return {
     name: 'porchlight:server-address',
     configureServer: addRoute,
-    configurePreviewServer: addRoute,
   };
 }

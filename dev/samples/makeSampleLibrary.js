@@ -17,15 +17,16 @@ const SOURCES = [
   { type: 'studio', folder: 'Camera cards', plan: planClips },
 ];
 
-/**
- * Makes whatever `dir` lacks of the sample library, and resolves to its source
- * folders, `[{ type, path }]`.
- */
-export async function makeSampleLibrary(dir) {
-  const files = SOURCES.flatMap(({ folder, plan }) => inFolder(folder, plan()));
-  await writeMissingFiles(dir, files);
-  return SOURCES.map(({ type, folder }) => ({
+/** The library's source folders, as `[{ type, path }]`. */
+export const sampleSourcesIn = dir =>
+  SOURCES.map(({ type, folder }) => ({
     type,
     path: path.resolve(dir, folder),
   }));
+
+/** Makes whatever `dir` lacks of the sample library, and resolves to its source folders. */
+export async function makeSampleLibrary(dir) {
+  const files = SOURCES.flatMap(({ folder, plan }) => inFolder(folder, plan()));
+  await writeMissingFiles(dir, files);
+  return sampleSourcesIn(dir);
 }

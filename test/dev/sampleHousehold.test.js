@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, mock, test } from 'node:test';
 import { startFeeds } from '../../dev/feeds/startFeeds';
-import {
-  FEEDS_DIR,
-  moveSampleHouseholdIn,
-  SAMPLE_LIBRARY_DIR,
-} from '../../dev/sampleHousehold';
-import { makeSampleLibrary } from '../../dev/samples/makeSampleLibrary';
+import { FEEDS_DIR, moveSampleHouseholdIn } from '../../dev/sampleHousehold';
 import { ChannelsService } from '../../server/src/channels/channels.service';
 import { SourceError } from '../../server/src/fetching/sourceError';
 import { Broadcast } from '../../server/src/live/broadcast';
@@ -14,6 +9,7 @@ import { PlaylistsService } from '../../server/src/playlists/playlists.service';
 import { ProfilesService } from '../../server/src/profiles/profiles.service';
 import { SourcesService } from '../../server/src/sources/sources.service';
 import { startNewServer } from '../../server/test/support/testServer';
+import { sharedSampleLibrary } from './sharedSampleLibrary';
 
 // The tests follow one server through its starts, in this order.
 describe('moving the sample household in', () => {
@@ -39,7 +35,7 @@ describe('moving the sample household in', () => {
   }
 
   before(async () => {
-    sampleSources = await makeSampleLibrary(SAMPLE_LIBRARY_DIR);
+    sampleSources = await sharedSampleLibrary();
     feeds = await startFeeds({ port: 0, dataDir: FEEDS_DIR });
     server = await startNewServer(feeds.settings);
     await cutShortAt(ProfilesService, 'create');

@@ -6,6 +6,9 @@ import once from 'lodash/once';
 import { scratchFolder } from './scratch';
 import { waitFor } from './waitFor';
 
+// The sample library takes minutes on a slow computer.
+const LONGEST_FILL_MS = 20 * 60_000;
+
 const sharedFolder = once(() => process.env.TEST_RUN_FOLDER ?? scratchFolder());
 
 /** Only one process can make a folder, so making it claims the work. */
@@ -31,7 +34,9 @@ export async function madeOnce(recipe, fill) {
   const unfinished = path.join(claimed, 'unfinished');
   const finished = path.join(claimed, 'finished');
 
-  await waitFor(() => existsSync(finished) || claim(claimed));
+  await waitFor(() => existsSync(finished) || claim(claimed), {
+    timeoutMs: LONGEST_FILL_MS,
+  });
   if (existsSync(finished)) {
     return finished;
   }

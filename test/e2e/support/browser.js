@@ -3,6 +3,8 @@ import { chromium } from 'playwright-core';
 import which from 'which';
 
 const NAMES = [
+  // This build of Chromium draws no window around a page, which halves its cost.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

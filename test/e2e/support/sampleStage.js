@@ -1,16 +1,12 @@
 import { startFeeds } from '../../../dev/feeds/startFeeds';
-import {
-  FEEDS_DIR,
-  moveSampleHouseholdIn,
-  SAMPLE_LIBRARY_DIR,
-} from '../../../dev/sampleHousehold';
-import { makeSampleLibrary } from '../../../dev/samples/makeSampleLibrary';
+import { FEEDS_DIR, moveSampleHouseholdIn } from '../../../dev/sampleHousehold';
 import { startNewServer } from '../../../server/test/support/testServer';
+import { sharedSampleLibrary } from '../../dev/sharedSampleLibrary';
 import { startStage } from './stage';
 
 /** `{ stage, stop }` with the sample household, its library and its feeds. */
 export async function startSampleStage() {
-  const sampleSources = await makeSampleLibrary(SAMPLE_LIBRARY_DIR);
+  const sampleSources = await sharedSampleLibrary();
   const feeds = await startFeeds({ port: 0, dataDir: FEEDS_DIR });
   const stage = await startStage({
     start: settings => startNewServer({ ...settings, ...feeds.settings }),

@@ -1,11 +1,10 @@
-import { buildPreview, servePreview } from '../../../dev/preview/startPreview';
 import { PairingService } from '../../../server/src/pairing/pairing.service';
-import { scratchFolder } from '../../../server/test/support/scratch';
 import {
   OWNER_PIN,
   startTestServer,
 } from '../../../server/test/support/testServer';
 import { closePages, launchBrowser, openPage, PHONE } from './browser';
+import { servePreview } from './servePreview';
 
 const OWNER = { name: 'Owner', pin: OWNER_PIN };
 
@@ -42,7 +41,7 @@ class Stage {
 
   async stop() {
     await this.browser.close();
-    await this.preview.close();
+    this.preview.close();
     await this.server.stop();
   }
 }
@@ -58,10 +57,8 @@ export async function chooseProfile(page, { name, pin } = OWNER) {
 
 export async function startStage({ start = startTestServer } = {}) {
   const trustedOrigins = [];
-  const outDir = scratchFolder();
-  await buildPreview({ outDir });
   const server = await start({ trustedOrigins });
-  const preview = await servePreview({ outDir, serverUrl: server.url });
+  const preview = await servePreview(server.url);
   trustedOrigins.push(preview.url);
   return new Stage(server, preview, await launchBrowser());
 }
