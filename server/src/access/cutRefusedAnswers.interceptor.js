@@ -5,7 +5,7 @@ import { OpenAnswersService } from './openAnswers.service';
 
 @Injectable()
 @Dependencies(OpenAnswersService, LimitsStampInterceptor)
-class CutRefusedAnswersInterceptor {
+export class CutRefusedAnswersInterceptor {
   constructor(openAnswers, limitsStamp) {
     this.openAnswers = openAnswers;
     this.limitsStamp = limitsStamp;

@@ -7,17 +7,6 @@ import { projectPath } from '../core/projectPath';
 // Node resolves to the package's node/ folder; the browser's files are above it.
 const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
 
-/** What the page imports from /contract/. Unbundled, these can import only each other. */
-export const CONTRACT_MODULES = [
-  'kinds',
-  'wording/describeDevice',
-  'wording/describeRemoval',
-  'wording/describeSource',
-  'wording/formatBytes',
-  'wording/formatText',
-  'wording/subscriptionTypes',
-];
-
 const cssOf = colors =>
   Object.entries(colors)
     .map(([name, color]) => `--${kebabCase(name)}: ${color};`)
@@ -35,11 +24,13 @@ export function pageFiles() {
   router.get('/styles/colors.css', (request, response) =>
     response.type('css').send(COLORS_CSS),
   );
-  for (const name of CONTRACT_MODULES) {
-    router.get(`/contract/${name}`, (request, response) =>
-      response.sendFile(`contract/${name}.js`, { root: projectPath() }),
-    );
-  }
+  router.get('/contract/kinds', (request, response) =>
+    response.sendFile('contract/kinds.js', { root: projectPath() }),
+  );
+  router.use(
+    '/contract/wording',
+    express.static(projectPath('contract/wording'), { extensions: ['js'] }),
+  );
   router.use('/fonts', express.static(projectPath('assets/fonts')));
   router.use('/lit-html', express.static(LIT_HTML));
   router.use(express.static(projectPath('server/src/console/page')));

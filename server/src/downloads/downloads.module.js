@@ -31,6 +31,5 @@ import { PreparedFilesService } from './preparing/preparedFiles.service';
     PreparedFilesService,
     PreparedRepository,
   ],
-  exports: [DownloadsService],
 })
 export class DownloadsModule {}

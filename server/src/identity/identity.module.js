@@ -1,4 +1,4 @@
-import { Dependencies, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { RemoteModule } from '../remote/remote.module';
 import { IdentityController } from './identity.controller';
 import { IdentityRepository } from './identity.repository';
@@ -10,13 +10,4 @@ import { IdentityService } from './identity.service';
   providers: [IdentityRepository, IdentityService],
   exports: [IdentityService],
 })
-@Dependencies(IdentityService)
-export class IdentityModule {
-  constructor(identity) {
-    this.identity = identity;
-  }
-
-  onModuleInit() {
-    return this.identity.startUp();
-  }
-}
+export class IdentityModule {}

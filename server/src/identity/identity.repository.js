@@ -1,3 +1,4 @@
+import os from 'node:os';
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
@@ -9,7 +10,9 @@ export class IdentityRepository {
     this.db = db;
   }
 
-  createOnce(name) {
+  /** A new server is named after its computer. */
+  onModuleInit() {
+    const [name] = os.hostname().split('.');
     return this.db.run(sql`
       insert into server_settings (name) values (${name}) on conflict do nothing`);
   }

@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import os from 'node:os';
 import { Dependencies, ForbiddenException, Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import isEmpty from 'lodash/isEmpty';
@@ -34,10 +33,6 @@ export class IdentityService {
     this.config = config;
     this.remote = remote;
     this.adapterHost = adapterHost;
-  }
-
-  async startUp() {
-    await this.repository.createOnce(os.hostname().split('.')[0]);
   }
 
   async describeToAnyone() {

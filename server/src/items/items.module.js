@@ -19,6 +19,6 @@ import { SummariesRepository } from './summaries.repository';
     ItemSummariesService,
     ItemsService,
   ],
-  exports: [ItemMediaService, ItemSummariesService, ItemsService],
+  exports: [ItemMediaService, ItemSummariesService],
 })
 export class ItemsModule {}

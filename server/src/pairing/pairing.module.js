@@ -23,6 +23,5 @@ import { PairingService } from './pairing.service';
     PairingRepository,
     PairingService,
   ],
-  exports: [PairingService],
 })
 export class PairingModule {}

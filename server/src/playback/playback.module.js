@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { EnrichModule } from '../enrich/enrich.module';
-import { IntrosModule } from '../intros/intros.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { PreviewsModule } from '../previews/previews.module';
@@ -17,7 +16,6 @@ import { ViewingAidsService } from './viewingAids.service';
 @Module({
   imports: [
     EnrichModule,
-    IntrosModule,
     LocationsModule,
     MediaModule,
     PreviewsModule,

@@ -7,6 +7,6 @@ import { ProfileSessionsService } from './profileSessions.service';
 @Module({
   controllers: [ProfilesController],
   providers: [ProfilesRepository, ProfilesService, ProfileSessionsService],
-  exports: [ProfilesService, ProfileSessionsService],
+  exports: [ProfilesService],
 })
 export class ProfilesModule {}

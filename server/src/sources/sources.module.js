@@ -26,11 +26,6 @@ import { SourcesService } from './sources.service';
     SourcesService,
     UploadsService,
   ],
-  exports: [
-    FoldersService,
-    OverlapsService,
-    RemovedSourcesService,
-    SourcesService,
-  ],
+  exports: [FoldersService, OverlapsService],
 })
 export class SourcesModule {}

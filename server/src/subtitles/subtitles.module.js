@@ -18,6 +18,6 @@ import { SubtitleTracksService } from './subtitleTracks.service';
     SubtitlesService,
     SubtitleTracksService,
   ],
-  exports: [SubtitlesService, SubtitleTracksService],
+  exports: [SubtitleTracksService],
 })
 export class SubtitlesModule {}

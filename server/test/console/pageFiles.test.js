@@ -3,8 +3,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import difference from 'lodash/difference';
-import { CONTRACT_MODULES } from '../../src/console/pageFiles';
 import { projectPath } from '../../src/core/projectPath';
+
+const CONTRACT_MODULES = [
+  'kinds',
+  ...fs
+    .readdirSync(projectPath('contract/wording'))
+    .map(file => `wording/${path.basename(file, '.js')}`),
+];
 
 function importsOf(name) {
   const text = fs.readFileSync(projectPath(`contract/${name}.js`), 'utf8');
