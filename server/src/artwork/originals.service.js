@@ -1,4 +1,5 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import { Registry } from '../core/registry';
 import { shortHash } from '../core/shortHash';
 import { LocationsService } from '../locations/locations.service';
 import { FileMissingError, OnlineOnlyError } from '../locations/sourceLocation';
@@ -39,7 +40,7 @@ async function readCover(location, { path, revision }) {
   UploadsService,
 )
 export class OriginalsService {
-  #readerByOrigin = new Map();
+  #readerByOrigin = new Registry();
 
   constructor(repository, locations, media, frames, images, uploads) {
     this.repository = repository;

@@ -12,9 +12,7 @@ import { KEY_FILE, Keys } from '../core/keys';
 import { createLog } from '../core/log';
 import { databaseSetupError, listMigrations, migrate } from '../core/migrate';
 import { exitWith, SetupError } from '../core/setupError';
-import { LoginsService } from '../locations/logins.service';
-import { PlainRowsRepository } from '../subscriptions/sealing/plainRows.repository';
-import { SealedAddressesService } from '../subscriptions/sealing/sealedAddresses.service';
+import { sealPlainRows } from '../subscriptions/sealing/sealPlainRows';
 import { unpack } from './archive';
 import { copyDataFiles, inWorkFolder } from './dataFiles';
 import { TablesRepository } from './tables.repository';
@@ -113,10 +111,7 @@ export async function restoreInto(parts, manifest, folder) {
     tables.map(table => ({ ...table, file: path.join(folder, table.file) })),
   );
   await migrate(database, log);
-  const addresses = new SealedAddressesService(
-    new LoginsService(new Keys(config)),
-  );
-  await new PlainRowsRepository(database, addresses).sealAll();
+  await sealPlainRows(database, new Keys(config));
 }
 
 /** Restores `file` into the database and data folder of `settings`: `{ serverName, madeAt }`. */

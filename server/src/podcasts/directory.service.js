@@ -11,7 +11,6 @@ import { targetOf, typedBy } from '../fetching/targets';
 import { webUrl } from '../fetching/webUrl';
 import { cleanLine } from '../reading/text';
 import { WebPicturesService } from '../subscriptions/webPictures.service';
-import { SubscriptionsRepository } from '../subscriptions/subscriptions.repository';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service';
 import { DirectoryRepository } from './directory.repository';
 
@@ -52,15 +51,13 @@ const sourceOf = ({ url, isFromHome }) =>
 @Injectable()
 @Dependencies(
   DirectoryRepository,
-  SubscriptionsRepository,
   SubscriptionsService,
   FetcherService,
   WebPicturesService,
 )
 export class DirectoryService {
-  constructor(repository, stored, subscriptions, fetcher, pictures) {
+  constructor(repository, subscriptions, fetcher, pictures) {
     this.repository = repository;
-    this.stored = stored;
     this.subscriptions = subscriptions;
     this.fetcher = fetcher;
     this.pictures = pictures;
@@ -123,9 +120,6 @@ export class DirectoryService {
 
   async #present(source, result) {
     const feedUrl = webUrl(result.feedUrl);
-    const known = await this.stored.findKnownAs('podcast', [
-      identityOf(feedUrl),
-    ]);
     return {
       feedUrl: feedUrl.href,
       title:
@@ -135,7 +129,9 @@ export class DirectoryService {
         source,
         result.artworkUrl600 ?? result.artworkUrl100,
       ),
-      isSubscribed: known !== null,
+      isSubscribed: await this.subscriptions.has('podcast', [
+        identityOf(feedUrl),
+      ]),
     };
   }
 }

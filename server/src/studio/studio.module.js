@@ -6,7 +6,6 @@ import { ImagesModule } from '../images/images.module';
 import { ItemsModule } from '../items/items.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
-import { MediaRepository } from '../media/media.repository';
 import { ClipDevelopingService } from './clipDeveloping.service';
 import { ClipPlaybackService } from './clipPlayback.service';
 import { ClipsController } from './clips.controller';
@@ -34,7 +33,6 @@ import { ProxiesService } from './proxies.service';
     ClipsService,
     DecodersService,
     DeveloperService,
-    MediaRepository,
     ProxiesService,
   ],
 })

@@ -52,15 +52,16 @@ export class SubscriptionsService {
     this.log = log;
   }
 
+  /** Whether the household subscribes to something that has one of these identities. */
+  async has(type, identities) {
+    return (await this.repository.findKnownAs(type, identities)) !== null;
+  }
+
   /** What adding would bring. It stores nothing. */
   async preview(caller, fields) {
     const { source, reading } = await this.#read(caller, fields, {
       isPreview: true,
     });
-    const known = await this.repository.findKnownAs(
-      source.type,
-      source.identities,
-    );
     return {
       type: source.type,
       title: source.title,
@@ -68,7 +69,7 @@ export class SubscriptionsService {
       description: reading.description ?? null,
       samples: reading.samples?.slice(0, PREVIEW_SAMPLES) ?? [],
       artworkUrl: await this.pictures.inline(source, reading.pictureUrl),
-      isSubscribed: known !== null,
+      isSubscribed: await this.has(source.type, source.identities),
     };
   }
 
