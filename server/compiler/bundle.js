@@ -41,6 +41,10 @@ async function bundle(programs, dir, { unbundled = [], sourcemap } = {}) {
       cleanDir: true,
       format: 'cjs',
       strictExecutionOrder: true,
+      // A process keeps its code's text in memory, and one letter outside
+      // Latin-1 would double a file's size there.
+      charset: 'ascii',
+      comments: false,
       sourcemap,
       sourcemapExcludeSources: true,
     },
