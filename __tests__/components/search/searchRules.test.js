@@ -1,4 +1,5 @@
 import {
+  searchAmong,
   splitByMatch,
   withRecentSearch,
 } from '../../../src/components/search/searchRules';
@@ -14,6 +15,29 @@ test.each([
   ['Harbour Lights', '(.*', []],
 ])('in %p, a search for %p highlights %p', (text, query, words) => {
   expect(matchesIn(text, query)).toEqual(words);
+});
+
+describe('with no server to ask', () => {
+  const titlesFound = (items, query) =>
+    searchAmong(items, { query, field: 'all' })
+      .flatMap(group => group.items)
+      .map(item => item.title);
+
+  test.each([
+    ['sondre', 'Søndre'],
+    ['strasse', 'Straße'],
+    ['spiderman', 'Spider-Man'],
+    ['spider man', 'Spider-Man'],
+    ['keepers', 'The Keeper’s Lamp'],
+  ])('a search for %p finds %p', (query, title) => {
+    const items = [{ title }, { title: 'Harbour Lights' }];
+    expect(titlesFound(items, query)).toEqual([title]);
+  });
+
+  test('the end of one genre and the start of the next make no word', () => {
+    const items = [{ title: 'Up', genres: ['Drama', 'Comedy'] }];
+    expect(titlesFound(items, 'mac')).toEqual([]);
+  });
 });
 
 test('highlighting loses none of the text', () => {

@@ -1,11 +1,7 @@
-import deburr from 'lodash/deburr';
+import { foldText } from '../../../contract/foldText';
 
-// Accents, and the optional vowel marks of Hebrew and Arabic. The marks of other
-// scripts are part of the spelling.
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
 const UNSPACED_RUN =
   /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
-const PLAIN_TEXT = /^[ -~\n]*$/;
 const PLAIN_WORD = /^[a-z\d]+$/;
 const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
@@ -17,15 +13,6 @@ const shorten = word =>
   word.length > MAX_WORD_LENGTH
     ? [...word].slice(0, MAX_WORD_LENGTH).join('')
     : word;
-
-/** Text without case or accents: "Søndre Måkekor" gives "sondre makekor". */
-function fold(text) {
-  if (PLAIN_TEXT.test(text)) {
-    return text.toLowerCase();
-  }
-  const bare = text.normalize('NFKD').toLowerCase().replace(OPTIONAL_MARKS, '');
-  return deburr(bare).replaceAll('ς', 'σ').normalize('NFC');
-}
 
 export const isUnspaced = word => UNSPACED_RUN.test(word);
 
@@ -55,7 +42,7 @@ function readChunk(chunk) {
 
 /** What stands between a text's spaces, as `[{ parts, joined }]`. */
 export const chunksOf = text =>
-  fold(text)
+  foldText(text)
     .split(/\s+/)
     .map(readChunk)
     .filter(chunk => chunk.joined);
@@ -63,7 +50,7 @@ export const chunksOf = text =>
 /** Every word that a text can be found by. */
 export function wordsOf(text) {
   const words = [];
-  for (const chunk of fold(text).split(/\s+/)) {
+  for (const chunk of foldText(text).split(/\s+/)) {
     if (PLAIN_WORD.test(chunk)) {
       words.push(shorten(chunk));
       continue;
@@ -79,7 +66,7 @@ export function wordsOf(text) {
 
 /** A whole name as one word. A name such as "÷" keeps its symbols. */
 export function squash(name) {
-  const folded = fold(name);
+  const folded = foldText(name);
   return shorten(
     (folded.match(LETTER_RUNS) ?? folded.match(SYMBOLS) ?? []).join(''),
   );

@@ -1,8 +1,11 @@
+import { foldText } from '../../../contract/foldText';
 import { inLinesOf } from '../../utils/inLinesOf';
 
 const RECENT_SEARCH_COUNT = 10;
 const LINES_BESIDE_OTHERS = 4;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu;
+const APOSTROPHES = /['’]/g;
+const PUNCTUATION = /[^\p{L}\p{N}\p{M}\s]/gu;
 
 export const FIRST_RESULT_COUNT = 20;
 
@@ -27,21 +30,22 @@ const TEXTS_OF_FIELD = {
   year: ['year'],
 };
 
-function fold(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase();
-}
+const fold = text => foldText(text).replace(APOSTROPHES, '');
 
 const wordsOf = text => fold(text).match(WORD) ?? [];
 
-/** The groups that a search finds among list `items`, with no server to ask. */
+/** Punctuation is left out, so that "spiderman" finds "Spider-Man". */
+function searchableTextOf(item, names) {
+  const text = names.flatMap(name => item[name]).join(' ');
+  return foldText(text).replace(PUNCTUATION, '');
+}
+
+/** The groups that a search finds among `items`, with no server to ask. */
 export function searchAmong(items, { query, field }) {
   const queryWords = wordsOf(query);
   const names = TEXTS_OF_FIELD[field] ?? [];
   const found = items.filter(item => {
-    const text = fold(names.map(name => item[name]).join(' '));
+    const text = searchableTextOf(item, names);
     return (
       queryWords.length > 0 && queryWords.every(word => text.includes(word))
     );
