@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { useLibraryItems } from '../../src/hooks/useLibraryItems';
@@ -191,6 +195,19 @@ describe('in a library of 100,000 movies', () => {
     await jumpToNextLetter();
     await waitFor(() => expect(offsetsAskedOf(server)).toContain(60000));
     expect(offsetsAskedOf(server)).not.toContain(240);
+  });
+
+  test('a finger that slides down the scrubber loads the letter under it', async () => {
+    const { server } = await openLibrary({ server: createHugeServer() });
+    await screen.findByLabelText('Jump to letter');
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('letters'), [
+        { y: 5 },
+        { y: 5 },
+        { y: 30 },
+      ]),
+    );
+    await waitFor(() => expect(offsetsAskedOf(server)).toContain(60000));
   });
 
   test('the scrubber stays below the tools, however tall they grow', async () => {

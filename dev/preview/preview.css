@@ -128,6 +128,14 @@ textarea:focus {
   transform: none !important;
 }
 
+/* In a browser, Gesture Handler stops a finger from scrolling wherever it watches
+   for a gesture. Sheets, Now playing and rows that swipe must still scroll. */
+[role='dialog'][style*='touch-action: none'],
+[aria-label='Now playing'] [style*='touch-action: none']:not([role='slider']),
+[data-testid='swipeable-row'] {
+  touch-action: pan-y !important;
+}
+
 /* Otherwise a browser takes a finger on a drag handle for scrolling. */
 [data-testid='draggable-list'] [aria-label^='Reorder'] {
   touch-action: none;

@@ -26,7 +26,7 @@ export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
   const [cardHeight, setCardHeight] = useState(screen.height);
   const [isDirty, setIsDirty] = useState(false);
   const [isScrollable, setIsScrollable] = useState(false);
-  const slot = useMemo(() => ({ setIsDirty, setIsScrollable }), []);
+  const frame = useMemo(() => ({ setIsDirty, setIsScrollable }), []);
 
   const { isSidePanel, distance, stageStyle, cardStyle } = placeSheet({
     screen,
@@ -62,7 +62,7 @@ export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
           onPress={dismiss}
           style={StyleSheet.absoluteFill}
         />
-        <GestureDetector gesture={drag} touchAction="pan-y">
+        <GestureDetector gesture={drag}>
           <Animated.View
             role="dialog"
             onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
@@ -73,7 +73,7 @@ export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
                 style={[styles.handle, { backgroundColor: colors.fieldEdge }]}
               />
             )}
-            <SheetFrameContext value={slot}>{children}</SheetFrameContext>
+            <SheetFrameContext value={frame}>{children}</SheetFrameContext>
           </Animated.View>
         </GestureDetector>
       </AboveKeyboard>

@@ -98,6 +98,16 @@ test('a swipe removes an entry, and Undo puts it back in its place', async () =>
   await untilStored(SONGS);
 });
 
+test('a finger on an entry scrolls a long playlist', async () => {
+  const titles = [FILM, ...SONGS, ...SONGS, ...SONGS];
+  const { page } = await openNewPlaylist('Forest', titles);
+  const entry = button(page, `More for ${FILM}`);
+  const start = await middleOf(entry);
+  const finger = await touch(page, start);
+  await finger.slide({ byY: -200 });
+  await waitFor(async () => (await middleOf(entry)).y < start.y - 100);
+});
+
 test('a song, a film and a song play through by themselves', async () => {
   const mix = ['Birch', FILM, 'Alder'];
   const { page } = await openNewPlaylist('Mix', mix);

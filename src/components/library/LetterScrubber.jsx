@@ -1,13 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout } from '../../theme/tokens';
 import { clamp } from '../../utils/clamp';
 import { adjustableProps } from '../ui/adjustableProps';
 import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';
-import { FINGER_REST_MS, useScrubberRoom } from './useScrubberRoom';
+import { useHeldNotch } from './useHeldNotch';
+import { useScrubberRoom } from './useScrubberRoom';
 
 const ROOMY_STEP = 20;
 const LETTER_HEIGHT = 14;
@@ -16,39 +17,37 @@ const BUBBLE_SIZE = 64;
 /** The strip of `letters` (`{ letter, offset }`) that a tap or a slide jumps by. */
 export function LetterScrubber({ letters, onJump }) {
   const { colors } = useTheme();
-  const { platform } = useServices();
   const room = useScrubberRoom();
-  const [place, setPlace] = useState(0);
-  const [isHeld, setIsHeld] = useState(false);
-  const jumpTimer = useRef(null);
-  useEffect(() => () => clearTimeout(jumpTimer.current), []);
+  const [lastNotch, setLastNotch] = useState(0);
+  const { heldNotch, hold, release } = useHeldNotch(jumpTo);
+  const notch = heldNotch ?? lastNotch;
 
-  const step = Math.min(ROOMY_STEP, room.height / letters.length);
-  const top = room.top + (room.height - step * letters.length) / 2;
+  const count = letters.length;
+  const step = Math.min(ROOMY_STEP, room.height / count);
+  const top = room.top + (room.height - step * count) / 2;
   const drawEvery = Math.ceil(LETTER_HEIGHT / step);
-  const bubbleTop = top + (place + 0.5) * step - BUBBLE_SIZE / 2;
+  const bubbleTop = top + (notch + 0.5) * step - BUBBLE_SIZE / 2;
 
-  function moveTo(wanted) {
-    const next = clamp(wanted, 0, letters.length - 1);
-    if (next !== place || !isHeld) {
-      setPlace(next);
-      platform.haptics.select();
-      clearTimeout(jumpTimer.current);
-      jumpTimer.current = setTimeout(
-        () => onJump(letters[next].offset),
-        FINGER_REST_MS,
-      );
-    }
+  function jumpTo(wanted) {
+    const reached = clamp(wanted, 0, count - 1);
+    setLastNotch(reached);
+    onJump(letters[reached].offset);
   }
 
-  function followFinger({ nativeEvent }) {
-    moveTo(Math.floor((nativeEvent.pageY - top) / step));
-    setIsHeld(true);
-  }
+  const gesture = useMemo(() => {
+    const follow = ({ y }) => hold(clamp(Math.floor(y / step), 0, count - 1));
+    return Gesture.Pan()
+      .withTestId('letters')
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin(follow)
+      .onUpdate(follow)
+      .onFinalize(release);
+  }, [count, hold, release, step]);
 
   return (
     <>
-      {isHeld && (
+      {heldNotch !== null && (
         <Disc
           aria-hidden
           size={BUBBLE_SIZE}
@@ -56,35 +55,32 @@ export function LetterScrubber({ letters, onJump }) {
           style={[styles.bubble, { top: bubbleTop }]}
         >
           <Txt variant="displaySmall" color="onBrand" compact>
-            {letters[place]?.letter}
+            {letters[notch]?.letter}
           </Txt>
         </Disc>
       )}
-      <View
-        {...adjustableProps(by => moveTo(place + by))}
-        aria-label="Jump to letter"
-        aria-valuetext={letters[place]?.letter}
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => false}
-        onResponderGrant={followFinger}
-        onResponderMove={followFinger}
-        onResponderRelease={() => setIsHeld(false)}
-        onResponderTerminate={() => setIsHeld(false)}
-        style={[styles.strip, { top, right: room.right }]}
-      >
-        {letters.map(({ letter, offset }, index) => (
-          <View key={offset} style={[styles.notch, { height: step }]}>
-            <Txt
-              variant="badge"
-              color="brand"
-              allowFontScaling={false}
-              style={styles.letter}
-            >
-              {index % drawEvery === 0 ? letter : ''}
-            </Txt>
-          </View>
-        ))}
-      </View>
+      <GestureDetector gesture={gesture}>
+        <View
+          {...adjustableProps(by => jumpTo(notch + by))}
+          collapsable={false}
+          aria-label="Jump to letter"
+          aria-valuetext={letters[notch]?.letter}
+          style={[styles.strip, { top, right: room.right }]}
+        >
+          {letters.map(({ letter, offset }, index) => (
+            <View key={offset} style={[styles.notch, { height: step }]}>
+              <Txt
+                variant="badge"
+                color="brand"
+                allowFontScaling={false}
+                style={styles.letter}
+              >
+                {index % drawEvery === 0 ? letter : ''}
+              </Txt>
+            </View>
+          ))}
+        </View>
+      </GestureDetector>
     </>
   );
 }

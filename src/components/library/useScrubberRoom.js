@@ -5,9 +5,6 @@ import { useContentInsets } from '../nav/useContentInsets';
 
 const LEAST_HEIGHT = 3 * layout.minTarget;
 
-// A jump redraws the whole list, so places that a finger only passes get none.
-export const FINGER_REST_MS = 90;
-
 /** How far down its page a list's first line starts. */
 export const HeaderEnd = createContext(0);
 

@@ -33,13 +33,13 @@ export function Artwork({
   const address = useArtworkAddress(url, blur ? 1 : pictureWidth);
   const [failedAddress, setFailedAddress] = useState(null);
   const hasPicture = Boolean(address) && address !== failedAddress;
-  const hasStandIn =
+  const hasPlaceholder =
     hasPicture &&
     fit === 'cover' &&
     url === item.artworkUrl &&
     Boolean(item.thumbhash);
   const initialSize = Math.min(width, height) * 0.42;
-  const well = {
+  const box = {
     width,
     height,
     borderRadius: radius,
@@ -47,8 +47,8 @@ export function Artwork({
   };
 
   return (
-    <View style={[styles.well, well, style]}>
-      {hasStandIn && <ArtworkPlaceholder thumbhash={item.thumbhash} />}
+    <View style={[styles.box, box, style]}>
+      {hasPlaceholder && <ArtworkPlaceholder thumbhash={item.thumbhash} />}
       {hasPicture ? (
         // The key keeps a recycled tile from showing its last item's picture.
         <Image
@@ -77,7 +77,7 @@ export function Artwork({
 }
 
 const styles = StyleSheet.create({
-  well: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  box: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   // A blurred picture thins out at its edges.
   enlarged: { transform: [{ scale: 1.2 }] },
 });

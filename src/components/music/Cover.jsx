@@ -86,7 +86,7 @@ export function Cover({ item }) {
     Math.min(room.width - SIDE_ROOM, room.height - space.huge, MAX_SIZE);
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View
         onLayout={event => setRoom(event.nativeEvent.layout)}
         style={[StyleSheet.absoluteFill, styles.room]}

@@ -84,7 +84,7 @@ export function NowPlaying({ item, isOpen }) {
           { paddingBottom: insets.bottom },
         ]}
       >
-        <GestureDetector gesture={drag} touchAction="pan-y">
+        <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.growing}>
             <View
               onLayout={event =>

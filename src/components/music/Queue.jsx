@@ -14,7 +14,7 @@ import { QueueRow, useQueueRowHeight } from './QueueRow';
 const keyOf = entry => entry.key;
 
 const renderRow = ({ item, drag, isActive }) => (
-  <QueueRow entry={item} onDrag={drag} isLifted={isActive} />
+  <QueueRow entry={item} onLift={drag} isLifted={isActive} />
 );
 
 function summaryOf(queue) {

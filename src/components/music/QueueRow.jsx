@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
@@ -11,11 +10,7 @@ import { openSheet } from '../../stores/sheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { layout, opacity, radius, space } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
-import { DragHandle } from '../ui/DragHandle';
-import { IconButton } from '../ui/IconButton';
-import { Press } from '../ui/Press';
-import { spokenActionProps } from '../ui/reorderActions';
-import { SwipeToRemove } from '../ui/SwipeToRemove';
+import { ReorderableRow } from '../media/ReorderableRow';
 import { Txt } from '../ui/Txt';
 import { QueueEntrySheet } from './QueueEntrySheet';
 import { useQueueEntryActions } from './useQueueEntryActions';
@@ -27,7 +22,7 @@ export function useQueueRowHeight() {
   return Math.round(space.lg + WORDS_HEIGHT * useTextScale());
 }
 
-export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
+export const QueueRow = memo(function QueuedItem({ entry, isLifted, onLift }) {
   const { key, item } = entry;
   const { music } = useServices();
   const { colors } = useTheme();
@@ -35,84 +30,58 @@ export const QueueRow = memo(function QueuedItem({ entry, isLifted, onDrag }) {
   const isOutOfReach = useIsOutOfReach(item);
   const hasLargeText = useHasLargeText();
   const { actions, remove } = useQueueEntryActions(entry);
-  const surface = {
-    height: useQueueRowHeight(),
-    backgroundColor: isLifted ? colors.brandWash : colors.raised,
-  };
+  const height = useQueueRowHeight();
   const showActions = () =>
     openSheet(QueueEntrySheet, { entry }, { stacked: true });
 
   return (
-    <SwipeToRemove enabled={!isLifted} onRemove={remove}>
-      <View style={[styles.row, surface]}>
-        <Press
-          feedback="row"
-          label={joinSpoken(
-            item.title,
-            creditOf(item),
-            isCurrent && 'now playing',
-            isOutOfReach && 'not downloaded',
-          )}
-          onPress={() => music.jumpTo(key)}
-          {...spokenActionProps(actions)}
-          style={styles.main}
+    <ReorderableRow
+      title={item.title}
+      moreLabel={`Move or remove ${item.title}`}
+      label={joinSpoken(
+        item.title,
+        creditOf(item),
+        isCurrent && 'now playing',
+        isOutOfReach && 'not downloaded',
+      )}
+      onPress={() => music.jumpTo(key)}
+      actions={actions}
+      isLifted={isLifted}
+      onLift={onLift}
+      onRemove={remove}
+      onMore={showActions}
+      style={[styles.inSheet, { height, backgroundColor: colors.raised }]}
+    >
+      {!hasLargeText && (
+        <Artwork
+          item={item}
+          width={44}
+          radius={radius.thumbnail}
+          style={isOutOfReach && styles.dimmed}
+        />
+      )}
+      <View style={styles.words}>
+        <Txt
+          variant="itemName"
+          color={isCurrent ? 'brand' : 'textMain'}
+          numberOfLines={1}
         >
-          {!hasLargeText && (
-            <Artwork
-              item={item}
-              width={44}
-              radius={radius.thumbnail}
-              style={isOutOfReach && styles.dimmed}
-            />
+          {item.title}
+        </Txt>
+        <Txt variant="supporting" color="textMuted" numberOfLines={1}>
+          {joinFacts(
+            isCurrent && 'Now playing',
+            isOutOfReach && 'Not downloaded',
+            creditOf(item),
           )}
-          <View style={styles.words}>
-            <Txt
-              variant="itemName"
-              color={isCurrent ? 'brand' : 'textMain'}
-              numberOfLines={1}
-            >
-              {item.title}
-            </Txt>
-            <Txt variant="supporting" color="textMuted" numberOfLines={1}>
-              {joinFacts(
-                isCurrent && 'Now playing',
-                isOutOfReach && 'Not downloaded',
-                creditOf(item),
-              )}
-            </Txt>
-          </View>
-        </Press>
-        <IconButton
-          icon={EllipsisVertical}
-          color="textHint"
-          label={`Move or remove ${item.title}`}
-          onPress={showActions}
-        />
-        <DragHandle
-          title={item.title}
-          isLifted={isLifted}
-          onLift={onDrag}
-          onShowMoves={showActions}
-        />
+        </Txt>
       </View>
-    </SwipeToRemove>
+    </ReorderableRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: layout.sheetEdge,
-    paddingRight: space.xxs,
-  },
-  main: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-  },
+  inSheet: { paddingLeft: layout.sheetEdge, paddingRight: space.xxs },
   dimmed: { opacity: opacity.disabled },
   words: { flex: 1 },
 });

@@ -6,12 +6,12 @@ import { SheetFrameContext } from '../ui/SheetFrameContext';
 import { Queue } from './Queue';
 
 export function QueueSheet() {
-  const slot = useContext(SheetFrameContext);
+  const frame = useContext(SheetFrameContext);
   const heading = useRef(null);
   const isEmpty = useMusic(now => now.entries.length === 0);
 
   useEffect(() => borrowFocus(heading.current), []);
-  useEffect(() => slot.setIsScrollable(true), [slot]);
+  useEffect(() => frame.setIsScrollable(true), [frame]);
   useEffect(() => {
     if (isEmpty) {
       closeAllSheets();

@@ -1,9 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { useTheme } from '../../theme/ThemeProvider';
 import { iconSize, layout, radius, space } from '../../theme/tokens';
@@ -24,7 +22,6 @@ const YEAR_GAP = 24;
 /** A thumb at the page's edge that is dragged through `months`, calling `onJump(month)`. */
 export function MonthScrubber({ months, lineInView, onJump, onTap }) {
   const { colors } = useTheme();
-  const { haptics } = useServices().platform;
   const { top, right, height } = useScrubberRoom();
   const length = height - THUMB_HEIGHT;
   const step = length / (months.length - 1);
@@ -36,18 +33,12 @@ export function MonthScrubber({ months, lineInView, onJump, onTap }) {
     length,
     step,
     restingNotch,
-    onRest: jumpTo,
+    onJump: jumpTo,
     onTap,
   });
   const isHeld = heldNotch !== null;
   const name = formatMonth(monthAt(heldNotch ?? restingNotch));
   const years = isHeld ? yearMarksOf(months, { step, minGap: YEAR_GAP }) : [];
-
-  useEffect(() => {
-    if (heldNotch !== null) {
-      haptics.select();
-    }
-  }, [haptics, heldNotch]);
 
   return (
     <View style={[styles.track, { top, right }]}>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
@@ -8,28 +8,22 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { timings } from '../../theme/motion';
 import { clamp } from '../../utils/clamp';
-import { FINGER_REST_MS } from '../library/useScrubberRoom';
+import { useHeldNotch } from '../library/useHeldNotch';
 
 const DRAG_SLOP = 4;
 const TOUCHED_SCALE = 1.15;
 
 /**
  * A thumb on a track of `length` with a notch every `step`. It follows a finger
- * on the UI thread, however busy the list is. `heldNotch` is null unless it is held,
- * and `onRest(notch)` is called when the finger pauses or lifts.
+ * on the UI thread, however busy the list is. See `useHeldNotch` for
+ * `heldNotch` and `onJump`.
  */
-export function useScrubberDrag({ length, step, restingNotch, onRest, onTap }) {
-  const [notch, setNotch] = useState(null);
-  const [isHeld, setIsHeld] = useState(false);
+export function useScrubberDrag({ length, step, restingNotch, onJump, onTap }) {
+  const { heldNotch, hold, release } = useHeldNotch(onJump);
+  const isHeld = heldNotch !== null;
   const y = useSharedValue(restingNotch * step);
   const scale = useSharedValue(1);
   const startY = useSharedValue(0);
-
-  const rest = useEffectEvent(() => notch !== null && onRest(notch));
-  useEffect(() => {
-    const timer = setTimeout(() => rest(), isHeld ? FINGER_REST_MS : 0);
-    return () => clearTimeout(timer);
-  }, [isHeld, notch]);
 
   useEffect(() => {
     if (!isHeld) {
@@ -48,20 +42,19 @@ export function useScrubberDrag({ length, step, restingNotch, onRest, onTap }) {
         .onStart(() => {
           'worklet';
           startY.value = y.value;
-          scheduleOnRN(setNotch, Math.round(y.value / step));
-          scheduleOnRN(setIsHeld, true);
+          scheduleOnRN(hold, Math.round(y.value / step));
         })
         .onUpdate(({ translationY }) => {
           'worklet';
           y.value = clamp(startY.value + translationY, 0, length);
-          scheduleOnRN(setNotch, Math.round(y.value / step));
+          scheduleOnRN(hold, Math.round(y.value / step));
         })
         .onFinalize(() => {
           'worklet';
           scale.value = withTiming(1, timings.press);
-          scheduleOnRN(setIsHeld, false);
+          scheduleOnRN(release);
         }),
-    [length, scale, startY, step, y],
+    [hold, length, release, scale, startY, step, y],
   );
   const tap = Gesture.Tap().runOnJS(true).onStart(onTap);
   const touchStyle = useAnimatedStyle(
@@ -77,6 +70,6 @@ export function useScrubberDrag({ length, step, restingNotch, onRest, onTap }) {
     gesture: Gesture.Race(drag, tap),
     placeStyle,
     touchStyle,
-    heldNotch: isHeld ? notch : null,
+    heldNotch,
   };
 }

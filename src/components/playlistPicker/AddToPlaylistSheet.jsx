@@ -8,9 +8,9 @@ import { adding, takingBack } from '../../playlists/playlistEdits';
 import { closeAllSheets, openSheet } from '../../stores/sheets';
 import { toastOnFailure } from '../../stores/toastOnFailure';
 import { showToast } from '../../stores/toasts';
-import { Button } from '../ui/Button';
 import { confirm } from '../ui/confirm';
 import { Icon } from '../ui/Icon';
+import { LoadMoreButton } from '../ui/LoadMoreButton';
 import { Sheet } from '../ui/Sheet';
 import { ViewStates } from '../ui/ViewStates';
 import { sizeOf } from './describePlaylist';
@@ -88,14 +88,7 @@ export function AddToPlaylistSheet({ title, itemId, findItemIds }) {
       <ViewStates view={view} padded>
         {({ items }) => items.map(renderPlaylist)}
       </ViewStates>
-      {view.hasMore && (
-        <Button
-          variant="plain"
-          label="More playlists"
-          busy={view.isLoadingMore}
-          onPress={view.loadMore}
-        />
-      )}
+      <LoadMoreButton view={view} label="More playlists" />
     </Sheet>
   );
 }

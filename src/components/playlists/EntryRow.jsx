@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileX from 'lucide-react-native/icons/file-x';
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import { memo } from 'react';
@@ -11,16 +10,12 @@ import { useHasLargeText, useTextScale } from '../../hooks/useTextScale';
 import { spokenPhraseOf } from '../../lib/describeItem';
 import { mixedListFactsOf } from '../../lib/mixedListFacts';
 import { openSheet } from '../../stores/sheets';
-import { useTheme } from '../../theme/ThemeProvider';
-import { layout, radius, space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import { MarkedArtwork } from '../media/MarkedArtwork';
+import { ReorderableRow } from '../media/ReorderableRow';
 import { shapes } from '../media/shapes';
 import { Mosaic } from '../playlistPicker/Mosaic';
-import { DragHandle } from '../ui/DragHandle';
-import { IconButton } from '../ui/IconButton';
-import { Press } from '../ui/Press';
-import { reorderActionsOf, spokenActionProps } from '../ui/reorderActions';
-import { SwipeToRemove } from '../ui/SwipeToRemove';
+import { reorderActionsOf } from '../ui/reorderActions';
 import { Txt } from '../ui/Txt';
 import { EntryActionsSheet } from './EntryActionsSheet';
 
@@ -48,42 +43,37 @@ function Picture({ item, isWatched }) {
   );
 }
 
-function Summary({ item: listed, ...pressProps }) {
-  const item = useCurrentItem(listed);
-  const { whyUnavailable } = item;
-  const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
-  const isCurrent = useIsCurrentAudio(item);
-  const hasLargeText = useHasLargeText();
-  const ink = isCurrent ? 'brand' : 'textMain';
-  const label = whyUnavailable
-    ? joinSpoken(item.title, whyUnavailable)
+function spokenLabelOf(item, { isWatched, isCurrent }) {
+  return item.whyUnavailable
+    ? joinSpoken(item.title, item.whyUnavailable)
     : joinSpoken(
         spokenPhraseOf(item, { isWatched }),
         isCurrent && 'now playing',
       );
+}
 
+function Words({ item, isCurrent }) {
+  const { whyUnavailable } = item;
+  const color = isCurrent ? 'brand' : 'textMain';
   return (
-    <Press feedback="row" label={label} style={styles.summary} {...pressProps}>
-      {!hasLargeText && <Picture item={item} isWatched={isWatched} />}
-      <View style={styles.words}>
-        <Txt
-          variant="itemName"
-          color={whyUnavailable ? 'textHint' : ink}
-          numberOfLines={2}
-        >
-          {item.title}
-        </Txt>
-        <Txt variant="supporting" color="textMuted" numberOfLines={1}>
-          {whyUnavailable ?? mixedListFactsOf(item)}
-        </Txt>
-      </View>
-    </Press>
+    <View style={styles.words}>
+      <Txt
+        variant="itemName"
+        color={whyUnavailable ? 'textHint' : color}
+        numberOfLines={2}
+      >
+        {item.title}
+      </Txt>
+      <Txt variant="supporting" color="textMuted" numberOfLines={1}>
+        {whyUnavailable ?? mixedListFactsOf(item)}
+      </Txt>
+    </View>
   );
 }
 
 /** Entry `index` of `count`. A tap plays from it, and its handle calls `onLift`. */
 export const EntryRow = memo(function Entry({
-  item,
+  item: listed,
   index,
   count,
   isLifted,
@@ -91,60 +81,38 @@ export const EntryRow = memo(function Entry({
   onPlay,
   onLift,
 }) {
-  const { colors } = useTheme();
+  const item = useCurrentItem(listed);
+  const isWatched = item.isWatched && aboutKind(item.kind).isWatchable;
+  const isCurrent = useIsCurrentAudio(item);
+  const hasLargeText = useHasLargeText();
   const height = useEntryHeight();
   const onRemove = () => edits.remove(index, item.title);
   const actions = [
     ...reorderActionsOf({ index, count, onMove: to => edits.move(index, to) }),
     { label: 'Remove from playlist', icon: ListMinus, onPress: onRemove },
   ];
-  const showActions = () => openSheet(EntryActionsSheet, { item, actions });
+  const showActions = () =>
+    openSheet(EntryActionsSheet, { item: listed, actions });
 
   return (
-    <SwipeToRemove enabled={!isLifted} onRemove={onRemove}>
-      <View
-        style={[
-          styles.row,
-          { height },
-          isLifted && { backgroundColor: colors.brandWash },
-        ]}
-      >
-        <Summary
-          item={item}
-          onPress={item.whyUnavailable ? showActions : () => onPlay(index)}
-          onLongPress={showActions}
-          {...spokenActionProps(actions)}
-        />
-        <IconButton
-          icon={EllipsisVertical}
-          color="textHint"
-          label={`More for ${item.title}`}
-          onPress={showActions}
-        />
-        <DragHandle
-          title={item.title}
-          isLifted={isLifted}
-          onLift={onLift}
-          onShowMoves={showActions}
-        />
-      </View>
-    </SwipeToRemove>
+    <ReorderableRow
+      title={item.title}
+      label={spokenLabelOf(item, { isWatched, isCurrent })}
+      onPress={item.whyUnavailable ? showActions : () => onPlay(index)}
+      onLongPress={showActions}
+      actions={actions}
+      isLifted={isLifted}
+      onLift={onLift}
+      onRemove={onRemove}
+      onMore={showActions}
+      style={{ height }}
+    >
+      {!hasLargeText && <Picture item={item} isWatched={isWatched} />}
+      <Words item={item} isCurrent={isCurrent} />
+    </ReorderableRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: layout.pageEdge,
-    paddingRight: space.sm,
-  },
-  summary: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-  },
   words: { flex: 1, gap: space.hair },
 });

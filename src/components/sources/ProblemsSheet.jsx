@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { describeProblemCount } from '../../../contract/wording/describeSource';
 import { fetchProblems } from '../../api/sources';
 import { usePagedView } from '../../hooks/usePagedView';
-import { Button } from '../ui/Button';
+import { LoadMoreButton } from '../ui/LoadMoreButton';
 import { RowLayout } from '../ui/RowLayout';
 import { Sheet } from '../ui/Sheet';
 import { ViewStates } from '../ui/ViewStates';
@@ -32,14 +32,7 @@ export function ProblemsSheet({ source }) {
           ))
         }
       </ViewStates>
-      {view.hasMore && (
-        <Button
-          variant="plain"
-          label="Show more"
-          busy={view.isLoadingMore}
-          onPress={view.loadMore}
-        />
-      )}
+      <LoadMoreButton view={view} label="Show more" />
     </Sheet>
   );
 }

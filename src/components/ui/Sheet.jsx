@@ -18,14 +18,14 @@ export function Sheet({
   isDirty = false,
   children,
 }) {
-  const slot = useContext(SheetFrameContext);
+  const frame = useContext(SheetFrameContext);
   const heading = useRef(null);
   const [frameHeight, setFrameHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = Math.round(contentHeight) > Math.round(frameHeight);
 
-  useEffect(() => slot.setIsDirty(isDirty), [isDirty, slot]);
-  useEffect(() => slot.setIsScrollable(isScrollable), [isScrollable, slot]);
+  useEffect(() => frame.setIsDirty(isDirty), [isDirty, frame]);
+  useEffect(() => frame.setIsScrollable(isScrollable), [isScrollable, frame]);
   useEffect(() => borrowFocus(heading.current), []);
 
   const subtitleText = Boolean(subtitle) && (

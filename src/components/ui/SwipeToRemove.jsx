@@ -64,8 +64,8 @@ export function SwipeToRemove({ onRemove, enabled = true, children }) {
   );
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={styles.window}>
+    <GestureDetector gesture={swipe}>
+      <View testID="swipeable-row" collapsable={false} style={styles.window}>
         <Animated.View style={slideStyle}>
           {children}
           <View
