@@ -9,8 +9,9 @@ const { withSourcePlaces } = require('./withSourcePlaces');
 
 const FILE_DEADLINE_MS = 10 * 60_000;
 
-// Each file starts a server, and many start ffmpeg or a browser as well.
-const FILES_AT_ONCE = Math.min(4, Math.ceil(os.availableParallelism() / 2));
+// A file spends part of its time waiting, so it takes more files than cores to keep
+// them busy. A server holds up to 11 connections, and PostgreSQL allows 100.
+const FILES_AT_ONCE = Math.min(6, Math.ceil(1.5 * os.availableParallelism()));
 
 function findTests(targets) {
   const patterns = targets.map(target =>

@@ -34,7 +34,7 @@ const RELEASED_MIGRATIONS = 15;
 let old, file, lostPhone, tablet, filmUrl, unusedCode;
 
 before(async () => {
-  old = await startTestServer();
+  old = await startTestServer({ enriches: false });
   const movies = scratchFolder();
   await makeClip(path.join(movies, 'Harbour (2019).mp4'));
   await addSource(old.owner, 'movies', movies);

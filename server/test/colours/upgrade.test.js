@@ -65,10 +65,13 @@ async function rewindDataFolder(cwd) {
 }
 
 before(async () => {
-  depot = await startDepot({
-    'Phoned.mov': hdrChart(HLG),
-    'Plain.avi': makeClip,
-  });
+  depot = await startDepot(
+    {
+      'Phoned.mov': hdrChart(HLG),
+      'Plain.avi': makeClip,
+    },
+    { enriches: true },
+  );
   ({ server } = depot);
   await addFolder('tv', 'Lock/S01E01.mkv');
   await addFolder('photos', 'Noon.avif');

@@ -6,8 +6,8 @@ import { waitFor } from '../support/waitFor';
 import { startCinema } from '../streaming/support/cinema';
 
 /** A cinema (see streaming/support) with helpers for downloads, which take a movie's title. */
-export async function startDepot(makers) {
-  const cinema = await startCinema(makers);
+export async function startDepot(makers, { enriches = false } = {}) {
+  const cinema = await startCinema(makers, { enriches });
   const { server } = cinema;
 
   const ask = async (title, request, phone = server.owner) =>

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { shareHousehold, shelfWith } from '../scanner/support/shelf';
 
 describe('corrected genres', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   async function seriesWith(details) {
     const shelf = await shelfWith('Quay/Quay S01E01.mp4');

@@ -8,7 +8,7 @@ const KITTENS = 'Kittens (2002).mp4';
 const SHARKS = 'Sharks (2003).mp4';
 
 describe("a folder's corrections when files move", () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   async function ratedShelf(ratings, ...files) {
     const shelf = await shelfWith(...files);

@@ -18,7 +18,7 @@ describe('corrections and later scans', () => {
         durationSec: 1,
       }),
     );
-    server = await startTestServer();
+    server = await startTestServer({ enriches: false });
     owner = server.owner;
   });
   after(() => server.stop());

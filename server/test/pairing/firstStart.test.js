@@ -1,10 +1,11 @@
 import { test } from 'node:test';
-import { startNewServer } from '../support/testServer';
+import { prepareServer } from '../support/testServer';
 import { MINUTE_MS, pair } from './support';
 
 async function newServer(t) {
-  const server = await startNewServer();
+  const server = await prepareServer();
   t.after(() => server.stop());
+  await server.switchOn();
   return server;
 }
 

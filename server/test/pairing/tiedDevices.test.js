@@ -26,7 +26,7 @@ const addProfile = async fields =>
   (await owner.post('/profiles', fields).expect(201)).body;
 
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   ({ owner } = server);
   kid = await addProfile({ name: 'Kit' });
   const movies = scratchFolder();

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { Shelf, shareHousehold, shelfWith } from '../scanner/support/shelf';
 import { titlesOf } from '../support/seedItems';
 
-const home = shareHousehold();
+const home = shareHousehold({ enriches: false });
 
 async function playlistOf(items) {
   const fields = { name: 'Evening', itemIds: items.map(item => item.id) };

@@ -9,7 +9,7 @@ const newPath = () => path.join(scratchFolder(), 'Elsewhere');
 
 /** A shared household, with the things that its people do with items. */
 export function busyHousehold() {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
   const made = async request => (await request.expect(201)).body;
   return Object.assign(home, {
     addAt: (type, folder) => addSource(home.owner, type, folder),

@@ -11,7 +11,7 @@ const GUTTERS = {
 const idsIn = album => [album.id, ...album.children.map(track => track.id)];
 
 describe('albums', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   async function scanned(tracks) {
     const shelf = await shelfWith();

@@ -7,7 +7,7 @@ const FILMS = ['Tram (1970).mp4', 'Privé/Old/Ferry (1971).mp4'];
 
 describe('ignore files', () => {
   const disk = startDiskTrouble();
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
   after(() => disk.stop());
 
   async function titlesWith(file, content) {

@@ -12,7 +12,7 @@ const untilListed = (home, title) =>
   waitFor(async () => (await home.titles('movie')).includes(title));
 
 describe('a watched folder', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   it('shows each new file with no scan asked for', async () => {
     const shelf = await shelfWith(ORCHARD);
@@ -104,7 +104,7 @@ describe('a watched folder', () => {
 });
 
 describe('a share that sends no events', () => {
-  const home = shareHousehold({ rescanMinutes: 0.01 });
+  const home = shareHousehold({ enriches: false, rescanMinutes: 0.01 });
 
   it('shows a new file after the timed scan', async t => {
     t.mock.method(home.server.app.get(WatcherService), 'watch', () => {});

@@ -11,7 +11,7 @@ const EPISODES = ['Tides/Tides S01E01.mp4', 'Tides/Tides S01E02.mp4'];
 const idsOf = items => items.map(item => item.id);
 
 describe('a file that moves or changes', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   async function scanned(type, ...files) {
     const shelf = await shelfWith(...files);

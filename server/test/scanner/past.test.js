@@ -17,7 +17,7 @@ async function addWatchedMovie(shelf) {
 }
 
 describe("a collection's past", () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   it('takes the date added from the NFO file', async () => {
     await home.add('movies', await addWatchedMovie(await shelfWith()));

@@ -13,7 +13,7 @@ const TITLES = ['Alder', 'Birch', 'Cedar'];
 
 describe('a disk in trouble', () => {
   const disk = startDiskTrouble();
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   const identities = async () =>
     (await home.list('movie')).map(({ id, addedAt }) => ({ id, addedAt }));

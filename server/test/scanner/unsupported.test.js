@@ -4,7 +4,7 @@ import range from 'lodash/range';
 import { shareHousehold, shelfWith } from './support/shelf';
 
 describe('files that cannot be listed', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   async function problemsWith(type, files) {
     const shelf = await shelfWith();

@@ -5,7 +5,7 @@ import { shareHousehold, shelfWith } from './support/shelf';
 const PARTS = ['Harbour (2001) cd1.mp4', 'Harbour (2001) cd2.mp4'];
 
 describe('movies and series', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   it('joins the parts of a movie on one timeline', async () => {
     await home.add('movies', await shelfWith(...PARTS));

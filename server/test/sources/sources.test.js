@@ -9,7 +9,7 @@ import { untilIndexed } from '../support/library';
 const HARBOUR = 'Drama/Harbour (2001).mp4';
 
 describe('sources', () => {
-  const home = shareHousehold();
+  const home = shareHousehold({ enriches: false });
 
   const post = (folder, type = 'movies') =>
     home.owner.post('/sources', { type, path: folder });

@@ -75,7 +75,7 @@ const KINDS = {
 
 describe('picture subtitles', () => {
   let cinema;
-  before(async () => (cinema = await startCinema(FILES)));
+  before(async () => (cinema = await startCinema(FILES, { enriches: false })));
   after(() => cinema.server.stop());
 
   async function isShownAt(hls, timeSec) {

@@ -21,7 +21,10 @@ const clip = size => file =>
 
 async function startWith(hardwareEncoders) {
   const files = { 'Wide.avi': clip('320x180'), 'Narrow.avi': clip('160x90') };
-  const cinema = await startCinema(files, { hardwareEncoders });
+  const cinema = await startCinema(files, {
+    enriches: false,
+    hardwareEncoders,
+  });
   await cinema.server.app.get(EncoderChoiceService).trials;
   return cinema;
 }

@@ -64,7 +64,7 @@ const CASES = [
 
 describe('a viewer who seeks before every segment', () => {
   let cinema;
-  before(async () => (cinema = await startCinema(FILES)));
+  before(async () => (cinema = await startCinema(FILES, { enriches: false })));
   after(() => cinema.server.stop());
 
   for (const [title, method, what] of CASES) {

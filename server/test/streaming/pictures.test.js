@@ -49,7 +49,7 @@ const FILES = {
 
 describe('the picture that a viewer is sent', () => {
   let cinema;
-  before(async () => (cinema = await startCinema(FILES)));
+  before(async () => (cinema = await startCinema(FILES, { enriches: false })));
   after(() => cinema.server.stop());
 
   const save = async (title, request) =>

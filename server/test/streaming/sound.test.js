@@ -49,7 +49,7 @@ describe('sound', () => {
       path.join(music, 'b.ogg'),
       `-f lavfi -i aevalsrc='gte(t,9)*${TONE}':d=12 -metadata title=Rare`,
     );
-    cinema = await startCinema(FILES);
+    cinema = await startCinema(FILES, { enriches: false });
     await addSource(cinema.server.owner, 'music', music);
   });
   after(() => cinema.server.stop());

@@ -1,7 +1,17 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import sql from 'sql-template-tag';
+import { AVATARS } from '../../../contract/avatars';
+import { NO_LIMITS } from '../../../contract/profiles';
 import { Clock } from '../../src/core/clock';
 import { Database } from '../../src/core/database';
+import { EnrichmentService } from '../../src/enrich/enrichment.service';
 import { PairingService } from '../../src/pairing/pairing.service';
+import { hashPin } from '../../src/profiles/pins';
+import { ProfilesRepository } from '../../src/profiles/profiles.repository';
+import { describeProfile } from '../../src/profiles/profiles.service';
 import { startServer } from '../../src/startServer';
+import { madeOnce } from './madeOnce';
 import { createPhone } from './phone';
 import { databaseForServer, scratchDatabase, scratchFolder } from './scratch';
 
@@ -10,6 +20,13 @@ import { databaseForServer, scratchDatabase, scratchFolder } from './scratch';
 delete Error.prepareStackTrace;
 
 export const OWNER_PIN = '4821';
+
+async function ownersPinHash() {
+  const folder = await madeOnce("the owner's PIN", async into =>
+    fs.writeFile(path.join(into, 'hash'), await hashPin(OWNER_PIN)),
+  );
+  return fs.readFile(path.join(folder, 'hash'), 'utf8');
+}
 
 /** A clock that runs, and that a test can move. */
 export class MovableClock extends Clock {
@@ -27,9 +44,15 @@ export class MovableClock extends Clock {
 /** The real server on loopback, with a database and a data folder of its own. */
 class TestServer {
   clock = new MovableClock();
+  #enriches;
   #running;
 
-  constructor(database, settings) {
+  /**
+   * It takes the server's settings. With `enriches: false`, the work that follows
+   * a scan (probing, artwork, previews, intros) never starts in the background.
+   */
+  constructor(database, { enriches = true, ...settings } = {}) {
+    this.#enriches = enriches;
     this.database = database;
     this.settings = {
       databaseUrl: database.url,
@@ -57,6 +80,9 @@ class TestServer {
     this.db = this.app.get(Database);
     this.stranger = createPhone(this.url);
     this.settings.port = Number(new URL(this.url).port);
+    if (!this.#enriches) {
+      this.app.get(EnrichmentService).holdDuring(() => new Promise(() => {}));
+    }
   }
 
   /** Stops it and keeps its data, so that it can be switched on again. */
@@ -98,6 +124,25 @@ class TestServer {
     this.owner = await this.openProfile(phone, body, OWNER_PIN);
   }
 
+  /** Like `addOwner` on a new server, but without hashing the PIN twice, which is slow. */
+  async seedOwner() {
+    const { token } = await this.pairPhone("Owner's phone");
+    const device = await this.db.one(sql`select id from devices`);
+    const profiles = this.app.get(ProfilesRepository);
+    const row = await profiles.add({
+      ...NO_LIMITS,
+      name: 'Owner',
+      avatar: AVATARS[0],
+      isOwner: true,
+      pinHash: await ownersPinHash(),
+    });
+    await profiles.setOpenProfile(device.id, row.id);
+    this.owner = createPhone(this.url, {
+      token,
+      profile: describeProfile(row),
+    });
+  }
+
   /** A phone with a new profile open, such as `{ name: 'Kid', ageLimit: 7 }`. */
   async addViewer(fields = {}) {
     const { body } = await this.owner
@@ -121,6 +166,6 @@ export async function startNewServer(settings) {
 /** A server whose `owner` is a paired phone with the owner's profile open. */
 export async function startTestServer(settings) {
   const server = await startNewServer(settings);
-  await server.addOwner();
+  await server.seedOwner();
   return server;
 }

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import { text as textOf } from 'node:stream/consumers';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import uniqBy from 'lodash/uniqBy';
@@ -95,12 +98,17 @@ export function callsAbout(route, things) {
 /** Makes the calls with a phone's headers, and gives each back with its `status` and `text`. */
 export function send(server, { headers }, calls) {
   return pLimit(CALLS_AT_ONCE).map(calls, async call => {
-    const response = await fetch(server.url + call.address, {
+    // A walk makes thousands of calls, and `fetch` would take as long as the server.
+    const request = http.request(server.url + call.address, {
       method: call.route.method,
-      headers: { ...headers, 'Content-Type': 'application/json' },
-      body: call.body,
-      redirect: 'manual',
+      headers: {
+        ...headers,
+        'Content-Type': 'application/json',
+        'Content-Length': Buffer.byteLength(call.body ?? ''),
+      },
     });
-    return { ...call, status: response.status, text: await response.text() };
+    const [response] = await once(request.end(call.body), 'response');
+    const text = await textOf(response);
+    return { ...call, status: response.statusCode, text };
   });
 }
