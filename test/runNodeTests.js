@@ -25,6 +25,10 @@ function findTests(targets) {
 }
 
 async function runTests(files, signal) {
+  const { NODE_OPTIONS = '' } = process.env;
+  const preload = JSON.stringify(require.resolve('./evenPriorities'));
+  process.env.NODE_OPTIONS = `${NODE_OPTIONS} --require ${preload}`;
+
   const results = run({
     files,
     signal,
