@@ -19,6 +19,12 @@ const APP_FOLDERS = `
   playback downloads playlists channels live
   hooks components overlays screens navigation`;
 
+const COMPONENT_FOLDERS = `
+  ui form media nav cast downloadControls playlistPicker tabs items
+  guide subscriptions library detail player playlists connect profiles
+  channels downloads edit history home iptv music photos removed search
+  settings shows sources studio`;
+
 const anyOf = names => `(${names.join('|')})`;
 
 function inOrder(root, list) {
@@ -50,6 +56,7 @@ const RULES = [
   },
   ...inOrder('server/src', SERVER_FOLDERS),
   ...inOrder('src', APP_FOLDERS),
+  ...inOrder('src/components', COMPONENT_FOLDERS),
   {
     name: 'foreign-repository',
     comment: "Ask the other feature's service instead.",
