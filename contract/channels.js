@@ -4,7 +4,7 @@ import { kindsWhere } from './kinds';
 
 export const NO_MATCHES = 'No items match these rules';
 
-/** With less than this left of a slot, a viewer joins the next. */
+/** If less than this is left of a slot, a viewer joins the next one. */
 export const JOIN_NEXT_UNDER_MS = 5000;
 
 export const CHANNEL_KINDS = kindsWhere(kind => kind.playsInChannels);
@@ -35,7 +35,10 @@ const year = z.int(YEAR_HINT).min(0, YEAR_HINT).max(9999, YEAR_HINT).nullable();
 
 const folder = z.object({ sourceId: id, path: folderInSource });
 
-/** Series, folders and items (albums too) add up. The other rules narrow that. */
+/**
+ * A channel plays everything in the chosen series, folders and items. The other
+ * rules filter that.
+ */
 const someRules = z
   .object({
     kinds: listOf(z.enum(RULE_KINDS)),

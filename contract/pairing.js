@@ -61,8 +61,9 @@ const HOME_NONCE = /^home:[^@]*@(.*)$/;
 export const homeNonce = (random, base = '') => `home:${random}@${base}`;
 
 /**
- * Whether a nonce came by another way than it names. The server signs no such
- * nonce, or a stranger who was sent it could fetch the proof and pass it back.
+ * Whether a nonce for the home route arrived through the relay, or at another
+ * address than it names. The server refuses to sign it. Otherwise an impostor
+ * could forward a phone's nonce to the real server and return its signature.
  */
 export function wasPassedOn(nonce, { isRelayed, reachedAt }) {
   const [isForHome, base] = HOME_NONCE.exec(nonce) ?? [];

@@ -17,7 +17,7 @@ const videoDecoder = z.object({
   maxHeight: z.number().int().positive().nullish(),
 });
 
-/** What a device can play. What it leaves unsaid is what every player takes. */
+/** What a device can play. The defaults are what every player supports. */
 export const device = z.object({
   containers: names.default(['mp4', 'mp3']),
   video: z

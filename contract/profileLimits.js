@@ -18,8 +18,8 @@ export function isStricter(limits, others) {
 export const isLimited = profile => isStricter(profile, NO_LIMITS);
 
 /**
- * A header on every answer to a paired device. Its value changes when a PIN, a
- * lockout, a limit or a rating may have, and means nothing else.
+ * A header on every answer to a paired device. Its value means nothing, but
+ * changes whenever a PIN, a lockout, a limit or a rating may have changed.
  */
 export const LIMITS_STAMP = 'x-limits-stamp';
 
@@ -28,7 +28,10 @@ export const OWNERS_PIN_NEEDED = 'ownersPinNeeded';
 
 // In both rules, `lastProfile` is the one that the device last had open, if any.
 
-/** A less limited profile never opens with a tap. One with a PIN takes its own. */
+/**
+ * Moving to a less limited profile needs an owner's PIN, unless that profile
+ * has a PIN of its own.
+ */
 export const needsOwnersPinToOpen = (profile, lastProfile) =>
   Boolean(lastProfile) && !profile.hasPin && isStricter(lastProfile, profile);
 

@@ -9,7 +9,7 @@ import { BEGUN_AFTER_SEC, SECOND_TAP_MS } from './progressRules';
 // - 'watched', 'unwatched' and 'dismissed' are marks, and have a `markId`.
 // - 'undone' takes back the mark with that `markId`.
 
-/** The fields of progress, which the table of that name explains. */
+/** The fields of progress. The server's `progress` table explains them. */
 export const NO_PROGRESS = {
   positionSec: 0,
   finished: false,
@@ -53,7 +53,10 @@ const CHANGES = {
   dismissed: () => ({ positionSec: 0, dismissed: true, setAsideSec: 0 }),
 };
 
-/** An act that arrives after a later one leaves the position, but may change the tick. */
+/**
+ * An act that is older than the stored progress leaves the position alone, but
+ * may still change whether the item is watched.
+ */
 function lateChanges(progress, { type, finished, updatedAt }) {
   const tickedMs = Math.max(
     msOf(progress.watchedAt),
@@ -69,16 +72,16 @@ function lateChanges(progress, { type, finished, updatedAt }) {
 }
 
 function applied(progress, act, nowMs) {
-  const standingMs = msOf(progress.updatedAt);
+  const storedMs = msOf(progress.updatedAt);
   // A date in the future is from a clock that has been set back, and must not win.
-  const isLate = msOf(act.updatedAt) < standingMs && standingMs <= nowMs;
+  const isLate = msOf(act.updatedAt) < storedMs && storedMs <= nowMs;
   const changes = isLate
     ? lateChanges(progress, act)
     : { ...CHANGES[act.type](progress, act), updatedAt: act.updatedAt };
   return { ...progress, ...changes };
 }
 
-/** Whether a mark asks for the tick that a mark of a moment ago changed. */
+/** Whether a mark reverses a Watched or Unwatched mark of a moment ago. */
 function isSecondTap(progress, { type, updatedAt }) {
   const tickOf = ({ watchedAt }) => (watchedAt ? 'watched' : 'unwatched');
   const before = progress?.lastMark?.before;

@@ -9,7 +9,7 @@ export const SITTING_GAP_MS = 60 * 60_000;
 /** For this long, a second tap on Watched or Favorite takes the first one back. */
 export const SECOND_TAP_MS = 10 * 60_000;
 
-/** Readings of one clock that are further apart than this mean that it was set. */
+/** If a clock is off from what was expected by more than this, someone has set it. */
 export const CLOCK_SLACK_MS = 60_000;
 
 /** The header in which a phone gives the time by its own clock, in milliseconds since 1970. */
@@ -27,9 +27,10 @@ export function isFinished(positionSec, { durationSec, creditsStartSec }) {
 }
 
 /**
- * When something was done on a phone, which is never in the future. `updatedAt`
- * is by the server's clock as the phone last saw it. `ageMs`, by the phone's
- * own clock, overrules it where the server's has been set since.
+ * The date of something that was done on a phone. It is never in the future.
+ * `updatedAt` is the phone's estimate of the server's time. If the server's
+ * clock has been set since, `ageMs` is used instead, which the phone measured
+ * itself.
  */
 export function dateOfAct({ updatedAt, ageMs }, nowMs) {
   const claimedMs = updatedAt ? Date.parse(updatedAt) : nowMs;

@@ -9,7 +9,8 @@ const AIR_DATE = {
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
-// Unless it is set apart, an Arabic or Hebrew name turns the facts round it about.
+// An Arabic or Hebrew name is isolated, or it would reverse the order of the
+// facts round it.
 const isolated = fact =>
   RIGHT_TO_LEFT.test(fact) ? `\u2068${fact}\u2069` : fact;
 

@@ -29,7 +29,10 @@ export function noAnswer(reason, serverName = 'your server') {
   return new ApiError(NO_ANSWER[reason](serverName), { reason });
 }
 
-/** Why the server is out of reach. With no network, the phone is what needs looking at. */
+/**
+ * Why the server is out of reach. With no network, the message points to the
+ * phone and not to the server.
+ */
 export function outOfReach({ hasNetwork, serverName, obstacle }) {
   if (obstacle) {
     return new ApiError(OBSTACLES[obstacle].advice(serverName), {

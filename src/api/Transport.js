@@ -7,7 +7,8 @@ const RELAY_TIMEOUT_MS = 8000;
 const BROWSE_MS = 10_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 20_000;
-// An address that has been quiet for this long may have changed hands.
+// An address that has been quiet for this long may now belong to another
+// computer.
 const TRUST_MS = 60_000;
 
 /**
@@ -81,20 +82,23 @@ export class Transport {
     this.#settle(this.#offline('waiting'));
   }
 
-  /** For when the phone may have moved: calls wait until a route is proven. */
+  /**
+   * Call this when the phone may have changed network. Calls then wait until a
+   * route is proven.
+   */
   recheck() {
     this.#forget();
     this.confirm();
   }
 
-  /** For when the paired server is another one, or none. */
+  /** Call this when the phone pairs with another server, or signs out. */
   reset() {
     this.#forget();
     this.#wasToldToWait = false;
     this.#store.set(this.#firstGuess());
   }
 
-  /** For good: a call that comes later starts no timer. */
+  /** Stops all checks. A call that comes later starts no new timer. */
   stop() {
     this.#isStopped = true;
     this.#forget();

@@ -2,9 +2,9 @@ import { uniqueId } from '../utils/uniqueId';
 import { mayHaveArrived } from './ApiError';
 
 /**
- * Names each change, so that the server carries it out once however often it
- * arrives. A change that got no answer may have been made. If the user's next
- * change is the same one, that is a second try, and keeps the name.
+ * Gives each change an idempotency key, so that the server carries it out only
+ * once. A change that got no answer may have been made all the same. So if the
+ * user's next change is identical, it counts as a retry and reuses the key.
  */
 export function createCallKeys() {
   let unanswered = null;

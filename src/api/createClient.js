@@ -41,7 +41,8 @@ async function send(http, base, call) {
   return response.data;
 }
 
-// A 401 is among them, since only the real server may sign this phone out.
+// Whether an error means that the route must be proven again. A 401 does, since
+// only the real server may sign this phone out.
 function castsDoubtOnRoute({ status }) {
   return status === 0 || status === 401 || GATEWAY_FAILURES.includes(status);
 }
@@ -63,12 +64,13 @@ export function createPublicClient({ http, base, name }) {
  * isRepeatable })`, resolve to the body and throw an `ApiError`. When a route
  * dies under a call, the call is sent again by the next route, unless it is a
  * POST or PATCH that is not marked `isRepeatable`. Every change without that
- * mark carries an `Idempotency-Key`, since a phone's own HTTP library or a proxy
- * may repeat it too.
+ * mark carries an `Idempotency-Key`, since a phone's own HTTP library or a
+ * proxy may repeat it too.
  *
  * `identify` resolves to the id of the profile that a call is made for, and
- * `onRefusal(error, profileId)` hears of every call that the server refuses.
- * `onLimitsStamp(stamp)` hears that header of every answer, a refusal's too.
+ * `onRefusal(error, profileId)` is called for every call that the server
+ * refuses. `onLimitsStamp(stamp)` is called with the limits stamp of every
+ * answer, including refusals.
  */
 export function createClient({
   http,

@@ -1,6 +1,7 @@
 /** Lets one phone in by the `code` that this gives or, unless it `isForAway`, by a tap at home. */
 export async function inviteDevice(client, choices) {
-  // The code comes first, since it tells a tap which profiles it may have.
+  // The code is made first, since a phone that joins with a tap gets the code's
+  // profiles.
   const invitation = await client.post('pairing-codes', { body: choices });
   if (!invitation.isForAway) {
     await client.post('pairing-window');

@@ -3,7 +3,8 @@ export const isWaitingRefusal = error => error.body?.code === 'deviceWaiting';
 
 /**
  * Gives `stillWaits(base, timeoutMs)`, for an address that has proved itself.
- * Silence counts as yes. A 401 ends the wait too, and the next call acts on it.
+ * With no answer, the phone counts as still waiting. A 401 ends the wait too,
+ * and the next call acts on it.
  */
 export function createWaitCheck({ http, session }) {
   return async function stillWaits(base, timeoutMs) {

@@ -1,8 +1,8 @@
 import { noAnswer } from '../api/ApiError';
 
 /**
- * Calls the server for one profile's downloads. They go on behind the Profile
- * picker, where the server holds their profile open until they are done.
+ * Calls the server for one profile's downloads. They carry on while the Profile
+ * picker shows, since the server keeps their profile open until they are done.
  */
 export function clientFor(owner, { client, session, transport }) {
   function canCall() {

@@ -1,11 +1,17 @@
 import { KEYS } from '../storage/keys';
 
-/** Removes files. A path is noted first, so that a killed app leaves none behind. */
+/**
+ * Deletes files. Each path is stored first, so that if the app is killed, the
+ * next start deletes it.
+ */
 export function createBin({ storage, files }) {
   const noted = new Set(storage.read(KEYS.downloadBin));
   const save = () => storage.write(KEYS.downloadBin, [...noted]);
 
-  /** `until` is a promise for the end of whatever still writes there. */
+  /**
+   * Deleting waits for `until`, a promise that resolves once nothing writes to
+   * the paths.
+   */
   async function discard(paths, until) {
     paths.forEach(path => noted.add(path));
     save();

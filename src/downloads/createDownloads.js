@@ -8,8 +8,8 @@ import { waitReasonOf } from './networkRules';
 import { fetchItemOrDownload, lookUpItemsOrDownloads } from './serverOrPhone';
 
 /**
- * `services.downloads`. It shows and changes only the open profile's downloads,
- * though a transfer that another profile began runs on to its end.
+ * Shows and changes the open profile's downloads. Even so, a transfer that
+ * another profile began runs on to its end.
  */
 export function createDownloads({
   platform,
@@ -109,7 +109,7 @@ export function createDownloads({
     resume: downloads => ofOpenProfile()?.resume(downloads),
     remove: (downloads, keeper) => ofOpenProfile()?.remove(downloads, keeper),
 
-    // These two serve createLimitsCheck.js, for profiles that are closed too.
+    // createLimitsCheck.js calls these two, for closed profiles too.
     itemIdsOf: owner =>
       load(owner)
         .all()

@@ -6,14 +6,17 @@ import {
 } from '../lib/describeDownload';
 
 const UPDATE_EVERY_MS = 1000;
-// Android lets no app bring its notice back from the background, so it outlasts
-// a router's restart or a walk in the garden.
+// Android won't let a background app show its notice again. So the notice stays
+// up through a short loss of connection.
 const WAIT_AWAKE_MS = 15 * 60_000;
 
 // A notice that the system refuses is never a reason to stop downloading.
 const ignoreRefusal = () => {};
 
-/** The system's notifications: one alert a batch, and the notice that keeps Android awake. */
+/**
+ * The system's notifications: an alert when a batch of downloads is done, and
+ * an ongoing notice that keeps the app awake on Android.
+ */
 export function createNotices({ platform: { notifications }, session }) {
   let shown = null;
   let hideTimer;
@@ -57,7 +60,10 @@ export function createNotices({ platform: { notifications }, session }) {
       }
     },
 
-    /** `atWork` are those of `all` downloads whose queue is free to work. */
+    /**
+     * Updates the ongoing notice. `atWork` are the downloads that are not held
+     * up by the network or a closed profile.
+     */
     follow({ atWork, all }) {
       const left = atWork.filter(isUnderWay);
       if (left.length > 0) {

@@ -3,7 +3,10 @@ import { isActOn } from '../lib/viewingActs';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
 
-/** An item from a view, with the tick and the place that it has got offline since. */
+/**
+ * An item from a view, updated with what was watched or marked on this phone
+ * and not yet sent.
+ */
 export function useCurrentItem(item) {
   const { progress } = useServices();
   const lastActAt = useStore(

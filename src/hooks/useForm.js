@@ -76,7 +76,8 @@ export function useForm({
     if (result.success) {
       await send(latest.values, result.data);
     } else {
-      // In a long form the field may be out of view, and Save would seem dead.
+      // In a long form the field may be out of view, and Save would seem to do
+      // nothing.
       inputs[names.find(name => found[name])]?.focus();
     }
   }

@@ -2,7 +2,10 @@ import { OBSTACLES } from '../lib/obstacles';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
 
-/** `{ title, advice(serverName) }` while a server that answers does not serve this phone. */
+/**
+ * `{ title, advice(serverName) }` while the server is refusing this phone, as
+ * after a restore.
+ */
 export function useObstacle() {
   return OBSTACLES[useStore(useServices().transport).obstacle];
 }

@@ -23,10 +23,12 @@ function useNearbyPage(list, number, total) {
 }
 
 /**
- * Any part of a list of any size, by position. `list` is `{ name,
- * paramsAt(index), fetchPage(client, params, { signal }) }`. It holds the first
- * page, which is stored, and the three pages round the position given to
- * `lookAt`. `itemAt` is undefined for an item that has not arrived.
+ * Gives the items of a long list by index, and loads only the pages that are
+ * needed: the first page, which is also stored, and the three pages round the
+ * index last given to `lookAt`. `itemAt(index)` is undefined until that page
+ * has arrived.
+ *
+ * `list` is `{ name, paramsAt(index), fetchPage(client, params, { signal }) }`.
  */
 export function usePageWindow(list, startIndex = 0) {
   const [numberInView, setNumberInView] = useState(pageNumberOf(startIndex));
@@ -34,8 +36,9 @@ export function usePageWindow(list, startIndex = 0) {
   const firstPage = usePage(list, 0);
   const total = firstPage.data?.total ?? 0;
 
-  // In this order a page stays with one hook for as long as it is nearby, so
-  // scrolling on by a page loads only the one that is new.
+  // Each of the three hooks below takes the page whose number leaves its
+  // remainder when divided by 3. So a page stays with one hook for as long as
+  // it is nearby, and scrolling on loads only the new page.
   const nearby = [centre - 1, centre, centre + 1].sort(
     (a, b) => ((a + 3) % 3) - ((b + 3) % 3),
   );

@@ -29,7 +29,8 @@ export function usePagedView(key, loadPage, options) {
       : list;
   }
 
-  // A refresh reaches as far as the user has scrolled, so the list holds still.
+  // A refresh loads as many pages as are shown, so that the list keeps its
+  // scroll position.
   async function loadAsFarAsShown(_client, signal, shown) {
     let list = await loadPage(client, { cursor: undefined, signal });
     while (list.nextCursor && list.items.length < shown?.items.length) {

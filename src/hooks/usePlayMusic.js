@@ -16,7 +16,8 @@ export function usePlayMusic() {
     const { music, session } = services;
     const owner = session.owner();
 
-    // Of two quick taps the later wins, whichever is answered first.
+    // After two quick taps the later one plays, whichever the server answers
+    // first.
     async function start(selecting, startSec) {
       latestSelecting = selecting;
       const { items, ...options } = await selecting;

@@ -6,7 +6,8 @@ import { useStore } from './useStore';
 /**
  * Shows the stored answer for `key` on the first frame, and loads a fresh one
  * with `load(client, signal)`. A failed load keeps the data and sets `error`.
- * `key` must name everything that `load` depends on.
+ * `key` must name everything that `load` depends on. With `keep: false`, the
+ * answer is not stored.
  *
  * `isLoading` means that there is nothing to show yet. `setData(next)` changes
  * what is shown, for an optimistic write, and takes a value or a function of

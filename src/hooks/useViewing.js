@@ -2,8 +2,9 @@ import { useLayoutEffect, useState } from 'react';
 import { useServices } from './useServices';
 
 /**
- * Shows a viewing for as long as its screen is open. `choose(services, underWay)`
- * starts one, or gives back the one that is being cast. It must be memoised.
+ * Runs a viewing (see createVideo.js) for as long as its screen is open.
+ * `choose(services, underWay)` starts a new one, or returns the one that is
+ * under way on a Cast display. `choose` must be memoised.
  */
 export function useViewing(choose) {
   const services = useServices();

@@ -18,7 +18,10 @@ export const bytesOf = downloads =>
 export const sizeOf = downloads =>
   formatBytes(bytesOf(downloads)).replace(' ', '\u00a0');
 
-/** How far some downloads are, from 0 to 1. Each counts alike, since sizes come late. */
+/**
+ * How far some downloads are, from 0 to 1. Each has the same weight, since
+ * their sizes are not known at first.
+ */
 export function fractionOf(downloads) {
   const shares = downloads.map(
     ({ bytesDone, bytesTotal }) => bytesDone / (bytesTotal || 1),

@@ -1,8 +1,9 @@
 import { kindsWhere } from '../../contract/kinds';
 
 /**
- * A download's `keptFor` lists why it is on the phone: the ids of playlists, and
- * this where it was asked for by itself or with its season or album.
+ * A download's `keptFor` lists the reasons why it is on the phone. A reason is
+ * a playlist's id, or this value if the item was downloaded alone or with its
+ * season or album.
  */
 export const ITSELF = 'itself';
 

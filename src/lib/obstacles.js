@@ -1,4 +1,7 @@
-/** Words for each reason why a server that answers does not serve this phone. */
+/**
+ * What to say when the server answers but refuses this phone. Transport.js
+ * explains each case.
+ */
 export const OBSTACLES = {
   waiting: {
     title: 'Waiting to be confirmed',

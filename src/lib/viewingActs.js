@@ -9,8 +9,9 @@ export const isActOn = (item, { itemId }) =>
   itemId === item.id || itemId === item.seriesId;
 
 /**
- * Whether a report carries on from an earlier one, and so says all that it did.
- * One that is further back does not, since the earlier one may be a finish.
+ * Whether a report continues an earlier one, and so can replace it. A report
+ * from further back in the item can't, since the earlier one may have finished
+ * the item.
  */
 export const carriesOn = (earlier, act) =>
   earlier?.itemId === act.itemId &&

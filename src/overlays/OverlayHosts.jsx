@@ -6,8 +6,8 @@ import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 /**
- * Draws sheets and toasts over the app, its children, and keeps screen readers
- * out of the app while a sheet is open.
+ * Draws sheets and toasts over its children, which are the app. While a sheet
+ * is open, it keeps screen readers out of the app.
  */
 export function OverlayHosts({ children }) {
   const isSheetOpen = useStore(sheetStore, sheets =>

@@ -42,7 +42,7 @@ export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
     distance,
     onDismiss: dismiss,
   });
-  // Where the content scrolls the same way, only the top of the card drags.
+  // If the content scrolls, only a drag on the top of the card moves the sheet.
   drag.hitSlop(isScrollable && !isSidePanel ? TITLE_AREA : 0);
 
   return (

@@ -6,7 +6,8 @@ import { resumeTaps, tapPauseStore } from '../stores/tapPause';
 // Android counts two taps within 300 ms as a double tap.
 const PAUSE_MS = 400;
 
-// A busy phone hands over a touch that came down before the shield was drawn.
+// A busy phone can deliver a touch that began before the shield was drawn, so
+// the wrapper catches those.
 const takesTouch = () => tapPauseStore.get() > 0;
 
 /** Keeps touches from its children for a moment after `pauseTaps`. */

@@ -102,7 +102,8 @@ function textTrackOf(track) {
 
 /**
  * iOS waits to hear that the app is ready to take the picture back. The library
- * passes that on only when it changes, so it is unsaid each time the picture leaves.
+ * passes that on only when it changes, so it is reset each time
+ * picture-in-picture starts.
  */
 function pictureInPictureHandlers(player, { onPictureInPicture }) {
   const sayReady = isReady =>

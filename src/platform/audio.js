@@ -36,7 +36,8 @@ export function createAudio() {
   answerMediaButtons();
   forwardPlayerEvents(emit);
 
-  // Calls take turns: on Android a reset lands late, and would wipe a new queue.
+  // Calls run one after another, since on Android a reset finishes late, and
+  // would wipe a new queue.
   const withPlayer =
     command =>
     (...args) =>
@@ -105,7 +106,8 @@ async function skipTo(index, startSec = 0) {
   }
 }
 
-// iOS loses count of the current track when others are put before a lone one.
+// iOS loses track of the current index when tracks are added before the only
+// one in the queue.
 async function add(tracks, beforeIndex) {
   const added = tracks.map(toPlayerTrack);
   const isBeforeLoneTrack =

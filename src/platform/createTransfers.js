@@ -44,7 +44,7 @@ export function createTransfers({
     await files.remove(path);
   }
 
-  // The first piece is only renamed, so it may be the whole file.
+  // The first piece is renamed and not copied, so it has no size limit.
   function headersFor({ etag, bytesTotal }, offset) {
     const end = offset + pieceBytes;
     const lastByte = offset > 0 && end < bytesTotal ? end - 1 : '';
@@ -55,17 +55,17 @@ export function createTransfers({
 
   /** Resolves to what is wrong with the server's answer, or to null. */
   async function fetchPiece(job, offset, control) {
-    let objection = null;
+    let problem = null;
     let marking;
     control.request = fetchToFile({
       url: job.url,
       path: pieceOf(job.path),
       headers: headersFor(job, offset),
       allowCellular: job.allowCellular ?? true,
-      onProgress: bytes => !objection && job.onProgress?.(offset + bytes),
+      onProgress: bytes => !problem && job.onProgress?.(offset + bytes),
       onResponse(response) {
-        objection = objectionTo(response, { offset, etag: job.etag });
-        if (objection) {
+        problem = problemWith(response, { offset, etag: job.etag });
+        if (problem) {
           control.request.cancel();
         } else {
           marking = failureOf(files.writeText(markOf(job.path), `${offset}`));
@@ -75,10 +75,10 @@ export function createTransfers({
     const requestFailure = await failureOf(control.request.finished);
     const failure = (await marking) ?? requestFailure;
     await joinPiece(job.path);
-    if (failure && !objection) {
+    if (failure && !problem) {
       throw failure;
     }
-    return objection;
+    return problem;
   }
 
   async function fetchRest(job, control) {
@@ -87,15 +87,14 @@ export function createTransfers({
       return { outcome: 'cancelled' };
     }
     const isAllHere = offset > 0 && offset >= (job.bytesTotal ?? Infinity);
-    const objection = isAllHere ? null : await fetchPiece(job, offset, control);
+    const problem = isAllHere ? null : await fetchPiece(job, offset, control);
     const bytesDone = await sizeOf(job.path);
     const hasMore =
       offset > 0 &&
       bytesDone === offset + pieceBytes &&
       bytesDone < job.bytesTotal;
     return (
-      objection ??
-      (hasMore ? fetchRest(job, control) : judgeSize(bytesDone, job))
+      problem ?? (hasMore ? fetchRest(job, control) : judgeSize(bytesDone, job))
     );
   }
 
@@ -138,7 +137,7 @@ const failureOf = promise =>
     error => error,
   );
 
-function objectionTo(response, { offset, etag }) {
+function problemWith(response, { offset, etag }) {
   const { status } = response;
   if (status !== 200 && status !== 206) {
     return { outcome: 'refused', status };

@@ -2,7 +2,8 @@ import { MMKV } from 'react-native-mmkv';
 import { PRIVATE_FOLDER } from './files';
 
 export function createKeyValue() {
-  // Out of backups, or a restored phone would list downloads that it lacks.
+  // It is kept out of backups, or a restored phone would list downloads that it
+  // lacks.
   const store = new MMKV({
     id: 'porchlight',
     path: `${PRIVATE_FOLDER}/values`,

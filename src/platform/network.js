@@ -2,7 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { createStore } from '../utils/createStore';
 
 export function createNetwork() {
-  // Cellular until known, so that no download slips past the guard at launch.
+  // The network counts as cellular until it is known, so that no download
+  // starts on mobile data at launch.
   const state = createStore({ isConnected: true, isCellular: true });
 
   // Left alone, the library polls an address of Google's on iOS.
@@ -20,7 +21,8 @@ export function createNetwork() {
   return { current: state.get, subscribe: state.subscribe };
 }
 
-// An unknown network may be metered. A VPN can hide the one beneath it, but not that.
+// An unknown network may be metered. A VPN hides the type of the network
+// beneath it, but still says whether it is metered.
 const isMobileData = ({ type, details }) =>
   ['cellular', 'unknown'].includes(type) ||
   (type === 'vpn' && details.isConnectionExpensive);

@@ -15,7 +15,8 @@ export const secrets = {
   async set(name, value) {
     await setGenericPassword(name, value, {
       service: serviceOf(name),
-      // Readable while music plays on a locked phone, and never on another one.
+      // Secrets can be read while music plays on a locked phone, and never move
+      // to another phone.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
   },

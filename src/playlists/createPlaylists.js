@@ -27,10 +27,10 @@ export function shownPlaylistOf(loaded, draft) {
 }
 
 /**
- * `services.playlists`. Edits are saved one after another. `drafts` holds
- * `{ saved, edits, outdated }` by playlist id: the playlist as the server last
- * gave it, the edits that are still on their way, and the `updatedAt` of each
- * version that this phone has replaced.
+ * Saves edits to playlists, one after another. `drafts` holds `{ saved, edits,
+ * outdated }` by playlist id: the playlist as the server last gave it, the
+ * edits that are still on their way, and the `updatedAt` of each version that
+ * this phone has replaced.
  */
 export function createPlaylists({ session, client, views, music, video }) {
   const drafts = createStore({});
@@ -50,8 +50,9 @@ export function createPlaylists({ session, client, views, music, video }) {
   }
 
   /**
-   * Saves an edit. If another phone got there first, it is made again on that
-   * phone's list. On a second try, it may be the first try that got there.
+   * Saves an edit. If the playlist has changed on the server, the edit is made
+   * again on the new list. On a retry, that change may be the first try itself,
+   * and then nothing is left to do.
    */
   async function save(base, edit, { isSecondTry, replaysLeft = MAX_REPLAYS }) {
     const sent = edit(base);
@@ -71,7 +72,10 @@ export function createPlaylists({ session, client, views, music, video }) {
     }
   }
 
-  /** Where an edit repeats one that got no answer, the playlist which that one was made on. */
+  /**
+   * If an edit repeats one that got no answer, returns the playlist that the
+   * first try was made on.
+   */
   function takeBaseOfFirstTry(id, edit) {
     const { base, sent } = unanswered.get(id) ?? {};
     unanswered.delete(id);
@@ -97,7 +101,8 @@ export function createPlaylists({ session, client, views, music, video }) {
 
   /**
    * Shows an edit of playlistEdits.js at once. If saving fails, it is taken
-   * back and this rejects. One that `isOnPurpose` never counts as a second try.
+   * back and this rejects. Pass `isOnPurpose` for a deliberate repeat, which
+   * must not count as a retry.
    */
   function change(id, edit, { isOnPurpose = false } = {}) {
     const { saved, edits } = draftOf(id);

@@ -44,7 +44,8 @@ export function createPlaythrough({ session, music, video }) {
     }
   }
 
-  // A video cannot start in a pocket, so there the music carries on past it.
+  // A video can't start while the app is in the background, so it is skipped
+  // there.
   function playOn(list, from) {
     const isAway = AppState.currentState === 'background';
     const index = list.items.findIndex(

@@ -1,6 +1,6 @@
 // An edit is a function from a playlist to the changed playlist. It is made
-// from the list that the user saw, and holds for a list that another phone has
-// changed since: it finds its entry and its place again, and touches no other.
+// from the list that the user saw. It still works if another phone has changed
+// that list, since it finds its entry again and leaves the others alone.
 
 /** A key for each entry, which tells the repeats of an item apart. */
 export function entryKeysOf(itemIds) {

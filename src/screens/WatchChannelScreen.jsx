@@ -17,7 +17,10 @@ import { describeSlot } from '../lib/channelSlots';
 import { OverMedia } from '../theme/ThemeProvider';
 import { space } from '../theme/tokens';
 
-/** A programme that can't play takes the controls away, but not the other channels. */
+/**
+ * When a programme can't play, the controls are hidden. This still lets the
+ * viewer change channel.
+ */
 function WayPastFailure({ player, tuner }) {
   const { right, bottom } = useSafeAreaInsets();
   const hasFailed = useStore(player.state, ({ phase }) => phase === 'failed');

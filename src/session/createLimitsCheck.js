@@ -5,8 +5,8 @@ import { createTurns } from '../utils/createTurns';
 const leaveForLater = () => {};
 
 /**
- * Gives a function that learns of changed PINs, lockouts, limits and ratings,
- * and takes from every profile on the phone what it may not have.
+ * Returns a function that reloads the PINs, lockouts and limits, and then
+ * removes from the phone whatever a profile may no longer see.
  */
 export function createLimitsCheck({
   session,
@@ -40,7 +40,8 @@ export function createLimitsCheck({
     await Promise.all(limited.map(withdrawForbidden));
   }
 
-  // A check that is under way may be too early, so one more waits behind it.
+  // A running check may have missed the latest change, so one more is queued
+  // behind it.
   return function checkLimits() {
     if (!isWaiting) {
       isWaiting = true;

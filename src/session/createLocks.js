@@ -7,12 +7,13 @@ const OWN_PIN_UNKNOWN =
 const OWNERS_PIN_UNKNOWN =
   "Offline, this phone takes only an owner's PIN that was once entered here with your server in reach.";
 
-// Being able to open offline later is never a reason to fail online now.
+// If the keychain fails, only opening offline suffers, so the online call still
+// succeeds.
 const ignoreKeychainFailure = () => {};
 
 const isPinRefusal = ({ status }) => [403, 429].includes(status);
 
-/** Whether a call failed in a way that leaves the phone to judge the PIN. */
+/** Whether the server gave no verdict on a PIN, so that the phone has to check it. */
 export const isUnanswered = ({ status, isCancelled }) =>
   !isCancelled && !(status >= 400 && status < 500);
 
@@ -49,8 +50,11 @@ export function createLocks({ session, deviceClient, offlinePins }) {
     }
   }
 
-  /** Passes on the server's answer to a PIN. A refusal may have begun a lockout. */
-  const heed = answer =>
+  /**
+   * Waits for the server's answer to a PIN. A refusal may begin a lockout, so
+   * the locks are then reloaded.
+   */
+  const refreshIfRefused = answer =>
     answer.catch(async error => {
       if (isPinRefusal(error)) {
         await Promise.allSettled([refresh()]);
@@ -102,7 +106,10 @@ export function createLocks({ session, deviceClient, offlinePins }) {
       });
     }
     try {
-      await remember(await heed(verifyOwnersPin(deviceClient, pin)), pin);
+      await remember(
+        await refreshIfRefused(verifyOwnersPin(deviceClient, pin)),
+        pin,
+      );
     } catch (error) {
       if (!isUnanswered(error)) {
         throw error;
@@ -113,7 +120,7 @@ export function createLocks({ session, deviceClient, offlinePins }) {
 
   return {
     refresh,
-    heed,
+    refreshIfRefused,
     remember,
     checkOwnersPin,
     checkOwnPinOffline: (profile, pin) =>

@@ -25,7 +25,7 @@ function lockoutMsAfter(failures) {
   return extra < 0 ? 0 : Math.min(MINUTE_MS * 2 ** extra, LONGEST_LOCKOUT_MS);
 }
 
-/** How long the wrong PINs that were typed with no server keep a verifier shut. */
+/** How much longer a verifier is locked after wrong PINs that were typed offline. */
 function waitMsOf({ failures, failedAtMs }) {
   const lockoutMs = lockoutMsAfter(failures);
   return lockoutMs > 0 ? failedAtMs + lockoutMs - Date.now() : 0;

@@ -21,7 +21,8 @@ export function createPairing({
   locks,
   deviceName,
 }) {
-  // The server for whose sake the user has agreed to lose another's things.
+  // The server that the user has agreed to join, even though that deletes
+  // another server's downloads.
   let agreedServerId = null;
 
   async function identify(base) {
@@ -115,7 +116,7 @@ export function createPairing({
     session.setClockOffset(clockOffsetMs);
   }
 
-  function learn({ now, ...details }) {
+  function storeServer({ now, ...details }) {
     const { server } = session.get();
     if (server?.id === details.id) {
       const { publicKey, homeUrl } = server;
@@ -125,11 +126,11 @@ export function createPairing({
   }
 
   /** Learns the server's name, edition, remote address and clock. */
-  const refreshServer = () => fetchServer(deviceClient).then(learn);
+  const refreshServer = () => fetchServer(deviceClient).then(storeServer);
 
   /** Changes the server's settings, as the owner. */
   const changeServer = changes =>
-    updateServer(profileClient, changes).then(learn);
+    updateServer(profileClient, changes).then(storeServer);
 
   /** Works offline too; the server then lists the device until it is removed. */
   async function signOut(ownersPin) {

@@ -6,14 +6,16 @@ import { isUnanswered } from './createLocks';
 
 /**
  * Opens and closes profiles, with the server or without it. A profile that was
- * opened offline gets its session before its first call to the server.
+ * opened offline is opened on the server before its first call. The server's
+ * holding a profile open for this phone is called a grant.
  */
 export function createProfileAccess({ session, deviceClient, locks }) {
   // Held in memory only, until the server has seen it.
   let offlinePin;
   let claim = null;
   let isAuthorized = false;
-  // A close that overtook the next opening would shut the wrong profile.
+  // Calls run in order, since a late close would close the profile that was
+  // opened after it.
   const inTurn = createTurns();
 
   session.onReset(() => {
@@ -22,7 +24,7 @@ export function createProfileAccess({ session, deviceClient, locks }) {
   });
 
   async function requestGrant(profile, pin) {
-    const opened = await locks.heed(
+    const opened = await locks.refreshIfRefused(
       openProfileSession(deviceClient, profile.id, pin),
     );
     session.updateProfile(opened);
@@ -118,7 +120,8 @@ export function createProfileAccess({ session, deviceClient, locks }) {
     }
   }
 
-  // A restart has lost the PIN that the server still has to see.
+  // A profile that was opened offline is closed after a restart, since the PIN
+  // that the server has yet to check is lost.
   const restored = session.get();
   if (
     restored.profile?.hasPin &&

@@ -27,8 +27,9 @@ const UNPAIRED = {
 };
 
 /**
- * Which server this phone is paired with, and who is using it. It is whole on
- * the first frame and makes no calls; `pairing` and `profiles` change it.
+ * Which server this phone is paired with, and who is using it. It is loaded
+ * before the first frame and makes no calls; `pairing` and `profiles` change
+ * it.
  */
 export function createSession({ storage, secrets }) {
   const store = createStore({ ...UNPAIRED, ...storage.read(KEYS.session) });
@@ -135,9 +136,9 @@ export function createSession({ storage, secrets }) {
 
     /** `{ serverId, profileId }` of the open profile, or null. */
     owner,
-    /** The same of every profile. */
+    /** The same for every profile. */
     owners: () => (store.get().profiles ?? []).map(ownerOf),
-    /** The same of those that were deleted, or taken off this device. */
+    /** The same for profiles that were deleted, or taken off this device. */
     formerOwners: () => store.get().formerProfileIds.map(id => ownerOf({ id })),
     isOpenFor: other =>
       Boolean(other) && other.profileId === owner()?.profileId,

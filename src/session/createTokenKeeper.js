@@ -24,7 +24,7 @@ export function createTokenKeeper(secrets) {
       reading = Promise.resolve(token);
     },
 
-    /** Takes the PIN verifiers too, which are only as good as the pairing. */
+    /** Removes the PIN verifiers too, since they belong to this pairing. */
     async discard() {
       reading = Promise.resolve(null);
       await Promise.allSettled(

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-// Well past the time that Transport trusts a quiet address, which it would renew.
+// This is much longer than Transport trusts a quiet address. More frequent
+// calls would keep renewing that trust.
 const REFRESH_SERVER_MS = 5 * 60_000;
 
 /**
@@ -46,7 +47,8 @@ export function keepInTouch({
     }
   }
 
-  // The backup may be from before this profile was opened, so it is opened anew.
+  // After a restore, the server may not know that this profile is open, so it
+  // is opened again.
   function distrustGrant() {
     const { profile } = session.get();
     if (transport.get().obstacle === 'waiting' && profile && !profile.hasPin) {

@@ -6,7 +6,7 @@ import { createTurns } from '../utils/createTurns';
 import { KEYS } from './keys';
 
 const RETRY_MS = 30_000;
-// A refusal can pass: a restored backup may bring the item back.
+// A refusal may be temporary: a restored backup may bring the item back.
 const KEEP_REFUSED_MS = 30 * 24 * 60 * 60_000;
 const REFUSALS = [400, 404, 422];
 const PROFILE_NOT_OPENED = 403;
@@ -65,13 +65,13 @@ export function createActQueue({ storage, session, client }) {
     return wasQueued;
   }
 
-  // Either clock may be wrong, so both have to say so.
+  // Either clock may be wrong, so an act must be old by both.
   const isTooOld = ({ updatedAt, madeAtMs = 0 }) =>
     session.serverNow() - Date.parse(updatedAt) > KEEP_REFUSED_MS &&
     Date.now() - madeAtMs > KEEP_REFUSED_MS;
 
-  /** An act on a hidden item waits for as long as it takes the owner to show it again. */
-  async function isHopeless({ profileId }, act, { status }) {
+  /** An act on an item that is only hidden is kept until the owner shows the item again. */
+  async function shouldGiveUp({ profileId }, act, { status }) {
     if (!session.findProfile(profileId)) {
       return isRefusal({ status }) && isTooOld(act);
     }
@@ -81,7 +81,7 @@ export function createActQueue({ storage, session, client }) {
   }
 
   async function noteFailure(owner, act, error) {
-    if (await isHopeless(owner, act, error)) {
+    if (await shouldGiveUp(owner, act, error)) {
       remove(owner, act);
     } else if (isRefusal(error)) {
       refusals.set(keyOf(owner, act), error);

@@ -5,7 +5,7 @@ import { createTurns } from '../utils/createTurns';
 
 const VALUE_NAME = 'queuedFavorites';
 
-/** Whether an item is a favorite by a change that the server has yet to hear, if there is one. */
+/** The unsent change to an item's favorite: true, false, or undefined if there is none. */
 export const queuedFavoriteOf = (profileValues, itemId) =>
   profileValues[VALUE_NAME]?.[itemId]?.isFavorite;
 

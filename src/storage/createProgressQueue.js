@@ -4,7 +4,7 @@ import { createEmitter } from '../utils/createEmitter';
 import { uniqueId } from '../utils/uniqueId';
 import { createActQueue } from './createActQueue';
 
-/** `services.progress`: what a viewer plays and marks, online or not. */
+/** Records what a viewer plays and marks, online or not. */
 export function createProgressQueue({ storage, session, client }) {
   const queue = createActQueue({ storage, session, client });
   const acts = createEmitter();
@@ -15,7 +15,10 @@ export function createProgressQueue({ storage, session, client }) {
     lastMark = null;
   });
 
-  /** The latest stamp wins, so stamps only rise, unless the server's clock was set back. */
+  /**
+   * Dates an act. The latest act wins, so each date is later than the one
+   * before, unless the server's clock was set back.
+   */
   function stamped(fields) {
     const nowMs = session.serverNow();
     const wasSetBack = lastStampMs - nowMs > CLOCK_SLACK_MS;

@@ -43,7 +43,10 @@ export function createViewCache(storage, { maxViews, maxCharacters } = LIMITS) {
       saveSizes();
     },
 
-    /** Removes the views of `{ serverId, profileId? }`, whose names are personal too. */
+    /**
+     * Removes the views of `{ serverId, profileId? }`, and their names from the
+     * list of sizes.
+     */
     clear(scope) {
       namesOf(scope).forEach(remove);
       saveSizes();

@@ -26,7 +26,10 @@ export function createViews({ storage, session }) {
     readFresh: key =>
       Date.now() - writtenAtMs.get(key) < FRESH_MS ? read(key) : undefined,
 
-    /** `owner` is who asked: an answer that outlives its profile is dropped. */
+    /**
+     * `owner` is the profile that asked. Its answer is dropped if that profile
+     * has closed.
+     */
     write(key, data, owner = session.owner()) {
       if (session.isOpenFor(owner)) {
         cache.write(owner, key, data);
@@ -49,7 +52,7 @@ export function createViews({ storage, session }) {
       }
     },
 
-    /** A Set of items has gone past the open profile's limits. */
+    /** Calls a listener with a Set of item ids that the open profile may no longer see. */
     onWithdraw: withdrawals.subscribe,
 
     /** Loads again every mounted view whose key starts with `prefix`. */

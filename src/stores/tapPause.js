@@ -1,6 +1,9 @@
 import { createStore } from '../utils/createStore';
 
-/** How many pauses have been asked for since the app last took taps. */
+/**
+ * How often `pauseTaps` has been called during this pause. It is 0 while taps
+ * are let through.
+ */
 export const tapPauseStore = createStore(0);
 
 /**

@@ -7,8 +7,9 @@ let lastId = 0;
 
 /**
  * Shows a short message, with an Undo button if `undo` is a function. It
- * replaces a plain toast, but waits for one that still offers Undo. Where a
- * second tap undoes as well, a toast `givesWay` to the next toast or sheet.
+ * replaces a plain toast, but waits for one that still offers Undo. A toast
+ * that `givesWay` is dismissed by the next toast or sheet even so. Use that
+ * where tapping the same button again also undoes.
  */
 export function showToast({ message, undo, givesWay = false }) {
   lastId += 1;

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
-// Made once, since that is slow and a guide writes hundreds of times. It is
-// told the hour in UTC, so it stays right when the phone changes zone.
+// The formatter is made once, since making one is slow and a guide formats
+// hundreds of times. It is given the local hour as if it were UTC, so it stays
+// right when the phone changes zone.
 const CLOCK_FACE = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
   minute: '2-digit',

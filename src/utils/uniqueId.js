@@ -1,3 +1,3 @@
-/** A name that nothing else has. It can be guessed, so it is no secret. */
+/** A unique id. It can be guessed, so never use it as a secret. */
 export const uniqueId = () =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;

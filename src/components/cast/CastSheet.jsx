@@ -50,7 +50,7 @@ function Connected({ displayName, isOverPlayer }) {
 
 /** Picks a display or, with one connected, offers the ways to leave it. */
 export function CastSheet({ isOverPlayer }) {
-  // Read once, so that the sheet does not change face as it slides away.
+  // Read once, so that the sheet does not change as it slides away.
   const [{ connection, displayName }] = useState(
     useServices().platform.cast.current,
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** What leads back to the screen of a viewing that is being cast. */
+/** Returns a function that opens the screen of a viewing that is being cast. */
 export function useOpenControls(viewing) {
   const navigation = useNavigation();
   return () => {

@@ -8,7 +8,7 @@ import { ViewStates } from '../ui/ViewStates';
 
 const MAX_ROWS = 60;
 
-/** The short items that the guide shows as one block. */
+/** Lists the short items that the guide shows as one block. */
 export function BlockSheet({ channel, block, onOpen }) {
   const { start: from, end: to, count } = block;
   const guide = useServerView(

@@ -60,7 +60,7 @@ function footnoteOf({ slots }, nowMs) {
   if (current) {
     return next && describeNext(next);
   }
-  // Slots that are all over come from a stored answer, not from a silent channel.
+  // If every slot has ended, they came from an old stored answer.
   return slots.length > 0
     ? 'Waiting for the schedule.'
     : 'Nothing is on right now.';

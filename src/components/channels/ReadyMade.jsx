@@ -63,7 +63,7 @@ function Offer({ offer }) {
   );
 }
 
-/** Channels drawn from the library that are not yet among `channels`, one tap each. */
+/** Suggests channels that are not yet among `channels`. A tap adds one. */
 export function ReadyMade({ channels }) {
   const { data = [] } = useServerView('channels:now:offers', (client, signal) =>
     fetchSuggestions(client, { signal }),

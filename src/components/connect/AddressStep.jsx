@@ -9,7 +9,7 @@ import { StepHeading } from './StepHeading';
 
 const schema = z.object({ address: addressInput });
 
-// On iOS the permission guards every address at home, typed ones included.
+// On iOS, even a typed home address needs the Local Network permission.
 const DENIED_HINTS = {
   ios: "Porchlight isn't allowed on your local network. Turn on Local Network in the phone's settings, or enter your relay's address.",
   android:

@@ -7,7 +7,10 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
 
-/** Says why a server that answers does not serve this phone. Nothing while it does. */
+/**
+ * Says why the server is refusing this phone, as after a restore. Otherwise it
+ * draws nothing.
+ */
 export function ObstacleCard({ style }) {
   const { server } = useSession();
   const obstacle = useObstacle();

@@ -2,7 +2,7 @@ import { KEYS } from '../../storage/keys';
 import { confirm } from '../ui/confirm';
 import { discardQuestion } from './describeLeftBehind';
 
-/** What every profile of a server has on this phone, and nowhere else. */
+/** The downloads, unsent progress and unsent favorites of all of a server's profiles. */
 function thingsOf(storage, { serverId, profiles }) {
   const owners = (profiles ?? []).map(({ id }) => ({
     serverId,
@@ -20,7 +20,10 @@ function thingsOf(storage, { serverId, profiles }) {
   };
 }
 
-/** Pairs, but asks first where that would delete another server's things. */
+/**
+ * Pairs, but asks first where that would delete another server's downloads and
+ * progress.
+ */
 export function joinServer({ pairing, session, storage }, found, code) {
   return pairing.pair(found, code, newName => {
     const { revokedBy: oldName, leftBehind } = session.get();

@@ -7,7 +7,7 @@ export const TIMEOUT_MS = 6000;
 
 /**
  * The servers on the local network, as `{ id, name, base }`. `isOverdue` turns
- * true once an empty search deserves an explanation; the search still goes on.
+ * true when nothing has been found for a while. The search still goes on.
  */
 export function useDiscovery() {
   const { discovery, network } = useServices().platform;

@@ -5,7 +5,8 @@ import { showToast } from '../../stores/toasts';
 import { confirm } from '../ui/confirm';
 import { joinServer } from './joinServer';
 
-// Anyone can send a link, so its address hears nothing until the user agrees.
+// Anyone can send a link, so its address is not contacted until the user
+// agrees.
 async function followInvitation(services, { base, code }) {
   const { session, pairing } = services;
   const { server } = session.get();

@@ -19,7 +19,7 @@ export function useBackdropHeight() {
   return Math.round(pictureHeight + useSafeAreaInsets().top);
 }
 
-/** The wide picture at the top of Detail. A softened poster stands in for none. */
+/** The wide picture at the top of Detail. An item without one shows its poster, blurred. */
 export function Backdrop({ item }) {
   const { ground } = useTheme().colors;
   const width = usePageWidth();
@@ -28,7 +28,8 @@ export function Backdrop({ item }) {
   const isWide = aboutKind(item.kind).shape === 'still';
   const isSharp = Boolean(isWide ? item.artworkUrl : item.backdropUrl);
   const fade = [
-    // The status bar keeps the theme's colour, so it gets the theme's ground.
+    // The status bar's icons suit the theme, so they need its background behind
+    // them.
     { color: ground, opacity: top > 0 ? 0.8 : 0, at: 0 },
     { color: ground, opacity: 0, at: Math.min(0.5, (2 * top) / height) },
     { color: ground, opacity: 0, at: 0.55 },

@@ -9,7 +9,10 @@ import { NO_FILTERS } from '../../lib/libraryQuery';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 
-/** An item's genres. A tap shows that genre in the Library, for the kinds that it can. */
+/**
+ * An item's genres. A tap shows that genre in the Library, if the Library
+ * filters that kind by genre.
+ */
 export function GenreChips({ item }) {
   const navigation = useNavigation();
   const kind = item.kind === 'episode' ? 'series' : item.kind;

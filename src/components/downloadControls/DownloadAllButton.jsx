@@ -5,7 +5,10 @@ import { Txt } from '../ui/Txt';
 import { DownloadGlyph } from './DownloadGlyph';
 import { useDownloadControl } from './useDownloadControl';
 
-/** Downloads a whole season or playlist, from the top of its list. `label` is its first wording. */
+/**
+ * Downloads a whole season or playlist, from the top of its list. It shows
+ * `label` until the download is asked for.
+ */
 export function DownloadAllButton({ target, label }) {
   const control = useDownloadControl(target);
   const { status, fraction } = control;

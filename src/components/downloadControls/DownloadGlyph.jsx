@@ -13,7 +13,7 @@ const AT_REST = {
   done: { icon: CircleArrowDown, color: 'brand' },
 };
 
-/** The icon of a `status`, which is a ring while there is more to come. */
+/** The icon for a download's `status`. An unfinished download gets a progress ring. */
 export function DownloadGlyph({
   status,
   fraction,

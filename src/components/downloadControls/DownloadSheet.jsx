@@ -20,7 +20,7 @@ import { useFreeBytes } from './useFreeBytes';
 
 const USUAL_QUALITIES = { video: '1080p', music: 'original' };
 
-/** A view of the `choices` of quality, each with the size of what is not here yet. */
+/** A view of the `choices` of quality, each with the size of what is still to download. */
 function useChoices(items, medium) {
   const { platform, downloads } = useServices();
   return useServerView(
@@ -41,7 +41,10 @@ function useChoices(items, medium) {
   );
 }
 
-/** Shows what a selection of `{ title, items, playlist? }` takes at each quality, and queues it. */
+/**
+ * Shows the size of a `selection`, `{ title, items, playlist? }`, at each
+ * quality, and queues it.
+ */
 export function DownloadSheet({ selection }) {
   const { title, items } = selection;
   const { downloads } = useServices();

@@ -1,6 +1,7 @@
 /**
- * What a Download button stands for: `{ title, itemIds, findItems(services),
- * playlist? }`. The ids are those known without asking the server.
+ * A target is what a Download button downloads: `{ title, itemIds,
+ * findItems(services), playlist? }`. `itemIds` are the ids that are known
+ * without asking the server.
  */
 import { fetchItem } from '../../api/items';
 import { lookUpItems } from '../../api/playlists';
@@ -24,7 +25,7 @@ export function itemTarget(item) {
   );
 }
 
-/** It leaves out the entries that are missing, and those such as stations that are no file. */
+/** Missing entries are left out, and so are live ones, which have no file. */
 export function playlistTarget({ id, name, itemIds, liveIds, unavailable }) {
   const leftOutIds = new Set([...unavailable.map(item => item.id), ...liveIds]);
   const wantedIds = [...new Set(itemIds)].filter(

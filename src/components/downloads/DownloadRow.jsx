@@ -7,7 +7,10 @@ import { Txt } from '../ui/Txt';
 /** Pictures of every shape are this wide, so that the names line up. */
 export const PICTURE_WIDTH = 64;
 
-/** A row whose tap and caption are about the download, where an `ItemRow`'s are about the item. */
+/**
+ * A row about a download itself, such as its size or progress. An `ItemRow` is
+ * about the item.
+ */
 export function DownloadRow({
   item,
   name,

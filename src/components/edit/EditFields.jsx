@@ -38,7 +38,7 @@ const INPUTS = {
   collection: { label: 'Collection', autoCapitalize: 'words' },
 };
 
-/** A field for each value of a form from lib/editForm. */
+/** A field for each value of a form from editForm.js. */
 export function EditFields({ form }) {
   const errors = { ...form.errors, actor: form.errors.people };
   return Object.keys(form.values).map(name => (

@@ -19,8 +19,8 @@ import { Pictures } from './Pictures';
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 /**
- * The form for an item as it was when the form opened. Where the item has since
- * changed and nothing typed would be lost, it calls `onOutdated` to start afresh.
+ * Edits an item. If the item changes on the server before anything has been
+ * typed, it calls `onOutdated`, so that the form can start afresh.
  */
 export function EditItemForm({ item, edits, onOutdated }) {
   const navigation = useNavigation();

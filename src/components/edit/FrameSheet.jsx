@@ -21,7 +21,8 @@ import { ViewStates } from '../ui/ViewStates';
 
 function Frame({ item, shape, frame, ...pressProps }) {
   const width = Math.min(useWindowDimensions().width, layout.sheetMaxWidth);
-  // A time fits under a frame at any size of text.
+  // Large text takes no column away here, since a time always fits under a
+  // frame.
   const { tileWidth } = gridOf(shape, { width, fontScale: 1 });
   const time = formatClock(frame.atSec);
   return (

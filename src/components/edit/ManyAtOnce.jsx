@@ -14,7 +14,7 @@ function hintOf({ folder, edits: { genres = [], moods = [], ageRating } }) {
   );
 }
 
-/** Leads to the item's series and to each folder that it lies in. */
+/** Offers to edit the item's whole series, or any folder that it lies in. */
 export function ManyAtOnce({ item, folders }) {
   const navigation = useNavigation();
   const editSeries = () =>

@@ -55,7 +55,10 @@ const valuesOf = (texts, fields) =>
     fields.map(field => [field, valueOf(texts[field], field)]),
   );
 
-/** Whoever stays keeps their character, and the crew that the form omits stays too. */
+/**
+ * A person who stays in the list keeps their character. Crew that the form does
+ * not show are kept too.
+ */
 function peopleOf(texts, known) {
   const typed = ROLE_FIELDS.flatMap(role =>
     (texts[role].match(/\S.*/g) ?? []).map(line => ({

@@ -8,7 +8,8 @@ export function useLeaveGuard(isDirty) {
   const [attempt, setAttempt] = useState(null);
   usePreventRemove(isDirty, ({ data }) => setAttempt(data));
 
-  // Judged a render later: a quick save can leave before `isDirty` has cleared.
+  // An attempt to leave is handled one render later, because a quick save can
+  // leave the screen before `isDirty` has cleared.
   const judge = useEffectEvent(async ({ action }) => {
     if (!isDirty || (await confirmDiscard())) {
       navigation.dispatch(action);

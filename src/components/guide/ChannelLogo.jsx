@@ -10,8 +10,13 @@ const FILLS = Object.values(avatarFills);
 /** "Saturday cartoons" gives SC. Small words count only where there are no others. */
 function monogramOf(name) {
   const words = name.split(/\s+/).filter(initialOf);
-  const chief = words.filter(word => !/^([a-z]{1,3}|The|A|\d+s)$/.test(word));
-  return (chief.length > 0 ? chief : words).slice(0, 2).map(initialOf).join('');
+  const mainWords = words.filter(
+    word => !/^([a-z]{1,3}|The|A|\d+s)$/.test(word),
+  );
+  return (mainWords.length > 0 ? mainWords : words)
+    .slice(0, 2)
+    .map(initialOf)
+    .join('');
 }
 
 function fillOf(name) {

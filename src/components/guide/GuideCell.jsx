@@ -16,7 +16,10 @@ const TWO_LINES_FROM_WIDTH = 56;
 const FACTS_FROM_WIDTH = 80;
 const BOTH_TIMES_FROM_WIDTH = 180;
 
-/** A cell's surface. Its words cling to the left edge of what is in view, until only a sliver is. */
+/**
+ * A cell's surface. As the cell scrolls off to the left, its words stay in view
+ * for as long as they have room.
+ */
 function Face({ fill, edge, left, width, scrollX, children }) {
   const { colors } = useTheme();
   const furthest = Math.max(0, width - layout.minTarget);
@@ -80,7 +83,10 @@ export function OffAirCell({ width, scrollX }) {
   );
 }
 
-/** One of `cellsOf`. Where it holds several slots, a tap asks which, unless one is on. */
+/**
+ * One cell from `cellsOf`. If it holds several slots, a tap opens the one that
+ * is on now, or else asks which.
+ */
 export function GuideCell({ cell, row, grid, nowMs, scrollX, onPressSlot }) {
   const { colors } = useTheme();
   const { slots, left, width } = cell;

@@ -133,7 +133,7 @@ export function GuideGrid({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flexDirection: 'row', paddingTop: space.hair },
-  // The titles that it crosses show through it.
+  // The line is translucent, so that the titles under it stay readable.
   nowLine: {
     position: 'absolute',
     top: 0,

@@ -9,8 +9,9 @@ const TICK_MS = 15_000;
 const RENEW_AFTER_MS = 2 * 60 * 60_000;
 
 /**
- * `{ view, span, nowMs }` for the pages of `fetchPage(client, { from, to, cursor,
- * signal })`. The span holds still under the finger, and moves on after some hours.
+ * `{ view, span, nowMs }` for the pages of `fetchPage(client, { from, to,
+ * cursor, signal })`. The span moves on only every two hours, so that the guide
+ * does not shift while it is read.
  */
 export function useGuide(key, fetchPage) {
   const nowMs = useServerNow(TICK_MS);

@@ -42,7 +42,8 @@ function HomeRow({ id, title, items }) {
 function useCurrentRows(rows) {
   const { progress } = useServices();
   const continuing = rows.find(row => row.id === 'continue');
-  // As text, so that Home is drawn again only when the answer changes.
+  // The ids are joined into a string, since `useStore` would take each new
+  // array for a change.
   const endedIds = useStore(progress.waiting, acts =>
     continuing?.items
       .filter(item => acts.some(act => isActOn(item, act)))
@@ -57,7 +58,10 @@ function useCurrentRows(rows) {
   );
 }
 
-/** The feature card, if it can play, and the server's rows. Of the empty rows, only Favorites stays. */
+/**
+ * The feature card, if it can play, and the server's rows. An empty row is left
+ * out, unless it is Favorites.
+ */
 export function HomeRows({ featured, rows }) {
   const hasFeature = useDownloads(
     downloads => Boolean(featured) && downloads.isInReach(featured),

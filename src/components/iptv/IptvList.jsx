@@ -28,7 +28,8 @@ export function IptvList({ viewKey, lineup, choices, header, empty }) {
     fetchIptvChannels(client, { ...lineup, ...page }),
   );
   const nowMs = useServerNow(TICK_MS);
-  // A channel comes with one slot to spare, so the list reloads only once two have ended.
+  // Each channel comes with one more slot than is shown, so the list needs
+  // reloading only once two have ended.
   const isStale = channels.items.some(
     ({ slots }) => slots.length - slotsFrom(slots, nowMs).length > 1,
   );

@@ -17,8 +17,8 @@ import {
 import { QueueRows, StopMusicRow, TrackOriginRows } from './MusicActionRows';
 
 /**
- * Everything that can be done with an item, one row a line. `place` is where it
- * was listed, and children are rows that belong to that list.
+ * Everything that can be done with an item. `place` is where it was listed, and
+ * children are rows that belong to that list.
  */
 export function ItemActionsSheet({ item, place, children }) {
   const { shape, isAudio, playsOnOpening } = aboutKind(item.kind);

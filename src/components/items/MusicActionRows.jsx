@@ -37,7 +37,7 @@ export function TrackOriginRows({ item, place }) {
           onPress={() => openItem({ id: item.albumId, kind: 'album' })}
         />
       )}
-      {/* It holds the place, so that the sheet doesn't grow under the finger. */}
+      {/* This row shows while the artists load, so that the sheet keeps its height. */}
       {artists.length === 0 && Boolean(item.artist) && (
         <MenuRow icon={UserRound} label={`Go to ${item.artist}`} disabled />
       )}

@@ -9,9 +9,10 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { Tile } from './Tile';
 
 /**
- * A titled row of tiles that scrolls sideways. Without a `shape`, each item
- * takes its kind's and all share one height. `nameOf(item)`, `captionOf(item)`
- * and `onPressItem(item)` replace what a tile does by itself.
+ * A titled row of tiles that scrolls sideways. Without a `shape`, each tile has
+ * the shape of its kind, and all share one height. `nameOf(item)`,
+ * `captionOf(item)` and `onPressItem(item)` replace a tile's own name, caption
+ * and tap.
  */
 export function Rail({
   title,

@@ -21,8 +21,8 @@ import { useItemPress } from './useItemPress';
 const PLAY_DISC_INSET = 10;
 
 /**
- * An item as artwork over its name and a caption, spoken as one phrase. A tap
- * opens it unless `onPress(item)` is given, and a video's still has a play disc.
+ * An item's artwork over its name and a caption. A tap opens the item, unless
+ * `onPress(item)` is given. A wide tile of a video also has a Play button.
  */
 export const Tile = memo(function ItemTile({
   item: listed,

@@ -8,8 +8,8 @@ import { makeToastsGiveWay, showToast } from '../../stores/toasts';
 import { createStore } from '../../utils/createStore';
 import { askToMarkSeries } from './askToMarkSeries';
 
-// A change is kept against the item's object, not its id, so it lasts exactly
-// until a fresh answer from the server takes that object's place.
+// A change is stored by the item's object, not by its id. So it is forgotten as
+// soon as a fresh answer from the server replaces that object.
 const changeStore = createStore({ byItem: new WeakMap() });
 
 function showChange(item, change) {
@@ -19,9 +19,9 @@ function showChange(item, change) {
 }
 
 /**
- * The open profile's marks on an item, and the `item` as `useCurrentItem` gives
- * it. A toggle shows at once, and is taken back with a toast if the server
- * refuses it.
+ * Whether an item is a favorite and is watched, the functions that change that,
+ * and the `item` as `useCurrentItem` gives it. A toggle shows at once, and is
+ * taken back with a toast if the server refuses it.
  */
 export function useItemMarks(listed) {
   const { views, favorites, downloads, progress, profileValues } =

@@ -10,8 +10,9 @@ const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
 
 /**
  * What a tile and a row share: a tap opens the item, and a long press shows its
- * actions. `place` names where it is listed, for actions that belong there,
- * and `menuRows` are that list's own.
+ * actions. `place` names the list that the item is in, such as 'continue',
+ * since some actions are offered only there. `menuRows` are further actions
+ * from that list.
  */
 export function useItemPress(listed, { onPress, place, menuRows }) {
   const { openItem, playItem } = useOpenItem();

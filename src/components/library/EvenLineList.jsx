@@ -21,9 +21,10 @@ const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
 /**
  * A `Page` of `lineCount` lines, drawn by `renderLine(number)`. All must be one
  * height, or one height for each `getItemType(number)`. Its ref has
- * `jumpTo(number)`, which leaves `clearance` above the line, a tab's by default.
- * It opens at `findStartLine()`, so a list laid out anew can keep its place.
- * If the view `laterPage` fails to load, a retry row floats over its blank lines.
+ * `jumpTo(number)`, which leaves `clearance` above the line. By default that
+ * clears a tab's header. It opens at `findStartLine()`, so a list laid out anew
+ * can keep its place. If the view `laterPage` fails to load, a retry row floats
+ * over its blank lines.
  */
 export function EvenLineList({
   ref,
@@ -44,8 +45,9 @@ export function EvenLineList({
   const measureHeader = ({ nativeEvent }) =>
     setHeaderEnd(nativeEvent.layout.y + nativeEvent.layout.height);
 
-  // FlashList places unseen lines by the ones it has measured. Given them all
-  // before that, it guesses, and a far jump then draws thousands at once.
+  // FlashList works out where unseen lines are from those that it has measured.
+  // If it gets every line before it has measured any, it guesses, and a long
+  // jump then draws thousands at once.
   const [isMeasured, setIsMeasured] = useState(false);
   const length = isMeasured
     ? lineCount

@@ -4,7 +4,8 @@ import { useSession } from '../../hooks/useSession';
 import { EmptyState } from '../ui/EmptyState';
 import { useAddFolderAction } from './useAddFolderAction';
 
-// Folders are often added at the computer, with the phone lying beside it.
+// The screen checks for new media by itself, since folders are often added at
+// the computer.
 const LOOK_AGAIN_MS = 5000;
 
 /** Explains an empty library, or the empty part that `title` names. The owner can add a folder. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../hooks/useSession';
 
-/** An empty state's way to Folders, which only the owner has. */
+/** The action that opens Folders from an empty state. Only the owner gets it. */
 export function useAddFolderAction() {
   const navigation = useNavigation();
   const { profile } = useSession();

@@ -10,9 +10,9 @@ import { ArtworkPlaceholder } from './ArtworkPlaceholder';
 import { heightOf, shapes } from './shapes';
 
 /**
- * An item's picture, `width` points wide in a 'poster', 'still', 'square' or
- * 'circle' (its kind's by default), or its initial when there is none. `url`
- * picks another of its pictures, `blur` softens it, and children lie on top.
+ * An item's picture, `width` points wide, or its initial if it has none.
+ * `shape` is 'poster', 'still', 'square' or 'circle'. `url` picks another of
+ * the item's pictures, `blur` softens it, and children lie on top.
  */
 export function Artwork({
   item,
@@ -27,7 +27,8 @@ export function Artwork({
   children,
 }) {
   const { colors } = useTheme();
-  // With no poster a wide frame stands in, and only its middle shows.
+  // An item with no poster shows the middle of its backdrop, which has to be
+  // fetched larger.
   const isCropped = shape === 'poster' && url === item.backdropUrl;
   const pictureWidth = isCropped ? width * 2 : width;
   const address = useArtworkAddress(url, blur ? 1 : pictureWidth);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { thumbHashToDataURL } from 'thumbhash';
 
-/** The blurred likeness that a base64 thumbhash holds, shown until a picture loads. */
+/** A blurred preview, decoded from a base64 thumbhash, that shows until a picture loads. */
 export function ArtworkPlaceholder({ thumbhash }) {
   const source = useMemo(() => {
     const bytes = Uint8Array.from(atob(thumbhash), byte => byte.charCodeAt(0));

@@ -32,7 +32,8 @@ function Mark({ icon, isSmall }) {
 
 /**
  * Artwork with its watched tick, downloaded arrow, progress and running time.
- * It dims while the item cannot play. The tile or row round it does the speaking.
+ * It dims while the item cannot play. A screen reader gets all this from the
+ * tile or row round it.
  */
 export function MarkedArtwork({
   item,

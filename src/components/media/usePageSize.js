@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { usePageWidth } from './usePageWidth';
 
-/** What the rules in shapes.js lay a page out by. */
+/** The page's width and text scale, as the functions in shapes.js take them. */
 export function usePageSize() {
   return { width: usePageWidth(), fontScale: useWindowDimensions().fontScale };
 }

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
 /**
- * The width that a grid fills. It holds while a player or photo above turns on
- * its side, and a phone's is always upright, so the grid keeps its place.
+ * The width that a grid fills. It stays the same while a player or a photo
+ * covers the page and turns sideways, so the grid keeps its scroll position. On
+ * a phone it is always the upright width.
  */
 export function usePageWidth() {
   const screen = useWindowDimensions();

@@ -11,8 +11,9 @@ import { Gradient } from '../ui/Gradient';
 export function CoverGlow({ item, isFaint = false }) {
   const { ground } = useTheme().colors;
   const { width, height } = useWindowDimensions();
-  const veil = [
-    // The status bar keeps the theme's colour, so it gets the theme's ground.
+  const stops = [
+    // The status bar's icons suit the theme, so they need its background behind
+    // them.
     { color: ground, opacity: 0.6, at: 0 },
     { color: ground, opacity: isFaint ? 0.94 : 0.3, at: 0.16 },
     { color: ground, opacity: isFaint ? 0.96 : 0.5, at: 0.6 },
@@ -21,7 +22,9 @@ export function CoverGlow({ item, isFaint = false }) {
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
-      <View style={[StyleSheet.absoluteFill, styles.clip, styles.underVeil]}>
+      <View
+        style={[StyleSheet.absoluteFill, styles.clip, styles.underGradient]}
+      >
         <AmbientGradient />
         {Boolean(item.artworkUrl) && (
           <Artwork
@@ -35,14 +38,15 @@ export function CoverGlow({ item, isFaint = false }) {
           />
         )}
       </View>
-      <Gradient stops={veil} />
+      <Gradient stops={stops} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden', alignItems: 'center', pointerEvents: 'none' },
-  // On a fraction of a pixel, the picture would show as a line below the veil.
-  underVeil: { bottom: 2 },
+  // The picture ends a little early. Otherwise rounding can leave a line of it
+  // showing below the gradient.
+  underGradient: { bottom: 2 },
   enlarged: { transform: [{ scale: 1.3 }] },
 });

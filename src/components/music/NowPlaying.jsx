@@ -29,7 +29,7 @@ const BAR_AREA = { top: 0, height: 64 };
 const COVER_MIN_HEIGHT = 112;
 const LYRICS_MIN_HEIGHT = 120;
 
-/** A queued item may be days old, so its marks are asked for again. */
+/** A queued item may be days old, so whether it is a favorite is loaded again. */
 function useFresh(item) {
   const { data } = useServerView(
     `playing:${item.id}`,
@@ -57,7 +57,8 @@ export function NowPlaying({ item, isOpen }) {
   const { drag, slideStyle } = useLayerMotion(isOpen, closeNowPlaying);
   useBackButton(isOpen, closeNowPlaying);
 
-  // Where something scrolls the same way, only the bar drags.
+  // While the lyrics show or the page has scrolled, only a drag on the top bar
+  // closes it.
   drag.hitSlop(hidesCover || isScrolled ? BAR_AREA : 0);
   return (
     <Animated.View

@@ -11,8 +11,8 @@ import { closeNowPlaying, nowPlayingStore } from './nowPlayingStore';
 import { SLIDE_OUT } from './useLayerMotion';
 
 /**
- * Draws now playing over the app, its children, and shows the player's notices.
- * It gives way whenever `screenKey` changes, as after "Go to album".
+ * Draws Now playing over its children, and shows the player's notices. It
+ * closes whenever `screenKey` changes, as after "Go to album".
  */
 export function NowPlayingHost({ screenKey, children }) {
   const { music } = useServices();

@@ -9,7 +9,8 @@ import { Icon } from '../ui/Icon';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 
-// Larger names would not fit, so iOS shows one enlarged while it is held.
+// The names keep their size, since larger ones would not fit. iOS enlarges a
+// tab while it is held.
 function DockTab({ name, icon, isActive, onPress }) {
   const { colors } = useTheme();
   const ink = isActive ? 'brand' : 'textHint';

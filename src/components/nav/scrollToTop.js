@@ -2,7 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { createStore } from '../../utils/createStore';
 
-// The dock floats over the whole stack, out of reach of the tab navigator's events.
+// The dock is outside the tab navigator and can't send its events, so requests
+// go through this store.
 const requests = createStore(null);
 
 export function requestScrollToTop(tabName) {

@@ -3,8 +3,9 @@ import { useSession } from '../../hooks/useSession';
 import { layout } from '../../theme/tokens';
 
 /**
- * The room that content leaves for what floats over it: `top` for a tab's
- * header and the offline banner, `banner` for that alone, `bottom` for the dock.
+ * The room that content leaves for what floats over it. `top` clears a tab's
+ * header and the offline banner, `banner` clears only the banner, and `bottom`
+ * clears the dock.
  */
 export function useContentInsets() {
   const insets = useSafeAreaInsets();

@@ -2,7 +2,10 @@ export const PHOTO_GAP = 2;
 const FEWEST_COLUMNS = 3;
 const ROOMY_TILE = 150;
 
-/** `{ columns, tileSize }`. Whole points keep a list of any length exact. */
+/**
+ * `{ columns, tileSize }`. The size is a whole number, so that rounding never
+ * adds up in a long list.
+ */
 export function photoGridOf(width) {
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / ROOMY_TILE));
   const tileSize = Math.ceil((width + PHOTO_GAP) / columns) - PHOTO_GAP;

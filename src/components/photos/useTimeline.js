@@ -16,7 +16,8 @@ export function useTimeline(album, startIndex) {
   );
   const days = calendar.data?.days ?? NO_DAYS;
 
-  // The first page names no day, so it loads beside the calendar, not after it.
+  // The first page is asked for without a day, so it need not wait for the
+  // calendar.
   const paramsAt = index => ({
     ...album,
     ...(index > 0 && placeOf(days, index)),

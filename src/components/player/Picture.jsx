@@ -20,7 +20,10 @@ function systemSubtitleIndexOf(now) {
     : null;
 }
 
-/** A whole file holds all its languages, and the system would pick the phone's. */
+/**
+ * An original file holds every language, and by itself the system would pick
+ * the phone's.
+ */
 function audioIndexOf({ media, stream }) {
   const index = stream?.audioTracks.findIndex(
     ({ id }) => id === stream.audioTrackId,
@@ -28,7 +31,10 @@ function audioIndexOf({ media, stream }) {
   return !media.isHls && index >= 0 ? index : null;
 }
 
-/** The video, under its still until the first frame and while it shows elsewhere. */
+/**
+ * The video. Its still picture covers it until the first frame, and while it
+ * plays on another screen.
+ */
 export function Picture({ player }) {
   const { View: VideoView } = useServices().platform.video;
   const now = useStore(player.state);

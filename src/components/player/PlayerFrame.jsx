@@ -18,7 +18,10 @@ import { WaitNotice } from './WaitNotice';
 const NO_CLEARANCE = { top: 0, bottom: 0 };
 const CENTER_HEIGHT = 80;
 
-/** In the middle of the screen or, where what is below reaches that far, just above it. */
+/**
+ * Centres its children on the screen. If the bottom controls reach the middle,
+ * it puts them just above those.
+ */
 function Center({ bottomHeight, children }) {
   const roomBelow = (useWindowDimensions().height - CENTER_HEIGHT) / 2;
   const bottom = Math.max(0, bottomHeight - roomBelow);

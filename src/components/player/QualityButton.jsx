@@ -5,7 +5,10 @@ import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { MenuButton } from './MenuButton';
 import { qualityNameOf, qualityOptionsOf } from './qualityOptions';
 
-/** A quality that this video lacks gives way to the nearest, so name what plays. */
+/**
+ * If a video lacks the chosen quality, the nearest one plays, and the button
+ * names that one.
+ */
 const shownQualityOf = ({ quality, stream }) =>
   quality === 'auto' ? quality : stream?.quality ?? quality;
 

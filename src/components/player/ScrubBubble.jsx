@@ -10,7 +10,7 @@ import { previewPictureAt } from './previewPicture';
 const BUBBLE_WIDTH = 168;
 const MAX_PICTURE_HEIGHT = 126;
 
-/** A window on the one picture of a sheet that stands for a position. */
+/** Preview pictures come many to a sheet. This shows only the one for a position. */
 function PreviewPicture({ source, stream, positionSec }) {
   const { previews } = stream;
   const { sheetUrl, column, row } = previewPictureAt(stream, positionSec);

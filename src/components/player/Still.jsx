@@ -19,8 +19,9 @@ function Layer({ url, width, fit }) {
 }
 
 /**
- * The picture that was tapped, filling the player. It is drawn at each size that
- * a row, a tile or Detail may have fetched, so one of them shows with no wait.
+ * The picture that was tapped, filling the player. It is drawn once at each
+ * size that a row, a tile or Detail uses, so that whichever is cached shows at
+ * once.
  */
 export function Still({ url, isDimmed, isUncropped }) {
   const { width, height } = useWindowDimensions();

@@ -35,7 +35,10 @@ function PictureButtons({ player }) {
   );
 }
 
-/** Close, the `title` over its `caption`, and the places where the picture can go. */
+/**
+ * Close, the `title` over its `caption`, and the buttons that send the picture
+ * elsewhere.
+ */
 export function TopBar({ player, title, caption, onClose }) {
   const { AirPlayButton } = useServices().platform.video;
   const { colors } = useTheme();

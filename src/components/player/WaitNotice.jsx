@@ -53,7 +53,10 @@ function Wait({ player, isRaised }) {
   );
 }
 
-/** Dots for a wait, then its reason. `isRaised` keeps it above the play button. */
+/**
+ * Shows dots while the video loads, and the reason if that takes long.
+ * `isRaised` keeps it above the play button.
+ */
 export function WaitNotice({ player, isRaised }) {
   return (
     useStore(player.state, isWaiting) && (

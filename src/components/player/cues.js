@@ -2,7 +2,7 @@ import { runsOfCue } from '../../../contract/cues';
 
 const LINE_BREAK = { text: '\n', isItalic: false };
 
-/** When a cue last came or went. The screen has been the same since. */
+/** The last time at which a cue appeared or disappeared. */
 export function lastChangeSec(cues, atSec) {
   let latestSec = -Infinity;
   for (const { startSec, endSec } of cues) {

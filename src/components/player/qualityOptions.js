@@ -42,6 +42,6 @@ function detailsOf({ value, reason }, { stream, quality }) {
     : { reason: whyNoRung(stream), disabled: true };
 }
 
-/** The options for what is playing. One that can't be had is greyed, with why. */
+/** The options for what is playing. An unavailable one is greyed, and says why. */
 export const qualityOptionsOf = now =>
   QUALITY_OPTIONS.map(option => ({ ...option, ...detailsOf(option, now) }));

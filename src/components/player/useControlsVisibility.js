@@ -9,8 +9,9 @@ const FADE_AFTER_MS = 3000;
 const isAtRest = ({ isPaused, phase }) => isPaused || phase === 'ended';
 
 /**
- * Whether the controls show. They fade three seconds after the last touch while
- * a picture plays, and never for a screen reader or while they work a television.
+ * Whether the controls show. While a video plays, they fade three seconds after
+ * the last touch. They never fade with a screen reader on, or while the video
+ * is on a television.
  */
 export function useControlsVisibility({ state, playhead }) {
   const hasScreenReader = useStore(useServices().platform.screenReader);

@@ -16,7 +16,7 @@ function orientationOf({ stream, isCasting }) {
   return stream.height > stream.width ? 'portrait_up' : 'landscape';
 }
 
-/** Turns the screen to suit the video, shows the player's notices and tidies its sheets. */
+/** Turns the screen to suit the video, shows the player's notices and closes its sheets. */
 export function usePlayerWindow({ state }) {
   const navigation = useNavigation();
   const orientation = useStore(state, orientationOf);
@@ -28,7 +28,8 @@ export function usePlayerWindow({ state }) {
   }, [navigation, orientation]);
 
   useEffect(() => state.watch(({ notice }) => notice, showToast), [state]);
-  // A menu lists one programme's tracks and rungs, so it closes with it.
+  // A sheet lists one programme's tracks or qualities, so it closes when that
+  // programme ends.
   useEffect(
     () =>
       state.watch(

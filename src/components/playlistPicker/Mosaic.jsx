@@ -5,7 +5,8 @@ import { radius } from '../../theme/tokens';
 import { Artwork } from '../media/Artwork';
 import { Icon } from '../ui/Icon';
 
-// Which cover fills each quarter. Too few repeat across the diagonal.
+// Which cover fills each quarter. With fewer than four covers, they repeat
+// diagonally.
 const QUARTERS = {
   2: [
     [0, 1],

@@ -5,7 +5,7 @@ import { ItemActionsSheet } from '../items/ItemActionsSheet';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 
-/** An entry's `actions`, above its item's own where that can play. */
+/** An entry's `actions` in its playlist. If the item can play, its usual actions follow. */
 export function EntryActionsSheet({ item, actions }) {
   const { colors } = useTheme();
   const rows = actions.map(action => (

@@ -14,7 +14,10 @@ import { Mosaic } from '../playlistPicker/Mosaic';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 
-/** Downloads shows a playlist's name and order offline, so it hears of each change. */
+/**
+ * Downloads shows a playlist's name and order offline, so each change is stored
+ * there too.
+ */
 function useNotedForOffline({ id, name, itemIds }) {
   const { notePlaylist } = useServices().downloads;
   useEffect(() => {

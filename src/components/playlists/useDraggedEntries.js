@@ -7,8 +7,9 @@ const isInOrder = (entries, itemIds) =>
 
 /** The `{ key, itemId }` entries of a draggable list, and its `onDragEnd`. */
 export function useDraggedEntries(itemIds, onMove) {
-  // The list settles a drag by its rows' keys. A repeat dragged past its twin
-  // would trade keys with it, so the dragged order keeps the keys that it had.
+  // The list follows a dragged row by its key. Two entries of one item would
+  // swap keys when one is dragged past the other, so after a drag the old keys
+  // are kept.
   const [dragged, setDragged] = useState([]);
   const entries = useMemo(
     () =>

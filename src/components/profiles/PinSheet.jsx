@@ -61,7 +61,7 @@ export function PinSheet({ profile, purpose = 'Enter your PIN', onEnter }) {
   );
 }
 
-/** Takes any owner's PIN, and names none, since this device may list none. */
+/** Asks for any owner's PIN. It names no owner, since this device may not list one. */
 export function OwnersPinSheet({ purpose, onEnter }) {
   const { colors } = useTheme();
   return (

@@ -46,7 +46,8 @@ export function ProfileSheet({ profile }) {
   const needsPin = values.hasPin || values.isOwner;
   const setter = field => value => form.setValue(field, value);
 
-  // The cells come back empty, so what they held must not be saved unseen.
+  // Hiding the PIN field also clears the PIN. The field comes back empty, and a
+  // PIN that nobody can see must not be saved.
   const pinSwitch = field => value => {
     const next = { ...values, [field]: value };
     form.setValue(field, value);

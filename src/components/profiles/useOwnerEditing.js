@@ -6,7 +6,8 @@ import { closeAllSheets, openSheet, sheetStore } from '../../stores/sheets';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { PinSheet } from './PinSheet';
 
-// A tablet left on the sofa must not stay in the owner's hands.
+// Editing ends by itself, so that whoever picks the device up next can't act as
+// the owner.
 const EDITING_MS = 5 * 60_000;
 
 /** The picker's editing mode, which an owner's PIN opens. */

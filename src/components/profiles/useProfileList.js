@@ -2,7 +2,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
-/** The stored profiles (null before the first answer), refreshed behind them. */
+/**
+ * The stored profiles, which it refreshes in the background. They are null
+ * before the first answer.
+ */
 export function useProfileList() {
   const services = useServices();
   const { profiles, link } = useSession();
@@ -14,7 +17,8 @@ export function useProfileList() {
   }, [services]);
   useEffect(refresh, [refresh, link]);
 
-  // Only the server can say whether it is new, or this device is tied to no profile.
+  // An empty list means a new server, or a device with no profiles. Only the
+  // server knows which.
   const hasNone = profiles?.length === 0;
   useEffect(() => {
     if (hasNone) {

@@ -20,7 +20,7 @@ export const SEARCH_FIELDS = [
   { value: 'mood', label: 'Mood', prompt: 'Search by mood' },
 ];
 
-// A list item has no cast or moods.
+// The items on the phone have no cast or moods to search.
 const TEXTS_OF_FIELD = {
   all: ['title', 'seriesTitle', 'artist', 'album', 'genres', 'year'],
   title: ['title', 'seriesTitle'],

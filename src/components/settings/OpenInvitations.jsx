@@ -37,7 +37,7 @@ export function OpenInvitations() {
     });
     if (isAgreed) {
       await toastOnFailure(withdrawInvitation(client, invitation.id));
-      // If it came too late, the device that joined shows up.
+      // If a device has used the invitation meanwhile, reloading shows it.
       await views.invalidate('devices');
     }
   }

@@ -21,7 +21,8 @@ function endedIfGone(error) {
 export function useInvitation(choices) {
   const { client, pairing } = useServices();
 
-  // A reconnect loads every view again, and that must not invite a second phone.
+  // Every view reloads on reconnecting, and that must not make a second
+  // invitation.
   async function load(_client, signal, made) {
     if (!made) {
       await pairing.refreshServer();

@@ -67,7 +67,7 @@ export function ClipDetail({ view }) {
     prefix: key,
     isWanted: !clipView.error && UNDER_WAY.includes(clip?.state),
   });
-  // With no word from the server, a download of it may still play.
+  // If the server hasn't answered, the clip may still play from a download.
   const canPlay = clip ? clip.state === 'ready' : Boolean(clipView.error);
 
   return (

@@ -25,7 +25,10 @@ const wordsOf = ({ state, fraction, reason }) =>
     unplayable: { title: "This clip can't play", hint: reason },
   }[state]);
 
-/** Stands in for Play: how far a clip's proxy is, or why it has none. */
+/**
+ * Shows in place of Play how far the server is with a clip's proxy, or why
+ * there is none.
+ */
 export function ClipNotice({ item, clipView }) {
   const { client } = useServices();
   const [isAsking, setIsAsking] = useState(false);

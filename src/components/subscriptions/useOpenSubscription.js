@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { useProfileValue } from '../../hooks/useProfileValue';
 
-/** Opens a subscription's own item or, for a playlist of many, its Library segment. */
+/** Opens a subscription's own item or, if it has many, its Library segment. */
 export function useOpenSubscription() {
   const navigation = useNavigation();
   const { openItem } = useOpenItem();

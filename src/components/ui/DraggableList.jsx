@@ -5,7 +5,8 @@ import { useServices } from '../../hooks/useServices';
 import { springs } from '../../theme/motion';
 import { layout, space } from '../../theme/tokens';
 
-// Anywhere else, a finger scrolls the list or swipes a row.
+// A drag starts only on the handles. Anywhere else, a finger scrolls the list
+// or swipes a row.
 const HANDLES = { right: 0, width: layout.minTarget + space.sm };
 
 /** A DraggableFlatList whose rows have their handle at the right edge. */

@@ -25,8 +25,9 @@ function useScrubGesture({ scrubTo, endScrub }, secPerPoint) {
 }
 
 /**
- * The touchable, spoken part of a seek bar, drawn by `children(width)`. A
- * `scrubber` has `scrubTo(sec)`, `endScrub({ isCancelled })` and `skip(bySec)`.
+ * Gives a seek bar its gestures and its screen reader actions.
+ * `children(width)` draws the bar. A `scrubber` has `scrubTo(sec)`, `endScrub({
+ * isCancelled })` and `skip(bySec)`.
  */
 export function PositionSlider({
   scrubber,

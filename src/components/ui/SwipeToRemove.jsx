@@ -25,7 +25,8 @@ export function SwipeToRemove({ onRemove, enabled = true, children }) {
   const offset = useSharedValue(0);
   const [removalCount, setRemovalCount] = useState(0);
 
-  // A list may hand the emptied row to another entry, which has to be in view.
+  // A list may reuse a removed row for another entry, so the row goes back into
+  // view.
   useEffect(() => {
     offset.value = 0;
   }, [offset, removalCount]);

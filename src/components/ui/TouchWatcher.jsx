@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-/** Hears of every touch inside it, and takes none. */
+/** Calls `onTouch` for every touch inside it, and lets the touch through. */
 export function TouchWatcher({ onTouch, children }) {
   function decline() {
     onTouch();

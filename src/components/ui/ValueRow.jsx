@@ -8,7 +8,10 @@ import { Press } from './Press';
 import { RowLayout } from './RowLayout';
 import { Txt } from './Txt';
 
-/** A panel's name and value. With `onPress` it leads on; without, its value is selectable. */
+/**
+ * A panel's name and value. With `onPress` it is a button. Without, its value
+ * can be selected.
+ */
 export function ValueRow({
   label,
   value,

@@ -26,9 +26,9 @@ function NothingStored({ reason }) {
 }
 
 /**
- * The retry row of a server view that failed. Offline it leaves cached content
- * alone, since the banner already says why that is not fresh, and a browsing
- * screen with none leads to Downloads.
+ * Shows that a server view failed to load, with Retry. Offline, it shows
+ * nothing over cached content, since the banner already explains that. If a
+ * browsing screen has no cached content, it offers Downloads.
  */
 export function ViewError({ view, style }) {
   const isOffline = useSession().link === 'offline';

@@ -15,7 +15,7 @@ function focus(view) {
 
 /** Moves the screen reader to a view, and returns a function that moves it back. */
 export function borrowFocus(view) {
-  const lender = lastPressed;
+  const opener = lastPressed;
   focus(view);
-  return () => focus(lender);
+  return () => focus(opener);
 }

@@ -17,8 +17,11 @@ export function createAddresses({ platform, client, session, downloads }) {
 
   const isFresh = ({ id }) => Date.now() - known.get(id)?.atMs < RENEW_AFTER_MS;
 
-  /** Keeps the `[{ itemId, url }]` that `ask(device)` gives, for the profile that asked. */
-  async function learn(ask) {
+  /**
+   * Stores the `[{ itemId, url }]` that `ask(device)` resolves to, unless the
+   * profile has changed meanwhile.
+   */
+  async function fetchAndStore(ask) {
     const owner = session.owner();
     const found = await ask(await platform.video.capabilities());
     if (session.isOpenFor(owner)) {
@@ -29,13 +32,13 @@ export function createAddresses({ platform, client, session, downloads }) {
 
   /** Has the server look at this one item. Rejects with the reason if it can't play. */
   const renew = item =>
-    learn(async device => {
+    fetchAndStore(async device => {
       const { url } = await startPlayback(client, item.id, { device });
       return [{ itemId: item.id, url }];
     });
 
   const renewTracks = tracks =>
-    learn(async device => {
+    fetchAndStore(async device => {
       const itemIds = tracks.map(track => track.id);
       return (await fetchTrackAddresses(client, { itemIds, device })).addresses;
     });
@@ -53,7 +56,8 @@ export function createAddresses({ platform, client, session, downloads }) {
         await renewTracks(tracks);
       }
       const asked = due.filter(item => !isRecording(item)).map(renew);
-      // One item's refusal must not be told before the others have arrived.
+      // If one item is refused, the others' addresses must still arrive before
+      // this rejects.
       await Promise.allSettled(asked);
       await Promise.all(asked);
     },

@@ -10,7 +10,7 @@ export const INITIAL_STATE = {
   repeat: 'off',
   // The speed of podcasts. Music always plays at its own.
   speechRate: 1,
-  // What the listener wants. It holds while the sound is waited for.
+  // Whether the listener wants it to play. This stays true while it buffers.
   isPlaying: false,
   isWaiting: false,
   // The sentence that says why it stopped by itself.

@@ -8,7 +8,10 @@ const MIN_SAMPLE_BYTES = 256 * 1024;
 /** What Auto asks for before it has measured. To the server, 'auto' is the top rung. */
 export const firstAutoQuality = link => (link === 'remote' ? '720p' : 'auto');
 
-/** One second of the stream: enough to time the link, at a tenth of its data. */
+/**
+ * A sample is as large as one second of the stream. One is taken every ten
+ * seconds, which adds a tenth to the data.
+ */
 export const sampleBytesFor = bitrate =>
   clamp(Math.round(bitrate / 8), MIN_SAMPLE_BYTES, MAX_SAMPLE_BYTES);
 
@@ -19,7 +22,10 @@ export function rungFor(rungs, bitsPerSec) {
   return rungs.find(rung => rung.bitrate <= allowance);
 }
 
-/** False where the slowest link and the fastest would both keep `quality`. */
+/**
+ * Measuring is pointless if the slowest and the fastest connection would both
+ * keep `quality`.
+ */
 export const isWorthMeasuring = (rungs, quality) =>
   rungs.length > 0 &&
   [0, Infinity].some(

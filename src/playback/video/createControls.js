@@ -9,7 +9,8 @@ const END_MARGIN_SEC = 0.5;
 
 /** What a viewer can do to the picture, on the phone or on a Cast display. */
 export function createControls({ cast, state, playhead, recovery }) {
-  // In the background on Android, only the ref reaches the view; props don't.
+  // The view is controlled through its ref, since Android applies no props in
+  // the background.
   const viewRef = { current: null };
   const output = () => (state.get().isCasting ? cast : viewRef.current);
 

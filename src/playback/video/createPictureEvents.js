@@ -3,7 +3,7 @@ import { isLoaded } from './playerState';
 const MOVING_FROM_SEC = 0.3;
 const MOVING_WITHIN_SEC = 5;
 
-/** Takes what the video view, or a Cast display, says of the picture. */
+/** Handles the events of the video view, or of a Cast display. */
 export function createPictureEvents({ state, playhead, controls, recovery }) {
   const isIn = phase => state.get().phase === phase;
 
@@ -20,14 +20,16 @@ export function createPictureEvents({ state, playhead, controls, recovery }) {
   }
 
   function onProgress(progress) {
-    // Over AirPlay, or with sound alone, the clock runs and no frame is drawn.
+    // Over AirPlay, or with sound alone, no first frame is drawn. A moving
+    // position stands in for it.
     const playedSec = progress.positionSec - state.get().media?.startSec;
     const isNearStart =
       playedSec < MOVING_WITHIN_SEC || state.get().stream?.isLive;
     if (playedSec > MOVING_FROM_SEC && isNearStart) {
       onFirstFrame();
     }
-    // Until then a player reports 0, which would lose the viewer's place.
+    // Before its first frame a player reports 0, which would lose the viewer's
+    // place.
     if (isIn('playing')) {
       playhead.follow(progress);
     }

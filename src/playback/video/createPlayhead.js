@@ -26,7 +26,10 @@ export function createPlayhead() {
       update({ positionSec, bufferedSec: positionSec, scrubSec: null });
     },
 
-    /** Takes a player's report. After a move, a few may still be from before it. */
+    /**
+     * Follows a player's reported position. Just after a seek, reports of the
+     * old position are ignored.
+     */
     follow({ positionSec, bufferedSec = positionSec }) {
       const isFar = Math.abs(positionSec - store.get().positionSec) > NEAR_SEC;
       if (isFar && staleReportsLeft > 0) {

@@ -19,7 +19,8 @@ export async function measureThroughput(client, bytes) {
   try {
     const roundTripMs = await timeSampleMs(client, 0);
     const sampleMs = await timeSampleMs(client, bytes);
-    // One slow round trip must not make the link look boundless.
+    // The round trip is taken off, but at most half the time. Otherwise one
+    // slow round trip would make the connection look endlessly fast.
     return bitsPerSec(bytes, Math.max(sampleMs - roundTripMs, sampleMs / 2));
   } catch (error) {
     return error.reason === 'slow' ? bitsPerSec(bytes, TIMEOUT_MS) : null;

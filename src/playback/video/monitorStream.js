@@ -34,7 +34,7 @@ export function monitorStream({ state, recovery, quality }) {
       stalledSinceMs &&
       Date.now() - stalledSinceMs > GIVE_UP_STALL_AFTER_MS
     ) {
-      // A player can wait for ever on a connection that died without a word.
+      // A player can wait for ever on a connection that died silently.
       recovery.onError({ kind: 'network' });
     } else {
       quality.review(status);

@@ -14,7 +14,8 @@ export const isTimeToPrepare = (stream, positionSec) =>
 
 /**
  * Where the next episode takes over, or null before the countdown starts.
- * `dueSec` is the last answer, which stands unless the viewer has moved away.
+ * `dueSec` is the previous result, which is kept unless the viewer has sought
+ * elsewhere.
  */
 export function handoverSecOf(stream, positionSec, dueSec) {
   if (positionSec < closingSecOf(stream)) {

@@ -17,7 +17,10 @@ import { choiceKeyOf, isAmong, toggled } from './channelForm';
 
 const TYPING_PAUSE_MS = 300;
 
-/** Searches what a `rule` can name. Each tick calls `onChange(chosen, choice)`. */
+/**
+ * Searches for the genres, series or other things that a `rule` can name. Each
+ * tick calls `onChange(chosen, choice)`.
+ */
 export function ChoicesSheet({ title, rule, initiallyChosen, onChange }) {
   const [chosen, setChosen] = useState(initiallyChosen);
   const [typed, setTyped] = useState('');

@@ -46,7 +46,10 @@ function KindsPanel({ form }) {
   );
 }
 
-/** The choices of some `rules` (their titles by name) as chips, with a sheet to add to each. */
+/**
+ * Shows what is chosen for each rule as chips, with a sheet to add more.
+ * `rules` maps each rule's name to its title.
+ */
 function ChoicesPanel({ form, channel, title, rules, whenNone }) {
   const [labels, setLabels] = useState(() => labelsOf(channel));
   const chosen = Object.keys(rules).flatMap(rule =>

@@ -11,7 +11,8 @@ import { ArtworkPlaceholder } from '../../media/ArtworkPlaceholder';
 import { photoGridOf } from '../photoTimeline';
 import { MAX_SCALE } from './photoZoom';
 
-// Android refuses to draw a bitmap over 100 MB, which a wider upright one can be.
+// Android refuses to draw a bitmap over 100 MB. An upright photo reaches that
+// at a smaller width.
 const MAX_WIDTH_PX = { upright: 2560, level: 3840 };
 
 function Copy({ url, width, style = StyleSheet.absoluteFill, ...imageProps }) {

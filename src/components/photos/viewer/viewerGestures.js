@@ -40,7 +40,10 @@ function letZoomRest(zoom, speeds, sizes) {
   );
 }
 
-/** One drag looks round a zoomed photo, or pages, or closes, and never changes its mind. */
+/**
+ * A drag pans a zoomed photo, turns the page or closes the viewer. It does only
+ * one of these until the finger lifts.
+ */
 function drag(motion, { sizes, total, onPage, onClose }) {
   const { page, position, zoom, drop, purpose } = motion;
   return Gesture.Pan()
