@@ -43,12 +43,16 @@ function declareChannel({ attributes, fields }, matcher) {
 }
 
 /** For each piece of a guide's text, its programmes that are worth storing, as CSV. */
-export const programmesIn = (pieces, { guideId, matcher, nowMs }) =>
-  readXmltv(pieces, entry => {
+export async function* programmesIn(pieces, { guideId, matcher, nowMs }) {
+  const lineOf = entry => {
     if (entry.name === 'channel') {
       declareChannel(entry, matcher);
       return '';
     }
     const programme = programmeOf(entry, matcher, nowMs);
     return programme ? csvLineOf(guideId, programme) : '';
-  });
+  };
+  for await (const entries of readXmltv(pieces)) {
+    yield entries.map(lineOf).join('');
+  }
+}

@@ -12,16 +12,12 @@ const damaged = () => new SourceError('Its XML is damaged or cut short.');
 
 /** Gathers the `<channel>` and `<programme>` elements that a parser meets. */
 class EntryCollector {
-  lines = [];
+  entries = [];
   isComplete = false;
   #depth = 0;
   #entry = null;
   #field = null;
   #text = '';
-
-  constructor(lineOf) {
-    this.lineOf = lineOf;
-  }
 
   onopentag(name, attributes) {
     this.#depth += 1;
@@ -48,31 +44,28 @@ class EntryCollector {
       (this.#entry.fields[name] ??= []).push(this.#text);
       this.#field = null;
     } else if (name === this.#entry?.name) {
-      // Were entries kept for a while, V8 would start to make them all in its
-      // old space, where they pile up until a full collection.
-      this.lines.push(this.lineOf(this.#entry));
+      this.entries.push(this.#entry);
       [this.#entry, this.#field] = [null, null];
     }
   }
 }
 
 /**
- * Turns each piece of a guide's text into the lines that `lineOf` writes for its
- * entries. An entry is `{ name, attributes, fields }`, with a list of texts for
- * each field.
+ * The list of entries that each piece of a guide's text completes. An entry is
+ * `{ name, attributes, fields }`, with a list of texts for each field.
  */
-export async function* readXmltv(pieces, lineOf) {
-  const collector = new EntryCollector(lineOf);
+export async function* readXmltv(pieces) {
+  const collector = new EntryCollector();
   const parser = new Parser(collector, { xmlMode: true });
   let charsSinceEntry = 0;
   for await (const piece of pieces) {
     parser.write(piece);
-    const lines = collector.lines.splice(0);
-    charsSinceEntry = lines.length > 0 ? 0 : charsSinceEntry + piece.length;
+    const entries = collector.entries.splice(0);
+    charsSinceEntry = entries.length > 0 ? 0 : charsSinceEntry + piece.length;
     if (charsSinceEntry > MAX_ENTRY_CHARS) {
       throw damaged();
     }
-    yield lines.join('');
+    yield entries;
   }
   if (!collector.isComplete) {
     throw damaged();
