@@ -1,4 +1,4 @@
-import { createRandom } from '../../bench/support/random';
+import { createRandom } from '../../dev/random';
 import { downloadFileOf } from '../../dev/fake/downloads';
 import { createFakeServer } from '../../dev/fakeServer';
 import { createTestServices } from '../../test/app/createTestServices';

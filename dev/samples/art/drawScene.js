@@ -1,4 +1,4 @@
-import { seededRandom } from '../random';
+import { randomFor } from '../../random';
 import { PALETTES } from './palettes';
 import * as journeys from './scenes/journeys';
 import * as land from './scenes/land';
@@ -15,7 +15,7 @@ export function drawScene(
   { title, scene, palette, credit },
   { width, height },
 ) {
-  const dice = seededRandom(title);
+  const dice = randomFor(title);
   const shapes = join(SCENES[scene](PALETTES[palette], dice));
   // A backdrop needs no room for a title, so it shows less sky, and it sets
   // its subject off centre.

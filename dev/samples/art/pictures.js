@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { seededRandom } from '../random';
+import { randomFor } from '../../random';
 import { drawScene } from './drawScene';
 import { titleLayers } from './lettering';
 import { PALETTES } from './palettes';
@@ -16,7 +16,7 @@ export const SIZES = {
 
 function grainLayer() {
   const raw = { width: 256, height: 256, channels: 3 };
-  const dice = seededRandom('grain');
+  const dice = randomFor('grain');
   const input = Buffer.alloc(raw.width * raw.height * raw.channels);
   for (let at = 0; at < input.length; at += raw.channels) {
     input.fill(Math.round(dice.between(118, 138)), at, at + raw.channels);
@@ -39,6 +39,6 @@ export async function paint(subject, size, { grain = true } = {}) {
 
 /** The subject for a person's picture, which is the same wherever they appear. */
 export function portraitOf(name) {
-  const palette = seededRandom(`${name} sits`).pick(Object.keys(PALETTES));
+  const palette = randomFor(`${name} sits`).pick(Object.keys(PALETTES));
   return { title: name, scene: 'portrait', palette };
 }

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { seededRandom } from '../random';
+import { randomFor } from '../../random';
 import { options } from './ffmpeg';
 
 const SAMPLES_PER_SEC = 22050;
@@ -68,7 +68,7 @@ function hertzOf(degree, keyHertz) {
 }
 
 function perform({ seed, durationSec, voice = 'bells', beatsPerMin = 70 }) {
-  const dice = seededRandom(seed);
+  const dice = randomFor(seed);
   const keyHertz = dice.pick([174.61, 196, 220, 233.08, 261.63]);
   const beatSec = 60 / beatsPerMin;
   const notes = compose(dice, Math.floor((durationSec - 2) / (4 * beatSec)));

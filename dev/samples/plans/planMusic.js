@@ -3,7 +3,7 @@ import { paint, SIZES } from '../art/pictures';
 import { ALBUMS, ARTISTS, LYRICS } from '../catalogue/music';
 import { encodeTrack } from '../media/encodeTrack';
 import { albumNfo, artistNfo } from '../nfo';
-import { seededRandom } from '../random';
+import { randomFor } from '../../random';
 import { lyricsText } from '../timedText';
 import { dateAdded } from './dates';
 import { inFolder, pictureFile, textFile, twoDigits } from './files';
@@ -28,7 +28,7 @@ const tagsOf = (album, { title, disc, number }) => ({
 
 async function writeTrack(file, album, track) {
   const { voice, beatsPerMin } = album;
-  const durationSec = Math.round(seededRandom(track.title).between(32, 58));
+  const durationSec = Math.round(randomFor(track.title).between(32, 58));
   await encodeTrack(file, {
     tune: { seed: track.title, durationSec, voice, beatsPerMin },
     tags: tagsOf(album, track),

@@ -19,10 +19,11 @@ import {
 } from '../../../contract/artwork';
 import { ForOwner, ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
+import { readUpload } from '../http/readUpload';
 import { ArtworkService } from './artwork.service';
 import { ARTWORK_TICKET } from './artworkAddresses.service';
 import { ArtworkChoicesService } from './artworkChoices.service';
-import { readUpload, sendPicture } from './pictureHttp';
+import { sendPicture } from './sendPicture';
 
 const RoleParam = () => Param('role', { schema: artworkRole });
 
@@ -62,7 +63,11 @@ export class ArtworkController {
   @ApiBody({ schema: CHOICE_SCHEMA })
   @Args(Viewer(), IdParam(), RoleParam(), Req())
   async choose(viewer, id, role, request) {
-    await this.choices.choose(viewer, id, role, await readUpload(request));
+    const body = await readUpload(request, {
+      limit: '40mb',
+      refusal: 'Choose a picture of up to 40 MB.',
+    });
+    await this.choices.choose(viewer, id, role, body);
   }
 
   @Delete('items/:id/artwork/:role')

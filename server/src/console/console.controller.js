@@ -13,7 +13,7 @@ import { artworkQuery } from '../../../contract/artwork';
 import { searchQuery } from '../../../contract/library';
 import { newInvitation } from '../../../contract/pairing';
 import { Viewer } from '../access/marks';
-import { sendPicture } from '../artwork/pictureHttp';
+import { sendPicture } from '../artwork/sendPicture';
 import { Args, IdParam } from '../http/args';
 import { ForConsole } from '../access/console.guard';
 import { ConsoleService } from './console.service';

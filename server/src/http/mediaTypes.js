@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 export const PLAYLIST_TYPE = 'application/vnd.apple.mpegurl';
 export const SEGMENT_TYPES = { ts: 'video/mp2t', fmp4: 'video/mp4' };
 
@@ -22,6 +20,3 @@ export function mediaTypeOf({ container, video }) {
   const type = TYPE_BY_CONTAINER[container] ?? 'application/octet-stream';
   return video ? type : type.replace('video/', 'audio/');
 }
-
-export const extensionOf = file =>
-  path.posix.extname(file.path).slice(1).toLowerCase();

@@ -1,9 +1,9 @@
 import crypto from 'node:crypto';
-import groupBy from 'lodash/groupBy';
+import { groupBySign } from '../core/groupBySign';
 
 // Providers change addresses and names freely, and give HD and SD one guide id.
 // So no one thing identifies a channel. These are tried in turn, surest first.
-const LIKENESSES = [
+const SIGNS = [
   ({ name, url }) => [name, url],
   ({ name, guideId, groups }) => [name, guideId ?? '', ...groups],
   ({ name, guideId }) => [name, guideId],
@@ -20,15 +20,13 @@ const LIKENESSES = [
 export function recogniseChannels(channels, known) {
   const keys = channels.map(() => null);
   const unclaimed = new Set(known);
-  for (const traitsOf of LIKENESSES) {
-    const signOf = channel => JSON.stringify(traitsOf(channel));
-    const comparable = [...unclaimed].filter(
-      one => !traitsOf(one).includes(null),
-    );
-    const bySign = groupBy(comparable, signOf);
+  for (const signOf of SIGNS) {
+    if (unclaimed.size === 0) {
+      break;
+    }
+    const bySign = groupBySign(unclaimed, signOf);
     channels.forEach((channel, at) => {
-      const match =
-        !keys[at] && comparable.length > 0 && bySign[signOf(channel)]?.pop();
+      const match = !keys[at] && bySign[JSON.stringify(signOf(channel))]?.pop();
       if (match) {
         keys[at] = match.matchKey;
         unclaimed.delete(match);

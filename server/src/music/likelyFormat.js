@@ -1,4 +1,4 @@
-import { extensionOf } from '../http/mediaTypes';
+import { extensionOf } from '../reading/paths';
 
 // Lossy music stops at about 320 kbit/s, so a denser .m4a is Apple Lossless.
 export const LOSSLESS_FROM_BITS_PER_SEC = 420_000;
@@ -23,7 +23,7 @@ function likelyFormatOf(file) {
   if (file.codec) {
     return { container: file.container, codecs: [file.codec] };
   }
-  const extension = extensionOf(file);
+  const extension = extensionOf(file.path);
   const isDense =
     (file.size * 8) / file.durationSec >= LOSSLESS_FROM_BITS_PER_SEC;
   return extension === 'm4a' && isDense ? DENSE_M4A : FORMATS[extension];

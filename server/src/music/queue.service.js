@@ -1,8 +1,8 @@
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
 import { playbackRequest } from '../../../contract/playback';
 import { TicketsService } from '../access/tickets.service';
-import { extensionOf } from '../http/mediaTypes';
 import { PlaybackService } from '../playback/playback.service';
+import { extensionOf } from '../reading/paths';
 import { likelySupportFor } from './likelyFormat';
 import { MusicRepository } from './music.repository';
 
@@ -69,7 +69,9 @@ export class QueueService {
     const ticket = this.tickets.issue(QUEUE_TICKET, viewer, file.itemId, {
       details: { versionId: file.versionId, support },
     });
-    const name = support ? `original.${extensionOf(file)}` : 'converted.m3u8';
+    const name = support
+      ? `original.${extensionOf(file.path)}`
+      : 'converted.m3u8';
     return `music/play/${ticket}/${name}`;
   }
 }

@@ -18,7 +18,8 @@ import {
 import { StreamSessionsService } from '../streaming/streamSessions.service';
 import { StreamsService } from '../streaming/streams.service';
 import { whatIsSent } from './ladder';
-import { extensionOf, mediaTypeOf } from '../http/mediaTypes';
+import { mediaTypeOf } from '../http/mediaTypes';
+import { extensionOf } from '../reading/paths';
 import { NowPlayingService } from './nowPlaying.service';
 import { ViewingAidsService } from './viewingAids.service';
 
@@ -160,7 +161,7 @@ export class DeliveryService {
     return {
       location: await this.locations.of(file.sourceId),
       path: file.path,
-      type: format ? mediaTypeOf(format) : extensionOf(file),
+      type: format ? mediaTypeOf(format) : extensionOf(file.path),
     };
   }
 

@@ -4,7 +4,8 @@ import {
   UNKNOWN_LANGUAGE,
 } from '../subtitles/languages';
 import { whatIsSent } from './ladder';
-import { extensionOf, mediaTypeOf, PLAYLIST_TYPE } from '../http/mediaTypes';
+import { mediaTypeOf, PLAYLIST_TYPE } from '../http/mediaTypes';
+import { extensionOf } from '../reading/paths';
 
 function describeAudio(track) {
   const { index, title, codec, channels, isDefault } = track;
@@ -18,7 +19,7 @@ export function describeChoice(choice, folder) {
   const { version, plan, rungs, originalBlockedBy } = choice;
   const [file] = version.files;
   const isDirect = plan.method === 'direct';
-  const name = isDirect ? `original.${extensionOf(file)}` : 'master.m3u8';
+  const name = isDirect ? `original.${extensionOf(file.path)}` : 'master.m3u8';
   const { width, height } = whatIsSent(version, plan);
   const audioTracks = file.probe.audio.map(describeAudio);
   return {

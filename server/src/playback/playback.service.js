@@ -5,13 +5,13 @@ import { AccessService } from '../access/access.service';
 import { MediaService } from '../media/media.service';
 import { NothingToPlayException } from '../media/unplayable';
 import { isOneFile } from '../media/versions';
+import { extensionOf } from '../reading/paths';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
 import { StreamSessionsService } from '../streaming/streamSessions.service';
 import { StreamsService } from '../streaming/streams.service';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
 import { describeChoice } from './describeChoice';
-import { extensionOf } from '../http/mediaTypes';
 import { versionFor } from './versionFor';
 import { ViewingAidsService } from './viewingAids.service';
 
@@ -91,7 +91,7 @@ export class PlaybackService {
     const play = newPlay(itemId, { version, plan: UNPROBED });
     await this.#begin(viewer, play);
     const folder = this.delivery.folderOf(viewer, play);
-    return `${folder}/original.${extensionOf(file)}`;
+    return `${folder}/original.${extensionOf(file.path)}`;
   }
 
   /** The address of HLS for a client that has not said what it can play. */

@@ -1,4 +1,4 @@
-import groupBy from 'lodash/groupBy';
+import { groupBySign } from '../core/groupBySign';
 
 const withoutQuery = url => url && url.split('?')[0];
 
@@ -14,12 +14,6 @@ const SIGNS = [
   ({ url, title }) => [withoutQuery(url), title],
 ];
 
-const bySign = (episodes, sign) =>
-  groupBy(
-    [...episodes].filter(episode => !sign(episode).includes(null)),
-    episode => JSON.stringify(sign(episode)),
-  );
-
 /**
  * A Map from each listed episode to the known one that it is, whichever of
  * `{ guid, url, title, publishedAt }` its publisher has changed. A sign that
@@ -32,8 +26,9 @@ export function matchEpisodes(listed, known) {
     if (listedLeft.size === 0 || knownLeft.size === 0) {
       break;
     }
-    const knownBySign = bySign(knownLeft, sign);
-    for (const [key, episodes] of Object.entries(bySign(listedLeft, sign))) {
+    const knownBySign = groupBySign(knownLeft, sign);
+    const listedBySign = groupBySign(listedLeft, sign);
+    for (const [key, episodes] of Object.entries(listedBySign)) {
       if (episodes.length === 1 && knownBySign[key]?.length === 1) {
         matches.set(episodes[0], knownBySign[key][0]);
         listedLeft.delete(episodes[0]);

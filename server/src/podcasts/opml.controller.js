@@ -1,23 +1,17 @@
-import { promisify } from 'node:util';
 import {
   Body,
   Controller,
   Dependencies,
   HttpCode,
-  PayloadTooLargeException,
   Post,
   Req,
 } from '@nestjs/common';
-import express from 'express';
 import { opmlImport } from '../../../contract/subscriptions';
 import { ForOwner } from '../access/marks';
 import { Args } from '../http/args';
 import { Caller } from '../http/caller';
+import { readUpload } from '../http/readUpload';
 import { MAX_OPML_BYTES, OpmlImportService } from './opmlImport.service';
-
-const parseBytes = promisify(
-  express.raw({ type: () => true, limit: MAX_OPML_BYTES }),
-);
 
 @Controller('podcasts/import')
 @Dependencies(OpmlImportService)
@@ -40,16 +34,11 @@ export class OpmlController {
   @ForOwner()
   @Args(Caller(), Req())
   async fromFile(caller, request) {
-    await parseBytes(request, request.res).catch(error => {
-      throw error.type === 'entity.too.large'
-        ? new PayloadTooLargeException(
-            `Choose an OPML file of up to ${MAX_OPML_BYTES / 1e6} MB.`,
-          )
-        : error;
+    const body = await readUpload(request, {
+      limit: MAX_OPML_BYTES,
+      refusal: `Choose an OPML file of up to ${MAX_OPML_BYTES / 1e6} MB.`,
     });
-    return this.opml.fromFile(
-      caller,
-      Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
-    );
+    const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+    return this.opml.fromFile(caller, bytes);
   }
 }

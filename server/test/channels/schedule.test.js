@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
-import { createRandom } from '../../../bench/support/random';
+import { createRandom } from '../../../dev/random';
 import { groupShortSlots } from '../../src/channels/schedule/groupShortSlots';
 import { slotsOf } from '../../src/channels/schedule/runs';
 import {

@@ -1,4 +1,4 @@
-import { createRandom } from '../../../bench/support/random';
+import { createRandom } from '../../../dev/random';
 
 export const RATE = 16_000;
 

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
+import { groupBySign } from '../../core/groupBySign';
 import { nameOf } from '../../core/paths';
 
 const lastSteps = (path, count) => path.split('/').slice(-count);
@@ -18,12 +19,6 @@ const SIGNS = [
   file => [file.fullPath],
 ];
 
-const bySign = (files, signOf) =>
-  groupBy(
-    files.filter(file => !signOf(file).includes(null)),
-    file => JSON.stringify(signOf(file)),
-  );
-
 /**
  * `{ old, arrival }` for each item of a removed source that has arrived again,
  * as one of its files from each side. A sign that several files share says nothing.
@@ -33,8 +28,8 @@ export function pairFiles(oldFiles, arrivals) {
   const pairedIds = new Set();
   const isFree = file => !pairedIds.has(file.itemId);
   for (const signOf of SIGNS) {
-    const waiting = bySign(oldFiles.filter(isFree), signOf);
-    const arrived = bySign(arrivals.filter(isFree), signOf);
+    const waiting = groupBySign(oldFiles.filter(isFree), signOf);
+    const arrived = groupBySign(arrivals.filter(isFree), signOf);
     for (const [sign, [arrival, ...alike]] of Object.entries(arrived)) {
       const [old, ...others] = waiting[sign] ?? [];
       const isSure = old && alike.length + others.length === 0;
