@@ -1,20 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import omit from 'lodash/omit';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
-import { handDownRatings, takeBackRatings } from './seasonRatings.sql';
+import { lockAllDetails, reviseItems } from '../details/details.sql';
+import { afterFolderEdit } from './afterFolderEdit';
 
-// Any write to an item has the `lay_edits_over_item` trigger work its
-// corrections out again, also one that takes nothing from `edits`.
-const relayEdits = (queries, condition, overruled = []) =>
-  queries.run(sql`
-    update items set edits = edits - ${overruled}::text[],
-      carried_edits = carried_edits - ${overruled}::text[]
-    where ${condition}`);
-
-const inFolder = (sourceId, folder) =>
-  sql`source_id = ${sourceId} and is_within(folder, ${folder})`;
-
-/** `edits` are column values, by the columns' own names. */
 @Injectable()
 @Dependencies(Database)
 export class EditsRepository {
@@ -24,8 +14,8 @@ export class EditsRepository {
 
   item(id) {
     return this.db.one(sql`
-      select i.carried_edits || i.edits as edits, i.people, i.folder, i.source_id,
-        i.scanned -> 'people' as scanned_people, s.name as source_name
+      select i.carried_edits || i.edits as edits, i.origins, i.folder, i.source_id,
+        s.name as source_name
       from items i left join sources s on s.id = i.source_id where i.id = ${id}`);
   }
 
@@ -41,50 +31,54 @@ export class EditsRepository {
       where f.source_id = ${sourceId} and is_within(${folder}, f.folder)`);
   }
 
-  /** `sharedColumns` replace what the item's children were given one by one. */
-  editItem(id, edits, sharedColumns) {
-    return this.db.transaction(async queries => {
-      await queries.run(
-        sql`update items set edits = edits || ${edits} where id = ${id}`,
-      );
-      await relayEdits(queries, sql`parent_id = ${id}`, sharedColumns);
+  /** The item's children lose their own corrections of the `overruled` fields. */
+  editItem(id, edits, overruled) {
+    return this.#correct(async db => {
+      await reviseItems(db, sql`id = ${id}`, item => ({
+        edits: { ...item.edits, ...edits },
+      }));
+      await reviseItems(db, sql`parent_id = ${id}`, child => ({
+        edits: omit(child.edits, overruled),
+        carriedEdits: omit(child.carriedEdits, overruled),
+      }));
     });
   }
 
   undoItem(id) {
-    return this.db.transaction(async queries => {
-      await queries.run(sql`
-        update items set edits = '{}', carried_edits = '{}' where id = ${id}`);
-      await queries.run(sql`
-        update items set carried_edits = '{}' where parent_id = ${id}`);
+    return this.#correct(async db => {
+      await reviseItems(db, sql`id = ${id}`, () => ({
+        edits: {},
+        carriedEdits: {},
+      }));
+      await reviseItems(db, sql`parent_id = ${id}`, () => ({
+        carriedEdits: {},
+      }));
     });
   }
 
-  /** `overruled` columns lose their earlier corrections anywhere in the folder. */
-  editFolder({ sourceId, folder }, edits, overruled) {
-    const isThisFolder = sql`f.source_id = ${sourceId} and f.folder = ${folder}`;
-    return this.db.transaction(async queries => {
-      await queries.run(takeBackRatings(isThisFolder));
-      await queries.run(sql`
-        update folder_edits set edits = edits - ${overruled}::text[]
-        where ${inFolder(sourceId, folder)}`);
-      await queries.run(sql`
+  /**
+   * Changes a folder, `{ folder, edits }`, from `before` to `after`. The `overruled`
+   * fields lose their earlier corrections anywhere in it. Resolves to its item count.
+   */
+  editFolder(sourceId, change) {
+    const { folder, edits } = change.after;
+    const isInside = sql`source_id = ${sourceId} and is_within(folder, ${folder})`;
+    return this.#correct(async db => {
+      await db.run(sql`
+        update folder_edits set edits = edits - ${change.overruled}::text[]
+        where ${isInside}`);
+      await db.run(sql`
         insert into folder_edits values (${sourceId}, ${folder}, ${edits})
         on conflict (source_id, folder) do update set edits = excluded.edits`);
-      await queries.run(sql`delete from folder_edits where edits = '{}'`);
-      // A series or album must lose its own before its children inherit again.
-      await relayEdits(
-        queries,
-        sql`${inFolder(sourceId, folder)} and edits ?| ${overruled}::text[]`,
-        overruled,
-      );
-      const itemCount = await relayEdits(
-        queries,
-        inFolder(sourceId, folder),
-        overruled,
-      );
-      await queries.run(handDownRatings(isThisFolder));
-      return itemCount;
+      await db.run(sql`delete from folder_edits where edits = '{}'`);
+      return reviseItems(db, isInside, item => afterFolderEdit(item, change));
+    });
+  }
+
+  #correct(work) {
+    return this.db.transaction(async db => {
+      await lockAllDetails(db);
+      return work(db);
     });
   }
 }

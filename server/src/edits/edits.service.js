@@ -1,24 +1,15 @@
 import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
-import snakeCase from 'lodash/snakeCase';
 import pLimit from 'p-limit';
 import { itemEdits, sharedEdits } from '../../../contract/edits';
 import { AccessService } from '../access/access.service';
-import { columnsOf, fieldsOf } from './storedEdits';
+import { foldersDownTo } from '../details/folderEdits';
+import { describedDetails } from '../details/layDetails';
 import { EditsRepository } from './edits.repository';
+import { editsOf, fieldsOf } from './storedEdits';
 
-/** "a/b" gives "a/b", "a" and "". */
-function foldersUpFrom(folder) {
-  const names = folder ? folder.split('/') : [];
-  return [
-    ...names.map((_, depth) => names.slice(0, names.length - depth).join('/')),
-    '',
-  ];
-}
-
-const editsOf = (folder, rows) =>
+const editsAt = (folder, rows) =>
   rows.find(row => row.folder === folder)?.edits ?? {};
 
 @Injectable()
@@ -43,21 +34,20 @@ export class EditsService {
       sourceId,
       folder: path,
       name: path.split('/').at(-1) || sourceName,
-      edits: fieldsOf(editsOf(path, edited), sharedEdits),
+      edits: fieldsOf(editsAt(path, edited), sharedEdits),
     });
     return {
       editedFields: Object.keys(fieldsOf(edits, itemEdits)),
-      folders: sourceId ? foldersUpFrom(folder).map(present) : [],
+      folders: sourceId ? foldersDownTo(folder).reverse().map(present) : [],
     };
   }
 
   async editItem(viewer, itemId, fields) {
-    const { people, scannedPeople } = await this.#requireItem(viewer, itemId);
-    const shared = columnsOf(pick(fields, Object.keys(sharedEdits.shape)));
+    const item = await this.#requireItem(viewer, itemId);
     await this.repository.editItem(
       itemId,
-      columnsOf(fields, scannedPeople ?? people),
-      Object.keys(shared),
+      editsOf(fields, describedDetails(item).people),
+      Object.keys(editsOf(fieldsOf(fields, sharedEdits))),
     );
   }
 
@@ -72,17 +62,16 @@ export class EditsService {
       throw new NotFoundException('There is no such source.');
     }
     const earlier = await this.#editsOfFolder(sourceId, folder);
-    const edits = columnsOf(fields);
+    const edits = editsOf(fields);
     const changed = pickBy(
       fields,
-      (_, field) =>
-        !isEqual(edits[snakeCase(field)], earlier[snakeCase(field)]),
+      (_, field) => !isEqual(edits[field], earlier[field]),
     );
-    const itemCount = await this.repository.editFolder(
-      { sourceId, folder },
-      edits,
-      Object.keys(columnsOf(changed)),
-    );
+    const itemCount = await this.repository.editFolder(sourceId, {
+      before: { folder, edits: earlier },
+      after: { folder, edits },
+      overruled: Object.keys(editsOf(changed)),
+    });
     return { itemCount };
   }
 
@@ -103,7 +92,7 @@ export class EditsService {
 
   async #editsOfFolder(sourceId, folder) {
     const rows = await this.repository.foldersAround(sourceId, folder);
-    return editsOf(folder, rows);
+    return editsAt(folder, rows);
   }
 
   async #requireItem(viewer, itemId) {

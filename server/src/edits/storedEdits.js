@@ -1,8 +1,6 @@
 import { UnprocessableEntityException } from '@nestjs/common';
-import mapKeys from 'lodash/mapKeys';
-import snakeCase from 'lodash/snakeCase';
+import pick from 'lodash/pick';
 import { readAgeRating } from '../reading/ageRatings';
-import { moodsOf } from '../reading/genres';
 
 function ratingOf(text) {
   const rating = readAgeRating(text);
@@ -23,24 +21,16 @@ const withPictures = (people, knownPeople) =>
     )?.picture,
   }));
 
-/** The column values that the fields of an edit stand for. */
-export function columnsOf(fields, knownPeople = []) {
-  const { ageRating, genres, people } = fields;
-  const values = {
+/** The details to store for the fields of an edit. */
+export function editsOf(fields, knownPeople = []) {
+  const { ageRating, people } = fields;
+  return {
     ...fields,
     ...(ageRating !== undefined && ratingOf(ageRating)),
-    ...(genres && { genreMoods: moodsOf(genres) }),
     ...(people && { people: withPictures(people, knownPeople) }),
   };
-  return mapKeys(values, (_, field) => snakeCase(field));
 }
 
 /** The other way round, for the fields that `schema` has. */
-export function fieldsOf(columns, schema) {
-  const edited = Object.keys(schema.shape).filter(
-    field => snakeCase(field) in columns,
-  );
-  return Object.fromEntries(
-    edited.map(field => [field, columns[snakeCase(field)]]),
-  );
-}
+export const fieldsOf = (edits, schema) =>
+  pick(edits, Object.keys(schema.shape));

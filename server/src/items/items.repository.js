@@ -40,7 +40,7 @@ export class ItemsRepository {
   albumsOf(viewer, artistId) {
     return this.db.many(sql`
       select i.id,
-        not i.artists && array[artist.title, artist.scanned ->> 'title'] as is_guest
+        not i.artists && array[artist.title, artist.origins #>> '{file,title}'] as is_guest
       from items i join items artist on artist.id = ${artistId}
       where ${visibleTo(viewer)} and i.id = any(array(
         select track.parent_id from items track

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { handOverImportedMarks } from '../items/importedMarks.sql';
 
 @Injectable()
 @Dependencies(Database)
@@ -36,14 +37,18 @@ export class ProfilesRepository {
   }
 
   add({ name, avatar, isOwner, pinHash, ageLimit, allowUnrated, sourceIds }) {
-    return this.db.one(sql`
-      insert into profiles
-        (name, avatar, is_owner, pin_hash, age_limit, allow_unrated, source_ids)
-      values (
-        ${name}, ${avatar}, ${isOwner}, ${pinHash},
-        ${ageLimit}, ${allowUnrated}, ${sourceIds}
-      )
-      returning *`);
+    return this.db.transaction(async db => {
+      const profile = await db.one(sql`
+        insert into profiles
+          (name, avatar, is_owner, pin_hash, age_limit, allow_unrated, source_ids)
+        values (
+          ${name}, ${avatar}, ${isOwner}, ${pinHash},
+          ${ageLimit}, ${allowUnrated}, ${sourceIds}
+        )
+        returning *`);
+      await handOverImportedMarks(db);
+      return profile;
+    });
   }
 
   save(profile) {

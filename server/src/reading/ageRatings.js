@@ -6,6 +6,9 @@ const OLDEST_LIMIT = 21;
 /** Above every limit, for a video whose NFO file can't be read yet. */
 export const AGE_UNTIL_READ = 99;
 
+/** The two details that make up a rating: as it is written, and as an age. */
+export const RATING = ['ageRating', 'minAge'];
+
 // Most boards put the age in the rating, as in "FSK 12". These do not.
 const AGE_BY_RATING = {
   G: 0,
@@ -91,10 +94,14 @@ export function readAgeRating(text) {
   );
 }
 
+/** No rating at all is the laxest. */
+export const isLaxer = (one, other) =>
+  (one.minAge ?? -1) < (other.minAge ?? -1);
+
 /** The rating of whichever is for the oldest viewers. */
 export function strictestRating(rated) {
   const [{ ageRating = null, minAge = null } = {}] = rated
-    .filter(entry => entry.ageRating || entry.minAge === AGE_UNTIL_READ)
+    .filter(entry => entry.ageRating || Number.isInteger(entry.minAge))
     .sort((a, b) => (b.minAge ?? -1) - (a.minAge ?? -1));
   return { ageRating, minAge };
 }

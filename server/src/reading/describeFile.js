@@ -22,10 +22,11 @@ const DESCRIBERS = {
  * `{ path, size, modifiedMs }`, `sidecars` is what `findSidecars` gave, and
  * `open(path)` gives `{ read(offset, length), ffmpegInput, close() }`.
  *
- * - `item`: the columns of `items` in camelCase, all present. Files with one
- *   `matchKey` are one item. `addedAt` is an NFO file's, or null.
- * - `parent`: the series or album in the same shape, or null. An album's `artist`
- *   is null where only its tracks can tell. An extra's parent is only
+ * - `item`: its facts, such as its kind and length, and its `origins`, which are the
+ *   details that the `file` and its `nfo` state. Files with one `matchKey` are one
+ *   item. `addedAt` is an NFO file's, or null.
+ * - `parent`: the series or album in the same shape, or null. An album has no
+ *   `artist` where only its tracks can tell. An extra's parent is only
  *   `{ kind, matchKey, folder }`, since other files describe it.
  * - `artists`: an item for each artist of a track and its album.
  * - `version`: `{ key, label, partNo, durationSec }`. An item's files with one

@@ -1,57 +1,41 @@
 import { setImmediate as giveWay } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import chunk from 'lodash/chunk';
+import isNil from 'lodash/isNil';
+import pickBy from 'lodash/pickBy';
 import uniqBy from 'lodash/uniqBy';
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import {
+  lockOwnDetails,
+  withDetails,
+  withSurroundings,
+} from '../details/details.sql';
+import { columnsOf, tableOfItems } from '../details/itemColumns.sql';
+import { DETAIL_FIELDS } from '../reading/statedDetails';
 import { SealedAddressesService } from './sealing/sealedAddresses.service';
 
 const ROWS_AT_ONCE = 200;
-const COLUMNS = [
-  'parent_id',
-  'title',
-  'year',
-  'description',
-  'genres',
-  'artist',
-  'series_title',
-  'season',
-  'episode',
-  'track_no',
-  'duration_sec',
-  'age_rating',
-  'min_age',
+const SAVED = [
+  ...DETAIL_FIELDS,
+  'origins',
+  'matchKey',
+  'parentId',
+  'durationSec',
   'artwork',
-  'feed_entry',
-  'is_live',
+  'feedEntry',
+  'isLive',
   'missing',
-  'entry_digest',
+  'entryDigest',
 ];
+const COLUMNS = columnsOf(SAVED);
 
-const columns = (prefix = '') => raw(COLUMNS.map(name => prefix + name).join());
-const GIVEN = columns('excluded.');
-
-const rowOf = (entry, digest, { artwork, feedEntry }) => ({
-  match_key: entry.matchKey,
-  parent_id: entry.parentId,
-  title: entry.title,
-  year: entry.year,
-  description: entry.description,
-  genres: entry.genres ?? [],
-  artist: entry.artist,
-  series_title: entry.seriesTitle,
-  season: entry.season,
-  episode: entry.episode,
-  track_no: entry.trackNo,
-  duration_sec: entry.durationSec,
-  age_rating: entry.ageRating,
-  min_age: entry.minAge,
-  artwork,
-  feed_entry: feedEntry,
-  entry_digest: digest,
-  is_live: entry.isLive ?? false,
-  missing: false,
-  added_at: entry.addedAt,
+/** An entry in a feed or playlist is to its item what a name and tags are to a file's. */
+const originsOf = entry => ({
+  file: pickBy(
+    entry,
+    (value, field) => DETAIL_FIELDS.includes(field) && !isNil(value),
+  ),
 });
 
 /** The rows in `items` that come from subscriptions. */
@@ -65,7 +49,8 @@ export class SubscribedItemsRepository {
 
   /**
    * Adds entries, or updates those whose `matchKey` is known, all or none. An
-   * entry needs `matchKey` and `title`; `rowOf` lists what else it may have.
+   * entry needs `matchKey` and `title`; it may have the rest of `SAVED`, and
+   * `addedAt`, `pictureUrl` and `backdropUrl`.
    */
   async save(subscriptionId, kind, entries) {
     const changed = await this.#changedAmong(
@@ -73,20 +58,34 @@ export class SubscribedItemsRepository {
       kind,
       uniqBy(entries, 'matchKey'),
     );
-    await this.db.transaction(async queries => {
+    if (changed.length === 0) {
+      return;
+    }
+    await this.db.transaction(async db => {
+      await lockOwnDetails(db);
+      const corrected = await db.many(sql`
+        select match_key, edits from items
+        where subscription_id = ${subscriptionId} and kind = ${kind} and edits <> '{}'`);
+      const correctedOfKey = new Map(corrected.map(row => [row.matchKey, row]));
       for (const batch of chunk(changed, ROWS_AT_ONCE)) {
-        const rows = JSON.stringify(
-          batch.map(({ entry, digest }) =>
-            rowOf(entry, digest, this.#seal(entry)),
-          ),
-        );
-        await queries.run(sql`
-          insert into items (subscription_id, kind, match_key, added_at, ${columns()})
-          select ${subscriptionId}, ${kind}, match_key, coalesce(added_at, now()),
-            ${columns()}
-          from json_populate_recordset(null::items, ${rows})
+        const rows = batch.map(({ entry, digest }) => ({
+          ...entry,
+          ...this.#seal(entry),
+          kind,
+          subscriptionId,
+          origins: originsOf(entry),
+          edits: correctedOfKey.get(entry.matchKey)?.edits,
+          entryDigest: digest,
+          isLive: entry.isLive ?? false,
+          missing: false,
+        }));
+        const items = (await withSurroundings(db, rows)).map(withDetails);
+        await db.run(sql`
+          insert into items (subscription_id, kind, added_at, ${COLUMNS})
+          select ${subscriptionId}, ${kind}, coalesce(added_at, now()), ${COLUMNS}
+          from ${tableOfItems(items, ['addedAt', ...SAVED])}
           on conflict (subscription_id, kind, match_key) where subscription_id is not null
-          do update set (${columns()}) = (${GIVEN})`);
+          do update set (${COLUMNS}) = (${columnsOf(SAVED, 'excluded.')})`);
       }
     });
   }

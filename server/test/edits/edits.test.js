@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
+import { reviseItems } from '../../src/details/details.sql';
 import { seededServer } from '../support/seededServer';
 import { titlesOf } from '../support/seedItems';
 
@@ -14,6 +15,12 @@ describe("the owner's corrections", () => {
     home.owner
       .put(`/sources/${item.sourceId}/edits`, { folder, ...fields })
       .expect(200);
+  const changeFile = (item, details) =>
+    home.db.transaction(db =>
+      reviseItems(db, sql`id = ${item.id}`, ({ origins }) => ({
+        origins: { file: { ...origins.file, ...details } },
+      })),
+    );
   const listed = async (params, phone) =>
     titlesOf((await home.read('/library', params, phone)).items);
 
@@ -27,7 +34,7 @@ describe("the owner's corrections", () => {
   it('leave the other fields to the files', async () => {
     const [item] = await home.seed({ title: 'Rip', year: 1990 });
     await edit(item, { title: 'Attic' });
-    await home.db.run(sql`update items set title = 'Rip 2', year = 1991`);
+    await changeFile(item, { title: 'Rip 2', year: 1991 });
     const { title, year } = await inFull(item);
     assert.deepEqual([title, year], ['Attic', 1991]);
   });
@@ -35,7 +42,7 @@ describe("the owner's corrections", () => {
   it('are undone to what the files say now', async () => {
     const [item] = await home.seed({ title: 'Rip', year: 1990 });
     await edit(item, { title: 'Attic', year: null });
-    await home.db.run(sql`update items set title = 'Rip 2'`);
+    await changeFile(item, { title: 'Rip 2' });
     await edit(item, { title: 'Cellar', description: 'Damp.' });
     await undo(item);
     const { title, year, description } = await inFull(item);

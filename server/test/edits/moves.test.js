@@ -109,6 +109,14 @@ describe("a folder's corrections when files move", () => {
     assert.equal(await ratingOf('Sharks'), 'R');
   });
 
+  it('stay with a file that moves to the top of its source', async () => {
+    const { shelf } = await ratedShelf({ Late: 'R' }, `Late/${SHARKS}`);
+    await shelf.move(`Late/${SHARKS}`, SHARKS);
+    await home.rescan();
+
+    assert.equal(await ratingOf('Sharks'), 'R');
+  });
+
   it('stay with a file that moves to another source', async () => {
     const { shelf } = await ratedShelf({ '': 'R' }, SHARKS, WOLVES);
     const { shelf: other } = await ratedShelf({}, KITTENS);

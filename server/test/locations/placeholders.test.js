@@ -124,5 +124,8 @@ it('a file that macOS refuses to download is listed by its name', async t => {
     });
   });
   const { item, awaitedPaths } = await readFile(location, 'movies', found);
-  assert.deepEqual([item.title, awaitedPaths], ['Harbour', [found.path]]);
+  assert.deepEqual(
+    [item.origins.file.title, awaitedPaths],
+    ['Harbour', [found.path]],
+  );
 });

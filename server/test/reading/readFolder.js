@@ -1,9 +1,15 @@
 import { FolderLocation } from '../../src/locations/folderLocation';
 import { joinPath } from '../../src/core/paths';
+import { layDetails } from '../../src/details/layDetails';
 import { describeFile } from '../../src/reading/describeFile';
 import { findSidecars } from '../../src/reading/findSidecars';
 
-/** What `describeFile` says of one file in a folder on disk, and `bytesRead`. */
+const laid = item => (item?.origins ? { ...item, ...layDetails(item) } : item);
+
+/**
+ * What `describeFile` says of one file in a folder on disk, with each item's details
+ * laid, and `bytesRead`.
+ */
 export async function describeIn(root, sourceType, path) {
   const location = new FolderLocation({ path: root });
   const listings = new Map();
@@ -33,5 +39,12 @@ export async function describeIn(root, sourceType, path) {
     ),
     open,
   });
-  return { ...description, bytesRead };
+  const { item, parent, artists } = description;
+  return {
+    ...description,
+    item: laid({ ...item, parent: parent?.origins && parent }),
+    parent: laid(parent),
+    artists: artists.map(laid),
+    bytesRead,
+  };
 }

@@ -50,7 +50,7 @@ const WITHOUT_ITEM_IDS = [
   'items.extra_of',
   'items.people',
   'items.feed_entry',
-  'items.scanned',
+  'items.origins',
   'pairing_codes.tied_profile_ids',
   'prepared_downloads.plan',
   'prepared_downloads.problem',
@@ -126,8 +126,6 @@ async function nameEverywhere(film, bystander) {
       insert into iptv_guides (subscription_id) select id from subscription returning id
     )
     insert into iptv_guide_links select ${id}, id, 1, '0' from guide`);
-  // With an owner there, a mark would be handed over at once.
-  await db.run(sql`alter table imported_marks disable trigger user`);
   await db.run(sql`insert into imported_marks values (${id}, now())`);
 }
 

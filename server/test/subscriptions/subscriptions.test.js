@@ -199,3 +199,15 @@ test("the owner's age rating holds for episodes that come later", async () => {
     2,
   );
 });
+
+test("an episode's corrected title outlasts a change to its entry", async () => {
+  const subscription = await subscribeTo(episode(1));
+  const [{ id }] = (await home.get('/library?kind=podcastEpisode')).items;
+  await home.owner.patch(`/items/${id}`, { title: 'Mine' }).expect(204);
+  publish(episode(1, { title: 'Theirs' }));
+  await home.refresh(subscription);
+  assert.equal((await home.get(`/items/${id}`)).title, 'Mine');
+
+  await home.owner.delete(`/items/${id}/edits`).expect(204);
+  assert.equal((await home.get(`/items/${id}`)).title, 'Theirs');
+});

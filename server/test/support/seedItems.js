@@ -5,6 +5,7 @@ import range from 'lodash/range';
 import snakeCase from 'lodash/snakeCase';
 import uniq from 'lodash/uniq';
 import sql, { raw } from 'sql-template-tag';
+import { statedDetails } from '../../src/reading/statedDetails';
 import { scratchFolder } from './scratch';
 
 const ROWS_PER_INSERT = 2000;
@@ -50,7 +51,10 @@ export async function seedItems(db, items) {
     ...item,
   }));
   for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    const records = batch.map(row => mapKeys(row, (_, key) => snakeCase(key)));
+    const records = batch.map(row => ({
+      ...mapKeys(row, (_, key) => snakeCase(key)),
+      origins: { file: statedDetails(row), nfo: {} },
+    }));
     const columns = raw(uniq(records.flatMap(Object.keys)).join(', '));
     await db.run(sql`
       insert into items (${columns}) select ${columns}

@@ -1,7 +1,7 @@
 import { nameOf } from '../../core/paths';
 import { foldName, isSameName } from '../text';
 import { nfoIn } from './readers';
-import { toItem } from './toItem';
+import { toItem, withNfo } from './toItem';
 import { creditAlbum } from './trackCredits';
 
 export const isFolderOf = (album, name) =>
@@ -33,19 +33,21 @@ export async function describeAlbum(reading, track, artwork) {
     isFolderOf(albumTitle, name);
   const nfo = isAboutAlbum ? found : {};
   const { artist, artists } = creditAlbum(track, nfo);
+  const isCreditedByNfo = nfo.artist && tags.albumCredits.length === 0;
   const own = {
     kind: 'album',
     matchKey: albumKeyOf(albumTitle, artist, track),
-    artist,
+    title: albumTitle,
+    year: tags.year ?? name.year,
+    genres: tags.genres,
+    moods: tags.moods,
+    artist: isCreditedByNfo ? creditAlbum(track, {}).artist : artist,
     artists,
     folder: name.albumFolder,
     artwork,
   };
-  const { genres, moods } = tags;
-  return toItem(own, nfo, {
-    title: albumTitle,
-    year: tags.year ?? name.year,
-    genres,
-    moods,
+  return withNfo(toItem(own), {
+    ...nfo,
+    artist: isCreditedByNfo ? artist : null,
   });
 }

@@ -2,7 +2,7 @@ import { isVariousArtists } from '../artistCredits';
 import { filePicture } from '../pictures';
 import { distinctNames, foldName, isSameName } from '../text';
 import { nfoIn } from './readers';
-import { toItem } from './toItem';
+import { toItem, withNfo } from './toItem';
 
 // An artist with no portrait borrows a cover, and a guest's is the last resort.
 const OWN_COVER_RANK = 1e9;
@@ -29,9 +29,9 @@ async function findHome(name, isAlbumArtist, reading) {
 
 /** An item for each artist of a track and of its album. */
 export async function describeArtists(reading, track, album) {
-  const albumArtists = album?.artist
-    ? album.artists
-    : track.artists.slice(0, 1);
+  const isCredited = album?.origins.file.artist ?? album?.origins.nfo.artist;
+  const genres = track.origins.file.genres ?? track.origins.nfo.genres;
+  const albumArtists = isCredited ? album.artists : track.artists.slice(0, 1);
   const names = distinctNames([...albumArtists, ...track.artists]);
   const cover = track.artwork.primary;
   const artists = [];
@@ -47,7 +47,7 @@ export async function describeArtists(reading, track, album) {
       logo: pictureFor('logo'),
     };
     const own = { kind: 'artist', matchKey: foldName(title), title, artwork };
-    artists.push(toItem(own, nfo, { genres: track.genres }));
+    artists.push(withNfo(toItem(own, { genres }), { ...nfo, title: null }));
   }
   return artists;
 }

@@ -3,9 +3,9 @@ import { strictestRating } from '../ageRatings';
 import { readMarker } from '../names/episodeMarkers';
 import { embeddedPicture, filePicture, framePicture } from '../pictures';
 import { foldName } from '../text';
-import { castOf } from './people';
+import { castInNfo, castOf } from './people';
 import { nfoIn, videoHeaderOf } from './readers';
-import { toItem } from './toItem';
+import { toItem, withNfo } from './toItem';
 
 const AFTER_ALL = 9999;
 
@@ -22,8 +22,10 @@ async function describeSeries(reading, { cover, tags }) {
   const own = {
     kind: 'series',
     matchKey: name.seriesKey,
+    title: name.series,
+    year: name.seriesYear,
+    genres: tags.genres,
     folder: name.seriesFolder ?? folderOf(file.path),
-    people: castOf(nfo.people ?? [], portraits),
     artwork: {
       primary:
         filePicture(pictures.primary) ??
@@ -34,39 +36,33 @@ async function describeSeries(reading, { cover, tags }) {
       logo: filePicture(pictures.logo),
     },
   };
+  const people = castOf(nfo.people ?? [], portraits);
   // In tvshow.nfo, <season> and <episode> are counts.
-  const stated = { ...nfo, season: null, episode: null };
-  return toItem(own, stated, {
-    title: name.series,
-    year: name.seriesYear,
-    genres: tags.genres,
-  });
+  return withNfo(toItem(own), { ...nfo, people, season: null, episode: null });
 }
 
-/** The name's numbers stand. An NFO file gives them where the name has none. */
-function numbersOf(name, nfo) {
-  if (name.episode === null && Number.isInteger(nfo.episode)) {
-    return {
-      season: nfo.season ?? name.season,
-      episode: nfo.episode,
-      episodeEnd: nfo.episodeEnd,
-    };
+/** The name's numbers stand. An NFO file gives only those that the name lacks. */
+function numbersInNfo({ season, episode, episodeEnd }, name) {
+  if (name.episode === null && Number.isInteger(episode)) {
+    return { season, episode, episodeEnd };
   }
-  const { season, episode, episodeEnd } = name;
+  const lacksEnd = episode === name.episode && !name.episodeEnd;
   return {
-    season,
-    episode,
-    episodeEnd: episodeEnd ?? (nfo.episode === episode ? nfo.episodeEnd : null),
+    season: null,
+    episode: null,
+    episodeEnd: lacksEnd ? episodeEnd : null,
   };
 }
 
 function titleOf(name, { title }) {
-  const isTagBetter =
-    !name.hasOwnTitle &&
+  if (name.hasOwnTitle) {
+    return name.title;
+  }
+  const isRealTitle =
     title &&
     !readMarker(title) &&
     !foldName(title).includes(foldName(name.series));
-  return isTagBetter ? title : name.title;
+  return isRealTitle ? title : null;
 }
 
 export async function describeEpisode(reading) {
@@ -74,14 +70,13 @@ export async function describeEpisode(reading) {
   const header = await videoHeaderOf(reading);
   const series = await describeSeries(reading, header);
   const nfo = await nfoIn(sidecars.nfos, 'episodedetails', reading);
-  const people = [...(nfo.people ?? []), ...header.tags.people];
+  const { portraits } = sidecars.series;
+  const title = titleOf(name, header.tags);
   const own = {
-    title: nfo.title ?? titleOf(name, header.tags),
-    seriesTitle: series.title,
-    genres: series.genres,
-    moods: series.moods,
-    people: castOf(people, sidecars.series.portraits),
-    ...strictestRating([series, nfo, header.tags]),
+    title,
+    fallbackTitle: title ? null : name.title,
+    seriesTitle: name.series,
+    people: castOf(header.tags.people, portraits),
     folder: folderOf(file.path),
     artwork: {
       primary: filePicture(sidecars.thumb) ?? framePicture(file),
@@ -90,9 +85,16 @@ export async function describeEpisode(reading) {
       season: filePicture(sidecars.seasonPoster),
     },
   };
-  const stated = { ...nfo, ...numbersOf(name, nfo) };
+  const untitled = [name, header.tags].map(each => ({ ...each, title: null }));
+  const stated = {
+    ...nfo,
+    ...numbersInNfo(nfo, name),
+    // A series may lie in two folders, and the other's tvshow.nfo may be laxer.
+    ...strictestRating([series.origins.nfo, nfo]),
+    people: castInNfo(nfo, header.tags, portraits),
+  };
   return {
-    item: toItem(own, stated, name, header.tags, header, { year: series.year }),
+    item: withNfo(toItem(own, ...untitled, header), stated),
     parent: series,
     watchedAt: nfo.watchedAt,
   };

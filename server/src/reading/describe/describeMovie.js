@@ -1,8 +1,8 @@
 import { folderOf } from '../../core/paths';
 import { embeddedPicture, filePicture, framePicture } from '../pictures';
-import { castOf } from './people';
+import { castInNfo, castOf } from './people';
 import { nfoIn, videoHeaderOf } from './readers';
-import { toItem } from './toItem';
+import { toItem, withNfo } from './toItem';
 
 export async function describeMovie(reading) {
   const { name, file, sidecars } = reading;
@@ -12,8 +12,8 @@ export async function describeMovie(reading) {
   const frame = framePicture(file);
   const own = {
     // A name with a year was given with care. A title tag seldom is.
-    title: nfo.title ?? (name.year ? name.title : header.tags.title),
-    people: castOf([...(nfo.people ?? []), ...header.tags.people], portraits),
+    title: name.year ? name.title : header.tags.title,
+    people: castOf(header.tags.people, portraits),
     artwork: {
       primary:
         filePicture(pictures.primary) ??
@@ -23,9 +23,10 @@ export async function describeMovie(reading) {
       logo: filePicture(pictures.logo),
     },
   };
-  const stated = { ...nfo, season: null, episode: null, artist: null };
+  const people = castInNfo(nfo, header.tags, portraits);
+  const stated = { ...nfo, people, season: null, episode: null, artist: null };
   return {
-    item: toItem(own, stated, name, header.tags, header),
+    item: withNfo(toItem(own, name, header.tags, header), stated),
     watchedAt: nfo.watchedAt,
   };
 }

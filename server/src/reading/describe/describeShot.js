@@ -5,7 +5,7 @@ import { filePicture, framePicture } from '../pictures';
 import { loadTakenMs } from '../takeout';
 import { yearIn } from '../text';
 import { nfoIn, photoHeaderOf, videoHeaderOf } from './readers';
-import { toItem } from './toItem';
+import { toItem, withNfo } from './toItem';
 
 const HOUR_MS = 3_600_000;
 const WIDEST_ZONE_MS = 15 * HOUR_MS;
@@ -82,10 +82,14 @@ export async function describeHomeVideo(reading) {
   const { make, model } = header.tags;
   const ownTime = timeInTags(header, name.takenAt) ?? name.takenAt;
   const found = await timeTaken(ownTime, reading);
+  const takenAt = correctedBy(nfo, found, reading);
   const own = {
-    ...shotAt(correctedBy(nfo, found, reading), file),
+    ...shotAt(found, file),
+    takenAt,
     cameraMeta: make || model ? { make, model } : null,
     artwork: { primary: filePicture(sidecars.thumb) ?? framePicture(file) },
   };
-  return { item: toItem(own, nfo, header.tags, name, header) };
+  const year = nfo.year || nfo.premiered ? yearIn(takenAt) : null;
+  const item = toItem(own, header.tags, name, header);
+  return { item: withNfo(item, { ...nfo, year }) };
 }

@@ -1,11 +1,12 @@
 import { folderOf } from '../../core/paths';
+import { moodsOf } from '../genres';
 import { takeDisc } from '../names/musicFolders';
 import { embeddedPicture, filePicture } from '../pictures';
 import { foldName } from '../text';
 import { describeAlbum, isFolderOf } from './describeAlbum';
 import { describeArtists } from './describeArtists';
 import { audioHeaderOf } from './readers';
-import { toItem } from './toItem';
+import { toItem, withNfo } from './toItem';
 import { creditTrack } from './trackCredits';
 
 const TRACKS_A_DISC = 10_000;
@@ -46,6 +47,20 @@ async function readTrack(reading) {
   };
 }
 
+/** An album's NFO file names the album, and fills in what a track's tags lack. */
+function trackInNfo({ title, year, genres = [], moods }, tags) {
+  const hasOtherMoods =
+    tags.genres.length > 0 &&
+    moodsOf(genres).some(mood => !moodsOf(tags.genres).includes(mood));
+  const albumMoods = moods ?? (hasOtherMoods ? moodsOf(genres) : []);
+  return {
+    album: title,
+    year: tags.year ? null : year,
+    genres: tags.genres.length > 0 ? [] : genres,
+    moods: tags.moods.length > 0 ? [] : albumMoods,
+  };
+}
+
 export async function describeTrack(reading) {
   const { name, file, sidecars } = reading;
   const track = await readTrack(reading);
@@ -58,7 +73,9 @@ export async function describeTrack(reading) {
   const album = track.albumTitle
     ? await describeAlbum(reading, track, artwork)
     : null;
-  const discTitle = sidecars.cueSheet?.isWholeDisc ? album?.title : null;
+  const nfo = trackInNfo(album?.origins.nfo ?? {}, tags);
+  const albumTitle = nfo.album ?? album?.origins.file.title;
+  const discTitle = sidecars.cueSheet?.isWholeDisc ? albumTitle : null;
   const title = tags.title ?? discTitle ?? name.title;
   const { artist, artists } = creditTrack(track);
   // With no number, two tracks of one title may be two recordings.
@@ -73,7 +90,7 @@ export async function describeTrack(reading) {
     title,
     artist,
     artists,
-    album: album?.title,
+    album: track.albumTitle,
     people: tags.composers.map(composer => ({
       name: composer,
       role: 'composer',
@@ -84,8 +101,8 @@ export async function describeTrack(reading) {
     folder: folderOf(file.path),
     artwork,
   };
-  const { year, genres, moods } = album ?? {};
-  const item = toItem(own, tags, { year, genres, moods });
+  const year = album?.origins.file.year;
+  const item = withNfo(toItem(own, tags, { year }), nfo);
   return {
     item,
     parent: album,

@@ -18,3 +18,7 @@ export function castOf(people, portraits) {
   }
   return [...byCredit.values()];
 }
+
+/** A stronger origin's cast replaces a weaker one's, so this one includes the tags'. */
+export const castInNfo = ({ people = [] }, tags, portraits) =>
+  people.length > 0 ? castOf([...people, ...tags.people], portraits) : [];

@@ -1,27 +1,10 @@
-import { moodsOf } from '../genres';
+import { firstStated, statedDetails } from '../statedDetails';
 
-const EMPTY_ITEM = {
+/** What only a scan can say of an item, as it stands where the file says nothing. */
+const BLANK_FACTS = {
   kind: null,
   matchKey: null,
-  title: null,
-  originalTitle: null,
-  year: null,
-  description: null,
-  genres: [],
-  moods: [],
-  people: [],
-  ageRating: null,
-  minAge: null,
-  collection: null,
-  seriesTitle: null,
-  season: null,
-  episode: null,
-  episodeEnd: null,
-  artist: null,
   artists: [],
-  album: null,
-  discNo: null,
-  trackNo: null,
   durationSec: null,
   hdr: false,
   takenAt: null,
@@ -30,27 +13,34 @@ const EMPTY_ITEM = {
   cameraMeta: null,
   folder: null,
   artwork: {},
-  addedAt: null,
 };
 
-const isStated = value =>
-  value !== null && value !== undefined && value.length !== 0;
+const FILE_FACTS = Object.keys(BLANK_FACTS);
 
-/** An item with every field, each from the first of the accounts that states it. */
+/** The indexer adds the facts that depend on other files. */
+export const SCANNED_FACTS = [
+  ...FILE_FACTS,
+  'parentId',
+  'extraOf',
+  'artistIds',
+  'isArtistGuessed',
+];
+
+/** An item as its file has it, each field from the first account that states it. */
 export function toItem(...accounts) {
-  const item = { ...EMPTY_ITEM };
-  for (const account of accounts.reverse()) {
-    for (const field of Object.keys(account)) {
-      if (field in item && isStated(account[field])) {
-        item[field] = account[field];
-      }
-    }
-  }
-  const genreMoods = moodsOf(item.genres);
-  item.hasNamedMoods = item.moods.some(mood => !genreMoods.includes(mood));
-  item.moods = item.moods.length > 0 ? item.moods : genreMoods;
-  item.artwork = Object.fromEntries(
-    Object.entries(item.artwork).filter(([, picture]) => picture),
-  );
-  return item;
+  const facts = { ...BLANK_FACTS, ...firstStated(FILE_FACTS, accounts) };
+  return {
+    ...facts,
+    artwork: Object.fromEntries(
+      Object.entries(facts.artwork).filter(([, picture]) => picture),
+    ),
+    origins: { file: statedDetails(...accounts), nfo: {} },
+  };
 }
+
+/** Adds what an NFO file says, which is kept apart from what the file says. */
+export const withNfo = (item, nfo) => ({
+  ...item,
+  addedAt: nfo.addedAt ?? null,
+  origins: { ...item.origins, nfo: statedDetails(nfo) },
+});

@@ -1,21 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
-import { holdsBackNewItems } from '../returning/removed.sql';
-import { byIndex } from '../byIndex.sql';
-import {
-  itemColumns,
-  itemColumnsOf,
-  itemRecord,
-  itemRecordValues,
-  uncorrected,
-} from './itemColumns.sql';
-import { KnownRowsRepository } from './knownRows.repository';
 import { storableJson } from '../../core/storableJson';
+import { lockOwnDetails } from '../../details/details.sql';
+import { handOverImportedMarks } from '../../items/importedMarks.sql';
+import { byIndex } from '../byIndex.sql';
+import { KnownRowsRepository } from './knownRows.repository';
+import { rateCopies } from './rateCopies.sql';
+import { saveItems } from './saveItems.sql';
 
 const recordsOf = rows => sql`json_to_recordset(${storableJson(rows)})`;
-
-const STAYS_UNLISTED = sql`excluded.missing and (i.missing or excluded.kind = 'extra')`;
 
 /** Writes one batch of a source's files, a statement for each table. */
 class BatchWriter {
@@ -24,32 +18,12 @@ class BatchWriter {
     this.sourceId = sourceId;
   }
 
-  /** An item that is known keeps its dates. */
   saveItems(rows, foundAt) {
-    return this.db.run(sql`
-      insert into items as i
-        (id, source_id, added_at, found_at, missing, ${itemColumns})
-      select id, ${this.sourceId}, least("addedAt", ${foundAt}), ${foundAt},
-        -- An extra is not shown until it has its owner's age rating.
-        kind = 'extra' or (kind <> 'artist' and ${holdsBackNewItems(
-          this.sourceId,
-        )}),
-        ${itemRecordValues}
-      from ${recordsOf(rows)} as (id uuid, "addedAt" timestamptz, ${itemRecord})
-      on conflict (id) do update
-      set (missing, ${itemColumns})
-        = (${STAYS_UNLISTED}, ${itemColumnsOf('excluded')})
-      where (i.missing, ${itemColumnsOf('i')})
-        is distinct from (${STAYS_UNLISTED}, ${itemColumnsOf('excluded')})`);
+    return saveItems(this.db, rows, { sourceId: this.sourceId, foundAt });
   }
 
-  /** What episodes repeat of these series. A trigger adds the owner's edits. */
-  seriesDetails(ids) {
-    return this.db.many(sql`
-      select s.id, s.title as series_title, s.genres, s.moods, s.age_rating,
-        s.min_age
-      from items stored, ${uncorrected('stored')} s
-      where stored.id = any(${ids}::uuid[])`);
+  rateCopies(paths, foundAt) {
+    return rateCopies(this.db, paths, { sourceId: this.sourceId, foundAt });
   }
 
   noteSuccessors(successorOf) {
@@ -72,6 +46,8 @@ class BatchWriter {
 
   forgetMarkers(versionIds) {
     return this.db.run(sql`
+      with prints as (
+        delete from soundprints where version_id = any(${versionIds}::uuid[]))
       update versions
       set intro_start_sec = null, intro_end_sec = null, credits_start_sec = null
       where id = any(${versionIds}::uuid[])`);
@@ -123,12 +99,13 @@ class BatchWriter {
         missing = false`);
   }
 
-  importMarks(rows) {
-    return this.db.run(sql`
+  async importMarks(rows) {
+    await this.db.run(sql`
       insert into imported_marks (item_id, watched_at)
       select "itemId", least("watchedAt", now())
       from ${recordsOf(rows)} as ("itemId" uuid, "watchedAt" timestamptz)
       on conflict do nothing`);
+    await handOverImportedMarks(this.db);
   }
 
   tickOff(paths) {
@@ -150,6 +127,7 @@ export class IndexRepository {
     return this.db.transaction(async db => {
       // A batch that a power cut loses is read again, so none waits for the disk.
       await db.run(sql`set local synchronous_commit = off`);
+      await lockOwnDetails(db);
       await work(new KnownRowsRepository(db), new BatchWriter(db, sourceId));
     });
   }

@@ -1,13 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import keyBy from 'lodash/keyBy';
-import pickBy from 'lodash/pickBy';
 import { EnrichmentService } from '../../enrich/enrichment.service';
-import { strictestRating } from '../../reading/ageRatings';
 import { keyOf } from './chooseItems';
 import { findEarlierFiles } from './findEarlierFiles';
 import { IndexRepository } from './index.repository';
 import { keepUnreadDetails } from './keepUnreadDetails';
-import { isFilled } from './mergeDetails';
 import { planItems } from './planItems';
 import { planVersions } from './planVersions';
 
@@ -30,21 +26,13 @@ const problemRow = ({ file, problem, retry }) => ({
   fingerprint: retry === 'whenChanged' ? file.fingerprint : null,
 });
 
-function inherit(episode, series) {
-  const { seriesTitle, genres, moods } = series;
-  Object.assign(
-    episode,
-    pickBy({ seriesTitle, genres, moods }, isFilled),
-    strictestRating([series, episode]),
-  );
-}
-
-async function repeatSeriesDetails(writer, rows) {
-  const episodes = rows.filter(row => row.kind === 'episode');
-  const ids = [...new Set(episodes.map(row => row.parentId))];
-  const series = ids.length > 0 ? await writer.seriesDetails(ids) : [];
-  const seriesById = keyBy(series, 'id');
-  episodes.forEach(row => inherit(row, seriesById[row.parentId]));
+/** The versions of the known files that these rows give another revision. */
+function rewrittenVersionIds(knownFiles, rows) {
+  const rowAt = new Map(rows.map(row => [row.path, row]));
+  return knownFiles.flatMap(({ path, revision, versionId }) => {
+    const row = rowAt.get(path);
+    return row && row.revision !== revision ? row.versionId ?? versionId : [];
+  });
 }
 
 /** Turns a batch of readings into rows. */
@@ -63,7 +51,12 @@ export class IndexerService {
       const plan = await this.#plan(known, sourceId, readable);
       await this.#writeItems(writer, plan, foundAt);
       await this.#writeFiles(writer, plan);
-      await ifAny(problems.map(problemRow), rows => writer.saveProblems(rows));
+      await writer.rateCopies(pathsOf(readable), foundAt);
+      await ifAny(problems.map(problemRow), async rows => {
+        const knownFiles = await known.files(sourceId, pathsOf(problems), []);
+        await writer.forgetMarkers(rewrittenVersionIds(knownFiles, rows));
+        await writer.saveProblems(rows);
+      });
       await writer.tickOff(pathsOf(readings));
     });
   }
@@ -93,13 +86,13 @@ export class IndexerService {
       .map(({ item }) => item.id);
     const otherFiles =
       knownIds.length > 0 ? await known.otherFiles(knownIds, paths) : [];
-    return { ...items, versions: planVersions(items.placed, otherFiles) };
+    const versions = planVersions(items.placed, otherFiles);
+    return { ...items, versions, knownFiles };
   }
 
   async #writeItems(writer, plan, foundAt) {
     const { groups, playables, successorOf, placed } = plan;
     await ifAny(groups, rows => writer.saveItems(rows, foundAt));
-    await repeatSeriesDetails(writer, playables);
     await writer.saveItems(playables, foundAt);
     if (successorOf.size > 0) {
       await writer.noteSuccessors(successorOf);
@@ -113,10 +106,15 @@ export class IndexerService {
     await ifAny(marks, rows => writer.importMarks(rows));
   }
 
-  async #writeFiles(writer, { placed, versions }) {
+  async #writeFiles(writer, { placed, versions, knownFiles }) {
+    const rows = placed.map(({ reading }, n) =>
+      this.#fileRow(reading, versions[n]),
+    );
+    // Enriching may be hours away, and until then old markers would skip wrongly.
     const recut = versions
       .filter((version, n) => version.hasNewContent && !placed[n].item.isNew)
-      .map(version => version.id);
+      .map(version => version.id)
+      .concat(rewrittenVersionIds(knownFiles, rows));
     const movedFrom = placed
       .filter(({ reading: { earlier, file }, row }) => {
         const hasMoved = earlier?.missing && earlier.path !== file.path;
@@ -127,9 +125,7 @@ export class IndexerService {
     await writer.saveVersions([...new Set(versions)]);
     await ifAny(recut, ids => writer.forgetMarkers(ids));
     await ifAny(movedFrom, ids => writer.removeFiles(ids));
-    await writer.saveFiles(
-      placed.map(({ reading }, n) => this.#fileRow(reading, versions[n])),
-    );
+    await writer.saveFiles(rows);
   }
 
   #fileRow({ file, item, version, warnings, ...reading }, { id: versionId }) {

@@ -1,38 +1,36 @@
+import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
-import { AGE_UNTIL_READ, strictestRating } from '../../reading/ageRatings';
+import { AGE_UNTIL_READ } from '../../reading/ageRatings';
+import { statedDetails } from '../../reading/statedDetails';
 import { keyOf } from './chooseItems';
-import { isFilled } from './mergeDetails';
+import { withGuessedArtist, withoutGuess } from './guessedArtist';
+import { combine } from './mergeDetails';
 
 // `known` is an item's row, and `told` is what a partial reading says of that item.
 
-const lacksNfo = ({ minAge }) => minAge === AGE_UNTIL_READ;
+const isUnread = nfo => nfo.minAge === AGE_UNTIL_READ;
 
-const neverHadNfo = known =>
-  lacksNfo(known) && !known.description && !known.ageRating;
-
-/** Each field from the account that comes first, unless it is blank there. */
-function combine(known, told, { isKnownFirst }) {
-  const [first, second] = isKnownFirst ? [known, told] : [told, known];
-  return {
-    ...mapValues(told, (_, field) =>
-      isFilled(first[field]) ? first[field] : second[field],
-    ),
-    ...pick(told, ['kind', 'matchKey', 'folder', 'artwork']),
-  };
-}
-
-/** An NFO file that may have changed since it was read may be stricter by now. */
-function ratingOf(known, told, { isSameNfo }) {
-  if (lacksNfo(told)) {
-    const minAge = isSameNfo ? known.minAge : told.minAge;
-    return { ageRating: known.ageRating, minAge };
+function nfoOf(known, told, { isSameNfo, isKnownFirst }) {
+  const [before, now] = [known.origins.nfo, told.origins.nfo];
+  if (isUnread(now)) {
+    // An NFO file that may have changed since it was read may be stricter by now.
+    const minAge = isSameNfo ? before.minAge : AGE_UNTIL_READ;
+    return statedDetails({
+      ...now,
+      ...before,
+      ageRating: before.ageRating,
+      minAge,
+    });
   }
-  // Only an episode's tags can be stricter than its NFO file.
-  const isSettled = told.ageRating && told.kind !== 'episode';
-  return strictestRating(isSettled || lacksNfo(known) ? [told] : [told, known]);
+  if (!isEmpty(now) || isUnread(before)) {
+    return now;
+  }
+  // No NFO file said anything this time. The old details stay, unless a new name has others.
+  return isKnownFirst ? before : omit(before, Object.keys(told.origins.file));
 }
 
 /** The pictures that came out of media files stay, and follow this file's move. */
@@ -49,12 +47,12 @@ function keep(known, told, reading, { isKnownFirst = false } = {}) {
   const isSameNfo =
     lastSeen?.fingerprint === fingerprint ||
     (known.kind === 'series' && known.isHeld);
+  const kept = combine(withoutGuess(known), told, { isKnownFirst });
+  const nfo = nfoOf(known, told, { isSameNfo, isKnownFirst });
   return {
-    ...combine(known, told, {
-      isKnownFirst: lacksNfo(told) ? !neverHadNfo(known) : isKnownFirst,
-    }),
-    ...(known.isArtistGuessed && pick(told, ['artist', 'artists'])),
-    ...ratingOf(known, told, { isSameNfo }),
+    ...kept,
+    ...pick(told, ['kind', 'folder']),
+    origins: { ...kept.origins, nfo },
     artwork: artworkOf(known, told, reading),
   };
 }
@@ -68,25 +66,32 @@ function keepTrack(reading, item, parent) {
   const album = parent && asKnown(parent, reading.parent ?? parent);
   return {
     item: asKnown(item, reading.item),
-    parent: parent?.isArtistGuessed
-      ? { ...album, artist: null, artists: [] }
-      : album,
+    parent: parent?.isArtistGuessed ? withGuessedArtist(album, null) : album,
     artists: [],
     artistIds: item.artistIds,
   };
 }
 
 /** A name overrules the header that was read before only once it has changed. */
+function keepItem(reading, known, { wasRead }) {
+  const { item: told, file } = reading;
+  const isKnownFirst = wasRead && known.matchKey === told.matchKey;
+  const item = keep(known, told, reading, { isKnownFirst });
+  // A date comes from the NFO file where there is one, and else from the header.
+  const isDateUnread = file.sidecars.nfos?.length
+    ? isUnread(told.origins.nfo)
+    : wasRead;
+  const dated = isDateUnread ? known : told;
+  if (dated.takenAt) {
+    item.takenAt = dated.takenAt;
+    Object.assign(item.origins.file, pick(dated.origins.file, 'year'));
+  }
+  return item;
+}
+
 function keepOthers(reading, item, parent, { wasRead }) {
-  const standsAsRead = wasRead && !reading.file.sidecars.nfos?.length;
-  const isKnownFirst = standsAsRead && item.matchKey === reading.item.matchKey;
   return {
-    item: {
-      ...(item
-        ? keep(item, reading.item, reading, { isKnownFirst })
-        : reading.item),
-      ...(standsAsRead && item.takenAt && pick(item, ['takenAt', 'year'])),
-    },
+    item: item ? keepItem(reading, item, { wasRead }) : reading.item,
     parent:
       parent && reading.parent
         ? keep(parent, reading.parent, reading)

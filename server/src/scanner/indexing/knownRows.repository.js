@@ -1,9 +1,11 @@
 import sql from 'sql-template-tag';
 import { PARENT_KINDS } from '../../../../contract/kinds';
-import { itemColumnsOf, uncorrected } from './itemColumns.sql';
 import { storableJson } from '../../core/storableJson';
+import { columnsOf } from '../../details/itemColumns.sql';
+import { SCANNED_FACTS } from '../../reading/describe/toItem';
 
 const MOST_LOST_COPIES = 1000;
+const FACTS = columnsOf(SCANNED_FACTS, 'i.');
 
 const hasSettledFile = itemId => sql`exists (
   select from versions v, lateral (
@@ -69,7 +71,7 @@ export class KnownRowsRepository {
         union all
         select id, parent_id from items where id = any(${ids}::uuid[])
       )
-      select i.id, ${itemColumnsOf('i')},
+      select i.id, i.source_id, i.origins, i.edits, i.carried_edits, ${FACTS},
         case when i.kind = 'artist' then not i.missing
           when i.kind = any(${PARENT_KINDS}) then exists (
             select from items child
@@ -77,8 +79,8 @@ export class KnownRowsRepository {
               and ${hasSettledFile(sql`child.id`)} offset 0)
           else ${hasSettledFile(sql`i.id`)}
         end as is_held
-      from items stored, ${uncorrected('stored')} i
-      where stored.id = any(array(select unnest(array[id, parent_id]) from named))`);
+      from items i
+      where i.id = any(array(select unnest(array[id, parent_id]) from named))`);
   }
 
   /** The files that these items have at other paths. */

@@ -1,7 +1,29 @@
-export const isFilled = value =>
+import mapValues from 'lodash/mapValues';
+
+const detailsInFiles = ({ origins }) => ({ ...origins.file, ...origins.nfo });
+
+const isFilled = value =>
   Array.isArray(value) ? value.length > 0 : (value ?? false) !== false;
 
-// A file beside the media may have been renamed, so the newer word on it stands.
+/**
+ * Every fact and detail of `told`, which is what a reading says of an item, from
+ * the account that comes first, unless it is blank there.
+ */
+export function combine(known, told, { isKnownFirst }) {
+  const [first, second] = isKnownFirst ? [known, told] : [told, known];
+  return {
+    ...mapValues(told, (_, fact) =>
+      isFilled(first[fact]) ? first[fact] : second[fact],
+    ),
+    matchKey: told.matchKey,
+    origins: {
+      file: { ...second.origins.file, ...first.origins.file },
+      nfo: { ...second.origins.nfo, ...first.origins.nfo },
+    },
+  };
+}
+
+// A file beside the media may have been renamed, so the newer reading wins.
 const isBetter = (picture, than) =>
   !than ||
   picture.rank < than.rank ||
@@ -22,21 +44,17 @@ function mergeArtwork(known, told, ownPaths) {
 
 /**
  * Adds what one file tells of an item to what is known from its other files. A
- * blank erases nothing, a bare name does not overrule an NFO, and a known year
- * stays out of the title. `ownPaths` are where that file is and was: pictures
- * taken from it before are out of date.
+ * blank erases nothing, a file with no description overrules none that has one, and
+ * a known year stays out of the title. `ownPaths` are where that file is and was:
+ * pictures taken from it before are out of date.
  */
 export function mergeDetails(known, told, ownPaths) {
-  const [first, second] =
-    known.description && !told.description ? [known, told] : [told, known];
-  const merged = {};
-  for (const field of Object.keys(told)) {
-    merged[field] = isFilled(first[field]) ? first[field] : second[field];
+  const { title, year, description } = detailsInFiles(known);
+  const isKnownFirst = description && !detailsInFiles(told).description;
+  const merged = combine(known, told, { isKnownFirst });
+  if (told.origins.file.title === `${title} ${year}`) {
+    merged.origins.file.title = title;
   }
-  if (told.title === `${known.title} ${known.year}`) {
-    merged.title = known.title;
-  }
-  merged.matchKey = told.matchKey;
   merged.artwork = mergeArtwork(known.artwork, told.artwork, ownPaths);
   return merged;
 }

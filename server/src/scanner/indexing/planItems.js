@@ -1,8 +1,16 @@
 import { withHdrMarks } from '../../reading/pictures';
 import { chooseItems } from './chooseItems';
+import { withGuessedArtist, withoutGuess } from './guessedArtist';
 import { mergeDetails } from './mergeDetails';
 
 const hasParent = ({ item, parent }) => parent && item.kind !== 'extra';
+
+const blankRowOf = item => ({
+  id: item.id,
+  stored: item.isNew ? null : item,
+  artistIds: [],
+  isArtistGuessed: false,
+});
 
 /** The rows to write, as the files of one batch describe them in turn. */
 class Drafts {
@@ -10,17 +18,18 @@ class Drafts {
 
   describe(item, told, { file, earlier }) {
     const draft = this.#byId.get(item.id);
-    const known = draft ?? (item.isHeld && item);
+    const known = draft ?? (item.isHeld && withoutGuess(item));
     const details = known
       ? mergeDetails(known, told, [file.path, earlier?.path])
       : told;
-    const row = Object.assign(draft ?? { id: item.id }, details);
+    const row = Object.assign(draft ?? blankRowOf(item), details);
     this.#byId.set(item.id, row);
     return row;
   }
 
   titleOf(item) {
-    return this.#byId.get(item.id)?.title ?? (item.isHeld ? item.title : null);
+    const known = this.#byId.get(item.id) ?? (item.isHeld ? item : null);
+    return known?.origins.file.title;
   }
 
   get rows() {
@@ -38,9 +47,11 @@ function planArtists(readings, knownItems) {
   );
   chooseItems(credits, knownItems).forEach((item, n) => {
     const { details, reading } = credits[n];
-    const title = drafts.titleOf(item) ?? details.title;
-    drafts.describe(item, { ...details, title }, reading);
-    titleOfName.set(details.title, title);
+    const { file, nfo } = details.origins;
+    const title = drafts.titleOf(item) ?? file.title;
+    const origins = { file: { ...file, title }, nfo };
+    drafts.describe(item, { ...details, origins }, reading);
+    titleOfName.set(file.title, title);
     idsOf.get(reading).add(item.id);
   });
   return {
@@ -52,15 +63,12 @@ function planArtists(readings, knownItems) {
 
 /** The last phase guesses again, once all of the album's tracks are in. */
 function guessArtist(album, track) {
-  if (album.kind === 'album' && !album.artist) {
-    const artists = track.artists.slice(0, 1);
-    const artist = artists[0] ?? null;
-    Object.assign(album, { artist, artists, isArtistGuessed: true });
+  const { file, nfo } = album.origins;
+  if (album.kind === 'album' && !file.artist && !nfo.artist) {
+    Object.assign(album, withGuessedArtist(album, track.artists[0]));
+    album.isArtistGuessed = true;
   }
 }
-
-const withoutGuess = item =>
-  item.isArtistGuessed ? { ...item, artist: null, artists: [] } : item;
 
 function planParents(placed, knownItems, artists) {
   const drafts = new Drafts();
@@ -74,7 +82,7 @@ function planParents(placed, knownItems, artists) {
     const { reading, item, row } = children[n];
     const names = artists.respell(reading.parent.artists);
     const details = { ...reading.parent, artists: names };
-    const draft = drafts.describe(withoutGuess(parent), details, reading);
+    const draft = drafts.describe(parent, details, reading);
     if (row.hdr) {
       draft.artwork = withHdrMarks(draft.artwork, reading.file);
     }
@@ -113,7 +121,9 @@ export function planItems(readings, knownItems) {
     row.artistIds = reading.artistIds ?? artists.idsOf(reading);
     row.extraOf = row.kind === 'extra' ? reading.parent : null;
     // A probe sees HDR that a header does not state.
-    row.hdr ||= reading.earlier?.revision === reading.revision && item.hdr;
+    if (item.hdr && reading.earlier?.revision === reading.revision) {
+      row.hdr = true;
+    }
     if (row.hdr) {
       row.artwork = withHdrMarks(row.artwork, reading.file);
     }

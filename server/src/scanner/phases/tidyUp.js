@@ -13,8 +13,6 @@ export async function tidyUp(scan) {
   const since = new Date(startedAt - OVERLAP_MS);
 
   await takeBackRemoved(scan);
-  await relations.rateCopies(source.id, startedAt);
-  await relations.rateArrivalsInSeasons(source.id, startedAt);
   await losses.refreshMissingPlayables(source.id);
   await losses.refreshMissingParents(source.id);
   // An extra is shown only once it has found its owner, whose age rating it takes.
@@ -26,7 +24,6 @@ export async function tidyUp(scan) {
   await succession.reuniteParents(since);
   await succession.mergeParents();
 
-  await relations.repeatSeriesDetails(source.id);
   await relations.guessAlbumArtists(source.id);
   await losses.refreshMissingArtists(source.id);
   await relations.followRenamedFolders(source.id);

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import uniqWith from 'lodash/uniqWith';
 import { nameOf } from '../../core/paths';
+import { RATING } from '../../reading/ageRatings';
 import { findFolder, fullPathOf, isUnder } from './findFolder';
 
 // Each function here takes a move: `{ rows, removed, source, pairs }`, where the
@@ -48,9 +49,7 @@ export async function followCorrections(move) {
     if (found) {
       const { place, isMixed } = found;
       const edits =
-        isMixed && !row.isPastEveryLimit
-          ? omit(row.edits, 'age_rating', 'min_age')
-          : row.edits;
+        isMixed && !row.isPastEveryLimit ? omit(row.edits, RATING) : row.edits;
       editsByPlace.set(place, { ...editsByPlace.get(place), ...edits });
     }
     if (found?.isEmptied) {

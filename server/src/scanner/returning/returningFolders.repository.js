@@ -1,4 +1,5 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import { layAgain, lockAllDetails } from '../../details/details.sql';
 import { untickEverywhere } from '../../items/removal.sql';
 import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
 
@@ -13,34 +14,34 @@ export class ReturningFoldersRepository {
 
   /** Counts the items that have a file in the folder or below it. */
   async countItems(sourceId, folder) {
-    // '0' is the character after '/', so this range is every path below the folder.
-    const isInside = folder
-      ? sql`and path > ${`${folder}/`} and path < ${`${folder}0`}`
-      : empty;
+    const prefix = folder ? `${folder}/` : '';
     const { count } = await this.db.one(sql`
       select count(distinct (select item_id from versions where id = f.version_id))
-      from files f where source_id = ${sourceId} and not missing ${isInside}`);
+      from files f
+      where source_id = ${sourceId} and not missing and starts_with(path, ${prefix})`);
     return count;
   }
 
   /** From the top down, which is the order in which they apply. */
   folderEdits(sourceId) {
     return this.db.many(sql`
-      select folder, edits, (edits ->> 'min_age')::integer > (
+      select folder, edits, (edits ->> 'minAge')::integer > (
         select coalesce(max(age_limit), ${OLDEST_CHILD_AGE}) from profiles
       ) as is_past_every_limit
       from folder_edits where source_id = ${sourceId} order by length(folder)`);
   }
 
-  /** What the folder was already given wins. Writing an item lays the result over it. */
+  /** What the folder was already given wins. */
   async addFolderEdits(sourceId, folder, edits) {
+    await lockAllDetails(this.db);
     await this.db.run(sql`
       insert into folder_edits as f (source_id, folder, edits)
       select ${sourceId}, ${folder}, ${edits} where ${edits}::jsonb <> '{}'
       on conflict (source_id, folder) do update set edits = excluded.edits || f.edits`);
-    await this.db.run(sql`
-      update items set edits = edits
-      where source_id = ${sourceId} and is_within(folder, ${folder})`);
+    await layAgain(
+      this.db,
+      sql`source_id = ${sourceId} and is_within(folder, ${folder})`,
+    );
   }
 
   dropFolderEdits(sourceId, folders) {

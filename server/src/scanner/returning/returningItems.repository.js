@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
 import { nameOf } from '../../core/paths';
-import { AGE_UNTIL_READ } from '../../reading/ageRatings';
+import { layAgain, rateAtLeast } from '../../details/details.sql';
 import { takeOver } from '../tidying/merges.sql';
 
 // A film or an episode is the same work under its name, whatever its file holds.
@@ -16,11 +16,6 @@ const FILES = sql`
     select i.id, kind, match_key, parent_id, found_at
     from versions v join items i on i.id = v.item_id where v.id = f.version_id offset 0
   ) i`;
-
-// AGE_UNTIL_READ only hides an item until its NFO file is read, so it is not carried along.
-const ratingOf = row =>
-  sql`jsonb_build_object('age_rating', ${row}.age_rating,
-    'min_age', nullif(${row}.min_age, ${AGE_UNTIL_READ}))`;
 
 /** The items of removed sources, and the files that may be theirs. */
 export class ReturningItemsRepository {
@@ -83,37 +78,25 @@ export class ReturningItemsRepository {
   }
 
   rateAtLeast(ratings) {
-    const floorRating = ratingOf(sql`floor`);
-    return this.db.run(sql`
-      update items i set carried_edits = carried_edits || ${floorRating}
-      from unnest(
-        ${ratings.map(rating => rating.id)}::uuid[],
-        ${ratings.map(rating => rating.ageRating)}::text[],
-        ${ratings.map(rating => rating.minAge)}::integer[]
-      ) floor (id, age_rating, min_age)
-      where i.id = floor.id and coalesce(i.min_age, -1) < floor.min_age
-        and floor.min_age <> ${AGE_UNTIL_READ}`);
+    return rateAtLeast(this.db, ratings);
   }
 
   /**
-   * Parts what is still in a removed source from these series, albums and artists.
+   * Separates what is still in a removed source from these series, albums and artists.
    * It keeps its rating, and is read again if the source returns.
    */
-  releaseLeftBehind(groupIds) {
-    const groups = sql`(select unnest(${groupIds}::uuid[]))`;
-    const ownRating = ratingOf(sql`i`);
-    return this.db.run(sql`
-      with released as (
-        update items i set parent_id = null, artist_ids = '{}',
-          carried_edits = carried_edits || jsonb_strip_nulls(${ownRating})
-        where source_id = any(${this.removedIds}) and parent_id in ${groups}
-        returning id
-      ), stale as (
-        select id from released
-        union select id from items, unnest(artist_ids) artist_id
-        where source_id = any(${this.removedIds}) and artist_id in ${groups}
-      )
-      update files f set fingerprint = null from versions v, stale
-      where f.version_id = v.id and v.item_id = stale.id`);
+  async releaseLeftBehind(groupIds) {
+    const isLeft = sql`source_id = any(${this.removedIds})`;
+    await this.db.run(sql`
+      update files f set fingerprint = null from versions v
+      where f.version_id = v.id and v.item_id in (
+        select id from items, unnest(artist_ids || parent_id) group_id
+        where ${isLeft} and group_id = any(${groupIds}))`);
+    const released = await this.db.many(sql`
+      update items set parent_id = null, artist_ids = '{}'
+      where ${isLeft} and parent_id = any(${groupIds})
+      returning id, age_rating, min_age`);
+    await layAgain(this.db, sql`id = any(${released.map(item => item.id)})`);
+    await this.rateAtLeast(released);
   }
 }

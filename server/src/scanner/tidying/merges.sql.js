@@ -1,10 +1,25 @@
+import keyBy from 'lodash/keyBy';
+import omit from 'lodash/omit';
 import sql from 'sql-template-tag';
-import { retireItems } from '../../items/references.sql';
 import {
-  itemColumns,
-  itemColumnsOf,
-  uncorrected,
-} from '../indexing/itemColumns.sql';
+  layAgain,
+  lockAllDetails,
+  reviseItems,
+} from '../../details/details.sql';
+import { carryFolderEdits } from '../../details/folderEdits.sql';
+import { columnsOf } from '../../details/itemColumns.sql';
+import { layDetails } from '../../details/layDetails';
+import { retireItems } from '../../items/references.sql';
+import { isLaxer, RATING } from '../../reading/ageRatings';
+import { SCANNED_FACTS } from '../../reading/describe/toItem';
+
+const TAKEN_OVER = [
+  ...SCANNED_FACTS,
+  'sourceId',
+  'missing',
+  'thumbhash',
+  'thumbhashOf',
+];
 
 // Two items become one in either of two ways. In each `{ oldId, newId }`, the old
 // item has lost its files and the new one has them. Call these in a transaction.
@@ -19,39 +34,61 @@ const tableOf = found => sql`unnest(
 
 /** The old item lives on, with the new one's files and details. */
 export async function takeOver(db, found) {
+  await lockAllDetails(db);
   const pairs = tableOf(found);
   await db.run(sql`
     update items parent set successor_id = new.parent_id
     from ${pairs}, items old, items new
     where old.id = old_id and new.id = new_id and old.kind <> 'extra'
       and parent.id = old.parent_id and parent.id <> new.parent_id`);
+  const moves = await db.many(sql`
+    select old.id, old.source_id, old.folder, old.carried_edits,
+      json_build_object('sourceId', new.source_id, 'folder', new.folder) as new_place
+    from ${pairs}, items old, items new where old.id = old_id and new.id = new_id`);
+  const carriedOf = await carryFolderEdits(
+    db,
+    moves.map(old => ({ from: old, to: old.newPlace })),
+  );
   await db.run(sql`
     update items i
-    set (source_id, missing, successor_id, thumbhash, thumbhash_of, ${itemColumns})
-      = (new.source_id, new.missing, null, new.thumbhash, new.thumbhash_of,
-        ${itemColumnsOf('new')}),
+    set (${columnsOf(TAKEN_OVER)}) = (${columnsOf(TAKEN_OVER, 'new.')}),
+      successor_id = null, origins = i.origins || new.origins,
       edits = i.edits || new.edits,
       chosen_artwork = i.chosen_artwork || new.chosen_artwork
-    from ${pairs}, items stored, ${uncorrected('stored')} new
-    where i.id = old_id and stored.id = new_id`);
+    from ${pairs}, items new where i.id = old_id and new.id = new_id`);
   await db.run(sql`delete from versions using ${pairs} where item_id = old_id`);
-  await retireItems(
+  await retire(
     db,
     found.map(({ oldId, newId }) => ({ fromId: newId, toId: oldId })),
+    item => ({ carriedEdits: carriedOf.get(item.id) }),
   );
 }
 
 /** The new item lives on. It takes the corrections that it lacks, but no lower rating. */
 export async function giveWay(db, found) {
+  await lockAllDetails(db);
   const pairs = tableOf(found);
-  await db.run(sql`
-    update items i set chosen_artwork = old.chosen_artwork || i.chosen_artwork,
-      edits = case when coalesce(old.min_age, -1) < i.min_age
-        then old.edits - 'age_rating' - 'min_age' else old.edits end || i.edits
-    from ${pairs}, items old where i.id = new_id and old.id = old_id`);
+  const olds = await db.many(sql`
+    update items i set chosen_artwork = old.chosen_artwork || i.chosen_artwork
+    from ${pairs}, items old where i.id = new_id and old.id = old_id
+    returning new_id, old.edits, old.min_age`);
+  const oldOfId = keyBy(olds, 'newId');
   await db.run(sql`delete from versions using ${pairs} where item_id = old_id`);
-  await retireItems(
+  await retire(
     db,
     found.map(({ oldId, newId }) => ({ fromId: oldId, toId: newId })),
+    item => {
+      const old = oldOfId[item.id];
+      const leftOut = isLaxer(old, layDetails(item)) ? RATING : [];
+      return { edits: { ...omit(old.edits, leftOut), ...item.edits } };
+    },
   );
+}
+
+/** Each item that lives on is revised by `changesOf`, and has new children to lay. */
+async function retire(db, moves, changesOf) {
+  const keptIds = moves.map(move => move.toId);
+  await retireItems(db, moves);
+  await reviseItems(db, sql`id = any(${keptIds})`, changesOf);
+  await layAgain(db, sql`parent_id = any(${keptIds})`);
 }

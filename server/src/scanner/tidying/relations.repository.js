@@ -1,15 +1,21 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import keyBy from 'lodash/keyBy';
 import sql from 'sql-template-tag';
 import { FILM_AND_TV_WORKS } from '../../../../contract/kinds';
 import { Database } from '../../core/database';
-import { handDownRatings } from '../../edits/seasonRatings.sql';
+import {
+  layAgain,
+  lockOwnDetails,
+  reviseItems,
+} from '../../details/details.sql';
+import { withoutNeedlessCarrying } from '../../details/folderEdits';
 import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
 import { byIndex } from '../byIndex.sql';
-import { uncorrected } from '../indexing/itemColumns.sql';
+import { withGuessedArtist } from '../indexing/guessedArtist';
 
-const MOST_COPIES = 10;
+const isAmong = items => sql`id = any(${items.map(item => item.id)})`;
 
-/** Settles the details that items take from one another. */
+/** Settles what items take from one another. */
 @Injectable()
 @Dependencies(Database)
 export class RelationsRepository {
@@ -17,8 +23,9 @@ export class RelationsRepository {
     this.db = byIndex(db);
   }
 
+  /** An extra belongs to the film or series of its name, or the only one in its folder. */
   linkExtras(sourceId) {
-    return this.db.run(sql`
+    const link = sql`
       with by_folder as materialized (
         select jsonb_object_agg(folder, id) as ids from (
           select folder, (array_agg(id))[1] as id from items
@@ -35,41 +42,12 @@ export class RelationsRepository {
         ) as owner_id
         from items extra where source_id = ${sourceId} and kind = 'extra'
       )
-      update items i
-      set (parent_id, age_rating, min_age) = (o.id, o.age_rating, o.min_age)
-      from links left join items stored on stored.id = links.owner_id
-      left join ${uncorrected('stored')} o on true
-      where i.id = links.id and (i.parent_id, i.age_rating, i.min_age)
-        is distinct from (o.id, o.age_rating, o.min_age)`);
-  }
-
-  /** A new, unrated copy of a file takes the rating that the owner gave that file. */
-  rateCopies(sourceId, foundAt) {
-    return this.db.run(sql`
-      update items i set carried_edits = carried_edits || original.rating
-      from versions v join files own on own.version_id = v.id, lateral (
-        select jsonb_build_object('age_rating', age_rating, 'min_age', min_age) as rating
-        from (
-          select version_id, path from files
-          where partial_hash = own.partial_hash and id <> own.id limit ${MOST_COPIES}
-        ) f
-        join items o on o.id = (select item_id from versions where id = f.version_id)
-        where split_part(f.path, '/', -1) = split_part(own.path, '/', -1)
-          and o.scanned ? 'min_age' and o.min_age is not null
-        order by o.min_age desc limit 1
-      ) original
-      where exists (select from profiles where age_limit is not null)
-        and i.id = v.item_id and v.item_id = any(array(
-          select id from items where source_id = ${sourceId} and found_at = ${foundAt}
-            and min_age is null and kind <> 'extra'))`);
-  }
-
-  rateArrivalsInSeasons(sourceId, foundAt) {
-    return this.db.run(
-      handDownRatings(
-        sql`f.source_id = ${sourceId} and i.found_at = ${foundAt}`,
-      ),
-    );
+      update items i set parent_id = links.owner_id from links
+      where i.id = links.id and i.parent_id is distinct from links.owner_id
+      returning i.id`;
+    return this.#changeDetails(async db => {
+      await layAgain(db, isAmong(await db.many(link)));
+    });
   }
 
   /** An artist is as old in the collection as their first track. */
@@ -84,33 +62,9 @@ export class RelationsRepository {
       where i.id = earliest.artist_id and i.added_at > earliest.added_at`);
   }
 
-  repeatSeriesDetails(sourceId) {
-    const repeated = sql`
-      s.title, coalesce(nullif(s.genres, '{}'), e.genres),
-      coalesce(nullif(s.moods, '{}'), e.moods),
-      case when e.min_age > coalesce(s.min_age, -1) then e.age_rating
-        else coalesce(s.age_rating, e.age_rating) end,
-      greatest(s.min_age, e.min_age)`;
-    return this.db.run(sql`
-      with behind (id, title, genres, moods, age_rating, min_age) as materialized (
-        select e.id, ${repeated}
-        from items series, ${uncorrected('series')} s, lateral (
-          select e.* from items child, ${uncorrected('child')} e
-          where child.parent_id = series.id offset 0
-        ) e
-        where series.source_id = ${sourceId} and series.kind = 'series'
-          and e.kind = 'episode'
-          and (e.series_title, e.genres, e.moods, e.age_rating, e.min_age)
-            is distinct from (${repeated})
-      )
-      update items i set (series_title, genres, moods, age_rating, min_age)
-        = (b.title, b.genres, b.moods, b.age_rating, b.min_age)
-      from behind b where i.id = b.id`);
-  }
-
   /** The one artist who leads every track, or else Various Artists. */
   guessAlbumArtists(sourceId) {
-    return this.db.run(sql`
+    const guess = sql`
       with guesses as materialized (
         select album.id, (
           select case when count(distinct artists[1]) > 1
@@ -121,10 +75,17 @@ export class RelationsRepository {
         where source_id = ${sourceId} and kind = 'album' and is_artist_guessed
           and not missing
       )
-      update items i set artist = guesses.artist,
-        artists = array_remove(array[guesses.artist], null)
+      update items i set artists = array_remove(array[guesses.artist], null)
       from guesses
-      where i.id = guesses.id and i.artist is distinct from guesses.artist`);
+      where i.id = guesses.id and i.artists[1] is distinct from guesses.artist
+      returning i.id, guesses.artist`;
+    return this.#changeDetails(async db => {
+      const guesses = await db.many(guess);
+      const guessOfId = keyBy(guesses, 'id');
+      await reviseItems(db, isAmong(guesses), album =>
+        withGuessedArtist(album, guessOfId[album.id].artist),
+      );
+    });
   }
 
   /**
@@ -135,7 +96,7 @@ export class RelationsRepository {
     const itemsIn = folder => sql`
       select from items
       where source_id = ${sourceId} and not missing and is_within(folder, ${folder})`;
-    return this.db.transaction(async db => {
+    return this.#changeDetails(async db => {
       const renamedCount = await db.run(sql`
         update folder_edits f set folder = renamed_to, renamed_to = null
         where source_id = ${sourceId} and renamed_to <> ''
@@ -146,14 +107,16 @@ export class RelationsRepository {
             select from folder_edits where source_id = ${sourceId}
               and folder <> f.folder and f.renamed_to in (folder, renamed_to))`);
       if (renamedCount > 0) {
-        await db.run(sql`
-          update items i set carried_edits = '{}'
-          where source_id = ${sourceId} and carried_edits <> '{}'
-            and carried_edits <@ (
-              select jsonb_object_agg(key, value order by length(f.folder))
-              from folder_edits f, jsonb_each(f.edits)
-              where f.source_id = i.source_id and is_within(i.folder, f.folder))`);
+        const isCarrying = sql`source_id = ${sourceId} and carried_edits <> '{}'`;
+        await reviseItems(db, isCarrying, withoutNeedlessCarrying);
       }
+    });
+  }
+
+  #changeDetails(work) {
+    return this.db.transaction(async db => {
+      await lockOwnDetails(db);
+      await work(db);
     });
   }
 }

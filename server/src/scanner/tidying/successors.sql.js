@@ -1,7 +1,12 @@
 import sql, { raw } from 'sql-template-tag';
 import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
 
-const yearIn = key => sql`substring(${raw(key)} from '[|]([0-9]{4})(?:[|]|$)')`;
+// The match key of a film or a series is its title, then its year and database id if
+// it has them, as in "tides|2011". An episode adds its number: "tides|2011|1x3".
+const titleInKey = item => sql`split_part(${raw(item)}.match_key, '|', 1)`;
+const numberInKey = item => sql`split_part(${raw(item)}.match_key, '|', -1)`;
+const yearInKey = item =>
+  sql`substring(${raw(item)}.match_key from '[|]([0-9]{4})(?:[|]|$)')`;
 
 // A third copy would leave it open which one took over. In another source, only
 // a file that kept its name counts.
@@ -32,21 +37,18 @@ const withItsNameElsewhere = sql`
 // A better copy's name often gains a year or a database id, which changes its
 // key. The length tells it from a remake, with room for PAL's 4% of speed.
 const withAFullerName = sql`
-  select i.id from split_part(old.match_key, '|', 1) old_title, lateral (
-    select match_key from items
-    where source_id = old.source_id and not missing
-      and kind = case old.kind when 'episode' then 'series' else 'movie' end
-      and match_key >= old_title and match_key < old_title || '}'
-      and split_part(match_key, '|', 1) = old_title
-      and (${yearIn('match_key')} = ${yearIn('old.match_key')}) is not false
-    offset 0
-  ) namesake, lateral (
-    select id, duration_sec from items
-    where source_id = old.source_id and kind = old.kind
-      and match_key = namesake.match_key || case old.kind
-        when 'episode' then substring(old.match_key from '[|][^|]*$') else '' end
-    offset 0
-  ) i
+  select i.id from (
+    select case old.kind
+      when 'episode' then work.match_key || '|' || ${numberInKey('old')}
+      else work.match_key
+    end as match_key
+    from items work
+    where work.source_id = old.source_id and work.kind in ('movie', 'series')
+      and not work.missing and ${titleInKey('work')} = ${titleInKey('old')}
+      and coalesce(${yearInKey('work')} = ${yearInKey('old')}, true)
+  ) fuller
+  join items i on (i.source_id, i.kind, i.match_key)
+    = (old.source_id, old.kind, fuller.match_key)
   where old.kind = any(${FILM_AND_TV_VIDEOS})
     and abs(i.duration_sec - old.duration_sec) <= old.duration_sec * 0.05`;
 

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { layAgain, lockAllDetails } from '../../details/details.sql';
 import {
   chosenPictures,
   dropPreparedDownloads,
@@ -54,10 +55,12 @@ export class RemovedSubscriptionsRepository {
    */
   handOver(removedId, twinId, { newKeys, passesTicks }) {
     return this.db.transaction(async db => {
+      await lockAllDetails(db);
       const moves = await db.many(sql`
         update items old
-        set (feed_entry, missing, track_no, artwork)
-          = (new.feed_entry, new.missing, new.track_no, new.artwork),
+        set (feed_entry, missing, artwork) = (new.feed_entry, new.missing, new.artwork),
+          origins = jsonb_set_lax(old.origins, '{file,trackNo}',
+            new.origins #> '{file,trackNo}', null_value_treatment => 'delete_key'),
           entry_digest = null,
           edits = old.edits || new.edits,
           chosen_artwork = old.chosen_artwork || new.chosen_artwork
@@ -71,6 +74,7 @@ export class RemovedSubscriptionsRepository {
         update items set subscription_id = ${twinId},
           missing = missing and not (${RETURNS_AT_ONCE})
         where subscription_id = ${removedId}`);
+      await layAgain(db, sql`subscription_id = ${twinId}`);
       await db.run(sql`
         update profiles set source_ids = source_ids || ${twinId}::uuid
         where ${passesTicks} and ${removedId} = any(source_ids)

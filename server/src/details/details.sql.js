@@ -1,0 +1,117 @@
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
+import uniq from 'lodash/uniq';
+import sql from 'sql-template-tag';
+import {
+  AGE_UNTIL_READ,
+  isLaxer,
+  strictestRating,
+} from '../reading/ageRatings';
+import { DETAIL_FIELDS } from '../reading/statedDetails';
+import { loadFolderEdits } from './folderEdits.sql';
+import { columnsOf, tableOfItems } from './itemColumns.sql';
+import { layDetails } from './layDetails';
+
+// `db` runs the queries of one transaction. Whatever changes something that
+// `layDetails` reads writes the details in that same transaction, so that no list
+// ever shows a rating that is out of date. It takes one of these two locks first.
+
+/** For a scan or a refresh, which writes only the items of its own source. */
+export const lockOwnDetails = db =>
+  db.run(sql`select pg_advisory_xact_lock_shared(hashtext('details'))`);
+
+/** For a correction or a merge, which may reach any item, and so works alone. */
+export const lockAllDetails = db =>
+  db.run(sql`select pg_advisory_xact_lock(hashtext('details'))`);
+
+const REVISED = [...DETAIL_FIELDS, 'origins', 'edits', 'carriedEdits'];
+
+const itemsWhere = condition => sql`
+  select id, kind, source_id, subscription_id, folder, parent_id, found_at,
+    origins, edits, carried_edits
+  from items where ${condition}`;
+
+/** Gives items the `folders` and the `parent` that `layDetails` needs. */
+export async function withSurroundings(db, items) {
+  const foldersAround = await loadFolderEdits(db);
+  const parents = await db.many(sql`
+    select id, folder, origins, edits from items
+    where id = any(${uniq(items.map(item => item.parentId))})`);
+  const parentOfId = keyBy(parents, 'id');
+  return items.map(item => ({
+    ...item,
+    folders: foldersAround(item),
+    parent: parentOfId[item.parentId],
+  }));
+}
+
+/** The items that meet the condition, as `layDetails` takes them. */
+export const findItems = async (db, condition) =>
+  withSurroundings(db, await db.many(itemsWhere(condition)));
+
+async function* findInBatches(db, condition) {
+  await db.run(sql`declare revised cursor for ${itemsWhere(condition)}`);
+  const nextBatch = () => db.many(sql`fetch 500 from revised`);
+  for (
+    let rows = await nextBatch();
+    rows.length > 0;
+    rows = await nextBatch()
+  ) {
+    yield withSurroundings(db, rows);
+  }
+  await db.run(sql`close revised`);
+}
+
+export const withDetails = item => ({ ...item, ...layDetails(item) });
+
+function saveRevised(db, items) {
+  const values = sql`(${columnsOf(REVISED, 'laid.')})`;
+  return db.run(sql`
+    update items i set (${columnsOf(REVISED)}) = ${values}
+    from ${tableOfItems(items.map(withDetails), ['id', ...REVISED])} laid
+    where i.id = laid.id
+      and (${columnsOf(REVISED, 'i.')}) is distinct from ${values}`);
+}
+
+const passedDown = ({ origins, edits }) => ({ origins, edits });
+
+/**
+ * Gives each item that meets the condition the `origins`, `edits` or `carriedEdits`
+ * that `changesOf(item)` returns, and lays its details and its children's again.
+ * Resolves to the number of items that met the condition.
+ */
+export async function reviseItems(db, condition, changesOf) {
+  let itemCount = 0;
+  const changedIds = [];
+  for await (const items of findInBatches(db, condition)) {
+    const revised = items.map(item => ({ ...item, ...changesOf(item) }));
+    await saveRevised(db, revised);
+    const changed = revised.filter(
+      (item, n) => !isEqual(passedDown(item), passedDown(items[n])),
+    );
+    changedIds.push(...changed.map(item => item.id));
+    itemCount += items.length;
+  }
+  if (changedIds.length > 0) {
+    await layAgain(db, sql`parent_id = any(${changedIds})`);
+  }
+  return itemCount;
+}
+
+/** For items whose origins, folders or parent have just been changed in SQL. */
+export const layAgain = (db, condition) =>
+  reviseItems(db, condition, () => ({}));
+
+/** For each `{ id, ageRating, minAge }`, an item whose rating is laxer carries this one. */
+export function rateAtLeast(db, ratings) {
+  // AGE_UNTIL_READ only hides an item until its NFO file is read.
+  const lasting = ratings.filter(({ minAge }) => minAge !== AGE_UNTIL_READ);
+  const ratingsOfId = groupBy(lasting, 'id');
+  return reviseItems(db, sql`id = any(${Object.keys(ratingsOfId)})`, item => {
+    const rating = strictestRating(ratingsOfId[item.id]);
+    return isLaxer(layDetails(item), rating)
+      ? { carriedEdits: { ...item.carriedEdits, ...rating } }
+      : {};
+  });
+}

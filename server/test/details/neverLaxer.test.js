@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { before, describe, it } from 'node:test';
+import range from 'lodash/range';
+import sql from 'sql-template-tag';
+import { EditsService } from '../../src/edits/edits.service';
+import { IndexRepository } from '../../src/scanner/indexing/index.repository';
+import { IndexerService } from '../../src/scanner/indexing/indexer.service';
+import { busyHousehold } from '../removal/support';
+import { shelfWith } from '../scanner/support/shelf';
+import { seedItems } from '../support/seedItems';
+import { waitFor } from '../support/waitFor';
+
+const SHARKS = 'Late/Sharks (2003).mp4';
+
+const home = busyHousehold();
+
+describe('a child sees nothing with too lax a rating', () => {
+  let child;
+  before(async () => {
+    child = await home.server.addViewer({ ageLimit: 7, allowUnrated: true });
+  });
+
+  /** Gives a set that fills with what the child sees straight after each batch. */
+  function seenAfterBatches(t, kind) {
+    const seen = new Set();
+    const indexer = home.server.app.get(IndexerService);
+    const index = indexer.index.bind(indexer);
+    t.mock.method(indexer, 'index', async (...batch) => {
+      await index(...batch);
+      (await home.seenBy(child, kind)).forEach(title => seen.add(title));
+    });
+    return seen;
+  }
+
+  const isLockAwaited = () =>
+    home.server.db.one(sql`
+      select from pg_stat_activity
+      where datname = current_database() and wait_event = 'advisory'`);
+
+  it('while an episode arrives in a season that is stricter than its series', async t => {
+    const shelf = await shelfWith(
+      'Quay/Season 1/S01E01 Calm.mp4',
+      'Quay/Season 2/S02E01 Swell.mp4',
+    );
+    const source = await home.add('tv', shelf);
+    await home.correct(await home.find('series', 'Quay'), { ageRating: 'G' });
+    await home.rateFolder(source, 'Quay/Season 2', 'R');
+
+    const seen = seenAfterBatches(t, 'episode');
+    await shelf.addClip('Quay/Season 2/S02E02 Gale.mp4');
+    await home.rescan();
+    assert.deepEqual([...seen], ['Calm']);
+  });
+
+  it('while a copy of a film that the owner rated arrives', async t => {
+    const shelf = await shelfWith('Kittens (2002).mp4', 'Late/Sharks.mp4');
+    await home.rateFolder(await home.add('movies', shelf), 'Late', 'R');
+
+    const seen = seenAfterBatches(t, 'movie');
+    await shelf.copy('Late', 'Spare');
+    await home.rescan();
+    assert.deepEqual([...seen], ['Kittens']);
+  });
+
+  it('where a folder is rated while a batch of its files is being written', async t => {
+    const shelf = await shelfWith(SHARKS);
+    const source = await home.add('movies', shelf);
+    const repository = home.server.app.get(IndexRepository);
+    const writeBatch = repository.writeBatch.bind(repository);
+    let rating;
+    const rateBeforeCommit = (sourceId, work) =>
+      writeBatch(sourceId, async (...tools) => {
+        await work(...tools);
+        let isRated = false;
+        rating = home
+          .rateFolder(source, 'Late', 'R')
+          .then(() => (isRated = true));
+        await waitFor(() => isRated || isLockAwaited());
+      });
+    t.mock.method(repository, 'writeBatch', rateBeforeCommit, { times: 1 });
+
+    await shelf.addClip('Late/Wolves (2001).mp4');
+    await home.rescan();
+    await rating;
+    assert.deepEqual(await home.seenBy(child, 'movie'), []);
+  });
+});
+
+describe("a large folder's correction", () => {
+  async function largeFolder() {
+    const films = range(1200).map(n => ({ title: `Film ${n}`, minAge: 17 }));
+    const [{ sourceId }] = await seedItems(home.server.db, films);
+    const edits = home.server.app.get(EditsService);
+    return () => edits.editFolder(sourceId, { folder: '', ageRating: 'G' });
+  }
+
+  const stored = () =>
+    home.server.db.one(sql`
+      select array_agg(distinct min_age) as ages,
+        (select count(*) from folder_edits) as folder_count
+      from items`);
+
+  it('reaches every item', async () => {
+    const rate = await largeFolder();
+    assert.deepEqual(await rate(), { itemCount: 1200 });
+    assert.deepEqual(await stored(), { ages: [0], folderCount: 1 });
+  });
+
+  it('changes nothing where it fails near its end', async t => {
+    const { db } = home.server;
+    const rate = await largeFolder();
+    await db.run(sql`
+      alter table items add constraint fails check (title <> 'Film 1199' or min_age > 0)`);
+    t.after(() => db.run(sql`alter table items drop constraint fails`));
+
+    await assert.rejects(rate());
+    assert.deepEqual(await stored(), { ages: [17], folderCount: 0 });
+  });
+});
