@@ -6,7 +6,7 @@ import { isAway, locationError } from '../../core/locationErrors';
 const FILES_A_TASK = 40;
 const FILES_A_BATCH = 400;
 const FILES_A_QUERY = 1000;
-const BATCH_EVERY_MS = 250;
+const BATCH_EVERY_MS = 100;
 // The next batch is read while one is being written.
 const TASKS_READ_AHEAD = FILES_A_BATCH / FILES_A_TASK;
 // A file must stand still this long before it is taken to be whole.
