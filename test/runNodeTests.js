@@ -3,6 +3,7 @@
 const os = require('node:os');
 const { run } = require('node:test');
 const { spec: SpecReporter } = require('node:test/reporters');
+const partition = require('lodash/partition');
 const { globSync } = require('tinyglobby');
 const { compileScripts } = require('../dev/compileScripts');
 const { withSourcePlaces } = require('./withSourcePlaces');
@@ -13,6 +14,21 @@ const FILE_DEADLINE_MS = 10 * 60_000;
 // them busy. A server holds up to 11 connections, and PostgreSQL allows 100.
 const FILES_AT_ONCE = Math.min(6, Math.ceil(1.5 * os.availableParallelism()));
 
+// These start first, so that a run does not end with one long file and idle cores.
+const FOLDERS_WITH_LONG_FILES = [
+  'server/test/access/',
+  'server/test/faults/',
+  'server/test/locations/',
+  'server/test/scanner/',
+  'server/test/streaming/',
+  'server/test/studio/',
+  'test/dev/',
+  'test/e2e/',
+];
+
+const mayBeLong = file =>
+  FOLDERS_WITH_LONG_FILES.some(folder => file.startsWith(folder));
+
 function findTests(targets) {
   const patterns = targets.map(target =>
     target.endsWith('.js') ? target : `${target}/**/*.test.js`,
@@ -21,14 +37,19 @@ function findTests(targets) {
   if (files.length === 0) {
     throw new Error(`No tests match ${patterns.join(' ')}`);
   }
-  return files;
+  return partition(files, mayBeLong).flat();
 }
 
-async function runTests(files, signal) {
+/** Every process that the tests start inherits this one's environment. */
+function prepareEnvironment() {
   const { NODE_OPTIONS = '' } = process.env;
   const preload = JSON.stringify(require.resolve('./evenPriorities'));
   process.env.NODE_OPTIONS = `${NODE_OPTIONS} --require ${preload}`;
+  // Tests stay on loopback, and reading certificates triples Node's start-up time.
+  delete process.env.NODE_EXTRA_CA_CERTS;
+}
 
+async function runTests(files, signal) {
   const results = run({
     files,
     signal,
@@ -52,6 +73,7 @@ async function main(targets) {
     require.resolve('../server/test/support/testRun'),
     ...findTests(targets),
   ]);
+  prepareEnvironment();
   const { withTestRun } = require(testRun);
   await withTestRun(() => runTests(files, interruption.signal));
 }
