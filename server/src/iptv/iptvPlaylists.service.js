@@ -7,7 +7,7 @@ import { openText } from '../fetching/openText';
 import { targetOf } from '../fetching/targets';
 import { LiveStreamsService } from '../live/liveStreams.service';
 import { countOf } from '../core/countOf';
-import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
+import { SubscribedItemsService } from '../subscriptions/subscribedItems.service';
 import { SubscriptionTypesService } from '../subscriptions/subscriptionTypes.service';
 import { GuideLoaderService } from './guide/guideLoader.service';
 import { readPlaylist } from './readPlaylist';
@@ -31,7 +31,7 @@ function summaryOf(channels, guideUrl) {
 @Injectable()
 @Dependencies(
   SubscriptionTypesService,
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   LiveStreamsService,
   GuideLoaderService,
   FetcherService,
@@ -107,7 +107,6 @@ export class IptvPlaylistsService {
       isLive: true,
       feedEntry: channel,
     }));
-    await this.items.save(subscriptionId, 'iptv', entries);
-    await this.items.hideAllBut(subscriptionId, 'iptv', keys);
+    await this.items.replaceAll(subscriptionId, 'iptv', entries);
   }
 }

@@ -6,7 +6,7 @@ import { describeChoice } from '../playback/describeChoice';
 import { NowPlayingService } from '../playback/nowPlaying.service';
 import { PlaybackService } from '../playback/playback.service';
 import { requireAddress } from '../subscriptions/sealing/sealedAddresses.service';
-import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
+import { SubscribedItemsService } from '../subscriptions/subscribedItems.service';
 import { decideLive } from './decideLive';
 import { LiveSessionsService } from './liveSessions.service';
 
@@ -26,7 +26,7 @@ function requirePart(data) {
   LiveSessionsService,
   PlaybackService,
   NowPlayingService,
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   TicketsService,
 )
 export class LiveStreamsService {

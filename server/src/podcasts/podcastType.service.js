@@ -5,7 +5,7 @@ import { Clock } from '../core/clock';
 import { identityOf, secretHider } from '../fetching/addresses';
 import { targetOf } from '../fetching/targets';
 import { countOf } from '../core/countOf';
-import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
+import { SubscribedItemsService } from '../subscriptions/subscribedItems.service';
 import { SubscriptionTypesService } from '../subscriptions/subscriptionTypes.service';
 import { OpenFilesService } from '../subscriptions/media/openFiles.service';
 import { FeedsService } from './feeds.service';
@@ -18,7 +18,7 @@ const EXPLICIT = { ageRating: 'Explicit', minAge: 17 };
 @Injectable()
 @Dependencies(
   SubscriptionTypesService,
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   OpenFilesService,
   FeedsService,
   Clock,

@@ -8,7 +8,7 @@ import { icyHeader } from '../live/icy';
 import { LiveStreamsService } from '../live/liveStreams.service';
 import { ReceiverService } from '../live/receiver.service';
 import { distinctNames } from '../reading/text';
-import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
+import { SubscribedItemsService } from '../subscriptions/subscribedItems.service';
 import { SubscriptionTypesService } from '../subscriptions/subscriptionTypes.service';
 
 const REFRESH_EVERY_MS = 24 * 60 * 60_000;
@@ -34,7 +34,7 @@ function describeStation(headers, listed) {
 @Injectable()
 @Dependencies(
   SubscriptionTypesService,
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   LiveStreamsService,
   ReceiverService,
   AccessService,

@@ -1,9 +1,6 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
-import chunk from 'lodash/chunk';
 import isNil from 'lodash/isNil';
 import pickBy from 'lodash/pickBy';
-import uniqBy from 'lodash/uniqBy';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
 import {
@@ -13,9 +10,7 @@ import {
 } from '../details/details.sql';
 import { columnsOf, tableOfItems } from '../details/itemColumns.sql';
 import { DETAIL_FIELDS } from '../reading/statedDetails';
-import { SealedAddressesService } from './sealing/sealedAddresses.service';
 
-const ROWS_AT_ONCE = 200;
 const SAVED = [
   ...DETAIL_FIELDS,
   'origins',
@@ -40,42 +35,26 @@ const originsOf = entry => ({
 
 /** The rows in `items` that come from subscriptions. */
 @Injectable()
-@Dependencies(Database, SealedAddressesService)
+@Dependencies(Database)
 export class SubscribedItemsRepository {
-  constructor(db, addresses) {
+  constructor(db) {
     this.db = db;
-    this.addresses = addresses;
   }
 
-  /**
-   * Adds entries, or updates those whose `matchKey` is known, all or none. An
-   * entry needs `matchKey` and `title`; it may have the rest of `SAVED`, and
-   * `addedAt`, `pictureUrl` and `backdropUrl`.
-   */
-  async save(subscriptionId, kind, entries) {
-    const changed = await this.#changedAmong(
-      subscriptionId,
-      kind,
-      uniqBy(entries, 'matchKey'),
-    );
-    if (changed.length === 0) {
-      return;
-    }
-    await this.db.transaction(async db => {
+  save(subscriptionId, kind, batches) {
+    return this.db.transaction(async db => {
       await lockOwnDetails(db);
       const corrected = await db.many(sql`
         select match_key, edits from items
         where subscription_id = ${subscriptionId} and kind = ${kind} and edits <> '{}'`);
       const correctedOfKey = new Map(corrected.map(row => [row.matchKey, row]));
-      for (const batch of chunk(changed, ROWS_AT_ONCE)) {
-        const rows = batch.map(({ entry, digest }) => ({
+      for (const batch of batches) {
+        const rows = batch.map(entry => ({
           ...entry,
-          ...this.#seal(entry),
           kind,
           subscriptionId,
           origins: originsOf(entry),
           edits: correctedOfKey.get(entry.matchKey)?.edits,
-          entryDigest: digest,
           isLive: entry.isLive ?? false,
           missing: false,
         }));
@@ -90,13 +69,11 @@ export class SubscribedItemsRepository {
     });
   }
 
-  /** Like `save`, for one entry. Resolves to its item's id. */
-  async saveOne(subscriptionId, kind, entry) {
-    await this.save(subscriptionId, kind, [entry]);
+  async idOf(subscriptionId, kind, matchKey) {
     const { id } = await this.db.one(sql`
       select id from items
       where subscription_id = ${subscriptionId} and kind = ${kind}
-        and match_key = ${entry.matchKey}`);
+        and match_key = ${matchKey}`);
     return id;
   }
 
@@ -115,47 +92,26 @@ export class SubscribedItemsRepository {
       where id = ${itemId}`);
   }
 
-  async known(subscriptionId, kind) {
-    const items = await this.db.many(sql`
+  known(subscriptionId, kind) {
+    return this.db.many(sql`
       select match_key, feed_entry, is_live from items
       where subscription_id = ${subscriptionId} and kind = ${kind}
         and match_key is not null`);
-    for (const batch of chunk(items, ROWS_AT_ONCE)) {
-      batch.forEach(
-        item => (item.feedEntry = this.addresses.openFeedEntry(item.feedEntry)),
-      );
-      await giveWay();
-    }
-    return items;
   }
 
-  /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */
-  async find(itemId) {
-    const item = await this.db.one(sql`
+  find(itemId) {
+    return this.db.one(sql`
       select i.id, i.kind, i.title, i.duration_sec, i.feed_entry, i.is_live,
         i.subscription_id, s.source_url, s.guide_url, s.listed_at, s.home_origins
       from items i join subscriptions s on s.id = i.subscription_id
       where i.id = ${itemId}`);
-    return (
-      item && {
-        ...this.addresses.openSubscription(item),
-        feedEntry: this.addresses.openFeedEntry(item.feedEntry),
-      }
-    );
   }
 
-  #seal({ feedEntry, pictureUrl: primary, backdropUrl: backdrop }) {
-    return this.addresses.sealItem(feedEntry, { primary, backdrop });
-  }
-
-  async #changedAmong(subscriptionId, kind, entries) {
+  async digests(subscriptionId, kind) {
     const stored = await this.db.many(sql`
       select entry_digest from items
       where subscription_id = ${subscriptionId} and kind = ${kind}
         and match_key is not null and not missing`);
-    const digests = new Set(stored.map(item => item.entryDigest));
-    return entries
-      .map(entry => ({ entry, digest: this.addresses.digestOf(entry) }))
-      .filter(({ digest }) => !digests.has(digest));
+    return new Set(stored.map(item => item.entryDigest));
   }
 }

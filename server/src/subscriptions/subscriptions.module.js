@@ -13,6 +13,7 @@ import { EpisodesService } from './episodes.service';
 import { OpenFilesService } from './media/openFiles.service';
 import { WebVersionsService } from './media/webVersions.service';
 import { RefresherService } from './refresher.service';
+import { SubscribedItemsService } from './subscribedItems.service';
 import { WebPicturesService } from './webPictures.service';
 import { RemovedSubscriptionsController } from './removed/removed.controller';
 import { RemovedSubscriptionsRepository } from './removed/removed.repository';
@@ -33,8 +34,7 @@ const shared = [
   WebPicturesService,
   SealedAddressesService,
   RemovedSubscriptionsService,
-  SubscribedItemsRepository,
-  SubscriptionsRepository,
+  SubscribedItemsService,
   SubscriptionsService,
   SubscriptionTypesService,
 ];
@@ -61,6 +61,8 @@ const shared = [
     PlainRowsRepository,
     WebVersionsService,
     RemovedSubscriptionsRepository,
+    SubscribedItemsRepository,
+    SubscriptionsRepository,
     UploadsService,
   ],
   exports: [...shared, FetchingModule, GatewayModule],

@@ -5,7 +5,7 @@ import { OriginalsService } from '../artwork/originals.service';
 import { FetcherService } from '../fetching/fetcher.service';
 import { targetOf } from '../fetching/targets';
 import { pictureUrlOf } from './sealing/sealedAddresses.service';
-import { SubscribedItemsRepository } from './subscribedItems.repository';
+import { SubscribedItemsService } from './subscribedItems.service';
 
 const LIMITS = { maxBytes: 25e6, timeoutMs: 20_000 };
 const INLINE_LIMITS = { ...LIMITS, timeoutMs: 4000 };
@@ -15,7 +15,7 @@ const RETRY_AFTER_MS = 5 * 60_000;
 /** Fetches the pictures that feeds name, so that no phone has to. */
 @Injectable()
 @Dependencies(
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   FetcherService,
   OriginalsService,
   ImagesService,

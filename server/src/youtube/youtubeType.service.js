@@ -5,7 +5,7 @@ import { Config } from '../core/config';
 import { hashOfName } from '../fetching/addresses';
 import { SourceError } from '../fetching/sourceError';
 import { countOf } from '../core/countOf';
-import { SubscribedItemsRepository } from '../subscriptions/subscribedItems.repository';
+import { SubscribedItemsService } from '../subscriptions/subscribedItems.service';
 import { SubscriptionTypesService } from '../subscriptions/subscriptionTypes.service';
 import { channelPath } from './channelAddress';
 import { readChannel, readVideos } from './readListing';
@@ -31,7 +31,7 @@ function summaryOf(videos) {
 @Injectable()
 @Dependencies(
   SubscriptionTypesService,
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   YtDlpService,
   Config,
   Clock,
@@ -116,15 +116,11 @@ export class YoutubeTypeService {
     const recorded = (await this.items.known(id, VIDEO)).filter(
       video => !video.isLive,
     );
-    await this.items.save(
+    await this.items.replaceAll(
       id,
       VIDEO,
       videos.map(video => ({ ...video, parentId, seriesTitle: title })),
-    );
-    await this.items.hideAllBut(
-      id,
-      VIDEO,
-      [...recorded, ...videos].map(video => video.matchKey),
+      recorded,
     );
   }
 }

@@ -9,7 +9,7 @@ import { releasedFile } from '../../../test/released/readReleased';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { projectPath } from '../../src/core/projectPath';
 import { LocationsService } from '../../src/locations/locations.service';
-import { SubscribedItemsRepository } from '../../src/subscriptions/subscribedItems.repository';
+import { SubscribedItemsService } from '../../src/subscriptions/subscribedItems.service';
 import { SubscriptionsRepository } from '../../src/subscriptions/subscriptions.repository';
 import { tablesHolding } from '../subscriptions/support/holding';
 import { findItem, listItems, rescan } from '../support/library';
@@ -143,7 +143,7 @@ for (const [what, start] of Object.entries(WAYS_TO_UPGRADE)) {
 
     test("an IPTV channel's address opens with its password", async () => {
       const [{ id }] = await listItems(owner, 'iptv');
-      const item = await server.app.get(SubscribedItemsRepository).find(id);
+      const item = await server.app.get(SubscribedItemsService).find(id);
       assert.match(item.feedEntry.url, /iptv-password/);
     });
 

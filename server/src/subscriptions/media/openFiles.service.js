@@ -7,7 +7,7 @@ import { Registry } from '../../core/registry';
 import { FetcherService } from '../../fetching/fetcher.service';
 import { NothingToPlayException } from '../../media/unplayable';
 import { requireAddress } from '../sealing/sealedAddresses.service';
-import { SubscribedItemsRepository } from '../subscribedItems.repository';
+import { SubscribedItemsService } from '../subscribedItems.service';
 import { copyWebFile, openWebFile } from './webFile';
 
 const COPIES_FOLDER = 'fetched';
@@ -23,7 +23,7 @@ const partsOf = path => path.split(/[/.]/);
 
 /** The subscribed items that are in use, each with its files open. */
 @Injectable()
-@Dependencies(SubscribedItemsRepository, FetcherService, Config)
+@Dependencies(SubscribedItemsService, FetcherService, Config)
 export class OpenFilesService {
   #locatorByKind = new Registry();
   #unsteadyIds = new LRUCache({ max: MAX_OPEN_ITEMS });

@@ -10,7 +10,7 @@ import { namesHomeHost } from '../../fetching/addresses';
 import { NotAtHomeError } from '../../fetching/sourceError';
 import { addressFor } from '../addressFor';
 import { RefresherService } from '../refresher.service';
-import { SubscribedItemsRepository } from '../subscribedItems.repository';
+import { SubscribedItemsService } from '../subscribedItems.service';
 import { SubscriptionsRepository } from '../subscriptions.repository';
 import { RemovedSubscriptionsRepository } from './removed.repository';
 import { findTwin } from './twins';
@@ -23,7 +23,7 @@ const notRemoved = () =>
 @Dependencies(
   RemovedSubscriptionsRepository,
   SubscriptionsRepository,
-  SubscribedItemsRepository,
+  SubscribedItemsService,
   RefresherService,
   UploadsService,
 )

@@ -1,0 +1,78 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
+import { Dependencies, Injectable } from '@nestjs/common';
+import chunk from 'lodash/chunk';
+import uniqBy from 'lodash/uniqBy';
+import { SealedAddressesService } from './sealing/sealedAddresses.service';
+import { SubscribedItemsRepository } from './subscribedItems.repository';
+
+// Sealing or opening a long playlist's addresses in one go would hold up every request.
+const ITEMS_AT_ONCE = 200;
+
+/** The items that come from subscriptions. Their addresses are stored sealed. */
+@Injectable()
+@Dependencies(SubscribedItemsRepository, SealedAddressesService)
+export class SubscribedItemsService {
+  constructor(repository, addresses) {
+    this.repository = repository;
+    this.addresses = addresses;
+  }
+
+  /**
+   * Adds entries, or updates those whose `matchKey` is known, all or none. An
+   * entry needs `matchKey` and `title`; it may have the rest of the repository's
+   * `SAVED`, and `addedAt`, `pictureUrl` and `backdropUrl`.
+   */
+  async save(subscriptionId, kind, entries) {
+    const stored = await this.repository.digests(subscriptionId, kind);
+    const changed = uniqBy(entries, 'matchKey')
+      .map(entry => ({ entry, digest: this.addresses.digestOf(entry) }))
+      .filter(({ digest }) => !stored.has(digest));
+    if (changed.length > 0) {
+      await this.repository.save(subscriptionId, kind, this.#seal(changed));
+    }
+  }
+
+  /** Like `save`, for one entry. Resolves to its item's id. */
+  async saveOne(subscriptionId, kind, entry) {
+    await this.save(subscriptionId, kind, [entry]);
+    return this.repository.idOf(subscriptionId, kind, entry.matchKey);
+  }
+
+  /** Like `save`, and hides all other items but the `kept` ones. */
+  async replaceAll(subscriptionId, kind, entries, kept = []) {
+    await this.save(subscriptionId, kind, entries);
+    const matchKeys = [...kept, ...entries].map(entry => entry.matchKey);
+    await this.repository.hideAllBut(subscriptionId, kind, matchKeys);
+  }
+
+  async known(subscriptionId, kind) {
+    const items = await this.repository.known(subscriptionId, kind);
+    const opened = [];
+    for (const batch of chunk(items, ITEMS_AT_ONCE)) {
+      opened.push(...batch.map(item => this.#open(item)));
+      await giveWay();
+    }
+    return opened;
+  }
+
+  /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */
+  async find(itemId) {
+    const item = await this.repository.find(itemId);
+    return item && this.#open(this.addresses.openSubscription(item));
+  }
+
+  /** Gives batches of sealed entries, each as it is asked for. */
+  *#seal(changed) {
+    for (const batch of chunk(changed, ITEMS_AT_ONCE)) {
+      yield batch.map(({ entry, digest }) => {
+        const { feedEntry, pictureUrl: primary, backdropUrl: backdrop } = entry;
+        const parts = this.addresses.sealItem(feedEntry, { primary, backdrop });
+        return { ...entry, ...parts, entryDigest: digest };
+      });
+    }
+  }
+
+  #open(item) {
+    return { ...item, feedEntry: this.addresses.openFeedEntry(item.feedEntry) };
+  }
+}
