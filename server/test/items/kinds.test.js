@@ -5,9 +5,9 @@ import pickBy from 'lodash/pickBy';
 import sql from 'sql-template-tag';
 import {
   aboutKind,
+  FILM_AND_TV_WORKS,
   kindsWhere,
   TIMELINE_KINDS,
-  WORK_KINDS,
 } from '../../../contract/kinds';
 import { startNewServer } from '../support/testServer';
 
@@ -15,7 +15,7 @@ import { startNewServer } from '../support/testServer';
 // kinds. A kind that joins one of these lists therefore needs a migration.
 const KINDS_OF_INDEX = {
   items_by_taken: kindsWhere(kind => kind.isShot),
-  items_to_sample: WORK_KINDS,
+  works_by_title_in_key: FILM_AND_TV_WORKS,
   shots_by_day: TIMELINE_KINDS,
   shots_by_folder: TIMELINE_KINDS,
 };
