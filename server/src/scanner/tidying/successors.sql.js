@@ -1,5 +1,8 @@
 import sql, { raw } from 'sql-template-tag';
-import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
+import {
+  FILM_AND_TV_VIDEOS,
+  FILM_AND_TV_WORKS,
+} from '../../../../contract/kinds';
 
 // The match key of a film or a series is its title, then its year and database id if
 // it has them, as in "tides|2011". An episode adds its number: "tides|2011|1x3".
@@ -43,7 +46,7 @@ const withAFullerName = sql`
       else work.match_key
     end as match_key
     from items work
-    where work.source_id = old.source_id and work.kind in ('movie', 'series')
+    where work.source_id = old.source_id and work.kind = any(${FILM_AND_TV_WORKS})
       and not work.missing and ${titleInKey('work')} = ${titleInKey('old')}
       and coalesce(${yearInKey('work')} = ${yearInKey('old')}, true)
   ) fuller
