@@ -5,14 +5,14 @@
 // do, since it misses a loop that passes through a subfolder.
 const SERVER_FOLDERS = `
   core formats http ffmpeg jobs clock
-  access remote identity discovery profiles
+  access remote identity discovery
   fetching gateway reading locations details edits enrich
   media images derived streaming artwork intros previews subtitles playback
   items library search favorites history progress playlists
   music photos recommendations home channels downloads
   scanner sources studio
   subscriptions live podcasts youtube radio iptv
-  backup pairing console`;
+  profiles backup pairing console`;
 
 const APP_FOLDERS = `
   utils theme lib platform api storage stores session
