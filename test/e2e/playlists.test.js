@@ -115,7 +115,7 @@ test('a song, a film and a song play through by themselves', async () => {
 
   const played = await waitFor(async () => {
     const { body } = await owner.get('/history');
-    return body.total === mix.length && body.items;
+    return body.items.length === mix.length && body.items;
   });
   assert.deepEqual(played.map(entry => entry.item.title).reverse(), mix);
 });
