@@ -1,4 +1,4 @@
-import { BackupsService } from './backup/backups.service';
+import { BackupOffersService } from './backup/backupOffers.service';
 import { describeOffer } from './backup/describeOffer';
 import { readSettings } from './core/config';
 import { Log } from './core/log';
@@ -9,8 +9,8 @@ import { requireFfmpeg } from './ffmpeg/ffmpeg.service';
 import { PairingService } from './pairing/pairing.service';
 import { startServer } from './startServer';
 
-async function offerBackup(backups) {
-  const { offeredBackup, offerProblem } = await backups.offer();
+async function offerBackup(offers) {
+  const { offeredBackup, offerProblem } = await offers.offer();
   if (offerProblem) {
     console.log(offerProblem);
   }
@@ -41,7 +41,7 @@ export async function runServer() {
       `Its console, for this computer only, is at ${server.consoleUrl}`,
     );
     await explainFirstPairing(server.app.get(PairingService));
-    offerBackup(server.app.get(BackupsService));
+    offerBackup(server.app.get(BackupOffersService));
   } catch (error) {
     exitWith(error);
   }

@@ -1,5 +1,6 @@
 import { Dependencies, Module } from '@nestjs/common';
 import { SourcesModule } from '../sources/sources.module';
+import { BackupOffersService } from './backupOffers.service';
 import { BackupsService } from './backups.service';
 import { FolderChoiceService } from './folderChoice.service';
 import { RestorerService } from './restorer.service';
@@ -8,12 +9,13 @@ import { TablesRepository } from './tables.repository';
 @Module({
   imports: [SourcesModule],
   providers: [
+    BackupOffersService,
     BackupsService,
     FolderChoiceService,
     RestorerService,
     TablesRepository,
   ],
-  exports: [BackupsService],
+  exports: [BackupOffersService],
 })
 @Dependencies(BackupsService)
 export class BackupModule {

@@ -14,6 +14,7 @@ import {
 import { z } from 'zod';
 import { ForConsole } from '../access/console.guard';
 import { Args } from '../http/args';
+import { BackupOffersService } from './backupOffers.service';
 import { BackupsService } from './backups.service';
 import { FolderChoiceService } from './folderChoice.service';
 import { RestorerService } from './restorer.service';
@@ -27,17 +28,23 @@ const chosenFolder = z.object({
 /** A backup holds the server's key, so no phone gets one, not even an owner's. */
 @Controller('backups')
 @ForConsole()
-@Dependencies(BackupsService, FolderChoiceService, RestorerService)
+@Dependencies(
+  BackupsService,
+  BackupOffersService,
+  FolderChoiceService,
+  RestorerService,
+)
 export class BackupsController {
-  constructor(backups, folderChoice, restorer) {
+  constructor(backups, offers, folderChoice, restorer) {
     this.backups = backups;
+    this.offers = offers;
     this.folderChoice = folderChoice;
     this.restorer = restorer;
   }
 
   @Get()
   async status() {
-    return { ...(await this.backups.status()), ...this.restorer.status() };
+    return { ...(await this.offers.status()), ...this.restorer.status() };
   }
 
   @Post()
@@ -47,7 +54,7 @@ export class BackupsController {
 
   @Get('reminders')
   reminders() {
-    return this.backups.reminders();
+    return this.offers.reminders();
   }
 
   @Get('suggestions')
@@ -65,7 +72,7 @@ export class BackupsController {
   @Get(':name')
   @Args(Param('name'), Res())
   async download(name, response) {
-    const { file } = await this.backups.find(name);
+    const { file } = await this.offers.find(name);
     response.download(name, {
       root: path.dirname(file),
       headers: { 'Cache-Control': 'no-store' },

@@ -3,22 +3,15 @@ import {
   Dependencies,
   ConflictException,
   Injectable,
-  NotFoundException,
   ServiceUnavailableException,
 } from '@nestjs/common';
 import dayjs from 'dayjs';
-import partition from 'lodash/partition';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { isDiskFull } from '../core/failures';
 import { Log } from '../core/log';
 import { BackupFolder, makeFolder } from './backupFolder';
-import {
-  backupFoldersOf,
-  isBackupFolderChosen,
-  usualBackupFolder,
-} from '../core/backupFolders';
-import { findBackups, withServerName } from './foundBackups';
+import { backupFoldersOf, usualBackupFolder } from '../core/backupFolders';
 import { TablesRepository } from './tables.repository';
 import { writeBackup } from './writeBackup';
 
@@ -29,11 +22,6 @@ function explain(error, folder) {
   return error.path?.startsWith(folder)
     ? `Can't use ${folder} (${error.code}). Check that its disk is connected and that Porchlight may write there.`
     : `The backup failed (${error.message}).`;
-}
-
-async function areOnOneDisk(folder, dataFolder) {
-  const stats = await fs.stat(folder).catch(() => null);
-  return stats?.dev === (await fs.stat(dataFolder)).dev;
 }
 
 /** Makes a backup on each day that the server runs, whichever hours those are. */
@@ -76,7 +64,7 @@ export class BackupsService {
     const hasLooked =
       this.#check?.folder === present &&
       now.isSame(this.#check.at, hasFailed ? 'hour' : 'day');
-    const folder = !hasLooked && (await this.#ownFolder());
+    const folder = !hasLooked && (await this.ownFolder());
     if (!folder) {
       return;
     }
@@ -99,76 +87,25 @@ export class BackupsService {
 
   /** For a server that has stopped. It removes no older backup, since one is about to be restored. */
   async backUpBeforeRestore() {
-    const folder = await this.#ownFolder();
+    const folder = await this.ownFolder();
     if (folder) {
       await this.#write(folder, this.clock.now());
     }
   }
 
-  /** `backups` are this server's, and `otherBackups` lie beside them. */
-  async status() {
-    const folders = await backupFoldersOf(this.config);
-    const [folder] = folders;
-    const own = await this.#ownFolder();
-    const [backups, others] = partition(
-      await findBackups(folders),
-      ({ name }) => own && name.startsWith(own.prefix),
-    );
-    return {
-      folder,
-      usualFolder: usualBackupFolder(this.config),
-      isFolderChosen: await isBackupFolderChosen(this.config),
-      isFolderFixed: Boolean(this.config.backupDir),
-      isOnDataDisk:
-        folder === usualBackupFolder(this.config) ||
-        (await areOnOneDisk(folder, this.config.dataPath())),
-      isUnderWay: this.#underWay !== null,
-      problem: await this.#problemWith(folder),
-      backups,
-      otherBackups: await Promise.all(others.map(withServerName)),
-      hasHousehold: own !== null,
-    };
+  get isUnderWay() {
+    return this.#underWay !== null;
   }
 
-  /**
-   * For a server on which nothing is set up: the newest backup that can be read,
-   * and any problem with the folder, which may hold a newer one.
-   */
-  async offer() {
-    if (await this.repository.household()) {
-      return { offeredBackup: null, offerProblem: null };
-    }
-    const { otherBackups, problem } = await this.status();
-    const readable = otherBackups.filter(backup => backup.serverName);
-    // One that is dated in the future was made by a wrong clock, maybe long ago.
-    const isPast = ({ madeAt }) => madeAt <= this.clock.now();
-    return {
-      offeredBackup: readable.find(isPast) ?? readable[0] ?? null,
-      offerProblem:
-        problem && `Your latest backups are out of reach. ${problem}`,
-    };
+  /** Where this server's backups go, or null while it has no household. */
+  async ownFolder() {
+    const household = await this.repository.household();
+    const [folder] = await backupFoldersOf(this.config);
+    return household && new BackupFolder(folder, household.id);
   }
 
-  /** For every page of the console. It leaves a household's backup disk asleep. */
-  async reminders() {
-    return {
-      ...(await this.offer()),
-      isFolderChosen: await isBackupFolderChosen(this.config),
-      waitingCount: await this.repository.countWaitingDevices(),
-    };
-  }
-
-  /** The backup of this name, whichever server's it is. */
-  async find(name) {
-    const backups = await findBackups(await backupFoldersOf(this.config));
-    const backup = backups.find(found => found.name === name);
-    if (!backup) {
-      throw new NotFoundException('That backup is no longer kept.');
-    }
-    return backup;
-  }
-
-  async #problemWith(folder) {
+  /** Why backups can't be made in a folder, or null. */
+  async problemWith(folder) {
     const error = await fs.readdir(folder).then(
       () => null,
       thrown => thrown,
@@ -182,12 +119,6 @@ export class BackupsService {
   // A folder that was chosen on the console was made then. If it is gone, so is its disk.
   #mayMake(folder) {
     return this.config.backupDir || folder === usualBackupFolder(this.config);
-  }
-
-  async #ownFolder() {
-    const household = await this.repository.household();
-    const [folder] = await backupFoldersOf(this.config);
-    return household && new BackupFolder(folder, household.id);
   }
 
   async #write(folder, madeAt, signal) {
@@ -204,7 +135,7 @@ export class BackupsService {
   }
 
   async #make() {
-    const folder = await this.#ownFolder();
+    const folder = await this.ownFolder();
     if (!folder) {
       throw new ConflictException(
         'There is nothing to back up yet. Add a folder or pair a phone first.',

@@ -9,6 +9,7 @@ import { Database } from '../core/database';
 import { Log } from '../core/log';
 import { Restarter } from '../core/restarter';
 import { SetupError } from '../core/setupError';
+import { BackupOffersService } from './backupOffers.service';
 import { BackupsService } from './backups.service';
 import { restoreInto, withUnpacked } from './restoreBackup';
 import { TablesRepository } from './tables.repository';
@@ -17,6 +18,7 @@ import { TablesRepository } from './tables.repository';
 @Injectable()
 @Dependencies(
   BackupsService,
+  BackupOffersService,
   Restarter,
   TablesRepository,
   Config,
@@ -26,8 +28,9 @@ import { TablesRepository } from './tables.repository';
 export class RestorerService {
   #isRestoring = false;
 
-  constructor(backups, restarter, repository, config, database, log) {
+  constructor(backups, offers, restarter, repository, config, database, log) {
     this.backups = backups;
+    this.offers = offers;
     this.restarter = restarter;
     this.parts = { repository, config, database, log };
   }
@@ -42,7 +45,7 @@ export class RestorerService {
 
   /** Checks a backup while the server still runs, and resolves to the way to begin. */
   async prepare(name) {
-    const { file } = await this.backups.find(name);
+    const { file } = await this.offers.find(name);
     if (this.#isRestoring) {
       throw new ConflictException('A backup is already being restored.');
     }
