@@ -6,6 +6,7 @@ import { projectPath } from '../core/projectPath';
 
 // Node resolves to the package's node/ folder; the browser's files are above it.
 const LIT_HTML = path.resolve(require.resolve('lit-html'), '../..');
+const LUCIDE = projectPath('node_modules/lucide/dist/esm');
 
 const cssOf = colors =>
   Object.entries(colors)
@@ -33,6 +34,7 @@ export function pageFiles() {
   );
   router.use('/fonts', express.static(projectPath('assets/fonts')));
   router.use('/lit-html', express.static(LIT_HTML));
+  router.use('/lucide', express.static(LUCIDE));
   router.use(express.static(projectPath('server/src/console/page')));
   return router;
 }

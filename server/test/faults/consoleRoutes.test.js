@@ -19,7 +19,7 @@ import {
   unreachedAmong,
 } from './support/tryRoutes';
 
-const PAGE_FOLDERS = ['', '/app', '/fonts', '/lit-html', '/styles'];
+const PAGE_FOLDERS = ['', '/app', '/fonts', '/lit-html', '/lucide', '/styles'];
 
 let server, site, twin, documented, routes, answers;
 

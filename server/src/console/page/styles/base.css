@@ -129,11 +129,7 @@ h2 {
   flex: none;
   width: 20px;
   height: 20px;
-  fill: none;
-  stroke: currentcolor;
   stroke-width: 1.8;
-  stroke-linecap: round;
-  stroke-linejoin: round;
 }
 
 @keyframes arrive {
