@@ -9,13 +9,14 @@ import { editsOfFolders } from './folderEdits';
 // four describe it: a catalogue, the file's name and tags, an import, and the NFO
 // file. Three are the owner's corrections: its folders', its parent's, and its own.
 
-/** What an item's stored `origins` say together, before any correction. */
-export const describedDetails = ({ origins }) => ({
-  ...origins.catalogue,
-  ...origins.file,
-  ...origins.import,
-  ...origins.nfo,
-});
+const describingOrigins = ({ origins }) =>
+  [origins.catalogue, origins.file, origins.import, origins.nfo].filter(
+    Boolean,
+  );
+
+/** What the four describing origins say together. */
+export const describedDetails = item =>
+  Object.assign({}, ...describingOrigins(item));
 
 const correctionsOf = (item, description) => ({
   ...folderCorrections(item, description),
@@ -62,7 +63,7 @@ function episodeDescription(episode, series) {
   const { title: seriesTitle, year, genres = [], moods } = series;
   const hasMoodsOfSeries = moods || moodsOf(genres).length > 0;
   return statedDetails(
-    strictestRating([series, own, ...Object.values(episode.origins)]),
+    strictestRating([series, ...describingOrigins(episode).reverse()]),
     { seriesTitle, genres, moods },
     hasMoodsOfSeries ? omit(own, 'moods') : own,
     { year },

@@ -137,6 +137,14 @@ describe('a parent', () => {
     );
   });
 
+  it("leaves an episode its tags' rating where its NFO file's is unknown", () => {
+    const unknown = from.nfo({ ageRating: 'Odd' });
+    assert.equal(
+      lay(childOf('episode', {}), from.file(R), unknown).ageRating,
+      'R',
+    );
+  });
+
   it('gives an extra its rating and nothing else', () => {
     const { ageRating, genres } = lay(
       childOf('extra', { ...R, genres: ['Horror'] }),
