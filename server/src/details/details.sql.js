@@ -52,13 +52,11 @@ export const findItems = async (db, condition) =>
 
 async function* findInBatches(db, condition) {
   await db.run(sql`declare revised cursor for ${itemsWhere(condition)}`);
-  const nextBatch = () => db.many(sql`fetch 500 from revised`);
-  for (
-    let rows = await nextBatch();
-    rows.length > 0;
-    rows = await nextBatch()
-  ) {
+  const nextBatch = sql`fetch 500 from revised`;
+  let rows = await db.many(nextBatch);
+  while (rows.length > 0) {
     yield withSurroundings(db, rows);
+    rows = await db.many(nextBatch);
   }
   await db.run(sql`close revised`);
 }
@@ -74,7 +72,8 @@ function saveRevised(db, items) {
       and (${columnsOf(REVISED, 'i.')}) is distinct from ${values}`);
 }
 
-const passedDown = ({ origins, edits }) => ({ origins, edits });
+const affectsChildren = (before, after) =>
+  !isEqual([before.origins, before.edits], [after.origins, after.edits]);
 
 /**
  * Gives each item that meets the condition the `origins`, `edits` or `carriedEdits`
@@ -87,8 +86,8 @@ export async function reviseItems(db, condition, changesOf) {
   for await (const items of findInBatches(db, condition)) {
     const revised = items.map(item => ({ ...item, ...changesOf(item) }));
     await saveRevised(db, revised);
-    const changed = revised.filter(
-      (item, n) => !isEqual(passedDown(item), passedDown(items[n])),
+    const changed = revised.filter((item, n) =>
+      affectsChildren(items[n], item),
     );
     changedIds.push(...changed.map(item => item.id));
     itemCount += items.length;

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { isLaxer, RATING, strictestRating } from '../reading/ageRatings';
@@ -10,16 +11,14 @@ import { editsOfFolders } from './folderEdits';
 // file. Three are the owner's corrections: its folders', its parent's, and its own.
 
 const describingOrigins = ({ origins }) =>
-  [origins.catalogue, origins.file, origins.import, origins.nfo].filter(
-    Boolean,
-  );
+  compact([origins.catalogue, origins.file, origins.import, origins.nfo]);
 
 /** What the four describing origins say together. */
 export const describedDetails = item =>
   Object.assign({}, ...describingOrigins(item));
 
-const correctionsOf = (item, description) => ({
-  ...folderCorrections(item, description),
+const correctionsOf = (item, uncorrected) => ({
+  ...folderCorrections(item, uncorrected),
   ...parentCorrections(item),
   ...item.edits,
 });
@@ -30,9 +29,9 @@ const correctionsOf = (item, description) => ({
  * that it lies in, outermost first, and its `parent`, if it has one.
  */
 export function layDetails(item) {
-  const description = descriptionOf(item);
-  const corrections = correctionsOf(item, description);
-  const { fallbackTitle, ...details } = { ...description, ...corrections };
+  const uncorrected = uncorrectedDetails(item);
+  const corrections = correctionsOf(item, uncorrected);
+  const { fallbackTitle, ...details } = { ...uncorrected, ...corrections };
   // A feed's categories and a playlist's groups are too loose to suggest a mood.
   const { genres = [] } = item.subscriptionId ? corrections : details;
   return {
@@ -44,38 +43,41 @@ export function layDetails(item) {
 }
 
 export const hasCorrectedRating = item =>
-  'minAge' in correctionsOf(item, descriptionOf(item));
+  'minAge' in correctionsOf(item, uncorrectedDetails(item));
 
-/** An episode is described by its series too, and an extra is rated like its owner. */
-function descriptionOf(item) {
+/**
+ * An episode takes the strictest rating that its series or any of its own origins
+ * gives it. An extra is rated like its film or series.
+ */
+function uncorrectedDetails(item) {
+  const own = describedDetails(item);
   if (item.parent && item.kind === 'episode') {
-    return episodeDescription(item, describedDetails(item.parent));
+    const series = describedDetails(item.parent);
+    const ratings = [series, ...describingOrigins(item).reverse()];
+    return {
+      ...withSeriesDetails(own, series),
+      ...statedDetails(strictestRating(ratings)),
+    };
   }
-  const owner = item.kind === 'extra' && item.parent;
-  return {
-    ...describedDetails(item),
-    ...(owner && pick(describedDetails(owner), RATING)),
-  };
+  if (item.parent && item.kind === 'extra') {
+    return { ...own, ...pick(describedDetails(item.parent), RATING) };
+  }
+  return own;
 }
 
-function episodeDescription(episode, series) {
-  const own = describedDetails(episode);
-  const { title: seriesTitle, year, genres = [], moods } = series;
-  const hasMoodsOfSeries = moods || moodsOf(genres).length > 0;
-  return statedDetails(
-    strictestRating([series, ...describingOrigins(episode).reverse()]),
-    { seriesTitle, genres, moods },
-    hasMoodsOfSeries ? omit(own, 'moods') : own,
-    { year },
-  );
+/** A series' title, genres and moods win over an episode's. Its year only fills a gap. */
+function withSeriesDetails(episode, { title, year, genres = [], moods }) {
+  const hasSeriesMoods = moods || moodsOf(genres).length > 0;
+  const own = hasSeriesMoods ? omit(episode, 'moods') : episode;
+  return statedDetails({ seriesTitle: title, genres, moods }, own, { year });
 }
 
 /** A film that has left a children's folder gets its stricter rating back. */
-function folderCorrections({ folders = [], carriedEdits = {} }, description) {
+function folderCorrections({ folders = [], carriedEdits = {} }, uncorrected) {
   const edits = editsOfFolders(folders);
   const carriesLaxerRating =
     'minAge' in carriedEdits &&
-    isLaxer(carriedEdits, { ...description, ...edits });
+    isLaxer(carriedEdits, { ...uncorrected, ...edits });
   return {
     ...edits,
     ...(carriesLaxerRating ? omit(carriedEdits, RATING) : carriedEdits),

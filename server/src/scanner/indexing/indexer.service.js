@@ -26,7 +26,7 @@ const problemRow = ({ file, problem, retry }) => ({
   fingerprint: retry === 'whenChanged' ? file.fingerprint : null,
 });
 
-/** The versions of the known files that these rows give another revision. */
+/** The versions whose files are about to be saved with a new revision. */
 function rewrittenVersionIds(knownFiles, rows) {
   const rowAt = new Map(rows.map(row => [row.path, row]));
   return knownFiles.flatMap(({ path, revision, versionId }) => {
@@ -111,7 +111,7 @@ export class IndexerService {
       this.#fileRow(reading, versions[n]),
     );
     // Enriching may be hours away, and until then old markers would skip wrongly.
-    const recut = versions
+    const outdatedIds = versions
       .filter((version, n) => version.hasNewContent && !placed[n].item.isNew)
       .map(version => version.id)
       .concat(rewrittenVersionIds(knownFiles, rows));
@@ -123,7 +123,7 @@ export class IndexerService {
       .map(({ reading }) => reading.earlier.id);
 
     await writer.saveVersions([...new Set(versions)]);
-    await ifAny(recut, ids => writer.forgetMarkers(ids));
+    await ifAny(outdatedIds, ids => writer.forgetMarkers(ids));
     await ifAny(movedFrom, ids => writer.removeFiles(ids));
     await writer.saveFiles(rows);
   }

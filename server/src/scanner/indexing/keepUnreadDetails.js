@@ -10,12 +10,12 @@ import { keyOf } from './chooseItems';
 import { withGuessedArtist, withoutGuess } from './guessedArtist';
 import { combine } from './mergeDetails';
 
-// `known` is an item's row, and `told` is what a partial reading says of that item.
+// `known` is an item's row, and `fresh` is what a partial reading says of that item.
 
 const isUnread = nfo => nfo.minAge === AGE_UNTIL_READ;
 
-function nfoOf(known, told, { isSameNfo, isKnownFirst }) {
-  const [before, now] = [known.origins.nfo, told.origins.nfo];
+function nfoOf(known, fresh, { isSameNfo, isKnownFirst }) {
+  const [before, now] = [known.origins.nfo, fresh.origins.nfo];
   if (isUnread(now)) {
     // An NFO file that may have changed since it was read may be stricter by now.
     const minAge = isSameNfo ? before.minAge : AGE_UNTIL_READ;
@@ -29,38 +29,39 @@ function nfoOf(known, told, { isSameNfo, isKnownFirst }) {
   if (!isEmpty(now) || isUnread(before)) {
     return now;
   }
-  // No NFO file said anything this time. The old details stay, unless a new name has others.
-  return isKnownFirst ? before : omit(before, Object.keys(told.origins.file));
+  // No NFO file said anything this time, so the earlier details stay, except for
+  // those that a new name states.
+  return isKnownFirst ? before : omit(before, Object.keys(fresh.origins.file));
 }
 
 /** The pictures that came out of media files stay, and follow this file's move. */
-function artworkOf(known, told, { file, earlier }) {
+function artworkOf(known, fresh, { file, earlier }) {
   const inner = pickBy(known.artwork, ({ from }) => from !== 'file');
   const follow = picture =>
     picture.path === earlier?.path ? { ...picture, path: file.path } : picture;
-  return { ...mapValues(inner, follow), ...told.artwork };
+  return { ...mapValues(inner, follow), ...fresh.artwork };
 }
 
-function keep(known, told, reading, { isKnownFirst = false } = {}) {
+function keep(known, fresh, reading, { isKnownFirst = false } = {}) {
   const { fingerprint, lastSeen } = reading.file;
   // A change to a series' NFO file would have had all of its episodes read again.
   const isSameNfo =
     lastSeen?.fingerprint === fingerprint ||
     (known.kind === 'series' && known.isHeld);
-  const kept = combine(withoutGuess(known), told, { isKnownFirst });
-  const nfo = nfoOf(known, told, { isSameNfo, isKnownFirst });
+  const kept = combine(withoutGuess(known), fresh, { isKnownFirst });
+  const nfo = nfoOf(known, fresh, { isSameNfo, isKnownFirst });
   return {
     ...kept,
-    ...pick(told, ['kind', 'folder']),
+    ...pick(fresh, ['kind', 'folder']),
     origins: { ...kept.origins, nfo },
-    artwork: artworkOf(known, told, reading),
+    artwork: artworkOf(known, fresh, reading),
   };
 }
 
 /** A track's tags say which track it is, on which album and by whom. */
 function keepTrack(reading, item, parent) {
-  const asKnown = (known, told) => ({
-    ...keep(known, told, reading, { isKnownFirst: true }),
+  const asKnown = (known, fresh) => ({
+    ...keep(known, fresh, reading, { isKnownFirst: true }),
     matchKey: known.matchKey,
   });
   const album = parent && asKnown(parent, reading.parent ?? parent);
@@ -74,14 +75,14 @@ function keepTrack(reading, item, parent) {
 
 /** A name overrules the header that was read before only once it has changed. */
 function keepItem(reading, known, { wasRead }) {
-  const { item: told, file } = reading;
-  const isKnownFirst = wasRead && known.matchKey === told.matchKey;
-  const item = keep(known, told, reading, { isKnownFirst });
+  const { item: fresh, file } = reading;
+  const isKnownFirst = wasRead && known.matchKey === fresh.matchKey;
+  const item = keep(known, fresh, reading, { isKnownFirst });
   // A date comes from the NFO file where there is one, and else from the header.
   const isDateUnread = file.sidecars.nfos?.length
-    ? isUnread(told.origins.nfo)
+    ? isUnread(fresh.origins.nfo)
     : wasRead;
-  const dated = isDateUnread ? known : told;
+  const dated = isDateUnread ? known : fresh;
   if (dated.takenAt) {
     item.takenAt = dated.takenAt;
     Object.assign(item.origins.file, pick(dated.origins.file, 'year'));
@@ -101,7 +102,7 @@ function keepOthers(reading, item, parent, { wasRead }) {
 
 function complete(reading, item, { named, former }) {
   const { lastSeen } = reading.file;
-  // A series that none of its episodes holds any more has only been renamed.
+  // A series that no episode stays behind in has only been renamed.
   const parent = named ?? (former?.isHeld ? null : former);
   const wasRead = Boolean(
     item && lastSeen && (lastSeen.durationSec ?? item.width),
@@ -120,8 +121,8 @@ function complete(reading, item, { named, former }) {
 }
 
 /**
- * A reading `isPartial` where its file or a sidecar could not be opened. This fills
- * in what they said when they last could be.
+ * A reading is partial where its file or a sidecar could not be opened. This fills
+ * in what they said when they were last read.
  */
 export function keepUnreadDetails(readings, knownItems) {
   const byId = keyBy(knownItems, 'id');

@@ -6,16 +6,16 @@ const isFilled = value =>
   Array.isArray(value) ? value.length > 0 : (value ?? false) !== false;
 
 /**
- * Every fact and detail of `told`, which is what a reading says of an item, from
- * the account that comes first, unless it is blank there.
+ * `known` is an item's row, and `fresh` is what a reading says of that item. Each fact
+ * and detail is taken from the one that comes first, unless it is blank there.
  */
-export function combine(known, told, { isKnownFirst }) {
-  const [first, second] = isKnownFirst ? [known, told] : [told, known];
+export function combine(known, fresh, { isKnownFirst }) {
+  const [first, second] = isKnownFirst ? [known, fresh] : [fresh, known];
   return {
-    ...mapValues(told, (_, fact) =>
+    ...mapValues(fresh, (_, fact) =>
       isFilled(first[fact]) ? first[fact] : second[fact],
     ),
-    matchKey: told.matchKey,
+    matchKey: fresh.matchKey,
     origins: {
       file: { ...second.origins.file, ...first.origins.file },
       nfo: { ...second.origins.nfo, ...first.origins.nfo },
@@ -30,11 +30,11 @@ const isBetter = (picture, than) =>
   picture.path === than.path ||
   (picture.rank === than.rank && picture.from === 'file');
 
-function mergeArtwork(known, told, ownPaths) {
+function mergeArtwork(known, fresh, ownPaths) {
   const artwork = Object.fromEntries(
     Object.entries(known).filter(([, kept]) => !ownPaths.includes(kept?.path)),
   );
-  for (const [role, picture] of Object.entries(told)) {
+  for (const [role, picture] of Object.entries(fresh)) {
     if (picture && isBetter(picture, artwork[role])) {
       artwork[role] = picture;
     }
@@ -44,17 +44,17 @@ function mergeArtwork(known, told, ownPaths) {
 
 /**
  * Adds what one file tells of an item to what is known from its other files. A
- * blank erases nothing, a file with no description overrules none that has one, and
- * a known year stays out of the title. `ownPaths` are where that file is and was:
- * pictures taken from it before are out of date.
+ * blank erases nothing, and what is known wins if only it has a description.
+ * `ownPaths` are where that file is and was: pictures taken from it are out of date.
  */
-export function mergeDetails(known, told, ownPaths) {
+export function mergeDetails(known, fresh, ownPaths) {
   const { title, year, description } = detailsInFiles(known);
-  const isKnownFirst = description && !detailsInFiles(told).description;
-  const merged = combine(known, told, { isKnownFirst });
-  if (told.origins.file.title === `${title} ${year}`) {
+  const isKnownFirst = description && !detailsInFiles(fresh).description;
+  const merged = combine(known, fresh, { isKnownFirst });
+  // One folder may be called "Tides (2011)" and another "Tides 2011".
+  if (fresh.origins.file.title === `${title} ${year}`) {
     merged.origins.file.title = title;
   }
-  merged.artwork = mergeArtwork(known.artwork, told.artwork, ownPaths);
+  merged.artwork = mergeArtwork(known.artwork, fresh.artwork, ownPaths);
   return merged;
 }

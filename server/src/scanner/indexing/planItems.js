@@ -12,16 +12,19 @@ const blankRowOf = item => ({
   isArtistGuessed: false,
 });
 
-/** The rows to write, as the files of one batch describe them in turn. */
+/**
+ * The rows to write, as the files of one batch describe them in turn. An item that
+ * other files still hold keeps what they said, and any other is described afresh.
+ */
 class Drafts {
   #byId = new Map();
 
-  describe(item, told, { file, earlier }) {
+  describe(item, fresh, { file, earlier }) {
     const draft = this.#byId.get(item.id);
     const known = draft ?? (item.isHeld && withoutGuess(item));
     const details = known
-      ? mergeDetails(known, told, [file.path, earlier?.path])
-      : told;
+      ? mergeDetails(known, fresh, [file.path, earlier?.path])
+      : fresh;
     const row = Object.assign(draft ?? blankRowOf(item), details);
     this.#byId.set(item.id, row);
     return row;

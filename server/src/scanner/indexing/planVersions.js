@@ -17,14 +17,14 @@ function versionsInUse(otherFiles) {
   return byItem;
 }
 
-function chooseVersion(versions, itemId, { version: told, earlier }) {
+function chooseVersion(versions, itemId, { version: fresh, earlier }) {
   const lacksThisPart = [...versions.values()].find(
-    ({ key, parts }) => key === told.key && !parts.has(told.partNo),
+    ({ key, parts }) => key === fresh.key && !parts.has(fresh.partNo),
   );
   const isOwnFree =
     earlier?.itemId === itemId && !versions.has(earlier.versionId);
   const id = isOwnFree ? earlier.versionId : randomUUID();
-  return lacksThisPart ?? { id, itemId, key: told.key, parts: new Map() };
+  return lacksThisPart ?? { id, itemId, key: fresh.key, parts: new Map() };
 }
 
 /**

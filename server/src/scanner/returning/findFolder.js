@@ -10,8 +10,8 @@ export const isUnder = (top, place) =>
 export const fullPathOf = ({ root }, place) =>
   place ? `${root}/${place}` : root;
 
-/** Climbs from a file's old and new place together, up to the folder's depth. */
-function stepsGoingBy(folder, { old, arrival }) {
+/** A file that went from "a/b/c" to "x/c" shows that the folder "a/b" is now "x". */
+function newStepsOf(folder, { old, arrival }) {
   const depth = stepsOf(folder).length;
   const before = stepsOf(folderOf(old.path));
   const after = stepsOf(folderOf(arrival.path));
@@ -32,7 +32,7 @@ const sharedSteps = (some, others) =>
 export function findFolder(folder, pairs, { removed, source }) {
   if (pairs.length > 0) {
     return pairs
-      .map(pair => stepsGoingBy(folder, pair))
+      .map(pair => newStepsOf(folder, pair))
       .reduce(sharedSteps)
       .join('/');
   }

@@ -9,9 +9,10 @@ import { findFolder, fullPathOf, isUnder } from './findFolder';
 // pairs are the files that went from the source `removed` to `source`.
 
 /**
- * Where a folder went: `{ place, isEmptied, isMixed }`, or null where it did not
- * return or most of what is there never was in it. `isMixed` says that it holds
- * other files too, and that neither its name nor its place shows it to be the same.
+ * Finds the `place` that a folder has in the new source. Resolves to null where it has
+ * none, or where most of the files there are new to it. `isEmptied` says that all of
+ * its files have returned. `isMixed` says that the place holds other files too, and
+ * has neither the folder's name nor its path on the disk.
  */
 async function follow(folder, move) {
   const { rows, removed, source } = move;
@@ -38,7 +39,7 @@ async function follow(folder, move) {
 
 /**
  * A rating that a child may watch never spreads to files that it was not given
- * for. Resolves to the old folders that have no more use for their corrections.
+ * for. Resolves to the old folders whose files have all returned.
  */
 export async function followCorrections(move) {
   const { rows, removed, source } = move;

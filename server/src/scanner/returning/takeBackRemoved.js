@@ -78,7 +78,8 @@ async function returnItems(items, source, pairs, startedAt) {
 
 /**
  * Gives the items of removed sources the files that this source has newly found,
- * where they are the same files. What names their folders and sources follows.
+ * where they are the same files. Folder corrections, channels and the profiles' choices
+ * of sources follow them.
  */
 export function takeBackRemoved({ source: scanned, startedAt, returns }) {
   const isFirstScan = !scanned.scannedAt;
