@@ -1,10 +1,10 @@
 import { waitFor } from './waitFor';
 
-const waitForScan = (owner, isDone) =>
+const waitForScan = (owner, isDone, options) =>
   waitFor(async () => {
     const { body } = await owner.get('/scan').expect(200);
     return isDone(body.state);
-  });
+  }, options);
 
 /** Resolves once every item is listed and can be played. */
 export const untilIndexed = owner =>
@@ -12,7 +12,7 @@ export const untilIndexed = owner =>
 
 /** Resolves once the background work on the files is done too. */
 export const untilEnriched = owner =>
-  waitForScan(owner, state => state === 'idle');
+  waitForScan(owner, state => state === 'idle', { everyMs: 200 });
 
 export async function addSource(owner, type, path) {
   const { body } = await owner.post('/sources', { type, path }).expect(201);

@@ -40,10 +40,13 @@ export async function addFilms(server) {
         headers: owner.headers,
       }),
     untilLongIsPrepared: () =>
-      waitFor(async () => {
-        const { status, body } = await askForLong();
-        assert.equal(status, 200, body.message);
-        return body.state === 'ready' && body;
-      }),
+      waitFor(
+        async () => {
+          const { status, body } = await askForLong();
+          assert.equal(status, 200, body.message);
+          return body.state === 'ready' && body;
+        },
+        { everyMs: 500 },
+      ),
   };
 }
