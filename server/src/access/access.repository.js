@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { currentIdOf } from './currentIds.sql';
 import { allowedFor } from './visibility';
 
@@ -25,12 +25,7 @@ const selectViewer = (isDevice, isProfile, isAllowed = IS_WITHIN_TIE) => sql`
   where ${isDevice}`;
 
 @Injectable()
-@Dependencies(Database)
-export class AccessRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class AccessRepository extends Repository {
   /** The profile counts only where it is the one that is open on the device. */
   viewerByToken(tokenHash, profileId) {
     return this.db.one(

@@ -1,18 +1,13 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 const PICTURED = sql`
   i.id, i.kind, i.source_id, i.subscription_id, i.people, i.thumbhash_of,
   i.artwork || i.chosen_artwork as artwork`;
 
 @Injectable()
-@Dependencies(Database)
-export class ArtworkRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ArtworkRepository extends Repository {
   find(itemId) {
     return this.db.one(
       sql`select ${PICTURED} from items i where i.id = ${itemId}`,

@@ -1,10 +1,10 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import pg from 'pg';
 import { from as copyFrom, to as copyTo } from 'pg-copy-streams';
 import sql, { raw } from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { MIGRATIONS_TABLE } from '../core/migrate';
 
 const quoted = name => raw(pg.escapeIdentifier(name));
@@ -14,12 +14,7 @@ const copyTarget = ({ name, columns }) =>
 
 /** The database as whole tables, which are found in its catalog. */
 @Injectable()
-@Dependencies(Database)
-export class TablesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class TablesRepository extends Repository {
   /** `[{ name, isUnlogged, columns }]`, without the columns that PostgreSQL works out itself. */
   list() {
     return this.db.many(sql`

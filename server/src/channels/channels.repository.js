@@ -1,21 +1,16 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { CHANNEL_KINDS } from '../../../contract/channels';
 import { currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { matching } from './rules.sql';
 
 const COLUMNS = sql`id, number, name, rules, play_order as "order", schedule_epoch`;
 
 /** Methods that take `queries` are for use inside `transaction`. */
 @Injectable()
-@Dependencies(Database)
-export class ChannelsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ChannelsRepository extends Repository {
   transaction(work) {
     return this.db.transaction(work);
   }

@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { FILM_AND_TV_VIDEOS, FILM_AND_TV_WORKS } from '../../../contract/kinds';
 import { allowedFor, visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { labelsOf } from '../items/labels.sql';
 import { CHOICES } from './choices.sql';
 import { playableFor } from './rules.sql';
@@ -10,12 +10,7 @@ import { playableFor } from './rules.sql';
 const MAX_CHOICES = 50;
 
 @Injectable()
-@Dependencies(Database)
-export class EditorRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class EditorRepository extends Repository {
   async choices(viewer, { rule, q }) {
     const rows = await this.db.many(
       CHOICES[rule](viewer, { q, limit: MAX_CHOICES + 1 }),

@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { allowedFor } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { matching, SCHEDULABLE } from './rules.sql';
 
 // Specials come after the last season. A subscription's items go by their dates.
@@ -16,12 +16,7 @@ const IS_OFFLINE = sql`exists (
   select from sources s where s.id = i.source_id and s.state = 'offline')`;
 
 @Injectable()
-@Dependencies(Database)
-export class SchedulesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SchedulesRepository extends Repository {
   pool({ rules, order }, { skipsOffline = false } = {}) {
     return this.db.many(sql`
       select i.id, i.kind, i.parent_id, round(i.duration_sec * 1000) as length_ms

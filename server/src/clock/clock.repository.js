@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { raw } from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 /** The columns that say when something happened, by table. */
 const DATES = {
@@ -16,12 +16,7 @@ const DATES = {
 };
 
 @Injectable()
-@Dependencies(Database)
-export class ClockRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ClockRepository extends Repository {
   /** The last span that began by `now`, or null. */
   lastSpanBy(now) {
     return this.db.one(sql`

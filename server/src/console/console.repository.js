@@ -1,15 +1,10 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class ConsoleRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ConsoleRepository extends Repository {
   newest(viewer, { kinds, limit }) {
     return this.db.many(sql`
       select i.id from items i

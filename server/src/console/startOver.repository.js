@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class StartOverRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class StartOverRepository extends Repository {
   forgetFirstArrival() {
     return this.db.run(sql`
       update server_settings set first_arrival_name = null, first_arrival_at = null`);

@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class DerivedRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class DerivedRepository extends Repository {
   /** Those of the names that are no version's id. */
   async withoutVersion(names) {
     const rows = await this.db.many(sql`

@@ -1,16 +1,11 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { currentIdOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class DownloadsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class DownloadsRepository extends Repository {
   /** Only the profile's own limits count: a source that is hidden from everyone may return. */
   async forbiddenAmong({ profile }, itemIds) {
     const viewer = { profile, hiddenSourceIds: [] };

@@ -1,17 +1,12 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import omit from 'lodash/omit';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { lockAllDetails, reviseItems } from '../details/details.sql';
 import { afterFolderEdit } from './afterFolderEdit';
 
 @Injectable()
-@Dependencies(Database)
-export class EditsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class EditsRepository extends Repository {
   item(id) {
     return this.db.one(sql`
       select i.carried_edits || i.edits as edits, i.origins, i.folder, i.source_id,

@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import {
   isInUse,
   isOnlineOnly,
@@ -17,12 +17,7 @@ const waitsFor = stepNames => sql`
       and ${isInUse} and not ${waitsToBeOpened})`;
 
 @Injectable()
-@Dependencies(Database)
-export class EnrichRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class EnrichRepository extends Repository {
   /** The files after the file `after` that wait for the step, by folder. */
   nextBatch(stepName, after, limit) {
     const isLater = after

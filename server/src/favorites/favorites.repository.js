@@ -1,9 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { LISTED_KINDS } from '../../../contract/kinds';
 import { currentIdOf } from '../access/currentIds.sql';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 const favoritesOf = (viewer, kind) => sql`
   favorites f join items i on i.id = f.item_id
@@ -11,12 +11,7 @@ const favoritesOf = (viewer, kind) => sql`
     ${kind ? sql`and i.kind = ${kind}` : empty}`;
 
 @Injectable()
-@Dependencies(Database)
-export class FavoritesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class FavoritesRepository extends Repository {
   /** `[{ id, place }]`, newest first. */
   page(viewer, { kind, after, limit }) {
     return this.db.many(sql`

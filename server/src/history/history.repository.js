@@ -1,15 +1,10 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class HistoryRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class HistoryRepository extends Repository {
   page(viewer, { after, limit }) {
     return this.db.many(sql`
       select h.id, h.item_id, h.played_at,

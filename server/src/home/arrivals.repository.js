@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { IS_MOVING_HALF } from '../photos/photos.sql';
 
 const SINGLE_KINDS = kindsWhere(kind => kind.arrives === 'alone');
@@ -24,12 +24,7 @@ const newestOfEach = (viewer, kinds, limit, condition = sql`true`) => sql`
 
 /** What came into the library last. Each row has `{ id, kind, addedAt, count }`. */
 @Injectable()
-@Dependencies(Database)
-export class ArrivalsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ArrivalsRepository extends Repository {
   singles(viewer, limit) {
     const standsAlone = sql`not ${IS_MOVING_HALF}`;
     return this.db.many(sql`

@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { TIMELINE_KINDS, WORK_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { worksPlayedSince } from '../items/items.sql';
 import { sampleOf } from '../items/sample.sql';
 import { IS_MOVING_HALF } from '../photos/photos.sql';
@@ -10,12 +10,7 @@ import { IS_MOVING_HALF } from '../photos/photos.sql';
 const MEMORIES_PER_YEAR = 2;
 
 @Injectable()
-@Dependencies(Database)
-export class RediscoverRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class RediscoverRepository extends Repository {
   /** Photos and home videos from this day in earlier years: `[{ id, year }]`. */
   onThisDay(viewer, { year, month, day }, limit) {
     return this.db.many(sql`

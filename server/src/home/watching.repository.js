@@ -1,9 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../contract/kinds';
 import { BEGUN_AFTER_SEC } from '../../../contract/progressRules';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import {
   followsEpisode,
   IS_BEGUN,
@@ -22,12 +22,7 @@ const IS_UNDER_WAY = sql`(not p.finished and p.position_sec > ${BEGUN_AFTER_SEC}
 
 /** The rows of Home that follow what a profile is in the middle of. */
 @Injectable()
-@Dependencies(Database)
-export class WatchingRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class WatchingRepository extends Repository {
   underWay(viewer, limit) {
     return this.db.many(sql`
       select i.id from progress p join items i on i.id = p.item_id

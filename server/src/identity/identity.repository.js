@@ -1,15 +1,10 @@
 import os from 'node:os';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class IdentityRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class IdentityRepository extends Repository {
   /** A new server is named after its computer. */
   onModuleInit() {
     const [name] = os.hostname().split('.');

@@ -1,18 +1,13 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 const toBytes = hashes => Buffer.from(hashes.buffer);
 
 const toHashes = bytes => new Int32Array(new Uint8Array(bytes).buffer);
 
 @Injectable()
-@Dependencies(Database)
-export class IntrosRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class IntrosRepository extends Repository {
   /** The soundprints of the nearest other episodes in a version's season. */
   async neighboursOf(versionId, limit) {
     const rows = await this.db.many(sql`

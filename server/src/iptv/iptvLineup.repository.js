@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 // `feed_entry` holds the provider's password, so only the number is taken from it.
 const NUMBER = sql`coalesce(i.feed_entry->>'number', i.track_no::text)`;
@@ -30,12 +30,7 @@ const countIn = (viewer, filters) =>
 
 /** IPTV channels, as `{ id, name, number }`. */
 @Injectable()
-@Dependencies(Database)
-export class IptvLineupRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class IptvLineupRepository extends Repository {
   page(viewer, filters, { offset, limit }) {
     return this.db.many(sql`
       select ${CHANNEL}, (${countIn(viewer, filters)}) as total

@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { allChildrenWatchedBy } from './items.sql';
 
 // Making a Date for each item, only to write it out again, slows a long list.
@@ -10,12 +10,7 @@ const ADDED_AT_AS_JSON = sql`
   to_char(i.added_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 @Injectable()
-@Dependencies(Database)
-export class SummariesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SummariesRepository extends Repository {
   byIds(viewer, ids) {
     const profileId = viewer.profile.id;
     return this.db.many(sql`

@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class JobsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class JobsRepository extends Repository {
   add(name, payload, { jobKey, queueName, priority, runAt, maxAttempts }) {
     return this.db.run(sql`
       select graphile_worker.add_job(

@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class LocationsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class LocationsRepository extends Repository {
   find(sourceId) {
     return this.db.one(
       sql`

@@ -1,15 +1,10 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { isOnlineOnly, isHosted } from '../access/sources.sql';
 
 @Injectable()
-@Dependencies(Database)
-export class MediaRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class MediaRepository extends Repository {
   async kindOf(itemId) {
     const item = await this.db.one(sql`
       select kind from items where id = ${itemId}`);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { MAX_SELECTION_LENGTH } from '../../../contract/music';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { playingOrder } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
 import { sampleOf } from '../items/sample.sql';
@@ -22,12 +22,7 @@ function isTrackOf(viewer, { artistId, genre, mood } = {}) {
 }
 
 @Injectable()
-@Dependencies(Database)
-export class MusicRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class MusicRepository extends Repository {
   /** Tracks on a drive that is away would only be skipped, so none is drawn. */
   shuffle(viewer, filter) {
     const condition = sql`${isTrackOf(viewer, filter)}

@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { raw } from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 /** The `tied_profile_ids` of the row named `alias`, without profiles that were deleted. */
 export function livingTies(alias) {
@@ -10,12 +10,7 @@ export function livingTies(alias) {
 }
 
 @Injectable()
-@Dependencies(Database)
-export class DevicesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class DevicesRepository extends Repository {
   list() {
     return this.db.many(sql`
       select d.id, d.name, d.created_at, d.last_seen_at, d.is_waiting,

@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { livingTies } from './devices.repository';
 
 const selectInvitations = condition => sql`
@@ -13,12 +13,7 @@ const selectInvitations = condition => sql`
   order by c.expires_at desc`;
 
 @Injectable()
-@Dependencies(Database)
-export class InvitationsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class InvitationsRepository extends Repository {
   find(id) {
     return this.db.one(selectInvitations(sql`c.id = ${id}`));
   }

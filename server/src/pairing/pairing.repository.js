@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class PairingRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class PairingRepository extends Repository {
   /** `firstArrival` is a first phone that the console has not vouched for, or null. */
   async firstPairing() {
     const { hasEverPaired, ...arrival } = await this.db.one(sql`

@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { inAlbum, orderOf, shotsOf } from './photos.sql';
 
 const selected = (viewer, album) =>
@@ -11,12 +11,7 @@ const selected = (viewer, album) =>
  * as text, since pg would read a date in the server's zone.
  */
 @Injectable()
-@Dependencies(Database)
-export class PhotosRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class PhotosRepository extends Repository {
   /** `[{ id, place }]`, starting `after` a place or `from` a month or a day. */
   page(viewer, album, { after, from, offset = 0, limit }) {
     const { columns, place, order, isAfter, isFrom } = orderOf(album);

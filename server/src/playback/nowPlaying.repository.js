@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class NowPlayingRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class NowPlayingRepository extends Repository {
   /** Null once the device, the profile or the item is gone. */
   namesOf({ deviceId, profileId, itemId }) {
     return this.db.one(sql`

@@ -1,9 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { PLAYLIST_KINDS } from '../../../contract/playlists';
 import { currentIdOf, currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor, visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;
@@ -61,12 +61,7 @@ function hasItem(viewer, itemId) {
 
 /** Entries leave as JSON, since pg reads its own array syntax many times slower. */
 @Injectable()
-@Dependencies(Database)
-export class PlaylistsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class PlaylistsRepository extends Repository {
   page(viewer, { itemId, after, limit }) {
     return this.db.many(sql`
       select p.id, p.name, p.updated_at, seen.item_count,

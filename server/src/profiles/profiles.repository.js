@@ -1,15 +1,10 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { handOverImportedMarks } from '../items/importedMarks.sql';
 
 @Injectable()
-@Dependencies(Database)
-export class ProfilesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ProfilesRepository extends Repository {
   list() {
     return this.db.many(sql`select * from profiles order by created_at`);
   }

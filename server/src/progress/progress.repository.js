@@ -1,21 +1,16 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import partition from 'lodash/partition';
 import sql from 'sql-template-tag';
 import { aboutKind } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 
 const COLUMNS = sql`position_sec, finished, watched_at, unwatched_at, dismissed,
   set_aside_sec, last_mark, updated_at`;
 
 @Injectable()
-@Dependencies(Database)
-export class ProgressRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ProgressRepository extends Repository {
   find(profileId, itemId) {
     return this.db.one(sql`
       select profile_id, item_id, position_sec, finished, updated_at,

@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { WORK_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { worksPlayedSince } from '../items/items.sql';
 import { sampleOf } from '../items/sample.sql';
 import { itemsMatching } from '../search/search.sql';
@@ -18,12 +18,7 @@ const WORK_COLUMNS = sql`
   i.artists, i.folder`;
 
 @Injectable()
-@Dependencies(Database)
-export class RecommendationsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class RecommendationsRepository extends Repository {
   /** The movie, series or album that an item is, or is part of. */
   workOf(viewer, { id, parentId }) {
     return this.db.one(sql`

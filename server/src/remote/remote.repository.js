@@ -1,14 +1,9 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 
 @Injectable()
-@Dependencies(Database)
-export class RemoteRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class RemoteRepository extends Repository {
   read() {
     return this.db.one(
       sql`select remote_access, relay_url from server_settings`,

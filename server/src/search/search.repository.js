@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { playingOrder } from '../items/items.sql';
 import { itemsMatching, SEARCHED_COLUMNS } from './search.sql';
 
@@ -9,12 +9,7 @@ const RANKED_BEYOND_SHOWN = 60;
 const MAX_CORRECTIONS = 12;
 
 @Injectable()
-@Dependencies(Database)
-export class SearchRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SearchRepository extends Repository {
   /** Those of `kinds` that the library has at all. */
   async kindsInUse(kinds) {
     const rows = await this.db.many(sql`

@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 import { SEARCHED_COLUMNS } from './search.sql';
 
@@ -31,12 +31,7 @@ async function replaceEntries(queries, itemIds, entries) {
 }
 
 @Injectable()
-@Dependencies(Database)
-export class SearchIndexRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SearchIndexRepository extends Repository {
   /** How many changes wait to be indexed, counting no further than `limit`. */
   async backlog(limit) {
     const { count } = await this.db.one(sql`

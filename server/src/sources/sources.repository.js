@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { isInUse } from '../access/sources.sql';
 
 const withCounts = sql`
@@ -13,12 +13,7 @@ const withCounts = sql`
   from sources s where ${isInUse}`;
 
 @Injectable()
-@Dependencies(Database)
-export class SourcesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SourcesRepository extends Repository {
   list() {
     return this.db.many(sql`${withCounts} order by s.created_at, s.id`);
   }

@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { SORTS } from '../library/sorts.sql';
 
 const CAMERA = sql`i.camera_meta ->> 'camera'`;
@@ -10,12 +10,7 @@ const FORMAT = sql`i.camera_meta ->> 'format'`;
 const clipsOf = viewer => sql`i.kind = 'rawClip' and ${visibleTo(viewer)}`;
 
 @Injectable()
-@Dependencies(Database)
-export class ClipsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ClipsRepository extends Repository {
   /** `{ id, format, sourceName }`, or nothing for an item that is no clip. */
   find(itemId) {
     return this.db.one(sql`

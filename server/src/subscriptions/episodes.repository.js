@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { EPISODE_TEASER, watchedBy } from '../items/items.sql';
 
 const ORDERS = {
@@ -15,12 +15,7 @@ const episodesOf = (viewer, showId, { unplayed }) => sql`
     and ${unplayed ? sql`not ${watchedBy(viewer)}` : sql`true`}`;
 
 @Injectable()
-@Dependencies(Database)
-export class EpisodesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class EpisodesRepository extends Repository {
   async count(viewer, showId, query) {
     const { count } = await this.db.one(
       sql`select count(*) ${episodesOf(viewer, showId, query)}`,

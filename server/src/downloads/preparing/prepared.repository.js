@@ -1,17 +1,12 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 
 // Claiming and removing take turns, so that no file goes just as it is asked for.
 const TAKE_TURN = sql`select pg_advisory_xact_lock(hashtext('download_claims'))`;
 
 @Injectable()
-@Dependencies(Database)
-export class PreparedRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class PreparedRepository extends Repository {
   /** The row with this fingerprint, which `isNew` if it had to be added. */
   claim({ deviceId, profile }, { fingerprint, itemId, versionId, plan }, now) {
     return this.db.transaction(async db => {

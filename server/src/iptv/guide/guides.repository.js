@@ -1,8 +1,8 @@
 import { pipeline } from 'node:stream/promises';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { from as copyFrom } from 'pg-copy-streams';
 import sql from 'sql-template-tag';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import { analyzeAfter } from '../../core/statistics';
 import { COPY_PROGRAMMES } from './programmeCsv';
 
@@ -10,12 +10,7 @@ import { COPY_PROGRAMMES } from './programmeCsv';
 const USUAL_LENGTH = '1 hour';
 
 @Injectable()
-@Dependencies(Database)
-export class GuidesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class GuidesRepository extends Repository {
   channelsOf(subscriptionId) {
     return this.db.many(sql`
       select id, feed_entry->>'guideId' as guide_id, feed_entry->>'guideName' as guide_name,

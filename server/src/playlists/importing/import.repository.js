@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { allowedFor, visibleTo } from '../../access/visibility';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 
 /** The playlist files in the sources of which the viewer may see something. */
 const filesFor = viewer => sql`
@@ -10,12 +10,7 @@ const filesFor = viewer => sql`
     select from items i where i.source_id = s.id and ${visibleTo(viewer)})`;
 
 @Injectable()
-@Dependencies(Database)
-export class ImportRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ImportRepository extends Repository {
   /** Shallow ones first: those that rippers leave lie deep in album folders. */
   page(viewer, { offset, limit }) {
     return this.db.many(sql`

@@ -1,18 +1,13 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import { isAwaitingReturn } from './removed.sql';
 import { lockMerges } from '../tidying/merges.sql';
 import { ReturningFoldersRepository } from './returningFolders.repository';
 import { ReturningItemsRepository } from './returningItems.repository';
 
 @Injectable()
-@Dependencies(Database)
-export class ReturnsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ReturnsRepository extends Repository {
   /**
    * Runs `work(sources, { items, folders })` in one transaction, if any source is
    * removed. None of them can be added again or erased meanwhile.
