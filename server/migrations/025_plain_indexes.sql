@@ -13,9 +13,13 @@ create index items_by_parent on items (parent_id)
 -- Ids are random, so a run of this index is a fair sample.
 create index items_to_sample on items (kind, id);
 
+-- For finding the film or series that an extra lies beside.
+create index works_by_folder on items (source_id, folder)
+  where kind in ('movie', 'series');
+
 -- Down Migration
 
-drop index items_by_parent, items_to_sample;
+drop index items_by_parent, items_to_sample, works_by_folder;
 
 create index items_by_parent on items (parent_id) where parent_id is not null;
 create index items_to_sample on items (kind, id)

@@ -39,11 +39,9 @@ const folders = (viewer, { q, limit }) => sql`
     null as hint, null as kind
   from offered order by depth, label`;
 
-const firstByTitle = (viewer, kinds, { limit }) => sql`
-  select 1 as tier, i.* from unnest(${kinds}::text[]) wanted, lateral (
-    select * from items i where i.kind = wanted and ${visibleTo(viewer)}
-    order by i.sort_title limit ${limit}
-  ) i`;
+const allOfKinds = (viewer, kinds) => sql`
+  select 1 as tier, i.* from items i
+  where i.kind = any(${kinds}) and ${visibleTo(viewer)}`;
 
 function foundByTitle(viewer, kinds, { q, limit }) {
   const query = readQuery(q, 'title');
@@ -52,7 +50,7 @@ function foundByTitle(viewer, kinds, { q, limit }) {
 }
 
 function titled(viewer, kinds, wanted) {
-  const find = wanted.q ? foundByTitle : firstByTitle;
+  const find = wanted.q ? foundByTitle : allOfKinds;
   return sql`
     select i.id as value, i.title as label,
       coalesce(i.series_title, i.artist, i.year::text) as hint, i.kind

@@ -35,21 +35,14 @@ export class LibraryRepository {
     this.db = db;
   }
 
-  /** `[{ id, place }]`. The indexes begin with the kind, so each is read apart. */
+  /** `[{ id, place }]` */
   page(viewer, filters, { sort, after, offset, limit }) {
     const { columns, place, order, isAfter } = SORTS[sort];
-    const kinds = filters.kind ? [filters.kind] : LISTED_KINDS;
-    const runs = kinds.map(
-      kind => sql`(
-        select i.id, ${columns} from items i
-        where ${matching(viewer, { ...filters, kind })}
-          and ${after ? isAfter(after) : sql`true`}
-        order by ${order} limit ${offset + limit}
-      )`,
-    );
     return this.db.many(sql`
       select i.id, ${place} as place from (
-        select * from (${join(runs, ' union all ')}) i
+        select i.id, ${columns} from items i
+        where ${matching(viewer, filters)}
+          and ${after ? isAfter(after) : sql`true`}
         order by ${order} offset ${offset} limit ${limit}
       ) i
       order by ${order}`);

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { analyzeAfter } from '../core/statistics';
 
 const isUnder = topNames => sql`split_part(path, '/', 1) = any(${topNames})`;
 
@@ -80,17 +81,17 @@ export class ChangesRepository {
       from json_to_recordset(${JSON.stringify(rows)})
         as seen (path text, awaited jsonb)
       where f.source_id = ${sourceId} and f.path = seen.path
-        and f.path between ${rows[0].path} and ${rows.at(-1).path}
         and coalesce(f.awaited_paths, '[]') <@ seen.awaited
         and f.awaited_paths is distinct from seen.awaited`);
   }
 
   /** Files in a place that could not be listed do not count as gone. */
   spare(sourceId, paths) {
+    // '0' is the character after '/', so this range holds the paths in a folder.
     const isSpared = paths.includes('')
       ? sql`spared = ''`
-      : sql`c.path >= spared and c.path < spared || '0'
-          and starts_with(c.path || '/', spared || '/')`;
+      : sql`(c.path = spared
+          or (c.path > spared || '/' and c.path < spared || '0'))`;
     return this.db.run(sql`
       delete from scan_changes c using unnest(${paths}::text[]) spared
       where c.source_id = ${sourceId} and c.found is null and ${isSpared}`);
@@ -140,7 +141,11 @@ export class ChangesRepository {
         where source_id = ${sourceId} and found is null returning path
       )
       update files set missing = true
-      where source_id = ${sourceId} and path = any(array(select path from gone))`);
+      where source_id = ${sourceId} and path in (select path from gone)`);
+  }
+
+  refreshStatistics(changeCount) {
+    return analyzeAfter(this.db, ['files', 'scan_changes'], changeCount);
   }
 
   /** What the walk found, for the next files to read, with `isOpened` and `lastSeen`. */

@@ -47,7 +47,7 @@ export class ScanStateRepository {
 
   /** Call it as a scan's count of changed files rises from `earlierCount` to `count`. */
   refreshStatistics(count, earlierCount) {
-    const tables = ['items', 'versions', 'files', 'scan_changes'];
+    const tables = ['items', 'versions', 'files'];
     return analyzeAfter(this.db, tables, count, earlierCount);
   }
 

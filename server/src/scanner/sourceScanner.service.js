@@ -125,6 +125,7 @@ export class SourceScannerService {
     progress.filesGone += gone;
     await this.state.setNeedsTidying(source.id, true);
     await changes.markGoneFilesMissing(source.id);
+    await changes.refreshStatistics(toRead + gone);
     await this.enrichment.holdDuring(() =>
       this.#readAndIndex({ ...scan, isLarge }),
     );
