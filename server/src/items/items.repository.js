@@ -42,11 +42,11 @@ export class ItemsRepository {
       select i.id,
         not i.artists && array[artist.title, artist.origins #>> '{file,title}'] as is_guest
       from items i join items artist on artist.id = ${artistId}
-      where ${visibleTo(viewer)} and i.id = any(array(
+      where ${visibleTo(viewer)} and i.id in (
         select track.parent_id from items track
         where track.kind = 'track' and track.artist_ids @> ${[artistId]}
           and ${visibleTo(viewer, 'track')}
-      ))
+      )
       order by is_guest, i.year, i.sort_title, i.id`);
   }
 

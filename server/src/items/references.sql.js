@@ -27,7 +27,8 @@ export async function retireItems(db, moves) {
   const pairs = sql`unnest(
     ${moves.map(move => move.fromId)}::uuid[],
     ${moves.map(move => move.toId)}::uuid[]) move (from_id, to_id)`;
-  const swaps = sql`(select jsonb_object_agg(from_id, to_id) as swap from ${pairs}) swaps`;
+  const swap = Object.fromEntries(moves.map(move => [move.fromId, move.toId]));
+  const swaps = sql`(select ${swap}::jsonb as swap) swaps`;
   await db.run(sql`
     update items set missing = true, match_key = null, parent_id = null,
       artist_ids = '{}', extra_of = null, chosen_artwork = '{}', successor_id = to_id
@@ -78,8 +79,7 @@ async function moveWithinItems(db, pairs, swaps) {
     update items set successor_id = to_id from ${pairs} where successor_id = from_id`);
   await db.run(sql`
     update items set artist_ids = ${eachSwapped(sql`artist_ids`)} from ${swaps}
-    where kind = 'track' and swap ?| artist_ids::text[]
-      and source_id in (select source_id from ${pairs} join items on id = from_id)`);
+    where kind = 'track' and swap ?| artist_ids::text[]`);
 }
 
 function moveWithinPlaylists(db, swaps) {

@@ -23,8 +23,8 @@ export class ScanStateRepository {
   find(id) {
     return this.db.one(sql`
       select id, type, location, scanned_at, needs_tidying,
-        exists (select from files where source_id = s.id) as has_files
-      from sources s where id = ${id}`);
+        exists (select from files where source_id = ${id}) as has_files
+      from sources where id = ${id}`);
   }
 
   setState(id, state, problem) {

@@ -100,7 +100,8 @@ export class RemovedSourcesRepository {
       ), unticked as (${untickEverywhere(sql`(select id from erased)`)})
       select pictures, (select count(*) from items where source_id = ${id})
       from erased`);
-    await analyzeAfter(this.db, ['items', 'versions', 'files'], erased?.count);
+    const tables = ['items', 'versions', 'files'];
+    await analyzeAfter(this.db, tables, erased?.count ?? 0);
     return erased;
   }
 }

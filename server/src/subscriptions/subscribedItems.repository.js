@@ -3,6 +3,7 @@ import isNil from 'lodash/isNil';
 import pickBy from 'lodash/pickBy';
 import sql from 'sql-template-tag';
 import { Database } from '../core/database';
+import { analyzeAfter } from '../core/statistics';
 import {
   lockOwnDetails,
   withDetails,
@@ -48,6 +49,7 @@ export class SubscribedItemsRepository {
         select match_key, edits from items
         where subscription_id = ${subscriptionId} and kind = ${kind} and edits <> '{}'`);
       const correctedOfKey = new Map(corrected.map(row => [row.matchKey, row]));
+      let savedCount = 0;
       for (const batch of batches) {
         const rows = batch.map(entry => ({
           ...entry,
@@ -59,13 +61,14 @@ export class SubscribedItemsRepository {
           missing: false,
         }));
         const items = (await withSurroundings(db, rows)).map(withDetails);
-        await db.run(sql`
+        savedCount += await db.run(sql`
           insert into items (subscription_id, kind, added_at, ${COLUMNS})
           select ${subscriptionId}, ${kind}, coalesce(added_at, now()), ${COLUMNS}
           from ${tableOfItems(items, ['addedAt', ...SAVED])}
           on conflict (subscription_id, kind, match_key) where subscription_id is not null
           do update set (${COLUMNS}) = (${columnsOf(SAVED, 'excluded.')})`);
       }
+      await analyzeAfter(db, ['items'], savedCount);
     });
   }
 

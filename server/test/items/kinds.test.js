@@ -15,6 +15,7 @@ import { startNewServer } from '../support/testServer';
 // kinds. A kind that joins one of these lists therefore needs a migration.
 const KINDS_OF_INDEX = {
   items_by_taken: kindsWhere(kind => kind.isShot),
+  works_by_folder: FILM_AND_TV_WORKS,
   works_by_title_in_key: FILM_AND_TV_WORKS,
   shots_by_day: TIMELINE_KINDS,
   shots_by_folder: TIMELINE_KINDS,

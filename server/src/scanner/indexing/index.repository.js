@@ -4,7 +4,6 @@ import { Database } from '../../core/database';
 import { storableJson } from '../../core/storableJson';
 import { lockOwnDetails } from '../../details/details.sql';
 import { handOverImportedMarks } from '../../items/importedMarks.sql';
-import { byIndex } from '../byIndex.sql';
 import { KnownRowsRepository } from './knownRows.repository';
 import { rateCopies } from './rateCopies.sql';
 import { saveItems } from './saveItems.sql';
@@ -119,7 +118,7 @@ class BatchWriter {
 @Dependencies(Database)
 export class IndexRepository {
   constructor(db) {
-    this.db = byIndex(db);
+    this.db = db;
   }
 
   /** Runs `work(known, writer)` in one transaction. */

@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
  * returned elsewhere stays unlisted, so that its folder can get its id back.
  */
 export const isAwaitingReturn = sql`(s.removed_at is not null and exists (
-  select from items where source_id = s.id and match_key is not null offset 0))`;
+  select from items where source_id = s.id and match_key is not null))`;
 
 /** Only Add again needs a removed source's login, so an unlisted one keeps none. */
 export const FORGET_SPENT_LOGINS = sql`

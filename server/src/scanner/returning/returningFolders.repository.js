@@ -16,8 +16,8 @@ export class ReturningFoldersRepository {
   async countItems(sourceId, folder) {
     const prefix = folder ? `${folder}/` : '';
     const { count } = await this.db.one(sql`
-      select count(distinct (select item_id from versions where id = f.version_id))
-      from files f
+      select count(distinct v.item_id)
+      from files f join versions v on v.id = f.version_id
       where source_id = ${sourceId} and not missing and starts_with(path, ${prefix})`);
     return count;
   }

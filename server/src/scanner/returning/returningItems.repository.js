@@ -12,10 +12,10 @@ const FILES = sql`
   select f.source_id, f.path, f.size, f.modified_ms, f.partial_hash, i.id as item_id,
     case when i.kind <> 'extra' then i.parent_id end as parent_id,
     least(i.found_at, s.removed_at) as found_at, ${WORK_KEY} as work_key
-  from files f join sources s on s.id = f.source_id, lateral (
-    select i.id, kind, match_key, parent_id, found_at
-    from versions v join items i on i.id = v.item_id where v.id = f.version_id offset 0
-  ) i`;
+  from files f
+  join sources s on s.id = f.source_id
+  join versions v on v.id = f.version_id
+  join items i on i.id = v.item_id`;
 
 /** The items of removed sources, and the files that may be theirs. */
 export class ReturningItemsRepository {
@@ -45,13 +45,10 @@ export class ReturningItemsRepository {
   pairArtists(trackIds, sourceId) {
     return this.db.many(sql`
       select distinct on (new.id) old.id as old_id, new.id as new_id
-      from items old, lateral (
-        select id from items
-        where source_id = ${sourceId} and kind = 'artist' and match_key = old.match_key
-        limit 1
-      ) new
-      where old.source_id = any(${this.removedIds}) and old.id in (
-        select unnest(artist_ids) from items where id = any(${trackIds}))`);
+      from items old join items new on new.match_key = old.match_key
+      where new.source_id = ${sourceId} and new.kind = 'artist'
+        and old.source_id = any(${this.removedIds}) and old.id in (
+          select unnest(artist_ids) from items where id = any(${trackIds}))`);
   }
 
   /** An item that only this scan made is known to no phone, so its row can go. */

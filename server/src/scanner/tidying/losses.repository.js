@@ -2,13 +2,11 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { kindsWhere, PARENT_KINDS } from '../../../../contract/kinds';
 import { Database } from '../../core/database';
-import { byIndex } from '../byIndex.sql';
+import { analyzeAfter } from '../../core/statistics';
 
 export const presentFilesOf = itemId => sql`
-  select f.id from versions v, lateral (
-    select id from files where version_id = v.id and not missing offset 0
-  ) f
-  where v.item_id = ${itemId} offset 0`;
+  select f.id from versions v join files f on f.version_id = v.id
+  where v.item_id = ${itemId} and not f.missing`;
 
 const HAS_PRESENT_FILE = sql`exists (${presentFilesOf(sql`i.id`)})`;
 
@@ -17,7 +15,7 @@ const HAS_PRESENT_FILE = sql`exists (${presentFilesOf(sql`i.id`)})`;
 @Dependencies(Database)
 export class LossesRepository {
   constructor(db) {
-    this.db = byIndex(db);
+    this.db = db;
   }
 
   refreshMissingPlayables(sourceId) {
@@ -33,7 +31,7 @@ export class LossesRepository {
     const hasPresentChild = sql`exists (
       select from items child
       where child.parent_id = i.id and not child.missing
-        and child.kind <> 'extra' offset 0)`;
+        and child.kind <> 'extra')`;
     return this.#refreshMissing(sourceId, PARENT_KINDS, hasPresentChild);
   }
 
@@ -85,35 +83,35 @@ export class LossesRepository {
       delete from files part
       where source_id = ${sourceId} and missing and (version_id is null or exists (
         select from files where version_id = part.version_id
-          and part_no = part.part_no and not missing offset 0))`);
+          and part_no = part.part_no and not missing))`);
     return this.#readAgain(sql`
       stale as (
         delete from versions dead
-        where id = any(array(
-            select version_id from files where source_id = ${sourceId} and missing))
+        where id in (
+            select version_id from files where source_id = ${sourceId} and missing)
           and not exists (
-            select from files where version_id = dead.id and not missing offset 0)
+            select from files where version_id = dead.id and not missing)
           and exists (${presentFilesOf(sql`dead.item_id`)})
         returning item_id
       )`);
   }
 
-  #refreshMissing(sourceId, kinds, isPresent) {
+  async #refreshMissing(sourceId, kinds, isPresent) {
     const isMissing = sql`(not ${isPresent})`;
-    return this.db.run(sql`
+    const changedCount = await this.db.run(sql`
       update items i set missing = ${isMissing}
       where source_id = ${sourceId} and kind = any(${kinds})
         and missing <> ${isMissing}`);
+    await analyzeAfter(this.db, ['items'], changedCount);
   }
 
   /** `steps` ends in one named `stale`, with the items whose files to read. */
   async #readAgain(steps) {
     const files = await this.db.many(sql`
       with ${steps}
-      update files set fingerprint = null
-      where id = any(array(
-        select present.id
-        from stale, lateral (${presentFilesOf(sql`stale.item_id`)}) present))
+      update files f set fingerprint = null
+      from stale join versions v using (item_id)
+      where f.version_id = v.id and not f.missing
       returning path`);
     return files.map(file => file.path);
   }

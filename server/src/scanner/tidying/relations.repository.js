@@ -10,7 +10,6 @@ import {
 } from '../../details/details.sql';
 import { withoutNeedlessCarrying } from '../../details/folderEdits';
 import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
-import { byIndex } from '../byIndex.sql';
 import { withGuessedArtist } from '../indexing/guessedArtist';
 
 const isAmong = items => sql`id = any(${items.map(item => item.id)})`;
@@ -20,31 +19,24 @@ const isAmong = items => sql`id = any(${items.map(item => item.id)})`;
 @Dependencies(Database)
 export class RelationsRepository {
   constructor(db) {
-    this.db = byIndex(db);
+    this.db = db;
   }
 
   /** An extra belongs to the film or series of its name, or the only one in its folder. */
   linkExtras(sourceId) {
+    const owner = sql`coalesce(
+      (select id from items
+        where source_id = ${sourceId} and kind = extra.extra_of ->> 'kind'
+          and match_key = extra.extra_of ->> 'matchKey' limit 1),
+      (select (array_agg(id))[1] from items
+        where source_id = ${sourceId} and kind = any(${FILM_AND_TV_WORKS})
+          and folder = extra.extra_of ->> 'folder' and not missing
+        having count(*) = 1))`;
     const link = sql`
-      with by_folder as materialized (
-        select jsonb_object_agg(folder, id) as ids from (
-          select folder, (array_agg(id))[1] as id from items
-          where source_id = ${sourceId} and kind = any(${FILM_AND_TV_WORKS})
-            and not missing and folder is not null
-          group by folder having count(*) = 1
-        ) alone
-      ), links as materialized (
-        select extra.id, coalesce(
-          (select id from items
-            where source_id = ${sourceId} and kind = extra.extra_of ->> 'kind'
-              and match_key = extra.extra_of ->> 'matchKey' limit 1),
-          (select (ids ->> (extra.extra_of ->> 'folder'))::uuid from by_folder)
-        ) as owner_id
-        from items extra where source_id = ${sourceId} and kind = 'extra'
-      )
-      update items i set parent_id = links.owner_id from links
-      where i.id = links.id and i.parent_id is distinct from links.owner_id
-      returning i.id`;
+      update items extra set parent_id = ${owner}
+      where source_id = ${sourceId} and kind = 'extra'
+        and parent_id is distinct from ${owner}
+      returning id`;
     return this.#changeDetails(async db => {
       await layAgain(db, isAmong(await db.many(link)));
     });
@@ -64,21 +56,15 @@ export class RelationsRepository {
 
   /** The one artist who leads every track, or else Various Artists. */
   guessAlbumArtists(sourceId) {
+    const artist = sql`(
+      select case when count(distinct artists[1]) > 1
+        then ${VARIOUS_ARTISTS} else min(artists[1]) end
+      from items where parent_id = album.id and not missing)`;
     const guess = sql`
-      with guesses as materialized (
-        select album.id, (
-          select case when count(distinct artists[1]) > 1
-            then ${VARIOUS_ARTISTS} else min(artists[1]) end
-          from items where parent_id = album.id and not missing
-        ) as artist
-        from items album
-        where source_id = ${sourceId} and kind = 'album' and is_artist_guessed
-          and not missing
-      )
-      update items i set artists = array_remove(array[guesses.artist], null)
-      from guesses
-      where i.id = guesses.id and i.artists[1] is distinct from guesses.artist
-      returning i.id, guesses.artist`;
+      update items album set artists = array_remove(array[${artist}], null)
+      where source_id = ${sourceId} and kind = 'album' and is_artist_guessed
+        and not missing and artists[1] is distinct from ${artist}
+      returning id, artists[1] as artist`;
     return this.#changeDetails(async db => {
       const guesses = await db.many(guess);
       const guessOfId = keyBy(guesses, 'id');

@@ -2,7 +2,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../../contract/kinds';
 import { Database } from '../../core/database';
-import { byIndex } from '../byIndex.sql';
 import { presentFilesOf } from './losses.repository';
 import { giveWay, lockMerges, takeOver } from './merges.sql';
 import { possibleSuccessors, withItsOnlyCopy } from './successors.sql';
@@ -16,7 +15,7 @@ const HAS_LOST_ITS_FILES = sql`
 
 const HAS_LOST_ITS_CHILDREN = sql`
   old.successor_id is not null and not exists (
-    select from items where parent_id = old.id and kind <> 'extra' offset 0)`;
+    select from items where parent_id = old.id and kind <> 'extra')`;
 
 /**
  * A copy that arrives while the original is still there, or in another source,
@@ -27,14 +26,14 @@ const HAS_LOST_ITS_CHILDREN = sql`
 @Dependencies(Database)
 export class SuccessionRepository {
   constructor(db) {
-    this.db = byIndex(db);
+    this.db = db;
   }
 
   reuniteCopies(sourceType, since) {
     return this.#reunite(
       since,
-      sql`${HAS_LOST_ITS_FILES} and old.source_id = any(array(
-        select id from sources where type = ${sourceType} and removed_at is null))`,
+      sql`${HAS_LOST_ITS_FILES} and old.source_id in (
+        select id from sources where type = ${sourceType} and removed_at is null)`,
       possibleSuccessors,
     );
   }
@@ -50,20 +49,18 @@ export class SuccessionRepository {
 
   /** For a copy that is deleted again, and a file that became a version of another item. */
   mergeCopies(sourceId, since) {
+    const keptFiles = presentFilesOf(sql`kept.id`);
     return this.#merge(
       giveWay,
       sql`
         select old.id as old_id, kept.id as new_id
-        from items old, lateral (${withItsOnlyCopy}) copy, lateral (
-          select id from items i
-          where id = copy.id and (source_id, kind) = (old.source_id, old.kind)
-            and not missing and (old.found_at > greatest(found_at, ${since})
-              or (select count(*) from (${presentFilesOf(
-                sql`i.id`,
-              )}) files) > 1)
-          offset 0
-        ) kept
-        where old.source_id = ${sourceId} and ${IS_GONE} and ${HAS_LOST_ITS_FILES}`,
+        from items old, lateral (${withItsOnlyCopy}) copy
+        join items kept on kept.id = copy.id
+        where old.source_id = ${sourceId} and ${IS_GONE} and ${HAS_LOST_ITS_FILES}
+          and (kept.source_id, kept.kind) = (old.source_id, old.kind)
+          and not kept.missing and (
+            old.found_at > greatest(kept.found_at, ${since})
+            or (select count(*) from (${keptFiles}) files) > 1)`,
     );
   }
 
@@ -87,12 +84,11 @@ export class SuccessionRepository {
           select old.id as old_id, new.id as new_id,
             count(*) over (partition by old.id) as newcomers,
             count(*) over (partition by new.id) as originals
-          from items old, lateral (${candidates}) candidate, lateral (
-            select id from items
-            where id = candidate.id and kind = old.kind and not missing
-              and found_at > greatest(old.found_at, ${since}) offset 0
-          ) new
+          from items old, lateral (${candidates}) candidate
+          join items new on new.id = candidate.id
           where ${IS_GONE} and ${isEligible}
+            and new.kind = old.kind and not new.missing
+            and new.found_at > greatest(old.found_at, ${since})
         ) pairs
         where newcomers = 1 and originals = 1`,
     );

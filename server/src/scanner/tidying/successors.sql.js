@@ -14,28 +14,26 @@ const yearInKey = item =>
 // A third copy would leave it open which one took over. In another source, only
 // a file that kept its name counts.
 export const withItsOnlyCopy = sql`
-  select (select item_id from versions where id = other.version_id) as id
+  select other_version.item_id as id
   from versions v
   join files own on own.version_id = v.id,
   lateral (
     select *, count(*) over () as copies from (
       select version_id, source_id, path from files
       where partial_hash = own.partial_hash and id <> own.id
-        and source_id <> all(array(select id from sources where removed_at is not null))
+        and source_id not in (select id from sources where removed_at is not null)
       limit 2
     ) others
   ) other
+  join versions other_version on other_version.id = other.version_id
   where v.item_id = old.id and other.copies = 1
     and (other.source_id = own.source_id
       or substring(other.path from '[^/]*$') = substring(own.path from '[^/]*$'))`;
 
 const withItsNameElsewhere = sql`
-  select i.id from sources s, lateral (
-    select id from items
-    where source_id = s.id and kind = old.kind and match_key = old.match_key
-    offset 0
-  ) i
-  where old.kind = any(${FILM_AND_TV_VIDEOS})`;
+  select i.id from sources s join items i on i.source_id = s.id
+  where old.kind = any(${FILM_AND_TV_VIDEOS})
+    and (i.kind, i.match_key) = (old.kind, old.match_key)`;
 
 // A better copy's name often gains a year or a database id, which changes its
 // key. The length tells it from a remake, with room for PAL's 4% of speed.
@@ -56,14 +54,11 @@ const withAFullerName = sql`
     and abs(i.duration_sec - old.duration_sec) <= old.duration_sec * 0.05`;
 
 const withItsPlaceOnTheAlbum = sql`
-  select track.id from items album, lateral (
-    select id from items
-    where parent_id = album.id and (title, artist, disc_no, track_no)
-      is not distinct from (old.title, old.artist, old.disc_no, old.track_no)
-    offset 0
-  ) track
+  select track.id from items album join items track on track.parent_id = album.id
   where old.kind = 'track' and old.artist is not null
-    and album.kind = 'album' and album.title = old.album`;
+    and album.kind = 'album' and album.title = old.album
+    and (track.title, track.artist, track.disc_no, track.track_no)
+      is not distinct from (old.title, old.artist, old.disc_no, old.track_no)`;
 
 /** The `id` of each item that may be the missing item `old` over again. */
 export const possibleSuccessors = sql`

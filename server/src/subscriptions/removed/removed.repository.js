@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../core/database';
+import { analyzeAfter } from '../../core/statistics';
 import { layAgain, lockAllDetails } from '../../details/details.sql';
 import {
   chosenPictures,
@@ -37,12 +38,13 @@ export class RemovedSubscriptionsRepository {
       update items set missing = true where subscription_id = ${id} and not missing`);
   }
 
-  restore(id) {
-    return this.db.run(sql`
+  async restore(id) {
+    const itemCount = await this.db.run(sql`
       with restored as (
         update subscriptions set removed_at = null, checked_at = null where id = ${id})
       update items set missing = false
       where subscription_id = ${id} and ${RETURNS_AT_ONCE}`);
+    await analyzeAfter(this.db, ['items'], itemCount);
   }
 
   untick(id) {
@@ -85,14 +87,17 @@ export class RemovedSubscriptionsRepository {
   }
 
   /** `{ pictures }` that the owner chose for its items, or null where it is not removed. */
-  erase(id) {
-    return this.db.one(sql`
+  async erase(id) {
+    const erased = await this.db.one(sql`
       with erased as (
         delete from subscriptions s where id = ${id} and removed_at is not null
         returning id, ${chosenPictures(
           sql`i.subscription_id = s.id`,
         )} as pictures
       ), unticked as (${untickEverywhere(sql`(select id from erased)`)})
-      select pictures from erased`);
+      select pictures, (select count(*) from items where subscription_id = ${id})
+      from erased`);
+    await analyzeAfter(this.db, ['items'], erased?.count ?? 0);
+    return erased;
   }
 }
