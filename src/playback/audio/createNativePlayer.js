@@ -20,8 +20,8 @@ export function createNativePlayer({
 }) {
   const failures = createEmitter();
   const goneItems = createEmitter();
-  // Fetches queue apart from the player's calls, so that a slow server never
-  // holds the player up.
+  // Calls to the player run one after another, and so do fetches of addresses.
+  // The two wait separately, so that a slow server never holds the player up.
   const inPlayerTurn = createTurns();
   const inFetchTurn = createTurns();
   let applied = {};
@@ -45,7 +45,10 @@ export function createNativePlayer({
     };
   }
 
-  /** Returns an error and does not throw it, since items that have an address can still play. */
+  /**
+   * Resolves to the error if fetching fails, since the items that already have
+   * an address can still play.
+   */
   async function gatherAddresses() {
     const items = state.get().entries.map(entry => entry.item);
     const error = await addresses.gather(items).catch(thrown => thrown);
