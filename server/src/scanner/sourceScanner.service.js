@@ -51,31 +51,26 @@ function whyOffline(error, location) {
   Log,
 )
 export class SourceScannerService {
-  constructor(state, enrichment, clock, locations, ...tools) {
-    const [
-      pool,
-      changes,
-      indexer,
-      relations,
-      losses,
-      succession,
-      returns,
-      log,
-    ] = tools;
+  constructor(
+    state,
+    enrichment,
+    clock,
+    locations,
+    pool,
+    changes,
+    indexer,
+    relations,
+    losses,
+    succession,
+    returns,
+    log,
+  ) {
     this.state = state;
     this.enrichment = enrichment;
     this.clock = clock;
     this.locations = locations;
-    this.tools = {
-      pool,
-      changes,
-      indexer,
-      relations,
-      losses,
-      succession,
-      returns,
-      log,
-    };
+    this.forEveryPhase = { pool, changes, indexer, log };
+    this.forTidying = { relations, losses, succession, returns };
   }
 
   /**
@@ -86,7 +81,7 @@ export class SourceScannerService {
     const stored = await this.state.find(sourceId);
     const source = { ...stored, location: this.locations.settingsOf(stored) };
     const scan = {
-      ...this.tools,
+      ...this.forEveryPhase,
       source,
       location: await this.locations.of(sourceId),
       within,
@@ -131,7 +126,7 @@ export class SourceScannerService {
     );
     await this.state.refreshStatistics(toRead + gone);
 
-    const foldersToReread = await tidyUp(scan);
+    const foldersToReread = await tidyUp({ ...scan, ...this.forTidying });
     await this.state.setNeedsTidying(source.id, false);
     return foldersToReread;
   }
