@@ -1,16 +1,11 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { EPISODE_TEASER, followsEpisode, playingOrder } from './items.sql';
 
 @Injectable()
-@Dependencies(Database)
-export class ItemsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ItemsRepository extends Repository {
   /** What an item in full has beyond its summary. */
   details(viewer, id) {
     return this.db.one(sql`

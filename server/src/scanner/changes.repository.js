@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 
 const isUnder = topNames => sql`split_part(path, '/', 1) = any(${topNames})`;
@@ -33,12 +33,7 @@ const lastSeen = sql`
 
 /** The running scan's list of work, which is too long to keep in memory. */
 @Injectable()
-@Dependencies(Database)
-export class ChangesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ChangesRepository extends Repository {
   clear(sourceId) {
     return this.db.run(
       sql`delete from scan_changes where source_id = ${sourceId}`,

@@ -1,17 +1,12 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 import { isInUse } from '../access/sources.sql';
 
 /** What scans read and note on a source's own row. */
 @Injectable()
-@Dependencies(Database)
-export class ScanStateRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ScanStateRepository extends Repository {
   /** Of the sources that are in use. */
   async sourceIds() {
     const rows = await this.db.many(

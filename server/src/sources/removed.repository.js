@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 import {
   chosenPictures,
@@ -21,12 +21,7 @@ const FOUND_FILES = sql`
   files f join versions v on v.id = f.version_id join items i on i.id = v.item_id`;
 
 @Injectable()
-@Dependencies(Database)
-export class RemovedSourcesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class RemovedSourcesRepository extends Repository {
   list() {
     const kept = keptWith(
       sql`i.source_id = s.id`,

@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import isNil from 'lodash/isNil';
 import pickBy from 'lodash/pickBy';
 import sql from 'sql-template-tag';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 import {
   lockOwnDetails,
@@ -36,12 +36,7 @@ const originsOf = entry => ({
 
 /** The rows in `items` that come from subscriptions. */
 @Injectable()
-@Dependencies(Database)
-export class SubscribedItemsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SubscribedItemsRepository extends Repository {
   save(subscriptionId, kind, batches) {
     return this.db.transaction(async db => {
       await lockOwnDetails(db);

@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import { storableJson } from '../../core/storableJson';
 import { lockOwnDetails } from '../../details/details.sql';
 import { handOverImportedMarks } from '../../items/importedMarks.sql';
@@ -115,12 +115,7 @@ class BatchWriter {
 }
 
 @Injectable()
-@Dependencies(Database)
-export class IndexRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class IndexRepository extends Repository {
   /** Runs `work(known, writer)` in one transaction. */
   writeBatch(sourceId, work) {
     return this.db.transaction(async db => {

@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { kindsWhere, PARENT_KINDS } from '../../../../contract/kinds';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import { analyzeAfter } from '../../core/statistics';
 
 export const presentFilesOf = itemId => sql`
@@ -12,12 +12,7 @@ const HAS_PRESENT_FILE = sql`exists (${presentFilesOf(sql`i.id`)})`;
 
 /** Settles what follows from files having gone, or come back. */
 @Injectable()
-@Dependencies(Database)
-export class LossesRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class LossesRepository extends Repository {
   refreshMissingPlayables(sourceId) {
     const kinds = kindsWhere(kind => kind.hasFiles && kind.isListed);
     return this.#refreshMissing(sourceId, kinds, HAS_PRESENT_FILE);

@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import keyBy from 'lodash/keyBy';
 import sql from 'sql-template-tag';
 import { FILM_AND_TV_WORKS } from '../../../../contract/kinds';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import {
   layAgain,
   lockOwnDetails,
@@ -16,12 +16,7 @@ const isAmong = items => sql`id = any(${items.map(item => item.id)})`;
 
 /** Settles what items take from one another. */
 @Injectable()
-@Dependencies(Database)
-export class RelationsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class RelationsRepository extends Repository {
   /** An extra belongs to the film or series of its name, or the only one in its folder. */
   linkExtras(sourceId) {
     const owner = sql`coalesce(

@@ -1,7 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../../contract/kinds';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import { presentFilesOf } from './losses.repository';
 import { giveWay, lockMerges, takeOver } from './merges.sql';
 import { possibleSuccessors, withItsOnlyCopy } from './successors.sql';
@@ -23,12 +23,7 @@ const HAS_LOST_ITS_CHILDREN = sql`
  * newcomer's files and details, so that its id and history live on.
  */
 @Injectable()
-@Dependencies(Database)
-export class SuccessionRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class SuccessionRepository extends Repository {
   reuniteCopies(sourceType, since) {
     return this.#reunite(
       since,

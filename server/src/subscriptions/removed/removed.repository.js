@@ -1,6 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '../../core/database';
+import { Repository } from '../../core/repository';
 import { analyzeAfter } from '../../core/statistics';
 import { layAgain, lockAllDetails } from '../../details/details.sql';
 import {
@@ -16,12 +16,7 @@ const RETURNS_AT_ONCE = sql`
   match_key is not null and (kind = 'radio' or not is_live)`;
 
 @Injectable()
-@Dependencies(Database)
-export class RemovedSubscriptionsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class RemovedSubscriptionsRepository extends Repository {
   async keptWith(id) {
     const { kept } = await this.db.one(
       sql`select ${keptWith(sql`i.subscription_id = ${id}`)} as kept`,
