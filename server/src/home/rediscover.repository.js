@@ -38,7 +38,8 @@ export class RediscoverRepository extends Repository {
     return this.db.many(sql`
       select i.id, i.kind, i.year, i.added_at, p.watched_at
       from unnest(${WORK_KINDS}::text[]) wanted
-      cross join lateral ${sampleOf(condition, { pivot, limit })} i
+      cross join lateral ${sampleOf(condition, { pivot, limit })} drawn
+      join items i using (id)
       left join progress p
         on p.profile_id = ${viewer.profile.id} and p.item_id = i.id`);
   }

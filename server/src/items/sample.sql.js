@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag';
 
 /**
- * Up to `limit` items `i` that meet `condition`, reading on from the id `pivot`
- * and round to it again. Ids are random, so this is a fair sample.
+ * The ids of up to `limit` items `i` that meet `condition`, reading on from the id
+ * `pivot` and round to it again. Ids are random, so this is a fair sample.
  */
 export function sampleOf(condition, { pivot, limit }) {
   const run = range => sql`(
-    select * from items i where ${range} and ${condition}
+    select i.id from items i where ${range} and ${condition}
     order by i.id limit ${limit}
   )`;
   return sql`(

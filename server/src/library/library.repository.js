@@ -35,14 +35,24 @@ export class LibraryRepository {
     this.db = db;
   }
 
-  /** `[{ id, place }]` */
+  /**
+   * `[{ id, place }]`. An index keeps each kind in order, so a list of every kind
+   * merges the first rows of each, and does not sort the whole library.
+   */
   page(viewer, filters, { sort, after, offset, limit }) {
     const { columns, place, order, isAfter } = SORTS[sort];
+    const kinds = filters.kind ? [filters.kind] : LISTED_KINDS;
+    const firstOfEach = kinds.map(
+      kind => sql`(
+        select i.id, ${columns} from items i
+        where ${matching(viewer, { ...filters, kind })}
+          and ${after ? isAfter(after) : sql`true`}
+        order by ${order} limit ${offset + limit}
+      )`,
+    );
     return this.db.many(sql`
       select i.id, ${place} as place from (
-        select i.id, ${columns} from items i
-        where ${matching(viewer, filters)}
-          and ${after ? isAfter(after) : sql`true`}
+        select * from (${join(firstOfEach, ' union all ')}) i
         order by ${order} offset ${offset} limit ${limit}
       ) i
       order by ${order}`);

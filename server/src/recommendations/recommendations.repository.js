@@ -90,6 +90,6 @@ export class RecommendationsRepository extends Repository {
     );
     return this.db.many(sql`
       select ${WORK_COLUMNS}, '[]'::jsonb as people
-      from (${join(samples, ' union all ')}) i`);
+      from (${join(samples, ' union all ')}) drawn join items i using (id)`);
   }
 }

@@ -9,8 +9,8 @@ export const SEARCHED_COLUMNS = sql`
 
 /**
  * Visible items with their `tier`: the position of the first tsquery that they
- * match in `tiers`, a JSON array. Once `limit` is reached, the later tiers are
- * never looked up.
+ * match in `tiers`, a JSON array. Once `limit` is reached, PostgreSQL has no
+ * need to look up the later tiers.
  */
 export const itemsMatching = (viewer, tiers, { limit }) => sql`
   select tier.position as tier, i.*
@@ -20,11 +20,8 @@ export const itemsMatching = (viewer, tiers, { limit }) => sql`
         order by position rows between unbounded preceding and 1 preceding
       ) as earlier
     from jsonb_array_elements_text(${tiers}) with ordinality tiers (query, position)
-  ) tier,
-  lateral (
-    select i.* from search_entries e join items i on i.id = e.item_id
-    where e.terms @@ tier.query and (e.terms @@ any(tier.earlier)) is not true
-      and ${visibleTo(viewer)}
-    limit ${limit}
-  ) i
+  ) tier
+  join search_entries e on e.terms @@ tier.query
+  join items i on i.id = e.item_id
+  where (e.terms @@ any(tier.earlier)) is not true and ${visibleTo(viewer)}
   order by tier.position limit ${limit}`;
