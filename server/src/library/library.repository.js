@@ -1,8 +1,8 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { aboutKind, LISTED_KINDS, PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
-import { Database } from '../core/database';
+import { Repository } from '../core/repository';
 import { allChildrenWatchedBy, watchedBy } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
 import { SORTS } from './sorts.sql';
@@ -29,12 +29,7 @@ function matching(viewer, { kind, genre, year, unwatched }) {
 }
 
 @Injectable()
-@Dependencies(Database)
-export class LibraryRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class LibraryRepository extends Repository {
   /**
    * `[{ id, place }]`. An index keeps each kind in order, so a list of every kind
    * merges the first rows of each, and does not sort the whole library.
