@@ -35,7 +35,7 @@ describe('a child sees nothing with too lax a rating', () => {
   const isLockAwaited = () =>
     home.server.db.one(sql`
       select from pg_stat_activity
-      where datname = current_database() and wait_event = 'advisory'`);
+      where datname = current_database() and wait_event_type = 'Lock'`);
 
   it('while an episode arrives in a season that is stricter than its series', async t => {
     const shelf = await shelfWith(

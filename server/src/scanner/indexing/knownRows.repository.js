@@ -41,8 +41,8 @@ export class KnownRowsRepository {
   }
 
   /**
-   * The items with these keys or ids, and their parents. One `isHeld` while a
-   * file that this scan is not about to read stands for it.
+   * The items with these keys or ids, and their parents. An item is held if it has
+   * a file that this scan is not about to read.
    */
   async items(sourceId, keys, ids) {
     const named = await this.db.many(sql`

@@ -28,7 +28,7 @@ export class ReturningItemsRepository {
   filesFoundSince(sourceId, since) {
     return this.db.many(sql`
       ${FILES} where f.source_id = ${sourceId} and not f.missing
-        and (i.found_at >= ${since}) is not false`);
+        and i.found_at >= ${since ?? '-infinity'}`);
   }
 
   /** The files of removed sources that share a content or a name with one of these. */

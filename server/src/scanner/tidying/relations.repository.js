@@ -77,16 +77,18 @@ export class RelationsRepository extends Repository {
     const itemsIn = folder => sql`
       select from items
       where source_id = ${sourceId} and not missing and is_within(folder, ${folder})`;
+    const isEmptied = sql`not exists (${itemsIn(sql`f.folder`)})`;
+    // An item that came from the folder carries each of its corrections.
+    const holdsOthers = sql`exists (${itemsIn(sql`f.renamed_to`)}
+      and not carried_edits ?& array(select jsonb_object_keys(f.edits)))`;
+    const isNameTaken = sql`exists (
+      select from folder_edits where source_id = ${sourceId}
+        and folder <> f.folder and f.renamed_to in (folder, renamed_to))`;
     return this.#changeDetails(async db => {
       const renamedCount = await db.run(sql`
         update folder_edits f set folder = renamed_to, renamed_to = null
         where source_id = ${sourceId} and renamed_to <> ''
-          and not exists (${itemsIn(sql`f.folder`)})
-          and not exists (${itemsIn(sql`f.renamed_to`)}
-            and not carried_edits ?& array(select jsonb_object_keys(f.edits)))
-          and not exists (
-            select from folder_edits where source_id = ${sourceId}
-              and folder <> f.folder and f.renamed_to in (folder, renamed_to))`);
+          and ${isEmptied} and not ${holdsOthers} and not ${isNameTaken}`);
       if (renamedCount > 0) {
         const isCarrying = sql`source_id = ${sourceId} and carried_edits <> '{}'`;
         await reviseItems(db, isCarrying, withoutNeedlessCarrying);

@@ -6,6 +6,7 @@ import { presentFilesOf } from './losses.repository';
 import { giveWay, lockMerges, takeOver } from './merges.sql';
 import { possibleSuccessors, withItsOnlyCopy } from './successors.sql';
 
+// An item with no key has already been retired in favour of another.
 const IS_GONE = sql`old.missing and old.match_key is not null`;
 
 // The items of a source that was removed are missing while their files are not.
@@ -45,6 +46,8 @@ export class SuccessionRepository extends Repository {
   /** For a copy that is deleted again, and a file that became a version of another item. */
   mergeCopies(sourceId, since) {
     const keptFiles = presentFilesOf(sql`kept.id`);
+    const wasRecentCopy = sql`old.found_at > greatest(kept.found_at, ${since})`;
+    const becameVersion = sql`(select count(*) from (${keptFiles}) files) > 1`;
     return this.#merge(
       giveWay,
       sql`
@@ -53,9 +56,7 @@ export class SuccessionRepository extends Repository {
         join items kept on kept.id = copy.id
         where old.source_id = ${sourceId} and ${IS_GONE} and ${HAS_LOST_ITS_FILES}
           and (kept.source_id, kept.kind) = (old.source_id, old.kind)
-          and not kept.missing and (
-            old.found_at > greatest(kept.found_at, ${since})
-            or (select count(*) from (${keptFiles}) files) > 1)`,
+          and not kept.missing and (${wasRecentCopy} or ${becameVersion})`,
     );
   }
 

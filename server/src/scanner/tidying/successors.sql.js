@@ -28,7 +28,7 @@ export const withItsOnlyCopy = sql`
   join versions other_version on other_version.id = other.version_id
   where v.item_id = old.id and other.copies = 1
     and (other.source_id = own.source_id
-      or substring(other.path from '[^/]*$') = substring(own.path from '[^/]*$'))`;
+      or split_part(other.path, '/', -1) = split_part(own.path, '/', -1))`;
 
 const withItsNameElsewhere = sql`
   select i.id from sources s join items i on i.source_id = s.id
