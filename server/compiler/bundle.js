@@ -28,11 +28,14 @@ const NOT_INSTALLED = [
  * gets a file of its own. Resolves to the full paths of all the sources.
  */
 async function bundle(programs, dir, { unbundled = [], sourcemap } = {}) {
-  const { output } = await build({
+  const sources = [];
+  await build({
     cwd: path.resolve(__dirname, '../..'),
     input: programs,
     platform: 'node',
     external: [...UNBUNDLED, ...NOT_INSTALLED, ...unbundled],
+    // The output does not name a source whose constants or exports were inlined.
+    plugins: [{ name: 'sources', moduleParsed: ({ id }) => sources.push(id) }],
     transform: { target: 'node20', decorator: { legacy: true } },
     // How evenly the code is shared among the files matters only on the web.
     checks: { ineffectiveChunkOptimization: false },
@@ -49,7 +52,7 @@ async function bundle(programs, dir, { unbundled = [], sourcemap } = {}) {
       sourcemapExcludeSources: true,
     },
   });
-  return output.flatMap(file => file.moduleIds ?? []).filter(path.isAbsolute);
+  return sources.filter(path.isAbsolute);
 }
 
 module.exports = { bundle };

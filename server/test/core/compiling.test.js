@@ -53,6 +53,18 @@ test('a changed source is compiled before it runs', () => {
   assert.match(whatRestoreSays(), /^Name a single backup/);
 });
 
+test('a change to a file that only passes on an export is compiled too', () => {
+  const write = (name, text) =>
+    fs.writeFileSync(inCopy(`server/src/backup/${name}`), text);
+  write('sayings.js', "export const one = () => 'One', two = () => 'Two';");
+  write('saying.js', "export { one as say } from './sayings';");
+  replaceInSource(/^/, "import { say } from './saying'; console.error(say());");
+  assert.match(whatRestoreSays(), /^One/);
+
+  write('saying.js', "export { two as say } from './sayings';");
+  assert.match(whatRestoreSays(), /^Two/);
+});
+
 test('where compiling fails, the old build does not run and the cure is named', () => {
   replaceInSource('./restoreBackup', './nothing');
   const said = whatRestoreSays();
