@@ -1,7 +1,19 @@
-import workerpool from 'workerpool';
+import workerpool, { TerminateError } from 'workerpool';
 
 const DEFAULT_IDLE_MS = 20_000;
 const TIMEOUT_MS = 120_000;
+
+/** The pool learns that an idle worker was killed only by giving it a job. */
+async function execute(pool, { method, args }, retries) {
+  try {
+    return await pool.exec(method, args).timeout(TIMEOUT_MS);
+  } catch (error) {
+    if (error instanceof TerminateError && retries > 0) {
+      return execute(pool, { method, args }, retries - 1);
+    }
+    throw error;
+  }
+}
 
 /**
  * Runs a workerpool script's methods off the main thread, and ends idle workers
@@ -30,7 +42,7 @@ export class Workers {
       forkOpts: { serialization: 'advanced' },
     });
     try {
-      return await this.#pool.exec(method, args).timeout(TIMEOUT_MS);
+      return await execute(this.#pool, { method, args }, this.count);
     } finally {
       clearTimeout(this.#idleTimer);
       this.#idleTimer = setTimeout(
@@ -46,16 +58,16 @@ export class Workers {
     this.run('methods').catch(() => {});
   }
 
-  async end() {
-    const pool = this.#pool;
-    this.#pool = null;
+  /** Does not wait, since the pool would wait for ever for a process that Ctrl-C has ended. */
+  end() {
     clearTimeout(this.#idleTimer);
-    await pool?.terminate(true);
+    this.#pool?.terminate(true).catch(() => {});
+    this.#pool = null;
   }
 
   #endIfIdle() {
     if (this.#pool?.stats().activeTasks === 0) {
-      this.end().catch(() => {});
+      this.end();
     }
   }
 }

@@ -3,7 +3,6 @@ import {
   Injectable,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import { TerminateError } from 'workerpool';
 import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
 import { programPath } from '../core/projectPath';
 import { Workers } from '../core/workers';
@@ -28,9 +27,8 @@ export class BadPictureException extends UnprocessableEntityException {
   }
 }
 
-/** Any failure is the picture's fault, unless its process was ended from outside. */
 function refuse(error) {
-  throw error instanceof TerminateError ? error : new BadPictureException();
+  throw error.isBadPicture ? new BadPictureException() : error;
 }
 
 const boxFor = width => ({
@@ -63,7 +61,8 @@ export class ImagesService {
   }
 
   onApplicationShutdown() {
-    return Promise.all([this.#workers.end(), this.#heicWorkers.end()]);
+    this.#workers.end();
+    this.#heicWorkers.end();
   }
 
   /**

@@ -25,7 +25,7 @@ export class FeedsService {
   }
 
   onApplicationShutdown() {
-    return this.#workers.end();
+    this.#workers.end();
   }
 
   /**

@@ -1,4 +1,5 @@
 // The child's half of ImagesService, which says what an `image` is.
+import mapValues from 'lodash/mapValues';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import workerpool from 'workerpool';
@@ -22,7 +23,7 @@ async function pixelsOf(picture, depth = 'uchar') {
   return { input: data, raw: { width, height, channels } };
 }
 
-workerpool.worker({
+const METHODS = {
   readHeader: bytes => sharp(bytes, { limitInputPixels: false }).metadata(),
 
   async decodeHeic(bytes, profile, box) {
@@ -78,4 +79,17 @@ workerpool.worker({
     const sheet = sharp({ create }).composite(cells);
     return sheet.jpeg({ quality: SHEET_QUALITY }).toBuffer();
   },
-});
+};
+
+/** The mark lets the server tell a bad picture from a stopped or slow process. */
+function markingErrors(method) {
+  return async (...args) => {
+    try {
+      return await method(...args);
+    } catch (error) {
+      throw Object.assign(error, { isBadPicture: true });
+    }
+  };
+}
+
+workerpool.worker(mapValues(METHODS, markingErrors));
