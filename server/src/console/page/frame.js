@@ -2,6 +2,7 @@ import { backupReminders } from './backups/reminders.js';
 import { html, keyed, nothing, when } from './html.js';
 import { firstArrivalCard } from './pairing/startOver.js';
 import { icon } from './parts/icon.js';
+import { pageHeading } from './parts/layout.js';
 import { emptyState, loading, notice } from './parts/states.js';
 import { sections } from './sections/sections.js';
 import { steps } from './setup/steps.js';
@@ -39,7 +40,14 @@ const notLoaded = (place, error) => html`
   </div>
 `;
 
-/** The whole page: the bar, and under it the place that is on show. */
+function placeContent(place, view, data) {
+  const usual = { overline: data.server.name, title: place.title };
+  return html`<div class="content">
+    ${pageHeading({ ...usual, ...view.heading?.(data) })} ${view.draw(data)}
+  </div>`;
+}
+
+/** The whole page: the bar, and under it a `place`, which is a section or a step of the setup. */
 export function frame({ place, view, data, error }) {
   const isSetup = steps.includes(place);
   const skipLink = html`<a class="button plain" href="#${sections[0].id}"
@@ -49,7 +57,7 @@ export function frame({ place, view, data, error }) {
     when(error, notice),
     when(data.firstArrival, () => firstArrivalCard(data)),
     backupReminders(data, place),
-    keyed(view, html`<div class="content">${view.draw(data)}</div>`),
+    keyed(view, placeContent(place, view, data)),
   ];
   const lack = () => (error ? notLoaded(place, error) : loading());
 

@@ -1,6 +1,6 @@
 import { api } from './api.js';
 import { html } from './html.js';
-import { button, submitTo } from './parts/controls.js';
+import { submitButton, submitTo } from './parts/controls.js';
 import { pageHeading } from './parts/layout.js';
 import { errorText } from './parts/states.js';
 import { createTask } from './parts/task.js';
@@ -45,13 +45,7 @@ export const unlockPage = () => html`
             <span class="path">console-secret</span>, in the server's data
             folder.
           </p>
-          <div class="actions onward">
-            ${button({
-              label: 'Unlock',
-              look: 'filled',
-              isBusy: unlocking.isBusy,
-            })}
-          </div>
+          ${submitButton('Unlock', unlocking)}
         </form>
       </div>
     </div>

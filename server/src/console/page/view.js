@@ -1,5 +1,6 @@
 import { api } from './api.js';
 import { redraw } from './drawing.js';
+import { showToast } from './parts/toast.js';
 
 const REFRESH_EVERY_MS = 1500;
 
@@ -31,6 +32,13 @@ export async function refresh() {
     Object.assign(shown, outcome);
     redraw();
   }
+}
+
+/** Waits for a request that changes something, then shows the change with a toast. */
+export async function showChange(request, message) {
+  await request;
+  await refresh();
+  showToast(message);
 }
 
 export function show(place) {

@@ -6,7 +6,7 @@ import { html } from '../html.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { emblem } from '../parts/icon.js';
-import { panel, row, rowActions } from '../parts/layout.js';
+import { listPanel, rowActions } from '../parts/layout.js';
 import { errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { createFolderPicker } from '../sources/folderPicker.js';
@@ -27,24 +27,22 @@ function askForFolder() {
   });
 }
 
-const presentRow = ({ folder, isFolderFixed, isOnDataDisk }) =>
-  row({
-    leading: emblem('check'),
-    name: folder,
-    detail: [
-      isFolderFixed ? 'Set by PORCHLIGHT_BACKUP_DIR. ' : '',
-      isOnDataDisk ? SAME_DISK : 'New backups are saved here.',
-    ],
-    trailing: rowActions(IN_USE),
-  });
+const presentRow = ({ folder, isFolderFixed, isOnDataDisk }) => ({
+  leading: emblem('check'),
+  name: folder,
+  detail: [
+    isFolderFixed ? 'Set by PORCHLIGHT_BACKUP_DIR. ' : '',
+    isOnDataDisk ? SAME_DISK : 'New backups are saved here.',
+  ],
+  trailing: rowActions(IN_USE),
+});
 
-const otherFolderRow = () =>
-  row({
-    leading: emblem('folder'),
-    name: 'Another folder',
-    detail: 'On a drive or a mounted share, outside your media folders.',
-    trailing: button({ label: 'Choose folder', onClick: askForFolder }),
-  });
+const otherFolderRow = () => ({
+  leading: emblem('folder'),
+  name: 'Another folder',
+  detail: 'On a drive or a mounted share, outside your media folders.',
+  trailing: button({ label: 'Choose folder', onClick: askForFolder }),
+});
 
 /** Gives `draw(status)`: where backups go, and the places where they could. */
 export function createBackupPlaces() {
@@ -60,20 +58,19 @@ export function createBackupPlaces() {
     () => {},
   );
 
-  const placeRow = ({ path, iconName, detail, look }) =>
-    row({
-      leading: emblem(iconName),
-      name: path,
-      detail,
-      trailing: rowActions(
-        button({
-          label: 'Use this',
-          about: path,
-          look,
-          onClick: () => choosing.run({ path }),
-        }),
-      ),
-    });
+  const placeRow = ({ path, iconName, detail, look }) => ({
+    leading: emblem(iconName),
+    name: path,
+    detail,
+    trailing: rowActions(
+      button({
+        label: 'Use this',
+        about: path,
+        look,
+        onClick: () => choosing.run({ path }),
+      }),
+    ),
+  });
 
   function rowsOf(status) {
     const { folder, usualFolder, isFolderChosen, isFolderFixed } = status;
@@ -101,11 +98,6 @@ export function createBackupPlaces() {
 
   return status => [
     errorText(choosing.error),
-    panel(
-      'Where they go',
-      html`<ul class="divided">
-        ${rowsOf(status).map(content => html`<li>${content}</li>`)}
-      </ul>`,
-    ),
+    listPanel('Where they go', rowsOf(status)),
   ];
 }

@@ -2,14 +2,12 @@ import { formatCount } from '/contract/wording/formatText';
 import { html, when } from '../html.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
-import { row, rowActions } from '../parts/layout.js';
+import { rowActions, rowCard } from '../parts/layout.js';
 import { notice } from '../parts/states.js';
 import { restoreButton } from './restore.js';
 
 const card = ({ action, ...content }) =>
-  html`<div class="card">
-    ${row({ ...content, trailing: rowActions(action) })}
-  </div>`;
+  rowCard({ ...content, trailing: rowActions(action) });
 
 const offerCard = backup =>
   card({

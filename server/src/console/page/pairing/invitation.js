@@ -2,7 +2,7 @@ import { api } from '../api.js';
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { emblem } from '../parts/icon.js';
-import { row } from '../parts/layout.js';
+import { rowCard } from '../parts/layout.js';
 import { loading, notice } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { awayCard, homeCard, pairedCard } from './invitationCards.js';
@@ -18,10 +18,12 @@ function endedIfGone(error) {
 }
 
 /**
- * An invitation for one phone. `start()` makes it and draws any failure, while
- * `make(choices)` throws that to a dialog. `check()` asks what has become of it.
- * It never renews itself, or a forgotten tab would leave the door open.
- * `draw(data)` names the phone that has used it, unless it is given a name too.
+ * An invitation for one phone. It never renews itself, or a forgotten tab would
+ * let phones pair for ever.
+ * - `start()` makes it, and shows any failure on its card.
+ * - `make(choices)` makes it for a dialog, and throws any failure.
+ * - `check()` asks whether it has been used or has ended.
+ * - `draw(data, pairedName?)` shows it, or the phone that has paired.
  */
 export function createInvitation() {
   let invitation = null;
@@ -45,20 +47,16 @@ export function createInvitation() {
     }
   }
 
-  const closedCard = () => html`
-    <div class="card">
-      ${row({
-        leading: emblem('lock'),
-        name: 'Pairing is closed',
-        detail:
-          inviting.error ?? 'The invitation ended before a phone used it.',
-        trailing: button({
-          label: invitation?.isForAway ? 'Get a new link' : 'Get a new code',
-          onClick: renew,
-        }),
-      })}
-    </div>
-  `;
+  const closedCard = () =>
+    rowCard({
+      leading: emblem('lock'),
+      name: 'Pairing is closed',
+      detail: inviting.error ?? 'The invitation ended before a phone used it.',
+      trailing: button({
+        label: invitation?.isForAway ? 'Get a new link' : 'Get a new code',
+        onClick: renew,
+      }),
+    });
 
   function drawWaiting(data) {
     if (inviting.error || invitation?.state === 'ended') {

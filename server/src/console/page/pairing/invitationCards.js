@@ -56,67 +56,54 @@ const tiesLine = (invitation, profiles) => html`
   </div>
 `;
 
+const card = (invitation, profiles, { title, lead, details, status }) => html`
+  <section class="card invitation" aria-label="Pairing">
+    <div class="ways">
+      <div>
+        <h2>${title}</h2>
+        <p class="lead">${lead}</p>
+      </div>
+      ${details} ${when(profiles.length, () => tiesLine(invitation, profiles))}
+      <p class="supporting waiting">${status}</p>
+    </div>
+    ${qrFigure(invitation)}
+  </section>
+`;
+
 export function homeCard(invitation, { server, addresses, profiles }) {
   const { code, expiresAt, relayUrl } = invitation;
   const msLeft = new Date(expiresAt) - new Date(server.now);
   const minutesLeft = Math.max(1, Math.round(msLeft / 60_000));
   const [address, ...others] = addresses.map(hostOf);
-  return html`
-    <section class="card invitation" aria-label="Pairing">
-      <div class="ways">
-        <div>
-          <h2>Open Porchlight on the phone and tap ${server.name}</h2>
-          <p class="lead">
-            The phone must be on the same network. If the server is not listed,
-            choose "Use a pairing code".
-          </p>
-        </div>
-        <dl>
-          <div>
-            <dt class="overline">Server address</dt>
-            <dd class="address">${address}</dd>
-            ${others.map(
-              other => html`<dd class="supporting">or ${other}</dd>`,
-            )}
-          </div>
-          ${when(relayUrl, awayAddress)}
-          <div>
-            <dt class="overline">Pairing code</dt>
-            <dd class="code">${code}</dd>
-          </div>
-        </dl>
-        ${when(profiles.length, () => tiesLine(invitation, profiles))}
-        <p class="supporting waiting">
-          Waiting for a phone · ${formatCount(minutesLeft, 'minute')} left
-        </p>
+  return card(invitation, profiles, {
+    title: `Open Porchlight on the phone and tap ${server.name}`,
+    lead: 'The phone must be on the same network. If the server is not listed, choose "Use a pairing code".',
+    details: html`<dl>
+      <div>
+        <dt class="overline">Server address</dt>
+        <dd class="address">${address}</dd>
+        ${others.map(other => html`<dd class="supporting">or ${other}</dd>`)}
       </div>
-      ${qrFigure(invitation)}
-    </section>
-  `;
+      ${when(relayUrl, awayAddress)}
+      <div>
+        <dt class="overline">Pairing code</dt>
+        <dd class="code">${code}</dd>
+      </div>
+    </dl>`,
+    status: `Waiting for a phone · ${formatCount(minutesLeft, 'minute')} left`,
+  });
 }
 
 export function awayCard(invitation, { profiles }) {
   const reach = invitation.relayUrl
     ? 'It lets one device in, from anywhere.'
     : "It lets one device in, but only at home, since the server can't be reached through a relay.";
-  return html`
-    <section class="card invitation" aria-label="Pairing">
-      <div class="ways">
-        <div>
-          <h2>${nameInvitation(invitation)}</h2>
-          <p class="lead">
-            ${reach} Copy and send it now, as it is shown only once.
-          </p>
-        </div>
-        <p class="supporting link">${invitation.link}</p>
-        ${when(profiles.length, () => tiesLine(invitation, profiles))}
-        <p class="supporting waiting">
-          Open until ${formatMoment(invitation.expiresAt)}
-        </p>
-      </div>
-      ${qrFigure(invitation)}
-    </section>
-  `;
+  return card(invitation, profiles, {
+    title: nameInvitation(invitation),
+    lead: `${reach} Copy and send it now, as it is shown only once.`,
+    details: html`<p class="supporting link">${invitation.link}</p>`,
+    status: `Open until ${formatMoment(invitation.expiresAt)}`,
+  });
 }
 
 export const pairedCard = (deviceName, { owners }) =>

@@ -1,12 +1,11 @@
 import { describeTies, nameInvitation } from '/contract/wording/describeDevice';
 import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
-import { html, repeat } from '../html.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
-import { panel, row } from '../parts/layout.js';
+import { listPanel } from '../parts/layout.js';
 
 function askToWithdraw(invitation) {
   openDialog({
@@ -19,28 +18,20 @@ function askToWithdraw(invitation) {
 }
 
 export function openInvitations({ invitations, profiles }) {
-  const invitationRow = invitation => html`
-    <li>
-      ${row({
-        leading: emblem(invitation.isForAway ? 'globe' : 'plus'),
-        name: nameInvitation(invitation),
-        detail: joinFacts(
-          describeTies(invitation, profiles),
-          `Until ${formatMoment(invitation.expiresAt)}`,
-        ),
-        trailing: button({
-          label: 'Withdraw',
-          about: nameInvitation(invitation),
-          look: 'plain destructive',
-          onClick: () => askToWithdraw(invitation),
-        }),
-      })}
-    </li>
-  `;
-  return panel(
-    'Open invitations',
-    html`<ul class="divided">
-      ${repeat(invitations, invitation => invitation.id, invitationRow)}
-    </ul>`,
-  );
+  const invitationRow = invitation => ({
+    id: invitation.id,
+    leading: emblem(invitation.isForAway ? 'globe' : 'plus'),
+    name: nameInvitation(invitation),
+    detail: joinFacts(
+      describeTies(invitation, profiles),
+      `Until ${formatMoment(invitation.expiresAt)}`,
+    ),
+    trailing: button({
+      label: 'Withdraw',
+      about: nameInvitation(invitation),
+      look: 'plain destructive',
+      onClick: () => askToWithdraw(invitation),
+    }),
+  });
+  return listPanel('Open invitations', invitations.map(invitationRow));
 }

@@ -5,7 +5,7 @@ import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
 import { panel, row } from '../parts/layout.js';
-import { showToast } from '../parts/toast.js';
+import { showFailure } from '../parts/toast.js';
 import { refresh } from '../view.js';
 
 const TOO_LATE = {
@@ -14,7 +14,6 @@ const TOO_LATE = {
     "The profiles have more than a day of history. Under Devices, sign out each phone that you don't know, and withdraw the open invitations. Then reset the owner's PIN under Server.",
 };
 
-const showFailure = error => showToast(error.message);
 const namesOf = profiles => profiles.map(({ name }) => name).join(', ');
 
 const wordField = word => html`

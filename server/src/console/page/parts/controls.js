@@ -25,6 +25,12 @@ export const button = ({
   </button>
 `;
 
+/** The pill at the foot of a form, which is busy while `task` runs. */
+export const submitButton = (label, task) =>
+  html`<div class="actions onward">
+    ${button({ label, look: 'filled', isBusy: task.isBusy })}
+  </div>`;
+
 /** A pill that opens the file chooser, and runs `task` with the chosen file. */
 export const fileButton = ({
   label,

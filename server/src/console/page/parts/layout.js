@@ -1,4 +1,4 @@
-import { html, when } from '../html.js';
+import { html, repeat, when } from '../html.js';
 
 /** A large light title under an overline, with a `lead` and `actions` if any. */
 export const pageHeading = ({ overline, title, lead, actions }) => html`
@@ -35,3 +35,21 @@ export const row = ({ leading, name, detail, trailing }) => html`
 /** Buttons that trail a row, and stay together when it wraps. */
 export const rowActions = (...buttons) =>
   html`<div class="actions">${buttons}</div>`;
+
+export const rowCard = parts => html`<div class="card">${row(parts)}</div>`;
+
+/**
+ * A panel of rows, or nothing if there are none. Each is given as the parts of a
+ * `row`. One that also has an `id` keeps its focus when the list changes.
+ */
+export function listPanel(title, rows, footnote) {
+  const keyOf = ({ id }, index) => id ?? index;
+  const list = html`<ul class="divided">
+    ${repeat(rows, keyOf, parts => html`<li>${row(parts)}</li>`)}
+    ${when(
+      footnote,
+      () => html`<li><p class="supporting">${footnote}</p></li>`,
+    )}
+  </ul>`;
+  return when(rows.length, () => panel(title, list));
+}

@@ -5,27 +5,22 @@ import {
   REMOVED_HINT,
 } from '/contract/wording/describeRemoval';
 import { api } from '../api.js';
-import { html, repeat, when } from '../html.js';
-import { refresh } from '../view.js';
+import { html } from '../html.js';
+import { showChange } from '../view.js';
 import { button } from './controls.js';
 import { openDialog } from './dialog.js';
 import { emblem } from './icon.js';
-import { panel, row } from './layout.js';
-import { showToast } from './toast.js';
+import { listPanel, rowActions } from './layout.js';
+import { showFailure } from './toast.js';
 
 /** `what` is 'sources' or 'subscriptions'. */
 export const loadRemoved = async what =>
   (await api.get(`removed-${what}`)).map(REMOVED[what]);
 
-async function addAgain({ route, name }) {
-  try {
-    await api.post(`${route}/restore`);
-    showToast(`${name} added again`);
-    await refresh();
-  } catch (error) {
-    showToast(error.message);
-  }
-}
+const addAgain = ({ route, name }) =>
+  showChange(api.post(`${route}/restore`), `${name} added again`).catch(
+    showFailure,
+  );
 
 const askToErase = removed =>
   openDialog({
@@ -36,28 +31,17 @@ const askToErase = removed =>
 function removedRow(removed) {
   const action = (label, look, act) =>
     button({ label, about: removed.name, look, onClick: () => act(removed) });
-  return html`
-    <li>
-      ${row({
-        leading: emblem('archive'),
-        name: removed.name,
-        detail: html`${removed.place}<br />${describeRemoved(removed)}`,
-        trailing: html`<div class="actions">
-          ${action('Add again', 'plain', addAgain)}
-          ${action('Erase', 'plain destructive', askToErase)}
-        </div>`,
-      })}
-    </li>
-  `;
+  return {
+    id: removed.id,
+    leading: emblem('archive'),
+    name: removed.name,
+    detail: html`${removed.place}<br />${describeRemoved(removed)}`,
+    trailing: rowActions(
+      action('Add again', 'plain', addAgain),
+      action('Erase', 'plain destructive', askToErase),
+    ),
+  };
 }
 
 export const removedList = removed =>
-  when(removed.length, () =>
-    panel(
-      'Removed',
-      html`<ul class="divided">
-        ${repeat(removed, ({ id }) => id, removedRow)}
-        <li><p class="supporting">${REMOVED_HINT}</p></li>
-      </ul>`,
-    ),
-  );
+  listPanel('Removed', removed.map(removedRow), REMOVED_HINT);

@@ -8,3 +8,5 @@ export function showToast(message) {
   clearTimeout(timer);
   timer = setTimeout(() => toast.replaceChildren(), SHOWN_MS);
 }
+
+export const showFailure = error => showToast(error.message);

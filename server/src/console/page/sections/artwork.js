@@ -3,7 +3,6 @@ import { api } from '../api.js';
 import { editPictures } from '../artwork/editPictures.js';
 import { factsOf, picture } from '../artwork/picture.js';
 import { html, repeat } from '../html.js';
-import { pageHeading } from '../parts/layout.js';
 import { emptyState } from '../parts/states.js';
 import { refresh } from '../view.js';
 
@@ -20,11 +19,11 @@ const tile = item => html`
 function groupsOf(items) {
   const kinds = [...new Set(items.map(item => item.kind))];
   return kinds.map(kind => {
-    const { heading, shape } = aboutKind(kind);
+    const { heading: title, shape } = aboutKind(kind);
     const ofKind = items.filter(item => item.kind === kind);
     return html`
-      <section class="stack" aria-label=${heading}>
-        <h2>${heading}</h2>
+      <section class="stack" aria-label=${title}>
+        <h2>${title}</h2>
         <div class="tiles ${shape}">
           ${repeat(ofKind, item => item.id, tile)}
         </div>
@@ -44,7 +43,11 @@ const nothingFound = query =>
       : 'Add a folder, or search for a home video by its name.',
   });
 
-function open() {
+const heading = () => ({
+  lead: 'Give an item a poster, backdrop or logo of your own. No scan undoes it, and your folders stay as they are.',
+});
+
+export function openArtwork() {
   let typed = '';
   let timer;
 
@@ -62,12 +65,7 @@ function open() {
     };
   }
 
-  const draw = ({ server, query, items }) => html`
-    ${pageHeading({
-      overline: server.name,
-      title: 'Artwork',
-      lead: 'Give an item a poster, backdrop or logo of your own. No scan undoes it, and your folders stay as they are.',
-    })}
+  const draw = ({ query, items }) => html`
     <label class="field">
       <span class="label">Find by title</span>
       <input
@@ -80,12 +78,5 @@ function open() {
     ${items.length > 0 ? groupsOf(items) : nothingFound(query)}
   `;
 
-  return { load, draw, isStill: true };
+  return { load, heading, draw, isStill: true };
 }
-
-export const artworkSection = {
-  id: 'artwork',
-  title: 'Artwork',
-  icon: 'photos',
-  open,
-};

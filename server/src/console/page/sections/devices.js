@@ -6,7 +6,7 @@ import {
 } from '/contract/wording/describeDevice';
 import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
-import { html, repeat, when } from '../html.js';
+import { html, when } from '../html.js';
 import { createInvitation } from '../pairing/invitation.js';
 import { openInvitations } from '../pairing/openInvitations.js';
 import { createProfileChoice } from '../pairing/profileChoice.js';
@@ -15,7 +15,7 @@ import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading, panel, row, rowActions } from '../parts/layout.js';
+import { listPanel, rowActions } from '../parts/layout.js';
 import { emptyState } from '../parts/states.js';
 
 const NO_DEVICES = {
@@ -98,59 +98,43 @@ const confirmButton = (device, profiles) =>
       }),
   });
 
-const deviceRow = (device, profiles) => html`
-  <li>
-    ${row({
-      leading: emblem('phone'),
-      name: device.name,
-      detail: joinFacts(
-        device.profileIds && describeTies(device, profiles),
-        describeLastUser(device),
-        `Seen ${formatMoment(device.lastSeenAt)}`,
-      ),
-      trailing: rowActions(
-        button({
-          label: 'Edit',
-          about: device.name,
-          look: 'plain',
-          onClick: () => editDevice(device, profiles),
-        }),
-        button({
-          label: 'Sign out',
-          about: device.name,
-          look: 'plain destructive',
-          onClick: () => askToSignOut(device),
-        }),
-        when(device.isWaiting, () => confirmButton(device, profiles)),
-      ),
-    })}
-  </li>
-`;
-
-const deviceList = (title, devices, profiles) =>
-  when(devices.length, () =>
-    panel(
-      title,
-      html`<ul class="divided">
-        ${repeat(
-          devices,
-          device => device.id,
-          device => deviceRow(device, profiles),
-        )}
-      </ul>`,
-    ),
-  );
+const deviceRow = (device, profiles) => ({
+  id: device.id,
+  leading: emblem('phone'),
+  name: device.name,
+  detail: joinFacts(
+    device.profileIds && describeTies(device, profiles),
+    describeLastUser(device),
+    `Seen ${formatMoment(device.lastSeenAt)}`,
+  ),
+  trailing: rowActions(
+    button({
+      label: 'Edit',
+      about: device.name,
+      look: 'plain',
+      onClick: () => editDevice(device, profiles),
+    }),
+    button({
+      label: 'Sign out',
+      about: device.name,
+      look: 'plain destructive',
+      onClick: () => askToSignOut(device),
+    }),
+    when(device.isWaiting, () => confirmButton(device, profiles)),
+  ),
+});
 
 function deviceLists({ devices, profiles }) {
   const waiting = devices.filter(device => device.isWaiting);
   const paired = devices.filter(device => !device.isWaiting);
+  const rowOf = device => deviceRow(device, profiles);
   return [
-    deviceList('Waiting to be confirmed', waiting, profiles),
-    deviceList('Paired devices', paired, profiles),
+    listPanel('Waiting to be confirmed', waiting.map(rowOf)),
+    listPanel('Paired devices', paired.map(rowOf)),
   ];
 }
 
-function open() {
+export function openDevices() {
   const invitation = createInvitation();
 
   async function load() {
@@ -165,40 +149,31 @@ function open() {
 
   return {
     load,
+    heading: data => ({
+      lead:
+        data.waitingCount > 0
+          ? AFTER_RESTORE
+          : 'Only the phones and tablets that you pair can see the library.',
+      actions: [
+        button({
+          label: 'Invite someone away',
+          onClick: () => askAboutAwayLink(invitation, data.profiles),
+        }),
+        button({
+          label: 'Pair a phone',
+          look: 'filled',
+          iconName: 'plus',
+          onClick: () => invitation.start(),
+        }),
+      ],
+    }),
     draw: data => html`
-      ${pageHeading({
-        overline: data.server.name,
-        title: 'Devices',
-        lead:
-          data.waitingCount > 0
-            ? AFTER_RESTORE
-            : 'Only the phones and tablets that you pair can see the library.',
-        actions: [
-          button({
-            label: 'Invite someone away',
-            onClick: () => askAboutAwayLink(invitation, data.profiles),
-          }),
-          button({
-            label: 'Pair a phone',
-            look: 'filled',
-            iconName: 'plus',
-            onClick: () => invitation.start(),
-          }),
-        ],
-      })}
       ${invitation.draw(data)}
       ${data.devices.length > 0 ? deviceLists(data) : emptyState(NO_DEVICES)}
-      ${when(data.invitations.length, () => openInvitations(data))}
+      ${openInvitations(data)}
       ${when(data.hasEverPaired && data.startOver.isPossible, () =>
         startOverPanel(data),
       )}
     `,
   };
 }
-
-export const devicesSection = {
-  id: 'devices',
-  title: 'Devices',
-  icon: 'phone',
-  open,
-};

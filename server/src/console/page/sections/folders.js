@@ -1,6 +1,5 @@
-import { html, when } from '../html.js';
+import { when } from '../html.js';
 import { button } from '../parts/controls.js';
-import { pageHeading } from '../parts/layout.js';
 import { loadRemoved, removedList } from '../parts/removedList.js';
 import { emptyState } from '../parts/states.js';
 import { describeScanState } from '../sources/describeScanState.js';
@@ -24,29 +23,22 @@ const load = async () => ({
   removed: await loadRemoved('sources'),
 });
 
-function draw({ server, sources, scan, removed }) {
-  const hasSources = sources.length > 0;
-  const addButton = button({
-    label: 'Add a folder',
-    look: 'filled',
-    iconName: 'plus',
-    onClick: () => askForNewSource(server),
-  });
-  return html`
-    ${pageHeading({
-      overline: server.name,
-      title: 'Folders',
-      lead: hasSources && describeScanState(scan),
-      actions: [when(hasSources, scanAllButton), addButton],
-    })}
-    ${hasSources ? sourceCards(server, sources) : emptyState(NO_FOLDERS)}
-    ${removedList(removed)}
-  `;
-}
+const heading = ({ server, sources, scan }) => ({
+  lead: sources.length > 0 && describeScanState(scan),
+  actions: [
+    when(sources.length, scanAllButton),
+    button({
+      label: 'Add a folder',
+      look: 'filled',
+      iconName: 'plus',
+      onClick: () => askForNewSource(server),
+    }),
+  ],
+});
 
-export const foldersSection = {
-  id: 'folders',
-  title: 'Folders',
-  icon: 'folder',
-  open: () => ({ load, draw }),
-};
+const draw = ({ server, sources, removed }) => [
+  sources.length > 0 ? sourceCards(server, sources) : emptyState(NO_FOLDERS),
+  removedList(removed),
+];
+
+export const openFolders = () => ({ load, heading, draw });

@@ -2,7 +2,7 @@ import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { factsOf, picture } from '../artwork/picture.js';
 import { html, when } from '../html.js';
-import { pageHeading, row } from '../parts/layout.js';
+import { row } from '../parts/layout.js';
 import { emptyState, errorText } from '../parts/states.js';
 
 const NOTHING_PLAYING = {
@@ -46,22 +46,13 @@ const describeEncoder = name =>
     name === 'libx264' ? 'processor' : 'graphics hardware'
   } (${name}).`;
 
-const draw = ({ server, plays, encoderName }) => html`
-  ${pageHeading({
-    overline: server.name,
-    title: 'Now playing',
-    lead: describeEncoder(encoderName),
-  })}
-  ${plays.length > 0
-    ? html`<ul class="stack">
-        ${plays.map(playCard)}
-      </ul>`
-    : emptyState(NOTHING_PLAYING)}
-`;
-
-export const nowPlayingSection = {
-  id: 'now-playing',
-  title: 'Now playing',
-  icon: 'play',
-  open: () => ({ load: () => api.get('now-playing'), draw }),
-};
+export const openNowPlaying = () => ({
+  load: () => api.get('now-playing'),
+  heading: ({ encoderName }) => ({ lead: describeEncoder(encoderName) }),
+  draw: ({ plays }) =>
+    plays.length > 0
+      ? html`<ul class="stack">
+          ${plays.map(playCard)}
+        </ul>`
+      : emptyState(NOTHING_PLAYING),
+});

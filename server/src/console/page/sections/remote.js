@@ -1,13 +1,13 @@
 import { api } from '../api.js';
 import { html, when } from '../html.js';
-import { button, submitChangesTo } from '../parts/controls.js';
+import { button, submitButton, submitChangesTo } from '../parts/controls.js';
 import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading, panel, row } from '../parts/layout.js';
+import { panel, row } from '../parts/layout.js';
 import { errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { showToast } from '../parts/toast.js';
-import { refresh } from '../view.js';
+import { showChange } from '../view.js';
 
 function stateOf({ remoteAccess, relayProblem, relayUrl }) {
   if (!remoteAccess) {
@@ -85,23 +85,17 @@ const relayForm = (server, turningOn) => html`
       stores nothing, but it can see what passes through, so use one that you
       trust. docs/remote-access.md shows how to set it up.
     </p>
-    <div class="actions onward">
-      ${button({
-        label: server.remoteAccess ? 'Test and save' : 'Test and turn on',
-        look: 'filled',
-        isBusy: turningOn.isBusy,
-      })}
-    </div>
+    ${submitButton(
+      server.remoteAccess ? 'Test and save' : 'Test and turn on',
+      turningOn,
+    )}
   </form>
 `;
 
-async function change(settings, outcome) {
-  await api.patch('server', settings);
-  await refresh();
-  showToast(outcome);
-}
+const change = (settings, message) =>
+  showChange(api.patch('server', settings), message);
 
-function open() {
+export function openRemote() {
   const turningOn = createTask(edited =>
     change({ ...edited, remoteAccess: true }, 'The test call came through'),
   );
@@ -109,22 +103,13 @@ function open() {
     change({ remoteAccess: false }, 'Closed to phones that are away'),
   );
   return {
+    heading: () => ({
+      lead: 'Lets paired phones play the library away from home, with no port forwarding.',
+    }),
     draw: ({ server }) => html`
-      ${pageHeading({
-        overline: server.name,
-        title: 'Remote access',
-        lead: 'Lets paired phones play the library away from home, with no port forwarding.',
-      })}
       ${stateCard(server, turningOff)}
       ${panel('Remote ID', remoteIdRow(server))}
       ${panel('Relay', relayForm(server, turningOn))}
     `,
   };
 }
-
-export const remoteSection = {
-  id: 'remote',
-  title: 'Remote access',
-  icon: 'globe',
-  open,
-};

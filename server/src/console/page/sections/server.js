@@ -1,14 +1,19 @@
 import { api } from '../api.js';
 import { html } from '../html.js';
-import { button, chips, submitChangesTo } from '../parts/controls.js';
+import {
+  button,
+  chips,
+  submitButton,
+  submitChangesTo,
+} from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading, panel, row } from '../parts/layout.js';
+import { listPanel, panel } from '../parts/layout.js';
 import { errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
 import { showToast } from '../parts/toast.js';
-import { refresh } from '../view.js';
+import { showChange } from '../view.js';
 
 const settingsForm = (server, saving) => html`
   <form class="stack" @submit=${submitChangesTo(saving)}>
@@ -36,13 +41,7 @@ const settingsForm = (server, saving) => html`
       Studio adds camera clips, cloud folders, WebDAV and S3. Switching back
       hides them and loses nothing.
     </p>
-    <div class="actions onward">
-      ${button({
-        label: 'Save settings',
-        look: 'filled',
-        isBusy: saving.isBusy,
-      })}
-    </div>
+    ${submitButton('Save settings', saving)}
   </form>
 `;
 
@@ -71,29 +70,26 @@ function askForNewPin(owner) {
   });
 }
 
-const ownerRow = owner => html`
-  <li>
-    ${row({
-      leading: emblem('lock'),
-      name: owner.name,
-      detail: 'Forgot the PIN?',
-      trailing: button({
-        label: 'Reset PIN',
-        about: owner.name,
-        onClick: () => askForNewPin(owner),
-      }),
-    })}
-  </li>
-`;
+const ownerRow = owner => ({
+  id: owner.id,
+  leading: emblem('lock'),
+  name: owner.name,
+  detail: 'Forgot the PIN?',
+  trailing: button({
+    label: 'Reset PIN',
+    about: owner.name,
+    onClick: () => askForNewPin(owner),
+  }),
+});
 
-const ownerList = owners =>
+const NO_OWNER = html`<p class="lead">
+  No owner yet. The first profile made on a phone becomes one.
+</p>`;
+
+const ownersPanel = ({ owners }) =>
   owners.length > 0
-    ? html`<ul class="divided">
-        ${owners.map(ownerRow)}
-      </ul>`
-    : html`<p class="lead">
-        No owner yet. The first profile made on a phone becomes one.
-      </p>`;
+    ? listPanel('Owners', owners.map(ownerRow))
+    : panel('Owners', NO_OWNER);
 
 const fact = (name, value) =>
   html`<div class="fact">
@@ -108,24 +104,14 @@ const facts = ({ server, addresses, dataDir }) => html`
   </dl>
 `;
 
-function open() {
-  const saving = createTask(async settings => {
-    await api.patch('server', settings);
-    await refresh();
-    showToast('Settings saved');
-  });
+export function openServer() {
+  const saving = createTask(settings =>
+    showChange(api.patch('server', settings), 'Settings saved'),
+  );
   return {
     draw: data => html`
-      ${pageHeading({ overline: data.server.name, title: 'Server' })}
       ${panel('Settings', settingsForm(data.server, saving))}
-      ${panel('Owners', ownerList(data.owners))} ${panel('About', facts(data))}
+      ${ownersPanel(data)} ${panel('About', facts(data))}
     `,
   };
 }
-
-export const serverSection = {
-  id: 'server',
-  title: 'Server',
-  icon: 'server',
-  open,
-};

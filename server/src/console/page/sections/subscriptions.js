@@ -2,11 +2,11 @@ import { removalQuestion } from '/contract/wording/describeRemoval';
 import { ABOUT_TYPE } from '/contract/wording/subscriptionTypes';
 import { formatCount, joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
-import { html, repeat, when } from '../html.js';
+import { html, when } from '../html.js';
 import { button, fileButton } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading, panel, row } from '../parts/layout.js';
+import { listPanel } from '../parts/layout.js';
 import { loadRemoved, removedList } from '../parts/removedList.js';
 import { emptyState, errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
@@ -43,31 +43,26 @@ const askToRemove = ({ id, type, title }) =>
     onConfirm: () => api.delete(`subscriptions/${id}`),
   });
 
-const subscriptionRow = subscription => html`
-  <li>
-    ${row({
-      leading: emblem(subscription.error ? 'alert' : 'feed'),
-      name: subscription.title,
-      detail: stateOf(subscription),
-      trailing: button({
-        label: 'Remove',
-        about: subscription.title,
-        look: 'plain destructive',
-        onClick: () => askToRemove(subscription),
-      }),
-    })}
-  </li>
-`;
+const subscriptionRow = subscription => ({
+  id: subscription.id,
+  leading: emblem(subscription.error ? 'alert' : 'feed'),
+  name: subscription.title,
+  detail: stateOf(subscription),
+  trailing: button({
+    label: 'Remove',
+    about: subscription.title,
+    look: 'plain destructive',
+    onClick: () => askToRemove(subscription),
+  }),
+});
 
 const subscriptionList = subscriptions =>
-  panel(
+  listPanel(
     formatCount(subscriptions.length, 'subscription'),
-    html`<ul class="divided">
-      ${repeat(subscriptions, ({ id }) => id, subscriptionRow)}
-    </ul>`,
+    subscriptions.map(subscriptionRow),
   );
 
-function open() {
+export function openSubscriptions() {
   let outcome = null;
   const importFile = createTask(async file => {
     outcome = null;
@@ -79,18 +74,16 @@ function open() {
       subscriptions: (await api.get('subscriptions')).items,
       removed: await loadRemoved('subscriptions'),
     }),
-    draw: ({ server, subscriptions, removed }) => html`
-      ${pageHeading({
-        overline: server.name,
-        title: 'Subscriptions',
-        lead: 'Bring your podcasts over from another app. Add single subscriptions on the phone.',
-        actions: fileButton({
-          label: 'Import an OPML file',
-          look: 'filled',
-          accept: '.opml,.xml,.txt',
-          task: importFile,
-        }),
-      })}
+    heading: () => ({
+      lead: 'Bring your podcasts over from another app. Add single subscriptions on the phone.',
+      actions: fileButton({
+        label: 'Import an OPML file',
+        look: 'filled',
+        accept: '.opml,.xml,.txt',
+        task: importFile,
+      }),
+    }),
+    draw: ({ subscriptions, removed }) => html`
       ${errorText(importFile.error)} ${when(outcome, outcomeNote)}
       ${subscriptions.length > 0
         ? subscriptionList(subscriptions)
@@ -99,10 +92,3 @@ function open() {
     `,
   };
 }
-
-export const subscriptionsSection = {
-  id: 'subscriptions',
-  title: 'Subscriptions',
-  icon: 'feed',
-  open,
-};

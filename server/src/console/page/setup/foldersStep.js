@@ -4,7 +4,6 @@ import {
 } from '/contract/wording/describeSource';
 import { html, when } from '../html.js';
 import { emblem } from '../parts/icon.js';
-import { pageHeading } from '../parts/layout.js';
 import { loadSources, sourceCards } from '../sources/sourceCards.js';
 import { askForNewSource } from '../sources/sourceDialogs.js';
 
@@ -20,26 +19,23 @@ const typeTile = (server, type) => html`
   </button>
 `;
 
+const heading = ({ sources }) => ({
+  overline: 'Welcome to Porchlight',
+  title: 'Where do you keep things?',
+  lead: 'Add a folder, a drive or a mounted share for each kind that you have. Porchlight reads your files where they sit, and never changes them.',
+  actions:
+    sources.length > 0
+      ? html`<a class="button filled" href="#setup-scan">Continue</a>`
+      : html`<a class="button outlined" href="#setup-backups"
+          >Add folders later</a
+        >`,
+});
+
 const draw = ({ server, sources }) => html`
-  ${pageHeading({
-    overline: 'Welcome to Porchlight',
-    title: 'Where do you keep things?',
-    lead: 'Add a folder, a drive or a mounted share for each kind that you have. Porchlight reads your files where they sit, and never changes them.',
-    actions:
-      sources.length > 0
-        ? html`<a class="button filled" href="#setup-scan">Continue</a>`
-        : html`<a class="button outlined" href="#setup-backups"
-            >Add folders later</a
-          >`,
-  })}
   <div class="types">
     ${sourceTypesOf(server.edition).map(type => typeTile(server, type))}
   </div>
   ${when(sources.length, () => sourceCards(server, sources))}
 `;
 
-export const foldersStep = {
-  id: 'setup-folders',
-  title: 'Add folders',
-  open: () => ({ load: loadSources, draw }),
-};
+export const openFoldersStep = () => ({ load: loadSources, heading, draw });

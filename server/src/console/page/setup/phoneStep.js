@@ -1,9 +1,15 @@
 import { api } from '../api.js';
 import { html } from '../html.js';
 import { createInvitation } from '../pairing/invitation.js';
-import { pageHeading } from '../parts/layout.js';
 
-function open() {
+const heading = ({ devices: [phone] }) => ({
+  title: phone ? "You're all set" : 'Pair your phone',
+  actions: phone
+    ? html`<a class="button filled" href="#folders">Finish setup</a>`
+    : html`<a class="button outlined" href="#setup-backups">Back</a>`,
+});
+
+export function openPhoneStep() {
   const invitation = createInvitation();
   let hasInvited = false;
 
@@ -18,21 +24,6 @@ function open() {
     return { devices };
   }
 
-  function draw(data) {
-    const [phone] = data.devices;
-    return html`
-      ${pageHeading({
-        overline: data.server.name,
-        title: phone ? "You're all set" : 'Pair your phone',
-        actions: phone
-          ? html`<a class="button filled" href="#folders">Finish setup</a>`
-          : html`<a class="button outlined" href="#setup-backups">Back</a>`,
-      })}
-      ${invitation.draw(data, phone?.name)}
-    `;
-  }
-
-  return { load, draw };
+  const draw = data => invitation.draw(data, data.devices[0]?.name);
+  return { load, heading, draw };
 }
-
-export const phoneStep = { id: 'setup-phone', title: 'Pair a phone', open };

@@ -1,5 +1,4 @@
 import { html } from '../html.js';
-import { pageHeading } from '../parts/layout.js';
 import { describeScanState } from '../sources/describeScanState.js';
 import { loadSources, sourceCards } from '../sources/sourceCards.js';
 
@@ -24,17 +23,7 @@ const ONWARD = html`
   <a class="button filled" href="#setup-backups">Continue</a>
 `;
 
-const draw = data => html`
-  ${pageHeading({
-    overline: data.server.name,
-    ...wordsFor(data),
-    actions: ONWARD,
-  })}
-  ${sourceCards(data.server, data.sources)}
-`;
+const heading = data => ({ ...wordsFor(data), actions: ONWARD });
+const draw = ({ server, sources }) => sourceCards(server, sources);
 
-export const scanStep = {
-  id: 'setup-scan',
-  title: 'Scan',
-  open: () => ({ load: loadSources, draw }),
-};
+export const openScanStep = () => ({ load: loadSources, heading, draw });

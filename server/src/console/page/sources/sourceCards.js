@@ -10,9 +10,9 @@ import { api } from '../api.js';
 import { html, nothing, repeat, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { emblem } from '../parts/icon.js';
-import { row } from '../parts/layout.js';
-import { showToast } from '../parts/toast.js';
-import { refresh } from '../view.js';
+import { row, rowActions } from '../parts/layout.js';
+import { showFailure } from '../parts/toast.js';
+import { showChange } from '../view.js';
 import { showProblems } from './showProblems.js';
 import { askForNewLocation, askToRemove } from './sourceDialogs.js';
 
@@ -25,29 +25,20 @@ export async function loadSources() {
 }
 
 /** A scan that finds no change is over before it shows, so a toast says that it ran. */
-export async function startScan(route, what) {
-  try {
-    await api.post(route);
-    showToast(`Looking for changes in ${what}`);
-    await refresh();
-  } catch (error) {
-    showToast(error.message);
-  }
-}
+export const startScan = (route, what) =>
+  showChange(api.post(route), `Looking for changes in ${what}`).catch(
+    showFailure,
+  );
 
 function actionsOf(server, source) {
   const action = (label, onClick, look = 'plain') =>
     button({ label, about: source.name, look, onClick });
   const moveLabel = isOnAnotherHost(source) ? 'Connection' : 'Change path';
-  return html`
-    <div class="actions">
-      ${action('Scan', () =>
-        startScan(`sources/${source.id}/scan`, source.name),
-      )}
-      ${action(moveLabel, () => askForNewLocation(server, source))}
-      ${action('Remove', () => askToRemove(source), 'plain destructive')}
-    </div>
-  `;
+  return rowActions(
+    action('Scan', () => startScan(`sources/${source.id}/scan`, source.name)),
+    action(moveLabel, () => askForNewLocation(server, source)),
+    action('Remove', () => askToRemove(source), 'plain destructive'),
+  );
 }
 
 const problemsButton = source =>

@@ -11,7 +11,6 @@
   border: 1px solid transparent;
   border-radius: 999px;
   font-weight: 500;
-  text-decoration: none;
   cursor: pointer;
   transition: scale 120ms, background 200ms;
 }

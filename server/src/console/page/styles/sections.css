@@ -150,7 +150,7 @@
   display: inline-block;
   width: 8px;
   height: 8px;
-  margin-right: 4px;
+  margin-right: 8px;
   border-radius: 50%;
   background: var(--positive);
   animation: pulse 900ms infinite alternate;
