@@ -93,7 +93,7 @@ export class AccessService {
 
   /**
    * `{ id, kind, title, parentId, durationSec, missing }` of an item that the
-   * viewer may see. A hidden item gets the same answer as one that never was.
+   * viewer may see. A hidden item gets the same 404 as an unknown id.
    * With `mayBeMissing`, an item that was merged into another gives that other.
    */
   async requireItem(viewer, itemId, { mayBeMissing = false } = {}) {

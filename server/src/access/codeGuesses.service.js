@@ -31,7 +31,7 @@ export class CodeGuessesService {
     return this.#guesses.reward(allowanceOf(caller));
   }
 
-  /** The digests of the open codes. The relay tests a code against them, which is a guess. */
+  /** The digests of the open codes. The relay tests a code against them, so it counts as a guess. */
   async digestsForRelay(limit) {
     const codes = await this.repository.unusedTenMinuteCodes();
     const open = codes.filter(code => isRunning(code, this.clock.now()));

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-/** The id itself, or that of the item in whose favour it was retired. */
+/** The id itself or, if its item was merged into another, the id of that other. */
 export const currentIdOf = id => sql`coalesce(
   (select successor_id from items where id = ${id} and match_key is null), ${id})`;
 

@@ -21,7 +21,7 @@ export function termFrom(now, { isForAway } = {}) {
   return { createdAt: now, expiresAt: new Date(now.getTime() + lifetimeMs) };
 }
 
-/** A term that began while the clock ran ahead does not last the longer for it. */
+/** A term that starts in the future was made while the clock was ahead, and does not count. */
 export const isRunning = ({ createdAt, expiresAt }, now) =>
   createdAt - now < CLOCK_SLACK_MS && now < expiresAt;
 

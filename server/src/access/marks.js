@@ -2,6 +2,7 @@ import {
   applyDecorators,
   createParamDecorator,
   SetMetadata,
+  UseGuards,
 } from '@nestjs/common';
 import { ApiExtension, ApiParam, ApiSecurity } from '@nestjs/swagger';
 import { CutsRefusedAnswers } from './cutRefusedAnswers.interceptor';
@@ -28,11 +29,20 @@ export const ForProfile = () =>
 export const ForOwner = () =>
   mark({ who: 'owner' }, ApiSecurity(WITH_PROFILE), CutsRefusedAnswers());
 
-/** For a path whose `:ticket` was issued by Tickets for the same purpose. */
+/** For a path whose `:ticket` was issued by TicketsService for the same purpose. */
 export const ForTicket = purpose =>
   mark({ who: 'ticket', purpose }, ApiParam({ name: 'ticket', type: String }));
 
 const requestOf = context => context.switchToHttp().getRequest();
+
+/** A guard to go beside a mark. `check(request)` throws to refuse. */
+export const guardWith = check =>
+  UseGuards({
+    canActivate(context) {
+      check(requestOf(context));
+      return true;
+    },
+  });
 
 /**
  * Who is asking: `{ deviceId, tiedProfileIds, edition, hiddenSourceIds, isAway, profile }`. The profile,

@@ -1,6 +1,7 @@
-import { applyDecorators, ForbiddenException, UseGuards } from '@nestjs/common';
+import { applyDecorators, ForbiddenException } from '@nestjs/common';
 import { ApiExtension } from '@nestjs/swagger';
 import { describeCaller } from '../http/caller';
+import { guardWith } from './marks';
 
 function requireHome(request, fields) {
   const applies =
@@ -12,7 +13,6 @@ function requireHome(request, fields) {
       code: 'notAtHome',
     });
   }
-  return true;
 }
 
 /**
@@ -23,8 +23,5 @@ function requireHome(request, fields) {
 export const NeedsHome = (...fields) =>
   applyDecorators(
     ApiExtension('x-needs-home', fields.length > 0 ? fields : true),
-    UseGuards({
-      canActivate: context =>
-        requireHome(context.switchToHttp().getRequest(), fields),
-    }),
+    guardWith(request => requireHome(request, fields)),
   );

@@ -6,7 +6,7 @@ import { Keys } from '../core/keys';
 const LIFETIME_SEC = 24 * 60 * 60;
 const SIGNATURE_CHARS = 27;
 
-/** One with far more than its lifetime left was issued while the clock was ahead. */
+/** A ticket with far more than its lifetime left was issued while the clock was ahead. */
 const isInDate = leftSec => leftSec >= 0 && leftSec < 2 * LIFETIME_SEC;
 
 /**

@@ -1,22 +1,11 @@
-import {
-  ForbiddenException,
-  NotFoundException,
-  UseGuards,
-} from '@nestjs/common';
+import { ForbiddenException, NotFoundException } from '@nestjs/common';
+import { guardWith } from './marks';
 
 /** Whether the viewer's device sees only the profiles that were chosen for it. */
 export const isTied = viewer => Boolean(viewer.tiedProfileIds);
 
 export const seesProfile = (viewer, profileId) =>
   !isTied(viewer) || viewer.tiedProfileIds.includes(profileId.toLowerCase());
-
-const guardWith = check =>
-  UseGuards({
-    canActivate(context) {
-      check(context.switchToHttp().getRequest());
-      return true;
-    },
-  });
 
 /** For routes by which a tied device could see or reach other profiles, even as an owner. */
 export const NotForTiedDevices = () =>
@@ -28,7 +17,7 @@ export const NotForTiedDevices = () =>
     }
   });
 
-/** Where a route's `:id` is a profile's, a hidden one gets the answer of one that never was. */
+/** Answers 404 if the route's `:id` is a profile that the device may not see. */
 export const HidesOtherProfiles = () =>
   guardWith(({ viewer, params }) => {
     if (params.id && !seesProfile(viewer, params.id)) {

@@ -30,6 +30,11 @@ import { UploadsService } from './uploads.service';
     RenditionsService,
     UploadsService,
   ],
-  exports: [ArtworkAddressesService, ArtworkService, OriginalsService],
+  exports: [
+    ArtworkAddressesService,
+    ArtworkService,
+    OriginalsService,
+    UploadsService,
+  ],
 })
 export class ArtworkModule {}

@@ -72,7 +72,7 @@ export class BackupOffersService {
     };
   }
 
-  /** For every page of the console. It leaves a household's backup disk asleep. */
+  /** Every page of the console polls this, so it must not wake a household's backup disk. */
   async reminders() {
     return {
       ...(await this.offer()),

@@ -85,7 +85,7 @@ export class BackupsService {
     return this.#underWay;
   }
 
-  /** For a server that has stopped. It removes no older backup, since one is about to be restored. */
+  /** Runs once the server has stopped. It removes no older backup, since one is about to be restored. */
   async backUpBeforeRestore() {
     const folder = await this.ownFolder();
     if (folder) {

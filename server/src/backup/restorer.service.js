@@ -43,7 +43,7 @@ export class RestorerService {
     };
   }
 
-  /** Checks a backup while the server still runs, and resolves to the way to begin. */
+  /** Checks a backup while the server still runs, and resolves to a function that restores it. */
   async prepare(name) {
     const { file } = await this.offers.find(name);
     if (this.#isRestoring) {

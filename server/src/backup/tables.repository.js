@@ -145,11 +145,9 @@ export class TablesRepository extends Repository {
         pg_get_serial_sequence(quote_ident(${name}), column_name) counter
       where counter is not null`);
     for (const { columnName, counter } of counted) {
-      await this.db.run(
-        sql`select setval(${counter}, max(${quoted(columnName)})) from ${quoted(
-          name,
-        )}`,
-      );
+      await this.db.run(sql`
+        select setval(${counter}, max(${quoted(columnName)}))
+        from ${quoted(name)}`);
     }
   }
 }

@@ -36,7 +36,7 @@ export function writeBackup(
   return inWorkFolder(config.dataPath('backing-up'), async folder => {
     const contents = await repository.atOneMoment(async moment => {
       const { name: serverName } = await moment.household();
-      // Straight after that first query, since a picture is removed once it is replaced.
+      // The first query fixed the moment. Pictures are copied at once, before one can be replaced.
       const dataFiles = await listDataFiles(config.dataPath());
       await copyDataFiles(dataFiles, { from: config.dataPath(), to: folder });
       return {

@@ -44,7 +44,7 @@ export class ClockWatchInterceptor {
     return this.#inTurn(() => {});
   }
 
-  /** A request waits only where the clock has gone back. */
+  /** A request waits for the check only if the clock has been set back. */
   async intercept(context, handler) {
     const request = context.switchToHttp().getRequest();
     const now = this.clock.now();
@@ -76,7 +76,7 @@ export class ClockWatchInterceptor {
     const before = await this.repository.lastSpanBy(now);
     const ahead = await this.repository.spansFrom(futureOf(now));
     this.#hasRunAhead = ahead !== null;
-    // The end of `before` is where those dates belong, so it stays until they have moved.
+    // Dates in the future will be moved to the end of `before`, so that end must not move yet.
     if (!ahead) {
       const goesOn = before && now - before.endedAt <= SPAN_GAP_MS;
       await this.repository.saveSpan(goesOn ? before.startedAt : now, now);

@@ -19,7 +19,7 @@ import { RemovedSubscriptionsController } from '../subscriptions/removed/removed
 import { SubscriptionsConsoleController } from '../subscriptions/subscriptionsConsole.controller';
 import { ConsoleController } from './console.controller';
 import { ConsoleRepository } from './console.repository';
-import { API_SERVER, ConsoleService } from './console.service';
+import { ConsoleService } from './console.service';
 import { PicturedItemsService } from './picturedItems.service';
 import { StartOverController } from './startOver.controller';
 import { StartOverRepository } from './startOver.repository';
@@ -63,7 +63,7 @@ const dependenciesOf = Class => Reflect.getMetadata('design:paramtypes', Class);
  */
 export const BORROWED_SERVICES = difference(
   [...CONTROLLERS, ...PROVIDERS].flatMap(dependenciesOf),
-  [...PROVIDERS, API_SERVER],
+  PROVIDERS,
 );
 
 @Module({ controllers: CONTROLLERS, providers: PROVIDERS })
@@ -74,7 +74,6 @@ export class ConsoleModule {
       module: ConsoleModule,
       providers: [
         { provide: APP_GUARD, useExisting: ConsoleGuard },
-        { provide: API_SERVER, useValue: api.getHttpServer() },
         ...[Log, ...BORROWED_SERVICES].map(borrow),
       ],
     };

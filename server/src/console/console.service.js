@@ -9,12 +9,8 @@ import { NowPlayingService } from '../playback/nowPlaying.service';
 import { ProfilesService } from '../profiles/profiles.service';
 import { PicturedItemsService } from './picturedItems.service';
 
-/** The HTTP server that phones talk to. */
-export const API_SERVER = Symbol('API server');
-
 @Injectable()
 @Dependencies(
-  API_SERVER,
   Config,
   IdentityService,
   PairingService,
@@ -23,8 +19,7 @@ export const API_SERVER = Symbol('API server');
   PicturedItemsService,
 )
 export class ConsoleService {
-  constructor(api, config, identity, pairing, profiles, plays, items) {
-    this.api = api;
+  constructor(config, identity, pairing, profiles, plays, items) {
     this.config = config;
     this.identity = identity;
     this.pairing = pairing;
@@ -36,9 +31,10 @@ export class ConsoleService {
   /** What every part of the page may show. */
   async overview() {
     const profiles = await this.profiles.list();
+    const server = await this.identity.describeToPaired();
     return {
-      server: await this.identity.describeToPaired(),
-      addresses: this.#addresses(),
+      server,
+      addresses: this.#addressesOf(server),
       isOnNetwork: !reachableHosts(this.config.host).every(isLoopback),
       dataDir: this.config.dataPath(),
       ...(await this.pairing.describeFirstPairing()),
@@ -56,7 +52,7 @@ export class ConsoleService {
     const server = await this.identity.describeToPaired();
     const [address, relayUrl] = isReachableFromAway(server)
       ? [server.remoteUrl, server.relayUrl]
-      : [this.#addresses()[0], null];
+      : [this.#addressesOf(server)[0], null];
     const link = pairingLink({ address, code: invitation.code });
     const qrCodeUrl = await QRCode.toDataURL(link, { scale: 10 });
     return { ...invitation, link, qrCodeUrl, relayUrl };
@@ -77,8 +73,7 @@ export class ConsoleService {
     };
   }
 
-  #addresses() {
-    const { port } = this.api.address();
+  #addressesOf({ port }) {
     return reachableHosts(this.config.host).map(host => httpUrl(host, port));
   }
 }

@@ -22,12 +22,12 @@ const PAGE_HEADERS = {
   'X-Frame-Options': 'DENY',
 };
 
-// A name that DNS rebinding has pointed at loopback still stands in Host. The
-// port is left free, since an SSH tunnel may start at any.
+// After DNS rebinding, the Host header still names the other site, so it is checked.
+// Any port is allowed, since an SSH tunnel may start at any.
 const isAddressedToLoopback = ({ hostname = '' }) =>
   isLoopback(hostname.toLowerCase().replace(/^\[|\]$/g, ''));
 
-// A link counts too, or a site could open the page that invites a phone.
+// A link from another site is refused too, or it could open the page that invites a phone.
 function isFromAnotherSite({ headers }) {
   const ownOrigin = `http://${headers.host}`;
   const { origin = ownOrigin, 'sec-fetch-site': site = 'none' } = headers;

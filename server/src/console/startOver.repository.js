@@ -17,14 +17,13 @@ export class StartOverRepository extends Repository {
           or exists (select from favorites) or exists (select from playlists) as has_history`);
   }
 
+  /** PostgreSQL runs the statements of one query in one transaction. */
   removeDevicesAndProfiles() {
-    return this.db.transaction(queries =>
-      queries.run(sql`
-        delete from devices;
-        delete from pairing_codes;
-        delete from profiles;
-        update server_settings
-        set has_paired = false, first_arrival_name = null, first_arrival_at = null`),
-    );
+    return this.db.run(sql`
+      delete from devices;
+      delete from pairing_codes;
+      delete from profiles;
+      update server_settings
+      set has_paired = false, first_arrival_name = null, first_arrival_at = null`);
   }
 }

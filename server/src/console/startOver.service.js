@@ -1,5 +1,5 @@
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../core/clock';
+import { Clock, msBetween } from '../core/clock';
 import { IdentityService } from '../identity/identity.service';
 import { PairingService } from '../pairing/pairing.service';
 import { StartOverRepository } from './startOver.repository';
@@ -9,7 +9,7 @@ const WORD_TO_TYPE = 'erase';
 
 // A clock that was set back must not make an old household look new.
 const isEstablished = ({ foundedAt, hasHistory }, now) =>
-  hasHistory && Math.abs(now - foundedAt) > FIRST_DAY_MS;
+  hasHistory && msBetween(now, foundedAt) > FIRST_DAY_MS;
 
 /** Takes a new server back from a stranger who came in first. */
 @Injectable()

@@ -12,10 +12,10 @@ const inUse = () =>
   );
 
 /**
- * Keeps every other Porchlight off the database, and resolves to the way to let
- * go. PostgreSQL drops the lock with its connection, so a killed server leaves
- * none, and one that was cut off takes it again. If another was first by then,
- * `onLost(error)` is called.
+ * Keeps every other Porchlight off the database, and resolves to an `unlock` function.
+ * PostgreSQL drops the lock when its connection ends, so a killed server leaves none.
+ * After a lost connection the lock is taken again, and `onLost(error)` is called if
+ * another server has taken it meanwhile.
  */
 export async function lockDatabase(databaseUrl, onLost) {
   const lock = new LockRepository(databaseUrl);

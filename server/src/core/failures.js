@@ -32,6 +32,6 @@ export const isDiskFull = ({ code, stderr, message }) =>
   DISK_FULL_CODES.includes(code) ||
   /No space left on device/.test(stderr ?? message);
 
-/** The server's own trouble, which passes, and says nothing about the work that it stopped. */
+/** Whether the database was away or the disk was full, so that the work may succeed later. */
 export const isPassingTrouble = error =>
   error instanceof DatabaseAwayError || isDiskFull(error);

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
 /**
- * Groups things by their sign, a list of traits by which one may be known again.
- * A thing that has null for one of those traits is left out.
+ * Groups things by their sign: a list of values that may identify one, such as its
+ * title and date. A thing whose sign holds a null is left out.
  */
 export const groupBySign = (things, signOf) =>
   groupBy(

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 
-/** Runs the server's API, console and jobs, and can stop them for work that needs them still. */
+/** Runs the server's API, console and jobs, and can stop them while a backup is restored. */
 export class Restarter {
   /** What the latest start gave. */
   running = null;
-  /** Why the latest work failed, for the console that was started after it. */
+  /** The error of the latest `restartAround` work, which the restarted console shows. */
   failure = null;
   #inTurn = pLimit(1);
   #isStopped = false;

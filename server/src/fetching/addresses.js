@@ -3,7 +3,7 @@ import { isHomeHost } from '../http/homeNetwork';
 import { SourceError } from './sourceError';
 import { webUrl } from './webUrl';
 
-// A few milliseconds, since an OPML file can list thousands of addresses.
+// One hash takes only a few milliseconds, since an OPML file can list thousands of addresses.
 const HASH_COST = { N: 1024 };
 const KEY_CHARS = 12;
 const QUERY_KEY_CHARS = 8;
@@ -41,8 +41,8 @@ export function commonSpellingOf(address) {
 }
 
 /**
- * A name can hold a key, so it is stored only as a slow hash. The server's key
- * has no part in it, so that a source is still known after that key is lost.
+ * An address can hold a secret, so it is stored only as a slow hash. The hash does
+ * not use the server's key, so a source is still recognised after that key is lost.
  */
 export const hashOfName = name =>
   crypto.scryptSync(name, 'source name', 16, HASH_COST).toString('base64url');
@@ -59,7 +59,7 @@ export function withoutSecrets(address) {
   return origin + pathname.replace(LOGIN_IN_PATH, '$1/…') + (search && '?…');
 }
 
-/** The same, with the settings in its query. One that has no value is a key too. */
+/** The same, plus the query's harmless settings. One with no value may be a secret too. */
 export function withoutKeys(address) {
   const settings = [...new URL(address).searchParams].filter(
     ([name, value]) => value && !SECRET_NAME.test(name),

@@ -7,6 +7,7 @@ import { request } from './request';
 import { SourceError } from './sourceError';
 import { readableOf } from './streams';
 import { foundTarget } from './targets';
+import { Transfer } from './transfer';
 
 const MAX_REDIRECTS = 12;
 const PERMANENT_REDIRECTS = [301, 308];
@@ -21,7 +22,12 @@ const conditionsFor = validators => ({
 const isConditional = ({ headers }) =>
   Boolean(headers['If-None-Match'] ?? headers['If-Modified-Since']);
 
-const tooSlow = () => new DOMException('Too slow', 'TimeoutError');
+const waitFor = (answer, { transfer, url }) =>
+  transfer.waitFor(answer).catch(error => {
+    throw error instanceof SourceError
+      ? error
+      : new SourceError(connectionMessage(error, url));
+  });
 
 /** Every request that the server makes to a subscribed source goes through here. */
 @Injectable()
@@ -42,10 +48,10 @@ export class FetcherService {
    * SourceError. `timeoutMs` bounds the whole transfer.
    */
   async open(target, { signal, timeoutMs, maxBytes, validators } = {}) {
-    const transfer = new AbortController();
+    const transfer = new Transfer(this.timeoutMs);
     const stop = () => transfer.abort();
     const deadline =
-      timeoutMs && setTimeout(() => transfer.abort(tooSlow()), timeoutMs);
+      timeoutMs && setTimeout(() => transfer.timeOut(), timeoutMs);
     const finish = () => {
       clearTimeout(deadline);
       signal?.removeEventListener('abort', stop);
@@ -92,7 +98,7 @@ export class FetcherService {
     for (let hop = 0; hop <= MAX_REDIRECTS; hop += 1) {
       const url = requireWebUrl(target.url);
       const asking = request(url, { ...target, signal: transfer.signal });
-      const response = await this.#withTimeout(asking, url, transfer);
+      const response = await waitFor(asking, { transfer, url });
       const { status } = response;
       if (status < 300 || (status === NOT_MODIFIED && isConditional(target))) {
         return { response, url, movedTo };
@@ -116,11 +122,7 @@ export class FetcherService {
     const chunks = source[Symbol.asyncIterator]();
     let bytesRead = 0;
     const nextChunk = async () => {
-      const { value = null } = await this.#withTimeout(
-        chunks.next(),
-        url,
-        transfer,
-      );
+      const { value = null } = await waitFor(chunks.next(), { transfer, url });
       bytesRead += value?.length ?? 0;
       if (bytesRead > maxBytes) {
         throw new SourceError(
@@ -130,20 +132,5 @@ export class FetcherService {
       return value;
     };
     return readableOf(nextChunk, source);
-  }
-
-  /** Silence is timed only while we wait, so a paused player loses nothing. */
-  async #withTimeout(answer, url, transfer) {
-    const silence = setTimeout(() => transfer.abort(tooSlow()), this.timeoutMs);
-    try {
-      return await answer;
-    } catch (error) {
-      const cause = transfer.signal.reason ?? error;
-      throw cause instanceof SourceError
-        ? cause
-        : new SourceError(connectionMessage(cause, url));
-    } finally {
-      clearTimeout(silence);
-    }
   }
 }

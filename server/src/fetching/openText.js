@@ -69,7 +69,7 @@ async function plainBodyOf(answer, limits) {
 }
 
 /**
- * `Fetcher.open` for a text file that may be compressed. It adds the `opening`
+ * `FetcherService.open` for a text file that may be compressed. It adds the `opening`
  * of the unpacked body. `expected` names the file in a refusal.
  */
 export async function openText(fetcher, target, { expected, ...limits }) {

@@ -26,12 +26,12 @@ export async function peek(stream, length) {
   return { opening, body };
 }
 
-/** A stream of what `nextChunk()` resolves to, up to null, that takes `source` with it. */
+/** A stream of what `nextChunk()` resolves to, up to null. Destroying it destroys `source`. */
 export function readableOf(nextChunk, source) {
   // A failure while nobody is reading is reported by the next read.
   source.on('error', () => {});
   return new Readable({
-    // Chunks that wait in each layer live long enough to need a full collection.
+    // Buffered chunks would outlive V8's quick garbage collections, and pile up in memory.
     highWaterMark: 0,
     read() {
       nextChunk().then(

@@ -13,7 +13,6 @@ import { GuideLoaderService } from './guide/guideLoader.service';
 import { readPlaylist } from './readPlaylist';
 import { recogniseChannels } from './recogniseChannels';
 
-const REFRESH_EVERY_MS = 12 * 60 * 60_000;
 const LIMITS = { maxBytes: 150e6, timeoutMs: 120_000 };
 
 function summaryOf(channels, guideUrl) {
@@ -37,6 +36,7 @@ function summaryOf(channels, guideUrl) {
   FetcherService,
 )
 export class IptvPlaylistsService {
+  refreshEveryMs = 12 * 60 * 60_000;
   // Decoding a long playlist takes seconds, and memory that its guide needs next.
   #workers = new Workers(programPath('playlistWorker'), {
     type: 'process',
@@ -52,17 +52,14 @@ export class IptvPlaylistsService {
   }
 
   onModuleInit() {
-    this.types.set('iptv', {
-      refreshEveryMs: REFRESH_EVERY_MS,
-      read: (source, options) => this.#read(source, options),
-    });
+    this.types.set('iptv', this);
     this.streams.addKind('iptv', {
       findTarget: item =>
         targetOf(item, item.feedEntry.url, item.feedEntry.headers),
     });
   }
 
-  async #read(source, { signal }) {
+  async read(source, { signal }) {
     const { title, channels, guideUrl } = await this.#fetch(source, signal);
     // A wrong address is refused while the owner still has the form open.
     if (source.guideUrl && !source.id) {
@@ -93,11 +90,8 @@ export class IptvPlaylistsService {
   }
 
   async #saveChannels(subscriptionId, channels) {
-    const known = await this.items.known(subscriptionId, 'iptv');
-    const keys = recogniseChannels(
-      channels,
-      known.map(({ matchKey, feedEntry }) => ({ ...feedEntry, matchKey })),
-    );
+    const known = await this.items.knownEntries(subscriptionId, 'iptv');
+    const keys = recogniseChannels(channels, known);
     const entries = channels.map((channel, at) => ({
       matchKey: keys[at],
       title: channel.name,

@@ -17,7 +17,7 @@ export class JobsRepository extends Repository {
       )`);
   }
 
-  /** No job waits for more than 7 hours, unless it was queued while the clock was ahead. */
+  /** Runs jobs that are due in over 7 hours now. Only a clock that was ahead queues those. */
   bringForward() {
     return this.db.run(sql`
       select graphile_worker.reschedule_jobs(array(

@@ -97,7 +97,7 @@ export class JobsService {
     });
   }
 
-  /** A runner that has lost the database may hold locks that it knows nothing of. */
+  /** Replaces a runner that has lost the database, since it may have left jobs locked. */
   async #keepRunning(runner) {
     const { signal } = this.#stopping;
     while (runner) {

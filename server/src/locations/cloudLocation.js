@@ -15,7 +15,7 @@ function mayBeVirtual(folder) {
     : fs.statSync(folder).dev !== fs.statSync(os.homedir()).dev;
 }
 
-/** A folder whose owner says that reading may download a file which looks stored. */
+/** A folder that the owner marked as a cloud folder. A file in it may look stored, yet be only online. */
 export class CloudLocation extends FolderLocation {
   isCloud = true;
   #mayBeVirtual;

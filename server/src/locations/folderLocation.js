@@ -8,7 +8,7 @@ import { holdsMedia } from './holdsMedia';
 import { countsBlocks, takesNoRoom } from './onlineOnly';
 import { isWithin, joinPath } from '../core/paths';
 
-// A source's streams share one thread, so each turn on it must carry a lot.
+// A source's streams take turns on one thread, so each read has to be large.
 const CHUNK_BYTES = 1024 * 1024;
 
 // The native one, which fs.promises has, fails on Windows' virtual drives.

@@ -4,8 +4,8 @@ import { joinPath } from '../core/paths';
 
 /**
  * Whether any file passes `isMedia(path)`. A mount point whose drive is away may
- * hold folders, notes and other programs' leavings, but none of those. It stops
- * at the first. `list(folder)` resolves to `{ files: [{ name }], folders }`.
+ * still hold folders and stray files, but it holds no media.
+ * `list(folder)` resolves to `{ files: [{ name }], folders }`.
  */
 export async function holdsMedia(list, isMedia, folder = '') {
   const { files, folders } = await list(folder);

@@ -3,7 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { Repository } from '../core/repository';
 
 /** The `tied_profile_ids` of the row named `alias`, without profiles that were deleted. */
-export function livingTies(alias) {
+export function tiedProfileIdsOf(alias) {
   const ties = raw(`${alias}.tied_profile_ids`);
   return sql`case when ${ties} is not null then
     array(select id from profiles where id = any(${ties}) order by created_at) end`;
@@ -14,7 +14,7 @@ export class DevicesRepository extends Repository {
   list() {
     return this.db.many(sql`
       select d.id, d.name, d.created_at, d.last_seen_at, d.is_waiting,
-        ${livingTies('d')} as profile_ids,
+        ${tiedProfileIdsOf('d')} as profile_ids,
         (select name from profiles where id = d.profile_id) as profile_name,
         (select name from profiles where id = d.last_profile_id) as last_profile_name
       from devices d

@@ -1,13 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../core/repository';
-import { livingTies } from './devices.repository';
+import { tiedProfileIdsOf } from './devices.repository';
 
 const selectInvitations = condition => sql`
   select c.id, c.code_hash, c.created_at, c.expires_at, c.is_for_away, c.label,
-    c.inviting_device_id, ${livingTies(
-      'c',
-    )} as profile_ids, d.name as device_name
+    c.inviting_device_id, d.name as device_name,
+    ${tiedProfileIdsOf('c')} as profile_ids
   from pairing_codes c left join devices d on d.id = c.joined_device_id
   where ${condition}
   order by c.expires_at desc`;

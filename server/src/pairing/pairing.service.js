@@ -24,8 +24,8 @@ import { InvitationsRepository } from './invitations.repository';
 import { PairingRepository } from './pairing.repository';
 
 /**
- * Invites devices and lets them in. The tap window and the newest ten-minute
- * code are one invitation: a tap gets that code's profiles, and uses it up.
+ * Invites devices and lets them in. During a "tap window", one phone at home may pair
+ * with no code. It gets the profiles of the newest ten-minute code, and uses that up.
  */
 @Injectable()
 @Dependencies(
@@ -187,17 +187,13 @@ export class PairingService {
     await this.invitations.remove(unused.filter(isMeant).map(({ id }) => id));
   }
 
-  /** The newest first. */
-  async #tenMinuteCodes() {
-    const unused = await this.invitations.listUnused();
-    return unused.filter(invitation => !invitation.isForAway);
-  }
-
-  // A window may outlast its code, and a tap must get the code's profiles even then.
+  /** The newest ten-minute code that is open, or was open when the tap window began. */
   async #codeOf(tapWindow) {
     const moments = tapWindow ? [tapWindow.createdAt, this.clock.now()] : [];
-    const codes = await this.#tenMinuteCodes();
-    return codes.find(code => moments.some(moment => isRunning(code, moment)));
+    const unused = await this.invitations.listUnused();
+    return unused
+      .filter(code => !code.isForAway)
+      .find(code => moments.some(moment => isRunning(code, moment)));
   }
 
   #takeTap({ isAtHome }) {

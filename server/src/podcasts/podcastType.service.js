@@ -74,11 +74,8 @@ export class PodcastTypeService {
       artist: podcast.author,
       description: hideSecrets(podcast.description),
     });
-    const known = await this.items.known(id, EPISODE);
-    const matches = matchEpisodes(
-      podcast.episodes,
-      known.map(({ matchKey, feedEntry }) => ({ ...feedEntry, matchKey })),
-    );
+    const known = await this.items.knownEntries(id, EPISODE);
+    const matches = matchEpisodes(podcast.episodes, known);
     const entries = podcast.episodes.map((episode, place) => ({
       ...this.#entryOf(episode, place, matches.get(episode)),
       ...((episode.isExplicit || podcast.isExplicit) && EXPLICIT),

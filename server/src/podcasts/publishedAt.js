@@ -1,6 +1,6 @@
 import { HOURS_BY_ZONE } from '../subscriptions/timeZones';
 
-// JavaScript knows only the names of North America's zones. The rest lie east.
+// JavaScript knows only the names of North America's zones. The others become offsets.
 const OTHER_ZONE = / (?!GMT|UTC|[ECMP][SD]T)([A-Z]{3,5})$/;
 const WEEKDAY = /^\p{L}+\.?,\s*/u;
 // The year comes first or the month is named, since 04/06/2024 is either of two days.

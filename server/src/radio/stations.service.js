@@ -11,7 +11,6 @@ import { distinctNames } from '../reading/text';
 import { SubscribedItemsService } from '../subscriptions/subscribedItems.service';
 import { SubscriptionTypesService } from '../subscriptions/subscriptionTypes.service';
 
-const REFRESH_EVERY_MS = 24 * 60 * 60_000;
 const ASK_FOR_SONGS = { 'Icy-MetaData': '1' };
 // What streaming servers say until somebody fills their settings in.
 const PLACEHOLDER =
@@ -40,6 +39,8 @@ function describeStation(headers, listed) {
   AccessService,
 )
 export class StationsService {
+  refreshEveryMs = 24 * 60 * 60_000;
+
   constructor(types, items, streams, receiver, access) {
     this.types = types;
     this.items = items;
@@ -49,10 +50,7 @@ export class StationsService {
   }
 
   onModuleInit() {
-    this.types.set('radio', {
-      refreshEveryMs: REFRESH_EVERY_MS,
-      read: (source, options) => this.#read(source, options),
-    });
+    this.types.set('radio', this);
     this.streams.addKind('radio', { findTarget: streamOf, isSoundOnly: true });
   }
 
@@ -62,7 +60,7 @@ export class StationsService {
     return { title: this.streams.songTitleOf(itemId) };
   }
 
-  async #read(source, { signal }) {
+  async read(source, { signal }) {
     const { headers, listed } = await this.#listenBriefly(source, signal);
     const station = describeStation(headers, listed);
     return {

@@ -2,7 +2,7 @@ import { openTunnel } from './openTunnel';
 
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 5000;
-// A tunnel that ends sooner does not start the retries afresh.
+// The wait between retries is reset only after a tunnel has lasted this long.
 const STEADY_MS = 10_000;
 
 /** Keeps one tunnel to a relay open until `close()`, dialling again when it ends. */

@@ -70,7 +70,7 @@ export class FoldersService {
     return { path: folder, realPath };
   }
 
-  /** `[{ path, freeBytes }]` of the writable disks besides `folder`'s. A share that hangs leaves none. */
+  /** `[{ path, freeBytes }]` of the writable disks besides `folder`'s. It is empty if a share hangs. */
   otherDisks(folder) {
     return this.pool
       .run({ borrower: 'drives' }, 'listOtherDisks', { folder })

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { UploadsService } from '../artwork/uploads.service';
+import { ArtworkModule } from '../artwork/artwork.module';
 import { IdentityModule } from '../identity/identity.module';
 import { LocationsModule } from '../locations/locations.module';
 import { ScannerModule } from '../scanner/scanner.module';
@@ -14,7 +14,7 @@ import { SourcesRepository } from './sources.repository';
 import { SourcesService } from './sources.service';
 
 @Module({
-  imports: [IdentityModule, LocationsModule, ScannerModule],
+  imports: [ArtworkModule, IdentityModule, LocationsModule, ScannerModule],
   controllers: [RemovedSourcesController, SourcesController],
   providers: [
     FoldersService,
@@ -24,7 +24,6 @@ import { SourcesService } from './sources.service';
     RemovedSourcesService,
     SourcesRepository,
     SourcesService,
-    UploadsService,
   ],
   exports: [FoldersService, OverlapsService],
 })

@@ -97,7 +97,7 @@ export class SourcesService {
    */
   addAt({ type, name, location }) {
     return this.#oneAtATime(async () => {
-      await this.#requireRoomFor({ type, location });
+      await this.#requireAllowed({ type, location });
       const earlier = (await this.removed.ofType(type)).find(other =>
         this.overlaps.isSameFolder(location, other.location),
       );
@@ -116,14 +116,14 @@ export class SourcesService {
     });
   }
 
-  /** At a new location, files are known by their place inside it or their content. */
+  /** After a move, the scan recognises files by their path in the source or their content. */
   async change(id, { name, ...fields }) {
     const moved = await this.#locate(fields, await this.#require(id));
     return this.#oneAtATime(async () => {
       const source = await this.#require(id);
       const location = moved ?? source.location;
       if (moved) {
-        await this.#requireRoomFor({ ...source, location });
+        await this.#requireAllowed({ ...source, location });
         await this.scanner.stop(id);
       }
       try {
@@ -223,7 +223,7 @@ export class SourcesService {
   }
 
   /** The edition may have changed while the location was being tested. */
-  async #requireRoomFor({ id, type, location }) {
+  async #requireAllowed({ id, type, location }) {
     if (needsStudio(type, location.kind)) {
       await this.#requireStudio();
     }

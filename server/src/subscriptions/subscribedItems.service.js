@@ -45,20 +45,24 @@ export class SubscribedItemsService {
     await this.repository.hideAllBut(subscriptionId, kind, matchKeys);
   }
 
-  async known(subscriptionId, kind) {
+  /** The feed entries of the stored items, each with its item's `matchKey` and `isLive`. */
+  async knownEntries(subscriptionId, kind) {
     const items = await this.repository.known(subscriptionId, kind);
-    const opened = [];
+    const entries = [];
     for (const batch of chunk(items, ITEMS_AT_ONCE)) {
-      opened.push(...batch.map(item => this.#open(item)));
+      for (const { feedEntry, ...item } of batch) {
+        entries.push({ ...this.addresses.openFeedEntry(feedEntry), ...item });
+      }
       await giveWay();
     }
-    return opened;
+    return entries;
   }
 
   /** An item with its subscription's addresses, so that `targetOf` takes it; or null. */
   async find(itemId) {
     const item = await this.repository.find(itemId);
-    return item && this.#open(this.addresses.openSubscription(item));
+    const feedEntry = this.addresses.openFeedEntry(item?.feedEntry);
+    return item && { ...this.addresses.openSubscription(item), feedEntry };
   }
 
   /** Gives batches of sealed entries, each as it is asked for. */
@@ -70,9 +74,5 @@ export class SubscribedItemsService {
         return { ...entry, ...parts, entryDigest: digest };
       });
     }
-  }
-
-  #open(item) {
-    return { ...item, feedEntry: this.addresses.openFeedEntry(item.feedEntry) };
   }
 }

@@ -5,7 +5,7 @@ import { RefresherService } from './refresher.service';
 import { SubscriptionsRepository } from './subscriptions.repository';
 import { noSuchSubscription } from './subscriptions.service';
 
-/** Subscriptions as a phone is told them. */
+/** Lists subscriptions in the form that the API gives them. */
 @Injectable()
 @Dependencies(SubscriptionsRepository, ItemSummariesService, RefresherService)
 export class SubscriptionListService {

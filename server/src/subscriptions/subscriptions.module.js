@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
-import { UploadsService } from '../artwork/uploads.service';
 import { FetchingModule } from '../fetching/fetching.module';
 import { GatewayModule } from '../gateway/gateway.module';
 import { ImagesModule } from '../images/images.module';
@@ -63,7 +62,6 @@ const shared = [
     RemovedSubscriptionsRepository,
     SubscribedItemsRepository,
     SubscriptionsRepository,
-    UploadsService,
   ],
   exports: [...shared, FetchingModule, GatewayModule],
 })

@@ -21,7 +21,7 @@ export class SubscriptionsRepository {
       select * from subscriptions where removed_at is null order by checked_at`);
   }
 
-  /** No other method gives these. The latest comes first. */
+  /** The removed subscriptions, the latest first. Every other method leaves them out. */
   removed() {
     return this.#many(sql`
       select * from subscriptions where removed_at is not null order by removed_at desc`);
@@ -86,7 +86,7 @@ export class SubscriptionsRepository {
       update subscriptions set error = ${error}, checked_at = ${at} where id = ${id}`);
   }
 
-  /** For one that has yet to get any items. */
+  /** Deletes a subscription that has no items yet. */
   discard(id) {
     return this.db.run(sql`delete from subscriptions where id = ${id}`);
   }

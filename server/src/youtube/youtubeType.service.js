@@ -113,9 +113,8 @@ export class YoutubeTypeService {
       matchKey: 'channel',
       title,
     });
-    const recorded = (await this.items.known(id, VIDEO)).filter(
-      video => !video.isLive,
-    );
+    const known = await this.items.knownEntries(id, VIDEO);
+    const recorded = known.filter(video => !video.isLive);
     await this.items.replaceAll(
       id,
       VIDEO,

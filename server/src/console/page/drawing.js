@@ -7,7 +7,7 @@ export function redraw() {
   mounted.forEach((draw, element) => render(draw(), element));
 }
 
-/** Keeps `element` filled with what `draw` gives. Returns the way to stop. */
+/** Keeps `element` filled with what `draw` gives. Returns a function that stops it. */
 export function mount(element, draw) {
   mounted.set(element, draw);
   redraw();

@@ -25,6 +25,7 @@ function readTime(text) {
 const known = new LRUCache({
   maxSize: REMEMBERED_CHARS,
   sizeCalculation: (time, text) => text.length + 1,
+  memoMethod: readTime,
 });
 
 /**
@@ -32,11 +33,4 @@ const known = new LRUCache({
  * no time. XMLTV lets a time stop short of its seconds, and one that names no
  * zone is in UTC.
  */
-export function xmltvTime(text = '') {
-  let time = known.get(text);
-  if (!time) {
-    time = readTime(text);
-    known.set(text, time);
-  }
-  return time;
-}
+export const xmltvTime = (text = '') => known.memo(text);

@@ -8,18 +8,18 @@ import {
   locationError,
 } from '../../core/locationErrors';
 
-const PASSING_STATUSES = [429, 500, 502, 503, 504];
+const TEMPORARY_STATUSES = [429, 500, 502, 503, 504];
 // A kept-alive connection may be closed by the host just as it is used again.
-const PASSING_CODES = ['ECONNRESET', 'UND_ERR_SOCKET'];
+const TEMPORARY_CODES = ['ECONNRESET', 'UND_ERR_SOCKET'];
 const FILE_CODE_BY_STATUS = { 403: 'EACCES', 404: 'ENOENT', 410: 'ENOENT' };
 
 // Node's fetch wraps the system's error.
 const unwrapped = error => (error.cause?.code ? error.cause : error);
 
 /** Whether asking again at once may well succeed. */
-export const isPassing = error =>
-  PASSING_STATUSES.includes(error.status) ||
-  PASSING_CODES.includes(unwrapped(error).code);
+export const isTemporary = error =>
+  TEMPORARY_STATUSES.includes(error.status) ||
+  TEMPORARY_CODES.includes(unwrapped(error).code);
 
 /**
  * The location's error for a failed request. It names the host at most, since

@@ -6,7 +6,7 @@ import { joinPath } from '../../core/paths';
 import { FolderTree, isReachable, isStep } from './folderTree';
 import { RangeReader } from './rangeReader';
 import { explainFailure } from './hostFailures';
-import { Transfer } from './transfer';
+import { HostTransfer } from './hostTransfer';
 
 // Just short of the time after which a silent child process is killed.
 const LISTING_MS = 35_000;
@@ -91,13 +91,13 @@ export class HostedLocation {
   }
 
   async isPresent() {
-    const { entries } = await this.#listPage('', {}, new Transfer(LISTING_MS));
+    const { entries } = await this.#listPage('', { silenceMs: LISTING_MS });
     return entries.length > 0;
   }
 
   /** Lists the top and reads a byte of some file. Resolves to `{ isEmpty }`. */
   async test(folder = '', depth = 0) {
-    const { entries } = await this.#listPage(folder, {}, new Transfer());
+    const { entries } = await this.#listPage(folder);
     const shown = entries.filter(({ name }) => !/^[.@#$]/.test(name));
     const file = shown.find(({ isFolder, size }) => !isFolder && size > 1);
     const inner = shown.find(({ isFolder }) => isFolder);
@@ -120,8 +120,8 @@ export class HostedLocation {
     const tree = new FolderTree();
     let cursor = null;
     do {
-      const transfer = new Transfer(LISTING_MS);
-      const page = await this.#listPage(folder, { cursor, isDeep }, transfer);
+      const options = { cursor, isDeep, silenceMs: LISTING_MS };
+      const page = await this.#listPage(folder, options);
       page.entries.forEach(entry => tree.add(folder, entry));
       onProgress?.();
       cursor = page.cursor;
@@ -129,7 +129,8 @@ export class HostedLocation {
     return tree;
   }
 
-  async #listPage(folder, { cursor, isDeep }, transfer) {
+  async #listPage(folder, { cursor, isDeep, silenceMs } = {}) {
+    const transfer = new HostTransfer(silenceMs);
     this.billedRequests += this.#store.isBucket ? 1 : 0;
     try {
       const page = await transfer.ask(signal =>
@@ -140,7 +141,7 @@ export class HostedLocation {
       );
       return { ...page, entries };
     } catch (error) {
-      transfer.stop();
+      transfer.abort();
       throw this.#explain(error, folder);
     }
   }

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { hostError } from '../../core/locationErrors';
 import { readContentRange } from '../../fetching/byteRanges';
-import { Transfer } from './transfer';
+import { HostTransfer } from './hostTransfer';
 
 // A player asks for the whole rest of a file, and often leaves after a little of it.
 const FIRST_REQUEST_BYTES = 256 * 1024;
@@ -32,7 +32,7 @@ function statsIn({ headers }, { start, end }) {
 export class RangeReader extends Readable {
   /** `{ size, modifiedMs }`, once `open` has resolved. */
   stats = null;
-  #transfer = new Transfer();
+  #transfer = new HostTransfer();
   #requestBytes;
   #requestStart;
   #chunks = [].values();
@@ -54,7 +54,7 @@ export class RangeReader extends Readable {
     try {
       await this.#request();
     } catch (error) {
-      this.#transfer.stop();
+      this.#transfer.abort();
       if (error.status !== PAST_THE_END) {
         throw this.explain(error);
       }
@@ -71,7 +71,7 @@ export class RangeReader extends Readable {
   }
 
   _destroy(error, done) {
-    this.#transfer.stop();
+    this.#transfer.abort();
     done(error);
   }
 

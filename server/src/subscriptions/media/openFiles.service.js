@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { Config } from '../../core/config';
+import { remove } from '../../core/files';
 import { Registry } from '../../core/registry';
 import { FetcherService } from '../../fetching/fetcher.service';
 import { NothingToPlayException } from '../../media/unplayable';
@@ -26,7 +27,7 @@ const partsOf = path => path.split(/[/.]/);
 @Dependencies(SubscribedItemsService, FetcherService, Config)
 export class OpenFilesService {
   #locatorByKind = new Registry();
-  #unsteadyIds = new LRUCache({ max: MAX_OPEN_ITEMS });
+  #idsToFetchWhole = new LRUCache({ max: MAX_OPEN_ITEMS });
   #byItemId = new LRUCache({
     max: MAX_OPEN_ITEMS,
     maxSize: MAX_COPIED_BYTES,
@@ -45,11 +46,8 @@ export class OpenFilesService {
     this.config = config;
   }
 
-  async onModuleInit() {
-    await fs.rm(this.config.dataPath(COPIES_FOLDER), {
-      recursive: true,
-      force: true,
-    });
+  onModuleInit() {
+    return remove(this.config.dataPath(COPIES_FOLDER));
   }
 
   onModuleDestroy() {
@@ -82,9 +80,9 @@ export class OpenFilesService {
     return this.at(path);
   }
 
-  /** Its host sends another file each time, so from now on it is fetched whole. */
-  distrust(path) {
-    this.#unsteadyIds.set(partsOf(path)[0], true);
+  /** For a file whose host sends different bytes each time, so that its ranges don't join. */
+  fetchWholeFromNowOn(path) {
+    this.#idsToFetchWhole.set(partsOf(path)[0], true);
     this.forget(path);
   }
 
@@ -114,11 +112,11 @@ export class OpenFilesService {
   }
 
   async #openFile(itemId, target, signal) {
-    const hosted =
-      !this.#unsteadyIds.has(itemId) &&
+    const ranged =
+      !this.#idsToFetchWhole.has(itemId) &&
       (await openWebFile(this.fetcher, target, { signal }));
-    if (hosted) {
-      return hosted;
+    if (ranged) {
+      return ranged;
     }
     await fs.mkdir(this.config.dataPath(COPIES_FOLDER), { recursive: true });
     const path = this.config.dataPath(COPIES_FOLDER, randomUUID());

@@ -23,7 +23,7 @@ async function openRange(fetcher, target, range, limits) {
 }
 
 /** A file on a host that serves ranges. Nothing of it is kept. */
-class HostedFile {
+class RangedFile {
   copiedBytes = 0;
 
   constructor(fetcher, target, size) {
@@ -89,6 +89,6 @@ export async function openWebFile(fetcher, target, { signal }) {
   );
   body.destroy();
   return size > 0
-    ? new HostedFile(fetcher, foundTarget(target, url), size)
+    ? new RangedFile(fetcher, foundTarget(target, url), size)
     : null;
 }

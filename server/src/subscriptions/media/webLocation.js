@@ -5,7 +5,7 @@ import { WebFileChanged } from './webFile';
 
 export const WEB_LOCATION_ID = 'subscriptions';
 
-/** The OpenFiles, as a location like any source's. */
+/** The files of subscribed items, as a location like any source's. */
 export class WebLocation {
   constructor(files, gateway) {
     this.files = files;
@@ -32,7 +32,7 @@ export class WebLocation {
     return this.gateway.addressOfFile(WEB_LOCATION_ID, this, path);
   }
 
-  /** Hosts hang up on a paused player, and their addresses expire, so reading takes up again. */
+  /** Resumes after a failure, since hosts hang up on a paused player and addresses expire. */
   async *#chunks(path, firstFile, { start, end }) {
     let [file, next] = [firstFile, start];
     let failuresInRow = 0;
@@ -61,7 +61,7 @@ export class WebLocation {
   /** Tries the same address once more, and then a fresh one. */
   async #recover(path, file, { error, failuresInRow }) {
     if (error instanceof WebFileChanged) {
-      this.files.distrust(path);
+      this.files.fetchWholeFromNowOn(path);
     }
     if (!(error instanceof SourceError) || failuresInRow > 2) {
       throw error;

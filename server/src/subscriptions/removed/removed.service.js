@@ -73,8 +73,8 @@ export class RemovedSubscriptionsService {
   }
 
   /**
-   * Brings back the removed subscription that a source is, going by its names or
-   * else by the `entries` that were read from it. Resolves to it, or to null.
+   * If a source was subscribed to and then removed, restores that subscription and
+   * resolves to it, or else to null. It is recognised by its identities or `entries`.
    */
   async restoreAs(source, entries) {
     const removed = await this.subscriptions.removed();
@@ -96,7 +96,7 @@ export class RemovedSubscriptionsService {
     return twin.earlier;
   }
 
-  /** Each removed subscription of the type moves into a twin that was added after it. */
+  /** Merges each removed subscription into its twin: the same one, added at a new address. */
   async handOverToTwins(type) {
     const removed = await this.subscriptions.removed();
     const waiting = await this.#withEntries(filter(removed, { type }));
@@ -141,14 +141,8 @@ export class RemovedSubscriptionsService {
       const [entryKind] = kindsWhere(
         kind => kind.subscription === type && kind.plays,
       );
-      const known = await this.items.known(id, entryKind);
-      return {
-        ...subscription,
-        entries: known.map(({ matchKey, feedEntry }) => ({
-          ...feedEntry,
-          matchKey,
-        })),
-      };
+      const entries = await this.items.knownEntries(id, entryKind);
+      return { ...subscription, entries };
     };
     return pLimit(1).map(subscriptions, addEntries);
   }

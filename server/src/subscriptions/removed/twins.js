@@ -17,10 +17,10 @@ function bySign(subscription) {
 }
 
 /**
- * Finds the candidate that is the subscription `later` at another address, which
- * is so where half of the `entries` of either are in the other. `shared` pairs
- * those. `isWider` says that `later` has other entries too, and that they are not
- * just the same podcast's newer episodes.
+ * Finds the twin of the subscription `later`: the same one at another address. Two
+ * are twins if half of the `entries` of either are in the other, and `shared` pairs
+ * those up. `isWider` is true if `later` has more entries, which a limited profile was
+ * never allowed. Newer episodes of the same podcast don't count as more.
  */
 export function findTwin(candidates, later) {
   const after = candidates.length > 0 && bySign(later);
