@@ -1,7 +1,7 @@
 import { aboutKind } from '/contract/kinds';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
-import { button, fileButton } from '../parts/controls.js';
+import { fileButton, plainButton } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { errorText } from '../parts/states.js';
 import { createTask } from '../parts/task.js';
@@ -34,12 +34,7 @@ export function editPictures(listedItem) {
       await refresh();
     });
     const undoButton = () =>
-      button({
-        label: "Use the file's",
-        about: name,
-        look: 'plain',
-        onClick: () => choose.run(null),
-      });
+      plainButton("Use the file's", name, () => choose.run(null));
 
     return () => html`
       <li class="role" aria-label=${name}>

@@ -1,7 +1,7 @@
 import { describeTies, nameInvitation } from '/contract/wording/describeDevice';
 import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
-import { button } from '../parts/controls.js';
+import { destructiveButton } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
@@ -26,12 +26,9 @@ export function openInvitations({ invitations, profiles }) {
       describeTies(invitation, profiles),
       `Until ${formatMoment(invitation.expiresAt)}`,
     ),
-    trailing: button({
-      label: 'Withdraw',
-      about: nameInvitation(invitation),
-      look: 'plain destructive',
-      onClick: () => askToWithdraw(invitation),
-    }),
+    trailing: destructiveButton('Withdraw', nameInvitation(invitation), () =>
+      askToWithdraw(invitation),
+    ),
   });
   return listPanel('Open invitations', invitations.map(invitationRow));
 }

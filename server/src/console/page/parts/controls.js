@@ -25,6 +25,12 @@ export const button = ({
   </button>
 `;
 
+export const plainButton = (label, about, onClick) =>
+  button({ label, about, look: 'plain', onClick });
+
+export const destructiveButton = (label, about, onClick) =>
+  button({ label, about, look: 'plain destructive', onClick });
+
 /** The pill at the foot of a form, which is busy while `task` runs. */
 export const submitButton = (label, task) =>
   html`<div class="actions onward">

@@ -7,7 +7,7 @@ import {
 import { api } from '../api.js';
 import { html } from '../html.js';
 import { showChange } from '../view.js';
-import { button } from './controls.js';
+import { destructiveButton, plainButton } from './controls.js';
 import { openDialog } from './dialog.js';
 import { emblem } from './icon.js';
 import { listPanel, rowActions } from './layout.js';
@@ -28,20 +28,16 @@ const askToErase = removed =>
     onConfirm: () => api.delete(removed.route),
   });
 
-function removedRow(removed) {
-  const action = (label, look, act) =>
-    button({ label, about: removed.name, look, onClick: () => act(removed) });
-  return {
-    id: removed.id,
-    leading: emblem('archive'),
-    name: removed.name,
-    detail: html`${removed.place}<br />${describeRemoved(removed)}`,
-    trailing: rowActions(
-      action('Add again', 'plain', addAgain),
-      action('Erase', 'plain destructive', askToErase),
-    ),
-  };
-}
+const removedRow = removed => ({
+  id: removed.id,
+  leading: emblem('archive'),
+  name: removed.name,
+  detail: html`${removed.place}<br />${describeRemoved(removed)}`,
+  trailing: rowActions(
+    plainButton('Add again', removed.name, () => addAgain(removed)),
+    destructiveButton('Erase', removed.name, () => askToErase(removed)),
+  ),
+});
 
 export const removedList = removed =>
   listPanel('Removed', removed.map(removedRow), REMOVED_HINT);

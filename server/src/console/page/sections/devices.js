@@ -11,7 +11,7 @@ import { createInvitation } from '../pairing/invitation.js';
 import { openInvitations } from '../pairing/openInvitations.js';
 import { createProfileChoice } from '../pairing/profileChoice.js';
 import { startOverPanel } from '../pairing/startOver.js';
-import { button } from '../parts/controls.js';
+import { button, destructiveButton, plainButton } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
@@ -108,18 +108,8 @@ const deviceRow = (device, profiles) => ({
     `Seen ${formatMoment(device.lastSeenAt)}`,
   ),
   trailing: rowActions(
-    button({
-      label: 'Edit',
-      about: device.name,
-      look: 'plain',
-      onClick: () => editDevice(device, profiles),
-    }),
-    button({
-      label: 'Sign out',
-      about: device.name,
-      look: 'plain destructive',
-      onClick: () => askToSignOut(device),
-    }),
+    plainButton('Edit', device.name, () => editDevice(device, profiles)),
+    destructiveButton('Sign out', device.name, () => askToSignOut(device)),
     when(device.isWaiting, () => confirmButton(device, profiles)),
   ),
 });

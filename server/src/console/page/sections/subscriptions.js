@@ -3,7 +3,7 @@ import { ABOUT_TYPE } from '/contract/wording/subscriptionTypes';
 import { formatCount, joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, when } from '../html.js';
-import { button, fileButton } from '../parts/controls.js';
+import { destructiveButton, fileButton } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
 import { emblem } from '../parts/icon.js';
 import { listPanel } from '../parts/layout.js';
@@ -48,12 +48,9 @@ const subscriptionRow = subscription => ({
   leading: emblem(subscription.error ? 'alert' : 'feed'),
   name: subscription.title,
   detail: stateOf(subscription),
-  trailing: button({
-    label: 'Remove',
-    about: subscription.title,
-    look: 'plain destructive',
-    onClick: () => askToRemove(subscription),
-  }),
+  trailing: destructiveButton('Remove', subscription.title, () =>
+    askToRemove(subscription),
+  ),
 });
 
 const subscriptionList = subscriptions =>

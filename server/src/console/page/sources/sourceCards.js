@@ -8,7 +8,7 @@ import {
 import { joinFacts } from '/contract/wording/formatText';
 import { api } from '../api.js';
 import { html, nothing, repeat, when } from '../html.js';
-import { button } from '../parts/controls.js';
+import { button, destructiveButton, plainButton } from '../parts/controls.js';
 import { emblem } from '../parts/icon.js';
 import { row, rowActions } from '../parts/layout.js';
 import { showFailure } from '../parts/toast.js';
@@ -31,13 +31,12 @@ export const startScan = (route, what) =>
   );
 
 function actionsOf(server, source) {
-  const action = (label, onClick, look = 'plain') =>
-    button({ label, about: source.name, look, onClick });
+  const { id, name } = source;
   const moveLabel = isOnAnotherHost(source) ? 'Connection' : 'Change path';
   return rowActions(
-    action('Scan', () => startScan(`sources/${source.id}/scan`, source.name)),
-    action(moveLabel, () => askForNewLocation(server, source)),
-    action('Remove', () => askToRemove(source), 'plain destructive'),
+    plainButton('Scan', name, () => startScan(`sources/${id}/scan`, name)),
+    plainButton(moveLabel, name, () => askForNewLocation(server, source)),
+    destructiveButton('Remove', name, () => askToRemove(source)),
   );
 }
 
