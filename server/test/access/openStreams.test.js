@@ -24,7 +24,7 @@ async function addLongVideo(sourceType, kind) {
 }
 
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   film = await addLongVideo('movies', 'movie');
 });
 after(() => server.stop());

@@ -45,7 +45,7 @@ before(async () => {
   await makeMedia(path.join(tv, 'Lock/S01E01.mkv'), `${RUST_CLIP}:d=2`, H264);
   await makeClip(path.join(tv, 'Lock/S00E01.mkv'));
 
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   await addSource(server.owner, 'movies', movies);
   await addSource(server.owner, 'tv', tv);
 });

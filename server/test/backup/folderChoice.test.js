@@ -14,7 +14,7 @@ import { backUp, statusOf } from './support';
 let server, movies;
 
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   movies = scratchFolder();
   await addSource(server.owner, 'movies', movies);
 });

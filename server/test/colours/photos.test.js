@@ -57,7 +57,7 @@ onEachBuild('a photo keeps its colours', () => {
     }
     await asHeic(plainOrange, srgb, pq)(path.join(root, 'Gain map.heic'));
     await tornPhoto(path.join(root, 'Torn.avif'));
-    server = await startTestServer();
+    server = await startTestServer({ enriches: false });
     await addSource(server.owner, 'photos', root);
   });
   after(() => server.stop());

@@ -29,7 +29,7 @@ before(async () => {
     makeMedia(at('Lossless.m4a'), '-f lavfi -i anoisesrc=d=1 -c:a alac'),
     makeMedia(at('Hush.m4a'), '-f lavfi -i anullsrc=d=1 -c:a alac'),
   ]);
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   await addSource(server.owner, 'music', folder);
 });
 after(() => server.stop());

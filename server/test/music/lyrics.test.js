@@ -45,7 +45,7 @@ before(async () => {
     makeTrackWithLrc('Huge', 'la '.repeat(200_000)),
     makeTrackWithLrc('Wordless', ''),
   ]);
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   await addSource(server.owner, 'music', folder);
 });
 after(() => server.stop());

@@ -37,7 +37,7 @@ before(async () => {
   for (const [file, tags] of Object.entries(TRACKS)) {
     await makeTrack(path.join(folder, file), tags);
   }
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   await addSource(server.owner, 'music', folder);
   await seedItems(
     server.db,

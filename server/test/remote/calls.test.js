@@ -22,7 +22,7 @@ before(async () => {
   await makeClip(film);
   // Padded past all that the sockets on the way can hold.
   await fs.appendFile(film, Array(40).fill(randomBytes(1e6)));
-  server = await startTestServer();
+  server = await startTestServer({ enriches: false });
   relay = await startLocalRelay();
   await addSource(server.owner, 'movies', path.dirname(film));
   item = await findItem(server.owner, 'movie', 'Far Shore');

@@ -24,7 +24,7 @@ for (const [decoder, settings, options] of DECODERS) {
   describe(`CinemaDNG, developed with ${decoder}`, options, () => {
     let studio;
     before(async () => {
-      studio = await openStudio(settings);
+      studio = await openStudio({ enriches: false, ...settings });
     });
     after(() => studio.server.stop());
 

@@ -15,7 +15,7 @@ import { openStudio } from './support/studio';
 
 let studio;
 before(async () => {
-  studio = await openStudio();
+  studio = await openStudio({ enriches: false });
 });
 after(() => studio.server.stop());
 

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import iconv from 'iconv-lite';
+import sql from 'sql-template-tag';
 import { addSource, findItem, rescan } from '../support/library';
 import { makeMedia, writeFile } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
+import { waitFor } from '../support/waitFor';
 import { ENCODED_DIALOGUE, srtOf } from './dialogue';
 
 const EMBEDDED = [
@@ -96,6 +98,8 @@ before(async () => {
   ]);
   server = await startTestServer();
   await addSource(server.owner, 'movies', movies);
+  // An item's page waits only a moment for its file's tracks to be read.
+  await waitFor(async () => !(await server.db.one(sql`select 1 from files where 'probe' = any(pending)`)));
 });
 
 after(() => server.stop());

@@ -6,13 +6,13 @@ const waitForScan = (owner, isDone, options) =>
     return isDone(body.state);
   }, options);
 
-/** Resolves once every item is listed and can be played. */
+/** Resolves once every item is listed and can be played. Benchmarks time scans by it. */
 export const untilIndexed = owner =>
-  waitForScan(owner, state => state !== 'indexing');
+  waitForScan(owner, state => state !== 'indexing', { everyMs: 50 });
 
 /** Resolves once the background work on the files is done too. */
 export const untilEnriched = owner =>
-  waitForScan(owner, state => state === 'idle', { everyMs: 200 });
+  waitForScan(owner, state => state === 'idle');
 
 export async function addSource(owner, type, path) {
   const { body } = await owner.post('/sources', { type, path }).expect(201);

@@ -1,17 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import clamp from 'lodash/clamp';
+
+// Asking takes processor time from the work, so a long wait asks less often.
+const pauseAfter = waitedMs => clamp(waitedMs / 8, 50, 250);
 
 /** Asks `check` again until it gives something truthy, and resolves to that. */
-export async function waitFor(
-  check,
-  { timeoutMs = 180_000, everyMs = 50 } = {},
-) {
-  const deadline = Date.now() + timeoutMs;
-  while (Date.now() < deadline) {
+export async function waitFor(check, { timeoutMs = 180_000, everyMs } = {}) {
+  const startMs = Date.now();
+  while (Date.now() < startMs + timeoutMs) {
     const result = await check();
     if (result) {
       return result;
     }
-    await sleep(everyMs);
+    await sleep(everyMs ?? pauseAfter(Date.now() - startMs));
   }
   throw new Error(`Gave up waiting for ${check}`);
 }
