@@ -45,6 +45,7 @@ before(async () => {
   unusedCode = (await old.owner.post('/pairing-codes')).body.code;
   file = await backUp(old);
   await lostPhone.delete('/pair').expect(204);
+  await old.switchOff();
 });
 after(() => old.stop());
 

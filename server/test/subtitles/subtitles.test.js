@@ -99,7 +99,12 @@ before(async () => {
   server = await startTestServer();
   await addSource(server.owner, 'movies', movies);
   // An item's page waits only a moment for its file's tracks to be read.
-  await waitFor(async () => !(await server.db.one(sql`select 1 from files where 'probe' = any(pending)`)));
+  await waitFor(
+    async () =>
+      !(await server.db.one(
+        sql`select 1 from files where 'probe' = any(pending)`,
+      )),
+  );
 });
 
 after(() => server.stop());
