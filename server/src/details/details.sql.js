@@ -103,11 +103,13 @@ export async function reviseItems(db, condition, changesOf) {
 export const layAgain = (db, condition) =>
   reviseItems(db, condition, () => ({}));
 
+/** AGE_UNTIL_READ only hides an item until its NFO file is read, so it is never carried. */
+export const isLastingRating = ({ minAge }) =>
+  minAge !== null && minAge !== AGE_UNTIL_READ;
+
 /** For each `{ id, ageRating, minAge }`, an item whose rating is laxer carries this one. */
 export function rateAtLeast(db, ratings) {
-  // AGE_UNTIL_READ only hides an item until its NFO file is read.
-  const lasting = ratings.filter(({ minAge }) => minAge !== AGE_UNTIL_READ);
-  const ratingsOfId = groupBy(lasting, 'id');
+  const ratingsOfId = groupBy(ratings.filter(isLastingRating), 'id');
   return reviseItems(db, sql`id = any(${Object.keys(ratingsOfId)})`, item => {
     const rating = strictestRating(ratingsOfId[item.id]);
     return isLaxer(layDetails(item), rating)

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
 import { before, describe, it } from 'node:test';
 import range from 'lodash/range';
 import sql from 'sql-template-tag';
 import { EditsService } from '../../src/edits/edits.service';
 import { IndexRepository } from '../../src/scanner/indexing/index.repository';
 import { IndexerService } from '../../src/scanner/indexing/indexer.service';
-import { busyHousehold } from '../removal/support';
+import { nfo } from '../locations/support/onlineOnly';
+import { busyHousehold, moveShelf } from '../removal/support';
 import { shelfWith } from '../scanner/support/shelf';
 import { seedItems } from '../support/seedItems';
 import { waitFor } from '../support/waitFor';
@@ -50,6 +52,37 @@ describe('a child sees nothing with too lax a rating', () => {
     await shelf.addClip('Quay/Season 2/S02E02 Gale.mp4');
     await home.rescan();
     assert.deepEqual([...seen], ['Calm']);
+  });
+
+  it('where a removed source returns with a new episode in such a season', async () => {
+    const shelf = await shelfWith(
+      'Quay/Season 1/S01E01 Calm.mp4',
+      'Quay/Season 2/S02E01 Swell.mp4',
+    );
+    const source = await home.add('tv', shelf);
+    await home.correct(await home.find('series', 'Quay'), { ageRating: 'G' });
+    await home.rateFolder(source, 'Quay/Season 2', 'R');
+
+    await home.remove(source);
+    await moveShelf(shelf);
+    await shelf.addClip('Quay/Season 2/S02E02 Gale.mp4');
+    await home.add('tv', shelf);
+    assert.deepEqual(await home.seenBy(child, 'episode'), ['Calm']);
+  });
+
+  it("where an episode returns after its series' NFO file has moved on", async () => {
+    const shelf = await shelfWith('Quay/S01E01.mp4', 'Quay/S02E01.mp4');
+    await shelf.write('Quay/tvshow.nfo', nfo('tvshow', '<mpaa>TV-MA</mpaa>'));
+    await home.remove(await home.add('tv', shelf));
+
+    const other = await shelfWith();
+    await fs.mkdir(other.pathOf('Quay'));
+    for (const file of ['Quay/S01E01.mp4', 'Quay/tvshow.nfo']) {
+      await fs.rename(shelf.pathOf(file), other.pathOf(file));
+    }
+    await home.add('tv', other);
+    await home.add('tv', shelf);
+    assert.deepEqual(await home.seenBy(child, 'episode'), []);
   });
 
   it('while a copy of a film that the owner rated arrives', async t => {

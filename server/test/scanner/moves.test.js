@@ -236,6 +236,21 @@ describe('a file that moves or changes', () => {
     );
   });
 
+  it('tells renamed episodes with the same content apart by their numbers', async () => {
+    const shelf = await shelfWith('Tides/Tides 1x09.mp4');
+    await shelf.copy('Tides/Tides 1x09.mp4', 'Tides/Tides 1x10.mp4');
+    await home.add('tv', shelf);
+    const before = await home.find('series', 'Tides');
+
+    // The new names sort the other way round.
+    await shelf.move('Tides/Tides 1x09.mp4', 'Waves/S1E9.mp4');
+    await shelf.move('Tides/Tides 1x10.mp4', 'Waves/S1E10.mp4');
+    await home.rescan();
+
+    const after = await home.find('series', 'Waves');
+    assert.deepEqual(idsOf(after.children), idsOf(before.children));
+  });
+
   it('takes a series off the lists with its last episode', async () => {
     const shelf = await scanned('tv', ...EPISODES, 'Dunes/Dunes S01E01.mp4');
 

@@ -1,4 +1,6 @@
+import groupBy from 'lodash/groupBy';
 import { nameOf } from '../../core/paths';
+import { describedDetails } from '../../details/layDetails';
 
 // Where several vanished files had the same content, the surest sign decides.
 const SIGNS_OF_A_MOVE = [
@@ -10,9 +12,11 @@ const SIGNS_OF_A_MOVE = [
   () => '',
 ];
 
-const factsOf = ({ item, file, partialHash }) => ({
-  ...item,
+/** A reading in the shape of a known file, so that the two can be compared. */
+const asFile = ({ item, file, partialHash }) => ({
+  ...describedDetails(item),
   ...file,
+  matchKey: item.matchKey,
   partialHash,
 });
 
@@ -23,19 +27,14 @@ const factsOf = ({ item, file, partialHash }) => ({
  */
 export function findEarlierFiles(readings, knownFiles) {
   const earlierOf = new Map();
-  const unmatched = new Set(knownFiles.filter(file => file.itemId));
+  const unmatched = new Set(knownFiles);
 
   function matchBy(signOf) {
-    const waiting = new Map();
-    for (const file of unmatched) {
-      const sign = signOf(file);
-      waiting.set(sign, waiting.get(sign) ?? []);
-      waiting.get(sign).push(file);
-    }
+    const waiting = new Map(Object.entries(groupBy([...unmatched], signOf)));
     for (const reading of unmatched.size > 0 ? readings : []) {
       const earlier =
         !earlierOf.has(reading) &&
-        waiting.get(signOf(factsOf(reading)))?.shift();
+        waiting.get(signOf(asFile(reading)))?.shift();
       if (earlier) {
         earlierOf.set(reading, earlier);
         unmatched.delete(earlier);

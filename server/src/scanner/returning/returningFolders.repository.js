@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { layAgain, lockAllDetails } from '../../details/details.sql';
+import { Repository } from '../../core/repository';
+import { layAgain } from '../../details/details.sql';
 import { untickEverywhere } from '../../items/removal.sql';
 import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
 
@@ -7,11 +8,7 @@ import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
 const OLDEST_CHILD_AGE = 12;
 
 /** What names a source or its folders: corrections, channels and profiles. */
-export class ReturningFoldersRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class ReturningFoldersRepository extends Repository {
   /** Counts the items that have a file in the folder or below it. */
   async countItems(sourceId, folder) {
     const prefix = folder ? `${folder}/` : '';
@@ -33,7 +30,6 @@ export class ReturningFoldersRepository {
 
   /** What the folder was already given wins. */
   async addFolderEdits(sourceId, folder, edits) {
-    await lockAllDetails(this.db);
     await this.db.run(sql`
       insert into folder_edits as f (source_id, folder, edits)
       select ${sourceId}, ${folder}, ${edits} where ${edits}::jsonb <> '{}'

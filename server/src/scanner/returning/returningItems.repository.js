@@ -1,7 +1,15 @@
+import keyBy from 'lodash/keyBy';
+import pick from 'lodash/pick';
 import sql from 'sql-template-tag';
 import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
 import { nameOf } from '../../core/paths';
-import { layAgain, rateAtLeast } from '../../details/details.sql';
+import {
+  isLastingRating,
+  rateAtLeast,
+  reviseItems,
+} from '../../details/details.sql';
+import { seasonRatingOf } from '../../details/seasonRatings';
+import { RATING } from '../../reading/ageRatings';
 import { takeOver } from '../tidying/merges.sql';
 
 // A film or an episode is the same work under its name, whatever its file holds.
@@ -78,9 +86,19 @@ export class ReturningItemsRepository {
     return rateAtLeast(this.db, ratings);
   }
 
+  /** A new episode was indexed before its series and folder got their corrections back. */
+  rateArrivalsInSeasons(sourceId, foundAt) {
+    const isArrival = sql`source_id = ${sourceId} and found_at = ${foundAt}
+      and parent_id in (select id from items where edits ? 'minAge')`;
+    return reviseItems(this.db, isArrival, ({ parent, folders, edits }) => ({
+      edits: { ...seasonRatingOf(parent, folders), ...edits },
+    }));
+  }
+
   /**
    * Separates what is still in a removed source from these series, albums and artists.
-   * It keeps its rating, and is read again if the source returns.
+   * It is read again if the source returns. It carries its rating, since the NFO
+   * file that gave it may have left with the series.
    */
   async releaseLeftBehind(groupIds) {
     const isLeft = sql`source_id = any(${this.removedIds})`;
@@ -93,7 +111,14 @@ export class ReturningItemsRepository {
       update items set parent_id = null, artist_ids = '{}'
       where ${isLeft} and parent_id = any(${groupIds})
       returning id, age_rating, min_age`);
-    await layAgain(this.db, sql`id = any(${released.map(item => item.id)})`);
-    await this.rateAtLeast(released);
+    const shownBefore = keyBy(released, 'id');
+    const ids = Object.keys(shownBefore);
+    await reviseItems(this.db, sql`id = any(${ids})`, ({ id, carriedEdits }) =>
+      isLastingRating(shownBefore[id])
+        ? {
+            carriedEdits: { ...carriedEdits, ...pick(shownBefore[id], RATING) },
+          }
+        : {},
+    );
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
+import { lockAllDetails } from '../../details/details.sql';
 import { isAwaitingReturn } from './removed.sql';
 import { lockMerges } from '../tidying/merges.sql';
 import { ReturningFoldersRepository } from './returningFolders.repository';
@@ -19,6 +20,7 @@ export class ReturnsRepository extends Repository {
         select id, type, location from sources s where ${isAwaitingReturn}
         order by removed_at desc for update`);
       if (sources.length > 0) {
+        await lockAllDetails(db);
         const ids = sources.map(source => source.id);
         await work(sources, {
           items: new ReturningItemsRepository(db, ids),

@@ -73,6 +73,7 @@ async function returnItems(items, source, pairs, startedAt) {
   await items.takeOver(found, startedAt);
   await items.rateAtLeast(ratings);
   await items.rateAtLeast(await items.lowestRatingsIn(newParentIds));
+  await items.rateArrivalsInSeasons(source.id, startedAt);
   await items.releaseLeftBehind(groups.map(group => group.oldId));
 }
 
