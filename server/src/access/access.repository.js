@@ -62,6 +62,7 @@ export class AccessRepository extends Repository {
     );
   }
 
+  /** The part of every viewer that comes from the server: `{ edition, hiddenSourceIds }`. */
   editionLimits() {
     return this.db.one(sql`select ${EDITION_LIMITS} from server_settings s`);
   }

@@ -46,11 +46,6 @@ export class AccessService {
     return found;
   }
 
-  /** The part of every viewer that comes from the server: `{ edition, hiddenSourceIds }`. */
-  editionLimits() {
-    return this.repository.editionLimits();
-  }
-
   /** The viewer that a device would be with this profile open, to tell what is hidden from it. */
   async viewerAs({ deviceId }, profileId) {
     const viewer = await this.repository.viewerByIds(deviceId, profileId);

@@ -5,7 +5,7 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { AccessService } from './access.service';
+import { AccessRepository } from './access.repository';
 import { ACCESS } from './marks';
 
 const FOR_CONSOLE = 'porchlight:console';
@@ -23,11 +23,11 @@ const OWNER_WITHOUT_PROFILE = {
 
 /** Whoever sits at the server's computer may do what an owner may, with no device. */
 @Injectable()
-@Dependencies(Reflector, AccessService)
+@Dependencies(Reflector, AccessRepository)
 export class ConsoleGuard {
-  constructor(reflector, access) {
+  constructor(reflector, repository) {
     this.reflector = reflector;
-    this.access = access;
+    this.repository = repository;
   }
 
   async canActivate(context) {
@@ -38,7 +38,7 @@ export class ConsoleGuard {
       throw new ForbiddenException('This route is for phones.');
     }
     context.switchToHttp().getRequest().viewer = {
-      ...(await this.access.editionLimits()),
+      ...(await this.repository.editionLimits()),
       deviceId: null,
       profile: OWNER_WITHOUT_PROFILE,
     };

@@ -5,7 +5,7 @@ import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { remove } from '../core/files';
-import { DRAFT_ENDING } from './archive';
+import { DRAFT_ENDING, readManifest } from './archive';
 
 const KEPT = { newest: 3, days: 7, months: 6 };
 const NAME_START = 'porchlight-';
@@ -48,16 +48,30 @@ async function describe(folder, name) {
   };
 }
 
-export const byNewest = backups => sortBy(backups, ({ madeAt }) => -madeAt);
+const byNewest = backups => sortBy(backups, ({ madeAt }) => -madeAt);
 
 /** `[{ name, file, madeAt, sizeBytes }]`, newest first, by default of every server. */
-export async function listBackups(folder, prefix = NAME_START) {
+async function listBackups(folder, prefix = NAME_START) {
   const backups = await Promise.all(
     (await namesIn(folder, prefix))
       .filter(name => NAME_ENDING.test(name))
       .map(name => describe(folder, name).catch(ifAbsent(null))),
   );
   return byNewest(backups.filter(Boolean));
+}
+
+/** Every server's backups in those of `folders` that can be read, newest first. */
+export async function findBackups(folders) {
+  const lists = await Promise.all(
+    folders.map(folder => listBackups(folder).catch(() => [])),
+  );
+  return byNewest(uniqBy(lists.flat(), 'name'));
+}
+
+/** Adds the `serverName` that is inside a backup, or null if it cannot be read. */
+export async function withServerName(backup) {
+  const manifest = await readManifest(backup.file).catch(() => null);
+  return { ...backup, serverName: manifest?.serverName ?? null };
 }
 
 /** The folders above it are not made: they may be a disk that is unplugged. */

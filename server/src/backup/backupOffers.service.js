@@ -9,7 +9,7 @@ import {
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { BackupsService } from './backups.service';
-import { findBackups, withServerName } from './foundBackups';
+import { findBackups, withServerName } from './backupFolder';
 import { TablesRepository } from './tables.repository';
 
 async function areOnOneDisk(folder, dataFolder) {

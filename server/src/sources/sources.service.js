@@ -70,6 +70,7 @@ export class SourcesService {
     this.scanner = scanner;
     this.locations = locations;
     this.identity = identity;
+    // The console borrows this service, so a lifecycle hook would subscribe twice.
     identity.events.on('changed', () =>
       this.#oneAtATime(() => scanner.followEdition()).catch(err =>
         log.error({ err }, 'Could not apply the edition to scanning'),
