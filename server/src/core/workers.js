@@ -17,8 +17,8 @@ async function execute(pool, { method, args }, retries) {
 
 /**
  * Runs a workerpool script's methods off the main thread, and ends idle workers
- * to get their memory back. A 'thread' leaves some with the allocator, and a
- * 'process' none.
+ * to get their memory back. Ending a 'process' frees all of it, and ending a
+ * 'thread' only most.
  */
 export class Workers {
   #pool = null;
@@ -52,7 +52,7 @@ export class Workers {
     }
   }
 
-  /** Has a worker load its script, for a `run` that will come and report any failure. */
+  /** Starts a worker ahead of a `run`. If it fails to start, that `run` reports it. */
   warmUp() {
     // Every workerpool script answers to this.
     this.run('methods').catch(() => {});

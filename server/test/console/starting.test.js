@@ -53,7 +53,7 @@ describe('starting the console', () => {
   });
 
   it('does not start or stop a borrowed service a second time', async t => {
-    const hooks = ['onApplicationBootstrap', 'onModuleDestroy'].map(name =>
+    const hooks = ['startUp', 'shutDown'].map(name =>
       t.mock.method(ScannerService.prototype, name),
     );
     await server.restart();
