@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { FfmpegService } from './ffmpeg/ffmpeg.service';
+import { ImagesService } from './images/images.service';
 import { Clock } from './core/clock';
 import { Config } from './core/config';
 import { Database } from './core/database';
@@ -19,6 +20,7 @@ export class CoreModule {
       { provide: Log, useValue: log },
       { provide: Restarter, useValue: restarter },
       FfmpegService,
+      ImagesService,
     ];
     return {
       module: CoreModule,

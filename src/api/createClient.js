@@ -21,7 +21,8 @@ function withMethods(request) {
 }
 
 async function send(http, base, call) {
-  const hear = answer => call.onLimitsStamp?.(answer?.headers?.[LIMITS_STAMP]);
+  const noteStamp = answer =>
+    call.onLimitsStamp?.(answer?.headers?.[LIMITS_STAMP]);
   const response = await http
     .request({
       method: call.method,
@@ -34,10 +35,10 @@ async function send(http, base, call) {
       timeout: call.timeoutMs ?? DEFAULT_TIMEOUT_MS,
     })
     .catch(error => {
-      hear(error.response);
+      noteStamp(error.response);
       throw error;
     });
-  hear(response);
+  noteStamp(response);
   return response.data;
 }
 
@@ -83,7 +84,7 @@ export function createClient({
   const serverName = () => session.get().server?.name ?? 'Your server';
   const withKey = createCallKeys();
 
-  // A slow answer is waited for, as long as its address still proves itself.
+  // If an answer is slow, this checks the route, and gives up if it has changed.
   async function sendWatched(base, call) {
     const controller = new AbortController();
     const abort = () => controller.abort();
@@ -136,10 +137,11 @@ export function createClient({
     if (nextBase && !call.isRepeatable) {
       throw noAnswer('dropped', serverName());
     }
+    // A call is sent again only once.
     return deliver(nextBase, { ...call, isRepeatable: false });
   }
 
-  function deliverOnce(base, call) {
+  function deliverWithKey(base, call) {
     const { method, path, params, body, headers } = call;
     return withKey([method, path, params, body], key =>
       deliver(base, {
@@ -170,7 +172,9 @@ export function createClient({
     const needsKey = options.method !== 'get' && !options.isRepeatable;
     try {
       const base = await transport.resolve();
-      return await (needsKey ? deliverOnce(base, call) : deliver(base, call));
+      return await (needsKey
+        ? deliverWithKey(base, call)
+        : deliver(base, call));
     } catch (error) {
       if (error.status === 401) {
         await session.revoke(token);

@@ -4,7 +4,7 @@ const CUES_TIMEOUT_MS = 10 * 60_000;
 export const startPlayback = (client, itemId, body) =>
   client.post(`playback/${itemId}`, { body, isRepeatable: true });
 
-export const prepareStart = (client, itemId, body) =>
+export const prepareStream = (client, itemId, body) =>
   client.post(`playback/${itemId}/prepare`, { body, isRepeatable: true });
 
 export const stopPlayback = (client, sessionId) =>

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { EnrichModule } from '../enrich/enrich.module';
-import { ImagesModule } from '../images/images.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { ArtworkController } from './artwork.controller';
@@ -16,7 +15,7 @@ import { RenditionsService } from './renditions.service';
 import { UploadsService } from './uploads.service';
 
 @Module({
-  imports: [EnrichModule, ImagesModule, LocationsModule, MediaModule],
+  imports: [EnrichModule, LocationsModule, MediaModule],
   controllers: [ArtworkController],
   providers: [
     ArtworkAddressesService,

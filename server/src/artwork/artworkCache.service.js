@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
+import sortBy from 'lodash/sortBy';
 import pLimit from 'p-limit';
 import { Config } from '../core/config';
 import { Log } from '../core/log';
@@ -73,9 +74,7 @@ export class ArtworkCacheService {
       entries.push({ file, size, mtimeMs });
     }
     let bytes = entries.reduce((sum, { size }) => sum + size, 0);
-    for (const { file, size } of entries.sort(
-      (a, b) => a.mtimeMs - b.mtimeMs,
-    )) {
+    for (const { file, size } of sortBy(entries, 'mtimeMs')) {
       if (bytes <= this.shardLimitBytes * FULLNESS_AFTER_PRUNING) {
         break;
       }

@@ -35,7 +35,7 @@ export class ArtworkPreparerService {
       name: 'artwork',
       order: 20,
       kinds: kindsWhere(kind => kind.hasFiles),
-      run: file => this.#prepareAround(file),
+      run: file => this.#prepareWithParents(file),
     });
   }
 
@@ -49,8 +49,8 @@ export class ArtworkPreparerService {
     }
   }
 
-  /** A series, an album and an artist have no file, so their children do for them. */
-  async #prepareAround({ itemId, sourceId }) {
+  /** A series, an album and an artist have no file, so they are prepared with their children. */
+  async #prepareWithParents({ itemId, sourceId }) {
     const items = await this.repository.findWithParent(itemId);
     const artistKeys = items.flatMap(item => item.artists).map(foldName);
     if (artistKeys.length > 0) {

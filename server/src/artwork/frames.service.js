@@ -7,7 +7,9 @@ import { aboutKind, kindsWhere } from '../../../contract/kinds';
 import { shortHash } from '../core/shortHash';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { inputArgs } from '../ffmpeg/inputArgs';
+import { words } from '../ffmpeg/words';
 import { LocationsService } from '../locations/locations.service';
+import { FileMissingError } from '../locations/sourceLocation';
 import { MediaService } from '../media/media.service';
 import {
   fitPicture,
@@ -28,13 +30,12 @@ const CANDIDATES = 12;
 const SAMPLES = 4001;
 const GOOD_SCORE = 24;
 const NEAREST_KEYFRAME = ['-skip_frame', 'nokey', '-noaccurate_seek'];
-const ONE_RGB_FRAME =
-  '-fps_mode passthrough -frames:v 1 -pix_fmt rgb24 -f rawvideo pipe:1'.split(
-    ' ',
-  );
+const ONE_RGB_FRAME = words(
+  '-fps_mode passthrough -frames:v 1 -pix_fmt rgb24 -f rawvideo pipe:1',
+);
 
-// Past the titles and short of the ending. Keyframes are quick, but a short clip
-// may have only the one that it fades in from.
+// Where to look, as shares of the video's length. The nearest keyframe is quick
+// to get, but a short clip's only keyframe may be black.
 const TRIES = [
   { share: 0.2, isExact: false },
   { share: 0.35, isExact: true },
@@ -81,7 +82,15 @@ export class FramesService {
   }
 
   /** A frame with something to see in it, and the same one every time. */
-  async best(file, options) {
+  async best(item, { path }, options) {
+    const file =
+      (await this.repository.fileAt(item.sourceId, path)) ??
+      (await this.repository.firstFileOf(item.id));
+    if (!file) {
+      throw new FileMissingError(path);
+    }
+    const location = await this.locations.of(file.sourceId);
+    await location.requireOnDisk([file.path]);
     const clip = await this.#open(file);
     let best = { score: -1, pixels: null };
     for (const { share, isExact } of TRIES) {
@@ -101,9 +110,8 @@ export class FramesService {
     const { files, durationSec } = await this.#timelineOf(itemId);
     const content = files.map(({ revision }) => revision).join();
     return Array.from({ length: CANDIDATES }, (_, index) => {
-      const atSec = Number(
-        ((durationSec * (index + 0.5)) / CANDIDATES).toFixed(2),
-      );
+      const middleSec = (durationSec * (index + 0.5)) / CANDIDATES;
+      const atSec = Number(middleSec.toFixed(2));
       const moment = shortHash(`${content}@${atSec}`);
       return { revision: pictureNameIn({ files }, moment), atSec };
     });
@@ -121,6 +129,13 @@ export class FramesService {
     const clip = await this.#open(file);
     const moment = { atSec: atSec - file.offsetSec, isExact: true };
     return toImage(await this.#grab(clip, moment, options), clip.video);
+  }
+
+  /** Whether taking a frame would make a sync client download the video. */
+  async wouldDownload(itemId) {
+    const first = await this.repository.firstFileOf(itemId);
+    const [version] = await this.media.versionsOf(first?.itemId ?? itemId);
+    return this.media.wouldDownload(version?.files ?? []);
   }
 
   async #timelineOf(itemId) {

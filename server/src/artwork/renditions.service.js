@@ -1,28 +1,29 @@
 import os from 'node:os';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
+import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
 import { ARTWORK_WIDTHS_PX } from '../../../contract/artwork';
+import { nullAfter } from '../core/nullAfter';
 import { SharedWork } from '../derived/sharedWork';
 import { ArtworkCacheService } from './artworkCache.service';
 import { ImagesService } from '../images/images.service';
 import { OriginalsService } from './originals.service';
 
 const ORIGINALS_AT_ONCE = Math.min(4, Math.max(3, os.availableParallelism()));
-// After this, a sleeping drive keeps nobody waiting who can have a smaller copy.
+// If a sleeping drive takes longer than this, a smaller copy is sent meanwhile.
 const TIMEOUT_MS = 8000;
 
-/** The narrowest width on the ladder that is wide enough. */
+/** A rung is one of the standard widths. This is the narrowest that is wide enough. */
 const rungFor = width =>
   ARTWORK_WIDTHS_PX.find(rung => rung >= width) ?? ARTWORK_WIDTHS_PX.at(-1);
 
-/** Pictures at the ladder's widths, each made once however many ask for it. */
+/** Pictures at the standard widths, each made once however many ask for it. */
 @Injectable()
 @Dependencies(ArtworkCacheService, OriginalsService, ImagesService)
 export class RenditionsService {
   #making = new SharedWork();
   // A queue for each source, so that a hung share holds up no other.
-  #queueBySource = new Map();
+  #queueOfSource = memoize(() => pLimit(ORIGINALS_AT_ONCE));
 
   constructor(cache, originals, images) {
     this.cache = cache;
@@ -48,10 +49,7 @@ export class RenditionsService {
   /** Like `make`, but where the original is away a smaller copy stands in. */
   async makeOrStandIn(item, picture, width) {
     const made = this.make(item, picture, width);
-    const inTime = await Promise.race([
-      made.catch(() => null),
-      sleep(TIMEOUT_MS, null, { ref: false }),
-    ]);
+    const inTime = await nullAfter(TIMEOUT_MS, made).catch(() => null);
     return inTime ?? (await this.standIn(picture.revision)) ?? made;
   }
 
@@ -95,11 +93,8 @@ export class RenditionsService {
   }
 
   #fromOriginal(item, picture, rung, options) {
-    const sourceId = item.sourceId ?? item.subscriptionId;
-    if (!this.#queueBySource.has(sourceId)) {
-      this.#queueBySource.set(sourceId, pLimit(ORIGINALS_AT_ONCE));
-    }
-    return this.#queueBySource.get(sourceId)(async () => {
+    const inTurn = this.#queueOfSource(item.sourceId ?? item.subscriptionId);
+    return inTurn(async () => {
       options.signal.throwIfAborted();
       const { image, isStandIn } = await this.originals.open(item, picture, {
         ...options,

@@ -26,7 +26,7 @@ async function firstOf(channels, maySee) {
   return null;
 }
 
-/** The channels that a viewer may see: those with nothing that they may not. */
+/** The channels that a viewer may see. One that plays anything forbidden is hidden. */
 @Injectable()
 @Dependencies(ChannelsRepository, Clock)
 export class LineupService {
@@ -56,7 +56,7 @@ export class LineupService {
     };
   }
 
-  /** `[channel, up, down]`, round the dial, or `[channel]` if it is the only one. */
+  /** `[channel, up, down]`, wrapping at the ends, or `[channel]` if it is the only one. */
   async withNeighbours(viewer, id) {
     const all = await this.repository.all();
     const at = all.findIndex(channel => channel.id === id);
@@ -65,7 +65,7 @@ export class LineupService {
     const nearest = [all[at], upwards[0], downwards[0]].filter(Boolean);
     const maySee = await this.#judgeFor(viewer, nearest);
     const watched = await requireSeen(all[at], maySee);
-    // The rest of the dial is judged only where the next channel is hidden.
+    // The other channels are checked only where the next channel is hidden.
     const neighbourIn = async ([next, ...rest]) =>
       !next || (await maySee(next))
         ? next

@@ -63,7 +63,7 @@ export class SchedulesRepository extends Repository {
       from channels c`);
   }
 
-  /** The runs in a window. Each has a slot, so `limit` of them hold that many slots. */
+  /** The runs in a window. Each has at least one slot, so `limit` runs are enough for `limit` slots. */
   runsIn(channelIds, { fromMs, toMs, limit = null }) {
     return this.db.many(sql`
       select run.* from channels c, lateral (

@@ -30,7 +30,7 @@ export class DerivedFilesService {
 
   /**
    * Resolves to the path of the file or folder `name`. Where it is not there
-   * yet, `make(path, signal, { isBackground })` writes it, as `SharedWork`.
+   * yet, `make(path, signal, { isBackground })` writes it, once for all callers.
    */
   async get(version, name, { make, signal, isBackground }) {
     const target = this.pathOf(version, name);

@@ -8,7 +8,7 @@ import { inBackgroundUntil } from './inBackgroundUntil';
 export class SharedWork {
   #runs = new Map();
 
-  /** `work(signal, { isBackground })` is background work while all who want it are. */
+  /** `work(signal, { isBackground })` runs in the background only while every caller does. */
   async join(key, work, signal, { isBackground = false } = {}) {
     while (this.#runs.get(key)?.controller.signal.aborted) {
       await this.#runs.get(key).result.catch(() => {});

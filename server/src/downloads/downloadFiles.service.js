@@ -12,7 +12,7 @@ import { decide } from '../playback/decide';
 import { describeChoice } from '../playback/describeChoice';
 import { PlaybackService } from '../playback/playback.service';
 import { rungOf } from '../streaming/rungs';
-import { SubtitleTracksService } from '../subtitles/subtitleTracks.service';
+import { SubtitlesService } from '../subtitles/subtitles.service';
 import { PreparedFilesService } from './preparing/preparedFiles.service';
 import {
   convertedMusicSize,
@@ -81,7 +81,7 @@ function unknownIfRefused(error) {
   PlaybackService,
   MediaService,
   LocationsService,
-  SubtitleTracksService,
+  SubtitlesService,
   PreparedFilesService,
 )
 export class DownloadFilesService {
@@ -126,22 +126,15 @@ export class DownloadFilesService {
       !hasVideo(version) && rungOf(request.quality)
         ? request.quality
         : plan.quality;
-    const {
-      id: preparedId,
-      isReady,
-      fractionMade,
-    } = await this.prepared.ask(viewer, {
-      itemId: item.id,
-      version,
-      plan: { ...plan, quality },
-    });
+    const wanted = { itemId: item.id, version, plan: { ...plan, quality } };
+    const prepared = await this.prepared.ask(viewer, wanted);
     return {
       ...about,
       quality,
-      preparedId,
-      preparedFraction: fractionMade,
-      estimatedBytes: preparedBytesOf(version, { ...plan, quality }),
-      file: isReady ? { extension, preparedId } : null,
+      preparedId: prepared.id,
+      preparedFraction: prepared.fractionMade,
+      estimatedBytes: preparedBytesOf(version, wanted.plan),
+      file: prepared.isReady ? { extension, preparedId: prepared.id } : null,
     };
   }
 
@@ -166,7 +159,7 @@ export class DownloadFilesService {
     });
   }
 
-  /** Playback's decision, for a device narrowed to what one small file allows. */
+  /** Decides as playback does. Leaving out a device's codecs forces a conversion. */
   async #choose(viewer, itemId, request) {
     const choose = (quality, limits) =>
       this.playback.choose(viewer, itemId, {

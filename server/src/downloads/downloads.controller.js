@@ -8,7 +8,6 @@ import {
   Post,
   Res,
 } from '@nestjs/common';
-import { ApiParam } from '@nestjs/swagger';
 import {
   downloadRequest,
   forbiddenRequest,
@@ -24,6 +23,7 @@ import {
 } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { sendFile } from '../http/sendFile';
+import { AnyExtension } from '../playback/hlsHttp';
 import { DOWNLOAD_TICKET, DownloadsService } from './downloads.service';
 import { PreparedFilesService } from './preparing/preparedFiles.service';
 
@@ -76,7 +76,7 @@ export class DownloadsController {
   }
 
   @Get(':ticket/media.:extension')
-  @ApiParam({ name: 'extension', type: String })
+  @AnyExtension()
   @ForTicket(DOWNLOAD_TICKET)
   @Args(Ticket(), Res())
   async media(ticket, response) {

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { LOSSLESS_FROM_BITS_PER_SEC } from '../music/likelyFormat';
-import { whatIsSent } from '../playback/ladder';
+import { fitsBox, whatIsSent } from '../playback/ladder';
 import { BEST_AUDIO_BITRATE } from '../streaming/encode/audioArgs';
 import { rungOf } from '../streaming/rungs';
 
@@ -17,12 +17,9 @@ const bitrateOf = version => (8 * sizeOf(version)) / durationSecOf(version);
 /** The quality that a probed video is sent at: Original where it is within the one asked for. */
 export function videoQualityFor(version, quality) {
   const rung = rungOf(quality);
-  const { width, height } = version.files[0].probe.video;
+  const { video } = version.files[0].probe;
   const isWithin =
-    rung &&
-    Math.max(width, height) <= rung.sides[0] &&
-    Math.min(width, height) <= rung.sides[1] &&
-    bitrateOf(version) <= rung.bitrate;
+    rung && fitsBox(video, rung) && bitrateOf(version) <= rung.bitrate;
   return isWithin ? 'original' : quality;
 }
 
@@ -46,7 +43,7 @@ export const ownSize = (version, isExact) => ({
 export const convertedMusicSize = (version, quality) =>
   estimate(version, audioBitrateAt(quality));
 
-/** A copy keeps the video and one audio track, and a film's others can be half its size. */
+/** A copy keeps only one audio track. The others can be half of a film's size. */
 function copiedSize(version, { audioNo, copiesAudio, quality }) {
   const { audio } = version.files[0].probe;
   const track = audio[audioNo];

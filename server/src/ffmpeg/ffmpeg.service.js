@@ -43,7 +43,7 @@ export function lowerPriority(child) {
 /** Starts every ffmpeg and ffprobe, so that none outlives the server. */
 @Injectable()
 export class FfmpegService {
-  /** Whether this build has the zscale filter, the quickest way out of HDR. */
+  /** Whether this build has the zscale filter, the quickest way to convert HDR. */
   hasZscale = false;
   #running = new Set();
 
@@ -80,10 +80,10 @@ export class FfmpegService {
     };
   }
 
-  /** Runs to the end, and resolves to what was written to standard output. */
-  async run(args, options) {
+  /** Runs to the end, reading `stdin` if given, and resolves to its standard output. */
+  async run(args, { stdin, ...options } = {}) {
     const { child, finished } = this.start(args, options);
-    child.stdin.end();
+    child.stdin.end(stdin);
     const [output] = await Promise.all([buffer(child.stdout), finished]);
     return output;
   }

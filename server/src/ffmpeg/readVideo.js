@@ -23,8 +23,8 @@ function shownSize(stream, rotation) {
 }
 
 /**
- * ffprobe's base rate is the steady one that a variable rate falls on. It is no
- * use where it counts fields, or is only the tick of the file's clock.
+ * ffprobe's base rate is the steady rate behind a variable one. It is wrong where
+ * it counts interlaced fields, or is only the unit of the file's timestamps.
  */
 function readFrameRate(stream) {
   const base = ratio(stream.r_frame_rate);

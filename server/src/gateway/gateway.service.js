@@ -13,7 +13,7 @@ const HOST = '127.0.0.1';
 
 /**
  * Gives ffmpeg loopback addresses for what lies elsewhere. Passwords stay off
- * its command line, and all that it opens passes the address rule.
+ * its command line, and FetcherService checks every address that it opens.
  */
 @Injectable()
 @Dependencies(FetcherService)

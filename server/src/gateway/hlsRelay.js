@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { SourceError } from '../fetching/sourceError';
 import { peek } from '../fetching/streams';
 import { foundTarget } from '../fetching/targets';
+import { closeSignalOf } from '../http/closeSignalOf';
 import { PLAYLIST_TYPE } from '../http/mediaTypes';
 import { rewritePlaylist } from './rewritePlaylist';
 
@@ -50,12 +51,11 @@ export class HlsRelay {
   }
 
   async answer(name, response) {
-    const dropped = new AbortController();
-    response.once('close', () => dropped.abort());
+    const signal = closeSignalOf(response);
     try {
-      await this.#relay(name, response, dropped.signal);
+      await this.#relay(name, response, signal);
     } catch (error) {
-      if (error instanceof SourceError && !dropped.signal.aborted) {
+      if (error instanceof SourceError && !signal.aborted) {
         this.onFailure(error);
       }
       throw error;

@@ -7,9 +7,9 @@ const GROWTH = 0.5;
 const LARGEST_KEPT_BYTES = 3e6;
 
 /**
- * Sends ffmpeg a file of another host. It asks for the whole rest at every
- * seek, and the system's buffers would fetch megabytes that it never reads. So
- * it gets a piece and asks again, and the pieces grow for as long as it reads on.
+ * Sends ffmpeg a file from another host. At every seek ffmpeg asks for all the
+ * rest, and buffering would fetch megabytes that it never reads. So it is sent one
+ * piece, and asks again. The pieces grow for as long as it reads on.
  */
 export class Pieces {
   #runBytesByPlace = new LRUCache({ max: 500 });

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { inputArgs } from '../ffmpeg/inputArgs';
 import { toneMap } from '../media/toneMap';
 
@@ -12,16 +11,14 @@ export async function mapHdrPhoto({ input, raw }, range, { ffmpeg, signal }) {
   const { width, height } = raw;
   const { hasZscale } = ffmpeg;
   const filters = toneMap(range, { format: 'yuv444p10le', hasZscale });
-  const { child, finished } = ffmpeg.start(
+  const pixels = await ffmpeg.run(
     [
       ...['-f', 'rawvideo', '-pix_fmt', 'rgb48', '-s', `${width}x${height}`],
       ...inputArgs('pipe:0', { formats: 'rawvideo' }),
       ...['-vf', filters.join(',')],
       ...['-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
     ],
-    { signal, timeoutMs: TIMEOUT_MS },
+    { stdin: input, signal, timeoutMs: TIMEOUT_MS },
   );
-  child.stdin.end(input);
-  const [pixels] = await Promise.all([buffer(child.stdout), finished]);
   return { input: pixels, raw };
 }

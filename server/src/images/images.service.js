@@ -99,10 +99,6 @@ export class ImagesService {
     return this.#workers.run('toWebp', image, box);
   }
 
-  toPng(image) {
-    return this.#workers.run('toPng', image);
-  }
-
   /** The picture's blurred placeholder, in base64. */
   thumbhashOf(bytes) {
     return this.#workers.run('thumbhashOf', bytes);

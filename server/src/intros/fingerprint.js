@@ -21,7 +21,7 @@ const DIRECTIONS = Array.from({ length: HASH_BITS }, (_, bit) => {
 /** True for silence, a hum or a held note, which any two episodes may share. */
 export const isSteady = hash => (hash & STEADY_BIT) !== 0;
 
-/** In how many bits two hashes differ: near 0 for one sound, near 16 for two. */
+/** In how many bits two hashes differ: near 0 for the same sound, else near 16. */
 export function bitsApart(a, b) {
   let bits = (a ^ b) & ~STEADY_BIT;
   bits -= (bits >>> 1) & 0x55555555;
@@ -41,7 +41,7 @@ function hashOf(vector) {
   return hash;
 }
 
-/** A frame is known by how it differs from the moments around it. */
+/** Hashes how a frame differs from the average of the frames around it. */
 function hashFrame(shapes, frame) {
   const context = shapes.slice(
     Math.max(0, frame - CONTEXT_FRAMES),

@@ -51,7 +51,7 @@ function creditsChapter(chapters, durationSec) {
 
 /**
  * `{ introStartSec, introEndSec, creditsStartSec }` of an opened version, each
- * null where unknown. Its chapters' names win over what was found by ear.
+ * null where unknown. Its chapters' names win over what comparing the sound found.
  */
 export function markersOf(version) {
   const chapters = chaptersOf(version).map(chapter => ({

@@ -6,8 +6,8 @@ const MAX_BITS_APART = 10;
 // A cap makes the longest match win over the cleanest, which matters for a
 // theme that repeats itself.
 const MAX_FRAME_SCORE = 4;
-// A stretch ends after about three seconds of unlike sound, or this much that
-// tells nothing.
+// A stretch ends after about three seconds of unlike sound, or after eight
+// seconds of silence or hum.
 const MAX_SCORE_DROP = 250;
 const MAX_LULL_FRAMES = 8 / FRAME_SEC;
 const MIN_SCORE = (4 / FRAME_SEC) * MAX_FRAME_SCORE;

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import clamp from 'lodash/clamp';
 import { FfmpegService } from '../ffmpeg/ffmpeg.service';
 import { inputArgs } from '../ffmpeg/inputArgs';
+import { words } from '../ffmpeg/words';
 import { LocationsService } from '../locations/locations.service';
 import { fingerprint } from './fingerprint';
 import { SAMPLE_RATE } from './spectrum';
@@ -12,12 +13,11 @@ const CLOSING_SEC = 6 * 60;
 const TIMEOUT_MS = 15 * 60_000;
 
 // Sound that starts late or has holes is padded, to keep it on the file's clock.
-const AS_PCM =
-  `-af aresample=${SAMPLE_RATE}:async=1:first_pts=0 -ac 1 -f s16le pipe:1`.split(
-    ' ',
-  );
+const AS_PCM = words(
+  `-af aresample=${SAMPLE_RATE}:async=1:first_pts=0 -ac 1 -f s16le pipe:1`,
+);
 
-/** Listens to the start and the end of an episode. */
+/** Makes an episode's soundprint: fingerprints of the sound at its start and its end. */
 @Injectable()
 @Dependencies(LocationsService, FfmpegService)
 export class SoundprinterService {
@@ -49,17 +49,12 @@ export class SoundprinterService {
     const track = audio.find(({ isDefault }) => isDefault) ?? audio[0];
     const location = await this.locations.of(file.sourceId);
     const input = await location.ffmpegInput(file.path);
-    const { child, finished } = this.ffmpeg.start(
-      [
-        '-nostdin',
-        ...rangeArgs,
-        ...inputArgs(input),
-        '-map',
-        `0:${track.index}`,
-        ...AS_PCM,
-      ],
-      { signal, timeoutMs: TIMEOUT_MS, isBackground: true },
-    );
+    const args = [
+      ...['-nostdin', ...rangeArgs, ...inputArgs(input)],
+      ...['-map', `0:${track.index}`, ...AS_PCM],
+    ];
+    const options = { signal, timeoutMs: TIMEOUT_MS, isBackground: true };
+    const { child, finished } = this.ffmpeg.start(args, options);
     const [hashes] = await Promise.all([fingerprint(child.stdout), finished]);
     return hashes;
   }

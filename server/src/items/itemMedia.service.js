@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { aboutKind } from '../../../contract/kinds';
 import { markersOf } from '../intros/markersOf';
 import { MediaService } from '../media/media.service';
-import { SubtitleTracksService } from '../subtitles/subtitleTracks.service';
+import { SubtitlesService } from '../subtitles/subtitles.service';
 
 // Enough for a disk that is awake. One that is asleep must not hold up browsing.
 const PROBE_WAIT_MS = 1200;
@@ -29,7 +29,7 @@ const presentVersion = ({ id, label, files }) =>
 
 /** What an item's files tell about it. */
 @Injectable()
-@Dependencies(MediaService, SubtitleTracksService)
+@Dependencies(MediaService, SubtitlesService)
 export class ItemMediaService {
   constructor(media, subtitles) {
     this.media = media;

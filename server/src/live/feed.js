@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 
-/** Feeds a run of ffmpeg, whose own ending tells how that went. */
+/** Pipes `source` into ffmpeg. A failure shows in the run's `finished`, not here. */
 export function feed(source, { child }) {
   pipeline(source, child.stdin).catch(() => {});
 }

@@ -1,4 +1,5 @@
 import { inputArgs } from '../ffmpeg/inputArgs';
+import { words } from '../ffmpeg/words';
 import {
   copyAudioArgs,
   encodeAudioArgs,
@@ -13,8 +14,6 @@ export const SEGMENT_SEC = 1;
 const TO_AAC = 'aac -aac_coder fast -b:a 192k -ar 48000 -ac 2';
 // This puts 0.15 s of sound in a packet. Given one frame, ffprobe takes MP2 for MP3.
 const TO_TS = '-f mpegts -muxdelay 0.3';
-
-const words = text => text.split(' ');
 
 // With one programme there is no need to listen for five seconds for others.
 const ONE_PROGRAMME = words('-f mpegts -scan_all_pmts 0');
@@ -31,9 +30,9 @@ export const probeArgs = source => [
   ...RECEIVED,
 ];
 
-function receivedTracks({ isSoundOnly, isMaster, mayHaveForeignSound }) {
+function receivedTracks({ isSoundOnly, isMaster, mayNeedAac }) {
   if (isSoundOnly) {
-    return words(`-vn -c:a ${mayHaveForeignSound ? TO_AAC : 'copy'}`);
+    return words(`-vn -c:a ${mayNeedAac ? TO_AAC : 'copy'}`);
   }
   // Among a master playlist's tracks, ffmpeg picks the best by itself.
   return words(isMaster ? '-c copy' : '-map 0:V:0? -map 0:a:0? -c copy');

@@ -40,7 +40,7 @@ const hasEnded = () =>
 )
 export class LiveSessionsService {
   #byId = new Map();
-  // A player that was left must not bring its channel back by asking once more.
+  // A late request from a stopped player must not tune in to its channel again.
   #left = new LRUCache({
     max: 1000,
     ttl: VANISHED_AFTER_MS,

@@ -18,9 +18,9 @@ const PAGE_SIGNS = /^\W*<(!doctype|html|head|body|\?xml)/i;
 const PACKET_STARTS = [0, PACKET_BYTES, 2 * PACKET_BYTES];
 const SYNC_BYTE = 0x47;
 // Ogg, FLAC, WAV, WebM and Windows Media hold sound that MPEG-TS can't carry.
-const FOREIGN_SOUND_SIGNS = /^(OggS|fLaC|RIFF|.E\xdf\xa3|0&\xb2u)/;
+const NEEDS_AAC_SIGNS = /^(OggS|fLaC|RIFF|.E\xdf\xa3|0&\xb2u)/;
 // So may HLS whose segments are MP4.
-const FOREIGN_HLS_SIGNS = /CODECS="(flac|alac|opus)|#EXT-X-MAP/i;
+const HLS_NEEDS_AAC_SIGNS = /CODECS="(flac|alac|opus)|#EXT-X-MAP/i;
 
 /** Enough to tell text by, in any encoding: UTF-16 differs only by its zero bytes. */
 const signatureOf = opening =>
@@ -33,7 +33,7 @@ function hlsSource(target, text) {
       ? foundTarget(target, requireWebUrl(variant, target.url).href)
       : target,
     isMaster: isMasterPlaylist(text) && !variant,
-    mayHaveForeignSound: FOREIGN_HLS_SIGNS.test(text),
+    mayNeedAac: HLS_NEEDS_AAC_SIGNS.test(text),
   };
 }
 
@@ -62,7 +62,7 @@ async function openFirstMirror(fetcher, target, list, { signal, depth }) {
  * Follows a Fetcher's target to its media, by what each answer begins with.
  * Gives `{ body, headers, isTransportStream }` for a stream, which is then open,
  * or `{ hls, isMaster }` with a playlist's target. Both have
- * `mayHaveForeignSound`, and `listed` where a list named them.
+ * `mayNeedAac`, and `listed` where a list named them.
  */
 export async function openSource(fetcher, target, { signal, depth = 0 }) {
   const answer = await fetcher.open(target, { signal });
@@ -81,7 +81,7 @@ export async function openSource(fetcher, target, { signal, depth = 0 }) {
       body,
       headers: answer.headers,
       isTransportStream: PACKET_STARTS.every(at => opening[at] === SYNC_BYTE),
-      mayHaveForeignSound: FOREIGN_SOUND_SIGNS.test(signature),
+      mayNeedAac: NEEDS_AAC_SIGNS.test(signature),
     };
   }
   const list = await peek(body, MAX_LIST_BYTES);

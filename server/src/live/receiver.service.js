@@ -43,7 +43,7 @@ export class ReceiverService {
   }
 
   /**
-   * Resolves to a reception, `{ probe, splitter, headers, listed, hasFrozen() }`,
+   * Resolves to the open connection, a reception: `{ probe, splitter, headers, listed, hasFrozen() }`,
    * once it is known what the source sends. It lasts until the source ends or
    * freezes, or the signal stops it.
    */

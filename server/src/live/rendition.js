@@ -40,7 +40,7 @@ export class Rendition {
     this.#keepPacking().catch(() => this.#giveUp());
   }
 
-  /** False when viewers have run dry although more has arrived. */
+  /** False when viewers are running out of segments while input waits to be converted. */
   get isKeepingUp() {
     const hasBacklog = this.#tap?.writableLength > BACKLOG_BYTES;
     const leadMs = this.#playedOutAtMs - performance.now();

@@ -11,13 +11,8 @@ export class MediaRepository extends Repository {
     return item?.kind;
   }
 
-  /** An item's versions with the files that are there, the best one first. */
-  versionsOf(itemId) {
-    return this.versionsOfAll([itemId]);
-  }
-
-  /** The same for several items, in one list. */
-  versionsOfAll(itemIds) {
+  /** The items' versions with the files that are there, the best first. */
+  versionsOf(itemIds) {
     return this.db.many(sql`
       select v.id, v.item_id, v.label, v.intro_start_sec, v.intro_end_sec,
         v.credits_start_sec,

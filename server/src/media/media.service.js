@@ -4,10 +4,10 @@ import {
   NotFoundException,
   ServiceUnavailableException,
 } from '@nestjs/common';
-import { setTimeout as sleep } from 'node:timers/promises';
 import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
 import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
+import { nullAfter } from '../core/nullAfter';
 import { Registry } from '../core/registry';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
@@ -78,18 +78,18 @@ export class MediaService {
     });
   }
 
-  /** `find` stands in for `findStored` where a kind plays other files than its own. */
+  /** For a kind that plays a proxy or a web address, `find` replaces `findStored`. */
   addKind(kind, find) {
     this.#finderByKind.set(kind, find);
   }
 
   versionsOf(itemId) {
-    return this.repository.versionsOf(itemId);
+    return this.repository.versionsOf([itemId]);
   }
 
   /** By item id, the best version of each item that has one, as stored. */
   async bestVersionsOf(itemIds) {
-    const versions = await this.repository.versionsOfAll(itemIds);
+    const versions = await this.repository.versionsOf(itemIds);
     return keyBy(uniqBy(versions, 'itemId'), 'itemId');
   }
 
@@ -117,7 +117,7 @@ export class MediaService {
         file.probe ??
         (waitMs === undefined
           ? this.probeFile(file)
-          : this.#probeWithin(file, waitMs)),
+          : nullAfter(waitMs, this.#probeIfOnDisk(file)).catch(() => null)),
     );
     return onOneTimeline(version, await Promise.all(probes));
   }
@@ -137,10 +137,10 @@ export class MediaService {
     for (const file of files) {
       const { sourceId, path, companions, durationSec } = file;
       const location = await this.locations.of(sourceId);
-      const isPassedOver = playsFromProxy(path) && durationSec > 0;
+      const isNeverOpened = playsFromProxy(path) && durationSec > 0;
       // A clip's frames, sound and proxy have a role, and subtitles have none.
       const played = companions.filter(companion => companion.role);
-      for (const each of isPassedOver ? played : [file, ...played]) {
+      for (const each of isNeverOpened ? played : [file, ...played]) {
         if (each.isOnlineOnly || (await location.isOnlineOnly(each.path))) {
           return true;
         }
@@ -169,13 +169,8 @@ export class MediaService {
     return this.repository.clipsLackingProxies(ids, formats);
   }
 
-  #probeWithin(file, waitMs) {
-    const probeIfOnDisk = async () =>
-      (await this.wouldDownload([file])) ? null : this.probeFile(file);
-    return Promise.race([
-      probeIfOnDisk().catch(() => null),
-      sleep(waitMs, null, { ref: false }),
-    ]);
+  async #probeIfOnDisk(file) {
+    return (await this.wouldDownload([file])) ? null : this.probeFile(file);
   }
 
   async #findProbe(file) {

@@ -34,7 +34,7 @@ export function pictureFilters(video, box, { hasZscale }) {
   const scale = `scale=${width}:${height}`;
   return [
     ...(video.mayHaveFields ? ['yadif=deint=interlaced'] : []),
-    // Scaling comes first because tone mapping is paid for by the pixel.
+    // Scaling comes first because it leaves fewer pixels to tone-map.
     ...(video.hdr
       ? [
           stateMatrix(video),

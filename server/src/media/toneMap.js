@@ -1,4 +1,4 @@
-// ITU-R BT.2408 puts paper white here. Below, light is counted in such whites.
+// The brightness of white paper in ITU-R BT.2408. Light below is in multiples of it.
 const WHITE_NITS = 203;
 
 /**
@@ -43,12 +43,12 @@ const MIXES = {
  * ffmpeg dims a pixel's three channels by one factor, so its hue holds. This
  * curve leaves shadows and faces as they are, and cuts off no highlight.
  */
-const squeeze = ({ peak }) => `tonemap=mobius:desat=0:peak=${peak}`;
+const compressHighlights = ({ peak }) => `tonemap=mobius:desat=0:peak=${peak}`;
 
 const byZscale = range => [
   `zscale=transfer=linear:primaries=bt709:npl=${WHITE_NITS}`,
   'format=gbrpf32le',
-  squeeze(range),
+  compressHighlights(range),
   'zscale=transfer=bt709:matrix=bt709:range=tv',
 ];
 
@@ -57,7 +57,7 @@ function eachChannel(formula) {
   return `geq=interpolation=nearest:${options.join(':')}`;
 }
 
-/** Formulas are slow, so they map one table of colours, and frames look theirs up. */
+/** Formulas are slow, so they fill one lookup table, which then maps every frame. */
 function byTable(range, primaries) {
   const table = [
     'haldclutsrc=level=6',
@@ -68,7 +68,7 @@ function byTable(range, primaries) {
     'format=gbrpf32le',
     eachChannel(`${range.peak}*(${range.light})`),
     `colorchannelmixer=${MIXES[primaries].join(':')}`,
-    squeeze(range),
+    compressHighlights(range),
     eachChannel('pow(clip(ld(0),0,1),1/2.4)'),
   ];
   return [

@@ -9,7 +9,7 @@ export const revisionOf = ({ files }) =>
 export const pictureNameIn = ({ files }, name) =>
   files.some(file => file.probe?.video?.hdr) ? markedAsHdr(name) : name;
 
-/** An opened version's `{ startSec, endSec, title }`, by the item's clock. */
+/** An opened version's `{ startSec, endSec, title }`, timed from the item's start. */
 export const chaptersOf = ({ files }) =>
   files.flatMap(({ probe, offsetSec }) =>
     (probe?.chapters ?? []).map(({ startSec, endSec, title }) => ({

@@ -30,8 +30,8 @@ function likelyFormatOf(file) {
 }
 
 /**
- * The part of a device, `{ containers, audio }`, by which it most likely plays
- * a file as it is. Null where the file will have to be converted.
+ * The device's `{ containers, audio }` that will most likely play a file as it
+ * is. Null where the file will have to be converted.
  */
 export function likelySupportFor(file, device) {
   const format = likelyFormatOf(file);

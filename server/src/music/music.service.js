@@ -3,7 +3,7 @@ import { AccessService } from '../access/access.service';
 import { ItemSummariesService } from '../items/itemSummaries.service';
 import { MusicRepository } from './music.repository';
 
-/** Ways through the music other than by album. */
+/** Lists music by artist, genre or mood, or in a shuffle. */
 @Injectable()
 @Dependencies(MusicRepository, ItemSummariesService, AccessService)
 export class MusicService {

@@ -7,6 +7,7 @@ import { DeliveryService, MEDIA_TICKET } from './delivery.service';
 import { AnyExtension, NumberParam, send } from './hlsHttp';
 import { PLAYLIST_TYPE, SEGMENT_TYPES } from '../http/mediaTypes';
 import { sendFile } from '../http/sendFile';
+import { closeSignalOf } from '../http/closeSignalOf';
 
 const WORTH_COMPRESSING_CHARS = 16_000;
 
@@ -19,13 +20,6 @@ function sendPlaylist(response, text) {
     response.set('Content-Encoding', 'gzip');
   }
   send(response, PLAYLIST_TYPE, shouldCompress ? gzipSync(text) : text);
-}
-
-/** A player that seeks drops the requests that it no longer needs. */
-function whenDropped(response) {
-  const dropped = new AbortController();
-  response.once('close', () => dropped.abort());
-  return response.destroyed ? AbortSignal.abort() : dropped.signal;
 }
 
 @Controller('media/:ticket')
@@ -69,7 +63,7 @@ export class DeliveryController {
   @ForTicket(MEDIA_TICKET)
   @Args(Viewer(), Ticket(), NumberParam(), Res())
   async header(viewer, ticket, no, response) {
-    const signal = whenDropped(response);
+    const signal = closeSignalOf(response);
     const data = await this.delivery.header(viewer, ticket, no, signal);
     send(response, SEGMENT_TYPES.fmp4, data);
   }
@@ -79,7 +73,7 @@ export class DeliveryController {
   @ForTicket(MEDIA_TICKET)
   @Args(Viewer(), Ticket(), NumberParam(), Res())
   async segment(viewer, ticket, no, response) {
-    const signal = whenDropped(response);
+    const signal = closeSignalOf(response);
     const data = await this.delivery.segment(viewer, ticket, no, signal);
     send(response, SEGMENT_TYPES[ticket.plan.segmentFormat], data);
   }

@@ -27,7 +27,7 @@ export const MEDIA_TICKET = 'media';
 
 const WHOLE_FILE = { method: 'direct', quality: 'original' };
 
-function required(value) {
+function requirePart(value) {
   if (!value) {
     throw new NotFoundException('This stream has no such part.');
   }
@@ -70,16 +70,11 @@ export class DeliveryService {
     this.enrichment = enrichment;
   }
 
-  /** The signed folder, relative to the API's base, that a play is served from. */
-  folderOf(viewer, { itemId, version, ...choices }) {
-    const details = {
-      ...choices,
-      versionId: version.id,
-      revision: revisionOf(version),
-    };
-    return `media/${this.tickets.issue(MEDIA_TICKET, viewer, itemId, {
-      details,
-    })}`;
+  /** Signs a play. The methods below get it back as their `ticket`. */
+  ticketFor(viewer, { itemId, version, ...play }) {
+    const revision = revisionOf(version);
+    const details = { ...play, versionId: version.id, revision };
+    return this.tickets.issue(MEDIA_TICKET, viewer, itemId, { details });
   }
 
   /** Call when a play begins or is used. A prepared one begins with its first use. */
@@ -101,14 +96,6 @@ export class DeliveryService {
     }
   }
 
-  openStream(version, plan) {
-    const subtitleParts = this.aids.pictureSubtitleParts(
-      version,
-      plan.burnSubtitleId,
-    );
-    return this.streams.open({ version, plan, subtitleParts });
-  }
-
   /** What `sendFile` needs in order to send a file of the library as it is. */
   wholeFile(viewer, itemId, file) {
     this.nowPlaying.note(viewer, { itemId, plan: WHOLE_FILE });
@@ -117,7 +104,7 @@ export class DeliveryService {
   }
 
   async original(viewer, ticket) {
-    required(ticket.plan.method === 'direct');
+    requirePart(ticket.plan.method === 'direct');
     const version = await this.#versionOf(ticket);
     this.notePlaying(viewer, { ...ticket, version });
     return this.#fileToSend(version.files[0]);
@@ -138,21 +125,24 @@ export class DeliveryService {
   async subtitlePlaylist(viewer, ticket, trackNo) {
     const { version } = (await this.#sessionOf(viewer, ticket)).stream;
     const tracks = this.aids.textSubtitles(viewer, ticket.itemId, version);
-    const { url } = required(tracks[trackNo]);
+    const { url } = requirePart(tracks[trackNo]);
     return subtitlePlaylist(`../../../${url}`, version.durationSec);
   }
 
   segment(viewer, ticket, index, signal) {
     return this.#fromSession(viewer, ticket, session => {
-      required(index < session.stream.timeline.count);
+      requirePart(index < session.stream.timeline.count);
       return session.segment(index, signal);
     });
   }
 
   header(viewer, ticket, partNo, signal) {
-    required(ticket.plan.segmentFormat === 'fmp4');
+    requirePart(ticket.plan.segmentFormat === 'fmp4');
     return this.#fromSession(viewer, ticket, session =>
-      session.header(required(session.stream.timeline.parts[partNo]), signal),
+      session.header(
+        requirePart(session.stream.timeline.parts[partNo]),
+        signal,
+      ),
     );
   }
 
@@ -165,6 +155,7 @@ export class DeliveryService {
     };
   }
 
+  /** Background work leaves these files alone until somebody has played them. */
   #noteOpened(files) {
     this.enrichment.noteOpened(
       files
@@ -173,7 +164,7 @@ export class DeliveryService {
     );
   }
 
-  /** Players hide the body of a refusal, so it is kept for the app to ask for. */
+  /** A phone's video player hides an error's message, so the app asks the session for it. */
   async #fromSession(viewer, ticket, take) {
     const session = await this.#sessionOf(viewer, ticket);
     try {
@@ -188,17 +179,13 @@ export class DeliveryService {
 
   async #sessionOf(viewer, ticket) {
     const { sessionId: id, plan, startSec } = ticket;
-    required(plan.method !== 'direct');
+    requirePart(plan.method !== 'direct');
     const stream =
       this.sessions.find(id)?.stream ??
-      (await this.openStream(await this.#versionOf(ticket), plan));
+      (await this.streams.open(await this.#versionOf(ticket), plan));
     this.notePlaying(viewer, { ...ticket, version: stream.version });
-    return this.sessions.resume({
-      id,
-      deviceId: viewer.deviceId,
-      stream,
-      startSec,
-    });
+    const { deviceId } = viewer;
+    return this.sessions.resume({ id, deviceId, stream, startSec });
   }
 
   async #versionOf({ itemId, versionId, revision, plan }) {

@@ -5,7 +5,6 @@ import {
 } from '../subtitles/languages';
 import { whatIsSent } from './ladder';
 import { mediaTypeOf, PLAYLIST_TYPE } from '../http/mediaTypes';
-import { extensionOf } from '../reading/paths';
 
 function describeAudio(track) {
   const { index, title, codec, channels, isDefault } = track;
@@ -14,16 +13,13 @@ function describeAudio(track) {
   return { id: `${index}`, lang, name, title, codec, channels, isDefault };
 }
 
-/** A decision as the app is told it. `folder` is its signed address. */
-export function describeChoice(choice, folder) {
-  const { version, plan, rungs, originalBlockedBy } = choice;
+/** What the app is told of a choice. */
+export function describeChoice({ version, plan, rungs, originalBlockedBy }) {
   const [file] = version.files;
   const isDirect = plan.method === 'direct';
-  const name = isDirect ? `original.${extensionOf(file.path)}` : 'master.m3u8';
   const { width, height } = whatIsSent(version, plan);
   const audioTracks = file.probe.audio.map(describeAudio);
   return {
-    url: `${folder}/${name}`,
     contentType: isDirect ? mediaTypeOf(file.probe) : PLAYLIST_TYPE,
     segmentFormat: plan.segmentFormat ?? null,
     method: plan.method,

@@ -21,7 +21,7 @@ const TWO_LAYER_DOLBY_PROFILES = [4, 7];
 export const nameOfCodec = codec =>
   NAMES[codec] ?? codec.split('_')[0].toUpperCase();
 
-/** Only disc players decode that layer, and it can stop a phone's decoder. */
+/** Only disc players decode a second layer, and it can stop a phone's decoder. */
 export const hasSecondDolbyLayer = video =>
   TWO_LAYER_DOLBY_PROFILES.includes(video?.dolbyVision?.profile);
 

@@ -1,7 +1,7 @@
 import { fitPicture } from '../media/pictureFilters';
 import { boxOf, rungOf, RUNGS } from '../streaming/rungs';
 
-// A file's busy scenes run well over its average, which is all that is known.
+// Only a file's average bitrate is known, and its busy scenes run well over that.
 const AVERAGE_SHARE_OF_RUNG = 0.6;
 
 const videoOf = version => version.files[0].probe.video;
@@ -11,12 +11,12 @@ function averageBitrate({ files, durationSec }) {
   return Math.ceil((8 * bytes) / durationSec);
 }
 
-function fitsBox(video, rung) {
+export function fitsBox(video, rung) {
   const { maxWidth, maxHeight } = boxOf(rung, video);
   return video.width <= maxWidth && video.height <= maxHeight;
 }
 
-/** The rungs that suit a version: the smallest that holds it, and those below. */
+/** The smallest rung that a version's picture fits in, and all those below it. */
 export function rungsFor(version) {
   const holdsIt = rung => fitsBox(videoOf(version), rung);
   return videoOf(version)
@@ -24,7 +24,7 @@ export function rungsFor(version) {
     : [];
 }
 
-/** Whether converting a version to a rung would have nothing to take away. */
+/** Whether a version already has a rung's size and bitrate or less, and is not HDR. */
 export const isWithinRung = (version, rung) =>
   averageBitrate(version) <= rung.bitrate * AVERAGE_SHARE_OF_RUNG &&
   version.files.every(

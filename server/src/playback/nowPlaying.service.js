@@ -18,19 +18,19 @@ const GONE_AFTER_MS = 60_000;
 )
 export class NowPlayingService {
   #byDevice = new Map();
-  #keepers;
+  #sessionServices;
 
   constructor(repository, sessions, encoderChoice, enrichment, clock) {
     this.repository = repository;
-    this.#keepers = [sessions];
+    this.#sessionServices = [sessions];
     this.encoderChoice = encoderChoice;
     this.enrichment = enrichment;
     this.clock = clock;
   }
 
-  /** Adds another keeper of sessions, with `find(id)` and `close(session)`. */
-  addSessions(keeper) {
-    this.#keepers.push(keeper);
+  /** Adds another service that holds sessions, with `find(id)` and `close(session)`. */
+  addSessions(sessions) {
+    this.#sessionServices.push(sessions);
   }
 
   /** ffmpeg's name for the encoder that converts video, such as 'libx264'. */
@@ -54,7 +54,7 @@ export class NowPlayingService {
     return this.#byDevice.get(deviceId)?.sessionId === sessionId;
   }
 
-  /** Call whenever a viewer asks for any part of what a ticket stands for. */
+  /** Call whenever a viewer fetches a playlist, a segment or a file. */
   note({ deviceId, profile }, { sessionId, itemId, plan }) {
     const play = { deviceId, profileId: profile.id, sessionId, itemId, plan };
     this.#byDevice.set(deviceId, play);
@@ -73,9 +73,11 @@ export class NowPlayingService {
     if (this.isPlaying({ deviceId }, sessionId)) {
       this.#byDevice.delete(deviceId);
     }
-    const session = this.#sessionOf({ deviceId, sessionId });
-    if (session) {
-      this.#keeperOf(sessionId).close(session);
+    for (const sessions of this.#sessionServices) {
+      const session = sessions.find(sessionId);
+      if (session?.deviceId === deviceId) {
+        sessions.close(session);
+      }
     }
   }
 
@@ -84,17 +86,10 @@ export class NowPlayingService {
     this.enrichment.giveWay();
   }
 
-  #keeperOf(sessionId) {
-    return this.#keepers.find(keeper => keeper.find(sessionId));
-  }
-
-  #sessionOf({ deviceId, sessionId }) {
-    const session = this.#keeperOf(sessionId)?.find(sessionId);
-    return session?.deviceId === deviceId ? session : null;
-  }
-
-  #statusOf(play) {
-    const session = this.#sessionOf(play);
+  #statusOf({ deviceId, sessionId }) {
+    const session = this.#sessionServices
+      .map(sessions => sessions.find(sessionId))
+      .find(found => found?.deviceId === deviceId);
     return {
       isKeepingUp: session?.isKeepingUp ?? true,
       speed: session?.run?.speed ?? null,

@@ -18,7 +18,6 @@ import {
 } from '../../../contract/playback';
 import { ForProfile, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
-import { DeliveryService } from './delivery.service';
 import { NowPlayingService } from './nowPlaying.service';
 import { PlaybackService } from './playback.service';
 import { sendFile } from '../http/sendFile';
@@ -30,11 +29,10 @@ function redirectTo(response, address) {
 }
 
 @Controller()
-@Dependencies(PlaybackService, DeliveryService, NowPlayingService)
+@Dependencies(PlaybackService, NowPlayingService)
 export class PlaybackController {
-  constructor(playback, delivery, nowPlaying) {
+  constructor(playback, nowPlaying) {
     this.playback = playback;
-    this.delivery = delivery;
     this.nowPlaying = nowPlaying;
   }
 
@@ -81,10 +79,9 @@ export class PlaybackController {
     }
     const file =
       query.quality === 'original' &&
-      (await this.playback.wholeFile(viewer, itemId, query.versionId));
+      (await this.playback.startWholeFile(viewer, itemId, query.versionId));
     if (file) {
-      const source = await this.delivery.wholeFile(viewer, itemId, file);
-      await sendFile(response, source);
+      await sendFile(response, file);
     } else {
       const address = await this.playback.startPlainHls(viewer, itemId, query);
       redirectTo(response, address);

@@ -30,6 +30,6 @@ import { ViewingAidsService } from './viewingAids.service';
     PlaybackService,
     ViewingAidsService,
   ],
-  exports: [DeliveryService, NowPlayingService, PlaybackService],
+  exports: [NowPlayingService, PlaybackService],
 })
 export class PlaybackModule {}

@@ -9,6 +9,7 @@ import { extensionOf } from '../reading/paths';
 import { MEDIA_PLAYLIST } from '../streaming/playlists';
 import { StreamSessionsService } from '../streaming/streamSessions.service';
 import { StreamsService } from '../streaming/streams.service';
+import { findTrack } from '../subtitles/tracksOf';
 import { decide } from './decide';
 import { DeliveryService } from './delivery.service';
 import { describeChoice } from './describeChoice';
@@ -20,6 +21,7 @@ const PLAIN_HLS_PLAYER = device.parse({ containers: [], audio: ['aac'] });
 
 const UNPROBED = { method: 'direct', quality: 'original', isUnprobed: true };
 
+/** A play is one viewing of an item. Its `plan` says how it is sent: see decide.js. */
 const newPlay = (itemId, { version, plan, startSec }) => ({
   sessionId: crypto.randomUUID(),
   itemId,
@@ -28,7 +30,7 @@ const newPlay = (itemId, { version, plan, startSec }) => ({
   startSec,
 });
 
-/** Decides how an item will be played, and sets that going. */
+/** Decides how an item will be played, and gives an address that DeliveryService serves. */
 @Injectable()
 @Dependencies(
   AccessService,
@@ -81,8 +83,7 @@ export class PlaybackService {
    */
   async startUnprobed(viewer, { itemId, versionId }, { containers, audio }) {
     const version = await this.media.find(itemId, versionId);
-    const [file] = version.files;
-    const { container, codec } = file.headerFormat ?? {};
+    const { container, codec } = version.files[0].headerFormat ?? {};
     const isPlayable = containers.includes(container) && audio.includes(codec);
     if (!isPlayable || !isOneFile(version)) {
       return null;
@@ -90,8 +91,7 @@ export class PlaybackService {
     await this.delivery.requireReachable(version);
     const play = newPlay(itemId, { version, plan: UNPROBED });
     await this.#begin(viewer, play);
-    const folder = this.delivery.folderOf(viewer, play);
-    return `${folder}/original.${extensionOf(file.path)}`;
+    return this.#addressOf(viewer, play);
   }
 
   /** The address of HLS for a client that has not said what it can play. */
@@ -99,12 +99,12 @@ export class PlaybackService {
     const request = { ...query, device: PLAIN_HLS_PLAYER };
     const play = newPlay(itemId, await this.choose(viewer, itemId, request));
     await this.#begin(viewer, play);
-    return `${this.delivery.folderOf(viewer, play)}/${MEDIA_PLAYLIST}`;
+    return this.#addressOf(viewer, play, MEDIA_PLAYLIST);
   }
 
   /**
-   * Makes the first seconds, and gives what `start` would, for a play that
-   * begins when its address is first used. Null where it can't be prepared.
+   * Makes the first segments before Play is pressed, and answers as `start`
+   * does, or with null. The play counts as begun once its address is used.
    */
   async prepare(viewer, itemId, request) {
     if (!(await this.#canBePrepared(viewer, itemId, request))) {
@@ -118,14 +118,16 @@ export class PlaybackService {
     return isReady ? this.#describe(viewer, play, choice) : null;
   }
 
-  /** The one file that holds a version, or null where it has several. */
-  async wholeFile(viewer, itemId, versionId) {
+  /** A version's file, as `sendFile` takes it, or null where it has several. */
+  async startWholeFile(viewer, itemId, versionId) {
     await this.access.requireItem(viewer, itemId);
     const version = await this.media.find(itemId, versionId);
-    return isOneFile(version) ? version.files[0] : null;
+    return isOneFile(version)
+      ? this.delivery.wholeFile(viewer, itemId, version.files[0])
+      : null;
   }
 
-  /** The `version` and `startSec`, with all that `decide` gives for a request. */
+  /** A choice: what `decide` gives for a request, with its `version` and `startSec`. */
   async choose(viewer, itemId, request) {
     const item = await this.access.requireItem(viewer, itemId);
     if (item.kind === 'photo') {
@@ -134,10 +136,8 @@ export class PlaybackService {
     const version = await this.media.open(itemId, request.versionId);
     await this.delivery.requireReachable(version);
 
-    const isPicture = this.aids.pictureSubtitleParts(
-      version,
-      request.burnSubtitleId,
-    );
+    // Only subtitles that are pictures are burned in. The player draws text.
+    const isPicture = findTrack(version, request.burnSubtitleId)?.isPicture;
     const options = isPicture ? request : { ...request, burnSubtitleId: null };
     let decision = decide(version, options);
     if (decision.needsIndex && !(await this.streams.keyframesOf(version))) {
@@ -150,13 +150,12 @@ export class PlaybackService {
     const suited =
       !request.versionId &&
       versionFor(await this.media.versionsOf(itemId), request.device);
-    const asAsked = () => this.choose(viewer, itemId, request);
-    // The version that suits the device may be on a drive that is away.
+    const choose = versionId =>
+      this.choose(viewer, itemId, { ...request, versionId });
+    // The version that suits the device may be offline. The best one then plays.
     return suited
-      ? this.choose(viewer, itemId, { ...request, versionId: suited.id }).catch(
-          asAsked,
-        )
-      : asAsked();
+      ? choose(suited.id).catch(() => choose())
+      : choose(request.versionId);
   }
 
   /** Looking at an item must not tune in to it, or make a sync client download it. */
@@ -171,11 +170,9 @@ export class PlaybackService {
     return !(await this.media.wouldDownload(files));
   }
 
-  async #sessionDetailsOf(
-    { deviceId },
-    { sessionId, version, plan, startSec },
-  ) {
-    const stream = await this.delivery.openStream(version, plan);
+  async #sessionDetailsOf({ deviceId }, play) {
+    const { sessionId, version, plan, startSec } = play;
+    const stream = await this.streams.open(version, plan);
     return { id: sessionId, deviceId, stream, startSec };
   }
 
@@ -186,10 +183,17 @@ export class PlaybackService {
     this.delivery.notePlaying(viewer, play);
   }
 
+  #addressOf(viewer, play, playlist = 'master.m3u8') {
+    const original = `original.${extensionOf(play.version.files[0].path)}`;
+    const name = play.plan.method === 'direct' ? original : playlist;
+    return `media/${this.delivery.ticketFor(viewer, play)}/${name}`;
+  }
+
   #describe(viewer, play, choice) {
     return {
       sessionId: play.sessionId,
-      ...describeChoice(choice, this.delivery.folderOf(viewer, play)),
+      url: this.#addressOf(viewer, play),
+      ...describeChoice(choice),
       ...this.aids.describe(viewer, play.itemId, play.version),
     };
   }

@@ -2,21 +2,41 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { markersOf } from '../intros/markersOf';
 import { chaptersOf } from '../media/versions';
 import { PreviewsService } from '../previews/previews.service';
-import { SubtitleTracksService } from '../subtitles/subtitleTracks.service';
+import { EmbeddedSubtitlesService } from '../subtitles/embeddedSubtitles.service';
+import { SubtitlesService } from '../subtitles/subtitles.service';
+import { EarlyWork } from './earlyWork';
 
 /** What a player shows besides the video: subtitles, chapters and previews. */
 @Injectable()
-@Dependencies(SubtitleTracksService, PreviewsService)
+@Dependencies(SubtitlesService, EmbeddedSubtitlesService, PreviewsService)
 export class ViewingAidsService {
-  constructor(subtitles, previews) {
+  #subtitleWork = new EarlyWork({
+    delayMs: 3000,
+    work: (version, signal) => this.embedded.extractAll(version, signal),
+  });
+  #previewWork = new EarlyWork({
+    delayMs: 10_000,
+    work: (version, signal) => this.previews.makeAll(version, signal),
+  });
+
+  constructor(subtitles, embedded, previews) {
     this.subtitles = subtitles;
+    this.embedded = embedded;
     this.previews = previews;
+  }
+
+  onModuleDestroy() {
+    this.#subtitleWork.stop();
+    this.#previewWork.stop();
   }
 
   /** Call as playback begins. It returns at once, and has them made ready. */
   prepare(version) {
-    this.subtitles.prepare(version);
-    this.previews.prepare(version);
+    this.#subtitleWork.start(version);
+    // Over a network, making previews would take bandwidth from the video.
+    if (!version.isWeb && !version.files.some(file => file.isHosted)) {
+      this.#previewWork.start(version);
+    }
   }
 
   describe(viewer, itemId, version) {
@@ -24,21 +44,12 @@ export class ViewingAidsService {
       subtitleTracks: this.subtitles.list(viewer, itemId, version),
       chapters: chaptersOf(version),
       ...markersOf(version),
-      // Making them would fetch all of a video that is not at home.
-      previews: version.isHosted
-        ? null
-        : this.previews.describe(viewer, itemId, version),
+      previews: this.previews.describe(viewer, itemId, version),
     };
   }
 
   textSubtitles(viewer, itemId, version) {
     const tracks = this.subtitles.list(viewer, itemId, version);
     return tracks.filter(track => !track.isPicture);
-  }
-
-  /** Where each file has a track to burn in, or null for any other track. */
-  pictureSubtitleParts(version, trackId) {
-    const track = trackId && this.subtitles.find(version, trackId);
-    return track?.isPicture ? track.parts : null;
   }
 }

@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { DerivedModule } from '../derived/derived.module';
 import { EnrichModule } from '../enrich/enrich.module';
-import { ImagesModule } from '../images/images.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
 import { PreviewsService } from './previews.service';
@@ -9,13 +8,7 @@ import { PreviewsController } from './previews.controller';
 import { SheetMakerService } from './sheetMaker.service';
 
 @Module({
-  imports: [
-    DerivedModule,
-    EnrichModule,
-    ImagesModule,
-    LocationsModule,
-    MediaModule,
-  ],
+  imports: [DerivedModule, EnrichModule, LocationsModule, MediaModule],
   controllers: [PreviewsController],
   providers: [PreviewsService, SheetMakerService],
   exports: [PreviewsService],

@@ -5,7 +5,6 @@ import pLimit from 'p-limit';
 import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
 import { TicketsService } from '../access/tickets.service';
 import { DerivedFilesService } from '../derived/derivedFiles.service';
-import { EarlyWork } from '../derived/earlyWork';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { MediaService } from '../media/media.service';
 import { pictureNameIn, revisionOf } from '../media/versions';
@@ -15,7 +14,6 @@ import { SheetMakerService } from './sheetMaker.service';
 export const PREVIEWS_TICKET = 'previews';
 
 const SHEETS_AT_ONCE = 2;
-const PLAYBACK_HEAD_START_MS = 10_000;
 
 /** The small pictures that the scrubber shows. */
 @Injectable()
@@ -28,10 +26,6 @@ const PLAYBACK_HEAD_START_MS = 10_000;
 )
 export class PreviewsService {
   #inTurn = pLimit(SHEETS_AT_ONCE);
-  #early = new EarlyWork({
-    delayMs: PLAYBACK_HEAD_START_MS,
-    work: (version, signal) => this.#makeAll(version, signal),
-  });
 
   constructor(maker, derived, media, tickets, enrichment) {
     this.maker = maker;
@@ -48,37 +42,24 @@ export class PreviewsService {
       isHeavy: true,
       kinds: VIDEO_FILE_KINDS,
       run: async ({ itemId, versionId }, signal) =>
-        this.#makeAll(await this.media.open(itemId, versionId), signal),
+        this.makeAll(await this.media.open(itemId, versionId), signal),
     });
   }
 
-  onModuleDestroy() {
-    this.#early.stop();
-  }
-
-  prepare(version) {
-    // From another host they would take the line that the video needs.
-    const isHosted = [version, ...version.files].some(one => one.isHosted);
-    if (!isHosted) {
-      this.#early.start(version);
-    }
-  }
-
   /**
-   * Null, or `{ everySec, columns, rows, width, height, sheetUrls }`, the size
-   * being one picture's. Picture n, counted along the rows of sheet after sheet,
-   * stands for the time from n × everySec. A sheet that is asked for before it
-   * is ready is made then.
+   * Null, or `{ everySec, columns, rows, width, height, sheetUrls }`. The width
+   * and height are one picture's. The pictures fill each sheet row by row, and
+   * picture n shows the time n × everySec. A missing sheet is made on request.
    */
   describe(viewer, itemId, version) {
     const layout = layoutOf(version);
-    if (!layout) {
+    // For a subscription's video, making them would download all of it.
+    if (!layout || version.isWeb) {
       return null;
     }
     const { sheetCount, ...grid } = layout;
-    const details = { versionId: version.id, revision: revisionOf(version) };
     const ticket = this.tickets.issue(PREVIEWS_TICKET, viewer, itemId, {
-      details,
+      details: { versionId: version.id, revision: revisionOf(version) },
     });
     return {
       ...grid,
@@ -100,7 +81,7 @@ export class PreviewsService {
     return fs.readFile(await this.#sheet(version, sheetNo));
   }
 
-  async #makeAll(version, signal) {
+  async makeAll(version, signal) {
     for (const sheetNo of range(layoutOf(version)?.sheetCount ?? 0)) {
       await this.#sheet(version, sheetNo, { signal, isBackground: true });
     }

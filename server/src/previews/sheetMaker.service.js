@@ -31,14 +31,8 @@ function keyframeArgs(
     ...['-fflags', '+genpts'],
     ...(startSec > 0 ? ['-ss', startSec.toFixed(3)] : []),
     ...inputArgs(input),
-    ...[
-      '-map',
-      `0:${video.index}`,
-      '-vf',
-      filters.join(','),
-      '-frames:v',
-      String(count),
-    ],
+    ...['-map', `0:${video.index}`, '-vf', filters.join(',')],
+    ...['-frames:v', String(count)],
     ...['-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
   ];
 }

@@ -40,7 +40,7 @@ export const fitsInHls = ({ codec }) =>
  * An MP4 header with the tag that its video needs. Dolby Vision with no layer
  * beneath it has a tag of its own, which ffmpeg 5 cannot write.
  */
-export function withRightTag(header, video) {
+export function withCodecTag(header, video) {
   const text = header.toString('latin1');
   return hasTrueColours(video)
     ? header

@@ -1,9 +1,10 @@
 import { EventEmitter, once } from 'node:events';
+import sumBy from 'lodash/sumBy';
 
 const SPEED_WINDOW_SEGMENTS = 10;
 const WORK_TO_JUDGE_SEC = 3;
 
-/** One run of the encoder, which rests once it is past `lastWanted`. */
+/** Makes a stream's segments in order, and pauses after the one at `lastWanted`. */
 export class EncoderRun {
   isRunning = true;
   /** Why it ended early, if it did. */
@@ -24,8 +25,7 @@ export class EncoderRun {
 
   /** Seconds made in each second of work, or null while it is too soon to say. */
   get speed() {
-    const total = field =>
-      this.#recent.reduce((sum, one) => sum + one[field], 0);
+    const total = field => sumBy(this.#recent, field);
     const isKnown =
       total('workSec') >= WORK_TO_JUDGE_SEC ||
       this.#recent.length === SPEED_WINDOW_SEGMENTS;

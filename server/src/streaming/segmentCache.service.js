@@ -4,16 +4,14 @@ import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { Config } from '../core/config';
+import { remove } from '../core/files';
 
 // Windows refuses to remove a file while a reader or a virus scanner has it.
-const remove = target =>
-  fs
-    .rm(target, { recursive: true, force: true, maxRetries: 3 })
-    .catch(() => {});
+const tryToRemove = target => remove(target).catch(() => {});
 
 const keyOf = (streamKey, index) => `${streamKey}/${index}`;
 
-/** Finished segments on disk. Past its size, those unused longest go. */
+/** Finished segments on disk. When it is full, the least recently used are removed. */
 @Injectable()
 @Dependencies(Config)
 export class SegmentCacheService {
@@ -23,17 +21,17 @@ export class SegmentCacheService {
     this.folder = config.dataPath('segments');
     this.#entries = new LRUCache({
       maxSize: config.segmentCacheBytes,
-      dispose: entry => remove(entry.file),
+      dispose: entry => tryToRemove(entry.file),
     });
   }
 
   /** Clears what a server that was killed left behind. */
   onModuleInit() {
-    return remove(this.folder);
+    return tryToRemove(this.folder);
   }
 
   onApplicationShutdown() {
-    return remove(this.folder);
+    return tryToRemove(this.folder);
   }
 
   has(streamKey, index) {
@@ -58,7 +56,7 @@ export class SegmentCacheService {
       await fs.mkdir(this.folder, { recursive: true });
       await fs.writeFile(file, data);
     } catch (error) {
-      await remove(file);
+      await tryToRemove(file);
       throw error;
     }
     const size = Math.min(data.length, this.#entries.maxSize);

@@ -3,18 +3,19 @@ import { Log } from '../core/log';
 import { FfmpegService, FfmpegError } from '../ffmpeg/ffmpeg.service';
 import { LocationsService } from '../locations/locations.service';
 import { DamagedFileException } from '../media/unplayable';
+import { findTrack } from '../subtitles/tracksOf';
 import { cutFragmentedMp4 } from './cut/cutFragmentedMp4';
 import { cutTransportStream } from './cut/cutTransportStream';
 import { EncoderChoiceService } from './encode/encoderChoice.service';
 import { readFromSec, runArgs } from './encode/runArgs';
 import { SOFTWARE_ENCODER } from './encode/videoEncoders';
-import { keyframeBefore, seeksBlindly } from './keyframes/keyframeBefore';
+import { keyframeBefore, hasNoSeekIndex } from './keyframes/keyframeBefore';
 import { KeyframesService } from './keyframes/keyframes.service';
 import { TIMESTAMP_OFFSET_SEC } from './timeline';
 
 const CUTTERS = { ts: cutTransportStream, fmp4: cutFragmentedMp4 };
 
-// A frame this little before a segment's start is rounding, and belongs to it.
+// Rounding can put a segment's first frame this much before its start.
 const TOLERANCE_SEC = { video: 0.1, audio: 0.0001 };
 
 function cutOptions(timeline, firstIndex) {
@@ -29,7 +30,7 @@ function cutOptions(timeline, firstIndex) {
 
 /**
  * Runs ffmpeg and cuts what it writes into segments. ffmpeg writes to a pipe,
- * so on every system it rests whenever the next segment is not being asked for.
+ * so it pauses by itself while nobody asks for the next segment.
  */
 @Injectable()
 @Dependencies(
@@ -55,7 +56,7 @@ export class SegmentMakerService {
   async *segments(stream, firstIndex, signal, { isBackground } = {}) {
     const { file, lastIndex } = stream.timeline.partOf(firstIndex);
     const location = await this.locations.of(file.sourceId);
-    // Hardware can refuse a size or one session too many, and any run can crash.
+    // Any run can crash, and hardware can refuse a job, so software has a second try.
     const encoders = [this.encoderChoice.current, SOFTWARE_ENCODER];
     let next = firstIndex;
     for (const encoder of encoders) {
@@ -89,11 +90,12 @@ export class SegmentMakerService {
   async *#attempt(attempt) {
     const { stream, firstIndex } = attempt;
     const { file, lastIndex } = stream.timeline.partOf(firstIndex);
+    // ffmpeg starts early, and a crash leaves its last segment incomplete.
     const isWanted = ({ index, isClosed }) =>
       index === lastIndex ||
       (isClosed && index >= firstIndex && index < lastIndex);
     try {
-      const output = this.#output(runArgs(await this.#runOf(attempt)), attempt);
+      const output = this.#output(await this.#argsOf(attempt), attempt);
       const options = cutOptions(stream.timeline, firstIndex);
       const cut = CUTTERS[stream.plan.segmentFormat];
       for await (const segment of cut(output, options)) {
@@ -109,24 +111,24 @@ export class SegmentMakerService {
     }
   }
 
-  async #runOf({ stream, location, encoder, firstIndex, signal }) {
-    const { plan, timeline, subtitleParts } = stream;
+  async #argsOf({ stream, location, encoder, firstIndex, signal }) {
+    const { plan, timeline, version } = stream;
     const { no, file } = timeline.partOf(firstIndex);
     const { probe } = file;
     const fromSec = timeline.startOf(firstIndex) - file.offsetSec;
     const input = await location.ffmpegInput(file.path);
     const timeSec = readFromSec({ plan, file, fromSec });
-    const seekSec = seeksBlindly(probe)
+    const seekSec = hasNoSeekIndex(probe)
       ? await keyframeBefore(this.ffmpeg, { input, probe, timeSec, signal })
       : timeSec;
-    const burned = subtitleParts?.[no];
+    const burned = findTrack(version, plan.burnSubtitleId)?.parts[no];
     const subtitle = burned && {
       streamIndex: burned.streamIndex,
       input: burned.path && (await location.ffmpegInput(burned.path)),
     };
     const soundInput =
       file.soundPath && (await location.ffmpegInput(file.soundPath));
-    return {
+    return runArgs({
       plan,
       file,
       fromSec,
@@ -136,7 +138,7 @@ export class SegmentMakerService {
       encoder,
       hasZscale: this.ffmpeg.hasZscale,
       subtitle,
-    };
+    });
   }
 
   async *#output(args, { signal, isBackground }) {

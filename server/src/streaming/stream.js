@@ -1,20 +1,18 @@
 import crypto from 'node:crypto';
-import { withRightTag } from './codecNames';
+import { withCodecTag } from './codecNames';
 import { Timeline } from './timeline';
 
-/** One version under one plan. Everyone who plays it shares its segments. */
+/** The segments of one version, made by one plan. All who play it that way share them. */
 export class Stream {
-  /** For fragmented MP4, each part's header, once a run has given it. */
+  /** For fragmented MP4, each part's header, once ffmpeg has written it. */
   headers = [];
   keepUntilMs = 0;
   #cacheKey = crypto.randomUUID();
   #isDiscarded = false;
 
-  constructor({ key, version, plan, keyframes, subtitleParts }, maker, cache) {
-    this.key = key;
+  constructor({ version, plan, keyframes }, maker, cache) {
     this.version = version;
     this.plan = plan;
-    this.subtitleParts = subtitleParts;
     this.timeline = new Timeline(version, keyframes);
     this.maker = maker;
     this.cache = cache;
@@ -41,7 +39,7 @@ export class Stream {
     const segments = this.maker.segments(this, firstIndex, signal);
     for await (const { index, data, header } of segments) {
       this.headers[part.no] ??=
-        header && withRightTag(header, part.file.probe.video);
+        header && withCodecTag(header, part.file.probe.video);
       if (!this.cache.has(this.#cacheKey, index)) {
         await this.cache.write(this.#cacheKey, index, data);
       }

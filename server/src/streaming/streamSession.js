@@ -24,6 +24,7 @@ export class StreamSession {
   /** `claimEncoder(session)` throws where the server has none to spare. */
   constructor({ id, deviceId, stream, startSec }, claimEncoder) {
     Object.assign(this, { id, deviceId, stream, claimEncoder });
+    /** The index of the segment that the viewer needs now. */
     this.position = stream.timeline.nearestIndex(startSec);
   }
 
@@ -39,14 +40,14 @@ export class StreamSession {
     return (this.run?.speed ?? 1) >= 1;
   }
 
-  /** A segment's bytes, made if need be. `signal` says that the asker left. */
+  /** A segment's bytes, made if need be. `signal` aborts if the request is dropped. */
   async segment(index, signal) {
     this.position = index;
     const data =
       (await this.stream.read(index)) ??
       (await this.#inTurn(() => this.#make(index, signal)));
     this.problem = null;
-    // A refusal here is told when the segment that it concerns is asked for.
+    // If working ahead fails, the request for that segment will report it.
     this.#inTurn(() => this.workAhead()).catch(() => {});
     return data;
   }
@@ -65,11 +66,11 @@ export class StreamSession {
     const lastWanted = this.#lastWantedFrom(this.position);
     const missing = this.stream.firstMissing(this.position, lastWanted);
     if (missing !== null) {
-      this.#runToward(missing).workUntil(lastWanted);
+      this.#runFor(missing).workUntil(lastWanted);
     }
   }
 
-  /** Resolves once `workAhead` has nothing more to wait for. */
+  /** Resolves once the segments that `workAhead` asked for are made. */
   async untilAhead() {
     await this.run?.untilPast(this.run.lastWanted);
   }
@@ -103,7 +104,7 @@ export class StreamSession {
   }
 
   async #encode(index, signal) {
-    const run = this.#runToward(index);
+    const run = this.#runFor(index);
     run.workUntil(this.#lastWantedFrom(index));
     await run.untilPast(index, signal);
     const data = await this.stream.read(index);
@@ -120,7 +121,8 @@ export class StreamSession {
     return timeline.nearestIndex(timeline.startOf(index + 1) + aheadSec - 1);
   }
 
-  #runToward(index) {
+  /** The run that will make this segment: the current one if it is near, or a new one. */
+  #runFor(index) {
     this.#requireOpen();
     if (!this.#isWithinReach(index)) {
       this.run?.stop();

@@ -19,7 +19,7 @@ const isHeavy = ({ stream }) =>
   stream.plan.method === 'transcode' &&
   stream.version.files[0].probe.video !== null;
 
-/** Everyone who is being sent segments, and the bound on their encoders. */
+/** Holds each viewer's session, and limits how many encoders run at once. */
 @Injectable()
 @Dependencies(Config, Clock, StreamsService)
 export class StreamSessionsService {
@@ -47,7 +47,7 @@ export class StreamSessionsService {
     return this.#byId.get(id) ?? null;
   }
 
-  /** A viewer's session `{ id, deviceId, stream, startSec }`, made if it has lapsed. */
+  /** A viewer's session `{ id, deviceId, stream, startSec }`, opened again if it has ended. */
   resume(details) {
     return this.#open(details, { isPreparing: false });
   }
@@ -66,8 +66,8 @@ export class StreamSessionsService {
   }
 
   /**
-   * Makes a stream's first seconds, if that takes nothing from any viewer, and
-   * says whether it does. The session then ends, unless its viewer has come.
+   * Makes a stream's first seconds if an encoder can be spared, and returns
+   * whether one could. The session then ends, unless Play has been pressed.
    */
   prepare(details) {
     const earlier = this.#ofDevice(details.deviceId).find(
@@ -113,8 +113,8 @@ export class StreamSessionsService {
   }
 
   /**
-   * A device that starts something new has most likely left what it played,
-   * though not every client says so. If it has not, it gets an encoder again.
+   * Frees the encoder of a device's earlier session, since not every client says
+   * when it stops. If that session is still playing, it gets an encoder again.
    */
   #handOver(earlier, session) {
     const isSameItem = earlier.stream.version.id === session.stream.version.id;

@@ -1,4 +1,3 @@
-import crypto from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DamagedFileException } from '../media/unplayable';
 import { KeyframesService } from './keyframes/keyframes.service';
@@ -26,7 +25,7 @@ export class StreamsService {
     return found.includes(null) ? null : found;
   }
 
-  async open({ version, plan, subtitleParts }) {
+  async open(version, plan) {
     const isCopy = plan.method === 'copy';
     const keyframes = isCopy ? await this.keyframesOf(version) : null;
     if (isCopy && !keyframes) {
@@ -37,18 +36,18 @@ export class StreamsService {
       file.path,
       file.revision,
     ]);
-    const key = crypto.hash('sha1', JSON.stringify([files, plan]));
+    const key = JSON.stringify([files, plan]);
     if (!this.#byKey.has(key)) {
-      const source = { key, version, plan, keyframes, subtitleParts };
-      this.#byKey.set(key, new Stream(source, this.maker, this.cache));
+      const details = { version, plan, keyframes };
+      this.#byKey.set(key, new Stream(details, this.maker, this.cache));
     }
     return this.#byKey.get(key);
   }
 
   discardExpired(nowMs) {
-    for (const stream of this.#byKey.values()) {
+    for (const [key, stream] of this.#byKey) {
       if (stream.keepUntilMs < nowMs) {
-        this.#byKey.delete(stream.key);
+        this.#byKey.delete(key);
         stream.discard();
       }
     }

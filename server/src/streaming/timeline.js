@@ -1,3 +1,5 @@
+import sortedLastIndex from 'lodash/sortedLastIndex';
+
 /** Added to every timestamp, so that none is negative at the start. */
 export const TIMESTAMP_OFFSET_SEC = 10;
 
@@ -66,7 +68,7 @@ function segmentStarts(file, keyframes) {
   return starts.map(startSec => file.offsetSec + startSec);
 }
 
-/** Every segment of a version, by the item's clock, known before any is made. */
+/** When each segment starts, in seconds from the item's start, before any is made. */
 export class Timeline {
   /** `{ no, file, firstIndex, lastIndex }` for each of the version's files. */
   parts = [];
@@ -102,16 +104,7 @@ export class Timeline {
 
   /** The segment that holds a time: -1 before the first, `count` past the last. */
   indexAt(timeSec) {
-    let [low, high] = [-1, this.count];
-    while (low < high) {
-      const middle = Math.ceil((low + high) / 2);
-      if (this.#edges[middle] <= timeSec) {
-        low = middle;
-      } else {
-        high = middle - 1;
-      }
-    }
-    return low;
+    return sortedLastIndex(this.#edges, timeSec) - 1;
   }
 
   /** The segment that a viewer at this position needs. */

@@ -1,10 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { kindsWhere } from '../../../contract/kinds';
 import { OriginalsService } from '../artwork/originals.service';
 import { Log } from '../core/log';
+import { nullAfter } from '../core/nullAfter';
 import { EnrichmentService } from '../enrich/enrichment.service';
-import { ImagesService } from '../images/images.service';
 import { FileMissingError } from '../locations/sourceLocation';
 import { MediaService } from '../media/media.service';
 import { ClipsRepository } from './clips.repository';
@@ -17,8 +16,8 @@ import { StillDevelopingException, whyUnplayable } from './refusals';
 const PLAY_WAITS_MS = 15_000;
 
 /**
- * When a RAW clip's proxy and thumbnail are developed, and how far that is. A
- * clip here is `{ id, format, sourceName, version }`.
+ * Decides when a RAW clip's proxy and thumbnail are developed, and reports the
+ * progress. A clip here is `{ id, format, sourceName, version }`.
  */
 @Injectable()
 @Dependencies(
@@ -28,7 +27,6 @@ const PLAY_WAITS_MS = 15_000;
   DeveloperService,
   DecodersService,
   OriginalsService,
-  ImagesService,
   EnrichmentService,
   Log,
 )
@@ -40,7 +38,6 @@ export class ClipDevelopingService {
     developer,
     decoders,
     originals,
-    images,
     enrichment,
     log,
   ) {
@@ -50,7 +47,6 @@ export class ClipDevelopingService {
     this.developer = developer;
     this.decoders = decoders;
     this.originals = originals;
-    this.images = images;
     this.enrichment = enrichment;
     this.log = log;
   }
@@ -112,10 +108,7 @@ export class ClipDevelopingService {
       return this.proxies.make(clip);
     }
     const files = await this.proxies.whileAwaited(clip.id, () =>
-      Promise.race([
-        this.#developNow(clip),
-        sleep(PLAY_WAITS_MS, null, { ref: false }),
-      ]),
+      nullAfter(PLAY_WAITS_MS, this.#developNow(clip)),
     );
     if (!files) {
       throw new StillDevelopingException(
@@ -135,11 +128,8 @@ export class ClipDevelopingService {
     if (await this.#canDevelop(clip)) {
       return this.developer.still(clip.format, clip.version.files[0], width);
     }
-    const { image } = await this.originals.open(item, {
-      from: 'moment',
-      atSec: 0,
-    });
-    return this.images.toPng(image);
+    const firstFrame = { from: 'moment', atSec: 0 };
+    return (await this.originals.open(item, firstFrame)).image;
   }
 
   #developNow(clip) {

@@ -14,7 +14,7 @@ import { JustArrivedException, whyUnplayable } from './refusals';
 
 const RAW_CODECS = ['prores_raw', 'unknown'];
 
-/** Has a RAW clip played and downloaded from its proxy, through the same paths as any video. */
+/** Gives playback and downloads a RAW clip's proxy in place of its own files. */
 @Injectable()
 @Dependencies(
   ClipsRepository,

@@ -81,14 +81,14 @@ export class ClipsService {
   async describe(viewer, itemId) {
     const clip = await this.#require(viewer, itemId);
     const { version, sourceName } = clip;
-    const standing = await this.developing.stateOf(clip);
+    const status = await this.developing.stateOf(clip);
     const canBePictured =
-      standing.state === 'ready' &&
+      status.state === 'ready' &&
       !version.files.some(file => file.isOnlineOnly);
     return {
       fraction: null,
       reason: null,
-      ...standing,
+      ...status,
       sourceName,
       ...sizeOf(version),
       filmstrip: (canBePictured ? filmstripOf(version) : []).map(picture => ({

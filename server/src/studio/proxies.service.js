@@ -68,7 +68,7 @@ export class ProxiesService {
     );
   }
 
-  /** Until `wait()` is over, a viewer is kept waiting for this clip's proxy. */
+  /** Runs `wait()`. Meanwhile the clip is developed at full priority, for its viewer. */
   async whileAwaited(itemId, wait) {
     const entry = { itemId };
     this.#waits.add(entry);

@@ -2,8 +2,8 @@ import { shortHash } from '../core/shortHash';
 import { withRole } from '../reading/clips/sequence';
 
 /**
- * What plays in place of a clip's file. A file's own revision knows nothing of
- * its later frames, its sound or its proxy.
+ * The file that plays in place of a clip's. Its revision also covers the clip's
+ * other frames, its sound and its proxy, which the clip's own does not.
  */
 export const inPlaceOf = (file, fields) => ({
   ...file,

@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
 import { DerivedModule } from '../derived/derived.module';
 import { EnrichModule } from '../enrich/enrich.module';
-import { ImagesModule } from '../images/images.module';
 import { ItemsModule } from '../items/items.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
@@ -21,7 +20,6 @@ import { ProxiesService } from './proxies.service';
     DerivedModule,
     EnrichModule,
     ItemsModule,
-    ImagesModule,
     LocationsModule,
     MediaModule,
   ],

@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
 import { FetchingModule } from '../fetching/fetching.module';
 import { GatewayModule } from '../gateway/gateway.module';
-import { ImagesModule } from '../images/images.module';
 import { ItemsModule } from '../items/items.module';
 import { LocationsModule } from '../locations/locations.module';
 import { MediaModule } from '../media/media.module';
@@ -44,7 +43,6 @@ const shared = [
     FetchingModule,
     GatewayModule,
     ItemsModule,
-    ImagesModule,
     LocationsModule,
     MediaModule,
   ],

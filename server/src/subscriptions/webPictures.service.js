@@ -32,8 +32,8 @@ export class WebPicturesService {
   }
 
   onModuleInit() {
-    this.originals.addOrigin('web', (item, picture) =>
-      this.#read(item, picture),
+    this.originals.addOrigin('web', async (item, picture, options) =>
+      this.images.open(await this.#read(item, picture), options),
     );
   }
 

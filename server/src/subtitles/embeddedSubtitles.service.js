@@ -4,7 +4,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { VIDEO_FILE_KINDS } from '../../../contract/kinds';
 import { DerivedFilesService } from '../derived/derivedFiles.service';
-import { EarlyWork } from '../derived/earlyWork';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { FfmpegService } from '../ffmpeg/ffmpeg.service';
 import { inputArgs } from '../ffmpeg/inputArgs';
@@ -15,19 +14,15 @@ import { readCues, shiftCues } from './formats/readCues';
 import { textStreamsOf } from './tracksOf';
 
 const FILES_AT_ONCE = 3;
-const PLAYBACK_HEAD_START_MS = 3000;
 const TIMEOUT_MS = 60 * 60_000;
 const COPIED_FORMATS = { subrip: 'srt', ass: 'ass', webvtt: 'webvtt' };
 
 function outputArgs({ index, codec }) {
   const format = COPIED_FORMATS[codec];
   return [
-    '-map',
-    `0:${index}`,
-    '-c:s',
-    format ? 'copy' : 'srt',
-    '-f',
-    format ?? 'srt',
+    ...['-map', `0:${index}`],
+    ...['-c:s', format ? 'copy' : 'srt'],
+    ...['-f', format ?? 'srt'],
     `${index}.txt`,
   ];
 }
@@ -43,10 +38,6 @@ function outputArgs({ index, codec }) {
 )
 export class EmbeddedSubtitlesService {
   #inTurn = pLimit(FILES_AT_ONCE);
-  #early = new EarlyWork({
-    delayMs: PLAYBACK_HEAD_START_MS,
-    work: (version, signal) => this.#extractAll(version, signal),
-  });
 
   constructor(derived, media, locations, ffmpeg, enrichment) {
     this.derived = derived;
@@ -63,16 +54,8 @@ export class EmbeddedSubtitlesService {
       isHeavy: true,
       kinds: VIDEO_FILE_KINDS,
       run: async ({ itemId, versionId }, signal) =>
-        this.#extractAll(await this.media.open(itemId, versionId), signal),
+        this.extractAll(await this.media.open(itemId, versionId), signal),
     });
-  }
-
-  onModuleDestroy() {
-    this.#early.stop();
-  }
-
-  prepare(version) {
-    this.#early.start(version);
   }
 
   /** A stream's cues, timed from the start of its file. */
@@ -82,7 +65,7 @@ export class EmbeddedSubtitlesService {
     return shiftCues(readCues(decodeText(bytes)), -file.probe.startSec);
   }
 
-  async #extractAll(version, signal) {
+  async extractAll(version, signal) {
     for (const file of version.files) {
       if (textStreamsOf(file).length > 0) {
         await this.#folderOf(version, file, signal);
@@ -91,15 +74,10 @@ export class EmbeddedSubtitlesService {
   }
 
   #folderOf(version, file, signal) {
-    return this.derived.get(
-      version,
-      `subtitles-${version.files.indexOf(file)}`,
-      {
-        signal,
-        make: (folder, stop) =>
-          this.#inTurn(() => this.#extract(file, folder, stop)),
-      },
-    );
+    const name = `subtitles-${version.files.indexOf(file)}`;
+    const make = (folder, stop) =>
+      this.#inTurn(() => this.#extract(file, folder, stop));
+    return this.derived.get(version, name, { signal, make });
   }
 
   async #extract(file, folder, signal) {

@@ -1,4 +1,3 @@
-import { text as readText } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { FfmpegService } from '../ffmpeg/ffmpeg.service';
 import { inputArgs } from '../ffmpeg/inputArgs';
@@ -34,16 +33,14 @@ export class ExternalSubtitlesService {
 
   async #olderFormatAsSrt(text, file) {
     const frameRate = COUNTS_FRAMES.test(text) && file.probe.video?.frameRate;
-    const { child, finished } = this.ffmpeg.start(
+    const srt = await this.ffmpeg.run(
       [
         ...(frameRate ? ['-subfps', String(frameRate)] : []),
         ...inputArgs('pipe:0', { formats: OLDER_FORMATS }),
         ...['-f', 'srt', 'pipe:1'],
       ],
-      { timeoutMs: TIMEOUT_MS },
+      { stdin: text.trimStart(), timeoutMs: TIMEOUT_MS },
     );
-    child.stdin.end(text.trimStart());
-    const [srt] = await Promise.all([readText(child.stdout), finished]);
-    return srt;
+    return srt.toString();
   }
 }

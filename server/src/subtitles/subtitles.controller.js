@@ -11,8 +11,7 @@ import { id } from '../../../contract/fields';
 import { ForProfile, ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
 import { writeWebVtt } from './formats/writeWebVtt';
-import { SubtitlesService } from './subtitles.service';
-import { SUBTITLES_TICKET } from './subtitleTracks.service';
+import { SUBTITLES_TICKET, SubtitlesService } from './subtitles.service';
 
 const versionQuery = z.object({ versionId: id.optional() });
 const clockQuery = z.object({

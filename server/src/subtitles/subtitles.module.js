@@ -7,7 +7,6 @@ import { EmbeddedSubtitlesService } from './embeddedSubtitles.service';
 import { ExternalSubtitlesService } from './externalSubtitles.service';
 import { SubtitlesController } from './subtitles.controller';
 import { SubtitlesService } from './subtitles.service';
-import { SubtitleTracksService } from './subtitleTracks.service';
 
 @Module({
   imports: [DerivedModule, EnrichModule, LocationsModule, MediaModule],
@@ -16,8 +15,7 @@ import { SubtitleTracksService } from './subtitleTracks.service';
     EmbeddedSubtitlesService,
     ExternalSubtitlesService,
     SubtitlesService,
-    SubtitleTracksService,
   ],
-  exports: [SubtitleTracksService],
+  exports: [EmbeddedSubtitlesService, SubtitlesService],
 })
 export class SubtitlesModule {}

@@ -1,7 +1,7 @@
-import crypto from 'node:crypto';
 import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import upperFirst from 'lodash/upperFirst';
+import { shortHash } from '../core/shortHash';
 import { fileTypeOf } from '../reading/fileTypes';
 import { extensionOf, stemOf } from '../reading/paths';
 import { languageName, languageTag, UNKNOWN_LANGUAGE } from './languages';
@@ -74,11 +74,9 @@ function nameOf({ lang, note, isForced, isSdh }) {
     .join(' · ');
 }
 
-const shortDigest = text => crypto.hash('sha1', text).slice(0, 12);
-
 const idOf = ({ path, streamIndex = 0 }, part) =>
   path
-    ? `file-${shortDigest(path)}-${streamIndex}`
+    ? `file-${shortHash(path).slice(0, 12)}-${streamIndex}`
     : `stream-${part}-${streamIndex}`;
 
 const isSameSort = (a, b) =>
@@ -86,7 +84,7 @@ const isSameSort = (a, b) =>
     field => a[field] === b[field],
   );
 
-/** A track of a later part carries on the first track of its sort that is free. */
+/** In a film of several files, tracks with the same language and flags become one. */
 function joinParts(files) {
   const tracks = [];
   files.forEach((file, part) => {
@@ -141,3 +139,6 @@ export const tracksOf = version =>
       track => track.note !== '',
     ]),
   );
+
+export const findTrack = (version, trackId) =>
+  tracksOf(version).find(track => track.id === trackId);

@@ -72,6 +72,7 @@ export function createPlayer({
      */
     load(findProgramme, { stillUrl, isPrepared } = {}) {
       streams.setProgramme(findProgramme, { stillUrl, isPrepared });
+      // Every stream is opened through `recovery`, which handles a failure.
       return recovery.start();
     },
 

@@ -1,4 +1,4 @@
-import { prepareStart, startPlayback } from '../../api/playback';
+import { prepareStream, startPlayback } from '../../api/playback';
 
 // The server keeps what it has prepared for twice as long.
 const FRESH_MS = 5 * 60_000;
@@ -16,7 +16,7 @@ export function createStreamStarter({ client, session, transport }) {
   async function prepare(itemId, request) {
     const latest = { key: keyOf(itemId, request), atMs: Date.now() };
     prepared = latest;
-    latest.stream = (await prepareStart(client, itemId, request)).stream;
+    latest.stream = (await prepareStream(client, itemId, request)).stream;
   }
 
   async function start(itemId, request) {

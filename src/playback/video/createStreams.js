@@ -43,12 +43,14 @@ export function createStreams({ platform, profileValues, state, playhead }) {
     return isPastEnd ? 0 : Math.min(positionSec, durationSec);
   }
 
+  /** Sets `media`, which Picture.jsx hands to the phone's video view to fetch. */
   function show({ stream, subtitle }) {
     const { item, source, quality, media: earlier } = state.get();
     const startSec = startSecIn(stream);
     const media = mediaOf({ item, stream }, source.addressOf, startSec);
     // The view loads an address only once, so trying it again takes a new view.
-    const viewNo = (earlier?.viewNo ?? 0) + Number(earlier?.url === media.url);
+    const needsNewView = earlier?.url === media.url;
+    const viewNo = (earlier?.viewNo ?? 0) + (needsNewView ? 1 : 0);
     const isBlocked = quality === 'original' && stream.originalBlockedBy;
     close();
     playhead.moveTo(startSec);
@@ -62,11 +64,12 @@ export function createStreams({ platform, profileValues, state, playhead }) {
   }
 
   async function openUnlessAborted(signal) {
-    const programme = !state.get().source && (await findProgramme({ signal }));
-    if (signal.aborted) {
-      return;
-    }
-    if (programme) {
+    // Only the first stream of a programme has to look it up.
+    if (!state.get().source) {
+      const programme = await findProgramme({ signal });
+      if (signal.aborted) {
+        return;
+      }
       begin(programme);
     }
     const { source, trackChoices } = state.get();

@@ -1,8 +1,8 @@
 import { createStore } from '../../utils/createStore';
 
 /**
- * A store of the viewing that is under way, or null. A viewing is one spell of
- * watching: `{ player, route() }`, where `route()` leads back to its screen.
+ * A store of the viewing that is under way, or null. A viewing is a video
+ * being watched: `{ player, route() }`, where `route()` leads back to its screen.
  * It ends when that screen closes, unless it is playing on a Cast display.
  */
 export function createVideo({ platform, session }) {

@@ -1,7 +1,7 @@
 import { burnedIdOf } from '../../lib/trackChoice';
 import { firstAutoQuality } from './autoQuality';
 
-/** The `quality` that the viewer wants and the rung that Auto would start on. */
+/** The `quality` that the viewer wants and the one that Auto would start on. */
 export const firstQualities = ({ settings, transport }) => ({
   quality: settings.get().defaultQuality,
   autoQuality: firstAutoQuality(transport.get().link),
@@ -14,6 +14,7 @@ export async function streamRequest(platform, state, startSec) {
   return {
     device: {
       ...(await output.capabilities()),
+      // Claiming no containers forces HLS, and no video codecs a conversion.
       ...(state.needsHls && { containers: [] }),
       ...(state.needsConverting && { video: [] }),
     },

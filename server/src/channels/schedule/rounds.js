@@ -1,6 +1,6 @@
 import { lengthMsOf, slotsOf } from './runs';
 
-/** A run that goes round holds whole rounds, so its middle cycles change nothing. */
+/** A run that loops holds whole rounds, so its middle cycles change nothing. */
 function withoutMiddleCycles(run) {
   const cycleMs = lengthMsOf(run.entries);
   const restMs = (run.endMs - run.startMs) % cycleMs;

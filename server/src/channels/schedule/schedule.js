@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { layOut } from './layOut';
 import { playedAfter } from './rounds';
 import { slotAt, splitRuns } from './runs';
@@ -10,15 +9,10 @@ import { withStandIns } from './standIns';
 
 export const EMPTY_SCHEDULE = { runs: [], playedIds: [] };
 
-const DAYS_PROMISED = 7;
-const DAYS_REMEMBERED = 7;
-const HOURS_COVERED = 2;
-
-// In hours, since a calendar day is shorter or longer when the clocks change.
-const addDays = (atMs, days) =>
-  dayjs(atMs)
-    .add(days * 24, 'hour')
-    .valueOf();
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const WEEK_MS = 7 * DAY_MS;
+const COVER_OFFLINE_MS = 120 * MINUTE_MS;
 
 const lastIdOf = runs =>
   runs.length > 0 ? slotAt(runs, runs.at(-1).endMs - 1).itemId : null;
@@ -30,11 +24,11 @@ export const spanOf = ({ runs }) => ({
 
 /** Whether a schedule's span, if it has one, fails to cover the coming week. */
 export const isRunningShort = ({ startMs, endMs }, nowMs) =>
-  startMs > nowMs || (endMs ?? 0) < addDays(nowMs, DAYS_PROMISED);
+  startMs > nowMs || (endMs ?? 0) < nowMs + WEEK_MS;
 
 /** A schedule that has yet to begin is from before the clock was set back, so all of it is old. */
 function forgetOldRuns({ runs, playedIds }, nowMs) {
-  const sinceMs = addDays(nowMs, -DAYS_REMEMBERED);
+  const sinceMs = nowMs - WEEK_MS;
   const old =
     runs[0]?.startMs > nowMs ? runs : runs.filter(run => run.endMs <= sinceMs);
   return {
@@ -43,15 +37,15 @@ function forgetOldRuns({ runs, playedIds }, nowMs) {
   };
 }
 
-/** A lapsed schedule restarts a little early, for the request that found it so. */
+/** A schedule that ran out restarts a minute ago, to cover the request that noticed. */
 const freshStartMs = ({ runs }, nowMs) =>
-  runs.length > 0 ? dayjs(nowMs).subtract(1, 'minute').valueOf() : nowMs;
+  runs.length > 0 ? nowMs - MINUTE_MS : nowMs;
 
 /** Appends a day more than the week, so that the week is still whole tomorrow. */
 export function extendSchedule(schedule, plan) {
   const { runs, playedIds } = forgetOldRuns(schedule, plan.nowMs);
   const fromMs = runs.at(-1)?.endMs ?? freshStartMs(schedule, plan.nowMs);
-  const toMs = addDays(plan.nowMs, DAYS_PROMISED + 1);
+  const toMs = plan.nowMs + WEEK_MS + DAY_MS;
   if (plan.pool.length === 0 || fromMs >= toMs) {
     return { runs, playedIds };
   }
@@ -81,7 +75,7 @@ export function mendSchedule(schedule, goneIds, plan) {
 
 /** The same, for the next few hours alone, since a drive that is away may return. */
 export function coverOffline(schedule, offlineIds, plan) {
-  const atMs = dayjs(plan.nowMs).add(HOURS_COVERED, 'hour').valueOf();
+  const atMs = plan.nowMs + COVER_OFFLINE_MS;
   const untilMs = slotAt(schedule.runs, atMs)?.endMs ?? atMs;
   const [soon, later] = splitRuns(schedule.runs, untilMs);
   const { runs } = mendSchedule({ runs: soon }, offlineIds, plan);

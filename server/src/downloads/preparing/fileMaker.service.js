@@ -4,9 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { remove } from '../../core/files';
 import { FfmpegService } from '../../ffmpeg/ffmpeg.service';
-import { DeliveryService } from '../../playback/delivery.service';
 import { NowPlayingService } from '../../playback/nowPlaying.service';
 import { SegmentMakerService } from '../../streaming/segmentMaker.service';
+import { StreamsService } from '../../streaming/streams.service';
 import { preparedBytesOf } from '../qualities';
 import { packMp4 } from './packMp4';
 import { PreparedRepository } from './prepared.repository';
@@ -34,15 +34,15 @@ async function requireRoom(folder, version, { plan, bytesMade }) {
 @Injectable()
 @Dependencies(
   PreparedRepository,
-  DeliveryService,
+  StreamsService,
   SegmentMakerService,
   NowPlayingService,
   FfmpegService,
 )
 export class FileMakerService {
-  constructor(repository, delivery, segmentMaker, nowPlaying, ffmpeg) {
+  constructor(repository, streams, segmentMaker, nowPlaying, ffmpeg) {
     this.repository = repository;
-    this.delivery = delivery;
+    this.streams = streams;
     this.segmentMaker = segmentMaker;
     this.nowPlaying = nowPlaying;
     this.ffmpeg = ffmpeg;
@@ -54,7 +54,7 @@ export class FileMakerService {
     const input = path.join(folder, 'segments');
     await fs.mkdir(folder, { recursive: true });
     await requireRoom(folder, version, row);
-    const stream = await this.delivery.openStream(version, row.plan);
+    const stream = await this.streams.open(version, row.plan);
     const file = await fs.open(
       input,
       fs.constants.O_RDWR + fs.constants.O_CREAT,
@@ -112,7 +112,7 @@ export class FileMakerService {
 
   /**
    * Low priority spares the processor, but not the disk or a hardware encoder.
-   * So while any viewer's stream is behind, ffmpeg is left to rest on its pipe.
+   * So while any viewer's stream is behind, this stops reading, and ffmpeg pauses.
    */
   async #giveWay(signal) {
     while ((await this.nowPlaying.list()).some(play => !play.isKeepingUp)) {

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import { remove } from '../../core/files';
 import { inputArgs } from '../../ffmpeg/inputArgs';
-import { withRightTag } from '../../streaming/codecNames';
+import { withCodecTag } from '../../streaming/codecNames';
 import { copyVideoArgs } from '../../streaming/encode/videoArgs';
 import { TIMESTAMP_OFFSET_SEC } from '../../streaming/timeline';
 
@@ -14,7 +14,7 @@ function videoArgs({ method, keepsDolbyVision }, video) {
     : ['-map', '0:v?', '-c:v', 'copy'];
 }
 
-/** Repacks a file of a stream's segments as an ordinary MP4 on the item's clock, safely on disk. */
+/** Repacks a file of a stream's segments as an ordinary MP4 that starts at 0, and flushes it. */
 export async function packMp4(ffmpeg, { input, output, stream, signal }) {
   const { plan, version } = stream;
   const { video } = version.files[0].probe;
@@ -33,7 +33,7 @@ export async function packMp4(ffmpeg, { input, output, stream, signal }) {
   try {
     if (plan.method === 'copy') {
       const { buffer, bytesRead } = await file.read(Buffer.alloc(HEAD_BYTES));
-      await file.write(withRightTag(buffer.subarray(0, bytesRead), video), {
+      await file.write(withCodecTag(buffer.subarray(0, bytesRead), video), {
         position: 0,
       });
     }

@@ -1,19 +1,21 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
+import { fingerprintOf } from './fingerprint';
 
 // Claiming and removing take turns, so that no file goes just as it is asked for.
 const TAKE_TURN = sql`select pg_advisory_xact_lock(hashtext('download_claims'))`;
 
 @Injectable()
 export class PreparedRepository extends Repository {
-  /** The row with this fingerprint, which `isNew` if it had to be added. */
-  claim({ deviceId, profile }, { fingerprint, itemId, versionId, plan }, now) {
+  /** The row for a version and a plan, which `isNew` if it had to be added. */
+  claim({ deviceId, profile }, { itemId, version, plan }, now) {
+    const fingerprint = fingerprintOf(version, plan);
     return this.db.transaction(async db => {
       await db.run(TAKE_TURN);
       const addedCount = await db.run(sql`
         insert into prepared_downloads (fingerprint, item_id, version_id, plan)
-        values (${fingerprint}, ${itemId}, ${versionId}, ${plan})
+        values (${fingerprint}, ${itemId}, ${version.id}, ${plan})
         on conflict (fingerprint) do nothing`);
       const row = await db.one(sql`
         select * from prepared_downloads where fingerprint = ${fingerprint}`);

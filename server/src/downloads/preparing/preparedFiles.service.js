@@ -68,14 +68,7 @@ export class PreparedFilesService {
 
   /** The file's row. Asking starts the work, and a failure is thrown once, so asking again retries. */
   async ask(viewer, wanted) {
-    const { itemId, version, plan } = wanted;
-    const fields = {
-      itemId,
-      versionId: version.id,
-      plan,
-      fingerprint: fingerprintOf(version, plan),
-    };
-    const row = await this.repository.claim(viewer, fields, this.clock.now());
+    const row = await this.repository.claim(viewer, wanted, this.clock.now());
     if (row.problem) {
       await this.repository.remove(row.id);
       throw new HttpException(row.problem.message, row.problem.status);
@@ -120,7 +113,9 @@ export class PreparedFilesService {
     ]);
     (await this.repository.all()).forEach(row => ids.delete(row.id));
     for (const id of ids) {
-      await this.#underWay.get(id)?.stop();
+      const run = this.#underWay.get(id);
+      run?.unwanted.abort();
+      await run?.work;
       await this.#removeFolder(id);
     }
   }
@@ -147,15 +142,9 @@ export class PreparedFilesService {
 
   async #run(id, stopping) {
     const unwanted = new AbortController();
-    const work = this.#prepare(
-      id,
-      AbortSignal.any([stopping, unwanted.signal]),
-    );
-    function stop() {
-      unwanted.abort();
-      return work;
-    }
-    this.#underWay.set(id, { stop });
+    const signal = AbortSignal.any([stopping, unwanted.signal]);
+    const work = this.#prepare(id, signal);
+    this.#underWay.set(id, { unwanted, work });
     await work.finally(() => this.#underWay.delete(id));
   }
 

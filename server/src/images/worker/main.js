@@ -51,8 +51,6 @@ const METHODS = {
 
   toWebp: (image, box) => fit(open(image), box).webp().toBuffer(),
 
-  toPng: image => open(image).png({ compressionLevel: 0 }).toBuffer(),
-
   async thumbhashOf(bytes) {
     const { input, raw } = await pixelsOf(
       sharp(bytes)

@@ -20,7 +20,7 @@ const trialArgs = encoder => [
 
 /**
  * `current` is the H.264 encoder to use: software, until a hardware one has
- * passed its trial. The trials run behind start-up, which does not wait.
+ * passed its trial. Start-up does not wait for the trials.
  */
 @Injectable()
 @Dependencies(FfmpegService, Config, Log)

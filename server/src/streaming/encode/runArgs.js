@@ -24,7 +24,7 @@ export const MUXER_ARGS = {
 
 const seconds = value => value.toFixed(6);
 
-/** Where in its file a run must start reading, to be settled by `fromSec`. */
+/** Where in its file a run must start reading, so that all is decoded by `fromSec`. */
 export function readFromSec({ plan, file, fromSec }) {
   const reorderingSec =
     plan.method === 'copy' ? REORDERED_FRAMES / frameGrid(file.probe).rate : 0;
@@ -34,7 +34,7 @@ export function readFromSec({ plan, file, fromSec }) {
 
 /**
  * Inside ffmpeg, time is counted from the first converted frame. `zeroSec` is
- * that moment in the file, and `zeroInItemSec` the same by the item's clock, in
+ * that moment in the file, and `zeroInItemSec` the same from the item's start, in
  * whole milliseconds so that it is a whole number of samples too.
  */
 function clockOf({ plan, file }) {
@@ -60,7 +60,7 @@ function spanOf(run, track, fromSec) {
  * ffmpeg decodes several frames just to learn what is in a file. Where the
  * header says it all, and the frames are to be decoded anyway, that is skipped.
  */
-const needsNoSurvey = ({ plan, file, subtitle }) =>
+const canSkipAnalysis = ({ plan, file, subtitle }) =>
   plan.method === 'transcode' &&
   !subtitle &&
   ['mkv', 'mp4'].includes(file.probe.container) &&
@@ -82,7 +82,7 @@ function inputsOf(run) {
   const media = [input, soundInput]
     .filter(Boolean)
     .flatMap(each => [
-      ...(needsNoSurvey(run) ? ['-nofind_stream_info'] : []),
+      ...(canSkipAnalysis(run) ? ['-nofind_stream_info'] : []),
       ...seekArgs(run),
       ...['-itsoffset', seconds(-file.probe.startSec - zeroSec)],
       ...inputArgs(each),

@@ -25,7 +25,7 @@ function filterGraph(options) {
  * The output arguments that convert the first input's `video` to H.264 at a
  * `rung`, in any container. `subtitle` names a picture stream to burn in, such
  * as '0:3', and `timing` is filters that run before the rest. `hasZscale` is
- * what `Ffmpeg` says.
+ * FfmpegService's.
  */
 export function encodeVideoArgs(options) {
   const { rung, encoder } = options;

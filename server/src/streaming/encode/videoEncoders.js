@@ -1,4 +1,5 @@
 import os from 'node:os';
+import { words } from '../../ffmpeg/words';
 
 // Each frame of lookahead and each thread holds the first segment back by one
 // frame, and x264 would take one and a half threads for every core.
@@ -6,8 +7,6 @@ const X264_TUNING = [
   'subme=1:scenecut=0:rc-lookahead=3:sync-lookahead=0:b-pyramid=none',
   `threads=${Math.min(6, os.availableParallelism())}`,
 ].join(':');
-
-const words = text => text.split(' ');
 
 /**
  * Each H.264 encoder has `args(maxBitrate)`. One that needs its frames on a

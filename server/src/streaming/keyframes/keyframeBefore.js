@@ -1,13 +1,13 @@
 import { inputArgs } from '../../ffmpeg/inputArgs';
 
-// Broadcasts and discs have a keyframe in the first; other files may need more.
+// Broadcasts and discs have a keyframe within 3 s. Other files may need longer.
 const LOOK_BACK_SEC = [3, 30];
 // Sound and picture for one moment can lie this far apart in the file.
 const MUXING_SKEW_SEC = 0.5;
 const TIMEOUT_MS = 45_000;
 
-/** In these a seek lands between keyframes, and the picture begins too late. */
-export const seeksBlindly = probe =>
+/** In these containers a seek lands between keyframes, and the picture begins too late. */
+export const hasNoSeekIndex = probe =>
   probe.video !== null && ['ts', 'mpeg'].includes(probe.container);
 
 /** The position to open such a file at, so as to have a picture by `timeSec`. */

@@ -75,7 +75,7 @@ export class KeyframesService {
     return coversFile(times, file.durationSec) ? times : null;
   }
 
-  /** Copying by this file's index has failed, so for a while it has none. */
+  /** Call when copying has failed. For a while the file then counts as having no index. */
   distrust(file) {
     this.#known.set(keyOf(file), [], { ttl: DISTRUST_MS });
   }

@@ -27,7 +27,7 @@ const FRAMES_IN_STRETCH = 24;
 const STRETCHES_AT_ONCE = 2;
 const TIMEOUT_MS = 15 * 60_000;
 
-/** The last one takes the remainder, so a broken final frame is never alone. */
+/** Splits a clip into stretches. The last takes the remainder, so no frame is alone. */
 function stretchesOf({ frameCount }) {
   const total = Math.max(1, Math.floor(frameCount / FRAMES_IN_STRETCH));
   return range(total).map(n => {
@@ -44,10 +44,10 @@ async function* bytesOf(files) {
 }
 
 /**
- * Turns sensor data into pictures. It works on a negative, `{ frameRate,
- * frameCount, soundPath, load({ firstFrame, count, width? }, options) }`, whose
- * `load` gives ffmpeg's `{ input, filters }` for those frames, and may give the
- * first as `linear`, from which a still is made without ffmpeg.
+ * Turns sensor data into pictures. A negative is an opened RAW file: `{ frameRate,
+ * frameCount, soundPath, load({ firstFrame, count, width? }, options) }`. `load`
+ * gives ffmpeg's `{ input, filters }` for those frames. With LibRaw it also gives
+ * the first frame as `linear`, from which a still is made without ffmpeg.
  */
 @Injectable()
 @Dependencies(
@@ -73,7 +73,7 @@ export class DeveloperService {
     return remove(this.scratch);
   }
 
-  /** One frame of a clip's file, as a PNG to be shown `width` wide. */
+  /** One frame of a clip's file, as an image to be shown `width` wide. */
   still(format, file, width) {
     const options = { signal: AbortSignal.timeout(TIMEOUT_MS) };
     return this.#withNegative(format, file, options, negative => {
@@ -82,7 +82,7 @@ export class DeveloperService {
         const frame = await negative.load({ firstFrame, count: 1, width }, run);
         return frame.linear
           ? stillOf(frame.linear, width, this.images)
-          : this.ffmpeg.run(stillArgs(frame), run);
+          : { input: await this.ffmpeg.run(stillArgs(frame), run) };
       });
     });
   }

@@ -28,7 +28,7 @@ const picturesCalled = (pattern, frameRate) => [
   ...inputArgs(`file:${pattern}`, { formats: 'image2' }),
 ];
 
-/** A CinemaDNG clip, as `Developer` takes a negative. */
+/** A CinemaDNG clip, opened as a negative for DeveloperService. */
 export async function openDngNegative(file, { location, decoders }) {
   const readFrame = name =>
     location.readAll(name, { maxBytes: MAX_PICTURE_BYTES });

@@ -16,7 +16,7 @@ function toShown(bytes, gain) {
 }
 
 /**
- * What `displayFilters` makes of a TIFF in linear light, as a PNG at most `width`
+ * What `displayFilters` makes of a TIFF in linear light, as an image at most `width`
  * wide. ffmpeg would take longer to start than this takes to finish.
  */
 export async function stillOf({ tiff, gain }, width, images) {
@@ -26,5 +26,5 @@ export async function stillOf({ tiff, gain }, width, images) {
     .catch(cause => {
       throw new UnreadableFile('LibRaw could not read the frame.', { cause });
     });
-  return images.toPng({ input: toShown(input, gain), raw });
+  return { input: toShown(input, gain), raw };
 }

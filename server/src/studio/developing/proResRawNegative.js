@@ -1,17 +1,18 @@
 import { inputArgs } from '../../ffmpeg/inputArgs';
+import { words } from '../../ffmpeg/words';
 import { probeInput } from '../../media/probeInput';
 import { DamagedFileException } from '../../media/unplayable';
 import { rgbMatrixThrough } from '../../reading/clips/cameraColour';
 import { readProResRawFrame } from '../../reading/clips/frameHeaders';
 import { sensorFilters } from './colourFilters';
 
-const FIRST_FRAME_AS_IT_IS =
-  '-map 0:v:0 -c copy -frames:v 1 -f data pipe:1'.split(' ');
+const FIRST_FRAME_AS_IT_IS = words(
+  '-map 0:v:0 -c copy -frames:v 1 -f data pipe:1',
+);
 
-const DECODED_BITS =
-  '-select_streams v:0 -show_entries stream=bits_per_raw_sample -of csv=p=0'.split(
-    ' ',
-  );
+const DECODED_BITS = words(
+  '-select_streams v:0 -show_entries stream=bits_per_raw_sample -of csv=p=0',
+);
 
 /** ffmpeg 9 gives linear light in 16 bits. ffmpeg 8 gives the 12 bits as coded. */
 async function isDecodedLinear(ffmpeg, input, signal) {
@@ -22,7 +23,7 @@ async function isDecodedLinear(ffmpeg, input, signal) {
   return parseInt(bits, 10) === 16;
 }
 
-/** A ProRes RAW file, as `Developer` takes a negative. */
+/** A ProRes RAW file, opened as a negative for DeveloperService. */
 export async function openProResRawNegative(
   file,
   { location, ffmpeg, signal },

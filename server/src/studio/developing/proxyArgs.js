@@ -1,6 +1,5 @@
 import { inputArgs } from '../../ffmpeg/inputArgs';
-
-const options = text => text.split(' ');
+import { words } from '../../ffmpeg/words';
 
 const TO_VIDEO = [
   'scale=out_color_matrix=bt709:out_range=tv',
@@ -9,7 +8,7 @@ const TO_VIDEO = [
   'setparams=color_primaries=bt709:color_trc=bt709:colorspace=bt709',
 ];
 // With no B-frames, bare stretches can be joined end to end and timed by counting.
-const BARE_H264 = options(
+const BARE_H264 = words(
   '-c:v libx264 -preset veryfast -crf 20 -maxrate 12M -bufsize 12M -bf 0 -f h264',
 );
 
@@ -32,12 +31,12 @@ export function stretchArgs({ input, filters }, { count, frameRate }, output) {
 export const stillArgs = ({ input, filters }) => [
   ...input,
   ...['-map', '0:v:0', '-vf', filters.join(',')],
-  ...options('-frames:v 1 -pix_fmt rgb24 -c:v png -compression_level 0'),
-  ...options('-f image2pipe pipe:1'),
+  ...words('-frames:v 1 -pix_fmt rgb24 -c:v png -compression_level 0'),
+  ...words('-f image2pipe pipe:1'),
 ];
 
 const soundArgs = durationSec => [
-  ...options('-map 1:a:0 -ac 2 -ar 48000 -c:a aac -b:a 192k'),
+  ...words('-map 1:a:0 -ac 2 -ar 48000 -c:a aac -b:a 192k'),
   ...['-af', `apad,atrim=end=${durationSec.toFixed(6)}`],
 ];
 
@@ -48,6 +47,6 @@ export const joinArgs = ({ frameRate, frameCount }, sound, output) => [
   ...(sound ? inputArgs(sound) : []),
   ...['-map', '0:v', '-c:v', 'copy', '-bsf:v', `setts=ts=N/${frameRate}/TB`],
   ...(sound ? soundArgs(frameCount / frameRate) : []),
-  ...options('-map_metadata -1 -movflags +faststart -f mp4'),
+  ...words('-map_metadata -1 -movflags +faststart -f mp4'),
   `file:${output}`,
 ];

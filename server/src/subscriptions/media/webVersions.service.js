@@ -86,7 +86,7 @@ export class WebVersionsService {
     };
     return {
       id: itemId,
-      isHosted: true,
+      isWeb: true,
       label: null,
       introStartSec: null,
       introEndSec: null,

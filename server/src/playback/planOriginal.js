@@ -13,7 +13,7 @@ const AUDIO_SHORTFALL_SEC = 1;
 const blocked = reason => ({ plan: null, reason });
 
 /** A player given a whole file picks the first track, or one marked default. */
-const isPickedUnasked = (audio, audioNo) =>
+const isPickedByDefault = (audio, audioNo) =>
   audioNo === 0 && audio.findIndex(track => track.isDefault) <= 0;
 
 function playsAsFile(version, { device, audioNo }) {
@@ -26,7 +26,7 @@ function playsAsFile(version, { device, audioNo }) {
     video?.codecTag !== 'hev1' &&
     !hasSecondDolbyLayer(video) &&
     (audio.length === 0 ||
-      (isPickedUnasked(audio, audioNo) && !audioLimit(audio[0], device)))
+      (isPickedByDefault(audio, audioNo) && !audioLimit(audio[0], device)))
   );
 }
 
@@ -34,8 +34,8 @@ function playsAsFile(version, { device, audioNo }) {
 const survivesCopying = video =>
   fitsInHls(video) && video.rotation === 0 && video.hasSquarePixels;
 
-/** Players stall on segments that lack sound, and only converting fills them. */
-const runsWithVideo = (track, video) =>
+/** Players stall on a segment without sound, and only converting pads it with silence. */
+const lastsAsLongAsVideo = (track, video) =>
   track.startSec - video.startSec < AUDIO_SHORTFALL_SEC &&
   (video.endSec ?? 0) - (track.endSec ?? Infinity) < AUDIO_SHORTFALL_SEC;
 
@@ -44,7 +44,7 @@ function whyAudioIsConverted({ video, audio }, { device, audioNo }) {
   if (!track) {
     return null;
   }
-  const canBeCopied = fitsInHls(track) && runsWithVideo(track, video);
+  const canBeCopied = fitsInHls(track) && lastsAsLongAsVideo(track, video);
   const otherwise = `This file's ${nameOfCodec(
     track.codec,
   )} sound has to be converted.`;
@@ -68,10 +68,10 @@ function copyVideo(probes, options) {
 }
 
 /**
- * How the source's own video, or a track's own sound, can reach the device.
- * `plan` is null where it can't, and `reason` is null where nothing is changed.
+ * How the file can be sent without converting its video, as `{ plan, reason }`.
+ * `plan` is null where it can't. `reason` says why video or sound is converted.
  */
-export function keepSource(version, options) {
+export function planOriginal(version, options) {
   const { device, audioNo, hasIndex } = options;
   const probes = version.files.map(file => file.probe);
   const [{ container, video, audio }] = probes;

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
- * Runs `work(version, signal)` for the video that began to play last, after a
- * delay that leaves the disk to its first seconds. Enriching gets to the rest.
+ * Runs `work(version, signal)` for the video that was started last, ahead of
+ * the background work. The delay leaves the disk free for its first seconds.
  */
 export class EarlyWork {
   #current = null;
