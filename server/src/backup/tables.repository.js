@@ -27,11 +27,10 @@ export class TablesRepository extends Repository {
       group by c.relname, c.relpersistence order by c.relname`);
   }
 
-  async migrationNames() {
-    const rows = await this.db.many(
+  migrationNames() {
+    return this.db.column(
       sql`select name from ${quoted(MIGRATIONS_TABLE)} order by id`,
     );
-    return rows.map(row => row.name);
   }
 
   /** The server's `{ id, name }` once anyone has set anything up on it, and otherwise null. */
@@ -42,11 +41,8 @@ export class TablesRepository extends Repository {
         or exists (select from sources) or exists (select from items)`);
   }
 
-  async countWaitingDevices() {
-    const { count } = await this.db.one(
-      sql`select count(*) from devices where is_waiting`,
-    );
-    return count;
+  countWaitingDevices() {
+    return this.db.value(sql`select count(*) from devices where is_waiting`);
   }
 
   async hasOtherConnections() {

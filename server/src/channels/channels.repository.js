@@ -47,11 +47,10 @@ export class ChannelsRepository extends Repository {
   }
 
   /** The kinds of which the library holds something that the viewer may not see. */
-  async forbiddenKinds(viewer) {
-    const rows = await this.db.many(sql`
+  forbiddenKinds(viewer) {
+    return this.db.column(sql`
       select distinct kind from items i
       where kind = any(${CHANNEL_KINDS}) and not ${allowedFor(viewer)}`);
-    return rows.map(row => row.kind);
   }
 
   /**
@@ -71,10 +70,9 @@ export class ChannelsRepository extends Repository {
     return rows.filter(row => row.isForbidden).map(row => row.id);
   }
 
-  async matchesForbidden(viewer, rules) {
-    const { exists } = await this.db.one(sql`select exists (
+  matchesForbidden(viewer, rules) {
+    return this.db.value(sql`select exists (
       select from items i
       where not ${allowedFor(viewer)} and ${matching(rules)})`);
-    return exists;
   }
 }

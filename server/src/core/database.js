@@ -42,6 +42,18 @@ class Queries {
     return row;
   }
 
+  /** The values of a query that selects one column. */
+  async column(query) {
+    const rows = await this.many(query);
+    return rows.map(row => Object.values(row)[0]);
+  }
+
+  /** The first of those values, such as a count. */
+  async value(query) {
+    const [value] = await this.column(query);
+    return value;
+  }
+
   /** Resolves to the number of rows changed. */
   async run({ text, values }) {
     const { rowCount } = await this.connection

@@ -5,10 +5,9 @@ import { Repository } from '../core/repository';
 @Injectable()
 export class DerivedRepository extends Repository {
   /** Those of the names that are no version's id. */
-  async withoutVersion(names) {
-    const rows = await this.db.many(sql`
+  withoutVersion(names) {
+    return this.db.column(sql`
       select unnest(${names}::text[]) as name
       except select id::text from versions`);
-    return rows.map(row => row.name);
   }
 }

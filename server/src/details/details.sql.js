@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
@@ -25,12 +26,8 @@ export const lockOwnDetails = db =>
 export const lockAllDetails = db =>
   db.run(sql`select pg_advisory_xact_lock(hashtext('details'))`);
 
+const ITEMS_A_BATCH = 500;
 const REVISED = [...DETAIL_FIELDS, 'origins', 'edits', 'carriedEdits'];
-
-const itemsWhere = condition => sql`
-  select id, kind, source_id, subscription_id, folder, parent_id, found_at,
-    origins, edits, carried_edits
-  from items where ${condition}`;
 
 /** Gives items the `folders` and the `parent` that `layDetails` needs. */
 export async function withSurroundings(db, items) {
@@ -46,19 +43,13 @@ export async function withSurroundings(db, items) {
   }));
 }
 
-/** The items that meet the condition, as `layDetails` takes them. */
-export const findItems = async (db, condition) =>
-  withSurroundings(db, await db.many(itemsWhere(condition)));
-
-async function* findInBatches(db, condition) {
-  await db.run(sql`declare revised cursor for ${itemsWhere(condition)}`);
-  const nextBatch = sql`fetch 500 from revised`;
-  let rows = await db.many(nextBatch);
-  while (rows.length > 0) {
-    yield withSurroundings(db, rows);
-    rows = await db.many(nextBatch);
-  }
-  await db.run(sql`close revised`);
+/** The items with these ids, as `layDetails` takes them. */
+export async function findItems(db, ids) {
+  const items = await db.many(sql`
+    select id, kind, source_id, subscription_id, folder, parent_id, found_at,
+      origins, edits, carried_edits
+    from items where id = any(${ids})`);
+  return withSurroundings(db, items);
 }
 
 // With this many fields, spreading takes eight times as long as Object.assign.
@@ -82,21 +73,21 @@ const affectsChildren = (before, after) =>
  * Resolves to the number of items that met the condition.
  */
 export async function reviseItems(db, condition, changesOf) {
-  let itemCount = 0;
+  const ids = await db.column(sql`select id from items where ${condition}`);
   const changedIds = [];
-  for await (const items of findInBatches(db, condition)) {
+  for (const batch of chunk(ids, ITEMS_A_BATCH)) {
+    const items = await findItems(db, batch);
     const revised = items.map(item => ({ ...item, ...changesOf(item) }));
     await saveRevised(db, revised);
     const changed = revised.filter((item, n) =>
       affectsChildren(items[n], item),
     );
     changedIds.push(...changed.map(item => item.id));
-    itemCount += items.length;
   }
   if (changedIds.length > 0) {
     await layAgain(db, sql`parent_id = any(${changedIds})`);
   }
-  return itemCount;
+  return ids.length;
 }
 
 /** For items whose origins, folders or parent have just been changed in SQL. */

@@ -7,12 +7,11 @@ import { Repository } from '../core/repository';
 @Injectable()
 export class DownloadsRepository extends Repository {
   /** Only the profile's own limits count: a source that is hidden from everyone may return. */
-  async forbiddenAmong({ profile }, itemIds) {
+  forbiddenAmong({ profile }, itemIds) {
     const viewer = { profile, hiddenSourceIds: [] };
-    const rows = await this.db.many(sql`
+    return this.db.column(sql`
       select held.id from unnest(${itemIds}::uuid[]) held (id)
       join items i on i.id = ${currentIdOf(sql`held.id`)}
       where not ${allowedFor(viewer)}`);
-    return rows.map(row => row.id);
   }
 }

@@ -67,7 +67,7 @@ export class EditsController {
   @HttpCode(204)
   @ForOwner()
   @Args(IdParam(), Query({ schema: folderChoice }))
-  undoFolder(sourceId, { folder }) {
-    return this.edits.undoFolder(sourceId, folder);
+  async undoFolder(sourceId, { folder }) {
+    await this.edits.editFolder(sourceId, { folder });
   }
 }

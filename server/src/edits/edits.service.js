@@ -86,10 +86,6 @@ export class EditsService {
     });
   }
 
-  async undoFolder(sourceId, folder) {
-    await this.editFolder(sourceId, { folder });
-  }
-
   async #editsOfFolder(sourceId, folder) {
     const rows = await this.repository.foldersAround(sourceId, folder);
     return editsAt(folder, rows);

@@ -65,10 +65,9 @@ export class EnrichRepository extends Repository {
       returning fingerprint is null or ${isOnlineOnly} as is_unread`);
   }
 
-  async countWaiting(stepNames) {
-    const { count } = await this.db.one(
+  countWaiting(stepNames) {
+    return this.db.value(
       sql`select count(*) from files f where ${waitsFor(stepNames)}`,
     );
-    return count;
   }
 }

@@ -159,17 +159,12 @@ export class EnrichmentService {
   /** Resolves to whether it ran to its end. */
   async #runBatch({ step, files }, stopping) {
     const batch = new AbortController();
-    const abort = () => batch.abort();
-    stopping.addEventListener('abort', abort);
+    const signal = AbortSignal.any([stopping, batch.signal]);
     this.#heavyBatch = step.isHeavy ? batch : null;
-    try {
-      await pLimit(LIGHT_FILES_AT_ONCE).map(files, file =>
-        stopping.aborted ? null : this.#runStep(step, file, batch.signal),
-      );
-      return !batch.signal.aborted;
-    } finally {
-      stopping.removeEventListener('abort', abort);
-    }
+    await pLimit(LIGHT_FILES_AT_ONCE).map(files, file =>
+      stopping.aborted ? null : this.#runStep(step, file, signal),
+    );
+    return !signal.aborted;
   }
 
   async #runStep(step, file, signal) {

@@ -30,11 +30,10 @@ export class FavoritesRepository extends Repository {
       group by i.kind order by array_position(${LISTED_KINDS}, i.kind)`);
   }
 
-  async count(viewer, kind) {
-    const { count } = await this.db.one(
+  count(viewer, kind) {
+    return this.db.value(
       sql`select count(*) from ${favoritesOf(viewer, kind)}`,
     );
-    return count;
   }
 
   add(profileId, itemId, createdAt) {

@@ -15,11 +15,10 @@ export class HistoryRepository extends Repository {
       order by h.played_at desc, h.id desc limit ${limit}`);
   }
 
-  async count(viewer) {
-    const { count } = await this.db.one(sql`
+  count(viewer) {
+    return this.db.value(sql`
       select count(*) from history h join items i on i.id = h.item_id
       where h.profile_id = ${viewer.profile.id} and ${visibleTo(viewer)}`);
-    return count;
   }
 
   /** Extends the item's entry within `gapMs` of `playedAt`, or adds one. */

@@ -11,8 +11,8 @@ const MEMORIES_PER_YEAR = 2;
 
 @Injectable()
 export class RediscoverRepository extends Repository {
-  /** Photos and home videos from this day in earlier years: `[{ id, year }]`. */
-  onThisDay(viewer, { year, month, day }, limit) {
+  /** `[{ id, year }]` of photos and home videos from earlier years. `today` is a dayjs. */
+  onThisDay(viewer, today, limit) {
     return this.db.many(sql`
       select id, year from (
         select i.id, date_part('year', i.taken_at) as year,
@@ -20,12 +20,12 @@ export class RediscoverRepository extends Repository {
             partition by date_part('year', i.taken_at) order by i.kind, i.id
           ) as place
         from items i
-        where date_part('month', i.taken_at) = ${month}
-          and date_part('day', i.taken_at) = ${day}
+        where date_part('month', i.taken_at) = ${today.month() + 1}
+          and date_part('day', i.taken_at) = ${today.date()}
           and i.kind = any(${TIMELINE_KINDS}) and not ${IS_MOVING_HALF}
           and ${visibleTo(viewer)}
       ) memories
-      where year < ${year} and place <= ${MEMORIES_PER_YEAR}
+      where year < ${today.year()} and place <= ${MEMORIES_PER_YEAR}
       order by place, year desc limit ${limit}`);
   }
 

@@ -35,14 +35,9 @@ export class RediscoverService {
   }
 
   async #memories(viewer, today) {
-    const date = {
-      year: today.year(),
-      month: today.month() + 1,
-      day: today.date(),
-    };
     const memories = await this.repository.onThisDay(
       viewer,
-      date,
+      today,
       MAX_MEMORIES,
     );
     return memories.map(({ id, year }) => ({

@@ -39,9 +39,8 @@ export class IptvLineupRepository extends Repository {
       offset ${offset} limit ${limit}`);
   }
 
-  async count(viewer) {
-    const { count } = await this.db.one(countIn(viewer));
-    return count;
+  count(viewer) {
+    return this.db.value(countIn(viewer));
   }
 
   find(viewer, id) {

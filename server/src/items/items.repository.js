@@ -45,8 +45,9 @@ export class ItemsRepository extends Repository {
       order by is_guest, i.year, i.sort_title, i.id`);
   }
 
+  /** A list that holds the next episode, or is empty. */
   episodeAfter(viewer, episodeId) {
-    return this.db.one(sql`
+    return this.db.many(sql`
       select i.id from items played
       join items i on ${followsEpisode('played')}
       where played.id = ${episodeId} and ${visibleTo(viewer)}

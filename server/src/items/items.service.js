@@ -76,15 +76,17 @@ export class ItemsService {
     const lists = await Promise.all([
       this.#childrenOf(viewer, item, maxEpisodes),
       this.repository.children(viewer, item.id, 'extra'),
-      this.#followersOf(viewer, item),
+      item.kind === 'episode'
+        ? this.repository.episodeAfter(viewer, item.id)
+        : [],
     ]);
-    const [children, extras, [follower = null]] =
+    const [children, extras, [nextEpisode = null]] =
       await this.summaries.describeLists(viewer, lists);
     const isContainer = aboutKind(item.kind).holds || item.kind === 'artist';
     return {
       ...(isContainer && { children }),
       extras,
-      next: item.kind === 'series' ? episodeToPlay(children) : follower,
+      next: item.kind === 'series' ? episodeToPlay(children) : nextEpisode,
     };
   }
 
@@ -97,11 +99,5 @@ export class ItemsService {
       return this.repository.albumsOf(viewer, item.id);
     }
     return holds ? this.repository.children(viewer, item.id, holds) : [];
-  }
-
-  async #followersOf(viewer, { id, kind }) {
-    const follower =
-      kind === 'episode' && (await this.repository.episodeAfter(viewer, id));
-    return follower ? [follower] : [];
   }
 }

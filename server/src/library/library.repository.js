@@ -53,26 +53,23 @@ export class LibraryRepository extends Repository {
       order by ${order}`);
   }
 
-  async count(viewer, filters) {
-    const { count } = await this.db.one(
+  count(viewer, filters) {
+    return this.db.value(
       sql`select count(*) from items i where ${matching(viewer, filters)}`,
     );
-    return count;
   }
 
-  async genres(viewer, kind) {
-    const rows = await this.db.many(sql`
+  genres(viewer, kind) {
+    return this.db.column(sql`
       select name from ${labelsOf('genres', matching(viewer, { kind }))}
       order by sort_key(name) collate "C"`);
-    return rows.map(row => row.name);
   }
 
-  async years(viewer, kind) {
-    const rows = await this.db.many(sql`
+  years(viewer, kind) {
+    return this.db.column(sql`
       select -i.year_key as year from items i
       where ${matching(viewer, { kind })} and i.year_key < 0
       group by i.year_key order by i.year_key`);
-    return rows.map(row => row.year);
   }
 
   /** `[{ initial, count }]` in title order. */
@@ -82,11 +79,10 @@ export class LibraryRepository extends Repository {
       where ${matching(viewer, filters)} group by 1 order by 1`);
   }
 
-  async hasSources({ hiddenSourceIds }) {
-    const { exists } = await this.db.one(
+  hasSources({ hiddenSourceIds }) {
+    return this.db.value(
       sql`select exists (
         select from sources where id <> all(${hiddenSourceIds}) and removed_at is null)`,
     );
-    return exists;
   }
 }

@@ -35,11 +35,10 @@ export class MusicRepository extends Repository {
   }
 
   /** The commonest 'genres' or 'moods'. */
-  async labels(viewer, column) {
-    const rows = await this.db.many(sql`
+  labels(viewer, column) {
+    return this.db.column(sql`
       select name from ${labelsOf(column, isTrackOf(viewer))}
       order by item_count desc, name limit ${MAX_LABELS}`);
-    return rows.map(row => row.name);
   }
 
   /** Album by album, oldest first, and then the tracks that have none. */

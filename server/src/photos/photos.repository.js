@@ -26,11 +26,10 @@ export class PhotosRepository extends Repository {
       order by ${order}`);
   }
 
-  async count(viewer, album) {
-    const { count } = await this.db.one(
+  count(viewer, album) {
+    return this.db.value(
       sql`select count(*) from items i where ${selected(viewer, album)}`,
     );
-    return count;
   }
 
   /** `[{ day, count }]`, oldest first. */
@@ -65,10 +64,7 @@ export class PhotosRepository extends Repository {
       order by a.last_day desc, a.folder, a.source_id`);
   }
 
-  async sourceName(sourceId) {
-    const source = await this.db.one(
-      sql`select name from sources where id = ${sourceId}`,
-    );
-    return source?.name;
+  sourceName(sourceId) {
+    return this.db.value(sql`select name from sources where id = ${sourceId}`);
   }
 }

@@ -7,8 +7,6 @@ import { Repository } from '../core/repository';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;
-// A playlist comes with the items of this many entries; the rest are looked up.
-const FIRST_ENTRIES = 100;
 
 /**
  * Playlist `p` as the viewer's limits leave it: its length, its running time, its
@@ -34,20 +32,17 @@ const seenBy = viewer => sql`lateral (
   ) entries
 ) seen`;
 
-/** The first entries of `p` that are not hidden. */
-const firstEntries = (viewer, count) => sql`(
-  select entry.id, entry.place, i.parent_id, ${visibleTo(viewer)} as is_visible
-  from unnest(p.item_ids) with ordinality entry (id, place)
-  left join items i on i.id = entry.id
-  where ${allowedFor(viewer)} is not false
-  order by entry.place limit ${count}
-) firsts`;
-
 /** The first entries of `p` that are visible, no two from one album or series. */
 const coverIds = viewer => sql`array(
   select id from (
-    select distinct on (coalesce(parent_id, id)) id, place
-    from ${firstEntries(viewer, COVERS_FROM_ENTRIES)}
+    select distinct on (coalesce(parent_id, id)) id, place from (
+      select entry.id, entry.place, i.parent_id,
+        ${visibleTo(viewer)} as is_visible
+      from unnest(p.item_ids) with ordinality entry (id, place)
+      left join items i on i.id = entry.id
+      where ${allowedFor(viewer)} is not false
+      order by entry.place limit ${COVERS_FROM_ENTRIES}
+    ) first_entries
     where is_visible
     order by coalesce(parent_id, id), place
   ) covers order by place limit ${COVER_COUNT})`;
@@ -77,43 +72,27 @@ export class PlaylistsRepository extends Repository {
       order by p.updated_at desc, p.id desc`);
   }
 
-  async count(profileId) {
-    const { count } = await this.db.one(
+  count(profileId) {
+    return this.db.value(
       sql`select count(*) from playlists where profile_id = ${profileId}`,
     );
-    return count;
   }
 
-  /** With every entry in `itemIds`, hidden or not. */
-  find(profileId, id) {
-    return this.db.one(sql`
-      select to_json(item_ids) as item_ids from playlists
+  /** All of a playlist's entries, hidden or not. */
+  itemIdsOf(profileId, id) {
+    return this.db.value(sql`
+      select to_json(item_ids) from playlists
       where id = ${id} and profile_id = ${profileId}`);
   }
 
-  /**
-   * With `sentIds`, if given, in place of its entries. The viewer must be given
-   * none of the `itemIds` that are `hiddenIds`.
-   */
-  findWithTotals(viewer, id, sentIds) {
+  /** The viewer must be given none of the `itemIds` that are `hiddenIds`. */
+  find(viewer, id) {
     return this.db.one(sql`
       select p.id, p.profile_id, p.name, p.updated_at,
         to_json(p.item_ids) as item_ids, seen.hidden_ids,
-        seen.duration_sec, seen.unavailable, seen.live_ids
-      from (
-        select id, profile_id, name, updated_at,
-          coalesce(${sentIds}, item_ids) as item_ids
-        from playlists where id = ${id} and profile_id = ${viewer.profile.id}
-      ) p, ${seenBy(viewer)}`);
-  }
-
-  /** `{ coverIds, firstIds }`: the items that a playlist shows as it opens. */
-  findOpening(viewer, id) {
-    return this.db.one(sql`
-      select ${coverIds(viewer)} as cover_ids, to_json(array(
-        select id from ${firstEntries(viewer, FIRST_ENTRIES)} order by place
-      )) as first_ids
-      from playlists p
+        seen.duration_sec, seen.unavailable, seen.live_ids,
+        ${coverIds(viewer)} as cover_ids
+      from playlists p, ${seenBy(viewer)}
       where p.id = ${id} and p.profile_id = ${viewer.profile.id}`);
   }
 
@@ -122,20 +101,18 @@ export class PlaylistsRepository extends Repository {
   }
 
   /** Those of `itemIds` that are past the viewer's limits. */
-  async hiddenAmong(viewer, itemIds) {
-    const rows = await this.db.many(sql`
+  hiddenAmong(viewer, itemIds) {
+    return this.db.column(sql`
       select id from items i
       where id = any(${itemIds}) and not ${allowedFor(viewer)}`);
-    return new Set(rows.map(row => row.id));
   }
 
   /** How many of these items the viewer may put in a playlist. */
-  async countAddable(viewer, itemIds) {
-    const { count } = await this.db.one(sql`
+  countAddable(viewer, itemIds) {
+    return this.db.value(sql`
       select count(*) from unnest(${itemIds}::uuid[]) entry (id)
       join items i on i.id = entry.id
       where i.kind = any(${PLAYLIST_KINDS}) and ${allowedFor(viewer)}`);
-    return count;
   }
 
   add(profileId, { name, itemIds }, now) {
@@ -154,7 +131,7 @@ export class PlaylistsRepository extends Repository {
         updated_at = greatest(${now}, updated_at + interval '1 millisecond')
       where id = ${id}
         ${updatedAt ? sql`and updated_at = ${new Date(updatedAt)}` : empty}
-      returning name, updated_at`);
+      returning id`);
   }
 
   remove(profileId, id) {

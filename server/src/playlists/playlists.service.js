@@ -5,6 +5,7 @@ import {
   NotFoundException,
   UnprocessableEntityException,
 } from '@nestjs/common';
+import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import { Clock } from '../core/clock';
@@ -12,13 +13,10 @@ import { ItemSummariesService } from '../items/itemSummaries.service';
 import { BY_TIME, pageByPlace } from '../items/paging';
 import { PlaylistsRepository } from './playlists.repository';
 
-const toEntries = ids => ids.map(id => ({ id }));
+// A playlist comes with the items of this many entries; the rest are looked up.
+const FIRST_ENTRIES = 100;
 
-// lodash's `difference` takes several times as long over thousands of ids.
-function difference(ids, otherIds) {
-  const others = new Set(otherIds);
-  return ids.filter(id => !others.has(id));
-}
+const toEntries = ids => ids.map(id => ({ id }));
 
 function requireFound(playlist) {
   if (!playlist) {
@@ -55,11 +53,15 @@ export class PlaylistsService {
   }
 
   async get(viewer, id) {
-    const [found, opening] = await Promise.all([
-      this.#withTotals(viewer, id),
-      this.#openingOf(viewer, id),
-    ]);
-    return { ...found, ...opening };
+    const found = requireFound(await this.repository.find(viewer, id));
+    const { hiddenIds, coverIds, ...playlist } = found;
+    const itemIds = difference(found.itemIds, hiddenIds);
+    const firstIds = uniq(itemIds.slice(0, FIRST_ENTRIES));
+    const [covers, firstItems] = await this.summaries.describeLists(
+      viewer,
+      [coverIds, firstIds].map(toEntries),
+    );
+    return { ...playlist, itemIds, covers, firstItems };
   }
 
   async create(viewer, given) {
@@ -75,18 +77,20 @@ export class PlaylistsService {
 
   async change(viewer, id, given) {
     const fields = await this.#withCurrentIds(given);
-    const saving = this.#save(viewer, id, fields);
-    if (!fields.itemIds) {
-      await saving;
-      return this.get(viewer, id);
+    const heldIds = requireFound(
+      await this.repository.itemIdsOf(viewer.profile.id, id),
+    );
+    const itemIds =
+      fields.itemIds &&
+      (await this.#newEntries(viewer, heldIds, fields.itemIds));
+    const now = this.clock.now();
+    const saved = await this.repository.change(id, { ...fields, itemIds }, now);
+    if (!saved) {
+      throw new ConflictException(
+        'This playlist was changed on another device. Load it again, then repeat your change.',
+      );
     }
-    // Adding up thousands of entries takes as long as saving them.
-    const [sent, saved, opening] = await Promise.all([
-      this.#withTotals(viewer, id, fields.itemIds),
-      saving,
-      saving.then(() => this.#openingOf(viewer, id)),
-    ]);
-    return { ...sent, ...saved, ...opening };
+    return this.get(viewer, id);
   }
 
   async remove(viewer, id) {
@@ -100,48 +104,13 @@ export class PlaylistsService {
       : fields;
   }
 
-  async #save(viewer, id, fields) {
-    const stored = requireFound(
-      await this.repository.find(viewer.profile.id, id),
-    );
-    const itemIds =
-      fields.itemIds &&
-      (await this.#newEntries(viewer, stored.itemIds, fields.itemIds));
-    const now = this.clock.now();
-    const saved = await this.repository.change(id, { ...fields, itemIds }, now);
-    if (!saved) {
-      throw new ConflictException(
-        'This playlist was changed on another device. Load it again, then repeat your change.',
-      );
-    }
-    return saved;
-  }
-
-  async #withTotals(viewer, id, sentIds) {
-    const { itemIds, hiddenIds, ...playlist } = requireFound(
-      await this.repository.findWithTotals(viewer, id, sentIds),
-    );
-    return { ...playlist, itemIds: difference(itemIds, hiddenIds) };
-  }
-
-  async #openingOf(viewer, id) {
-    const { coverIds, firstIds } = requireFound(
-      await this.repository.findOpening(viewer, id),
-    );
-    const [covers, firstItems] = await this.summaries.describeLists(
-      viewer,
-      [coverIds, uniq(firstIds)].map(toEntries),
-    );
-    return { covers, firstItems };
-  }
-
   /** The entries that the viewer sent, with those hidden from them back in their places. */
   async #newEntries(viewer, heldIds, sentIds) {
     // What it already holds may stay, whatever has become of the item since.
     await this.#requireAddable(viewer, uniq(difference(sentIds, heldIds)));
-    const hiddenIds = await this.repository.hiddenAmong(
-      viewer,
-      difference(heldIds, sentIds),
+    const leftOutIds = difference(heldIds, sentIds);
+    const hiddenIds = new Set(
+      await this.repository.hiddenAmong(viewer, leftOutIds),
     );
     const merged = [...sentIds];
     heldIds.forEach((id, place) => {
@@ -153,10 +122,8 @@ export class PlaylistsService {
   }
 
   async #requireAddable(viewer, itemIds) {
-    if (
-      itemIds.length > 0 &&
-      (await this.repository.countAddable(viewer, itemIds)) < itemIds.length
-    ) {
+    const addableCount = await this.repository.countAddable(viewer, itemIds);
+    if (addableCount < itemIds.length) {
       throw new UnprocessableEntityException(
         'A playlist takes only items that are in the library and can be played.',
       );

@@ -25,10 +25,9 @@ export class ProfilesRepository extends Repository {
       where d.id = ${deviceId}`);
   }
 
-  async idsOpenedOn(deviceId) {
-    const rows = await this.db.many(sql`
+  idsOpenedOn(deviceId) {
+    return this.db.column(sql`
       select unnest(opened_profile_ids) as id from devices where id = ${deviceId}`);
-    return rows.map(row => row.id);
   }
 
   add({ name, avatar, isOwner, pinHash, ageLimit, allowUnrated, sourceIds }) {

@@ -24,11 +24,10 @@ export class ProgressRepository extends Repository {
     if (!holds) {
       return [id];
     }
-    const children = await this.db.many(sql`
+    return this.db.column(sql`
       select i.id from items i
       where i.parent_id = ${id} and i.kind = ${holds}
         and ${visibleTo(viewer)}`);
-    return children.map(child => child.id);
   }
 
   /** Stores `rule(progress)` for each item. Null stands for no progress, both ways. */

@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy';
 import { describeClip } from './clips/describeClip';
 import { describeCompanions } from './describe/describeCompanions';
 import { describeEpisode } from './describe/describeEpisode';
@@ -64,6 +65,6 @@ export async function describeFile({ sourceType, file, sidecars, open }) {
     headerFormat,
     companions: await describeCompanions(sidecars.companions, open),
     watchedAt,
-    warnings: [...new Map(warnings.map(each => [each.path, each])).values()],
+    warnings: Object.values(keyBy(warnings, 'path')),
   };
 }

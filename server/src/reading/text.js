@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy';
+
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]|\ufeff/gu;
 const WORDS_AND_SINGLE_SPACES = /^[^\s\p{Cc}\p{Cs}]+(?: [^\s\p{Cc}\p{Cs}]+)*$/u;
 const MAX_LINE_CHARS = 300;
@@ -51,14 +53,8 @@ export const isSameName = (one, other) =>
   Boolean(one && other) && foldName(one) === foldName(other);
 
 /** The cleaned names, without empty ones and other spellings of earlier ones. */
-export function distinctNames(names) {
-  const byFolded = new Map();
-  for (const name of names.map(cleanLine).filter(Boolean)) {
-    const folded = foldName(name);
-    byFolded.set(folded, byFolded.get(folded) ?? name);
-  }
-  return [...byFolded.values()];
-}
+export const distinctNames = names =>
+  uniqBy(names.map(cleanLine).filter(Boolean), foldName);
 
 /** The first four-digit year in a date or a tag, or null. */
 export function yearIn(value) {

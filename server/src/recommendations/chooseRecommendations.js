@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import zip from 'lodash/zip';
@@ -35,7 +34,7 @@ function spread(works) {
  * one taste fills the row; then what shares only a decade; then a spread of the rest.
  */
 export function chooseRecommendations({ seeds, candidates, pivot, limit }) {
-  const favourOf = memoize(work => 1 + luckOf(work, pivot) * DAILY_SWAY);
+  const favourOf = work => 1 + luckOf(work, pivot) * DAILY_SWAY;
   const bySeed = seeds.map(seed =>
     mostLike(seed, candidates, favourOf).slice(0, limit),
   );

@@ -13,7 +13,6 @@ const WEIGHTS = {
   mood: 0.5,
   decade: 0.4,
 };
-const WEIGHTED_TRAITS = Object.entries(WEIGHTS);
 const LEAST_ACROSS_GENRES = 1;
 
 /** "The Tide" goes with "The Tide Returns", and "Little Oars" not with "Little Wolves". */
@@ -26,16 +25,13 @@ function sharedValues(one, other, trait) {
   if (trait === 'stem') {
     return sharedStem(one, other);
   }
-  const theirs = other.traits[trait];
-  return theirs.length === 0
-    ? theirs
-    : one.traits[trait].filter(value => theirs.includes(value));
+  return one.traits[trait].filter(value => other.traits[trait].includes(value));
 }
 
 function matchOf(seed, work) {
   let score = 0;
   let bond;
-  for (const [trait, weight] of WEIGHTED_TRAITS) {
+  for (const [trait, weight] of Object.entries(WEIGHTS)) {
     const values = sharedValues(seed, work, trait);
     if (values.length > 0) {
       score += weight * values.length;

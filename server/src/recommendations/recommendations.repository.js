@@ -60,20 +60,18 @@ export class RecommendationsRepository extends Repository {
   }
 
   /** The works that the viewer has begun, and the viewer's favorites. */
-  async familiarIds(viewer) {
-    const rows = await this.db.many(sql`
+  familiarIds(viewer) {
+    const profileId = viewer.profile.id;
+    return this.db.column(sql`
       ${worksPlayedSince(viewer, '-infinity')}
-      union select item_id from favorites where profile_id = ${
-        viewer.profile.id
-      }`);
-    return rows.map(row => row.id);
+      union select item_id from favorites where profile_id = ${profileId}`);
   }
 
   /** Works that match the tsqueries in `links`, the earlier ones first. */
   linked(viewer, links, { skippedIds, limit }) {
     return this.db.many(sql`
       select ${WORK_COLUMNS}, i.people
-      from (${itemsMatching(viewer, JSON.stringify(links), { limit })}) i
+      from (${itemsMatching(viewer, links, limit)}) i
       where i.id <> all(${skippedIds})`);
   }
 

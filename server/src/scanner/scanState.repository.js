@@ -8,11 +8,10 @@ import { isInUse } from '../access/sources.sql';
 @Injectable()
 export class ScanStateRepository extends Repository {
   /** Of the sources that are in use. */
-  async sourceIds() {
-    const rows = await this.db.many(
+  sourceIds() {
+    return this.db.column(
       sql`select id from sources s where ${isInUse} order by created_at`,
     );
-    return rows.map(row => row.id);
   }
 
   find(id) {

@@ -11,18 +11,15 @@ const MAX_CORRECTIONS = 12;
 @Injectable()
 export class SearchRepository extends Repository {
   /** Those of `kinds` that the library has at all. */
-  async kindsInUse(kinds) {
-    const rows = await this.db.many(sql`
+  kindsInUse(kinds) {
+    return this.db.column(sql`
       select wanted as kind from unnest(${kinds}::text[]) wanted
       where exists (select from items i where i.kind = wanted)`);
-    return rows.map(row => row.kind);
   }
 
   /** The best `limit` items that match one of `tiers`. */
   best(viewer, tiers, limit) {
-    const matches = itemsMatching(viewer, JSON.stringify(tiers), {
-      limit: limit + RANKED_BEYOND_SHOWN,
-    });
+    const matches = itemsMatching(viewer, tiers, limit + RANKED_BEYOND_SHOWN);
     return this.db.many(sql`
       select i.tier, ${SEARCHED_COLUMNS} from (${matches}) i
       order by i.tier, i.series_title, i.parent_id, ${playingOrder()}
@@ -31,7 +28,7 @@ export class SearchRepository extends Repository {
 
   /** What a person is credited in, newest first. A series stands for its episodes. */
   credits(viewer, tiers, limit) {
-    const matches = itemsMatching(viewer, JSON.stringify(tiers), { limit });
+    const matches = itemsMatching(viewer, tiers, limit);
     return this.db.many(sql`
       with credited as (
         select i.id, i.parent_id, i.year, i.sort_title, i.people from (${matches}) i
@@ -42,15 +39,14 @@ export class SearchRepository extends Repository {
   }
 
   /** Those of `words` that stand in some title or name. */
-  async knownAmong(words) {
-    const rows = await this.db.many(
+  knownAmong(words) {
+    return this.db.column(
       sql`select word from search_words where word = any(${words})`,
     );
-    return rows.map(row => row.word);
   }
 
-  async wordsLike({ patterns, start, end }) {
-    const rows = await this.db.many(sql`
+  wordsLike({ patterns, start, end }) {
+    return this.db.column(sql`
       select word from (
         select word from search_words where word like ${start} || '%'
         union
@@ -58,6 +54,5 @@ export class SearchRepository extends Repository {
       ) near
       where word like any(${patterns})
       order by length(word), word limit ${MAX_CORRECTIONS}`);
-    return rows.map(row => row.word);
   }
 }

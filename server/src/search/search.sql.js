@@ -9,17 +9,18 @@ export const SEARCHED_COLUMNS = sql`
 
 /**
  * Visible items with their `tier`: the position of the first tsquery that they
- * match in `tiers`, a JSON array. Once `limit` is reached, PostgreSQL has no
- * need to look up the later tiers.
+ * match in `tiers`. Once `limit` is reached, PostgreSQL has no need to
+ * look up the later tiers.
  */
-export const itemsMatching = (viewer, tiers, { limit }) => sql`
+export const itemsMatching = (viewer, tiers, limit) => sql`
   select tier.position as tier, i.*
   from (
     select position, query::tsquery,
       array_agg(query::tsquery) over (
         order by position rows between unbounded preceding and 1 preceding
       ) as earlier
-    from jsonb_array_elements_text(${tiers}) with ordinality tiers (query, position)
+    from jsonb_array_elements_text(${JSON.stringify(tiers)})
+      with ordinality tiers (query, position)
   ) tier
   join search_entries e on e.terms @@ tier.query
   join items i on i.id = e.item_id

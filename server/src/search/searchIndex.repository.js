@@ -4,14 +4,12 @@ import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
 import { SEARCHED_COLUMNS } from './search.sql';
 
-async function takeQueued(queries, limit) {
-  const rows = await queries.many(sql`
+const takeQueued = (queries, limit) =>
+  queries.column(sql`
     delete from search_queue where position in (
       select position from search_queue order by position limit ${limit}
     )
     returning item_id`);
-  return rows.map(row => row.itemId);
-}
 
 async function replaceEntries(queries, itemIds, entries) {
   const spellings = new Set(entries.flatMap(entry => entry.spellings));
@@ -33,12 +31,11 @@ async function replaceEntries(queries, itemIds, entries) {
 @Injectable()
 export class SearchIndexRepository extends Repository {
   /** How many changes wait to be indexed, counting no further than `limit`. */
-  async backlog(limit) {
-    const { count } = await this.db.one(sql`
+  backlog(limit) {
+    return this.db.value(sql`
       select count(*) from (
         select from search_queue limit ${limit}
       ) waiting`);
-    return count;
   }
 
   /** Indexes the oldest changes with `entriesOf`, and resolves to their number. */

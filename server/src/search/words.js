@@ -2,7 +2,6 @@ import { foldText } from '../../../contract/foldText';
 
 const UNSPACED_RUN =
   /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
-const PLAIN_WORD = /^[a-z\d]+$/;
 const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
 const MAX_WORD_LENGTH = 60;
@@ -48,21 +47,10 @@ export const chunksOf = text =>
     .filter(chunk => chunk.joined);
 
 /** Every word that a text can be found by. */
-export function wordsOf(text) {
-  const words = [];
-  for (const chunk of foldText(text).split(/\s+/)) {
-    if (PLAIN_WORD.test(chunk)) {
-      words.push(shorten(chunk));
-      continue;
-    }
-    const { parts, joined } = readChunk(chunk);
-    words.push(...parts);
-    if (parts.length > 1 && !isUnspaced(joined)) {
-      words.push(joined);
-    }
-  }
-  return words;
-}
+export const wordsOf = text =>
+  chunksOf(text).flatMap(({ parts, joined }) =>
+    parts.length > 1 && !isUnspaced(joined) ? [...parts, joined] : parts,
+  );
 
 /** A whole name as one word. A name such as "÷" keeps its symbols. */
 export function squash(name) {

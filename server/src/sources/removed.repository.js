@@ -49,10 +49,10 @@ export class RemovedSourcesRepository extends Repository {
    * The ids of the sources that this one was copied to. A source counts if the
    * copies, which were found later, make up over half of the smaller of the two.
    */
-  async copiesOf(id) {
+  copiesOf(id) {
     const ownCount = fileCountOf(id);
     const otherCount = fileCountOf(sql`f.source_id`);
-    const rows = await this.db.many(sql`
+    return this.db.column(sql`
       select f.source_id from ${FOUND_FILES}
       join (
         select partial_hash, min(found_at) as found_at from ${FOUND_FILES}
@@ -62,7 +62,6 @@ export class RemovedSourcesRepository extends Repository {
         select id from sources where id <> ${id} and removed_at is null)
       group by f.source_id
       having count(*) * 2 > least(${ownCount}, ${otherCount})`);
-    return rows.map(row => row.sourceId);
   }
 
   /** The next scan of each copy counts as its first, which takes the items over. */

@@ -16,11 +16,10 @@ const episodesOf = (viewer, showId, { unplayed }) => sql`
 
 @Injectable()
 export class EpisodesRepository extends Repository {
-  async count(viewer, showId, query) {
-    const { count } = await this.db.one(
+  count(viewer, showId, query) {
+    return this.db.value(
       sql`select count(*) ${episodesOf(viewer, showId, query)}`,
     );
-    return count;
   }
 
   /** The cursor is the id of the episode that the page follows. */

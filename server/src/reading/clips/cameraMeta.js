@@ -1,19 +1,13 @@
+import pickBy from 'lodash/pickBy';
 import { cleanLine } from '../text';
 
 const TIMECODE = /^\d\d:\d\d:\d\d[:;]\d{2,3}$/;
 const MAX_SIDE_PX = 100_000;
 const MAX_FRAME_RATE = 10_000;
 
-const isStated = value => Boolean(value);
-
-const withoutBlanks = fields =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => isStated(value)),
-  );
-
 /** Headers as one, each field from the first that states it. */
 export const firstStated = (...headers) =>
-  Object.assign({}, ...headers.filter(isStated).map(withoutBlanks).reverse());
+  Object.assign({}, ...headers.map(header => pickBy(header)).reverse());
 
 /** The number in 2.8, "f/2.8" or "35mm", or 0. */
 const numberIn = (value, decimals = 0) =>
@@ -27,7 +21,7 @@ function cameraOf(header) {
   const [make, model] = [header.make, header.model].map(cleanLine);
   const brand = make?.split(' ')[0].toLowerCase();
   const isRepeated = brand && model?.toLowerCase().startsWith(brand);
-  return [!isRepeated && make, model].filter(isStated).join(' ');
+  return [!isRepeated && make, model].filter(Boolean).join(' ');
 }
 
 function shutterOf({ shutterAngle, shutter, exposureSec }) {
@@ -67,7 +61,7 @@ export const pictureOf = ({ width, height, frameRate }) => ({
 /** A clip's `cameraMeta`, without the fields that its header lacks. */
 export function cameraMetaOf(header) {
   const { width, height, frameRate } = pictureOf(header);
-  return withoutBlanks({
+  return pickBy({
     camera: cameraOf(header),
     lens: cleanLine(header.lens),
     focalLengthMm: numberIn(header.focalLengthMm, 1),

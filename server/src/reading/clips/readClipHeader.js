@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { isNotDownloaded, reasonFor } from '../../core/locationErrors';
 import { withFile } from '../headers/openFile';
 import { requireWhole } from '../headers/wholeness';
@@ -50,10 +51,7 @@ async function readProxies(reading) {
   for (const file of withRole(reading.sidecars.companions, 'proxy')) {
     headers.push(await readSidecar(reading, file, readOwnHeader));
   }
-  const proxySec = headers.reduce(
-    (sum, each) => sum + (each?.durationSec ?? 0),
-    0,
-  );
+  const proxySec = sumBy(headers, header => header?.durationSec ?? 0);
   return {
     ...headers[0],
     codec: null,

@@ -1,3 +1,5 @@
+import mapKeys from 'lodash/mapKeys';
+import mapValues from 'lodash/mapValues';
 import { clockTimeIn } from '../clockTimes';
 import { runFfprobe } from '../headers/ffprobe';
 import { tagReader } from '../headers/tagReader';
@@ -36,19 +38,12 @@ const TAG_WORDS = {
 };
 
 const byLastWord = tags =>
-  Object.fromEntries(
-    Object.entries(tags).map(([name, value]) => [
-      name.split('.').at(-1).replaceAll('_', ''),
-      value,
-    ]),
-  );
+  mapKeys(tags, (_, name) => name.split('.').at(-1).replaceAll('_', ''));
 
 function detailsIn(tag) {
-  const details = Object.entries(TAG_WORDS).map(([name, words]) => [
-    name,
+  const { make, ...rest } = mapValues(TAG_WORDS, words =>
     tag(...words.split(' ')),
-  ]);
-  const { make, ...rest } = Object.fromEntries(details);
+  );
   return {
     ...rest,
     // An MXF file's company is whoever wrote it.

@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import { stemOf } from '../paths';
 import { filePicture } from '../pictures';
 import { foldName } from '../text';
@@ -7,16 +8,11 @@ export function castOf(people, portraits) {
   const portraitByName = new Map(
     portraits.map(file => [foldName(stemOf(file.path)), file]),
   );
-  const byCredit = new Map();
-  for (const person of people) {
-    const name = foldName(person.name);
-    const picture = filePicture(portraitByName.get(name));
-    const credit = `${person.role}:${name}`;
-    if (!byCredit.has(credit)) {
-      byCredit.set(credit, picture ? { ...person, picture } : person);
-    }
-  }
-  return [...byCredit.values()];
+  const creditOf = ({ role, name }) => `${role}:${foldName(name)}`;
+  return uniqBy(people, creditOf).map(person => {
+    const picture = filePicture(portraitByName.get(foldName(person.name)));
+    return picture ? { ...person, picture } : person;
+  });
 }
 
 /** A stronger origin's cast replaces a weaker one's, so this one includes the tags'. */

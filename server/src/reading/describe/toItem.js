@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import { firstStated, statedDetails } from '../statedDetails';
 
 /** What only a scan can say of an item, as it stands where the file says nothing. */
@@ -31,9 +32,7 @@ export function toItem(...accounts) {
   const facts = { ...BLANK_FACTS, ...firstStated(FILE_FACTS, accounts) };
   return {
     ...facts,
-    artwork: Object.fromEntries(
-      Object.entries(facts.artwork).filter(([, picture]) => picture),
-    ),
+    artwork: pickBy(facts.artwork),
     origins: { file: statedDetails(...accounts), nfo: {} },
   };
 }

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { localClockTime } from '../clockTimes';
 import { foldName } from '../text';
 import { readDiscTitle } from './discTitles';
 import { readMarker } from './episodeMarkers';
@@ -172,9 +173,7 @@ function readEpisode({ folders, extension }, stem, context) {
     title: ownTitle || (numbers === unnumbered ? stem : numberedTitle(numbers)),
     hasOwnTitle: ownTitle !== '',
     year: numbers.airedOn?.getFullYear() ?? null,
-    takenAt: numbers.airedOn
-      ? dayjs(numbers.airedOn).format('YYYY-MM-DDTHH:mm:ss')
-      : null,
+    takenAt: numbers.airedOn ? localClockTime(numbers.airedOn) : null,
     matchKey: `${series.matchKey}|${season}x${identityOf(
       numbers,
       ownTitle,

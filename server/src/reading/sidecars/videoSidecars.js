@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import { nameOf } from '../../core/paths';
 import { takePart } from '../names/versions';
 import { stemOf } from '../paths';
@@ -25,11 +26,8 @@ export const PICTURE_NAMES = {
 export const findPictures = (folder, stemsFor = names => names) =>
   folder.all('picture').length === 0
     ? {}
-    : Object.fromEntries(
-        Object.entries(PICTURE_NAMES).map(([role, names]) => [
-          role,
-          folder.picture(stemsFor(names, role)),
-        ]),
+    : mapValues(PICTURE_NAMES, (names, role) =>
+        folder.picture(stemsFor(names, role)),
       );
 
 export const findPortraits = (folder, folderAt) =>

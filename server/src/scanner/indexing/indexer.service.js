@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import uniqBy from 'lodash/uniqBy';
 import { EnrichmentService } from '../../enrich/enrichment.service';
 import { keyOf } from './chooseItems';
 import { findEarlierFiles } from './findEarlierFiles';
@@ -16,7 +17,7 @@ function keysIn(readings) {
     .flatMap(({ item, parent, artists = [] }) => [item, parent, ...artists])
     .filter(Boolean)
     .map(({ kind, matchKey }) => ({ kind, matchKey }));
-  return [...new Map(keys.map(key => [keyOf(key), key])).values()];
+  return uniqBy(keys, keyOf);
 }
 
 const problemRow = ({ file, problem, retry }) => ({

@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 import sql from 'sql-template-tag';
 import { PARENT_KINDS } from '../../../../contract/kinds';
+import { Repository } from '../../core/repository';
 import { storableJson } from '../../core/storableJson';
 import { columnsOf } from '../../details/itemColumns.sql';
 import { SCANNED_FACTS } from '../../reading/describe/toItem';
@@ -14,11 +15,7 @@ const hasSettledFile = itemId => sql`exists (
     select from scan_changes c where (c.source_id, c.path) = (f.source_id, f.path)))`;
 
 /** What the library already holds that bears on a batch of readings. */
-export class KnownRowsRepository {
-  constructor(db) {
-    this.db = db;
-  }
-
+export class KnownRowsRepository extends Repository {
   /** The files at these paths, and the missing ones with this content. */
   files(sourceId, paths, partialHashes) {
     return this.db.many(sql`

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 
 const detailsInFiles = ({ origins }) => ({ ...origins.file, ...origins.nfo });
 
@@ -31,9 +32,7 @@ const isBetter = (picture, than) =>
   (picture.rank === than.rank && picture.from === 'file');
 
 function mergeArtwork(known, fresh, ownPaths) {
-  const artwork = Object.fromEntries(
-    Object.entries(known).filter(([, kept]) => !ownPaths.includes(kept?.path)),
-  );
+  const artwork = pickBy(known, kept => !ownPaths.includes(kept?.path));
   for (const [role, picture] of Object.entries(fresh)) {
     if (picture && isBetter(picture, artwork[role])) {
       artwork[role] = picture;

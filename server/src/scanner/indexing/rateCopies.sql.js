@@ -33,7 +33,7 @@ export async function rateCopies(db, paths, { sourceId, foundAt }) {
   if (pairs.length === 0) {
     return;
   }
-  const items = await findItems(db, sql`id = any(${pairs.flat()})`);
+  const items = await findItems(db, pairs.flat());
   const itemOfId = keyBy(items.map(withDetails), 'id');
   const isNewAndUnrated = item =>
     item.sourceId === sourceId &&

@@ -10,13 +10,12 @@ const OLDEST_CHILD_AGE = 12;
 /** What names a source or its folders: corrections, channels and profiles. */
 export class ReturningFoldersRepository extends Repository {
   /** Counts the items that have a file in the folder or below it. */
-  async countItems(sourceId, folder) {
+  countItems(sourceId, folder) {
     const prefix = folder ? `${folder}/` : '';
-    const { count } = await this.db.one(sql`
+    return this.db.value(sql`
       select count(distinct v.item_id)
       from files f join versions v on v.id = f.version_id
       where source_id = ${sourceId} and not missing and starts_with(path, ${prefix})`);
-    return count;
   }
 
   /** From the top down, which is the order in which they apply. */

@@ -101,13 +101,12 @@ export class LossesRepository extends Repository {
   }
 
   /** `steps` ends in one named `stale`, with the items whose files to read. */
-  async #readAgain(steps) {
-    const files = await this.db.many(sql`
+  #readAgain(steps) {
+    return this.db.column(sql`
       with ${steps}
       update files f set fingerprint = null
       from stale join versions v using (item_id)
       where f.version_id = v.id and not f.missing
       returning path`);
-    return files.map(file => file.path);
   }
 }
