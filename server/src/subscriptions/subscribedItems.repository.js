@@ -47,9 +47,9 @@ export class SubscribedItemsRepository extends Repository {
       let savedCount = 0;
       for (const batch of batches) {
         const rows = batch.map(entry => ({
-          ...entry,
           kind,
           subscriptionId,
+          ...entry,
           origins: originsOf(entry),
           edits: correctedOfKey.get(entry.matchKey)?.edits,
           isLive: entry.isLive ?? false,

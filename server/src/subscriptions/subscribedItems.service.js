@@ -71,7 +71,7 @@ export class SubscribedItemsService {
       yield batch.map(({ entry, digest }) => {
         const { feedEntry, pictureUrl: primary, backdropUrl: backdrop } = entry;
         const parts = this.addresses.sealItem(feedEntry, { primary, backdrop });
-        return { ...entry, ...parts, entryDigest: digest };
+        return { entryDigest: digest, ...entry, ...parts };
       });
     }
   }
