@@ -72,7 +72,7 @@ function withSeriesDetails(episode, { title, year, genres = [], moods }) {
   return statedDetails({ seriesTitle: title, genres, moods }, own, { year });
 }
 
-/** A film that has left a children's folder gets its stricter rating back. */
+/** Carried corrections win over the folders', unless that would lower the rating. */
 function folderCorrections({ folders = [], carriedEdits = {} }, uncorrected) {
   const edits = editsOfFolders(folders);
   const carriesLaxerRating =

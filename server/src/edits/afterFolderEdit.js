@@ -1,5 +1,5 @@
 import omit from 'lodash/omit';
-import { isRatedBelow, seasonRatingOf } from '../details/seasonRatings';
+import { ratesPartOf, seasonRatingOf } from '../details/seasonRatings';
 import { RATING } from '../reading/ageRatings';
 
 /**
@@ -8,7 +8,7 @@ import { RATING } from '../reading/ageRatings';
  */
 export function afterFolderEdit(item, { before, after, overruled }) {
   const wasHandedDown =
-    isRatedBelow(item.parent, before) &&
+    ratesPartOf(item.parent, before) &&
     item.edits.ageRating === before.edits.ageRating;
   const own = wasHandedDown ? omit(item.edits, RATING) : item.edits;
   return {

@@ -52,7 +52,7 @@ export class EnrichRepository extends Repository {
   }
 
   /**
-   * `{ isUnread }` if the file was waiting for this, or else nothing. A cloud
+   * Resolves to `{ isUnread }` if the file was waiting to be opened, or to null. A cloud
    * folder's unread file loses its fingerprint, so that a scan reads it.
    */
   markOpened({ sourceId, path }) {

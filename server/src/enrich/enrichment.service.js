@@ -23,8 +23,8 @@ const isOutOfReach = (error, file) =>
   (error instanceof FileMissingError && error.path === file.path);
 
 /**
- * Runs the slow work that follows indexing. What a file still needs stands on
- * its row, and each job drains one batch of the earliest step that has any.
+ * Runs the slow work that follows indexing. A file's row lists the steps that it
+ * still needs. Each job runs the earliest such step for one batch of files.
  */
 @Injectable()
 @Dependencies(EnrichRepository, LocationsService, JobsService, Log)
@@ -127,7 +127,7 @@ export class EnrichmentService {
     if (!batch) {
       return;
     }
-    // More than the whole pause is left where the clock has been set back.
+    // If more than the whole pause is left, the clock has been set back, so it is over.
     const leftMs = this.#heavyResumesMs - Date.now();
     if (batch.step.isHeavy && leftMs > 0 && leftMs <= GIVE_WAY_MS) {
       const wasWoken = place !== this.#place;

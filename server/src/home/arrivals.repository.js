@@ -3,12 +3,12 @@ import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
-import { IS_MOVING_HALF } from '../photos/photos.sql';
+import { IS_LIVE_PHOTO_VIDEO } from '../photos/photos.sql';
 
 const SINGLE_KINDS = kindsWhere(kind => kind.arrives === 'alone');
 const KINDS_BY_PARENT = kindsWhere(kind => kind.arrives === 'byParent');
 const KINDS_BY_FOLDER = kindsWhere(kind => kind.arrives === 'byFolder');
-// The newest so many of a grouped kind are looked through for their groups.
+// Groups are formed from only this many of the newest items of a kind.
 const GROUPED_WINDOW = 1200;
 const ARRIVED_TOGETHER = '7 days';
 
@@ -26,13 +26,13 @@ const newestOfEach = (viewer, kinds, limit, condition = sql`true`) => sql`
 @Injectable()
 export class ArrivalsRepository extends Repository {
   singles(viewer, limit) {
-    const standsAlone = sql`not ${IS_MOVING_HALF}`;
+    const standsAlone = sql`not ${IS_LIVE_PHOTO_VIDEO}`;
     return this.db.many(sql`
       select i.id, i.kind, i.added_at, 1 as count
       from ${newestOfEach(viewer, SINGLE_KINDS, limit, standsAlone)}`);
   }
 
-  /** One row a series or podcast, with its `parentId` and the new `seasons`. */
+  /** One row for each series or podcast, with its `parentId` and the new `seasons`. */
   byParent(viewer, limit) {
     return this.db.many(sql`
       select newest.*, arrived.* from (
@@ -50,7 +50,7 @@ export class ArrivalsRepository extends Repository {
       ) arrived`);
   }
 
-  /** One row a folder of photos or clips. `hasMore` where the count fell short. */
+  /** One row for each folder of photos or clips. It `hasMore` if not all were counted. */
   byFolder(viewer, limit) {
     return this.db.many(sql`
       select (array_agg(id order by place))[1] as id, kind, source_id, folder,

@@ -5,7 +5,7 @@ import { visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { worksPlayedSince } from '../items/items.sql';
 import { sampleOf } from '../items/sample.sql';
-import { IS_MOVING_HALF } from '../photos/photos.sql';
+import { IS_LIVE_PHOTO_VIDEO } from '../photos/photos.sql';
 
 const MEMORIES_PER_YEAR = 2;
 
@@ -22,7 +22,7 @@ export class RediscoverRepository extends Repository {
         from items i
         where date_part('month', i.taken_at) = ${today.month() + 1}
           and date_part('day', i.taken_at) = ${today.date()}
-          and i.kind = any(${TIMELINE_KINDS}) and not ${IS_MOVING_HALF}
+          and i.kind = any(${TIMELINE_KINDS}) and not ${IS_LIVE_PHOTO_VIDEO}
           and ${visibleTo(viewer)}
       ) memories
       where year < ${today.year()} and place <= ${MEMORIES_PER_YEAR}

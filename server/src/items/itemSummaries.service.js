@@ -96,7 +96,7 @@ export class ItemSummariesService {
     );
   }
 
-  /** Like `byIds`, for `{ id, ...notes }` entries, whose notes are kept. */
+  /** Like `byIds`, for entries such as `{ id, caption }`, whose fields the items get too. */
   async describe(viewer, entries) {
     const [items] = await this.describeLists(viewer, [entries]);
     return items;

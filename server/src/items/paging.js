@@ -9,7 +9,7 @@ export const BY_TIME = {
 };
 
 /**
- * `{ rows, total, nextCursor }` of a list that keeps its place while it changes.
+ * `{ rows, total, nextCursor }` of a list that may change between two pages.
  * `read({ after, limit })` gives rows that each have a `place`. A cursor carries
  * the total, so that only the first page has to `count()`.
  */

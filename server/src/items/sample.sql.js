@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 
 /**
- * The ids of up to `limit` items `i` that meet `condition`, reading on from the id
- * `pivot` and round to it again. Ids are random, so this is a fair sample.
+ * The ids of up to `limit` items `i` that meet `condition`, starting at the id
+ * `pivot` and wrapping around. Ids are random, so this is a fair sample.
  */
 export function sampleOf(condition, { pivot, limit }) {
   const run = range => sql`(

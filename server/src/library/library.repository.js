@@ -22,6 +22,7 @@ function matching(viewer, { kind, genre, year, unwatched }) {
     visibleTo(viewer),
     kind ? sql`i.kind = ${kind}` : sql`i.kind = any(${LISTED_KINDS})`,
     genre && sql`i.genre_keys @> lower_each(${[genre]})`,
+    // The index holds the year negated, so that the newest comes first.
     year !== undefined && sql`i.year_key = ${-year}`,
     unwatched && isUnwatched(viewer, kind),
   ];

@@ -2,7 +2,10 @@ import sql, { join } from 'sql-template-tag';
 import { z } from 'zod';
 import { id } from '../../../contract/fields';
 
-/** An order that a cursor can carry on in. `values` are the schemas of its keys. */
+/**
+ * An order for a list with cursors. A row's `place` is its sort keys and its id, and
+ * the next page starts after that place. `values` are the schemas of those keys.
+ */
 export function sortOn(expressions, { columns, newestFirst = false, values }) {
   const keys = [...expressions, sql`i.id`];
   const beyond = newestFirst ? sql`<` : sql`>`;

@@ -1,8 +1,8 @@
 const hasLetter = name => /\p{L}/u.test(name);
 
 /**
- * A folder's own name. One that is only a number, as in 2019/07, takes the names
- * above it along, and the top of a source goes by the source's.
+ * An album is called after its folder. A name that is only a number, as in 2019/07,
+ * gets the folders above it in front, and the top of a source has the source's name.
  */
 export function albumTitle(folder, sourceName) {
   const names = folder.normalize('NFC').split('/');

@@ -7,8 +7,8 @@ const selected = (viewer, album) =>
   sql`${shotsOf(viewer)} and ${inAlbum(album)}`;
 
 /**
- * `album` is `{ sourceId, folder }`, or empty for the whole timeline. Days leave
- * as text, since pg would read a date in the server's zone.
+ * `album` is `{ sourceId, folder }`, or empty for the whole timeline. Days are
+ * selected as text, since pg would read a date in the server's zone.
  */
 @Injectable()
 export class PhotosRepository extends Repository {

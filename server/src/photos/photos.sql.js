@@ -15,7 +15,7 @@ export const shotsOf = viewer => sql`(
 )`;
 
 /** Whether item `i` is the few seconds of video that came with a Live Photo. */
-export const IS_MOVING_HALF = sql`(i.taken_at is not null and i.timeline_day is null)`;
+export const IS_LIVE_PHOTO_VIDEO = sql`(i.taken_at is not null and i.timeline_day is null)`;
 
 export const inAlbum = ({ sourceId, folder }) =>
   sourceId
@@ -44,6 +44,6 @@ const OLDEST_FIRST = {
   isFrom: period => sql`i.timeline_day >= ${firstDayOf(period)}`,
 };
 
-/** The timeline runs back from today, and an album tells its story forwards. */
+/** The timeline shows the newest first, and an album the oldest. */
 export const orderOf = ({ sourceId }) =>
   sourceId ? OLDEST_FIRST : NEWEST_FIRST;

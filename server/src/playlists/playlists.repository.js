@@ -54,7 +54,7 @@ function hasItem(viewer, itemId) {
     select from items i where i.id = ${id} and not ${allowedFor(viewer)}))`;
 }
 
-/** Entries leave as JSON, since pg reads its own array syntax many times slower. */
+/** Entries are selected as JSON, since pg reads its own array syntax many times slower. */
 @Injectable()
 export class PlaylistsRepository extends Repository {
   page(viewer, { itemId, after, limit }) {

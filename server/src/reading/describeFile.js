@@ -35,7 +35,7 @@ const DESCRIBERS = {
  * - `headerFormat`: a track's `{ container, codec }` if its header tells, or null.
  * - `companions`: its subtitle and lyric files.
  * - `watchedAt`: when an NFO file says that it was watched, or null.
- * - `warnings`: `[{ path, message }]` for flaws that did not cost the item.
+ * - `warnings`: `[{ path, message }]` for flaws in spite of which the item is listed.
  *
  * Throws UnreadableFile for bad content, and the errors of `open` as they are.
  */

@@ -16,7 +16,7 @@ export async function readSidecar(file, open) {
 export const warningFor = ({ path }, message, error) => ({
   path,
   message,
-  ...(isLocationError(error) && { mayPass: true }),
+  ...(isLocationError(error) && { isTemporary: true }),
 });
 
 /** Whether one file is to blame for an error, and not its drive or share. */

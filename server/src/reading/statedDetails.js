@@ -28,18 +28,18 @@ const ORIGIN_FIELDS = [...DETAIL_FIELDS, 'fallbackTitle'];
 const isStated = value =>
   value !== null && value !== undefined && value.length !== 0;
 
-/** Each of the fields from the first account that states it. The rest are left out. */
-export function firstStated(fields, accounts) {
+/** Each of the fields from the first candidate that states it. The rest are left out. */
+export function firstStated(fields, candidates) {
   const stated = {};
   for (const field of fields) {
-    const account = accounts.find(each => isStated(each[field]));
-    if (account) {
-      stated[field] = account[field];
+    const candidate = candidates.find(each => isStated(each[field]));
+    if (candidate) {
+      stated[field] = candidate[field];
     }
   }
   return stated;
 }
 
 /** An origin holds no blanks, since they would hide what a weaker one states. */
-export const statedDetails = (...accounts) =>
-  firstStated(ORIGIN_FIELDS, accounts);
+export const statedDetails = (...candidates) =>
+  firstStated(ORIGIN_FIELDS, candidates);

@@ -5,7 +5,7 @@ const WORDS_AND_SINGLE_SPACES = /^[^\s\p{Cc}\p{Cs}]+(?: [^\s\p{Cc}\p{Cs}]+)*$/u;
 const MAX_LINE_CHARS = 300;
 const MAX_PROSE_CHARS = 10_000;
 
-// PostgreSQL stores neither a NUL nor half a symbol.
+// PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const storable = (value, maxChars) =>
   String(value ?? '')
     .trim()

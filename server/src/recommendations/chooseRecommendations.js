@@ -5,8 +5,8 @@ import zip from 'lodash/zip';
 import { mostLike } from './likeness';
 import { reasonFrom, reasonToTry } from './reasons';
 
-// The day's luck reorders matches that are about as good, and no others.
-const DAILY_SWAY = 0.3;
+// Each day, every score gets a random bonus of up to this share, which varies the row.
+const MAX_DAILY_BONUS = 0.3;
 
 /** One from each list in turn, until all are used up. */
 export const inTurns = lists =>
@@ -14,8 +14,8 @@ export const inTurns = lists =>
     .flat()
     .filter(Boolean);
 
-/** A number from 0 to 1 that is an item's own for as long as the pivot stays. */
-function luckOf({ id }, pivot) {
+/** A number from 0 to 1, which is the same for an item as long as the pivot is. */
+function randomFor({ id }, pivot) {
   const digits = hex => parseInt(hex.slice(-6), 16);
   return ((digits(id) * digits(pivot)) % 1009) / 1009;
 }
@@ -34,17 +34,20 @@ function spread(works) {
  * one taste fills the row; then what shares only a decade; then a spread of the rest.
  */
 export function chooseRecommendations({ seeds, candidates, pivot, limit }) {
-  const favourOf = work => 1 + luckOf(work, pivot) * DAILY_SWAY;
+  const boostOf = work => 1 + randomFor(work, pivot) * MAX_DAILY_BONUS;
   const bySeed = seeds.map(seed =>
-    mostLike(seed, candidates, favourOf).slice(0, limit),
+    mostLike(seed, candidates, boostOf).slice(0, limit),
   );
-  const alike = sortBy(inTurns(bySeed), ({ bond }) => bond.trait === 'decade');
-  const others = spread(sortBy(candidates, favourOf));
+  const alike = sortBy(
+    inTurns(bySeed),
+    ({ shared }) => shared.trait === 'decade',
+  );
+  const others = spread(sortBy(candidates, boostOf));
   const offers = [...alike, ...others.map(work => ({ work }))];
   return uniqBy(offers, ({ work }) => work.id)
     .slice(0, limit)
-    .map(({ work, seed, bond }) => ({
+    .map(({ work, seed, shared }) => ({
       id: work.id,
-      reason: seed ? reasonFrom(seed, bond) : reasonToTry(work),
+      reason: seed ? reasonFrom(seed, shared) : reasonToTry(work),
     }));
 }

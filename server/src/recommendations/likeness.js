@@ -30,28 +30,28 @@ function sharedValues(one, other, trait) {
 
 function matchOf(seed, work) {
   let score = 0;
-  let bond;
+  let shared;
   for (const [trait, weight] of Object.entries(WEIGHTS)) {
     const values = sharedValues(seed, work, trait);
     if (values.length > 0) {
       score += weight * values.length;
-      bond ??= { trait, value: values[0] };
+      shared ??= { trait, value: values[0] };
     }
   }
   const haveGenres = seed.genres.length > 0 && work.genres.length > 0;
   const isAlike = haveGenres ? score >= LEAST_ACROSS_GENRES : score > 0;
-  return isAlike && { seed, work, score, bond };
+  return isAlike && { seed, work, score, shared };
 }
 
 /**
- * The works that are like `seed`, as `[{ seed, work, bond }]`, where `bond` is the
- * most telling `{ trait, value }` that they share. `favourOf(work)` multiplies a score.
+ * The works that are like `seed`, as `[{ seed, work, shared }]`, where `shared` is their
+ * weightiest common `{ trait, value }`. `boostOf(work)` multiplies a score.
  */
-export function mostLike(seed, works, favourOf) {
+export function mostLike(seed, works, boostOf) {
   const kinds = kindsLike(seed);
   const matches = works
     .filter(work => work.id !== seed.id && kinds.includes(work.kind))
     .map(work => matchOf(seed, work))
     .filter(Boolean);
-  return sortBy(matches, ({ work, score }) => -score * favourOf(work));
+  return sortBy(matches, ({ work, score }) => -score * boostOf(work));
 }

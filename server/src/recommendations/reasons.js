@@ -2,7 +2,7 @@ import { nameOf } from '../core/paths';
 
 const verbFor = ({ kind }) => (kind === 'album' ? 'played' : 'watched');
 
-/** Why a work that has this `bond` with `seed` is offered. */
+/** Why a work that shares this trait with `seed` is offered. */
 export function reasonFrom(seed, { trait, value }) {
   const verb = seed.wasPlayed ? verbFor(seed) : 'like';
   switch (trait) {

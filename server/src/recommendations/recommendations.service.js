@@ -13,7 +13,7 @@ import { kindsLike, linksOf, withTraits } from './traits';
 const LINKED_CANDIDATES = 60;
 const SAMPLED_PER_KIND = 30;
 const SIMILAR_COUNT = 12;
-const SAME_KIND_FAVOUR = 1.3;
+const SAME_KIND_BOOST = 1.3;
 
 /** For each kind, the genres of the seeds that it can be like. */
 const interestsFor = (kinds, seeds) =>
@@ -70,7 +70,7 @@ export class RecommendationsService {
     const scope = { kinds: kindsLike(seed), skippedIds: [], pivot: seed.id };
     const candidates = await this.#candidates(viewer, [seed], scope);
     const ids = mostLike(seed, candidates, other =>
-      other.kind === seed.kind ? SAME_KIND_FAVOUR : 1,
+      other.kind === seed.kind ? SAME_KIND_BOOST : 1,
     )
       .slice(0, SIMILAR_COUNT)
       .map(match => match.work.id);

@@ -45,7 +45,7 @@ export function withTraits(work) {
     lead: named('actor').slice(0, LEAD_COUNT),
     genre: work.genreKeys,
     mood: work.moods,
-    // The first may be the work's own.
+    // The first may hold only this work, so the folder above counts too.
     folder: [folder, folderOf(folder)].filter(
       path => !PLAIN_FOLDER.test(nameOf(path)),
     ),

@@ -13,8 +13,9 @@ const MOST_LOOKALIKES = 20;
 
 const nameIn = path => sql`substring(${path} from '[^/]*$')`;
 
-// The known file with the size and date of the change `c`: the one at its path,
-// else a missing one, which may have moved there.
+// What an earlier scan read from the file of the change `c`, in case it can't be opened
+// now. That is the known file with the same size and date: the one at the same path, or
+// else a missing one, which may have moved here.
 const lastSeen = sql`
   select json_build_object('partialHash', f.partial_hash,
     'fingerprint', f.fingerprint, 'durationSec', f.duration_sec,
@@ -41,8 +42,9 @@ export class ChangesRepository extends Repository {
   }
 
   /**
-   * Notes how `files` differ from the known files with a path after `after`, up
-   * to `through` or else to the end. One that has got what it awaited differs too.
+   * Notes how one page of the walk differs from the known files in the same range of
+   * paths: after `after`, and up to `through` or the end. A file also counts as changed
+   * once it or a sidecar that was only online has been downloaded.
    */
   compare(sourceId, files, { after, through, within }) {
     return this.db.run(sql`
@@ -63,7 +65,7 @@ export class ChangesRepository extends Repository {
         or not known.awaited_paths <@ seen.awaited_paths`);
   }
 
-  /** What has left the disk is not read again, so it keeps all of its details. */
+  /** A file that is now only online is not read again, so it keeps all of its details. */
   async noteOnlineOnly(sourceId, files) {
     const rows = files
       .filter(file => file.awaitedPaths)
@@ -81,15 +83,15 @@ export class ChangesRepository extends Repository {
   }
 
   /** Files in a place that could not be listed do not count as gone. */
-  spare(sourceId, paths) {
+  keepFilesIn(sourceId, paths) {
     // '0' is the character after '/', so this range holds the paths in a folder.
-    const isSpared = paths.includes('')
-      ? sql`spared = ''`
-      : sql`(c.path = spared
-          or (c.path > spared || '/' and c.path < spared || '0'))`;
+    const isInPlace = paths.includes('')
+      ? sql`place = ''`
+      : sql`(c.path = place
+          or (c.path > place || '/' and c.path < place || '0'))`;
     return this.db.run(sql`
-      delete from scan_changes c using unnest(${paths}::text[]) spared
-      where c.source_id = ${sourceId} and c.found is null and ${isSpared}`);
+      delete from scan_changes c using unnest(${paths}::text[]) place
+      where c.source_id = ${sourceId} and c.found is null and ${isInPlace}`);
   }
 
   replaceUnreadable(sourceId, unreadable, within) {
@@ -143,7 +145,7 @@ export class ChangesRepository extends Repository {
     return analyzeAfter(this.db, ['files', 'scan_changes'], changeCount);
   }
 
-  /** What the walk found, for the next files to read, with `isOpened` and `lastSeen`. */
+  /** The next files to read, as the walk found them. One `isOpened` once it was played. */
   async nextToRead(sourceId, after, limit) {
     const rows = await this.db.many(sql`
       select found, (

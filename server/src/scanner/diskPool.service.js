@@ -39,7 +39,7 @@ export class DiskPoolService {
     } finally {
       signal?.removeEventListener('abort', abort);
       this.#takeBack(child);
-      // The process has warmed up the readers that this borrower's files need.
+      // The process has already loaded the readers that this borrower's files need.
       this.#serveRequests({ preferred: borrower });
     }
   }

@@ -39,7 +39,7 @@ export class ScannerService {
   #isShutDown = false;
 
   constructor(
-    scanner,
+    sourceScanner,
     state,
     watcher,
     locations,
@@ -48,7 +48,7 @@ export class ScannerService {
     log,
     limitsStamp,
   ) {
-    this.sourceScanner = scanner;
+    this.sourceScanner = sourceScanner;
     this.state = state;
     this.watcher = watcher;
     this.locations = locations;
@@ -75,7 +75,7 @@ export class ScannerService {
     await Promise.all([...this.#bySourceId.keys()].map(id => this.#halt(id)));
   }
 
-  /** Starts the sources that are in the edition and not removed, and stops the others. */
+  /** Starts the sources that are in use, and stops those that need another edition. */
   async followEdition() {
     const wanted = await this.state.sourceIds();
     const running = [...this.#bySourceId.keys()];

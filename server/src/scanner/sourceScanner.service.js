@@ -17,7 +17,7 @@ import { RelationsRepository } from './tidying/relations.repository';
 import { LossesRepository } from './tidying/losses.repository';
 import { SuccessionRepository } from './tidying/succession.repository';
 
-// A scan this large lasts long enough to have to yield to playback.
+// A scan this large reads at a low priority, so that it does not disturb playback.
 const LARGE_SCAN_FILES = 5000;
 
 const isTriedAgain = ({ retry, isPartial }) =>

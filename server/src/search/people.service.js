@@ -30,7 +30,7 @@ export class PeopleService {
     this.addresses = addresses;
   }
 
-  /** `{ name, roles, pictureUrl, items }`, from what the viewer may see alone. */
+  /** `{ name, roles, pictureUrl, items }`, from only the items that the viewer may see. */
   async find(viewer, name) {
     await this.indexer.catchUp();
     const key = squash(name);

@@ -4,7 +4,7 @@ import { Repository } from '../core/repository';
 import { playingOrder } from '../items/items.sql';
 import { itemsMatching, SEARCHED_COLUMNS } from './search.sql';
 
-// Only so many more than are shown get ranked, however common the word is.
+// However common a word is, only this many matches are ranked besides those shown.
 const RANKED_BEYOND_SHOWN = 60;
 const MAX_CORRECTIONS = 12;
 

@@ -8,7 +8,7 @@ import { matchedText } from './matchedText';
 import { readQuery } from './readQuery';
 import { SearchRepository } from './search.repository';
 import { SearchIndexerService } from './searchIndexer.service';
-import { isSpelled } from './terms';
+import { isCorrectable } from './terms';
 import { tiersOf } from './tiers';
 import { typosOf } from './typos';
 
@@ -38,7 +38,7 @@ export class SearchService {
       this.indexer.catchUp(),
       this.repository.kindsInUse(kind ? [kind] : LISTED_KINDS),
     ]);
-    for await (const query of this.#readingsOf(typed)) {
+    for await (const query of this.#variantsOf(typed)) {
       const searches = kinds.map(each =>
         this.repository.best(viewer, tiersOf(each, query, field), limit),
       );
@@ -52,8 +52,8 @@ export class SearchService {
     return { groups: [], isComplete };
   }
 
-  /** The query as typed; then with its unknown words loosened; then with all of them. */
-  async *#readingsOf(query) {
+  /** Yields the query as typed, then allows typos in its unknown words, then in all. */
+  async *#variantsOf(query) {
     yield query;
     const words = query.chunks.map(chunk => chunk.joined);
     const unknown = difference(words, await this.repository.knownAmong(words));
@@ -68,7 +68,7 @@ export class SearchService {
     const loosen = async chunk => ({
       ...chunk,
       isWhole: false,
-      corrections: isSpelled(chunk.joined)
+      corrections: isCorrectable(chunk.joined)
         ? await this.repository.wordsLike(typosOf(chunk.joined))
         : [],
     });

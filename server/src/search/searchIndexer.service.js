@@ -19,7 +19,7 @@ async function entriesOf(items) {
   return entries;
 }
 
-/** Keeps the search index level with the items, a moment behind each change. */
+/** Updates the search index a moment after each change to an item. */
 @Injectable()
 @Dependencies(SearchIndexRepository, Log)
 export class SearchIndexerService {

@@ -65,7 +65,7 @@ const wholeNamesOf = item => ({
 });
 
 /** Whether a typo in this word is worth correcting. */
-export const isSpelled = word => /^\D{4,}$/.test(word) && !isUnspaced(word);
+export const isCorrectable = word => /^\D{4,}$/.test(word) && !isUnspaced(word);
 
 /** An item's `terms` for the index, and the `spellings` that correct typos. */
 export function entryOf(item) {
@@ -83,7 +83,7 @@ export function entryOf(item) {
       .slice(0, MAX_TERMS);
     words.forEach(word => terms.add(termOf(item.kind, field, word)));
     if (field !== 'description') {
-      spellings.push(...words.filter(isSpelled));
+      spellings.push(...words.filter(isCorrectable));
     }
   }
   return { id: item.id, terms: [...terms].slice(0, MAX_TERMS), spellings };

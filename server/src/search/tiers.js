@@ -17,7 +17,7 @@ export const fieldsUnder = chip =>
   chip === 'all' ? [...NAMED_FIELDS, 'description'] : [chip];
 
 /** Under All, "2" should not list every recent year, nor "a" every plot. */
-function sparingly(kind, field, word) {
+function startingWithUnlessBrief(kind, field, word) {
   const isBrief = word.length < 4 && !isUnspaced(word);
   const mustBeWhole = isBrief && (field === 'year' || field === 'description');
   return (mustBeWhole ? exactly : startingWith)(kind, field, word);
@@ -27,7 +27,7 @@ function sparingly(kind, field, word) {
 function everyChunk(kind, chunks, fields, match) {
   const inFields = (word, how) =>
     anyOf(fields.map(field => how(kind, field, word)));
-  function readingsOf({ joined, parts, isWhole, corrections = [] }) {
+  function variantsOf({ joined, parts, isWhole, corrections = [] }) {
     const how = isWhole ? exactly : match;
     const inParts = parts.map(part =>
       inFields(part, isUnspaced(part) ? match : how),
@@ -38,7 +38,7 @@ function everyChunk(kind, chunks, fields, match) {
       ...corrections.map(word => inFields(word, exactly)),
     ];
   }
-  return allOf(chunks.map(chunk => anyOf(readingsOf(chunk))));
+  return allOf(chunks.map(chunk => anyOf(variantsOf(chunk))));
 }
 
 /** The ways in which an item of one kind can match, as tsqueries, best first. */
@@ -61,8 +61,8 @@ export function tiersOf(kind, { whole, chunks }, chip) {
     return [
       ...titleTiers,
       inFields(NAMED_FIELDS, exactly),
-      inFields(NAMED_FIELDS, sparingly),
-      inFields(fieldsUnder(chip), sparingly),
+      inFields(NAMED_FIELDS, startingWithUnlessBrief),
+      inFields(fieldsUnder(chip), startingWithUnlessBrief),
     ];
   }
   return looksInTitle

@@ -48,7 +48,7 @@ export function proxiesOf(title, place) {
   return parts.map(file => ({ ...file, role: 'proxy' }));
 }
 
-/** Whether a video only stands in for another file. One copied alone is a clip. */
+/** Whether a video is the proxy of another file. Without that file, it is a clip. */
 export function isProxy({ path, stem, folder, folderAt }) {
   const take = keyOf(proxiedTakeOf(stem));
   const isSetApart = isProxyFolder(nameOf(folder.path));

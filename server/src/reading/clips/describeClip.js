@@ -30,10 +30,10 @@ const takenAtOf = ({ takenAt, createdMs }, { name, file }) =>
   name.takenAt ??
   localClockTime(file.modifiedMs);
 
-export async function describeClip(reading) {
-  const { name, file, sidecars } = reading;
+export async function describeClip(input) {
+  const { name, file, sidecars } = input;
   const { kind, title, matchKey } = name;
-  const header = await clipHeaderOf(reading);
+  const header = await clipHeaderOf(input);
   const { durationSec, hdr } = header;
   const own = {
     kind,
@@ -43,18 +43,18 @@ export async function describeClip(reading) {
     durationSec,
   };
 
-  // A take's first file speaks for it, and the others add only their length.
+  // A take's first file describes it, and the others add only their length.
   if (sidecars.isLaterPart) {
     return { item: toItem(own, { durationSec: file.isOnlineOnly ? null : 0 }) };
   }
-  const takenAt = takenAtOf(header, reading);
+  const takenAt = takenAtOf(header, input);
   return {
     item: toItem(own, pictureOf(header), {
       hdr,
       takenAt,
       year: yearIn(takenAt),
       cameraMeta: cameraMetaOf(header),
-      artwork: { primary: durationSec > 0 && stillOf(header, reading) },
+      artwork: { primary: durationSec > 0 && stillOf(header, input) },
     }),
   };
 }

@@ -35,7 +35,7 @@ async function readOwnHeader(file) {
   return header;
 }
 
-/** A sidecar that can't be read costs the clip only what it would have added. */
+/** A sidecar that can't be read adds a warning, and the clip is still listed. */
 const readSidecar = ({ open, warnings }, file, read) =>
   withFile(open, file, read).catch(error => {
     if (!(error instanceof UnreadableFile || isNotDownloaded(error))) {
@@ -46,10 +46,10 @@ const readSidecar = ({ open, warnings }, file, read) =>
   });
 
 /** What the camera's proxy adds to a closed format. Its picture is not the clip's. */
-async function readProxies(reading) {
+async function readProxies(input) {
   const headers = [];
-  for (const file of withRole(reading.sidecars.companions, 'proxy')) {
-    headers.push(await readSidecar(reading, file, readOwnHeader));
+  for (const file of withRole(input.sidecars.companions, 'proxy')) {
+    headers.push(await readSidecar(input, file, readOwnHeader));
   }
   const proxySec = sumBy(headers, header => header?.durationSec ?? 0);
   return {
@@ -68,27 +68,26 @@ function lengthOfSequence({ companions }, header) {
 }
 
 /** Opening an online-only file would download it, but its proxy may be here. */
-async function readOnlineOnly(reading) {
-  const { path, mayOpenProxy } = reading.file;
+async function readOnlineOnly(input) {
+  const { path, mayOpenProxy } = input.file;
   return firstStated(
     { format: FORMAT_BY_EXTENSION[extensionOf(path)] },
-    mayOpenProxy && (await readProxies(reading)),
+    mayOpenProxy && (await readProxies(input)),
   );
 }
 
 /** All that a clip's file, its camera's notes and its camera's proxy say. */
-export async function readClipHeader(reading) {
-  const { file, sidecars, open } = reading;
+export async function readClipHeader(input) {
+  const { file, sidecars, open } = input;
   if (file.isOnlineOnly) {
-    return readOnlineOnly(reading);
+    return readOnlineOnly(input);
   }
   const own = await withFile(open, file, readOwnHeader);
   return firstStated(
-    sidecars.notes &&
-      (await readSidecar(reading, sidecars.notes, readSonyNotes)),
+    sidecars.notes && (await readSidecar(input, sidecars.notes, readSonyNotes)),
     own,
     CLOSED_FORMATS.includes(own.format)
-      ? await readProxies(reading)
+      ? await readProxies(input)
       : lengthOfSequence(sidecars, own),
   );
 }

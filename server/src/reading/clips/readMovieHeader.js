@@ -7,7 +7,7 @@ import { readTimecodeTrack } from './readTimecodeTrack';
 
 const FFPROBE_CODEC_NAMES = { avc: 'h264', hevc: 'hevc', prores: 'prores' };
 const NAMING_BOXES = ['©mak', '©mod', 'manu', 'modl', 'reel'];
-// Before a text stands its language, after a version or its length; or nothing.
+// The text may come after a version and a language, or after a length and a language.
 const TEXT_IN_BOX = /^(?:\0{4}..|\0...)?([^\0]*)/s;
 
 /** mediabunny gives these as bytes, or reads past one that states no length. */

@@ -24,9 +24,9 @@ function albumKeyOf(title, artist, { tags, name }) {
 }
 
 /** The album that a track's tags, folder and `album.nfo` describe. */
-export async function describeAlbum(reading, track, artwork) {
+export async function describeAlbum(input, track, artwork) {
   const { tags, name, albumTitle } = track;
-  const found = await nfoIn(reading.sidecars.nfos, 'album', reading);
+  const found = await nfoIn(input.sidecars.nfos, 'album', input);
   const isAboutAlbum =
     !found.title ||
     isSameName(found.title, albumTitle) ||

@@ -9,12 +9,12 @@ const OWN_COVER_RANK = 1e9;
 const GUEST_COVER_RANK = 2e9;
 
 /** The folder above an album is an artist's if it or its NFO bears the name. */
-async function findHome(name, isAlbumArtist, reading) {
-  const { inArtistFolder, inAlbumFolder } = reading.sidecars;
+async function findHome(name, isAlbumArtist, input) {
+  const { inArtistFolder, inAlbumFolder } = input.sidecars;
   const isNamed = other => isSameName(other, name);
   const homes = [];
   for (const place of [inArtistFolder, inAlbumFolder].filter(Boolean)) {
-    const nfo = await nfoIn(place.nfos, 'artist', reading);
+    const nfo = await nfoIn(place.nfos, 'artist', input);
     const isImplied = isAlbumArtist && place === inAlbumFolder && !nfo.title;
     if (isImplied || isNamed(place.name) || isNamed(nfo.title)) {
       homes.push({ nfo, pictures: place.pictures });
@@ -28,7 +28,7 @@ async function findHome(name, isAlbumArtist, reading) {
 }
 
 /** An item for each artist of a track and of its album. */
-export async function describeArtists(reading, track, album) {
+export async function describeArtists(input, track, album) {
   const isCredited = album?.origins.file.artist ?? album?.origins.nfo.artist;
   const genres = track.origins.file.genres ?? track.origins.nfo.genres;
   const albumArtists = isCredited ? album.artists : track.artists.slice(0, 1);
@@ -37,7 +37,7 @@ export async function describeArtists(reading, track, album) {
   const artists = [];
   for (const title of names.filter(name => !isVariousArtists(name))) {
     const isAlbumArtist = albumArtists.includes(title);
-    const { nfo, pictureFor } = await findHome(title, isAlbumArtist, reading);
+    const { nfo, pictureFor } = await findHome(title, isAlbumArtist, input);
     const rank = isAlbumArtist ? OWN_COVER_RANK : GUEST_COVER_RANK;
     const artwork = {
       primary:

@@ -13,10 +13,10 @@ const AFTER_ALL = 9999;
 const orderOf = ({ season, episode }) =>
   (season || AFTER_ALL) * (AFTER_ALL + 1) + (episode ?? AFTER_ALL);
 
-async function describeSeries(reading, { cover, tags }) {
-  const { name, file, sidecars } = reading;
+async function describeSeries(input, { cover, tags }) {
+  const { name, file, sidecars } = input;
   const { nfos, pictures, portraits } = sidecars.series;
-  const nfo = await nfoIn(nfos, 'tvshow', reading);
+  const nfo = await nfoIn(nfos, 'tvshow', input);
   const order = orderOf(name);
   const frame = framePicture(file, order);
   const own = {
@@ -65,11 +65,11 @@ function titleOf(name, { title }) {
   return isRealTitle ? title : null;
 }
 
-export async function describeEpisode(reading) {
-  const { name, file, sidecars } = reading;
-  const header = await videoHeaderOf(reading);
-  const series = await describeSeries(reading, header);
-  const nfo = await nfoIn(sidecars.nfos, 'episodedetails', reading);
+export async function describeEpisode(input) {
+  const { name, file, sidecars } = input;
+  const header = await videoHeaderOf(input);
+  const series = await describeSeries(input, header);
+  const nfo = await nfoIn(sidecars.nfos, 'episodedetails', input);
   const { portraits } = sidecars.series;
   const title = titleOf(name, header.tags);
   const own = {

@@ -4,11 +4,11 @@ import { castInNfo, castOf } from './people';
 import { nfoIn, videoHeaderOf } from './readers';
 import { toItem, withNfo } from './toItem';
 
-export async function describeMovie(reading) {
-  const { name, file, sidecars } = reading;
+export async function describeMovie(input) {
+  const { name, file, sidecars } = input;
   const { pictures, portraits } = sidecars;
-  const header = await videoHeaderOf(reading);
-  const nfo = await nfoIn(sidecars.nfos, 'movie', reading);
+  const header = await videoHeaderOf(input);
+  const nfo = await nfoIn(sidecars.nfos, 'movie', input);
   const frame = framePicture(file);
   const own = {
     // A name with a year was given with care. A title tag seldom is.
@@ -31,15 +31,15 @@ export async function describeMovie(reading) {
   };
 }
 
-export async function describeExtra(reading) {
-  const { name, file, sidecars } = reading;
+export async function describeExtra(input) {
+  const { name, file, sidecars } = input;
   const own = {
     matchKey: file.path.normalize('NFC'),
     folder: folderOf(file.path),
     artwork: { primary: filePicture(sidecars.thumb) ?? framePicture(file) },
   };
   return {
-    item: toItem(own, name, await videoHeaderOf(reading)),
+    item: toItem(own, name, await videoHeaderOf(input)),
     parent: name.owner,
   };
 }

@@ -15,8 +15,8 @@ const EARLIEST_SET_CLOCK_MS = Date.UTC(1971, 0);
 const hasTimeOfDay = clockTime => clockTime && !clockTime.endsWith('T00:00:00');
 
 /**
- * A moment says nothing of where the camera was. A time that agrees with it, give
- * or take a zone, is the camera's clock.
+ * A timestamp does not say in which time zone the camera was. If `likelyTime` differs
+ * from it by no more than a zone can, that is what the camera's clock showed.
  */
 function clockTimeAt(momentMs, likelyTime) {
   const agrees =
@@ -26,10 +26,10 @@ function clockTimeAt(momentMs, likelyTime) {
 }
 
 /** Google's time wins over the file's own, since the owner may have corrected it. */
-async function timeTaken(ownTime, reading) {
-  const { file, sidecars } = reading;
+async function timeTaken(ownTime, input) {
+  const { file, sidecars } = input;
   const takenMs =
-    sidecars.takeout && (await loadTakenMs(sidecars.takeout, reading));
+    sidecars.takeout && (await loadTakenMs(sidecars.takeout, input));
   return takenMs
     ? clockTimeAt(takenMs, ownTime)
     : ownTime ?? localClockTime(file.modifiedMs);
@@ -42,11 +42,11 @@ const shotAt = (takenAt, { path }) => ({
   year: yearIn(takenAt),
 });
 
-export async function describePhoto(reading) {
-  const { name, file } = reading;
-  const header = await photoHeaderOf(reading);
+export async function describePhoto(input) {
+  const { name, file } = input;
+  const header = await photoHeaderOf(input);
   const ownTime = header.takenAt ?? name.takenAt ?? header.savedAt;
-  const takenAt = await timeTaken(ownTime, reading);
+  const takenAt = await timeTaken(ownTime, input);
   const artwork = { primary: filePicture(file) };
   return { item: toItem(shotAt(takenAt, file), { artwork }, name, header) };
 }
@@ -75,14 +75,14 @@ function correctedBy({ premiered, year }, found, { sidecars, warnings }) {
   return stated ?? (isOtherYear ? localClockTime(new Date(year, 0)) : found);
 }
 
-export async function describeHomeVideo(reading) {
-  const { name, file, sidecars } = reading;
-  const header = await videoHeaderOf(reading);
-  const nfo = await nfoIn(sidecars.nfos, 'movie', reading);
+export async function describeHomeVideo(input) {
+  const { name, file, sidecars } = input;
+  const header = await videoHeaderOf(input);
+  const nfo = await nfoIn(sidecars.nfos, 'movie', input);
   const { make, model } = header.tags;
   const ownTime = timeInTags(header, name.takenAt) ?? name.takenAt;
-  const found = await timeTaken(ownTime, reading);
-  const takenAt = correctedBy(nfo, found, reading);
+  const found = await timeTaken(ownTime, input);
+  const takenAt = correctedBy(nfo, found, input);
   const own = {
     ...shotAt(found, file),
     takenAt,

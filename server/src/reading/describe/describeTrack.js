@@ -13,24 +13,24 @@ const TRACKS_A_DISC = 10_000;
 const CUE_SHEET_UNREAD =
   'Cue sheets are not read, so its album plays as one long track. To list each track, split the audio file with a program such as CUETools or Flacon.';
 
-async function readTrack(reading) {
-  const { name, sidecars } = reading;
-  const header = await audioHeaderOf(reading, {
+async function readTrack(input) {
+  const { name, sidecars } = input;
+  const header = await audioHeaderOf(input, {
     skipCovers: Boolean(sidecars.cover),
   });
   if (header.warning) {
-    reading.warnings.push({ path: reading.file.path, message: header.warning });
+    input.warnings.push({ path: input.file.path, message: header.warning });
   }
   if (sidecars.cueSheet) {
     const { path } = sidecars.cueSheet;
-    reading.warnings.push({ path, message: CUE_SHEET_UNREAD });
+    input.warnings.push({ path, message: CUE_SHEET_UNREAD });
   }
   const tagged = takeDisc(header.tags.album ?? '');
   const albumTitle = tagged.name || name.album || header.tags.album;
   // The picture in a folder of loose tracks is not every album's cover.
   const isLoose =
     sidecars.cover && !(albumTitle && isFolderOf(albumTitle, name));
-  const { cover } = isLoose ? await audioHeaderOf(reading) : header;
+  const { cover } = isLoose ? await audioHeaderOf(input) : header;
   return {
     ...header,
     name,
@@ -61,9 +61,9 @@ function trackInNfo({ title, year, genres = [], moods }, tags) {
   };
 }
 
-export async function describeTrack(reading) {
-  const { name, file, sidecars } = reading;
-  const track = await readTrack(reading);
+export async function describeTrack(input) {
+  const { name, file, sidecars } = input;
+  const track = await readTrack(input);
   const { tags, discNo, trackNo, durationSec } = track;
   const order = discNo * TRACKS_A_DISC + trackNo;
   const artwork = {
@@ -71,7 +71,7 @@ export async function describeTrack(reading) {
       embeddedPicture(file, track.cover, order) ?? filePicture(sidecars.cover),
   };
   const album = track.albumTitle
-    ? await describeAlbum(reading, track, artwork)
+    ? await describeAlbum(input, track, artwork)
     : null;
   const nfo = trackInNfo(album?.origins.nfo ?? {}, tags);
   const albumTitle = nfo.album ?? album?.origins.file.title;
@@ -107,6 +107,6 @@ export async function describeTrack(reading) {
     item,
     parent: album,
     headerFormat: track.format,
-    artists: await describeArtists(reading, item, album),
+    artists: await describeArtists(input, item, album),
   };
 }

@@ -3,7 +3,7 @@ import { stemOf } from '../paths';
 import { filePicture } from '../pictures';
 import { foldName } from '../text';
 
-/** Each person once a role, with the portrait that is named after them. */
+/** Lists each person once for each role, with the portrait that has their name. */
 export function castOf(people, portraits) {
   const portraitByName = new Map(
     portraits.map(file => [foldName(stemOf(file.path)), file]),

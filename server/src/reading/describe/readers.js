@@ -24,15 +24,15 @@ export async function audioHeaderOf({ open, file }, options) {
     : withFile(open, file, opened => audio.readAudioHeader(opened, options));
 }
 
-export async function clipHeaderOf(reading) {
+export async function clipHeaderOf(input) {
   const { readClipHeader } = await import('../clips/readClipHeader');
-  return readClipHeader(reading);
+  return readClipHeader(input);
 }
 
-export async function nfoIn(files, rootName, reading) {
+export async function nfoIn(files, rootName, input) {
   if (files.length === 0) {
     return {};
   }
   const { loadNfo } = await import('../nfo/loadNfo');
-  return loadNfo(files, rootName, reading);
+  return loadNfo(files, rootName, input);
 }

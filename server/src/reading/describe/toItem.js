@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy';
 import { firstStated, statedDetails } from '../statedDetails';
 
-/** What only a scan can say of an item, as it stands where the file says nothing. */
+/** An item's facts, with their defaults. Unlike details, they can't be corrected. */
 const BLANK_FACTS = {
   kind: null,
   matchKey: null,
@@ -27,13 +27,13 @@ export const SCANNED_FACTS = [
   'isArtistGuessed',
 ];
 
-/** An item as its file has it, each field from the first account that states it. */
-export function toItem(...accounts) {
-  const facts = { ...BLANK_FACTS, ...firstStated(FILE_FACTS, accounts) };
+/** An item as its file has it, each field from the first candidate that states it. */
+export function toItem(...candidates) {
+  const facts = { ...BLANK_FACTS, ...firstStated(FILE_FACTS, candidates) };
   return {
     ...facts,
     artwork: pickBy(facts.artwork),
-    origins: { file: statedDetails(...accounts), nfo: {} },
+    origins: { file: statedDetails(...candidates), nfo: {} },
   };
 }
 

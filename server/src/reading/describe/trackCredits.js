@@ -12,13 +12,13 @@ function credit(credits, { tags, name }) {
   };
 }
 
-const firstStated = (...lists) =>
+const firstWithNames = (...lists) =>
   lists.map(list => list.filter(Boolean)).find(list => list.length > 0) ?? [];
 
 export function creditTrack(track) {
   const { tags, name } = track;
   const shown = credit(
-    firstStated(tags.credits, tags.albumCredits, [name.artist]),
+    firstWithNames(tags.credits, tags.albumCredits, [name.artist]),
     track,
   );
   return tags.listedArtists.length > 0
@@ -29,7 +29,7 @@ export function creditTrack(track) {
 /** Where nothing names the album's artist, the scanner has its tracks decide. */
 export function creditAlbum(track, nfo) {
   const { tags, name } = track;
-  const credits = firstStated(
+  const credits = firstWithNames(
     tags.albumCredits,
     [nfo.artist],
     [tags.isCompilation && VARIOUS_ARTISTS],

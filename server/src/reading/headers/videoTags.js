@@ -23,7 +23,7 @@ function titleIn(tag) {
 const credit = (role, names) =>
   distinctNames(names).map(name => ({ name, role }));
 
-/** iTunes keeps its credits in a property list, an array of names a role. */
+/** iTunes keeps its credits in a property list, with an array of names for each role. */
 function peopleInPlist(plist = '') {
   return Object.entries(ITUNES_ROLES).flatMap(([key, role]) => {
     const list =

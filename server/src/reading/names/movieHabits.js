@@ -3,7 +3,7 @@ import { isPlausibleYear, readTitle } from './titles';
 import { takePart } from './versions';
 
 // "2001 - A Space Voyage" is a title and "1994 - Copper Mile" is not. Where one
-// name cannot tell, the habits of its neighbours do.
+// name leaves it open, the way that the other films in its folder are named decides.
 
 const FEWEST_FOR_A_HABIT = 3;
 

@@ -48,7 +48,7 @@ const LETTERED =
 export const hasSeasonLetter = name =>
   /[^ivx]/i.test(LETTERED.exec(name)?.[1] ?? '');
 
-/** "Series C" is the third, and among its like "Series I" is the ninth. */
+/** "Series C" is the third, and beside lettered seasons "Series I" is the ninth. */
 export function readLetteredSeason(name, { isLettered }) {
   const match = LETTERED.exec(name);
   if (!match || !(isLettered || hasSeasonLetter(name))) {

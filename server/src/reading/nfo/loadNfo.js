@@ -27,8 +27,8 @@ async function loadOne(file, rootName, open) {
 }
 
 /**
- * The details in the first of these files that has any. A bad one is a warning, and
- * one that would not open may hold any age rating.
+ * The details in the first of these files that has any. A bad one adds a warning. One
+ * that would not open may hold any age rating, so it hides its video from children.
  */
 export async function loadNfo(files, rootName, { open, warnings }) {
   let untilRead = {};

@@ -11,8 +11,8 @@ function pathsIn(value) {
 }
 
 /**
- * Which of a file and its sidecars are only online, or undefined for none. A
- * sequence is if any of its frames is.
+ * The paths, among a file and its sidecars, that are only online, or undefined for
+ * none. A sequence of frames counts as only online if any one frame is.
  */
 export function awaitedPathsOf(path, sidecars, isOnlineOnly) {
   const own = [path, ...framePathsOf(sidecars.companions ?? [])];

@@ -3,7 +3,7 @@ import { joinPath } from '../../core/paths';
 import { isFaultOfFile, readSidecar } from '../../reading/readSidecar';
 import { readGitPatterns, readPlexPatterns } from './ignorePatterns';
 
-// Kodi's and Android's, Jellyfin's, and Plex's.
+// Kodi and Android use the first, Jellyfin the second and Plex the third.
 const NAMES = ['.nomedia', '.ignore', '.plexignore'];
 
 export const isIgnoreFile = name => NAMES.includes(name);
@@ -24,7 +24,7 @@ async function readRule(file, place) {
   const isAtTop = place.folder === '';
   const isForPlex = file.name === '.plexignore';
   if (!patterns && !isForPlex) {
-    // It marks its whole folder, unless the owner chose that as the source.
+    // An empty file leaves out its whole folder, unless that is the source itself.
     return () => !isAtTop;
   }
   const matches = isForPlex

@@ -5,7 +5,7 @@ import { folderOf, nameOf } from '../../core/paths';
 // Each reader gives a test of whether a path is left out. The path starts at the
 // ignore file's folder, and a folder's ends in a slash.
 
-// Longer than a path, and far short of a pattern that the engine would refuse.
+// No path is this long, and a far longer pattern would fail as a regular expression.
 const MAX_LINE_CHARS = 1024;
 
 const linesOf = text =>

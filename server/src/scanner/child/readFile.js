@@ -52,6 +52,7 @@ async function hashOfEnds(handle, { size }) {
 const hashOfListing = ({ size, modifiedMs }) =>
   shortHash(`${size} ${modifiedMs}`);
 
+// The hash recognises a file that has moved. The revision also changes with its date.
 const identityOf = (partialHash, { modifiedMs }) => ({
   partialHash,
   revision: shortHash(`${partialHash} ${modifiedMs}`),
@@ -59,7 +60,9 @@ const identityOf = (partialHash, { modifiedMs }) => ({
 
 /** What a reading lacks: the files that are only online, and sidecars that would not open. */
 function gapsIn({ warnings }, { awaitedPaths = [] }) {
-  const unread = warnings.filter(each => each.mayPass).map(each => each.path);
+  const unread = warnings
+    .filter(each => each.isTemporary)
+    .map(each => each.path);
   const awaited = [...new Set([...awaitedPaths, ...unread])];
   return {
     isPartial: unread.length > 0,
@@ -155,7 +158,7 @@ async function problemFor(error, location, sourceType) {
   if (error.code === 'EBUSY') {
     return STILL_ARRIVING;
   }
-  // Giving a permission changes neither a file's size nor its date.
+  // Fixing a permission changes neither size nor date, so every scan tries again.
   const retry = isLocationError(error) ? 'nextScan' : 'whenChanged';
   return { problem: reasonFor(error) || 'It could not be read.', retry };
 }

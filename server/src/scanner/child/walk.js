@@ -118,6 +118,7 @@ export class Walk {
     if (!sidecars) {
       return;
     }
+    // A file is read again whenever this changes.
     const fingerprint = shortHash(JSON.stringify([size, modifiedMs, sidecars]));
     const found = { path, size, modifiedMs, sidecars, fingerprint };
     if (this.#hasMetOnlineOnly) {

@@ -13,7 +13,7 @@ function freeKeysOfRenamed(requests, byKey, byId) {
   );
   for (const { earlierId, isRenamed } of requests) {
     const earlier = byId.get(earlierId);
-    if (isRenamed && !earlier.isHeld && !staying.has(earlierId)) {
+    if (isRenamed && !earlier.hasOtherFiles && !staying.has(earlierId)) {
       byKey.delete(keyOf(earlier));
     }
   }
@@ -21,8 +21,8 @@ function freeKeysOfRenamed(requests, byKey, byId) {
 
 /**
  * Gives each request, `{ details, earlierId, isRenamed }`, its item: the one with
- * its key, else the one that its file had, else a new one. An item that other
- * files still hold, or that another key has taken, is not given a new key.
+ * its key, else the one that its file had, else a new one. The item that its file had
+ * is passed over if it has other files, or if another request has taken it.
  */
 export function chooseItems(requests, knownItems) {
   const byId = new Map(knownItems.map(item => [item.id, item]));
@@ -36,7 +36,7 @@ export function chooseItems(requests, knownItems) {
     const key = keyOf(details);
     if (!byKey.has(key)) {
       const earlier = byId.get(earlierId);
-      const isFree = earlier && !earlier.isHeld && !taken.has(earlier);
+      const isFree = earlier && !earlier.hasOtherFiles && !taken.has(earlier);
       byKey.set(key, isFree ? earlier : { id: randomUUID(), isNew: true });
       taken.add(byKey.get(key));
     }

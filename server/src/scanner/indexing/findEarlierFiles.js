@@ -21,9 +21,9 @@ const asFile = ({ item, file, partialHash }) => ({
 });
 
 /**
- * Maps each reading to the known file that it continues, if any: the same
- * content at the same path, else that content from a path which has lost it,
- * else whatever was at its path.
+ * Maps each reading to the known file that it was before, if any. That is the file
+ * with the same content and path, or else one with the same content that has moved, or
+ * else the file that it replaces at its path.
  */
 export function findEarlierFiles(readings, knownFiles) {
   const earlierOf = new Map();

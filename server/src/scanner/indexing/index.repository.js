@@ -72,7 +72,7 @@ class BatchWriter {
         partial_hash = excluded.partial_hash, fingerprint = excluded.fingerprint,
         revision = excluded.revision, duration_sec = excluded.duration_sec,
         companions = excluded.companions, awaited_paths = excluded.awaited_paths,
-        -- A sidecar that is tried again in vain is no reason to repeat the steps.
+        -- A file whose sidecar still can't be read need not be enriched again.
         pending = case when (files.fingerprint, files.awaited_paths)
             = (excluded.fingerprint, excluded.awaited_paths)
           then files.pending else excluded.pending end,
@@ -81,7 +81,7 @@ class BatchWriter {
         probe = case when files.revision = excluded.revision then files.probe end`);
   }
 
-  /** A listed item outlasts its file's trouble; a missing one is not revived. */
+  /** A file that can't be read leaves its item as it was, whether listed or missing. */
   saveProblems(rows) {
     return this.db.run(sql`
       insert into files
@@ -107,7 +107,7 @@ class BatchWriter {
     await handOverImportedMarks(this.db);
   }
 
-  tickOff(paths) {
+  markAsRead(paths) {
     return this.db.run(sql`
       delete from scan_changes
       where source_id = ${this.sourceId} and path = any(${paths})`);

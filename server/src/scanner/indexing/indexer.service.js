@@ -20,6 +20,7 @@ function keysIn(readings) {
   return uniqBy(keys, keyOf);
 }
 
+/** A file that is saved without a fingerprint is read again by the next scan. */
 const problemRow = ({ file, problem, retry }) => ({
   ...file,
   problem,
@@ -58,7 +59,7 @@ export class IndexerService {
         await writer.forgetMarkers(rewrittenVersionIds(knownFiles, rows));
         await writer.saveProblems(rows);
       });
-      await writer.tickOff(pathsOf(readings));
+      await writer.markAsRead(pathsOf(readings));
     });
   }
 
@@ -111,7 +112,7 @@ export class IndexerService {
     const rows = placed.map(({ reading }, n) =>
       this.#fileRow(reading, versions[n]),
     );
-    // Enriching may be hours away, and until then old markers would skip wrongly.
+    // New intro markers may be hours away, and the old ones would skip the wrong part.
     const outdatedIds = versions
       .filter((version, n) => version.hasNewContent && !placed[n].item.isNew)
       .map(version => version.id)

@@ -47,7 +47,7 @@ function keep(known, fresh, reading, { isKnownFirst = false } = {}) {
   // A change to a series' NFO file would have had all of its episodes read again.
   const isSameNfo =
     lastSeen?.fingerprint === fingerprint ||
-    (known.kind === 'series' && known.isHeld);
+    (known.kind === 'series' && known.hasOtherFiles);
   const kept = combine(withoutGuess(known), fresh, { isKnownFirst });
   const nfo = nfoOf(known, fresh, { isSameNfo, isKnownFirst });
   return {
@@ -73,7 +73,7 @@ function keepTrack(reading, item, parent) {
   };
 }
 
-/** A name overrules the header that was read before only once it has changed. */
+/** What was read from the file earlier wins over its name, unless it was renamed. */
 function keepItem(reading, known, { wasRead }) {
   const { item: fresh, file } = reading;
   const isKnownFirst = wasRead && known.matchKey === fresh.matchKey;
@@ -102,8 +102,8 @@ function keepOthers(reading, item, parent, { wasRead }) {
 
 function complete(reading, item, { named, former }) {
   const { lastSeen } = reading.file;
-  // A series that no episode stays behind in has only been renamed.
-  const parent = named ?? (former?.isHeld ? null : former);
+  // If no episode stays in the former series, that series has only been renamed.
+  const parent = named ?? (former?.hasOtherFiles ? null : former);
   const wasRead = Boolean(
     item && lastSeen && (lastSeen.durationSec ?? item.width),
   );

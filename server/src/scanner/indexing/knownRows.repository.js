@@ -38,8 +38,8 @@ export class KnownRowsRepository extends Repository {
   }
 
   /**
-   * The items with these keys or ids, and their parents. An item is held if it has
-   * a file that this scan is not about to read.
+   * The items with these keys or ids, and their parents. One `hasOtherFiles` if it
+   * has a file that this scan is not about to read.
    */
   async items(sourceId, keys, ids) {
     const named = await this.db.many(sql`
@@ -61,7 +61,7 @@ export class KnownRowsRepository extends Repository {
             where child.parent_id = i.id and child.kind <> 'extra'
               and ${hasSettledFile(sql`child.id`)})
           else ${hasSettledFile(sql`i.id`)}
-        end as is_held
+        end as has_other_files
       from items i
       where i.id = any(${uniq(wantedIds)})`);
   }

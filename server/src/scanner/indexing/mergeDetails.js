@@ -43,7 +43,7 @@ function mergeArtwork(known, fresh, ownPaths) {
 
 /**
  * Adds what one file tells of an item to what is known from its other files. A
- * blank erases nothing, and what is known wins if only it has a description.
+ * blank erases nothing, and the file wins unless only the others have a description.
  * `ownPaths` are where that file is and was: pictures taken from it are out of date.
  */
 export function mergeDetails(known, fresh, ownPaths) {

@@ -14,14 +14,14 @@ const blankRowOf = item => ({
 
 /**
  * The rows to write, as the files of one batch describe them in turn. An item that
- * other files still hold keeps what they said, and any other is described afresh.
+ * has other files keeps what they said, and any other is described afresh.
  */
 class Drafts {
   #byId = new Map();
 
   describe(item, fresh, { file, earlier }) {
     const draft = this.#byId.get(item.id);
-    const known = draft ?? (item.isHeld && withoutGuess(item));
+    const known = draft ?? (item.hasOtherFiles && withoutGuess(item));
     const details = known
       ? mergeDetails(known, fresh, [file.path, earlier?.path])
       : fresh;
@@ -31,7 +31,7 @@ class Drafts {
   }
 
   titleOf(item) {
-    const known = this.#byId.get(item.id) ?? (item.isHeld ? item : null);
+    const known = this.#byId.get(item.id) ?? (item.hasOtherFiles ? item : null);
     return known?.origins.file.title;
   }
 
@@ -106,7 +106,8 @@ function planParents(placed, knownItems, artists) {
 /**
  * Decides which item each reading is, and what the rows of those items, of
  * their series or albums, and of their artists now say. `placed` has each
- * reading with its known `item` and its new `row`.
+ * reading with its known `item` and its new `row`. `groups` are the rows of the
+ * series, albums and artists, and `successorOf` maps a former parent to the new one.
  */
 export function planItems(readings, knownItems) {
   const drafts = new Drafts();

@@ -6,7 +6,7 @@ import { hasCorrectedRating } from '../../details/layDetails';
 
 const MOST_COPIES = 10;
 
-/** The items of these files, each with that of a file of the same name and content. */
+/** Pairs each file's item with the item of any file that has its name and content. */
 const findTwins = (db, sourceId, paths) =>
   db.many(sql`
     select own_version.item_id, twin_version.item_id as twin_id

@@ -22,6 +22,7 @@ const SAVED = [
 
 const COLUMNS = columnsOf(SAVED);
 const STAYS_UNLISTED = sql`excluded.missing and (i.missing or excluded.kind = 'extra')`;
+const OLD_VALUES = sql`(i.missing, ${columnsOf(SAVED, 'i.')})`;
 const NEW_VALUES = sql`(${STAYS_UNLISTED}, ${columnsOf(SAVED, 'excluded.')})`;
 
 /** An item that is known keeps its dates. */
@@ -29,19 +30,16 @@ const upsert = (db, items, { sourceId, foundAt }) =>
   db.run(sql`
     insert into items as i (id, source_id, added_at, found_at, missing, ${COLUMNS})
     select id, ${sourceId}, least(added_at, ${foundAt}), ${foundAt},
-      -- An extra is not shown until it has its owner's age rating.
+      -- An extra is not shown until it has the age rating of its film or series.
       kind = 'extra' or (kind <> 'artist' and ${holdsBackNewItems(sourceId)}),
       ${COLUMNS}
     from ${tableOfItems(items, ['id', 'addedAt', ...SAVED])}
     on conflict (id) do update set (missing, ${COLUMNS}) = ${NEW_VALUES}
-    where (i.missing, ${columnsOf(
-      SAVED,
-      'i.',
-    )}) is distinct from ${NEW_VALUES}`);
+    where ${OLD_VALUES} is distinct from ${NEW_VALUES}`);
 
 /**
- * Writes the rows that a batch describes, with their details laid. A row's `stored`
- * is the item as it was, whose corrections and other origins it keeps.
+ * Writes the rows that a batch describes, with the details that `layDetails` gives. A
+ * row's `stored` is the item as it was, whose corrections and other origins it keeps.
  */
 export async function saveItems(db, rows, { sourceId, foundAt }) {
   const items = await withSurroundings(

@@ -6,7 +6,7 @@ const MOST_NAMED_ALIKE = 10;
 
 const topFolderOf = path => topNameOf(folderOf(path));
 
-/** Thousands of RAW photos would bury the problems that the owner can mend. */
+/** Reports many files with one reason as one problem, or they would bury the others. */
 function summarize(unsupported) {
   const groups = groupBy(
     unsupported,
@@ -68,7 +68,7 @@ export async function findChanges(scan) {
     child => compareEveryPage(scan, child),
   );
   const unreadablePaths = unreadable.map(({ path }) => path);
-  await changes.spare(source.id, unreadablePaths);
+  await changes.keepFilesIn(source.id, unreadablePaths);
   const problems = [...unreadable, ...summarize(unsupported)];
   await changes.replaceUnreadable(source.id, problems, within);
   await changes.replacePlaylistFiles(source.id, playlists, within);

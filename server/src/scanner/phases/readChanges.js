@@ -61,7 +61,8 @@ async function read(scan, files) {
   }
 }
 
-// A share that has hung can go on listing its folders from the system's cache.
+// A hung share can still list its folders from the system's cache, so several hung
+// files in a row also mean that it is offline.
 async function readOneByOne(scan, files) {
   const readings = [];
   let hangsInARow = 0;
@@ -86,9 +87,10 @@ async function readTask(scan, files, walkedMs) {
 }
 
 /**
- * Phase 2. Reads the new and changed files on every core, and yields their
- * readings in path order. A batch ends when it is full or due, so a fast disk
- * needs few transactions and a slow share shows its items as they come.
+ * Phase 2. Reads the new and changed files on every core, and yields batches of
+ * readings in path order. A reading is what child/readFile.js made of one `file`.
+ * A batch ends when it is full or due, so a fast disk needs few transactions and a
+ * slow share shows its items as they come.
  */
 export async function* readChanges(scan) {
   const walkedMs = Date.now();

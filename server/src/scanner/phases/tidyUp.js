@@ -15,7 +15,7 @@ export async function tidyUp(scan) {
   await takeBackRemoved(scan);
   await losses.refreshMissingPlayables(source.id);
   await losses.refreshMissingParents(source.id);
-  // An extra is shown only once it has found its owner, whose age rating it takes.
+  // An extra is shown only once it has its film or series, whose age rating it takes.
   await relations.linkExtras(source.id);
   await losses.refreshMissingExtras(source.id);
 

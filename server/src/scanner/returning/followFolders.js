@@ -5,7 +5,7 @@ import { nameOf } from '../../core/paths';
 import { RATING } from '../../reading/ageRatings';
 import { findFolder, fullPathOf, isUnder } from './findFolder';
 
-// Each function here takes a move: `{ rows, removed, source, pairs }`, where the
+// Each function here takes a move: `{ repository, removed, source, pairs }`, where the
 // pairs are the files that went from the source `removed` to `source`.
 
 /**
@@ -15,13 +15,14 @@ import { findFolder, fullPathOf, isUnder } from './findFolder';
  * has neither the folder's name nor its path on the disk.
  */
 async function follow(folder, move) {
-  const { rows, removed, source } = move;
+  const { repository, removed, source } = move;
   const pairs = move.pairs.filter(({ old }) => isUnder(folder, old.path));
   const place = findFolder(folder, pairs, move);
   if (place === null) {
     return null;
   }
-  const otherCount = (await rows.countItems(source.id, place)) - pairs.length;
+  const otherCount =
+    (await repository.countItems(source.id, place)) - pairs.length;
   const isUnmoved = isUnder(
     fullPathOf(removed, folder),
     fullPathOf(source, place),
@@ -32,7 +33,8 @@ async function follow(folder, move) {
   }
   return {
     place,
-    isEmptied: (await rows.countItems(removed.id, folder)) <= pairs.length,
+    isEmptied:
+      (await repository.countItems(removed.id, folder)) <= pairs.length,
     isMixed: otherCount > 0 && !isUnmoved && !hasItsName,
   };
 }
@@ -42,10 +44,10 @@ async function follow(folder, move) {
  * for. Resolves to the old folders whose files have all returned.
  */
 export async function followCorrections(move) {
-  const { rows, removed, source } = move;
+  const { repository, removed, source } = move;
   const editsByPlace = new Map();
-  const spentFolders = [];
-  for (const row of await rows.folderEdits(removed.id)) {
+  const emptiedFolders = [];
+  for (const row of await repository.folderEdits(removed.id)) {
     const found = await follow(row.folder, move);
     if (found) {
       const { place, isMixed } = found;
@@ -54,19 +56,19 @@ export async function followCorrections(move) {
       editsByPlace.set(place, { ...editsByPlace.get(place), ...edits });
     }
     if (found?.isEmptied) {
-      spentFolders.push(row.folder);
+      emptiedFolders.push(row.folder);
     }
   }
   for (const [place, edits] of editsByPlace) {
-    await rows.addFolderEdits(source.id, place, edits);
+    await repository.addFolderEdits(source.id, place, edits);
   }
-  return spentFolders;
+  return emptiedFolders;
 }
 
 /** A rule also keeps the old folder while some of its files are still to return. */
 export async function followChannels(move) {
-  const { rows, removed, source } = move;
-  for (const channel of await rows.channelsNaming(removed.id)) {
+  const { repository, removed, source } = move;
+  for (const channel of await repository.channelsNaming(removed.id)) {
     const folders = [];
     for (const named of channel.folders) {
       const found =
@@ -78,6 +80,6 @@ export async function followChannels(move) {
         folders.push({ sourceId: source.id, path: found.place });
       }
     }
-    await rows.saveChannelFolders(channel.id, uniqWith(folders, isEqual));
+    await repository.saveChannelFolders(channel.id, uniqWith(folders, isEqual));
   }
 }

@@ -7,7 +7,7 @@ import sql from 'sql-template-tag';
 export const isAwaitingReturn = sql`(s.removed_at is not null and exists (
   select from items where source_id = s.id and match_key is not null))`;
 
-/** Only Add again needs a removed source's login, so an unlisted one keeps none. */
+/** Only the "Add again" button needs the login, and an unlisted source has no button. */
 export const FORGET_SPENT_LOGINS = sql`
   update sources s set location = location - 'sealedLogin'
   where removed_at is not null and not ${isAwaitingReturn}`;

@@ -27,7 +27,7 @@ export class ReturningFoldersRepository extends Repository {
       from folder_edits where source_id = ${sourceId} order by length(folder)`);
   }
 
-  /** What the folder was already given wins. */
+  /** The corrections that the folder already has win over these. */
   async addFolderEdits(sourceId, folder, edits) {
     await this.db.run(sql`
       insert into folder_edits as f (source_id, folder, edits)
@@ -69,8 +69,8 @@ export class ReturningFoldersRepository extends Repository {
       where id = ${profileId} and source_ids is not null`);
   }
 
-  /** Once all of a removed source's items have returned, a tick for `sourceId` replaces its own. */
-  untickSpent(removedId, sourceId) {
+  /** Once all of a removed source's items have returned, profiles that have `sourceId` drop it. */
+  untickEmptied(removedId, sourceId) {
     const untick = untickEverywhere(removedId);
     return this.db.run(sql`
       ${untick} and ${sourceId} = any(source_ids) and not exists (

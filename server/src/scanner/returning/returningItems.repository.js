@@ -10,7 +10,7 @@ import {
 } from '../../details/details.sql';
 import { seasonRatingOf } from '../../details/seasonRatings';
 import { RATING } from '../../reading/ageRatings';
-import { takeOver } from '../tidying/merges.sql';
+import { mergeIntoOld } from '../tidying/merges.sql';
 
 // A film or an episode is the same work under its name, whatever its file holds.
 const WORK_KEY = sql`
@@ -60,8 +60,8 @@ export class ReturningItemsRepository {
   }
 
   /** An item that only this scan made is known to no phone, so its row can go. */
-  async takeOver(found, scanStartedAt) {
-    await takeOver(this.db, found);
+  async mergeIntoOld(found, scanStartedAt) {
+    await mergeIntoOld(this.db, found);
     const newIds = found.map(pair => pair.newId);
     await this.db.run(sql`
       delete from items where id = any(${newIds}) and found_at = ${scanStartedAt}`);

@@ -31,12 +31,13 @@ const isPartOfRemoved = ({ removed, source }) =>
 const isFolderAbove = move => findFolder('', move.pairs, move) !== '';
 
 /**
- * A new source is ticked only where that shows the profile nothing more. The
- * folder above a ticked one never is, since anything may be put there later.
+ * Ticks the new source for each profile that had the removed one ticked, if that shows
+ * it nothing more. A folder above the old one is never ticked, since anything may be
+ * put there later.
  */
-async function followTicks(rows, source, moves) {
-  const itemCount = await rows.countItems(source.id, '');
-  for (const { id, sourceIds } of await rows.profilesWithout(source.id)) {
+async function followTicks(repository, source, moves) {
+  const itemCount = await repository.countItems(source.id, '');
+  for (const { id, sourceIds } of await repository.profilesWithout(source.id)) {
     const ticked = moves.filter(
       ({ removed, pairs }) =>
         pairs.length > 0 && sourceIds.includes(removed.id),
@@ -45,7 +46,7 @@ async function followTicks(rows, source, moves) {
     const holdsNothingElse =
       seenCount > 0 && seenCount >= itemCount && !ticked.some(isFolderAbove);
     if (ticked.some(isPartOfRemoved) || holdsNothingElse) {
-      await rows.tick(id, source.id);
+      await repository.tick(id, source.id);
     }
   }
 }
@@ -70,7 +71,7 @@ async function returnItems(items, source, pairs, startedAt) {
   );
 
   const ratings = await items.ratingsOf(found.map(pair => pair.oldId));
-  await items.takeOver(found, startedAt);
+  await items.mergeIntoOld(found, startedAt);
   await items.rateAtLeast(ratings);
   await items.rateAtLeast(await items.lowestRatingsIn(newParentIds));
   await items.rateArrivalsInSeasons(source.id, startedAt);
@@ -92,7 +93,7 @@ export function takeBackRemoved({ source: scanned, startedAt, returns }) {
     const pairs = await findPairs(items, source, removedSources, since);
     const moves = removedSources
       .map(removed => ({
-        rows: folders,
+        repository: folders,
         removed,
         source,
         pairs: pairs.filter(({ old }) => old.sourceId === removed.id),
@@ -102,9 +103,9 @@ export function takeBackRemoved({ source: scanned, startedAt, returns }) {
           move.pairs.length > 0 ||
           (isFirstScan && overlap(move.removed, source)),
       );
-    const spentFoldersOf = new Map();
+    const emptiedFoldersOf = new Map();
     for (const move of moves) {
-      spentFoldersOf.set(move.removed.id, await followCorrections(move));
+      emptiedFoldersOf.set(move.removed.id, await followCorrections(move));
       await followChannels(move);
     }
     if (pairs.length === 0) {
@@ -115,9 +116,9 @@ export function takeBackRemoved({ source: scanned, startedAt, returns }) {
     }
     // An item takes its old folders' corrections along, so they go only afterwards.
     await returnItems(items, source, pairs, startedAt);
-    for (const [removedId, spentFolders] of spentFoldersOf) {
-      await folders.dropFolderEdits(removedId, spentFolders);
-      await folders.untickSpent(removedId, source.id);
+    for (const [removedId, emptiedFolders] of emptiedFoldersOf) {
+      await folders.dropFolderEdits(removedId, emptiedFolders);
+      await folders.untickEmptied(removedId, source.id);
     }
     await folders.forgetSpentLogins();
   });

@@ -38,8 +38,8 @@ export class LossesRepository extends Repository {
   }
 
   /**
-   * A series, album or artist whose picture came out of a file that is gone has
-   * another of its files read again. Resolves to their paths.
+   * Where the picture of a series, album or artist came out of a file that is gone,
+   * this has another of its files read again. Resolves to the paths of those files.
    */
   replaceLostPictures(sourceId) {
     return this.#readAgain(sql`
@@ -100,7 +100,7 @@ export class LossesRepository extends Repository {
     await analyzeAfter(this.db, ['items'], changedCount);
   }
 
-  /** `steps` ends in one named `stale`, with the items whose files to read. */
+  /** `steps` are `with` queries. The one named `stale` gives the items to read again. */
   #readAgain(steps) {
     return this.db.column(sql`
       with ${steps}

@@ -33,7 +33,7 @@ const tableOf = found => sql`unnest(
   ${found.map(pair => pair.newId)}::uuid[]) pair (old_id, new_id)`;
 
 /** The old item lives on, with the new one's files and details. */
-export async function takeOver(db, found) {
+export async function mergeIntoOld(db, found) {
   await lockAllDetails(db);
   const pairs = tableOf(found);
   await db.run(sql`
@@ -65,7 +65,7 @@ export async function takeOver(db, found) {
 }
 
 /** The new item lives on. It takes the corrections that it lacks, but no lower rating. */
-export async function giveWay(db, found) {
+export async function mergeIntoNew(db, found) {
   await lockAllDetails(db);
   const pairs = tableOf(found);
   const olds = await db.many(sql`
@@ -85,7 +85,7 @@ export async function giveWay(db, found) {
   );
 }
 
-/** Each item that lives on is revised by `changesOf`, and has new children to lay. */
+/** Each item that lives on gets `changesOf(item)`, and its children inherit anew. */
 async function retire(db, moves, changesOf) {
   const keptIds = moves.map(move => move.toId);
   await retireItems(db, moves);

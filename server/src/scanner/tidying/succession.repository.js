@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../../contract/kinds';
 import { Repository } from '../../core/repository';
 import { presentFilesOf } from './losses.repository';
-import { giveWay, lockMerges, takeOver } from './merges.sql';
+import { mergeIntoNew, lockMerges, mergeIntoOld } from './merges.sql';
 import { possibleSuccessors, withItsOnlyCopy } from './successors.sql';
 
 // An item with no key has already been retired in favour of another.
@@ -49,7 +49,7 @@ export class SuccessionRepository extends Repository {
     const wasRecentCopy = sql`old.found_at > greatest(kept.found_at, ${since})`;
     const becameVersion = sql`(select count(*) from (${keptFiles}) files) > 1`;
     return this.#merge(
-      giveWay,
+      mergeIntoNew,
       sql`
         select old.id as old_id, kept.id as new_id
         from items old, lateral (${withItsOnlyCopy}) copy
@@ -63,7 +63,7 @@ export class SuccessionRepository extends Repository {
   /** For a series or an album whose children have all joined one that was there. */
   mergeParents() {
     return this.#merge(
-      giveWay,
+      mergeIntoNew,
       sql`
         select old.id as old_id, kept.id as new_id
         from items old join items kept on kept.id = old.successor_id
@@ -74,7 +74,7 @@ export class SuccessionRepository extends Repository {
 
   #reunite(since, isEligible, candidates) {
     return this.#merge(
-      takeOver,
+      mergeIntoOld,
       sql`
         select old_id, new_id from (
           select old.id as old_id, new.id as new_id,
