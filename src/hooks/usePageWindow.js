@@ -36,9 +36,9 @@ export function usePageWindow(list, startIndex = 0) {
   const firstPage = usePage(list, 0);
   const total = firstPage.data?.total ?? 0;
 
-  // Each of the three hooks below takes the page whose number leaves its
-  // remainder when divided by 3. So a page stays with one hook for as long as
-  // it is nearby, and scrolling on loads only the new page.
+  // Hooks can't come and go, so page n always uses hook n % 3 of the three below.
+  // A page thus keeps its hook while it is nearby, and scrolling on loads only
+  // the new page.
   const nearby = [centre - 1, centre, centre + 1].sort(
     (a, b) => ((a + 3) % 3) - ((b + 3) % 3),
   );
