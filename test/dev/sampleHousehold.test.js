@@ -37,7 +37,7 @@ describe('moving the sample household in', () => {
   before(async () => {
     sampleSources = await sharedSampleLibrary();
     feeds = await startFeeds({ port: 0, dataDir: FEEDS_DIR });
-    server = await startNewServer(feeds.settings);
+    server = await startNewServer({ ...feeds.settings, enriches: false });
     await cutShortAt(ProfilesService, 'create');
     await cutShortAt(SourcesService, 'add');
     await cutShortAt(ChannelsService, 'create');
