@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
+import { EnrichmentService } from '../../src/enrich/enrichment.service';
 import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
 import { inputArgs } from '../../src/ffmpeg/inputArgs';
 import { LocationsService } from '../../src/locations/locations.service';
@@ -82,11 +83,16 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
       );
       host.bytesSent = 0;
 
-      const { body: part } = await home.owner
-        .get(`/stream/${movie.id}?quality=original`)
-        .set('Range', 'bytes=50000000-51999999')
-        .redirects(1)
-        .expect(206);
+      // Playing starts the film's background work, which fetches bytes of its own.
+      const { body: part } = await home.server.app
+        .get(EnrichmentService)
+        .holdDuring(() =>
+          home.owner
+            .get(`/stream/${movie.id}?quality=original`)
+            .set('Range', 'bytes=50000000-51999999')
+            .redirects(1)
+            .expect(206),
+        );
       assert.ok(stored.subarray(50e6, 52e6).equals(part));
       assert.ok(host.bytesSent < 2.1e6);
     });
