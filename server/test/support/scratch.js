@@ -36,7 +36,9 @@ async function newDatabase(create) {
     // PostgreSQL first writes every other database to disk, which can take
     // seconds. The process waits for that before it ends, so a test need not.
     drop() {
-      dropDatabase(name);
+      dropDatabase(name).catch(() => {
+        // A later test has cut PostgreSQL off. The end of the run drops what is left.
+      });
     },
   };
 }

@@ -55,7 +55,7 @@ class ServerProcess {
   async stop() {
     await this.switchOff();
     await this.db.close();
-    await this.database.drop();
+    this.database.drop();
   }
 
   memoryMb() {

@@ -98,7 +98,7 @@ class TestServer {
 
   async stop() {
     await this.switchOff();
-    await this.database.drop();
+    this.database.drop();
   }
 
   /** A newly paired phone, with no profile open. */
