@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { Shelf } from '../../server/test/scanner/support/shelf';
+import { MediaFolder } from '../../server/test/scanner/support/mediaFolder';
 import { addSource, listItems } from '../../server/test/support/library';
 import { makeTrack } from '../../server/test/support/media';
 import { button, openFromMenu } from './support/app';
@@ -15,7 +15,7 @@ let stage;
 let owner;
 
 before(async () => {
-  const music = new Shelf();
+  const music = new MediaFolder();
   await makeTrack(
     music.pathOf('Alder.mp3'),
     { title: 'Alder' },

@@ -8,14 +8,14 @@ import {
   USER,
 } from '../../server/test/locations/support/rclone';
 import { shareStudio } from '../../server/test/locations/support/studio';
-import { shelfWith } from '../../server/test/scanner/support/shelf';
+import { mediaWith } from '../../server/test/scanner/support/mediaFolder';
 import { closePages, launchBrowser, openPage } from './support/browser';
 
 const home = shareStudio();
 
 describe("Studio's console", () => {
   let browser;
-  let shelf;
+  let media;
   let page;
 
   const press = name => page.getByRole('button', { name }).click();
@@ -36,14 +36,14 @@ describe("Studio's console", () => {
   }
 
   before(async () => {
-    shelf = await shelfWith('Films/Harbour (2001).mp4');
+    media = await mediaWith('Films/Harbour (2001).mp4');
     browser = await launchBrowser();
   });
   afterEach(() => closePages(browser));
   after(() => browser.close());
 
   it('adds a WebDAV folder once its test has passed', NEEDS_RCLONE, async t => {
-    const host = await serveWebdav(shelf.root);
+    const host = await serveWebdav(media.root);
     t.after(host.stop);
     await startAdding('WebDAV');
     await fill({
@@ -65,7 +65,7 @@ describe("Studio's console", () => {
     'adds a bucket, and changes its folder without asking for the keys again',
     NEEDS_RCLONE,
     async t => {
-      const host = await serveS3(shelf.root);
+      const host = await serveS3(media.root);
       t.after(host.stop);
       await startAdding('S3');
       await fill({
@@ -86,7 +86,7 @@ describe("Studio's console", () => {
 
   it('marks a folder as a cloud folder', async () => {
     await startAdding('Cloud folder');
-    await fill({ 'Folder on the server': shelf.root });
+    await fill({ 'Folder on the server': media.root });
     await press('Add this folder');
     await see('1 movie');
     assert.equal((await home.ask('/sources'))[0].kind, 'cloud');

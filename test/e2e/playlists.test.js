@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { Shelf } from '../../server/test/scanner/support/shelf';
+import { MediaFolder } from '../../server/test/scanner/support/mediaFolder';
 import { addSource, listItems } from '../../server/test/support/library';
 import { makeTrack } from '../../server/test/support/media';
 import { waitFor } from '../../server/test/support/waitFor';
@@ -16,7 +16,7 @@ let owner;
 let items;
 
 before(async () => {
-  const [music, films] = [new Shelf(), new Shelf()];
+  const [music, films] = [new MediaFolder(), new MediaFolder()];
   for (const title of SONGS) {
     await makeTrack(
       music.pathOf(`${title}.mp3`),

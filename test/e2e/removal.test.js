@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { shelfWith } from '../../server/test/scanner/support/shelf';
+import { mediaWith } from '../../server/test/scanner/support/mediaFolder';
 import { episode, rss } from '../../server/test/subscriptions/support/rss';
 import { addSource, findItem } from '../../server/test/support/library';
 import { startSite } from '../../server/test/support/site';
@@ -27,8 +27,8 @@ async function pressOnConsole(section, ...names) {
 }
 
 test('the console names what erasing a folder loses, and then erases it', async () => {
-  const shelf = await shelfWith('Harbour (2001).mp4');
-  await addSource(server.owner, 'movies', shelf.root);
+  const media = await mediaWith('Harbour (2001).mp4');
+  await addSource(server.owner, 'movies', media.root);
   const { id } = await findItem(server.owner, 'movie', 'Harbour');
   await server.owner.put(`/favorites/${id}`);
 

@@ -8,7 +8,7 @@ import { layAgain, reviseItems } from '../../src/details/details.sql';
 import { DETAIL_FIELDS } from '../../src/reading/statedDetails';
 import { withDatabase } from '../backup/support';
 import { makeOnlineOnly, nfo } from '../locations/support/onlineOnly';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { addSource, findItem, rescan } from '../support/library';
 import { startTestServer } from '../support/testServer';
 
@@ -72,7 +72,7 @@ async function correctWithTriggers(db) {
 }
 
 async function addLibrary() {
-  const films = await shelfWith(
+  const films = await mediaWith(
     'Harbour (2001)/Harbour (2001).mp4',
     'Harbour (2001)/Trailers/Teaser.mp4',
     'Kids/Kittens (2002).mp4',
@@ -81,12 +81,12 @@ async function addLibrary() {
     'Sharks (2003).mp4',
     'Wolves (2001).mp4',
   );
-  const shows = await shelfWith(
+  const shows = await mediaWith(
     'Quay/Season 1/S01E01.mp4',
     'Quay/Season 2/S02E01 Gale.mp4',
   );
-  const tapes = await shelfWith('Tapes/Attic.mp4');
-  const music = await shelfWith();
+  const tapes = await mediaWith('Tapes/Attic.mp4');
+  const music = await mediaWith();
   for (const [file, body] of Object.entries({
     'Harbour (2001)/movie.nfo':
       '<title>Port</title><mpaa>PG</mpaa><actor>Ines Vale</actor>',

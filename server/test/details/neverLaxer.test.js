@@ -7,8 +7,8 @@ import { EditsService } from '../../src/edits/edits.service';
 import { IndexRepository } from '../../src/scanner/indexing/index.repository';
 import { IndexerService } from '../../src/scanner/indexing/indexer.service';
 import { nfo } from '../locations/support/onlineOnly';
-import { busyHousehold, moveShelf } from '../removal/support';
-import { shelfWith } from '../scanner/support/shelf';
+import { busyHousehold, moveMedia } from '../removal/support';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { seedItems } from '../support/seedItems';
 import { waitFor } from '../support/waitFor';
 
@@ -40,64 +40,64 @@ describe('a child sees nothing with too lax a rating', () => {
       where datname = current_database() and wait_event_type = 'Lock'`);
 
   it('while an episode arrives in a season that is stricter than its series', async t => {
-    const shelf = await shelfWith(
+    const media = await mediaWith(
       'Quay/Season 1/S01E01 Calm.mp4',
       'Quay/Season 2/S02E01 Swell.mp4',
     );
-    const source = await home.add('tv', shelf);
+    const source = await home.add('tv', media);
     await home.correct(await home.find('series', 'Quay'), { ageRating: 'G' });
     await home.rateFolder(source, 'Quay/Season 2', 'R');
 
     const seen = seenAfterBatches(t, 'episode');
-    await shelf.addClip('Quay/Season 2/S02E02 Gale.mp4');
+    await media.addClip('Quay/Season 2/S02E02 Gale.mp4');
     await home.rescan();
     assert.deepEqual([...seen], ['Calm']);
   });
 
   it('where a removed source returns with a new episode in such a season', async () => {
-    const shelf = await shelfWith(
+    const media = await mediaWith(
       'Quay/Season 1/S01E01 Calm.mp4',
       'Quay/Season 2/S02E01 Swell.mp4',
     );
-    const source = await home.add('tv', shelf);
+    const source = await home.add('tv', media);
     await home.correct(await home.find('series', 'Quay'), { ageRating: 'G' });
     await home.rateFolder(source, 'Quay/Season 2', 'R');
 
     await home.remove(source);
-    await moveShelf(shelf);
-    await shelf.addClip('Quay/Season 2/S02E02 Gale.mp4');
-    await home.add('tv', shelf);
+    await moveMedia(media);
+    await media.addClip('Quay/Season 2/S02E02 Gale.mp4');
+    await home.add('tv', media);
     assert.deepEqual(await home.seenBy(child, 'episode'), ['Calm']);
   });
 
   it("where an episode returns after its series' NFO file has moved on", async () => {
-    const shelf = await shelfWith('Quay/S01E01.mp4', 'Quay/S02E01.mp4');
-    await shelf.write('Quay/tvshow.nfo', nfo('tvshow', '<mpaa>TV-MA</mpaa>'));
-    await home.remove(await home.add('tv', shelf));
+    const media = await mediaWith('Quay/S01E01.mp4', 'Quay/S02E01.mp4');
+    await media.write('Quay/tvshow.nfo', nfo('tvshow', '<mpaa>TV-MA</mpaa>'));
+    await home.remove(await home.add('tv', media));
 
-    const other = await shelfWith();
+    const other = await mediaWith();
     await fs.mkdir(other.pathOf('Quay'));
     for (const file of ['Quay/S01E01.mp4', 'Quay/tvshow.nfo']) {
-      await fs.rename(shelf.pathOf(file), other.pathOf(file));
+      await fs.rename(media.pathOf(file), other.pathOf(file));
     }
     await home.add('tv', other);
-    await home.add('tv', shelf);
+    await home.add('tv', media);
     assert.deepEqual(await home.seenBy(child, 'episode'), []);
   });
 
   it('while a copy of a film that the owner rated arrives', async t => {
-    const shelf = await shelfWith('Kittens (2002).mp4', 'Late/Sharks.mp4');
-    await home.rateFolder(await home.add('movies', shelf), 'Late', 'R');
+    const media = await mediaWith('Kittens (2002).mp4', 'Late/Sharks.mp4');
+    await home.rateFolder(await home.add('movies', media), 'Late', 'R');
 
     const seen = seenAfterBatches(t, 'movie');
-    await shelf.copy('Late', 'Spare');
+    await media.copy('Late', 'Spare');
     await home.rescan();
     assert.deepEqual([...seen], ['Kittens']);
   });
 
   it('where a folder is rated while a batch of its files is being written', async t => {
-    const shelf = await shelfWith(SHARKS);
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(SHARKS);
+    const source = await home.add('movies', media);
     const repository = home.server.app.get(IndexRepository);
     const writeBatch = repository.writeBatch.bind(repository);
     let rating;
@@ -112,7 +112,7 @@ describe('a child sees nothing with too lax a rating', () => {
       });
     t.mock.method(repository, 'writeBatch', rateBeforeCommit, { times: 1 });
 
-    await shelf.addClip('Late/Wolves (2001).mp4');
+    await media.addClip('Late/Wolves (2001).mp4');
     await home.rescan();
     await rating;
     assert.deepEqual(await home.seenBy(child, 'movie'), []);

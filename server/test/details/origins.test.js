@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import omit from 'lodash/omit';
 import sql from 'sql-template-tag';
 import { lockAllDetails, reviseItems } from '../../src/details/details.sql';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 
 const FILM = 'Harbour (2001).mp4';
 const IMPORTED = { title: 'Imported', year: 1999 };
@@ -22,15 +22,15 @@ describe('an origin that is stored for an item', () => {
     changeOrigins(item, origins => ({ ...origins, ...added }));
 
   async function importedFilm() {
-    const shelf = await shelfWith(FILM);
-    await shelf.write(
+    const media = await mediaWith(FILM);
+    await media.write(
       'Harbour (2001).nfo',
       '<movie><title>Port</title></movie>',
     );
-    await home.add('movies', shelf);
+    await home.add('movies', media);
     const film = await home.find('movie', 'Port');
     await store(film, { import: IMPORTED });
-    return { shelf, film };
+    return { media, film };
   }
 
   async function titleAndYearOf(item) {
@@ -44,8 +44,8 @@ describe('an origin that is stored for an item', () => {
   });
 
   it('outlasts a new reading of the file', async () => {
-    const { shelf, film } = await importedFilm();
-    await shelf.remove('Harbour (2001).nfo');
+    const { media, film } = await importedFilm();
+    await media.remove('Harbour (2001).nfo');
     await home.rescan();
     assert.deepEqual(await titleAndYearOf(film), ['Imported', 1999]);
   });
@@ -57,14 +57,14 @@ describe('an origin that is stored for an item', () => {
   });
 
   it("reaches a series' episodes", async () => {
-    await home.add('tv', await shelfWith('Quay/S01E01.mp4'));
+    await home.add('tv', await mediaWith('Quay/S01E01.mp4'));
     const series = await home.find('series', 'Quay');
     await store(series, { catalogue: { genres: ['Comedy'] } });
     assert.deepEqual((await home.open(series.children[0])).moods, ['Funny']);
   });
 
   it('titles an episode whose name has only its number', async () => {
-    await home.add('tv', await shelfWith('Quay/S01E01.mp4'));
+    await home.add('tv', await mediaWith('Quay/S01E01.mp4'));
     const episode = await home.find('episode', 'Episode 1');
     await store(episode, { catalogue: { title: 'Silt' } });
     assert.equal((await home.open(episode)).title, 'Silt');

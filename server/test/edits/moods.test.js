@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 
 describe('corrected genres', () => {
   const home = shareHousehold({ enriches: false });
 
   async function seriesWith(details) {
-    const shelf = await shelfWith('Quay/Quay S01E01.mp4');
-    await shelf.write('Quay/tvshow.nfo', `<tvshow>${details}</tvshow>`);
-    await home.add('tv', shelf);
+    const media = await mediaWith('Quay/Quay S01E01.mp4');
+    await media.write('Quay/tvshow.nfo', `<tvshow>${details}</tvshow>`);
+    await home.add('tv', media);
     return home.find('series', 'Quay');
   }
 

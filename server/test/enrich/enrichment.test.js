@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { before, beforeEach, describe, it } from 'node:test';
 import { EnrichmentService } from '../../src/enrich/enrichment.service';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 import { untilEnriched } from '../support/library';
 import { waitFor } from '../support/waitFor';
 
@@ -34,10 +34,10 @@ describe('enriching', () => {
   });
 
   async function enriched(...files) {
-    const shelf = await shelfWith(...files);
-    await home.add('homevideos', shelf);
+    const media = await mediaWith(...files);
+    await home.add('homevideos', media);
     await untilEnriched(home.owner);
-    return shelf;
+    return media;
   }
 
   it('takes the whole library through one step before the next', async () => {
@@ -52,10 +52,10 @@ describe('enriching', () => {
   });
 
   it('runs again only for a file that has changed', async () => {
-    const shelf = await enriched('a.mp4', 'b.mp4');
+    const media = await enriched('a.mp4', 'b.mp4');
     runs = [];
 
-    await shelf.addClip('b.mp4');
+    await media.addClip('b.mp4');
     await home.rescan();
     await untilEnriched(home.owner);
 
@@ -74,7 +74,7 @@ describe('enriching', () => {
     behaviours.heavy = [
       signal => once(signal, 'abort').then(() => signal.throwIfAborted()),
     ];
-    await home.add('homevideos', await shelfWith('a.mp4'));
+    await home.add('homevideos', await mediaWith('a.mp4'));
     await waitFor(() => runs.includes('heavy a.mp4'));
     assert.equal((await home.ask('/scan')).state, 'enriching');
 

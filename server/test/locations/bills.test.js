@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import range from 'lodash/range';
 import { ScanTimers } from '../../src/scanner/scanTimers';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { startSite } from '../support/site';
 import { NEEDS_RCLONE, serveS3 } from './support/rclone';
 import { shareStudio } from './support/studio';
@@ -13,11 +13,11 @@ it(
   'a bucket of 300 folders and 1,201 files is scanned with 3 requests',
   NEEDS_RCLONE,
   async t => {
-    const shelf = await shelfWith('Zinnia (2001)/Zinnia (2001).mp4');
+    const media = await mediaWith('Zinnia (2001)/Zinnia (2001).mp4');
     for (const n of range(1200)) {
-      await shelf.write(`Folder ${n % 300}/${n}.txt`, 'A note');
+      await media.write(`Folder ${n % 300}/${n}.txt`, 'A note');
     }
-    const host = await serveS3(shelf.root);
+    const host = await serveS3(media.root);
     t.after(host.stop);
     await home.connect('movies', host.source);
     const noteScan = t.mock.method(ScanTimers.prototype, 'noteScan');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
@@ -19,9 +19,9 @@ const connect = (type, { root }) =>
 
 describe('a cloud folder', NEEDS_SPARSE_FILES, () => {
   it('lists an online-only film by its name, without reading it', async () => {
-    const shelf = await shelfWith(FILM);
-    await makeOnlineOnly(shelf.pathOf(FILM));
-    const { problemCount } = await connect('movies', shelf);
+    const media = await mediaWith(FILM);
+    await makeOnlineOnly(media.pathOf(FILM));
+    const { problemCount } = await connect('movies', media);
 
     const { year, durationSec, artworkUrl } = await home.find(
       'movie',
@@ -34,25 +34,25 @@ describe('a cloud folder', NEEDS_SPARSE_FILES, () => {
   });
 
   it('reads a film that is on the disk at once', async () => {
-    await connect('movies', await shelfWith(FILM));
+    await connect('movies', await mediaWith(FILM));
     await untilEnriched(home.owner);
     const { durationSec, thumbhash } = await home.find('movie', 'Harbour');
     assert.ok(durationSec && thumbhash);
   });
 
   it('lists online-only episodes under their series', async () => {
-    const shelf = await shelfWith('Tides/S01E02.mp4');
-    await makeOnlineOnly(shelf.pathOf('Tides/S01E02.mp4'));
-    await connect('tv', shelf);
+    const media = await mediaWith('Tides/S01E02.mp4');
+    await makeOnlineOnly(media.pathOf('Tides/S01E02.mp4'));
+    await connect('tv', media);
 
     const { children, artworkUrl } = await home.find('series', 'Tides');
     assert.deepEqual([children[0].episode, artworkUrl], [2, null]);
   });
 
   it('learns the rest about a film as it plays, without ending that playback', async () => {
-    const shelf = await shelfWith(FILM);
-    const download = await makeOnlineOnly(shelf.pathOf(FILM));
-    await connect('movies', shelf);
+    const media = await mediaWith(FILM);
+    const download = await makeOnlineOnly(media.pathOf(FILM));
+    await connect('movies', media);
     const [movie] = await home.list('movie');
 
     await download();
@@ -63,12 +63,12 @@ describe('a cloud folder', NEEDS_SPARSE_FILES, () => {
   });
 
   it('gives a played track its tags, and keeps it the same item', async () => {
-    const shelf = await shelfWith();
-    await shelf.addTrack('Gulls/Shore/01 one.mp3', { title: 'Low Tide' });
+    const media = await mediaWith();
+    await media.addTrack('Gulls/Shore/01 one.mp3', { title: 'Low Tide' });
     const download = await makeOnlineOnly(
-      shelf.pathOf('Gulls/Shore/01 one.mp3'),
+      media.pathOf('Gulls/Shore/01 one.mp3'),
     );
-    await connect('music', shelf);
+    await connect('music', media);
     const [track] = await home.list('track');
     assert.equal(track.album, 'Shore');
 
@@ -78,13 +78,13 @@ describe('a cloud folder', NEEDS_SPARSE_FILES, () => {
   });
 
   it('measures a photo once it has been shown', async () => {
-    const shelf = await shelfWith();
+    const media = await mediaWith();
     await makeMedia(
-      shelf.pathOf('a.jpg'),
+      media.pathOf('a.jpg'),
       '-f lavfi -i color=red:s=32x24 -frames:v 1',
     );
-    const download = await makeOnlineOnly(shelf.pathOf('a.jpg'));
-    await connect('photos', shelf);
+    const download = await makeOnlineOnly(media.pathOf('a.jpg'));
+    await connect('photos', media);
     const [photo] = await home.list('photo');
 
     await download();
@@ -93,13 +93,13 @@ describe('a cloud folder', NEEDS_SPARSE_FILES, () => {
   });
 
   it('knows a video that was renamed after its content left the disk', async () => {
-    const shelf = await shelfWith();
-    await shelf.addClip('Picnic.mp4', { date: SYNCED_AT });
-    await connect('homevideos', shelf);
+    const media = await mediaWith();
+    await media.addClip('Picnic.mp4', { date: SYNCED_AT });
+    await connect('homevideos', media);
     const [{ id }] = await home.list('homevideo');
 
-    await makeOnlineOnly(shelf.pathOf('Picnic.mp4'));
-    await shelf.move('Picnic.mp4', '2021/Lunch.mp4');
+    await makeOnlineOnly(media.pathOf('Picnic.mp4'));
+    await media.move('Picnic.mp4', '2021/Lunch.mp4');
     await home.rescan();
     assert.equal((await home.open({ id })).file, '2021/Lunch.mp4');
   });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { BLOCK_BYTES } from '../../src/gateway/keptBlocks';
 import { createHostedLocation } from '../../src/locations/hosted/createHostedLocation';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { startSite } from '../support/site';
 import {
   NEEDS_RCLONE,
@@ -30,16 +30,16 @@ async function siteFor(t) {
 }
 
 describe('connecting to rclone', NEEDS_RCLONE, () => {
-  let shelf;
+  let media;
   let dav;
   let bucket;
   const webdav = changes => ({ webdav: { ...dav.source.webdav, ...changes } });
   const s3 = changes => ({ s3: { ...bucket.source.s3, ...changes } });
 
   before(async () => {
-    shelf = await shelfWith('Films/Harbour (2001).mp4');
-    dav = await serveWebdav(shelf.root);
-    bucket = await serveS3(shelf.root);
+    media = await mediaWith('Films/Harbour (2001).mp4');
+    dav = await serveWebdav(media.root);
+    bucket = await serveS3(media.root);
   });
   after(() => [dav, bucket].forEach(host => host?.stop()));
 
@@ -98,7 +98,7 @@ describe('connecting to rclone', NEEDS_RCLONE, () => {
     ));
 
   it('takes a password in any script', async t => {
-    const host = await serveWebdav(shelf.root, 'clé-鍵');
+    const host = await serveWebdav(media.root, 'clé-鍵');
     t.after(host.stop);
     await tryOut(host.source).expect(200);
   });
@@ -198,7 +198,7 @@ describe('reading from another host', () => {
   });
 
   it('does not take an outage during a scan for a damaged file', async t => {
-    const { root } = await shelfWith('Harbour.avi');
+    const { root } = await mediaWith('Harbour.avi');
     const { size } = await fs.stat(path.join(root, 'Harbour.avi'));
     const site = await siteFor(t);
     const url = site.serve('/', listingOf('Harbour.avi', size));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { startSite } from '../support/site';
 import { waitFor } from '../support/waitFor';
 import { shareStudio } from './support/studio';
@@ -9,14 +9,14 @@ import { shareStudio } from './support/studio';
 const home = shareStudio();
 
 async function addFavoriteFilm() {
-  const shelf = await shelfWith('Harbour (2001).mp4');
+  const media = await mediaWith('Harbour (2001).mp4');
   const source = await home.connect('movies', {
-    path: shelf.root,
+    path: media.root,
     isCloud: true,
   });
   const movie = await home.find('movie', 'Harbour');
   await home.favorite(movie);
-  return { shelf, source, movie };
+  return { media, source, movie };
 }
 
 describe('the standard edition', () => {
@@ -25,7 +25,7 @@ describe('the standard edition', () => {
     t.after(site.stop);
     const webdav = { url: site.url, username: 'a', password: 'b' };
     const s3 = { endpoint: site.url, bucket: 'films' };
-    const cloud = { path: (await shelfWith()).root, isCloud: true };
+    const cloud = { path: (await mediaWith()).root, isCloud: true };
     await home.setEdition('standard');
 
     for (const place of [{ webdav }, { s3 }, cloud]) {
@@ -66,9 +66,9 @@ describe('the standard edition', () => {
   });
 
   it("scans none of Studio's sources, which catch up on switching back", async () => {
-    const { shelf } = await addFavoriteFilm();
+    const { media } = await addFavoriteFilm();
     await home.setEdition('standard');
-    await shelf.addClip('Lantern (2002).mp4');
+    await media.addClip('Lantern (2002).mp4');
     await home.rescan();
     assert.deepEqual(await home.server.db.many(sql`select title from items`), [
       { title: 'Harbour' },

@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import pick from 'lodash/pick';
 import { EnrichmentService } from '../../src/enrich/enrichment.service';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
 import {
@@ -23,24 +23,24 @@ const factsOf = async (item, ...fields) => pick(await home.open(item), fields);
 
 /** A film that leaves the disk after it is indexed, and before any slow step. */
 async function evictedEarly() {
-  const shelf = await shelfWith(FILM);
+  const media = await mediaWith(FILM);
   const enrichment = home.server.app.get(EnrichmentService);
   const download = await enrichment.holdDuring(async () => {
-    await home.add('movies', shelf);
-    return makeOnlineOnly(shelf.pathOf(FILM));
+    await home.add('movies', media);
+    return makeOnlineOnly(media.pathOf(FILM));
   });
   await enrichment.wake();
   const [movie] = await home.list('movie');
-  return { file: shelf.pathOf(FILM), download, movie };
+  return { file: media.pathOf(FILM), download, movie };
 }
 
 async function evictedLater() {
-  const shelf = await shelfWith(FILM);
-  await home.add('movies', shelf);
+  const media = await mediaWith(FILM);
+  await home.add('movies', media);
   await untilEnriched(home.owner);
   const [movie] = await home.list('movie');
-  await makeOnlineOnly(shelf.pathOf(FILM));
-  return { shelf, movie };
+  await makeOnlineOnly(media.pathOf(FILM));
+  return { media, movie };
 }
 
 describe('a file that has left the disk', NEEDS_SPARSE_FILES, () => {
@@ -68,8 +68,8 @@ describe('a file that has left the disk', NEEDS_SPARSE_FILES, () => {
   });
 
   it('keeps its length and picture, also in another folder', async () => {
-    const { shelf, movie } = await evictedLater();
-    await shelf.move(FILM, `Old/${FILM}`);
+    const { media, movie } = await evictedLater();
+    await media.move(FILM, `Old/${FILM}`);
     await home.rescan();
 
     const { file, durationSec, artworkUrl } = await home.open(movie);
@@ -78,8 +78,8 @@ describe('a file that has left the disk', NEEDS_SPARSE_FILES, () => {
   });
 
   it('takes the details of a new NFO file', async () => {
-    const { shelf, movie } = await evictedLater();
-    await shelf.write(
+    const { media, movie } = await evictedLater();
+    await media.write(
       'Harbour (2001).nfo',
       nfo('movie', '<title>Port</title><mpaa>R</mpaa>'),
     );
@@ -91,14 +91,14 @@ describe('a file that has left the disk', NEEDS_SPARSE_FILES, () => {
   });
 
   it('keeps its tags, album and artist when it is a track that moves', async () => {
-    const shelf = await shelfWith();
+    const media = await mediaWith();
     const tags = { title: 'Low Tide', album: 'Shore', artist: 'Gulls' };
-    await shelf.addTrack(TRACK, tags);
-    await home.add('music', shelf);
+    await media.addTrack(TRACK, tags);
+    await home.add('music', media);
     const [track] = await home.list('track');
 
-    await makeOnlineOnly(shelf.pathOf(TRACK));
-    await shelf.move('Rips', 'Sorted');
+    await makeOnlineOnly(media.pathOf(TRACK));
+    await media.move('Rips', 'Sorted');
     await home.rescan();
     assert.deepEqual(await factsOf(track, 'file', 'title', 'album', 'artist'), {
       file: 'Sorted/01 one.mp3',
@@ -111,17 +111,17 @@ describe('a file that has left the disk', NEEDS_SPARSE_FILES, () => {
   });
 
   it('keeps its date and takes its new name when it is a home video', async () => {
-    const shelf = await shelfWith();
+    const media = await mediaWith();
     const file = await makeMedia(
-      shelf.pathOf('Picnic.mp4'),
+      media.pathOf('Picnic.mp4'),
       '-f lavfi -i testsrc2=d=1 -metadata creation_time=2011-07-09T12:00:00Z',
     );
     await fs.utimes(file, SYNCED_AT, SYNCED_AT);
-    await home.add('homevideos', shelf);
+    await home.add('homevideos', media);
     const [video] = await home.list('homevideo');
 
     await makeOnlineOnly(file);
-    await shelf.move('Picnic.mp4', 'Lunch.mp4');
+    await media.move('Picnic.mp4', 'Lunch.mp4');
     await home.rescan();
     assert.deepEqual(await factsOf(video, 'title', 'year'), {
       title: 'Lunch',

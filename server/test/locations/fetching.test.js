@@ -5,7 +5,7 @@ import { EnrichmentService } from '../../src/enrich/enrichment.service';
 import { FfmpegService } from '../../src/ffmpeg/ffmpeg.service';
 import { inputArgs } from '../../src/ffmpeg/inputArgs';
 import { LocationsService } from '../../src/locations/locations.service';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { openHls } from '../streaming/support/hls';
 import { assertNear } from '../streaming/support/measure';
 import { untilEnriched } from '../support/library';
@@ -18,46 +18,46 @@ const LARGE_SEC = { mp4: 60, ts: 60 };
 const TS_PACKET_BYTES = 188;
 
 const home = shareStudio();
-let madeShelf;
+let madeMediaFolder;
 
-async function makeShelf() {
-  const shelf = await shelfWith();
+async function makeMediaFolder() {
+  const media = await mediaWith();
   const second = await makeMedia(
-    shelf.pathOf('second.mp4'),
+    media.pathOf('second.mp4'),
     '-f lavfi -i testsrc2=s=640x360:r=10:d=1,noise=alls=60:allf=t -f lavfi -i sine=d=1',
     '-c:v libx264 -preset ultrafast -qp 10 -pix_fmt yuv420p -c:a aac',
   );
   for (const [format, durationSec] of Object.entries(LARGE_SEC)) {
     await makeMedia(
-      shelf.pathOf(`Large/${format}/Storm (2020).${format}`),
+      media.pathOf(`Large/${format}/Storm (2020).${format}`),
       ['-stream_loop', `${durationSec - 1}`, '-i', second],
       '-c copy',
     );
   }
-  const whole = await fs.readFile(shelf.pathOf('Large/ts/Storm (2020).ts'));
-  await shelf.write(
+  const whole = await fs.readFile(media.pathOf('Large/ts/Storm (2020).ts'));
+  await media.write(
     'Late/Storm (2020).ts',
     whole.subarray(100 * TS_PACKET_BYTES, 10e6),
   );
-  return shelf;
+  return media;
 }
 
 for (const [kind, serve] of Object.entries(HOSTS)) {
   describe(`a source on ${kind}`, NEEDS_RCLONE, () => {
-    let shelf;
+    let media;
     let host;
     const connect = (type, folder) => home.connect(type, host.sourceAt(folder));
 
     before(async () => {
-      shelf = await (madeShelf ??= makeShelf());
-      host = await serve(shelf.root);
+      media = await (madeMediaFolder ??= makeMediaFolder());
+      host = await serve(media.root);
     });
     after(() => host?.stop());
 
     for (const format of Object.keys(LARGE_SEC)) {
       it(`scans and enriches a large .${format} from under 5% of its bytes`, async t => {
         const { size } = await fs.stat(
-          shelf.pathOf(`Large/${format}/Storm (2020).${format}`),
+          media.pathOf(`Large/${format}/Storm (2020).${format}`),
         );
         host.bytesSent = 0;
         await connect('movies', `Large/${format}`);
@@ -79,7 +79,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
       await connect('movies', 'Large/mp4');
       const [movie] = await home.list('movie');
       const stored = await fs.readFile(
-        shelf.pathOf('Large/mp4/Storm (2020).mp4'),
+        media.pathOf('Large/mp4/Storm (2020).mp4'),
       );
       host.bytesSent = 0;
 
@@ -101,7 +101,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
       await connect('movies', 'Large/mp4');
       const [movie] = await home.list('movie');
       const { size } = await fs.stat(
-        shelf.pathOf('Large/mp4/Storm (2020).mp4'),
+        media.pathOf('Large/mp4/Storm (2020).mp4'),
       );
       host.bytesSent = 0;
 

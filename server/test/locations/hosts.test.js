@@ -4,7 +4,7 @@ import { after, before, describe, it } from 'node:test';
 import range from 'lodash/range';
 import sql from 'sql-template-tag';
 import { LocationsService } from '../../src/locations/locations.service';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { inspect, makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
 import { HOSTS, NEEDS_RCLONE, SECRET, USER } from './support/rclone';
@@ -21,29 +21,29 @@ const ODD_FILES = [
 ];
 
 const home = shareStudio();
-let madeShelf;
+let madeMediaFolder;
 
-async function makeShelf() {
-  const shelf = await shelfWith(
+async function makeMediaFolder() {
+  const media = await mediaWith(
     ...ODD_FILES.map(file => `${ODD_FOLDER}/${file}`),
     'One/Harbour (2001).mp4',
     'TV/Tides/Season 1/Tides S01E02.mp4',
   );
-  await shelf.write(
+  await media.write(
     'One/Harbour (2001).en.srt',
     '1\n00:00:00,500 --> 00:00:01,000\nAhoy\n',
   );
-  await shelf.addTrack('Music/a.mp3', { title: 'Low Tide', album: 'Shore' });
+  await media.addTrack('Music/a.mp3', { title: 'Low Tide', album: 'Shore' });
   const photo = await fs.readFile(
     await makeMedia(
-      shelf.pathOf('a.jpg'),
+      media.pathOf('a.jpg'),
       '-f lavfi -i color=red:s=32x24 -frames:v 1',
     ),
   );
   for (const number of range(PHOTO_COUNT)) {
-    await shelf.write(`Photos/Été + 5% ${number}.jpg`, photo);
+    await media.write(`Photos/Été + 5% ${number}.jpg`, photo);
   }
-  return shelf;
+  return media;
 }
 
 const originalOf = ({ id }) =>
@@ -55,13 +55,13 @@ const bytesOf = async response => Buffer.from(await response.arrayBuffer());
 
 for (const [kind, serve] of Object.entries(HOSTS)) {
   describe(`a source on ${kind}`, NEEDS_RCLONE, () => {
-    let shelf;
+    let media;
     let host;
     const connect = (type, folder) => home.connect(type, host.sourceAt(folder));
 
     before(async () => {
-      shelf = await (madeShelf ??= makeShelf());
-      host = await serve(shelf.root);
+      media = await (madeMediaFolder ??= makeMediaFolder());
+      host = await serve(media.root);
     });
     after(() => host?.stop());
 
@@ -79,7 +79,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
       assert.deepEqual(movies.map(({ file }) => file).sort(), ODD_FILES);
       for (const movie of movies) {
         const stored = await fs.readFile(
-          shelf.pathOf(`${ODD_FOLDER}/${movie.file}`),
+          media.pathOf(`${ODD_FOLDER}/${movie.file}`),
         );
         assert.ok(
           stored.equals(await bytesOf(await originalOf(movie))),
@@ -174,7 +174,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
       const source = await connect('movies', 'One');
       const movie = await home.find('movie', 'Harbour');
       await home.favorite(movie);
-      const newHost = await serve(shelf.root, 'another-secret');
+      const newHost = await serve(media.root, 'another-secret');
       t.after(newHost.stop);
       t.after(host.mend);
       host.cut();
@@ -189,7 +189,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
 
     it('takes over the history of the folder that was copied to it', async () => {
       const source = await home.connect('movies', {
-        path: shelf.pathOf('One'),
+        path: media.pathOf('One'),
       });
       const movie = await home.find('movie', 'Harbour');
       await home.favorite(movie);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 import { framePath, shootChart } from '../studio/support/cards';
 import { untilEnriched } from '../support/library';
 import { makeMedia } from '../support/media';
@@ -16,19 +16,19 @@ const FILM = 'Harbour (2001)/Harbour (2001).mp4';
 
 const home = shareHousehold();
 
-async function addAndEnrich(type, shelf) {
-  const source = await home.add(type, shelf);
+async function addAndEnrich(type, media) {
+  const source = await home.add(type, media);
   await untilEnriched(home.owner);
   return source;
 }
 
 async function onlineFilm() {
-  const shelf = await shelfWith(FILM);
-  const file = shelf.pathOf(FILM);
+  const media = await mediaWith(FILM);
+  const file = media.pathOf(FILM);
   const download = await makeOnlineOnly(file);
-  const source = await addAndEnrich('movies', shelf);
+  const source = await addAndEnrich('movies', media);
   const [movie] = await home.list('movie');
-  return { shelf, file, download, source, movie };
+  return { media, file, download, source, movie };
 }
 
 describe('an online-only file in a plain folder', NEEDS_SPARSE_FILES, () => {
@@ -79,41 +79,41 @@ describe('an online-only file in a plain folder', NEEDS_SPARSE_FILES, () => {
   });
 
   it('is not fetched for the other part of its film', async () => {
-    const shelf = await shelfWith('Tide (1999) cd1.mp4', 'Tide (1999) cd2.mp4');
-    await makeOnlineOnly(shelf.pathOf('Tide (1999) cd2.mp4'));
-    await addAndEnrich('movies', shelf);
-    assert.equal(await wasFetched(shelf.pathOf('Tide (1999) cd2.mp4')), false);
+    const media = await mediaWith('Tide (1999) cd1.mp4', 'Tide (1999) cd2.mp4');
+    await makeOnlineOnly(media.pathOf('Tide (1999) cd2.mp4'));
+    await addAndEnrich('movies', media);
+    assert.equal(await wasFetched(media.pathOf('Tide (1999) cd2.mp4')), false);
   });
 
   it('is not fetched for its lyrics', async () => {
-    const shelf = await shelfWith();
-    await shelf.addTrack('Gulls/Shore/01 one.mp3');
-    await makeOnlineOnly(shelf.pathOf('Gulls/Shore/01 one.mp3'));
-    await addAndEnrich('music', shelf);
+    const media = await mediaWith();
+    await media.addTrack('Gulls/Shore/01 one.mp3');
+    await makeOnlineOnly(media.pathOf('Gulls/Shore/01 one.mp3'));
+    await addAndEnrich('music', media);
     const [{ id }] = await home.list('track');
     await home.ask(`/items/${id}/lyrics`);
     assert.equal(
-      await wasFetched(shelf.pathOf('Gulls/Shore/01 one.mp3')),
+      await wasFetched(media.pathOf('Gulls/Shore/01 one.mp3')),
       false,
     );
   });
 
   it('is not fetched for its thumbnail if it is a photo', async () => {
-    const shelf = await shelfWith();
+    const media = await mediaWith();
     const file = await makeMedia(
-      shelf.pathOf('a.jpg'),
+      media.pathOf('a.jpg'),
       '-f lavfi -i testsrc2 -frames:v 1',
     );
     await makeOnlineOnly(file);
-    await addAndEnrich('photos', shelf);
+    await addAndEnrich('photos', media);
     assert.equal(await wasFetched(file), false);
   });
 });
 
 it('a film that is mostly a hole is read like any other', async () => {
-  const shelf = await shelfWith(FILM);
-  await fs.truncate(shelf.pathOf(FILM), 10e6);
-  await home.add('movies', shelf);
+  const media = await mediaWith(FILM);
+  await fs.truncate(media.pathOf(FILM), 10e6);
+  await home.add('movies', media);
   assert.equal(Math.round((await home.list('movie'))[0].durationSec), 2);
 });
 
@@ -122,11 +122,11 @@ it(
   NEEDS_SPARSE_FILES,
   async () => {
     await home.owner.patch('/server', { edition: 'studio' }).expect(200);
-    const shelf = await shelfWith();
-    await shootChart(shelf.pathOf('A001_C001'));
-    const frame = framePath(shelf.pathOf('A001_C001'), 7);
+    const media = await mediaWith();
+    await shootChart(media.pathOf('A001_C001'));
+    const frame = framePath(media.pathOf('A001_C001'), 7);
     await makeOnlineOnly(frame);
-    await addAndEnrich('studio', shelf);
+    await addAndEnrich('studio', media);
     assert.deepEqual(
       [await home.titles('rawClip'), await wasFetched(frame)],
       [['A001_C001'], false],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 import { listItems, untilEnriched } from '../support/library';
 import {
   makeOnlineOnly,
@@ -26,19 +26,19 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
 
   const childSees = async kind => (await listItems(child, kind)).length;
 
-  async function shelfWithNfo(video, file, text) {
-    const shelf = await shelfWith(video);
-    await shelf.write(file, text);
-    return shelf;
+  async function mediaWithNfo(video, file, text) {
+    const media = await mediaWith(video);
+    await media.write(file, text);
+    return media;
   }
 
   /** A film for all ages, whose NFO file was read and has left the disk. */
   async function readThenEvicted() {
-    const shelf = await shelfWithNfo(FILM, NFO, rated('G'));
-    await home.add('movies', shelf);
-    await makeOnlineOnly(shelf.pathOf(NFO));
+    const media = await mediaWithNfo(FILM, NFO, rated('G'));
+    await home.add('movies', media);
+    await makeOnlineOnly(media.pathOf(NFO));
     await home.rescan();
-    return shelf;
+    return media;
   }
 
   for (const [type, video, sidecar] of [
@@ -51,28 +51,28 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
     ['photos', 'a.mp4', 'a.mp4.json'],
   ]) {
     it(`is not fetched if it is ${sidecar}`, async () => {
-      const shelf = await shelfWithNfo(video, sidecar, 'x'.repeat(1024));
-      await makeOnlineOnly(shelf.pathOf(sidecar));
-      await home.add(type, shelf);
+      const media = await mediaWithNfo(video, sidecar, 'x'.repeat(1024));
+      await makeOnlineOnly(media.pathOf(sidecar));
+      await home.add(type, media);
       await untilEnriched(home.owner);
-      assert.equal(await wasFetched(shelf.pathOf(sidecar)), false);
+      assert.equal(await wasFetched(media.pathOf(sidecar)), false);
     });
   }
 
   it('is named among the problems, with what to do', async () => {
-    const shelf = await shelfWithNfo(FILM, NFO, rated('R'));
-    await makeOnlineOnly(shelf.pathOf(NFO));
+    const media = await mediaWithNfo(FILM, NFO, rated('R'));
+    await makeOnlineOnly(media.pathOf(NFO));
     const [{ path, reason }] = await home.problems(
-      await home.add('movies', shelf),
+      await home.add('movies', media),
     );
     assert.equal(path, NFO);
     assert.match(reason, /only online.*keep it on this computer.*age limit/);
   });
 
   it('keeps its film from a child who may see what is unrated', async () => {
-    const shelf = await shelfWithNfo(FILM, NFO, rated('R'));
-    await makeOnlineOnly(shelf.pathOf(NFO));
-    await home.add('movies', shelf);
+    const media = await mediaWithNfo(FILM, NFO, rated('R'));
+    await makeOnlineOnly(media.pathOf(NFO));
+    await home.add('movies', media);
     assert.deepEqual(
       [await home.titles('movie'), await childSees('movie')],
       [['Harbour'], 0],
@@ -80,22 +80,22 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
   });
 
   it("keeps its series' episodes from that child", async () => {
-    const shelf = await shelfWithNfo(
+    const media = await mediaWithNfo(
       'Tides/S01E01.mp4',
       SHOW_NFO,
       rated('TV-MA', 'tvshow'),
     );
-    await makeOnlineOnly(shelf.pathOf(SHOW_NFO));
-    await home.add('tv', shelf);
+    await makeOnlineOnly(media.pathOf(SHOW_NFO));
+    await home.add('tv', media);
     const { children } = await home.find('series', 'Tides');
     await child.get(`/items/${children[0].id}`).expect(404);
   });
 
   it('gives its film to the child once it is on the disk', async () => {
-    const shelf = await shelfWithNfo(FILM, NFO, rated('G'));
-    await makeOnlineOnly(shelf.pathOf(FILM));
-    const download = await makeOnlineOnly(shelf.pathOf(NFO));
-    await home.add('movies', shelf);
+    const media = await mediaWithNfo(FILM, NFO, rated('G'));
+    await makeOnlineOnly(media.pathOf(FILM));
+    const download = await makeOnlineOnly(media.pathOf(NFO));
+    await home.add('movies', media);
 
     await download();
     await home.rescan();
@@ -106,29 +106,29 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
   });
 
   it("gives way to the owner's own rating", async () => {
-    const shelf = await shelfWithNfo(FILM, NFO, rated('G'));
-    await makeOnlineOnly(shelf.pathOf(NFO));
-    await home.add('movies', shelf);
+    const media = await mediaWithNfo(FILM, NFO, rated('G'));
+    await makeOnlineOnly(media.pathOf(NFO));
+    await home.add('movies', media);
     const [{ id }] = await home.list('movie');
     await home.owner.patch(`/items/${id}`, { ageRating: 'G' }).expect(204);
     assert.equal(await childSees('movie'), 1);
   });
 
   it('gives its film to the child also after its source was added anew', async () => {
-    const shelf = await shelfWithNfo(`Old/${FILM}`, `Old/${NFO}`, rated('G'));
-    const download = await makeOnlineOnly(shelf.pathOf(`Old/${NFO}`));
-    const { id } = await home.add('movies', { root: shelf.pathOf('Old') });
+    const media = await mediaWithNfo(`Old/${FILM}`, `Old/${NFO}`, rated('G'));
+    const download = await makeOnlineOnly(media.pathOf(`Old/${NFO}`));
+    const { id } = await home.add('movies', { root: media.pathOf('Old') });
     await home.owner.delete(`/sources/${id}`).expect(204);
 
     await download();
-    await shelf.move('Old', 'New');
-    await home.add('movies', { root: shelf.pathOf('New') });
+    await media.move('Old', 'New');
+    await home.add('movies', { root: media.pathOf('New') });
     assert.equal(await childSees('movie'), 1);
   });
 
   it('keeps the details that it gave when its film is read again', async () => {
-    const shelf = await readThenEvicted();
-    await shelf.addClip(FILM, { durationSec: 3 });
+    const media = await readThenEvicted();
+    await media.addClip(FILM, { durationSec: 3 });
     await home.rescan();
 
     const { description, ageRating, durationSec } = await home.find(
@@ -142,8 +142,8 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
   });
 
   it('leaves the child its film as that leaves the disk and returns', async () => {
-    const shelf = await readThenEvicted();
-    const download = await makeOnlineOnly(shelf.pathOf(FILM));
+    const media = await readThenEvicted();
+    const download = await makeOnlineOnly(media.pathOf(FILM));
     await home.rescan();
     await download();
     await home.rescan();
@@ -151,23 +151,23 @@ describe('an online-only sidecar', NEEDS_SPARSE_FILES, () => {
   });
 
   it('takes its film from the child when it changes online', async () => {
-    const shelf = await readThenEvicted();
-    await shelf.write('changed', rated('NC-17'));
-    await makeOnlineOnly(shelf.pathOf('changed'));
-    await shelf.move('changed', NFO);
+    const media = await readThenEvicted();
+    await media.write('changed', rated('NC-17'));
+    await makeOnlineOnly(media.pathOf('changed'));
+    await media.move('changed', NFO);
     await home.rescan();
     assert.equal(await childSees('movie'), 0);
   });
 
   it('leaves the child its series when an episode arrives', async () => {
-    const shelf = await shelfWithNfo(
+    const media = await mediaWithNfo(
       'Tides/S01E01.mp4',
       SHOW_NFO,
       rated('TV-G', 'tvshow'),
     );
-    await home.add('tv', shelf);
-    await makeOnlineOnly(shelf.pathOf(SHOW_NFO));
-    await shelf.addClip('Tides/S01E02.mp4');
+    await home.add('tv', media);
+    await makeOnlineOnly(media.pathOf(SHOW_NFO));
+    await media.addClip('Tides/S01E02.mp4');
     await home.rescan();
     const [{ title }] = await listItems(child, 'series');
     assert.equal(title, 'Port');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { shareHousehold, shelfWith } from '../scanner/support/shelf';
+import { shareHousehold, mediaWith } from '../scanner/support/mediaFolder';
 import { untilEnriched } from '../support/library';
 import {
   makeOnlineOnly,
@@ -69,16 +69,16 @@ const FOLDERS = {
 
 const home = shareHousehold();
 
-async function fetchedByScans(type, shelf, online) {
+async function fetchedByScans(type, media, online) {
   for (const file of online) {
-    await shelf.write(file, Buffer.alloc(100_000));
-    await makeOnlineOnly(shelf.pathOf(file));
+    await media.write(file, Buffer.alloc(100_000));
+    await makeOnlineOnly(media.pathOf(file));
   }
-  await home.add(type, shelf);
+  await home.add(type, media);
   await home.rescan();
   await untilEnriched(home.owner);
   const fetched = await Promise.all(
-    online.map(file => wasFetched(shelf.pathOf(file))),
+    online.map(file => wasFetched(media.pathOf(file))),
   );
   return online.filter((_, at) => fetched[at]);
 }
@@ -86,14 +86,14 @@ async function fetchedByScans(type, shelf, online) {
 for (const [type, { stored, online }] of Object.entries(FOLDERS)) {
   describe(`scans of ${type} fetch nothing`, NEEDS_SPARSE_FILES, () => {
     it('where every file is only online', async () => {
-      const shelf = await shelfWith();
-      assert.deepEqual(await fetchedByScans(type, shelf, online), []);
+      const media = await mediaWith();
+      assert.deepEqual(await fetchedByScans(type, media, online), []);
     });
 
     it('for the sake of a file that is on the disk', async () => {
-      const shelf = await shelfWith();
-      await (type === 'music' ? shelf.addTrack(stored) : shelf.addClip(stored));
-      assert.deepEqual(await fetchedByScans(type, shelf, online), []);
+      const media = await mediaWith();
+      await (type === 'music' ? media.addTrack(stored) : media.addClip(stored));
+      assert.deepEqual(await fetchedByScans(type, media, online), []);
     });
   });
 }

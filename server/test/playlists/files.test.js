@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Shelf, shareHousehold, shelfWith } from '../scanner/support/shelf';
+import {
+  MediaFolder,
+  shareHousehold,
+  mediaWith,
+} from '../scanner/support/mediaFolder';
 import { titlesOf } from '../support/seedItems';
 
 const home = shareHousehold({ enriches: false });
@@ -12,13 +16,13 @@ async function playlistOf(items) {
 }
 
 async function musicWith(lines, file = 'Lists/Road trip.m3u') {
-  const shelf = new Shelf();
+  const media = new MediaFolder();
   for (const title of ['Dawn', 'Dusk']) {
-    await shelf.addTrack(`Eaves/Halves/${title}.mp3`, { title });
+    await media.addTrack(`Eaves/Halves/${title}.mp3`, { title });
   }
-  await shelf.write(file, lines.join('\r\n'));
-  await home.add('music', shelf);
-  return shelf;
+  await media.write(file, lines.join('\r\n'));
+  await home.add('music', media);
+  return media;
 }
 
 async function importFirstFile(phone = home.owner) {
@@ -27,10 +31,10 @@ async function importFirstFile(phone = home.owner) {
 }
 
 test('a file that is missing during a reorder comes back in its place', async () => {
-  const shelf = await shelfWith(...[...'BCDEF'].map(name => `${name}.mp4`));
-  await home.add('movies', shelf);
+  const media = await mediaWith(...[...'BCDEF'].map(name => `${name}.mp4`));
+  await home.add('movies', media);
   const path = await playlistOf(await home.list('movie'));
-  await shelf.move('C.mp4', '../C.mp4');
+  await media.move('C.mp4', '../C.mp4');
   await home.rescan();
 
   const { itemIds, updatedAt, unavailable } = await home.ask(path);
@@ -38,16 +42,16 @@ test('a file that is missing during a reorder comes back in its place', async ()
   const lastFirst = [itemIds.at(-1), ...itemIds.slice(0, -1)];
   await home.owner.put(path, { itemIds: lastFirst, updatedAt }).expect(200);
 
-  await shelf.move('../C.mp4', 'C.mp4');
+  await media.move('../C.mp4', 'C.mp4');
   await home.rescan();
   assert.deepEqual(titlesOf((await home.ask(path)).firstItems), [...'FBCDE']);
 });
 
 test('a copy that was added to a playlist still plays once its original is deleted', async () => {
-  const oldDrive = await shelfWith('Heron (2001).mp4', 'Wren (2002).mp4');
+  const oldDrive = await mediaWith('Heron (2001).mp4', 'Wren (2002).mp4');
   await home.add('movies', oldDrive);
   const original = await home.find('movie', 'Heron');
-  await home.add('movies', await shelfWith('Heron (2001).mp4'));
+  await home.add('movies', await mediaWith('Heron (2001).mp4'));
   const copy = (await home.list('movie')).find(
     ({ id, title }) => title === 'Heron' && id !== original.id,
   );
@@ -97,9 +101,9 @@ test('a file with no known track makes no playlist, and says why', async () => {
 });
 
 test('a deleted file is no longer offered', async () => {
-  const shelf = await musicWith([], 'Old.M3U8');
+  const media = await musicWith([], 'Old.M3U8');
   assert.equal((await home.ask('/playlist-files')).total, 1);
-  await shelf.remove('Old.M3U8');
+  await media.remove('Old.M3U8');
   await home.rescan();
   assert.equal((await home.ask('/playlist-files')).total, 0);
 });

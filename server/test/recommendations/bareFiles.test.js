@@ -6,10 +6,10 @@ import { seededServer } from '../support/seededServer';
 
 describe('recommendations with no NFO files', () => {
   const home = seededServer();
-  const film = (title, year, shelf = 'Movies') => ({
+  const film = (title, year, media = 'Movies') => ({
     title,
     year,
-    folder: `${shelf}/${title} (${year})`,
+    folder: `${media}/${title} (${year})`,
   });
   const album = (title, artist) => ({
     kind: 'album',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import pick from 'lodash/pick';
-import { Shelf, shelfWith } from '../scanner/support/shelf';
+import { MediaFolder, mediaWith } from '../scanner/support/mediaFolder';
 import { busyHousehold, WAYS_BACK } from './support';
 
 const KITTENS = 'All/Kids/Kittens (2002).mp4';
@@ -12,13 +12,13 @@ const home = busyHousehold();
 
 for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
   describe(`a source that is added again ${way}`, () => {
-    async function added(type, shelf) {
-      const source = await home.add(type, shelf);
-      return { source, shelf, addAgain: () => bringBack(home, source, shelf) };
+    async function added(type, media) {
+      const source = await home.add(type, media);
+      return { source, media, addAgain: () => bringBack(home, source, media) };
     }
 
     const addFilms = async () =>
-      added('movies', await shelfWith(KITTENS, SHARKS));
+      added('movies', await mediaWith(KITTENS, SHARKS));
     const sharks = () => home.find('movie', 'Sharks');
 
     it('has each film as it was, with its corrections and its poster', async () => {
@@ -50,12 +50,12 @@ for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
     });
 
     it("has a folder's corrections, also for a file that comes later", async () => {
-      const { source, shelf, addAgain } = await addFilms();
+      const { source, media, addAgain } = await addFilms();
       await home.rateFolder(source, '', 'G');
       await home.rateFolder(source, 'All/Late', 'R');
 
       await addAgain();
-      await shelf.addClip('All/Late/Wolves (2001).mp4');
+      await media.addClip('All/Late/Wolves (2001).mp4');
       await home.rescan();
 
       const films = await Promise.all(
@@ -79,7 +79,7 @@ for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
     });
 
     it('is on the channel that names one of its series', async () => {
-      const { addAgain } = await added('tv', await shelfWith(...EPISODES));
+      const { addAgain } = await added('tv', await mediaWith(...EPISODES));
       const { id } = await home.find('series', 'Tides');
       const channel = await home.addChannel({ seriesIds: [id] });
 
@@ -111,12 +111,12 @@ for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
     }
 
     it('has its tracks in their places in a playlist, and the same album and artist', async () => {
-      const shelf = new Shelf();
+      const media = new MediaFolder();
       for (const title of ['Ebb', 'Flow']) {
         const tags = { title, album: 'Tidal', artist: 'Mara' };
-        await shelf.addTrack(`All/Mara/Tidal/${title}.mp3`, tags);
+        await media.addTrack(`All/Mara/Tidal/${title}.mp3`, tags);
       }
-      const { addAgain } = await added('music', shelf);
+      const { addAgain } = await added('music', media);
       const [ebb, flow] = await home.list('track');
       const { id } = await home.addPlaylist([flow, ebb, flow]);
       const everyId = async () =>
@@ -133,9 +133,9 @@ for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
     });
 
     it('tells identical files apart', async () => {
-      const shelf = await shelfWith('All/Spring/clip.mp4');
-      await shelf.copy('All/Spring', 'All/Summer');
-      const { addAgain } = await added('homevideos', shelf);
+      const media = await mediaWith('All/Spring/clip.mp4');
+      await media.copy('All/Spring', 'All/Summer');
+      const { addAgain } = await added('homevideos', media);
       const seasons = async () => {
         const clips = await Promise.all(
           (await home.list('homevideo')).map(home.open),
@@ -150,7 +150,7 @@ for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
     });
 
     it('leaves the list of removed sources', async () => {
-      const { addAgain } = await added('tv', await shelfWith(...EPISODES));
+      const { addAgain } = await added('tv', await mediaWith(...EPISODES));
 
       await addAgain();
 

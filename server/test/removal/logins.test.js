@@ -3,20 +3,20 @@ import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { NEEDS_RCLONE, serveWebdav } from '../locations/support/rclone';
 import { shareStudio } from '../locations/support/studio';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { untilIndexed } from '../support/library';
 
 describe('a removed WebDAV source', NEEDS_RCLONE, () => {
   const home = shareStudio();
 
   async function removeHosted(t) {
-    const shelf = await shelfWith('Harbour (2001).mp4');
-    const host = await serveWebdav(shelf.root);
+    const media = await mediaWith('Harbour (2001).mp4');
+    const host = await serveWebdav(media.root);
     t.after(() => host.stop());
     const source = await home.connect('movies', host.source);
     const [film] = await home.list('movie');
     await home.owner.delete(`/sources/${source.id}`).expect(204);
-    return { shelf, host, source, film };
+    return { media, host, source, film };
   }
 
   it('comes back with Add again, which asks for no login', async t => {
@@ -37,8 +37,8 @@ describe('a removed WebDAV source', NEEDS_RCLONE, () => {
   });
 
   it('keeps no login once its files have returned elsewhere', async t => {
-    const { shelf, source } = await removeHosted(t);
-    await home.add('movies', shelf);
+    const { media, source } = await removeHosted(t);
+    await home.add('movies', media);
 
     const { location } = await home.server.db.one(
       sql`select location from sources where id = ${source.id}`,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { beforeEach, describe, it } from 'node:test';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { untilIndexed } from '../support/library';
 import { busyHousehold } from './support';
 
@@ -10,11 +10,11 @@ const OTHERS = ['Kids/Kittens (2002).mp4', 'Kids/Puppies (2004).mp4'];
 
 describe('a removed source', () => {
   const home = busyHousehold();
-  let shelf, source, film;
+  let media, source, film;
 
   beforeEach(async () => {
-    shelf = await shelfWith(SHARKS, ...OTHERS);
-    source = await home.add('movies', shelf);
+    media = await mediaWith(SHARKS, ...OTHERS);
+    source = await home.add('movies', media);
     film = await home.find('movie', 'Sharks');
     await home.watch(film);
     await home.like(film);
@@ -53,7 +53,7 @@ describe('a removed source', () => {
 
   it('is not scanned, also after a restart', async () => {
     await home.remove(source);
-    await shelf.addClip('Wolves (2001).mp4');
+    await media.addClip('Wolves (2001).mp4');
     await home.server.restart();
     await home.rescan();
 
@@ -66,7 +66,7 @@ describe('a removed source', () => {
     const sam = await home.server.addViewer();
     await home.remove(source);
     await home.watch(film, sam);
-    await home.add('movies', shelf);
+    await home.add('movies', media);
 
     const { body } = await sam.get(`/items/${film.id}`).expect(200);
     assert.equal(body.progress.positionSec, 1);
@@ -90,7 +90,7 @@ describe('a removed source', () => {
     await home.remove(source);
 
     const [{ name, path, kept }] = await home.ask('/removed-sources');
-    assert.deepEqual([name, path], ['Shelf', shelf.root]);
+    assert.deepEqual([name, path], ['Shelf', media.root]);
     assert.deepEqual(kept, {
       items: 3,
       played: 1,
@@ -120,7 +120,7 @@ describe('a removed source', () => {
 
   it('is refused by Add again while another source has its folder', async () => {
     await home.remove(source);
-    await home.addAt('movies', shelf.pathOf('Kids'));
+    await home.addAt('movies', media.pathOf('Kids'));
 
     await addAgain().expect(409);
   });
@@ -128,21 +128,21 @@ describe('a removed source', () => {
   it('keeps the rest when only one of its folders has returned', async () => {
     const kittens = await home.find('movie', 'Kittens');
     await home.remove(source);
-    await home.remove(await home.addAt('movies', shelf.pathOf('Kids')));
-    await home.add('movies', shelf);
+    await home.remove(await home.addAt('movies', media.pathOf('Kids')));
+    await home.add('movies', media);
 
     assert.equal((await home.open(film)).isFavorite, true);
     assert.equal((await home.find('movie', 'Kittens')).id, kittens.id);
   });
 
   it('does not lose a film to a stray copy in another source', async () => {
-    const other = await shelfWith('A (2001).mp4', 'B (2001).mp4');
-    await fs.cp(shelf.pathOf(SHARKS), other.pathOf(SHARKS));
+    const other = await mediaWith('A (2001).mp4', 'B (2001).mp4');
+    await fs.cp(media.pathOf(SHARKS), other.pathOf(SHARKS));
     await home.add('movies', other);
     await home.remove(source);
     await other.addClip('C (2001).mp4');
     await home.rescan();
-    await home.add('movies', shelf);
+    await home.add('movies', media);
 
     const sam = await home.server.addViewer({ sourceIds: [source.id] });
     await sam.get(`/items/${film.id}`).expect(200);
@@ -151,7 +151,7 @@ describe('a removed source', () => {
   it('starts afresh once it has been erased', async () => {
     await home.remove(source);
     await erase().expect(204);
-    await home.add('movies', shelf);
+    await home.add('movies', media);
 
     const { id, isFavorite } = await home.find('movie', 'Sharks');
     assert.deepEqual([id === film.id, isFavorite], [false, false]);

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { BLUE, plain } from '../artwork/pictures';
-import { shareHousehold } from '../scanner/support/shelf';
+import { shareHousehold } from '../scanner/support/mediaFolder';
 import { addSource, listItems, untilIndexed } from '../support/library';
 import { scratchFolder } from '../support/scratch';
 
@@ -52,32 +52,32 @@ export function busyHousehold() {
   });
 }
 
-/** Each removes a source and adds its files again. All of them are in the shelf's folder "All". */
+/** Each removes a source and adds its files again. All of them are in its folder "All". */
 export const WAYS_BACK = {
-  async 'at the same path'(home, source, shelf) {
+  async 'at the same path'(home, source, media) {
     await home.remove(source);
-    return home.addAt(source.type, shelf.root);
+    return home.addAt(source.type, media.root);
   },
-  async 'at a new path'(home, source, shelf) {
+  async 'at a new path'(home, source, media) {
     await home.remove(source);
-    await moveShelf(shelf);
-    return home.addAt(source.type, shelf.root);
+    await moveMedia(media);
+    return home.addAt(source.type, media.root);
   },
-  async 'as part of the folder above'(home, source, shelf) {
+  async 'as part of the folder above'(home, source, media) {
     await home.remove(source);
-    return home.addAt(source.type, path.dirname(shelf.root));
+    return home.addAt(source.type, path.dirname(media.root));
   },
-  async 'as a folder inside it'(home, source, shelf) {
+  async 'as a folder inside it'(home, source, media) {
     await home.remove(source);
-    return home.addAt(source.type, shelf.pathOf('All'));
+    return home.addAt(source.type, media.pathOf('All'));
   },
-  async 'as a copy, long before it is removed'(home, source, shelf) {
+  async 'as a copy, long before it is removed'(home, source, media) {
     const copy = newPath();
-    await fs.cp(shelf.root, copy, {
+    await fs.cp(media.root, copy, {
       recursive: true,
       preserveTimestamps: true,
     });
-    shelf.root = copy;
+    media.root = copy;
     const added = await home.addAt(source.type, copy);
     home.server.clock.advance(60 * 24 * 3600_000);
     await home.remove(source);
@@ -85,8 +85,8 @@ export const WAYS_BACK = {
   },
 };
 
-export async function moveShelf(shelf) {
+export async function moveMedia(media) {
   const root = newPath();
-  await fs.rename(shelf.root, root);
-  shelf.root = root;
+  await fs.rename(media.root, root);
+  media.root = root;
 }

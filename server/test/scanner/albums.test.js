@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { shareHousehold, shelfWith } from './support/shelf';
+import { shareHousehold, mediaWith } from './support/mediaFolder';
 
 const EAVES = { artist: 'The Eaves', album: 'Gutters' };
 const GUTTERS = {
@@ -14,12 +14,12 @@ describe('albums', () => {
   const home = shareHousehold({ enriches: false });
 
   async function scanned(tracks) {
-    const shelf = await shelfWith();
+    const media = await mediaWith();
     for (const [file, tags] of Object.entries(tracks)) {
-      await shelf.addTrack(file, tags);
+      await media.addTrack(file, tags);
     }
-    await home.add('music', shelf);
-    return shelf;
+    await home.add('music', media);
+    return media;
   }
 
   async function albumCredits() {
@@ -79,33 +79,33 @@ describe('albums', () => {
   });
 
   it('takes an artist off the lists with their last track', async () => {
-    const shelf = await scanned({ ...GUTTERS, 'B/1.mp3': { artist: 'Bo' } });
+    const media = await scanned({ ...GUTTERS, 'B/1.mp3': { artist: 'Bo' } });
 
-    await shelf.remove('Gutters');
+    await media.remove('Gutters');
     await home.rescan();
 
     assert.deepEqual(await home.titles('artist'), ['Bo']);
   });
 
   it('keeps an album and its tracks when its folder moves', async () => {
-    const shelf = await scanned(GUTTERS);
+    const media = await scanned(GUTTERS);
     const before = await home.find('album', 'Gutters');
 
-    await shelf.move('Gutters', 'The Eaves/2004 - Gutters');
+    await media.move('Gutters', 'The Eaves/2004 - Gutters');
     await home.rescan();
 
     assert.deepEqual(idsIn(await home.find('album', 'Gutters')), idsIn(before));
   });
 
   it('keeps an album that is ripped again before the old one goes', async () => {
-    const shelf = await scanned(GUTTERS);
+    const media = await scanned(GUTTERS);
     const before = await home.find('album', 'Gutters');
     for (const tags of Object.values(GUTTERS)) {
-      await shelf.addTrack(`Lossless/Gutters/${tags.track}.flac`, tags);
+      await media.addTrack(`Lossless/Gutters/${tags.track}.flac`, tags);
     }
     await home.rescan();
 
-    await shelf.remove('Gutters');
+    await media.remove('Gutters');
     await home.rescan();
 
     assert.deepEqual(await albumCredits(), ['Gutters by The Eaves']);
@@ -113,11 +113,11 @@ describe('albums', () => {
   });
 
   it('keeps an album and its tracks when their tags are corrected', async () => {
-    const shelf = await scanned(GUTTERS);
+    const media = await scanned(GUTTERS);
     const before = await home.find('album', 'Gutters');
 
     for (const [file, tags] of Object.entries(GUTTERS)) {
-      await shelf.addTrack(file, { ...tags, album: 'Drains' });
+      await media.addTrack(file, { ...tags, album: 'Drains' });
     }
     await home.rescan();
 

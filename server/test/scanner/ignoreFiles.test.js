@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { startDiskTrouble } from './support/diskTrouble';
-import { shareHousehold, shelfWith } from './support/shelf';
+import { shareHousehold, mediaWith } from './support/mediaFolder';
 
 const FILMS = ['Tram (1970).mp4', 'Privé/Old/Ferry (1971).mp4'];
 
@@ -11,9 +11,9 @@ describe('ignore files', () => {
   after(() => disk.stop());
 
   async function titlesWith(file, content) {
-    const shelf = await shelfWith(...FILMS);
-    await shelf.write(file, content);
-    await home.add('movies', shelf);
+    const media = await mediaWith(...FILMS);
+    await media.write(file, content);
+    await home.add('movies', media);
     return home.titles('movie');
   }
 
@@ -58,28 +58,28 @@ describe('ignore files', () => {
   });
 
   it('takes a listed film away once its folder is marked', async () => {
-    const shelf = await shelfWith(...FILMS);
-    await home.add('movies', shelf);
+    const media = await mediaWith(...FILMS);
+    await home.add('movies', media);
 
-    await shelf.write('Privé/.ignore', '');
+    await media.write('Privé/.ignore', '');
     await home.rescan();
 
     assert.deepEqual(await home.titles('movie'), ['Tram']);
   });
 
   it('keeps a source online when all of it is left out', async () => {
-    const shelf = await shelfWith(...FILMS);
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...FILMS);
+    const source = await home.add('movies', media);
 
-    await shelf.write('.ignore', '*');
+    await media.write('.ignore', '*');
     await home.rescan();
 
     assert.equal((await home.source(source)).state, 'online');
   });
 
   it('brings a film back with its progress, favorite and playlist place', async () => {
-    const shelf = await shelfWith(...FILMS);
-    await home.add('movies', shelf);
+    const media = await mediaWith(...FILMS);
+    await home.add('movies', media);
     const { id } = await home.find('movie', 'Ferry');
     const progress = { itemId: id, positionSec: 1, updatedAt: new Date() };
     await home.owner.put('/progress', progress).expect(200);
@@ -87,9 +87,9 @@ describe('ignore files', () => {
     const playlist = { name: 'Boats', itemIds: [id] };
     const { body } = await home.owner.post('/playlists', playlist);
 
-    await shelf.write('Privé/.nomedia', '');
+    await media.write('Privé/.nomedia', '');
     await home.rescan();
-    await shelf.remove('Privé/.nomedia');
+    await media.remove('Privé/.nomedia');
     await home.rescan();
 
     const [film] = (await home.ask(`/playlists/${body.id}`)).firstItems;
@@ -97,10 +97,10 @@ describe('ignore files', () => {
   });
 
   async function sourceWithDeniedIgnoreFile() {
-    const shelf = await shelfWith(...FILMS, '...And Back (1972).mp4');
-    await shelf.write('.ignore', 'Ferry*');
-    const source = await home.add('movies', shelf);
-    disk.set({ [shelf.pathOf('.ignore')]: 'deny' });
+    const media = await mediaWith(...FILMS, '...And Back (1972).mp4');
+    await media.write('.ignore', 'Ferry*');
+    const source = await home.add('movies', media);
+    disk.set({ [media.pathOf('.ignore')]: 'deny' });
     await home.rescan();
     return source;
   }

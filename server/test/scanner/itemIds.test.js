@@ -4,7 +4,7 @@ import difference from 'lodash/difference';
 import sql, { raw } from 'sql-template-tag';
 import { channelPlan } from '../../../contract/channels';
 import { busyHousehold } from '../removal/support';
-import { shelfWith } from './support/shelf';
+import { mediaWith } from './support/mediaFolder';
 
 // Each column that could hold an id has to be in one of these lists, unless a
 // foreign key says that it names something else. One that holds an item's id
@@ -154,15 +154,15 @@ describe("the places that hold an item's id", () => {
   });
 
   it('all follow when the original takes the place of its copy', async () => {
-    const shelf = await shelfWith(ORIGINAL, 'Orchard (2002).mp4');
-    await home.add('movies', shelf);
-    await shelf.copy(ORIGINAL, COPY);
+    const media = await mediaWith(ORIGINAL, 'Orchard (2002).mp4');
+    await home.add('movies', media);
+    await media.copy(ORIGINAL, COPY);
     await home.rescan();
     const copy = await home.find('movie', 'Harbour');
     await nameEverywhere(copy, await home.find('movie', 'Orchard'));
     assert.deepEqual(await placesHolding(copy.id), FOLLOWING);
 
-    await shelf.remove(ORIGINAL);
+    await media.remove(ORIGINAL);
     await home.rescan();
 
     const { id } = await home.find('movie', 'Harbour');
@@ -173,50 +173,50 @@ describe("the places that hold an item's id", () => {
 
 describe('a channel keeps', () => {
   async function channelOfCopy() {
-    const shelf = await shelfWith('Orchard (2002).mp4');
-    await home.add('movies', shelf);
-    await shelf.copy('Orchard (2002).mp4', COPY);
+    const media = await mediaWith('Orchard (2002).mp4');
+    await home.add('movies', media);
+    await media.copy('Orchard (2002).mp4', COPY);
     await home.rescan();
     const { id } = await home.find('movie', 'Harbour');
-    return { shelf, channel: await home.addChannel({ itemIds: [id] }) };
+    return { media, channel: await home.addChannel({ itemIds: [id] }) };
   }
 
   it('the copy that it names when the original is deleted', async () => {
-    const { shelf, channel } = await channelOfCopy();
-    await shelf.remove('Orchard (2002).mp4');
+    const { media, channel } = await channelOfCopy();
+    await media.remove('Orchard (2002).mp4');
     await home.rescan();
 
     assert.deepEqual(await home.titlesOn(channel), ['Harbour']);
   });
 
   it('the film when the copy that it names is deleted', async () => {
-    const { shelf, channel } = await channelOfCopy();
-    await shelf.remove(COPY);
+    const { media, channel } = await channelOfCopy();
+    await media.remove(COPY);
     await home.rescan();
 
     assert.deepEqual(await home.titlesOn(channel), ['Orchard']);
   });
 
   it('a film that is renamed into a version of another', async () => {
-    const shelf = await shelfWith('Orchard (2002).mp4', COPY);
-    await home.add('movies', shelf);
+    const media = await mediaWith('Orchard (2002).mp4', COPY);
+    await home.add('movies', media);
     const { id } = await home.find('movie', 'Orchard');
     const channel = await home.addChannel({ itemIds: [id] });
-    await shelf.move('Orchard (2002).mp4', 'Harbour (2001) - 720p.mp4');
+    await media.move('Orchard (2002).mp4', 'Harbour (2001) - 720p.mp4');
     await home.rescan();
 
     assert.deepEqual(await home.titlesOn(channel), ['Harbour']);
   });
 
   it('a series whose episodes join another that was there', async () => {
-    const shelf = await shelfWith(
+    const media = await mediaWith(
       'Tides/Tides S01E01.mp4',
       'Tydes/Tydes S01E02.mp4',
     );
-    await home.add('tv', shelf);
+    await home.add('tv', media);
     const { id } = await home.find('series', 'Tydes');
     const channel = await home.addChannel({ seriesIds: [id] });
-    await shelf.move('Tydes/Tydes S01E02.mp4', 'Tides/Tides S01E02.mp4');
+    await media.move('Tydes/Tydes S01E02.mp4', 'Tides/Tides S01E02.mp4');
     await home.rescan();
 
     assert.deepEqual(await home.titlesOn(channel), ['Episode 1', 'Episode 2']);
@@ -225,12 +225,12 @@ describe('a channel keeps', () => {
 
 describe("a phone that still holds a merged copy's id", () => {
   async function mergedCopy() {
-    const shelf = await shelfWith(ORIGINAL);
-    await home.add('movies', shelf);
-    await shelf.copy(ORIGINAL, COPY);
+    const media = await mediaWith(ORIGINAL);
+    await home.add('movies', media);
+    await media.copy(ORIGINAL, COPY);
     await home.rescan();
     const copy = await home.find('movie', 'Harbour');
-    await shelf.remove(ORIGINAL);
+    await media.remove(ORIGINAL);
     await home.rescan();
     return copy;
   }

@@ -4,7 +4,7 @@ import { describe, it } from 'node:test';
 import { WatcherService } from '../../src/scanner/watching/watcher.service';
 import { writeFile } from '../support/media';
 import { waitFor } from '../support/waitFor';
-import { clipBytes, shareHousehold, shelfWith } from './support/shelf';
+import { clipBytes, shareHousehold, mediaWith } from './support/mediaFolder';
 
 const ORCHARD = 'Orchard (2002)/Orchard (2002).mp4';
 
@@ -15,11 +15,11 @@ describe('a watched folder', () => {
   const home = shareHousehold({ enriches: false });
 
   it('shows each new file with no scan asked for', async () => {
-    const shelf = await shelfWith(ORCHARD);
-    await home.add('movies', shelf);
+    const media = await mediaWith(ORCHARD);
+    await home.add('movies', media);
 
     for (const title of ['Alder', 'Birch']) {
-      await shelf.addClip(`${title} (2001)/${title} (2001).mp4`);
+      await media.addClip(`${title} (2001)/${title} (2001).mp4`);
       await untilListed(home, title);
     }
 
@@ -27,45 +27,45 @@ describe('a watched folder', () => {
   });
 
   it('goes on watching inside a folder that was moved in whole', async () => {
-    const shelf = await shelfWith(ORCHARD, '../Box/Inner/Alder (2001).mp4');
-    await home.add('movies', shelf);
-    await shelf.addClip('Cedar (2003).mp4');
+    const media = await mediaWith(ORCHARD, '../Box/Inner/Alder (2001).mp4');
+    await home.add('movies', media);
+    await media.addClip('Cedar (2003).mp4');
     await untilListed(home, 'Cedar');
-    await shelf.move('../Box', 'Box');
+    await media.move('../Box', 'Box');
     await untilListed(home, 'Alder');
 
-    await shelf.addClip('Box/Inner/Birch (2002).mp4');
+    await media.addClip('Box/Inner/Birch (2002).mp4');
 
     await untilListed(home, 'Birch');
     assert.equal((await home.list('movie')).length, 4);
   });
 
   it('hears of a film whose title begins with dots', async () => {
-    const shelf = await shelfWith(ORCHARD);
-    await home.add('movies', shelf);
-    await shelf.addClip('Cedar (2003).mp4');
+    const media = await mediaWith(ORCHARD);
+    await home.add('movies', media);
+    await media.addClip('Cedar (2003).mp4');
     await untilListed(home, 'Cedar');
 
-    await shelf.addClip('...And Birch (2002)/movie.mp4');
+    await media.addClip('...And Birch (2002)/movie.mp4');
 
     await untilListed(home, '...And Birch');
     assert.equal((await home.list('movie')).length, 3);
   });
 
   it('lists files written a moment ago by the time indexing ends', async () => {
-    const shelf = await shelfWith();
-    await writeFile(shelf.pathOf(ORCHARD), await clipBytes());
+    const media = await mediaWith();
+    await writeFile(media.pathOf(ORCHARD), await clipBytes());
 
-    await home.add('movies', shelf);
+    await home.add('movies', media);
 
     assert.deepEqual(await home.titles('movie'), ['Orchard']);
   });
 
   it('lists a file that is dated in the future', async () => {
-    const shelf = await shelfWith();
-    await shelf.addClip(ORCHARD, { date: new Date(Date.now() + 86_400_000) });
+    const media = await mediaWith();
+    await media.addClip(ORCHARD, { date: new Date(Date.now() + 86_400_000) });
 
-    await home.add('movies', shelf);
+    await home.add('movies', media);
 
     const { addedAt } = await home.find('movie', 'Orchard');
     assert.ok(new Date(addedAt) <= new Date());
@@ -76,13 +76,13 @@ describe('a watched folder', () => {
       const bytes = await clipBytes({ extension });
       const half = bytes.length >> 1;
       const file = `Harbour (2001)${extension}`;
-      const shelf = await shelfWith();
-      await shelf.write(file, bytes.subarray(0, half));
-      const source = await home.add('movies', shelf);
+      const media = await mediaWith();
+      await media.write(file, bytes.subarray(0, half));
+      const source = await home.add('movies', media);
       assert.deepEqual(await home.titles('movie'), []);
       assert.match((await home.problems(source))[0].reason, /incomplete/);
 
-      await fs.appendFile(shelf.pathOf(file), bytes.subarray(half));
+      await fs.appendFile(media.pathOf(file), bytes.subarray(half));
 
       await untilListed(home, 'Harbour');
       assert.deepEqual(await home.problems(source), []);
@@ -90,14 +90,14 @@ describe('a watched folder', () => {
   }
 
   it('holds back a track for as long as it grows', async t => {
-    const shelf = await shelfWith();
-    await shelf.addTrack('Drip.mp3', { title: 'Drip' });
-    const grow = () => fs.appendFile(shelf.pathOf('Drip.mp3'), '\0');
+    const media = await mediaWith();
+    await media.addTrack('Drip.mp3', { title: 'Drip' });
+    const grow = () => fs.appendFile(media.pathOf('Drip.mp3'), '\0');
     await grow();
     const copying = setInterval(grow, 50);
     t.after(() => clearInterval(copying));
 
-    await home.add('music', shelf);
+    await home.add('music', media);
 
     assert.deepEqual(await home.titles('track'), []);
   });
@@ -108,10 +108,10 @@ describe('a share that sends no events', () => {
 
   it('shows a new file after the timed scan', async t => {
     t.mock.method(home.server.app.get(WatcherService), 'watch', () => {});
-    const shelf = await shelfWith(ORCHARD);
-    await home.add('movies', shelf);
+    const media = await mediaWith(ORCHARD);
+    await home.add('movies', media);
 
-    await shelf.addClip('Harbour (2001).mp4');
+    await media.addClip('Harbour (2001).mp4');
 
     await untilListed(home, 'Harbour');
     assert.deepEqual(await home.titles('movie'), ['Harbour', 'Orchard']);

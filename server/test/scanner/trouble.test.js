@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import { startDiskTrouble } from './support/diskTrouble';
-import { shareHousehold, shelfWith } from './support/shelf';
+import { shareHousehold, mediaWith } from './support/mediaFolder';
 
 const MOVIES = [
   'a/Alder (2001).mp4',
@@ -23,28 +23,28 @@ describe('a disk in trouble', () => {
 
   const absences = {
     'is absent': () => {},
-    'is an empty mount point': shelf => fs.mkdir(shelf.root),
-    'holds only junk files': shelf => shelf.write('.DS_Store', ''),
-    'holds only a note': shelf => shelf.write('NOT_MOUNTED.txt', ''),
-    'holds only empty folders': shelf =>
-      fs.mkdir(shelf.pathOf('a/Extras'), { recursive: true }),
-    "holds only another program's poster": shelf =>
-      shelf.write('a/poster.jpg', 'A picture'),
+    'is an empty mount point': media => fs.mkdir(media.root),
+    'holds only junk files': media => media.write('.DS_Store', ''),
+    'holds only a note': media => media.write('NOT_MOUNTED.txt', ''),
+    'holds only empty folders': media =>
+      fs.mkdir(media.pathOf('a/Extras'), { recursive: true }),
+    "holds only another program's poster": media =>
+      media.write('a/poster.jpg', 'A picture'),
   };
   for (const [how, leaveBehind] of Object.entries(absences)) {
     it(`is offline and loses nothing while its folder ${how}`, async () => {
-      const shelf = await shelfWith(...MOVIES);
-      const source = await home.add('movies', shelf);
+      const media = await mediaWith(...MOVIES);
+      const source = await home.add('movies', media);
       const before = await identities();
 
-      await shelf.move('', '../Unplugged');
-      await leaveBehind(shelf);
+      await media.move('', '../Unplugged');
+      await leaveBehind(media);
       await home.rescan();
       assert.equal((await home.source(source)).state, 'offline');
       assert.deepEqual(await identities(), before);
 
-      await fs.rm(shelf.root, { recursive: true, force: true });
-      await shelf.move('../Unplugged', '');
+      await fs.rm(media.root, { recursive: true, force: true });
+      await media.move('../Unplugged', '');
       await home.rescan();
       const { state, problem } = await home.source(source);
       assert.deepEqual([state, problem], ['online', null]);
@@ -52,28 +52,28 @@ describe('a disk in trouble', () => {
     });
 
     it(`tells a player that it is offline while its folder ${how}`, async () => {
-      const shelf = await shelfWith(...MOVIES);
-      await home.add('movies', shelf);
+      const media = await mediaWith(...MOVIES);
+      await home.add('movies', media);
       const [{ id }] = await home.list('movie');
 
-      await shelf.move('', '../Unplugged');
-      await leaveBehind(shelf);
+      await media.move('', '../Unplugged');
+      await leaveBehind(media);
 
       await home.owner.post(`/playback/${id}`, {}).expect(503, /is offline/);
     });
   }
 
   it('does not take a new, empty folder for offline', async () => {
-    const source = await home.add('movies', await shelfWith());
+    const source = await home.add('movies', await mediaWith());
 
     assert.equal((await home.source(source)).state, 'online');
   });
 
   it('names a folder that it may not read, and keeps its items', async () => {
-    const shelf = await shelfWith(...MOVIES);
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES);
+    const source = await home.add('movies', media);
 
-    disk.set({ [shelf.pathOf('b')]: 'deny' });
+    disk.set({ [media.pathOf('b')]: 'deny' });
     await home.rescan();
 
     assert.deepEqual(await home.titles('movie'), TITLES);
@@ -83,9 +83,9 @@ describe('a disk in trouble', () => {
   });
 
   it('lists a file once it is allowed to read it', async () => {
-    const shelf = await shelfWith(...MOVIES);
-    disk.set({ [shelf.pathOf(MOVIES[1])]: 'deny' });
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES);
+    disk.set({ [media.pathOf(MOVIES[1])]: 'deny' });
+    const source = await home.add('movies', media);
     assert.deepEqual(await pathsWithProblems(source), [MOVIES[1]]);
 
     disk.set({});
@@ -96,10 +96,10 @@ describe('a disk in trouble', () => {
   });
 
   it('reads an NFO file once it is allowed to', async () => {
-    const shelf = await shelfWith(MOVIES[0]);
-    await shelf.write('a/movie.nfo', '<movie><title>Ash</title></movie>');
-    disk.set({ [shelf.pathOf('a/movie.nfo')]: 'deny' });
-    await home.add('movies', shelf);
+    const media = await mediaWith(MOVIES[0]);
+    await media.write('a/movie.nfo', '<movie><title>Ash</title></movie>');
+    disk.set({ [media.pathOf('a/movie.nfo')]: 'deny' });
+    await home.add('movies', media);
 
     disk.set({});
     await home.rescan();
@@ -107,45 +107,45 @@ describe('a disk in trouble', () => {
   });
 
   it('reports a corrupt file and carries on', async () => {
-    const shelf = await shelfWith(...MOVIES);
-    await shelf.write(MOVIES[1], 'This is not a video.');
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES);
+    await media.write(MOVIES[1], 'This is not a video.');
+    const source = await home.add('movies', media);
 
     assert.deepEqual(await home.titles('movie'), ['Alder', 'Cedar']);
     assert.deepEqual(await pathsWithProblems(source), [MOVIES[1]]);
   });
 
   it('reports a file that crashes its reader and carries on', async () => {
-    const shelf = await shelfWith(...MOVIES);
-    disk.set({ [shelf.pathOf(MOVIES[1])]: 'crash' });
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES);
+    disk.set({ [media.pathOf(MOVIES[1])]: 'crash' });
+    const source = await home.add('movies', media);
 
     assert.deepEqual(await home.titles('movie'), ['Alder', 'Cedar']);
     assert.deepEqual(await pathsWithProblems(source), [MOVIES[1]]);
   });
 
   it('lists each file once where a link leads round in a circle', async () => {
-    const shelf = await shelfWith(...MOVIES);
-    await fs.symlink(shelf.root, shelf.pathOf('a/again'), 'junction');
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES);
+    await fs.symlink(media.root, media.pathOf('a/again'), 'junction');
+    const source = await home.add('movies', media);
 
     assert.equal((await home.source(source)).scan.filesFound, 3);
   });
 
   it('reports a link out of the source, and does not follow it', async () => {
-    const shelf = await shelfWith(...MOVIES);
-    const outside = await shelfWith('Private (2004).mp4');
-    await fs.symlink(outside.root, shelf.pathOf('more'), 'junction');
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES);
+    const outside = await mediaWith('Private (2004).mp4');
+    await fs.symlink(outside.root, media.pathOf('more'), 'junction');
+    const source = await home.add('movies', media);
 
     assert.deepEqual(await home.titles('movie'), TITLES);
     assert.deepEqual(await pathsWithProblems(source), ['more']);
   });
 
   it('opens no file when nothing has changed', async () => {
-    const shelf = await shelfWith(...MOVIES, 'a b.mp4', 'a-😀.mp4', 'a-ｚ.mp4');
-    await shelf.write('Corrupt (2004).mp4', 'This is not a video.');
-    await home.add('movies', shelf);
+    const media = await mediaWith(...MOVIES, 'a b.mp4', 'a-😀.mp4', 'a-ｚ.mp4');
+    await media.write('Corrupt (2004).mp4', 'This is not a video.');
+    await home.add('movies', media);
     assert.notDeepEqual(disk.takeOpened(), []);
 
     await home.rescan();

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import range from 'lodash/range';
-import { shareHousehold, shelfWith } from './support/shelf';
+import { shareHousehold, mediaWith } from './support/mediaFolder';
 
 describe('files that cannot be listed', () => {
   const home = shareHousehold({ enriches: false });
 
   async function problemsWith(type, files) {
-    const shelf = await shelfWith();
+    const media = await mediaWith();
     for (const file of files) {
-      await shelf.write(file, 'Never opened');
+      await media.write(file, 'Never opened');
     }
-    return home.problems(await home.add(type, shelf));
+    return home.problems(await home.add(type, media));
   }
 
   const examples = [
@@ -65,23 +65,23 @@ describe('files that cannot be listed', () => {
   });
 
   it('forgets a disc image once its film lies beside it', async () => {
-    const shelf = await shelfWith();
-    await shelf.write('Tram (1970).iso', 'Never opened');
-    const source = await home.add('movies', shelf);
+    const media = await mediaWith();
+    await media.write('Tram (1970).iso', 'Never opened');
+    const source = await home.add('movies', media);
 
-    await shelf.addClip('Tram (1970).mp4');
+    await media.addClip('Tram (1970).mp4');
     await home.rescan();
 
     assert.deepEqual(await home.problems(source), []);
   });
 
   async function addAlbumWithCueSheet(...tracks) {
-    const shelf = await shelfWith();
-    await shelf.write('Wren/Eaves/Eaves.cue', 'FILE "CDImage.wav" WAVE');
+    const media = await mediaWith();
+    await media.write('Wren/Eaves/Eaves.cue', 'FILE "CDImage.wav" WAVE');
     for (const track of tracks) {
-      await shelf.addTrack(`Wren/Eaves/${track}`);
+      await media.addTrack(`Wren/Eaves/${track}`);
     }
-    return home.add('music', shelf);
+    return home.add('music', media);
   }
 
   it('lists an album in one file as one track, under its name', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { shareHousehold, shelfWith } from './support/shelf';
+import { shareHousehold, mediaWith } from './support/mediaFolder';
 
 const PARTS = ['Harbour (2001) cd1.mp4', 'Harbour (2001) cd2.mp4'];
 
@@ -8,14 +8,14 @@ describe('movies and series', () => {
   const home = shareHousehold({ enriches: false });
 
   it('joins the parts of a movie on one timeline', async () => {
-    await home.add('movies', await shelfWith(...PARTS));
+    await home.add('movies', await mediaWith(...PARTS));
 
     const lengths = (await home.list('movie')).map(movie => movie.durationSec);
     assert.deepEqual(lengths.map(Math.round), [4]);
   });
 
   it('names each file of a movie in parts, under one version', async () => {
-    await home.add('movies', await shelfWith(...PARTS));
+    await home.add('movies', await mediaWith(...PARTS));
 
     const { versions } = await home.find('movie', 'Harbour');
     assert.deepEqual(
@@ -25,10 +25,10 @@ describe('movies and series', () => {
   });
 
   it('adds a part that arrives later', async () => {
-    const shelf = await shelfWith(PARTS[0]);
-    await home.add('movies', shelf);
+    const media = await mediaWith(PARTS[0]);
+    await home.add('movies', media);
 
-    await shelf.addClip(PARTS[1]);
+    await media.addClip(PARTS[1]);
     await home.rescan();
 
     const movie = await home.find('movie', 'Harbour');
@@ -37,18 +37,18 @@ describe('movies and series', () => {
 
   it('keeps two formats of a movie as two versions', async () => {
     const files = ['Harbour (2001).mkv', 'Harbour (2001).mp4'];
-    await home.add('movies', await shelfWith(...files));
+    await home.add('movies', await mediaWith(...files));
 
     const { versions } = await home.find('movie', 'Harbour');
     assert.deepEqual(versions.map(version => version.file).sort(), files);
   });
 
   it('puts an extra under its movie', async () => {
-    const shelf = await shelfWith(
+    const media = await mediaWith(
       'Harbour (2001)/Extras/Making of.mp4',
       'Harbour (2001)/Harbour (2001).mp4',
     );
-    await home.add('movies', shelf);
+    await home.add('movies', media);
 
     const { extras } = await home.find('movie', 'Harbour');
     assert.deepEqual(await home.titles('movie'), ['Harbour']);
@@ -59,52 +59,52 @@ describe('movies and series', () => {
   });
 
   it('takes in an NFO file that is added later', async () => {
-    const shelf = await shelfWith('Harbour (2001).mp4');
-    await home.add('movies', shelf);
+    const media = await mediaWith('Harbour (2001).mp4');
+    await home.add('movies', media);
     const movie = await home.find('movie', 'Harbour');
 
     const nfo = '<movie><title>The Old Harbour</title></movie>';
-    await shelf.write('Harbour (2001).nfo', nfo);
+    await media.write('Harbour (2001).nfo', nfo);
     await home.rescan();
 
     assert.equal((await home.open(movie)).title, 'The Old Harbour');
   });
 
   it("forgets what a series' deleted NFO file said", async () => {
-    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
-    await shelf.write(
+    const media = await mediaWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    await media.write(
       'Tides/tvshow.nfo',
       '<tvshow><plot>Wrong</plot></tvshow>',
     );
-    await home.add('tv', shelf);
+    await home.add('tv', media);
 
-    await shelf.remove('Tides/tvshow.nfo');
+    await media.remove('Tides/tvshow.nfo');
     await home.rescan();
 
     assert.equal((await home.find('series', 'Tides')).description, null);
   });
 
   it("keeps a series' year out of its title when a loose episode has it there", async () => {
-    const shelf = await shelfWith(
+    const media = await mediaWith(
       'Tides (2011)/S01E01.mp4',
       'Tides.2011.S01E02.mp4',
     );
-    await home.add('tv', shelf);
+    await home.add('tv', media);
 
     assert.deepEqual(await home.titles('series'), ['Tides']);
   });
 
   it("gives an episode the stricter of its own rating and its series'", async () => {
-    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    const media = await mediaWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
     const rate = (file, root, rating) =>
-      shelf.write(
+      media.write(
         `Tides/${file}.nfo`,
         `<${root}><mpaa>${rating}</mpaa></${root}>`,
       );
     await rate('tvshow', 'tvshow', 'TV-PG');
     await rate('S01E01', 'episodedetails', 'TV-G');
     await rate('S01E02', 'episodedetails', 'TV-MA');
-    await home.add('tv', shelf);
+    await home.add('tv', media);
 
     const { children } = await home.find('series', 'Tides');
     const episodes = await Promise.all(children.map(home.open));
@@ -115,11 +115,11 @@ describe('movies and series', () => {
   });
 
   it('finds a series a new picture when the episode that gave one goes', async () => {
-    const shelf = await shelfWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
-    await home.add('tv', shelf);
+    const media = await mediaWith('Tides/S01E01.mp4', 'Tides/S01E02.mp4');
+    await home.add('tv', media);
     const before = await home.find('series', 'Tides');
 
-    await shelf.remove('Tides/S01E01.mp4');
+    await media.remove('Tides/S01E01.mp4');
     await home.rescan();
 
     const { artworkUrl } = await home.open(before);
@@ -128,25 +128,25 @@ describe('movies and series', () => {
   });
 
   it("keeps the owner's title when a file is renamed", async () => {
-    const shelf = await shelfWith('rip01.mp4');
-    await home.add('movies', shelf);
+    const media = await mediaWith('rip01.mp4');
+    await home.add('movies', media);
     const [{ id }] = await home.list('movie');
     await home.owner.patch(`/items/${id}`, { title: 'Harbour' }).expect(204);
 
-    await shelf.move('rip01.mp4', 'Unsorted/other.mp4');
+    await media.move('rip01.mp4', 'Unsorted/other.mp4');
     await home.rescan();
 
     assert.deepEqual(await home.titles('movie'), ['Harbour']);
   });
 
   it('gives a new episode the genres that the owner gave its series', async () => {
-    const shelf = await shelfWith('Tides/S01E01.mp4');
-    await home.add('tv', shelf);
+    const media = await mediaWith('Tides/S01E01.mp4');
+    await home.add('tv', media);
     const series = await home.find('series', 'Tides');
     const edits = { genres: ['Sailing'] };
     await home.owner.patch(`/items/${series.id}`, edits).expect(204);
 
-    await shelf.addClip('Tides/S01E02.mp4');
+    await media.addClip('Tides/S01E02.mp4');
     await home.rescan();
 
     const { children } = await home.open(series);

@@ -7,7 +7,7 @@ import {
 } from '../locations/support/onlineOnly';
 import { HOSTS, NEEDS_RCLONE } from '../locations/support/rclone';
 import { shareStudio } from '../locations/support/studio';
-import { shelfWith } from '../scanner/support/shelf';
+import { mediaWith } from '../scanner/support/mediaFolder';
 import { untilEnriched } from '../support/library';
 import { inspect, makeMedia } from '../support/media';
 import { waitFor } from '../support/waitFor';
@@ -37,43 +37,43 @@ async function developUntil(state, clip) {
 }
 
 async function copyCards() {
-  const shelf = await shelfWith();
-  await shootChart(shelf.pathOf('Été + 1/A001_C001'));
+  const media = await mediaWith();
+  await shootChart(media.pathOf('Été + 1/A001_C001'));
   await makeMedia(
-    shelf.pathOf('Été + 1/A001_C001/A001_C001.wav'),
+    media.pathOf('Été + 1/A001_C001/A001_C001.wav'),
     '-f lavfi -i sine=d=1',
   );
   await makeMedia(
-    shelf.pathOf('Large/B001.mxf'),
+    media.pathOf('Large/B001.mxf'),
     '-f lavfi -i color=s=1280x720:r=25:d=0.04 -c:v dnxhd -b:v 90M -pix_fmt yuv422p',
   );
   await makeMedia(
-    shelf.pathOf('Large/Take/B002.mxf'),
-    ['-stream_loop', '49', '-i', shelf.pathOf('Large/B001.mxf')],
+    media.pathOf('Large/Take/B002.mxf'),
+    ['-stream_loop', '49', '-i', media.pathOf('Large/B001.mxf')],
     '-c copy',
   );
   const second = await makeMedia(
-    shelf.pathOf('Large/00000.mts'),
+    media.pathOf('Large/00000.mts'),
     '-f lavfi -i testsrc2=s=640x360:r=25:d=1,noise=alls=40:allf=t -f lavfi -i sine=d=1',
     '-c:v libx264 -preset ultrafast -b:v 24M -maxrate 24M -bufsize 12M -pix_fmt yuv420p -c:a ac3',
   );
   await makeMedia(
-    shelf.pathOf('Large/Stream/00001.mts'),
+    media.pathOf('Large/Stream/00001.mts'),
     ['-stream_loop', '14', '-i', second],
     '-c copy',
   );
-  return shelf;
+  return media;
 }
 
 let cards;
 
 for (const [kind, serve] of Object.entries(HOSTS)) {
   describe(`clips on ${kind}`, NEEDS_RCLONE, () => {
-    let shelf;
+    let media;
     let host;
     before(async () => {
-      shelf = await (cards ??= copyCards());
-      host = await serve(shelf.root);
+      media = await (cards ??= copyCards());
+      host = await serve(media.root);
     });
     after(() => host?.stop());
 
@@ -102,7 +102,7 @@ for (const [kind, serve] of Object.entries(HOSTS)) {
       ['15 s of AVCHD', 'Large/Stream', '00001.mts'],
     ]) {
       it(`scans ${what} from under 5% of its bytes`, async t => {
-        const { format } = await inspect(shelf.pathOf(`${folder}/${name}`));
+        const { format } = await inspect(media.pathOf(`${folder}/${name}`));
         const size = Number(format.size);
         host.bytesSent = 0;
         const { durationSec, cameraMeta } = await clipAt(host.sourceAt(folder));
@@ -120,23 +120,23 @@ describe('clips in a cloud folder', NEEDS_SPARSE_FILES, () => {
   const clipIn = ({ root }) => clipAt({ path: root, isCloud: true });
 
   it('develops no CinemaDNG unasked while one of its frames is only online', async () => {
-    const shelf = await shelfWith();
-    await shootChart(shelf.pathOf('A001_C001'));
-    await makeOnlineOnly(framePath(shelf.pathOf('A001_C001'), 7));
-    const clip = await clipIn(shelf);
+    const media = await mediaWith();
+    await shootChart(media.pathOf('A001_C001'));
+    await makeOnlineOnly(framePath(media.pathOf('A001_C001'), 7));
+    const clip = await clipIn(media);
 
     await untilEnriched(home.owner);
     assert.equal(await stateOf(clip), 'waiting');
   });
 
   it('takes the length and picture of a closed format from its played proxy alone', async () => {
-    const shelf = await shelfWith();
-    await recordMovie(shelf.pathOf('C001.braw'));
-    await recordMovie(shelf.pathOf('Proxy/C001.mov'));
-    const download = await makeOnlineOnly(shelf.pathOf('Proxy/C001.mov'));
+    const media = await mediaWith();
+    await recordMovie(media.pathOf('C001.braw'));
+    await recordMovie(media.pathOf('Proxy/C001.mov'));
+    const download = await makeOnlineOnly(media.pathOf('Proxy/C001.mov'));
     // Online-only by its hole, yet with a header that would show if it were read.
-    await fs.truncate(shelf.pathOf('C001.braw'), 100e6);
-    const clip = await clipIn(shelf);
+    await fs.truncate(media.pathOf('C001.braw'), 100e6);
+    const clip = await clipIn(media);
 
     await download();
     await home.play(clip);
@@ -147,11 +147,11 @@ describe('clips in a cloud folder', NEEDS_SPARSE_FILES, () => {
   });
 
   it('never streams an MXF that turns out to be RAW, and plays its proxy next time', async () => {
-    const shelf = await shelfWith();
-    await recordUnknownMxf(shelf.pathOf('E001.mxf'), 'ARRI');
-    await recordMovie(shelf.pathOf('Proxy/E001.mov'));
-    const download = await makeOnlineOnly(shelf.pathOf('E001.mxf'));
-    const clip = await clipIn(shelf);
+    const media = await mediaWith();
+    await recordUnknownMxf(media.pathOf('E001.mxf'), 'ARRI');
+    await recordMovie(media.pathOf('Proxy/E001.mov'));
+    const download = await makeOnlineOnly(media.pathOf('E001.mxf'));
+    const clip = await clipIn(media);
 
     await download();
     await home.owner.post(`/playback/${clip.id}`, {}).expect(503, /Try again/);

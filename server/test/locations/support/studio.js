@@ -1,5 +1,5 @@
 import { beforeEach } from 'node:test';
-import { shareHousehold } from '../../scanner/support/shelf';
+import { shareHousehold } from '../../scanner/support/mediaFolder';
 import { untilIndexed } from '../../support/library';
 
 /** A shared household whose server is on the Studio edition as each test starts. */

@@ -23,7 +23,7 @@ export async function clipBytes({ extension = '.mp4', durationSec = 2 } = {}) {
 }
 
 /** A media folder that a test fills and rearranges. */
-export class Shelf {
+export class MediaFolder {
   root = path.join(scratchFolder(), 'Shelf');
 
   pathOf(file) {
@@ -76,7 +76,7 @@ export function shareHousehold(settings) {
   const ask = async address => (await home.owner.get(address).expect(200)).body;
   const home = {
     ask,
-    add: (type, shelf) => addSource(home.owner, type, shelf.root),
+    add: (type, media) => addSource(home.owner, type, media.root),
     rescan: () => rescan(home.owner),
     list: kind => listItems(home.owner, kind),
     titles: async kind => (await home.list(kind)).map(item => item.title),
@@ -99,10 +99,10 @@ export function shareHousehold(settings) {
   return home;
 }
 
-/** A shelf with these videos on it. */
-export async function shelfWith(...files) {
-  const shelf = new Shelf();
-  await fs.mkdir(shelf.root);
-  await shelf.addClips(...files);
-  return shelf;
+/** A media folder that holds these videos. */
+export async function mediaWith(...files) {
+  const media = new MediaFolder();
+  await fs.mkdir(media.root);
+  await media.addClips(...files);
+  return media;
 }
