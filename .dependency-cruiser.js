@@ -7,7 +7,7 @@ const SERVER_FOLDERS = `
   core formats http ffmpeg jobs clock
   access remote identity discovery
   fetching gateway reading locations details edits enrich
-  media images derived streaming artwork intros previews subtitles playback
+  media images derived artwork intros previews subtitles streaming playback
   items library search favorites history progress playlists
   music photos recommendations home channels downloads
   scanner sources studio
