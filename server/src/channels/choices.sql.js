@@ -46,7 +46,7 @@ const allOfKinds = (viewer, kinds) => sql`
 function foundByTitle(viewer, kinds, { q, limit }) {
   const query = readQuery(q, 'title');
   const tiers = zip(...kinds.map(kind => tiersOf(kind, query, 'title')));
-  return itemsMatching(viewer, JSON.stringify(tiers.map(anyOf)), limit);
+  return itemsMatching(viewer, tiers.map(anyOf), limit);
 }
 
 function titled(viewer, kinds, wanted) {

@@ -7,7 +7,7 @@ import pickBy from 'lodash/pickBy';
 import { AGE_UNTIL_READ } from '../../reading/ageRatings';
 import { statedDetails } from '../../reading/statedDetails';
 import { keyOf } from './chooseItems';
-import { withGuessedArtist, withoutGuess } from './guessedArtist';
+import { withGuessedArtist, withoutGuess } from '../../details/guessedArtist';
 import { combine } from './mergeDetails';
 
 // `known` is an item's row, and `fresh` is what a partial reading says of that item.

@@ -1,6 +1,6 @@
 import { withHdrMarks } from '../../reading/pictures';
 import { chooseItems } from './chooseItems';
-import { withGuessedArtist, withoutGuess } from './guessedArtist';
+import { withGuessedArtist, withoutGuess } from '../../details/guessedArtist';
 import { mergeDetails } from './mergeDetails';
 
 const hasParent = ({ item, parent }) => parent && item.kind !== 'extra';

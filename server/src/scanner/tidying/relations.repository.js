@@ -10,7 +10,7 @@ import {
 } from '../../details/details.sql';
 import { withoutNeedlessCarrying } from '../../details/folderEdits';
 import { VARIOUS_ARTISTS } from '../../reading/artistCredits';
-import { withGuessedArtist } from '../indexing/guessedArtist';
+import { withGuessedArtist } from '../../details/guessedArtist';
 
 const isAmong = items => sql`id = any(${items.map(item => item.id)})`;
 

@@ -1,4 +1,4 @@
-import { statedDetails } from '../../reading/statedDetails';
+import { statedDetails } from '../reading/statedDetails';
 
 /** An album that no tag gives an artist takes one from its tracks, or null. */
 export const withGuessedArtist = (album, artist) => ({
