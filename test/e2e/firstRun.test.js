@@ -2,7 +2,7 @@ import path from 'node:path';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
 import { makeClip } from '../../server/test/support/media';
 import { scratchFolder } from '../../server/test/support/scratch';
-import { startNewServer } from '../../server/test/support/testServer';
+import { prepareServer } from '../../server/test/support/testServer';
 import { closePages, launchBrowser, openPage } from './support/browser';
 
 const PAST_AN_INVITATION_MS = 11 * 60_000;
@@ -17,7 +17,8 @@ before(async () => {
   browser = await launchBrowser();
 });
 beforeEach(async () => {
-  server = await startNewServer();
+  server = await prepareServer();
+  await server.switchOn();
   page = await openPage(browser, server.consoleLink);
 });
 afterEach(() => closePages(browser).finally(() => server.stop()));

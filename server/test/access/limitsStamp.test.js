@@ -15,7 +15,7 @@ let child;
 
 before(async () => {
   await makeClip(path.join(root, 'Harbour (2001).mp4'));
-  server = await startTestServer({ enriches: false });
+  server = await startTestServer();
   await addSource(server.owner, 'movies', root);
   child = await server.addViewer({ ageLimit: 7 });
 });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { MAX_QUEUE_LENGTH } from '../../../contract/music';
-import { addSource, findItem } from '../support/library';
+import { addSource, findItem, untilEnriched } from '../support/library';
 import { inspect, makeMedia, makeTrack } from '../support/media';
 import { scratchFolder } from '../support/scratch';
 import { startTestServer } from '../support/testServer';
@@ -29,8 +29,10 @@ before(async () => {
     makeMedia(at('Lossless.m4a'), '-f lavfi -i anoisesrc=d=1 -c:a alac'),
     makeMedia(at('Hush.m4a'), '-f lavfi -i anullsrc=d=1 -c:a alac'),
   ]);
-  server = await startTestServer({ enriches: false });
+  server = await startTestServer();
   await addSource(server.owner, 'music', folder);
+  // The work that follows a scan must not probe tracks either.
+  await untilEnriched(server.owner);
 });
 after(() => server.stop());
 

@@ -9,7 +9,8 @@ const SHARKS = 'Late/Sharks (2003).mp4';
 const OTHERS = ['Kids/Kittens (2002).mp4', 'Kids/Puppies (2004).mp4'];
 
 describe('a removed source', () => {
-  const home = busyHousehold();
+  // The work that follows a scan has to leave a removed source alone too.
+  const home = busyHousehold({ enriches: true });
   let media, source, film;
 
   beforeEach(async () => {

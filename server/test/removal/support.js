@@ -8,8 +8,8 @@ import { scratchFolder } from '../support/scratch';
 const newPath = () => path.join(scratchFolder(), 'Elsewhere');
 
 /** A shared household, with the things that its people do with items. */
-export function busyHousehold() {
-  const home = shareHousehold({ enriches: false });
+export function busyHousehold({ enriches = false } = {}) {
+  const home = shareHousehold({ enriches });
   const made = async request => (await request.expect(201)).body;
   return Object.assign(home, {
     addAt: (type, folder) => addSource(home.owner, type, folder),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { describe, it } from 'node:test';
+import { untilEnriched } from '../support/library';
 import { startDiskTrouble } from './support/diskTrouble';
 import { shareHousehold, mediaWith } from './support/mediaFolder';
 
@@ -13,7 +14,7 @@ const TITLES = ['Alder', 'Birch', 'Cedar'];
 
 describe('a disk in trouble', () => {
   const disk = startDiskTrouble();
-  const home = shareHousehold({ enriches: false });
+  const home = shareHousehold();
 
   const identities = async () =>
     (await home.list('movie')).map(({ id, addedAt }) => ({ id, addedAt }));
@@ -146,9 +147,11 @@ describe('a disk in trouble', () => {
     const media = await mediaWith(...MOVIES, 'a b.mp4', 'a-😀.mp4', 'a-ｚ.mp4');
     await media.write('Corrupt (2004).mp4', 'This is not a video.');
     await home.add('movies', media);
+    await untilEnriched(home.owner);
     assert.notDeepEqual(disk.takeOpened(), []);
 
     await home.rescan();
+    await untilEnriched(home.owner);
 
     assert.deepEqual(disk.takeOpened(), []);
   });
