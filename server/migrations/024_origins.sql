@@ -76,6 +76,10 @@ begin
       nfo := jsonb_strip_nulls(
         jsonb_build_object('ageRating', i.age_rating, 'minAge', i.min_age));
     end if;
+    -- An artist's genres mostly come from its tracks' tags, and must go on following them.
+    if i.kind = 'artist' then
+      nfo := nfo - 'genres';
+    end if;
     -- This age is no rating. It says that the NFO file has yet to be read.
     if i.min_age = 99 then
       file := file - 'ageRating' - 'minAge';

@@ -19,6 +19,7 @@ const COLUMNS = raw(DETAIL_FIELDS.map(field => `i.${snakeCase(field)}`).join());
 const G = { age_rating: 'G', min_age: 0 };
 const R = { age_rating: 'R', min_age: 17 };
 const HORROR = { genres: ['Horror'], genre_moods: ['Scary'] };
+const TIDE = { title: 'Tide', album: 'Shore', artist: 'Gulls' };
 
 const ITEM_EDITS = {
   Port: { title: 'My Port', year: null, people: [], ...HORROR },
@@ -31,7 +32,7 @@ const CARRIED_EDITS = { Sharks: R, Wolves: { ...G, ...HORROR } };
 const FOLDER_EDITS = { Kids: G, 'Quay/Season 2': R, Tapes: HORROR };
 
 let server;
-
+let music;
 let earlier;
 
 const shown = db => db.many(sql`select ${COLUMNS} from items i order by id`);
@@ -86,7 +87,7 @@ async function addLibrary() {
     'Quay/Season 2/S02E01 Gale.mp4',
   );
   const tapes = await mediaWith('Tapes/Attic.mp4');
-  const music = await mediaWith();
+  music = await mediaWith();
   for (const [file, body] of Object.entries({
     'Harbour (2001)/movie.nfo':
       '<title>Port</title><mpaa>PG</mpaa><actor>Ines Vale</actor>',
@@ -102,12 +103,11 @@ async function addLibrary() {
     'Quay/tvshow.nfo',
     nfo('tvshow', '<year>2011</year><genre>Drama</genre><mpaa>TV-PG</mpaa>'),
   );
-  await music.addTrack('Rips/01.mp3', {
-    title: 'Tide',
-    album: 'Shore',
-    artist: 'Gulls',
-    genre: 'Folk',
-  });
+  await music.addTrack('Rips/01.mp3', { ...TIDE, genre: 'Folk' });
+  await music.write(
+    'Rips/artist.nfo',
+    nfo('artist', '<name>Gulls</name><biography>Loud.</biography>'),
+  );
   await makeOnlineOnly(films.pathOf('Unread/Ferry (2005).nfo'));
 
   await addSource(server.owner, 'movies', films.root);
@@ -175,4 +175,12 @@ test('undoing every correction shows what the files said', async () => {
     await reviseItems(db, sql`true`, () => ({ edits: {}, carriedEdits: {} }));
   });
   assert.deepEqual(await shown(server.db), earlier.uncorrected);
+});
+
+test("an artist with a biography still follows its tracks' genres", async () => {
+  await music.addTrack('Rips/01.mp3', { ...TIDE, genre: 'Rock' });
+  await rescan(server.owner);
+  const { id } = await findItem(server.owner, 'artist', 'Gulls');
+  const { body } = await server.owner.get(`/items/${id}`).expect(200);
+  assert.deepEqual([body.description, body.genres], ['Loud.', ['Rock']]);
 });
