@@ -85,6 +85,34 @@ describe('a child sees nothing with too lax a rating', () => {
     assert.deepEqual(await home.seenBy(child, 'episode'), []);
   });
 
+  it('where an episode that the owner rated returns into a laxer season', async () => {
+    const gale = 'Quay/Season 2/S02E02 Gale.mp4';
+    const media = await mediaWith('Quay/Season 2/S02E01 Swell.mp4');
+    const source = await home.add('tv', media);
+    await home.correct(await home.find('series', 'Quay'), { ageRating: 'G' });
+    await home.rateFolder(source, 'Quay/Season 2', 'TV-Y7');
+    const other = await mediaWith(gale);
+    const removed = await home.add('tv', other);
+    await home.correct(await home.find('episode', 'Gale'), { ageRating: 'R' });
+
+    await home.remove(removed);
+    await fs.rename(other.pathOf(gale), media.pathOf(gale));
+    await home.rescan();
+    assert.deepEqual(await home.seenBy(child, 'episode'), ['Swell']);
+  });
+
+  it('where a film returns with a copy and without its NFO file', async () => {
+    const media = await mediaWith('Late/Sharks.mp4');
+    await media.write('Late/Sharks.nfo', nfo('movie', '<mpaa>R</mpaa>'));
+    await home.remove(await home.add('movies', media));
+
+    await moveMedia(media);
+    await media.remove('Late/Sharks.nfo');
+    await media.copy('Late', 'Spare');
+    await home.add('movies', media);
+    assert.deepEqual(await home.seenBy(child, 'movie'), []);
+  });
+
   it('while a copy of a film that the owner rated arrives', async t => {
     const media = await mediaWith('Kittens (2002).mp4', 'Late/Sharks.mp4');
     await home.rateFolder(await home.add('movies', media), 'Late', 'R');

@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import sql from 'sql-template-tag';
 import { FILM_AND_TV_VIDEOS } from '../../../../contract/kinds';
@@ -10,7 +11,8 @@ import {
 } from '../../details/details.sql';
 import { seasonRatingOf } from '../../details/seasonRatings';
 import { RATING } from '../../reading/ageRatings';
-import { mergeIntoOld } from '../tidying/merges.sql';
+import { rateCopies } from '../indexing/rateCopies.sql';
+import { mergeIntoOld, tableOfPairs } from '../tidying/merges.sql';
 
 // A film or an episode is the same work under its name, whatever its file holds.
 const WORK_KEY = sql`
@@ -59,6 +61,19 @@ export class ReturningItemsRepository {
           select unnest(artist_ids) from items where id = any(${trackIds}))`);
   }
 
+  /**
+   * An episode that this scan made may hold its season's rating as its own correction.
+   * A merge would let that replace the rating that the owner gave the old episode.
+   */
+  dropSeasonRatings(found, scanStartedAt) {
+    const hasRatedOriginal = sql`found_at = ${scanStartedAt} and id in (
+      select new_id from ${tableOfPairs(found)}
+      join items old on old.id = old_id where old.edits ? 'minAge')`;
+    return reviseItems(this.db, hasRatedOriginal, ({ edits }) => ({
+      edits: omit(edits, RATING),
+    }));
+  }
+
   /** An item that only this scan made is known to no phone, so its row can go. */
   async mergeIntoOld(found, scanStartedAt) {
     await mergeIntoOld(this.db, found);
@@ -84,6 +99,11 @@ export class ReturningItemsRepository {
 
   rateAtLeast(ratings) {
     return rateAtLeast(this.db, ratings);
+  }
+
+  /** A new copy of one of these files was indexed before the original got its rating back. */
+  rateCopies(paths, sourceId, foundAt) {
+    return rateCopies(this.db, paths, { sourceId, foundAt });
   }
 
   /** A new episode was indexed before its series and folder got their corrections back. */

@@ -54,6 +54,7 @@ async function followTicks(repository, source, moves) {
 /** No item comes back with a lower rating, even if its NFO file stayed behind. */
 async function returnItems(items, source, pairs, startedAt) {
   const oldIds = pairs.map(({ old }) => old.itemId);
+  const paths = pairs.map(({ arrival }) => arrival.path);
   const groups = [
     ...pairParents(pairs),
     ...(await items.pairArtists(oldIds, source.id)),
@@ -71,9 +72,11 @@ async function returnItems(items, source, pairs, startedAt) {
   );
 
   const ratings = await items.ratingsOf(found.map(pair => pair.oldId));
+  await items.dropSeasonRatings(found, startedAt);
   await items.mergeIntoOld(found, startedAt);
   await items.rateAtLeast(ratings);
   await items.rateAtLeast(await items.lowestRatingsIn(newParentIds));
+  await items.rateCopies(paths, source.id, startedAt);
   await items.rateArrivalsInSeasons(source.id, startedAt);
   await items.releaseLeftBehind(groups.map(group => group.oldId));
 }

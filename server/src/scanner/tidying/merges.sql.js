@@ -28,14 +28,14 @@ const TAKEN_OVER = [
 export const lockMerges = db =>
   db.run(sql`select pg_advisory_xact_lock(hashtext('succession'))`);
 
-const tableOf = found => sql`unnest(
+export const tableOfPairs = found => sql`unnest(
   ${found.map(pair => pair.oldId)}::uuid[],
   ${found.map(pair => pair.newId)}::uuid[]) pair (old_id, new_id)`;
 
 /** The old item lives on, with the new one's files and details. */
 export async function mergeIntoOld(db, found) {
   await lockAllDetails(db);
-  const pairs = tableOf(found);
+  const pairs = tableOfPairs(found);
   await db.run(sql`
     update items parent set successor_id = new.parent_id
     from ${pairs}, items old, items new
@@ -67,7 +67,7 @@ export async function mergeIntoOld(db, found) {
 /** The new item lives on. It takes the corrections that it lacks, but no lower rating. */
 export async function mergeIntoNew(db, found) {
   await lockAllDetails(db);
-  const pairs = tableOf(found);
+  const pairs = tableOfPairs(found);
   const olds = await db.many(sql`
     update items i set chosen_artwork = old.chosen_artwork || i.chosen_artwork
     from ${pairs}, items old where i.id = new_id and old.id = old_id
