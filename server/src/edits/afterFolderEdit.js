@@ -1,4 +1,5 @@
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import { ratesPartOf, seasonRatingOf } from '../details/seasonRatings';
 import { RATING } from '../reading/ageRatings';
 
@@ -16,3 +17,11 @@ export function afterFolderEdit(item, { before, after, overruled }) {
     carriedEdits: omit(item.carriedEdits, overruled),
   };
 }
+
+/**
+ * A series may lie in two folders. Where one of them overrules the series' corrections,
+ * an episode in the other carries them, since nothing else would keep its rating.
+ */
+export const keepParentEdits = ({ carriedEdits, parent }, { overruled }) => ({
+  carriedEdits: { ...carriedEdits, ...pick(parent.edits, overruled) },
+});

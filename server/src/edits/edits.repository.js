@@ -3,7 +3,7 @@ import omit from 'lodash/omit';
 import sql from 'sql-template-tag';
 import { Repository } from '../core/repository';
 import { lockAllDetails, reviseItems } from '../details/details.sql';
-import { afterFolderEdit } from './afterFolderEdit';
+import { afterFolderEdit, keepParentEdits } from './afterFolderEdit';
 
 @Injectable()
 export class EditsRepository extends Repository {
@@ -58,7 +58,12 @@ export class EditsRepository extends Repository {
   editFolder(sourceId, change) {
     const { folder, edits } = change.after;
     const isInside = sql`source_id = ${sourceId} and is_within(folder, ${folder})`;
+    const isChildOutside = sql`(${isInside}) is not true and parent_id in (
+      select id from items where ${isInside} and edits ?| ${change.overruled})`;
     return this.#correct(async db => {
+      await reviseItems(db, isChildOutside, child =>
+        keepParentEdits(child, change),
+      );
       await db.run(sql`
         update folder_edits set edits = edits - ${change.overruled}::text[]
         where ${isInside}`);

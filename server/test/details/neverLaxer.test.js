@@ -101,6 +101,17 @@ describe('a child sees nothing with too lax a rating', () => {
     assert.deepEqual(await home.seenBy(child, 'episode'), ['Swell']);
   });
 
+  it("where one of a rated series' two folders is given another rating", async () => {
+    const media = await mediaWith('Old/Quay/S01E01.mp4');
+    const source = await home.add('tv', media);
+    await media.addClip('New/Quay/S02E01.mp4');
+    await home.rescan();
+    await home.correct(await home.find('series', 'Quay'), { ageRating: 'R' });
+
+    await home.rateFolder(source, 'New', 'PG-13');
+    assert.deepEqual(await home.seenBy(child, 'episode'), []);
+  });
+
   it('where a film returns with a copy and without its NFO file', async () => {
     const media = await mediaWith('Late/Sharks.mp4');
     await media.write('Late/Sharks.nfo', nfo('movie', '<mpaa>R</mpaa>'));
