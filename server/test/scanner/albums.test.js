@@ -37,6 +37,21 @@ describe('albums', () => {
     assert.deepEqual(await home.titles('artist'), ['Ada', 'Bo']);
   });
 
+  it("gives an artist its tracks' genres again once artist.nfo is gone", async () => {
+    const media = await scanned({
+      'The Eaves/Gutters/1.mp3': { ...EAVES, genre: 'Folk' },
+    });
+    const genres = async () => (await home.find('artist', 'The Eaves')).genres;
+    const nfoFile = 'The Eaves/artist.nfo';
+    await media.write(nfoFile, '<artist><genre>Jazz</genre></artist>');
+    await home.rescan();
+    assert.deepEqual(await genres(), ['Jazz']);
+
+    await media.remove(nfoFile);
+    await home.rescan();
+    assert.deepEqual(await genres(), ['Folk']);
+  });
+
   it('keeps two albums of one name apart', async () => {
     await scanned({
       'Ada/Hits/1.mp3': { album: 'Hits', artist: 'Ada', track: 1 },

@@ -47,7 +47,10 @@ export async function describeArtists(input, track, album) {
       logo: pictureFor('logo'),
     };
     const own = { kind: 'artist', matchKey: foldName(title), title, artwork };
-    artists.push(withNfo(toItem(own, { genres }), { ...nfo, title: null }));
+    // An artist is never described afresh, so what counts as its NFO file's outlasts
+    // that file. Its genres count as the track's, which a later reading replaces.
+    const artist = toItem(own, { genres: nfo.genres }, { genres });
+    artists.push(withNfo(artist, { ...nfo, title: null, genres: null }));
   }
   return artists;
 }
