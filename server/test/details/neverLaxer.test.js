@@ -124,6 +124,24 @@ describe('a child sees nothing with too lax a rating', () => {
     assert.deepEqual(await home.seenBy(child, 'movie'), []);
   });
 
+  it('where a trailer stays behind and an unrated copy replaces its film', async () => {
+    const media = await mediaWith(
+      'Sharks (2003)/Sharks (2003).mp4',
+      'Sharks (2003)/Trailers/Teaser.mp4',
+    );
+    await media.write(
+      'Sharks (2003)/movie.nfo',
+      nfo('movie', '<mpaa>R</mpaa>'),
+    );
+    await home.add('movies', media);
+    const [trailer] = (await home.find('movie', 'Sharks')).extras;
+    await home.add('movies', await mediaWith('Sharks (2003).mp4'));
+
+    await media.remove('Sharks (2003)/Sharks (2003).mp4');
+    await home.rescan();
+    assert.equal((await home.open(trailer)).ageRating, 'R');
+  });
+
   it('while a copy of a film that the owner rated arrives', async t => {
     const media = await mediaWith('Kittens (2002).mp4', 'Late/Sharks.mp4');
     await home.rateFolder(await home.add('movies', media), 'Late', 'R');

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import {
   layAgain,
   lockAllDetails,
+  rateAtLeast,
   reviseItems,
 } from '../../details/details.sql';
 import { carryFolderEdits } from '../../details/folderEdits.sql';
@@ -45,6 +46,12 @@ export async function mergeIntoOld(db, found) {
     select old.id, old.source_id, old.folder, old.carried_edits,
       json_build_object('sourceId', new.source_id, 'folder', new.folder) as new_place
     from ${pairs}, items old, items new where old.id = old_id and new.id = new_id`);
+  // An extra that stays in the old source keeps its rating, which the new item may lack.
+  const extrasLeftBehind = await db.many(sql`
+    select extra.id, extra.age_rating, extra.min_age
+    from ${pairs}, items extra, items new
+    where extra.parent_id = old_id and new.id = new_id and extra.kind = 'extra'
+      and not extra.missing and extra.source_id <> new.source_id`);
   const carriedOf = await carryFolderEdits(
     db,
     moves.map(old => ({ from: old, to: old.newPlace })),
@@ -62,6 +69,7 @@ export async function mergeIntoOld(db, found) {
     found.map(({ oldId, newId }) => ({ fromId: newId, toId: oldId })),
     item => ({ carriedEdits: carriedOf.get(item.id) }),
   );
+  await rateAtLeast(db, extrasLeftBehind);
 }
 
 /** The new item lives on. It takes the corrections that it lacks, but no lower rating. */
