@@ -7,6 +7,7 @@ const UNBUNDLED = [
   '@parcel/watcher',
   'graphile-worker',
   'heic-decode',
+  'koffi',
   'node-pg-migrate',
   'pg',
   'sharp',

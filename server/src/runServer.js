@@ -2,6 +2,7 @@ import { BackupOffersService } from './backup/backupOffers.service';
 import { describeOffer } from './backup/describeOffer';
 import { readSettings } from './core/config';
 import { Log } from './core/log';
+import { keepReturningFreedMemory } from './core/returnFreedMemory';
 import { exitWith } from './core/setupError';
 import { stopOnSignals } from './core/stopOnSignals';
 import { surviveStrayErrors } from './core/surviveStrayErrors';
@@ -36,6 +37,7 @@ export async function runServer() {
     const server = await startServer(settings);
     stopOnSignals(server.stop);
     surviveStrayErrors(server.app.get(Log));
+    keepReturningFreedMemory();
     console.log(`Porchlight is at ${server.url}`);
     console.log(
       `Its console, for this computer only, is at ${server.consoleUrl}`,

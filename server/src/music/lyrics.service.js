@@ -5,7 +5,6 @@ import { MediaService } from '../media/media.service';
 import { decodeText } from '../core/decodeText';
 import { extensionOf } from '../reading/paths';
 import { NO_LYRICS, parseLyrics } from './parseLyrics';
-import { readTaggedLyrics } from './taggedLyrics';
 
 const MAX_LRC_BYTES = 512 * 1024;
 
@@ -22,6 +21,8 @@ async function fromTags(location, file) {
   if (await location.isOnlineOnly(file.path)) {
     return [];
   }
+  // The tag reader is large, so the server does not load it until it is needed.
+  const { readTaggedLyrics } = await import('./taggedLyrics');
   const stream = await location.openStream(file.path);
   // A file can play although its tags are beyond reading.
   return readTaggedLyrics(stream, file)

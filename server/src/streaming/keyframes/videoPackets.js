@@ -1,18 +1,12 @@
-import {
-  CustomSource,
-  EncodedPacketSink,
-  Input,
-  MATROSKA,
-  MP4,
-  QTFF,
-} from 'mediabunny';
-
 const FROM_INDEX = { metadataOnly: true };
 const LENGTH_BYTES = 4;
 const IDR_UNIT = 5;
 const ROUNDING_SEC = 0.001;
 
 async function withPackets({ read, size }, work) {
+  // The library is large, so the server does not load it until a video plays.
+  const { CustomSource, EncodedPacketSink, Input, MATROSKA, MP4, QTFF } =
+    await import('mediabunny');
   const source = new CustomSource({
     read: (start, end) => read(start, end - start),
     getSize: () => size,

@@ -2,8 +2,9 @@ import { decodeHTMLStrict } from 'entities';
 import chunk from 'lodash/chunk';
 
 const TIME = String.raw`(?:\d{1,3}:)?\d{1,2}:\d{1,2}(?:[,.:]\d{1,6})?`;
+const ARROW = '[-–—]{1,3} ?>';
 const TIMING_LINE = new RegExp(
-  String.raw`^(?:\d+\s+)?(${TIME})\s*[-–—]{1,3} ?>\s*(${TIME})(.*)$`,
+  String.raw`^(?:\d+\s+)?(${TIME})\s*${ARROW}\s*(${TIME})(.*)$`,
 );
 const SRT_TAG =
   /<\/?(?:[ibus]|em|strong|ruby|rt|c(?:\.[^<>]*)?|(?:font|span|v)(?:\s[^<>]*)?)\s*>/;
