@@ -15,6 +15,9 @@ export const CLOCK_SLACK_MS = 60_000;
 /** The header in which a phone gives the time by its own clock, in milliseconds since 1970. */
 export const PHONE_TIME = 'X-Phone-Time';
 
+/** The date of a mark that came from elsewhere with none. Every real act is later. */
+export const UNDATED_MS = 1;
+
 export const isUnderWay = progress =>
   progress?.positionSec > BEGUN_AFTER_SEC && !progress.finished;
 

@@ -1,29 +1,33 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../core/repository';
+import { shownArtwork } from './shownArtwork';
 
 const PICTURED = sql`
   i.id, i.kind, i.source_id, i.subscription_id, i.people, i.thumbhash_of,
-  i.artwork || i.chosen_artwork as artwork`;
+  i.artwork, i.imported_artwork, i.chosen_artwork`;
+
+const withShownArtwork = row => ({ ...row, artwork: shownArtwork(row) });
 
 @Injectable()
 export class ArtworkRepository extends Repository {
-  find(itemId) {
-    return this.db.one(
+  async find(itemId) {
+    const [item = null] = await this.#pictured(
       sql`select ${PICTURED} from items i where i.id = ${itemId}`,
     );
+    return item;
   }
 
   /** The item, with its series or album. */
   findWithParent(itemId) {
-    return this.db.many(sql`
+    return this.#pictured(sql`
       select ${PICTURED}, i.artists
       from items child join items i on i.id in (child.id, child.parent_id)
       where child.id = ${itemId}`);
   }
 
   findArtists(sourceId, matchKeys) {
-    return this.db.many(sql`
+    return this.#pictured(sql`
       select ${PICTURED} from items i
       where i.source_id = ${sourceId} and i.kind = 'artist'
         and i.match_key = any(${matchKeys})`);
@@ -65,5 +69,10 @@ export class ArtworkRepository extends Repository {
       where items.id = earlier.id
       returning earlier.chosen_artwork -> ${role}::text as replaced`);
     return row?.replaced;
+  }
+
+  async #pictured(query) {
+    const rows = await this.db.many(query);
+    return rows.map(withShownArtwork);
   }
 }

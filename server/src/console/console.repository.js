@@ -16,7 +16,8 @@ export class ConsoleRepository extends Repository {
   picturedItems(viewer, ids) {
     return this.db.many(sql`
       select i.id, i.kind, i.title, i.year, i.artist,
-        i.series_title, i.season, i.episode, i.artwork, i.chosen_artwork
+        i.series_title, i.season, i.episode,
+        i.artwork, i.imported_artwork, i.chosen_artwork
       from unnest(${ids}::uuid[]) with ordinality as wanted (id, place)
       join items i on i.id = wanted.id
       where ${visibleTo(viewer)}

@@ -4,17 +4,20 @@ import pickBy from 'lodash/pickBy';
 import { WORK_KINDS } from '../../../contract/kinds';
 import { AccessService } from '../access/access.service';
 import { ArtworkService } from '../artwork/artwork.service';
+import { shownArtwork } from '../artwork/shownArtwork';
 import { SearchService } from '../search/search.service';
 import { ConsoleRepository } from './console.repository';
 
 const NEWEST = { kinds: WORK_KINDS, limit: 24 };
 
-function present({ artwork, chosenArtwork, ...item }) {
+function present({ artwork, importedArtwork, chosenArtwork, ...item }) {
   const describe = ({ revision }, role) => ({
     url: `/api/items/${item.id}/pictures/${revision}`,
     isChosen: role in chosenArtwork,
   });
-  const pictures = pickBy({ ...artwork, ...chosenArtwork });
+  const pictures = pickBy(
+    shownArtwork({ artwork, importedArtwork, chosenArtwork }),
+  );
   return { ...item, pictures: mapValues(pictures, describe) };
 }
 

@@ -1,15 +1,15 @@
 import workerpool, { TerminateError } from 'workerpool';
 
 const DEFAULT_IDLE_MS = 20_000;
-const TIMEOUT_MS = 120_000;
+const DEFAULT_TIMEOUT_MS = 120_000;
 
 /** The pool learns that an idle worker was killed only by giving it a job. */
-async function execute(pool, { method, args }, retries) {
+async function execute(pool, job, retries) {
   try {
-    return await pool.exec(method, args).timeout(TIMEOUT_MS);
+    return await pool.exec(job.method, job.args).timeout(job.timeoutMs);
   } catch (error) {
     if (error instanceof TerminateError && retries > 0) {
-      return execute(pool, { method, args }, retries - 1);
+      return execute(pool, job, retries - 1);
     }
     throw error;
   }
@@ -26,12 +26,18 @@ export class Workers {
 
   constructor(
     script,
-    { type = 'thread', count = 1, idleMs = DEFAULT_IDLE_MS } = {},
+    {
+      type = 'thread',
+      count = 1,
+      idleMs = DEFAULT_IDLE_MS,
+      timeoutMs = DEFAULT_TIMEOUT_MS,
+    } = {},
   ) {
     this.script = script;
     this.type = type;
     this.count = count;
     this.idleMs = idleMs;
+    this.timeoutMs = timeoutMs;
   }
 
   async run(method, ...args) {
@@ -42,7 +48,8 @@ export class Workers {
       forkOpts: { serialization: 'advanced' },
     });
     try {
-      return await execute(this.#pool, { method, args }, this.count);
+      const job = { method, args, timeoutMs: this.timeoutMs };
+      return await execute(this.#pool, job, this.count);
     } finally {
       clearTimeout(this.#idleTimer);
       this.#idleTimer = setTimeout(

@@ -39,7 +39,15 @@ export function layDetails(item) {
     title: fallbackTitle,
     moods: moodsOf(genres),
     ...details,
+    sortAs: sortTitleOf(item, details.title),
   };
+}
+
+/** A sort title belongs to its origin's title, and goes when another title is shown. */
+function sortTitleOf(item, shownTitle) {
+  const origin = describingOrigins(item).findLast(each => each.sortAs);
+  const isForShownTitle = origin && (origin.title ?? shownTitle) === shownTitle;
+  return isForShownTitle ? origin.sortAs : null;
 }
 
 export const hasCorrectedRating = item =>

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import dayjs from 'dayjs';
 import groupBy from 'lodash/groupBy';
 import { inTurns } from '../recommendations/chooseRecommendations';
+import { UNDATED_MS } from '../../../contract/progressRules';
 import { RediscoverRepository } from './rediscover.repository';
 
 const MAX_MEMORIES = 6;
@@ -11,7 +12,9 @@ const FORGOTTEN_AFTER_DAYS = 180;
 
 function captionOf({ watchedAt, addedAt, year }, addedBefore) {
   if (watchedAt) {
-    return `Watched ${dayjs(watchedAt).format('MMM YYYY')}`;
+    return watchedAt > UNDATED_MS
+      ? `Watched ${dayjs(watchedAt).format('MMM YYYY')}`
+      : 'Watched before';
   }
   return addedAt < addedBefore
     ? `Added ${dayjs(addedAt).format('MMM YYYY')}`

@@ -10,8 +10,8 @@ export class ItemsRepository extends Repository {
   details(viewer, id) {
     return this.db.one(sql`
       select i.description, i.moods, i.people, i.age_rating, i.collection,
-        i.artists, i.hdr, i.camera_meta, i.source_id,
-        i.artwork || i.chosen_artwork as artwork
+        i.score, i.studios, i.artists, i.hdr, i.camera_meta, i.source_id,
+        i.artwork, i.imported_artwork, i.chosen_artwork
       from items i where i.id = ${id} and ${visibleTo(viewer)}`);
   }
 

@@ -1,8 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import omit from 'lodash/omit';
 import unionBy from 'lodash/unionBy';
 import { aboutKind } from '../../../contract/kinds';
 import { AccessService } from '../access/access.service';
 import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
+import { shownArtwork } from '../artwork/shownArtwork';
 import { episodeToPlay } from './episodeToPlay';
 import { ItemMediaService } from './itemMedia.service';
 import { ItemsRepository } from './items.repository';
@@ -48,12 +50,13 @@ export class ItemsService {
 
   /** An episode's own people come first, and then its series'. */
   async #details(viewer, { id, kind, parentId }) {
-    const [{ artwork, people, ...details }, series] = await Promise.all([
+    const [{ people, ...details }, series] = await Promise.all([
       this.repository.details(viewer, id),
       kind === 'episode' ? this.repository.details(viewer, parentId) : null,
     ]);
+    const artwork = shownArtwork(details);
     return {
-      ...details,
+      ...omit(details, 'artwork', 'importedArtwork', 'chosenArtwork'),
       logoUrl: this.addresses.of(viewer, { id, artwork }, 'logo'),
       people: unionBy(
         this.#credits(viewer, id, people),

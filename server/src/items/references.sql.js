@@ -1,11 +1,14 @@
 import sql, { raw } from 'sql-template-tag';
 
-// These tables allow one row for an item, or one for each profile. Where both
+// These tables allow one row for an item, or one for each profile or import. Where both
 // items have a row, the first in this order stays.
 const SINGLE_ROWS = {
   progress: 'partition by to_id, profile_id order by updated_at desc',
   favorites: 'partition by to_id, profile_id order by created_at',
   imported_marks: 'partition by to_id order by watched_at desc',
+  imported_details: 'partition by to_id, import_id order by item_id <> to_id',
+  imported_viewings:
+    'partition by to_id, profile_id, import_id, account_id order by item_id <> to_id',
   iptv_guide_links: 'partition by to_id order by guide_id desc',
 };
 

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { PARENT_KINDS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
+import { shownArtwork } from '../artwork/shownArtwork';
 import { Repository } from '../core/repository';
 import { allChildrenWatchedBy } from './items.sql';
 
@@ -9,21 +10,32 @@ import { allChildrenWatchedBy } from './items.sql';
 const ADDED_AT_AS_JSON = sql`
   to_char(i.added_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
+const picturesOf = alias =>
+  raw(`json_build_object('artwork', ${alias}.artwork,
+    'importedArtwork', ${alias}.imported_artwork,
+    'chosenArtwork', ${alias}.chosen_artwork)`);
+
+const withArtwork = row =>
+  Object.assign(row, {
+    artwork: shownArtwork(row.pictures),
+    parentArtwork: row.parentPictures && shownArtwork(row.parentPictures),
+  });
+
 @Injectable()
 export class SummariesRepository extends Repository {
-  byIds(viewer, ids) {
+  async byIds(viewer, ids) {
     const profileId = viewer.profile.id;
-    return this.db.many(sql`
+    const rows = await this.db.many(sql`
       select i.id, i.kind, i.title, i.year, i.genres, i.duration_sec,
         ${ADDED_AT_AS_JSON} as added_at,
         i.parent_id, i.subscription_id, i.series_title, i.season, i.episode,
         i.episode_end, i.artist, i.album, i.disc_no, i.track_no, i.taken_at,
         i.width, i.height, i.thumbhash, i.is_live, i.feed_entry->'hasVideo' as has_video,
-        i.artwork || i.chosen_artwork as artwork,
+        ${picturesOf('i')} as pictures,
         (
-          select parent.artwork || parent.chosen_artwork from items parent
+          select ${picturesOf('parent')} from items parent
           where parent.id = i.parent_id and ${visibleTo(viewer, 'parent')}
-        ) as parent_artwork,
+        ) as parent_pictures,
         p.position_sec, p.finished, p.updated_at, p.set_aside_sec,
         (
           select created_at from favorites
@@ -36,5 +48,6 @@ export class SummariesRepository extends Repository {
       from items i
       left join progress p on p.profile_id = ${profileId} and p.item_id = i.id
       where i.id = any(${ids}) and ${visibleTo(viewer)}`);
+    return rows.map(withArtwork);
   }
 }

@@ -2,6 +2,7 @@
 export const BLANK_DETAILS = {
   title: null,
   originalTitle: null,
+  sortAs: null,
   year: null,
   description: null,
   genres: [],
@@ -9,6 +10,8 @@ export const BLANK_DETAILS = {
   people: [],
   ageRating: null,
   minAge: null,
+  score: null,
+  studios: [],
   collection: null,
   seriesTitle: null,
   season: null,
@@ -22,8 +25,15 @@ export const BLANK_DETAILS = {
 
 export const DETAIL_FIELDS = Object.keys(BLANK_DETAILS);
 
-// A `fallbackTitle`, such as "Episode 3", is shown only where no origin has a title.
-const ORIGIN_FIELDS = [...DETAIL_FIELDS, 'fallbackTitle'];
+const ORIGIN_FIELDS = [
+  ...DETAIL_FIELDS,
+  // Such as "Episode 3". It is shown only where no origin has a title.
+  'fallbackTitle',
+  // Such as "imdb-tt0000417". Imports find an item by these.
+  'databaseIds',
+  // All that the item is in, of which `collection` is the one that is shown.
+  'collections',
+];
 
 const isStated = value =>
   value !== null && value !== undefined && value.length !== 0;

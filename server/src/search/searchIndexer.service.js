@@ -35,7 +35,7 @@ export class SearchIndexerService {
   onModuleInit() {
     this.#stop = repeatEvery(
       POLL_EVERY_MS,
-      signal => this.#indexEverything(signal),
+      signal => this.indexEverything(signal),
       err => this.log.warn({ err }, 'Could not update the search index'),
     );
   }
@@ -59,7 +59,8 @@ export class SearchIndexerService {
     return true;
   }
 
-  async #indexEverything(signal) {
+  /** Unlike `catchUp`, this works through a backlog of any length. */
+  async indexEverything(signal) {
     while (!signal.aborted && (await this.repository.backlog(1)) > 0) {
       await this.#indexBatch();
     }

@@ -16,7 +16,9 @@ const FOLLOWING = [
   'channels.rules',
   'favorites.item_id',
   'history.item_id',
+  'imported_details.item_id',
   'imported_marks.item_id',
+  'imported_viewings.item_id',
   'iptv_guide_links.item_id',
   'items.artist_ids',
   'items.parent_id',
@@ -42,12 +44,19 @@ const WITHOUT_ITEM_IDS = [
   'files.probe',
   'files.warnings',
   'folder_edits.edits',
+  'import_accounts.counts',
+  'imported_details.artwork',
+  'imported_details.details',
+  'imported_viewings.own_progress',
+  'imported_viewings.viewing',
+  'imports.counts',
   'items.artwork',
   'items.camera_meta',
   'items.carried_edits',
   'items.chosen_artwork',
   'items.edits',
   'items.extra_of',
+  'items.imported_artwork',
   'items.people',
   'items.feed_entry',
   'items.origins',
@@ -127,6 +136,14 @@ async function nameEverywhere(film, bystander) {
     )
     insert into iptv_guide_links select ${id}, id, 1, '0' from guide`);
   await db.run(sql`insert into imported_marks values (${id}, now())`);
+  await db.run(sql`
+    with import as (
+      insert into imports (product, path, state) values ('plex', '/', 'done') returning id
+    ), details as (
+      insert into imported_details select id, ${id}, '{}', '{}' from import
+    )
+    insert into imported_viewings
+    select id, '1', ${home.owner.profile.id}, ${id}, '{}' from import`);
 }
 
 describe("the places that hold an item's id", () => {

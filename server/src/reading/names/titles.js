@@ -36,6 +36,12 @@ const EARLIER_EXTENSION = /\.(?:avi|mkv|mp4|m4v|mov|mpe?g|wmv|flv|dvdmedia)$/;
 export const isPlausibleYear = year =>
   year >= FIRST_FILM_YEAR && year <= new Date().getFullYear() + 2;
 
+/** The ids in a name, such as "imdb-tt0000417" and "tmdb-775". */
+export const databaseIdsIn = name =>
+  [...name.matchAll(DATABASE_ID)].map(([, database, id]) =>
+    `${database}-${id}`.toLowerCase(),
+  );
+
 function dotsToSpaces(text) {
   const isKept = index => index % 2 === 1;
   return text
@@ -144,7 +150,7 @@ function unescaped(name) {
  */
 export function readTitle(rawName) {
   const given = unescaped(rawName).normalize('NFC');
-  const [id] = given.matchAll(DATABASE_ID);
+  const [id = null] = databaseIdsIn(given);
   const name = given
     .replace(DATABASE_ID, '')
     .replace(EDITION, '')
@@ -170,7 +176,7 @@ export function readTitle(rawName) {
     isYearJoined,
     rest: head.slice(untagged.length) + rest,
     edition: EDITION.exec(given)?.[1] ?? null,
-    databaseId: id ? `${id[1]}-${id[2]}`.toLowerCase() : null,
+    databaseId: id,
     isFormal: Boolean(bracketed || id || (year && hasReleaseTag(rest))),
   };
 }

@@ -8,6 +8,7 @@ import {
   reviseItems,
 } from '../../details/details.sql';
 import { carryFolderEdits } from '../../details/folderEdits.sql';
+import { layImports } from '../../details/imports.sql';
 import { columnsOf } from '../../details/itemColumns.sql';
 import { layDetails } from '../../details/layDetails';
 import { retireItems } from '../../items/references.sql';
@@ -97,6 +98,7 @@ export async function mergeIntoNew(db, found) {
 async function retire(db, moves, changesOf) {
   const keptIds = moves.map(move => move.toId);
   await retireItems(db, moves);
+  await layImports(db, keptIds);
   await reviseItems(db, sql`id = any(${keptIds})`, changesOf);
   await layAgain(db, sql`parent_id = any(${keptIds})`);
 }
