@@ -12,7 +12,7 @@ const SERVER_FOLDERS = `
   music photos recommendations home channels downloads
   scanner sources studio
   subscriptions live podcasts youtube radio iptv
-  profiles backup pairing console`;
+  profiles imports backup pairing console`;
 
 const APP_FOLDERS = `
   utils theme lib platform api storage stores session

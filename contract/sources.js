@@ -12,7 +12,7 @@ export const SOURCE_TYPES = [
 
 const PATH_RULE = "Enter the folder's full path on the server.";
 
-const folderPath = z
+export const folderPath = z
   .string(PATH_RULE)
   .regex(/\S/, PATH_RULE)
   .max(4000, 'That path is too long.')

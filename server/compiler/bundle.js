@@ -9,6 +9,7 @@ const UNBUNDLED = [
   'heic-decode',
   'koffi',
   'node-pg-migrate',
+  'node-sqlite3-wasm',
   'pg',
   'sharp',
   'workerpool',

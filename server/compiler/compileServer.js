@@ -11,6 +11,7 @@ const PROGRAMS = {
   imageWorker: 'server/src/images/worker/main.js',
   feedWorker: 'server/src/podcasts/feedWorker.js',
   playlistWorker: 'server/src/iptv/playlistWorker.js',
+  importWorker: 'server/src/imports/worker/main.js',
 };
 
 bundle(PROGRAMS, BUILD_DIR).then(sources =>

@@ -14,6 +14,7 @@ import { HistoryModule } from './history/history.module';
 import { HomeModule } from './home/home.module';
 import { RepeatedCallsInterceptor } from './http/repeatedCalls.interceptor';
 import { IdentityModule } from './identity/identity.module';
+import { ImportsModule } from './imports/imports.module';
 import { IntrosModule } from './intros/intros.module';
 import { IptvModule } from './iptv/iptv.module';
 import { ItemsModule } from './items/items.module';
@@ -70,6 +71,7 @@ import { YoutubeModule } from './youtube/youtube.module';
     RadioModule,
     IptvModule,
     StudioModule,
+    ImportsModule,
     BackupModule,
   ],
   providers: [{ provide: APP_INTERCEPTOR, useClass: RepeatedCallsInterceptor }],

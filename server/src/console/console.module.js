@@ -7,6 +7,7 @@ import { ArtworkController } from '../artwork/artwork.controller';
 import { BackupsController } from '../backup/backups.controller';
 import { Log } from '../core/log';
 import { IdentityController } from '../identity/identity.controller';
+import { ImportsController } from '../imports/imports.controller';
 import { DevicesController } from '../pairing/devices.controller';
 import { InvitationsController } from '../pairing/invitations.controller';
 import { PairingController } from '../pairing/pairing.controller';
@@ -34,6 +35,7 @@ const CONTROLLERS = [
   ArtworkController,
   DevicesController,
   IdentityController,
+  ImportsController,
   InvitationsController,
   OpmlController,
   PairingController,

@@ -1,0 +1,61 @@
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Repository } from '../../core/repository';
+import { storableJson } from '../../core/storableJson';
+import { lockAllDetails } from '../../details/details.sql';
+import { layImports } from '../../details/imports.sql';
+
+@Injectable()
+export class ImportedDetailsRepository extends Repository {
+  /**
+   * Stores each `{ itemId, details, artwork, addedAt }`, and lays it over its item. A
+   * picture stays until another takes its place.
+   */
+  save(importId, rows) {
+    return this.#change(sql`
+      insert into imported_details as d
+      select ${importId}, said.* from json_to_recordset(${storableJson(rows)})
+        as said ("itemId" uuid, details jsonb, artwork jsonb, "addedAt" timestamptz)
+      where exists (select from items where id = said."itemId")
+      on conflict (item_id, import_id) do update
+      set details = excluded.details, added_at = excluded.added_at,
+        artwork = d.artwork || excluded.artwork
+      where not d.artwork @> excluded.artwork
+        or (d.details, d.added_at) is distinct from (excluded.details, excluded.added_at)
+      returning item_id`);
+  }
+
+  itemIdsOf(importId) {
+    return this.db.column(
+      sql`select item_id from imported_details where import_id = ${importId}`,
+    );
+  }
+
+  remove(importId, itemIds) {
+    return this.#change(sql`
+      delete from imported_details
+      where import_id = ${importId} and item_id = any(${itemIds})
+      returning item_id`);
+  }
+
+  /** A cast that the owner has corrected keeps the portraits that it had. */
+  revisionsInUse() {
+    return this.db.column(sql`
+      select jsonb_path_query(artwork, '$.*.revision') from imported_details
+      union
+      select jsonb_path_query(details, '$.people[*].picture.revision') from (
+        select details from imported_details
+        union all select edits from items where edits ? 'people'
+      ) casts`);
+  }
+
+  #change(query) {
+    return this.db.transaction(async db => {
+      await lockAllDetails(db);
+      const changedIds = await db.column(query);
+      if (changedIds.length > 0) {
+        await layImports(db, changedIds);
+      }
+    });
+  }
+}

@@ -1,0 +1,122 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import mapValues from 'lodash/mapValues';
+import uniqBy from 'lodash/uniqBy';
+import pLimit from 'p-limit';
+import { inBatches } from '../inBatches';
+import { ImportWorkerService } from '../importWorker.service';
+import { ImportedDetailsRepository } from './importedDetails.repository';
+import {
+  ImportedPicturesService,
+  PICTURE_ORIGIN,
+} from './importedPictures.service';
+
+const ITEMS_A_BATCH = 500;
+const PICTURED_ITEMS_A_BATCH = 50;
+const PICTURES_AT_ONCE = 2;
+
+// Each is as wide as a phone draws it, since every backup has to hold them all.
+const WIDTH_OF_ROLE = { primary: 780, season: 780, logo: 780, backdrop: 1280 };
+const PORTRAIT_WIDTH = 360;
+
+const artworkOf = ({ pictures }) =>
+  Object.entries(pictures).map(([role, picture]) => ({
+    ...picture,
+    width: WIDTH_OF_ROLE[role],
+  }));
+
+const portraitsOf = ({ details: { people = [] } }) =>
+  people
+    .filter(person => person.picture)
+    .map(person => ({ ...person.picture, width: PORTRAIT_WIDTH }));
+
+/** A planned row as it is stored, with only the pictures that have been `copied`. */
+function storedRowOf({ itemId, details, pictures, addedAt }, copied) {
+  const stored = picture =>
+    copied.has(picture?.revision)
+      ? { from: PICTURE_ORIGIN, revision: picture.revision }
+      : undefined;
+  const people = details.people?.map(person => ({
+    ...person,
+    picture: stored(person.picture),
+  }));
+  return {
+    itemId,
+    details: { ...details, people },
+    artwork: mapValues(pictures, stored),
+    addedAt: addedAt && new Date(addedAt),
+  };
+}
+
+/** Brings the rows of `planDetails` into the library, and takes them back. */
+@Injectable()
+@Dependencies(
+  ImportedDetailsRepository,
+  ImportedPicturesService,
+  ImportWorkerService,
+)
+export class ImportedDetailsService {
+  // A picture that is copied but not yet stored with its item would look unused.
+  #withPictures = pLimit(1);
+
+  constructor(repository, pictures, worker) {
+    this.repository = repository;
+    this.pictures = pictures;
+    this.worker = worker;
+  }
+
+  async bring(run, rows) {
+    const copied = new Set(await this.pictures.listRevisions());
+    await inBatches(
+      rows,
+      { run, step: 'details', size: ITEMS_A_BATCH },
+      batch => this.#save(run, batch, copied),
+    );
+  }
+
+  /** Posters and stills come first, and the many portraits last. */
+  async bringPictures(run, rows) {
+    await this.#copy(run, rows, { step: 'pictures', picturesOf: artworkOf });
+    await this.#copy(run, rows, { step: 'portraits', picturesOf: portraitsOf });
+    await this.#dropUnusedPictures();
+  }
+
+  async takeBack(run) {
+    await inBatches(
+      await this.repository.itemIdsOf(run.id),
+      { run, step: 'takingBack', size: ITEMS_A_BATCH },
+      itemIds => this.repository.remove(run.id, itemIds),
+    );
+    await this.#dropUnusedPictures();
+  }
+
+  async #copy(run, rows, { step, picturesOf }) {
+    const copied = new Set(await this.pictures.listRevisions());
+    const copyBatch = async (batch, readFile) => {
+      const wanted = uniqBy(batch.flatMap(picturesOf), 'revision');
+      await pLimit(PICTURES_AT_ONCE).map(wanted, async picture => {
+        if (await this.pictures.copy(picture, readFile)) {
+          copied.add(picture.revision);
+        }
+      });
+      await this.#save(run, batch, copied);
+    };
+    await this.worker.readingPictures(run.signal, readFile =>
+      inBatches(
+        rows.filter(row => picturesOf(row).length > 0),
+        { run, step, size: PICTURED_ITEMS_A_BATCH },
+        batch => this.#withPictures(() => copyBatch(batch, readFile)),
+      ),
+    );
+  }
+
+  #save(run, rows, copied) {
+    const stored = rows.map(row => storedRowOf(row, copied));
+    return this.repository.save(run.id, stored);
+  }
+
+  #dropUnusedPictures() {
+    return this.#withPictures(async () =>
+      this.pictures.keepOnly(await this.repository.revisionsInUse()),
+    );
+  }
+}

@@ -1,0 +1,6 @@
+/**
+ * An error that is the folder's fault, with a message for the owner. It is known
+ * by a mark, since an error loses its class on the way out of a child process.
+ */
+export const importProblem = message =>
+  Object.assign(new Error(message), { isImportProblem: true });

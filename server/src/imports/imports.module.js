@@ -1,0 +1,64 @@
+import { Dependencies, Module } from '@nestjs/common';
+import { ArtworkModule } from '../artwork/artwork.module';
+import { EnrichModule } from '../enrich/enrich.module';
+import { ProfilesModule } from '../profiles/profiles.module';
+import { ScannerModule } from '../scanner/scanner.module';
+import { SearchModule } from '../search/search.module';
+import { SourcesModule } from '../sources/sources.module';
+import { ImportedDetailsRepository } from './details/importedDetails.repository';
+import { ImportedDetailsService } from './details/importedDetails.service';
+import { ImportedPicturesService } from './details/importedPictures.service';
+import { ImportAccountsService } from './importAccounts.service';
+import { ImportPlacesService } from './importPlaces.service';
+import { ImportRunnerService } from './importRunner.service';
+import { ImportsController } from './imports.controller';
+import { ImportsRepository } from './imports.repository';
+import { ImportsService } from './imports.service';
+import { ImportWorkerService } from './importWorker.service';
+import { LibraryChangesService } from './libraryChanges.service';
+import { OurItemsRepository } from './matching/ourItems.repository';
+import { ImportedPlaylistsRepository } from './playlists/importedPlaylists.repository';
+import { ServerImporterService } from './serverImporter.service';
+import { ImportedViewingsRepository } from './viewings/importedViewings.repository';
+import { ImportedViewingsService } from './viewings/importedViewings.service';
+
+@Module({
+  imports: [
+    ArtworkModule,
+    EnrichModule,
+    ProfilesModule,
+    ScannerModule,
+    SearchModule,
+    SourcesModule,
+  ],
+  controllers: [ImportsController],
+  providers: [
+    ImportAccountsService,
+    ImportedDetailsRepository,
+    ImportedDetailsService,
+    ImportedPicturesService,
+    ImportedPlaylistsRepository,
+    ImportedViewingsRepository,
+    ImportedViewingsService,
+    ImportPlacesService,
+    ImportRunnerService,
+    ImportsRepository,
+    ImportsService,
+    ImportWorkerService,
+    LibraryChangesService,
+    OurItemsRepository,
+    ServerImporterService,
+  ],
+})
+@Dependencies(ImportWorkerService, ImportRunnerService)
+export class ImportsModule {
+  constructor(worker, runner) {
+    this.worker = worker;
+    this.runner = runner;
+  }
+
+  async onApplicationBootstrap() {
+    await this.worker.clearUp();
+    await this.runner.startUp();
+  }
+}

@@ -1,0 +1,68 @@
+import compact from 'lodash/compact';
+import difference from 'lodash/difference';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { progressAfter } from '../../../../contract/progressAfter';
+
+// A profile's progress in an item is its own progress, with the viewings of every
+// import laid over it. They count as acts that were done offline, so the later one wins.
+
+const played = (at, fields) => ({
+  type: 'played',
+  updatedAt: new Date(at),
+  ...fields,
+});
+
+const actsOf = ({ watchedAt, place }) =>
+  compact([
+    watchedAt && played(watchedAt, { positionSec: 0, finished: true }),
+    place &&
+      played(place.at, { positionSec: place.positionSec, finished: false }),
+  ]);
+
+const withViewings = (ownProgress, viewings, nowMs) =>
+  sortBy(viewings.flatMap(actsOf), 'updatedAt').reduce(
+    (progress, act) => progressAfter(progress, act, nowMs),
+    ownProgress,
+  );
+
+const msOf = moment => (moment ? new Date(moment).getTime() : null);
+
+/** What the viewer has done here since the viewings were laid is their own too. */
+function ownProgressNow(progress, { ownProgress, viewings }, nowMs) {
+  const laid = withViewings(ownProgress, viewings, nowMs);
+  const isAsLaid = field => msOf(progress?.[field]) === msOf(laid?.[field]);
+  if (['updatedAt', 'watchedAt', 'unwatchedAt'].every(isAsLaid)) {
+    return ownProgress;
+  }
+  const hasImportedMark = progress?.watchedAt && isAsLaid('watchedAt');
+  return hasImportedMark
+    ? { ...progress, watchedAt: ownProgress?.watchedAt ?? null }
+    : progress;
+}
+
+/**
+ * `{ progress, ownProgress }` of an item whose viewings change. `before` is the
+ * `{ ownProgress, viewings }` that were last laid, and `progress` is what stands now.
+ */
+export function layViewings(progress, before, viewings, nowMs) {
+  const ownProgress = ownProgressNow(progress, before, nowMs);
+  return { ownProgress, progress: withViewings(ownProgress, viewings, nowMs) };
+}
+
+const playsOf = viewings => uniq(viewings.flatMap(viewing => viewing.plays));
+
+const favoritedAtOf = viewings =>
+  min(compact(viewings.map(viewing => viewing.favoritedAt))) ?? null;
+
+/**
+ * How History and Favorites differ between two lists of viewings. Only this is
+ * written, so what the viewer has removed here is not brought a second time.
+ */
+export const listChanges = (before, after) => ({
+  addedPlays: difference(playsOf(after), playsOf(before)),
+  removedPlays: difference(playsOf(before), playsOf(after)),
+  favoritedBefore: favoritedAtOf(before),
+  favoritedAfter: favoritedAtOf(after),
+});

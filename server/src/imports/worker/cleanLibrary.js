@@ -1,0 +1,119 @@
+import fs from 'node:fs';
+import countBy from 'lodash/countBy';
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import minBy from 'lodash/minBy';
+import pickBy from 'lodash/pickBy';
+import round from 'lodash/round';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+import { MAX_PLAYLIST_NAME_LENGTH } from '../../../../contract/playlists';
+import { shortHash } from '../../core/shortHash';
+import { readAgeRating } from '../../reading/ageRatings';
+import { splitLabels } from '../../reading/genres';
+import { MAX_PICTURE_BYTES } from '../../reading/pictures';
+import { statedDetails } from '../../reading/statedDetails';
+import {
+  cleanLine,
+  cleanProse,
+  distinctNames,
+  yearIn,
+} from '../../reading/text';
+
+const MAX_PEOPLE_IN_A_ROLE = 100;
+
+/** `{ file, revision }`, or null for a file that is gone or can't be a picture. */
+function describePicture(file) {
+  try {
+    const stats = fs.statSync(file);
+    const revision = shortHash([file, stats.size, stats.mtimeMs].join('\n'));
+    const isUsable = stats.isFile() && stats.size <= MAX_PICTURE_BYTES;
+    return isUsable ? { file, revision } : null;
+  } catch {
+    return null;
+  }
+}
+
+function cleanPeople(people, pictureAt) {
+  const countOfRole = {};
+  const hasRoom = ({ role }) =>
+    (countOfRole[role] = (countOfRole[role] ?? 0) + 1) <= MAX_PEOPLE_IN_A_ROLE;
+  const cleaned = people.map(({ name, role, character, picture }) =>
+    pickBy({
+      name: cleanLine(name),
+      role,
+      character: cleanLine(character),
+      picture: pictureAt(picture),
+    }),
+  );
+  const named = cleaned.filter(person => person.name);
+  return uniqBy(named, ({ role, name }) => `${role}:${name}`).filter(hasRoom);
+}
+
+/** Namesakes are told apart as "Tides (2011)", but here the year is shown beside the title. */
+function withoutYear(title, year) {
+  const ending = ` (${year})`;
+  return title?.endsWith(ending) ? title.slice(0, -ending.length) : title;
+}
+
+/** Of several collections, the smallest says the most about an item, and is shown. */
+function detailsOf(item, { pictureAt, sizeOfCollection }) {
+  const title = withoutYear(cleanLine(item.title), item.year);
+  const sortAs = withoutYear(cleanLine(item.sortAs), item.year);
+  const collections = distinctNames(item.collections ?? []);
+  return statedDetails({
+    title,
+    originalTitle: cleanLine(item.originalTitle),
+    sortAs: sortAs === title ? null : sortAs,
+    year: yearIn(item.year),
+    description: cleanProse(item.description),
+    genres: splitLabels(distinctNames(item.genres ?? [])),
+    moods: splitLabels(distinctNames(item.moods ?? [])),
+    people: cleanPeople(item.people ?? [], pictureAt),
+    ...readAgeRating(item.ageRating),
+    score: item.score > 0 && item.score <= 10 ? round(item.score, 1) : null,
+    studios: distinctNames(item.studios ?? []),
+    collection: minBy(collections, name => sizeOfCollection[name]),
+    collections,
+    databaseIds: uniq(item.databaseIds?.map(id => id.toLowerCase())),
+  });
+}
+
+const cleanItem = (item, context) => ({
+  key: item.key,
+  kind: item.kind,
+  parentKey: item.parentKey ?? null,
+  paths: item.paths?.filter(Boolean) ?? [],
+  season: item.season ?? null,
+  episode: item.episode ?? null,
+  addedAt: item.addedAt > 0 ? item.addedAt : null,
+  details: detailsOf(item, context),
+  pictures: pickBy(mapValues(item.pictures, file => context.pictureAt(file))),
+});
+
+/**
+ * A product's library as it can be stored. What an item says of itself is gathered
+ * in its `details`, and each picture becomes `{ file, revision }`.
+ */
+export function cleanLibrary({ accounts, items, viewings, playlists }) {
+  const context = {
+    pictureAt: memoize(file => file && describePicture(file)),
+    sizeOfCollection: countBy(
+      items.flatMap(item => distinctNames(item.collections ?? [])),
+    ),
+  };
+  return {
+    accounts: accounts.map(({ id, name }) => ({
+      id,
+      name: cleanLine(name) ?? `Account ${id}`,
+    })),
+    items: items.map(item => cleanItem(item, context)),
+    viewings,
+    playlists: playlists.map(playlist => ({
+      ...playlist,
+      name:
+        cleanLine(playlist.name?.slice(0, MAX_PLAYLIST_NAME_LENGTH)) ??
+        'Playlist',
+    })),
+  };
+}
