@@ -1,5 +1,8 @@
 import { isLimited } from '../../../contract/profileLimits';
-import { ageLimitOptions, describeAgeLimit } from '../../lib/profileLimits';
+import {
+  ageLimitOptions,
+  describeAgeLimit,
+} from '../../../contract/wording/describeLimits';
 import { openSheet } from '../../stores/sheets';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { Panel } from '../ui/Panel';

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { joinFacts } from '../../../contract/wording/formatText';
 import { useSession } from '../../hooks/useSession';
-import { describeLimits } from '../../lib/profileLimits';
+import { describeLimits } from '../../../contract/wording/describeLimits';
 import { openSheet } from '../../stores/sheets';
 import { iconSize, space } from '../../theme/tokens';
 import { ProfileSheet } from '../profiles/ProfileSheet';

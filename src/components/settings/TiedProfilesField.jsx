@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
-import { describeLimits } from '../../lib/profileLimits';
+import { describeLimits } from '../../../contract/wording/describeLimits';
 import { space } from '../../theme/tokens';
 import { Panel } from '../ui/Panel';
 import { SheetRow } from '../ui/SheetRow';

@@ -1,4 +1,5 @@
-import { formatCount, joinFacts } from '../../contract/wording/formatText';
+// The server's console loads this file unbundled, so it can import no package.
+import { formatCount, joinFacts } from './formatText';
 
 // The familiar ratings that each age lets in, as the server reads them.
 const RATINGS_BY_AGE = {
