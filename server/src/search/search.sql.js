@@ -5,7 +5,7 @@ import { visibleTo } from '../access/visibility';
 export const SEARCHED_COLUMNS = sql`
   i.id, i.kind, i.title, i.original_title, i.year, i.description, i.genres,
   i.moods, i.people, i.collection, i.series_title, i.artist, i.artists, i.album,
-  i.folder`;
+  i.folder, i.studios`;
 
 /**
  * Visible items with their `tier`: the position of the first tsquery that they

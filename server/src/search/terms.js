@@ -48,6 +48,7 @@ export function textsOf(item) {
       ...item.people.filter(person => !isActor(person)).map(nameOf),
       item.seriesTitle,
       item.collection,
+      ...item.studios,
       aboutKind(item.kind).isShot ? item.folder : null,
     ],
     description: [item.description],

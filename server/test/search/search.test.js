@@ -94,6 +94,18 @@ describe('search', () => {
     assert.deepEqual([title, matched], ['The Gull', 'Måken']);
   });
 
+  it("finds a studio's titles under All, and shows the studio", async () => {
+    await home.seed(
+      { title: 'Oars', studios: ['Owl', 'Tern Films'] },
+      { title: 'Quiz', studios: ['Owl'] },
+    );
+    const items = await results('tern', 'all');
+    assert.deepEqual(
+      items.map(item => [item.title, item.matched]),
+      [['Oars', 'Tern Films']],
+    );
+  });
+
   for (const [idea, typed, field, titles] of [
     ['finds a year, and no title, under Year', '1994', 'year', ['Oars']],
     ['finds a decade under Year', '1990s', 'year', ['Oars']],
