@@ -71,8 +71,28 @@ describe('a file of a few words is read in the encoding that it declares', () =>
   }
 });
 
-test('a web address in place of the XML says nothing', () => {
+test('an unknown web address in place of the XML says nothing', () => {
   assert.equal(read('https://example.org/title/tt0000001/'), null);
+});
+
+describe('a link in place of the XML gives its id', () => {
+  const examples = [
+    ['https://www.imdb.com/title/tt0000417/', 'movie', 'imdb-tt0000417'],
+    ['iMDB: http://m.imdb.com/de/title/tt0000417', 'movie', 'imdb-tt0000417'],
+    ['https://www.themoviedb.org/movie/775-tram', 'movie', 'tmdb-775'],
+    ['https://www.thetvdb.com/?tab=series&id=1', 'tvshow', 'tvdb-1'],
+  ];
+  for (const [link, root, id] of examples) {
+    test(link, () => assert.deepEqual(read(link, root), { linkedIds: [id] }));
+  }
+});
+
+test('links to two films give no id', () => {
+  assert.equal(read('imdb.com/title/tt0000417 imdb.com/title/tt0000418'), null);
+});
+
+test("a link beside an episode is not taken for the episode's own", () => {
+  assert.equal(read('imdb.com/title/tt0000417', 'episodedetails'), null);
 });
 
 test("a release group's notes say nothing", () => {
@@ -117,6 +137,77 @@ test("a collection is read in Kodi's old and new forms", () => {
     forms.map(form => movie(`<set>${form}</set>`).collection),
     ['Trams', 'Trams'],
   );
+});
+
+describe('the ids are read as each program writes them', () => {
+  const examples = {
+    Kodi: '<id>775</id><uniqueid type="imdb">tt0000417</uniqueid><uniqueid type="tmdb" default="true">775</uniqueid>',
+    'an older Kodi':
+      '<uniqueid type="unknown">tt0000417</uniqueid><uniqueid type="TMDB">775</uniqueid>',
+    tinyMediaManager:
+      '<id>tt0000417</id><tmdbId>775</tmdbId><uniqueid type="tmdbSet">9</uniqueid>',
+    Jellyfin:
+      '<imdb_id>tt0000417</imdb_id><tmdbid>775</tmdbid><collectionnumber>9</collectionnumber>',
+    Emby: '<actor><name>Ann Vale</name><tmdbid>9</tmdbid></actor><imdbid>tt0000417</imdbid><tmdbid>775</tmdbid>',
+  };
+  for (const [program, tags] of Object.entries(examples)) {
+    test(program, () => {
+      assert.deepEqual(movie(tags).databaseIds, ['imdb-tt0000417', 'tmdb-775']);
+    });
+  }
+});
+
+test('an id that is empty, zero or of no named database is left out', () => {
+  const tags = '<id>775</id><imdbid/><uniqueid type="tvdb">0</uniqueid>';
+  assert.deepEqual(movie(tags).databaseIds, []);
+});
+
+describe('the score is out of 10', () => {
+  const rated = (attributes, value) =>
+    `<rating ${attributes}><value>${value}</value><votes>3</votes></rating>`;
+  const list = (...ratings) => `<ratings>${ratings.join('')}</ratings>`;
+  const examples = [
+    ['from a lone rating', '<rating>7.349</rating>', 7.3],
+    ['with a decimal comma', '<rating>7,3</rating>', 7.3],
+    ['from a site that counts to 100', list(rated('max="100"', 73)), 7.3],
+    [
+      'from the default site',
+      list(rated('', 5), rated('default="true"', 7.3)),
+      7.3,
+    ],
+    [
+      'from another site where the default has none',
+      list(rated('default="true"', ''), rated('', 7.3)),
+      7.3,
+    ],
+    [
+      'and 0 is no score',
+      '<rating>0.0</rating><userrating>9</userrating>',
+      null,
+    ],
+    ['and a word is no score', '<rating>PG</rating>', null],
+  ];
+  for (const [how, tags, score] of examples) {
+    test(how, () => assert.equal(movie(tags).score, score));
+  }
+});
+
+test('studios are found whether in one tag or several', () => {
+  const { studios } = movie(
+    '<studio>Owl, Inc. / Gull</studio><studio>Tern</studio><studio/>',
+  );
+  assert.deepEqual(studios, ['Owl, Inc.', 'Gull', 'Tern']);
+});
+
+test('a sort title that someone chose is kept', () => {
+  const tags = '<title>Last Tram</title><sorttitle>Tram 3</sorttitle>';
+  assert.equal(movie(tags).sortAs, 'Tram 3');
+});
+
+test("Radarr's sort title, which only drops the small words, is left out", () => {
+  const tags =
+    '<title>Of Trams and Men</title><sorttitle>trams men</sorttitle>';
+  assert.equal(movie(tags).sortAs, null);
 });
 
 test('a year of 0 gives way to the premiere', () => {

@@ -133,10 +133,17 @@ test('a bad NFO file is a warning, and the movie is still listed', async () => {
   ]);
 });
 
+test('an NFO file that only links to IMDb gives the movie that id', async () => {
+  const { item } = await read('movies', 'Link (1970).mkv', {
+    beside: { 'Link (1970).nfo': 'https://www.imdb.com/title/tt0000417/' },
+  });
+  assert.deepEqual(item.origins.nfo, { databaseIds: ['imdb-tt0000417'] });
+});
+
 test("movie.nfo is read where the file's own NFO is a release note", async () => {
   const { item } = await read('movies', 'Notes (1970)/owl-notes.mkv', {
     beside: {
-      'Notes (1970)/owl-notes.nfo': '*** OWL ***',
+      'Notes (1970)/owl-notes.nfo': '*** OWL *** imdb.com/title/tt0000417',
       'Notes (1970)/movie.nfo': '<movie><plot>Found.</plot></movie>',
     },
   });

@@ -4,17 +4,30 @@ import { AGE_UNTIL_READ } from '../ageRatings';
 import { decodeXml } from '../../core/decodeText';
 import { isFaultOfFile, readSidecar, warningFor } from '../readSidecar';
 import { nfoDetails } from './nfoDetails';
+import { linkedIdsIn } from './nfoIds';
 import { parseNfo } from './parseNfo';
 
 const ROOTS_WITH_RATINGS = ['movie', 'tvshow', 'episodedetails'];
+// The notes beside an episode link to its series, not to the episode.
+const ROOTS_WITH_LINKS = ['movie', 'tvshow'];
 
 // Every episode asks for its series' file, and every track for its album's.
 const recent = new LRUCache({ max: 16 });
 
-/** What an NFO file's bytes say, or null where they are not meant for us. */
+/**
+ * What an NFO file's bytes say, or null where they are not meant for us. A file with
+ * no XML may still link to its title's page, and then gives `{ linkedIds }` alone.
+ */
 export function readNfo(bytes, rootName) {
-  const elements = parseNfo(decodeXml(bytes), rootName);
-  return elements.length > 0 ? nfoDetails(elements) : null;
+  const text = decodeXml(bytes);
+  const elements = parseNfo(text, rootName);
+  if (elements.length > 0) {
+    return nfoDetails(elements);
+  }
+  const linkedIds = ROOTS_WITH_LINKS.includes(rootName)
+    ? linkedIdsIn(text)
+    : [];
+  return linkedIds.length > 0 ? { linkedIds } : null;
 }
 
 async function loadOne(file, rootName, open) {
@@ -31,11 +44,14 @@ async function loadOne(file, rootName, open) {
  * that would not open may hold any age rating, so it hides its video from children.
  */
 export async function loadNfo(files, rootName, { open, warnings }) {
+  let linked = {};
   let untilRead = {};
   for (const file of files) {
     try {
       const details = await loadOne(file, rootName, open);
-      if (details) {
+      if (details?.linkedIds) {
+        linked = { databaseIds: details.linkedIds, ...linked };
+      } else if (details) {
         return { ...details, ...untilRead };
       }
     } catch (error) {
@@ -50,5 +66,5 @@ export async function loadNfo(files, rootName, { open, warnings }) {
       warnings.push(warningFor(file, message, error));
     }
   }
-  return untilRead;
+  return { ...linked, ...untilRead };
 }

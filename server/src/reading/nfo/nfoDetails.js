@@ -1,10 +1,23 @@
+import compact from 'lodash/compact';
+import round from 'lodash/round';
+import uniq from 'lodash/uniq';
 import { readAgeRating, strictestRating } from '../ageRatings';
 import { clockTimeIn } from '../clockTimes';
 import { splitLabels } from '../genres';
-import { cleanLine, cleanProse, distinctNames, yearIn } from '../text';
+import {
+  cleanLine,
+  cleanProse,
+  distinctNames,
+  isSameName,
+  yearIn,
+} from '../text';
 import { UnreadableFile } from '../unreadableFile';
+import { databaseIdOf } from './nfoIds';
 
 const MAX_ACTORS = 100;
+const MAX_STUDIOS = 20;
+const TOP_SCORE = 10;
+const SMALL_WORDS = /\b(?:an?|and|of|or|the)\b/gi;
 const UNDATED_WATCH = new Date(0).toISOString();
 const STYLE_TAGS = 'a|b|i|u|em|strong|span|font|div|sub|sup|color';
 const STYLE_TAG = new RegExp(`^(?:${STYLE_TAGS})$`);
@@ -46,6 +59,15 @@ function titleOf(element) {
   return cleanLine(title?.text);
 }
 
+/** Radarr gives every film one such as "mice men", which would file it where nobody looks. */
+function sortTitleOf(element) {
+  const sortTitle = lineOf(element, 'sorttitle');
+  const isGenerated =
+    sortTitle === sortTitle?.toLowerCase() &&
+    isSameName(sortTitle, titleOf(element)?.replace(SMALL_WORDS, ''));
+  return isGenerated ? null : sortTitle;
+}
+
 function descriptionOf(element) {
   const [text = ''] = textsOf(
     element,
@@ -56,6 +78,9 @@ function descriptionOf(element) {
   );
   return cleanProse(text.replace(LINE_BREAK, '\n').replace(MARKUP, ''));
 }
+
+const namesOf = (element, ...tags) =>
+  distinctNames(textsOf(element, ...tags).flatMap(text => text.split(' / ')));
 
 function peopleOf(element) {
   const billing = actor => countOf(actor, 'order') ?? Number.MAX_SAFE_INTEGER;
@@ -71,7 +96,7 @@ function peopleOf(element) {
       character: lineOf(actor, 'role'),
     }));
   const crew = (role, ...tags) =>
-    distinctNames(textsOf(element, ...tags).flatMap(text => text.split(' / ')))
+    namesOf(element, ...tags)
       .slice(0, MAX_ACTORS)
       .map(name => ({ name, role }));
   return [
@@ -99,9 +124,36 @@ function collectionOf(element) {
   return set?.children.length > 0 ? lineOf(set, 'name') : cleanLine(set?.text);
 }
 
+function scoreIn(rating) {
+  const value = (lineOf(rating, 'value') ?? rating.text).replace(',', '.');
+  const top = Number(rating.attributes.max) || TOP_SCORE;
+  return round((value / top) * TOP_SCORE, 1);
+}
+
+/** Of several sites' scores, the one that is marked as the default counts. */
+function scoreOf(element) {
+  const listed = all(element, 'ratings')
+    .flatMap(list => all(list, 'rating'))
+    .filter(rating => lineOf(rating, 'value'));
+  const marked = listed.filter(rating => rating.attributes.default === 'true');
+  const scores = [...marked, ...listed, ...all(element, 'rating')].map(scoreIn);
+  return scores.find(score => score > 0 && score <= TOP_SCORE) ?? null;
+}
+
+/** Kodi writes <uniqueid type="tmdb">, and Jellyfin <tmdbid> or <imdb_id>. */
+function databaseIdsOf(element) {
+  const ids = element.children
+    .filter(({ name }) => name.endsWith('id'))
+    .map(({ name, attributes, text }) =>
+      databaseIdOf(attributes.type ?? name.replace(/_?id$/, ''), text),
+    );
+  return uniq(compact(ids));
+}
+
 const detailsOfOne = element => ({
   title: titleOf(element),
   originalTitle: lineOf(element, 'originaltitle'),
+  sortAs: sortTitleOf(element),
   year:
     textsOf(element, 'year', 'aired', 'premiered', 'releasedate')
       .map(yearIn)
@@ -114,7 +166,10 @@ const detailsOfOne = element => ({
   ...readAgeRating(
     textsOf(element, 'customrating', 'mpaa', 'certification').join('|'),
   ),
+  score: scoreOf(element),
+  studios: namesOf(element, 'studio').slice(0, MAX_STUDIOS),
   collection: collectionOf(element),
+  databaseIds: databaseIdsOf(element),
   season: countOf(element, 'season'),
   episode: countOf(element, 'episode'),
   artist: lineOf(element, 'artistdesc', 'albumartist', 'artist'),

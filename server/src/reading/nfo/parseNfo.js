@@ -20,7 +20,7 @@ function parseElements(xml) {
     ontext: text => addText(isInCdata ? text : decodeHTMLStrict(text)),
     oncdatastart: () => (isInCdata = true),
     oncdataend: () => (isInCdata = false),
-    onopentag(name) {
+    onopentag(name, attributes) {
       if (LINE_BREAKS.has(name)) {
         addText('\n');
         return;
@@ -28,7 +28,7 @@ function parseElements(xml) {
       if (open.length > MAX_DEPTH) {
         throw new UnreadableFile(`Its tags nest more than ${MAX_DEPTH} deep.`);
       }
-      const element = { name, children: [], text: '' };
+      const element = { name, attributes, children: [], text: '' };
       open.at(-1).children.push(element);
       open.push(element);
     },
@@ -47,7 +47,7 @@ function parseElements(xml) {
 }
 
 /**
- * The `rootName` elements of an NFO file, each `{ name, children, text }`.
+ * The `rootName` elements of an NFO file, each `{ name, attributes, children, text }`.
  * A release group's notes and a lone web address have none.
  */
 export function parseNfo(text, rootName) {
