@@ -12,6 +12,7 @@ const PROGRAMS = {
   feedWorker: 'server/src/podcasts/feedWorker.js',
   playlistWorker: 'server/src/iptv/playlistWorker.js',
   importWorker: 'server/src/imports/worker/main.js',
+  catalogueWorker: 'server/src/imports/catalogue/loading/main.js',
 };
 
 bundle(PROGRAMS, BUILD_DIR).then(sources =>

@@ -12,6 +12,10 @@ export const TABLES_LEFT_OUT = [
   // These would dwarf all the rest. The intros found with them are in `versions`.
   'soundprints',
   'shared_themes',
+  // So would IMDb's files, which can be loaded again. Each item keeps what they gave it.
+  'catalogue_files',
+  'catalogue_blocks',
+  'catalogue_keys',
 ];
 
 async function saveTables(repository, folder, signal) {

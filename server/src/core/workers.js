@@ -6,7 +6,9 @@ const DEFAULT_TIMEOUT_MS = 120_000;
 /** The pool learns that an idle worker was killed only by giving it a job. */
 async function execute(pool, job, retries) {
   try {
-    return await pool.exec(job.method, job.args).timeout(job.timeoutMs);
+    return await pool
+      .exec(job.method, job.args, { on: job.onEvent })
+      .timeout(job.timeoutMs);
   } catch (error) {
     if (error instanceof TerminateError && retries > 0) {
       return execute(pool, job, retries - 1);
@@ -18,7 +20,7 @@ async function execute(pool, job, retries) {
 /**
  * Runs a workerpool script's methods off the main thread, and ends idle workers
  * to get their memory back. Ending a 'process' frees all of it, and ending a
- * 'thread' only most.
+ * 'thread' only most. `onEvent` is given whatever a method passes to `workerEmit`.
  */
 export class Workers {
   #pool = null;
@@ -31,6 +33,7 @@ export class Workers {
       count = 1,
       idleMs = DEFAULT_IDLE_MS,
       timeoutMs = DEFAULT_TIMEOUT_MS,
+      onEvent,
     } = {},
   ) {
     this.script = script;
@@ -38,6 +41,7 @@ export class Workers {
     this.count = count;
     this.idleMs = idleMs;
     this.timeoutMs = timeoutMs;
+    this.onEvent = onEvent;
   }
 
   async run(method, ...args) {
@@ -48,7 +52,8 @@ export class Workers {
       forkOpts: { serialization: 'advanced' },
     });
     try {
-      const job = { method, args, timeoutMs: this.timeoutMs };
+      const { timeoutMs, onEvent } = this;
+      const job = { method, args, timeoutMs, onEvent };
       return await execute(this.#pool, job, this.count);
     } finally {
       clearTimeout(this.#idleTimer);

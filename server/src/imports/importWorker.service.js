@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Config } from '../core/config';
+import { DatabaseAwayError } from '../core/failures';
 import { remove } from '../core/files';
 import { programPath } from '../core/projectPath';
 import { Workers } from '../core/workers';
@@ -8,6 +9,8 @@ import { importProblem } from './importProblem';
 
 // A database of several gigabytes may have to come over the network.
 const READING_TIMEOUT_MS = 30 * 60_000;
+// A catalogue is loaded with whatever time a small, busy computer has to spare.
+const LOADING_TIMEOUT_MS = 6 * 60 * 60_000;
 
 function explainTimeout(error) {
   throw error.name === 'TimeoutError'
@@ -47,14 +50,39 @@ export class ImportWorkerService {
     );
   }
 
+  findCatalogueFiles(folder, signal) {
+    return this.#withWorker({ signal }, call =>
+      call('findCatalogueFiles', folder),
+    );
+  }
+
+  /** The child writes to PostgreSQL itself, so none of the lines pass through the server. */
+  loadCatalogue(folder, files, { signal, onProgress }) {
+    const { databaseUrl } = this.config;
+    const options = {
+      program: 'catalogueWorker',
+      timeoutMs: LOADING_TIMEOUT_MS,
+      onEvent: onProgress,
+      signal,
+    };
+    return this.#withWorker(options, call =>
+      call('load', { databaseUrl, folder, files }),
+    ).catch(error => {
+      throw error.isDatabaseAway ? new DatabaseAwayError(error) : error;
+    });
+  }
+
   /** A server that was killed has left its copies of databases behind. */
   clearUp() {
     return remove(this.config.dataPath('importing'));
   }
 
-  async #withWorker({ signal, timeoutMs = this.config.sourceTimeoutMs }, work) {
-    const script = programPath('importWorker');
-    const worker = new Workers(script, { type: 'process', timeoutMs });
+  async #withWorker({ signal, program = 'importWorker', ...options }, work) {
+    const worker = new Workers(programPath(program), {
+      type: 'process',
+      timeoutMs: this.config.sourceTimeoutMs,
+      ...options,
+    });
     const end = () => worker.end();
     signal?.addEventListener('abort', end);
     try {

@@ -5,6 +5,8 @@ import { ProfilesModule } from '../profiles/profiles.module';
 import { ScannerModule } from '../scanner/scanner.module';
 import { SearchModule } from '../search/search.module';
 import { SourcesModule } from '../sources/sources.module';
+import { CatalogueService } from './catalogue/catalogue.service';
+import { CatalogueRepository } from './catalogue/store/catalogue.repository';
 import { ImportedDetailsRepository } from './details/importedDetails.repository';
 import { ImportedDetailsService } from './details/importedDetails.service';
 import { ImportedPicturesService } from './details/importedPictures.service';
@@ -33,6 +35,8 @@ import { ImportedViewingsService } from './viewings/importedViewings.service';
   ],
   controllers: [ImportsController],
   providers: [
+    CatalogueRepository,
+    CatalogueService,
     ImportAccountsService,
     ImportedDetailsRepository,
     ImportedDetailsService,

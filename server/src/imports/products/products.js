@@ -1,3 +1,4 @@
+import { imdb } from './imdb';
 import { plex } from './plex/plex';
 
 // Each product that can be imported. All of this runs in the import worker, where
@@ -26,4 +27,4 @@ import { plex } from './plex/plex';
 //   a `positionSec` to resume from, `playedAt` for the last time that it played,
 //   `plays` for the earlier times, `isFavorite` and `favoritedAt`.
 // - A playlist is `{ key, accountId, name, itemKeys }`.
-export const PRODUCTS = [plex];
+export const PRODUCTS = [plex, imdb];

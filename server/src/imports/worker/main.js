@@ -2,10 +2,12 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import workerpool from 'workerpool';
+import { findCatalogueFiles } from '../catalogue/loading/findFiles';
 import { findDataFolders, findInUsualPlaces } from './findDataFolders';
 import { readLibrary } from './readLibrary';
 
 workerpool.worker({
+  findCatalogueFiles,
   findDataFolders,
   findInUsualPlaces: () =>
     findInUsualPlaces({

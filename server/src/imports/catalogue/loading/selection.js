@@ -1,0 +1,106 @@
+import { cellAt, firstCells, idAt, idsIn } from '../store/cells';
+import {
+  CREDITS,
+  CREWS,
+  EPISODES,
+  isWorkType,
+  OTHER_NAMES,
+  PEOPLE,
+  RATINGS,
+  ROLE_OF_CATEGORY,
+  TITLES,
+} from '../store/layout';
+import { titleKeyOf } from '../titleKey';
+import { IdSet } from './idSet';
+import { decoded } from './readLines';
+
+// Three in four scores have fewer votes, and a search need not tell those apart.
+const VOTES_OF_A_KNOWN_TITLE = 100;
+
+/**
+ * Chooses what is kept of each file, and hands it to the `writer`. It gives `[file,
+ * take]` pairs, where `take(id, line)` is to be called for each of the file's lines.
+ * The files must be taken in this order, but a file's lines may come in any.
+ */
+export function selectInto(writer) {
+  const votesOf = new Map();
+  const works = new IdSet();
+  // Most credits are of episodes that nobody has scored, such as those of daily shows.
+  const worksAndScored = new IdSet();
+  const credited = new IdSet();
+  let lastNamed = { id: null, names: [] };
+
+  /** Many countries know a title by the same name, and their lines tend to be together. */
+  function addName(titleId, name, isMainTitle) {
+    if (titleId !== lastNamed.id) {
+      lastNamed = { id: titleId, names: [] };
+    }
+    if (!lastNamed.names.includes(name)) {
+      lastNamed.names.push(name);
+      const key = titleKeyOf(decoded(name));
+      const voteCount = votesOf.get(titleId) ?? 0;
+      writer.addKey({ key, titleId, voteCount, isMainTitle });
+    }
+  }
+
+  function takeRating(id, line) {
+    writer.addLine(RATINGS, id, line);
+    worksAndScored.add(id);
+    const voteCount = Number(cellAt(line, 2));
+    if (voteCount >= VOTES_OF_A_KNOWN_TITLE) {
+      votesOf.set(id, voteCount);
+    }
+  }
+
+  function takeTitle(id, line) {
+    writer.addLine(TITLES, id, line);
+    if (isWorkType(cellAt(line, 1))) {
+      works.add(id);
+      worksAndScored.add(id);
+      addName(id, cellAt(line, 2), true);
+      addName(id, cellAt(line, 3), true);
+    }
+  }
+
+  function takeOtherName(id, line) {
+    if (works.has(id)) {
+      addName(id, cellAt(line, 2), false);
+    }
+  }
+
+  function takeEpisode(id, line) {
+    writer.addLine(EPISODES, idAt(line, EPISODES.idColumn), line);
+  }
+
+  function takeCredit(id, line) {
+    if (worksAndScored.has(id) && ROLE_OF_CATEGORY.has(cellAt(line, 3))) {
+      writer.addLine(CREDITS, id, line);
+      credited.add(idAt(line, 2));
+    }
+  }
+
+  function takeCrew(id, line) {
+    if (worksAndScored.has(id)) {
+      writer.addLine(CREWS, id, line);
+      for (const column of [1, 2]) {
+        idsIn(cellAt(line, column)).forEach(person => credited.add(person));
+      }
+    }
+  }
+
+  function takePerson(id, line) {
+    if (credited.has(id)) {
+      writer.addLine(PEOPLE, id, firstCells(line, PEOPLE.columns.length));
+    }
+  }
+
+  return [
+    [RATINGS, takeRating],
+    [TITLES, takeTitle],
+    [OTHER_NAMES, takeOtherName],
+    [EPISODES, takeEpisode],
+    [CREDITS, takeCredit],
+    [CREWS, takeCrew],
+    [PEOPLE, takePerson],
+  ];
+}

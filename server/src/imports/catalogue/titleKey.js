@@ -1,0 +1,11 @@
+import deburr from 'lodash/deburr';
+import { cleanLine, foldName } from '../../reading/text';
+
+/**
+ * The form by which a title is looked up: "Amélie & Søn + 2" gives "amelieandson2".
+ * It goes further than `foldName`, since file names drop a plus and spell "ø" as "o".
+ */
+export function titleKeyOf(title) {
+  const folded = foldName(cleanLine(title) ?? '').normalize('NFC');
+  return deburr(folded).replaceAll('+', '') || folded;
+}
