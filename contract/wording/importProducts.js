@@ -8,3 +8,7 @@ export const PRODUCT_NAMES = {
 
 /** The other products are servers. A catalogue has no accounts and no pictures. */
 export const isCatalogue = product => product === 'imdb';
+
+/** IMDb's terms ask for these exact words wherever its data is used. */
+export const IMDB_CREDIT =
+  'Information courtesy of IMDb (https://www.imdb.com). Used with permission.';
