@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import os from 'node:os';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import difference from 'lodash/difference';
+import { addSmallPreview } from '../imports/support/smallPreview';
 import { goAway, startLocalRelay } from '../support/relay';
 import { startSite } from '../support/site';
 import { described } from './support/answers';
@@ -42,7 +43,8 @@ function callNaming(route, place) {
 async function routesThatShowAPath(ask) {
   const { body: sources } = await server.owner.get('/sources');
   const { body: films } = await server.owner.get('/library?kind=movie');
-  const ids = [films.items[0], ...sources].map(({ id }) => id);
+  const { body: imports } = await server.owner.get('/imports');
+  const ids = [films.items[0], ...sources, ...imports].map(({ id }) => id);
   const calls = marked('owner')
     .filter(({ method, path }) => method === 'GET' || path.endsWith('/scan'))
     .flatMap(route => callsAbout(route, { ids, words: ['Anything'] }));
@@ -69,6 +71,7 @@ describe("the owner's phone", () => {
     ({ remoteUrl } = await goAway(server, relay.url));
     const { body: sources } = await server.owner.get('/sources');
     await server.owner.delete(`/sources/${sources[0].id}`).expect(204);
+    await addSmallPreview(server.owner);
     const url = neighbour.serve('/search', '{ "results": [] }');
     await server.owner.put('/podcasts/directory', { url }).expect(200);
   });
@@ -86,6 +89,8 @@ describe("the owner's phone", () => {
     );
     assert.ok(showing.includes('GET /sources gave 200'));
     assert.ok(showing.includes('GET /removed-sources gave 200'));
+    assert.ok(showing.includes('GET /imports/{id} gave 200'));
+    assert.ok(showing.includes('GET /imports/{id}/unmatched gave 200'));
   });
 
   for (const [way, ask] of Object.entries(WAYS_IN)) {

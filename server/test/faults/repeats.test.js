@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { channelServer, film } from '../channels/channelServer';
+import { untilSettled } from '../imports/support/importing';
+import { ACCOUNT_ID, addSmallPreview } from '../imports/support/smallPreview';
 
 const home = channelServer();
 let key;
@@ -66,6 +68,15 @@ test('a new profile that arrives twice is made once', async () => {
   await sendTwice('post', '/profiles', { name: 'Ada' });
   const profiles = await home.read('/profiles');
   assert.equal(profiles.filter(({ name }) => name === 'Ada').length, 1);
+});
+
+test("an import's run that arrives twice makes its new profile once", async () => {
+  const { id } = await addSmallPreview(home.owner);
+  const newProfiles = { [ACCOUNT_ID]: { name: 'Noor' } };
+  await sendTwice('post', `/imports/${id}/run`, { newProfiles });
+  await untilSettled(home.owner, { id });
+  const profiles = await home.read('/profiles');
+  assert.equal(profiles.filter(({ name }) => name === 'Noor').length, 1);
 });
 
 test('the same call under a new key is carried out again', async () => {

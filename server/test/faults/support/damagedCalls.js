@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { writeCursor } from '../../../src/items/cursors';
+import { ACCOUNT_ID } from '../../imports/support/smallPreview';
 import { sample } from './seed';
 import { OWNER_PIN } from '../../support/testServer';
 
@@ -60,6 +61,7 @@ function soundValue(name, schema, stuff) {
         soundValue(key, field, stuff),
       ),
     array: () => [soundValue(name, schema.items, stuff)],
+    boolean: () => true,
     string: () =>
       schema.format === 'uuid'
         ? stuff.id
@@ -83,6 +85,15 @@ function oddLeaves(name, { type, format, enum: choices }, { id }) {
   return choices ?? byFormat[format] ?? (type === 'boolean' ? [true] : texts);
 }
 
+/** The keys of a record are the ids of an import's accounts. */
+function damagedRecords(name, { additionalProperties: field }, stuff) {
+  const values = [...damagedValues(name, field, stuff), ...WRONG_TYPES];
+  return [
+    ...TEXTS.map(key => ({ [key]: soundValue(name, field, stuff) })),
+    ...values.map(value => ({ [ACCOUNT_ID]: value })),
+  ];
+}
+
 /** Values that are sound in all but one place, so that they get past the first check. */
 function damagedValues(name, schema, stuff) {
   if (schema.properties) {
@@ -96,6 +107,9 @@ function damagedValues(name, schema, stuff) {
         [key]: value,
       })),
     );
+  }
+  if (schema.additionalProperties) {
+    return damagedRecords(name, schema, stuff);
   }
   return schema.items
     ? [[], ...damagedValues(name, schema.items, stuff).map(one => [one, one])]

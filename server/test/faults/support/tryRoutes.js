@@ -8,6 +8,7 @@ import sql from 'sql-template-tag';
 import { databaseUrlFor } from '../../../../dev/databases';
 import { furnish } from '../../access/support/household';
 import { send } from '../../access/support/walk';
+import { addSmallPreview } from '../../imports/support/smallPreview';
 import { episode, rss } from '../../subscriptions/support/rss';
 import { addSource } from '../../support/library';
 import { makeClip } from '../../support/media';
@@ -57,6 +58,7 @@ export async function startServerToTry(site) {
   const server = await startTestServer({ ytDlpCommand: ['no-such-program'] });
   await furnish(server, site);
   await addRemovedThings(server, site);
+  await addSmallPreview(server.owner);
   await server.owner.post('/playlists', { name: SPARE }).expect(201);
   const { body: profile } = await server.owner
     .post('/profiles', { name: SPARE })
@@ -76,6 +78,7 @@ export async function realIds({ db }) {
     union all (select id from channels limit 1)
     union all (select distinct on (removed_at) id from sources order by removed_at, created_at)
     union all (select distinct on (removed_at) id from subscriptions order by removed_at, created_at)
+    union all select id from imports
     union all select id from playlists
     union all select id from playlist_files
     union all select id from profiles where not is_owner
