@@ -95,4 +95,6 @@ export const connectionTest = z
 /** Without a path, the folder browser gives the places to start from. */
 export const folderQuery = z.object({
   path: folderPath.or(z.literal('')).optional(),
+  /** Other servers keep their data in folders such as ~/.kodi. */
+  withHidden: z.stringbool().optional(),
 });

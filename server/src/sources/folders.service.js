@@ -45,7 +45,7 @@ export class FoldersService {
    * `{ path, parent, folders: [{ name, path }] }`. With no path, or above a
    * folder whose `parent` is null, come the home folder and the drives.
    */
-  async browse(typed) {
+  async browse(typed, options) {
     if (!typed) {
       return {
         path: null,
@@ -54,7 +54,7 @@ export class FoldersService {
       };
     }
     const folder = absolutePath(typed);
-    const names = await this.#look('browseFolder', folder);
+    const names = await this.#look('browseFolder', folder, options);
     const parent = path.dirname(folder);
     return {
       path: folder,
@@ -85,9 +85,12 @@ export class FoldersService {
     ];
   }
 
-  async #look(task, folder) {
+  async #look(task, folder, options) {
     try {
-      return await this.pool.run({ borrower: folder }, task, { folder });
+      return await this.pool.run({ borrower: folder }, task, {
+        folder,
+        ...options,
+      });
     } catch (error) {
       throw isLocationError(error)
         ? new UnprocessableEntityException(whyNot(folder, error))

@@ -99,7 +99,7 @@ export class SourcesController {
   @ForOwner()
   @NeedsHome()
   @Args(Query({ schema: folderQuery }))
-  browse({ path }) {
-    return this.folders.browse(path);
+  browse({ path, withHidden }) {
+    return this.folders.browse(path, { withHidden });
   }
 }

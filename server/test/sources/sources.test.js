@@ -121,6 +121,17 @@ describe('sources', () => {
     });
   });
 
+  it('browses hidden folders too when asked', async () => {
+    const media = await mediaWith('Films/a.mp4', '.kodi/a.mp4');
+
+    const query = new URLSearchParams({ path: media.root, withHidden: true });
+    const { folders } = await home.ask(`/folders?${query}`);
+    assert.deepEqual(
+      folders.map(({ name }) => name),
+      ['.kodi', 'Films'],
+    );
+  });
+
   it('starts browsing at the home folder and the drives', async () => {
     const { folders } = await home.ask('/folders');
 

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { isIgnoredFolder } from '../../reading/junkFiles';
+import { isHidden, isIgnoredFolder } from '../../reading/junkFiles';
 
 const DRIVE_LETTERS = [...'CDEFGHIJKLMNOPQRSTUVWXYZ'];
 
@@ -19,10 +19,11 @@ function isFolder(parent, entry) {
 }
 
 /** The names of the folders in an absolute path. */
-export const browseFolder = ({ folder }) =>
+export const browseFolder = ({ folder, withHidden }) =>
   fs
     .readdirSync(folder, { withFileTypes: true })
-    .filter(entry => isOffered(entry.name) && isFolder(folder, entry))
+    .filter(({ name }) => isOffered(name) || (withHidden && isHidden(name)))
+    .filter(entry => isFolder(folder, entry))
     .map(entry => entry.name)
     .sort(new Intl.Collator('en', { numeric: true }).compare);
 
