@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import snakeCase from 'lodash/snakeCase';
+import without from 'lodash/without';
 import sql, { raw } from 'sql-template-tag';
 import { listMigrations, migrate } from '../../src/core/migrate';
 import { layAgain, reviseItems } from '../../src/details/details.sql';
@@ -15,7 +16,10 @@ import { startTestServer } from '../support/testServer';
 // These tests tell one story, in order: a library is corrected while triggers still
 // lay its details, and is then upgraded.
 
-const COLUMNS = raw(DETAIL_FIELDS.map(field => `i.${snakeCase(field)}`).join());
+const FIELDS_OF_TRIGGERS = without(DETAIL_FIELDS, 'sortAs', 'score', 'studios');
+const COLUMNS = raw(
+  FIELDS_OF_TRIGGERS.map(field => `i.${snakeCase(field)}`).join(),
+);
 const G = { age_rating: 'G', min_age: 0 };
 const R = { age_rating: 'R', min_age: 17 };
 const HORROR = { genres: ['Horror'], genre_moods: ['Scary'] };

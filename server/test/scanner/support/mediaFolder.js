@@ -11,6 +11,10 @@ import { startTestServer } from '../../support/testServer';
 const clips = new Map();
 let filesMade = 0;
 
+/** A video's bytes with padding that no other has, so that it is not taken for a copy. */
+export const madeUnique = bytes =>
+  Buffer.concat([bytes, Buffer.from('\0\0\0\x10free'), randomBytes(8)]);
+
 /** The bytes of a small video that differs from every other. */
 export async function clipBytes({ extension = '.mp4', durationSec = 2 } = {}) {
   const name = `${durationSec}${extension}`;
@@ -18,8 +22,7 @@ export async function clipBytes({ extension = '.mp4', durationSec = 2 } = {}) {
     const file = path.join(scratchFolder(), name);
     clips.set(name, makeClip(file, { durationSec }).then(fs.readFile));
   }
-  const padding = [Buffer.from('\0\0\0\x10free'), randomBytes(8)];
-  return Buffer.concat([await clips.get(name), ...padding]);
+  return madeUnique(await clips.get(name));
 }
 
 /** A media folder that a test fills and rearranges. */

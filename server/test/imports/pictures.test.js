@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { BLUE, plain, RED, shows, sizeOf } from '../artwork/pictures';
+import { untilEnriched } from '../support/library';
+import { writeFile } from '../support/media';
+import { scratchFolder } from '../support/scratch';
+import {
+  HARBOUR,
+  HARBOUR_FILE,
+  movingHousehold,
+} from './support/movingHousehold';
+
+const home = movingHousehold({ enriches: true });
+
+const jpegOf = (colour, ...size) =>
+  plain(colour, ...size)
+    .jpeg()
+    .toBuffer();
+
+async function bringPoster(bytes) {
+  const primary = await writeFile(path.join(scratchFolder(), 'poster'), bytes);
+  return home.bring({ items: [{ ...HARBOUR, pictures: { primary } }] });
+}
+
+async function poster() {
+  const { artworkUrl } = await home.only('movie');
+  return (await home.owner.get(`/${artworkUrl}?width=3840`).expect(200)).body;
+}
+
+test("a poster shows after the other server's folder has been deleted", async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  await bringPoster(await jpegOf(RED));
+  fs.rmSync(home.plexFolder, { recursive: true });
+
+  assert.ok(await shows(await poster(), RED));
+});
+
+test('a huge poster is kept at the size that a phone draws', async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  await bringPoster(await jpegOf(RED, 2000, 3000));
+
+  assert.deepEqual(await sizeOf(await poster()), [780, 1170]);
+});
+
+test("a poster's placeholder replaces the frame's", async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  await untilEnriched(home.owner);
+  const before = await home.only('movie');
+  await bringPoster(await jpegOf(RED));
+  await untilEnriched(home.owner);
+
+  const { thumbhash } = await home.only('movie');
+  assert.ok(thumbhash);
+  assert.notEqual(thumbhash, before.thumbhash);
+});
+
+test('a poster that was changed there follows at the next run', async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  await bringPoster(await jpegOf(RED));
+  await bringPoster(await jpegOf(BLUE));
+
+  assert.ok(await shows(await poster(), BLUE));
+});
+
+test('the poster that the owner chose stands', async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  await home.choosePoster(await home.only('movie'));
+  await bringPoster(await jpegOf(RED));
+
+  assert.ok(await shows(await poster(), BLUE));
+});
+
+test('a poster that is put beside the film later wins', async () => {
+  const media = await home.addVideos('movies', HARBOUR_FILE);
+  await bringPoster(await jpegOf(RED));
+  await media.write('Harbour (2001)/poster.jpg', await jpegOf(BLUE));
+  await home.rescan();
+
+  assert.ok(await shows(await poster(), BLUE));
+});
+
+test('a damaged poster leaves the frame, and the rest still comes', async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  const before = await home.only('movie');
+  await bringPoster('not a picture');
+
+  const { artworkUrl, description } = await home.only('movie');
+  assert.deepEqual(
+    [artworkUrl, description],
+    [before.artworkUrl, HARBOUR.description],
+  );
+});
+
+test('taking an import back frees the room that its pictures took', async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  const done = await bringPoster(await jpegOf(RED));
+  const folder = path.join(home.server.settings.dataDir, 'imported-artwork');
+  assert.equal(fs.readdirSync(folder).length, 1);
+
+  await home.takeBack(done);
+
+  assert.deepEqual(fs.readdirSync(folder), []);
+});
