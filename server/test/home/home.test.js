@@ -95,6 +95,18 @@ describe('Home', () => {
     ]);
   });
 
+  it('names no month for a film that was marked as watched with no date', async () => {
+    const [film] = await home.seed({
+      title: 'Undated',
+      addedAt: daysAgo(900),
+      durationSec: 1000,
+    });
+    await home.playTo(film, 1000, new Date(0));
+    assert.deepEqual(await tiles('rediscover'), [
+      ['Undated', 'Watched before'],
+    ]);
+  });
+
   it("remembers this day in earlier years, by the camera's clock", async () => {
     await home.seed(
       { kind: 'photo', title: 'Late', takenAt: '2019-06-30T23:40:00' },
