@@ -9,3 +9,10 @@ export function titleKeyOf(title) {
   const folded = foldName(cleanLine(title) ?? '').normalize('NFC');
   return deburr(folded).replaceAll('+', '') || folded;
 }
+
+/** People leave out a subtitle, or all but the subtitle: "Tides: The Ebb" gives both. */
+export function shortFormsOf(title) {
+  const [beginning] = title.split(/: | - | or:? /, 1);
+  const ending = title.split(/: | - /).at(-1);
+  return [beginning, ending].filter(form => form !== title);
+}

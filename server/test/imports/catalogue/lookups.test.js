@@ -32,6 +32,7 @@ const TITLES = [
   { id: 'tt0000014', title: 'The Salt Road', type: 'videoGame' },
   { id: 'tt0000015', title: '"Open quote' },
   { id: 'tt0000016', title: '\\' },
+  { id: 'tt0000017', title: 'Dr. Fen or: How I Left - The Long Walk' },
   {
     id: 'tt10000020',
     title: 'Tides',
@@ -106,6 +107,13 @@ describe('looking things up in a catalogue', () => {
     assert.equal(await isMain('соляной путь'), false);
   });
 
+  it('finds a work without its subtitle, or by that alone', async () => {
+    for (const title of ['Dr. Fen', 'The Long Walk']) {
+      const [{ id, isMainTitle }] = await find(title);
+      assert.deepEqual([id, isMainTitle], ['tt0000017', false]);
+    }
+  });
+
   it('takes quotes and backslashes for ordinary characters', async () => {
     assert.equal((await find('Open quote'))[0].title, '"Open quote');
     assert.equal((await find('\\'))[0].title, '\\');
@@ -161,7 +169,9 @@ describe('looking things up in a catalogue', () => {
       episode: 1,
       title: 'The Salt Road',
       year: 2011,
+      runtimeMin: null,
       score: 8.1,
+      isAdult: false,
     });
   });
 });

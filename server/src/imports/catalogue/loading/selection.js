@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { cellAt, firstCells, idAt, idsIn } from '../store/cells';
 import {
   CREDITS,
@@ -10,7 +11,7 @@ import {
   ROLE_OF_CATEGORY,
   TITLES,
 } from '../store/layout';
-import { titleKeyOf } from '../titleKey';
+import { shortFormsOf, titleKeyOf } from '../titleKey';
 import { IdSet } from './idSet';
 import { decoded } from './readLines';
 
@@ -57,8 +58,9 @@ export function selectInto(writer) {
     if (isWorkType(cellAt(line, 1))) {
       works.add(id);
       worksAndScored.add(id);
-      addName(id, cellAt(line, 2), true);
-      addName(id, cellAt(line, 3), true);
+      const titles = uniq([cellAt(line, 2), cellAt(line, 3)]);
+      titles.forEach(title => addName(id, title, true));
+      titles.flatMap(shortFormsOf).forEach(form => addName(id, form, false));
     }
   }
 

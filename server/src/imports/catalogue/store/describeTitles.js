@@ -29,5 +29,7 @@ export const describeEpisode = ([id, seriesId, season, episode], title) => ({
   episode: numberIn(episode),
   title: title?.title ?? null,
   year: title?.year ?? null,
+  runtimeMin: title?.runtimeMin ?? null,
   score: title?.score ?? null,
+  isAdult: title?.isAdult ?? false,
 });
