@@ -1,4 +1,6 @@
+import { emby } from './emby/emby';
 import { imdb } from './imdb';
+import { jellyfin } from './jellyfin/jellyfin';
 import { plex } from './plex/plex';
 
 // Each product that can be imported. All of this runs in the import worker, where
@@ -27,4 +29,4 @@ import { plex } from './plex/plex';
 //   a `positionSec` to resume from, `playedAt` for the last time that it played,
 //   `plays` for the earlier times, `isFavorite` and `favoritedAt`.
 // - A playlist is `{ key, accountId, name, itemKeys }`.
-export const PRODUCTS = [plex, imdb];
+export const PRODUCTS = [plex, jellyfin, emby, imdb];

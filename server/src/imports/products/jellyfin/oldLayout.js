@@ -1,0 +1,84 @@
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import uniqBy from 'lodash/uniqBy';
+import {
+  unpackImages,
+  unpackPortrait,
+  unpackProviderIds,
+  USER_DATA_COLUMNS,
+} from '../jellyfinAndEmby/columns';
+import { PERSON, readEntries } from './entries';
+import { readLists } from './lists';
+import { userDataKeysOf } from './userDataKeys';
+import { idOf, msOf } from './values';
+
+const ITEMS = { name: 'TypedBaseItems', id: 'guid' };
+
+function readItems(db) {
+  const portraitOf = new Map(
+    db
+      .all(
+        'select Name, Images from TypedBaseItems where type = ? and Images is not null',
+        PERSON,
+      )
+      .map(person => [person.Name, unpackPortrait(person.Images)]),
+  );
+  const creditsOf = groupBy(
+    db.all(
+      'select ItemId, Name, PersonType, Role from People order by ListOrder',
+    ),
+    credit => idOf(credit.ItemId),
+  );
+  const rowOf = keyBy(
+    db.all(
+      'select guid, ProviderIds, Images, UserDataKey from TypedBaseItems where type <> ?',
+      PERSON,
+    ),
+    row => idOf(row.guid),
+  );
+  return readEntries(db, ITEMS, id => ({
+    providerIds: unpackProviderIds(rowOf[id].ProviderIds),
+    images: unpackImages(rowOf[id].Images),
+    storedKey: rowOf[id].UserDataKey,
+    credits: (creditsOf[id] ?? []).map(credit => ({
+      name: credit.Name,
+      type: credit.PersonType,
+      role: credit.Role,
+      portrait: portraitOf.get(credit.Name),
+    })),
+  }));
+}
+
+/** These rows name no item, only a key. They stay behind when their user is deleted. */
+function readUserData(db, usersDb, entries) {
+  const accountIdOf = new Map(
+    usersDb
+      .all('select Id, InternalId from Users')
+      .map(user => [user.InternalId, idOf(user.Id)]),
+  );
+  const rows = db
+    .all(
+      `select key, userId, lastPlayedDate, ${USER_DATA_COLUMNS} from UserDatas`,
+    )
+    .filter(row => accountIdOf.has(row.userId));
+  const rowsUnder = new Map(Object.entries(groupBy(rows, 'key')));
+  return [...userDataKeysOf(entries)].flatMap(([entryId, keys]) => {
+    const bestFirst = keys.flatMap(key => rowsUnder.get(key) ?? []);
+    return uniqBy(bestFirst, 'userId').map(row => ({
+      ...row,
+      entryId,
+      accountId: accountIdOf.get(row.userId),
+      playedAt: msOf(row.lastPlayedDate),
+    }));
+  });
+}
+
+/** Before version 10.11, the library is in library.db, and its users in jellyfin.db. */
+export function readOldLayout(db, usersDb) {
+  const entries = readItems(db);
+  return {
+    entries,
+    userData: readUserData(db, usersDb, entries),
+    ...readLists(db, ITEMS, entries),
+  };
+}
