@@ -23,7 +23,7 @@ const COMPONENT_FOLDERS = `
   ui form media nav cast downloadControls playlistPicker tabs items
   guide subscriptions library detail player playlists connect profiles
   channels downloads edit history home iptv music photos removed search
-  settings shows sources studio`;
+  settings shows sources studio imports`;
 
 const anyOf = names => `(${names.join('|')})`;
 

@@ -14,6 +14,9 @@ import { useSession } from '../hooks/useSession';
 import { openSheet } from '../stores/sheets';
 import { radius } from '../theme/tokens';
 
+const AWAY_HINT =
+  "To keep your computer private, folders are added and moved only on your home's Wi-Fi, or on the server's console.";
+
 export default function SourcesScreen() {
   const { server } = useSession();
   const isAway = useIsAway();
@@ -26,12 +29,12 @@ export default function SourcesScreen() {
         padded
         skeleton={<Skeleton height={120} radius={radius.panel} />}
         isEmpty={sources => sources.length === 0}
-        empty={isAway ? <AwayNotice /> : <FirstSource />}
+        empty={isAway ? <AwayNotice hint={AWAY_HINT} /> : <FirstSource />}
       >
         {sources => (
           <>
             {isAway ? (
-              <AwayNotice />
+              <AwayNotice hint={AWAY_HINT} />
             ) : (
               <Button
                 label="Add a folder"

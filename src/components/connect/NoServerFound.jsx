@@ -1,10 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../theme/ThemeProvider';
-import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { Disc } from '../ui/Disc';
-import { Txt } from '../ui/Txt';
+import { Steps } from '../ui/Steps';
 import { StepHeading } from './StepHeading';
 
 const TITLE = 'No server found';
@@ -15,30 +11,12 @@ const STEPS = [
 ];
 
 export function NoServerFound({ onSearchAgain }) {
-  const { colors } = useTheme();
   useAnnouncement(TITLE);
   return (
     <>
       <StepHeading title={TITLE} hint="Setting one up takes three steps." />
-      <View style={styles.steps}>
-        {STEPS.map((step, index) => (
-          <View key={step} accessible style={styles.step}>
-            <Disc size={26} fill={colors.brandWash}>
-              <Txt variant="tileName" color="brand" compact>
-                {index + 1}
-              </Txt>
-            </Disc>
-            <Txt style={styles.words}>{step}</Txt>
-          </View>
-        ))}
-      </View>
+      <Steps steps={STEPS} />
       <Button label="Search again" onPress={onSearchAgain} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { gap: space.md },
-  step: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, paddingTop: space.hair },
-});

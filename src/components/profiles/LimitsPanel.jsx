@@ -1,13 +1,9 @@
 import { isLimited } from '../../../contract/profileLimits';
-import {
-  ageLimitOptions,
-  describeAgeLimit,
-} from '../../../contract/wording/describeLimits';
 import { openSheet } from '../../stores/sheets';
-import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { Panel } from '../ui/Panel';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ValueRow } from '../ui/ValueRow';
+import { AgeLimitRow } from './AgeLimitRow';
 import { AllowedSourcesSheet } from './AllowedSourcesSheet';
 
 const OVER_THE_FORM = { stacked: true };
@@ -17,17 +13,6 @@ const HOW_LIMITS_HOLD =
 /** The rows for a form's `ageLimit`, `allowUnrated` and `sourceIds`. */
 export function LimitsPanel({ form }) {
   const { ageLimit, allowUnrated, sourceIds } = form.values;
-
-  function chooseAge() {
-    const choice = {
-      title: 'Age limit',
-      subtitle: 'Anything rated for older viewers is hidden',
-      options: ageLimitOptions(ageLimit),
-      value: ageLimit,
-      onChoose: age => form.setValue('ageLimit', age),
-    };
-    openSheet(ChoiceSheet, choice, OVER_THE_FORM);
-  }
 
   function chooseSources() {
     const onChange = ids => form.setValue('sourceIds', ids);
@@ -43,11 +28,7 @@ export function LimitsPanel({ form }) {
       title="Limits"
       footer={isLimited(form.values) ? HOW_LIMITS_HOLD : undefined}
     >
-      <ValueRow
-        label="Age limit"
-        value={describeAgeLimit(ageLimit)}
-        onPress={chooseAge}
-      />
+      <AgeLimitRow form={form} />
       {ageLimit !== null && (
         <SwitchRow
           label="Allow unrated"

@@ -7,11 +7,9 @@ import {
   describeSource,
 } from '../../../contract/wording/describeSource';
 import { openSheet } from '../../stores/sheets';
-import { useTheme } from '../../theme/ThemeProvider';
 import { layout, radius, space } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
-import { Disc } from '../ui/Disc';
-import { Icon } from '../ui/Icon';
+import { CardHeading } from '../ui/CardHeading';
 import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -22,21 +20,18 @@ import { SourceActionsSheet } from './SourceActionsSheet';
 import { SOURCE_ICONS } from './sourceIcons';
 
 function SourceHeading({ source }) {
-  const { colors } = useTheme();
   return (
-    <View style={styles.heading}>
-      <Disc size={layout.minTarget} fill={colors.brandWash}>
-        <Icon icon={SOURCE_ICONS[source.type]} color="brand" />
-      </Disc>
-      <Txt role="heading" variant="headingSmall" style={styles.name}>
-        {source.name}
-      </Txt>
+    <CardHeading
+      icon={SOURCE_ICONS[source.type]}
+      title={source.name}
+      style={styles.heading}
+    >
       <IconButton
         icon={Ellipsis}
         label={`More for ${source.name}`}
         onPress={() => openSheet(SourceActionsSheet, { source })}
       />
-    </View>
+    </CardHeading>
   );
 }
 
@@ -90,12 +85,7 @@ export function SourceCards({ sources }) {
 const styles = StyleSheet.create({
   cards: { gap: layout.tileGap },
   body: { padding: space.lg, gap: space.sm },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -space.sm,
-  },
-  name: { flex: 1, marginLeft: space.md },
+  heading: { marginRight: -space.sm },
   bar: { borderRadius: radius.pill },
   state: {
     flexDirection: 'row',
