@@ -12,31 +12,16 @@ import {
   yearIn,
 } from '../text';
 import { UnreadableFile } from '../unreadableFile';
+import { all, lineOf, textsOf } from './elements';
+import { isStyleTag, withoutMarkup } from './markup';
 import { databaseIdOf } from './nfoIds';
 
 const MAX_ACTORS = 100;
 const MAX_STUDIOS = 20;
 const TOP_SCORE = 10;
 const SMALL_WORDS = /\b(?:an?|and|of|or|the)\b/gi;
+const DESCRIPTIONS = ['plot', 'outline', 'review', 'biography'];
 const UNDATED_WATCH = new Date(0).toISOString();
-const STYLE_TAGS = 'a|b|i|u|em|strong|span|font|div|sub|sup|color';
-const STYLE_TAG = new RegExp(`^(?:${STYLE_TAGS})$`);
-const MARKUP = new RegExp(
-  `</?(?:${STYLE_TAGS})(?: [^<>=]*=[^<>]*)?>|\\[/?(?:b|i|color[^[\\]]*)\\]`,
-  'gi',
-);
-const LINE_BREAK = /<br ?\/?>|<\/?p>|\[CR\]/gi;
-
-const all = (element, name) =>
-  element.children.filter(child => child.name === name);
-
-const textsOf = (element, ...names) =>
-  names
-    .flatMap(name => all(element, name))
-    .map(({ text }) => text.trim())
-    .filter(Boolean);
-
-const lineOf = (element, ...names) => cleanLine(textsOf(element, ...names)[0]);
 
 function countOf(element, name) {
   const text = lineOf(element, name);
@@ -53,7 +38,7 @@ function momentOf(element, name) {
 
 function titleOf(element) {
   const [title] = [...all(element, 'title'), ...all(element, 'name')];
-  if (title?.children.some(({ name }) => !STYLE_TAG.test(name))) {
+  if (title?.children.some(({ name }) => !isStyleTag(name))) {
     throw new UnreadableFile(`Its <${title.name}> is never closed.`);
   }
   return cleanLine(title?.text);
@@ -66,17 +51,6 @@ function sortTitleOf(element) {
     sortTitle === sortTitle?.toLowerCase() &&
     isSameName(sortTitle, titleOf(element)?.replace(SMALL_WORDS, ''));
   return isGenerated ? null : sortTitle;
-}
-
-function descriptionOf(element) {
-  const [text = ''] = textsOf(
-    element,
-    'plot',
-    'outline',
-    'review',
-    'biography',
-  );
-  return cleanProse(text.replace(LINE_BREAK, '\n').replace(MARKUP, ''));
 }
 
 const namesOf = (element, ...tags) =>
@@ -159,7 +133,7 @@ const detailsOfOne = element => ({
       .map(yearIn)
       .find(Boolean) ?? null,
   premiered: lineOf(element, 'premiered', 'aired'),
-  description: descriptionOf(element),
+  description: cleanProse(withoutMarkup(textsOf(element, ...DESCRIPTIONS)[0])),
   genres: splitLabels(textsOf(element, 'genre')),
   moods: splitLabels(textsOf(element, 'mood')),
   people: peopleOf(element),

@@ -1,53 +1,11 @@
-import { decodeHTMLStrict } from 'entities';
-import { Parser } from 'htmlparser2';
 import { UnreadableFile } from '../unreadableFile';
+import { parseElements } from './elements';
 
-const MAX_DEPTH = 64;
-const LINE_BREAKS = new Set(['br', 'p']);
 const KODI_ROOT =
   /<(movie|tvshow|episodedetails|album|artist|musicvideo|season)[\s>]/i;
-// A "<" that opens no tag is text, as in "3 < 4". CDATA is left as it is.
-const STRAY_BRACKET = /(<!\[CDATA\[[^]*?(?:\]\]>|$))|<(?![a-z_/!?])/gi;
-// Hand-written files have HTML's entities, which the parser's XML mode lacks.
-const AS_NFO = { xmlMode: true, lowerCaseTags: true, decodeEntities: false };
-
-function parseElements(xml) {
-  const top = { children: [], text: '' };
-  const open = [top];
-  let isInCdata = false;
-  const addText = text => (open.at(-1).text += text);
-  const handlers = {
-    ontext: text => addText(isInCdata ? text : decodeHTMLStrict(text)),
-    oncdatastart: () => (isInCdata = true),
-    oncdataend: () => (isInCdata = false),
-    onopentag(name, attributes) {
-      if (LINE_BREAKS.has(name)) {
-        addText('\n');
-        return;
-      }
-      if (open.length > MAX_DEPTH) {
-        throw new UnreadableFile(`Its tags nest more than ${MAX_DEPTH} deep.`);
-      }
-      const element = { name, attributes, children: [], text: '' };
-      open.at(-1).children.push(element);
-      open.push(element);
-    },
-    onclosetag(name) {
-      if (!LINE_BREAKS.has(name)) {
-        const element = open.pop();
-        element.isClosed = true;
-        addText(element.text);
-      }
-    },
-  };
-  const escaped = xml.replace(STRAY_BRACKET, (_, cdata) => cdata ?? '&lt;');
-  // Ending the parser would close the elements of a file that is cut short.
-  new Parser(handlers, AS_NFO).write(escaped);
-  return top.children;
-}
 
 /**
- * The `rootName` elements of an NFO file, each `{ name, attributes, children, text }`.
+ * The `rootName` elements of an NFO file.
  * A release group's notes and a lone web address have none.
  */
 export function parseNfo(text, rootName) {
