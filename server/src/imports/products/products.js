@@ -1,6 +1,7 @@
 import { emby } from './emby/emby';
 import { imdb } from './imdb';
 import { jellyfin } from './jellyfin/jellyfin';
+import { kodi } from './kodi/kodi';
 import { plex } from './plex/plex';
 
 // Each product that can be imported. All of this runs in the import worker, where
@@ -29,4 +30,4 @@ import { plex } from './plex/plex';
 //   a `positionSec` to resume from, `playedAt` for the last time that it played,
 //   `plays` for the earlier times, `isFavorite` and `favoritedAt`.
 // - A playlist is `{ key, accountId, name, itemKeys }`.
-export const PRODUCTS = [plex, jellyfin, emby, imdb];
+export const PRODUCTS = [plex, jellyfin, emby, kodi, imdb];

@@ -1,0 +1,99 @@
+import compact from 'lodash/compact';
+import min from 'lodash/min';
+import omit from 'lodash/omit';
+import { withoutMarkup } from '../../../reading/nfo/markup';
+import { yearIn } from '../../../reading/text';
+import { fileKeyOf } from './addresses';
+import { readArt } from './pictures';
+import { namesIn, timeOf } from './values';
+import { readFiles, readOtherVersions } from './videoFiles';
+import { readDatabaseIds, readPeople } from './videoLinks';
+import { EPISODES, MOVIES, MUSIC_VIDEOS, SERIES } from './videos.sql';
+
+const detailsOf = (video, tables) => ({
+  row: video.row,
+  title: video.title,
+  originalTitle: video.originalTitle,
+  sortAs: video.sortAs,
+  year: yearIn(video.premiered),
+  description: withoutMarkup(video.plot),
+  genres: namesIn(video.genres),
+  studios: namesIn(video.studios),
+  collections: compact([video.collection]),
+  ageRating: video.ageRating,
+  score: video.score,
+  databaseIds: tables.databaseIdsOf(video.row),
+  people: tables.peopleOf(video.row),
+  pictures: tables.picturesOf(video.row),
+});
+
+function filesOf({ row, idFile }, tables) {
+  const ids = [idFile, ...tables.otherVersionsOf(row)];
+  const files = compact(ids.map(id => tables.files.get(id)));
+  return {
+    key: fileKeyOf(files[0].address),
+    addresses: files.map(file => file.address),
+    addedAt: min(files.map(file => file.addedAt)),
+  };
+}
+
+const movieOf = (video, tables) => ({
+  kind: 'movie',
+  ...detailsOf(video, tables),
+  ...filesOf(video, tables),
+});
+
+const seriesOf = (video, tables) => ({
+  kind: 'series',
+  ...detailsOf(video, tables),
+  key: fileKeyOf(video.folder ?? `${video.row} ${video.title}`),
+  addedAt: timeOf(video.dateAdded),
+});
+
+function episodeOf(video, series, tables) {
+  const { season, episode, idSeason } = video;
+  const details = detailsOf(video, tables);
+  const files = filesOf(video, tables);
+  const { primary: seasonPoster } = tables.picturesOf(`season/${idSeason}`);
+  return {
+    kind: 'episode',
+    ...details,
+    ...files,
+    key: `${files.key} ${season}x${episode}`,
+    parentKey: series?.key,
+    season,
+    episode,
+    pictures: { ...details.pictures, season: seasonPoster },
+  };
+}
+
+/** `{ items, plays }` of a video database. A music video counts as a film. */
+export function readVideos(db, version, cachedPicture) {
+  const picturesOf = readArt(db, cachedPicture);
+  const tables = {
+    files: readFiles(db),
+    otherVersionsOf: readOtherVersions(db, version),
+    databaseIdsOf: readDatabaseIds(db),
+    peopleOf: readPeople(db, picturesOf),
+    picturesOf,
+  };
+  const withFiles = query =>
+    db.all(query).filter(({ idFile }) => tables.files.has(idFile));
+  const series = new Map(
+    db.all(SERIES).map(video => [video.idShow, seriesOf(video, tables)]),
+  );
+  return {
+    items: [
+      ...[MOVIES, MUSIC_VIDEOS]
+        .flatMap(withFiles)
+        .map(video => movieOf(video, tables)),
+      ...series.values(),
+      ...withFiles(EPISODES).map(video =>
+        episodeOf(video, series.get(video.idShow), tables),
+      ),
+    ],
+    plays: [...tables.files.values()]
+      .filter(file => file.isWatched || file.positionSec > 0)
+      .map(file => omit(file, 'addedAt')),
+  };
+}
