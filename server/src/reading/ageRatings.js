@@ -41,6 +41,11 @@ const AGE_BY_RATING = {
   AO: ADULT,
   RC: ADULT,
   III: ADULT,
+  // MyAnimeList's, as in "G - All Ages".
+  GALLAGES: 0,
+  PGCHILDREN: 8,
+  RMILDNUDITY: 17,
+  RXHENTAI: ADULT,
   // It means adults in India and everyone in Spain, so alone it is the stricter.
   A: ADULT,
 };

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import countBy from 'lodash/countBy';
+import inRange from 'lodash/inRange';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
@@ -86,7 +87,7 @@ const cleanItem = (item, context) => ({
   paths: item.paths?.filter(Boolean) ?? [],
   season: item.season ?? null,
   episode: item.episode ?? null,
-  addedAt: item.addedAt > 0 ? item.addedAt : null,
+  addedAt: inRange(item.addedAt, 1, Date.now()) ? item.addedAt : null,
   details: detailsOf(item, context),
   pictures: pickBy(mapValues(item.pictures, file => context.pictureAt(file))),
 });

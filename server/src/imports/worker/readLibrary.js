@@ -11,6 +11,11 @@ import { openCopy } from './openCopy';
 const UNKNOWN_LAYOUT = /^no such (table|column)/;
 const DAMAGE = /malformed|not a database/;
 
+const damageTo = (name, cause) =>
+  importProblem(
+    `${name}'s database is damaged (${cause}). Repair it, or restore one of ${name}'s backups, and try again.`,
+  );
+
 function explained(error, name, folder) {
   const isFromSqlite = error instanceof SQLite3Error;
   if (isFromSqlite && UNKNOWN_LAYOUT.test(error.message)) {
@@ -19,9 +24,7 @@ function explained(error, name, folder) {
     );
   }
   if (isFromSqlite && DAMAGE.test(error.message)) {
-    return importProblem(
-      `${name}'s database is damaged (${error.message}). Repair it, or restore one of ${name}'s backups, and try again.`,
-    );
+    return damageTo(name, error.message);
   }
   return isLocationError(error)
     ? importProblem(`Can't read "${error.path ?? folder}". ${reasonFor(error)}`)
@@ -34,8 +37,12 @@ export function readLibrary({ product: id, folder, workFolder }) {
   const name = PRODUCT_NAMES[id];
   const opened = [];
   const open = file => {
-    opened.push(openCopy(file, workFolder));
-    return opened.at(-1);
+    const db = openCopy(file, workFolder);
+    opened.push(db);
+    if (db.get('pragma page_count').page_count === 0) {
+      throw damageTo(name, 'the file is empty');
+    }
+    return db;
   };
   try {
     if (!product.isDataFolder(resolveFolder({ folder }))) {
