@@ -12,6 +12,7 @@
     <link rel="stylesheet" href="styles/controls.css" />
     <link rel="stylesheet" href="styles/surfaces.css" />
     <link rel="stylesheet" href="styles/sections.css" />
+    <link rel="stylesheet" href="styles/imports.css" />
     <script type="module" src="main.js"></script>
   </head>
   <body>

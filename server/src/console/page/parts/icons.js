@@ -1,10 +1,14 @@
 export { default as alert } from '/lucide/icons/circle-exclamation-point.mjs';
 export { default as archive } from '/lucide/icons/archive.mjs';
+export { default as catalogue } from '/lucide/icons/book-open.mjs';
 export { default as check } from '/lucide/icons/check.mjs';
+export { default as details } from '/lucide/icons/file-text.mjs';
+export { default as down } from '/lucide/icons/chevron-down.mjs';
 export { default as feed } from '/lucide/icons/rss.mjs';
 export { default as folder } from '/lucide/icons/folder.mjs';
 export { default as globe } from '/lucide/icons/globe.mjs';
 export { default as homevideos } from '/lucide/icons/video.mjs';
+export { default as imports } from '/lucide/icons/folder-input.mjs';
 export { default as lock } from '/lucide/icons/lock.mjs';
 export { default as movies } from '/lucide/icons/film.mjs';
 export { default as music } from '/lucide/icons/eighth-notes.mjs';

@@ -1,4 +1,6 @@
+import { api } from '../api.js';
 import { when } from '../html.js';
+import { missingDetailsCard } from '../imports/missingDetails.js';
 import { button } from '../parts/controls.js';
 import { loadRemoved, removedList } from '../parts/removedList.js';
 import { emptyState } from '../parts/states.js';
@@ -20,6 +22,7 @@ const scanAllButton = () =>
 
 const load = async () => ({
   ...(await loadSources()),
+  missingDetails: await api.get('missing-details'),
   removed: await loadRemoved('sources'),
 });
 
@@ -36,7 +39,8 @@ const heading = ({ server, sources, scan }) => ({
   ],
 });
 
-const draw = ({ server, sources, removed }) => [
+const draw = ({ server, sources, removed, scan, missingDetails }) => [
+  missingDetailsCard({ scan, missingDetails }, '#imports'),
   sources.length > 0 ? sourceCards(server, sources) : emptyState(NO_FOLDERS),
   removedList(removed),
 ];

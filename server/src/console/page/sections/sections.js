@@ -2,6 +2,7 @@ import { openArtwork } from './artwork.js';
 import { openBackups } from './backups.js';
 import { openDevices } from './devices.js';
 import { openFolders } from './folders.js';
+import { openImports } from './imports.js';
 import { openNowPlaying } from './nowPlaying.js';
 import { openRemote } from './remote.js';
 import { openServer } from './server.js';
@@ -31,6 +32,7 @@ export const sections = [
     open: openNowPlaying,
   },
   { id: 'artwork', title: 'Artwork', icon: 'photos', open: openArtwork },
+  { id: 'imports', title: 'Imports', icon: 'imports', open: openImports },
   { id: 'backups', title: 'Backups', icon: 'archive', open: openBackups },
   { id: 'server', title: 'Server', icon: 'server', open: openServer },
 ];

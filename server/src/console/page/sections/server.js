@@ -7,6 +7,7 @@ import {
   submitChangesTo,
 } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
+import { pinField } from '../parts/fields.js';
 import { hostOf } from '../parts/hostOf.js';
 import { emblem } from '../parts/icon.js';
 import { listPanel, panel } from '../parts/layout.js';
@@ -50,18 +51,7 @@ function askForNewPin(owner) {
     title: `A new PIN for ${owner.name}`,
     message:
       'Nothing is lost. Phones that have this profile open will ask for the new PIN.',
-    draw: () => html`
-      <label class="field">
-        <span class="label">New PIN, 4 digits</span>
-        <input
-          class="pin"
-          name="pin"
-          required
-          inputmode="numeric"
-          autocomplete="off"
-        />
-      </label>
-    `,
+    draw: () => pinField('New PIN'),
     confirmLabel: 'Set PIN',
     async onConfirm({ pin }) {
       await api.patch(`profiles/${owner.id}`, { pin });

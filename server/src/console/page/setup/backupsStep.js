@@ -3,7 +3,7 @@ import { createBackupPlaces } from '../backups/places.js';
 import { html } from '../html.js';
 
 const onward = ({ isFolderChosen }) => html`
-  <a class="button outlined" href="#setup-scan">Back</a>
+  <a class="button outlined" href="#setup-import">Back</a>
   ${isFolderChosen
     ? html`<a class="button filled" href="#setup-phone">Continue</a>`
     : html`<a class="button outlined" href="#setup-phone">Decide later</a>`}

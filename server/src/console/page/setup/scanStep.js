@@ -1,4 +1,6 @@
+import { api } from '../api.js';
 import { html } from '../html.js';
+import { missingDetailsCard } from '../imports/missingDetails.js';
 import { describeScanState } from '../sources/describeScanState.js';
 import { loadSources, sourceCards } from '../sources/sourceCards.js';
 
@@ -20,10 +22,19 @@ function wordsFor({ sources, scan }) {
 
 const ONWARD = html`
   <a class="button outlined" href="#setup-folders">Back</a>
-  <a class="button filled" href="#setup-backups">Continue</a>
+  <a class="button filled" href="#setup-import">Continue</a>
 `;
 
-const heading = data => ({ ...wordsFor(data), actions: ONWARD });
-const draw = ({ server, sources }) => sourceCards(server, sources);
+const load = async () => ({
+  ...(await loadSources()),
+  missingDetails: await api.get('missing-details'),
+});
 
-export const openScanStep = () => ({ load: loadSources, heading, draw });
+const heading = data => ({ ...wordsFor(data), actions: ONWARD });
+
+const draw = data => [
+  missingDetailsCard(data, '#setup-import'),
+  sourceCards(data.server, data.sources),
+];
+
+export const openScanStep = () => ({ load, heading, draw });

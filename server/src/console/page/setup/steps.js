@@ -1,5 +1,6 @@
 import { openBackupsStep } from './backupsStep.js';
 import { openFoldersStep } from './foldersStep.js';
+import { openImportStep } from './importStep.js';
 import { openPhoneStep } from './phoneStep.js';
 import { openScanStep } from './scanStep.js';
 
@@ -7,6 +8,7 @@ import { openScanStep } from './scanStep.js';
 export const steps = [
   { id: 'setup-folders', title: 'Add folders', open: openFoldersStep },
   { id: 'setup-scan', title: 'Scan', open: openScanStep },
+  { id: 'setup-import', title: 'Move in', open: openImportStep },
   { id: 'setup-backups', title: 'Backups', open: openBackupsStep },
   { id: 'setup-phone', title: 'Pair a phone', open: openPhoneStep },
 ];

@@ -5,7 +5,10 @@ import { icon } from '../parts/icon.js';
 import { errorText } from '../parts/states.js';
 
 /** A form's `path` field, filled by typing or by walking the server's folders. */
-export function createFolderPicker(startPath = '') {
+export function createFolderPicker(
+  startPath = '',
+  { withHidden = false } = {},
+) {
   let typedPath;
   let listing = null;
   let error = null;
@@ -13,7 +16,7 @@ export function createFolderPicker(startPath = '') {
 
   // A share can take long to answer, and by then another folder may be wanted.
   async function browse(path) {
-    const request = api.get('folders', { path });
+    const request = api.get('folders', { path, withHidden });
     typedPath = path;
     awaited = request;
     redraw();

@@ -56,7 +56,8 @@ ul {
 }
 
 button,
-input {
+input,
+select {
   color: inherit;
   font: inherit;
 }

@@ -1,4 +1,4 @@
-/* Buttons, fields, chips and progress. */
+/* Buttons, fields, chips, switches and progress. */
 .button {
   --accent: var(--brand);
   position: relative;
@@ -66,7 +66,7 @@
   font-weight: 500;
 }
 
-.field input {
+.field :is(input, select) {
   width: 100%;
   min-height: 48px;
   padding: 0 14px;
@@ -91,6 +91,25 @@
   max-width: 10rem;
   font-size: 1.5rem;
   letter-spacing: 0.4em;
+}
+
+.select {
+  position: relative;
+}
+
+.field.select select {
+  padding-right: 38px;
+  text-overflow: ellipsis;
+  appearance: none;
+  cursor: pointer;
+}
+
+.select .icon {
+  position: absolute;
+  right: 12px;
+  bottom: 14px;
+  color: var(--text-hint);
+  pointer-events: none;
 }
 
 .chips {
@@ -122,6 +141,48 @@
   background: var(--brand);
   color: var(--on-brand);
   forced-color-adjust: none;
+}
+
+.switch {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+  min-height: 44px;
+  border-radius: 12px;
+  font-weight: 500;
+}
+
+.switch .supporting {
+  font-weight: 400;
+}
+
+.switch .track {
+  flex: none;
+  width: 46px;
+  padding: 3px;
+  border: 1px solid var(--field-edge);
+  border-radius: 999px;
+  forced-color-adjust: none;
+}
+
+.switch .track::before {
+  content: '';
+  display: block;
+  width: 20px;
+  height: 20px;
+  border-radius: 50%;
+  background: var(--field-edge);
+  transition: translate 200ms var(--settle);
+}
+
+.switch[aria-checked='true'] .track {
+  border-color: var(--brand);
+  background: var(--brand);
+}
+
+.switch[aria-checked='true'] .track::before {
+  background: var(--on-brand);
+  translate: 18px;
 }
 
 progress {

@@ -66,6 +66,11 @@
   .sections .icon {
     display: none;
   }
+
+  .sections a {
+    padding-inline: 9px;
+    font-size: 14px;
+  }
 }
 
 .sections a:hover {
@@ -216,8 +221,12 @@ main > .notice {
   }
 
   .sections {
-    display: grid;
-    grid-template-columns: repeat(4, 1fr);
+    flex-wrap: wrap;
     padding: 6px;
+  }
+
+  /* The first four fill one row, and the rest share the other. */
+  .sections a:nth-child(-n + 4) {
+    flex-basis: 22%;
   }
 }

@@ -1,0 +1,104 @@
+import {
+  describeImport,
+  isImportBusy,
+  isTakingBack,
+  nameImport,
+} from '/contract/wording/describeImport';
+import { isCatalogue } from '/contract/wording/importProducts';
+import { html, nothing, when } from '../html.js';
+import { destructiveButton, plainButton } from '../parts/controls.js';
+import { formatMoment } from '../parts/formatMoment.js';
+import { emblem } from '../parts/icon.js';
+import { row, rowActions } from '../parts/layout.js';
+import { errorText } from '../parts/states.js';
+import { createTask } from '../parts/task.js';
+import { outcome } from './outcome.js';
+import { createPreviewForm } from './previewForm.js';
+import {
+  askToTakeBack,
+  cardIdOf,
+  discard,
+  readFolder,
+  runImport,
+} from './requests.js';
+import { unmatchedButton } from './unmatched.js';
+
+// It may be a taking back that failed, so a new try goes no further than the preview.
+const AGAIN_BY_STATE = {
+  ready: { label: 'Read again', act: readFolder },
+  failed: { label: 'Try again', act: readFolder },
+  done: { label: 'Run again', act: runImport },
+};
+
+export const productEmblem = ({ product }) =>
+  emblem(isCatalogue(product) ? 'catalogue' : 'server');
+
+function actionsOf(found, again) {
+  const name = nameImport(found);
+  return rowActions(
+    when(AGAIN_BY_STATE[found.state], ({ label }) =>
+      plainButton(label, name, () => again.run(found)),
+    ),
+    found.startedAt
+      ? destructiveButton('Take back', name, () => askToTakeBack(found))
+      : destructiveButton('Discard', name, () => discard(found)),
+  );
+}
+
+function status(found, again) {
+  const { label, detail, isTrouble, fraction } = describeImport(found);
+  const progress = () =>
+    html`<progress
+      aria-label=${detail}
+      value=${fraction || nothing}
+    ></progress>`;
+  const hasMisses = !isImportBusy(found) && !isTrouble && found.unmatchedCount;
+  return html`
+    ${when(isImportBusy(found), progress)}
+    <div class="foot">
+      <p role="status">
+        <span class="badge ${isTrouble ? 'trouble' : ''}">${label}</span>
+        <span>${detail}</span>
+      </p>
+      ${when(hasMisses, () => unmatchedButton(found))}
+      ${when(!isTakingBack(found), () => actionsOf(found, again))}
+    </div>
+  `;
+}
+
+const heading = found =>
+  row({
+    leading: productEmblem(found),
+    name: nameImport(found),
+    detail: [
+      found.path,
+      when(found.doneAt, at => html`<br />Last run ${formatMoment(at)}`),
+    ],
+  });
+
+/** Gives `draw(found, profiles)`: the card of one import, in whatever state it is. */
+export function createImportCard() {
+  const again = createTask(found => AGAIN_BY_STATE[found.state].act(found));
+  let drawForm = null;
+
+  return (found, profiles) => {
+    // The form outlives each refresh, for as long as the import waits for it.
+    drawForm =
+      found.state === 'ready'
+        ? drawForm ?? createPreviewForm(found, profiles)
+        : null;
+    const hasOutcome = found.state === 'done' && !isCatalogue(found.product);
+    return html`
+      <li
+        id=${cardIdOf(found)}
+        class="card source import"
+        aria-label=${nameImport(found)}
+        tabindex="-1"
+      >
+        ${heading(found)} ${status(found, again)} ${errorText(again.error)}
+        ${drawForm?.(profiles)}
+        ${when(hasOutcome, () => outcome(found, profiles))}
+      </li>
+    `;
+  };
+}
