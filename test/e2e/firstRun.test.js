@@ -41,9 +41,12 @@ test('the first run leads from a folder to a paired phone', async () => {
 
   await follow('Continue');
   await see('Your library is ready');
-  await see('1 movie');
+  await see('1 movie has no details');
 
   await follow('Continue');
+  await see('Moving from another server?');
+
+  await follow('Skip for now');
   await see('Where should backups go?');
   await press(`Use this: ${path.join(server.settings.dataDir, 'backups')}`);
 

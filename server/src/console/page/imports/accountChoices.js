@@ -65,12 +65,13 @@ function readChoices(accounts, fields) {
 
 /**
  * The part of a form that says where each account of an import goes:
- * `{ draw(profiles), toRun(fields) }`. It suggests only once, so that a refresh
- * never changes a choice.
+ * `{ draw(profiles), toRun(fields) }`. What it asks and suggests follows
+ * `firstProfiles`, so that a refresh never changes a choice.
  */
 export function createAccountChoices(found, firstProfiles) {
   const { accounts } = found;
   const targetOf = suggestProfiles(found, firstProfiles);
+  const needsOwner = firstProfiles.length === 0 && accounts.length > 0;
   const owner = createOwnerChoice(accounts);
 
   const viewerFields = (account, profiles) => [
@@ -97,7 +98,7 @@ export function createAccountChoices(found, firstProfiles) {
         <p class="name">${account.name}</p>
         <p class="supporting">${describeAccount(account)}</p>
       </div>
-      ${profiles.length === 0 && account.id === owner.chosenId()
+      ${needsOwner && account.id === owner.chosenId()
         ? ownerFields(account)
         : viewerFields(account, profiles)}
     </div>
@@ -105,7 +106,7 @@ export function createAccountChoices(found, firstProfiles) {
 
   // No other profile can be made before the owner's.
   const draw = profiles => [
-    when(profiles.length === 0 && accounts.length > 0, owner.draw),
+    when(needsOwner, owner.draw),
     when(profiles.length > 0 || owner.chosenId(), () =>
       accounts.map(account => accountGroup(account, profiles)),
     ),

@@ -5,7 +5,7 @@ import {
   nameImport,
 } from '/contract/wording/describeImport';
 import { isCatalogue } from '/contract/wording/importProducts';
-import { html, nothing, when } from '../html.js';
+import { html, keyed, nothing, when } from '../html.js';
 import { destructiveButton, plainButton } from '../parts/controls.js';
 import { formatMoment } from '../parts/formatMoment.js';
 import { emblem } from '../parts/icon.js';
@@ -79,14 +79,21 @@ const heading = found =>
 /** Gives `draw(found, profiles)`: the card of one import, in whatever state it is. */
 export function createImportCard() {
   const again = createTask(found => AGAIN_BY_STATE[found.state].act(found));
-  let drawForm = null;
+  let form = null;
+
+  // The form outlives each refresh, unless a new reading has matched other files.
+  function formFor(found, profiles) {
+    const { state, matchedCount } = found;
+    if (state !== 'ready') {
+      return null;
+    }
+    return form?.matchedCount === matchedCount
+      ? form
+      : { matchedCount, draw: createPreviewForm(found, profiles) };
+  }
 
   return (found, profiles) => {
-    // The form outlives each refresh, for as long as the import waits for it.
-    drawForm =
-      found.state === 'ready'
-        ? drawForm ?? createPreviewForm(found, profiles)
-        : null;
+    form = formFor(found, profiles);
     const hasOutcome = found.state === 'done' && !isCatalogue(found.product);
     return html`
       <li
@@ -96,7 +103,7 @@ export function createImportCard() {
         tabindex="-1"
       >
         ${heading(found)} ${status(found, again)} ${errorText(again.error)}
-        ${drawForm?.(profiles)}
+        ${keyed(form, form?.draw(profiles))}
         ${when(hasOutcome, () => outcome(found, profiles))}
       </li>
     `;

@@ -2,7 +2,7 @@ import { describeAccount } from '/contract/wording/describeImport';
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
-import { row } from '../parts/layout.js';
+import { row, rowActions } from '../parts/layout.js';
 import { createAccountChoices } from './accountChoices.js';
 import { repeatSwitch } from './repeatSwitch.js';
 import { runImport, setRepeats } from './requests.js';
@@ -25,7 +25,7 @@ function accountRow(account, profiles) {
   return row({
     name: account.name,
     detail: describeAccount(account),
-    trailing: html`<p>${profile ? `Goes to ${profile.name}` : 'Left out'}</p>`,
+    trailing: rowActions(profile ? `Goes to ${profile.name}` : 'Left out'),
   });
 }
 

@@ -14,7 +14,7 @@ export function createOwnerChoice(accounts) {
   let chosenId = accounts.length === 1 ? accounts[0].id : null;
 
   const draw = () => html`
-    <div>
+    <div class="stack">
       ${chips({
         legend: 'Which account is yours?',
         name: 'ownerId',

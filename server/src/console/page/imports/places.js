@@ -79,15 +79,16 @@ export function createImportPlaces() {
 
   function describeSearch() {
     if (looking.isBusy) {
-      return 'Looking in the usual places';
+      return 'Looking in the usual places on this computer.';
     }
-    return placeAt.size > 0 ? 'Another folder' : 'Plex, Jellyfin, Emby or Kodi';
+    const isEmpty = placeAt.size === 0 && !looking.error;
+    return isEmpty && 'None was found in the usual places on this computer.';
   }
 
   const otherFolderRow = () => ({
     id: 'other',
     leading: emblem('folder'),
-    name: describeSearch(),
+    name: placeAt.size > 0 ? 'Another folder' : 'Plex, Jellyfin, Emby or Kodi',
     detail:
       "A server's data folder, such as its Docker volume or a copy from another computer.",
     trailing: rowActions(
@@ -106,7 +107,7 @@ export function createImportPlaces() {
     const rows = [...places.map(placeRow), otherFolderRow()];
     return [
       errorText(reading.error ?? looking.error),
-      listPanel('From another server', rows),
+      listPanel('From another server', rows, describeSearch()),
     ];
   }
 

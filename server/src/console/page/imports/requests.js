@@ -10,8 +10,11 @@ export const cardIdOf = ({ id }) => `import-${id}`;
 async function showImport(request) {
   const found = await request;
   await refresh();
-  closeDialogs();
-  document.getElementById(cardIdOf(found))?.focus();
+  const card = document.getElementById(cardIdOf(found));
+  if (card) {
+    closeDialogs();
+    card.focus();
+  }
 }
 
 export const readFolder = ({ path }) =>

@@ -1,5 +1,5 @@
 import { MISS_REASONS } from '/contract/wording/describeImport';
-import { formatCount } from '/contract/wording/formatText';
+import { formatCount, joinFacts } from '/contract/wording/formatText';
 import { isCatalogue, PRODUCT_NAMES } from '/contract/wording/importProducts';
 import { html } from '../html.js';
 import { button } from '../parts/controls.js';
@@ -12,8 +12,7 @@ const explain = product =>
 
 const drawItem = ({ title, path, reason }) => html`
   <p class="path">${title}</p>
-  <p>${MISS_REASONS[reason]}</p>
-  <p class="supporting">${path}</p>
+  <p class="supporting">${joinFacts(MISS_REASONS[reason], path)}</p>
 `;
 
 /** Opens the list of what an import could not match, with the reasons. */

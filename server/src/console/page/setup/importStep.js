@@ -14,11 +14,19 @@ const onward = imports => html`
     : html`<a class="button outlined" href="#setup-backups">Skip for now</a>`}
 `;
 
+function leadFor(imports) {
+  const isAny = state => imports.some(found => found.state === state);
+  if (isAny('ready')) {
+    return 'Check the preview. Nothing changes until you start the import.';
+  }
+  return isAny('importing')
+    ? 'The import carries on by itself, so there is no need to wait.'
+    : WAYS_TO_DETAILS.server.summary;
+}
+
 const heading = ({ imports }) => ({
   title: MOVING_QUESTION,
-  lead: imports.some(({ state }) => state === 'importing')
-    ? 'The import carries on by itself, so there is no need to wait.'
-    : WAYS_TO_DETAILS.server.summary,
+  lead: leadFor(imports),
   actions: onward(imports),
 });
 

@@ -68,7 +68,7 @@
   }
 
   .sections a {
-    padding-inline: 9px;
+    padding-inline: 10px;
     font-size: 14px;
   }
 }
@@ -225,8 +225,12 @@ main > .notice {
     padding: 6px;
   }
 
-  /* The first four fill one row, and the rest share the other. */
+  /* These take more room than they need, so that the two rows come out even. */
   .sections a:nth-child(-n + 4) {
-    flex-basis: 22%;
+    flex-basis: 20%;
+  }
+
+  .steps {
+    gap: 6px;
   }
 }
