@@ -15,7 +15,7 @@ function isDataFolder(folder) {
 export const imdb = {
   id: 'imdb',
   usualPlaces: ({ home }) =>
-    ['Downloads', 'Downloads/imdb', 'Downloads/IMDb']
+    ['Downloads', 'Downloads/imdb']
       .map(folder => path.join(home, folder))
       .filter(isDataFolder),
   isDataFolder,

@@ -2,13 +2,13 @@ import { packLines } from '../store/blocks';
 import { groupOf } from '../store/layout';
 
 const BLOCKS_A_BATCH = 32;
-const KEYS_A_BATCH = 5000;
+const KEYS_A_BATCH = 2000;
 
-const packed = async ({ number, file, groups, lines }) => ({
+const packed = ({ number, file, groups, lines }) => ({
   number,
   file: file.name,
   groups: [...groups],
-  lines: await packLines(lines),
+  lines: packLines(lines),
 });
 
 /** Gathers lines into blocks, and saves one batch of blocks and keys while the next fills. */
@@ -73,7 +73,7 @@ export class CatalogueWriter {
       await this.repository.addKeys(keys);
     }
     if (blocks.length > 0) {
-      await this.repository.addBlocks(await Promise.all(blocks));
+      await this.repository.addBlocks(blocks);
     }
   }
 }

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import differenceBy from 'lodash/differenceBy';
 import maxBy from 'lodash/maxBy';
 import { isGone, reasonFor } from '../../../core/locationErrors';
 import { importProblem } from '../../importProblem';
@@ -15,8 +16,12 @@ function isNamedAfter(file, entry) {
   return ENDING.test(name) && name.replace(ENDING, '') === file.name;
 }
 
+const isPartOf = (file, entry) =>
+  UNFINISHED_ENDING.test(entry) &&
+  isNamedAfter(file, entry.replace(UNFINISHED_ENDING, ''));
+
 export const isCatalogueEntry = entry =>
-  FILES.some(file => isNamedAfter(file, entry.replace(UNFINISHED_ENDING, '')));
+  FILES.some(file => isNamedAfter(file, entry) || isPartOf(file, entry));
 
 /** Some programs unpack a file into a folder of its name, where it may be "data.tsv". */
 function copiesAt(file, place) {
@@ -46,18 +51,15 @@ function newestCopy(file, folder, entries) {
   };
 }
 
-/** Without this, a file that is on its way would be taken for one that is not wanted. */
+/**
+ * A file that is on its way must not be taken for one that is not wanted. Firefox
+ * holds its place with an empty file, and other browsers add an ending to its name.
+ */
 function requireFinished(entries, found) {
-  const lacking = FILES.filter(
-    file => !found.some(({ name, size }) => name === file.name && size > 0),
-  );
-  const unfinished = entries.find(
-    entry =>
-      UNFINISHED_ENDING.test(entry) &&
-      lacking.some(file =>
-        isNamedAfter(file, entry.replace(UNFINISHED_ENDING, '')),
-      ),
-  );
+  const lacking = differenceBy(FILES, found, 'name');
+  const unfinished =
+    found.find(file => file.size === 0)?.path ??
+    entries.find(entry => lacking.some(file => isPartOf(file, entry)));
   if (unfinished) {
     throw importProblem(
       `"${unfinished}" has not finished downloading. Wait for it or delete it, and try again.`,

@@ -12,6 +12,9 @@ import { selectInto } from './selection';
 // The indexes take the rest of the time.
 const READING_SHARE = 0.85;
 
+/** The list of titles takes longest for its size, since its names are folded. */
+const effortOf = ({ name }, bytes) => bytes * (name === TITLES.name ? 3 : 1);
+
 function takeLines(file, lines, take, firstLineNumber) {
   lines.forEach((line, n) => {
     const id = idAt(line);
@@ -27,12 +30,13 @@ function takeLines(file, lines, take, firstLineNumber) {
   });
 }
 
-async function fill(repository, files, onBytes) {
+async function fill(repository, files, onEffort) {
   const writer = new CatalogueWriter(repository);
   const foundOf = keyBy(files, 'name');
   const steps = selectInto(writer).filter(([{ name }]) => foundOf[name]);
   for (const [{ name, columns }, take] of steps) {
     const file = { ...foundOf[name], columns };
+    const onBytes = count => onEffort(effortOf(file, count));
     let lineNumber = 2;
     for await (const lines of readLines(file, onBytes)) {
       takeLines(file, lines, take, lineNumber);
@@ -50,22 +54,25 @@ export async function loadCatalogue(database, { folder, files }, onProgress) {
       `"${folder}" has no ${TITLES.name}.tsv.gz, which lists the titles. Download it from IMDb into that folder, and try again.`,
     );
   }
-  const allBytes = sumBy(files, 'size');
-  let readBytes = 0;
+  const allEffort = sumBy(files, file => effortOf(file, file.size));
+  let spentEffort = 0;
   const load = async db => {
     const repository = new NextCatalogueRepository(db);
     await repository.create();
-    await fill(repository, files, count => {
-      readBytes += count;
-      onProgress(READING_SHARE * Math.min(1, readBytes / allBytes));
+    await fill(repository, files, effort => {
+      spentEffort += effort;
+      onProgress(READING_SHARE * Math.min(1, spentEffort / allEffort));
     });
-    await repository.index();
+    await repository.indexBlocks();
+    onProgress(0.9);
+    await repository.indexKeys();
+    onProgress(1);
     await repository.putInUse(files);
   };
   await database.transaction(load).catch(error => {
     throw isDiskFull(error)
       ? importProblem(
-          `PostgreSQL's disk has no room for IMDb's files in "${folder}". Free 3 GB there, and try again.`,
+          `PostgreSQL's disk has no room for IMDb's files in "${folder}". Free 4 GB there, and try again.`,
         )
       : error;
   });

@@ -16,8 +16,10 @@ export class NextCatalogueRepository {
     this.db = db;
   }
 
+  /** One core is to build the indexes, which leaves the others to playback. */
   create() {
     return this.db.run(sql`
+      set local max_parallel_maintenance_workers = 0;
       create table next_catalogue_blocks (like catalogue_blocks including storage);
       create table next_catalogue_keys (like catalogue_keys)`);
   }
@@ -43,15 +45,18 @@ export class NextCatalogueRepository {
     ).catch(rethrowDatabaseError);
   }
 
-  /** One core builds the indexes, which leaves the others to playback. */
-  index() {
+  indexBlocks() {
     return this.db.run(sql`
-      set local max_parallel_maintenance_workers = 0;
       create index next_catalogue_blocks_by_group on next_catalogue_blocks
         using gin (groups);
+      analyze next_catalogue_blocks (file, groups)`);
+  }
+
+  indexKeys() {
+    return this.db.run(sql`
       create index next_catalogue_keys_by_key on next_catalogue_keys (key)
         include (title_id, vote_count);
-      analyze next_catalogue_blocks (file, groups), next_catalogue_keys`);
+      analyze next_catalogue_keys`);
   }
 
   async putInUse(files) {

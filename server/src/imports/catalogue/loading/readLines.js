@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import zlib from 'node:zlib';
 import { isLocationError, reasonFor } from '../../../core/locationErrors';
 import { importProblem } from '../../importProblem';
+import { textOf } from '../store/cells';
 
 const CHUNK_BYTES = 120 * 1024;
 const LONGEST_LINE_BYTES = 1024 ** 2;
@@ -13,10 +14,6 @@ const CUT_OFF = 'is cut off. Download it again.';
 const DAMAGED = 'is damaged. Download it again.';
 
 const problemWith = (file, what) => importProblem(`"${file.path}" ${what}`);
-
-/** The text of a line or a cell that `readLines` gave. */
-export const decoded = bytes =>
-  /[\x80-\xff]/.test(bytes) ? Buffer.from(bytes, 'latin1').toString() : bytes;
 
 /** A browser may unpack a file and leave its name, so the content tells what it is. */
 async function openUnpacked(file, onBytes) {
@@ -36,7 +33,7 @@ async function openUnpacked(file, onBytes) {
 
 /** Columns that IMDb may add after ours do no harm. */
 function requireHeader(file, firstChunk) {
-  const [header] = decoded(firstChunk).trimStart().split(/\r?\n/, 1);
+  const [header] = textOf(firstChunk).trimStart().split(/\r?\n/, 1);
   const names = header.split('\t');
   if (file.columns.some((column, n) => names[n] !== column)) {
     const columns = file.columns.join(', ');
@@ -80,8 +77,7 @@ function explained(file, error) {
 }
 
 /**
- * Yields the lines of `{ path, columns }` after its header, some at a time. Each byte
- * is one character, since most lines are stored or dropped without being understood.
+ * Yields the lines of `{ path, columns }` after its header, some at a time.
  * `onBytes(count)` is told of each part of the file as it is read from the disk.
  */
 export async function* readLines(file, onBytes) {

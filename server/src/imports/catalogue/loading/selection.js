@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { cellAt, firstCells, idAt, idsIn } from '../store/cells';
+import { cellAt, firstCells, idAt, idsIn, textOf } from '../store/cells';
 import {
   CREDITS,
   CREWS,
@@ -13,10 +13,9 @@ import {
 } from '../store/layout';
 import { shortFormsOf, titleKeyOf } from '../titleKey';
 import { IdSet } from './idSet';
-import { decoded } from './readLines';
 
-// Three in four scores have fewer votes, and a search need not tell those apart.
-const VOTES_OF_A_KNOWN_TITLE = 100;
+// Nine in ten scores have fewer votes, and a search need not tell those apart.
+const VOTES_OF_A_KNOWN_TITLE = 500;
 
 /**
  * Chooses what is kept of each file, and hands it to the `writer`. It gives `[file,
@@ -31,17 +30,10 @@ export function selectInto(writer) {
   const credited = new IdSet();
   let lastNamed = { id: null, names: [] };
 
-  /** Many countries know a title by the same name, and their lines tend to be together. */
   function addName(titleId, name, isMainTitle) {
-    if (titleId !== lastNamed.id) {
-      lastNamed = { id: titleId, names: [] };
-    }
-    if (!lastNamed.names.includes(name)) {
-      lastNamed.names.push(name);
-      const key = titleKeyOf(decoded(name));
-      const voteCount = votesOf.get(titleId) ?? 0;
-      writer.addKey({ key, titleId, voteCount, isMainTitle });
-    }
+    const key = titleKeyOf(textOf(name));
+    const voteCount = votesOf.get(titleId) ?? 0;
+    writer.addKey({ key, titleId, voteCount, isMainTitle });
   }
 
   function takeRating(id, line) {
@@ -64,9 +56,21 @@ export function selectInto(writer) {
     }
   }
 
+  /** Many countries know a title by the same name, and their lines tend to be together. */
   function takeOtherName(id, line) {
-    if (works.has(id)) {
-      addName(id, cellAt(line, 2), false);
+    if (!works.has(id)) {
+      return;
+    }
+    if (id !== lastNamed.id) {
+      lastNamed = { id, names: [] };
+    }
+    const name = cellAt(line, 2);
+    if (!lastNamed.names.includes(name)) {
+      lastNamed.names.push(name);
+      const isOriginalTitle = cellAt(line, 7) === '1';
+      if (!isOriginalTitle) {
+        addName(id, name, false);
+      }
     }
   }
 

@@ -1,13 +1,10 @@
-import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-const deflate = promisify(zlib.deflateRaw);
+// This takes little more than half the time of gzip's fastest level, for the same size.
+const FAST = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } };
 
-/** Takes lines as loading/readLines.js gives them, with one character for each byte. */
 export const packLines = lines =>
-  deflate(Buffer.from(lines.join('\n'), 'latin1'), {
-    level: zlib.constants.Z_BEST_SPEED,
-  });
+  zlib.brotliCompressSync(Buffer.from(lines.join('\n'), 'latin1'), FAST);
 
 export const unpackLines = bytes =>
-  zlib.inflateRawSync(bytes).toString().split('\n');
+  zlib.brotliDecompressSync(bytes).toString('latin1').split('\n');

@@ -23,9 +23,6 @@ async function* blocksWith(db, file, groups) {
   } while (blocks.length > 0);
 }
 
-// A part of a string keeps the whole of it in memory, and a copy does not.
-const copyOf = line => Buffer.from(line).toString();
-
 /** Ids are numbers here. */
 @Injectable()
 export class CatalogueRepository extends Repository {
@@ -68,7 +65,7 @@ export class CatalogueRepository extends Repository {
       for await (const block of blocksWith(db, file, groups)) {
         for (const line of unpackLines(block)) {
           if (wanted.has(idAt(line, file.idColumn))) {
-            rows.push(cellsOf(copyOf(line)));
+            rows.push(cellsOf(line));
           }
         }
       }

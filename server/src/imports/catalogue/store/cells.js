@@ -1,11 +1,21 @@
+// A line has one character for each of its bytes, since most lines are stored or
+// passed over without being understood. Only the cells that are used become text.
+
 const EMPTY_CELL = '\\N';
 const ID_LETTERS = 2;
 const MOST_ID_DIGITS = 9;
 const ZERO = '0'.charCodeAt(0);
 
-/** A line's cells, with null for an empty one. */
+const decode = bytes => Buffer.from(bytes, 'latin1').toString();
+
+export const textOf = bytes =>
+  /[\x80-\xff]/.test(bytes) ? decode(bytes) : bytes;
+
+/** The text of each of a line's cells, with null for an empty one. */
 export const cellsOf = line =>
-  line.split('\t').map(cell => (cell === EMPTY_CELL ? null : cell || null));
+  decode(line)
+    .split('\t')
+    .map(cell => (cell === EMPTY_CELL ? null : cell || null));
 
 // The rest look at one cell alone. Splitting 200 million lines would take minutes.
 

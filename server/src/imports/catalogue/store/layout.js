@@ -25,7 +25,16 @@ export const TITLES = {
 
 export const OTHER_NAMES = {
   name: 'title.akas',
-  columns: ['titleId', 'ordering', 'title'],
+  columns: [
+    'titleId',
+    'ordering',
+    'title',
+    'region',
+    'language',
+    'types',
+    'attributes',
+    'isOriginalTitle',
+  ],
 };
 
 export const RATINGS = {
