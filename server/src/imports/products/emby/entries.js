@@ -73,18 +73,19 @@ function readCredits(db) {
         { name: Name, portrait: unpackPortrait(Images) },
       ]),
   );
-  const creditsOf = groupBy(
-    db.all(
-      'select ItemId, PersonId, PersonType, Role from ItemPeople2 order by ListOrder',
-    ),
-    'ItemId',
+  const rows = db.all(`
+    select cast(ItemId as text) as id,
+      json_group_array(json_array(PersonId, PersonType, Role) order by ListOrder) as credits
+    from ItemPeople2 group by ItemId`);
+  return new Map(
+    rows.map(row => [
+      row.id,
+      JSON.parse(row.credits).map(([personId, type, role]) => {
+        const { name, portrait } = personWith.get(personId) ?? {};
+        return { name, type: PERSON_TYPES[type], role, portrait };
+      }),
+    ]),
   );
-  return id =>
-    (creditsOf[id] ?? []).map(credit => ({
-      ...personWith.get(credit.PersonId),
-      type: PERSON_TYPES[credit.PersonType],
-      role: credit.Role,
-    }));
 }
 
 /**
@@ -114,14 +115,15 @@ export function readEntries(db) {
       DateCreated * 1000 as addedAt, SortName, LockedFields, ProviderIds, Images
     from MediaItems
     where type in (${Object.keys(KIND_OF_TYPE)}) and ExtraType is null`);
-  return rows.map(row => ({
-    ...row,
-    kind: KIND_OF_TYPE[row.type],
-    sortAs: chosenSortTitleOf(row),
-    genres: genresOf(row.id),
-    studios: studiosOf(row.id),
-    providerIds: unpackProviderIds(row.ProviderIds),
-    images: unpackImages(row.Images),
-    credits: creditsOf(row.id),
-  }));
+  return rows.map(row =>
+    Object.assign(row, {
+      kind: KIND_OF_TYPE[row.type],
+      sortAs: chosenSortTitleOf(row),
+      genres: genresOf(row.id),
+      studios: studiosOf(row.id),
+      providerIds: unpackProviderIds(row.ProviderIds),
+      images: unpackImages(row.Images),
+      credits: creditsOf.get(row.id) ?? [],
+    }),
+  );
 }

@@ -62,18 +62,18 @@ export function readEntries(db, table, restOf) {
     where Type in (select value from json_each(?)) and ExtraType is null`,
     JSON.stringify(Object.keys(KIND_OF_TYPE)),
   );
-  const entries = rows.map(row => ({
-    ...row,
-    id: idOf(row.id),
-    kind: KIND_OF_TYPE[row.kind],
-    parentId: idOf(row.seasonId) ?? idOf(row.parentId),
-    holderId: idOf(row.holderId),
-    ownerId: idOf(row.ownerId),
-    genres: unpackList(row.genres),
-    studios: unpackList(row.studios),
-    addedAt: msOf(row.addedAt),
-    ...restOf(idOf(row.id)),
-  }));
+  const entries = rows.map(row =>
+    Object.assign(row, restOf(idOf(row.id)), {
+      id: idOf(row.id),
+      kind: KIND_OF_TYPE[row.kind],
+      parentId: idOf(row.seasonId) ?? idOf(row.parentId),
+      holderId: idOf(row.holderId),
+      ownerId: idOf(row.ownerId),
+      genres: unpackList(row.genres),
+      studios: unpackList(row.studios),
+      addedAt: msOf(row.addedAt),
+    }),
+  );
   putOnAlbums(entries);
   return entries;
 }

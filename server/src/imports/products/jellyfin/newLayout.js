@@ -8,7 +8,6 @@ import { userDataKeysOf } from './userDataKeys';
 import { idOf, msOf } from './values';
 
 const ITEMS = { name: 'BaseItems', id: 'Id' };
-const IMAGE_TYPES = { 0: 'Primary', 2: 'Backdrop', 4: 'Logo' };
 
 const byItem = rows => groupBy(rows, row => idOf(row.ItemId));
 
@@ -30,17 +29,29 @@ function readPeople(db) {
   );
 }
 
-function readItems(db) {
+function readCredits(db) {
   const personWith = readPeople(db);
-  const creditsOf = byItem(
-    db.all(
-      'select ItemId, PeopleId, Role from PeopleBaseItemMap order by ListOrder',
-    ),
+  const rows = db.all(`
+    select ItemId, json_group_array(json_array(PeopleId, Role) order by ListOrder) as credits
+    from PeopleBaseItemMap group by ItemId`);
+  return new Map(
+    rows.map(row => [
+      idOf(row.ItemId),
+      JSON.parse(row.credits).map(([personId, role]) => {
+        const { name, type, portrait } = personWith.get(personId) ?? {};
+        return { name, type, role, portrait };
+      }),
+    ]),
   );
+}
+
+function readItems(db) {
+  const creditsOf = readCredits(db);
   // Backdrops have no order but that of their names, such as "backdrop1.jpg".
   const imagesOf = byItem(
     db.all(`
-      select ItemId, ImageType, Path as path, Width as width, Height as height
+      select ItemId, Path as path, Width as width, Height as height,
+        case ImageType when 0 then 'Primary' when 2 then 'Backdrop' when 4 then 'Logo' end as type
       from BaseItemImageInfos order by length(Path), Path`),
   );
   const providersOf = byItem(
@@ -52,14 +63,8 @@ function readItems(db) {
     providerIds: Object.fromEntries(
       (providersOf[id] ?? []).map(provider => [provider.name, provider.id]),
     ),
-    images: (imagesOf[id] ?? []).map(image => ({
-      ...image,
-      type: IMAGE_TYPES[image.ImageType],
-    })),
-    credits: (creditsOf[id] ?? []).map(credit => ({
-      ...personWith.get(credit.PeopleId),
-      role: credit.Role,
-    })),
+    images: imagesOf[id] ?? [],
+    credits: creditsOf.get(id) ?? [],
   }));
 }
 
@@ -76,12 +81,13 @@ function readUserData(db, entries) {
       row => !keys.includes(row.CustomDataKey),
       row => keys.indexOf(row.CustomDataKey),
     );
-    return uniqBy(bestFirst, 'UserId').map(row => ({
-      ...row,
-      entryId,
-      accountId: idOf(row.UserId),
-      playedAt: msOf(row.LastPlayedDate),
-    }));
+    return uniqBy(bestFirst, 'UserId').map(row =>
+      Object.assign(row, {
+        entryId,
+        accountId: idOf(row.UserId),
+        playedAt: msOf(row.LastPlayedDate),
+      }),
+    );
   });
 }
 

@@ -14,7 +14,7 @@ import { idOf, msOf } from './values';
 
 const ITEMS = { name: 'TypedBaseItems', id: 'guid' };
 
-function readItems(db) {
+function readCredits(db) {
   const portraitOf = new Map(
     db
       .all(
@@ -23,12 +23,24 @@ function readItems(db) {
       )
       .map(person => [person.Name, unpackPortrait(person.Images)]),
   );
-  const creditsOf = groupBy(
-    db.all(
-      'select ItemId, Name, PersonType, Role from People order by ListOrder',
-    ),
-    credit => idOf(credit.ItemId),
+  const rows = db.all(`
+    select ItemId, json_group_array(json_array(Name, PersonType, Role) order by ListOrder) as credits
+    from People group by ItemId`);
+  return new Map(
+    rows.map(row => [
+      idOf(row.ItemId),
+      JSON.parse(row.credits).map(([name, type, role]) => ({
+        name,
+        type,
+        role,
+        portrait: portraitOf.get(name),
+      })),
+    ]),
   );
+}
+
+function readItems(db) {
+  const creditsOf = readCredits(db);
   const rowOf = keyBy(
     db.all(
       'select guid, ProviderIds, Images, UserDataKey from TypedBaseItems where type <> ?',
@@ -40,12 +52,7 @@ function readItems(db) {
     providerIds: unpackProviderIds(rowOf[id].ProviderIds),
     images: unpackImages(rowOf[id].Images),
     storedKey: rowOf[id].UserDataKey,
-    credits: (creditsOf[id] ?? []).map(credit => ({
-      name: credit.Name,
-      type: credit.PersonType,
-      role: credit.Role,
-      portrait: portraitOf.get(credit.Name),
-    })),
+    credits: creditsOf.get(id) ?? [],
   }));
 }
 
@@ -65,10 +72,10 @@ function readUserData(db, usersDb, entries) {
   return [...userDataKeysOf(entries)].flatMap(([entryId, keys]) => {
     const bestFirst = keys.flatMap(key => rowsUnder.get(key) ?? []);
     return uniqBy(bestFirst, 'userId').map(row => ({
-      ...row,
       entryId,
       accountId: accountIdOf.get(row.userId),
       playedAt: msOf(row.lastPlayedDate),
+      ...row,
     }));
   });
 }

@@ -6,10 +6,13 @@ const BYTE_ORDER = [3, 2, 1, 0, 5, 4, 7, 6, 8, 9, 10, 11, 12, 13, 14, 15];
  * stays the same when Jellyfin is updated. An id of zeros means none, and gives null.
  */
 export function idOf(stored) {
+  if (!stored) {
+    return null;
+  }
   const id =
     stored instanceof Uint8Array
       ? Buffer.from(BYTE_ORDER.map(at => stored[at])).toString('hex')
-      : (stored ?? '').replaceAll('-', '').toLowerCase();
+      : stored.replaceAll('-', '').toLowerCase();
   return /^0*$/.test(id) ? null : id;
 }
 
