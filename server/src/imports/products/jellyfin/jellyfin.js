@@ -33,12 +33,12 @@ function installedPlaces({ platform, home, env }) {
  * after a move that failed they are there, and the library is still in the old file.
  */
 function hasNewLayout(db, folder) {
-  if (!hasTable(db, 'BaseItems')) {
-    return false;
-  }
   const finishedMove = db.get(`
     select 1 from __EFMigrationsHistory where MigrationId glob '*_MigrateLibraryDb'`);
-  return Boolean(finishedMove) || !fs.existsSync(oldLibraryIn(folder));
+  return (
+    Boolean(finishedMove) ||
+    (hasTable(db, 'BaseItems') && !fs.existsSync(oldLibraryIn(folder)))
+  );
 }
 
 export const jellyfin = {

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import { withoutMarkup } from '../../../reading/nfo/markup';
 import { databaseIdOf } from '../../../reading/nfo/nfoIds';
 import { ancestryOf } from './ancestry';
 import { picturesOf } from './pictures';
@@ -57,7 +58,7 @@ export function describeItem(entry, paths, context) {
     originalTitle: entry.originalTitle,
     sortAs: entry.sortAs,
     year: entry.year,
-    description: entry.description,
+    description: withoutMarkup(entry.description),
     genres: entry.genres,
     studios: entry.studios,
     collections: collectionsOf[entry.id]?.map(({ name }) => name),

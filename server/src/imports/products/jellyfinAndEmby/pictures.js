@@ -1,32 +1,22 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import memoize from 'lodash/memoize';
-import { isWithin } from '../../../core/paths';
+import { fileBelow } from '../fileBelow';
 
 // Older rows have the whole path, as the server saw it in its container or on Windows.
 const METADATA_FOLDER =
   /^%MetadataPath%\/|^.*\/metadata\/(?=(?:library|people|artists|musicalbums)\/)/i;
-
-function realPathOf(file) {
-  try {
-    return fs.realpathSync.native(file);
-  } catch {
-    return null;
-  }
-}
 
 /**
  * A function from a stored path to its file in the data folder's `metadata`. It gives
  * null for a web address, a picture beside the media, and a path that leads outside.
  */
 export function pictureFinder(folder) {
-  const metadata = realPathOf(path.join(folder, 'metadata'));
+  const metadata = path.join(folder, 'metadata');
   return memoize(stored => {
     const [, inside] = (stored ?? '')
       .replaceAll('\\', '/')
       .split(METADATA_FOLDER);
-    const file = metadata && inside && realPathOf(path.join(metadata, inside));
-    return file && isWithin(metadata, file) ? file : null;
+    return inside ? fileBelow(metadata, inside) : null;
   });
 }
 
