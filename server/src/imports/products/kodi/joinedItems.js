@@ -1,5 +1,5 @@
-import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import once from 'lodash/once';
 import pickBy from 'lodash/pickBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
@@ -12,9 +12,25 @@ import { fileKeyOf, pathsAt, rowAt } from './addresses';
 // As in "Artist/Album/01 Song.flac" and "Series/Season 1/01.mkv".
 const TELLING_STEPS = 3;
 
-const endOf = steps => steps.slice(0, TELLING_STEPS).join('/');
+const endOf = address =>
+  pathsAt(address)
+    .map(path => stepsOf(path).slice(0, TELLING_STEPS).join('/'))
+    .join('\n');
 
-const indexBy = (list, keyOf) => new Map(Object.entries(groupBy(list, keyOf)));
+const namesAt = address => pathsAt(address).map(path => stepsOf(path)[0]);
+
+function indexBy(list, keyOf) {
+  const index = new Map();
+  for (const entry of list) {
+    const key = keyOf(entry);
+    if (index.has(key)) {
+      index.get(key).push(entry);
+    } else {
+      index.set(key, [entry]);
+    }
+  }
+  return index;
+}
 
 /** The first profile's details stand, with the strictest rating and every picture. */
 function joinCopies(copies) {
@@ -51,19 +67,18 @@ export class JoinedItems {
 
   constructor(libraries) {
     const all = uniq(libraries).flatMap(library => library.items);
-    const items = Object.values(groupBy(all, 'key')).map(joinCopies);
+    const items = [...indexBy(all, item => item.key).values()].map(joinCopies);
     const files = items.flatMap(({ key: itemKey, addresses = [] }) =>
-      addresses.map(address => ({
-        itemKey,
-        key: fileKeyOf(address),
-        parts: pathsAt(address).map(stepsOf),
-      })),
+      addresses.map(address => ({ itemKey, address, key: fileKeyOf(address) })),
     );
     this.#items = new Map(items.map(item => [item.key, item]));
-    this.#filesWithKey = indexBy(files, 'key');
-    this.#filesWithEnd = indexBy(files, ({ parts }) => parts.map(endOf).join());
-    this.#names = new Set(
-      files.flatMap(({ parts }) => parts.map(([name]) => name)),
+    this.#filesWithKey = indexBy(files, file => file.key);
+    // These two are needed only for an address that no library has.
+    this.#filesWithEnd = once(() =>
+      indexBy(uniqBy(files, 'key'), file => endOf(file.address)),
+    );
+    this.#names = once(
+      () => new Set(files.flatMap(file => namesAt(file.address))),
     );
   }
 
@@ -83,18 +98,19 @@ export class JoinedItems {
   /** The key of the item that a favorite or an entry of a playlist leads to, if any. */
   keyAt(address, library) {
     const key = fileKeyOf(address);
-    return this.#items.has(key)
-      ? key
-      : library.keyOfRow.get(rowAt(address)) ??
-          this.#keyByEnd(address) ??
-          this.keysOfFile(address)[0];
+    return (
+      this.#items.get(key)?.key ??
+      this.#filesWithKey.get(key)?.[0].itemKey ??
+      library.keyOfRow.get(rowAt(address)) ??
+      this.#keyByEnd(endOf(address)) ??
+      this.#addLooseFile(address)[0]
+    );
   }
 
   /** A playlist may have relative paths, or those of another computer. */
-  #keyByEnd(address) {
-    const end = pathsAt(address).map(stepsOf).map(endOf).join();
-    const files = (end && this.#filesWithEnd.get(end)) || [];
-    return uniqBy(files, 'key').length === 1 ? files[0].itemKey : undefined;
+  #keyByEnd(end) {
+    const files = end ? this.#filesWithEnd().get(end) : [];
+    return files?.length === 1 ? files[0].itemKey : null;
   }
 
   /**
@@ -102,9 +118,9 @@ export class JoinedItems {
    * of a library's file is likely an earlier copy, and would put that file's match in doubt.
    */
   #addLooseFile(address) {
-    const [name = ''] = pathsAt(address).flatMap(stepsOf);
+    const [name = ''] = namesAt(address);
     const kind = kindOfFile(name);
-    if (!kind || this.#names.has(name) || /^https?:/i.test(address)) {
+    if (!kind || /^https?:/i.test(address) || this.#names().has(name)) {
       return [];
     }
     const key = fileKeyOf(address);
