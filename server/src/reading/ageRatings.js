@@ -62,7 +62,9 @@ const COUNTRIES = [
   { names: /^(?:fi|finland)$/i, ages: { S: 0 } },
 ];
 
-const NO_RATING = /^(?:nr|ur|n\/a|none|unknown|unrated|not (?:yet )?rated)$/i;
+// Kodi may keep the word "Rated" where no rating follows it.
+const NO_RATING =
+  /^(?:nr|ur|n\/a|none|unknown|(?:un)?rated|not (?:yet )?rated)$/i;
 
 function ageOf(rating, country) {
   const code = rating.toUpperCase().replace(/[^A-Z\d]/g, '');

@@ -295,3 +295,7 @@ describe('an age rating gives the youngest age that may watch', () => {
     test(rating, () => assert.equal(readAgeRating(rating).minAge, minAge));
   }
 });
+
+test('the word "Rated" alone is no age rating', () => {
+  assert.equal(movie('<mpaa>Rated </mpaa>').ageRating, null);
+});
