@@ -40,7 +40,7 @@ export function readLibrary({ product: id, folder, workFolder }) {
     const db = openCopy(file, workFolder);
     opened.push(db);
     if (db.get('pragma page_count').page_count === 0) {
-      throw damageTo(name, 'the file is empty');
+      throw damageTo(name, `"${file}" is empty`);
     }
     return db;
   };

@@ -135,6 +135,11 @@ describe("the owner is told why Kodi's folder can't be read", () => {
     assertProblem(folder, /newer than version 22/);
   });
 
+  it('where a database has lost its version', () => {
+    const folder = new KodiFolder().change('MyMusic83', 'drop table version');
+    assertProblem(folder, /MyMusic83\.db" is damaged/);
+  });
+
   it('where a database is cut short', () => {
     const folder = new KodiFolder({ items: [FILM] });
     fs.truncateSync(path.join(folder.path, 'Database/MyVideos131.db'), 10_000);
@@ -152,7 +157,7 @@ describe("the owner is told why Kodi's folder can't be read", () => {
       'Database/MyVideos131.db',
       'is empty',
       '',
-      /MyVideos131\.db" is empty or damaged/,
+      /is damaged .*MyVideos131\.db" is empty/,
     ],
     [
       'profiles.xml',

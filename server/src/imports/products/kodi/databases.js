@@ -53,7 +53,7 @@ function versionOf(db, file, { oldest, newest }) {
     {};
   if (!version) {
     throw importProblem(
-      `"${file}" is empty or damaged. Restore it from a backup, or delete it, and try again.`,
+      `"${file}" is damaged: it does not say which version it is. Restore it from a backup, or delete it, and try again.`,
     );
   }
   if (version < oldest) {
