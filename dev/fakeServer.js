@@ -5,6 +5,7 @@ import { downloadRoutes } from './fake/downloads';
 import { editRoutes } from './fake/edits';
 import { favoriteRoutes } from './fake/favorites';
 import { historyRoutes } from './fake/history';
+import { importRoutes } from './fake/imports';
 import { itemRoutes } from './fake/items';
 import { libraryRoutes } from './fake/library';
 import { liveRoutes } from './fake/live';
@@ -46,6 +47,7 @@ const RESOURCES = [
   searchRoutes,
   playbackRoutes,
   sourceRoutes,
+  importRoutes,
   channelRoutes,
   subscriptionRoutes,
   liveRoutes,

@@ -119,6 +119,11 @@ export function sourceRoutes({ route, state }) {
     describe(Object.assign(find(params), { scan: BEGUN })),
   );
 
+  route('POST /scan', 'owner', () => {
+    state.sources.forEach(source => Object.assign(source, { scan: BEGUN }));
+    return { state: state.sources.length > 0 ? 'indexing' : 'idle' };
+  });
+
   route('GET /sources/:id/problems', 'owner', ({ params, query }) =>
     pageOf(find(params).problems, query),
   );

@@ -23,6 +23,10 @@ export function scanSource(client, sourceId) {
   return client.post(`sources/${sourceId}/scan`);
 }
 
+export function scanAllSources(client) {
+  return client.post('scan');
+}
+
 /** A page of `{ path, reason }` for the files that could not be read. */
 export function fetchProblems(client, sourceId, { cursor, signal }) {
   return client.get(`sources/${sourceId}/problems`, {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ImportWatcher } from '../components/imports/ImportWatcher';
 import { HasDock } from '../components/ui/HasDock';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { routes } from './routes';
@@ -18,11 +19,14 @@ const asStackScreen = ({ route, children }) => (
 
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={noTabBar} screenOptions={{ headerShown: false }}>
-      {tabs.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <ImportWatcher />
+      <Tab.Navigator tabBar={noTabBar} screenOptions={{ headerShown: false }}>
+        {tabs.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }
 

@@ -6,6 +6,8 @@ import FavoritesOfKindScreen from '../screens/FavoritesOfKindScreen';
 import FavoritesScreen from '../screens/FavoritesScreen';
 import HistoryScreen from '../screens/HistoryScreen';
 import ImportPlaylistScreen from '../screens/ImportPlaylistScreen';
+import ImportScreen from '../screens/ImportScreen';
+import MovingInScreen from '../screens/MovingInScreen';
 import PersonScreen from '../screens/PersonScreen';
 import PhotoAlbumScreen from '../screens/PhotoAlbumScreen';
 import PhotoViewerScreen from '../screens/PhotoViewerScreen';
@@ -47,4 +49,6 @@ export const routes = [
   { name: 'Subscriptions', kind: 'browser', component: SubscriptionsScreen },
   { name: 'Settings', kind: 'browser', component: SettingsScreen },
   { name: 'Sources', kind: 'browser', component: SourcesScreen },
+  { name: 'MovingIn', kind: 'browser', component: MovingInScreen },
+  { name: 'Import', kind: 'editor', component: ImportScreen },
 ];

@@ -1,4 +1,5 @@
 import { after, before, describe } from 'node:test';
+import { isImportBusy } from '../../contract/wording/describeImport';
 import { waitFor } from '../../server/test/support/waitFor';
 import { startFake, startReal } from './starters';
 
@@ -74,6 +75,19 @@ export async function moveIn(server) {
     };
   }
 
+  /** A Plex folder at `path`. `read()` and `untilSettled()` resolve to its import. */
+  function addPlex() {
+    const { path, finishWork } = server.addPlex();
+    const untilSettled = () =>
+      waitFor(async () => {
+        finishWork();
+        const [found] = await owner.ask('GET /imports');
+        return !isImportBusy(found) && found;
+      });
+    const read = () => owner.ask('POST /imports', { path }).then(untilSettled);
+    return { path, read, untilSettled };
+  }
+
   /** Resolves to the first TV channel. The real server reads a guide in the background. */
   const untilGuideIsRead = () =>
     waitFor(async () => {
@@ -97,6 +111,7 @@ export async function moveIn(server) {
     pairPhone,
     addViewer,
     addFiles,
+    addPlex,
     untilGuideIsRead,
     untilSongIsNamed,
   };

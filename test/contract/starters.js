@@ -1,6 +1,6 @@
-// Each gives `{ send, addItems, addFiles, publishFeeds, listRoutes, stop }`.
+// Each gives `{ send, addItems, addFiles, addPlex, publishFeeds, listRoutes, stop }`.
 // `addItems` makes rows that stand for no file, and `addFiles` one film and one
-// song that really play. `publishFeeds` is described in feeds.js.
+// song that really play. See dataFolders.js for `addPlex`, and feeds.js for `publishFeeds`.
 import { join } from 'node:path';
 import { makeItem } from '../../dev/fake/seed';
 import { makeSource } from '../../dev/fake/sources';
@@ -16,6 +16,7 @@ import { seedItems } from '../../server/test/support/seedItems';
 import { startSite } from '../../server/test/support/site';
 import { startNewServer } from '../../server/test/support/testServer';
 import { waitFor } from '../../server/test/support/waitFor';
+import { addFakePlex, addRealPlex } from './dataFolders';
 import { publishFakeFeeds, publishRealFeeds } from './feeds';
 
 function fakeFiles() {
@@ -81,6 +82,7 @@ export async function startFake() {
       fake.state.items.push(...fakeFiles());
       fake.state.sources.push(makeSource({ path: '/media/Movies' }));
     },
+    addPlex: () => addFakePlex(fake.state),
     publishFeeds: async () => publishFakeFeeds(fake.state),
     listRoutes: async () => fake.routes,
     stop() {},
@@ -109,6 +111,7 @@ export async function startReal() {
         async () => (await owner.ask('GET /scan')).state === 'idle',
       );
     },
+    addPlex: addRealPlex,
     publishFeeds: () => publishRealFeeds(site),
     listRoutes: () => documentedRoutes(real),
     url: real.url,

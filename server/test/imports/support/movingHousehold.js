@@ -30,6 +30,15 @@ const longVideo = once(() =>
   ).then(fs.readFile),
 );
 
+/** A media folder of these videos, each of which is two hours long. */
+export async function longVideos(...files) {
+  const media = new MediaFolder();
+  for (const file of files) {
+    await media.write(file, madeUnique(await longVideo()));
+  }
+  return media;
+}
+
 /** A shared household beside a Plex folder, with no import between tests. */
 export function movingHousehold(settings) {
   afterEach(async () => {
@@ -42,12 +51,8 @@ export function movingHousehold(settings) {
     home.plexFolder = scratchFolder();
   });
   return Object.assign(home, {
-    /** Adds a source of these videos, each of which is two hours long. */
     async addVideos(type, ...files) {
-      const media = new MediaFolder();
-      for (const file of files) {
-        await media.write(file, madeUnique(await longVideo()));
-      }
+      const media = await longVideos(...files);
       await home.add(type, media);
       return media;
     },

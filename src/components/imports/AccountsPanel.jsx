@@ -1,0 +1,88 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import { View } from 'react-native';
+import {
+  describeAccount,
+  LEFT_OUT,
+  NEW_PROFILE,
+} from '../../../contract/wording/describeImport';
+import { describeAgeLimit } from '../../../contract/wording/describeLimits';
+import { useSession } from '../../hooks/useSession';
+import { openSheet } from '../../stores/sheets';
+import { ChoiceSheet } from '../ui/ChoiceSheet';
+import { Panel } from '../ui/Panel';
+import { ValueRow } from '../ui/ValueRow';
+import { NewProfileSheet } from './NewProfileSheet';
+
+const NO_LIMITS_YET =
+  "A new profile sees everything. Give a child's profile an age limit before you import.";
+
+function useOptions(account) {
+  const { profiles, server } = useSession();
+  return [
+    ...profiles.map(({ id, name }) => ({ value: id, label: name })),
+    !server.isTied && { value: NEW_PROFILE, label: 'New profile' },
+    {
+      value: LEFT_OUT,
+      label: 'Left out',
+      reason: account.profileId && 'What it brought earlier stays.',
+    },
+  ].filter(Boolean);
+}
+
+function AccountRows({ choice: { account, goesTo, fields }, onChange }) {
+  const options = useOptions(account);
+  const chosen = options.find(({ value }) => value === goesTo);
+
+  const chooseProfile = () =>
+    openSheet(ChoiceSheet, {
+      title: `Choose a profile for ${account.name}`,
+      subtitle: describeAccount(account),
+      options,
+      value: goesTo,
+      onChoose: value => onChange({ goesTo: value, fields }),
+    });
+  const editNewProfile = () =>
+    openSheet(NewProfileSheet, {
+      fields,
+      onDone: edited => onChange({ goesTo, fields: edited }),
+    });
+
+  return (
+    <View>
+      <ValueRow
+        label={account.name}
+        hint={describeAccount(account)}
+        value={chosen?.label ?? 'Another profile'}
+        onPress={chooseProfile}
+      />
+      {goesTo === NEW_PROFILE && (
+        <ValueRow
+          icon={CornerDownRight}
+          label={`Named ${fields.name}`}
+          value={describeAgeLimit(fields.ageLimit)}
+          onPress={editNewProfile}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Where each account's history goes. It calls `onChange(accountId, { goesTo, fields })`. */
+export function AccountsPanel({ choices, onChange }) {
+  const isUnlimited = ({ goesTo, fields }) =>
+    goesTo === NEW_PROFILE && fields.ageLimit === null;
+  return (
+    <Panel
+      title="Accounts and their profiles"
+      footer={choices.some(isUnlimited) && NO_LIMITS_YET}
+    >
+      {choices.map(choice => (
+        <AccountRows
+          key={choice.account.id}
+          choice={choice}
+          onChange={change => onChange(choice.account.id, change)}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,34 @@
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { IMDB_CREDIT } from '../../../contract/wording/importProducts';
+import { useIsAway } from '../../hooks/useIsAway';
+import { openSheet } from '../../stores/sheets';
+import { ValueRow } from '../ui/ValueRow';
+import { useNewImport } from './useNewImport';
+import { WayPanel } from './WayPanel';
+import { WaySheet } from './WaySheet';
+
+const FOLDER_QUESTION = {
+  title: "Choose the folder with IMDb's files",
+  message: 'Whichever of the files are there will be used.',
+};
+
+export function CatalogueWay() {
+  const isAway = useIsAway();
+  const { chooseFolder } = useNewImport();
+  const action = {
+    label: isAway ? 'Choose the folder at home' : 'Choose the folder',
+    disabled: isAway,
+    onPress: () => chooseFolder(FOLDER_QUESTION),
+  };
+  return (
+    <WayPanel way="catalogue">
+      <ValueRow
+        icon={ListOrdered}
+        label="How to add the catalogue"
+        onPress={() =>
+          openSheet(WaySheet, { way: 'catalogue', note: IMDB_CREDIT, action })
+        }
+      />
+    </WayPanel>
+  );
+}

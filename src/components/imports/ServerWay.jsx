@@ -1,0 +1,60 @@
+import FolderSearch from 'lucide-react-native/icons/folder-search';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { describeError } from '../../api/ApiError';
+import { fetchPlaces } from '../../api/imports';
+import { useIsAway } from '../../hooks/useIsAway';
+import { useServerView } from '../../hooks/useServerView';
+import { ValueRow } from '../ui/ValueRow';
+import { PlaceRow } from './PlaceRow';
+import { useNewImport } from './useNewImport';
+import { WayPanel } from './WayPanel';
+
+const FOLDER_QUESTION = {
+  title: "Choose the other server's data folder",
+  message:
+    'A folder above it works too. It is only read, and the server can keep running.',
+};
+
+function describeSearch({ isLoading, data }) {
+  if (isLoading) {
+    return 'Looking in the usual places…';
+  }
+  return data?.length === 0 ? 'None found in the usual places' : undefined;
+}
+
+/** The servers in the usual places that are not yet among `imports`, and a way to any other. */
+export function ServerWay({ imports }) {
+  const isAway = useIsAway();
+  const { read, chooseFolder } = useNewImport();
+  const search = useServerView(
+    'dataFolders',
+    (client, signal) => fetchPlaces(client, { signal }),
+    { keep: false, enabled: !isAway },
+  );
+  const isNew = place => !imports.some(({ path }) => path === place.path);
+
+  if (isAway) {
+    return <WayPanel way="server" />;
+  }
+  return (
+    <WayPanel way="server">
+      {search.data?.filter(isNew).map(place => (
+        <PlaceRow key={place.path} place={place} onRead={read} />
+      ))}
+      {search.error && (
+        <ValueRow
+          icon={RefreshCw}
+          label="Look in the usual places"
+          hint={describeError(search.error)}
+          onPress={search.refresh}
+        />
+      )}
+      <ValueRow
+        icon={FolderSearch}
+        label="Choose its data folder"
+        hint={describeSearch(search)}
+        onPress={() => chooseFolder(FOLDER_QUESTION)}
+      />
+    </WayPanel>
+  );
+}

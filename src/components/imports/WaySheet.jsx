@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { WAYS_TO_DETAILS } from '../../../contract/wording/describeImport';
+import { space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { SheetNote } from '../ui/SheetNote';
+import { Steps } from '../ui/Steps';
+
+/** The steps of a `way`. The `action` is a button's props, for the last step. */
+export function WaySheet({ way, note, action }) {
+  const { title, steps } = WAYS_TO_DETAILS[way];
+  return (
+    <Sheet title={title} footer={<Button {...action} />}>
+      <View style={styles.body}>
+        <Steps steps={steps} />
+        {Boolean(note) && <SheetNote>{note}</SheetNote>}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: space.sm } });
