@@ -1,8 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
+import zip from 'lodash/zip';
 import { cleanLine } from '../../reading/text';
 import { ImportWorkerService } from '../importWorker.service';
 import { CatalogueRepository } from './store/catalogue.repository';
@@ -19,6 +21,9 @@ import {
   TITLES,
 } from './store/layout';
 import { titleKeyOf } from './titleKey';
+
+// The lines about a large library's people would take 170 MB if they were read together.
+const CASTS_AT_ONCE = 2000;
 
 const numbersOf = ids => ids.map(id => idAt(id));
 const idOfRow = ([id]) => idAt(id);
@@ -80,17 +85,11 @@ export class CatalogueService {
 
   /** A Map from each id, of a work or an episode, to its `{ name, role, character }`. */
   async peopleOf(ids) {
-    const principalsOf = await this.#rowsById(CREDITS, numbersOf(ids));
-    const crewOf = await this.#rowsById(CREWS, numbersOf(ids));
-    const credits = numbersOf(ids).map(id =>
-      creditsOf(principalsOf[id], crewOf[id]?.[0]),
-    );
-    const nameOf = await this.#names(credits.flat().map(each => each.personId));
-    const named = ({ personId, ...part }) =>
-      nameOf.get(personId)
-        ? pickBy({ name: nameOf.get(personId), ...part })
-        : [];
-    return new Map(ids.map((id, n) => [id, credits[n].flatMap(named)]));
+    const entries = [];
+    for (const batch of chunk(ids, CASTS_AT_ONCE)) {
+      entries.push(...zip(batch, await this.#people(numbersOf(batch))));
+    }
+    return new Map(entries);
   }
 
   async episodesOf(seriesIds) {
@@ -111,6 +110,18 @@ export class CatalogueService {
         describeTitle(row, ratingOf[idOfRow(row)]?.[0]),
       ]),
     );
+  }
+
+  async #people(ids) {
+    const principalsOf = await this.#rowsById(CREDITS, ids);
+    const crewOf = await this.#rowsById(CREWS, ids);
+    const credits = ids.map(id => creditsOf(principalsOf[id], crewOf[id]?.[0]));
+    const nameOf = await this.#names(credits.flat().map(each => each.personId));
+    const named = ({ personId, ...part }) =>
+      nameOf.get(personId)
+        ? pickBy({ name: nameOf.get(personId), ...part })
+        : [];
+    return credits.map(ofOneTitle => ofOneTitle.flatMap(named));
   }
 
   async #names(ids) {

@@ -3,7 +3,8 @@
 //
 // All but the other names are stored as compressed blocks of about `blockBytes` of
 // lines. A line is found by the id in its `idColumn`: every `groupSize` ids form a
-// group, and each block lists the groups that it has lines of.
+// group, and each block lists the groups that it has lines of. Smaller blocks and
+// groups are quicker to look up, and slower to load.
 
 export const TITLES = {
   name: 'title.basics',
@@ -73,8 +74,8 @@ export const PEOPLE = {
   name: 'name.basics',
   columns: ['nconst', 'primaryName'],
   idColumn: 0,
-  groupSize: 64,
-  blockBytes: 6000,
+  groupSize: 32,
+  blockBytes: 3000,
 };
 
 export const FILES = [
