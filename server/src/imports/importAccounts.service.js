@@ -1,5 +1,6 @@
 import { BadRequestException, Dependencies, Injectable } from '@nestjs/common';
 import sortBy from 'lodash/sortBy';
+import { requireSeenProfile, requireUntied } from '../access/ties';
 import { ProfilesService } from '../profiles/profiles.service';
 import { ImportsRepository } from './imports.repository';
 
@@ -20,8 +21,12 @@ export class ImportAccountsService {
         `This import has no account with the id "${unknown}".`,
       );
     }
-    for (const profileId of Object.values(profiles)) {
-      await this.profiles.require(profileId);
+    for (const account of accounts) {
+      const profileId = profiles[account.id];
+      if (profileId && profileId !== account.profileId) {
+        requireSeenProfile(viewer, profileId);
+        await this.profiles.require(profileId);
+      }
     }
     const profileIdOf = { ...profiles };
     // On a new server, the first profile to be made is the owner's.
@@ -30,6 +35,7 @@ export class ImportAccountsService {
       ([, fields]) => !fields.isOwner,
     );
     for (const [accountId, fields] of ownerFirst) {
+      requireUntied(viewer);
       profileIdOf[accountId] = (await this.profiles.create(viewer, fields)).id;
     }
     await this.repository.mapAccounts(id, profileIdOf);

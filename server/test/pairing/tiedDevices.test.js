@@ -4,6 +4,8 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { documentedRoutes } from '../access/support/routes';
 import { callTo, send } from '../access/support/walk';
+import { readFolder } from '../imports/support/importing';
+import { writePlex } from '../imports/support/writePlex';
 import { addSource, findItem } from '../support/library';
 import { makeClip } from '../support/media';
 import { scratchFolder } from '../support/scratch';
@@ -172,6 +174,22 @@ describe('an owner on a tied device', () => {
 
   test('cannot add a profile', async () => {
     await phone.post('/profiles', { name: 'Another' }).expect(403);
+  });
+
+  async function runImportWith(choices) {
+    const accounts = [{ id: '1', name: 'Ada' }];
+    const folder = writePlex(scratchFolder(), { accounts });
+    const { id } = await readFolder(phone, folder);
+    return (await phone.post(`/imports/${id}/run`, choices)).status;
+  }
+
+  test('cannot add a profile through an import', async () => {
+    const newProfiles = { 1: { name: 'Another' } };
+    assert.equal(await runImportWith({ newProfiles }), 403);
+  });
+
+  test('cannot import history into another profile', async () => {
+    assert.equal(await runImportWith({ profiles: { 1: kid.id } }), 404);
   });
 });
 
