@@ -32,7 +32,7 @@ test('a usual place that cannot be entered says why', async () => {
 
 test('a folder above several servers offers each', async () => {
   const { server } = await openMovingIn({ dataFolders: [PLEX, JELLYFIN] });
-  await tap('Choose its data folder');
+  await tap('Choose a data folder');
   await lookIn('/apps');
   await tap('Jellyfin, /apps/jellyfin');
   expect(server.state.imports).toMatchObject([JELLYFIN]);
@@ -40,7 +40,7 @@ test('a folder above several servers offers each', async () => {
 
 test('a folder with no library stays in its field, with the cause', async () => {
   await openMovingIn();
-  await tap('Choose its data folder');
+  await tap('Choose a data folder');
   await lookIn('/media');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Found no data/);
   expect(screen.getByDisplayValue('/media')).toBeOnTheScreen();
@@ -76,5 +76,5 @@ test('away from home, the screen says why no folder can be chosen', async () => 
   const { leaveHome } = await openMovingIn();
   await leaveHome();
   expect(screen.getByText('This phone is away from home')).toBeOnTheScreen();
-  expect(button('Choose its data folder')).toBeNull();
+  expect(button('Choose a data folder')).toBeNull();
 });

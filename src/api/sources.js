@@ -36,9 +36,9 @@ export function fetchProblems(client, sourceId, { cursor, signal }) {
 }
 
 /** `{ path, parent, folders }`. An empty path gives the home folder and the drives. */
-export function fetchFolders(client, path, { signal }) {
+export function fetchFolders(client, path, { withHidden, signal }) {
   return client.get('folders', {
-    params: { path },
+    params: { path, withHidden },
     signal,
     timeoutMs: SLOW_TIMEOUT_MS,
   });

@@ -13,9 +13,6 @@ import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { NewProfileSheet } from './NewProfileSheet';
 
-const NO_LIMITS_YET =
-  "A new profile sees everything. Give a child's profile an age limit before you import.";
-
 function useOptions(account) {
   const { profiles, server } = useSession();
   return [
@@ -69,13 +66,8 @@ function AccountRows({ choice: { account, goesTo, fields }, onChange }) {
 
 /** Where each account's history goes. It calls `onChange(accountId, { goesTo, fields })`. */
 export function AccountsPanel({ choices, onChange }) {
-  const isUnlimited = ({ goesTo, fields }) =>
-    goesTo === NEW_PROFILE && fields.ageLimit === null;
   return (
-    <Panel
-      title="Accounts and their profiles"
-      footer={choices.some(isUnlimited) && NO_LIMITS_YET}
-    >
+    <Panel title="Accounts and their profiles">
       {choices.map(choice => (
         <AccountRows
           key={choice.account.id}

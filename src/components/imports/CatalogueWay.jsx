@@ -7,6 +7,8 @@ import { useNewImport } from './useNewImport';
 import { WayPanel } from './WayPanel';
 import { WaySheet } from './WaySheet';
 
+const FILES =
+  'The files are name.basics, title.akas, title.basics, title.crew, title.episode, title.principals and title.ratings.';
 const FOLDER_QUESTION = {
   title: "Choose the folder with IMDb's files",
   message: 'Whichever of the files are there will be used.',
@@ -26,7 +28,11 @@ export function CatalogueWay() {
         icon={ListOrdered}
         label="How to add the catalogue"
         onPress={() =>
-          openSheet(WaySheet, { way: 'catalogue', note: IMDB_CREDIT, action })
+          openSheet(WaySheet, {
+            way: 'catalogue',
+            notes: [FILES, IMDB_CREDIT],
+            action,
+          })
         }
       />
     </WayPanel>

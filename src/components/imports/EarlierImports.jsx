@@ -3,6 +3,7 @@ import {
   describeImport,
   nameImport,
 } from '../../../contract/wording/describeImport';
+import { keepUnitsWhole } from '../../../contract/wording/formatText';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { iconOfProduct } from './importIcons';
@@ -15,7 +16,7 @@ function ImportRow({ found }) {
       icon={iconOfProduct(found)}
       label={nameImport(found)}
       value={label}
-      hint={isTrouble ? 'Open it to see why' : detail}
+      hint={isTrouble ? 'Open it to see why' : keepUnitsWhole(detail)}
       onPress={() => navigation.navigate('Import', { importId: found.id })}
     />
   );

@@ -6,7 +6,8 @@ import { useIsAway } from '../../hooks/useIsAway';
 import { useServices } from '../../hooks/useServices';
 import { ErrorText } from '../form/ErrorText';
 import { Button } from '../ui/Button';
-import { runBodyOf } from './accountChoices';
+import { Txt } from '../ui/Txt';
+import { describeUnlimited, runBodyOf } from './accountChoices';
 import { IMPORTS_KEY } from './useImports';
 
 /** A button that has the server start work, under the reason if it would not. */
@@ -51,8 +52,14 @@ export function ImportFooter({ found, choices, hasChanges }) {
     );
   }
   const isFinished = found.state === 'done' && !hasChanges;
+  const warning = describeUnlimited(choices);
   return (
     <>
+      {warning && (
+        <Txt variant="supporting" color="textMuted" align="center">
+          {warning}
+        </Txt>
+      )}
       {isFinished && (
         <Button
           label="Go to Home"
@@ -60,7 +67,7 @@ export function ImportFooter({ found, choices, hasChanges }) {
         />
       )}
       <StartButton
-        variant={isFinished ? 'outlined' : 'filled'}
+        variant={isFinished ? 'plain' : 'filled'}
         label={found.startedAt ? 'Import again' : 'Import'}
         start={() => runImport(client, found.id, runBodyOf(choices))}
       />

@@ -33,6 +33,7 @@ function sentenceOf(found) {
 export function ImportStatus({ found }) {
   const { label, fraction, isTrouble } = describeImport(found);
   const isBusy = isImportBusy(found);
+  const isMeasured = Number.isFinite(fraction);
   const note = isBusy
     ? 'You can leave this screen. The server carries on.'
     : found.path;
@@ -41,15 +42,10 @@ export function ImportStatus({ found }) {
   return (
     <Card style={styles.card}>
       <CardHeading icon={ICONS[found.state] ?? Hourglass} title={label}>
-        {isBusy && <Dots decorative />}
+        {isBusy && !isMeasured && <Dots decorative />}
       </CardHeading>
       <Txt color={isTrouble ? 'negative' : 'textMain'}>{sentenceOf(found)}</Txt>
-      {isBusy && (
-        <ProgressBar
-          fraction={fraction}
-          label={fraction === null ? undefined : label}
-        />
-      )}
+      {isMeasured && <ProgressBar fraction={fraction} label={label} />}
       {Boolean(note) && (
         <Txt variant="supporting" color="textMuted" selectable>
           {note}

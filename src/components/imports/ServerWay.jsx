@@ -51,7 +51,7 @@ export function ServerWay({ imports }) {
       )}
       <ValueRow
         icon={FolderSearch}
-        label="Choose its data folder"
+        label="Choose a data folder"
         hint={describeSearch(search)}
         onPress={() => chooseFolder(FOLDER_QUESTION)}
       />

@@ -4,6 +4,7 @@ import {
   NEW_PROFILE,
   suggestProfiles,
 } from '../../../contract/wording/describeImport';
+import { formatCount } from '../../../contract/wording/formatText';
 
 const MAX_NAME_LENGTH = newProfile.shape.name.maxLength;
 
@@ -36,4 +37,14 @@ export function runBodyOf(choices) {
     }
   }
   return body;
+}
+
+/** Warns of new profiles that would see everything, since one may be a child's. */
+export function describeUnlimited(choices) {
+  const { length } = choices.filter(
+    ({ goesTo, fields }) => goesTo === NEW_PROFILE && fields.ageLimit === null,
+  );
+  return length > 0
+    ? `This adds ${formatCount(length, 'profile')} with no age limit.`
+    : null;
 }

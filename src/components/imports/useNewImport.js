@@ -6,6 +6,9 @@ import { FolderBrowserSheet } from '../sources/FolderBrowserSheet';
 import { PlacesSheet } from './PlacesSheet';
 import { IMPORTS_KEY } from './useImports';
 
+// Data folders often lie in hidden ones, such as ~/.kodi.
+const BROWSER = { confirmLabel: 'Look in this folder', withHidden: true };
+
 /**
  * `read(path)` opens the preview of a data folder. `chooseFolder({ title, message })`
  * first asks for the folder.
@@ -38,7 +41,7 @@ export function useNewImport() {
     }
     openSheet(
       FolderBrowserSheet,
-      { ...question, confirmLabel: 'Look in this folder', onChoose },
+      { ...question, ...BROWSER, onChoose },
       { onClose },
     );
   }

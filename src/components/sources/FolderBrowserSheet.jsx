@@ -18,6 +18,7 @@ export function FolderBrowserSheet({
   title,
   message,
   startPath = '',
+  withHidden = false,
   confirmLabel,
   onChoose,
 }) {
@@ -66,7 +67,7 @@ export function FolderBrowserSheet({
         onSubmitEditing={() => goTo(form.values.path)}
         style={styles.field}
       />
-      <FolderList path={listedPath} onOpen={goTo} />
+      <FolderList path={listedPath} withHidden={withHidden} onOpen={goTo} />
     </Sheet>
   );
 }

@@ -14,11 +14,11 @@ import { ViewStates } from '../ui/ViewStates';
 const FOLDERS_AT_A_TIME = 50;
 
 /** The folders inside one of the server's, and the way up. An empty `path` lists the drives. */
-export function FolderList({ path, onOpen }) {
+export function FolderList({ path, withHidden, onOpen }) {
   const [shownCount, setShownCount] = useState(FOLDERS_AT_A_TIME);
   const view = useServerView(
-    `folders:${path}`,
-    (client, signal) => fetchFolders(client, path, { signal }),
+    `folders:${withHidden}:${path}`,
+    (client, signal) => fetchFolders(client, path, { withHidden, signal }),
     { keep: false },
   );
   const parent = view.data?.parent;
