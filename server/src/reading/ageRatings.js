@@ -1,6 +1,6 @@
+import { AGE_BY_RATING, COUNTRIES } from './agesOfRatings';
 import { cleanLine } from './text';
 
-const ADULT = 18;
 const OLDEST_LIMIT = 21;
 
 /** Above every limit, for a video whose NFO file can't be read yet. */
@@ -9,69 +9,29 @@ export const AGE_UNTIL_READ = 99;
 /** The two details that make up a rating: as it is written, and as an age. */
 export const RATING = ['ageRating', 'minAge'];
 
-// Most boards put the age in the rating, as in "FSK 12". These do not.
-const AGE_BY_RATING = {
-  G: 0,
-  U: 0,
-  UC: 0,
-  AL: 0,
-  ALL: 0,
-  L: 0,
-  LIVRE: 0,
-  T: 0,
-  TP: 0,
-  APTA: 0,
-  BTL: 0,
-  TOUSPUBLICS: 0,
-  TVY: 0,
-  TVG: 0,
-  APPROVED: 0,
-  PASSED: 0,
-  PG: 8,
-  GP: 8,
-  TVPG: 8,
-  UA: 12,
-  M: 15,
-  MA: 15,
-  R: 17,
-  TVMA: 17,
-  NC17: ADULT,
-  X: ADULT,
-  XXX: ADULT,
-  AO: ADULT,
-  RC: ADULT,
-  III: ADULT,
-  // MyAnimeList's, as in "G - All Ages".
-  GALLAGES: 0,
-  PGCHILDREN: 8,
-  RMILDNUDITY: 17,
-  RXHENTAI: ADULT,
-  // It means adults in India and everyone in Spain, so alone it is the stricter.
-  A: ADULT,
-};
+// Jellyfin and Emby put the country first, as in "GB-15". Not any two letters will
+// do, since "TV-14" and "PG-13" begin with two as well.
+const COUNTRY_CODES =
+  'AR|AT|AU|BE|BG|BR|CA|CH|CL|CO|CZ|DE|DK|ES|FI|FR|GB|GR|HK|HU|ID|IE|IN|IT|JP|KR|KZ|LT|MX|NL|NO|NZ|PH|PL|PT|RO|RU|SE|SG|SK|TH|TR|TW|UK|US|ZA';
+const WITH_COUNTRY = new RegExp(`^(?:(${COUNTRY_CODES})-)?(.*)$`);
 
-const COUNTRIES = [
-  { names: /^(?:es|spain|no|norway|dk|denmark)$/i, ages: { A: 0 } },
-  {
-    names: /^(?:mx|mexico)$/i,
-    ages: { AA: 0, A: 0, B: 12, C: ADULT, D: ADULT },
-  },
-  { names: /^(?:ca|canada)$/i, ages: { C: 0, R: ADULT } },
-  { names: /^(?:au|australia)$/i, ages: { C: 0, P: 0, R: ADULT } },
-  { names: /^(?:nz|new zealand)$/i, ages: { M: 16, R: ADULT } },
-  { names: /^(?:fi|finland)$/i, ages: { S: 0 } },
-];
+// American television adds letters for the reasons, as in "TV-MA-LV".
+const TV_REASONS = /(?<=^TV(?:PG|MA))[DLSV]+$/;
 
 // Kodi may keep the word "Rated" where no rating follows it.
 const NO_RATING =
   /^(?:nr|ur|n\/a|none|unknown|(?:un)?rated|not (?:yet )?rated)$/i;
 
 function ageOf(rating, country) {
-  const code = rating.toUpperCase().replace(/[^A-Z\d]/g, '');
+  const code = rating
+    .toUpperCase()
+    .replace(/[^A-Z\d]/g, '')
+    .replace(TV_REASONS, '');
   const local = COUNTRIES.find(({ names }) => names.test(country));
   const stated = Number(/\d+/.exec(code)?.[0]);
   return (
     local?.ages[code] ??
+    local?.ages[rating.toUpperCase()] ??
     AGE_BY_RATING[code] ??
     (stated <= OLDEST_LIMIT ? stated : null)
   );
@@ -79,10 +39,9 @@ function ageOf(rating, country) {
 
 function readOne(text) {
   const [rating, country = ''] = text.split(':').reverse();
-  const [, prefix, ageRating] =
-    /^(?:(US|GB|UK|DE|FR|NL|ES|IT|BR|AU|NZ|CA|MX|IN|SE|NO|DK|FI)-)?(.*)$/.exec(
-      rating.replace(/^\s*rated\s+|\s+for\s.*$/gi, '').trim(),
-    );
+  const [, prefix, ageRating] = WITH_COUNTRY.exec(
+    rating.replace(/^\s*rated\s+|\s+for\s.*$/gi, '').trim(),
+  );
   return { ageRating, minAge: ageOf(ageRating, prefix ?? country.trim()) };
 }
 

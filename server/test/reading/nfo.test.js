@@ -288,6 +288,12 @@ describe('an age rating gives the youngest age that may watch', () => {
     ['FR:-12', 12],
     ['ES:A', 0],
     ['IN:A', 18],
+    ['TV-MA-LV', 17],
+    ['HU-X', 18],
+    ['JP-G', 0],
+    ['PL-R', 18],
+    ['TW-限制級', 18],
+    ['ES-Banned', 18],
     ['Not Rated', null],
     ['Splendid', null],
   ];
