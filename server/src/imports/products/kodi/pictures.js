@@ -1,27 +1,18 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import { unescape } from 'node:querystring';
 import memoize from 'lodash/memoize';
-import { isWithin } from '../../../core/paths';
+import { fileBelow } from '../fileBelow';
 
 const WRAPPED = /^image:\/\/([^@/]+)\/?$/;
 // Kodi took these out of the media file, and we do the same at a better size.
 const EXTRACTED = /^image:\/\/(?:video|music)@/;
-
-function realPathOf(file) {
-  try {
-    return fs.realpathSync.native(file);
-  } catch {
-    return null;
-  }
-}
 
 /**
  * A function that gives Kodi's own copy of the picture at a URL, or null. The URL
  * itself is never opened. Thumbnails may be a link, but nothing in it may lead out.
  */
 export function readTextures(db, folder) {
-  const thumbnails = realPathOf(path.join(folder, 'Thumbnails'));
+  const thumbnails = path.join(folder, 'Thumbnails');
   const rows = db.all(
     "select url, cachedurl from texture where cachedurl <> ''",
   );
@@ -30,11 +21,7 @@ export function readTextures(db, folder) {
     const copy = copyOf.get(
       url.replace(WRAPPED, (_, inner) => unescape(inner)),
     );
-    if (!thumbnails || !copy || EXTRACTED.test(url)) {
-      return null;
-    }
-    const file = realPathOf(path.join(thumbnails, copy));
-    return file && isWithin(thumbnails, file) ? file : null;
+    return copy && !EXTRACTED.test(url) ? fileBelow(thumbnails, copy) : null;
   });
 }
 

@@ -2,7 +2,7 @@ import crypto from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import memoize from 'lodash/memoize';
-import { isWithin } from '../../../core/paths';
+import { fileBelow } from '../fileBelow';
 
 // Each film, series, artist and album has a folder of pictures, which Plex calls a
 // bundle. Seasons and episodes use their series', and tracks their album's.
@@ -33,11 +33,9 @@ function followLinks(top, file, linksLeft = MOST_LINKS) {
   return followLinks(top, next, linksLeft - 1);
 }
 
-/** The real path of a file below `top`, or null if it is gone or leads anywhere else. */
-function fileBelow(top, steps) {
+function linkedFileBelow(top, steps) {
   try {
-    const file = fs.realpathSync(followLinks(top, path.join(top, steps)));
-    return isWithin(fs.realpathSync(top), file) ? file : null;
+    return fileBelow(top, followLinks(top, path.join(top, steps)));
   } catch {
     return null;
   }
@@ -47,14 +45,17 @@ function fileBelow(top, steps) {
 function fileAt(folder, bundle, address) {
   const [scheme, name] = address.split('://');
   const inBundle = inner =>
-    fileBelow(path.join(folder, 'Metadata'), `${bundle}/${inner}/${name}`);
+    linkedFileBelow(
+      path.join(folder, 'Metadata'),
+      `${bundle}/${inner}/${name}`,
+    );
   switch (scheme) {
     case 'metadata':
       return inBundle('Contents/_combined') ?? inBundle('Contents/_stored');
     case 'upload':
       return inBundle('Uploads');
     case 'media':
-      return fileBelow(path.join(folder, 'Media'), `localhost/${name}`);
+      return linkedFileBelow(path.join(folder, 'Media'), `localhost/${name}`);
     default:
       return null;
   }

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import compact from 'lodash/compact';
+import { containerParents } from '../containerParents';
 
 const SUPPORT = 'Library/Application Support';
 
@@ -14,10 +15,8 @@ const ofPackages = home => [
   '/usr/local/plexdata-plexpass',
 ];
 
-/** A container's settings may be anywhere. These are the places that guides suggest. */
 const ofContainers = home =>
-  ['/opt', '/opt/appdata', '/srv', '/docker', home, `${home}/docker`]
-    .concat('/mnt/user/appdata', '/volume1/docker')
+  containerParents(home)
     .flatMap(top => [`${top}/plex`, `${top}/plex/config`])
     .map(config => `${config}/${SUPPORT}`);
 
