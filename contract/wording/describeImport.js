@@ -17,6 +17,7 @@ const STEPS = {
   reading: 'Reading the library',
   catalogue: "Loading IMDb's files",
   scanning: 'Waiting for the scan of your folders',
+  matching: 'Matching your movies and series',
   details: 'Adding descriptions, genres and cast',
   history: "Bringing everyone's history",
   pictures: 'Copying posters and backdrops',

@@ -2,7 +2,9 @@ import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import min from 'lodash/min';
 import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 import sql from 'sql-template-tag';
+import { isCatalogue } from '../../../contract/wording/importProducts';
 import { strictestRating } from '../reading/ageRatings';
 import { statedDetails } from '../reading/statedDetails';
 import { reviseItems } from './details.sql';
@@ -13,6 +15,18 @@ import { reviseItems } from './details.sql';
 function originOf(said) {
   const details = said.map(each => each.details);
   return statedDetails(strictestRating(details), ...details);
+}
+
+/** The catalogue is an origin of its own, since it is weaker than the file. */
+function withImports(origins, said = []) {
+  const [byCatalogue, byServers] = partition(said, each =>
+    isCatalogue(each.product),
+  );
+  return {
+    ...omit(origins, 'catalogue', 'import'),
+    ...(byCatalogue.length > 0 && { catalogue: originOf(byCatalogue) }),
+    ...(byServers.length > 0 && { import: originOf(byServers) }),
+  };
 }
 
 const columnsOf = said => ({
@@ -56,14 +70,12 @@ async function prepareArtworkAgain(db, itemIds) {
  */
 export async function layImports(db, itemIds) {
   const rows = await db.many(sql`
-    select d.item_id, d.details, d.artwork, d.added_at
+    select d.item_id, d.details, d.artwork, d.added_at, imports.product
     from imported_details d join imports on imports.id = d.import_id
     where d.item_id = any(${itemIds}) order by imports.created_at desc`);
   const saidOf = groupBy(rows, 'itemId');
   await reviseItems(db, sql`id = any(${itemIds})`, ({ id, origins }) => ({
-    origins: saidOf[id]
-      ? { ...origins, import: originOf(saidOf[id]) }
-      : omit(origins, 'import'),
+    origins: withImports(origins, saidOf[id]),
   }));
   const repicturedIds = await layPicturesAndDates(
     db,

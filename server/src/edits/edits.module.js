@@ -6,5 +6,6 @@ import { EditsService } from './edits.service';
 @Module({
   controllers: [EditsController],
   providers: [EditsRepository, EditsService],
+  exports: [EditsService],
 })
 export class EditsModule {}

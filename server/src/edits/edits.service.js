@@ -17,10 +17,16 @@ const editsAt = (folder, rows) =>
 export class EditsService {
   // Each change to a folder builds on the one before it.
   #inTurn = pLimit(1);
+  #followers = [];
 
   constructor(repository, access) {
     this.repository = repository;
     this.access = access;
+  }
+
+  /** Has `follow({ id, parentId })` run once an item is corrected, before the answer goes. */
+  afterEdit(follow) {
+    this.#followers.push(follow);
   }
 
   /** Which of an item's fields are corrected, and its folders, innermost first. */
@@ -49,11 +55,13 @@ export class EditsService {
       editsOf(fields, describedDetails(item).people),
       Object.keys(editsOf(fieldsOf(fields, sharedEdits))),
     );
+    await this.#tellFollowers(item);
   }
 
   async undoItem(viewer, itemId) {
-    await this.access.requireItem(viewer, itemId);
+    const item = await this.access.requireItem(viewer, itemId);
     await this.repository.undoItem(itemId);
+    await this.#tellFollowers(item);
   }
 
   /** Replaces a folder's corrections. What changes wins over those made inside it. */
@@ -92,7 +100,11 @@ export class EditsService {
   }
 
   async #requireItem(viewer, itemId) {
-    await this.access.requireItem(viewer, itemId);
-    return this.repository.item(itemId);
+    const item = await this.access.requireItem(viewer, itemId);
+    return { ...item, ...(await this.repository.item(itemId)) };
+  }
+
+  #tellFollowers(item) {
+    return Promise.all(this.#followers.map(follow => follow(item)));
   }
 }

@@ -2,10 +2,12 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import dayjs from 'dayjs';
 import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
+import { isCatalogue } from '../../../contract/wording/importProducts';
 import { Clock } from '../core/clock';
 import { DatabaseAwayError, isDiskFull } from '../core/failures';
 import { Log } from '../core/log';
 import { JobsService } from '../jobs/jobs.service';
+import { CatalogueImporterService } from './catalogue/catalogueImporter.service';
 import { ImportsRepository } from './imports.repository';
 import { LibraryChangesService } from './libraryChanges.service';
 import { ServerImporterService } from './serverImporter.service';
@@ -30,6 +32,7 @@ const isBusy = ({ state }) => BUSY_STATES.includes(state);
 @Dependencies(
   ImportsRepository,
   ServerImporterService,
+  CatalogueImporterService,
   LibraryChangesService,
   JobsService,
   Clock,
@@ -40,9 +43,10 @@ export class ImportRunnerService {
   #controllerOf = memoize(() => new AbortController());
   #progressOf = new Map();
 
-  constructor(repository, servers, changes, jobs, clock, log) {
+  constructor(repository, servers, catalogue, changes, jobs, clock, log) {
     this.repository = repository;
     this.servers = servers;
+    this.catalogue = catalogue;
     this.changes = changes;
     this.jobs = jobs;
     this.clock = clock;
@@ -120,19 +124,25 @@ export class ImportRunnerService {
   }
 
   async #work(run) {
-    const importer = this.servers;
+    const importer = isCatalogue(run.product) ? this.catalogue : this.servers;
     run.report('reading');
     if (run.state === 'reading') {
       await importer.read(run);
       await this.repository.change(run.id, { state: 'ready' });
     } else if (run.state === 'importing') {
-      await importer.bring(run).finally(() => this.changes.settle(run));
+      await importer.bring(run).finally(() => this.#settle(run));
       const doneAt = this.clock.now();
       await this.repository.change(run.id, { state: 'done', doneAt });
     } else {
-      await importer.takeBack(run).finally(() => this.changes.settle(run));
+      await importer.takeBack(run).finally(() => this.#settle(run));
       await this.repository.remove(run.id);
     }
+  }
+
+  /** Another server's titles and ids may give an item a better match in the catalogue. */
+  async #settle(run) {
+    await this.catalogue.follow({ signal: run.signal });
+    await this.changes.settle(run);
   }
 
   #explain(err) {

@@ -1,12 +1,20 @@
 import { Dependencies, Module } from '@nestjs/common';
 import { ArtworkModule } from '../artwork/artwork.module';
+import { EditsModule } from '../edits/edits.module';
 import { EnrichModule } from '../enrich/enrich.module';
 import { ProfilesModule } from '../profiles/profiles.module';
 import { ScannerModule } from '../scanner/scanner.module';
 import { SearchModule } from '../search/search.module';
 import { SourcesModule } from '../sources/sources.module';
 import { CatalogueService } from './catalogue/catalogue.service';
+import { CatalogueDetailsService } from './catalogue/catalogueDetails.service';
+import { CatalogueImporterService } from './catalogue/catalogueImporter.service';
+import { MatchesController } from './catalogue/matches.controller';
+import { MatchesRepository } from './catalogue/matches.repository';
+import { MatchesService } from './catalogue/matches.service';
+import { MatchPicksService } from './catalogue/matchPicks.service';
 import { CatalogueRepository } from './catalogue/store/catalogue.repository';
+import { WorksService } from './catalogue/works.service';
 import { ImportedDetailsRepository } from './details/importedDetails.repository';
 import { ImportedDetailsService } from './details/importedDetails.service';
 import { ImportedPicturesService } from './details/importedPictures.service';
@@ -27,14 +35,17 @@ import { ImportedViewingsService } from './viewings/importedViewings.service';
 @Module({
   imports: [
     ArtworkModule,
+    EditsModule,
     EnrichModule,
     ProfilesModule,
     ScannerModule,
     SearchModule,
     SourcesModule,
   ],
-  controllers: [ImportsController],
+  controllers: [ImportsController, MatchesController],
   providers: [
+    CatalogueDetailsService,
+    CatalogueImporterService,
     CatalogueRepository,
     CatalogueService,
     ImportAccountsService,
@@ -50,8 +61,12 @@ import { ImportedViewingsService } from './viewings/importedViewings.service';
     ImportsService,
     ImportWorkerService,
     LibraryChangesService,
+    MatchesRepository,
+    MatchesService,
+    MatchPicksService,
     OurItemsRepository,
     ServerImporterService,
+    WorksService,
   ],
 })
 @Dependencies(ImportWorkerService, ImportRunnerService)

@@ -11,7 +11,8 @@ export class ItemsRepository extends Repository {
     return this.db.one(sql`
       select i.description, i.moods, i.people, i.age_rating, i.collection,
         i.score, i.studios, i.artists, i.hdr, i.camera_meta, i.source_id,
-        i.artwork, i.imported_artwork, i.chosen_artwork
+        i.artwork, i.imported_artwork, i.chosen_artwork,
+        i.origins ? 'catalogue' as has_catalogue_details
       from items i where i.id = ${id} and ${visibleTo(viewer)}`);
   }
 

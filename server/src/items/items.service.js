@@ -58,6 +58,9 @@ export class ItemsService {
     return {
       ...omit(details, 'artwork', 'importedArtwork', 'chosenArtwork'),
       logoUrl: this.addresses.of(viewer, { id, artwork }, 'logo'),
+      hasCatalogueDetails: [details, series].some(
+        each => each?.hasCatalogueDetails,
+      ),
       people: unionBy(
         this.#credits(viewer, id, people),
         this.#credits(viewer, parentId, series?.people ?? []),

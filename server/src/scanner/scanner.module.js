@@ -32,7 +32,7 @@ import { WatcherService } from './watching/watcher.service';
     SuccessionRepository,
     WatcherService,
   ],
-  exports: [DiskPoolService, ScannerService],
+  exports: [DiskPoolService, ScannerService, SourceScannerService],
 })
 @Dependencies(ScannerService)
 export class ScannerModule {

@@ -51,6 +51,8 @@ function whyOffline(error, location) {
   Log,
 )
 export class SourceScannerService {
+  #followers = [];
+
   constructor(
     state,
     enrichment,
@@ -71,6 +73,11 @@ export class SourceScannerService {
     this.locations = locations;
     this.forEveryPhase = { pool, changes, indexer, log };
     this.forTidying = { relations, losses, succession, returns };
+  }
+
+  /** Has `follow({ source, signal })` run as the last step of each scan that changes a row. */
+  afterChanges(follow) {
+    this.#followers.push(follow);
   }
 
   /**
@@ -127,6 +134,8 @@ export class SourceScannerService {
     await this.state.refreshStatistics(toRead + gone);
 
     const foldersToReread = await tidyUp({ ...scan, ...this.forTidying });
+    await Promise.all(this.#followers.map(follow => follow(scan)));
+    scan.signal.throwIfAborted();
     await this.state.setNeedsTidying(source.id, false);
     return foldersToReread;
   }

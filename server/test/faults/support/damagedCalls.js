@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { writeCursor } from '../../../src/items/cursors';
+import { WORK_ID } from '../../imports/support/smallCatalogue';
 import { ACCOUNT_ID } from '../../imports/support/smallPreview';
 import { sample } from './seed';
 import { OWNER_PIN } from '../../support/testServer';
@@ -52,7 +53,7 @@ const neededKeysOf = ({ properties = {}, required = [] }) => [
 ];
 
 // The name is one that the library knows.
-const SOUND_TEXTS = { pin: OWNER_PIN, name: 'Busy Actor' };
+const SOUND_TEXTS = { pin: OWNER_PIN, name: 'Busy Actor', workId: WORK_ID };
 
 function soundValue(name, schema, stuff) {
   const byType = {

@@ -8,6 +8,7 @@ import sql from 'sql-template-tag';
 import { databaseUrlFor } from '../../../../dev/databases';
 import { furnish } from '../../access/support/household';
 import { send } from '../../access/support/walk';
+import { addSmallCatalogue } from '../../imports/support/smallCatalogue';
 import { addSmallPreview } from '../../imports/support/smallPreview';
 import { episode, rss } from '../../subscriptions/support/rss';
 import { addSource } from '../../support/library';
@@ -59,6 +60,7 @@ export async function startServerToTry(site) {
   await furnish(server, site);
   await addRemovedThings(server, site);
   await addSmallPreview(server.owner);
+  await addSmallCatalogue(server.owner);
   await server.owner.post('/playlists', { name: SPARE }).expect(201);
   const { body: profile } = await server.owner
     .post('/profiles', { name: SPARE })
