@@ -21,7 +21,7 @@ const APP_FOLDERS = `
 
 const COMPONENT_FOLDERS = `
   ui form media nav cast downloadControls playlistPicker tabs items
-  guide subscriptions library detail player playlists connect profiles
+  guide subscriptions library matches detail player playlists connect profiles
   channels downloads edit history home iptv music photos removed search
   settings shows sources studio imports`;
 

@@ -1,5 +1,6 @@
 import { LIMITS_STAMP } from '../contract/profileLimits';
 import { admit } from './fake/access';
+import { catalogueRoutes } from './fake/catalogue';
 import { channelRoutes } from './fake/channels';
 import { downloadRoutes } from './fake/downloads';
 import { editRoutes } from './fake/edits';
@@ -35,6 +36,7 @@ const RESOURCES = [
   libraryRoutes,
   itemRoutes,
   editRoutes,
+  catalogueRoutes,
   progressRoutes,
   markRoutes,
   favoriteRoutes,

@@ -1,5 +1,6 @@
 import ChannelEditorScreen from '../screens/ChannelEditorScreen';
 import DetailScreen from '../screens/DetailScreen';
+import DoubtfulMatchesScreen from '../screens/DoubtfulMatchesScreen';
 import DownloadsScreen from '../screens/DownloadsScreen';
 import EditItemScreen from '../screens/EditItemScreen';
 import FavoritesOfKindScreen from '../screens/FavoritesOfKindScreen';
@@ -8,6 +9,7 @@ import HistoryScreen from '../screens/HistoryScreen';
 import ImportPlaylistScreen from '../screens/ImportPlaylistScreen';
 import ImportScreen from '../screens/ImportScreen';
 import MovingInScreen from '../screens/MovingInScreen';
+import MatchScreen from '../screens/MatchScreen';
 import PersonScreen from '../screens/PersonScreen';
 import PhotoAlbumScreen from '../screens/PhotoAlbumScreen';
 import PhotoViewerScreen from '../screens/PhotoViewerScreen';
@@ -30,6 +32,12 @@ export const routes = [
   { name: 'Detail', kind: 'browser', component: DetailScreen },
   { name: 'Person', kind: 'browser', component: PersonScreen },
   { name: 'EditItem', kind: 'editor', component: EditItemScreen },
+  { name: 'Match', kind: 'editor', component: MatchScreen },
+  {
+    name: 'DoubtfulMatches',
+    kind: 'browser',
+    component: DoubtfulMatchesScreen,
+  },
   { name: 'Player', kind: 'viewer', component: PlayerScreen },
   { name: 'WatchChannel', kind: 'viewer', component: WatchChannelScreen },
   { name: 'PhotoViewer', kind: 'viewer', component: PhotoViewerScreen },

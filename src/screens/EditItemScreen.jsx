@@ -1,4 +1,6 @@
 import { useReducer } from 'react';
+import { FILM_AND_TV_WORKS } from '../../contract/kinds';
+import { fetchMatch } from '../api/catalogue';
 import { fetchEdits } from '../api/edits';
 import { fetchItem } from '../api/items';
 import { EditItemForm } from '../components/edit/EditItemForm';
@@ -6,16 +8,22 @@ import { Page } from '../components/nav/Page';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
 
+async function loadItem(client, itemId, options) {
+  const [item, edits] = await Promise.all([
+    fetchItem(client, itemId, options),
+    fetchEdits(client, itemId, options),
+  ]);
+  const hasMatch = FILM_AND_TV_WORKS.includes(item.kind);
+  const match = hasMatch ? await fetchMatch(client, itemId, options) : null;
+  return { item, edits, match };
+}
+
 export default function EditItemScreen({ route }) {
   const { itemId } = route.params;
   const [formKey, renewForm] = useReducer(key => key + 1, 0);
   const view = useServerView(
     `edits:${itemId}`,
-    (client, signal) =>
-      Promise.all([
-        fetchItem(client, itemId, { signal }),
-        fetchEdits(client, itemId, { signal }),
-      ]),
+    (client, signal) => loadItem(client, itemId, { signal }),
     { keep: false },
   );
 
@@ -26,13 +34,5 @@ export default function EditItemScreen({ route }) {
       </Page>
     );
   }
-  const [item, edits] = view.data;
-  return (
-    <EditItemForm
-      key={formKey}
-      item={item}
-      edits={edits}
-      onOutdated={renewForm}
-    />
-  );
+  return <EditItemForm key={formKey} {...view.data} onOutdated={renewForm} />;
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { createFakeServer } from '../../dev/fakeServer';
 import DetailScreen from '../../src/screens/DetailScreen';
 import EditItemScreen from '../../src/screens/EditItemScreen';
+import MatchScreen from '../../src/screens/MatchScreen';
 import PersonScreen from '../../src/screens/PersonScreen';
 import { renderWithServices } from './renderWithServices';
 
@@ -34,6 +35,7 @@ export async function renderDetail(items, { prepare, profile } = {}) {
       />
       <Stack.Screen name="Person" component={PersonScreen} />
       <Stack.Screen name="EditItem" component={EditItemScreen} />
+      <Stack.Screen name="Match" component={MatchScreen} />
       <Stack.Screen name="Player" component={Player} />
     </Stack.Navigator>,
     { server, profile },

@@ -1,11 +1,14 @@
-// Each gives `{ send, addItems, addFiles, addPlex, publishFeeds, listRoutes, stop }`.
+// Each gives `{ send, addItems, addFiles, addPlex, addCatalogue, publishFeeds,
+// listRoutes, stop }`. `addCatalogue` imports a catalogue of the given works.
 // `addItems` makes rows that stand for no file, and `addFiles` one film and one
 // song that really play. See dataFolders.js for `addPlex`, and feeds.js for `publishFeeds`.
 import { join } from 'node:path';
+import { makeWork } from '../../dev/fake/catalogue';
 import { makeItem } from '../../dev/fake/seed';
 import { makeSource } from '../../dev/fake/sources';
 import { createFakeServer } from '../../dev/fakeServer';
 import { documentedRoutes } from '../../server/test/access/support/routes';
+import { writeCatalogue } from '../../server/test/imports/support/writeCatalogue';
 import {
   makeMedia,
   makeTrack,
@@ -65,6 +68,16 @@ async function realFiles() {
   return { movies, music };
 }
 
+async function addRealCatalogue({ ask }, works) {
+  const path = writeCatalogue(scratchFolder(), works);
+  const { id } = await ask('POST /imports', { path });
+  const until = state =>
+    waitFor(async () => (await ask(`GET /imports/${id}`)).state === state);
+  await until('ready');
+  await ask(`POST /imports/${id}/run`);
+  await until('done');
+}
+
 export async function startFake() {
   const fake = createFakeServer({ profiles: [], items: [] });
   return {
@@ -83,6 +96,8 @@ export async function startFake() {
       fake.state.sources.push(makeSource({ path: '/media/Movies' }));
     },
     addPlex: () => addFakePlex(fake.state),
+    addCatalogue: (_owner, works) =>
+      fake.state.works.push(...works.map(makeWork)),
     publishFeeds: async () => publishFakeFeeds(fake.state),
     listRoutes: async () => fake.routes,
     stop() {},
@@ -112,6 +127,7 @@ export async function startReal() {
       );
     },
     addPlex: addRealPlex,
+    addCatalogue: addRealCatalogue,
     publishFeeds: () => publishRealFeeds(site),
     listRoutes: () => documentedRoutes(real),
     url: real.url,

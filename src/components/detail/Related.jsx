@@ -4,6 +4,7 @@ import { useOpenItem } from '../../hooks/useOpenItem';
 import { useServerView } from '../../hooks/useServerView';
 import { layout } from '../../theme/tokens';
 import { Rail } from '../items/Rail';
+import { CatalogueCredit } from '../matches/CatalogueCredit';
 import { personTilesOf } from './detailFacts';
 import { Versions } from './Versions';
 
@@ -34,10 +35,12 @@ export function Related({ item }) {
         <Rail title="Next episode" items={[item.next]} nameOf={titleOf} />
       )}
       <FilledRail title="More like this" items={similar.data?.items} />
+      {item.hasCatalogueDetails && <CatalogueCredit style={styles.credit} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sections: { gap: layout.sectionGap, paddingTop: layout.sectionGap },
+  credit: { paddingHorizontal: layout.pageEdge },
 });

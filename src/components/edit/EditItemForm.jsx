@@ -7,6 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../stores/toasts';
 import { ErrorText } from '../form/ErrorText';
 import { useLeaveGuard } from '../form/useLeaveGuard';
+import { MatchPanel } from '../matches/MatchPanel';
 import { Page } from '../nav/Page';
 import { Button } from '../ui/Button';
 import { Txt } from '../ui/Txt';
@@ -22,7 +23,7 @@ const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
  * Edits an item. If the item changes on the server before anything has been
  * typed, it calls `onOutdated`, so that the form can start afresh.
  */
-export function EditItemForm({ item, edits, onOutdated }) {
+export function EditItemForm({ item, edits, match, onOutdated }) {
   const navigation = useNavigation();
   const { client, views } = useServices();
   const { name, isVideo } = aboutKind(item.kind);
@@ -65,6 +66,7 @@ export function EditItemForm({ item, edits, onOutdated }) {
       }
     >
       {(isVideo || item.kind === 'series') && <Pictures item={item} />}
+      {match && <MatchPanel match={match} />}
       {item.kind === 'series' && (
         <Txt variant="supporting" color="textMuted">
           Genres, moods and the age rating apply to every episode, later ones
