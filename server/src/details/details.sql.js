@@ -1,7 +1,10 @@
 import chunk from 'lodash/chunk';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import map from 'lodash/map';
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import sql from 'sql-template-tag';
 import {
@@ -67,13 +70,8 @@ function saveRevised(db, items) {
 const affectsChildren = (before, after) =>
   !isEqual([before.origins, before.edits], [after.origins, after.edits]);
 
-/**
- * Gives each item that meets the condition the `origins`, `edits` or `carriedEdits`
- * that `changesOf(item)` returns, and lays its details and its children's again.
- * Resolves to the number of items that met the condition.
- */
-export async function reviseItems(db, condition, changesOf) {
-  const ids = await db.column(sql`select id from items where ${condition}`);
+/** Resolves to the ids of the items whose change may show in their children. */
+async function reviseInBatches(db, ids, changesOf) {
   const changedIds = [];
   for (const batch of chunk(ids, ITEMS_A_BATCH)) {
     const items = await findItems(db, batch);
@@ -84,10 +82,33 @@ export async function reviseItems(db, condition, changesOf) {
     );
     changedIds.push(...changed.map(item => item.id));
   }
+  return changedIds;
+}
+
+/**
+ * Gives each item that meets the condition the `origins`, `edits` or `carriedEdits`
+ * that `changesOf(item)` returns, and lays its details and its children's again.
+ * Resolves to the number of items that met the condition.
+ */
+export async function reviseItems(db, condition, changesOf) {
+  const rows = await db.many(
+    sql`select id, parent_id from items where ${condition}`,
+  );
+  // Children have none of their own. They go last, so that each is laid only once.
+  const [children, others] = partition(rows, 'parentId');
+  const changedIds = await reviseInBatches(db, map(others, 'id'), changesOf);
+  await reviseInBatches(db, map(children, 'id'), changesOf);
   if (changedIds.length > 0) {
-    await layAgain(db, sql`parent_id = any(${changedIds})`);
+    const affectedIds = await db.column(
+      sql`select id from items where parent_id = any(${changedIds})`,
+    );
+    await reviseInBatches(
+      db,
+      difference(affectedIds, map(children, 'id')),
+      () => ({}),
+    );
   }
-  return ids.length;
+  return rows.length;
 }
 
 /** For items whose origins, folders or parent have just been changed in SQL. */

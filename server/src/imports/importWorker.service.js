@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
+import mapValues from 'lodash/mapValues';
 import { Config } from '../core/config';
 import { DatabaseAwayError } from '../core/failures';
 import { remove } from '../core/files';
@@ -11,12 +12,26 @@ import { importProblem } from './importProblem';
 const READING_TIMEOUT_MS = 30 * 60_000;
 // A catalogue is loaded with whatever time a small, busy computer has to spare.
 const LOADING_TIMEOUT_MS = 6 * 60 * 60_000;
+// A child that holds a library has to outlast the first scan of the slowest share.
+const IDLE_MS = 7 * 24 * 60 * 60_000;
 
 function explainTimeout(error) {
   throw error.name === 'TimeoutError'
     ? importProblem("The folder's drive or share does not answer.")
     : error;
 }
+
+/** The server's side of worker/heldLibrary.js. */
+const heldLibrary = call => ({
+  addOurItems: items => call('addOurItems', items),
+  match: () => call('matchLibrary'),
+  /** Each list of the plan has a `length`, and a `slice` that resolves to its rows. */
+  plan: async choices =>
+    mapValues(await call('planLibrary', choices), (length, name) => ({
+      length,
+      slice: (start, end) => call('sliceOfPlan', name, start, end),
+    })),
+});
 
 /** Reads other products' folders in a child process, so that a hung share stalls only that. */
 @Injectable()
@@ -34,13 +49,19 @@ export class ImportWorkerService {
     return this.#withWorker({}, call => call('findInUsualPlaces'));
   }
 
-  /** The library of an import's server, as worker/cleanLibrary.js gives it. */
-  async readLibrary({ id, product, path: folder }, signal) {
+  /** Reads the library of an import's server, and holds it while `work(library)` lasts. */
+  async holdingLibrary({ id, product, path: folder, signal }, work) {
     const workFolder = this.config.dataPath('importing', id);
     await fs.mkdir(workFolder, { recursive: true, mode: 0o700 });
-    return this.#withWorker({ signal, timeoutMs: READING_TIMEOUT_MS }, call =>
-      call('readLibrary', { product, folder, workFolder }),
-    ).finally(() => remove(workFolder));
+    const options = { signal, timeoutMs: READING_TIMEOUT_MS, idleMs: IDLE_MS };
+    return this.#withWorker(options, async call => {
+      try {
+        await call('holdLibrary', { product, folder, workFolder });
+      } finally {
+        await remove(workFolder);
+      }
+      return work(heldLibrary(call));
+    });
   }
 
   /** Gives `work` a function that resolves to a picture file's bytes, or to null. */

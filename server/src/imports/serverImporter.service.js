@@ -1,24 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import groupBy from 'lodash/groupBy';
 import { Clock } from '../core/clock';
 import { ImportedDetailsService } from './details/importedDetails.service';
-import { planDetails } from './details/planDetails';
 import { ImportsRepository } from './imports.repository';
 import { ImportWorkerService } from './importWorker.service';
 import { LibraryChangesService } from './libraryChanges.service';
-import { matchItems } from './matching/matchItems';
 import { OurItemsRepository } from './matching/ourItems.repository';
-import { previewOf } from './matching/preview';
 import { ImportedPlaylistsRepository } from './playlists/importedPlaylists.repository';
-import { planPlaylists } from './playlists/planPlaylists';
 import { ImportedViewingsService } from './viewings/importedViewings.service';
-
-function withParents(items, idField, parentField) {
-  const byId = new Map(items.map(item => [item[idField], item]));
-  return items.map(item =>
-    Object.assign(item, { parent: byId.get(item[parentField]) }),
-  );
-}
 
 /**
  * Imports from Plex, Jellyfin, Emby and Kodi. A run reads the other server afresh and
@@ -56,24 +44,25 @@ export class ServerImporterService {
     this.clock = clock;
   }
 
-  async read(run) {
-    const library = await this.worker.readLibrary(run, run.signal);
-    await this.changes.untilScanned(run);
-    const matched = matchItems(
-      withParents(library.items, 'key', 'parentKey'),
-      withParents(await this.ourItems.list(), 'id', 'parentId'),
+  read(run) {
+    return this.worker.holdingLibrary(run, library =>
+      this.#match(run, library),
     );
-    await this.imports.savePreview(run.id, previewOf(library, matched));
-    return { library, matches: matched.matches };
   }
 
-  async bring(run) {
-    const { library, matches } = await this.read(run);
-    const rows = planDetails(matches);
-    await this.details.bring(run, rows);
-    await this.changes.announce();
-    await this.#bringAccounts(run, library, matches);
-    await this.details.bringPictures(run, rows);
+  bring(run) {
+    return this.worker.holdingLibrary(run, async library => {
+      await this.#match(run, library);
+      const accounts = await this.imports.accountsToBring(run.id);
+      const plan = await library.plan({
+        accountIds: accounts.map(account => account.accountId),
+        nowMs: this.clock.now().getTime(),
+      });
+      await this.details.bring(run, plan.details);
+      await this.changes.announce();
+      await this.#bringAccounts(run, accounts, plan);
+      await this.details.bringPictures(run, plan);
+    });
   }
 
   async takeBack(run) {
@@ -81,24 +70,27 @@ export class ServerImporterService {
     await this.details.takeBack(run);
   }
 
-  async #bringAccounts(run, { viewings, playlists }, matches) {
-    const accounts = await this.imports.accountsToBring(run.id);
+  async #match(run, library) {
+    await this.changes.untilScanned(run);
+    for await (const items of this.ourItems.pages()) {
+      await library.addOurItems(items);
+    }
+    await this.imports.savePreview(run.id, await library.match());
+  }
+
+  async #bringAccounts(run, accounts, { viewings, playlists }) {
     const hasOtherProfile = ({ accountId, profileId }) =>
       accounts.some(
         now => now.accountId === accountId && now.profileId !== profileId,
       );
     await this.#takeBackAccounts(run, hasOtherProfile);
 
-    const matchesOfKey = groupBy(matches, 'theirs.key');
-    const oursOfKey = key => matchesOfKey[key]?.map(match => match.ours) ?? [];
-    await this.viewings.bring(run, accounts, { viewings, oursOfKey });
-    for (const account of accounts) {
-      const own = playlists.filter(
-        each => each.accountId === account.accountId,
+    await this.viewings.bring(run, accounts, viewings);
+    for (const playlist of await playlists.slice()) {
+      const account = accounts.find(
+        each => each.accountId === playlist.accountId,
       );
-      for (const playlist of planPlaylists(own, oursOfKey)) {
-        await this.playlists.save(account, playlist, this.clock.now());
-      }
+      await this.playlists.save(account, playlist, this.clock.now());
     }
   }
 

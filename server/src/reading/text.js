@@ -15,8 +15,17 @@ const storable = (value, maxChars) =>
     .replace(CONTROL_CHARACTERS, '')
     .normalize('NFC');
 
+// Most texts need no tidying, and a guide or another server's library has a million.
+const isTidy = (value, maxChars) =>
+  typeof value === 'string' &&
+  value.length <= maxChars &&
+  WORDS_AND_SINGLE_SPACES.test(value);
+
 /** A title or a name as it is stored, or null for an empty one. */
 export function cleanLine(value) {
+  if (isTidy(value, MAX_LINE_CHARS)) {
+    return value.normalize('NFC');
+  }
   return value
     ? storable(value, MAX_LINE_CHARS).replace(/\s+/g, ' ').trim() || null
     : null;
@@ -24,9 +33,8 @@ export function cleanLine(value) {
 
 /** A description as it is stored, with its paragraphs, or null. */
 export function cleanProse(value) {
-  // Most need no tidying, and a guide has a million of them.
-  if (value?.length <= MAX_PROSE_CHARS && WORDS_AND_SINGLE_SPACES.test(value)) {
-    return String(value).normalize('NFC');
+  if (isTidy(value, MAX_PROSE_CHARS)) {
+    return value.normalize('NFC');
   }
   const prose = storable(value, MAX_PROSE_CHARS)
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')

@@ -23,6 +23,9 @@ async function replaceEntries(queries, itemIds, entries) {
       ${entries.map(entry => entry.id)}::uuid[],
       ${entries.map(entry => entry.terms.join(' '))}::text[]
     ) entry (id, terms)`);
+  await queries.run(
+    sql`select gin_clean_pending_list('search_entries_by_term')`,
+  );
   await queries.run(sql`
     insert into search_words select unnest(${[...spellings]}::text[])
     on conflict do nothing`);

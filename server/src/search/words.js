@@ -5,6 +5,7 @@ const UNSPACED_RUN =
 const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
 const MAX_WORD_LENGTH = 60;
+const PLAIN_WORD = new RegExp(`^[a-z\\d]{1,${MAX_WORD_LENGTH}}$`);
 
 export const FILLERS = ['the', 'a', 'an', 'and', 'of'];
 
@@ -46,11 +47,23 @@ export const chunksOf = text =>
     .map(readChunk)
     .filter(chunk => chunk.joined);
 
-/** Every word that a text can be found by. */
-export const wordsOf = text =>
-  chunksOf(text).flatMap(({ parts, joined }) =>
-    parts.length > 1 && !isUnspaced(joined) ? [...parts, joined] : parts,
-  );
+function wordsOfChunk(chunk) {
+  const { parts, joined } = readChunk(chunk);
+  return parts.length > 1 && !isUnspaced(joined) ? [...parts, joined] : parts;
+}
+
+/** Every word that a text can be found by. Most are plain, and a library has millions. */
+export function wordsOf(text) {
+  const words = [];
+  for (const chunk of foldText(text).split(/\s+/)) {
+    if (PLAIN_WORD.test(chunk)) {
+      words.push(chunk);
+    } else {
+      words.push(...wordsOfChunk(chunk));
+    }
+  }
+  return words;
+}
 
 /** A whole name as one word. A name such as "÷" keeps its symbols. */
 export function squash(name) {

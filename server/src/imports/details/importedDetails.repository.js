@@ -25,10 +25,12 @@ export class ImportedDetailsRepository extends Repository {
       returning item_id`);
   }
 
+  /** A series' episodes come right after it, so that they are written only once. */
   itemIdsOf(importId) {
-    return this.db.column(
-      sql`select item_id from imported_details where import_id = ${importId}`,
-    );
+    return this.db.column(sql`
+      select id from imported_details join items on id = item_id
+      where import_id = ${importId}
+      order by coalesce(parent_id, id), parent_id nulls first`);
   }
 
   remove(importId, itemIds) {

@@ -10,7 +10,7 @@ import {
   PICTURE_ORIGIN,
 } from './importedPictures.service';
 
-const ITEMS_A_BATCH = 500;
+const ITEMS_A_BATCH = 200;
 const PICTURED_ITEMS_A_BATCH = 50;
 const PICTURES_AT_ONCE = 2;
 
@@ -74,9 +74,15 @@ export class ImportedDetailsService {
   }
 
   /** Posters and stills come first, and the many portraits last. */
-  async bringPictures(run, rows) {
-    await this.#copy(run, rows, { step: 'pictures', picturesOf: artworkOf });
-    await this.#copy(run, rows, { step: 'portraits', picturesOf: portraitsOf });
+  async bringPictures(run, { withPictures, withPortraits }) {
+    await this.#copy(run, withPictures, {
+      step: 'pictures',
+      picturesOf: artworkOf,
+    });
+    await this.#copy(run, withPortraits, {
+      step: 'portraits',
+      picturesOf: portraitsOf,
+    });
     await this.#dropUnusedPictures();
   }
 
@@ -101,10 +107,8 @@ export class ImportedDetailsService {
       await this.#save(run, batch, copied);
     };
     await this.worker.readingPictures(run.signal, readFile =>
-      inBatches(
-        rows.filter(row => picturesOf(row).length > 0),
-        { run, step, size: PICTURED_ITEMS_A_BATCH },
-        batch => this.#withPictures(() => copyBatch(batch, readFile)),
+      inBatches(rows, { run, step, size: PICTURED_ITEMS_A_BATCH }, batch =>
+        this.#withPictures(() => copyBatch(batch, readFile)),
       ),
     );
   }

@@ -66,6 +66,7 @@ function planItem(ours, theirItems) {
   const joined = parts.length > 1 ? joinedEpisodes(detailsOf(parts)) : {};
   return {
     itemId: ours.id,
+    parentId: ours.parentId,
     details: statedDetails(strictestRating(all), joined, ...all),
     pictures: Object.assign({}, ...fullestFirst.map(picturesOf).reverse()),
     addedAt: min(compact(theirItems.map(item => item.addedAt))) ?? null,
@@ -73,8 +74,8 @@ function planItem(ours, theirItems) {
 }
 
 /**
- * `{ itemId, details, pictures, addedAt }` for each matched item of ours. Films, series
- * and albums come before episodes and tracks, since they are what is looked at first.
+ * `{ itemId, parentId, details, pictures, addedAt }` for each matched item of ours. Films,
+ * series and albums come before episodes and tracks, since they are looked at first.
  */
 export function planDetails(matches) {
   const worksFirst = sortBy(matches, ({ ours }) => ours.parentId ?? '');

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import chunk from 'lodash/chunk';
 import sql from 'sql-template-tag';
 import { kindsWhere } from '../../../../contract/kinds';
 import { Repository } from '../../core/repository';
@@ -7,11 +8,21 @@ import { describeLocation } from '../../locations/describeLocation';
 const KINDS = kindsWhere(
   kind => kind.isFilmOrTv || kind.isMusic || kind.isVideoFile,
 );
+const ITEMS_A_PAGE = 2000;
 
 @Injectable()
 export class OurItemsRepository extends Repository {
   /** The items that another server may know too, with all that they are matched by. */
-  async list() {
+  async *pages() {
+    const ids = await this.db.column(
+      sql`select id from items where kind = any(${KINDS}) and not missing`,
+    );
+    for (const page of chunk(ids, ITEMS_A_PAGE)) {
+      yield await this.#describe(page);
+    }
+  }
+
+  async #describe(ids) {
     const sources = await this.db.many(sql`select id, location from sources`);
     const items = await this.db.many(sql`
       select i.id, i.kind, i.source_id, i.parent_id, i.match_key, i.folder, i.artist,
@@ -19,13 +30,11 @@ export class OurItemsRepository extends Repository {
         i.origins #> '{file,title}' as named_title,
         i.origins #> '{file,year}' as named_year,
         i.origins #> '{nfo,databaseIds}' as nfo_ids,
-        coalesce(present.paths, '[]') as paths
-      from items i left join (
-        select v.item_id, json_agg(f.path) as paths
-        from versions v join files f on f.version_id = v.id
-        where not f.missing group by v.item_id
-      ) present on present.item_id = i.id
-      where i.kind = any(${KINDS}) and not i.missing`);
+        to_json(array(
+          select f.path from versions v join files f on f.version_id = v.id
+          where v.item_id = i.id and not f.missing
+        )) as paths
+      from items i where i.id = any(${ids})`);
     const pathOfSource = new Map(
       sources.map(({ id, location }) => [id, describeLocation(location).path]),
     );

@@ -6,6 +6,7 @@ import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
+import { analyzeAfter } from '../../core/statistics';
 import { changeProgress, lockProgress } from '../../progress/progress.sql';
 import { layViewings, listChanges } from './layViewings';
 import { changeFavorites, changeHistory } from './lists.sql';
@@ -44,15 +45,14 @@ async function saveViewings(db, { importId, accountId, profileId }, changes) {
   }));
   const changed = sql`json_to_recordset(${JSON.stringify(rows)})
     as changed (id uuid, viewing jsonb, own jsonb)`;
+  const itemIds = rows.map(row => row.id);
+  const isChanged = sql`item_id = any(${itemIds}) and profile_id = ${profileId}`;
   await db.run(sql`
-    delete from imported_viewings
-    where item_id = any(${rows.map(
-      row => row.id,
-    )}) and profile_id = ${profileId}
+    delete from imported_viewings where ${isChanged}
       and import_id = ${importId} and account_id = ${accountId}`);
   await db.run(sql`
     update imported_viewings set own_progress = own from ${changed}
-    where item_id = changed.id and profile_id = ${profileId}`);
+    where ${isChanged} and item_id = changed.id`);
   await db.run(sql`
     insert into imported_viewings
     select ${importId}, ${accountId}, ${profileId}, id, viewing, own from ${changed}
@@ -90,6 +90,12 @@ export class ImportedViewingsRepository extends Repository {
         await this.#apply(db, account, changes, nowMs);
       }
     });
+  }
+
+  /** Call it as the count of viewings brought rises from `earlierCount` to `count`. */
+  refreshStatistics(count, earlierCount) {
+    const tables = ['imported_viewings', 'progress', 'history', 'favorites'];
+    return analyzeAfter(this.db, tables, count, earlierCount);
   }
 
   async #apply(db, account, changes, nowMs) {

@@ -1,29 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
-import mapValues from 'lodash/mapValues';
-import omitBy from 'lodash/omitBy';
+import keyBy from 'lodash/keyBy';
+import pLimit from 'p-limit';
 import { Clock } from '../../core/clock';
 import { inBatches } from '../inBatches';
 import { ImportedViewingsRepository } from './importedViewings.repository';
-import { isBlank, joinViewings, viewingFrom } from './viewings';
+import { joinViewings } from './viewings';
 
 const ITEMS_A_BATCH = 1000;
-
-/** One account's viewings, by the ids of our items. */
-function viewingsByItem(readViewings, oursOfKey, nowMs) {
-  const pairs = readViewings.flatMap(read =>
-    oursOfKey(read.itemKey).map(ours => ({ read, ours })),
-  );
-  const viewings = mapValues(groupBy(pairs, 'ours.id'), ofOneItem =>
-    viewingFrom(
-      ofOneItem.map(pair => pair.read),
-      ofOneItem[0].ours,
-      nowMs,
-    ),
-  );
-  return omitBy(viewings, isBlank);
-}
+const ACCOUNTS_AT_ONCE = 3;
 
 /** Brings watched marks, resume points, History and Favorites, and takes them back. */
 @Injectable()
@@ -34,46 +20,45 @@ export class ImportedViewingsService {
     this.clock = clock;
   }
 
-  /** `oursOfKey(key)` gives our items for one of the other server's. */
-  bring(run, accounts, { viewings, oursOfKey }) {
-    const readOf = groupBy(viewings, 'accountId');
-    const work = accounts.map(account => {
-      const read = readOf[account.accountId] ?? [];
-      const fresh = viewingsByItem(read, oursOfKey, this.#nowMs());
-      const viewingAfter = (earlier, id) =>
-        earlier ? joinViewings(earlier, fresh[id]) : fresh[id];
-      return { account, itemIds: Object.keys(fresh), viewingAfter };
+  /** Each row is `{ accountId, itemId, viewing }`, for one of the `accounts`. */
+  bring(run, accounts, rows) {
+    const accountOf = keyBy(accounts, 'accountId');
+    const progress = { run, step: 'history', size: ITEMS_A_BATCH };
+    return inBatches(rows, progress, async (batch, doneCount) => {
+      await pLimit(ACCOUNTS_AT_ONCE).map(
+        Object.entries(groupBy(batch, 'accountId')),
+        ([id, own]) => this.#join(accountOf[id], keyBy(own, 'itemId')),
+      );
+      await this.repository.refreshStatistics(
+        doneCount + batch.length,
+        doneCount,
+      );
     });
-    return this.#change(work, { run, step: 'history' });
   }
 
   /** Takes back what came from each `{ accountId, profileId }` that `isUnwanted`. */
   async takeBack(run, isUnwanted) {
     const brought = await this.repository.broughtBy(run.id);
-    const work = brought.filter(isUnwanted).map(({ itemIds, ...account }) => ({
-      account,
-      itemIds,
-      viewingAfter: () => null,
-    }));
-    await this.#change(work, { run, step: 'takingBack' });
+    const batches = brought
+      .filter(isUnwanted)
+      .flatMap(({ itemIds, ...account }) =>
+        chunk(itemIds, ITEMS_A_BATCH).map(ids => ({ account, ids })),
+      );
+    const progress = { run, step: 'takingBack', size: 1 };
+    await inBatches(batches, progress, ([{ account, ids }]) =>
+      this.#change(account, ids, () => null),
+    );
   }
 
-  #change(work, progress) {
-    const batches = work.flatMap(each =>
-      chunk(each.itemIds, ITEMS_A_BATCH).map(itemIds => ({ ...each, itemIds })),
-    );
-    return inBatches(batches, { ...progress, size: 1 }, ([batch]) => {
-      const { account, itemIds, viewingAfter } = batch;
-      return this.repository.change(
-        account,
-        itemIds,
-        viewingAfter,
-        this.#nowMs(),
-      );
+  #join(account, rowOfItem) {
+    return this.#change(account, Object.keys(rowOfItem), (earlier, id) => {
+      const { viewing } = rowOfItem[id];
+      return earlier ? joinViewings(earlier, viewing) : viewing;
     });
   }
 
-  #nowMs() {
-    return this.clock.now().getTime();
+  #change(account, itemIds, viewingAfter) {
+    const nowMs = this.clock.now().getTime();
+    return this.repository.change(account, itemIds, viewingAfter, nowMs);
   }
 }

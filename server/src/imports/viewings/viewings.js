@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
@@ -59,7 +60,7 @@ export const joinViewings = (earlier, later) => ({
 });
 
 /** One viewing of our `item`, from those that were read for each of its matches. */
-export function viewingFrom(readViewings, item, nowMs) {
+function viewingFrom(readViewings, item, nowMs) {
   // A series or an album is watched through its children, so it can only be a favorite.
   const usableOf = read =>
     aboutKind(item.kind).plays
@@ -72,5 +73,19 @@ export function viewingFrom(readViewings, item, nowMs) {
   return sortBy(viewings, lastActOf).reduce(joinViewings);
 }
 
-export const isBlank = ({ watchedAt, place, plays, favoritedAt }) =>
+const isBlank = ({ watchedAt, place, plays, favoritedAt }) =>
   !watchedAt && !place && plays.length === 0 && !favoritedAt;
+
+/** `{ itemId, viewing }` for each of our items that one account did anything with. */
+export function planViewings(readViewings, oursOfKey, nowMs) {
+  const pairs = readViewings.flatMap(read =>
+    oursOfKey(read.itemKey).map(ours => ({ read, ours })),
+  );
+  return Object.values(groupBy(pairs, pair => pair.ours.id))
+    .map(ofOneItem => {
+      const [{ ours }] = ofOneItem;
+      const read = ofOneItem.map(pair => pair.read);
+      return { itemId: ours.id, viewing: viewingFrom(read, ours, nowMs) };
+    })
+    .filter(({ viewing }) => !isBlank(viewing));
+}

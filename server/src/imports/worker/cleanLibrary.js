@@ -7,7 +7,6 @@ import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import { MAX_PLAYLIST_NAME_LENGTH } from '../../../../contract/playlists';
 import { shortHash } from '../../core/shortHash';
 import { readAgeRating } from '../../reading/ageRatings';
@@ -35,20 +34,28 @@ function describePicture(file) {
   }
 }
 
+/** Each person once in each role. */
 function cleanPeople(people, pictureAt) {
-  const countOfRole = {};
-  const hasRoom = ({ role }) =>
-    (countOfRole[role] = (countOfRole[role] ?? 0) + 1) <= MAX_PEOPLE_IN_A_ROLE;
-  const cleaned = people.map(({ name, role, character, picture }) =>
-    pickBy({
-      name: cleanLine(name),
-      role,
-      character: cleanLine(character),
-      picture: pictureAt(picture),
-    }),
-  );
-  const named = cleaned.filter(person => person.name);
-  return uniqBy(named, ({ role, name }) => `${role}:${name}`).filter(hasRoom);
+  const namesInRole = {};
+  const cleaned = [];
+  for (const person of people) {
+    const { role } = person;
+    const name = cleanLine(person.name);
+    const names = (namesInRole[role] ??= new Set());
+    if (name && !names.has(name) && names.size < MAX_PEOPLE_IN_A_ROLE) {
+      const character = cleanLine(person.character);
+      const picture = pictureAt(person.picture);
+      names.add(name);
+      cleaned.push(
+        Object.assign(
+          { name, role },
+          character && { character },
+          picture && { picture },
+        ),
+      );
+    }
+  }
+  return cleaned;
 }
 
 /** Namesakes are told apart as "Tides (2011)", but here the year is shown beside the title. */

@@ -4,7 +4,13 @@ import os from 'node:os';
 import workerpool from 'workerpool';
 import { findCatalogueFiles } from '../catalogue/loading/findFiles';
 import { findDataFolders, findInUsualPlaces } from './findDataFolders';
-import { readLibrary } from './readLibrary';
+import {
+  addOurItems,
+  holdLibrary,
+  matchLibrary,
+  planLibrary,
+  sliceOfPlan,
+} from './heldLibrary';
 
 workerpool.worker({
   findCatalogueFiles,
@@ -15,6 +21,10 @@ workerpool.worker({
       home: os.homedir(),
       env: process.env,
     }),
-  readLibrary,
+  holdLibrary,
+  addOurItems,
+  matchLibrary,
+  planLibrary,
+  sliceOfPlan,
   readPicture: file => fs.promises.readFile(file).catch(() => null),
 });

@@ -15,23 +15,33 @@ const TYPE_OF_TAG = {
   network: 319,
 };
 
+const TYPES = Object.values(TYPE_OF_TAG);
+
 /**
  * Gives `tagsOf(itemId)`, which has a list of `{ name, text }` in Plex's order for each
- * type above. There may be millions, so SQLite gathers each item's into one row.
+ * type above. There may be millions of taggings, so each item's come as one row.
  */
 export function readTags(db) {
+  const { tags } = db.get(`
+    select json_group_array(json_object('id', id, 'type', tag_type, 'name', tag)) as tags
+    from tags where tag_type in (${TYPES}) and tag <> ''`);
+  const tagOfId = new Map(JSON.parse(tags).map(tag => [tag.id, tag]));
   const rows = db.all(`
-    select g.metadata_item_id as id,
-      json_group_array(
-        json_object('type', t.tag_type, 'name', t.tag, 'text', g.text)
-        order by g."index", g.id
-      ) as tags
-    from taggings g join tags t on t.id = g.tag_id
-    where t.tag_type in (${Object.values(TYPE_OF_TAG)}) and t.tag <> ''
-    group by g.metadata_item_id`);
-  const jsonOf = new Map(rows.map(({ id, tags }) => [id, tags]));
+    select metadata_item_id as id,
+      json_group_array(json_array(tag_id, g."index", text)) as taggings
+    from taggings g group by metadata_item_id`);
+  const taggingsOf = new Map(rows.map(row => [row.id, row.taggings]));
   return itemId => {
-    const tagsOfType = groupBy(JSON.parse(jsonOf.get(itemId) ?? '[]'), 'type');
+    const own = JSON.parse(taggingsOf.get(itemId) ?? '[]').map(
+      ([id, index, text]) => {
+        const { type, name } = tagOfId.get(id) ?? {};
+        return { type, name, index, text };
+      },
+    );
+    const tagsOfType = groupBy(
+      own.sort((a, b) => a.index - b.index),
+      'type',
+    );
     return mapValues(TYPE_OF_TAG, type => tagsOfType[type] ?? []);
   };
 }

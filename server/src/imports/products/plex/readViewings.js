@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
+import once from 'lodash/once';
 import { aboutKind } from '../../../../../contract/kinds';
 import { laterColumns, millisecondsOf } from './columns';
 import { aliasesOfItem, aliasOfPlay } from './guids';
@@ -24,16 +25,21 @@ const readStates = db =>
 const readPlays = db =>
   db.all('select account_id, guid, title, viewed_at from metadata_item_views');
 
-/** Gives a function that finds the items with a guid or an alias. */
-function itemFinder(items) {
+function itemsByName(items, namesOf) {
+  const itemsNamed = new Map();
+  for (const item of items) {
+    for (const name of namesOf(item).filter(Boolean)) {
+      itemsNamed.set(name, [...(itemsNamed.get(name) ?? []), item]);
+    }
+  }
+  return itemsNamed;
+}
+
+function itemsByAlias(items) {
   const itemOfKey = keyBy(items, 'key');
-  const names = items.flatMap(item =>
-    [item.guid, ...aliasesOfItem(item, itemOfKey[item.parentKey])]
-      .filter(Boolean)
-      .map(name => ({ name, item })),
+  return itemsByName(items, item =>
+    aliasesOfItem(item, itemOfKey[item.parentKey]),
   );
-  const namesakes = new Map(Object.entries(groupBy(names, 'name')));
-  return name => namesakes.get(name)?.map(({ item }) => item);
 }
 
 /** During a rewatch, `last_viewed_at` moves on, and only the plays tell when it ended. */
@@ -69,7 +75,8 @@ function viewingOf(entries) {
 }
 
 export function readViewings(db, items) {
-  const itemsNamed = itemFinder(items);
+  const byGuid = itemsByName(items, item => [item.guid]);
+  const byAlias = once(() => itemsByAlias(items));
   const entriesOf = (row, found, fields) =>
     (found ?? []).map(item => ({
       accountId: String(row.account_id),
@@ -77,10 +84,10 @@ export function readViewings(db, items) {
       ...fields,
     }));
   const states = readStates(db).flatMap(state =>
-    entriesOf(state, itemsNamed(state.guid), { state }),
+    entriesOf(state, byGuid.get(state.guid), { state }),
   );
   const plays = readPlays(db).flatMap(play =>
-    entriesOf(play, itemsNamed(play.guid) ?? itemsNamed(aliasOfPlay(play)), {
+    entriesOf(play, byGuid.get(play.guid) ?? byAlias().get(aliasOfPlay(play)), {
       playedAt: millisecondsOf(play.viewed_at),
     }),
   );
