@@ -24,6 +24,8 @@ export const libraryFilters = z.object({
   unwatched: unlessBlank(z.stringbool().optional()),
 });
 
+export const kindQuery = libraryFilters.pick({ kind: true });
+
 export const libraryQuery = z.object({
   ...libraryFilters.shape,
   ...pageQuery.shape,

@@ -3,6 +3,36 @@ import { NO_LIMITS } from './profiles';
 const seesUnrated = ({ ageLimit, allowUnrated }) =>
   ageLimit === null || allowUnrated;
 
+/**
+ * Whether a profile's age limit and its `pick` of a title, if any, let through a
+ * part of that title which is rated `minAge`. The server's access/visibility.js
+ * decides what is shown. This lets a phone compare two profiles offline.
+ */
+export function letsThrough(limits, pick, minAge) {
+  if (pick && !pick.isAllowed) {
+    return false;
+  }
+  if (minAge === null) {
+    return Boolean(pick) || seesUnrated(limits);
+  }
+  return minAge <= Math.max(limits.ageLimit ?? Infinity, pick?.upToAge ?? 0);
+}
+
+// A profile's `picks` hold `{ isAllowed, upToAge, minAges }` under a key for each
+// title. A profile that an earlier version stored on the phone has none.
+function hidesPickedTitle(limits, others) {
+  const picked = [limits, others].flatMap(({ picks = {} }) =>
+    Object.entries(picks),
+  );
+  return picked.some(([key, { minAges }]) =>
+    minAges.some(
+      minAge =>
+        letsThrough(others, others.picks?.[key], minAge) &&
+        !letsThrough(limits, limits.picks?.[key], minAge),
+    ),
+  );
+}
+
 /** Whether `limits` hide anything that the `others` let through. */
 export function isStricter(limits, others) {
   const isYounger =
@@ -11,7 +41,10 @@ export function isStricter(limits, others) {
     limits.sourceIds !== null &&
     !others.sourceIds?.every(id => limits.sourceIds.includes(id));
   return (
-    isYounger || lacksSource || (seesUnrated(others) && !seesUnrated(limits))
+    isYounger ||
+    lacksSource ||
+    (seesUnrated(others) && !seesUnrated(limits)) ||
+    hidesPickedTitle(limits, others)
   );
 }
 

@@ -8,6 +8,10 @@ import { settle } from '../../test/app/watch';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+const picksOf = (isAllowed, minAge) => ({
+  kite: { isAllowed, upToAge: minAge ?? 0, minAges: [minAge] },
+});
+
 test.each([
   [{ ageLimit: 0 }, {}, true],
   [{ ageLimit: 7 }, { ageLimit: 12 }, true],
@@ -17,6 +21,12 @@ test.each([
   [{ sourceIds: ['a'] }, {}, true],
   [{ sourceIds: ['a'] }, { sourceIds: ['b'] }, true],
   [{ sourceIds: ['a', 'b'] }, { sourceIds: ['b'] }, false],
+  [{ picks: picksOf(false, null) }, {}, true],
+  [{ picks: picksOf(true, 13) }, {}, false],
+  [{ ageLimit: 12 }, { ageLimit: 7, picks: picksOf(true, null) }, true],
+  [{ ageLimit: 12 }, { ageLimit: 7, picks: picksOf(true, 13) }, true],
+  [{ ageLimit: 12 }, { ageLimit: 7, picks: picksOf(true, 8) }, false],
+  [{ ageLimit: 12, picks: picksOf(false, 8) }, { ageLimit: 7 }, false],
 ])(
   'whether %j hides something that %j shows: %s',
   (limits, others, expected) => {

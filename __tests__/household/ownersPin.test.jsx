@@ -65,6 +65,17 @@ describe('a less limited profile with no PIN', () => {
     expect(tablet.openName()).toBeUndefined();
   });
 
+  test('stays locked offline if all that it has more is one ticked title', async () => {
+    const tablet = await offlineAfterKit(({ server, services }) => {
+      const { profiles, items } = server.state;
+      const picks = { [items[0].id]: { isAllowed: true, upToAge: 0 } };
+      Object.assign(profiles[1], { ageLimit: 7, picks });
+      return act(services.profiles.refresh);
+    });
+    await tap(/^Sam/);
+    expect(tablet.openName()).toBeUndefined();
+  });
+
   test("opens with an owner's PIN", async () => {
     const tablet = await afterKit();
     await openSam(OWNER_PIN);

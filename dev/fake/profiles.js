@@ -3,9 +3,10 @@ import { needsOwnersPinToOpen } from '../../contract/profileLimits';
 import { newProfile, NO_LIMITS, profileChanges } from '../../contract/profiles';
 import { requireUntied, seesProfile } from './devices';
 import { checkOwnersPin, checkPin, describeLock, lastProfileOn } from './locks';
+import { describePicks, limitRoutes, withChanges } from './picks';
 import { parseOrRefuse, refuse } from './refuse';
 
-function present(profile) {
+function presentProfile(state, profile) {
   const { id, name, avatar, pin, isOwner } = profile;
   const { ageLimit, allowUnrated, sourceIds } = { ...NO_LIMITS, ...profile };
   return {
@@ -18,10 +19,12 @@ function present(profile) {
     ageLimit,
     allowUnrated,
     sourceIds,
+    picks: describePicks(state, profile),
   };
 }
 
 export function profileRoutes({ route, state }) {
+  const present = profile => presentProfile(state, profile);
   const seenBy = device =>
     state.profiles.filter(({ id }) => seesProfile(device, id));
   const find = (id, device) =>
@@ -40,7 +43,8 @@ export function profileRoutes({ route, state }) {
     if (isOwner && !fields.pin) {
       refuse(400, 'An owner needs a PIN.');
     }
-    const added = { id: randomUUID(), avatar: 'lamp', ...fields, isOwner };
+    const blank = { id: randomUUID(), avatar: 'lamp' };
+    const added = { ...withChanges(blank, fields), isOwner };
     state.profiles.push(added);
     return present(added);
   });
@@ -54,7 +58,8 @@ export function profileRoutes({ route, state }) {
         );
       }
     }
-    return present(Object.assign(find(params.id, device), changes));
+    const profile = find(params.id, device);
+    return present(Object.assign(profile, withChanges(profile, changes)));
   });
 
   route('DELETE /profiles/:id', 'owner', ({ params, device }) => {
@@ -67,10 +72,10 @@ export function profileRoutes({ route, state }) {
   route('POST /profiles/:id/session', 'device', request => {
     const { params, device } = request;
     const profile = find(params.id, device);
-    const lastProfile = lastProfileOn(state, device);
+    const last = lastProfileOn(state, device);
     if (profile.pin) {
       checkPin(profile, request);
-    } else if (needsOwnersPinToOpen(present(profile), lastProfile)) {
+    } else if (needsOwnersPinToOpen(present(profile), last && present(last))) {
       checkOwnersPin(state, request);
     }
     device.profileId = profile.id;
@@ -82,4 +87,6 @@ export function profileRoutes({ route, state }) {
   route('DELETE /session', 'device', ({ device }) => {
     device.profileId = null;
   });
+
+  limitRoutes({ route, state });
 }

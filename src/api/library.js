@@ -7,3 +7,8 @@ export function fetchLibrary(client, params, { signal }) {
 export function fetchLibraryFacets(client, params, { signal }) {
   return client.get('library/facets', { params, signal });
 }
+
+/** `{ reason }` for which the profile's limits hide some of a `kind`: 'age', 'choice' or null. */
+export function fetchWhyHidden(client, kind, { signal }) {
+  return client.get('library/hidden', { params: { kind }, signal });
+}

@@ -17,7 +17,7 @@ import { useSheetMotion } from './useSheetMotion';
 const TITLE_AREA = { top: 0, height: 64 };
 
 /** The scrim and the sliding card round a sheet. */
-export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
+export function SheetFrame({ isClosing, isOnTop, overMedia, tall, children }) {
   const { colors } = useTheme();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -32,6 +32,7 @@ export function SheetFrame({ isClosing, isOnTop, overMedia, children }) {
     screen,
     insets: isKeyboardOpen ? { ...insets, bottom: 0 } : insets,
     cardHeight,
+    tall,
     isTablet,
     overMedia,
   });

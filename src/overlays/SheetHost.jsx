@@ -11,7 +11,7 @@ import { OverMedia } from '../theme/ThemeProvider';
 import { SheetFrame } from './SheetFrame';
 
 function HostedSheet({ sheet, isOnTop }) {
-  const { id, Component, props, overMedia, isClosing } = sheet;
+  const { id, Component, props, overMedia, tall, isClosing } = sheet;
 
   useEffect(() => {
     if (!isClosing) {
@@ -22,7 +22,12 @@ function HostedSheet({ sheet, isOnTop }) {
   }, [id, isClosing]);
 
   const framed = (
-    <SheetFrame isClosing={isClosing} isOnTop={isOnTop} overMedia={overMedia}>
+    <SheetFrame
+      isClosing={isClosing}
+      isOnTop={isOnTop}
+      overMedia={overMedia}
+      tall={tall}
+    >
       <Component {...props} />
     </SheetFrame>
   );

@@ -6,31 +6,33 @@ const MAX_HEIGHT_SHARE = 0.72;
 const ROOMY_HEIGHT = 600;
 const PANEL_WIDTH = 360;
 
-const maxHeightOn = screen =>
-  Math.max(screen.height * MAX_HEIGHT_SHARE, ROOMY_HEIGHT);
+const heightOn = (screen, tall) =>
+  tall
+    ? { height: screen.height }
+    : { maxHeight: Math.max(screen.height * MAX_HEIGHT_SHARE, ROOMY_HEIGHT) };
 
-const atBottom = ({ screen, insets, cardHeight }) => ({
+const atBottom = ({ screen, insets, cardHeight, tall }) => ({
   isSidePanel: false,
   distance: cardHeight,
   stageStyle: styles.lowStage,
   cardStyle: [
     styles.card,
     {
-      maxHeight: maxHeightOn(screen),
+      ...heightOn(screen, tall),
       marginTop: insets.top + layout.minTarget,
       paddingBottom: insets.bottom,
     },
   ],
 });
 
-const inMiddle = ({ screen, insets, cardHeight }) => ({
+const inMiddle = ({ screen, insets, cardHeight, tall }) => ({
   isSidePanel: false,
   distance: (screen.height + cardHeight) / 2,
   stageStyle: styles.middleStage,
   cardStyle: [
     styles.card,
     styles.floating,
-    { maxHeight: maxHeightOn(screen), marginVertical: insets.top + space.md },
+    { ...heightOn(screen, tall), marginVertical: insets.top + space.md },
   ],
 });
 

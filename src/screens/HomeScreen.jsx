@@ -7,6 +7,7 @@ import { HomeRows } from '../components/home/HomeRows';
 import { isHomeEmpty } from '../components/home/homeRules';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { NoMedia } from '../components/library/NoMedia';
+import { UnlessHidden } from '../components/library/UnlessHidden';
 import { TabPage } from '../components/tabs/TabPage';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useRefreshOnReturn } from '../hooks/useRefreshOnReturn';
@@ -31,10 +32,12 @@ export default function HomeScreen() {
         skeleton={<HomeSkeleton />}
         isEmpty={isHomeEmpty}
         empty={
-          <NoMedia
-            hasSources={home.data?.hasSources}
-            title="Nothing to play yet"
-          />
+          <UnlessHidden>
+            <NoMedia
+              hasSources={home.data?.hasSources}
+              title="Nothing to play yet"
+            />
+          </UnlessHidden>
         }
       >
         {({ featured, rows }) => <HomeRows featured={featured} rows={rows} />}

@@ -1,5 +1,11 @@
 import { fetchForbiddenIds } from '../api/downloads';
-import { createProfile, deleteProfile, updateProfile } from '../api/profiles';
+import {
+  createProfile,
+  deleteProfile,
+  previewLimits,
+  previewTitles,
+  updateProfile,
+} from '../api/profiles';
 import { fetchSources } from '../api/sources';
 import { fetchSubscriptions } from '../api/subscriptions';
 
@@ -37,6 +43,11 @@ export function createProfiles({
       ]);
       return { folders, subscriptions: items };
     },
+
+    previewLimits: (limits, options) =>
+      previewLimits(ownerClient, limits, options),
+    previewTitles: (request, options) =>
+      previewTitles(ownerClient, request, options),
 
     /** Makes a new server's first profile, and enters it. */
     async addOwner(fields) {

@@ -36,12 +36,13 @@ export function closeAllSheets() {
 /**
  * Shows `<Component {...props} />` as a sheet, in place of any that is open.
  * Options: `stacked` keeps the open one beneath it, `overMedia` gives it the
- * dark colours of a player, and `onClose` runs however it closes.
+ * dark colours of a player, `tall` gives it the whole height, and `onClose` runs
+ * however it closes.
  */
 export function openSheet(
   Component,
   props = {},
-  { stacked = false, overMedia = false, onClose } = {},
+  { stacked = false, overMedia = false, tall = false, onClose } = {},
 ) {
   if (stacked) {
     pauseTaps();
@@ -56,6 +57,7 @@ export function openSheet(
     Component,
     props,
     overMedia,
+    tall,
     onClose,
     isClosing: false,
   };

@@ -58,6 +58,39 @@ onBothServers(home => {
     assert.equal(changed.hasPin, false);
   });
 
+  test('a saved tick counts in the preview, and shows in its grid', async () => {
+    const [kite] = await home.server.addItems([
+      { title: 'Kite' },
+      { title: 'Storm' },
+    ]);
+    const { id: profileId } = await home.owner.ask('POST /profiles', {
+      name: 'Mia',
+      ageLimit: 6,
+      newPicks: [{ itemId: kite.id, isAllowed: true }],
+    });
+    const { movies } = await home.owner.ask('POST /limits-preview', {
+      profileId,
+    });
+    const { items } = await home.owner.ask('POST /limits-preview/titles', {
+      profileId,
+    });
+    assert.deepEqual(
+      [movies, items.map(item => item.pick)],
+      [{ seenCount: 1, total: 2 }, [{ isAllowed: true, upToAge: 0 }, null]],
+    );
+  });
+
+  test('a child learns that her age is why she sees no series', async () => {
+    await home.server.addItems([{ title: 'Otters', kind: 'series' }]);
+    const child = await home.addViewer('Leo');
+    await home.owner.ask(`PATCH /profiles/${child.profile.id}`, {
+      ageLimit: 6,
+    });
+    assert.deepEqual(await child.ask('GET /library/hidden?kind=series'), {
+      reason: 'age',
+    });
+  });
+
   test('a deleted profile cannot be opened', async () => {
     const { id } = await addLocked('Dee');
     await home.owner.ask(`DELETE /profiles/${id}`);

@@ -36,6 +36,8 @@ const callsAbout = ({
   'POST /items/lookup': { body: { itemIds: [film.id] } },
   'POST /music/addresses': { body: { itemIds: [song.id] } },
   'POST /channels/preview': { body: {} },
+  'POST /limits-preview': { body: { ageLimit: 6 } },
+  'POST /limits-preview/titles': { body: { ageLimit: 6 } },
 });
 
 /** Subscribes to every feed, and gives what their routes are asked. */

@@ -17,7 +17,8 @@ const selectViewer = (isDevice, isProfile, isAllowed = IS_WITHIN_TIE) => sql`
     (
       select json_build_object(
         'id', p.id, 'isOwner', p.is_owner, 'ageLimit', p.age_limit,
-        'allowUnrated', p.allow_unrated, 'sourceIds', p.source_ids
+        'allowUnrated', p.allow_unrated, 'sourceIds', p.source_ids,
+        'hasPicks', exists (select from picks where profile_id = p.id)
       )
       from profiles p where ${isProfile} and ${isAllowed}
     ) as profile

@@ -28,6 +28,9 @@ export const ForProfile = () =>
 /** Limits, ratings, sources, devices and the edition are all the owner's to change. */
 export const ForOwner = () =>
   mark({ who: 'owner' }, ApiSecurity(WITH_PROFILE), CutsRefusedAnswers());
+/** For an owner's POST that changes nothing, and so gives phones nothing to check. */
+export const ForOwnersQuestion = () =>
+  mark({ who: 'owner' }, ApiSecurity(WITH_PROFILE));
 
 /** For a path whose `:ticket` was issued by TicketsService for the same purpose. */
 export const ForTicket = purpose =>
@@ -46,7 +49,7 @@ export const guardWith = check =>
 
 /**
  * Who is asking: `{ deviceId, tiedProfileIds, edition, hiddenSourceIds, isAway, profile }`. The profile,
- * `{ id, isOwner, ageLimit, allowUnrated, sourceIds }`, is null until one is open.
+ * `{ id, isOwner, ageLimit, allowUnrated, sourceIds, hasPicks }`, is null until one is open.
  */
 export const Viewer = createParamDecorator(
   (_, context) => requestOf(context).viewer,

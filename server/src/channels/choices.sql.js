@@ -3,15 +3,12 @@ import sql from 'sql-template-tag';
 import { aboutKind, kindsWhere } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { labelsOf } from '../items/labels.sql';
+import { holds } from '../search/holds.sql';
 import { readQuery } from '../search/readQuery';
 import { itemsMatching } from '../search/search.sql';
 import { tiersOf } from '../search/tiers';
 import { anyOf } from '../search/tsquery';
 import { playableFor } from './rules.sql';
-
-const folded = text => sql`lower(unaccent(${text}) collate "und-x-icu")`;
-const holds = (text, q) =>
-  sql`(${q} = '' or strpos(${folded(text)}, ${folded(q)}) > 0)`;
 
 const genres = (viewer, { q, limit }) => sql`
   select name as value, name as label, null as hint, null as kind

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { TIMELINE_KINDS, WORK_KINDS } from '../../../contract/kinds';
-import { visibleTo } from '../access/visibility';
+import { recommendableTo, visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { worksPlayedSince } from '../items/items.sql';
 import { sampleOf } from '../items/sample.sql';
@@ -32,7 +32,7 @@ export class RediscoverRepository extends Repository {
   /** A sample of the older works that the viewer has not played lately. */
   forgotten(viewer, { addedBefore, madeBefore, idleSince, pivot, limit }) {
     const condition = sql`
-      i.kind = wanted and ${visibleTo(viewer)}
+      i.kind = wanted and ${recommendableTo(viewer)}
       and (i.added_at < ${addedBefore} or i.year < ${madeBefore})
       and i.id not in (${worksPlayedSince(viewer, idleSince)})`;
     return this.db.many(sql`

@@ -9,6 +9,7 @@ const SINGLE_ROWS = {
   imported_details: 'partition by to_id, import_id order by item_id <> to_id',
   imported_viewings:
     'partition by to_id, profile_id, import_id, account_id order by item_id <> to_id',
+  picks: 'partition by to_id, profile_id order by is_allowed, up_to_age',
   iptv_guide_links: 'partition by to_id order by guide_id desc',
 };
 

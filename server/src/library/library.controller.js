@@ -1,5 +1,9 @@
 import { Controller, Dependencies, Get, Query } from '@nestjs/common';
-import { libraryFilters, libraryQuery } from '../../../contract/library';
+import {
+  kindQuery,
+  libraryFilters,
+  libraryQuery,
+} from '../../../contract/library';
 import { ForProfile, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { LibraryService } from './library.service';
@@ -23,5 +27,12 @@ export class LibraryController {
   @Args(Viewer(), Query({ schema: libraryFilters }))
   facets(viewer, filters) {
     return this.library.facets(viewer, filters);
+  }
+
+  @Get('hidden')
+  @ForProfile()
+  @Args(Viewer(), Query({ schema: kindQuery }))
+  explainHidden(viewer, { kind }) {
+    return this.library.explainHidden(viewer, kind);
   }
 }

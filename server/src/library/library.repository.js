@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { aboutKind, LISTED_KINDS, PARENT_KINDS } from '../../../contract/kinds';
-import { visibleTo } from '../access/visibility';
+import { allowedFor, visibleOfKind, visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { allChildrenWatchedBy, watchedBy } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
@@ -19,8 +19,9 @@ function isUnwatched(viewer, kind) {
 
 function matching(viewer, { kind, genre, year, unwatched }) {
   const conditions = [
-    visibleTo(viewer),
-    kind ? sql`i.kind = ${kind}` : sql`i.kind = any(${LISTED_KINDS})`,
+    kind
+      ? visibleOfKind(viewer, kind)
+      : sql`i.kind = any(${LISTED_KINDS}) and ${visibleTo(viewer)}`,
     genre && sql`i.genre_keys @> lower_each(${[genre]})`,
     // The index holds the year negated, so that the newest comes first.
     year !== undefined && sql`i.year_key = ${-year}`,
@@ -78,6 +79,13 @@ export class LibraryRepository extends Repository {
     return this.db.many(sql`
       select left(i.sort_title, 1) as initial, count(*) from items i
       where ${matching(viewer, filters)} group by 1 order by 1`);
+  }
+
+  /** Whether the `wider` viewer sees anything of this kind that `viewer` does not. */
+  seesMore(wider, viewer, kind) {
+    return this.db.value(sql`select exists (
+      select from items i
+      where ${matching(wider, { kind })} and not ${allowedFor(viewer)})`);
   }
 
   hasSources({ hiddenSourceIds }) {

@@ -1,5 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import sumBy from 'lodash/sumBy';
+import { NO_LIMITS } from '../../../contract/profiles';
+import { withLimits } from '../access/visibility';
 import { writeCursor } from '../items/cursors';
 import { ItemSummariesService } from '../items/itemSummaries.service';
 import { pageByPlace } from '../items/paging';
@@ -53,6 +55,20 @@ export class LibraryService {
       }),
     }));
     return { hasSources, genres, years, letters };
+  }
+
+  /**
+   * Why a list may be empty for this profile alone. The `reason` is 'age' if its age
+   * limit hides something, 'choice' if only the owner's choices do, and else null.
+   */
+  async explainHidden(viewer, kind) {
+    const seesMoreWith = limits =>
+      this.repository.seesMore(withLimits(viewer, limits), viewer, kind);
+    if (await seesMoreWith({ ageLimit: null })) {
+      return { reason: 'age' };
+    }
+    const hasHidden = await seesMoreWith({ ...NO_LIMITS, hasPicks: false });
+    return { reason: hasHidden ? 'choice' : null };
   }
 
   hasSources(viewer) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { MAX_SELECTION_LENGTH } from '../../../contract/music';
-import { visibleTo } from '../access/visibility';
+import { visibleOfKind, visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { playingOrder } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
@@ -12,7 +12,7 @@ const MAX_LABELS = 100;
 
 function isTrackOf(viewer, { artistId, genre, mood } = {}) {
   const conditions = [
-    sql`i.kind = 'track' and ${visibleTo(viewer)}`,
+    visibleOfKind(viewer, 'track'),
     artistId && sql`i.artist_ids @> ${[artistId]}`,
     genre && sql`i.genre_keys @> lower_each(${[genre]})`,
     mood &&

@@ -47,14 +47,17 @@ export class ProfileSessionsService {
   open(deviceId, profileId, pin) {
     return this.#oneAtATime(async () => {
       const profile = await this.profiles.require(profileId);
-      const lastProfile = await this.repository.lastOpenOn(deviceId);
+      const described = describeProfile(profile);
+      const last = await this.repository.lastOpenOn(deviceId);
       if (profile.pinHash) {
         await this.#checkPin([profile], pin, 'This profile needs its PIN.');
-      } else if (needsOwnersPinToOpen(describeProfile(profile), lastProfile)) {
+      } else if (
+        needsOwnersPinToOpen(described, last && describeProfile(last))
+      ) {
         await this.#checkOwnersPin(pin);
       }
       await this.repository.setOpenProfile(deviceId, profileId);
-      return describeProfile(profile);
+      return described;
     });
   }
 

@@ -2,15 +2,20 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../core/repository';
 import { handOverImportedMarks } from '../items/importedMarks.sql';
+import { PICKS_OF_PROFILE, savePicks } from './picks.sql';
+
+const PROFILES = sql`select p.*, ${PICKS_OF_PROFILE} as picks from profiles p`;
+
+const findProfile = (db, id) => db.one(sql`${PROFILES} where p.id = ${id}`);
 
 @Injectable()
 export class ProfilesRepository extends Repository {
   list() {
-    return this.db.many(sql`select * from profiles order by created_at`);
+    return this.db.many(sql`${PROFILES} order by created_at`);
   }
 
   find(id) {
-    return this.db.one(sql`select * from profiles where id = ${id}`);
+    return findProfile(this.db, id);
   }
 
   owners() {
@@ -21,7 +26,7 @@ export class ProfilesRepository extends Repository {
 
   lastOpenOn(deviceId) {
     return this.db.one(sql`
-      select p.* from devices d join profiles p on p.id = d.last_profile_id
+      ${PROFILES} join devices d on p.id = d.last_profile_id
       where d.id = ${deviceId}`);
   }
 
@@ -30,33 +35,37 @@ export class ProfilesRepository extends Repository {
       select unnest(opened_profile_ids) as id from devices where id = ${deviceId}`);
   }
 
-  add({ name, avatar, isOwner, pinHash, ageLimit, allowUnrated, sourceIds }) {
+  add(profile) {
     return this.db.transaction(async db => {
-      const profile = await db.one(sql`
+      const id = await db.value(sql`
         insert into profiles
           (name, avatar, is_owner, pin_hash, age_limit, allow_unrated, source_ids)
         values (
-          ${name}, ${avatar}, ${isOwner}, ${pinHash},
-          ${ageLimit}, ${allowUnrated}, ${sourceIds}
+          ${profile.name}, ${profile.avatar}, ${profile.isOwner}, ${profile.pinHash},
+          ${profile.ageLimit}, ${profile.allowUnrated}, ${profile.sourceIds}
         )
-        returning *`);
+        returning id`);
+      await savePicks(db, { ...profile, id });
       await handOverImportedMarks(db);
-      return profile;
+      return findProfile(db, id);
     });
   }
 
   save(profile) {
-    return this.db.one(sql`
-      update profiles set
-        name = ${profile.name},
-        avatar = ${profile.avatar},
-        is_owner = ${profile.isOwner},
-        pin_hash = ${profile.pinHash},
-        age_limit = ${profile.ageLimit},
-        allow_unrated = ${profile.allowUnrated},
-        source_ids = ${profile.sourceIds}
-      where id = ${profile.id}
-      returning *`);
+    return this.db.transaction(async db => {
+      await savePicks(db, profile);
+      await db.run(sql`
+        update profiles set
+          name = ${profile.name},
+          avatar = ${profile.avatar},
+          is_owner = ${profile.isOwner},
+          pin_hash = ${profile.pinHash},
+          age_limit = ${profile.ageLimit},
+          allow_unrated = ${profile.allowUnrated},
+          source_ids = ${profile.sourceIds}
+        where id = ${profile.id}`);
+      return findProfile(db, profile.id);
+    });
   }
 
   remove(id) {

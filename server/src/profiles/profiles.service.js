@@ -9,6 +9,7 @@ import pLimit from 'p-limit';
 import { AVATARS } from '../../../contract/avatars';
 import { NO_LIMITS } from '../../../contract/profiles';
 import { requireOwner } from '../access/access.service';
+import { shortHash } from '../core/shortHash';
 import { hashPin, lockIdOf } from './pins';
 import { ProfilesRepository } from './profiles.repository';
 
@@ -20,6 +21,12 @@ export const describeLock = ({ pinHash, pinLockedUntil }) => ({
   lockedUntil: pinHash && pinLockedUntil,
 });
 
+/** Any device may list the profiles, so their picks name no title, not even by its id. */
+const describePicks = picks =>
+  Object.fromEntries(
+    picks.map(({ itemId, ...pick }) => [shortHash(itemId), pick]),
+  );
+
 export const describeProfile = profile => ({
   id: profile.id,
   name: profile.name,
@@ -30,6 +37,7 @@ export const describeProfile = profile => ({
   ageLimit: profile.ageLimit,
   allowUnrated: profile.allowUnrated,
   sourceIds: profile.sourceIds,
+  picks: describePicks(profile.picks),
 });
 
 async function withChanges(profile, { pin, ...changes }) {
@@ -40,10 +48,14 @@ async function withChanges(profile, { pin, ...changes }) {
   if (changed.isOwner && !changed.pinHash) {
     throw new BadRequestException("An owner's profile needs a PIN.");
   }
-  if (changed.isOwner && (changed.ageLimit !== null || changed.sourceIds)) {
+  const hasLimits =
+    changed.ageLimit !== null ||
+    changed.sourceIds ||
+    changed.newPicks?.length > 0;
+  if (changed.isOwner && hasLimits) {
     throw new BadRequestException("An owner's profile cannot have limits.");
   }
-  return changed;
+  return changed.isOwner ? { ...changed, clearsPicks: true } : changed;
 }
 
 @Injectable()

@@ -1,7 +1,7 @@
 import { AGE_BY_RATING, COUNTRIES } from './agesOfRatings';
+import { OLDEST_RATED_AGE } from '../../../contract/ratings';
 import { cleanLine } from './text';
 
-const OLDEST_LIMIT = 21;
 
 /** Above every limit, for a video whose NFO file can't be read yet. */
 export const AGE_UNTIL_READ = 99;
@@ -33,7 +33,7 @@ function ageOf(rating, country) {
     local?.ages[code] ??
     local?.ages[rating.toUpperCase()] ??
     AGE_BY_RATING[code] ??
-    (stated <= OLDEST_LIMIT ? stated : null)
+    (stated <= OLDEST_RATED_AGE ? stated : null)
   );
 }
 

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join } from 'sql-template-tag';
 import { WORK_KINDS } from '../../../contract/kinds';
-import { visibleTo } from '../access/visibility';
+import { recommendableTo, visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { worksPlayedSince } from '../items/items.sql';
 import { sampleOf } from '../items/sample.sql';
@@ -71,7 +71,7 @@ export class RecommendationsRepository extends Repository {
   linked(viewer, links, { skippedIds, limit }) {
     return this.db.many(sql`
       select ${WORK_COLUMNS}, i.people
-      from (${itemsMatching(viewer, links, limit)}) i
+      from (${itemsMatching(viewer, links, limit, recommendableTo)}) i
       where i.id <> all(${skippedIds})`);
   }
 
@@ -81,7 +81,8 @@ export class RecommendationsRepository extends Repository {
    */
   sampled(viewer, interests, { skippedIds, pivot, limit }) {
     const conditionFor = ({ kind, genreKeys }) => sql`
-      i.kind = ${kind} and ${visibleTo(viewer)} and i.id <> all(${skippedIds})
+      i.kind = ${kind} and ${recommendableTo(viewer)}
+      and i.id <> all(${skippedIds})
       ${genreKeys.length > 0 ? sql`and i.genre_keys && ${genreKeys}` : empty}`;
     const samples = interests.map(interest =>
       sampleOf(conditionFor(interest), { pivot, limit }),

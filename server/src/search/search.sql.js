@@ -10,9 +10,9 @@ export const SEARCHED_COLUMNS = sql`
 /**
  * Visible items with their `tier`: the position of the first tsquery that they
  * match in `tiers`. Once `limit` is reached, PostgreSQL has no need to
- * look up the later tiers.
+ * look up the later tiers. `isShown` may be a narrower rule than `visibleTo`.
  */
-export const itemsMatching = (viewer, tiers, limit) => sql`
+export const itemsMatching = (viewer, tiers, limit, isShown = visibleTo) => sql`
   select tier.position as tier, i.*
   from (
     select position, query::tsquery,
@@ -24,5 +24,5 @@ export const itemsMatching = (viewer, tiers, limit) => sql`
   ) tier
   join search_entries e on e.terms @@ tier.query
   join items i on i.id = e.item_id
-  where (e.terms @@ any(tier.earlier)) is not true and ${visibleTo(viewer)}
+  where (e.terms @@ any(tier.earlier)) is not true and ${isShown(viewer)}
   order by tier.position limit ${limit}`;

@@ -23,6 +23,7 @@ const FOLLOWING = [
   'items.artist_ids',
   'items.parent_id',
   'items.successor_id',
+  'picks.item_id',
   'playlists.item_ids',
   'prepared_downloads.item_id',
   'progress.item_id',
@@ -114,6 +115,7 @@ async function nameEverywhere(film, bystander) {
   await home.watch(film);
   await home.like(film);
   await home.addPlaylist([film]);
+  await home.server.addViewer({ newPicks: [{ itemId: id, isAllowed: false }] });
   await home.addChannel(
     Object.fromEntries(RULES_WITH_ITEM_IDS.map(rule => [rule, [id]])),
   );

@@ -1,5 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import { UnlessHidden } from '../library/UnlessHidden';
 import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -21,6 +22,8 @@ export function NoIptvChannels({ lineup: { group, favorites }, onShowAll }) {
       action={{ label: 'Show all channels', onPress: onShowAll }}
     />
   ) : (
-    <NoSubscriptions type="iptv" />
+    <UnlessHidden kind="iptv">
+      <NoSubscriptions type="iptv" />
+    </UnlessHidden>
   );
 }

@@ -12,6 +12,7 @@ import { spanOf } from '../../lib/photoFacts';
 import { space } from '../../theme/tokens';
 import { inLinesOf } from '../../utils/inLinesOf';
 import { ToolRow } from '../library/ToolRow';
+import { UnlessHidden } from '../library/UnlessHidden';
 import { Artwork } from '../media/Artwork';
 import { GridSkeleton, TileLine } from '../media/TileLine';
 import { useGrid } from '../media/useGrid';
@@ -79,11 +80,13 @@ export function Albums({ header }) {
             }
             isEmpty={({ total }) => total === 0}
             empty={
-              <EmptyState
-                icon={Images}
-                title="No albums yet"
-                hint="Each folder of photos on your server becomes an album."
-              />
+              <UnlessHidden kind="photo">
+                <EmptyState
+                  icon={Images}
+                  title="No albums yet"
+                  hint="Each folder of photos on your server becomes an album."
+                />
+              </UnlessHidden>
             }
           >
             {({ total }) => <ToolRow count={formatCount(total, 'album')} />}

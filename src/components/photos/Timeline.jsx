@@ -8,6 +8,7 @@ import { openSheet } from '../../stores/sheets';
 import { createStore } from '../../utils/createStore';
 import { EvenLineList } from '../library/EvenLineList';
 import { NoMedia } from '../library/NoMedia';
+import { UnlessHidden } from '../library/UnlessHidden';
 import { ToolButton, ToolRow } from '../library/ToolRow';
 import { usePageWidth } from '../media/usePageWidth';
 import { ViewError } from '../ui/ViewError';
@@ -101,7 +102,9 @@ export function Timeline({ timeline, header, ...pageProps }) {
     </ToolRow>
   );
   const whenEmpty = calendar.data ? (
-    <NoMedia hasSources={calendar.data.hasSources} title="No photos yet" />
+    <UnlessHidden kind="photo">
+      <NoMedia hasSources={calendar.data.hasSources} title="No photos yet" />
+    </UnlessHidden>
   ) : (
     calendar.isLoading && (
       <TimelineSkeleton columns={columns} tileSize={tileSize} />

@@ -1,18 +1,29 @@
+import pick from 'lodash/pick';
 import { isLimited } from '../../../contract/profileLimits';
+import { NO_LIMITS } from '../../../contract/profiles';
 import { openSheet } from '../../stores/sheets';
 import { Panel } from '../ui/Panel';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ValueRow } from '../ui/ValueRow';
 import { AgeLimitRow } from './AgeLimitRow';
 import { AllowedSourcesSheet } from './AllowedSourcesSheet';
+import { PicksSheet } from './picks/PicksSheet';
+import { hidesAny } from './picks/pickRules';
+import { useSeenCount } from './picks/useSeenCount';
 
 const OVER_THE_FORM = { stacked: true };
+const LIMIT_FIELDS = [...Object.keys(NO_LIMITS), 'newPicks', 'clearsPicks'];
 const HOW_LIMITS_HOLD =
   'Going from this profile to a less limited one takes a PIN, and so does signing out.';
 
-/** The rows for a form's `ageLimit`, `allowUnrated` and `sourceIds`. */
-export function LimitsPanel({ form }) {
-  const { ageLimit, allowUnrated, sourceIds } = form.values;
+/** The rows for a form's limits. `profile` is the saved one, unless it is new. */
+export function LimitsPanel({ form, profile }) {
+  const { name, ageLimit, allowUnrated, sourceIds } = form.values;
+  const limits = {
+    profileId: profile?.id,
+    ...pick(form.values, LIMIT_FIELDS),
+  };
+  const count = useSeenCount(name, limits);
 
   function chooseSources() {
     const onChange = ids => form.setValue('sourceIds', ids);
@@ -23,10 +34,23 @@ export function LimitsPanel({ form }) {
     );
   }
 
+  function pickTitles() {
+    function onChange({ newPicks, clearsPicks }) {
+      form.setValue('newPicks', newPicks);
+      form.setValue('clearsPicks', clearsPicks);
+    }
+    openSheet(
+      PicksSheet,
+      { name, profile, initialLimits: limits, onChange },
+      { ...OVER_THE_FORM, tall: true },
+    );
+  }
+
+  const needsPinToLeave = isLimited(form.values) || hidesAny(profile, limits);
   return (
     <Panel
       title="Limits"
-      footer={isLimited(form.values) ? HOW_LIMITS_HOLD : undefined}
+      footer={needsPinToLeave ? HOW_LIMITS_HOLD : undefined}
     >
       <AgeLimitRow form={form} />
       {ageLimit !== null && (
@@ -41,6 +65,11 @@ export function LimitsPanel({ form }) {
         label="Sources"
         value={sourceIds ? `${sourceIds.length} chosen` : 'All'}
         onPress={chooseSources}
+      />
+      <ValueRow
+        label="Movies and series"
+        hint={[count.sentence, count.warning].filter(Boolean).join(' ')}
+        onPress={pickTitles}
       />
     </Panel>
   );

@@ -102,7 +102,7 @@ export function ProfileSheet({ profile }) {
             }
           />
         )}
-        {!values.isOwner && <LimitsPanel form={form} />}
+        {!values.isOwner && <LimitsPanel form={form} profile={profile} />}
         {profile && !mustStay && <DeleteProfileButton profile={profile} />}
       </View>
     </Sheet>

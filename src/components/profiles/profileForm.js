@@ -17,7 +17,9 @@ export function profileFormSchema(profile) {
       return profile.hasPin && pin === '' ? fields : { ...fields, pin };
     })
     .transform(fields =>
-      fields.isOwner ? { ...fields, ...NO_LIMITS } : fields,
+      fields.isOwner
+        ? { ...fields, ...NO_LIMITS, newPicks: undefined }
+        : fields,
     )
     .pipe(newProfile);
 }

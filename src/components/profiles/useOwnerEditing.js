@@ -3,6 +3,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { closeAllSheets, openSheet, sheetStore } from '../../stores/sheets';
+import { createStore } from '../../utils/createStore';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { PinSheet } from './PinSheet';
 
@@ -10,11 +11,17 @@ import { PinSheet } from './PinSheet';
 // the owner.
 const EDITING_MS = 5 * 60_000;
 
+const actCounter = createStore(0);
+
+/** For a sheet in which the owner may work for longer than that. Call it at each act. */
+export const keepEditing = () => actCounter.set(count => count + 1);
+
 /** The picker's editing mode, which an owner's PIN opens. */
 export function useOwnerEditing() {
   const { profiles, session } = useServices();
   const [isEditing, setIsEditing] = useState(false);
   const sheets = useStore(sheetStore);
+  const actCount = useStore(actCounter);
   const stopEditing = useCallback(() => {
     closeAllSheets();
     profiles.close();
@@ -26,7 +33,7 @@ export function useOwnerEditing() {
   useEffect(() => {
     const timer = isEditing && setTimeout(stopEditing, EDITING_MS);
     return () => clearTimeout(timer);
-  }, [isEditing, stopEditing, sheets]);
+  }, [isEditing, stopEditing, sheets, actCount]);
 
   function askForPin(owner) {
     openSheet(PinSheet, {

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
 import { ABOUT_TYPE } from '../../../contract/wording/subscriptionTypes';
 import { useServices } from '../../hooks/useServices';
+import { useOwnerView } from './useOwnerView';
 
 const choicesOf = ({ folders, subscriptions }) => [
   ...folders.map(({ id, name, path }) => ({ id, name, detail: path })),
@@ -11,22 +11,8 @@ const choicesOf = ({ folders, subscriptions }) => [
   })),
 ];
 
-/**
- * Every folder and subscription as `{ id, name, detail }`, in a view's shape.
- * `useServerView` needs an open profile, and the Profile picker has none.
- */
+/** Every folder and subscription as `{ id, name, detail }`, in a view's shape. */
 export function useSourceChoices() {
   const { profiles } = useServices();
-  const [answer, setAnswer] = useState({});
-
-  const refresh = useCallback(() => {
-    setAnswer({});
-    profiles.listSources().then(
-      sources => setAnswer({ data: choicesOf(sources) }),
-      error => setAnswer({ error }),
-    );
-  }, [profiles]);
-  useEffect(refresh, [refresh]);
-
-  return { ...answer, refresh };
+  return useOwnerView('sources', () => profiles.listSources().then(choicesOf));
 }

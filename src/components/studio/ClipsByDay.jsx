@@ -9,6 +9,7 @@ import { layout, space } from '../../theme/tokens';
 import { formatDay, formatWeekday } from '../../utils/formatDate';
 import { Tile } from '../items/Tile';
 import { NoMatches } from '../library/NoMatches';
+import { UnlessHidden } from '../library/UnlessHidden';
 import { useAddFolderAction } from '../library/useAddFolderAction';
 import { GridSkeleton, TileLine } from '../media/TileLine';
 import { useGrid } from '../media/useGrid';
@@ -59,12 +60,14 @@ function NoClips({ isFiltered, onClear }) {
   return isFiltered ? (
     <NoMatches plural="clips" onClear={onClear} />
   ) : (
-    <EmptyState
-      icon={Aperture}
-      title="No clips yet"
-      hint="Add the folder that your cards are copied to, as Camera clips."
-      action={addFolder}
-    />
+    <UnlessHidden kind="rawClip">
+      <EmptyState
+        icon={Aperture}
+        title="No clips yet"
+        hint="Add the folder that your cards are copied to, as Camera clips."
+        action={addFolder}
+      />
+    </UnlessHidden>
   );
 }
 

@@ -8,13 +8,15 @@ import { Txt } from './Txt';
 /**
  * The inside of a sheet shown with `openSheet`: a title (after `leading`, such
  * as artwork), scrolling children, and a `footer` that stays above the
- * keyboard. While `isDirty`, dismissing the sheet asks first.
+ * keyboard. While `isDirty`, dismissing the sheet asks first. A `tall` sheet may
+ * have a `list`, which scrolls by itself, in place of children.
  */
 export function Sheet({
   title,
   subtitle,
   leading,
   footer,
+  list,
   isDirty = false,
   children,
 }) {
@@ -22,7 +24,8 @@ export function Sheet({
   const heading = useRef(null);
   const [frameHeight, setFrameHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = Math.round(contentHeight) > Math.round(frameHeight);
+  const isScrollable =
+    Boolean(list) || Math.round(contentHeight) > Math.round(frameHeight);
 
   useEffect(() => frame.setIsDirty(isDirty), [isDirty, frame]);
   useEffect(() => frame.setIsScrollable(isScrollable), [isScrollable, frame]);
@@ -54,17 +57,19 @@ export function Sheet({
           </View>
         </View>
       )}
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        onLayout={event => setFrameHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
-        contentContainerStyle={styles.section}
-      >
-        {/* It scrolls, to leave room for a field above a small phone's keyboard. */}
-        {!leading && subtitleText}
-        {children}
-      </ScrollView>
+      {list ?? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          onLayout={event => setFrameHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+          contentContainerStyle={styles.section}
+        >
+          {/* It scrolls, to leave room for a field above a small phone's keyboard. */}
+          {!leading && subtitleText}
+          {children}
+        </ScrollView>
+      )}
       {footer && (
         <View
           style={[styles.section, styles.footer, isScrollable && styles.apart]}

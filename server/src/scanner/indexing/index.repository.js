@@ -4,6 +4,7 @@ import { Repository } from '../../core/repository';
 import { storableJson } from '../../core/storableJson';
 import { lockOwnDetails } from '../../details/details.sql';
 import { handOverImportedMarks } from '../../items/importedMarks.sql';
+import { hideCopies, hideSuccessors } from './keepHidden.sql';
 import { KnownRowsRepository } from './knownRows.repository';
 import { rateCopies } from './rateCopies.sql';
 import { saveItems } from './saveItems.sql';
@@ -23,6 +24,14 @@ class BatchWriter {
 
   rateCopies(paths, foundAt) {
     return rateCopies(this.db, paths, { sourceId: this.sourceId, foundAt });
+  }
+
+  hideCopies(paths, foundAt) {
+    return hideCopies(this.db, paths, { sourceId: this.sourceId, foundAt });
+  }
+
+  hideSuccessors(formerIds, foundAt) {
+    return hideSuccessors(this.db, formerIds, foundAt);
   }
 
   noteSuccessors(successorOf) {

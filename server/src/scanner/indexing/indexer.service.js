@@ -54,6 +54,7 @@ export class IndexerService {
       await this.#writeItems(writer, plan, foundAt);
       await this.#writeFiles(writer, plan);
       await writer.rateCopies(pathsOf(readable), foundAt);
+      await writer.hideCopies(pathsOf(readable), foundAt);
       await ifAny(problems.map(problemRow), async rows => {
         const knownFiles = await known.files(sourceId, pathsOf(problems), []);
         await writer.forgetMarkers(rewrittenVersionIds(knownFiles, rows));
@@ -98,6 +99,7 @@ export class IndexerService {
     await writer.saveItems(playables, foundAt);
     if (successorOf.size > 0) {
       await writer.noteSuccessors(successorOf);
+      await writer.hideSuccessors([...successorOf.keys()], foundAt);
     }
     const marks = placed
       .filter(({ reading }) => reading.watchedAt)

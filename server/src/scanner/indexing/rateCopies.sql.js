@@ -3,23 +3,12 @@ import keyBy from 'lodash/keyBy';
 import sql from 'sql-template-tag';
 import { findItems, rateAtLeast, withDetails } from '../../details/details.sql';
 import { hasCorrectedRating } from '../../details/layDetails';
+import { twinsOf } from './twins.sql';
 
-const MOST_COPIES = 10;
-
-/** Pairs each file's item with the item of any file that has its name and content. */
 const findTwins = (db, sourceId, paths) =>
   db.many(sql`
-    select own_version.item_id, twin_version.item_id as twin_id
-    from files own
-    join versions own_version on own_version.id = own.version_id
-    cross join lateral (
-      select version_id, path from files
-      where partial_hash = own.partial_hash and id <> own.id limit ${MOST_COPIES}
-    ) twin
-    join versions twin_version on twin_version.id = twin.version_id
-    where exists (select from profiles where age_limit is not null)
-      and own.source_id = ${sourceId} and own.path = any(${paths})
-      and split_part(twin.path, '/', -1) = split_part(own.path, '/', -1)`);
+    select * from (${twinsOf(sourceId, paths)}) twins
+    where exists (select from profiles where age_limit is not null)`);
 
 /**
  * An unrated copy that this scan has found takes the rating that the owner gave the
