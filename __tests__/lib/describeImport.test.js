@@ -92,6 +92,13 @@ test('a finished import counts only the kinds that matched', () => {
   expect(detail).toBe('1 movie · 12 episodes');
 });
 
+test('a preview in which nothing matched is not called ready', () => {
+  expect(describeImport({ state: 'ready', counts: [] })).toEqual({
+    label: 'Preview',
+    detail: 'Nothing matched',
+  });
+});
+
 test('a failed import gives its cause', () => {
   expect(describeImport({ state: 'failed', problem: 'Damaged.' })).toEqual({
     label: 'Failed',

@@ -78,7 +78,13 @@ export function describeImport(found) {
   if (state === 'failed') {
     return { label, detail: problem, isTrouble: true };
   }
-  return { label, detail: describeMatched(found) || 'Nothing matched' };
+  const detail = describeMatched(found);
+  return detail
+    ? { label, detail }
+    : {
+        label: state === 'ready' ? 'Preview' : label,
+        detail: 'Nothing matched',
+      };
 }
 
 /** "212 watched · 3 in progress · 14 favorites · 2 playlists", or nothing. */

@@ -13,6 +13,7 @@ import {
   importFolder,
   readFolder,
 } from '../../server/test/imports/support/importing';
+import { writeCatalogue } from '../../server/test/imports/support/writeCatalogue';
 import { writePlex } from '../../server/test/imports/support/writePlex';
 import { addSource, listItems } from '../../server/test/support/library';
 import { makeClip } from '../../server/test/support/media';
@@ -200,6 +201,23 @@ describe('under Imports', () => {
     await press('Take back');
     await see('Plex import taken back');
     assert.deepEqual(await titlesWatchedOn(server.owner), []);
+  });
+
+  test("IMDb's files leave a doubtful title for the phone", async () => {
+    const folder = scratchFolder();
+    const titles = ['Harbour', 'Harbour'];
+    writeCatalogue(
+      folder,
+      titles.map(title => ({ title, year: 2001 })),
+    );
+    await openAt('imports');
+    await press("Choose folder: IMDb's files");
+    await page.getByLabel('Folder on the server').fill(folder);
+    await press('Use this folder');
+    await press('Start import');
+    await see('Pick any doubtful matches on your phone');
+    await press('2 titles did not match');
+    await see('Waits for you to pick its match');
   });
 
   test('a failed import gives its cause, and can be tried again', async () => {

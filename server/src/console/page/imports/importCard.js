@@ -94,7 +94,6 @@ export function createImportCard() {
 
   return (found, profiles) => {
     form = formFor(found, profiles);
-    const hasOutcome = found.state === 'done' && !isCatalogue(found.product);
     return html`
       <li
         id=${cardIdOf(found)}
@@ -104,7 +103,7 @@ export function createImportCard() {
       >
         ${heading(found)} ${status(found, again)} ${errorText(again.error)}
         ${keyed(form, form?.draw(profiles))}
-        ${when(hasOutcome, () => outcome(found, profiles))}
+        ${when(found.state === 'done', () => outcome(found, profiles))}
       </li>
     `;
   };

@@ -1,4 +1,8 @@
-import { describeAccount } from '/contract/wording/describeImport';
+import {
+  describeAccount,
+  MOVING_QUESTION,
+} from '/contract/wording/describeImport';
+import { isCatalogue } from '/contract/wording/importProducts';
 import { html, when } from '../html.js';
 import { button } from '../parts/controls.js';
 import { openDialog } from '../parts/dialog.js';
@@ -6,6 +10,8 @@ import { row, rowActions } from '../parts/layout.js';
 import { createAccountChoices } from './accountChoices.js';
 import { repeatSwitch } from './repeatSwitch.js';
 import { runImport, setRepeats } from './requests.js';
+
+const PICK_ON_PHONE = `Pick any doubtful matches on your phone: open Settings, then "${MOVING_QUESTION}"`;
 
 function askForProfiles(found, profiles) {
   const accounts = createAccountChoices(found, profiles);
@@ -29,8 +35,7 @@ function accountRow(account, profiles) {
   });
 }
 
-/** What a server's import shows once it is done. */
-export const outcome = (found, profiles) => html`
+const serverOutcome = (found, profiles) => html`
   <div class="divided">
     ${found.accounts.map(account => accountRow(account, profiles))}
     <div class="closing">
@@ -44,3 +49,14 @@ export const outcome = (found, profiles) => html`
     </div>
   </div>
 `;
+
+const catalogueOutcome = ({ unmatchedCount }) => html`<p class="lead">
+  New movies and series get their details by themselves.
+  ${when(unmatchedCount, () => PICK_ON_PHONE)}
+</p>`;
+
+/** What an import shows once it is done. */
+export const outcome = (found, profiles) =>
+  isCatalogue(found.product)
+    ? catalogueOutcome(found)
+    : serverOutcome(found, profiles);

@@ -77,11 +77,11 @@ export function createImportPlaces() {
     ),
   });
 
-  function describeSearch() {
+  function describeSearch(imports) {
     if (looking.isBusy) {
       return 'Looking in the usual places on this computer.';
     }
-    const isEmpty = placeAt.size === 0 && !looking.error;
+    const isEmpty = placeAt.size + imports.length === 0 && !looking.error;
     return isEmpty && 'None was found in the usual places on this computer.';
   }
 
@@ -107,7 +107,7 @@ export function createImportPlaces() {
     const rows = [...places.map(placeRow), otherFolderRow()];
     return [
       errorText(reading.error ?? looking.error),
-      listPanel('From another server', rows, describeSearch()),
+      listPanel('From another server', rows, describeSearch(imports)),
     ];
   }
 
