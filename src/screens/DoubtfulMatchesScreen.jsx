@@ -44,8 +44,8 @@ export default function DoubtfulMatchesScreen() {
         >
           {() => (
             <Txt color="textMuted" style={styles.note}>
-              Tap the one that each title is, to give it genres, cast and a
-              score.
+              The server isn't sure of these. Tap the right match to add its
+              genres, cast and score.
             </Txt>
           )}
         </ViewStates>

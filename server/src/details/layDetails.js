@@ -13,9 +13,17 @@ import { editsOfFolders } from './folderEdits';
 const describingOrigins = ({ origins }) =>
   compact([origins.catalogue, origins.file, origins.import, origins.nfo]);
 
-/** What the four describing origins say together. */
-export const describedDetails = item =>
-  Object.assign({}, ...describingOrigins(item));
+/**
+ * What the four describing origins say together. A catalogue rates only adult
+ * titles, and no other origin lowers that rating.
+ */
+export function describedDetails(item) {
+  const { catalogue } = item.origins;
+  const details = Object.assign({}, ...describingOrigins(item));
+  return catalogue && isLaxer(details, catalogue)
+    ? { ...details, ...pick(catalogue, RATING) }
+    : details;
+}
 
 const correctionsOf = (item, uncorrected) => ({
   ...folderCorrections(item, uncorrected),

@@ -30,5 +30,5 @@ export function OurFile({ match }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xs },
   icon: { marginTop: space.hair },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

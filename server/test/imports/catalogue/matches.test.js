@@ -136,6 +136,14 @@ describe('a run of the catalogue', () => {
     assert.deepEqual(await home.seenBy(child, 'movie'), ['Harbour']);
   });
 
+  it('rates an adult title 18+, whatever its NFO file says', async () => {
+    const media = await mediaWith('Late (1999).mp4');
+    await media.write('Late (1999).nfo', '<movie><mpaa>PG</mpaa></movie>');
+    await home.add('movies', media);
+    await bring();
+    assert.equal((await home.only('movie')).ageRating, '18+');
+  });
+
   it('can be taken back, with the catalogue itself', async () => {
     const { brought } = await addAndBring('tv', ...EPISODES);
     await home.takeBack(brought);
