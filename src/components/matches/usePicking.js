@@ -26,7 +26,9 @@ export function usePicking() {
     setSaving({ itemId: match.id, workId });
     const wasSaved = await toastOnFailure(pickMatch(client, match.id, workId));
     if (wasSaved) {
-      await views.invalidate();
+      // The next pick waits only for the list, though any view may have changed.
+      await views.invalidate('doubtfulMatches');
+      views.invalidate();
       // In a list, the next title's candidates have moved under the finger.
       pauseTaps();
       showToast({
