@@ -13,9 +13,7 @@ import {
 } from '../store/layout';
 import { shortFormsOf, titleKeyOf } from '../titleKey';
 import { IdSet } from './idSet';
-
-// Nine in ten scores have fewer votes, and a search need not tell those apart.
-const VOTES_OF_A_KNOWN_TITLE = 500;
+import { VoteCounts } from './voteCounts';
 
 /**
  * Chooses what is kept of each file, and hands it to the `writer`. It gives `[file,
@@ -23,7 +21,7 @@ const VOTES_OF_A_KNOWN_TITLE = 500;
  * The files must be taken in this order, but a file's lines may come in any.
  */
 export function selectInto(writer) {
-  const votesOf = new Map();
+  const votes = new VoteCounts();
   const works = new IdSet();
   // Most credits are of episodes that nobody has scored, such as those of daily shows.
   const worksAndScored = new IdSet();
@@ -32,17 +30,14 @@ export function selectInto(writer) {
 
   function addName(titleId, name, isMainTitle) {
     const key = titleKeyOf(textOf(name));
-    const voteCount = votesOf.get(titleId) ?? 0;
+    const voteCount = votes.of(titleId);
     writer.addKey({ key, titleId, voteCount, isMainTitle });
   }
 
   function takeRating(id, line) {
     writer.addLine(RATINGS, id, line);
     worksAndScored.add(id);
-    const voteCount = Number(cellAt(line, 2));
-    if (voteCount >= VOTES_OF_A_KNOWN_TITLE) {
-      votesOf.set(id, voteCount);
-    }
+    votes.add(id, parseInt(cellAt(line, 2), 10));
   }
 
   function takeTitle(id, line) {
