@@ -7,6 +7,8 @@ const SINGLE_ROWS = {
   favorites: 'partition by to_id, profile_id order by created_at',
   imported_marks: 'partition by to_id order by watched_at desc',
   imported_details: 'partition by to_id, import_id order by item_id <> to_id',
+  catalogue_matches:
+    'partition by to_id order by is_picked desc, item_id <> to_id',
   imported_viewings:
     'partition by to_id, profile_id, import_id, account_id order by item_id <> to_id',
   picks: 'partition by to_id, profile_id order by is_allowed, up_to_age',

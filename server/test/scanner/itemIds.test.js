@@ -10,6 +10,7 @@ import { mediaWith } from './support/mediaFolder';
 // foreign key says that it names something else. One that holds an item's id
 // belongs in `retireItems`, and gets a value in `nameEverywhere` below.
 const FOLLOWING = [
+  'catalogue_matches.item_id',
   'channel_runs.entries',
   'channel_runs.item_ids',
   'channels.played_ids',
@@ -143,6 +144,8 @@ async function nameEverywhere(film, bystander) {
       insert into imports (product, path, state) values ('plex', '/', 'done') returning id
     ), details as (
       insert into imported_details select id, ${id}, '{}', '{}' from import
+    ), match as (
+      insert into catalogue_matches select ${id}, id from import
     )
     insert into imported_viewings
     select id, '1', ${home.owner.profile.id}, ${id}, '{}' from import`);

@@ -262,6 +262,16 @@ describe("the owner's pick", () => {
     assert.deepEqual(await genresOf('movie'), ['Western']);
   });
 
+  it('for a copy goes to the original that takes its place', async () => {
+    const media = await addAndBring('movies', 'Rip.mp4');
+    await media.copy('Rip.mp4', 'Harbour (2001).mp4');
+    await home.rescan();
+    await pickFor('movie', ORCHARDS[0].id);
+    await media.remove('Rip.mp4');
+    await home.rescan();
+    assert.deepEqual(await genresOf('movie'), ['Western']);
+  });
+
   it('is refused for an episode', async () => {
     await addAndBring('tv', ...EPISODES);
     const { status, body } = await pickFor('episode', TIDES.id);
