@@ -98,6 +98,17 @@ describe("Kodi's profiles", () => {
     );
   });
 
+  it('bring the cast of a film that the master does not have', () => {
+    const people = [{ name: 'Ida Moss', role: 'actor', character: 'Pilot' }];
+    const { items } = new KodiFolder({
+      accounts: [ADA, MIA],
+      items: [{ ...FILM, people }],
+    })
+      .change('MyVideos131', 'delete from movie')
+      .read();
+    assert.deepEqual(items[0].details.people, people);
+  });
+
   it('give a film the strictest rating that any of them has', () => {
     const { items } = new KodiFolder({
       accounts: [ADA, MIA],

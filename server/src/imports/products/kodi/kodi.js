@@ -28,7 +28,12 @@ const playlistsOf = (profile, library, items) =>
 
 /** Profiles that share their databases share their history too, as they do in Kodi. */
 function read(folder, open) {
-  const readOnce = memoize(found => readLibrary(found, open), JSON.stringify);
+  const earlierKeys = new Set();
+  const readOnce = memoize(found => {
+    const library = readLibrary(found, open, earlierKeys);
+    library.items.forEach(item => earlierKeys.add(item.key));
+    return library;
+  }, JSON.stringify);
   const profiles = readProfiles(folder);
   const libraries = profiles.map(profile =>
     readOnce(findLibrary(profile, folder)),

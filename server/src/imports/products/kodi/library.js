@@ -56,15 +56,20 @@ export function findLibrary(profile, userdata) {
 /**
  * `{ items, plays, keyOfRow }` from one profile's databases. A play is a viewing of the
  * file at its `address`. `keyOfRow` maps a row, such as "tvshow/3", to its item's key.
+ * `earlierKeys` are those of the items that other profiles have described already.
  */
-export function readLibrary({ folder, videos, music, textures }, open) {
+export function readLibrary(
+  { folder, videos, music, textures },
+  open,
+  earlierKeys,
+) {
   const cachedPicture = textures
     ? readDatabase(textures, TEXTURES, open, db => readTextures(db, folder))
     : () => null;
   const readPart = (file, kind, read) =>
     file &&
     readDatabase(file, kind, open, (db, version) =>
-      read(db, version, cachedPicture),
+      read(db, version, cachedPicture, earlierKeys),
     );
   const parts = compact([
     readPart(videos, VIDEOS, readVideos),

@@ -22,8 +22,6 @@ const detailsOf = (video, tables) => ({
   collections: compact([video.collection]),
   ageRating: video.ageRating,
   score: video.score,
-  databaseIds: tables.databaseIdsOf(video.row),
-  people: tables.peopleOf(video.row),
   pictures: tables.picturesOf(video.row),
 });
 
@@ -68,13 +66,11 @@ function episodeOf(video, series, tables) {
 }
 
 /** `{ items, plays }` of a video database. A music video counts as a film. */
-export function readVideos(db, version, cachedPicture) {
+export function readVideos(db, version, cachedPicture, earlierKeys) {
   const picturesOf = readArt(db, cachedPicture);
   const tables = {
     files: readFiles(db),
     otherVersionsOf: readOtherVersions(db, version),
-    databaseIdsOf: readDatabaseIds(db),
-    peopleOf: readPeople(db, picturesOf),
     picturesOf,
   };
   const withFiles = query =>
@@ -82,16 +78,27 @@ export function readVideos(db, version, cachedPicture) {
   const series = new Map(
     db.all(SERIES).map(video => [video.idShow, seriesOf(video, tables)]),
   );
+  const items = [
+    ...[MOVIES, MUSIC_VIDEOS]
+      .flatMap(withFiles)
+      .map(video => movieOf(video, tables)),
+    ...series.values(),
+    ...withFiles(EPISODES).map(video =>
+      episodeOf(video, series.get(video.idShow), tables),
+    ),
+  ];
+  // Casts are most of a database, and only the first profile's copy of one is used.
+  const newRows = items
+    .filter(item => !earlierKeys.has(item.key))
+    .map(item => item.row);
+  const databaseIdsOf = readDatabaseIds(db, newRows);
+  const peopleOf = readPeople(db, newRows, picturesOf);
   return {
-    items: [
-      ...[MOVIES, MUSIC_VIDEOS]
-        .flatMap(withFiles)
-        .map(video => movieOf(video, tables)),
-      ...series.values(),
-      ...withFiles(EPISODES).map(video =>
-        episodeOf(video, series.get(video.idShow), tables),
-      ),
-    ],
+    items: items.map(item => ({
+      ...item,
+      databaseIds: databaseIdsOf(item.row),
+      people: peopleOf(item.row),
+    })),
     plays: [...tables.files.values()]
       .filter(file => file.isWatched || file.positionSec > 0)
       .map(file => omit(file, 'addedAt')),
