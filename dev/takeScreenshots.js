@@ -16,7 +16,12 @@ const OUT_DIR = projectPath('docs/screenshots');
 const PICTURES = {
   home: {
     colorScheme: 'light',
-    open: page => tab(page, 'Home').click(),
+    async open(page) {
+      // The notice may wait for a return to Home before it shows.
+      await tab(page, 'Search').click();
+      await tab(page, 'Home').click();
+      await button(page, 'Hide this notice').click();
+    },
     shows: /^The Keeper of Skerry Point/,
   },
   detail: {

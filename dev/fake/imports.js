@@ -5,6 +5,7 @@ import remove from 'lodash/remove';
 import sumBy from 'lodash/sumBy';
 import { importChanges, importRun, newImport } from '../../contract/imports';
 import { requireHome } from './access';
+import { pageOf } from './present';
 import { parseOrRefuse, refuse } from './refuse';
 
 export const makeAccount = fields => ({
@@ -99,6 +100,11 @@ export function importRoutes({ route, state }) {
     const found = state.imports.find(isOfPlace);
     Object.assign(found, { state: 'reading', problem: null });
     return asToldTo(request, found);
+  });
+
+  route('GET /imports/:id/unmatched', 'owner', request => {
+    requireHome(request);
+    return pageOf(find(request.params).misses, request.query);
   });
 
   route('POST /imports/:id/run', 'owner', request => {

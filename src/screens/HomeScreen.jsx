@@ -6,6 +6,7 @@ import { Greeting } from '../components/home/Greeting';
 import { HomeRows } from '../components/home/HomeRows';
 import { isHomeEmpty } from '../components/home/homeRules';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
+import { MissingDetailsNotice } from '../components/home/MissingDetailsNotice';
 import { NoMedia } from '../components/library/NoMedia';
 import { UnlessHidden } from '../components/library/UnlessHidden';
 import { TabPage } from '../components/tabs/TabPage';
@@ -16,17 +17,21 @@ import { useSession } from '../hooks/useSession';
 import { layout, space } from '../theme/tokens';
 
 export default function HomeScreen() {
-  const { link } = useSession();
+  const { link, profile } = useSession();
   const home = useServerView('home', (client, signal) =>
     fetchHome(client, { signal }),
   );
   useRefreshOnReturn('home');
+  const hasRows = Boolean(home.data) && !isHomeEmpty(home.data);
 
   return (
     <TabPage onRefresh={home.refresh}>
       <Greeting />
       <ObstacleCard style={styles.obstacle} />
       {link === 'offline' && <DownloadsRail />}
+      {profile?.isOwner && link !== 'offline' && (
+        <MissingDetailsNotice hasRows={hasRows} />
+      )}
       <ViewStates
         view={home}
         skeleton={<HomeSkeleton />}

@@ -4,6 +4,7 @@ import { EarlierImports } from '../components/imports/EarlierImports';
 import { NfoWay } from '../components/imports/NfoWay';
 import { ServerWay } from '../components/imports/ServerWay';
 import { useImports } from '../components/imports/useImports';
+import { useUsualPlaces } from '../components/imports/useUsualPlaces';
 import { Page } from '../components/nav/Page';
 import { AwayNotice } from '../components/sources/AwayNotice';
 import { Txt } from '../components/ui/Txt';
@@ -21,6 +22,7 @@ export default function MovingInScreen() {
   const { server } = useSession();
   const isAway = useIsAway();
   const view = useImports();
+  const search = useUsualPlaces(view.data);
 
   return (
     <Page
@@ -34,8 +36,8 @@ export default function MovingInScreen() {
             <EarlierImports imports={imports} />
             {isAway && <AwayNotice hint={AWAY_HINT} />}
             <Txt color="textMuted">{LEAD}</Txt>
-            <ServerWay imports={imports} />
-            <CatalogueWay />
+            <ServerWay search={search} />
+            <CatalogueWay places={search.catalogues} />
             <NfoWay />
           </>
         )}

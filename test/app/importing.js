@@ -47,8 +47,12 @@ export async function openMovingIn(state) {
   return { ...phone, leaveHome };
 }
 
-export async function openImport(found) {
-  const phone = await openMovingIn({ imports: [found], dataFolders: [found] });
+export async function openImport(found, state) {
+  const phone = await openMovingIn({
+    imports: [found],
+    dataFolders: [found],
+    ...state,
+  });
   await tap(/^(Plex|IMDb catalogue), /);
   return { ...phone, found };
 }

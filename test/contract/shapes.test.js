@@ -77,6 +77,15 @@ async function callsAboutFeeds(home) {
   };
 }
 
+/** Reads a Plex folder, and gives what the routes of its import are asked. */
+async function callsAboutImport(home) {
+  const { id, path } = await home.addPlex().read();
+  return {
+    'GET /import-places': { query: `path=${encodeURIComponent(path)}` },
+    'GET /imports/:id/unmatched': { id },
+  };
+}
+
 // These two are not JSON at a plain address, and clips need a Studio server.
 const LEFT_OUT = /^GET \/(throughput|subtitles|clips)/;
 
@@ -123,7 +132,11 @@ async function furnish(start) {
     invitation: await ask('POST /pairing-codes', { label: 'Grandma' }),
     stream: await ask(`POST /playback/${film.id}`, { device: { video: [] } }),
   });
-  const calls = { ...libraryCalls, ...(await callsAboutFeeds(home)) };
+  const calls = {
+    ...libraryCalls,
+    ...(await callsAboutFeeds(home)),
+    ...(await callsAboutImport(home)),
+  };
 
   function answerTo(name) {
     const { id = film.id, query = '', body } = calls[name] ?? {};

@@ -3,6 +3,7 @@ import { IMDB_CREDIT } from '../../../contract/wording/importProducts';
 import { useIsAway } from '../../hooks/useIsAway';
 import { openSheet } from '../../stores/sheets';
 import { ValueRow } from '../ui/ValueRow';
+import { PlaceRow } from './PlaceRow';
 import { useNewImport } from './useNewImport';
 import { WayPanel } from './WayPanel';
 import { WaySheet } from './WaySheet';
@@ -14,9 +15,10 @@ const FOLDER_QUESTION = {
   message: 'Whichever of the files are there will be used.',
 };
 
-export function CatalogueWay() {
+/** `places` are the folders in which the server has found IMDb's files already. */
+export function CatalogueWay({ places }) {
   const isAway = useIsAway();
-  const { chooseFolder } = useNewImport();
+  const { read, chooseFolder } = useNewImport();
   const action = {
     label: isAway ? 'Choose the folder at home' : 'Choose the folder',
     disabled: isAway,
@@ -24,6 +26,9 @@ export function CatalogueWay() {
   };
   return (
     <WayPanel way="catalogue">
+      {places.map(place => (
+        <PlaceRow key={place.path} place={place} onRead={read} />
+      ))}
       <ValueRow
         icon={ListOrdered}
         label="How to add the catalogue"

@@ -18,6 +18,7 @@ import { ValueRow } from '../ui/ValueRow';
 import { ViewStates } from '../ui/ViewStates';
 import { choicesFor } from './accountChoices';
 import { AccountsPanel } from './AccountsPanel';
+import { DoubtsPanel } from './DoubtsPanel';
 import { ImportFooter } from './ImportFooter';
 import { ImportStatus } from './ImportStatus';
 import { MatchesPanel } from './MatchesPanel';
@@ -52,6 +53,7 @@ export function ImportPage({ view, listed }) {
       <ViewStates view={view} padded>
         {() => <ImportStatus found={found} />}
       </ViewStates>
+      {canRun && isCatalogue(found.product) && <DoubtsPanel />}
       {(canRun || found.counts.length > 0) && <MatchesPanel found={found} />}
       {canRun && choices.length > 0 && (
         <AccountsPanel

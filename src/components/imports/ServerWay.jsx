@@ -1,9 +1,7 @@
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { describeError } from '../../api/ApiError';
-import { fetchPlaces } from '../../api/imports';
 import { useIsAway } from '../../hooks/useIsAway';
-import { useServerView } from '../../hooks/useServerView';
 import { ValueRow } from '../ui/ValueRow';
 import { PlaceRow } from './PlaceRow';
 import { useNewImport } from './useNewImport';
@@ -22,23 +20,17 @@ function describeSearch({ isLoading, data }) {
   return data?.length === 0 ? 'None found in the usual places' : undefined;
 }
 
-/** The servers in the usual places that are not yet among `imports`, and a way to any other. */
-export function ServerWay({ imports }) {
+/** The servers that the `search` of the usual places found, and a way to any other. */
+export function ServerWay({ search }) {
   const isAway = useIsAway();
   const { read, chooseFolder } = useNewImport();
-  const search = useServerView(
-    'dataFolders',
-    (client, signal) => fetchPlaces(client, { signal }),
-    { keep: false, enabled: !isAway },
-  );
-  const isNew = place => !imports.some(({ path }) => path === place.path);
 
   if (isAway) {
     return <WayPanel way="server" />;
   }
   return (
     <WayPanel way="server">
-      {search.data?.filter(isNew).map(place => (
+      {search.servers.map(place => (
         <PlaceRow key={place.path} place={place} onRead={read} />
       ))}
       {search.error && (
