@@ -27,6 +27,14 @@ async function readCover(location, { path, revision }) {
   return cover;
 }
 
+/** A frame would be wrong as a logo, or as someone's portrait. */
+const canBeAFrame = (
+  { kind, artwork: { primary, backdrop, season } },
+  picture,
+) =>
+  KINDS_WITH_FRAMES.includes(kind) &&
+  [primary, backdrop, season].includes(picture);
+
 /** Opens a picture at its full size, from wherever it is. */
 @Injectable()
 @Dependencies(LocationsService, FramesService, ImagesService, UploadsService)
@@ -64,7 +72,7 @@ export class OriginalsService {
     } catch (error) {
       const isGone = error instanceof FileMissingError;
       const isUseless = isGone || error instanceof BadPictureException;
-      if (!isUseless || !KINDS_WITH_FRAMES.includes(item.kind)) {
+      if (!isUseless || !canBeAFrame(item, picture)) {
         throw error;
       }
       return {

@@ -6,9 +6,12 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import * as tar from 'tar';
 import { z } from 'zod';
-import { remove, rename } from '../core/files';
+import { ifAbsent, remove, rename } from '../core/files';
+import { IMPORTED_PICTURES_FOLDER } from '../imports/details/importedPictures.service';
+import { tarOf } from './tarOf';
 
 const MANIFEST = 'manifest.json';
+const CHUNK_BYTES = 256 * 1024;
 
 export const DRAFT_ENDING = '.draft';
 
@@ -27,6 +30,8 @@ const manifestSchema = z.object({
     }),
   ),
   dataFiles: z.array(innerPath),
+  // Hashes would make the manifest several times as large, so gzip's own check serves.
+  pictures: z.array(z.string()).default([]),
   sha256: z.record(innerPath, z.string()),
 });
 
@@ -35,14 +40,24 @@ const filesOf = ({ tables, dataFiles }) => [
   ...dataFiles,
 ];
 
+const innerPathOf = picture => `${IMPORTED_PICTURES_FOLDER}/${picture}`;
+
 async function sha256Of(file) {
   const hash = createHash('sha256');
   await pipeline(createReadStream(file), hash);
   return hash.digest('hex');
 }
 
-/** Packs the files in `folder` that `contents` names. `target` appears whole or not at all. */
-export async function pack(folder, contents, target, signal) {
+/**
+ * Packs the files in `folder` that `contents` names, and resolves to the pictures
+ * that were still there to pack. `target` appears whole or not at all.
+ */
+export async function pack(
+  folder,
+  contents,
+  target,
+  { picturesFrom = folder, signal },
+) {
   const files = filesOf(contents);
   const sha256 = {};
   for (const file of files) {
@@ -54,19 +69,35 @@ export async function pack(folder, contents, target, signal) {
     JSON.stringify(manifest, null, 2),
   );
 
+  const packed = [];
+  async function* readEntries() {
+    for (const name of [MANIFEST, ...files]) {
+      const file = path.join(folder, name);
+      const { size } = await fs.stat(file);
+      yield { name, size, read: () => createReadStream(file) };
+    }
+    for (const picture of manifest.pictures) {
+      const name = innerPathOf(picture);
+      const file = path.join(picturesFrom, name);
+      const bytes = await fs.readFile(file).catch(ifAbsent(null));
+      if (bytes) {
+        yield { name, size: bytes.length, read: () => [bytes] };
+        packed.push(picture);
+      }
+    }
+  }
+
   const draft = target + DRAFT_ENDING;
   try {
     await pipeline(
-      tar.create({ cwd: folder, portable: true, strict: true }, [
-        MANIFEST,
-        ...files,
-      ]),
+      tarOf(readEntries(), manifest.madeAt),
       // Unlike tar's own, Node's gzip works off the thread that serves requests.
-      createGzip(),
+      createGzip({ chunkSize: CHUNK_BYTES }),
       createWriteStream(draft, { mode: 0o600, flush: true }),
       { signal },
     );
     await rename(draft, target);
+    return packed;
   } finally {
     await remove(draft);
   }
@@ -87,15 +118,24 @@ export async function readManifest(archive) {
   return manifestSchema.parse(JSON.parse(text));
 }
 
-/** Unpacks into `folder` and gives the manifest. Rejects unless every file is as it was packed. */
-export async function unpack(archive, folder) {
-  await tar.extract({
-    file: archive,
-    cwd: folder,
-    strict: true,
-    preserveOwner: false,
-    filter: (_, entry) => entry.type === 'File',
-  });
+/**
+ * Unpacks into `folder`, with only these of the imported `pictures`, and gives the
+ * manifest. Rejects unless every file is as it was packed.
+ */
+export async function unpack(archive, folder, { pictures = [], signal } = {}) {
+  const wanted = new Set(pictures.map(innerPathOf));
+  const isWanted = name =>
+    path.dirname(name) !== IMPORTED_PICTURES_FOLDER || wanted.has(name);
+  await pipeline(
+    createReadStream(archive, { highWaterMark: CHUNK_BYTES }),
+    tar.extract({
+      cwd: folder,
+      strict: true,
+      preserveOwner: false,
+      filter: (name, entry) => entry.type === 'File' && isWanted(name),
+    }),
+    { signal },
+  );
   const manifest = manifestSchema.parse(
     JSON.parse(await fs.readFile(path.join(folder, MANIFEST))),
   );

@@ -4,19 +4,12 @@ import dayjs from 'dayjs';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { remove } from '../core/files';
+import { ifAbsent, remove } from '../core/files';
 import { DRAFT_ENDING, readManifest } from './archive';
 
 const KEPT = { newest: 3, days: 7, months: 6 };
 const NAME_START = 'porchlight-';
 const NAME_ENDING = /(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)Z\.tar\.gz$/;
-
-const ifAbsent = fallback => error => {
-  if (error.code !== 'ENOENT') {
-    throw error;
-  }
-  return fallback;
-};
 
 /** Only days and months that have a backup count, so a long time switched off costs none. */
 function surplusOf(newestFirst) {

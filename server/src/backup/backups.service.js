@@ -12,6 +12,7 @@ import { isDiskFull } from '../core/failures';
 import { Log } from '../core/log';
 import { BackupFolder, makeFolder } from './backupFolder';
 import { backupFoldersOf, usualBackupFolder } from '../core/backupFolders';
+import { shedPictures } from './importedPictures';
 import { TablesRepository } from './tables.repository';
 import { writeBackup } from './writeBackup';
 
@@ -34,6 +35,8 @@ export class BackupsService {
   // `{ folder, at }` of the last look, and `{ folder, message }` of the last failure.
   #check = null;
   #failure = null;
+  // The folder in which the last backup found no room for the imported pictures.
+  #crampedFolder = null;
 
   constructor(repository, config, clock, log) {
     this.repository = repository;
@@ -113,7 +116,12 @@ export class BackupsService {
     if (error && !(error.code === 'ENOENT' && this.#mayMake(folder))) {
       return explain(error, folder);
     }
-    return this.#failure?.folder === folder ? this.#failure.message : null;
+    if (this.#failure?.folder === folder) {
+      return this.#failure.message;
+    }
+    return this.#crampedFolder === folder
+      ? `The last backup had no room for the imported pictures. Free some space for ${folder}, or choose another folder.`
+      : null;
   }
 
   // A folder that was chosen on the console was made then. If it is gone, so is its disk.
@@ -127,11 +135,22 @@ export class BackupsService {
     if (this.#mayMake(folder.path)) {
       await makeFolder(folder.path);
     }
-    await writeBackup(
+    const written = await writeBackup(
       { repository, config },
       { target: folder.pathOf(name), madeAt, signal },
     );
-    return name;
+    return { name, ...written };
+  }
+
+  async #shrinkOthers(folder, { name, pictures }) {
+    const { config } = this;
+    const { signal } = this.#stopping;
+    const others = (await folder.list()).filter(other => other.name !== name);
+    for (const other of pictures.length > 0 ? others : []) {
+      await shedPictures(other, pictures, { config, signal }).catch(err =>
+        this.log.warn({ err }, `Can't make ${other.name} smaller`),
+      );
+    }
   }
 
   async #make() {
@@ -143,10 +162,12 @@ export class BackupsService {
     }
     const madeAt = this.clock.now();
     try {
-      const name = await this.#write(folder, madeAt, this.#stopping.signal);
+      const made = await this.#write(folder, madeAt, this.#stopping.signal);
       await folder.tidy(madeAt);
+      await this.#shrinkOthers(folder, made);
       this.#failure = null;
-      return { name };
+      this.#crampedFolder = made.isWhole ? null : folder.path;
+      return { name: made.name };
     } catch (error) {
       const message = explain(error, folder.path);
       this.#failure = { folder: folder.path, message };

@@ -10,17 +10,18 @@ const PICTURES_FOLDER = 'chosen-artwork';
 // Half-written uploads, and what file managers leave behind, have other names.
 const PICTURE_NAME = /^[\w-]+$/;
 
-/** The files of a data folder that cannot be made again, with forward slashes. */
+export async function listPictures(folder) {
+  const names = existsSync(folder) ? await fs.readdir(folder) : [];
+  return names.filter(name => PICTURE_NAME.test(name));
+}
+
+/** The files of a data folder that every backup holds, with forward slashes. */
 export async function listDataFiles(dataDir) {
   const isThere = name => existsSync(path.join(dataDir, name));
-  const pictures = isThere(PICTURES_FOLDER)
-    ? await fs.readdir(path.join(dataDir, PICTURES_FOLDER))
-    : [];
+  const pictures = await listPictures(path.join(dataDir, PICTURES_FOLDER));
   return [
     ...SINGLE_FILES.filter(isThere),
-    ...pictures
-      .filter(name => PICTURE_NAME.test(name))
-      .map(name => `${PICTURES_FOLDER}/${name}`),
+    ...pictures.map(name => `${PICTURES_FOLDER}/${name}`),
   ];
 }
 

@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
+import { backupFoldersOf } from '../core/backupFolders';
 import { Config, makeDataFolder } from '../core/config';
 import { Database } from '../core/database';
 import { lockDatabase } from '../core/databaseLock';
@@ -15,6 +16,11 @@ import { exitWith, SetupError } from '../core/setupError';
 import { sealPlainRows } from '../subscriptions/sealing/sealPlainRows';
 import { unpack } from './archive';
 import { copyDataFiles, inWorkFolder } from './dataFiles';
+import {
+  findOtherPictures,
+  movePicturesIn,
+  picturesToRestore,
+} from './importedPictures';
 import { TablesRepository } from './tables.repository';
 
 const USE_A_NEW_DATABASE =
@@ -23,13 +29,14 @@ const USE_A_NEW_DATABASE =
 const isBeginningOf = (all, names) =>
   names.every((name, index) => name === all[index]);
 
-async function readBackup(file, folder) {
+async function readBackup(file, folder, config) {
   await fs.access(file, fs.constants.R_OK).catch(({ code }) => {
     throw new SetupError(
       `Can't read ${file} (${code}). Check its path, and that this account may read it.`,
     );
   });
-  const manifest = await unpack(file, folder).catch(error => {
+  const pictures = await picturesToRestore({ file }, config);
+  const manifest = await unpack(file, folder, { pictures }).catch(error => {
     throw new SetupError(
       isDiskFull(error)
         ? `There is no room to unpack the backup in ${folder}. Free some space there.`
@@ -44,10 +51,10 @@ async function readBackup(file, folder) {
   return manifest;
 }
 
-/** Runs `work(manifest, folder)` on a backup that has been unpacked and checked. */
+/** Runs `work({ file, manifest, folder })` on a backup that has been unpacked and checked. */
 export const withUnpacked = (file, config, work) =>
   inWorkFolder(config.dataPath('restoring'), async folder =>
-    work(await readBackup(file, folder), folder),
+    work({ file, manifest: await readBackup(file, folder, config), folder }),
   );
 
 const hasOurTables = async repository =>
@@ -86,8 +93,11 @@ async function setOtherKeyAside(config, folder) {
   }
 }
 
-// The rows go in last and all at once, so a restore that is cut short can be run again.
-export async function restoreInto(parts, manifest, folder) {
+/**
+ * The rows go in late and all at once, so a restore that is cut short can be run
+ * again. Resolves to the count of imported pictures that no backup at hand holds.
+ */
+export async function restoreInto(parts, { file, manifest, folder }) {
   const { config, database, repository, log } = parts;
   if (await hasOurTables(repository)) {
     await migrate(database, log, { direction: 'down' });
@@ -100,6 +110,7 @@ export async function restoreInto(parts, manifest, folder) {
     to: config.dataPath(),
     flush: true,
   });
+  await movePicturesIn(folder, config);
   // Either database may have tables that are not Porchlight's.
   const ownTables = differenceBy(
     await repository.list(),
@@ -112,9 +123,16 @@ export async function restoreInto(parts, manifest, folder) {
   );
   await migrate(database, log);
   await sealPlainRows(database, new Keys(config));
+  return findOtherPictures(parts, [
+    path.dirname(file),
+    ...(await backupFoldersOf(config)),
+  ]);
 }
 
-/** Restores `file` into the database and data folder of `settings`: `{ serverName, madeAt }`. */
+/**
+ * Restores `file` into the database and data folder of `settings`, and resolves to
+ * `{ serverName, madeAt, lostPictureCount }`.
+ */
 export async function restoreBackup(file, settings) {
   const config = new Config(settings);
   await makeDataFolder(config);
@@ -126,10 +144,10 @@ export async function restoreBackup(file, settings) {
     repository: new TablesRepository(database),
     log,
   };
-  return withUnpacked(file, config, async (manifest, folder) => {
+  return withUnpacked(file, config, async unpacked => {
     await requireUnused(parts.repository);
     const unlock = await lockDatabase(config.databaseUrl, exitWith);
-    await restoreInto(parts, manifest, folder).finally(unlock);
-    return manifest;
+    const lostPictureCount = await restoreInto(parts, unpacked).finally(unlock);
+    return { ...unpacked.manifest, lostPictureCount };
   }).finally(() => database.close());
 }

@@ -60,9 +60,9 @@ export class RestorerService {
   }
 
   #restore(file) {
-    return withUnpacked(file, this.parts.config, async (manifest, folder) => {
+    return withUnpacked(file, this.parts.config, async unpacked => {
       await this.backups.backUpBeforeRestore();
-      await restoreInto(this.parts, manifest, folder);
+      await restoreInto(this.parts, unpacked);
     });
   }
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { formatCount } from '../../../contract/wording/formatText';
 import { readSettings } from '../core/config';
 import { exitWith, SetupError } from '../core/setupError';
 import { restoreBackup } from './restoreBackup';
@@ -14,7 +15,7 @@ export async function runRestore() {
     }
     // npm runs a script in the project's folder, wherever it was typed.
     const typedIn = process.env.INIT_CWD ?? '';
-    const { serverName, madeAt } = await restoreBackup(
+    const { serverName, madeAt, lostPictureCount } = await restoreBackup(
       path.resolve(typedIn, file),
       readSettings(process.env),
     );
@@ -24,6 +25,12 @@ export async function runRestore() {
     console.log(
       'Every phone waits until you confirm it, under Devices on the console or with npm run confirm.',
     );
+    if (lostPictureCount > 0) {
+      const lost = formatCount(lostPictureCount, 'imported picture');
+      console.log(
+        `This backup lacks ${lost}. If you have a newer one, put it in the same folder and restore again.`,
+      );
+    }
   } catch (error) {
     exitWith(error);
   }

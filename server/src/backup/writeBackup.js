@@ -1,7 +1,9 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { isDiskFull } from '../core/failures';
 import { pack } from './archive';
 import { copyDataFiles, inWorkFolder, listDataFiles } from './dataFiles';
+import { hasRoomFor, listImportedPictures } from './importedPictures';
 
 /** Every other table is saved, unless it is unlogged and so would not outlive a crash either. */
 export const TABLES_LEFT_OUT = [
@@ -32,7 +34,29 @@ async function saveTables(repository, folder, signal) {
   return tables;
 }
 
-/** Writes the household's tables and files, as they are at one moment, to `target`. */
+/** The rest matters more than the pictures, so it is saved even where they don't fit. */
+async function packWhatFits(config, folder, contents, { target, signal }) {
+  const picturesFrom = config.dataPath();
+  const packWith = pictures =>
+    pack(folder, { ...contents, pictures }, target, { picturesFrom, signal });
+  const all = await listImportedPictures(picturesFrom);
+  if (await hasRoomFor(all, { from: picturesFrom, to: path.dirname(target) })) {
+    try {
+      return { pictures: await packWith(all), isWhole: true };
+    } catch (error) {
+      // A FAT32 drive holds no file over 4 GB.
+      if (error.code !== 'EFBIG' && !isDiskFull(error)) {
+        throw error;
+      }
+    }
+  }
+  return { pictures: await packWith([]), isWhole: false };
+}
+
+/**
+ * Writes the household's tables and files, as they are at one moment, to `target`.
+ * Resolves to `{ pictures, isWhole }`, with the imported pictures that it holds.
+ */
 export function writeBackup(
   { repository, config },
   { target, madeAt, signal },
@@ -51,6 +75,6 @@ export function writeBackup(
         tables: await saveTables(moment, folder, signal),
       };
     });
-    await pack(folder, contents, target, signal);
+    return packWhatFits(config, folder, contents, { target, signal });
   });
 }

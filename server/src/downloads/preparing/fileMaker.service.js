@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { remove } from '../../core/files';
+import { freeBytesAt, remove } from '../../core/files';
 import { FfmpegService } from '../../ffmpeg/ffmpeg.service';
 import { NowPlayingService } from '../../playback/nowPlaying.service';
 import { SegmentMakerService } from '../../streaming/segmentMaker.service';
@@ -21,8 +21,7 @@ const SHARE_OF_SEGMENTS = 0.95;
 /** The segments and the finished file lie side by side for a moment. */
 async function requireRoom(folder, version, { plan, bytesMade }) {
   const bytes = preparedBytesOf(version, plan);
-  const { bavail, bsize } = await fs.statfs(folder);
-  if (bavail * bsize < 2 * bytes - bytesMade + SPARE_BYTES) {
+  if ((await freeBytesAt(folder)) < 2 * bytes - bytesMade + SPARE_BYTES) {
     throw new DiskFullException();
   }
 }

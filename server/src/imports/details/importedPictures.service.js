@@ -9,15 +9,17 @@ import {
   BadPictureException,
   ImagesService,
 } from '../../images/images.service';
+import { FileMissingError } from '../../locations/sourceLocation';
 
 export const PICTURE_ORIGIN = 'import';
+export const IMPORTED_PICTURES_FOLDER = 'imported-artwork';
 
 /** The copies of other servers' pictures. Once their folders are gone, none can be made again. */
 @Injectable()
 @Dependencies(Config, ImagesService, OriginalsService)
 export class ImportedPicturesService {
   constructor(config, images, originals) {
-    this.folder = config.dataPath('imported-artwork');
+    this.folder = config.dataPath(IMPORTED_PICTURES_FOLDER);
     this.images = images;
     this.originals = originals;
   }
@@ -71,9 +73,7 @@ export class ImportedPicturesService {
 
   #read(revision) {
     return fs.readFile(this.#fileOf(revision)).catch(() => {
-      throw new BadPictureException(
-        "It is no longer in the server's data folder.",
-      );
+      throw new FileMissingError(revision);
     });
   }
 
