@@ -47,6 +47,29 @@ test('a movie shows its facts in one line', async () => {
   ).toBeOnTheScreen();
 });
 
+test("a movie's score is among its facts", async () => {
+  await renderDetail([makeMovie({ score: 7.462 })]);
+  expect(
+    await screen.findByText('1994 · 1 h 52 min · 7.5/10'),
+  ).toBeOnTheScreen();
+});
+
+test('a movie names its director above the cast', async () => {
+  await renderDetail([
+    makeMovie({ people: [{ name: 'Maren Holloway', role: 'director' }] }),
+  ]);
+  expect(await screen.findByText('Director: Maren Holloway')).toBeOnTheScreen();
+});
+
+test('a movie names its first three studios', async () => {
+  await renderDetail([
+    makeMovie({ studios: ['Skerry', 'Quay', 'Heron', 'Eaves'] }),
+  ]);
+  expect(
+    await screen.findByText('Studios: Skerry, Quay, Heron'),
+  ).toBeOnTheScreen();
+});
+
 test('opening a movie has the server get it ready', async () => {
   const { server } = await renderDetail([makeMovie()]);
   await waitFor(() =>

@@ -6,7 +6,8 @@ const PAGE_SIZE = 60;
 // All that the real server's lists say of an item, of one kind or another.
 const LIST_FIELDS = [
   ['id', 'kind', 'title', 'year', 'genres', 'durationSec', 'addedAt'],
-  ['artworkUrl', 'backdropUrl', 'thumbhash', 'takenAt', 'width', 'height'],
+  ['artworkUrl', 'artworkType', 'backdropUrl', 'thumbhash'],
+  ['takenAt', 'width', 'height'],
   ['seriesId', 'seriesTitle', 'season', 'episode', 'episodeEnd', 'airedAt'],
   ['albumId', 'album', 'artist', 'discNo', 'trackNo'],
   ['parentId', 'subscriptionId', 'isLive', 'hasVideo'],

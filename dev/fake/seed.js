@@ -12,6 +12,8 @@ export function makeItem(fields) {
     moods: [],
     people: [],
     description: null,
+    score: null,
+    studios: [],
     artworkUrl: null,
     durationSec: null,
     seriesId: null,

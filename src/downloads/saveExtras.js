@@ -114,9 +114,9 @@ export async function saveExtras(
     store.details.write(parent.id, { item: parent });
   }
   store.details.write(item.id, { item, stream });
-  const { artworkUrl, backdropUrl } = item;
+  const { artworkUrl, artworkType, backdropUrl } = item;
   update({
     hasExtras: true,
-    item: { ...store.get(item.id).item, artworkUrl, backdropUrl },
+    item: { ...store.get(item.id).item, artworkUrl, artworkType, backdropUrl },
   });
 }

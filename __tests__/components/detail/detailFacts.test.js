@@ -26,3 +26,11 @@ test('someone who directs and acts has one tile', () => {
   ]);
   expect(tiles.map(tile => tile.caption)).toEqual(['The cox · Director']);
 });
+
+test('a star who is also a producer is captioned with the character alone', () => {
+  const [tile] = personTilesOf([
+    { name: 'Ines Varga', role: 'producer' },
+    { name: 'Ines Varga', role: 'actor', character: 'Edith Marsh' },
+  ]);
+  expect(tile.caption).toBe('Edith Marsh');
+});

@@ -5,7 +5,7 @@ import { shownArtwork } from './shownArtwork';
 
 const PICTURED = sql`
   i.id, i.kind, i.source_id, i.subscription_id, i.people, i.thumbhash_of,
-  i.artwork, i.imported_artwork, i.chosen_artwork`;
+  i.blank_frames, i.artwork, i.imported_artwork, i.chosen_artwork`;
 
 const withShownArtwork = row => ({ ...row, artwork: shownArtwork(row) });
 
@@ -55,6 +55,12 @@ export class ArtworkRepository extends Repository {
     return this.db.run(sql`
       update items set thumbhash = ${thumbhash}, thumbhash_of = ${revision}
       where id = ${itemId}`);
+  }
+
+  saveBlankFrames(itemId, revisions) {
+    return this.db.run(
+      sql`update items set blank_frames = ${revisions} where id = ${itemId}`,
+    );
   }
 
   /** Sets the owner's picture, or with null clears it. Gives the one it replaced. */

@@ -1,9 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import { LRUCache } from 'lru-cache';
 import { kindsWhere } from '../../../contract/kinds';
 import { EnrichmentService } from '../enrich/enrichment.service';
 import { foldName } from '../reading/text';
 import { ArtworkRepository } from './artwork.repository';
+import { isOneColour } from './artworkType';
 import { ImagesService } from '../images/images.service';
 import { RenditionsService } from './renditions.service';
 
@@ -70,6 +73,22 @@ export class ArtworkPreparerService {
     const { backdrop, logo, season } = item.artwork;
     for (const picture of [backdrop, logo, season].filter(Boolean)) {
       await this.#makeTile(item, picture);
+    }
+    await this.#noteBlankFrames(item);
+  }
+
+  async #noteBlankFrames(item) {
+    const blank = [];
+    for (const picture of uniqBy(Object.values(item.artwork), 'revision')) {
+      if (
+        picture.from === 'frame' &&
+        isOneColour(await this.#thumbhashOf(item, picture))
+      ) {
+        blank.push(picture.revision);
+      }
+    }
+    if (!isEqual(blank, item.blankFrames)) {
+      await this.repository.saveBlankFrames(item.id, blank);
     }
   }
 

@@ -3,7 +3,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { constants, createGzip } from 'node:zlib';
 import * as tar from 'tar';
 import { z } from 'zod';
 import { ifAbsent, remove, rename } from '../core/files';
@@ -11,6 +11,7 @@ import { IMPORTED_PICTURES_FOLDER } from '../imports/details/importedPictures.se
 import { tarOf } from './tarOf';
 
 const MANIFEST = 'manifest.json';
+const MANY_PICTURES = 1000;
 const CHUNK_BYTES = 256 * 1024;
 
 export const DRAFT_ENDING = '.draft';
@@ -41,6 +42,12 @@ const filesOf = ({ tables, dataFiles }) => [
 ];
 
 const innerPathOf = picture => `${IMPORTED_PICTURES_FOLDER}/${picture}`;
+
+// Pictures don't shrink, and trying would be most of the work.
+const gzipLevelFor = ({ pictures }) =>
+  pictures.length > MANY_PICTURES
+    ? constants.Z_NO_COMPRESSION
+    : constants.Z_DEFAULT_COMPRESSION;
 
 async function sha256Of(file) {
   const hash = createHash('sha256');
@@ -92,7 +99,7 @@ export async function pack(
     await pipeline(
       tarOf(readEntries(), manifest.madeAt),
       // Unlike tar's own, Node's gzip works off the thread that serves requests.
-      createGzip({ chunkSize: CHUNK_BYTES }),
+      createGzip({ chunkSize: CHUNK_BYTES, level: gzipLevelFor(manifest) }),
       createWriteStream(draft, { mode: 0o600, flush: true }),
       { signal },
     );

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import { ArtworkAddressesService } from '../artwork/artworkAddresses.service';
+import { artworkTypeOf } from '../artwork/artworkType';
 import { MediaService } from '../media/media.service';
 import { SummariesRepository } from './summaries.repository';
 
@@ -55,6 +56,10 @@ const progressOf = ({ positionSec, finished, updatedAt, setAsideSec }) => ({
 
 function present(row, pictures, unplayableIds) {
   const { favoritedAt, subscriptionId } = row;
+  const artworkType = artworkTypeOf(row);
+  const isBackdropBlank = row.blankFrames.includes(
+    row.artwork.backdrop?.revision,
+  );
   return {
     id: row.id,
     kind: row.kind,
@@ -62,13 +67,14 @@ function present(row, pictures, unplayableIds) {
     year: row.year,
     genres: row.genres,
     artworkUrl: pictures.primary(row),
-    backdropUrl: pictures.backdrop(row),
+    backdropUrl: isBackdropBlank ? null : pictures.backdrop(row),
     thumbhash: row.thumbhash,
     durationSec: row.durationSec,
     addedAt: row.addedAt,
     isFavorite: favoritedAt !== null,
     isWatched: row.isWatched,
     ...FIELDS_OF_KIND[row.kind]?.(row),
+    ...(artworkType && { artworkType }),
     ...(favoritedAt && { favoritedAt }),
     ...(row.updatedAt && { progress: progressOf(row) }),
     ...(subscriptionId && { subscriptionId }),

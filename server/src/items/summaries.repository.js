@@ -31,7 +31,7 @@ export class SummariesRepository extends Repository {
         i.parent_id, i.subscription_id, i.series_title, i.season, i.episode,
         i.episode_end, i.artist, i.album, i.disc_no, i.track_no, i.taken_at,
         i.width, i.height, i.thumbhash, i.is_live, i.feed_entry->'hasVideo' as has_video,
-        ${picturesOf('i')} as pictures,
+        i.thumbhash_of, i.blank_frames, ${picturesOf('i')} as pictures,
         (
           select ${picturesOf('parent')} from items parent
           where parent.id = i.parent_id and ${visibleTo(viewer, 'parent')}

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import sql from 'sql-template-tag';
+import { ImportedDetailsService } from '../../src/imports/details/importedDetails.service';
 import { BLUE, plain, RED, shows, sizeOf } from '../artwork/pictures';
 import { untilEnriched } from '../support/library';
 import { writeFile } from '../support/media';
@@ -23,6 +25,11 @@ async function bringPoster(bytes) {
   const primary = await writeFile(path.join(scratchFolder(), 'poster'), bytes);
   return home.bring({ items: [{ ...HARBOUR, pictures: { primary } }] });
 }
+
+const copiesFolder = () =>
+  path.join(home.server.settings.dataDir, 'imported-artwork');
+const copies = () => fs.readdirSync(copiesFolder());
+const sweep = () => home.server.app.get(ImportedDetailsService).sweep();
 
 async function poster() {
   const { artworkUrl } = await home.only('movie');
@@ -96,10 +103,36 @@ test('a damaged poster leaves the frame, and the rest still comes', async () => 
 test('taking an import back frees the room that its pictures took', async () => {
   await home.addVideos('movies', HARBOUR_FILE);
   const done = await bringPoster(await jpegOf(RED));
-  const folder = path.join(home.server.settings.dataDir, 'imported-artwork');
-  assert.equal(fs.readdirSync(folder).length, 1);
+  assert.equal(copies().length, 1);
 
   await home.takeBack(done);
 
-  assert.deepEqual(fs.readdirSync(folder), []);
+  assert.deepEqual(copies(), []);
+});
+
+test("a removed folder's pictures stay until it is erased", async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  await bringPoster(await jpegOf(RED));
+  const [source] = await home.ask('/sources');
+  await home.remove(source);
+  await sweep();
+  assert.equal(copies().length, 1);
+
+  await home.owner.delete(`/removed-sources/${source.id}`).expect(204);
+  await sweep();
+
+  assert.deepEqual(copies(), []);
+});
+
+test("a portrait whose copy is gone is not replaced by the film's frame", async () => {
+  await home.addVideos('movies', HARBOUR_FILE);
+  const picture = { from: 'import', revision: 'gone' };
+  const people = JSON.stringify([
+    { name: 'Ines Varga', role: 'actor', picture },
+  ]);
+  await untilEnriched(home.owner);
+  await home.server.db.run(sql`update items set people = ${people}`);
+
+  const [{ pictureUrl }] = (await home.only('movie')).people;
+  await home.owner.get(`/${pictureUrl}`).expect(404);
 });

@@ -26,7 +26,8 @@ export function Backdrop({ item }) {
   const { top } = useSafeAreaInsets();
   const height = useBackdropHeight();
   const isWide = aboutKind(item.kind).shape === 'still';
-  const isSharp = Boolean(isWide ? item.artworkUrl : item.backdropUrl);
+  const hasPoster = Boolean(item.artworkUrl) && item.artworkType !== 'blank';
+  const isSharp = isWide || Boolean(item.backdropUrl) || !hasPoster;
   const fade = [
     // The status bar's icons suit the theme, so they need its background behind
     // them.

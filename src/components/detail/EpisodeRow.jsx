@@ -38,5 +38,5 @@ export const EpisodeRow = memo(function ListedEpisode({ episode }) {
 
 const styles = StyleSheet.create({
   block: { paddingBottom: space.xs },
-  plot: { paddingHorizontal: layout.pageEdge, paddingBottom: space.sm },
+  plot: { paddingHorizontal: layout.pageEdge, marginBottom: space.sm },
 });

@@ -4,11 +4,12 @@ import { Txt } from '../ui/Txt';
 import { ActionRow } from './ActionRow';
 import { Description } from './Description';
 import { GenreChips } from './GenreChips';
+import { Makers } from './Makers';
 import { PlayActions } from './PlayActions';
 
 /**
- * What follows the title: Play and the other actions, then the description and
- * the genres. The two parts stand side by side where both fit.
+ * What follows the title: Play and the other actions, then the description, the
+ * makers and the genres. The two parts stand side by side where both fit.
  */
 export function Overview({ item, playable }) {
   return (
@@ -25,6 +26,7 @@ export function Overview({ item, playable }) {
           ) : (
             <Description text={item.description} />
           ))}
+        <Makers item={item} />
         {item.genres.length > 0 && <GenreChips item={item} />}
       </View>
     </View>

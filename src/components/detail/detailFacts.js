@@ -10,6 +10,8 @@ import { lengthOf, releaseOf } from '../../lib/describeItem';
 import { formatDate } from '../../utils/formatDate';
 import { formatClock, formatDuration } from '../../utils/formatDuration';
 
+const MAX_MAKERS = 3;
+
 /** The small line over Detail's title: "Movie", or "S2 E4" for an episode. */
 export const overlineOf = item =>
   formatEpisode(item) || aboutKind(item.kind).name;
@@ -26,15 +28,30 @@ function extentOf({ kind, children, durationSec }) {
     : formatCount(children.length, 'episode');
 }
 
-/** "2019 · 1 h 52 min · PG · HDR". */
+/** "2019 · 1 h 52 min · PG · 7.8/10 · HDR". */
 export const detailFactsOf = item =>
   joinFacts(
     item.artist,
     item.takenAt ? formatDate(item.takenAt) : releaseOf(item) || item.year,
     extentOf(item),
     item.ageRating,
+    item.score > 0 && `${item.score.toFixed(1)}/10`,
     item.hdr && 'HDR',
   );
+
+/** `[{ label, names }]` for the directors and the studios, with the first few of each. */
+export function makersOf({ people, studios = [] }) {
+  const directors = people.filter(person => person.role === 'director');
+  return Object.entries({
+    Director: directors.map(({ name }) => name),
+    Studio: studios,
+  })
+    .filter(([, names]) => names.length > 0)
+    .map(([label, names]) => ({
+      label: names.length > 1 ? `${label}s` : label,
+      names: names.slice(0, MAX_MAKERS).join(', '),
+    }));
+}
 
 /** "Play" or "Resume from 20:00". A series or a show names the episode in place of the time. */
 export function playLabelOf(item, playable, resumeSec) {
@@ -98,6 +115,10 @@ export function personTilesOf(people) {
     ...people.filter(other => !isActor(other)),
   ]) {
     const earlier = tiles.get(person.name);
+    // Many stars are producers too, and a tile has no room to say so.
+    if (earlier && person.role === 'producer') {
+      continue;
+    }
     tiles.set(person.name, {
       id: person.name,
       kind: 'person',

@@ -25,9 +25,17 @@ function Frame({ item, shape, frame, ...pressProps }) {
   // frame.
   const { tileWidth } = gridOf(shape, { width, fontScale: 1 });
   const time = formatClock(frame.atSec);
+  const { kind, title, year } = item;
+  const withFrame = {
+    kind,
+    title,
+    year,
+    artworkUrl: frame.url,
+    artworkType: 'frame',
+  };
   return (
     <Press label={`Frame at ${time}`} style={styles.frame} {...pressProps}>
-      <Artwork item={item} shape={shape} width={tileWidth} url={frame.url} />
+      <Artwork item={withFrame} shape={shape} width={tileWidth} />
       <Txt variant="caption" color="textMuted">
         {time}
       </Txt>

@@ -4,6 +4,7 @@ import { Repository } from '../../core/repository';
 import { storableJson } from '../../core/storableJson';
 import { lockAllDetails } from '../../details/details.sql';
 import { layImports } from '../../details/imports.sql';
+import { picturesInUse } from './importedPictures.sql';
 
 @Injectable()
 export class ImportedDetailsRepository extends Repository {
@@ -40,15 +41,12 @@ export class ImportedDetailsRepository extends Repository {
       returning item_id`);
   }
 
-  /** A cast that the owner has corrected keeps the portraits that it had. */
   revisionsInUse() {
-    return this.db.column(sql`
-      select jsonb_path_query(artwork, '$.*.revision') from imported_details
-      union
-      select jsonb_path_query(details, '$.people[*].picture.revision') from (
-        select details from imported_details
-        union all select edits from items where edits ? 'people'
-      ) casts`);
+    return picturesInUse(this.db);
+  }
+
+  hasProfiles() {
+    return this.db.value(sql`select exists (select from profiles)`);
   }
 
   #change(query) {

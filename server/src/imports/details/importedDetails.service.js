@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import mapValues from 'lodash/mapValues';
 import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
+import { JobsService } from '../../jobs/jobs.service';
 import { inBatches } from '../inBatches';
 import { ImportWorkerService } from '../importWorker.service';
 import { ImportedDetailsRepository } from './importedDetails.repository';
@@ -53,15 +54,33 @@ function storedRowOf({ itemId, details, pictures, addedAt }, copied) {
   ImportedDetailsRepository,
   ImportedPicturesService,
   ImportWorkerService,
+  JobsService,
 )
 export class ImportedDetailsService {
   // A picture that is copied but not yet stored with its item would look unused.
   #withPictures = pLimit(1);
 
-  constructor(repository, pictures, worker) {
+  constructor(repository, pictures, worker, jobs) {
     this.repository = repository;
     this.pictures = pictures;
     this.worker = worker;
+    this.jobs = jobs;
+  }
+
+  onModuleInit() {
+    this.jobs.define('sweepImportedPictures', () => this.sweep(), {
+      isHourly: true,
+    });
+  }
+
+  /**
+   * Drops the pictures of items that have been erased. A server with no profile may
+   * have lost its database, so it keeps them all for the restore.
+   */
+  async sweep() {
+    if (await this.repository.hasProfiles()) {
+      await this.#dropUnusedPictures();
+    }
   }
 
   async bring(run, rows) {

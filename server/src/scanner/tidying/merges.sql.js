@@ -21,6 +21,7 @@ const TAKEN_OVER = [
   'missing',
   'thumbhash',
   'thumbhashOf',
+  'blankFrames',
 ];
 
 // Two items become one in either of two ways. In each `{ oldId, newId }`, the old
