@@ -15,7 +15,15 @@ import { scratchFolder } from '../support/scratch';
 import { startSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { waitFor } from '../support/waitFor';
-import { backUp, environmentOf, loseDatabase, statusOf } from './support';
+import {
+  askToRestore,
+  backUp,
+  confirmPhone,
+  environmentOf,
+  loseDatabase,
+  restore,
+  statusOf,
+} from './support';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -53,24 +61,6 @@ async function startUpMessageOf(settings) {
   await waitFor(() => printed.includes('.tar.gz')).finally(() => child.kill());
   await exited;
   return printed;
-}
-
-const askToRestore = (server, file) =>
-  server.desk.post(`/backups/${path.basename(file)}/restore`);
-
-async function restore(server, file) {
-  await askToRestore(server, file).expect(202);
-  await waitFor(() =>
-    statusOf(server).then(
-      ({ isRestoring }) => !isRestoring,
-      () => false,
-    ),
-  );
-}
-
-async function confirmPhone({ desk }) {
-  const [phone] = (await desk.get('/devices')).body;
-  await desk.post(`/devices/${phone.id}/confirmation`).expect(204);
 }
 
 const offerOf = async server =>

@@ -5,6 +5,7 @@ import sql, { raw } from 'sql-template-tag';
 import { Database } from '../../src/core/database';
 import { projectPath } from '../../src/core/projectPath';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
+import { waitFor } from '../support/waitFor';
 
 export const RESTORE = projectPath('server/restore.js');
 
@@ -17,6 +18,25 @@ export const statusOf = async server =>
 export async function backUp(server) {
   const { body } = await consoleOf(server).post('/backups').expect(201);
   return path.join((await statusOf(server)).folder, body.name);
+}
+
+export const askToRestore = (server, file) =>
+  server.desk.post(`/backups/${path.basename(file)}/restore`);
+
+/** Presses "Restore", and waits until the server is back. */
+export async function restore(server, file) {
+  await askToRestore(server, file).expect(202);
+  await waitFor(() =>
+    statusOf(server).then(
+      ({ isRestoring }) => !isRestoring,
+      () => false,
+    ),
+  );
+}
+
+export async function confirmPhone({ desk }) {
+  const [phone] = (await desk.get('/devices')).body;
+  await desk.post(`/devices/${phone.id}/confirmation`).expect(204);
 }
 
 /** Starts a test server again on an empty database, with its data folder as it was. */

@@ -15,7 +15,7 @@ const ITEMS_A_BATCH = 200;
 const PICTURED_ITEMS_A_BATCH = 50;
 const PICTURES_AT_ONCE = 2;
 
-// Each is as wide as a phone draws it, since every backup has to hold them all.
+// Each is as wide as a phone draws it, since a backup has to hold them all.
 const WIDTH_OF_ROLE = { primary: 780, season: 780, logo: 780, backdrop: 1280 };
 const PORTRAIT_WIDTH = 360;
 

@@ -65,7 +65,7 @@ const GOOD_TO_KNOW = listPanel('Good to know', [
     leading: emblem('server'),
     name: 'On a new computer',
     detail:
-      'Choose the folder that holds your backups, and they are listed here to restore.',
+      'Choose the folder that holds your backups, and they are listed here to restore. Always bring the newest, which holds any imported pictures.',
   },
 ]);
 
