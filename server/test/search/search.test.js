@@ -204,6 +204,15 @@ describe('search', () => {
     );
   });
 
+  it('leaves no unsorted terms for later searches to read through', async () => {
+    await home.seed('Oars');
+    await found('oars');
+    const pagesLeft = await home.db.value(
+      sql`select gin_clean_pending_list('search_entries_by_term')`,
+    );
+    assert.equal(pagesLeft, 0);
+  });
+
   it('takes operators and wildcards as plain text', async () => {
     await home.seed('Oars');
     for (const q of [

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
+import { analyzeAfter } from '../../core/statistics';
 import { storableJson } from '../../core/storableJson';
 import { lockAllDetails } from '../../details/details.sql';
 import { layImports } from '../../details/imports.sql';
@@ -24,6 +25,16 @@ export class ImportedDetailsRepository extends Repository {
       where not d.artwork @> excluded.artwork
         or (d.details, d.added_at) is distinct from (excluded.details, excluded.added_at)
       returning item_id`);
+  }
+
+  /** Call it as the count of rows saved rises from `earlierCount` to `count`. */
+  refreshStatistics(count, earlierCount) {
+    return analyzeAfter(
+      this.db,
+      ['imported_details', 'items'],
+      count,
+      earlierCount,
+    );
   }
 
   /** A series' episodes come right after it, so that they are written only once. */

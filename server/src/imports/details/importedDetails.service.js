@@ -88,7 +88,13 @@ export class ImportedDetailsService {
     await inBatches(
       rows,
       { run, step: 'details', size: ITEMS_A_BATCH },
-      batch => this.#save(run, batch, copied),
+      async (batch, doneCount) => {
+        await this.#save(run, batch, copied);
+        await this.repository.refreshStatistics(
+          doneCount + batch.length,
+          doneCount,
+        );
+      },
     );
   }
 

@@ -8,7 +8,7 @@ import { describeLocation } from '../../locations/describeLocation';
 const KINDS = kindsWhere(
   kind => kind.isFilmOrTv || kind.isMusic || kind.isVideoFile,
 );
-const ITEMS_A_PAGE = 2000;
+const ITEMS_A_PAGE = 500;
 
 @Injectable()
 export class OurItemsRepository extends Repository {
