@@ -36,9 +36,12 @@ export function ageLimitOptions(current) {
   }));
 }
 
-/** "Up to age 7 · 2 sources", or nothing for a profile without limits. */
-export const describeLimits = ({ ageLimit, sourceIds }) =>
-  joinFacts(
+/** "Up to age 7 · 2 sources · 1 title unticked", or nothing for a profile without limits. */
+export function describeLimits({ ageLimit, sourceIds, picks = {} }) {
+  const hidden = Object.values(picks).filter(pick => !pick.isAllowed);
+  return joinFacts(
     ageLimit !== null && describeAgeLimit(ageLimit),
     sourceIds && formatCount(sourceIds.length, 'source'),
+    hidden.length > 0 && `${formatCount(hidden.length, 'title')} unticked`,
   );
+}

@@ -31,33 +31,30 @@ const rowsOf = newPicks => sql`(
 ) changed`;
 
 /** The picks that `savePicks` would leave a profile with. */
-export const picksOnceSaved = ({
-  id,
-  newPicks = [],
-  clearsPicks = false,
-}) => sql`
-  ${savedPicksOf(id)}
-    and not ${clearsPicks} and item_id not in (select item_id from ${rowsOf(
-  newPicks,
-)})
-  union all
-  select * from ${rowsOf(newPicks)} where is_allowed is not null`;
+export function picksOnceSaved({ id, newPicks = [], clearsPicks = false }) {
+  const changed = rowsOf(newPicks);
+  return sql`
+    select * from (${savedPicksOf(id)}) saved
+    where not ${clearsPicks} and item_id not in (select item_id from ${changed})
+    union all
+    select * from ${changed} where is_allowed is not null`;
+}
 
 /** Call it inside a transaction, whose queries `db` runs. */
-export async function savePicks(db, { id, newPicks = [], clearsPicks }) {
-  if (newPicks.length > 0) {
-    // A merge that ran meanwhile would leave a new pick with the retired item.
-    await lockOwnDetails(db);
+export async function savePicks(
+  db,
+  { id, newPicks = [], clearsPicks = false },
+) {
+  if (newPicks.length === 0 && !clearsPicks) {
+    return;
   }
-  if (clearsPicks) {
-    await db.run(sql`delete from picks where profile_id = ${id}`);
-  }
+  // A merge that ran meanwhile would leave a new pick with the retired item.
+  await lockOwnDetails(db);
+  const changed = rowsOf(newPicks);
   await db.run(sql`
-    delete from picks
-    where profile_id = ${id} and item_id in (select item_id from ${rowsOf(
-    newPicks,
-  )})`);
+    delete from picks where profile_id = ${id}
+      and (${clearsPicks} or item_id in (select item_id from ${changed}))`);
   await db.run(sql`
     insert into picks (profile_id, item_id, is_allowed, up_to_age)
-    select ${id}, * from ${rowsOf(newPicks)} where is_allowed is not null`);
+    select ${id}, * from ${changed} where is_allowed is not null`);
 }

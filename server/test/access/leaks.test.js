@@ -15,11 +15,13 @@ import {
   WRITES,
 } from './support/furnishedServer';
 import {
+  addTitlesToUntick,
   FOR_ADULTS,
   FOR_ALL,
   idsNamed,
   IN_OTHER_SOURCES,
   rowsOfProfile,
+  UNTICKED,
   wordsAbout,
 } from './support/household';
 import { namesOf } from './support/routes';
@@ -72,9 +74,15 @@ async function onlySharedSources() {
   return { sourceIds: sources.map(source => source.id) };
 }
 
+async function someTitlesUnticked() {
+  const ids = await addTitlesToUntick(server);
+  return { newPicks: ids.map(itemId => ({ itemId, isAllowed: false })) };
+}
+
 for (const [limit, mark, limitsOf] of [
   ['an age limit', FOR_ADULTS, () => ({ ageLimit: 7 })],
   ['chosen sources', IN_OTHER_SOURCES, onlySharedSources],
+  ['unticked titles', UNTICKED, someTitlesUnticked],
 ]) {
   describe(`for a child who has used everything and is then given ${limit},`, () => {
     let child;
@@ -83,10 +91,11 @@ for (const [limit, mark, limitsOf] of [
     let answers;
 
     before(async () => {
+      const limits = await limitsOf();
       child = await keenViewer(wordsAbout(mark));
       secrets = [mark, ...(await idsNamed(server, mark))];
       earlier = await walk(child.phone, READS, child.things);
-      await setLimits(child.phone, await limitsOf());
+      await setLimits(child.phone, limits);
       answers = await walk(child.phone, EVERYTHING, child.things);
     });
 
@@ -122,7 +131,8 @@ for (const [limit, mark, limitsOf] of [
         '/playlists/{id}',
         '/history',
         '/favorites',
-        '/iptv/guide',
+        // A TV channel is no movie or series, so it can't be unticked.
+        ...(mark === UNTICKED ? [] : ['/iptv/guide']),
       ];
       assert.deepEqual(
         paths.filter(path => !leaks.includes(`GET ${path} tells ${mark}`)),

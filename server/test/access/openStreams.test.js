@@ -85,6 +85,16 @@ test('a new age limit cuts a download that is past it', async () => {
   assert.equal(await readOn(), 'cut');
 });
 
+test('unticking a film cuts its download', async () => {
+  const phone = await server.addViewer();
+  const readOn = await startDownload(phone);
+  const newPicks = [{ itemId: film.id, isAllowed: false }];
+  await server.owner
+    .patch(`/profiles/${phone.profile.id}`, { newPicks })
+    .expect(200);
+  assert.equal(await readOn(), 'cut');
+});
+
 test('renaming a profile leaves its download alone', async () => {
   const phone = await server.addViewer();
   const readOn = await startDownload(phone);

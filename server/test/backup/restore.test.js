@@ -83,8 +83,9 @@ before(async () => {
   const movies = scratchFolder();
   await makeClip(path.join(movies, 'Harbour (2019).mp4'), { durationSec: 30 });
   await addSource(old.owner, 'movies', movies);
-  await old.addViewer({ name: 'Kid', ageLimit: 7 });
   film = await findItem(old.owner, 'movie', 'Harbour');
+  const newPicks = [{ itemId: film.id, isAllowed: false }];
+  await old.addViewer({ name: 'Kid', ageLimit: 7, newPicks });
   await furnish(old);
   await untilEnriched(old.owner);
   await waitFor(

@@ -10,6 +10,7 @@ import { Arrive } from '../ui/Arrive';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Txt } from '../ui/Txt';
 import { FeatureCard } from './FeatureCard';
+import { LibraryCard } from './LibraryCard';
 
 const isPhoto = item => item.kind === 'photo';
 
@@ -77,6 +78,7 @@ export function HomeRows({ featured, rows }) {
           <FeatureCard item={featured} />
         </Arrive>
       )}
+      {!featured && <LibraryCard />}
       {shownRows.map((row, index) => (
         <Arrive key={row.id} step={index + 1}>
           <HomeRow {...row} />

@@ -14,10 +14,13 @@ export const FORGET_SPENT_LOGINS = sql`
 
 /**
  * Whether a source's new items stay out of the lists until their scan's last phase.
- * They may be a removed source's, whose corrected ratings keep them from a child.
+ * They may be a removed source's, whose corrected ratings or picks keep them from a child.
  */
 export const holdsBackNewItems = sourceId => sql`(
-  exists (select from profiles where age_limit is not null) and exists (
+  (
+    exists (select from profiles where age_limit is not null)
+    or exists (select from picks where not is_allowed)
+  ) and exists (
     select from sources s, sources own
     where own.id = ${sourceId} and (s.type = 'music') = (own.type = 'music')
       and ${isAwaitingReturn}))`;

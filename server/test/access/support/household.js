@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import path from 'node:path';
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
@@ -22,6 +21,7 @@ import { waitFor } from '../../support/waitFor';
 export const FOR_ALL = 'Gentle';
 export const FOR_ADULTS = 'Gruesome';
 export const IN_OTHER_SOURCES = 'Upstairs';
+export const UNTICKED = 'Unwelcome';
 
 /** What to search and filter for. All items share a genre and an actor, so that they recommend each other. */
 export const wordsAbout = mark => [
@@ -40,6 +40,16 @@ const nfoOf = (mark, rating) => `<movie>
   <actor><name>Busy Actor</name></actor><actor><name>${mark} Actor</name></actor>
 </movie>`;
 
+async function writeFilm(folder, mark, rating) {
+  const stem = path.join(folder, `${mark} film`);
+  await writeFile(`${stem}.nfo`, nfoOf(mark, rating));
+  await writeFile(
+    `${stem}.en.srt`,
+    `1\n00:00:01,000 --> 00:00:02,000\n${mark} words\n`,
+  );
+  await makeClip(`${stem}.mp4`, { durationSec: 70 });
+}
+
 async function addFiles({ owner }) {
   const folderOf = mark => path.join(scratchFolder(), mark);
   const [shared, apart, music] = [
@@ -47,22 +57,9 @@ async function addFiles({ owner }) {
     IN_OTHER_SOURCES,
     IN_OTHER_SOURCES,
   ].map(folderOf);
-  const clip = await makeClip(path.join(scratchFolder(), 'clip.mp4'), {
-    durationSec: 70,
-  });
-  for (const [folder, mark, rating] of [
-    [shared, FOR_ALL, 'G'],
-    [shared, FOR_ADULTS, 'R'],
-    [apart, IN_OTHER_SOURCES, 'G'],
-  ]) {
-    const stem = path.join(folder, `${mark} film`);
-    await writeFile(`${stem}.nfo`, nfoOf(mark, rating));
-    await writeFile(
-      `${stem}.en.srt`,
-      `1\n00:00:01,000 --> 00:00:02,000\n${mark} words\n`,
-    );
-    await fs.copyFile(clip, `${stem}.mp4`);
-  }
+  await writeFilm(shared, FOR_ALL, 'G');
+  await writeFilm(shared, FOR_ADULTS, 'R');
+  await writeFilm(apart, IN_OTHER_SOURCES, 'G');
   const name = IN_OTHER_SOURCES;
   await makeTrack(path.join(music, 'song.mp3'), {
     title: `${name} song`,
@@ -178,28 +175,54 @@ async function addSubscriptions({ owner }, site) {
   }
 }
 
+const addChannelOf = (owner, mark) =>
+  owner
+    .post('/channels', {
+      name: `${mark} channel`,
+      rules: { genres: [`${mark} genre`] },
+    })
+    .expect(201);
+
 async function addChannels({ owner }) {
   const everything = `${FOR_ADULTS} ${IN_OTHER_SOURCES} and all the rest`;
   await owner.post('/channels', { name: everything }).expect(201);
   for (const mark of [FOR_ALL, FOR_ADULTS, IN_OTHER_SOURCES]) {
-    await owner
-      .post('/channels', {
-        name: `${mark} channel`,
-        rules: { genres: [`${mark} genre`] },
-      })
-      .expect(201);
+    await addChannelOf(owner, mark);
   }
 }
 
-/** Gives a server something of every sort, for each of the three marks. */
+const untilSearchable = ({ db }) =>
+  waitFor(async () => !(await db.one(sql`select 1 from search_queue`)));
+
+/** Gives a server something of every sort, for each of the first three marks. */
 export async function furnish(server, site) {
   await server.owner.patch('/server', { edition: 'studio' }).expect(200);
   await addFiles(server);
   await addRows(server);
   await addSubscriptions(server, site);
   await addChannels(server);
-  await waitFor(
-    async () => !(await server.db.one(sql`select 1 from search_queue`)),
+  await untilSearchable(server);
+}
+
+/** Adds two movies and a series that suit any age, with their parts. Resolves to the three ids. */
+export async function addTitlesToUntick(server) {
+  const { db, owner } = server;
+  const folder = scratchFolder();
+  await writeFilm(folder, UNTICKED, 'G');
+  await addSource(owner, 'movies', folder);
+  await seedEveryKind(db, UNTICKED, {
+    sourceId: await seedSource(db),
+    minAge: 0,
+  });
+  const isAdded = sql`starts_with(title, ${UNTICKED})`;
+  await db.run(sql`
+    delete from items
+    where ${isAdded} and kind not in ('movie', 'series', 'episode', 'extra')`);
+  await addChannelOf(owner, UNTICKED);
+  await untilEnriched(owner);
+  await untilSearchable(server);
+  return db.column(
+    sql`select id from items where ${isAdded} and parent_id is null`,
   );
 }
 

@@ -11,14 +11,19 @@ import { ViewStates } from '../../ui/ViewStates';
 import { keepEditing } from '../useOwnerEditing';
 import { PickTile } from './PickTile';
 
-/** A sheet is narrower than a tablet's page, and has narrower edges than any page. */
+// A narrower phone keeps this one's columns, or one line of posters would fill its sheet.
+const SMALL_PHONE_WIDTH = 360;
+
 function useSheetGrid() {
-  const { width, fontScale } = useWindowDimensions();
-  const { sheetMaxWidth, pageEdge, sheetEdge } = layout;
-  return gridOf('poster', {
-    width: Math.min(width, sheetMaxWidth) + 2 * (pageEdge - sheetEdge),
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { sheetMaxWidth, sheetEdge, tileGap } = layout;
+  const width = Math.min(windowWidth, sheetMaxWidth);
+  const { columns } = gridOf('poster', {
+    width: Math.max(width, SMALL_PHONE_WIDTH),
     fontScale,
   });
+  const span = width - 2 * sheetEdge + tileGap;
+  return { columns, tileWidth: Math.floor(span / columns - tileGap) };
 }
 
 /** The posters of `titles`, a view from `useTitles`. It fills the rest of its sheet. */

@@ -4,7 +4,7 @@ import { aboutKind } from '../../../../contract/kinds';
 import { joinFacts, joinSpoken } from '../../../../contract/wording/formatText';
 import { OverMedia, useTheme } from '../../../theme/ThemeProvider';
 import { MEDIA_SCRIM } from '../../../theme/themes';
-import { iconSize, opacity, space } from '../../../theme/tokens';
+import { iconSize, opacity, radius, space } from '../../../theme/tokens';
 import { Artwork } from '../../media/Artwork';
 import { Disc } from '../../ui/Disc';
 import { Icon } from '../../ui/Icon';
@@ -34,6 +34,7 @@ function TickMark({ isOn }) {
 
 /** A movie's or series' poster, which is ticked if a profile with these `limits` sees it. */
 export function PickTile({ title, limits, width, onToggle }) {
+  const { colors } = useTheme();
   const isOn = isTicked(title, limits);
   const rating = ratingOf(title);
   const remark = remarkOn(title, limits);
@@ -48,7 +49,9 @@ export function PickTile({ title, limits, width, onToggle }) {
       onPress={() => canBeTicked(title, limits) && onToggle(title)}
       style={{ width }}
     >
-      <Artwork item={title} width={width} style={!isOn && styles.faded} />
+      <View style={[styles.well, { backgroundColor: colors.sunken }]}>
+        <Artwork item={title} width={width} style={!isOn && styles.faded} />
+      </View>
       <OverMedia>
         <TickMark isOn={isOn} />
       </OverMedia>
@@ -70,6 +73,7 @@ export function PickTile({ title, limits, width, onToggle }) {
 }
 
 const styles = StyleSheet.create({
+  well: { borderRadius: radius.tile },
   faded: { opacity: opacity.pressed },
   mark: {
     position: 'absolute',

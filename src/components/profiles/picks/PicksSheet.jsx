@@ -19,7 +19,7 @@ import { useTitles } from './useTitles';
 
 const TYPING_PAUSE_MS = 300;
 
-const RATED_SINCE = 'Rated since';
+const RATED_SINCE = 'Newly rated';
 const FILTERS = {
   All: {},
   [RATED_SINCE]: { only: 'ratedSince' },
