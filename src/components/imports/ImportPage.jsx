@@ -5,15 +5,12 @@ import {
   isTakingBack,
   nameImport,
 } from '../../../contract/wording/describeImport';
-import {
-  IMDB_CREDIT,
-  isCatalogue,
-} from '../../../contract/wording/importProducts';
+import { isCatalogue } from '../../../contract/wording/importProducts';
 import { useSession } from '../../hooks/useSession';
 import { useLeaveGuard } from '../form/useLeaveGuard';
+import { CatalogueCredit } from '../matches/CatalogueCredit';
 import { Page } from '../nav/Page';
 import { Panel } from '../ui/Panel';
-import { Txt } from '../ui/Txt';
 import { ValueRow } from '../ui/ValueRow';
 import { ViewStates } from '../ui/ViewStates';
 import { choicesFor } from './accountChoices';
@@ -74,11 +71,7 @@ export function ImportPage({ view, listed }) {
           />
         </Panel>
       )}
-      {isCatalogue(found.product) && (
-        <Txt variant="supporting" color="textHint">
-          {IMDB_CREDIT}
-        </Txt>
-      )}
+      {isCatalogue(found.product) && <CatalogueCredit />}
     </Page>
   );
 }

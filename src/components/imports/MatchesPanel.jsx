@@ -1,11 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { aboutKind } from '../../../contract/kinds';
 import { describeUnmatched } from '../../../contract/wording/describeImport';
 import { formatNumber } from '../../../contract/wording/formatText';
-import { isCatalogue } from '../../../contract/wording/importProducts';
-import { fetchDoubtfulMatches } from '../../api/catalogue';
 import { useIsAway } from '../../hooks/useIsAway';
-import { useServerView } from '../../hooks/useServerView';
 import { openSheet } from '../../stores/sheets';
 import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
@@ -29,12 +25,6 @@ function UnmatchedRow({ found }) {
 
 /** How much of each kind was matched, and the way to what was not. */
 export function MatchesPanel({ found }) {
-  const navigation = useNavigation();
-  const doubts = useServerView(
-    'doubtfulMatches:count',
-    (client, signal) => fetchDoubtfulMatches(client, { limit: 1, signal }),
-    { enabled: isCatalogue(found.product), keep: false },
-  );
   return (
     <Panel title="Matches">
       {found.matchedCount === 0 && (
@@ -51,14 +41,6 @@ export function MatchesPanel({ found }) {
         />
       ))}
       {found.unmatchedCount > 0 && <UnmatchedRow found={found} />}
-      {doubts.data?.total > 0 && (
-        <ValueRow
-          label="Pick matches"
-          value={formatNumber(doubts.data.total)}
-          hint="These titles wait for your choice."
-          onPress={() => navigation.navigate('DoubtfulMatches')}
-        />
-      )}
     </Panel>
   );
 }
