@@ -1,4 +1,5 @@
 // `npm run dev`: the real server with a sample library, Metro, and the preview.
+import path from 'node:path';
 import { exitWith } from '../server/src/core/setupError';
 import { stopOnSignals } from '../server/src/core/stopOnSignals';
 import { httpUrl, reachableHosts } from '../server/src/http/homeNetwork';
@@ -10,12 +11,14 @@ import { startFeeds } from './feeds/startFeeds';
 import { letEveryPhoneIn } from './letEveryPhoneIn';
 import { startPreview } from './preview/startPreview';
 import {
+  DEV_DIR,
   FEEDS_DIR,
   moveSampleHouseholdIn,
   SAMPLE_LIBRARY_DIR,
   TEST_LOGINS,
 } from './sampleHousehold';
 import { makeSampleLibrary } from './samples/makeSampleLibrary';
+import { writeSamplePlex } from './samples/writeSamplePlex';
 import { startDevRelay } from './startDevRelay';
 import { startMetro } from './startMetro';
 
@@ -45,6 +48,7 @@ async function main() {
     'Making the sample library, which takes about a minute the first time…',
   );
   const sampleSources = await makeSampleLibrary(SAMPLE_LIBRARY_DIR);
+  const plexFolder = writeSamplePlex(path.join(DEV_DIR, 'plex'));
 
   const { host, previewPort, metroPort } = settings;
   const feeds = await startFeeds({
@@ -80,6 +84,7 @@ async function main() {
   Database     ${new URL(databaseUrl).pathname.slice(1)}
 
   Test logins  ${TEST_LOGINS.map(describeLogin).join(', ')}
+  Plex folder  ${plexFolder}
 
   Ctrl-C ends all of it.
 `);
