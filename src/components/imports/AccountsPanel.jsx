@@ -13,6 +13,9 @@ import { Panel } from '../ui/Panel';
 import { ValueRow } from '../ui/ValueRow';
 import { NewProfileSheet } from './NewProfileSheet';
 
+// A longer name would squeeze the words beside it on a small phone.
+const isLong = name => name.length > 12;
+
 function useOptions(account) {
   const { profiles, server } = useSession();
   return [
@@ -29,6 +32,7 @@ function useOptions(account) {
 function AccountRows({ choice: { account, goesTo, fields }, onChange }) {
   const options = useOptions(account);
   const chosen = options.find(({ value }) => value === goesTo);
+  const destination = chosen?.label ?? 'Another profile';
 
   const chooseProfile = () =>
     openSheet(ChoiceSheet, {
@@ -49,7 +53,8 @@ function AccountRows({ choice: { account, goesTo, fields }, onChange }) {
       <ValueRow
         label={account.name}
         hint={describeAccount(account)}
-        value={chosen?.label ?? 'Another profile'}
+        value={destination}
+        stacked={isLong(destination)}
         onPress={chooseProfile}
       />
       {goesTo === NEW_PROFILE && (
@@ -57,6 +62,7 @@ function AccountRows({ choice: { account, goesTo, fields }, onChange }) {
           icon={CornerDownRight}
           label={`Named ${fields.name}`}
           value={describeAgeLimit(fields.ageLimit)}
+          stacked={isLong(fields.name)}
           onPress={editNewProfile}
         />
       )}

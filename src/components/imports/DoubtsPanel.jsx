@@ -18,7 +18,7 @@ export function DoubtsPanel() {
         <ValueRow
           icon={ListChecks}
           label="Pick matches"
-          hint="These get their details once you say which is right."
+          hint="These titles wait for your choice."
           value={formatNumber(data.total)}
           onPress={() => navigation.navigate('DoubtfulMatches')}
         />

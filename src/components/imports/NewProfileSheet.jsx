@@ -23,7 +23,7 @@ export function NewProfileSheet({ fields, onDone }) {
   return (
     <Sheet
       title="New profile"
-      subtitle="It is added when you import. Its picture and PIN are in Settings afterwards."
+      subtitle="It is added when you import. You can then give it a picture and a PIN in Settings."
       isDirty={form.isDirty}
       footer={<Button label="Done" onPress={form.submit} />}
     >

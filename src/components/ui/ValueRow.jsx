@@ -10,7 +10,7 @@ import { Txt } from './Txt';
 
 /**
  * A panel's name and value. With `onPress` it is a button. Without, its value
- * can be selected.
+ * can be selected. A `stacked` value stands under the name.
  */
 export function ValueRow({
   label,
@@ -19,10 +19,11 @@ export function ValueRow({
   icon,
   onPress,
   destructive = false,
+  stacked = false,
   disabled,
 }) {
   const shownValue = String(value ?? '');
-  const isStacked = useHasLargeText();
+  const isStacked = useHasLargeText() || stacked;
   const valueText = shownValue !== '' && (
     <Txt
       color="textMuted"
