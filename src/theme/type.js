@@ -25,7 +25,7 @@ export const textStyles = {
   headingLarge: face(fonts.semiBold, 26, 30, -0.4),
   headingMedium: face(fonts.semiBold, 22, 28, -0.1),
   headingSmall: face(fonts.semiBold, 17, 22),
-  posterTitle: face(fonts.semiBold, 20, 22, -0.4),
+  posterTitle: face(fonts.semiBold, 20, 23, -0.4),
   itemName: face(fonts.medium, 15, 20),
   tileName: face(fonts.medium, 13, 17),
   reading: face(fonts.regular, 15, 22),

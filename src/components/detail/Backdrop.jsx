@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { aboutKind } from '../../../contract/kinds';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -49,7 +49,12 @@ export function Backdrop({ item }) {
         fit="cover"
         blur={isSharp ? undefined : POSTER_BLUR}
       />
-      <Gradient stops={fade} />
+      <Gradient stops={fade} style={styles.fade} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Rounding could otherwise leave the picture's last line showing.
+  fade: { bottom: -1 },
+});

@@ -12,14 +12,16 @@ export const picturesInUse = db =>
       union all select edits from items where edits ? 'people'
     ) casts`);
 
-const ARTWORK_THAT_IS_LEFT = sql`(
+// `lost` is an object with the revisions as its keys, since a key is quick to look up.
+
+const artworkWithout = lost => sql`(
   select coalesce(jsonb_object_agg(role, picture), '{}')
   from jsonb_each(d.artwork) as pictures (role, picture)
-  where picture->>'revision' not in (table lost))`;
+  where not ${lost}::jsonb ? (picture->>'revision'))`;
 
-const PEOPLE_WITH_PORTRAITS_LEFT = sql`(
+const peopleWithout = lost => sql`(
   select jsonb_agg(
-    case when person #>> '{picture,revision}' in (table lost)
+    case when ${lost}::jsonb ? (person #>> '{picture,revision}')
       then person - 'picture' else person end
     order by place)
   from jsonb_array_elements(d.details->'people') with ordinality as people (person, place))`;
@@ -27,11 +29,14 @@ const PEOPLE_WITH_PORTRAITS_LEFT = sql`(
 /** Items that show any of these pictures go back to what they had without them. */
 export const forgetPictures = (database, revisions) =>
   database.transaction(async db => {
+    const lost = Object.fromEntries(revisions.map(each => [each, true]));
     await lockAllDetails(db);
     const itemIds = await db.column(sql`
-      with lost as (select unnest(${revisions}::text[])), kept as (
-        select item_id, import_id, ${ARTWORK_THAT_IS_LEFT} as artwork,
-          coalesce(jsonb_set(details, '{people}', ${PEOPLE_WITH_PORTRAITS_LEFT}), details) as details
+      with kept as (
+        select item_id, import_id, ${artworkWithout(lost)} as artwork,
+          coalesce(jsonb_set(details, '{people}', ${peopleWithout(
+            lost,
+          )}), details) as details
         from imported_details d
       )
       update imported_details d set artwork = kept.artwork, details = kept.details
