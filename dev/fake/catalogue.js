@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import { imdbIdsIn, matchPick, workSearch } from '../../contract/catalogue';
 import { FILM_AND_TV_WORKS } from '../../contract/kinds';
@@ -23,16 +24,19 @@ const presentWork = ({ genres, ...work }) => work;
 export function catalogueRoutes({ route, state }) {
   state.works ??= [];
   const pickOf = new Map();
+  // It is remembered before the first pick replaces it.
+  const ownNamingOf = memoize(item => pick(item, 'title', 'year'));
   const findWork = id => state.works.find(work => work.id === id);
 
   function presentMatch(item) {
     const workId = pickOf.get(item.id) ?? null;
-    const namesakes = state.works.filter(work => work.title === item.title);
+    const { title } = ownNamingOf(item);
+    const namesakes = state.works.filter(work => work.title === title);
     return {
       ...pick(item, 'id', 'kind', 'title', 'durationSec'),
       episodeCount: state.items.filter(each => each.seriesId === item.id)
         .length,
-      fileName: item.kind === 'movie' ? `${item.title}.mp4` : item.title,
+      fileName: item.kind === 'movie' ? `${title}.mp4` : title,
       workId,
       isPicked: pickOf.has(item.id),
       work: findWork(workId) ? presentWork(findWork(workId)) : null,
@@ -42,6 +46,8 @@ export function catalogueRoutes({ route, state }) {
 
   const describeBy = (item, work) =>
     Object.assign(item, {
+      ...ownNamingOf(item),
+      ...pick(work, 'title', 'year'),
       genres: work?.genres ?? [],
       hasCatalogueDetails: Boolean(work),
     });

@@ -11,7 +11,7 @@ create table catalogue_matches (
   is_picked boolean not null default false,
   -- The works that it may be, the likeliest first.
   candidate_ids text[] not null default '{}',
-  -- Of its titles, year and ids, as they were when it was last matched.
+  -- Of its titles, year, ids and lengths, as they were when it was last matched.
   name_hash text,
   -- Of all that it was matched by, its episodes too. Null has it matched again.
   clues_hash text

@@ -6,6 +6,7 @@ const HERON = { title: 'Heron', year: 2019, runtimeMin: 90 };
 const WORKS = [
   { ...HERON, id: 'tt8000001', genres: ['Drama'], directors: ['Tom Reed'] },
   { ...HERON, id: 'tt8000002', genres: ['Comedy'] },
+  { id: 'tt8000003', title: 'Orchard', year: 1960 },
 ];
 
 onBothServers(home => {
@@ -43,6 +44,12 @@ onBothServers(home => {
     await pick('tt8000002');
     const { genres, hasCatalogueDetails } = await ask(`GET ${path}`);
     assert.deepEqual([genres, hasCatalogueDetails], [['Comedy'], true]);
+  });
+
+  test('a pick of a work with another name gives the film its title and year', async () => {
+    await pick('tt8000003');
+    const { title, year } = await ask(`GET ${path}`);
+    assert.deepEqual([title, year], ['Orchard', 1960]);
   });
 
   test("a film's match names the work that was picked", async () => {

@@ -17,13 +17,18 @@ function originOf(said) {
   return statedDetails(strictestRating(details), ...details);
 }
 
-/** The catalogue is an origin of its own, since it is weaker than the file. */
+/**
+ * The catalogue is an origin of its own, since it is weaker than the file. So are the
+ * title and year of a work that the owner picked from it, since they are stronger.
+ */
 function withImports(origins, said = []) {
   const [byCatalogue, byServers] = partition(said, each =>
     isCatalogue(each.product),
   );
+  const pick = byCatalogue[0]?.details.pick;
   return {
-    ...omit(origins, 'catalogue', 'import'),
+    ...omit(origins, 'catalogue', 'pick', 'import'),
+    ...(pick && { pick }),
     ...(byCatalogue.length > 0 && { catalogue: originOf(byCatalogue) }),
     ...(byServers.length > 0 && { import: originOf(byServers) }),
   };

@@ -6,15 +6,22 @@ import { moodsOf } from '../reading/genres';
 import { BLANK_DETAILS, statedDetails } from '../reading/statedDetails';
 import { editsOfFolders } from './folderEdits';
 
-// An item's details come from seven origins. From the weakest to the strongest,
-// four describe it: a catalogue, the file's name and tags, an import, and the NFO
-// file. Three are the owner's corrections: its folders', its parent's, and its own.
+// An item's details come from eight origins. From the weakest to the strongest,
+// five describe it: a catalogue, the file's name and tags, the owner's pick from the
+// catalogue, an import, and the NFO file. Three are the owner's corrections: its
+// folders', its parent's, and its own.
 
 const describingOrigins = ({ origins }) =>
-  compact([origins.catalogue, origins.file, origins.import, origins.nfo]);
+  compact([
+    origins.catalogue,
+    origins.file,
+    origins.pick,
+    origins.import,
+    origins.nfo,
+  ]);
 
 /**
- * What the four describing origins say together. A catalogue rates only adult
+ * What the five describing origins say together. A catalogue rates only adult
  * titles, and no other origin lowers that rating.
  */
 export function describedDetails(item) {

@@ -6,7 +6,11 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import { ImportedDetailsRepository } from '../details/importedDetails.repository';
 import { CatalogueService } from './catalogue.service';
-import { detailsOfEpisodes, detailsOfWork } from './matching/catalogueDetails';
+import {
+  detailsOfEpisodes,
+  detailsOfWork,
+  namingOfPick,
+} from './matching/catalogueDetails';
 import { isSeries } from './matching/fits';
 import { pairEpisodes } from './matching/pairEpisodes';
 
@@ -24,8 +28,8 @@ export class CatalogueDetailsService {
   }
 
   /**
-   * Each match is `{ id, workId, episodes }`. A title without a work loses its
-   * details. One whose work is no longer in the catalogue keeps those that it has.
+   * Each match is `{ id, workId, isPicked, isNamedAsWork, episodes }`. A title without a
+   * work loses its details. One whose work has left the catalogue keeps those it has.
    */
   async bring(importId, matches) {
     const workIds = compact(matches.map(match => match.workId));
@@ -60,10 +64,14 @@ export class CatalogueDetailsService {
     const peopleOf = await this.catalogue.peopleOf(
       [...works, ...pairs.flatMap(([, held]) => held)].map(({ id }) => id),
     );
+    const detailsOf = (match, work) => ({
+      ...detailsOfWork(work, peopleOf),
+      ...(match.isPicked && { pick: namingOfPick(work, match) }),
+    });
     return [
-      ...matches.map(({ id, workId }) => [
-        id,
-        detailsOfWork(workOfId[workId], peopleOf),
+      ...matches.map(match => [
+        match.id,
+        detailsOf(match, workOfId[match.workId]),
       ]),
       ...pairs.map(([id, held]) => [id, detailsOfEpisodes(held, peopleOf)]),
     ].map(([itemId, details]) => ({ itemId, details, artwork: {} }));

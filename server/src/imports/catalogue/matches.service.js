@@ -91,8 +91,7 @@ export class MatchesService {
     const batches = { run, step: 'matching', size: TITLES_A_BATCH };
     await inBatches(itemIds, batches, batch =>
       this.#whileInUse(importId => this.#bring(importId, batch)),
-    );
-    await this.#announce();
+    ).finally(() => this.#announce());
   }
 
   /** The match is stored last, so that a title is done again after a kill in between. */

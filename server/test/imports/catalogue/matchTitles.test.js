@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { cluesOf } from '../../../src/imports/catalogue/matching/clues';
 import { lookupsOf } from '../../../src/imports/catalogue/matching/lookups';
 import { matchTitles } from '../../../src/imports/catalogue/matching/matchTitles';
+import { settleMatch } from '../../../src/imports/catalogue/matching/settleMatch';
 import {
   shortFormsOf,
   titleKeyOf,
@@ -103,6 +104,7 @@ describe('a film is found under another spelling:', () => {
     'Tides Episode 4 A New Shore (1994)': 'Tides: Episode IV - A New Shore',
     'Tides 2 - The Ebb (1994)': 'Tides: The Ebb',
     "Ada Marsh's Tides (1994)": 'Tides',
+    'Tides 40th Anniversary Edition (1994)': 'Tides',
     '1994 - Tides': 'Tides',
     'Tides 1984': 'Tides 1984',
   };
@@ -143,6 +145,15 @@ describe('a film is matched', () => {
   finds('to a short, if its file is as short', 'Tides (1994).mkv', 12, [
     short('Tides', 1994, 12),
     famous,
+  ]);
+  finds(
+    'to an obscure short with an uncommon title',
+    'The Heron Goes Home 1994.mkv',
+    12,
+    [short('The Heron Goes Home', 1994, 12)],
+  );
+  finds('by a long subtitle alone, with no year', 'The Second Ebb.mkv', 103, [
+    film('Tides: The Second Ebb', 1994, 100, FAMOUS),
   ]);
   finds('in an extended cut', 'Tides (1994) Extended.mkv', 135, [tides]);
   finds('though its file lasts only seconds', 'Tides (1994).mkv', 0.05, [
@@ -195,6 +206,27 @@ describe('a film is left in doubt', () => {
     'Tides - Revisited (1994).mkv',
     null,
     [famous],
+  );
+  doubts(
+    'where it has no year, and may be a longer cut of a famous namesake',
+    'Tides.mkv',
+    125,
+    [
+      film('Tides', 1994, 100, { voteCount: 20_000 }),
+      film('Tides', 2016, 125, { voteCount: 150 }),
+    ],
+  );
+  doubts(
+    "where a home video has an obscure short's name, year and length",
+    'Holiday 2018.mp4',
+    12,
+    [short('Holiday', 2018, 12)],
+  );
+  doubts(
+    'where a home video is named like an obscure film of no known length',
+    'Holiday 2018.mp4',
+    52,
+    [film('Holiday', 2018, null)],
   );
 
   it('and is not taken for its other part', async () => {
@@ -305,11 +337,31 @@ describe('a series', () => {
     [{ ...british, voteCount: 300 }, american],
   );
   doubts(
+    'is not told from its remake by a few minutes',
+    'The Ferry (US)/S01E01.mkv',
+    55,
+    [
+      series('The Ferry', 2011, 46, FAMOUS),
+      series('The Ferry', 2004, 60, { voteCount: 20_000 }),
+    ],
+  );
+  doubts(
     'is left in doubt where its only namesake lacks its episodes',
     'The Ferry/S05E01.mkv',
     null,
     [british],
   );
+});
+
+it('a match does not outlast its file being replaced by one of another length', () => {
+  const lasting = minutes => ({
+    ids: [],
+    namings: [{ titles: ['Tides'], year: null }],
+    versions: [{ durationSec: minutes * 60 }],
+  });
+  const found = workId => ({ workId, candidateIds: [], namesakeIds: [] });
+  const earlier = settleMatch({}, lasting(100), found(WANTED));
+  assert.equal(settleMatch(earlier, lasting(20), found(null)).workId, null);
 });
 
 it('a name that is full of numbers and subtitles has a bounded number of lookups', () => {

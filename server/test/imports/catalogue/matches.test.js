@@ -12,6 +12,7 @@ import { writeCatalogue } from '../support/writeCatalogue';
 const HARBOUR = {
   id: 'tt8000001',
   title: 'Harbour',
+  akas: ['Hafen'],
   year: 2001,
   runtimeMin: 120,
   genres: ['Comedy'],
@@ -54,6 +55,7 @@ async function addAndBring(type, ...files) {
 }
 
 const genresOf = async kind => (await home.only(kind)).genres;
+const namingOf = async kind => pick(await home.only(kind), 'title', 'year');
 const episodeTitles = async () =>
   (await home.only('series')).children.map(episode => episode.title);
 const doubtful = async () => (await home.ask('/doubtful-matches')).items;
@@ -199,6 +201,21 @@ describe('after a run', () => {
     assert.deepEqual(await genresOf('movie'), []);
   });
 
+  it('an adult title stays 18+ under a title that the owner makes up', async () => {
+    await addAndBring('movies', 'Late (1999).mp4');
+    await home.correct(await home.only('movie'), { title: 'Paperwork' });
+    assert.equal((await home.only('movie')).ageRating, '18+');
+  });
+
+  it("a corrected title that is another work's changes the match", async () => {
+    await addAndBring('movies', 'Harbour (2001).mp4');
+    await home.correct(await home.only('movie'), {
+      title: 'Orchard',
+      year: 1960,
+    });
+    assert.deepEqual(await genresOf('movie'), ['Western']);
+  });
+
   it("another server's id settles a doubt", async () => {
     await addAndBring('movies', 'Orchard.mp4');
     const databaseIds = [`imdb-${ORCHARDS[1].id}`];
@@ -236,6 +253,33 @@ describe("the owner's pick", () => {
     await pickFor('movie', ORCHARDS[0].id);
     const { genres, people, score } = await home.only('movie');
     assert.deepEqual([genres, people, score], [['Western'], [], null]);
+  });
+
+  it('gives a useless name its title and year, also after a scan', async () => {
+    const media = await addAndBring('movies', 'Rip (2024).mp4');
+    await pickFor('movie', HARBOUR.id);
+    await media.addClip('Rip (2024) - 720p.mp4');
+    await home.rescan();
+    assert.deepEqual(await namingOf('movie'), { title: 'Harbour', year: 2001 });
+  });
+
+  it("gives a series' episodes its title", async () => {
+    await addAndBring('tv', 'Disc/Disc S01E01.mp4');
+    await pickFor('series', TIDES.id);
+    assert.equal((await home.only('episode')).seriesTitle, 'Tides');
+  });
+
+  it("leaves a title in the household's own language", async () => {
+    await addAndBring('movies', 'Hafen.mp4');
+    await pickFor('movie', HARBOUR.id);
+    assert.deepEqual(await namingOf('movie'), { title: 'Hafen', year: 2001 });
+  });
+
+  it("gives the file's name back when the import is taken back", async () => {
+    const { brought } = await addAndBring('movies', 'Rip.mp4');
+    await pickFor('movie', HARBOUR.id);
+    await home.takeBack(brought);
+    assert.deepEqual(await namingOf('movie'), { title: 'Rip', year: null });
   });
 
   it("of no match takes away the episodes' titles, for good", async () => {

@@ -4,25 +4,28 @@ import sql from 'sql-template-tag';
 import { restoreBackup } from '../../../src/backup/restoreBackup';
 import { backUp } from '../../backup/support';
 import { mediaWith } from '../../scanner/support/mediaFolder';
-import { addSource, findItem, rescan } from '../../support/library';
+import { addSource, listItems, rescan } from '../../support/library';
 import { createPhone } from '../../support/phone';
 import { prepareServer, startTestServer } from '../../support/testServer';
 import { runImport } from '../support/importing';
 import { addSmallCatalogue, WORK_ID } from '../support/smallCatalogue';
 
 describe('after a restore, which brings back no catalogue,', () => {
-  let server, owner, media, brought;
+  let server, owner, media, films, brought;
 
-  const find = title => findItem(owner, 'movie', title);
-  const genresOf = async title => (await find(title)).genres;
-  const pickFor = async (title, workId) =>
-    owner.put(`/items/${(await find(title)).id}/match`, { workId });
+  // A pick may change a film's title, so each goes by the one that it had at first.
+  const pathOf = title =>
+    `/items/${films.find(film => film.title === title).id}`;
+  const genresOf = async title => (await owner.get(pathOf(title))).body.genres;
+  const pickFor = (title, workId) =>
+    owner.put(`${pathOf(title)}/match`, { workId });
 
   before(async () => {
     server = await startTestServer({ enriches: false });
     owner = server.owner;
     media = await mediaWith('Harbour (2001).mp4', 'Rip.mp4', 'Mistake.mp4');
     await addSource(owner, 'movies', media.root);
+    films = await listItems(owner, 'movie');
     brought = await addSmallCatalogue(owner);
     await pickFor('Rip', WORK_ID);
     await pickFor('Mistake', WORK_ID);

@@ -21,6 +21,13 @@ export const detailsOfWork = (work, peopleOf) =>
     people: peopleOf.get(work.id),
   });
 
+/**
+ * What the owner's pick corrects in a file's name. "Rip" takes the work's title, while
+ * a name that the work has, perhaps in the household's own language, stays.
+ */
+export const namingOfPick = (work, { isNamedAsWork }) =>
+  statedDetails({ title: isNamedAsWork ? null : work.title, year: work.year });
+
 /** For a file that holds these episodes of the catalogue. */
 export const detailsOfEpisodes = (episodes, peopleOf) =>
   statedDetails(...episodes.map(ratingOf), {

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import { isConvincing, WELL_KNOWN_VOTES } from './isConvincing';
 
 // One point makes a work about ten times as likely to be the right one.
 const POINTS = {
@@ -44,8 +45,8 @@ const SAFE_LEAD_POINTS = 1.3;
 const SAFE_LEAD_BY_FAME_POINTS = 2;
 // Fame settles what the clues leave open. It never outweighs more of them than this.
 const NEAR_TIE_POINTS = 0.5;
-const WELL_KNOWN_VOTES = 2000;
 const MOST_CANDIDATES = 4;
+const PARTS_OF_TITLE = ['shortened', 'piece'];
 
 const cluePointsOf = fit =>
   sumBy(Object.keys(POINTS), clue => POINTS[clue][fit[clue]]);
@@ -67,63 +68,42 @@ function isClearlyAhead(fit, rival) {
     : lead >= SAFE_LEAD_BY_FAME_POINTS && leadByClues >= -NEAR_TIE_POINTS;
 }
 
-/** The best of the namesakes may still be the wrong one, since the catalogue may lack ours. */
-function isConvincing({ work, title, year, type, length, episodes }, isAlone) {
-  const isWellKnown = work.voteCount >= WELL_KNOWN_VOTES;
-  const lengthAgrees = ['exact', 'close', 'timeSlot'].includes(length);
-  const lengthDiffers = ['near', 'otherCut'].includes(length);
-  if (type === 'wrong' || length === 'wrong') {
-    return false;
-  }
-  if (!['same', 'oneOff', 'unknown'].includes(year)) {
-    return false;
-  }
-  if (episodes === 'sameTitles') {
-    return true;
-  }
-  if (title === 'piece') {
-    return year === 'same' && lengthAgrees && isWellKnown;
-  }
-  if (title === 'shortened') {
-    return year === 'same'
-      ? lengthAgrees || (isWellKnown && !lengthDiffers)
-      : isWellKnown && length === 'exact';
-  }
-  if (year === 'same') {
-    const isMinorGap = length === 'near' && type === 'usual';
-    return !lengthDiffers || isMinorGap || isWellKnown;
-  }
-  const standsOut = isAlone || length === 'exact' || episodes === 'listed';
-  const isLikely =
-    isWellKnown ||
-    (year === 'oneOff' && lengthAgrees) ||
-    (title === 'whole' && type === 'usual' && standsOut);
-  return isLikely && !lengthDiffers && episodes !== 'unlisted';
-}
-
 /** Each work once, with its best fit, the likeliest first. */
 export const rankFits = fits =>
   uniqBy(
-    sortBy(fits, fit => -pointsOf(fit), 'work.id'),
+    sortBy(
+      fits,
+      fit => -pointsOf(fit),
+      fit => -fit.work.voteCount,
+      'work.id',
+    ),
     'work.id',
   );
 
-/** `{ workId, candidateIds }`. In doubt the `workId` is null, and the owner picks a candidate. */
+const mayBeRight = ({ year, type, length }) =>
+  [year, type, length].filter(fit => fit === 'wrong').length < 2;
+
+const workIdsOf = fits => fits.map(fit => fit.work.id);
+
+/**
+ * `{ workId, candidateIds, namesakeIds }`. In doubt the `workId` is null, and the owner
+ * picks a candidate. The namesakes are all the works that go by our whole title.
+ */
 export function chooseWork(fits) {
   const ranked = rankFits(fits);
   const [best, ...rivals] = ranked;
-  const isAlone = rivals.every(rival => rival.type !== 'usual');
   const isSure =
     best &&
-    isConvincing(best, isAlone) &&
+    isConvincing(best, rivals) &&
     rivals.every(rival => isClearlyAhead(best, rival));
-  const mayBeRight = ({ year, type, length }) =>
-    [year, type, length].filter(fit => fit === 'wrong').length < 2;
   return {
     workId: isSure ? best.work.id : null,
-    candidateIds: ranked
-      .filter(mayBeRight)
-      .slice(0, MOST_CANDIDATES)
-      .map(fit => fit.work.id),
+    candidateIds: workIdsOf(ranked.filter(mayBeRight)).slice(
+      0,
+      MOST_CANDIDATES,
+    ),
+    namesakeIds: workIdsOf(
+      fits.filter(fit => !PARTS_OF_TITLE.includes(fit.title)),
+    ),
   };
 }

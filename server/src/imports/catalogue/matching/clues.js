@@ -1,5 +1,7 @@
 import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
+import uniqWith from 'lodash/uniqWith';
 import { imdbIdsIn } from '../../../../../contract/catalogue';
 import { nameOf } from '../../../core/paths';
 import { readTitle } from '../../../reading/names/titles';
@@ -33,20 +35,30 @@ function statedIdsOf(item) {
   return idsOfPlaces.find(ids => ids.length > 0) ?? [];
 }
 
+/** Each is `{ titles, year }`: as the owner has corrected them, and then as they were. */
+function namingsOf({ edits, origins }) {
+  const described = [origins.nfo, origins.import, origins.file];
+  const titles = distinctNames(
+    described.flatMap(each => [each.title, each.originalTitle]),
+  );
+  const [year = null] = compact(described.map(each => each.year));
+  const corrected = {
+    titles: edits.title ? [edits.title] : titles,
+    year: 'year' in edits ? edits.year : year,
+  };
+  return uniqWith([corrected, { titles, year }], isEqual);
+}
+
 /**
- * What a film or series is matched by: `{ kind, ids, titles, year, versions, episodes }`.
+ * What a film or series is matched by: `{ kind, ids, namings, versions, episodes }`.
  * What the catalogue gave it earlier is left out, or a wrong match would confirm itself.
  */
 export function cluesOf(item) {
-  const { kind, edits, origins, versions, episodes } = item;
-  const described = [origins.nfo, origins.import, origins.file];
-  const titles = described.flatMap(each => [each.title, each.originalTitle]);
-  const [describedYear = null] = compact(described.map(each => each.year));
+  const { kind, versions, episodes } = item;
   return {
     kind,
     ids: uniq(statedIdsOf(item)),
-    titles: edits.title ? [edits.title] : distinctNames(titles),
-    year: 'year' in edits ? edits.year : describedYear,
+    namings: namingsOf(item),
     versions: versions.map(({ path, label, durationSec }) => ({
       name: `${nameOf(path)} ${label ?? ''}`,
       durationSec,

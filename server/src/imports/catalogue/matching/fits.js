@@ -9,6 +9,8 @@ import { isNumbered, tellingKeyOf } from './pairEpisodes';
 // No season is this long, so such a series is counted through from its first episode.
 const LONGEST_SEASON = 40;
 
+const YEAR_OR_QUALITY_TAG = /\(\d{4}\)|\b\d{3,4}p\b/;
+
 export const isSeries = work =>
   ['tvSeries', 'tvMiniSeries'].includes(work.type);
 
@@ -72,7 +74,7 @@ function episodesFit(ourEpisodes, theirEpisodes) {
   return share >= 0.5 ? 'partlyListed' : 'unlisted';
 }
 
-/** `{ work, title, year, type, length, episodes }` for a work that a lookup found. */
+/** The fit of a work that a lookup found. */
 export function fitOf(ours, lookup, work, theirEpisodes = []) {
   const isFilm = ours.kind === 'movie';
   const length = isFilm
@@ -80,6 +82,10 @@ export function fitOf(ours, lookup, work, theirEpisodes = []) {
     : seriesLengthFit(ours, work, theirEpisodes);
   return {
     work,
+    name: lookup.name,
+    isNamedLikeFilm: ours.versions.some(({ name }) =>
+      YEAR_OR_QUALITY_TAG.test(name),
+    ),
     title: titleFit(lookup, work),
     year: yearFit(lookup, work),
     type: typeFit(ours, work, length),

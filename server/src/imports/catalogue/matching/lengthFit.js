@@ -78,13 +78,14 @@ export function seriesLengthFit({ episodes }, work, theirEpisodes) {
   if (!minutes) {
     return 'unknown';
   }
-  if (isWithin(0.87, 1.15)) {
+  // The episodes of one series vary far more than the copies of one film.
+  if (isWithin(0.87, 1.3)) {
     return 'close';
   }
   if (isWithin(0.67, 0.87)) {
     return 'timeSlot';
   }
-  if (isWithin(1.15, 1.5)) {
+  if (isWithin(1.3, 1.5)) {
     return 'near';
   }
   return shares.length === 0 || isMini ? 'unlisted' : 'otherCut';

@@ -19,6 +19,7 @@ const ADDITIONS = [
   / (?:part )?(?:1|I)$/i,
   / (?:\d|[IVX]{2,4})(?=:? \S)/,
   / (?:extended|uncut|redux|imax|3d|(?:the )?final cut)$/i,
+  / (?:\d+\w\w )?\S+ edition$/i,
 ];
 
 // What follows such a word tells two films of one year apart, so it can't be left out.
@@ -70,7 +71,7 @@ function namesOf({ title, isGuess }, kind) {
 }
 
 /**
- * Each `{ key, form, year }` under which the catalogue may list a film or series of
+ * Each `{ name, key, form, year }` under which the catalogue may list a film or series of
  * ours. The `form` says how the key came from our title, the closest form first.
  */
 export function lookupsOf({ kind, titles, year }) {
@@ -79,6 +80,7 @@ export function lookupsOf({ kind, titles, year }) {
     .flatMap(reading =>
       Object.entries(namesOf(reading, kind)).flatMap(([form, names]) =>
         names.map(name => ({
+          name,
           key: titleKeyOf(name),
           form,
           year: reading.year,

@@ -10,40 +10,54 @@ const MOST_SERIES_COMPARED = 6;
 function chooseById(ids, knownIds, byTitle) {
   const known = ids.filter(id => knownIds.has(id));
   return {
+    ...byTitle,
     workId: ids.length === 1 ? known[0] ?? null : null,
     candidateIds: uniq([...known, ...byTitle.candidateIds]),
   };
 }
 
-/** Resolves to `{ workId, candidateIds }` for each of the clues, in their order. */
-export async function matchTitles(allClues, catalogue) {
-  const ours = allClues.map(clues => ({ ...clues, lookups: lookupsOf(clues) }));
-  const keys = ours.flatMap(({ lookups }) => lookups.map(({ key }) => key));
-  const named = await catalogue.findByIds(ours.flatMap(({ ids }) => ids));
-  const knownIds = new Set(named.map(work => work.id));
+/** A correction that leads nowhere, such as "Tides 4" for the sake of order, loses no match. */
+const bestOf = choices =>
+  choices.find(choice => choice.workId) ??
+  choices.find(choice => choice.candidateIds.length > 0) ??
+  choices[0];
+
+/** One search for each way in which a film or series of ours is named. */
+const searchesOf = clues =>
+  clues.namings.map(naming => ({
+    ...clues,
+    lookups: lookupsOf({ kind: clues.kind, ...naming }),
+  }));
+
+/** Resolves to a function that gives the fits of any one of these searches. */
+async function lookUp(searches, catalogue) {
+  const keys = searches.flatMap(({ lookups }) => lookups.map(({ key }) => key));
   const found = await catalogue.findByKeys(uniq(keys));
   const worksWithKey = new Map(Object.entries(groupBy(found, 'key')));
-
-  const fitsOf = (clues, episodesOf = {}) =>
-    clues.lookups.flatMap(lookup =>
+  const fitsOf = (search, episodesOf = {}) =>
+    search.lookups.flatMap(lookup =>
       (worksWithKey.get(lookup.key) ?? []).map(work =>
-        fitOf(clues, lookup, work, episodesOf[work.id]),
+        fitOf(search, lookup, work, episodesOf[work.id]),
       ),
     );
-  const likelySeriesIds = ours
-    .filter(clues => clues.kind === 'series')
-    .flatMap(clues => rankFits(fitsOf(clues)).slice(0, MOST_SERIES_COMPARED))
+  const likelySeriesIds = searches
+    .filter(search => search.kind === 'series')
+    .flatMap(search => rankFits(fitsOf(search)).slice(0, MOST_SERIES_COMPARED))
     .filter(({ work }) => isSeries(work))
     .map(({ work }) => work.id);
-  const episodesOf = groupBy(
-    await catalogue.episodesOf(uniq(likelySeriesIds)),
-    'seriesId',
-  );
+  const episodes = await catalogue.episodesOf(uniq(likelySeriesIds));
+  const episodesOf = groupBy(episodes, 'seriesId');
+  return search => fitsOf(search, episodesOf);
+}
 
-  return ours.map(clues => {
-    const byTitle = chooseWork(fitsOf(clues, episodesOf));
-    return clues.ids.length > 0
-      ? chooseById(clues.ids, knownIds, byTitle)
-      : byTitle;
+/** Resolves to what `chooseWork` gives for each of the clues, in their order. */
+export async function matchTitles(allClues, catalogue) {
+  const searches = allClues.map(searchesOf);
+  const fitsOf = await lookUp(searches.flat(), catalogue);
+  const named = await catalogue.findByIds(allClues.flatMap(({ ids }) => ids));
+  const knownIds = new Set(named.map(work => work.id));
+  return allClues.map(({ ids }, n) => {
+    const byTitle = bestOf(searches[n].map(fitsOf).map(chooseWork));
+    return ids.length > 0 ? chooseById(ids, knownIds, byTitle) : byTitle;
   });
 }
