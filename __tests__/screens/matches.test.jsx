@@ -89,6 +89,12 @@ describe("a film's edit screen", () => {
     expect(await screen.findByDisplayValue('Western')).toBeOnTheScreen();
   });
 
+  test('takes the title of a new match', async () => {
+    await findMatch('orch');
+    await tap(/1960/, 'radio');
+    expect(await screen.findByDisplayValue('Orchard')).toBeOnTheScreen();
+  });
+
   test('removes a match', async () => {
     await findMatch('orch');
     await tap(/1960/, 'radio');

@@ -12,7 +12,7 @@ import { useServerView } from '../hooks/useServerView';
 
 /** Finds, changes or removes the catalogue's match for a film or series. */
 export default function MatchScreen({ navigation, route }) {
-  const { itemId } = route.params;
+  const { itemId, title } = route.params;
   const view = useServerView(
     `match:${itemId}`,
     (client, signal) => fetchMatch(client, itemId, { signal }),
@@ -38,7 +38,7 @@ export default function MatchScreen({ navigation, route }) {
   );
 
   return (
-    <Page overline={view.data?.title} title="IMDb match">
+    <Page overline={title} title="IMDb match">
       <ViewStates view={view} padded>
         {match => (
           <>

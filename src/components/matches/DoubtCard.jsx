@@ -36,14 +36,19 @@ export function DoubtCard({ match, picking: { pick, saving } }) {
             variant="plain"
             label="Search"
             aria-label={`Search for a match for ${match.title}`}
-            onPress={() => navigation.navigate('Match', { itemId: match.id })}
+            onPress={() =>
+              navigation.navigate('Match', {
+                itemId: match.id,
+                title: match.title,
+              })
+            }
           />
           <Button
             variant="plain"
             label="None of these"
             aria-label={`None of these is ${match.title}`}
             busy={isSaving(null)}
-            disabled={saving !== null}
+            disabled={saving !== null && !isSaving(null)}
             onPress={() => pick(match, null)}
           />
         </View>

@@ -22,7 +22,9 @@ export function MatchPanel({ match }) {
     <Panel title="IMDb match">
       <ValueRow
         {...rowOf(match)}
-        onPress={() => navigation.navigate('Match', { itemId: match.id })}
+        onPress={() =>
+          navigation.navigate('Match', { itemId: match.id, title: match.title })
+        }
       />
     </Panel>
   );

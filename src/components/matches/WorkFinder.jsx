@@ -41,7 +41,7 @@ export function WorkFinder({ match, saving, onPick, children }) {
     <>
       <Field
         label="Search the catalogue"
-        hint="Type a title, or paste an IMDb link or id."
+        hint="Type a title and perhaps its year, or paste an IMDb link or id."
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}

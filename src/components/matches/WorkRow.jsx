@@ -19,8 +19,8 @@ export function WorkRow({ work, isChosen = false, isBusy, disabled, onPress }) {
       aria-checked={isChosen}
       aria-busy={isBusy}
       label={joinSpoken(work.title, facts, ...credits)}
-      disabled={disabled}
-      onPress={onPress}
+      disabled={disabled && !isBusy}
+      onPress={isBusy ? undefined : onPress}
     >
       <RowLayout
         label={work.title}
