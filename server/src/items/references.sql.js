@@ -1,10 +1,20 @@
 import sql, { raw } from 'sql-template-tag';
+import {
+  planMergedViewings,
+  saveMergedViewings,
+} from '../progress/mergeImported.sql';
+
+// Such a favorite goes when its import is taken back, so one that was made here stays instead.
+const IS_IMPORTED_FAVORITE = `exists (
+  select from imported_viewings v
+  where (v.item_id, v.profile_id) = (t.item_id, t.profile_id)
+    and (viewing ->> 'favoritedAt')::bigint = round(extract(epoch from t.created_at) * 1000))`;
 
 // These tables allow one row for an item, or one for each profile or import. Where both
 // items have a row, the first in this order stays.
 const SINGLE_ROWS = {
   progress: 'partition by to_id, profile_id order by updated_at desc',
-  favorites: 'partition by to_id, profile_id order by created_at',
+  favorites: `partition by to_id, profile_id order by ${IS_IMPORTED_FAVORITE}, created_at`,
   imported_marks: 'partition by to_id order by watched_at desc',
   imported_details: 'partition by to_id, import_id order by item_id <> to_id',
   catalogue_matches:
@@ -39,7 +49,9 @@ export async function retireItems(db, moves) {
     update items set missing = true, match_key = null, parent_id = null,
       artist_ids = '{}', extra_of = null, chosen_artwork = '{}', successor_id = to_id
     from ${pairs} where id = from_id`);
+  const imported = await planMergedViewings(db, moves);
   await moveRows(db, pairs);
+  await saveMergedViewings(db, imported);
   await moveWithinItems(db, pairs, swaps);
   await moveWithinPlaylists(db, swaps);
   await moveWithinChannels(db, swaps);
@@ -88,11 +100,16 @@ async function moveWithinItems(db, pairs, swaps) {
     where kind = 'track' and swap ?| artist_ids::text[]`);
 }
 
+/** An imported playlist's two stamps move together, since this is no viewer's change. */
 function moveWithinPlaylists(db, swaps) {
   return db.run(sql`
-    update playlists set item_ids = ${eachSwapped(sql`item_ids`)},
-      updated_at = updated_at + interval '1 millisecond'
-    from ${swaps} where swap ?| item_ids::text[]`);
+    with changed as (
+      update playlists set item_ids = ${eachSwapped(sql`item_ids`)},
+        updated_at = updated_at + interval '1 millisecond'
+      from ${swaps} where swap ?| item_ids::text[] returning id
+    )
+    update imported_playlists set written_at = written_at + interval '1 millisecond'
+    where playlist_id in (table changed)`);
 }
 
 async function moveWithinChannels(db, swaps) {

@@ -4,6 +4,7 @@ import { aboutKind } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
+import { changeOwnProgress } from './ownProgress.sql';
 import { changeProgress, lockProgress } from './progress.sql';
 
 @Injectable()
@@ -32,6 +33,7 @@ export class ProgressRepository extends Repository {
     await this.db.transaction(async db => {
       await lockProgress(db, profileId);
       await changeProgress(db, profileId, itemIds, rule);
+      await changeOwnProgress(db, profileId, itemIds, rule);
     });
     await analyzeAfter(this.db, ['progress'], itemIds.length);
   }

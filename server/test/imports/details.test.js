@@ -127,10 +127,10 @@ describe('an imported film', () => {
 
   it('is as it was before, once the import is taken back', async () => {
     await home.addVideos('movies', HARBOUR_FILE);
-    const before = await home.only('movie');
+    const before = await home.filmToCompare();
     await home.takeBack(await bringFilm(IN_FULL));
 
-    assert.deepEqual(await home.only('movie'), before);
+    assert.deepEqual(await home.filmToCompare(), before);
   });
 
   it('follows a change in the other server at the next run', async () => {

@@ -153,13 +153,13 @@ describe('a run', () => {
 
   it('that is taken back at once leaves nothing', async () => {
     const { id } = await preview();
-    const before = await home.only('movie');
+    const before = await home.filmToCompare();
     await home.owner.post(`/imports/${id}/run`, {
       profiles: { [ADA.id]: home.owner.profile.id },
     });
     await home.takeBack({ id });
 
-    assert.deepEqual(await home.only('movie'), before);
+    assert.deepEqual(await home.filmToCompare(), before);
     assert.deepEqual(await home.ask('/imports'), []);
   });
 

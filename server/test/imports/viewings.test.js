@@ -216,6 +216,22 @@ describe('taking an import back', () => {
     assert.deepEqual([isWatched, positionSec], [false, 900]);
   });
 
+  it('gives back a place that a phone handed in late', async () => {
+    const done = await bring([EVERYTHING]);
+    await playTo(300, new Date(IN_2019));
+    await home.takeBack(done);
+
+    assert.equal((await stateFor()).positionSec, 300);
+  });
+
+  it('removes its place from a film that was marked as unwatched here', async () => {
+    const done = await bring([EVERYTHING]);
+    await home.owner.delete(`/watched/${film.id}`).expect(204);
+    await home.takeBack(done);
+
+    assert.equal((await stateFor()).positionSec, 0);
+  });
+
   it("leaves another import's, until that is taken back too", async () => {
     const first = await bring([EVERYTHING]);
     const second = await bring([byAda({ positionSec: 60, isFavorite: true })], {

@@ -41,10 +41,11 @@ export class ImportedPlaylistsRepository extends Repository {
     return this.db.run(sql`
       with added as (
         insert into playlists (profile_id, name, item_ids, updated_at)
-        select ${profileId}, ${name}, ${itemIds}, ${now}
-        where not exists (
-          select from playlists
-          where profile_id = ${profileId} and name = ${name} and item_ids = ${itemIds})
+        select ${profileId}, ${name}, ${itemIds}, ${now} from profiles
+        where id = ${profileId} and not exists (
+          select from playlists p
+          where profile_id = ${profileId} and p.name = ${name} and item_ids = ${itemIds})
+        for key share
         returning id, updated_at
       )
       insert into imported_playlists

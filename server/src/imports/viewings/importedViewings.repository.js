@@ -8,7 +8,7 @@ import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
 import { analyzeAfter } from '../../core/statistics';
 import { changeProgress, lockProgress } from '../../progress/progress.sql';
-import { layViewings, listChanges } from './layViewings';
+import { listChanges, withViewings } from './layViewings';
 import { changeFavorites, changeHistory } from './lists.sql';
 
 // An `account` is `{ importId, accountId, profileId }`.
@@ -28,35 +28,40 @@ function planChange(account, itemId, rows, viewingAfter) {
     itemId,
     viewing,
     isNeeded: !isEqual(viewing, earlier),
-    before: {
-      ownProgress: rows[0]?.ownProgress ?? null,
-      viewings: viewingsIn(rows),
-    },
+    ownProgress: rows[0]?.ownProgress,
+    earlierViewings: viewingsIn(rows),
     viewings: compact([...viewingsIn(others), viewing]),
   };
 }
 
-/** The rows of all imports for an item and profile hold the same own progress. */
 async function saveViewings(db, { importId, accountId, profileId }, changes) {
   const rows = changes.map(({ itemId, viewing, ownProgress }) => ({
     id: itemId,
     viewing,
     own: ownProgress,
   }));
-  const changed = sql`json_to_recordset(${JSON.stringify(rows)})
-    as changed (id uuid, viewing jsonb, own jsonb)`;
-  const itemIds = rows.map(row => row.id);
-  const isChanged = sql`item_id = any(${itemIds}) and profile_id = ${profileId}`;
   await db.run(sql`
-    delete from imported_viewings where ${isChanged}
+    delete from imported_viewings
+    where item_id = any(${rows.map(
+      row => row.id,
+    )}) and profile_id = ${profileId}
       and import_id = ${importId} and account_id = ${accountId}`);
   await db.run(sql`
-    update imported_viewings set own_progress = own from ${changed}
-    where ${isChanged} and item_id = changed.id`);
-  await db.run(sql`
     insert into imported_viewings
-    select ${importId}, ${accountId}, ${profileId}, id, viewing, own from ${changed}
+    select ${importId}, ${accountId}, ${profileId}, *
+    from json_to_recordset(${JSON.stringify(rows)})
+      as changed (id uuid, viewing jsonb, own jsonb)
     where viewing is not null`);
+}
+
+/** The profile or an item may have been deleted since the run was planned. */
+async function withoutDeleted(db, profileId, changes) {
+  const changeOf = keyBy(changes, 'itemId');
+  const itemIds = await db.column(sql`
+    select i.id from items i, profiles p
+    where i.id = any(${Object.keys(changeOf)}) and p.id = ${profileId}
+    for key share`);
+  return itemIds.map(id => changeOf[id]);
 }
 
 @Injectable()
@@ -83,9 +88,10 @@ export class ImportedViewingsRepository extends Repository {
           where item_id = any(${itemIds}) and profile_id = ${profileId}`),
         'itemId',
       );
-      const changes = itemIds
+      const needed = itemIds
         .map(id => planChange(account, id, rowsOf[id] ?? [], viewingAfter))
         .filter(change => change.isNeeded);
+      const changes = await withoutDeleted(db, profileId, needed);
       if (changes.length > 0) {
         await this.#apply(db, account, changes, nowMs);
       }
@@ -102,15 +108,18 @@ export class ImportedViewingsRepository extends Repository {
     const { profileId } = account;
     const changeOf = keyBy(changes, 'itemId');
     await changeProgress(db, profileId, Object.keys(changeOf), (stored, id) => {
-      const { before, viewings } = changeOf[id];
-      const laid = layViewings(stored, before, viewings, nowMs);
-      changeOf[id].ownProgress = laid.ownProgress;
-      return laid.progress;
+      const change = changeOf[id];
+      if (change.earlierViewings.length === 0) {
+        change.ownProgress = stored;
+      }
+      const isTakenBack = change.viewing === null;
+      const beneath = isTakenBack ? change.ownProgress : stored;
+      return withViewings(beneath, change.viewings, nowMs);
     });
     await saveViewings(db, account, changes);
-    const lists = changes.map(({ itemId, before, viewings }) => ({
+    const lists = changes.map(({ itemId, earlierViewings, viewings }) => ({
       itemId,
-      ...listChanges(before.viewings, viewings),
+      ...listChanges(earlierViewings, viewings),
     }));
     await changeHistory(db, profileId, lists);
     await changeFavorites(db, profileId, lists);

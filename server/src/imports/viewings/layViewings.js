@@ -21,35 +21,12 @@ const actsOf = ({ watchedAt, place }) =>
       played(place.at, { positionSec: place.positionSec, finished: false }),
   ]);
 
-const withViewings = (ownProgress, viewings, nowMs) =>
+/** Laying a viewing a second time changes nothing. */
+export const withViewings = (progress, viewings, nowMs) =>
   sortBy(viewings.flatMap(actsOf), 'updatedAt').reduce(
-    (progress, act) => progressAfter(progress, act, nowMs),
-    ownProgress,
+    (laid, act) => progressAfter(laid, act, nowMs),
+    progress,
   );
-
-const msOf = moment => (moment ? new Date(moment).getTime() : null);
-
-/** What the viewer has done here since the viewings were laid is their own too. */
-function ownProgressNow(progress, { ownProgress, viewings }, nowMs) {
-  const laid = withViewings(ownProgress, viewings, nowMs);
-  const isAsLaid = field => msOf(progress?.[field]) === msOf(laid?.[field]);
-  if (['updatedAt', 'watchedAt', 'unwatchedAt'].every(isAsLaid)) {
-    return ownProgress;
-  }
-  const hasImportedMark = progress?.watchedAt && isAsLaid('watchedAt');
-  return hasImportedMark
-    ? { ...progress, watchedAt: ownProgress?.watchedAt ?? null }
-    : progress;
-}
-
-/**
- * `{ progress, ownProgress }` of an item whose viewings change. `before` is the
- * `{ ownProgress, viewings }` that were last laid, and `progress` is what stands now.
- */
-export function layViewings(progress, before, viewings, nowMs) {
-  const ownProgress = ownProgressNow(progress, before, nowMs);
-  return { ownProgress, progress: withViewings(ownProgress, viewings, nowMs) };
-}
 
 const playsOf = viewings => uniq(viewings.flatMap(viewing => viewing.plays));
 

@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import { afterEach, beforeEach } from 'node:test';
+import omit from 'lodash/omit';
 import once from 'lodash/once';
 import { busyHousehold } from '../../removal/support';
 import { madeUnique, MediaFolder } from '../../scanner/support/mediaFolder';
@@ -67,5 +68,7 @@ export function movingHousehold(settings) {
       const [item] = await home.list(kind);
       return home.open(item);
     },
+    /** The only film without its versions, which fill in once it has been opened and probed. */
+    filmToCompare: async () => omit(await home.only('movie'), 'versions'),
   });
 }
