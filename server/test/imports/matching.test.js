@@ -138,6 +138,39 @@ describe('a film', () => {
   });
 });
 
+describe("a film with no year, in a source that starts above the other server's", () => {
+  const heat = ourFilm('Films/Heat.mkv');
+  const tram = ourFilm('Films/Tram (1970)/Tram.mkv');
+  const theirTram = theirFilm('/data/Tram (1970)/Tram.mkv');
+
+  it('matches where another film shows that the two folders are one', () => {
+    const theirs = [theirFilm('/data/Heat.mkv'), theirTram];
+    assert.deepEqual(reasons(theirs, [heat, tram]), []);
+  });
+
+  it('does not match its namesake in another folder', () => {
+    const theirs = [theirFilm('/other/Heat.mkv'), theirTram];
+    assert.deepEqual(reasons(theirs, [heat, tram]), ['noFile']);
+  });
+});
+
+describe("a camcorder's clips", () => {
+  it("match one by one, though their folders are named like a disc's", () => {
+    const paths = ['00001', '00002'].map(
+      name => `Trip/AVCHD/BDMV/STREAM/${name}.MTS`,
+    );
+    const ours = paths.map(path => ourFilm(path, { kind: 'homevideo' }));
+    const theirs = paths.map(path => theirFilm(`/data/${path}`));
+    assert.deepEqual(matchedIds(theirs, ours), paths);
+  });
+
+  it("do not match those from another trip's card", () => {
+    const clip = 'AVCHD/BDMV/STREAM/00001.MTS';
+    const ours = [ourFilm(`Rome/${clip}`, { kind: 'homevideo' })];
+    assert.deepEqual(matchedIds([theirFilm(`/data/Oslo/${clip}`)], ours), []);
+  });
+});
+
 describe('a film that was renamed', () => {
   const theirs = [
     theirFilm('/data/old.avi', { databaseIds: ['imdb-tt01', 'tmdb-7'] }),
@@ -180,6 +213,13 @@ describe('an episode', () => {
     const moss = theirSeries('Moss');
     const theirs = [moss, theirEpisode(moss, '/tv/Moss/Season 1/S01E01.mkv')];
     assert.deepEqual(matchedIds(theirs, [tides, first]), []);
+  });
+
+  it("does not match another series' whose path happens to spell its title", () => {
+    const sea = ourSeries('Sea');
+    const ours = [sea, ourEpisode(sea, 'Sea/Season 1/S01E01.mkv')];
+    const theirs = [theirTides, theirEpisode(theirTides, `/tv/${first.id}`)];
+    assert.deepEqual(matchedIds(theirs, ours), []);
   });
 
   it("does not match another series' where the source is one series' folder", () => {
@@ -234,6 +274,12 @@ describe('a track', () => {
       matchedIds([theirTrack(`/audio/${track.id}`)], [album, track]),
       [track.id],
     );
+  });
+
+  it('does not match the same song on another album', () => {
+    const song = { ...track, paths: ['Wren/Greatest Hits/Wren - Ebb.mp3'] };
+    const live = theirTrack('/audio/Wren/Live/Wren - Ebb.mp3');
+    assert.deepEqual(reasons([live], [album, song]), ['noFile']);
   });
 
   it("does not match its namesake on another artist's album", () => {

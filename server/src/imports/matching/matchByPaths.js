@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { folderOf } from '../../core/paths';
@@ -5,7 +6,11 @@ import { foldName } from '../../reading/text';
 import { pairByEnds, stepsOf } from './pairByEnds';
 
 // Many series have a "Season 1/S01E01.mkv", and many films a "movie.mkv". So two paths
-// match only if the end that they share tells which film, series or artist it is of.
+// match only if the end that they share tells which film, series or artist it is of,
+// or if other files have shown that the folders above that end are one and the same.
+
+// Every camera's card has these, so they tell nothing.
+const CARD_FOLDERS = /\/(dcim|private\/avchd|avchd)(\/.*)?$/i;
 
 /** How many steps lead from a file up to the folder of its film, series or artist. */
 function stepsToOwnFolder({ item, path }) {
@@ -14,7 +19,10 @@ function stepsToOwnFolder({ item, path }) {
     // A series with no folder in its source may have the source's own.
     return stepsOf(path).length + (item.kind === 'episode' ? 1 : 0);
   }
-  const own = item.kind === 'track' ? folderOf(folder) || folder : folder;
+  const own =
+    item.kind === 'track'
+      ? folderOf(folder) || folder
+      : folder.replace(CARD_FOLDERS, '');
   return stepsOf(path).length - stepsOf(own).length + 1;
 }
 
@@ -24,18 +32,52 @@ function tellingWordsOf(item) {
   const words = {
     movie: [namedTitle, namedYear],
     episode: namedYear ? [namedTitle, namedYear] : [namedTitle],
-    track: [item.artist],
+    track: [item.artist, namedTitle],
   }[item.kind];
   return words?.every(Boolean) ? words.map(String) : null;
 }
+
+/** With a space around each word, so that "Sea" is not found in "Season". */
+const wordsIn = text =>
+  ` ${compact(text.split(/[^\p{L}\p{M}\p{N}]+/u))
+    .map(foldName)
+    .join(' ')} `;
 
 function isTelling(file, depth) {
   if (depth >= stepsToOwnFolder(file)) {
     return true;
   }
-  const sharedEnd = foldName(file.steps.slice(0, depth).join());
+  const sharedEnd = wordsIn(file.steps.slice(0, depth).join());
   const words = tellingWordsOf(file.item);
-  return Boolean(words?.every(word => sharedEnd.includes(foldName(word))));
+  return Boolean(words?.every(word => sharedEnd.includes(wordsIn(word))));
+}
+
+/** The folders above the end that a group's paths share, as one text. */
+const startsOf = ({ theirs, ours, depth }) =>
+  JSON.stringify(
+    [theirs, ours].map(files =>
+      uniq(files.map(file => file.steps.slice(depth).join('/'))).sort(),
+    ),
+  );
+
+/** Yields each group of `pairByEnds` with only those of our files that may be theirs. */
+function* withFittingFiles(groups) {
+  const provenStarts = new Set();
+  const unproven = [];
+  for (const group of groups) {
+    const telling = group.ours.filter(file => isTelling(file, group.depth));
+    if (telling.length === group.ours.length) {
+      provenStarts.add(startsOf(group));
+      yield group;
+    } else {
+      unproven.push({ group, telling });
+    }
+  }
+  for (const { group, telling } of unproven) {
+    yield provenStarts.has(startsOf(group))
+      ? group
+      : { ...group, ours: telling };
+  }
 }
 
 /** One file may be in two of their libraries, and one film in two of their folders. */
@@ -64,10 +106,8 @@ export function matchByPaths(theirItems, ourItems) {
     filesOf(theirItems, path => path),
     filesOf(ourItems, (path, item) => `${item.sourcePath}/${path}`),
   );
-  for (const { theirs, ours, depth } of groups) {
-    const fitting = uniq(
-      ours.filter(file => isTelling(file, depth)).map(file => file.item),
-    );
+  for (const { theirs, ours } of withFittingFiles(groups)) {
+    const fitting = uniq(ours.map(file => file.item));
     const isClear = fitting.length === 1 && areOneThing(theirs);
     for (const { item } of theirs) {
       if (isClear) {

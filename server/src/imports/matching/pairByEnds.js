@@ -4,8 +4,12 @@ export function stepsOf(path) {
     .normalize('NFC')
     .toLowerCase()
     .split(/[/\\]+/);
-  // One product names a disc by a file in it, and another by its folder.
-  const discAt = steps.findIndex(step => ['video_ts', 'bdmv'].includes(step));
+  // One product names a disc by a file in it, and another by its folder. A
+  // camcorder's AVCHD folder looks like a disc, but holds separate clips.
+  const discAt = steps.findIndex(
+    (step, n) =>
+      ['video_ts', 'bdmv'].includes(step) && steps[n - 1] !== 'avchd',
+  );
   return steps
     .slice(0, discAt < 0 ? undefined : discAt)
     .filter(Boolean)
