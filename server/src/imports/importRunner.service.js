@@ -21,6 +21,12 @@ const UNEXPECTED = "The import failed. The server's log says why.";
 
 const isBusy = ({ state }) => BUSY_STATES.includes(state);
 
+const isDue = (row, now) =>
+  row?.repeatsDaily &&
+  row.startedAt &&
+  !isBusy(row) &&
+  !dayjs(now).isSame(row.startedAt, 'day');
+
 /**
  * Does the work that an import's state stands for, in the background. The state is
  * stored first, so a server that was killed carries on when it next starts.
@@ -94,14 +100,18 @@ export class ImportRunnerService {
 
   async repeatDue() {
     const now = this.clock.now();
-    const isDue = row =>
-      row.repeatsDaily &&
-      row.startedAt &&
-      !dayjs(now).isSame(row.startedAt, 'day');
-    for (const row of await this.repository.list()) {
-      if (isDue(row) && !isBusy(row)) {
-        await this.start(row.id, { state: 'importing', startedAt: now });
-      }
+    const imports = await this.repository.list();
+    for (const { id } of imports.filter(row => isDue(row, now))) {
+      // The owner may have begun to take it back since it was listed.
+      await this.#turnsOf(id)(async () => {
+        if (isDue(await this.repository.find(id), now)) {
+          await this.repository.change(id, {
+            state: 'importing',
+            startedAt: now,
+          });
+        }
+      });
+      await this.#queue(id);
     }
   }
 

@@ -58,6 +58,21 @@ async function withChanges(profile, { pin, ...changes }) {
   return changed.isOwner ? { ...changed, clearsPicks: true } : changed;
 }
 
+/** `count` is the number of profiles that come before it. */
+async function newProfile(viewer, fields, count) {
+  if (count > 0) {
+    requireOwner(viewer);
+  }
+  if (count >= MAX_PROFILES) {
+    throw new ConflictException(
+      `A server holds up to ${MAX_PROFILES} profiles.`,
+    );
+  }
+  const blank = { ...NO_LIMITS, avatar: AVATARS[count % AVATARS.length] };
+  const isOwner = count === 0 || Boolean(fields.isOwner);
+  return withChanges(blank, { ...fields, isOwner });
+}
+
 @Injectable()
 @Dependencies(ProfilesRepository)
 export class ProfilesService {
@@ -81,22 +96,23 @@ export class ProfilesService {
     return profile;
   }
 
-  /** Any device may make the first profile, which is the owner's. */
-  create(viewer, fields) {
+  async create(viewer, fields) {
+    const [profile] = await this.createAll(viewer, [fields]);
+    return profile;
+  }
+
+  /** Any device may make the first profile, which is the owner's. If one is refused, none is made. */
+  createAll(viewer, fieldsOfEach) {
     return this.#oneAtATime(async () => {
       const { length: count } = await this.repository.list();
-      if (count > 0) {
-        requireOwner(viewer);
+      const profiles = await Promise.all(
+        fieldsOfEach.map((fields, n) => newProfile(viewer, fields, count + n)),
+      );
+      const made = [];
+      for (const profile of profiles) {
+        made.push(describeProfile(await this.repository.add(profile)));
       }
-      if (count >= MAX_PROFILES) {
-        throw new ConflictException(
-          `A server holds up to ${MAX_PROFILES} profiles.`,
-        );
-      }
-      const blank = { ...NO_LIMITS, avatar: AVATARS[count % AVATARS.length] };
-      const isOwner = count === 0 || Boolean(fields.isOwner);
-      const profile = await withChanges(blank, { ...fields, isOwner });
-      return describeProfile(await this.repository.add(profile));
+      return made;
     });
   }
 

@@ -7,7 +7,12 @@ import { ImportRunnerService } from '../../src/imports/importRunner.service';
 import { JobsService } from '../../src/jobs/jobs.service';
 import { mediaWith } from '../scanner/support/mediaFolder';
 import { waitFor } from '../support/waitFor';
-import { readFolder, runImport, untilSettled } from './support/importing';
+import {
+  readFolder,
+  runImport,
+  untilSettled,
+  whileHeldAtHistory,
+} from './support/importing';
 import {
   ADA,
   BEN,
@@ -41,6 +46,9 @@ async function preview() {
   await home.addVideos('movies', HARBOUR_FILE);
   return readFolder(home.owner, writePlex(home.plexFolder, LIBRARY));
 }
+
+const profilesNamed = async name =>
+  (await home.ask('/profiles')).filter(profile => profile.name === name);
 
 const filesIn = folder =>
   fs
@@ -137,10 +145,41 @@ describe('a run', () => {
       newProfiles,
     });
 
-    const made = (await home.ask('/profiles')).find(
-      ({ name }) => name === 'Little Ben',
-    );
+    const [made] = await profilesNamed('Little Ben');
     assert.deepEqual([made.ageLimit, accounts[1].profileId], [7, made.id]);
+  });
+
+  it('that is asked for twice makes its new profile once', async () => {
+    const { id } = await preview();
+    const choices = { newProfiles: { [BEN.id]: { name: 'Twice' } } };
+    const tap = () => home.owner.post(`/imports/${id}/run`, choices);
+    await Promise.all([tap(), tap()]);
+
+    assert.equal((await profilesNamed('Twice')).length, 1);
+  });
+
+  it('makes no profile if one of them is refused', async () => {
+    const { id } = await preview();
+    const newProfiles = {
+      [ADA.id]: { name: 'Half', isOwner: true, pin: '1234' },
+      [BEN.id]: { name: 'Half', isOwner: true },
+    };
+    await home.owner.post(`/imports/${id}/run`, { newProfiles }).expect(400);
+
+    assert.deepEqual(await profilesNamed('Half'), []);
+  });
+
+  it('carries on when a profile is deleted meanwhile', async () => {
+    const { id } = await preview();
+    const { profile } = await home.server.addViewer({ name: 'Guest' });
+    await whileHeldAtHistory(
+      home.server,
+      { id },
+      { [ADA.id]: profile.id },
+      () => home.owner.delete(`/profiles/${profile.id}`).expect(204),
+    );
+
+    assert.equal((await untilSettled(home.owner, { id })).state, 'done');
   });
 
   it('is refused for an account that the other server does not have', async () => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { lockProgress } from '../../../src/progress/progress.sql';
 import { waitFor } from '../../support/waitFor';
 
 /** Resolves to the import once it is neither being read nor being run. */
@@ -24,3 +25,15 @@ export async function runImport(owner, { id }, choices = {}) {
 
 export const importFolder = async (owner, path, choices) =>
   runImport(owner, await readFolder(owner, path), choices);
+
+/** Starts a run for one account, and holds it up at the history while `work` lasts. */
+export const whileHeldAtHistory = ({ db, owner }, { id }, profiles, work) =>
+  db.transaction(async held => {
+    await lockProgress(held, Object.values(profiles)[0]);
+    await owner.post(`/imports/${id}/run`, { profiles }).expect(200);
+    await waitFor(async () => {
+      const { body } = await owner.get(`/imports/${id}`);
+      return body.progress?.step === 'history';
+    });
+    await work();
+  });
