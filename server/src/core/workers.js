@@ -21,6 +21,7 @@ async function execute(pool, job, retries) {
  * Runs a workerpool script's methods off the main thread, and ends idle workers
  * to get their memory back. Ending a 'process' frees all of it, and ending a
  * 'thread' only most. `onEvent` is given whatever a method passes to `workerEmit`.
+ * A process is killed at once when the `signal` aborts, even if it is busy.
  */
 export class Workers {
   #pool = null;
@@ -34,6 +35,7 @@ export class Workers {
       idleMs = DEFAULT_IDLE_MS,
       timeoutMs = DEFAULT_TIMEOUT_MS,
       onEvent,
+      signal,
     } = {},
   ) {
     this.script = script;
@@ -42,6 +44,7 @@ export class Workers {
     this.idleMs = idleMs;
     this.timeoutMs = timeoutMs;
     this.onEvent = onEvent;
+    this.signal = signal;
   }
 
   async run(method, ...args) {
@@ -49,7 +52,7 @@ export class Workers {
       workerType: this.type,
       maxWorkers: this.count,
       workerThreadOpts: { execArgv: [] },
-      forkOpts: { serialization: 'advanced' },
+      forkOpts: { serialization: 'advanced', signal: this.signal },
     });
     try {
       const { timeoutMs, onEvent } = this;

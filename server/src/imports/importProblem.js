@@ -4,3 +4,6 @@
  */
 export const importProblem = message =>
   Object.assign(new Error(message), { isImportProblem: true });
+
+export const READER_STOPPED =
+  'The process that reads the folder was stopped. The server may have run out of memory. Try again.';

@@ -1,12 +1,13 @@
 import fs from 'node:fs/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import mapValues from 'lodash/mapValues';
+import { TerminateError } from 'workerpool';
 import { Config } from '../core/config';
 import { DatabaseAwayError } from '../core/failures';
 import { remove } from '../core/files';
 import { programPath } from '../core/projectPath';
 import { Workers } from '../core/workers';
-import { importProblem } from './importProblem';
+import { importProblem, READER_STOPPED } from './importProblem';
 
 // A database of several gigabytes may have to come over the network.
 const READING_TIMEOUT_MS = 30 * 60_000;
@@ -15,7 +16,10 @@ const LOADING_TIMEOUT_MS = 6 * 60 * 60_000;
 // A child that holds a library has to outlast the first scan of the slowest share.
 const IDLE_MS = 7 * 24 * 60 * 60_000;
 
-function explainTimeout(error) {
+function explain(error) {
+  if (error instanceof TerminateError) {
+    throw importProblem(READER_STOPPED);
+  }
   throw error.name === 'TimeoutError'
     ? importProblem("The folder's drive or share does not answer.")
     : error;
@@ -109,7 +113,7 @@ export class ImportWorkerService {
     try {
       return await work((method, ...args) => {
         signal?.throwIfAborted();
-        return worker.run(method, ...args).catch(explainTimeout);
+        return worker.run(method, ...args).catch(explain);
       });
     } finally {
       signal?.removeEventListener('abort', end);

@@ -5,6 +5,7 @@ import { describe, it, mock } from 'node:test';
 import { Database } from 'node-sqlite3-wasm';
 import { findDataFolders } from '../../src/imports/worker/findDataFolders';
 import { openCopy } from '../../src/imports/worker/openCopy';
+import { readLibrary } from '../../src/imports/worker/readLibrary';
 import { shareHousehold } from '../scanner/support/mediaFolder';
 import { scratchFolder } from '../support/scratch';
 import { writePlex } from './support/writePlex';
@@ -72,6 +73,31 @@ describe('a folder is refused with the cause', () => {
   });
 });
 
+describe('reading a library', () => {
+  const readInto = (workFolder, library) =>
+    readLibrary({
+      product: 'plex',
+      folder: writePlex(scratchFolder(), library),
+      workFolder,
+    });
+
+  it("removes its copies without the server's help", () => {
+    const workFolder = scratchFolder();
+    readInto(workFolder, {});
+
+    assert.equal(fs.existsSync(workFolder), false);
+  });
+
+  it('drops a resume point that is years into a film', () => {
+    const { viewings } = readInto(scratchFolder(), {
+      items: [{ key: 'film', kind: 'movie' }],
+      viewings: [{ accountId: '1', itemKey: 'film', positionSec: 1e9 }],
+    });
+
+    assert.equal(viewings[0].positionSec, null);
+  });
+});
+
 describe('the copy of a database that is in use', () => {
   function databaseInUse(t) {
     const file = path.join(scratchFolder(), 'library.db');
@@ -92,6 +118,13 @@ describe('the copy of a database that is in use', () => {
 
   it('has what is only in the write-ahead log', t => {
     assert.deepEqual(titlesInCopyOf(databaseInUse(t).file), ['Harbour']);
+  });
+
+  it('gives text for bytes, and a number for a huge integer', t => {
+    const { file, live } = databaseInUse(t);
+    live.exec(`insert into films values (cast('Café' as blob)), (1 << 60)`);
+
+    assert.deepEqual(titlesInCopyOf(file), ['Harbour', 'Café', 2 ** 60]);
   });
 
   it('is made again if the log is emptied into the database meanwhile', t => {

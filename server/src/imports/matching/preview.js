@@ -1,6 +1,6 @@
 import countBy from 'lodash/countBy';
-import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import { groupsBy } from '../groupsBy';
 
 const COUNTED_KINDS = ['movie', 'episode', 'track'];
 
@@ -16,21 +16,21 @@ function describeMiss({ theirs, reason }) {
 }
 
 function describeAccounts({ accounts, viewings, playlists }, matchedKeys) {
-  const viewingsOf = groupBy(
+  const viewingsOf = groupsBy(
     viewings.filter(viewing => matchedKeys.has(viewing.itemKey)),
     'accountId',
   );
-  const playlistCountOf = countBy(
+  const playlistsOf = groupsBy(
     playlists.filter(list => list.itemKeys.some(key => matchedKeys.has(key))),
     'accountId',
   );
   return accounts.map(({ id, name }) => {
-    const count = test => viewingsOf[id]?.filter(test).length ?? 0;
+    const count = test => viewingsOf(id).filter(test).length;
     const counts = {
       watchedCount: count(viewing => viewing.isWatched),
       resumeCount: count(viewing => viewing.positionSec > 0),
       favoriteCount: count(viewing => viewing.isFavorite),
-      playlistCount: playlistCountOf[id] ?? 0,
+      playlistCount: playlistsOf(id).length,
     };
     return { id, name, counts };
   });

@@ -21,6 +21,7 @@ import {
 } from '../../reading/text';
 
 const MAX_PEOPLE_IN_A_ROLE = 100;
+const MAX_POSITION_SEC = 7 * 24 * 3600;
 
 /** `{ file, revision }`, or null for a file that is gone or can't be a picture. */
 function describePicture(file) {
@@ -91,13 +92,19 @@ const cleanItem = (item, context) => ({
   key: item.key,
   kind: item.kind,
   parentKey: item.parentKey ?? null,
-  paths: item.paths?.filter(Boolean) ?? [],
+  paths: item.paths?.filter(Boolean).map(String) ?? [],
   season: item.season ?? null,
   episode: item.episode ?? null,
   addedAt: inRange(item.addedAt, 1, Date.now()) ? item.addedAt : null,
   details: detailsOf(item, context),
   pictures: pickBy(mapValues(item.pictures, file => context.pictureAt(file))),
 });
+
+/** An absurd place would otherwise count as the end, and so as watched. */
+const cleanViewing = viewing =>
+  viewing.positionSec > MAX_POSITION_SEC
+    ? { ...viewing, positionSec: null }
+    : viewing;
 
 /**
  * A product's library as it can be stored. What an item says of itself is gathered
@@ -116,7 +123,7 @@ export function cleanLibrary({ accounts, items, viewings, playlists }) {
       name: cleanLine(name) ?? `Account ${id}`,
     })),
     items: items.map(item => cleanItem(item, context)),
-    viewings,
+    viewings: viewings.map(cleanViewing),
     playlists: playlists.map(playlist => ({
       ...playlist,
       name:

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { importProblem, READER_STOPPED } from '../importProblem';
 import { matchItems } from '../matching/matchItems';
 import { previewOf } from '../matching/preview';
 import { planImport } from './planImport';
@@ -8,6 +9,14 @@ import { readLibrary } from './readLibrary';
 // child, and the server calls these steps in their order and takes the plan in slices.
 
 let held = null;
+
+/** A child that has replaced a killed one holds nothing. */
+function requireHeld() {
+  if (!held) {
+    throw importProblem(READER_STOPPED);
+  }
+  return held;
+}
 
 function withParents(items, idField, parentField) {
   const byId = new Map(items.map(item => [item[idField], item]));
@@ -21,12 +30,12 @@ export function holdLibrary(source) {
 }
 
 export function addOurItems(items) {
-  held.ourItems.push(...items);
+  requireHeld().ourItems.push(...items);
 }
 
 /** Gives the preview. */
 export function matchLibrary() {
-  const { library, ourItems } = held;
+  const { library, ourItems } = requireHeld();
   const matched = matchItems(
     withParents(library.items, 'key', 'parentKey'),
     withParents(ourItems, 'id', 'parentId'),
@@ -37,9 +46,10 @@ export function matchLibrary() {
 
 /** Gives the length of each of the plan's lists. */
 export function planLibrary(choices) {
-  held = { plan: planImport(held.library, held.matches, choices) };
+  const { library, matches } = requireHeld();
+  held = { plan: planImport(library, matches, choices) };
   return mapValues(held.plan, 'length');
 }
 
 export const sliceOfPlan = (name, start, end) =>
-  held.plan[name].slice(start, end);
+  requireHeld().plan[name].slice(start, end);

@@ -7,6 +7,7 @@ import { importProblem } from '../importProblem';
 const LOG_ENDINGS = ['-wal', '-journal'];
 const LOG_HEADER_BYTES = 32;
 const MOST_TRIES = 10;
+const ID_BYTES = 16;
 
 function logHeaderOf(file) {
   const header = Buffer.alloc(LOG_HEADER_BYTES);
@@ -56,9 +57,25 @@ function copyAtOneMoment(file, copy) {
   );
 }
 
+/** Any column may hold bytes or a huge number. Bytes that may be an id are kept as they are. */
+function plainValue(value) {
+  if (value instanceof Uint8Array) {
+    const bytes = Buffer.from(value);
+    return bytes.length === ID_BYTES ? bytes : bytes.toString();
+  }
+  return typeof value === 'bigint' ? Number(value) : value;
+}
+
+function plainRow(row) {
+  for (const column in row) {
+    row[column] = plainValue(row[column]);
+  }
+  return row;
+}
+
 /**
  * Copies a SQLite database into `workFolder`, and opens the copy, so that nothing is
- * written or locked where the original is. The caller closes it.
+ * written or locked where the original is. It gives `{ all, get, close }`.
  */
 export function openCopy(file, workFolder) {
   const copy = path.join(fs.mkdtempSync(workFolder + path.sep), 'copy.db');
@@ -66,5 +83,9 @@ export function openCopy(file, workFolder) {
   const db = new Database(copy, { fileMustExist: true });
   // This build of SQLite has no shared memory, which a write-ahead log otherwise needs.
   db.exec('pragma locking_mode = exclusive');
-  return db;
+  return {
+    all: (...query) => db.all(...query).map(plainRow),
+    get: (...query) => plainRow(db.get(...query)),
+    close: () => db.close(),
+  };
 }

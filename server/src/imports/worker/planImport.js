@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
 import { planDetails } from '../details/planDetails';
+import { groupsBy } from '../groupsBy';
 import { planPlaylists } from '../playlists/planPlaylists';
 import { planViewings } from '../viewings/viewings';
 
@@ -12,12 +13,12 @@ const gathered = (rows, key) => Object.values(groupBy(rows, key)).flat();
 /** The lists of all that a run writes. A viewing or a playlist has its `accountId`. */
 export function planImport(library, matches, { accountIds, nowMs }) {
   const details = planDetails(matches);
-  const matchesOfKey = groupBy(matches, 'theirs.key');
-  const oursOfKey = key => matchesOfKey[key]?.map(match => match.ours) ?? [];
+  const matchesOfKey = groupsBy(matches, 'theirs.key');
+  const oursOfKey = key => matchesOfKey(key).map(match => match.ours);
   const ofEachAccount = (read, plan) => {
-    const readOf = groupBy(read, 'accountId');
+    const readOf = groupsBy(read, 'accountId');
     return accountIds.flatMap(accountId =>
-      plan(readOf[accountId] ?? [], oursOfKey, nowMs).map(row => ({
+      plan(readOf(accountId), oursOfKey, nowMs).map(row => ({
         accountId,
         ...row,
       })),

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { SQLite3Error } from 'node-sqlite3-wasm';
 import { PRODUCT_NAMES } from '../../../../contract/wording/importProducts';
 import { isLocationError, reasonFor } from '../../core/locationErrors';
@@ -9,7 +10,7 @@ import { openCopy } from './openCopy';
 
 // The library's errors have SQLite's words, and no code.
 const UNKNOWN_LAYOUT = /^no such (table|column)/;
-const DAMAGE = /malformed|not a database/;
+const DAMAGE = /malformed|not a database|cannot hold BLOB/;
 
 const damageTo = (name, cause) =>
   importProblem(
@@ -53,5 +54,7 @@ export function readLibrary({ product: id, folder, workFolder }) {
     throw explained(error, name, folder);
   } finally {
     opened.forEach(db => db.close());
+    // The copies hold tokens, and a server that was killed can't remove them.
+    fs.rmSync(workFolder, { recursive: true, force: true });
   }
 }
