@@ -105,6 +105,8 @@ describe('a film is found under another spelling:', () => {
     'Tides 2 - The Ebb (1994)': 'Tides: The Ebb',
     "Ada Marsh's Tides (1994)": 'Tides',
     'Tides 40th Anniversary Edition (1994)': 'Tides',
+    '04 Tides (1994)': 'Tides',
+    'James Boat (1994)': "James's Boat",
     '1994 - Tides': 'Tides',
     'Tides 1984': 'Tides 1984',
   };
@@ -155,6 +157,15 @@ describe('a film is matched', () => {
   finds('by a long subtitle alone, with no year', 'The Second Ebb.mkv', 103, [
     film('Tides: The Second Ebb', 1994, 100, FAMOUS),
   ]);
+  finds('in a shorter cut, if it is well known', 'Tides (1994).mkv', 82, [
+    famous,
+  ]);
+  finds(
+    'by a sample of two minutes that is named like a film',
+    'Tides (1994).mkv',
+    2,
+    [tides],
+  );
   finds('in an extended cut', 'Tides (1994) Extended.mkv', 135, [tides]);
   finds('though its file lasts only seconds', 'Tides (1994).mkv', 0.05, [
     tides,
@@ -217,10 +228,10 @@ describe('a film is left in doubt', () => {
     ],
   );
   doubts(
-    "where a home video has an obscure short's name, year and length",
+    "where a home video has a little-known short's name, year and length",
     'Holiday 2018.mp4',
     12,
-    [short('Holiday', 2018, 12)],
+    [{ ...short('Holiday', 2018, 12), voteCount: 250 }],
   );
   doubts(
     'where a home video is named like an obscure film of no known length',
@@ -228,6 +239,9 @@ describe('a film is left in doubt', () => {
     52,
     [film('Holiday', 2018, null)],
   );
+  doubts('where a clip of two minutes has only its title', 'Tides.mp4', 2, [
+    famous,
+  ]);
 
   it('and is not taken for its other part', async () => {
     const { workId } = await match('Tides - Part Two (1994).mkv', 100, [
@@ -326,6 +340,18 @@ describe('a series', () => {
     british,
     american,
   ]);
+  finds(
+    'that is well known is matched though its listed length is far off',
+    'The Ferry/S02E01.mkv',
+    40,
+    [american],
+  );
+  finds(
+    'is matched by its subtitle and its episodes',
+    'Low Water/S02E01.mkv',
+    22,
+    [{ ...american, title: 'The Ferry: Low Water' }],
+  );
   finds('is not taken for a film of its name', 'The Ferry/S01E01.mkv', null, [
     series('The Ferry', 2001, 30),
     film('The Ferry', 2001, 100, FAMOUS),

@@ -26,6 +26,7 @@ const POINTS = {
     exact: 2,
     close: 1,
     timeSlot: 0.5,
+    brief: 0,
     unknown: 0,
     near: -1.5,
     unlisted: -1.5,

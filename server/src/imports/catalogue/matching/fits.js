@@ -41,7 +41,7 @@ function typeFit({ kind }, work, length) {
     return isSeries(work) ? 'usual' : 'wrong';
   }
   if (isShort(work)) {
-    return length === 'unknown' ? 'rare' : 'lessUsual';
+    return ['brief', 'unknown'].includes(length) ? 'rare' : 'lessUsual';
   }
   const fitOfType = { movie: 'usual', tvMiniSeries: 'rare', tvSeries: 'wrong' };
   return fitOfType[work.type] ?? 'lessUsual';

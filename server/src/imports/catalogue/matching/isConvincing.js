@@ -17,16 +17,20 @@ const isPossible = ({ year, type, length }) =>
   length !== 'wrong';
 
 /**
- * For a home video such as "Holiday 2018", the catalogue nearly always has an obscure
- * namesake of that year, and among its many shorts even one of that length.
+ * For a home video such as "Holiday 2018", the catalogue nearly always has a namesake
+ * of that year, and among its many shorts even one of that length.
  */
-function mayAgreeByChance(fit) {
+function mayBeHomeVideo(fit) {
   const { work, length, isNamedLikeFilm } = fit;
-  const isObscureFilm = !isSeries(work) && work.voteCount < OBSCURE_BELOW_VOTES;
-  if (!hasCommonTitle(fit) || !isObscureFilm || length === 'unknown') {
+  if (isSeries(work) || !hasCommonTitle(fit) || length === 'unknown') {
     return false;
   }
-  return !lengthAgrees(fit) || (isShort(work) && !isNamedLikeFilm);
+  if (length === 'brief') {
+    return !isNamedLikeFilm;
+  }
+  return lengthAgrees(fit)
+    ? isShort(work) && !isWellKnown(fit) && !isNamedLikeFilm
+    : work.voteCount < OBSCURE_BELOW_VOTES;
 }
 
 function convincesShortened(fit) {
@@ -36,7 +40,7 @@ function convincesShortened(fit) {
   const isAsLong = hasCommonTitle(fit)
     ? fit.length === 'exact'
     : lengthAgrees(fit);
-  return isWellKnown(fit) && isAsLong;
+  return isWellKnown(fit) && (isAsLong || fit.episodes === 'listed');
 }
 
 /** Only well-known films come in other cuts. */
@@ -46,6 +50,10 @@ function convincesWithItsYear(fit) {
 }
 
 function convincesWithoutItsYear(fit, rivals) {
+  // The length that is listed for a series is often only a rough one.
+  if (isWellKnown(fit) && fit.episodes === 'listed') {
+    return true;
+  }
   if (lengthDiffers(fit) || fit.episodes === 'unlisted') {
     return false;
   }
@@ -71,7 +79,7 @@ function convincesWithoutItsYear(fit, rivals) {
  * ours. So the less of the title agrees, the more of the other clues must.
  */
 export function isConvincing(fit, rivals) {
-  if (!isPossible(fit) || mayAgreeByChance(fit)) {
+  if (!isPossible(fit) || mayBeHomeVideo(fit)) {
     return false;
   }
   if (fit.episodes === 'sameTitles') {

@@ -4,6 +4,8 @@ import sortBy from 'lodash/sortBy';
 
 // A file this short may be a sample or a trial, so its length rules nothing out.
 const LONGEST_TRIAL_MIN = 3;
+// A stub, which only stands in for a film, is shorter still.
+const LONGEST_STUB_SEC = 65;
 // IMDb calls a film a short if it is under this length.
 const LONGEST_SHORT_MIN = 45;
 // A film from a European DVD or broadcast runs 4% faster.
@@ -18,6 +20,7 @@ const BEST_FIRST = [
   'otherCut',
   'unlisted',
   'wrong',
+  'brief',
   'unknown',
 ];
 
@@ -32,7 +35,10 @@ function fitOfVersion(version, work) {
   const listed = work.runtimeMin;
   if (!minutes) {
     const isAsShort = listed && Math.round(version.durationSec / 60) === listed;
-    return isAsShort ? 'close' : 'unknown';
+    if (isAsShort) {
+      return 'close';
+    }
+    return version.durationSec > LONGEST_STUB_SEC ? 'brief' : 'unknown';
   }
   if (!listed) {
     const isOtherType =
@@ -50,7 +56,7 @@ function fitOfVersion(version, work) {
   if (Math.abs(minutes - listed) <= Math.max(2, listed * 0.1)) {
     return 'near';
   }
-  return inRange(share, 0.85, 1.45) ? 'otherCut' : 'wrong';
+  return inRange(share, 0.8, 1.45) ? 'otherCut' : 'wrong';
 }
 
 export function filmLengthFit({ versions }, work) {

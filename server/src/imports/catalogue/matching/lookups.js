@@ -15,6 +15,8 @@ const ADDITIONS = [
   IN_BRACKETS,
   // An author or a studio, as in "Ada Marsh's Tides".
   /^(?:\S+ ){0,2}\S+(?:['’]s|s['’]) /,
+  // A place in a row of films, as in "04 Tides".
+  /^\d\d?[.)]? /,
   // The first of a row of films has no number, and the others may have only a subtitle.
   / (?:part )?(?:1|I)$/i,
   / (?:\d|[IVX]{2,4})(?=:? \S)/,

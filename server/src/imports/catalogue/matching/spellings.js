@@ -55,6 +55,9 @@ function withOtherArticles(title) {
 /** "Möwe" has the key "mowe", but a file name may spell it "Moewe". */
 const withUmlauts = title => [title.replace(/([aou])e/g, '$1')];
 
+/** "James' Boat" and "James Boat" may both be "James's Boat". */
+const withFullPossessive = title => [title.replace(/s'? /, "s's ")];
+
 const RESPELLINGS = [
   withArticleFirst,
   withOtherArticles,
@@ -62,6 +65,7 @@ const RESPELLINGS = [
   withOrWithoutPart,
   withOtherNumbers,
   withUmlauts,
+  withFullPossessive,
 ];
 
 /** Some names leave out an "&" or a "the", which may have stood between any two words. */
