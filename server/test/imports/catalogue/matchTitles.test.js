@@ -166,6 +166,18 @@ describe('a film is matched', () => {
     2,
     [tides],
   );
+  finds(
+    'two years after its festival, if it is well known and as long',
+    'Tides (1996).mkv',
+    100,
+    [famous],
+  );
+  finds(
+    'with one wrong letter, if it is well known and as long',
+    'Coper Mile.mkv',
+    100,
+    [film('Copper Mile', 1994, 100, FAMOUS)],
+  );
   finds('in an extended cut', 'Tides (1994) Extended.mkv', 135, [tides]);
   finds('though its file lasts only seconds', 'Tides (1994).mkv', 0.05, [
     tides,
@@ -199,7 +211,7 @@ describe('a film is left in doubt', () => {
   );
   doubts(
     'where its only namesake is of another year',
-    'Tides (1996).mkv',
+    'Tides (1997).mkv',
     100,
     [famous],
   );
@@ -242,6 +254,12 @@ describe('a film is left in doubt', () => {
   doubts('where a clip of two minutes has only its title', 'Tides.mp4', 2, [
     famous,
   ]);
+  doubts(
+    'where a letter is wrong and its length is unknown',
+    'Coper Mile (1994).mkv',
+    null,
+    [film('Copper Mile', 1994, 100, FAMOUS)],
+  );
 
   it('and is not taken for its other part', async () => {
     const { workId } = await match('Tides - Part Two (1994).mkv', 100, [

@@ -12,6 +12,7 @@ const POINTS = {
     shortened: -2.5,
     withoutCountry: -2.5,
     piece: -3.5,
+    misspelled: -3.5,
   },
   year: {
     same: 0,
@@ -47,7 +48,7 @@ const SAFE_LEAD_BY_FAME_POINTS = 2;
 // Fame settles what the clues leave open. It never outweighs more of them than this.
 const NEAR_TIE_POINTS = 0.5;
 const MOST_CANDIDATES = 4;
-const PARTS_OF_TITLE = ['shortened', 'piece'];
+const LOOSE_TITLE_FITS = ['shortened', 'piece', 'misspelled'];
 
 const cluePointsOf = fit =>
   sumBy(Object.keys(POINTS), clue => POINTS[clue][fit[clue]]);
@@ -104,7 +105,7 @@ export function chooseWork(fits) {
       MOST_CANDIDATES,
     ),
     namesakeIds: workIdsOf(
-      fits.filter(fit => !PARTS_OF_TITLE.includes(fit.title)),
+      fits.filter(fit => !LOOSE_TITLE_FITS.includes(fit.title)),
     ),
   };
 }

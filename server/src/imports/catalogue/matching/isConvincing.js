@@ -11,6 +11,8 @@ const hasCommonTitle = ({ name }) =>
 const lengthAgrees = fit => ['exact', 'close', 'timeSlot'].includes(fit.length);
 const lengthDiffers = fit => ['near', 'otherCut'].includes(fit.length);
 
+const isWellKnownAndAsLong = fit => isWellKnown(fit) && fit.length === 'exact';
+
 const isPossible = ({ year, type, length }) =>
   ['same', 'oneOff', 'unknown'].includes(year) &&
   type !== 'wrong' &&
@@ -79,11 +81,22 @@ function convincesWithoutItsYear(fit, rivals) {
  * ours. So the less of the title agrees, the more of the other clues must.
  */
 export function isConvincing(fit, rivals) {
+  // A film may reach cinemas two years after its first festival, which IMDb goes by.
+  if (fit.year === 'twoOff') {
+    return (
+      ['whole', 'respelled'].includes(fit.title) &&
+      fit.type === 'usual' &&
+      isWellKnownAndAsLong(fit)
+    );
+  }
   if (!isPossible(fit) || mayBeHomeVideo(fit)) {
     return false;
   }
   if (fit.episodes === 'sameTitles') {
     return true;
+  }
+  if (fit.title === 'misspelled') {
+    return isWellKnownAndAsLong(fit);
   }
   if (fit.title === 'piece') {
     return fit.year === 'same' && lengthAgrees(fit) && isWellKnown(fit);

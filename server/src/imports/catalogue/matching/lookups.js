@@ -21,7 +21,7 @@ const ADDITIONS = [
   / (?:part )?(?:1|I)$/i,
   / (?:\d|[IVX]{2,4})(?=:? \S)/,
   / (?:extended|uncut|redux|imax|3d|(?:the )?final cut)$/i,
-  / (?:\d+\w\w )?\S+ edition$/i,
+  / (?:\d+\w\w anniversary.*|\S+ edition)$/i,
 ];
 
 // What follows such a word tells two films of one year apart, so it can't be left out.
