@@ -260,6 +260,12 @@ describe('a film is left in doubt', () => {
     null,
     [film('Copper Mile', 1994, 100, FAMOUS)],
   );
+  doubts(
+    'between a remake as long and an original listed minutes shorter',
+    'Tides.mkv',
+    106,
+    [famous, film('Tides', 2016, 106, { voteCount: 200_000 })],
+  );
 
   it('and is not taken for its other part', async () => {
     const { workId } = await match('Tides - Part Two (1994).mkv', 100, [

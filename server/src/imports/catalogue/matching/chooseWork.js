@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import { isSeries } from './fits';
 import { isConvincing, WELL_KNOWN_VOTES } from './isConvincing';
 
 // One point makes a work about ten times as likely to be the right one.
@@ -62,6 +63,15 @@ function famePointsOf({ work, title }) {
 
 const pointsOf = fit => cluePointsOf(fit) + famePointsOf(fit);
 
+/** A listed length can be minutes off, so a small gap doesn't rule out a better known film. */
+function atItsBest(rival, fit) {
+  const isExcused =
+    rival.length === 'near' &&
+    !isSeries(rival.work) &&
+    rival.work.voteCount > fit.work.voteCount;
+  return isExcused ? { ...rival, length: 'close' } : rival;
+}
+
 function isClearlyAhead(fit, rival) {
   const leadByClues = cluePointsOf(fit) - cluePointsOf(rival);
   const lead = pointsOf(fit) - pointsOf(rival);
@@ -97,7 +107,7 @@ export function chooseWork(fits) {
   const isSure =
     best &&
     isConvincing(best, rivals) &&
-    rivals.every(rival => isClearlyAhead(best, rival));
+    rivals.every(rival => isClearlyAhead(best, atItsBest(rival, best)));
   return {
     workId: isSure ? best.work.id : null,
     candidateIds: workIdsOf(ranked.filter(mayBeRight)).slice(
