@@ -6,8 +6,9 @@ import { pipeline } from 'node:stream/promises';
 import { constants, createGzip } from 'node:zlib';
 import * as tar from 'tar';
 import { z } from 'zod';
-import { ifAbsent, remove, rename } from '../core/files';
+import { remove, rename } from '../core/files';
 import { IMPORTED_PICTURES_FOLDER } from '../imports/details/importedPictures.service';
+import { PICTURE_NAME } from './dataFiles';
 import { tarOf } from './tarOf';
 
 const MANIFEST = 'manifest.json';
@@ -31,8 +32,11 @@ const manifestSchema = z.object({
     }),
   ),
   dataFiles: z.array(innerPath),
-  // Hashes would make the manifest several times as large, so gzip's own check serves.
-  pictures: z.array(z.string()).default([]),
+  // These are the imported pictures that its library shows.
+  usedPictures: z.array(z.string()).default([]),
+  // These are the ones that it holds. Hashes would make the manifest several times
+  // as large, so gzip's own check serves.
+  pictures: z.array(z.string().regex(PICTURE_NAME)).default([]),
   sha256: z.record(innerPath, z.string()),
 });
 
@@ -57,7 +61,7 @@ async function sha256Of(file) {
 
 /**
  * Packs the files in `folder` that `contents` names, and resolves to the pictures
- * that were still there to pack. `target` appears whole or not at all.
+ * that could be read for it. `target` appears whole or not at all.
  */
 export async function pack(
   folder,
@@ -86,7 +90,7 @@ export async function pack(
     for (const picture of manifest.pictures) {
       const name = innerPathOf(picture);
       const file = path.join(picturesFrom, name);
-      const bytes = await fs.readFile(file).catch(ifAbsent(null));
+      const bytes = await fs.readFile(file).catch(() => null);
       if (bytes) {
         yield { name, size: bytes.length, read: () => [bytes] };
         packed.push(picture);

@@ -95,15 +95,18 @@ export class BackupFolder {
     return listBackups(this.path, this.prefix);
   }
 
-  /** Removes the backups that are no longer kept, and any that a crash left half written. */
-  async tidy(now) {
+  /** `{ kept, surplus }`: the backups that are worth keeping by their dates, and the rest. */
+  async sortOut(now) {
+    const all = await this.list();
     // Those from a clock that was once set ahead must not push out today's.
-    const past = (await this.list()).filter(({ madeAt }) => madeAt <= now);
-    const drafts = (await namesIn(this.path, this.prefix)).filter(name =>
-      name.endsWith(DRAFT_ENDING),
-    );
-    const surplus = surplusOf(past).map(backup => backup.name);
-    for (const name of [...surplus, ...drafts]) {
+    const surplus = surplusOf(all.filter(({ madeAt }) => madeAt <= now));
+    return { kept: difference(all, surplus), surplus };
+  }
+
+  /** Removes any backup that a crash left half written. */
+  async removeDrafts() {
+    const names = await namesIn(this.path, this.prefix);
+    for (const name of names.filter(each => each.endsWith(DRAFT_ENDING))) {
       await remove(this.pathOf(name));
     }
   }

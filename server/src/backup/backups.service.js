@@ -9,10 +9,15 @@ import dayjs from 'dayjs';
 import { Clock } from '../core/clock';
 import { Config } from '../core/config';
 import { isDiskFull } from '../core/failures';
+import { remove } from '../core/files';
 import { Log } from '../core/log';
 import { BackupFolder, makeFolder } from './backupFolder';
 import { backupFoldersOf, usualBackupFolder } from '../core/backupFolders';
-import { shedPictures } from './importedPictures';
+import {
+  fetchPictures,
+  removableAmong,
+  shedPictures,
+} from './importedPictures';
 import { TablesRepository } from './tables.repository';
 import { writeBackup } from './writeBackup';
 
@@ -135,20 +140,42 @@ export class BackupsService {
     if (this.#mayMake(folder.path)) {
       await makeFolder(folder.path);
     }
+    await folder.removeDrafts();
     const written = await writeBackup(
       { repository, config },
       { target: folder.pathOf(name), madeAt, signal },
     );
-    return { name, ...written };
+    return { name, madeAt, ...written };
   }
 
-  async #shrinkOthers(folder, { name, pictures }) {
+  /** The new backup is whole even if the data folder has lost some pictures. */
+  async #fetchLostPictures() {
+    const { config, log } = this;
+    const { signal } = this.#stopping;
+    const inUse = await this.repository.picturesInUse();
+    const folders = await backupFoldersOf(config);
+    await fetchPictures(inUse, folders, { config, log, signal }).catch(err =>
+      log.warn({ err }, "Can't put back the pictures that were lost"),
+    );
+  }
+
+  async #removeSurplus(folder, { madeAt, pictures }) {
+    const backups = await folder.sortOut(madeAt);
+    for (const { file } of await removableAmong(backups, pictures)) {
+      await remove(file);
+    }
+  }
+
+  // A later one is left alone. Two copies of a server that share the folder could
+  // otherwise each take the pictures out of the other's backup.
+  async #shrinkOlder(folder, { name, pictures }) {
     const { config } = this;
     const { signal } = this.#stopping;
-    const others = (await folder.list()).filter(other => other.name !== name);
-    for (const other of pictures.length > 0 ? others : []) {
-      await shedPictures(other, pictures, { config, signal }).catch(err =>
-        this.log.warn({ err }, `Can't make ${other.name} smaller`),
+    const backups = await folder.list();
+    // Their names sort by their dates.
+    for (const older of backups.filter(each => each.name < name)) {
+      await shedPictures(older, pictures, { config, signal }).catch(err =>
+        this.log.warn({ err }, `Can't make ${older.name} smaller`),
       );
     }
   }
@@ -162,9 +189,10 @@ export class BackupsService {
     }
     const madeAt = this.clock.now();
     try {
+      await this.#fetchLostPictures();
       const made = await this.#write(folder, madeAt, this.#stopping.signal);
-      await folder.tidy(madeAt);
-      await this.#shrinkOthers(folder, made);
+      await this.#removeSurplus(folder, made);
+      await this.#shrinkOlder(folder, made);
       this.#failure = null;
       this.#crampedFolder = made.isWhole ? null : folder.path;
       return { name: made.name };

@@ -8,7 +8,7 @@ import { KEY_FILE } from '../core/keys';
 const SINGLE_FILES = [KEY_FILE, 'yt-dlp.conf'];
 const PICTURES_FOLDER = 'chosen-artwork';
 // Half-written uploads, and what file managers leave behind, have other names.
-const PICTURE_NAME = /^[\w-]+$/;
+export const PICTURE_NAME = /^[\w-]+$/;
 
 export async function listPictures(folder) {
   const names = existsSync(folder) ? await fs.readdir(folder) : [];

@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
+import { isDiskFull } from '../core/failures';
 import { freeBytesAt, rename } from '../core/files';
 import { IMPORTED_PICTURES_FOLDER } from '../imports/details/importedPictures.service';
 import {
@@ -22,11 +23,13 @@ const folderIn = parent => path.join(parent, IMPORTED_PICTURES_FOLDER);
 /** Those in a data folder, or in the folder of an unpacked backup. */
 export const listImportedPictures = parent => listPictures(folderIn(parent));
 
-const picturesHeldBy = ({ file }) =>
-  readManifest(file).then(
-    manifest => manifest.pictures,
-    () => [],
-  );
+const manifestOf = ({ file }) =>
+  readManifest(file).catch(() => ({ pictures: [], usedPictures: [] }));
+
+const picturesHeldBy = async backup => (await manifestOf(backup)).pictures;
+
+const lackingAmong = async (pictures, config) =>
+  difference(pictures, await listImportedPictures(config.dataPath()));
 
 export async function hasRoomFor(pictures, { from, to }) {
   let bytes = 0;
@@ -50,12 +53,23 @@ export async function shedPictures(backup, heldElsewhere, { config, signal }) {
   });
 }
 
+/**
+ * Those of the `surplus` backups that can go. One has to stay while it holds a picture
+ * that a `kept` one uses and that is not `heldElsewhere`.
+ */
+export async function removableAmong({ kept, surplus }, heldElsewhere) {
+  const manifests = await Promise.all(kept.map(manifestOf));
+  const needed = difference(
+    manifests.flatMap(manifest => manifest.usedPictures),
+    heldElsewhere,
+  );
+  const held = await Promise.all(surplus.map(picturesHeldBy));
+  return surplus.filter((_, n) => intersection(held[n], needed).length === 0);
+}
+
 /** The pictures of a backup that the data folder lacks. */
 export const picturesToRestore = async (backup, config) =>
-  difference(
-    await picturesHeldBy(backup),
-    await listImportedPictures(config.dataPath()),
-  );
+  lackingAmong(await picturesHeldBy(backup), config);
 
 /** Moves an unpacked backup's pictures into the data folder, where they outlive a power cut. */
 export async function movePicturesIn(unpacked, config) {
@@ -69,29 +83,41 @@ export async function movePicturesIn(unpacked, config) {
   }
 }
 
+const takePicturesFrom = (backup, pictures, { config, signal }) =>
+  inWorkFolder(config.dataPath('restoring-pictures'), async folder => {
+    await unpack(backup.file, folder, { pictures, signal });
+    await movePicturesIn(folder, config);
+  });
+
 /**
- * Fetches the pictures that a restored library still lacks from the backups in
- * `folders`. It forgets any that none of them holds, and resolves to their count.
+ * Fetches those of the `wanted` pictures that the data folder lacks from the backups in
+ * `folders`. A damaged backup is passed over, since another may hold them too.
  */
-export async function findOtherPictures({ config, database, log }, folders) {
-  const inUse = await picturesInUse(database);
-  const listLacking = async () =>
-    difference(inUse, await listImportedPictures(config.dataPath()));
-  let lacking = await listLacking();
+export async function fetchPictures(wanted, folders, { config, log, signal }) {
+  let lacking = await lackingAmong(wanted, config);
   for (const backup of lacking.length > 0 ? await findBackups(folders) : []) {
     const pictures = intersection(lacking, await picturesHeldBy(backup));
-    if (pictures.length > 0) {
-      await inWorkFolder(config.dataPath('restoring-pictures'), folder =>
-        unpack(backup.file, folder, { pictures }).then(
-          () => movePicturesIn(folder, config),
-          err => log.warn({ err }, `Can't take pictures from ${backup.name}`),
-        ),
-      );
-      lacking = await listLacking();
+    if (pictures.length === 0) {
+      continue;
     }
+    try {
+      await takePicturesFrom(backup, pictures, { config, signal });
+    } catch (err) {
+      if (isDiskFull(err) || signal?.aborted) {
+        throw err;
+      }
+      log.warn({ err }, `Can't take pictures from ${backup.name}`);
+    }
+    lacking = await lackingAmong(wanted, config);
   }
-  if (lacking.length > 0) {
-    await forgetPictures(database, lacking);
+}
+
+/** Removes the pictures that a restore could not find from their items, and counts them. */
+export async function forgetLostPictures({ config, database, log }) {
+  const lost = await lackingAmong(await picturesInUse(database), config);
+  if (lost.length > 0) {
+    log.warn(`No backup at hand holds ${lost.length} of the imported pictures`);
+    await forgetPictures(database, lost);
   }
-  return lacking.length;
+  return lost.length;
 }

@@ -17,7 +17,8 @@ import { sealPlainRows } from '../subscriptions/sealing/sealPlainRows';
 import { unpack } from './archive';
 import { copyDataFiles, inWorkFolder } from './dataFiles';
 import {
-  findOtherPictures,
+  fetchPictures,
+  forgetLostPictures,
   movePicturesIn,
   picturesToRestore,
 } from './importedPictures';
@@ -25,6 +26,9 @@ import { TablesRepository } from './tables.repository';
 
 const USE_A_NEW_DATABASE =
   'Make an empty one with createdb, and set DATABASE_URL to it.';
+
+const noRoomIn = config =>
+  `There is no room to unpack the backup in ${config.dataPath()}. Free some space there.`;
 
 const isBeginningOf = (all, names) =>
   names.every((name, index) => name === all[index]);
@@ -39,7 +43,7 @@ async function readBackup(file, folder, config) {
   const manifest = await unpack(file, folder, { pictures }).catch(error => {
     throw new SetupError(
       isDiskFull(error)
-        ? `There is no room to unpack the backup in ${folder}. Free some space there.`
+        ? noRoomIn(config)
         : `${file} is damaged, or is not a Porchlight backup. Try another one.`,
     );
   });
@@ -93,12 +97,24 @@ async function setOtherKeyAside(config, folder) {
   }
 }
 
+/** An older backup's pictures are in the newer ones beside it. */
+async function restorePictures({ config, log }, { file, manifest, folder }) {
+  const folders = [path.dirname(file), ...(await backupFoldersOf(config))];
+  try {
+    await movePicturesIn(folder, config);
+    await fetchPictures(manifest.usedPictures, folders, { config, log });
+  } catch (error) {
+    throw isDiskFull(error) ? new SetupError(noRoomIn(config)) : error;
+  }
+}
+
 /**
  * The rows go in late and all at once, so a restore that is cut short can be run
  * again. Resolves to the count of imported pictures that no backup at hand holds.
  */
 export async function restoreInto(parts, { file, manifest, folder }) {
   const { config, database, repository, log } = parts;
+  await restorePictures(parts, { file, manifest, folder });
   if (await hasOurTables(repository)) {
     await migrate(database, log, { direction: 'down' });
   }
@@ -110,7 +126,6 @@ export async function restoreInto(parts, { file, manifest, folder }) {
     to: config.dataPath(),
     flush: true,
   });
-  await movePicturesIn(folder, config);
   // Either database may have tables that are not Porchlight's.
   const ownTables = differenceBy(
     await repository.list(),
@@ -123,10 +138,7 @@ export async function restoreInto(parts, { file, manifest, folder }) {
   );
   await migrate(database, log);
   await sealPlainRows(database, new Keys(config));
-  return findOtherPictures(parts, [
-    path.dirname(file),
-    ...(await backupFoldersOf(config)),
-  ]);
+  return forgetLostPictures(parts);
 }
 
 /**

@@ -6,6 +6,7 @@ import { from as copyFrom, to as copyTo } from 'pg-copy-streams';
 import sql, { raw } from 'sql-template-tag';
 import { Repository } from '../core/repository';
 import { MIGRATIONS_TABLE } from '../core/migrate';
+import { picturesInUse } from '../imports/details/importedPictures.sql';
 
 const quoted = name => raw(pg.escapeIdentifier(name));
 
@@ -39,6 +40,10 @@ export class TablesRepository extends Repository {
       select id, name from server_settings
       where has_paired or exists (select from profiles)
         or exists (select from sources) or exists (select from items)`);
+  }
+
+  picturesInUse() {
+    return picturesInUse(this.db);
   }
 
   countWaitingDevices() {

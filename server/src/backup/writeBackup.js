@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import intersection from 'lodash/intersection';
 import { isDiskFull } from '../core/failures';
 import { pack } from './archive';
 import { copyDataFiles, inWorkFolder, listDataFiles } from './dataFiles';
@@ -39,7 +40,10 @@ async function packWhatFits(config, folder, contents, { target, signal }) {
   const picturesFrom = config.dataPath();
   const packWith = pictures =>
     pack(folder, { ...contents, pictures }, target, { picturesFrom, signal });
-  const all = await listImportedPictures(picturesFrom);
+  const all = intersection(
+    contents.usedPictures,
+    await listImportedPictures(picturesFrom),
+  );
   if (await hasRoomFor(all, { from: picturesFrom, to: path.dirname(target) })) {
     try {
       return { pictures: await packWith(all), isWhole: true };
@@ -71,6 +75,7 @@ export function writeBackup(
         serverName,
         madeAt,
         dataFiles,
+        usedPictures: await moment.picturesInUse(),
         migrations: await moment.migrationNames(),
         tables: await saveTables(moment, folder, signal),
       };

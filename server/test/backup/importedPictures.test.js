@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import * as tar from 'tar';
+import { readManifest } from '../../src/backup/archive';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { Config } from '../../src/core/config';
+import { projectPath } from '../../src/core/projectPath';
 import { BLUE, plain, RED, shows } from '../artwork/pictures';
 import {
   HARBOUR,
@@ -40,6 +43,32 @@ const bringPoster = async colour =>
 function nextBackup() {
   home.server.clock.advance(2000);
   return backUp(home.server);
+}
+
+/** Enough that none of the day's earlier backups is among the newest. */
+async function threeMoreBackups() {
+  await nextBackup();
+  await nextBackup();
+  return nextBackup();
+}
+
+async function storedPoster() {
+  const folder = home.server.app.get(Config).dataPath('imported-artwork');
+  const [name] = await fs.readdir(folder);
+  return path.join(folder, name);
+}
+
+const fillDisk = t =>
+  t.mock.method(fs, 'statfs', async () => ({ bavail: 1, bsize: 512 }));
+
+/** Makes one function of `fs` fail with `code` for each path that has `part` in it. */
+function failAt(t, method, part, code) {
+  const real = fs[method];
+  return t.mock.method(fs, method, (file, ...rest) =>
+    String(file).includes(part)
+      ? Promise.reject(Object.assign(new Error(code), { code }))
+      : real(file, ...rest),
+  );
 }
 
 const carriedOff = file => changedCopy(file, bytes => bytes);
@@ -145,7 +174,7 @@ test('a picture that is removed during a backup is left out of it', async t => {
 
 test('with no room for the pictures the rest is backed up, and the console says so', async t => {
   const older = await nextBackup();
-  t.mock.method(fs, 'statfs', async () => ({ bavail: 1, bsize: 512 }));
+  fillDisk(t);
   const newer = await nextBackup();
 
   assert.deepEqual(
@@ -156,4 +185,98 @@ test('with no room for the pictures the rest is backed up, and the console says 
     (await statusOf(home.server)).problem,
     /no room for the imported pictures/,
   );
+});
+
+test('the last backup with the pictures stays while newer ones have no room for them', async t => {
+  await nextBackup();
+  fillDisk(t);
+  const newest = await threeMoreBackups();
+
+  assert.equal((await restored(t, newest)).lostPictureCount, 0);
+});
+
+test("yesterday's backup still finds its posters some backups after a take-back", async t => {
+  const yesterdays = await nextBackup();
+  home.server.clock.advance(24 * 3600_000);
+  await nextBackup();
+  await home.takeBack(done);
+  await threeMoreBackups();
+
+  assert.equal((await restored(t, yesterdays)).lostPictureCount, 0);
+});
+
+test('a backup whose pictures no other one uses is removed in its turn', async () => {
+  const beforeTakeBack = await nextBackup();
+  await home.takeBack(done);
+  await threeMoreBackups();
+
+  await assert.rejects(fs.access(beforeTakeBack), { code: 'ENOENT' });
+});
+
+test('a poster that the data folder has lost is still in the next backup', async () => {
+  await nextBackup();
+  await fs.rm(await storedPoster());
+
+  assert.equal(await pictureCountIn(await nextBackup()), 1);
+});
+
+test('a picture that cannot be read stops no backup, and stays in the last one that has it', async t => {
+  const older = await nextBackup();
+  failAt(t, 'readFile', await storedPoster(), 'EIO');
+  await threeMoreBackups();
+
+  assert.equal(await pictureCountIn(older), 1);
+});
+
+test('a backup takes no picture out of a later one, which a copy of the server may have made', async () => {
+  const later = await nextBackup();
+  home.server.clock.advance(-60_000);
+  await nextBackup();
+
+  assert.equal(await pictureCountIn(later), 1);
+});
+
+test("the released version's backup is left as it is", async () => {
+  const released = projectPath('test/released/format1/backup.tar.gz');
+  const older = await nextBackup();
+  await fs.copyFile(released, older);
+  await nextBackup();
+
+  assert.deepEqual(await fs.readFile(older), await fs.readFile(released));
+});
+
+test('what a killed backup left behind does not take the room of the next', async t => {
+  const draft = `${await nextBackup()}.draft`;
+  await fs.writeFile(draft, 'half of the pictures');
+  t.mock.method(fs, 'statfs', async () => ({
+    bavail: existsSync(draft) ? 1 : 1e9,
+    bsize: 512,
+  }));
+
+  assert.equal(await pictureCountIn(await nextBackup()), 1);
+});
+
+test('a restore that runs out of room for the pictures can be run again', async t => {
+  const older = await nextBackup();
+  await nextBackup();
+  const computer = await newComputer(t);
+  const fullDisk = failAt(t, 'mkdir', 'restoring-pictures', 'ENOSPC');
+  await assert.rejects(restoreBackup(older, computer), /no room/);
+  fullDisk.mock.restore();
+
+  assert.equal((await restoreBackup(older, computer)).lostPictureCount, 0);
+});
+
+test('a backup that names a picture outside its folder counts as damaged', async () => {
+  const folder = scratchFolder();
+  const manifest = await readManifest(await nextBackup());
+  const pictures = ['../../server-key.pem'];
+  await fs.writeFile(
+    path.join(folder, 'manifest.json'),
+    JSON.stringify({ ...manifest, pictures }),
+  );
+  const file = path.join(folder, 'odd.tar.gz');
+  await tar.create({ file, cwd: folder, gzip: true }, ['manifest.json']);
+
+  await assert.rejects(readManifest(file), /pictures/);
 });

@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { TablesRepository } from '../../src/backup/tables.repository';
-import { TABLES_LEFT_OUT, writeBackup } from '../../src/backup/writeBackup';
+import { TABLES_LEFT_OUT } from '../../src/backup/writeBackup';
 import { Config, makeDataFolder } from '../../src/core/config';
 import { Keys } from '../../src/core/keys';
 import { createLog } from '../../src/core/log';
@@ -30,6 +30,7 @@ import { startNewServer, startTestServer } from '../support/testServer';
 import { waitFor } from '../support/waitFor';
 import {
   backUp,
+  backUpOlderVersion,
   changedCopy,
   environmentOf,
   everyRow,
@@ -211,10 +212,7 @@ test("an older version's backup is restored, then migrated", async t => {
     await db.run(sql`
       insert into server_settings (name) values ('Attic');
       insert into items (kind, title) values ('movie', 'The Orchard')`);
-    await writeBackup(
-      { repository: new TablesRepository(db), config },
-      { target, madeAt: new Date() },
-    );
+    await backUpOlderVersion(t, { db, config }, target);
   });
   await restoreBackup(target, computer);
   assert.deepEqual(await rowsOf(computer, sql`select sort_title from items`), [

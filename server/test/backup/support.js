@@ -2,6 +2,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
+import { TablesRepository } from '../../src/backup/tables.repository';
+import { writeBackup } from '../../src/backup/writeBackup';
 import { Database } from '../../src/core/database';
 import { projectPath } from '../../src/core/projectPath';
 import { scratchDatabase, scratchFolder } from '../support/scratch';
@@ -18,6 +20,20 @@ export const statusOf = async server =>
 export async function backUp(server) {
   const { body } = await consoleOf(server).post('/backups').expect(201);
   return path.join((await statusOf(server)).folder, body.name);
+}
+
+/** Backs up a database from before imports, which has no table of their pictures. */
+export async function backUpOlderVersion(test, { db, config }, target) {
+  const { mock } = test.mock.method(
+    TablesRepository.prototype,
+    'picturesInUse',
+    () => [],
+  );
+  await writeBackup(
+    { repository: new TablesRepository(db), config },
+    { target, madeAt: new Date() },
+  );
+  mock.restore();
 }
 
 export const askToRestore = (server, file) =>

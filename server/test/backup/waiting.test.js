@@ -6,7 +6,6 @@ import { promisify } from 'node:util';
 import sql from 'sql-template-tag';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { TablesRepository } from '../../src/backup/tables.repository';
-import { writeBackup } from '../../src/backup/writeBackup';
 import { Config, makeDataFolder } from '../../src/core/config';
 import { Keys } from '../../src/core/keys';
 import { createLog } from '../../src/core/log';
@@ -22,6 +21,7 @@ import { scratchFolder } from '../support/scratch';
 import { startNewServer, startTestServer } from '../support/testServer';
 import {
   backUp,
+  backUpOlderVersion,
   consoleOf,
   environmentOf,
   newComputer,
@@ -177,10 +177,7 @@ test("the first release's phones wait too, even if the restore stops as their ro
     await db.run(sql`
       insert into server_settings (name, has_paired) values ('Attic', true);
       insert into devices (name, token_hash) values ('Old phone', 'digest')`);
-    await writeBackup(
-      { repository: new TablesRepository(db), config },
-      { target, madeAt: new Date() },
-    );
+    await backUpOlderVersion(t, { db, config }, target);
   });
   const { load } = TablesRepository.prototype;
   t.mock.method(TablesRepository.prototype, 'load', async function (tables) {
