@@ -4,7 +4,7 @@ import { Repository } from '../../core/repository';
 import { storableJson } from '../../core/storableJson';
 import { lockOwnDetails } from '../../details/details.sql';
 import { handOverImportedMarks } from '../../items/importedMarks.sql';
-import { hideCopies, hideSuccessors } from './keepHidden.sql';
+import { keepHidden } from './keepHidden.sql';
 import { KnownRowsRepository } from './knownRows.repository';
 import { rateCopies } from './rateCopies.sql';
 import { saveItems } from './saveItems.sql';
@@ -26,12 +26,8 @@ class BatchWriter {
     return rateCopies(this.db, paths, { sourceId: this.sourceId, foundAt });
   }
 
-  hideCopies(paths, foundAt) {
-    return hideCopies(this.db, paths, { sourceId: this.sourceId, foundAt });
-  }
-
-  hideSuccessors(formerIds, foundAt) {
-    return hideSuccessors(this.db, formerIds, foundAt);
+  keepHidden(batch, foundAt) {
+    return keepHidden(this.db, batch, { sourceId: this.sourceId, foundAt });
   }
 
   noteSuccessors(successorOf) {

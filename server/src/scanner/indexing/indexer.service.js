@@ -53,8 +53,9 @@ export class IndexerService {
       const plan = await this.#plan(known, sourceId, readable);
       await this.#writeItems(writer, plan, foundAt);
       await this.#writeFiles(writer, plan);
-      await writer.rateCopies(pathsOf(readable), foundAt);
-      await writer.hideCopies(pathsOf(readable), foundAt);
+      const paths = pathsOf(readable);
+      await writer.rateCopies(paths, foundAt);
+      await writer.keepHidden({ paths, titles: plan.titles }, foundAt);
       await ifAny(problems.map(problemRow), async rows => {
         const knownFiles = await known.files(sourceId, pathsOf(problems), []);
         await writer.forgetMarkers(rewrittenVersionIds(knownFiles, rows));
@@ -99,7 +100,6 @@ export class IndexerService {
     await writer.saveItems(playables, foundAt);
     if (successorOf.size > 0) {
       await writer.noteSuccessors(successorOf);
-      await writer.hideSuccessors([...successorOf.keys()], foundAt);
     }
     const marks = placed
       .filter(({ reading }) => reading.watchedAt)

@@ -103,6 +103,17 @@ function planParents(placed, knownItems, artists) {
   return { rows: drafts.rows, successorOf };
 }
 
+const titleIdOf = item => item?.parentId ?? item?.id;
+
+/** The `id` of each file's movie or series, with the `formerId` of the one that it had. */
+function planTitles(placed, knownItems) {
+  const itemOfId = new Map(knownItems.map(item => [item.id, item]));
+  return placed.map(({ reading, row }) => ({
+    id: titleIdOf(row),
+    formerId: titleIdOf(itemOfId.get(reading.earlier?.itemId ?? row.id)),
+  }));
+}
+
 /**
  * Decides which item each reading is, and what the rows of those items, of
  * their series or albums, and of their artists now say. `placed` has each
@@ -139,5 +150,6 @@ export function planItems(readings, knownItems) {
     groups: [...artists.rows, ...parents.rows],
     playables: drafts.rows,
     successorOf: parents.successorOf,
+    titles: planTitles(placed, knownItems),
   };
 }

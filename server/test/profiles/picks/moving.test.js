@@ -81,3 +81,44 @@ test('where a ticked and an unticked movie turn out to be one, it is hidden', as
   assert.equal((await home.find('movie', 'Harbour')).id, kite.id);
   assert.deepEqual(await home.seenBy(child, 'movie'), []);
 });
+
+test('an unticked series stays hidden when its folder is split in two', async () => {
+  const media = await mediaWith(
+    'Otters/S01E01.mp4',
+    'Otters/S02E01.mp4',
+    'Otters/S03E01.mp4',
+  );
+  await home.add('tv', media);
+  const teenager = await teenagerWith(
+    hide(await home.find('series', 'Otters')),
+  );
+  await media.move('Otters/S02E01.mp4', 'Sea Otters/S01E01.mp4');
+  await media.move('Otters/S03E01.mp4', 'River Otters/S01E01.mp4');
+  await home.rescan();
+  assert.deepEqual(await home.seenBy(teenager, 'series'), []);
+});
+
+test("an unticked series' new season is hidden on another disk too", async () => {
+  await home.add('tv', await mediaWith('Otters/S01E01.mp4'));
+  const teenager = await teenagerWith(
+    hide(await home.find('series', 'Otters')),
+  );
+  await home.add('tv', await mediaWith('Otters/S02E01.mp4'));
+  assert.deepEqual(await home.seenBy(teenager, 'episode'), []);
+});
+
+test('a better copy of an unticked movie is hidden in another source too', async () => {
+  const { kite } = await libraryWithKite();
+  const teenager = await teenagerWith(hide(kite));
+  await home.add('movies', await mediaWith('Kite (2001) 2160p.mp4'));
+  assert.deepEqual(await home.seenBy(teenager, 'movie'), ['Storm']);
+});
+
+test('one version of an unticked movie stays hidden under a new name', async () => {
+  const media = await mediaWith(KITE, 'All/Kite (2001) 2160p.mp4');
+  await home.add('movies', media);
+  const teenager = await teenagerWith(hide(await home.find('movie', 'Kite')));
+  await media.move(KITE, 'All/Red Kite (2001).mp4');
+  await home.rescan();
+  assert.deepEqual(await home.seenBy(teenager, 'movie'), []);
+});
