@@ -8,6 +8,7 @@ import {
 
 const SIX = { ...NO_LIMITS, ageLimit: 6 };
 const TICKED_UNRATED = { isAllowed: true, upToAge: 0 };
+const UNTICKED = { isAllowed: false, upToAge: 0 };
 
 const seriesRated = (minAge, more) => ({
   id: 'otters',
@@ -23,8 +24,22 @@ test('two taps on a title leave nothing to save', () => {
   expect(toggled(title, toggled(title, SIX))).toEqual(SIX);
 });
 
-test('unticking a title that was ticked leaves it to the age limit again', () => {
+test.each([
+  ['tick', seriesRated(0, { pick: TICKED_UNRATED })],
+  ['untick', seriesRated(13, { pick: UNTICKED })],
+])('two taps keep a saved %s that the age limit agrees with', (_, title) => {
+  expect(toggled(title, toggled(title, SIX))).toEqual(SIX);
+});
+
+test('a title whose saved tick is taken away stays hidden, whatever rating comes later', () => {
   const title = seriesRated(null, { pick: TICKED_UNRATED });
+  expect(toggled(title, SIX).newPicks).toEqual([
+    { itemId: 'otters', ...UNTICKED },
+  ]);
+});
+
+test('ticking a title that was unticked leaves it to the age limit again', () => {
+  const title = seriesRated(0, { pick: UNTICKED });
   expect(toggled(title, SIX).newPicks).toEqual([
     { itemId: 'otters', isAllowed: null },
   ]);

@@ -50,6 +50,21 @@ describe('the count', () => {
     expect(await screen.findByText(/and 1 of 1 series/)).toBeOnTheScreen();
   });
 
+  test('comes by itself once the server answers again', async () => {
+    const { server } = await editSam();
+    server.fail(500, { only: 'POST /limits-preview' });
+    await tap(/^Allow unrated/, 'switch');
+    await screen.findByText(/ran into a problem/);
+    server.recover();
+    expect(
+      await screen.findByText(
+        /Sam will see 2 of 3 movies/,
+        {},
+        { timeout: 5000 },
+      ),
+    ).toBeOnTheScreen();
+  });
+
   test('warns of a ticked title that a later rating hides', async () => {
     await editSam({ picks: { [STORM.id]: TICKED_UNRATED } });
     expect(

@@ -29,19 +29,29 @@ const isUnread = title => title.minAge > OLDEST_RATED_AGE;
 export const canBeTicked = (title, { ageLimit }) =>
   ageLimit === null || !isUnread(title);
 
-/** The pick that shows or hides a title, or null if the age limit already does that. */
-function pickThatGives(isAllowed, title, limits) {
-  const passes = minAge => letsThrough(limits, null, minAge);
-  const isNeeded = isAllowed
-    ? !passes(title.minAge)
-    : title.minAges.some(passes);
-  const upToAge = isAllowed ? title.minAge ?? 0 : 0;
-  return isNeeded ? { isAllowed, upToAge } : null;
+/** A saved tick is kept if it will do. Null leaves the title to the age limit. */
+function pickThatShows(title, limits) {
+  const candidates = [
+    savedPickOf(title, limits),
+    null,
+    { isAllowed: true, upToAge: title.minAge ?? 0 },
+  ];
+  return candidates.find(pick => letsThrough(limits, pick, title.minAge));
+}
+
+/** It is null only where the tap undoes a tick that was never saved. */
+function pickThatHides(title, limits) {
+  const isNeeded =
+    savedPickOf(title, limits) ||
+    title.minAges.some(minAge => letsThrough(limits, null, minAge));
+  return isNeeded ? { isAllowed: false, upToAge: 0 } : null;
 }
 
 /** The limits after a tap on a title. A second tap leaves the form unchanged. */
 export function toggled(title, limits) {
-  const pick = pickThatGives(!isTicked(title, limits), title, limits);
+  const pick = isTicked(title, limits)
+    ? pickThatHides(title, limits)
+    : pickThatShows(title, limits);
   const newPicks = (limits.newPicks ?? []).filter(
     ({ itemId }) => itemId !== title.id,
   );

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { describeError } from '../../../api/ApiError';
 import { useServices } from '../../../hooks/useServices';
 import { useSettled } from '../../../hooks/useSettled';
@@ -5,6 +6,7 @@ import { useOwnerView } from '../useOwnerView';
 import { describeRatedSince, describeSeen } from './pickRules';
 
 const EDITING_PAUSE_MS = 200;
+const RETRY_MS = 2000;
 
 /**
  * A `sentence` on how much the profile would see with these unsaved `limits`, and a
@@ -13,9 +15,15 @@ const EDITING_PAUSE_MS = 200;
 export function useSeenCount(name, limits) {
   const { profiles } = useServices();
   const settled = useSettled(JSON.stringify(limits), EDITING_PAUSE_MS);
-  const { data, error } = useOwnerView(settled, signal =>
+  const { data, error, refresh } = useOwnerView(settled, signal =>
     profiles.previewLimits(JSON.parse(settled), { signal }),
   );
+
+  // The sentence has no room for a Retry button.
+  useEffect(() => {
+    const timer = error && setTimeout(refresh, RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [error, refresh]);
 
   if (!data) {
     return { sentence: error ? describeError(error) : 'Counting…' };
