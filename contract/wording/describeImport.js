@@ -140,8 +140,8 @@ export function takeBackQuestion(found) {
   return {
     title: `Take back the ${nameImport(found)} import?`,
     message: isCatalogue(found.product)
-      ? 'This removes the catalogue, and the genres, cast and scores that came from it. Your corrections and the files that you downloaded stay.'
-      : 'This removes the details, pictures, history, favorites and playlists that it brought. Profiles stay, and so do your corrections and whatever anyone has watched or changed here since.',
+      ? 'This removes the catalogue, and the genres, cast and scores that came from it. Your corrections and the files that you downloaded stay. Adult titles lose the age rating that it gave them.'
+      : 'This removes the details, pictures, history, favorites and playlists that it brought. Profiles stay, and so do your corrections and whatever anyone has watched or changed here since. Its age ratings go too, which can change what a child sees.',
     confirmLabel: 'Take back',
     destructive: true,
   };

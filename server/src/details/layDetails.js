@@ -21,15 +21,15 @@ const describingOrigins = ({ origins }) =>
   ]);
 
 /**
- * What the five describing origins say together. A catalogue rates only adult
- * titles, and no other origin lowers that rating.
+ * What the five describing origins say together. Where the item's own files, an
+ * import and a catalogue rate it differently, the strictest rating counts.
  */
 export function describedDetails(item) {
-  const { catalogue } = item.origins;
+  const { file, nfo, import: imported, catalogue } = item.origins;
   const details = Object.assign({}, ...describingOrigins(item));
-  return catalogue && isLaxer(details, catalogue)
-    ? { ...details, ...pick(catalogue, RATING) }
-    : details;
+  const own = nfo && 'minAge' in nfo ? nfo : file;
+  const strictest = strictestRating(compact([own, imported, catalogue]));
+  return isLaxer(details, strictest) ? { ...details, ...strictest } : details;
 }
 
 const correctionsOf = (item, uncorrected) => ({

@@ -2,9 +2,11 @@ import { AGE_BY_RATING, COUNTRIES } from './agesOfRatings';
 import { OLDEST_RATED_AGE } from '../../../contract/ratings';
 import { cleanLine } from './text';
 
-
 /** Above every limit, for a video whose NFO file can't be read yet. */
 export const AGE_UNTIL_READ = 99;
+
+/** A rating above this age is for teenagers or adults. */
+export const OLDEST_CHILD_AGE = 12;
 
 /** The two details that make up a rating: as it is written, and as an age. */
 export const RATING = ['ageRating', 'minAge'];

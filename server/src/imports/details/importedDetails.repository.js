@@ -27,6 +27,15 @@ export class ImportedDetailsRepository extends Repository {
       returning item_id`);
   }
 
+  /** `{ itemId, title, ageRating, minAge }` of each of these items that the import has rated. */
+  ratingsOf(importId, itemIds) {
+    return this.db.many(sql`
+      select item_id, details -> 'title' as title,
+        details -> 'ageRating' as age_rating, details -> 'minAge' as min_age
+      from imported_details
+      where import_id = ${importId} and item_id = any(${itemIds}) and details ? 'minAge'`);
+  }
+
   /** Call it as the count of rows saved rises from `earlierCount` to `count`. */
   refreshStatistics(count, earlierCount) {
     return analyzeAfter(

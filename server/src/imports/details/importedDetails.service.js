@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
@@ -10,6 +11,7 @@ import {
   ImportedPicturesService,
   PICTURE_ORIGIN,
 } from './importedPictures.service';
+import { keepRating } from './keepRating';
 
 const ITEMS_A_BATCH = 200;
 const PICTURED_ITEMS_A_BATCH = 50;
@@ -138,9 +140,15 @@ export class ImportedDetailsService {
     );
   }
 
-  #save(run, rows, copied) {
-    const stored = rows.map(row => storedRowOf(row, copied));
-    return this.repository.save(run.id, stored);
+  async #save(run, rows, copied) {
+    const itemIds = rows.map(row => row.itemId);
+    const ratings = await this.repository.ratingsOf(run.id, itemIds);
+    const ratingOf = keyBy(ratings, 'itemId');
+    const stored = rows.map(row => {
+      const details = keepRating(row.details, ratingOf[row.itemId]);
+      return storedRowOf({ ...row, details }, copied);
+    });
+    await this.repository.save(run.id, stored);
   }
 
   #dropUnusedPictures() {

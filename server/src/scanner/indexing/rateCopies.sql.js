@@ -10,9 +10,14 @@ const findTwins = (db, sourceId, paths) =>
     select * from (${twinsOf(sourceId, paths)}) twins
     where exists (select from profiles where age_limit is not null)`);
 
+const isRatedByImport = item =>
+  [item, item.parent]
+    .flatMap(each => [each?.origins.import, each?.origins.catalogue])
+    .some(origin => origin && 'minAge' in origin);
+
 /**
- * An unrated copy that this scan has found takes the rating that the owner gave the
- * original. Either of the two may be the one whose file is among these `paths`.
+ * An unrated copy that this scan has found takes the rating that the owner or an import
+ * gave the original. Either of the two may be the one whose file is among these `paths`.
  */
 export async function rateCopies(db, paths, { sourceId, foundAt }) {
   const pairs = (await findTwins(db, sourceId, paths)).flatMap(twins => [
@@ -33,7 +38,8 @@ export async function rateCopies(db, paths, { sourceId, foundAt }) {
     .map(ids => ids.map(id => itemOfId[id]))
     .filter(
       ([copy, original]) =>
-        isNewAndUnrated(copy) && hasCorrectedRating(original),
+        isNewAndUnrated(copy) &&
+        (hasCorrectedRating(original) || isRatedByImport(original)),
     )
     .map(([{ id }, { ageRating, minAge }]) => ({ id, ageRating, minAge }));
   await rateAtLeast(db, ratings);

@@ -2,10 +2,8 @@ import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
 import { layAgain } from '../../details/details.sql';
 import { untickEverywhere } from '../../items/removal.sql';
+import { OLDEST_CHILD_AGE } from '../../reading/ageRatings';
 import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
-
-// Stands for the children's limits in a household that has set none yet.
-const OLDEST_CHILD_AGE = 12;
 
 /** What names a source or its folders: corrections, channels and profiles. */
 export class ReturningFoldersRepository extends Repository {
@@ -18,7 +16,10 @@ export class ReturningFoldersRepository extends Repository {
       where source_id = ${sourceId} and not missing and starts_with(path, ${prefix})`);
   }
 
-  /** From the top down, which is the order in which they apply. */
+  /**
+   * From the top down, which is the order in which they apply. The oldest child's age
+   * stands for the limits in a household that has set none yet.
+   */
   folderEdits(sourceId) {
     return this.db.many(sql`
       select folder, edits, (edits ->> 'minAge')::integer > (
