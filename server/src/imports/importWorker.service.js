@@ -106,6 +106,7 @@ export class ImportWorkerService {
     const worker = new Workers(programPath(program), {
       type: 'process',
       timeoutMs: this.config.sourceTimeoutMs,
+      signal,
       ...options,
     });
     const end = () => worker.end();

@@ -68,10 +68,16 @@ export function findDataFolders(top) {
   return found;
 }
 
+/** Fails with the cause where the folder of the databases is gone or can't be entered. */
+export function holdsDataOf(product, folder) {
+  resolveFolder({ folder: path.join(folder, product.databaseFolder ?? '') });
+  return product.isDataFolder(folder);
+}
+
 function placeIfUsed(product, folder) {
   try {
     const real = resolveFolder({ folder });
-    return product.isDataFolder(real)
+    return holdsDataOf(product, real)
       ? { product: product.id, path: real }
       : [];
   } catch (error) {

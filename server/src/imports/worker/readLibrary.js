@@ -6,6 +6,7 @@ import { resolveFolder } from '../../scanner/child/browse';
 import { importProblem } from '../importProblem';
 import { PRODUCTS } from '../products/products';
 import { cleanLibrary } from './cleanLibrary';
+import { holdsDataOf } from './findDataFolders';
 import { openCopy } from './openCopy';
 
 // The library's errors have SQLite's words, and no code.
@@ -46,7 +47,7 @@ export function readLibrary({ product: id, folder, workFolder }) {
     return db;
   };
   try {
-    if (!product.isDataFolder(resolveFolder({ folder }))) {
+    if (!holdsDataOf(product, resolveFolder({ folder }))) {
       throw importProblem(`"${folder}" no longer holds ${name}'s data.`);
     }
     return cleanLibrary(product.read(folder, open));
