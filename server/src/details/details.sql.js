@@ -47,10 +47,10 @@ export async function withSurroundings(db, items) {
 }
 
 /** The items with these ids, as `layDetails` takes them. */
-export async function findItems(db, ids) {
+export async function findItems(db, ids, moreFields = []) {
   const items = await db.many(sql`
     select id, kind, source_id, subscription_id, folder, parent_id, found_at,
-      origins, edits, carried_edits
+      ${columnsOf(['origins', 'edits', 'carriedEdits', ...moreFields])}
     from items where id = any(${ids})`);
   return withSurroundings(db, items);
 }
@@ -58,25 +58,26 @@ export async function findItems(db, ids) {
 // With this many fields, spreading takes eight times as long as Object.assign.
 export const withDetails = item => Object.assign({}, item, layDetails(item));
 
-function saveRevised(db, items) {
-  const values = sql`(${columnsOf(REVISED, 'laid.')})`;
+function saveRevised(db, items, moreFields) {
+  const fields = [...REVISED, ...moreFields];
+  const values = sql`(${columnsOf(fields, 'laid.')})`;
   return db.run(sql`
-    update items i set (${columnsOf(REVISED)}) = ${values}
-    from ${tableOfItems(items.map(withDetails), ['id', ...REVISED])} laid
+    update items i set (${columnsOf(fields)}) = ${values}
+    from ${tableOfItems(items.map(withDetails), ['id', ...fields])} laid
     where i.id = laid.id
-      and (${columnsOf(REVISED, 'i.')}) is distinct from ${values}`);
+      and (${columnsOf(fields, 'i.')}) is distinct from ${values}`);
 }
 
 const affectsChildren = (before, after) =>
   !isEqual([before.origins, before.edits], [after.origins, after.edits]);
 
 /** Resolves to the ids of the items whose change may show in their children. */
-async function reviseInBatches(db, ids, changesOf) {
+async function reviseInBatches(db, ids, changesOf, moreFields = []) {
   const changedIds = [];
   for (const batch of chunk(ids, ITEMS_A_BATCH)) {
-    const items = await findItems(db, batch);
+    const items = await findItems(db, batch, moreFields);
     const revised = items.map(item => ({ ...item, ...changesOf(item) }));
-    await saveRevised(db, revised);
+    await saveRevised(db, revised, moreFields);
     const changed = revised.filter((item, n) =>
       affectsChildren(items[n], item),
     );
@@ -88,16 +89,19 @@ async function reviseInBatches(db, ids, changesOf) {
 /**
  * Gives each item that meets the condition the `origins`, `edits` or `carriedEdits`
  * that `changesOf(item)` returns, and lays its details and its children's again.
+ * It may read and change `moreFields` too, which spares writing each row twice.
  * Resolves to the number of items that met the condition.
  */
-export async function reviseItems(db, condition, changesOf) {
+export async function reviseItems(db, condition, changesOf, moreFields) {
   const rows = await db.many(
     sql`select id, parent_id from items where ${condition}`,
   );
   // Children have none of their own. They go last, so that each is laid only once.
   const [children, others] = partition(rows, 'parentId');
-  const changedIds = await reviseInBatches(db, map(others, 'id'), changesOf);
-  await reviseInBatches(db, map(children, 'id'), changesOf);
+  const revise = some =>
+    reviseInBatches(db, map(some, 'id'), changesOf, moreFields);
+  const changedIds = await revise(others);
+  await revise(children);
   if (changedIds.length > 0) {
     const affectedIds = await db.column(
       sql`select id from items where parent_id = any(${changedIds})`,

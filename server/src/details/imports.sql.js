@@ -1,5 +1,5 @@
-import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import min from 'lodash/min';
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
@@ -21,7 +21,7 @@ function originOf(said) {
  * The catalogue is an origin of its own, since it is weaker than the file. So are the
  * title and year of a work that the owner picked from it, since they are stronger.
  */
-function withImports(origins, said = []) {
+function withImports(origins, said) {
   const [byCatalogue, byServers] = partition(said, each =>
     isCatalogue(each.product),
   );
@@ -34,27 +34,14 @@ function withImports(origins, said = []) {
   };
 }
 
-const columnsOf = said => ({
-  artwork: Object.assign({}, ...said.map(each => each.artwork).reverse()),
-  addedAt: min(compact(said.map(each => each.addedAt))),
-});
+const artworkOf = said =>
+  Object.assign({}, ...said.map(each => each.artwork).reverse());
 
-/** Resolves to the ids of the items whose pictures have changed. */
-async function layPicturesAndDates(db, rows) {
-  const changed = await db.many(sql`
-    update items i set imported_artwork = laid.artwork, added_at = laid.added_at,
-      own_added_at = nullif(laid.own_added_at, laid.added_at)
-    from (
-      select id, said.artwork, own.added_at as own_added_at,
-        least(own.added_at, said."addedAt") as added_at,
-        said.artwork <> imported_artwork as has_new_pictures
-      from json_to_recordset(${JSON.stringify(rows)})
-        as said (id uuid, artwork jsonb, "addedAt" timestamptz)
-      join items using (id), coalesce(own_added_at, items.added_at) own (added_at)
-    ) laid
-    where i.id = laid.id and (has_new_pictures or i.added_at <> laid.added_at)
-    returning i.id, has_new_pictures`);
-  return changed.filter(row => row.hasNewPictures).map(row => row.id);
+/** The earliest date counts. The item's own is kept while it is not that one. */
+function datesOf(item, said) {
+  const own = item.ownAddedAt ?? item.addedAt;
+  const addedAt = min([own, ...said.map(each => each.addedAt)]);
+  return { addedAt, ownAddedAt: addedAt === own ? null : own };
 }
 
 /** Drops the items' placeholders, and has the step that makes them run again. */
@@ -79,13 +66,18 @@ export async function layImports(db, itemIds) {
     from imported_details d join imports on imports.id = d.import_id
     where d.item_id = any(${itemIds}) order by imports.created_at desc`);
   const saidOf = groupBy(rows, 'itemId');
-  await reviseItems(db, sql`id = any(${itemIds})`, ({ id, origins }) => ({
-    origins: withImports(origins, saidOf[id]),
-  }));
-  const repicturedIds = await layPicturesAndDates(
-    db,
-    itemIds.map(id => ({ id, ...columnsOf(saidOf[id] ?? []) })),
-  );
+  const repicturedIds = [];
+  const changesOf = item => {
+    const said = saidOf[item.id] ?? [];
+    const importedArtwork = artworkOf(said);
+    if (!isEqual(importedArtwork, item.importedArtwork)) {
+      repicturedIds.push(item.id);
+    }
+    const origins = withImports(item.origins, said);
+    return { origins, importedArtwork, ...datesOf(item, said) };
+  };
+  const fields = ['importedArtwork', 'addedAt', 'ownAddedAt'];
+  await reviseItems(db, sql`id = any(${itemIds})`, changesOf, fields);
   if (repicturedIds.length > 0) {
     await prepareArtworkAgain(db, repicturedIds);
   }

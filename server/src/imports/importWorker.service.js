@@ -54,13 +54,14 @@ export class ImportWorkerService {
   }
 
   /** Reads the library of an import's server, and holds it while `work(library)` lasts. */
-  async holdingLibrary({ id, product, path: folder, signal }, work) {
+  async holdingLibrary({ id, product, path: folder, state, signal }, work) {
+    const isPreview = state === 'reading';
     const workFolder = this.config.dataPath('importing', id);
     await fs.mkdir(workFolder, { recursive: true, mode: 0o700 });
     const options = { signal, timeoutMs: READING_TIMEOUT_MS, idleMs: IDLE_MS };
     return this.#withWorker(options, async call => {
       try {
-        await call('holdLibrary', { product, folder, workFolder });
+        await call('holdLibrary', { product, folder, workFolder, isPreview });
       } finally {
         await remove(workFolder);
       }

@@ -6,6 +6,7 @@ import { ImportWorkerService } from './importWorker.service';
 import { LibraryChangesService } from './libraryChanges.service';
 import { OurItemsRepository } from './matching/ourItems.repository';
 import { ImportedPlaylistsRepository } from './playlists/importedPlaylists.repository';
+import { sideBySide } from './sideBySide';
 import { ImportedViewingsService } from './viewings/importedViewings.service';
 
 /**
@@ -58,9 +59,10 @@ export class ServerImporterService {
         accountIds: accounts.map(account => account.accountId),
         nowMs: this.clock.now().getTime(),
       });
-      await this.details.bring(run, plan.details);
-      await this.changes.announce();
-      await this.#bringAccounts(run, accounts, plan);
+      await sideBySide(run, [
+        part => this.#bringDetails(part, plan),
+        part => this.#bringAccounts(part, accounts, plan),
+      ]);
       await this.details.bringPictures(run, plan);
     });
   }
@@ -76,6 +78,11 @@ export class ServerImporterService {
       await library.addOurItems(items);
     }
     await this.imports.savePreview(run.id, await library.match());
+  }
+
+  async #bringDetails(run, { details }) {
+    await this.details.bring(run, details);
+    await this.changes.announce();
   }
 
   async #bringAccounts(run, accounts, { viewings, playlists }) {

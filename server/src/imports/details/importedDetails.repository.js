@@ -71,6 +71,8 @@ export class ImportedDetailsRepository extends Repository {
 
   #change(query) {
     return this.db.transaction(async db => {
+      // If PostgreSQL crashes, the run does this again, so it need not wait for the disk.
+      await db.run(sql`set local synchronous_commit = off`);
       await lockAllDetails(db);
       const changedIds = await db.column(query);
       if (changedIds.length > 0) {

@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { foldName } from '../../reading/text';
 import { contradict, namedIdsOf } from './databaseIds';

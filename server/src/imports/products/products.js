@@ -11,8 +11,9 @@ import { plex } from './plex/plex';
 // - `usualPlaces({ platform, home, env })` gives the data folders that it may have.
 // - `isDataFolder(folder)` tells whether a folder is one.
 // - `databaseFolder` is the path inside that folder where its databases lie.
-// - `read(folder, open)` gives a server's library. `open(file)` opens a copy of one
-//   of its databases, as worker/openCopy.js says.
+// - `read(folder, open, { isPreview })` gives a server's library. `open(file)` opens a
+//   copy of one of its databases, as worker/openCopy.js says. A preview needs no
+//   people, who take most of the time to read.
 //
 // A library is `{ accounts, items, viewings, playlists }`. Ids and keys are text, and
 // times are milliseconds since 1970. A picture is the full path of a file on this

@@ -34,7 +34,7 @@ function explained(error, name, folder) {
 }
 
 /** The cleaned library of another server. Its databases are copied into `workFolder`. */
-export function readLibrary({ product: id, folder, workFolder }) {
+export function readLibrary({ product: id, folder, workFolder, isPreview }) {
   const product = PRODUCTS.find(each => each.id === id);
   const name = PRODUCT_NAMES[id];
   const opened = [];
@@ -50,7 +50,7 @@ export function readLibrary({ product: id, folder, workFolder }) {
     if (!holdsDataOf(product, resolveFolder({ folder }))) {
       throw importProblem(`"${folder}" no longer holds ${name}'s data.`);
     }
-    return cleanLibrary(product.read(folder, open));
+    return cleanLibrary(product.read(folder, open, { isPreview }));
   } catch (error) {
     throw explained(error, name, folder);
   } finally {

@@ -39,7 +39,7 @@ export const emby = {
     fs.existsSync(libraryIn(folder)) &&
     fs.existsSync(usersIn(folder)) &&
     !jellyfin.isDataFolder(folder),
-  read(folder, open) {
+  read(folder, open, options) {
     const db = open(libraryIn(folder));
     if (hasTable(db, 'TypedBaseItems') && !hasTable(db, 'MediaItems')) {
       throw importProblem(
@@ -48,7 +48,7 @@ export const emby = {
     }
     const read = {
       accounts: readAccounts(open(usersIn(folder))),
-      entries: readEntries(db),
+      entries: readEntries(db, options),
       userData: readUserData(db),
       collections: readCollections(db),
       playlists: readPlaylists(db),

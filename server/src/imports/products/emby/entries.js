@@ -101,10 +101,10 @@ function chosenSortTitleOf({ type, title, SortName, LockedFields }) {
 }
 
 /** The entries, without extras. A film's further parts count among those. */
-export function readEntries(db) {
+export function readEntries(db, { isPreview }) {
   const genresOf = readLinkedNames(db, LINK.genre);
   const studiosOf = readLinkedNames(db, LINK.studio);
-  const creditsOf = readCredits(db);
+  const creditsOf = isPreview ? new Map() : readCredits(db);
   // An episode's AlbumId is its season, which may have no folder.
   const rows = db.all(`
     select cast(Id as text) as id, type, ${ITEM_COLUMNS},

@@ -51,11 +51,11 @@ export const jellyfin = {
       ...containerPlaces('jellyfin', system.home),
     ]),
   isDataFolder: folder => fs.existsSync(mainDatabaseIn(folder)),
-  read(folder, open) {
+  read(folder, open, options) {
     const db = open(mainDatabaseIn(folder));
     const read = hasNewLayout(db, folder)
-      ? readNewLayout(db)
-      : readOldLayout(open(oldLibraryIn(folder)), db);
+      ? readNewLayout(db, options)
+      : readOldLayout(open(oldLibraryIn(folder)), db, options);
     const accounts = db
       .all('select Id, Username from Users order by Username')
       .map(user => ({ id: idOf(user.Id), name: user.Username }));

@@ -45,8 +45,8 @@ function readCredits(db) {
   );
 }
 
-function readItems(db) {
-  const creditsOf = readCredits(db);
+function readItems(db, { isPreview }) {
+  const creditsOf = isPreview ? new Map() : readCredits(db);
   // Backdrops have no order but that of their names, such as "backdrop1.jpg".
   const imagesOf = byItem(
     db.all(`
@@ -92,8 +92,8 @@ function readUserData(db, entries) {
 }
 
 /** Since version 10.11, everything is in jellyfin.db. */
-export function readNewLayout(db) {
-  const entries = readItems(db);
+export function readNewLayout(db, options) {
+  const entries = readItems(db, options);
   return {
     entries,
     userData: readUserData(db, entries),

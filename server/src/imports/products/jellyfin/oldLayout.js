@@ -39,8 +39,8 @@ function readCredits(db) {
   );
 }
 
-function readItems(db) {
-  const creditsOf = readCredits(db);
+function readItems(db, { isPreview }) {
+  const creditsOf = isPreview ? new Map() : readCredits(db);
   const rowOf = keyBy(
     db.all(
       'select guid, ProviderIds, Images, UserDataKey from TypedBaseItems where type <> ?',
@@ -81,8 +81,8 @@ function readUserData(db, usersDb, entries) {
 }
 
 /** Before version 10.11, the library is in library.db, and its users in jellyfin.db. */
-export function readOldLayout(db, usersDb) {
-  const entries = readItems(db);
+export function readOldLayout(db, usersDb, options) {
+  const entries = readItems(db, options);
   return {
     entries,
     userData: readUserData(db, usersDb, entries),

@@ -27,10 +27,10 @@ const playlistsOf = (profile, library, items) =>
   }));
 
 /** Profiles that share their databases share their history too, as they do in Kodi. */
-function read(folder, open) {
+function read(folder, open, { isPreview }) {
   const earlierKeys = new Set();
   const readOnce = memoize(found => {
-    const library = readLibrary(found, open, earlierKeys);
+    const library = readLibrary(found, open, { earlierKeys, isPreview });
     library.items.forEach(item => earlierKeys.add(item.key));
     return library;
   }, JSON.stringify);

@@ -56,12 +56,12 @@ export function findLibrary(profile, userdata) {
 /**
  * `{ items, plays, keyOfRow }` from one profile's databases. A play is a viewing of the
  * file at its `address`. `keyOfRow` maps a row, such as "tvshow/3", to its item's key.
- * `earlierKeys` are those of the items that other profiles have described already.
+ * `options.earlierKeys` are those of the items that other profiles have described.
  */
 export function readLibrary(
   { folder, videos, music, textures },
   open,
-  earlierKeys,
+  options,
 ) {
   const cachedPicture = textures
     ? readDatabase(textures, TEXTURES, open, db => readTextures(db, folder))
@@ -69,7 +69,7 @@ export function readLibrary(
   const readPart = (file, kind, read) =>
     file &&
     readDatabase(file, kind, open, (db, version) =>
-      read(db, version, cachedPicture, earlierKeys),
+      read(db, version, cachedPicture, options),
     );
   const parts = compact([
     readPart(videos, VIDEOS, readVideos),

@@ -66,7 +66,8 @@ function episodeOf(video, series, tables) {
 }
 
 /** `{ items, plays }` of a video database. A music video counts as a film. */
-export function readVideos(db, version, cachedPicture, earlierKeys) {
+export function readVideos(db, version, cachedPicture, options) {
+  const { earlierKeys, isPreview } = options;
   const picturesOf = readArt(db, cachedPicture);
   const tables = {
     files: readFiles(db),
@@ -92,7 +93,7 @@ export function readVideos(db, version, cachedPicture, earlierKeys) {
     .filter(item => !earlierKeys.has(item.key))
     .map(item => item.row);
   const databaseIdsOf = readDatabaseIds(db, newRows);
-  const peopleOf = readPeople(db, newRows, picturesOf);
+  const peopleOf = readPeople(db, isPreview ? [] : newRows, picturesOf);
   return {
     items: items.map(item => ({
       ...item,

@@ -15,9 +15,9 @@ const databaseIn = folder =>
  * No version number is checked. The queries name each column that they need, so a
  * layout that lacks one fails with its name, and any other is read.
  */
-function read(folder, open) {
+function read(folder, open, options) {
   const db = open(databaseIn(folder));
-  const items = readItems(db, folder);
+  const items = readItems(db, folder, options);
   const viewings = readViewings(db, items);
   const playlists = readPlaylists(db);
   const accounts = readAccounts(db, [...viewings, ...playlists]);

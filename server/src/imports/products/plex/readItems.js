@@ -48,11 +48,11 @@ const readFiles = db =>
 const numberOf = row => (row?.index >= 0 ? row.index : null);
 
 /** The items, each of which also has the `guid` that its history goes by. */
-export function readItems(db, folder) {
+export function readItems(db, folder, options) {
   const rows = readRows(db);
   const rowOfId = keyBy(rows, 'id');
   const filesOf = groupBy(readFiles(db), 'itemId');
-  const tagsOf = readTags(db);
+  const tagsOf = readTags(db, options);
   const picturesOf = picturesIn(folder);
 
   function itemOf(row) {

@@ -15,21 +15,24 @@ const TYPE_OF_TAG = {
   network: 319,
 };
 
-const TYPES = Object.values(TYPE_OF_TAG);
-
 /**
  * Gives `tagsOf(itemId)`, which has a list of `{ name, text }` in Plex's order for each
  * type above. There may be millions of taggings, so each item's come as one row.
  */
-export function readTags(db) {
+export function readTags(db, { isPreview }) {
+  const types = isPreview
+    ? [TYPE_OF_TAG.databaseId]
+    : Object.values(TYPE_OF_TAG);
+  const wanted = `tags where tag_type in (${types}) and tag <> ''`;
   const { tags } = db.get(`
     select json_group_array(json_object('id', id, 'type', tag_type, 'name', tag)) as tags
-    from tags where tag_type in (${TYPES}) and tag <> ''`);
+    from ${wanted}`);
   const tagOfId = new Map(JSON.parse(tags).map(tag => [tag.id, tag]));
   const rows = db.all(`
     select metadata_item_id as id,
       json_group_array(json_array(tag_id, g."index", text)) as taggings
-    from taggings g group by metadata_item_id`);
+    from taggings g where tag_id in (select id from ${wanted})
+    group by metadata_item_id`);
   const taggingsOf = new Map(rows.map(row => [row.id, row.taggings]));
   return itemId => {
     const own = JSON.parse(taggingsOf.get(itemId) ?? '[]').map(
