@@ -1,8 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import {
-  planMergedViewings,
-  saveMergedViewings,
-} from '../progress/mergeImported.sql';
+import { planMergedViewings, saveMergedViewings } from './mergeImported.sql';
 
 // Such a favorite goes when its import is taken back, so one that was made here stays instead.
 const IS_IMPORTED_FAVORITE = `exists (

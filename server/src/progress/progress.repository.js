@@ -4,7 +4,7 @@ import { aboutKind } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { analyzeAfter } from '../core/statistics';
-import { changeOwnProgress } from './ownProgress.sql';
+import { changeOwnProgress } from '../items/ownProgress.sql';
 import { changeProgress, lockProgress } from './progress.sql';
 
 @Injectable()
