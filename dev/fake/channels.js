@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import { CHANNEL_KINDS } from '../../contract/channelRules';
 import {
-  CHANNEL_KINDS,
   channelChanges,
   channelFields,
   fieldsAfter,

@@ -25,15 +25,17 @@ import { Args, IdParam } from '../http/args';
 import { ChannelsService } from './channels.service';
 import { EditorService } from './editor.service';
 import { GuideService } from './guide.service';
+import { PreviewService } from './preview.service';
 
 // Routes match in order, so the named ones stand before those with an id.
 @Controller('channels')
-@Dependencies(ChannelsService, GuideService, EditorService)
+@Dependencies(ChannelsService, GuideService, EditorService, PreviewService)
 export class ChannelsController {
-  constructor(channels, guide, editor) {
+  constructor(channels, guide, editor, previews) {
     this.channels = channels;
     this.guide = guide;
     this.editor = editor;
+    this.previews = previews;
   }
 
   @Get()
@@ -76,7 +78,7 @@ export class ChannelsController {
   @ForOwner()
   @Args(Viewer(), Body({ schema: channelPlan }))
   preview(viewer, fields) {
-    return this.editor.preview(viewer, fields);
+    return this.previews.of(viewer, fields);
   }
 
   @Get(':id')

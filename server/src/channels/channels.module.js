@@ -9,7 +9,11 @@ import { EditorService } from './editor.service';
 import { GuideService } from './guide.service';
 import { LineupService } from './lineup.service';
 import { ListingsService } from './listings.service';
+import { PlanningService } from './planning.service';
+import { PoolsRepository } from './pools.repository';
+import { PreviewService } from './preview.service';
 import { SchedulesRepository } from './schedules.repository';
+import { UpkeepService } from './upkeep.service';
 
 @Module({
   imports: [ItemsModule, SearchModule],
@@ -22,7 +26,11 @@ import { SchedulesRepository } from './schedules.repository';
     GuideService,
     LineupService,
     ListingsService,
+    PlanningService,
+    PoolsRepository,
+    PreviewService,
     SchedulesRepository,
+    UpkeepService,
   ],
 })
 export class ChannelsModule {}

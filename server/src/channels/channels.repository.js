@@ -1,12 +1,17 @@
 import { Injectable } from '@nestjs/common';
+import pick from 'lodash/pick';
 import sql from 'sql-template-tag';
-import { CHANNEL_KINDS } from '../../../contract/channels';
+import { CHANNEL_KINDS } from '../../../contract/channelRules';
+import { OPTION_NAMES } from '../../../contract/channels';
 import { currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor } from '../access/visibility';
 import { Repository } from '../core/repository';
-import { matching } from './rules.sql';
+import { belongsTo, SCHEDULABLE } from './rules.sql';
 
-const COLUMNS = sql`id, number, name, rules, play_order as "order", schedule_epoch`;
+const COLUMNS = sql`id, number, name, rules, play_order as "order", options,
+  schedule_epoch, edited_at_ms, pool_digest, pool_size`;
+
+const flat = ({ options, ...row }) => ({ ...row, ...options });
 
 /** Methods that take `queries` are for use inside `transaction`. */
 @Injectable()
@@ -15,27 +20,40 @@ export class ChannelsRepository extends Repository {
     return this.db.transaction(work);
   }
 
-  all() {
-    return this.db.many(sql`select ${COLUMNS} from channels order by number`);
+  async all() {
+    const rows = await this.db.many(
+      sql`select ${COLUMNS} from channels order by number`,
+    );
+    return rows.map(flat);
   }
 
-  find(id) {
-    return this.db.one(sql`select ${COLUMNS} from channels where id = ${id}`);
+  async find(id) {
+    const row = await this.db.one(
+      sql`select ${COLUMNS} from channels where id = ${id}`,
+    );
+    return row && flat(row);
   }
 
-  insert(queries, { name, rules, order }, now) {
-    return queries.one(sql`
-      insert into channels (number, name, rules, play_order, schedule_epoch)
-      select coalesce(max(number), 0) + 1, ${name}, ${rules}, ${order}, ${now}
-      from channels
+  /** Adds a channel, or replaces the one that has its id. */
+  async save(queries, channel) {
+    const { id, number, name, rules, order, scheduleEpoch, editedAtMs } =
+      channel;
+    const row = await queries.one(sql`
+      insert into channels
+        (id, number, name, rules, play_order, options, schedule_epoch, edited_at_ms)
+      values (${id}, ${number}, ${name}, ${rules}, ${order},
+        ${pick(channel, OPTION_NAMES)}, ${scheduleEpoch}, ${editedAtMs})
+      on conflict (id) do update set number = excluded.number, name = excluded.name,
+        rules = excluded.rules, play_order = excluded.play_order,
+        options = excluded.options, edited_at_ms = excluded.edited_at_ms
       returning ${COLUMNS}`);
+    return flat(row);
   }
 
-  update(queries, id, { name, rules, order }) {
-    return queries.one(sql`
-      update channels set name = ${name}, rules = ${rules}, play_order = ${order}
-      where id = ${id}
-      returning ${COLUMNS}`);
+  saveStamp(queries, id, { poolDigest, poolSize }) {
+    return queries.run(sql`
+      update channels set pool_digest = ${poolDigest}, pool_size = ${poolSize}
+      where id = ${id}`);
   }
 
   remove(id) {
@@ -70,9 +88,11 @@ export class ChannelsRepository extends Repository {
     return rows.filter(row => row.isForbidden).map(row => row.id);
   }
 
-  matchesForbidden(viewer, rules) {
+  /** Whether a channel's rules take in something of these `kinds` that the viewer may not see. */
+  matchesForbidden(viewer, channel, kinds) {
     return this.db.value(sql`select exists (
       select from items i
-      where not ${allowedFor(viewer)} and ${matching(rules)})`);
+      where i.kind = any(${kinds}) and not ${allowedFor(viewer)}
+        and ${belongsTo(channel)} and ${SCHEDULABLE})`);
   }
 }

@@ -1,15 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import truncate from 'lodash/truncate';
+import { allGroupsOf, itemIdsIn } from '../../../contract/channelRules';
 import { FILM_AND_TV_VIDEOS } from '../../../contract/kinds';
 import { SearchIndexerService } from '../search/searchIndexer.service';
-import { ChannelsService } from './channels.service';
 import { EditorRepository } from './editor.repository';
 import { LineupService } from './lineup.service';
-import { ListingsService } from './listings.service';
-import { lengthMsOf, slotsOf } from './schedule/runs';
-import { EMPTY_SCHEDULE, extendSchedule } from './schedule/schedule';
+import { presentChannel } from './presentChannel';
 
-const PREVIEW_SLOTS = 5;
 const FEWEST_TO_SUGGEST = 2;
 
 const KIND_CHANNELS = {
@@ -48,47 +45,28 @@ const kindChannel = ({ kind, itemCount }) => ({
 
 /** Helps the owner to make a channel. It changes nothing. */
 @Injectable()
-@Dependencies(
-  EditorRepository,
-  ChannelsService,
-  LineupService,
-  ListingsService,
-  SearchIndexerService,
-)
+@Dependencies(EditorRepository, LineupService, SearchIndexerService)
 export class EditorService {
-  constructor(repository, channels, lineup, listings, indexer) {
+  constructor(repository, lineup, indexer) {
     this.repository = repository;
-    this.channels = channels;
     this.lineup = lineup;
-    this.listings = listings;
     this.indexer = indexer;
   }
 
   /** A channel, with the `names` of the ids in its rules. */
   async describe(viewer, id) {
     const channel = await this.lineup.require(viewer, id);
-    const { seriesIds, itemIds, folders } = channel.rules;
-    const sourceIds = folders.map(folder => folder.sourceId);
-    const ids = [...seriesIds, ...itemIds, ...sourceIds];
-    return { ...channel, names: await this.repository.names(viewer, ids) };
+    const sourceIds = allGroupsOf(channel)
+      .flatMap(rules => rules.folders)
+      .map(folder => folder.sourceId);
+    const ids = [...itemIdsIn(channel), ...sourceIds];
+    const names = await this.repository.names(viewer, ids);
+    return { ...presentChannel(channel), names };
   }
 
   async choices(viewer, query) {
     await this.indexer.catchUp();
     return this.repository.choices(viewer, query);
-  }
-
-  async preview(viewer, given) {
-    const fields = await this.channels.withCurrentIds(given);
-    const plan = await this.channels.planFor(fields);
-    const { runs } = extendSchedule(EMPTY_SCHEDULE, plan);
-    const first = slotsOf(runs, { limit: PREVIEW_SLOTS });
-    const [{ slots }] = await this.listings.describe(viewer, [first]);
-    return {
-      itemCount: plan.pool.length,
-      durationSec: lengthMsOf(plan.pool) / 1000,
-      slots,
-    };
   }
 
   /** Ready-made channels, each fit to be posted as it is. */

@@ -5,14 +5,16 @@ import { Clock } from '../core/clock';
 import { ItemSummariesService } from '../items/itemSummaries.service';
 import { LineupService } from './lineup.service';
 import { ListingsService } from './listings.service';
+import { identityOf, presentChannel } from './presentChannel';
+import { guideCellsOf } from './schedule/guideCells';
+import { runsOnAirOf, SLOTS_ON_AIR, slotsOnAir } from './schedule/onAir';
+import { slotsOf } from './schedule/runs';
+import { SETTLED_MS } from './schedule/schedule';
+import { UpkeepService } from './upkeep.service';
 
 const GUIDE_HOURS = 24;
 const MAX_GRID_HOURS = 72;
 const MAX_GUIDE_SLOTS = 100_000;
-// What is on, and still a next one for a viewer who joins as it ends.
-const SLOTS_ON_AIR = 3;
-
-const identityOf = ({ id, number, name }) => ({ id, number, name });
 
 function windowOf(now, { from = now, to }) {
   const fromMs = dayjs(from).valueOf();
@@ -25,54 +27,75 @@ function windowOf(now, { from = now, to }) {
 
 /** What is on. Every answer has the server's `now`, by which a channel is joined. */
 @Injectable()
-@Dependencies(LineupService, ListingsService, ItemSummariesService, Clock)
+@Dependencies(
+  LineupService,
+  ListingsService,
+  UpkeepService,
+  ItemSummariesService,
+  Clock,
+)
 export class GuideService {
-  constructor(lineup, listings, summaries, clock) {
+  constructor(lineup, listings, upkeep, summaries, clock) {
     this.lineup = lineup;
     this.listings = listings;
+    this.upkeep = upkeep;
     this.summaries = summaries;
     this.clock = clock;
   }
 
-  /** A page of channels, each with the slots that are on now and next. */
+  /** A page of channels, each with what is on now and next. An owner gets the parked ones too. */
   async onNow(viewer, query) {
     const now = this.clock.now();
-    const page = await this.lineup.page(viewer, query);
-    return { ...page, now, items: await this.#onAir(viewer, page.items, now) };
+    const hasParked = viewer.profile.isOwner;
+    const page = await this.lineup.page(viewer, { ...query, hasParked });
+    const items = await this.#onAir(viewer, page.items, now, presentChannel);
+    return { ...page, now, items };
   }
 
   /** What watching a channel needs: its slots at `from`, and its neighbours'. */
   async airing(viewer, id, { from }) {
-    const channels = await this.lineup.withNeighbours(viewer, id);
     const [channel, up = null, down = null] = await this.#onAir(
       viewer,
-      channels.map(identityOf),
+      await this.lineup.withNeighbours(viewer, id),
       from ?? this.clock.now(),
+      identityOf,
     );
     return { now: this.clock.now(), channel, up, down };
   }
 
-  /** A page of channels with their slots, short ones grouped. */
+  /** A page of channels, with the cells of their rows as `slots`. */
   async grid(viewer, query) {
     const now = this.clock.now();
-    const window = { ...windowOf(now, query), isGrouped: true };
+    const window = windowOf(now, query);
     if (dayjs(window.toMs).diff(window.fromMs, 'hour', true) > MAX_GRID_HOURS) {
       throw new BadRequestException(
         `Ask for at most ${MAX_GRID_HOURS} hours of the guide at a time.`,
       );
     }
     const page = await this.lineup.page(viewer, query);
-    const channels = page.items.map(identityOf);
-    const items = await this.listings.of(viewer, channels, window);
+    const rows = await this.listings.of(viewer, page.items, {
+      ...window,
+      slotsIn: runs => guideCellsOf(slotsOf(runs, window), now.getTime()),
+    });
+    const items = page.items.map((channel, at) => ({
+      ...identityOf(channel),
+      slots: rows[at],
+    }));
     return { ...page, now, items };
   }
 
   /** Every slot in a window. If there are too many, the rest start at `nextFrom`. */
   async ofChannel(viewer, id, query) {
     const now = this.clock.now();
-    const window = { ...windowOf(now, query), limit: MAX_GUIDE_SLOTS + 1 };
+    const window = windowOf(now, query);
     const channel = await this.lineup.require(viewer, id);
-    const [{ slots }] = await this.listings.of(viewer, [channel], window);
+    if (window.toMs > now.getTime() + SETTLED_MS) {
+      await this.upkeep.followLibrary(channel);
+    }
+    const [slots] = await this.listings.of(viewer, [channel], {
+      ...window,
+      slotsIn: runs => slotsOf(runs, { ...window, limit: MAX_GUIDE_SLOTS + 1 }),
+    });
     return {
       now,
       slots: slots.slice(0, MAX_GUIDE_SLOTS),
@@ -80,16 +103,30 @@ export class GuideService {
     };
   }
 
-  async #onAir(viewer, channels, from) {
-    const window = { ...windowOf(from, {}), limit: SLOTS_ON_AIR };
-    const listed = await this.listings.of(viewer, channels, window);
-    const ids = listed.flatMap(({ slots }) => slots.map(slot => slot.itemId));
+  /**
+   * Each channel's next `slots` that have an item, so a pause is the time before one starts.
+   * `upNext` is the next programme, if those are all bumpers.
+   */
+  async #onAir(viewer, channels, from, present) {
+    const fromMs = dayjs(from).valueOf();
+    const lists = await this.listings.of(viewer, channels, {
+      fromMs,
+      toMs: Number.MAX_SAFE_INTEGER,
+      runLimitOf: runsOnAirOf,
+      slotsIn: runs => slotsOnAir(runs, fromMs),
+    });
+    const ids = lists.flat().flatMap(slot => slot.itemId ?? []);
     const items = keyBy(await this.summaries.byIds(viewer, ids), 'id');
-    return listed.map(channel => ({
-      ...channel,
-      slots: channel.slots
+    return channels.map((channel, at) => {
+      const slots = lists[at]
         .map(slot => ({ ...slot, item: items[slot.itemId] }))
-        .filter(slot => slot.item),
-    }));
+        .filter(slot => slot.item);
+      return {
+        ...present(channel),
+        slots: slots.slice(0, SLOTS_ON_AIR),
+        upNext: slots[SLOTS_ON_AIR],
+        isOffAir: lists[at][0]?.isOffAir,
+      };
+    });
   }
 }

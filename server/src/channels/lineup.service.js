@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import intersection from 'lodash/intersection';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { kindsPlayedBy } from '../../../contract/channels';
+import { groupsOnAir, kindsPlayedBy } from '../../../contract/channelRules';
 import { Clock } from '../core/clock';
 import { readCursor, writeCursor } from '../items/cursors';
 import { ChannelsRepository } from './channels.repository';
@@ -36,14 +36,15 @@ export class LineupService {
   }
 
   async require(viewer, id) {
-    const channel = await this.repository.find(id);
+    const found = await this.repository.find(id);
+    const channel = found?.isParked && !viewer.profile.isOwner ? null : found;
     const maySee = await this.#judgeFor(viewer, channel ? [channel] : []);
     return requireSeen(channel, maySee);
   }
 
-  async page(viewer, { cursor, limit }) {
+  async page(viewer, { cursor, limit, hasParked }) {
     const afterNumber = cursor ? readCursor(cursor, z.int()) : 0;
-    const all = await this.repository.all();
+    const all = hasParked ? await this.repository.all() : await this.#onDial();
     const maySee = await this.#judgeFor(viewer, all);
     const isVisible = await pLimit(CHECKS_AT_ONCE).map(all, maySee);
     const visible = all.filter((_, at) => isVisible[at]);
@@ -58,7 +59,7 @@ export class LineupService {
 
   /** `[channel, up, down]`, wrapping at the ends, or `[channel]` if it is the only one. */
   async withNeighbours(viewer, id) {
-    const all = await this.repository.all();
+    const all = await this.#onDial();
     const at = all.findIndex(channel => channel.id === id);
     const upwards = [...all.slice(at + 1), ...all.slice(0, at)];
     const downwards = upwards.toReversed();
@@ -74,6 +75,11 @@ export class LineupService {
     return [watched, ...neighbours.filter(Boolean)];
   }
 
+  async #onDial() {
+    const all = await this.repository.all();
+    return all.filter(channel => !channel.isParked);
+  }
+
   /** Gives a function that resolves to whether the viewer may see one of `channels`. */
   async #judgeFor({ profile }, channels) {
     const { repository } = this;
@@ -83,26 +89,25 @@ export class LineupService {
     if (forbiddenKinds.length === 0) {
       return () => true;
     }
-    const riskyKindsOf = rules =>
-      intersection(forbiddenKinds, kindsPlayedBy(rules));
+    const riskyKindsOf = channel =>
+      intersection(forbiddenKinds, groupsOnAir(channel).flatMap(kindsPlayedBy));
     const fromMs = this.clock.now().getTime();
-    const spans = channels.map(({ id, rules }) => ({
-      id,
+    const spans = channels.map(channel => ({
+      id: channel.id,
       fromMs,
       // Where its kinds are all safe, only what is on now can be from older rules.
-      toMs: riskyKindsOf(rules).length > 0 ? Number.MAX_SAFE_INTEGER : fromMs,
+      toMs: riskyKindsOf(channel).length > 0 ? Number.MAX_SAFE_INTEGER : fromMs,
     }));
     const hiddenIds = await repository.schedulingForbidden(viewer, spans);
 
-    function matchesForbidden(rules) {
-      const kinds = riskyKindsOf(rules);
+    function matchesForbidden(channel) {
+      const kinds = riskyKindsOf(channel);
       return (
-        kinds.length > 0 &&
-        repository.matchesForbidden(viewer, { ...rules, kinds })
+        kinds.length > 0 && repository.matchesForbidden(viewer, channel, kinds)
       );
     }
 
-    return async ({ id, rules }) =>
-      !hiddenIds.includes(id) && !(await matchesForbidden(rules));
+    return async channel =>
+      !hiddenIds.includes(channel.id) && !(await matchesForbidden(channel));
   }
 }

@@ -1,4 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
+import { withItemIds } from '../../../contract/channelRules';
+import { changeChannelRules } from './channelRules.sql';
 import { planMergedViewings, saveMergedViewings } from './mergeImported.sql';
 
 // Such a favorite goes when its import is taken back, so one that was made here stays instead.
@@ -29,8 +31,6 @@ const TABLES_WITH_ITEM_ID = [
   'versions',
 ];
 
-const RULES_WITH_ITEM_IDS = ['seriesIds', 'itemIds'];
-
 /**
  * Makes everything that names an item name another, for each `{ fromId, toId }`.
  * The first one's row stays, unlisted, and names its successor, since a phone may
@@ -51,7 +51,10 @@ export async function retireItems(db, moves) {
   await saveMergedViewings(db, imported);
   await moveWithinItems(db, pairs, swaps);
   await moveWithinPlaylists(db, swaps);
-  await moveWithinChannels(db, swaps);
+  await changeChannelRules(db, channel =>
+    withItemIds(channel, id => swap[id] ?? id),
+  );
+  await moveWithinSchedules(db, swaps);
 }
 
 const swapped = id => sql`coalesce(swap ->> (${id})::text, (${id})::text)`;
@@ -109,19 +112,12 @@ function moveWithinPlaylists(db, swaps) {
     where playlist_id in (table changed)`);
 }
 
-async function moveWithinChannels(db, swaps) {
-  for (const rule of RULES_WITH_ITEM_IDS) {
-    const named = sql`jsonb_array_elements_text(rules -> ${rule}::text)`;
-    await db.run(sql`
-      update channels set rules = rules || jsonb_build_object(${rule}::text, array(
-        select ${swapped(sql`entry.id`)}
-        from ${named} with ordinality entry (id, place)
-        group by 1 order by min(place)))
-      from ${swaps} where swap ?| array(select ${named})`);
-  }
+async function moveWithinSchedules(db, swaps) {
   await db.run(sql`
-    update channels set played_ids = ${eachSwapped(sql`played_ids`)}
-    from ${swaps} where swap ?| played_ids::text[]`);
+    update channel_rounds set played_ids = ${eachSwapped(sql`played_ids`)},
+      earlier_ids = ${eachSwapped(sql`earlier_ids`)},
+      skipped_ids = ${eachSwapped(sql`skipped_ids`)}
+    from ${swaps} where swap ?| (played_ids || earlier_ids || skipped_ids)::text[]`);
   await db.run(sql`
     update channel_runs set
       item_ids = array(select distinct unnest(${eachSwapped(sql`item_ids`)})),

@@ -4,8 +4,9 @@ import fc from 'fast-check';
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
-import { createRandom } from '../../../dev/random';
-import { groupShortSlots } from '../../src/channels/schedule/groupShortSlots';
+import { channelPlan } from '../../../contract/channels';
+import { guideCellsOf } from '../../src/channels/schedule/guideCells';
+import { planOf as planOfChannel } from '../../src/channels/schedule/plan';
 import { slotsOf } from '../../src/channels/schedule/runs';
 import {
   comingItemIds,
@@ -21,12 +22,11 @@ const DAY_MS = 24 * HOUR_MS;
 const START_MS = Date.UTC(2027, 2, 20);
 const SEEDED = { seed: 5, numRuns: 100 };
 
-const planOf = (pool, order, nowMs = START_MS) => ({
-  pool,
-  order,
-  nowMs,
-  random: createRandom(nowMs).fraction,
-});
+function planOf(pool, order, nowMs = START_MS) {
+  const channel = channelPlan.parse({ order });
+  const given = { pools: { usual: pool }, nowMs, seed: nowMs, before: channel };
+  return { ...planOfChannel(channel, given), pool, order };
+}
 const build = plan => extendSchedule(EMPTY_SCHEDULE, plan);
 const idsOf = ({ runs }, window) =>
   slotsOf(runs, window).map(slot => slot.itemId);
@@ -230,7 +230,7 @@ test('the guide joins songs into blocks of an hour, and leaves a film alone', ()
   const entries = lengths.map((lengthMs, itemId) => ({ itemId, lengthMs }));
   const slots = slotsOf([{ startMs: 0, endMs: 4 * HOUR_MS, entries }]);
   assert.deepEqual(
-    groupShortSlots(slots, 0).map(slot => [slot.endMs / HOUR_MS, slot.count]),
+    guideCellsOf(slots, 0).map(slot => [slot.endMs / HOUR_MS, slot.count]),
     [
       [1, 15],
       [2, 15],

@@ -11,9 +11,12 @@ import { mediaWith } from './support/mediaFolder';
 // belongs in `retireItems`, and gets a value in `nameEverywhere` below.
 const FOLLOWING = [
   'catalogue_matches.item_id',
+  'channel_rounds.earlier_ids',
+  'channel_rounds.played_ids',
+  'channel_rounds.skipped_ids',
   'channel_runs.entries',
   'channel_runs.item_ids',
-  'channels.played_ids',
+  'channels.options',
   'channels.rules',
   'favorites.item_id',
   'history.item_id',
@@ -77,7 +80,8 @@ const WITHOUT_ITEM_IDS = [
 ];
 
 const RULES_WITH_ITEM_IDS = ['itemIds', 'seriesIds'];
-const OTHER_RULES = ['folders', 'genres', 'kinds', 'yearFrom', 'yearTo'];
+const OTHER_RULES = `collections folders genres kinds moods people playlistIds
+  seenBy unseenBy yearFrom yearTo`.split(/\s+/);
 
 const ORIGINAL = 'rip01.mp4';
 const COPY = 'Harbour (2001).mp4';
@@ -117,10 +121,20 @@ async function nameEverywhere(film, bystander) {
   await home.like(film);
   await home.addPlaylist([film]);
   await home.server.addViewer({ newPicks: [{ itemId: id, isAllowed: false }] });
-  await home.addChannel(
-    Object.fromEntries(RULES_WITH_ITEM_IDS.map(rule => [rule, [id]])),
+  const rules = Object.fromEntries(
+    RULES_WITH_ITEM_IDS.map(rule => [rule, [id]]),
   );
-  await db.run(sql`update channels set played_ids = ${[id]}`);
+  const mix = { rules, also: [rules], series: [{ id, startWithId: id }] };
+  const blocks = [{ days: [1], from: '07:00', to: '09:00', ...mix }];
+  const without = [{ ...rules, kinds: ['photo'] }];
+  await home.owner
+    .post('/channels', { name: 'Ours', ...mix, blocks, without, filler: rules })
+    .expect(201);
+  await db.run(sql`
+    insert into channel_rounds
+    select id, 'usual', ids, ids, ids from channels, (select ${[
+      id,
+    ]}::uuid[] as ids) one`);
   await db.run(sql`
     update items set parent_id = ${id}, successor_id = ${id}, artist_ids = ${[
     id,

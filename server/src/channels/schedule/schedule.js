@@ -1,21 +1,18 @@
 import { layOut } from './layOut';
-import { playedAfter } from './rounds';
-import { slotAt, splitRuns } from './runs';
+import { roundsAfter, startingWith } from './rounds';
+import { isPause, lastSlotOf, slotAt, splitRuns } from './runs';
 import { withStandIns } from './standIns';
+import { DAY_MS, MINUTE_MS, WEEK_MS } from './time';
 
-// A schedule is `{ runs, playedIds }`; see runs.js and rounds.js. Each function
-// here gives a new one from a plan, `{ pool, order, nowMs, random }`. The pool
-// is the matching items, `{ id, kind, parentId, lengthMs }`, in sequence.
+// A schedule is `{ runs, rounds, roundsAtMs }`; see runs.js and rounds.js. Its rounds
+// account for what played before `roundsAtMs`, and before its first run. Each function
+// here gives a new schedule from a plan; see plan.js.
 
-export const EMPTY_SCHEDULE = { runs: [], playedIds: [] };
+export const EMPTY_SCHEDULE = { runs: [], rounds: {}, roundsAtMs: 0 };
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const WEEK_MS = 7 * DAY_MS;
+/** So much of the guide stays as shown when the library changes. */
+export const SETTLED_MS = DAY_MS;
 const COVER_OFFLINE_MS = 120 * MINUTE_MS;
-
-const lastIdOf = runs =>
-  runs.length > 0 ? slotAt(runs, runs.at(-1).endMs - 1).itemId : null;
 
 export const spanOf = ({ runs }) => ({
   startMs: runs[0]?.startMs,
@@ -26,14 +23,19 @@ export const spanOf = ({ runs }) => ({
 export const isRunningShort = ({ startMs, endMs }, nowMs) =>
   startMs > nowMs || (endMs ?? 0) < nowMs + WEEK_MS;
 
+/** The rounds as they stand after `runs`, which are the first of the schedule's. */
+const roundsAtEndOf = ({ rounds, roundsAtMs }, runs) =>
+  roundsAfter(rounds, splitRuns(runs, roundsAtMs)[1]);
+
 /** A schedule that has yet to begin is from before the clock was set back, so all of it is old. */
-function forgetOldRuns({ runs, playedIds }, nowMs) {
-  const sinceMs = nowMs - WEEK_MS;
-  const old =
-    runs[0]?.startMs > nowMs ? runs : runs.filter(run => run.endMs <= sinceMs);
+function forgetOldRuns(schedule, nowMs) {
+  const { runs, roundsAtMs } = schedule;
+  const isAhead = runs[0]?.startMs > nowMs;
+  const old = runs.filter(run => isAhead || run.endMs <= nowMs - WEEK_MS);
   return {
     runs: runs.slice(old.length),
-    playedIds: [...playedAfter(playedIds, old)],
+    rounds: roundsAtEndOf(schedule, old),
+    roundsAtMs: isAhead ? 0 : roundsAtMs,
   };
 }
 
@@ -43,32 +45,60 @@ const freshStartMs = ({ runs }, nowMs) =>
 
 /** Appends a day more than the week, so that the week is still whole tomorrow. */
 export function extendSchedule(schedule, plan) {
-  const { runs, playedIds } = forgetOldRuns(schedule, plan.nowMs);
-  const fromMs = runs.at(-1)?.endMs ?? freshStartMs(schedule, plan.nowMs);
+  const kept = forgetOldRuns(schedule, plan.nowMs);
+  const fromMs = spanOf(kept).endMs ?? freshStartMs(schedule, plan.nowMs);
   const toMs = plan.nowMs + WEEK_MS + DAY_MS;
-  if (plan.pool.length === 0 || fromMs >= toMs) {
-    return { runs, playedIds };
+  if (fromMs >= toMs) {
+    return kept;
   }
-  const played = playedAfter(playedIds, runs);
-  const added = layOut({ fromMs, toMs, played, lastId: lastIdOf(runs) }, plan);
-  return { runs: [...runs, ...added], playedIds };
+  const rounds = roundsAtEndOf(kept, kept.runs);
+  const added = layOut({ fromMs, toMs, earlierRuns: kept.runs, rounds }, plan);
+  return { ...kept, runs: [...kept.runs, ...added] };
 }
 
-/** Keeps the past and what is on now, and lays out the rest afresh. */
-export function replanSchedule(schedule, plan) {
-  const keptUntilMs = slotAt(schedule.runs, plan.nowMs)?.endMs ?? plan.nowMs;
+/** What an edit asks of a mix's round: to begin again, or to go on from some episodes. */
+function roundAfterEdit(round, { pool, startsAfresh, startWithIds }) {
+  return pool
+    .filter(item => startWithIds.includes(item.id))
+    .reduce(
+      (soFar, episode) => startingWith(soFar, episode, pool),
+      startsAfresh ? undefined : round,
+    );
+}
+
+/** Keeps the past and what is on now, unless that is a pause, and lays out the rest afresh. */
+export function replanSchedule(stored, plan) {
+  const schedule = forgetOldRuns(stored, plan.nowMs);
+  const onNow = slotAt(schedule.runs, plan.nowMs);
+  const keptUntilMs = onNow && !isPause(onNow) ? onNow.endMs : plan.nowMs;
+  const [runs] = splitRuns(schedule.runs, keptUntilMs);
+  const before = roundsAtEndOf(schedule, runs);
+  const rounds = plan.mixes
+    .map(mix => [mix.id, roundAfterEdit(before[mix.id], mix)])
+    .filter(([, round]) => round);
+  const roundsAtMs = runs.at(-1)?.endMs ?? 0;
+  return extendSchedule(
+    { runs, rounds: Object.fromEntries(rounds), roundsAtMs },
+    plan,
+  );
+}
+
+/** Keeps the coming day, and lays out the rest from what the library now holds. */
+export function renewSchedule(schedule, plan) {
+  const atMs = Math.max(plan.nowMs + SETTLED_MS, schedule.roundsAtMs - 1);
+  const keptUntilMs = slotAt(schedule.runs, atMs)?.endMs ?? Infinity;
   const [runs] = splitRuns(schedule.runs, keptUntilMs);
   return extendSchedule({ ...schedule, runs }, plan);
 }
 
-/** Replaces the items in `goneIds`, from the slot that is on now. */
-export function mendSchedule(schedule, goneIds, plan) {
-  if (plan.pool.length === 0 || goneIds.size === 0) {
+/** Replaces the items in `goneIds`, from the slot that is on at `fromMs`. */
+export function mendSchedule(schedule, goneIds, plan, fromMs = plan.nowMs) {
+  if (goneIds.size === 0) {
     return schedule;
   }
-  const fromMs = slotAt(schedule.runs, plan.nowMs)?.startMs ?? plan.nowMs;
-  const [past, coming] = splitRuns(schedule.runs, fromMs);
-  const lastId = lastIdOf(past);
+  const startMs = slotAt(schedule.runs, fromMs)?.startMs ?? fromMs;
+  const [past, coming] = splitRuns(schedule.runs, startMs);
+  const lastId = lastSlotOf(past)?.itemId;
   const mended = withStandIns(coming, { goneIds, lastId }, plan);
   return { ...schedule, runs: [...past, ...mended] };
 }
@@ -82,9 +112,9 @@ export function coverOffline(schedule, offlineIds, plan) {
   return { ...schedule, runs: [...runs, ...later] };
 }
 
-/** Each item that is on now or still to come. */
-export function comingItemIds({ runs }, nowMs) {
-  const [, coming] = splitRuns(runs, slotAt(runs, nowMs)?.startMs ?? nowMs);
+/** Each item that is on at `fromMs` or still to come. */
+export function comingItemIds({ runs }, fromMs) {
+  const [, coming] = splitRuns(runs, slotAt(runs, fromMs)?.startMs ?? fromMs);
   const entries = coming.flatMap(run => run.entries);
-  return [...new Set(entries.map(entry => entry.itemId))];
+  return [...new Set(entries.map(entry => entry.itemId).filter(Boolean))];
 }

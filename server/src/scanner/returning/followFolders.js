@@ -1,6 +1,8 @@
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import uniqWith from 'lodash/uniqWith';
+import { allGroupsOf, withGroups } from '../../../../contract/channelRules';
 import { nameOf } from '../../core/paths';
 import { RATING } from '../../reading/ageRatings';
 import { findFolder, fullPathOf, isUnder } from './findFolder';
@@ -66,20 +68,27 @@ export async function followCorrections(move) {
 }
 
 /** A rule also keeps the old folder while some of its files are still to return. */
-export async function followChannels(move) {
-  const { repository, removed, source } = move;
-  for (const channel of await repository.channelsNaming(removed.id)) {
-    const folders = [];
-    for (const named of channel.folders) {
-      const found =
-        named.sourceId === removed.id && (await follow(named.path, move));
-      if (!found?.isEmptied) {
-        folders.push(named);
-      }
-      if (found) {
-        folders.push({ sourceId: source.id, path: found.place });
-      }
+async function foldersInPlaceOf(named, move) {
+  const found =
+    named.sourceId === move.removed.id && (await follow(named.path, move));
+  return compact([
+    !found?.isEmptied && named,
+    found && { sourceId: move.source.id, path: found.place },
+  ]);
+}
+
+export function followChannels(move) {
+  return move.repository.changeChannelRules(async channel => {
+    const followed = new Map();
+    for (const named of allGroupsOf(channel).flatMap(rules => rules.folders)) {
+      followed.set(named, await foldersInPlaceOf(named, move));
     }
-    await repository.saveChannelFolders(channel.id, uniqWith(folders, isEqual));
-  }
+    return withGroups(channel, rules => ({
+      ...rules,
+      folders: uniqWith(
+        rules.folders.flatMap(named => followed.get(named)),
+        isEqual,
+      ),
+    }));
+  });
 }

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
 import { layAgain } from '../../details/details.sql';
+import { changeChannelRules } from '../../items/channelRules.sql';
 import { untickEverywhere } from '../../items/removal.sql';
 import { OLDEST_CHILD_AGE } from '../../reading/ageRatings';
 import { FORGET_SPENT_LOGINS, isAwaitingReturn } from './removed.sql';
@@ -45,16 +46,8 @@ export class ReturningFoldersRepository extends Repository {
       delete from folder_edits where source_id = ${sourceId} and folder = any(${folders})`);
   }
 
-  channelsNaming(sourceId) {
-    return this.db.many(sql`
-      select id, rules -> 'folders' as folders from channels
-      where rules @> ${{ folders: [{ sourceId }] }} for update`);
-  }
-
-  saveChannelFolders(id, folders) {
-    return this.db.run(
-      sql`update channels set rules = rules || ${{ folders }} where id = ${id}`,
-    );
+  changeChannelRules(change) {
+    return changeChannelRules(this.db, change);
   }
 
   /** The profiles that see only chosen sources, and not this one. */

@@ -1,7 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHANNEL_KINDS, kindsPlayedBy } from '../../../../contract/channels';
+import {
+  CHANNEL_KINDS,
+  kindsPlayedBy,
+} from '../../../../contract/channelRules';
 import { aboutKind } from '../../../../contract/kinds';
 import { openSheet } from '../../../stores/sheets';
 import { space } from '../../../theme/tokens';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { channelFields } from '../../../../contract/channels';
+import { channelFields, channelPlan } from '../../../../contract/channels';
 
 export const NEW_CHANNEL = {
-  ...channelFields.omit({ name: true }).parse({}),
+  ...channelPlan.parse({}),
   name: '',
   names: {},
 };

@@ -1,0 +1,70 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import uniqBy from 'lodash/uniqBy';
+import { fieldsAfter } from '../../../contract/channels';
+import { ChannelsRepository } from './channels.repository';
+import { ListingsService } from './listings.service';
+import { NoSuchChannelException } from './noSuchChannel';
+import { PlanningService } from './planning.service';
+import { countTooLong } from './schedule/fitting';
+import { lengthMsOf, slotsOf } from './schedule/runs';
+
+const SLOTS_OF_CHANNEL = 5;
+const SLOTS_OF_BLOCK = 3;
+
+const sizeOf = pool => ({
+  itemCount: pool.length,
+  durationSec: lengthMsOf(pool) / 1000,
+});
+
+/** Shows the owner what saving a channel would give. It changes nothing. */
+@Injectable()
+@Dependencies(ChannelsRepository, PlanningService, ListingsService)
+export class PreviewService {
+  constructor(channels, planning, listings) {
+    this.channels = channels;
+    this.planning = planning;
+    this.listings = listings;
+  }
+
+  /** `problem` is why saving would be refused, or null. With one, there are no slots. */
+  async of(viewer, { channelId, ...given }) {
+    const before = channelId && (await this.#require(channelId));
+    const fields = before ? fieldsAfter(before, given) : given;
+    const draft = await this.planning.draft(fields, before);
+    const { plan, schedule, problem = null } = draft;
+    const [usual, ...blocks] = plan?.mixes ?? [];
+    const comingSlots = (limit, wanted) =>
+      schedule
+        ? slotsOf(schedule.runs, { fromMs: plan.nowMs, limit, wanted })
+        : [];
+    const [whole, ...ofBlocks] = await this.listings.describe(viewer, [
+      comingSlots(SLOTS_OF_CHANNEL, entry => !entry.isFiller),
+      ...blocks.map(({ id }) =>
+        comingSlots(
+          SLOTS_OF_BLOCK,
+          entry => entry.blockId === id && !entry.isFiller,
+        ),
+      ),
+    ]);
+    const pools = [usual, ...blocks].flatMap(mix => mix?.pool ?? []);
+    return {
+      problem,
+      ...sizeOf(blocks.length > 0 ? uniqBy(pools, 'id') : pools),
+      slots: whole.slots,
+      blocks: blocks.map((block, at) => ({
+        ...sizeOf(block.pool),
+        slots: ofBlocks[at].slots,
+      })),
+      fillerCount: plan?.filler.length ?? 0,
+      tooLongCount: plan ? countTooLong(plan) : 0,
+    };
+  }
+
+  async #require(id) {
+    const channel = await this.channels.find(id);
+    if (!channel) {
+      throw new NoSuchChannelException();
+    }
+    return channel;
+  }
+}

@@ -1,0 +1,56 @@
+import { MINUTE_MS } from './time';
+
+// At the guide's scale, anything shorter is too narrow for a thumb.
+const SHORT_UNDER_MS = 11 * MINUTE_MS;
+const GROUP_MS = 60 * MINUTE_MS;
+
+const isShort = ({ startMs, endMs }) => endMs - startMs < SHORT_UNDER_MS;
+const isBreak = slot => slot?.entry.isFiller && !slot.entry.isOffAir;
+
+/** Goes through slots, and puts `join(last, slot)` in place of both where `belong` says so. */
+function joinWhere(slots, belong, join) {
+  const joined = [];
+  for (const slot of slots) {
+    const isJoined = joined.length > 0 && belong(joined.at(-1), slot);
+    joined.push(isJoined ? join(joined.pop(), slot) : slot);
+  }
+  return joined;
+}
+
+const lengthened = (last, { endMs }) => ({ ...last, endMs });
+
+/** Bumpers have no cells. A short break counts with the programme before it. */
+function withoutBumpers(slots) {
+  const breaks = joinWhere(
+    slots.map(slot => (isBreak(slot) ? { ...slot, itemId: null } : slot)),
+    (last, slot) => isBreak(last) && isBreak(slot),
+    lengthened,
+  );
+  return joinWhere(
+    breaks,
+    (last, slot) => isBreak(slot) && isShort(slot),
+    lengthened,
+  );
+}
+
+const groupNoOf = slot =>
+  isShort(slot) && !slot.entry.isFiller
+    ? Math.floor(slot.startMs / GROUP_MS)
+    : null;
+
+/**
+ * The cells of a guide's row. Short slots that follow each other, such as songs, form
+ * groups of up to an hour. A group has a `count`, and the `itemId` that is on or next in it.
+ */
+export function guideCellsOf(slots, nowMs) {
+  return joinWhere(
+    withoutBumpers(slots).map(slot => ({ ...slot, groupNo: groupNoOf(slot) })),
+    (last, slot) => slot.groupNo !== null && slot.groupNo === last.groupNo,
+    (group, slot) => ({
+      ...(group.endMs > nowMs ? group : slot),
+      startMs: group.startMs,
+      endMs: slot.endMs,
+      count: (group.count ?? 1) + 1,
+    }),
+  );
+}

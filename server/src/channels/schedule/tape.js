@@ -1,0 +1,56 @@
+import { isPause, lengthMsOf, slotAt } from './runs';
+
+const ENTRIES_PER_RUN = 50;
+
+/** Writes entries one after another from `startMs`, into `runs`. */
+export class Tape {
+  runs = [];
+  #openRun = null;
+
+  constructor(startMs) {
+    this.endMs = startMs;
+  }
+
+  add(entry) {
+    if (!this.#openRun || this.#openRun.entries.length === ENTRIES_PER_RUN) {
+      this.#openRun = { startMs: this.endMs, endMs: this.endMs, entries: [] };
+      this.runs.push(this.#openRun);
+    }
+    this.#openRun.entries.push(entry);
+    this.#lengthenBy(entry.lengthMs);
+  }
+
+  /** A pause that follows one of its kind only makes that one longer. */
+  pauseUntil(untilMs, { isOffAir } = {}) {
+    const lengthMs = untilMs - this.endMs;
+    const last = this.#openRun?.entries.at(-1);
+    if (lengthMs <= 0) {
+      return;
+    }
+    if (last && isPause(last) && last.isOffAir === isOffAir) {
+      last.lengthMs += lengthMs;
+      this.#lengthenBy(lengthMs);
+    } else {
+      this.add({ itemId: null, lengthMs, isFiller: true, isOffAir });
+    }
+  }
+
+  /** Plays `entries` round and round, as far as whole ones go by `untilMs`. Returns that run. */
+  loop(entries, untilMs) {
+    const endless = { startMs: this.endMs, endMs: Infinity, entries };
+    const run = { ...endless, endMs: slotAt([endless], untilMs).startMs };
+    this.runs.push(run);
+    this.#openRun = null;
+    this.endMs = run.endMs;
+    return run;
+  }
+
+  hasRoomToLoop(entries, untilMs) {
+    return this.endMs + lengthMsOf(entries) <= untilMs;
+  }
+
+  #lengthenBy(lengthMs) {
+    this.endMs += lengthMs;
+    this.#openRun.endMs = this.endMs;
+  }
+}
