@@ -59,13 +59,6 @@ export class ChannelsController {
     return this.guide.grid(viewer, query);
   }
 
-  @Get('suggestions')
-  @ForOwner()
-  @Args(Viewer())
-  suggestions(viewer) {
-    return this.editor.suggestions(viewer);
-  }
-
   @Get('choices')
   @ForOwner()
   @Args(Viewer(), Query({ schema: choicesQuery }))

@@ -13,11 +13,15 @@ import { PlanningService } from './planning.service';
 import { PoolsRepository } from './pools.repository';
 import { PreviewService } from './preview.service';
 import { SchedulesRepository } from './schedules.repository';
+import { SuggestionsController } from './suggestions.controller';
+import { SuggestionsRepository } from './suggestions.repository';
+import { SuggestionsService } from './suggestions.service';
 import { UpkeepService } from './upkeep.service';
 
 @Module({
   imports: [ItemsModule, SearchModule],
-  controllers: [ChannelsController],
+  // Routes match in order, so the named ones stand before those with an id.
+  controllers: [SuggestionsController, ChannelsController],
   providers: [
     ChannelsRepository,
     ChannelsService,
@@ -30,6 +34,8 @@ import { UpkeepService } from './upkeep.service';
     PoolsRepository,
     PreviewService,
     SchedulesRepository,
+    SuggestionsRepository,
+    SuggestionsService,
     UpkeepService,
   ],
 })
