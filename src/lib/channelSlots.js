@@ -2,7 +2,13 @@ import dayjs from 'dayjs';
 import { JOIN_NEXT_UNDER_MS } from '../../contract/channels';
 import { formatEpisode, joinFacts } from '../../contract/wording/formatText';
 import { clamp } from '../utils/clamp';
-import { formatTimeOfDay } from '../utils/formatDate';
+import {
+  formatDate,
+  formatTimeOfDay,
+  formatWeekday,
+} from '../utils/formatDate';
+
+const DAYS_IN_WEEK = 7;
 
 export const msLeftOf = (slot, atMs) => dayjs(slot.end).diff(atMs);
 
@@ -20,6 +26,22 @@ export const fractionAired = (slot, atMs) =>
 /** The slots that have yet to end. */
 export const slotsFrom = (slots, atMs) =>
   slots.filter(slot => msLeftOf(slot, atMs) > 0);
+
+/** A listed channel's slots without its bumpers. */
+export const programmesOf = ({ slots = [], upNext }) =>
+  [...slots, upNext].filter(slot => slot && !slot.isFiller);
+
+/** The programme that is on a listed channel, or null during a bumper or a pause. */
+export const programmeOn = (channel, atMs) =>
+  programmesOf(channel).find(slot => isOnAir(slot, atMs)) ?? null;
+
+/** The next programme to start on a listed channel, or null if it names none. */
+export const programmeAfter = (channel, atMs) =>
+  programmesOf(channel).find(slot => msInto(slot, atMs) < 0) ?? null;
+
+/** A channel that was listed as off the air stays so until its first slot starts. */
+export const isOffAirAt = ({ isOffAir, slots = [] }, atMs) =>
+  Boolean(isOffAir) && slots.every(slot => msInto(slot, atMs) < 0);
 
 /**
  * Where a viewer joins a channel: `{ slot, offsetSec, coming }`, with the slots
@@ -56,8 +78,35 @@ export const withDescription = slot => ({ ...slot, ...describeSlot(slot) });
 export const timesOf = ({ start, end }) =>
   `${formatTimeOfDay(start)} to ${formatTimeOfDay(end)}`;
 
-/** "Next at 9:00 PM · Night Ferry · S2 E4 · Slack Water". */
-export function describeNext(slot) {
+/** "tomorrow", "Saturday" or a date, and null for today. */
+function dayOf(time, nowMs) {
+  const today = dayjs(nowMs).startOf('day');
+  const days = dayjs(time).startOf('day').diff(today, 'day');
+  if (days <= 1) {
+    return days === 1 ? 'tomorrow' : null;
+  }
+  return days < DAYS_IN_WEEK ? formatWeekday(time) : formatDate(time);
+}
+
+/** "at 8:00 PM", "tomorrow at 7:00 AM" or "on Saturday at 7:00 AM". */
+export function describeStart({ start }, nowMs) {
+  const day = dayOf(start, nowMs);
+  const at = `at ${formatTimeOfDay(start)}`;
+  if (!day) {
+    return at;
+  }
+  return day === 'tomorrow' ? `${day} ${at}` : `on ${day} ${at}`;
+}
+
+/** "Off air until 8:00 PM", or "Off air until Saturday at 7:00 AM". */
+export function describeOffAir({ start }, nowMs) {
+  const day = dayOf(start, nowMs);
+  const time = formatTimeOfDay(start);
+  return `Off air until ${day ? `${day} at ${time}` : time}`;
+}
+
+/** "Next at 9:00 PM · Night Ferry · S2 E4". Given `nowMs`, it names any other day. */
+export function describeNext(slot, nowMs = slot.start) {
   const { title, caption } = describeSlot(slot);
-  return joinFacts(`Next at ${formatTimeOfDay(slot.start)}`, title, caption);
+  return joinFacts(`Next ${describeStart(slot, nowMs)}`, title, caption);
 }
