@@ -1,13 +1,14 @@
 const path = require('node:path');
 const { build } = require('rolldown');
 
-// These bring native code or look for files beside their own, so Node loads
-// them from node_modules.
+// These bring native code, look for files beside their own or, like Lucide, come
+// ready bundled, so Node loads them from node_modules.
 const UNBUNDLED = [
   '@parcel/watcher',
   'graphile-worker',
   'heic-decode',
   'koffi',
+  'lucide',
   'node-pg-migrate',
   'node-sqlite3-wasm',
   'pg',

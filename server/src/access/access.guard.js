@@ -37,7 +37,7 @@ export class AccessGuard {
     }
     const admit = () =>
       rule.who === 'ticket'
-        ? this.access.redeem(rule.purpose, request.params.ticket)
+        ? this.access.redeem(rule.purpose, request.params.ticket, rule)
         : this.#admitCaller(request, rule);
     if (request.method === 'GET') {
       this.openAnswers.watch(request.res, admit);

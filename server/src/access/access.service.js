@@ -67,7 +67,7 @@ export class AccessService {
     return viewer;
   }
 
-  async redeem(purpose, ticket) {
+  async redeem(purpose, ticket, { hasItem = true } = {}) {
     const { deviceId, profileId, itemId, details } = this.tickets.read(
       purpose,
       ticket,
@@ -82,7 +82,9 @@ export class AccessService {
       );
     }
     requireConfirmed(viewer);
-    await this.requireItem(viewer, itemId);
+    if (hasItem) {
+      await this.requireItem(viewer, itemId);
+    }
     return { viewer, ticket: { ...details, itemId } };
   }
 

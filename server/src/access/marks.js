@@ -32,9 +32,15 @@ export const ForOwner = () =>
 export const ForOwnersQuestion = () =>
   mark({ who: 'owner' }, ApiSecurity(WITH_PROFILE));
 
-/** For a path whose `:ticket` was issued by TicketsService for the same purpose. */
-export const ForTicket = purpose =>
-  mark({ who: 'ticket', purpose }, ApiParam({ name: 'ticket', type: String }));
+/**
+ * For a path whose `:ticket` was issued by TicketsService for the same purpose. Unless
+ * it `hasItem`, the handler has to check that the viewer may see what it stands for.
+ */
+export const ForTicket = (purpose, { hasItem = true } = {}) =>
+  mark(
+    { who: 'ticket', purpose, hasItem },
+    ApiParam({ name: 'ticket', type: String }),
+  );
 
 const requestOf = context => context.switchToHttp().getRequest();
 

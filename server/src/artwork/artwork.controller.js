@@ -19,10 +19,10 @@ import {
 } from '../../../contract/artwork';
 import { ForOwner, ForTicket, Ticket, Viewer } from '../access/marks';
 import { Args, IdParam } from '../http/args';
-import { readUpload } from '../http/readUpload';
 import { ArtworkService } from './artwork.service';
 import { ARTWORK_TICKET } from './artworkAddresses.service';
 import { ArtworkChoicesService } from './artworkChoices.service';
+import { readPicture } from './readPicture';
 import { sendPicture } from './sendPicture';
 
 const RoleParam = () => Param('role', { schema: artworkRole });
@@ -63,11 +63,7 @@ export class ArtworkController {
   @ApiBody({ schema: CHOICE_SCHEMA })
   @Args(Viewer(), IdParam(), RoleParam(), Req())
   async choose(viewer, id, role, request) {
-    const body = await readUpload(request, {
-      limit: '40mb',
-      refusal: 'Choose a picture of up to 40 MB.',
-    });
-    await this.choices.choose(viewer, id, role, body);
+    await this.choices.choose(viewer, id, role, await readPicture(request));
   }
 
   @Delete('items/:id/artwork/:role')

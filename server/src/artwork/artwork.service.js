@@ -1,4 +1,9 @@
-import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
+import {
+  Dependencies,
+  Injectable,
+  NotFoundException,
+  UnprocessableEntityException,
+} from '@nestjs/common';
 import { ArtworkRepository } from './artwork.repository';
 import { RenditionsService } from './renditions.service';
 
@@ -37,5 +42,18 @@ export class ArtworkService {
       throw new NotFoundException('That picture has been replaced.');
     }
     return rendition;
+  }
+
+  /** The bytes of an item's poster, cover or still, for keeping elsewhere. */
+  async copyOf(itemId, width) {
+    const item = await this.repository.find(itemId);
+    const picture = item?.artwork.primary;
+    if (!picture) {
+      throw new UnprocessableEntityException(
+        'That picture is no longer in the library. Choose another.',
+      );
+    }
+    const { bytes } = await this.renditions.makeOrStandIn(item, picture, width);
+    return bytes;
   }
 }

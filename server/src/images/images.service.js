@@ -39,8 +39,10 @@ const boxFor = width => ({
 const createWorkers = count =>
   new Workers(programPath('imageWorker'), { type: 'process', count });
 
+const TYPES_BY_FIRST_BYTES = { RIFF: 'image/webp', '\x89PNG': 'image/png' };
+
 export const contentTypeOf = bytes =>
-  bytes.toString('latin1', 0, 4) === 'RIFF' ? 'image/webp' : 'image/jpeg';
+  TYPES_BY_FIRST_BYTES[bytes.toString('latin1', 0, 4)] ?? 'image/jpeg';
 
 /**
  * Decodes and encodes pictures. A process keeps the memory that this takes, so
@@ -93,6 +95,16 @@ export class ImagesService {
    */
   encode(image, width) {
     return this.#workers.run('encode', image, boxFor(width)).catch(refuse);
+  }
+
+  /** A square PNG. With `fit` as 'cover' the image is cropped, and as 'contain' it gets clear margins. */
+  squareOf(image, sizePx, fit) {
+    return this.#workers.run('squareOf', image, sizePx, fit).catch(refuse);
+  }
+
+  /** A square PNG of a Lucide icon on a colour. */
+  symbolTile(symbol, fill, sizePx) {
+    return this.#workers.run('symbolTile', symbol, fill, sizePx);
   }
 
   toWebp(image, box) {

@@ -41,6 +41,7 @@ const OF_THE_ROW_ITSELF = [
 ];
 
 const WITHOUT_ITEM_IDS = [
+  'channels.logo',
   'devices.opened_profile_ids',
   'devices.tied_profile_ids',
   'files.awaited_paths',

@@ -1,10 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { LOGO_FILLS, SYMBOL_LOOK } from '../../../contract/logos';
 import { initialOf } from '../../../contract/wording/formatText';
+import { useArtworkAddress } from '../../hooks/useArtworkAddress';
 import { avatarFills } from '../../theme/avatarFills';
 import { OverMedia } from '../../theme/ThemeProvider';
+import { WHITE } from '../../theme/themes';
 import { Artwork } from '../media/Artwork';
+import { Gradient } from '../ui/Gradient';
+import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
+import { logoGlyphs } from './logoGlyphs';
 
+// An uploaded logo may be white or black on nothing, and both show on this.
+const PICTURE_FILL = '#8a8078';
+const SHEEN = [
+  { color: WHITE, opacity: SYMBOL_LOOK.sheenOpacity },
+  { color: WHITE, opacity: 0 },
+];
 const FILLS = Object.values(avatarFills);
 
 /** "Saturday cartoons" gives SC. Small words count only where there are no others. */
@@ -27,33 +40,89 @@ function fillOf(name) {
   return FILLS[sum % FILLS.length];
 }
 
-/** A channel's own picture, or a monogram on a colour, both made from its name. */
-export function ChannelLogo({ channel, size = 40 }) {
-  const { name, number, artworkUrl } = channel;
-  if (artworkUrl) {
-    return <Artwork item={channel} shape="square" width={size} />;
-  }
-  const tile = {
+function Tile({ size, fill, children }) {
+  const shape = {
     width: size,
     height: size,
-    borderRadius: size * 0.3,
-    backgroundColor: fillOf(name),
+    borderRadius: size * SYMBOL_LOOK.cornerShare,
+    backgroundColor: fill,
   };
   return (
-    <View aria-hidden style={[styles.tile, tile]}>
-      <OverMedia>
+    <View aria-hidden style={[styles.tile, shape]}>
+      <OverMedia>{children}</OverMedia>
+    </View>
+  );
+}
+
+function Monogram({ channel: { name, number }, size }) {
+  const letters = monogramOf(name) || number;
+  return (
+    <Tile size={size} fill={fillOf(name)}>
+      {letters ? (
         <Txt
           variant="badge"
           allowFontScaling={false}
           style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
         >
-          {monogramOf(name) || number}
+          {letters}
         </Txt>
-      </OverMedia>
-    </View>
+      ) : (
+        <Icon icon={logoGlyphs.tv} size={size * SYMBOL_LOOK.share} />
+      )}
+    </Tile>
+  );
+}
+
+function Picture({ channel, size }) {
+  const address = useArtworkAddress(channel.logoUrl, size);
+  const [failedAddress, setFailedAddress] = useState(null);
+  if (!address || address === failedAddress) {
+    return <Monogram channel={channel} size={size} />;
+  }
+  return (
+    <Tile size={size} fill={PICTURE_FILL}>
+      <Image
+        key={address}
+        testID="channel-logo-picture"
+        source={{ uri: address }}
+        accessibilityIgnoresInvertColors
+        onError={() => setFailedAddress(address)}
+        style={StyleSheet.absoluteFill}
+      />
+    </Tile>
+  );
+}
+
+/**
+ * A channel's symbol or picture, or else a monogram made from its name. A symbol
+ * is drawn here, so it shows offline. One that a newer server has comes as a picture.
+ */
+export function ChannelLogo({ channel, size = 40 }) {
+  const { logo, logoUrl, artworkUrl } = channel;
+  const glyph = logoGlyphs[logo?.symbol];
+  const fill = LOGO_FILLS[logo?.color];
+  if (glyph && fill) {
+    return (
+      <Tile size={size} fill={fill}>
+        <Gradient direction="diagonal" stops={SHEEN} />
+        <Icon
+          icon={glyph}
+          size={size * SYMBOL_LOOK.share}
+          strokeWidth={SYMBOL_LOOK.strokeWidth}
+        />
+      </Tile>
+    );
+  }
+  if (logoUrl) {
+    return <Picture channel={channel} size={size} />;
+  }
+  return artworkUrl ? (
+    <Artwork item={channel} shape="square" width={size} />
+  ) : (
+    <Monogram channel={channel} size={size} />
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center' },
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

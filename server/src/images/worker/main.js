@@ -49,6 +49,20 @@ const METHODS = {
     return encoded.toBuffer();
   },
 
+  squareOf: (image, sizePx, how) =>
+    open(image)
+      .resize(sizePx, sizePx, { fit: how, background: 'transparent' })
+      .png()
+      .toBuffer(),
+
+  async symbolTile(symbol, fill, sizePx) {
+    // Most workers never need the icons, of which there are thousands.
+    const { symbolSvg } = await import('./symbolSvg');
+    return sharp(Buffer.from(symbolSvg(symbol, fill, sizePx)))
+      .png()
+      .toBuffer();
+  },
+
   toWebp: (image, box) => fit(open(image), box).webp().toBuffer(),
 
   async thumbhashOf(bytes) {
