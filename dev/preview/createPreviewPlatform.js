@@ -27,9 +27,12 @@ export async function createPreviewPlatform({ serverUrl }) {
   const cast = createCast();
   const notifications = createNotifications(conditions);
   const links = createEmitter();
+  // A page can't tell whether a screen reader is on, so it has to be told.
+  const screenReader = createStore(false);
 
   window.porchlightPreview = {
     set: conditions.change,
+    setScreenReader: screenReader.set,
     openLink: links.emit,
     alerts: notifications.alerts,
     audio: audio.describe,
@@ -61,8 +64,7 @@ export async function createPreviewPlatform({ serverUrl }) {
     haptics: STILL_HAPTICS,
     keepScreenOn: () => () => {},
     onBackButton: () => () => {},
-    // A page can't tell whether a screen reader is on.
-    screenReader: createStore(false),
+    screenReader,
     links: {
       initial: async () => new URLSearchParams(location.search).get('link'),
       subscribe: links.subscribe,

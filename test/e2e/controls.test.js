@@ -2,11 +2,14 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 import { TEST_LOGINS } from '../../dev/sampleHousehold';
 import { findFlawedControls } from './support/findFlawedControls';
+import { keepControlsUp } from './support/preview';
 import { startSampleStage } from './support/sampleStage';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 // The middle of a scrim lies under its sheet.
 const ABOVE_THE_SHEET = { position: { x: 10, y: 10 } };
+// This step follows the tap that opens a player, whose controls would otherwise fade.
+const IN_THE_PLAYER = '(in the player)';
 
 /**
  * The controls to tap, from Home, each given as a pattern for its whole name.
@@ -23,9 +26,10 @@ const WALKS = {
     Queue.* > Dismiss`,
   'feeds in the Library': `Library > Podcasts > .*, podcast > Back > Radio > YouTube > IPTV >
     Group, .* > Dismiss`,
-  'the player': `Resume The Keeper.* > Pause > Subtitles and audio > Dismiss > Quality.* > Dismiss`,
+  'the player': `Resume The Keeper.* > ${IN_THE_PLAYER} > Pause >
+    Subtitles and audio > Dismiss > Quality.* > Dismiss`,
   'Channels and Search': `Channels > Create channel > Back > Guide > Search > Actor`,
-  'a playing channel': `Channels > Guide > Watch Movie night > Close`,
+  'a playing channel': `Channels > Guide > Watch Movie night > ${IN_THE_PLAYER} > Close`,
   "a profile's lists": `Menu > Playlists > New playlist > Dismiss > Family evening.* >
     Playlist options > Dismiss > Home > Menu > Favorites > Back > Menu > History > Back >
     Downloads.* > Back`,
@@ -59,6 +63,10 @@ async function flawsAlong(walk) {
   const loading = page.getByRole('progressbar', { name: 'Loading' }).first();
   const flaws = [];
   for (const pattern of walk.split(/\s+>\s+/)) {
+    if (pattern === IN_THE_PLAYER) {
+      await keepControlsUp(page);
+      continue;
+    }
     const control = controlOn(page, pattern);
     await control.waitFor();
     await loading.waitFor({ state: 'hidden' });

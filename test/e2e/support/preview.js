@@ -5,6 +5,10 @@ import { waitFor } from '../../../server/test/support/waitFor';
 export const setConditions = (page, conditions) =>
   page.evaluate(changes => window.porchlightPreview.set(changes), conditions);
 
+/** With a screen reader on, the player's controls come up and never fade. */
+export const keepControlsUp = page =>
+  page.evaluate(() => window.porchlightPreview.setScreenReader(true));
+
 export const openLink = (page, link) =>
   page.evaluate(url => window.porchlightPreview.openLink(url), link);
 
