@@ -121,7 +121,18 @@ export const itemIdsIn = channel => [
     .flatMap(series => [series.id, series.startWithId].filter(Boolean)),
 ];
 
-/** The channel with `swap(id)` in place of each of those ids. */
+/** The same, and the id of each source, playlist and profile that it names. */
+export const idsIn = channel => [
+  ...itemIdsIn(channel),
+  ...allGroupsOf(channel).flatMap(rules => [
+    ...rules.folders.map(({ sourceId }) => sourceId),
+    ...rules.playlistIds,
+    ...rules.seenBy,
+    ...rules.unseenBy,
+  ]),
+];
+
+/** The channel with `swap(id)` in place of each item's id. */
 export function withItemIds(channel, swap) {
   const swapAll = ids => [...new Set(ids.map(swap))];
   const withRules = withGroups(channel, rules => ({

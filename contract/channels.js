@@ -1,6 +1,12 @@
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
-import { allGroupsOf, LIST_RULES, ruleGroup, someRules } from './channelRules';
+import {
+  allGroupsOf,
+  LIST_RULES,
+  PLAY_FROM_RULES,
+  ruleGroup,
+  someRules,
+} from './channelRules';
 import { id, moment, pageQuery, typedName } from './fields';
 
 export const NO_MATCHES = 'No items match these rules';
@@ -157,11 +163,28 @@ export function describeExcess(channel) {
     : null;
 }
 
+export const describeTakenNumber = ({ number, name: holder }) =>
+  `Channel ${number} is ${holder}. Choose another number.`;
+
 export const airingQuery = z.object({ from: moment }).partial();
 export const guideWindow = z.object({ from: moment, to: moment }).partial();
 export const guideQuery = pageQuery.extend(guideWindow.shape);
 
-export const choicesQuery = z.object({
-  rule: z.enum(['genres', 'seriesIds', 'folders', 'itemIds']),
-  q: z.string().trim().max(200).default(''),
-});
+/** `profiles` are for `seenBy` and `unseenBy`, and `episodes` for where a series starts. */
+export const choicesQuery = z
+  .object({
+    rule: z.enum([
+      ...PLAY_FROM_RULES,
+      'genres',
+      'moods',
+      'people',
+      'profiles',
+      'episodes',
+    ]),
+    q: z.string().trim().max(200).default(''),
+    seriesId: id.optional(),
+  })
+  .refine(({ rule, seriesId }) => rule !== 'episodes' || seriesId, {
+    path: ['seriesId'],
+    error: 'Name the series whose episodes to list.',
+  });

@@ -2,163 +2,142 @@ import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import { CHANNEL_KINDS } from '../../contract/channelRules';
 import {
   channelChanges,
   channelFields,
+  channelPlan,
+  choicesQuery,
+  describeTakenNumber,
   fieldsAfter,
-  NO_MATCHES,
 } from '../../contract/channels';
-import { pageOf, presentItem } from './present';
+import { choicesOf, namesOf } from './channelChoices';
+import { previewOf, problemWith, programmesOf } from './channelPlans';
+import {
+  cellsOf,
+  onAirOf,
+  slotsBetween,
+  slotsPlaying,
+  TABLE_MS,
+} from './channelSlots';
+import { pageOf } from './present';
 import { parseOrRefuse, refuse } from './refuse';
 
-const TABLE_MS = 26 * 60 * 60_000;
-const SLOTS_ON_AIR = 3;
+export { pauseOf, slotOf, slotsPlaying } from './channelSlots';
 
-/** A table of slots that plays `items` in turn from `fromMs`, for a good day. */
-export function slotsPlaying(items, fromMs) {
-  const slots = [];
-  for (let atMs = fromMs; items.length > 0 && atMs < fromMs + TABLE_MS; ) {
-    const item = items[slots.length % items.length];
-    const { id: itemId, title, seriesTitle, season, episode } = item;
-    const start = new Date(atMs).toISOString();
-    atMs += item.durationSec * 1000;
-    const end = new Date(atMs).toISOString();
-    slots.push({
-      itemId,
-      title,
-      seriesTitle,
-      season,
-      episode,
-      start,
-      end,
-      item,
-    });
-  }
-  return slots;
-}
+/** What the server keeps of a channel's fields. */
+const asStored = ({ seed, ...fields }) => ({
+  ...fields,
+  blocks: fields.blocks.map(block => ({ id: randomUUID(), ...block })),
+});
 
-/** Puts a channel with a table of `slots` on a fake server. */
-export function addChannel(state, fields, slots) {
-  const number = state.channels.length + 1;
-  const channel = {
-    id: randomUUID(),
-    number,
-    ...parseOrRefuse(channelFields, fields),
-    slots,
-  };
+/** Puts a channel with a table of `slots` on a fake server. See channelSlots.js. */
+export function addChannel(state, given, slots) {
+  const fields = asStored(parseOrRefuse(channelFields, given));
+  const highest = Math.max(0, ...state.channels.map(({ number }) => number));
+  const number = fields.number ?? highest + 1;
+  const channel = { id: randomUUID(), ...fields, number, slots };
   state.channels.push(channel);
   return channel;
 }
 
 const identityOf = channel => pick(channel, 'id', 'number', 'name');
+const present = channel => omit(channel, 'slots');
 
-const slotsFrom = ({ slots }, from) =>
-  slots.filter(({ end }) => new Date(end) > new Date(from));
-
-const asListed = ({ item, ...slot }) => ({ ...slot, kind: item?.kind });
-
-/** Of the rules, only kinds and genres count here, and nothing is shuffled or grouped. */
 export function channelRoutes({ route, state }) {
   state.channels = [];
 
-  const find = id =>
-    state.channels.find(channel => channel.id === id) ??
+  const inOrder = () =>
+    [...state.channels].sort((one, other) => one.number - other.number);
+  const onDial = () => inOrder().filter(channel => !channel.isParked);
+
+  const find = (id, channels = state.channels) =>
+    channels.find(channel => channel.id === id) ??
     refuse(404, 'That channel is not on this server.');
 
-  const matches = ({ kinds = [], genres = [] } = {}) =>
-    state.items.filter(
-      item =>
-        (kinds.length > 0 ? kinds : CHANNEL_KINDS).includes(item.kind) &&
-        (genres.length === 0 || genres.some(one => item.genres.includes(one))),
+  function problemOf(fields) {
+    const other = state.channels.find(
+      ({ id, number }) => number === fields.number && id !== fields.id,
     );
+    return other ? describeTakenNumber(other) : problemWith(state, fields);
+  }
 
-  const scheduleFor = ({ rules }, now) =>
-    matches(rules).length > 0
-      ? slotsPlaying(matches(rules), now)
-      : refuse(422, NO_MATCHES);
-
-  const onAir = (profile, channel, from) =>
-    slotsFrom(channel, from)
-      .slice(0, SLOTS_ON_AIR)
-      .map(slot => ({
-        ...asListed(slot),
-        item: presentItem(state, profile, slot.item),
-      }));
+  function programmesToSave(fields) {
+    const problem = problemOf(fields);
+    return problem ? refuse(422, problem) : programmesOf(state, fields);
+  }
 
   route('GET /channels/:id', ({ params }) => ({
-    ...omit(find(params.id), 'slots'),
-    names: {},
+    ...present(find(params.id)),
+    names: namesOf(state, find(params.id)),
   }));
 
   route('GET /channels', ({ profile, query, now }) => {
-    const channels = state.channels.map(channel => ({
+    const channels = (profile.isOwner ? inOrder() : onDial()).map(channel => ({
       ...channel,
-      slots: onAir(profile, channel, now),
+      ...onAirOf(state, profile, channel, now),
     }));
     return pageOf(channels, query);
   });
 
   route('GET /channels/guide', ({ query, now }) => {
     const { from = now, to = now + TABLE_MS } = query;
-    const rows = state.channels.map(channel => ({
+    const rows = onDial().map(channel => ({
       ...identityOf(channel),
-      slots: slotsFrom(channel, from)
-        .filter(({ start }) => new Date(start) < new Date(to))
-        .map(asListed),
+      slots: cellsOf(slotsBetween(channel, from, to)),
     }));
     return pageOf(rows, query);
   });
 
+  route('GET /channels/:id/guide', ({ params, query, now }) => {
+    const { from = now, to = now + TABLE_MS } = query;
+    const slots = slotsBetween(find(params.id), from, to);
+    return { now: new Date(now).toISOString(), slots, nextFrom: null };
+  });
+
   route('GET /channels/:id/airing', ({ profile, params, query, now }) => {
-    const { channels } = state;
-    const at = channels.indexOf(find(params.id));
+    const channels = onDial();
+    const at = channels.indexOf(find(params.id, channels));
     const steps = channels.length > 1 ? [0, 1, -1] : [0];
     const [channel, up = null, down = null] = steps
       .map(step => channels.at((at + step) % channels.length))
       .map(one => ({
         ...identityOf(one),
-        slots: onAir(profile, one, query.from ?? now),
+        ...onAirOf(state, profile, one, query.from ?? now),
       }));
     return { now: new Date(now).toISOString(), channel, up, down };
   });
 
   route('GET /channels/suggestions', 'owner', () => {
     const rules = { kinds: ['movie'] };
-    const itemCount = matches(rules).length;
+    const itemCount = state.items.filter(({ kind }) => kind === 'movie').length;
     return [{ name: 'Movie night', rules, order: 'shuffle', itemCount }];
   });
 
-  route('GET /channels/choices', 'owner', () => {
-    const genres = [...new Set(state.items.flatMap(item => item.genres))];
-    return {
-      choices: genres.map(value => ({ value, label: value })),
-      hasMore: false,
-    };
-  });
+  route('GET /channels/choices', 'owner', ({ profile, query }) =>
+    choicesOf(state, profile, parseOrRefuse(choicesQuery, query)),
+  );
 
   route('POST /channels/preview', 'owner', ({ body, now }) => {
-    const items = matches(body.rules);
-    return {
-      itemCount: items.length,
-      durationSec: items.reduce((sum, item) => sum + item.durationSec, 0),
-      slots: slotsPlaying(items, now).slice(0, 5).map(asListed),
-    };
+    const { channelId, ...given } = parseOrRefuse(channelPlan, body);
+    const fields = channelId ? fieldsAfter(find(channelId), given) : given;
+    return previewOf(state, fields, { problem: problemOf(fields), now });
   });
 
-  route('POST /channels', 'owner', ({ body, now }) =>
-    addChannel(state, body, scheduleFor(body, now)),
-  );
+  route('POST /channels', 'owner', ({ body, now }) => {
+    const items = programmesToSave(parseOrRefuse(channelFields, body));
+    return present(addChannel(state, body, slotsPlaying(items, now)));
+  });
 
   const changeWith =
     schema =>
     ({ params, body, now }) => {
       const channel = find(params.id);
       const fields = fieldsAfter(channel, parseOrRefuse(schema, body));
-      const slots = isEqual(fields.rules, channel.rules)
+      const items = programmesToSave(fields);
+      const slots = isEqual(items, programmesOf(state, channel))
         ? channel.slots
-        : scheduleFor(fields, now);
-      return Object.assign(channel, fields, { slots });
+        : slotsPlaying(items, now);
+      return present(Object.assign(channel, asStored(fields), { slots }));
     };
   route('PUT /channels/:id', 'owner', changeWith(channelFields));
   route('PATCH /channels/:id', 'owner', changeWith(channelChanges));

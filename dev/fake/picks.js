@@ -48,7 +48,7 @@ export const describePicks = (state, { picks = {} }) =>
 const isInSources = ({ sourceIds }, item) =>
   !sourceIds || sourceIds.includes(item.sourceId ?? item.subscriptionId);
 
-function sees(profile, item) {
+export function sees(profile, item) {
   const limits = { ...NO_LIMITS, ...profile };
   const pick = profile.picks?.[item.seriesId ?? item.id];
   const minAge = aboutKind(item.kind).needsRating

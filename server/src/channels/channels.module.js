@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { ItemsModule } from '../items/items.module';
 import { SearchModule } from '../search/search.module';
+import { AudienceRepository } from './audience.repository';
+import { AudienceService } from './audience.service';
 import { ChannelsController } from './channels.controller';
 import { ChannelsRepository } from './channels.repository';
 import { ChannelsService } from './channels.service';
@@ -23,6 +25,8 @@ import { UpkeepService } from './upkeep.service';
   // Routes match in order, so the named ones stand before those with an id.
   controllers: [SuggestionsController, ChannelsController],
   providers: [
+    AudienceRepository,
+    AudienceService,
     ChannelsRepository,
     ChannelsService,
     EditorRepository,

@@ -1,12 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import pick from 'lodash/pick';
 import sql from 'sql-template-tag';
-import { CHANNEL_KINDS } from '../../../contract/channelRules';
 import { OPTION_NAMES } from '../../../contract/channels';
 import { currentIdsOf } from '../access/currentIds.sql';
-import { allowedFor } from '../access/visibility';
 import { Repository } from '../core/repository';
-import { belongsTo, SCHEDULABLE } from './rules.sql';
 
 const COLUMNS = sql`id, number, name, rules, play_order as "order", options,
   schedule_epoch, edited_at_ms, pool_digest, pool_size`;
@@ -62,37 +59,5 @@ export class ChannelsRepository extends Repository {
 
   currentIdsOf(itemIds) {
     return currentIdsOf(this.db, itemIds);
-  }
-
-  /** The kinds of which the library holds something that the viewer may not see. */
-  forbiddenKinds(viewer) {
-    return this.db.column(sql`
-      select distinct kind from items i
-      where kind = any(${CHANNEL_KINDS}) and not ${allowedFor(viewer)}`);
-  }
-
-  /**
-   * Of the channels in `spans`, each `{ id, fromMs, toMs }`, the ids of those that
-   * then play something that the viewer may not see.
-   */
-  async schedulingForbidden(viewer, spans) {
-    const rows = await this.db.many(sql`
-      select span.id, exists (
-        select from channel_runs, unnest(item_ids) entry (id)
-        join items i on i.id = entry.id
-        where channel_id = span.id and end_ms > "fromMs" and start_ms <= "toMs"
-          and not ${allowedFor(viewer)}
-      ) as is_forbidden
-      from json_to_recordset(${JSON.stringify(spans)})
-        span (id uuid, "fromMs" bigint, "toMs" bigint)`);
-    return rows.filter(row => row.isForbidden).map(row => row.id);
-  }
-
-  /** Whether a channel's rules take in something of these `kinds` that the viewer may not see. */
-  matchesForbidden(viewer, channel, kinds) {
-    return this.db.value(sql`select exists (
-      select from items i
-      where i.kind = any(${kinds}) and not ${allowedFor(viewer)}
-        and ${belongsTo(channel)} and ${SCHEDULABLE})`);
   }
 }

@@ -3,36 +3,19 @@ import {
   Injectable,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import range from 'lodash/range';
 import pLimit from 'p-limit';
-import { fieldsAfter, MAX_CHANNEL_NUMBER } from '../../../contract/channels';
+import { fieldsAfter } from '../../../contract/channels';
 import { ChannelsRepository } from './channels.repository';
+import { nextNumberAfter, problemWithPlace, requireAmong } from './dial';
 import { NoSuchChannelException } from './noSuchChannel';
 import { PlanningService } from './planning.service';
 import { presentChannel } from './presentChannel';
 import { SchedulesRepository } from './schedules.repository';
 
-const MAX_CHANNELS = 200;
-
 function refuseIf(problem) {
   if (problem) {
     throw new UnprocessableEntityException(problem);
   }
-}
-
-function nextNumberAfter(channels) {
-  const numbers = channels.map(channel => channel.number);
-  const highest = Math.max(0, ...numbers);
-  return highest < MAX_CHANNEL_NUMBER
-    ? highest + 1
-    : range(1, MAX_CHANNEL_NUMBER).find(number => !numbers.includes(number));
-}
-
-function requireFreeNumber({ id, number }, channels) {
-  const other = channels.find(one => one.number === number && one.id !== id);
-  refuseIf(
-    other && `Channel ${number} is ${other.name}. Choose another number.`,
-  );
 }
 
 /** Makes the owner's changes to channels. */
@@ -51,12 +34,8 @@ export class ChannelsService {
   create(fields) {
     return this.inTurn(async () => {
       const all = await this.channels.all();
-      refuseIf(
-        all.length >= MAX_CHANNELS &&
-          `A server has room for ${MAX_CHANNELS} channels. Delete one first.`,
-      );
+      refuseIf(problemWithPlace(fields, all));
       const number = fields.number ?? nextNumberAfter(all);
-      requireFreeNumber({ number }, all);
       return this.#save({ ...fields, number });
     });
   }
@@ -64,12 +43,9 @@ export class ChannelsService {
   change(id, changes) {
     return this.inTurn(async () => {
       const all = await this.channels.all();
-      const before = all.find(channel => channel.id === id);
-      if (!before) {
-        throw new NoSuchChannelException();
-      }
+      const before = requireAmong(all, id);
       const fields = fieldsAfter(before, changes);
-      requireFreeNumber(fields, all);
+      refuseIf(problemWithPlace(fields, all));
       return this.#save(fields, before);
     });
   }

@@ -1,19 +1,58 @@
 import zip from 'lodash/zip';
 import sql from 'sql-template-tag';
 import { aboutKind, kindsWhere } from '../../../contract/kinds';
+import { currentIdOf } from '../access/currentIds.sql';
 import { visibleTo } from '../access/visibility';
+import { playingOrder } from '../items/items.sql';
 import { labelsOf } from '../items/labels.sql';
 import { holds } from '../search/holds.sql';
 import { readQuery } from '../search/readQuery';
 import { itemsMatching } from '../search/search.sql';
 import { tiersOf } from '../search/tiers';
 import { anyOf } from '../search/tsquery';
-import { playableFor } from './rules.sql';
+import { people } from './people.sql';
+import { collectionsOf, playableFor } from './rules.sql';
 
-const genres = (viewer, { q, limit }) => sql`
-  select name as value, name as label, null as hint, null as kind
-  from ${labelsOf('genres', playableFor(viewer))}
+const labelled = (labels, { q, limit }) => sql`
+  select name as value, name as label, null as hint, null as kind from ${labels}
   where ${holds(sql`name`, q)} order by sort_key(name), name limit ${limit}`;
+
+const inColumn = column => (viewer, wanted) =>
+  labelled(labelsOf(column, playableFor(viewer)), wanted);
+
+const collectionNames = viewer => sql`(
+  select mode() within group (order by name) as name
+  from items i, unnest(${collectionsOf(sql`i`)}) name
+  where i.collection is not null and ${visibleTo(viewer)}
+  group by lower_each(array[name])
+) names`;
+
+const named = (rows, { q, limit }) => sql`
+  select id as value, name as label, null as hint, null as kind from (${rows}) named
+  where ${holds(sql`name`, q)} order by sort_key(name), id limit ${limit}`;
+
+const EPISODE_NUMBER = sql`
+  nullif(concat_ws(' ', 'S' || i.season, 'E' || i.episode), '')`;
+
+// "s2e5", "S2 E5" and "S02E05" all find that episode, and "s2" finds its season.
+function isEpisodeFound(q) {
+  const [, season, episode] = q.match(/^s(\d{1,4})(?:\s*e(\d{1,5})?)?$/i) ?? [];
+  return season
+    ? sql`i.season = ${season} and coalesce(i.episode = ${
+        episode ?? null
+      }, ${!episode})`
+    : holds(sql`concat_ws(' ', ${EPISODE_NUMBER}, i.title)`, q);
+}
+
+// They come as a channel plays them, so specials are last.
+const episodes = (viewer, { seriesId, q, limit }) => sql`
+  select i.id as value, i.title as label, ${EPISODE_NUMBER} as hint, i.kind
+  from items i
+  where i.parent_id = ${currentIdOf(seriesId)} and ${playableFor(viewer)}
+    and ${isEpisodeFound(q)}
+  order by case when i.subscription_id is not null then i.added_at end,
+    coalesce(i.season = 0, false), ${playingOrder()}
+  limit ${limit}`;
 
 const ABOVE_PATH = sql`left(path, -strpos(reverse('/' || path), '/'))`;
 
@@ -60,10 +99,20 @@ const fitsChannel = kind =>
 const SHOW_KINDS = kindsWhere(kind => fitsChannel(kind) && kind.isShow);
 const SINGLE_KINDS = kindsWhere(kind => fitsChannel(kind) && !kind.isShow);
 
-/** For each rule, `(viewer, { q, limit })` selects its `(value, label, hint, kind)`. */
+/** For each rule, `(viewer, { q, limit, seriesId })` selects its `(value, label, hint, kind)`. */
 export const CHOICES = {
-  genres,
+  genres: inColumn('genres'),
+  moods: inColumn('moods'),
+  collections: (viewer, wanted) => labelled(collectionNames(viewer), wanted),
+  people,
   folders,
+  episodes,
+  profiles: (_, wanted) => named(sql`select id, name from profiles`, wanted),
+  playlistIds: ({ profile }, wanted) =>
+    named(
+      sql`select id, name from playlists where profile_id = ${profile.id}`,
+      wanted,
+    ),
   seriesIds: (viewer, wanted) => titled(viewer, SHOW_KINDS, wanted),
   itemIds: (viewer, wanted) => titled(viewer, SINGLE_KINDS, wanted),
 };

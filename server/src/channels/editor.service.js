@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { allGroupsOf, itemIdsIn } from '../../../contract/channelRules';
+import { idsIn } from '../../../contract/channelRules';
 import { SearchIndexerService } from '../search/searchIndexer.service';
 import { EditorRepository } from './editor.repository';
 import { LineupService } from './lineup.service';
@@ -18,11 +18,7 @@ export class EditorService {
   /** A channel, with the `names` of the ids in its rules. */
   async describe(viewer, id) {
     const channel = await this.lineup.require(viewer, id);
-    const sourceIds = allGroupsOf(channel)
-      .flatMap(rules => rules.folders)
-      .map(folder => folder.sourceId);
-    const ids = [...itemIdsIn(channel), ...sourceIds];
-    const names = await this.repository.names(viewer, ids);
+    const names = await this.repository.names(viewer, idsIn(channel));
     return { ...presentChannel(channel), names };
   }
 

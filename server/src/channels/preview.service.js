@@ -1,9 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import uniqBy from 'lodash/uniqBy';
 import { fieldsAfter } from '../../../contract/channels';
+import { AudienceService } from './audience.service';
 import { ChannelsRepository } from './channels.repository';
+import { problemWithPlace, requireAmong } from './dial';
 import { ListingsService } from './listings.service';
-import { NoSuchChannelException } from './noSuchChannel';
 import { PlanningService } from './planning.service';
 import { countTooLong } from './schedule/fitting';
 import { lengthMsOf, slotsOf } from './schedule/runs';
@@ -18,20 +19,29 @@ const sizeOf = pool => ({
 
 /** Shows the owner what saving a channel would give. It changes nothing. */
 @Injectable()
-@Dependencies(ChannelsRepository, PlanningService, ListingsService)
+@Dependencies(
+  ChannelsRepository,
+  PlanningService,
+  ListingsService,
+  AudienceService,
+)
 export class PreviewService {
-  constructor(channels, planning, listings) {
+  constructor(channels, planning, listings, audience) {
     this.channels = channels;
     this.planning = planning;
     this.listings = listings;
+    this.audience = audience;
   }
 
   /** `problem` is why saving would be refused, or null. With one, there are no slots. */
   async of(viewer, { channelId, ...given }) {
-    const before = channelId && (await this.#require(channelId));
+    const all = await this.channels.all();
+    const before = channelId && requireAmong(all, channelId);
     const fields = before ? fieldsAfter(before, given) : given;
     const draft = await this.planning.draft(fields, before);
-    const { plan, schedule, problem = null } = draft;
+    const { channel, plan } = draft;
+    const problem = problemWithPlace(fields, all) ?? draft.problem ?? null;
+    const schedule = problem ? null : draft.schedule;
     const [usual, ...blocks] = plan?.mixes ?? [];
     const comingSlots = (limit, wanted) =>
       schedule
@@ -57,14 +67,9 @@ export class PreviewService {
       })),
       fillerCount: plan?.filler.length ?? 0,
       tooLongCount: plan ? countTooLong(plan) : 0,
+      hiddenFrom: plan
+        ? await this.audience.hiddenFrom(channel, schedule?.runs ?? [])
+        : [],
     };
-  }
-
-  async #require(id) {
-    const channel = await this.channels.find(id);
-    if (!channel) {
-      throw new NoSuchChannelException();
-    }
-    return channel;
   }
 }

@@ -49,10 +49,14 @@ const isOrIsIn = ids => sql`(i.id = any(${ids}) or i.parent_id = any(${ids}))`;
 const inPlaylists = ids => sql`i.id in (
   select unnest(item_ids) from playlists where id = any(${ids}))`;
 
+/** The collection that an item shows, and the further ones that an import put it in. */
+export const collectionsOf = item => sql`(${item}.collection || array(
+  select jsonb_array_elements_text(${item}.origins #> '{import,collections}')))`;
+
 const inCollections = names =>
   itselfOrParent(
-    item => sql`(${item}.collection is not null
-      and lower_each(array[${item}.collection]) && lower_each(${names}))`,
+    item => sql`case when ${item}.collection is null then false
+      else lower_each(${collectionsOf(item)}) && lower_each(${names}) end`,
   );
 
 function credits(names) {

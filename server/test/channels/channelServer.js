@@ -1,9 +1,14 @@
 import { beforeEach } from 'node:test';
+import uniq from 'lodash/uniq';
 import sql from 'sql-template-tag';
+import { UpkeepService } from '../../src/channels/upkeep.service';
 import { seededServer } from '../support/seededServer';
+import { titlesOf } from '../support/seedItems';
 
-export const HOUR_MS = 60 * 60_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 export const film = (title, fields) => ({
   title,
@@ -11,15 +16,24 @@ export const film = (title, fields) => ({
   ...fields,
 });
 
+export const idsOf = items => items.map(item => item.id);
+
 /** A `seededServer` that starts each test with no channels, and can make and read them. */
 export function channelServer() {
   const home = seededServer();
-  beforeEach(() => home.db.run(sql`delete from channels`));
+  beforeEach(async () => {
+    await home.db.run(sql`delete from channels`);
+    await home.db.run(sql`delete from playlists`);
+  });
+
+  const nowMs = () => home.server.clock.now().getTime();
 
   return Object.assign(home, {
     /** The server's time, so many days from now. */
-    inDays: days =>
-      new Date(home.server.clock.now().getTime() + days * DAY_MS).toISOString(),
+    inDays: days => new Date(nowMs() + days * DAY_MS).toISOString(),
+
+    /** Sets the server's clock, which then runs on. */
+    setTime: time => home.server.clock.advance(Date.parse(time) - nowMs()),
 
     async switchOffFor(downtimeMs) {
       await home.server.switchOff();
@@ -28,15 +42,48 @@ export function channelServer() {
       home.db = home.server.db;
     },
 
-    async addChannel(rules, order = 'sequential') {
-      const fields = { name: 'Porch TV', rules, order };
-      const { body } = await home.owner.post('/channels', fields).expect(201);
+    runHourlyJob: () => home.server.app.get(UpkeepService).lookAfterAll(),
+
+    /** Saves a channel, which plays in order unless its `fields` say otherwise. */
+    async save(fields) {
+      const whole = { name: 'Porch TV', order: 'sequential', ...fields };
+      const { body } = await home.owner.post('/channels', whole).expect(201);
       return body;
+    },
+
+    addChannel: (rules, order = 'sequential') => home.save({ rules, order }),
+
+    async change({ id }, changes) {
+      const path = `/channels/${id}`;
+      return (await home.owner.patch(path, changes).expect(200)).body;
+    },
+
+    async preview(fields) {
+      const whole = { order: 'sequential', ...fields };
+      const path = '/channels/preview';
+      return (await home.owner.post(path, whole).expect(200)).body;
     },
 
     async guideOf({ id }, window, phone) {
       const { slots } = await home.read(`/channels/${id}/guide`, window, phone);
       return slots;
     },
+
+    /** Each title that airs in the coming week, in the order of their first airings. */
+    async titlesOn(channel, phone) {
+      const slots = await home.guideOf(channel, { to: home.inDays(7) }, phone);
+      return uniq(titlesOf(slots.filter(slot => slot.itemId)));
+    },
+
+    async addPlaylist(items, phone = home.owner) {
+      const fields = { name: 'Keepers', itemIds: idsOf(items) };
+      return (await phone.post('/playlists', fields).expect(201)).body;
+    },
+
+    /** Leaves on an item what an import does when it is in several collections. */
+    importCollections: ({ id }, collections) =>
+      home.db.run(sql`
+        update items set origins = origins || ${{ import: { collections } }}
+        where id = ${id}`),
   });
 }
