@@ -81,12 +81,19 @@ export class BackupsService {
     const backups = await folder.list().catch(() => []);
     const isTodays = ({ madeAt }) => now.isSame(madeAt, 'day') && madeAt <= now;
     if (hasFailed || !backups.some(isTodays)) {
-      await this.backUp();
+      await (this.#underWay ?? this.backUp());
     }
   }
 
-  /** Resolves to the new backup's `{ name }`. Asking while one is being made joins that one. */
-  backUp() {
+  /**
+   * Resolves to the `{ name }` of a backup that has every change so far. One that is
+   * under way may lack the latest, so all who ask meanwhile share the one after it.
+   */
+  async backUp() {
+    await Promise.allSettled([this.#underWay]);
+    if (this.#stopping.signal.aborted) {
+      throw new ServiceUnavailableException('The server is stopping.');
+    }
     this.#underWay ??= this.#make().finally(() => {
       this.#underWay = null;
     });

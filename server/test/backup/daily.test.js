@@ -27,7 +27,7 @@ function goToNoonIn(days) {
 }
 
 before(async () => {
-  server = await startTestServer({ backupCheckMs: HOUR_MS });
+  server = await startTestServer();
 });
 beforeEach(async () => {
   const { body } = await server.owner.get('/server');

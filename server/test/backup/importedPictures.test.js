@@ -6,6 +6,7 @@ import { beforeEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import * as tar from 'tar';
 import { readManifest } from '../../src/backup/archive';
+import { BackupsService } from '../../src/backup/backups.service';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { Config } from '../../src/core/config';
 import { projectPath } from '../../src/core/projectPath';
@@ -170,6 +171,24 @@ test('a picture that is removed during a backup is left out of it', async t => {
   });
 
   assert.equal(await pictureCountIn(await nextBackup()), 0);
+});
+
+test("a backup that is asked for during the day's own has the poster that came since that began", async t => {
+  await home.takeBack(done);
+  const backups = home.server.app.get(BackupsService);
+  const { statfs } = fs;
+  let asked;
+  t.mock.method(fs, 'statfs').mock.mockImplementationOnce(async folder => {
+    await bringPoster(BLUE);
+    asked = backups.backUp();
+    return statfs(folder);
+  });
+  home.server.clock.advance(24 * 3600_000);
+  await backups.backUpIfDue();
+
+  const { name } = await asked;
+  const { folder } = await statusOf(home.server);
+  assert.equal(await pictureCountIn(path.join(folder, name)), 1);
 });
 
 test('with no room for the pictures the rest is backed up, and the console says so', async t => {

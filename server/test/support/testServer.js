@@ -62,13 +62,20 @@ class TestServer {
       dataDir: scratchFolder(),
       logLevel: 'error',
       hardwareEncoders: [],
+      // The day's backup would otherwise land in whichever test runs after a minute.
+      backupCheckMs: 24 * 3600_000,
       ...settings,
     };
   }
 
   async switchOn() {
-    this.#running = await startServer(this.settings, { clock: this.clock });
-    this.app = this.#running.app;
+    this.#running = await startServer(this.settings, {
+      clock: this.clock,
+      // A restore starts a new app.
+      onStart: app => {
+        this.app = app;
+      },
+    });
     this.url = this.#running.url;
     // `consoleLink` is as the server prints it, and `desk` calls the console's routes.
     this.consoleLink = this.#running.consoleUrl;
