@@ -1,4 +1,5 @@
 import { joinPoint, msLeftOf } from '../lib/channelSlots';
+import { isWorthWaitingFor } from './changeover';
 
 const PREPARE_NEXT_WITHIN_MS = 20_000;
 // The server prepares one thing at a time for a phone, and drops the one before.
@@ -25,11 +26,12 @@ export function prepareAhead({ preparePlayback, player, tuner }) {
   // It asks again, since the channel may have been edited during a long film.
   async function prepareAfter(slot) {
     prepared.add(slot);
-    const airing = await tuner.ask({ from: slot.end }).catch(() => null);
-    const coming = airing?.channel.slots;
-    if (coming?.length > 0 && tuner.get().slot === slot) {
-      tuner.update({ coming });
-      prepare(coming[0], 0);
+    await tuner.refreshComing();
+    const [next] = tuner.get().coming;
+    // What follows a pause is made ready as the pause ends.
+    const isNext = next && !isWorthWaitingFor(next, slot.end);
+    if (isNext && tuner.get().slot === slot) {
+      prepare(next, 0);
     }
   }
 

@@ -12,6 +12,8 @@ const DAYS_IN_WEEK = 7;
 
 export const msLeftOf = (slot, atMs) => dayjs(slot.end).diff(atMs);
 
+export const msUntil = (slot, atMs) => dayjs(slot.start).diff(atMs);
+
 const msInto = (slot, atMs) => dayjs(atMs).diff(slot.start);
 
 export const isOnAir = (slot, atMs) =>

@@ -1,19 +1,21 @@
-import Radio from 'lucide-react-native/icons/radio';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChannelMenus } from '../components/channels/watch/ChannelMenus';
 import { ChannelRocker } from '../components/channels/watch/ChannelRocker';
 import { NowAndNext } from '../components/channels/watch/NowAndNext';
+import { PauseCard } from '../components/channels/watch/PauseCard';
+import { ProgrammeActions } from '../components/channels/watch/ProgrammeActions';
 import { useChannelViewing } from '../components/channels/watch/useChannelViewing';
-import { MenuButton, MenuButtonRow } from '../components/player/MenuButton';
+import { useOpenDetails } from '../components/channels/watch/useOpenDetails';
+import { GONE, titlesOf } from '../components/channels/watch/wording';
 import { PlayerFrame } from '../components/player/PlayerFrame';
 import { PlayPauseButton } from '../components/player/PlayPauseButton';
-import { QualityButton } from '../components/player/QualityButton';
 import { TopBar } from '../components/player/TopBar';
-import { TracksButton } from '../components/player/TracksButton';
 import { TouchWatcher } from '../components/ui/TouchWatcher';
 import { useStore } from '../hooks/useStore';
-import { describeSlot } from '../lib/channelSlots';
+import { showToast } from '../stores/toasts';
 import { OverMedia } from '../theme/ThemeProvider';
 import { space } from '../theme/tokens';
 
@@ -36,60 +38,53 @@ function WayPastFailure({ player, tuner }) {
   );
 }
 
-function Menus({ player, tuner }) {
-  const { channel, slot, isLive } = useStore(tuner);
-  // A live stream has one sound track, and no beginning to go back to.
-  if (channel.isLive) {
-    return (
-      <MenuButtonRow>
-        <QualityButton player={player} />
-      </MenuButtonRow>
-    );
-  }
+function Titles({ player, tuner, onClose }) {
+  const titles = titlesOf(useStore(tuner));
+  return <TopBar player={player} onClose={onClose} {...titles} />;
+}
+
+function BottomBar({ player, tuner }) {
+  const { channel, slot } = useStore(tuner);
+  const openDetails = useOpenDetails({ player, tuner });
+  const actions = slot && !slot.isFiller && !channel.isLive && (
+    <ProgrammeActions player={player} slot={slot} onDetails={openDetails} />
+  );
   return (
-    <MenuButtonRow>
-      <TracksButton player={player} />
-      <QualityButton player={player} />
-      <MenuButton
-        icon={RotateCcw}
-        label="Start over"
-        disabled={!slot}
-        onPress={tuner.startOver}
-      />
-      {!isLive && (
-        <MenuButton icon={Radio} label="Back to live" onPress={tuner.goLive} />
-      )}
-    </MenuButtonRow>
+    <>
+      <NowAndNext player={player} tuner={tuner} actions={actions} />
+      <ChannelMenus player={player} tuner={tuner} />
+    </>
   );
 }
 
+/** The controls may be hidden when the channel goes, so a toast says it too. */
+function useGoneNotice(tuner) {
+  const isPlayingOut = useStore(tuner, now => Boolean(now.isGone && now.slot));
+  useEffect(() => {
+    if (isPlayingOut) {
+      showToast({ message: `${GONE}. This programme plays to its end.` });
+    }
+  }, [isPlayingOut]);
+}
+
 function Viewing({ viewing: { player, tuner }, onClose }) {
-  const slot = useStore(tuner, now => now.slot);
-  const title = useStore(tuner, now => now.channel.title);
+  const isInPause = useStore(tuner, now => now.isInPause);
+  useGoneNotice(tuner);
   // A viewer who touches the screen may be about to change channel.
   return (
     <TouchWatcher onTouch={() => tuner.refreshNeighbours?.()}>
       <PlayerFrame
         player={player}
         onClose={onClose}
-        top={
-          <TopBar
-            player={player}
-            onClose={onClose}
-            title={title}
-            {...(slot && describeSlot(slot))}
-          />
-        }
+        top={<Titles player={player} tuner={tuner} onClose={onClose} />}
         center={
           <ChannelRocker tuner={tuner}>
             <PlayPauseButton player={player} />
           </ChannelRocker>
         }
-        bottom={
-          <>
-            <NowAndNext player={player} tuner={tuner} />
-            <Menus player={player} tuner={tuner} />
-          </>
+        bottom={<BottomBar player={player} tuner={tuner} />}
+        interruption={
+          isInPause && <PauseCard tuner={tuner} onClose={onClose} />
         }
       />
       <WayPastFailure player={player} tuner={tuner} />
@@ -97,9 +92,16 @@ function Viewing({ viewing: { player, tuner }, onClose }) {
   );
 }
 
+function Channel({ channel, atMs, onClose }) {
+  const viewing = useChannelViewing(channel, atMs);
+  return viewing && <Viewing viewing={viewing} onClose={onClose} />;
+}
+
+/** The viewing ends while Detail lies over this screen, and starts again on return. */
 export default function WatchChannelScreen({ route, navigation }) {
-  const viewing = useChannelViewing(route.params.channel);
-  return viewing && <Viewing viewing={viewing} onClose={navigation.goBack} />;
+  return (
+    useIsFocused() && <Channel {...route.params} onClose={navigation.goBack} />
+  );
 }
 
 const styles = StyleSheet.create({

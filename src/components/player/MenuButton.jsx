@@ -7,26 +7,31 @@ import { Txt } from '../ui/Txt';
 import { useIsNarrow } from './useIsNarrow';
 
 /** The row of `MenuButton`s at the foot of a player. */
-export function MenuButtonRow({ children }) {
-  return <View style={styles.row}>{children}</View>;
+export function MenuButtonRow({ style, children }) {
+  return <View style={[styles.row, style]}>{children}</View>;
 }
 
-/** An icon with its `label` and `value`. A narrow screen has room for `shortLabel` only. */
+/**
+ * An icon with its `label` and `value`. A narrow screen has room for `shortLabel`
+ * only. The icon is filled while the button `isOn`.
+ */
 export function MenuButton({
   icon,
   label,
   shortLabel = label,
   value,
+  spokenLabel = joinSpoken(label, value),
+  isOn = false,
   ...pressProps
 }) {
   const isNarrow = useIsNarrow();
   return (
     <Press
-      label={joinSpoken(label, value)}
+      label={spokenLabel}
       style={[styles.button, isNarrow && styles.stacked]}
       {...pressProps}
     >
-      <Icon icon={icon} />
+      <Icon icon={icon} filled={isOn} color={isOn ? 'brand' : 'textMain'} />
       <Txt
         variant={isNarrow ? 'caption' : 'tileName'}
         numberOfLines={1}

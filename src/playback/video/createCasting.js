@@ -80,6 +80,11 @@ export function createCasting({ cast, state, recovery, events }) {
     ({ media }) => media,
     media => media && state.get().isCasting && load(),
   );
+  // The display would play on from its buffer. One that holds nothing may refuse.
+  state.watch(
+    ({ phase }) => phase === 'idle',
+    isIdle => isIdle && state.get().isCasting && cast.pause().catch(() => {}),
+  );
   state.watch(textSubtitleIdOf, id => isOnDisplay() && cast.setSubtitle(id));
   // Stop on the display's own remote unloads the stream, so Play needs a new one.
   state.watch(

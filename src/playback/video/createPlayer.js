@@ -14,7 +14,8 @@ const isAudible = now => isRunning(now) && !now.isCasting;
 
 /**
  * A video player. It plays a programme, which is `{ item, source, startSec }`:
- * what to show, where its stream comes from, and where to start.
+ * what to show, where its stream comes from, and where to start. With no
+ * `source`, the item is only awaited, and the player stays idle.
  *
  * It saves no progress and does not choose what plays next. watchItem.js does
  * both for a library item, and a channel follows its schedule.

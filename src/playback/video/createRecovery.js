@@ -19,14 +19,16 @@ export function createRecovery({ transport, state, playhead, streams }) {
   let retryTimer;
   let failure = null;
 
-  const fail = problem => state.update({ phase: 'failed', problem });
+  const fail = (problem, { isOutOfReach = false } = {}) =>
+    state.update({ phase: 'failed', problem, isOutOfReach });
 
   function onOpenError(error) {
-    if (error.status === 0 && state.get().hasStarted) {
+    const isOutOfReach = error.status === 0;
+    if (isOutOfReach && state.get().hasStarted) {
       state.update({ phase: 'reconnecting' });
       retryTimer = setTimeout(reopen, RETRY_MS, 'reconnecting');
     } else {
-      fail(describeError(error));
+      fail(describeError(error), { isOutOfReach });
     }
   }
 

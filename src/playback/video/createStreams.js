@@ -70,6 +70,10 @@ export function createStreams({ platform, profileValues, state, playhead }) {
       if (signal.aborted) {
         return;
       }
+      if (!programme.source) {
+        state.update({ phase: 'idle', item: programme.item });
+        return;
+      }
       begin(programme);
     }
     const { source, trackChoices } = state.get();

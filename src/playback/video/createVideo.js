@@ -4,6 +4,7 @@ import { createStore } from '../../utils/createStore';
  * A store of the viewing that is under way, or null. A viewing is a video
  * being watched: `{ player, route() }`, where `route()` leads back to its screen.
  * It ends when that screen closes, unless it is playing on a Cast display.
+ * There it ends with its video, or at a failure, unless it `recoversByItself`.
  */
 export function createVideo({ platform, session }) {
   const store = createStore(null);
@@ -16,9 +17,9 @@ export function createVideo({ platform, session }) {
     viewing?.player.stop();
   }
 
-  function hide({ player }) {
+  function hide({ player, recoversByItself }) {
     const goesOn = ({ isCasting, phase }) =>
-      isCasting && !['ended', 'failed'].includes(phase);
+      isCasting && (recoversByItself || !['ended', 'failed'].includes(phase));
     if (goesOn(player.state.get())) {
       stopWatching = player.state.watch(goesOn, stop);
     } else {

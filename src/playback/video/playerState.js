@@ -7,7 +7,9 @@ import { firstQualities } from './streamRequest';
  * - 'opening': a stream has been asked for.
  * - 'loading': the phone or the display has it, and shows no picture yet.
  * - 'playing': there is a picture, which may be paused or buffering.
- * - 'reconnecting', 'ended', 'failed' (see `problem`) or 'stopped'.
+ * - 'idle': there is nothing to play yet, as in a channel's pause.
+ * - 'failed': see `problem`, and `isOutOfReach` for whether no answer came.
+ * - 'reconnecting', 'ended' or 'stopped'.
  *
  * `stream` is what the source gave, and `media` what the video view takes.
  */
@@ -18,6 +20,7 @@ export const NO_PROGRAMME = {
   stream: null,
   stillUrl: null,
   problem: null,
+  isOutOfReach: false,
   isPrepared: false,
   hasStarted: false,
   isPaused: false,
