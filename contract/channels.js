@@ -8,6 +8,7 @@ import {
   someRules,
 } from './channelRules';
 import { id, moment, pageQuery, typedName } from './fields';
+import { logoChoice } from './logos';
 
 export const NO_MATCHES = 'No items match these rules';
 export const NO_FILLER = 'No items match the rules for the filler.';
@@ -120,6 +121,7 @@ export const channelChanges = z
       .min(1, NUMBER_HINT)
       .max(MAX_CHANNEL_NUMBER, NUMBER_HINT)
       .nullable(),
+    logo: logoChoice,
     order,
     rules: someRules,
     ...OPTIONS,

@@ -40,7 +40,8 @@ export function addChannel(state, given, slots) {
   return channel;
 }
 
-const identityOf = channel => pick(channel, 'id', 'number', 'name');
+const identityOf = channel =>
+  pick(channel, 'id', 'number', 'name', 'logo', 'logoUrl');
 const present = channel => omit(channel, 'slots');
 
 export function channelRoutes({ route, state }) {

@@ -11,6 +11,8 @@ import { EditorService } from './editor.service';
 import { GuideService } from './guide.service';
 import { LineupService } from './lineup.service';
 import { ListingsService } from './listings.service';
+import { LogosController } from './logos/logos.controller';
+import { LogosModule } from './logos/logos.module';
 import { PlanningService } from './planning.service';
 import { PoolsRepository } from './pools.repository';
 import { PreviewService } from './preview.service';
@@ -21,9 +23,9 @@ import { SuggestionsService } from './suggestions.service';
 import { UpkeepService } from './upkeep.service';
 
 @Module({
-  imports: [ItemsModule, SearchModule],
+  imports: [ItemsModule, LogosModule, SearchModule],
   // Routes match in order, so the named ones stand before those with an id.
-  controllers: [SuggestionsController, ChannelsController],
+  controllers: [SuggestionsController, ChannelsController, LogosController],
   providers: [
     AudienceRepository,
     AudienceService,

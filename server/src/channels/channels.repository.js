@@ -5,7 +5,7 @@ import { OPTION_NAMES } from '../../../contract/channels';
 import { currentIdsOf } from '../access/currentIds.sql';
 import { Repository } from '../core/repository';
 
-const COLUMNS = sql`id, number, name, rules, play_order as "order", options,
+const COLUMNS = sql`id, number, name, logo, rules, play_order as "order", options,
   schedule_epoch, edited_at_ms, pool_digest, pool_size`;
 
 const flat = ({ options, ...row }) => ({ ...row, ...options });

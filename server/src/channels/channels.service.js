@@ -7,6 +7,7 @@ import pLimit from 'p-limit';
 import { fieldsAfter } from '../../../contract/channels';
 import { ChannelsRepository } from './channels.repository';
 import { nextNumberAfter, problemWithPlace, requireAmong } from './dial';
+import { LogosService } from './logos/logos.service';
 import { NoSuchChannelException } from './noSuchChannel';
 import { PlanningService } from './planning.service';
 import { presentChannel } from './presentChannel';
@@ -20,33 +21,41 @@ function refuseIf(problem) {
 
 /** Makes the owner's changes to channels. */
 @Injectable()
-@Dependencies(ChannelsRepository, SchedulesRepository, PlanningService)
+@Dependencies(
+  ChannelsRepository,
+  SchedulesRepository,
+  PlanningService,
+  LogosService,
+)
 export class ChannelsService {
   /** Every change to a channel or its schedule goes through this, one at a time. */
   inTurn = pLimit(1);
 
-  constructor(channels, schedules, planning) {
+  constructor(channels, schedules, planning, logos) {
     this.channels = channels;
     this.schedules = schedules;
     this.planning = planning;
+    this.logos = logos;
   }
 
-  create(fields) {
+  async create(fields) {
+    const logo = await this.logos.prepare(fields.logo);
     return this.inTurn(async () => {
       const all = await this.channels.all();
       refuseIf(problemWithPlace(fields, all));
       const number = fields.number ?? nextNumberAfter(all);
-      return this.#save({ ...fields, number });
+      return this.#save({ ...fields, number }, logo);
     });
   }
 
-  change(id, changes) {
+  async change(id, changes) {
+    const logo = await this.logos.prepare(changes.logo);
     return this.inTurn(async () => {
       const all = await this.channels.all();
       const before = requireAmong(all, id);
       const fields = fieldsAfter(before, changes);
       refuseIf(problemWithPlace(fields, all));
-      return this.#save(fields, before);
+      return this.#save(fields, logo, before);
     });
   }
 
@@ -56,7 +65,7 @@ export class ChannelsService {
     }
   }
 
-  async #save(fields, before) {
+  async #save(fields, logo, before) {
     const { channel, schedule, stamp, problem, isKept } =
       await this.planning.draft(fields, before);
     refuseIf(problem);
@@ -66,7 +75,7 @@ export class ChannelsService {
         await this.channels.saveStamp(queries, saved.id, stamp);
         await this.schedules.store(queries, saved.id, schedule);
       }
-      return presentChannel(saved);
+      return presentChannel(await this.logos.store(queries, saved, logo));
     });
   }
 }

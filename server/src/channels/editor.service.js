@@ -3,23 +3,31 @@ import { idsIn } from '../../../contract/channelRules';
 import { SearchIndexerService } from '../search/searchIndexer.service';
 import { EditorRepository } from './editor.repository';
 import { LineupService } from './lineup.service';
+import { LogosService } from './logos/logos.service';
 import { presentChannel } from './presentChannel';
 
 /** Helps the owner to make a channel. It changes nothing. */
 @Injectable()
-@Dependencies(EditorRepository, LineupService, SearchIndexerService)
+@Dependencies(
+  EditorRepository,
+  LineupService,
+  SearchIndexerService,
+  LogosService,
+)
 export class EditorService {
-  constructor(repository, lineup, indexer) {
+  constructor(repository, lineup, indexer, logos) {
     this.repository = repository;
     this.lineup = lineup;
     this.indexer = indexer;
+    this.logos = logos;
   }
 
   /** A channel, with the `names` of the ids in its rules. */
   async describe(viewer, id) {
     const channel = await this.lineup.require(viewer, id);
     const names = await this.repository.names(viewer, idsIn(channel));
-    return { ...presentChannel(channel), names };
+    const logoUrl = this.logos.addressOf(viewer, channel);
+    return { ...presentChannel(channel), logoUrl, names };
   }
 
   async choices(viewer, query) {

@@ -5,6 +5,7 @@ import { Clock } from '../core/clock';
 import { ItemSummariesService } from '../items/itemSummaries.service';
 import { LineupService } from './lineup.service';
 import { ListingsService } from './listings.service';
+import { LogosService } from './logos/logos.service';
 import { identityOf, presentChannel } from './presentChannel';
 import { guideCellsOf } from './schedule/guideCells';
 import { runsOnAirOf, SLOTS_ON_AIR, slotsOnAir } from './schedule/onAir';
@@ -32,14 +33,16 @@ function windowOf(now, { from = now, to }) {
   ListingsService,
   UpkeepService,
   ItemSummariesService,
+  LogosService,
   Clock,
 )
 export class GuideService {
-  constructor(lineup, listings, upkeep, summaries, clock) {
+  constructor(lineup, listings, upkeep, summaries, logos, clock) {
     this.lineup = lineup;
     this.listings = listings;
     this.upkeep = upkeep;
     this.summaries = summaries;
+    this.logos = logos;
     this.clock = clock;
   }
 
@@ -79,6 +82,7 @@ export class GuideService {
     });
     const items = page.items.map((channel, at) => ({
       ...identityOf(channel),
+      logoUrl: this.logos.addressOf(viewer, channel),
       slots: rows[at],
     }));
     return { ...page, now, items };
@@ -123,6 +127,7 @@ export class GuideService {
         .filter(slot => slot.item);
       return {
         ...present(channel),
+        logoUrl: this.logos.addressOf(viewer, channel),
         slots: slots.slice(0, SLOTS_ON_AIR),
         upNext: slots[SLOTS_ON_AIR],
         isOffAir: lists[at][0]?.isOffAir,

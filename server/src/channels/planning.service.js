@@ -23,9 +23,10 @@ import { SchedulesRepository } from './schedules.repository';
 // What the library gained after a channel was made counts as new there for so long.
 const NEW_FOR_DAYS = 14;
 const WHAT_PLAYS = ['rules', 'order', ...OPTION_NAMES];
+const LABELS = ['name', 'number', 'logo'];
 
 const isOnlyRenamed = (before, channel) =>
-  (channel.name !== before.name || channel.number !== before.number) &&
+  !isEqual(pick(channel, LABELS), pick(before, LABELS)) &&
   isEqual(pick(channel, WHAT_PLAYS), pick(before, WHAT_PLAYS));
 
 const groupListsOf = channel => poolRulesOf(channel).map(pool => pool.groups);

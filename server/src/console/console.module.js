@@ -5,6 +5,8 @@ import { ConsoleGuard } from '../access/console.guard';
 import { CutRefusedAnswersInterceptor } from '../access/cutRefusedAnswers.interceptor';
 import { ArtworkController } from '../artwork/artwork.controller';
 import { BackupsController } from '../backup/backups.controller';
+import { LogosController } from '../channels/logos/logos.controller';
+import { LogosConsoleController } from '../channels/logos/logosConsole.controller';
 import { Log } from '../core/log';
 import { IdentityController } from '../identity/identity.controller';
 import { ImportsController } from '../imports/imports.controller';
@@ -29,6 +31,7 @@ import { StartOverService } from './startOver.service';
 const CONTROLLERS = [
   BackupsController,
   ConsoleController,
+  LogosConsoleController,
   StartOverController,
   SubscriptionsConsoleController,
   // These are the API's too. The console serves the routes that they mark as the owner's.
@@ -37,6 +40,7 @@ const CONTROLLERS = [
   IdentityController,
   ImportsController,
   InvitationsController,
+  LogosController,
   OpmlController,
   PairingController,
   ProfilesController,

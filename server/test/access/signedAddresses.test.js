@@ -25,7 +25,8 @@ describe('every signed address', () => {
   before(async () => {
     viewer = await server.addViewer();
     const things = { ids: await idsNamed(server), words: ['Mine'] };
-    tickets = (await walk(viewer, ['POST'], things)).flatMap(ticketsIn);
+    const answers = await walk(viewer, ['POST'], things);
+    tickets = [...answers, await viewer.get('/channels')].flatMap(ticketsIn);
   });
 
   const isFor =

@@ -22,6 +22,7 @@ export const DEVICE_ROUTES = [
 /** Whoever holds a signed address may call these, with no token. */
 export const SIGNED_ROUTES = [
   'GET /artwork/{ticket}',
+  'GET /channel-logos/{ticket}',
   'GET /subtitles/{ticket}/{trackId}.vtt',
   'GET /subtitles/{ticket}/{trackId}.json',
   'GET /music/play/{ticket}/{name}',
@@ -39,7 +40,10 @@ export const SIGNED_ROUTES = [
 ];
 
 /** These do not expire, so that cached views keep their pictures. */
-export const LASTING_ROUTES = ['GET /artwork/{ticket}'];
+export const LASTING_ROUTES = [
+  'GET /artwork/{ticket}',
+  'GET /channel-logos/{ticket}',
+];
 
 /** These must stay the owner's. The walk also tests any that are not written here. */
 export const OWNER_ROUTES = [
@@ -99,6 +103,8 @@ export const OWNER_ROUTES = [
   'PUT /channels/{id}',
   'PATCH /channels/{id}',
   'DELETE /channels/{id}',
+  'PUT /channels/{id}/logo',
+  'DELETE /channels/{id}/logo',
   'POST /podcasts/import',
   'POST /podcasts/import/file',
   'GET /podcasts/directory',

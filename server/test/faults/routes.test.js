@@ -43,7 +43,7 @@ async function addCameraClip(owner) {
   return findItem(owner, 'rawClip', 'Take');
 }
 
-/** `{ tickets, steps }` that lead to a film, its subtitles, a clip and a song. */
+/** `{ tickets, steps }` that lead to a film, its subtitles, a clip, a song and logos. */
 async function openMedia({ owner }) {
   const film = await findItem(owner, 'movie', `${FOR_ALL} film`);
   const song = await findItem(owner, 'track', `${IN_OTHER_SOURCES} song`);
@@ -58,6 +58,7 @@ async function openMedia({ owner }) {
       device: { ...DEVICE, containers: [] },
     }),
     await owner.get(`/items/${film.id}`),
+    await owner.get('/channels/guide'),
     await owner.post(`/downloads/${film.id}`, { quality: 'original' }),
     await owner.post('/music/addresses', { itemIds: [song.id] }),
   ];

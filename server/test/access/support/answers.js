@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 // A ticket is a signature and then JSON in base64, which begins with `["`.
-const SIGNED_ADDRESS = /([a-z/]+\/)([\w-]{27})(Wy[\w-]{100,})/g;
+const SIGNED_ADDRESS = /([a-z/-]+\/)([\w-]{27})(Wy[\w-]{100,})/g;
 
 /** The signed addresses in an answer, as `{ folder, ticket, signature, claims }`. */
 export const ticketsIn = ({ text }) =>

@@ -180,6 +180,7 @@ const addChannelOf = (owner, mark) =>
     .post('/channels', {
       name: `${mark} channel`,
       rules: { genres: [`${mark} genre`] },
+      logo: { symbol: 'tv', color: 'teal' },
     })
     .expect(201);
 

@@ -1,8 +1,9 @@
 import { aboutKind } from '/contract/kinds';
 import { api } from '../api.js';
+import { channelLogos, findChannels } from '../artwork/channelLogos.js';
 import { editPictures } from '../artwork/editPictures.js';
 import { factsOf, picture } from '../artwork/picture.js';
-import { html, repeat } from '../html.js';
+import { html, repeat, when } from '../html.js';
 import { emptyState } from '../parts/states.js';
 import { refresh } from '../view.js';
 
@@ -44,7 +45,7 @@ const nothingFound = query =>
   });
 
 const heading = () => ({
-  lead: 'Give an item a poster, backdrop or logo of your own. No scan undoes it, and your folders stay as they are.',
+  lead: 'Give an item a poster, backdrop or logo of your own, or a channel a logo. No scan undoes it, and your folders stay as they are.',
 });
 
 export function openArtwork() {
@@ -59,23 +60,26 @@ export function openArtwork() {
 
   async function load() {
     const query = typed.trim();
-    return {
-      query,
-      items: await api.get('items', { q: query, field: 'title' }),
-    };
+    const [items, channels] = await Promise.all([
+      api.get('items', { q: query, field: 'title' }),
+      findChannels(query),
+    ]);
+    return { query, items, channels };
   }
 
-  const draw = ({ query, items }) => html`
+  const draw = ({ query, items, channels }) => html`
     <label class="field">
       <span class="label">Find by title</span>
       <input
         type="search"
         maxlength="500"
-        placeholder="A movie, series, album or artist"
+        placeholder="A movie, series, album, artist or channel"
         @input=${onInput}
       />
     </label>
-    ${items.length > 0 ? groupsOf(items) : nothingFound(query)}
+    ${groupsOf(items)}
+    ${when(channels.length > 0, () => channelLogos(channels))}
+    ${when(items.length + channels.length === 0, () => nothingFound(query))}
   `;
 
   return { load, heading, draw, isStill: true };

@@ -181,6 +181,14 @@
   border-radius: 50%;
 }
 
+.picture.channel {
+  border-radius: 30%;
+}
+
+.picture.channel img {
+  background: var(--field-edge);
+}
+
 .picture img {
   position: absolute;
   width: 100%;
@@ -234,7 +242,7 @@
   gap: 20px;
 }
 
-.role .picture:is(.poster, .square, .circle) {
+.role .picture:is(.poster, .square, .circle, .channel) {
   max-width: 7rem;
   margin: auto;
 }
