@@ -1,90 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { describeError } from '../../../api/ApiError';
-import {
-  changeChannel,
-  createChannel,
-  deleteChannel,
-} from '../../../api/channels';
-import { useForm } from '../../../hooks/useForm';
-import { useServices } from '../../../hooks/useServices';
-import { showToast } from '../../../stores/toasts';
-import { ErrorText } from '../../form/ErrorText';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../theme/tokens';
 import { Field } from '../../form/Field';
 import { useLeaveGuard } from '../../form/useLeaveGuard';
 import { Page } from '../../nav/Page';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
-import { TwoPartPill } from '../../ui/TwoPartPill';
-import { channelFormSchema, channelOf, formValuesOf } from './channelForm';
-import { RulePanels } from './RulePanels';
-import { FirstSlots, MatchCount, usePreview } from './SchedulePreview';
-
-const ORDERS = [
-  { value: 'shuffle', label: 'Shuffle' },
-  { value: 'sequential', label: 'In order' },
-];
-
-const NOTES = {
-  shuffle:
-    'This is one possible shuffle. Everything plays once before anything repeats.',
-  sequential: 'Episodes and tracks play in order, and series take turns.',
-  editing:
-    'What is on now plays to its end, and the channel carries on from where it has got to.',
-};
-
-function DeleteButton({ channel, onDeleted }) {
-  const { client, views } = useServices();
-
-  async function askAndDelete() {
-    const isSure = await confirm({
-      title: `Delete ${channel.name}?`,
-      message: 'The channel and its schedule go. Your library stays as it is.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (isSure) {
-      await deleteChannel(client, channel.id);
-      views.invalidate('channels:');
-      onDeleted();
-    }
-  }
-
-  return (
-    <Button
-      variant="outlined"
-      destructive
-      label="Delete channel"
-      onPress={() =>
-        askAndDelete().catch(error =>
-          showToast({ message: describeError(error) }),
-        )
-      }
-    />
-  );
-}
+import { DeleteButton } from './DeleteButton';
+import { describeClash } from './describeRules';
+import { LeaveOutPanel } from './LeaveOutPanel';
+import { ListingPanel } from './ListingPanel';
+import { MixFields } from './MixFields';
+import { noteOn } from './preview/describePreview';
+import { SaveStatus } from './preview/SaveStatus';
+import { SchedulePreview } from './preview/SchedulePreview';
+import { findClash } from './rules/groups';
+import { useChannelForm } from './useChannelForm';
 
 /** Edits a `channel`, or makes it if it has no id. */
 export function ChannelForm({ channel }) {
   const { goBack } = useNavigation();
-  const { client, views } = useServices();
+  const { form, labels, preview, change } = useChannelForm(channel);
   const [isDeleted, setIsDeleted] = useState(false);
+  const { values } = form;
   const isNew = !channel.id;
-  const form = useForm({
-    schema: channelFormSchema,
-    initialValues: formValuesOf(channel),
-    isEditing: !isNew,
-    async onSubmit(fields) {
-      const { name, number } = await (isNew
-        ? createChannel(client, fields)
-        : changeChannel(client, channel.id, fields));
-      views.invalidate('channels:');
-      goBack();
-      showToast({ message: `${name} is on channel ${number}` });
-    },
-  });
-  const preview = usePreview(channelOf(form.values));
-  const error = form.formError ?? form.errors.rules;
+  const clash = values.playsOnlyBlocks ? null : findClash(values);
+  // The name shows its own error. Any other field may be folded away.
+  const refusal = Object.values({ ...form.errors, name: null }).find(Boolean);
 
   useLeaveGuard(form.isDirty && !isDeleted);
   useEffect(() => {
@@ -93,21 +36,29 @@ export function ChannelForm({ channel }) {
     }
   }, [goBack, isDeleted]);
 
+  async function save() {
+    if (!clash) {
+      form.submit();
+    } else if (await confirm(describeClash(clash, labels))) {
+      change(clash.changes);
+      form.submit();
+    }
+  }
+
   return (
     <Page
       overline={isNew ? 'Channels' : `Channel ${channel.number}`}
       title={isNew ? 'New channel' : 'Edit channel'}
       footer={
         <>
-          {error ? (
-            <ErrorText message={error} />
-          ) : (
-            <MatchCount preview={preview} />
-          )}
+          <SaveStatus
+            problem={refusal ?? preview.current?.problem}
+            preview={preview}
+          />
           <Button
             label={form.isSubmitting ? 'Building schedule…' : 'Save'}
             busy={form.isSubmitting}
-            onPress={form.submit}
+            onPress={save}
           />
         </>
       }
@@ -115,24 +66,22 @@ export function ChannelForm({ channel }) {
       <Field
         {...form.field('name')}
         label="Name"
-        placeholder="Saturday cartoons"
+        placeholder="Family favorites"
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         onSubmitEditing={undefined}
       />
-      <RulePanels form={form} channel={channel} />
-      <TwoPartPill
-        label="Order"
-        options={ORDERS}
-        value={form.values.order}
-        onChange={order => form.setValue('order', order)}
-      />
-      <FirstSlots
-        preview={preview}
-        note={NOTES[isNew ? form.values.order : 'editing']}
-      />
+      <MixFields mix={values} labels={labels} onChange={change} />
+      <View style={styles.panels}>
+        <LeaveOutPanel channel={values} labels={labels} onChange={change} />
+        <ListingPanel form={form} savedNumber={channel.number} />
+      </View>
+      <SchedulePreview preview={preview} note={noteOn(channel, values)} />
       {!isNew && (
         <DeleteButton channel={channel} onDeleted={() => setIsDeleted(true)} />
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ panels: { gap: space.sm } });

@@ -1,0 +1,39 @@
+import dayjs from 'dayjs';
+import {
+  formatCount,
+  joinFacts,
+} from '../../../../../contract/wording/formatText';
+import { formatTimeOfDay, formatWeekday } from '../../../../utils/formatDate';
+import { formatDuration } from '../../../../utils/formatDuration';
+
+const NOTES = {
+  shuffle: 'Everything plays once before anything repeats.',
+  sequential:
+    'Episodes, tracks and what you picked play in order, and series take turns.',
+  editing:
+    'What is on now plays to its end, and the channel carries on from where it has got to.',
+};
+
+export const noteOn = (saved, { order }) => NOTES[saved.id ? 'editing' : order];
+
+export const describeMatches = ({ itemCount, durationSec }) =>
+  joinFacts(formatCount(itemCount, 'item'), formatDuration(durationSec));
+
+/** "Now", "8:00 PM" or "Friday 8:00 PM". */
+export function describeStart({ start }, nowMs) {
+  if (!dayjs(start).isAfter(nowMs)) {
+    return 'Now';
+  }
+  const time = formatTimeOfDay(start);
+  return dayjs(start).isSame(nowMs, 'day')
+    ? time
+    : `${formatWeekday(start)} ${time}`;
+}
+
+export const describeHidden = ({ name, because }) =>
+  because
+    ? `Hidden from ${name}, because of ${because}`
+    : `Hidden from ${name}`;
+
+export const describeTooLong = count =>
+  `${formatCount(count, 'item is', 'items are')} too long to ever play`;
