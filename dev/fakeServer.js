@@ -1,6 +1,7 @@
 import { LIMITS_STAMP } from '../contract/profileLimits';
 import { admit } from './fake/access';
 import { catalogueRoutes } from './fake/catalogue';
+import { channelClockRoutes } from './fake/channelClock';
 import { channelRoutes } from './fake/channels';
 import { downloadRoutes } from './fake/downloads';
 import { editRoutes } from './fake/edits';
@@ -51,6 +52,7 @@ const RESOURCES = [
   sourceRoutes,
   importRoutes,
   channelRoutes,
+  channelClockRoutes,
   subscriptionRoutes,
   liveRoutes,
 ];

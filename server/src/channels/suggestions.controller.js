@@ -1,7 +1,9 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { suggestionsQuery } from '../../../contract/readyMadeChannels';
 import { ForOwner, Viewer } from '../access/marks';
 import { Args } from '../http/args';
 import { SuggestionsService } from './suggestions.service';
+import { allTimeZones } from './timeZones';
 
 @Controller('channels')
 @Dependencies(SuggestionsService)
@@ -12,8 +14,14 @@ export class SuggestionsController {
 
   @Get('suggestions')
   @ForOwner()
-  @Args(Viewer())
-  list(viewer) {
-    return this.suggestions.list(viewer);
+  @Args(Viewer(), Query({ schema: suggestionsQuery }))
+  list(viewer, query) {
+    return this.suggestions.list(viewer, query);
+  }
+
+  @Get('time-zones')
+  @ForOwner()
+  timeZones() {
+    return allTimeZones();
   }
 }

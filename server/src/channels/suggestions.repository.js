@@ -1,10 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { channelPlan } from '../../../contract/channels';
 import { FILM_AND_TV_VIDEOS, FILM_AND_TV_WORKS } from '../../../contract/kinds';
 import { visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { labelsOf } from '../items/labels.sql';
-import { playableFor } from './rules.sql';
+import { belongsTo, playableFor } from './rules.sql';
+
+const HALF_HOUR_SEC = 30 * 60;
 
 @Injectable()
 export class SuggestionsRepository extends Repository {
@@ -39,6 +42,26 @@ export class SuggestionsRepository extends Repository {
       select i.parent_id as id, min(i.series_title) as title, count(*) as item_count
       from items i where ${playableFor(viewer)} and i.kind = 'episode'
       group by 1 order by 3 desc, 2 limit ${limit}`);
+  }
+
+  /** The ids of the longest series that have one of `genres`, none of `notGenres`, and half-hour episodes. */
+  halfHourSeries(viewer, { genres, notGenres, limit }) {
+    return this.db.column(sql`
+      select i.parent_id from items i
+      where ${playableFor(viewer)} and i.kind = 'episode'
+        and i.genre_keys && lower_each(${genres})
+        and not i.genre_keys && lower_each(${notGenres})
+      group by 1
+      having percentile_disc(0.5) within group (order by i.duration_sec) <= ${HALF_HOUR_SEC}
+      order by count(*) desc, min(i.series_title) limit ${limit}`);
+  }
+
+  /** How many items a channel with these fields would play. */
+  async countItems(viewer, fields) {
+    const { itemCount } = await this.db.one(sql`
+      select count(*) as item_count from items i
+      where ${belongsTo(channelPlan.parse(fields))} and ${visibleTo(viewer)}`);
+    return itemCount;
   }
 
   kindCounts(viewer, kinds) {

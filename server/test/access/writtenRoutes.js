@@ -98,6 +98,7 @@ export const OWNER_ROUTES = [
   'DELETE /sources/{id}/edits',
   'POST /channels',
   'GET /channels/suggestions',
+  'GET /channels/time-zones',
   'GET /channels/choices',
   'POST /channels/preview',
   'PUT /channels/{id}',
