@@ -37,3 +37,20 @@ export const HOME_VIDEOS = [
     durationSec: 80,
   },
 ];
+
+export const BUMPERS_FOLDER = 'Bumpers';
+
+/** Short title cards that a channel plays between its programmes. */
+export const BUMPERS = [
+  { title: 'Stay tuned', scene: 'balloons', palette: 'citrus' },
+  { title: 'Back in a tick', scene: 'sails', palette: 'cobalt' },
+  { title: 'More on the way', scene: 'viaduct', palette: 'blossom' },
+].map(bumper => ({
+  ...bumper,
+  folder: BUMPERS_FOLDER,
+  credit: 'Porchlight',
+  lettering: 'block',
+  yearsAgo: 12,
+  day: '02-01',
+  durationSec: 16,
+}));

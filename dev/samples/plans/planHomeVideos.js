@@ -1,4 +1,4 @@
-import { HOME_VIDEOS } from '../catalogue/homeVideos';
+import { BUMPERS, HOME_VIDEOS } from '../catalogue/homeVideos';
 import { dateShot } from './dates';
 import { inFolder, videoFiles } from './files';
 
@@ -11,4 +11,5 @@ function planHomeVideo(video) {
   );
 }
 
-export const planHomeVideos = () => HOME_VIDEOS.flatMap(planHomeVideo);
+export const planHomeVideos = () =>
+  [...HOME_VIDEOS, ...BUMPERS].flatMap(planHomeVideo);
