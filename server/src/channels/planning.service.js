@@ -61,8 +61,7 @@ export class PlanningService {
     const stored = before
       ? await this.schedules.load(before.id)
       : EMPTY_SCHEDULE;
-    const stamp = await this.stampOf(channel);
-    const plan = await this.planFor(channel, { seed, before });
+    const { plan, stamp } = await this.#survey(channel, { seed, before });
     if (before && isOnlyRenamed(before, channel)) {
       return { channel, plan, schedule: stored, isKept: true };
     }
@@ -80,29 +79,41 @@ export class PlanningService {
   }
 
   /** What the functions in schedule/schedule.js take. */
-  async planFor(channel, { seed, before, skipsOffline } = {}) {
-    const now = this.clock.now();
-    const lately = dayjs(now).subtract(NEW_FOR_DAYS, 'day').toDate();
-    const items = await this.pools.itemsOf(channel, groupListsOf(channel), {
-      isInSequence: poolRulesOf(channel).some(
-        pool => pool.order === 'sequential',
-      ),
-      newSince: max([lately, channel.scheduleEpoch ?? now]),
-      skipsOffline,
-    });
-    const playlists = await this.pools.playlists(playlistIdsIn(channel));
-    return planOf(channel, {
-      pools: poolsOf(channel, items, playlists),
-      nowMs: this.clock.now().getTime(),
-      seed: seed ?? randomInt(2 ** 31),
-      before,
-    });
+  async planFor(channel, options = {}) {
+    return (await this.#survey(channel, options)).plan;
   }
 
   /** See PoolsRepository. Take it before the plan, so that no change falls between them unseen. */
   stampOf(channel) {
     const playlistIds = playlistIdsIn(channel);
     return this.pools.stampOf(channel, groupListsOf(channel), playlistIds);
+  }
+
+  /** `{ plan, stamp }`, from one look at the library. */
+  async #survey(channel, { seed, before, skipsOffline }) {
+    const now = this.clock.now();
+    const lately = dayjs(now).subtract(NEW_FOR_DAYS, 'day').toDate();
+    const playlistIds = playlistIdsIn(channel);
+    const { items, stamp } = await this.pools.itemsOf(
+      channel,
+      groupListsOf(channel),
+      {
+        playlistIds,
+        isInSequence: poolRulesOf(channel).some(
+          pool => pool.order === 'sequential',
+        ),
+        newSince: max([lately, channel.scheduleEpoch ?? now]),
+        skipsOffline,
+      },
+    );
+    const playlists = await this.pools.playlists(playlistIds);
+    const plan = planOf(channel, {
+      pools: poolsOf(channel, items, playlists),
+      nowMs: this.clock.now().getTime(),
+      seed: seed ?? randomInt(2 ** 31),
+      before,
+    });
+    return { plan, stamp };
   }
 
   async #completed(given, before) {

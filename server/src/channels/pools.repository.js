@@ -1,41 +1,99 @@
 import { Injectable } from '@nestjs/common';
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { allowedFor } from '../access/visibility';
 import { Repository } from '../core/repository';
 import { belongsTo, isLeftOutBy, matchesAny, SCHEDULABLE } from './rules.sql';
 
 // Specials come after the last season. A subscription's items go by their dates.
 const SEQUENCE = sql`
-  parent.sort_title, i.parent_id, i.kind,
   case when i.subscription_id is not null then i.added_at end,
   coalesce(i.season = 0, false), i.season, i.episode,
   coalesce(i.disc_no, 1), i.track_no,
   i.year, i.taken_at, i.sort_title, i.id`;
 
+const PARENTS_TITLE = sql`(select sort_title from items where id = family.parent_id)`;
+
 const IS_OFFLINE = sql`exists (
   select from sources s where s.id = i.source_id and s.state = 'offline')`;
 
-/** A text with a 1 or a 0 for each list of groups, as it takes the item `i` in or not. */
+/** A number with a bit for each list of groups, which is set if that list takes the item `i` in. */
 const marksOf = groupLists =>
   join(
-    groupLists.map(
-      groups => sql`case when ${matchesAny(groups)} then '1' else '0' end`,
-    ),
-    ' || ',
+    [
+      sql`0`,
+      ...groupLists.map(
+        (groups, at) =>
+          sql`case when ${matchesAny(groups)} then ${
+            2 ** at
+          }::bigint else 0 end`,
+      ),
+    ],
+    ' + ',
   );
+
+const hashOf = marks =>
+  sql`uuid_hash(id) # hashfloat8(duration_sec) # hashint8(${marks})`;
+
+const digestOf = (hash, playlistIds) => sql`md5(concat(sum(${hash}), (
+  select string_agg(item_ids::text, '' order by id)
+  from playlists where id = any(${playlistIds})
+)))`;
+
+function itemsIn(families) {
+  const items = [];
+  for (const { kind, parentId, ids, lengthsMs, recent, marks } of families) {
+    ids.forEach((id, at) =>
+      items.push({
+        id,
+        kind,
+        parentId,
+        lengthMs: lengthsMs[at],
+        isRecent: recent[at],
+        marks: marks[at],
+      }),
+    );
+  }
+  return items;
+}
 
 /** What channels need to know of the library. */
 @Injectable()
 export class PoolsRepository extends Repository {
-  /** All that a channel can play, in one pass, each with its `marks` for `groupLists`. */
-  itemsOf(channel, groupLists, { isInSequence, newSince, skipsOffline }) {
-    return this.db.many(sql`
-      select i.id, i.kind, i.parent_id, round(i.duration_sec * 1000) as length_ms,
-        i.found_at > ${newSince} as is_recent, ${marksOf(groupLists)} as marks
-      from items i left join items parent on parent.id = i.parent_id
-      where ${belongsTo(channel)} and ${SCHEDULABLE}
-        ${skipsOffline ? sql`and not ${IS_OFFLINE}` : empty}
-      order by ${isInSequence ? SEQUENCE : sql`i.id`}`);
+  /**
+   * All the `items` that a channel can play, each with its `marks` for `groupLists`, and
+   * the `stamp` that goes with them. They travel as lists, one for each series or album,
+   * since a row for each item takes several times as long to read.
+   */
+  async itemsOf(channel, groupLists, options) {
+    const { playlistIds, isInSequence, newSince, skipsOffline } = options;
+    const canPlay = skipsOffline
+      ? sql`${SCHEDULABLE} and not ${IS_OFFLINE}`
+      : SCHEDULABLE;
+    const { families, ...stamp } = await this.db.one(sql`
+      with matched as (
+        select i.id, i.kind, i.parent_id, i.duration_sec, ${canPlay} as can_play,
+          i.found_at > ${newSince} as is_recent, ${marksOf(groupLists)} as marks
+        from items i where ${belongsTo(channel)}
+        order by i.parent_id, i.kind, can_play, ${
+          isInSequence ? SEQUENCE : sql`i.id`
+        }
+      ), family as (
+        select parent_id, kind, can_play, count(*) as size, sum(${hashOf(
+          sql`marks`,
+        )}) as hash,
+          json_build_object(
+            'kind', kind, 'parentId', parent_id, 'ids', array_agg(id),
+            'lengthsMs', array_agg(round(duration_sec * 1000)),
+            'recent', array_agg(is_recent), 'marks', array_agg(marks)
+          ) as lists
+        from matched group by parent_id, kind, can_play
+      )
+      select coalesce(sum(size) filter (where can_play), 0) as pool_size,
+        ${digestOf(sql`hash`, playlistIds)} as pool_digest,
+        json_agg(lists order by ${PARENTS_TITLE}, parent_id, kind)
+          filter (where can_play) as families
+      from family`);
+    return { items: itemsIn(families ?? []), stamp };
   }
 
   /**
@@ -44,14 +102,8 @@ export class PoolsRepository extends Repository {
    */
   stampOf(channel, groupLists, playlistIds) {
     return this.db.one(sql`
-      select count(*) filter (where ${SCHEDULABLE}) as pool_size, md5(concat(
-        sum(uuid_hash(i.id) # hashfloat8(i.duration_sec)
-          # hashtext(${marksOf(groupLists)})),
-        (
-          select string_agg(item_ids::text, '' order by id)
-          from playlists where id = any(${playlistIds})
-        )
-      )) as pool_digest
+      select count(*) filter (where ${SCHEDULABLE}) as pool_size,
+        ${digestOf(hashOf(marksOf(groupLists)), playlistIds)} as pool_digest
       from items i where ${belongsTo(channel)}`);
   }
 

@@ -5,6 +5,7 @@ import { USUAL } from './rounds';
 //   usual      the mix that plays outside the blocks, or null if it is off the air then
 //   blocks     the mixes that have times
 //   mixes      every mix that keeps its place, on the air or not
+//   programmes each item of those mixes, once
 //   filler     the pool of bumpers
 //   timeZone, startEveryMinutes, nowMs, and a `seed` for what is left to chance
 //
@@ -54,6 +55,7 @@ export function planOf(channel, { pools, nowMs, seed, before }) {
     usual: isParked || usual.isOffAir ? null : usual,
     blocks: isParked ? [] : blocks,
     mixes,
+    programmes: pools.programmes ?? [],
     filler: pools.filler ?? [],
     timeZone,
     startEveryMinutes,

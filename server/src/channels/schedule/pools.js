@@ -30,27 +30,40 @@ function withPicksFirst(pool, groups, playlists) {
     .concat(rest);
 }
 
+/** JavaScript's operators for bits stop at 32, and a channel can have more pools than that. */
+function hasMark(at) {
+  const bit = 2 ** at;
+  return item => Math.floor(item.marks / bit) % 2 === 1;
+}
+
+/** A test of an item for each pool. A folder of bumpers is no part of "everything", unless a mix has nothing else. */
+function testsOf(channel, items) {
+  const tests = poolRulesOf(channel).map((_, at) => hasMark(at));
+  if (!channel.filler || !namesWhatPlays(channel.filler)) {
+    return tests;
+  }
+  const isBumper = tests.at(-1);
+  return tests.map(isMatched => {
+    const isProgramme = item => isMatched(item) && !isBumper(item);
+    return items.some(isProgramme) ? isProgramme : isMatched;
+  });
+}
+
 /**
- * Sorts `items` into a channel's pools, by their ids. An item's `marks` has a '1' at the
- * place of each of `poolRulesOf(channel)` that matches it. `playlists` has the item ids
- * of those that the rules name.
+ * Sorts `items` into a channel's pools, by their ids, and gives all but the filler as
+ * `programmes` too. An item's `marks` has a bit for each of `poolRulesOf(channel)` that
+ * matches it. `playlists` has the item ids of those that the rules name.
  */
 export function poolsOf(channel, items, playlists) {
-  const poolRules = poolRulesOf(channel);
-  // A folder of bumpers is no part of "everything", unless a mix has nothing else.
-  const hasOwnFiller = channel.filler && namesWhatPlays(channel.filler);
-  const isProgramme = item => item.marks.at(-1) === '0';
-
-  function poolOf({ groups, order }, at) {
-    const matched = items.filter(item => item.marks[at] === '1');
-    const programmes = hasOwnFiller ? matched.filter(isProgramme) : [];
-    const pool = programmes.length > 0 ? programmes : matched;
-    return order === 'sequential'
-      ? withPicksFirst(pool, groups, playlists)
-      : pool;
-  }
-
-  return Object.fromEntries(
-    poolRules.map((rules, at) => [rules.id, poolOf(rules, at)]),
-  );
+  const tests = testsOf(channel, items);
+  const pools = poolRulesOf(channel).map(({ id, groups, order }, at) => {
+    const pool = items.filter(tests[at]);
+    const isInOrder = order === 'sequential';
+    return [id, isInOrder ? withPicksFirst(pool, groups, playlists) : pool];
+  });
+  const ofMixes = channel.filler ? tests.slice(0, -1) : tests;
+  return {
+    ...Object.fromEntries(pools),
+    programmes: items.filter(item => ofMixes.some(test => test(item))),
+  };
 }
