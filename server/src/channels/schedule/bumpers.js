@@ -1,3 +1,4 @@
+import meanBy from 'lodash/meanBy';
 import { sample } from './random';
 import { slotMsOf } from './slotLength';
 
@@ -11,20 +12,22 @@ export class Bumpers {
   #random;
 
   constructor(pool, random) {
-    this.#queue = sample(pool, MOST_IN_USE, random).map(item => ({
+    this.#queue = sample(pool, { count: MOST_IN_USE, random }).map(item => ({
       itemId: item.id,
       lengthMs: slotMsOf(item),
       isFiller: true,
     }));
     this.#random = random;
+    this.meanMs = pool.length > 0 ? meanBy(this.#queue, 'lengthMs') : 0;
   }
 
-  /** An entry that lasts at most `roomMs`, or null. */
+  /** An entry that lasts at most `roomMs`, if there is one. */
   take(roomMs) {
     const place = this.#queue.findIndex(entry => entry.lengthMs <= roomMs);
     if (place === -1) {
-      return null;
+      return undefined;
     }
+    // It goes back somewhere in the later half.
     const [entry] = this.#queue.splice(place, 1);
     const { length } = this.#queue;
     const fromBack = Math.floor((this.#random() * length) / 2);
@@ -34,17 +37,28 @@ export class Bumpers {
 
   /** Fills a tape up to `untilMs`, with a pause for what no bumper fits. */
   fill(tape, untilMs) {
-    let row = [];
-    let entry = this.take(untilMs - tape.endMs);
-    while (entry) {
-      tape.add(entry);
-      row.push(entry);
-      if (row.length === MOST_IN_A_ROW && tape.hasRoomToLoop(row, untilMs)) {
+    while (tape.endMs < untilMs) {
+      const row = this.#rowFor(untilMs - tape.endMs);
+      if (row.length === MOST_IN_A_ROW) {
         tape.loop(row, untilMs);
-        row = [];
+      } else {
+        row.forEach(entry => tape.add(entry));
+        tape.pauseUntil(untilMs);
       }
-      entry = this.take(untilMs - tape.endMs);
     }
-    tape.pauseUntil(untilMs);
+  }
+
+  #rowFor(roomMs) {
+    const row = [];
+    let leftMs = roomMs;
+    while (row.length < MOST_IN_A_ROW) {
+      const entry = this.take(leftMs);
+      if (!entry) {
+        break;
+      }
+      row.push(entry);
+      leftMs -= entry.lengthMs;
+    }
+    return row;
   }
 }

@@ -1,54 +1,54 @@
-import clamp from 'lodash/clamp';
-import meanBy from 'lodash/meanBy';
-import { JOIN_NEXT_UNDER_MS } from '../../../../contract/channels';
+import once from 'lodash/once';
 import { Bumpers } from './bumpers';
-import { endsBy, fittingBetweenBlocks, whatFitsIn } from './fitting';
-import { Aired, Picker } from './picker';
+import {
+  endsBy,
+  fittingPoolOf,
+  LONG_GAP_MS,
+  whatFollowsIn,
+  whatOpens,
+} from './fitting';
+import { History } from './history';
+import { itemsToLoop } from './loops';
+import { Picker } from './picker';
 import { seededRandom } from './random';
-import { USUAL } from './rounds';
-import { lastSlotOf, slotsOf } from './runs';
-import { slotMsOf } from './slotLength';
+import { turnOf, USUAL } from './rounds';
+import { entriesInBrief, lastSlotOf, slotsOf } from './runs';
+import { leastSlotMsOf, slotMsOf } from './slotLength';
 import { Tape } from './tape';
-import { MINUTE_MS } from './time';
 import { timetableOf } from './timetable';
 
-const LONE_CLIP_SLOT_MS = 5 * MINUTE_MS;
-// Only clips play in loops. A loop holds a tenth of what it plays, within these counts.
-const LOOPED_UNDER_MS = 2 * MINUTE_MS;
-const LOOP_SIZE = { least: 100, most: 1000 };
+/** Each mix has its own random numbers, so that its shuffle is the same at any hour. */
+function pickersOf(plan, history) {
+  const usual = plan.usual && { ...plan.usual, pool: fittingPoolOf(plan) };
+  const pickerOf = (mix, at) =>
+    new Picker(mix, history, seededRandom(plan.seed + at + 1));
+  const pickers = [usual, ...plan.blocks].filter(Boolean).map(pickerOf);
+  return new Map(pickers.map(picker => [picker.mix.id, picker]));
+}
 
-/** A channel that has only one clip, and no clock to keep, gives it longer slots. */
-function isLoneClip({ usual, blocks, filler, startEveryMinutes }) {
-  const isPlain = blocks.length + filler.length === 0 && !startEveryMinutes;
-  const [clip, other] = usual?.pool ?? [];
-  return isPlain && !other && clip?.lengthMs < JOIN_NEXT_UNDER_MS;
+/** Takes the first programme that passes one of `tests`, which are tried in their order. */
+function pick(picker, tests, roomMs) {
+  let picked;
+  for (const fits of roomMs > 0 ? tests : []) {
+    picked ??= picker.take(fits);
+  }
+  for (const fits of roomMs > LONG_GAP_MS ? tests : []) {
+    picked ??= picker.takeSpare(fits);
+  }
+  return picked;
 }
 
 class Layout {
   constructor({ fromMs, toMs, earlierRuns, rounds }, plan) {
     this.toMs = toMs;
-    this.plan = plan;
     this.earlierRuns = earlierRuns;
-    this.tape = new Tape(fromMs);
+    this.hasMarks = Boolean(plan.startEveryMinutes);
+    this.leastSlotMs = leastSlotMsOf(plan);
     this.timetable = timetableOf(plan, { fromMs, toMs });
-    this.bumpers = new Bumpers(plan.filler, seededRandom(plan.seed));
-    this.leastSlotMs = isLoneClip(plan) ? LONE_CLIP_SLOT_MS : undefined;
-    const lastEntry = lastSlotOf(earlierRuns)?.entry;
-    this.followsProgramme = Boolean(lastEntry) && !lastEntry.isFiller;
-
-    this.usual = plan.usual && {
-      ...plan.usual,
-      pool: fittingBetweenBlocks(plan.usual.pool, this.timetable),
-    };
-    const aired = new Aired(earlierRuns);
-    // Each mix has its own random numbers, so its shuffle is the same at any hour.
-    this.pickers = new Map(
-      [this.usual, ...plan.blocks].filter(Boolean).map((mix, at) => {
-        const random = seededRandom(plan.seed + at + 1);
-        const round = rounds[mix.id];
-        return [mix, new Picker(mix, { round, aired, random })];
-      }),
-    );
+    this.tape = new Tape(fromMs, lastSlotOf(earlierRuns)?.entry);
+    this.random = seededRandom(plan.seed);
+    this.bumpers = new Bumpers(plan.filler, this.random);
+    this.pickers = pickersOf(plan, new History(rounds, earlierRuns));
   }
 
   layAll() {
@@ -60,134 +60,125 @@ class Layout {
     return this.tape.runs;
   }
 
-  #isBefore(untilMs) {
-    return this.tape.endMs < Math.min(untilMs, this.toMs);
-  }
-
   #layUsual(untilMs) {
-    if (!this.usual) {
+    const picker = this.pickers.get(USUAL);
+    if (picker) {
+      this.#layMix(picker, untilMs, startMs => [endsBy(untilMs, startMs)]);
+    } else {
       this.#goOffAir(untilMs);
-    }
-    while (this.#isBefore(untilMs)) {
-      const startMs = this.timetable.markFrom(this.tape.endMs);
-      const tests = [endsBy(untilMs, startMs)];
-      if (this.#play(this.usual, { startMs, untilMs, tests })) {
-        this.#loopIfDue(this.usual, untilMs);
-      } else {
-        this.#fillGap(untilMs);
-      }
     }
   }
 
   #layBlock(showing) {
-    const { block, endMs: untilMs } = showing;
+    const { block, endMs } = showing;
     if (block.isOffAir) {
-      this.#goOffAir(untilMs);
+      this.#goOffAir(endMs);
+      return;
     }
-    let isFirst = this.#isBefore(untilMs) && !this.#hadBegun(showing);
-    while (this.#isBefore(untilMs) && (isFirst || !block.playsOne)) {
-      const isOnTime = this.tape.endMs === showing.startMs;
-      const startMs = isOnTime
-        ? showing.startMs
-        : this.timetable.markFrom(this.tape.endMs);
-      const tests = whatFitsIn(showing, startMs, { isFirst });
-      this.followsProgramme &&= !isOnTime;
-      const hasPlayed = this.#play(block, { startMs, untilMs, tests });
-      isFirst = false;
-      if (block.playsOne) {
+    const picker = this.pickers.get(block.id);
+    if (this.#isBefore(endMs) && !this.#hadOpened(showing)) {
+      this.#open(picker, showing);
+    }
+    if (!block.playsOne) {
+      this.#layMix(picker, endMs, startMs => whatFollowsIn(showing, startMs));
+    }
+  }
+
+  /** A block that is on time starts then, on a mark or not. */
+  #open(picker, showing) {
+    const isOnTime = this.tape.endMs === showing.startMs;
+    const startMs = isOnTime ? showing.startMs : this.#nextMarkMs();
+    const tests = whatOpens(showing, startMs);
+    const picked = pick(picker, tests, showing.endMs - startMs);
+    if (picked) {
+      this.bumpers.fill(this.tape, startMs);
+      this.tape.add(this.#entryOf(picker, picked));
+    }
+  }
+
+  /** Plays a mix until `untilMs`. Once nothing passes `testsAt(startMs)`, the rest is a gap. */
+  #layMix(picker, untilMs, testsAt) {
+    const tryLoop = once(() => this.#loop(picker, untilMs));
+    while (this.#isBefore(untilMs)) {
+      const startMs = this.#nextMarkMs();
+      const picked = pick(picker, testsAt(startMs), untilMs - startMs);
+      if (!picked) {
+        this.bumpers.fill(this.tape, this.#endOfGap(untilMs));
         return;
       }
-      if (hasPlayed) {
-        this.#loopIfDue(block, untilMs);
-      } else {
-        this.#fillGap(untilMs);
+      const entry = this.#entryOf(picker, picked);
+      this.#leadUpTo(startMs, untilMs - startMs - entry.lengthMs);
+      this.tape.add(entry);
+      if (!this.hasMarks && picker.hasEndedRound()) {
+        tryLoop();
       }
     }
   }
 
-  #hadBegun({ block, startMs }) {
-    const wanted = entry => entry.blockId === block.id;
-    return slotsOf(this.earlierRuns, {
-      fromMs: startMs,
-      wanted,
-      limit: 2,
-    }).some(slot => slot.startMs >= startMs);
-  }
-
-  /** Lays the first programme that passes one of `tests`. Returns whether there was one. */
-  #play(mix, { startMs, untilMs, tests }) {
-    const picker = this.pickers.get(mix);
-    let picked = null;
-    for (const fits of startMs < untilMs ? tests : []) {
-      picked ??= picker.take(fits);
-    }
-    if (picked) {
-      const entry = this.#entryOf(mix, picked);
+  /** Filler runs up to a mark. With no marks, one bumper parts two programmes if there is time. */
+  #leadUpTo(startMs, spareMs) {
+    if (this.hasMarks) {
       this.bumpers.fill(this.tape, startMs);
-      this.#addBumperBetween(untilMs - startMs - entry.lengthMs);
-      this.tape.add(entry);
-      this.followsProgramme = true;
-    }
-    return Boolean(picked);
-  }
-
-  #entryOf({ id }, { item, isNew }) {
-    return {
-      itemId: item.id,
-      lengthMs: slotMsOf(item, this.leastSlotMs),
-      blockId: id === USUAL ? undefined : id,
-      isNew: isNew || undefined,
-    };
-  }
-
-  /** With no marks to wait for, programmes leave no gaps, so one bumper parts them. */
-  #addBumperBetween(spareMs) {
-    const isDue = this.followsProgramme && !this.plan.startEveryMinutes;
-    const bumper = isDue && this.bumpers.take(spareMs);
-    if (bumper) {
-      this.tape.add(bumper);
+    } else if (this.tape.endsWithProgramme()) {
+      const bumper = this.bumpers.take(spareMs);
+      if (bumper) {
+        this.tape.add(bumper);
+      }
     }
   }
 
-  #loopIfDue(mix, untilMs) {
-    const picker = this.pickers.get(mix);
-    if (this.plan.startEveryMinutes || !picker.hasEndedRound()) {
-      return;
-    }
+  #loop(picker, untilMs) {
     const endMs = Math.min(untilMs, this.toMs);
-    const meanMs = meanBy(mix.pool, item => slotMsOf(item, this.leastSlotMs));
-    const count = (endMs - this.tape.endMs) / meanMs;
-    if (meanMs >= LOOPED_UNDER_MS || count < 2 * LOOP_SIZE.least) {
-      return;
-    }
-    const entries = picker
-      .roundsToLoop(clamp(count / 10, LOOP_SIZE.least, LOOP_SIZE.most))
+    const entries = itemsToLoop(picker, {
+      roomMs: endMs - this.tape.endMs,
+      turnMsOf: item => slotMsOf(item, this.leastSlotMs) + this.bumpers.meanMs,
+      random: this.random,
+    })
       .flatMap(item => [
         this.bumpers.take(Infinity),
-        this.#entryOf(mix, { item }),
+        this.#entryOf(picker, { item }),
       ])
       .filter(Boolean);
-    if (this.tape.hasRoomToLoop(entries, endMs)) {
+    if (entries.length > 0 && this.tape.hasRoomToLoop(entries, endMs)) {
       const run = this.tape.loop(entries, endMs);
-      picker.noteLoop(run);
-      this.followsProgramme = !lastSlotOf([run]).entry.isFiller;
+      picker.notePlayed(entriesInBrief([run]).map(turnOf).filter(Boolean));
     }
-  }
-
-  #endOfGap(untilMs) {
-    return untilMs === Infinity ? this.toMs : untilMs;
-  }
-
-  #fillGap(untilMs) {
-    this.bumpers.fill(this.tape, this.#endOfGap(untilMs));
-    this.followsProgramme = false;
   }
 
   #goOffAir(untilMs) {
     if (this.#isBefore(untilMs)) {
       this.tape.pauseUntil(this.#endOfGap(untilMs), { isOffAir: true });
-      this.followsProgramme = false;
     }
+  }
+
+  #entryOf({ mix }, { item, isNew, isRerun }) {
+    return {
+      itemId: item.id,
+      lengthMs: slotMsOf(item, this.leastSlotMs),
+      blockId: mix.id === USUAL ? undefined : mix.id,
+      isNew: isNew || undefined,
+      isRerun: isRerun || undefined,
+    };
+  }
+
+  /** The first slot found may be one that ran over from the block's last showing. */
+  #hadOpened({ block, startMs }) {
+    const wanted = entry => entry.blockId === block.id;
+    const window = { fromMs: startMs, wanted, limit: 2 };
+    const slots = slotsOf(this.earlierRuns, window);
+    return slots.some(slot => slot.startMs >= startMs);
+  }
+
+  #nextMarkMs() {
+    return this.timetable.markFrom(this.tape.endMs);
+  }
+
+  #isBefore(untilMs) {
+    return this.tape.endMs < Math.min(untilMs, this.toMs);
+  }
+
+  #endOfGap(untilMs) {
+    return untilMs === Infinity ? this.toMs : untilMs;
   }
 }
 

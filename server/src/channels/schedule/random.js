@@ -8,13 +8,28 @@ export function seededRandom(seed) {
   return () => generator.unsafeNext() / 2 ** 32 + 0.5;
 }
 
-/** `count` of the items in a random order. Unlike lodash's, this takes its `random`. */
-export function sample(items, count, random) {
-  const drawn = [...items];
-  const length = Math.min(count, drawn.length);
-  for (let at = 0; at < length; at++) {
-    const from = at + Math.floor(random() * (drawn.length - at));
-    [drawn[at], drawn[from]] = [drawn[from], drawn[at]];
+/** Up to `count` of the items that are `wanted`, in a random order. It looks at no more than it must. */
+export function sample(items, { count, random, wanted = () => true }) {
+  const left = items.slice();
+  const drawn = [];
+  for (let size = left.length; size > 0 && drawn.length < count; size--) {
+    const at = Math.floor(random() * size);
+    if (wanted(left[at])) {
+      drawn.push(left[at]);
+    }
+    left[at] = left[size - 1];
   }
-  return drawn.slice(0, length);
+  return drawn;
+}
+
+/** Like `find`, but it sets out from a random place. */
+export function findAny(items, wanted, random) {
+  const first = Math.floor(random() * items.length);
+  for (let step = 0; step < items.length; step++) {
+    const item = items[(first + step) % items.length];
+    if (wanted(item)) {
+      return item;
+    }
+  }
+  return undefined;
 }

@@ -7,6 +7,7 @@ import sumBy from 'lodash/sumBy';
 // An entry is `{ itemId, lengthMs }`, with these where they apply:
 //   blockId    the block that it plays in
 //   isNew      this is the first time that a new arrival plays
+//   isRerun    it has had its turn in this round, and only fills a long gap
 //   inPlaceOf  the item that had the slot before it went missing
 //   isFiller   it is no programme: a bumper or, with a null `itemId`, a pause
 //   isOffAir   the pause is one that the owner asked for

@@ -1,5 +1,5 @@
 import { layOut } from './layOut';
-import { roundsAfter, startingWith } from './rounds';
+import { roundAfterEdit, roundsAfter } from './rounds';
 import { isPause, lastSlotOf, slotAt, splitRuns } from './runs';
 import { withStandIns } from './standIns';
 import { DAY_MS, MINUTE_MS, WEEK_MS } from './time';
@@ -56,16 +56,6 @@ export function extendSchedule(schedule, plan) {
   return { ...kept, runs: [...kept.runs, ...added] };
 }
 
-/** What an edit asks of a mix's round: to begin again, or to go on from some episodes. */
-function roundAfterEdit(round, { pool, startsAfresh, startWithIds }) {
-  return pool
-    .filter(item => startWithIds.includes(item.id))
-    .reduce(
-      (soFar, episode) => startingWith(soFar, episode, pool),
-      startsAfresh ? undefined : round,
-    );
-}
-
 /** Keeps the past and what is on now, unless that is a pause, and lays out the rest afresh. */
 export function replanSchedule(stored, plan) {
   const schedule = forgetOldRuns(stored, plan.nowMs);
@@ -73,9 +63,10 @@ export function replanSchedule(stored, plan) {
   const keptUntilMs = onNow && !isPause(onNow) ? onNow.endMs : plan.nowMs;
   const [runs] = splitRuns(schedule.runs, keptUntilMs);
   const before = roundsAtEndOf(schedule, runs);
-  const rounds = plan.mixes
-    .map(mix => [mix.id, roundAfterEdit(before[mix.id], mix)])
-    .filter(([, round]) => round);
+  const rounds = plan.mixes.map(mix => [
+    mix.id,
+    roundAfterEdit(before[mix.id], mix),
+  ]);
   const roundsAtMs = runs.at(-1)?.endMs ?? 0;
   return extendSchedule(
     { runs, rounds: Object.fromEntries(rounds), roundsAtMs },

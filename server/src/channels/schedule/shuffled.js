@@ -1,104 +1,54 @@
-import partition from 'lodash/partition';
-import takeRightWhile from 'lodash/takeRightWhile';
-import { groupsBy } from './groupsBy';
-import { sample } from './random';
-
-// Of a round of more items than this, about so many are put in order at a time.
-const BATCH_SIZE = 5000;
+import minBy from 'lodash/minBy';
+import once from 'lodash/once';
+import { deal } from './deal';
+import { findAny } from './random';
+import { strandOf } from './streak';
 
 /** How many others a shuffle plays between two plays of an item: a third of the pool. */
 export const restFor = pool =>
   Math.min(Math.ceil(pool.length / 3), pool.length - 1);
 
-const byPlace = placed =>
-  placed.sort((one, other) => one.place - other.place).map(({ item }) => item);
+/** The order "Shuffle"; see picker.js. It passes over what is too long or has not had its rest. */
+export function shuffled({ pool, round, streak, aired, isNew, random }) {
+  const hand = deal({ pool, round, isNew, random });
+  const rest = restFor(pool);
 
-/** Each series or album is spaced evenly over the round, from a random offset. */
-function spreadOut(items, random) {
-  const share = Math.min(1, BATCH_SIZE / items.length);
-  const groups = groupsBy(items, item => item.parentId ?? item.kind);
-  return byPlace(
-    [...groups.values()].flatMap(group => {
-      const offset = random();
-      const count = Math.ceil(group.length * share - offset);
-      return sample(group, count, random).map((item, index) => ({
-        item,
-        place: (index + offset) / group.length,
-      }));
-    }),
-  );
-}
-
-/** Weaves lists together so that each has an equal share of the time while it lasts. */
-const sharingTime = lists =>
-  byPlace(
-    lists.flatMap(items => {
-      let endMs = 0;
-      return items.map(item => {
-        endMs += item.lengthMs;
-        return { item, place: endMs - item.lengthMs };
-      });
-    }),
-  );
-
-/** The series that played last in this round, and how many of it played in a row. */
-function streakUnderWay(pool, round) {
-  const playedIds = [...round.played];
-  const parentId = pool.find(item => item.id === playedIds.at(-1))?.parentId;
-  const series = parentId
-    ? pool.filter(item => item.parentId === parentId)
-    : [];
-  const ids = new Set(series.map(item => item.id));
-  return {
-    parentId,
-    count: takeRightWhile(playedIds, id => ids.has(id)).length,
-  };
-}
-
-/** The order "Shuffle"; see picker.js. New arrivals come first, for half of the time. */
-export function shuffled({ pool, inARowOf, round, aired, isNew, random }) {
-  const unplayed = pool.filter(item => !round.hasHadTurn(item.id));
-  const queue = sharingTime(
-    partition(unplayed, isNew).map(items => spreadOut(items, random)),
-  );
-  // After an edit, all that is left of the round may have played lately.
-  const fullRest = restFor(pool);
-  const canRest = queue.some(item => round.playsSince(item.id) >= fullRest);
-  const rest = canRest ? fullRest : 0;
-  let { parentId, count } = streakUnderWay(pool, round);
-
-  const isRested = item => round.playsSince(item.id) >= rest;
-  // Another block, or a stand-in's slot, may have played it meanwhile.
+  const isRested = item => round.log.playsSince(item.id) >= rest;
+  const isDue = item => !round.hasHadTurn(item.id) && isRested(item);
+  // Another mix of the channel, or a stand-in's slot, may have played it meanwhile.
   const isFresh = item => aired.playsSince(item.id) >= rest;
-  const continuesStreak = item => item.parentId === parentId;
 
-  function placeOfBest(fits) {
-    const mayPlay = item => fits(item) && isRested(item);
-    const wishes = [
-      ...(count % inARowOf(parentId) === 0 ? [] : [continuesStreak]),
-      isFresh,
-      () => true,
-    ];
-    for (const wish of wishes) {
-      const place = queue.findIndex(item => wish(item) && mayPlay(item));
-      if (place !== -1) {
-        return place;
-      }
+  function fromHand(wanted) {
+    const at = hand.findIndex(item => wanted(item) && isRested(item));
+    return at === -1 ? undefined : hand.splice(at, 1)[0];
+  }
+
+  const fromPool = wanted => findAny(pool, wanted, random);
+
+  function nextInARow(fits) {
+    const follows = item => strandOf(item) === streak.strand && fits(item);
+    return fromHand(follows) ?? fromPool(item => follows(item) && isDue(item));
+  }
+
+  // This spares a search of a large pool at every gap that nothing in it fits.
+  const shortest = once(() => minBy(pool, item => item.lengthMs));
+
+  function takeSpare(fits) {
+    if (!fits(shortest())) {
+      return undefined;
     }
-    return null;
+    return (
+      fromPool(item => fits(item) && isDue(item)) ??
+      fromPool(item => fits(item) && isRested(item))
+    );
   }
 
   return {
-    isSpent: () => !queue.some(isRested),
-    take(fits) {
-      const place = placeOfBest(fits);
-      if (place === null) {
-        return null;
-      }
-      const [item] = queue.splice(place, 1);
-      count = item.parentId === parentId ? count + 1 : 1;
-      parentId = item.parentId;
-      return item;
-    },
+    isSpent: () => !hand.some(isRested),
+    take: fits =>
+      (streak.isUnfinished() ? nextInARow(fits) : undefined) ??
+      fromHand(item => fits(item) && isFresh(item)) ??
+      fromHand(fits),
+    takeSpare,
   };
 }

@@ -1,14 +1,20 @@
-import { isPause, lengthMsOf, slotAt } from './runs';
+import { isPause, lastSlotOf, lengthMsOf, slotAt } from './runs';
 
 const ENTRIES_PER_RUN = 50;
 
-/** Writes entries one after another from `startMs`, into `runs`. */
+/** Writes entries one after another into `runs`, from `startMs`, where `lastEntry` ended. */
 export class Tape {
   runs = [];
   #openRun = null;
+  #lastEntry;
 
-  constructor(startMs) {
+  constructor(startMs, lastEntry) {
     this.endMs = startMs;
+    this.#lastEntry = lastEntry;
+  }
+
+  endsWithProgramme() {
+    return Boolean(this.#lastEntry) && !this.#lastEntry.isFiller;
   }
 
   add(entry) {
@@ -17,6 +23,7 @@ export class Tape {
       this.runs.push(this.#openRun);
     }
     this.#openRun.entries.push(entry);
+    this.#lastEntry = entry;
     this.#lengthenBy(entry.lengthMs);
   }
 
@@ -41,6 +48,7 @@ export class Tape {
     const run = { ...endless, endMs: slotAt([endless], untilMs).startMs };
     this.runs.push(run);
     this.#openRun = null;
+    this.#lastEntry = lastSlotOf([run]).entry;
     this.endMs = run.endMs;
     return run;
   }

@@ -3,6 +3,10 @@ import { weekOf } from '../../../../contract/channelBlocks';
 import { MINUTE_MS, WEEK_MS } from './time';
 import { wallClockIn } from './wallClock';
 
+/** A block whose files have all gone gives its time back to the usual mix. */
+export const blocksInForce = ({ blocks }) =>
+  blocks.filter(block => block.isOffAir || block.pool.length > 0);
+
 function showingsOf(blocks, clock, { fromMs, toMs }) {
   // Last Sunday's block may still be on, and the last showing needs the one after it.
   const firstWeek = clock.weekStartAt(fromMs) - WEEK_MS;
@@ -29,8 +33,10 @@ function showingsOf(blocks, clock, { fromMs, toMs }) {
  * block is on: `{ block, startMs, endMs, nextStartMs }`. `markFrom(atMs)` is the first
  * moment from then at which a programme may start.
  */
-export function timetableOf({ blocks, timeZone, startEveryMinutes }, span) {
-  const clock = wallClockIn(timeZone);
+export function timetableOf(plan, span) {
+  const { timeZone, startEveryMinutes } = plan;
+  const blocks = blocksInForce(plan);
+  const clock = timeZone && wallClockIn(timeZone);
   return {
     showings: blocks.length > 0 ? showingsOf(blocks, clock, span) : [],
     markFrom: atMs =>
