@@ -1,5 +1,5 @@
 import { addChannel, slotsPlaying } from '../../dev/fake/channels';
-import { watchChannel } from '../../src/channels/watchChannel';
+import { askedOf, tuneInTo } from '../../test/app/tuneIn';
 import { createWatchingPhone, settle } from '../../test/app/watch';
 
 const EPISODE_SEC = 1500;
@@ -12,44 +12,17 @@ function airing(name, titles, startedSecAgo) {
   return addChannel(phone.server.state, { name }, slots);
 }
 
-/** "Title at seconds" for each request that reached a playback route. */
-const asked = (route = 'POST /playback/:id') =>
-  phone.server.requestsTo(route).map(({ line, body }) => {
-    const item = phone.server.state.items.find(({ id }) => line.includes(id));
-    return `${item.title} at ${Math.round(body.startSec)}`;
-  });
+const asked = route => askedOf(phone.server, route);
 const prepared = () => asked('POST /playback/:id/prepare');
 
-const playing = ({ state, playhead }) =>
-  `${state.get().item.title} at ${Math.round(playhead.get().positionSec)}`;
-
-async function tuneIn(startedSecAgo, change) {
+function tuneIn(startedSecAgo, change) {
   episodes = airing(
     'Episodes',
     ['Arrival', 'Low Tide', 'The Keeper'],
     startedSecAgo,
   );
   change?.();
-  const viewing = watchChannel(phone.services, episodes);
-  const { player, tuner } = viewing;
-  const leave = phone.services.video.show(viewing);
-
-  async function playFor(durationSec) {
-    for (let second = 0; second < durationSec; second++) {
-      player.events.onFirstFrame();
-      await settle(1000);
-      const { phase } = player.state.get();
-      if (phase === 'playing') {
-        player.events.onProgress({
-          positionSec: player.playhead.get().positionSec + 1,
-        });
-      }
-      await settle();
-    }
-  }
-
-  await settle();
-  return { player, tuner, playFor, leave };
+  return tuneInTo(phone, episodes);
 }
 
 beforeEach(async () => {
@@ -72,12 +45,12 @@ test.each([
 });
 
 test('the next programme is made ready, and starts on time', async () => {
-  const { player, playFor } = await tuneIn(EPISODE_SEC - 30);
+  const { playing, playFor } = await tuneIn(EPISODE_SEC - 30);
   await playFor(29);
   expect(prepared()).toEqual(['Low Tide at 0']);
-  expect(playing(player)).toBe('Arrival at 1499');
+  expect(playing()).toBe('Arrival at 1499');
   await playFor(1);
-  expect(playing(player)).toBe('Low Tide at 0');
+  expect(playing()).toBe('Low Tide at 0');
 });
 
 test('a programme that was slow to load still plays to its end', async () => {
@@ -88,13 +61,13 @@ test('a programme that was slow to load still plays to its end', async () => {
 });
 
 test('an edit made during a programme decides what follows it', async () => {
-  const { player, playFor } = await tuneIn(EPISODE_SEC - 30);
+  const { playing, playFor } = await tuneIn(EPISODE_SEC - 30);
   episodes.slots[1] = {
     ...episodes.slots[1],
     item: phone.itemNamed('Winter Post'),
   };
   await playFor(30);
-  expect(playing(player)).toBe('Winter Post at 0');
+  expect(playing()).toBe('Winter Post at 0');
 });
 
 test('a stand-in that is shorter than its slot repeats', async () => {
@@ -118,6 +91,14 @@ test('a run of touches asks for the neighbours once', async () => {
 test('channel up joins the next channel live', async () => {
   airing('Dramas', ['Harbour Lights'], 100);
   const { tuner } = await tuneIn(60);
+  await Promise.all([tuner.tune(tuner.get().up), settle()]);
+  expect(asked().pop()).toBe('Harbour Lights at 100');
+});
+
+test('just after a touch, a flip does not wait to hear what is on', async () => {
+  airing('Dramas', ['Harbour Lights'], 100);
+  const { tuner } = await tuneIn(60);
+  phone.server.fail('slow', { only: 'GET /channels/:id/airing' });
   await Promise.all([tuner.tune(tuner.get().up), settle()]);
   expect(asked().pop()).toBe('Harbour Lights at 100');
 });

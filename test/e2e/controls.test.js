@@ -29,7 +29,8 @@ const WALKS = {
   'the player': `Resume The Keeper.* > ${IN_THE_PLAYER} > Pause >
     Subtitles and audio > Dismiss > Quality.* > Dismiss`,
   'Channels and Search': `Channels > Create channel > Back > Guide > Search > Actor`,
-  'a playing channel': `Channels > Guide > Watch Movie night > ${IN_THE_PLAYER} > Close`,
+  'a playing channel': `Channels > Guide > Watch Movie night > ${IN_THE_PLAYER} > Pause >
+    Details > Back > Pause > Close`,
   "a profile's lists": `Menu > Playlists > New playlist > Dismiss > Family evening.* >
     Playlist options > Dismiss > Home > Menu > Favorites > Back > Menu > History > Back >
     Downloads.* > Back`,

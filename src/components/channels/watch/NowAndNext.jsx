@@ -18,7 +18,7 @@ function SlotProgress({ player, slot, originMs }) {
   );
   return (
     <>
-      <Txt variant="caption" compact>
+      <Txt variant="caption" numberOfLines={1} compact>
         {formatTimeOfDay(slot.start)}
       </Txt>
       <View style={styles.fill}>
@@ -27,7 +27,7 @@ function SlotProgress({ player, slot, originMs }) {
           fraction={fractionAired(slot, originMs + positionSec * 1000)}
         />
       </View>
-      <Txt variant="caption" compact>
+      <Txt variant="caption" numberOfLines={1} compact>
         {formatTimeOfDay(slot.end)}
       </Txt>
     </>

@@ -1,3 +1,4 @@
+import Tv from 'lucide-react-native/icons/tv';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import {
@@ -7,28 +8,27 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { aboutKind } from '../../../../contract/kinds';
-import { joinFacts, joinSpoken } from '../../../../contract/wording/formatText';
+import { joinFacts } from '../../../../contract/wording/formatText';
 import { comingProgrammeOf } from '../../../channels/changeover';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useServices } from '../../../hooks/useServices';
 import { useStore } from '../../../hooks/useStore';
-import { describeSlot, msUntil } from '../../../lib/channelSlots';
+import { msUntil } from '../../../lib/channelSlots';
 import { IDLE_LIMIT_MS } from '../../../session/createIdleLock';
 import { BLACK, withOpacity } from '../../../theme/themes';
 import { layout, space } from '../../../theme/tokens';
 import { CastButton } from '../../cast/CastButton';
 import { ChannelLogo } from '../../guide/ChannelLogo';
 import { Artwork } from '../../media/Artwork';
-import { Badge } from '../../ui/Badge';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Txt } from '../../ui/Txt';
 import { ChannelRocker } from './ChannelRocker';
-import { describePause } from './wording';
+import { ComingProgramme } from './ComingProgramme';
+import { GONE, headingOfPause } from './wording';
 
 const TICK_MS = 30_000;
-const MAX_PICTURE_WIDTH = 420;
 const BACKDROP_BLUR = 30;
 
 /** A locked phone stops its timers, and would miss the start. */
@@ -57,34 +57,16 @@ function Backdrop({ item }) {
   );
 }
 
-function ProgrammePicture({ item, width }) {
-  return aboutKind(item.kind).shape === 'square' ? (
-    <Artwork item={item} width={(width * 9) / 16} />
-  ) : (
-    <Artwork item={item} shape="still" width={width} />
-  );
-}
-
-function Words({ heading, hint, next, align }) {
-  const { title, caption = hint } = next ? describeSlot(next) : {};
-  useAnnouncement(joinSpoken(heading, title, caption));
+function NothingToCome({ isGone, onClose }) {
+  const title = isGone ? GONE : 'This channel has nothing to play';
+  useAnnouncement(title);
   return (
-    <View style={[styles.words, align === 'center' && styles.centred]}>
-      <Txt role="heading" variant="headingLarge" align={align} compact>
-        {heading}
-      </Txt>
-      {next && (
-        <Txt variant="headingSmall" color="brand" align={align}>
-          {title}
-        </Txt>
-      )}
-      {Boolean(caption) && (
-        <Txt variant="supporting" color="textMuted" align={align}>
-          {caption}
-        </Txt>
-      )}
-      {next?.isNew && <Badge label="New" tone="brand" />}
-    </View>
+    <EmptyState
+      icon={Tv}
+      title={title}
+      action={{ label: 'Back to channels', onPress: onClose }}
+      style={styles.nothing}
+    />
   );
 }
 
@@ -93,14 +75,11 @@ export function PauseCard({ tuner, onClose }) {
   const tuned = useStore(tuner);
   const nowMs = useServerNow(TICK_MS);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   const { channel } = tuned;
   const next = comingProgrammeOf(tuned);
-  const isWide = width > height;
-  const room = isWide ? width * 0.36 : width - 2 * layout.pageEdge;
   const padding = {
     paddingTop: Math.max(insets.top, space.sm),
-    paddingBottom: Math.max(insets.bottom, isWide ? space.sm : space.xl),
+    paddingBottom: Math.max(insets.bottom, space.md),
     paddingHorizontal: Math.max(insets.left, insets.right) + space.sm,
   };
   useScreenKeptOn(Boolean(next) && msUntil(next, nowMs) < IDLE_LIMIT_MS);
@@ -118,19 +97,16 @@ export function PauseCard({ tuner, onClose }) {
       </View>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.middle, isWide && styles.sideBySide]}
+        contentContainerStyle={styles.middle}
       >
-        {next && (
-          <ProgrammePicture
-            item={next.item}
-            width={Math.min(room, MAX_PICTURE_WIDTH)}
+        {next ? (
+          <ComingProgramme
+            slot={next}
+            heading={headingOfPause(tuned, next, nowMs)}
           />
+        ) : (
+          <NothingToCome isGone={tuned.isGone} onClose={onClose} />
         )}
-        <Words
-          {...describePause(tuned, nowMs)}
-          next={next}
-          align={isWide && next ? undefined : 'center'}
-        />
       </ScrollView>
       <ChannelRocker tuner={tuner} style={styles.rocker} />
     </View>
@@ -147,15 +123,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   name: { flex: 1 },
-  middle: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xl,
-    padding: space.md,
-  },
-  sideBySide: { flexDirection: 'row' },
-  words: { flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
-  centred: { alignItems: 'center' },
+  middle: { flexGrow: 1, justifyContent: 'center', padding: space.md },
+  nothing: { paddingVertical: 0 },
   rocker: { justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import {
   describeSlot,
   describeStart,
 } from '../../../lib/channelSlots';
+import { formatTimeOfDay } from '../../../utils/formatDate';
 
 export const GONE = 'This channel was deleted or parked';
 
@@ -32,18 +33,11 @@ export function nextLineOf(tuned, nowMs) {
   return next ? describeNext(next, nowMs) : null;
 }
 
-/** `{ heading, hint }` for the card that shows while nothing plays. */
-export function describePause(tuned, nowMs) {
-  const next = comingProgrammeOf(tuned);
-  if (tuned.isGone) {
-    return { heading: GONE, hint: 'Choose another channel.' };
-  }
-  if (!next) {
-    return { heading: 'Off air', hint: 'This channel has nothing to play.' };
-  }
-  return {
-    heading: tuned.isOffAir
-      ? describeOffAir(next, nowMs)
-      : `Up next ${describeStart(next, nowMs)}`,
-  };
+/** The heading of the card in a pause. A line never breaks inside its time. */
+export function headingOfPause({ isOffAir }, next, nowMs) {
+  const heading = isOffAir
+    ? describeOffAir(next, nowMs)
+    : `Up next ${describeStart(next, nowMs)}`;
+  const time = formatTimeOfDay(next.start);
+  return heading.replace(time, time.replace(/ /g, '\u00a0'));
 }
