@@ -13,12 +13,16 @@ const PAUSE = { title: 'Break' };
 const OFF_AIR = { title: 'Off air' };
 
 // JSON leaves out what is undefined, which keeps a long guide small.
-const present = ({ entry, itemId, startMs, endMs, count }, item) => ({
+const present = (
+  { entry, itemId, startMs, endMs, count, namedUntilMs },
+  item,
+) => ({
   itemId,
   title: item.title,
   start: new Date(startMs).toISOString(),
   end: new Date(endMs).toISOString(),
   count,
+  namedUntil: namedUntilMs && new Date(namedUntilMs).toISOString(),
   isFiller: entry.isFiller,
   isOffAir: entry.isOffAir,
   isNew: entry.isNew,
