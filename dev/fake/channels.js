@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
@@ -51,6 +51,11 @@ export function channelRoutes({ route, state }) {
     [...state.channels].sort((one, other) => one.number - other.number);
   const onDial = () => inOrder().filter(channel => !channel.isParked);
 
+  const revision = () =>
+    createHash('sha256')
+      .update(JSON.stringify(state.channels.map(present)))
+      .digest('hex');
+
   const find = (id, channels = state.channels) =>
     channels.find(channel => channel.id === id) ??
     refuse(404, 'That channel is not on this server.');
@@ -77,7 +82,7 @@ export function channelRoutes({ route, state }) {
       ...channel,
       ...onAirOf(state, profile, channel, now),
     }));
-    return pageOf(channels, query);
+    return { ...pageOf(channels, query), revision: revision() };
   });
 
   route('GET /channels/guide', ({ query, now }) => {
@@ -86,8 +91,10 @@ export function channelRoutes({ route, state }) {
       ...identityOf(channel),
       slots: cellsOf(slotsBetween(channel, from, to)),
     }));
-    return pageOf(rows, query);
+    return { ...pageOf(rows, query), revision: revision() };
   });
+
+  route('GET /channels/revision', () => ({ revision: revision() }));
 
   route('GET /channels/:id/guide', ({ params, query, now }) => {
     const { from = now, to = now + TABLE_MS } = query;

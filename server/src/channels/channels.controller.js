@@ -59,6 +59,12 @@ export class ChannelsController {
     return this.guide.grid(viewer, query);
   }
 
+  @Get('revision')
+  @ForProfile()
+  revision() {
+    return this.guide.revision();
+  }
+
   @Get('choices')
   @ForOwner()
   @Args(Viewer(), Query({ schema: choicesQuery }))

@@ -55,6 +55,10 @@ export class GuideService {
     return { ...page, now, items };
   }
 
+  revision() {
+    return this.lineup.revision();
+  }
+
   /** What watching a channel needs: its slots at `from`, and its neighbours'. */
   async airing(viewer, id, { from }) {
     const [channel, up = null, down = null] = await this.#onAir(

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { readCursor, writeCursor } from '../items/cursors';
 import { AudienceService } from './audience.service';
 import { ChannelsRepository } from './channels.repository';
+import { revisionOf } from './lineupRevision';
 import { NoSuchChannelException } from './noSuchChannel';
 
 const CHECKS_AT_ONCE = 4;
@@ -45,7 +46,8 @@ export class LineupService {
 
   async page(viewer, { cursor, limit, hasParked }) {
     const afterNumber = cursor ? readCursor(cursor, z.int()) : 0;
-    const all = hasParked ? await this.repository.all() : await this.#onDial();
+    const stored = await this.repository.all();
+    const all = stored.filter(channel => hasParked || !channel.isParked);
     const maySee = await this.audience.judgeFor(viewer, all);
     const isVisible = await pLimit(CHECKS_AT_ONCE).map(all, maySee);
     const visible = all.filter((_, at) => isVisible[at]);
@@ -55,7 +57,12 @@ export class LineupService {
       items,
       total: visible.length,
       nextCursor: rest.length > limit ? writeCursor(items.at(-1).number) : null,
+      revision: revisionOf(stored),
     };
+  }
+
+  async revision() {
+    return { revision: revisionOf(await this.repository.all()) };
   }
 
   /** `[channel, up, down]`, wrapping at the ends, or `[channel]` if it is the only one. */
