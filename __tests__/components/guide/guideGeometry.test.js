@@ -1,7 +1,9 @@
 import {
   cellsOf,
+  daySpan,
   GUIDE_SIZES,
   guideSpan,
+  openingMsOf,
   ticksOf,
 } from '../../../src/components/guide/guideGeometry';
 
@@ -36,4 +38,11 @@ test('a run of short programmes shares cells, so that it keeps to the ruler', ()
     slots.slice(0, 2),
     slots.slice(2),
   ]);
+});
+
+test('another day opens at the same time of day', () => {
+  const saturday = daySpan(new Date('2027-01-09T12:00').getTime());
+  expect(openingMsOf(saturday, at('20:47'))).toBe(
+    new Date('2027-01-09T20:47').getTime(),
+  );
 });

@@ -1,117 +1,128 @@
 import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Moon from 'lucide-react-native/icons/moon';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts, joinSpoken } from '../../../contract/wording/formatText';
+import { joinSpoken } from '../../../contract/wording/formatText';
 import { useSession } from '../../hooks/useSession';
 import { useHasLargeText } from '../../hooks/useTextScale';
-import {
-  describeNext,
-  describeSlot,
-  fractionAired,
-  msLeftOf,
-  slotsFrom,
-} from '../../lib/channelSlots';
-import { space } from '../../theme/tokens';
-import { formatDuration } from '../../utils/formatDuration';
+import { describeSlot } from '../../lib/channelSlots';
+import { iconSize, layout, space } from '../../theme/tokens';
 import { ChannelLogo } from '../guide/ChannelLogo';
-import { Artwork } from '../media/Artwork';
-import { usePageWidth } from '../media/usePageWidth';
-import { useRowColumns } from '../media/useRowColumns';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Press } from '../ui/Press';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Txt } from '../ui/Txt';
+import { describeCard } from './describeCard';
+import { FeaturedSlot } from './FeaturedSlot';
+import { useOwnerActions } from './useOwnerActions';
 
-function OnNow({ slot, nowMs }) {
-  const cardWidth = usePageWidth() / useRowColumns();
-  const hasLargeText = useHasLargeText();
-  const { title, caption } = describeSlot(slot);
-  const timeLeft = formatDuration(Math.max(60, msLeftOf(slot, nowMs) / 1000));
+/** With large text the name stands under the logo, where it has the card's whole width. */
+function Identity({ channel, isBesideButtons }) {
+  const isStacked = useHasLargeText();
   return (
-    <View style={styles.row}>
-      {!hasLargeText && (
-        <Artwork
-          item={slot.item}
-          shape="still"
-          width={Math.round(cardWidth / 3)}
-        />
-      )}
-      <View style={styles.words}>
-        <Txt variant="overline" color="brand">
-          {joinFacts('Now', `${timeLeft} left`)}
+    <View
+      style={
+        isStacked
+          ? styles.stack
+          : [styles.row, isBesideButtons && styles.besideButtons]
+      }
+    >
+      <ChannelLogo channel={channel} />
+      <View style={[styles.words, !isStacked && styles.rest]}>
+        <Txt variant="overline" color="textHint">
+          {`Channel ${channel.number}`}
         </Txt>
-        <Txt variant="itemName" numberOfLines={caption ? 1 : 2}>
-          {title}
+        <Txt variant="headingSmall" numberOfLines={2}>
+          {channel.name}
         </Txt>
-        {caption !== '' && (
-          <Txt variant="supporting" color="textMuted" numberOfLines={1}>
-            {caption}
-          </Txt>
-        )}
-        <ProgressBar fraction={fractionAired(slot, nowMs)} style={styles.bar} />
       </View>
     </View>
   );
 }
 
-function footnoteOf({ slots }, nowMs) {
-  const [current, next] = slotsFrom(slots, nowMs);
-  if (current) {
-    return next && describeNext(next);
-  }
-  // If every slot has ended, they came from an old stored answer.
-  return slots.length > 0
-    ? 'Waiting for the schedule.'
-    : 'Nothing is on right now.';
+function OwnerButtons({ channel, disabled }) {
+  const { edit, openMenu } = useOwnerActions(channel);
+  return (
+    <View style={styles.buttons}>
+      <IconButton
+        icon={Pencil}
+        color="textMuted"
+        label={`Edit ${channel.name}`}
+        disabled={disabled}
+        onPress={edit}
+      />
+      <IconButton
+        icon={EllipsisVertical}
+        color="textMuted"
+        label={`More for ${channel.name}`}
+        disabled={disabled}
+        onPress={openMenu}
+      />
+    </View>
+  );
+}
+
+function spokenOf({ slot, heading, isOn }) {
+  const { title } = describeSlot(slot);
+  const words = isOn ? [`now ${title}`] : [heading, title];
+  return joinSpoken(...words, slot.isNew && 'New');
 }
 
 /** A channel with what is on now and next. A tap joins it. */
 export function ChannelCard({ channel, nowMs }) {
   const { navigate } = useNavigation();
   const { profile, link } = useSession();
-  const [current] = slotsFrom(channel.slots, nowMs);
-  const number = `Channel ${channel.number}`;
-  const footnote = footnoteOf(channel, nowMs);
-  const spokenNow = current && `now ${describeSlot(current).title}`;
+  const { notice, footnote, isNextNew, ...featured } = describeCard(
+    channel,
+    nowMs,
+  );
+  const label = joinSpoken(
+    channel.name,
+    `Channel ${channel.number}`,
+    notice,
+    featured.slot && spokenOf(featured),
+    footnote,
+    isNextNew && 'New',
+  );
 
   return (
     <Card style={styles.card}>
       <Press
         feedback="card"
-        label={joinSpoken(channel.name, number, spokenNow, footnote)}
+        label={label}
         disabled={link === 'offline'}
         onPress={() => navigate('WatchChannel', { channel })}
         style={styles.body}
       >
-        <View style={[styles.row, profile?.isOwner && styles.besideEdit]}>
-          <ChannelLogo channel={channel} />
-          <View style={styles.words}>
-            <Txt variant="overline" color="textHint">
-              {number}
-            </Txt>
-            <Txt variant="headingSmall" numberOfLines={2}>
-              {channel.name}
+        <Identity channel={channel} isBesideButtons={profile?.isOwner} />
+        {notice && (
+          <View style={styles.line}>
+            <Icon icon={Moon} size={iconSize.small} color="textMuted" />
+            <Txt variant="supporting" color="textMuted" style={styles.rest}>
+              {notice}
             </Txt>
           </View>
-        </View>
-        {current && <OnNow slot={current} nowMs={nowMs} />}
+        )}
+        {featured.slot && <FeaturedSlot {...featured} nowMs={nowMs} />}
         {footnote && (
-          <Txt variant="supporting" color="textMuted" numberOfLines={1}>
-            {footnote}
-          </Txt>
+          <View style={styles.line}>
+            <Txt
+              variant="supporting"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.next}
+            >
+              {footnote}
+            </Txt>
+            {isNextNew && <Badge label="New" />}
+          </View>
         )}
       </Press>
       {profile?.isOwner && (
-        <View style={styles.edit}>
-          <IconButton
-            icon={Pencil}
-            color="textMuted"
-            label={`Edit ${channel.name}`}
-            disabled={link === 'offline'}
-            onPress={() => navigate('ChannelEditor', { channelId: channel.id })}
-          />
-        </View>
+        <OwnerButtons channel={channel} disabled={link === 'offline'} />
       )}
     </Card>
   );
@@ -121,8 +132,16 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   body: { gap: space.md, padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: space.hair },
-  bar: { marginTop: space.xs },
-  besideEdit: { marginRight: space.huge },
-  edit: { position: 'absolute', top: space.md, right: space.xs },
+  stack: { gap: space.sm },
+  words: { gap: space.hair },
+  rest: { flex: 1 },
+  besideButtons: { marginRight: 2 * layout.minTarget - space.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  next: { flexShrink: 1 },
+  buttons: {
+    position: 'absolute',
+    top: space.md,
+    right: space.xxs,
+    flexDirection: 'row',
+  },
 });

@@ -1,42 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { fetchGuide } from '../../api/channels';
-import { isOnAir, withDescription } from '../../lib/channelSlots';
+import { isOnAir } from '../../lib/channelSlots';
 import { openSheet } from '../../stores/sheets';
+import { space } from '../../theme/tokens';
+import { guideDays } from '../guide/guideDays';
 import { GuidePage } from '../guide/GuidePage';
+import { asListed } from '../guide/guideSlots';
 import { useGuide } from '../guide/useGuide';
-import { BlockSheet } from './BlockSheet';
+import { ChipRow } from '../ui/ChipRow';
+import { GroupSheet } from './GroupSheet';
 import { NoChannels } from './NoChannels';
+import { useFollowedLineup, withFirstRevision } from './useFollowedLineup';
 
-const rowOf = channel => ({
-  ...channel,
-  slots: channel.slots.map(withDescription),
-});
+const VIEW_KEY = 'channels:guide';
 
-/** The next 24 hours of every channel, under the tab's `tools`. */
+const rowOf = channel => ({ ...channel, slots: channel.slots.map(asListed) });
+
+/** The next 24 hours of every channel, or another day of the week, under the tab's `tools`. */
 export function ChannelGuide({ tools }) {
   const { navigate } = useNavigation();
-  const { view, span, nowMs } = useGuide('channels:guide', fetchGuide);
+  const [dayMs, setDayMs] = useState(null);
+  const key = dayMs ? `${VIEW_KEY}:${dayMs}` : VIEW_KEY;
+  const { view, span, nowMs } = useGuide(key, withFirstRevision(fetchGuide), {
+    dayMs,
+  });
+  useFollowedLineup(key, view.data?.revision);
   const rows = useMemo(() => view.items.map(rowOf), [view.items]);
+  // At midnight, the Tomorrow that was chosen becomes Today.
+  if (dayMs && dayMs <= nowMs) {
+    setDayMs(null);
+  }
 
-  const join = ({ id, number, name }) =>
-    navigate('WatchChannel', { channel: { id, number, name } });
-  const onOpen = ({ itemId, albumId }) =>
-    navigate('Detail', { itemId: albumId ?? itemId });
+  const join = ({ slots, ...channel }) => navigate('WatchChannel', { channel });
 
-  function pressSlot(channel, slot) {
-    if (isOnAir(slot, nowMs)) {
+  function pressSlot(channel, slot, atMs) {
+    if (slot.count) {
+      const onOpen = (member, thenMs) => pressSlot(channel, member, thenMs);
+      openSheet(GroupSheet, { channel, group: slot, onOpen });
+    } else if (isOnAir(slot, atMs)) {
       join(channel);
-    } else if (slot.count) {
-      openSheet(BlockSheet, { channel, block: slot, onOpen });
     } else {
-      onOpen(slot);
+      navigate('Detail', { itemId: slot.albumId ?? slot.itemId });
     }
   }
 
+  const dayChooser = view.data?.total !== 0 && (
+    <ChipRow
+      label="Day"
+      options={guideDays(nowMs)}
+      value={dayMs}
+      onChange={setDayMs}
+      style={styles.days}
+    />
+  );
+
   return (
     <GuidePage
-      header={tools}
+      header={
+        <>
+          {tools}
+          {dayChooser}
+        </>
+      }
       view={view}
       empty={<NoChannels />}
       rows={rows}
@@ -44,6 +71,9 @@ export function ChannelGuide({ tools }) {
       nowMs={nowMs}
       onPressRow={join}
       onPressSlot={pressSlot}
+      onBackToNow={() => setDayMs(null)}
     />
   );
 }
+
+const styles = StyleSheet.create({ days: { marginTop: -space.xs } });

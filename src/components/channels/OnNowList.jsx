@@ -3,7 +3,6 @@ import { fetchChannels } from '../../api/channels';
 import { usePagedView } from '../../hooks/usePagedView';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
-import { slotsFrom } from '../../lib/channelSlots';
 import { layout, radius } from '../../theme/tokens';
 import { inLinesOf } from '../../utils/inLinesOf';
 import { useKeptCurrent } from '../guide/useKeptCurrent';
@@ -12,12 +11,14 @@ import { TabListPage } from '../tabs/TabListPage';
 import { SkeletonBlock, SkeletonGroup } from '../ui/Skeleton';
 import { ViewStates } from '../ui/ViewStates';
 import { ChannelCard } from './ChannelCard';
+import { hasMovedOn } from './describeCard';
 import { NoChannels } from './NoChannels';
+import { ParkedChannels } from './ParkedChannels';
 import { ReadyMade } from './ReadyMade';
+import { useFollowedLineup, withFirstRevision } from './useFollowedLineup';
 
 const VIEW_KEY = 'channels:now';
 const TICK_MS = 1000;
-const OFFER_UNDER_CHANNELS = 4;
 
 /** One line of `columns` equal places, each filled by `renderCard(column)`. */
 function CardLine({ columns, renderCard }) {
@@ -48,23 +49,23 @@ function CardsSkeleton({ columns }) {
 
 /** Every channel as a card, under the tab's `tools`. */
 export function OnNowList({ tools }) {
-  const channels = usePagedView(VIEW_KEY, fetchChannels);
+  const channels = usePagedView(VIEW_KEY, withFirstRevision(fetchChannels));
+  const parked = channels.items.filter(channel => channel.isParked);
+  const onDial = channels.items.filter(channel => !channel.isParked);
   const columns = useRowColumns();
   const { profile } = useSession();
-  const hasOffers =
-    profile?.isOwner && channels.data?.total < OFFER_UNDER_CHANNELS;
+  const hasOffers = profile?.isOwner && Boolean(channels.data);
   const nowMs = useServerNow(TICK_MS);
-  const isStale = channels.items.some(
-    ({ slots }) => slotsFrom(slots, nowMs).length < slots.length,
-  );
+  const isStale = onDial.some(channel => hasMovedOn(channel, nowMs));
   useKeptCurrent(VIEW_KEY, { isStale, nowMs });
+  useFollowedLineup(VIEW_KEY, channels.data?.revision);
 
   const renderChannel = channel =>
     channel && <ChannelCard channel={channel} nowMs={nowMs} />;
 
   return (
     <TabListPage
-      data={inLinesOf(columns, channels.items)}
+      data={inLinesOf(columns, onDial)}
       keyExtractor={([first]) => first.id}
       renderItem={({ item: line }) => (
         <CardLine
@@ -85,7 +86,12 @@ export function OnNowList({ tools }) {
           </ViewStates>
         </>
       }
-      ListFooterComponent={hasOffers && <ReadyMade channels={channels.items} />}
+      ListFooterComponent={
+        <>
+          {parked.length > 0 && <ParkedChannels channels={parked} />}
+          {hasOffers && <ReadyMade channels={channels.items} />}
+        </>
+      }
     />
   );
 }

@@ -5,12 +5,14 @@ import { GuideList } from './GuideList';
 
 /**
  * A programme guide that fills its parent: a grid, or lists for a screen reader.
- * It fetches nothing.
+ * It fetches only what `useLiveRow` needs to name what is on in a group.
  *
  * - `rows`: `[{ id, number, name, slots: [{ start, end, title, caption? }] }]`.
- * - `span`: from `guideSpan`. `nowMs`: where the now line stands.
- * - `onPressRow(row)`, `onPressSlot(row, slot)`, and `onEndReached()`, which
- *   should add the next page to `rows`.
+ *   A slot may be `isNew`, a gap (`isFiller`), or a group of `count` short items.
+ * - `span`: from `guideSpan` or `daySpan`. `nowMs`: where the now line stands.
+ * - `onBackToNow()`: what the Now pill does in a span that is not today's.
+ * - `onPressRow(row)`, `onPressSlot(row, slot, nowMs)`, and `onEndReached()`,
+ *   which should add the next page to `rows`.
  */
 export function Guide(props) {
   const hasScreenReader = useStore(useServices().platform.screenReader);

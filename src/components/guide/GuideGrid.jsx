@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 import { useScrollToTopRequest } from '../nav/scrollToTop';
 import { useContentInsets } from '../nav/useContentInsets';
-import { GUIDE_SIZES, xOf } from './guideGeometry';
+import { GUIDE_SIZES, isInSpan, openingMsOf, xOf } from './guideGeometry';
 import { GuideRow } from './GuideRow';
 import { GuideRuler } from './GuideRuler';
 import { RowHeader } from './RowHeader';
@@ -34,6 +34,7 @@ export function GuideGrid({
   onPressRow,
   onPressSlot,
   onEndReached,
+  onBackToNow,
 }) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -52,7 +53,7 @@ export function GuideGrid({
   const nearRows = rows.slice(firstRowNo, endRowNo);
   const rowsAbove = { paddingTop: firstRowNo * rowHeight };
   const rowsHeight = rows.length * rowHeight;
-  const nowX = xOf(nowMs, grid);
+  const holdsNow = isInSpan(nowMs, span);
 
   const reachEnd = useEffectEvent(onEndReached);
   useEffect(() => {
@@ -61,8 +62,10 @@ export function GuideGrid({
     }
   }, [endRowNo, rows.length]);
 
-  function showNow() {
-    const x = nowX - (width - columnWidth) * NOW_SHARE_OF_WIDTH;
+  function showOpening() {
+    const x =
+      xOf(openingMsOf(span, nowMs), grid) -
+      (width - columnWidth) * NOW_SHARE_OF_WIDTH;
     timeScroller.current.scrollTo({ x, animated: hasOpened.current });
     hasOpened.current = true;
   }
@@ -73,7 +76,7 @@ export function GuideGrid({
         grid={grid}
         nowMs={nowMs}
         across={across}
-        onPressNow={showNow}
+        onPressNow={holdsNow ? showOpening : onBackToNow}
       />
       <Animated.ScrollView
         ref={rowScroller}
@@ -96,7 +99,7 @@ export function GuideGrid({
           ref={timeScroller}
           horizontal
           showsHorizontalScrollIndicator={false}
-          onContentSizeChange={() => hasOpened.current || showNow()}
+          onContentSizeChange={() => hasOpened.current || showOpening()}
           style={styles.fill}
           {...across.scrollProps}
         >
@@ -113,16 +116,18 @@ export function GuideGrid({
                 onPressSlot={onPressSlot}
               />
             ))}
-            <View
-              style={[
-                styles.nowLine,
-                {
-                  left: nowX,
-                  height: rowsHeight,
-                  backgroundColor: colors.brand,
-                },
-              ]}
-            />
+            {holdsNow && (
+              <View
+                style={[
+                  styles.nowLine,
+                  {
+                    left: xOf(nowMs, grid),
+                    height: rowsHeight,
+                    backgroundColor: colors.brand,
+                  },
+                ]}
+              />
+            )}
           </View>
         </Animated.ScrollView>
       </Animated.ScrollView>

@@ -1,14 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { joinFacts } from '../../../contract/wording/formatText';
-import { slotsFrom, timesOf } from '../../lib/channelSlots';
+import { slotsFrom } from '../../lib/channelSlots';
 import { layout, space } from '../../theme/tokens';
 import { useContentInsets } from '../nav/useContentInsets';
 import { FoldingPanel } from '../ui/FoldingPanel';
 import { SheetRow } from '../ui/SheetRow';
+import { canOpen, factsOf } from './guideSlots';
+import { useLiveRow } from './useLiveRow';
 
-function RowPanel({ row, nowMs, onPressSlot }) {
-  const slots = slotsFrom(row.slots, nowMs);
+function RowPanel({ row, tickMs, onPressSlot }) {
+  const live = useLiveRow(row, tickMs);
+  const { nowMs } = live;
+  const slots = slotsFrom(live.slots, nowMs);
   return (
     <FoldingPanel
       title={row.name}
@@ -19,8 +23,9 @@ function RowPanel({ row, nowMs, onPressSlot }) {
         <SheetRow
           key={slot.start}
           label={slot.title}
-          reason={joinFacts(slot.caption, timesOf(slot))}
-          onPress={() => onPressSlot(row, slot)}
+          reason={joinFacts(...factsOf(slot, nowMs))}
+          disabled={!canOpen(slot, nowMs)}
+          onPress={() => onPressSlot(row, slot, nowMs)}
         />
       ))}
     </FoldingPanel>
@@ -38,7 +43,7 @@ export function GuideList({ rows, nowMs, onPressSlot, onEndReached }) {
         <RowPanel
           key={row.id}
           row={row}
-          nowMs={nowMs}
+          tickMs={nowMs}
           onPressSlot={onPressSlot}
         />
       )}

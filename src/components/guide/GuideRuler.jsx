@@ -2,18 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
-import { formatDay, formatTimeOfDay } from '../../utils/formatDate';
+import { formatTimeOfDay } from '../../utils/formatDate';
 import { Chip } from '../ui/Chip';
 import { Disc } from '../ui/Disc';
 import { Txt } from '../ui/Txt';
-import { ticksOf, xOf } from './guideGeometry';
+import { nameOfDay } from './guideDays';
+import { isInSpan, ticksOf, xOf } from './guideGeometry';
 
 const NOW_DOT_SIZE = 8;
 
 /** A half hour. It hides as it reaches the left edge, so that no half of a time shows. */
 function Tick({ atMs, nowMs, left, scrollX }) {
   const { colors } = useTheme();
-  const day = formatDay(atMs, nowMs);
+  const day = nameOfDay(atMs, nowMs);
   const whileWhole = useAnimatedStyle(
     () => ({ opacity: left < scrollX.value - space.xs ? 0 : 1 }),
     [left, scrollX],
@@ -23,7 +24,7 @@ function Tick({ atMs, nowMs, left, scrollX }) {
     <Animated.View
       style={[styles.tick, { left, borderColor: colors.fieldEdge }, whileWhole]}
     >
-      {day !== formatDay(nowMs, nowMs) && (
+      {day !== nameOfDay(nowMs, nowMs) && (
         <Txt variant="overline" color="textHint" compact>
           {day}
         </Txt>
@@ -59,11 +60,13 @@ export function GuideRuler({ grid, nowMs, across, onPressNow }) {
           {ticks.map(tick => (
             <Tick key={tick.atMs} nowMs={nowMs} scrollX={offset} {...tick} />
           ))}
-          <Disc
-            size={NOW_DOT_SIZE}
-            fill={colors.brand}
-            style={[styles.nowDot, { left: xOf(nowMs, grid) }]}
-          />
+          {isInSpan(nowMs, grid) && (
+            <Disc
+              size={NOW_DOT_SIZE}
+              fill={colors.brand}
+              style={[styles.nowDot, { left: xOf(nowMs, grid) }]}
+            />
+          )}
         </Animated.View>
       </View>
     </View>

@@ -3,6 +3,10 @@ import { layout, space } from '../../theme/tokens';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { ChannelLogo } from './ChannelLogo';
+import { Line, TwoLines } from './Lines';
+
+const LARGE_LOGO_SIZE = 44;
+const BESIDE_NAME = layout.pageEdge + LARGE_LOGO_SIZE + space.md + space.sm;
 
 function Stacked({ row }) {
   return (
@@ -13,24 +17,25 @@ function Stacked({ row }) {
         </Txt>
         <ChannelLogo channel={row} size={30} />
       </View>
-      <Txt variant="caption" numberOfLines={1} compact>
-        {row.name}
-      </Txt>
+      <Line>{row.name}</Line>
     </View>
   );
 }
 
-function SideBySide({ row }) {
+function SideBySide({ row, width }) {
   return (
     <View style={styles.sideBySide}>
-      <ChannelLogo channel={row} size={44} />
+      <ChannelLogo channel={row} size={LARGE_LOGO_SIZE} />
       <View style={styles.words}>
-        <Txt variant="overline" color="textHint" numberOfLines={1} compact>
-          {`Channel ${row.number}`}
-        </Txt>
-        <Txt variant="itemName" numberOfLines={2} compact>
-          {row.name}
-        </Txt>
+        <Line
+          variant="overline"
+          color="textHint"
+        >{`Channel ${row.number}`}</Line>
+        <TwoLines
+          variant="itemName"
+          text={row.name}
+          width={width - BESIDE_NAME}
+        />
       </View>
     </View>
   );
@@ -45,7 +50,11 @@ export function RowHeader({ row, grid, onPressRow }) {
       onPress={() => onPressRow(row)}
       style={[styles.header, { height: grid.rowHeight }]}
     >
-      {grid.isTablet ? <SideBySide row={row} /> : <Stacked row={row} />}
+      {grid.isTablet ? (
+        <SideBySide row={row} width={grid.columnWidth} />
+      ) : (
+        <Stacked row={row} />
+      )}
     </Press>
   );
 }
@@ -65,5 +74,5 @@ const styles = StyleSheet.create({
     paddingLeft: layout.pageEdge,
     paddingRight: space.sm,
   },
-  words: { flex: 1, gap: space.hair },
+  words: { flex: 1 },
 });

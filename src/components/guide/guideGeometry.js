@@ -26,6 +26,23 @@ export function guideSpan(nowMs) {
   };
 }
 
+/** The span of the day that holds `atMs`, from midnight to midnight in the phone's zone. */
+export const daySpan = atMs => ({
+  fromMs: dayjs(atMs).startOf('day').valueOf(),
+  toMs: dayjs(atMs).add(1, 'day').startOf('day').valueOf(),
+});
+
+export const isInSpan = (atMs, { fromMs, toMs }) =>
+  atMs >= fromMs && atMs < toMs;
+
+/** The moment that a guide opens at: now, or the same time of day if it shows another day. */
+export function openingMsOf(span, nowMs) {
+  const now = dayjs(nowMs);
+  return isInSpan(nowMs, span)
+    ? nowMs
+    : dayjs(span.fromMs).hour(now.hour()).minute(now.minute()).valueOf();
+}
+
 /** How far along a grid a time lies. A grid is a span with one of `GUIDE_SIZES`. */
 export const xOf = (time, { fromMs, pointsPerMinute }) =>
   dayjs(time).diff(fromMs, 'minute', true) * pointsPerMinute;

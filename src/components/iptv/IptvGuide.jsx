@@ -20,8 +20,8 @@ export function IptvGuide({ viewKey, lineup, header, empty }) {
   );
 
   const watch = row => playItem({ ...row, slots: [], lineup });
-  const pressSlot = (channel, slot) =>
-    isOnAir(slot, nowMs)
+  const pressSlot = (channel, slot, atMs) =>
+    isOnAir(slot, atMs)
       ? watch(channel)
       : openSheet(ProgrammeSheet, { channel, slot });
 

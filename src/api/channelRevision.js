@@ -1,0 +1,2 @@
+export const fetchRevision = (client, { signal }) =>
+  client.get('channels/revision', { signal });

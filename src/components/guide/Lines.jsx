@@ -1,0 +1,22 @@
+import { useTextScale } from '../../hooks/useTextScale';
+import { textStyles } from '../../theme/type';
+import { Txt } from '../ui/Txt';
+import { inTwoLines } from './inTwoLines';
+
+/** One line of the guide. What does not fit ends in an ellipsis. */
+export const Line = textProps => (
+  <Txt variant="caption" compact {...textProps} numberOfLines={1} />
+);
+
+/**
+ * A `text` in up to two lines of about `width`. Each is a `Line` of its own, because
+ * iOS, Android and browsers all break a word that is wider than a text of two lines.
+ */
+export function TwoLines({ text, width, variant = 'caption' }) {
+  const fontSize = textStyles[variant].fontSize * useTextScale('compact');
+  return inTwoLines(text, width / fontSize).map((line, lineNo) => (
+    <Line key={lineNo} variant={variant}>
+      {line}
+    </Line>
+  ));
+}
