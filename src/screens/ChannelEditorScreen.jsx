@@ -1,18 +1,18 @@
 import { fetchChannel } from '../api/channels';
 import { ChannelForm } from '../components/channels/editor/ChannelForm';
+import { NEW_CHANNEL } from '../components/channels/editor/channelForm';
 import { Page } from '../components/nav/Page';
 import { ViewStates } from '../components/ui/ViewStates';
 import { useServerView } from '../hooks/useServerView';
 
-/** Edits the channel with `channelId`, or makes a new one, which may start from a `draft`. */
 export default function ChannelEditorScreen({ route }) {
-  const { channelId, draft = {} } = route.params ?? {};
+  const channelId = route.params?.channelId;
   const saved = useServerView(
     `channel:${channelId}`,
     (client, signal) => fetchChannel(client, channelId, { signal }),
     { enabled: Boolean(channelId), keep: false },
   );
-  const channel = channelId ? saved.data : draft;
+  const channel = channelId ? saved.data : NEW_CHANNEL;
 
   return channel ? (
     <ChannelForm channel={channel} />

@@ -6,26 +6,23 @@ import { Field } from '../../form/Field';
 import { useLeaveGuard } from '../../form/useLeaveGuard';
 import { Page } from '../../nav/Page';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { DeleteButton } from './DeleteButton';
-import { describeClash } from './describeRules';
 import { LeaveOutPanel } from './LeaveOutPanel';
 import { ListingPanel } from './ListingPanel';
+import { LogoField } from './logo/LogoField';
 import { MixFields } from './MixFields';
 import { noteOn } from './preview/describePreview';
 import { SaveStatus } from './preview/SaveStatus';
 import { SchedulePreview } from './preview/SchedulePreview';
-import { findClash } from './rules/groups';
 import { useChannelForm } from './useChannelForm';
 
 /** Edits a `channel`, or makes it if it has no id. */
 export function ChannelForm({ channel }) {
   const { goBack } = useNavigation();
-  const { form, labels, preview, change } = useChannelForm(channel);
+  const { form, labels, preview, question, change, save } = useChannelForm(channel);
   const [isDeleted, setIsDeleted] = useState(false);
   const { values } = form;
   const isNew = !channel.id;
-  const clash = values.playsOnlyBlocks ? null : findClash(values);
   // The name shows its own error. Any other field may be folded away.
   const refusal = Object.values({ ...form.errors, name: null }).find(Boolean);
 
@@ -36,25 +33,13 @@ export function ChannelForm({ channel }) {
     }
   }, [goBack, isDeleted]);
 
-  async function save() {
-    if (!clash) {
-      form.submit();
-    } else if (await confirm(describeClash(clash, labels))) {
-      change(clash.changes);
-      form.submit();
-    }
-  }
-
   return (
     <Page
       overline={isNew ? 'Channels' : `Channel ${channel.number}`}
       title={isNew ? 'New channel' : 'Edit channel'}
       footer={
         <>
-          <SaveStatus
-            problem={refusal ?? preview.current?.problem}
-            preview={preview}
-          />
+<SaveStatus refusal={refusal} question={question} preview={preview} />
           <Button
             label={form.isSubmitting ? 'Building schedule…' : 'Save'}
             busy={form.isSubmitting}
@@ -63,20 +48,21 @@ export function ChannelForm({ channel }) {
         </>
       }
     >
-      <Field
+<LogoField channel={{ ...channel, name: values.name }} value={values.logo} onChange={logo => change({ logo })}>
+<Field
         {...form.field('name')}
         label="Name"
         placeholder="Family favorites"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={undefined}
-      />
-      <MixFields mix={values} labels={labels} onChange={change} />
+      /></LogoField>
+      {!values.playsOnlyBlocks && <MixFields mix={values} labels={labels} onChange={change} />}
       <View style={styles.panels}>
         <LeaveOutPanel channel={values} labels={labels} onChange={change} />
         <ListingPanel form={form} savedNumber={channel.number} />
       </View>
-      <SchedulePreview preview={preview} note={noteOn(channel, values)} />
+      <SchedulePreview preview={preview} note={noteOn(channel, values)} maxAge={values.maxAge} onChange={change} />
       {!isNew && (
         <DeleteButton channel={channel} onDeleted={() => setIsDeleted(true)} />
       )}

@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
+import { groupsOf } from '../../../../contract/channelRules';
 import { channelFields } from '../../../../contract/channels';
 import { changeChannel, createChannel } from '../../../api/channels';
 import { useForm } from '../../../hooks/useForm';
 import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../stores/toasts';
-import { formValuesOf, randomSeed, withWholeFiller } from './channelForm';
+import { confirm } from '../../ui/confirm';
+import { formValuesOf, randomSeed, withWholeParts } from './channelForm';
+import { describeClash } from './describeRules';
 import { createLabels } from './labels';
 import { usePreview } from './preview/usePreview';
+import { findClash } from './rules/groups';
 
 const describeSaved = ({ name, number, isParked }) =>
   isParked ? `${name} is parked` : `${name} is on channel ${number}`;
 
 /**
  * The `form` that edits a `channel`, or makes it if it has no id, with its `labels`
- * and its `preview`. `change` takes changed fields.
+ * and its `preview`. `change` takes changed fields. If the rules were changed to ask for
+ * two things that can't both play, `question` offers the way out, and `save` asks it first.
  */
 export function useChannelForm(channel) {
   const { goBack } = useNavigation();
@@ -28,7 +34,7 @@ export function useChannelForm(channel) {
     initialValues: formValuesOf(channel),
     isEditing: Boolean(channel.id),
     async onSubmit(fields) {
-      const body = { ...withWholeFiller(fields, form.values), seed };
+      const body = { ...withWholeParts(fields, form.values), seed };
       const saved = await (channel.id
         ? changeChannel(client, channel.id, body)
         : createChannel(client, body));
@@ -45,5 +51,19 @@ export function useChannelForm(channel) {
     }
   }
 
-  return { form, labels, preview, change };
+  const { values } = form;
+  const hasNewRules = !isEqual(groupsOf(values), groupsOf(channel));
+  const clash = hasNewRules && !values.playsOnlyBlocks && findClash(values);
+  const question = clash ? describeClash(clash, labels) : null;
+
+  async function save() {
+    if (!question) {
+      form.submit();
+    } else if (await confirm(question)) {
+      change(clash.changes);
+      form.submit();
+    }
+  }
+
+  return { form, labels, seed, preview, question, change, save };
 }

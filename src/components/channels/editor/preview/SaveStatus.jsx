@@ -2,21 +2,22 @@ import { ErrorText } from '../../../form/ErrorText';
 import { Txt } from '../../../ui/Txt';
 import { describeMatches } from './describePreview';
 
-/** The line above Save: why it is refused, or else how much would play. */
-export function SaveStatus({ problem, preview }) {
+const Status = ({ children }) => (
+  <Txt variant="supporting" color="textMuted" align="center" aria-live="polite">
+    {children}
+  </Txt>
+);
+
+/** The line above Save: why it was refused, what it will ask, or what the preview found. */
+export function SaveStatus({ refusal, question, preview: { current, error } }) {
+  if (question) {
+    return <Status>{`${question.title} Choose “${question.confirmLabel}”.`}</Status>;
+  }
+  const problem = refusal ?? current?.problem;
   if (problem) {
     return <ErrorText message={problem} />;
   }
   return (
-    !preview.error && (
-      <Txt
-        variant="supporting"
-        color="textMuted"
-        align="center"
-        aria-live="polite"
-      >
-        {preview.current ? describeMatches(preview.current) : 'Counting…'}
-      </Txt>
-    )
+    !error && <Status>{current ? describeMatches(current) : 'Counting…'}</Status>
   );
 }

@@ -1,17 +1,16 @@
-import { Notice } from '../Notice';
 import { ViewStates } from '../../../ui/ViewStates';
-import { describeHidden, describeTooLong } from './describePreview';
+import { Notice } from '../Notice';
+import { describeTooLong } from './describePreview';
 import { FirstSlots } from './FirstSlots';
+import { HiddenFrom } from './HiddenFrom';
 
 /** What saving would give: who could not see it, what would never play, and the first slots. */
-export function SchedulePreview({ preview, note }) {
+export function SchedulePreview({ preview, note, maxAge, onChange }) {
   return (
     <ViewStates view={preview} padded>
       {({ slots, hiddenFrom = [], tooLongCount }) => (
         <>
-          {hiddenFrom.map(hidden => (
-            <Notice key={hidden.profileId} title={describeHidden(hidden)} />
-          ))}
+<HiddenFrom hiddenFrom={hiddenFrom} maxAge={maxAge} onChange={onChange} />
           {tooLongCount > 0 && (
             <Notice
               title={describeTooLong(tooLongCount)}

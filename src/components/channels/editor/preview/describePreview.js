@@ -30,10 +30,17 @@ export function describeStart({ start }, nowMs) {
     : `${formatWeekday(start)} ${time}`;
 }
 
-export const describeHidden = ({ name, because }) =>
-  because
-    ? `Hidden from ${name}, because of ${because}`
-    : `Hidden from ${name}`;
+/** "Ada, Ben and Pip". */
+const listAll = names =>
+  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+
+/** "Hidden from Ben, because of Se7en", for profiles that have the same cause. */
+export function describeHidden(profiles) {
+  const { because, until } = profiles[0];
+  const names = listAll(profiles.map(({ name }) => name));
+  const howLong = until ? ` until ${formatTimeOfDay(until)}` : '';
+  return `Hidden from ${names}${howLong}, because of ${because}`;
+}
 
 export const describeTooLong = count =>
   `${formatCount(count, 'item is', 'items are')} too long to ever play`;
