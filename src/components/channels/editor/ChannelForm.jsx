@@ -19,7 +19,8 @@ import { useChannelForm } from './useChannelForm';
 /** Edits a `channel`, or makes it if it has no id. */
 export function ChannelForm({ channel }) {
   const { goBack } = useNavigation();
-  const { form, labels, preview, question, change, save } = useChannelForm(channel);
+  const { form, labels, preview, question, change, save } =
+    useChannelForm(channel);
   const [isDeleted, setIsDeleted] = useState(false);
   const { values } = form;
   const isNew = !channel.id;
@@ -39,7 +40,7 @@ export function ChannelForm({ channel }) {
       title={isNew ? 'New channel' : 'Edit channel'}
       footer={
         <>
-<SaveStatus refusal={refusal} question={question} preview={preview} />
+          <SaveStatus refusal={refusal} question={question} preview={preview} />
           <Button
             label={form.isSubmitting ? 'Building schedule…' : 'Save'}
             busy={form.isSubmitting}
@@ -48,21 +49,33 @@ export function ChannelForm({ channel }) {
         </>
       }
     >
-<LogoField channel={{ ...channel, name: values.name }} value={values.logo} onChange={logo => change({ logo })}>
-<Field
-        {...form.field('name')}
-        label="Name"
-        placeholder="Family favorites"
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onSubmitEditing={undefined}
-      /></LogoField>
-      {!values.playsOnlyBlocks && <MixFields mix={values} labels={labels} onChange={change} />}
+      <LogoField
+        channel={{ ...channel, name: values.name }}
+        value={values.logo}
+        onChange={logo => change({ logo })}
+      >
+        <Field
+          {...form.field('name')}
+          label="Name"
+          placeholder="Family favorites"
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          onSubmitEditing={undefined}
+        />
+      </LogoField>
+      {!values.playsOnlyBlocks && (
+        <MixFields mix={values} labels={labels} onChange={change} />
+      )}
       <View style={styles.panels}>
         <LeaveOutPanel channel={values} labels={labels} onChange={change} />
         <ListingPanel form={form} savedNumber={channel.number} />
       </View>
-      <SchedulePreview preview={preview} note={noteOn(channel, values)} maxAge={values.maxAge} onChange={change} />
+      <SchedulePreview
+        preview={preview}
+        note={noteOn(channel, values)}
+        maxAge={values.maxAge}
+        onChange={change}
+      />
       {!isNew && (
         <DeleteButton channel={channel} onDeleted={() => setIsDeleted(true)} />
       )}

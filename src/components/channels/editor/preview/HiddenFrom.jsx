@@ -23,6 +23,8 @@ export function HiddenFrom({ hiddenFrom, maxAge, onChange }) {
       label: age === 0 ? 'Keep it for little ones' : `Keep it to age ${age}`,
       onPress: () => onChange({ maxAge: age }),
     };
-    return <Notice key={cause} title={describeHidden(hidden)} action={action} />;
+    return (
+      <Notice key={cause} title={describeHidden(hidden)} action={action} />
+    );
   });
 }

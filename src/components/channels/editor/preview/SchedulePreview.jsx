@@ -10,7 +10,11 @@ export function SchedulePreview({ preview, note, maxAge, onChange }) {
     <ViewStates view={preview} padded>
       {({ slots, hiddenFrom = [], tooLongCount }) => (
         <>
-<HiddenFrom hiddenFrom={hiddenFrom} maxAge={maxAge} onChange={onChange} />
+          <HiddenFrom
+            hiddenFrom={hiddenFrom}
+            maxAge={maxAge}
+            onChange={onChange}
+          />
           {tooLongCount > 0 && (
             <Notice
               title={describeTooLong(tooLongCount)}
