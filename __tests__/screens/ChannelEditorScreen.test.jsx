@@ -153,7 +153,7 @@ test('items that could never play are counted', async () => {
 test('a taken number is refused with the reason, and the form keeps its values', async () => {
   addChannel(server.state, { name: 'Films', number: 7 }, []);
   await editChannel();
-  await tap(/^In the guide/);
+  await tap(/^Number and parking/);
   await fill('Number', '7');
   await tap('Save');
   await expectText('Channel 7 is Films. Choose another number.');
@@ -163,13 +163,20 @@ test('a taken number is refused with the reason, and the form keeps its values',
 test('parking a channel sends that change alone', async () => {
   const blocks = [{ days: [6], from: '07:00', to: '11:00' }];
   await editChannel({ blocks, timeZone: 'Europe/London', maxAge: 12 });
-  await tap(/^In the guide/);
+  await tap(/^Number and parking/);
   await tap('Parked', 'switch');
   await save();
   expect(lastBodyTo('PATCH /channels/:id')).toEqual({
     isParked: true,
     seed: expect.any(Number),
   });
+});
+
+test('a channel that plays only its blocks shows no rules of its own', async () => {
+  const blocks = [{ days: [6], from: '07:00', to: '11:00' }];
+  await editChannel({ blocks, playsOnlyBlocks: true, timeZone: 'UTC' });
+  await screen.findByRole('button', { name: /^Times and bumpers/ });
+  expect(screen.queryByRole('button', { name: /^Play from/ })).toBeNull();
 });
 
 test('a new symbol in the same colour is saved as a whole logo', async () => {

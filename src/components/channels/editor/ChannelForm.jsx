@@ -6,11 +6,12 @@ import { Field } from '../../form/Field';
 import { useLeaveGuard } from '../../form/useLeaveGuard';
 import { Page } from '../../nav/Page';
 import { Button } from '../../ui/Button';
+import { ClockFields } from './clock/ClockFields';
 import { DeleteButton } from './DeleteButton';
 import { LeaveOutPanel } from './LeaveOutPanel';
-import { ListingPanel } from './ListingPanel';
 import { LogoField } from './logo/LogoField';
 import { MixFields } from './MixFields';
+import { NumberPanel } from './NumberPanel';
 import { noteOn } from './preview/describePreview';
 import { SaveStatus } from './preview/SaveStatus';
 import { SchedulePreview } from './preview/SchedulePreview';
@@ -19,7 +20,7 @@ import { useChannelForm } from './useChannelForm';
 /** Edits a `channel`, or makes it if it has no id. */
 export function ChannelForm({ channel }) {
   const { goBack } = useNavigation();
-  const { form, labels, preview, question, change, save } =
+  const { form, labels, seed, preview, question, change, save } =
     useChannelForm(channel);
   const [isDeleted, setIsDeleted] = useState(false);
   const { values } = form;
@@ -68,7 +69,17 @@ export function ChannelForm({ channel }) {
       )}
       <View style={styles.panels}>
         <LeaveOutPanel channel={values} labels={labels} onChange={change} />
-        <ListingPanel form={form} savedNumber={channel.number} />
+        <ClockFields
+          channel={{ ...values, seed, channelId: channel.id }}
+          labels={labels}
+          preview={preview.current}
+          onChange={change}
+        />
+        <NumberPanel
+          channel={values}
+          savedNumber={channel.number}
+          onChange={change}
+        />
       </View>
       <SchedulePreview
         preview={preview}

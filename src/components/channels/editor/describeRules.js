@@ -83,7 +83,7 @@ export function describeClash(clash, labels) {
   return {
     title: `${series} plus ${kinds}?`,
     message:
-      'A series has only episodes, so as it stands they won’t both play.',
+      'A series has only episodes. To play both, it moves to “Also play”.',
     confirmLabel: 'Play both',
   };
 }

@@ -14,7 +14,7 @@ const TYPING_PAUSE_MS = 300;
  * A search field over the choices that the server has for `query`, which is
  * `{ rule, seriesId? }`. `children(choice)` draws the row of each.
  */
-export function ChoiceSearch({ query, children }) {
+export function ChoiceSearch({ query, placeholder, children }) {
   const [typed, setTyped] = useState('');
   const q = useSettled(typed, TYPING_PAUSE_MS);
   const found = useServerView(
@@ -30,6 +30,7 @@ export function ChoiceSearch({ query, children }) {
     <>
       <Field
         label="Search"
+        placeholder={placeholder}
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}

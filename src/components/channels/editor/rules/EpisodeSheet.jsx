@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { MenuRow } from '../../../ui/MenuRow';
 import { Sheet } from '../../../ui/Sheet';
 import { ChoiceSearch } from './ChoiceSearch';
@@ -14,12 +15,17 @@ export function EpisodeSheet({ seriesId, episodeId, labels, onChoose }) {
       title={`Start ${labels.of('seriesIds', seriesId)} from`}
       subtitle="The series goes there once, when you save, and then carries on."
     >
-      <MenuRow
-        label="No chosen episode"
-        selected={episodeId === null}
-        onPress={() => onChoose(null)}
-      />
-      <ChoiceSearch query={{ rule: 'episodes', seriesId }}>
+      {episodeId !== null && (
+        <MenuRow
+          icon={X}
+          label="Clear the choice"
+          onPress={() => onChoose(null)}
+        />
+      )}
+      <ChoiceSearch
+        query={{ rule: 'episodes', seriesId }}
+        placeholder="A title, S2 or S2E5"
+      >
         {choice => (
           <MenuRow
             key={choice.value}

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingVertical: space.xs,
   },
   place: { minWidth: space.lg },
   title: { flex: 1 },

@@ -6,33 +6,32 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { numberTyped } from './channelForm';
 import { PanelRows } from './PanelRows';
 
-/** How a channel is listed. With no number typed, it keeps its `savedNumber` or takes the next. */
-export function ListingPanel({ form, savedNumber }) {
-  const { number, isParked } = form.values;
+/** With no number typed, a channel keeps its `savedNumber` or takes the next one. */
+export function NumberPanel({ channel, savedNumber, onChange }) {
+  const { number, isParked } = channel;
   const shownNumber = number ?? savedNumber;
   const summary = joinFacts(
-    shownNumber ? `Channel ${shownNumber}` : 'The next number',
+    shownNumber ? `Channel ${shownNumber}` : 'Automatic',
     isParked && 'Parked',
   );
 
   return (
-    <FoldingPanel title="In the guide" summary={summary}>
+    <FoldingPanel title="Number and parking" summary={summary}>
       <Field
         label="Number"
-        placeholder={`${savedNumber ?? 'The next one'}`}
+        placeholder={`${savedNumber ?? 'Automatic'}`}
         inputMode="numeric"
         returnKeyType="done"
         maxLength={`${MAX_CHANNEL_NUMBER}`.length}
         value={`${number ?? ''}`}
-        error={form.errors.number}
-        onChangeText={text => form.setValue('number', numberTyped(text))}
+        onChangeText={text => onChange({ number: numberTyped(text) || null })}
       />
       <PanelRows>
         <SwitchRow
           label="Parked"
           hint="It leaves the guide and keeps its place until you bring it back."
           value={isParked}
-          onChange={isOn => form.setValue('isParked', isOn)}
+          onChange={isOn => onChange({ isParked: isOn })}
         />
       </PanelRows>
     </FoldingPanel>
