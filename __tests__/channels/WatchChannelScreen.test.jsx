@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { pauseOf } from '../../dev/fake/channels';
+import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
@@ -8,6 +9,7 @@ import { settle } from '../../test/app/watch';
 
 const HOUR_SEC = 3600;
 const FILM_SEC = 6720;
+const PROGRAMME_ACTIONS = /Favorites$|^Details$|^Finish this later$/;
 let server;
 let phone;
 
@@ -62,8 +64,8 @@ describe('the card in a pause', () => {
     expect(heading('Winter Post')).toBeOnTheScreen();
   });
 
-  test('keeps the screen on only for the last half hour', async () => {
-    await watchTable(['Arrival', 31 * 60]);
+  test('keeps the screen on only for the last hour', async () => {
+    await watchTable(['Arrival', 61 * 60]);
     expect(phone.platform.keepScreenOn).not.toHaveBeenCalled();
     await pass(120_000);
     expect(phone.platform.keepScreenOn).toHaveBeenCalledTimes(1);
@@ -85,8 +87,23 @@ describe('during a bumper', () => {
   });
 
   test("a programme's actions are not offered", () => {
-    expect(control(/Favorites$|^Details$|^Finish this later$/)).toBeNull();
+    expect(control(PROGRAMME_ACTIONS)).toBeNull();
   });
+});
+
+test("an IPTV channel offers none of a programme's actions", async () => {
+  const start = new Date().toISOString();
+  const end = new Date(Date.now() + HOUR_SEC * 1000).toISOString();
+  const slots = [{ title: 'Tides', start, end }];
+  server.state.items.push(
+    makeItem({ kind: 'iptv', title: 'Coast', isLive: true, slots }),
+  );
+  await renderApp({ server });
+  await tap('Library', 'tab');
+  await tap('IPTV', 'tab');
+  await tap(/^Coast, TV channel/);
+  expect(heading('Tides')).toBeOnTheScreen();
+  expect(control(PROGRAMME_ACTIONS)).toBeNull();
 });
 
 test('a new programme says so', async () => {

@@ -58,6 +58,7 @@ describe('in a pause', () => {
   });
 
   test('a phone that sleeps for hours wakes to what is on by then', async () => {
+    phone = await createWatchingPhone({ profile: 'Sam' });
     await tuneIn(['Arrival', 600], ['Winter Post', 2 * HOUR_SEC]);
     jest.setSystemTime(Date.now() + 3 * HOUR_SEC * 1000);
     await settle(1000);
@@ -144,6 +145,12 @@ describe('on a Cast display', () => {
     const { leave } = await tuneIn(['Arrival', 600]);
     leave();
     await settle(600_000);
+    expect(phone.platform.cast.media.title).toBe('Arrival');
+  });
+
+  test('a long pause does not close a profile that has a PIN', async () => {
+    await tuneIn(['Arrival', 40 * 60]);
+    await settle(40 * 60_000);
     expect(phone.platform.cast.media.title).toBe('Arrival');
   });
 

@@ -10,6 +10,11 @@ import { createTracks } from './createTracks';
 import { monitorStream } from './monitorStream';
 import { createPlayerState, isRunning } from './playerState';
 
+// A display that waits out a channel's pause is still being watched.
+const isInUse = now =>
+  isRunning(now) ||
+  (now.phase === 'idle' && now.isCasting && now.item !== null && !now.isPaused);
+
 const isAudible = now => isRunning(now) && !now.isCasting;
 
 /**
@@ -51,7 +56,7 @@ export function createPlayer({
     soundFocus,
     state,
     pause: controls.pause,
-    isPlaying: isRunning,
+    isPlaying: isInUse,
     isAudible,
   });
   const tracks = createTracks({ platform, profileValues, state, recovery });

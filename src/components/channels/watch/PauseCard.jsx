@@ -15,7 +15,6 @@ import { useServerNow } from '../../../hooks/useServerNow';
 import { useServices } from '../../../hooks/useServices';
 import { useStore } from '../../../hooks/useStore';
 import { msUntil } from '../../../lib/channelSlots';
-import { IDLE_LIMIT_MS } from '../../../session/createIdleLock';
 import { BLACK, withOpacity } from '../../../theme/themes';
 import { layout, space } from '../../../theme/tokens';
 import { CastButton } from '../../cast/CastButton';
@@ -29,6 +28,8 @@ import { ComingProgramme } from './ComingProgramme';
 import { GONE, headingOfPause } from './wording';
 
 const TICK_MS = 30_000;
+// This covers the wait for a start on the hour, and not a night off the air.
+const LONGEST_LIT_WAIT_MS = 60 * 60_000;
 const BACKDROP_BLUR = 30;
 
 /** A locked phone stops its timers, and would miss the start. */
@@ -82,7 +83,7 @@ export function PauseCard({ tuner, onClose }) {
     paddingBottom: Math.max(insets.bottom, space.md),
     paddingHorizontal: Math.max(insets.left, insets.right) + space.sm,
   };
-  useScreenKeptOn(Boolean(next) && msUntil(next, nowMs) < IDLE_LIMIT_MS);
+  useScreenKeptOn(Boolean(next) && msUntil(next, nowMs) < LONGEST_LIT_WAIT_MS);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.card, padding]}>
