@@ -40,6 +40,13 @@ export const playbackRequest = z
   })
   .prefault({});
 
+export const NEIGHBOURS = ['up', 'down'];
+
+/** A phone can have one stream prepared for each neighbour of its channel, and one more. */
+export const prepareQuery = z.object({
+  neighbour: z.enum(NEIGHBOURS).optional(),
+});
+
 export const streamQuery = z.object({
   quality: z.enum(QUALITIES).default('auto'),
   versionId: id.optional(),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import range from 'lodash/range';
 import { findItem } from './present';
 
 const RUNGS = [
@@ -76,7 +77,13 @@ export function playbackRoutes({ route, state }) {
   }
 
   route('POST /playback/:id', streamFor);
-  route('POST /playback/:id/prepare', call => ({ stream: streamFor(call) }));
+  route('POST /playback/:id/prepare', call => {
+    const stream = streamFor(call);
+    const firstSec = Math.floor(call.body.startSec ?? 0);
+    const cutsSec =
+      stream.method === 'direct' ? [] : range(firstSec, firstSec + 5);
+    return { stream: { ...stream, cutsSec } };
+  });
   route('DELETE /playback/sessions/:id', () => {});
   route('GET /playback/sessions/:id', () => ({
     isKeepingUp: true,

@@ -4,8 +4,12 @@ const CUES_TIMEOUT_MS = 10 * 60_000;
 export const startPlayback = (client, itemId, body) =>
   client.post(`playback/${itemId}`, { body, isRepeatable: true });
 
-export const prepareStream = (client, itemId, body) =>
-  client.post(`playback/${itemId}/prepare`, { body, isRepeatable: true });
+export const prepareStream = (client, itemId, body, neighbour) =>
+  client.post(`playback/${itemId}/prepare`, {
+    body,
+    params: { neighbour },
+    isRepeatable: true,
+  });
 
 export const stopPlayback = (client, sessionId) =>
   client.delete(`playback/sessions/${sessionId}`, { isRepeatable: true });

@@ -22,6 +22,7 @@ export class NowPlayingService {
 
   constructor(repository, sessions, encoderChoice, enrichment, clock) {
     this.repository = repository;
+    this.sessions = sessions;
     this.#sessionServices = [sessions];
     this.encoderChoice = encoderChoice;
     this.enrichment = enrichment;
@@ -63,6 +64,7 @@ export class NowPlayingService {
 
   /** How a viewer's session is doing. Asking shows that they are still there. */
   checkIn({ deviceId }, sessionId) {
+    this.sessions.giveWayToViewers();
     if (this.isPlaying({ deviceId }, sessionId)) {
       this.#keepAlive(this.#byDevice.get(deviceId));
     }

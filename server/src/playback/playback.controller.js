@@ -13,6 +13,7 @@ import {
 } from '@nestjs/common';
 import {
   playbackRequest,
+  prepareQuery,
   sampleQuery,
   streamQuery,
 } from '../../../contract/playback';
@@ -47,9 +48,15 @@ export class PlaybackController {
   @Post('playback/:id/prepare')
   @HttpCode(200)
   @ForProfile()
-  @Args(Viewer(), IdParam(), Body({ schema: playbackRequest }))
-  async prepare(viewer, id, request) {
-    return { stream: await this.playback.prepare(viewer, id, request) };
+  @Args(
+    Viewer(),
+    IdParam(),
+    Body({ schema: playbackRequest }),
+    Query({ schema: prepareQuery }),
+  )
+  async prepare(viewer, id, request, { neighbour }) {
+    const stream = await this.playback.prepare(viewer, id, request, neighbour);
+    return { stream };
   }
 
   @Get('playback/sessions/:id')

@@ -105,17 +105,22 @@ export class PlaybackService {
   /**
    * Makes the first segments before Play is pressed, and answers as `start`
    * does, or with null. The play counts as begun once its address is used.
+   * `cutsSec` are the times at which those segments start.
    */
-  async prepare(viewer, itemId, request) {
+  async prepare(viewer, itemId, request, neighbour) {
     if (!(await this.#canBePrepared(viewer, itemId, request))) {
       return null;
     }
     const choice = await this.#chooseAmongVersions(viewer, itemId, request);
     const play = newPlay(itemId, choice);
-    const isReady =
-      play.plan.method === 'direct' ||
-      this.sessions.prepare(await this.#sessionDetailsOf(viewer, play));
-    return isReady ? this.#describe(viewer, play, choice) : null;
+    const cutsSec =
+      play.plan.method === 'direct'
+        ? []
+        : this.sessions.prepare({
+            ...(await this.#sessionDetailsOf(viewer, play)),
+            neighbour,
+          });
+    return cutsSec && { ...this.#describe(viewer, play, choice), cutsSec };
   }
 
   /** A version's file, as `sendFile` takes it, or null where it has several. */

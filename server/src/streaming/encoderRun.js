@@ -32,6 +32,10 @@ export class EncoderRun {
     return isKnown ? total('madeSec') / total('workSec') : null;
   }
 
+  forgetSpeed() {
+    this.#recent = [];
+  }
+
   workUntil(index) {
     this.lastWanted = Math.max(this.lastWanted, index);
     this.#changes.emit('change');

@@ -1,4 +1,5 @@
 import { GoneException, ServiceUnavailableException } from '@nestjs/common';
+import range from 'lodash/range';
 import pLimit from 'p-limit';
 import { DamagedFileException } from '../media/unplayable';
 import { EncoderRun } from './encoderRun';
@@ -22,8 +23,8 @@ export class StreamSession {
   #inTurn = pLimit(1);
 
   /** `claimEncoder(session)` throws where the server has none to spare. */
-  constructor({ id, deviceId, stream, startSec }, claimEncoder) {
-    Object.assign(this, { id, deviceId, stream, claimEncoder });
+  constructor({ id, deviceId, stream, startSec, neighbour }, claimEncoder) {
+    Object.assign(this, { id, deviceId, stream, neighbour, claimEncoder });
     /** The index of the segment that the viewer needs now. */
     this.position = stream.timeline.nearestIndex(startSec);
   }
@@ -38,6 +39,15 @@ export class StreamSession {
 
   get isKeepingUp() {
     return (this.run?.speed ?? 1) >= 1;
+  }
+
+  /** When each segment starts, from the viewer's to the last that `workAhead` makes. */
+  get cutsAheadSec() {
+    const indexes = range(
+      this.position,
+      this.#lastWantedFrom(this.position) + 1,
+    );
+    return indexes.map(index => this.stream.timeline.startOf(index));
   }
 
   /** A segment's bytes, made if need be. `signal` aborts if the request is dropped. */

@@ -49,6 +49,12 @@ export class StreamSessionsService {
 
   /** A viewer's session `{ id, deviceId, stream, startSec }`, opened again if it has ended. */
   resume(details) {
+    if (this.find(details.id)?.isPreparing) {
+      // The viewer has chosen, and now waits for this one alone.
+      this.#ofDevice(details.deviceId)
+        .filter(other => other.isPreparing && other.id !== details.id)
+        .forEach(other => this.close(other));
+    }
     return this.#open(details, { isPreparing: false });
   }
 
@@ -66,25 +72,25 @@ export class StreamSessionsService {
   }
 
   /**
-   * Makes a stream's first seconds if an encoder can be spared, and returns
-   * whether one could. The session then ends, unless Play has been pressed.
+   * Makes a stream's first seconds if an encoder can be spared, and returns when
+   * their segments start, or else null. The session then ends, unless Play has been
+   * pressed. It replaces what the device was preparing for the same `neighbour`, or for none.
    */
   prepare(details) {
     const earlier = this.#ofDevice(details.deviceId).find(
-      one => one.isPreparing,
+      one => one.isPreparing && one.neighbour === details.neighbour,
     );
     const session = this.#open(details, { isPreparing: true });
     if (earlier) {
       this.close(earlier);
     }
     const canSpare =
-      this.#hasRoom(isHeavy(session)) &&
-      this.#encoding(isHeavy(session)).every(one => one.isKeepingUp);
+      this.#hasRoom(isHeavy(session)) && this.#keepsUp(isHeavy(session));
     if (canSpare) {
       session.workAhead();
     }
     session.untilAhead().then(() => session.isPreparing && this.close(session));
-    return canSpare;
+    return canSpare ? session.cutsAheadSec : null;
   }
 
   /** Takes an encoder for a live stream until `signal` aborts, or refuses with 503. */
@@ -95,6 +101,10 @@ export class StreamSessionsService {
   }
 
   close(session) {
+    if (session.isPreparing && session.isEncoding) {
+      // Auto would otherwise lower a viewer's quality for a slowness that is over.
+      this.#encoding(isHeavy(session)).forEach(one => one.run.forgetSpeed());
+    }
     this.#byId.delete(session.id);
     session.close();
   }
@@ -109,7 +119,17 @@ export class StreamSessionsService {
         this.close(session);
       }
     }
+    this.giveWayToViewers();
     this.streams.discardExpired(nowMs);
+  }
+
+  /** Ends all preparing that has slowed a viewer's encoder to less than the speed of play. */
+  giveWayToViewers() {
+    [true, false]
+      .filter(isHeavyRun => !this.#keepsUp(isHeavyRun))
+      .flatMap(isHeavyRun => this.#encoding(isHeavyRun))
+      .filter(session => session.isPreparing)
+      .forEach(session => this.close(session));
   }
 
   /**
@@ -156,6 +176,13 @@ export class StreamSessionsService {
   #encoding(isHeavyRun) {
     return [...this.#byId.values()].filter(
       other => other.isEncoding && isHeavy(other) === isHeavyRun,
+    );
+  }
+
+  /** Whether the viewers' encoders of this sort work at least as fast as they play. */
+  #keepsUp(isHeavyRun) {
+    return this.#encoding(isHeavyRun).every(
+      one => one.isPreparing || one.isKeepingUp,
     );
   }
 

@@ -6,7 +6,8 @@ import { recallTracks } from './trackMemory';
 /**
  * Returns `preparePlayback(item, options)`, which has the server make the first
  * seconds of a video ready, just as Play will ask for them. It never rejects.
- * A player that is already open passes its own `qualities`.
+ * A player that is already open passes its own `qualities`, and a channel's
+ * says which `neighbour` the video is on.
  */
 export function createPlaybackPreparer({
   platform,
@@ -21,6 +22,7 @@ export function createPlaybackPreparer({
     const {
       startSec = resumeSecOf(progress.withUnsent(item)),
       versionId,
+      neighbour,
       qualities = firstQualities({ settings, transport }),
     } = options;
     const state = {
@@ -32,6 +34,6 @@ export function createPlaybackPreparer({
       return;
     }
     const request = await streamRequest(platform, state, startSec);
-    await serverSourceOf(item.id, versionId).prepare(request);
+    await serverSourceOf(item.id, versionId).prepare(request, neighbour);
   };
 }

@@ -20,7 +20,7 @@ const ignoreFailure = () => {};
  * - `addressOf(url)` makes one of the stream's addresses absolute for this
  *   phone, and `displayAddressOf(url)` does so for a Cast display.
  * - `cuesOf(track, { signal })` resolves to the cues of a subtitle track.
- * - `prepare(request)` makes a later `open` quick. `close(stream)` ends a stream.
+ * - `prepare(request, neighbour)` makes a later `open` quick. `close(stream)` ends a stream.
  * - `statusOf(stream)` resolves to `{ isKeepingUp, problem }`.
  * - `measure(bytes)` resolves to the connection's bits a second, or to null.
  */
@@ -42,8 +42,10 @@ export function createServerSources({ session, transport, client }) {
     addressOf: client.addressOf,
     displayAddressOf,
     cuesOf: (track, options) => fetchCues(client, track.cuesUrl, options),
-    prepare: request =>
-      starter.prepare(itemId, { ...request, versionId }).catch(ignoreFailure),
+    prepare: (request, neighbour) =>
+      starter
+        .prepare(itemId, { ...request, versionId }, neighbour)
+        .catch(ignoreFailure),
     close: stream =>
       stopPlayback(client, stream.sessionId).catch(ignoreFailure),
     statusOf: stream => fetchPlaybackStatus(client, stream.sessionId),

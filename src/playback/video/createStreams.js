@@ -46,7 +46,7 @@ export function createStreams({ platform, profileValues, state, playhead }) {
   /** Sets `media`, which Picture.jsx hands to the phone's video view to fetch. */
   function show({ stream, subtitle }) {
     const { item, source, quality, media: earlier } = state.get();
-    const startSec = startSecIn(stream);
+    const startSec = stream.quickStartSec ?? startSecIn(stream);
     const media = mediaOf({ item, stream }, source.addressOf, startSec);
     // The view loads an address only once, so trying it again takes a new view.
     const needsNewView = earlier?.url === media.url;
