@@ -4,7 +4,7 @@ import omit from 'lodash/omit';
 import { folderOf } from '../core/paths';
 
 // A corrected folder is `{ sourceId, folder, edits }`, and a list of them runs from
-// the outermost to the innermost. An item at the top of its source may have no folder.
+// the outermost to the innermost. An artist has no folder.
 
 /** "a/b" gives "", "a" and "a/b". */
 export const foldersDownTo = folder =>

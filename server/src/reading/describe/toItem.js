@@ -1,3 +1,4 @@
+import isString from 'lodash/isString';
 import pickBy from 'lodash/pickBy';
 import { firstStated, statedDetails } from '../statedDetails';
 
@@ -32,6 +33,8 @@ export function toItem(...candidates) {
   const facts = { ...BLANK_FACTS, ...firstStated(FILE_FACTS, candidates) };
   return {
     ...facts,
+    // The top of a source is '', which is no blank here.
+    folder: candidates.find(each => isString(each.folder))?.folder ?? null,
     artwork: pickBy(facts.artwork),
     origins: { file: statedDetails(...candidates), nfo: {} },
   };
