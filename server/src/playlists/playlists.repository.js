@@ -4,6 +4,7 @@ import { PLAYLIST_KINDS } from '../../../contract/playlists';
 import { currentIdOf, currentIdsOf } from '../access/currentIds.sql';
 import { allowedFor, visibleTo } from '../access/visibility';
 import { Repository } from '../core/repository';
+import { keepLeavingOut } from '../items/channelRules.sql';
 
 const COVER_COUNT = 4;
 const COVERS_FROM_ENTRIES = 200;
@@ -135,8 +136,12 @@ export class PlaylistsRepository extends Repository {
   }
 
   remove(profileId, id) {
-    return this.db.one(sql`
-      delete from playlists where id = ${id} and profile_id = ${profileId}
-      returning id`);
+    return this.db.transaction(async db => {
+      const removed = await db.many(sql`
+        delete from playlists where id = ${id} and profile_id = ${profileId}
+        returning id, to_json(item_ids) as item_ids`);
+      await keepLeavingOut(db, removed);
+      return removed[0] ?? null;
+    });
   }
 }

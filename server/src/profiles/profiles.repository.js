@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../core/repository';
+import { keepLeavingOut } from '../items/channelRules.sql';
 import { handOverImportedMarks } from '../items/importedMarks.sql';
 import { PICKS_OF_PROFILE, savePicks } from './picks.sql';
 
@@ -69,7 +70,12 @@ export class ProfilesRepository extends Repository {
   }
 
   remove(id) {
-    return this.db.run(sql`delete from profiles where id = ${id}`);
+    return this.db.transaction(async db => {
+      const playlists = await db.many(sql`
+        select id, to_json(item_ids) as item_ids from playlists where profile_id = ${id}`);
+      await keepLeavingOut(db, playlists);
+      return db.run(sql`delete from profiles where id = ${id}`);
+    });
   }
 
   setPinFailures(id, failures, lockedUntil) {

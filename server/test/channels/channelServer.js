@@ -3,11 +3,12 @@ import uniq from 'lodash/uniq';
 import sql from 'sql-template-tag';
 import { UpkeepService } from '../../src/channels/upkeep.service';
 import { seededServer } from '../support/seededServer';
-import { titlesOf } from '../support/seedItems';
+import { seedItems, seedSeries, titlesOf } from '../support/seedItems';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MONDAY_NOON = '2030-01-07T12:00:00Z';
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 export const film = (title, fields) => ({
@@ -28,7 +29,13 @@ export function channelServer() {
 
   const nowMs = () => home.server.clock.now().getTime();
 
+  const found = fields => ({ foundAt: new Date(nowMs()), ...fields });
+
   return Object.assign(home, {
+    // Items are found by the server's clock, which a test may have moved.
+    seed: (...items) => seedItems(home.db, items.map(found)),
+    seedSeries: fields => seedSeries(home.db, found(fields)),
+
     /** The server's time, so many days from now. */
     inDays: days => new Date(nowMs() + days * DAY_MS).toISOString(),
 
@@ -74,6 +81,28 @@ export function channelServer() {
       const slots = await home.guideOf(channel, { to: home.inDays(7) }, phone);
       return uniq(titlesOf(slots.filter(slot => slot.itemId)));
     },
+
+    /** The titles that a channel with these `fields` would play, sorted. */
+    titlesWith: async fields =>
+      (await home.titlesOn(await home.save(fields))).sort(),
+
+    /** The first `count` titles that a channel plays from now on. */
+    async firstTitlesOn(channel, count) {
+      const slots = await home.guideOf(channel, { to: home.inDays(7) });
+      return titlesOf(slots.filter(slot => slot.itemId).slice(0, count));
+    },
+
+    /** The message with which saving a new channel is refused. */
+    async refusalOf(fields, status = 422) {
+      const whole = { name: 'Porch TV', ...fields };
+      const answer = await home.owner.post('/channels', whole).expect(status);
+      return answer.body.message;
+    },
+
+    correct: ({ id }, fields) =>
+      home.owner.patch(`/items/${id}`, fields).expect(204),
+
+    markWatched: ({ id }, phone) => phone.put(`/watched/${id}`).expect(204),
 
     async addPlaylist(items, phone = home.owner) {
       const fields = { name: 'Keepers', itemIds: idsOf(items) };
