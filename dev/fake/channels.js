@@ -79,7 +79,9 @@ export function channelRoutes({ route, state }) {
 
   route('GET /channels', ({ profile, query, now }) => {
     const channels = (profile.isOwner ? inOrder() : onDial()).map(channel => ({
-      ...channel,
+      ...identityOf(channel),
+      ...pick(channel, 'order', 'rules'),
+      isParked: channel.isParked || undefined,
       ...onAirOf(state, profile, channel, now),
     }));
     return { ...pageOf(channels, query), revision: revision() };

@@ -25,8 +25,9 @@ create table channel_rounds (
   channel_id uuid not null references channels on delete cascade,
   -- A block's id, or 'usual'.
   mix text not null,
-  -- What has played in this round and in the one before it, in order.
+  -- What has played in this round, in order.
   played_ids uuid[] not null,
+  -- What else it has ever played, with the latest at the end.
   earlier_ids uuid[] not null default '{}',
   -- What this round passes over, since its series starts from a later episode.
   skipped_ids uuid[] not null default '{}',

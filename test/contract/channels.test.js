@@ -98,6 +98,62 @@ onBothServers(home => {
     );
   });
 
+  const saturday = { days: [6], from: '07:00', to: '11:00' };
+  const previewOf = fields => home.owner.ask('POST /channels/preview', fields);
+
+  test('a preview counts further groups, less what is left out', async () => {
+    const { itemCount } = await previewOf({
+      ...plan('Drama'),
+      also: [{ genres: ['Comedy'] }],
+      without: [{ genres: ['Drama'] }],
+    });
+    assert.equal(itemCount, 1);
+  });
+
+  test('a preview names the block that matches nothing', async () => {
+    const empty = {
+      ...saturday,
+      name: 'Cowboys',
+      rules: plan('Western').rules,
+    };
+    const { problem } = await previewOf({ ...plan('Drama'), blocks: [empty] });
+    assert.equal(problem, 'No items match the rules of “Cowboys”.');
+  });
+
+  test('a preview says from whom a channel would be hidden', async () => {
+    const fields = { name: 'Ben', ageLimit: 7 };
+    const { id } = await home.owner.ask('POST /profiles', fields);
+    assert.deepEqual((await previewOf(plan('Comedy'))).hiddenFrom, [
+      { profileId: id, name: 'Ben', because: 'Cold Feet' },
+    ]);
+  });
+
+  test('a number that is taken is refused', async () => {
+    const taken = { ...plan('Comedy'), number: drama.number };
+    const { body } = await home.owner.send('POST /channels', taken);
+    assert.equal(body.message, 'Channel 1 is Drama. Choose another number.');
+  });
+
+  test('a profile that is chosen for a rule is named with the channel', async () => {
+    const query = 'rule=profiles&q=rob';
+    const { choices } = await home.owner.ask(`GET /channels/choices?${query}`);
+    const [{ value }] = choices;
+    const { id } = await home.owner.ask('POST /channels', {
+      name: 'Unseen',
+      rules: { unseenBy: [value] },
+    });
+    const { names } = await home.owner.ask(`GET /channels/${id}`);
+    assert.deepEqual(names, { [value]: 'Robin' });
+  });
+
+  test('the list says that a channel is parked, and leaves out its blocks', async () => {
+    const fields = { ...plan('Drama'), blocks: [saturday], isParked: true };
+    const { id } = await home.owner.ask('POST /channels', fields);
+    const { items } = await home.owner.ask('GET /channels');
+    const { isParked, blocks } = items.find(channel => channel.id === id);
+    assert.deepEqual([isParked, blocks], [true, undefined]);
+  });
+
   test('a deleted channel is a 404', async () => {
     const { id } = await create('Comedy');
     await home.owner.ask(`DELETE /channels/${id}`);

@@ -9,6 +9,7 @@ import { ChannelsService } from './channels.service';
 import { EditorRepository } from './editor.repository';
 import { EditorService } from './editor.service';
 import { GuideService } from './guide.service';
+import { LibraryChangesRepository } from './libraryChanges.repository';
 import { LineupService } from './lineup.service';
 import { ListingsService } from './listings.service';
 import { LogosController } from './logos/logos.controller';
@@ -34,6 +35,7 @@ import { UpkeepService } from './upkeep.service';
     EditorRepository,
     EditorService,
     GuideService,
+    LibraryChangesRepository,
     LineupService,
     ListingsService,
     PlanningService,

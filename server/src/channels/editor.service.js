@@ -4,7 +4,7 @@ import { SearchIndexerService } from '../search/searchIndexer.service';
 import { EditorRepository } from './editor.repository';
 import { LineupService } from './lineup.service';
 import { LogosService } from './logos/logos.service';
-import { presentChannel } from './presentChannel';
+import { presentChannel, summaryOf } from './presentChannel';
 
 /** Helps the owner to make a channel. It changes nothing. */
 @Injectable()
@@ -22,12 +22,15 @@ export class EditorService {
     this.logos = logos;
   }
 
-  /** A channel, with the `names` of the ids in its rules. */
+  /** A channel, with the `names` of the ids in its rules. Only an owner gets its options. */
   async describe(viewer, id) {
     const channel = await this.lineup.require(viewer, id);
     const names = await this.repository.names(viewer, idsIn(channel));
     const logoUrl = this.logos.addressOf(viewer, channel);
-    return { ...presentChannel(channel), logoUrl, names };
+    const fields = viewer.profile.isOwner
+      ? presentChannel(channel)
+      : summaryOf(viewer, channel);
+    return { ...fields, logoUrl, names };
   }
 
   async choices(viewer, query) {

@@ -6,7 +6,7 @@ import { ItemSummariesService } from '../items/itemSummaries.service';
 import { LineupService } from './lineup.service';
 import { ListingsService } from './listings.service';
 import { LogosService } from './logos/logos.service';
-import { identityOf, presentChannel } from './presentChannel';
+import { identityOf, summaryOf } from './presentChannel';
 import { guideCellsOf } from './schedule/guideCells';
 import { runsOnAirOf, SLOTS_ON_AIR, slotsOnAir } from './schedule/onAir';
 import { slotsOf } from './schedule/runs';
@@ -51,7 +51,9 @@ export class GuideService {
     const now = this.clock.now();
     const hasParked = viewer.profile.isOwner;
     const page = await this.lineup.page(viewer, { ...query, hasParked });
-    const items = await this.#onAir(viewer, page.items, now, presentChannel);
+    const items = await this.#onAir(viewer, page.items, now, channel =>
+      summaryOf(viewer, channel),
+    );
     return { ...page, now, items };
   }
 
@@ -98,7 +100,7 @@ export class GuideService {
     const window = windowOf(now, query);
     const channel = await this.lineup.require(viewer, id);
     if (window.toMs > now.getTime() + SETTLED_MS) {
-      await this.upkeep.followLibrary(channel);
+      await this.upkeep.followLibrary([channel]);
     }
     const [slots] = await this.listings.of(viewer, [channel], {
       ...window,

@@ -8,3 +8,30 @@ export const identityOf = channel =>
 /** A whole channel as the API gives it. */
 export const presentChannel = channel =>
   omit(channel, 'editedAtMs', 'poolDigest', 'poolSize');
+
+const LISTED_RULES = [
+  'kinds',
+  'genres',
+  'seriesIds',
+  'itemIds',
+  'yearFrom',
+  'yearTo',
+];
+
+const seesEverything = ({ ageLimit, sourceIds, hasPicks }) =>
+  ageLimit === null && !sourceIds && !hasPicks;
+
+/**
+ * A channel as a list gives it, and as a viewer who can't edit it gets it. The names of
+ * folders, collections and blocks could tell a child of a title that is kept from them.
+ */
+export const summaryOf = ({ profile }, channel) => ({
+  ...identityOf(channel),
+  ...pick(channel, 'order', 'scheduleEpoch'),
+  rules: pick(
+    channel.rules,
+    LISTED_RULES,
+    seesEverything(profile) ? 'folders' : [],
+  ),
+  isParked: channel.isParked || undefined,
+});

@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import uniqBy from 'lodash/uniqBy';
 import { fieldsAfter } from '../../../contract/channels';
 import { AudienceService } from './audience.service';
 import { ChannelsRepository } from './channels.repository';
@@ -42,7 +41,7 @@ export class PreviewService {
     const { channel, plan } = draft;
     const problem = problemWithPlace(fields, all) ?? draft.problem ?? null;
     const schedule = problem ? null : draft.schedule;
-    const [usual, ...blocks] = plan?.mixes ?? [];
+    const [, ...blocks] = plan?.mixes ?? [];
     const comingSlots = (limit, wanted) =>
       schedule
         ? slotsOf(schedule.runs, { fromMs: plan.nowMs, limit, wanted })
@@ -56,10 +55,9 @@ export class PreviewService {
         ),
       ),
     ]);
-    const pools = [usual, ...blocks].flatMap(mix => mix?.pool ?? []);
     return {
       problem,
-      ...sizeOf(blocks.length > 0 ? uniqBy(pools, 'id') : pools),
+      ...sizeOf(plan?.programmes ?? []),
       slots: whole.slots,
       blocks: blocks.map((block, at) => ({
         ...sizeOf(block.pool),

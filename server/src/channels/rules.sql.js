@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import sql, { join } from 'sql-template-tag';
 import {
   CHANNEL_KINDS,
@@ -38,11 +39,13 @@ const itselfOrParent = test => sql`(${test(sql`i`)} or i.parent_id in (
   select id from items whole
   where whole.kind = any(${PARENT_KINDS}) and ${test(sql`whole`)}))`;
 
-function inFolder({ sourceId, path }) {
-  const prefix = path === '' ? '' : `${path}/`;
-  return sql`(i.source_id = ${sourceId}
-    and starts_with(coalesce(i.folder, '') || '/', ${prefix}))`;
-}
+const prefixOf = ({ path }) => (path === '' ? '' : `${path}/`);
+
+const inFolders = folders =>
+  Object.entries(groupBy(folders, 'sourceId')).map(
+    ([sourceId, ofSource]) => sql`(i.source_id = ${sourceId}
+      and i.folder || '/' ^@ any(${ofSource.map(prefixOf)}))`,
+  );
 
 const isOrIsIn = ids => sql`(i.id = any(${ids}) or i.parent_id = any(${ids}))`;
 
@@ -67,15 +70,16 @@ function credits(names) {
   );
 }
 
-const watchedBy = profileId => sql`i.id in (
+const watchedBy = (profileIds, leastCount) => sql`i.id in (
   select item_id from progress
-  where profile_id = ${profileId} and watched_at is not null)`;
+  where profile_id = any(${profileIds}) and watched_at is not null
+  group by item_id having count(*) >= ${leastCount})`;
 
 const YEAR = sql`coalesce(i.year, (select year from items where id = i.parent_id))`;
 
 const isChosen = rules =>
   anyOf([
-    ...rules.folders.map(inFolder),
+    ...inFolders(rules.folders),
     ifAny([...rules.seriesIds, ...rules.itemIds], isOrIsIn),
     ifAny(rules.playlistIds, inPlaylists),
     ifAny(rules.collections, inCollections),
@@ -89,8 +93,9 @@ function matchesGroup(rules, kinds) {
     ifAny(genres, () => sql`i.genre_keys && lower_each(${genres})`),
     ifAny(moods, () => sql`lower_each(i.moods) && lower_each(${moods})`),
     ifAny(people, credits),
-    ...rules.seenBy.map(watchedBy),
-    ...rules.unseenBy.map(profileId => sql`not ${watchedBy(profileId)}`),
+    // A profile that was deleted has seen nothing, so its reruns never become spoilers.
+    ifAny(rules.seenBy, ids => watchedBy(ids, new Set(ids).size)),
+    ifAny(rules.unseenBy, ids => sql`not ${watchedBy(ids, 1)}`),
     yearFrom !== null && sql`${YEAR} >= ${yearFrom}`,
     yearTo !== null && sql`${YEAR} <= ${yearTo}`,
   ]);

@@ -1,8 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { allGroupsOf } from '../../../contract/channelRules';
 import { Clock } from '../core/clock';
 import { JobsService } from '../jobs/jobs.service';
 import { ChannelsRepository } from './channels.repository';
 import { ChannelsService } from './channels.service';
+import { LibraryChangesRepository } from './libraryChanges.repository';
 import { PlanningService } from './planning.service';
 import { PoolsRepository } from './pools.repository';
 import { hasNothingToPlay } from './schedule/plan';
@@ -28,6 +30,11 @@ const hasOtherItems = (channel, { poolDigest, poolSize }) =>
   channel.poolDigest !== null &&
   (channel.poolDigest !== poolDigest || channel.poolSize < poolSize);
 
+const goesByWatching = channel =>
+  allGroupsOf(channel).some(
+    ({ seenBy, unseenBy }) => seenBy.length + unseenBy.length > 0,
+  );
+
 /** What was on when a channel was edited plays to its end, even if the edit leaves it out. */
 function rulesHoldFromMs({ editedAtMs }, { runs }, nowMs) {
   const onNow = slotAt(runs, nowMs);
@@ -40,16 +47,30 @@ function rulesHoldFromMs({ editedAtMs }, { runs }, nowMs) {
   ChannelsRepository,
   SchedulesRepository,
   PoolsRepository,
+  LibraryChangesRepository,
   PlanningService,
   ChannelsService,
   Clock,
   JobsService,
 )
 export class UpkeepService {
-  constructor(channels, schedules, pools, planning, changes, clock, jobs) {
+  /** By a channel's id, the version of the library that it was last compared with. */
+  #followedVersions = new Map();
+
+  constructor(
+    channels,
+    schedules,
+    pools,
+    library,
+    planning,
+    changes,
+    clock,
+    jobs,
+  ) {
     this.channels = channels;
     this.schedules = schedules;
     this.pools = pools;
+    this.library = library;
     this.planning = planning;
     this.inTurn = changes.inTurn;
     this.clock = clock;
@@ -66,11 +87,7 @@ export class UpkeepService {
 
   async lookAfterAll(signal) {
     await this.extendDue({ signal });
-    for (const channel of await this.channels.all()) {
-      if (!signal?.aborted) {
-        await this.followLibrary(channel);
-      }
-    }
+    await this.followLibrary(await this.channels.all(), signal);
   }
 
   /** Extends the schedules, of `ids` or of all, that no longer cover a week. */
@@ -84,10 +101,21 @@ export class UpkeepService {
     }
   }
 
-  /** Refreshes a channel if what its rules match has changed. */
-  async followLibrary(channel) {
-    if (!hasStamp(channel, await this.planning.stampOf(channel))) {
-      await this.refresh(channel.id);
+  /**
+   * Refreshes the channels whose rules now match other items. Finding that out reads the
+   * whole library for each, so it is skipped while the library stays as it was.
+   */
+  async followLibrary(channels, signal) {
+    const { library, watching } = await this.library.versions();
+    for (const channel of channels.filter(one => !one.isParked)) {
+      const version = goesByWatching(channel) ? library + watching : library;
+      const isFollowed = this.#followedVersions.get(channel.id) === version;
+      if (!isFollowed && !signal?.aborted) {
+        if (!hasStamp(channel, await this.planning.stampOf(channel))) {
+          await this.refresh(channel.id);
+        }
+        this.#followedVersions.set(channel.id, version);
+      }
     }
   }
 

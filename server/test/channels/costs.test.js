@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { OPTION_NAMES } from '../../../contract/channels';
+import { PoolsRepository } from '../../src/channels/pools.repository';
+import { channelServer, film } from './channelServer';
+
+const home = channelServer();
+
+let alder;
+beforeEach(async () => {
+  [alder] = await home.seed(film('Alder'), film('Birch'));
+});
+
+/** How many times `work()` has the whole library read for some channel. */
+async function libraryReadsOf(context, work) {
+  const { mock } = context.mock.method(PoolsRepository.prototype, 'stampOf');
+  await work();
+  return mock.callCount();
+}
+
+test("the list stays small by leaving out a channel's options", async () => {
+  await home.save({ rules: { kinds: ['movie'] }, startEveryMinutes: 30 });
+  const [listed] = (await home.read('/channels')).items;
+  assert.deepEqual(
+    [OPTION_NAMES.filter(name => name in listed), listed.rules],
+    [
+      [],
+      {
+        kinds: ['movie'],
+        genres: [],
+        seriesIds: [],
+        folders: [],
+        itemIds: [],
+        yearFrom: null,
+        yearTo: null,
+      },
+    ],
+  );
+});
+
+test('an hour in which the library did not change reads it for no channel', async context => {
+  await home.save();
+  await home.runHourlyJob();
+  assert.equal(await libraryReadsOf(context, home.runHourlyJob), 0);
+});
+
+test('watching something concerns only the channels that go by who has seen what', async context => {
+  await home.save();
+  await home.save({ without: [{ seenBy: [home.child.profile.id] }] });
+  await home.runHourlyJob();
+  await home.markWatched(alder, home.owner);
+  assert.equal(await libraryReadsOf(context, home.runHourlyJob), 1);
+});
