@@ -37,9 +37,11 @@ const listOf = (element, max, what) =>
     .nullable()
     .transform(list => list ?? []);
 
+/** Newer engines also take an offset such as +01:00, which an older one could not read back. */
 function isTimeZone(timeZone) {
   try {
-    return Boolean(Intl.DateTimeFormat('en', { timeZone }));
+    Intl.DateTimeFormat('en', { timeZone });
+    return /^[a-z]/i.test(timeZone);
   } catch {
     return false;
   }

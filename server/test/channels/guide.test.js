@@ -192,7 +192,7 @@ test('the grid comes in pages of channels', async () => {
   );
 });
 
-test('a day of three-second clips is a block an hour in the grid', async () => {
+test('a day of three-second clips is a group an hour in the grid', async () => {
   await home.seed(...times(2, at => film(`Clip ${at}`, { durationSec: 3 })));
   await home.addChannel();
   const {
