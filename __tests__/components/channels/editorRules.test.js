@@ -1,5 +1,6 @@
 import { MATCHING_ALL } from '../../../contract/channelRules';
 import { MAX_GROUPS } from '../../../contract/channels';
+import { withWholeParts } from '../../../src/components/channels/editor/channelForm';
 import {
   describeGroup,
   describeLeftOut,
@@ -105,6 +106,12 @@ test('a series that is removed takes only its own settings along', () => {
 test('a series that is set back to the usual is no longer listed', () => {
   const series = withSettings([], 'friends', { inARow: 2 });
   expect(withSettings(series, 'friends', { inARow: 1 })).toEqual([]);
+});
+
+test('a change to one rule of the filler is sent with its other rules', () => {
+  const filler = group({ folders: [FOLDER], genres: ['Comedy'] });
+  const changes = { filler: { genres: ['Comedy'] } };
+  expect(withWholeParts(changes, { filler })).toEqual({ filler });
 });
 
 test.each([
