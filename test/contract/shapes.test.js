@@ -24,6 +24,7 @@ const callsAbout = ({
   'GET /music/artists/:id/tracks': { id: artist.id },
   'GET /channels/:id': { id: channel.id },
   'GET /channels/:id/airing': { id: channel.id },
+  'GET /channels/:id/guide': { id: channel.id },
   'GET /channels/choices': { query: 'rule=genres' },
   'GET /pairing-codes/:id': { id: invitation.id },
   'GET /playlists/:id': { id: playlist.id },
