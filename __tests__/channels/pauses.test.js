@@ -43,6 +43,14 @@ describe('in a pause', () => {
     expect(prepared()).toEqual(['Arrival at 0']);
   });
 
+  test('after a flip, the programme awaited there is made ready too', async () => {
+    addChannelOf(phone.server, [['Winter Post', 15]], 'Films');
+    const { tuner } = await tuneIn(['Arrival', 15]);
+    await settle(2000);
+    await Promise.all([tuner.tune(tuner.get().up), settle(2000)]);
+    expect(prepared()).toEqual(['Arrival at 0', 'Winter Post at 0']);
+  });
+
   test('an edit in its last half minute decides what starts', async () => {
     const { playing } = await tuneIn(['Arrival', 30]);
     channel.slots = tableOf(phone.server.state, [['Winter Post', 30]]);
