@@ -131,6 +131,10 @@ describe('an upload', () => {
     assert.deepEqual((await current(channel)).logo, POPCORN);
   });
 
+  test('that is empty is refused', async () => {
+    await upload(await addChannel(), '').expect(422, /Send a picture/);
+  });
+
   test('of too many pixels is refused', async () => {
     await upload(await addChannel(), await vastJpeg()).expect(422, /pixels/);
   });

@@ -1,8 +1,8 @@
 import {
-  BadRequestException,
   Dependencies,
   Injectable,
   NotFoundException,
+  UnprocessableEntityException,
 } from '@nestjs/common';
 import { LOGO_FILLS } from '../../../../contract/logos';
 import { TicketsService } from '../../access/tickets.service';
@@ -86,7 +86,7 @@ export class LogosService {
   /** An uploaded logo is never cropped, since it may have lettering. */
   async upload(channelId, body) {
     if (!Buffer.isBuffer(body) || body.length === 0) {
-      throw new BadRequestException('Send a picture.');
+      throw new UnprocessableEntityException('Send a picture file.');
     }
     await this.#replace(channelId, await this.#fromPicture(body, 'contain'));
   }
