@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import pick from 'lodash/pick';
 import { joinFacts } from '../../../../../contract/wording/formatText';
-import { useServerNow } from '../../../../hooks/useServerNow';
+import { useServices } from '../../../../hooks/useServices';
 import { describeSlot } from '../../../../lib/channelSlots';
 import { Chip } from '../../../ui/Chip';
 import { ChipGroup } from '../../../ui/ChipGroup';
@@ -12,7 +12,7 @@ import { describeStart } from '../preview/describePreview';
 import { hasRules } from '../rules/groups';
 
 function PlaysFirst({ slots }) {
-  const nowMs = useServerNow();
+  const nowMs = useServices().session.serverNow();
   return (
     <Panel title="Plays first">
       {slots.map(slot => (

@@ -3,7 +3,7 @@ import { openSheet } from '../../../../stores/sheets';
 import { ChipGroup } from '../../../ui/ChipGroup';
 import { ChoiceSheet } from '../../../ui/ChoiceSheet';
 import { FoldingPanel } from '../../../ui/FoldingPanel';
-import { Txt } from '../../../ui/Txt';
+import { SheetNote } from '../../../ui/SheetNote';
 import { AddChip } from '../rules/AddChip';
 import { withTimeZone } from './blockEdits';
 import { ClockRows } from './ClockRows';
@@ -48,10 +48,10 @@ export function ClockFields({ channel, labels, preview, onChange }) {
           onEditRest={editRest}
         />
       ) : (
-        <Txt variant="supporting" color="textMuted">
+        <SheetNote>
           A block plays its own mix at set times, such as cartoons on Saturday
           morning.
-        </Txt>
+        </SheetNote>
       )}
       {blocks.length < MAX_BLOCKS && (
         <ChipGroup>

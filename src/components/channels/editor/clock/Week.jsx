@@ -13,6 +13,7 @@ import { RowLayout } from '../../../ui/RowLayout';
 import { Txt } from '../../../ui/Txt';
 import { describeMix } from '../describeRules';
 import { BlockFill, lookOfBlock, lookOfRest } from './BlockFill';
+import { unbroken } from './blockTimes';
 import { describeWhen } from './describeClock';
 import { WeekGrid } from './WeekGrid';
 
@@ -34,7 +35,8 @@ const titleOf = (block, labels) =>
 
 /** `pool` is what the preview says of the block, if it has answered. */
 function factsOf(block, pool) {
-  const count = pool?.itemCount > 0 && formatCount(pool.itemCount, 'item');
+  const count =
+    pool?.itemCount > 0 && unbroken(formatCount(pool.itemCount, 'item'));
   const offAir = block.name && 'Off air';
   return joinFacts(describeWhen(block), block.isOffAir ? offAir : count);
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MINUTES_A_DAY } from '../../../../../contract/channelBlocks';
 import { useTextScale } from '../../../../hooks/useTextScale';
+import { useTheme } from '../../../../theme/ThemeProvider';
 import { space } from '../../../../theme/tokens';
 import { Txt } from '../../../ui/Txt';
 import { BlockFill, lookOfBlock, lookOfRest } from './BlockFill';
@@ -25,15 +26,19 @@ const Caption = props => (
 
 /** A channel's week as a picture, with a bar for each day. A screen reader speaks `summary`. */
 export function WeekGrid({ channel, summary }) {
+  const { colors } = useTheme();
   const nameWidth = DAY_NAME_WIDTH * useTextScale('compact');
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.week}>
       <View style={[styles.line, { marginLeft: nameWidth }]}>
         {RULER_HOURS.map(hour => (
-          <Caption key={hour} style={styles.tick}>
-            {formatHour(hour)}
-          </Caption>
+          <View
+            key={hour}
+            style={[styles.tick, { borderColor: colors.fieldEdge }]}
+          >
+            <Caption>{formatHour(hour)}</Caption>
+          </View>
         ))}
       </View>
       {weekRowsOf(channel.blocks).map((pieces, at) => (
@@ -65,7 +70,7 @@ export function WeekGrid({ channel, summary }) {
 const styles = StyleSheet.create({
   week: { gap: space.xxs },
   line: { flexDirection: 'row', alignItems: 'center' },
-  tick: { flex: 1 },
+  tick: { flex: 1, paddingLeft: space.xxs, borderLeftWidth: 1 },
   day: { flex: 1, height: 16, borderRadius: space.xxs },
   piece: { position: 'absolute', top: 0, bottom: 0, minWidth: space.hair },
 });

@@ -21,9 +21,12 @@ export function timeOf(minutes) {
   return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
 }
 
+/** Keeps a line from breaking inside "7:30 PM" or "5 items". */
+export const unbroken = text => text.replaceAll(' ', '\u00a0');
+
 /** "19:30" as the phone writes it: "7:30 PM" or "19:30". */
 export const formatTime = time =>
-  formatCameraTime(`1970-01-01T${timeOf(minutesOf(time))}:00`);
+  unbroken(formatCameraTime(`1970-01-01T${timeOf(minutesOf(time))}:00`));
 
 /** 19 as the phone writes it: "7 PM" or "19". */
 export const formatHour = hour => HOUR_FACE.format(Date.UTC(1970, 0, 1, hour));
