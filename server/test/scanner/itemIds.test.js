@@ -131,11 +131,11 @@ async function nameEverywhere(film, bystander) {
   await home.owner
     .post('/channels', { name: 'Ours', ...mix, blocks, without, filler: rules })
     .expect(201);
+  const ids = [id];
+  await db.run(sql`delete from channel_rounds`);
   await db.run(sql`
-    insert into channel_rounds
-    select id, 'usual', ids, ids, ids from channels, (select ${[
-      id,
-    ]}::uuid[] as ids) one`);
+    insert into channel_rounds select id, 'usual', ${ids}::uuid[], ${ids}::uuid[], ${ids}::uuid[]
+    from channels`);
   await db.run(sql`
     update items set parent_id = ${id}, successor_id = ${id}, artist_ids = ${[
     id,
