@@ -93,12 +93,11 @@ export class PlanningService {
   async #survey(channel, { seed, before, skipsOffline }) {
     const now = this.clock.now();
     const lately = dayjs(now).subtract(NEW_FOR_DAYS, 'day').toDate();
-    const playlistIds = playlistIdsIn(channel);
-    const { items, stamp } = await this.pools.itemsOf(
+    const { items, playlists, stamp } = await this.pools.itemsOf(
       channel,
       groupListsOf(channel),
       {
-        playlistIds,
+        playlistIds: playlistIdsIn(channel),
         isInSequence: poolRulesOf(channel).some(
           pool => pool.order === 'sequential',
         ),
@@ -106,7 +105,6 @@ export class PlanningService {
         skipsOffline,
       },
     );
-    const playlists = await this.pools.playlists(playlistIds);
     const plan = planOf(channel, {
       pools: poolsOf(channel, items, playlists),
       nowMs: this.clock.now().getTime(),

@@ -1,4 +1,8 @@
+import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import flatMap from 'lodash/flatMap';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import sql, { join } from 'sql-template-tag';
 import { allowedFor } from '../access/visibility';
 import { Repository } from '../core/repository';
@@ -10,8 +14,6 @@ const SEQUENCE = sql`
   coalesce(i.season = 0, false), i.season, i.episode,
   coalesce(i.disc_no, 1), i.track_no,
   i.year, i.taken_at, i.sort_title, i.id`;
-
-const PARENTS_TITLE = sql`(select sort_title from items where id = family.parent_id)`;
 
 const IS_OFFLINE = sql`exists (
   select from sources s where s.id = i.source_id and s.state = 'offline')`;
@@ -32,86 +34,63 @@ const marksOf = groupLists =>
   );
 
 const hashOf = marks =>
-  sql`uuid_hash(id) # hashfloat8(duration_sec) # hashint8(${marks})`;
+  sql`coalesce(sum(uuid_hash(id) # hashfloat8(duration_sec) # hashint8(${marks})), 0)`;
 
-const digestOf = (hash, playlistIds) => sql`md5(concat(sum(${hash}), (
-  select string_agg(item_ids::text, '' order by id)
-  from playlists where id = any(${playlistIds})
-)))`;
+const stampFrom = ({ hash, size }, playlists) => ({
+  poolDigest: createHash('sha1')
+    .update(JSON.stringify([hash, playlists]))
+    .digest('hex'),
+  poolSize: size,
+});
 
-function itemsIn(families) {
-  const items = [];
-  for (const { kind, parentId, ids, lengthsMs, recent, marks } of families) {
-    ids.forEach((id, at) =>
-      items.push({
-        id,
-        kind,
-        parentId,
-        lengthMs: lengthsMs[at],
-        isRecent: recent[at],
-        marks: marks[at],
-      }),
-    );
-  }
-  return items;
+/** A family is the items of one kind that share a series or an album, or that have none. */
+function itemsIn(family) {
+  const { kind, parentId } = family;
+  const recentIds = new Set(family.recentIds?.split(' '));
+  const lengthsMs = family.lengthsMs.split(' ');
+  const marks = family.marks.split(' ');
+  return family.ids.split(' ').map((id, at) => ({
+    id,
+    kind,
+    parentId,
+    lengthMs: Number(lengthsMs[at]),
+    isRecent: recentIds.size > 0 && recentIds.has(id),
+    marks: Number(marks[at]),
+  }));
 }
 
 /** What channels need to know of the library. */
 @Injectable()
 export class PoolsRepository extends Repository {
   /**
-   * All the `items` that a channel can play, each with its `marks` for `groupLists`, and
-   * the `stamp` that goes with them. They travel as lists, one for each series or album,
-   * since a row for each item takes several times as long to read.
+   * All the `items` that a channel can play, each with its `marks` for `groupLists`,
+   * the item ids of its `playlists` by their own, and the `stamp` that goes with both.
    */
-  async itemsOf(channel, groupLists, options) {
-    const { playlistIds, isInSequence, newSince, skipsOffline } = options;
-    const canPlay = skipsOffline
-      ? sql`${SCHEDULABLE} and not ${IS_OFFLINE}`
-      : SCHEDULABLE;
-    const { families, ...stamp } = await this.db.one(sql`
-      with matched as (
-        select i.id, i.kind, i.parent_id, i.duration_sec, ${canPlay} as can_play,
-          i.found_at > ${newSince} as is_recent, ${marksOf(groupLists)} as marks
-        from items i where ${belongsTo(channel)}
-        order by i.parent_id, i.kind, can_play, ${
-          isInSequence ? SEQUENCE : sql`i.id`
-        }
-      ), family as (
-        select parent_id, kind, can_play, count(*) as size, sum(${hashOf(
-          sql`marks`,
-        )}) as hash,
-          json_build_object(
-            'kind', kind, 'parentId', parent_id, 'ids', array_agg(id),
-            'lengthsMs', array_agg(round(duration_sec * 1000)),
-            'recent', array_agg(is_recent), 'marks', array_agg(marks)
-          ) as lists
-        from matched group by parent_id, kind, can_play
-      )
-      select coalesce(sum(size) filter (where can_play), 0) as pool_size,
-        ${digestOf(sql`hash`, playlistIds)} as pool_digest,
-        json_agg(lists order by ${PARENTS_TITLE}, parent_id, kind)
-          filter (where can_play) as families
-      from family`);
-    return { items: itemsIn(families ?? []), stamp };
+  async itemsOf(channel, groupLists, { playlistIds, ...options }) {
+    const playlists = await this.#playlists(playlistIds);
+    const families = await this.#familiesOf(channel, groupLists, options);
+    const playable = families.filter(family => family.canPlay);
+    const totals = {
+      hash: sumBy(families, 'hash'),
+      size: sumBy(playable, 'size'),
+    };
+    return {
+      items: flatMap(sortBy(playable, 'title', 'parentId', 'kind'), itemsIn),
+      playlists,
+      stamp: stampFrom(totals, playlists),
+    };
   }
 
   /**
    * `{ poolDigest, poolSize }`. The digest changes with what a channel's rules match, but
    * not when a file goes missing. The size counts what can play.
    */
-  stampOf(channel, groupLists, playlistIds) {
-    return this.db.one(sql`
-      select count(*) filter (where ${SCHEDULABLE}) as pool_size,
-        ${digestOf(hashOf(marksOf(groupLists)), playlistIds)} as pool_digest
+  async stampOf(channel, groupLists, playlistIds) {
+    const hash = hashOf(marksOf(groupLists));
+    const totals = await this.db.one(sql`
+      select ${hash} as hash, count(*) filter (where ${SCHEDULABLE}) as size
       from items i where ${belongsTo(channel)}`);
-  }
-
-  /** The ids in each of these playlists, by its id. */
-  async playlists(ids) {
-    const rows = await this.db.many(sql`
-      select id, to_json(item_ids) as item_ids from playlists where id = any(${ids})`);
-    return Object.fromEntries(rows.map(row => [row.id, row.itemIds]));
+    return stampFrom(totals, await this.#playlists(playlistIds));
   }
 
   /** Those of `ids` that are missing, deleted, or not part of this edition. */
@@ -143,6 +122,37 @@ export class PoolsRepository extends Repository {
         case when i.kind = 'track' then i.parent_id end as album_id,
         ${IS_OFFLINE} as is_offline
       from items i where i.id = any(${ids}) and ${allowedFor(viewer)}`);
+  }
+
+  /** A row for each item takes several times as long to read, and so do arrays and JSON. */
+  #familiesOf(channel, groupLists, { isInSequence, newSince, skipsOffline }) {
+    const canPlay = skipsOffline
+      ? sql`${SCHEDULABLE} and not ${IS_OFFLINE}`
+      : SCHEDULABLE;
+    const marks = marksOf(groupLists);
+    const order = isInSequence ? SEQUENCE : sql`i.id`;
+    return this.db.many(sql`
+      with matched as (
+        select i.id, i.kind, i.parent_id, i.duration_sec, ${canPlay} as can_play,
+          i.found_at > ${newSince} as is_recent, ${marks} as marks
+        from items i where ${belongsTo(channel)}
+        order by i.parent_id, i.kind, can_play, ${order}
+      )
+      select parent_id, kind, can_play,
+        (select sort_title from items where id = matched.parent_id) as title,
+        string_agg(id::text, ' ') as ids,
+        string_agg(id::text, ' ') filter (where is_recent) as recent_ids,
+        string_agg(round(duration_sec * 1000)::text, ' ') as lengths_ms,
+        string_agg(marks::text, ' ') as marks,
+        count(*) as size, ${hashOf(sql`marks`)} as hash
+      from matched group by parent_id, kind, can_play`);
+  }
+
+  async #playlists(ids) {
+    const rows = await this.db.many(sql`
+      select id, to_json(item_ids) as item_ids from playlists
+      where id = any(${ids}) order by id`);
+    return Object.fromEntries(rows.map(row => [row.id, row.itemIds]));
   }
 
   async #setOf(query) {
