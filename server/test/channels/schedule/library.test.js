@@ -49,6 +49,23 @@ test('in order, a new series takes turns from the day after tomorrow', () => {
   );
 });
 
+test('in order, a new film goes next, and then the others go on', () => {
+  const pool = films('f', 1000, 60);
+  const schedule = renewSchedule(
+    scheduleFor({ pool }),
+    planFor({ pool: [...pool, ...recent(films('new', 1, 60))] }),
+  );
+  assert.equal(
+    idsOf(schedule, { fromMs: MONDAY_MS + DAY_MS, limit: 3 }),
+    'f25 new1 f26',
+  );
+});
+
+test('in order, a new episode waits for those before it', () => {
+  const arrival = episodes('a', 1001).slice(-1);
+  assert.deepEqual(newOnes(withArrivals(arrival, 'sequential')), []);
+});
+
 test('what was New in a block is not New again in the usual mix, over a week later', () => {
   const arrival = recent(films('new', 1, 60));
   const blocks = [{ days: [1], from: '00:00', to: '01:00', pool: arrival }];
