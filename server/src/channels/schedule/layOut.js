@@ -140,7 +140,8 @@ class Layout {
       ])
       .filter(Boolean);
     if (entries.length > 0 && this.tape.hasRoomToLoop(entries, endMs)) {
-      const run = this.tape.loop(entries, endMs);
+      // A last bumper could take the room that one more programme needs.
+      const run = this.tape.loop(entries, endMs, entry => !entry.isFiller);
       picker.notePlayed(entriesInBrief([run]).map(turnOf).filter(Boolean));
     }
   }

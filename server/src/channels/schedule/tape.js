@@ -42,10 +42,15 @@ export class Tape {
     }
   }
 
-  /** Plays `entries` round and round, as far as whole ones go by `untilMs`. Returns that run. */
-  loop(entries, untilMs) {
+  /**
+   * Plays `entries` round and round, as far as whole ones go by `untilMs`, and returns
+   * that run. It stops one sooner if it may not end with the last of them.
+   */
+  loop(entries, untilMs, mayEndWith = () => true) {
     const endless = { startMs: this.endMs, endMs: Infinity, entries };
-    const run = { ...endless, endMs: slotAt([endless], untilMs).startMs };
+    const last = slotAt([endless], slotAt([endless], untilMs).startMs - 1);
+    const endMs = mayEndWith(last.entry) ? last.endMs : last.startMs;
+    const run = { ...endless, endMs };
     this.runs.push(run);
     this.#openRun = null;
     this.#lastEntry = lastSlotOf([run]).entry;

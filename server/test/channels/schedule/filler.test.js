@@ -4,6 +4,7 @@ import {
   episodes,
   films,
   listingOf,
+  MINUTE_MS,
   MONDAY_MS,
   scheduleFor,
 } from './support/plans';
@@ -54,4 +55,17 @@ test('a block that is off the marks still starts on time', () => {
 test('no bumpers play while a channel is off the air', () => {
   const blocks = [{ from: '00:00', to: '06:00', isOffAir: true }];
   assert.equal(listing({ bumpers: BUMPER, blocks }, 2), '00:00 off, 06:00 a1');
+});
+
+test('a bumper gives way to the last clip of a loop as well', () => {
+  const blocks = [{ from: '07:02', to: '09:00', pool: episodes('b', 9, 20) }];
+  const channel = {
+    pool: episodes('a', 1, 1),
+    bumpers: films('bumper', 1, 0.75),
+    blocks,
+  };
+  assert.equal(
+    listingOf(scheduleFor(channel), MONDAY_MS + 421 * MINUTE_MS, 2),
+    '07:01 a1, 07:02 b1',
+  );
 });

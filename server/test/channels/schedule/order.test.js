@@ -131,3 +131,20 @@ test('a shuffled block avoids what the usual mix has just played', () => {
     slot.entry.blockId && slots[at - 1].itemId === slot.itemId;
   assert.ok(slots.filter(isSoonAgain).length <= 1);
 });
+
+test('a shuffle of over a thousand keeps a third of them between two plays, through daily edits', () => {
+  const channel = { pool: films('f', 1200, 3), order: 'shuffle' };
+  const editOn = (schedule, day) =>
+    replanSchedule(
+      schedule,
+      planFor(channel, {
+        nowMs: MONDAY_MS + day * DAY_MS,
+        seed: day,
+        before: channel,
+      }),
+    );
+  const ids = idsOf([1, 2, 3, 4].reduce(editOn, scheduleFor(channel))).split(
+    ' ',
+  );
+  assert.ok(ids.every((id, at) => !ids.slice(at + 1, at + 401).includes(id)));
+});
