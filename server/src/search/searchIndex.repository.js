@@ -11,6 +11,9 @@ const takeQueued = (queries, limit) =>
     )
     returning item_id`);
 
+const sortWaitingTerms = queries =>
+  queries.run(sql`select gin_clean_pending_list('search_entries_by_term')`);
+
 async function replaceEntries(queries, itemIds, entries) {
   const spellings = new Set(entries.flatMap(entry => entry.spellings));
   await queries.run(
@@ -23,9 +26,6 @@ async function replaceEntries(queries, itemIds, entries) {
       ${entries.map(entry => entry.id)}::uuid[],
       ${entries.map(entry => entry.terms.join(' '))}::text[]
     ) entry (id, terms)`);
-  await queries.run(
-    sql`select gin_clean_pending_list('search_entries_by_term')`,
-  );
   await queries.run(sql`
     insert into search_words select unnest(${[...spellings]}::text[])
     on conflict do nothing`);
@@ -48,7 +48,15 @@ export class SearchIndexRepository extends Repository {
       const items = await queries.many(
         sql`select ${SEARCHED_COLUMNS} from items i where i.id = any(${itemIds})`,
       );
-      await replaceEntries(queries, itemIds, await entriesOf(items));
+      // PostgreSQL sorts the terms of the batch before while these are worked out.
+      const [entries] = await Promise.all([
+        entriesOf(items),
+        sortWaitingTerms(queries),
+      ]);
+      await replaceEntries(queries, itemIds, entries);
+      if (!(await queries.value(sql`select exists (table search_queue)`))) {
+        await sortWaitingTerms(queries);
+      }
       return itemIds.length;
     });
   }

@@ -7,7 +7,7 @@ import { SearchIndexRepository } from './searchIndex.repository';
 import { entryOf } from './terms';
 
 const POLL_EVERY_MS = 2000;
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 const MAX_AWAITED_BACKLOG = 5000;
 
 async function entriesOf(items) {

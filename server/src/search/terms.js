@@ -70,22 +70,24 @@ export const isCorrectable = word => /^\D{4,}$/.test(word) && !isUnspaced(word);
 
 /** An item's `terms` for the index, and the `spellings` that correct typos. */
 export function entryOf(item) {
-  const terms = new Set();
+  const terms = [];
   const spellings = [];
+  function addTerms(field, words) {
+    const start = termOf(item.kind, field, '');
+    new Set(words).forEach(word => terms.push(start + word));
+  }
   for (const [field, names] of Object.entries(wholeNamesOf(item))) {
-    names
-      .filter(Boolean)
-      .forEach(name => terms.add(termOf(item.kind, field, squash(name))));
+    addTerms(field, names.filter(Boolean).map(squash));
   }
   for (const [field, texts] of Object.entries(textsOf(item))) {
     const words = texts
       .filter(Boolean)
       .flatMap(text => wordsOf(text.slice(0, MAX_TEXT_LENGTH)))
       .slice(0, MAX_TERMS);
-    words.forEach(word => terms.add(termOf(item.kind, field, word)));
+    addTerms(field, words);
     if (field !== 'description') {
       spellings.push(...words.filter(isCorrectable));
     }
   }
-  return { id: item.id, terms: [...terms].slice(0, MAX_TERMS), spellings };
+  return { id: item.id, terms: terms.slice(0, MAX_TERMS), spellings };
 }

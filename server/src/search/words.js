@@ -6,6 +6,7 @@ const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[\p{P}\p{S}]/gu;
 const MAX_WORD_LENGTH = 60;
 const PLAIN_WORD = new RegExp(`^[a-z\\d]{1,${MAX_WORD_LENGTH}}$`);
+const PLAIN_NAME = /^[a-z\d ]+$/;
 
 export const FILLERS = ['the', 'a', 'an', 'and', 'of'];
 
@@ -68,6 +69,9 @@ export function wordsOf(text) {
 /** A whole name as one word. A name such as "÷" keeps its symbols. */
 export function squash(name) {
   const folded = foldText(name);
+  if (PLAIN_NAME.test(folded)) {
+    return shorten(folded.replaceAll(' ', ''));
+  }
   return shorten(
     (folded.match(LETTER_RUNS) ?? folded.match(SYMBOLS) ?? []).join(''),
   );
