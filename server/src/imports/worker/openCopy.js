@@ -8,6 +8,8 @@ const LOG_ENDINGS = ['-wal', '-journal'];
 const LOG_HEADER_BYTES = 32;
 const MOST_TRIES = 10;
 const ID_BYTES = 16;
+// With SQLite's usual 2 MB, a join reads each page from the file many times.
+const CACHE_KB = 32_000;
 
 function logHeaderOf(file) {
   const header = Buffer.alloc(LOG_HEADER_BYTES);
@@ -83,6 +85,7 @@ export function openCopy(file, workFolder) {
   const db = new Database(copy, { fileMustExist: true });
   // This build of SQLite has no shared memory, which a write-ahead log otherwise needs.
   db.exec('pragma locking_mode = exclusive');
+  db.exec(`pragma cache_size = -${CACHE_KB}`);
   return {
     all: (...query) => db.all(...query).map(plainRow),
     get: (...query) => plainRow(db.get(...query)),

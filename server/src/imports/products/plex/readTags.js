@@ -28,10 +28,13 @@ export function readTags(db, { isPreview }) {
     select json_group_array(json_object('id', id, 'type', tag_type, 'name', tag)) as tags
     from ${wanted}`);
   const tagOfId = new Map(JSON.parse(tags).map(tag => [tag.id, tag]));
+  // Most taggings are of people. The plus has SQLite go through them by item, which
+  // spares it finding each by its tag and then sorting them all.
+  const tagId = isPreview ? 'tag_id' : '+tag_id';
   const rows = db.all(`
     select metadata_item_id as id,
       json_group_array(json_array(tag_id, g."index", text)) as taggings
-    from taggings g where tag_id in (select id from ${wanted})
+    from taggings g where ${tagId} in (select id from ${wanted})
     group by metadata_item_id`);
   const taggingsOf = new Map(rows.map(row => [row.id, row.taggings]));
   return itemId => {
