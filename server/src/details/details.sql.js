@@ -6,6 +6,7 @@ import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
+import without from 'lodash/without';
 import sql from 'sql-template-tag';
 import {
   AGE_UNTIL_READ,
@@ -58,12 +59,26 @@ export async function findItems(db, ids, moreFields = []) {
 // With this many fields, spreading takes eight times as long as Object.assign.
 export const withDetails = item => Object.assign({}, item, layDetails(item));
 
+/** A cast is most of an imported item, so one that its `origins` hold is sent only there. */
+function tableOfRevised(items, fields) {
+  const rows = items.map(withDetails);
+  for (const row of rows) {
+    if (row.people === row.origins.import?.people) {
+      row.people = null;
+    }
+  }
+  return sql`(
+    select id, ${columnsOf(without(fields, 'people'))},
+      coalesce(people, origins #> '{import,people}') as people
+    from ${tableOfItems(rows, ['id', ...fields])})`;
+}
+
 function saveRevised(db, items, moreFields) {
   const fields = [...REVISED, ...moreFields];
   const values = sql`(${columnsOf(fields, 'laid.')})`;
   return db.run(sql`
     update items i set (${columnsOf(fields)}) = ${values}
-    from ${tableOfItems(items.map(withDetails), ['id', ...fields])} laid
+    from ${tableOfRevised(items, fields)} laid
     where i.id = laid.id
       and (${columnsOf(fields, 'i.')}) is distinct from ${values}`);
 }

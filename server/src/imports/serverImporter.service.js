@@ -67,9 +67,11 @@ export class ServerImporterService {
     });
   }
 
-  async takeBack(run) {
-    await this.#takeBackAccounts(run, () => true);
-    await this.details.takeBack(run);
+  takeBack(run) {
+    return sideBySide(run, [
+      part => this.details.takeBack(part),
+      part => this.#takeBackAccounts(part, () => true),
+    ]);
   }
 
   async #match(run, library) {

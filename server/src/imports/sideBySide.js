@@ -1,3 +1,5 @@
+import { allEnded } from './allEnded';
+
 /**
  * Does two parts of a `run` at once. The second one's progress shows once the first has
  * ended. If either fails, this still waits for the other, so that no work outlives the run.
@@ -17,6 +19,5 @@ export async function sideBySide(run, [first, second]) {
     }),
     second({ ...run, report }),
   ];
-  await Promise.allSettled(parts);
-  await Promise.all(parts);
+  await allEnded(parts);
 }

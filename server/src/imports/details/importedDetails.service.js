@@ -13,7 +13,9 @@ import {
 } from './importedPictures.service';
 import { keepRating } from './keepRating';
 
-const ITEMS_A_BATCH = 200;
+const ITEMS_A_BATCH = 400;
+// Only one can write at a time, and the next is made ready meanwhile.
+const BATCHES_AT_ONCE = 2;
 const PICTURED_ITEMS_A_BATCH = 50;
 const PICTURES_AT_ONCE = 2;
 
@@ -89,7 +91,7 @@ export class ImportedDetailsService {
     const copied = new Set(await this.pictures.listRevisions());
     await inBatches(
       rows,
-      { run, step: 'details', size: ITEMS_A_BATCH },
+      { run, step: 'details', size: ITEMS_A_BATCH, atOnce: BATCHES_AT_ONCE },
       async (batch, doneCount) => {
         await this.#save(run, batch, copied);
         await this.repository.refreshStatistics(

@@ -9,7 +9,7 @@ import { ImportedViewingsRepository } from './importedViewings.repository';
 import { joinViewings } from './viewings';
 
 const ITEMS_A_BATCH = 1000;
-const ACCOUNTS_AT_ONCE = 3;
+const ACCOUNTS_AT_ONCE = 2;
 
 /** Brings watched marks, resume points, History and Favorites, and takes them back. */
 @Injectable()
