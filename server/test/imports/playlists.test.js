@@ -93,3 +93,18 @@ test('taking the import back removes it', async () => {
 
   assert.deepEqual(await playlists(), []);
 });
+
+test('what a channel left out by an imported playlist stays out after taking back', async t => {
+  const done = await bring(['orchard']);
+  const [playlist] = (await home.ask('/playlists')).items;
+  const orchard = await home.find('movie', 'Orchard');
+  const without = [{ playlistIds: [playlist.id] }];
+  const { body } = await home.owner
+    .post('/channels', { name: 'Ours', rules: {}, without })
+    .expect(201);
+  t.after(() => home.owner.delete(`/channels/${body.id}`));
+  await home.takeBack(done);
+
+  const channel = await home.ask(`/channels/${body.id}`);
+  assert.deepEqual(channel.without[0].itemIds, [orchard.id]);
+});

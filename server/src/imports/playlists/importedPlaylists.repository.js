@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Repository } from '../../core/repository';
+import { keepLeavingOut } from '../../items/channelRules.sql';
 
 // An `account` is `{ importId, accountId, profileId }`. Once a viewer has changed or
 // deleted a playlist here, it is theirs, and no import writes or removes it.
@@ -29,11 +30,15 @@ export class ImportedPlaylistsRepository extends Repository {
   }
 
   remove(account) {
-    return this.db.run(sql`
+    const removing = sql`
       with brought as (
         delete from imported_playlists where ${isFrom(account)} returning *
       )
-      delete from playlists p using brought where ${IS_AS_WRITTEN}`);
+      delete from playlists p using brought where ${IS_AS_WRITTEN}
+      returning p.id, to_json(p.item_ids) as item_ids`;
+    return this.db.transaction(async db =>
+      keepLeavingOut(db, await db.many(removing)),
+    );
   }
 
   /** A playlist that the profile has already, as from a second server, is not doubled. */
