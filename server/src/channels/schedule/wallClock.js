@@ -1,37 +1,27 @@
 import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 import memoize from 'lodash/memoize';
 import { DAY_MS, MINUTE_MS } from './time';
 
 dayjs.extend(utc);
+dayjs.extend(timezone);
 
 // Every zone is whole quarters of an hour from UTC, and changes on one.
 const QUARTER_MS = 15 * MINUTE_MS;
 
 const floorTo = (ms, stepMs) => Math.floor(ms / stepMs) * stepMs;
 
-/** A function that gives a zone's distance from UTC at a moment. `dayjs.tz` takes far longer. */
-function offsetFinderFor(timeZone) {
-  const format = new Intl.DateTimeFormat('en', {
-    timeZone,
-    timeZoneName: 'longOffset',
-  });
-  return atMs => {
-    const offset = format.format(atMs).match(/GMT([+-])(\d\d):(\d\d)/);
-    const [, sign, hours, minutes] = offset ?? ['GMT', '+', 0, 0];
-    const lengthMs = (hours * 60 + Number(minutes)) * MINUTE_MS;
-    return sign === '-' ? -lengthMs : lengthMs;
-  };
-}
-
 /**
  * The clock on the wall in a time zone. A reading is what that clock shows, counted
  * in milliseconds as if it were UTC.
  */
 export function wallClockIn(timeZone) {
-  const askOffsetMs = memoize(offsetFinderFor(timeZone));
+  const askOffsetMs = memoize(
+    atMs => dayjs(atMs).tz(timeZone).utcOffset() * MINUTE_MS,
+  );
 
-  // Only a day on which the clocks change needs a closer look.
+  // dayjs is slow to answer, and only a day on which the clocks change needs a closer look.
   function offsetMsAt(atMs) {
     const dayMs = floorTo(atMs, DAY_MS);
     const isSteady = askOffsetMs(dayMs) === askOffsetMs(dayMs + DAY_MS);
