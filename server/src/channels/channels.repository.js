@@ -31,6 +31,14 @@ export class ChannelsRepository extends Repository {
     return row && flat(row);
   }
 
+  /** Gives a channel, and keeps others from changing it until the transaction ends. */
+  async lock(queries, id) {
+    const row = await queries.one(
+      sql`select ${COLUMNS} from channels where id = ${id} for update`,
+    );
+    return row && flat(row);
+  }
+
   /** Adds a channel, or replaces the one that has its id. */
   async save(queries, channel) {
     const { id, number, name, rules, order, scheduleEpoch, editedAtMs } =

@@ -3,6 +3,7 @@ import {
   Injectable,
   UnprocessableEntityException,
 } from '@nestjs/common';
+import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 import { fieldsAfter } from '../../../contract/channels';
 import { ChannelsRepository } from './channels.repository';
@@ -50,13 +51,7 @@ export class ChannelsService {
 
   async change(id, changes) {
     const logo = await this.logos.prepare(changes.logo);
-    return this.inTurn(async () => {
-      const all = await this.channels.all();
-      const before = requireAmong(all, id);
-      const fields = fieldsAfter(before, changes);
-      refuseIf(problemWithPlace(fields, all));
-      return this.#save(fields, logo, before);
-    });
+    return this.inTurn(() => this.#change(id, changes, logo));
   }
 
   async remove(id) {
@@ -65,11 +60,28 @@ export class ChannelsService {
     }
   }
 
+  /** A scan or a deleted playlist may rewrite the rules meanwhile, and then it starts over. */
+  async #change(id, changes, logo) {
+    const all = await this.channels.all();
+    const before = requireAmong(all, id);
+    const fields = fieldsAfter(before, changes);
+    refuseIf(problemWithPlace(fields, all));
+    const saved = await this.#save(fields, logo, before);
+    return saved ?? this.#change(id, changes, logo);
+  }
+
+  /** Null if the stored channel is no longer as it was `before`. */
   async #save(fields, logo, before) {
     const { channel, schedule, stamp, problem, isKept } =
       await this.planning.draft(fields, before);
     refuseIf(problem);
     return this.channels.transaction(async queries => {
+      if (
+        before &&
+        !isEqual(await this.channels.lock(queries, before.id), before)
+      ) {
+        return null;
+      }
       const saved = await this.channels.save(queries, channel);
       if (!isKept) {
         await this.channels.saveStamp(queries, saved.id, stamp);

@@ -26,4 +26,10 @@ export class LibraryChangesRepository extends Repository {
       ) as library,
       (select ${WRITES} from progress where watched_at is not null) as watching`);
   }
+
+  offlineSourceIds() {
+    return this.db.column(
+      sql`select id from sources where state = 'offline' order by id`,
+    );
+  }
 }

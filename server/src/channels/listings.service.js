@@ -60,10 +60,8 @@ export class ListingsService {
     const broken = channels.filter((_, at) => lists[at].hasHoles);
     const cutOff = channels.filter((_, at) => lists[at].needsOfflineSoon);
     if (broken.length + cutOff.length > 0) {
-      await Promise.all([
-        ...broken.map(({ id }) => this.upkeep.refresh(id)),
-        ...cutOff.map(({ id }) => this.upkeep.carryOnWithoutOffline(id)),
-      ]);
+      await this.upkeep.repair(broken.map(({ id }) => id));
+      await this.upkeep.carryOnWithoutOffline(cutOff);
       lists = await this.#read(viewer, channels, reading);
     }
     return lists.map(list => list.slots);

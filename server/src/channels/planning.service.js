@@ -93,7 +93,7 @@ export class PlanningService {
   async #survey(channel, { seed, before, skipsOffline }) {
     const now = this.clock.now();
     const lately = dayjs(now).subtract(NEW_FOR_DAYS, 'day').toDate();
-    const { items, playlists, stamp } = await this.pools.itemsOf(
+    const { items, absentItems, playlists, stamp } = await this.pools.itemsOf(
       channel,
       groupListsOf(channel),
       {
@@ -106,7 +106,7 @@ export class PlanningService {
       },
     );
     const plan = planOf(channel, {
-      pools: poolsOf(channel, items, playlists),
+      pools: poolsOf(channel, items, playlists, absentItems),
       nowMs: this.clock.now().getTime(),
       seed: seed ?? randomInt(2 ** 31),
       before,

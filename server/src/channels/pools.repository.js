@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import flatMap from 'lodash/flatMap';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import sql, { join } from 'sql-template-tag';
@@ -63,19 +64,21 @@ function itemsIn(family) {
 @Injectable()
 export class PoolsRepository extends Repository {
   /**
-   * All the `items` that a channel can play, each with its `marks` for `groupLists`,
-   * the item ids of its `playlists` by their own, and the `stamp` that goes with both.
+   * All the `items` that a channel can play, each with its `marks` for `groupLists`, the
+   * `absentItems` that it can't just now, the item ids of its `playlists` by their own,
+   * and the `stamp` that goes with these.
    */
   async itemsOf(channel, groupLists, { playlistIds, ...options }) {
     const playlists = await this.#playlists(playlistIds);
     const families = await this.#familiesOf(channel, groupLists, options);
-    const playable = families.filter(family => family.canPlay);
+    const [playable, absent] = partition(families, 'canPlay');
     const totals = {
       hash: sumBy(families, 'hash'),
       size: sumBy(playable, 'size'),
     };
     return {
       items: flatMap(sortBy(playable, 'title', 'parentId', 'kind'), itemsIn),
+      absentItems: flatMap(absent, itemsIn),
       playlists,
       stamp: stampFrom(totals, playlists),
     };

@@ -5,6 +5,7 @@ import { JobsService } from '../jobs/jobs.service';
 import { ChannelsRepository } from './channels.repository';
 import { ChannelsService } from './channels.service';
 import { LibraryChangesRepository } from './libraryChanges.repository';
+import { OncePerChange } from './oncePerChange';
 import { PlanningService } from './planning.service';
 import { PoolsRepository } from './pools.repository';
 import { hasNothingToPlay } from './schedule/plan';
@@ -18,6 +19,7 @@ import {
   renewSchedule,
   spanOf,
 } from './schedule/schedule';
+import { HOUR_MS } from './schedule/time';
 import { SchedulesRepository } from './schedules.repository';
 
 const EXTEND_JOB = 'extendChannels';
@@ -54,8 +56,10 @@ function rulesHoldFromMs({ editedAtMs }, { runs }, nowMs) {
   JobsService,
 )
 export class UpkeepService {
-  /** By a channel's id, the version of the library that it was last compared with. */
-  #followedVersions = new Map();
+  // Each of these reads the whole library, and may find nothing that helps.
+  #comparisons = new OncePerChange();
+  #repairs = new OncePerChange();
+  #offlineCovers = new OncePerChange();
 
   constructor(
     channels,
@@ -93,29 +97,61 @@ export class UpkeepService {
   /** Extends the schedules, of `ids` or of all, that no longer cover a week. */
   async extendDue({ ids, signal }) {
     const nowMs = this.clock.now().getTime();
-    for (const { id, ...span } of await this.schedules.spans()) {
-      const isWanted = (ids?.includes(id) ?? true) && !signal?.aborted;
-      if (isWanted && isRunningShort(span, nowMs)) {
-        await this.refresh(id);
+    const dueIds = (await this.schedules.spans())
+      .filter(
+        span => (ids?.includes(span.id) ?? true) && isRunningShort(span, nowMs),
+      )
+      .map(span => span.id);
+    await this.repair(dueIds, signal);
+  }
+
+  /** Refreshes channels that run short or have holes, as one with nothing to play always does. */
+  async repair(ids, signal) {
+    if (ids.length === 0) {
+      return;
+    }
+    const conditions = [await this.library.versions(), this.#hourNo()];
+    for (const id of ids) {
+      if (!signal?.aborted) {
+        await this.#repairs.run(id, conditions, () => this.#refresh(id));
       }
     }
   }
 
-  /**
-   * Refreshes the channels whose rules now match other items. Finding that out reads the
-   * whole library for each, so it is skipped while the library stays as it was.
-   */
+  /** Refreshes the channels whose rules now match other items. */
   async followLibrary(channels, signal) {
     const { library, watching } = await this.library.versions();
-    for (const channel of channels.filter(one => !one.isParked)) {
-      const version = goesByWatching(channel) ? library + watching : library;
-      const isFollowed = this.#followedVersions.get(channel.id) === version;
-      if (!isFollowed && !signal?.aborted) {
-        if (!hasStamp(channel, await this.planning.stampOf(channel))) {
-          await this.refresh(channel.id);
-        }
-        this.#followedVersions.set(channel.id, version);
+    for (const channel of channels) {
+      if (!channel.isParked && !signal?.aborted) {
+        const conditions = [library, goesByWatching(channel) && watching];
+        await this.#comparisons.run(channel.id, conditions, () =>
+          this.#follow(channel),
+        );
       }
+    }
+  }
+
+  /** Keeps channels on the air with what is on their other drives, if anything is. */
+  async carryOnWithoutOffline(channels) {
+    if (channels.length === 0) {
+      return;
+    }
+    const offlineIds = await this.library.offlineSourceIds();
+    for (const channel of channels) {
+      const conditions = [channel, offlineIds, this.#hourNo()];
+      await this.#offlineCovers.run(channel.id, conditions, () =>
+        this.#coverOffline(channel.id),
+      );
+    }
+  }
+
+  #hourNo() {
+    return Math.floor(this.clock.now().getTime() / HOUR_MS);
+  }
+
+  async #follow(channel) {
+    if (!hasStamp(channel, await this.planning.stampOf(channel))) {
+      await this.#refresh(channel.id);
     }
   }
 
@@ -123,7 +159,7 @@ export class UpkeepService {
    * Replaces the items that have gone or are now left out, brings in the new ones after
    * the coming day, and extends the schedule if it is due.
    */
-  refresh(id) {
+  #refresh(id) {
     return this.inTurn(async () => {
       const channel = await this.channels.find(id);
       const stamp = channel && (await this.planning.stampOf(channel));
@@ -137,8 +173,7 @@ export class UpkeepService {
     });
   }
 
-  /** Keeps a channel on the air with what is on its other drives, if anything is. */
-  carryOnWithoutOffline(id) {
+  #coverOffline(id) {
     return this.inTurn(async () => {
       const channel = await this.channels.find(id);
       const plan =

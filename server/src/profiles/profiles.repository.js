@@ -73,8 +73,10 @@ export class ProfilesRepository extends Repository {
     return this.db.transaction(async db => {
       const playlists = await db.many(sql`
         select id, to_json(item_ids) as item_ids from playlists where profile_id = ${id}`);
+      const count = await db.run(sql`delete from profiles where id = ${id}`);
+      // Channels come last here as in a merge of items, so that the two can't deadlock.
       await keepLeavingOut(db, playlists);
-      return db.run(sql`delete from profiles where id = ${id}`);
+      return count;
     });
   }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { PlanningService } from '../../src/channels/planning.service';
 import { OWNER_PIN } from '../support/testServer';
 import { channelServer, DAY_MS, film } from './channelServer';
 
@@ -57,6 +58,21 @@ test('what a playlist left out stays out when that playlist is deleted', async (
   const channel = await home.save({ without: [{ playlistIds: [id] }] });
   await remove(`/playlists/${id}`);
   assert.deepEqual(await titlesLaterOn(channel), ['Pilot']);
+});
+
+test('what a playlist left out stays out when it is deleted during an edit', async context => {
+  const [finale] = await home.seed(film('Finale'), film('Pilot'));
+  const { id } = await home.addPlaylist([finale]);
+  const channel = await home.save({ without: [{ playlistIds: [id] }] });
+  const planning = home.server.app.get(PlanningService);
+  const draft = planning.draft.bind(planning);
+  const draftAfterDeleting = async (...args) => {
+    await remove(`/playlists/${id}`);
+    return draft(...args);
+  };
+  context.mock.method(planning, 'draft', draftAfterDeleting, { times: 1 });
+  await home.change(channel, { order: 'shuffle' });
+  assert.deepEqual(await home.titlesOn(channel), ['Pilot']);
 });
 
 test("what a playlist left out stays out when that playlist's profile is deleted", async () => {

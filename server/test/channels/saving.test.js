@@ -58,6 +58,35 @@ test('a block that is put back without its id is still the same block', async ()
   assert.equal(blocks[0].id, channel.blocks[0].id);
 });
 
+test('a block that is put back with other rules and no id is still the same block', async () => {
+  const channel = await home.save(OPTIONS);
+  const { blocks } = await put(channel, {
+    ...OPTIONS,
+    name: channel.name,
+    blocks: [
+      { ...OPTIONS.blocks[0], rules: { unseenBy: [home.child.profile.id] } },
+    ],
+  });
+  assert.equal(blocks[0].id, channel.blocks[0].id);
+});
+
+test('a block that moves keeps its id when a new one takes its time', async () => {
+  const channel = await home.save(OPTIONS);
+  const [block] = OPTIONS.blocks;
+  const { blocks } = await put(channel, {
+    ...OPTIONS,
+    name: channel.name,
+    blocks: [
+      { ...block, rules: { unseenBy: [home.child.profile.id] } },
+      { ...block, from: '23:00', to: '24:00' },
+    ],
+  });
+  assert.deepEqual(
+    blocks.map(({ id }) => id === channel.blocks[0].id),
+    [false, true],
+  );
+});
+
 test('the names of all that a channel holds come with it', async () => {
   const series = await home.seedSeries({ title: 'Ferry' });
   const [, second] = series.episodes;

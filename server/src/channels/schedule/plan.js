@@ -69,31 +69,31 @@ export const hasNothingToPlay = ({ usual, blocks, mixes }) =>
   (usual !== null || blocks.length > 0) &&
   mixes.every(mix => mix.pool.length === 0);
 
+const hasSameRules = (one, other) => isEqual(one.rules, other.rules);
+const hasSameStart = (one, other) =>
+  one.from === other.from && isEqual(one.days, other.days);
+
+// The ways to recognise a block, with the surest first.
+const LIKENESSES = [
+  (one, other) => hasSameRules(one, other) && hasSameStart(one, other),
+  hasSameRules,
+  hasSameStart,
+];
+
 /**
- * Gives each block an id, under which it keeps its place. One that comes without
- * takes that of an `earlier` block with the same rules, or else one from `newId()`.
+ * Gives each block an id, under which it keeps its place. One that comes without takes
+ * that of an `earlier` block with the same rules or start, or else one from `newId()`.
  */
 export function withBlockIds(blocks, earlier, newId) {
-  const taken = new Set();
-  const givenIds = blocks.map(block => block.id);
-  const isFree = ({ id }) => !taken.has(id) && !givenIds.includes(id);
-
-  function idFor(block) {
-    if (block.id && !taken.has(block.id)) {
-      return block.id;
-    }
-    const alike = earlier.filter(
-      other => isFree(other) && isEqual(other.rules, block.rules),
-    );
-    const atSameTime = alike.find(
-      other => other.from === block.from && isEqual(other.days, block.days),
-    );
-    return (atSameTime ?? alike[0])?.id ?? newId();
+  const ids = blocks
+    .map(block => block.id)
+    .map((id, at, given) => (given.indexOf(id) === at ? id : undefined));
+  for (const isAlike of LIKENESSES) {
+    blocks.forEach((block, at) => {
+      const isItsOwn = other =>
+        !ids.includes(other.id) && isAlike(block, other);
+      ids[at] ??= earlier.find(isItsOwn)?.id;
+    });
   }
-
-  return blocks.map(block => {
-    const id = idFor(block);
-    taken.add(id);
-    return { ...block, id };
-  });
+  return blocks.map((block, at) => ({ ...block, id: ids[at] ?? newId() }));
 }

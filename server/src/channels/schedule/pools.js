@@ -37,7 +37,7 @@ function hasMark(at) {
 }
 
 /** A test of an item for each pool. A folder of bumpers is no part of "everything", unless a mix has nothing else. */
-function testsOf(channel, items) {
+function testsOf(channel, items, absentItems) {
   const tests = poolRulesOf(channel).map((_, at) => hasMark(at));
   if (!channel.filler || !namesWhatPlays(channel.filler)) {
     return tests;
@@ -45,17 +45,19 @@ function testsOf(channel, items) {
   const isBumper = tests.at(-1);
   return tests.map(isMatched => {
     const isProgramme = item => isMatched(item) && !isBumper(item);
-    return items.some(isProgramme) ? isProgramme : isMatched;
+    const hasOthers = items.some(isProgramme) || absentItems.some(isProgramme);
+    return hasOthers ? isProgramme : isMatched;
   });
 }
 
 /**
  * Sorts `items` into a channel's pools, by their ids, and gives all but the filler as
  * `programmes` too. An item's `marks` has a bit for each of `poolRulesOf(channel)` that
- * matches it. `playlists` has the item ids of those that the rules name.
+ * matches it. `playlists` has the item ids of those that the rules name, and `absentItems`
+ * are the matches that can't play now.
  */
-export function poolsOf(channel, items, playlists) {
-  const tests = testsOf(channel, items);
+export function poolsOf(channel, items, playlists, absentItems = []) {
+  const tests = testsOf(channel, items, absentItems);
   const pools = poolRulesOf(channel).map(({ id, groups, order }, at) => {
     const pool = items.filter(tests[at]);
     const isInOrder = order === 'sequential';

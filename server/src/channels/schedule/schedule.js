@@ -2,6 +2,7 @@ import { layOut } from './layOut';
 import { roundAfterEdit, roundsAfter } from './rounds';
 import { isPause, lastSlotOf, slotAt, splitRuns } from './runs';
 import { withStandIns } from './standIns';
+import { Tape } from './tape';
 import { DAY_MS, MINUTE_MS, WEEK_MS } from './time';
 
 // A schedule is `{ runs, rounds, roundsAtMs }`; see runs.js and rounds.js. Its rounds
@@ -43,6 +44,16 @@ function forgetOldRuns(schedule, nowMs) {
 const freshStartMs = ({ runs }, nowMs) =>
   runs.length > 0 ? nowMs - MINUTE_MS : nowMs;
 
+/**
+ * A schedule that ran out was off the air until `untilMs`. Otherwise new files and new
+ * rules would have their first turns in hours that have passed.
+ */
+function offAirSinceItsEnd(schedule, untilMs) {
+  const tape = new Tape(spanOf(schedule).endMs ?? untilMs);
+  tape.pauseUntil(untilMs, { isOffAir: true });
+  return { ...schedule, runs: [...schedule.runs, ...tape.runs] };
+}
+
 /** Appends a day more than the week, so that the week is still whole tomorrow. */
 export function extendSchedule(schedule, plan) {
   const kept = forgetOldRuns(schedule, plan.nowMs);
@@ -58,7 +69,8 @@ export function extendSchedule(schedule, plan) {
 
 /** Keeps the past and what is on now, unless that is a pause, and lays out the rest afresh. */
 export function replanSchedule(stored, plan) {
-  const schedule = forgetOldRuns(stored, plan.nowMs);
+  const recent = forgetOldRuns(stored, plan.nowMs);
+  const schedule = offAirSinceItsEnd(recent, plan.nowMs);
   const onNow = slotAt(schedule.runs, plan.nowMs);
   const keptUntilMs = onNow && !isPause(onNow) ? onNow.endMs : plan.nowMs;
   const [runs] = splitRuns(schedule.runs, keptUntilMs);
@@ -75,11 +87,19 @@ export function replanSchedule(stored, plan) {
 }
 
 /** Keeps the coming day, and lays out the rest from what the library now holds. */
-export function renewSchedule(schedule, plan) {
+export function renewSchedule(stored, plan) {
+  const schedule = offAirSinceItsEnd(stored, freshStartMs(stored, plan.nowMs));
   const atMs = Math.max(plan.nowMs + SETTLED_MS, schedule.roundsAtMs - 1);
   const keptUntilMs = slotAt(schedule.runs, atMs)?.endMs ?? Infinity;
   const [runs] = splitRuns(schedule.runs, keptUntilMs);
   return extendSchedule({ ...schedule, runs }, plan);
+}
+
+function withStandInsFrom(runs, fromMs, absence, plan) {
+  const startMs = slotAt(runs, fromMs)?.startMs ?? fromMs;
+  const [past, coming] = splitRuns(runs, startMs);
+  const lastId = lastSlotOf(past)?.itemId;
+  return [...past, ...withStandIns(coming, { ...absence, lastId }, plan)];
 }
 
 /** Replaces the items in `goneIds`, from the slot that is on at `fromMs`. */
@@ -87,11 +107,8 @@ export function mendSchedule(schedule, goneIds, plan, fromMs = plan.nowMs) {
   if (goneIds.size === 0) {
     return schedule;
   }
-  const startMs = slotAt(schedule.runs, fromMs)?.startMs ?? fromMs;
-  const [past, coming] = splitRuns(schedule.runs, startMs);
-  const lastId = lastSlotOf(past)?.itemId;
-  const mended = withStandIns(coming, { goneIds, lastId }, plan);
-  return { ...schedule, runs: [...past, ...mended] };
+  const runs = withStandInsFrom(schedule.runs, fromMs, { goneIds }, plan);
+  return { ...schedule, runs };
 }
 
 /** The same, for the next few hours alone, since a drive that is away may return. */
@@ -99,8 +116,9 @@ export function coverOffline(schedule, offlineIds, plan) {
   const atMs = plan.nowMs + COVER_OFFLINE_MS;
   const untilMs = slotAt(schedule.runs, atMs)?.endMs ?? atMs;
   const [soon, later] = splitRuns(schedule.runs, untilMs);
-  const { runs } = mendSchedule({ runs: soon }, offlineIds, plan);
-  return { ...schedule, runs: [...runs, ...later] };
+  const absence = { goneIds: offlineIds, mayReturn: true };
+  const covered = withStandInsFrom(soon, plan.nowMs, absence, plan);
+  return { ...schedule, runs: [...covered, ...later] };
 }
 
 /** Each item that is on at `fromMs` or still to come. */
