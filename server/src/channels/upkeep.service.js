@@ -17,6 +17,7 @@ import {
   isRunningShort,
   mendSchedule,
   renewSchedule,
+  reopenVacancies,
   spanOf,
 } from './schedule/schedule';
 import { HOUR_MS } from './schedule/time';
@@ -195,7 +196,9 @@ export class UpkeepService {
   /** Null where there is nothing to do, or nothing to do it with. */
   async #refreshed(channel, stamp) {
     const nowMs = this.clock.now().getTime();
-    const stored = await this.schedules.load(channel.id);
+    const isRenewed = hasOtherItems(channel, stamp);
+    const loaded = await this.schedules.load(channel.id);
+    const stored = isRenewed ? reopenVacancies(loaded, nowMs) : loaded;
     const rulesFromMs = rulesHoldFromMs(channel, stored, nowMs);
     const goneIds = await this.pools.goneAmong(comingItemIds(stored, nowMs));
     const leftOutIds = await this.pools.leftOutAmong(
@@ -203,7 +206,6 @@ export class UpkeepService {
       comingItemIds(stored, rulesFromMs),
     );
     const isDue = isRunningShort(spanOf(stored), nowMs);
-    const isRenewed = hasOtherItems(channel, stamp);
     if (!isDue && !isRenewed && goneIds.size + leftOutIds.size === 0) {
       return hasStamp(channel, stamp) ? null : stored;
     }

@@ -55,14 +55,38 @@ test('the days when a channel had run out are shown as off air', async () => {
   assert.deepEqual(titlesOf(slots), ['Off air']);
 });
 
-test("a film whose drive is away keeps its slot if only a block's files are elsewhere", async () => {
+/** A channel of films, with a block on Saturday whose files are on another drive. */
+async function channelWithBlock(fields) {
   await seedFerry();
   const rules = { kinds: ['episode'] };
-  const channel = await home.save({
+  return home.save({
     rules: { kinds: ['movie'] },
     timeZone: 'UTC',
     blocks: [{ days: [6], from: '07:00', to: '11:00', rules }],
+    ...fields,
   });
+}
+
+test('a film that had no stand-in gets its slot back when its file returns', async () => {
+  const channel = await channelWithBlock();
+  await lose(alder);
+  await home.runHourlyJob();
+  await home.db.run(sql`update items set missing = false`);
+  await home.runHourlyJob();
+  assert.equal((await home.guideOf(channel))[0].title, 'Alder');
+});
+
+test('a new film takes the empty slots of one that is now left out', async () => {
+  const channel = await channelWithBlock({ without: [{ genres: ['Horror'] }] });
+  await home.correct(alder, { genres: ['Horror'] });
+  await home.runHourlyJob();
+  await home.seed(film('Birch'));
+  await home.runHourlyJob();
+  assert.equal((await home.guideOf(channel))[0].title, 'Birch');
+});
+
+test("a film whose drive is away keeps its slot if only a block's files are elsewhere", async () => {
+  const channel = await channelWithBlock();
   await unplug(alder);
   assert.equal((await home.guideOf(channel))[0].title, 'Alder');
 });

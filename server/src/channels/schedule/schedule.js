@@ -1,7 +1,7 @@
 import { layOut } from './layOut';
 import { roundAfterEdit, roundsAfter } from './rounds';
 import { isPause, lastSlotOf, slotAt, splitRuns } from './runs';
-import { withStandIns } from './standIns';
+import { asPlanned, isVacancy, withStandIns } from './standIns';
 import { Tape } from './tape';
 import { DAY_MS, MINUTE_MS, WEEK_MS } from './time';
 
@@ -95,9 +95,12 @@ export function renewSchedule(stored, plan) {
   return extendSchedule({ ...schedule, runs }, plan);
 }
 
+/** `[past, coming]`, where `coming` begins with the slot that is on at `atMs`. */
+const splitAtSlot = (runs, atMs) =>
+  splitRuns(runs, slotAt(runs, atMs)?.startMs ?? atMs);
+
 function withStandInsFrom(runs, fromMs, absence, plan) {
-  const startMs = slotAt(runs, fromMs)?.startMs ?? fromMs;
-  const [past, coming] = splitRuns(runs, startMs);
+  const [past, coming] = splitAtSlot(runs, fromMs);
   const lastId = lastSlotOf(past)?.itemId;
   return [...past, ...withStandIns(coming, { ...absence, lastId }, plan)];
 }
@@ -111,7 +114,22 @@ export function mendSchedule(schedule, goneIds, plan, fromMs = plan.nowMs) {
   return { ...schedule, runs };
 }
 
-/** The same, for the next few hours alone, since a drive that is away may return. */
+/** Gives programmes back the coming slots for which no stand-in was found. Mend it after this. */
+export function reopenVacancies(schedule, nowMs) {
+  const [past, coming] = splitAtSlot(schedule.runs, nowMs);
+  if (!coming.some(run => run.entries.some(isVacancy))) {
+    return schedule;
+  }
+  const reopened = coming.map(run => ({
+    ...run,
+    entries: run.entries.map(entry =>
+      isVacancy(entry) ? asPlanned(entry) : entry,
+    ),
+  }));
+  return { ...schedule, runs: [...past, ...reopened] };
+}
+
+/** Replaces `offlineIds` for the next few hours alone, since a drive that is away may return. */
 export function coverOffline(schedule, offlineIds, plan) {
   const atMs = plan.nowMs + COVER_OFFLINE_MS;
   const untilMs = slotAt(schedule.runs, atMs)?.endMs ?? atMs;
@@ -123,7 +141,7 @@ export function coverOffline(schedule, offlineIds, plan) {
 
 /** Each item that is on at `fromMs` or still to come. */
 export function comingItemIds({ runs }, fromMs) {
-  const [, coming] = splitRuns(runs, slotAt(runs, fromMs)?.startMs ?? fromMs);
+  const [, coming] = splitAtSlot(runs, fromMs);
   const entries = coming.flatMap(run => run.entries);
   return [...new Set(entries.map(entry => entry.itemId).filter(Boolean))];
 }
