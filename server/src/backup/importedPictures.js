@@ -63,8 +63,13 @@ export async function removableAmong({ kept, surplus }, heldElsewhere) {
     manifests.flatMap(manifest => manifest.usedPictures),
     heldElsewhere,
   );
-  const held = await Promise.all(surplus.map(picturesHeldBy));
-  return surplus.filter((_, n) => intersection(held[n], needed).length === 0);
+  // One that can't be read just now may hold any of them.
+  const manifestOrAll = ({ file }) =>
+    readManifest(file).catch(() => ({ pictures: needed }));
+  const held = await Promise.all(surplus.map(manifestOrAll));
+  return surplus.filter(
+    (_, n) => intersection(held[n].pictures, needed).length === 0,
+  );
 }
 
 /** The pictures of a backup that the data folder lacks. */

@@ -247,6 +247,17 @@ test('a picture that cannot be read stops no backup, and stays in the last one t
   assert.equal(await pictureCountIn(older), 1);
 });
 
+test('the last backup with a picture stays while it cannot be read', async t => {
+  const older = await nextBackup();
+  const bytes = await fs.readFile(older);
+  failAt(t, 'readFile', await storedPoster(), 'EIO');
+  await fs.truncate(older, 0);
+  await threeMoreBackups();
+
+  await fs.writeFile(older, bytes, { flag: 'r+' });
+  assert.equal(await pictureCountIn(older), 1);
+});
+
 test('a backup takes no picture out of a later one, which a copy of the server may have made', async () => {
   const later = await nextBackup();
   home.server.clock.advance(-60_000);

@@ -103,6 +103,8 @@ export class ImportedDetailsRepository extends Repository {
     return this.db.transaction(async db => {
       // If PostgreSQL crashes, the run does this again, so it need not wait for the disk.
       await db.run(sql`set local synchronous_commit = off`);
+      // PostgreSQL can't see a deadlock that runs through the transaction with the lock.
+      await db.run(sql`set local lock_timeout = '2min'`);
       const changedIds = await db.column(query);
       if (changedIds.length > 0) {
         await layImports(db, changedIds);
