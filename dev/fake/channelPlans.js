@@ -90,11 +90,26 @@ export function problemWith(state, channel) {
   return lacksFiller ? NO_FILLER : null;
 }
 
+function wouldCeilingHelp(profile, items) {
+  const { ageLimit } = profile;
+  const left = items.filter(item => sees({ ageLimit }, item));
+  return left.length > 0 && left.every(item => sees(profile, item));
+}
+
 const hiddenFrom = (state, items) =>
   state.profiles.flatMap(profile => {
     const item = items.find(one => !sees(profile, one));
-    const because = item?.seriesTitle ?? item?.title;
-    return item ? [{ profileId: profile.id, name: profile.name, because }] : [];
+    if (!item) {
+      return [];
+    }
+    return {
+      profileId: profile.id,
+      name: profile.name,
+      because: item.seriesTitle ?? item.title,
+      ...(wouldCeilingHelp(profile, items) && {
+        helpfulMaxAge: profile.ageLimit,
+      }),
+    };
   });
 
 export function previewOf(state, channel, { problem, now }) {

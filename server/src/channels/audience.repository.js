@@ -55,6 +55,13 @@ export class AudienceRepository extends Repository {
     );
   }
 
+  /** Whether a channel's rules take in anything at all. */
+  matchesAnything(channel) {
+    return this.db.value(sql`
+      select exists (
+        select from items i where ${belongsTo(channel)} and ${SCHEDULABLE})`);
+  }
+
   /** The `{ title }` of the most strictly rated of those, if there are any. */
   worstMatch(viewer, channel, kinds) {
     return this.db.one(sql`

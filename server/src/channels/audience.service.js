@@ -67,6 +67,7 @@ export class AudienceService {
   /**
    * `{ profileId, name, because }` for each profile that could not see a channel with
    * these `runs`. If only the runs are the cause, it is hidden `until` they have played.
+   * `helpfulMaxAge` is there if that ceiling would let the profile see the channel.
    */
   async hiddenFrom(channel, runs) {
     const hidden = [];
@@ -87,12 +88,24 @@ export class AudienceService {
     const kinds = riskyKindsOf(channel, forbiddenKinds);
     const worst = await this.repository.worstMatch(viewer, channel, kinds);
     if (worst) {
-      return { because: worst.title };
+      const helpfulMaxAge = await this.#helpfulMaxAge(viewer, channel, kinds);
+      return { because: worst.title, helpfulMaxAge };
     }
     const items = await this.#forbiddenIn(viewer, channel, runs);
     const ids = new Set(items.map(item => item.id));
     const last = runs.findLast(run => itemIdsOf(run).some(id => ids.has(id)));
     return last && { because: items[0].title, until: new Date(last.endMs) };
+  }
+
+  /** A ceiling is no help against a hidden source or a blocked title, nor if it leaves nothing. */
+  async #helpfulMaxAge(viewer, channel, kinds) {
+    const maxAge = viewer.profile.ageLimit;
+    const capped = { ...channel, maxAge };
+    const helps =
+      maxAge !== null &&
+      !(await this.repository.matchesForbidden(viewer, capped, kinds)) &&
+      (await this.repository.matchesAnything(capped));
+    return helps ? maxAge : undefined;
   }
 
   async #stillAirsForbidden(viewer, channel) {

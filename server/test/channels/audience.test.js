@@ -76,6 +76,25 @@ test('the preview names the profile and the most strictly rated title', async ()
   });
 });
 
+test("the preview offers a child's age limit as the ceiling that would help", async () => {
+  await home.seed(GENTLE, GRIM);
+  assert.equal((await causeFor(home.child, {})).helpfulMaxAge, 7);
+});
+
+test('no ceiling is offered where a blocked title would still hide the channel', async () => {
+  const [gentle] = await home.seed(GENTLE, GRIM);
+  const child = await home.server.addViewer({
+    ageLimit: 7,
+    newPicks: [{ itemId: gentle.id, isAllowed: false }],
+  });
+  assert.equal((await causeFor(child, {})).helpfulMaxAge, undefined);
+});
+
+test('no ceiling is offered that would leave the channel with nothing', async () => {
+  await home.seed(GRIM);
+  assert.equal((await causeFor(home.child, {})).helpfulMaxAge, undefined);
+});
+
 test('the cause of an episode is its series', async () => {
   await home.seedSeries({ title: 'Ferry', minAge: 15 });
   assert.equal((await causeFor(home.child, {})).because, 'Ferry');

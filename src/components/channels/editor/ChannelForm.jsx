@@ -84,7 +84,6 @@ export function ChannelForm({ channel }) {
       <SchedulePreview
         preview={preview}
         note={noteOn(channel, values)}
-        maxAge={values.maxAge}
         onChange={change}
       />
       {!isNew && (
