@@ -142,6 +142,14 @@ export const channelFields = wholeChannel
   .extend({ name })
   .transform(withOptions);
 
+/**
+ * The same for the app's form, which leaves the time zone for the server to judge.
+ * Phones know different names: an older Android refuses Europe/Kyiv.
+ */
+export const channelFormFields = wholeChannel
+  .extend({ name, timeZone: z.string().nullable() })
+  .transform(withOptions);
+
 /** A channel to preview. With a `channelId`, it is an edit of that one. */
 export const channelPlan = wholeChannel
   .extend({ name: z.string().trim().optional(), channelId: id.optional() })

@@ -23,6 +23,7 @@ import { Panel } from '../ui/Panel';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { ViewStates } from '../ui/ViewStates';
+import { describeSaved } from './describeSaved';
 import { describeWhen } from './editor/clock/describeClock';
 
 const FOLDS_FROM_CHANNELS = 4;
@@ -55,7 +56,8 @@ function Offer({ offer }) {
   async function add() {
     setIsAdding(true);
     try {
-      await createChannel(client, offer);
+      const channel = await createChannel(client, offer);
+      showToast({ message: describeSaved(channel) });
       await views.invalidate('channels:');
     } catch (error) {
       showToast({ message: describeError(error) });

@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { groupsOf } from '../../../../contract/channelRules';
-import { channelFields } from '../../../../contract/channels';
+import { channelFormFields } from '../../../../contract/channels';
 import { changeChannel, createChannel } from '../../../api/channels';
 import { useForm } from '../../../hooks/useForm';
 import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../stores/toasts';
 import { confirm } from '../../ui/confirm';
+import { describeSaved } from '../describeSaved';
 import { formValuesOf, randomSeed, withWholeParts } from './channelForm';
 import { describeClash } from './describeRules';
 import { createLabels } from './labels';
 import { usePreview } from './preview/usePreview';
 import { findClash } from './rules/groups';
-
-const describeSaved = ({ name, number, isParked }) =>
-  isParked ? `${name} is parked` : `${name} is on channel ${number}`;
 
 /**
  * The `form` that edits a `channel`, or makes it if it has no id, with its `labels`
@@ -30,7 +28,7 @@ export function useChannelForm(channel) {
   const [seed] = useState(randomSeed);
 
   const form = useForm({
-    schema: channelFields,
+    schema: channelFormFields,
     initialValues: formValuesOf(channel),
     isEditing: Boolean(channel.id),
     async onSubmit(fields) {
