@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { pauseOf } from '../../dev/fake/channels';
 import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
+import { IDLE_LIMIT_MS } from '../../src/session/createIdleLock';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
 import { addChannelOf, askedOf } from '../../test/app/tuneIn';
@@ -41,6 +42,12 @@ beforeEach(() => {
 });
 
 describe('the card in a pause', () => {
+  async function whoIsInAfterIdling() {
+    jest.setSystemTime(Date.now() + IDLE_LIMIT_MS);
+    await act(async () => phone.services.idleLock.check());
+    return phone.services.session.get().profile?.name;
+  }
+
   test('says what is next, when, and that it is new', async () => {
     await watchTable(['Arrival', HOUR_SEC, { isNew: true }]);
     expect(heading(/^Up next at (1|13):00/)).toBeOnTheScreen();
@@ -69,6 +76,16 @@ describe('the card in a pause', () => {
     expect(phone.platform.keepScreenOn).not.toHaveBeenCalled();
     await pass(120_000);
     expect(phone.platform.keepScreenOn).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps a profile with a PIN open while its viewer waits', async () => {
+    await watchTable(['Arrival', 50 * 60]);
+    expect(await whoIsInAfterIdling()).toBe('Robin');
+  });
+
+  test('lets a profile with a PIN lock during a night off the air', async () => {
+    await watchTable(['Arrival', 8 * HOUR_SEC]);
+    expect(await whoIsInAfterIdling()).toBeUndefined();
   });
 });
 

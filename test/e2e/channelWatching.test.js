@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
-import { after, afterEach, before, test } from 'node:test';
+import { after, afterEach, before, beforeEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { addSource, findItem } from '../../server/test/support/library';
 import { makeMedia } from '../../server/test/support/media';
@@ -40,6 +40,8 @@ before(async () => {
   ({ server } = stage);
   await addSource(server.owner, 'movies', folder);
 });
+// The schedule then falls the same way, whenever the tests run.
+beforeEach(() => moveServerTo({ start: '2027-02-10T12:10Z' }, 0));
 afterEach(async () => {
   await stage.closeApps();
   await server.db.run(sql`delete from channels`);
@@ -122,4 +124,16 @@ test('Finish this later puts the programme on Home, and it resumes from there', 
 
   const resumedSec = await pressPlay(page, /^Resume Feature/);
   assert.ok(Math.abs(resumedSec - leftSec) <= 10, `Resumed at ${resumedSec} s`);
+});
+
+test('a small phone that is turned sideways has room for the progress bar', async () => {
+  const page = await stage.openApp();
+  moveServerTo((await addChannel()).first, 60);
+  await tuneIn(page);
+  await button(page, 'Finish this later').waitFor();
+  await page.setViewportSize({ width: 568, height: 320 });
+  await page.getByText('Details', { exact: true }).waitFor({ state: 'hidden' });
+  const bar = page.getByRole('progressbar', { name: 'Programme' });
+  const { width } = await bar.boundingBox();
+  assert.ok(width >= 60, `The bar is ${width} wide`);
 });

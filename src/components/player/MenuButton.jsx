@@ -22,6 +22,7 @@ export function MenuButton({
   value,
   spokenLabel = joinSpoken(label, value),
   isOn = false,
+  isIconOnly = false,
   ...pressProps
 }) {
   const isNarrow = useIsNarrow();
@@ -32,13 +33,15 @@ export function MenuButton({
       {...pressProps}
     >
       <Icon icon={icon} filled={isOn} color={isOn ? 'brand' : 'textMain'} />
-      <Txt
-        variant={isNarrow ? 'caption' : 'tileName'}
-        numberOfLines={1}
-        compact
-      >
-        {isNarrow ? shortLabel : joinFacts(label, value)}
-      </Txt>
+      {!isIconOnly && (
+        <Txt
+          variant={isNarrow ? 'caption' : 'tileName'}
+          numberOfLines={1}
+          compact
+        >
+          {isNarrow ? shortLabel : joinFacts(label, value)}
+        </Txt>
+      )}
     </Press>
   );
 }
@@ -46,6 +49,7 @@ export function MenuButton({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-evenly' },
   button: {
+    minWidth: layout.minTarget,
     minHeight: layout.minTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { maxFontScale } from '../../theme/type';
 const ROOMY_FROM_WIDTH = 560;
 
 /** Whether the player's bars lack room for words beside their icons. */
-export function useIsNarrow() {
+export function useIsNarrow(roomyFromWidth = ROOMY_FROM_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return width < ROOMY_FROM_WIDTH * Math.min(fontScale, maxFontScale.compact);
+  return width < roomyFromWidth * Math.min(fontScale, maxFontScale.compact);
 }

@@ -29,15 +29,22 @@ import { GONE, headingOfPause } from './wording';
 
 const TICK_MS = 30_000;
 // This covers the wait for a start on the hour, and not a night off the air.
-const LONGEST_LIT_WAIT_MS = 60 * 60_000;
+const LONGEST_WAIT_MS = 60 * 60_000;
 const BACKDROP_BLUR = 30;
 
-/** A locked phone stops its timers, and would miss the start. */
-function useScreenKeptOn(isWanted) {
-  const { platform } = useServices();
+/**
+ * A viewer who waits for a programme touches nothing. A phone that locked would stop
+ * its timers and miss the start, and so would a profile that closed.
+ */
+function useKeptAwake(isWaiting) {
+  const { platform, idleLock } = useServices();
   useEffect(
-    () => (isWanted ? platform.keepScreenOn() : undefined),
-    [isWanted, platform],
+    () => (isWaiting ? platform.keepScreenOn() : undefined),
+    [isWaiting, platform],
+  );
+  useEffect(
+    () => (isWaiting ? idleLock.hold() : undefined),
+    [isWaiting, idleLock],
   );
 }
 
@@ -83,7 +90,7 @@ export function PauseCard({ tuner, onClose }) {
     paddingBottom: Math.max(insets.bottom, space.md),
     paddingHorizontal: Math.max(insets.left, insets.right) + space.sm,
   };
-  useScreenKeptOn(Boolean(next) && msUntil(next, nowMs) < LONGEST_LIT_WAIT_MS);
+  useKeptAwake(Boolean(next) && msUntil(next, nowMs) < LONGEST_WAIT_MS);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.card, padding]}>

@@ -15,7 +15,10 @@ import { useItemMarks } from '../../items/useItemMarks';
 import { MenuButton, MenuButtonRow } from '../../player/MenuButton';
 import { useIsNarrow } from '../../player/useIsNarrow';
 
-function FavoriteButton({ item }) {
+// On a smaller phone that is turned sideways, three labels leave the progress bar no room.
+const ALL_LABELS_FROM_WIDTH = 700;
+
+function FavoriteButton({ item, isIconOnly }) {
   const { isFavorite, toggleFavorite } = useItemMarks(item);
   return (
     <MenuButton
@@ -23,6 +26,7 @@ function FavoriteButton({ item }) {
       label="Favorite"
       spokenLabel={isFavorite ? 'Remove from Favorites' : 'Add to Favorites'}
       isOn={isFavorite}
+      isIconOnly={isIconOnly}
       onPress={toggleFavorite}
     />
   );
@@ -64,10 +68,17 @@ function FinishLaterButton({ player, item }) {
 /** What a viewer can do with the programme that a channel is playing. */
 export function ProgrammeActions({ player, slot, onDetails }) {
   const { item } = slot;
+  const isBesideProgress = !useIsNarrow();
+  const isTight = useIsNarrow(ALL_LABELS_FROM_WIDTH) && isBesideProgress;
   return (
-    <MenuButtonRow style={!useIsNarrow() && styles.packed}>
-      <FavoriteButton item={item} />
-      <MenuButton icon={Info} label="Details" onPress={onDetails} />
+    <MenuButtonRow style={isBesideProgress && !isTight && styles.spaced}>
+      <FavoriteButton item={item} isIconOnly={isTight} />
+      <MenuButton
+        icon={Info}
+        label="Details"
+        isIconOnly={isTight}
+        onPress={onDetails}
+      />
       {canFinishLater(item) && (
         <FinishLaterButton player={player} item={item} />
       )}
@@ -76,5 +87,5 @@ export function ProgrammeActions({ player, slot, onDetails }) {
 }
 
 const styles = StyleSheet.create({
-  packed: { gap: space.lg, marginLeft: space.md },
+  spaced: { gap: space.lg, marginLeft: space.md },
 });
