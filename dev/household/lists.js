@@ -2,10 +2,13 @@ import { pageQuery } from '../../contract/fields';
 import { FavoritesService } from '../../server/src/favorites/favorites.service';
 import { HistoryService } from '../../server/src/history/history.service';
 import { PlaylistsService } from '../../server/src/playlists/playlists.service';
+import { BUMPERS } from '../samples/catalogue/homeVideos';
 import { itemsOf } from './itemsOf';
 
 const HOUR_MS = 3600_000;
 const HOURS_BETWEEN_SITTINGS = 7.3;
+
+const isBumper = video => BUMPERS.some(({ title }) => title === video.title);
 
 export async function addLists(app, owner) {
   const [tracks, movies, homeVideos] = await Promise.all(
@@ -17,7 +20,7 @@ export async function addLists(app, owner) {
     'Rainy day films': movies.slice(0, 5),
     'Family evening': [
       openers[0],
-      ...homeVideos.slice(0, 2),
+      ...homeVideos.filter(video => !isBumper(video)).slice(0, 2),
       openers[1],
       movies[5],
     ],
