@@ -4,6 +4,7 @@ import { addChannel, slotsPlaying } from '../../dev/fake/channels';
 import { createFakeServer } from '../../dev/fakeServer';
 import { fill, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
+import { MIDWEEK_NOON, stopClockAt } from '../../test/app/stopClock';
 
 let server;
 
@@ -27,11 +28,24 @@ async function startChannel() {
   await fill('Name', 'Porch TV');
 }
 
-async function editChannel(fields) {
+function addPorchTv(fields) {
   const slots = slotsPlaying([itemCalled('Winter Post')], Date.now());
-  addChannel(server.state, { name: 'Porch TV', ...fields }, slots.slice(0, 3));
+  return addChannel(
+    server.state,
+    { name: 'Porch TV', ...fields },
+    slots.slice(0, 3),
+  );
+}
+
+async function openEditor() {
   await openChannels();
-  await tap('Edit Porch TV');
+  await tap('More for Porch TV');
+  await tap('Edit channel');
+}
+
+function editChannel(fields) {
+  addPorchTv(fields);
+  return openEditor();
 }
 
 async function tick(name) {
@@ -59,8 +73,10 @@ async function chooseSeriesAndMovies() {
 }
 
 beforeEach(() => {
+  stopClockAt(MIDWEEK_NOON);
   server = createFakeServer();
 });
+afterEach(() => jest.useRealTimers());
 
 test('a series and then Movies is one tap from playing both', async () => {
   await chooseSeriesAndMovies();
@@ -94,6 +110,14 @@ test('a channel can play only what a profile has not yet seen', async () => {
   await tick('Sam');
   await screen.findByRole('button', { name: 'Not yet seen by, Sam' });
   expect((await save()).rules.unseenBy).toEqual([sam().id]);
+});
+
+test("a household's profiles are listed with no search field", async () => {
+  await startChannel();
+  await tap('More rules');
+  await tap(/^Seen by/);
+  await screen.findByRole('checkbox', { name: 'Sam' });
+  expect(screen.queryByLabelText('Search')).toBeNull();
 });
 
 test('a hand-picked item moves up from its menu', async () => {
@@ -137,6 +161,14 @@ test('a channel that is hidden from a child says why, and one tap mends it', asy
   expect(screen.queryByText(/^Hidden from/)).toBeNull();
 });
 
+test('an age limit that would leave nothing to play is not offered', async () => {
+  sam().ageLimit = 10;
+  const film = Object.assign(itemCalled('Harbour Lights'), { minAge: 17 });
+  await editChannel({ rules: { itemIds: [film.id] } });
+  await expectText('Hidden from Sam, because of Harbour Lights');
+  expect(screen.queryByRole('button', { name: /^Keep it/ })).toBeNull();
+});
+
 test('items that could never play are counted', async () => {
   server.route('POST /channels/preview', () => ({
     itemCount: 3,
@@ -170,6 +202,13 @@ test('parking a channel sends that change alone', async () => {
     isParked: true,
     seed: expect.any(Number),
   });
+});
+
+test('a channel whose time zone this phone does not know can still be edited', async () => {
+  addPorchTv().timeZone = 'Europe/Newly_Named';
+  await openEditor();
+  await fill('Name', 'Matinee');
+  expect((await save()).name).toBe('Matinee');
 });
 
 test('a channel that plays only its blocks shows no rules of its own', async () => {

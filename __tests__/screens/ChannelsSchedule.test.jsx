@@ -5,6 +5,7 @@ import { createFakeServer } from '../../dev/fakeServer';
 import { formatTimeOfDay } from '../../src/utils/formatDate';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
+import { stopClockAt } from '../../test/app/stopClock';
 
 const MINUTE_MS = 60_000;
 const TUESDAY = '2027-01-12';
@@ -88,10 +89,7 @@ const expectText = async text =>
 const expectTunedIn = () => expectButton('Close');
 
 beforeEach(() => {
-  jest.useFakeTimers({
-    now: at('19:40'),
-    doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate', 'clearImmediate'],
-  });
+  stopClockAt(at('19:40'));
   server = createFakeServer();
 });
 afterEach(() => jest.useRealTimers());
@@ -124,6 +122,13 @@ describe('a card', () => {
     await expectText('New');
   });
 
+  test('keeps a word that is too long for it on one line', async () => {
+    const name = 'Samstagvormittagszeichentrickfilmsonderprogramm';
+    addFilm({ name });
+    await openCards();
+    expect(await screen.findByText(name)).toHaveProp('numberOfLines', 1);
+  });
+
   test('follows a new name from another phone within a minute', async () => {
     const channel = addFilm();
     await openCards();
@@ -151,6 +156,15 @@ describe('parking', () => {
     await expectButton(/^Porch TV, Channel 1, now Amber Road/);
   });
 
+  test('a guide whose channels are all parked says so, and leads to them', async () => {
+    addFilm({ isParked: true });
+    await openCards();
+    await tap('Guide', 'radio');
+    await expectText('Every channel is parked');
+    await tap('See parked channels');
+    await expectButton('Porch TV, Channel 1, parked');
+  });
+
   test('a channel that cannot come back says why', async () => {
     const message = 'No items match these rules';
     addFilm({ isParked: true });
@@ -168,6 +182,12 @@ describe('the guide', () => {
     await openGuide();
     await tap(`Break, until ${clock('20:00')}`);
     await expectTunedIn();
+  });
+
+  test('does not call the time before a channel was made off air', async () => {
+    add([slot('Amber Road', at('19:39'), 120)]);
+    await openGuide();
+    expect(screen.queryByText('Off air')).toBeNull();
   });
 
   test('shows a later break with nothing to tap', async () => {

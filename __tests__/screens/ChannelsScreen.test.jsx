@@ -3,6 +3,7 @@ import { addChannel, slotsPlaying } from '../../dev/fake/channels';
 import { createFakeServer } from '../../dev/fakeServer';
 import { fill, tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
+import { MIDWEEK_NOON, stopClockAt } from '../../test/app/stopClock';
 
 const TWELVE_MINUTES_MS = 12 * 60_000;
 let server;
@@ -19,12 +20,19 @@ async function openChannels(options) {
   return phone;
 }
 
+async function editFilms() {
+  await tap('More for Films');
+  await tap('Edit channel');
+}
+
 const expectText = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 
 beforeEach(() => {
+  stopClockAt(MIDWEEK_NOON);
   server = createFakeServer();
 });
+afterEach(() => jest.useRealTimers());
 
 test('a channel shows what is on now, how long is left, and what is next', async () => {
   addFilms();
@@ -39,11 +47,18 @@ test('with no channels, one tap makes a ready-made one', async () => {
   await expectText('Channel 1');
 });
 
-test('a viewer is offered neither Create nor Edit', async () => {
+test('adding a ready-made channel says where to find it', async () => {
+  addFilms();
+  await openChannels();
+  await tap(/^Add Movie night/);
+  await expectText('Movie night is on channel 2');
+});
+
+test('a viewer is offered neither Create nor a channel’s menu', async () => {
   addFilms();
   await openChannels({ profile: 'Sam' });
   await expectText('Films');
-  expect(screen.queryByRole('button', { name: /^(Create|Edit)/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Create|More)/ })).toBeNull();
 });
 
 test('in the guide, a tap on what is on joins it', async () => {
@@ -114,7 +129,7 @@ test('the editor counts what matches as the rules change', async () => {
 test('a renamed channel shows its new name in the list', async () => {
   addFilms();
   await openChannels();
-  await tap('Edit Films');
+  await editFilms();
   await fill('Name', 'Matinee');
   await tap('Save');
   await expectText('Matinee');
@@ -123,7 +138,7 @@ test('a renamed channel shows its new name in the list', async () => {
 test('a new name keeps the rules that another phone changed meanwhile', async () => {
   const channel = addFilms();
   await openChannels();
-  await tap('Edit Films');
+  await editFilms();
   await fill('Name', 'Matinee');
   channel.rules = { ...channel.rules, genres: ['Family'] };
   await tap('Save');
@@ -145,7 +160,7 @@ test('saving a new channel says where to find it', async () => {
 test('deleting a channel asks once, even with unsaved edits', async () => {
   addFilms();
   await openChannels();
-  await tap('Edit Films');
+  await editFilms();
   await fill('Name', 'Matinee');
   await tap('Delete channel');
   await tap('Delete');

@@ -3,15 +3,13 @@ import { makeItem } from '../../dev/fake/seed';
 import { createFakeServer } from '../../dev/fakeServer';
 import { tap } from '../../test/app/gestures';
 import { renderApp } from '../../test/app/renderApp';
+import { stopClockAt } from '../../test/app/stopClock';
 
 const at = time => new Date(`2027-01-12T${time}`).toISOString();
 const slot = (title, start, end) => ({ title, start: at(start), end: at(end) });
 
 beforeEach(async () => {
-  jest.useFakeTimers({
-    now: Date.parse(at('19:40')),
-    doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate', 'clearImmediate'],
-  });
+  stopClockAt(at('19:40'));
   const server = createFakeServer();
   const slots = [
     slot('Headlines', '19:37', '19:39'),

@@ -13,9 +13,6 @@ export const fetchChannelGuide = (client, id, { signal, ...params }) =>
 export const fetchAiring = (client, id, { signal, ...params }) =>
   client.get(`channels/${id}/airing`, { params, signal });
 
-export const fetchSuggestions = (client, { signal }) =>
-  client.get('channels/suggestions', { signal });
-
 export const fetchChoices = (client, { signal, ...params }) =>
   client.get('channels/choices', { params, signal });
 

@@ -100,12 +100,15 @@ export function describeStart({ start }, nowMs) {
   return day === 'tomorrow' ? `${day} ${at}` : `on ${day} ${at}`;
 }
 
-/** "Off air until 8:00 PM", or "Off air until Saturday at 7:00 AM". */
-export function describeOffAir({ start }, nowMs) {
-  const day = dayOf(start, nowMs);
-  const time = formatTimeOfDay(start);
-  return `Off air until ${day ? `${day} at ${time}` : time}`;
+/** "until 8:00 PM" or "until Saturday at 7:00 AM". */
+export function describeUntil(end, nowMs) {
+  const day = dayOf(end, nowMs);
+  const time = formatTimeOfDay(end);
+  return day ? `until ${day} at ${time}` : `until ${time}`;
 }
+
+export const describeOffAir = (nextSlot, nowMs) =>
+  `Off air ${describeUntil(nextSlot.start, nowMs)}`;
 
 /** "Next at 9:00 PM · Night Ferry · S2 E4". Given `nowMs`, it names any other day. */
 export function describeNext(slot, nowMs = slot.start) {

@@ -34,7 +34,7 @@ export default function ChannelsScreen({ navigation }) {
   );
 
   return view === 'guide' ? (
-    <ChannelGuide tools={tools} />
+    <ChannelGuide tools={tools} onShowCards={() => setView('now')} />
   ) : (
     <OnNowList tools={tools} />
   );

@@ -59,6 +59,8 @@ async function startChannelAt(moment) {
   server.clock.advance(Date.parse(moment) - server.clock.now());
   const page = await stage.openApp(PHONE);
   await tab(page, 'Channels').click();
+  // Until the list has loaded, another button of the same name shows.
+  await page.getByText('No channels yet').waitFor();
   await button(page, 'Create channel').click();
   await page.getByLabel('Name', { exact: true }).fill('Porch TV');
   await button(page, /^Times and bumpers/).click();

@@ -103,7 +103,7 @@ test('passing through a channel leaves a resume point where it was', async () =>
   await untilDecoding(page, 720);
   await pause(page);
   await button(page, 'Close').click();
-  await button(page, 'Edit Porch TV').waitFor();
+  await button(page, 'More for Porch TV').waitFor();
   const { progress } = await findItem(server.owner, 'movie', 'Epic');
   assert.equal(progress.positionSec, 100);
 });

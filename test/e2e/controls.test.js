@@ -32,8 +32,8 @@ const WALKS = {
   "a channel's editor": `Channels > Create channel > Change logo > Picture > Done >
     More rules > Dismiss > Leave out(, .*)? > Leave out something else > Done >
     Age limit.* > Dismiss > Number and parking.* > Back`,
-  "a channel's clock": `Channels > Edit Saturday cartoons > Add a block > From, .* > Dismiss >
-    Programmes start.* > Dismiss > Time zone.* > Dismiss`,
+  "a channel's clock": `Channels > More for Saturday cartoons > Edit channel >
+    Add a block > From, .* > Dismiss > Programmes start.* > Dismiss > Time zone.* > Dismiss`,
   'a playing channel': `Channels > Guide > Watch Movie night > ${IN_THE_PLAYER} > Pause >
     Details > Back > Pause > Close`,
   "a profile's lists": `Menu > Playlists > New playlist > Dismiss > Family evening.* >

@@ -9,7 +9,7 @@ import {
 import { createLabels } from '../../../src/components/channels/editor/labels';
 import {
   describeHidden,
-  describeStart,
+  describeDayAndTime,
 } from '../../../src/components/channels/editor/preview/describePreview';
 import {
   findClash,
@@ -153,5 +153,5 @@ test('profiles that are shut out by one title share a sentence', () => {
 test('a programme on another day is previewed with its weekday', () => {
   const monday = new Date(2027, 0, 11, 12);
   const friday = new Date(2027, 0, 15, 20);
-  expect(describeStart({ start: friday }, monday)).toMatch(/^Friday /);
+  expect(describeDayAndTime({ start: friday }, monday)).toMatch(/^Friday /);
 });

@@ -9,6 +9,7 @@ import { logoGlyphs } from '../../../src/components/guide/logoGlyphs';
 import { HOME_URL } from '../../../test/app/createTestServices';
 import { fill, tap } from '../../../test/app/gestures';
 import { renderWithServices } from '../../../test/app/renderWithServices';
+import { MIDWEEK_NOON, stopClockAt } from '../../../test/app/stopClock';
 
 const name = 'Saturday cartoons';
 const POPCORN = { symbol: 'popcorn', color: 'teal' };
@@ -67,8 +68,10 @@ describe('in the editor', () => {
   }
 
   beforeEach(() => {
+    stopClockAt(MIDWEEK_NOON);
     server = createFakeServer();
   });
+  afterEach(() => jest.useRealTimers());
 
   test('two taps give a channel a logo', async () => {
     await openLogos();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Moon from 'lucide-react-native/icons/moon';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { joinSpoken } from '../../../contract/wording/formatText';
 import { useSession } from '../../hooks/useSession';
@@ -9,6 +8,9 @@ import { useHasLargeText } from '../../hooks/useTextScale';
 import { describeSlot } from '../../lib/channelSlots';
 import { iconSize, layout, space } from '../../theme/tokens';
 import { ChannelLogo } from '../guide/ChannelLogo';
+import { TwoLines } from '../guide/Lines';
+import { usePageWidth } from '../media/usePageWidth';
+import { useRowColumns } from '../media/useRowColumns';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -17,43 +19,49 @@ import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
 import { describeCard } from './describeCard';
 import { FeaturedSlot } from './FeaturedSlot';
-import { useOwnerActions } from './useOwnerActions';
+import { useChannelMenu } from './useChannelMenu';
+
+const LOGO_SIZE = 40;
+const PADDING = space.lg;
+const ROOM_FOR_MENU = layout.minTarget - PADDING;
 
 /** With large text the name stands under the logo, where it has the card's whole width. */
-function Identity({ channel, isBesideButtons }) {
+function Identity({ channel, hasMenu }) {
   const isStacked = useHasLargeText();
+  const besideName = LOGO_SIZE + space.md + (hasMenu ? ROOM_FOR_MENU : 0);
+  const nameWidth = useCardWidth() - 2 * PADDING - (isStacked ? 0 : besideName);
   return (
     <View
       style={
-        isStacked
-          ? styles.stack
-          : [styles.row, isBesideButtons && styles.besideButtons]
+        isStacked ? styles.stack : [styles.row, hasMenu && styles.besideMenu]
       }
     >
-      <ChannelLogo channel={channel} />
-      <View style={[styles.words, !isStacked && styles.rest]}>
-        <Txt variant="overline" color="textHint">
+      <ChannelLogo channel={channel} size={LOGO_SIZE} />
+      <View style={!isStacked && styles.rest}>
+        <Txt variant="overline" color="textHint" style={styles.number}>
           {`Channel ${channel.number}`}
         </Txt>
-        <Txt variant="headingSmall" numberOfLines={2}>
-          {channel.name}
-        </Txt>
+        <TwoLines
+          variant="headingSmall"
+          text={channel.name}
+          width={nameWidth}
+          compact={false}
+        />
       </View>
     </View>
   );
 }
 
-function OwnerButtons({ channel, disabled }) {
-  const { edit, openMenu } = useOwnerActions(channel);
+function useCardWidth() {
+  const columns = useRowColumns();
+  const gaps = 2 * layout.pageEdge + (columns - 1) * layout.tileGap;
+  return (usePageWidth() - gaps) / columns;
+}
+
+function MoreButton({ channel, disabled }) {
+  const openMenu = useChannelMenu(channel);
   return (
-    <View style={styles.buttons}>
-      <IconButton
-        icon={Pencil}
-        color="textMuted"
-        label={`Edit ${channel.name}`}
-        disabled={disabled}
-        onPress={edit}
-      />
+    <View style={styles.more}>
       <IconButton
         icon={EllipsisVertical}
         color="textMuted"
@@ -97,7 +105,7 @@ export function ChannelCard({ channel, nowMs }) {
         onPress={() => navigate('WatchChannel', { channel })}
         style={styles.body}
       >
-        <Identity channel={channel} isBesideButtons={profile?.isOwner} />
+        <Identity channel={channel} hasMenu={profile?.isOwner} />
         {notice && (
           <View style={styles.line}>
             <Icon icon={Moon} size={iconSize.small} color="textMuted" />
@@ -122,7 +130,7 @@ export function ChannelCard({ channel, nowMs }) {
         )}
       </Press>
       {profile?.isOwner && (
-        <OwnerButtons channel={channel} disabled={link === 'offline'} />
+        <MoreButton channel={channel} disabled={link === 'offline'} />
       )}
     </Card>
   );
@@ -130,18 +138,13 @@ export function ChannelCard({ channel, nowMs }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  body: { gap: space.md, padding: space.lg },
+  body: { gap: space.md, padding: PADDING },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stack: { gap: space.sm },
-  words: { gap: space.hair },
+  number: { marginBottom: space.hair },
   rest: { flex: 1 },
-  besideButtons: { marginRight: 2 * layout.minTarget - space.lg },
+  besideMenu: { marginRight: ROOM_FOR_MENU },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   next: { flexShrink: 1 },
-  buttons: {
-    position: 'absolute',
-    top: space.md,
-    right: space.xxs,
-    flexDirection: 'row',
-  },
+  more: { position: 'absolute', top: space.md, right: space.xxs },
 });

@@ -10,8 +10,8 @@ import { GuidePage } from '../guide/GuidePage';
 import { asListed } from '../guide/guideSlots';
 import { useGuide } from '../guide/useGuide';
 import { ChipRow } from '../ui/ChipRow';
-import { GroupSheet } from './GroupSheet';
-import { NoChannels } from './NoChannels';
+import { EmptyGuide } from './EmptyGuide';
+import { ShortItemsSheet } from './ShortItemsSheet';
 import { useFollowedLineup, withFirstRevision } from './useFollowedLineup';
 
 const VIEW_KEY = 'channels:guide';
@@ -19,7 +19,7 @@ const VIEW_KEY = 'channels:guide';
 const rowOf = channel => ({ ...channel, slots: channel.slots.map(asListed) });
 
 /** The next 24 hours of every channel, or another day of the week, under the tab's `tools`. */
-export function ChannelGuide({ tools }) {
+export function ChannelGuide({ tools, onShowCards }) {
   const { navigate } = useNavigation();
   const [dayMs, setDayMs] = useState(null);
   const key = dayMs ? `${VIEW_KEY}:${dayMs}` : VIEW_KEY;
@@ -38,7 +38,7 @@ export function ChannelGuide({ tools }) {
   function pressSlot(channel, slot, atMs) {
     if (slot.count) {
       const onOpen = (member, thenMs) => pressSlot(channel, member, thenMs);
-      openSheet(GroupSheet, { channel, group: slot, onOpen });
+      openSheet(ShortItemsSheet, { channel, group: slot, onOpen });
     } else if (isOnAir(slot, atMs)) {
       join(channel);
     } else {
@@ -65,7 +65,7 @@ export function ChannelGuide({ tools }) {
         </>
       }
       view={view}
-      empty={<NoChannels />}
+      empty={<EmptyGuide onShowCards={onShowCards} />}
       rows={rows}
       span={span}
       nowMs={nowMs}

@@ -31,6 +31,7 @@ export function ChannelMenuSheet({ channel, onEdit }) {
       subtitle={`Channel ${number}`}
       leading={<ChannelLogo channel={channel} />}
     >
+      <MenuRow icon={Pencil} label="Edit channel" onPress={onEdit} />
       {channel.isParked ? (
         <MenuRow
           icon={CirclePlay}
@@ -46,7 +47,6 @@ export function ChannelMenuSheet({ channel, onEdit }) {
           onPress={() => setParked(true)}
         />
       )}
-      <MenuRow icon={Pencil} label="Edit channel" onPress={onEdit} />
     </Sheet>
   );
 }

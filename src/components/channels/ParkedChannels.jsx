@@ -8,11 +8,11 @@ import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 import { Press } from '../ui/Press';
 import { Txt } from '../ui/Txt';
-import { useOwnerActions } from './useOwnerActions';
+import { useChannelMenu } from './useChannelMenu';
 
 function ParkedRow({ channel }) {
   const { link } = useSession();
-  const { openMenu } = useOwnerActions(channel);
+  const openMenu = useChannelMenu(channel);
   const number = `Channel ${channel.number}`;
   return (
     <Press

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme/tokens';
@@ -14,11 +15,14 @@ export const GuideRow = memo(function Cells({ fromX, toX, ...cellProps }) {
   const nearCells = cells.filter(
     ({ left, width }) => left < toX && left + width > fromX,
   );
-  const offAirWidth = xOf(row.slots[0]?.start ?? grid.toMs, grid);
+  const firstStart = row.slots[0]?.start ?? grid.toMs;
+  const offAirWidth = xOf(firstStart, grid);
+  // The time before a channel was made needs no name.
+  const isYetToStart = dayjs(firstStart).isAfter(nowMs);
 
   return (
     <View style={{ height: grid.rowHeight }}>
-      {offAirWidth >= layout.minTarget && (
+      {isYetToStart && offAirWidth >= layout.minTarget && (
         <GapCell
           title="Off air"
           left={0}

@@ -12,10 +12,11 @@ export const Line = textProps => (
  * A `text` in up to two lines of about `width`. Each is a `Line` of its own, because
  * iOS, Android and browsers all break a word that is wider than a text of two lines.
  */
-export function TwoLines({ text, width, variant = 'caption' }) {
-  const fontSize = textStyles[variant].fontSize * useTextScale('compact');
+export function TwoLines({ text, width, variant = 'caption', compact = true }) {
+  const scale = useTextScale(compact ? 'compact' : 'content');
+  const fontSize = textStyles[variant].fontSize * scale;
   return inTwoLines(text, width / fontSize).map((line, lineNo) => (
-    <Line key={lineNo} variant={variant}>
+    <Line key={lineNo} variant={variant} compact={compact}>
       {line}
     </Line>
   ));

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {
-  describeStart,
+  describeUntil,
   isOnAir,
   slotsFrom,
   timesOf,
@@ -16,10 +16,7 @@ export function untilOf(gap, nowMs, shownFromMs = nowMs) {
   const seenMs = Math.max(dayjs(gap.start).valueOf(), nowMs, shownFromMs);
   return dayjs(gap.end).isSame(seenMs, 'day')
     ? `until ${formatTimeOfDay(gap.end)}`
-    : `until ${describeStart({ start: gap.end }, nowMs).replace(
-        /^(on|at) /,
-        '',
-      )}`;
+    : describeUntil(gap.end, nowMs);
 }
 
 /** "11:00 PM until tomorrow at 6:00 AM". */

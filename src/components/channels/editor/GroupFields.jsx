@@ -13,7 +13,7 @@ import { YearsPanel } from './rules/YearsPanel';
 /** These rules get a panel only once they are used. */
 const MORE_RULES = {
   people: 'An actor, a director or an artist',
-  moods: 'Such as cosy or tense',
+  moods: 'Such as cozy or tense',
   seenBy: 'Reruns with no spoilers',
   unseenBy: 'Only what is new to someone',
 };

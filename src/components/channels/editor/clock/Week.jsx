@@ -33,20 +33,19 @@ export const REST_OPTIONS = [
 const titleOf = (block, labels) =>
   block.name || (block.isOffAir ? 'Off air' : describeMix(block, labels));
 
-/** `pool` is what the preview says of the block, if it has answered. */
-function factsOf(block, pool) {
-  const count =
-    pool?.itemCount > 0 && unbroken(formatCount(pool.itemCount, 'item'));
-  const offAir = block.name && 'Off air';
-  return joinFacts(describeWhen(block), block.isOffAir ? offAir : count);
-}
+const factsOf = block =>
+  joinFacts(describeWhen(block), block.isOffAir && block.name && 'Off air');
 
-function LegendRow({ look, title, facts, problem, onPress }) {
+/** `pool` is what the preview says of a block, if it has answered. */
+const countOf = pool =>
+  pool?.itemCount > 0 && unbroken(formatCount(pool.itemCount, 'item'));
+
+function LegendRow({ look, title, count, facts, problem, onPress }) {
   const { colors } = useTheme();
   return (
     <Press
       feedback="row"
-      label={joinSpoken(title, facts, problem)}
+      label={joinSpoken(title, facts, count, problem)}
       onPress={onPress}
       style={styles.row}
     >
@@ -55,7 +54,14 @@ function LegendRow({ look, title, facts, problem, onPress }) {
         style={[styles.swatch, { borderColor: colors.divider }]}
       />
       <RowLayout
-        label={title}
+        label={
+          <>
+            {title}
+            {count && (
+              <Txt variant="supporting" color="textMuted">{` · ${count}`}</Txt>
+            )}
+          </>
+        }
         hint={facts}
         below={
           problem && (
@@ -94,7 +100,8 @@ export function Week({ channel, labels, preview, onEditBlock, onEditRest }) {
               key={at}
               look={lookOfBlock(block, blocks)}
               title={titleOf(block, labels)}
-              facts={factsOf(block, pool)}
+              count={!block.isOffAir && countOf(pool)}
+              facts={factsOf(block)}
               problem={isEmpty && 'Nothing matches its rules.'}
               onPress={() => onEditBlock(at)}
             />

@@ -1,22 +1,20 @@
 import { joinFacts } from '../../../../../contract/wording/formatText';
-import { useServerNow } from '../../../../hooks/useServerNow';
+import { useServices } from '../../../../hooks/useServices';
 import { describeSlot } from '../../../../lib/channelSlots';
 import { Panel } from '../../../ui/Panel';
 import { ValueRow } from '../../../ui/ValueRow';
-import { describeStart } from './describePreview';
+import { describeDayAndTime } from './describePreview';
 
-const MINUTE_MS = 60_000;
-
-export function FirstSlots({ slots, note }) {
-  const nowMs = useServerNow(MINUTE_MS);
+export function FirstSlots({ title, slots, note }) {
+  const nowMs = useServices().session.serverNow();
   return (
-    <Panel title="Preview" footer={note}>
+    <Panel title={title} footer={note}>
       {slots.map(slot => (
         <ValueRow
           key={slot.start}
           label={describeSlot(slot).title}
           hint={joinFacts(
-            describeStart(slot, nowMs),
+            describeDayAndTime(slot, nowMs),
             describeSlot(slot).caption,
           )}
         />

@@ -5,23 +5,21 @@ import { FirstSlots } from './FirstSlots';
 import { HiddenFrom } from './HiddenFrom';
 
 /** What saving would give: who could not see it, what would never play, and the first slots. */
-export function SchedulePreview({ preview, note, maxAge, onChange }) {
+export function SchedulePreview({ preview, note, onChange }) {
   return (
     <ViewStates view={preview} padded>
       {({ slots, hiddenFrom = [], tooLongCount }) => (
         <>
-          <HiddenFrom
-            hiddenFrom={hiddenFrom}
-            maxAge={maxAge}
-            onChange={onChange}
-          />
+          <HiddenFrom hiddenFrom={hiddenFrom} onChange={onChange} />
           {tooLongCount > 0 && (
             <Notice
               title={describeTooLong(tooLongCount)}
               message="Leave more time between two blocks to make room."
             />
           )}
-          {slots.length > 0 && <FirstSlots slots={slots} note={note} />}
+          {slots.length > 0 && (
+            <FirstSlots title="Preview" slots={slots} note={note} />
+          )}
         </>
       )}
     </ViewStates>

@@ -20,7 +20,7 @@ export const describeMatches = ({ itemCount, durationSec }) =>
   joinFacts(formatCount(itemCount, 'item'), formatDuration(durationSec));
 
 /** "Now", "8:00 PM" or "Friday 8:00 PM". */
-export function describeStart({ start }, nowMs) {
+export function describeDayAndTime({ start }, nowMs) {
   if (!dayjs(start).isAfter(nowMs)) {
     return 'Now';
   }

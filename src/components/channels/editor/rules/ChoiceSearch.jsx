@@ -12,7 +12,8 @@ const TYPING_PAUSE_MS = 300;
 
 /**
  * A search field over the choices that the server has for `query`, which is
- * `{ rule, seriesId? }`. `children(choice)` draws the row of each.
+ * `{ rule, seriesId? }`. `children(choice)` draws the row of each. A household's
+ * few profiles need no search.
  */
 export function ChoiceSearch({ query, placeholder, children }) {
   const [typed, setTyped] = useState('');
@@ -28,15 +29,17 @@ export function ChoiceSearch({ query, placeholder, children }) {
 
   return (
     <>
-      <Field
-        label="Search"
-        placeholder={placeholder}
-        value={typed}
-        onChangeText={setTyped}
-        autoCorrect={false}
-        returnKeyType="search"
-        style={styles.spaced}
-      />
+      {query.rule !== 'profiles' && (
+        <Field
+          label="Search"
+          placeholder={placeholder}
+          value={typed}
+          onChangeText={setTyped}
+          autoCorrect={false}
+          returnKeyType="search"
+          style={styles.spaced}
+        />
+      )}
       <ViewStates
         view={found}
         padded

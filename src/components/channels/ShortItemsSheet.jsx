@@ -6,7 +6,7 @@ import { Sheet } from '../ui/Sheet';
 import { ViewStates } from '../ui/ViewStates';
 
 /** Lists the short items that the guide shows as one group. */
-export function GroupSheet({ channel, group, onOpen }) {
+export function ShortItemsSheet({ channel, group, onOpen }) {
   const members = useGroupMembers(channel, group);
   return (
     <Sheet title={channel.name} subtitle={timesOf(group)}>
