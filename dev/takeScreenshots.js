@@ -1,6 +1,7 @@
-// `npm run screenshots`: the README's pictures, of the sample household.
+// `npm run screenshots [-- names]`: the manual's pictures, of the sample household.
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import dayjs from 'dayjs';
 import sharp from 'sharp';
 import { projectPath } from '../server/src/core/projectPath';
 import { exitWith } from '../server/src/core/setupError';
@@ -12,7 +13,16 @@ import { TEST_LOGINS } from './sampleHousehold';
 
 const OUT_DIR = projectPath('docs/screenshots');
 
-/** The way to each picture from Home, and a button that it shows once loaded. */
+const SATURDAY = 6;
+
+/** Ten minutes before the sample's cartoons start, next week. */
+const earlyOnSaturday = () =>
+  dayjs().add(1, 'week').day(SATURDAY).hour(6).minute(50).startOf('minute');
+
+/**
+ * The way to each picture from Home, and a button that it shows once loaded. With
+ * `at`, the server's clock first moves on to that time, so those pictures come last.
+ */
 const PICTURES = {
   home: {
     colorScheme: 'light',
@@ -33,19 +43,6 @@ const PICTURES = {
     colorScheme: 'dark',
     open: page => openSegment(page, 'Movies'),
     shows: /^Above the Snow Line/,
-  },
-  channels: {
-    colorScheme: 'light',
-    open: page => tab(page, 'Channels').click(),
-    shows: /^Movie night/,
-  },
-  guide: {
-    colorScheme: 'light',
-    async open(page) {
-      await tab(page, 'Channels').click();
-      await page.getByRole('radio', { name: 'Guide' }).click();
-    },
-    shows: 'Watch Movie night',
   },
   photos: {
     colorScheme: 'dark',
@@ -70,6 +67,37 @@ const PICTURES = {
     },
     shows: 'Pause',
   },
+  channels: {
+    colorScheme: 'light',
+    at: earlyOnSaturday(),
+    open: page => tab(page, 'Channels').click(),
+    shows: /^Saturday cartoons/,
+  },
+  guide: {
+    colorScheme: 'light',
+    at: earlyOnSaturday(),
+    async open(page) {
+      await tab(page, 'Channels').click();
+      await page.getByRole('radio', { name: 'Guide' }).click();
+    },
+    shows: 'Watch Saturday cartoons',
+  },
+  editor: {
+    colorScheme: 'light',
+    async open(page) {
+      await tab(page, 'Channels').click();
+      await button(page, 'Ready-made channels').click();
+      await button(page, /^Add Family week/).click();
+      await button(page, 'More for Family week').click();
+      await button(page, 'Edit channel').click();
+      await page.getByText(/is on channel/).waitFor({ state: 'hidden' });
+      await button(page, /^Times and bumpers/).evaluate(panel => {
+        panel.style.scrollMarginTop = '8px';
+        panel.scrollIntoView();
+      });
+    },
+    shows: /^Cartoons, .*items$/,
+  },
 };
 
 const hasEveryImage = page =>
@@ -77,7 +105,11 @@ const hasEveryImage = page =>
     .locator('img')
     .evaluateAll(images => images.every(image => image.complete));
 
-async function takePicture(stage, { colorScheme, open, shows }) {
+async function takePicture(stage, { colorScheme, at, open, shows }) {
+  const { clock } = stage.server;
+  if (at?.isAfter(clock.now())) {
+    clock.advance(at.diff(clock.now()));
+  }
   const [login] = TEST_LOGINS;
   const page = await stage.openApp({
     login,
@@ -93,10 +125,12 @@ async function takePicture(stage, { colorScheme, open, shows }) {
 }
 
 async function main() {
+  const names = process.argv.slice(2);
+  const isWanted = ([name]) => names.length === 0 || names.includes(name);
   await fs.mkdir(OUT_DIR, { recursive: true });
   const { stage, stop } = await startSampleStage();
   try {
-    for (const [name, picture] of Object.entries(PICTURES)) {
+    for (const [name, picture] of Object.entries(PICTURES).filter(isWanted)) {
       await sharp(await takePicture(stage, picture))
         .png({ palette: true })
         .toFile(path.join(OUT_DIR, `${name}.png`));
