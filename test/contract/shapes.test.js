@@ -62,7 +62,11 @@ async function callsAboutFeeds(home) {
     'GET /items/:id/episodes': { id: show.id },
     'GET /iptv/channels/:id/airing': { id: channel.id },
     'GET /iptv/channels/:id/guide': { id: channel.id },
-    'GET /radio/:id/song': { id: station.id },
+    'GET /radio/:id/song': {
+      id: station.id,
+      // By this route's turn, the server may have stopped a station that nobody fetches.
+      prepare: () => home.untilSongIsNamed(station),
+    },
     'POST /playback/:liveId': { id: channel.id, body: {} },
     'POST /subscriptions/preview': { body: podcast },
     'POST /subscriptions/:id/refresh': { id },
@@ -139,8 +143,9 @@ async function furnish(start) {
     ...(await callsAboutImport(home)),
   };
 
-  function answerTo(name) {
-    const { id = film.id, query = '', body } = calls[name] ?? {};
+  async function answerTo(name) {
+    const { id = film.id, query = '', body, prepare } = calls[name] ?? {};
+    await prepare?.();
     return ask(`${name.replace(/:\w+/, id)}?${query}`, body);
   }
   return { ...home.server, calls, answerTo };
