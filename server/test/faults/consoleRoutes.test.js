@@ -3,6 +3,7 @@ import { after, before, mock, test } from 'node:test';
 import { SwaggerModule } from '@nestjs/swagger';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
+import { revisionOf } from '../../src/channels/logos/logos.service';
 import { createConsole } from '../../src/console/createConsole';
 import { Restarter } from '../../src/core/restarter';
 import { FOR_ALL } from '../access/support/household';
@@ -21,6 +22,8 @@ import {
 
 const PAGE_FOLDERS = ['', '/app', '/fonts', '/lit-html', '/lucide', '/styles'];
 
+const LOGO_ROUTE = 'GET /channels/{id}/logo/{revision}';
+
 let server, site, twin, documented, routes, answers;
 
 /** What the blanks in the console's paths stand for. */
@@ -35,6 +38,12 @@ async function realThings(desk) {
   };
 }
 
+async function realLogo() {
+  const { body } = await server.owner.get('/channels').expect(200);
+  const { id, logo } = body.items.find(channel => channel.logo);
+  return { ids: [id], steps: { revision: revisionOf(logo) } };
+}
+
 before(async () => {
   site = await startSite();
   server = await startServerToTry(site);
@@ -46,12 +55,16 @@ before(async () => {
     SwaggerModule.createDocument(twin, {}, { ignoreGlobalPrefix: true }),
   );
   routes = documented.filter(({ access = 'owner' }) => access === 'owner');
-  answers = await tryRoutes(routes, {
+  const target = {
     url: `${server.consoleUrl}/api`,
     headers: server.desk.headers,
     siteUrl: site.url,
     ...(await realThings(server.desk)),
-  });
+  };
+  const logo = await realLogo();
+  answers = await tryRoutes(routes, target, ({ name }) =>
+    name === LOGO_ROUTE ? logo : {},
+  );
 });
 after(async () => {
   await server.stop();

@@ -32,7 +32,7 @@ const playlistCount = async phone =>
   (await home.read('/playlists', {}, phone)).total;
 
 test('a playlist save that arrives twice is no conflict', async () => {
-  const [oars] = await home.seed('Oars');
+  const [oars] = await home.seed(film('Oars'));
   const { id, updatedAt } = await addPlaylist();
   const change = { itemIds: [oars.id], updatedAt };
   const { itemIds } = await sendTwice('put', `/playlists/${id}`, change);
