@@ -13,9 +13,7 @@ import { pauseTaps } from '../stores/tapPause';
 import { clearToasts, dismissToast, toastStore } from '../stores/toasts';
 import { timings } from '../theme/motion';
 import { layout, radius, space } from '../theme/tokens';
-
-const PLAIN_STAY_MS = 2500;
-const UNDO_STAY_MS = 5000;
+import { stayMsOf } from './toastStay';
 
 function Toast({ id, message, undo }) {
   const overDock = useSafeAreaInsets().bottom + layout.toastBottom;
@@ -23,10 +21,7 @@ function Toast({ id, message, undo }) {
   useAnnouncement(message);
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => dismissToast(id),
-      undo ? UNDO_STAY_MS : PLAIN_STAY_MS,
-    );
+    const timer = setTimeout(() => dismissToast(id), stayMsOf({ undo }));
     return () => clearTimeout(timer);
   }, [id, undo]);
 

@@ -36,6 +36,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// On a slow computer, a plain toast would go before a test could find it. So it waits
+// to be replaced, unless the test keeps the time itself with fake timers.
+jest.mock('../../src/overlays/toastStay', () => {
+  const { stayMsOf } = jest.requireActual('../../src/overlays/toastStay');
+  const hasFakeTimers = () => 'clock' in setTimeout;
+  return {
+    stayMsOf: toast =>
+      toast.undo || hasFakeTimers() ? stayMsOf(toast) : 5 * 60_000,
+  };
+});
+
 configure({ asyncUtilTimeout: 20000 });
 
 // The library's own clean-up first lets timers run outside `act`, and React then
